@@ -1,0 +1,75 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', 'test/**', 'playwright/**'];
+const tooling = ['**/dev/**', '**/test/**', '**/bench/**', '**/playwright/**', '@lepta/dev-*'];
+const apps = ['@lepta/mobile', '@lepta/backoffice', '@lepta/functions', '**/apps/**'];
+
+/** Imports run one way: dev, test, bench → apps → client, ui → domain. */
+const layer = (folder, group) => ({
+  files: [`${folder}/**`],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [{ group, message: 'Imports run one way: see docs/architecture.md.' }] },
+    ],
+  },
+});
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '.dev', '.cache', 'test-results', 'playwright-report']),
+  expo,
+  {
+    // TypeScript checks these, and far faster.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx,cts}'],
+    languageOptions: { parser: typescript.parser },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommended.map(({ rules }) => rules)),
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['apps/functions/src/**/*.ts'],
+    ignores: tests,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+    },
+  },
+  layer('apps', [...tooling, ...apps]),
+  layer('packages/client', [...tooling, ...apps, '@lepta/ui']),
+  layer('packages/ui', [...tooling, ...apps, '@lepta/client', 'firebase*']),
+  layer('packages/domain', [...tooling, ...apps, '@lepta/*', 'react*', 'firebase*', 'node:*']),
+  {
+    files: ['packages/domain/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Take the time as an argument.' },
+        { object: 'Math', property: 'random', message: 'Rules are pure.' },
+      ],
+    },
+  },
+);
