@@ -1,0 +1,3 @@
+export type AccountRefusal = never;
+
+export const accountCommands = {};

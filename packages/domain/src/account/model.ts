@@ -1,0 +1,42 @@
+import type { Day, Instant } from '../calendar';
+import type { Language } from '../commands/define';
+import type { Kopecks } from '../money';
+
+/** By uid, and written by its owner. */
+export interface Preferences {
+  id: string;
+  language?: Language;
+  hideBalances?: boolean;
+  /** Repayments credited up to this instant have been seen. */
+  repaymentsReadAt?: Instant;
+}
+
+interface AboutLoan {
+  loanId: string;
+  companyName: string;
+}
+
+export type Notice =
+  | { kind: 'identity-approved' }
+  | { kind: 'identity-rejected'; cause: string }
+  | { kind: 'qualification-approved' }
+  | { kind: 'qualification-rejected'; cause: string }
+  | { kind: 'bank-account-changed'; accountTail: string }
+  | { kind: 'deposit' | 'deposit-reversed' | 'withdrawal-settled' | 'withdrawal-failed'; amount: Kopecks }
+  | (AboutLoan & { kind: 'terms-offered' | 'application-rejected' | 'loan-published' | 'loan-payout-failed' })
+  | (AboutLoan & {
+      kind: 'loan-funded' | 'loan-issued' | 'loan-cancelled' | 'loan-overdue' | 'loan-defaulted';
+    })
+  | (AboutLoan & { kind: 'offer-sold'; positionId: string; amount: Kopecks })
+  | (AboutLoan & { kind: 'installment-due'; dueDate: Day; amount: Kopecks });
+
+export interface UserNotification {
+  id: string;
+  userId: string;
+  notice: Notice;
+  /** The one field that its owner writes. */
+  read: boolean;
+  /** Whether it also goes by e-mail or SMS, and how far that has got. */
+  delivery: 'none' | 'waiting' | 'sent' | 'failed';
+  createdAt: Instant;
+}

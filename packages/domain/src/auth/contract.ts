@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import {
+  answers,
+  direct,
+  envelope,
+  messageLanguage,
+  oneTimeCode,
+  type CodeSent,
+  type Done,
+} from '../commands/define';
+import { identifierInput } from '../inputs/identifier';
+
+export type AuthRefusal =
+  | { reason: 'wrong-code'; attemptsLeft: number }
+  | { reason: 'code-expired' }
+  | { reason: 'too-many-attempts' }
+  | { reason: 'resend-too-soon'; retryInSeconds: number }
+  | { reason: 'too-many-codes' }
+  | { reason: 'delivery-failed' };
+
+export const authCommands = {
+  requestCode: direct(
+    'anyone',
+    z.object({ identifier: identifierInput, language: messageLanguage }),
+    answers<CodeSent>(),
+  ),
+  verifyCode: direct(
+    'anyone',
+    z.object({ identifier: identifierInput, code: oneTimeCode }),
+    answers<{ token: string }>(),
+  ),
+  /** Settles a money action whose answer was lost: either it is done, or its code is void from now on. */
+  resolveRequest: direct(
+    'client',
+    envelope.pick({ requestId: true }),
+    answers<Done<unknown> | { status: 'not-done' }>(),
+  ),
+};

@@ -1,0 +1,3 @@
+export type AutoInvestRefusal = never;
+
+export const autoInvestCommands = {};

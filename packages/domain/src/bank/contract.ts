@@ -1,0 +1,3 @@
+export type BankRefusal = never;
+
+export const bankCommands = {};

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+/** Milliseconds since the Unix epoch. */
+export type Instant = number;
+/** A Moscow calendar day, `YYYY-MM-DD`. Days compare as strings. */
+export type Day = string;
+/** `YYYY-MM`. */
+export type Month = string;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** Moscow keeps UTC+3 all year. */
+export const MOSCOW_OFFSET = 3 * HOUR;
+
+export const day = z.iso.date();
+
+const utcDay = (instant: Instant): Day => new Date(instant).toISOString().slice(0, 10);
+
+export const moscowDay = (instant: Instant): Day => utcDay(instant + MOSCOW_OFFSET);
+
+export const startOfMoscowDay = (date: Day): Instant => Date.parse(date) - MOSCOW_OFFSET;
+
+export const yearOf = (date: Day): number => Number(date.slice(0, 4));
+
+export const monthOf = (date: Day): Month => date.slice(0, 7);
+
+export const addDays = (date: Day, days: number): Day => utcDay(Date.parse(date) + days * DAY);
+
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY;
+
+/** The same day of a later month, clamped to that month's end. */
+export function addMonths(date: Day, months: number): Day {
+  const start = new Date(date);
+  const year = start.getUTCFullYear();
+  const month = start.getUTCMonth() + months;
+  return utcDay(Math.min(Date.UTC(year, month, start.getUTCDate()), Date.UTC(year, month + 1, 0)));
+}

@@ -1,0 +1,58 @@
+import type { AccountRefusal } from '../account/contract';
+import type { AuthRefusal } from '../auth/contract';
+import type { AutoInvestRefusal } from '../autoInvest/contract';
+import type { BankRefusal } from '../bank/contract';
+import type { IdentityRefusal } from '../identity/contract';
+import type { InvestingRefusal } from '../investing/contract';
+import type { LoansRefusal } from '../loans/contract';
+import type { MarketRefusal } from '../market/contract';
+import type { PapersRefusal } from '../papers/contract';
+import type { ServicingRefusal } from '../servicing/contract';
+import type { StaffRefusal } from '../staff/contract';
+import type { StatsRefusal } from '../stats/contract';
+import type { WalletRefusal } from '../wallet/contract';
+
+/** Refusals that any command can give. */
+export type CommonRefusal =
+  | { reason: 'invalid-input'; field: string; problem: string }
+  | { reason: 'signed-out' }
+  | { reason: 'forbidden' }
+  | { reason: 'not-found' }
+  | { reason: 'identity-not-approved' }
+  | { reason: 'account-frozen' }
+  | { reason: 'request-reused' }
+  | { reason: 'quote-changed'; quote: unknown }
+  | { reason: 'busy' };
+
+/** Why the server said no: a stable key, with the figures that apply beside it. */
+export type Refusal =
+  | CommonRefusal
+  | AuthRefusal
+  | IdentityRefusal
+  | StaffRefusal
+  | AccountRefusal
+  | PapersRefusal
+  | StatsRefusal
+  | LoansRefusal
+  | InvestingRefusal
+  | AutoInvestRefusal
+  | ServicingRefusal
+  | MarketRefusal
+  | WalletRefusal
+  | BankRefusal;
+
+export type RefusalReason = Refusal['reason'];
+
+export class Refused extends Error {
+  readonly refusal: Refusal;
+
+  constructor(refusal: Refusal) {
+    super(refusal.reason);
+    this.refusal = refusal;
+  }
+}
+
+/** Stops the command in hand. Nothing that it has drafted is committed. */
+export function refuse(refusal: Refusal): never {
+  throw new Refused(refusal);
+}

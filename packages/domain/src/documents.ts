@@ -1,0 +1,74 @@
+import type { Preferences, UserNotification } from './account/model';
+import type { AutoInvestSettings } from './autoInvest/model';
+import type {
+  BankPayment,
+  PaymentApproval,
+  PaymentReference,
+  Payout,
+  PayoutBatch,
+  Reconciliation,
+  StatementImport,
+  StatementPart,
+} from './bank/model';
+import type { Company, InnClaim, Passport, PersonProfile, Qualification, User } from './identity/model';
+import type { Reservation } from './investing/model';
+import type { Job, JobQueue } from './jobs';
+import type { AccountBalance, Transaction } from './ledger';
+import type { Loan, LoanFile } from './loans/model';
+import type { MarketOffer } from './market/model';
+import type { Consent } from './papers/model';
+import type { Position, Summary } from './portfolio/model';
+import type { CollectionNote, Holder, Repayment } from './servicing/model';
+import type { AuditEntry, BankDetailsApproval, Operator, StaffMember } from './staff/model';
+import type { PlatformStats } from './stats/model';
+import type { Wallet } from './wallet/model';
+
+/** Each Firestore collection, and what it holds. Every document repeats its own id. */
+export interface Documents {
+  users: User;
+  profiles: PersonProfile;
+  passports: Passport;
+  companies: Company;
+  innClaims: InnClaim;
+  qualifications: Qualification;
+  consents: Consent;
+  preferences: Preferences;
+  notifications: UserNotification;
+
+  wallets: Wallet;
+  transactions: Transaction;
+  houseAccounts: AccountBalance;
+  loanAccounts: AccountBalance;
+
+  loans: Loan;
+  loanFiles: LoanFile;
+  reservations: Reservation;
+  autoInvestSettings: AutoInvestSettings;
+  repayments: Repayment;
+  collectionNotes: CollectionNote;
+  holders: Holder;
+  positions: Position;
+  summaries: Summary;
+  marketOffers: MarketOffer;
+
+  references: PaymentReference;
+  bankPayments: BankPayment;
+  paymentApprovals: PaymentApproval;
+  statementImports: StatementImport;
+  statementParts: StatementPart;
+  payouts: Payout;
+  payoutBatches: PayoutBatch;
+  reconciliations: Reconciliation;
+
+  staff: StaffMember;
+  auditTrail: AuditEntry;
+  bankDetailsApprovals: BankDetailsApproval;
+  jobs: Job;
+  jobQueues: JobQueue;
+  platform: PlatformStats;
+  settings: Operator;
+}
+
+export type CollectionName = keyof Documents;
+
+export const FUNCTIONS_REGION = 'europe-west1';

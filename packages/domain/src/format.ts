@@ -1,0 +1,17 @@
+import type { Language } from './commands/define';
+import type { Kopecks } from './money';
+
+/** Montserrat has no narrow no-break space. */
+export const NBSP = '\u00a0';
+
+export const DECIMAL_MARK: Record<Language, string> = { ru: ',', en: '.' };
+
+/** Spaces in both languages: a figure copied from the screen then reads back without ambiguity. */
+export const groupDigits = (whole: number): string => String(whole).replace(/\B(?=(\d{3})+$)/g, NBSP);
+
+/** `1 024,10 ₽`, and `500 ₽` when there are no kopecks. */
+export function formatRubles(amount: Kopecks, language: Language): string {
+  const size = Math.abs(amount);
+  const fraction = size % 100 === 0 ? '' : DECIMAL_MARK[language] + String(size % 100).padStart(2, '0');
+  return `${amount < 0 ? '−' : ''}${groupDigits(Math.floor(size / 100))}${fraction}${NBSP}₽`;
+}

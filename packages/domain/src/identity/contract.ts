@@ -1,0 +1,3 @@
+export type IdentityRefusal = never;
+
+export const identityCommands = {};

@@ -1,0 +1,3 @@
+export type InvestingRefusal = never;
+
+export const investingCommands = {};

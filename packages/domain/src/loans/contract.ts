@@ -1,0 +1,3 @@
+export type LoansRefusal = never;
+
+export const loansCommands = {};

@@ -1,0 +1,95 @@
+import type { BankDetails } from '../bank/model';
+import type { Day, Instant } from '../calendar';
+import type { Kopecks, Percent } from '../money';
+import type { Servicing } from '../servicing/model';
+
+export const RATINGS = ['AAA', 'AA', 'A', 'BBB', 'BB', 'B', 'CCC', 'CC', 'C', 'D'] as const;
+export type Rating = (typeof RATINGS)[number];
+
+export const MACRO_RATINGS = ['A', 'B', 'C', 'D'] as const;
+export type MacroRating = (typeof MACRO_RATINGS)[number];
+
+export const macroOf = (rating: Rating): MacroRating => rating.charAt(0) as MacroRating;
+
+export const SCHEDULE_TYPES = ['annuity', 'equalPrincipal', 'bullet'] as const;
+export type ScheduleType = (typeof SCHEDULE_TYPES)[number];
+
+export const LOAN_STATUSES = [
+  'draft',
+  'review',
+  'rejected',
+  'fundraising',
+  'funded',
+  'active',
+  'overdue',
+  'default',
+  'repaid',
+  'cancelled',
+] as const;
+export type LoanStatus = (typeof LOAN_STATUSES)[number];
+
+export interface Financials {
+  annualRevenue: Kopecks;
+  annualProfit: Kopecks;
+  debt: Kopecks;
+  yearsInBusiness: number;
+}
+
+/** Investors read it once it is published, so it carries no personal data. */
+export interface Loan {
+  id: string;
+  companyId: string;
+  borrowerId: string;
+  companyName: string;
+  amount: Kopecks;
+  termMonths: number;
+  purpose: string;
+  status: LoanStatus;
+  rate: Percent | null;
+  rating: Rating | null;
+  macroRating: MacroRating | null;
+  scheduleType: ScheduleType | null;
+  collateralNote: string | null;
+  financials: Financials | null;
+  /** The origination fee that the borrower accepted. */
+  fee: Kopecks;
+  raised: Kopecks;
+  investorsCount: number;
+  createdAt: Instant;
+  publishedAt: Instant | null;
+  fundraisingEndsAt: Instant | null;
+  fundedAt: Instant | null;
+  cancelledBecause: 'withdrawn' | 'deadline' | 'not-issued' | 'staff' | null;
+  /** The payout to the borrower that is in flight, or that issued the loan. */
+  payoutId: string | null;
+  issuedAt: Day | null;
+  cohortYear: number | null;
+  principalOutstanding: Kopecks;
+  /** The due date of the oldest unpaid installment. */
+  nextDueDate: Day | null;
+  servicing: Servicing | null;
+}
+
+type Having<Base, Keys extends keyof Base> = Base & { [Key in Keys]: NonNullable<Base[Key]> };
+
+export type PublishedLoan = Having<
+  Loan,
+  'rate' | 'rating' | 'macroRating' | 'scheduleType' | 'financials' | 'publishedAt' | 'fundraisingEndsAt'
+>;
+export type IssuedLoan = Having<PublishedLoan, 'issuedAt' | 'cohortYear' | 'servicing'>;
+
+export const isPublished = (loan: Loan): loan is PublishedLoan => loan.publishedAt !== null;
+export const isIssued = (loan: Loan): loan is IssuedLoan => loan.issuedAt !== null;
+
+/** The part of a loan that only its borrower and staff read. By loan id. */
+export interface LoanFile {
+  id: string;
+  borrowerId: string;
+  companyInn: string;
+  representativeInn: string;
+  /** The borrower quotes it in every repayment. */
+  reference: string;
+  payoutAccount: BankDetails | null;
+  /** Why the last payout failed, until the next is ordered. */
+  payoutFailure: string | null;
+}

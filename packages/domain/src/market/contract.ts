@@ -1,0 +1,3 @@
+export type MarketRefusal = never;
+
+export const marketCommands = {};

@@ -1,0 +1,3 @@
+export type PapersRefusal = never;
+
+export const papersCommands = {};

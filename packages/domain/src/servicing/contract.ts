@@ -1,0 +1,3 @@
+export type ServicingRefusal = never;
+
+export const servicingCommands = {};

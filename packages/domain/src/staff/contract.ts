@@ -1,0 +1,3 @@
+export type StaffRefusal = never;
+
+export const staffCommands = {};

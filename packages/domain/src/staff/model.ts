@@ -1,0 +1,68 @@
+import type { BankDetails } from '../bank/model';
+import type { Instant } from '../calendar';
+import type { Percent } from '../money';
+
+export const STAFF_ROLES = ['admin', 'compliance', 'credit', 'treasury'] as const;
+export type StaffRole = (typeof STAFF_ROLES)[number];
+
+/** By uid. Staff have no `users` document and no wallet. */
+export interface StaffMember {
+  id: string;
+  identifier: string;
+  name: string;
+  /** Empty once access is revoked. */
+  roles: StaffRole[];
+  createdAt: Instant;
+}
+
+export const holdsRole = (held: readonly StaffRole[], wanted: readonly StaffRole[]): boolean =>
+  held.some((role) => role === 'admin' || wanted.includes(role));
+
+/** One staff command, written in that command's own commit. */
+export interface AuditEntry {
+  id: string;
+  staffId: string;
+  staffName: string;
+  command: string;
+  /** The ids that the input names. */
+  subjects: string[];
+  /** The input as JSON, with long texts and lists cut short. */
+  input: string;
+  createdAt: Instant;
+}
+
+export interface Tariff {
+  originationFeePercent: Percent;
+  sellerFeePercent: Percent;
+}
+
+/** `settings/operator`: public, and edited by staff. */
+export interface Operator {
+  id: string;
+  legalName: string;
+  inn: string;
+  kpp: string;
+  ogrn: string;
+  registerEntry: string | null;
+  supportEmail: string;
+  /** The account that holds clients' money. */
+  bank: BankDetails | null;
+  tariff: Tariff;
+}
+
+export const tariffOf = (operator: Operator | null): Tariff =>
+  operator?.tariff ?? { originationFeePercent: 0, sellerFeePercent: 0 };
+
+/** A staff action that waits for a second member of staff. */
+export interface Approval {
+  id: string;
+  status: 'pending' | 'approved' | 'declined';
+  proposedBy: string;
+  proposedByName: string;
+  decidedBy: string | null;
+  createdAt: Instant;
+}
+
+export interface BankDetailsApproval extends Approval {
+  bank: BankDetails;
+}

@@ -1,0 +1,3 @@
+export type StatsRefusal = never;
+
+export const statsCommands = {};

@@ -1,0 +1,32 @@
+import type { MacroRating } from '../loans/model';
+import type { Kopecks } from '../money';
+
+/**
+ * By uid. The figures that limits are tested against stand beside the balances, so one read serves a
+ * purchase and one precondition guards it.
+ */
+export interface Wallet {
+  id: string;
+  userId: string;
+  available: Kopecks;
+  reserved: Kopecks;
+  /** The outstanding principal of active positions. It sums to the portfolio value. */
+  principalByMacro: Record<MacroRating, Kopecks>;
+  /** Held reservations. It sums to `reserved`. */
+  reservedByMacro: Record<MacroRating, Kopecks>;
+  /** Year → cash paid for reservations and market purchases, less refunds. */
+  investedByYear: Record<string, Kopecks>;
+  /** Year → what the investor declared as invested on other platforms. */
+  declaredByYear: Record<string, Kopecks>;
+}
+
+export const emptyWallet = (userId: string): Wallet => ({
+  id: userId,
+  userId,
+  available: 0,
+  reserved: 0,
+  principalByMacro: { A: 0, B: 0, C: 0, D: 0 },
+  reservedByMacro: { A: 0, B: 0, C: 0, D: 0 },
+  investedByYear: {},
+  declaredByYear: {},
+});
