@@ -1,0 +1,7 @@
+import type { accountCommands } from '@lepta/domain';
+import type { Subject } from '../subject';
+
+export const account = (): Subject<typeof accountCommands> => ({
+  handlers: {},
+  jobs: {},
+});

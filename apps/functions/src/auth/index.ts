@@ -1,0 +1,9 @@
+import type { authCommands } from '@lepta/domain';
+import type { Subject } from '../subject';
+import { resolveRequest } from './resolveRequest';
+import { requestCode, verifyCode } from './signIn';
+
+export const auth = (): Subject<typeof authCommands> => ({
+  handlers: { requestCode, verifyCode, resolveRequest },
+  jobs: {},
+});

@@ -1,0 +1,51 @@
+import { DAY, HOUR, newUser, refuse } from '@lepta/domain';
+import { CodeSlot } from '../commands/codes';
+import type { Handler } from '../commands/handlers';
+import { rateLimit } from '../commands/rateLimit';
+import { derivedId, newId } from '../store/ids';
+import type { Work } from '../store/work';
+
+const UNUSED_CODES_A_DAY = 10;
+/** Mobile networks put many people behind one address. */
+const UNUSED_CODES_AN_HOUR_BY_ADDRESS = 100;
+
+/** The id of a phone's or e-mail's documents in `identifiers` and `signInCodes`. */
+export const identifierKey = (identifier: string): string => derivedId('identifier', identifier);
+
+/** It never looks at accounts, so neither its answer nor its timing tells whether one exists. */
+export const requestCode: Handler<'requestCode'> = async (context, { identifier, language }, { address }) => {
+  const id = identifierKey(identifier);
+  const slot = new CodeSlot(context, 'signInCodes', id);
+  const code = await context.store.guarded(async (work) => {
+    const drawn = await slot.draw(work, [
+      rateLimit('sign-in-codes', identifier, work.today, UNUSED_CODES_A_DAY),
+      rateLimit('sign-in-address', address, Math.floor(work.now / HOUR), UNUSED_CODES_AN_HOUR_BY_ADDRESS),
+    ]);
+    work.set('signInCodes', { id, code: drawn.sent, expireAt: new Date(work.now + DAY) });
+    return drawn.code;
+  });
+  return slot.send(code, identifier, { ru: 'вход', en: 'sign-in' }, language);
+};
+
+async function findOrRegister(work: Work, identifier: string): Promise<{ uid: string; epoch: number }> {
+  const id = identifierKey(identifier);
+  const known = await work.get('identifiers', id);
+  if (known) return { uid: known.userId, epoch: (await work.get('users', known.userId))?.sessionEpoch ?? 0 };
+
+  const user = newUser(newId(), identifier, work.now);
+  work.create('identifiers', { id, userId: user.id });
+  work.create('users', user);
+  return { uid: user.id, epoch: user.sessionEpoch };
+}
+
+export const verifyCode: Handler<'verifyCode'> = async (context, { identifier, code }) => {
+  const slot = new CodeSlot(context, 'signInCodes', identifierKey(identifier));
+  const outcome = await context.store.guarded(async (work) => {
+    const refusal = await slot.check(work, code);
+    if (refusal) return refusal;
+    await slot.useUp(work);
+    return findOrRegister(work, identifier);
+  });
+  if ('reason' in outcome) refuse(outcome);
+  return { token: await context.services.accounts.createCustomToken(outcome.uid, { epoch: outcome.epoch }) };
+};

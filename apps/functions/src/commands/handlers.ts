@@ -1,0 +1,58 @@
+import type { CommandName, CommandOfKind, ParsedOf, QuoteOf, ResultOf, StaffRole, User } from '@lepta/domain';
+import type { Localised } from '../messaging/senders';
+import type { Context } from '../services';
+import type { Work } from '../store/work';
+import type { Confirmation } from './confirmation';
+
+/** What the transport knows of a caller. */
+export interface Credentials {
+  uid: string | null;
+  /** The session epoch in the caller's token. */
+  epoch: number;
+  address: string;
+}
+
+/** A caller who has passed the command's access check. */
+export interface Caller {
+  id: string;
+  address: string;
+  /** Null for staff, and for commands that anyone may call. */
+  user: User | null;
+  staffName: string;
+  staffRoles: StaffRole[];
+}
+
+/** A money action that has passed every rule. Deciding drafts nothing; `apply` does. */
+export interface Decision<Quote, Result> {
+  /** What the user agrees to. If it differs when the code comes back, the action is refused. */
+  quote: Quote;
+  /** Names the action and amount in the code's message: "withdrawal of 500 ₽". */
+  purpose: Localised;
+  apply(): Result | Promise<Result>;
+}
+
+export type DirectHandler<Input, Result> = (
+  context: Context,
+  input: Input,
+  caller: Caller,
+) => Promise<Result>;
+
+/** Runs in a transaction, which also stores the result and, for staff, the audit entry. */
+export type OnceHandler<Input, Result> = (work: Work, input: Input, caller: Caller) => Promise<Result>;
+
+export interface ConfirmedHandler<Input, Quote, Result> {
+  decide(work: Work, input: Input, user: User): Promise<Decision<Quote, Result>>;
+  /** Replaces the usual transaction. It must call `confirmation.redeem` in the unit of work that it commits. */
+  commit?(
+    context: Context,
+    input: Input,
+    confirmation: Confirmation<Result>,
+  ): ReturnType<Confirmation<Result>['redeem']>;
+}
+
+export type Handler<Name extends CommandName> =
+  Name extends CommandOfKind<'confirmed'>
+    ? ConfirmedHandler<ParsedOf<Name>, QuoteOf<Name>, ResultOf<Name>>
+    : Name extends CommandOfKind<'once'>
+      ? OnceHandler<ParsedOf<Name>, ResultOf<Name>>
+      : DirectHandler<ParsedOf<Name>, ResultOf<Name>>;

@@ -1,0 +1,47 @@
+import type { Job, Task } from '@lepta/domain';
+import type { Context } from '../services';
+import { newId } from '../store/ids';
+import type { Work } from '../store/work';
+
+export interface Progress {
+  /** Where the next step starts, or null when the job is finished. */
+  cursor: string | null;
+  processed: number;
+}
+
+export type JobOf<Kind> = Omit<Job, 'task'> & { task: Kind };
+
+/**
+ * Does one bounded step, from `job.cursor`. A step may be repeated, run twice at once, or run by a stale
+ * worker after later jobs have finished, and must then change nothing.
+ */
+export type JobHandler<Kind> = (context: Context, job: JobOf<Kind>) => Promise<Progress>;
+
+/** Drafts a job at the end of a queue, and returns its id. `total` is how many items it expects, if known. */
+export async function enqueue(
+  work: Work,
+  queue: string,
+  task: Task,
+  total: number | null = null,
+): Promise<string> {
+  const id = newId();
+  const pending = (await work.get('jobQueues', queue))?.pending ?? [];
+  work.set('jobQueues', { id: queue, pending: [...pending, id] });
+  work.create('jobs', {
+    id,
+    queue,
+    task,
+    status: 'pending',
+    cursor: null,
+    processed: 0,
+    total,
+    lastError: null,
+    createdAt: work.now,
+    touchedAt: work.now,
+  });
+  return id;
+}
+
+/** A queue's document exists only while it has jobs. */
+export const isQueueBusy = async (work: Work, queue: string): Promise<boolean> =>
+  (await work.get('jobQueues', queue)) !== null;

@@ -1,0 +1,53 @@
+import assert from 'node:assert';
+import type { Account, Kopecks, Transaction } from '@lepta/domain';
+import { newId } from '../store/ids';
+import type { Work } from '../store/work';
+
+export type Entry = Pick<Transaction, 'type' | 'amount' | 'from' | 'to'> &
+  Partial<Pick<Transaction, 'id' | 'loanId' | 'positionId' | 'companyName' | 'linkedId' | 'status'>>;
+
+function adjust(work: Work, account: Account, change: Kopecks): void {
+  const [part, id] = account.split(':');
+  if (!id) return work.add('houseAccounts', account, { balance: change });
+  if (part !== 'available' && part !== 'reserved') return work.add('loanAccounts', id, { balance: change });
+
+  work.add('wallets', id, { [part]: change });
+  if (change > 0) return;
+  const wallet = work.peek('wallets', id);
+  // A held reservation vouches for reserved money. Nothing vouches for available money but the wallet.
+  assert(wallet ? wallet[part] >= 0 : part === 'reserved', `${account} would be overdrawn, or was not read`);
+}
+
+/** Drafts a row together with both balances, and returns its id. Nothing else changes a balance. */
+export function post(work: Work, entry: Entry): string {
+  const { id = newId(), amount, from, to } = entry;
+  assert(Number.isSafeInteger(amount) && amount > 0, `${amount} is not a positive number of kopecks`);
+  const wallets = [from, to].filter((account) => account.startsWith('available:'));
+  assert(from !== to && wallets.length < 2, 'A row joins two accounts, and belongs to one history at most');
+
+  work.create('transactions', {
+    loanId: null,
+    positionId: null,
+    companyName: null,
+    linkedId: null,
+    status: 'done',
+    ...entry,
+    id,
+    userId: wallets[0]?.split(':')[1] ?? null,
+    day: work.today,
+    createdAt: work.now,
+  });
+  adjust(work, from, -amount);
+  adjust(work, to, amount);
+  return id;
+}
+
+/** For fees and shares, which may come to nothing. */
+export function postUnlessZero(work: Work, entry: Entry): void {
+  if (entry.amount !== 0) post(work, entry);
+}
+
+/** Records how a pending row ended. The money itself moves on in a linked row. */
+export function conclude(work: Work, rowId: string, status: 'done' | 'failed'): void {
+  work.update('transactions', rowId, { status });
+}

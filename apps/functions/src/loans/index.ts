@@ -1,0 +1,7 @@
+import type { loansCommands } from '@lepta/domain';
+import type { Subject } from '../subject';
+
+export const loans = (): Subject<typeof loansCommands> => ({
+  handlers: {},
+  jobs: {},
+});

@@ -1,0 +1,46 @@
+import type { Day, Instant } from '@lepta/domain';
+import type { EmailSender, SmsSender } from './messaging/senders';
+import type { Connection } from './store/connection';
+import type { Store } from './store/store';
+
+/** The part of Firebase Authentication that the server uses. */
+export interface Accounts {
+  createCustomToken(uid: string, claims: { epoch: number }): Promise<string>;
+  revokeRefreshTokens(uid: string): Promise<void>;
+}
+
+/** Structured logs. Fields hold ids and reasons, never a client's details. */
+export interface Log {
+  info(message: string, fields: object): void;
+  error(message: string, fields: object): void;
+}
+
+export interface Tuning {
+  /** Orders or holders in one commit. */
+  chunkSize: number;
+  /** Commits that one job keeps in flight. */
+  concurrency: number;
+}
+
+export const DEFAULT_TUNING: Tuning = { chunkSize: 100, concurrency: 8 };
+
+/** Everything outside the server's own code. The entry point hands it in. */
+export interface Services {
+  connection: Connection;
+  accounts: Accounts;
+  email: EmailSender;
+  sms: SmsSender;
+  clock(): Instant | Promise<Instant>;
+  /** The key under which one-time codes are hashed. */
+  codeSecret: string;
+  log: Log;
+  tuning: Tuning;
+}
+
+/** One call, job step or sweep. The clock is read once, at its start. */
+export interface Context {
+  services: Services;
+  store: Store;
+  now: Instant;
+  today: Day;
+}

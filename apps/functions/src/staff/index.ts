@@ -1,0 +1,7 @@
+import type { staffCommands } from '@lepta/domain';
+import type { Subject } from '../subject';
+
+export const staff = (): Subject<typeof staffCommands> => ({
+  handlers: {},
+  jobs: {},
+});

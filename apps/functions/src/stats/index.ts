@@ -1,0 +1,7 @@
+import type { statsCommands } from '@lepta/domain';
+import type { Subject } from '../subject';
+
+export const stats = (): Subject<typeof statsCommands> => ({
+  handlers: {},
+  jobs: {},
+});

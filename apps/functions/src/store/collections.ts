@@ -1,0 +1,41 @@
+import type { Documents, Instant } from '@lepta/domain';
+
+/** A one-time code that has been sent and not yet used. */
+export interface SentCode {
+  hash: string;
+  sentAt: Instant;
+  attempts: number;
+  /** The rate counters that it is charged to until it is used. */
+  counters: string[];
+}
+
+/** A document that holds a code. Firestore's TTL policy deletes it after `expireAt`. */
+export interface CodeHolder {
+  id: string;
+  code: SentCode | null;
+  expireAt: Date | null;
+}
+
+/** One caller's one `requestId`. It is kept for good once done. */
+export interface StoredRequest extends CodeHolder {
+  command: string;
+  /** A digest of the command's name and parameters. */
+  parameters: string;
+  quote: unknown;
+  done: boolean;
+  result: unknown;
+}
+
+/** The collections that only the server knows. */
+interface ServerDocuments {
+  /** By a digest of the phone or e-mail. */
+  identifiers: { id: string; userId: string };
+  signInCodes: CodeHolder;
+  requests: StoredRequest;
+  rateCounters: { id: string; count: number; expireAt: Date };
+  /** How far a scheduled function has got through one round of its work, such as a day's. */
+  sweepMarks: { id: string; round: string; cursor: string | null; finished: boolean };
+}
+
+export type Stored = Documents & ServerDocuments;
+export type StoredName = keyof Stored;

@@ -1,0 +1,92 @@
+import {
+  FieldValue,
+  type AggregateField,
+  type DocumentData,
+  type DocumentSnapshot,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
+  type Timestamp,
+  type Transaction,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
+
+/** Amounts to add, nested as the document is. */
+export interface Increments {
+  [field: string]: number | Increments;
+}
+
+export type Write = { path: string } & (
+  | { kind: 'create' | 'set'; data: DocumentData }
+  | { kind: 'update'; data: DocumentData; increments: Increments; lastUpdateTime?: Timestamp }
+  | { kind: 'merge'; data: DocumentData; increments: Increments }
+  | { kind: 'delete'; lastUpdateTime?: Timestamp }
+);
+
+/** Every read and write passes through here, so one wrapper can count them or make them fail. */
+export interface Connection {
+  firestore: Firestore;
+  read(paths: string[], transaction?: Transaction): Promise<DocumentSnapshot[]>;
+  query(query: Query, transaction?: Transaction): Promise<QueryDocumentSnapshot[]>;
+  aggregate(query: Query, field: AggregateField<number>): Promise<number>;
+  commit(writes: Write[]): Promise<void>;
+  transact(decide: (transaction: Transaction) => Promise<Write[]>): Promise<void>;
+}
+
+const TRANSACTION_ATTEMPTS = 10;
+
+export const incrementPaths = (increments: Increments, prefix = ''): [string, number][] =>
+  Object.entries(increments).flatMap(([field, by]): [string, number][] =>
+    typeof by === 'number' ? [[prefix + field, by]] : incrementPaths(by, `${prefix}${field}.`),
+  );
+
+const nestedTransforms = (increments: Increments): DocumentData =>
+  Object.fromEntries(
+    Object.entries(increments).map(([field, by]) => [
+      field,
+      typeof by === 'number' ? FieldValue.increment(by) : nestedTransforms(by),
+    ]),
+  );
+
+const dottedTransforms = (increments: Increments): DocumentData =>
+  Object.fromEntries(incrementPaths(increments).map(([path, by]) => [path, FieldValue.increment(by)]));
+
+function stage(firestore: Firestore, target: WriteBatch | Transaction, write: Write): unknown {
+  const batch = target as WriteBatch;
+  const ref = firestore.doc(write.path);
+  switch (write.kind) {
+    case 'create':
+      return batch.create(ref, write.data);
+    case 'set':
+      return batch.set(ref, write.data);
+    case 'merge':
+      return batch.set(ref, { ...write.data, ...nestedTransforms(write.increments) }, { merge: true });
+    case 'update': {
+      const { data, increments, lastUpdateTime } = write;
+      const precondition = lastUpdateTime ? { lastUpdateTime } : { exists: true };
+      return batch.update(ref, { ...data, ...dottedTransforms(increments) }, precondition);
+    }
+    case 'delete':
+      return batch.delete(ref, write.lastUpdateTime && { lastUpdateTime: write.lastUpdateTime });
+  }
+}
+
+export const connect = (firestore: Firestore): Connection => ({
+  firestore,
+  read: (paths, transaction) =>
+    (transaction ?? firestore).getAll(...paths.map((path) => firestore.doc(path))),
+  query: async (query, transaction) => (await (transaction ? transaction.get(query) : query.get())).docs,
+  aggregate: async (query, field) => (await query.aggregate({ value: field }).get()).data().value,
+  async commit(writes) {
+    const batch = firestore.batch();
+    for (const write of writes) stage(firestore, batch, write);
+    await batch.commit();
+  },
+  transact: (decide) =>
+    firestore.runTransaction(
+      async (transaction) => {
+        for (const write of await decide(transaction)) stage(firestore, transaction, write);
+      },
+      { maxAttempts: TRANSACTION_ATTEMPTS },
+    ),
+});

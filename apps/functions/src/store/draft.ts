@@ -1,0 +1,91 @@
+import assert from 'node:assert';
+import type { DocumentData, DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
+import { incrementPaths, type Increments, type Write } from './connection';
+
+/** Production enforces this limit per document and commit; the emulator does not. */
+const MAX_TRANSFORMS = 500;
+
+function added(base: DocumentData, increments: Increments): DocumentData {
+  const sums = { ...base };
+  for (const [field, by] of Object.entries(increments)) {
+    if (typeof by === 'number') {
+      sums[field] = (base[field] ?? 0) + by;
+      // Firestore stores NaN and 100.5 without complaint.
+      assert(Number.isSafeInteger(sums[field]), `${field} would not be a whole number`);
+    } else {
+      const nested = added(base[field] ?? {}, by);
+      // Merging an empty map would erase the stored one.
+      if (Object.keys(nested).length > 0) sums[field] = nested;
+    }
+  }
+  return sums;
+}
+
+/** One document within a unit of work: what was read, and all changes to it, folded into one write. */
+export class Draft {
+  private stored?: { data: DocumentData | null; lastUpdateTime?: Timestamp };
+  private whole?: { kind: 'create' | 'set'; data: DocumentData } | { kind: 'delete'; data: null };
+  private fields: DocumentData = {};
+  private increments: Increments = {};
+
+  constructor(
+    readonly path: string,
+    private readonly id: string,
+  ) {}
+
+  /** Whether `value` can be told without a read. */
+  get known(): boolean {
+    return this.stored !== undefined || this.whole !== undefined;
+  }
+
+  /** The document as it will stand after the commit. */
+  get value(): DocumentData | null {
+    const base = (this.whole ?? this.stored)?.data ?? null;
+    if (this.changedFields().length === 0) return base;
+    return added({ id: this.id, ...base, ...this.fields }, this.increments);
+  }
+
+  observe(snapshot: DocumentSnapshot): void {
+    this.stored ??= { data: snapshot.data() ?? null, lastUpdateTime: snapshot.updateTime };
+  }
+
+  replace(whole: NonNullable<Draft['whole']>): void {
+    this.whole = whole;
+    this.fields = {};
+    this.increments = {};
+  }
+
+  update(fields: DocumentData): void {
+    Object.assign(this.fields, fields);
+    for (const field of Object.keys(fields)) delete this.increments[field];
+  }
+
+  add(increments: Increments): void {
+    this.increments = added(this.increments, increments);
+  }
+
+  /** A document that was read is written on condition that it has not changed since. */
+  toWrite(): Write | null {
+    const { path, stored, whole, fields, increments, value } = this;
+    const changed = this.changedFields();
+    if (!whole && changed.length === 0) return null;
+
+    const lastUpdateTime = stored?.lastUpdateTime;
+    if (!value) return { path, kind: 'delete', lastUpdateTime };
+    if (whole?.kind === 'create' || stored?.data === null) return { path, kind: 'create', data: value };
+    if (stored) {
+      const data = whole ? value : Object.fromEntries(changed.map((field) => [field, value[field]]));
+      return { path, kind: 'update', data, increments: {}, lastUpdateTime };
+    }
+    if (whole) return { path, kind: 'set', data: value };
+
+    assert(incrementPaths(increments).length <= MAX_TRANSFORMS, `${path} has too many increments`);
+    return Object.keys(fields).length > 0
+      ? { path, kind: 'update', data: fields, increments }
+      : { path, kind: 'merge', data: { id: this.id }, increments };
+  }
+
+  private changedFields(): string[] {
+    return [...Object.keys(this.fields), ...Object.keys(this.increments)];
+  }
+}

@@ -1,0 +1,113 @@
+import { moscowDay, refuse, type Day, type Instant } from '@lepta/domain';
+import type { DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
+import type { Stored, StoredName } from './collections';
+import type { Connection, Increments, Write } from './connection';
+import { Draft } from './draft';
+
+/** The numeric fields of a document, at any depth, each optional. */
+export type Additions<Document> = {
+  [Field in keyof Document]?: NonNullable<Document[Field]> extends number
+    ? number
+    : NonNullable<Document[Field]> extends object
+      ? Additions<NonNullable<Document[Field]>>
+      : never;
+};
+
+/**
+ * A unit of work: reads, and the writes drafted from them, which commit together or not at all. A document
+ * is fetched once, and later reads see the changes drafted so far. Queries match what is stored.
+ */
+export class Work {
+  readonly today: Day;
+  private readonly drafts = new Map<string, Draft>();
+
+  constructor(
+    private readonly connection: Connection,
+    readonly now: Instant,
+    private readonly transaction?: Transaction,
+  ) {
+    this.today = moscowDay(now);
+  }
+
+  collection<Name extends StoredName>(name: Name): Query<Stored[Name]> {
+    return this.connection.firestore.collection(name) as Query as Query<Stored[Name]>;
+  }
+
+  /** Fetches whichever of these are not yet known, in one round trip. */
+  async load(keys: readonly (readonly [StoredName, string])[]): Promise<void> {
+    const unknown = keys.map(([name, id]) => this.draft(name, id)).filter((draft) => !draft.known);
+    if (unknown.length === 0) return;
+    this.adopt(await this.connection.read([...new Set(unknown.map(({ path }) => path))], this.transaction));
+  }
+
+  /** The document if it is known already: null if it does not exist, undefined if it has not been read. */
+  peek<Name extends StoredName>(name: Name, id: string): Stored[Name] | null | undefined {
+    const draft = this.draft(name, id);
+    return draft.known ? (draft.value as Stored[Name] | null) : undefined;
+  }
+
+  async get<Name extends StoredName>(name: Name, id: string): Promise<Stored[Name] | null> {
+    await this.load([[name, id]]);
+    return this.peek(name, id) ?? null;
+  }
+
+  /** As `get`, but refuses with `not-found`. */
+  async need<Name extends StoredName>(name: Name, id: string): Promise<Stored[Name]> {
+    return (await this.get(name, id)) ?? refuse({ reason: 'not-found' });
+  }
+
+  async list<Document>(query: Query<Document>): Promise<Document[]> {
+    return this.adopt(await this.connection.query(query as Query, this.transaction)) as Document[];
+  }
+
+  /** Takes snapshots that were fetched elsewhere as this unit's own reads. */
+  adopt<Document>(snapshots: readonly DocumentSnapshot<Document>[]): Document[] {
+    return snapshots.flatMap((snapshot) => {
+      const draft = this.draft(snapshot.ref.parent.id, snapshot.id);
+      draft.observe(snapshot as DocumentSnapshot);
+      return (draft.value as Document | null) ?? [];
+    });
+  }
+
+  /** The commit fails if the document exists. */
+  create<Name extends StoredName>(name: Name, data: Stored[Name]): void {
+    this.draft(name, data.id).replace({ kind: 'create', data });
+  }
+
+  set<Name extends StoredName>(name: Name, data: Stored[Name]): void {
+    this.draft(name, data.id).replace({ kind: 'set', data });
+  }
+
+  /** Replaces the given top-level fields. */
+  update<Name extends StoredName>(name: Name, id: string, fields: Partial<Stored[Name]>): void {
+    this.draft(name, id).update(fields);
+  }
+
+  /** Adds whole numbers, with no need to read first. A missing field or document counts as zero. */
+  add<Name extends StoredName>(name: Name, id: string, additions: Additions<Stored[Name]>): void {
+    this.draft(name, id).add(additions as Increments);
+  }
+
+  delete(name: StoredName, id: string): void {
+    this.draft(name, id).replace({ kind: 'delete', data: null });
+  }
+
+  /** Makes a guarded commit depend on a document that it read and would not otherwise write. */
+  guard(name: StoredName, id: string): void {
+    this.draft(name, id).update({ id });
+  }
+
+  /** In path order, so that concurrent commits take their locks in the same order. */
+  writes(): Write[] {
+    return [...this.drafts.values()]
+      .flatMap((draft) => draft.toWrite() ?? [])
+      .sort((a, b) => (a.path < b.path ? -1 : 1));
+  }
+
+  private draft(name: string, id: string): Draft {
+    const path = `${name}/${id}`;
+    const draft = this.drafts.get(path) ?? new Draft(path, id);
+    this.drafts.set(path, draft);
+    return draft;
+  }
+}

@@ -1,0 +1,30 @@
+import { account } from './account';
+import { auth } from './auth';
+import { autoInvest } from './autoInvest';
+import { bank } from './bank';
+import { identity } from './identity';
+import { investing } from './investing';
+import { loans } from './loans';
+import { market } from './market';
+import { papers } from './papers';
+import { servicing } from './servicing';
+import { staff } from './staff';
+import { stats } from './stats';
+import { wallet } from './wallet';
+
+/** Each is called once per server instance, so it can keep state such as a queue of waiting orders. */
+export const subjects = [
+  auth,
+  identity,
+  staff,
+  account,
+  papers,
+  stats,
+  loans,
+  investing,
+  autoInvest,
+  servicing,
+  market,
+  wallet,
+  bank,
+];

@@ -1,0 +1,152 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. Money, status and rights are written by the server alone.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function userPath() {
+      return /databases/$(database)/documents/users/$(request.auth.uid);
+    }
+
+    function staffPath() {
+      return /databases/$(database)/documents/staff/$(request.auth.uid);
+    }
+
+    // False for a sign-in that began before its user signed out everywhere.
+    function isCurrent() {
+      return !exists(userPath())
+        || get(userPath()).data.get('sessionEpoch', 0) == request.auth.token.get('epoch', 0);
+    }
+
+    function isOwner(uid) {
+      return request.auth != null && request.auth.uid == uid && isCurrent();
+    }
+
+    function isInvestor() {
+      return request.auth != null && exists(userPath()) && get(userPath()).data.role == 'investor' && isCurrent();
+    }
+
+    function holds(roles) {
+      return request.auth != null && exists(staffPath())
+        && get(staffPath()).data.roles.hasAny(roles.concat(['admin']));
+    }
+
+    function isStaff() {
+      return holds(['compliance', 'credit', 'treasury']);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    // Public
+
+    match /platform/stats {
+      allow get: if true;
+    }
+    match /settings/operator {
+      allow get: if true;
+    }
+
+    // A client's own
+
+    match /users/{uid} {
+      allow read: if isOwner(uid) || isStaff();
+    }
+    match /profiles/{uid} {
+      allow read: if isOwner(uid) || isStaff();
+    }
+    match /passports/{uid} {
+      allow read: if isOwner(uid) || holds(['compliance']);
+    }
+    match /companies/{uid} {
+      allow read: if isOwner(uid) || isStaff();
+    }
+    match /qualifications/{uid} {
+      allow read: if isOwner(uid) || holds(['compliance']);
+    }
+    match /wallets/{uid} {
+      allow read: if isOwner(uid) || isStaff();
+    }
+    match /summaries/{uid} {
+      allow read: if isOwner(uid) || isStaff();
+    }
+    match /consents/{id} {
+      allow read: if isOwner(resource.data.userId) || holds(['compliance']);
+    }
+    match /transactions/{id} {
+      allow read: if isOwner(resource.data.userId) || isStaff();
+    }
+    match /positions/{id} {
+      allow read: if isOwner(resource.data.investorId) || isStaff();
+    }
+    match /reservations/{id} {
+      // By id too, so that an investor can watch one that does not exist yet.
+      allow get: if isOwner(id.split('_')[0]);
+      allow read: if isOwner(resource.data.investorId) || isStaff();
+    }
+
+    // The three that a client writes
+
+    match /preferences/{uid} {
+      function isValid(data) {
+        return data.keys().hasOnly(['id', 'language', 'hideBalances', 'repaymentsReadAt'])
+          && data.id == uid
+          && data.get('language', 'ru') in ['ru', 'en']
+          && data.get('hideBalances', false) is bool
+          && data.get('repaymentsReadAt', 0) is int;
+      }
+      allow read: if isOwner(uid);
+      allow create, update: if isOwner(uid) && isValid(request.resource.data);
+    }
+    match /notifications/{id} {
+      allow read: if isOwner(resource.data.userId);
+      allow update: if isOwner(resource.data.userId) && changesOnly(['read']) && request.resource.data.read is bool;
+    }
+    match /autoInvestSettings/{uid} {
+      allow read: if isOwner(uid) || isStaff();
+      allow update: if isOwner(uid) && changesOnly(['enabled']) && request.resource.data.enabled == false;
+    }
+
+    // Loans and the market
+
+    match /loans/{id} {
+      // A cancelled loan may be an application that its borrower withdrew.
+      function isPublished(loan) {
+        return loan.status in ['fundraising', 'funded', 'active', 'overdue', 'default', 'repaid']
+          || loan.publishedAt > 0;
+      }
+      allow read: if (isInvestor() && isPublished(resource.data)) || isOwner(resource.data.borrowerId) || isStaff();
+    }
+    match /loanFiles/{id} {
+      allow read: if isOwner(resource.data.borrowerId) || isStaff();
+    }
+    match /loanAccounts/{id} {
+      allow read: if isOwner(get(/databases/$(database)/documents/loans/$(id)).data.borrowerId) || isStaff();
+    }
+    match /repayments/{id} {
+      allow read: if isInvestor() || isOwner(resource.data.borrowerId) || isStaff();
+    }
+    match /collectionNotes/{id} {
+      allow read: if isStaff() || (isInvestor()
+        && exists(/databases/$(database)/documents/holders/$(request.auth.uid + '_' + resource.data.loanId)));
+    }
+    match /marketOffers/{id} {
+      allow read: if (isInvestor() && resource.data.status == 'open') || isOwner(resource.data.sellerId) || isStaff();
+    }
+
+    // Staff
+
+    match /staff/{uid} {
+      allow read: if isOwner(uid) || holds([]);
+    }
+    match /auditTrail/{id} {
+      allow read: if holds(['compliance']);
+    }
+    match /{collection}/{id} {
+      allow read: if collection in ['jobs', 'jobQueues', 'houseAccounts', 'references', 'reconciliations'] && isStaff();
+      allow read: if collection in ['payouts', 'bankPayments'] && holds(['treasury', 'credit']);
+      allow read: if collection in ['payoutBatches', 'statementImports', 'paymentApprovals', 'bankDetailsApprovals']
+        && holds(['treasury']);
+    }
+  }
+}

@@ -1,0 +1,68 @@
+import { availableOf, emptyWallet } from '@lepta/domain';
+import { expect } from 'vitest';
+import { post } from '../../apps/functions/src/ledger/post';
+import type { Platform } from '../../dev/driver/platform';
+import { test, times } from '../support/platform';
+
+const wallet = availableOf('owner');
+
+const fund = ({ store }: Platform, amount: number) =>
+  store.guarded((work) => {
+    work.create('wallets', emptyWallet('owner'));
+    post(work, { type: 'deposit', amount, from: 'operator', to: wallet });
+  });
+
+test('guarded debits at once never overdraw', async ({ platform }) => {
+  await fund(platform, 300);
+  const debit = () =>
+    platform.store.guarded(async (work) => {
+      await work.get('wallets', 'owner');
+      post(work, { type: 'fee', amount: 100, from: wallet, to: 'operator' });
+    });
+
+  const results = await Promise.allSettled(times(8, debit));
+  expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(3);
+  expect(await platform.store.get('wallets', 'owner')).toMatchObject({ available: 0 });
+});
+
+test('a wallet is not debited unread, nor by a fraction', async ({ platform }) => {
+  await fund(platform, 300);
+  const debit = (amount: number) =>
+    platform.store.guarded((work) => post(work, { type: 'fee', amount, from: wallet, to: 'operator' }));
+  await expect(debit(100)).rejects.toThrow('was not read');
+  await expect(debit(100.5)).rejects.toThrow('not a positive number of kopecks');
+});
+
+test('the audit reports a balance that its rows do not explain', async ({ platform }) => {
+  await fund(platform, 300);
+  const setBalance = (available: number) =>
+    platform.store.guarded((work) => work.update('wallets', 'owner', { available }));
+
+  await setBalance(301);
+  expect(await platform.backend.audit()).toContainEqual({
+    what: `balance.${wallet}`,
+    stored: 301,
+    rebuilt: 300,
+  });
+  await setBalance(300);
+});
+
+test('additions fold into one write, and an empty one erases nothing', async ({ platform, metered }) => {
+  await fund(platform, 300);
+  const usage = await metered.measure(() =>
+    platform.store.transact((work) => {
+      work.add('wallets', 'owner', { declaredByYear: { 2027: 5 } });
+      work.add('wallets', 'owner', { declaredByYear: { 2027: 2, 2028: 1 } });
+    }),
+  );
+  await platform.store.transact((work) => work.add('wallets', 'owner', { available: 0, declaredByYear: {} }));
+
+  expect(usage).toEqual({ reads: 0, writes: 1, commits: 1 });
+  expect((await platform.store.need('wallets', 'owner')).declaredByYear).toEqual({ 2027: 7, 2028: 1 });
+});
+
+test('an increment that a resend would repeat is not committed', async ({ platform }) => {
+  await expect(
+    platform.store.guarded((work) => work.add('houseAccounts', 'bank', { balance: 1 })),
+  ).rejects.toThrow('needs a create or a precondition');
+});

@@ -1,0 +1,49 @@
+import { Refused, type Refusal } from '@lepta/domain';
+import { test as base, expect } from 'vitest';
+import { openDatabase } from '../../dev/driver/emulator';
+import { meter, type Meter } from '../../dev/driver/meter';
+import { Platform } from '../../dev/driver/platform';
+
+export const START = Date.parse('2027-03-01T12:00:00+03:00');
+
+/** Gives each test an empty database and a platform on it, and ends the test with the audit. */
+export const test = base.extend<{ metered: Meter; platform: Platform }>({
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern
+  metered: async ({}, provide) => {
+    const database = openDatabase();
+    await provide(meter(database.connection));
+    await database.clear();
+    await database.close();
+  },
+  platform: async ({ metered }, provide) => {
+    const platform = new Platform({ connection: metered.connection }, START);
+    await provide(platform);
+    await platform.backend.finishJobs();
+    expect(await platform.backend.audit()).toEqual([]);
+  },
+});
+
+/** The refusal that a call ends in, or null if it succeeds. */
+export const refusalOf = (call: Promise<unknown>): Promise<Refusal | null> =>
+  call.then(
+    () => null,
+    (error) => {
+      if (error instanceof Refused) return error.refusal;
+      throw error;
+    },
+  );
+
+/** How calls made at once ended: `{ done: 1, 'offer-unavailable': 19 }`. */
+export async function outcomesOf(calls: Promise<unknown>[]) {
+  const counts: Record<string, number> = {};
+  for (const refusal of await Promise.all(calls.map(refusalOf))) {
+    const key = refusal?.reason ?? 'done';
+    counts[key] = (counts[key] ?? 0) + 1;
+  }
+  return counts;
+}
+
+export const times = <Item>(count: number, make: (index: number) => Item) =>
+  Array.from({ length: count }, (_, index) => make(index));
+
+export const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
