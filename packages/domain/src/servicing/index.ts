@@ -1,2 +1,5 @@
 export * from './contract';
 export * from './model';
+export * from './interest';
+export * from './schedule';
+export * from './slices';

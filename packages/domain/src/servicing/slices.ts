@@ -1,0 +1,19 @@
+import type { Kopecks } from '../money';
+
+/** A position's fixed part `[lo, hi)` of the loan amount. */
+export interface Slice {
+  lo: Kopecks;
+  hi: Kopecks;
+}
+
+/** A slice's share of a sum. Over the slices of one loan, the shares add up to the sum exactly. */
+export function shareOf(total: Kopecks, { lo, hi }: Slice, loanAmount: Kopecks): Kopecks {
+  const upTo = (edge: Kopecks): bigint => (BigInt(total) * BigInt(edge)) / BigInt(loanAmount);
+  return Number(upTo(hi) - upTo(lo));
+}
+
+/**
+ * Principal is shared out cumulatively. A step this large is worth a kopeck to the narrowest slice, 100 ₽,
+ * so no rounding can make a share negative.
+ */
+export const smallestPrincipalStep = (loanAmount: Kopecks): Kopecks => Math.ceil(loanAmount / 10_000);
