@@ -55,7 +55,12 @@ export interface Loan {
   fee: Kopecks;
   raised: Kopecks;
   investorsCount: number;
+  /** When the application was sent. */
   createdAt: Instant;
+  termsOfferedAt: Instant | null;
+  /** Cleared when staff change the terms. */
+  termsAcceptedAt: Instant | null;
+  rejectReason: string | null;
   publishedAt: Instant | null;
   fundraisingEndsAt: Instant | null;
   fundedAt: Instant | null;
@@ -72,12 +77,11 @@ export interface Loan {
 
 type Having<Base, Keys extends keyof Base> = Base & { [Key in Keys]: NonNullable<Base[Key]> };
 
-export type PublishedLoan = Having<
-  Loan,
-  'rate' | 'rating' | 'macroRating' | 'scheduleType' | 'financials' | 'publishedAt' | 'fundraisingEndsAt'
->;
+export type RatedLoan = Having<Loan, 'rate' | 'rating' | 'macroRating' | 'scheduleType' | 'financials'>;
+export type PublishedLoan = Having<RatedLoan, 'publishedAt' | 'fundraisingEndsAt'>;
 export type IssuedLoan = Having<PublishedLoan, 'issuedAt' | 'cohortYear' | 'servicing'>;
 
+export const isRated = (loan: Loan): loan is RatedLoan => loan.rate !== null;
 export const isPublished = (loan: Loan): loan is PublishedLoan => loan.publishedAt !== null;
 export const isIssued = (loan: Loan): loan is IssuedLoan => loan.issuedAt !== null;
 
@@ -90,6 +94,6 @@ export interface LoanFile {
   /** The borrower quotes it in every repayment. */
   reference: string;
   payoutAccount: BankDetails | null;
-  /** Why the last payout failed, until the next is ordered. */
+  /** Why the last payout failed, until the account is corrected or the next is ordered. */
   payoutFailure: string | null;
 }
