@@ -1,0 +1,46 @@
+import { SECOND, type Instant } from '@lepta/domain';
+import type { FirebaseOptions } from 'firebase/app';
+import { connectAuthEmulator, type Auth } from 'firebase/auth';
+import { connectFirestoreEmulator, type Firestore } from 'firebase/firestore';
+import { connectFunctionsEmulator, type Functions } from 'firebase/functions';
+import { DEMO_PROJECT, portsBeside, urlOf, type WebApp } from './addresses';
+
+const CLOCK_POLL = 2 * SECOND;
+
+/** The local stack, as the dev entry of an app sees it. */
+export interface LocalStack {
+  firebaseOptions: FirebaseOptions;
+  consoleUrl: string;
+  connectEmulators(firebase: { auth: Auth; firestore: Firestore; functions: Functions }): void;
+  /** The time on the dev clock, which the console can move. */
+  clock(): Instant;
+}
+
+/** On a phone, `@expo/metro-runtime` sets `location` to the address of the dev server. */
+export function joinLocalStack(app: WebApp): LocalStack {
+  const { hostname, port } = window.location;
+  const ports = portsBeside(app, Number(port));
+  const consoleUrl = urlOf(ports.console, hostname);
+
+  let ahead = 0;
+  const readClock = async (): Promise<void> => {
+    try {
+      ({ ahead } = (await (await fetch(`${consoleUrl}/api/clock`)).json()) as { ahead: number });
+    } catch {
+      // Offline, the last reading stands.
+    }
+  };
+  void readClock();
+  setInterval(readClock, CLOCK_POLL);
+
+  return {
+    firebaseOptions: { projectId: DEMO_PROJECT, apiKey: 'demo' },
+    consoleUrl,
+    connectEmulators({ auth, firestore, functions }) {
+      connectAuthEmulator(auth, urlOf(ports.auth, hostname), { disableWarnings: true });
+      connectFirestoreEmulator(firestore, hostname, ports.firestore);
+      connectFunctionsEmulator(functions, hostname, ports.functions);
+    },
+    clock: () => Date.now() + ahead,
+  };
+}
