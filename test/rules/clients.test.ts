@@ -1,0 +1,77 @@
+import { doc, getDocFromServer, setDoc, updateDoc } from 'firebase/firestore';
+import { expect, test } from 'vitest';
+import { isAllowed, rulesEnvironment, type Reader } from './environment';
+
+const rules = rulesEnvironment();
+const reads = (reader: Reader, path: string, epoch = 0) =>
+  isAllowed(getDocFromServer(doc(rules.as(reader, epoch), path)));
+const updates = (reader: Reader, path: string, data: object) =>
+  isAllowed(updateDoc(doc(rules.as(reader), path), data));
+
+test.each<[Reader, string, object, boolean]>([
+  ['owner', 'autoInvestSettings/owner', { enabled: false }, true],
+  ['owner', 'autoInvestSettings/owner', { enabled: false, reserve: 0 }, false],
+  ['investor', 'autoInvestSettings/investor', { enabled: true }, false],
+  ['investor', 'autoInvestSettings/owner', { enabled: false }, false],
+  ['admin', 'autoInvestSettings/owner', { enabled: false }, false],
+  ['owner', 'notifications/one', { read: true }, true],
+  ['owner', 'notifications/one', { read: 'yes' }, false],
+  ['owner', 'notifications/one', { read: true, delivery: 'waiting' }, false],
+  ['investor', 'notifications/one', { read: true }, false],
+  ['admin', 'notifications/one', { read: true }, false],
+  ['owner', 'users/owner', { role: 'borrower' }, false],
+  ['owner', 'users/owner', { kycStatus: 'approved' }, false],
+  ['owner', 'users/owner', { investorType: 'qualified' }, false],
+  ['credit', 'staff/credit', { roles: ['admin'] }, false],
+  ['admin', 'settings/operator', { tariff: { sellerFeePercent: 1 } }, false],
+])('%s changes %s with %j: %s', async (reader, path, data, allowed) => {
+  await rules.store({
+    'autoInvestSettings/owner': { enabled: true, reserve: 100 },
+    'autoInvestSettings/investor': { enabled: false },
+    'notifications/one': { userId: 'owner', read: false, delivery: 'none' },
+    'settings/operator': { tariff: {} },
+  });
+  expect(await updates(reader, path, data)).toBe(allowed);
+});
+
+test.each<[Reader, object, boolean]>([
+  ['owner', { language: 'en', hideBalances: true, repaymentsReadAt: 5 }, true],
+  ['owner', { language: 'fr' }, false],
+  ['owner', { hideBalances: 'x' }, false],
+  ['owner', { role: 'admin' }, false],
+  ['investor', { language: 'en' }, false],
+  ['admin', { language: 'en' }, false],
+])("%s saves the owner's preferences as %j: %s", async (reader, data, allowed) => {
+  expect(await isAllowed(setDoc(doc(rules.as(reader), 'preferences/owner'), { id: 'owner', ...data }))).toBe(
+    allowed,
+  );
+});
+
+test('an investor reads a loan only once it has been published', async () => {
+  await rules.store({
+    'loans/open': { borrowerId: 'someone', status: 'fundraising', publishedAt: 1 },
+    'loans/unfunded': { borrowerId: 'someone', status: 'cancelled', publishedAt: 1 },
+    'loans/withdrawn': { borrowerId: 'someone', status: 'cancelled', publishedAt: null },
+  });
+  const seen = await Promise.all(
+    ['open', 'unfunded', 'withdrawn'].map((id) => reads('investor', `loans/${id}`)),
+  );
+  expect(seen).toEqual([true, true, false]);
+  expect(await reads('borrower', 'loans/open')).toBe(false);
+});
+
+test('an offer that has ended is seen by its seller alone', async () => {
+  await rules.store({ 'marketOffers/sold': { sellerId: 'owner', status: 'sold' } });
+  expect([await reads('owner', 'marketOffers/sold'), await reads('investor', 'marketOffers/sold')]).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('signing out everywhere ends older sign-ins at once', async () => {
+  await rules.store({ 'users/borrower': { role: 'borrower', sessionEpoch: 1 }, 'profiles/borrower': {} });
+  expect([
+    await reads('borrower', 'profiles/borrower', 0),
+    await reads('borrower', 'profiles/borrower', 1),
+  ]).toEqual([false, true]);
+});

@@ -1,0 +1,121 @@
+import { STAFF_ROLES } from '@lepta/domain';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  setDoc,
+  updateDoc,
+  type Firestore,
+} from 'firebase/firestore';
+import { expect, test } from 'vitest';
+import type { StoredName } from '../../apps/functions/src/store/collections';
+import { isAllowed, READERS, rulesEnvironment, type Reader } from './environment';
+
+const rules = rulesEnvironment();
+
+interface Row {
+  id?: string;
+  data?: object;
+  /** Clients who may read the sample document. */
+  clients?: Reader[];
+  /** Staff who may read it, and list the whole collection. */
+  staff?: readonly Reader[];
+  /** Whether those clients may list it too. */
+  listed?: true;
+  public?: true;
+}
+
+const staff = STAFF_ROLES;
+const compliance: Reader[] = ['admin', 'compliance'];
+const treasury: Reader[] = ['admin', 'treasury'];
+const own = (data = {}, readers: readonly Reader[] = staff): Row => ({
+  data,
+  clients: ['owner'],
+  staff: readers,
+});
+const forInvestors = (data: object): Row => ({ data, clients: ['owner', 'investor'], staff });
+
+const COLLECTIONS: Record<StoredName, Row> = {
+  platform: { id: 'stats', public: true },
+  settings: { id: 'operator', public: true },
+
+  users: own({ role: 'investor', sessionEpoch: 0 }),
+  profiles: own(),
+  passports: own({}, compliance),
+  companies: own(),
+  qualifications: own({}, compliance),
+  consents: own({ userId: 'owner' }, compliance),
+  preferences: own({}, []),
+  notifications: own({ userId: 'owner' }, []),
+  wallets: own(),
+  summaries: own(),
+  transactions: own({ userId: 'owner' }),
+  positions: own({ investorId: 'owner' }),
+  reservations: own({ investorId: 'owner' }),
+  autoInvestSettings: own({ enabled: true }),
+
+  loans: own({ borrowerId: 'owner', status: 'review', publishedAt: null }),
+  loanFiles: own({ borrowerId: 'owner' }),
+  loanAccounts: own(),
+  collectionNotes: own({ loanId: 'held' }),
+  repayments: { ...forInvestors({ borrowerId: 'someone' }), listed: true },
+  marketOffers: forInvestors({ sellerId: 'owner', status: 'open' }),
+
+  staff: { id: 'revoked', data: { roles: [] }, clients: ['revoked'], staff: ['admin'] },
+  auditTrail: { staff: compliance },
+  jobs: { staff },
+  jobQueues: { staff },
+  houseAccounts: { staff },
+  references: { staff },
+  reconciliations: { staff },
+  payouts: { staff: ['admin', 'credit', 'treasury'] },
+  bankPayments: { staff: ['admin', 'credit', 'treasury'] },
+  payoutBatches: { staff: treasury },
+  statementImports: { staff: treasury },
+  paymentApprovals: { staff: treasury },
+  bankDetailsApprovals: { staff: treasury },
+
+  innClaims: {},
+  holders: {},
+  statementParts: {},
+  identifiers: {},
+  signInCodes: {},
+  requests: {},
+  rateCounters: {},
+  sweepMarks: {},
+};
+
+async function whoMay(operation: (firestore: Firestore) => Promise<unknown>) {
+  const allowed = await Promise.all(READERS.map((reader) => isAllowed(operation(rules.as(reader)))));
+  return READERS.filter((_, index) => allowed[index]);
+}
+
+test.each(Object.entries(COLLECTIONS))(
+  '%s: who may read, list, create, update and delete',
+  async (name, row) => {
+    const { id = 'owner', data = { userId: 'owner' }, clients = [], staff: readers = [] } = row;
+    await rules.store({
+      'holders/owner_held': { loanId: 'held' },
+      'loans/owner': COLLECTIONS.loans.data,
+      [`${name}/${id}`]: data,
+    });
+
+    expect({
+      read: await whoMay((db) => getDocFromServer(doc(db, name, id))),
+      list: await whoMay((db) => getDocsFromServer(collection(db, name))),
+      create: await whoMay((db) => setDoc(doc(db, name, 'fresh'), data)),
+      createOwn: await whoMay((db) => setDoc(doc(db, name, 'investor'), { ...data, userId: 'investor' })),
+      update: await whoMay((db) => updateDoc(doc(db, name, id), { available: 1 })),
+      delete: await whoMay((db) => deleteDoc(doc(db, name, id))),
+    }).toEqual({
+      read: row.public ? READERS : [...clients, ...readers],
+      list: row.listed ? [...clients, ...readers] : readers,
+      create: [],
+      createOwn: [],
+      update: [],
+      delete: [],
+    });
+  },
+);
