@@ -1,0 +1,29 @@
+import type { AuthRefusal } from '@lepta/domain';
+import type { RefusalWording } from './wording';
+
+export const authRefusals: RefusalWording<AuthRefusal> = {
+  'wrong-code': ({ attemptsLeft }) => ({
+    ru: `Неверный код. Осталось попыток: ${attemptsLeft}.`,
+    en: `Wrong code. Attempts left: ${attemptsLeft}.`,
+  }),
+  'code-expired': {
+    ru: 'Срок действия кода истёк. Запросите новый.',
+    en: 'The code has expired. Request a new one.',
+  },
+  'too-many-attempts': {
+    ru: 'Слишком много попыток. Запросите новый код.',
+    en: 'Too many attempts. Request a new code.',
+  },
+  'resend-too-soon': ({ retryInSeconds }) => ({
+    ru: `Новый код можно запросить через ${retryInSeconds} с.`,
+    en: `You can request a new code in ${retryInSeconds} s.`,
+  }),
+  'too-many-codes': {
+    ru: 'Запрошено слишком много кодов. Попробуйте позже.',
+    en: 'Too many codes were requested. Try again later.',
+  },
+  'delivery-failed': {
+    ru: 'Не удалось отправить код. Попробуйте ещё раз.',
+    en: 'The code could not be sent. Try again.',
+  },
+};

@@ -1,0 +1,55 @@
+import { Refused, type Refusal } from '@lepta/domain';
+import { formats } from '../../format/formats';
+import { useLanguage } from '../i18n';
+import { accountRefusals } from './account';
+import { authRefusals } from './auth';
+import { autoInvestRefusals } from './autoInvest';
+import { bankRefusals } from './bank';
+import { commonRefusals } from './common';
+import { identityRefusals } from './identity';
+import { investingRefusals } from './investing';
+import { loansRefusals } from './loans';
+import { marketRefusals } from './market';
+import { papersRefusals } from './papers';
+import { servicingRefusals } from './servicing';
+import { staffRefusals } from './staff';
+import { statsRefusals } from './stats';
+import { walletRefusals } from './wallet';
+import { networkFailures, type NetworkFailure } from './network';
+import type { RefusalWording, Wording } from './wording';
+
+export type Failure = Refusal | NetworkFailure;
+
+const wordings: RefusalWording<Failure> = {
+  ...networkFailures,
+  ...commonRefusals,
+  ...authRefusals,
+  ...accountRefusals,
+  ...autoInvestRefusals,
+  ...bankRefusals,
+  ...identityRefusals,
+  ...investingRefusals,
+  ...loansRefusals,
+  ...marketRefusals,
+  ...papersRefusals,
+  ...servicingRefusals,
+  ...staffRefusals,
+  ...statsRefusals,
+  ...walletRefusals,
+};
+
+function reasonOf(cause: Failure | Error): Failure {
+  if (cause instanceof Refused) return cause.refusal;
+  return cause instanceof Error ? { reason: 'unreachable' } : cause;
+}
+
+/** Words a refusal or a thrown error. An error that is no refusal reads as an invitation to retry. */
+export function useFailureText(): (cause: Failure | Error) => string {
+  const language = useLanguage();
+  return (cause) => {
+    const failure = reasonOf(cause);
+    // A newer server may give a reason that this build has no words for.
+    const wording = (wordings[failure.reason] ?? wordings.forbidden) as Wording<Failure>;
+    return (typeof wording === 'function' ? wording(failure, formats[language]) : wording)[language];
+  };
+}

@@ -1,0 +1,4 @@
+import type { InvestingRefusal } from '@lepta/domain';
+import type { RefusalWording } from './wording';
+
+export const investingRefusals: RefusalWording<InvestingRefusal> = {};

@@ -1,0 +1,4 @@
+import type { LoansRefusal } from '@lepta/domain';
+import type { RefusalWording } from './wording';
+
+export const loansRefusals: RefusalWording<LoansRefusal> = {};

@@ -1,0 +1,4 @@
+import type { StaffRefusal } from '@lepta/domain';
+import type { RefusalWording } from './wording';
+
+export const staffRefusals: RefusalWording<StaffRefusal> = {};

@@ -1,0 +1,11 @@
+import type { Language } from '@lepta/domain';
+import type { Format } from '../../format/formats';
+
+type Sentence = Record<Language, string>;
+
+export type Wording<Refusal> = Sentence | ((refusal: Refusal, format: Format) => Sentence);
+
+/** A sentence for each reason of a subject, so that a reason without one fails the type check. */
+export type RefusalWording<Refusal extends { reason: string }> = {
+  [Reason in Refusal['reason']]: Wording<Refusal & { reason: Reason }>;
+};
