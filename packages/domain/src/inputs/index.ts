@@ -1,1 +1,8 @@
+export * from './bank';
+export * from './controlDigits';
+export * from './date';
 export * from './identifier';
+export * from './numbers';
+export * from './problems';
+export { companyInnInput, kppInput, ogrnInput, passportInput, personInnInput } from './registry';
+export { blankAsNull, foldText, fullNameInput, optionalTextInput, textInput, type Input } from './text';

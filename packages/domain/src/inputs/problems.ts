@@ -1,0 +1,45 @@
+/** Why a typed value was refused. It travels as a zod message, and the apps word it. */
+export const PROBLEMS = [
+  'required',
+  'invalid',
+  'too-long',
+  'phone',
+  'email',
+  'identifier',
+  'not-a-number',
+  'ambiguous-number',
+  'too-many-decimals',
+  'not-whole',
+  'not-positive',
+  'negative',
+  'too-large',
+  'out-of-range',
+  'amount-out-of-range',
+  'date',
+  'future-date',
+  'under-age',
+  'full-name',
+  'digits',
+  'passport',
+  'inn',
+  'ogrn',
+  'kpp',
+  'bik',
+  'card-number',
+  'not-rubles',
+  'account',
+  'corr-account',
+  'consent',
+] as const;
+
+export type Problem = (typeof PROBLEMS)[number];
+
+/** A problem with the figures that its wording needs: `out-of-range:3:36`. */
+export const problem = (key: Problem, ...figures: number[]): string => [key, ...figures].join(':');
+
+/** The reverse of `problem`. A message that is none of ours reads as `invalid`. */
+export function readProblem(message: string): { key: Problem; figures: number[] } {
+  const [name, ...figures] = message.split(':');
+  const key = PROBLEMS.find((known) => known === name);
+  return key ? { key, figures: figures.map(Number) } : { key: 'invalid', figures: [] };
+}

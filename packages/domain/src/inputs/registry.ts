@@ -1,0 +1,31 @@
+import type { z } from 'zod';
+import { innControlDigit, ogrnControlDigit } from './controlDigits';
+import { problem, type Problem } from './problems';
+import { textInput } from './text';
+
+/** An official number without the spaces, dots, dashes and `№` that people write it with. */
+export const bareNumber = textInput(60).overwrite((text) => text.replace(/[ .№\u2010-\u2015\u2212-]/g, ''));
+
+/** Exactly so many digits, not all of them zeros. */
+export const digitsInput = (length: number, wrong: Problem, base = bareNumber): z.ZodString =>
+  base.regex(new RegExp(`^\\d{${length}}$`), problem('digits', length)).regex(/[1-9]/, problem(wrong));
+
+const innHoldsAt = (inn: string, place: number): boolean =>
+  inn[place] === innControlDigit(inn.slice(0, place));
+
+/** Series and number together: `45 00 000123` to `4500000123`. */
+export const passportInput = digitsInput(10, 'passport');
+
+export const personInnInput = digitsInput(12, 'inn').refine(
+  (inn) => innHoldsAt(inn, 10) && innHoldsAt(inn, 11),
+  problem('inn'),
+);
+
+export const companyInnInput = digitsInput(10, 'inn').refine((inn) => innHoldsAt(inn, 9), problem('inn'));
+
+export const ogrnInput = digitsInput(13, 'ogrn').refine(
+  (ogrn) => !ogrn.startsWith('0') && ogrn.endsWith(ogrnControlDigit(ogrn.slice(0, 12))),
+  problem('ogrn'),
+);
+
+export const kppInput = bareNumber.toUpperCase().regex(/^\d{4}[\dA-Z]{2}\d{3}$/, problem('kpp'));

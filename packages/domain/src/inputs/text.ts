@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { problem, type Problem } from './problems';
+
+/** A schema from what a person typed to the stored value. */
+export type Input<Value> = z.ZodType<Value, string>;
+
+/** One line: invisible marks are dropped, and each run of spaces, breaks and control characters is one space. */
+export const foldText = (text: string): string =>
+  text
+    .normalize()
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+/** Text that may be left empty. */
+export const optionalTextInput = (max: number): z.ZodString =>
+  z.string(problem('required')).overwrite(foldText).max(max, problem('too-long', max));
+
+export const textInput = (max: number): z.ZodString => optionalTextInput(max).min(1, problem('required'));
+
+/** Short text that `read` turns into its stored form, or refuses with null. */
+export const readInput = (read: (text: string) => string | null, unreadable: Problem): Input<string> =>
+  textInput(254)
+    .transform(read)
+    .pipe(z.string(problem(unreadable)));
+
+/** The same input, where leaving it blank gives null. */
+export const blankAsNull = <Value>(input: Input<Value>): z.ZodType<Value | null, string | null | undefined> =>
+  z
+    .string()
+    .nullish()
+    .transform((text) => (text?.trim() ? text : null))
+    .pipe(input.nullable());
+
+const NAME_WORD = String.raw`\p{L}[\p{L}'’.\u2010-\u2015-]*`;
+
+/** At least a family name and a given name, in any alphabet. */
+export const fullNameInput = textInput(160).regex(
+  new RegExp(`^${NAME_WORD}( ${NAME_WORD})+$`, 'u'),
+  problem('full-name'),
+);
