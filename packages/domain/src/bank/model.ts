@@ -1,4 +1,5 @@
 import type { Day, Instant } from '../calendar';
+import type { Account } from '../ledger';
 import type { Kopecks } from '../money';
 import type { Approval } from '../staff/model';
 
@@ -21,47 +22,180 @@ export interface PaymentReference {
   targetId: string;
 }
 
-/** Money on its way out to someone's bank account. It is in flight while queued or batched. */
+export const PAYOUT_STATUSES = ['queued', 'batched', 'settled', 'failed'] as const;
+
+/** Money on its way out to someone's bank account. */
 export interface Payout {
   id: string;
   kind: 'withdrawal' | 'loan' | 'excess' | 'return';
   amount: Kopecks;
   payee: Payee;
+  /** Stands in the payment order's purpose, so that the statement's line finds its payout. */
+  reference: string;
   userId: string | null;
   loanId: string | null;
-  status: 'queued' | 'batched' | 'settled' | 'failed';
+  /** The incoming payment that a `return` sends back. */
+  returnedPaymentId: string | null;
+  /** The pending row that moved the money into flight. A loan's payout has none. */
+  rowId: string | null;
+  /** The client changed the account shortly before asking. */
+  accountIsNew: boolean;
+  status: (typeof PAYOUT_STATUSES)[number];
+  batchId: string | null;
+  orderNumber: number | null;
+  settledOn: Day | null;
+  failure: string | null;
   createdAt: Instant;
 }
 
-export interface PayoutBatch {
+export const isInFlight = ({ status }: Pick<Payout, 'status'>): boolean =>
+  status === 'queued' || status === 'batched';
+
+export interface PayoutBatch extends Approval {
+  number: number;
+  /** Payment orders are numbered on from one batch to the next. */
+  lastOrderNumber: number;
+  count: number;
+  total: Kopecks;
+  exportedAt: Instant | null;
+}
+
+export const PAYMENT_TARGETS = ['investor', 'loan', 'operator'] as const;
+
+/** Whose money an incoming payment is: a wallet's by uid, a loan's by id, or the operator's own. */
+export interface PaymentTarget {
+  kind: (typeof PAYMENT_TARGETS)[number];
   id: string;
-  createdAt: Instant;
+  name: string;
+}
+
+export type UnmatchedCause =
+  | 'no-reference'
+  | 'several-references'
+  | 'not-the-owner'
+  | 'account-closed'
+  | 'loan-not-payable'
+  | 'returned-payout'
+  | 'entered-for-another'
+  | 'reversed'
+  | 'return-failed';
+
+export const PAYMENT_STATUSES = [
+  'unmatched',
+  'credited',
+  'returned',
+  'reversed',
+  'settled',
+  'charged',
+] as const;
+
+/** Money in or out, as the bank records it. What the bank left out of `counterparty` is empty. */
+export interface BankLine {
+  direction: 'in' | 'out';
+  date: Day;
+  number: string;
+  amount: Kopecks;
+  counterparty: Payee;
+  purpose: string;
 }
 
 /** One line of the operator's bank account, entered by hand or read from a statement. */
-export interface BankPayment {
+export interface BankPayment extends BankLine {
   id: string;
-  date: Day;
-  amount: Kopecks;
-}
-
-export interface PaymentApproval extends Approval {
-  amount: Kopecks;
-}
-
-export interface StatementImport {
-  id: string;
+  /** Digests of the details that staff would type for it. */
+  entryKeys: string[];
+  /** The statement's line that shows it. Null while it stands on a hand entry alone. */
+  lineId: string | null;
+  status: (typeof PAYMENT_STATUSES)[number];
+  /** Who was credited or, while it is unmatched, whose it seems to be. */
+  target: PaymentTarget | null;
+  cause: UnmatchedCause | null;
+  /** The reason that staff gave for a reversal, or the bank for a failed return. */
+  note: string | null;
+  payoutId: string | null;
+  /** The last row that moved it. */
+  rowId: string | null;
   createdAt: Instant;
 }
 
-/** A run of an uploaded statement's payments. */
+/** A hand-entered payment that waits for a second member of staff. */
+export interface PaymentApproval extends Approval {
+  date: Day;
+  number: string;
+  payerAccount: string;
+  amount: Kopecks;
+  target: PaymentTarget;
+}
+
+export const LINE_OUTCOMES = ['deposit', 'repayment', 'unmatched', 'payout', 'charge', 'known'] as const;
+export type LineOutcome = (typeof LINE_OUTCOMES)[number];
+
+export type OutcomeTotals = Partial<Record<LineOutcome, { count: number; amount: Kopecks }>>;
+
+export interface PreviewLine extends BankLine {
+  id: string;
+  outcome: LineOutcome;
+  cause: UnmatchedCause | null;
+}
+
+export type StatementWarning = 'no-end-marker' | 'gap';
+
+export interface StatementImport {
+  id: string;
+  fileName: string;
+  from: Day;
+  to: Day;
+  opening: Kopecks;
+  closing: Kopecks;
+  warnings: StatementWarning[];
+  status: 'preview' | 'importing' | 'done';
+  count: number;
+  imported: number;
+  /** What the preview foresaw, and what the import has done. */
+  expected: OutcomeTotals;
+  outcomes: OutcomeTotals;
+  /** The first lines of each outcome. */
+  sample: PreviewLine[];
+  uploadedByName: string;
+  createdAt: Instant;
+}
+
+/** A statement's payment under an id that is the same in every file that shows it. */
+export interface StatementLine extends BankLine {
+  id: string;
+  entryKeys: string[];
+  references: string[];
+}
+
+/** A run of an uploaded statement's payments. It is deleted in the commit that imports it. */
 export interface StatementPart {
   id: string;
   importId: string;
+  lines: StatementLine[];
 }
+
+export const CLAIMS = [
+  'wallets',
+  'reservations',
+  'loanAccounts',
+  'payouts',
+  'unmatched',
+  'operator',
+] as const;
 
 export interface Reconciliation {
   id: string;
+  /** The bank's balance at the end of `date`. */
+  date: Day;
+  bankBalance: Kopecks;
+  /** Money in, less money out, recorded under later dates. */
+  movedSince: Kopecks;
+  /** Whose the money in the bank is. */
+  claims: Record<(typeof CLAIMS)[number], Kopecks>;
+  /** Positive when the bank holds more than the claims. */
+  difference: Kopecks;
+  /** Null for the daily run. */
+  requestedByName: string | null;
   createdAt: Instant;
 }
 

@@ -1,0 +1,58 @@
+import type { Kopecks } from '../money';
+import type { Operator } from '../staff/model';
+import type { Payee } from './model';
+
+/** What a client gives their bank in order to pay the operator. */
+export interface Transfer extends Payee {
+  kpp: string;
+  reference: string;
+  purpose: string;
+  amount: Kopecks | null;
+}
+
+/** Banks take a purpose in Russian, whatever the client's language. */
+const PURPOSES = { investor: 'Пополнение счёта инвестора', loan: 'Платёж по договору займа' };
+
+/** The reference comes first, since banks cut a long purpose short. */
+export const paymentPurpose = (reference: string, what: string): string =>
+  `${reference} ${what}. НДС не облагается`;
+
+/** Null until the operator has a bank account. */
+export const transferTo = (
+  { bank, legalName, inn, kpp }: Operator,
+  kind: keyof typeof PURPOSES,
+  reference: string,
+  amount: Kopecks | null = null,
+): Transfer | null =>
+  bank && {
+    ...bank,
+    name: legalName,
+    inn,
+    kpp,
+    reference,
+    purpose: paymentPurpose(reference, PURPOSES[kind]),
+    amount,
+  };
+
+/** The format has no escaping, so the separator and line breaks become spaces. */
+const qrText = (text: string, longest: number): string =>
+  Array.from(text.replace(/[|\s\p{Cc}]+/gu, ' ').trim())
+    .slice(0, longest)
+    .join('');
+
+/** The text of a payment QR by GOST R 56042, in UTF-8. */
+export function paymentQr(transfer: Transfer): string {
+  const fields = {
+    Name: qrText(transfer.name, 160),
+    PersonalAcc: transfer.account,
+    BankName: qrText(transfer.bankName, 45),
+    BIC: transfer.bik,
+    CorrespAcc: transfer.corrAccount,
+    PayeeINN: transfer.inn,
+    KPP: transfer.kpp,
+    Sum: transfer.amount,
+    Purpose: qrText(transfer.purpose, 160),
+  };
+  const filled = Object.entries(fields).flatMap(([key, value]) => (value ? `${key}=${value}` : []));
+  return ['ST00012', ...filled].join('|');
+}
