@@ -1,7 +1,11 @@
 import type { autoInvestCommands, AutoInvestTask } from '@lepta/domain';
 import type { Subject } from '../subject';
+import { listProspects, placeAutoInvest } from './commands';
+import { runAutoInvest } from './run';
+import { reinvestDaily } from './triggers';
 
 export const autoInvest = (): Subject<typeof autoInvestCommands, AutoInvestTask> => ({
-  handlers: {},
-  jobs: {},
+  handlers: { placeAutoInvest, listProspects },
+  jobs: { 'auto-invest': runAutoInvest },
+  sweeps: { reinvestDaily },
 });

@@ -1,3 +1,36 @@
+import { z } from 'zod';
+import { answers, confirmed, direct, noInput } from '../commands/define';
+import type { Prospect } from '../investing/investment';
+import { RATINGS } from '../loans/model';
+import { MAX_AMOUNT, percent } from '../money';
+import type { Strategy } from './model';
+import { STRATEGY_BOUNDS } from './strategy';
+
 export type AutoInvestRefusal = never;
 
-export const autoInvestCommands = {};
+/** The preview covers this many open loans, those that close first. */
+export const MAX_PROSPECTS = 100;
+
+const { amountPerLoan, minRate, maxMacroShare, maxTermMonths } = STRATEGY_BOUNDS;
+
+export const autoInvestCommands = {
+  placeAutoInvest: confirmed(
+    'investor',
+    z.object({
+      enabled: z.boolean().default(true),
+      amountPerLoan: z.int().min(amountPerLoan.min).max(amountPerLoan.max),
+      minRate: percent(minRate.min, minRate.max),
+      ratings: z
+        .array(z.enum(RATINGS))
+        .min(1)
+        .max(RATINGS.length)
+        .transform((chosen) => RATINGS.filter((rating) => chosen.includes(rating))),
+      maxMacroShare: percent(maxMacroShare.min, maxMacroShare.max),
+      maxTermMonths: z.int().min(maxTermMonths.min).max(maxTermMonths.max),
+      reserve: z.int().min(0).max(MAX_AMOUNT),
+    }),
+    answers<null, Strategy>(),
+  ),
+  /** The open loans as they stand for the caller, in the order in which auto-invest takes them. */
+  listProspects: direct('investor', noInput, answers<Prospect[]>()),
+};

@@ -1,2 +1,5 @@
 export * from './contract';
+export * from './decide';
 export * from './model';
+export * from './plan';
+export * from './strategy';

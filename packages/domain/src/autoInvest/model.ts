@@ -1,11 +1,8 @@
 import type { Rating } from '../loans/model';
 import type { Kopecks, Percent } from '../money';
 
-/** By uid. Its owner may write `enabled: false`, and nothing else. */
-export interface AutoInvestSettings {
-  id: string;
-  userId: string;
-  enabled: boolean;
+/** What auto-invest buys, and within which bounds. */
+export interface Strategy {
   amountPerLoan: Kopecks;
   minRate: Percent;
   ratings: Rating[];
@@ -14,4 +11,16 @@ export interface AutoInvestSettings {
   reserve: Kopecks;
 }
 
-export type AutoInvestTask = never;
+/** By uid. Its owner may write `enabled: false`, and nothing else. */
+export interface AutoInvestSettings extends Strategy {
+  id: string;
+  userId: string;
+  enabled: boolean;
+}
+
+/** Offers loans to investors. Null stands for every open loan, or for everyone who has auto-invest on. */
+export interface AutoInvestTask {
+  kind: 'auto-invest';
+  loanId: string | null;
+  investorIds: string[] | null;
+}

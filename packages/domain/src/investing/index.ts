@@ -1,2 +1,4 @@
 export * from './contract';
+export * from './investment';
+export * from './limits';
 export * from './model';

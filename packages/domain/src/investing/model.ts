@@ -22,4 +22,4 @@ export interface Reservation {
 
 export const reservationId = (loanId: string, investorId: string): string => `${investorId}_${loanId}`;
 
-export type InvestingTask = never;
+export type InvestingTask = { kind: 'announce-funding'; loanId: string } | { kind: 'refund'; loanId: string };

@@ -1,0 +1,32 @@
+import { decideAutoPurchase, isPublished, isRaising, type Buyer } from '@lepta/domain';
+import { standingRefusal } from '../commands/authorise';
+import { investmentKeys, type Order } from '../investing/allocation';
+import { prospectOf } from '../investing/prospects';
+import { reserve } from '../investing/reservations';
+
+/** The investor as the order left them, unless it had no need to look. */
+export type AutoOutcome = Buyer | 'loan-closed' | 'not-investing';
+
+export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome> => ({
+  reads: [['autoInvestSettings', investorId], ['users', investorId], ...investmentKeys(loanId, investorId)],
+  async place(work) {
+    const loan = await work.need('loans', loanId);
+    if (!isPublished(loan) || !isRaising(loan, work.now)) return 'loan-closed';
+    const settings = await work.get('autoInvestSettings', investorId);
+    const user = await work.need('users', investorId);
+    if (!settings?.enabled || standingRefusal(user)) return 'not-investing';
+
+    const buyer = async (): Promise<Buyer> => ({
+      investorType: user.investorType,
+      wallet: await work.need('wallets', investorId),
+    });
+    const prospect = await prospectOf(work, loan, investorId);
+    const { amount, skip } = decideAutoPurchase(settings, await buyer(), prospect, work.now);
+    if (!skip) {
+      // Switching off must stop even a purchase that has been decided but not committed.
+      work.guard('autoInvestSettings', investorId);
+      await reserve(work, prospect, { investorId, amount, source: 'auto' });
+    }
+    return buyer();
+  },
+});

@@ -1,0 +1,41 @@
+import type { AutoInvestSettings, AutoInvestTask } from '@lepta/domain';
+import { enqueue } from '../jobs/handler';
+import type { Work } from '../store/work';
+import type { Sweep } from '../subject';
+
+/** One queue for the whole platform, since every run contends for the same wallets. */
+const QUEUE = 'auto-invest';
+
+async function queueRun(work: Work, scope: Partial<AutoInvestTask>): Promise<void> {
+  await enqueue(work, QUEUE, { kind: 'auto-invest', loanId: null, investorIds: null, ...scope });
+}
+
+export async function enabledAmong(
+  work: Work,
+  investorIds: readonly string[],
+): Promise<AutoInvestSettings[]> {
+  await work.load(investorIds.map((id) => ['autoInvestSettings', id]));
+  return [...new Set(investorIds)]
+    .flatMap((id) => work.peek('autoInvestSettings', id) ?? [])
+    .filter(({ enabled }) => enabled);
+}
+
+/** Drafts a run that offers a newly published loan to everyone. */
+export const autoInvestInLoan = (work: Work, loanId: string): Promise<void> => queueRun(work, { loanId });
+
+/** Drafts a run over the open loans for those of these investors who have auto-invest on. */
+export async function autoInvestFor(work: Work, investorIds: readonly string[]): Promise<void> {
+  const enabled = await enabledAmong(work, investorIds);
+  if (enabled.length > 0) await queueRun(work, { investorIds: enabled.map(({ id }) => id) });
+}
+
+/** Puts repaid and refunded money back to work. It runs after the night's installments have been paid out. */
+export const reinvestDaily: Sweep = {
+  schedule: '0 9 * * *',
+  run: ({ store, today }) =>
+    store.guarded(async (work) => {
+      if ((await work.get('sweepMarks', QUEUE))?.round === today) return;
+      work.set('sweepMarks', { id: QUEUE, round: today, cursor: null, finished: true });
+      await queueRun(work, {});
+    }),
+};

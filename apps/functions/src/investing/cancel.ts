@@ -1,0 +1,49 @@
+import { isRaising, loanQueue, type Loan } from '@lepta/domain';
+import pMap from 'p-map';
+import { enqueue } from '../jobs/handler';
+import { notify } from '../messaging/notify';
+import type { Work } from '../store/work';
+import type { Sweep } from '../subject';
+import { overHeldReservations } from './heldReservations';
+import { release } from './reservations';
+
+/** Cancels a loan that has not been issued, which `work` must have read. A job refunds its investors. */
+export async function cancelLoan(
+  work: Work,
+  loan: Loan,
+  because: NonNullable<Loan['cancelledBecause']>,
+): Promise<void> {
+  const { id: loanId, borrowerId, companyName } = loan;
+  work.update('loans', loanId, { status: 'cancelled', cancelledBecause: because });
+  if (because !== 'withdrawn') notify(work, borrowerId, { kind: 'loan-cancelled', loanId, companyName });
+  if (loan.raised > 0)
+    await enqueue(work, loanQueue(loanId), { kind: 'refund', loanId }, loan.investorsCount);
+}
+
+export const refund = overHeldReservations((work, held) => {
+  for (const reservation of held) {
+    const { investorId, loanId, companyName } = reservation;
+    release(work, reservation, 'refunded');
+    notify(work, investorId, { kind: 'loan-cancelled', loanId, companyName });
+  }
+});
+
+export const cancelUnfundedLoans: Sweep = {
+  schedule: '*/5 * * * *',
+  async run({ store, services, now }) {
+    const due = store
+      .collection('loans')
+      .where('status', '==', 'fundraising')
+      .where('fundraisingEndsAt', '<=', now);
+    await pMap(
+      store.scan(due.orderBy('fundraisingEndsAt')),
+      ({ id }) =>
+        store.guarded(async (work) => {
+          const loan = await work.need('loans', id);
+          if (loan.status === 'fundraising' && !isRaising(loan, now))
+            await cancelLoan(work, loan, 'deadline');
+        }),
+      { concurrency: services.tuning.concurrency, stopOnError: false },
+    );
+  },
+};

@@ -1,0 +1,82 @@
+import {
+  availableOf,
+  leftToRaise,
+  reservationId,
+  reservedOf,
+  yearOf,
+  type Kopecks,
+  type Prospect,
+  type Reservation,
+  type ResultOf,
+} from '@lepta/domain';
+import { post } from '../ledger/post';
+import type { Work } from '../store/work';
+import { markFunded } from './funding';
+
+interface Investment {
+  investorId: string;
+  amount: Kopecks;
+  source: Reservation['source'];
+}
+
+/** Drafts an investment that has passed the rules: a new reservation, or a top-up of the one held. */
+export async function reserve(
+  work: Work,
+  { loan, reservation }: Prospect,
+  { investorId, amount, source }: Investment,
+): Promise<ResultOf<'invest'>> {
+  const { id: loanId, companyName, rating, macroRating, rate, termMonths } = loan;
+  const held = reservation?.status === 'held' ? reservation : null;
+  const year = yearOf(work.today);
+  const reserved = (held?.amount ?? 0) + amount;
+  work.set('reservations', {
+    id: reservationId(loanId, investorId),
+    investorId,
+    loanId,
+    companyName,
+    rating,
+    macroRating,
+    rate,
+    termMonths,
+    source,
+    status: 'held',
+    createdAt: work.now,
+    ...held,
+    amount: reserved,
+    chargedByYear: { ...held?.chargedByYear, [year]: (held?.chargedByYear[year] ?? 0) + amount },
+  });
+  post(work, {
+    type: 'invest',
+    amount,
+    from: availableOf(investorId),
+    to: reservedOf(investorId),
+    loanId,
+    companyName,
+  });
+  work.add('wallets', investorId, {
+    reservedByMacro: { [macroRating]: amount },
+    investedByYear: { [year]: amount },
+  });
+  work.add('loans', loanId, { raised: amount, investorsCount: held ? 0 : 1 });
+
+  const funded = amount === leftToRaise(loan);
+  if (funded) await markFunded(work, loanId);
+  return { reserved, funded };
+}
+
+/** Gives a held reservation's money back, and restores the limit of each year that it was charged to. */
+export function release(work: Work, reservation: Reservation, status: 'cancelled' | 'refunded'): void {
+  const { id, investorId, loanId, companyName, macroRating, amount, chargedByYear } = reservation;
+  work.update('reservations', id, { status });
+  post(work, {
+    type: 'refund',
+    amount,
+    from: reservedOf(investorId),
+    to: availableOf(investorId),
+    loanId,
+    companyName,
+  });
+  work.add('wallets', investorId, { reservedByMacro: { [macroRating]: -amount } });
+  for (const [year, charged] of Object.entries(chargedByYear))
+    work.add('wallets', investorId, { investedByYear: { [year]: -charged } });
+}

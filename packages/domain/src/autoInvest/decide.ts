@@ -1,0 +1,93 @@
+import type { Day, Instant } from '../calendar';
+import {
+  checkInvestment,
+  trimToRemainder,
+  type InvestmentRefusal,
+  type Prospect,
+} from '../investing/investment';
+import { checkPurchase, perLoanMaximum, type Buyer } from '../investing/limits';
+import { MACRO_RATINGS, type MacroRating, type PublishedLoan } from '../loans/model';
+import { basisPoints, sum, type Kopecks, type Percent } from '../money';
+import type { Wallet } from '../wallet/model';
+import type { Strategy } from './model';
+import { allowedMacros } from './strategy';
+
+/** Holdings of fewer tickets than this are too coarse for the cap to hold exactly. */
+const STARTING_TICKETS = 10;
+
+/** Why auto-invest passes a loan over. */
+export type Skip =
+  | InvestmentRefusal
+  | { reason: 'already-reserved' | 'cancelled-by-investor' }
+  | { reason: 'rating-filter' | 'rate-filter' | 'term-filter' }
+  | { reason: 'reserve'; reserve: Kopecks }
+  | { reason: 'macro-cap'; macro: MacroRating; cap: Percent };
+
+export type Verdict = { amount: Kopecks; skip: null } | { amount: 0; skip: Skip };
+
+/** Reservations count with positions, or one busy day would pass the cap. */
+export const holdingsIn = (wallet: Wallet, macros: readonly MacroRating[]): Kopecks =>
+  sum(macros.map((macro) => wallet.principalByMacro[macro] + wallet.reservedByMacro[macro]));
+
+export function checkFilters(strategy: Strategy, loan: PublishedLoan): Skip | null {
+  if (!strategy.ratings.includes(loan.rating)) return { reason: 'rating-filter' };
+  if (loan.rate < strategy.minRate) return { reason: 'rate-filter' };
+  return loan.termMonths > strategy.maxTermMonths ? { reason: 'term-filter' } : null;
+}
+
+const checkFirstTicket = ({ reservation }: Prospect): Skip | null =>
+  reservation && {
+    reason: reservation.status === 'cancelled' ? 'cancelled-by-investor' : 'already-reserved',
+  };
+
+const checkReserve = ({ reserve }: Strategy, wallet: Wallet, amount: Kopecks): Skip | null =>
+  wallet.available - amount < reserve ? { reason: 'reserve', reserve } : null;
+
+function checkCap(
+  { maxMacroShare: cap }: Strategy,
+  wallet: Wallet,
+  macro: MacroRating,
+  amount: Kopecks,
+): Skip | null {
+  const total = holdingsIn(wallet, MACRO_RATINGS);
+  // Any first purchase is 100% of a portfolio, so a small one is tested on the share before the purchase.
+  const counted = total < STARTING_TICKETS * amount ? 0 : amount;
+  const part = BigInt(holdingsIn(wallet, [macro]) + counted);
+  return part * 10_000n > BigInt(total + counted) * BigInt(basisPoints(cap))
+    ? { reason: 'macro-cap', macro, cap }
+    : null;
+}
+
+const ticketOf = (strategy: Strategy, wallet: Wallet): Kopecks =>
+  Math.min(strategy.amountPerLoan, perLoanMaximum(wallet));
+
+/** What auto-invest does with one loan. The server buys by it, and the app explains by it. */
+export function decideAutoPurchase(
+  strategy: Strategy,
+  buyer: Buyer,
+  prospect: Prospect,
+  now: Instant,
+): Verdict {
+  const { loan } = prospect;
+  const amount = trimToRemainder(loan, ticketOf(strategy, buyer.wallet));
+  const skip =
+    checkFirstTicket(prospect) ??
+    checkFilters(strategy, loan) ??
+    checkInvestment(buyer, prospect, amount, now) ??
+    checkReserve(strategy, buyer.wallet, amount) ??
+    checkCap(strategy, buyer.wallet, loan.macroRating, amount);
+  return skip ? { amount: 0, skip } : { amount, skip };
+}
+
+/** What keeps a whole ticket from being bought, whichever loan comes next. */
+export function autoInvestObstacle(strategy: Strategy, buyer: Buyer, today: Day): Skip | null {
+  const ticket = ticketOf(strategy, buyer.wallet);
+  const caps = allowedMacros(strategy.ratings).map((macro) =>
+    checkCap(strategy, buyer.wallet, macro, ticket),
+  );
+  return (
+    checkPurchase(buyer, { cost: ticket, principal: ticket, held: 0 }, today) ??
+    checkReserve(strategy, buyer.wallet, ticket) ??
+    (caps.includes(null) ? null : (caps[0] ?? null))
+  );
+}

@@ -1,0 +1,38 @@
+import { moscowDay, yearOf, type Instant } from '../calendar';
+import type { Prospect } from '../investing/investment';
+import type { Buyer } from '../investing/limits';
+import type { MacroRating } from '../loans/model';
+import type { Kopecks } from '../money';
+import type { Wallet } from '../wallet/model';
+import { decideAutoPurchase, type Verdict } from './decide';
+import type { Strategy } from './model';
+
+export interface AutoInvestPlan {
+  steps: (Prospect & Verdict)[];
+  /** The wallet after every purchase. */
+  wallet: Wallet;
+}
+
+const afterReserving = (wallet: Wallet, macro: MacroRating, year: number, amount: Kopecks): Wallet => ({
+  ...wallet,
+  available: wallet.available - amount,
+  reserved: wallet.reserved + amount,
+  reservedByMacro: { ...wallet.reservedByMacro, [macro]: wallet.reservedByMacro[macro] + amount },
+  investedByYear: { ...wallet.investedByYear, [year]: (wallet.investedByYear[year] ?? 0) + amount },
+});
+
+/** What one run over these loans would do, each decision seeing the purchases before it. */
+export function planAutoInvest(
+  strategy: Strategy,
+  buyer: Buyer,
+  prospects: readonly Prospect[],
+  now: Instant,
+): AutoInvestPlan {
+  let { wallet } = buyer;
+  const steps = prospects.map((prospect) => {
+    const verdict = decideAutoPurchase(strategy, { ...buyer, wallet }, prospect, now);
+    wallet = afterReserving(wallet, prospect.loan.macroRating, yearOf(moscowDay(now)), verdict.amount);
+    return { ...prospect, ...verdict };
+  });
+  return { steps, wallet };
+}

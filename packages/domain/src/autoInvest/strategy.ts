@@ -1,0 +1,32 @@
+import { MIN_INVESTMENT } from '../investing/limits';
+import { macroOf, RATINGS, type MacroRating, type Rating } from '../loans/model';
+import { rubles, type Percent } from '../money';
+import type { Strategy } from './model';
+
+export const STRATEGY_BOUNDS = {
+  amountPerLoan: { min: MIN_INVESTMENT, max: rubles(30_000_000) },
+  minRate: { min: 0, max: 99 },
+  maxMacroShare: { min: 1, max: 100 },
+  maxTermMonths: { min: 3, max: 36 },
+};
+
+export const PRESET_NAMES = ['careful', 'balanced', 'bold'] as const;
+export type PresetName = (typeof PRESET_NAMES)[number];
+
+/** A preset chooses the risk. The sums are left to the investor. */
+export const PRESETS: Record<PresetName, Omit<Strategy, 'amountPerLoan' | 'reserve'>> = {
+  careful: { ratings: RATINGS.slice(0, 4), minRate: 14, maxMacroShare: 70, maxTermMonths: 18 },
+  balanced: { ratings: RATINGS.slice(0, 7), minRate: 18, maxMacroShare: 50, maxTermMonths: 24 },
+  bold: { ratings: RATINGS.slice(3), minRate: 24, maxMacroShare: 45, maxTermMonths: 36 },
+};
+
+export const allowedMacros = (ratings: readonly Rating[]): MacroRating[] => [
+  ...new Set(ratings.map(macroOf)),
+];
+
+/** By the number of macro ratings allowed, from one. */
+const LOWEST_SAFE_CAPS: readonly Percent[] = [100, 55, 39, 31];
+
+/** Under this cap, every allowed macro rating can be full at once, and buying stalls. */
+export const lowestSafeCap = (ratings: readonly Rating[]): Percent =>
+  LOWEST_SAFE_CAPS[allowedMacros(ratings).length - 1] ?? 0;

@@ -1,0 +1,73 @@
+import { moscowDay, type Instant } from '../calendar';
+import type { Loan, PublishedLoan } from '../loans/model';
+import type { Kopecks } from '../money';
+import type { InvestingRefusal } from './contract';
+import {
+  checkPurchase,
+  MIN_INVESTMENT,
+  perLoanMaximum,
+  remainingYearlyLimit,
+  type Buyer,
+  type LimitRefusal,
+} from './limits';
+import type { Reservation } from './model';
+
+/** A loan as it stands for one investor. */
+export interface Prospect {
+  loan: PublishedLoan;
+  /** Whether the borrower is the investor's own company. */
+  own: boolean;
+  reservation: Reservation | null;
+}
+
+export type InvestmentRefusal = Exclude<InvestingRefusal, { reason: 'no-reservation' }> | LimitRefusal;
+
+/** Past its deadline a loan takes no money, whether or not the sweep has cancelled it. */
+export const isRaising = (loan: Loan, now: Instant): boolean =>
+  loan.status === 'fundraising' && now < (loan.fundraisingEndsAt ?? 0);
+
+export const leftToRaise = (loan: Loan): Kopecks => loan.amount - loan.raised;
+
+export const reservedAmount = (reservation: Reservation | null): Kopecks =>
+  reservation?.status === 'held' ? reservation.amount : 0;
+
+/** The most, up to `amount`, that fills the loan or leaves a remainder that somebody could invest. */
+export function trimToRemainder(loan: Loan, amount: Kopecks): Kopecks {
+  const left = leftToRaise(loan);
+  return amount >= left ? left : Math.min(amount, left - MIN_INVESTMENT);
+}
+
+/** The first rule that this investment breaks, if any. */
+export function checkInvestment(
+  buyer: Buyer,
+  { loan, own, reservation }: Prospect,
+  amount: Kopecks,
+  now: Instant,
+): InvestmentRefusal | null {
+  if (!isRaising(loan, now)) return { reason: 'loan-not-open' };
+  if (own) return { reason: 'own-loan' };
+  if (amount < MIN_INVESTMENT) return { reason: 'below-minimum', minimum: MIN_INVESTMENT };
+
+  const left = leftToRaise(loan);
+  if (amount > left) return { reason: 'exceeds-remainder', maximum: left };
+  const lower = trimToRemainder(loan, amount);
+  if (lower < amount)
+    return { reason: 'remainder-too-small', lower: lower < MIN_INVESTMENT ? null : lower, upper: left };
+
+  return checkPurchase(
+    buyer,
+    { cost: amount, principal: amount, held: reservedAmount(reservation) },
+    moscowDay(now),
+  );
+}
+
+/** The largest amount that passes every rule, or 0 if none does. */
+export function largestInvestment(buyer: Buyer, prospect: Prospect, now: Instant): Kopecks {
+  const withinLimits = Math.min(
+    remainingYearlyLimit(buyer, moscowDay(now)) ?? Infinity,
+    buyer.wallet.available,
+    perLoanMaximum(buyer.wallet) - reservedAmount(prospect.reservation),
+  );
+  const amount = trimToRemainder(prospect.loan, withinLimits);
+  return checkInvestment(buyer, prospect, amount, now) ? 0 : amount;
+}
