@@ -2,6 +2,6 @@ import type { accountCommands } from '@lepta/domain';
 import type { Subject } from '../subject';
 
 export const account = (): Subject<typeof accountCommands> => ({
-  handlers: {},
+  handlers: { ping: async () => null },
   jobs: {},
 });

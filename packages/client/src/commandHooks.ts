@@ -1,0 +1,46 @@
+import { commands, type CommandOfKind, type InputOf, type RequestOf, type ResultOf } from '@lepta/domain';
+import {
+  hashKey,
+  skipToken,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useState } from 'react';
+import { useClient } from './ClientProvider';
+
+/** Runs a command that takes no code. The same input keeps its request id until it succeeds, so a retry is safe. */
+export function useCommand<Name extends CommandOfKind<'direct' | 'once'>>(
+  name: Name,
+): UseMutationResult<ResultOf<Name>, Error, InputOf<Name>> {
+  const { call, newRequestId, queries } = useClient();
+  const [requestIds] = useState(() => new Map<string, string>());
+  return useMutation({
+    mutationFn: async (input) => {
+      const attempt = hashKey([name, input]);
+      const requestId = requestIds.get(attempt) ?? newRequestId();
+      requestIds.set(attempt, requestId);
+      const request = commands[name].kind === 'direct' ? input : { ...input, requestId };
+      const result = await call(name, request as RequestOf<Name>);
+      requestIds.delete(attempt);
+      return result as ResultOf<Name>;
+    },
+    onSuccess: () => {
+      void queries.invalidateQueries({ queryKey: ['count'] });
+      void queries.invalidateQueries({ queryKey: ['command'] });
+    },
+  });
+}
+
+/** The answer of a command that only reads. Null input means "not yet". */
+export function useCommandQuery<Name extends CommandOfKind<'direct'>>(
+  name: Name,
+  input: InputOf<Name> | null,
+): UseQueryResult<ResultOf<Name>> {
+  const { call } = useClient();
+  return useQuery({
+    queryKey: ['command', name, input],
+    queryFn: input ? async () => (await call(name, input as RequestOf<Name>)) as ResultOf<Name> : skipToken,
+  });
+}

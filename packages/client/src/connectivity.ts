@@ -1,0 +1,27 @@
+import { onlineManager } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand';
+
+export interface Connectivity {
+  hasNetwork: boolean;
+  /** Whether the last call to a function was answered. */
+  functionsAnswer: boolean;
+  /** Whether the last read of the database was. */
+  databaseAnswers: boolean;
+}
+
+export type Connection = 'online' | 'offline' | 'unreachable';
+
+export function connectionOf({ hasNetwork, functionsAnswer, databaseAnswers }: Connectivity): Connection {
+  if (!hasNetwork) return 'offline';
+  return functionsAnswer && databaseAnswers ? 'online' : 'unreachable';
+}
+
+export function createConnectivity(): StoreApi<Connectivity> {
+  const store = createStore<Connectivity>(() => ({
+    hasNetwork: onlineManager.isOnline(),
+    functionsAnswer: true,
+    databaseAnswers: true,
+  }));
+  onlineManager.subscribe((hasNetwork) => store.setState({ hasNetwork }));
+  return store;
+}

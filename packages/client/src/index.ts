@@ -1,0 +1,13 @@
+export * from './callables';
+export * from './client';
+export * from './ClientProvider';
+export * from './commandHooks';
+export { connectionOf, type Connection } from './connectivity';
+export * from './failure';
+export * from './firebase';
+export { isLiveKey, type LiveKey } from './listeners';
+export * from './queries';
+export { readCount, readDocument, readList } from './readers';
+export * from './readHooks';
+export * from './specs';
+export * from './writes';

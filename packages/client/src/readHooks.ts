@@ -1,0 +1,68 @@
+import { SECOND, type CollectionName, type Documents } from '@lepta/domain';
+import {
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useClient } from './ClientProvider';
+import { cursorAfter, readCount, readDocument, readList, type Cursor } from './readers';
+import { PAGE_SIZE, type AnyListSpec, type DocumentSpec, type ListSpec } from './specs';
+
+const RECOUNT_EVERY = 30 * SECOND;
+
+// Each hook takes null for "not yet", and stays pending.
+
+/** A live document. Its data is null if it does not exist. */
+export function useDocument<Name extends CollectionName>(
+  spec: DocumentSpec<Name> | null,
+): UseQueryResult<Documents[Name] | null> {
+  const { firestore } = useClient();
+  return useQuery({
+    queryKey: ['document', spec],
+    queryFn: spec ? () => readDocument(firestore, spec) : skipToken,
+  });
+}
+
+/** A live list that is short by nature or by its limit. */
+export function useList<Name extends CollectionName>(
+  spec: ListSpec<Name> | null,
+): UseQueryResult<Documents[Name][]> {
+  const { firestore } = useClient();
+  return useQuery({ queryKey: ['list', spec], queryFn: spec ? () => readList(firestore, spec) : skipToken });
+}
+
+/** `data` holds the items of all the pages loaded so far. */
+export type PagedList<Item> = UseInfiniteQueryResult<Item[]>;
+
+const flatten = <Item>({ pages }: InfiniteData<Item[], Cursor>): Item[] => pages.flat();
+
+/** A live list of any length, read a page at a time. */
+export function usePagedList<Name extends CollectionName>(
+  list: ListSpec<Name> | null,
+): PagedList<Documents[Name]> {
+  const { firestore } = useClient();
+  const spec = list && { limit: PAGE_SIZE, ...list };
+  return useInfiniteQuery({
+    queryKey: ['pages', spec],
+    queryFn: spec ? ({ pageParam }) => readList(firestore, spec, pageParam) : skipToken,
+    initialPageParam: null as Cursor,
+    getNextPageParam: (page: Documents[Name][]) => {
+      const last = spec && page[spec.limit - 1];
+      return last ? cursorAfter(spec as AnyListSpec, last) : null;
+    },
+    select: flatten<Documents[Name]>,
+  });
+}
+
+/** Firestore cannot listen to a count, so it is read again on a timer and after each command. */
+export function useCount<Name extends CollectionName>(spec: ListSpec<Name> | null): UseQueryResult<number> {
+  const { firestore } = useClient();
+  return useQuery({
+    queryKey: ['count', spec],
+    queryFn: spec ? () => readCount(firestore, spec) : skipToken,
+    refetchInterval: RECOUNT_EVERY,
+  });
+}

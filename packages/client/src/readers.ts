@@ -1,0 +1,71 @@
+import { Refused, type CollectionName, type Documents } from '@lepta/domain';
+import {
+  collection,
+  doc,
+  documentId,
+  getCountFromServer,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+  type Firestore,
+  type FirestoreError,
+  type Query,
+} from 'firebase/firestore';
+import { Unanswered } from './failure';
+import { sortOf, type AnyListSpec, type DocumentSpec, type ListSpec } from './specs';
+
+/** The sort values and the id of the last item before a page. Null for the first page. */
+export type Cursor = unknown[] | null;
+
+export const cursorAfter = (spec: AnyListSpec, item: { id: string }): Cursor => [
+  ...sortOf(spec).map(([field]) => item[field as keyof typeof item]),
+  item.id,
+];
+
+export function toQuery(firestore: Firestore, spec: AnyListSpec, after: Cursor = null): Query {
+  const sort = sortOf(spec);
+  return query(
+    collection(firestore, spec.collection),
+    ...(spec.where ?? []).map((filter) => where(...filter)),
+    ...sort.map((order) => orderBy(...order)),
+    orderBy(documentId(), sort.at(-1)?.[1]),
+    ...(after ? [startAfter(...after)] : []),
+    ...(spec.limit ? [limit(spec.limit)] : []),
+  );
+}
+
+function explain(error: FirestoreError): never {
+  if (error.code === 'unavailable') throw new Unanswered('unreachable', error);
+  throw error.code === 'permission-denied' ? new Refused({ reason: 'forbidden' }) : error;
+}
+
+// Offline, a plain read succeeds with what the SDK's empty cache holds. These ask the server, or fail.
+
+export async function readDocument<Name extends CollectionName>(
+  firestore: Firestore,
+  spec: DocumentSpec<Name>,
+): Promise<Documents[Name] | null> {
+  const snapshot = await getDocFromServer(doc(firestore, spec.collection, spec.id)).catch(explain);
+  return (snapshot.data() as Documents[Name] | undefined) ?? null;
+}
+
+export async function readList<Name extends CollectionName>(
+  firestore: Firestore,
+  spec: ListSpec<Name>,
+  after: Cursor = null,
+): Promise<Documents[Name][]> {
+  const { docs } = await getDocsFromServer(toQuery(firestore, spec as AnyListSpec, after)).catch(explain);
+  return docs.map((each) => each.data() as Documents[Name]);
+}
+
+/** Counts all that the filters match, whatever the list's limit. */
+export async function readCount<Name extends CollectionName>(
+  firestore: Firestore,
+  { limit: _limit, ...spec }: ListSpec<Name>,
+): Promise<number> {
+  return (await getCountFromServer(toQuery(firestore, spec as AnyListSpec)).catch(explain)).data().count;
+}

@@ -1,0 +1,32 @@
+import type { Preferences } from '@lepta/domain';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { doc, runTransaction, type Firestore, type Transaction } from 'firebase/firestore';
+import { useClient } from './ClientProvider';
+
+type Write<Input> = (firestore: Firestore, input: Input) => Promise<void>;
+
+/** Unlike a plain write, a transaction fails when offline instead of waiting in the SDK's queue. */
+const writeNow = (firestore: Firestore, write: (transaction: Transaction) => void): Promise<void> =>
+  runTransaction(firestore, async (transaction) => void write(transaction), { maxAttempts: 1 });
+
+// The rules let a client make these three writes, and no other.
+
+export const savePreferences: Write<Preferences> = (firestore, changes) =>
+  writeNow(firestore, (write) =>
+    write.set(doc(firestore, 'preferences', changes.id), changes, { merge: true }),
+  );
+
+export const markNotificationsRead: Write<readonly string[]> = (firestore, ids) =>
+  writeNow(firestore, (write) => {
+    for (const id of ids) write.update(doc(firestore, 'notifications', id), { read: true });
+  });
+
+export const switchAutoInvestOff: Write<string> = (firestore, userId) =>
+  writeNow(firestore, (write) =>
+    write.update(doc(firestore, 'autoInvestSettings', userId), { enabled: false }),
+  );
+
+export function useWrite<Input>(write: Write<Input>): UseMutationResult<void, Error, Input> {
+  const { firestore } = useClient();
+  return useMutation({ mutationFn: (input) => write(firestore, input) });
+}
