@@ -1,7 +1,18 @@
 import type { loansCommands } from '@lepta/domain';
 import type { Subject } from '../subject';
+import { acceptTerms, changePayoutAccount } from './acceptance';
+import { applyForLoan, withdrawApplication } from './application';
+import { offerTerms, publishLoan, rejectApplication } from './review';
 
 export const loans = (): Subject<typeof loansCommands> => ({
-  handlers: {},
+  handlers: {
+    applyForLoan,
+    withdrawApplication,
+    offerTerms,
+    rejectApplication,
+    acceptTerms,
+    publishLoan,
+    changePayoutAccount,
+  },
   jobs: {},
 });

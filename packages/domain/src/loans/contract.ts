@@ -1,3 +1,58 @@
-export type LoansRefusal = never;
+import { z } from 'zod';
+import type { BankDetails } from '../bank/model';
+import { day, type Day } from '../calendar';
+import { answers, confirmed, documentId, once } from '../commands/define';
+import { bankDetailsInput, textInput } from '../inputs';
+import { MAX_AMOUNT, percent } from '../money';
+import { LOAN_LIMITS } from './limits';
+import { RATINGS, SCHEDULE_TYPES } from './model';
+import type { TermsQuote } from './terms';
 
-export const loansCommands = {};
+export type LoansRefusal =
+  | { reason: 'application-open' }
+  | { reason: 'application-closed' }
+  | { reason: 'too-many-applications' }
+  | { reason: 'terms-not-offered' }
+  | { reason: 'terms-not-accepted' }
+  | { reason: 'terms-already-accepted' }
+  | { reason: 'borrower-blocked' }
+  | { reason: 'deadline-out-of-range'; earliest: Day; latest: Day }
+  | { reason: 'payout-account-locked' };
+
+const { amount, termMonths, rate, textLength, yearsInBusiness } = LOAN_LIMITS;
+const oneLoan = z.object({ loanId: documentId });
+const withAccount = oneLoan.extend({ account: bankDetailsInput });
+const figure = z.int().max(MAX_AMOUNT);
+
+export const loansCommands = {
+  applyForLoan: once(
+    'borrower',
+    z.object({
+      amount: z.int().min(amount.min).max(amount.max),
+      termMonths: z.int().min(termMonths.min).max(termMonths.max),
+      purpose: textInput(textLength),
+    }),
+    answers<{ loanId: string }>(),
+  ),
+  withdrawApplication: once('borrower', oneLoan),
+  offerTerms: once(
+    ['credit'],
+    oneLoan.extend({
+      rating: z.enum(RATINGS),
+      rate: percent(rate.min, rate.max),
+      scheduleType: z.enum(SCHEDULE_TYPES),
+      collateralNote: textInput(textLength).nullable(),
+      financials: z.object({
+        annualRevenue: figure.min(0),
+        annualProfit: figure.min(-MAX_AMOUNT),
+        debt: figure.min(0),
+        yearsInBusiness: z.int().min(0).max(yearsInBusiness),
+      }),
+    }),
+  ),
+  rejectApplication: once(['credit'], oneLoan.extend({ cause: textInput(textLength) })),
+  acceptTerms: confirmed('borrower', withAccount, answers<null, TermsQuote & { account: BankDetails }>()),
+  /** `lastDay` is the last day of fundraising, if it is not to run the usual time. */
+  publishLoan: once(['credit'], oneLoan.extend({ lastDay: day.nullable().default(null) })),
+  changePayoutAccount: confirmed('borrower', withAccount, answers<null, { account: BankDetails }>()),
+};

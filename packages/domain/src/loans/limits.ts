@@ -6,5 +6,6 @@ export const LOAN_LIMITS = {
   rate: { min: 1, max: 99 },
   fundraisingDays: { max: 60, usual: 14 },
   textLength: 500,
-  applicationsADay: 5,
+  yearsInBusiness: 200,
+  applicationsADay: 25,
 } as const;

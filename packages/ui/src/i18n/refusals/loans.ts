@@ -1,4 +1,38 @@
 import type { LoansRefusal } from '@lepta/domain';
 import type { RefusalWording } from './wording';
 
-export const loansRefusals: RefusalWording<LoansRefusal> = {};
+export const loansRefusals: RefusalWording<LoansRefusal> = {
+  'application-open': {
+    ru: 'У вас уже есть заявка на рассмотрении. Дождитесь решения или отзовите её.',
+    en: 'You already have an application under review. Wait for the decision or withdraw it.',
+  },
+  'application-closed': {
+    ru: 'Заявка уже не на рассмотрении: её опубликовали, отклонили или отозвали.',
+    en: 'The application is no longer under review: it was published, rejected or withdrawn.',
+  },
+  'too-many-applications': {
+    ru: 'Сегодня подано слишком много заявок. Попробуйте завтра.',
+    en: 'Too many applications were sent today. Try again tomorrow.',
+  },
+  'terms-not-offered': { ru: 'Условия займа ещё не готовы.', en: 'The terms of the loan are not ready yet.' },
+  'terms-not-accepted': {
+    ru: 'Заёмщик ещё не принял действующие условия.',
+    en: 'The borrower has not accepted the current terms.',
+  },
+  'terms-already-accepted': {
+    ru: 'Вы уже приняли эти условия.',
+    en: 'You have already accepted these terms.',
+  },
+  'borrower-blocked': {
+    ru: 'Аккаунт заёмщика заморожен или закрыт, поэтому опубликовать заём нельзя.',
+    en: 'The borrower’s account is frozen or closed, so the loan cannot be published.',
+  },
+  'deadline-out-of-range': ({ earliest, latest }, format) => ({
+    ru: `Последний день сбора — с ${format.numericDay(earliest)} по ${format.numericDay(latest)}.`,
+    en: `The last day of fundraising must be from ${format.numericDay(earliest)} to ${format.numericDay(latest)}.`,
+  }),
+  'payout-account-locked': {
+    ru: 'Счёт можно изменить только после принятия условий и до отправки выплаты.',
+    en: 'The account can be changed only after the terms are accepted and before the payout is sent.',
+  },
+};

@@ -1,0 +1,53 @@
+import {
+  canChangePayoutAccount,
+  formatRubles,
+  isRated,
+  quoteTerms,
+  refuse,
+  stageOf,
+  tariffOf,
+} from '@lepta/domain';
+import type { Handler } from '../commands/handlers';
+import { notify } from '../messaging/notify';
+import { ownLoan, underReview } from './application';
+
+export const acceptTerms: Handler<'acceptTerms'> = {
+  async decide(work, { loanId, account }, user) {
+    const loan = underReview(await ownLoan(work, loanId, user.id));
+    if (!isRated(loan)) refuse({ reason: 'terms-not-offered' });
+    if (stageOf(loan) === 'accepted') refuse({ reason: 'terms-already-accepted' });
+    const terms = quoteTerms(loan, tariffOf(await work.get('settings', 'operator')));
+    return {
+      quote: { ...terms, account },
+      purpose: {
+        ru: `согласие с условиями займа на ${formatRubles(loan.amount, 'ru')}`,
+        en: `acceptance of the terms of a ${formatRubles(loan.amount, 'en')} loan`,
+      },
+      apply() {
+        work.update('loans', loanId, { termsAcceptedAt: work.now, fee: terms.fee });
+        work.update('loanFiles', loanId, { payoutAccount: account });
+        return null;
+      },
+    };
+  },
+};
+
+export const changePayoutAccount: Handler<'changePayoutAccount'> = {
+  async decide(work, { loanId, account }, user) {
+    const loan = await ownLoan(work, loanId, user.id);
+    if (!canChangePayoutAccount(loan)) refuse({ reason: 'payout-account-locked' });
+    const accountTail = account.account.slice(-4);
+    return {
+      quote: { account },
+      purpose: {
+        ru: `выплата займа на счёт *${accountTail}`,
+        en: `payout of the loan to account *${accountTail}`,
+      },
+      apply() {
+        work.update('loanFiles', loanId, { payoutAccount: account, payoutFailure: null });
+        notify(work, user.id, { kind: 'bank-account-changed', accountTail });
+        return null;
+      },
+    };
+  },
+};

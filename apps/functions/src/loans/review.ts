@@ -1,0 +1,52 @@
+import { isDeepStrictEqual } from 'node:util';
+import { fundraisingDeadline, macroOf, refuse, stageOf, type Loan } from '@lepta/domain';
+import { autoInvestInLoan } from '../autoInvest/triggers';
+import { standingRefusal } from '../commands/authorise';
+import type { Handler } from '../commands/handlers';
+import { notify } from '../messaging/notify';
+import type { Work } from '../store/work';
+import { underReview } from './application';
+
+function tellBorrower(
+  work: Work,
+  loan: Loan,
+  kind: 'terms-offered' | 'application-rejected' | 'loan-published',
+): void {
+  notify(work, loan.borrowerId, { kind, loanId: loan.id, companyName: loan.companyName });
+}
+
+export const offerTerms: Handler<'offerTerms'> = async (work, { loanId, ...terms }) => {
+  const loan = underReview(await work.need('loans', loanId));
+  // Saving the same terms again must not undo the borrower's acceptance.
+  if (isDeepStrictEqual({ ...loan, ...terms }, loan)) return null;
+  work.update('loans', loanId, {
+    ...terms,
+    macroRating: macroOf(terms.rating),
+    termsOfferedAt: work.now,
+    termsAcceptedAt: null,
+    fee: 0,
+  });
+  tellBorrower(work, loan, 'terms-offered');
+  return null;
+};
+
+export const rejectApplication: Handler<'rejectApplication'> = async (work, { loanId, cause }) => {
+  const loan = underReview(await work.need('loans', loanId));
+  work.update('loans', loanId, { status: 'rejected', rejectReason: cause });
+  tellBorrower(work, loan, 'application-rejected');
+  return null;
+};
+
+export const publishLoan: Handler<'publishLoan'> = async (work, { loanId, lastDay }) => {
+  const loan = underReview(await work.need('loans', loanId));
+  if (stageOf(loan) !== 'accepted') refuse({ reason: 'terms-not-accepted' });
+  if (standingRefusal(await work.need('users', loan.borrowerId))) refuse({ reason: 'borrower-blocked' });
+  work.update('loans', loanId, {
+    status: 'fundraising',
+    publishedAt: work.now,
+    fundraisingEndsAt: fundraisingDeadline(work.now, lastDay),
+  });
+  tellBorrower(work, loan, 'loan-published');
+  await autoInvestInLoan(work, loanId);
+  return null;
+};

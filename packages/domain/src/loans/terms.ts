@@ -1,0 +1,49 @@
+import { percentOf, sum, type Kopecks } from '../money';
+import { buildSchedule, totalOf, type Installment, type LoanTerms } from '../servicing/schedule';
+import type { Tariff } from '../staff/model';
+import type { Loan, RatedLoan } from './model';
+
+/** What the borrower agrees to. */
+export interface TermsQuote extends Pick<
+  RatedLoan,
+  'amount' | 'termMonths' | 'rate' | 'rating' | 'scheduleType' | 'collateralNote'
+> {
+  fee: Kopecks;
+  /** What reaches the borrower's account. */
+  payout: Kopecks;
+}
+
+/** The tariff applies until the borrower accepts; from then on the fee is fixed. */
+export const originationFee = (
+  loan: Pick<Loan, 'amount' | 'fee' | 'termsAcceptedAt'>,
+  tariff: Tariff,
+): Kopecks =>
+  loan.termsAcceptedAt === null ? percentOf(loan.amount, tariff.originationFeePercent) : loan.fee;
+
+export function quoteTerms(loan: RatedLoan, tariff: Tariff): TermsQuote {
+  const { amount, termMonths, rate, rating, scheduleType, collateralNote } = loan;
+  const fee = originationFee(loan, tariff);
+  return { amount, termMonths, rate, rating, scheduleType, collateralNote, fee, payout: amount - fee };
+}
+
+export interface LoanCost {
+  schedule: Installment[];
+  firstPayment: Kopecks;
+  lastPayment: Kopecks;
+  interest: Kopecks;
+  total: Kopecks;
+}
+
+/** What a loan would cost if it were issued on `terms.issuedAt` and paid on time. */
+export function loanCost(terms: LoanTerms): LoanCost {
+  const schedule = buildSchedule(terms);
+  const payments = schedule.map(totalOf);
+  const total = sum(payments);
+  return {
+    schedule,
+    firstPayment: payments[0] ?? 0,
+    lastPayment: payments.at(-1) ?? 0,
+    interest: total - terms.amount,
+    total,
+  };
+}
