@@ -1,1 +1,7 @@
+export * from './contribution';
+export * from './figures';
 export * from './model';
+export * from './position';
+export * from './rate';
+export * from './search';
+export * from './xirr';

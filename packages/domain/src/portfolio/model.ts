@@ -1,28 +1,84 @@
-import type { Day } from '../calendar';
+import type { Day, Instant, Month } from '../calendar';
 import type { MacroRating, Rating } from '../loans/model';
 import type { Kopecks, Percent } from '../money';
+import type { LoanTerms } from '../servicing/schedule';
+import type { Slice } from '../servicing/slices';
 
-export interface Position {
+/** The statuses, with positions in overdue loans set apart from the other active ones. */
+export const POSITION_GROUPS = ['active', 'overdue', 'default', 'repaid', 'sold'] as const;
+export type PositionGroup = (typeof POSITION_GROUPS)[number];
+
+/** A slice of a loan at one point of its life: enough to derive every payment still to come. */
+export interface Claim extends Slice {
+  terms: LoanTerms;
+  paidInstallments: number;
+  principalOutstanding: Kopecks;
+}
+
+/** A payment to a holder, dated when it was credited. */
+export interface Receipt {
+  date: Day;
+  principal: Kopecks;
+  interest: Kopecks;
+}
+
+/** The buyer paid `price` for the principal, and the accrued `interest` on top. */
+export interface Sale extends Receipt {
+  price: Kopecks;
+  fee: Kopecks;
+}
+
+export interface Position extends Claim {
   id: string;
   investorId: string;
   loanId: string;
   companyName: string;
+  /** What a search by the borrower's name matches. */
+  keywords: string[];
   rating: Rating;
   macroRating: MacroRating;
   rate: Percent;
-  /** Its slice `[lo, hi)` of the loan amount. */
-  lo: Kopecks;
-  hi: Kopecks;
-  principalOutstanding: Kopecks;
+  /** All cash paid, with accrued interest. */
   purchasePrice: Kopecks;
+  principalBought: Kopecks;
+  interestBought: Kopecks;
   purchasedAt: Day;
   source: 'primary' | 'auto' | 'secondary';
   status: 'active' | 'repaid' | 'default' | 'sold';
+  group: PositionGroup;
+  /** The number of the last loan step that it has taken. */
+  step: number;
+  received: Receipt[];
+  defaultedAt: Day | null;
+  /** Its open offer on the market. */
+  offer: { id: string; pricePercent: Percent } | null;
+  sale: Sale | null;
+  createdAt: Instant;
+}
+
+/** Fees and losses are positive. A recovery is a negative loss. */
+export interface Earnings {
+  interest: Kopecks;
+  /** Premiums and discounts realised, and the results of sales. */
+  trading: Kopecks;
+  fees: Kopecks;
+  losses: Kopecks;
+}
+
+/** Sums over positions. A key that is missing stands for zero. */
+export interface Totals {
+  /** Net proceeds of sales, less purchases. */
+  traded?: Record<Day, Kopecks>;
+  received?: Record<Day, Kopecks>;
+  /** Unpaid installments of active positions, on their due dates. */
+  expected?: Record<Day, Kopecks>;
+  earned?: Record<Month, Partial<Earnings>>;
+  /** By year of issue: principal bought and not sold on, and principal outstanding in default. */
+  cohorts?: Record<string, { lent?: Kopecks; defaulted?: Kopecks }>;
+  groups?: Partial<Record<PositionGroup, { count?: number; principal?: Kopecks }>>;
 }
 
 /** An investor's running totals over all positions. By uid. */
-export interface Summary {
+export interface Summary extends Totals {
   id: string;
-  /** Day → net kopecks, received and scheduled. */
-  flows?: Record<Day, Kopecks>;
 }

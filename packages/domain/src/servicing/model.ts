@@ -4,6 +4,39 @@ import type { Kopecks } from '../money';
 /** How far an issued loan has been paid. */
 export interface Servicing {
   paidInstallments: number;
+  /** How many of the unpaid installments have passed their due date. */
+  lateInstallments: number;
+  /** Money on the loan's account that has not yet gone to holders. */
+  waiting: Kopecks;
+  /** The bank date from which all the money waiting counts. */
+  lastPaymentAt: Day | null;
+  interestPaid: Kopecks;
+  /** Unpaid principal has been accruing interest since this day. */
+  interestFrom: Day;
+  /** Interest accrued up to `interestFrom` and unpaid. Only recoveries leave any. */
+  interestOwed: Kopecks;
+  defaultedAt: Day | null;
+  /** Given when staff post a default before its day. */
+  defaultReason: string | null;
+  collectionEndedAt: Day | null;
+  /** What has gone to holders since the default. */
+  recovered: Kopecks;
+  repaidAt: Day | null;
+  /** How many steps have been handed to holders. */
+  steps: number;
+}
+
+/** One change of a loan, as each of its positions must follow it. */
+export interface LoanStep {
+  /** From 1. A position takes each step once, in order. */
+  number: number;
+  status: 'active' | 'overdue' | 'default' | 'repaid';
+  paidInstallments: number;
+  defaultedAt: Day | null;
+  /** All principal paid since issue. */
+  principalPaid: Kopecks;
+  /** The interest payments of this step alone. */
+  interest: Kopecks[];
 }
 
 export interface Repayment {
@@ -18,6 +51,8 @@ export interface Repayment {
   paidAt: Day | null;
   status: 'scheduled' | 'paid' | 'late' | 'written_off';
 }
+
+export const repaymentId = (loanId: string, number: number): string => `${loanId}_${number}`;
 
 export interface CollectionNote {
   id: string;

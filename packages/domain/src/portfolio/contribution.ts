@@ -1,0 +1,64 @@
+import { yearOf, type Day } from '../calendar';
+import type { Kopecks } from '../money';
+import { totalOf, type Installment } from '../servicing/schedule';
+import { earningsOf } from './earnings';
+import type { Position, Totals } from './model';
+import { installmentsOf, proceedsOf } from './position';
+
+function byDay(flows: (readonly [Day, Kopecks])[]): Record<Day, Kopecks> {
+  const days: Record<Day, Kopecks> = {};
+  for (const [date, amount] of flows) days[date] = (days[date] ?? 0) + amount;
+  return days;
+}
+
+/**
+ * What one position adds to its owner's summary. Every event applies the difference between this after and
+ * before, and each figure of a portfolio can be read from it for the position alone.
+ */
+export function contributionOf(position: Position, schedule?: Installment[]): Totals {
+  const { status, sale, principalOutstanding } = position;
+  const expected = status === 'active' ? installmentsOf(position, schedule) : [];
+  const sales = sale ? [[sale.date, proceedsOf(sale)] as const] : [];
+  return {
+    traded: byDay([[position.purchasedAt, -position.purchasePrice], ...sales]),
+    received: byDay(position.received.map((receipt) => [receipt.date, totalOf(receipt)])),
+    expected: byDay(expected.map((installment) => [installment.dueDate, totalOf(installment)])),
+    earned: earningsOf(position),
+    cohorts: {
+      [yearOf(position.terms.issuedAt)]: {
+        lent: position.principalBought - (sale?.principal ?? 0),
+        defaulted: status === 'default' ? principalOutstanding : 0,
+      },
+    },
+    groups: { [position.group]: { count: 1, principal: principalOutstanding } },
+  };
+}
+
+/** What a position adds to the portfolio value. */
+export const activePrincipal = (position: Position | null): Kopecks =>
+  position?.status === 'active' ? position.principalOutstanding : 0;
+
+interface Tree {
+  [key: string]: number | Tree | undefined;
+}
+
+function addInto(target: Tree, source: Tree, sign: 1 | -1): Tree {
+  for (const key in source) {
+    const value = source[key] ?? 0;
+    const total =
+      typeof value === 'number'
+        ? ((target[key] as number | undefined) ?? 0) + sign * value
+        : addInto((target[key] as Tree | undefined) ?? {}, value, sign);
+    if (total === 0) delete target[key];
+    else target[key] = total;
+  }
+  return target;
+}
+
+/** The sum of `added` less the sum of `removed`, with its zeros left out. */
+export function combineTotals(added: readonly Totals[], removed: readonly Totals[] = []): Totals {
+  const total: Tree = {};
+  for (const each of added) addInto(total, each as Tree, 1);
+  for (const each of removed) addInto(total, each as Tree, -1);
+  return total;
+}

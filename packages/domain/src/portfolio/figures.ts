@@ -1,0 +1,120 @@
+import { monthOf, type Day, type Month } from '../calendar';
+import { MACRO_RATINGS, type MacroRating } from '../loans/model';
+import { sum, type Kopecks, type Percent } from '../money';
+import type { Wallet } from '../wallet/model';
+import { contributionOf } from './contribution';
+import { POSITION_GROUPS, type Earnings, type Position, type PositionGroup, type Totals } from './model';
+import { effectiveRate } from './rate';
+import type { Flow } from './xirr';
+
+type Holdings = Pick<Wallet, 'principalByMacro'>;
+
+const flowsIn = (days: Record<Day, Kopecks> = {}): Flow[] =>
+  Object.entries(days).flatMap(([date, amount]) => (amount === 0 ? [] : { date, amount }));
+
+/** The outstanding principal of active positions. */
+export const portfolioValue = (wallet: Holdings): Kopecks => sum(Object.values(wallet.principalByMacro));
+
+export interface MacroShare {
+  macroRating: MacroRating;
+  principal: Kopecks;
+  share: Percent;
+}
+
+/** The macro ratings that are held, from A to D. */
+export function macroShares(wallet: Holdings): MacroShare[] {
+  const total = portfolioValue(wallet);
+  return MACRO_RATINGS.flatMap((macroRating) => {
+    const principal = wallet.principalByMacro[macroRating];
+    return principal === 0 ? [] : { macroRating, principal, share: (100 * principal) / total };
+  });
+}
+
+/** The effective rate over everything paid, received and scheduled. */
+export const portfolioRate = ({ traded, received, expected }: Totals): Percent | null =>
+  effectiveRate([traded, received, expected].flatMap((days) => flowsIn(days)));
+
+/** A sold position ends with its net proceeds; a defaulted one keeps only what it received. */
+export const positionRate = (position: Position): Percent | null => portfolioRate(contributionOf(position));
+
+/** Installments of active positions that have passed their due date unpaid. */
+export const overdueAmount = ({ expected }: Totals, today: Day): Kopecks =>
+  sum(flowsIn(expected).map(({ date, amount }) => (date < today ? amount : 0)));
+
+export interface Result extends Earnings {
+  /** Interest plus the trading result, less fees. */
+  income: Kopecks;
+  /** Income less losses. */
+  net: Kopecks;
+}
+
+/** The result so far, or within a `period`: a year, `2027`, or a month, `2027-03`. */
+export function resultOf({ earned = {} }: Totals, period: string = ''): Result {
+  const months = Object.entries(earned).filter(([month]) => month.startsWith(period));
+  const total = (line: keyof Earnings): Kopecks => sum(months.map(([, each]) => each[line] ?? 0));
+  const [interest, trading, fees, losses] = [
+    total('interest'),
+    total('trading'),
+    total('fees'),
+    total('losses'),
+  ];
+  const income = interest + trading - fees;
+  return { interest, trading, fees, losses, income, net: income - losses };
+}
+
+export interface PortfolioFigures {
+  value: Kopecks;
+  rate: Percent | null;
+  overdue: Kopecks;
+  incomeThisMonth: Kopecks;
+}
+
+export const portfolioFigures = (wallet: Holdings, totals: Totals, today: Day): PortfolioFigures => ({
+  value: portfolioValue(wallet),
+  rate: portfolioRate(totals),
+  overdue: overdueAmount(totals, today),
+  incomeThisMonth: resultOf(totals, monthOf(today)).income,
+});
+
+export interface MonthPayments {
+  month: Month;
+  received: Kopecks;
+  expected: Kopecks;
+}
+
+/** The months that have any payment, oldest first. */
+export function paymentsByMonth(totals: Totals): MonthPayments[] {
+  const months: Record<Month, MonthPayments> = {};
+  for (const kind of ['received', 'expected'] as const) {
+    for (const { date, amount } of flowsIn(totals[kind])) {
+      const month = monthOf(date);
+      (months[month] ??= { month, received: 0, expected: 0 })[kind] += amount;
+    }
+  }
+  return Object.values(months).sort((a, b) => (a.month < b.month ? -1 : 1));
+}
+
+/** Repayments credited on each day, newest first. */
+export const repaymentsByDay = ({ received }: Totals): Flow[] =>
+  flowsIn(received).sort((a, b) => (a.date > b.date ? -1 : 1));
+
+/** Year of issue → defaulted principal over principal lent, as a fraction like the platform's. */
+export const ownDefaultRates = ({ cohorts = {} }: Totals): Record<string, number> =>
+  Object.fromEntries(
+    Object.entries(cohorts).flatMap(([year, { lent, defaulted = 0 }]) =>
+      lent ? [[year, defaulted / lent]] : [],
+    ),
+  );
+
+export interface GroupTotal {
+  group: PositionGroup;
+  count: number;
+  principal: Kopecks;
+}
+
+/** The groups that hold any position, in the order that they are shown. */
+export const positionGroups = ({ groups = {} }: Totals): GroupTotal[] =>
+  POSITION_GROUPS.flatMap((group) => {
+    const { count = 0, principal = 0 } = groups[group] ?? {};
+    return count === 0 ? [] : { group, count, principal };
+  });

@@ -1,0 +1,106 @@
+import { type Day, type Instant } from '../calendar';
+import type { Reservation } from '../investing/model';
+import type { IssuedLoan } from '../loans/model';
+import { sum, type Kopecks } from '../money';
+import type { LoanStep } from '../servicing/model';
+import { buildSchedule, totalOf, type Installment } from '../servicing/schedule';
+import { shareOf } from '../servicing/slices';
+import type { Claim, Position, Receipt, Sale } from './model';
+import { positionKeywords } from './search';
+
+/** The position that a reservation becomes at issue, under the same id. Its slice starts at `lo`. */
+export function openPosition(
+  loan: IssuedLoan,
+  { id, investorId, amount, source }: Pick<Reservation, 'id' | 'investorId' | 'amount' | 'source'>,
+  lo: Kopecks,
+  now: Instant,
+): Position {
+  const { companyName, rating, macroRating, rate, termMonths, issuedAt, scheduleType } = loan;
+  return {
+    id,
+    investorId,
+    loanId: loan.id,
+    companyName,
+    keywords: positionKeywords(companyName),
+    rating,
+    macroRating,
+    rate,
+    terms: { amount: loan.amount, rate, termMonths, issuedAt, scheduleType },
+    lo,
+    hi: lo + amount,
+    paidInstallments: 0,
+    principalOutstanding: amount,
+    purchasePrice: amount,
+    principalBought: amount,
+    interestBought: 0,
+    purchasedAt: issuedAt,
+    source,
+    status: 'active',
+    group: 'active',
+    step: 0,
+    received: [],
+    defaultedAt: null,
+    offer: null,
+    sale: null,
+    createdAt: now,
+  };
+}
+
+/** A position's share of what a loan's step pays out. */
+export function receiptOf(position: Position, step: LoanStep, date: Day): Receipt {
+  const { amount } = position.terms;
+  const outstanding = position.hi - position.lo - shareOf(step.principalPaid, position, amount);
+  return {
+    date,
+    principal: position.principalOutstanding - outstanding,
+    interest: sum(step.interest.map((each) => shareOf(each, position, amount))),
+  };
+}
+
+/** The position after it has taken a step, and `receipt` with it. */
+export const takeStep = (position: Position, step: LoanStep, receipt: Receipt): Position => ({
+  ...position,
+  step: step.number,
+  status: step.status === 'overdue' ? 'active' : step.status,
+  group: step.status,
+  paidInstallments: step.paidInstallments,
+  principalOutstanding: position.principalOutstanding - receipt.principal,
+  received: totalOf(receipt) === 0 ? position.received : [...position.received, receipt],
+  defaultedAt: step.defaultedAt,
+  offer: step.status === 'active' ? position.offer : null,
+});
+
+/** A claim's share of each unpaid installment. Pass the loan's schedule when working through many. */
+export function installmentsOf(
+  claim: Claim,
+  schedule: Installment[] = buildSchedule(claim.terms),
+): Installment[] {
+  const share = (total: Kopecks): Kopecks => shareOf(total, claim, claim.terms.amount);
+  let paid = sum(schedule.slice(0, claim.paidInstallments).map(({ principal }) => principal));
+  let mine = share(paid);
+  return schedule.slice(claim.paidInstallments).map(({ dueDate, principal, interest }) => {
+    const earlier = mine;
+    paid += principal;
+    mine = share(paid);
+    return { dueDate, principal: mine - earlier, interest: share(interest) };
+  });
+}
+
+export interface PositionPayment extends Receipt {
+  status: 'received' | 'scheduled' | 'late' | 'written_off';
+}
+
+/** What a position has received, then what it is still to receive or lost at default. */
+export function positionPayments(position: Position, today: Day): PositionPayment[] {
+  const unpaid =
+    position.status === 'active' || position.status === 'default' ? installmentsOf(position) : [];
+  return [
+    ...position.received.map((receipt): PositionPayment => ({ ...receipt, status: 'received' })),
+    ...unpaid.map(({ dueDate, ...parts }): PositionPayment => {
+      const timing = dueDate < today ? 'late' : 'scheduled';
+      return { date: dueDate, ...parts, status: position.status === 'default' ? 'written_off' : timing };
+    }),
+  ];
+}
+
+export const proceedsOf = ({ price, interest, fee }: Omit<Sale, 'date'>): Kopecks => price + interest - fee;

@@ -1,0 +1,20 @@
+const LONGEST_KEYWORD = 12;
+
+const wordsOf = (text: string): string[] =>
+  (
+    text
+      .toLowerCase()
+      .replaceAll('ё', 'е')
+      .match(/[a-zа-я\d]+/g) ?? []
+  ).map((word) => word.slice(0, LONGEST_KEYWORD));
+
+/** Every beginning of every word of a borrower's name. */
+export const positionKeywords = (companyName: string): string[] => [
+  ...new Set(wordsOf(companyName).flatMap((word) => [...word].map((_, index) => word.slice(0, index + 1)))),
+];
+
+/** The one keyword to look up for typed text: its longest word. Null when it has none. */
+export const positionKeyword = (typed: string): string | null =>
+  wordsOf(typed)
+    .sort((a, b) => a.length - b.length)
+    .at(-1) ?? null;

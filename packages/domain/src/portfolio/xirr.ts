@@ -1,0 +1,64 @@
+import { DAY, type Day } from '../calendar';
+
+export interface Flow {
+  date: Day;
+  amount: number;
+}
+
+/** Net present value, up to a positive factor, as a function of ln(1 + rate). */
+type Value = (growth: number) => number;
+
+const FIRST_STEP = 0.01;
+const STEP_GROWTH = 1.1;
+/** Enough for the largest sum to shrink to a kopeck in a day. */
+const LOWEST_GROWTH = -20_000;
+const HIGHEST_GROWTH = Math.log(Number.MAX_VALUE);
+const PRECISION = 1e-12;
+
+function netByDay(flows: readonly Flow[]): { years: number; amount: number }[] {
+  const days = new Map<Day, number>();
+  for (const { date, amount } of flows) days.set(date, (days.get(date) ?? 0) + amount);
+  return [...days]
+    .map(([date, amount]) => ({ years: Date.parse(date) / (365 * DAY), amount }))
+    .filter(({ amount }) => amount !== 0)
+    .sort((a, b) => a.years - b.years);
+}
+
+function bisect(value: Value, near: number, far: number): number {
+  const sign = Math.sign(value(near));
+  while (Math.abs(far - near) > PRECISION * Math.max(1, Math.abs(far))) {
+    const middle = (near + far) / 2;
+    if (Math.sign(value(middle)) === sign) near = middle;
+    else far = middle;
+  }
+  return (near + far) / 2;
+}
+
+/** Walks from zero towards `limit` in widening steps, and refines the first change of sign into a rate. */
+function firstRoot(value: Value, limit: number): number | null {
+  const sign = Math.sign(value(0));
+  for (let near = 0, step = FIRST_STEP; near !== limit; step *= STEP_GROWTH) {
+    const far = limit > 0 ? Math.min(near + step, limit) : Math.max(near - step, limit);
+    if (Math.sign(value(far)) !== sign) return Math.expm1(bisect(value, near, far));
+    near = far;
+  }
+  return null;
+}
+
+/** The yearly internal rate of return, Actual/365, as a fraction: the root nearest zero, or null if none. */
+export function xirr(flows: readonly Flow[]): number | null {
+  const days = netByDay(flows);
+  if (!days.some(({ amount }) => amount > 0) || !days.some(({ amount }) => amount < 0)) return null;
+
+  const value: Value = (growth) => {
+    // Measured from this end of the period, no factor passes 1, so none overflows.
+    const origin = days.at(growth > 0 ? 0 : -1)?.years ?? 0;
+    let total = 0;
+    for (const { years, amount } of days) total += amount * Math.exp(growth * (origin - years));
+    return total;
+  };
+  if (value(0) === 0) return 0;
+
+  const gain = firstRoot(value, HIGHEST_GROWTH);
+  return firstRoot(value, gain !== null && gain < 1 ? Math.log1p(-gain) : LOWEST_GROWTH) ?? gain;
+}
