@@ -61,6 +61,7 @@ export const palettes = { light, dark };
 export const onHero = (palette: Palette): Palette => ({
   ...dark,
   hero: palette.hero,
+  page: 'rgba(255, 255, 255, 0.1)',
   card: 'rgba(255, 255, 255, 0.1)',
   tint: 'rgba(255, 255, 255, 0.16)',
   divider: 'rgba(255, 255, 255, 0.12)',

@@ -1,0 +1,84 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row, Stack } from '../primitives/layout';
+import { FitText, Text } from '../primitives/Text';
+import { onHero, radius, type ColorName } from '../theme/tokens';
+import { SurfacePalette, useTheme } from '../theme/useTheme';
+
+interface FigureProps {
+  label: string;
+  value: string;
+  caption?: string;
+  testID?: string;
+}
+
+interface HeroProps extends Partial<FigureProps> {
+  /** Stands at the top right. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The dark panel with a screen's main figure. Every part inside it takes colours that suit it. */
+export function Hero({ label, value, caption, action, testID, children }: HeroProps): ReactNode {
+  const { colors } = useTheme();
+  const palette = useMemo(() => onHero(colors), [colors]);
+  return (
+    <SurfacePalette value={palette}>
+      <Stack gap={16} padding={20} style={[styles.hero, { backgroundColor: colors.hero }]}>
+        {!!value && (
+          <Stack gap={2} testID={testID}>
+            <Row>
+              <Text weight="medium" color="secondary" flex>
+                {label}
+              </Text>
+              {action}
+            </Row>
+            <FitText variant="display">{value}</FitText>
+            {!!caption && <Text color="secondary">{caption}</Text>}
+          </Stack>
+        )}
+        {children}
+      </Stack>
+    </SurfacePalette>
+  );
+}
+
+/** A labelled figure for a `Grid`, on the hero or in a card. */
+export function Tile({
+  label,
+  value,
+  caption,
+  color,
+  testID,
+}: FigureProps & { color?: ColorName }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Stack
+      accessible
+      gap={2}
+      padding={12}
+      justify="space-between"
+      testID={testID}
+      style={[styles.tile, { backgroundColor: colors.page }]}
+    >
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <Stack gap={0}>
+        <FitText variant="heading" weight="bold" color={color}>
+          {value}
+        </FitText>
+        {!!caption && (
+          <Text variant="caption" color="faint">
+            {caption}
+          </Text>
+        )}
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { borderRadius: radius.xl, boxShadow: '0 4px 16px rgba(0, 0, 0, 0.12)' },
+  tile: { flexGrow: 1, borderRadius: radius.md },
+});

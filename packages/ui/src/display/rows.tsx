@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { Icon, IconDisc, type IconName } from '../primitives/Icon';
+import { Row, Stack } from '../primitives/layout';
+import { Text } from '../primitives/Text';
+import type { ColorName, Tone } from '../theme/tokens';
+
+/** Text takes the given look; an element stands as it is. */
+function Value({
+  children,
+  color,
+  strong,
+}: {
+  children: ReactNode;
+  color?: ColorName;
+  strong?: boolean;
+}): ReactNode {
+  if (typeof children !== 'string' && typeof children !== 'number') return children;
+  return (
+    <Text variant={strong ? 'subheading' : 'label'} color={color} align="right">
+      {children}
+    </Text>
+  );
+}
+
+function Caption({ children }: { children: ReactNode }): ReactNode {
+  if (typeof children !== 'string') return children;
+  return (
+    <Text variant="caption" color="faint">
+      {children}
+    </Text>
+  );
+}
+
+export interface ListRowProps {
+  title: string;
+  caption?: ReactNode;
+  value?: ReactNode;
+  valueCaption?: ReactNode;
+  icon?: IconName;
+  tone?: Tone;
+  /** Stands in the icon's place. */
+  leading?: ReactNode;
+  /** Stands last. A row that can be pressed and has no value ends in a chevron. */
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+  testID?: string;
+}
+
+/** A name over its caption, with a figure at the right. */
+export function ListRow({
+  title,
+  caption,
+  value,
+  valueCaption,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  testID,
+}: ListRowProps): ReactNode {
+  const hasValue = value !== undefined;
+  const row = (
+    <Row gap={12} testID={testID} style={styles.row}>
+      {icon ? <IconDisc name={icon} tone={tone} /> : leading}
+      <Stack gap={0} flex>
+        <Row align="flex-start">
+          <Text variant="label" flex numberOfLines={3}>
+            {title}
+          </Text>
+          <Value>{value}</Value>
+        </Row>
+        <Row justify="space-between" align="flex-start">
+          <Stack gap={0} flex align="flex-start">
+            <Caption>{caption}</Caption>
+          </Stack>
+          <Caption>{valueCaption}</Caption>
+        </Row>
+      </Stack>
+      {trailing ?? (onPress && !hasValue && <Icon name="chevron-right" color="faint" />)}
+    </Row>
+  );
+  if (!onPress) return row;
+  return (
+    <Pressable role="button" onPress={() => onPress()} style={({ pressed }) => pressed && styles.pressed}>
+      {row}
+    </Pressable>
+  );
+}
+
+export interface FactProps {
+  label: string;
+  value: ReactNode;
+  color?: ColorName;
+  /** For a total. */
+  strong?: boolean;
+  testID?: string;
+}
+
+/** A label and its value. A value too long for the line moves under the label. */
+export function Fact({ label, value, color, strong, testID }: FactProps): ReactNode {
+  return (
+    <Row wrap gap={12} testID={testID} style={styles.fact}>
+      <Text
+        variant={strong ? 'label' : 'body'}
+        color={strong ? 'text' : 'secondary'}
+        style={styles.factLabel}
+      >
+        {label}
+      </Text>
+      <Stack style={styles.factValue}>
+        <Value color={color} strong={strong}>
+          {value}
+        </Value>
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, paddingVertical: 10 },
+  pressed: { opacity: 0.6 },
+  fact: { rowGap: 0, paddingVertical: 10 },
+  factLabel: { flexGrow: 1, flexBasis: 110 },
+  factValue: { marginLeft: 'auto', maxWidth: '100%' },
+});

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import {
+  useController,
+  type Control,
+  type ControllerRenderProps,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { ChoiceChips, MultiChoiceChips, type Option } from '../controls/choices';
+import { Checkbox, SwitchRow, type ToggleProps } from '../controls/toggles';
+import { useProblemText } from '../i18n/problems';
+import { Field, TextField, type TextFieldProps } from './TextField';
+
+export interface Bound<Values extends FieldValues> {
+  control: Control<Values, unknown, unknown>;
+  name: FieldPath<Values>;
+}
+
+/** Binds any control to a form, with its problem in words. */
+export function useField<Values extends FieldValues>({
+  control,
+  name,
+}: Bound<Values>): ControllerRenderProps<Values> & { error?: string } {
+  const problemText = useProblemText();
+  const { field, fieldState } = useController({ control, name });
+  const { type, message } = fieldState.error ?? {};
+  // A `manual` error was set by hand and is a sentence already.
+  return { ...field, error: message && type !== 'manual' ? problemText(message) : message };
+}
+
+type FormTextProps<Values extends FieldValues> = Bound<Values> &
+  Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur'>;
+
+export function FormText<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: FormTextProps<Values>): ReactNode {
+  const { ref, value, onChange, onBlur, error } = useField({ control, name });
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error ?? props.error}
+    />
+  );
+}
+
+export function FormMoney<Values extends FieldValues>(props: FormTextProps<Values>): ReactNode {
+  return <FormText inputMode="decimal" autoComplete="off" suffix="₽" {...props} />;
+}
+
+export function FormPercent<Values extends FieldValues>(props: FormTextProps<Values>): ReactNode {
+  return <FormText inputMode="decimal" autoComplete="off" suffix="%" {...props} />;
+}
+
+interface FormChoiceProps<Values extends FieldValues> extends Bound<Values> {
+  label: string;
+  hint?: string;
+  options: readonly Option<unknown>[];
+  /** The field holds an array. */
+  multiple?: boolean;
+}
+
+export function FormChoice<Values extends FieldValues>({
+  label,
+  hint,
+  options,
+  multiple,
+  ...bound
+}: FormChoiceProps<Values>): ReactNode {
+  const { value, onChange, error } = useField(bound);
+  const Chips = multiple ? MultiChoiceChips<unknown> : ChoiceChips<unknown>;
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Chips label={label} options={options} value={value} onChange={onChange} />
+    </Field>
+  );
+}
+
+type FormToggleProps<Values extends FieldValues> = Bound<Values> & Omit<ToggleProps, 'value' | 'onChange'>;
+
+export function FormSwitch<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: FormToggleProps<Values>): ReactNode {
+  const { value, onChange } = useField({ control, name });
+  return <SwitchRow {...props} value={!!value} onChange={onChange} />;
+}
+
+export function FormCheckbox<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: FormToggleProps<Values>): ReactNode {
+  const { value, onChange, error } = useField({ control, name });
+  return (
+    <Field error={error}>
+      <Checkbox {...props} value={!!value} onChange={onChange} />
+    </Field>
+  );
+}

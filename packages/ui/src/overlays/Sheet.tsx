@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../controls/IconButton';
+import { Heading } from '../display/Card';
+import { commonStrings } from '../i18n/commonStrings';
+import { useStrings } from '../i18n/strings';
+import { Stack } from '../primitives/layout';
+import { Appear } from '../primitives/motion';
+import { GUTTER, palettes, radius } from '../theme/tokens';
+import { SurfacePalette, useTheme } from '../theme/useTheme';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  /** Called by the close button, the scrim, Escape and Android's back. */
+  onClose: () => void;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const DIALOG_FROM_WIDTH = 640;
+
+/**
+ * A bottom sheet on a phone, and a centred dialog in a wide window. iOS presents only one modal from each
+ * parent, so a sheet that opens over another must be rendered among that one's children.
+ */
+export function Sheet({ visible, title, subtitle, onClose, footer, children }: SheetProps): ReactNode {
+  const t = useStrings(commonStrings);
+  // Opened from the hero, it would otherwise take the hero's colours.
+  const colors = palettes[useTheme().dark ? 'dark' : 'light'];
+  const insets = useSafeAreaInsets();
+  const wide = useWindowDimensions().width >= DIALOG_FROM_WIDTH;
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <SurfacePalette value={colors}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
+          <View
+            style={[styles.fill, wide ? styles.centre : styles.bottom, { paddingTop: insets.top + GUTTER }]}
+          >
+            <View
+              style={StyleSheet.absoluteFill}
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={() => onClose()}
+            />
+            <Appear
+              onAccessibilityEscape={onClose}
+              style={[
+                styles.panel,
+                wide && styles.dialog,
+                { backgroundColor: colors.card, paddingBottom: insets.bottom + GUTTER },
+              ]}
+            >
+              {!wide && <View style={[styles.handle, { backgroundColor: colors.divider }]} />}
+              <View style={styles.head}>
+                <Heading
+                  variant="heading"
+                  title={title}
+                  subtitle={subtitle}
+                  action={<IconButton plain icon="close" label={t('close')} onPress={onClose} />}
+                />
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+              {!!footer && (
+                <Stack gap={8} style={styles.footer}>
+                  {footer}
+                </Stack>
+              )}
+            </Appear>
+          </View>
+        </KeyboardAvoidingView>
+      </SurfacePalette>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bottom: { justifyContent: 'flex-end' },
+  centre: { justifyContent: 'center', alignItems: 'center', paddingBottom: GUTTER },
+  panel: { flexShrink: 1, paddingTop: 8, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  dialog: { width: 520, borderRadius: radius.xl },
+  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: radius.pill },
+  head: { paddingLeft: GUTTER, paddingRight: 8, paddingVertical: 8 },
+  content: { gap: 16, paddingHorizontal: GUTTER },
+  footer: { paddingHorizontal: GUTTER, paddingTop: GUTTER },
+});

@@ -1,0 +1,31 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactNode } from 'react';
+import { radius, tones, type ColorName, type Tone } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { Stack } from './layout';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+}
+
+/** Decoration: whatever holds it carries the label. */
+export function Icon({ name, size = 20, color = 'secondary' }: IconProps & { color?: ColorName }): ReactNode {
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
+}
+
+export function IconDisc({ name, size = 40, tone = 'primary' }: IconProps & { tone?: Tone }): ReactNode {
+  const { ink, ground } = tones[tone];
+  const backgroundColor = useTheme().colors[ground];
+  return (
+    <Stack
+      align="center"
+      justify="center"
+      style={{ width: size, height: size, borderRadius: radius.pill, backgroundColor }}
+    >
+      <Icon name={name} size={size / 2} color={ink} />
+    </Stack>
+  );
+}

@@ -1,0 +1,80 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import type { Space } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+
+export interface StackProps extends ViewProps {
+  gap?: Space;
+  padding?: Space;
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  /** Takes the room that is left in its parent. */
+  flex?: boolean;
+}
+
+export function Stack({ gap = 12, padding, align, justify, flex, style, ...props }: StackProps): ReactNode {
+  return (
+    <View
+      {...props}
+      style={[{ gap, padding, alignItems: align, justifyContent: justify }, flex && styles.flex, style]}
+    />
+  );
+}
+
+export function Row({
+  gap = 8,
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean }): ReactNode {
+  return <Stack {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+const keyOf = (child: ReactNode, index: number): string | number =>
+  (isValidElement(child) && child.key) || index;
+
+interface GridProps {
+  /** A cell moves to the next line rather than get narrower than this. */
+  minWidth?: number;
+  gap?: Space;
+  children: ReactNode;
+}
+
+/** Cells of equal width. */
+export function Grid({ minWidth = 112, gap = 8, children }: GridProps): ReactNode {
+  return (
+    <Row wrap gap={gap} align="stretch">
+      {Children.toArray(children).map((child, index) => (
+        <View key={keyOf(child, index)} style={[styles.cell, { flexBasis: minWidth }]}>
+          {child}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useTheme().colors.divider }} />;
+}
+
+/** Draws a rule between its children. */
+export function Ruled({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={keyOf(child, index)}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flex: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});
