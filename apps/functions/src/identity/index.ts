@@ -1,7 +1,23 @@
 import type { identityCommands } from '@lepta/domain';
 import type { Subject } from '../subject';
+import { changeIdentifier, freezeClient, unfreezeClient } from './clients';
+import { approveKyc, rejectKyc } from './decideKyc';
+import { applyForQualification, approveQualification, rejectQualification } from './qualification';
+import { chooseRole } from './role';
+import { submitKyc } from './submitKyc';
 
 export const identity = (): Subject<typeof identityCommands> => ({
-  handlers: {},
+  handlers: {
+    chooseRole,
+    submitKyc,
+    approveKyc,
+    rejectKyc,
+    applyForQualification,
+    approveQualification,
+    rejectQualification,
+    freezeClient,
+    unfreezeClient,
+    changeIdentifier,
+  },
   jobs: {},
 });

@@ -1,7 +1,23 @@
 import type { staffCommands } from '@lepta/domain';
 import type { Subject } from '../subject';
+import { addStaff, setStaffRoles } from './members';
+import {
+  approveBankDetails,
+  declineBankDetails,
+  proposeBankDetails,
+  saveOperator,
+  saveTariff,
+} from './operator';
 
 export const staff = (): Subject<typeof staffCommands> => ({
-  handlers: {},
+  handlers: {
+    addStaff,
+    setStaffRoles,
+    saveOperator,
+    saveTariff,
+    proposeBankDetails,
+    approveBankDetails,
+    declineBankDetails,
+  },
   jobs: {},
 });

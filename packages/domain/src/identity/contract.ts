@@ -1,3 +1,44 @@
-export type IdentityRefusal = never;
+import { z } from 'zod';
+import { direct, documentId, once } from '../commands/define';
+import { causeInput, identifierInput, problem, textInput } from '../inputs';
+import { LOAN_LIMITS } from '../loans/limits';
+import { applicantInput, companyInput } from './kyc';
+import { QUALIFICATION_GROUNDS, ROLES } from './model';
 
-export const identityCommands = {};
+export type IdentityRefusal =
+  | { reason: 'role-already-chosen' }
+  | { reason: 'identity-already-sent' }
+  | { reason: 'already-decided' }
+  | { reason: 'inn-taken'; userId: string }
+  | { reason: 'already-qualified' }
+  | { reason: 'qualification-pending' }
+  | { reason: 'identifier-taken' }
+  | { reason: 'client-closed' };
+
+const client = z.object({ userId: documentId });
+const clientAndCause = client.extend({ cause: causeInput });
+
+export const identityCommands = {
+  chooseRole: direct('client', z.object({ role: z.enum(ROLES) })),
+  /** A borrower must name a company and an amount. An investor names a company to invest as one. */
+  submitKyc: once(
+    'client',
+    applicantInput.extend({
+      company: companyInput.nullish(),
+      requestedAmount: z.int().min(LOAN_LIMITS.amount.min).max(LOAN_LIMITS.amount.max).nullish(),
+    }),
+  ),
+  approveKyc: once(['compliance'], client),
+  rejectKyc: once(['compliance'], clientAndCause),
+
+  applyForQualification: once(
+    'investor',
+    z.object({ ground: z.enum(QUALIFICATION_GROUNDS, problem('required')), details: textInput(1000) }),
+  ),
+  approveQualification: once(['compliance'], client),
+  rejectQualification: once(['compliance'], clientAndCause),
+
+  freezeClient: once(['compliance'], clientAndCause),
+  unfreezeClient: once(['compliance'], clientAndCause),
+  changeIdentifier: once(['compliance'], clientAndCause.extend({ identifier: identifierInput })),
+};

@@ -1,3 +1,5 @@
 export * from './contract';
+export * from './kyc';
 export * from './model';
 export * from './newUser';
+export * from './search';

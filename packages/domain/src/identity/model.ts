@@ -1,7 +1,9 @@
 import type { Day, Instant } from '../calendar';
 
-export type Role = 'investor' | 'borrower';
-export type KycStatus = 'none' | 'pending' | 'approved' | 'rejected';
+export const ROLES = ['investor', 'borrower'] as const;
+export type Role = (typeof ROLES)[number];
+export const KYC_STATUSES = ['none', 'pending', 'approved', 'rejected'] as const;
+export type KycStatus = (typeof KYC_STATUSES)[number];
 export type InvestorType = 'unqualified' | 'qualified';
 
 /** A client. The phone keeps a copy, so it holds no passport, INN or account number. */
@@ -40,6 +42,8 @@ export interface PersonProfile {
   bankName: string | null;
   bankCorrAccount: string | null;
   bankAccountChangedAt: Instant | null;
+  /** What staff find the client by. */
+  searchKeys: string[];
 }
 
 /** By uid. Rules cannot hide a field, so a passport has a document of its own. */
@@ -65,9 +69,16 @@ export interface InnClaim {
 
 export const innClaimId = (role: Role, inn: string): string => `${role}-${inn}`;
 
+export const QUALIFICATION_GROUNDS = ['assets', 'income', 'trading', 'work', 'education'] as const;
+export type QualificationGround = (typeof QUALIFICATION_GROUNDS)[number];
+
 /** An application for qualified status. By uid. */
 export interface Qualification {
   id: string;
+  applicantName: string;
+  ground: QualificationGround;
+  details: string;
   status: 'pending' | 'approved' | 'rejected';
+  rejectReason: string | null;
   submittedAt: Instant;
 }

@@ -5,4 +5,12 @@ export * from './identifier';
 export * from './numbers';
 export * from './problems';
 export { companyInnInput, kppInput, ogrnInput, passportInput, personInnInput } from './registry';
-export { blankAsNull, foldText, fullNameInput, optionalTextInput, textInput, type Input } from './text';
+export {
+  blankAsNull,
+  causeInput,
+  foldText,
+  fullNameInput,
+  optionalTextInput,
+  textInput,
+  type Input,
+} from './text';

@@ -18,6 +18,9 @@ export const optionalTextInput = (max: number): z.ZodString =>
 
 export const textInput = (max: number): z.ZodString => optionalTextInput(max).min(1, problem('required'));
 
+/** The reason that staff give for a decision. */
+export const causeInput = textInput(500);
+
 /** Short text that `read` turns into its stored form, or refuses with null. */
 export const readInput = (read: (text: string) => string | null, unreadable: Problem): Input<string> =>
   textInput(254)

@@ -1,3 +1,51 @@
-export type StaffRefusal = never;
+import { z } from 'zod';
+import { answers, documentId, once } from '../commands/define';
+import {
+  bankDetailsInput,
+  blankAsNull,
+  companyInnInput,
+  emailInput,
+  identifierInput,
+  kppInput,
+  ogrnInput,
+  problem,
+  textInput,
+} from '../inputs';
+import { percent } from '../money';
+import { MAX_FEE_PERCENT, STAFF_ROLES } from './model';
 
-export const staffCommands = {};
+export type StaffRefusal =
+  | { reason: 'last-admin' }
+  | { reason: 'operator-details-first' }
+  | { reason: 'bank-change-pending' }
+  | { reason: 'own-proposal' };
+
+const roles = z.array(z.enum(STAFF_ROLES)).max(STAFF_ROLES.length);
+const fee = percent(0, MAX_FEE_PERCENT);
+const approval = z.object({ approvalId: documentId });
+
+export const staffCommands = {
+  addStaff: once(
+    ['admin'],
+    z.object({ identifier: identifierInput, name: textInput(100), roles: roles.min(1, problem('required')) }),
+    answers<{ staffId: string }>(),
+  ),
+  /** No roles at all revokes access. */
+  setStaffRoles: once(['admin'], z.object({ staffId: documentId, roles })),
+
+  saveOperator: once(
+    ['admin'],
+    z.object({
+      legalName: textInput(160),
+      inn: companyInnInput,
+      kpp: kppInput,
+      ogrn: ogrnInput,
+      registerEntry: blankAsNull(textInput(100)),
+      supportEmail: emailInput,
+    }),
+  ),
+  saveTariff: once(['admin'], z.object({ originationFeePercent: fee, sellerFeePercent: fee })),
+  proposeBankDetails: once(['treasury'], bankDetailsInput, answers<{ approvalId: string }>()),
+  approveBankDetails: once(['treasury'], approval),
+  declineBankDetails: once(['treasury'], approval),
+};

@@ -31,6 +31,8 @@ export interface AuditEntry {
   createdAt: Instant;
 }
 
+export const MAX_FEE_PERCENT: Percent = 20;
+
 export interface Tariff {
   originationFeePercent: Percent;
   sellerFeePercent: Percent;

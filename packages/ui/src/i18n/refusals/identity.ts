@@ -1,4 +1,31 @@
 import type { IdentityRefusal } from '@lepta/domain';
 import type { RefusalWording } from './wording';
 
-export const identityRefusals: RefusalWording<IdentityRefusal> = {};
+export const identityRefusals: RefusalWording<IdentityRefusal> = {
+  'role-already-chosen': {
+    ru: 'Роль уже выбрана. Для другой роли нужен отдельный аккаунт.',
+    en: 'The role is already chosen. The other role needs its own account.',
+  },
+  'identity-already-sent': {
+    ru: 'Анкета уже отправлена, изменить её нельзя.',
+    en: 'The identity check has been sent and cannot be changed.',
+  },
+  'already-decided': { ru: 'Решение уже принято.', en: 'This has already been decided.' },
+  'inn-taken': {
+    ru: 'С этим ИНН в этой роли уже есть подтверждённый аккаунт. Найдите его в разделе «Клиенты».',
+    en: 'This INN already has an approved account in this role. Look for it under Clients.',
+  },
+  'already-qualified': {
+    ru: 'Вы уже квалифицированный инвестор.',
+    en: 'You are already a qualified investor.',
+  },
+  'qualification-pending': {
+    ru: 'Заявление уже на рассмотрении.',
+    en: 'Your application is already under review.',
+  },
+  'identifier-taken': {
+    ru: 'Этот телефон или адрес почты уже используется для входа.',
+    en: 'This phone or e-mail already signs in to an account.',
+  },
+  'client-closed': { ru: 'Аккаунт клиента закрыт.', en: 'The client’s account is closed.' },
+};

@@ -1,0 +1,43 @@
+import { emptyWallet, innClaimId, refuse, type Role, type User } from '@lepta/domain';
+import { assignReference } from '../bank/references';
+import type { Handler } from '../commands/handlers';
+import { notify } from '../messaging/notify';
+import type { Work } from '../store/work';
+
+async function applicant(work: Work, userId: string): Promise<User & { role: Role }> {
+  const { role, ...user } = await work.need('users', userId);
+  return role && user.kycStatus === 'pending' ? { ...user, role } : refuse({ reason: 'already-decided' });
+}
+
+/** Two approvals of one INN meet on the same document, so only one commits. Closing an account frees its INN. */
+async function claimInn(work: Work, { id: userId, role, kind }: User & { role: Role }): Promise<void> {
+  const { inn } = await work.need(kind === 'company' ? 'companies' : 'profiles', userId);
+  const id = innClaimId(role, inn);
+  const claim = await work.get('innClaims', id);
+  if (claim && !(await work.need('users', claim.userId)).closedAt)
+    refuse({ reason: 'inn-taken', userId: claim.userId });
+  work.set('innClaims', { id, userId });
+}
+
+export const approveKyc: Handler<'approveKyc'> = async (work, { userId }) => {
+  const user = await applicant(work, userId);
+  if (user.closedAt) refuse({ reason: 'client-closed' });
+  await claimInn(work, user);
+  work.update('users', userId, { kycStatus: 'approved' });
+  if (user.role === 'investor') {
+    work.create('wallets', emptyWallet(userId));
+    work.update('users', userId, {
+      reference: await assignReference(work, 'investor', userId),
+      investorType: user.kind === 'company' ? 'qualified' : 'unqualified',
+    });
+  }
+  notify(work, userId, { kind: 'identity-approved' });
+  return null;
+};
+
+export const rejectKyc: Handler<'rejectKyc'> = async (work, { userId, cause }) => {
+  await applicant(work, userId);
+  work.update('users', userId, { kycStatus: 'rejected', kycRejectReason: cause });
+  notify(work, userId, { kind: 'identity-rejected', cause });
+  return null;
+};

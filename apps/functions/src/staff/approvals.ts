@@ -1,0 +1,13 @@
+import { refuse, type Approval } from '@lepta/domain';
+import type { Caller } from '../commands/handlers';
+
+/** The fields that close a proposal. Its author may take it back, but never approve it. */
+export function decideApproval(
+  approval: Approval,
+  status: 'approved' | 'declined',
+  caller: Caller,
+): Pick<Approval, 'status' | 'decidedBy'> {
+  if (approval.status !== 'pending') refuse({ reason: 'already-decided' });
+  if (status === 'approved' && approval.proposedBy === caller.id) refuse({ reason: 'own-proposal' });
+  return { status, decidedBy: caller.id };
+}

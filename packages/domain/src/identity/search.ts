@@ -1,0 +1,33 @@
+import type { Company, PersonProfile } from './model';
+
+const SHORTEST_KEY = 2;
+const LONGEST_KEY = 24;
+const MOST_WORDS = 8;
+
+const wordsOf = (text: string): string[] =>
+  text
+    .toLowerCase()
+    .replaceAll('ё', 'е')
+    .match(/[\p{L}\d]+/gu) ?? [];
+
+const keyOf = (words: string[]): string => words.join('').slice(0, LONGEST_KEY);
+
+/** Every beginning of a name, read from each of its words, and with the given name first. */
+function nameKeys(name: string): string[] {
+  const words = wordsOf(name).slice(0, MOST_WORDS);
+  return [...words.map((_, start) => words.slice(start)), words.slice(0, 2).reverse()]
+    .map(keyOf)
+    .flatMap((key) => Array.from(key, (_, last) => key.slice(0, last + 1)).slice(SHORTEST_KEY - 1));
+}
+
+/** Firestore matches whole values only, so a profile lists all that it can be found by. */
+export function searchKeysOf(
+  person: Pick<PersonProfile, 'fullName' | 'inn'>,
+  company: Pick<Company, 'name' | 'inn'> | null,
+): string[] {
+  const keys = [person.inn, ...nameKeys(person.fullName)];
+  return [...new Set(company ? [...keys, company.inn, ...nameKeys(company.name)] : keys)];
+}
+
+/** The key to look for, from a name or INN as typed. */
+export const searchKey = (text: string): string => keyOf(wordsOf(text.normalize()));
