@@ -19,7 +19,6 @@ export const subjects = [
   staff,
   account,
   papers,
-  stats,
   loans,
   investing,
   autoInvest,
@@ -27,4 +26,5 @@ export const subjects = [
   market,
   wallet,
   bank,
+  stats,
 ];

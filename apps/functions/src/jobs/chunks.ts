@@ -18,7 +18,7 @@ interface Walk<Name extends StoredName> {
   where(all: Query<Stored[Name]>): Query<Stored[Name]>;
   cursor: string | null;
   /** Must write each document that it acts on, and pass over those that it finds already dealt with. */
-  apply(work: Work, documents: Stored[Name][]): void | Promise<void>;
+  apply(work: Work, chunk: Stored[Name][], page: Stored[Name][]): void | Promise<void>;
 }
 
 /** One step of a job: reads a page, and commits it in guarded chunks, several at a time. */
@@ -29,15 +29,20 @@ export async function walkPage<Name extends StoredName>(
   const { collection, cursor } = walk;
   const ordered = walk.where(store.collection(collection)).orderBy(FieldPath.documentId());
   const page = await store.snapshots((cursor ? ordered.startAfter(cursor) : ordered).limit(PAGE));
+  const asRead = page.map((snapshot) => snapshot.data());
   const { chunkSize, concurrency } = services.tuning;
 
   await pMap(
     inChunks(page, chunkSize),
     (chunk) =>
       store.guarded(async (work, attempt) => {
-        if (attempt === 0) return walk.apply(work, work.adopt(chunk));
+        if (attempt === 0) return walk.apply(work, work.adopt(chunk), asRead);
         await work.load(chunk.map(({ id }) => [collection, id]));
-        return walk.apply(work, chunk.flatMap(({ id }) => work.peek(collection, id) ?? []) as Stored[Name][]);
+        return walk.apply(
+          work,
+          chunk.flatMap(({ id }) => work.peek(collection, id) ?? []) as Stored[Name][],
+          asRead,
+        );
       }),
     { concurrency, stopOnError: false },
   );
