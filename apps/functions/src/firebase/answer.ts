@@ -1,0 +1,40 @@
+import { refuse, Refused, type CommandName, type RefusalReason } from '@lepta/domain';
+import { HttpsError, type CallableRequest, type FunctionsErrorCode } from 'firebase-functions/https';
+import type { Backend } from '../backend';
+import type { Credentials } from '../commands/handlers';
+import { sizingOf } from './options';
+
+const STATUS: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
+  'invalid-input': 'invalid-argument',
+  'signed-out': 'unauthenticated',
+  forbidden: 'permission-denied',
+  'not-found': 'not-found',
+  busy: 'aborted',
+};
+
+function credentialsOf({ auth, rawRequest }: CallableRequest): Credentials {
+  // Google's front end appends the address that it saw. Whatever comes before it, the caller wrote.
+  const forwarded = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
+  return {
+    uid: auth?.uid ?? null,
+    epoch: Number(auth?.token.epoch ?? 0),
+    address: forwarded ?? rawRequest.socket.remoteAddress ?? '',
+  };
+}
+
+/** Answers a callable. A refusal travels as the `details` of an HttpsError. */
+export async function answer(
+  backend: Pick<Backend, 'call'>,
+  name: CommandName,
+  request: CallableRequest,
+): Promise<unknown> {
+  try {
+    if (request.rawRequest.rawBody.length > sizingOf(name).maxBodyBytes)
+      refuse({ reason: 'invalid-input', field: '', problem: 'too_big' });
+    return await backend.call(name, credentialsOf(request), request.data);
+  } catch (error) {
+    if (!(error instanceof Refused)) throw error;
+    const { refusal } = error;
+    throw new HttpsError(STATUS[refusal.reason] ?? 'failed-precondition', refusal.reason, refusal);
+  }
+}

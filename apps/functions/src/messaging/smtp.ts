@@ -1,0 +1,29 @@
+import { SECOND } from '@lepta/domain';
+import { createTransport } from 'nodemailer';
+import type { EmailSender } from './senders';
+
+/** Someone is waiting for a code, so a silent server must fail well inside the call's own time-out. */
+const TIMEOUT = 10 * SECOND;
+
+export interface SmtpSettings {
+  url: string;
+  from: string;
+  /** Refuses a server that offers no encryption. */
+  requireTLS: boolean;
+}
+
+export function smtpSender({ url, from, requireTLS }: SmtpSettings): EmailSender {
+  const transport = createTransport({
+    url,
+    requireTLS,
+    dnsTimeout: TIMEOUT,
+    connectionTimeout: TIMEOUT,
+    greetingTimeout: TIMEOUT,
+    socketTimeout: TIMEOUT,
+  });
+  return {
+    async send({ to, subject, text }) {
+      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+    },
+  };
+}
