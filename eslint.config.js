@@ -31,7 +31,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.{ts,tsx,cts}'],
+    files: ['**/*.{ts,tsx}'],
     languageOptions: { parser: typescript.parser },
   },
   {

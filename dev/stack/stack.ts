@@ -1,0 +1,46 @@
+import { FUNCTIONS_REGION } from '@lepta/domain';
+import { openDatabase, type EmulatedDatabase } from '../driver/emulator';
+import { DEMO_PROJECT, LOOPBACK, urlOf, type Ports } from './addresses';
+import { startEmulators, type EmulatorOptions } from './emulators';
+import { Inbox } from './inbox';
+import { onStop } from './lifetime';
+import { startMailServer } from './mailServer';
+import { portsFor, requireEmulators, requireFreePorts } from './prerequisites';
+
+/** The emulator starts the functions' process at the first call, so this one spares a user the wait. */
+export async function warmUp(ports: Ports): Promise<void> {
+  await fetch(`${urlOf(ports.functions)}/${DEMO_PROJECT}/${FUNCTIONS_REGION}/requestCode`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ data: {} }),
+  });
+}
+
+/** The server's side of Lepta on this machine: Auth, Firestore, the functions and a mail server. */
+export async function startStack(options: Omit<EmulatorOptions, 'only'>): Promise<EmulatedDatabase> {
+  await requireEmulators();
+  await requireFreePorts(options.ports, options.host);
+  await startEmulators({ ...options, only: ['auth', 'firestore', 'functions'] });
+
+  const database = openDatabase(DEMO_PROJECT);
+  const mail = await startMailServer(options.ports.smtp, new Inbox(database.connection.firestore));
+  onStop(() => mail.close());
+  return database;
+}
+
+/** Firestore alone, unless FIRESTORE_EMULATOR_HOST names one that is running already. */
+export async function ensureFirestore(): Promise<void> {
+  if (process.env.FIRESTORE_EMULATOR_HOST) return;
+  const ports = portsFor('database');
+  await requireEmulators();
+  await requireFreePorts(ports, LOOPBACK);
+  await startEmulators({ ports, host: LOOPBACK, only: ['firestore'] });
+}
+
+/** Bulk loading runs its own jobs, and would otherwise queue a trigger for each. */
+export async function withoutTriggers(ports: Ports, load: () => Promise<void>): Promise<void> {
+  const ask = (action: string): Promise<Response> =>
+    fetch(`${urlOf(ports.hub)}/functions/${action}BackgroundTriggers`, { method: 'PUT' });
+  await ask('disable');
+  await load().finally(() => ask('enable'));
+}

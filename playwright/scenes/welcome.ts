@@ -1,0 +1,5 @@
+import type { Scene } from '../support/scene';
+
+export const scenes: Scene[] = [
+  { name: 'welcome', app: 'phone', as: null, path: '/', states: ['loading', 'error', 'offline'] },
+];

@@ -1,0 +1,94 @@
+import {
+  expect,
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { LOOPBACK, urlOf, type WebApp } from '../../dev/stack/addresses';
+import type { Inbox } from '../../dev/stack/inbox';
+import { portsFor } from '../../dev/stack/prerequisites';
+import { exportApp } from '../../dev/stack/webApps';
+
+export const ports = portsFor('browser');
+
+const SCREEN = {
+  app: { viewport: { width: 390, height: 844 }, hasTouch: true },
+  backoffice: { viewport: { width: 1440, height: 900 } },
+};
+const SIGN_IN_PATH = { app: '/sign-in', backoffice: '/' };
+
+/** What the browser and Firestore's SDK print for a refusal or a cut connection, which tests cause on purpose. */
+const NETWORK_NOISE = /^Failed to load resource|Could not reach Cloud Firestore backend/;
+
+/** A driver's actor, a phone or e-mail, or nobody. */
+export type Who = { identifier: string } | string | null;
+
+export interface DeviceOptions extends BrowserContextOptions {
+  /** The screen to open once signed in. */
+  path?: string;
+}
+
+const builds: Partial<Record<WebApp, Promise<void>>> = {};
+
+/** The browsers that one test opens. Each is a separate device, in English unless `locale` says otherwise. */
+export class Devices {
+  readonly consoleErrors: string[] = [];
+  private readonly contexts: BrowserContext[] = [];
+  private readonly owners = new Map<Page, string>();
+
+  constructor(
+    private readonly browser: Browser,
+    private readonly inbox: Inbox,
+  ) {}
+
+  async open(app: WebApp, who: Who, { path, ...options }: DeviceOptions = {}) {
+    await (builds[app] ??= exportApp(app));
+    const context = await this.browser.newContext({
+      ...SCREEN[app],
+      baseURL: urlOf(ports[app]),
+      locale: 'en-GB',
+      timezoneId: 'Europe/Moscow',
+      reducedMotion: 'reduce',
+      permissions: ['clipboard-read', 'clipboard-write'],
+      ...options,
+    });
+    this.contexts.push(context);
+    await context.route(new RegExp(`^https?://(?!${LOOPBACK}:)`), (route) => route.abort());
+    context.on('weberror', (error) => this.consoleErrors.push(String(error.error().stack)));
+    context.on('console', (message) => {
+      if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
+        this.consoleErrors.push(message.text());
+    });
+
+    const page = await context.newPage();
+    if (who) {
+      await page.goto(SIGN_IN_PATH[app]);
+      await this.signIn(page, who);
+    }
+    if (path || !who) await page.goto(path ?? '/');
+    return page;
+  }
+
+  /** Starts on the sign-in screen. */
+  async signIn(page: Page, who: NonNullable<Who>) {
+    const identifier = typeof who === 'string' ? who : who.identifier;
+    this.owners.set(page, identifier);
+    await page.getByTestId('identifier').fill(identifier);
+    await page.getByTestId('identifier').press('Enter');
+    await this.enterCode(page);
+    await expect(page.getByTestId('otp-input-hidden')).toHaveCount(0);
+  }
+
+  /** Waits for the code field, and types the last code sent to whoever signed in on this page. */
+  async enterCode(page: Page) {
+    const field = page.getByTestId('otp-input-hidden');
+    await field.waitFor({ state: 'attached' });
+    const messages = await this.inbox.read(this.owners.get(page));
+    await field.pressSequentially(messages.find(({ code }) => code)!.code!);
+  }
+
+  async close() {
+    await Promise.all(this.contexts.map((context) => context.close()));
+  }
+}

@@ -1,0 +1,111 @@
+import { readdirSync } from 'node:fs';
+import { MINUTE, type Language } from '@lepta/domain';
+import { Store } from '@lepta/functions';
+import { expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { identifierKey } from '../../apps/functions/src/auth/signIn';
+import { emailOf } from '../../dev/demoLogins';
+import type { WebApp } from '../../dev/stack/addresses';
+import { DevClock } from '../../dev/stack/clock';
+import { fromRoot } from '../../scripts/paths';
+import { loadDemo } from './demoData';
+import type { Devices } from './devices';
+import type { Scene, SceneState } from './scene';
+import { stackTest } from './stackTest';
+import { TAMPER } from './states';
+
+const LOCALE = { ru: 'ru-RU', en: 'en-GB' };
+const QUIET = 400;
+
+const modules = await Promise.all(
+  readdirSync(fromRoot('playwright/scenes')).map((file) => import(`../scenes/${file}`)),
+);
+
+/** Every scene that a file in scenes/ exports, once for each of its states. */
+export const takes = modules
+  .flatMap((module): Scene[] => module.scenes)
+  .flatMap((scene) => (['ready', ...(scene.states ?? [])] as const).map((state) => ({ scene, state })));
+
+/** Waits until the page has stopped changing. */
+export const settle = (page: Page) =>
+  page.evaluate(async (quiet) => {
+    for (let seen = '', turns = 0; seen !== document.body.innerHTML && turns < 10; turns++) {
+      seen = document.body.innerHTML;
+      await new Promise((resolve) => setTimeout(resolve, quiet));
+    }
+    await document.fonts.ready;
+  }, QUIET);
+
+async function loaded(page: Page) {
+  const busy = page.locator('[aria-busy="true"]:visible');
+  await expect(page.locator('#root')).toHaveText(/\S/);
+  do {
+    await expect(busy).toHaveCount(0);
+    await settle(page);
+  } while ((await busy.count()) > 0);
+}
+
+const sessions = new Map<string, BrowserContextOptions['storageState']>();
+
+/** Signs in once for each login, and keeps the sign-in without the app's saved data. */
+async function sessionOf(devices: Devices, app: WebApp, email: string) {
+  if (!sessions.has(app + email)) {
+    const context = (await devices.open(app, email)).context();
+    const state = await context.storageState({ indexedDB: true });
+    for (const origin of state.origins)
+      origin.localStorage = origin.localStorage.filter(({ name }) => name.includes('firebase'));
+    sessions.set(app + email, state);
+    await context.close();
+  }
+  return sessions.get(app + email);
+}
+
+/** Moves to a screen without reloading, so the app's shell keeps what it has read. */
+const navigate = (page: Page, path: string) =>
+  page.evaluate((to) => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+
+/** A screen that reads next to nothing, from which to reach one whose reads are tampered with. */
+const doorway = (app: WebApp, path: string) =>
+  app === 'app' ? '/profile' : path.startsWith('/settings') ? '/staff' : '/settings';
+
+type Stage = (scene: Scene, state: SceneState, language: Language) => Promise<Page>;
+
+export const test = stackTest.extend<{ stage: Stage }, { demo: void }>({
+  demo: [
+    ({ database }, provide) => loadDemo(database).then(provide),
+    { scope: 'worker', auto: true, timeout: 900_000 },
+  ],
+  stage: ({ devices, database: { connection } }, provide) =>
+    provide(async (scene, state, language) => {
+      // Past the wait between two codes, in case the last scene asked for one.
+      const clock = new DevClock(connection.firestore);
+      await clock.set((await clock.now()) + MINUTE / 2);
+
+      const app = scene.app === 'phone' ? 'app' : 'backoffice';
+      const email = scene.as && emailOf(scene.as);
+      const storageState = email ? await sessionOf(devices, app, email) : undefined;
+      const store = new Store(connection, await clock.now());
+      const userId = email ? (await store.get('identifiers', identifierKey(email)))!.userId : '';
+      const path = typeof scene.path === 'string' ? scene.path : await scene.path({ store, userId });
+
+      const tamper = state === 'ready' || state === 'offline' ? null : TAMPER[state];
+      const start = tamper ? (email ? doorway(app, path) : 'about:blank') : path;
+      const page = await devices.open(app, null, { path: start, storageState, locale: LOCALE[language] });
+      if (tamper) {
+        if (email) await loaded(page);
+        await tamper(page);
+        await (email ? navigate(page, path) : page.goto(path));
+        await expect(page.locator('#root')).toHaveText(/\S/);
+      }
+      if (state !== 'loading') await loaded(page);
+      if (state === 'offline') await page.context().setOffline(true);
+      if (state === 'ready' && scene.act) {
+        await scene.act(page, (ru, en) => ({ ru, en })[language]);
+        await loaded(page);
+      }
+      if (state === 'loading' || state === 'offline') await settle(page);
+      return page;
+    }),
+});

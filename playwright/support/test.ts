@@ -1,0 +1,37 @@
+import { expect, type Page } from '@playwright/test';
+import type { Platform } from '../../dev/driver/platform';
+import { DevClock } from '../../dev/stack/clock';
+import { livePlatform } from '../../dev/stack/livePlatform';
+import type { DeviceOptions, Devices, Who } from './devices';
+import { stackTest } from './stackTest';
+
+export { expect };
+
+const START = Date.parse('2027-03-01T12:00:00+03:00');
+
+type Open = (who: Who, options?: DeviceOptions) => Promise<Page>;
+
+interface Fixtures extends Pick<Devices, 'signIn' | 'enterCode'> {
+  platform: Platform;
+  phone: Open;
+  backoffice: Open;
+}
+
+/** Each test starts with an empty database, arranges its data through `platform`, and ends with the audit. */
+export const test = stackTest.extend<Fixtures>({
+  platform: [
+    async ({ database: { connection, clear } }, provide) => {
+      await clear();
+      await new DevClock(connection.firestore).set(START);
+      const platform = await livePlatform(connection);
+      await provide(platform);
+      await platform.backend.finishJobs();
+      expect(await platform.backend.audit(), 'The audit').toEqual([]);
+    },
+    { auto: true },
+  ],
+  phone: ({ devices }, provide) => provide((who, options) => devices.open('app', who, options)),
+  backoffice: ({ devices }, provide) => provide((who, options) => devices.open('backoffice', who, options)),
+  signIn: ({ devices }, provide) => provide((page, who) => devices.signIn(page, who)),
+  enterCode: ({ devices }, provide) => provide((page) => devices.enterCode(page)),
+});
