@@ -1,1 +1,30 @@
-export {};
+import type { PositionGroup } from '@lepta/domain';
+import type { DocumentSpec, Filter, ListSpec } from '../specs';
+
+export const summaryOf = (userId: string): DocumentSpec<'summaries'> => ({
+  collection: 'summaries',
+  id: userId,
+});
+
+export const positionById = (id: string): DocumentSpec<'positions'> => ({ collection: 'positions', id });
+
+const positionsWhere = (userId: string, filter: Filter<'positions'>): ListSpec<'positions'> => ({
+  collection: 'positions',
+  where: [['investorId', '==', userId], filter],
+  orderBy: [['createdAt', 'desc']],
+});
+
+export const positionsIn = (userId: string, group: PositionGroup): ListSpec<'positions'> =>
+  positionsWhere(userId, ['group', '==', group]);
+
+export const positionsMatching = (userId: string, keyword: string): ListSpec<'positions'> =>
+  positionsWhere(userId, ['keywords', 'array-contains', keyword]);
+
+export const heldReservationsOf = (userId: string): ListSpec<'reservations'> => ({
+  collection: 'reservations',
+  where: [
+    ['investorId', '==', userId],
+    ['status', '==', 'held'],
+  ],
+  orderBy: [['createdAt', 'desc']],
+});
