@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import { isPublished, rubles, type BankDetails, type InputOf, type PublishedLoan } from '@lepta/domain';
+import { bankDetails } from './fictional';
 import type { Actor, Platform } from './platform';
 
 type Request = InputOf<'applyForLoan'>;
@@ -9,12 +10,7 @@ export type LoanOptions = Partial<
   Request & Terms & Pick<InputOf<'publishLoan'>, 'lastDay'> & { account: BankDetails }
 >;
 
-export const PAYOUT_ACCOUNT: BankDetails = {
-  bik: '049900777',
-  account: '40702810900000004217',
-  bankName: 'АО «Примерный банк»',
-  corrAccount: '30101810900000000777',
-};
+export const PAYOUT_ACCOUNT = bankDetails('company');
 
 const REQUEST: Request = { amount: rubles(500_000), termMonths: 12, purpose: 'Пополнение оборотных средств' };
 

@@ -1,1 +1,84 @@
-export {};
+import { loanQueue, type Day, type LoanStatus } from '@lepta/domain';
+import type { DocumentSpec, ListSpec } from '../specs';
+
+export const currentStats = (): DocumentSpec<'platform'> => ({ collection: 'platform', id: 'stats' });
+
+export const loanById = (id: string): DocumentSpec<'loans'> => ({ collection: 'loans', id });
+
+export const loanFileOf = (loanId: string): DocumentSpec<'loanFiles'> => ({
+  collection: 'loanFiles',
+  id: loanId,
+});
+
+export const loansOfBorrower = (borrowerId: string, statuses: readonly LoanStatus[]): ListSpec<'loans'> => ({
+  collection: 'loans',
+  where: [
+    ['borrowerId', '==', borrowerId],
+    ['status', 'in', statuses],
+  ],
+  orderBy: [['createdAt', 'desc']],
+});
+
+/** The borrower is named so that the rules let the borrower read it. */
+export const scheduleOf = (loan: { id: string; borrowerId: string }): ListSpec<'repayments'> => ({
+  collection: 'repayments',
+  where: [
+    ['borrowerId', '==', loan.borrowerId],
+    ['loanId', '==', loan.id],
+  ],
+  orderBy: [['number', 'asc']],
+});
+
+export const applicationsInReview = (): ListSpec<'loans'> => ({
+  collection: 'loans',
+  where: [['status', '==', 'review']],
+  orderBy: [['createdAt', 'asc']],
+});
+
+export const loansByStatus = (statuses: readonly LoanStatus[]): ListSpec<'loans'> => ({
+  collection: 'loans',
+  where: [['status', 'in', statuses]],
+  orderBy: [['createdAt', 'desc']],
+});
+
+/** Loans not yet in default whose oldest unpaid installment falls due within these days. */
+export const loansDueBetween = (from: Day, to: Day): ListSpec<'loans'> => ({
+  collection: 'loans',
+  where: [
+    ['status', 'in', ['active', 'overdue']],
+    ['nextDueDate', '>=', from],
+    ['nextDueDate', '<=', to],
+  ],
+});
+
+export const holdersOfLoan = (loanId: string): ListSpec<'positions'> => ({
+  collection: 'positions',
+  where: [
+    ['loanId', '==', loanId],
+    ['status', 'in', ['active', 'repaid', 'default']],
+  ],
+});
+
+export const backersOfLoan = (loanId: string): ListSpec<'reservations'> => ({
+  collection: 'reservations',
+  where: [
+    ['loanId', '==', loanId],
+    ['status', 'in', ['held', 'refunded']],
+  ],
+});
+
+export const pendingJobsOfLoan = (loanId: string): ListSpec<'jobs'> => ({
+  collection: 'jobs',
+  where: [
+    ['queue', '==', loanQueue(loanId)],
+    ['status', '==', 'pending'],
+  ],
+});
+
+/** Those that have stood still the longest come first. */
+export const pendingJobs = (): ListSpec<'jobs'> => ({
+  collection: 'jobs',
+  where: [['status', '==', 'pending']],
+  orderBy: [['touchedAt', 'asc']],
+  limit: 10,
+});

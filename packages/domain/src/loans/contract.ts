@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { BankDetails } from '../bank/model';
 import { day, type Day } from '../calendar';
 import { answers, confirmed, documentId, once } from '../commands/define';
-import { bankDetailsInput, textInput } from '../inputs';
+import { bankDetailsInput, causeInput, textInput } from '../inputs';
 import { MAX_AMOUNT, percent } from '../money';
 import { LOAN_LIMITS } from './limits';
 import { RATINGS, SCHEDULE_TYPES } from './model';
@@ -50,7 +50,7 @@ export const loansCommands = {
       }),
     }),
   ),
-  rejectApplication: once(['credit'], oneLoan.extend({ cause: textInput(textLength) })),
+  rejectApplication: once(['credit'], oneLoan.extend({ cause: causeInput })),
   acceptTerms: confirmed('borrower', withAccount, answers<null, TermsQuote & { account: BankDetails }>()),
   /** `lastDay` is the last day of fundraising, if it is not to run the usual time. */
   publishLoan: once(['credit'], oneLoan.extend({ lastDay: day.nullable().default(null) })),

@@ -1,0 +1,65 @@
+import { moscowDay, yearOf, type PlatformStats } from '@lepta/domain';
+import { BarChart, ChoiceChips, Heading, Stack, Text, useFormat, useStrings } from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
+import { statsStrings } from './strings';
+
+/** As many as keep their figures readable on a narrow phone. */
+const BARS = 5;
+
+export function CohortDefaults({ stats }: { stats: PlatformStats }): ReactNode {
+  const t = useStrings(statsStrings);
+  const format = useFormat();
+  const [picked, pick] = useState<number>();
+
+  const years = Object.keys(stats.defaultRateByCohort).map(Number);
+  const thisYear = yearOf(moscowDay(stats.updatedAt));
+  // This year's loans have had little time to default, so opening on them would flatter.
+  const year = picked ?? years.findLast((each) => each < thisYear) ?? years[0];
+  if (!year)
+    return (
+      <Heading title={t('defaults')} subtitle={t('noCohorts')} action={<Text variant="figure">—</Text>} />
+    );
+
+  const percentIn = (each: number): number => 100 * (stats.defaultRateByCohort[each] ?? 0);
+  const charted = years.slice(0, Math.max(BARS, years.indexOf(year) + 2)).slice(-BARS);
+  const cohort = stats.cohorts[year];
+  const story = cohort && [
+    t('cohortIssued', { year, count: cohort.loansCount, amount: format.compactMoney(cohort.issued) }),
+    cohort.defaulted > 0
+      ? t('cohortDefaulted', { amount: format.compactMoney(cohort.defaulted) })
+      : t('cohortClean'),
+    ...(year === thisYear ? [t('cohortYoung')] : []),
+  ];
+  return (
+    <Stack>
+      <Heading
+        title={t('defaults')}
+        subtitle={t('cohort', { year })}
+        action={
+          <Text variant="figure" testID="stats-default-rate">
+            {format.percent(percentIn(year), 1)}
+          </Text>
+        }
+      />
+      <ChoiceChips
+        label={t('cohortPicker')}
+        options={years.map((value) => ({ value, label: String(value) }))}
+        value={year}
+        onChange={pick}
+      />
+      <BarChart
+        label={t('chart')}
+        height={72}
+        groups={charted.map((each) => ({
+          label: String(each),
+          values: [percentIn(each)],
+          muted: each !== year,
+        }))}
+        formatValue={(value) => format.percent(value, 1)}
+      />
+      <Text variant="caption" color="secondary" aria-live="polite">
+        {story?.join(' ')}
+      </Text>
+    </Stack>
+  );
+}

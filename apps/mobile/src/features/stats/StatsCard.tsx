@@ -1,0 +1,71 @@
+import { currentStats, useDocument } from '@lepta/client';
+import type { PlatformStats } from '@lepta/domain';
+import {
+  Card,
+  Divider,
+  Grid,
+  Loaded,
+  Row,
+  Stack,
+  StateCard,
+  Text,
+  Tile,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
+import { CohortDefaults } from './CohortDefaults';
+import { StatsExplanation } from './StatsExplanation';
+import { statsStrings } from './strings';
+
+function Figures({ stats }: { stats: PlatformStats }): ReactNode {
+  const t = useStrings(statsStrings);
+  const format = useFormat();
+  const [now] = useState(Date.now);
+  const { weightedRate30d: rate, loansIssuedTotal: issued } = stats;
+  return (
+    <Card
+      testID="stats-card"
+      gap={16}
+      title={t('title')}
+      subtitle={t('updated', { age: format.age(stats.updatedAt, now) })}
+      action={<StatsExplanation />}
+    >
+      <Stack accessible gap={0} testID="stats-rate">
+        <Text color="secondary">{t('rate')}</Text>
+        <Row wrap align="baseline">
+          <Text variant="display" color="primary">
+            {rate === null ? '—' : format.percent(rate)}
+          </Text>
+          <Text color="secondary">{t(rate === null ? 'noRecentLoans' : 'perYear')}</Text>
+        </Row>
+      </Stack>
+      <Grid>
+        <Tile
+          testID="stats-issued"
+          label={t('issued')}
+          value={issued > 0 ? format.compactMoney(issued) : '—'}
+        />
+        <Tile testID="stats-investors" label={t('investors')} value={format.number(stats.investorsCount)} />
+      </Grid>
+      <Divider />
+      <CohortDefaults stats={stats} />
+    </Card>
+  );
+}
+
+/** The platform's statistics. Anyone may read them, signed in or not. */
+export function StatsCard(): ReactNode {
+  const t = useStrings(statsStrings);
+  return (
+    <Loaded query={useDocument(currentStats())}>
+      {(stats) =>
+        stats ? (
+          <Figures stats={stats} />
+        ) : (
+          <StateCard icon="chart-box-outline" title={t('title')} hint={t('notReady')} />
+        )
+      }
+    </Loaded>
+  );
+}
