@@ -1,7 +1,14 @@
 import type { marketCommands, MarketTask } from '@lepta/domain';
 import type { Subject } from '../subject';
+import { auditOffers } from './audit';
+import { buyOffer } from './buy';
+import { listOffer } from './list';
+import { withdrawOffer, withdrawOffers } from './withdraw';
+import { refreshOffers, refreshYields } from './yields';
 
 export const market = (): Subject<typeof marketCommands, MarketTask> => ({
-  handlers: {},
-  jobs: {},
+  handlers: { listOffer, buyOffer, withdrawOffer },
+  jobs: { 'refresh-offers': refreshOffers, 'withdraw-offers': withdrawOffers },
+  sweeps: { refreshYields },
+  audits: [auditOffers],
 });

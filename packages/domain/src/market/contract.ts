@@ -1,3 +1,35 @@
-export type MarketRefusal = never;
+import { z } from 'zod';
+import { answers, confirmed, direct, documentId } from '../commands/define';
+import { percent } from '../money';
+import { MAX_POSITIONS_LISTED, OFFER_PRICE } from './model';
+import type { PurchaseQuote, SaleQuote } from './pricing';
 
-export const marketCommands = {};
+export type MarketRefusal =
+  | { reason: 'offer-unavailable' }
+  | { reason: 'own-offer' }
+  | { reason: 'offer-sold' }
+  | { reason: 'position-not-active'; companyName: string }
+  | { reason: 'already-listed'; companyName: string }
+  | { reason: 'installment-unpaid'; companyName: string }
+  | { reason: 'payout-running'; companyName: string };
+
+export const marketCommands = {
+  listOffer: confirmed(
+    'investor',
+    z.object({
+      positionIds: z
+        .array(documentId)
+        .min(1)
+        .max(MAX_POSITIONS_LISTED)
+        .transform((ids) => [...new Set(ids)]),
+      pricePercent: percent(OFFER_PRICE.min, OFFER_PRICE.max),
+    }),
+    answers<{ offerIds: string[] }, SaleQuote>(),
+  ),
+  buyOffer: confirmed(
+    'investor',
+    z.object({ offerId: documentId }),
+    answers<{ positionId: string }, PurchaseQuote>(),
+  ),
+  withdrawOffer: direct('investor', z.object({ offerId: documentId })),
+};

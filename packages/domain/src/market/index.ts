@@ -1,2 +1,4 @@
 export * from './contract';
 export * from './model';
+export * from './offers';
+export * from './pricing';

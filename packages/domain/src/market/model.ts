@@ -1,14 +1,36 @@
 import type { Instant } from '../calendar';
-import type { Percent } from '../money';
+import type { MacroRating, Rating } from '../loans/model';
+import type { Kopecks, Percent } from '../money';
+import type { Claim } from '../portfolio/model';
 
-export interface MarketOffer {
+export const OFFER_PRICE = { min: 50, max: 150 } as const;
+export const MAX_POSITIONS_LISTED = 100;
+
+/** The most months left in each band of the market's term filter. */
+export const TERM_BANDS = [6, 12, 36] as const;
+export type TermBand = (typeof TERM_BANDS)[number];
+
+/** A whole position for sale. It repeats the position's claim, which buyers cannot read. */
+export interface MarketOffer extends Claim {
   id: string;
   positionId: string;
   loanId: string;
   sellerId: string;
+  companyName: string;
+  rating: Rating;
+  macroRating: MacroRating;
   pricePercent: Percent;
+  /** The seller's fee when it was listed. A later tariff does not change it. */
+  feePercent: Percent;
+  termBand: TermBand;
+  /** For sorting. It is refreshed daily and after each payout. */
+  yieldToMaturity: Percent;
   status: 'open' | 'sold' | 'withdrawn';
+  withdrawnBecause: 'seller' | 'overdue' | 'repaid' | 'frozen' | null;
+  /** What the seller received. */
+  proceeds: Kopecks | null;
   createdAt: Instant;
+  closedAt: Instant | null;
 }
 
-export type MarketTask = never;
+export type MarketTask = { kind: 'refresh-offers' } | { kind: 'withdraw-offers'; sellerId: string };

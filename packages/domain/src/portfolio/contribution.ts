@@ -55,10 +55,6 @@ function addInto(target: Tree, source: Tree, sign: 1 | -1): Tree {
   return target;
 }
 
-/** The sum of `added` less the sum of `removed`, with its zeros left out. */
-export function combineTotals(added: readonly Totals[], removed: readonly Totals[] = []): Totals {
-  const total: Tree = {};
-  for (const each of added) addInto(total, each as Tree, 1);
-  for (const each of removed) addInto(total, each as Tree, -1);
-  return total;
-}
+/** Adds `totals` to `target` in place, or takes them away, and leaves no zeros behind. */
+export const accumulate = (target: Totals, totals: Totals, sign: 1 | -1 = 1): Totals =>
+  addInto(target as Tree, totals as Tree, sign);

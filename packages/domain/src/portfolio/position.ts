@@ -104,3 +104,29 @@ export function positionPayments(position: Position, today: Day): PositionPaymen
 }
 
 export const proceedsOf = ({ price, interest, fee }: Omit<Sale, 'date'>): Kopecks => price + interest - fee;
+
+export const sellPosition = (position: Position, sale: Sale): Position => ({
+  ...position,
+  status: 'sold',
+  group: 'sold',
+  principalOutstanding: 0,
+  offer: null,
+  sale,
+});
+
+/** The buyer's side of a sale: the same slice, with a history of its own. */
+export const buyPosition = (
+  position: Position,
+  sale: Sale,
+  buyer: Pick<Position, 'id' | 'investorId' | 'createdAt'>,
+): Position => ({
+  ...position,
+  ...buyer,
+  source: 'secondary',
+  purchasedAt: sale.date,
+  purchasePrice: sale.price + sale.interest,
+  principalBought: sale.principal,
+  interestBought: sale.interest,
+  received: [],
+  offer: null,
+});

@@ -1,5 +1,5 @@
 import { addMonths, daysBetween, type Day } from '../calendar';
-import type { IssuedLoan } from '../loans/model';
+import type { IssuedLoan, Loan } from '../loans/model';
 import { sum, type Kopecks } from '../money';
 import { interestBetween } from './interest';
 import { buildSchedule, totalOf, type Installment } from './schedule';
@@ -28,6 +28,12 @@ export function payoffQuote(loan: IssuedLoan, date: Day): PayoffQuote {
 
 export const isOnSchedule = ({ status }: Pick<IssuedLoan, 'status'>): boolean =>
   status === 'active' || status === 'overdue';
+
+/** Money that arrives for any other loan has no debt to meet, and stays unmatched. */
+export const takesPayments = (
+  loan: Loan,
+): loan is IssuedLoan & { status: 'active' | 'overdue' | 'default' } =>
+  isOnSchedule(loan) || loan.status === 'default';
 
 /** Days since the oldest unpaid due date, or zero. */
 export const daysOverdue = ({ nextDueDate }: Pick<IssuedLoan, 'nextDueDate'>, today: Day): number =>

@@ -71,4 +71,6 @@ export interface Holder {
 
 export const holderId = (loanId: string, investorId: string): string => `${investorId}_${loanId}`;
 
-export type ServicingTask = never;
+export type StepTask = { kind: 'payout' | 'overdue' | 'default'; loanId: string; step: LoanStep };
+
+export type ServicingTask = { kind: 'issue'; loanId: string } | StepTask;

@@ -1,0 +1,33 @@
+import type { AuditCheck } from '../ledger/differences';
+
+/** Open offers and listed positions name each other, and agree on what is for sale. */
+export const auditOffers: AuditCheck = async (store, compare) => {
+  const stored: Record<string, unknown> = {};
+  for await (const offer of store.scan(store.collection('marketOffers').where('status', '==', 'open'))) {
+    const { positionId, sellerId, pricePercent, principalOutstanding, paidInstallments } = offer;
+    stored[offer.id] = {
+      positionId,
+      sellerId,
+      pricePercent,
+      principalOutstanding,
+      paidInstallments,
+      group: 'active',
+    };
+  }
+
+  const rebuilt: Record<string, unknown> = {};
+  for await (const position of store.scan(store.collection('positions'))) {
+    const {
+      id: positionId,
+      investorId: sellerId,
+      offer,
+      principalOutstanding,
+      paidInstallments,
+      group,
+    } = position;
+    if (!offer) continue;
+    const { pricePercent } = offer;
+    rebuilt[offer.id] = { positionId, sellerId, pricePercent, principalOutstanding, paidInstallments, group };
+  }
+  compare('marketOffers', stored, rebuilt);
+};

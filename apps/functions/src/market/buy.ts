@@ -1,0 +1,103 @@
+import {
+  availableOf,
+  buyPosition,
+  checkPurchase,
+  formatRubles,
+  isInstallmentDue,
+  proceedsOf,
+  quotePurchase,
+  refuse,
+  saleOf,
+  sellPosition,
+  sum,
+  yearOf,
+  type Kopecks,
+  type MarketOffer,
+  type Position,
+} from '@lepta/domain';
+import { standingRefusal } from '../commands/authorise';
+import type { Handler } from '../commands/handlers';
+import { isOwnLoan } from '../investing/prospects';
+import { post } from '../ledger/post';
+import { notify } from '../messaging/notify';
+import { addPosition, changePosition } from '../servicing/positions';
+import { newId } from '../store/ids';
+import type { Work } from '../store/work';
+import { requireSettledLoan } from './offers';
+
+async function positionOnOffer(work: Work, offer: MarketOffer, buyerId: string): Promise<Position> {
+  const { positionId, sellerId, loanId, companyName } = offer;
+  if (offer.status !== 'open') refuse({ reason: 'offer-unavailable' });
+  if (standingRefusal(await work.need('users', sellerId))) refuse({ reason: 'offer-unavailable' });
+  const position = await work.need('positions', positionId);
+  await requireSettledLoan(work, position);
+  if (isInstallmentDue(position, work.today)) refuse({ reason: 'installment-unpaid', companyName });
+  if (sellerId === buyerId) refuse({ reason: 'own-offer' });
+  if (await isOwnLoan(work, loanId, buyerId)) refuse({ reason: 'own-loan' });
+  return position;
+}
+
+async function principalHeld(work: Work, loanId: string, investorId: string): Promise<Kopecks> {
+  const held = work
+    .collection('positions')
+    .where('loanId', '==', loanId)
+    .where('investorId', '==', investorId);
+  return sum((await work.list(held.where('sale', '==', null))).map((each) => each.principalOutstanding));
+}
+
+/** Drafts both sides of the trade, and returns the id of the buyer's position. */
+async function trade(work: Work, offer: MarketOffer, position: Position, buyerId: string): Promise<string> {
+  const { positionId, sellerId, loanId, companyName } = offer;
+  const sale = saleOf(position, offer, work.today);
+  const bought = buyPosition(position, sale, { id: newId(), investorId: buyerId, createdAt: work.now });
+  const amount = bought.purchasePrice;
+  const proceeds = proceedsOf(sale);
+  addPosition(work, bought);
+  changePosition(work, position, sellPosition(position, sale));
+  work.update('marketOffers', offer.id, { status: 'sold', proceeds, closedAt: work.now });
+  work.add('wallets', buyerId, { investedByYear: { [yearOf(work.today)]: amount } });
+
+  const about = { loanId, companyName, positionId };
+  post(work, {
+    ...about,
+    positionId: bought.id,
+    type: 'buy',
+    amount,
+    from: availableOf(buyerId),
+    to: 'market',
+  });
+  post(work, { ...about, type: 'sell', amount, from: 'market', to: availableOf(sellerId) });
+  if (sale.fee > 0) {
+    // Only a debit needs the wallet read, so without a fee one seller's offers never wait for each other.
+    await work.need('wallets', sellerId);
+    post(work, { ...about, type: 'fee', amount: sale.fee, from: availableOf(sellerId), to: 'operator' });
+  }
+  notify(work, sellerId, { ...about, kind: 'offer-sold', amount: proceeds });
+  return bought.id;
+}
+
+export const buyOffer: Handler<'buyOffer'> = {
+  async decide(work, { offerId }, { id: buyerId, investorType }) {
+    const offer = (await work.get('marketOffers', offerId)) ?? refuse({ reason: 'offer-unavailable' });
+    const position = await positionOnOffer(work, offer, buyerId);
+    const quote = quotePurchase(position, offer.pricePercent, work.today);
+    const [wallet, held] = await Promise.all([
+      work.need('wallets', buyerId),
+      principalHeld(work, offer.loanId, buyerId),
+    ]);
+    const refusal = checkPurchase(
+      { investorType, wallet },
+      { cost: quote.total, principal: quote.principal, held },
+      work.today,
+    );
+    if (refusal) refuse(refusal);
+    return {
+      quote,
+      purpose: {
+        ru: `покупка на вторичном рынке за ${formatRubles(quote.total, 'ru')}`,
+        en: `market purchase for ${formatRubles(quote.total, 'en')}`,
+      },
+      apply: async () => ({ positionId: await trade(work, offer, position, buyerId) }),
+    };
+  },
+};

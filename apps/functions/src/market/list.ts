@@ -1,0 +1,53 @@
+import {
+  formatRubles,
+  listingRefusal,
+  loanQueue,
+  newOffer,
+  quoteSale,
+  refuse,
+  tariffOf,
+  type Position,
+} from '@lepta/domain';
+import type { Handler } from '../commands/handlers';
+import { newId } from '../store/ids';
+import type { Work } from '../store/work';
+import { requireSettledLoan } from './offers';
+
+async function sellablePositions(work: Work, ids: string[], sellerId: string): Promise<Position[]> {
+  await work.load(ids.map((id) => ['positions', id]));
+  const positions = await Promise.all(ids.map((id) => work.need('positions', id)));
+  if (positions.some(({ investorId }) => investorId !== sellerId)) refuse({ reason: 'not-found' });
+  await work.load(positions.map(({ loanId }) => ['jobQueues', loanQueue(loanId)]));
+  for (const position of positions) {
+    await requireSettledLoan(work, position);
+    const refusal = listingRefusal(position, work.today);
+    if (refusal) refuse(refusal);
+  }
+  return positions;
+}
+
+export const listOffer: Handler<'listOffer'> = {
+  async decide(work, { positionIds, pricePercent }, seller) {
+    const positions = await sellablePositions(work, positionIds, seller.id);
+    const asking = {
+      pricePercent,
+      feePercent: tariffOf(await work.get('settings', 'operator')).sellerFeePercent,
+    };
+    const quote = quoteSale(positions, asking, work.today);
+    return {
+      quote,
+      purpose: {
+        ru: `продажа позиций (${quote.count}) за ${formatRubles(quote.price, 'ru')}`,
+        en: `sale of positions (${quote.count}) for ${formatRubles(quote.price, 'en')}`,
+      },
+      apply: () => ({
+        offerIds: positions.map((position) => {
+          const id = newId();
+          work.create('marketOffers', newOffer(id, position, asking, work.now));
+          work.update('positions', position.id, { offer: { id, pricePercent } });
+          return id;
+        }),
+      }),
+    };
+  },
+};

@@ -1,0 +1,21 @@
+import { loanQueue, offerFigures, refuse, type MarketOffer, type Position } from '@lepta/domain';
+import { isQueueBusy } from '../jobs/handler';
+import type { Work } from '../store/work';
+
+export type Withdrawal = NonNullable<MarketOffer['withdrawnBecause']>;
+
+export function markWithdrawn(work: Work, offerId: string, withdrawnBecause: Withdrawal): void {
+  work.update('marketOffers', offerId, { status: 'withdrawn', withdrawnBecause, closedAt: work.now });
+}
+
+/** An offer survives its position's installments, and goes when the loan falls overdue or ends. */
+export function keepOfferInStep(work: Work, { offer }: Position, after: Position): void {
+  if (!offer) return;
+  if (after.offer) work.update('marketOffers', offer.id, offerFigures(after, offer.pricePercent, work.today));
+  else markWithdrawn(work, offer.id, after.status === 'repaid' ? 'repaid' : 'overdue');
+}
+
+/** While a loan has a job, its positions lag behind it, and one that changed hands could be missed. */
+export async function requireSettledLoan(work: Work, { loanId, companyName }: Position): Promise<void> {
+  if (await isQueueBusy(work, loanQueue(loanId))) refuse({ reason: 'payout-running', companyName });
+}

@@ -1,0 +1,36 @@
+import { refuse, type MarketOffer } from '@lepta/domain';
+import type { Handler } from '../commands/handlers';
+import { walkPage } from '../jobs/chunks';
+import { enqueue, type JobHandler } from '../jobs/handler';
+import type { Work } from '../store/work';
+import { markWithdrawn, type Withdrawal } from './offers';
+
+function withdraw(work: Work, offer: MarketOffer, because: Withdrawal): void {
+  if (offer.status !== 'open') return;
+  markWithdrawn(work, offer.id, because);
+  work.update('positions', offer.positionId, { offer: null });
+}
+
+export const withdrawOffer: Handler<'withdrawOffer'> = ({ store }, { offerId }, caller) =>
+  store.guarded(async (work) => {
+    const offer = await work.need('marketOffers', offerId);
+    if (offer.sellerId !== caller.id) refuse({ reason: 'not-found' });
+    if (offer.status === 'sold') refuse({ reason: 'offer-sold' });
+    withdraw(work, offer, 'seller');
+    return null;
+  });
+
+/** Takes a frozen client's offers off the market. They cannot be bought from the moment of the freeze. */
+export async function withdrawOffersOf(work: Work, sellerId: string): Promise<void> {
+  await enqueue(work, `seller-${sellerId}`, { kind: 'withdraw-offers', sellerId });
+}
+
+export const withdrawOffers: JobHandler<{ sellerId: string }> = (context, { task, cursor, createdAt }) =>
+  walkPage(context, {
+    collection: 'marketOffers',
+    where: (all) => all.where('sellerId', '==', task.sellerId).where('status', '==', 'open'),
+    cursor,
+    apply(work, offers) {
+      for (const offer of offers) if (offer.createdAt <= createdAt) withdraw(work, offer, 'frozen');
+    },
+  });

@@ -1,0 +1,25 @@
+import { offerFigures } from '@lepta/domain';
+import { walkPage } from '../jobs/chunks';
+import { enqueue, type JobHandler } from '../jobs/handler';
+import type { Sweep } from '../subject';
+
+export const refreshYields: Sweep = {
+  schedule: '20 0 * * *',
+  async run({ store }) {
+    await store.guarded((work) => enqueue(work, 'market', { kind: 'refresh-offers' }));
+  },
+};
+
+export const refreshOffers: JobHandler<unknown> = (context, { cursor }) =>
+  walkPage(context, {
+    collection: 'marketOffers',
+    where: (all) => all.where('status', '==', 'open'),
+    cursor,
+    apply(work, offers) {
+      for (const offer of offers.filter(({ status }) => status === 'open')) {
+        const { yieldToMaturity } = offerFigures(offer, offer.pricePercent, work.today);
+        if (yieldToMaturity !== offer.yieldToMaturity)
+          work.update('marketOffers', offer.id, { yieldToMaturity });
+      }
+    },
+  });

@@ -1,0 +1,99 @@
+import assert from 'node:assert';
+import {
+  buildSchedule,
+  isIssued,
+  isPublished,
+  loanAccountOf,
+  loanQueue,
+  openPosition,
+  repaymentId,
+  reservedOf,
+  startServicing,
+  sum,
+  type Day,
+  type Kopecks,
+  type Payout,
+  type Reservation,
+} from '@lepta/domain';
+import { walkPage } from '../jobs/chunks';
+import { enqueue, type JobHandler } from '../jobs/handler';
+import { post, postUnlessZero } from '../ledger/post';
+import { notify } from '../messaging/notify';
+import { derivedId } from '../store/ids';
+import type { Work } from '../store/work';
+import { addPosition } from './positions';
+
+/**
+ * Issues a loan whose payout the bank has settled, and returns the id of the settlement's row. The loan's
+ * account stands overdrawn until the job has gathered the reservations into it.
+ */
+export async function issueLoan(work: Work, payout: Payout, bankDate: Day): Promise<string> {
+  assert(payout.loanId, 'Not a payout to a borrower');
+  const funded = await work.need('loans', payout.loanId);
+  assert(isPublished(funded) && funded.status === 'funded' && funded.payoutId === payout.id);
+  const loan = startServicing(funded, bankDate);
+  const { id: loanId, borrowerId, companyName } = loan;
+
+  work.set('loans', loan);
+  buildSchedule(loan).forEach((installment, index) => {
+    const number = index + 1;
+    const id = repaymentId(loanId, number);
+    work.create('repayments', {
+      id,
+      loanId,
+      borrowerId,
+      number,
+      ...installment,
+      paidAt: null,
+      status: 'scheduled',
+    });
+  });
+  notify(work, borrowerId, { kind: 'loan-issued', loanId, companyName });
+  await enqueue(work, loanQueue(loanId), { kind: 'issue', loanId }, loan.investorsCount);
+
+  const row = { from: loanAccountOf(loanId), loanId, companyName };
+  postUnlessZero(work, { ...row, type: 'origination', amount: loan.amount - payout.amount, to: 'operator' });
+  return post(work, { ...row, type: 'settlement', amount: payout.amount, to: 'bank' });
+}
+
+function lend(work: Work, reservation: Reservation, rowId: string): void {
+  const { id, investorId, loanId, companyName, macroRating, amount } = reservation;
+  work.update('reservations', id, { status: 'issued' });
+  work.add('wallets', investorId, { reservedByMacro: { [macroRating]: -amount } });
+  const accounts = { from: reservedOf(investorId), to: loanAccountOf(loanId) };
+  post(work, { id: rowId, type: 'issue', amount, ...accounts, loanId, positionId: id, companyName });
+}
+
+const amountOf = (reservations: Reservation[]): Kopecks => sum(reservations.map(({ amount }) => amount));
+
+/** Turns reservations into positions, whose slices lie end to end in id order. */
+export const issue: JobHandler<{ loanId: string }> = async (context, job) => {
+  const loan = await context.store.need('loans', job.task.loanId);
+  assert(isIssued(loan));
+  const schedule = buildSchedule(loan);
+  // The cursor also holds where its page's first slice starts.
+  const [start = '0', after = null] = job.cursor?.split(':') ?? [];
+  let end = 0;
+
+  const { cursor, processed } = await walkPage(context, {
+    collection: 'reservations',
+    where: (all) => all.where('loanId', '==', loan.id).where('status', 'in', ['held', 'issued']),
+    cursor: after,
+    apply(work, reservations, page) {
+      const earlier = page.slice(
+        0,
+        page.findIndex(({ id }) => id === reservations[0]?.id),
+      );
+      let lo = Number(start) + amountOf(earlier);
+      end = Number(start) + amountOf(page);
+      for (const reservation of reservations) {
+        if (reservation.status === 'held') {
+          lend(work, reservation, derivedId(job.id, lo));
+          addPosition(work, openPosition(loan, reservation, lo, work.now), schedule);
+        }
+        lo += reservation.amount;
+      }
+    },
+  });
+  return { cursor: cursor && `${end}:${cursor}`, processed };
+};
