@@ -1,1 +1,29 @@
-export {};
+import type { MacroRating, MarketOffer, TermBand } from '@lepta/domain';
+import type { Filter, ListSpec } from '../specs';
+
+export interface OfferSearch {
+  sort: 'yield' | 'price';
+  /** An empty list allows any. */
+  macroRatings: MacroRating[];
+  termBands: TermBand[];
+}
+
+export function openOffers({ sort, macroRatings, termBands }: OfferSearch): ListSpec<'marketOffers'> {
+  const where: Filter<'marketOffers'>[] = [['status', '==', 'open']];
+  if (macroRatings.length > 0) where.push(['macroRating', 'in', macroRatings]);
+  if (termBands.length > 0) where.push(['termBand', 'in', termBands]);
+  return {
+    collection: 'marketOffers',
+    where,
+    orderBy: [sort === 'yield' ? ['yieldToMaturity', 'desc'] : ['pricePercent', 'asc']],
+  };
+}
+
+export const offersOf = (sellerId: string, status: MarketOffer['status']): ListSpec<'marketOffers'> => ({
+  collection: 'marketOffers',
+  where: [
+    ['sellerId', '==', sellerId],
+    ['status', '==', status],
+  ],
+  orderBy: [['createdAt', 'desc']],
+});
