@@ -27,7 +27,7 @@ export function useCommand<Name extends CommandOfKind<'direct' | 'once'>>(
       return result as ResultOf<Name>;
     },
     onSuccess: () => {
-      void queries.invalidateQueries({ queryKey: ['count'] });
+      void queries.invalidateQueries({ queryKey: ['total'] });
       void queries.invalidateQueries({ queryKey: ['command'] });
     },
   });

@@ -8,8 +8,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useClient } from './ClientProvider';
-import { cursorAfter, readCount, readDocument, readList, type Cursor } from './readers';
-import { PAGE_SIZE, type AnyListSpec, type DocumentSpec, type ListSpec } from './specs';
+import { cursorAfter, readCount, readDocument, readList, readSum, type Cursor } from './readers';
+import { PAGE_SIZE, type AnyListSpec, type DocumentSpec, type Field, type ListSpec } from './specs';
 
 const RECOUNT_EVERY = 30 * SECOND;
 
@@ -57,12 +57,24 @@ export function usePagedList<Name extends CollectionName>(
   });
 }
 
-/** Firestore cannot listen to a count, so it is read again on a timer and after each command. */
+/** Firestore cannot listen to a count or a sum, so it is read again on a timer and after each command. */
 export function useCount<Name extends CollectionName>(spec: ListSpec<Name> | null): UseQueryResult<number> {
   const { firestore } = useClient();
   return useQuery({
-    queryKey: ['count', spec],
+    queryKey: ['total', spec],
     queryFn: spec ? () => readCount(firestore, spec) : skipToken,
+    refetchInterval: RECOUNT_EVERY,
+  });
+}
+
+export function useSum<Name extends CollectionName>(
+  spec: ListSpec<Name>,
+  field: Field<Name>,
+): UseQueryResult<number> {
+  const { firestore } = useClient();
+  return useQuery({
+    queryKey: ['total', spec, field],
+    queryFn: () => readSum(firestore, spec, field),
     refetchInterval: RECOUNT_EVERY,
   });
 }

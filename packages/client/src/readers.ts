@@ -3,6 +3,7 @@ import {
   collection,
   doc,
   documentId,
+  getAggregateFromServer,
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
@@ -10,13 +11,14 @@ import {
   orderBy,
   query,
   startAfter,
+  sum,
   where,
   type Firestore,
   type FirestoreError,
   type Query,
 } from 'firebase/firestore';
 import { Unanswered } from './failure';
-import { sortOf, type AnyListSpec, type DocumentSpec, type ListSpec } from './specs';
+import { sortOf, type AnyListSpec, type DocumentSpec, type Field, type ListSpec } from './specs';
 
 /** The sort values and the id of the last item before a page. Null for the first page. */
 export type Cursor = unknown[] | null;
@@ -26,11 +28,13 @@ export const cursorAfter = (spec: AnyListSpec, item: { id: string }): Cursor => 
   item.id,
 ];
 
+const matching = (firestore: Firestore, spec: AnyListSpec): Query =>
+  query(collection(firestore, spec.collection), ...(spec.where ?? []).map((filter) => where(...filter)));
+
 export function toQuery(firestore: Firestore, spec: AnyListSpec, after: Cursor = null): Query {
   const sort = sortOf(spec);
   return query(
-    collection(firestore, spec.collection),
-    ...(spec.where ?? []).map((filter) => where(...filter)),
+    matching(firestore, spec),
     ...sort.map((order) => orderBy(...order)),
     orderBy(documentId(), sort.at(-1)?.[1]),
     ...(after ? [startAfter(...after)] : []),
@@ -68,4 +72,14 @@ export async function readCount<Name extends CollectionName>(
   { limit: _limit, ...spec }: ListSpec<Name>,
 ): Promise<number> {
   return (await getCountFromServer(toQuery(firestore, spec as AnyListSpec)).catch(explain)).data().count;
+}
+
+/** Adds a field up over all that the filters match. */
+export async function readSum<Name extends CollectionName>(
+  firestore: Firestore,
+  spec: ListSpec<Name>,
+  field: Field<Name>,
+): Promise<number> {
+  const totals = getAggregateFromServer(matching(firestore, spec as AnyListSpec), { total: sum(field) });
+  return (await totals.catch(explain)).data().total;
 }

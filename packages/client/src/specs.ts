@@ -2,7 +2,7 @@ import type { CollectionName, Documents } from '@lepta/domain';
 
 export const PAGE_SIZE = 25;
 
-type Field<Name extends CollectionName> = keyof Documents[Name] & string;
+export type Field<Name extends CollectionName> = keyof Documents[Name] & string;
 
 type FilterOn<Path, Value> =
   | readonly [Path, '==' | '!=' | '<' | '<=' | '>' | '>=', Value]

@@ -1,0 +1,31 @@
+import { Button, commonStrings, StateCard, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useRuntime } from '../runtime';
+import { Centred } from './Centred';
+import { shellStrings } from './strings';
+
+/** Catches a fault in drawing. Trying again drops the data that is not on screen, in case it was the cause. */
+export function CrashBoundary({ onBack, children }: { onBack?: () => void; children: ReactNode }): ReactNode {
+  const t = useStrings(shellStrings);
+  const common = useStrings(commonStrings);
+  const { queries } = useRuntime().client;
+  return (
+    <ErrorBoundary
+      onReset={() => queries.removeQueries({ type: 'inactive' })}
+      fallbackRender={({ resetErrorBoundary }) => (
+        <Centred>
+          <StateCard
+            state="error"
+            title={t('crashed.title')}
+            hint={t('crashed.hint')}
+            action={{ title: common('retry'), onPress: resetErrorBoundary }}
+          />
+          {onBack && <Button variant="ghost" title={common('back')} onPress={onBack} />}
+        </Centred>
+      )}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}

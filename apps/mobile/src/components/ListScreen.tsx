@@ -1,0 +1,126 @@
+import type { PagedList } from '@lepta/client';
+import {
+  Button,
+  commonStrings,
+  Divider,
+  Loaded,
+  radius,
+  Stack,
+  StateCard,
+  useStrings,
+  useTheme,
+  type StateCardProps,
+} from '@lepta/ui';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScreenFrame, type FrameProps } from './ScreenFrame';
+import { useScrollProps } from './useScrollProps';
+
+/** `items` stands in for the list's own, where rows are derived from them. */
+type Source<Item> =
+  { list: PagedList<Item>; items?: undefined } | { list: PagedList<unknown>; items: Item[] };
+
+interface ListScreenProps<Item> extends FrameProps {
+  /** Views are recycled, so a row must keep no state of its own. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Scrolls with the list, above it. */
+  header?: ReactNode;
+  empty: StateCardProps;
+  /** Draws the rows as one ruled card, instead of spacing them apart. */
+  ruled?: boolean;
+}
+
+function CardSlice({
+  first,
+  last,
+  children,
+}: {
+  first: boolean;
+  last: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const { colors } = useTheme();
+  const look = { backgroundColor: colors.card, borderColor: colors.divider };
+  return (
+    <View style={[styles.slice, first && styles.first, last && styles.last, look]}>
+      {!first && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+/** A screen with a virtualised list, which loads its next page as the end nears. */
+export function ListScreen<Item extends { id: string }>(
+  props: ListScreenProps<Item> & Source<Item>,
+): ReactNode {
+  const { list, renderItem, header, empty, ruled, ...frame } = props;
+  const items = props.items ?? props.list.data ?? [];
+  const t = useStrings(commonStrings);
+  const scroll = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(scroll);
+  const loadMore = (): unknown => list.hasNextPage && !list.isFetchingNextPage && list.fetchNextPage();
+
+  return (
+    <ScreenFrame {...frame}>
+      <FlashList
+        ref={scroll}
+        {...useScrollProps()}
+        data={items}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={loadMore}
+        renderItem={({ item, index }) =>
+          ruled ? (
+            <CardSlice first={index === 0} last={index === items.length - 1}>
+              {renderItem(item, index)}
+            </CardSlice>
+          ) : (
+            <View style={index > 0 && styles.apart}>{renderItem(item, index)}</View>
+          )
+        }
+        ListHeaderComponent={
+          header ? (
+            <Stack gap={16} style={styles.header}>
+              {header}
+            </Stack>
+          ) : null
+        }
+        ListEmptyComponent={
+          <Loaded query={list}>{() => list.hasNextPage || <StateCard {...empty} />}</Loaded>
+        }
+        ListFooterComponent={
+          list.hasNextPage ? (
+            <Button
+              variant="ghost"
+              title={t('showMore')}
+              loading={list.isFetchingNextPage}
+              disabled={list.isPaused}
+              onPress={loadMore}
+              style={styles.apart}
+            />
+          ) : null
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: 16 },
+  apart: { marginTop: 12 },
+  slice: { paddingHorizontal: 16, borderLeftWidth: 1, borderRightWidth: 1 },
+  first: {
+    paddingTop: 4,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.md,
+    borderTopRightRadius: radius.md,
+  },
+  last: {
+    paddingBottom: 4,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.md,
+    borderBottomRightRadius: radius.md,
+  },
+});

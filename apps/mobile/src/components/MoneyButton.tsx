@@ -1,0 +1,31 @@
+import { Button, FailureBanner, Stack, Text, type ButtonProps } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { useMoneyBlock } from '../features/money/useMoneyBlock';
+
+interface MoneyButtonProps extends ButtonProps {
+  /** The action that it starts: the button shows that one is under way, and why it was refused. */
+  action?: { isPending: boolean; error: Error | null };
+  /** Leaves the reason out, where a neighbour already gives it. */
+  quiet?: boolean;
+}
+
+/** Every button that leads to moving money. It is disabled, with the reason, whenever money cannot move. */
+export function MoneyButton({ action, quiet, disabled, loading, ...button }: MoneyButtonProps): ReactNode {
+  const block = useMoneyBlock();
+  return (
+    <Stack gap={8}>
+      {!block && <FailureBanner error={action?.error} />}
+      <Button
+        {...button}
+        accessibilityHint={block ?? undefined}
+        disabled={disabled || block !== null}
+        loading={loading || action?.isPending}
+      />
+      {block !== null && !quiet && (
+        <Text variant="caption" color="secondary" align="center" testID="money-block">
+          {block}
+        </Text>
+      )}
+    </Stack>
+  );
+}

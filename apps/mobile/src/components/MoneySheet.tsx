@@ -1,0 +1,101 @@
+import type { QuoteOf, ResultOf } from '@lepta/domain';
+import {
+  Banner,
+  Button,
+  CodeEntry,
+  commonStrings,
+  FailureBanner,
+  IconDisc,
+  Sheet,
+  Stack,
+  Text,
+  useFailureText,
+  useStrings,
+} from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { LOST_ANSWER_LOOKS } from '../features/money/LostAnswerStrip';
+import { moneyStrings } from '../features/money/strings';
+import type { MoneyAction, MoneyCommand } from '../hooks/useMoneyAction';
+import { useRuntime, useSaved } from '../runtime';
+
+interface DoneText {
+  title: string;
+  hint?: string;
+}
+
+interface MoneySheetProps<Name extends MoneyCommand> {
+  action: MoneyAction<Name>;
+  title: string;
+  /** What the user agrees to: usually `Fact`s in a `Ruled`. */
+  quote: (quote: QuoteOf<Name>) => ReactNode;
+  done: (quote: QuoteOf<Name>, result: ResultOf<Name>) => DoneText;
+  /** Called when the sheet is closed after success. */
+  onDone?: (result: ResultOf<Name>) => void;
+}
+
+function Success({ title, hint }: DoneText): ReactNode {
+  return (
+    <Stack role="status" aria-live="polite" align="center" gap={8} testID="money-done">
+      <IconDisc name="check" tone="success" size={64} />
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      {!!hint && (
+        <Text color="secondary" align="center">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** The one sheet of every money action: its quote and code, then its result. */
+export function MoneySheet<Name extends MoneyCommand>({
+  action,
+  title,
+  quote,
+  done,
+  onDone,
+}: MoneySheetProps<Name>): ReactNode {
+  const t = useStrings(moneyStrings);
+  const common = useStrings(commonStrings);
+  const failureText = useFailureText();
+  const { lostAnswer } = useRuntime().settlement;
+  const lost = useStore(lostAnswer);
+  const unsettled = useSaved((state) => state.unsettledRequestId !== null);
+  if (!action.attempt) return null;
+  const { requestId, sent, quoteChanged, end } = action.attempt;
+
+  function close(): void {
+    // An answer is on its way. Once it is known to be lost, the banner takes over.
+    if (unsettled && !lost) return;
+    if (lost !== 'unknown') lostAnswer.setState(null);
+    action.close();
+    if (end?.status === 'done') onDone?.(end.result);
+  }
+
+  const footer = end && <Button title={common(end.status === 'done' ? 'done' : 'close')} onPress={close} />;
+  return (
+    <Sheet visible title={title} onClose={close} footer={footer}>
+      {end?.status === 'done' && <Success {...done(sent.quote, end.result)} />}
+      {end?.status === 'refused' && <FailureBanner error={end.refusal} />}
+      {!end && (
+        <>
+          {quoteChanged && (
+            <Banner tone="warning" message={failureText({ reason: 'quote-changed', quote: sent.quote })} />
+          )}
+          {quote(sent.quote)}
+          {lost && (
+            <Banner
+              {...LOST_ANSWER_LOOKS[lost]}
+              title={t(`lost.${lost}.title`)}
+              message={t(`lost.${lost}.hint`)}
+            />
+          )}
+          <CodeEntry key={requestId} sent={sent} onSubmit={action.confirm} onResend={action.resend} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { GUTTER, Icon, Row, Stack, Text, tones, useTheme, type IconName, type Tone } from '@lepta/ui';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+interface StripProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  caption?: string;
+  /** A plain `IconButton`. */
+  action?: ReactNode;
+  testID: string;
+}
+
+/** A slim banner about the whole app, under the header of the screen in front. */
+export function Strip({ tone, icon, title, caption, action, testID }: StripProps): ReactNode {
+  const backgroundColor = useTheme().colors[tones[tone].ground];
+  return (
+    useIsFocused() && (
+      <Row
+        role="status"
+        aria-live="polite"
+        testID={testID}
+        gap={12}
+        style={[styles.strip, { backgroundColor }]}
+      >
+        <Icon name={icon} color={tones[tone].ink} />
+        <Stack gap={0} flex>
+          <Text variant="label">{title}</Text>
+          {!!caption && (
+            <Text variant="caption" color="secondary">
+              {caption}
+            </Text>
+          )}
+        </Stack>
+        {action}
+      </Row>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginBottom: 8, paddingLeft: GUTTER, paddingRight: 12, paddingVertical: 8 },
+});

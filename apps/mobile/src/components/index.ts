@@ -1,0 +1,6 @@
+export * from './DatePickerButton';
+export * from './ListScreen';
+export * from './MoneyButton';
+export * from './MoneySheet';
+export * from './Screen';
+export * from './UnsavedGuard';

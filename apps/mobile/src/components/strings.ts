@@ -1,0 +1,52 @@
+import { defineStrings } from '@lepta/ui';
+
+export const shellStrings = defineStrings('shell', {
+  ru: {
+    offline: 'Нет связи',
+    unreachable: 'Сервер не отвечает',
+    dataAge: 'Данные обновлены {{age}}',
+    unsaved: {
+      title: 'Выйти без сохранения?',
+      message: 'Введённые данные будут потеряны.',
+      leave: 'Выйти',
+      stay: 'Остаться',
+    },
+    crashed: {
+      title: 'Что-то пошло не так',
+      hint: 'Не удалось показать экран. На деньги и данные это не влияет.',
+    },
+    tabs: {
+      Home: 'Главная',
+      Loans: 'Займы',
+      Market: 'Рынок',
+      Portfolio: 'Портфель',
+      MyLoan: 'Мой заём',
+      Schedule: 'График',
+      Profile: 'Профиль',
+    },
+  },
+  en: {
+    offline: 'You are offline',
+    unreachable: 'The server is not responding',
+    dataAge: 'Data updated {{age}}',
+    unsaved: {
+      title: 'Leave without saving?',
+      message: 'What you have typed will be lost.',
+      leave: 'Leave',
+      stay: 'Stay',
+    },
+    crashed: {
+      title: 'Something went wrong',
+      hint: 'This screen could not be shown. Your money and data are not affected.',
+    },
+    tabs: {
+      Home: 'Home',
+      Loans: 'Loans',
+      Market: 'Market',
+      Portfolio: 'Portfolio',
+      MyLoan: 'My loan',
+      Schedule: 'Schedule',
+      Profile: 'Profile',
+    },
+  },
+});

@@ -1,0 +1,71 @@
+import { refusalOf, useClient, useDocument, userById, useSession } from '@lepta/client';
+import { BalancesHidden, Button, commonStrings, Loaded, Spinner, useStrings, useTheme } from '@lepta/ui';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Centred } from '../components/Centred';
+import { accountStrings } from '../features/account/strings';
+import { usePreferences } from '../features/account/usePreferences';
+import { MeContext } from '../hooks/useMe';
+import { linking } from './linking';
+import { ScreenStack, type Audience } from './ScreenStack';
+
+function useNavigationTheme(): Theme {
+  const { colors, dark } = useTheme();
+  return {
+    dark,
+    fonts: DefaultTheme.fonts,
+    colors: { ...colors, background: colors.page, border: colors.divider, notification: colors.error },
+  };
+}
+
+function SessionScreens(): ReactNode {
+  const t = useStrings(accountStrings);
+  const { signOut } = useClient();
+  const { userId } = useSession();
+  const me = useDocument(userId ? userById(userId) : null);
+  const [preferences] = usePreferences();
+
+  // The rules refuse a sign-in that began before its user signed out everywhere.
+  const revoked = refusalOf(me.error) !== null;
+  useEffect(() => void (revoked && signOut()), [revoked, signOut]);
+
+  // While a new sign-in's user loads, the last screens stay.
+  const [audience, setAudience] = useState<Audience | null>(null);
+  const known = userId === null ? 'guest' : me.data && (me.data.role ?? 'newcomer');
+  if (known && known !== audience) setAudience(known);
+  const waiting = me.isPending && !me.isPaused;
+
+  if (known || (waiting && audience === 'guest'))
+    return (
+      <MeContext value={me.data ?? null}>
+        <BalancesHidden value={preferences?.hideBalances ?? false}>
+          <ScreenStack audience={known ?? 'guest'} />
+        </BalancesHidden>
+      </MeContext>
+    );
+  if (waiting)
+    return (
+      <Centred>
+        <Spinner size="large" />
+      </Centred>
+    );
+  return (
+    <Centred>
+      <Loaded query={me}>{() => null}</Loaded>
+      <Button variant="ghost" title={t('signOut')} onPress={signOut} />
+    </Centred>
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  const t = useStrings(commonStrings);
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={{ formatter: () => t('brand') }}
+    >
+      <SessionScreens />
+    </NavigationContainer>
+  );
+}

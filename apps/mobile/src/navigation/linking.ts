@@ -1,0 +1,54 @@
+import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
+import type { Routes, TabName } from './routes';
+
+const tabs: Record<TabName, string> = {
+  Home: 'home',
+  Loans: 'loans',
+  Market: 'market',
+  Portfolio: 'portfolio',
+  MyLoan: 'my-loan',
+  Schedule: 'schedule',
+  Profile: 'profile',
+};
+
+const screens: Required<PathConfigMap<Routes>> = {
+  Welcome: 'welcome',
+  SignIn: 'sign-in',
+  Code: 'sign-in/code',
+  Role: 'role',
+  LegalText: 'legal/:text(rules|risks|personalData)',
+
+  Tabs: { screens: tabs },
+  Identity: 'identity',
+  Documents: 'documents',
+  Notifications: 'notifications',
+  Security: 'security',
+  CloseAccount: 'close-account',
+
+  LoanDetail: 'loans/:loanId',
+  PositionDetail: 'positions/:positionId',
+  Deposit: 'deposit',
+  Withdraw: 'withdraw',
+  BankAccount: 'bank-account',
+  History: 'history',
+  AutoInvest: 'auto-invest',
+  YearlyLimit: 'yearly-limit',
+  Sell: 'sell/:positionId?',
+  MyOffers: 'my-offers',
+  Qualification: 'qualification',
+
+  Application: 'application',
+  Terms: 'terms/:loanId',
+  PayoutAccount: 'payout-account/:loanId',
+  PaymentDetails: {
+    path: 'payment/:loanId/:installment?',
+    parse: {
+      installment: (text) => (text === 'arrears' || text === 'payoff' ? text : Number(text) || undefined),
+    },
+  },
+};
+
+export const linking: LinkingOptions<Routes> = {
+  prefixes: ['lepta://'],
+  config: { initialRouteName: 'Tabs', screens },
+};

@@ -1,0 +1,59 @@
+import type { LegalText } from '@lepta/domain';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Loans: undefined;
+  Market: undefined;
+  Portfolio: undefined;
+  MyLoan: { loanId?: string } | undefined;
+  Schedule: { loanId?: string } | undefined;
+  Profile: undefined;
+};
+
+export type TabName = keyof TabRoutes;
+
+export type Routes = {
+  Welcome: undefined;
+  SignIn: { register?: boolean } | undefined;
+  Code: undefined;
+  Role: undefined;
+  LegalText: { text: LegalText };
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Identity: undefined;
+  Documents: undefined;
+  Notifications: undefined;
+  Security: undefined;
+  CloseAccount: undefined;
+
+  LoanDetail: { loanId: string };
+  PositionDetail: { positionId: string };
+  Deposit: undefined;
+  Withdraw: undefined;
+  BankAccount: undefined;
+  History: undefined;
+  AutoInvest: undefined;
+  YearlyLimit: undefined;
+  Sell: { positionId?: string } | undefined;
+  MyOffers: undefined;
+  Qualification: undefined;
+
+  Application: undefined;
+  Terms: { loanId: string };
+  PayoutAccount: { loanId: string };
+  PaymentDetails: { loanId: string; installment?: number | 'arrears' | 'payoff' };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const RootStack = createNativeStackNavigator<Routes>();
+
+type AppStack = typeof RootStack;
+
+// This types `useNavigation()` everywhere.
+declare module '@react-navigation/native' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface RootNavigator extends AppStack {}
+}

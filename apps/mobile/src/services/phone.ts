@@ -1,0 +1,54 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Directory, File, Paths } from 'expo-file-system';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { getReactNativePersistence, type Persistence } from 'firebase/auth';
+import { PhoneDatePicker } from './PhoneDatePicker';
+import type { Device, SecureStorage } from './services';
+
+// Only the SDK's React Native build has it, and TypeScript reads the browser build's types.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: SecureStorage): Persistence;
+}
+
+/** The secure store takes only `[\w.-]` in a key, and Firebase Auth's keys have colons and brackets. */
+const storeKey = (key: string): string => key.replace(/[^\w.-]/g, '_');
+
+const secureStorage: SecureStorage = {
+  getItem: (key) => SecureStore.getItemAsync(storeKey(key)),
+  setItem: (key, value) =>
+    SecureStore.setItemAsync(storeKey(key), value, {
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    }),
+  removeItem: (key) => SecureStore.deleteItemAsync(storeKey(key)),
+};
+
+const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
+
+export const phoneAuthPersistence = (): Persistence => getReactNativePersistence(secureStorage);
+
+export const phoneDevice: Device = {
+  secureStorage,
+  DatePicker: PhoneDatePicker,
+  biometrics: {
+    isSetUp: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
+    confirm: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
+  },
+  files: {
+    async share({ name, mimeType, content, encoding }) {
+      const file = new File(sharedFolder(), name);
+      file.create({ intermediates: true, overwrite: true });
+      file.write(content, { encoding });
+      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    },
+    clear() {
+      const folder = sharedFolder();
+      if (folder.exists) folder.delete();
+    },
+  },
+  copyText: (text) => Clipboard.setString(text),
+  vibrate: (outcome) =>
+    void notificationAsync(NotificationFeedbackType[outcome === 'success' ? 'Success' : 'Error']),
+};

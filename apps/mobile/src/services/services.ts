@@ -1,0 +1,43 @@
+import type { FirebaseConnection } from '@lepta/client';
+import type { Day, Instant } from '@lepta/domain';
+import type { ComponentType } from 'react';
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** It is mounted while open. */
+export interface DatePickerProps {
+  title: string;
+  initial: Day;
+  latest: Day;
+  onPick(day: Day): void;
+  onDismiss(): void;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: string;
+  encoding: 'utf8' | 'base64';
+}
+
+/** What the app asks of the device that it runs on. */
+export interface Device {
+  secureStorage: SecureStorage;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** A fingerprint, a face or the device's passcode. */
+  biometrics: { isSetUp(): Promise<boolean>; confirm(prompt: string): Promise<boolean> };
+  /** `clear` deletes the copies that sharing left on the device. */
+  files: { share(file: SharedFile): Promise<void>; clear(): void };
+  copyText(text: string): void;
+  vibrate(outcome: 'success' | 'error'): void;
+}
+
+/** Everything outside the app. The entry point hands it in. */
+export interface Services extends Device {
+  firebase: FirebaseConnection;
+  clock(): Instant;
+}

@@ -1,0 +1,46 @@
+import type { Language } from '@lepta/domain';
+import { getLocales } from 'expo-localization';
+import { createStore, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { SecureStorage } from '../services/services';
+
+/** What the app remembers between runs, apart from the server's data. */
+export interface SavedState {
+  language: Language;
+  /** Who was signed in last, so that their data shows before Firebase Auth has reached its server. */
+  userId: string | null;
+  lockOnReturn: boolean;
+  /** The money action whose code was sent, and whose answer has not come. */
+  unsettledRequestId: string | null;
+}
+
+export const NOBODY = {
+  userId: null,
+  lockOnReturn: false,
+  unsettledRequestId: null,
+} satisfies Partial<SavedState>;
+
+export interface SavedStore extends Pick<StoreApi<SavedState>, 'getState' | 'getInitialState' | 'subscribe'> {
+  load(): Promise<void>;
+  /** Applies at once, and resolves when the change is on disk. */
+  save(changes: Partial<SavedState>): Promise<void>;
+}
+
+export function createSavedStore(storage: SecureStorage): SavedStore {
+  const store = createStore<SavedState>()(
+    persist(
+      (): SavedState => ({ ...NOBODY, language: getLocales()[0].languageCode === 'en' ? 'en' : 'ru' }),
+      {
+        name: 'lepta.state',
+        version: 1,
+        storage: createJSONStorage(() => storage),
+        skipHydration: true,
+      },
+    ),
+  );
+  return {
+    ...store,
+    load: async () => store.persist.rehydrate(),
+    save: async (changes) => void (await store.setState(changes)),
+  };
+}
