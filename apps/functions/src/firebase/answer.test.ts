@@ -1,0 +1,49 @@
+import { Refused } from '@lepta/domain';
+import { expect, test, vi } from 'vitest';
+import { answer } from './answer';
+
+const request = ({
+  forwarded = undefined as string | undefined,
+  bytes = 100,
+  auth = undefined as unknown,
+} = {}) =>
+  ({
+    data: { amount: 1 },
+    auth,
+    rawRequest: {
+      get: () => forwarded,
+      socket: { remoteAddress: '127.0.0.1' },
+      rawBody: Buffer.alloc(bytes),
+    },
+  }) as never;
+
+test('passes on the uid, the epoch, and the address that the front end saw', async () => {
+  const call = vi.fn().mockResolvedValue('reply');
+  const auth = { uid: 'anna', token: { epoch: 3 } };
+  expect(await answer({ call }, 'verifyCode', request({ auth, forwarded: '192.0.2.1, 203.0.113.7' }))).toBe(
+    'reply',
+  );
+  expect(call).toHaveBeenCalledWith(
+    'verifyCode',
+    { uid: 'anna', epoch: 3, address: '203.0.113.7' },
+    { amount: 1 },
+  );
+});
+
+test('a refusal keeps its figures in the details', async () => {
+  const details = { reason: 'wrong-code', attemptsLeft: 2 } as const;
+  const call = vi.fn().mockRejectedValue(new Refused(details));
+  await expect(answer({ call }, 'verifyCode', request())).rejects.toMatchObject({
+    code: 'failed-precondition',
+    details,
+  });
+});
+
+test('an oversized body is refused before the command runs', async () => {
+  const call = vi.fn();
+  await expect(answer({ call }, 'verifyCode', request({ bytes: 100_000 }))).rejects.toMatchObject({
+    code: 'invalid-argument',
+    details: { reason: 'invalid-input', problem: 'too_big' },
+  });
+  expect(call).not.toHaveBeenCalled();
+});
