@@ -1,15 +1,25 @@
-import type { WebApp } from './stack/addresses';
-
 export const DEMO_LOGINS = {
-  investor: { app: 'app', about: 'Approved, with money and a portfolio' },
-  trader: { app: 'app', about: 'Approved, with offers on the market' },
-  empty: { app: 'app', about: 'Approved, with 0 ₽' },
-  pending: { app: 'app', about: 'Waits for the identity check' },
-  borrower: { app: 'app', about: 'Repays a loan' },
-  admin: { app: 'backoffice', about: 'Holds every staff role' },
-  treasurer: { app: 'backoffice', about: 'Payments, payouts, reconciliation' },
-} satisfies Record<string, { app: WebApp; about: string }>;
+  investor: 'Investor with money and a portfolio',
+  trader: 'Investor with offers on the market',
+  empty: 'Approved investor with 0 ₽',
+  pending: 'Investor whose identity check waits',
+  borrower: 'Borrower who is repaying a loan',
+  admin: 'Back-office: every desk',
+  treasurer: 'Back-office: payments and payouts',
+  compliance: 'Back-office: identity checks and clients',
+  credit: 'Back-office: applications and loans',
+  newcomer: 'Has not chosen a role',
+  fresh: 'Investor before the identity check',
+  rejected: 'Investor whose identity check was rejected',
+  founder: 'Borrower before the identity check',
+  applicant: 'Borrower with a draft application',
+  review: 'Borrower whose application is in review',
+  offered: 'Borrower with terms to accept',
+  raising: 'Borrower whose loan has raised 99%',
+  funded: 'Borrower who waits for the payout',
+  late: 'Borrower in arrears',
+};
 
 export type DemoLogin = keyof typeof DEMO_LOGINS;
 
-export const emailOf = (login: string): string => `${login}@lepta.test`;
+export const emailOf = (login: DemoLogin): string => `${login}@lepta.test`;

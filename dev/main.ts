@@ -50,7 +50,7 @@ await runScript(async () => {
   console.log('Starting the emulators…');
   const database = await startStack({ ports, host, dataFolder: fromRoot('.dev/data'), watch: true });
   await serve(
-    devConsole(database.connection, ports, () => ready),
+    devConsole(database.connection, () => ready),
     ports.console,
     host,
   );

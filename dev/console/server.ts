@@ -1,15 +1,21 @@
-import { DAY, identifierInput, Refused } from '@lepta/domain';
+import { DAY, identifierInput, isRaising, Refused } from '@lepta/domain';
 import type { Connection } from '@lepta/functions';
+import { build } from 'esbuild';
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
 import { z } from 'zod';
 import { fromRoot } from '../../scripts/paths';
-import { DEMO_LOGINS, emailOf } from '../demoLogins';
-import type { Ports } from '../stack/addresses';
 import { DevClock } from '../stack/clock';
 import { Inbox } from '../stack/inbox';
 import { livePlatform } from '../stack/livePlatform';
+import type { ConsoleState } from './state';
 
 const clockMove = z.object({ days: z.number().min(0).max(3660) });
+
+const pageScript: RequestHandler = async (_request, response) => {
+  const entryPoints = [fromRoot('dev/console/page/index.tsx')];
+  const { outputFiles } = await build({ entryPoints, bundle: true, minify: true, write: false });
+  response.type('js').send(outputFiles[0]?.text);
+};
 
 /** For what the apps themselves read. The inbox and the controls stay closed to other sites. */
 const anyOrigin: RequestHandler = (_request, response, next) => {
@@ -18,28 +24,27 @@ const anyOrigin: RequestHandler = (_request, response, next) => {
 };
 
 const explain: ErrorRequestHandler = (error: Error, _request, response, _next) => {
-  if (error instanceof z.ZodError) response.status(400).json({ error: z.prettifyError(error) });
-  else
-    response
-      .status(error instanceof Refused || error instanceof SyntaxError ? 400 : 500)
-      .json({ error: error.message });
+  const refused = [z.ZodError, SyntaxError, Refused].some((kind) => error instanceof kind);
+  response
+    .status(refused ? 400 : 500)
+    .json({ error: error instanceof z.ZodError ? z.prettifyError(error) : error.message });
 };
 
-export function devConsole(connection: Connection, ports: Ports, isReady: () => boolean): Express {
+export function devConsole(connection: Connection, isReady: () => boolean = () => true): Express {
   const clock = new DevClock(connection.firestore);
   const inbox = new Inbox(connection.firestore);
-  const logins = Object.entries(DEMO_LOGINS).map(([name, login]) => ({ ...login, email: emailOf(name) }));
   const whenReady: RequestHandler = (_request, response, next) =>
-    isReady() ? next() : response.status(503).json({ error: 'The demo data is still being made.' });
+    isReady() ? next() : response.status(503).json({ error: 'Starting. The terminal shows the progress.' });
 
   return express()
     .use(express.json(), express.static(fromRoot('dev/console/public')))
     .use('/fonts', express.static(fromRoot('node_modules/@expo-google-fonts/montserrat')))
+    .get('/console.js', pageScript)
     .get('/api/ready', anyOrigin, whenReady, (_request, response) => response.json({ ready: true }))
     .get('/api/clock', anyOrigin, async (_request, response) => response.json({ ahead: await clock.ahead() }))
     .post('/api/clock', whenReady, async (request, response) => {
       const { days } = clockMove.parse(request.body);
-      await clock.set((await clock.now()) + Math.round(days * DAY));
+      await clock.advance(Math.round(days * DAY));
       const platform = await livePlatform(connection);
       await platform.sweep();
       response.json({ now: platform.now, today: platform.today });
@@ -47,10 +52,13 @@ export function devConsole(connection: Connection, ports: Ports, isReady: () => 
     .get('/api/inbox', async (request, response) => {
       response.json(await inbox.read(identifierInput.optional().parse(request.query.to)));
     })
-    .get('/api/state', async (_request, response) => {
+    .get('/api/state', whenReady, async (_request, response) => {
       const { store, now } = await livePlatform(connection);
-      const loans = await store.list(store.collection('loans').where('status', '==', 'fundraising'));
-      response.json({ ready: isReady(), now, ports, logins, loans, inbox: await inbox.read() });
+      const open = await store.list(
+        store.collection('loans').where('status', '==', 'fundraising').orderBy('publishedAt', 'desc'),
+      );
+      const loans = open.filter((loan) => isRaising(loan, now));
+      response.json({ now, loans, inbox: await inbox.read() } satisfies ConsoleState);
     })
     .use(explain);
 }

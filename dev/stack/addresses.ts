@@ -26,6 +26,6 @@ export const portsAt = (offset: number): Ports =>
   Object.fromEntries(Object.entries(BASE_PORTS).map(([name, port]) => [name, port + offset])) as Ports;
 
 /** Ports shift together, so an app finds the others from its own, and one build serves any stack. */
-export const portsBeside = (app: WebApp, port: number): Ports => portsAt(port - BASE_PORTS[app]);
+export const portsBeside = (name: PortName, port: number): Ports => portsAt(port - BASE_PORTS[name]);
 
 export const urlOf = (port: number, host: string = LOOPBACK): string => `http://${host}:${port}`;

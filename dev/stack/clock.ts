@@ -1,5 +1,5 @@
 import type { Instant } from '@lepta/domain';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 
 /** A running clock that can be set. It is kept in Firestore, where every process of the stack sees it. */
 export class DevClock {
@@ -20,5 +20,9 @@ export class DevClock {
 
   async set(now: Instant): Promise<void> {
     await this.document.set({ ahead: now - Date.now() });
+  }
+
+  async advance(by: number): Promise<void> {
+    await this.document.set({ ahead: FieldValue.increment(by) }, { merge: true });
   }
 }

@@ -8,11 +8,7 @@ import { serveExport, WEB_APPS } from '../../dev/stack/webApps';
 async function start() {
   const ports = portsFor('browser');
   const { connection } = await startStack({ ports, host: LOOPBACK });
-  await serve(
-    devConsole(connection, ports, () => true),
-    ports.console,
-    LOOPBACK,
-  );
+  await serve(devConsole(connection), ports.console, LOOPBACK);
   await Promise.all([warmUp(ports), ...WEB_APPS.map((app) => serveExport(app, ports))]);
 }
 

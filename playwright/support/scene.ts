@@ -1,5 +1,6 @@
 import type { Store } from '@lepta/functions';
 import type { Page } from '@playwright/test';
+import type { DemoLogin } from '../../dev/demoLogins';
 
 export type SceneState = 'ready' | 'empty' | 'loading' | 'error' | 'offline';
 
@@ -14,8 +15,7 @@ export interface Demo {
 export interface Scene {
   name: string;
   app: 'phone' | 'backoffice';
-  /** A demo login, without its domain, or nobody. */
-  as: string | null;
+  as: DemoLogin | null;
   path: string | ((demo: Demo) => Promise<string>);
   /** Opens a sheet, fills a form. `say` picks the wording of the language in use. */
   act?(page: Page, say: (ru: string, en: string) => string): Promise<unknown>;

@@ -36,7 +36,7 @@ export const settle = (page: Page) =>
   }, QUIET);
 
 async function loaded(page: Page) {
-  const busy = page.locator('[aria-busy="true"]:visible');
+  const busy = page.locator('[role="progressbar"]:not([aria-valuenow]):visible');
   await expect(page.locator('#root')).toHaveText(/\S/);
   do {
     await expect(busy).toHaveCount(0);
