@@ -1,3 +1,4 @@
+export * from './bill';
 export * from './contract';
 export * from './forms';
 export * from './limits';

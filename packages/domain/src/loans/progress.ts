@@ -11,9 +11,39 @@ export function stageOf({ status, termsOfferedAt, termsAcceptedAt }: Loan): Loan
   return termsAcceptedAt === null ? 'offered' : 'accepted';
 }
 
-/** The borrower may name another account from acceptance until a payout is on its way. */
+/** The borrower overpaid, and the bank failed the transfer that was to send the excess back. */
+export const holdsExcess = ({ status, servicing }: Loan): boolean =>
+  status === 'repaid' && !!servicing?.waiting;
+
+/** The borrower may name another account while money is to be sent to it and is not yet on its way. */
 export const canChangePayoutAccount = (loan: Loan): boolean =>
-  ['accepted', 'fundraising', 'funded'].includes(stageOf(loan)) && loan.payoutId === null;
+  holdsExcess(loan) ||
+  (['accepted', 'fundraising', 'funded'].includes(stageOf(loan)) && loan.payoutId === null);
+
+export interface Milestone {
+  name: 'applied' | 'reviewed' | 'accepted' | 'published' | 'funded' | 'issued' | 'repaid';
+  reachedAt: Instant | Day | null;
+  state: 'done' | 'current' | 'upcoming' | 'failed';
+}
+
+/** A loan's way from application to repayment. One that has stopped ends at the step that it failed. */
+export function milestonesOf(loan: Loan): Milestone[] {
+  const steps: [Milestone['name'], Milestone['reachedAt']][] = [
+    ['applied', loan.createdAt],
+    ['reviewed', loan.termsOfferedAt],
+    ['accepted', loan.termsAcceptedAt],
+    ['published', loan.publishedAt],
+    ['funded', loan.fundedAt],
+    ['issued', loan.issuedAt],
+    ['repaid', loan.servicing?.repaidAt ?? null],
+  ];
+  const next = steps.findIndex(([, reachedAt]) => reachedAt === null);
+  const stopped = ['rejected', 'cancelled', 'default'].includes(loan.status);
+  return steps.slice(0, stopped ? next + 1 : undefined).map(([name, reachedAt], index) => {
+    if (index === next) return { name, reachedAt, state: stopped ? 'failed' : 'current' };
+    return { name, reachedAt, state: reachedAt === null ? 'upcoming' : 'done' };
+  });
+}
 
 /** When fundraising ends: after the usual time, or as `lastDay` does in Moscow. */
 export function fundraisingDeadline(now: Instant, lastDay: Day | null): Instant {

@@ -13,7 +13,8 @@ import {
   useFormat,
   useStrings,
 } from '@lepta/ui';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useNow } from '../../hooks';
 import { CohortDefaults } from './CohortDefaults';
 import { StatsExplanation } from './StatsExplanation';
 import { statsStrings } from './strings';
@@ -21,7 +22,7 @@ import { statsStrings } from './strings';
 function Figures({ stats }: { stats: PlatformStats }): ReactNode {
   const t = useStrings(statsStrings);
   const format = useFormat();
-  const [now] = useState(Date.now);
+  const now = useNow();
   const { weightedRate30d: rate, loansIssuedTotal: issued } = stats;
   return (
     <Card
