@@ -28,6 +28,7 @@ interface BarChartProps {
 }
 
 const BAR = 20;
+const GROUPED_SLOT = 40;
 const CORNER = 6;
 const VALUE_HEIGHT = 22;
 const MUTED_ALPHA = '59';
@@ -56,7 +57,10 @@ export function BarChart({
     }));
   });
   const highest = Math.max(0, ...columns.map(({ total }) => total)) || 1;
-  const slot = width / columns.length;
+  const perGroup = stacked ? 1 : series.length;
+  const slot = Math.min(width / columns.length, perGroup > 1 ? GROUPED_SLOT : Infinity) || 0;
+  const groupGap = width / groups.length - slot * perGroup || 0;
+  const gapAfter = (column: number): number => ((column + 1) % perGroup === 0 ? groupGap : 0);
   const barWidth = Math.min(BAR, slot * 0.7);
   const summary = groups.map(
     (group) =>
@@ -71,17 +75,29 @@ export function BarChart({
       gap={4}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View style={[styles.plot, { height: height + VALUE_HEIGHT, borderColor: colors.divider }]}>
+      <View
+        style={[
+          styles.plot,
+          {
+            height: height + VALUE_HEIGHT,
+            paddingLeft: (groupGap + slot - barWidth) / 2,
+            borderColor: colors.divider,
+          },
+        ]}
+      >
         {width > 0 && (
           <Bars
-            stackData={columns.map(({ stacks }) => ({ stacks }))}
+            stackData={columns.map(({ stacks }, index) => ({
+              stacks,
+              spacing: slot - barWidth + gapAfter(index),
+            }))}
             width={width}
             height={height}
             maxValue={highest}
             yAxisExtraHeight={VALUE_HEIGHT}
             barWidth={barWidth}
-            spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            spacing={0}
+            initialSpacing={0}
             endSpacing={0}
             stackBorderTopLeftRadius={CORNER}
             stackBorderTopRightRadius={CORNER}
@@ -93,17 +109,21 @@ export function BarChart({
             disablePress
           />
         )}
-        <Row gap={0} align="flex-end" style={StyleSheet.absoluteFill}>
+        <Row gap={0} align="flex-end" style={[styles.figures, { left: groupGap / 2 }]}>
           {columns.map(({ total, muted }, index) => (
             <Text
               key={index}
-              flex
               variant="caption"
               weight="semibold"
               color={muted ? 'faint' : 'text'}
               align="center"
               numberOfLines={1}
-              style={{ marginBottom: (height * Math.max(0, total)) / highest + 2 }}
+              allowFontScaling={false}
+              style={{
+                width: slot,
+                marginRight: gapAfter(index),
+                marginBottom: (height * Math.max(0, total)) / highest + 2,
+              }}
             >
               {formatValue(total)}
             </Text>
@@ -135,5 +155,6 @@ export function BarChart({
 
 const styles = StyleSheet.create({
   plot: { overflow: 'hidden', borderBottomWidth: 1, pointerEvents: 'none' },
+  figures: { position: 'absolute', bottom: 0 },
   legend: { rowGap: 0, paddingTop: 4 },
 });

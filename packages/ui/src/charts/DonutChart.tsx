@@ -21,9 +21,11 @@ const RING = 18;
 
 /** Shares of a whole. The list beside the ring is its text equivalent; `children` stand in its hole. */
 export function DonutChart({
+  label,
   slices,
   children,
 }: {
+  label: string;
   slices: readonly DonutSlice[];
   children?: ReactNode;
 }): ReactNode {
@@ -34,7 +36,7 @@ export function DonutChart({
   return (
     <Row wrap gap={16} justify="center">
       <View style={styles.ring}>
-        <View aria-hidden>
+        <View role="img" aria-label={label}>
           <PieChart
             donut
             data={shown.map(({ value, color }) => ({ value, color: colors[color] }))}

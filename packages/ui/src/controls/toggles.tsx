@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, Switch } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import { Row, Stack } from '../primitives/layout';
 import { Text } from '../primitives/Text';
-import { TOUCH_TARGET } from '../theme/tokens';
+import { palettes, TOUCH_TARGET } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
 export interface ToggleProps {
@@ -30,7 +30,7 @@ function Caption({ label, hint }: Pick<ToggleProps, 'label' | 'hint'>): ReactNod
 export function SwitchRow({ label, hint, value, onChange, disabled }: ToggleProps): ReactNode {
   const { colors } = useTheme();
   // react-native-web takes the colour of a thumb that is on from a prop of its own.
-  const thumb = { thumbColor: colors.card, activeThumbColor: colors.card };
+  const thumb = { thumbColor: palettes.light.card, activeThumbColor: palettes.light.card };
   return (
     <Row gap={12} style={styles.row}>
       <Caption label={label} hint={hint} />

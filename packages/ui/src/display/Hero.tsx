@@ -31,7 +31,7 @@ export function Hero({ label, value, caption, action, testID, children }: HeroPr
               <Text weight="medium" color="secondary" flex>
                 {label}
               </Text>
-              {action}
+              <Stack style={styles.action}>{action}</Stack>
             </Row>
             <FitText variant="display">{value}</FitText>
             {!!caption && <Text color="secondary">{caption}</Text>}
@@ -80,5 +80,6 @@ export function Tile({
 
 const styles = StyleSheet.create({
   hero: { borderRadius: radius.xl, boxShadow: '0 4px 16px rgba(0, 0, 0, 0.12)' },
+  action: { margin: -11 },
   tile: { flexGrow: 1, borderRadius: radius.md },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, IconDisc, type IconName } from '../primitives/Icon';
 import { Row, Stack } from '../primitives/layout';
 import { Text } from '../primitives/Text';
@@ -47,6 +47,9 @@ export interface ListRowProps {
   testID?: string;
 }
 
+/** In a narrower window, a row with a figure gives its icon's room to the name. */
+const ROOM_FOR_ICON = 360;
+
 /** A name over its caption, with a figure at the right. */
 export function ListRow({
   title,
@@ -61,9 +64,11 @@ export function ListRow({
   testID,
 }: ListRowProps): ReactNode {
   const hasValue = value !== undefined;
+  const { width, fontScale } = useWindowDimensions();
+  const crowded = hasValue && width / fontScale < ROOM_FOR_ICON;
   const row = (
     <Row gap={12} testID={testID} style={styles.row}>
-      {icon ? <IconDisc name={icon} tone={tone} /> : leading}
+      {icon && !crowded ? <IconDisc name={icon} tone={tone} /> : leading}
       <Stack gap={0} flex>
         <Row align="flex-start">
           <Text variant="label" flex numberOfLines={3}>

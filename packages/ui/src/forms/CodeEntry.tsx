@@ -113,7 +113,7 @@ export function CodeEntry({ sent, onSubmit, onResend }: CodeEntryProps): ReactNo
           pinCodeContainerStyle: {
             ...styles.box,
             backgroundColor: colors.card,
-            borderColor: colors[error ? 'error' : 'faint'],
+            borderColor: colors.faint,
           },
           focusedPinCodeContainerStyle: styles.focused,
           pinCodeTextStyle: { ...typography.figure, color: colors.text },

@@ -47,7 +47,7 @@ export function Text({
 }
 
 /** Widths in Montserrat Bold, as shares of the font size. */
-const GLYPH = { wide: 0.74, narrow: 0.3 };
+const GLYPH = { wide: 0.72, narrow: 0.3 };
 
 /** A figure on one line, set smaller when its column is too narrow for it. */
 export function FitText({
@@ -72,6 +72,6 @@ export function FitText({
 
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
-  flex: { flex: 1 },
+  flex: { flex: 1, minWidth: 0 },
   column: { alignSelf: 'stretch' },
 });

@@ -1,6 +1,12 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
-import Animated, { FadeInDown, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -30,6 +36,13 @@ export function Touchable({ style, ...props }: TouchableProps): ReactNode {
 }
 
 /** Fades its content in from below; `order` staggers neighbours. */
-export function Appear({ order = 0, ...props }: ViewProps & { order?: number }): ReactNode {
-  return <Animated.View {...props} entering={FadeInDown.duration(250).delay(35 * order)} />;
+export function Appear({ order = 0, style, ...props }: ViewProps & { order?: number }): ReactNode {
+  // Not an entering animation: on the web that hides its content at first, so no field in it can take focus.
+  const shown = useSharedValue(0);
+  useEffect(() => shown.set(withDelay(35 * order, withTiming(1, { duration: 250 }))), [order, shown]);
+  const rise = useAnimatedStyle(() => ({
+    opacity: shown.get(),
+    transform: [{ translateY: 20 * (1 - shown.get()) }],
+  }));
+  return <Animated.View {...props} style={[style, rise]} />;
 }

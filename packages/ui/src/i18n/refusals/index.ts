@@ -40,16 +40,16 @@ const wordings: RefusalWording<Failure> = {
 
 function reasonOf(cause: Failure | Error): Failure {
   if (cause instanceof Refused) return cause.refusal;
-  return cause instanceof Error ? { reason: 'unreachable' } : cause;
+  return 'reason' in cause ? cause : { reason: 'unexpected' };
 }
 
-/** Words a refusal or a thrown error. An error that is no refusal reads as an invitation to retry. */
+/** Words a refusal or a thrown error. */
 export function useFailureText(): (cause: Failure | Error) => string {
   const language = useLanguage();
   return (cause) => {
     const failure = reasonOf(cause);
     // A newer server may give a reason that this build has no words for.
-    const wording = (wordings[failure.reason] ?? wordings.forbidden) as Wording<Failure>;
+    const wording = (wordings[failure.reason] ?? wordings.unexpected) as Wording<Failure>;
     return (typeof wording === 'function' ? wording(failure, formats[language]) : wording)[language];
   };
 }
