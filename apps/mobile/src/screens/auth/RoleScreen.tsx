@@ -1,6 +1,39 @@
-import type { ReactNode } from 'react';
+import { useClient, useCommand } from '@lepta/client';
+import { ROLES, type Role } from '@lepta/domain';
+import { Button, commonStrings, FailureBanner, IconButton, Stack, Text, useStrings } from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
 import { Screen } from '../../components';
+import { accountStrings } from '../../features/account/strings';
+import { RoleOption } from '../../features/auth/RoleOption';
+import { authStrings } from '../../features/auth/strings';
 
 export function RoleScreen(): ReactNode {
-  return <Screen title="Role" />;
+  const t = useStrings(authStrings);
+  const account = useStrings(accountStrings);
+  const common = useStrings(commonStrings);
+  const { signOut } = useClient();
+  const choose = useCommand('chooseRole');
+  const [role, setRole] = useState<Role | null>(null);
+  return (
+    <Screen
+      title={t('role.title')}
+      actions={<IconButton icon="logout" label={account('signOut')} onPress={signOut} />}
+      footer={
+        <Button
+          title={common('continue')}
+          disabled={!role}
+          loading={choose.isPending || choose.isSuccess}
+          onPress={() => role && choose.mutate({ role })}
+        />
+      }
+    >
+      <Text color="secondary">{t('role.hint')}</Text>
+      <Stack role="radiogroup" aria-label={t('role.title')}>
+        {ROLES.map((option) => (
+          <RoleOption key={option} option={option} chosen={option === role} onPress={() => setRole(option)} />
+        ))}
+      </Stack>
+      <FailureBanner error={choose.error} />
+    </Screen>
+  );
 }

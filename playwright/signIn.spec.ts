@@ -1,0 +1,68 @@
+import { MINUTE } from '@lepta/domain';
+import { addStaff, setUpOperator } from '../dev/driver/people';
+import { expect, test } from './support/test';
+
+test('a newcomer registers by phone, chooses a role, and is still signed in after a restart', async ({
+  platform,
+  phone,
+  inbox,
+}) => {
+  const operator = await setUpOperator(platform, await addStaff(platform));
+  const page = await phone(null);
+  await expect(page.getByText(operator.registerEntry!)).toBeVisible();
+
+  await page.getByRole('button', { name: 'Русский' }).click();
+  await page.getByRole('button', { name: 'Зарегистрироваться' }).click();
+  await page.getByLabel('Телефон или e-mail').fill('8 (900) 000-12-34');
+  await page.getByRole('button', { name: 'Получить код' }).click();
+  const field = page.getByTestId('otp-input-hidden');
+  await field.waitFor({ state: 'attached' });
+  const [message] = await inbox.read('+79000001234');
+  await field.pressSequentially(message.code!);
+
+  await page.getByRole('radio', { name: 'Заёмщик' }).click();
+  await page.getByRole('button', { name: 'Продолжить' }).click();
+  await expect(page.getByRole('tab', { name: 'Мой заём' })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('tab', { name: 'Мой заём' })).toBeVisible();
+});
+
+test('sign-in gives the reason for each refusal', async ({ platform, phone, inbox }) => {
+  const page = await phone(null, { path: '/sign-in' });
+  const alert = page.getByRole('alert').filter({ visible: true });
+  const ask = async (identifier: string) => {
+    await page.getByTestId('identifier').fill(identifier);
+    await page.getByRole('button', { name: 'Get a code' }).click();
+  };
+  const type = (code: string) => page.getByTestId('otp-input-hidden').pressSequentially(code);
+
+  await ask('12345');
+  await expect(alert).toContainText(/phone|mobile/);
+
+  await page.route('**/requestCode', (route) => route.abort());
+  await ask('anna@lepta.test');
+  await expect(alert).toContainText('try again');
+  expect(await inbox.read('anna@lepta.test')).toEqual([]);
+  await page.unrouteAll();
+
+  await ask(' Anna@Lepta.test');
+  await expect(page.getByRole('button', { name: /New code in/ })).toBeDisabled();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await ask('anna@lepta.test');
+  await expect(page.getByText('We sent a code to anna@lepta.test')).toBeVisible();
+  const [{ code }] = await inbox.read('anna@lepta.test');
+
+  for (const left of [4, 3, 2, 1]) {
+    await type(code === '000000' ? '000001' : '000000');
+    await expect(alert).toContainText(`Attempts left: ${left}`);
+  }
+  await type(code === '000000' ? '000001' : '000000');
+  await expect(alert).not.toContainText('Attempts left: 1');
+  await type(code!);
+  await expect(alert).toContainText('Too many attempts');
+
+  platform.now += 6 * MINUTE;
+  await platform.sweep();
+  await type(code!);
+  await expect(alert).toContainText('expired');
+});
