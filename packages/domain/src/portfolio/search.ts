@@ -3,6 +3,7 @@ const LONGEST_KEYWORD = 12;
 const wordsOf = (text: string): string[] =>
   (
     text
+      .normalize()
       .toLowerCase()
       .replaceAll('ё', 'е')
       .match(/[a-zа-я\d]+/g) ?? []

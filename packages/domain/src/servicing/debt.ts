@@ -19,7 +19,8 @@ export interface PayoffQuote {
   total: Kopecks;
 }
 
-export function payoffQuote(loan: IssuedLoan, date: Day): PayoffQuote {
+/** Unpaid principal, with interest on it up to a day. */
+export function debtOn(loan: IssuedLoan, date: Day): PayoffQuote {
   const { interestFrom, interestOwed, waiting } = loan.servicing;
   const principal = loan.principalOutstanding;
   const interest = interestOwed + interestBetween(principal, loan.rate, interestFrom, date);
@@ -73,7 +74,7 @@ export interface Dues {
 }
 
 export function duesOf(loan: IssuedLoan, today: Day): Dues {
-  if (loan.status === 'default') return { arrears: payoffQuote(loan, today).total, next: null };
+  if (loan.status === 'default') return { arrears: debtOn(loan, today).total, next: null };
   const unpaid = unpaidInstallments(loan);
   return {
     arrears: sum(unpaid.filter(({ dueDate }) => dueDate < today).map(({ toPay }) => toPay)),

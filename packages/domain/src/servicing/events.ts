@@ -1,7 +1,7 @@
 import { yearOf, type Day } from '../calendar';
 import type { IssuedLoan, PublishedLoan } from '../loans/model';
 import type { Kopecks } from '../money';
-import { dueDateOf } from './debt';
+import { debtOn, dueDateOf, type PayoffQuote } from './debt';
 import { LoanMachine, type LoanChange } from './machine';
 import type { Repayment } from './model';
 
@@ -33,6 +33,10 @@ export const startServicing = (loan: PublishedLoan, issuedAt: Day): IssuedLoan =
 /** The passing of time, over any number of days: waiting money falls due, and arrears age. */
 export const advanceLoan = (loan: IssuedLoan, today: Day): LoanChange =>
   new LoanMachine(loan).advance(today).change();
+
+/** What ends the loan on a day. Money waiting first pays the installments that fall due before then. */
+export const payoffQuote = (loan: IssuedLoan, date: Day): PayoffQuote =>
+  debtOn(advanceLoan(loan, date).loan, date);
 
 /** A borrower's payment or a recovery. The bank's `date`, today or earlier, decides what was owed. */
 export const applyPayment = (

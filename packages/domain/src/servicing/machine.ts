@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../calendar';
 import type { IssuedLoan } from '../loans/model';
 import { sum, type Kopecks } from '../money';
-import { daysOverdue, DEFAULT_AFTER_DAYS, isOnSchedule, OVERDUE_AFTER_DAYS, payoffQuote } from './debt';
+import { daysOverdue, DEFAULT_AFTER_DAYS, isOnSchedule, OVERDUE_AFTER_DAYS, debtOn } from './debt';
 import type { LoanStep, Servicing } from './model';
 import { buildSchedule, totalOf, type Installment } from './schedule';
 import { smallestPrincipalStep } from './slices';
@@ -55,7 +55,7 @@ export class LoanMachine {
   receive(amount: Kopecks, date: Day): this {
     this.reviewDefault(date);
     this.advance(date);
-    const { total, waiting } = payoffQuote(this.loan, date);
+    const { total, waiting } = debtOn(this.loan, date);
     // Money that came later than a back-dated payment cannot have helped it on that day.
     const asOf = waiting > 0 && amount < total + waiting ? later(date, this.state.lastPaymentAt) : date;
     this.state.waiting += amount;
@@ -128,7 +128,7 @@ export class LoanMachine {
   }
 
   private payOff(date: Day): boolean {
-    const { principal, interest, total } = payoffQuote(this.loan, date);
+    const { principal, interest, total } = debtOn(this.loan, date);
     if (total > 0) return false;
     this.payHolders(principal, interest);
     if (isOnSchedule(this.loan)) {
@@ -142,7 +142,7 @@ export class LoanMachine {
 
   /** Principal first. A step too small to share exactly waits for more, until collection has ended. */
   private recover(date: Day): void {
-    const owed = payoffQuote(this.loan, date);
+    const owed = debtOn(this.loan, date);
     const tooSmall = owed.waiting < Math.min(owed.principal, smallestPrincipalStep(this.loan.amount));
     if (owed.waiting === 0 || (tooSmall && !this.state.collectionEndedAt)) return;
     const principal = tooSmall ? 0 : Math.min(owed.waiting, owed.principal);

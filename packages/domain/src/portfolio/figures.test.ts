@@ -1,0 +1,86 @@
+import { expect, test } from 'vitest';
+import { rubles } from '../money';
+import { advanceLoan, applyPayment } from '../servicing/events';
+import { following, issuedLoan, positionIn } from '../servicing/fixtures';
+import { contributionOf } from './contribution';
+import {
+  macroShares,
+  overdueAmount,
+  ownDefaultRates,
+  paymentsByMonth,
+  portfolioFigures,
+  positionGroups,
+  positionRate,
+  repaymentsByDay,
+  resultOf,
+} from './figures';
+import { positionPayments } from './position';
+import { positionKeyword, positionKeywords } from './search';
+
+const loan = issuedLoan({ scheduleType: 'bullet' });
+const position = positionIn(loan, rubles(10_000));
+const wallet = (A: number, C: number) => ({ principalByMacro: { A, B: 0, C, D: 0 } });
+
+test('an empty portfolio has no rate', () => {
+  expect(portfolioFigures(wallet(0, 0), {}, '2027-03-01')).toEqual({
+    value: 0,
+    rate: null,
+    overdue: 0,
+    incomeThisMonth: 0,
+  });
+  expect(macroShares(wallet(0, 0))).toEqual([]);
+});
+
+test('macro shares are parts of the outstanding principal', () => {
+  expect(macroShares(wallet(300, 100)).map(({ macroRating, share }) => [macroRating, share])).toEqual([
+    ['A', 75],
+    ['C', 25],
+  ]);
+});
+
+test('a 24% loan compounds to about 26.8% at par', () => {
+  expect(positionRate(position)).toBeCloseTo(26.8, 1);
+});
+
+test('a late installment stays on its due date, and a payment is dated when it is credited', () => {
+  expect(overdueAmount(contributionOf(position), '2027-02-28')).toBe(0);
+  expect(overdueAmount(contributionOf(position), '2027-03-01')).toBe(184_10);
+
+  const paid = following(
+    position,
+    applyPayment(loan, { amount: 9_205_48, date: '2027-02-28' }, '2027-03-02'),
+    '2027-03-02',
+  );
+  const totals = contributionOf(paid);
+  expect(repaymentsByDay(totals)).toEqual([{ date: '2027-03-02', amount: 184_10 }]);
+  expect(resultOf(totals, '2027-03').income).toBe(184_10);
+  expect(paymentsByMonth(totals)).toEqual([
+    { month: '2027-03', received: 184_10, expected: 203_83 },
+    { month: '2027-04', received: 0, expected: 10_197_26 },
+  ]);
+  expect(positionPayments(paid, '2027-04-01').map(({ status }) => status)).toEqual([
+    'received',
+    'late',
+    'scheduled',
+  ]);
+});
+
+test('a default is a loss in its month, and a recovery undoes part of it in its own', () => {
+  const change = advanceLoan(loan, '2027-05-29');
+  const lost = following(position, change, '2027-05-29');
+  expect(positionRate(lost)).toBe(-100);
+
+  const recovery = applyPayment(change.loan, { amount: rubles(125_000), date: '2028-01-10' }, '2028-01-10');
+  const totals = contributionOf(following(lost, recovery, '2028-01-10'));
+  expect(resultOf(totals, '2027')).toMatchObject({ income: 0, losses: rubles(10_000) });
+  expect(resultOf(totals, '2028')).toMatchObject({ income: 0, losses: -rubles(2_500) });
+  expect(ownDefaultRates(totals)).toEqual({ 2027: 0.75 });
+  expect(positionGroups(totals)).toEqual([{ group: 'default', count: 1, principal: rubles(7_500) }]);
+});
+
+test.each(['хлеб', 'ТЕПЛ', ' ооо «Тёплый ', 'Те\u0308плыи\u0306'])(
+  'a search for "%s" finds the borrower',
+  (typed) => {
+    expect(positionKeywords(loan.companyName)).toContain(positionKeyword(typed));
+  },
+);
