@@ -81,3 +81,5 @@ export function duesOf(loan: IssuedLoan, today: Day): Dues {
     next: unpaid.find(({ dueDate, toPay }) => dueDate >= today && toPay > 0) ?? null,
   };
 }
+
+export { payoffQuote } from './events';
