@@ -1,6 +1,6 @@
 import type { Kopecks } from '../money';
 import type { Operator } from '../staff/model';
-import type { Payee } from './model';
+import type { Payee, Payout } from './model';
 
 /** What a client gives their bank in order to pay the operator. */
 export interface Transfer extends Payee {
@@ -12,10 +12,18 @@ export interface Transfer extends Payee {
 
 /** Banks take a purpose in Russian, whatever the client's language. */
 const PURPOSES = { investor: 'Пополнение счёта инвестора', loan: 'Платёж по договору займа' };
+const PAYOUT_PURPOSES: Record<Payout['kind'], string> = {
+  withdrawal: 'Вывод средств инвестора',
+  loan: 'Выдача займа',
+  excess: 'Возврат переплаты по займу',
+  return: 'Возврат невыясненного платежа',
+};
 
 /** The reference comes first, since banks cut a long purpose short. */
-export const paymentPurpose = (reference: string, what: string): string =>
-  `${reference} ${what}. НДС не облагается`;
+const paymentPurpose = (reference: string, what: string): string => `${reference} ${what}. НДС не облагается`;
+
+export const payoutPurpose = ({ reference, kind }: Payout): string =>
+  paymentPurpose(reference, PAYOUT_PURPOSES[kind]);
 
 /** Null until the operator has a bank account. */
 export const transferTo = (

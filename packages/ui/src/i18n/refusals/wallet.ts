@@ -6,4 +6,12 @@ export const walletRefusals: RefusalWording<WalletRefusal> = {
     ru: `Недостаточно средств. Доступно ${money(available)}.`,
     en: `Insufficient balance. You have ${money(available)} available.`,
   }),
+  'no-bank-account': {
+    ru: 'Сначала укажите счёт для вывода.',
+    en: 'Add a bank account for withdrawals first.',
+  },
+  'operator-account': {
+    ru: 'Это счёт платформы. Укажите свой счёт в банке.',
+    en: 'This is the platform’s account. Enter your own bank account.',
+  },
 };

@@ -1,0 +1,85 @@
+import {
+  availableOf,
+  refuse,
+  takesPayments,
+  type BankLine,
+  type BankPayment,
+  type Day,
+  type PaymentTarget,
+  type Refusal,
+} from '@lepta/domain';
+import { autoInvestFor } from '../autoInvest/triggers';
+import { post } from '../ledger/post';
+import { notify } from '../messaging/notify';
+import { receiveLoanPayment } from '../servicing/payments';
+import type { Work } from '../store/work';
+
+type Wanted = Pick<PaymentTarget, 'kind' | 'id'>;
+
+/** Drafts the record of a line of the bank account. It moves no money. */
+export function recordLine(
+  work: Work,
+  { direction, date, number, amount, counterparty, purpose }: BankLine,
+  fields: Pick<BankPayment, 'id' | 'status'> & Partial<BankPayment>,
+): BankPayment {
+  const payment: BankPayment = {
+    ...{ direction, date, number, amount, counterparty, purpose, createdAt: work.now },
+    ...{ entryKeys: [], lineId: null, target: null, cause: null, note: null, payoutId: null, rowId: null },
+    ...fields,
+  };
+  work.create('bankPayments', payment);
+  return payment;
+}
+
+/** The target with its name, and why it cannot take a payment of this date, if so. */
+export async function examineTarget(
+  work: Work,
+  { kind, id }: Wanted,
+  date: Day,
+): Promise<{ target: PaymentTarget; refusal: Refusal | null }> {
+  if (kind === 'operator') return { target: { kind, id: kind, name: '' }, refusal: null };
+  if (kind === 'investor') {
+    const { displayName, role, kycStatus, closedAt } = await work.need('users', id);
+    const isOpen = role === 'investor' && kycStatus === 'approved' && !closedAt;
+    return {
+      target: { kind, id, name: displayName ?? '' },
+      refusal: isOpen ? null : { reason: 'wallet-takes-no-deposits' },
+    };
+  }
+  const loan = await work.need('loans', id);
+  const target = { kind, id, name: loan.companyName };
+  if (!takesPayments(loan)) return { target, refusal: { reason: 'loan-takes-no-payments' } };
+  const earliest = loan.issuedAt;
+  return { target, refusal: date < earliest ? { reason: 'bank-date-too-early', earliest } : null };
+}
+
+export async function needTarget(work: Work, wanted: Wanted, date: Day): Promise<PaymentTarget> {
+  const { target, refusal } = await examineTarget(work, wanted, date);
+  return refusal ? refuse(refusal) : target;
+}
+
+/** The one way in for money, whether staff typed it, a statement showed it, or it waited unmatched. */
+export async function credit(work: Work, payment: BankPayment, target: PaymentTarget): Promise<void> {
+  const { amount, date, rowId: linkedId } = payment;
+  const from = linkedId ? 'unmatched' : 'bank';
+  const book = {
+    loan: () => receiveLoanPayment(work, target.id, { amount, date, from }),
+    operator: () => post(work, { type: 'receipt', amount, from, to: 'operator', linkedId }),
+    investor: () => {
+      notify(work, target.id, { kind: 'deposit', amount });
+      return post(work, { type: 'deposit', amount, from, to: availableOf(target.id), linkedId });
+    },
+  };
+  const rowId = await book[target.kind]();
+  work.update('bankPayments', payment.id, { status: 'credited', target, cause: null, rowId });
+}
+
+/** Credits a single payment. An import starts auto-invest once for a whole run of them. */
+export async function creditAndInvest(
+  work: Work,
+  payment: BankPayment,
+  target: PaymentTarget,
+): Promise<void> {
+  await credit(work, payment, target);
+  if (target.kind === 'investor') await autoInvestFor(work, [target.id]);
+}

@@ -1,0 +1,69 @@
+import {
+  availableOf,
+  isReversible,
+  refuse,
+  type BankPayment,
+  type Kopecks,
+  type PaymentTarget,
+} from '@lepta/domain';
+import type { Handler } from '../commands/handlers';
+import { post, postUnlessZero } from '../ledger/post';
+import { notify } from '../messaging/notify';
+import { reverseLoanPayment } from '../servicing/payments';
+import type { Work } from '../store/work';
+import { fail } from './settlement';
+
+interface Reversal {
+  amount: Kopecks;
+  to: 'bank' | 'unmatched';
+  linkedId: string;
+}
+
+/** Takes back as much as the target still has, and returns how much that is. */
+async function takeBack(work: Work, { kind, id }: PaymentTarget, reversal: Reversal): Promise<Kopecks> {
+  if (kind === 'loan') return reverseLoanPayment(work, id, reversal);
+  if (kind === 'operator') {
+    post(work, { ...reversal, type: 'correction', from: 'operator' });
+    return reversal.amount;
+  }
+  const amount = Math.min(reversal.amount, (await work.need('wallets', id)).available);
+  if (amount > 0) {
+    post(work, { ...reversal, type: 'reversal', amount, from: availableOf(id) });
+    notify(work, id, { kind: 'deposit-reversed', amount });
+  }
+  return amount;
+}
+
+/** A payout that was marked as paid and never was. An issued loan cannot be taken back. */
+async function reverseSettlement(
+  work: Work,
+  { id, amount, rowId }: BankPayment,
+  note: string,
+): Promise<void> {
+  const payout = await work.need('payouts', id);
+  if (payout.kind === 'loan') refuse({ reason: 'payment-not-reversible' });
+  post(work, { type: 'correction', amount, from: 'bank', to: 'payouts', linkedId: rowId });
+  work.update('bankPayments', id, { status: 'reversed', note });
+  await fail(work, payout, note);
+}
+
+/** Money that a statement has shown is really in the bank, so it goes back to the unmatched queue. */
+export const reversePayment: Handler<'reversePayment'> = async (work, { paymentId, cause: note }) => {
+  const payment = await work.need('bankPayments', paymentId);
+  const { amount, target, lineId, rowId: linkedId } = payment;
+  if (!isReversible(payment) || !linkedId) refuse({ reason: 'payment-not-reversible' });
+  if (!target) {
+    await reverseSettlement(work, payment, note);
+    return { operatorLoss: 0 };
+  }
+
+  const reversal: Reversal = { amount, to: lineId ? 'unmatched' : 'bank', linkedId };
+  const operatorLoss = amount - (await takeBack(work, target, reversal));
+  postUnlessZero(work, { ...reversal, type: 'correction', amount: operatorLoss, from: 'operator' });
+  work.update(
+    'bankPayments',
+    paymentId,
+    lineId ? { status: 'unmatched', cause: 'reversed', target: null, note } : { status: 'reversed', note },
+  );
+  return { operatorLoss };
+};

@@ -1,0 +1,68 @@
+import { isInFlight, moscowDay, payoutPurpose, refuse, type Day, type Payout } from '@lepta/domain';
+import type { Handler } from '../commands/handlers';
+import { conclude, post } from '../ledger/post';
+import { notify } from '../messaging/notify';
+import { loanPayoutFailed } from '../servicing/borrowerPayouts';
+import { issueLoan } from '../servicing/issue';
+import type { Work } from '../store/work';
+import { recordLine } from './credit';
+
+/** Books a payout that the bank has paid. Its record in `bankPayments` has the payout's own id. */
+export async function settle(work: Work, payout: Payout, date: Day): Promise<void> {
+  const { id, kind, amount, loanId, userId, rowId: linkedId } = payout;
+  if (linkedId) conclude(work, linkedId, 'done');
+  if (kind === 'withdrawal' && userId) notify(work, userId, { kind: 'withdrawal-settled', amount });
+  const rowId =
+    kind === 'loan'
+      ? await issueLoan(work, payout, date)
+      : post(work, { type: 'settlement', amount, from: 'payouts', to: 'bank', loanId, linkedId });
+
+  work.update('payouts', id, { status: 'settled', settledOn: date });
+  const order = {
+    number: String(payout.orderNumber ?? ''),
+    counterparty: payout.payee,
+    purpose: payoutPurpose(payout),
+  };
+  recordLine(
+    work,
+    { ...order, direction: 'out', date, amount },
+    { id, status: 'settled', payoutId: id, rowId },
+  );
+}
+
+/** Puts a payout's money back where it came from. */
+export async function fail(work: Work, payout: Payout, cause: string): Promise<void> {
+  const { id, kind, amount, loanId, userId, returnedPaymentId, rowId: linkedId } = payout;
+  work.update('payouts', id, { status: 'failed', settledOn: null, failure: cause });
+  if (linkedId) {
+    const { from: to } = await work.need('transactions', linkedId);
+    conclude(work, linkedId, 'failed');
+    const type = kind === 'withdrawal' ? 'refund' : 'correction';
+    const rowId = post(work, { type, amount, from: 'payouts', to, loanId, linkedId });
+    if (returnedPaymentId) {
+      const waitsAgain = { status: 'unmatched', cause: 'return-failed', payoutId: null } as const;
+      work.update('bankPayments', returnedPaymentId, { ...waitsAgain, note: cause, rowId });
+    }
+  }
+  if (loanId) await loanPayoutFailed(work, payout, cause);
+  else if (userId) notify(work, userId, { kind: 'withdrawal-failed', amount });
+}
+
+async function needInFlight(work: Work, payoutId: string): Promise<Payout> {
+  const payout = await work.need('payouts', payoutId);
+  return isInFlight(payout) ? payout : refuse({ reason: 'payout-not-in-flight' });
+}
+
+export const settlePayout: Handler<'settlePayout'> = async (work, { payoutId, date }) => {
+  const payout = await needInFlight(work, payoutId);
+  const earliest = moscowDay(payout.createdAt);
+  if (date > work.today) refuse({ reason: 'bank-date-in-future' });
+  if (date < earliest) refuse({ reason: 'bank-date-too-early', earliest });
+  await settle(work, payout, date);
+  return null;
+};
+
+export const failPayout: Handler<'failPayout'> = async (work, { payoutId, cause }) => {
+  await fail(work, await needInFlight(work, payoutId), cause);
+  return null;
+};

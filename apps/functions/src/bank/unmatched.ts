@@ -1,0 +1,27 @@
+import { bankDetailsInput, refuse, type BankPayment } from '@lepta/domain';
+import type { Handler } from '../commands/handlers';
+import type { Work } from '../store/work';
+import { creditAndInvest, needTarget } from './credit';
+import { queuePayout } from './payouts';
+
+async function needUnmatched(work: Work, paymentId: string): Promise<BankPayment> {
+  const payment = await work.need('bankPayments', paymentId);
+  return payment.status === 'unmatched' ? payment : refuse({ reason: 'payment-already-resolved' });
+}
+
+export const assignPayment: Handler<'assignPayment'> = async (work, { paymentId, to, targetId }) => {
+  const payment = await needUnmatched(work, paymentId);
+  await creditAndInvest(work, payment, await needTarget(work, { kind: to, id: targetId }, payment.date));
+  return null;
+};
+
+export const returnPayment: Handler<'returnPayment'> = async (work, { paymentId, ...bank }) => {
+  const { amount, counterparty } = await needUnmatched(work, paymentId);
+  const details = bankDetailsInput.safeParse({ ...counterparty, ...bank }).data;
+  if (!details || !counterparty.name) refuse({ reason: 'payer-details-incomplete' });
+
+  const payee = { ...counterparty, ...details };
+  const payoutId = await queuePayout(work, { kind: 'return', amount, payee, returnedPaymentId: paymentId });
+  work.update('bankPayments', paymentId, { status: 'returned', payoutId });
+  return { payoutId };
+};

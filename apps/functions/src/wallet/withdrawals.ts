@@ -1,0 +1,64 @@
+import {
+  accountTail,
+  checkWithdrawal,
+  DAY,
+  formatRubles,
+  NEW_ACCOUNT_DAYS,
+  refuse,
+  savedAccount,
+} from '@lepta/domain';
+import { ownerOf } from '../bank/owners';
+import { queuePayout } from '../bank/payouts';
+import type { Handler } from '../commands/handlers';
+import { notify } from '../messaging/notify';
+
+export const saveBankAccount: Handler<'saveBankAccount'> = {
+  async decide(work, details, user) {
+    // People paste the details that they last copied, which are those of the Deposit screen.
+    const operator = await work.get('settings', 'operator');
+    if (details.account === operator?.bank?.account) refuse({ reason: 'operator-account' });
+    const tail = accountTail(details.account);
+    return {
+      quote: details,
+      purpose: { ru: `новый счёт для вывода *${tail}`, en: `new withdrawal account *${tail}` },
+      apply() {
+        work.update('profiles', user.id, {
+          bankBik: details.bik,
+          bankAccount: details.account,
+          bankName: details.bankName,
+          bankCorrAccount: details.corrAccount,
+          bankAccountChangedAt: work.now,
+        });
+        notify(work, user.id, { kind: 'bank-account-changed', accountTail: tail });
+        return null;
+      },
+    };
+  },
+};
+
+export const withdraw: Handler<'withdraw'> = {
+  async decide(work, { amount }, { id: userId }) {
+    const { name, inn } = await ownerOf(work, userId);
+    const profile = await work.need('profiles', userId);
+    const refusal = checkWithdrawal(await work.need('wallets', userId), amount);
+    if (refusal) refuse(refusal);
+    const account = savedAccount(profile) ?? refuse({ reason: 'no-bank-account' });
+    const tail = accountTail(account.account);
+    return {
+      quote: { ...account, amount },
+      purpose: {
+        ru: `вывод ${formatRubles(amount, 'ru')} на счёт *${tail}`,
+        en: `withdrawal of ${formatRubles(amount, 'en')} to account *${tail}`,
+      },
+      apply: async () => ({
+        payoutId: await queuePayout(work, {
+          kind: 'withdrawal',
+          amount,
+          payee: { ...account, name, inn },
+          userId,
+          accountIsNew: work.now - (profile.bankAccountChangedAt ?? 0) < NEW_ACCOUNT_DAYS * DAY,
+        }),
+      }),
+    };
+  },
+};

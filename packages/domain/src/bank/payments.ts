@@ -1,0 +1,35 @@
+import type { Kopecks } from '../money';
+import type { BankPayment, Payee } from './model';
+
+/** What a payment does to the bank's balance. One that was reversed never reached the bank. */
+export function bankMovement({ direction, amount, status }: BankPayment): Kopecks {
+  if (status === 'reversed') return 0;
+  return direction === 'in' ? amount : -amount;
+}
+
+/** Any credit can be taken back, and so can a settlement that no statement has shown. */
+export const isReversible = ({ status, lineId }: BankPayment): boolean =>
+  status === 'credited' || (status === 'settled' && lineId === null);
+
+export interface WalletOwner {
+  name: string;
+  inn: string;
+  isCompany: boolean;
+}
+
+const PERSON_INN = /^(?!0+$)\d{12}$/;
+const ORGANISATION_ACCOUNT = /^40[5-7]/;
+
+const wordsOf = (name: string): string[] =>
+  name
+    .toLowerCase()
+    .replaceAll('ё', 'е')
+    .match(/\p{L}+/gu) ?? [];
+
+/** A person's transfer may come under the bank's INN, or none, with their full name in the payer's. */
+export function isPaidByOwner(payer: Pick<Payee, 'name' | 'inn' | 'account'>, owner: WalletOwner): boolean {
+  if (payer.inn === owner.inn) return true;
+  if (owner.isCompany || PERSON_INN.test(payer.inn) || ORGANISATION_ACCOUNT.test(payer.account)) return false;
+  const named = wordsOf(payer.name);
+  return wordsOf(owner.name).every((word) => named.includes(word));
+}

@@ -1,0 +1,18 @@
+import type { BankDetails } from '../bank/model';
+import type { PersonProfile } from '../identity/model';
+import type { Kopecks } from '../money';
+import type { WalletRefusal } from './contract';
+import type { Wallet } from './model';
+
+/** Staff see a flag on a withdrawal that is asked for within so many days of a change of account. */
+export const NEW_ACCOUNT_DAYS = 3;
+
+export const accountTail = (account: string): string => account.slice(-4);
+
+export function savedAccount(profile: PersonProfile): BankDetails | null {
+  const { bankBik: bik, bankAccount: account, bankName, bankCorrAccount: corrAccount } = profile;
+  return bik && account && bankName && corrAccount ? { bik, account, bankName, corrAccount } : null;
+}
+
+export const checkWithdrawal = ({ available }: Wallet, amount: Kopecks): WalletRefusal | null =>
+  amount > available ? { reason: 'insufficient-balance', available } : null;
