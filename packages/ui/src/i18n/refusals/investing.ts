@@ -2,30 +2,33 @@ import { MIN_INVESTMENT, type InvestingRefusal } from '@lepta/domain';
 import type { RefusalWording } from './wording';
 
 export const investingRefusals: RefusalWording<InvestingRefusal> = {
-  'loan-not-open': { ru: 'Сбор средств по этому займу завершён', en: 'This loan is no longer raising money' },
+  'loan-not-open': {
+    ru: 'Сбор средств по этому займу завершён.',
+    en: 'This loan is no longer raising money.',
+  },
   'own-loan': {
-    ru: 'Нельзя инвестировать в заём своей компании',
-    en: 'You cannot invest in your own company’s loan',
+    ru: 'Нельзя инвестировать в заём своей компании.',
+    en: 'You cannot invest in your own company’s loan.',
   },
   'below-minimum': ({ minimum }, { money }) => ({
-    ru: `Минимальная сумма — ${money(minimum)}`,
-    en: `The minimum is ${money(minimum)}`,
+    ru: `Минимальная сумма — ${money(minimum)}.`,
+    en: `The minimum is ${money(minimum)}.`,
   }),
   'exceeds-remainder': ({ maximum }, { money }) => ({
-    ru: `Это больше, чем осталось собрать. Максимум — ${money(maximum)}`,
-    en: `That is more than is left to raise. The maximum is ${money(maximum)}`,
+    ru: `Это больше, чем осталось собрать. Максимум — ${money(maximum)}.`,
+    en: `That is more than is left to raise. The maximum is ${money(maximum)}.`,
   }),
   'remainder-too-small': ({ lower, upper }, { money }) => ({
-    ru: `Остаток меньше ${money(MIN_INVESTMENT)} никто не сможет вложить. Вложите ${lower ? `${money(lower)} или ` : ''}${money(upper)}`,
-    en: `Nobody could invest a remainder under ${money(MIN_INVESTMENT)}. Invest ${lower ? `${money(lower)} or ` : ''}${money(upper)}`,
+    ru: `Остаток меньше ${money(MIN_INVESTMENT)} никто не сможет вложить. Вложите ${lower ? `${money(lower)} или ` : ''}${money(upper)}.`,
+    en: `Nobody could invest a remainder under ${money(MIN_INVESTMENT)}. Invest ${lower ? `${money(lower)} or ` : ''}${money(upper)}.`,
   }),
   'yearly-limit': ({ remaining }, { money }) => ({
-    ru: `Превышен годовой лимит. Остаток лимита — ${money(remaining)}`,
-    en: `That passes your yearly limit. The remaining limit is ${money(remaining)}`,
+    ru: `Превышен годовой лимит. Остаток лимита — ${money(remaining)}.`,
+    en: `That passes your yearly limit. The remaining limit is ${money(remaining)}.`,
   }),
   'per-loan-maximum': ({ maximum, remaining }, { money }) => ({
-    ru: `В один заём можно вложить не больше ${money(maximum)}${remaining < maximum ? `. В этот — ещё ${money(remaining)}` : ''}`,
-    en: `You can put at most ${money(maximum)} in one loan${remaining < maximum ? `, and ${money(remaining)} more in this one` : ''}`,
+    ru: `В один заём можно вложить не больше ${money(maximum)}${remaining < maximum ? `. В этот — ещё ${money(remaining)}` : ''}.`,
+    en: `You can put at most ${money(maximum)} in one loan${remaining < maximum ? `, and ${money(remaining)} more in this one` : ''}.`,
   }),
-  'no-reservation': { ru: 'У вас нет резерва в этом займе', en: 'You have no reservation in this loan' },
+  'no-reservation': { ru: 'У вас нет резерва в этом займе.', en: 'You have no reservation in this loan.' },
 };

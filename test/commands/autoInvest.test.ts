@@ -1,0 +1,224 @@
+import { holdingsIn, MACRO_RATINGS, planAutoInvest, rubles } from '@lepta/domain';
+import { describe, expect } from 'vitest';
+import { derivedId } from '../../apps/functions/src/store/ids';
+import { BUY_ANYTHING, invest, switchOnAutoInvest } from '../../dev/driver/investing';
+import { deposit } from '../../dev/driver/money';
+import type { Platform } from '../../dev/driver/platform';
+import { arrangeInvesting } from '../support/investing';
+import { arrangeInvestors } from '../support/investors';
+import { refusalOf, test, times } from '../support/platform';
+
+/** An instance that calls `interfere` before each commit that holds a purchase. */
+function beforePurchases(platform: Platform, interfere: () => unknown) {
+  const { connection, tuning } = platform.services;
+  return platform.instance({
+    tuning: { ...tuning, chunkSize: 10 },
+    connection: {
+      ...connection,
+      async commit(writes) {
+        if (writes.some(({ path }) => path.startsWith('reservations/'))) await interfere();
+        return connection.commit(writes);
+      },
+    },
+  });
+}
+
+describe('when it runs', () => {
+  test('on saving, it buys exactly what the preview showed', async ({ platform }) => {
+    const { openLoan, investorWith, walletOf, reservationsOf } = await arrangeInvesting(platform);
+    const anna = await investorWith(5_000);
+    const cancelled = await openLoan({ lastDay: '2027-03-03' });
+    await invest(platform, anna, cancelled.id, rubles(100));
+    await platform.confirm(anna, 'cancelReservation', { loanId: cancelled.id });
+    const loans = [
+      { rating: 'C' },
+      { rating: 'CC' },
+      { rate: 15 },
+      { rating: 'A', amount: rubles(700) },
+      { rating: 'B' },
+      { rating: 'D' },
+    ] as const;
+    for (const [index, terms] of loans.entries()) await openLoan({ ...terms, lastDay: `2027-03-1${index}` });
+    await platform.backend.finishJobs();
+    const strategy = { ...BUY_ANYTHING, minRate: 20, maxMacroShare: 40, reserve: rubles(2_000) };
+    const prospects = await platform.call(anna, 'listProspects', {});
+    const plan = planAutoInvest(
+      strategy,
+      { investorType: 'unqualified', wallet: await walletOf(anna) },
+      prospects,
+      platform.now,
+    );
+
+    await switchOnAutoInvest(platform, anna, strategy);
+    await platform.backend.finishJobs();
+
+    expect(plan.steps.map(({ amount, skip }) => skip?.reason ?? amount)).toEqual([
+      'cancelled-by-investor',
+      rubles(1_000),
+      'macro-cap',
+      'rate-filter',
+      rubles(700),
+      rubles(1_000),
+      'reserve',
+    ]);
+    expect(await walletOf(anna)).toEqual(plan.wallet);
+    expect((await reservationsOf(anna)).filter(({ source }) => source === 'auto')).toHaveLength(3);
+  });
+
+  test('on publication and after a deposit, one ticket a loan', async ({ platform }) => {
+    const { staff, openLoan, investorWith, latest } = await arrangeInvesting(platform);
+    const anna = await investorWith(1_500);
+    await switchOnAutoInvest(platform, anna);
+    await platform.backend.finishJobs();
+    const loans = [await openLoan(), await openLoan()];
+    const raised = async () => (await Promise.all(loans.map(latest))).map((loan) => loan.raised);
+
+    await platform.backend.finishJobs();
+    expect(await raised()).toEqual([rubles(1_000), 0]);
+
+    await deposit(platform, staff, anna, rubles(9_000));
+    await platform.backend.finishJobs();
+    expect(await raised()).toEqual([rubles(1_000), rubles(1_000)]);
+  });
+
+  test('daily, for money that has come back', async ({ platform }) => {
+    const { openLoan, latest } = await arrangeInvesting(platform);
+    await arrangeInvestors(platform, 1, { balance: rubles(1_000), autoInvest: {} });
+    await openLoan({ lastDay: '2027-03-03' });
+    const later = await openLoan();
+    await platform.backend.finishJobs();
+    platform.now = Date.parse('2027-03-04T09:00:00+03:00');
+
+    await platform.sweep('cancelUnfundedLoans');
+    expect((await latest(later)).raised).toBe(0);
+    await platform.sweep('reinvestDaily');
+    expect((await latest(later)).raised).toBe(rubles(1_000));
+  });
+
+  test('the daily run reads nobody when no loan is open, and an investor with no money only once', async ({
+    platform,
+    metered,
+  }) => {
+    const { openLoan } = await arrangeInvesting(platform);
+    await arrangeInvestors(platform, 50, { balance: rubles(50), autoInvest: {} });
+    await arrangeInvestors(platform, 100);
+    const daily = async (day: string) => {
+      await platform.backend.finishJobs();
+      platform.now = Date.parse(day);
+      return metered.measure(() => platform.sweep('reinvestDaily'));
+    };
+
+    expect((await daily('2027-03-02')).reads).toBeLessThan(15);
+    await Promise.all(times(6, () => openLoan()));
+    const { reads, writes } = await daily('2027-03-03');
+    expect(reads).toBeLessThan(50 * 5 + 25);
+    expect(writes).toBeLessThan(10);
+    expect((await daily('2027-03-03')).writes).toBe(0);
+  });
+
+  test('not with settings that are out of bounds', async ({ platform }) => {
+    const [anna] = await arrangeInvestors(platform, 1);
+    for (const bad of [
+      { amountPerLoan: rubles(99) },
+      { ratings: [] },
+      { maxMacroShare: 101 },
+      { reserve: -1 },
+    ]) {
+      expect(await refusalOf(switchOnAutoInvest(platform, anna, bad))).toMatchObject({
+        reason: 'invalid-input',
+        field: Object.keys(bad)[0],
+      });
+    }
+  });
+});
+
+describe('whom it serves', () => {
+  test('candidates in the order of a hash of loan and investor, until the loan is full', async ({
+    platform,
+  }) => {
+    const { openLoan, reservationsOf, latest } = await arrangeInvesting(platform);
+    const investors = await arrangeInvestors(platform, 30, { autoInvest: {} });
+    const loan = await openLoan({ amount: rubles(3_050) });
+    await platform.backend.finishJobs();
+
+    const inTurn = investors.sort((a, b) => (derivedId(loan.id, a.id) < derivedId(loan.id, b.id) ? -1 : 1));
+    const bought = await Promise.all(inTurn.slice(0, 5).map(reservationsOf));
+    expect(bought.map(([first]) => first?.amount)).toEqual([
+      ...[1_000, 1_000, 950, 100].map(rubles),
+      undefined,
+    ]);
+    expect(await latest(loan)).toMatchObject({ status: 'funded', investorsCount: 4 });
+  });
+
+  test('nobody who is frozen, or who switches off while the purchase is being decided', async ({
+    platform,
+  }) => {
+    const { openLoan, latest } = await arrangeInvesting(platform);
+    const [frozen, leaving] = await arrangeInvestors(platform, 3, { autoInvest: {} });
+    await platform.store.guarded((work) => work.update('users', frozen.id, { frozen: true }));
+    const loan = await openLoan();
+
+    await beforePurchases(platform, () =>
+      platform.store.guarded((work) => work.update('autoInvestSettings', leaving.id, { enabled: false })),
+    ).finishJobs();
+
+    expect(await latest(loan)).toMatchObject({ investorsCount: 1 });
+  });
+
+  test('everyone once, when it is killed part-way and resumed by two workers', async ({ platform }) => {
+    const { openLoan, latest } = await arrangeInvesting(platform);
+    await arrangeInvestors(platform, 45, { autoInvest: {} });
+    const loan = await openLoan();
+    let commits = 0;
+
+    await expect(
+      beforePurchases(platform, () => ++commits > 2 && Promise.reject(new Error('Killed'))).finishJobs(),
+    ).rejects.toThrow();
+    expect(await latest(loan)).toMatchObject({ investorsCount: 20 });
+
+    await Promise.all(times(2, () => platform.instance().finishJobs()));
+    expect(await latest(loan)).toMatchObject({ investorsCount: 45, raised: rubles(45_000) });
+  });
+});
+
+describe('its bounds', () => {
+  test('an empty portfolio with a 40% cap starts and keeps buying', async ({ platform }) => {
+    const { openLoan, reservationsOf } = await arrangeInvesting(platform);
+    const [anna] = await arrangeInvestors(platform, 1, {
+      balance: rubles(50_000),
+      autoInvest: { maxMacroShare: 40 },
+    });
+    for (const rating of times(15, (index) => MACRO_RATINGS[index % 3])) await openLoan({ rating });
+    await platform.backend.finishJobs();
+
+    expect(await reservationsOf(anna)).toHaveLength(15);
+  });
+
+  test('twenty loans published at once never break the cap, the reserve or the yearly limit', async ({
+    platform,
+  }) => {
+    const { openLoan, investorWith, walletOf } = await arrangeInvesting(platform);
+    const [capped, thrifty, limited] = [
+      await investorWith(50_000),
+      await investorWith(50_000),
+      await investorWith(50_000),
+    ];
+    await invest(
+      platform,
+      capped,
+      (await openLoan({ rating: 'A', amount: rubles(10_000) })).id,
+      rubles(10_000),
+    );
+    await platform.call(limited, 'declareOtherInvestments', { amount: rubles(595_500) });
+    await switchOnAutoInvest(platform, capped, { maxMacroShare: 40 });
+    await switchOnAutoInvest(platform, thrifty, { reserve: rubles(46_500) });
+    await switchOnAutoInvest(platform, limited);
+
+    await Promise.all(times(20, () => openLoan({ rating: 'C' })));
+    await Promise.all(times(3, () => platform.instance().finishJobs()));
+
+    expect(holdingsIn(await walletOf(capped), ['C'])).toBe(rubles(6_000));
+    expect(await walletOf(thrifty)).toMatchObject({ available: rubles(47_000) });
+    expect(await walletOf(limited)).toMatchObject({ investedByYear: { 2027: rubles(4_000) } });
+  });
+});

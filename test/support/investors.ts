@@ -1,0 +1,40 @@
+import { availableOf, emptyWallet, newUser, rubles, type Kopecks, type Strategy } from '@lepta/domain';
+import { inChunks } from '../../apps/functions/src/jobs/chunks';
+import { post } from '../../apps/functions/src/ledger/post';
+import { newId } from '../../apps/functions/src/store/ids';
+import { BUY_ANYTHING } from '../../dev/driver/investing';
+import type { Platform } from '../../dev/driver/platform';
+
+/** A crowd of approved investors with money, written straight to the store. With `autoInvest`, it is on. */
+export async function arrangeInvestors(
+  platform: Platform,
+  count: number,
+  { balance = rubles(10_000), autoInvest }: { balance?: Kopecks; autoInvest?: Partial<Strategy> } = {},
+) {
+  const investors = Array.from({ length: count }, newId).map((id) => ({
+    id,
+    identifier: `${id}@lepta.test`,
+  }));
+  for (const chunk of inChunks(investors, 200)) {
+    await platform.store.guarded((work) => {
+      for (const { id, identifier } of chunk) {
+        work.create('users', {
+          ...newUser(id, identifier, work.now),
+          role: 'investor',
+          kycStatus: 'approved',
+        });
+        work.create('wallets', emptyWallet(id));
+        post(work, { type: 'deposit', amount: balance, from: 'operator', to: availableOf(id) });
+        if (autoInvest)
+          work.create('autoInvestSettings', {
+            id,
+            userId: id,
+            enabled: true,
+            ...BUY_ANYTHING,
+            ...autoInvest,
+          });
+      }
+    });
+  }
+  return investors;
+}
