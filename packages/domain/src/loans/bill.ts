@@ -1,6 +1,7 @@
 import type { Day } from '../calendar';
 import { sum, type Kopecks } from '../money';
-import { payoffQuote, unpaidInstallments } from '../servicing/debt';
+import { unpaidInstallments } from '../servicing/debt';
+import { payoffQuote } from '../servicing/events';
 import type { IssuedLoan } from './model';
 
 /** An installment by its number, everything past due, or the whole loan. */

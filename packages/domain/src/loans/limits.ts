@@ -3,7 +3,7 @@ import { rubles } from '../money';
 export const LOAN_LIMITS = {
   amount: { min: rubles(500_000), max: rubles(30_000_000) },
   termMonths: { min: 3, max: 36, usual: 12 },
-  rate: { min: 1, max: 99 },
+  rate: { min: 1, max: 99, usual: 24 },
   fundraisingDays: { max: 60, usual: 14 },
   textLength: 500,
   yearsInBusiness: 200,

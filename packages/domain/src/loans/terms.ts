@@ -13,16 +13,13 @@ export interface TermsQuote extends Pick<
   payout: Kopecks;
 }
 
-/** The tariff applies until the borrower accepts; from then on the fee is fixed. */
-export const originationFee = (
-  loan: Pick<Loan, 'amount' | 'fee' | 'termsAcceptedAt'>,
-  tariff: Tariff,
-): Kopecks =>
-  loan.termsAcceptedAt === null ? percentOf(loan.amount, tariff.originationFeePercent) : loan.fee;
+export const originationFee = (amount: Kopecks, tariff: Tariff): Kopecks =>
+  percentOf(amount, tariff.originationFeePercent);
 
+/** The tariff applies until the borrower accepts; from then on the fee is fixed. */
 export function quoteTerms(loan: RatedLoan, tariff: Tariff): TermsQuote {
   const { amount, termMonths, rate, rating, scheduleType, collateralNote } = loan;
-  const fee = originationFee(loan, tariff);
+  const fee = loan.termsAcceptedAt === null ? originationFee(amount, tariff) : loan.fee;
   return { amount, termMonths, rate, rating, scheduleType, collateralNote, fee, payout: amount - fee };
 }
 

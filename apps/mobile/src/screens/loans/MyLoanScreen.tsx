@@ -1,6 +1,60 @@
+import { isPublished } from '@lepta/domain';
+import { Button, Loaded, useStrings } from '@lepta/ui';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components';
+import { FundingCard } from '../../features/loans/FundingCard';
+import { LoanActions } from '../../features/loans/LoanActions';
+import { LoanHero } from '../../features/loans/LoanHero';
+import { LoanSwitcher } from '../../features/loans/LoanSwitcher';
+import { MilestonesCard } from '../../features/loans/MilestonesCard';
+import { NoApplicationsCard } from '../../features/loans/NoApplicationsCard';
+import { myLoanStrings } from '../../features/loans/strings';
+import { useMyLoans } from '../../features/loans/useMyLoans';
+import { WhatNextBanner } from '../../features/loans/WhatNextBanner';
+import { NotificationBell } from '../../features/notifications/NotificationBell';
+import { useMe } from '../../hooks';
+import type { TabRoutes } from '../../navigation/routes';
 
 export function MyLoanScreen(): ReactNode {
-  return <Screen title="MyLoan" />;
+  const t = useStrings(myLoanStrings);
+  const { navigate } = useNavigation();
+  const { params } = useRoute<RouteProp<TabRoutes, 'MyLoan'>>();
+  const query = useMyLoans();
+  const loans = query.data?.filter(({ status }) => status !== 'draft') ?? [];
+  const loan =
+    loans.find(({ id }) => id === params?.loanId) ??
+    loans.find(({ cancelledBecause }) => cancelledBecause !== 'withdrawn') ??
+    loans[0];
+
+  return (
+    <Screen title={t('title')} subtitle={useMe().displayName ?? undefined} actions={<NotificationBell />}>
+      {loan ? (
+        <>
+          <LoanSwitcher
+            loans={loans}
+            shownId={loan.id}
+            onPick={(loanId) => navigate('Tabs', { screen: 'MyLoan', params: { loanId } })}
+          />
+          <LoanHero loan={loan} />
+          <WhatNextBanner loan={loan} />
+          {isPublished(loan) && ['fundraising', 'funded'].includes(loan.status) && (
+            <FundingCard loan={loan} />
+          )}
+          <MilestonesCard loan={loan} />
+          <LoanActions loan={loan} />
+          {loans.every(({ status }) => status !== 'review') && (
+            <Button
+              variant="outline"
+              icon="plus"
+              title={t('applyAgain')}
+              onPress={() => navigate('Application')}
+            />
+          )}
+        </>
+      ) : (
+        <Loaded query={query}>{() => <NoApplicationsCard />}</Loaded>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,69 @@
+import { loanCost, moscowDay, totalOf, type TermsQuote } from '@lepta/domain';
+import {
+  Button,
+  Card,
+  commonStrings,
+  Fact,
+  Grid,
+  Hero,
+  ListRow,
+  RatingBadge,
+  Ruled,
+  Sheet,
+  Text,
+  Tile,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
+import { useNow } from '../../hooks';
+import { applicationStrings } from './strings';
+
+/** What the borrower gets, and what it costs. */
+export function TermsSummary({ terms }: { terms: TermsQuote }): ReactNode {
+  const t = useStrings(applicationStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const cost = loanCost({ ...terms, issuedAt: moscowDay(useNow()) });
+  const [scheduleOpen, setScheduleOpen] = useState(false);
+  return (
+    <>
+      <Hero testID="terms-payout" label={t('payout')} value={format.money(terms.payout)}>
+        <Grid>
+          <Tile label={t('term')} value={common('months', { count: terms.termMonths })} />
+          <Tile label={t('rate')} value={format.percent(terms.rate)} />
+        </Grid>
+      </Hero>
+      <Card>
+        <Ruled>
+          <Fact label={t('amount')} value={format.money(terms.amount)} />
+          <Fact label={t('fee')} value={format.money(terms.fee)} />
+          <Fact label={t('rating')} value={<RatingBadge rating={terms.rating} />} />
+          <Fact label={t('collateral')} value={terms.collateralNote ?? t('noCollateral')} />
+        </Ruled>
+      </Card>
+      <Card title={t('scheduleType')} subtitle={common(`scheduleType.${terms.scheduleType}`)}>
+        <Ruled>
+          <Fact label={t('terms.firstPayment')} value={format.money(cost.firstPayment)} />
+          <Fact label={t('terms.lastPayment')} value={format.money(cost.lastPayment)} />
+          <Fact label={t('interest')} value={format.money(cost.interest)} />
+          <Fact strong label={t('total')} value={format.money(cost.total)} />
+        </Ruled>
+        <Button variant="tinted" title={t('terms.schedule')} onPress={() => setScheduleOpen(true)} />
+      </Card>
+      <Sheet visible={scheduleOpen} title={t('terms.schedule')} onClose={() => setScheduleOpen(false)}>
+        <Text color="secondary">{t('terms.scheduleNote')}</Text>
+        <Ruled>
+          {cost.schedule.map(({ dueDate, ...parts }) => (
+            <ListRow
+              key={dueDate}
+              title={format.day(dueDate)}
+              caption={t('terms.parts', parts)}
+              value={format.money(totalOf(parts))}
+            />
+          ))}
+        </Ruled>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { leftToRaise, type PublishedLoan } from '@lepta/domain';
+import { Card, Fact, ProgressBar, Ruled, Text, useFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { myLoanStrings } from './strings';
+
+export function FundingCard({ loan }: { loan: PublishedLoan }): ReactNode {
+  const t = useStrings(myLoanStrings);
+  const format = useFormat();
+  const raising = loan.status === 'fundraising';
+  return (
+    <Card
+      testID="funding"
+      title={t('funding.title')}
+      subtitle={raising ? t('funding.until', { deadline: loan.fundraisingEndsAt }) : undefined}
+      action={
+        <Text variant="figure" color="primary">
+          {format.percent(Math.floor((100 * loan.raised) / loan.amount))}
+        </Text>
+      }
+    >
+      <ProgressBar label={t('funding.title')} value={loan.raised} max={loan.amount} />
+      <Ruled>
+        <Fact label={t('funding.raised')} value={format.money(loan.raised)} />
+        {raising && <Fact label={t('funding.left')} value={format.money(leftToRaise(loan))} />}
+        <Fact label={t('funding.investors')} value={format.number(loan.investorsCount)} />
+      </Ruled>
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import { isIssued, stageOf, type Loan } from '@lepta/domain';
+import { Button, commonStrings, Grid, Hero, Tile, useFormat, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { myLoanStrings } from './strings';
+
+export function LoanHero({ loan }: { loan: Loan }): ReactNode {
+  const t = useStrings(myLoanStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const { navigate } = useNavigation();
+  const params = { loanId: loan.id };
+  return (
+    <Hero
+      testID="my-loan"
+      label={common(`loanStatus.${loan.status}`)}
+      value={format.money(loan.amount)}
+      caption={loan.purpose}
+    >
+      <Grid>
+        <Tile label={t('term')} value={common('months', { count: loan.termMonths })} />
+        <Tile label={t('rate')} value={loan.rate === null ? '—' : format.percent(loan.rate)} />
+      </Grid>
+      {stageOf(loan) === 'offered' && (
+        <Button title={t('seeTerms')} onPress={() => navigate('Terms', params)} />
+      )}
+      {isIssued(loan) && (
+        <Button title={t('seeSchedule')} onPress={() => navigate('Tabs', { screen: 'Schedule', params })} />
+      )}
+    </Hero>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Loan } from '@lepta/domain';
+import {
+  Chip,
+  Icon,
+  ListRow,
+  LoanStatusBadge,
+  Row,
+  Ruled,
+  Sheet,
+  Text,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
+import { myLoanStrings } from './strings';
+
+interface LoanSwitcherProps {
+  loans: readonly Loan[];
+  shownId: string;
+  onPick: (loanId: string) => void;
+}
+
+/** Lets a borrower with several loans choose the one that a tab shows. */
+export function LoanSwitcher({ loans, shownId, onPick }: LoanSwitcherProps): ReactNode {
+  const t = useStrings(myLoanStrings);
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+  if (loans.length < 2) return null;
+  return (
+    <Row>
+      <Chip icon="swap-vertical" label={`${t('allLoans')} · ${loans.length}`} onPress={() => setOpen(true)} />
+      <Sheet visible={open} title={t('allLoans')} onClose={() => setOpen(false)}>
+        <Ruled>
+          {loans.map((loan) => (
+            <ListRow
+              key={loan.id}
+              leading={
+                loan.id === shownId ? (
+                  <Icon name="radiobox-marked" color="primary" />
+                ) : (
+                  <Icon name="radiobox-blank" color="faint" />
+                )
+              }
+              title={format.compactMoney(loan.amount)}
+              caption={
+                <Text variant="caption" color="faint" numberOfLines={2}>
+                  {format.day(loan.issuedAt ?? loan.createdAt)} · {loan.purpose}
+                </Text>
+              }
+              value={<LoanStatusBadge status={loan.status} />}
+              onPress={() => {
+                onPick(loan.id);
+                setOpen(false);
+              }}
+            />
+          ))}
+        </Ruled>
+      </Sheet>
+    </Row>
+  );
+}
