@@ -1,4 +1,12 @@
-import { holdsRole, refuse, STAFF_ROLES, type Access, type Refusal, type User } from '@lepta/domain';
+import {
+  holdsRole,
+  outdatedTexts,
+  refuse,
+  STAFF_ROLES,
+  type Access,
+  type Refusal,
+  type User,
+} from '@lepta/domain';
 import type { Store } from '../store/store';
 import type { Caller, Credentials } from './handlers';
 
@@ -30,3 +38,8 @@ export function standingRefusal(user: User): Refusal | null {
   if (user.kycStatus !== 'approved') return { reason: 'identity-not-approved' };
   return user.frozen || user.closedAt ? { reason: 'account-frozen' } : null;
 }
+
+/** Why this client may not make a new contract, if so. */
+export const contractRefusal = (user: User): Refusal | null =>
+  standingRefusal(user) ??
+  (outdatedTexts(user.acceptedVersions).length > 0 ? { reason: 'legal-texts-changed' } : null);

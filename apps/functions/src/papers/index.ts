@@ -1,7 +1,9 @@
 import type { papersCommands } from '@lepta/domain';
 import type { Subject } from '../subject';
+import { acceptLegalText } from './consents';
+import { renderPaper } from './renderPaper';
 
 export const papers = (): Subject<typeof papersCommands> => ({
-  handlers: {},
+  handlers: { acceptLegalText, renderPaper },
   jobs: {},
 });

@@ -1,4 +1,4 @@
-import type { Documents, Instant } from '@lepta/domain';
+import type { CommandName, Documents, Instant } from '@lepta/domain';
 
 /** A one-time code that has been sent and not yet used. */
 export interface SentCode {
@@ -18,7 +18,7 @@ export interface CodeHolder {
 
 /** One caller's one `requestId`. It is kept for good once done. */
 export interface StoredRequest extends CodeHolder {
-  command: string;
+  command: CommandName;
   /** A digest of the command's name and parameters. */
   parameters: string;
   quote: unknown;

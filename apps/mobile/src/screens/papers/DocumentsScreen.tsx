@@ -1,6 +1,45 @@
+import { allPositionsOf, loansOfBorrower, usePagedList } from '@lepta/client';
+import { Heading, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Screen } from '../../components';
+import { ListScreen } from '../../components';
+import { LoanContractRow, PositionContractRow } from '../../features/papers/ContractRow';
+import { LegalTextsCard } from '../../features/papers/LegalTextsCard';
+import { StatementsCard } from '../../features/papers/StatementsCard';
+import { papersStrings } from '../../features/papers/strings';
+import { useMe } from '../../hooks';
 
 export function DocumentsScreen(): ReactNode {
-  return <Screen title="Documents" />;
+  const t = useStrings(papersStrings);
+  const { id, role } = useMe();
+  const positions = usePagedList(role === 'investor' ? allPositionsOf(id) : null);
+  const loans = usePagedList(
+    role === 'borrower' ? loansOfBorrower(id, ['active', 'overdue', 'default', 'repaid']) : null,
+  );
+  const page = {
+    ruled: true,
+    title: t('title'),
+    header: (
+      <>
+        <StatementsCard />
+        <LegalTextsCard />
+        <Heading title={t('contracts.title')} />
+      </>
+    ),
+    empty: {
+      state: 'empty',
+      icon: 'file-document-outline',
+      title: t('contracts.empty'),
+      hint: t('contracts.emptyHint'),
+    },
+  } as const;
+
+  return role === 'investor' ? (
+    <ListScreen
+      {...page}
+      list={positions}
+      renderItem={(position) => <PositionContractRow position={position} />}
+    />
+  ) : (
+    <ListScreen {...page} list={loans} renderItem={(loan) => <LoanContractRow loan={loan} />} />
+  );
 }

@@ -1,0 +1,52 @@
+import {
+  DECIMAL_MARK,
+  formatRubles,
+  type Clause,
+  type Day,
+  type Kopecks,
+  type Language,
+  type Percent,
+  type User,
+} from '@lepta/domain';
+import type { Store } from '../store/store';
+
+export type Fact = [label: string, value: string];
+
+export interface Table {
+  /** A width of `*` takes what is left. */
+  columns: { title: string; width: number | '*'; align?: 'right' }[];
+  rows: string[][];
+}
+
+export type Block = { heading?: string } & ({ facts: Fact[] } | { clauses: Clause[] } | { table: Table });
+
+/** A document's content, with nothing of its look. */
+export interface Paper {
+  name: string;
+  title: string;
+  subtitle: string;
+  blocks: Block[];
+}
+
+/** What writing a paper takes: whose it is, the records, and its language. */
+export interface Desk {
+  store: Store;
+  user: User;
+  today: Day;
+  language: Language;
+  say(ru: string, en: string): string;
+  money(amount: Kopecks): string;
+  percent(value: Percent): string;
+  date(day: Day): string;
+}
+
+export const openDesk = (store: Store, user: User, today: Day, language: Language): Desk => ({
+  store,
+  user,
+  today,
+  language,
+  say: (ru, en) => ({ ru, en })[language],
+  money: (amount) => formatRubles(amount, language),
+  percent: (value) => `${String(value).replace('.', DECIMAL_MARK[language])}%`,
+  date: (day) => day.split('-').reverse().join('.'),
+});

@@ -1,0 +1,96 @@
+import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
+import type { Block, Fact, Paper, Table } from './paper';
+
+const MARGIN = 48;
+const COLOURS = {
+  text: '#13211D',
+  secondary: '#49635B',
+  primary: '#0F766E',
+  rule: '#E1ECE8',
+  tint: '#DDF7F1',
+};
+const RULED = { border: [0, 0, 1, 0] as [0, 0, 1, 0], borderColor: COLOURS.rule, padding: 5 };
+
+const fontFile = (weight: string): string =>
+  createRequire(import.meta.filename).resolve(
+    `@expo-google-fonts/montserrat/${weight}/Montserrat_${weight}.ttf`,
+  );
+
+function write(
+  pdf: PDFKit.PDFDocument,
+  text: string,
+  font: 'regular' | 'bold',
+  size: number,
+  colour: string = COLOURS.text,
+): void {
+  pdf.font(font).fontSize(size).fillColor(colour).text(text, MARGIN, undefined, { lineGap: 2 }).moveDown(0.4);
+}
+
+function drawFacts(pdf: PDFKit.PDFDocument, facts: Fact[]): void {
+  pdf
+    .font('regular')
+    .fontSize(10)
+    .table({
+      defaultStyle: { ...RULED, textColor: COLOURS.text },
+      columnStyles: [{ width: 220, textColor: COLOURS.secondary }, '*'],
+      data: facts,
+    });
+}
+
+function drawTable(pdf: PDFKit.PDFDocument, { columns, rows }: Table): void {
+  pdf
+    .font('regular')
+    .fontSize(9)
+    .table({
+      defaultStyle: { ...RULED, textColor: COLOURS.text },
+      columnStyles: columns.map(({ width, align }) => ({ width, align: { x: align ?? 'left' } })),
+      rowStyles: [{ backgroundColor: COLOURS.tint }],
+      data: [columns.map(({ title }) => title), ...rows],
+    });
+}
+
+/** Keeps a heading on the page of what follows it. */
+function writeHeading(pdf: PDFKit.PDFDocument, text: string, size: number): void {
+  if (pdf.y > pdf.page.maxY() - 70) pdf.addPage();
+  write(pdf, text, 'bold', size);
+}
+
+function drawBlock(pdf: PDFKit.PDFDocument, block: Block): void {
+  pdf.moveDown();
+  if (block.heading) writeHeading(pdf, block.heading, 12);
+  if ('facts' in block) return drawFacts(pdf, block.facts);
+  if ('table' in block) return drawTable(pdf, block.table);
+  block.clauses.forEach(([heading, text], index) => {
+    writeHeading(pdf, `${index + 1}. ${heading}`, 10);
+    write(pdf, text, 'regular', 10);
+  });
+}
+
+export async function toPdf(paper: Paper, brand: string, footer: string): Promise<Buffer> {
+  // Loaded here, since every function shares one bundle and only this one needs it.
+  const { default: PDFDocument } = await import('pdfkit');
+  const regular = fontFile('400Regular');
+  const pdf = new PDFDocument({
+    size: 'A4',
+    margin: MARGIN,
+    font: regular,
+    bufferPages: true,
+    info: { Title: paper.title },
+  });
+  pdf.registerFont('regular', regular).registerFont('bold', fontFile('600SemiBold'));
+
+  write(pdf, brand, 'bold', 14, COLOURS.primary);
+  write(pdf, paper.title, 'bold', 18);
+  write(pdf, paper.subtitle, 'regular', 10, COLOURS.secondary);
+  for (const block of paper.blocks) drawBlock(pdf, block);
+
+  const { count } = pdf.bufferedPageRange();
+  for (let page = 0; page < count; page++) {
+    pdf.switchToPage(page);
+    pdf.font('regular').fontSize(8).fillColor(COLOURS.secondary);
+    pdf.text(`${page + 1} / ${count} · ${footer}`, MARGIN, pdf.page.height - 32, { lineBreak: false });
+  }
+  pdf.end();
+  return buffer(pdf);
+}

@@ -1,0 +1,78 @@
+import { refuse, sum, type Day, type Transaction } from '@lepta/domain';
+import type { Desk, Fact, Paper, Table } from './paper';
+import { describeParty } from './parties';
+import { borrowerMovements, walletMovements, type Movements } from './statementLines';
+
+const OPERATIONS: Record<Transaction['type'], [ru: string, en: string]> = {
+  deposit: ['Пополнение', 'Deposit'],
+  withdrawal: ['Вывод', 'Withdrawal'],
+  invest: ['Инвестиция', 'Investment'],
+  principal: ['Возврат долга', 'Principal'],
+  interest: ['Проценты', 'Interest'],
+  buy: ['Покупка на рынке', 'Market purchase'],
+  sell: ['Продажа на рынке', 'Market sale'],
+  fee: ['Комиссия', 'Fee'],
+  refund: ['Возврат', 'Refund'],
+  reversal: ['Отмена зачисления', 'Reversal'],
+  issue: ['Передано заёмщику', 'Lent'],
+  settlement: ['Выдача займа', 'Loan paid out'],
+  origination: ['Комиссия за выдачу', 'Origination fee'],
+  repayment: ['Платёж по займу', 'Repayment'],
+  receipt: ['Поступление', 'Receipt'],
+  payout: ['Возврат переплаты', 'Excess returned'],
+  charge: ['Списание банка', 'Bank charge'],
+  correction: ['Исправление', 'Correction'],
+};
+
+function operationsTable({ say, money, date }: Desk, { opening, lines }: Movements): Table {
+  let balance = opening;
+  return {
+    columns: [
+      { title: say('Дата', 'Date'), width: 66 },
+      { title: say('Операция', 'Operation'), width: '*' },
+      { title: say('Сумма', 'Amount'), width: 98, align: 'right' },
+      { title: say('Остаток', 'Balance'), width: 98, align: 'right' },
+    ],
+    rows: lines.map(({ day, type, companyName, amount }) => {
+      balance += amount;
+      const operation = say(...OPERATIONS[type]) + (companyName ? `: ${companyName}` : '');
+      return [date(day), operation, (amount > 0 ? '+' : '') + money(amount), money(balance)];
+    }),
+  };
+}
+
+export async function statement(desk: Desk, from: Day, until: Day): Promise<Paper> {
+  const { user, today, say, money, date } = desk;
+  const to = until < today ? until : today;
+  if (from > to) refuse({ reason: 'period-reversed' });
+  const investor = user.role === 'investor';
+  const [client, movements] = await Promise.all([
+    describeParty(desk, user.id),
+    (investor ? walletMovements : borrowerMovements)(desk, from, to),
+  ]);
+
+  const amounts = movements.lines.map(({ amount }) => amount);
+  const facts: Fact[] = [
+    [say('Клиент', 'Client'), client],
+    [
+      say('Что показывает остаток', 'What the balance shows'),
+      investor
+        ? say('Свободные деньги', 'Available money')
+        : say('Получено по займам за вычетом платежей', 'Loans received, less payments made'),
+    ],
+    [say('Остаток на начало', 'Opening balance'), money(movements.opening)],
+    [say('Поступления', 'Money in'), money(sum(amounts.filter((amount) => amount > 0)))],
+    [say('Списания', 'Money out'), money(-sum(amounts.filter((amount) => amount < 0)))],
+    [say('Остаток на конец', 'Closing balance'), money(movements.opening + sum(amounts))],
+  ];
+  const operations =
+    amounts.length > 0
+      ? [{ heading: say('Операции', 'Operations'), table: operationsTable(desk, movements) }]
+      : [];
+  return {
+    name: `statement-${from}-${to}`,
+    title: say('Выписка по счёту', 'Account statement'),
+    subtitle: `${date(from)} — ${date(to)}, ${say('по московскому времени', 'Moscow time')}`,
+    blocks: [{ facts }, ...operations],
+  };
+}

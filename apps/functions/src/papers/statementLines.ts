@@ -1,0 +1,97 @@
+import {
+  addDays,
+  availableOf,
+  loanAccountOf,
+  refuse,
+  signedAmount,
+  startOfMoscowDay,
+  STATEMENT_LIMITS,
+  sum,
+  type Day,
+  type Kopecks,
+  type Loan,
+  type Transaction,
+} from '@lepta/domain';
+import type { Desk } from './paper';
+
+export interface Line extends Pick<Transaction, 'day' | 'type' | 'companyName'> {
+  /** Signed. */
+  amount: Kopecks;
+}
+
+export interface Movements {
+  opening: Kopecks;
+  lines: Line[];
+}
+
+/** Rows of a loan's account that pass between the borrower and the platform. */
+const BORROWER_ROWS: Transaction['type'][] = [
+  'settlement',
+  'origination',
+  'repayment',
+  'payout',
+  'correction',
+];
+
+/** An investor's available balance. A day's principal makes one line, and its interest another. */
+export async function walletMovements({ store, user }: Desk, from: Day, to: Day): Promise<Movements> {
+  const rows = store.collection('transactions');
+  const before = (side: 'from' | 'to'): Promise<Kopecks> =>
+    store.sum(
+      rows.where(side, '==', availableOf(user.id)).where('createdAt', '<', startOfMoscowDay(from)),
+      'amount',
+    );
+  const within = rows
+    .where('userId', '==', user.id)
+    .where('createdAt', '>=', startOfMoscowDay(from))
+    .where('createdAt', '<', startOfMoscowDay(addDays(to, 1)))
+    .orderBy('createdAt', 'desc');
+
+  const [credited, debited, count] = await Promise.all([before('to'), before('from'), store.count(within)]);
+  if (count > STATEMENT_LIMITS.operations) refuse({ reason: 'statement-too-long' });
+
+  const lines = new Map<string, Line>();
+  for await (const row of store.scan(within)) {
+    const { day, type, companyName } = row;
+    const key = type === 'principal' || type === 'interest' ? `${day} ${type}` : row.id;
+    const earlier = lines.get(key) ?? { companyName, amount: 0 };
+    const sameBorrower = earlier.companyName === companyName;
+    lines.set(key, {
+      day,
+      type,
+      companyName: sameBorrower ? companyName : null,
+      amount: earlier.amount + signedAmount(row),
+    });
+    if (lines.size > STATEMENT_LIMITS.lines) refuse({ reason: 'statement-too-long' });
+  }
+  return { opening: credited - debited, lines: [...lines.values()].reverse() };
+}
+
+export const loansOf = ({ store, user }: Desk): Promise<Loan[]> =>
+  store.list(
+    store
+      .collection('loans')
+      .where('borrowerId', '==', user.id)
+      .where('status', 'in', ['active', 'overdue', 'default', 'repaid']),
+  );
+
+/** What a borrower has been lent, less what they have paid. */
+export async function borrowerMovements(desk: Desk, from: Day, to: Day): Promise<Movements> {
+  const { store } = desk;
+  const rowsOf = async ({ id }: Loan): Promise<Transaction[]> => {
+    const rows = await store.list(
+      store.collection('transactions').where('loanId', '==', id).where('type', 'in', BORROWER_ROWS),
+    );
+    return rows.flatMap((row) => {
+      if (row.from === loanAccountOf(id)) return row;
+      return row.to === loanAccountOf(id) ? { ...row, amount: -row.amount } : [];
+    });
+  };
+  const rows = (await Promise.all((await loansOf(desk)).map(rowsOf)))
+    .flat()
+    .sort((a, b) => a.createdAt - b.createdAt || b.amount - a.amount);
+  return {
+    opening: sum(rows.filter(({ day }) => day < from).map(({ amount }) => amount)),
+    lines: rows.filter(({ day }) => day >= from && day <= to).map((row) => ({ ...row, companyName: null })),
+  };
+}

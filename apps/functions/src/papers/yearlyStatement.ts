@@ -1,0 +1,94 @@
+import {
+  loanAccountOf,
+  refuse,
+  resultOf,
+  startOfMoscowDay,
+  yearOf,
+  type Loan,
+  type Result,
+} from '@lepta/domain';
+import { contractNumber } from './contracts';
+import type { Block, Desk, Fact, Paper, Table } from './paper';
+import { describeParty } from './parties';
+import { loansOf } from './statementLines';
+
+const amountColumns = (first: string, titles: string[], width: number): Table['columns'] => [
+  { title: first, width: '*' },
+  ...titles.map((title) => ({ title, width, align: 'right' as const })),
+];
+
+async function incomeBlocks({ store, user, say, money, date }: Desk, year: string): Promise<Block[]> {
+  const summary = (await store.get('summaries', user.id)) ?? { earned: {} };
+  const lines: [keyof Result, string][] = [
+    ['interest', say('Проценты', 'Interest')],
+    ['trading', say('Результат сделок', 'Trading result')],
+    ['fees', say('Комиссии', 'Fees')],
+    ['income', say('Доход', 'Income')],
+  ];
+  const total = resultOf(summary, year);
+  const facts: Fact[] = [
+    ...lines.map(([line, title]): Fact => [title, money(total[line])]),
+    [
+      say('Потери от дефолтов, в доходе не учтены', 'Default losses, not counted in income'),
+      money(total.losses),
+    ],
+    [say('Налог', 'Tax'), say('Оператор налог не удерживал', 'The operator withheld no tax')],
+  ];
+  const rows = Object.keys(summary.earned ?? {})
+    .filter((month) => month.startsWith(year))
+    .sort()
+    .map((month) => [date(month), ...lines.map(([line]) => money(resultOf(summary, month)[line]))]);
+  const columns = amountColumns(
+    say('Месяц', 'Month'),
+    lines.map(([, title]) => title),
+    105,
+  );
+  return [
+    { heading: say('Итоги года', 'The year’s totals'), facts },
+    { heading: say('По месяцам', 'By month'), table: { columns, rows } },
+  ];
+}
+
+async function expenseBlocks(desk: Desk, year: string): Promise<Block[]> {
+  const { store, say, money } = desk;
+  const rowOf = async (loan: Loan): Promise<string[]> => {
+    const paid = store
+      .collection('transactions')
+      .where('from', '==', loanAccountOf(loan.id))
+      .where('type', '==', 'interest')
+      .where('createdAt', '>=', startOfMoscowDay(`${year}-01-01`))
+      .where('createdAt', '<', startOfMoscowDay(`${Number(year) + 1}-01-01`));
+    const fee = loan.cohortYear === Number(year) ? loan.fee : 0;
+    return [`№ ${contractNumber(loan.id)}`, money(await store.sum(paid, 'amount')), money(fee)];
+  };
+  const titles = [
+    say('Проценты инвесторам', 'Interest to investors'),
+    say('Комиссия за выдачу', 'Origination fee'),
+  ];
+  const rows = await Promise.all((await loansOf(desk)).map(rowOf));
+  return [
+    {
+      heading: say('По займам', 'By loan'),
+      table: { columns: amountColumns(say('Договор', 'Contract'), titles, 150), rows },
+    },
+  ];
+}
+
+/** For tax: what an investor earned in a year, or what loans cost a borrower. */
+export async function yearlyStatement(desk: Desk, year: number): Promise<Paper> {
+  const { user, today, say, date } = desk;
+  if (year > yearOf(today)) refuse({ reason: 'period-reversed' });
+  const investor = user.role === 'investor';
+  const [client, blocks] = await Promise.all([
+    describeParty(desk, user.id),
+    (investor ? incomeBlocks : expenseBlocks)(desk, String(year)),
+  ]);
+  return {
+    name: `year-${year}`,
+    title: investor
+      ? say(`Справка о доходах за ${year} год`, `Income statement for ${year}`)
+      : say(`Справка о расходах по займам за ${year} год`, `Loan costs for ${year}`),
+    subtitle: `${date(`${year}-01-01`)} — ${date(year === yearOf(today) ? today : `${year}-12-31`)}`,
+    blocks: [{ facts: [[say('Клиент', 'Client'), client]] }, ...blocks],
+  };
+}

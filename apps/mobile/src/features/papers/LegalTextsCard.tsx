@@ -1,0 +1,57 @@
+import { consentsOf, useList } from '@lepta/client';
+import {
+  consentId,
+  LEGAL_TEXTS,
+  LEGAL_VERSIONS,
+  LEGAL_WORDING,
+  moscowDay,
+  outdatedTexts,
+  type LegalText,
+} from '@lepta/domain';
+import { Card, ListRow, Ruled, useFormat, useLanguage, useStrings, type IconName } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useMe } from '../../hooks';
+import { papersStrings } from './strings';
+
+const ICONS: Record<LegalText, IconName> = {
+  rules: 'book-open-outline',
+  risks: 'alert-outline',
+  personalData: 'shield-account-outline',
+};
+
+export function LegalTextsCard(): ReactNode {
+  const t = useStrings(papersStrings);
+  const { numericDay } = useFormat();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const me = useMe();
+  const consents = useList(consentsOf(me.id)).data;
+  const outdated = outdatedTexts(me.acceptedVersions);
+
+  function caption(text: LegalText): string {
+    if (outdated.includes(text)) return t('legal.changed');
+    const version = LEGAL_VERSIONS[text];
+    const consent = consents?.find(({ id }) => id === consentId(me.id, text));
+    return consent
+      ? t('legal.accepted', { version, date: numericDay(moscowDay(consent.acceptedAt)) })
+      : t('legal.version', { version });
+  }
+
+  return (
+    <Card title={t('legal.title')}>
+      <Ruled>
+        {LEGAL_TEXTS.map((text) => (
+          <ListRow
+            key={text}
+            icon={ICONS[text]}
+            tone={outdated.includes(text) ? 'warning' : 'primary'}
+            title={LEGAL_WORDING[text][language].title}
+            caption={caption(text)}
+            onPress={() => navigation.navigate('LegalText', { text })}
+          />
+        ))}
+      </Ruled>
+    </Card>
+  );
+}
