@@ -1,4 +1,5 @@
 import type { Day, Instant } from '../calendar';
+import type { AcceptedVersions } from '../papers/model';
 
 export const ROLES = ['investor', 'borrower'] as const;
 export type Role = (typeof ROLES)[number];
@@ -23,6 +24,7 @@ export interface User {
   investorType: InvestorType;
   /** An approved investor's payment reference. */
   reference: string | null;
+  acceptedVersions: AcceptedVersions;
   frozen: boolean;
   closedAt: Instant | null;
   /** A sign-in carries the epoch that it began in, so raising this signs the client out everywhere. */

@@ -16,6 +16,7 @@ export const newUser = (id: string, identifier: string, now: Instant): User => (
   kycSubmittedAt: null,
   investorType: 'unqualified',
   reference: null,
+  acceptedVersions: {},
   frozen: false,
   closedAt: null,
   sessionEpoch: 0,

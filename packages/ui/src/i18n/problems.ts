@@ -1,12 +1,79 @@
+import { readProblem } from '@lepta/domain';
 import { defineStrings, useStrings } from './strings';
 
 const problemStrings = defineStrings('problems', {
-  ru: { required: 'Заполните поле', invalid: 'Проверьте значение' },
-  en: { required: 'Fill in this field', invalid: 'Check this value' },
+  ru: {
+    required: 'Заполните поле',
+    invalid: 'Проверьте значение',
+    'too-long': 'Слишком длинно: максимум знаков — {{first, number}}',
+    phone: 'Введите российский мобильный номер: +7 900 000-00-00',
+    email: 'Проверьте адрес почты: name@example.ru',
+    identifier: 'Введите российский мобильный номер или адрес почты',
+    'not-a-number': 'Введите число цифрами',
+    'ambiguous-number': 'Неясно, тысячи это или дробь. Отделите тысячи пробелом: 15 000',
+    'too-many-decimals': 'Не больше двух знаков после запятой',
+    'not-whole': 'Введите целое число',
+    'not-positive': 'Сумма должна быть больше нуля',
+    negative: 'Сумма не может быть отрицательной',
+    'too-large': 'Слишком большое число',
+    'out-of-range': 'Введите от {{first, number}} до {{second, number}}',
+    'amount-out-of-range': 'Введите от {{first, money}} до {{second, money}}',
+    date: 'Введите дату в виде ДД.ММ.ГГГГ',
+    'future-date': 'Эта дата ещё не наступила',
+    'under-age': 'Платформа доступна с 18 лет',
+    'full-name': 'Введите фамилию и имя, как в паспорте',
+    digits: 'Нужно ровно {{first}} цифр',
+    passport: 'Проверьте серию и номер паспорта',
+    inn: 'В ИНН опечатка: проверьте цифры',
+    ogrn: 'В ОГРН опечатка: проверьте цифры',
+    kpp: 'В КПП должно быть 9 знаков',
+    bik: 'Такого БИК не бывает',
+    'card-number': 'Это номер карты. Нужен номер счёта из 20 цифр',
+    'not-rubles': 'Нужен счёт в рублях',
+    account: 'Счёт не сходится с БИК: проверьте оба номера',
+    'corr-account': 'Корсчёт не сходится с БИК: проверьте оба номера',
+    consent: 'Без этого мы не сможем продолжить',
+  },
+  en: {
+    required: 'Fill in this field',
+    invalid: 'Check this value',
+    'too-long': 'Use at most {{first, number}} characters',
+    phone: 'Enter a Russian mobile number: +7 900 000-00-00',
+    email: 'Check the e-mail address: name@example.com',
+    identifier: 'Enter a Russian mobile number or an e-mail address',
+    'not-a-number': 'Enter a number in digits',
+    'ambiguous-number': 'This could be thousands or a fraction. Separate thousands with a space: 15 000',
+    'too-many-decimals': 'Use at most two decimals',
+    'not-whole': 'Enter a whole number',
+    'not-positive': 'The amount must be more than zero',
+    negative: 'The amount cannot be negative',
+    'too-large': 'This number is too large',
+    'out-of-range': 'Enter from {{first, number}} to {{second, number}}',
+    'amount-out-of-range': 'Enter from {{first, money}} to {{second, money}}',
+    date: 'Enter a date as DD.MM.YYYY',
+    'future-date': 'This date is in the future',
+    'under-age': 'You must be 18 or older',
+    'full-name': 'Enter your family and given names as in your passport',
+    digits: 'Enter exactly {{first}} digits',
+    passport: 'Check the passport’s series and number',
+    inn: 'This INN has a typo: check its digits',
+    ogrn: 'This OGRN has a typo: check its digits',
+    kpp: 'A KPP has 9 characters',
+    bik: 'No bank has this BIK',
+    'card-number': 'This is a card number. Enter the 20-digit account number',
+    'not-rubles': 'The account must be in rubles',
+    account: 'The account does not match the BIK: check both',
+    'corr-account': 'The correspondent account does not match the BIK: check both',
+    consent: 'We cannot go on without this',
+  },
 });
 
-/** Words the problem key that a schema gave for a field. */
-export function useProblemText(): (problem: string) => string {
+/** Words the problem that a schema gave for a field. */
+export function useProblemText(): (message: string) => string {
   const t = useStrings(problemStrings);
-  return (problem) => t(problem === 'required' ? problem : 'invalid');
+  return (message) => {
+    const { key, figures } = readProblem(message);
+    const [first = 0, second = 0] = figures;
+    return t(key, { first, second });
+  };
 }
