@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ComponentType } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/CrashBoundary';
+import { LockCover } from './features/account/LockCover';
 import { followNetwork } from './features/offline/followNetwork';
 import { followSession } from './features/offline/followSession';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -32,6 +33,7 @@ export function createApp(services: Services): ComponentType {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="auto" />
             <CrashBoundary>{ready && <RootNavigator />}</CrashBoundary>
+            {ready && <LockCover />}
           </SafeAreaProvider>
         </ClientProvider>
       </RuntimeContext>

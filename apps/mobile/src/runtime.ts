@@ -3,6 +3,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { createContext, use } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
+import { createLock, type Lock } from './features/account/lock';
 import { createSettlement, type Settlement } from './features/money/settlement';
 import type { Services } from './services/services';
 import { createSavedStore, type SavedState, type SavedStore } from './stores/savedState';
@@ -13,6 +14,7 @@ export interface Runtime {
   client: Client;
   saved: SavedStore;
   settlement: Settlement;
+  lock: Lock;
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -21,7 +23,13 @@ export function createRuntime(services: Services): Runtime {
   // What leaves the cache also leaves the offline copy.
   client.queries.setQueryDefaults([], { gcTime: Infinity });
   const saved = createSavedStore(services.secureStorage);
-  return { services, client, saved, settlement: createSettlement(client.call, saved) };
+  return {
+    services,
+    client,
+    saved,
+    settlement: createSettlement(client.call, saved),
+    lock: createLock(services.biometrics),
+  };
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);

@@ -2,6 +2,10 @@ import type { Preferences } from '@lepta/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { doc, runTransaction, type Firestore, type Transaction } from 'firebase/firestore';
 import { useClient } from './ClientProvider';
+import { unreadNotificationsOf } from './queries/account';
+import { readList } from './readers';
+
+const MARKS_A_COMMIT = 200;
 
 type Write<Input> = (firestore: Firestore, input: Input) => Promise<void>;
 
@@ -9,17 +13,28 @@ type Write<Input> = (firestore: Firestore, input: Input) => Promise<void>;
 const writeNow = (firestore: Firestore, write: (transaction: Transaction) => void): Promise<void> =>
   runTransaction(firestore, async (transaction) => void write(transaction), { maxAttempts: 1 });
 
-// The rules let a client make these three writes, and no other.
+// The rules let a client write its preferences, read marks and auto-invest's off switch, and nothing else.
 
 export const savePreferences: Write<Preferences> = (firestore, changes) =>
   writeNow(firestore, (write) =>
     write.set(doc(firestore, 'preferences', changes.id), changes, { merge: true }),
   );
 
-export const markNotificationsRead: Write<readonly string[]> = (firestore, ids) =>
+const markRead: Write<string[]> = (firestore, ids) =>
   writeNow(firestore, (write) => {
     for (const id of ids) write.update(doc(firestore, 'notifications', id), { read: true });
   });
+
+export const markNotificationRead: Write<string> = (firestore, id) => markRead(firestore, [id]);
+
+export const markAllNotificationsRead: Write<string> = async (firestore, userId) => {
+  const unread = await readList(firestore, unreadNotificationsOf(userId, MARKS_A_COMMIT));
+  await markRead(
+    firestore,
+    unread.map(({ id }) => id),
+  );
+  if (unread.length === MARKS_A_COMMIT) await markAllNotificationsRead(firestore, userId);
+};
 
 export const switchAutoInvestOff: Write<string> = (firestore, userId) =>
   writeNow(firestore, (write) =>

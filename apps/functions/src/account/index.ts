@@ -1,7 +1,11 @@
 import type { accountCommands } from '@lepta/domain';
 import type { Subject } from '../subject';
+import { closeAccount, reviewClosing } from './closing';
+import { deliverNotices } from './deliverNotices';
+import { signOutEverywhere } from './sessions';
 
 export const account = (): Subject<typeof accountCommands> => ({
-  handlers: { ping: async () => null },
+  handlers: { ping: async () => null, signOutEverywhere, reviewClosing, closeAccount },
   jobs: {},
+  sweeps: { deliverNotices: { schedule: '* * * * *', run: deliverNotices } },
 });

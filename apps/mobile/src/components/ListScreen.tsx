@@ -9,6 +9,7 @@ import {
   StateCard,
   useStrings,
   useTheme,
+  type Loadable,
   type StateCardProps,
 } from '@lepta/ui';
 import { useScrollToTop } from '@react-navigation/native';
@@ -18,11 +19,12 @@ import { StyleSheet, View } from 'react-native';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import { useScrollProps } from './useScrollProps';
 
-/** `items` stands in for the list's own, where rows are derived from them. */
-type Source<Item> =
-  { list: PagedList<Item>; items?: undefined } | { list: PagedList<unknown>; items: Item[] };
+/** A paged list, or rows derived from one. */
+export type ListSource<Item> = Loadable<Item[]> &
+  Pick<PagedList<unknown>, 'hasNextPage' | 'isFetchingNextPage' | 'fetchNextPage'>;
 
 interface ListScreenProps<Item> extends FrameProps {
+  list: ListSource<Item>;
   /** Views are recycled, so a row must keep no state of its own. */
   renderItem: (item: Item, index: number) => ReactNode;
   /** Scrolls with the list, above it. */
@@ -52,11 +54,15 @@ function CardSlice({
 }
 
 /** A screen with a virtualised list, which loads its next page as the end nears. */
-export function ListScreen<Item extends { id: string }>(
-  props: ListScreenProps<Item> & Source<Item>,
-): ReactNode {
-  const { list, renderItem, header, empty, ruled, ...frame } = props;
-  const items = props.items ?? props.list.data ?? [];
+export function ListScreen<Item extends { id: string }>({
+  list,
+  renderItem,
+  header,
+  empty,
+  ruled,
+  ...frame
+}: ListScreenProps<Item>): ReactNode {
+  const items = list.data ?? [];
   const t = useStrings(commonStrings);
   const scroll = useRef<FlashListRef<Item>>(null);
   useScrollToTop(scroll);

@@ -1,9 +1,10 @@
 import { refusalOf, useClient, useDocument, userById, useSession } from '@lepta/client';
-import { BalancesHidden, Button, commonStrings, Loaded, Spinner, useStrings, useTheme } from '@lepta/ui';
+import { BalancesHidden, commonStrings, Loaded, Spinner, useStrings, useTheme } from '@lepta/ui';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Centred } from '../components/Centred';
-import { accountStrings } from '../features/account/strings';
+import { SignOutButton } from '../features/account/SignOutButton';
+import { useMessageLanguage } from '../features/account/useMessageLanguage';
 import { usePreferences } from '../features/account/usePreferences';
 import { MeContext } from '../hooks/useMe';
 import { linking } from './linking';
@@ -19,11 +20,11 @@ function useNavigationTheme(): Theme {
 }
 
 function SessionScreens(): ReactNode {
-  const t = useStrings(accountStrings);
   const { signOut } = useClient();
   const { userId } = useSession();
   const me = useDocument(userId ? userById(userId) : null);
   const [preferences] = usePreferences();
+  useMessageLanguage();
 
   // The rules refuse a sign-in that began before its user signed out everywhere.
   const revoked = refusalOf(me.error) !== null;
@@ -52,7 +53,7 @@ function SessionScreens(): ReactNode {
   return (
     <Centred>
       <Loaded query={me}>{() => null}</Loaded>
-      <Button variant="ghost" title={t('signOut')} onPress={signOut} />
+      <SignOutButton />
     </Centred>
   );
 }

@@ -16,3 +16,27 @@ export const notificationsOf = (userId: string): ListSpec<'notifications'> => ({
   where: [['userId', '==', userId]],
   orderBy: [['createdAt', 'desc']],
 });
+
+export const unreadNotificationsOf = (userId: string, limit: number): ListSpec<'notifications'> => ({
+  collection: 'notifications',
+  where: [
+    ['userId', '==', userId],
+    ['read', '==', false],
+  ],
+  limit,
+});
+
+export const profileOf = (userId: string): DocumentSpec<'profiles'> => ({
+  collection: 'profiles',
+  id: userId,
+});
+
+export const companyOf = (userId: string): DocumentSpec<'companies'> => ({
+  collection: 'companies',
+  id: userId,
+});
+
+export const autoInvestSettingsOf = (userId: string): DocumentSpec<'autoInvestSettings'> => ({
+  collection: 'autoInvestSettings',
+  id: userId,
+});

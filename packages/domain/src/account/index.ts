@@ -1,2 +1,4 @@
+export * from './closing';
 export * from './contract';
+export * from './feed';
 export * from './model';

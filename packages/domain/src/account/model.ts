@@ -7,7 +7,7 @@ export interface Preferences {
   id: string;
   language?: Language;
   hideBalances?: boolean;
-  /** Repayments credited up to this instant have been seen. */
+  /** Repayments credited up to this instant's day have been seen. */
   repaymentsReadAt?: Instant;
 }
 
@@ -38,5 +38,7 @@ export interface UserNotification {
   read: boolean;
   /** Whether it also goes by e-mail or SMS, and how far that has got. */
   delivery: 'none' | 'waiting' | 'sent' | 'failed';
+  /** When sending it was last tried. */
+  triedAt?: Instant;
   createdAt: Instant;
 }

@@ -3,6 +3,8 @@ import type { Preferences } from '@lepta/domain';
 
 type Choices = Omit<Preferences, 'id'>;
 
+const NO_CHOICES: Choices = {};
+
 /** A change shows at once, offline too. One that could not be saved gives way when the server is heard again. */
 export function usePreferences(): [Choices | undefined, (changes: Choices) => void] {
   const { userId } = useSession();
@@ -20,5 +22,5 @@ export function usePreferences(): [Choices | undefined, (changes: Choices) => vo
     );
     write.mutate({ ...changes, id: spec.id });
   }
-  return [data === null ? {} : data, change];
+  return [data === null ? NO_CHOICES : data, change];
 }

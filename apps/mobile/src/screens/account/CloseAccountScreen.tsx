@@ -1,6 +1,63 @@
-import type { ReactNode } from 'react';
+import { useClient, useCommand, useCommandQuery } from '@lepta/client';
+import { Banner, Button, Card, ConfirmDialog, ListRow, Loaded, Ruled, useStrings } from '@lepta/ui';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Screen } from '../../components';
+import { ClosingBlocksCard } from '../../features/account/ClosingBlocksCard';
+import { closingStrings } from '../../features/account/strings';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function CloseAccountScreen(): ReactNode {
-  return <Screen title="CloseAccount" />;
+export function CloseAccountScreen({ navigation }: ScreenProps<'CloseAccount'>): ReactNode {
+  const t = useStrings(closingStrings);
+  const { signOut } = useClient();
+  const review = useCommandQuery('reviewClosing', {});
+  const close = useCommand('closeAccount');
+  const [asking, setAsking] = useState(false);
+  const { refetch } = review;
+  useEffect(
+    () => navigation.addListener('focus', () => void refetch({ cancelRefetch: false })),
+    [navigation, refetch],
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <Button
+          variant="danger"
+          title={t('close')}
+          disabled={review.data?.length !== 0}
+          onPress={() => setAsking(true)}
+        />
+      }
+    >
+      <Loaded query={review}>
+        {(blocks) =>
+          blocks.length > 0 ? <ClosingBlocksCard blocks={blocks} /> : <Banner message={t('free')} />
+        }
+      </Loaded>
+      <Card title={t('after')} gap={4}>
+        <Ruled>
+          <ListRow
+            icon="file-download-outline"
+            title={t('ends.title')}
+            caption={t('ends.hint')}
+            onPress={() => navigation.navigate('Documents')}
+          />
+          <ListRow icon="archive-outline" title={t('kept.title')} caption={t('kept.hint')} />
+          <ListRow icon="account-plus-outline" title={t('again.title')} caption={t('again.hint')} />
+        </Ruled>
+      </Card>
+      <ConfirmDialog
+        danger
+        visible={asking}
+        title={t('ask')}
+        message={t('askHint')}
+        confirmTitle={t('confirm')}
+        loading={close.isPending}
+        error={close.error}
+        onConfirm={() => close.mutate({}, { onSuccess: signOut, onError: () => refetch() })}
+        onClose={() => setAsking(false)}
+      />
+    </Screen>
+  );
 }

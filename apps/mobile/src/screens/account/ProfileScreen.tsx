@@ -1,6 +1,37 @@
+import { FailureBanner, Hero, IconDisc, LanguageSwitch, Row, Stack, Text, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components';
+import { AccountCard } from '../../features/account/AccountCard';
+import { CompanyCard } from '../../features/account/CompanyCard';
+import { InvestingCard, WalletCard } from '../../features/account/InvestorCards';
+import { SignOutButton } from '../../features/account/SignOutButton';
+import { accountStrings } from '../../features/account/strings';
+import { NotificationBell } from '../../features/notifications/NotificationBell';
+import { useMe } from '../../hooks';
+import { useRuntime } from '../../runtime';
 
 export function ProfileScreen(): ReactNode {
-  return <Screen title="Profile" />;
+  const t = useStrings(accountStrings);
+  const { saved } = useRuntime();
+  const { role, kind, displayName, identifier, frozen } = useMe();
+  return (
+    <Screen title={t('profile')} actions={<NotificationBell />}>
+      <Hero>
+        <Row gap={12}>
+          <IconDisc name={kind === 'company' ? 'domain' : 'account-outline'} size={48} />
+          <Stack gap={0} flex>
+            <Text variant="subheading">{displayName ?? (role && t(`role.${role}`))}</Text>
+            <Text color="secondary">{identifier}</Text>
+          </Stack>
+        </Row>
+      </Hero>
+      {frozen && <FailureBanner error={{ reason: 'account-frozen' }} />}
+      {role === 'investor' && <WalletCard />}
+      {role === 'investor' && <InvestingCard />}
+      {kind === 'company' && <CompanyCard />}
+      <AccountCard />
+      <LanguageSwitch onChange={(language) => void saved.save({ language })} />
+      <SignOutButton />
+    </Screen>
+  );
 }

@@ -1,6 +1,59 @@
-import type { ReactNode } from 'react';
+import { useClient, useCommand } from '@lepta/client';
+import { Card, ConfirmDialog, ListRow, Ruled, SwitchRow, useStrings } from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
 import { Screen } from '../../components';
+import { LockSwitch } from '../../features/account/LockSwitch';
+import { accountStrings, closingStrings } from '../../features/account/strings';
+import { usePreferences } from '../../features/account/usePreferences';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function SecurityScreen(): ReactNode {
-  return <Screen title="Security" />;
+export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNode {
+  const t = useStrings(accountStrings);
+  const closing = useStrings(closingStrings);
+  const { signOut } = useClient();
+  const [preferences, change] = usePreferences();
+  const everywhere = useCommand('signOutEverywhere');
+  const [asking, setAsking] = useState(false);
+  return (
+    <Screen title={t('security')}>
+      <Card>
+        <Ruled>
+          <LockSwitch />
+          <SwitchRow
+            label={t('hideBalances')}
+            hint={t('hideBalancesHint')}
+            value={preferences?.hideBalances ?? false}
+            onChange={(hideBalances) => change({ hideBalances })}
+          />
+        </Ruled>
+      </Card>
+      <Card>
+        <Ruled>
+          <ListRow
+            icon="cellphone-remove"
+            title={t('everywhere.title')}
+            caption={t('everywhere.hint')}
+            onPress={() => setAsking(true)}
+          />
+          <ListRow
+            icon="account-remove-outline"
+            tone="error"
+            title={closing('close')}
+            onPress={() => navigation.navigate('CloseAccount')}
+          />
+        </Ruled>
+      </Card>
+      <ConfirmDialog
+        danger
+        visible={asking}
+        title={t('everywhere.title')}
+        message={t('everywhere.message')}
+        confirmTitle={t('everywhere.confirm')}
+        loading={everywhere.isPending}
+        error={everywhere.error}
+        onConfirm={() => everywhere.mutate({}, { onSuccess: signOut })}
+        onClose={() => setAsking(false)}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,60 @@
+import { closingBlocks, refuse, sum, type ClosingBlock } from '@lepta/domain';
+import { identifierKey } from '../auth/signIn';
+import type { Handler } from '../commands/handlers';
+import type { Work } from '../store/work';
+import { endSessions } from './sessions';
+
+/** A defaulted position can bring money until collection has ended and its last step has reached it. */
+async function countCollections(work: Work, investorId: string): Promise<number> {
+  const defaulted = await work.list(
+    work.collection('positions').where('investorId', '==', investorId).where('group', '==', 'default'),
+  );
+  await work.load(defaulted.map(({ loanId }) => ['loans', loanId]));
+  return defaulted.filter(({ loanId, step }) => {
+    const servicing = work.peek('loans', loanId)?.servicing;
+    return !servicing?.collectionEndedAt || step < servicing.steps;
+  }).length;
+}
+
+async function findBlocks(work: Work, userId: string): Promise<ClosingBlock[]> {
+  await work.load([
+    ['users', userId],
+    ['wallets', userId],
+    ['summaries', userId],
+  ]);
+  const groups = (await work.get('summaries', userId))?.groups;
+  const payouts = await work.list(
+    work.collection('payouts').where('userId', '==', userId).where('status', 'in', ['queued', 'batched']),
+  );
+  return closingBlocks({
+    user: await work.need('users', userId),
+    wallet: await work.get('wallets', userId),
+    inFlight: sum(payouts.map(({ amount }) => amount)),
+    activePositions: (groups?.active?.count ?? 0) + (groups?.overdue?.count ?? 0),
+    collections: await countCollections(work, userId),
+    loans: await work.list(work.collection('loans').where('borrowerId', '==', userId)),
+  });
+}
+
+export const reviewClosing: Handler<'reviewClosing'> = ({ store }, _input, { id }) =>
+  findBlocks(store.scratch(), id);
+
+/** The client's records stay. The phone or e-mail is freed, and registers a new account if it is used again. */
+export const closeAccount: Handler<'closeAccount'> = async ({ store, services }, _input, { id }) => {
+  await store.transact(async (work) => {
+    const blocks = await findBlocks(work, id);
+    if (blocks.length > 0) refuse({ reason: 'closing-blocked', blocks });
+
+    const user = await work.need('users', id);
+    endSessions(work, user);
+    work.update('users', id, { closedAt: work.now });
+    work.delete('identifiers', identifierKey(user.identifier));
+    work.delete('preferences', id);
+    work.delete('autoInvestSettings', id);
+    // What still waits for staff leaves their queues.
+    if (user.kycStatus === 'pending') work.update('users', id, { kycStatus: 'none' });
+    if ((await work.get('qualifications', id))?.status === 'pending') work.delete('qualifications', id);
+  });
+  await services.accounts.revokeRefreshTokens(id);
+  return null;
+};

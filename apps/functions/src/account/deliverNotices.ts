@@ -1,0 +1,55 @@
+import { DAY, MINUTE } from '@lepta/domain';
+import pMap from 'p-map';
+import { deliver, type Localised, type Message } from '../messaging/senders';
+import type { Context } from '../services';
+import type { Work } from '../store/work';
+import { noticeText } from './noticeText';
+
+const TRY_AGAIN_AFTER = 10 * MINUTE;
+const GIVE_UP_AFTER = DAY;
+
+const SENDER: Localised = { ru: 'Лепта', en: 'Lepta' };
+const SUBJECT: Localised = { ru: 'Уведомление от Лепты', en: 'A notice from Lepta' };
+
+/** Takes the notification's turn, so that two runs at once send it once. Null if it is not due. */
+async function claim(work: Work, id: string): Promise<Message | null> {
+  const { userId, notice, delivery, triedAt = 0 } = await work.need('notifications', id);
+  if (delivery !== 'waiting' || work.now < triedAt + TRY_AGAIN_AFTER) return null;
+  work.update('notifications', id, { triedAt: work.now });
+
+  const [user, preferences] = await Promise.all([
+    work.need('users', userId),
+    work.get('preferences', userId),
+  ]);
+  const language = preferences?.language ?? 'ru';
+  const text = `${SENDER[language]}: ${noticeText(notice)[language]}`;
+  return { to: user.identifier, subject: SUBJECT[language], text };
+}
+
+/** Sends the notifications that also go by e-mail or SMS. One that fails is tried again for a day. */
+export async function deliverNotices({ store, services, now }: Context): Promise<void> {
+  const { chunkSize, concurrency } = services.tuning;
+  const mark = (id: string, delivery: 'sent' | 'failed'): Promise<void> =>
+    store.guarded((work) => work.update('notifications', id, { delivery }));
+
+  const waiting = store.collection('notifications').where('delivery', '==', 'waiting');
+  for await (const page of store.pages(waiting, chunkSize)) {
+    await pMap(
+      page,
+      async ({ id, createdAt, triedAt }) => {
+        try {
+          const message = await store.guarded((work) => claim(work, id));
+          if (!message) return;
+          await deliver(services, message);
+          await mark(id, 'sent');
+        } catch (error) {
+          // A mail server's own words may quote the address.
+          const { name, code } = error as NodeJS.ErrnoException;
+          services.log.error('A notice could not be sent', { notificationId: id, cause: code ?? name });
+          if (triedAt && now > createdAt + GIVE_UP_AFTER) await mark(id, 'failed');
+        }
+      },
+      { concurrency, stopOnError: false },
+    );
+  }
+}

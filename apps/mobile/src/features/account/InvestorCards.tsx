@@ -1,0 +1,74 @@
+import { autoInvestSettingsOf, useDocument } from '@lepta/client';
+import { Amount, Card, Grid, ListRow, Ruled, Text, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { MoneyButton } from '../../components';
+import { useMe, useMoneyBlock, useWallet } from '../../hooks';
+import { accountStrings } from './strings';
+
+export function WalletCard(): ReactNode {
+  const t = useStrings(accountStrings);
+  const { navigate } = useNavigation();
+  const wallet = useWallet().data;
+  const block = useMoneyBlock();
+  return (
+    <Card
+      title={t('section.wallet')}
+      action={wallet && <Amount variant="subheading" value={wallet.available} />}
+    >
+      <Grid>
+        <MoneyButton
+          quiet
+          variant="tinted"
+          size="sm"
+          title={t('deposit')}
+          onPress={() => navigate('Deposit')}
+        />
+        <MoneyButton
+          quiet
+          variant="tinted"
+          size="sm"
+          title={t('withdraw')}
+          onPress={() => navigate('Withdraw')}
+        />
+      </Grid>
+      {block !== null && (
+        <Text variant="caption" color="secondary">
+          {block}
+        </Text>
+      )}
+      <Ruled>
+        <ListRow icon="history" title={t('history')} onPress={() => navigate('History')} />
+        <ListRow icon="bank-outline" title={t('bankAccount')} onPress={() => navigate('BankAccount')} />
+      </Ruled>
+    </Card>
+  );
+}
+
+export function InvestingCard(): ReactNode {
+  const t = useStrings(accountStrings);
+  const { navigate } = useNavigation();
+  const me = useMe();
+  const autoInvest = useDocument(autoInvestSettingsOf(me.id)).data;
+  return (
+    <Card title={t('section.investing')} gap={4}>
+      <Ruled>
+        <ListRow
+          icon="autorenew"
+          title={t('autoInvest.title')}
+          caption={autoInvest !== undefined && t(autoInvest?.enabled ? 'autoInvest.on' : 'autoInvest.off')}
+          onPress={() => navigate('AutoInvest')}
+        />
+        {me.investorType === 'unqualified' && (
+          <ListRow icon="gauge" title={t('yearlyLimit')} onPress={() => navigate('YearlyLimit')} />
+        )}
+        <ListRow
+          icon="certificate-outline"
+          title={t('status.title')}
+          caption={t(`status.${me.investorType}`)}
+          onPress={() => navigate('Qualification')}
+        />
+      </Ruled>
+    </Card>
+  );
+}

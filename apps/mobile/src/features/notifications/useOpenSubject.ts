@@ -1,0 +1,32 @@
+import type { FeedEntry } from '@lepta/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMe, useOpenTab } from '../../hooks';
+
+/** Opens the screen that a notice is about. */
+export function useOpenSubject(): (notice: FeedEntry['notice']) => void {
+  const { navigate } = useNavigation();
+  const openTab = useOpenTab();
+  const isInvestor = useMe().role === 'investor';
+
+  return (notice) => {
+    switch (notice.kind) {
+      case 'identity-approved':
+      case 'identity-rejected':
+        return navigate('Identity');
+      case 'qualification-approved':
+      case 'qualification-rejected':
+        return navigate('Qualification');
+      case 'bank-account-changed':
+        return isInvestor ? navigate('BankAccount') : openTab('MyLoan');
+      case 'offer-sold':
+        return navigate('PositionDetail', { positionId: notice.positionId });
+      case 'installment-due':
+        return navigate('Tabs', { screen: 'Schedule', params: { loanId: notice.loanId } }, { pop: true });
+    }
+    if (!('loanId' in notice)) return navigate('History');
+    const params = { loanId: notice.loanId };
+    return isInvestor
+      ? navigate('LoanDetail', params)
+      : navigate('Tabs', { screen: 'MyLoan', params }, { pop: true });
+  };
+}

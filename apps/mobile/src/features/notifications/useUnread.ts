@@ -1,0 +1,55 @@
+import {
+  markAllNotificationsRead,
+  markNotificationRead,
+  summaryOf,
+  unreadNotificationsOf,
+  useDocument,
+  useList,
+  useWrite,
+} from '@lepta/client';
+import { repaymentEntries, repaymentsByDay, type FeedEntry } from '@lepta/domain';
+import { useMemo } from 'react';
+import { useMe } from '../../hooks';
+import { usePreferences } from '../account/usePreferences';
+
+/** The badge says "9+" from here on. */
+const ENOUGH_FOR_BADGE = 10;
+
+interface Unread {
+  count: number;
+  repayments: FeedEntry[];
+  markRead(entry: FeedEntry): void;
+  markAllRead(): void;
+  error: Error | null;
+}
+
+export function useUnread(): Unread {
+  const me = useMe();
+  const [preferences, change] = usePreferences();
+  const summary = useDocument(me.role === 'investor' ? summaryOf(me.id) : null).data;
+  const stored = useList(unreadNotificationsOf(me.id, ENOUGH_FOR_BADGE)).data ?? [];
+  const markOne = useWrite(markNotificationRead);
+  const markAll = useWrite(markAllNotificationsRead);
+
+  const repayments = useMemo(
+    () => (summary && preferences ? repaymentEntries(repaymentsByDay(summary), preferences) : []),
+    [summary, preferences],
+  );
+
+  function markRead({ id, notice, read, createdAt }: FeedEntry): void {
+    if (read) return;
+    if (notice.kind === 'repayments') change({ repaymentsReadAt: createdAt });
+    else markOne.mutate(id);
+  }
+
+  return {
+    count: stored.length + repayments.filter(({ read }) => !read).length,
+    repayments,
+    markRead,
+    markAllRead() {
+      if (repayments[0]) markRead(repayments[0]);
+      markAll.mutate(me.id);
+    },
+    error: markAll.error,
+  };
+}

@@ -1,0 +1,31 @@
+import { moscowDay, startOfMoscowDay, type Day, type Instant } from '../calendar';
+import type { Kopecks } from '../money';
+import type { Notice, Preferences, UserNotification } from './model';
+
+export interface FeedEntry extends Pick<UserNotification, 'id' | 'read' | 'createdAt'> {
+  notice: Notice | { kind: 'repayments'; amount: Kopecks };
+}
+
+/** One entry for each day's repayments. They are derived on reading, so a payout writes no notification. */
+export const repaymentEntries = (
+  days: readonly { date: Day; amount: Kopecks }[],
+  { repaymentsReadAt = 0 }: Pick<Preferences, 'repaymentsReadAt'>,
+): FeedEntry[] =>
+  days.map(({ date, amount }) => ({
+    id: `repayments-${date}`,
+    notice: { kind: 'repayments', amount },
+    read: date <= moscowDay(repaymentsReadAt),
+    createdAt: startOfMoscowDay(date),
+  }));
+
+/** Newest first. While more notifications can be loaded, repayments older than the last one wait for them. */
+export function mergeFeed(
+  stored: readonly FeedEntry[],
+  repayments: readonly FeedEntry[],
+  hasMore: boolean,
+): FeedEntry[] {
+  const since: Instant = (hasMore && stored.at(-1)?.createdAt) || 0;
+  return [...stored, ...repayments.filter(({ createdAt }) => createdAt >= since)].sort(
+    (one, other) => other.createdAt - one.createdAt,
+  );
+}
