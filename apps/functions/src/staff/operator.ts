@@ -1,8 +1,7 @@
 import { refuse, tariffOf } from '@lepta/domain';
 import type { Handler } from '../commands/handlers';
-import { newId } from '../store/ids';
 import type { Work } from '../store/work';
-import { decideApproval } from './approvals';
+import { decideApproval, proposal } from './approvals';
 
 export const saveOperator: Handler<'saveOperator'> = async (work, details) => {
   const before = await work.get('settings', 'operator');
@@ -26,17 +25,9 @@ export const proposeBankDetails: Handler<'proposeBankDetails'> = async (work, ba
     work.collection('bankDetailsApprovals').where('status', '==', 'pending').limit(1),
   );
   if (pending.length > 0) refuse({ reason: 'bank-change-pending' });
-  const id = newId();
-  work.create('bankDetailsApprovals', {
-    id,
-    bank,
-    status: 'pending',
-    proposedBy: caller.id,
-    proposedByName: caller.staffName,
-    decidedBy: null,
-    createdAt: work.now,
-  });
-  return { approvalId: id };
+  const approval = { ...proposal(work, caller), bank };
+  work.create('bankDetailsApprovals', approval);
+  return { approvalId: approval.id };
 };
 
 const decideBankDetails =

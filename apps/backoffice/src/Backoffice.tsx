@@ -1,0 +1,41 @@
+import './styles.css';
+import { ClientProvider, createClient, type FirebaseConnection } from '@lepta/client';
+import type { Instant } from '@lepta/domain';
+import { useAppFonts } from '@lepta/ui';
+import type { ComponentType, ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { v4 as uuid } from 'uuid';
+import { CrashBoundary } from './components/CrashBoundary';
+import { StaffGate } from './features/signIn/StaffGate';
+import { Clock } from './hooks/useClock';
+import { useCssTheme } from './hooks/useCssTheme';
+import { useSavedLanguage } from './hooks/useSavedLanguage';
+import { DeskNavigator } from './navigation/DeskNavigator';
+
+interface Services {
+  firebase: FirebaseConnection;
+  clock: () => Instant;
+}
+
+/** The root component, on the services that an entry point hands in. */
+export function createBackoffice({ firebase, clock }: Services): ComponentType {
+  const client = createClient(firebase, uuid);
+  return function Backoffice(): ReactNode {
+    useCssTheme();
+    useSavedLanguage();
+    if (!useAppFonts()) return null;
+    return (
+      <SafeAreaProvider>
+        <ClientProvider client={client}>
+          <Clock value={clock}>
+            <CrashBoundary>
+              <StaffGate>
+                <DeskNavigator />
+              </StaffGate>
+            </CrashBoundary>
+          </Clock>
+        </ClientProvider>
+      </SafeAreaProvider>
+    );
+  };
+}

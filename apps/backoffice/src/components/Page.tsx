@@ -1,0 +1,39 @@
+import { useConnection } from '@lepta/client';
+import { Banner, Heading, Row, useStrings } from '@lepta/ui';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { Routes } from '../navigation/routes';
+import { shellStrings } from '../navigation/strings';
+import { partStrings } from './strings';
+
+interface PageProps {
+  /** The desk's name, unless given. */
+  title?: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Page({ title, subtitle, actions, children }: PageProps): ReactNode {
+  const t = useStrings(partStrings);
+  const shell = useStrings(shellStrings);
+  const { name } = useRoute<RouteProp<Routes>>();
+  const online = useConnection() === 'online';
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <Heading
+        variant="title"
+        title={title ?? shell(`page.${name}`)}
+        subtitle={subtitle}
+        action={<Row>{actions}</Row>}
+      />
+      {!online && <Banner tone="warning" icon="wifi-off" message={t('offline')} />}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { width: '100%', maxWidth: 1460, alignSelf: 'center', gap: 20, padding: 24 },
+});

@@ -1,0 +1,100 @@
+import { readList, useClient, useCount, usePagedList, type ListSpec } from '@lepta/client';
+import { CSV_TYPE, csvRubles, toCsv, type CollectionName, type Documents } from '@lepta/domain';
+import {
+  Button,
+  FailureBanner,
+  Loaded,
+  Row,
+  Stack,
+  StateCard,
+  Text,
+  useStrings,
+  type StateCardProps,
+} from '@lepta/ui';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useToday } from '../hooks/useClock';
+import { download } from './download';
+import { ShowMore } from './ShowMore';
+import { partStrings } from './strings';
+import { Table, type Column, type TableProps } from './Table';
+
+function csvOf<Item>(columns: readonly Column<Item>[], items: Item[]): string {
+  const exported = columns.filter(({ value }) => value);
+  const rows = items.map((item) =>
+    exported.map(({ value, kind }) => {
+      const held = value?.(item) ?? '';
+      return kind === 'money' && typeof held === 'number' ? csvRubles(held) : held;
+    }),
+  );
+  return toCsv([exported.map(({ title }) => title), ...rows]);
+}
+
+interface PagedTableProps<Name extends CollectionName> extends Omit<TableProps<Documents[Name]>, 'items'> {
+  /** Null while what to list is not yet known. */
+  list: ListSpec<Name> | null;
+  /** Stand above the table. */
+  filters?: ReactNode;
+  /** Offers every matching row, loaded or not, as `csvName-DATE.csv`. */
+  csvName?: string;
+  empty?: StateCardProps;
+}
+
+/** A live table of a query, a page at a time. */
+export function PagedTable<Name extends CollectionName>({
+  list,
+  filters,
+  csvName,
+  empty,
+  ...table
+}: PagedTableProps<Name>): ReactNode {
+  const t = useStrings(partStrings);
+  const today = useToday();
+  const { firestore } = useClient();
+  const pages = usePagedList(list);
+  const total = useCount(pages.hasNextPage ? list : null).data;
+  const exporting = useMutation({
+    mutationFn: async ({ limit: _pageSize, ...all }: ListSpec<Name>) =>
+      download(`${csvName}-${today}.csv`, csvOf(table.columns, await readList(firestore, all)), CSV_TYPE),
+  });
+  return (
+    <Stack>
+      {!!(filters || csvName) && (
+        <Row gap={16} align="flex-end">
+          <Stack gap={8} flex>
+            {filters}
+          </Stack>
+          {!!csvName && (
+            <Button
+              variant="outline"
+              size="sm"
+              icon="download-outline"
+              title={t('exportCsv')}
+              disabled={!pages.data?.length}
+              loading={exporting.isPending}
+              onPress={() => list && exporting.mutate(list)}
+            />
+          )}
+        </Row>
+      )}
+      <FailureBanner error={exporting.error} />
+      <Loaded query={pages}>
+        {(items) =>
+          items.length === 0 ? (
+            <StateCard
+              {...(empty ?? { icon: 'magnify', title: t('nothingFound'), hint: t('nothingFoundHint') })}
+            />
+          ) : (
+            <Table {...table} items={items} />
+          )
+        }
+      </Loaded>
+      {pages.hasNextPage && (
+        <Row gap={16}>
+          <ShowMore pages={pages} />
+          {!!total && <Text color="faint">{t('shown', { shown: pages.data?.length ?? 0, total })}</Text>}
+        </Row>
+      )}
+    </Stack>
+  );
+}

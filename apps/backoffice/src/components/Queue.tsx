@@ -1,0 +1,81 @@
+import { usePagedList, type ListSpec } from '@lepta/client';
+import type { CollectionName, Documents } from '@lepta/domain';
+import {
+  Card,
+  ListRow,
+  Loaded,
+  Row,
+  Stack,
+  StateCard,
+  type ListRowProps,
+  type StateCardProps,
+} from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useUrlText } from '../hooks/useUrlState';
+import { moveFocus } from './moveFocus';
+import { ShowMore } from './ShowMore';
+
+interface QueueProps<Name extends CollectionName> {
+  label: string;
+  list: ListSpec<Name>;
+  row: (item: Documents[Name]) => Omit<ListRowProps, 'onPress'>;
+  empty: StateCardProps;
+  /** The chosen item's detail. It starts afresh for each item, so nothing typed for one reaches the next. */
+  children: (item: Documents[Name]) => ReactNode;
+}
+
+/** A live queue beside the detail of one item: the one in `?item=`, or else the first. */
+export function Queue<Name extends CollectionName>({
+  label,
+  list,
+  row,
+  empty,
+  children,
+}: QueueProps<Name>): ReactNode {
+  const pages = usePagedList(list);
+  const [chosenId, choose] = useUrlText('item');
+  return (
+    <Loaded query={pages}>
+      {(items) => {
+        const chosen = items.find(({ id }) => id === chosenId) ?? items[0];
+        if (!chosen) return <StateCard {...empty} />;
+        return (
+          <Row wrap gap={20} align="flex-start">
+            <Card padding={8} gap={8} style={styles.queue}>
+              <div
+                role="group"
+                aria-label={label}
+                className="queue"
+                onKeyDown={(event) => moveFocus(event)?.click()}
+              >
+                {items.map((item) => (
+                  <button
+                    key={item.id}
+                    type="button"
+                    className="item"
+                    data-row
+                    aria-current={item === chosen || undefined}
+                    tabIndex={item === chosen ? 0 : -1}
+                    onClick={() => choose(item.id)}
+                  >
+                    <ListRow {...row(item)} />
+                  </button>
+                ))}
+              </div>
+              {pages.hasNextPage && <ShowMore pages={pages} />}
+            </Card>
+            <Stack key={chosen.id} gap={16} style={styles.detail}>
+              {children(chosen)}
+            </Stack>
+          </Row>
+        );
+      }}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  queue: { width: 360 },
+  detail: { flexGrow: 1, flexShrink: 1, flexBasis: 420 },
+});

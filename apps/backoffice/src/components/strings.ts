@@ -1,0 +1,24 @@
+import { defineStrings } from '@lepta/ui';
+
+export const partStrings = defineStrings('desk.parts', {
+  ru: {
+    offline: 'Нет связи с сервером. Данные могут быть устаревшими, действия недоступны.',
+    crashed: 'Страница не открылась',
+    crashedHint: 'Данные в порядке. Попробуйте открыть её ещё раз.',
+    exportCsv: 'Скачать CSV',
+    shown: 'Показано {{shown, number}} из {{total, number}}',
+    nothingFound: 'Ничего не найдено',
+    nothingFoundHint: 'Измените запрос или фильтры.',
+    cause: 'Причина',
+  },
+  en: {
+    offline: 'The server cannot be reached. Data may be out of date, and actions are off.',
+    crashed: 'This page failed to open',
+    crashedHint: 'The data is safe. Try opening it again.',
+    exportCsv: 'Export CSV',
+    shown: 'Showing {{shown, number}} of {{total, number}}',
+    nothingFound: 'Nothing found',
+    nothingFoundHint: 'Change the search or the filters.',
+    cause: 'Reason',
+  },
+});

@@ -1,0 +1,61 @@
+import { staffMember, useClient, useDocument, useSession } from '@lepta/client';
+import {
+  Banner,
+  Button,
+  Card,
+  Heading,
+  LanguageSwitch,
+  Loaded,
+  Logo,
+  Row,
+  Spinner,
+  Stack,
+  useStrings,
+} from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SignedInStaff } from '../../hooks/useStaff';
+import { SignInForm } from './SignInForm';
+import { signInStrings } from './strings';
+
+/** Lets in staff who hold a role. It watches their document, so a revoked role closes the desks at once. */
+export function StaffGate({ children }: { children: ReactNode }): ReactNode {
+  const t = useStrings(signInStrings);
+  const { signOut } = useClient();
+  const { userId } = useSession();
+  const member = useDocument(userId ? staffMember(userId) : null);
+
+  if (member.data?.roles.length) return <SignedInStaff value={member.data}>{children}</SignedInStaff>;
+  return (
+    <ScrollView role="main" contentContainerStyle={styles.page}>
+      {userId === undefined || member.isLoading ? (
+        <Spinner size="large" />
+      ) : (
+        <Stack gap={20} style={styles.column}>
+          <Row justify="space-between">
+            <Logo />
+            <LanguageSwitch />
+          </Row>
+          <Card padding={24} gap={20}>
+            <Heading variant="title" title={t('title')} subtitle={t('subtitle')} />
+            {userId ? (
+              <>
+                <Loaded query={member}>
+                  {() => <Banner tone="warning" title={t('notStaff')} message={t('notStaffHint')} />}
+                </Loaded>
+                <Button title={t('otherAccount')} onPress={signOut} />
+              </>
+            ) : (
+              <SignInForm />
+            )}
+          </Card>
+        </Stack>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
+  column: { width: '100%', maxWidth: 420 },
+});

@@ -1,0 +1,62 @@
+import { useCommand } from '@lepta/client';
+import type { CommandOfKind, InputOf, ResultOf } from '@lepta/domain';
+import { useZodForm } from '@lepta/ui';
+import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { announce } from '../components/Announcement';
+
+export type StaffCommand = CommandOfKind<'direct' | 'once'>;
+
+export interface CommandFormOptions<Name extends StaffCommand, Typed extends FieldValues, Parsed> {
+  command: Name;
+  /** Left out when the command asks for nothing. */
+  schema?: z.ZodType<Parsed, Typed>;
+  defaults?: NoInfer<DefaultValues<Typed>>;
+  input: (values: NoInfer<Parsed>) => NoInfer<InputOf<Name>>;
+  /** Announced on success. */
+  done?: string;
+  onDone?: (result: NoInfer<ResultOf<Name>>) => void;
+}
+
+export interface CommandForm<Typed extends FieldValues, Parsed> {
+  form: UseFormReturn<Typed, unknown, Parsed>;
+  submit(): Promise<void>;
+  /** Back to the defaults, with no error. */
+  reset(): void;
+  busy: boolean;
+  error: Error | null;
+}
+
+/** A form that runs a command. Sending the same input again reuses its request id, so it is carried out once. */
+export function useCommandForm<Name extends StaffCommand, Typed extends FieldValues, Parsed>({
+  command,
+  schema = z.custom<Parsed>() as z.ZodType as z.ZodType<Parsed, Typed>,
+  defaults = {} as DefaultValues<Typed>,
+  input,
+  done,
+  onDone,
+}: CommandFormOptions<Name, Typed, Parsed>): CommandForm<Typed, Parsed> {
+  const form = useZodForm(schema, defaults);
+  const mutation = useCommand(command);
+
+  // Live data can unmount the form before the answer comes, and `mutate` would then drop its callback.
+  const send = (values: Parsed): Promise<void> =>
+    mutation.mutateAsync(input(values)).then(
+      (result) => {
+        if (done) announce(done);
+        onDone?.(result);
+      },
+      () => {},
+    );
+
+  return {
+    form,
+    submit: async () => (mutation.isPending ? undefined : form.handleSubmit(send)()),
+    reset: () => {
+      form.reset(defaults);
+      mutation.reset();
+    },
+    busy: mutation.isPending,
+    error: mutation.error,
+  };
+}

@@ -1,0 +1,57 @@
+import { Row, Stack, StateCard, useStrings, useTheme } from '@lepta/ui';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { Announcement } from '../components/Announcement';
+import { CrashBoundary } from '../components/CrashBoundary';
+import { Page } from '../components/Page';
+import { useStaff } from '../hooks/useStaff';
+import { DESKS, ROUTE_NAMES } from './desks';
+import { linking, type RouteName, type Routes } from './routes';
+import { Sidebar } from './Sidebar';
+import { shellStrings } from './strings';
+
+const Pages = createNativeStackNavigator<Routes>();
+
+/** Pages behind the current one are not drawn, so a day's history holds no listeners. */
+function Guarded({ name, children }: { name: RouteName; children: ReactNode }): ReactNode {
+  const t = useStrings(shellStrings);
+  const staff = useStaff();
+  if (!useIsFocused()) return null;
+  if (staff.holds(...DESKS[name].roles)) return <CrashBoundary>{children}</CrashBoundary>;
+  return (
+    <Page>
+      <StateCard icon="lock-outline" title={t('forbidden')} hint={t('forbiddenHint')} />
+    </Page>
+  );
+}
+
+export function DeskNavigator(): ReactNode {
+  const t = useStrings(shellStrings);
+  const { colors } = useTheme();
+  return (
+    <NavigationContainer linking={linking}>
+      <Pages.Navigator
+        screenOptions={({ route }) => ({
+          title: t('documentTitle', { page: t(`page.${route.name}`) }),
+          headerShown: false,
+          contentStyle: { backgroundColor: colors.page },
+        })}
+        layout={({ state, children }) => (
+          <Row flex gap={0} align="stretch">
+            <Sidebar current={state.routes[state.index]?.name ?? 'Overview'} />
+            <Stack flex role="main">
+              {children}
+              <Announcement />
+            </Stack>
+          </Row>
+        )}
+        screenLayout={({ route, children }) => <Guarded name={route.name}>{children}</Guarded>}
+      >
+        {ROUTE_NAMES.map((name) => (
+          <Pages.Screen key={name} name={name} component={DESKS[name].screen as ComponentType} />
+        ))}
+      </Pages.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,124 @@
+/* The parts that are real DOM. useCssTheme sets the variables from the kit's tokens. */
+
+body {
+  background: var(--page);
+  color: var(--text);
+}
+
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: -2px;
+}
+
+.link {
+  color: var(--primary);
+  font: 14px/22px var(--font-semibold);
+  text-decoration: none;
+}
+.link:hover {
+  text-decoration: underline;
+}
+
+/* An entry of the sidebar or of a queue */
+.item {
+  display: grid;
+  flex: none;
+  align-items: center;
+  box-sizing: border-box;
+  min-height: 44px;
+  padding: 0 12px;
+  border: 0;
+  border-radius: 12px;
+  background: none;
+  text-align: left;
+  text-decoration: none;
+  cursor: pointer;
+  grid-template-columns: 100%;
+}
+.item:hover {
+  background: var(--page);
+}
+.item[aria-current] {
+  background: var(--tint);
+}
+
+.queue {
+  display: flex;
+  flex-direction: column;
+  gap: 2px;
+  max-height: calc(100vh - 220px);
+  overflow-y: auto;
+}
+
+.table-frame {
+  overflow-x: auto;
+  border: 1px solid var(--divider);
+  border-radius: 12px;
+  background: var(--card);
+}
+
+.table {
+  width: 100%;
+  border-collapse: collapse;
+  font: 14px/22px var(--font-regular);
+  font-variant-numeric: tabular-nums;
+}
+.table :is(th, td) {
+  box-sizing: border-box;
+  height: 48px;
+  padding: 4px 12px;
+  font-weight: normal;
+  text-align: left;
+  overflow-wrap: break-word;
+}
+.table tr > :first-child {
+  padding-left: 16px;
+}
+.table tr > :last-child {
+  padding-right: 16px;
+}
+.table thead th {
+  padding-block: 0;
+  background: var(--raised);
+  color: var(--faint);
+  font: 12px/18px var(--font-semibold);
+}
+.table thead th[aria-sort] {
+  color: var(--primary);
+}
+.table tbody tr {
+  border-top: 1px solid var(--divider);
+}
+.table tbody th {
+  font-family: var(--font-semibold);
+}
+.table .numeric {
+  text-align: right;
+}
+.table td.numeric,
+.table .nowrap {
+  white-space: nowrap;
+}
+.table .opens {
+  cursor: pointer;
+}
+.table .opens:is(:hover, :focus-within) {
+  background: var(--page);
+}
+.table .control {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  min-width: 44px;
+  min-height: 44px;
+  padding: 0;
+  border: 0;
+  border-radius: 4px;
+  background: none;
+  color: inherit;
+  font: inherit;
+  text-align: inherit;
+  text-decoration: none;
+  outline-offset: 2px;
+  cursor: pointer;
+}
