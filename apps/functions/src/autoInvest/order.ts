@@ -1,5 +1,5 @@
 import { decideAutoPurchase, isPublished, isRaising, type Buyer } from '@lepta/domain';
-import { standingRefusal } from '../commands/authorise';
+import { contractRefusal } from '../commands/authorise';
 import { investmentKeys, type Order } from '../investing/allocation';
 import { prospectOf } from '../investing/prospects';
 import { reserve } from '../investing/reservations';
@@ -14,7 +14,7 @@ export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome
     if (!isPublished(loan) || !isRaising(loan, work.now)) return 'loan-closed';
     const settings = await work.get('autoInvestSettings', investorId);
     const user = await work.need('users', investorId);
-    if (!settings?.enabled || standingRefusal(user)) return 'not-investing';
+    if (!settings?.enabled || contractRefusal(user)) return 'not-investing';
 
     const buyer = async (): Promise<Buyer> => ({
       investorType: user.investorType,

@@ -9,7 +9,7 @@ import {
   type PublishedLoan,
 } from '@lepta/domain';
 import pMap from 'p-map';
-import { allocate, BrokenOrder } from '../investing/allocation';
+import { allocate, isBrokenOrder } from '../investing/allocation';
 import { inChunks } from '../jobs/chunks';
 import type { JobHandler } from '../jobs/handler';
 import type { Context, Services } from '../services';
@@ -59,11 +59,11 @@ async function offer(services: Services, loanId: string, group: Candidate[]): Pr
   for (const [index, candidate] of group.entries()) {
     const ending = endings[index];
     if (ending?.status === 'rejected') {
-      if (!(ending.reason instanceof BrokenOrder)) throw ending.reason;
+      if (!isBrokenOrder(ending.reason)) throw ending.reason;
       services.log.error('Auto-invest passed over an investor', {
         loanId,
         uid: candidate.settings.id,
-        cause: ending.reason.message,
+        cause: String(ending.reason),
       });
     } else if (ending?.value === 'loan-closed') return false;
     else if (ending?.value !== 'not-investing') candidate.buyer = ending?.value;

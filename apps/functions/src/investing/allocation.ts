@@ -1,4 +1,5 @@
-import { reservationId } from '@lepta/domain';
+import { AssertionError } from 'node:assert';
+import { Refused, reservationId } from '@lepta/domain';
 import { openContext } from '../context';
 import { inChunks } from '../jobs/chunks';
 import type { Services } from '../services';
@@ -10,9 +11,9 @@ const ATTEMPTS_BEFORE_HALVING = 6;
 
 type Keys = Parameters<Work['load']>[0];
 
-/** One investor's claim on a loan, manual or automatic. */
+/** One investment in a loan, manual or automatic, or its cancellation. */
 export interface Order<Result> {
-  /** What `place` will read, so that a whole group's documents come in one round trip. */
+  /** What `place` will read, so that a whole group's documents come in one consistent round trip. */
   reads: Keys;
   /** Decides and drafts. It sees the loan and the wallet as the orders before it left them. */
   place(work: Work): Promise<Result>;
@@ -26,8 +27,9 @@ export const investmentKeys = (loanId: string, investorId: string): Keys => [
   ['reservations', reservationId(loanId, investorId)],
 ];
 
-/** An order threw, and may have left half of its writes in the draft. */
-export class BrokenOrder extends Error {}
+/** Whether the fault lies in one order's documents, and not in reaching the database. */
+export const isBrokenOrder = (error: unknown): boolean =>
+  [Refused, AssertionError, TypeError, RangeError].some((kind) => error instanceof kind);
 
 async function placeAll<Result>(
   work: Work,
@@ -37,11 +39,7 @@ async function placeAll<Result>(
   await work.load(orders.flatMap(({ reads }) => reads));
   await loadOwners(work, [loanId]);
   const results: Result[] = [];
-  try {
-    for (const order of orders) results.push(await order.place(work));
-  } catch (cause) {
-    throw new BrokenOrder(String(cause), { cause });
-  }
+  for (const order of orders) results.push(await order.place(work));
   return results;
 }
 
@@ -61,7 +59,7 @@ export async function allocate<Result>(
     const results = await store.guarded((work) => placeAll(work, loanId, orders), attempts);
     return results.map((value) => ({ status: 'fulfilled', value }));
   } catch (reason) {
-    if (!divisible || !(reason instanceof Contention || reason instanceof BrokenOrder))
+    if (!divisible || !(reason instanceof Contention || isBrokenOrder(reason)))
       return orders.map(() => ({ status: 'rejected', reason }));
 
     const settled: PromiseSettledResult<Result>[] = [];

@@ -6,74 +6,56 @@ import {
   refuse,
   reservationId,
   yearOf,
-  type ResultOf,
 } from '@lepta/domain';
 import { standingRefusal } from '../commands/authorise';
-import type { Outcome } from '../commands/confirmation';
 import type { Handler } from '../commands/handlers';
 import { investmentKeys } from './allocation';
-import { OrderLines } from './orderLines';
 import { prospectOf } from './prospects';
 import { release, reserve } from './reservations';
 
-export function createInvest(): Handler<'invest'> {
-  const lines = new OrderLines<Outcome<ResultOf<'invest'>>>();
+export const invest: Handler<'invest'>['decide'] = async (
+  work,
+  { loanId, amount },
+  { id: investorId, investorType },
+) => {
+  await work.load(investmentKeys(loanId, investorId));
+  const loan = await work.get('loans', loanId);
+  if (!loan || !isPublished(loan)) refuse({ reason: 'loan-not-open' });
+  const prospect = await prospectOf(work, loan, investorId);
+  const wallet = await work.need('wallets', investorId);
+  const refusal = checkInvestment({ investorType, wallet }, prospect, amount, work.now);
+  if (refusal) refuse(refusal);
+
+  const { companyName, rate, termMonths } = loan;
   return {
-    async decide(work, { loanId, amount }, { id: investorId, investorType }) {
-      await work.load(investmentKeys(loanId, investorId));
-      const loan = await work.get('loans', loanId);
-      if (!loan || !isPublished(loan)) refuse({ reason: 'loan-not-open' });
-      const prospect = await prospectOf(work, loan, investorId);
-      const wallet = await work.need('wallets', investorId);
-      const refusal = checkInvestment({ investorType, wallet }, prospect, amount, work.now);
-      if (refusal) refuse(refusal);
-
-      const { companyName, rate, termMonths } = loan;
-      return {
-        quote: { amount, companyName, rate, termMonths },
-        purpose: {
-          ru: `инвестиция ${formatRubles(amount, 'ru')} в заём ${companyName}`,
-          en: `investment of ${formatRubles(amount, 'en')} in the loan to ${companyName}`,
-        },
-        apply: () => reserve(work, prospect, { investorId, amount, source: 'primary' }),
-      };
+    quote: { amount, companyName, rate, termMonths },
+    purpose: {
+      ru: `инвестиция ${formatRubles(amount, 'ru')} в заём ${companyName}`,
+      en: `investment of ${formatRubles(amount, 'en')} in the loan to ${companyName}`,
     },
-    commit: ({ services }, { loanId }, { user, requestKey, redeem }) =>
-      lines.join(services, loanId, {
-        reads: [['requests', requestKey], ...investmentKeys(loanId, user.id)],
-        place: redeem,
-      }),
+    apply: () => reserve(work, prospect, { investorId, amount, source: 'primary' }),
   };
-}
+};
 
-export const cancelReservation: Handler<'cancelReservation'> = {
-  async decide(work, { loanId }, user) {
-    const id = reservationId(loanId, user.id);
-    await work.load([
-      ['loans', loanId],
-      ['reservations', id],
-    ]);
-    const loan = await work.get('loans', loanId);
-    if (!loan || !isRaising(loan, work.now)) refuse({ reason: 'loan-not-open' });
-    const reservation = await work.get('reservations', id);
-    if (reservation?.status !== 'held') refuse({ reason: 'no-reservation' });
+export const cancelReservation: Handler<'cancelReservation'>['decide'] = async (work, { loanId }, user) => {
+  const loan = await work.get('loans', loanId);
+  if (!loan || !isRaising(loan, work.now)) refuse({ reason: 'loan-not-open' });
+  const reservation = await work.get('reservations', reservationId(loanId, user.id));
+  if (reservation?.status !== 'held') refuse({ reason: 'no-reservation' });
 
-    const { amount, companyName } = reservation;
-    return {
-      quote: { amount, companyName },
-      purpose: {
-        ru: `отмена инвестиции ${formatRubles(amount, 'ru')} в заём ${companyName}`,
-        en: `cancelling the investment of ${formatRubles(amount, 'en')} in the loan to ${companyName}`,
-      },
-      apply() {
-        release(work, reservation, 'cancelled');
-        work.add('loans', loanId, { raised: -amount, investorsCount: -1 });
-        return { refunded: amount };
-      },
-    };
-  },
-  // A transaction would lock a busy loan against everyone who is investing in it.
-  commit: ({ store }, _input, { redeem }) => store.guarded(redeem),
+  const { amount, companyName } = reservation;
+  return {
+    quote: { amount, companyName },
+    purpose: {
+      ru: `отмена инвестиции ${formatRubles(amount, 'ru')} в заём ${companyName}`,
+      en: `cancelling the investment of ${formatRubles(amount, 'en')} in the loan to ${companyName}`,
+    },
+    apply() {
+      release(work, reservation, 'cancelled');
+      work.add('loans', loanId, { raised: -amount, investorsCount: -1 });
+      return { refunded: amount };
+    },
+  };
 };
 
 export const declareOtherInvestments: Handler<'declareOtherInvestments'> = (

@@ -2,12 +2,20 @@ import type { investingCommands, InvestingTask } from '@lepta/domain';
 import type { Subject } from '../subject';
 import { auditInvesting } from './audit';
 import { cancelUnfundedLoans, refund } from './cancel';
-import { cancelReservation, createInvest, declareOtherInvestments } from './commands';
+import { cancelReservation, declareOtherInvestments, invest } from './commands';
 import { announceFunding } from './funding';
+import { OrderLines } from './orderLines';
 
-export const investing = (): Subject<typeof investingCommands, InvestingTask> => ({
-  handlers: { invest: createInvest(), cancelReservation, declareOtherInvestments },
-  jobs: { 'announce-funding': announceFunding, refund },
-  sweeps: { cancelUnfundedLoans },
-  audits: [auditInvesting],
-});
+export function investing(): Subject<typeof investingCommands, InvestingTask> {
+  const lines = new OrderLines();
+  return {
+    handlers: {
+      invest: { decide: invest, commit: lines.commit },
+      cancelReservation: { decide: cancelReservation, commit: lines.commit },
+      declareOtherInvestments,
+    },
+    jobs: { 'announce-funding': announceFunding, refund },
+    sweeps: { cancelUnfundedLoans },
+    audits: [auditInvesting],
+  };
+}

@@ -1,8 +1,9 @@
-import type { Services } from '../services';
-import { allocate, type Order } from './allocation';
+import type { Confirmation, Outcome } from '../commands/confirmation';
+import type { Context, Services } from '../services';
+import { allocate, investmentKeys, type Order } from './allocation';
 
-interface Waiting<Result> extends Order<Result> {
-  resolve(result: Result): void;
+interface Waiting extends Order<unknown> {
+  resolve(result: unknown): void;
   reject(reason: unknown): void;
 }
 
@@ -10,20 +11,24 @@ interface Waiting<Result> extends Order<Result> {
  * One instance's callers, in a line for each loan. A lone order commits at once, and those that arrive
  * meanwhile form the next group.
  */
-export class OrderLines<Result> {
-  private readonly lines = new Map<string, Waiting<Result>[]>();
+export class OrderLines {
+  private readonly lines = new Map<string, Waiting[]>();
 
   /** Answers after the order's own commit. */
-  join(services: Services, loanId: string, order: Order<Result>): Promise<Result> {
-    return new Promise((resolve, reject) => {
-      const waiting = { ...order, resolve, reject };
+  readonly commit = <Result>(
+    { services }: Context,
+    { loanId }: { loanId: string },
+    { user, requestKey, redeem }: Confirmation<Result>,
+  ): Promise<Outcome<Result>> =>
+    new Promise((resolve, reject) => {
+      const reads = [['requests', requestKey] as const, ...investmentKeys(loanId, user.id)];
+      const waiting = { reads, place: redeem, resolve, reject };
       const line = this.lines.get(loanId);
       if (line) line.push(waiting);
       else void this.serve(services, loanId, [waiting]);
     });
-  }
 
-  private async serve(services: Services, loanId: string, line: Waiting<Result>[]): Promise<void> {
+  private async serve(services: Services, loanId: string, line: Waiting[]): Promise<void> {
     this.lines.set(loanId, line);
     while (line.length > 0) {
       const group = line.splice(0, services.tuning.chunkSize);
