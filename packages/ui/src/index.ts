@@ -26,6 +26,7 @@ export * from './i18n/problems';
 export * from './i18n/refusals';
 export * from './i18n/strings';
 export * from './overlays/ConfirmDialog';
+export * from './overlays/Glossary';
 export * from './overlays/Sheet';
 export * from './primitives/Icon';
 export * from './primitives/layout';

@@ -1,1 +1,3 @@
 export * from './csv';
+export * from './entries';
+export * from './period';

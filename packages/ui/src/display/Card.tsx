@@ -38,6 +38,8 @@ export function Heading({
 export interface CardProps extends StackProps, Partial<HeadingProps> {
   /** Makes the whole card a button, so it must hold no other. */
   onPress?: () => unknown;
+  /** It holds only rows, which bring their own space above and below. */
+  rows?: boolean;
 }
 
 export function Card({
@@ -45,6 +47,7 @@ export function Card({
   subtitle,
   action,
   onPress,
+  rows,
   padding = 16,
   style,
   children,
@@ -55,7 +58,12 @@ export function Card({
     <Stack
       {...props}
       padding={padding}
-      style={[styles.card, { backgroundColor: colors.card, borderColor: colors.divider }, style]}
+      style={[
+        styles.card,
+        rows && styles.rows,
+        { backgroundColor: colors.card, borderColor: colors.divider },
+        style,
+      ]}
     >
       {!!title && <Heading title={title} subtitle={subtitle} action={action} />}
       {children}
@@ -71,5 +79,6 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: radius.md, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.05)' },
+  rows: { paddingVertical: 4 },
   pressed: { opacity: 0.8, transform: [{ scale: 0.99 }] },
 });

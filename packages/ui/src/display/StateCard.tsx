@@ -79,3 +79,15 @@ export function Loaded<Data>({
     return <StateCard state="error" action={{ title: t('retry'), onPress: query.refetch }} />;
   return <StateCard state={query.isPaused ? 'offline' : 'loading'} />;
 }
+
+/** Two queries as one, which has data once both have. */
+export const loadedTogether = <First, Second, Data>(
+  first: Loadable<First>,
+  second: Loadable<Second>,
+  combine: (first: First, second: Second) => Data,
+): Loadable<Data> => ({
+  data: first.data === undefined || second.data === undefined ? undefined : combine(first.data, second.data),
+  isError: first.isError || second.isError,
+  isPaused: first.isPaused || second.isPaused,
+  refetch: () => Promise.all([first.refetch(), second.refetch()]),
+});

@@ -48,6 +48,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   /** A unit, or a plain `IconButton`. */
   suffix?: ReactNode;
+  /** For a search: the label stands inside the empty field. */
+  compact?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -57,6 +59,7 @@ export function TextField({
   error,
   icon,
   suffix,
+  compact,
   onFocus,
   onBlur,
   ...props
@@ -66,7 +69,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const accent = colors[error ? 'error' : 'primary'];
   return (
-    <Field label={label} hint={hint} error={error} noteId={noteId}>
+    <Field label={compact ? undefined : label} hint={hint} error={error} noteId={noteId}>
       <Row
         style={[
           styles.box,
@@ -84,6 +87,7 @@ export function TextField({
           aria-describedby={error || hint ? noteId : undefined}
           accessibilityHint={error || hint}
           autoCorrect={!!props.multiline}
+          placeholder={compact ? label : undefined}
           placeholderTextColor={colors.faint}
           cursorColor={colors.primary}
           {...props}

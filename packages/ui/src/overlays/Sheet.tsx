@@ -70,6 +70,7 @@ export function Sheet({ visible, title, subtitle, onClose, footer, children }: S
                 />
               </View>
               <ScrollView
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
                 contentContainerStyle={styles.content}

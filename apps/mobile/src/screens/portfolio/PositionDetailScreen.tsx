@@ -1,6 +1,61 @@
+import { positionById, refusalOf, useDocument } from '@lepta/client';
+import { moscowDay, type Position } from '@lepta/domain';
+import { Button, Loaded, StateCard, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen } from '../../components';
+import { MoneyButton, Screen } from '../../components';
+import { CollectionNotesCard } from '../../features/position/CollectionNotesCard';
+import { LoanTermsCard, PurchaseCard, SaleCard } from '../../features/position/factCards';
+import { PositionHero } from '../../features/position/PositionHero';
+import { RepaymentCards } from '../../features/position/RepaymentCards';
+import { positionStrings } from '../../features/position/strings';
+import { useNow, useOpenTab } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function PositionDetailScreen(): ReactNode {
-  return <Screen title="PositionDetail" />;
+function Details({ position }: { position: Position }): ReactNode {
+  const today = moscowDay(useNow());
+  const { loanId, group, sale } = position;
+  return (
+    <>
+      <PositionHero position={position} today={today} />
+      <CollectionNotesCard loanId={loanId} expected={group === 'overdue' || group === 'default'} />
+      {sale && <SaleCard sale={sale} />}
+      <RepaymentCards position={position} today={today} />
+      <PurchaseCard position={position} />
+      <LoanTermsCard position={position} />
+    </>
+  );
+}
+
+function SellButton({ id, offer }: Position): ReactNode {
+  const t = useStrings(positionStrings);
+  const { navigate } = useNavigation();
+  if (offer) return <Button variant="tinted" title={t('myOffers')} onPress={() => navigate('MyOffers')} />;
+  return <MoneyButton title={t('sell')} onPress={() => navigate('Sell', { positionId: id })} />;
+}
+
+export function PositionDetailScreen({ route }: ScreenProps<'PositionDetail'>): ReactNode {
+  const t = useStrings(positionStrings);
+  const openTab = useOpenTab();
+  const query = useDocument(positionById(route.params.positionId));
+  const position = query.data;
+  // The rules answer alike for a position that is someone else's and for one that does not exist.
+  const missing = position === null || refusalOf(query.error)?.reason === 'forbidden';
+  return (
+    <Screen
+      title={position?.companyName ?? t('title')}
+      footer={position?.group === 'active' && <SellButton {...position} />}
+    >
+      {missing ? (
+        <StateCard
+          icon="briefcase-search-outline"
+          title={t('missing.title')}
+          hint={t('missing.hint')}
+          action={{ title: t('missing.action'), onPress: () => openTab('Portfolio') }}
+        />
+      ) : (
+        <Loaded query={query}>{(found) => found && <Details position={found} />}</Loaded>
+      )}
+    </Screen>
+  );
 }

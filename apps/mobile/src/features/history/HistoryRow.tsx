@@ -1,0 +1,54 @@
+import { signedAmount, type HistoryEntry, type RepaymentDay, type WalletRowType } from '@lepta/domain';
+import { Amount, Badge, ListRow, useFormat, useStrings, type IconName } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { historyStrings } from './strings';
+
+const ICONS: Partial<Record<HistoryEntry['type'], IconName>> = {
+  deposit: 'arrow-bottom-left',
+  withdrawal: 'arrow-top-right',
+  invest: 'briefcase-outline',
+  repayments: 'hand-coin-outline',
+  buy: 'cart-outline',
+  sell: 'tag-outline',
+  fee: 'percent-outline',
+  refund: 'arrow-u-left-top',
+  reversal: 'cancel',
+};
+
+interface HistoryRowProps {
+  entry: HistoryEntry;
+  onUnfold: (day: RepaymentDay) => void;
+}
+
+export function HistoryRow({ entry, onUnfold }: HistoryRowProps): ReactNode {
+  const t = useStrings(historyStrings);
+  const { time } = useFormat();
+  const { navigate } = useNavigation();
+  const amount = entry.type === 'repayments' ? entry.amount : signedAmount(entry);
+  const row = {
+    testID: 'history-row',
+    title: t(`type.${entry.type as WalletRowType | 'repayments'}`),
+    icon: ICONS[entry.type],
+    tone: amount > 0 ? 'success' : 'neutral',
+    value: <Amount signed value={amount} />,
+  } as const;
+  if (entry.type === 'repayments')
+    return <ListRow {...row} caption={t('repaymentsHint')} onPress={() => onUnfold(entry)} />;
+
+  const { positionId, loanId, status } = entry;
+  const open = (id: string): void =>
+    positionId ? navigate('PositionDetail', { positionId }) : navigate('LoanDetail', { loanId: id });
+  return (
+    <ListRow
+      {...row}
+      caption={entry.companyName ?? time(entry.createdAt)}
+      valueCaption={
+        status !== 'done' && (
+          <Badge label={t(`status.${status}`)} tone={status === 'failed' ? 'error' : 'warning'} />
+        )
+      }
+      onPress={loanId ? () => open(loanId) : undefined}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { historyOf, usePagedList } from '@lepta/client';
+import { HISTORY_KINDS, type RepaymentDay } from '@lepta/domain';
+import {
+  Amount,
+  Button,
+  commonStrings,
+  Fact,
+  ListRow,
+  Loaded,
+  Ruled,
+  Sheet,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useMe } from '../../hooks';
+import { historyStrings } from './strings';
+
+/** The rows behind one day's folded repayments. */
+export function RepaymentDaySheet({
+  day,
+  amount,
+  onClose,
+}: RepaymentDay & { onClose: () => void }): ReactNode {
+  const t = useStrings(historyStrings);
+  const common = useStrings(commonStrings);
+  const { longDay } = useFormat();
+  const { navigate } = useNavigation();
+  const list = usePagedList(historyOf(useMe().id, HISTORY_KINDS.repayments, { from: day, to: day }));
+
+  function open(positionId: string): void {
+    onClose();
+    navigate('PositionDetail', { positionId });
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('type.repayments')}
+      subtitle={longDay(day)}
+      onClose={onClose}
+      footer={
+        <Fact strong label={t('dayTotal')} value={<Amount signed variant="subheading" value={amount} />} />
+      }
+    >
+      <Loaded query={list}>
+        {(rows) => (
+          <Ruled>
+            {rows.map(({ id, type, companyName, positionId, ...row }) => (
+              <ListRow
+                key={id}
+                title={t(type === 'interest' ? 'type.interest' : 'type.principal')}
+                caption={companyName}
+                value={<Amount value={row.amount} />}
+                onPress={positionId ? () => open(positionId) : undefined}
+              />
+            ))}
+          </Ruled>
+        )}
+      </Loaded>
+      {list.hasNextPage && (
+        <Button
+          variant="ghost"
+          title={common('showMore')}
+          loading={list.isFetchingNextPage}
+          onPress={list.fetchNextPage}
+        />
+      )}
+    </Sheet>
+  );
+}

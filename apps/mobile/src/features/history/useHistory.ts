@@ -1,0 +1,19 @@
+import { historyOf, summaryOf, useDocument, usePagedList } from '@lepta/client';
+import { historyEntries, unfoldedTypes, type HistoryEntry, type HistoryFilter } from '@lepta/domain';
+import { loadedTogether } from '@lepta/ui';
+import type { ListSource } from '../../components';
+import { useMe } from '../../hooks';
+
+export function useHistory(filter: HistoryFilter): ListSource<HistoryEntry> {
+  const { id } = useMe();
+  const types = unfoldedTypes(filter.kind);
+  const summary = useDocument(summaryOf(id));
+  const pages = usePagedList(types.length > 0 ? historyOf(id, types, filter.period) : null);
+  const { hasNextPage, isFetchingNextPage, fetchNextPage } = pages;
+  const entries = loadedTogether(
+    types.length > 0 ? pages : { ...summary, data: [] },
+    summary,
+    (rows, totals) => historyEntries({ rows, hasMore: hasNextPage }, totals ?? {}, filter),
+  );
+  return { ...entries, hasNextPage, isFetchingNextPage, fetchNextPage };
+}

@@ -1,0 +1,89 @@
+import { defineStrings } from '@lepta/ui';
+
+export const homeStrings = defineStrings('home', {
+  ru: {
+    title: 'Главная',
+    available: 'Свободные деньги',
+    reserved: 'В резерве',
+    income: 'Доход за этот месяц',
+    deposit: 'Пополнить',
+    withdraw: 'Вывести',
+    progress: 'Шаг {{step}} из {{steps}}',
+    step: {
+      none: {
+        title: 'Подтвердите личность',
+        hint: 'Понадобятся паспорт и ИНН. После проверки можно будет пополнить счёт.',
+        action: 'Пройти проверку',
+      },
+      pending: {
+        title: 'Проверяем ваши данные',
+        hint: 'Мы сообщим о решении. А пока можно присмотреть займы.',
+        action: 'Смотреть займы',
+      },
+      rejected: {
+        title: 'Проверка не пройдена',
+        hint: 'Посмотрите причину, исправьте данные и отправьте их ещё раз.',
+        action: 'Исправить данные',
+      },
+      deposit: {
+        title: 'Пополните счёт',
+        hint: 'Переведите деньги со своего банковского счёта по реквизитам или QR-коду.',
+        action: 'Показать реквизиты',
+      },
+      invest: {
+        title: 'Выберите первый заём',
+        hint: 'Распределите деньги между разными компаниями: так риск ниже.',
+        action: 'Смотреть займы',
+      },
+    },
+    upcoming: 'Ближайшие выплаты',
+    upcomingHint: 'По графикам заёмщиков',
+    today: 'Сегодня',
+    inDays_one: 'Через {{count}} день',
+    inDays_few: 'Через {{count}} дня',
+    inDays_many: 'Через {{count}} дней',
+    link: { History: 'История операций', AutoInvest: 'Автоинвест' },
+  },
+  en: {
+    title: 'Home',
+    available: 'Available balance',
+    reserved: 'Reserved',
+    income: 'Income this month',
+    deposit: 'Deposit',
+    withdraw: 'Withdraw',
+    progress: 'Step {{step}} of {{steps}}',
+    step: {
+      none: {
+        title: 'Verify your identity',
+        hint: 'You will need your passport and INN. Once approved, you can fund your wallet.',
+        action: 'Start the identity check',
+      },
+      pending: {
+        title: 'We are checking your details',
+        hint: 'We will tell you the decision. Meanwhile, have a look at the loans.',
+        action: 'Browse loans',
+      },
+      rejected: {
+        title: 'Your identity check was rejected',
+        hint: 'See the reason, correct your details and send them again.',
+        action: 'Correct my details',
+      },
+      deposit: {
+        title: 'Fund your wallet',
+        hint: 'Send a transfer from your own bank account, by its details or a QR code.',
+        action: 'Show transfer details',
+      },
+      invest: {
+        title: 'Pick your first loan',
+        hint: 'Spread your money over different businesses to lower the risk.',
+        action: 'Browse loans',
+      },
+    },
+    upcoming: 'Next repayments',
+    upcomingHint: 'By the borrowers’ schedules',
+    today: 'Today',
+    inDays_one: 'In {{count}} day',
+    inDays_other: 'In {{count}} days',
+    link: { History: 'Transaction history', AutoInvest: 'Auto-invest' },
+  },
+});

@@ -1,0 +1,18 @@
+import { Glossary, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { portfolioStrings } from './strings';
+
+export function FiguresExplanation(): ReactNode {
+  const t = useStrings(portfolioStrings);
+  return (
+    <Glossary
+      title={t('explain.title')}
+      terms={[
+        [t('value'), t('explain.value')],
+        [t('rate'), t('explain.rate')],
+        [t('explain.compounding'), t('explain.compoundingText')],
+        [t('result.title'), t('explain.result')],
+      ]}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { contributionOf, resultOf, type Position, type Reservation } from '@lepta/domain';
+import { Amount, Badge, ListRow, LoanStatusBadge, RatingBadge, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { portfolioStrings } from './strings';
+
+export function PositionBadge({ group, offer }: Position): ReactNode {
+  const t = useStrings(portfolioStrings);
+  if (offer) return <Badge tone="info" label={t('listed')} />;
+  return group === 'sold' ? <Badge label={t('sold')} /> : <LoanStatusBadge status={group} />;
+}
+
+/** Its figure is what is still lent or, once a position has ended, what it earned. */
+export function HoldingRow({ holding }: { holding: Position | Reservation }): ReactNode {
+  const t = useStrings(portfolioStrings);
+  const { navigate } = useNavigation();
+  const row = {
+    testID: 'holding-row',
+    title: holding.companyName,
+    leading: <RatingBadge rating={holding.rating} />,
+    caption: t('perYear', { rate: holding.rate }),
+    trailing: false,
+  };
+  if ('amount' in holding) {
+    return (
+      <ListRow
+        {...row}
+        valueCaption={<Amount value={holding.amount} />}
+        onPress={() => navigate('LoanDetail', { loanId: holding.loanId })}
+      />
+    );
+  }
+
+  const ended = holding.status === 'repaid' || holding.status === 'sold';
+  return (
+    <ListRow
+      {...row}
+      caption={holding.group === 'active' && !holding.offer ? row.caption : <PositionBadge {...holding} />}
+      valueCaption={
+        <Amount
+          signed={ended}
+          value={ended ? resultOf(contributionOf(holding)).net : holding.principalOutstanding}
+        />
+      }
+      onPress={() => navigate('PositionDetail', { positionId: holding.id })}
+    />
+  );
+}

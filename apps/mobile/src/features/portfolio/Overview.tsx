@@ -1,0 +1,64 @@
+import { MIN_INVESTMENT, resultOf } from '@lepta/domain';
+import { Appear, Grid, Hero, Stack, StateCard, usePrivateFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { useOpenTab } from '../../hooks';
+import { DefaultsCard } from './DefaultsCard';
+import { FiguresExplanation } from './FiguresExplanation';
+import { PaymentsCard } from './PaymentsCard';
+import { ResultCard } from './ResultCard';
+import { SharesCard } from './SharesCard';
+import { shelvesOf, type ShelfName } from './shelves';
+import { ShelvesCard } from './ShelvesCard';
+import { portfolioStrings } from './strings';
+import { GainTile, RateTile } from './tiles';
+import type { Portfolio } from './usePortfolio';
+
+export function Overview({
+  portfolio,
+  onOpen,
+}: {
+  portfolio: Portfolio;
+  onOpen: (name: ShelfName) => void;
+}): ReactNode {
+  const t = useStrings(portfolioStrings);
+  const { money } = usePrivateFormat();
+  const openTab = useOpenTab();
+  const { value, wallet, totals } = portfolio;
+  const shelves = shelvesOf(portfolio);
+  return (
+    <>
+      <Appear>
+        <Hero
+          testID="portfolio-value"
+          label={t('value')}
+          value={money(value)}
+          caption={wallet.reserved > 0 ? t('reserved', { amount: money(wallet.reserved) }) : undefined}
+          action={<FiguresExplanation />}
+        >
+          <Grid>
+            <RateTile {...portfolio} />
+            <GainTile testID="result" label={t('result.title')} amount={resultOf(totals).net} />
+          </Grid>
+        </Hero>
+      </Appear>
+      <Appear order={1}>
+        {shelves.length === 0 ? (
+          <StateCard
+            icon="briefcase-outline"
+            title={t('empty.title')}
+            hint={t('empty.hint', { minimum: MIN_INVESTMENT })}
+            action={{ variant: 'filled', title: t('empty.action'), onPress: () => openTab('Loans') }}
+          />
+        ) : (
+          <Stack gap={16}>
+            <SharesCard {...portfolio} />
+            <ShelvesCard shelves={shelves} onOpen={onOpen} />
+            <PaymentsCard {...portfolio} />
+            {totals.earned && <ResultCard {...portfolio} />}
+            <DefaultsCard {...portfolio} />
+          </Stack>
+        )}
+      </Appear>
+    </>
+  );
+}

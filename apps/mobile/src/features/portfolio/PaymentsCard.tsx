@@ -1,0 +1,94 @@
+import { addMonths, monthOf, paymentsByMonth, rubles, sum, yearOf, type Month } from '@lepta/domain';
+import {
+  Amount,
+  BalancesHidden,
+  BarChart,
+  Card,
+  Fact,
+  IconButton,
+  Row,
+  Ruled,
+  Text,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
+import { use, useState, type ReactNode } from 'react';
+import { portfolioStrings } from './strings';
+import type { Portfolio } from './usePortfolio';
+
+const MONTHS_SHOWN = 6;
+const MONTHS_BEHIND = 2;
+
+/** The unit that keeps the highest bar's figure within four digits. */
+function scaleFor(highest: number): {
+  name: 'rubles' | 'thousands' | 'millions';
+  unit: number;
+  decimals: number;
+} {
+  if (highest < rubles(1000)) return { name: 'rubles', unit: rubles(1), decimals: 0 };
+  const [name, unit] =
+    highest < rubles(1e6) ? (['thousands', rubles(1000)] as const) : (['millions', rubles(1e6)] as const);
+  return { name, unit, decimals: highest < 100 * unit ? 1 : 0 };
+}
+
+export function PaymentsCard({ totals, today }: Portfolio): ReactNode {
+  const t = useStrings(portfolioStrings);
+  const format = useFormat();
+  const hidden = use(BalancesHidden);
+  const [start, setStart] = useState(-MONTHS_BEHIND);
+
+  const payments = paymentsByMonth(totals);
+  if (payments.length === 0) return null;
+  const monthAt = (index: number): Month => monthOf(addMonths(today, start + index));
+  const [first, last] = [monthAt(0), monthAt(MONTHS_SHOWN - 1)];
+  const shown = Array.from({ length: MONTHS_SHOWN }, (_, index) => monthAt(index)).map(
+    (month) => payments.find((each) => each.month === month) ?? { month, received: 0, expected: 0 },
+  );
+  const scale = scaleFor(Math.max(...shown.map(({ received, expected }) => received + expected)));
+
+  return (
+    <Card testID="payments-card" title={t('payments.title')} subtitle={t(`payments.${scale.name}`)} gap={4}>
+      <Row gap={0}>
+        <IconButton
+          plain
+          icon="chevron-left"
+          label={t('payments.earlier')}
+          disabled={payments.every(({ month }) => month >= first)}
+          onPress={() => setStart(start - MONTHS_SHOWN)}
+        />
+        <Text flex weight="medium" align="center" aria-live="polite">
+          {[first, last].map((month) => `${format.shortMonth(month)}\u00a0${yearOf(month)}`).join(' – ')}
+        </Text>
+        <IconButton
+          plain
+          icon="chevron-right"
+          label={t('payments.later')}
+          disabled={payments.every(({ month }) => month <= last)}
+          onPress={() => setStart(start + MONTHS_SHOWN)}
+        />
+      </Row>
+      <BarChart
+        stacked
+        label={t(`payments.${scale.name}`)}
+        series={[
+          { label: t('payments.received'), color: 'series1' },
+          { label: t('payments.expected'), color: 'series2' },
+        ]}
+        groups={shown.map(({ month, received, expected }) => ({
+          label: format.shortMonth(month),
+          values: [received, expected],
+        }))}
+        formatValue={(amount) => (hidden ? '••' : format.number(amount / scale.unit, scale.decimals))}
+      />
+      <Ruled>
+        {(['received', 'expected'] as const).map((kind) => (
+          <Fact
+            key={kind}
+            label={t(`payments.${kind}`)}
+            value={<Amount value={sum(shown.map((month) => month[kind]))} />}
+          />
+        ))}
+      </Ruled>
+    </Card>
+  );
+}

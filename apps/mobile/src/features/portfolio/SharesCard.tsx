@@ -1,0 +1,28 @@
+import { macroShares, type MacroRating } from '@lepta/domain';
+import { Card, DonutChart, FitText, usePrivateFormat, useStrings, type ColorName } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { portfolioStrings } from './strings';
+import type { Portfolio } from './usePortfolio';
+
+const COLORS: Record<MacroRating, ColorName> = { A: 'series1', B: 'series2', C: 'series3', D: 'series4' };
+
+export function SharesCard({ wallet, value }: Portfolio): ReactNode {
+  const t = useStrings(portfolioStrings);
+  const { money, compactMoney } = usePrivateFormat();
+  if (value === 0) return null;
+  const slices = macroShares(wallet).map(({ macroRating, principal }) => ({
+    label: macroRating,
+    value: principal,
+    caption: money(principal),
+    color: COLORS[macroRating],
+  }));
+  return (
+    <Card testID="macro-shares" title={t('shares.title')} subtitle={t('shares.subtitle')}>
+      <DonutChart label={t('shares.title')} slices={slices}>
+        <FitText variant="label" align="center">
+          {compactMoney(value)}
+        </FitText>
+      </DonutChart>
+    </Card>
+  );
+}

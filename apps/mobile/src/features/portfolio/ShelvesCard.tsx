@@ -1,0 +1,40 @@
+import { Amount, Card, ListRow, Ruled, useStrings, type IconName, type Tone } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import type { Shelf, ShelfName } from './shelves';
+import { portfolioStrings } from './strings';
+
+const LOOKS: Record<ShelfName, { icon: IconName; tone: Tone }> = {
+  active: { icon: 'trending-up', tone: 'success' },
+  overdue: { icon: 'clock-alert-outline', tone: 'warning' },
+  default: { icon: 'alert-octagon-outline', tone: 'error' },
+  repaid: { icon: 'check', tone: 'neutral' },
+  sold: { icon: 'tag-outline', tone: 'neutral' },
+  reserved: { icon: 'timer-sand', tone: 'info' },
+};
+
+export function ShelvesCard({
+  shelves,
+  onOpen,
+}: {
+  shelves: Shelf[];
+  onOpen: (name: ShelfName) => void;
+}): ReactNode {
+  const t = useStrings(portfolioStrings);
+  return (
+    <Card title={t('view.positions')} gap={4}>
+      <Ruled>
+        {shelves.map(({ group, count, principal }) => (
+          <ListRow
+            key={group}
+            {...LOOKS[group]}
+            testID={`group-${group}`}
+            title={t(`group.${group}`)}
+            caption={count ? t('positions', { count }) : t('awaitingIssue')}
+            value={principal > 0 ? <Amount value={principal} /> : undefined}
+            onPress={() => onOpen(group)}
+          />
+        ))}
+      </Ruled>
+    </Card>
+  );
+}

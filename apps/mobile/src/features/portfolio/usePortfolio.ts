@@ -1,0 +1,29 @@
+import { summaryOf, useDocument } from '@lepta/client';
+import {
+  emptyWallet,
+  moscowDay,
+  portfolioFigures,
+  type Day,
+  type PortfolioFigures,
+  type Totals,
+  type Wallet,
+} from '@lepta/domain';
+import { loadedTogether, type Loadable } from '@lepta/ui';
+import { useMe, useNow, useWallet } from '../../hooks';
+
+export interface Portfolio extends PortfolioFigures {
+  wallet: Wallet;
+  totals: Totals;
+  today: Day;
+}
+
+/** Every figure of Home and of Portfolio's overview, from two documents however many positions there are. */
+export function usePortfolio(): Loadable<Portfolio> {
+  const { id } = useMe();
+  const today = moscowDay(useNow());
+  return loadedTogether(useWallet(), useDocument(summaryOf(id)), (stored, summary) => {
+    const wallet = stored ?? emptyWallet(id);
+    const totals = summary ?? {};
+    return { wallet, totals, today, ...portfolioFigures(wallet, totals, today) };
+  });
+}

@@ -1,0 +1,47 @@
+import {
+  contributionOf,
+  overdueAmount,
+  portfolioRate,
+  resultOf,
+  type Day,
+  type Position,
+} from '@lepta/domain';
+import { Banner, Grid, Hero, RatingBadge, Row, usePrivateFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { FiguresExplanation } from '../portfolio/FiguresExplanation';
+import { PositionBadge } from '../portfolio/HoldingRow';
+import { portfolioStrings } from '../portfolio/strings';
+import { GainTile, RateTile } from '../portfolio/tiles';
+import { positionStrings } from './strings';
+
+/** A position's main figures, and under them whatever is unusual about it. */
+export function PositionHero({ position, today }: { position: Position; today: Day }): ReactNode {
+  const t = useStrings(positionStrings);
+  const portfolio = useStrings(portfolioStrings);
+  const { money } = usePrivateFormat();
+  const { group, offer } = position;
+  const totals = contributionOf(position);
+  const { net } = resultOf(totals);
+  const ended = group === 'repaid' || group === 'sold';
+  return (
+    <>
+      <Hero
+        testID="position-value"
+        label={t(ended ? 'returned' : 'outstanding')}
+        value={money(ended ? position.purchasePrice + net : position.principalOutstanding)}
+        action={<FiguresExplanation />}
+      >
+        <Row>
+          <RatingBadge rating={position.rating} />
+          <PositionBadge {...position} />
+        </Row>
+        <Grid>
+          <RateTile rate={portfolioRate(totals)} overdue={overdueAmount(totals, today)} />
+          <GainTile testID="result" label={portfolio('result.title')} amount={net} />
+        </Grid>
+      </Hero>
+      {(group === 'overdue' || group === 'default') && <Banner tone="warning" message={t(group)} />}
+      {offer && <Banner icon="tag-outline" message={t('listed', { price: offer.pricePercent })} />}
+    </>
+  );
+}

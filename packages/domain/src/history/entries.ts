@@ -1,0 +1,60 @@
+import type { Day } from '../calendar';
+import { WALLET_ROW_TYPES, type Transaction, type WalletRowType } from '../ledger';
+import type { Kopecks } from '../money';
+import { repaymentsByDay } from '../portfolio/figures';
+import type { Totals } from '../portfolio/model';
+import type { Period } from './period';
+
+/** What the history can be narrowed to, and the rows that each choice takes in. */
+export const HISTORY_KINDS = {
+  all: WALLET_ROW_TYPES,
+  deposits: ['deposit', 'reversal'],
+  withdrawals: ['withdrawal'],
+  investments: ['invest'],
+  repayments: ['principal', 'interest'],
+  trades: ['buy', 'sell'],
+  fees: ['fee'],
+  refunds: ['refund'],
+} satisfies Record<string, readonly WalletRowType[]>;
+
+export type HistoryKind = keyof typeof HISTORY_KINDS;
+
+export interface HistoryFilter {
+  kind: HistoryKind;
+  /** Null for all time. */
+  period: Period | null;
+}
+
+export const MAX_EXPORTED_ROWS = 20_000;
+
+/** All the principal and interest credited on one day. */
+export interface RepaymentDay {
+  id: string;
+  type: 'repayments';
+  day: Day;
+  amount: Kopecks;
+}
+
+export type HistoryEntry = Transaction | RepaymentDay;
+
+const isRepayment = (type: WalletRowType): boolean => HISTORY_KINDS.repayments.some((each) => each === type);
+
+/** The rows that are listed one by one. Repayments are not: a large portfolio has hundreds a day. */
+export const unfoldedTypes = (kind: HistoryKind): WalletRowType[] =>
+  HISTORY_KINDS[kind].filter((type) => !isRepayment(type));
+
+/**
+ * The rows loaded so far, newest first, with each day's repayments at the head of that day. A day's total
+ * comes from the summary, so it is whole wherever a page ends; days past the last row wait for their page.
+ */
+export function historyEntries(
+  loaded: { rows: readonly Transaction[]; hasMore: boolean },
+  totals: Totals,
+  { kind, period }: HistoryFilter,
+): HistoryEntry[] {
+  const earliest = loaded.hasMore ? loaded.rows.at(-1)?.day : period?.from;
+  const days = (HISTORY_KINDS[kind].some(isRepayment) ? repaymentsByDay(totals) : [])
+    .filter(({ date }) => date >= (earliest ?? date) && date <= (period?.to ?? date))
+    .map(({ date, amount }): RepaymentDay => ({ id: date, type: 'repayments', day: date, amount }));
+  return [...days, ...loaded.rows].sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day));
+}
