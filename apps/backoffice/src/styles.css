@@ -122,3 +122,25 @@ body {
   outline-offset: 2px;
   cursor: pointer;
 }
+
+.select {
+  position: relative;
+}
+.select select {
+  width: 100%;
+  height: 48px;
+  padding: 0 40px 0 14px;
+  border: 1px solid var(--faint);
+  border-radius: 12px;
+  background: var(--card);
+  color: inherit;
+  font: 16px var(--font-medium);
+  text-overflow: ellipsis;
+  appearance: none;
+}
+.select select + * {
+  position: absolute;
+  top: 14px;
+  right: 12px;
+  pointer-events: none;
+}

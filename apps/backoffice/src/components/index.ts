@@ -6,4 +6,6 @@ export * from './Link';
 export * from './Page';
 export * from './PagedTable';
 export * from './Queue';
+export * from './SearchField';
+export * from './Select';
 export * from './Table';

@@ -1,14 +1,17 @@
 import { isEmail, refuse } from '@lepta/domain';
+import { endSessions } from '../account/sessions';
 import { identifierKey } from '../auth/signIn';
 import type { Handler } from '../commands/handlers';
+import { withdrawOffersOf } from '../market/withdraw';
 import { claimIdentifier } from './identifiers';
 
 /** The cause stays in the audit trail, out of the client's sight. */
 const setFrozen =
   (frozen: boolean): Handler<'freezeClient'> =>
   async (work, { userId }) => {
-    await work.need('users', userId);
+    const { role } = await work.need('users', userId);
     work.update('users', userId, { frozen });
+    if (frozen && role === 'investor') await withdrawOffersOf(work, userId);
     return null;
   };
 
@@ -27,7 +30,7 @@ export const changeIdentifier: Handler<'changeIdentifier'> = async (work, { user
     identifier,
     [isEmail(user.identifier) ? 'email' : 'phone']: null,
     [isEmail(identifier) ? 'email' : 'phone']: identifier,
-    sessionEpoch: user.sessionEpoch + 1,
   });
+  endSessions(work, user);
   return null;
 };

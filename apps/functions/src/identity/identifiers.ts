@@ -1,4 +1,5 @@
 import { refuse } from '@lepta/domain';
+import { endSessions } from '../account/sessions';
 import { identifierKey } from '../auth/signIn';
 import type { Work } from '../store/work';
 
@@ -12,7 +13,8 @@ export async function claimIdentifier(work: Work, identifier: string, userId: st
   if (taken) {
     const holder = await work.get('users', taken.userId);
     if (holder?.kycStatus !== 'none') refuse({ reason: 'identifier-taken' });
-    work.update('users', holder.id, { closedAt: work.now, sessionEpoch: holder.sessionEpoch + 1 });
+    work.update('users', holder.id, { closedAt: work.now });
+    endSessions(work, holder);
   }
   work.set('identifiers', { id, userId });
   work.delete('signInCodes', id);

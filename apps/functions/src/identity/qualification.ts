@@ -1,4 +1,4 @@
-import { refuse } from '@lepta/domain';
+import { nameOfClient, refuse } from '@lepta/domain';
 import { standingRefusal } from '../commands/authorise';
 import type { Handler } from '../commands/handlers';
 import { notify } from '../messaging/notify';
@@ -14,7 +14,7 @@ export const applyForQualification: Handler<'applyForQualification'> = async (wo
   work.set('qualifications', {
     ...input,
     id,
-    applicantName: user.displayName ?? user.identifier,
+    applicantName: nameOfClient(user),
     status: 'pending',
     rejectReason: null,
     submittedAt: work.now,

@@ -1,4 +1,5 @@
-import type { DocumentSpec, ListSpec } from '../specs';
+import type { ClientContact, KycStatus, Role } from '@lepta/domain';
+import type { DocumentSpec, Filter, ListSpec, Order } from '../specs';
 
 export const passportOf = (userId: string): DocumentSpec<'passports'> => ({
   collection: 'passports',
@@ -20,4 +21,36 @@ export const pendingQualifications = (): ListSpec<'qualifications'> => ({
   collection: 'qualifications',
   where: [['status', '==', 'pending']],
   orderBy: [['submittedAt', 'asc']],
+});
+
+export interface ClientFilters {
+  role: Role | null;
+  status: KycStatus | 'frozen' | null;
+}
+
+export function clientsBy({ role, status }: ClientFilters, direction: Order<'users'>[1]): ListSpec<'users'> {
+  const where: Filter<'users'>[] = [];
+  if (role) where.push(['role', '==', role]);
+  if (status) where.push(status === 'frozen' ? ['frozen', '==', true] : ['kycStatus', '==', status]);
+  return { collection: 'users', where, orderBy: [['createdAt', direction]] };
+}
+
+/** The most values that Firestore takes in one `in` filter. */
+export const MOST_FOUND = 30;
+
+export const profilesFoundBy = (key: string): ListSpec<'profiles'> => ({
+  collection: 'profiles',
+  where: [['searchKeys', 'array-contains', key]],
+  limit: MOST_FOUND,
+});
+
+/** Firestore refuses an empty `in`, so no ids are asked for as one that nobody has. */
+export const clientsAmong = (ids: string[]): ListSpec<'users'> => ({
+  collection: 'users',
+  where: [['id', 'in', ids.length > 0 ? ids : ['']]],
+});
+
+export const clientsWith = ([field, value]: ClientContact): ListSpec<'users'> => ({
+  collection: 'users',
+  where: [[field, '==', value]],
 });

@@ -3,3 +3,4 @@ export * from './kyc';
 export * from './model';
 export * from './newUser';
 export * from './search';
+export * from './written';

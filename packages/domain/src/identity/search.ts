@@ -1,3 +1,5 @@
+import { findReferences } from '../bank/reference';
+import { identifierInput, isEmail } from '../inputs';
 import type { Company, PersonProfile } from './model';
 
 const SHORTEST_KEY = 2;
@@ -31,3 +33,13 @@ export function searchKeysOf(
 
 /** The key to look for, from a name or INN as typed. */
 export const searchKey = (text: string): string => keyOf(wordsOf(text.normalize()));
+
+export type ClientContact = readonly ['phone' | 'email' | 'reference', string];
+
+/** The phone, e-mail or payment reference that a search names, if it names one. */
+export function contactIn(text: string): ClientContact | null {
+  const identifier = identifierInput.safeParse(text).data;
+  if (identifier) return [isEmail(identifier) ? 'email' : 'phone', identifier];
+  const [reference] = findReferences(text);
+  return reference ? ['reference', reference] : null;
+}

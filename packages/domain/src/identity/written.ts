@@ -1,0 +1,12 @@
+import { NBSP } from '../format';
+import type { User } from './model';
+
+/** A phone as `+7 900 000-12-34`. An e-mail stays as it is. */
+export const formatIdentifier = (identifier: string): string =>
+  identifier.replace(/^\+7(\d{3})(\d{3})(\d\d)(\d\d)$/, `+7${NBSP}$1${NBSP}$2-$3-$4`);
+
+export const formatPassport = (passport: string): string =>
+  `${passport.slice(0, 4)}${NBSP}${passport.slice(4)}`;
+
+/** Until the identity check is sent, a client is known only by the identifier. */
+export const nameOfClient = (user: User): string => user.displayName ?? formatIdentifier(user.identifier);

@@ -1,0 +1,2 @@
+export * from './IdentityCards';
+export * from './strings';
