@@ -1,3 +1,4 @@
+import { foldText } from '../inputs';
 import type { Kopecks } from '../money';
 import type { Operator } from '../staff/model';
 import type { Payee, Payout } from './model';
@@ -42,11 +43,13 @@ export const transferTo = (
     amount,
   };
 
-/** The format has no escaping, so the separator and line breaks become spaces. */
-const qrText = (text: string, longest: number): string =>
-  Array.from(text.replace(/[|\s\p{Cc}]+/gu, ' ').trim())
-    .slice(0, longest)
-    .join('');
+/** Banks' formats have no escaping, so a text goes into them as one line of a bounded length. */
+export function bankText(text: string, longest: number): string {
+  const line = foldText(text);
+  return line.length > longest ? Array.from(line).slice(0, longest).join('') : line;
+}
+
+const qrText = (text: string, longest: number): string => bankText(text.replaceAll('|', ' '), longest);
 
 /** The text of a payment QR by GOST R 56042, in UTF-8. */
 export function paymentQr(transfer: Transfer): string {
@@ -64,3 +67,6 @@ export function paymentQr(transfer: Transfer): string {
   const filled = Object.entries(fields).flatMap(([key, value]) => (value ? `${key}=${value}` : []));
   return ['ST00012', ...filled].join('|');
 }
+
+/** A sum as bank forms and files take it: `1024.10`. */
+export const plainRubles = (amount: Kopecks): string => (amount / 100).toFixed(2);
