@@ -6,8 +6,8 @@ import {
   type PaymentEntry,
 } from '@lepta/domain';
 import type { Handler } from '../commands/handlers';
-import { decideApproval } from '../staff/approvals';
-import { derivedId, newId } from '../store/ids';
+import { decideApproval, proposal } from '../staff/approvals';
+import { derivedId } from '../store/ids';
 import type { Work } from '../store/work';
 import { creditAndInvest, needTarget, recordLine } from './credit';
 
@@ -58,18 +58,9 @@ export const recordPayment: Handler<'recordPayment'> = async (work, { to, target
   if (typed.amount <= SOLE_ENTRY_LIMIT)
     return { status: 'credited', paymentId: await enter(work, typed, target) };
 
-  const approvalId = newId();
-  work.create('paymentApprovals', {
-    ...typed,
-    target,
-    id: approvalId,
-    status: 'pending',
-    proposedBy: caller.id,
-    proposedByName: caller.staffName,
-    decidedBy: null,
-    createdAt: work.now,
-  });
-  return { status: 'awaits-approval', approvalId };
+  const approval = { ...proposal(work, caller), ...typed, target };
+  work.create('paymentApprovals', approval);
+  return { status: 'awaits-approval', approvalId: approval.id };
 };
 
 export const approvePayment: Handler<'approvePayment'> = async (work, { approvalId }, caller) => {

@@ -1,12 +1,13 @@
-import type { WalletOwner } from '@lepta/domain';
+import { refuse, type Payee, type WalletOwner } from '@lepta/domain';
+import type { Reader } from '../store/store';
 import type { Work } from '../store/work';
-
-export const loadOwners = (work: Work, userIds: readonly string[]): Promise<void> =>
-  work.load(userIds.flatMap((id) => (['profiles', 'companies'] as const).map((name) => [name, id] as const)));
 
 /** Whose money a wallet holds: the company's if the client represents one, or else the person's. */
 export async function ownerOf(work: Work, userId: string): Promise<WalletOwner> {
-  await loadOwners(work, [userId]);
+  await work.load([
+    ['profiles', userId],
+    ['companies', userId],
+  ]);
   const profile = await work.need('profiles', userId);
   const company = await work.get('companies', userId);
   return {
@@ -14,4 +15,11 @@ export async function ownerOf(work: Work, userId: string): Promise<WalletOwner> 
     inn: (company ?? profile).inn,
     isCompany: company !== null,
   };
+}
+
+/** The operator as its bank knows it. */
+export async function accountHolder(reader: Reader): Promise<Payee & { kpp: string }> {
+  const operator = await reader.get('settings', 'operator');
+  if (!operator?.bank) refuse({ reason: 'operator-has-no-account' });
+  return { ...operator.bank, name: operator.legalName, inn: operator.inn, kpp: operator.kpp };
 }

@@ -1,1 +1,82 @@
-export {};
+import { MAX_BATCH_SIZE, type BankPayment, type Day, type Payout } from '@lepta/domain';
+import type { DocumentSpec, ListSpec } from '../specs';
+
+const OLDEST_FIRST = [['createdAt', 'asc']] as const;
+const NEWEST_FIRST = [['createdAt', 'desc']] as const;
+const PENDING = [['status', '==', 'pending']] as const;
+
+export const referenceById = (id: string): DocumentSpec<'references'> => ({ collection: 'references', id });
+
+export const bankPayments = (status: BankPayment['status'] | null): ListSpec<'bankPayments'> => ({
+  collection: 'bankPayments',
+  where: status ? [['status', '==', status]] : [],
+  orderBy: NEWEST_FIRST,
+});
+
+export const paymentsTo = (targetId: string): ListSpec<'bankPayments'> => ({
+  collection: 'bankPayments',
+  where: [['target.id', '==', targetId]],
+  orderBy: NEWEST_FIRST,
+});
+
+export const unmatchedPayments = (): ListSpec<'bankPayments'> => ({
+  ...bankPayments('unmatched'),
+  orderBy: OLDEST_FIRST,
+});
+
+/** Entered by hand under a date up to this one, and shown by no statement. */
+export const unconfirmedPayments = (date: Day): ListSpec<'bankPayments'> => ({
+  collection: 'bankPayments',
+  where: [
+    ['lineId', '==', null],
+    ['status', 'in', ['credited', 'settled']],
+    ['date', '<=', date],
+  ],
+  orderBy: [['date', 'desc']],
+});
+
+export const pendingPaymentApprovals = (): ListSpec<'paymentApprovals'> => ({
+  collection: 'paymentApprovals',
+  where: PENDING,
+  orderBy: OLDEST_FIRST,
+});
+
+export const payoutById = (id: string): DocumentSpec<'payouts'> => ({ collection: 'payouts', id });
+
+export const payoutsWith = (status: Payout['status'] | null): ListSpec<'payouts'> => ({
+  collection: 'payouts',
+  where: status ? [['status', '==', status]] : [],
+  orderBy: NEWEST_FIRST,
+});
+
+export const queuedPayouts = (): ListSpec<'payouts'> => ({ ...payoutsWith('queued'), orderBy: OLDEST_FIRST });
+
+export const payoutsForNextBatch = (): ListSpec<'payouts'> => ({ ...queuedPayouts(), limit: MAX_BATCH_SIZE });
+
+export const payoutsOfBatch = (batchId: string): ListSpec<'payouts'> => ({
+  collection: 'payouts',
+  where: [['batchId', '==', batchId]],
+  orderBy: [['orderNumber', 'asc']],
+});
+
+export const payoutBatches = (): ListSpec<'payoutBatches'> => ({
+  collection: 'payoutBatches',
+  orderBy: [['number', 'desc']],
+});
+
+export const pendingBatches = (): ListSpec<'payoutBatches'> => ({
+  collection: 'payoutBatches',
+  where: PENDING,
+});
+
+export const statementImports = (): ListSpec<'statementImports'> => ({
+  collection: 'statementImports',
+  orderBy: NEWEST_FIRST,
+});
+
+export const reconciliations = (): ListSpec<'reconciliations'> => ({
+  collection: 'reconciliations',
+  orderBy: NEWEST_FIRST,
+});
+
+export const latestReconciliation = (): ListSpec<'reconciliations'> => ({ ...reconciliations(), limit: 1 });

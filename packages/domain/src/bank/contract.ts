@@ -1,12 +1,20 @@
 import { z } from 'zod';
 import type { Day } from '../calendar';
-import { answers, documentId, once } from '../commands/define';
+import { answers, direct, documentId, once } from '../commands/define';
 import { accountNumberInput, causeInput, dateInput, problem, textInput } from '../inputs';
-import { kopecks, rubles } from '../money';
+import { kopecks, MAX_AMOUNT, rubles, type Kopecks } from '../money';
 import { PAYMENT_TARGETS } from './model';
 
 /** A hand-entered sum above this needs a second member of staff. */
 export const SOLE_ENTRY_LIMIT = rubles(1_000_000);
+
+const MEGABYTE = 2 ** 20;
+
+/** A file travels gzipped and in base64, which keeps the request under 10 MB. */
+export const BANK_FILE_LIMITS = { payments: 30_000, bytes: 64 * MEGABYTE, packedLength: 9 * MEGABYTE };
+
+/** A batch is made in one commit, and its file is kept in one document. */
+export const MAX_BATCH_SIZE = 300;
 
 export type BankRefusal =
   | { reason: 'payment-already-recorded' }
@@ -16,7 +24,22 @@ export type BankRefusal =
   | { reason: 'wallet-takes-no-deposits' }
   | { reason: 'payout-not-in-flight' }
   | { reason: 'bank-date-in-future' }
-  | { reason: 'bank-date-too-early'; earliest: Day };
+  | { reason: 'bank-date-too-early'; earliest: Day }
+  | { reason: 'operator-has-no-account' }
+  | { reason: 'not-a-statement' }
+  | { reason: 'statement-too-large' }
+  | { reason: 'statement-cut-off'; line: number }
+  | { reason: 'statement-bad-value'; line: number; field: string; value: string }
+  | { reason: 'statement-of-another-account'; account: string }
+  | { reason: 'statement-foreign-payment'; line: number }
+  | { reason: 'statement-totals-disagree'; field: string; stated: Kopecks; counted: Kopecks }
+  | { reason: 'statement-already-confirmed' }
+  | { reason: 'statement-importing' }
+  | { reason: 'no-statement' }
+  | { reason: 'payout-not-queued'; payee: string }
+  | { reason: 'payee-frozen'; payee: string }
+  | { reason: 'batch-not-approved' }
+  | { reason: 'batch-finished' };
 
 /** A payment's number as banks and people write it: `№ 000017` is `17`. */
 export const plainNumber = (typed: string): string => typed.replace(/^[№#\s]*0*(?=.)/, '').toUpperCase();
@@ -35,6 +58,8 @@ const target = { to: z.enum(PAYMENT_TARGETS), targetId: documentId.default('oper
 const payment = z.object({ paymentId: documentId });
 const payout = z.object({ payoutId: documentId });
 const approval = z.object({ approvalId: documentId });
+const batch = z.object({ batchId: documentId });
+const statement = z.object({ importId: documentId });
 const treasury = ['treasury'] as const;
 
 export const bankCommands = {
@@ -52,8 +77,30 @@ export const bankCommands = {
     payment.extend({ bankName: textInput(160), corrAccount: textInput(30) }),
     answers<{ payoutId: string }>(),
   ),
-  reversePayment: once(treasury, payment.extend({ cause: causeInput }), answers<{ operatorLoss: number }>()),
+  reversePayment: once(treasury, payment.extend({ cause: causeInput }), answers<{ operatorLoss: Kopecks }>()),
 
   settlePayout: once(treasury, payout.extend({ date: dateInput })),
   failPayout: once(treasury, payout.extend({ cause: causeInput })),
+  createBatch: once(
+    treasury,
+    z.object({ payoutIds: z.array(documentId).min(1).max(MAX_BATCH_SIZE) }),
+    answers<{ batchId: string }>(),
+  ),
+  approveBatch: once(treasury, batch),
+  declineBatch: once(treasury, batch),
+  exportBatch: once(treasury, batch, answers<{ fileName: string; base64: string }>()),
+
+  uploadStatement: direct(
+    treasury,
+    z.object({ fileName: textInput(255), gzipBase64: z.string().max(BANK_FILE_LIMITS.packedLength) }),
+    answers<{ importId: string }>(),
+  ),
+  confirmStatement: once(treasury, statement),
+  discardStatement: once(treasury, statement),
+  /** Against a balance that staff read in the bank, or else against the latest statement. */
+  reconcile: direct(
+    treasury,
+    z.object({ bank: z.object({ date: dateInput, bankBalance: z.int().min(0).max(MAX_AMOUNT) }).nullish() }),
+    answers<{ reconciliationId: string; difference: Kopecks }>(),
+  ),
 };

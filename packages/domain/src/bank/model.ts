@@ -148,11 +148,10 @@ export interface StatementImport {
   opening: Kopecks;
   closing: Kopecks;
   warnings: StatementWarning[];
-  status: 'preview' | 'importing' | 'done';
+  status: 'reading' | 'preview' | 'importing' | 'done';
   count: number;
   imported: number;
-  /** What the preview foresaw, and what the import has done. */
-  expected: OutcomeTotals;
+  /** What the preview foresees or, once confirmed, what the import has done. */
   outcomes: OutcomeTotals;
   /** The first lines of each outcome. */
   sample: PreviewLine[];
@@ -199,4 +198,7 @@ export interface Reconciliation {
   createdAt: Instant;
 }
 
-export type BankTask = never;
+export interface BankTask {
+  kind: 'import-statement';
+  importId: string;
+}

@@ -1,4 +1,4 @@
-import type { BankRefusal } from '@lepta/domain';
+import { BANK_FILE_LIMITS, type BankRefusal } from '@lepta/domain';
 import type { RefusalWording } from './wording';
 
 export const bankRefusals: RefusalWording<BankRefusal> = {
@@ -34,4 +34,64 @@ export const bankRefusals: RefusalWording<BankRefusal> = {
     ru: `Дата операции в банке не может быть раньше ${numericDay(earliest)}.`,
     en: `The bank’s date cannot be before ${numericDay(earliest)}.`,
   }),
+  'operator-has-no-account': {
+    ru: 'Сначала укажите счёт оператора в настройках.',
+    en: 'Set the operator’s bank account in Settings first.',
+  },
+  'not-a-statement': {
+    ru: 'Это не выписка в формате 1CClientBankExchange: в файле не читается заголовок или раздел с остатками. Выгрузите из банка выписку «для 1С».',
+    en: 'This is not a 1CClientBankExchange statement: it has no readable header or balances. Export the statement “for 1C” from the bank.',
+  },
+  'statement-too-large': (_, { number }) => ({
+    ru: `В выписке может быть до ${number(BANK_FILE_LIMITS.payments)} платежей и до ${BANK_FILE_LIMITS.bytes / 2 ** 20} МБ. Выгрузите период по частям.`,
+    en: `A statement may hold up to ${number(BANK_FILE_LIMITS.payments)} payments and ${BANK_FILE_LIMITS.bytes / 2 ** 20} MB. Export the period in parts.`,
+  }),
+  'statement-cut-off': ({ line }) => ({
+    ru: `Файл оборван на строке ${line}. Выгрузите выписку заново.`,
+    en: `The file is cut off at line ${line}. Export the statement again.`,
+  }),
+  'statement-bad-value': ({ line, field, value }) => ({
+    ru: `В разделе со строки ${line} не читается поле ${field}: ${value ? `«${value}»` : 'оно пустое'}.`,
+    en: `In the section at line ${line}, ${field} cannot be read: ${value ? `“${value}”` : 'it is empty'}.`,
+  }),
+  'statement-of-another-account': ({ account }) => ({
+    ru: `Это выписка по счёту ${account}, а не по счёту оператора.`,
+    en: `This statement is of account ${account}, not of the operator’s.`,
+  }),
+  'statement-foreign-payment': ({ line }) => ({
+    ru: `В платеже со строки ${line} счёт выписки не указан ни у плательщика, ни у получателя.`,
+    en: `The payment at line ${line} has the statement’s account as neither payer nor payee.`,
+  }),
+  'statement-totals-disagree': ({ field, stated, counted }, { money }) => ({
+    ru: `Итоги не сходятся: в поле ${field} указано ${money(stated)}, а по платежам выходит ${money(counted)}.`,
+    en: `The totals disagree: ${field} says ${money(stated)}, and the payments come to ${money(counted)}.`,
+  }),
+  'statement-already-confirmed': {
+    ru: 'Эта выписка уже проведена.',
+    en: 'This statement has been confirmed already.',
+  },
+  'statement-importing': {
+    ru: 'Выписка ещё проводится. Дождитесь окончания.',
+    en: 'A statement is still being imported. Wait for it to finish.',
+  },
+  'no-statement': {
+    ru: 'Сверять пока не с чем: загрузите выписку или введите остаток.',
+    en: 'There is nothing to compare with yet: import a statement or enter the balance.',
+  },
+  'payout-not-queued': ({ payee }) => ({
+    ru: `Выплата уже в другом реестре или закрыта: ${payee}.`,
+    en: `The payout to ${payee} is already in another batch, or closed.`,
+  }),
+  'payee-frozen': ({ payee }) => ({
+    ru: `Аккаунт получателя заморожен: ${payee}. Отклоните выплату или снимите заморозку.`,
+    en: `The account of ${payee} is frozen. Fail the payout, or unfreeze the account.`,
+  }),
+  'batch-not-approved': {
+    ru: 'Сначала реестр должен утвердить другой сотрудник.',
+    en: 'Another member of staff must approve the batch first.',
+  },
+  'batch-finished': {
+    ru: 'В реестре не осталось неисполненных выплат.',
+    en: 'Every payout in this batch has settled or failed.',
+  },
 };

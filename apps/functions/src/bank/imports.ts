@@ -1,0 +1,156 @@
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+import {
+  DAY,
+  LINE_OUTCOMES,
+  refuse,
+  BANK_FILE_LIMITS,
+  type OutcomeTotals,
+  type PreviewLine,
+  type StatementImport,
+} from '@lepta/domain';
+import pMap from 'p-map';
+import type { Handler } from '../commands/handlers';
+import { inChunks } from '../jobs/chunks';
+import { enqueue, type JobHandler } from '../jobs/handler';
+import { derivedId, newId } from '../store/ids';
+import type { Reader } from '../store/store';
+import type { Work } from '../store/work';
+import type { Sweep } from '../subject';
+import { importLines } from './matching';
+import { accountHolder } from './owners';
+import { readStatement } from './statement';
+import { linesOf } from './statementLines';
+
+/** Statements are imported one at a time, in the order that they were confirmed. */
+export const IMPORT_QUEUE = 'statements';
+
+/** With every text at its longest, so many lines still fit in one document. */
+const PART_SIZE = 200;
+const SAMPLE_OF_EACH_OUTCOME = 20;
+
+const partId = (importId: string, index: number): string => derivedId(importId, index);
+const partCount = ({ count }: StatementImport): number => Math.ceil(count / PART_SIZE);
+
+const unpack = (gzipBase64: string): Promise<Buffer> =>
+  promisify(gunzip)(Buffer.from(gzipBase64, 'base64'), { maxOutputLength: BANK_FILE_LIMITS.bytes }).catch(
+    (error: unknown) =>
+      refuse({ reason: error instanceof RangeError ? 'statement-too-large' : 'not-a-statement' }),
+  );
+
+function totalsOf(lines: readonly PreviewLine[]): OutcomeTotals {
+  const totals: OutcomeTotals = {};
+  for (const { outcome, amount } of lines) {
+    const total = (totals[outcome] ??= { count: 0, amount: 0 });
+    total.count++;
+    total.amount += amount;
+  }
+  return totals;
+}
+
+export async function latestStatement(reader: Reader): Promise<StatementImport | undefined> {
+  const imported = reader.collection('statementImports').where('status', '==', 'done');
+  return (await reader.list(imported.orderBy('to', 'desc').orderBy('createdAt', 'desc').limit(1)))[0];
+}
+
+export const uploadStatement: Handler<'uploadStatement'> = async (
+  context,
+  { fileName, gzipBase64 },
+  caller,
+) => {
+  const { store, today } = context;
+  const statement = readStatement(await unpack(gzipBase64), (await accountHolder(store)).account);
+  const { from, opening, closing, warnings } = statement;
+  const lines = linesOf(statement);
+  const lastDate = lines.at(-1)?.date ?? from;
+  if (lastDate > today) refuse({ reason: 'bank-date-in-future' });
+  const before = await latestStatement(store);
+  if (before && before.to < from && before.closing !== opening) warnings.push('gap');
+
+  const { concurrency } = context.services.tuning;
+  const parts = inChunks(lines, PART_SIZE);
+  const preview = (await pMap(parts, (part) => importLines(store.scratch(), part), { concurrency })).flat();
+
+  const importId = newId();
+  await store.guarded((work) =>
+    work.set('statementImports', {
+      id: importId,
+      fileName,
+      from,
+      // The closing balance stands after the last payment, and no later than today, whatever period was asked for.
+      to: [lastDate, statement.to, today].sort()[1] ?? today,
+      opening,
+      closing,
+      warnings,
+      status: 'reading',
+      count: lines.length,
+      imported: 0,
+      outcomes: totalsOf(preview),
+      sample: LINE_OUTCOMES.flatMap((kind) =>
+        preview.filter(({ outcome }) => outcome === kind).slice(0, SAMPLE_OF_EACH_OUTCOME),
+      ),
+      uploadedByName: caller.staffName,
+      createdAt: work.now,
+    }),
+  );
+  await pMap(
+    parts,
+    (part, index) =>
+      store.guarded((work) =>
+        work.set('statementParts', { id: partId(importId, index), importId, lines: part }),
+      ),
+    { concurrency },
+  );
+  await store.guarded((work) => work.update('statementImports', importId, { status: 'preview' }));
+  return { importId };
+};
+
+async function needPreview(work: Work, importId: string): Promise<StatementImport> {
+  const upload = await work.need('statementImports', importId);
+  return upload.status === 'preview' ? upload : refuse({ reason: 'statement-already-confirmed' });
+}
+
+export const confirmStatement: Handler<'confirmStatement'> = async (work, { importId }) => {
+  const { count } = await needPreview(work, importId);
+  work.update('statementImports', importId, { status: 'importing', outcomes: {} });
+  await enqueue(work, IMPORT_QUEUE, { kind: 'import-statement', importId }, count);
+  return null;
+};
+
+/** A transaction, so that a hand entry made at the same moment is either seen here or refused there. */
+export const importPart: JobHandler<{ importId: string }> = ({ store }, { task: { importId }, cursor }) =>
+  store.transact(async (work) => {
+    const index = Number(cursor);
+    const isLast = index + 1 >= partCount(await work.need('statementImports', importId));
+    const part = await work.get('statementParts', partId(importId, index));
+    const lines = await importLines(work, part?.lines ?? []);
+    if (part) work.delete('statementParts', part.id);
+    work.add('statementImports', importId, { imported: lines.length, outcomes: totalsOf(lines) });
+    if (isLast) work.update('statementImports', importId, { status: 'done' });
+    return { cursor: isLast ? null : String(index + 1), processed: lines.length };
+  });
+
+function discard(work: Work, upload: StatementImport): void {
+  for (let index = 0; index < partCount(upload); index++)
+    work.delete('statementParts', partId(upload.id, index));
+  work.delete('statementImports', upload.id);
+}
+
+export const discardStatement: Handler<'discardStatement'> = async (work, { importId }) => {
+  discard(work, await needPreview(work, importId));
+  return null;
+};
+
+export const discardStalePreviews: Sweep = {
+  schedule: '0 4 * * *',
+  async run({ store, now }) {
+    const unconfirmed = store.collection('statementImports').where('status', 'in', ['reading', 'preview']);
+    for await (const { id, status, createdAt } of store.scan(unconfirmed)) {
+      if (now - createdAt < DAY) continue;
+      await store.guarded(async (work) => {
+        const upload = await work.get('statementImports', id);
+        if (upload?.status === status) discard(work, upload);
+      });
+    }
+  },
+};

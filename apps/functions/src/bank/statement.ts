@@ -1,0 +1,142 @@
+import {
+  bankText,
+  dateInput,
+  refuse,
+  rublesOrZeroInput,
+  signedRublesInput,
+  sum,
+  type BankDetails,
+  type Day,
+  type Kopecks,
+  type Payee,
+  type StatementWarning,
+} from '@lepta/domain';
+import { readExchangeFile, type Section } from './exchangeFile';
+
+type Party = Pick<Payee, 'name' | 'inn' | 'account' | 'bik'>;
+
+export interface StatementPayment {
+  direction: 'in' | 'out';
+  number: string;
+  /** The day that the bank moved the money. */
+  date: Day;
+  /** The date on the payment order, where that is another day. */
+  orderDate?: Day;
+  amountKopecks: Kopecks;
+  payer: Party;
+  payee: Party;
+  purpose: string;
+}
+
+export interface Statement {
+  from: Day;
+  to: Day;
+  opening: Kopecks;
+  closing: Kopecks;
+  payments: StatementPayment[];
+  /** The payers' banks by BIK, for sending money back. */
+  banks: Map<string, Pick<BankDetails, 'bankName' | 'corrAccount'>>;
+  warnings: StatementWarning[];
+}
+
+const LONGEST_NAME = 300;
+const LONGEST_PURPOSE = 420;
+const PURPOSE_LINES = [1, 2, 3, 4, 5, 6];
+const LEADING_INN = /^(?:ИНН ?)?\d{10,12}[ ,]+/;
+
+const accountIn = (section: Section, key = 'РасчСчет'): string => section.text(key).replace(/[ .]/g, '');
+
+const partyIn = (document: Section, side: 'Плательщик' | 'Получатель'): Party => ({
+  name: document.text(`${side}1`, LONGEST_NAME) || document.text(side, LONGEST_NAME).replace(LEADING_INN, ''),
+  inn: document.text(`${side}ИНН`),
+  account: accountIn(document, `${side}Счет`) || accountIn(document, `${side}РасчСчет`),
+  bik: document.text(`${side}БИК`),
+});
+
+const purposeIn = (document: Section): string =>
+  document.text('НазначениеПлатежа', LONGEST_PURPOSE) ||
+  bankText(
+    PURPOSE_LINES.map((line) => document.text(`НазначениеПлатежа${line}`, LONGEST_PURPOSE)).join(' '),
+    LONGEST_PURPOSE,
+  );
+
+/** Banks differ in which dates they fill, so the direction comes from the accounts. */
+function paymentsIn(document: Section, ownAccount: string, accounts: Set<string>): StatementPayment[] {
+  const payer = partyIn(document, 'Плательщик');
+  const payee = partyIn(document, 'Получатель');
+  if (!accounts.has(payer.account) && !accounts.has(payee.account))
+    refuse({ reason: 'statement-foreign-payment', line: document.line });
+
+  const amountKopecks = document.read('Сумма', rublesOrZeroInput);
+  const as = (direction: 'in' | 'out', own: Party, dateKey: string): StatementPayment[] => {
+    if (own.account !== ownAccount || amountKopecks === 0) return [];
+    const date = document.readIfGiven(dateKey, dateInput) ?? document.read('Дата', dateInput);
+    const orderDate = document.readIfGiven('Дата', dateInput) ?? date;
+    const payment = {
+      direction,
+      number: document.text('Номер'),
+      date,
+      amountKopecks,
+      payer,
+      payee,
+      purpose: purposeIn(document),
+    };
+    return [orderDate === date ? payment : { ...payment, orderDate }];
+  };
+  return [...as('in', payee, 'ДатаПоступило'), ...as('out', payer, 'ДатаСписано')];
+}
+
+/** An account's periods, oldest first. Some banks give one for each day, and some repeat them. */
+function periodsOf(periods: Section[], account: string): Section[] {
+  const own = periods.filter((period) => accountIn(period) === account);
+  const byStart = new Map(own.map((period) => [period.read('ДатаНачала', dateInput), period]));
+  return [...byStart].sort(([a], [b]) => a.localeCompare(b)).map(([, period]) => period);
+}
+
+/** Reads a bank's 1CClientBankExchange statement of one account, or refuses it with the cause. */
+export function readStatement(bytes: Uint8Array, ownAccount: string): Statement {
+  const { documents, stopsAt, ...file } = readExchangeFile(bytes);
+  const refuseIfCutOff = (): void => void (stopsAt && refuse({ reason: 'statement-cut-off', line: stopsAt }));
+  const accounts = new Set(file.periods.map((period) => accountIn(period)));
+  const periods = periodsOf(file.periods, ownAccount);
+  const [first, last, [account]] = [periods[0], periods.at(-1), accounts];
+  if (!first || !last)
+    refuse(account ? { reason: 'statement-of-another-account', account } : { reason: 'not-a-statement' });
+
+  const payments = documents.flatMap((document) => paymentsIn(document, ownAccount, accounts));
+  const moved = (way: 'in' | 'out'): Kopecks =>
+    sum(payments.map(({ direction, amountKopecks }) => (direction === way ? amountKopecks : 0)));
+  const opening = first.read('НачальныйОстаток', signedRublesInput);
+  const closing = opening + moved('in') - moved('out');
+
+  /** False if the bank left the figure out, as it may for a day that is not over. */
+  function confirms(field: string, stating: Section[], counted: Kopecks): boolean {
+    if (stating.some((period) => !period.text(field))) return false;
+    const stated = sum(stating.map((period) => period.read(field, signedRublesInput)));
+    if (stated === counted) return true;
+    refuseIfCutOff();
+    refuse({ reason: 'statement-totals-disagree', field, stated, counted });
+  }
+  const received = confirms('ВсегоПоступило', periods, moved('in'));
+  const paid = confirms('ВсегоСписано', periods, moved('out'));
+  if (!confirms('КонечныйОстаток', [last], closing) && !(received && paid)) refuseIfCutOff();
+
+  const banks: Statement['banks'] = new Map();
+  for (const document of documents) {
+    const bik = document.text('ПлательщикБИК');
+    if (bik && !banks.get(bik)?.corrAccount)
+      banks.set(bik, {
+        bankName: document.text('ПлательщикБанк1', 160),
+        corrAccount: accountIn(document, 'ПлательщикКорсчет'),
+      });
+  }
+  return {
+    from: first.read('ДатаНачала', dateInput),
+    to: last.readIfGiven('ДатаКонца', dateInput) ?? last.read('ДатаНачала', dateInput),
+    opening,
+    closing,
+    payments,
+    banks,
+    warnings: stopsAt ? ['no-end-marker'] : [],
+  };
+}
