@@ -243,6 +243,7 @@ describe('default', () => {
     await pay(rubles(3));
     expect(await availableTo(platform, investor)).toBe(0);
     await end();
+    await platform.backend.finishJobs();
     expect(await availableTo(platform, investor)).toBe(60);
     expect(await refusalOf(end())).toEqual({ reason: 'loan-not-in-collection' });
   });

@@ -1,4 +1,4 @@
-import type { MacroRating, MarketOffer, TermBand } from '@lepta/domain';
+import { MAX_POSITIONS_LISTED, type MacroRating, type MarketOffer, type TermBand } from '@lepta/domain';
 import type { Filter, ListSpec } from '../specs';
 
 export interface OfferSearch {
@@ -26,4 +26,16 @@ export const offersOf = (sellerId: string, status: MarketOffer['status']): ListS
     ['status', '==', status],
   ],
   orderBy: [['createdAt', 'desc']],
+});
+
+/** A page is as many as one code can list, so that they can all be chosen at once. */
+export const unlistedPositionsOf = (investorId: string): ListSpec<'positions'> => ({
+  collection: 'positions',
+  where: [
+    ['investorId', '==', investorId],
+    ['group', '==', 'active'],
+    ['offer', '==', null],
+  ],
+  orderBy: [['createdAt', 'desc']],
+  limit: MAX_POSITIONS_LISTED,
 });

@@ -81,5 +81,3 @@ export function duesOf(loan: IssuedLoan, today: Day): Dues {
     next: unpaid.find(({ dueDate, toPay }) => dueDate >= today && toPay > 0) ?? null,
   };
 }
-
-export { payoffQuote } from './events';

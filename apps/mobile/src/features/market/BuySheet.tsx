@@ -1,0 +1,102 @@
+import {
+  installmentsOf,
+  isInstallmentDue,
+  quotePurchase,
+  sum,
+  totalOf,
+  type Day,
+  type MarketOffer,
+  type PurchaseQuote,
+} from '@lepta/domain';
+import { Banner, Button, Fact, Ruled, Sheet, Text, useFailureText, useFormat, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { MoneyButton, MoneySheet } from '../../components';
+import { useMoneyAction } from '../../hooks';
+import { marketStrings } from './strings';
+
+function PurchaseFacts({ quote }: { quote: PurchaseQuote }): ReactNode {
+  const t = useStrings(marketStrings);
+  const { money, rate } = useFormat();
+  const premium = quote.price - quote.principal;
+  return (
+    <>
+      <Ruled>
+        <Fact label={t('priceAt', { share: quote.pricePercent })} value={money(quote.price)} />
+        <Fact label={t('interest')} value={money(quote.interest)} />
+        <Fact label={t('total')} value={money(quote.total)} strong testID="purchase-total" />
+        <Fact
+          label={t('yieldToMaturity')}
+          value={rate(quote.yieldToMaturity)}
+          color={quote.yieldToMaturity < 0 ? 'error' : 'primary'}
+        />
+      </Ruled>
+      {premium > 0 && <Banner tone="warning" message={t('earlyLoss', { amount: premium })} />}
+    </>
+  );
+}
+
+function PaymentsToCome({ offer }: { offer: MarketOffer }): ReactNode {
+  const t = useStrings(marketStrings);
+  const { money } = useFormat();
+  const payments = installmentsOf(offer);
+  const [next] = payments;
+  return (
+    <Ruled>
+      {next && <Fact label={t('nextPayment', { date: next.dueDate })} value={money(totalOf(next))} />}
+      <Fact label={t('allPayments')} value={money(sum(payments.map(totalOf)))} />
+    </Ruled>
+  );
+}
+
+interface BuySheetProps {
+  offer: MarketOffer;
+  today: Day;
+  onClose: () => void;
+}
+
+/** An offer in full, which gives way to its confirmation. */
+export function BuySheet({ offer, today, onClose }: BuySheetProps): ReactNode {
+  const t = useStrings(marketStrings);
+  const failureText = useFailureText();
+  const navigation = useNavigation();
+  const action = useMoneyAction('buyOffer');
+  const { id: offerId, loanId, companyName } = offer;
+  const quote = quotePurchase(offer, offer.pricePercent, today);
+  const paused = isInstallmentDue(offer, today);
+  const buy = (
+    <MoneyButton
+      action={action}
+      title={t('buyFor', { amount: quote.total })}
+      disabled={paused}
+      onPress={() => action.start({ offerId })}
+    />
+  );
+  return (
+    <>
+      <Sheet visible={!action.attempt} title={companyName} onClose={onClose} footer={buy}>
+        {paused && <Banner message={failureText({ reason: 'installment-unpaid', companyName })} />}
+        <PurchaseFacts quote={quote} />
+        <PaymentsToCome offer={offer} />
+        <Text variant="caption" color="faint">
+          {t('yieldNote')}
+        </Text>
+        <Button
+          variant="outline"
+          title={t('aboutLoan')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('LoanDetail', { loanId });
+          }}
+        />
+      </Sheet>
+      <MoneySheet
+        action={{ ...action, close: onClose }}
+        title={t('confirm')}
+        quote={(confirmed) => <PurchaseFacts quote={confirmed} />}
+        done={({ total }) => ({ title: t('bought'), hint: t('boughtHint', { amount: total }) })}
+        onDone={(bought) => navigation.navigate('PositionDetail', bought)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import {
+  isInstallmentDue,
+  listingRefusal,
+  MAX_POSITIONS_LISTED,
+  monthsLeft,
+  sum,
+  type Day,
+  type Position,
+} from '@lepta/domain';
+import { Button, Checkbox, commonStrings, Fact, usePrivateFormat, useStrings } from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
+import { ListScreen } from '../../components';
+import { PriceForm } from './PriceForm';
+import { sellStrings } from './sellStrings';
+import { marketStrings } from './strings';
+import { useSelection } from './useSelection';
+
+/** Chooses the positions to sell, and then hands them to the price form. */
+export function PositionPicker({ today }: { today: Day }): ReactNode {
+  const t = useStrings(sellStrings);
+  const market = useStrings(marketStrings);
+  const common = useStrings(commonStrings);
+  const { money, percent } = usePrivateFormat();
+  const { list, chosen, full, toggle, toggleAll } = useSelection(today);
+  // Kept apart from the list, which they leave the moment they are on sale.
+  const [pricing, setPricing] = useState<Position[] | null>(null);
+  if (pricing) return <PriceForm positions={pricing} today={today} onBack={() => setPricing(null)} />;
+
+  function renderPosition(position: Position): ReactNode {
+    const { id, companyName, principalOutstanding, rating, rate } = position;
+    const facts = [
+      money(principalOutstanding),
+      rating,
+      percent(rate),
+      common('months', { count: monthsLeft(position) }),
+    ];
+    const on = chosen.includes(position);
+    return (
+      <Checkbox
+        label={companyName}
+        hint={isInstallmentDue(position, today) ? market('paused') : facts.join(' · ')}
+        value={on}
+        disabled={!on && (full || listingRefusal(position, today) !== null)}
+        onChange={(value) => toggle(id, value)}
+      />
+    );
+  }
+
+  const any = !!list.data?.length;
+  return (
+    <ListScreen
+      ruled
+      title={t('title')}
+      subtitle={t('pick', { most: MAX_POSITIONS_LISTED })}
+      list={list}
+      renderItem={renderPosition}
+      header={
+        any && (
+          <Button
+            variant="tinted"
+            title={t(full && chosen.length > 0 ? 'clear' : 'selectAll')}
+            onPress={toggleAll}
+          />
+        )
+      }
+      empty={{ state: 'empty', icon: 'tag-outline', title: t('nothing'), hint: t('nothingHint') }}
+      footer={
+        any && (
+          <>
+            <Fact
+              label={t('positions', { count: chosen.length })}
+              value={money(sum(chosen.map((each) => each.principalOutstanding)))}
+            />
+            <Button title={t('next')} disabled={chosen.length === 0} onPress={() => setPricing(chosen)} />
+          </>
+        )
+      }
+    />
+  );
+}

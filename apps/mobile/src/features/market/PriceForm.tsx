@@ -1,0 +1,119 @@
+import {
+  listingRefusal,
+  OFFER_PRICE,
+  percentInput,
+  quotePurchase,
+  quoteSale,
+  sum,
+  tariffOf,
+  type Day,
+  type Position,
+} from '@lepta/domain';
+import {
+  Card,
+  ChoiceChips,
+  FailureBanner,
+  FormPercent,
+  Text,
+  useFormat,
+  useStrings,
+  useZodForm,
+} from '@lepta/ui';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { MoneyButton, MoneySheet, Screen } from '../../components';
+import { useMoneyAction, useOperator } from '../../hooks';
+import { SaleFacts } from './SaleFacts';
+import { sellStrings } from './sellStrings';
+import { marketStrings } from './strings';
+
+const priceInput = percentInput(OFFER_PRICE.min, OFFER_PRICE.max);
+const priceForm = z.object({ pricePercent: priceInput });
+const USUAL_PRICES = ['95', '98', '100'].map((value) => ({ value, label: `${value}%` }));
+
+interface Selling {
+  positions: Position[];
+  today: Day;
+}
+
+function SalePreview({ positions, today, typed }: Selling & { typed: string }): ReactNode {
+  const t = useStrings(sellStrings);
+  const feePercent = tariffOf(useOperator().data ?? null).sellerFeePercent;
+  // A hundred yields take long enough to be felt between two keys.
+  const pricePercent = useDeferredValue(priceInput.safeParse(typed).data);
+  const preview = useMemo(
+    () =>
+      pricePercent === undefined
+        ? null
+        : {
+            quote: quoteSale(positions, { pricePercent, feePercent }, today),
+            buyersYields: positions.map(
+              (position) => quotePurchase(position, pricePercent, today).yieldToMaturity,
+            ),
+          },
+    [positions, pricePercent, feePercent, today],
+  );
+  return (
+    preview && (
+      <Card title={t('preview')} gap={4}>
+        <SaleFacts {...preview} />
+      </Card>
+    )
+  );
+}
+
+export function PriceForm({ positions, today, onBack }: Selling & { onBack?: () => void }): ReactNode {
+  const t = useStrings(sellStrings);
+  const market = useStrings(marketStrings);
+  const { money } = useFormat();
+  const navigation = useNavigation();
+  const action = useMoneyAction('listOffer');
+  const { control, handleSubmit, setValue } = useZodForm(priceForm, { pricePercent: '100' });
+  const typed = useWatch({ control, name: 'pricePercent' });
+  const submit = handleSubmit(({ pricePercent }) =>
+    action.start({ positionIds: positions.map(({ id }) => id), pricePercent }),
+  );
+  const refusal = action.attempt ? null : positions.map((each) => listingRefusal(each, today)).find(Boolean);
+  const only = positions.length === 1 ? positions[0] : undefined;
+
+  return (
+    <Screen
+      title={t('title')}
+      onBack={onBack}
+      footer={<MoneyButton action={action} title={t('list')} disabled={!!refusal} onPress={submit} />}
+    >
+      <FailureBanner error={refusal} />
+      <Card
+        title={only?.companyName ?? t('positions', { count: positions.length })}
+        subtitle={`${market('principal')}: ${money(sum(positions.map((each) => each.principalOutstanding)))}`}
+      >
+        <FormPercent
+          control={control}
+          name="pricePercent"
+          label={t('price')}
+          hint={t('priceHint', OFFER_PRICE)}
+          selectTextOnFocus
+        />
+        <ChoiceChips
+          label={t('usualPrices')}
+          options={USUAL_PRICES}
+          value={typed}
+          onChange={(price) => setValue('pricePercent', price, { shouldValidate: true })}
+        />
+      </Card>
+      {!refusal && <SalePreview positions={positions} today={today} typed={typed} />}
+      <Text variant="caption" color="faint">
+        {t('note')}
+      </Text>
+      <MoneySheet
+        action={action}
+        title={t('confirm')}
+        quote={(quote) => <SaleFacts quote={quote} />}
+        done={() => ({ title: t('listed'), hint: t('listedHint') })}
+        onDone={() => navigation.dispatch(StackActions.popTo('MyOffers'))}
+      />
+    </Screen>
+  );
+}
