@@ -55,7 +55,9 @@ await runScript(async () => {
     host,
   );
   if (reset || !(await isSeeded(database)))
-    await withoutTriggers(ports, () => seedDemo(database, Date.now()));
+    await withoutTriggers(ports, () =>
+      seedDemo(database, Date.now(), (step) => console.log(`Seeding the demo: ${step}`)),
+    );
 
   const platform = await livePlatform(database.connection);
   await platform.sweep();

@@ -1,4 +1,4 @@
-import { DAY, identifierInput, isRaising, Refused } from '@lepta/domain';
+import { DAY, documentId, identifierInput, isRaising, Refused } from '@lepta/domain';
 import type { Connection } from '@lepta/functions';
 import { build } from 'esbuild';
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
@@ -7,9 +7,11 @@ import { fromRoot } from '../../scripts/paths';
 import { DevClock } from '../stack/clock';
 import { Inbox } from '../stack/inbox';
 import { livePlatform } from '../stack/livePlatform';
+import { fillWithCrowd } from './fill';
 import type { ConsoleState } from './state';
 
 const clockMove = z.object({ days: z.number().min(0).max(3660) });
+const aboutLoan = z.object({ loanId: documentId });
 
 const pageScript: RequestHandler = async (_request, response) => {
   const entryPoints = [fromRoot('dev/console/page/index.tsx')];
@@ -48,6 +50,11 @@ export function devConsole(connection: Connection, isReady: () => boolean = () =
       const platform = await livePlatform(connection);
       await platform.sweep();
       response.json({ now: platform.now, today: platform.today });
+    })
+    .post('/api/fill', whenReady, async (request, response) => {
+      const { loanId } = aboutLoan.parse(request.body);
+      await fillWithCrowd(await livePlatform(connection), loanId);
+      response.json({ loanId });
     })
     .get('/api/inbox', async (request, response) => {
       response.json(await inbox.read(identifierInput.optional().parse(request.query.to)));

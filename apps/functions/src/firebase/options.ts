@@ -36,8 +36,7 @@ const CALLABLE: CallableSizing = {
 const EXCEPTIONS: Partial<Record<string, Partial<CallableSizing>>> = {
   // Orders that meet in one instance share a commit, so few busy instances beat many idle ones.
   invest: { memory: '1GiB', concurrency: 500, maxInstances: 3 },
-  // A request to a function holds 32 MB at most.
-  uploadStatement: { memory: '2GiB', timeoutSeconds: 300, concurrency: 2, maxBodyBytes: 30 * MIB },
+  uploadStatement: { memory: '2GiB', timeoutSeconds: 540, concurrency: 2, maxBodyBytes: 10 * MIB },
 };
 
 export const sizingOf = (name: CommandName): CallableSizing => ({ ...CALLABLE, ...EXCEPTIONS[name] });

@@ -1,0 +1,91 @@
+import assert from 'node:assert';
+import { rubles } from '@lepta/domain';
+import { emailOf } from '../demoLogins';
+import { bankDetails } from '../driver/fictional';
+import { acceptTerms, applyForLoan, offerTerms } from '../driver/loans';
+import { saveAccount } from '../driver/money';
+import { addApplicant, addInvestor, register } from '../driver/people';
+import { APPLYING, type Business } from './businesses';
+import { addBusiness, fullNameOf, type Cast } from './cast';
+
+async function identityChecks({ platform, compliance, crowd }: Cast): Promise<void> {
+  await platform.signIn(emailOf('newcomer'));
+  await register(platform, 'investor', emailOf('fresh'));
+  await register(platform, 'borrower', emailOf('founder'));
+  await addInvestor(platform, compliance, { identifier: emailOf('empty'), fullName: fullNameOf(101) });
+  await addApplicant(platform, 'investor', { identifier: emailOf('pending'), fullName: fullNameOf(102) });
+  await addApplicant(platform, 'investor', {
+    fullName: fullNameOf(103),
+    company: { name: 'ООО «Семейный капитал»' },
+  });
+  await addApplicant(platform, 'borrower', {
+    fullName: fullNameOf(104),
+    company: { name: 'ООО «Первый снег»' },
+    amount: rubles(1_200_000),
+  });
+
+  const { id } = await addApplicant(platform, 'investor', {
+    identifier: emailOf('rejected'),
+    fullName: fullNameOf(105),
+  });
+  await platform.call(compliance, 'rejectKyc', {
+    userId: id,
+    cause: 'ИНН не совпадает с паспортными данными. Проверьте оба номера.',
+  });
+  for (const member of crowd.slice(0, 2))
+    await platform.call(member, 'applyForQualification', {
+      ground: 'assets',
+      details: 'Вклады и облигации; выписки отправлены в поддержку',
+    });
+}
+
+async function applications(cast: Cast): Promise<void> {
+  const { platform, credit } = cast;
+  for (const [stage, business] of Object.entries<Business>(APPLYING)) {
+    const borrower = await addBusiness(cast, business);
+    if (stage === 'draft') continue;
+    const loanId = await applyForLoan(platform, borrower, business.loan);
+    if (stage === 'rejected')
+      await platform.call(credit, 'rejectApplication', {
+        loanId,
+        cause: 'Выручка не покрывает платежи по займу.',
+      });
+    if (stage === 'offered' || stage === 'accepted')
+      await offerTerms(platform, credit, loanId, business.loan);
+    if (stage === 'accepted') await acceptTerms(platform, borrower, loanId);
+  }
+}
+
+async function collections({ platform, credit }: Cast): Promise<void> {
+  const { store, today } = platform;
+  const notes = {
+    overdue:
+      'Связались с директором: задержал оплату крупный заказчик. Долг обещают погасить в течение месяца.',
+    default: 'Иск к заёмщику и поручителю принят арбитражным судом. Ждём заседания.',
+  };
+  for (const [status, text] of Object.entries(notes))
+    for (const { id } of await store.list(store.collection('loans').where('status', '==', status)))
+      await platform.call(credit, 'addCollectionNote', { loanId: id, date: today, text });
+}
+
+async function treasury({ platform, treasurer, crowd }: Cast): Promise<void> {
+  for (const [index, member] of crowd.slice(2, 6).entries()) {
+    await saveAccount(platform, member);
+    await platform.confirm(member, 'withdraw', { amount: rubles(12_000 + index * 7_350) });
+  }
+  const [wealthy] = crowd;
+  assert(wealthy);
+  await platform.call(treasurer, 'recordPayment', {
+    to: 'investor',
+    targetId: wealthy.id,
+    amount: rubles(1_500_000),
+    date: platform.today,
+    number: '418',
+    payerAccount: bankDetails().account,
+  });
+}
+
+/** Leaves something waiting at each desk of the back-office. */
+export async function fillDesks(cast: Cast): Promise<void> {
+  for (const desk of [identityChecks, applications, collections, treasury]) await desk(cast);
+}
