@@ -58,7 +58,7 @@ const SCALES: Record<Language, string[]> = {
 
 function formatFor(language: Language): Format {
   const number = (value: number, decimals = 0): string => {
-    const size = Number(Math.abs(value).toFixed(decimals));
+    const size = Math.round(Math.abs(value) * 10 ** decimals) / 10 ** decimals;
     const [, fraction] = String(size).split('.');
     const sign = value < 0 && size > 0 ? '−' : '';
     return sign + groupDigits(Math.floor(size)) + (fraction ? DECIMAL_MARK[language] + fraction : '');

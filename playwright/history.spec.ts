@@ -1,0 +1,61 @@
+import { readFile } from 'node:fs/promises';
+import { rubles, sum } from '@lepta/domain';
+import Papa from 'papaparse';
+import { deposit } from '../dev/driver/money';
+import { addBorrower, addInvestor, addStaff } from '../dev/driver/people';
+import { payDue } from '../dev/driver/servicing';
+import { arrangeIssuedLoan, availableTo, passTo } from '../test/support/servicing';
+import { expect, test } from './support/test';
+
+test("History pages, filters, folds a day's repayments, and exports rows that sum to the wallet", async ({
+  platform,
+  phone,
+}) => {
+  const staff = await addStaff(platform);
+  const investor = await addInvestor(platform, staff);
+  const borrower = await addBorrower(platform, staff, { company: { name: '=Луч; "Юг"' } });
+  const lend = (amount: number) =>
+    arrangeIssuedLoan(platform, staff, [[investor, rubles(amount)]], { borrower });
+  const loans = [await lend(10_000), await lend(20_000)];
+  await passTo(platform, '2027-04-01');
+  for (const { id } of loans) await payDue(platform, staff, id);
+  await passTo(platform, '2027-05-01');
+  for (let each = 1; each <= 30; each++) await deposit(platform, staff, investor, rubles(each));
+
+  const page = await phone(investor, { path: '/history' });
+  const rows = page.getByTestId('history-row');
+  await expect(rows.first()).toContainText('Deposit');
+
+  const downloading = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export as CSV' }).click();
+  const file = await readFile(await (await downloading).path(), 'utf8');
+  const { data } = Papa.parse<Record<string, string>>(file, { header: true });
+  const amounts = data.map((row) => Number(row['Amount, ₽']?.replace(',', '')));
+  expect(sum(amounts)).toBe(await availableTo(platform, investor));
+  expect(data).toContainEqual(
+    expect.objectContaining({ Transaction: 'Interest', Borrower: `'=Луч; "Юг"`, 'Amount, ₽': '203,84' }),
+  );
+
+  // The two annuities are 945.60 ₽ and 1,891.19 ₽, and they lie beyond the first page.
+  const folded = rows.filter({ hasText: 'Repayments' });
+  await expect(async () => {
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 800);
+    await expect(folded).toContainText('+2 836.79 ₽', { timeout: 300 });
+  }).toPass();
+  await folded.click();
+  await expect(page.getByRole('dialog').getByRole('button', { name: /Луч/ })).toHaveCount(4);
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('radio', { name: 'Investments' }).click();
+  await expect(rows).toHaveText([/Investment/, /Investment/]);
+  await page.getByRole('button', { name: 'All time' }).click();
+  await page.getByLabel('First day').fill('2.4.2027');
+  await page.getByLabel('Last day').fill('01042027');
+  await page.getByRole('button', { name: 'Use these dates' }).click();
+  await expect(page.getByText('The last day cannot come before the first')).toBeVisible();
+  await page.getByRole('button', { name: 'Last month' }).click();
+  await expect(page.getByText('No such transactions')).toBeVisible();
+  await page.getByRole('radio', { name: 'Repayments' }).click();
+  await expect(rows).toHaveText([/Repayments/]);
+});
