@@ -25,6 +25,7 @@ export { setLanguage, useFormat, useLanguage } from './i18n/i18n';
 export * from './i18n/problems';
 export * from './i18n/refusals';
 export * from './i18n/strings';
+export * from './identity';
 export * from './overlays/ConfirmDialog';
 export * from './overlays/Glossary';
 export * from './overlays/Sheet';

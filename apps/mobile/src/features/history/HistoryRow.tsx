@@ -1,5 +1,5 @@
 import { signedAmount, type HistoryEntry, type RepaymentDay, type WalletRowType } from '@lepta/domain';
-import { Amount, Badge, ListRow, useFormat, useStrings, type IconName } from '@lepta/ui';
+import { Amount, Badge, ListRow, commonStrings, useFormat, useStrings, type IconName } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { historyStrings } from './strings';
@@ -23,18 +23,25 @@ interface HistoryRowProps {
 
 export function HistoryRow({ entry, onUnfold }: HistoryRowProps): ReactNode {
   const t = useStrings(historyStrings);
+  const common = useStrings(commonStrings);
   const { time } = useFormat();
   const { navigate } = useNavigation();
   const amount = entry.type === 'repayments' ? entry.amount : signedAmount(entry);
   const row = {
     testID: 'history-row',
-    title: t(`type.${entry.type as WalletRowType | 'repayments'}`),
     icon: ICONS[entry.type],
     tone: amount > 0 ? 'success' : 'neutral',
     value: <Amount signed value={amount} />,
   } as const;
   if (entry.type === 'repayments')
-    return <ListRow {...row} caption={t('repaymentsHint')} onPress={() => onUnfold(entry)} />;
+    return (
+      <ListRow
+        {...row}
+        title={t('kind.repayments')}
+        caption={t('repaymentsHint')}
+        onPress={() => onUnfold(entry)}
+      />
+    );
 
   const { positionId, loanId, status } = entry;
   const open = (id: string): void =>
@@ -42,6 +49,7 @@ export function HistoryRow({ entry, onUnfold }: HistoryRowProps): ReactNode {
   return (
     <ListRow
       {...row}
+      title={common(`rowType.${entry.type as WalletRowType}`)}
       caption={entry.companyName ?? time(entry.createdAt)}
       valueCaption={
         status !== 'done' && (

@@ -37,7 +37,7 @@ export function RepaymentDaySheet({
   return (
     <Sheet
       visible
-      title={t('type.repayments')}
+      title={t('kind.repayments')}
       subtitle={longDay(day)}
       onClose={onClose}
       footer={
@@ -50,7 +50,7 @@ export function RepaymentDaySheet({
             {rows.map(({ id, type, companyName, positionId, ...row }) => (
               <ListRow
                 key={id}
-                title={t(type === 'interest' ? 'type.interest' : 'type.principal')}
+                title={common(type === 'interest' ? 'rowType.interest' : 'rowType.principal')}
                 caption={companyName}
                 value={<Amount value={row.amount} />}
                 onPress={positionId ? () => open(positionId) : undefined}

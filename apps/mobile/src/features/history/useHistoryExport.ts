@@ -10,7 +10,7 @@ import {
   type Transaction,
   type WalletRowType,
 } from '@lepta/domain';
-import { useFormat, useStrings } from '@lepta/ui';
+import { commonStrings, useFormat, useStrings } from '@lepta/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMe, useServices } from '../../hooks';
 import { historyStrings } from './strings';
@@ -20,6 +20,7 @@ const COLUMNS = ['date', 'time', 'type', 'borrower', 'amount', 'status'] as cons
 /** Shares every row that a filter matches, with repayments one by one. */
 export function useHistoryExport(): UseMutationResult<'shared' | 'too-many', Error, HistoryFilter> {
   const t = useStrings(historyStrings);
+  const common = useStrings(commonStrings);
   const format = useFormat();
   const { id } = useMe();
   const { firestore } = useClient();
@@ -28,7 +29,7 @@ export function useHistoryExport(): UseMutationResult<'shared' | 'too-many', Err
   const cellsOf = (row: Transaction): (string | null)[] => [
     format.numericDay(row.day),
     format.time(row.createdAt),
-    t(`type.${row.type as WalletRowType}`),
+    common(`rowType.${row.type as WalletRowType}`),
     row.companyName,
     csvRubles(signedAmount(row)),
     t(`status.${row.status}`),
