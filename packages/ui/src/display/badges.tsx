@@ -6,7 +6,7 @@ import { useStrings } from '../i18n/strings';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Row } from '../primitives/layout';
 import { Text } from '../primitives/Text';
-import { radius, tones, type Tone } from '../theme/tokens';
+import { radius, tones, type ColorName, type Tone } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
 export function Badge({
@@ -32,6 +32,13 @@ export function Badge({
     </Row>
   );
 }
+
+export const MACRO_COLORS: Record<MacroRating, ColorName> = {
+  A: 'series1',
+  B: 'series2',
+  C: 'series3',
+  D: 'series4',
+};
 
 export const MACRO_TONES: Record<MacroRating, Tone> = { A: 'success', B: 'info', C: 'warning', D: 'error' };
 

@@ -28,7 +28,8 @@ export function NextStepCard(portfolio: Portfolio): ReactNode {
   const t = useStrings(homeStrings);
   const { navigate } = useNavigation();
   const openTab = useOpenTab();
-  const step = nextStep(useMe().kycStatus, portfolio);
+  const { kycStatus, kycRejectReason } = useMe();
+  const step = nextStep(kycStatus, portfolio);
   if (!step) return null;
   const { number, icon, leadsTo } = STEPS[step];
   const progress = t('progress', { step: number, steps: STEPS.invest.number });
@@ -40,7 +41,7 @@ export function NextStepCard(portfolio: Portfolio): ReactNode {
       action={<IconDisc name={icon} tone={step === 'rejected' ? 'error' : 'primary'} />}
     >
       <ProgressBar label={progress} value={number} max={STEPS.invest.number + 1} />
-      <Text color="secondary">{t(`step.${step}.hint`)}</Text>
+      <Text color="secondary">{t(`step.${step}.hint`, { reason: kycRejectReason ?? '' })}</Text>
       <Button
         title={t(`step.${step}.action`)}
         onPress={() => (leadsTo === 'Loans' ? openTab(leadsTo) : navigate(leadsTo))}

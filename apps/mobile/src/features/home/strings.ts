@@ -22,7 +22,7 @@ export const homeStrings = defineStrings('home', {
       },
       rejected: {
         title: 'Проверка не пройдена',
-        hint: 'Посмотрите причину, исправьте данные и отправьте их ещё раз.',
+        hint: 'Причина: {{reason}}',
         action: 'Исправить данные',
       },
       deposit: {
@@ -65,7 +65,7 @@ export const homeStrings = defineStrings('home', {
       },
       rejected: {
         title: 'Your identity check was rejected',
-        hint: 'See the reason, correct your details and send them again.',
+        hint: 'Reason: {{reason}}',
         action: 'Correct my details',
       },
       deposit: {

@@ -1,10 +1,8 @@
-import { macroShares, type MacroRating } from '@lepta/domain';
-import { Card, DonutChart, FitText, usePrivateFormat, useStrings, type ColorName } from '@lepta/ui';
+import { macroShares } from '@lepta/domain';
+import { Card, DonutChart, FitText, MACRO_COLORS, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { portfolioStrings } from './strings';
 import type { Portfolio } from './usePortfolio';
-
-const COLORS: Record<MacroRating, ColorName> = { A: 'series1', B: 'series2', C: 'series3', D: 'series4' };
 
 export function SharesCard({ wallet, value }: Portfolio): ReactNode {
   const t = useStrings(portfolioStrings);
@@ -14,7 +12,7 @@ export function SharesCard({ wallet, value }: Portfolio): ReactNode {
     label: macroRating,
     value: principal,
     caption: money(principal),
-    color: COLORS[macroRating],
+    color: MACRO_COLORS[macroRating],
   }));
   return (
     <Card testID="macro-shares" title={t('shares.title')} subtitle={t('shares.subtitle')}>
