@@ -34,14 +34,13 @@ async function takeBack(work: Work, { kind, id }: PaymentTarget, reversal: Rever
   return amount;
 }
 
-/** A payout that was marked as paid and never was. An issued loan cannot be taken back. */
+/** A payout that was marked as paid and never was. */
 async function reverseSettlement(
   work: Work,
   { id, amount, rowId }: BankPayment,
   note: string,
 ): Promise<void> {
   const payout = await work.need('payouts', id);
-  if (payout.kind === 'loan') refuse({ reason: 'payment-not-reversible' });
   post(work, { type: 'correction', amount, from: 'bank', to: 'payouts', linkedId: rowId });
   work.update('bankPayments', id, { status: 'reversed', note });
   await fail(work, payout, note);

@@ -23,10 +23,11 @@ export async function settle(work: Work, payout: Payout, date: Day): Promise<voi
     counterparty: payout.payee,
     purpose: payoutPurpose(payout),
   };
+  const target = kind === 'loan' && loanId ? { kind, id: loanId, name: payout.payee.name } : null;
   recordLine(
     work,
     { ...order, direction: 'out', date, amount },
-    { id, status: 'settled', payoutId: id, rowId },
+    { id, status: 'settled', payoutId: id, rowId, target },
   );
 }
 

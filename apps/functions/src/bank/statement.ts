@@ -13,10 +13,14 @@ import {
 } from '@lepta/domain';
 import { readExchangeFile, type Section } from './exchangeFile';
 
+const DIRECTIONS = ['in', 'out'] as const;
+const DATE_KEYS = { in: 'ДатаПоступило', out: 'ДатаСписано' };
+
+type Direction = (typeof DIRECTIONS)[number];
 type Party = Pick<Payee, 'name' | 'inn' | 'account' | 'bik'>;
 
 export interface StatementPayment {
-  direction: 'in' | 'out';
+  direction: Direction;
   number: string;
   /** The day that the bank moved the money. */
   date: Day;
@@ -60,17 +64,28 @@ const purposeIn = (document: Section): string =>
     LONGEST_PURPOSE,
   );
 
-/** Banks differ in which dates they fill, so the direction comes from the accounts. */
+/** Banks differ in which dates they fill, so a date tells the direction only where the accounts do not. */
+function directionsOf(
+  document: Section,
+  sides: Record<Direction, Party>,
+  ownAccount: string,
+  accounts: Set<string>,
+): Direction[] {
+  if (DIRECTIONS.some((direction) => accounts.has(sides[direction].account)))
+    return DIRECTIONS.filter((direction) => sides[direction].account === ownAccount);
+  const dated = DIRECTIONS.filter((direction) => document.text(DATE_KEYS[direction]));
+  return dated.length === 1 && accounts.size === 1
+    ? dated
+    : refuse({ reason: 'statement-foreign-payment', line: document.line });
+}
+
 function paymentsIn(document: Section, ownAccount: string, accounts: Set<string>): StatementPayment[] {
+  const amountKopecks = document.read('Сумма', rublesOrZeroInput);
+  if (amountKopecks === 0) return [];
   const payer = partyIn(document, 'Плательщик');
   const payee = partyIn(document, 'Получатель');
-  if (!accounts.has(payer.account) && !accounts.has(payee.account))
-    refuse({ reason: 'statement-foreign-payment', line: document.line });
-
-  const amountKopecks = document.read('Сумма', rublesOrZeroInput);
-  const as = (direction: 'in' | 'out', own: Party, dateKey: string): StatementPayment[] => {
-    if (own.account !== ownAccount || amountKopecks === 0) return [];
-    const date = document.readIfGiven(dateKey, dateInput) ?? document.read('Дата', dateInput);
+  return directionsOf(document, { in: payee, out: payer }, ownAccount, accounts).map((direction) => {
+    const date = document.readIfGiven(DATE_KEYS[direction], dateInput) ?? document.read('Дата', dateInput);
     const orderDate = document.readIfGiven('Дата', dateInput) ?? date;
     const payment = {
       direction,
@@ -81,9 +96,8 @@ function paymentsIn(document: Section, ownAccount: string, accounts: Set<string>
       payee,
       purpose: purposeIn(document),
     };
-    return [orderDate === date ? payment : { ...payment, orderDate }];
-  };
-  return [...as('in', payee, 'ДатаПоступило'), ...as('out', payer, 'ДатаСписано')];
+    return orderDate === date ? payment : { ...payment, orderDate };
+  });
 }
 
 /** An account's periods, oldest first. Some banks give one for each day, and some repeat them. */
@@ -104,7 +118,7 @@ export function readStatement(bytes: Uint8Array, ownAccount: string): Statement 
     refuse(account ? { reason: 'statement-of-another-account', account } : { reason: 'not-a-statement' });
 
   const payments = documents.flatMap((document) => paymentsIn(document, ownAccount, accounts));
-  const moved = (way: 'in' | 'out'): Kopecks =>
+  const moved = (way: Direction): Kopecks =>
     sum(payments.map(({ direction, amountKopecks }) => (direction === way ? amountKopecks : 0)));
   const opening = first.read('НачальныйОстаток', signedRublesInput);
   const closing = opening + moved('in') - moved('out');

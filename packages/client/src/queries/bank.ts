@@ -5,8 +5,6 @@ const OLDEST_FIRST = [['createdAt', 'asc']] as const;
 const NEWEST_FIRST = [['createdAt', 'desc']] as const;
 const PENDING = [['status', '==', 'pending']] as const;
 
-export const referenceById = (id: string): DocumentSpec<'references'> => ({ collection: 'references', id });
-
 export const bankPayments = (status: BankPayment['status'] | null): ListSpec<'bankPayments'> => ({
   collection: 'bankPayments',
   where: status ? [['status', '==', status]] : [],

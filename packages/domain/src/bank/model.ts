@@ -107,7 +107,7 @@ export interface BankPayment extends BankLine {
   /** The statement's line that shows it. Null while it stands on a hand entry alone. */
   lineId: string | null;
   status: (typeof PAYMENT_STATUSES)[number];
-  /** Who was credited or, while it is unmatched, whose it seems to be. */
+  /** Who was credited, whose an unmatched payment seems to be, or the loan that a payout issued. */
   target: PaymentTarget | null;
   cause: UnmatchedCause | null;
   /** The reason that staff gave for a reversal, or the bank for a failed return. */

@@ -1,15 +1,16 @@
 import type { Kopecks } from '../money';
-import type { BankPayment, Payee } from './model';
+import type { BankLine, BankPayment, Payee } from './model';
+
+export const signedSum = ({ direction, amount }: BankLine): Kopecks =>
+  direction === 'in' ? amount : -amount;
 
 /** What a payment does to the bank's balance. One that was reversed never reached the bank. */
-export function bankMovement({ direction, amount, status }: BankPayment): Kopecks {
-  if (status === 'reversed') return 0;
-  return direction === 'in' ? amount : -amount;
-}
+export const bankMovement = (payment: BankPayment): Kopecks =>
+  payment.status === 'reversed' ? 0 : signedSum(payment);
 
-/** Any credit can be taken back, and so can a settlement that no statement has shown. */
-export const isReversible = ({ status, lineId }: BankPayment): boolean =>
-  status === 'credited' || (status === 'settled' && lineId === null);
+/** Any credit can be taken back. So can a settlement that no statement has shown, unless it issued a loan. */
+export const isReversible = ({ status, lineId, target }: BankPayment): boolean =>
+  status === 'credited' || (status === 'settled' && !lineId && !target);
 
 export interface WalletOwner {
   name: string;

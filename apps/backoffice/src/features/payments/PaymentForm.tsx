@@ -1,0 +1,88 @@
+import { paymentEntryInput, rublesInput, SOLE_ENTRY_LIMIT, type PaymentEntry } from '@lepta/domain';
+import {
+  Banner,
+  FormMoney,
+  FormText,
+  Grid,
+  useFormat,
+  useStrings,
+  type Bound,
+  type ButtonProps,
+} from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { announce, CommandButton } from '../../components';
+import { useToday } from '../../hooks';
+import { paymentsStrings } from './strings';
+import { TargetField, targetInput, type Target } from './TargetField';
+
+const paymentForm = paymentEntryInput.extend({ amount: rublesInput, target: targetInput });
+const previewed = paymentForm.pick({ amount: true, date: true });
+
+type Preview = (payment: Pick<PaymentEntry, 'amount' | 'date'>) => ReactNode;
+
+function Consequences({
+  control,
+  preview,
+}: Pick<Bound<z.input<typeof paymentForm>>, 'control'> & { preview?: Preview }): ReactNode {
+  const t = useStrings(paymentsStrings);
+  const payment = previewed.safeParse(useWatch({ control })).data;
+  if (!payment) return null;
+  return (
+    <>
+      {preview?.(payment)}
+      {payment.amount > SOLE_ENTRY_LIMIT && (
+        <Banner message={t('entry.needsApproval', { limit: SOLE_ENTRY_LIMIT })} />
+      )}
+    </>
+  );
+}
+
+interface PaymentFormProps extends Partial<Target>, Pick<ButtonProps, 'title' | 'variant' | 'icon'> {
+  subject?: string;
+  /** Shows what a payment of the typed amount and date would do. */
+  preview?: Preview;
+}
+
+/** Enters an incoming payment by hand. Without a `targetId`, it also asks whose the money is. */
+export function PaymentForm({
+  to = 'investor',
+  targetId = '',
+  preview,
+  ...button
+}: PaymentFormProps): ReactNode {
+  const t = useStrings(paymentsStrings);
+  const date = useFormat().numericDay(useToday());
+  return (
+    <CommandButton
+      {...button}
+      command="recordPayment"
+      message={t('entry.message')}
+      confirmTitle={t('entry.confirm')}
+      schema={paymentForm}
+      defaults={{ date, number: '', payerAccount: '', amount: '', target: { to, targetId } }}
+      input={({ target, ...entry }) => ({ ...entry, ...target })}
+      onDone={({ status }) => announce(t(`entry.${status}`))}
+    >
+      {({ control }) => (
+        <>
+          {!targetId && <TargetField control={control} name="target" />}
+          <Grid minWidth={160} gap={16}>
+            <FormText control={control} name="date" label={t('date')} autoComplete="off" />
+            <FormText control={control} name="number" label={t('number')} autoComplete="off" />
+          </Grid>
+          <FormText
+            control={control}
+            name="payerAccount"
+            label={t('payerAccount')}
+            inputMode="numeric"
+            autoComplete="off"
+          />
+          <FormMoney control={control} name="amount" label={t('amount')} />
+          <Consequences control={control} preview={preview} />
+        </>
+      )}
+    </CommandButton>
+  );
+}

@@ -1,0 +1,95 @@
+import { unmatchedPayments } from '@lepta/client';
+import { commands, type BankPayment } from '@lepta/domain';
+import { Banner, Card, Fact, FormText, Row, Ruled, useFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { CommandButton, Queue } from '../../components';
+import { paymentsStrings } from './strings';
+import { TargetField, targetInput } from './TargetField';
+import { TargetLink } from './TargetLink';
+
+const assignForm = z.object({ target: targetInput });
+const returnForm = commands.returnPayment.input.omit({ paymentId: true });
+
+function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
+  const t = useStrings(paymentsStrings);
+  const { money, numericDay } = useFormat();
+  const { id: paymentId, amount, counterparty: payer, target, cause, note } = payment;
+  const subject = `${payer.name} · ${money(amount)}`;
+  const facts = {
+    date: numericDay(payment.date),
+    number: payment.number,
+    payer: payer.name,
+    inn: payer.inn,
+    payerAccount: payer.account,
+    bank: payer.bankName,
+    purpose: payment.purpose,
+  };
+  return (
+    <Card title={money(amount)} gap={16}>
+      {cause && <Banner tone="warning" message={[t(`cause.${cause}`), note].filter(Boolean).join(': ')} />}
+      <Ruled>
+        {(Object.keys(facts) as (keyof typeof facts)[]).map((key) => (
+          <Fact key={key} label={t(key)} value={facts[key] || '—'} />
+        ))}
+        {target && <Fact label={t('unmatched.likely')} value={<TargetLink target={target} />} />}
+      </Ruled>
+      <Row wrap>
+        <CommandButton
+          command="assignPayment"
+          title={t('unmatched.assign')}
+          subject={subject}
+          schema={assignForm}
+          defaults={{ target: { to: target?.kind ?? 'investor', targetId: target?.id ?? '' } }}
+          input={(values) => ({ paymentId, ...values.target })}
+          done={t('entry.credited')}
+        >
+          {({ control }) => <TargetField control={control} name="target" />}
+        </CommandButton>
+        <CommandButton
+          command="returnPayment"
+          title={t('unmatched.return')}
+          variant="outline"
+          subject={subject}
+          message={t('unmatched.returnMessage', { account: payer.account })}
+          schema={returnForm}
+          defaults={{ bankName: payer.bankName, corrAccount: payer.corrAccount }}
+          input={(bank) => ({ paymentId, ...bank })}
+          done={t('unmatched.returned')}
+        >
+          {({ control }) => (
+            <>
+              <FormText control={control} name="bankName" label={t('bank')} />
+              <FormText
+                control={control}
+                name="corrAccount"
+                label={t('unmatched.corrAccount')}
+                inputMode="numeric"
+              />
+            </>
+          )}
+        </CommandButton>
+      </Row>
+    </Card>
+  );
+}
+
+export function UnmatchedQueue(): ReactNode {
+  const t = useStrings(paymentsStrings);
+  const { money, day } = useFormat();
+  return (
+    <Queue
+      label={t('view.unmatched')}
+      list={unmatchedPayments()}
+      row={({ counterparty, cause, amount, date }) => ({
+        title: counterparty.name || counterparty.account,
+        caption: cause && t(`cause.${cause}`),
+        value: money(amount),
+        valueCaption: day(date),
+      })}
+      empty={{ state: 'success', title: t('unmatched.empty'), hint: t('unmatched.emptyHint') }}
+    >
+      {(payment) => <UnmatchedPayment payment={payment} />}
+    </Queue>
+  );
+}

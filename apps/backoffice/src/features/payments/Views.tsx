@@ -1,0 +1,27 @@
+import { ChoiceChips, useStrings, type Option } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { useUrlText } from '../../hooks';
+import { paymentsStrings } from './strings';
+
+interface View extends Option<string> {
+  /** How many items wait there. */
+  count?: number;
+  content: ReactNode;
+}
+
+/** A desk's sections, one at a time: the one in `?view=`, or else the first. */
+export function Views({ views }: { views: readonly [View, ...View[]] }): ReactNode {
+  const t = useStrings(paymentsStrings);
+  const [chosen, choose] = useUrlText('view');
+  const shown = views.find(({ value }) => value === chosen) ?? views[0];
+  const options = views.map(({ value, label, count }) => ({
+    value,
+    label: count ? `${label} · ${count}` : label,
+  }));
+  return (
+    <>
+      <ChoiceChips label={t('views')} options={options} value={shown.value} onChange={choose} />
+      {shown.content}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { isReversible, signedSum, type BankLine, type BankPayment } from '@lepta/domain';
+import { Badge, Stack, Text, useFormat, useStrings, type Tone } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { announce, CauseButton, type Column } from '../../components';
+import { paymentsStrings } from './strings';
+import { TargetLink } from './TargetLink';
+
+const TONES: Record<BankPayment['status'], Tone> = {
+  unmatched: 'warning',
+  credited: 'success',
+  returned: 'neutral',
+  reversed: 'error',
+  settled: 'info',
+  charged: 'neutral',
+};
+
+function ReverseButton({ payment }: { payment: BankPayment }): ReactNode {
+  const t = useStrings(paymentsStrings);
+  const { money } = useFormat();
+  const { id: paymentId, direction, lineId, target, counterparty, amount } = payment;
+  const ofHandEntry = direction === 'in' ? 'ofEntry' : 'ofPayout';
+  return (
+    <CauseButton
+      command="reversePayment"
+      title={t('reversal.title')}
+      variant="ghost"
+      size="sm"
+      subject={`${target?.name || counterparty.name || counterparty.account} · ${money(amount)}`}
+      message={t(`reversal.${lineId ? 'ofStatement' : ofHandEntry}`)}
+      input={({ cause }) => ({ paymentId, cause })}
+      onDone={({ operatorLoss: loss }) =>
+        announce(loss > 0 ? t('reversal.doneWithLoss', { loss }) : t('reversal.done'))
+      }
+    />
+  );
+}
+
+/** What the bank says of a payment. */
+export function useLineColumns(): Column<BankLine>[] {
+  const t = useStrings(paymentsStrings);
+  const { numericDay, signedMoney } = useFormat();
+  return [
+    { title: t('date'), kind: 'code', value: ({ date }) => numericDay(date) },
+    { title: t('shortNumber'), kind: 'code', value: ({ number }) => number || null },
+    { title: t('counterparty'), value: ({ counterparty }) => counterparty.name || counterparty.account },
+    { title: t('purpose'), value: ({ purpose }) => purpose || null },
+    { title: t('amount'), kind: 'money', value: signedSum, cell: (line) => signedMoney(signedSum(line)) },
+  ];
+}
+
+/** The same, and what became of it. */
+export function usePaymentColumns(): Column<BankPayment>[] {
+  const t = useStrings(paymentsStrings);
+  const remarks = ({ lineId, note }: BankPayment): string =>
+    [!lineId && t('byHand'), note].filter(Boolean).join(' · ');
+  return [
+    ...useLineColumns(),
+    {
+      title: t('state'),
+      value: (payment) =>
+        [
+          t(`status.${payment.status}`),
+          payment.status === 'credited' && payment.target?.name,
+          remarks(payment),
+        ]
+          .filter(Boolean)
+          .join(' · '),
+      cell: (payment) => (
+        <Stack gap={2}>
+          <Badge label={t(`status.${payment.status}`)} tone={TONES[payment.status]} />
+          {payment.target && !payment.cause && <TargetLink target={payment.target} />}
+          <Text variant="caption" color="faint">
+            {remarks(payment)}
+          </Text>
+        </Stack>
+      ),
+    },
+    {
+      title: t('reversal.column'),
+      kind: 'code',
+      cell: (payment) => isReversible(payment) && <ReverseButton payment={payment} />,
+    },
+  ];
+}

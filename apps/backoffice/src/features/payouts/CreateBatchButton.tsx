@@ -1,0 +1,46 @@
+import { payoutsForNextBatch, useList } from '@lepta/client';
+import { sum } from '@lepta/domain';
+import { Checkbox, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
+import { CommandButton } from '../../components';
+import { useGo } from '../../hooks';
+import { payoutsStrings } from './strings';
+
+export function CreateBatchButton(): ReactNode {
+  const t = useStrings(payoutsStrings);
+  const { money } = useFormat();
+  const go = useGo();
+  const queued = useList(payoutsForNextBatch()).data ?? [];
+  const [leftOut, setLeftOut] = useState<Record<string, boolean>>({});
+  const chosen = queued.filter(({ id }) => !leftOut[id]);
+  return (
+    <CommandButton
+      command="createBatch"
+      title={t('batch.create')}
+      icon="playlist-check"
+      disabled={queued.length === 0}
+      subject={t('batch.size', { count: chosen.length, total: sum(chosen.map(({ amount }) => amount)) })}
+      message={t('batch.createMessage')}
+      input={() => ({ payoutIds: chosen.map(({ id }) => id) })}
+      done={t('batch.created')}
+      onDone={({ batchId }) => {
+        setLeftOut({});
+        go(['Payouts', { view: 'batches', item: batchId }]);
+      }}
+    >
+      {() => (
+        <Ruled>
+          {queued.map(({ id, payee, amount, kind, accountIsNew }) => (
+            <Checkbox
+              key={id}
+              label={`${payee.name} · ${money(amount)}`}
+              hint={[t(`kind.${kind}`), accountIsNew && t('newAccount')].filter(Boolean).join(' · ')}
+              value={!leftOut[id]}
+              onChange={(included) => setLeftOut({ ...leftOut, [id]: !included })}
+            />
+          ))}
+        </Ruled>
+      )}
+    </CommandButton>
+  );
+}

@@ -1,0 +1,50 @@
+import { payoutById, useDocument, type ListSpec } from '@lepta/client';
+import { Sheet, useFormat, useStrings } from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
+import { PagedTable } from '../../components';
+import { PayoutBadges, PayoutDetails } from './PayoutDetails';
+import { payoutsStrings } from './strings';
+
+interface PayoutsTableProps {
+  label: string;
+  list: ListSpec<'payouts'>;
+  filters?: ReactNode;
+  csvName?: string;
+}
+
+/** A row opens its payout's details and controls. */
+export function PayoutsTable(table: PayoutsTableProps): ReactNode {
+  const t = useStrings(payoutsStrings);
+  const { numericDay } = useFormat();
+  const [openId, open] = useState<string | null>(null);
+  const opened = useDocument(openId ? payoutById(openId) : null).data;
+  return (
+    <>
+      <PagedTable
+        {...table}
+        onOpen={({ id }) => open(id)}
+        columns={[
+          { title: t('payee'), value: ({ payee }) => payee.name },
+          { title: t('type'), value: ({ kind }) => t(`kind.${kind}`) },
+          { title: t('created'), kind: 'code', value: ({ createdAt }) => numericDay(createdAt) },
+          { title: t('amount'), kind: 'money', value: ({ amount }) => amount },
+          {
+            title: t('state'),
+            value: ({ status }) => t(`status.${status}`),
+            cell: (payout) => <PayoutBadges payout={payout} />,
+          },
+        ]}
+      />
+      {opened && (
+        <Sheet
+          visible
+          title={t(`kind.${opened.kind}`)}
+          subtitle={t(`status.${opened.status}`)}
+          onClose={() => open(null)}
+        >
+          <PayoutDetails payout={opened} />
+        </Sheet>
+      )}
+    </>
+  );
+}
