@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { direct, documentId, once } from '../commands/define';
 import { causeInput, identifierInput, problem, textInput } from '../inputs';
-import { LOAN_LIMITS } from '../loans/limits';
-import { applicantInput, companyInput } from './kyc';
+import { kycInput } from './kyc';
 import { QUALIFICATION_GROUNDS, ROLES } from './model';
 
 export type IdentityRefusal =
@@ -20,14 +19,7 @@ const clientAndCause = client.extend({ cause: causeInput });
 
 export const identityCommands = {
   chooseRole: direct('client', z.object({ role: z.enum(ROLES) })),
-  /** A borrower must name a company and an amount. An investor names a company to invest as one. */
-  submitKyc: once(
-    'client',
-    applicantInput.extend({
-      company: companyInput.nullish(),
-      requestedAmount: z.int().min(LOAN_LIMITS.amount.min).max(LOAN_LIMITS.amount.max).nullish(),
-    }),
-  ),
+  submitKyc: once('client', kycInput),
   approveKyc: once(['compliance'], client),
   rejectKyc: once(['compliance'], clientAndCause),
 

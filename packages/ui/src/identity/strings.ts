@@ -17,7 +17,6 @@ export const clientStrings = defineStrings('client', {
     ogrn: 'ОГРН',
     kind: { person: 'Частное лицо', company: 'Компания' },
     role: { investor: 'Инвестор', borrower: 'Заёмщик', none: 'Роль не выбрана' },
-    kyc: { none: 'Нет анкеты', pending: 'На проверке', approved: 'Одобрена', rejected: 'Отклонена' },
     qualificationGround: 'Основание',
     ground: {
       assets: 'Активы',
@@ -42,7 +41,6 @@ export const clientStrings = defineStrings('client', {
     ogrn: 'OGRN',
     kind: { person: 'Individual', company: 'Company' },
     role: { investor: 'Investor', borrower: 'Borrower', none: 'No role yet' },
-    kyc: { none: 'Not sent', pending: 'Pending', approved: 'Approved', rejected: 'Rejected' },
     qualificationGround: 'Ground',
     ground: {
       assets: 'Assets',

@@ -1,6 +1,95 @@
+import { useDocument, userById } from '@lepta/client';
+import { formatIdentifier, nameOfClient, type User } from '@lepta/domain';
+import {
+  Button,
+  Card,
+  clientStrings,
+  Fact,
+  Grid,
+  Loaded,
+  Ruled,
+  Stack,
+  StateCard,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
+import { useGo, useStaff } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { BorrowerLoans } from './BorrowerLoans';
+import { ClientActions } from './ClientActions';
+import { ClientAnswers } from './ClientAnswers';
+import { InvestorHistory, InvestorMoneyCard } from './InvestorMoney';
+import { StandingBadge } from './StandingBadge';
+import { clientsStrings } from './strings';
 
-export function ClientScreen(): ReactNode {
-  return <Page />;
+function AccountCard({ user }: { user: User }): ReactNode {
+  const t = useStrings(clientsStrings);
+  const format = useFormat();
+  const go = useGo();
+  const staff = useStaff();
+  return (
+    <Card title={t('account')} action={<StandingBadge user={user} />} gap={4}>
+      <Ruled>
+        <Fact label={t('signsInWith')} value={formatIdentifier(user.identifier)} />
+        <Fact label={t('registered')} value={format.dateTime(user.createdAt)} />
+        {!!user.kycRejectReason && <Fact label={t('rejectReason')} value={user.kycRejectReason} />}
+        {user.role === 'investor' && (
+          <Fact label={t('investorType')} value={t(`type.${user.investorType}`)} />
+        )}
+        {!!user.reference && <Fact label={t('reference')} value={user.reference} />}
+      </Ruled>
+      {staff.holds('compliance') && (
+        <Button
+          variant="tinted"
+          size="sm"
+          icon="history"
+          title={t('auditTrail')}
+          onPress={() => go(['AuditTrail', { subject: user.id }])}
+        />
+      )}
+    </Card>
+  );
+}
+
+function ClientFile({ user }: { user: User }): ReactNode {
+  const hasWallet = user.role === 'investor' && user.kycStatus === 'approved';
+  return (
+    <>
+      <Grid minWidth={380} gap={20}>
+        <Stack gap={20}>
+          <ClientAnswers user={user} />
+        </Stack>
+        <AccountCard user={user} />
+      </Grid>
+      {hasWallet && <InvestorMoneyCard userId={user.id} />}
+      {hasWallet && <InvestorHistory userId={user.id} />}
+      {user.role === 'borrower' && <BorrowerLoans userId={user.id} />}
+    </>
+  );
+}
+
+export function ClientScreen({ route }: ScreenProps<'Client'>): ReactNode {
+  const t = useStrings(clientsStrings);
+  const label = useStrings(clientStrings);
+  const client = useDocument(userById(route.params.userId));
+  const heading = client.data && {
+    title: nameOfClient(client.data),
+    subtitle: label(`role.${client.data.role ?? 'none'}`),
+    actions: <ClientActions key={client.data.id} user={client.data} />,
+  };
+  return (
+    <Page {...heading}>
+      <Loaded query={client}>
+        {(user) =>
+          user ? (
+            <ClientFile user={user} />
+          ) : (
+            <StateCard icon="account-question-outline" title={t('notFound')} hint={t('notFoundHint')} />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
 }

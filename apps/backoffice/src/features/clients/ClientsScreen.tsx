@@ -1,6 +1,84 @@
+import { clientsBy, MOST_FOUND } from '@lepta/client';
+import { formatIdentifier, KYC_STATUSES, nameOfClient, ROLES, type User } from '@lepta/domain';
+import { Banner, clientStrings, FailureBanner, Grid, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page } from '../../components';
+import { Page, PagedTable, SearchField, Select, type Column } from '../../components';
+import { useUrlChoice, useUrlSort, useUrlText } from '../../hooks';
+import { StandingBadge, standingOf } from './StandingBadge';
+import { clientsStrings } from './strings';
+import { useClientSearch } from './useClientSearch';
+
+const STATUSES = [...KYC_STATUSES, 'frozen'] as const;
 
 export function ClientsScreen(): ReactNode {
-  return <Page />;
+  const t = useStrings(clientsStrings);
+  const label = useStrings(clientStrings);
+  const format = useFormat();
+  const [text, setText] = useUrlText('q');
+  const [role, setRole] = useUrlChoice('role', ROLES);
+  const [status, setStatus] = useUrlChoice('status', STATUSES);
+  const sort = useUrlSort(['createdAt']);
+  const search = useClientSearch(text);
+
+  const columns: Column<User>[] = [
+    { title: t('client'), value: nameOfClient },
+    { title: t('role'), value: (user) => label(`role.${user.role ?? 'none'}`) },
+    {
+      title: t('status'),
+      kind: 'code',
+      value: (user) => t(`standing.${standingOf(user)}`),
+      cell: (user) => <StandingBadge user={user} />,
+    },
+    { title: label('phone'), kind: 'code', value: ({ phone }) => phone && formatIdentifier(phone) },
+    { title: label('email'), value: ({ email }) => email },
+    { title: t('reference'), kind: 'code', value: ({ reference }) => reference },
+    {
+      title: t('registered'),
+      kind: 'code',
+      sortBy: 'createdAt',
+      value: ({ createdAt }) => format.numericDay(createdAt),
+    },
+  ];
+
+  return (
+    <Page subtitle={t('subtitle')}>
+      <PagedTable
+        label={t('subtitle')}
+        list={search.active ? search.list : clientsBy({ role, status }, sort.order[1])}
+        columns={columns}
+        sort={search.active ? undefined : sort}
+        linkTo={({ id }) => ['Client', { userId: id }]}
+        csvName="clients"
+        filters={
+          <Grid minWidth={360} gap={12}>
+            <SearchField
+              label={t('search')}
+              placeholder={t('searchHint')}
+              value={text}
+              onChange={setText}
+              autoFocus
+            />
+            {!search.active && (
+              <Grid minWidth={160} gap={12}>
+                <Select
+                  label={t('role')}
+                  options={ROLES.map((value) => ({ value, label: label(`role.${value}`) }))}
+                  value={role}
+                  onChange={setRole}
+                />
+                <Select
+                  label={t('status')}
+                  options={STATUSES.map((value) => ({ value, label: t(`standing.${value}`) }))}
+                  value={status}
+                  onChange={setStatus}
+                />
+              </Grid>
+            )}
+          </Grid>
+        }
+      />
+      <FailureBanner error={search.error} />
+      {search.cutShort && <Banner message={t('tooMany', { shown: MOST_FOUND })} />}
+    </Page>
+  );
 }

@@ -34,7 +34,6 @@ export const clientsStrings = defineStrings('desk.clients', {
     reserved: 'В резерве',
     portfolio: 'Портфель',
     bankAccount: 'Счёт для вывода',
-    bank: 'Банк',
     changedAt: 'Счёт изменён',
     loans: 'Займы и заявки',
     noLoans: 'Заявок пока нет',
@@ -47,12 +46,17 @@ export const clientsStrings = defineStrings('desk.clients', {
     loan: 'Заём',
     auditTrail: 'Действия сотрудников',
     causeHint: 'Останется в журнале действий. Клиент её не увидит.',
-    freeze: 'Заморозить',
-    freezeMessage:
-      'Клиент не сможет инвестировать, торговать и выводить деньги, его предложения снимутся с рынка. Выплаты по займам продолжат поступать.',
-    frozen: 'Аккаунт заморожен',
-    unfreeze: 'Разморозить',
-    unfrozen: 'Аккаунт разморожен',
+    freeze: {
+      title: 'Заморозить',
+      message:
+        'Клиент не сможет инвестировать, торговать и выводить деньги, его предложения снимутся с рынка. Выплаты по займам продолжат поступать.',
+      done: 'Аккаунт заморожен',
+    },
+    unfreeze: {
+      title: 'Разморозить',
+      message: 'Клиенту снова станут доступны все операции.',
+      done: 'Аккаунт разморожен',
+    },
     changeSignIn: 'Сменить вход',
     changeSignInMessage:
       'Сначала убедитесь, что обратился сам клиент. Он выйдет на всех устройствах, а отправленные коды перестанут действовать.',
@@ -92,7 +96,6 @@ export const clientsStrings = defineStrings('desk.clients', {
     reserved: 'Reserved',
     portfolio: 'Portfolio',
     bankAccount: 'Withdrawal account',
-    bank: 'Bank',
     changedAt: 'Account changed',
     loans: 'Loans and applications',
     noLoans: 'No applications yet',
@@ -105,12 +108,17 @@ export const clientsStrings = defineStrings('desk.clients', {
     loan: 'Loan',
     auditTrail: 'Staff actions',
     causeHint: 'It stays in the audit trail. The client does not see it.',
-    freeze: 'Freeze',
-    freezeMessage:
-      'The client will not be able to invest, trade or withdraw, and their offers leave the market. Repayments keep arriving.',
-    frozen: 'The account is frozen',
-    unfreeze: 'Unfreeze',
-    unfrozen: 'The account is unfrozen',
+    freeze: {
+      title: 'Freeze',
+      message:
+        'The client will not be able to invest, trade or withdraw, and their offers leave the market. Repayments keep arriving.',
+      done: 'The account is frozen',
+    },
+    unfreeze: {
+      title: 'Unfreeze',
+      message: 'Every money action opens to the client again.',
+      done: 'The account is unfrozen',
+    },
     changeSignIn: 'Change sign-in',
     changeSignInMessage:
       'First make sure that it is the client who asks. They are signed out on every device, and codes already sent stop working.',

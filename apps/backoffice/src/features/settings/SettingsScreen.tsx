@@ -1,6 +1,32 @@
+import { operatorSettings, pendingBankDetails, useDocument, useList } from '@lepta/client';
+import { Grid, Loaded, Stack, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
+import { BankCard, BankChangeCard } from './bankCards';
+import { OperatorCard } from './OperatorCard';
+import { settingsStrings } from './strings';
+import { TariffCard } from './TariffCard';
 
 export function SettingsScreen(): ReactNode {
-  return <Page />;
+  const t = useStrings(settingsStrings);
+  const settings = useDocument(operatorSettings());
+  const change = useList(pendingBankDetails()).data?.[0];
+  return (
+    <Page subtitle={t('subtitle')}>
+      <Loaded query={settings}>
+        {(operator) => (
+          <Grid minWidth={420} gap={20}>
+            <Stack gap={20}>
+              <OperatorCard operator={operator} />
+              {operator && <TariffCard tariff={operator.tariff} />}
+            </Stack>
+            <Stack gap={20}>
+              {operator && <BankCard bank={operator.bank} changing={!!change} />}
+              {change && <BankChangeCard key={change.id} approval={change} />}
+            </Stack>
+          </Grid>
+        )}
+      </Loaded>
+    </Page>
+  );
 }

@@ -1,6 +1,55 @@
+import { allStaff } from '@lepta/client';
+import { formatIdentifier, STAFF_ROLES, type StaffMember } from '@lepta/domain';
+import { Badge, Card, ListRow, Row, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page } from '../../components';
+import { Page, PagedTable, type Column } from '../../components';
+import { useStaff } from '../../hooks';
+import { shellStrings } from '../../navigation/strings';
+import { AddStaffButton, ChangeRolesButton } from './staffButtons';
+import { staffStrings } from './strings';
 
 export function StaffScreen(): ReactNode {
-  return <Page />;
+  const t = useStrings(staffStrings);
+  const shell = useStrings(shellStrings);
+  const format = useFormat();
+  const me = useStaff();
+
+  const columns: Column<StaffMember>[] = [
+    { title: t('name'), value: ({ id, name }) => (id === me.id ? t('you', { name }) : name) },
+    { title: t('identifier'), value: ({ identifier }) => formatIdentifier(identifier) },
+    {
+      title: t('roles'),
+      cell: ({ roles }) => (
+        <Row wrap gap={4}>
+          {roles.length === 0 && <Badge label={t('revoked')} />}
+          {roles.map((role) => (
+            <Badge key={role} tone="primary" label={shell(`role.${role}`)} />
+          ))}
+        </Row>
+      ),
+    },
+    { title: t('since'), kind: 'code', value: ({ createdAt }) => format.numericDay(createdAt) },
+    {
+      title: t('actions'),
+      kind: 'number',
+      cell: (member) => (
+        <Row justify="flex-end">
+          <ChangeRolesButton member={member} />
+        </Row>
+      ),
+    },
+  ];
+
+  return (
+    <Page subtitle={t('subtitle')} actions={<AddStaffButton />}>
+      <PagedTable label={shell('page.Staff')} list={allStaff()} columns={columns} />
+      <Card title={t('rights')} gap={4}>
+        <Ruled>
+          {STAFF_ROLES.map((role) => (
+            <ListRow key={role} title={shell(`role.${role}`)} caption={t(`may.${role}`)} />
+          ))}
+        </Ruled>
+      </Card>
+    </Page>
+  );
 }

@@ -1,0 +1,47 @@
+import type { CommandName, Language } from '@lepta/domain';
+
+type Wording = Record<Language, string>;
+
+/** What each staff command is called in the audit trail. */
+export const ACTIONS: Record<string, Wording> = {
+  approveKyc: { ru: 'Анкета одобрена', en: 'Identity check approved' },
+  rejectKyc: { ru: 'Анкета отклонена', en: 'Identity check rejected' },
+  approveQualification: { ru: 'Квалификация присвоена', en: 'Qualified status granted' },
+  rejectQualification: { ru: 'В квалификации отказано', en: 'Qualified status refused' },
+  freezeClient: { ru: 'Аккаунт заморожен', en: 'Account frozen' },
+  unfreezeClient: { ru: 'Аккаунт разморожен', en: 'Account unfrozen' },
+  changeIdentifier: { ru: 'Вход клиента изменён', en: 'Sign-in changed' },
+
+  offerTerms: { ru: 'Условия предложены', en: 'Terms offered' },
+  rejectApplication: { ru: 'Заявка отклонена', en: 'Application rejected' },
+  publishLoan: { ru: 'Заём опубликован', en: 'Loan published' },
+  orderLoanPayout: { ru: 'Выдача займа назначена', en: 'Loan payout ordered' },
+  cancelFundedLoan: { ru: 'Собранный заём отменён', en: 'Funded loan cancelled' },
+  postDefault: { ru: 'Объявлен дефолт', en: 'Default posted' },
+  addCollectionNote: { ru: 'Добавлена запись о взыскании', en: 'Collection note added' },
+  endCollection: { ru: 'Взыскание завершено', en: 'Collection ended' },
+  returnExcess: { ru: 'Назначен возврат переплаты', en: 'Overpayment returned' },
+
+  recordPayment: { ru: 'Платёж внесён вручную', en: 'Payment entered by hand' },
+  approvePayment: { ru: 'Крупный платёж подтверждён', en: 'Large payment approved' },
+  declinePayment: { ru: 'Крупный платёж отклонён', en: 'Large payment declined' },
+  assignPayment: { ru: 'Невыясненный платёж зачислен', en: 'Unmatched payment assigned' },
+  returnPayment: { ru: 'Назначен возврат платежа', en: 'Payment returned' },
+  reversePayment: { ru: 'Платёж сторнирован', en: 'Payment reversed' },
+  confirmStatement: { ru: 'Выписка проведена', en: 'Statement imported' },
+  discardStatement: { ru: 'Выписка отменена', en: 'Statement discarded' },
+  createBatch: { ru: 'Реестр выплат создан', en: 'Batch created' },
+  approveBatch: { ru: 'Реестр выплат подтверждён', en: 'Batch approved' },
+  declineBatch: { ru: 'Реестр выплат отклонён', en: 'Batch declined' },
+  exportBatch: { ru: 'Реестр выплат выгружен', en: 'Batch exported' },
+  settlePayout: { ru: 'Выплата исполнена', en: 'Payout settled' },
+  failPayout: { ru: 'Выплата не прошла', en: 'Payout failed' },
+
+  addStaff: { ru: 'Сотрудник добавлен', en: 'Member of staff added' },
+  setStaffRoles: { ru: 'Роли изменены', en: 'Roles changed' },
+  saveOperator: { ru: 'Данные оператора изменены', en: 'Operator’s details changed' },
+  saveTariff: { ru: 'Тариф изменён', en: 'Tariff changed' },
+  proposeBankDetails: { ru: 'Реквизиты предложены', en: 'Bank details proposed' },
+  approveBankDetails: { ru: 'Реквизиты подтверждены', en: 'Bank details approved' },
+  declineBankDetails: { ru: 'Реквизиты отклонены', en: 'Bank details declined' },
+} satisfies Partial<Record<CommandName, Wording>>;

@@ -1,0 +1,30 @@
+import { defineStrings } from '@lepta/ui';
+
+export const auditStrings = defineStrings('desk.auditTrail', {
+  ru: {
+    subtitle: 'Кто, что и когда сделал. Записи нельзя изменить или удалить.',
+    action: 'Действие',
+    who: 'Сотрудник',
+    when: 'Время (МСК)',
+    about: 'Объект',
+    details: 'Подробности',
+    from: 'С даты',
+    to: 'По дату',
+    datePattern: 'ДД.ММ.ГГГГ',
+    oneSubject: 'Только по одному объекту',
+    input: 'Что было отправлено',
+  },
+  en: {
+    subtitle: 'Who did what, and when. Entries cannot be changed or deleted.',
+    action: 'Action',
+    who: 'Member of staff',
+    when: 'Time (Moscow)',
+    about: 'About',
+    details: 'Details',
+    from: 'From',
+    to: 'To',
+    datePattern: 'DD.MM.YYYY',
+    oneSubject: 'About one record only',
+    input: 'What was sent',
+  },
+});

@@ -1,0 +1,78 @@
+import { historyOf, profileOf, useDocument, walletOf } from '@lepta/client';
+import {
+  portfolioValue,
+  signedAmount,
+  WALLET_ROW_TYPES,
+  type Transaction,
+  type WalletRowType,
+} from '@lepta/domain';
+import {
+  Card,
+  commonStrings,
+  Fact,
+  Grid,
+  Heading,
+  Loaded,
+  Ruled,
+  Tile,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { Link, PagedTable, type Column } from '../../components';
+import { clientsStrings } from './strings';
+
+export function InvestorMoneyCard({ userId }: { userId: string }): ReactNode {
+  const t = useStrings(clientsStrings);
+  const format = useFormat();
+  const wallet = useDocument(walletOf(userId));
+  const profile = useDocument(profileOf(userId)).data;
+  return (
+    <Loaded query={wallet}>
+      {(held) =>
+        held && (
+          <Card title={t('money')}>
+            <Grid gap={12}>
+              <Tile label={t('available')} value={format.money(held.available)} />
+              <Tile label={t('reserved')} value={format.money(held.reserved)} />
+              <Tile label={t('portfolio')} value={format.money(portfolioValue(held))} />
+            </Grid>
+            {!!profile?.bankAccountChangedAt && (
+              <Ruled>
+                <Fact label={t('bankAccount')} value={`${profile.bankAccount}, ${profile.bankName}`} />
+                <Fact label={t('changedAt')} value={format.dateTime(profile.bankAccountChangedAt)} />
+              </Ruled>
+            )}
+          </Card>
+        )
+      }
+    </Loaded>
+  );
+}
+
+export function InvestorHistory({ userId }: { userId: string }): ReactNode {
+  const t = useStrings(clientsStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const columns: Column<Transaction>[] = [
+    { title: t('operation'), value: ({ type }) => common(`rowType.${type as WalletRowType}`) },
+    {
+      title: t('loan'),
+      value: ({ companyName }) => companyName,
+      cell: ({ loanId, companyName }) =>
+        loanId && companyName && <Link to={['Loan', { loanId }]}>{companyName}</Link>,
+    },
+    { title: t('date'), kind: 'code', value: ({ createdAt }) => format.dateTime(createdAt) },
+    { title: t('amount'), kind: 'money', value: signedAmount },
+  ];
+  return (
+    <PagedTable
+      label={t('history')}
+      filters={<Heading title={t('history')} />}
+      list={historyOf(userId, WALLET_ROW_TYPES, null)}
+      columns={columns}
+      csvName="transactions"
+      empty={{ title: t('noHistory') }}
+    />
+  );
+}

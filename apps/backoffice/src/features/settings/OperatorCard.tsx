@@ -1,0 +1,52 @@
+import { commands, type Operator } from '@lepta/domain';
+import { Card, commonStrings, Fact, FormText, Ruled, Text, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { CommandButton } from '../../components';
+import { settingsStrings } from './strings';
+
+const schema = commands.saveOperator.input;
+const FIELDS = schema.keyof().options;
+
+export function OperatorCard({ operator }: { operator: Operator | null }): ReactNode {
+  const t = useStrings(settingsStrings);
+  const common = useStrings(commonStrings);
+  const edit = (
+    <CommandButton
+      command="saveOperator"
+      variant="tinted"
+      size="sm"
+      title={t('operator.edit')}
+      confirmTitle={common('save')}
+      schema={schema}
+      defaults={Object.fromEntries(FIELDS.map((name) => [name, operator?.[name] ?? '']))}
+      input={(details) => details}
+      done={t('operator.done')}
+    >
+      {({ control }) =>
+        FIELDS.map((name) => (
+          <FormText
+            key={name}
+            control={control}
+            name={name}
+            label={t(`operator.${name}`)}
+            hint={name === 'registerEntry' ? t('operator.registerHint') : undefined}
+            autoComplete="off"
+          />
+        ))
+      }
+    </CommandButton>
+  );
+  return (
+    <Card title={t('operator.title')} action={edit} gap={4}>
+      {operator ? (
+        <Ruled>
+          {FIELDS.map((name) => (
+            <Fact key={name} label={t(`operator.${name}`)} value={operator[name] ?? '—'} />
+          ))}
+        </Ruled>
+      ) : (
+        <Text color="faint">{t('unset')}</Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { defineStrings } from '@lepta/ui';
+
+export const staffStrings = defineStrings('desk.staff', {
+  ru: {
+    subtitle: 'Права действуют и отзываются сразу',
+    name: 'Имя',
+    you: '{{name}} (вы)',
+    identifier: 'Почта или телефон',
+    identifierHint: 'Сюда будут приходить коды для входа. Аккаунт клиента не подойдёт.',
+    roles: 'Роли',
+    since: 'Добавлен',
+    actions: 'Действия',
+    revoked: 'Доступ отозван',
+    add: 'Добавить сотрудника',
+    addConfirm: 'Добавить',
+    added: 'Сотрудник добавлен',
+    change: 'Изменить роли',
+    changeHint: 'Снимите все роли, чтобы отозвать доступ.',
+    changed: 'Роли изменены',
+    rights: 'Что может каждая роль',
+    may: {
+      admin: 'Всё, что и остальные роли, а также сотрудники, данные оператора и тариф',
+      compliance: 'Анкеты и паспорта, квалификация, заморозка, смена входа, журнал действий',
+      credit: 'Заявки, условия и публикация займов, дефолты и взыскание',
+      treasury: 'Поступления, выписки, выплаты, сверка и реквизиты оператора',
+    },
+  },
+  en: {
+    subtitle: 'Rights are granted and revoked at once',
+    name: 'Name',
+    you: '{{name}} (you)',
+    identifier: 'E-mail or phone',
+    identifierHint: 'Sign-in codes go here. It cannot be a client’s.',
+    roles: 'Roles',
+    since: 'Added',
+    actions: 'Actions',
+    revoked: 'Access revoked',
+    add: 'Add a member',
+    addConfirm: 'Add',
+    added: 'The member is added',
+    change: 'Change roles',
+    changeHint: 'Clear every role to revoke access.',
+    changed: 'The roles are changed',
+    rights: 'What each role may do',
+    may: {
+      admin: 'All that the other roles do, and staff, the operator’s details and the tariff',
+      compliance:
+        'Identity checks and passports, qualifications, freezing, changing a sign-in, the audit trail',
+      credit: 'Applications, terms and publishing, defaults and collection',
+      treasury: 'Payments, statements, payouts, reconciliation and the operator’s bank details',
+    },
+  },
+});

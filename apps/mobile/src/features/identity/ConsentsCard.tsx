@@ -1,0 +1,36 @@
+import type { LegalText } from '@lepta/domain';
+import { Card, Chip, Divider, FormCheckbox, Row, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { identityStrings } from './strings';
+import type { IdentityControl } from './useIdentityForm';
+
+function TextLinks({ texts }: { texts: LegalText[] }): ReactNode {
+  const t = useStrings(identityStrings);
+  const navigation = useNavigation();
+  return (
+    <Row wrap gap={4}>
+      {texts.map((text) => (
+        <Chip
+          key={text}
+          icon="file-document-outline"
+          label={t(`read.${text}`)}
+          onPress={() => navigation.navigate('LegalText', { text })}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function ConsentsCard({ control }: { control: IdentityControl }): ReactNode {
+  const t = useStrings(identityStrings);
+  return (
+    <Card title={t('consents')} gap={8}>
+      <FormCheckbox control={control} name="consentsToPersonalData" label={t('personalData')} />
+      <TextLinks texts={['personalData']} />
+      <Divider />
+      <FormCheckbox control={control} name="acceptsRulesAndRisks" label={t('rulesAndRisks')} />
+      <TextLinks texts={['rules', 'risks']} />
+    </Card>
+  );
+}

@@ -1,0 +1,133 @@
+import { addMonths, dateInput, isEmail, LOAN_LIMITS, moscowDay } from '@lepta/domain';
+import { Card, clientStrings, FormMoney, FormText, useField, useFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { DatePickerButton } from '../../components';
+import { useMe, useNow } from '../../hooks';
+import { identityStrings } from './strings';
+import type { IdentityControl } from './useIdentityForm';
+
+interface FieldsProps {
+  control: IdentityControl;
+}
+
+const DIGITS = { inputMode: 'numeric', autoComplete: 'off' } as const;
+/** Where the calendar opens, to save scrolling. */
+const TYPICAL_AGE = 35;
+
+export function CompanyFields({ control }: FieldsProps): ReactNode {
+  const t = useStrings(identityStrings);
+  const label = useStrings(clientStrings);
+  const { role } = useMe();
+  return (
+    <Card title={label('company')} gap={16}>
+      <FormText
+        control={control}
+        name="company.name"
+        label={label('companyName')}
+        placeholder={t('companyExample')}
+      />
+      <FormText
+        control={control}
+        name="company.inn"
+        label={label('companyInn')}
+        placeholder={t('digits', { length: 10 })}
+        {...DIGITS}
+      />
+      <FormText
+        control={control}
+        name="company.ogrn"
+        label={label('ogrn')}
+        placeholder={t('digits', { length: 13 })}
+        {...DIGITS}
+      />
+      {role === 'borrower' && (
+        <FormMoney
+          control={control}
+          name="requestedAmount"
+          label={t('requestedAmount')}
+          hint={t('requestedAmountHint', LOAN_LIMITS.amount)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function PersonFields({ control, title }: FieldsProps & { title: string }): ReactNode {
+  const t = useStrings(identityStrings);
+  const label = useStrings(clientStrings);
+  const format = useFormat();
+  const today = moscowDay(useNow());
+  const birthDate = useField({ control, name: 'birthDate' });
+  return (
+    <Card title={title} gap={16}>
+      <FormText
+        control={control}
+        name="fullName"
+        label={label('fullName')}
+        placeholder={t('asInPassport')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormText
+        control={control}
+        name="birthDate"
+        label={label('birthDate')}
+        placeholder={t('datePattern')}
+        inputMode="decimal"
+        autoComplete="off"
+        suffix={
+          <DatePickerButton
+            title={t('pickDate')}
+            initial={dateInput.safeParse(birthDate.value).data ?? addMonths(today, -12 * TYPICAL_AGE)}
+            latest={today}
+            onPick={(day) => birthDate.onChange(format.numericDay(day))}
+          />
+        }
+      />
+      <FormText
+        control={control}
+        name="passport"
+        label={label('passport')}
+        placeholder="0000 000000"
+        {...DIGITS}
+      />
+      <FormText
+        control={control}
+        name="inn"
+        label={label('inn')}
+        placeholder={t('digits', { length: 12 })}
+        {...DIGITS}
+      />
+    </Card>
+  );
+}
+
+export function ContactFields({ control }: FieldsProps): ReactNode {
+  const t = useStrings(identityStrings);
+  const label = useStrings(clientStrings);
+  const byEmail = isEmail(useMe().identifier);
+  const verified = { readOnly: true, hint: t('signsIn') };
+  return (
+    <Card title={t('contacts')} gap={16}>
+      <FormText
+        control={control}
+        name="phone"
+        label={label('phone')}
+        placeholder="+7 900 000-00-00"
+        inputMode="tel"
+        autoComplete="tel"
+        {...(!byEmail && verified)}
+      />
+      <FormText
+        control={control}
+        name="email"
+        label={label('email')}
+        hint={t('optional')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        {...(byEmail && verified)}
+      />
+    </Card>
+  );
+}

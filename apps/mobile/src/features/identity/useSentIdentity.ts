@@ -1,0 +1,39 @@
+import { companyOf, loansOfBorrower, passportOf, profileOf, useDocument, useList } from '@lepta/client';
+import type { Company, Kopecks, PersonProfile } from '@lepta/domain';
+import type { Loadable } from '@lepta/ui';
+import { useMe } from '../../hooks';
+
+export interface SentIdentity {
+  profile: PersonProfile;
+  company?: Company | null;
+  passport?: string;
+  requestedAmount?: Kopecks;
+}
+
+/** The last identity check that was sent. The passport and the amount are read only to correct a rejected one. */
+export function useSentIdentity(): Loadable<SentIdentity> {
+  const { id, kind, role, kycStatus } = useMe();
+  const correcting = kycStatus === 'rejected';
+  const profile = useDocument(kycStatus === 'none' ? null : profileOf(id));
+  const company = useDocument(kind === 'company' ? companyOf(id) : null);
+  const passport = useDocument(correcting ? passportOf(id) : null);
+  const drafts = useList(correcting && role === 'borrower' ? loansOfBorrower(id, ['draft']) : null);
+
+  const awaited = [profile, company, passport, drafts].filter(
+    (query) => query.isEnabled && query.data === undefined,
+  );
+  return {
+    data:
+      profile.data && awaited.length === 0
+        ? {
+            profile: profile.data,
+            company: company.data,
+            passport: passport.data?.passport,
+            requestedAmount: drafts.data?.[0]?.amount,
+          }
+        : undefined,
+    isError: awaited.some(({ isError }) => isError),
+    isPaused: awaited.some(({ isPaused }) => isPaused),
+    refetch: () => awaited.map(({ refetch }) => refetch()),
+  };
+}

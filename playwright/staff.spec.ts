@@ -1,0 +1,113 @@
+import { readFile } from 'node:fs/promises';
+import { bankDetails } from '../dev/driver/fictional';
+import { addInvestor, addStaff, register, setUpOperator } from '../dev/driver/people';
+import { expect, test } from './support/test';
+
+test('roles open desks and passports, and revoking them closes both at once', async ({
+  platform,
+  backoffice,
+}) => {
+  const admin = await addStaff(platform);
+  const investor = await addInvestor(platform, admin);
+  const adminDesk = await backoffice(admin, { path: '/staff' });
+  const dialog = adminDesk.getByRole('dialog');
+  const toggleRoles = async (...roles: string[]) => {
+    await adminDesk.getByRole('row', { name: /Vera/ }).getByRole('button', { name: 'Change roles' }).click();
+    for (const name of roles) await dialog.getByRole('checkbox', { name }).click();
+    await dialog.getByRole('button', { name: 'Save' }).click();
+  };
+
+  await adminDesk.getByRole('button', { name: 'Add a member' }).click();
+  await dialog.getByLabel('Name').fill('Vera');
+  await dialog.getByRole('checkbox', { name: 'Treasury' }).click();
+  await dialog.getByLabel('E-mail or phone').fill('Vera@lepta.test');
+  await adminDesk.keyboard.press('Enter');
+  await expect(adminDesk.getByText('The member is added')).toBeVisible();
+
+  const desk = await backoffice('vera@lepta.test', { path: `/clients/${investor.id}` });
+  await expect(desk.getByText(investor.inn)).toBeVisible();
+  await expect(desk.getByText('Passport series')).toBeHidden();
+  await expect(desk.getByRole('link', { name: 'Identity checks' })).toBeHidden();
+
+  await toggleRoles('Compliance');
+  await expect(desk.getByText('Passport series')).toBeVisible();
+  await expect(desk.getByRole('link', { name: 'Identity checks' })).toBeVisible();
+
+  await toggleRoles('Compliance', 'Treasury');
+  await expect(desk.getByText('This account has no access')).toBeVisible();
+});
+
+test('clients are paged, exported, found, opened by keyboard and frozen', async ({
+  platform,
+  backoffice,
+}) => {
+  const staff = await addStaff(platform, ['compliance']);
+  const hostile = await addInvestor(platform, staff, { company: { name: '=1+1;"<b>Рога</b>' } });
+  const investor = await addInvestor(platform, staff, {
+    fullName: 'Семёнова Вера',
+    identifier: '+79000005678',
+  });
+  await Promise.all(Array.from({ length: 26 }, () => register(platform, 'borrower')));
+  const desk = await backoffice(staff, { path: '/clients' });
+  const names = desk.getByRole('rowheader');
+
+  await expect(desk.getByText('Showing 25 of 28')).toBeVisible();
+  const download = desk.waitForEvent('download');
+  await desk.getByRole('button', { name: 'Export CSV' }).click();
+  const lines = (await readFile(await (await download).path(), 'utf8')).split('\r\n');
+  expect(lines).toHaveLength(29);
+  expect(lines.at(-1)).toContain(`"'=1+1;""<b>Рога</b>";Investor`);
+  await desk.getByRole('button', { name: 'Show more' }).click();
+  await expect(names).toHaveCount(28);
+
+  await desk.getByLabel('Role').selectOption('investor');
+  await desk.getByRole('button', { name: 'Registered' }).click();
+  await expect(desk).toHaveURL(/role=investor&sort=createdAt/);
+  await desk.reload();
+  await expect(names).toHaveText([hostile.name, investor.name]);
+
+  for (const [text, found] of [
+    ['вера семен', investor],
+    [hostile.inn, hostile],
+    ['8 (900) 000-56-78', investor],
+    [hostile.reference.toLowerCase().replaceAll('-', ' '), hostile],
+  ] as const) {
+    await desk.getByLabel('Search').fill(text);
+    await expect(names).toHaveText([found.name]);
+  }
+
+  await desk.getByLabel('Search').clear();
+  await expect(names).toHaveCount(2);
+  await desk.getByRole('link', { name: hostile.name }).press('ArrowDown');
+  await desk.keyboard.press('Enter');
+  await desk.getByRole('button', { name: 'Freeze' }).click();
+  await desk.getByLabel('Reason').fill('A court order');
+  await desk.getByRole('dialog').getByRole('button', { name: 'Freeze' }).click();
+  await expect(desk.getByText('Frozen', { exact: true })).toBeVisible();
+
+  await desk.getByRole('button', { name: 'Staff actions' }).click();
+  await expect(names).toHaveText(['Account frozen', 'Identity check approved']);
+  await expect(desk.getByRole('row', { name: /Account frozen/ })).toContainText('A court order');
+  await desk.goBack();
+  await expect(desk.getByRole('heading', { name: investor.name })).toBeVisible();
+});
+
+test('the operator’s bank details change only after a second approval', async ({ platform, backoffice }) => {
+  const admin = await addStaff(platform);
+  const approver = await addStaff(platform, ['treasury']);
+  const { bank } = await setUpOperator(platform, admin, { approver });
+  const { account } = bankDetails('company');
+
+  const first = await backoffice(admin, { path: '/settings' });
+  await first.getByRole('button', { name: 'Change bank details' }).click();
+  await first.getByLabel('Account number').fill(account);
+  await first.getByRole('button', { name: 'Send for approval' }).click();
+  await expect(first.getByText('Another member of staff must approve them.')).toBeVisible();
+  await expect(first.getByText(bank.account)).toBeVisible();
+
+  const second = await backoffice(approver, { path: '/settings' });
+  await second.getByRole('button', { name: 'Approve' }).click();
+  await second.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
+  await expect(first.getByText(bank.account)).toBeHidden();
+  await expect(first.getByText(account)).toBeVisible();
+});
