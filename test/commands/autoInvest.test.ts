@@ -52,7 +52,7 @@ describe('when it runs', () => {
     await switchOnAutoInvest(platform, anna, strategy);
     await platform.backend.finishJobs();
 
-    expect(plan.steps.map(({ amount, skip }) => skip?.reason ?? amount)).toEqual([
+    expect(plan.steps.map(({ amount, skip }) => skip ?? amount)).toEqual([
       'cancelled-by-investor',
       rubles(1_000),
       'macro-cap',

@@ -49,7 +49,7 @@ const open = (rating: Rating, left = rubles(500_000)): Prospect => ({
 
 function decide(changes: Partial<Strategy>, who = buyer(), prospect = open('C')) {
   const { amount, skip } = decideAutoPurchase(strategy(changes), who, prospect, NOW);
-  return skip?.reason ?? amount;
+  return skip ?? amount;
 }
 
 describe('decideAutoPurchase', () => {
@@ -125,7 +125,7 @@ describe('the macro cap', () => {
             order.map((rating) => open(rating)),
             NOW,
           );
-          return autoInvestObstacle(chosen, buyer(wallet), TODAY)?.reason === 'macro-cap';
+          return autoInvestObstacle(chosen, buyer(wallet), TODAY) === 'macro-cap';
         });
       expect([stalls(lowestSafeCap(ratings)), stalls(lowestSafeCap(ratings) - 1)]).toEqual([false, true]);
     },
@@ -138,8 +138,7 @@ describe('the macro cap', () => {
 });
 
 it('names what keeps auto-invest from buying anything', () => {
-  const obstacle = (who: Buyer) =>
-    autoInvestObstacle(strategy({ reserve: rubles(1_000) }), who, TODAY)?.reason;
+  const obstacle = (who: Buyer) => autoInvestObstacle(strategy({ reserve: rubles(1_000) }), who, TODAY);
   expect(obstacle(buyer())).toBeUndefined();
   expect(obstacle(buyer({ available: rubles(2_000) }))).toBe('insufficient-balance');
   expect(obstacle(buyer({ available: rubles(3_500) }))).toBe('reserve');

@@ -17,11 +17,18 @@ const STARTING_TICKETS = 10;
 
 /** Why auto-invest passes a loan over. */
 export type Skip =
-  | InvestmentRefusal
-  | { reason: 'already-reserved' | 'cancelled-by-investor' }
-  | { reason: 'rating-filter' | 'rate-filter' | 'term-filter' }
-  | { reason: 'reserve'; reserve: Kopecks }
-  | { reason: 'macro-cap'; macro: MacroRating; cap: Percent };
+  | 'already-reserved'
+  | 'cancelled-by-investor'
+  | 'rating-filter'
+  | 'rate-filter'
+  | 'term-filter'
+  | 'loan-not-open'
+  | 'own-loan'
+  | 'does-not-fit'
+  | 'yearly-limit'
+  | 'insufficient-balance'
+  | 'reserve'
+  | 'macro-cap';
 
 export type Verdict = { amount: Kopecks; skip: null } | { amount: 0; skip: Skip };
 
@@ -30,18 +37,16 @@ export const holdingsIn = (wallet: Wallet, macros: readonly MacroRating[]): Kope
   sum(macros.map((macro) => wallet.principalByMacro[macro] + wallet.reservedByMacro[macro]));
 
 export function checkFilters(strategy: Strategy, loan: PublishedLoan): Skip | null {
-  if (!strategy.ratings.includes(loan.rating)) return { reason: 'rating-filter' };
-  if (loan.rate < strategy.minRate) return { reason: 'rate-filter' };
-  return loan.termMonths > strategy.maxTermMonths ? { reason: 'term-filter' } : null;
+  if (!strategy.ratings.includes(loan.rating)) return 'rating-filter';
+  if (loan.rate < strategy.minRate) return 'rate-filter';
+  return loan.termMonths > strategy.maxTermMonths ? 'term-filter' : null;
 }
 
 const checkFirstTicket = ({ reservation }: Prospect): Skip | null =>
-  reservation && {
-    reason: reservation.status === 'cancelled' ? 'cancelled-by-investor' : 'already-reserved',
-  };
+  reservation && (reservation.status === 'cancelled' ? 'cancelled-by-investor' : 'already-reserved');
 
 const checkReserve = ({ reserve }: Strategy, wallet: Wallet, amount: Kopecks): Skip | null =>
-  wallet.available - amount < reserve ? { reason: 'reserve', reserve } : null;
+  wallet.available - amount < reserve ? 'reserve' : null;
 
 function checkCap(
   { maxMacroShare: cap }: Strategy,
@@ -53,9 +58,19 @@ function checkCap(
   // Any first purchase is 100% of a portfolio, so a small one is tested on the share before the purchase.
   const counted = total < STARTING_TICKETS * amount ? 0 : amount;
   const part = BigInt(holdingsIn(wallet, [macro]) + counted);
-  return part * 10_000n > BigInt(total + counted) * BigInt(basisPoints(cap))
-    ? { reason: 'macro-cap', macro, cap }
-    : null;
+  return part * 10_000n > BigInt(total + counted) * BigInt(basisPoints(cap)) ? 'macro-cap' : null;
+}
+
+function asSkip(refusal: InvestmentRefusal | null): Skip | null {
+  switch (refusal?.reason) {
+    case 'below-minimum':
+    case 'exceeds-remainder':
+    case 'remainder-too-small':
+    case 'per-loan-maximum':
+      return 'does-not-fit';
+    default:
+      return refusal?.reason ?? null;
+  }
 }
 
 const ticketOf = (strategy: Strategy, wallet: Wallet): Kopecks =>
@@ -73,7 +88,7 @@ export function decideAutoPurchase(
   const skip =
     checkFirstTicket(prospect) ??
     checkFilters(strategy, loan) ??
-    checkInvestment(buyer, prospect, amount, now) ??
+    asSkip(checkInvestment(buyer, prospect, amount, now)) ??
     checkReserve(strategy, buyer.wallet, amount) ??
     checkCap(strategy, buyer.wallet, loan.macroRating, amount);
   return skip ? { amount: 0, skip } : { amount, skip };
@@ -86,8 +101,8 @@ export function autoInvestObstacle(strategy: Strategy, buyer: Buyer, today: Day)
     checkCap(strategy, buyer.wallet, macro, ticket),
   );
   return (
-    checkPurchase(buyer, { cost: ticket, principal: ticket, held: 0 }, today) ??
+    asSkip(checkPurchase(buyer, { cost: ticket, principal: ticket, held: 0 }, today)) ??
     checkReserve(strategy, buyer.wallet, ticket) ??
-    (caps.includes(null) ? null : (caps[0] ?? null))
+    (caps.includes(null) ? null : 'macro-cap')
   );
 }

@@ -1,14 +1,30 @@
+import { z } from 'zod';
+import { percentInput, problem, rublesBetweenInput, rublesOrZeroInput, wholeInput } from '../inputs';
 import { MIN_INVESTMENT } from '../investing/limits';
+import { LOAN_LIMITS } from '../loans/limits';
 import { macroOf, RATINGS, type MacroRating, type Rating } from '../loans/model';
 import { rubles, type Percent } from '../money';
 import type { Strategy } from './model';
 
 export const STRATEGY_BOUNDS = {
-  amountPerLoan: { min: MIN_INVESTMENT, max: rubles(30_000_000) },
-  minRate: { min: 0, max: 99 },
+  amountPerLoan: { min: MIN_INVESTMENT, max: LOAN_LIMITS.amount.max },
+  minRate: { min: 0, max: LOAN_LIMITS.rate.max },
   maxMacroShare: { min: 1, max: 100 },
-  maxTermMonths: { min: 3, max: 36 },
+  maxTermMonths: LOAN_LIMITS.termMonths,
 };
+
+const { amountPerLoan, minRate, maxMacroShare, maxTermMonths } = STRATEGY_BOUNDS;
+
+export const strategyForm = z.object({
+  amountPerLoan: rublesBetweenInput(amountPerLoan.min, amountPerLoan.max),
+  minRate: percentInput(minRate.min, minRate.max),
+  ratings: z.array(z.enum(RATINGS)).min(1, problem('required')),
+  maxMacroShare: percentInput(maxMacroShare.min, maxMacroShare.max),
+  maxTermMonths: wholeInput(maxTermMonths.min, maxTermMonths.max),
+  reserve: rublesOrZeroInput,
+});
+
+export type TypedStrategy = z.input<typeof strategyForm>;
 
 export const PRESET_NAMES = ['careful', 'balanced', 'bold'] as const;
 export type PresetName = (typeof PRESET_NAMES)[number];
@@ -19,6 +35,9 @@ export const PRESETS: Record<PresetName, Omit<Strategy, 'amountPerLoan' | 'reser
   balanced: { ratings: RATINGS.slice(0, 7), minRate: 18, maxMacroShare: 50, maxTermMonths: 24 },
   bold: { ratings: RATINGS.slice(3), minRate: 24, maxMacroShare: 45, maxTermMonths: 36 },
 };
+
+/** What the form holds before anything has been saved. */
+export const SUGGESTED_STRATEGY: Strategy = { ...PRESETS.balanced, amountPerLoan: rubles(1_000), reserve: 0 };
 
 export const allowedMacros = (ratings: readonly Rating[]): MacroRating[] => [
   ...new Set(ratings.map(macroOf)),

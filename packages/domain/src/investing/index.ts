@@ -1,4 +1,5 @@
 export * from './contract';
+export * from './forms';
 export * from './investment';
 export * from './limits';
 export * from './model';

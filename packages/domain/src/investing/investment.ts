@@ -1,4 +1,4 @@
-import { moscowDay, type Instant } from '../calendar';
+import { daysBetween, moscowDay, type Instant } from '../calendar';
 import type { Loan, PublishedLoan } from '../loans/model';
 import type { Kopecks } from '../money';
 import type { InvestingRefusal } from './contract';
@@ -27,6 +27,10 @@ export const isRaising = (loan: Loan, now: Instant): boolean =>
   loan.status === 'fundraising' && now < (loan.fundraisingEndsAt ?? 0);
 
 export const leftToRaise = (loan: Loan): Kopecks => loan.amount - loan.raised;
+
+/** Whole days after today on which the loan still takes money. */
+export const daysToRaise = (loan: PublishedLoan, now: Instant): number =>
+  daysBetween(moscowDay(now), moscowDay(loan.fundraisingEndsAt - 1));
 
 export const reservedAmount = (reservation: Reservation | null): Kopecks =>
   reservation?.status === 'held' ? reservation.amount : 0;
@@ -60,6 +64,10 @@ export function checkInvestment(
     moscowDay(now),
   );
 }
+
+/** A remainder too small to split can only be taken whole. */
+export const smallestInvestment = (loan: Loan): Kopecks =>
+  leftToRaise(loan) < 2 * MIN_INVESTMENT ? leftToRaise(loan) : MIN_INVESTMENT;
 
 /** The largest amount that passes every rule, or 0 if none does. */
 export function largestInvestment(buyer: Buyer, prospect: Prospect, now: Instant): Kopecks {

@@ -1,6 +1,72 @@
+import {
+  investedThisYear,
+  moscowDay,
+  remainingYearlyLimit,
+  YEARLY_LIMIT,
+  yearOf,
+  type Buyer,
+} from '@lepta/domain';
+import {
+  Card,
+  Grid,
+  Hero,
+  ListRow,
+  Loaded,
+  ProgressBar,
+  StateCard,
+  Text,
+  Tile,
+  usePrivateFormat,
+  useStrings,
+} from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components';
+import { DeclarationCard } from '../../features/investing/DeclarationCard';
+import { yearlyLimitStrings } from '../../features/investing/strings';
+import { useBuyer } from '../../features/investing/useBuyer';
+import { useNow } from '../../hooks';
+
+function YearlyLimit({ buyer }: { buyer: Buyer }): ReactNode {
+  const t = useStrings(yearlyLimitStrings);
+  const { money } = usePrivateFormat();
+  const { navigate } = useNavigation();
+  const today = moscowDay(useNow());
+  const remaining = remainingYearlyLimit(buyer, today);
+  if (remaining === null) return <StateCard state="success" title={t('none')} hint={t('noneHint')} />;
+
+  const year = yearOf(today);
+  const { here, elsewhere } = investedThisYear(buyer.wallet, today);
+  return (
+    <>
+      <Hero
+        testID="remaining-limit"
+        label={t('remaining', { year })}
+        value={money(remaining)}
+        caption={t('of', { limit: YEARLY_LIMIT })}
+      >
+        <ProgressBar label={t('used')} value={here + elsewhere} max={YEARLY_LIMIT} />
+        <Grid>
+          <Tile label={t('here')} value={money(here)} />
+          <Tile label={t('elsewhere')} value={money(elsewhere)} />
+        </Grid>
+      </Hero>
+      <DeclarationCard key={year} year={year} declared={elsewhere} />
+      <Card title={t('how')}>
+        <Text color="secondary">{t('rules')}</Text>
+      </Card>
+      <Card rows>
+        <ListRow title={t('qualify')} caption={t('qualifyHint')} onPress={() => navigate('Qualification')} />
+      </Card>
+    </>
+  );
+}
 
 export function YearlyLimitScreen(): ReactNode {
-  return <Screen title="YearlyLimit" />;
+  const t = useStrings(yearlyLimitStrings);
+  return (
+    <Screen title={t('title')}>
+      <Loaded query={useBuyer()}>{(buyer) => <YearlyLimit buyer={buyer} />}</Loaded>
+    </Screen>
+  );
 }

@@ -1,0 +1,96 @@
+import { useCommandQuery } from '@lepta/client';
+import {
+  holdingsIn,
+  MACRO_RATINGS,
+  planAutoInvest,
+  sum,
+  type AutoInvestPlan,
+  type Buyer,
+  type Strategy,
+} from '@lepta/domain';
+import {
+  Button,
+  Card,
+  commonStrings,
+  DonutChart,
+  Loaded,
+  MACRO_COLORS,
+  Ruled,
+  usePrivateFormat,
+  useStrings,
+} from '@lepta/ui';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useNow } from '../../hooks';
+import { autoInvestStrings } from './strings';
+import { VerdictRow } from './VerdictRow';
+
+const FIRST_ROWS = 6;
+
+function VerdictsCard({ steps }: AutoInvestPlan): ReactNode {
+  const t = useStrings(autoInvestStrings);
+  const common = useStrings(commonStrings);
+  const [shown, setShown] = useState(FIRST_ROWS);
+  if (steps.length === 0) return <Card title={t('preview.title')} subtitle={t('preview.noLoans')} />;
+
+  const buys = steps.filter(({ skip }) => !skip);
+  const total = sum(buys.map(({ amount }) => amount));
+  const summary = total > 0 ? t('preview.buys', { count: buys.length, total }) : t('preview.nothing');
+  return (
+    <Card gap={4} testID="auto-preview" title={t('preview.title')} subtitle={summary}>
+      <Ruled>
+        {[...buys, ...steps.filter(({ skip }) => skip)].slice(0, shown).map((step) => (
+          <VerdictRow key={step.loan.id} {...step} />
+        ))}
+      </Ruled>
+      {steps.length > shown && (
+        <Button variant="ghost" title={common('showMore')} onPress={() => setShown(Infinity)} />
+      )}
+    </Card>
+  );
+}
+
+function ResultingSharesCard({ wallet }: AutoInvestPlan): ReactNode {
+  const t = useStrings(autoInvestStrings);
+  const { money } = usePrivateFormat();
+  if (holdingsIn(wallet, MACRO_RATINGS) === 0) return null;
+  const slices = MACRO_RATINGS.map((macro) => {
+    const value = holdingsIn(wallet, [macro]);
+    return { label: macro, value, caption: money(value), color: MACRO_COLORS[macro] };
+  });
+  return (
+    <Card testID="auto-shares" title={t('preview.shares')} subtitle={t('preview.sharesHint')}>
+      <DonutChart label={t('preview.shares')} slices={slices} />
+    </Card>
+  );
+}
+
+/** What a strategy would do with each open loan, worked out by the function that the server buys by. */
+export function PreviewCards({
+  strategy,
+  buyer,
+}: {
+  strategy: Strategy | undefined;
+  buyer: Buyer;
+}): ReactNode {
+  const t = useStrings(autoInvestStrings);
+  const now = useNow();
+  const query = useCommandQuery('listProspects', {});
+  const { refetch } = query;
+  // The wallet is live and the loans are not, so a purchase made meanwhile would be counted twice.
+  useEffect(() => void refetch({ cancelRefetch: false }), [refetch, buyer.wallet.reserved]);
+
+  if (!strategy) return <Card title={t('preview.title')} subtitle={t('preview.invalid')} />;
+  return (
+    <Loaded query={query}>
+      {(prospects) => {
+        const plan = planAutoInvest(strategy, buyer, prospects, now);
+        return (
+          <>
+            <VerdictsCard {...plan} />
+            <ResultingSharesCard {...plan} />
+          </>
+        );
+      }}
+    </Loaded>
+  );
+}

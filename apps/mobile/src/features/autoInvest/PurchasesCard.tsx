@@ -1,0 +1,50 @@
+import { autoPurchasesOf, usePagedList } from '@lepta/client';
+import {
+  Amount,
+  Button,
+  Card,
+  commonStrings,
+  ListRow,
+  RatingBadge,
+  Ruled,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useMe } from '../../hooks';
+import { autoInvestStrings } from './strings';
+
+export function PurchasesCard(): ReactNode {
+  const t = useStrings(autoInvestStrings);
+  const common = useStrings(commonStrings);
+  const { day } = useFormat();
+  const { navigate } = useNavigation();
+  const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = usePagedList(autoPurchasesOf(useMe().id));
+  if (!data?.length) return null;
+  return (
+    <Card gap={4} testID="auto-purchases" title={t('purchases.title')}>
+      <Ruled>
+        {data.map(({ id, loanId, rating, companyName, amount, status, createdAt }) => (
+          <ListRow
+            key={id}
+            leading={<RatingBadge rating={rating} />}
+            title={companyName}
+            caption={`${day(createdAt)} · ${t(`purchases.${status}`)}`}
+            valueCaption={<Amount value={amount} />}
+            trailing={false}
+            onPress={() => navigate('LoanDetail', { loanId })}
+          />
+        ))}
+      </Ruled>
+      {hasNextPage && (
+        <Button
+          variant="ghost"
+          title={common('showMore')}
+          loading={isFetchingNextPage}
+          onPress={fetchNextPage}
+        />
+      )}
+    </Card>
+  );
+}

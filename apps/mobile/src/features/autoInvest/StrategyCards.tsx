@@ -1,0 +1,76 @@
+import { lowestSafeCap, perLoanMaximum, PRESET_NAMES, type Wallet } from '@lepta/domain';
+import {
+  Banner,
+  Card,
+  ChoiceChips,
+  Field,
+  FormMoney,
+  FormPercent,
+  FormText,
+  Grid,
+  usePrivateFormat,
+  useStrings,
+} from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { RatingsField } from '../investing/RatingsField';
+import { autoInvestStrings } from './strings';
+import type { StrategyForm } from './useStrategyForm';
+
+function StallWarning({ strategy }: Pick<StrategyForm, 'strategy'>): ReactNode {
+  const t = useStrings(autoInvestStrings);
+  if (!strategy) return null;
+  const cap = lowestSafeCap(strategy.ratings);
+  return (
+    strategy.maxMacroShare < cap && (
+      <Banner testID="stall-warning" tone="warning" message={t('form.stall', { cap })} />
+    )
+  );
+}
+
+export function StrategyCards({
+  form: { control },
+  strategy,
+  preset,
+  applyPreset,
+  wallet,
+}: StrategyForm & { wallet: Wallet }): ReactNode {
+  const t = useStrings(autoInvestStrings);
+  const { money } = usePrivateFormat();
+  const presets = PRESET_NAMES.map((value) => ({ value, label: t(`presets.${value}.name`) }));
+  return (
+    <>
+      <Card title={t('presets.title')}>
+        <Field hint={t(preset ? `presets.${preset}.hint` : 'presets.custom')}>
+          <ChoiceChips label={t('presets.title')} options={presets} value={preset} onChange={applyPreset} />
+        </Field>
+        <RatingsField control={control} name="ratings" label={t('form.ratings')} />
+        <Grid gap={12}>
+          <FormPercent control={control} name="minRate" label={t('form.minRate')} />
+          <FormText
+            control={control}
+            name="maxTermMonths"
+            label={t('form.maxTermMonths')}
+            inputMode="numeric"
+            suffix={t('form.months')}
+          />
+        </Grid>
+        <FormPercent
+          control={control}
+          name="maxMacroShare"
+          label={t('form.maxMacroShare')}
+          hint={t('form.maxMacroShareHint')}
+        />
+        <StallWarning strategy={strategy} />
+      </Card>
+      <Card title={t('form.sums')}>
+        <FormMoney
+          control={control}
+          name="amountPerLoan"
+          label={t('form.amountPerLoan')}
+          hint={t('form.amountPerLoanHint', { maximum: money(perLoanMaximum(wallet)) })}
+        />
+        <FormMoney control={control} name="reserve" label={t('form.reserve')} hint={t('form.reserveHint')} />
+      </Card>
+    </>
+  );
+}

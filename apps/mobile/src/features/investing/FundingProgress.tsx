@@ -1,0 +1,22 @@
+import type { PublishedLoan } from '@lepta/domain';
+import { ProgressBar, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { loansStrings } from './strings';
+
+export function FundingProgress({ loan: { raised, amount } }: { loan: PublishedLoan }): ReactNode {
+  const t = useStrings(loansStrings);
+  const { percent } = useFormat();
+  return (
+    <Stack gap={4} testID="funding-progress">
+      <ProgressBar label={t('progress')} value={raised} max={amount} />
+      <Row align="flex-start">
+        <Text variant="caption" color="secondary" flex>
+          {t('raisedOf', { raised, amount })}
+        </Text>
+        <Text variant="caption" weight="semibold">
+          {percent(Math.floor((100 * raised) / amount))}
+        </Text>
+      </Row>
+    </Stack>
+  );
+}

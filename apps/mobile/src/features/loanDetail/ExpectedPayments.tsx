@@ -1,0 +1,40 @@
+import { loanCost, totalOf, type LoanTerms } from '@lepta/domain';
+import { Fact, ListRow, Ruled, Sheet, useFormat, useStrings } from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
+import { loanDetailStrings } from './strings';
+
+/** What an investment would bring in all, and month by month in a sheet. */
+export function ExpectedPayments({ terms }: { terms: LoanTerms }): ReactNode {
+  const t = useStrings(loanDetailStrings);
+  const { money, day } = useFormat();
+  const [open, setOpen] = useState(false);
+  const { schedule, total, interest } = loanCost(terms);
+  return (
+    <>
+      <ListRow
+        testID="expected-payments"
+        title={t('payments.title')}
+        caption={t('payments.summary', { total, interest })}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        visible={open}
+        title={t('payments.title')}
+        subtitle={t('payments.assumption')}
+        onClose={() => setOpen(false)}
+        footer={<Fact strong label={t('payments.total')} value={money(total)} />}
+      >
+        <Ruled>
+          {schedule.map((payment) => (
+            <ListRow
+              key={payment.dueDate}
+              title={day(payment.dueDate)}
+              caption={t('payments.interest', { interest: payment.interest })}
+              value={money(totalOf(payment))}
+            />
+          ))}
+        </Ruled>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import {
+  moscowDay,
+  remainingYearlyLimit,
+  rubles,
+  smallestInvestment,
+  type Buyer,
+  type Instant,
+  type Prospect,
+} from '@lepta/domain';
+import {
+  Banner,
+  Card,
+  Chip,
+  FormMoney,
+  ListRow,
+  Row,
+  Ruled,
+  useFailureText,
+  useFormat,
+  usePrivateFormat,
+  useStrings,
+} from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ExpectedPayments } from './ExpectedPayments';
+import { loanDetailStrings } from './strings';
+import type { InvestForm } from './useInvestForm';
+
+const USUAL_AMOUNTS = [1_000, 5_000].map(rubles);
+
+interface InvestCardProps {
+  prospect: Prospect;
+  buyer: Buyer;
+  form: InvestForm;
+  now: Instant;
+}
+
+function AmountField({ prospect, form }: Pick<InvestCardProps, 'prospect' | 'form'>): ReactNode {
+  const t = useStrings(loanDetailStrings);
+  const { money } = useFormat();
+  const failureText = useFailureText();
+  const bounds = {
+    minimum: smallestInvestment(prospect.loan),
+    largest: usePrivateFormat().money(form.largest),
+  };
+  return (
+    <>
+      <FormMoney
+        control={form.control}
+        name="amount"
+        label={t('amount')}
+        hint={t(form.largest > bounds.minimum ? 'invest.range' : 'invest.only', bounds)}
+        error={form.refusal ? failureText(form.refusal) : undefined}
+        onChange={form.action.reset}
+      />
+      <Row wrap gap={4}>
+        {USUAL_AMOUNTS.filter(form.allows).map((amount) => (
+          <Chip
+            key={amount}
+            label={money(amount)}
+            selected={form.amount === amount}
+            onPress={() => form.fill(amount)}
+          />
+        ))}
+        <Chip
+          label={t('invest.largest')}
+          selected={form.amount === form.largest}
+          onPress={() => form.fill(form.largest)}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function InvestCard({ prospect, buyer, form, now }: InvestCardProps): ReactNode {
+  const t = useStrings(loanDetailStrings);
+  const { money } = usePrivateFormat();
+  const failureText = useFailureText();
+  const { navigate } = useNavigation();
+  const today = moscowDay(now);
+  const remaining = remainingYearlyLimit(buyer, today);
+  return (
+    <Card gap={8} title={t(prospect.reservation?.status === 'held' ? 'invest.topUp' : 'invest.title')}>
+      {form.obstacle ? (
+        <Banner message={failureText(form.obstacle)} />
+      ) : (
+        <AmountField prospect={prospect} form={form} />
+      )}
+      <Ruled>
+        {form.amount !== null && (
+          <ExpectedPayments terms={{ ...prospect.loan, amount: form.amount, issuedAt: today }} />
+        )}
+        <ListRow
+          title={t('invest.deposit')}
+          caption={t('invest.available', { amount: money(buyer.wallet.available) })}
+          onPress={() => navigate('Deposit')}
+        />
+        {remaining !== null && (
+          <ListRow
+            testID="yearly-limit"
+            title={t('invest.yearlyLimit')}
+            caption={t('invest.remaining', { amount: money(remaining) })}
+            onPress={() => navigate('YearlyLimit')}
+          />
+        )}
+      </Ruled>
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Reservation } from '@lepta/domain';
+import { Amount, Button, Card, Fact, Ruled, Text, useFormat, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { MoneyButton, MoneySheet } from '../../components';
+import { useMoneyAction } from '../../hooks';
+import { loanDetailStrings } from './strings';
+
+/** The investor's reservation, and what became of it. */
+export function StakeCard({
+  reservation,
+  raising,
+}: {
+  reservation: Reservation;
+  raising: boolean;
+}): ReactNode {
+  const t = useStrings(loanDetailStrings);
+  const { money } = useFormat();
+  const { navigate } = useNavigation();
+  const cancel = useMoneyAction('cancelReservation');
+  const { id, loanId, amount, status, source } = reservation;
+  return (
+    <Card testID="my-stake" title={t('stake.title')} action={<Amount variant="subheading" value={amount} />}>
+      <Text color="secondary">
+        {source === 'auto' && `${t('stake.auto')} `}
+        {t(`stake.${status}`)}
+      </Text>
+      {status === 'held' && raising && (
+        <MoneyButton
+          quiet
+          variant="outline"
+          action={cancel}
+          title={t('stake.cancel')}
+          onPress={() => cancel.start({ loanId })}
+        />
+      )}
+      {status === 'issued' && (
+        <Button
+          variant="tinted"
+          title={t('stake.position')}
+          onPress={() => navigate('PositionDetail', { positionId: id })}
+        />
+      )}
+      <MoneySheet
+        action={cancel}
+        title={t('stake.cancelTitle')}
+        quote={(quote) => (
+          <Ruled>
+            <Fact label={t('borrower')} value={quote.companyName} />
+            <Fact strong label={t('stake.refund')} value={money(quote.amount)} />
+          </Ruled>
+        )}
+        done={(quote) => ({ title: t('stake.cancelDone'), hint: t('stake.cancelHint', quote) })}
+      />
+    </Card>
+  );
+}

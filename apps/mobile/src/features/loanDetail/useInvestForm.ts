@@ -1,0 +1,66 @@
+import {
+  checkInvestment,
+  investmentForm,
+  largestInvestment,
+  smallestInvestment,
+  type Buyer,
+  type Instant,
+  type InvestmentRefusal,
+  type Kopecks,
+  type Prospect,
+} from '@lepta/domain';
+import { useFormat, useZodForm, type Loadable } from '@lepta/ui';
+import { useWatch, type Control } from 'react-hook-form';
+import { useMoneyAction, type MoneyAction } from '../../hooks';
+import { useBuyer } from '../investing/useBuyer';
+
+export interface InvestForm {
+  control: Control<{ amount: string }, unknown, { amount: Kopecks }>;
+  action: MoneyAction<'invest'>;
+  buyer: Loadable<Buyer>;
+  /** What is typed, if it passes every rule. */
+  amount: Kopecks | null;
+  largest: Kopecks;
+  /** The rule that the typed amount breaks. */
+  refusal: InvestmentRefusal | null;
+  /** The rule that leaves no amount possible. */
+  obstacle: InvestmentRefusal | null;
+  allows(amount: Kopecks): boolean;
+  fill(amount: Kopecks): void;
+  submit(): Promise<void>;
+  clear(): void;
+}
+
+/** Checks the amount as it is typed, with the function that the server decides by. */
+export function useInvestForm(prospect: Prospect | null | undefined, now: Instant): InvestForm {
+  const { number } = useFormat();
+  const buyer = useBuyer();
+  const action = useMoneyAction('invest');
+  const { control, formState, ...form } = useZodForm(investmentForm, { amount: '' });
+  const typed = investmentForm.safeParse(useWatch({ control })).data?.amount ?? null;
+  const { touchedFields, isSubmitted } = formState;
+
+  const check = (amount: Kopecks | null): InvestmentRefusal | null =>
+    amount && prospect && buyer.data ? checkInvestment(buyer.data, prospect, amount, now) : null;
+  const refusal = check(typed);
+  // Every amount is too small while its first digits are typed, and may be too large once it has been invested.
+  const premature = refusal?.reason === 'below-minimum' && !touchedFields.amount && !isSubmitted;
+
+  return {
+    control,
+    action,
+    buyer,
+    amount: refusal ? null : typed,
+    largest: prospect && buyer.data ? largestInvestment(buyer.data, prospect, now) : 0,
+    refusal: premature || action.attempt ? null : refusal,
+    obstacle: check(prospect ? smallestInvestment(prospect.loan) : null),
+    allows: (amount) => !check(amount),
+    fill: (amount) => form.setValue('amount', number(amount / 100, 2), { shouldValidate: true }),
+    submit: form.handleSubmit(({ amount }) =>
+      prospect && !check(amount)
+        ? action.start({ loanId: prospect.loan.id, amount })
+        : form.setFocus('amount'),
+    ),
+    clear: () => form.reset(),
+  };
+}

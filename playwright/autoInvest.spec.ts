@@ -1,0 +1,70 @@
+import { rubles } from '@lepta/domain';
+import { switchOnAutoInvest } from '../dev/driver/investing';
+import { arrangeInvesting } from '../test/support/investing';
+import { arrangeIssuedLoan } from '../test/support/servicing';
+import { expect, test } from './support/test';
+
+test('acceptance 8: with a 40% cap and C at 39%, a C loan is skipped and an A loan is bought', async ({
+  platform,
+  phone,
+  enterCode,
+}) => {
+  const { staff, openLoan, investorWith, latest } = await arrangeInvesting(platform);
+  const anna = await investorWith(20_000);
+  await arrangeIssuedLoan(platform, staff, [[anna, rubles(22_620)]], { rating: 'C' });
+  await arrangeIssuedLoan(platform, staff, [[anna, rubles(35_380)]], { rating: 'B' });
+  const page = await phone(anna, { path: '/auto-invest' });
+  await page.getByLabel('Amount per loan').fill('3 000');
+  await page.getByLabel('Maximum share per macro rating').fill('40');
+  await page.getByRole('button', { name: 'Save and switch on' }).click();
+  await enterCode(page);
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page).toHaveURL(/\/profile$/);
+
+  const risky = await openLoan({ rating: 'CCC', name: 'ООО «Риск»' });
+  await openLoan({ rating: 'A', name: 'ООО «Опора»' });
+  await platform.backend.finishJobs();
+  await page.getByRole('button', { name: /Auto-invest/ }).click();
+
+  await expect(page.getByTestId('auto-purchases').getByRole('button')).toHaveText([/Опора.*3\s000\s₽/]);
+  await expect(page.getByTestId('auto-verdict').filter({ hasText: 'Риск' })).toContainText(
+    'would pass your cap',
+  );
+  expect((await latest(risky)).raised).toBe(0);
+});
+
+test('the preview follows presets and typing, and warns of a cap that can stall', async ({
+  platform,
+  phone,
+}) => {
+  const { openLoan, investorWith } = await arrangeInvesting(platform);
+  for (const rating of ['AA', 'B', 'D'] as const) await openLoan({ rating });
+  const page = await phone(await investorWith(5_000), { path: '/auto-invest' });
+  const preview = page.getByTestId('auto-preview');
+  await expect(preview).toContainText('2 purchases for 2 000 ₽');
+
+  await page.getByLabel('Amount per loan').fill('700');
+  await page.getByRole('radio', { name: 'Careful' }).click();
+  await expect(preview).toContainText('1 purchase for 700 ₽');
+  await expect(page.getByTestId('auto-shares')).toContainText('100%');
+
+  await page.getByLabel('Maximum share per macro rating').fill('50');
+  await expect(page.getByTestId('stall-warning')).toContainText('Set 55% or more');
+  await expect(page.getByRole('radio', { name: 'Careful' })).not.toBeChecked();
+});
+
+test('Home says when auto-invest cannot buy, and it is switched off without a code', async ({
+  platform,
+  phone,
+}) => {
+  const anna = await (await arrangeInvesting(platform)).investorWith(1_500);
+  await switchOnAutoInvest(platform, anna, { reserve: rubles(1_000) });
+  const page = await phone(anna, { path: '/home' });
+  await expect(page.getByTestId('auto-invest-notice')).toContainText('reserve');
+
+  await page.getByRole('button', { name: 'Open the settings' }).click();
+  await page.getByRole('switch', { name: 'Invest automatically' }).click();
+
+  await expect(page.getByTestId('auto-invest-notice')).toHaveCount(0);
+  expect(await platform.store.get('autoInvestSettings', anna.id)).toMatchObject({ enabled: false });
+});

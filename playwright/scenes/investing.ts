@@ -1,0 +1,73 @@
+import { isPublished, leftToRaise, type LoanStatus } from '@lepta/domain';
+import type { Demo, Scene } from '../support/scene';
+
+const investor = { app: 'phone', as: 'investor' } as const;
+
+/** Of the loans in this status, the one with the most left to raise. */
+const loanThatIs =
+  (status: LoanStatus) =>
+  async ({ store }: Demo) => {
+    const loans = await store.list(store.collection('loans').where('status', '==', status));
+    const [loan] = loans.filter(isPublished).sort((a, b) => leftToRaise(b) - leftToRaise(a));
+    if (!loan) throw new Error(`The demo has no ${status} loan`);
+    return `/loans/${loan.id}`;
+  };
+
+async function reservedLoan({ store, userId }: Demo) {
+  const held = store
+    .collection('reservations')
+    .where('investorId', '==', userId)
+    .where('status', '==', 'held');
+  const [reservation] = await store.list(held.orderBy('createdAt', 'desc').limit(1));
+  if (!reservation) throw new Error('The demo investor has no reservation');
+  return `/loans/${reservation.loanId}`;
+}
+
+const typeAmount =
+  (amount: string): NonNullable<Scene['act']> =>
+  (page, say) =>
+    page.getByLabel(say('Сумма', 'Amount'), { exact: true }).fill(amount);
+
+const openLoan = loanThatIs('fundraising');
+
+export const scenes: Scene[] = [
+  { ...investor, name: 'loans', path: '/loans', states: ['empty', 'loading', 'error', 'offline'] },
+  {
+    ...investor,
+    name: 'loans-filters',
+    path: '/loans',
+    act: (page, say) => page.getByRole('button', { name: say('Ставка', 'Rate'), exact: true }).click(),
+  },
+  {
+    ...investor,
+    name: 'loan-detail',
+    path: openLoan,
+    act: typeAmount('1 000'),
+    states: ['loading', 'error', 'offline'],
+  },
+  { ...investor, name: 'loan-detail-refused', path: openLoan, act: typeAmount('50 000') },
+  {
+    ...investor,
+    name: 'loan-detail-payments',
+    path: openLoan,
+    async act(page, say) {
+      await typeAmount('1 000')(page, say);
+      await page.getByTestId('expected-payments').click();
+    },
+  },
+  { ...investor, name: 'loan-detail-reserved', path: reservedLoan },
+  { app: 'phone', as: 'pending', name: 'loan-detail-pending', path: openLoan },
+  ...(['funded', 'cancelled', 'active'] as const).map((status) => ({
+    ...investor,
+    name: `loan-detail-${status}`,
+    path: loanThatIs(status),
+  })),
+  { ...investor, name: 'yearly-limit', path: '/yearly-limit', states: ['offline'] },
+  { ...investor, name: 'auto-invest', path: '/auto-invest', states: ['loading', 'error', 'offline'] },
+  {
+    ...investor,
+    name: 'auto-invest-stalling',
+    path: '/auto-invest',
+    act: (page, say) => page.getByLabel(say('Доля макрорейтинга', 'Maximum share')).fill('25'),
+  },
+];
