@@ -1,4 +1,5 @@
 import {
+  accountTail,
   canChangePayoutAccount,
   formatRubles,
   isRated,
@@ -36,16 +37,16 @@ export const changePayoutAccount: Handler<'changePayoutAccount'> = {
   async decide(work, { loanId, account }, user) {
     const loan = await ownLoan(work, loanId, user.id);
     if (!canChangePayoutAccount(loan)) refuse({ reason: 'payout-account-locked' });
-    const accountTail = account.account.slice(-4);
+    const tail = accountTail(account.account);
     return {
       quote: { account },
       purpose: {
-        ru: `выплата займа на счёт *${accountTail}`,
-        en: `payout of the loan to account *${accountTail}`,
+        ru: `выплата займа на счёт *${tail}`,
+        en: `payout of the loan to account *${tail}`,
       },
       apply() {
         work.update('loanFiles', loanId, { payoutAccount: account, payoutFailure: null });
-        notify(work, user.id, { kind: 'bank-account-changed', accountTail });
+        notify(work, user.id, { kind: 'bank-account-changed', accountTail: tail });
         return null;
       },
     };

@@ -4,7 +4,6 @@ import { assignReference } from '../bank/references';
 import { standingRefusal } from '../commands/authorise';
 import type { Handler } from '../commands/handlers';
 import { rateLimit, takeTurn } from '../commands/rateLimit';
-import { recordConsent } from '../papers/consents';
 import { newId } from '../store/ids';
 import type { Work } from '../store/work';
 
@@ -48,7 +47,6 @@ export const applyForLoan: Handler<'applyForLoan'> = async (work, request, { use
     payoutAccount: null,
     payoutFailure: null,
   });
-  await recordConsent(work, user.id, ['rules']);
   return { loanId };
 };
 

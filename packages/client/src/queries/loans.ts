@@ -38,7 +38,14 @@ export const applicationsInReview = (): ListSpec<'loans'> => ({
 export const loansByStatus = (statuses: readonly LoanStatus[]): ListSpec<'loans'> => ({
   collection: 'loans',
   where: [['status', 'in', statuses]],
-  orderBy: [['createdAt', 'desc']],
+});
+
+/** Loans that are being repaid come most overdue first, and any others newest first. */
+export const loanBook = (statuses: readonly LoanStatus[]): ListSpec<'loans'> => ({
+  ...loansByStatus(statuses),
+  orderBy: statuses.every((status) => ['active', 'overdue', 'default'].includes(status))
+    ? [['nextDueDate', 'asc']]
+    : [['createdAt', 'desc']],
 });
 
 /** Loans not yet in default whose oldest unpaid installment falls due within these days. */
@@ -55,7 +62,7 @@ export const holdersOfLoan = (loanId: string): ListSpec<'positions'> => ({
   collection: 'positions',
   where: [
     ['loanId', '==', loanId],
-    ['status', 'in', ['active', 'repaid', 'default']],
+    ['sale', '==', null],
   ],
 });
 
@@ -82,3 +89,5 @@ export const pendingJobs = (): ListSpec<'jobs'> => ({
   orderBy: [['touchedAt', 'asc']],
   limit: 10,
 });
+
+export const houseAccounts = (): ListSpec<'houseAccounts'> => ({ collection: 'houseAccounts' });

@@ -3,13 +3,16 @@ import { refuse } from '../commands/refusal';
 import { LOAN_LIMITS } from './limits';
 import type { Loan, LoanStatus } from './model';
 
-/** A loan's status, with `review` split by whose move it is. */
-export type LoanStage = LoanStatus | 'offered' | 'accepted';
+type ReviewStage = 'review' | 'offered' | 'accepted';
 
-export function stageOf({ status, termsOfferedAt, termsAcceptedAt }: Loan): LoanStage {
-  if (status !== 'review' || termsOfferedAt === null) return status;
+export function reviewStageOf({ termsOfferedAt, termsAcceptedAt }: Loan): ReviewStage {
+  if (termsOfferedAt === null) return 'review';
   return termsAcceptedAt === null ? 'offered' : 'accepted';
 }
+
+/** A loan's status, with `review` split by whose move it is. */
+export const stageOf = (loan: Loan): LoanStatus | ReviewStage =>
+  loan.status === 'review' ? reviewStageOf(loan) : loan.status;
 
 /** The borrower overpaid, and the bank failed the transfer that was to send the excess back. */
 export const holdsExcess = ({ status, servicing }: Loan): boolean =>

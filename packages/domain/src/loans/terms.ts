@@ -17,9 +17,12 @@ export const originationFee = (amount: Kopecks, tariff: Tariff): Kopecks =>
   percentOf(amount, tariff.originationFeePercent);
 
 /** The tariff applies until the borrower accepts; from then on the fee is fixed. */
+export const feeOf = (loan: Loan, tariff: Tariff): Kopecks =>
+  loan.termsAcceptedAt === null ? originationFee(loan.amount, tariff) : loan.fee;
+
 export function quoteTerms(loan: RatedLoan, tariff: Tariff): TermsQuote {
   const { amount, termMonths, rate, rating, scheduleType, collateralNote } = loan;
-  const fee = loan.termsAcceptedAt === null ? originationFee(amount, tariff) : loan.fee;
+  const fee = feeOf(loan, tariff);
   return { amount, termMonths, rate, rating, scheduleType, collateralNote, fee, payout: amount - fee };
 }
 

@@ -1,6 +1,27 @@
+import { pendingJobs, useList } from '@lepta/client';
+import { Grid, Loaded, Stack, useFormat } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
+import { useToday } from '../../hooks';
+import { JobsCard } from '../jobs/JobsCard';
+import { ArrearsCard, LiveLoansCard } from './loanCards';
+import { MoneyHero } from './MoneyHero';
+import { QueuesCard } from './QueuesCard';
 
 export function OverviewScreen(): ReactNode {
-  return <Page />;
+  return (
+    <Page subtitle={useFormat().longDay(useToday())}>
+      <MoneyHero />
+      <Grid minWidth={380} gap={20}>
+        <Stack gap={20}>
+          <QueuesCard />
+          <Loaded query={useList(pendingJobs())}>{(jobs) => <JobsCard jobs={jobs} linked />}</Loaded>
+        </Stack>
+        <Stack gap={20}>
+          <LiveLoansCard />
+          <ArrearsCard />
+        </Stack>
+      </Grid>
+    </Page>
+  );
 }

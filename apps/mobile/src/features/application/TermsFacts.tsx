@@ -1,17 +1,7 @@
-import type { BankDetails, TermsQuote } from '@lepta/domain';
+import { accountTail, type BankDetails, type TermsQuote } from '@lepta/domain';
 import { commonStrings, Fact, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { applicationStrings } from './strings';
-
-export function AccountFacts({ account }: { account: BankDetails }): ReactNode {
-  const t = useStrings(applicationStrings);
-  return (
-    <Ruled>
-      <Fact label={t('account.bank')} value={account.bankName} />
-      <Fact label={t('account.number')} value={account.account} />
-    </Ruled>
-  );
-}
 
 /** The terms as the server quotes them, for the borrower to confirm. */
 export function TermsFacts({ quote }: { quote: TermsQuote & { account: BankDetails } }): ReactNode {
@@ -30,7 +20,7 @@ export function TermsFacts({ quote }: { quote: TermsQuote & { account: BankDetai
       <Fact label={t('fee')} value={format.money(quote.fee)} />
       <Fact
         strong
-        label={`${t('payout')} *${quote.account.account.slice(-4)}`}
+        label={`${t('payout')} *${accountTail(quote.account.account)}`}
         value={format.money(quote.payout)}
       />
     </Ruled>

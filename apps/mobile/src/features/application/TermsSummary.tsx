@@ -34,7 +34,7 @@ export function TermsSummary({ terms }: { terms: TermsQuote }): ReactNode {
           <Tile label={t('rate')} value={format.percent(terms.rate)} />
         </Grid>
       </Hero>
-      <Card>
+      <Card rows>
         <Ruled>
           <Fact label={t('amount')} value={format.money(terms.amount)} />
           <Fact label={t('fee')} value={format.money(terms.fee)} />

@@ -10,8 +10,6 @@ export const applicationStrings = defineStrings('application', {
     purpose: 'Цель займа',
     purposeHint: 'Её прочитают инвесторы. Не указывайте личные данные.',
     send: 'Отправить заявку',
-    rules: 'Правила платформы',
-    rulesNote: 'Отправляя заявку, вы принимаете их',
     calculator: {
       payment: 'Платёж в месяц, примерно',
       needsInput: 'Укажите сумму и срок',
@@ -42,9 +40,8 @@ export const applicationStrings = defineStrings('application', {
     },
     account: {
       title: 'Счёт для выплаты',
+      details: 'Куда перевести деньги',
       hint: 'Расчётный счёт {{company}} в рублях',
-      bank: 'Банк',
-      number: 'Счёт',
       save: 'Сохранить счёт',
       done: 'Счёт сохранён',
       doneHint: 'Отправим деньги на него.',
@@ -59,8 +56,6 @@ export const applicationStrings = defineStrings('application', {
     purpose: 'Purpose',
     purposeHint: 'Investors will read it. Leave out personal details.',
     send: 'Send the application',
-    rules: 'The platform’s rules',
-    rulesNote: 'By applying, you accept them',
     calculator: {
       payment: 'Monthly payment, about',
       needsInput: 'Enter an amount and a term',
@@ -92,9 +87,8 @@ export const applicationStrings = defineStrings('application', {
     },
     account: {
       title: 'Payout account',
+      details: 'Where to send the money',
       hint: 'A ruble account of {{company}}',
-      bank: 'Bank',
-      number: 'Account',
       save: 'Save the account',
       done: 'Account saved',
       doneHint: 'We will send the money there.',

@@ -39,7 +39,7 @@ export function LoanActions({ loan }: { loan: Loan }): ReactNode {
   return (
     <>
       {['accepted', 'fundraising', 'funded'].includes(stageOf(loan)) && (
-        <Card>
+        <Card rows>
           <Ruled>
             <ListRow
               icon="file-document-outline"

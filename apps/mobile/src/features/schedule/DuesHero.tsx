@@ -44,7 +44,7 @@ export function DuesHero({ loan, today }: { loan: IssuedLoan; today: Day }): Rea
         caption: due(next.dueDate),
         payable: next.number,
       };
-    return { label: t('nothingDue'), amount: 0, caption: t('allCovered') };
+    return { label: t('toPay'), amount: 0, caption: t('allCovered') };
   }
 
   const { amount, payable, ...texts } = headline();

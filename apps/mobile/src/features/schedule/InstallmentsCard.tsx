@@ -53,7 +53,7 @@ export function InstallmentsCard({ loan }: { loan: IssuedLoan }): ReactNode {
   return (
     <Loaded query={useList(scheduleOf(loan))}>
       {(schedule) => (
-        <Card title={t('installments')} subtitle={t('installmentsHint')}>
+        <Card gap={4} title={t('installments')} subtitle={t('installmentsHint')}>
           <Ruled>
             {schedule.map((each) => (
               <InstallmentRow

@@ -1,8 +1,10 @@
 import { currentStats, useDocument } from '@lepta/client';
 import type { PlatformStats } from '@lepta/domain';
 import {
+  Banner,
   Card,
   Divider,
+  Glossary,
   Grid,
   Loaded,
   Row,
@@ -16,8 +18,9 @@ import {
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks';
 import { CohortDefaults } from './CohortDefaults';
-import { StatsExplanation } from './StatsExplanation';
 import { statsStrings } from './strings';
+
+const FIGURES = ['rate', 'issued', 'investors', 'defaults'] as const;
 
 function Figures({ stats }: { stats: PlatformStats }): ReactNode {
   const t = useStrings(statsStrings);
@@ -30,7 +33,11 @@ function Figures({ stats }: { stats: PlatformStats }): ReactNode {
       gap={16}
       title={t('title')}
       subtitle={t('updated', { age: format.age(stats.updatedAt, now) })}
-      action={<StatsExplanation />}
+      action={
+        <Glossary title={t('explain')} terms={FIGURES.map((figure) => [t(figure), t(`about.${figure}`)])}>
+          <Banner tone="warning" message={t('noPromise')} />
+        </Glossary>
+      }
     >
       <Stack accessible gap={0} testID="stats-rate">
         <Text color="secondary">{t('rate')}</Text>

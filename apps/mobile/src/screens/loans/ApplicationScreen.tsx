@@ -1,6 +1,6 @@
 import { useCommand } from '@lepta/client';
 import { applicationForm, LOAN_LIMITS } from '@lepta/domain';
-import { FormMoney, FormText, ListRow, useFormat, useStrings, useZodForm } from '@lepta/ui';
+import { FormMoney, FormText, useFormat, useStrings, useZodForm } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { MoneyButton, Screen, UnsavedGuard } from '../../components';
@@ -41,12 +41,6 @@ export function ApplicationScreen({ navigation }: ScreenProps<'Application'>): R
       />
       <FormText control={control} name="purpose" multiline label={t('purpose')} hint={t('purposeHint')} />
       <PaymentCalculatorCard typed={typed} />
-      <ListRow
-        icon="file-document-outline"
-        title={t('rules')}
-        caption={t('rulesNote')}
-        onPress={() => navigation.navigate('LegalText', { text: 'rules' })}
-      />
       <UnsavedGuard when={formState.isDirty && !apply.isSuccess} />
     </Screen>
   );

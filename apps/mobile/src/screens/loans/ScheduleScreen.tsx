@@ -40,7 +40,7 @@ export function ScheduleScreen(): ReactNode {
           <ArrearsBanner loan={loan} today={today} />
           <WaitingMoneyBanner loan={loan} />
           {isOnSchedule(loan) && (
-            <Card>
+            <Card rows>
               <ListRow
                 icon="flag-checkered"
                 title={t('payoff')}

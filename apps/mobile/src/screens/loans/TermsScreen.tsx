@@ -1,6 +1,51 @@
+import { isRated, quoteTerms, stageOf, tariffOf, type RatedLoan } from '@lepta/domain';
+import { Loaded, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen } from '../../components';
+import { MoneyButton, MoneySheet, Screen } from '../../components';
+import { PayoutAccountCard, usePayoutAccountForm } from '../../features/application/PayoutAccountCard';
+import { applicationStrings } from '../../features/application/strings';
+import { TermsFacts } from '../../features/application/TermsFacts';
+import { TermsSummary } from '../../features/application/TermsSummary';
+import { WithLoan } from '../../features/loans/WithLoan';
+import { useMoneyAction, useOperator } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function TermsScreen(): ReactNode {
-  return <Screen title="Terms" />;
+function Terms({ loan }: { loan: RatedLoan }): ReactNode {
+  const t = useStrings(applicationStrings);
+  const { goBack } = useNavigation();
+  const accept = useMoneyAction('acceptTerms');
+  const { form, discardDraft } = usePayoutAccountForm(loan.id);
+  const start = form.handleSubmit((account) => accept.start({ loanId: loan.id, account }));
+  const offered = stageOf(loan) === 'offered';
+  return (
+    <Screen
+      title={t('terms.title')}
+      footer={offered && <MoneyButton action={accept} title={t('terms.accept')} onPress={start} />}
+    >
+      <Loaded query={useOperator()}>
+        {(operator) => <TermsSummary terms={quoteTerms(loan, tariffOf(operator))} />}
+      </Loaded>
+      {offered && <PayoutAccountCard loan={loan} form={form} />}
+      <MoneySheet
+        action={accept}
+        title={t('terms.accept')}
+        quote={(quote) => <TermsFacts quote={quote} />}
+        done={() => ({ title: t('terms.done'), hint: t('terms.doneHint') })}
+        onDone={() => {
+          discardDraft();
+          goBack();
+        }}
+      />
+    </Screen>
+  );
+}
+
+export function TermsScreen({ route }: ScreenProps<'Terms'>): ReactNode {
+  const t = useStrings(applicationStrings);
+  return (
+    <WithLoan title={t('terms.title')} loanId={route.params.loanId} that={isRated}>
+      {(loan) => <Terms loan={loan} />}
+    </WithLoan>
+  );
 }

@@ -1,0 +1,74 @@
+import { loanFileOf, useDocument } from '@lepta/client';
+import { blankAsNull, dateInput, isRated, LOAN_LIMITS, type Loan } from '@lepta/domain';
+import { Card, commonStrings, Fact, FormText, Row, Ruled, useFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { CauseButton, CommandButton, Link } from '../../components';
+import { loanFieldStrings } from '../loans/strings';
+import { applicationsStrings } from './strings';
+
+const deadlineForm = z.object({ lastDay: blankAsNull(dateInput) });
+
+function Decisions({ loan }: { loan: Loan }): ReactNode {
+  const t = useStrings(applicationsStrings);
+  const { id: loanId, companyName } = loan;
+  return (
+    <Row>
+      <CauseButton
+        command="rejectApplication"
+        size="sm"
+        title={t('reject')}
+        subject={companyName}
+        hint={t('rejectHint')}
+        input={({ cause }) => ({ loanId, cause })}
+        done={t('rejected')}
+      />
+      {isRated(loan) && loan.termsAcceptedAt !== null && (
+        <CommandButton
+          command="publishLoan"
+          size="sm"
+          title={t('publish')}
+          subject={companyName}
+          message={t('publishMessage', { amount: loan.amount, rate: loan.rate, rating: loan.rating })}
+          schema={deadlineForm}
+          defaults={{ lastDay: '' }}
+          input={({ lastDay }) => ({ loanId, lastDay })}
+          done={t('published')}
+        >
+          {({ control }) => (
+            <FormText
+              control={control}
+              name="lastDay"
+              label={t('lastDay')}
+              hint={t('lastDayHint', LOAN_LIMITS.fundraisingDays)}
+              autoFocus
+            />
+          )}
+        </CommandButton>
+      )}
+    </Row>
+  );
+}
+
+export function ApplicationCard({ loan }: { loan: Loan }): ReactNode {
+  const t = useStrings(loanFieldStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const file = useDocument(loanFileOf(loan.id)).data;
+  return (
+    <Card
+      title={`${format.money(loan.amount)} · ${common('months', { count: loan.termMonths })}`}
+      subtitle={`${t('appliedAt')} ${format.dateTime(loan.createdAt)}`}
+      action={<Decisions loan={loan} />}
+    >
+      <Ruled>
+        <Fact
+          label={t('company')}
+          value={<Link to={['Client', { userId: loan.borrowerId }]}>{loan.companyName}</Link>}
+        />
+        <Fact label={t('inn')} value={file?.companyInn ?? '—'} />
+        <Fact label={t('purpose')} value={loan.purpose} />
+      </Ruled>
+    </Card>
+  );
+}

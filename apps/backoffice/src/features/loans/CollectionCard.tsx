@@ -1,0 +1,100 @@
+import { collectionNotesOf, useList } from '@lepta/client';
+import { servicingCommands, type IssuedLoan } from '@lepta/domain';
+import { Card, FormText, Loaded, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { CauseButton, CommandButton } from '../../components';
+import { useToday } from '../../hooks';
+import { loanStrings } from './strings';
+
+const noteForm = servicingCommands.addCollectionNote.input.omit({ loanId: true });
+
+function CollectionButtons({ loan }: { loan: IssuedLoan }): ReactNode {
+  const t = useStrings(loanStrings);
+  const format = useFormat();
+  const today = useToday();
+  const { id: loanId, companyName } = loan;
+  return (
+    <Row wrap>
+      <CommandButton
+        command="addCollectionNote"
+        variant="tinted"
+        size="sm"
+        title={t('collection.addNote')}
+        subject={companyName}
+        schema={noteForm}
+        defaults={{ date: format.numericDay(today), text: '' }}
+        input={(note) => ({ loanId, ...note })}
+        done={t('collection.noteAdded')}
+      >
+        {({ control }) => (
+          <>
+            <FormText control={control} name="date" label={t('date')} />
+            <FormText
+              control={control}
+              name="text"
+              label={t('collection.noteText')}
+              hint={t('collection.seenByHolders')}
+              multiline
+              autoFocus
+            />
+          </>
+        )}
+      </CommandButton>
+      {loan.status === 'overdue' && (
+        <CauseButton
+          command="postDefault"
+          size="sm"
+          title={t('collection.default')}
+          subject={companyName}
+          message={t('collection.defaultMessage')}
+          hint={t('collection.seenByHolders')}
+          input={({ cause }) => ({ loanId, reason: cause })}
+          done={t('collection.defaulted')}
+        />
+      )}
+      {loan.status === 'default' && !loan.servicing.collectionEndedAt && (
+        <CommandButton
+          command="endCollection"
+          variant="danger"
+          size="sm"
+          title={t('collection.end')}
+          subject={companyName}
+          message={t('collection.endMessage')}
+          input={() => ({ loanId })}
+          done={t('collection.ended')}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** Shown while a loan is being collected, and afterwards if notes were left. */
+export function CollectionCard({ loan }: { loan: IssuedLoan }): ReactNode {
+  const t = useStrings(loanStrings);
+  const format = useFormat();
+  const notes = useList(collectionNotesOf(loan.id));
+  const collecting = loan.status === 'overdue' || loan.status === 'default';
+  const endedAt = loan.servicing.collectionEndedAt;
+  if (!collecting && !notes.data?.length) return null;
+  return (
+    <Card
+      title={t('collection.notes')}
+      subtitle={endedAt ? t('ended.collection', { date: endedAt }) : undefined}
+      action={collecting && <CollectionButtons loan={loan} />}
+    >
+      {notes.data?.length === 0 && <Text color="secondary">{t('collection.noNotes')}</Text>}
+      <Loaded query={notes}>
+        {(items) =>
+          items.map(({ id, date, text }) => (
+            <Stack key={id} gap={0}>
+              <Text variant="caption" color="faint">
+                {format.longDay(date)}
+              </Text>
+              <Text>{text}</Text>
+            </Stack>
+          ))
+        }
+      </Loaded>
+    </Card>
+  );
+}

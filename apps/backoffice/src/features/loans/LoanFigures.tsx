@@ -1,0 +1,46 @@
+import { daysOverdue, duesOf, isIssued, payoffQuote, type Loan } from '@lepta/domain';
+import { commonStrings, Grid, Hero, ProgressBar, Tile, useFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { useToday } from '../../hooks';
+import { loanFieldStrings, loanStrings } from './strings';
+
+export function LoanFigures({ loan }: { loan: Loan }): ReactNode {
+  const t = useStrings(loanStrings);
+  const field = useStrings(loanFieldStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const today = useToday();
+
+  if (isIssued(loan)) {
+    const days = daysOverdue(loan, today);
+    return (
+      <Hero>
+        <Grid minWidth={180}>
+          <Tile
+            testID="outstanding"
+            label={field('outstanding')}
+            value={format.money(loan.principalOutstanding)}
+          />
+          <Tile
+            testID="arrears"
+            label={days > 0 ? `${t('arrears')} · ${common('days', { count: days })}` : t('arrears')}
+            value={format.money(duesOf(loan, today).arrears)}
+          />
+          <Tile label={t('waiting')} value={format.money(loan.servicing.waiting)} />
+          <Tile testID="payoff" label={t('payoff')} value={format.money(payoffQuote(loan, today).total)} />
+        </Grid>
+      </Hero>
+    );
+  }
+  if (loan.fundraisingEndsAt === null) return null;
+  return (
+    <Hero>
+      <Grid minWidth={180}>
+        <Tile label={field('raised')} value={format.money(loan.raised)} />
+        <Tile label={t('investors')} value={format.number(loan.investorsCount)} />
+        <Tile label={field('deadline')} value={format.dateTime(loan.fundraisingEndsAt)} />
+      </Grid>
+      <ProgressBar label={field('raised')} value={loan.raised} max={loan.amount} />
+    </Hero>
+  );
+}

@@ -1,0 +1,25 @@
+import type { Loan } from '@lepta/domain';
+import { Banner, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { loanStrings } from './strings';
+
+/** Says how a loan ended, if it has. */
+export function OutcomeBanner({
+  loan: { rejectReason, cancelledBecause, servicing },
+}: {
+  loan: Loan;
+}): ReactNode {
+  const t = useStrings(loanStrings);
+  if (rejectReason) return <Banner tone="error" title={t('ended.rejected')} message={rejectReason} />;
+  if (cancelledBecause) return <Banner tone="neutral" message={t(`ended.${cancelledBecause}`)} />;
+  if (servicing?.repaidAt)
+    return <Banner tone="success" message={t('ended.repaid', { date: servicing.repaidAt })} />;
+  if (!servicing?.defaultedAt) return null;
+  return (
+    <Banner
+      tone="error"
+      title={t('ended.default', { date: servicing.defaultedAt })}
+      message={servicing.defaultReason ?? t('ended.byCalendar')}
+    />
+  );
+}

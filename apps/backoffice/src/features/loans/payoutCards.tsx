@@ -1,0 +1,84 @@
+import { loanFileOf, payoutById, useDocument } from '@lepta/client';
+import { DAY, ISSUE_WITHIN_DAYS, type IssuedLoan, type Loan } from '@lepta/domain';
+import { Banner, Card, Row, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { CauseButton, CommandButton } from '../../components';
+import { useStaff } from '../../hooks';
+import { PayoutControls } from '../payouts/PayoutControls';
+import { loanStrings } from './strings';
+
+function PayoutFailure({ loanId }: { loanId: string }): ReactNode {
+  const t = useStrings(loanStrings);
+  const cause = useDocument(loanFileOf(loanId)).data?.payoutFailure;
+  return !!cause && <Banner tone="error" title={t('payout.failed')} message={cause} />;
+}
+
+/** A funded loan's payout: ordering it or cancelling the loan, and then recording what the bank did. */
+export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
+  const t = useStrings(loanStrings);
+  const { id: loanId, companyName, payoutId, fundedAt } = loan;
+  const amount = loan.amount - loan.fee;
+  const title = t('payout.title', { amount });
+  const payout = useDocument(useStaff().holds('treasury') && payoutId ? payoutById(payoutId) : null).data;
+  if (payoutId)
+    return (
+      <Card
+        title={title}
+        subtitle={t('payout.inFlight')}
+        action={payout && <PayoutControls payout={payout} />}
+      />
+    );
+
+  const choices = (
+    <Row>
+      <CauseButton
+        command="cancelFundedLoan"
+        size="sm"
+        title={t('payout.cancel')}
+        subject={companyName}
+        message={t('payout.cancelMessage')}
+        input={({ cause }) => ({ loanId, reason: cause })}
+        done={t('payout.cancelled')}
+      />
+      <CommandButton
+        command="orderLoanPayout"
+        size="sm"
+        title={t('payout.order')}
+        subject={companyName}
+        message={t('payout.orderMessage', { amount })}
+        input={() => ({ loanId })}
+        done={t('payout.ordered')}
+      />
+    </Row>
+  );
+  return (
+    <Card
+      title={title}
+      subtitle={fundedAt ? t('payout.idle', { deadline: fundedAt + ISSUE_WITHIN_DAYS * DAY }) : undefined}
+      action={choices}
+    >
+      <PayoutFailure loanId={loanId} />
+    </Card>
+  );
+}
+
+export function ExcessCard({ loan }: { loan: IssuedLoan }): ReactNode {
+  const t = useStrings(loanStrings);
+  const title = t('payout.excess', { amount: loan.servicing.waiting });
+  const send = (
+    <CommandButton
+      command="returnExcess"
+      size="sm"
+      title={t('payout.returnExcess')}
+      subject={loan.companyName}
+      message={title}
+      input={() => ({ loanId: loan.id })}
+      done={t('payout.ordered')}
+    />
+  );
+  return (
+    <Card title={title} action={send}>
+      <PayoutFailure loanId={loan.id} />
+    </Card>
+  );
+}

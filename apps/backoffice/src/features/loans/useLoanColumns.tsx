@@ -1,0 +1,52 @@
+import { daysOverdue, isIssued, type Day, type Loan } from '@lepta/domain';
+import { commonStrings, LoanStatusBadge, RatingBadge, useFormat, useStrings } from '@lepta/ui';
+import type { Column } from '../../components';
+import { useToday } from '../../hooks';
+import { loanFieldStrings } from './strings';
+
+type Name =
+  | 'borrower'
+  | 'status'
+  | 'rating'
+  | 'amount'
+  | 'rate'
+  | 'outstanding'
+  | 'issuedAt'
+  | 'dueDate'
+  | 'daysOverdue';
+
+/** The loan book's columns, in its order. */
+export function useLoanColumns(): Record<Name, Column<Loan>> {
+  const t = useStrings(loanFieldStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const today = useToday();
+  const day = (date: Day | null): string | null => date && format.numericDay(date);
+  return {
+    borrower: { title: t('borrower'), value: (loan) => loan.companyName },
+    status: {
+      title: t('status'),
+      value: ({ status }) => common(`loanStatus.${status}`),
+      cell: ({ status }) => <LoanStatusBadge status={status} />,
+    },
+    rating: {
+      title: t('rating'),
+      value: (loan) => loan.rating,
+      cell: ({ rating }) => (rating ? <RatingBadge rating={rating} /> : '—'),
+    },
+    amount: { title: t('amount'), kind: 'money', value: (loan) => loan.amount },
+    rate: { title: t('rate'), kind: 'number', value: ({ rate }) => rate && format.percent(rate) },
+    outstanding: {
+      title: t('outstanding'),
+      kind: 'money',
+      value: (loan) => (isIssued(loan) ? loan.principalOutstanding : null),
+    },
+    issuedAt: { title: t('issuedAt'), kind: 'code', value: (loan) => day(loan.issuedAt) },
+    dueDate: { title: t('dueDate'), kind: 'code', value: (loan) => day(loan.nextDueDate) },
+    daysOverdue: {
+      title: t('daysOverdue'),
+      kind: 'number',
+      value: (loan) => daysOverdue(loan, today) || null,
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { houseAccounts, latestReconciliation, useList } from '@lepta/client';
+import { sum, type HouseAccount } from '@lepta/domain';
+import { Banner, Grid, Hero, Loaded, Tile, useFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { overviewStrings } from './strings';
+
+export function MoneyHero(): ReactNode {
+  const t = useStrings(overviewStrings);
+  const { money } = useFormat();
+  const accounts = useList(houseAccounts());
+  const checked = useList(latestReconciliation()).data?.[0];
+  const held = (name: HouseAccount): number => accounts.data?.find(({ id }) => id === name)?.balance ?? 0;
+  return (
+    <Loaded query={accounts}>
+      {(all) => (
+        <>
+          {!!checked?.difference && <Banner tone="error" message={t('difference', checked)} />}
+          <Hero
+            testID="bank-balance"
+            label={t('bank')}
+            value={money(-held('bank'))}
+            caption={checked?.difference === 0 ? t('reconciled', checked) : undefined}
+          >
+            <Grid minWidth={180}>
+              {/* The ledger sums to zero, so what the house accounts leave is on wallets and loans. */}
+              <Tile
+                testID="clients-money"
+                label={t('clients')}
+                value={money(-sum(all.map(({ balance }) => balance)))}
+              />
+              {(['payouts', 'unmatched', 'operator'] as const).map((name) => (
+                <Tile key={name} label={t(name)} value={money(held(name))} />
+              ))}
+            </Grid>
+          </Hero>
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,40 @@
+import { loanFileOf, useDocument } from '@lepta/client';
+import type { Bill } from '@lepta/domain';
+import { Grid, Hero, Loaded, Tile, useFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { TransferDetailsCard } from '../wallet/TransferDetailsCard';
+import { scheduleStrings } from './strings';
+
+interface BillDetailsProps {
+  loanId: string;
+  bill: Omit<Bill, 'owedBefore'>;
+  label: string;
+  caption: string;
+  /** Stands between the sum and the ways to pay it. */
+  children?: ReactNode;
+}
+
+/** A sum with its parts and, while any of it is still to pay, the QR and bank details. */
+export function BillDetails({ loanId, bill, label, caption, children }: BillDetailsProps): ReactNode {
+  const t = useStrings(scheduleStrings);
+  const { money } = useFormat();
+  const file = useDocument(loanFileOf(loanId));
+  const { principal, interest, covered, toPay } = bill;
+  return (
+    <>
+      <Hero testID="bill" label={label} value={money(toPay || principal + interest)} caption={caption}>
+        <Grid>
+          <Tile label={t('bill.principal')} value={money(principal)} />
+          <Tile label={t('bill.interest')} value={money(interest)} />
+          {covered > 0 && toPay > 0 && <Tile label={t('bill.covered')} value={money(-covered)} />}
+        </Grid>
+      </Hero>
+      {children}
+      {toPay > 0 && (
+        <Loaded query={file}>
+          {(found) => found && <TransferDetailsCard kind="loan" reference={found.reference} amount={toPay} />}
+        </Loaded>
+      )}
+    </>
+  );
+}
