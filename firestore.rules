@@ -137,7 +137,7 @@ service cloud.firestore {
     // Staff
 
     match /staff/{uid} {
-      allow read: if isOwner(uid) || holds([]);
+      allow read: if isOwner(uid) || holds(['compliance']);
     }
     match /auditTrail/{id} {
       allow read: if holds(['compliance']);

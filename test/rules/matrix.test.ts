@@ -63,7 +63,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   repayments: { ...forInvestors({ borrowerId: 'someone' }), listed: true },
   marketOffers: forInvestors({ sellerId: 'owner', status: 'open' }),
 
-  staff: { id: 'revoked', data: { roles: [] }, clients: ['revoked'], staff: ['admin'] },
+  staff: { id: 'revoked', data: { roles: [] }, clients: ['revoked'], staff: compliance },
   auditTrail: { staff: compliance },
   jobs: { staff },
   jobQueues: { staff },

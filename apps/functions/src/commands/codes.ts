@@ -39,6 +39,8 @@ export class CodeSlot {
     private readonly context: Context,
     private readonly collection: 'signInCodes' | 'requests',
     private readonly id: string,
+    /** Signing out everywhere raises it, which voids the codes sent before. */
+    private readonly sessionEpoch: number = 0,
   ) {}
 
   /** Draws a new code and charges it to the limits. The caller stores `sent` in the document. */
@@ -94,7 +96,7 @@ export class CodeSlot {
 
   private hash(code: string): string {
     return createHmac('sha256', this.context.services.codeSecret)
-      .update(`${this.collection}/${this.id}:${code}`)
+      .update(`${this.collection}/${this.id}:${this.sessionEpoch}:${code}`)
       .digest('hex');
   }
 }

@@ -55,7 +55,7 @@ export class MoneyAction<Input, Quote, Result> {
     private readonly input: Input,
     private readonly user: User,
   ) {
-    this.slot = new CodeSlot(context, 'requests', request.id);
+    this.slot = new CodeSlot(context, 'requests', request.id, user.sessionEpoch);
   }
 
   /** Validates the action, and only then sends a code. */

@@ -64,6 +64,7 @@ function drawBlock(pdf: PDFKit.PDFDocument, block: Block): void {
   block.clauses.forEach(([heading, text], index) => {
     writeHeading(pdf, `${index + 1}. ${heading}`, 10);
     write(pdf, text, 'regular', 10);
+    pdf.moveDown(0.5);
   });
 }
 

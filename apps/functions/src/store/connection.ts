@@ -1,6 +1,6 @@
 import {
+  AggregateField,
   FieldValue,
-  type AggregateField,
   type DocumentData,
   type DocumentSnapshot,
   type Firestore,
@@ -28,7 +28,8 @@ export interface Connection {
   firestore: Firestore;
   read(paths: string[], transaction?: Transaction): Promise<DocumentSnapshot[]>;
   query(query: Query, transaction?: Transaction): Promise<QueryDocumentSnapshot[]>;
-  aggregate(query: Query, field: AggregateField<number>): Promise<number>;
+  /** The sum of a field over the matches, or with no field their count. */
+  aggregate(query: Query, field?: string): Promise<number>;
   commit(writes: Write[]): Promise<void>;
   transact(decide: (transaction: Transaction) => Promise<Write[]>): Promise<void>;
 }
@@ -76,7 +77,10 @@ export const connect = (firestore: Firestore): Connection => ({
   read: (paths, transaction) =>
     (transaction ?? firestore).getAll(...paths.map((path) => firestore.doc(path))),
   query: async (query, transaction) => (await (transaction ? transaction.get(query) : query.get())).docs,
-  aggregate: async (query, field) => (await query.aggregate({ value: field }).get()).data().value,
+  aggregate: async (query, field) =>
+    (
+      await query.aggregate({ value: field ? AggregateField.sum(field) : AggregateField.count() }).get()
+    ).data().value,
   async commit(writes) {
     const batch = firestore.batch();
     for (const write of writes) stage(firestore, batch, write);

@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Instant } from '@lepta/domain';
-import { AggregateField, GrpcStatus, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { GrpcStatus, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { Stored, StoredName } from './collections';
 import type { Connection, Write } from './connection';
 import { Work } from './work';
@@ -75,11 +75,11 @@ export class Store implements Reader {
   }
 
   count<Document>(query: Query<Document>): Promise<number> {
-    return this.connection.aggregate(query as Query, AggregateField.count());
+    return this.connection.aggregate(query as Query);
   }
 
   sum<Document>(query: Query<Document>, field: keyof Document & string): Promise<number> {
-    return this.connection.aggregate(query as Query, AggregateField.sum(field));
+    return this.connection.aggregate(query as Query, field);
   }
 
   /** A Firestore transaction: nothing that `decide` read can change before the commit. */

@@ -1,10 +1,11 @@
 import { moscowDay, yearOf } from '@lepta/domain';
-import { Card, ChoiceChips, ListRow, Ruled, Sheet, useStrings } from '@lepta/ui';
+import { Card, ChoiceChips, FailureBanner, ListRow, Ruled, Sheet, Spinner, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { useMe, useNow } from '../../hooks';
+import { PeriodSheet } from '../history/PeriodSheet';
 import { PaperButton } from './PaperButton';
-import { StatementSheet } from './StatementSheet';
 import { papersStrings } from './strings';
+import { usePaper } from './usePaper';
 
 export function StatementsCard(): ReactNode {
   const t = useStrings(papersStrings);
@@ -12,6 +13,7 @@ export function StatementsCard(): ReactNode {
   const thisYear = yearOf(moscowDay(useNow()));
   const [year, setYear] = useState(thisYear);
   const [open, setOpen] = useState<'statement' | 'year' | null>(null);
+  const statement = usePaper();
   if (!role || kycStatus !== 'approved') return null;
 
   const close = (): void => setOpen(null);
@@ -28,6 +30,7 @@ export function StatementsCard(): ReactNode {
           icon="format-list-bulleted"
           title={t('statements.account')}
           caption={t('statements.accountHint')}
+          trailing={statement.isPending ? <Spinner /> : undefined}
           onPress={() => setOpen('statement')}
         />
         <ListRow
@@ -37,7 +40,17 @@ export function StatementsCard(): ReactNode {
           onPress={() => setOpen('year')}
         />
       </Ruled>
-      <StatementSheet visible={open === 'statement'} onClose={close} />
+      <FailureBanner error={statement.error} />
+      {open === 'statement' && (
+        <PeriodSheet
+          title={t('statements.account')}
+          onClose={close}
+          onPick={(period) => {
+            close();
+            statement.mutate({ kind: 'statement', ...period });
+          }}
+        />
+      )}
       <Sheet
         visible={open === 'year'}
         onClose={close}

@@ -1,0 +1,154 @@
+import { formatRubles, PAPERS_AN_HOUR, rubles, sum, type Language, type PaperRequest } from '@lepta/domain';
+import { extractText } from 'unpdf';
+import { expect } from 'vitest';
+import { invest } from '../../dev/driver/investing';
+import { publishLoan } from '../../dev/driver/loans';
+import { buyOffer, listPosition } from '../../dev/driver/market';
+import { deposit, saveAccount } from '../../dev/driver/money';
+import { addBorrower, addInvestor, addStaff, register, setUpOperator } from '../../dev/driver/people';
+import type { Actor, Platform } from '../../dev/driver/platform';
+import { payDue } from '../../dev/driver/servicing';
+import { refusalOf, test } from '../support/platform';
+import { arrangeIssuedLoan, availableTo, passTo, positionIdOf } from '../support/servicing';
+
+async function read(platform: Platform, actor: Actor, paper: PaperRequest, language: Language = 'ru') {
+  const { base64 } = await platform.call(actor, 'renderPaper', { paper, language });
+  const { text } = await extractText(Uint8Array.from(Buffer.from(base64, 'base64')));
+  return text.join('\n').replaceAll('\u00a0', ' ');
+}
+
+const shown = (amount: number) => formatRubles(amount, 'ru').replaceAll('\u00a0', ' ');
+const kopecksIn = (text: string) =>
+  Math.round(100 * Number(text.replace('−', '-').replace(',', '.').replaceAll(' ', '')));
+
+const figuresIn = (text: string) => ({
+  opening: kopecksIn(/Остаток на начало (.+) ₽/.exec(text)[1]),
+  closing: kopecksIn(/Остаток на конец (.+) ₽/.exec(text)[1]),
+  rows: [...text.matchAll(/([+−][\d ,]+) ₽ −?[\d ,]+ ₽/g)].map(([, amount]) => kopecksIn(amount)),
+});
+
+/** A loan issued on 1 March with two installments paid. */
+async function arrange(platform: Platform) {
+  const staff = await addStaff(platform);
+  await setUpOperator(platform, staff, { tariff: { originationFeePercent: 2 } });
+  const investor = await addInvestor(platform, staff, { fullName: 'Ёлкина Юлия Эдуардовна' });
+  const borrower = await addBorrower(platform, staff);
+  const loan = await arrangeIssuedLoan(platform, staff, [[investor, rubles(10_000)], rubles(490_000)], {
+    borrower,
+  });
+  const paid = [];
+  for (const day of ['2027-04-01', '2027-05-01']) {
+    await passTo(platform, day);
+    paid.push(await payDue(platform, staff, loan.id));
+  }
+  return { staff, investor, borrower, loan, paid, positionId: positionIdOf(loan, investor) };
+}
+
+test("a statement's opening balance and rows give its closing balance, which is the wallet's", async ({
+  platform,
+}) => {
+  const { staff, investor } = await arrange(platform);
+  for (let count = 0; count < 40; count++) await deposit(platform, staff, investor, 102_410 + count);
+  await saveAccount(platform, investor);
+  await platform.confirm(investor, 'withdraw', { amount: 50_001 });
+
+  const april = figuresIn(
+    await read(platform, investor, { kind: 'statement', from: '2027-01-01', to: '2027-04-30' }),
+  );
+  const text = await read(platform, investor, { kind: 'statement', from: '2027-05-01', to: '2027-12-31' });
+  const may = figuresIn(text);
+
+  expect(text).toContain('Ёлкина Юлия Эдуардовна');
+  expect([april.opening, april.rows.length, may.opening, may.rows.length]).toEqual([0, 4, april.closing, 43]);
+  expect(may.opening + sum(may.rows)).toBe(may.closing);
+  expect(may.closing).toBe(await availableTo(platform, investor));
+});
+
+test("a borrower's statement shows the payout, the fee and each payment", async ({ platform }) => {
+  const { borrower, paid } = await arrange(platform);
+  expect(
+    figuresIn(await read(platform, borrower, { kind: 'statement', from: '2027-03-01', to: '2027-05-01' })),
+  ).toEqual({
+    opening: 0,
+    rows: [rubles(490_000), rubles(10_000), -paid[0], -paid[1]],
+    closing: rubles(500_000) - sum(paid),
+  });
+});
+
+test('the yearly statements give the interest received and paid', async ({ platform }) => {
+  const { investor, borrower, loan, positionId } = await arrange(platform);
+  const { received } = await platform.store.need('positions', positionId);
+  const { servicing } = await platform.store.need('loans', loan.id);
+
+  expect(await read(platform, investor, { kind: 'year', year: 2027 })).toContain(
+    `Доход ${shown(sum(received.map(({ interest }) => interest)))}`,
+  );
+  expect(await read(platform, investor, { kind: 'year', year: 2026 }, 'en')).toContain('Income 0 ₽');
+  expect(await read(platform, borrower, { kind: 'year', year: 2027 })).toContain(
+    `${shown(servicing.interestPaid)} 10 000 ₽`,
+  );
+});
+
+test('a loan, a position and a purchase each have a contract, for its party alone', async ({ platform }) => {
+  const { staff, investor, borrower, loan, positionId } = await arrange(platform);
+  const buyer = await addInvestor(platform, staff);
+  await deposit(platform, staff, buyer, rubles(10_000));
+  await passTo(platform, '2027-05-16');
+  const boughtId = await buyOffer(platform, buyer, await listPosition(platform, investor, positionId, 95));
+  const { purchasePrice } = await platform.store.need('positions', boughtId);
+
+  expect(await read(platform, borrower, { kind: 'loan', loanId: loan.id })).toContain('Итого 500 000 ₽');
+  expect(await read(platform, investor, { kind: 'position', positionId })).toContain('Итого 10 000 ₽');
+  const assignment = await read(platform, buyer, { kind: 'position', positionId: boughtId });
+  expect(assignment).toContain(`Всего уплачено ${shown(purchasePrice)}`);
+  expect(assignment).not.toMatch(/Ёлкина|01\.05\.2027/);
+
+  expect(await refusalOf(read(platform, buyer, { kind: 'position', positionId }))).toEqual({
+    reason: 'not-found',
+  });
+  expect(await refusalOf(read(platform, buyer, { kind: 'loan', loanId: loan.id }))).toEqual({
+    reason: 'not-found',
+  });
+});
+
+test('a changed legal text stops new contracts until it is accepted, but never a withdrawal', async ({
+  platform,
+}) => {
+  const staff = await addStaff(platform);
+  const investor = await addInvestor(platform, staff);
+  const loan = await publishLoan(platform, staff, await addBorrower(platform, staff));
+  await deposit(platform, staff, investor, rubles(1000));
+  await saveAccount(platform, investor);
+  await platform.store.guarded((work) =>
+    work.update('users', investor.id, { acceptedVersions: { rules: 0 } }),
+  );
+
+  expect(await refusalOf(invest(platform, investor, loan.id, rubles(100)))).toEqual({
+    reason: 'legal-texts-changed',
+  });
+  expect(await refusalOf(platform.confirm(investor, 'withdraw', { amount: rubles(100) }))).toBeNull();
+  expect(await refusalOf(platform.call(investor, 'acceptLegalText', { text: 'rules', version: 0 }))).toEqual({
+    reason: 'app-outdated',
+  });
+  await platform.call(investor, 'acceptLegalText', { text: 'rules', version: 1 });
+  expect(await refusalOf(invest(platform, investor, loan.id, rubles(100)))).toBeNull();
+});
+
+test('a period that ends before it starts is refused, and so is a flood of requests', async ({
+  platform,
+}) => {
+  const investor = await addInvestor(platform, await addStaff(platform));
+  const ask = () =>
+    refusalOf(read(platform, investor, { kind: 'statement', from: '2027-02-02', to: '2027-02-01' }));
+  for (let count = 0; count < PAPERS_AN_HOUR; count++)
+    expect(await ask()).toEqual({ reason: 'period-reversed' });
+  expect(await ask()).toEqual({ reason: 'too-many-papers', limit: PAPERS_AN_HOUR });
+});
+
+test('before the identity check only the legal texts can be had', async ({ platform }) => {
+  const newcomer = await register(platform, 'investor');
+  expect(await read(platform, newcomer, { kind: 'legal', text: 'risks' })).toContain('Уведомление о рисках');
+  expect(await refusalOf(read(platform, newcomer, { kind: 'year', year: 2027 }))).toEqual({
+    reason: 'identity-not-approved',
+  });
+});
