@@ -24,7 +24,7 @@ export function recordLine(
 ): BankPayment {
   const payment: BankPayment = {
     ...{ direction, date, number, amount, counterparty, purpose, createdAt: work.now },
-    ...{ entryKeys: [], lineId: null, target: null, cause: null, note: null, payoutId: null, rowId: null },
+    ...{ entryKey: null, lineId: null, target: null, cause: null, note: null, payoutId: null, rowId: null },
     ...fields,
   };
   work.create('bankPayments', payment);

@@ -4,8 +4,8 @@ import jschardet from 'jschardet';
 
 export const SIGNATURE = '1CClientBankExchange';
 
-/** Banks write any of these, whatever the file's header says. Its Russian keys are enough to tell which. */
-const ENCODINGS = ['UTF-8', 'windows-1251', 'IBM866', 'KOI8-R'];
+/** A file comes in any of these, whatever its header says. Its Russian keys are enough to tell which. */
+const ENCODINGS = ['UTF-8', 'windows-1251', 'IBM866', 'UTF-16LE', 'UTF-16BE'];
 const HEAD_BYTES = 2048;
 
 const ENDS = { секциярасчсчет: 'конецрасчсчет', секциядокумент: 'конецдокумента' };

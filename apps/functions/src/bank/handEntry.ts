@@ -1,7 +1,9 @@
 import {
+  daysBetween,
   refuse,
   SOLE_ENTRY_LIMIT,
   type BankPayment,
+  type Day,
   type PaymentTarget,
   type PaymentEntry,
 } from '@lepta/domain';
@@ -11,33 +13,39 @@ import { derivedId } from '../store/ids';
 import type { Work } from '../store/work';
 import { creditAndInvest, needTarget, recordLine } from './credit';
 
-/** Number and date alone are not unique: each payer numbers their own payments. */
-export const entryKey = ({ date, number, payerAccount, amount }: PaymentEntry): string =>
-  derivedId(date, number, payerAccount, amount);
+/** Staff may type the order's date, or the day that they saw it, and holidays can put those far from the bank's. */
+const SAME_PAYMENT_WITHIN_DAYS = 10;
 
-export const handEntryId = (key: string, attempt = 0): string => `${key}-${attempt}`;
+/** A number alone is not unique: each payer numbers their own payments. */
+export const entryKey = ({ number, payerAccount, amount }: Omit<PaymentEntry, 'date'>): string =>
+  derivedId(number, payerAccount, amount);
 
-/** The hand entry that stands under a key, past any that were reversed, or else the id for a new one. */
-export async function handEntryAt(
-  work: Work,
-  key: string,
-): Promise<{ id: string; entry: BankPayment | null }> {
-  for (let attempt = 0; ; attempt++) {
-    const id = handEntryId(key, attempt);
-    const entry = await work.get('bankPayments', id);
-    if (entry?.status !== 'reversed') return { id, entry };
-  }
+export const handEntryId = (key: string, index = 0): string => `${key}-${index}`;
+
+/** Those records under one key that may be the payment of this date, nearest first. */
+export function datedNear(date: Day, payments: readonly BankPayment[]): BankPayment[] {
+  const distance = (payment: BankPayment): number => Math.abs(daysBetween(date, payment.date));
+  return payments
+    .filter((payment) => payment.status !== 'reversed' && distance(payment) <= SAME_PAYMENT_WITHIN_DAYS)
+    .sort((a, b) => distance(a) - distance(b));
+}
+
+/** Hand entries are numbered under their key, so that an import finds them with no query for each line. */
+export async function handEntriesAt(work: Work, key: string): Promise<BankPayment[]> {
+  const entries: BankPayment[] = [];
+  for (let entry; (entry = await work.get('bankPayments', handEntryId(key, entries.length)));)
+    entries.push(entry);
+  return entries;
 }
 
 async function refuseRepeat(work: Work, typed: PaymentEntry): Promise<void> {
-  const alike = work.collection('bankPayments').where('entryKeys', 'array-contains', entryKey(typed));
-  if ((await work.list(alike)).some(({ status }) => status !== 'reversed'))
-    refuse({ reason: 'payment-already-recorded' });
+  const alike = await work.list(work.collection('bankPayments').where('entryKey', '==', entryKey(typed)));
+  if (datedNear(typed.date, alike).length > 0) refuse({ reason: 'payment-already-recorded' });
 }
 
 async function enter(work: Work, typed: PaymentEntry, target: PaymentTarget): Promise<string> {
   const key = entryKey(typed);
-  const { id } = await handEntryAt(work, key);
+  const id = handEntryId(key, (await handEntriesAt(work, key)).length);
   const counterparty = {
     account: typed.payerAccount,
     name: '',
@@ -47,7 +55,7 @@ async function enter(work: Work, typed: PaymentEntry, target: PaymentTarget): Pr
     corrAccount: '',
   };
   const line = { ...typed, direction: 'in', counterparty, purpose: '' } as const;
-  await creditAndInvest(work, recordLine(work, line, { id, status: 'unmatched', entryKeys: [key] }), target);
+  await creditAndInvest(work, recordLine(work, line, { id, status: 'unmatched', entryKey: key }), target);
   return id;
 }
 

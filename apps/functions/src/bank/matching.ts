@@ -60,18 +60,18 @@ async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
 function confirmRecord(
   work: Work,
   paymentId: string,
-  { id: lineId, date, number, counterparty, purpose, entryKeys }: StatementLine,
+  { id: lineId, date, number, counterparty, purpose, entryKey }: StatementLine,
 ): void {
-  work.update('bankPayments', paymentId, { lineId, date, number, counterparty, purpose, entryKeys });
+  work.update('bankPayments', paymentId, { lineId, date, number, counterparty, purpose, entryKey });
 }
 
 async function importIncoming(work: Work, line: StatementLine): Promise<Imported> {
-  const { id, amount, entryKeys } = line;
-  const entries = await Promise.all(entryKeys.map(async (key) => (await handEntryAt(work, key)).entry));
-  if (entries.some((entry) => entry?.lineId === id)) return { outcome: 'known' };
+  const { id, amount, entryKey } = line;
+  const entries = entryKey ? datedNear(line.date, await handEntriesAt(work, entryKey)) : [];
+  if (entries.some((entry) => entry.lineId === id)) return { outcome: 'known' };
 
   let match = await matchIncoming(work, line);
-  const entry = entries.find((each) => each?.lineId === null);
+  const entry = entries.find((each) => each.lineId === null);
   if (entry && (match.cause || match.target.id === entry.target?.id)) {
     confirmRecord(work, entry.id, line);
     return { outcome: 'known' };
@@ -79,7 +79,7 @@ async function importIncoming(work: Work, line: StatementLine): Promise<Imported
   if (entry) match = { target: match.target, cause: 'entered-for-another' };
 
   const rowId = match.cause && post(work, { type: 'receipt', amount, from: 'bank', to: 'unmatched' });
-  const payment = recordLine(work, line, { id, status: 'unmatched', entryKeys, lineId: id, rowId, ...match });
+  const payment = recordLine(work, line, { id, status: 'unmatched', entryKey, lineId: id, rowId, ...match });
   if (match.cause) return { ...match, outcome: 'unmatched' };
   await credit(work, payment, match.target);
   return { ...match, outcome: match.target.kind === 'loan' ? 'repayment' : 'deposit' };
@@ -133,7 +133,7 @@ const BEHIND_A_REFERENCE = {
 async function readAhead(work: Work, lines: readonly StatementLine[]): Promise<void> {
   await work.load(
     lines.flatMap((line) => [
-      ...[line.id, ...line.entryKeys.map((key) => handEntryId(key))].map(
+      ...[line.id, ...(line.entryKey ? [handEntryId(line.entryKey)] : [])].map(
         (id) => ['bankPayments', id] as const,
       ),
       ...line.references.map((id) => ['references', id] as const),

@@ -24,8 +24,6 @@ export interface StatementPayment {
   number: string;
   /** The day that the bank moved the money. */
   date: Day;
-  /** The date on the payment order, where that is another day. */
-  orderDate?: Day;
   amountKopecks: Kopecks;
   payer: Party;
   payee: Party;
@@ -84,20 +82,15 @@ function paymentsIn(document: Section, ownAccount: string, accounts: Set<string>
   if (amountKopecks === 0) return [];
   const payer = partyIn(document, 'Плательщик');
   const payee = partyIn(document, 'Получатель');
-  return directionsOf(document, { in: payee, out: payer }, ownAccount, accounts).map((direction) => {
-    const date = document.readIfGiven(DATE_KEYS[direction], dateInput) ?? document.read('Дата', dateInput);
-    const orderDate = document.readIfGiven('Дата', dateInput) ?? date;
-    const payment = {
-      direction,
-      number: document.text('Номер'),
-      date,
-      amountKopecks,
-      payer,
-      payee,
-      purpose: purposeIn(document),
-    };
-    return orderDate === date ? payment : { ...payment, orderDate };
-  });
+  return directionsOf(document, { in: payee, out: payer }, ownAccount, accounts).map((direction) => ({
+    direction,
+    number: document.text('Номер'),
+    date: document.readIfGiven(DATE_KEYS[direction], dateInput) ?? document.read('Дата', dateInput),
+    amountKopecks,
+    payer,
+    payee,
+    purpose: purposeIn(document),
+  }));
 }
 
 /** An account's periods, oldest first. Some banks give one for each day, and some repeat them. */

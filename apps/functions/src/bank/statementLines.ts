@@ -14,13 +14,12 @@ const inImportOrder = (a: StatementLine, b: StatementLine): number =>
 export function linesOf({ payments, banks }: Statement): StatementLine[] {
   const seen = new Tally();
   const lines = payments.map((payment): StatementLine => {
-    const { direction, date, orderDate, amountKopecks: amount, purpose } = payment;
+    const { direction, date, amountKopecks: amount, purpose } = payment;
     const party = direction === 'in' ? payment.payer : payment.payee;
     const number = plainNumber(payment.number);
     const references = findReferences(purpose).slice(0, MOST_REFERENCES);
     const likeness = JSON.stringify([direction, date, number, party.account, amount, references]);
     seen.add(likeness, 1);
-    const typedDates = direction === 'out' ? [] : orderDate ? [date, orderDate] : [date];
     return {
       id: derivedId(likeness, seen.get(likeness) ?? 0),
       direction,
@@ -30,9 +29,7 @@ export function linesOf({ payments, banks }: Statement): StatementLine[] {
       counterparty: { ...party, bankName: '', corrAccount: '', ...banks.get(party.bik) },
       purpose,
       references,
-      entryKeys: typedDates.map((day) =>
-        entryKey({ date: day, number, payerAccount: party.account, amount }),
-      ),
+      entryKey: direction === 'in' ? entryKey({ number, payerAccount: party.account, amount }) : null,
     };
   });
   return lines.sort(inImportOrder);

@@ -102,8 +102,8 @@ export interface BankLine {
 /** One line of the operator's bank account, entered by hand or read from a statement. */
 export interface BankPayment extends BankLine {
   id: string;
-  /** Digests of the details that staff would type for it. */
-  entryKeys: string[];
+  /** A digest of an incoming payment's number, payer's account and amount. */
+  entryKey: string | null;
   /** The statement's line that shows it. Null while it stands on a hand entry alone. */
   lineId: string | null;
   status: (typeof PAYMENT_STATUSES)[number];
@@ -162,7 +162,7 @@ export interface StatementImport {
 /** A statement's payment under an id that is the same in every file that shows it. */
 export interface StatementLine extends BankLine {
   id: string;
-  entryKeys: string[];
+  entryKey: string | null;
   references: string[];
 }
 

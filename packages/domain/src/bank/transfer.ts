@@ -6,7 +6,6 @@ import type { Payee, Payout } from './model';
 /** What a client gives their bank in order to pay the operator. */
 export interface Transfer extends Payee {
   kpp: string;
-  reference: string;
   purpose: string;
   amount: Kopecks | null;
 }
@@ -38,7 +37,6 @@ export const transferTo = (
     name: legalName,
     inn,
     kpp,
-    reference,
     purpose: paymentPurpose(reference, PURPOSES[kind]),
     amount,
   };

@@ -1,6 +1,32 @@
+import { statementImports } from '@lepta/client';
+import type { StatementImport } from '@lepta/domain';
+import { useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page } from '../../components';
+import { Page, Queue } from '../../components';
+import { DropCard } from './DropCard';
+import { StatementBadge, StatementDetail } from './StatementDetail';
+import { statementsStrings } from './strings';
 
 export function StatementsScreen(): ReactNode {
-  return <Page />;
+  const t = useStrings(statementsStrings);
+  const { numericDay } = useFormat();
+  const periodOf = ({ from, to }: StatementImport): string =>
+    [...new Set([from, to])].map(numericDay).join(' – ');
+  return (
+    <Page subtitle={t('subtitle')}>
+      <DropCard />
+      <Queue
+        label={t('list')}
+        list={statementImports()}
+        row={(statement) => ({
+          title: periodOf(statement),
+          caption: t('payments', { count: statement.count }),
+          valueCaption: <StatementBadge status={statement.status} />,
+        })}
+        empty={{ title: t('empty'), hint: t('emptyHint') }}
+      >
+        {(statement) => <StatementDetail statement={statement} period={periodOf(statement)} />}
+      </Queue>
+    </Page>
+  );
 }

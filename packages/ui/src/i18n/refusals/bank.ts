@@ -3,8 +3,8 @@ import type { RefusalWording } from './wording';
 
 export const bankRefusals: RefusalWording<BankRefusal> = {
   'payment-already-recorded': {
-    ru: 'Платёж с такой датой, номером, счётом и суммой уже учтён. Если он в невыясненных, зачислите его оттуда.',
-    en: 'A payment with this date, number, account and amount is already recorded. If it is unmatched, assign it from there.',
+    ru: 'Платёж с таким номером, счётом и суммой уже учтён этой или близкой датой. Если он в невыясненных, зачислите его оттуда.',
+    en: 'A payment with this number, account and amount is already recorded, on or near this date. If it is unmatched, assign it from there.',
   },
   'payment-already-resolved': {
     ru: 'Этот платёж уже разобран.',

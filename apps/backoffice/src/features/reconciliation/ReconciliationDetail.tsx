@@ -1,0 +1,68 @@
+import { unconfirmedPayments } from '@lepta/client';
+import { CLAIMS, sum, type Day, type Reconciliation } from '@lepta/domain';
+import { Banner, Card, Fact, Grid, Heading, Hero, Ruled, useFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { PagedTable } from '../../components';
+import { useStaff } from '../../hooks';
+import { usePaymentColumns } from '../payments/columns';
+import { reconciliationStrings } from './strings';
+
+/** The usual cause of a difference. */
+function UnconfirmedEntries({ date }: { date: Day }): ReactNode {
+  const t = useStrings(reconciliationStrings);
+  return (
+    <PagedTable
+      label={t('unconfirmed')}
+      filters={<Heading title={t('unconfirmed')} />}
+      list={unconfirmedPayments(date)}
+      columns={usePaymentColumns()}
+      empty={{ state: 'success', title: t('allConfirmed') }}
+    />
+  );
+}
+
+export function ReconciliationDetail({
+  date,
+  bankBalance,
+  movedSince,
+  claims,
+  difference,
+  createdAt,
+}: Reconciliation): ReactNode {
+  const t = useStrings(reconciliationStrings);
+  const { money, signedMoney, numericDay, dateTime } = useFormat();
+  const isTreasurer = useStaff().holds('treasury');
+  const way = difference > 0 ? 'bankHasMore' : 'bankHasLess';
+  return (
+    <>
+      <Hero
+        label={t('difference')}
+        value={signedMoney(difference)}
+        caption={`${t(difference === 0 ? 'agrees' : way)} · ${dateTime(createdAt)}`}
+        testID="difference"
+      />
+      {difference !== 0 && <Banner tone="error" message={t(`${way}Hint`)} />}
+      {claims.operator < 0 && (
+        <Banner tone="warning" message={t('shortfall', { amount: -claims.operator })} />
+      )}
+      <Grid minWidth={320} gap={16}>
+        <Card title={t('bank')} gap={4}>
+          <Ruled>
+            <Fact label={t('bankBalance', { date: numericDay(date) })} value={money(bankBalance)} />
+            <Fact label={t('movedSince')} value={signedMoney(movedSince)} />
+            <Fact label={t('total')} value={money(bankBalance + movedSince)} strong />
+          </Ruled>
+        </Card>
+        <Card title={t('books')} gap={4}>
+          <Ruled>
+            {CLAIMS.map((claim) => (
+              <Fact key={claim} label={t(`claim.${claim}`)} value={money(claims[claim])} />
+            ))}
+            <Fact label={t('total')} value={money(sum(Object.values(claims)))} strong />
+          </Ruled>
+        </Card>
+      </Grid>
+      {difference !== 0 && isTreasurer && <UnconfirmedEntries date={date} />}
+    </>
+  );
+}

@@ -1,0 +1,142 @@
+import { LINE_OUTCOMES, type PreviewLine, type StatementImport } from '@lepta/domain';
+import {
+  Badge,
+  Banner,
+  Button,
+  Card,
+  Fact,
+  Grid,
+  ProgressBar,
+  Row,
+  Ruled,
+  Text,
+  Tile,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { CommandButton, Table } from '../../components';
+import { useGo } from '../../hooks';
+import { useLineColumns } from '../payments/columns';
+import { paymentsStrings } from '../payments/strings';
+import { statementsStrings } from './strings';
+
+const TONES = { reading: 'neutral', preview: 'warning', importing: 'info', done: 'success' } as const;
+
+export function StatementBadge({ status }: Pick<StatementImport, 'status'>): ReactNode {
+  return <Badge label={useStrings(statementsStrings)(`status.${status}`)} tone={TONES[status]} />;
+}
+
+function NextStep({ statement }: { statement: StatementImport }): ReactNode {
+  const t = useStrings(statementsStrings);
+  const go = useGo();
+  const { id: importId, status, imported, count } = statement;
+  if (status === 'preview') {
+    const onStatement = { subject: statement.fileName, input: () => ({ importId }) };
+    return (
+      <Row wrap>
+        <CommandButton
+          {...onStatement}
+          command="confirmStatement"
+          title={t('confirm')}
+          message={t('confirmMessage')}
+        />
+        <CommandButton
+          {...onStatement}
+          command="discardStatement"
+          title={t('discard')}
+          variant="outline"
+          message={t('discardMessage')}
+        />
+      </Row>
+    );
+  }
+  if (status === 'done')
+    return (
+      <Row wrap>
+        {statement.outcomes.unmatched && (
+          <Button
+            variant="tinted"
+            title={t('resolve')}
+            onPress={() => go(['Payments', { view: 'unmatched' }])}
+          />
+        )}
+        <Button variant="outline" title={t('reconcile')} onPress={() => go(['Reconciliation'])} />
+      </Row>
+    );
+  const progress = t('progress', { imported, total: count });
+  return (
+    <>
+      <ProgressBar label={progress} value={imported} max={count} />
+      <Text color="secondary">{progress}</Text>
+    </>
+  );
+}
+
+function Sample({ sample, count, fileName }: StatementImport): ReactNode {
+  const t = useStrings(statementsStrings);
+  const payments = useStrings(paymentsStrings);
+  const result = ({ outcome, cause }: PreviewLine): ReactNode => (
+    <Text color={cause || outcome === 'charge' ? 'warning' : 'secondary'}>
+      {cause ? payments(`cause.${cause}`) : t(`outcome.${outcome}`)}
+    </Text>
+  );
+  return (
+    <>
+      <Table<PreviewLine>
+        label={fileName}
+        items={sample}
+        columns={[...useLineColumns(), { title: t('result'), cell: result }]}
+      />
+      {sample.length < count && (
+        <Text color="faint">{t('sample', { shown: sample.length, total: count })}</Text>
+      )}
+    </>
+  );
+}
+
+export function StatementDetail({
+  statement,
+  period,
+}: {
+  statement: StatementImport;
+  period: string;
+}): ReactNode {
+  const t = useStrings(statementsStrings);
+  const { money, dateTime } = useFormat();
+  const { fileName, uploadedByName, createdAt, outcomes } = statement;
+  return (
+    <>
+      <Card
+        title={period}
+        subtitle={`${fileName} · ${uploadedByName} · ${dateTime(createdAt)}`}
+        action={<StatementBadge status={statement.status} />}
+        gap={16}
+      >
+        {statement.warnings.map((warning) => (
+          <Banner key={warning} tone="warning" message={t(`warning.${warning}`)} />
+        ))}
+        <Grid minWidth={180}>
+          {LINE_OUTCOMES.map(
+            (kind) =>
+              outcomes[kind] && (
+                <Tile
+                  key={kind}
+                  label={t(`outcome.${kind}`)}
+                  value={money(outcomes[kind].amount)}
+                  caption={t('payments', { count: outcomes[kind].count })}
+                  testID={`outcome-${kind}`}
+                />
+              ),
+          )}
+        </Grid>
+        <Ruled>
+          <Fact label={t('opening')} value={money(statement.opening)} />
+          <Fact label={t('closing')} value={money(statement.closing)} strong />
+        </Ruled>
+        <NextStep statement={statement} />
+      </Card>
+      {statement.count > 0 && <Sample {...statement} />}
+    </>
+  );
+}

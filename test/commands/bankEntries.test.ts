@@ -1,0 +1,139 @@
+import { rubles, SOLE_ENTRY_LIMIT } from '@lepta/domain';
+import { expect } from 'vitest';
+import { bankDetails } from '../../dev/driver/fictional';
+import { switchOnAutoInvest } from '../../dev/driver/investing';
+import { publishLoan } from '../../dev/driver/loans';
+import { deposit, repay, saveAccount, settlePayout } from '../../dev/driver/money';
+import { addApplicant, addBorrower, addInvestor } from '../../dev/driver/people';
+import { paidIn, paidOut } from '../../dev/driver/statements';
+import { test } from '../support/bank';
+import { outcomesOf, refusalOf, times } from '../support/platform';
+import { arrangeIssuedLoan, passTo } from '../support/servicing';
+
+const payerAccount = bankDetails().account;
+const entry = (investor, changes = {}) =>
+  ({
+    to: 'investor',
+    targetId: investor.id,
+    date: '01.03.2027',
+    number: '17',
+    payerAccount,
+    amount: 500,
+    ...changes,
+  }) as const;
+const reverse = (platform, { staff }, paymentId) =>
+  platform.call(staff, 'reversePayment', { paymentId, cause: 'Ошибка ввода' });
+
+test('one payment is credited once, however often and however it is typed', async ({ platform, desk }) => {
+  const record = (changes) => platform.call(desk.staff, 'recordPayment', entry(desk.investor, changes));
+
+  expect(await outcomesOf(times(3, () => record({ requestId: 'same' })))).toEqual({ done: 3 });
+  expect(await refusalOf(record({ date: '2027-03-01', number: '№ 000017' }))).toEqual({
+    reason: 'payment-already-recorded',
+  });
+  expect(await outcomesOf(times(2, () => record({ number: '18' })))).toEqual({
+    done: 1,
+    'payment-already-recorded': 1,
+  });
+  expect(await desk.available()).toBe(1000);
+});
+
+test('a deposit needs an open wallet and a date that has come', async ({
+  platform,
+  desk: { staff, investor },
+}) => {
+  const record = (input) => refusalOf(platform.call(staff, 'recordPayment', input));
+  expect(await record(entry(await addApplicant(platform, 'investor')))).toEqual({
+    reason: 'wallet-takes-no-deposits',
+  });
+  expect(await record(entry(investor, { date: '02.03.2027' }))).toEqual({ reason: 'bank-date-in-future' });
+});
+
+test('a deposit starts auto-invest, by hand and from a statement', async ({ platform, desk }) => {
+  const { staff, investor } = desk;
+  const other = await addInvestor(platform, staff);
+  const loan = await publishLoan(platform, staff, await addBorrower(platform, staff));
+  for (const each of [investor, other])
+    await switchOnAutoInvest(platform, each, { amountPerLoan: rubles(1000) });
+  await platform.backend.finishJobs();
+
+  await deposit(platform, staff, investor, rubles(5000));
+  await desk.import([paidIn(other, rubles(5000), other.reference)]);
+  expect(await platform.store.need('loans', loan.id)).toMatchObject({ raised: rubles(2000) });
+});
+
+test('a sum over a million waits for a second member of staff', async ({ platform, desk }) => {
+  const { staff, colleague, investor } = desk;
+  const propose = () =>
+    platform.call(staff, 'recordPayment', entry(investor, { amount: SOLE_ENTRY_LIMIT + 1 }));
+  const [first, twin, declined] = [await propose(), await propose(), await propose()];
+  const approve = (who, proposal) => refusalOf(platform.call(who, 'approvePayment', proposal));
+
+  expect(await approve(staff, first)).toEqual({ reason: 'own-proposal' });
+  await platform.call(staff, 'declinePayment', declined);
+  expect(await approve(colleague, declined)).toEqual({ reason: 'already-decided' });
+  expect(await desk.available()).toBe(0);
+
+  expect(await approve(colleague, first)).toBeNull();
+  expect(await approve(colleague, twin)).toEqual({ reason: 'payment-already-recorded' });
+  expect(await desk.available()).toBe(SOLE_ENTRY_LIMIT + 1);
+});
+
+test('what was spent of a reversed deposit falls on the operator', async ({ platform, desk }) => {
+  const paymentId = await deposit(platform, desk.staff, desk.investor, 1000);
+  await saveAccount(platform, desk.investor);
+  await platform.confirm(desk.investor, 'withdraw', { amount: 700 });
+
+  expect(await reverse(platform, desk, paymentId)).toEqual({ operatorLoss: 700 });
+  expect([await desk.available(), await desk.house('operator'), await desk.house('bank')]).toEqual([
+    0, -700, 0,
+  ]);
+  expect(await refusalOf(reverse(platform, desk, paymentId))).toEqual({ reason: 'payment-not-reversible' });
+});
+
+test('a reversed entry can be made again, for the right client', async ({ platform, desk }) => {
+  const right = await addInvestor(platform, desk.staff);
+  const { paymentId } = await platform.call(desk.staff, 'recordPayment', entry(desk.investor));
+  await reverse(platform, desk, paymentId);
+  await platform.call(desk.staff, 'recordPayment', entry(right));
+
+  expect([await desk.available(), await desk.available(right.id)]).toEqual([0, 500]);
+});
+
+test('a reversed payment that the bank has shown waits unmatched', async ({ platform, desk }) => {
+  const transfer = paidIn(desk.investor, 500, desk.investor.reference);
+  const { sample } = await desk.import([transfer]);
+  await reverse(platform, desk, sample[0].id);
+  await desk.import([transfer]);
+
+  expect(await desk.unmatched()).toMatchObject([{ amount: 500, cause: 'reversed' }]);
+  expect(await desk.available()).toBe(0);
+});
+
+test('holders keep what a reversed repayment paid them, and an issue stands', async ({ platform, desk }) => {
+  const loan = await arrangeIssuedLoan(platform, desk.staff, [[desk.investor, rubles(10_000)]]);
+  await passTo(platform, loan.nextDueDate);
+  const paymentId = await repay(platform, desk.staff, loan.id, rubles(1500));
+  await platform.backend.finishJobs();
+  const paidToHolder = await desk.available();
+
+  expect(paidToHolder).toBeGreaterThan(0);
+  expect(await reverse(platform, desk, paymentId)).toEqual({ operatorLoss: paidToHolder });
+  expect(await desk.available()).toBe(paidToHolder);
+  expect(await refusalOf(reverse(platform, desk, loan.payoutId))).toEqual({
+    reason: 'payment-not-reversible',
+  });
+});
+
+test('a withdrawal settled in error is reversed, unless the bank has shown it', async ({
+  platform,
+  desk,
+}) => {
+  const [mistaken, real] = [await desk.withdrawal(300), await desk.withdrawal(400)];
+  await settlePayout(platform, desk.staff, mistaken.id);
+  await desk.import([paidOut(real)]);
+
+  await reverse(platform, desk, mistaken.id);
+  expect(await desk.available()).toBe(300);
+  expect(await refusalOf(reverse(platform, desk, real.id))).toEqual({ reason: 'payment-not-reversible' });
+});
