@@ -15,7 +15,7 @@ import { autoInvestFor } from '../autoInvest/triggers';
 import { post } from '../ledger/post';
 import type { Work } from '../store/work';
 import { credit, examineTarget, recordLine } from './credit';
-import { handEntryAt, handEntryId } from './handEntry';
+import { datedNear, handEntriesAt, handEntryId } from './handEntry';
 import { ownerOf } from './owners';
 import { settle } from './settlement';
 
