@@ -1,0 +1,65 @@
+import { gzipSync } from 'node:zlib';
+import { payoutPurpose, plainRubles, sum, type Day, type Payee, type Payout } from '@lepta/domain';
+import {
+  exchangeDate,
+  orderLines,
+  writeExchangeFile,
+  type PaymentOrder,
+} from '../../apps/functions/src/bank/paymentOrders';
+
+/** The operator's account as the bank keeps it: the truth that the books must come to. */
+export class Bank {
+  private readonly lines: PaymentOrder[] = [];
+  /** Payout id → the day that the bank paid it. */
+  readonly paid = new Map<string, Day>();
+  /** How many of the lines an imported statement has shown. */
+  shown = 0;
+
+  constructor(readonly operator: Payee) {}
+
+  private book(line: Omit<PaymentOrder, 'number'>) {
+    const order = { ...line, number: String((this.lines.length % 999) + 1) };
+    this.lines.push(order);
+    return order;
+  }
+
+  receive(line: Pick<PaymentOrder, 'payer' | 'amount' | 'purpose' | 'date'>) {
+    return this.book({ ...line, payee: this.operator });
+  }
+
+  send(line: Pick<PaymentOrder, 'payee' | 'amount' | 'purpose' | 'date'>) {
+    this.book({ ...line, payer: this.operator });
+  }
+
+  /** Pays an order once, however often it is sent, and gives the day that it did. */
+  pay(payout: Payout, date: Day) {
+    if (!this.paid.has(payout.id)) {
+      this.paid.set(payout.id, date);
+      this.send({ payee: payout.payee, amount: payout.amount, purpose: payoutPurpose(payout), date });
+    }
+    return this.paid.get(payout.id);
+  }
+
+  balance(lines = this.lines) {
+    return sum(lines.map(({ payee, amount }) => (payee === this.operator ? amount : -amount)));
+  }
+
+  /** From `earliest`, or from the oldest line not yet shown, through today. */
+  statement(earliest: Day, today: Day) {
+    const [from] = [earliest, ...this.lines.slice(this.shown).map(({ date }) => date)].sort();
+    const file = writeExchangeFile(this.operator.account, from, today, [
+      'СекцияРасчСчет',
+      `ДатаНачала=${exchangeDate(from)}`,
+      `ДатаКонца=${exchangeDate(today)}`,
+      `РасчСчет=${this.operator.account}`,
+      `НачальныйОстаток=${plainRubles(this.balance(this.lines.filter(({ date }) => date < from)))}`,
+      `КонечныйОстаток=${plainRubles(this.balance())}`,
+      'КонецРасчСчет',
+      ...this.lines.filter(({ date }) => date >= from).flatMap(orderLines),
+    ]);
+    return {
+      shows: this.lines.length,
+      upload: { fileName: 'kl_to_1c.txt', gzipBase64: gzipSync(file).toString('base64') },
+    };
+  }
+}

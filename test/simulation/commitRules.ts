@@ -1,0 +1,96 @@
+import { sum, type Loan, type Repayment, type Transaction } from '@lepta/domain';
+import type { Write } from '@lepta/functions';
+import type { Mirror } from './mirror';
+
+// The figures and formulas here are written apart from the product's own, so that a fault in those shows.
+const YEARLY_LIMIT = 60_000_000;
+const LOWEST_PER_LOAN_MAXIMUM = 1_000_000;
+const DAY = 86_400_000;
+
+const created = <Document>(writes: Write[], name: string) =>
+  writes.flatMap((write) =>
+    write.kind === 'create' && write.path.startsWith(`${name}/`) ? (write.data as Document) : [],
+  );
+
+function interestByDay(balance: number, rate: number, from: string, to: string) {
+  let parts = 0n;
+  for (let time = Date.parse(from) + DAY; time <= Date.parse(to); time += DAY)
+    parts += new Date(time).getUTCFullYear() % 4 ? 366n : 365n;
+  const whole = 10_000n * 365n * 366n;
+  return Number((BigInt(balance) * BigInt(Math.round(rate * 100)) * parts + whole / 2n) / whole);
+}
+
+function* scheduleBreaches(loan: Loan, installments: Repayment[]) {
+  let [balance, from] = [loan.amount, loan.issuedAt];
+  for (const { id, dueDate, principal, interest } of installments.sort((a, b) => a.number - b.number)) {
+    if (interest !== interestByDay(balance, loan.rate, from, dueDate) || principal < 0)
+      yield `installment ${id} is miscalculated`;
+    [balance, from] = [balance - principal, dueDate];
+  }
+  if (balance !== 0) yield `the schedule of ${loan.id} leaves ${balance}`;
+}
+
+/** What must hold after every single commit. */
+export class CommitRules {
+  /** The highest portfolio value of each investor, since a payout may be seen before a purchase that it followed. */
+  private readonly peaks = new Map<string, number>();
+
+  constructor(private readonly mirror: Mirror) {}
+
+  /** `alone` says that nothing raced with this commit, so the mirror shows just what it saw. */
+  *breaches(writes: Write[], alone: boolean) {
+    for (const write of writes) {
+      const [name, id] = write.path.split('/');
+      if (write.kind === 'delete') continue;
+      if (name === 'wallets') {
+        if (write.data.available < 0 || write.data.reserved < 0) yield `${write.path} is overdrawn`;
+        const value = sum(Object.values(this.mirror.get(name, id).principalByMacro));
+        this.peaks.set(id, Math.max(this.peaks.get(id) ?? 0, value));
+      }
+      if (name === 'loans' && write.data.raised > this.mirror.get(name, id).amount)
+        yield `${write.path} is oversubscribed`;
+    }
+    for (const row of created<Transaction>(writes, 'transactions')) {
+      if (row.type === 'invest' || row.type === 'buy') yield* this.purchaseBreaches(row, alone);
+    }
+    const installments = created<Repayment>(writes, 'repayments');
+    for (const loanId of new Set(installments.map((each) => each.loanId))) {
+      yield* scheduleBreaches(
+        this.mirror.get('loans', loanId),
+        installments.filter((each) => each.loanId === loanId),
+      );
+    }
+  }
+
+  private *purchaseBreaches({ type, userId, loanId, day }: Transaction, alone: boolean) {
+    const { mirror } = this;
+    const user = mirror.get('users', userId);
+    const { investedByYear, declaredByYear } = mirror.get('wallets', userId);
+    const year = day.slice(0, 4);
+    const counted = investedByYear[year] + ((alone && declaredByYear[year]) || 0);
+    if (user.investorType === 'unqualified' && counted > YEARLY_LIMIT)
+      yield `${userId} passed the yearly limit`;
+    if (user.kycStatus !== 'approved' || (alone && user.frozen)) yield `${userId} bought without standing`;
+    if (mirror.get('profiles', userId).inn === mirror.get('loanFiles', loanId).representativeInn)
+      yield `${userId} bought their own loan`;
+
+    const held =
+      type === 'invest'
+        ? mirror.get('reservations', `${userId}_${loanId}`).amount
+        : sum(
+            mirror
+              .all('positions')
+              .map((each) =>
+                each.investorId === userId && each.loanId === loanId ? each.principalOutstanding : 0,
+              ),
+          );
+    if (held > Math.max(LOWEST_PER_LOAN_MAXIMUM, this.peaks.get(userId) / 100))
+      yield `${userId} passed the per-loan maximum`;
+
+    const loan = mirror.get('loans', loanId);
+    const tradable =
+      loan.status === 'active' && loan.nextDueDate > day && !mirror.get('jobQueues', `loan-${loanId}`);
+    if (type === 'buy' && alone && !tradable)
+      yield `${loanId} was traded while due, in arrears or being paid out`;
+  }
+}

@@ -1,0 +1,49 @@
+import { commandNames, LOAN_STATUSES, PAYMENT_STATUSES, PAYOUT_STATUSES } from '@lepta/domain';
+import { Tally } from '../../apps/functions/src/ledger/differences';
+
+const DECISIONS = ['pending', 'approved', 'declined'];
+
+export const STATUSES = {
+  users: ['none', 'pending', 'approved', 'rejected'],
+  qualifications: ['pending', 'approved', 'rejected'],
+  loans: LOAN_STATUSES,
+  reservations: ['held', 'cancelled', 'refunded', 'issued'],
+  positions: ['active', 'repaid', 'default', 'sold'],
+  repayments: ['scheduled', 'paid', 'late', 'written_off'],
+  marketOffers: ['open', 'sold', 'withdrawn'],
+  transactions: ['pending', 'done', 'failed'],
+  payouts: PAYOUT_STATUSES,
+  bankPayments: PAYMENT_STATUSES,
+  statementImports: ['reading', 'preview', 'importing', 'done'],
+  payoutBatches: DECISIONS,
+  paymentApprovals: DECISIONS,
+  bankDetailsApprovals: DECISIONS,
+  jobs: ['pending', 'done'],
+};
+
+/** What the runs exercised. */
+export class Coverage {
+  readonly commands = new Tally();
+  readonly refusals = new Tally();
+  readonly statuses = new Tally();
+  readonly faults = new Tally();
+  readonly dates = new Tally();
+
+  report() {
+    const statuses = Object.entries(STATUSES).flatMap(([name, all]) =>
+      all.map((status) => `${name}.${status}`),
+    );
+    const missed = [
+      ...commandNames.filter((name) => !this.commands.has(name)),
+      ...statuses.filter((status) => !this.statuses.has(status)),
+    ];
+    const lines = Object.entries(this).map(
+      ([title, tally]) =>
+        `${title}: ${[...tally]
+          .sort()
+          .map((each) => each.join(' '))
+          .join(', ')}`,
+    );
+    return [...lines, `not reached: ${missed.join(', ') || 'nothing'}`].join('\n\n');
+  }
+}

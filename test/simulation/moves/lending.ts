@@ -1,0 +1,91 @@
+import { addDays, RATINGS, rubles, SCHEDULE_TYPES, type Loan, type LoanStatus } from '@lepta/domain';
+import { bankDetails } from '../../../dev/driver/fictional';
+import type { Moves, World } from '../world';
+
+const text = 'По решению кредитного комитета';
+
+export const loanIn = (world: World, ...statuses: LoanStatus[]) =>
+  world.some('loans', ({ status }) => statuses.includes(status));
+
+const borrowerOf = (world: World, loan: Loan) => world.mirror.get('users', loan.borrowerId);
+
+function apply(world: World) {
+  const { dice } = world;
+  const amount = dice.pick([
+    rubles(500_000),
+    dice.between(rubles(495_000), rubles(520_000)),
+    dice.between(rubles(500_000), rubles(560_000)),
+  ]);
+  return world.call(world.client('borrower'), 'applyForLoan', {
+    amount,
+    termMonths: dice.pick([3, 3, 4, 6, 12, 36]),
+    purpose: 'Закупка сырья',
+  });
+}
+
+/** Takes an application one step further, or ends it. */
+async function review(world: World) {
+  const { dice, staff } = world;
+  const loan = loanIn(world, 'review');
+  if (!loan) return dice.chance(0.25) && apply(world);
+  const loanId = loan.id;
+  if (dice.chance(0.04)) return world.call(borrowerOf(world, loan), 'withdrawApplication', { loanId });
+  if (dice.chance(0.04)) return world.call(staff.credit, 'rejectApplication', { loanId, cause: text });
+  if (!loan.rate || dice.chance(0.1)) {
+    return world.call(staff.credit, 'offerTerms', {
+      loanId,
+      rating: dice.pick(RATINGS),
+      rate: dice.pick([dice.between(1200, 4000), dice.between(100, 9900)]) / 100,
+      scheduleType: dice.pick(SCHEDULE_TYPES),
+      collateralNote: null,
+      financials: {
+        annualRevenue: rubles(9_000_000),
+        annualProfit: rubles(560_000),
+        debt: 0,
+        yearsInBusiness: 3,
+      },
+    });
+  }
+  if (dice.chance(0.8))
+    await world.act(borrowerOf(world, loan), 'acceptTerms', { loanId, account: bankDetails('company') });
+  return world.call(staff.credit, 'publishLoan', {
+    loanId,
+    lastDay: dice.chance(0.2) ? addDays(world.today, dice.between(-1, 30)) : null,
+  });
+}
+
+async function payOut(world: World) {
+  const { dice, staff } = world;
+  const loan = world.some(
+    'loans',
+    ({ status, payoutId, servicing }) =>
+      (status === 'funded' && !payoutId) || (status === 'repaid' && servicing.waiting),
+  );
+  if (!loan) return;
+  const loanId = loan.id;
+  if (world.mirror.get('loanFiles', loanId)?.payoutFailure)
+    await world.act(borrowerOf(world, loan), 'changePayoutAccount', {
+      loanId,
+      account: bankDetails('company'),
+    });
+  if (loan.status === 'repaid') return world.call(staff.treasury, 'returnExcess', { loanId });
+  return world.call(staff.credit, dice.chance(0.1) ? 'cancelFundedLoan' : 'orderLoanPayout', {
+    loanId,
+    reason: text,
+  });
+}
+
+async function collect(world: World) {
+  const loan = loanIn(world, 'overdue', 'default');
+  const name = world.dice.pick(['postDefault', 'endCollection', 'addCollectionNote', 'addCollectionNote']);
+  return (
+    loan && world.call(world.staff.credit, name, { loanId: loan.id, reason: text, text, date: world.today })
+  );
+}
+
+export const lendingMoves: Moves = {
+  review: [10, review],
+  applyAgain: [0.2, apply],
+  payOut: [8, payOut],
+  collect: [0.7, collect],
+};

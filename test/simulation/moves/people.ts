@@ -1,0 +1,118 @@
+import { addDays, LEGAL_VERSIONS, STAFF_ROLES, yearOf } from '@lepta/domain';
+import { bankDetails, fictionalPhone } from '../../../dev/driver/fictional';
+import { kycAnswers } from '../../../dev/driver/people';
+import type { Moves, World } from '../world';
+
+const cause = 'По итогам проверки';
+
+async function signIn(world: World, identifier: string) {
+  if (await world.call(null, 'requestCode', { identifier }))
+    await world.call(null, 'verifyCode', { identifier, code: world.platform.lastCode(identifier) });
+}
+
+/** Takes a newcomer one step further. Some give an INN that another account has. */
+async function onboard(world: World) {
+  const { dice, staff } = world;
+  const user = world.some('users', ({ kycStatus, closedAt }) => kycStatus !== 'approved' && !closedAt);
+  if (!user) return signIn(world, fictionalPhone());
+  if (!user.role)
+    return world.call(user, 'chooseRole', { role: dice.pick(['investor', 'investor', 'borrower']) });
+  if (user.kycStatus === 'pending')
+    return world.call(staff.compliance, dice.chance(0.7) ? 'approveKyc' : 'rejectKyc', {
+      userId: user.id,
+      cause,
+    });
+  const options = dice.pick([{}, {}, { company: {} }, { inn: world.some('profiles').inn }]);
+  return world.call(user, 'submitKyc', kycAnswers(user.role, options));
+}
+
+function qualify(world: World) {
+  const pending = world.some('qualifications', ({ status }) => status === 'pending');
+  return pending
+    ? world.call(world.staff.compliance, world.dice.pick(['approveQualification', 'rejectQualification']), {
+        userId: pending.id,
+        cause,
+      })
+    : world.call(world.client('investor'), 'applyForQualification', {
+        ground: 'assets',
+        details: 'Облигации',
+      });
+}
+
+function freeze(world: World) {
+  const frozen = world.some('users', (user) => user.frozen);
+  return world.call(world.staff.compliance, frozen ? 'unfreezeClient' : 'freezeClient', {
+    userId: (frozen ?? world.some('users')).id,
+    cause,
+  });
+}
+
+async function keepAccount(world: World) {
+  const user = world.some('users');
+  const name = world.dice.pick([
+    'signIn',
+    'ping',
+    'signOutEverywhere',
+    'reviewClosing',
+    'closeAccount',
+    'changeIdentifier',
+    'acceptLegalText',
+  ]);
+  if (name === 'signIn') return signIn(world, user.identifier);
+  if (name === 'changeIdentifier')
+    return world.call(world.staff.compliance, name, { userId: user.id, cause, identifier: fictionalPhone() });
+  return world.call(user, name, { text: 'rules', version: LEGAL_VERSIONS.rules });
+}
+
+function askForPaper(world: World) {
+  const { today } = world;
+  const position = world.some('positions');
+  const loan = world.some('loans');
+  const [userId, paper] = world.dice.pick([
+    [position?.investorId, { kind: 'position', positionId: position?.id }],
+    [loan.borrowerId, { kind: 'loan', loanId: loan.id }],
+    [world.some('users').id, { kind: 'statement', from: addDays(today, -40), to: today }],
+    [world.some('users').id, { kind: 'year', year: yearOf(today) }],
+  ]);
+  return world.call(world.mirror.get('users', userId), 'renderPaper', { paper });
+}
+
+async function administer(world: World) {
+  const { dice, staff, mirror } = world;
+  const operator = mirror.get('settings', 'operator');
+  const proposal = world.some('bankDetailsApprovals', ({ status }) => status === 'pending');
+  if (proposal)
+    return world.call(
+      dice.pick([staff.admin, staff.treasury]),
+      dice.pick(['approveBankDetails', 'declineBankDetails']),
+      { approvalId: proposal.id },
+    );
+
+  const hired = dice.pick(mirror.all('staff').filter(({ name }) => name === 'Стажёр'));
+  const [actor, name, input] = dice.pick([
+    [
+      staff.admin,
+      'addStaff',
+      { identifier: fictionalPhone(), name: 'Стажёр', roles: [dice.pick(STAFF_ROLES)] },
+    ],
+    [staff.admin, 'setStaffRoles', { staffId: hired?.id, roles: [] }],
+    [staff.admin, 'saveOperator', operator],
+    [
+      dice.pick([staff.admin, staff.admin, staff.credit]),
+      'saveTariff',
+      { originationFeePercent: dice.between(0, 400) / 100, sellerFeePercent: dice.between(0, 150) / 100 },
+    ],
+    [staff.treasury, 'proposeBankDetails', { ...operator.bank, bankName: `Банк № ${dice.between(1, 99)}` }],
+  ]);
+  return world.call(actor, name, input);
+}
+
+export const peopleMoves: Moves = {
+  onboard: [4, onboard],
+  qualify: [1, qualify],
+  freeze: [1, freeze],
+  keepAccount: [2, keepAccount],
+  askForPaper: [0.3, askForPaper],
+  administer: [1.5, administer],
+  saveAccount: [2, (world) => world.act(world.client('investor'), 'saveBankAccount', bankDetails())],
+};

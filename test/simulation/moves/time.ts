@@ -1,0 +1,41 @@
+import { HOUR, SECOND, startOfMoscowDay, yearOf } from '@lepta/domain';
+import type { Moves, World } from '../world';
+
+/** Delivers the trigger of a queue's first job, sometimes twice at once. */
+export async function runQueue(world: World, queue: string) {
+  const jobId = world.mirror.get('jobQueues', queue)?.pending[0] ?? world.some('jobs')?.id;
+  const deliver = () => world.onServer((backend) => backend.runJob(jobId), 'job killed');
+  world.steps++;
+  if (!world.dice.chance(0.1)) return deliver();
+  world.coverage.faults.add('job delivered twice', 1);
+  await Promise.all([deliver(), deliver()]);
+}
+
+async function runJobs(world: World) {
+  const queue = world.some('jobQueues');
+  return queue && runQueue(world, queue.id);
+}
+
+/** The clock stops just before and just after each of these midnights, so that business is done across them. */
+function nextStop({ platform, today }: World) {
+  const year = yearOf(today);
+  const midnights = [`${year}-01-01`, year % 4 === 0 && `${year}-02-29`, `${year + 1}-01-01`]
+    .filter(Boolean)
+    .map(startOfMoscowDay);
+  return midnights
+    .flatMap((midnight) => [midnight - 60 * SECOND, midnight + SECOND])
+    .find((stop) => stop > platform.now);
+}
+
+async function passTime(world: World) {
+  const { dice, platform, coverage } = world;
+  platform.now = Math.min(nextStop(world), platform.now + dice.between(1, 170) * HOUR);
+  if (/(12-31|01-01|02-29)$/.test(world.today)) coverage.dates.add(world.today, 1);
+  world.steps++;
+  for (const name of Object.keys(platform.backend.sweeps)) {
+    if (dice.chance(0.25)) coverage.faults.add('sweep missed', 1);
+    else await world.onServer((backend) => backend.sweeps[name].run(), 'sweep killed');
+  }
+}
+
+export const timeMoves: Moves = { runJobs: [30, runJobs], passTime: [7, passTime] };

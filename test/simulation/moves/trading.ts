@@ -1,0 +1,142 @@
+import { RATINGS, rubles, type Loan } from '@lepta/domain';
+import type { Moves, World } from '../world';
+import { loanIn } from './lending';
+import { runQueue } from './time';
+import { repayByHand } from './transfers';
+
+type Action = Parameters<World['quote']>;
+
+const userOf = (world: World, id: string) => world.mirror.get('users', id);
+const openOffer = (world: World) => world.some('marketOffers', ({ status }) => status === 'open');
+
+/** Mostly one who buys by hand, since auto-invest leaves no room under the per-loan maximum. */
+const buyer = (world: World) =>
+  world.some(
+    'users',
+    ({ id, reference }) =>
+      reference && (!world.mirror.get('autoInvestSettings', id)?.enabled || world.dice.chance(0.15)),
+  );
+
+function investment(world: World, loan: Loan, investor = buyer(world)): Action {
+  const { dice } = world;
+  const left = loan.amount - loan.raised;
+  const amount = dice.pick([
+    Math.min(left, rubles(10_000)),
+    Math.min(left, rubles(10_000)),
+    dice.between(1, rubles(11_000)),
+    dice.between(1, rubles(300)),
+    left - 1,
+  ]);
+  return [investor, 'invest', { loanId: loan.id, amount }];
+}
+
+function withdrawal(world: World, investor = world.client('investor')): Action {
+  const available = world.mirror.get('wallets', investor.id)?.available ?? 0;
+  const amount = world.dice.pick([
+    available,
+    available + 1,
+    ...[1, 2, 3, 4].map(() => world.dice.between(1, rubles(20_000))),
+  ]);
+  return [investor, 'withdraw', { amount }, () => (world.withdrawn += amount)];
+}
+
+async function invest(world: World) {
+  const loan = loanIn(world, 'fundraising');
+  return loan && world.act(...investment(world, loan));
+}
+
+async function cancel(world: World) {
+  const held = world.some('reservations', ({ status }) => status === 'held');
+  return held && world.act(userOf(world, held.investorId), 'cancelReservation', { loanId: held.loanId });
+}
+
+function setAutoInvest(world: World) {
+  const { dice } = world;
+  return world.act(world.client('investor'), 'placeAutoInvest', {
+    enabled: dice.chance(0.9),
+    amountPerLoan: dice.between(rubles(5_000), rubles(15_000)),
+    minRate: dice.pick([0, 0, 15]),
+    ratings: RATINGS.filter(() => dice.chance(0.9)),
+    maxMacroShare: dice.pick([40, 60, 100]),
+    maxTermMonths: dice.pick([12, 36]),
+    reserve: dice.pick([0, rubles(5_000)]),
+  });
+}
+
+async function list(world: World) {
+  const { dice } = world;
+  const first = world.some('positions', ({ status }) => status === 'active');
+  if (!first) return;
+  const more = world.mirror
+    .all('positions')
+    .filter((each) => each.investorId === first.investorId && each.group === 'active' && dice.chance(0.2));
+  const positionIds = [first, ...more].map(({ id }) => id);
+  return world.act(userOf(world, first.investorId), 'listOffer', {
+    positionIds,
+    pricePercent: dice.between(4900, 15_100) / 100,
+  });
+}
+
+async function trade(world: World) {
+  const offer = openOffer(world);
+  if (!offer) return;
+  const input = { offerId: offer.id };
+  return world.dice.chance(0.15)
+    ? world.call(userOf(world, offer.sellerId), 'withdrawOffer', input)
+    : world.act(buyer(world), 'buyOffer', input);
+}
+
+/** One investor invests, with the code sent twice, while withdrawing and while others invest. */
+async function raceForLoan(world: World) {
+  const loan = loanIn(world, 'fundraising');
+  if (!loan) return;
+  const investor = buyer(world);
+  const own = await world.quote(...investment(world, loan, investor));
+  const out = await world.quote(...withdrawal(world, investor));
+  await world.atOnce([
+    own,
+    own,
+    out,
+    await world.quote(...investment(world, loan)),
+    await world.quote(...investment(world, loan)),
+  ]);
+}
+
+/** A purchase is quoted, the borrower pays, and the code arrives before the payout or in the middle of it. */
+async function buyDuringPayout(world: World) {
+  const offer = openOffer(world);
+  if (!offer) return;
+  const buy = await world.quote(buyer(world), 'buyOffer', { offerId: offer.id });
+  await repayByHand(world, world.mirror.get('loans', offer.loanId));
+  await (world.dice.chance(0.5)
+    ? buy?.()
+    : world.atOnce([buy, () => runQueue(world, `loan-${offer.loanId}`)]));
+}
+
+async function raceForOffer(world: World) {
+  const offer = openOffer(world);
+  if (!offer) return;
+  const buy = () => world.quote(buyer(world), 'buyOffer', { offerId: offer.id });
+  const withdraw = () => world.call(userOf(world, offer.sellerId), 'withdrawOffer', { offerId: offer.id });
+  await world.atOnce([await buy(), world.dice.chance(0.5) ? withdraw : await buy()]);
+}
+
+const declare = (world: World) =>
+  world.call(world.client('investor'), 'declareOtherInvestments', {
+    amount: world.dice.pick([0, 0, rubles(520_000)]),
+  });
+
+export const tradingMoves: Moves = {
+  invest: [30, invest],
+  cancel: [1, cancel],
+  declare: [0.7, declare],
+  setAutoInvest: [0.5, setAutoInvest],
+  preview: [0.5, (world) => world.call(buyer(world), 'listProspects', {})],
+  withdraw: [3, (world) => world.act(...withdrawal(world))],
+  list: [6, list],
+  trade: [9, trade],
+  sendOldCode: [8, async (world) => world.quoted.shift()?.()],
+  raceForLoan: [1, raceForLoan],
+  buyDuringPayout: [1, buyDuringPayout],
+  raceForOffer: [0.15, raceForOffer],
+};

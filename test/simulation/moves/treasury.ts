@@ -1,0 +1,93 @@
+import { addDays, isInFlight, rubles } from '@lepta/domain';
+import { bankDetails } from '../../../dev/driver/fictional';
+import type { Moves, World } from '../world';
+
+const cause = 'Счёт получателя закрыт';
+
+/** The treasurer proposes, so mostly the admin seconds. */
+const seconder = ({ dice, staff }: World) => (dice.chance(0.9) ? staff.admin : staff.treasury);
+
+async function importStatement(world: World) {
+  const { dice, bank, staff, today } = world;
+  if (dice.chance(0.1))
+    bank.send({
+      payee: { ...bankDetails(), name: 'Банк', inn: '' },
+      amount: rubles(990),
+      purpose: 'Комиссия банка',
+      date: today,
+    });
+  const { upload, shows } = bank.statement(addDays(today, -dice.between(0, 5)), today);
+  const uploaded = await world.call(staff.treasury, 'uploadStatement', upload);
+  if (!uploaded) return world.breaches.push('a sound statement was refused');
+  if (dice.chance(0.1)) return world.call(staff.treasury, 'discardStatement', uploaded);
+  if ((await world.call(staff.treasury, 'confirmStatement', uploaded)) === null) bank.shown = shows;
+}
+
+async function resolvePayment(world: World) {
+  const { dice, staff } = world;
+  const approval = world.some('paymentApprovals', ({ status }) => status === 'pending');
+  if (approval)
+    return world.call(seconder(world), dice.pick(['approvePayment', 'approvePayment', 'declinePayment']), {
+      approvalId: approval.id,
+    });
+
+  const unmatched = world.some('bankPayments', ({ status }) => status === 'unmatched');
+  if (unmatched) {
+    const target = dice.pick([
+      { to: 'investor', targetId: world.client('investor').id },
+      { to: 'loan', targetId: world.some('loans').id },
+      { to: 'operator' },
+    ]);
+    return world.call(staff.treasury, dice.pick(['assignPayment', 'returnPayment']), {
+      paymentId: unmatched.id,
+      ...target,
+      ...bankDetails(),
+    });
+  }
+  // Only what a statement has shown: reversing a true hand entry would take real money off the books.
+  const shown = dice.pick(
+    world.mirror
+      .all('bankPayments')
+      .slice(-30)
+      .filter(({ lineId }) => lineId),
+  );
+  return (
+    shown && dice.chance(0.3) && world.call(staff.treasury, 'reversePayment', { paymentId: shown.id, cause })
+  );
+}
+
+async function payByHand(world: World) {
+  const { dice, bank, staff } = world;
+  const payout = world.some('payouts', isInFlight);
+  if (!payout) return;
+  const input = { payoutId: payout.id, cause };
+  if (!bank.paid.has(payout.id) && dice.chance(payout.kind === 'excess' ? 0.5 : 0.2))
+    return world.call(staff.treasury, 'failPayout', input);
+  return world.call(staff.treasury, 'settlePayout', {
+    ...input,
+    date: isInFlight(payout) ? bank.pay(payout, world.today) : world.today,
+  });
+}
+
+async function payInBatch(world: World) {
+  const { dice, bank, staff, mirror } = world;
+  const chosen = mirror
+    .all('payouts')
+    .filter(({ status }) => status === 'queued' || (status === 'batched' && dice.chance(0.05)));
+  const batch =
+    chosen.length > 0 &&
+    (await world.call(staff.treasury, 'createBatch', { payoutIds: chosen.map(({ id }) => id) }));
+  if (!batch) return;
+  const approved = dice.chance(0.85) && (await world.call(seconder(world), 'approveBatch', batch)) === null;
+  if (!approved) await world.call(staff.admin, 'declineBatch', batch);
+  if (await world.call(staff.treasury, 'exportBatch', batch))
+    for (const payout of chosen) bank.pay(payout, world.today);
+}
+
+export const treasuryMoves: Moves = {
+  importStatement: [2, importStatement],
+  resolvePayment: [4, resolvePayment],
+  payByHand: [5, payByHand],
+  payInBatch: [2, payInBatch],
+  reconcile: [0.3, (world) => world.call(world.staff.treasury, 'reconcile', {})],
+};

@@ -1,0 +1,116 @@
+import { addDays, sum, type Day } from '@lepta/domain';
+import { differences, Tally } from '../../apps/functions/src/ledger/differences';
+import type { Mirror } from './mirror';
+
+// Unlike the product's audit, these rebuilds call none of its rules: they start from ledger rows and schedules.
+
+function summaries(mirror: Mirror) {
+  const [stored, rebuilt] = [new Tally(), new Tally()];
+  for (const { id, traded = {}, received = {}, expected = {}, earned = {}, groups = {} } of mirror.all(
+    'summaries',
+  )) {
+    for (const [day, amount] of Object.entries(traded)) stored.add(`${id} traded ${day}`, amount);
+    for (const [day, amount] of Object.entries(received)) stored.add(`${id} received ${day}`, amount);
+    for (const [day, amount] of Object.entries(expected)) stored.add(`everyone expects ${day}`, amount);
+    for (const [group, { count = 0 }] of Object.entries(groups)) stored.add(`${id} has ${group}`, count);
+    // Once nothing is held, the result so far is the cash that came back less the cash paid.
+    if (groups.active?.count || groups.overdue?.count) continue;
+    stored.add(
+      `${id} result`,
+      sum(
+        Object.values(earned).map(
+          ({ interest = 0, trading = 0, fees = 0, losses = 0 }) => interest + trading - fees - losses,
+        ),
+      ),
+    );
+    rebuilt.add(`${id} result`, sum([...Object.values(traded), ...Object.values(received)]));
+  }
+
+  for (const { userId, type, day, amount } of mirror.all('transactions')) {
+    if (type === 'principal' || type === 'interest') rebuilt.add(`${userId} received ${day}`, amount);
+    if (['buy', 'sell', 'fee'].includes(type))
+      rebuilt.add(`${userId} traded ${day}`, type === 'sell' ? amount : -amount);
+  }
+  for (const { investorId, loanId, amount, status } of mirror.all('reservations')) {
+    if (status === 'issued')
+      rebuilt.add(`${investorId} traded ${mirror.get('loans', loanId).issuedAt}`, -amount);
+  }
+  for (const { status, dueDate, principal, interest } of mirror.all('repayments')) {
+    if (status === 'scheduled' || status === 'late')
+      rebuilt.add(`everyone expects ${dueDate}`, principal + interest);
+  }
+  for (const { investorId, loanId, status } of mirror.all('positions')) {
+    rebuilt.add(`${investorId} has ${status === 'sold' ? status : mirror.get('loans', loanId).status}`, 1);
+  }
+  return differences('summaries', Object.fromEntries(stored), Object.fromEntries(rebuilt));
+}
+
+function principals(mirror: Mirror) {
+  const [held, unpaid] = [new Tally(), new Tally()];
+  for (const { loanId, principalOutstanding } of mirror.all('positions'))
+    held.add(loanId, principalOutstanding);
+  for (const { loanId, type, amount } of mirror.all('transactions')) {
+    if (type === 'issue' || type === 'principal') unpaid.add(loanId, type === 'issue' ? amount : -amount);
+  }
+  const stored = Object.fromEntries(
+    mirror.all('loans').map(({ id, principalOutstanding }) => [id, principalOutstanding]),
+  );
+  return [
+    ...differences('principal by positions', stored, Object.fromEntries(held)),
+    ...differences('principal by rows', stored, Object.fromEntries(unpaid)),
+  ];
+}
+
+function statistics(mirror: Mirror, today: Day) {
+  const issued = mirror.all('loans').filter(({ issuedAt }) => issuedAt);
+  const total = (loans: typeof issued) => sum(loans.map(({ amount }) => amount));
+  const recent = issued.filter(({ issuedAt }) => issuedAt > addDays(today, -30));
+  const defaultRate = (year: string) => {
+    const cohort = issued.filter(({ issuedAt }) => issuedAt.startsWith(year));
+    return (
+      sum(cohort.map((loan) => (loan.status === 'default' ? loan.principalOutstanding : 0))) / total(cohort)
+    );
+  };
+  const { weightedRate30d, loansIssuedTotal, investorsCount, defaultRateByCohort } = mirror.get(
+    'platform',
+    'stats',
+  );
+  return differences(
+    'statistics',
+    { weightedRate30d, loansIssuedTotal, investorsCount, defaultRateByCohort },
+    {
+      weightedRate30d:
+        recent.length > 0
+          ? Math.round(
+              sum(recent.map(({ rate, amount }) => Math.round(rate * 100) * amount)) / total(recent),
+            ) / 100
+          : null,
+      loansIssuedTotal: total(issued),
+      investorsCount: mirror
+        .all('users')
+        .filter((user) => user.role === 'investor' && user.kycStatus === 'approved' && !user.closedAt).length,
+      defaultRateByCohort: Object.fromEntries(
+        issued.map(({ issuedAt }) => issuedAt.slice(0, 4)).map((year) => [year, defaultRate(year)]),
+      ),
+    },
+  );
+}
+
+function money(mirror: Mirror, inBank: number) {
+  const accounts = [
+    ...mirror.all('houseAccounts').filter(({ id }) => id !== 'bank'),
+    ...mirror.all('loanAccounts'),
+  ];
+  const claims = sum([
+    ...mirror.all('wallets').flatMap(({ available, reserved }) => [available, reserved]),
+    ...accounts.map(({ balance }) => balance),
+  ]);
+  return differences('money against the bank', claims, inBank);
+}
+
+export const rebuild = (mirror: Mirror, today: Day, inBank: number) => [
+  ...money(mirror, inBank),
+  ...principals(mirror),
+  ...summaries(mirror),
+  ...statistics(mirror, today),
+];

@@ -1,0 +1,135 @@
+import assert from 'node:assert';
+import { rubles, STAFF_ROLES, sum } from '@lepta/domain';
+import type { Connection } from '@lepta/functions';
+import { bankDetails } from '../../dev/driver/fictional';
+import { switchOnAutoInvest } from '../../dev/driver/investing';
+import { saveAccount } from '../../dev/driver/money';
+import { addBorrower, addInvestor, addStaff, setUpOperator } from '../../dev/driver/people';
+import { Bank } from './bank';
+import type { Coverage } from './coverage';
+import { lendingMoves } from './moves/lending';
+import { peopleMoves } from './moves/people';
+import { timeMoves } from './moves/time';
+import { tradingMoves } from './moves/trading';
+import { transferMoves } from './moves/transfers';
+import { treasuryMoves } from './moves/treasury';
+import { rebuild } from './rebuild';
+import { World } from './world';
+
+const CHECK_EVERY = 1000;
+const FIRST_INVESTORS = 75;
+/** Nearly enough to fill the smallest loan, so that others race for the rest. */
+const AUTO_INVESTORS = 50;
+
+const MOVES = Object.entries({
+  ...peopleMoves,
+  ...lendingMoves,
+  ...tradingMoves,
+  ...transferMoves,
+  ...treasuryMoves,
+  ...timeMoves,
+}).flatMap(([name, [weight, move]]) =>
+  Array.from({ length: Math.round(weight * 20) }, () => ({ name, move })),
+);
+
+async function open(world: World) {
+  const { platform, mirror } = world;
+  world.staff = {} as World['staff'];
+  for (const role of STAFF_ROLES) world.staff[role] = await addStaff(platform, [role]);
+  const { admin, treasury } = world.staff;
+  const { bank, legalName, inn } = await setUpOperator(platform, admin, { approver: treasury });
+  world.bank = new Bank({ ...bank, name: legalName, inn });
+
+  for (let index = 0; index < FIRST_INVESTORS; index++) {
+    // Each borrower's representative also invests.
+    const borrower = index < 6 && (await addBorrower(platform, admin));
+    const investor = await addInvestor(
+      platform,
+      admin,
+      borrower ? { inn: mirror.get('profiles', borrower.id).inn } : {},
+    );
+    world.bank.receive({
+      payer: { ...bankDetails(), ...investor },
+      amount: rubles(300_000),
+      purpose: investor.reference,
+      date: world.today,
+    });
+    if (index < AUTO_INVESTORS)
+      await switchOnAutoInvest(platform, investor, {
+        amountPerLoan: rubles(10_000) - world.dice.between(0, 999),
+      });
+    if (index % 2) await saveAccount(platform, investor);
+  }
+}
+
+/** Lets everything in flight end, with no faults, and then checks the books in full. */
+async function checkBooks(world: World) {
+  const { platform, bank, staff, mirror, today } = world;
+  const { upload, shows } = bank.statement(today, today);
+  await platform.call(
+    staff.treasury,
+    'confirmStatement',
+    await platform.call(staff.treasury, 'uploadStatement', upload),
+  );
+  bank.shown = shows;
+  await platform.backend.finishJobs();
+  await platform.sweep('recomputeStats');
+  await mirror.reload(platform.store, [
+    'wallets',
+    'houseAccounts',
+    'loanAccounts',
+    'loans',
+    'reservations',
+    'positions',
+    'summaries',
+    'repayments',
+    'jobs',
+  ]);
+
+  assert.deepEqual(
+    mirror.all('jobs').filter(({ status }) => status !== 'done'),
+    [],
+    'a job never ended',
+  );
+  assert.deepEqual(
+    [...rebuild(mirror, today, bank.balance()), ...(await platform.backend.audit())].slice(0, 10),
+    [],
+  );
+  assert.equal(
+    (await platform.call(staff.treasury, 'reconcile', {})).difference,
+    0,
+    'reconciliation shows a difference',
+  );
+  const withdrawals = mirror.all('transactions').filter(({ type }) => type === 'withdrawal');
+  assert.equal(
+    sum(withdrawals.map(({ amount }) => amount)),
+    world.withdrawn,
+    'investors were told otherwise of their withdrawals',
+  );
+}
+
+/** Plays one seed, and rejects at the first breach. A step is a call, a job's delivery or a move of the clock. */
+export async function simulate(connection: Connection, seed: number, steps: number, coverage: Coverage) {
+  const world = new World(connection, seed, coverage);
+  let lastMove = 'opening';
+  try {
+    await open(world);
+    await checkBooks(world);
+    while (world.steps < steps) {
+      const until = Math.min(steps, world.steps + CHECK_EVERY);
+      while (world.steps < until) {
+        const { name, move } = world.dice.pick(MOVES);
+        lastMove = name;
+        await move(world);
+        assert.deepEqual(world.breaches, []);
+      }
+      await checkBooks(world);
+    }
+    assert.deepEqual(world.breaches, []);
+  } catch (cause) {
+    throw new Error(`Breach with seed ${seed} by step ${world.steps}, on ${world.today}, after ${lastMove}`, {
+      cause,
+    });
+  }
+  return { steps: world.steps, lastDay: world.today, rows: world.mirror.all('transactions').length };
+}
