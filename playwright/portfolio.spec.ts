@@ -63,7 +63,8 @@ test('Portfolio follows one loan that pays and one that defaults', async ({ plat
   // March's interest at 24% is 611.51 ₽ on 30,000 ₽, and 203.84 ₽ on 10,000 ₽.
   const page = await phone(investor, { path: '/portfolio' });
   await expect(page.getByTestId('portfolio-value')).toContainText('40 000 ₽');
-  await expect(page.getByTestId('effective-rate')).toContainText('26.8%203.84 ₽ overdue');
+  await expect(page.getByTestId('effective-rate')).toContainText('26.8%');
+  await expect(page.getByTestId('overdue')).toContainText('203.84 ₽');
   await expect(page.getByTestId('macro-shares')).toContainText('A75%30 000 ₽C25%10 000 ₽');
   await expect(page.getByTestId('payments-card')).toContainText('Received611.51 ₽');
 

@@ -64,7 +64,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} color={ink} />
       )}
-      <Text variant={size === 'lg' ? 'subheading' : 'label'} color={ink} align="center">
+      <Text
+        variant={size === 'lg' ? 'subheading' : 'label'}
+        color={ink}
+        align="center"
+        style={disabled && ground && styles.faded}
+      >
         {title}
       </Text>
     </Touchable>
@@ -80,4 +85,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: radius.sm,
   },
+  faded: { opacity: 0.65 },
 });

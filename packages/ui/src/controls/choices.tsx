@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Row } from '../primitives/layout';
 import { Touchable } from '../primitives/motion';
 import { Text } from '../primitives/Text';
-import { radius, TOUCH_TARGET } from '../theme/tokens';
+import { GUTTER, radius, TOUCH_TARGET } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { checkable } from './checkable';
 
 interface ChipProps {
   label: string;
@@ -28,10 +29,8 @@ export function Chip({
   const ink = selected ? 'onPrimary' : 'secondary';
   return (
     <Touchable
-      role={role}
-      aria-checked={role === 'button' ? undefined : selected}
+      {...(role === 'button' ? { onPress: () => onPress() } : checkable(role, selected, onPress))}
       disabled={disabled}
-      onPress={() => onPress()}
       style={styles.target}
     >
       <Row
@@ -68,7 +67,7 @@ interface ChoiceProps<Value, Chosen = Value> {
   onChange: (value: Chosen) => void;
 }
 
-/** One of several. The chips wrap, or with `scroll` stay on one line. */
+/** One of several. The chips wrap, or with `scroll` run from one edge of the page to the other. */
 export function ChoiceChips<Value>({
   label,
   options,
@@ -76,22 +75,35 @@ export function ChoiceChips<Value>({
   onChange,
   scroll,
 }: ChoiceProps<Value> & { scroll?: boolean }): ReactNode {
+  const line = useRef<ScrollView>(null);
+  const reveal = (x: number): void => line.current?.scrollTo({ x: x - GUTTER, animated: false });
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={!scroll} style={styles.chips}>
       {options.map((option) => (
-        <Chip
+        <View
           key={option.label}
-          role="radio"
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          style={styles.target}
+          onLayout={({ nativeEvent }) => option.value === value && reveal(nativeEvent.layout.x)}
+        >
+          <Chip
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </Row>
   );
   if (!scroll) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.line}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      ref={line}
+      style={styles.line}
+      contentContainerStyle={styles.lineContent}
+    >
       {chips}
     </ScrollView>
   );
@@ -138,9 +150,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
         return (
           <Touchable
             key={option.label}
-            role="radio"
-            aria-checked={selected}
-            onPress={() => onChange(option.value)}
+            {...checkable('radio', selected, () => onChange(option.value))}
             style={[
               styles.target,
               styles.segment,
@@ -162,7 +172,8 @@ const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   chip: { minHeight: 36, paddingHorizontal: 14, borderWidth: 1, borderRadius: radius.xl },
   chips: { rowGap: 0 },
-  line: { flexGrow: 0 },
+  line: { flexGrow: 0, marginHorizontal: -GUTTER },
+  lineContent: { paddingHorizontal: GUTTER },
   disabled: { opacity: 0.5 },
   segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8, borderWidth: 3, borderRadius: radius.md },
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch } from 'react-native';
 import { Icon } from '../primitives/Icon';
-import { Row, Stack } from '../primitives/layout';
+import { Decoration, Stack } from '../primitives/layout';
 import { Text } from '../primitives/Text';
 import { palettes, TOUCH_TARGET } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { checkable } from './checkable';
 
 export interface ToggleProps {
   label: string;
@@ -14,62 +15,70 @@ export interface ToggleProps {
   disabled?: boolean;
 }
 
-function Caption({ label, hint }: Pick<ToggleProps, 'label' | 'hint'>): ReactNode {
-  return (
-    <Stack gap={0} flex>
-      <Text weight="medium">{label}</Text>
-      {!!hint && (
-        <Text variant="caption" color="faint">
-          {hint}
-        </Text>
-      )}
-    </Stack>
-  );
-}
-
-export function SwitchRow({ label, hint, value, onChange, disabled }: ToggleProps): ReactNode {
-  const { colors } = useTheme();
-  // react-native-web takes the colour of a thumb that is on from a prop of its own.
-  const thumb = { thumbColor: palettes.light.card, activeThumbColor: palettes.light.card };
-  return (
-    <Row gap={12} style={styles.row}>
-      <Caption label={label} hint={hint} />
-      <Switch
-        {...thumb}
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        hitSlop={12}
-        trackColor={{ false: colors.faint, true: colors.primary }}
-        ios_backgroundColor={colors.faint}
-      />
-    </Row>
-  );
-}
-
-export function Checkbox({ label, hint, value, onChange, disabled }: ToggleProps): ReactNode {
+/** The whole row is the control; `children` draw its state. */
+function Toggle({
+  role,
+  label,
+  hint,
+  value,
+  onChange,
+  disabled,
+  children,
+}: ToggleProps & { role: 'checkbox' | 'switch'; children: ReactNode }): ReactNode {
   return (
     <Pressable
-      role="checkbox"
-      aria-checked={value}
+      {...checkable(role, value, () => disabled || onChange(!value))}
       disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={({ pressed }) => (pressed || disabled) && styles.dimmed}
+      style={({ pressed }) => [
+        styles.row,
+        role === 'switch' && styles.reversed,
+        (pressed || disabled) && styles.dimmed,
+      ]}
     >
-      <Row gap={12} style={styles.row}>
-        <Icon
-          name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          size={24}
-          color={value ? 'primary' : 'faint'}
-        />
-        <Caption label={label} hint={hint} />
-      </Row>
+      <Decoration>{children}</Decoration>
+      <Stack gap={0} flex>
+        <Text weight="medium">{label}</Text>
+        {!!hint && (
+          <Text variant="caption" color="faint">
+            {hint}
+          </Text>
+        )}
+      </Stack>
     </Pressable>
   );
 }
 
+// react-native-web takes the colour of a thumb that is on from a prop of its own.
+const THUMB = { thumbColor: palettes.light.card, activeThumbColor: palettes.light.card };
+
+export function SwitchRow(props: ToggleProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Toggle {...props} role="switch">
+      <Switch
+        {...THUMB}
+        value={props.value}
+        trackColor={{ false: colors.faint, true: colors.primary }}
+        ios_backgroundColor={colors.faint}
+      />
+    </Toggle>
+  );
+}
+
+export function Checkbox(props: ToggleProps): ReactNode {
+  return (
+    <Toggle {...props} role="checkbox">
+      <Icon
+        name={props.value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={24}
+        color={props.value ? 'primary' : 'faint'}
+      />
+    </Toggle>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET, paddingVertical: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: TOUCH_TARGET, paddingVertical: 8 },
+  reversed: { flexDirection: 'row-reverse' },
   dimmed: { opacity: 0.6 },
 });

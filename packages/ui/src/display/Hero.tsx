@@ -59,7 +59,7 @@ export function Tile({
       padding={12}
       justify="space-between"
       testID={testID}
-      style={[styles.tile, { backgroundColor: colors.page }]}
+      style={[styles.tile, { backgroundColor: colors.tile }]}
     >
       <Text variant="caption" color="secondary">
         {label}

@@ -76,7 +76,7 @@ export function ListRow({
           </Text>
           <Value>{value}</Value>
         </Row>
-        <Row justify="space-between" align="flex-start">
+        <Row align="baseline">
           <Stack gap={0} flex align="flex-start">
             <Caption>{caption}</Caption>
           </Stack>

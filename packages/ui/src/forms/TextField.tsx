@@ -106,7 +106,11 @@ export function TextField({
             {suffix}
           </Text>
         ) : (
-          suffix
+          !!suffix && (
+            <Row gap={0} style={styles.button}>
+              {suffix}
+            </Row>
+          )
         )}
       </Row>
     </Field>
@@ -126,5 +130,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  button: { marginRight: -12 },
   multiline: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
 });

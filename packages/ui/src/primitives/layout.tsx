@@ -16,7 +16,12 @@ export function Stack({ gap = 12, padding, align, justify, flex, style, ...props
   return (
     <View
       {...props}
-      style={[{ gap, padding, alignItems: align, justifyContent: justify }, flex && styles.flex, style]}
+      // Flat, or on the web the inline `gap` and `padding` would beat a style sheet's `rowGap` and `paddingTop`.
+      style={StyleSheet.flatten([
+        { gap, padding, alignItems: align, justifyContent: justify },
+        flex && styles.flex,
+        style,
+      ])}
     />
   );
 }
@@ -72,9 +77,19 @@ export function Ruled({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** Takes no touch or focus, and screen readers pass over it. `inert` is the web's way to say so. */
+export function Decoration({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View aria-hidden {...{ inert: true }} style={styles.decoration}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   flex: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+  decoration: { pointerEvents: 'none' },
   cell: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ const light = {
   page: '#F4F7F5',
   card: '#FFFFFF',
   raised: '#FBFFFD',
+  tile: '#F4F7F5',
   tint: '#DDF7F1',
   divider: '#E1ECE8',
   text: '#13211D',
@@ -32,6 +33,7 @@ const dark: Palette = {
   page: '#0D100C',
   card: '#1C2018',
   raised: '#22261D',
+  tile: '#272B21',
   tint: '#302D20',
   divider: '#313327',
   text: '#FFFDF2',
@@ -57,15 +59,22 @@ const dark: Palette = {
 
 export const palettes = { light, dark };
 
+const SHADE = 'rgba(0, 0, 0, 0.3)';
+
 /** What every part looks like on the hero, which is dark in both schemes. */
 export const onHero = (palette: Palette): Palette => ({
   ...dark,
   hero: palette.hero,
-  page: 'rgba(255, 255, 255, 0.1)',
+  tile: 'rgba(255, 255, 255, 0.1)',
   card: 'rgba(255, 255, 255, 0.1)',
   tint: 'rgba(255, 255, 255, 0.16)',
   divider: 'rgba(255, 255, 255, 0.12)',
+  successTint: SHADE,
+  warningTint: SHADE,
+  errorTint: SHADE,
+  infoTint: SHADE,
   text: '#FFFFFF',
+  error: '#FFC9CF',
   secondary: 'rgba(255, 255, 255, 0.82)',
   faint: 'rgba(255, 255, 255, 0.78)',
   primary: palette === dark ? dark.primary : '#FFFFFF',

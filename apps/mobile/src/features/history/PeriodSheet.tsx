@@ -38,7 +38,7 @@ export function PeriodSheet({ title, initial, onPick, onClose, children }: Perio
       onClose={onClose}
       footer={<Button title={t('period.apply')} onPress={submit} />}
     >
-      <Row wrap gap={4}>
+      <Row wrap style={{ rowGap: 0 }}>
         {children}
         {USUAL_PERIODS.map((name) => (
           <Chip key={name} label={t(`period.${name}`)} onPress={() => onPick(usual[name])} />

@@ -2,10 +2,11 @@ import { Grid, Hero, Text, Tile, usePrivateFormat, useStrings } from '@lepta/ui'
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { MoneyButton } from '../../components';
+import { useMe } from '../../hooks';
 import { HideBalancesButton } from '../account/HideBalancesButton';
 import { useMoneyBlock } from '../money/useMoneyBlock';
 import { portfolioStrings } from '../portfolio/strings';
-import { GainTile, RateTile } from '../portfolio/tiles';
+import { ReturnTiles } from '../portfolio/ReturnTiles';
 import type { Portfolio } from '../portfolio/usePortfolio';
 import { homeStrings } from './strings';
 
@@ -15,6 +16,8 @@ export function WalletHero({ wallet, value, rate, overdue, incomeThisMonth }: Po
   const { money } = usePrivateFormat();
   const { navigate } = useNavigation();
   const block = useMoneyBlock();
+  // Until approval, the next step above already says why the buttons are off.
+  const approved = useMe().kycStatus === 'approved';
   return (
     <Hero
       testID="wallet-available"
@@ -22,17 +25,19 @@ export function WalletHero({ wallet, value, rate, overdue, incomeThisMonth }: Po
       value={money(wallet.available)}
       action={<HideBalancesButton />}
     >
-      <Grid>
+      <ReturnTiles
+        rate={rate}
+        overdue={overdue}
+        gain={{ label: t('income'), amount: incomeThisMonth, testID: 'income-this-month' }}
+      >
         <Tile testID="portfolio-value" label={portfolio('value')} value={money(value)} />
         <Tile testID="wallet-reserved" label={t('reserved')} value={money(wallet.reserved)} />
-        <RateTile rate={rate} overdue={overdue} />
-        <GainTile testID="income-this-month" label={t('income')} amount={incomeThisMonth} />
-      </Grid>
+      </ReturnTiles>
       <Grid>
         <MoneyButton quiet title={t('deposit')} onPress={() => navigate('Deposit')} />
         <MoneyButton quiet variant="tinted" title={t('withdraw')} onPress={() => navigate('Withdraw')} />
       </Grid>
-      {block !== null && (
+      {approved && block !== null && (
         <Text variant="caption" color="secondary" align="center">
           {block}
         </Text>

@@ -1,5 +1,5 @@
 import { MIN_INVESTMENT, resultOf } from '@lepta/domain';
-import { Appear, Grid, Hero, Stack, StateCard, usePrivateFormat, useStrings } from '@lepta/ui';
+import { Appear, Hero, Stack, StateCard, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useOpenTab } from '../../hooks';
 import { DefaultsCard } from './DefaultsCard';
@@ -10,7 +10,7 @@ import { SharesCard } from './SharesCard';
 import { shelvesOf, type ShelfName } from './shelves';
 import { ShelvesCard } from './ShelvesCard';
 import { portfolioStrings } from './strings';
-import { GainTile, RateTile } from './tiles';
+import { ReturnTiles } from './ReturnTiles';
 import type { Portfolio } from './usePortfolio';
 
 export function Overview({
@@ -35,10 +35,10 @@ export function Overview({
           caption={wallet.reserved > 0 ? t('reserved', { amount: money(wallet.reserved) }) : undefined}
           action={<FiguresExplanation />}
         >
-          <Grid>
-            <RateTile {...portfolio} />
-            <GainTile testID="result" label={t('result.title')} amount={resultOf(totals).net} />
-          </Grid>
+          <ReturnTiles
+            {...portfolio}
+            gain={{ label: t('result.title'), amount: resultOf(totals).net, testID: 'result' }}
+          />
         </Hero>
       </Appear>
       <Appear order={1}>

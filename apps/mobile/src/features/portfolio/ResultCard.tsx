@@ -18,13 +18,7 @@ export function ResultCard({ totals }: Portfolio): ReactNode {
   return (
     <Card testID="result-card" title={t('result.title')} subtitle={t('result.subtitle')} gap={4}>
       {years.length > 1 && (
-        <ChoiceChips
-          scroll
-          label={t('result.periodLabel')}
-          options={periods}
-          value={period}
-          onChange={setPeriod}
-        />
+        <ChoiceChips label={t('result.periodLabel')} options={periods} value={period} onChange={setPeriod} />
       )}
       <Ruled>
         <Fact label={t('result.interest')} value={<Amount signed value={interest} />} />

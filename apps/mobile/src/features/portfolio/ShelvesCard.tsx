@@ -1,4 +1,4 @@
-import { Amount, Card, ListRow, Ruled, useStrings, type IconName, type Tone } from '@lepta/ui';
+import { Card, ListRow, Ruled, usePrivateFormat, useStrings, type IconName, type Tone } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import type { Shelf, ShelfName } from './shelves';
 import { portfolioStrings } from './strings';
@@ -20,6 +20,7 @@ export function ShelvesCard({
   onOpen: (name: ShelfName) => void;
 }): ReactNode {
   const t = useStrings(portfolioStrings);
+  const { money } = usePrivateFormat();
   return (
     <Card title={t('view.positions')} gap={4}>
       <Ruled>
@@ -29,8 +30,10 @@ export function ShelvesCard({
             {...LOOKS[group]}
             testID={`group-${group}`}
             title={t(`group.${group}`)}
-            caption={count ? t('positions', { count }) : t('awaitingIssue')}
-            value={principal > 0 ? <Amount value={principal} /> : undefined}
+            caption={
+              (count ? t('positions', { count }) : t('awaitingIssue')) +
+              (principal > 0 ? ` · ${money(principal)}` : '')
+            }
             onPress={() => onOpen(group)}
           />
         ))}

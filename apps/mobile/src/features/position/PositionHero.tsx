@@ -6,12 +6,12 @@ import {
   type Day,
   type Position,
 } from '@lepta/domain';
-import { Banner, Grid, Hero, RatingBadge, Row, usePrivateFormat, useStrings } from '@lepta/ui';
+import { Banner, Hero, RatingBadge, Row, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { FiguresExplanation } from '../portfolio/FiguresExplanation';
 import { PositionBadge } from '../portfolio/HoldingRow';
 import { portfolioStrings } from '../portfolio/strings';
-import { GainTile, RateTile } from '../portfolio/tiles';
+import { ReturnTiles } from '../portfolio/ReturnTiles';
 import { positionStrings } from './strings';
 
 /** A position's main figures, and under them whatever is unusual about it. */
@@ -35,10 +35,11 @@ export function PositionHero({ position, today }: { position: Position; today: D
           <RatingBadge rating={position.rating} />
           <PositionBadge {...position} />
         </Row>
-        <Grid>
-          <RateTile rate={portfolioRate(totals)} overdue={overdueAmount(totals, today)} />
-          <GainTile testID="result" label={portfolio('result.title')} amount={net} />
-        </Grid>
+        <ReturnTiles
+          rate={portfolioRate(totals)}
+          overdue={overdueAmount(totals, today)}
+          gain={{ label: portfolio('result.title'), amount: net, testID: 'result' }}
+        />
       </Hero>
       {(group === 'overdue' || group === 'default') && <Banner tone="warning" message={t(group)} />}
       {offer && <Banner icon="tag-outline" message={t('listed', { price: offer.pricePercent })} />}

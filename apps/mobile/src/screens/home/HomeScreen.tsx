@@ -2,6 +2,7 @@ import { Appear, Card, ListRow, Loaded, Ruled, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components';
+import { AutoInvestNotice } from '../../features/autoInvest/AutoInvestNotice';
 import { NextStepCard } from '../../features/home/NextStepCard';
 import { homeStrings } from '../../features/home/strings';
 import { UpcomingCard } from '../../features/home/UpcomingCard';
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
             <Appear>
               <WalletHero {...portfolio} />
             </Appear>
+            <AutoInvestNotice />
             <UpcomingCard {...portfolio} />
           </>
         )}
