@@ -7,9 +7,9 @@ test('a newcomer registers by phone, chooses a role, and is still signed in afte
   phone,
   inbox,
 }) => {
-  const operator = await setUpOperator(platform, await addStaff(platform));
+  await setUpOperator(platform, await addStaff(platform), { registerEntry: '№ 000' });
   const page = await phone(null);
-  await expect(page.getByText(operator.registerEntry!)).toBeVisible();
+  await expect(page.getByText(/Bank of Russia.*№ 000/)).toBeVisible();
 
   await page.getByRole('button', { name: 'Русский' }).click();
   await page.getByRole('button', { name: 'Зарегистрироваться' }).click();

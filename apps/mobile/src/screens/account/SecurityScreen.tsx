@@ -16,7 +16,7 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNo
   const [asking, setAsking] = useState(false);
   return (
     <Screen title={t('security')}>
-      <Card>
+      <Card rows>
         <Ruled>
           <LockSwitch />
           <SwitchRow
@@ -27,7 +27,7 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNo
           />
         </Ruled>
       </Card>
-      <Card>
+      <Card rows>
         <Ruled>
           <ListRow
             icon="cellphone-remove"

@@ -1,0 +1,34 @@
+/** Packages that ship ES modules or untranspiled React Native code. */
+const TRANSFORMED = [
+  '@?(jest-)?react-native',
+  '@?expo',
+  '@?firebase',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'react-error-boundary',
+  'standard-navigation',
+  'uuid',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test/native'],
+  testMatch: ['**/*.test.tsx'],
+  fakeTimers: { enableGlobally: true },
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED.join('|')})`,
+    '/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/',
+  ],
+});
+
+export default {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: '<rootDir>/test/native/globalSetup.js',
+  testTimeout: 180_000,
+  maxWorkers: 2,
+};

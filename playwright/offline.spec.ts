@@ -1,0 +1,124 @@
+import { rubles } from '@lepta/domain';
+import type { Page } from '@playwright/test';
+import { deposit, saveAccount } from '../dev/driver/money';
+import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
+import type { Platform } from '../dev/driver/platform';
+import { ports } from './support/devices';
+import { expect, test } from './support/test';
+
+const FIREBASE = new RegExp(`:(${ports.auth}|${ports.firestore}|${ports.functions})/`);
+
+async function investorWith5000(platform: Platform) {
+  const staff = await addStaff(platform);
+  await setUpOperator(platform, staff);
+  const investor = await addInvestor(platform, staff);
+  await deposit(platform, staff, investor, rubles(5000));
+  await saveAccount(platform, investor);
+  return investor;
+}
+
+const withdrawButton = (page: Page) => page.getByRole('button', { name: 'Withdraw', exact: true });
+
+async function askToWithdraw1000(page: Page) {
+  await withdrawButton(page).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('1000');
+  await withdrawButton(page).click();
+  await page.getByTestId('otp-input-hidden').waitFor({ state: 'attached' });
+}
+
+test('acceptance 11: in airplane mode Home shows saved data with the banner, and Withdraw is disabled', async ({
+  platform,
+  phone,
+}) => {
+  const page = await phone(await investorWith5000(platform));
+  const balance = page.getByTestId('wallet-available');
+  const banner = page.getByTestId('offline-banner');
+  await expect(withdrawButton(page)).toBeEnabled();
+
+  await page.context().setOffline(true);
+  await expect(banner).toContainText(/You are offline.*Data updated .* ago/);
+  await expect(balance).toContainText('5 000 ₽');
+  await expect(withdrawButton(page)).toBeDisabled();
+
+  await test.step('after a restart it shows before any answer, Firebase Auth’s included', async () => {
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('principalByMacro'));
+    await page.route(FIREBASE, () => {});
+    // A browser needs the network to load the app itself.
+    await page.context().setOffline(false);
+    await page.reload();
+    await expect(balance).toContainText('5 000 ₽', { timeout: 20_000 });
+    await page.context().setOffline(true);
+    await expect(banner).toBeVisible();
+    await expect(withdrawButton(page)).toBeDisabled();
+  });
+});
+
+test('a failed call disables money until the server answers again', async ({ platform, phone }) => {
+  const page = await phone(await investorWith5000(platform), { path: '/withdraw' });
+  await page.route(new RegExp(`:${ports.functions}/`), (route) => route.abort());
+  await page.getByRole('textbox', { name: 'Amount' }).fill('1000');
+  await withdrawButton(page).click();
+  await expect(page.getByTestId('offline-banner')).toContainText('not responding');
+  await expect(withdrawButton(page)).toBeDisabled();
+
+  await page.unrouteAll();
+  await expect(withdrawButton(page)).toBeEnabled();
+  await expect(page.getByTestId('offline-banner')).toBeHidden();
+});
+
+for (const [arrives, outcome, left] of [
+  [true, 'Your action went through', '4 000 ₽'],
+  [false, 'Your action did not go through', '5 000 ₽'],
+] as const)
+  test(`cut off as a code ${arrives ? 'arrives' : 'is lost'}, the app learns the outcome after a restart`, async ({
+    platform,
+    phone,
+    enterCode,
+    request,
+  }) => {
+    const page = await phone(await investorWith5000(platform));
+    await askToWithdraw1000(page);
+
+    await page.route(new RegExp(`:${ports.functions}/`), async (route) => {
+      if (arrives && route.request().url().endsWith('/withdraw')) await route.fetch();
+      await route.abort();
+    });
+    const confirmation = page.waitForRequest('**/withdraw');
+    await enterCode(page);
+    await expect(page.getByRole('dialog')).toContainText('Checking what happened');
+
+    await page.goto('/home');
+    await expect(page.getByTestId('lost-answer')).toContainText('Checking what happened');
+    await expect(withdrawButton(page)).toBeDisabled();
+
+    const sent = await confirmation;
+    await page.unrouteAll();
+    await expect(page.getByTestId('lost-answer')).toContainText(outcome);
+    await expect(withdrawButton(page)).toBeEnabled();
+
+    // The outcome is final, even if the network delivers the confirmation after all.
+    const late = await request.post(sent.url(), { headers: sent.headers(), data: sent.postData() });
+    expect(late.ok()).toBe(arrives);
+    await expect(page.getByTestId('wallet-available')).toContainText(left);
+  });
+
+test('a wrong code can be put right, and a lost answer is settled in the open sheet', async ({
+  platform,
+  phone,
+  enterCode,
+  inbox,
+}) => {
+  const investor = await investorWith5000(platform);
+  const page = await phone(investor);
+  await askToWithdraw1000(page);
+  const [{ code }] = await inbox.read(investor.identifier);
+  await page.getByTestId('otp-input-hidden').pressSequentially(code === '000000' ? '000001' : '000000');
+  await expect(page.getByRole('dialog')).toContainText('Wrong code');
+
+  await page.route('**/withdraw', (route) => route.fetch().then(() => route.abort()));
+  await enterCode(page);
+  await expect(page.getByTestId('money-done')).toBeVisible();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByTestId('wallet-available')).toContainText('4 000 ₽');
+  await expect(page.getByTestId('lost-answer')).toBeHidden();
+});

@@ -1,0 +1,57 @@
+import { expect, test } from '@jest/globals';
+import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { linking } from '../../apps/mobile/src/navigation/linking';
+import { launch } from './launch';
+import { sample } from './sample';
+
+const { ids } = sample;
+
+/** Who opens which link, and something that shows only once the screen has its data. */
+const VISITS: [string, string, RegExp][] = [
+  ['newcomer', 'role', /Выберите роль/],
+  ['unchecked', 'identity', /ОГРН/],
+  ['investor', 'legal/risks', /Уведомление о рисках/],
+  ['investor', 'home', /19\s4\d\d/],
+  // Without plural rules this would read «5 месяца».
+  ['investor', `loans/${ids.open}`, /5 месяцев/],
+  ['investor', 'loans', /Пример/],
+  ['investor', 'market', /98%/],
+  ['investor', 'portfolio', /26,\d%/],
+  ['investor', `positions/${ids.position}`, /Пример/],
+  ['investor', 'profile', /Включён/],
+  ['investor', 'documents', /Правила/],
+  ['investor', 'notifications', /Выплаты по займам/],
+  ['investor', 'security', /Скрыть суммы/],
+  ['investor', 'close-account', /После закрытия/],
+  ['investor', 'deposit', /БИК/],
+  ['investor', 'withdraw', /19\s4\d\d/],
+  ['investor', 'bank-account', /БИК/],
+  ['investor', 'history', /\+20\s000/],
+  ['investor', 'auto-invest', /AAA/],
+  ['investor', 'yearly-limit', /594\s000/],
+  ['investor', `sell/${ids.position}`, /Пример/],
+  ['investor', 'my-offers', /98%/],
+  ['investor', 'qualification', /валифицированн/],
+  ['borrower', 'my-loan', /500\s000/],
+  ['borrower', 'schedule', /2028/],
+  ['borrower', 'profile', /ОГРН/],
+  ['borrower', 'application', /Срок/],
+  ['borrower', `terms/${ids.offered}`, /24%/],
+  ['borrower', `payout-account/${ids.funded}`, /БИК/],
+  ['borrower', `payment/${ids.issued}/2`, /БИК/],
+];
+
+test.each(VISITS)('the %s opens lepta://%s', async (user, path, content) => {
+  await launch(user, path);
+  await screen.findAllByText(content);
+  await waitFor(() => expect(screen.queryByTestId('state-error')).toBeNull());
+});
+
+test('every screen is visited here, or by the test of the entry', () => {
+  const { Tabs, ...stack } = linking.config!.screens;
+  const visited = VISITS.map(([, path]) => findFocusedRoute(getStateFromPath(path, linking.config)!)!.name);
+  expect(new Set([...visited, 'Welcome', 'SignIn', 'Code'])).toEqual(
+    new Set(Object.keys({ ...stack, ...Tabs.screens })),
+  );
+});
