@@ -4,6 +4,7 @@ import { build } from 'esbuild';
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
 import { z } from 'zod';
 import { fromRoot } from '../../scripts/paths';
+import { nextStatement } from '../driver/demoBank';
 import { DevClock } from '../stack/clock';
 import { Inbox } from '../stack/inbox';
 import { livePlatform } from '../stack/livePlatform';
@@ -55,6 +56,10 @@ export function devConsole(connection: Connection, isReady: () => boolean = () =
       const { loanId } = aboutLoan.parse(request.body);
       await fillWithCrowd(await livePlatform(connection), loanId);
       response.json({ loanId });
+    })
+    .get('/api/statement', whenReady, async (_request, response) => {
+      const file = await nextStatement(await livePlatform(connection));
+      response.attachment('kl_to_1c.txt').send(file);
     })
     .get('/api/inbox', async (request, response) => {
       response.json(await inbox.read(identifierInput.optional().parse(request.query.to)));

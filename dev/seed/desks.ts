@@ -1,10 +1,11 @@
 import assert from 'node:assert';
 import { rubles } from '@lepta/domain';
 import { emailOf } from '../demoLogins';
-import { bankDetails } from '../driver/fictional';
+import { bankDetails, companyInn } from '../driver/fictional';
 import { acceptTerms, applyForLoan, offerTerms } from '../driver/loans';
 import { saveAccount } from '../driver/money';
 import { addApplicant, addInvestor, register } from '../driver/people';
+import { importStatement, paidIn, statementFile } from '../driver/statements';
 import { APPLYING, type Business } from './businesses';
 import { addBusiness, fullNameOf, type Cast } from './cast';
 
@@ -68,14 +69,29 @@ async function collections({ platform, credit }: Cast): Promise<void> {
       await platform.call(credit, 'addCollectionNote', { loanId: id, date: today, text });
 }
 
-async function treasury({ platform, treasurer, crowd }: Cast): Promise<void> {
-  for (const [index, member] of crowd.slice(2, 6).entries()) {
+async function payouts({ platform, admin, crowd }: Cast): Promise<void> {
+  const payoutIds: string[] = [];
+  for (const [index, member] of crowd.slice(2, 7).entries()) {
     await saveAccount(platform, member);
-    await platform.confirm(member, 'withdraw', { amount: rubles(12_000 + index * 7_350) });
+    const { payoutId } = await platform.confirm(member, 'withdraw', {
+      amount: rubles(12_000 + index * 7_350),
+    });
+    payoutIds.push(payoutId);
   }
-  const [wealthy] = crowd;
-  assert(wealthy);
-  await platform.call(treasurer, 'recordPayment', {
+  await platform.call(admin, 'createBatch', { payoutIds: payoutIds.slice(0, 2) });
+}
+
+async function payments({ platform, admin, treasurer, crowd }: Cast): Promise<void> {
+  const [wealthy, careful, forgetful] = crowd;
+  assert(wealthy && careful && forgetful);
+  const statement = await statementFile(platform, [
+    paidIn(careful, rubles(25_000), `${careful.reference} Пополнение счёта инвестора`),
+    paidIn(forgetful, rubles(40_000), 'Перевод собственных средств'),
+    paidIn({ name: 'ООО «Соседний офис»', inn: companyInn() }, rubles(18_400), 'Оплата по счёту № 52'),
+  ]);
+  await importStatement(platform, treasurer, statement);
+  await platform.call(treasurer, 'reconcile', {});
+  await platform.call(admin, 'recordPayment', {
     to: 'investor',
     targetId: wealthy.id,
     amount: rubles(1_500_000),
@@ -87,5 +103,5 @@ async function treasury({ platform, treasurer, crowd }: Cast): Promise<void> {
 
 /** Leaves something waiting at each desk of the back-office. */
 export async function fillDesks(cast: Cast): Promise<void> {
-  for (const desk of [identityChecks, applications, collections, treasury]) await desk(cast);
+  for (const desk of [identityChecks, applications, collections, payouts, payments]) await desk(cast);
 }

@@ -127,3 +127,16 @@ export function LoansCard({ loans }: ConsoleState): ReactNode {
     </Card>
   );
 }
+
+export function BankCard(): ReactNode {
+  return (
+    <Card
+      title="Bank"
+      hint="It pays exported batches and brings a few transfers. Import it at the Statements desk."
+    >
+      <a className="button" href="/api/statement" download>
+        Download the next statement
+      </a>
+    </Card>
+  );
+}

@@ -4,7 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { emailOf } from '../../demoLogins';
 import { portsBeside, urlOf, type WebApp } from '../../stack/addresses';
 import { useConsoleState } from './api';
-import { ClockCard, InboxCard, LoansCard, LoginsCard } from './cards';
+import { BankCard, ClockCard, InboxCard, LoansCard, LoginsCard } from './cards';
 
 const addressOf = (app: WebApp): string =>
   urlOf(portsBeside('console', Number(location.port))[app], location.hostname);
@@ -52,6 +52,7 @@ function Console(): ReactNode {
             <div className="column">
               <ClockCard {...state} />
               <LoansCard {...state} />
+              <BankCard />
             </div>
           </div>
         )}
