@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { readdir, readFile, stat } from 'node:fs/promises';
+import { mkdir, readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { execa } from 'execa';
 import { expoIn } from './expo';
@@ -11,7 +11,14 @@ const LARGEST_HERMES_BUNDLE = 6 * MEGABYTE;
 
 async function exportApp(workspace: string, platforms: string[], largest: number = Infinity): Promise<void> {
   const flags = platforms.flatMap((platform) => ['--platform', platform]);
-  await execa('expo', ['export', '--source-maps', 'external', ...flags], expoIn(workspace));
+  // Metro's cache keeps the settings that an earlier build inlined, so a release clears a cache of its own.
+  const TMPDIR = fromRoot('.cache/release');
+  await mkdir(TMPDIR, { recursive: true });
+  await execa(
+    'expo',
+    ['export', '--clear', '--source-maps', 'external', ...flags],
+    expoIn(workspace, { TMPDIR }),
+  );
 
   const dist = path.join(workspace, 'dist');
   const maps = (await readdir(fromRoot(dist), { recursive: true })).filter((file) =>

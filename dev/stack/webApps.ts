@@ -16,12 +16,11 @@ const FOLDER = { app: 'mobile', backoffice: 'backoffice' };
 
 /** Serves an app's dev entry through Metro, with fast refresh. */
 export function startMetro(app: WebApp, ports: Ports, lan: boolean): Promise<void> {
-  const { env, ...options } = expoIn(`dev/${FOLDER[app]}`);
   return startChild({
     name: `The bundler of dev/${FOLDER[app]}`,
     command: ['expo', 'start', lan ? '--lan' : '--localhost', '--port', String(ports[app])],
     // Metro listens on "localhost", which has to mean the same address as for the rest of the stack.
-    options: { ...options, env: { ...env, NODE_OPTIONS: '--dns-result-order=ipv4first' } },
+    options: expoIn(`dev/${FOLDER[app]}`, { NODE_OPTIONS: '--dns-result-order=ipv4first' }),
     logFile: path.join(runFolder(ports), `${app}.log`),
     isReady: () =>
       fetch(`${urlOf(ports[app])}/status`).then(

@@ -33,9 +33,10 @@ const CALLABLE: CallableSizing = {
   maxBodyBytes: 64 * KIB,
 };
 
-const EXCEPTIONS: Partial<Record<string, Partial<CallableSizing>>> = {
+const EXCEPTIONS: Partial<Record<CommandName, Partial<CallableSizing>>> = {
   // Orders that meet in one instance share a commit, so few busy instances beat many idle ones.
   invest: { memory: '1GiB', concurrency: 500, maxInstances: 3 },
+  renderPaper: { memory: '1GiB', timeoutSeconds: 120, concurrency: 8 },
   uploadStatement: { memory: '2GiB', timeoutSeconds: 540, concurrency: 2, maxBodyBytes: 10 * MIB },
 };
 
