@@ -50,6 +50,7 @@ export interface Cast {
   investor: Investor;
   trader: Investor;
   crowd: Investor[];
+  borrowers: Record<string, Client>;
 }
 
 /** Opens the platform: its staff, its details and its first investors. */
@@ -81,16 +82,18 @@ export async function assembleCast(platform: Platform): Promise<Cast> {
   }
   await platform.backend.finishJobs();
 
-  return { platform, admin, treasurer, credit, compliance, investor, trader, crowd };
+  return { platform, admin, treasurer, credit, compliance, investor, trader, crowd, borrowers: {} };
 }
 
-export const addBusiness = (
-  { platform, compliance }: Cast,
+/** Registers a company, unless it has borrowed before. */
+export async function borrowerOf(
+  { platform, compliance, borrowers }: Cast,
   { name, login, loan }: Business,
-): Promise<Client> =>
-  addBorrower(platform, compliance, {
+): Promise<Client> {
+  return (borrowers[name] ??= await addBorrower(platform, compliance, {
     identifier: login && emailOf(login),
     fullName: fullNameOf(name.length + loan.termMonths),
     company: { name },
     amount: loan.amount,
-  });
+  }));
+}

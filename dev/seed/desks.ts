@@ -7,7 +7,7 @@ import { saveAccount } from '../driver/money';
 import { addApplicant, addInvestor, register } from '../driver/people';
 import { importStatement, paidIn, statementFile } from '../driver/statements';
 import { APPLYING, type Business } from './businesses';
-import { addBusiness, fullNameOf, type Cast } from './cast';
+import { borrowerOf, fullNameOf, type Cast } from './cast';
 
 async function identityChecks({ platform, compliance, crowd }: Cast): Promise<void> {
   await platform.signIn(emailOf('newcomer'));
@@ -43,7 +43,7 @@ async function identityChecks({ platform, compliance, crowd }: Cast): Promise<vo
 async function applications(cast: Cast): Promise<void> {
   const { platform, credit } = cast;
   for (const [stage, business] of Object.entries<Business>(APPLYING)) {
-    const borrower = await addBusiness(cast, business);
+    const borrower = await borrowerOf(cast, business);
     if (stage === 'draft') continue;
     const loanId = await applyForLoan(platform, borrower, business.loan);
     if (stage === 'rejected')

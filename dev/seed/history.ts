@@ -4,7 +4,7 @@ import { publishLoan } from '../driver/loans';
 import { deposit, settlePayout } from '../driver/money';
 import { issueLoan, payDue } from '../driver/servicing';
 import { ISSUED, type Business } from './businesses';
-import { addBusiness, type Cast } from './cast';
+import { borrowerOf, type Cast } from './cast';
 
 export const HISTORY_MONTHS = Math.max(...Object.keys(ISSUED).map(Number));
 
@@ -29,7 +29,7 @@ export async function fund(cast: Cast, business: Business, serial: number): Prom
   const { id, macroRating } = await publishLoan(
     platform,
     credit,
-    await addBusiness(cast, business),
+    await borrowerOf(cast, business),
     business.loan,
   );
   const ticket = macroRating > 'B' ? RISKY_TICKET : TICKETS[serial % TICKETS.length];

@@ -2,7 +2,7 @@ import { addDays, RATINGS, rubles, type Day } from '@lepta/domain';
 import { fillLoan, invest, switchOnAutoInvest } from '../driver/investing';
 import { publishLoan } from '../driver/loans';
 import { OPEN } from './businesses';
-import { addBusiness, type Cast } from './cast';
+import { borrowerOf, type Cast } from './cast';
 import { beginDay } from './history';
 
 /** The crowd turns choosy, so that a new loan gets a start from auto-invest and leaves room for people. */
@@ -27,7 +27,7 @@ export async function openLoans(cast: Cast, today: Day): Promise<void> {
     const { id, amount } = await publishLoan(
       platform,
       credit,
-      await addBusiness(cast, business),
+      await borrowerOf(cast, business),
       business.loan,
     );
     await platform.backend.finishJobs();
