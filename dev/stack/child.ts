@@ -31,7 +31,7 @@ export async function startChild({ name, command, options, logFile, isReady }: S
   } as Options);
   closeSync(log);
 
-  void child.then(() => fail(new SetupError(`${name} stopped: ${seeLog}`)));
+  void child.then(() => isStopping() || fail(new SetupError(`${name} stopped: ${seeLog}`)));
   onStop(() => {
     child.kill('SIGINT');
     return child;
