@@ -1,5 +1,5 @@
-import { isRaising, loanQueue, type Loan } from '@lepta/domain';
-import pMap from 'p-map';
+import { loanQueue, type Loan } from '@lepta/domain';
+import { commitEach } from '../jobs/commitEach';
 import { enqueue } from '../jobs/handler';
 import { notify } from '../messaging/notify';
 import type { Work } from '../store/work';
@@ -30,20 +30,17 @@ export const refund = overHeldReservations((work, held) => {
 
 export const cancelUnfundedLoans: Sweep = {
   schedule: '*/5 * * * *',
-  async run({ store, services, now }) {
-    const due = store
-      .collection('loans')
-      .where('status', '==', 'fundraising')
-      .where('fundraisingEndsAt', '<=', now);
-    await pMap(
-      store.scan(due.orderBy('fundraisingEndsAt')),
-      ({ id }) =>
-        store.guarded(async (work) => {
-          const loan = await work.need('loans', id);
-          if (loan.status === 'fundraising' && !isRaising(loan, now))
-            await cancelLoan(work, loan, 'deadline');
-        }),
-      { concurrency: services.tuning.concurrency, stopOnError: false },
-    );
-  },
+  run: (context) =>
+    commitEach(
+      context,
+      context.store
+        .collection('loans')
+        .where('status', '==', 'fundraising')
+        .where('fundraisingEndsAt', '<=', context.now)
+        .orderBy('fundraisingEndsAt'),
+      async (work, { id }) => {
+        const loan = await work.need('loans', id);
+        if (loan.status === 'fundraising') await cancelLoan(work, loan, 'deadline');
+      },
+    ),
 };

@@ -1,22 +1,10 @@
 import { daysToRaise, type Instant, type PublishedLoan } from '@lepta/domain';
-import { Card, commonStrings, RatingBadge, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
+import { Card, commonStrings, Row, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { BorrowerLine, Figure } from './cardParts';
 import { FundingProgress } from './FundingProgress';
 import { loansStrings } from './strings';
-
-function Figure({ value, caption, main }: { value: string; caption: string; main?: boolean }): ReactNode {
-  return (
-    <Stack gap={0}>
-      <Text variant={main ? 'figure' : 'subheading'} color={main ? 'primary' : 'text'}>
-        {value}
-      </Text>
-      <Text variant="caption" color="faint">
-        {caption}
-      </Text>
-    </Stack>
-  );
-}
 
 export function LoanCard({ loan, now }: { loan: PublishedLoan; now: Instant }): ReactNode {
   const t = useStrings(loansStrings);
@@ -26,17 +14,7 @@ export function LoanCard({ loan, now }: { loan: PublishedLoan; now: Instant }): 
   const count = daysToRaise(loan, now);
   return (
     <Card testID="loan-card" onPress={() => navigate('LoanDetail', { loanId: loan.id })}>
-      <Row gap={12}>
-        <RatingBadge rating={loan.rating} />
-        <Stack gap={0} flex>
-          <Text variant="label" numberOfLines={2}>
-            {loan.companyName}
-          </Text>
-          <Text variant="caption" color="faint" numberOfLines={1}>
-            {loan.purpose}
-          </Text>
-        </Stack>
-      </Row>
+      <BorrowerLine rating={loan.rating} name={loan.companyName} caption={loan.purpose} />
       <Row wrap align="flex-end" justify="space-between">
         <Figure main value={percent(loan.rate)} caption={t('perYear')} />
         <Figure value={t('months', { months: loan.termMonths })} caption={t('term')} />
