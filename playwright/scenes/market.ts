@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
+import { press } from '../support/actions';
 import type { Scene } from '../support/scene';
 
 const investor = { app: 'phone', as: 'investor' } as const;
-const press = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
 export const scenes: Scene[] = [
   { ...investor, name: 'market', path: '/market', states: ['empty', 'loading', 'error', 'offline'] },

@@ -23,7 +23,9 @@ function follow(work: Work, job: JobOf<StepTask>, position: Position, schedule: 
   const { step } = job.task;
   const receipt = receiptOf(position, step, work.today);
   const after = takeStep(position, step, receipt);
-  changePosition(work, position, after, schedule);
+  // While a position stays active its later installments are the same before and after, so they are left out.
+  const staysActive = position.status === 'active' && after.status === 'active';
+  changePosition(work, position, after, staysActive ? schedule.slice(0, step.paidInstallments) : schedule);
   keepOfferInStep(work, position, after);
 
   const row = { from: loanAccountOf(loanId), to: availableOf(investorId), loanId, positionId, companyName };

@@ -8,27 +8,12 @@ import {
   REMIND_BEFORE_DAYS,
   unpaidInstallments,
 } from '@lepta/domain';
-import type { Query } from 'firebase-admin/firestore';
-import pMap from 'p-map';
 import { cancelLoan } from '../investing/cancel';
+import { commitEach } from '../jobs/commitEach';
 import { notify } from '../messaging/notify';
-import type { Context } from '../services';
 import { derivedId } from '../store/ids';
-import type { Work } from '../store/work';
 import type { Sweep } from '../subject';
 import { recordChange } from './changes';
-
-/** Gives each match a commit of its own, so that one failure stops no other. */
-async function commitEach<Document>(
-  { store, services }: Context,
-  due: Query<Document>,
-  decide: (work: Work, document: Document) => Promise<void>,
-): Promise<void> {
-  await pMap(store.scan(due), (document) => store.guarded((work) => decide(work, document)), {
-    concurrency: services.tuning.concurrency,
-    stopOnError: false,
-  });
-}
 
 /** Pays waiting money on its due date, and marks installments late and loans overdue or in default. */
 export const serviceLoans: Sweep = {

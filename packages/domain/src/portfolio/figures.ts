@@ -10,7 +10,9 @@ import type { Flow } from './xirr';
 type Holdings = Pick<Wallet, 'principalByMacro'>;
 
 const flowsIn = (days: Record<Day, Kopecks> = {}): Flow[] =>
-  Object.entries(days).flatMap(([date, amount]) => (amount === 0 ? [] : { date, amount }));
+  Object.keys(days)
+    .map((date) => ({ date, amount: days[date] ?? 0 }))
+    .filter(({ amount }) => amount !== 0);
 
 /** The outstanding principal of active positions. */
 export const portfolioValue = (wallet: Holdings): Kopecks => sum(Object.values(wallet.principalByMacro));
@@ -32,7 +34,7 @@ export function macroShares(wallet: Holdings): MacroShare[] {
 
 /** The effective rate over everything paid, received and scheduled. */
 export const portfolioRate = ({ traded, received, expected }: Totals): Percent | null =>
-  effectiveRate([traded, received, expected].flatMap((days) => flowsIn(days)));
+  effectiveRate([...flowsIn(traded), ...flowsIn(received), ...flowsIn(expected)]);
 
 /** A sold position ends with its net proceeds; a defaulted one keeps only what it received. */
 export const positionRate = (position: Position): Percent | null => portfolioRate(contributionOf(position));

@@ -8,12 +8,13 @@ export interface Flow {
 /** Net present value, up to a positive factor, as a function of ln(1 + rate). */
 type Value = (growth: number) => number;
 
-const FIRST_STEP = 0.01;
+const FIRST_STEP = 0.02;
 const STEP_GROWTH = 1.1;
 /** Enough for the largest sum to shrink to a kopeck in a day. */
 const LOWEST_GROWTH = -20_000;
 const HIGHEST_GROWTH = Math.log(Number.MAX_VALUE);
 const PRECISION = 1e-12;
+const MOST_ROUNDS = 200;
 
 function netByDay(flows: readonly Flow[]): { years: number; amount: number }[] {
   const days = new Map<Day, number>();
@@ -24,22 +25,30 @@ function netByDay(flows: readonly Flow[]): { years: number; amount: number }[] {
     .sort((a, b) => a.years - b.years);
 }
 
-function bisect(value: Value, near: number, far: number): number {
-  const sign = Math.sign(value(near));
-  while (Math.abs(far - near) > PRECISION * Math.max(1, Math.abs(far))) {
-    const middle = (near + far) / 2;
-    if (Math.sign(value(middle)) === sign) near = middle;
-    else far = middle;
+interface Point {
+  at: number;
+  value: number;
+}
+
+/** False position between two points of opposite sign. An end that stays put is halved, so both close in. */
+function refine(value: Value, kept: Point, latest: Point): number {
+  for (let round = 0; round < MOST_ROUNDS && latest.value !== 0; round++) {
+    if (Math.abs(latest.at - kept.at) < PRECISION * Math.max(1, Math.abs(latest.at))) break;
+    const at = (kept.at * latest.value - latest.at * kept.value) / (latest.value - kept.value);
+    const next = { at, value: value(at) };
+    kept = Math.sign(next.value) === Math.sign(latest.value) ? { ...kept, value: kept.value / 2 } : latest;
+    latest = next;
   }
-  return (near + far) / 2;
+  return latest.at;
 }
 
 /** Walks from zero towards `limit` in widening steps, and refines the first change of sign into a rate. */
 function firstRoot(value: Value, limit: number): number | null {
-  const sign = Math.sign(value(0));
-  for (let near = 0, step = FIRST_STEP; near !== limit; step *= STEP_GROWTH) {
-    const far = limit > 0 ? Math.min(near + step, limit) : Math.max(near - step, limit);
-    if (Math.sign(value(far)) !== sign) return Math.expm1(bisect(value, near, far));
+  let near: Point = { at: 0, value: value(0) };
+  for (let step = FIRST_STEP; near.at !== limit; step *= STEP_GROWTH) {
+    const at = limit > 0 ? Math.min(near.at + step, limit) : Math.max(near.at - step, limit);
+    const far = { at, value: value(at) };
+    if (Math.sign(far.value) !== Math.sign(near.value)) return Math.expm1(refine(value, near, far));
     near = far;
   }
   return null;

@@ -1,0 +1,57 @@
+import {
+  addDays,
+  applyPayment,
+  buildSchedule,
+  emptyWallet,
+  macroOf,
+  RATINGS,
+  rubles,
+  totalOf,
+  type Day,
+  type Position,
+} from '@lepta/domain';
+import type { Store } from '@lepta/functions';
+import { addPosition } from '../../apps/functions/src/servicing/positions';
+import { inChunks } from '../../apps/functions/src/jobs/chunks';
+import { following, issuedLoan, positionIn } from '../../packages/domain/src/servicing/fixtures';
+
+/** A position in a loan of its own, issued within the last two years and paid on time ever since. */
+export function seasonedPosition(investorId: string, index: number, today: Day): Position {
+  const loan = issuedLoan({
+    issuedAt: addDays(today, -((index * 37) % 730)),
+    termMonths: 12 + (index % 3) * 6,
+    rate: 18 + (index % 15),
+  });
+  const rating = RATINGS[index % RATINGS.length]!;
+  const id = `${investorId}_${index}`;
+  let state = {
+    loan,
+    position: {
+      ...positionIn(loan, rubles(1_000 + (index % 900))),
+      id,
+      investorId,
+      loanId: id,
+      rating,
+      macroRating: macroOf(rating),
+      createdAt: index,
+    },
+  };
+  for (const installment of buildSchedule(loan).filter(({ dueDate }) => dueDate <= today)) {
+    const date = installment.dueDate;
+    const change = applyPayment(state.loan, { amount: totalOf(installment), date }, date);
+    state = { loan: change.loan, position: following(state.position, change, date) };
+  }
+  return state.position;
+}
+
+/** Stores a large portfolio with its wallet and summary, but none of its loans, so it cannot be audited. */
+export async function arrangePortfolio(store: Store, investorId: string, size: number) {
+  await store.guarded((work) => work.create('wallets', emptyWallet(investorId)));
+  for (const chunk of inChunks([...Array(size).keys()], 250)) {
+    await store.guarded(async (work) => {
+      // Read, it is written whole: as increments, this many days would pass the limit of one commit.
+      await work.get('summaries', investorId);
+      for (const index of chunk) addPosition(work, seasonedPosition(investorId, index, work.today));
+    });
+  }
+}
