@@ -2,6 +2,7 @@ import { rubles } from '@lepta/domain';
 import { switchOnAutoInvest } from '../dev/driver/investing';
 import { arrangeInvesting } from '../test/support/investing';
 import { arrangeIssuedLoan } from '../test/support/servicing';
+import { press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('acceptance 8: with a 40% cap and C at 39%, a C loan is skipped and an A loan is bought', async ({
@@ -16,9 +17,9 @@ test('acceptance 8: with a 40% cap and C at 39%, a C loan is skipped and an A lo
   const page = await phone(anna, { path: '/auto-invest' });
   await page.getByLabel('Amount per loan').fill('3 000');
   await page.getByLabel('Maximum share per macro rating').fill('40');
-  await page.getByRole('button', { name: 'Save and switch on' }).click();
+  await press(page, 'Save and switch on');
   await enterCode(page);
-  await page.getByRole('button', { name: 'Done' }).click();
+  await press(page, 'Done');
   await expect(page).toHaveURL(/\/profile$/);
 
   const risky = await openLoan({ rating: 'CCC', name: 'ООО «Риск»' });
@@ -62,7 +63,7 @@ test('Home says when auto-invest cannot buy, and it is switched off without a co
   const page = await phone(anna, { path: '/home' });
   await expect(page.getByTestId('auto-invest-notice')).toContainText('reserve');
 
-  await page.getByRole('button', { name: 'Open the settings' }).click();
+  await press(page, 'Open the settings');
   await page.getByRole('switch', { name: 'Invest automatically' }).click();
 
   await expect(page.getByTestId('auto-invest-notice')).toHaveCount(0);

@@ -6,13 +6,14 @@ import type { Platform } from '../dev/driver/platform';
 import { arrangeInvesting } from '../test/support/investing';
 import { arrangeInvestors } from '../test/support/investors';
 import { arrangeIssuedLoan } from '../test/support/servicing';
+import { press } from './support/actions';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const investButton = (page: Page) => page.getByRole('button', { name: 'Invest', exact: true });
 
 async function tryToInvest(page: Page, amount: string) {
   await page.getByLabel('Amount', { exact: true }).fill(amount);
-  await button(page, 'Invest').click();
+  await press(page, 'Invest');
 }
 
 /** A 500,000 ₽ loan in which fifty others have invested this much each. */
@@ -33,7 +34,7 @@ test('acceptance 2: while the identity check is pending, Invest is disabled with
 
   await page.getByTestId('loan-card').click();
 
-  await expect(button(page, 'Invest')).toBeDisabled();
+  await expect(investButton(page)).toBeDisabled();
   await expect(page.getByTestId('money-block')).toContainText(/identity check/i);
 });
 
@@ -81,13 +82,13 @@ test('acceptance 6: the last 1% funds the loan, and shows as reserved in the wal
   const page = await phone(await investorWith(8_000), { path: `/loans/${loan.id}` });
   await expect(page.getByTestId('funding-progress')).toContainText('99%');
 
-  await button(page, 'Maximum').click();
-  await button(page, 'Invest').click();
+  await press(page, 'Maximum');
+  await press(page, 'Invest');
   await enterCode(page);
-  await button(page, 'Done').click();
+  await press(page, 'Done');
 
   await expect(page.getByTestId('loan-status')).toContainText('Funded');
-  await button(page, 'Back').click();
+  await press(page, 'Back');
   await expect(page.getByTestId('wallet-reserved')).toContainText('5 000 ₽');
   await expect(page.getByTestId('wallet-available')).toContainText('3 000 ₽');
 });
@@ -132,19 +133,19 @@ test('loans are filtered by rating, rate and term', async ({ platform, phone }) 
     await openLoan({ ...wanted, ...other });
   const page = await phone(await investorWith(100), { path: '/loans' });
 
-  await button(page, 'Rating').click();
+  await press(page, 'Rating');
   await page.getByRole('checkbox', { name: 'BB', exact: true }).click();
   await page.getByLabel('Rate from').fill('22,5');
   await page.getByLabel('Rate to').fill('30');
   await page.getByRole('radio', { name: 'up to 12 mo' }).click();
-  await button(page, 'Show loans').click();
+  await press(page, 'Show loans');
   await expect(page.getByTestId('loan-card')).toHaveText([/Искомая/]);
 
-  await button(page, 'up to 12 mo').click();
+  await press(page, 'up to 12 mo');
   await page.getByRole('radio', { name: 'up to 6 mo' }).click();
-  await button(page, 'Show loans').click();
+  await press(page, 'Show loans');
   await expect(page.getByText('No open loans match filters')).toBeVisible();
-  await button(page, 'Reset filters').click();
+  await press(page, 'Reset filters');
   await expect(page.getByTestId('loan-card')).toHaveCount(5);
 });
 
@@ -158,19 +159,19 @@ test('an investor declares other platforms, invests what the limit leaves, and c
 
   await page.getByTestId('yearly-limit').click();
   await page.getByLabel('Invested there in 2027').fill('598 975,90');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Saved, and counted')).toBeVisible();
-  await button(page, 'Back').click();
+  await press(page, 'Back');
   await expect(page.getByText('From 100 ₽ to 1 024.10 ₽')).toBeVisible();
 
   await tryToInvest(page, '1024,10');
   await enterCode(page);
-  await button(page, 'Done').click();
+  await press(page, 'Done');
   await expect(page.getByTestId('my-stake')).toContainText('1 024.10 ₽');
-  await expect(button(page, 'Invest')).toBeDisabled();
+  await expect(investButton(page)).toBeDisabled();
 
-  await button(page, 'Cancel the reservation').click();
+  await press(page, 'Cancel the reservation');
   await enterCode(page);
-  await button(page, 'Done').click();
+  await press(page, 'Done');
   await expect(page.getByTestId('yearly-limit')).toContainText('1 024.10 ₽ remaining');
 });

@@ -7,6 +7,7 @@ import { reserve } from '../investing/reservations';
 /** The investor as the order left them, unless it had no need to look. */
 export type AutoOutcome = Buyer | 'loan-closed' | 'not-investing';
 
+/** It reads the settings afresh, so switching off or changing them takes effect within a run. */
 export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome> => ({
   reads: [['autoInvestSettings', investorId], ['users', investorId], ...investmentKeys(loanId, investorId)],
   async place(work) {
@@ -22,11 +23,7 @@ export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome
     });
     const prospect = await prospectOf(work, loan, investorId);
     const { amount, skip } = decideAutoPurchase(settings, await buyer(), prospect, work.now);
-    if (!skip) {
-      // Switching off must stop even a purchase that has been decided but not committed.
-      work.guard('autoInvestSettings', investorId);
-      await reserve(work, prospect, { investorId, amount, source: 'auto' });
-    }
+    if (!skip) await reserve(work, prospect, { investorId, amount, source: 'auto' });
     return buyer();
   },
 });

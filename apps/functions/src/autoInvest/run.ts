@@ -19,7 +19,7 @@ import { autoOrder } from './order';
 import { enabledAmong } from './triggers';
 
 /** Each step has to read every candidate's settings to put them in order, so steps are long. */
-const ORDERS_A_STEP = 20_000;
+const GROUPS_A_STEP = 200;
 
 interface Candidate {
   settings: AutoInvestSettings;
@@ -77,6 +77,7 @@ export const runAutoInvest: JobHandler<AutoInvestTask> = async (context, job) =>
   const candidates = loans.length > 0 ? await candidatesOf(context, job.task) : [];
   let cursor = job.cursor ?? '';
   let processed = 0;
+  let groups = 0;
 
   for (const loan of loans) {
     const line = candidates
@@ -85,7 +86,7 @@ export const runAutoInvest: JobHandler<AutoInvestTask> = async (context, job) =>
       .filter(({ turn }) => turn > cursor)
       .sort((a, b) => (a.turn < b.turn ? -1 : 1));
     for (const group of inChunks(line, services.tuning.chunkSize)) {
-      if (processed >= ORDERS_A_STEP) return { cursor, processed };
+      if (groups++ === GROUPS_A_STEP) return { cursor, processed };
       cursor = group.at(-1)?.turn ?? cursor;
       processed += group.length;
       if (
