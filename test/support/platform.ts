@@ -3,17 +3,20 @@ import { test as base, expect } from 'vitest';
 import { openDatabase } from '../../dev/driver/emulator';
 import { meter, type Meter } from '../../dev/driver/meter';
 import { Platform } from '../../dev/driver/platform';
+import { watchIndexes } from '../indexes/serverQueries';
 
 export const START = Date.parse('2027-03-01T12:00:00+03:00');
 
-/** Gives each test an empty database and a platform on it, and ends the test with the audit. */
+/** Gives each test an empty database and a platform on it, and ends it with the audit and the index check. */
 export const test = base.extend<{ metered: Meter; platform: Platform }>({
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern
   metered: async ({}, provide) => {
     const database = openDatabase();
-    await provide(meter(database.connection));
+    const { connection, missing } = watchIndexes(database.connection);
+    await provide(meter(connection));
     await database.clear();
     await database.close();
+    expect([...missing], 'indexes that firestore.indexes.json lacks').toEqual([]);
   },
   platform: async ({ metered }, provide) => {
     const platform = new Platform({ connection: metered.connection }, START);

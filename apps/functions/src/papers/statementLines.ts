@@ -35,14 +35,13 @@ const BORROWER_ROWS: Transaction['type'][] = [
 
 /** An investor's available balance. A day's principal makes one line, and its interest another. */
 export async function walletMovements({ store, user }: Desk, from: Day, to: Day): Promise<Movements> {
-  const rows = store.collection('transactions');
+  const rows = store.collection('transactions').where('userId', '==', user.id);
   const before = (side: 'from' | 'to'): Promise<Kopecks> =>
     store.sum(
       rows.where(side, '==', availableOf(user.id)).where('createdAt', '<', startOfMoscowDay(from)),
       'amount',
     );
   const within = rows
-    .where('userId', '==', user.id)
     .where('createdAt', '>=', startOfMoscowDay(from))
     .where('createdAt', '<', startOfMoscowDay(addDays(to, 1)))
     .orderBy('createdAt', 'desc');

@@ -1,12 +1,4 @@
-import {
-  loanAccountOf,
-  refuse,
-  resultOf,
-  startOfMoscowDay,
-  yearOf,
-  type Loan,
-  type Result,
-} from '@lepta/domain';
+import { refuse, resultOf, yearOf, type Loan, type Result } from '@lepta/domain';
 import { contractNumber } from './contracts';
 import type { Block, Desk, Fact, Paper, Table } from './paper';
 import { describeParty } from './parties';
@@ -54,10 +46,10 @@ async function expenseBlocks(desk: Desk, year: string): Promise<Block[]> {
   const rowOf = async (loan: Loan): Promise<string[]> => {
     const paid = store
       .collection('transactions')
-      .where('from', '==', loanAccountOf(loan.id))
+      .where('loanId', '==', loan.id)
       .where('type', '==', 'interest')
-      .where('createdAt', '>=', startOfMoscowDay(`${year}-01-01`))
-      .where('createdAt', '<', startOfMoscowDay(`${Number(year) + 1}-01-01`));
+      .where('day', '>=', `${year}-01-01`)
+      .where('day', '<=', `${year}-12-31`);
     const fee = loan.cohortYear === Number(year) ? loan.fee : 0;
     return [`№ ${contractNumber(loan.id)}`, money(await store.sum(paid, 'amount')), money(fee)];
   };

@@ -1,7 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   AggregateField,
   FieldValue,
   type DocumentData,
+  type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
   type Query,
@@ -72,10 +74,30 @@ function stage(firestore: Firestore, target: WriteBatch | Transaction, write: Wr
   }
 }
 
+/** Lone reads that concurrent calls make in one turn of the event loop share a round trip. */
+function reader(firestore: Firestore): Connection['read'] {
+  let shared: { refs: DocumentReference[]; found: Promise<DocumentSnapshot[]> } | null = null;
+  function share(): NonNullable<typeof shared> {
+    const refs: DocumentReference[] = [];
+    const found = nextTurn().then(() => {
+      shared = null;
+      return firestore.getAll(...refs);
+    });
+    return { refs, found };
+  }
+
+  return async (paths, transaction) => {
+    const refs = paths.map((path) => firestore.doc(path));
+    if (transaction || refs.length > 1) return (transaction ?? firestore).getAll(...refs);
+    shared ??= share();
+    const end = shared.refs.push(...refs);
+    return (await shared.found).slice(end - 1, end);
+  };
+}
+
 export const connect = (firestore: Firestore): Connection => ({
   firestore,
-  read: (paths, transaction) =>
-    (transaction ?? firestore).getAll(...paths.map((path) => firestore.doc(path))),
+  read: reader(firestore),
   query: async (query, transaction) => (await (transaction ? transaction.get(query) : query.get())).docs,
   aggregate: async (query, field) =>
     (

@@ -27,6 +27,7 @@ export class Draft {
   private whole?: { kind: 'create' | 'set'; data: DocumentData } | { kind: 'delete'; data: null };
   private fields: DocumentData = {};
   private increments: Increments = {};
+  private latest: DocumentData | null = null;
 
   constructor(
     readonly path: string,
@@ -41,8 +42,10 @@ export class Draft {
   /** The document as it will stand after the commit. */
   get value(): DocumentData | null {
     const base = (this.whole ?? this.stored)?.data ?? null;
-    if (this.changedFields().length === 0) return base;
-    return added({ id: this.id, ...base, ...this.fields }, this.increments);
+    return (this.latest ??=
+      this.changedFields().length === 0
+        ? base
+        : added({ id: this.id, ...base, ...this.fields }, this.increments));
   }
 
   observe(snapshot: DocumentSnapshot): void {
@@ -50,17 +53,20 @@ export class Draft {
   }
 
   replace(whole: NonNullable<Draft['whole']>): void {
+    this.latest = null;
     this.whole = whole;
     this.fields = {};
     this.increments = {};
   }
 
   update(fields: DocumentData): void {
+    this.latest = null;
     Object.assign(this.fields, fields);
     for (const field of Object.keys(fields)) delete this.increments[field];
   }
 
   add(increments: Increments): void {
+    this.latest = null;
     this.increments = added(this.increments, increments);
   }
 
