@@ -4,7 +4,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@lepta/domain';
 import { execa, type Options } from 'execa';
-import { fail, onStop, SetupError } from './lifetime';
+import { fail, isStopping, onStop, SetupError } from './lifetime';
 
 const START_WITHIN = 4 * MINUTE;
 
