@@ -122,7 +122,7 @@ test('an investor lists two positions under one code, finds them on the market, 
   await press('Filters');
   await page.getByRole('checkbox', { name: 'Over a year' }).click();
   await expect(cards).toHaveText([/101%/]);
-  await page.getByRole('checkbox', { name: 'BBB, BB, B' }).click();
+  await page.getByRole('checkbox', { name: 'BBB–B' }).click();
   await press('Done');
   await expect(page.getByText('No offers match filters')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { DAY, positionRate, resultOf, rubles, signedAmount, sum } from '@lepta/domain';
 import { describe, expect } from 'vitest';
+import { addPosition } from '../../apps/functions/src/servicing/positions';
 import { buyOffer, listPosition } from '../../dev/driver/market';
 import { deposit, repay } from '../../dev/driver/money';
 import {
@@ -9,9 +10,10 @@ import {
   setUpOperator,
   type ClientOptions,
 } from '../../dev/driver/people';
-import type { Actor, Platform } from '../../dev/driver/platform';
+import { Platform, type Actor } from '../../dev/driver/platform';
 import { payDue, payOff } from '../../dev/driver/servicing';
-import { outcomesOf, refusalOf, test, times } from '../support/platform';
+import { outcomesOf, refusalOf, START, test, times } from '../support/platform';
+import { seasonedPosition } from '../support/portfolio';
 import { arrangeIssuedLoan, availableTo, noticesTo, passTo, positionIdOf } from '../support/servicing';
 
 const FUNDS = rubles(30_000);
@@ -158,6 +160,21 @@ describe('an offer', () => {
     const pending = await list(seller, [...positionIds, ...positionIds]);
     expect(pending.quote).toMatchObject({ count: 2, proceeds: rubles(1_950), gain: -rubles(50) });
     expect((await pending.confirm()).offerIds).toHaveLength(2);
+  });
+
+  test('is one of at most a hundred listed at once', async ({ metered: { connection } }) => {
+    // These positions have no loans behind them, so this platform is not audited.
+    const platform = new Platform({ connection }, START);
+    const seller = await addInvestor(platform, await addStaff(platform));
+    const position = seasonedPosition(seller.id, 0, platform.today);
+    const ids = times(101, (index) => `position${index}`);
+    await platform.store.guarded((work) =>
+      ids.forEach((id) => addPosition(work, { ...position, id, loanId: id })),
+    );
+    const list = (positionIds: string[]) =>
+      platform.confirm(seller, 'listOffer', { positionIds, pricePercent: 99 });
+    expect(await refusalOf(list(ids))).toMatchObject({ reason: 'invalid-input', field: 'positionIds' });
+    expect((await list(ids.slice(1))).offerIds).toHaveLength(100);
   });
 
   test('pauses while an installment is due or being paid out, and survives it', async ({ platform }) => {

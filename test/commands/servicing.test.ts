@@ -201,6 +201,20 @@ describe('payments', () => {
     expect(before - (await operatorFunds(platform))).toBe(FIRST);
     expect(await availableTo(platform, investor)).toBe(FIRST / 5);
   });
+
+  test('a mistyped sum cannot be reversed while its excess is on its way to the borrower', async ({
+    platform,
+  }) => {
+    const { staff, pay, payouts } = await issued(platform);
+    const paymentId = await pay(rubles(744_000));
+    const reverse = () => platform.call(staff, 'reversePayment', { paymentId, cause: 'Ошибка ввода' });
+    expect(await refusalOf(reverse())).toEqual({ reason: 'excess-in-flight' });
+    await platform.call(staff, 'failPayout', {
+      payoutId: (await payouts('excess'))[0]!.id,
+      cause: 'Ошибка ввода',
+    });
+    expect(await reverse()).toMatchObject({ operatorLoss: rubles(36_500) });
+  });
 });
 
 describe('default', () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import {
   applyPayment,
+  isInFlight,
   loanAccountOf,
   refuse,
   takesPayments,
@@ -41,6 +42,10 @@ interface Reversal {
 export async function reverseLoanPayment(work: Work, loanId: string, reversal: Reversal): Promise<Kopecks> {
   const { servicing, companyName } = await work.need('loans', loanId);
   assert(servicing, 'Only an issued loan can have taken a payment');
+  // An excess that came of the error must be stopped first, or the operator would pay it to the borrower.
+  const payouts = await work.list(work.collection('payouts').where('loanId', '==', loanId));
+  if (payouts.some(isInFlight)) refuse({ reason: 'excess-in-flight' });
+
   const amount = Math.min(reversal.amount, servicing.waiting);
   work.add('loans', loanId, { servicing: { waiting: -amount } });
   postUnlessZero(work, {

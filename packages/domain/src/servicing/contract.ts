@@ -9,6 +9,7 @@ export type ServicingRefusal =
   | { reason: 'loan-not-overdue' }
   | { reason: 'loan-not-in-collection' }
   | { reason: 'note-date-out-of-range' }
+  | { reason: 'excess-in-flight' }
   | { reason: 'no-excess' };
 
 const aboutLoan = z.object({ loanId: documentId });

@@ -13,15 +13,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { MoneyButton, MoneySheet } from '../../components';
 import { useMoneyAction } from '../../hooks';
+import { OfferLine } from './OfferCard';
 import { marketStrings } from './strings';
 
-function PurchaseFacts({ quote }: { quote: PurchaseQuote }): ReactNode {
+function PurchaseFacts({ offer, quote }: { offer: MarketOffer; quote: PurchaseQuote }): ReactNode {
   const t = useStrings(marketStrings);
   const { money, rate } = useFormat();
   const premium = quote.price - quote.principal;
   return (
     <>
+      <OfferLine offer={offer} />
       <Ruled>
+        <Fact label={t('principal')} value={money(quote.principal)} />
         <Fact label={t('priceAt', { share: quote.pricePercent })} value={money(quote.price)} />
         <Fact label={t('interest')} value={money(quote.interest)} />
         <Fact label={t('total')} value={money(quote.total)} strong testID="purchase-total" />
@@ -74,9 +77,9 @@ export function BuySheet({ offer, today, onClose }: BuySheetProps): ReactNode {
   );
   return (
     <>
-      <Sheet visible={!action.attempt} title={companyName} onClose={onClose} footer={buy}>
+      <Sheet visible={!action.attempt} title={t('offer')} onClose={onClose} footer={buy}>
         {paused && <Banner message={failureText({ reason: 'installment-unpaid', companyName })} />}
-        <PurchaseFacts quote={quote} />
+        <PurchaseFacts offer={offer} quote={quote} />
         <PaymentsToCome offer={offer} />
         <Text variant="caption" color="faint">
           {t('yieldNote')}
@@ -93,7 +96,7 @@ export function BuySheet({ offer, today, onClose }: BuySheetProps): ReactNode {
       <MoneySheet
         action={{ ...action, close: onClose }}
         title={t('confirm')}
-        quote={(confirmed) => <PurchaseFacts quote={confirmed} />}
+        quote={(confirmed) => <PurchaseFacts offer={offer} quote={confirmed} />}
         done={({ total }) => ({ title: t('bought'), hint: t('boughtHint', { amount: total }) })}
         onDone={(bought) => navigation.navigate('PositionDetail', bought)}
       />

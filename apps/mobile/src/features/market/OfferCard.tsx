@@ -4,6 +4,17 @@ import type { ReactNode } from 'react';
 import { BorrowerLine, Figure } from '../investing/cardParts';
 import { marketStrings } from './strings';
 
+export function OfferLine({ offer }: { offer: MarketOffer }): ReactNode {
+  const t = useStrings(marketStrings);
+  return (
+    <BorrowerLine
+      rating={offer.rating}
+      name={offer.companyName}
+      caption={t('terms', { rate: offer.terms.rate, months: monthsLeft(offer) })}
+    />
+  );
+}
+
 interface OfferCardProps {
   offer: MarketOffer;
   today: Day;
@@ -17,11 +28,7 @@ export function OfferCard({ offer, today, own, onPress, children }: OfferCardPro
   const { money, percent, rate } = useFormat();
   return (
     <Card onPress={onPress} testID="offer-card">
-      <BorrowerLine
-        rating={offer.rating}
-        name={offer.companyName}
-        caption={t('terms', { rate: offer.terms.rate, months: monthsLeft(offer) })}
-      />
+      <OfferLine offer={offer} />
       <Row wrap align="flex-end" justify="space-between">
         <Figure main value={rate(offer.yieldToMaturity)} caption={t('card.yield')} />
         <Figure value={percent(offer.pricePercent)} caption={t('card.price')} />

@@ -8,10 +8,10 @@ export type OfferFilters = Omit<OfferSearch, 'sort'>;
 
 export const NO_FILTERS: OfferFilters = { macroRatings: [], termBands: [] };
 
-const RATING_OPTIONS = MACRO_RATINGS.map((value) => ({
-  value,
-  label: RATINGS.filter((rating) => macroOf(rating) === value).join(', '),
-}));
+const RATING_OPTIONS = MACRO_RATINGS.map((value) => {
+  const best = RATINGS.find((rating) => macroOf(rating) === value);
+  return { value, label: best === value ? value : `${best}–${value}` };
+});
 
 interface OfferFiltersSheetProps {
   filters: OfferFilters;

@@ -6,7 +6,7 @@ import { marketStrings } from './strings';
 
 export function SaleFacts({
   quote,
-  buyersYields,
+  buyersYields = [],
 }: {
   quote: SaleQuote;
   buyersYields?: Percent[];
@@ -15,7 +15,7 @@ export function SaleFacts({
   const market = useStrings(marketStrings);
   const { money, signedMoney, rate } = useFormat();
   const { pricePercent, price, interest, fee, proceeds, gain } = quote;
-  const range = buyersYields && new Set([Math.min(...buyersYields), Math.max(...buyersYields)].map(rate));
+  const [from, to] = [rate(Math.min(...buyersYields)), rate(Math.max(...buyersYields))];
   return (
     <Ruled>
       <Fact label={market('priceAt', { share: pricePercent })} value={money(price)} />
@@ -28,7 +28,9 @@ export function SaleFacts({
         color={gain < 0 ? 'error' : 'success'}
         testID="sale-gain"
       />
-      {range && <Fact label={t('buyersYield')} value={[...range].join(' … ')} />}
+      {buyersYields.length > 0 && (
+        <Fact label={t('buyersYield')} value={from === to ? from : t('range', { from, to })} />
+      )}
     </Ruled>
   );
 }

@@ -17,5 +17,9 @@ export const servicingRefusals: RefusalWording<ServicingRefusal> = {
     ru: 'Укажите дату не раньше выдачи займа и не позже сегодняшней',
     en: 'Give a date between the loan’s issue and today',
   },
+  'excess-in-flight': {
+    ru: 'По займу готовится возврат переплаты. Сначала отметьте эту выплату как непрошедшую',
+    en: 'An excess on this loan is about to be returned. Mark that payout as failed first',
+  },
   'no-excess': { ru: 'По займу нет переплаты к возврату', en: 'This loan has no excess to return' },
 };
