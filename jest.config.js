@@ -17,12 +17,11 @@ const project = (platform) => ({
   roots: ['<rootDir>/test/native'],
   testMatch: ['**/*.test.tsx'],
   fakeTimers: { enableGlobally: true },
-  resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED.join('|')})`,
-    '/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/',
+    '/node_modules/@react-native/babel-preset/',
   ],
 });
 

@@ -102,7 +102,7 @@ for (const [arrives, outcome, left] of [
     await expect(page.getByTestId('wallet-available')).toContainText(left);
   });
 
-test('a wrong code can be put right, and a lost answer is settled in the open sheet', async ({
+test('the sheet gets through a wrong code, a changed quote and a lost answer', async ({
   platform,
   phone,
   enterCode,
@@ -114,6 +114,10 @@ test('a wrong code can be put right, and a lost answer is settled in the open sh
   const [{ code }] = await inbox.read(investor.identifier);
   await page.getByTestId('otp-input-hidden').pressSequentially(code === '000000' ? '000001' : '000000');
   await expect(page.getByRole('dialog')).toContainText('Wrong code');
+
+  const { account } = await saveAccount(platform, investor);
+  await enterCode(page);
+  await expect(page.getByRole('dialog')).toContainText(new RegExp(`changed.*${account.slice(-4)}`));
 
   await page.route('**/withdraw', (route) => route.fetch().then(() => route.abort()));
   await enterCode(page);

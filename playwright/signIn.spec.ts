@@ -27,6 +27,14 @@ test('a newcomer registers by phone, chooses a role, and is still signed in afte
   await expect(page.getByRole('tab', { name: 'Мой заём' })).toBeVisible();
 });
 
+test('a member of staff is sent to the back-office', async ({ platform, phone }) => {
+  const page = await phone(await addStaff(platform));
+  await expect(page.getByText('This is a staff account')).toBeVisible();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Register' })).toBeVisible();
+});
+
 test('sign-in gives the reason for each refusal', async ({ platform, phone, inbox }) => {
   const page = await phone(null, { path: '/sign-in' });
   const alert = page.getByRole('alert').filter({ visible: true });

@@ -61,7 +61,9 @@ export function createClient(firebase: FirebaseConnection, newRequestId: () => s
       return reply;
     } catch (error) {
       connectivity.setState({ functionsAnswer: !(error instanceof Unanswered) });
-      if (refusalOf(error)?.reason === 'signed-out') await signOut(auth);
+      // A token that could not be renewed gets this refusal too, so the rules say whether the session is over.
+      if (refusalOf(error)?.reason === 'signed-out')
+        void queries.invalidateQueries({ queryKey: ['document'] });
       throw error;
     }
   };

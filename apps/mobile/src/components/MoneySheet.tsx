@@ -14,6 +14,7 @@ import {
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useLocked } from '../features/account/useLocked';
 import { LOST_ANSWER_LOOKS } from '../features/money/LostAnswerStrip';
 import { moneyStrings } from '../features/money/strings';
 import type { MoneyAction, MoneyCommand } from '../hooks/useMoneyAction';
@@ -64,7 +65,9 @@ export function MoneySheet<Name extends MoneyCommand>({
   const { lostAnswer } = useRuntime().settlement;
   const lost = useStore(lostAnswer);
   const unsettled = useSaved((state) => state.unsettledRequestId !== null);
-  if (!action.attempt) return null;
+  // On Android a sheet that opened while the app is locked would stand above the cover.
+  const locked = useLocked();
+  if (!action.attempt || locked) return null;
   const { requestId, sent, quoteChanged, end } = action.attempt;
 
   function close(): void {
@@ -93,7 +96,9 @@ export function MoneySheet<Name extends MoneyCommand>({
               message={t(`lost.${lost}.hint`)}
             />
           )}
-          <CodeEntry key={requestId} sent={sent} onSubmit={action.confirm} onResend={action.resend} />
+          {lost !== 'unknown' && (
+            <CodeEntry key={requestId} sent={sent} onSubmit={action.confirm} onResend={action.resend} />
+          )}
         </>
       )}
     </Sheet>

@@ -5,6 +5,10 @@ export const shellStrings = defineStrings('shell', {
     offline: 'Нет связи',
     unreachable: 'Сервер не отвечает',
     dataAge: 'Данные обновлены {{age}}',
+    staff: {
+      title: 'Это аккаунт сотрудника',
+      hint: 'Сотрудники работают в бэк-офисе. Для приложения нужен другой телефон или e-mail.',
+    },
     unsaved: {
       title: 'Выйти без сохранения?',
       message: 'Введённые данные будут потеряны.',
@@ -29,6 +33,10 @@ export const shellStrings = defineStrings('shell', {
     offline: 'You are offline',
     unreachable: 'The server is not responding',
     dataAge: 'Data updated {{age}}',
+    staff: {
+      title: 'This is a staff account',
+      hint: 'Staff work in the back-office. The app needs another phone or e-mail.',
+    },
     unsaved: {
       title: 'Leave without saving?',
       message: 'What you have typed will be lost.',

@@ -1,8 +1,9 @@
 import { refusalOf, useClient, useDocument, userById, useSession } from '@lepta/client';
-import { BalancesHidden, commonStrings, Loaded, Spinner, useStrings, useTheme } from '@lepta/ui';
+import { BalancesHidden, commonStrings, Loaded, Spinner, StateCard, useStrings, useTheme } from '@lepta/ui';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Centred } from '../components/Centred';
+import { shellStrings } from '../components/strings';
 import { SignOutButton } from '../features/account/SignOutButton';
 import { useMessageLanguage } from '../features/account/useMessageLanguage';
 import { usePreferences } from '../features/account/usePreferences';
@@ -20,6 +21,7 @@ function useNavigationTheme(): Theme {
 }
 
 function SessionScreens(): ReactNode {
+  const t = useStrings(shellStrings);
   const { signOut } = useClient();
   const { userId } = useSession();
   const me = useDocument(userId ? userById(userId) : null);
@@ -52,7 +54,9 @@ function SessionScreens(): ReactNode {
     );
   return (
     <Centred>
-      <Loaded query={me}>{() => null}</Loaded>
+      <Loaded query={me}>
+        {() => <StateCard icon="badge-account-outline" title={t('staff.title')} hint={t('staff.hint')} />}
+      </Loaded>
       <SignOutButton />
     </Centred>
   );

@@ -4,18 +4,26 @@ import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { Centred } from '../../components/Centred';
-import { useRuntime, useSaved } from '../../runtime';
+import { useRuntime } from '../../runtime';
 import { accountStrings } from './strings';
+import { useLocked } from './useLocked';
 
 /** iOS will not present a modal while a sheet is open, and the cover must hide that too. */
-const Cover = Platform.OS === 'ios' ? FullWindowOverlay : Modal;
+function Cover({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal aria-label={label} statusBarTranslucent navigationBarTranslucent>
+      {children}
+    </Modal>
+  );
+}
 
 /** Hides the app until its owner is recognised. The screens beneath keep what was typed. */
 export function LockCover(): ReactNode {
   const t = useStrings(accountStrings);
   const { lock, client } = useRuntime();
   const presence = useStore(lock.presence);
-  const locked = useSaved((state) => state.lockOnReturn) && presence !== 'proven';
+  const locked = useLocked();
 
   const unlock = (): Promise<boolean> => lock.ask(t('lock.prompt'));
   const onReturn = useEffectEvent(() => {
@@ -28,7 +36,7 @@ export function LockCover(): ReactNode {
 
   return (
     locked && (
-      <Cover>
+      <Cover label={t('lock.locked')}>
         <Centred>
           <Stack align="center" padding={24}>
             <Logo size={56} />

@@ -1,0 +1,73 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { launch } from './launch';
+import { sample } from './sample';
+
+const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
+
+const become = (state: AppStateStatus) =>
+  act(async () =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
+  );
+
+test('the lock asks at start and on each return, and not again by itself after a refusal', async () => {
+  const confirm = jest.fn(async () => true);
+  await launch(
+    'investor',
+    'home',
+    { lockOnReturn: true },
+    { biometrics: { isSetUp: async () => true, confirm } },
+  );
+  await screen.findAllByText('Главная');
+  expect(confirm).toHaveBeenCalledTimes(1);
+
+  confirm.mockResolvedValueOnce(false);
+  for (const state of ['background', 'active', 'inactive', 'active'] as const) await become(state);
+  expect(confirm).toHaveBeenCalledTimes(2);
+
+  await press('Разблокировать');
+  expect(screen.queryByText('Приложение заблокировано')).toBeNull();
+});
+
+test('a money action gets its request id with no `crypto`', async () => {
+  await launch('investor', 'withdraw');
+  await userEvent.paste(await screen.findByLabelText('Сумма'), '1 000,50');
+  await press('Вывести');
+  expect(await screen.findByRole('button', { name: 'Вывести', busy: true })).toBeOnTheScreen();
+  expect(screen.queryByText(/Сервер не отвечает/)).toBeNull();
+});
+
+test('the system’s date picker fills the date of birth', async () => {
+  await launch('unchecked', 'identity');
+  await press('Выбрать в календаре');
+  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, new Date('1985-02-03T12:00:00Z'));
+  if (Platform.OS === 'ios') await press('Готово');
+  expect(screen.getByDisplayValue('03.02.1985')).toBeOnTheScreen();
+});
+
+test('leaving a form asks first', async () => {
+  await launch('investor', 'auto-invest');
+  const [amount] = await screen.findAllByDisplayValue(/^1\s?000$/);
+  await userEvent.paste(amount, '2000');
+  await press('Назад');
+  await press('Остаться');
+  expect(screen.getByDisplayValue('2000')).toBeOnTheScreen();
+
+  await press('Назад');
+  await press('Выйти');
+  expect(screen.queryByDisplayValue('2000')).toBeNull();
+});
+
+test('a screen that fails to draw recovers with fresh data', async () => {
+  const { wallets } = sample.documents;
+  const report = jest.mocked(console.error).mockImplementation(() => {});
+  sample.documents.wallets = wallets.map((wallet) => ({ ...wallet, principalByMacro: null }));
+  await launch('investor', 'home');
+  await screen.findByText('Что-то пошло не так');
+
+  sample.documents.wallets = wallets;
+  report.mockClear();
+  await press('Повторить');
+  expect(await screen.findByTestId('wallet-available')).toBeOnTheScreen();
+});
