@@ -1,5 +1,6 @@
 import { companyInn, ogrn, personInn } from '../dev/driver/fictional';
 import { addInvestor, addStaff, register } from '../dev/driver/people';
+import { carryOut, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('an identity check is corrected after a rejection, and approved', async ({
@@ -12,7 +13,7 @@ test('an identity check is corrected after a rejection, and approved', async ({
   const send = async () => {
     await app.getByRole('checkbox', { name: /personal data/ }).check();
     await app.getByRole('checkbox', { name: /rules/ }).check();
-    await app.getByRole('button', { name: 'Send for review' }).click();
+    await press(app, 'Send for review');
   };
 
   await field('Company name').fill('ООО «Тёплый хлеб»');
@@ -34,11 +35,8 @@ test('an identity check is corrected after a rejection, and approved', async ({
   await expect(app.getByText('Identity check pending').last()).toBeVisible();
 
   const desk = await backoffice(await addStaff(platform, ['compliance']), { path: '/identity-checks' });
-  const dialog = desk.getByRole('dialog');
   await expect(desk.getByText('4500 000123')).toBeVisible();
-  await desk.getByRole('button', { name: 'Reject' }).click();
-  await dialog.getByLabel('Reason').fill('The passport has expired');
-  await dialog.getByRole('button', { name: 'Reject' }).click();
+  await carryOut(desk, 'Reject', { Reason: 'The passport has expired' });
 
   await expect(app.getByText('Reason: The passport has expired').last()).toBeVisible();
   await expect(field('Date of birth')).toHaveValue('12.04.1988');
@@ -47,8 +45,7 @@ test('an identity check is corrected after a rejection, and approved', async ({
   await send();
 
   await expect(desk.getByText('4500 000999')).toBeVisible();
-  await desk.getByRole('button', { name: 'Approve' }).click();
-  await dialog.getByRole('button', { name: 'Approve' }).click();
+  await carryOut(desk, 'Approve');
   await expect(desk.getByText('Every check has been decided')).toBeVisible();
   await expect(app.getByText('Identity check approved')).toBeVisible();
 });
@@ -62,12 +59,11 @@ test('an investor applies for qualified status and is granted it', async ({
   const app = await phone(await addInvestor(platform, staff), { path: '/qualification' });
   await app.getByRole('radio', { name: 'Work experience' }).click();
   await app.getByLabel('Details').fill('Five years at a broker');
-  await app.getByRole('button', { name: 'Send the application' }).click();
+  await press(app, 'Send the application');
   await expect(app.getByText('Your application is under review')).toBeVisible();
 
   const desk = await backoffice(staff, { path: '/qualifications' });
   await expect(desk.getByText('Five years at a broker')).toBeVisible();
-  await desk.getByRole('button', { name: 'Grant the status' }).click();
-  await desk.getByRole('dialog').getByRole('button', { name: 'Grant the status' }).click();
+  await carryOut(desk, 'Grant the status');
   await expect(app.getByText('Qualified investor', { exact: true })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { bankDetails } from '../dev/driver/fictional';
 import { addInvestor, addStaff, register, setUpOperator } from '../dev/driver/people';
+import { carryOut, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('roles open desks and passports, and revoking them closes both at once', async ({
@@ -14,10 +15,10 @@ test('roles open desks and passports, and revoking them closes both at once', as
   const toggleRoles = async (...roles: string[]) => {
     await adminDesk.getByRole('row', { name: /Vera/ }).getByRole('button', { name: 'Change roles' }).click();
     for (const name of roles) await dialog.getByRole('checkbox', { name }).click();
-    await dialog.getByRole('button', { name: 'Save' }).click();
+    await press(dialog, 'Save');
   };
 
-  await adminDesk.getByRole('button', { name: 'Add a member' }).click();
+  await press(adminDesk, 'Add a member');
   await dialog.getByLabel('Name').fill('Vera');
   await dialog.getByRole('checkbox', { name: 'Treasury' }).click();
   await dialog.getByLabel('E-mail or phone').fill('Vera@lepta.test');
@@ -53,15 +54,15 @@ test('clients are paged, exported, found, opened by keyboard and frozen', async 
 
   await expect(desk.getByText('Showing 25 of 28')).toBeVisible();
   const download = desk.waitForEvent('download');
-  await desk.getByRole('button', { name: 'Export CSV' }).click();
+  await press(desk, 'Export CSV');
   const lines = (await readFile(await (await download).path(), 'utf8')).split('\r\n');
   expect(lines).toHaveLength(29);
   expect(lines.at(-1)).toContain(`"'=1+1;""<b>Рога</b>";Investor`);
-  await desk.getByRole('button', { name: 'Show more' }).click();
+  await press(desk, 'Show more');
   await expect(names).toHaveCount(28);
 
   await desk.getByLabel('Role').selectOption('investor');
-  await desk.getByRole('button', { name: 'Registered' }).click();
+  await press(desk, 'Registered');
   await expect(desk).toHaveURL(/role=investor&sort=createdAt/);
   await desk.reload();
   await expect(names).toHaveText([hostile.name, investor.name]);
@@ -80,12 +81,10 @@ test('clients are paged, exported, found, opened by keyboard and frozen', async 
   await expect(names).toHaveCount(2);
   await desk.getByRole('link', { name: hostile.name }).press('ArrowDown');
   await desk.keyboard.press('Enter');
-  await desk.getByRole('button', { name: 'Freeze' }).click();
-  await desk.getByLabel('Reason').fill('A court order');
-  await desk.getByRole('dialog').getByRole('button', { name: 'Freeze' }).click();
+  await carryOut(desk, 'Freeze', { Reason: 'A court order' });
   await expect(desk.getByText('Frozen', { exact: true })).toBeVisible();
 
-  await desk.getByRole('button', { name: 'Staff actions' }).click();
+  await press(desk, 'Staff actions');
   await expect(names).toHaveText(['Account frozen', 'Identity check approved']);
   await expect(desk.getByRole('row', { name: /Account frozen/ })).toContainText('A court order');
   await desk.goBack();
@@ -99,15 +98,12 @@ test('the operator’s bank details change only after a second approval', async 
   const { account } = bankDetails('company');
 
   const first = await backoffice(admin, { path: '/settings' });
-  await first.getByRole('button', { name: 'Change bank details' }).click();
-  await first.getByLabel('Account number').fill(account);
-  await first.getByRole('button', { name: 'Send for approval' }).click();
+  await carryOut(first, 'Change bank details', { 'Account number': account }, 'Send for approval');
   await expect(first.getByText('Another member of staff must approve them.')).toBeVisible();
   await expect(first.getByText(bank.account)).toBeVisible();
 
   const second = await backoffice(approver, { path: '/settings' });
-  await second.getByRole('button', { name: 'Approve' }).click();
-  await second.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
+  await carryOut(second, 'Approve');
   await expect(first.getByText(bank.account)).toBeHidden();
   await expect(first.getByText(account)).toBeVisible();
 });

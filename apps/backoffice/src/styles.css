@@ -5,7 +5,8 @@ body {
   color: var(--text);
 }
 
-:focus-visible {
+/* A text field draws its own ring. */
+:focus-visible:not(input, textarea) {
   outline: 2px solid var(--primary);
   outline-offset: -2px;
 }
