@@ -15,7 +15,7 @@ const { values } = parseArgs({ options: { project: text, identifier: text, name:
 const person = commands.addStaff.input.omit({ roles: true }).safeParse(values).data;
 if (!values.project || !person)
   fail(
-    'Usage: npx tsx scripts/grantFirstAdmin.ts --project PROJECT_ID --identifier EMAIL_OR_PHONE --name "Full name"',
+    'Usage: npm run grant-first-admin -- --project PROJECT_ID --identifier EMAIL_OR_PHONE --name "Full name"',
   );
 
 try {

@@ -45,6 +45,23 @@ export const clientsStrings = defineStrings('desk.clients', {
     operation: 'Операция',
     loan: 'Заём',
     auditTrail: 'Действия сотрудников',
+    decision: {
+      openClient: 'Карточка клиента',
+      reject: 'Отклонить',
+      rejectHint: 'Клиент увидит этот текст и сможет обратиться снова.',
+      Kyc: {
+        approve: 'Одобрить',
+        message: 'Клиенту откроются операции с деньгами. Изменить одобренную анкету он не сможет.',
+        approved: 'Анкета одобрена',
+        rejected: 'Анкета отклонена',
+      },
+      Qualification: {
+        approve: 'Присвоить статус',
+        message: 'Годовой лимит перестанет действовать. Убедитесь, что основание подтверждено документами.',
+        approved: 'Статус присвоен',
+        rejected: 'Заявление отклонено',
+      },
+    },
     causeHint: 'Останется в журнале действий. Клиент её не увидит.',
     freeze: {
       title: 'Заморозить',
@@ -107,6 +124,23 @@ export const clientsStrings = defineStrings('desk.clients', {
     operation: 'Transaction',
     loan: 'Loan',
     auditTrail: 'Staff actions',
+    decision: {
+      openClient: 'Client’s page',
+      reject: 'Reject',
+      rejectHint: 'The client sees this text and can try again.',
+      Kyc: {
+        approve: 'Approve',
+        message: 'Money actions open to the client, who cannot change an approved check.',
+        approved: 'The identity check is approved',
+        rejected: 'The identity check is rejected',
+      },
+      Qualification: {
+        approve: 'Grant the status',
+        message: 'The yearly limit will no longer apply. Make sure that documents support the ground.',
+        approved: 'The status is granted',
+        rejected: 'The application is rejected',
+      },
+    },
     causeHint: 'It stays in the audit trail. The client does not see it.',
     freeze: {
       title: 'Freeze',

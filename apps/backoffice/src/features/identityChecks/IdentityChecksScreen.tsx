@@ -1,9 +1,10 @@
 import { loansOfBorrower, pendingIdentityChecks, useList } from '@lepta/client';
 import { nameOfClient, type User } from '@lepta/domain';
-import { Card, clientStrings, Fact, Row, useFormat, useStrings } from '@lepta/ui';
+import { clientStrings, Fact, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CauseButton, CommandButton, Link, Page, Queue } from '../../components';
+import { Page, Queue } from '../../components';
 import { useNow } from '../../hooks';
+import { DecisionCard } from '../clients/DecisionCard';
 import { ClientAnswers } from '../clients/ClientAnswers';
 import { identityCheckStrings } from './strings';
 
@@ -11,40 +12,20 @@ function IdentityCheck({ user }: { user: User }): ReactNode {
   const t = useStrings(identityCheckStrings);
   const label = useStrings(clientStrings);
   const format = useFormat();
-  const userId = user.id;
-  const name = nameOfClient(user);
-  const draft = useList(user.role === 'borrower' ? loansOfBorrower(userId, ['draft']) : null).data?.[0];
+  const draft = useList(user.role === 'borrower' ? loansOfBorrower(user.id, ['draft']) : null).data?.[0];
   return (
     <>
-      <Card
-        title={name}
+      <DecisionCard
+        about="Kyc"
+        userId={user.id}
+        name={nameOfClient(user)}
         subtitle={t('sent', {
           role: label(`role.${user.role ?? 'none'}`),
           at: user.kycSubmittedAt ?? user.createdAt,
         })}
-        action={<Link to={['Client', { userId }]}>{t('openClient')}</Link>}
       >
         {draft && <Fact label={t('asksFor')} value={format.money(draft.amount)} />}
-        <Row>
-          <CommandButton
-            command="approveKyc"
-            icon="check"
-            title={t('approve')}
-            subject={name}
-            message={t('approveMessage')}
-            input={() => ({ userId })}
-            done={t('approved')}
-          />
-          <CauseButton
-            command="rejectKyc"
-            title={t('reject')}
-            subject={name}
-            hint={t('rejectHint')}
-            input={({ cause }) => ({ userId, cause })}
-            done={t('rejected')}
-          />
-        </Row>
-      </Card>
+      </DecisionCard>
       <ClientAnswers user={user} />
     </>
   );

@@ -1,9 +1,10 @@
 import { pendingQualifications } from '@lepta/client';
-import { YEARLY_LIMIT, type Qualification } from '@lepta/domain';
-import { Card, clientStrings, Row, Text, useFormat, useStrings } from '@lepta/ui';
+import type { Qualification } from '@lepta/domain';
+import { clientStrings, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CauseButton, CommandButton, Link, Page, Queue } from '../../components';
+import { Page, Queue } from '../../components';
 import { useNow } from '../../hooks';
+import { DecisionCard } from '../clients/DecisionCard';
 import { InvestorMoneyCard } from '../clients/InvestorMoney';
 import { qualificationsStrings } from './strings';
 
@@ -12,32 +13,14 @@ function Application({ id: userId, applicantName, ground, details, submittedAt }
   const label = useStrings(clientStrings);
   return (
     <>
-      <Card
-        title={applicantName}
+      <DecisionCard
+        about="Qualification"
+        userId={userId}
+        name={applicantName}
         subtitle={t('sent', { ground: label(`ground.${ground}`), at: submittedAt })}
-        action={<Link to={['Client', { userId }]}>{t('openClient')}</Link>}
       >
         <Text>{details}</Text>
-        <Row>
-          <CommandButton
-            command="approveQualification"
-            icon="check"
-            title={t('approve')}
-            subject={applicantName}
-            message={t('approveMessage', { limit: YEARLY_LIMIT })}
-            input={() => ({ userId })}
-            done={t('approved')}
-          />
-          <CauseButton
-            command="rejectQualification"
-            title={t('reject')}
-            subject={applicantName}
-            hint={t('rejectHint')}
-            input={({ cause }) => ({ userId, cause })}
-            done={t('rejected')}
-          />
-        </Row>
-      </Card>
+      </DecisionCard>
       <InvestorMoneyCard userId={userId} />
     </>
   );

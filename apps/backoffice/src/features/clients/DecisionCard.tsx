@@ -1,0 +1,45 @@
+import { Card, Row, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { CauseButton, CommandButton, Link } from '../../components';
+import { clientsStrings } from './strings';
+
+interface DecisionCardProps {
+  about: 'Kyc' | 'Qualification';
+  userId: string;
+  name: string;
+  subtitle: string;
+  children: ReactNode;
+}
+
+/** Something that a client has applied for, with the two answers to it. */
+export function DecisionCard({ about, userId, name, subtitle, children }: DecisionCardProps): ReactNode {
+  const t = useStrings(clientsStrings);
+  return (
+    <Card
+      title={name}
+      subtitle={subtitle}
+      action={<Link to={['Client', { userId }]}>{t('decision.openClient')}</Link>}
+    >
+      {children}
+      <Row>
+        <CommandButton
+          command={`approve${about}`}
+          icon="check"
+          title={t(`decision.${about}.approve`)}
+          subject={name}
+          message={t(`decision.${about}.message`)}
+          input={() => ({ userId })}
+          done={t(`decision.${about}.approved`)}
+        />
+        <CauseButton
+          command={`reject${about}`}
+          title={t('decision.reject')}
+          subject={name}
+          hint={t('decision.rejectHint')}
+          input={({ cause }) => ({ userId, cause })}
+          done={t(`decision.${about}.rejected`)}
+        />
+      </Row>
+    </Card>
+  );
+}
