@@ -74,8 +74,9 @@ test('Portfolio follows one loan that pays and one that defaults', async ({ plat
     date: platform.today,
     text: 'Подан иск',
   });
+  await platform.sweep('recomputeStats');
   await expect(page.getByTestId('result-card')).toContainText('Default losses−10 000 ₽Total−9 388.49 ₽');
-  await platform.sweep();
+
   await expect(page.getByRole('img', { name: '2027: My portfolio 25%, Platform 25%' })).toBeVisible();
 
   await page.getByRole('radio', { name: 'Positions' }).click();

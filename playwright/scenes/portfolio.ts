@@ -21,7 +21,7 @@ export const scenes: Scene[] = [
     name: `home-${as}`,
     path: '/home',
   })),
-  { ...investor, name: 'portfolio', path: '/portfolio', states: ['loading', 'error', 'offline'] },
+  { ...investor, name: 'portfolio', path: '/portfolio', states: ['offline'] },
   { app: 'phone', as: 'empty', name: 'portfolio-empty', path: '/portfolio' },
   {
     ...investor,

@@ -9,7 +9,7 @@ import type { ColorName } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Swatch } from './Swatch';
 
-export interface DonutSlice {
+interface DonutSlice {
   label: string;
   value: number;
   color: ColorName;

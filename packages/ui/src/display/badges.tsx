@@ -40,7 +40,7 @@ export const MACRO_COLORS: Record<MacroRating, ColorName> = {
   D: 'series4',
 };
 
-export const MACRO_TONES: Record<MacroRating, Tone> = { A: 'success', B: 'info', C: 'warning', D: 'error' };
+const MACRO_TONES: Record<MacroRating, Tone> = { A: 'success', B: 'info', C: 'warning', D: 'error' };
 
 export function RatingBadge({ rating }: { rating: Rating }): ReactNode {
   const t = useStrings(commonStrings);

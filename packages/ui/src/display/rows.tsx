@@ -94,7 +94,7 @@ export function ListRow({
   );
 }
 
-export interface FactProps {
+interface FactProps {
   label: string;
   value: ReactNode;
   color?: ColorName;

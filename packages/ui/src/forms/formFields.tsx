@@ -7,7 +7,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { ChoiceChips, MultiChoiceChips, type Option } from '../controls/choices';
-import { Checkbox, SwitchRow, type ToggleProps } from '../controls/toggles';
+import { Checkbox, type ToggleProps } from '../controls/toggles';
 import { useProblemText } from '../i18n/problems';
 import { Field, TextField, type TextFieldProps } from './TextField';
 
@@ -81,22 +81,13 @@ export function FormChoice<Values extends FieldValues>({
   );
 }
 
-type FormToggleProps<Values extends FieldValues> = Bound<Values> & Omit<ToggleProps, 'value' | 'onChange'>;
-
-export function FormSwitch<Values extends FieldValues>({
-  control,
-  name,
-  ...props
-}: FormToggleProps<Values>): ReactNode {
-  const { value, onChange } = useField({ control, name });
-  return <SwitchRow {...props} value={!!value} onChange={onChange} />;
-}
+type FormCheckboxProps<Values extends FieldValues> = Bound<Values> & Omit<ToggleProps, 'value' | 'onChange'>;
 
 export function FormCheckbox<Values extends FieldValues>({
   control,
   name,
   ...props
-}: FormToggleProps<Values>): ReactNode {
+}: FormCheckboxProps<Values>): ReactNode {
   const { value, onChange, error } = useField({ control, name });
   return (
     <Field error={error}>
