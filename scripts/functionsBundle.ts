@@ -4,6 +4,9 @@ import type { BuildOptions } from 'esbuild';
 import manifest from '../apps/functions/package.json' with { type: 'json' };
 import { fromRoot } from './paths';
 
+/** An ES module, so that it imports its libraries exactly as the tested source does. */
+const BUNDLE = 'server.mjs';
+
 const dependencies = Object.fromEntries(
   Object.entries(manifest.dependencies).filter(([name]) => !name.startsWith('@lepta/')),
 );
@@ -14,17 +17,17 @@ export async function functionsBundle(entry: string, folder: string): Promise<Bu
   const own = { name: 'lepta-functions', version, private: true, main: 'index.js', engines: { node: '22' } };
   await mkdir(folder, { recursive: true });
   await writeFile(path.join(folder, 'package.json'), JSON.stringify({ ...own, dependencies }, null, 2));
+  // The functions' names come from the command map, and only CommonJS can export computed names.
+  await writeFile(path.join(folder, own.main), `module.exports = require('./${BUNDLE}').functions;\n`);
   return {
     absWorkingDir: fromRoot(),
-    // The functions' names come from the command map, and only CommonJS can export computed names.
-    stdin: { contents: `module.exports = require('./${entry}').functions;`, resolveDir: fromRoot() },
-    outfile: path.join(folder, own.main),
+    entryPoints: [entry],
+    outfile: path.join(folder, BUNDLE),
     bundle: true,
     platform: 'node',
-    format: 'cjs',
+    format: 'esm',
     target: 'node20',
     external: Object.keys(dependencies),
-    define: { 'import.meta.filename': '__filename' },
     logLevel: 'warning',
   };
 }
