@@ -10,8 +10,6 @@ export type LoanOptions = Partial<
   Request & Terms & Pick<InputOf<'publishLoan'>, 'lastDay'> & { account: BankDetails }
 >;
 
-export const PAYOUT_ACCOUNT = bankDetails('company');
-
 const REQUEST: Request = { amount: rubles(500_000), termMonths: 12, purpose: 'Пополнение оборотных средств' };
 
 const TERMS: Terms = {
@@ -45,7 +43,7 @@ export const acceptTerms = (
   platform: Platform,
   borrower: Actor,
   loanId: string,
-  account: BankDetails = PAYOUT_ACCOUNT,
+  account: BankDetails = bankDetails('company'),
 ): Promise<null> => platform.confirm(borrower, 'acceptTerms', { loanId, account });
 
 /** Takes an application through terms and acceptance to fundraising. Auto-invest waits for the jobs to be run. */

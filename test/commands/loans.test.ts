@@ -1,12 +1,14 @@
 import { addDays, DAY, LOAN_LIMITS, rubles, stageOf } from '@lepta/domain';
 import { describe, expect } from 'vitest';
 import { bankDetails } from '../../dev/driver/fictional';
-import { acceptTerms, applyForLoan, offerTerms, PAYOUT_ACCOUNT, publishLoan } from '../../dev/driver/loans';
+import { acceptTerms, applyForLoan, offerTerms, publishLoan } from '../../dev/driver/loans';
 import { repay, settlePayout } from '../../dev/driver/money';
 import { addBorrower, addStaff, setUpOperator } from '../../dev/driver/people';
 import type { Platform } from '../../dev/driver/platform';
 import { outcomesOf, refusalOf, test, times } from '../support/platform';
 import { arrangeFundedLoan, noticesTo } from '../support/servicing';
+
+const PAYOUT_ACCOUNT = bankDetails('company');
 
 async function people(platform: Platform) {
   const staff = await addStaff(platform);
@@ -234,7 +236,10 @@ describe('publishing', () => {
 describe('the payout account', () => {
   async function funded(platform: Platform) {
     const { staff, borrower } = await people(platform);
-    const { id: loanId } = await arrangeFundedLoan(platform, staff, [rubles(1000)], { borrower });
+    const { id: loanId } = await arrangeFundedLoan(platform, staff, [rubles(1000)], {
+      borrower,
+      account: PAYOUT_ACCOUNT,
+    });
     const account = bankDetails('company');
     return {
       staff,

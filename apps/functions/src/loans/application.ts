@@ -1,4 +1,3 @@
-import assert from 'node:assert';
 import { LOAN_LIMITS, newLoan, refuse, type Loan } from '@lepta/domain';
 import { assignReference } from '../bank/references';
 import { standingRefusal } from '../commands/authorise';
@@ -16,8 +15,9 @@ export async function ownLoan(work: Work, loanId: string, borrowerId: string): P
 export const underReview = (loan: Loan): Loan =>
   loan.status === 'review' ? loan : refuse({ reason: 'application-closed' });
 
-export const applyForLoan: Handler<'applyForLoan'> = async (work, request, { user }) => {
-  assert(user);
+export const applyForLoan: Handler<'applyForLoan'> = async (work, request, caller) => {
+  // Read within the transaction, so that an account being closed cannot gain an application.
+  const user = await work.need('users', caller.id);
   const refusal = standingRefusal(user);
   if (refusal) refuse(refusal);
   if (!(await takeTurn(work, [rateLimit('applications', user.id, work.today, LOAN_LIMITS.applicationsADay)])))

@@ -1,6 +1,6 @@
 import { backersOfLoan, holdersOfLoan, paymentsTo, scheduleOf, useDocument, userById } from '@lepta/client';
 import { LOAN_LIMITS, nameOfClient, totalOf, type Loan, type Position } from '@lepta/domain';
-import { Badge, ChoiceChips, useFormat, useStrings } from '@lepta/ui';
+import { Badge, ChoiceChips, Heading, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Link, PagedTable, type Column } from '../../components';
 import { useStaff, useUrlChoice } from '../../hooks';
@@ -106,15 +106,15 @@ const TABLES = { schedule: Schedule, holders: Holders, payments: Payments };
 /** The tables of a published loan, one at a time. */
 export function LoanRecords({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(loanStrings);
-  const issued = loan.issuedAt !== null;
-  const offered = {
-    schedule: issued,
-    holders: true,
-    payments: useStaff().holds('treasury', 'credit') && issued,
-  };
-  const names = (['schedule', 'holders', 'payments'] as const).filter((name) => offered[name]);
+  const seesPayments = useStaff().holds('treasury', 'credit');
+  const names = (['schedule', 'holders', 'payments'] as const).filter(
+    (name) => name !== 'payments' || seesPayments,
+  );
   const [chosen, choose] = useUrlChoice('tab', names);
-  const name = chosen ?? (issued ? 'schedule' : 'holders');
+  if (loan.issuedAt === null)
+    return <Holders loan={loan} label={t('investors')} filters={<Heading title={t('investors')} />} />;
+
+  const name = chosen ?? 'schedule';
   const Records = TABLES[name];
   const options = names.map((value) => ({ value, label: t(`tab.${value}`) }));
   return (

@@ -23,7 +23,7 @@ export function TermsCard({ loan }: { loan: Loan }): ReactNode {
         {rated && <Fact label={t('rate')} value={format.percent(loan.rate)} />}
         {rated && <Fact label={t('scheduleType')} value={common(`scheduleType.${loan.scheduleType}`)} />}
         {rated && <Fact label={t('collateralNote')} value={loan.collateralNote ?? '—'} />}
-        {rated && <Fact label={t('fee')} value={format.money(loan.fee)} />}
+        {loan.termsAcceptedAt !== null && <Fact label={t('fee')} value={format.money(loan.fee)} />}
         {loan.issuedAt !== null && <Fact label={t('issuedAt')} value={format.day(loan.issuedAt)} />}
       </Ruled>
     </Card>

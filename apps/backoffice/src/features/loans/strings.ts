@@ -66,7 +66,7 @@ export const loanStrings = defineStrings('desk.loan', {
     arrears: 'Просрочено',
     waiting: 'На счёте займа',
     payoff: 'Погасить сегодня',
-    investors: 'Инвесторов',
+    investors: 'Инвесторы',
     openApplication: 'Открыть заявку',
     auditTrail: 'Действия сотрудников',
     ended: {

@@ -4,19 +4,18 @@ import {
   Card,
   commonStrings,
   Fact,
-  Grid,
   Hero,
   ListRow,
   RatingBadge,
   Ruled,
   Sheet,
   Text,
-  Tile,
   useFormat,
   useStrings,
 } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { useNow } from '../../hooks';
+import { TermTiles } from '../loans/TermTiles';
 import { applicationStrings } from './strings';
 
 /** What the borrower gets, and what it costs. */
@@ -29,10 +28,7 @@ export function TermsSummary({ terms }: { terms: TermsQuote }): ReactNode {
   return (
     <>
       <Hero testID="terms-payout" label={t('payout')} value={format.money(terms.payout)}>
-        <Grid>
-          <Tile label={t('term')} value={common('months', { count: terms.termMonths })} />
-          <Tile label={t('rate')} value={format.percent(terms.rate)} />
-        </Grid>
+        <TermTiles termMonths={terms.termMonths} rate={terms.rate} />
       </Hero>
       <Card rows>
         <Ruled>

@@ -1,8 +1,9 @@
 import { isIssued, stageOf, type Loan } from '@lepta/domain';
-import { Button, commonStrings, Grid, Hero, Tile, useFormat, useStrings } from '@lepta/ui';
+import { Button, commonStrings, Hero, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { myLoanStrings } from './strings';
+import { TermTiles } from './TermTiles';
 
 export function LoanHero({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(myLoanStrings);
@@ -17,10 +18,7 @@ export function LoanHero({ loan }: { loan: Loan }): ReactNode {
       value={format.money(loan.amount)}
       caption={loan.purpose}
     >
-      <Grid>
-        <Tile label={t('term')} value={common('months', { count: loan.termMonths })} />
-        <Tile label={t('rate')} value={loan.rate === null ? '—' : format.percent(loan.rate)} />
-      </Grid>
+      <TermTiles termMonths={loan.termMonths} rate={loan.rate} />
       {stageOf(loan) === 'offered' && (
         <Button title={t('seeTerms')} onPress={() => navigate('Terms', params)} />
       )}

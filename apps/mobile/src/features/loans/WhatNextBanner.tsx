@@ -1,8 +1,17 @@
 import { loanFileOf, useDocument } from '@lepta/client';
-import { canChangePayoutAccount, stageOf, type Loan } from '@lepta/domain';
+import {
+  canChangePayoutAccount,
+  duesOf,
+  isIssued,
+  moscowDay,
+  stageOf,
+  type IssuedLoan,
+  type Loan,
+} from '@lepta/domain';
 import { Banner, Button, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useNow } from '../../hooks';
 import { myLoanStrings } from './strings';
 
 const TONES = {
@@ -14,6 +23,13 @@ const TONES = {
   default: 'error',
   repaid: 'success',
 } as const;
+
+function NextPaymentBanner({ loan }: { loan: IssuedLoan }): ReactNode {
+  const t = useStrings(myLoanStrings);
+  const { arrears, next } = duesOf(loan, moscowDay(useNow()));
+  if (arrears > 0) return <Banner tone="warning" message={t('next.overdue')} />;
+  return next && <Banner icon="calendar-clock-outline" message={t('nextPayment', next)} />;
+}
 
 /** Says where a loan stands and what happens next, wherever the figures alone do not. */
 export function WhatNextBanner({ loan }: { loan: Loan }): ReactNode {
@@ -37,7 +53,8 @@ export function WhatNextBanner({ loan }: { loan: Loan }): ReactNode {
     return <Banner tone="error" title={t('rejected')} message={loan.rejectReason ?? ''} />;
   if (stage === 'cancelled')
     return <Banner tone="neutral" message={t(`cancelled.${loan.cancelledBecause ?? 'staff'}`)} />;
-  if (stage === 'draft' || stage === 'fundraising' || stage === 'active') return null;
+  if (stage === 'active') return isIssued(loan) && <NextPaymentBanner loan={loan} />;
+  if (stage === 'draft' || stage === 'fundraising') return null;
   const step = stage === 'funded' && loan.payoutId ? 'paying' : stage;
   return <Banner tone={TONES[stage]} message={t(`next.${step}`, { payout: loan.amount - loan.fee })} />;
 }

@@ -16,7 +16,8 @@ export const myLoanStrings = defineStrings('myLoan', {
     missing: 'Заём не найден',
     allLoans: 'Все займы',
     term: 'Срок',
-    rate: 'Ставка, годовых',
+    months: '{{termMonths}} мес.',
+    rate: 'Ставка в год',
     next: {
       review: 'Мы изучаем заявку и сообщим, когда подготовим условия.',
       offered: 'Условия готовы. Примите их, и мы покажем заём инвесторам.',
@@ -27,6 +28,7 @@ export const myLoanStrings = defineStrings('myLoan', {
       default: 'По займу объявлен дефолт. Весь долг нужно вернуть сразу.',
       repaid: 'Заём погашен полностью. Спасибо!',
     },
+    nextPayment: 'Ближайший платёж — {{toPay, money}} до {{dueDate, day}}.',
     rejected: 'Заявка отклонена',
     cancelled: {
       withdrawn: 'Вы отозвали эту заявку.',
@@ -83,6 +85,7 @@ export const myLoanStrings = defineStrings('myLoan', {
     missing: 'Loan not found',
     allLoans: 'All loans',
     term: 'Term',
+    months: '{{termMonths}} mo.',
     rate: 'Yearly rate',
     next: {
       review: 'We are reviewing your application, and will tell you when the terms are ready.',
@@ -94,6 +97,7 @@ export const myLoanStrings = defineStrings('myLoan', {
       default: 'The loan is in default. The whole debt is due at once.',
       repaid: 'The loan is repaid in full. Thank you!',
     },
+    nextPayment: 'The next payment is {{toPay, money}}, by {{dueDate, day}}.',
     rejected: 'The application was rejected',
     cancelled: {
       withdrawn: 'You withdrew this application.',

@@ -1,6 +1,6 @@
 import { loanFileOf, useDocument } from '@lepta/client';
 import type { Bill } from '@lepta/domain';
-import { Grid, Hero, Loaded, Tile, useFormat, useStrings } from '@lepta/ui';
+import { Fact, Hero, Loaded, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { TransferDetailsCard } from '../wallet/TransferDetailsCard';
 import { scheduleStrings } from './strings';
@@ -23,11 +23,11 @@ export function BillDetails({ loanId, bill, label, caption, children }: BillDeta
   return (
     <>
       <Hero testID="bill" label={label} value={money(toPay || principal + interest)} caption={caption}>
-        <Grid>
-          <Tile label={t('bill.principal')} value={money(principal)} />
-          <Tile label={t('bill.interest')} value={money(interest)} />
-          {covered > 0 && toPay > 0 && <Tile label={t('bill.covered')} value={money(-covered)} />}
-        </Grid>
+        <Ruled>
+          <Fact label={t('bill.principal')} value={money(principal)} />
+          <Fact label={t('bill.interest')} value={money(interest)} />
+          {covered > 0 && toPay > 0 && <Fact label={t('bill.covered')} value={money(-covered)} />}
+        </Ruled>
       </Hero>
       {children}
       {toPay > 0 && (

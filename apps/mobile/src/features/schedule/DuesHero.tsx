@@ -1,5 +1,5 @@
 import { daysOverdue, duesOf, type Day, type IssuedLoan, type Kopecks, type Payable } from '@lepta/domain';
-import { Button, commonStrings, Grid, Hero, Tile, useFormat, useStrings } from '@lepta/ui';
+import { Button, commonStrings, Fact, Hero, Ruled, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { scheduleStrings } from './strings';
@@ -50,13 +50,13 @@ export function DuesHero({ loan, today }: { loan: IssuedLoan; today: Day }): Rea
   const { amount, payable, ...texts } = headline();
   return (
     <Hero testID="dues" value={format.money(amount)} {...texts}>
-      <Grid>
-        <Tile label={t('principalLeft')} value={format.money(loan.principalOutstanding)} />
-        <Tile label={t('paidCount')} value={t('outOf', { paid: paidInstallments, all: loan.termMonths })} />
+      <Ruled>
+        <Fact label={t('principalLeft')} value={format.money(loan.principalOutstanding)} />
+        <Fact label={t('paidCount')} value={t('outOf', { paid: paidInstallments, all: loan.termMonths })} />
         {arrears > 0 && next && (
-          <Tile label={`${t('nextPayment')}, ${due(next.dueDate)}`} value={format.money(next.toPay)} />
+          <Fact label={`${t('then')} ${due(next.dueDate)}`} value={format.money(next.toPay)} />
         )}
-      </Grid>
+      </Ruled>
       {payable !== undefined && (
         <Button
           icon="qrcode"

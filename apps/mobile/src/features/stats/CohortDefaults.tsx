@@ -1,10 +1,19 @@
 import { moscowDay, yearOf, type PlatformStats } from '@lepta/domain';
-import { BarChart, ChoiceChips, Heading, Stack, Text, useFormat, useStrings } from '@lepta/ui';
+import {
+  BarChart,
+  ChoiceChips,
+  Heading,
+  SegmentedControl,
+  Stack,
+  Text,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { statsStrings } from './strings';
 
 /** As many as keep their figures readable on a narrow phone. */
-const BARS = 5;
+const BARS = 4;
 
 export function CohortDefaults({ stats }: { stats: PlatformStats }): ReactNode {
   const t = useStrings(statsStrings);
@@ -22,6 +31,8 @@ export function CohortDefaults({ stats }: { stats: PlatformStats }): ReactNode {
 
   const percentIn = (each: number): number => 100 * (stats.defaultRateByCohort[each] ?? 0);
   const charted = years.slice(0, Math.max(BARS, years.indexOf(year) + 2)).slice(-BARS);
+  // While every year has a bar, its segment stands right above it.
+  const Picker = years.length > BARS ? ChoiceChips : SegmentedControl;
   const cohort = stats.cohorts[year];
   const story = cohort && [
     t('cohortIssued', { year, count: cohort.loansCount, amount: format.compactMoney(cohort.issued) }),
@@ -41,7 +52,7 @@ export function CohortDefaults({ stats }: { stats: PlatformStats }): ReactNode {
           </Text>
         }
       />
-      <ChoiceChips
+      <Picker
         label={t('cohortPicker')}
         options={years.map((value) => ({ value, label: String(value) }))}
         value={year}
@@ -58,7 +69,7 @@ export function CohortDefaults({ stats }: { stats: PlatformStats }): ReactNode {
         formatValue={(value) => format.percent(value, 1)}
       />
       <Text variant="caption" color="secondary" aria-live="polite">
-        {story?.join(' ')}
+        {story?.join('\n')}
       </Text>
     </Stack>
   );

@@ -7,7 +7,7 @@ import { LoanSwitcher } from '../../features/loans/LoanSwitcher';
 import { useMyLoans } from '../../features/loans/useMyLoans';
 import { ArrearsBanner, WaitingMoneyBanner } from '../../features/schedule/DebtBanners';
 import { DuesHero } from '../../features/schedule/DuesHero';
-import { InstallmentsCard } from '../../features/schedule/InstallmentsCard';
+import { InstallmentCards } from '../../features/schedule/InstallmentCards';
 import { scheduleStrings } from '../../features/schedule/strings';
 import { useNow, useOpenTab } from '../../hooks';
 import type { TabRoutes } from '../../navigation/routes';
@@ -49,7 +49,7 @@ export function ScheduleScreen(): ReactNode {
               />
             </Card>
           )}
-          <InstallmentsCard loan={loan} />
+          <InstallmentCards loan={loan} />
         </>
       ) : (
         <Loaded query={query}>

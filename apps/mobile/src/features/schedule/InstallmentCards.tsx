@@ -47,23 +47,38 @@ function InstallmentRow({
   );
 }
 
-export function InstallmentsCard({ loan }: { loan: IssuedLoan }): ReactNode {
+/** What is still to pay comes first, so that a long history does not bury it. */
+export function InstallmentCards({ loan }: { loan: IssuedLoan }): ReactNode {
   const t = useStrings(scheduleStrings);
   const unpaid = unpaidInstallments(loan);
+  const card = (rows: Repayment[], title: string, subtitle?: string): ReactNode =>
+    rows.length > 0 && (
+      <Card gap={4} title={title} subtitle={subtitle}>
+        <Ruled>
+          {rows.map((row) => (
+            <InstallmentRow
+              key={row.id}
+              repayment={row}
+              unpaid={unpaid.find(({ number }) => number === row.number)}
+            />
+          ))}
+        </Ruled>
+      </Card>
+    );
   return (
     <Loaded query={useList(scheduleOf(loan))}>
       {(schedule) => (
-        <Card gap={4} title={t('installments')} subtitle={t('installmentsHint')}>
-          <Ruled>
-            {schedule.map((each) => (
-              <InstallmentRow
-                key={each.id}
-                repayment={each}
-                unpaid={unpaid.find(({ number }) => number === each.number)}
-              />
-            ))}
-          </Ruled>
-        </Card>
+        <>
+          {card(
+            schedule.filter(({ status }) => status !== 'paid'),
+            t('installments'),
+            t('installmentsHint'),
+          )}
+          {card(
+            schedule.filter(({ status }) => status === 'paid'),
+            t('paidInstallments'),
+          )}
+        </>
       )}
     </Loaded>
   );
