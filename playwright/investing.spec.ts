@@ -82,7 +82,7 @@ test('acceptance 6: the last 1% funds the loan, and shows as reserved in the wal
   const page = await phone(await investorWith(8_000), { path: `/loans/${loan.id}` });
   await expect(page.getByTestId('funding-progress')).toContainText('99%');
 
-  await press(page, 'Maximum');
+  await press(page, 'Max');
   await press(page, 'Invest');
   await enterCode(page);
   await press(page, 'Done');

@@ -18,9 +18,10 @@ async function reservedLoan({ store, userId }: Demo) {
     .collection('reservations')
     .where('investorId', '==', userId)
     .where('status', '==', 'held');
-  const [reservation] = await store.list(held.orderBy('createdAt', 'desc').limit(1));
-  if (!reservation) throw new Error('The demo investor has no reservation');
-  return `/loans/${reservation.loanId}`;
+  for (const { loanId } of await store.list(held)) {
+    if ((await store.need('loans', loanId)).status === 'fundraising') return `/loans/${loanId}`;
+  }
+  throw new Error('The demo investor has no reservation to cancel');
 }
 
 const typeAmount =
@@ -57,7 +58,7 @@ export const scenes: Scene[] = [
   },
   { ...investor, name: 'loan-detail-reserved', path: reservedLoan },
   { app: 'phone', as: 'pending', name: 'loan-detail-pending', path: openLoan },
-  ...(['funded', 'cancelled', 'active'] as const).map((status) => ({
+  ...(['funded', 'active', 'default'] as const).map((status) => ({
     ...investor,
     name: `loan-detail-${status}`,
     path: loanThatIs(status),

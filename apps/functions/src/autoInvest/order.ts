@@ -4,18 +4,21 @@ import { investmentKeys, type Order } from '../investing/allocation';
 import { prospectOf } from '../investing/prospects';
 import { reserve } from '../investing/reservations';
 
-/** The investor as the order left them, unless it had no need to look. */
-export type AutoOutcome = Buyer | 'loan-closed' | 'not-investing';
+export interface AutoOutcome {
+  loanWasOpen: boolean;
+  /** The investor as the order left them, if it had to look. */
+  buyer?: Buyer;
+}
 
 /** It reads the settings afresh, so switching off or changing them takes effect within a run. */
 export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome> => ({
   reads: [['autoInvestSettings', investorId], ['users', investorId], ...investmentKeys(loanId, investorId)],
   async place(work) {
     const loan = await work.need('loans', loanId);
-    if (!isPublished(loan) || !isRaising(loan, work.now)) return 'loan-closed';
+    if (!isPublished(loan) || !isRaising(loan, work.now)) return { loanWasOpen: false };
     const settings = await work.get('autoInvestSettings', investorId);
     const user = await work.need('users', investorId);
-    if (!settings?.enabled || contractRefusal(user)) return 'not-investing';
+    if (!settings?.enabled || contractRefusal(user)) return { loanWasOpen: true };
 
     const buyer = async (): Promise<Buyer> => ({
       investorType: user.investorType,
@@ -24,6 +27,6 @@ export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome
     const prospect = await prospectOf(work, loan, investorId);
     const { amount, skip } = decideAutoPurchase(settings, await buyer(), prospect, work.now);
     if (!skip) await reserve(work, prospect, { investorId, amount, source: 'auto' });
-    return buyer();
+    return { loanWasOpen: true, buyer: await buyer() };
   },
 });

@@ -1,9 +1,7 @@
-import { lowestSafeCap, perLoanMaximum, PRESET_NAMES, type Wallet } from '@lepta/domain';
+import { lowestSafeCap, perLoanMaximum, type Wallet } from '@lepta/domain';
 import {
   Banner,
   Card,
-  ChoiceChips,
-  Field,
   FormMoney,
   FormPercent,
   FormText,
@@ -13,6 +11,7 @@ import {
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { RatingsField } from '../investing/RatingsField';
+import { PresetPicker } from './PresetPicker';
 import { autoInvestStrings } from './strings';
 import type { StrategyForm } from './useStrategyForm';
 
@@ -36,13 +35,12 @@ export function StrategyCards({
 }: StrategyForm & { wallet: Wallet }): ReactNode {
   const t = useStrings(autoInvestStrings);
   const { money } = usePrivateFormat();
-  const presets = PRESET_NAMES.map((value) => ({ value, label: t(`presets.${value}.name`) }));
   return (
     <>
-      <Card title={t('presets.title')}>
-        <Field hint={t(preset ? `presets.${preset}.hint` : 'presets.custom')}>
-          <ChoiceChips label={t('presets.title')} options={presets} value={preset} onChange={applyPreset} />
-        </Field>
+      <Card gap={4} title={t('presets.title')} subtitle={t('presets.custom')}>
+        <PresetPicker preset={preset} applyPreset={applyPreset} />
+      </Card>
+      <Card title={t('form.loans')}>
         <RatingsField control={control} name="ratings" label={t('form.ratings')} />
         <Grid gap={12}>
           <FormPercent control={control} name="minRate" label={t('form.minRate')} />

@@ -29,8 +29,14 @@ export function LoanFilters({ filter, onChange }: LoanFiltersProps): ReactNode {
 
   return (
     <Row wrap gap={4}>
-      {chips.map(({ name, chosen }) => (
-        <Chip key={name} label={chosen || name} selected={!!chosen} onPress={() => setEditing(true)} />
+      {chips.map(({ name, chosen }, index) => (
+        <Chip
+          key={name}
+          icon={index === 0 ? 'tune-variant' : undefined}
+          label={chosen || name}
+          selected={!!chosen}
+          onPress={() => setEditing(true)}
+        />
       ))}
       {editing && <LoanFilterSheet filter={filter} onApply={apply} onClose={() => setEditing(false)} />}
     </Row>

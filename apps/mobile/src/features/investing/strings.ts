@@ -82,7 +82,7 @@ export const yearlyLimitStrings = defineStrings('yearlyLimit', {
     saved: 'Сумма сохранена и учтена в лимите.',
     how: 'Как он считается',
     rules:
-      'В лимит входят инвестиции в займы и покупки на вторичном рынке. Возврат резерва восстанавливает лимит, а погашения и продажи — нет. 1 января по московскому времени отсчёт начинается заново.',
+      'В лимит входят инвестиции в займы и покупки на вторичном рынке. Возврат резерва восстанавливает лимит, а погашения и продажи — нет. 1\u00a0января по московскому времени отсчёт начинается заново.',
     qualify: 'Инвестировать без лимита',
     qualifyHint: 'Статус квалифицированного инвестора',
     none: 'У вас нет годового лимита',
@@ -102,7 +102,7 @@ export const yearlyLimitStrings = defineStrings('yearlyLimit', {
     saved: 'Saved, and counted toward your limit.',
     how: 'How it is counted',
     rules:
-      'Investments in loans and purchases on the market count toward it. A refunded reservation restores it; repayments and sales do not. It starts again on 1 January, Moscow time.',
+      'Investments in loans and purchases on the market count toward it. A refunded reservation restores it; repayments and sales do not. It starts again on 1\u00a0January, Moscow time.',
     qualify: 'Invest without a limit',
     qualifyHint: 'Qualified investor status',
     none: 'You have no yearly limit',

@@ -1,7 +1,18 @@
 import type { PublishedLoan } from '@lepta/domain';
-import { Banner, Card, commonStrings, Fact, Ruled, Text, useFormat, useStrings } from '@lepta/ui';
+import { Banner, Card, commonStrings, Fact, Ruled, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { loanDetailStrings } from './strings';
+
+function Passage({ label, text }: { label: string; text: string }): ReactNode {
+  return (
+    <Stack accessible gap={0}>
+      <Text variant="caption" color="faint">
+        {label}
+      </Text>
+      <Text weight="medium">{text}</Text>
+    </Stack>
+  );
+}
 
 /** What an investor judges the risk by. */
 export function BorrowerCards({ loan }: { loan: PublishedLoan }): ReactNode {
@@ -11,16 +22,12 @@ export function BorrowerCards({ loan }: { loan: PublishedLoan }): ReactNode {
   const { annualRevenue, annualProfit, debt, yearsInBusiness: count } = loan.financials;
   return (
     <>
-      <Card gap={4} title={t('about.title')}>
-        <Text>{loan.purpose}</Text>
-        <Ruled>
-          <Fact
-            label={common('rating', { rating: loan.rating })}
-            value={t(`about.risk.${loan.macroRating}`)}
-          />
-          <Fact label={t('about.scheduleType')} value={common(`scheduleType.${loan.scheduleType}`)} />
-          <Fact label={t('about.collateral')} value={loan.collateralNote || t('about.noCollateral')} />
-        </Ruled>
+      <Card title={t('about.title')}>
+        <Passage label={t('borrower')} text={loan.companyName} />
+        <Passage label={t('about.purpose')} text={loan.purpose} />
+        <Passage label={t('about.rating')} text={`${loan.rating} · ${t(`about.risk.${loan.macroRating}`)}`} />
+        <Passage label={t('about.scheduleType')} text={common(`scheduleType.${loan.scheduleType}`)} />
+        <Passage label={t('about.collateral')} text={loan.collateralNote || t('about.noCollateral')} />
       </Card>
       <Card gap={4} title={t('financials.title')}>
         <Ruled>

@@ -29,7 +29,7 @@ export function ExpectedPayments({ terms }: { terms: LoanTerms }): ReactNode {
             <ListRow
               key={payment.dueDate}
               title={day(payment.dueDate)}
-              caption={t('payments.interest', { interest: payment.interest })}
+              caption={payment.principal > 0 ? t('payments.interest', payment) : t('payments.interestOnly')}
               value={money(totalOf(payment))}
             />
           ))}

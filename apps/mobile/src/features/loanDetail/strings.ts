@@ -22,6 +22,8 @@ export const loanDetailStrings = defineStrings('loanDetail', {
     },
     about: {
       title: 'О займе',
+      purpose: 'Цель',
+      rating: 'Рейтинг',
       risk: { A: 'Низкий риск', B: 'Умеренный риск', C: 'Высокий риск', D: 'Очень высокий риск' },
       scheduleType: 'Погашение',
       collateral: 'Обеспечение',
@@ -45,7 +47,7 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       topUp: 'Вложить ещё',
       range: 'От {{minimum, money}} до {{largest}}',
       only: 'Можно вложить ровно {{largest}}',
-      largest: 'Максимум',
+      largest: 'Макс.',
       available: 'Доступно {{amount}}',
       deposit: 'Пополнить кошелёк',
       yearlyLimit: 'Годовой лимит',
@@ -61,6 +63,7 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       summary: '{{total, money}}, из них доход {{interest, money}}',
       assumption: 'Если заём выдадут сегодня и погасят по графику. Налог не учтён.',
       interest: 'в т. ч. проценты {{interest, money}}',
+      interestOnly: 'только проценты',
       total: 'Всего',
     },
     stake: {
@@ -99,6 +102,8 @@ export const loanDetailStrings = defineStrings('loanDetail', {
     },
     about: {
       title: 'About the loan',
+      purpose: 'Purpose',
+      rating: 'Rating',
       risk: { A: 'Low risk', B: 'Moderate risk', C: 'High risk', D: 'Very high risk' },
       scheduleType: 'Schedule',
       collateral: 'Collateral',
@@ -121,7 +126,7 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       topUp: 'Add to it',
       range: 'From {{minimum, money}} to {{largest}}',
       only: 'You can invest exactly {{largest}}',
-      largest: 'Maximum',
+      largest: 'Max',
       available: '{{amount}} available',
       deposit: 'Deposit money',
       yearlyLimit: 'Yearly limit',
@@ -137,6 +142,7 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       summary: '{{total, money}}, of which {{interest, money}} is income',
       assumption: 'If the loan is issued today and repaid on schedule. Before tax.',
       interest: 'incl. {{interest, money}} of interest',
+      interestOnly: 'interest only',
       total: 'Total',
     },
     stake: {

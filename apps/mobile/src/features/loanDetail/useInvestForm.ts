@@ -55,7 +55,10 @@ export function useInvestForm(prospect: Prospect | null | undefined, now: Instan
     refusal: premature || action.attempt ? null : refusal,
     obstacle: check(prospect ? smallestInvestment(prospect.loan) : null),
     allows: (amount) => !check(amount),
-    fill: (amount) => form.setValue('amount', number(amount / 100, 2), { shouldValidate: true }),
+    fill(amount) {
+      action.reset();
+      form.setValue('amount', number(amount / 100, 2), { shouldValidate: true });
+    },
     submit: form.handleSubmit(({ amount }) =>
       prospect && !check(amount)
         ? action.start({ loanId: prospect.loan.id, amount })

@@ -8,14 +8,14 @@ import {
 } from '@lepta/domain';
 import {
   Card,
-  Grid,
+  Fact,
   Hero,
   ListRow,
   Loaded,
   ProgressBar,
+  Ruled,
   StateCard,
   Text,
-  Tile,
   usePrivateFormat,
   useStrings,
 } from '@lepta/ui';
@@ -46,10 +46,10 @@ function YearlyLimit({ buyer }: { buyer: Buyer }): ReactNode {
         caption={t('of', { limit: YEARLY_LIMIT })}
       >
         <ProgressBar label={t('used')} value={here + elsewhere} max={YEARLY_LIMIT} />
-        <Grid>
-          <Tile label={t('here')} value={money(here)} />
-          <Tile label={t('elsewhere')} value={money(elsewhere)} />
-        </Grid>
+        <Ruled>
+          <Fact label={t('here')} value={money(here)} />
+          <Fact label={t('elsewhere')} value={money(elsewhere)} />
+        </Ruled>
       </Hero>
       <DeclarationCard key={year} year={year} declared={elsewhere} />
       <Card title={t('how')}>

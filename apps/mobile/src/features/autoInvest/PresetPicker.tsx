@@ -1,0 +1,33 @@
+import { PRESET_NAMES } from '@lepta/domain';
+import { Icon, ListRow, Ruled, Stack, Touchable, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { autoInvestStrings } from './strings';
+import type { StrategyForm } from './useStrategyForm';
+
+export function PresetPicker({
+  preset,
+  applyPreset,
+}: Pick<StrategyForm, 'preset' | 'applyPreset'>): ReactNode {
+  const t = useStrings(autoInvestStrings);
+  return (
+    <Stack role="radiogroup" aria-label={t('presets.title')}>
+      <Ruled>
+        {PRESET_NAMES.map((name) => (
+          <Touchable key={name} role="radio" aria-checked={name === preset} onPress={() => applyPreset(name)}>
+            <ListRow
+              title={t(`presets.${name}.name`)}
+              caption={t(`presets.${name}.hint`)}
+              leading={
+                name === preset ? (
+                  <Icon name="radiobox-marked" color="primary" />
+                ) : (
+                  <Icon name="radiobox-blank" color="faint" />
+                )
+              }
+            />
+          </Touchable>
+        ))}
+      </Ruled>
+    </Stack>
+  );
+}
