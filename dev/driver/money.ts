@@ -6,7 +6,7 @@ import type { Actor, Platform } from './platform';
 type Entry = Pick<InputOf<'recordPayment'>, 'to' | 'amount'> & Partial<InputOf<'recordPayment'>>;
 
 /** Another member of staff who may second a treasurer's proposal. One is enrolled if there is none. */
-export async function colleagueOf(platform: Platform, staff: Actor): Promise<Actor> {
+async function colleagueOf(platform: Platform, staff: Actor): Promise<Actor> {
   const { store } = platform;
   const treasurers = await store.list(
     store.collection('staff').where('roles', 'array-contains-any', ['treasury', 'admin']),

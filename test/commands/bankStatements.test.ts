@@ -206,6 +206,12 @@ test('outgoing lines settle each payout once, with or without its reference', as
   expect((await desk.import(lines)).outcomes).toEqual({ known: { count: 5, amount: 1112 } });
 });
 
+test('an order that was paid to another account settles nothing', async ({ desk }) => {
+  const payout = await desk.withdrawal(100);
+  const diverted = { ...paidOut(payout), payee: { ...payout.payee, ...bankDetails() } };
+  expect((await desk.import([diverted])).outcomes).toEqual({ charge: { count: 1, amount: 100 } });
+});
+
 test('unmatched money is assigned or returned once, and waits again if its return fails', async ({
   platform,
   desk,

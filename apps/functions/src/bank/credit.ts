@@ -23,8 +23,20 @@ export function recordLine(
   fields: Pick<BankPayment, 'id' | 'status'> & Partial<BankPayment>,
 ): BankPayment {
   const payment: BankPayment = {
-    ...{ direction, date, number, amount, counterparty, purpose, createdAt: work.now },
-    ...{ entryKey: null, lineId: null, target: null, cause: null, note: null, payoutId: null, rowId: null },
+    direction,
+    date,
+    number,
+    amount,
+    counterparty,
+    purpose,
+    entryKey: null,
+    lineId: null,
+    target: null,
+    cause: null,
+    note: null,
+    payoutId: null,
+    rowId: null,
+    createdAt: work.now,
     ...fields,
   };
   work.create('bankPayments', payment);

@@ -42,7 +42,7 @@ export class Section {
   }
 }
 
-export interface ExchangeFile {
+interface ExchangeFile {
   periods: Section[];
   documents: Section[];
   /** The last line, if the file stops there without its end marker. */

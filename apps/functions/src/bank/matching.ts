@@ -99,7 +99,8 @@ async function payoutsLike(work: Work, line: StatementLine): Promise<Payout[]> {
             .where('amount', '==', amount),
         );
   return payouts
-    .filter((payout) => payout.amount === amount && (named.length > 0 || moscowDay(payout.createdAt) <= date))
+    .filter((payout) => payout.amount === amount && payout.payee.account === counterparty.account)
+    .filter((payout) => named.length > 0 || moscowDay(payout.createdAt) <= date)
     .sort((a, b) => a.createdAt - b.createdAt);
 }
 
@@ -123,6 +124,11 @@ async function importOutgoing(work: Work, line: StatementLine): Promise<Imported
   return { outcome: isInFlight(payout) ? 'payout' : 'known' };
 }
 
+async function importLine(work: Work, line: StatementLine): Promise<Imported> {
+  if (await work.get('bankPayments', line.id)) return { outcome: 'known' };
+  return line.direction === 'in' ? importIncoming(work, line) : importOutgoing(work, line);
+}
+
 const BEHIND_A_REFERENCE = {
   investor: ['users', 'profiles', 'companies'],
   loan: ['loans'],
@@ -133,9 +139,8 @@ const BEHIND_A_REFERENCE = {
 async function readAhead(work: Work, lines: readonly StatementLine[]): Promise<void> {
   await work.load(
     lines.flatMap((line) => [
-      ...[line.id, ...(line.entryKey ? [handEntryId(line.entryKey)] : [])].map(
-        (id) => ['bankPayments', id] as const,
-      ),
+      ['bankPayments', line.id] as const,
+      ...(line.entryKey ? [['bankPayments', handEntryId(line.entryKey)] as const] : []),
       ...line.references.map((id) => ['references', id] as const),
     ]),
   );
@@ -156,12 +161,7 @@ export async function importLines(work: Work, lines: readonly StatementLine[]): 
   const results: PreviewLine[] = [];
   const depositors: string[] = [];
   for (const line of lines) {
-    const importLine = line.direction === 'in' ? importIncoming : importOutgoing;
-    const {
-      outcome,
-      target,
-      cause = null,
-    }: Imported = work.peek('bankPayments', line.id) ? { outcome: 'known' } : await importLine(work, line);
+    const { outcome, target, cause = null } = await importLine(work, line);
     if (outcome === 'deposit' && target) depositors.push(target.id);
     results.push({ ...line, outcome, cause });
   }

@@ -19,7 +19,7 @@ const DATE_KEYS = { in: 'ДатаПоступило', out: 'ДатаСписан
 type Direction = (typeof DIRECTIONS)[number];
 type Party = Pick<Payee, 'name' | 'inn' | 'account' | 'bik'>;
 
-export interface StatementPayment {
+interface StatementPayment {
   direction: Direction;
   number: string;
   /** The day that the bank moved the money. */

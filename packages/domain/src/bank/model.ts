@@ -1,5 +1,4 @@
 import type { Day, Instant } from '../calendar';
-import type { Account } from '../ledger';
 import type { Kopecks } from '../money';
 import type { Approval } from '../staff/model';
 

@@ -14,6 +14,21 @@ const TONES: Record<BankPayment['status'], Tone> = {
   charged: 'neutral',
 };
 
+const listed = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+function Captioned({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
+  return (
+    <Stack gap={2} style={{ paddingVertical: 4 }}>
+      {children}
+      {!!caption && (
+        <Text variant="caption" color="faint">
+          {caption}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
 function ReverseButton({ payment }: { payment: BankPayment }): ReactNode {
   const t = useStrings(paymentsStrings);
   const { money } = useFormat();
@@ -42,8 +57,15 @@ export function useLineColumns(): Column<BankLine>[] {
   return [
     { title: t('date'), kind: 'code', value: ({ date }) => numericDay(date) },
     { title: t('shortNumber'), kind: 'code', value: ({ number }) => number || null },
-    { title: t('counterparty'), value: ({ counterparty }) => counterparty.name || counterparty.account },
-    { title: t('purpose'), value: ({ purpose }) => purpose || null },
+    {
+      title: t('counterparty'),
+      value: ({ counterparty: { name, account }, purpose }) => listed(name, account, purpose),
+      cell: ({ counterparty: { name, account }, purpose }) => (
+        <Captioned caption={purpose}>
+          <Text>{name || account}</Text>
+        </Captioned>
+      ),
+    },
     { title: t('amount'), kind: 'money', value: signedSum, cell: (line) => signedMoney(signedSum(line)) },
   ];
 }
@@ -51,28 +73,21 @@ export function useLineColumns(): Column<BankLine>[] {
 /** The same, and what became of it. */
 export function usePaymentColumns(): Column<BankPayment>[] {
   const t = useStrings(paymentsStrings);
-  const remarks = ({ lineId, note }: BankPayment): string =>
-    [!lineId && t('byHand'), note].filter(Boolean).join(' · ');
+  const remarks = ({ lineId, note }: BankPayment): string => listed(!lineId && t('byHand'), note);
   return [
     ...useLineColumns(),
     {
+      title: t('client'),
+      value: ({ target, cause }) => (target && !cause ? target.name || t('target.operator') : null),
+      cell: ({ target, cause }) => (target && !cause ? <TargetLink target={target} /> : '—'),
+    },
+    {
       title: t('state'),
-      value: (payment) =>
-        [
-          t(`status.${payment.status}`),
-          payment.status === 'credited' && payment.target?.name,
-          remarks(payment),
-        ]
-          .filter(Boolean)
-          .join(' · '),
+      value: (payment) => listed(t(`status.${payment.status}`), remarks(payment)),
       cell: (payment) => (
-        <Stack gap={2}>
+        <Captioned caption={remarks(payment)}>
           <Badge label={t(`status.${payment.status}`)} tone={TONES[payment.status]} />
-          {payment.target && !payment.cause && <TargetLink target={payment.target} />}
-          <Text variant="caption" color="faint">
-            {remarks(payment)}
-          </Text>
-        </Stack>
+        </Captioned>
       ),
     },
     {

@@ -17,7 +17,7 @@ const PAYEE_FIELDS = ['inn', 'account', 'bankName', 'bik', 'corrAccount'] as con
 export function PayoutBadges({ payout }: { payout: Payout }): ReactNode {
   const t = useStrings(payoutsStrings);
   return (
-    <Row wrap gap={4}>
+    <Row wrap gap={4} padding={4}>
       <Badge label={t(`status.${payout.status}`)} tone={TONES[payout.status]} />
       {payout.accountIsNew && isInFlight(payout) && (
         <Badge label={t('newAccount')} tone="warning" icon="flag-outline" />

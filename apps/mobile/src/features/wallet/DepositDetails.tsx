@@ -26,7 +26,7 @@ export function DepositDetails({ reference }: { reference: string }): ReactNode 
       />
       <FormMoney control={control} name="amount" label={t('deposit.amount')} hint={t('deposit.amountHint')} />
       <TransferDetailsCard kind="investor" reference={reference} amount={amount} />
-      <Card>
+      <Card rows>
         <Ruled>
           <ListRow
             icon="account-check-outline"

@@ -1,0 +1,69 @@
+import { readFile } from 'node:fs/promises';
+import { rubles } from '@lepta/domain';
+import type { Page } from '@playwright/test';
+import { personInn } from '../dev/driver/fictional';
+import { saveAccount } from '../dev/driver/money';
+import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
+import { paidIn, paidOut, statementFile } from '../dev/driver/statements';
+import { carryOut, press } from './support/actions';
+import { expect, test } from './support/test';
+
+const upload = (page: Page, buffer: Buffer) =>
+  page.locator('input[type=file]').setInputFiles({ name: 'kl_to_1c.txt', mimeType: 'text/plain', buffer });
+
+test('a treasurer’s day ends with no difference', async ({ platform, backoffice }) => {
+  const admin = await addStaff(platform);
+  const treasurer = await addStaff(platform, ['treasury']);
+  await setUpOperator(platform, admin, { approver: treasurer });
+  const investor = await addInvestor(platform, admin);
+  const stranger = { name: '<b>Чужов</b> Олег=|', inn: personInn() };
+  const page = await backoffice(treasurer, { path: '/statements' });
+
+  const morning = await statementFile(platform, [
+    paidIn(investor, rubles(5000), investor.reference.replace('KM-', 'км ')),
+    paidIn(investor, rubles(700), 'Перевод'),
+    { ...paidIn(stranger, rubles(300), investor.reference), date: '2027-02-28' },
+  ]);
+  await upload(page, morning.subarray(0, -200));
+  await expect(page.getByRole('alert')).toContainText('The file is cut off');
+  await upload(page, morning);
+  await expect(page.getByTestId('outcome-deposit')).toContainText('5 000 ₽');
+  await expect(page.getByTestId('outcome-unmatched')).toContainText('2 payments');
+  await carryOut(page, 'Import');
+
+  await press(page, 'Resolve unmatched');
+  await page.getByRole('button', { name: investor.name }).click();
+  await carryOut(page, 'Assign');
+  await page.getByRole('button', { name: stranger.name }).click();
+  await carryOut(page, 'Return to payer');
+  await expect(page.getByText('No unmatched payments')).toBeVisible();
+
+  await saveAccount(platform, investor);
+  await platform.confirm(investor, 'withdraw', { amount: rubles(1200) });
+  await page.getByRole('link', { name: 'Payouts' }).click();
+  await expect(page.getByRole('button', { name: investor.name })).toBeVisible();
+  await carryOut(page, 'Create a batch');
+  await expect(page.getByRole('button', { name: 'Approve', exact: true })).toBeDisabled();
+  await carryOut(await backoffice(admin, { path: '/payouts?view=batches' }), 'Approve');
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    carryOut(page, 'Export for the bank'),
+  ]);
+  const orders = new TextDecoder('windows-1251').decode(await readFile(await download.path())).split('\r\n');
+  expect(download.suggestedFilename()).toBe('1c_to_kl.txt');
+  expect(orders).toEqual(
+    expect.arrayContaining(['Сумма=1200.00', 'Сумма=300.00', `Получатель1=${stranger.name}`]),
+  );
+
+  await page.getByRole('link', { name: 'Statements' }).click();
+  const payouts = await platform.store.list(platform.store.collection('payouts'));
+  await upload(page, await statementFile(platform, payouts.map(paidOut), rubles(6000)));
+  await expect(page.getByTestId('outcome-payout')).toContainText('1 500 ₽');
+  await carryOut(page, 'Import');
+
+  await press(page, 'Go to reconciliation');
+  await carryOut(page, 'Reconcile now');
+  await expect(page.getByTestId('difference')).toContainText('All the money is there');
+  await expect(page.getByRole('row').last()).toContainText('4 500 ₽');
+});

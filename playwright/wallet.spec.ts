@@ -1,0 +1,91 @@
+import { rubles } from '@lepta/domain';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { bankDetails } from '../dev/driver/fictional';
+import { deposit } from '../dev/driver/money';
+import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
+import { accountFields, carryOut, fill, payment, press } from './support/actions';
+import { expect, test } from './support/test';
+
+test('an investor pays by the QR, and the wallet follows when staff confirm it', async ({
+  platform,
+  phone,
+  backoffice,
+}) => {
+  const staff = await addStaff(platform);
+  const { bank, inn, kpp } = await setUpOperator(platform, staff, { legalName: 'ООО «Лепта|Sum=1»' });
+  const investor = await addInvestor(platform, staff);
+  const page = await phone(investor, { path: '/deposit', colorScheme: 'dark' });
+
+  await page.getByLabel('Amount to deposit').fill('1 024,10');
+  await press(page, 'Copy: Account number');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(bank.account);
+
+  const { data, width, height } = PNG.sync.read(
+    await page.getByRole('img', { name: 'Payment QR code' }).screenshot(),
+  );
+  expect(jsQR(new Uint8ClampedArray(data), width, height)?.data.split('|')).toEqual([
+    'ST00012',
+    'Name=ООО «Лепта Sum=1»',
+    `PersonalAcc=${bank.account}`,
+    `BankName=${bank.bankName}`,
+    `BIC=${bank.bik}`,
+    `CorrespAcc=${bank.corrAccount}`,
+    `PayeeINN=${inn}`,
+    `KPP=${kpp}`,
+    'Sum=102410',
+    `Purpose=${investor.reference} Пополнение счёта инвестора. НДС не облагается`,
+  ]);
+
+  await page.goto('/home');
+  const desk = await backoffice(staff, { path: '/payments' });
+  await press(desk, 'Confirm a deposit');
+  await desk.getByLabel('Investor').fill(investor.reference.toLowerCase());
+  await desk.getByRole('button', { name: investor.name }).click();
+  await fill(desk, payment(17, '1024.10'));
+  await press(desk, 'Credit');
+  await expect(page.getByTestId('wallet-available')).toContainText('1 024.10 ₽');
+
+  await desk.getByRole('radio', { name: 'All payments' }).click();
+  await carryOut(desk, 'Reverse', { Reason: 'Never reached the bank' });
+  await expect(page.getByTestId('wallet-available')).not.toContainText('1 024.10 ₽');
+});
+
+test('a withdrawal goes to a saved account, and comes back if it fails', async ({
+  platform,
+  phone,
+  backoffice,
+  enterCode,
+}) => {
+  const staff = await addStaff(platform);
+  const investor = await addInvestor(platform, staff);
+  await deposit(platform, staff, investor, rubles(5000));
+  const details = bankDetails();
+  const page = await phone(investor, { path: '/withdraw' });
+
+  await press(page, 'Add a bank account');
+  await fill(page, accountFields({ ...details, account: '2200 0000 0000 0004' }));
+  await expect(page.getByRole('alert')).toContainText('card');
+  await press(page, 'Back');
+  await press(page, 'Add a bank account');
+  await expect(page.getByLabel('BIK')).toHaveValue(details.bik);
+  await page.getByLabel('Account number').fill(details.account);
+  await press(page, 'Save');
+  await enterCode(page);
+  await press(page, 'Done');
+
+  await page.getByLabel('Amount').fill('6000');
+  await press(page, 'Withdraw');
+  await expect(page.getByRole('alert')).toContainText('Insufficient balance');
+  await press(page, 'Withdraw all');
+  await press(page, 'Withdraw');
+  await enterCode(page);
+  await expect(page.getByTestId('money-done')).toContainText('5 000 ₽');
+  await press(page, 'Done');
+  await expect(page.getByTestId('wallet-available')).not.toContainText('5 000 ₽');
+
+  const desk = await backoffice(staff, { path: '/payouts' });
+  await expect(desk.getByText('The client changed the account shortly before asking')).toBeVisible();
+  await carryOut(desk, 'Mark as failed', { Reason: 'The account is closed' });
+  await expect(page.getByTestId('wallet-available')).toContainText('5 000 ₽');
+});
