@@ -109,7 +109,7 @@ describe('when it runs', () => {
     };
 
     expect((await daily('2027-03-02')).reads).toBeLessThan(15);
-    await Promise.all(times(6, () => openLoan()));
+    for (const rating of MACRO_RATINGS) await openLoan({ rating });
     const { reads, writes } = await daily('2027-03-03');
     expect(reads).toBeLessThan(50 * 5 + 25);
     expect(writes).toBeLessThan(10);
@@ -176,7 +176,7 @@ describe('whom it serves', () => {
 
   test('everyone once in each loan, when a run takes several steps', async ({ platform }) => {
     const { openLoan, latest } = await arrangeInvesting(platform);
-    const loans = await Promise.all(times(3, () => openLoan()));
+    const loans = [await openLoan(), await openLoan(), await openLoan()];
     await platform.backend.finishJobs();
     await arrangeInvestors(platform, 70, { autoInvest: {} });
     const backend = platform.instance({ tuning: { chunkSize: 1, concurrency: 1 } });

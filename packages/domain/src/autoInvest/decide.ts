@@ -7,7 +7,7 @@ import {
 } from '../investing/investment';
 import { checkPurchase, perLoanMaximum, type Buyer } from '../investing/limits';
 import { MACRO_RATINGS, type MacroRating, type PublishedLoan } from '../loans/model';
-import { basisPoints, sum, type Kopecks, type Percent } from '../money';
+import { basisPoints, sum, type Kopecks } from '../money';
 import type { Wallet } from '../wallet/model';
 import type { Strategy } from './model';
 import { allowedMacros } from './strategy';

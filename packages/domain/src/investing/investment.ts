@@ -32,7 +32,7 @@ export const leftToRaise = (loan: Loan): Kopecks => loan.amount - loan.raised;
 export const daysToRaise = (loan: PublishedLoan, now: Instant): number =>
   daysBetween(moscowDay(now), moscowDay(loan.fundraisingEndsAt - 1));
 
-export const reservedAmount = (reservation: Reservation | null): Kopecks =>
+const reservedAmount = (reservation: Reservation | null): Kopecks =>
   reservation?.status === 'held' ? reservation.amount : 0;
 
 /** The most, up to `amount`, that fills the loan or leaves a remainder that somebody could invest. */
