@@ -1,6 +1,7 @@
 export * from './charts/BarChart';
 export * from './charts/DonutChart';
 export * from './controls/Button';
+export * from './controls/checkable';
 export * from './controls/choices';
 export * from './controls/IconButton';
 export * from './controls/LanguageSwitch';
