@@ -107,7 +107,7 @@ test('the lock and hidden balances outlast a restart', async ({ platform, phone 
     .toMatchObject({ hideBalances: true, language: 'en' });
 
   recognised = false;
-  await page.goto('/home');
+  await Promise.all([page.waitForEvent('dialog'), page.goto('/home')]);
   await expect(page.getByText('The app is locked')).toBeVisible();
   recognised = true;
   await press(page, 'Unlock');

@@ -1,10 +1,15 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { launch } from './launch';
 import { sample } from './sample';
 
-const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
+async function press(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+const type = (field, text: string) => act(async () => fireEvent.changeText(field, text));
 
 const become = (state: AppStateStatus) =>
   act(async () =>
@@ -32,7 +37,7 @@ test('the lock asks at start and on each return, and not again by itself after a
 
 test('a money action gets its request id with no `crypto`', async () => {
   await launch('investor', 'withdraw');
-  await userEvent.paste(await screen.findByLabelText('Сумма'), '1 000,50');
+  await type(await screen.findByLabelText('Сумма'), '1 000,50');
   await press('Вывести');
   expect(await screen.findByRole('button', { name: 'Вывести', busy: true })).toBeOnTheScreen();
   expect(screen.queryByText(/Сервер не отвечает/)).toBeNull();
@@ -49,7 +54,7 @@ test('the system’s date picker fills the date of birth', async () => {
 test('leaving a form asks first', async () => {
   await launch('investor', 'auto-invest');
   const [amount] = await screen.findAllByDisplayValue(/^1\s?000$/);
-  await userEvent.paste(amount, '2000');
+  await type(amount, '2000');
   await press('Назад');
   await press('Остаться');
   expect(screen.getByDisplayValue('2000')).toBeOnTheScreen();

@@ -33,7 +33,7 @@ const VISITS: [string, string, RegExp][] = [
   ['investor', `sell/${ids.position}`, /Пример/],
   ['investor', 'my-offers', /98%/],
   ['investor', 'qualification', /валифицированн/],
-  ['borrower', 'my-loan', /500\s000/],
+  ['borrower', 'my-loan', /Этапы/],
   ['borrower', 'schedule', /2028/],
   ['borrower', 'profile', /ОГРН/],
   ['borrower', 'application', /Срок/],

@@ -1,5 +1,5 @@
 import { createClient, type Client } from '@lepta/client';
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { createContext, use } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
@@ -19,7 +19,7 @@ export interface Runtime {
 
 export function createRuntime(services: Services): Runtime {
   // Hermes has no `crypto` for uuid to draw from.
-  const client = createClient(services.firebase, () => uuid({ random: getRandomBytes(16) }));
+  const client = createClient(services.firebase, () => uuid({ random: getRandomValues(new Uint8Array(16)) }));
   // What leaves the cache also leaves the offline copy.
   client.queries.setQueryDefaults([], { gcTime: Infinity });
   const saved = createSavedStore(services.secureStorage);

@@ -2,7 +2,7 @@ import type { Role } from '@lepta/domain';
 import { Icon, Text, useStrings, useTheme, type IconName } from '@lepta/ui';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { shellStrings } from '../components/strings';
@@ -18,6 +18,7 @@ import type { TabName, TabRoutes } from './routes';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 72;
+const NARROW_BELOW = 360;
 
 const TABS: Record<Role, [TabName, ComponentType, IconName][]> = {
   investor: [
@@ -37,6 +38,7 @@ const TABS: Record<Role, [TabName, ComponentType, IconName][]> = {
 export function Tabs({ role }: { role: Role }): ReactNode {
   const t = useStrings(shellStrings);
   const { colors } = useTheme();
+  const narrow = useWindowDimensions().width < NARROW_BELOW;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 8);
   return (
     <Tab.Navigator
@@ -67,7 +69,7 @@ export function Tabs({ role }: { role: Role }): ReactNode {
                 weight={focused ? 'semibold' : 'medium'}
                 color={focused ? 'primary' : 'faint'}
                 allowFontScaling={false}
-                style={styles.label}
+                style={[styles.label, narrow && styles.narrowLabel]}
               >
                 {t(`tabs.${name}`)}
               </Text>
@@ -81,5 +83,6 @@ export function Tabs({ role }: { role: Role }): ReactNode {
 
 const styles = StyleSheet.create({
   // «Портфель» needs its tab's whole width on a small phone.
-  label: { marginHorizontal: -8, letterSpacing: -0.3, flexShrink: 0 },
+  label: { marginHorizontal: -8, flexShrink: 0 },
+  narrowLabel: { fontSize: 11 },
 });

@@ -10,7 +10,7 @@ export const authStrings = defineStrings('auth', {
     notice: {
       title: 'Регулирование и риски',
       registered:
-        'Оператор платформы — {{name}}. Он работает под надзором Банка России и включён в реестр операторов инвестиционных платформ: {{entry}}.',
+        'Оператор платформы — {{name}}. Он работает под надзором Банка России и включён в реестр операторов инвестиционных платформ, запись {{entry}}.',
       unregistered: 'Оператор платформы — {{name}}.',
       risk: 'Инвестиции связаны с высоким риском: можно потерять всю вложенную сумму. Они не застрахованы государством, а прошлая доходность не гарантирует будущую.',
     },
@@ -38,7 +38,7 @@ export const authStrings = defineStrings('auth', {
     notice: {
       title: 'Regulation and risk',
       registered:
-        'The platform is operated by {{name}}, which is supervised by the Bank of Russia and listed in its register of investment platform operators: {{entry}}.',
+        'The platform is operated by {{name}}, which is supervised by the Bank of Russia and listed in its register of investment platform operators, entry {{entry}}.',
       unregistered: 'The platform is operated by {{name}}.',
       risk: 'Investing carries high risk: you may lose all that you put in. It is not insured by the state, and past returns do not guarantee future ones.',
     },

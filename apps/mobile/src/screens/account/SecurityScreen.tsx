@@ -5,11 +5,13 @@ import { Screen } from '../../components';
 import { LockSwitch } from '../../features/account/LockSwitch';
 import { accountStrings, closingStrings } from '../../features/account/strings';
 import { usePreferences } from '../../features/account/usePreferences';
+import { useMe } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNode {
   const t = useStrings(accountStrings);
   const closing = useStrings(closingStrings);
+  const { role } = useMe();
   const { signOut } = useClient();
   const [preferences, change] = usePreferences();
   const everywhere = useCommand('signOutEverywhere');
@@ -19,12 +21,14 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNo
       <Card rows>
         <Ruled>
           <LockSwitch />
-          <SwitchRow
-            label={t('hideBalances')}
-            hint={t('hideBalancesHint')}
-            value={preferences?.hideBalances ?? false}
-            onChange={(hideBalances) => change({ hideBalances })}
-          />
+          {role === 'investor' && (
+            <SwitchRow
+              label={t('hideBalances')}
+              hint={t('hideBalancesHint')}
+              value={preferences?.hideBalances ?? false}
+              onChange={(hideBalances) => change({ hideBalances })}
+            />
+          )}
         </Ruled>
       </Card>
       <Card rows>
