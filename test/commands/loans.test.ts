@@ -169,7 +169,7 @@ describe('terms', () => {
       quote: { fee: rubles(12_500), payout: rubles(487_500) },
     });
 
-    await acceptTerms(platform, borrower, loanId);
+    await acceptTerms(platform, borrower, loanId, PAYOUT_ACCOUNT);
     await charge(5);
     await platform.call(staff, 'publishLoan', { loanId });
     expect(await loan()).toMatchObject({ fee: rubles(12_500) });
