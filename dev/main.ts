@@ -5,14 +5,16 @@ import { TIME_ZONE } from '../apps/functions/src/firebase/options';
 import { fromRoot } from '../scripts/paths';
 import { devConsole } from './console/server';
 import { emailOf } from './demoLogins';
+import type { EmulatedDatabase } from './driver/emulator';
 import type { Platform } from './driver/platform';
 import { isSeeded, seedDemo } from './seed/demo';
 import { LOOPBACK, urlOf, type Ports } from './stack/addresses';
+import { DevClock } from './stack/clock';
 import { runFolder } from './stack/emulators';
 import { onStop, runScript, serve } from './stack/lifetime';
 import { livePlatform } from './stack/livePlatform';
 import { portsFor } from './stack/prerequisites';
-import { startStack, warmUp, withoutTriggers } from './stack/stack';
+import { startStack, awaitFunctions, withoutTriggers } from './stack/stack';
 import { prebundle, startMetro, WEB_APPS } from './stack/webApps';
 
 /** Scheduled functions never fire in the emulator, so their handlers run here, on the same schedules. */
@@ -22,6 +24,24 @@ function scheduleSweeps({ backend }: Platform): void {
     const job = new Cron(schedule, { timezone: TIME_ZONE, protect: true, catch: report }, run);
     onStop(() => job.stop());
   }
+}
+
+async function prepareData(database: EmulatedDatabase, ports: Ports, reset: boolean): Promise<void> {
+  if (reset || !(await isSeeded(database))) {
+    const report = (step: string): void => console.log(`Seeding the demo: ${step}`);
+    await withoutTriggers(ports, () => seedDemo(database, Date.now(), report));
+    await new DevClock(database.connection.firestore).set(Date.now());
+  }
+  const platform = await livePlatform(database.connection);
+  await platform.sweep();
+  scheduleSweeps(platform);
+  await awaitFunctions(ports);
+}
+
+async function startApps(ports: Ports, lan: boolean): Promise<void> {
+  console.log('Bundling the phone app and the back-office, which is slow only the first time…');
+  await Promise.all(WEB_APPS.map((app) => startMetro(app, ports, lan)));
+  for (const app of WEB_APPS) await prebundle(app, ports);
 }
 
 const greeting = (ports: Ports): string => `
@@ -54,18 +74,7 @@ await runScript(async () => {
     ports.console,
     host,
   );
-  if (reset || !(await isSeeded(database)))
-    await withoutTriggers(ports, () =>
-      seedDemo(database, Date.now(), (step) => console.log(`Seeding the demo: ${step}`)),
-    );
-
-  const platform = await livePlatform(database.connection);
-  await platform.sweep();
-  scheduleSweeps(platform);
-
-  console.log('Bundling the phone app and the back-office…');
-  await Promise.all([warmUp(ports), ...WEB_APPS.map((app) => startMetro(app, ports, lan))]);
-  for (const app of WEB_APPS) await prebundle(app, ports);
+  await Promise.all([prepareData(database, ports, reset), startApps(ports, lan)]);
 
   ready = true;
   console.log(greeting(ports));

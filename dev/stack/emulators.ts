@@ -21,6 +21,8 @@ export interface EmulatorOptions {
 /** Holds one stack's Firebase config, bundled functions and logs. */
 export const runFolder = (ports: Ports): string => fromRoot('.dev', `run-${ports.firestore}`);
 
+export const emulatorsLog = (ports: Ports): string => path.join(runFolder(ports), 'emulators.log');
+
 function firebaseConfig({ ports, host }: EmulatorOptions): object {
   const internal = (port: number): object => ({ host: LOOPBACK, port });
   return {
@@ -69,7 +71,7 @@ async function bundleFunctions({ ports, watch }: EmulatorOptions): Promise<void>
 export async function startEmulators(options: EmulatorOptions): Promise<void> {
   const { ports, only, dataFolder } = options;
   const cwd = runFolder(ports);
-  const logFile = path.join(cwd, 'emulators.log');
+  const logFile = emulatorsLog(ports);
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK}:${ports.firestore}`;
   process.env.METADATA_SERVER_DETECTION = 'none';
   await mkdir(cwd, { recursive: true });

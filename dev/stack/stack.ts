@@ -7,8 +7,8 @@ import { onStop } from './lifetime';
 import { startMailServer } from './mailServer';
 import { portsFor, requireEmulators, requireFreePorts } from './prerequisites';
 
-/** The emulator starts the functions' process at the first call, so this one spares a user the wait. */
-export async function warmUp(ports: Ports): Promise<void> {
+/** The emulator runs one call at a time, so an answer means that the functions are loaded and earlier calls are over. */
+export async function awaitFunctions(ports: Ports): Promise<void> {
   await fetch(`${urlOf(ports.functions)}/${DEMO_PROJECT}/${FUNCTIONS_REGION}/requestCode`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },

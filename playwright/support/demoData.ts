@@ -30,20 +30,25 @@ async function writeAll(firestore: Firestore, documents: Documents) {
   await pMap(inChunks(documents, 500), commit, { concurrency: 2 });
 }
 
-/** Seeds the demo, or restores the copy that the same code made in an earlier run. */
-export async function loadDemo(database: EmulatedDatabase) {
-  if (await isSeeded(database)) return;
-  const { firestore } = database.connection;
+/** Seeds a project of its own, where no trigger or listener slows it, unless the same code has done so before. */
+async function demoDocuments(): Promise<Documents> {
   const source = await fingerprint(SOURCES);
   const saved = existsSync(SAVED) ? JSON.parse(await readFile(SAVED, 'utf8')) : null;
+  if (saved && (saved.source === source || process.env.LEPTA_KEEP_DEMO)) return saved.documents;
 
-  await withoutTriggers(ports, async () => {
-    if (saved && (saved.source === source || process.env.LEPTA_KEEP_DEMO)) {
-      await database.clear();
-      return writeAll(firestore, saved.documents);
-    }
-    await seedDemo(database, NOW);
-    await mkdir(path.dirname(SAVED), { recursive: true });
-    await writeFile(SAVED, JSON.stringify({ source, documents: await readAll(firestore) }));
-  });
+  const scratch = openDatabase();
+  await seedDemo(scratch, NOW);
+  const documents = await readAll(scratch.connection.firestore);
+  await scratch.clear();
+  await scratch.close();
+  await mkdir(path.dirname(SAVED), { recursive: true });
+  await writeFile(SAVED, JSON.stringify({ source, documents }));
+  return documents;
+}
+
+export async function loadDemo(database: EmulatedDatabase) {
+  if (await isSeeded(database)) return;
+  const documents = await demoDocuments();
+  await database.clear();
+  await withoutTriggers(ports, () => writeAll(database.connection.firestore, documents));
 }

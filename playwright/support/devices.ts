@@ -12,6 +12,8 @@ import { exportApp } from '../../dev/stack/webApps';
 
 export const ports = portsFor('browser');
 
+export const LISTENS = /\/Listen\/channel/;
+
 const SCREEN = {
   app: { viewport: { width: 390, height: 844 }, hasTouch: true },
   backoffice: { viewport: { width: 1440, height: 900 } },
@@ -35,6 +37,7 @@ const builds: Partial<Record<WebApp, Promise<void>>> = {};
 export class Devices {
   readonly consoleErrors: string[] = [];
   private readonly contexts: BrowserContext[] = [];
+  private readonly channels = new Set<string>();
   private readonly owners = new Map<Page, string>();
 
   constructor(
@@ -55,6 +58,11 @@ export class Devices {
     });
     this.contexts.push(context);
     await context.route(new RegExp(`^https?://(?!${LOOPBACK}:)`), (route) => route.abort());
+    context.on('request', (request) => {
+      const { origin, pathname, searchParams } = new URL(request.url());
+      const session = LISTENS.test(pathname) && searchParams.get('SID');
+      if (session) this.channels.add(`${origin}${pathname}?VER=8&SID=${encodeURIComponent(session)}`);
+    });
     context.on('weberror', (error) => this.consoleErrors.push(String(error.error().stack)));
     context.on('console', (message) => {
       if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
@@ -90,5 +98,7 @@ export class Devices {
 
   async close() {
     await Promise.all(this.contexts.map((context) => context.close()));
+    // A closed page says no goodbye, and the emulator would go on checking its listeners at every commit.
+    await Promise.all([...this.channels].map((channel) => fetch(`${channel}&TYPE=terminate`)));
   }
 }

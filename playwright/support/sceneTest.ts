@@ -37,7 +37,6 @@ export const settle = (page: Page) =>
 
 async function loaded(page: Page) {
   const busy = page.locator('[role="progressbar"]:not([aria-valuenow]):visible');
-  await expect(page.locator('#root')).toHaveText(/\S/);
   do {
     await expect(busy).toHaveCount(0);
     await settle(page);
@@ -59,17 +58,6 @@ async function sessionOf(devices: Devices, app: WebApp, email: string) {
   return sessions.get(app + email);
 }
 
-/** Moves to a screen without reloading, so the app's shell keeps what it has read. */
-const navigate = (page: Page, path: string) =>
-  page.evaluate((to) => {
-    history.pushState(null, '', to);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-
-/** A screen that reads next to nothing, from which to reach one whose reads are tampered with. */
-const doorway = (app: WebApp, path: string) =>
-  app === 'app' ? '/profile' : path.startsWith('/settings') ? '/staff' : '/settings';
-
 type Stage = (scene: Scene, state: SceneState, language: Language) => Promise<Page>;
 
 export const test = stackTest.extend<{ stage: Stage }, { demo: void }>({
@@ -90,15 +78,14 @@ export const test = stackTest.extend<{ stage: Stage }, { demo: void }>({
       const userId = email ? (await store.get('identifiers', identifierKey(email)))!.userId : '';
       const path = typeof scene.path === 'string' ? scene.path : await scene.path({ store, userId });
 
-      const tamper = state === 'ready' || state === 'offline' ? null : TAMPER[state];
-      const start = tamper ? (email ? doorway(app, path) : 'about:blank') : path;
-      const page = await devices.open(app, null, { path: start, storageState, locale: LOCALE[language] });
-      if (tamper) {
-        if (email) await loaded(page);
-        await tamper(page);
-        await (email ? navigate(page, path) : page.goto(path));
-        await expect(page.locator('#root')).toHaveText(/\S/);
-      }
+      const page = await devices.open(app, null, {
+        path: 'about:blank',
+        storageState,
+        locale: LOCALE[language],
+      });
+      if (state !== 'ready' && state !== 'offline') await TAMPER[state](page);
+      await page.goto(path);
+      await expect(page.locator('#root')).toHaveText(/\S/);
       if (state !== 'loading') await loaded(page);
       if (state === 'offline') await page.context().setOffline(true);
       if (state === 'ready' && scene.act) {

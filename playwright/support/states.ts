@@ -1,37 +1,32 @@
-import type { Page, Route } from '@playwright/test';
-import { ports } from './devices';
+import type { Page } from '@playwright/test';
+import { LISTENS, ports } from './devices';
 
 const CALLS = new RegExp(`:${ports.functions}/`);
-const LISTENS = /\/Listen\/channel/;
 const COUNTS = /:runAggregationQuery/;
 
-/** Firestore's SDK posts each new query as JSON in a form field. */
-const rewritingQueries = (rewrite: (json: string) => string) => (route: Route) => {
-  const body = route.request().postData();
-  if (!body) return route.fallback();
-  const fields = [...new URLSearchParams(body)].map(([name, value]) => [name, rewrite(value)]);
-  return route.fallback({ postData: new URLSearchParams(fields).toString() });
-};
+/** Firestore's SDK posts each new read as JSON in a form field. The user's own record is spared, or no screen would open. */
+const rewriteReads = (page: Page, pattern: string | RegExp, replacement: string) =>
+  page.route(LISTENS, (route) => {
+    const body = route.request().postData();
+    if (!body) return route.fallback();
+    const fields = [...new URLSearchParams(body)].map(([name, json]) => [
+      name,
+      /\/documents\/(users|staff)\//.test(json) ? json : json.replace(pattern, replacement),
+    ]);
+    return route.fallback({ postData: new URLSearchParams(fields).toString() });
+  });
 
-/** Each makes the reads that a page starts from now on end in one state, whatever the screen. */
+/** Each makes a page's reads end in one state, whatever the screen. */
 export const TAMPER = {
-  async empty(page: Page) {
-    await page.route(
-      LISTENS,
-      rewritingQueries((json) => json.replace('"structuredQuery":{', '$&"offset":1000000,')),
-    );
-  },
+  empty: (page: Page) => rewriteReads(page, '"structuredQuery":{', '$&"offset":1000000,'),
   async loading(page: Page) {
-    const neverAnswer = (route: Route) =>
-      route.request().method() === 'POST' ? undefined : route.fallback();
-    for (const url of [LISTENS, COUNTS, CALLS]) await page.route(url, neverAnswer);
+    // The answers come under ids that the page is not waiting for.
+    await rewriteReads(page, '"targetId":', '$&1000');
+    for (const url of [COUNTS, CALLS]) await page.route(url, () => {});
   },
   async error(page: Page) {
     // The rules deny a collection that they do not know.
-    await page.route(
-      LISTENS,
-      rewritingQueries((json) => json.replace(/"collectionId":"|\/documents\//, '$&unknown-')),
-    );
+    await rewriteReads(page, /"collectionId":"|\/documents\//, '$&unknown-');
     const json = { error: { status: 'ABORTED', message: 'busy', details: { reason: 'busy' } } };
     await page.route(CALLS, (route) => route.fulfill({ status: 409, json }));
   },

@@ -1,13 +1,21 @@
+import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import type { Platform } from '../../dev/driver/platform';
 import { DevClock } from '../../dev/stack/clock';
+import { emulatorsLog } from '../../dev/stack/emulators';
 import { livePlatform } from '../../dev/stack/livePlatform';
-import type { DeviceOptions, Devices, Who } from './devices';
+import { awaitFunctions } from '../../dev/stack/stack';
+import { ports, type DeviceOptions, type Devices, type Who } from './devices';
 import { stackTest } from './stackTest';
 
 export { expect };
 
 const START = Date.parse('2027-03-01T12:00:00+03:00');
+
+const serverErrors = async () =>
+  (await readFile(emulatorsLog(ports), 'utf8'))
+    .split('\n')
+    .filter((line) => line.includes('"severity":"ERROR"'));
 
 type Open = (who: Who, options?: DeviceOptions) => Promise<Page>;
 
@@ -24,7 +32,10 @@ export const test = stackTest.extend<Fixtures>({
       await clear();
       await new DevClock(connection.firestore).set(START);
       const platform = await livePlatform(connection);
+      const logged = (await serverErrors()).length;
       await provide(platform);
+      await awaitFunctions(ports);
+      expect((await serverErrors()).slice(logged), "The functions' log").toEqual([]);
       await platform.backend.finishJobs();
       expect(await platform.backend.audit(), 'The audit').toEqual([]);
     },

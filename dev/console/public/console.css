@@ -129,7 +129,7 @@ header,
   background: var(--card);
 }
 .card ul {
-  max-height: 372px;
+  max-height: 400px;
   padding: 0;
   overflow-y: auto;
 }

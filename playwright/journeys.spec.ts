@@ -1,0 +1,223 @@
+import { rubles } from '@lepta/domain';
+import type { Page } from '@playwright/test';
+import {
+  bankDetails,
+  companyInn,
+  fictionalPassport,
+  fictionalPhone,
+  ogrn,
+  personInn,
+} from '../dev/driver/fictional';
+import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
+import type { Platform } from '../dev/driver/platform';
+import { arrangeFundedLoan } from '../test/support/servicing';
+import { accountFields, carryOut, fill, payment, press } from './support/actions';
+import { expect, test } from './support/test';
+
+const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+const openDesk = (page: Page, name: string) =>
+  page.getByRole('navigation').getByRole('link', { name }).click();
+
+async function chooseRole(page: Page, name: string) {
+  await page.getByRole('radio', { name }).click();
+  await press(page, 'Continue');
+}
+
+async function sendIdentityCheck(page: Page, fields: Record<string, string>) {
+  await fill(page, {
+    ...fields,
+    'Date of birth': '12.04.1988',
+    Passport: fictionalPassport(),
+    Phone: fictionalPhone(),
+  });
+  await page.getByRole('textbox', { name: 'INN', exact: true }).fill(personInn());
+  await page.getByRole('checkbox', { name: /personal data/ }).check();
+  await page.getByRole('checkbox', { name: /rules/ }).check();
+  await press(page, 'Send for review');
+}
+
+test('a new investor lends to a new borrower', async ({ platform, phone, backoffice, enterCode }) => {
+  const admin = await addStaff(platform);
+  await setUpOperator(platform, admin);
+  const desk = await backoffice(admin);
+  const borrower = await phone('bakery@lepta.test');
+  const investor = await phone('anna@lepta.test');
+
+  async function approve(client: Page) {
+    await openDesk(desk, 'Identity checks');
+    await carryOut(desk, 'Approve');
+    await expect(client.getByText('Identity check approved')).toBeVisible();
+    await press(client, 'Back');
+  }
+
+  await test.step('the borrower registers and applies', async () => {
+    await chooseRole(borrower, 'Borrower');
+    await press(borrower, 'Start the identity check');
+    await sendIdentityCheck(borrower, {
+      'Company name': 'ООО «Тёплый хлеб»',
+      'Company INN': companyInn(),
+      OGRN: ogrn(),
+      'Requested loan amount': '500 000',
+      'Full name': 'Образцов Денис Викторович',
+    });
+    await approve(borrower);
+    await press(borrower, 'Apply for a loan');
+    await fill(borrower, { 'Term, months': '12', Purpose: 'A second oven' });
+    await press(borrower, 'Send the application');
+  });
+
+  await test.step('staff set terms and, once the borrower accepts, publish', async () => {
+    await openDesk(desk, 'Applications');
+    await desk.getByRole('radio', { name: 'BBB', exact: true }).click();
+    await fill(desk, {
+      'Yearly rate': '24',
+      'Years in business': '6',
+      'Annual revenue': '48 000 000',
+      'Annual profit': '5 200 000',
+      'Current debt': '0',
+    });
+    await press(desk, 'Offer the terms');
+    await press(borrower, 'See the terms');
+    await fill(borrower, accountFields(bankDetails('company')));
+    await press(borrower, 'Accept the terms');
+    await enterCode(borrower);
+    await press(borrower, 'Done');
+    await carryOut(desk, 'Publish');
+  });
+
+  await test.step('the investor registers and has a transfer confirmed', async () => {
+    await chooseRole(investor, 'Investor');
+    await investor.getByTestId('next-step').getByRole('button').click();
+    await sendIdentityCheck(investor, { 'Full name': 'Примерова Анна Сергеевна' });
+    await approve(investor);
+    await press(investor, 'Deposit');
+    const reference = await investor.getByText(/^KM-\d{4}-\d{4}$/).innerText();
+    await press(investor, 'Back');
+
+    await openDesk(desk, 'Payments');
+    await press(desk, 'Confirm a deposit');
+    await desk.getByLabel('Investor').fill(reference);
+    await desk.getByRole('button', { name: 'Примерова Анна' }).click();
+    await fill(desk, payment(17, '25 000'));
+    await press(desk, 'Credit');
+    await expect(investor.getByTestId('wallet-available')).toContainText('25 000 ₽');
+  });
+
+  await test.step('the investment shows live on both phones', async () => {
+    await openTab(investor, 'Loans');
+    await investor.getByTestId('loan-card').click();
+    await fill(investor, { Amount: '10 000' });
+    await press(investor, 'Invest');
+    await enterCode(investor);
+    await press(investor, 'Done');
+    await expect(investor.getByTestId('funding-progress').last()).toContainText('2%');
+    await expect(borrower.getByTestId('funding')).toContainText('490 000 ₽');
+
+    await press(investor, 'Back');
+    await openTab(investor, 'Home');
+    await expect(investor.getByTestId('wallet-available')).toContainText('15 000 ₽');
+    await expect(investor.getByTestId('wallet-reserved')).toContainText('10 000 ₽');
+  });
+});
+
+/** 500,000 ₽ at 24% for three months, interest monthly. The investor has put in a fiftieth. */
+async function fundedLoan(platform: Platform) {
+  const admin = await addStaff(platform);
+  await setUpOperator(platform, admin);
+  const [anna, bakery] = [await addInvestor(platform, admin), await addBorrower(platform, admin)];
+  const { id } = await arrangeFundedLoan(platform, admin, [[anna, rubles(10_000)], rubles(490_000)], {
+    borrower: bakery,
+    termMonths: 3,
+    scheduleType: 'bullet',
+  });
+  return { admin, anna, bakery, path: `/loans/${id}` };
+}
+
+async function issue(desk: Page, investor: Page) {
+  await carryOut(desk, 'Order the payout');
+  await carryOut(desk, 'Mark as settled');
+  await expect(investor.getByTestId('portfolio-value')).toContainText('10 000 ₽');
+}
+
+const post = (desk: Page, button: string, date: string, amount: string) =>
+  carryOut(desk, button, { 'Bank date': date, ...payment(1, amount) }, 'Credit');
+
+test('a loan is issued, misses a payment and is repaid, and the investor withdraws', async ({
+  platform,
+  phone,
+  backoffice,
+  enterCode,
+}) => {
+  const { admin, anna, bakery, path } = await fundedLoan(platform);
+  const [desk, investor, borrower] = [
+    await backoffice(admin, { path }),
+    await phone(anna),
+    await phone(bakery),
+  ];
+  const available = investor.getByTestId('wallet-available');
+  await issue(desk, investor);
+
+  // 500,000 × 24% × 31/365, due on 1 April.
+  await openTab(borrower, 'Schedule');
+  await platform.passDays(35);
+  await expect(borrower.getByTestId('dues')).toContainText(/Overdue.*10\s191.78\s₽/);
+  await openTab(investor, 'Portfolio');
+  await expect(investor.getByTestId('group-overdue')).toContainText('10 000 ₽');
+
+  await post(desk, 'Post a repayment', '05.04.2027', '10 191,78');
+  await expect(borrower.getByTestId('dues')).toContainText(/Next payment.*9\s863.01\s₽/);
+  await expect(investor.getByTestId('group-active')).toContainText('10 000 ₽');
+  await openTab(investor, 'Home');
+  await expect(available).toContainText('203.83 ₽');
+
+  await platform.passDays(26);
+  await post(desk, 'Post a repayment', '01.05.2027', '9 863,01');
+  await expect(available).toContainText('401.09 ₽');
+  await platform.passDays(31);
+  await post(desk, 'Post a repayment', '01.06.2027', '510 191,78');
+  await expect(borrower.getByTestId('dues')).toContainText('Loan repaid');
+  await expect(available).toContainText('10 604.92 ₽');
+
+  await press(investor, 'Withdraw');
+  await press(investor, 'Add a bank account');
+  await fill(investor, accountFields(bankDetails()));
+  await press(investor, 'Save');
+  await enterCode(investor);
+  await press(investor, 'Done');
+  await press(investor, 'Withdraw all');
+  await press(investor, 'Withdraw');
+  await enterCode(investor);
+  await expect(investor.getByTestId('money-done')).toContainText('10 604.92 ₽');
+  await press(investor, 'Done');
+  await openDesk(desk, 'Payouts');
+  await carryOut(desk, 'Mark as settled');
+  await expect(desk.getByText('No payouts are waiting')).toBeVisible();
+  await expect(available).toHaveText(/^\D*0\s₽/);
+});
+
+test('an unpaid loan defaults, and the statistics follow it and its recovery', async ({
+  platform,
+  phone,
+  backoffice,
+}) => {
+  const { admin, anna, path } = await fundedLoan(platform);
+  const [desk, investor, visitor] = [await backoffice(admin, { path }), await phone(anna), await phone(null)];
+  const defaultRate = visitor.getByTestId('stats-default-rate');
+  await issue(desk, investor);
+  await openTab(investor, 'Portfolio');
+
+  await platform.passDays(31 + 89);
+  await expect(investor.getByTestId('group-overdue')).toContainText('10 000 ₽');
+  await expect(defaultRate).toHaveText('0%');
+
+  await platform.passDays(1);
+  await expect(desk.getByText('In default since 30 Jun')).toBeVisible();
+  await expect(investor.getByTestId('group-default')).toContainText('1 position');
+  await expect(defaultRate).toHaveText('100%');
+
+  await post(desk, 'Post a recovery', '30.06.2027', '200 000');
+  await openTab(investor, 'Home');
+  await expect(investor.getByTestId('wallet-available')).toContainText('4 000 ₽');
+  await platform.passDays(1);
+  await expect(defaultRate).toHaveText('60%');
+});
