@@ -24,10 +24,10 @@ function PurchaseFacts({ offer, quote }: { offer: MarketOffer; quote: PurchaseQu
     <>
       <OfferLine offer={offer} />
       <Ruled>
-        <Fact label={t('principal')} value={money(quote.principal)} />
         <Fact label={t('priceAt', { share: quote.pricePercent })} value={money(quote.price)} />
         <Fact label={t('interest')} value={money(quote.interest)} />
         <Fact label={t('total')} value={money(quote.total)} strong testID="purchase-total" />
+        <Fact label={t('principal')} value={money(quote.principal)} />
         <Fact
           label={t('yieldToMaturity')}
           value={rate(quote.yieldToMaturity)}
