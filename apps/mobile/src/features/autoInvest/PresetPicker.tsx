@@ -1,5 +1,5 @@
 import { PRESET_NAMES } from '@lepta/domain';
-import { Icon, ListRow, Ruled, Stack, Touchable, useStrings } from '@lepta/ui';
+import { checkable, Icon, ListRow, Ruled, Stack, Touchable, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { autoInvestStrings } from './strings';
 import type { StrategyForm } from './useStrategyForm';
@@ -13,7 +13,7 @@ export function PresetPicker({
     <Stack role="radiogroup" aria-label={t('presets.title')}>
       <Ruled>
         {PRESET_NAMES.map((name) => (
-          <Touchable key={name} role="radio" aria-checked={name === preset} onPress={() => applyPreset(name)}>
+          <Touchable key={name} {...checkable('radio', name === preset, () => applyPreset(name))}>
             <ListRow
               title={t(`presets.${name}.name`)}
               caption={t(`presets.${name}.hint`)}

@@ -1,4 +1,4 @@
-import { commonStrings, Fact, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Fact, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { MoneySheet } from '../../components';
 import { useOpenTab, type MoneyAction } from '../../hooks';
@@ -6,7 +6,6 @@ import { autoInvestStrings } from './strings';
 
 export function StrategySheet({ action }: { action: MoneyAction<'placeAutoInvest'> }): ReactNode {
   const t = useStrings(autoInvestStrings);
-  const common = useStrings(commonStrings);
   const { money, percent } = useFormat();
   const openTab = useOpenTab();
   return (
@@ -17,7 +16,7 @@ export function StrategySheet({ action }: { action: MoneyAction<'placeAutoInvest
         <Ruled>
           <Fact label={t('form.ratings')} value={strategy.ratings.join(', ')} />
           <Fact label={t('form.minRate')} value={percent(strategy.minRate)} />
-          <Fact label={t('form.maxTermMonths')} value={common('months', { count: strategy.maxTermMonths })} />
+          <Fact label={t('form.maxTermMonths')} value={`${strategy.maxTermMonths} ${t('form.months')}`} />
           <Fact label={t('form.maxMacroShare')} value={percent(strategy.maxMacroShare)} />
           <Fact label={t('form.reserve')} value={money(strategy.reserve)} />
           <Fact strong label={t('form.amountPerLoan')} value={money(strategy.amountPerLoan)} />

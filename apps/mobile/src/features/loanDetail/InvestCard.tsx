@@ -37,7 +37,7 @@ interface InvestCardProps {
 
 function AmountField({ prospect, form }: Pick<InvestCardProps, 'prospect' | 'form'>): ReactNode {
   const t = useStrings(loanDetailStrings);
-  const { money } = useFormat();
+  const { number } = useFormat();
   const failureText = useFailureText();
   const bounds = {
     minimum: smallestInvestment(prospect.loan),
@@ -57,7 +57,7 @@ function AmountField({ prospect, form }: Pick<InvestCardProps, 'prospect' | 'for
         {USUAL_AMOUNTS.filter(form.allows).map((amount) => (
           <Chip
             key={amount}
-            label={money(amount)}
+            label={number(amount / 100)}
             selected={form.amount === amount}
             onPress={() => form.fill(amount)}
           />
