@@ -14,7 +14,7 @@ const MUTANTS = [
     name: 'a dropped precondition',
     file: 'apps/functions/src/store/draft.ts',
     from: 'stored?.lastUpdateTime',
-    to: 'undefined',
+    to: '/^(wallets|loans)/.test(path) ? undefined : stored?.lastUpdateTime',
   },
   {
     name: 'a changed rounding',
@@ -52,12 +52,7 @@ export async function catchMutants(options: string[]) {
     const [breach] = /Breach with seed \d.*/.exec(stderr) ?? [];
     console.log(
       breach
-        ? `Caught ${name}. ${breach}\n${
-            stderr
-              .match(/^\s*\+ .*/gm)
-              ?.slice(0, 6)
-              .join('\n') ?? stderr
-          }`
+        ? `Caught ${name}. ${breach}\n${stderr.split('[cause]: ')[1].slice(0, 400)}\n`
         : `Missed ${name}.\n${stderr}`,
     );
     if (!breach) process.exitCode = 1;

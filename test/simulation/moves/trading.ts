@@ -102,15 +102,14 @@ async function raceForLoan(world: World) {
   ]);
 }
 
-/** A purchase is quoted, the borrower pays, and the code arrives before the payout or in the middle of it. */
+/** A purchase is quoted, the borrower pays off, and the code arrives before the payout or in the middle of it. */
 async function buyDuringPayout(world: World) {
   const offer = openOffer(world);
   if (!offer) return;
   const buy = await world.quote(buyer(world), 'buyOffer', { offerId: offer.id });
-  await repayByHand(world, world.mirror.get('loans', offer.loanId));
-  await (world.dice.chance(0.5)
-    ? buy?.()
-    : world.atOnce([buy, () => runQueue(world, `loan-${offer.loanId}`)]));
+  if (!buy) return;
+  await repayByHand(world, world.mirror.get('loans', offer.loanId), true);
+  await (world.dice.chance(0.5) ? buy() : world.atOnce([buy, () => runQueue(world, `loan-${offer.loanId}`)]));
 }
 
 async function raceForOffer(world: World) {

@@ -45,13 +45,13 @@ async function deposit(world: World) {
   if (dice.chance(0.05)) await enter(world, line, { to: 'investor', targetId: investor.id });
 }
 
-function sendRepayment(world: World, loan: IssuedLoan) {
+function sendRepayment(world: World, loan: IssuedLoan, inFull = world.dice.chance(0.05)) {
   const { dice, today } = world;
   const { arrears, next } = duesOf(loan, today);
   const due = arrears || next?.toPay || 0;
   const payoff = payoffQuote(loan, today).total + dice.pick([0, dice.between(1, rubles(5_000))]);
   const part = dice.pick([dice.between(1, due), dice.between(1, rubles(60))]);
-  const amount = dice.chance(0.05) ? payoff : loan.status === 'default' || dice.chance(0.25) ? part : due;
+  const amount = inFull ? payoff : loan.status === 'default' || dice.chance(0.25) ? part : due;
   return world.bank.receive({
     payer: payerOf(world, loan.borrowerId),
     amount: Math.max(1, amount),
@@ -60,8 +60,8 @@ function sendRepayment(world: World, loan: IssuedLoan) {
   });
 }
 
-export const repayByHand = async (world: World, loan: Loan) =>
-  isIssued(loan) && enter(world, sendRepayment(world, loan), { to: 'loan', targetId: loan.id });
+export const repayByHand = async (world: World, loan: Loan, inFull?: boolean) =>
+  isIssued(loan) && enter(world, sendRepayment(world, loan, inFull), { to: 'loan', targetId: loan.id });
 
 /** The riskiest grades hardly ever pay. */
 async function repay(world: World) {
