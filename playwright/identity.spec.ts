@@ -20,15 +20,16 @@ test('an identity check is corrected after a rejection, and approved', async ({
   await field('Company INN').fill(companyInn());
   await field('OGRN').fill(ogrn());
   await field('Requested loan amount').fill('750 000 ₽');
-  await field('Full name').fill('Соколова Анна');
   await field('Date of birth').fill('01.01.2015');
   await field('Passport series and number').fill('45 00 000123');
   await field('INN').fill('770000000171');
   await field('Phone').fill('8 (900) 000-12-34');
   await send();
+  await expect(field('Full name')).toBeFocused();
   await expect(app.getByText('You must be 18 or older')).toBeVisible();
   await expect(app.getByText('This INN has a typo')).toBeVisible();
 
+  await field('Full name').fill('Соколова Анна');
   await field('Date of birth').fill('12.4.1988');
   await field('INN').fill(personInn());
   await send();

@@ -97,7 +97,8 @@ body {
   text-align: right;
 }
 .table td.numeric,
-.table .nowrap {
+.table .nowrap,
+.table .nowrap * {
   white-space: nowrap;
 }
 .table .opens {

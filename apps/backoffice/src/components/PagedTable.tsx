@@ -67,7 +67,6 @@ export function PagedTable<Name extends CollectionName>({
           {!!csvName && (
             <Button
               variant="outline"
-              size="sm"
               icon="download-outline"
               title={t('exportCsv')}
               disabled={!pages.data?.length}

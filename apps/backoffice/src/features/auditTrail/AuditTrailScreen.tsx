@@ -26,7 +26,7 @@ export function AuditTrailScreen(): ReactNode {
       cell: (entry) => <EntrySubject entry={entry} />,
     },
     { title: t('details'), value: ({ input }) => input, cell: (entry) => <EntryDetails entry={entry} /> },
-    { title: t('who'), value: ({ staffName }) => staffName },
+    { title: t('who'), kind: 'code', value: ({ staffName }) => staffName },
     { title: t('when'), kind: 'code', value: timeOf },
   ];
 

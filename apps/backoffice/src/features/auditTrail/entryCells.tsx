@@ -2,6 +2,7 @@ import { loanById, staffMember, useDocument, userById } from '@lepta/client';
 import { nameOfClient, type AuditEntry, type Kopecks, type StaffRole } from '@lepta/domain';
 import { Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Link } from '../../components';
 import { shellStrings } from '../../navigation/strings';
 
@@ -40,8 +41,10 @@ export function EntryDetails({ entry }: { entry: AuditEntry }): ReactNode {
     cause ?? reason ?? text,
   ];
   return (
-    <Text color="secondary" numberOfLines={2}>
+    <Text color="secondary" numberOfLines={2} style={styles.details}>
       {details.filter(Boolean).join(', ') || '—'}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ details: { maxWidth: 280 } });

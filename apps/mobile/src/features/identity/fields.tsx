@@ -52,12 +52,24 @@ export function CompanyFields({ control }: FieldsProps): ReactNode {
   );
 }
 
-export function PersonFields({ control, title }: FieldsProps & { title: string }): ReactNode {
+function BirthDatePicker({ control }: FieldsProps): ReactNode {
   const t = useStrings(identityStrings);
-  const label = useStrings(clientStrings);
   const format = useFormat();
   const today = moscowDay(useNow());
   const birthDate = useField({ control, name: 'birthDate' });
+  return (
+    <DatePickerButton
+      title={t('pickDate')}
+      initial={dateInput.safeParse(birthDate.value).data ?? addMonths(today, -12 * TYPICAL_AGE)}
+      latest={today}
+      onPick={(day) => birthDate.onChange(format.numericDay(day))}
+    />
+  );
+}
+
+export function PersonFields({ control, title }: FieldsProps & { title: string }): ReactNode {
+  const t = useStrings(identityStrings);
+  const label = useStrings(clientStrings);
   return (
     <Card title={title} gap={16}>
       <FormText
@@ -75,14 +87,7 @@ export function PersonFields({ control, title }: FieldsProps & { title: string }
         placeholder={t('datePattern')}
         inputMode="decimal"
         autoComplete="off"
-        suffix={
-          <DatePickerButton
-            title={t('pickDate')}
-            initial={dateInput.safeParse(birthDate.value).data ?? addMonths(today, -12 * TYPICAL_AGE)}
-            latest={today}
-            onPick={(day) => birthDate.onChange(format.numericDay(day))}
-          />
-        }
+        suffix={<BirthDatePicker control={control} />}
       />
       <FormText
         control={control}
