@@ -1,4 +1,5 @@
 import { rubles, type StaffRole } from '@lepta/domain';
+import pMap from 'p-map';
 import { emailOf, type DemoLogin } from '../demoLogins';
 import { switchOnAutoInvest } from '../driver/investing';
 import { deposit, saveAccount } from '../driver/money';
@@ -11,9 +12,11 @@ import {
   type Investor,
 } from '../driver/people';
 import type { Actor, Platform } from '../driver/platform';
+import { importStatement, paidIn, statementFile } from '../driver/statements';
 import type { Business } from './businesses';
 
-const CROWD = 100;
+/** At 10,000 ₽ each at the most, enough for the largest loan that was issued. */
+const CROWD = 70;
 
 const SURNAMES = [
   'Примеров',
@@ -72,14 +75,16 @@ export async function assembleCast(platform: Platform): Promise<Cast> {
     await saveAccount(platform, client);
   }
 
-  const crowd: Investor[] = [];
-  for (const [index, email] of CROWD_EMAILS.entries()) {
-    const member = await join(email, fullNameOf(index));
-    await deposit(platform, treasurer, member, rubles(330_000 + (index % 12) * 10_000));
-    // Auto-invest fills a loan in one commit, where confirming each investment would take dozens.
+  const crowd = await pMap(CROWD_EMAILS, (email, index) => join(email, fullNameOf(index)), {
+    concurrency: 8,
+  });
+  const transfers = crowd.map((member, index) =>
+    paidIn(member, rubles(380_000 + (index % 12) * 10_000), member.reference),
+  );
+  await importStatement(platform, treasurer, await statementFile(platform, transfers));
+  // Auto-invest fills a loan in one commit, where confirming each investment would take dozens.
+  for (const [index, member] of crowd.entries())
     await switchOnAutoInvest(platform, member, { amountPerLoan: rubles(index % 5 ? 10_000 : 7_500) });
-    crowd.push(member);
-  }
   await platform.backend.finishJobs();
 
   return { platform, admin, treasurer, credit, compliance, investor, trader, crowd, borrowers: {} };

@@ -24,7 +24,7 @@ export function beginDay({ platform }: Cast, day: Day): void {
 }
 
 /** Publishes a loan. The demo logins invest, and the crowd's auto-invest takes the rest. */
-export async function fund(cast: Cast, business: Business, serial: number): Promise<string> {
+async function fund(cast: Cast, business: Business, serial: number): Promise<string> {
   const { platform, credit, investor, trader } = cast;
   const { id, macroRating } = await publishLoan(
     platform,

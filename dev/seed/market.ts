@@ -9,7 +9,7 @@ const INVESTOR_PRICES = [101, 105, 99.5, 102];
 const CROWD_PRICES = [96, 98, 100.5, 102.5];
 
 /** Offers above and below par. The demo investor has bought one, sold one and withdrawn one. */
-export async function openMarket({ platform, investor, trader, crowd }: Cast): Promise<void> {
+export async function openMarket({ platform, investor, trader, crowd: [seller] }: Cast): Promise<void> {
   const { store } = platform;
   const sellable = async (owner: Actor): Promise<Position[]> => {
     const positions = await store.list(
@@ -34,9 +34,9 @@ export async function openMarket({ platform, investor, trader, crowd }: Cast): P
 
   const [bought] = await list(trader, newToInvestorFirst, TRADER_PRICES);
   const [sold, withdrawn] = await list(investor, smallestFirst, INVESTOR_PRICES);
-  assert(bought && sold && withdrawn);
+  assert(bought && sold && withdrawn && seller);
   await buyOffer(platform, investor, bought);
   await buyOffer(platform, trader, sold);
   await platform.call(investor, 'withdrawOffer', { offerId: withdrawn });
-  for (const seller of crowd.slice(0, 1)) await list(seller, await sellable(seller), CROWD_PRICES);
+  await list(seller, await sellable(seller), CROWD_PRICES);
 }
