@@ -30,5 +30,6 @@ export default defineConfig({
     { name: 'journeys', ...specs, grepInvert: ACCEPTANCE },
     { name: 'accessibility', testMatch: 'accessibility.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
+    { name: 'screen-times', testMatch: 'screenTimes.ts' },
   ],
 });

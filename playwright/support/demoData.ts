@@ -24,14 +24,14 @@ async function readAll(firestore: Firestore): Promise<Documents> {
   return snapshots.flatMap(({ docs }) => docs).map((document) => [document.ref.path, document.data()]);
 }
 
-async function writeAll(firestore: Firestore, documents: Documents) {
+export async function writeAll(firestore: Firestore, documents: Documents) {
   const commit = (chunk: Documents) =>
     chunk.reduce((batch, [at, data]) => batch.set(firestore.doc(at), data), firestore.batch()).commit();
   await pMap(inChunks(documents, 500), commit, { concurrency: 2 });
 }
 
 /** Seeds a project of its own, where no trigger or listener slows it, unless the same code has done so before. */
-async function demoDocuments(): Promise<Documents> {
+export async function demoDocuments(): Promise<Documents> {
   const source = await fingerprint(SOURCES);
   const saved = existsSync(SAVED) ? JSON.parse(await readFile(SAVED, 'utf8')) : null;
   if (saved && (saved.source === source || process.env.LEPTA_KEEP_DEMO)) return saved.documents;

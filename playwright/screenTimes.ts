@@ -1,0 +1,80 @@
+import { writeFile } from 'node:fs/promises';
+import { Store } from '@lepta/functions';
+import type { Page } from '@playwright/test';
+import { SCREEN_TIMES } from '../bench/cases/screens';
+import { growToFullSize } from '../bench/scale/fullSize';
+import type { Runs } from '../bench/scale/sideBySide';
+import { DevClock } from '../dev/stack/clock';
+import type { Scene } from './support/scene';
+import { takes, test } from './support/sceneTest';
+
+const RUNS = 3;
+const QUIET = 300;
+
+declare const seen: { ms: number; documents: number; queries: number };
+
+/** Runs in the page before the app. It drops saved data, and notes when the last spinner goes and what was read. */
+function watch() {
+  for (const key of Object.keys(localStorage)) if (!key.includes('firebase')) localStorage.removeItem(key);
+  Object.assign(window, { seen: { ms: 0, documents: 0, queries: 0 } });
+
+  new MutationObserver(() => {
+    const spinners = [...document.querySelectorAll('[role="progressbar"]:not([aria-valuenow])')];
+    const ready =
+      document.getElementById('root')?.textContent && !spinners.some((each) => each.checkVisibility());
+    seen.ms = ready ? seen.ms || Math.round(performance.now()) : 0;
+  }).observe(document, { childList: true, subtree: true });
+
+  const { fetch } = window;
+  window.fetch = async (...args) => {
+    const request = new Request(...args);
+    const sent = await request.clone().text();
+    seen.queries += sent.match(/addTarget|structuredAggregationQuery/g)?.length ?? 0;
+    const response = await fetch(request);
+    let rest = '';
+    const write = (text: string) => {
+      const parts = (rest + text).split('"documentChange"');
+      rest = parts.pop()!;
+      seen.documents += parts.length;
+    };
+    // The SDK ends its streams by cancelling them.
+    response
+      .clone()
+      .body?.pipeThrough(new TextDecoderStream())
+      .pipeTo(new WritableStream({ write }))
+      .catch(() => {});
+    return response;
+  };
+}
+
+async function launch(page: Page) {
+  await page.reload();
+  await page.waitForFunction((quiet) => seen.ms > 0 && performance.now() > seen.ms + quiet, QUIET);
+  return page.evaluate(() => seen);
+}
+
+/** Scenes whose path is looked up share a route when their names begin alike. */
+const routeOf = ({ app, name, path }: Scene) =>
+  `${app} ${typeof path === 'string' ? path : name.split('-')[0]}`;
+
+const scenes = takes
+  .map(({ scene }) => scene)
+  .filter((scene, index, all) => all.findIndex((other) => routeOf(other) === routeOf(scene)) === index);
+
+const times: Record<string, Runs> = { demo: {}, full: {} };
+
+function timeScreens(runs: Runs, size: string) {
+  for (const scene of scenes)
+    test(`${routeOf(scene)} at ${size}`, async ({ stage }) => {
+      const page = await stage({ ...scene, act: undefined }, 'ready', 'ru');
+      await page.addInitScript(watch);
+      for (let run = 0; run < RUNS; run++) (runs[routeOf(scene)] ??= []).push(await launch(page));
+      await writeFile(SCREEN_TIMES, JSON.stringify(times));
+    });
+}
+
+test.describe.configure({ mode: 'serial' });
+timeScreens(times.demo!, 'the demo’s size');
+test('grow to full size', async ({ database: { connection } }) =>
+  growToFullSize(new Store(connection, await new DevClock(connection.firestore).now())));
+timeScreens(times.full!, 'full size');
