@@ -17,6 +17,7 @@ import type { Work } from '../store/work';
 import { credit, examineTarget, recordLine } from './credit';
 import { datedNear, handEntriesAt, handEntryId } from './handEntry';
 import { ownerOf } from './owners';
+import { reclaim, reinstateLoanPayout } from './paidAfterAll';
 import { settle } from './settlement';
 
 /** With a cause, the payment waits for staff, and the target is only a suggestion. */
@@ -104,24 +105,42 @@ async function payoutsLike(work: Work, line: StatementLine): Promise<Payout[]> {
     .sort((a, b) => a.createdAt - b.createdAt);
 }
 
-async function importOutgoing(work: Work, line: StatementLine): Promise<Imported> {
+/** A line that pays nothing in flight falls on the operator, less what a failed payout that it pays gives back. */
+async function importCharge(work: Work, line: StatementLine, failed?: Payout): Promise<Imported> {
   const { id, amount, date } = line;
+  const rowId = post(work, { type: 'charge', amount, from: 'operator', to: 'bank' });
+  if (failed) work.update('payouts', failed.id, { status: 'settled', settledOn: date, failure: null });
+  const isCovered = failed && (await reclaim(work, failed)) === amount;
+  const status = isCovered ? 'settled' : 'charged';
+  recordLine(work, line, { id, status, lineId: id, rowId, payoutId: failed?.id ?? null });
+  return { outcome: isCovered ? 'payout' : 'charge' };
+}
+
+async function importOutgoing(work: Work, line: StatementLine): Promise<Imported> {
+  const { id, date } = line;
   const payouts = await payoutsLike(work, line);
   await work.load(payouts.map((payout) => ['bankPayments', payout.id]));
-  const lineOf = (payout: Payout): string | null | undefined => work.peek('bankPayments', payout.id)?.lineId;
-  if (payouts.some((payout) => lineOf(payout) === id)) return { outcome: 'known' };
+  const records = payouts.flatMap((payout) => work.peek('bankPayments', payout.id) ?? []);
+  if (records.some(({ lineId }) => lineId === id)) return { outcome: 'known' };
 
-  const byHand = payouts.filter((each) => each.status === 'settled' && lineOf(each) === null);
-  const payout = byHand.find(({ settledOn }) => settledOn === date) ?? payouts.find(isInFlight) ?? byHand[0];
-  if (!payout) {
-    const rowId = post(work, { type: 'charge', amount, from: 'operator', to: 'bank' });
-    recordLine(work, line, { id, status: 'charged', lineId: id, rowId });
-    return { outcome: 'charge' };
+  const byHand = records.filter(({ status, lineId }) => status === 'settled' && !lineId);
+  const inFlight = payouts.find(isInFlight);
+  const record = byHand.find((each) => each.date === date) ?? (inFlight ? null : byHand[0]);
+  if (record) {
+    confirmRecord(work, record.id, line);
+    return { outcome: 'known' };
   }
+
+  // Only a reference is proof enough to take money back from a client.
+  const failed = payouts.find(
+    ({ status, reference }) => status === 'failed' && line.references.includes(reference),
+  );
+  const payout = inFlight ?? (failed && (await reinstateLoanPayout(work, failed)) ? failed : null);
+  if (!payout) return importCharge(work, line, failed);
   const orderedOn = moscowDay(payout.createdAt);
-  if (isInFlight(payout)) await settle(work, payout, date < orderedOn ? orderedOn : date);
+  await settle(work, payout, date < orderedOn ? orderedOn : date);
   confirmRecord(work, payout.id, line);
-  return { outcome: isInFlight(payout) ? 'payout' : 'known' };
+  return { outcome: 'payout' };
 }
 
 async function importLine(work: Work, line: StatementLine): Promise<Imported> {

@@ -17,7 +17,7 @@ export async function settle(work: Work, payout: Payout, date: Day): Promise<voi
       ? await issueLoan(work, payout, date)
       : post(work, { type: 'settlement', amount, from: 'payouts', to: 'bank', loanId, linkedId });
 
-  work.update('payouts', id, { status: 'settled', settledOn: date });
+  work.update('payouts', id, { status: 'settled', settledOn: date, failure: null });
   const order = {
     number: String(payout.orderNumber ?? ''),
     counterparty: payout.payee,

@@ -97,6 +97,15 @@ describe('payments', () => {
     expect(pay(first, 503_287_67, '2027-02-10', '2027-02-21').excess).toBe(rubles(500_000));
   });
 
+  test('a back-dated kopeck does not turn later money into an earlier payoff', () => {
+    const short = pay(loan, rubles(504_000), '2027-02-20').loan;
+    expect(pay(short, 1, '2027-02-01', '2027-02-21')).toMatchObject({
+      excess: 0,
+      loan: { status: 'active' },
+    });
+    expect(pay(short, 503_287_67, '2027-02-10', '2027-02-21').excess).toBe(rubles(504_000));
+  });
+
   test('a payment made before the default and posted after it lifts the default', () => {
     const after = pay(on('2027-05-30'), INSTALLMENT, '2027-05-28', '2027-05-30').loan;
     expect([after.status, statuses(after)]).toEqual(['overdue', ['paid', 'late', 'late']]);

@@ -54,10 +54,10 @@ export class LoanMachine {
 
   receive(amount: Kopecks, date: Day): this {
     this.reviewDefault(date);
-    this.advance(date);
-    const { total, waiting } = debtOn(this.loan, date);
     // Money that came later than a back-dated payment cannot have helped it on that day.
-    const asOf = waiting > 0 && amount < total + waiting ? later(date, this.state.lastPaymentAt) : date;
+    const latest = this.state.waiting > 0 ? later(date, this.state.lastPaymentAt) : date;
+    if (latest === date) this.advance(date);
+    const asOf = amount < totalOf(debtOn(this.loan, date)) ? latest : date;
     this.state.waiting += amount;
     this.state.lastPaymentAt = asOf;
     return this.advance(asOf);

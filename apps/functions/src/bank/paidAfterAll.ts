@@ -1,0 +1,41 @@
+import { availableOf, loanAccountOf, type Kopecks, type Payout } from '@lepta/domain';
+import { postUnlessZero } from '../ledger/post';
+import { notify } from '../messaging/notify';
+import type { Work } from '../store/work';
+
+/** Makes a failed payout its loan's own again, if the loan still waits for one, and stops any later order. */
+export async function reinstateLoanPayout(work: Work, payout: Payout): Promise<boolean> {
+  const loan = payout.loanId ? await work.need('loans', payout.loanId) : null;
+  if (loan?.status !== 'funded') return false;
+  if (loan.payoutId) {
+    const failure = `Заём выдан по поручению ${payout.reference}`;
+    work.update('payouts', loan.payoutId, { status: 'failed', failure });
+  }
+  work.update('loans', loan.id, { payoutId: payout.id });
+  work.update('loanFiles', loan.id, { payoutFailure: null });
+  return true;
+}
+
+/** Moves what a payout's failure gave back to the operator, as far as it is still there, and returns how much. */
+export async function reclaim(work: Work, payout: Payout): Promise<Kopecks> {
+  const { id: payoutId, kind, userId, loanId, returnedPaymentId, rowId: linkedId } = payout;
+  const row = { type: 'correction', to: 'operator', loanId, linkedId } as const;
+  let amount = 0;
+  if (kind === 'withdrawal' && userId) {
+    amount = Math.min(payout.amount, (await work.need('wallets', userId)).available);
+    postUnlessZero(work, { ...row, type: 'withdrawal', amount, from: availableOf(userId) });
+    notify(work, userId, { kind: 'withdrawal-settled', amount: payout.amount });
+  } else if (kind === 'excess' && loanId) {
+    amount = Math.min(payout.amount, (await work.need('loans', loanId)).servicing?.waiting ?? 0);
+    postUnlessZero(work, { ...row, type: 'payout', amount, from: loanAccountOf(loanId) });
+    work.add('loans', loanId, { servicing: { waiting: -amount } });
+  } else if (
+    returnedPaymentId &&
+    (await work.need('bankPayments', returnedPaymentId)).status === 'unmatched'
+  ) {
+    amount = payout.amount;
+    postUnlessZero(work, { ...row, amount, from: 'unmatched' });
+    work.update('bankPayments', returnedPaymentId, { status: 'returned', payoutId });
+  }
+  return amount;
+}
