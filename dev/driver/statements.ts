@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import {
+  dottedDate,
   payoutPurpose,
   plainRubles,
   sum,
@@ -10,7 +11,7 @@ import {
   type StatementImport,
 } from '@lepta/domain';
 import { accountHolder } from '../../apps/functions/src/bank/owners';
-import { exchangeDate, orderLines, writeExchangeFile } from '../../apps/functions/src/bank/paymentOrders';
+import { orderLines, writeExchangeFile } from '../../apps/functions/src/bank/paymentOrders';
 import { bankDetails, nextSerial } from './fictional';
 import type { Actor, Platform } from './platform';
 
@@ -55,8 +56,8 @@ export async function statementFile(
   const [from = today] = movements.flatMap(({ date }) => date ?? []).sort();
   return writeExchangeFile(holder.account, from, today, [
     'СекцияРасчСчет',
-    `ДатаНачала=${exchangeDate(from)}`,
-    `ДатаКонца=${exchangeDate(today)}`,
+    `ДатаНачала=${dottedDate(from)}`,
+    `ДатаКонца=${dottedDate(today)}`,
     `РасчСчет=${holder.account}`,
     `НачальныйОстаток=${plainRubles(start)}`,
     `ВсегоПоступило=${plainRubles(received)}`,

@@ -1,11 +1,11 @@
 import { DAY, MINUTE, rubles } from '@lepta/domain';
 import { describe, expect, vi } from 'vitest';
 import { applyForLoan, publishLoan } from '../../dev/driver/loans';
-import { deposit, saveAccount, settlePayout } from '../../dev/driver/money';
+import { deposit, repay, saveAccount, settlePayout } from '../../dev/driver/money';
 import { addApplicant, addBorrower, addInvestor, addStaff, setUpOperator } from '../../dev/driver/people';
 import { credentialsOf, type Actor, type Platform } from '../../dev/driver/platform';
 import { outcomesOf, refusalOf, test, times } from '../support/platform';
-import { arrangeIssuedLoan } from '../support/servicing';
+import { arrangeIssuedLoan, availableTo, passTo } from '../support/servicing';
 
 const noticesTo = (platform: Platform, { identifier }: Actor) =>
   platform.inbox
@@ -152,6 +152,27 @@ describe('closing an account', () => {
     expect(await platform.store.get('profiles', old.id)).toMatchObject({ inn: old.inn });
     const fresh = await addInvestor(platform, staff, { identifier: old.identifier, inn: old.inn });
     expect(fresh.id).not.toBe(old.id);
+  });
+
+  test('a new account takes over the year’s limit, and a recovery that came after closing', async ({
+    platform,
+  }) => {
+    const staff = await addStaff(platform);
+    const old = await addInvestor(platform, staff);
+    const { id: loanId } = await arrangeIssuedLoan(platform, staff, [[old, rubles(599_000)]]);
+    await platform.call(old, 'declareOtherInvestments', { amount: rubles(900) });
+    await passTo(platform, '2027-07-01');
+    await platform.call(staff, 'endCollection', { loanId });
+    await platform.call(old, 'closeAccount', {});
+    await repay(platform, staff, loanId, rubles(1000));
+    await platform.backend.finishJobs();
+
+    const fresh = await addInvestor(platform, staff, { inn: old.inn });
+    const next = await publishLoan(platform, staff, await addBorrower(platform, staff));
+    expect(
+      await refusalOf(platform.confirm(fresh, 'invest', { loanId: next.id, amount: rubles(200) })),
+    ).toEqual({ reason: 'yearly-limit', remaining: rubles(100) });
+    expect([await availableTo(platform, old), await availableTo(platform, fresh)]).toEqual([0, rubles(1000)]);
   });
 
   test('a pending identity check can no longer be approved', async ({ platform }) => {

@@ -290,3 +290,14 @@ describe('the payout account', () => {
     });
   });
 });
+
+test('the platform’s own account is no payout account', async ({ platform }) => {
+  const { staff, borrower, loanId } = await application(platform);
+  const { bank: account } = await setUpOperator(platform, staff);
+  const name = (command) => refusalOf(platform.confirm(borrower, command, { loanId, account }));
+
+  await offerTerms(platform, staff, loanId);
+  expect(await name('acceptTerms')).toEqual({ reason: 'operator-account' });
+  await acceptTerms(platform, borrower, loanId);
+  expect(await name('changePayoutAccount')).toEqual({ reason: 'operator-account' });
+});

@@ -1,7 +1,14 @@
 import { gzipSync } from 'node:zlib';
-import { payoutPurpose, plainRubles, sum, type Day, type Payee, type Payout } from '@lepta/domain';
 import {
-  exchangeDate,
+  dottedDate,
+  payoutPurpose,
+  plainRubles,
+  sum,
+  type Day,
+  type Payee,
+  type Payout,
+} from '@lepta/domain';
+import {
   orderLines,
   writeExchangeFile,
   type PaymentOrder,
@@ -49,8 +56,8 @@ export class Bank {
     const [from] = [earliest, ...this.lines.slice(this.shown).map(({ date }) => date)].sort();
     const file = writeExchangeFile(this.operator.account, from, today, [
       'СекцияРасчСчет',
-      `ДатаНачала=${exchangeDate(from)}`,
-      `ДатаКонца=${exchangeDate(today)}`,
+      `ДатаНачала=${dottedDate(from)}`,
+      `ДатаКонца=${dottedDate(today)}`,
       `РасчСчет=${this.operator.account}`,
       `НачальныйОстаток=${plainRubles(this.balance(this.lines.filter(({ date }) => date < from)))}`,
       `КонечныйОстаток=${plainRubles(this.balance())}`,

@@ -1,3 +1,4 @@
+import type { Day } from './calendar';
 import type { Language } from './commands/define';
 import type { Kopecks } from './money';
 
@@ -15,3 +16,6 @@ export function formatRubles(amount: Kopecks, language: Language): string {
   const fraction = size % 100 === 0 ? '' : DECIMAL_MARK[language] + String(size % 100).padStart(2, '0');
   return `${amount < 0 ? '−' : ''}${groupDigits(Math.floor(size / 100))}${fraction}${NBSP}₽`;
 }
+
+/** `31.01.2027`, as papers, messages and bank files write it. */
+export const dottedDate = (date: Day): string => date.split('-').reverse().join('.');

@@ -1,4 +1,4 @@
-import { formatRubles, type Notice } from '@lepta/domain';
+import { dottedDate, formatRubles, type Notice } from '@lepta/domain';
 import type { Localised } from '../messaging/senders';
 
 /** What an e-mail or SMS says. What staff typed stays in the app, behind the sign-in. */
@@ -20,7 +20,7 @@ export function noticeText(notice: Notice): Localised {
         en: `withdrawals now go to account *${notice.accountTail}. If this was not you, contact support at once.`,
       };
     case 'installment-due': {
-      const date = notice.dueDate.split('-').reverse().join('.');
+      const date = dottedDate(notice.dueDate);
       return {
         ru: `${date} срок платежа по займу: ${formatRubles(notice.amount, 'ru')}. Реквизиты — в приложении.`,
         en: `a loan installment of ${formatRubles(notice.amount, 'en')} is due on ${date}. Payment details are in the app.`,

@@ -35,7 +35,7 @@ export const reinvestDaily: Sweep = {
   run: ({ store, today }) =>
     store.guarded(async (work) => {
       if ((await work.get('sweepMarks', QUEUE))?.round === today) return;
-      work.set('sweepMarks', { id: QUEUE, round: today, cursor: null, finished: true });
+      work.set('sweepMarks', { id: QUEUE, round: today });
       await queueRun(work, {});
     }),
 };

@@ -1,4 +1,4 @@
-import { refuse, type Payee, type WalletOwner } from '@lepta/domain';
+import { refuse, type BankDetails, type Payee, type WalletOwner } from '@lepta/domain';
 import type { Reader } from '../store/store';
 import type { Work } from '../store/work';
 
@@ -22,4 +22,10 @@ export async function accountHolder(reader: Reader): Promise<Payee & { kpp: stri
   const operator = await reader.get('settings', 'operator');
   if (!operator?.bank) refuse({ reason: 'operator-has-no-account' });
   return { ...operator.bank, name: operator.legalName, inn: operator.inn, kpp: operator.kpp };
+}
+
+/** People paste the details that they last copied, which are those for paying the platform. */
+export async function refuseOperatorAccount(reader: Reader, { account }: BankDetails): Promise<void> {
+  const operator = await reader.get('settings', 'operator');
+  if (account === operator?.bank?.account) refuse({ reason: 'operator-account' });
 }

@@ -1,5 +1,6 @@
 import {
   bankText,
+  dottedDate,
   payoutPurpose,
   plainRubles,
   type Day,
@@ -19,8 +20,6 @@ export interface PaymentOrder {
   purpose: string;
 }
 
-export const exchangeDate = (date: Day): string => date.split('-').reverse().join('.');
-
 function partyLines(side: string, party: PaymentOrder['payer']): string[] {
   const name = bankText(party.name, 160);
   return [
@@ -39,7 +38,7 @@ function partyLines(side: string, party: PaymentOrder['payer']): string[] {
 export const orderLines = (order: PaymentOrder): string[] => [
   'СекцияДокумент=Платежное поручение',
   `Номер=${order.number}`,
-  `Дата=${exchangeDate(order.date)}`,
+  `Дата=${dottedDate(order.date)}`,
   `Сумма=${plainRubles(order.amount)}`,
   ...partyLines('Плательщик', order.payer),
   ...partyLines('Получатель', order.payee),
@@ -56,9 +55,9 @@ export function writeExchangeFile(account: string, from: Day, to: Day, sections:
     'ВерсияФормата=1.03',
     'Кодировка=Windows',
     'Отправитель=Лепта',
-    `ДатаСоздания=${exchangeDate(to)}`,
-    `ДатаНачала=${exchangeDate(from)}`,
-    `ДатаКонца=${exchangeDate(to)}`,
+    `ДатаСоздания=${dottedDate(to)}`,
+    `ДатаНачала=${dottedDate(from)}`,
+    `ДатаКонца=${dottedDate(to)}`,
     `РасчСчет=${account}`,
     'Документ=Платежное поручение',
   ];

@@ -1,31 +1,39 @@
-import { emptyWallet, innClaimId, refuse, type Role, type User } from '@lepta/domain';
+import { innClaimId, refuse, type Role, type User } from '@lepta/domain';
 import { assignReference } from '../bank/references';
 import type { Handler } from '../commands/handlers';
 import { notify } from '../messaging/notify';
 import type { Work } from '../store/work';
+import { openWallet } from '../wallet/opening';
 
 async function applicant(work: Work, userId: string): Promise<User & { role: Role }> {
   const { role, ...user } = await work.need('users', userId);
   return role && user.kycStatus === 'pending' ? { ...user, role } : refuse({ reason: 'already-decided' });
 }
 
-/** Two approvals of one INN meet on the same document, so only one commits. Closing an account frees its INN. */
-async function claimInn(work: Work, { id: userId, role, kind }: User & { role: Role }): Promise<void> {
+/**
+ * Two approvals of one INN meet on the same document, so only one commits. Closing an account frees its INN,
+ * and this returns that account's uid.
+ */
+async function claimInn(
+  work: Work,
+  { id: userId, role, kind }: User & { role: Role },
+): Promise<string | null> {
   const { inn } = await work.need(kind === 'company' ? 'companies' : 'profiles', userId);
   const id = innClaimId(role, inn);
   const claim = await work.get('innClaims', id);
   if (claim && !(await work.need('users', claim.userId)).closedAt)
     refuse({ reason: 'inn-taken', userId: claim.userId });
   work.set('innClaims', { id, userId });
+  return claim?.userId ?? null;
 }
 
 export const approveKyc: Handler<'approveKyc'> = async (work, { userId }) => {
   const user = await applicant(work, userId);
   if (user.closedAt) refuse({ reason: 'client-closed' });
-  await claimInn(work, user);
+  const closedUserId = await claimInn(work, user);
   work.update('users', userId, { kycStatus: 'approved' });
   if (user.role === 'investor') {
-    work.create('wallets', emptyWallet(userId));
+    await openWallet(work, userId, closedUserId);
     work.update('users', userId, {
       reference: await assignReference(work, 'investor', userId),
       investorType: user.kind === 'company' ? 'qualified' : 'unqualified',

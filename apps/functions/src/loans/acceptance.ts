@@ -8,6 +8,7 @@ import {
   stageOf,
   tariffOf,
 } from '@lepta/domain';
+import { refuseOperatorAccount } from '../bank/owners';
 import type { Handler } from '../commands/handlers';
 import { notify } from '../messaging/notify';
 import { ownLoan, underReview } from './application';
@@ -17,6 +18,7 @@ export const acceptTerms: Handler<'acceptTerms'> = {
     const loan = underReview(await ownLoan(work, loanId, user.id));
     if (!isRated(loan)) refuse({ reason: 'terms-not-offered' });
     if (stageOf(loan) === 'accepted') refuse({ reason: 'terms-already-accepted' });
+    await refuseOperatorAccount(work, account);
     const terms = quoteTerms(loan, tariffOf(await work.get('settings', 'operator')));
     return {
       quote: { ...terms, account },
@@ -37,6 +39,7 @@ export const changePayoutAccount: Handler<'changePayoutAccount'> = {
   async decide(work, { loanId, account }, user) {
     const loan = await ownLoan(work, loanId, user.id);
     if (!canChangePayoutAccount(loan)) refuse({ reason: 'payout-account-locked' });
+    await refuseOperatorAccount(work, account);
     const tail = accountTail(account.account);
     return {
       quote: { account },

@@ -1,5 +1,6 @@
 import {
   DECIMAL_MARK,
+  dottedDate,
   formatRubles,
   type Clause,
   type Day,
@@ -48,5 +49,5 @@ export const openDesk = (store: Store, user: User, today: Day, language: Languag
   say: (ru, en) => ({ ru, en })[language],
   money: (amount) => formatRubles(amount, language),
   percent: (value) => `${String(value).replace('.', DECIMAL_MARK[language])}%`,
-  date: (day) => day.split('-').reverse().join('.'),
+  date: dottedDate,
 });

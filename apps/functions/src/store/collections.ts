@@ -33,8 +33,8 @@ interface ServerDocuments {
   signInCodes: CodeHolder;
   requests: StoredRequest;
   rateCounters: { id: string; count: number; expireAt: Date };
-  /** How far a scheduled function has got through one round of its work, such as a day's. */
-  sweepMarks: { id: string; round: string; cursor: string | null; finished: boolean };
+  /** The last round, such as a day, that a scheduled function has done. */
+  sweepMarks: { id: string; round: string };
 }
 
 export type Stored = Documents & ServerDocuments;

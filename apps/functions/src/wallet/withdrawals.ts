@@ -7,16 +7,14 @@ import {
   refuse,
   savedAccount,
 } from '@lepta/domain';
-import { ownerOf } from '../bank/owners';
+import { ownerOf, refuseOperatorAccount } from '../bank/owners';
 import { queuePayout } from '../bank/payouts';
 import type { Handler } from '../commands/handlers';
 import { notify } from '../messaging/notify';
 
 export const saveBankAccount: Handler<'saveBankAccount'> = {
   async decide(work, details, user) {
-    // People paste the details that they last copied, which are those of the Deposit screen.
-    const operator = await work.get('settings', 'operator');
-    if (details.account === operator?.bank?.account) refuse({ reason: 'operator-account' });
+    await refuseOperatorAccount(work, details);
     const tail = accountTail(details.account);
     return {
       quote: details,

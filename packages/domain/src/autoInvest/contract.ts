@@ -6,8 +6,6 @@ import { MAX_AMOUNT, percent } from '../money';
 import type { Strategy } from './model';
 import { STRATEGY_BOUNDS } from './strategy';
 
-export type AutoInvestRefusal = never;
-
 /** The preview covers this many open loans, those that close first. */
 export const MAX_PROSPECTS = 100;
 

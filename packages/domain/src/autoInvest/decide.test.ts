@@ -139,7 +139,7 @@ describe('the macro cap', () => {
 
 it('names what keeps auto-invest from buying anything', () => {
   const obstacle = (who: Buyer) => autoInvestObstacle(strategy({ reserve: rubles(1_000) }), who, TODAY);
-  expect(obstacle(buyer())).toBeUndefined();
+  expect(obstacle(buyer())).toBeNull();
   expect(obstacle(buyer({ available: rubles(2_000) }))).toBe('insufficient-balance');
   expect(obstacle(buyer({ available: rubles(3_500) }))).toBe('reserve');
   expect(obstacle(buyer({ investedByYear: { 2027: rubles(599_000) } }))).toBe('yearly-limit');

@@ -1,3 +1,4 @@
+import { wordsOf } from '../inputs/text';
 import type { Kopecks } from '../money';
 import type { BankLine, BankPayment, Payee } from './model';
 
@@ -20,12 +21,6 @@ export interface WalletOwner {
 
 const PERSON_INN = /^(?!0+$)\d{12}$/;
 const ORGANISATION_ACCOUNT = /^40[5-7]/;
-
-const wordsOf = (name: string): string[] =>
-  name
-    .toLowerCase()
-    .replaceAll('ё', 'е')
-    .match(/\p{L}+/gu) ?? [];
 
 /** A person's transfer may come under the bank's INN, or none, with their full name in the payer's. */
 export function isPaidByOwner(payer: Pick<Payee, 'name' | 'inn' | 'account'>, owner: WalletOwner): boolean {

@@ -10,7 +10,6 @@ import { marketCommands } from '../market/contract';
 import { papersCommands } from '../papers/contract';
 import { servicingCommands } from '../servicing/contract';
 import { staffCommands } from '../staff/contract';
-import { statsCommands } from '../stats/contract';
 import { walletCommands } from '../wallet/contract';
 import type { Done, envelope, Quoted } from './define';
 
@@ -21,7 +20,6 @@ export const commands = {
   ...staffCommands,
   ...accountCommands,
   ...papersCommands,
-  ...statsCommands,
   ...loansCommands,
   ...investingCommands,
   ...autoInvestCommands,

@@ -1,6 +1,5 @@
 import type { AccountRefusal } from '../account/contract';
 import type { AuthRefusal } from '../auth/contract';
-import type { AutoInvestRefusal } from '../autoInvest/contract';
 import type { BankRefusal } from '../bank/contract';
 import type { IdentityRefusal } from '../identity/contract';
 import type { InvestingRefusal } from '../investing/contract';
@@ -9,7 +8,6 @@ import type { MarketRefusal } from '../market/contract';
 import type { PapersRefusal } from '../papers/contract';
 import type { ServicingRefusal } from '../servicing/contract';
 import type { StaffRefusal } from '../staff/contract';
-import type { StatsRefusal } from '../stats/contract';
 import type { WalletRefusal } from '../wallet/contract';
 
 /** Refusals that any command can give. */
@@ -32,10 +30,8 @@ export type Refusal =
   | StaffRefusal
   | AccountRefusal
   | PapersRefusal
-  | StatsRefusal
   | LoansRefusal
   | InvestingRefusal
-  | AutoInvestRefusal
   | ServicingRefusal
   | MarketRefusal
   | WalletRefusal

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { plainRubles } from '../bank/transfer';
 import type { Kopecks } from '../money';
 
 export type CsvCell = string | number | null;
@@ -8,7 +9,7 @@ export const CSV_TYPE = 'text/csv';
 /** What a spreadsheet would run as a formula. A negative number is not one. */
 const FORMULA = /^(?!-\d+(,\d+)?$)(\s*[=+\-@]|[\t\r])/;
 
-export const csvRubles = (amount: Kopecks): string => (amount / 100).toFixed(2).replace('.', ',');
+export const csvRubles = (amount: Kopecks): string => plainRubles(amount).replace('.', ',');
 
 /** A table as Russian Excel opens it: a byte-order mark, semicolons and decimal commas. */
 export function toCsv(rows: readonly (readonly CsvCell[])[]): string {

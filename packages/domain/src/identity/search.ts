@@ -1,16 +1,11 @@
 import { findReferences } from '../bank/reference';
 import { identifierInput, isEmail } from '../inputs';
+import { wordsOf } from '../inputs/text';
 import type { Company, PersonProfile } from './model';
 
 const SHORTEST_KEY = 2;
 const LONGEST_KEY = 24;
 const MOST_WORDS = 8;
-
-const wordsOf = (text: string): string[] =>
-  text
-    .toLowerCase()
-    .replaceAll('ё', 'е')
-    .match(/[\p{L}\d]+/gu) ?? [];
 
 const keyOf = (words: string[]): string => words.join('').slice(0, LONGEST_KEY);
 
@@ -32,7 +27,7 @@ export function searchKeysOf(
 }
 
 /** The key to look for, from a name or INN as typed. */
-export const searchKey = (text: string): string => keyOf(wordsOf(text.normalize()));
+export const searchKey = (text: string): string => keyOf(wordsOf(text));
 
 export type ClientContact = readonly ['phone' | 'email' | 'reference', string];
 

@@ -18,6 +18,9 @@ reads('rubles', inputs.rublesInput, [
   ['4\u202f096.15 руб.', 409_615],
   ['25 000 000 рублей', 2_500_000_000],
   ['8,20', 820],
+  [',5', 50],
+  [',', '!not-a-number'],
+  ['100 RUR', 10_000],
   ['1,250.40', 125_040],
   ['1.250,40', 125_040],
   ['2,000,000', 200_000_000],
@@ -32,6 +35,8 @@ reads('rubles', inputs.rublesInput, [
   ['9'.repeat(18), '!too-large'],
   ['  ', '!required'],
 ]);
+
+reads('a number pasted with its labels', inputs.passportInput, [['Серия: 45 00 номер 000123', '4500000123']]);
 
 reads('rubles or zero', inputs.rublesOrZeroInput, [
   ['-0', 0],

@@ -3,12 +3,12 @@ import { MAX_AMOUNT, type Kopecks, type Percent } from '../money';
 import { problem, type Problem } from './problems';
 import { textInput, type Input } from './text';
 
-const RUBLE_SIGN = /^₽ ?| ?(?:₽|р\.?|руб(?:\.|л[ья]|лей)?|rub(?:les?)?)$/i;
+const RUBLE_SIGN = /^₽ ?| ?(?:₽|р\.?|руб(?:\.|л[ья]|лей)?|rur|rub(?:les?)?)$/i;
 const PERCENT_SIGN = / ?%$/;
 const MINUS = /^[\u2212\u2013-] ?/;
 
 /** Digits, bare or in threes under one separator, then a fraction after a mark that is not that separator. */
-const DECIMAL = /^(\d+|[1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?:([.,])(\d*))?$/;
+const DECIMAL = /^(\d+|(?=[.,]\d)|[1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?:([.,])(\d*))?$/;
 /** Fifteen thousand to an English reader, and fifteen to a Russian one. */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
@@ -17,7 +17,7 @@ function readHundredths(text: string): number | Problem {
   const unsigned = text.replace(MINUS, '');
   if (AMBIGUOUS.test(unsigned)) return 'ambiguous-number';
   const [, whole, separator, mark, fraction = ''] = DECIMAL.exec(unsigned) ?? [];
-  if (!whole || (mark && mark === separator)) return 'not-a-number';
+  if (whole === undefined || (mark && mark === separator)) return 'not-a-number';
   if (fraction.length > 2) return 'too-many-decimals';
   const size = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
   if (size > MAX_AMOUNT) return 'too-large';

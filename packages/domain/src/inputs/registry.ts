@@ -3,8 +3,12 @@ import { innControlDigit, ogrnControlDigit } from './controlDigits';
 import { problem, type Problem } from './problems';
 import { textInput } from './text';
 
-/** An official number without the spaces, dots, dashes and `№` that people write it with. */
-export const bareNumber = textInput(60).overwrite((text) => text.replace(/[ .№\u2010-\u2015\u2212-]/g, ''));
+const LABEL = /серия|номер|инн|огрн|кпп|бик|[рк]\/с|:/gi;
+
+/** An official number without the label, spaces, dots, dashes and `№` that people write it with. */
+export const bareNumber = textInput(60).overwrite((text) =>
+  text.replace(LABEL, '').replace(/[ .№\u2010-\u2015\u2212-]/g, ''),
+);
 
 /** Exactly so many digits, not all of them zeros. */
 export const digitsInput = (length: number, wrong: Problem, base = bareNumber): z.ZodString =>

@@ -12,6 +12,14 @@ export const foldText = (text: string): string =>
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
+/** A name's words as they are compared: in lower case, with `ё` as `е`. */
+export const wordsOf = (text: string): string[] =>
+  text
+    .normalize()
+    .toLowerCase()
+    .replaceAll('ё', 'е')
+    .match(/[\p{L}\d]+/gu) ?? [];
+
 /** Text that may be left empty. */
 export const optionalTextInput = (max: number): z.ZodString =>
   z.string(problem('required')).overwrite(foldText).max(max, problem('too-long', max));

@@ -1,7 +1,8 @@
 import { yearOf, type Day } from '../calendar';
 import type { Refusal } from '../commands/refusal';
 import type { InvestorType } from '../identity/model';
-import { rubles, sum, type Kopecks } from '../money';
+import { rubles, type Kopecks } from '../money';
+import { portfolioValue } from '../portfolio/figures';
 import type { Wallet } from '../wallet/model';
 
 export const MIN_INVESTMENT: Kopecks = rubles(100);
@@ -29,11 +30,11 @@ export type LimitRefusal = Extract<
 
 /** 1% of the portfolio value, or 10,000 ₽ if that is higher. */
 export const perLoanMaximum = (wallet: Wallet): Kopecks =>
-  Math.max(LOWEST_PER_LOAN_MAXIMUM, Math.floor(sum(Object.values(wallet.principalByMacro)) / 100));
+  Math.max(LOWEST_PER_LOAN_MAXIMUM, Math.floor(portfolioValue(wallet) / 100));
 
 /** What counts toward this year's limit. */
 export const investedThisYear = (wallet: Wallet, today: Day): { here: Kopecks; elsewhere: Kopecks } => ({
-  here: wallet.investedByYear[yearOf(today)] ?? 0,
+  here: (wallet.investedByYear[yearOf(today)] ?? 0) + (wallet.carriedByYear?.[yearOf(today)] ?? 0),
   elsewhere: wallet.declaredByYear[yearOf(today)] ?? 0,
 });
 

@@ -16,6 +16,8 @@ export interface Wallet {
   reservedByMacro: Record<MacroRating, Kopecks>;
   /** Year → cash paid for reservations and market purchases, less refunds. */
   investedByYear: Record<string, Kopecks>;
+  /** Year → the same, in an account that the investor has since closed. */
+  carriedByYear?: Record<string, Kopecks>;
   /** Year → what the investor declared as invested on other platforms. */
   declaredByYear: Record<string, Kopecks>;
 }

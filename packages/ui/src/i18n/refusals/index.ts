@@ -3,7 +3,6 @@ import { formats } from '../../format/formats';
 import { useLanguage } from '../i18n';
 import { accountRefusals } from './account';
 import { authRefusals } from './auth';
-import { autoInvestRefusals } from './autoInvest';
 import { bankRefusals } from './bank';
 import { commonRefusals } from './common';
 import { identityRefusals } from './identity';
@@ -13,7 +12,6 @@ import { marketRefusals } from './market';
 import { papersRefusals } from './papers';
 import { servicingRefusals } from './servicing';
 import { staffRefusals } from './staff';
-import { statsRefusals } from './stats';
 import { walletRefusals } from './wallet';
 import { networkFailures, type NetworkFailure } from './network';
 import type { RefusalWording, Wording } from './wording';
@@ -25,7 +23,6 @@ const wordings: RefusalWording<Failure> = {
   ...commonRefusals,
   ...authRefusals,
   ...accountRefusals,
-  ...autoInvestRefusals,
   ...bankRefusals,
   ...identityRefusals,
   ...investingRefusals,
@@ -34,7 +31,6 @@ const wordings: RefusalWording<Failure> = {
   ...papersRefusals,
   ...servicingRefusals,
   ...staffRefusals,
-  ...statsRefusals,
   ...walletRefusals,
 };
 

@@ -1,3 +1,0 @@
-export type StatsRefusal = never;
-
-export const statsCommands = {};

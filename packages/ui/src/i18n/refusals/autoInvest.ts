@@ -1,4 +1,0 @@
-import type { AutoInvestRefusal } from '@lepta/domain';
-import type { RefusalWording } from './wording';
-
-export const autoInvestRefusals: RefusalWording<AutoInvestRefusal> = {};
