@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Firestore } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { inChunks } from '../../apps/functions/src/jobs/chunks';
-import type { EmulatedDatabase } from '../../dev/driver/emulator';
+import { openDatabase, type EmulatedDatabase } from '../../dev/driver/emulator';
 import { isSeeded, seedDemo } from '../../dev/seed/demo';
 import { fingerprint } from '../../dev/stack/fingerprint';
 import { withoutTriggers } from '../../dev/stack/stack';

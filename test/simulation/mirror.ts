@@ -1,7 +1,8 @@
 import type { Store, Write } from '@lepta/functions';
 import type { Stored, StoredName } from '../../apps/functions/src/store/collections';
 
-function addTo(target: object = {}, increments: object) {
+function addTo(target: object | undefined, increments: object) {
+  if (Array.isArray(increments)) return [...((target as []) ?? []), ...increments];
   const sums = { ...target };
   for (const [field, by] of Object.entries(increments))
     sums[field] = typeof by === 'number' ? (sums[field] ?? 0) + by : addTo(sums[field], by);

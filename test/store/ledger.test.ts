@@ -1,4 +1,5 @@
 import { availableOf, emptyWallet } from '@lepta/domain';
+import { Store } from '@lepta/functions';
 import { expect } from 'vitest';
 import { post } from '../../apps/functions/src/ledger/post';
 import type { Platform } from '../../dev/driver/platform';
@@ -65,4 +66,18 @@ test('an increment that a resend would repeat is not committed', async ({ platfo
   await expect(
     platform.store.guarded((work) => work.add('houseAccounts', 'bank', { balance: 1 })),
   ).rejects.toThrow('needs a create or a precondition');
+});
+
+test('a transaction that was closed under it starts again', async ({ platform, metered }) => {
+  let closures = 2;
+  const closed = Object.assign(new Error('3 INVALID_ARGUMENT: Transaction is invalid or closed.'), {
+    code: 3,
+  });
+  const transact = (decide) =>
+    closures-- > 0 ? Promise.reject(closed) : metered.connection.transact(decide);
+
+  await new Store({ ...metered.connection, transact }, platform.now).transact((work) =>
+    work.create('wallets', emptyWallet('owner')),
+  );
+  expect(await platform.store.get('wallets', 'owner')).toEqual(emptyWallet('owner'));
 });

@@ -25,8 +25,8 @@ export async function enqueue(
   total: number | null = null,
 ): Promise<string> {
   const id = newId();
-  const pending = (await work.get('jobQueues', queue))?.pending ?? [];
-  work.set('jobQueues', { id: queue, pending: [...pending, id] });
+  // Unread, so that commands which share a queue never wait for each other.
+  work.add('jobQueues', queue, { pending: [id] });
   work.create('jobs', {
     id,
     queue,

@@ -13,9 +13,12 @@ import {
   type WriteBatch,
 } from 'firebase-admin/firestore';
 
-/** Amounts to add, nested as the document is. */
+/** An amount to add, or new items for the end of a list. */
+type Increment = number | string[];
+
+/** Nested as the document is. */
 export interface Increments {
-  [field: string]: number | Increments;
+  [field: string]: Increment | Increments;
 }
 
 export type Write = { path: string } & (
@@ -38,21 +41,27 @@ export interface Connection {
 
 const TRANSACTION_ATTEMPTS = 10;
 
-export const incrementPaths = (increments: Increments, prefix = ''): [string, number][] =>
-  Object.entries(increments).flatMap(([field, by]): [string, number][] =>
-    typeof by === 'number' ? [[prefix + field, by]] : incrementPaths(by, `${prefix}${field}.`),
+const isIncrement = (by: Increment | Increments): by is Increment =>
+  typeof by === 'number' || Array.isArray(by);
+
+const transform = (by: Increment): FieldValue =>
+  typeof by === 'number' ? FieldValue.increment(by) : FieldValue.arrayUnion(...by);
+
+export const incrementPaths = (increments: Increments, prefix = ''): [string, Increment][] =>
+  Object.entries(increments).flatMap(([field, by]): [string, Increment][] =>
+    isIncrement(by) ? [[prefix + field, by]] : incrementPaths(by, `${prefix}${field}.`),
   );
 
 const nestedTransforms = (increments: Increments): DocumentData =>
   Object.fromEntries(
     Object.entries(increments).map(([field, by]) => [
       field,
-      typeof by === 'number' ? FieldValue.increment(by) : nestedTransforms(by),
+      isIncrement(by) ? transform(by) : nestedTransforms(by),
     ]),
   );
 
 const dottedTransforms = (increments: Increments): DocumentData =>
-  Object.fromEntries(incrementPaths(increments).map(([path, by]) => [path, FieldValue.increment(by)]));
+  Object.fromEntries(incrementPaths(increments).map(([path, by]) => [path, transform(by)]));
 
 function stage(firestore: Firestore, target: WriteBatch | Transaction, write: Write): unknown {
   const batch = target as WriteBatch;

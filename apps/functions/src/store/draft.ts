@@ -12,6 +12,8 @@ function added(base: DocumentData, increments: Increments): DocumentData {
       sums[field] = (base[field] ?? 0) + by;
       // Firestore stores NaN and 100.5 without complaint.
       assert(Number.isSafeInteger(sums[field]), `${field} would not be a whole number`);
+    } else if (Array.isArray(by)) {
+      sums[field] = [...(base[field] ?? []), ...by];
     } else {
       const nested = added(base[field] ?? {}, by);
       // Merging an empty map would erase the stored one.

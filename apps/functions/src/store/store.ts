@@ -7,6 +7,7 @@ import type { Connection, Write } from './connection';
 import { Work } from './work';
 
 const GUARDED_ATTEMPTS = 40;
+const TRANSACTION_RESTARTS = 10;
 const SCAN_PAGE = 1000;
 const CONFLICTS: unknown[] = [
   GrpcStatus.FAILED_PRECONDITION,
@@ -22,6 +23,10 @@ export class Contention extends Error {}
 export type Reader = Pick<Work, 'collection' | 'get' | 'need' | 'list'>;
 
 const statusOf = (error: unknown): unknown => (error as { code?: unknown }).code;
+
+/** The SDK resends a read that lost a lock, and gives up when it then finds its transaction closed. */
+const wasClosed = (error: unknown): boolean =>
+  statusOf(error) === GrpcStatus.INVALID_ARGUMENT && /transaction is invalid/i.test(String(error));
 
 const increments = (write: Write): boolean =>
   'increments' in write && Object.keys(write.increments).length > 0;
@@ -83,7 +88,10 @@ export class Store implements Reader {
   }
 
   /** A Firestore transaction: nothing that `decide` read can change before the commit. */
-  async transact<Result>(decide: (work: Work) => Result | Promise<Result>): Promise<Result> {
+  async transact<Result>(
+    decide: (work: Work) => Result | Promise<Result>,
+    restarts: number = TRANSACTION_RESTARTS,
+  ): Promise<Result> {
     let result: Result | undefined;
     try {
       await this.connection.transact(async (transaction) => {
@@ -92,7 +100,8 @@ export class Store implements Reader {
         return work.writes();
       });
     } catch (error) {
-      throw statusOf(error) === GrpcStatus.ABORTED
+      if (wasClosed(error) && restarts > 0) return this.transact(decide, restarts - 1);
+      throw wasClosed(error) || statusOf(error) === GrpcStatus.ABORTED
         ? new Contention('Transaction aborted', { cause: error })
         : error;
     }

@@ -4,10 +4,10 @@ import type { Stored, StoredName } from './collections';
 import type { Connection, Increments, Write } from './connection';
 import { Draft } from './draft';
 
-/** The numeric fields of a document, at any depth, each optional. */
+/** The numbers and lists of a document, at any depth, each optional. */
 export type Additions<Document> = {
-  [Field in keyof Document]?: NonNullable<Document[Field]> extends number
-    ? number
+  [Field in keyof Document]?: NonNullable<Document[Field]> extends number | string[]
+    ? NonNullable<Document[Field]>
     : NonNullable<Document[Field]> extends object
       ? Additions<NonNullable<Document[Field]>>
       : never;
@@ -83,7 +83,7 @@ export class Work {
     this.draft(name, id).update(fields);
   }
 
-  /** Adds whole numbers, with no need to read first. A missing field or document counts as zero. */
+  /** Adds whole numbers or new list items, with no need to read first. What is missing counts as empty. */
   add<Name extends StoredName>(name: Name, id: string, additions: Additions<Stored[Name]>): void {
     this.draft(name, id).add(additions as Increments);
   }
