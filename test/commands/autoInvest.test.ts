@@ -160,7 +160,7 @@ describe('whom it serves', () => {
     expect(await latest(loan)).toMatchObject({ investorsCount: 1 });
   });
 
-  test('nobody who switches off during a run, before their turn', async ({ platform }) => {
+  test('nobody who switches off while a purchase is being decided', async ({ platform }) => {
     const { openLoan, latest } = await arrangeInvesting(platform);
     const investors = await arrangeInvestors(platform, 25, { autoInvest: {} });
     const loan = await openLoan();
@@ -171,7 +171,7 @@ describe('whom it serves', () => {
       ),
     ).finishJobs();
 
-    expect(await latest(loan)).toMatchObject({ investorsCount: 10 });
+    expect(await latest(loan)).toMatchObject({ investorsCount: 0 });
   });
 
   test('everyone once in each loan, when a run takes several steps', async ({ platform }) => {

@@ -26,7 +26,11 @@ export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome
     });
     const prospect = await prospectOf(work, loan, investorId);
     const { amount, skip } = decideAutoPurchase(settings, await buyer(), prospect, work.now);
-    if (!skip) await reserve(work, prospect, { investorId, amount, source: 'auto' });
+    if (!skip) {
+      // Writing what was read makes the commit fail if the investor has switched off since.
+      work.update('autoInvestSettings', investorId, { enabled: true });
+      await reserve(work, prospect, { investorId, amount, source: 'auto' });
+    }
     return { loanWasOpen: true, buyer: await buyer() };
   },
 });

@@ -13,6 +13,7 @@ import pMap from 'p-map';
 import type { Handler } from '../commands/handlers';
 import { inChunks } from '../jobs/chunks';
 import { enqueue, type JobHandler } from '../jobs/handler';
+import { recordAction } from '../staff/auditTrail';
 import { derivedId, newId } from '../store/ids';
 import type { Reader } from '../store/store';
 import type { Work } from '../store/work';
@@ -101,7 +102,10 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
       ),
     { concurrency },
   );
-  await store.guarded((work) => work.update('statementImports', importId, { status: 'preview' }));
+  await store.guarded((work) => {
+    work.update('statementImports', importId, { status: 'preview' });
+    recordAction(work, caller, { command: 'uploadStatement', input: { fileName }, result: { importId } });
+  });
   return { importId };
 };
 

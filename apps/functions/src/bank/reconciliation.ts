@@ -9,6 +9,7 @@ import {
 } from '@lepta/domain';
 import type { Handler } from '../commands/handlers';
 import { isQueueBusy } from '../jobs/handler';
+import { recordAction } from '../staff/auditTrail';
 import { newId } from '../store/ids';
 import type { Store } from '../store/store';
 import type { Sweep } from '../subject';
@@ -66,10 +67,10 @@ export const reconcile: Handler<'reconcile'> = async ({ store, today }, input, c
   const bank = input.bank ?? (await statedBalance(store)) ?? refuse({ reason: 'no-statement' });
   if (bank.date > today) refuse({ reason: 'bank-date-in-future' });
   const id = newId();
-  return {
-    reconciliationId: id,
-    difference: await reconcileWith(store, bank, { id, requestedByName: caller.staffName }),
-  };
+  const difference = await reconcileWith(store, bank, { id, requestedByName: caller.staffName });
+  const result = { reconciliationId: id, difference };
+  await store.guarded((work) => recordAction(work, caller, { command: 'reconcile', input, result }));
+  return result;
 };
 
 export const reconcileDaily: Sweep = {

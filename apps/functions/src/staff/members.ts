@@ -4,6 +4,7 @@ import { claimIdentifier } from '../identity/identifiers';
 import { newId } from '../store/ids';
 import type { Store } from '../store/store';
 import type { Work } from '../store/work';
+import { recordAction } from './auditTrail';
 
 const inOrder = (roles: StaffRole[]): StaffRole[] => STAFF_ROLES.filter((role) => roles.includes(role));
 
@@ -30,14 +31,10 @@ export const grantFirstAdmin = (store: Store, person: Omit<ParsedOf<'addStaff'>,
   store.transact(async (work) => {
     if ((await twoAdmins(work)).length > 0) refuse({ reason: 'forbidden' });
     const member: ParsedOf<'addStaff'> = { ...person, roles: ['admin'] };
-    const { staffId } = await addStaff(work, member);
-    work.create('auditTrail', {
-      id: newId(),
-      staffId,
-      staffName: person.name,
-      command: 'addStaff',
-      subjects: [staffId],
-      input: JSON.stringify(member),
-      createdAt: work.now,
-    });
+    const result = await addStaff(work, member);
+    recordAction(
+      work,
+      { id: result.staffId, staffName: person.name },
+      { command: 'addStaff', input: member, result },
+    );
   });
