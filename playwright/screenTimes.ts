@@ -9,14 +9,15 @@ import type { Scene } from './support/scene';
 import { takes, test } from './support/sceneTest';
 
 const RUNS = 3;
-const QUIET = 300;
+const QUIET = 400;
 
 declare const seen: { ms: number; documents: number; queries: number };
+declare let lastReadAt: number;
 
 /** Runs in the page before the app. It drops saved data, and notes when the last spinner goes and what was read. */
 function watch() {
   for (const key of Object.keys(localStorage)) if (!key.includes('firebase')) localStorage.removeItem(key);
-  Object.assign(window, { seen: { ms: 0, documents: 0, queries: 0 } });
+  Object.assign(window, { seen: { ms: 0, documents: 0, queries: 0 }, lastReadAt: 0 });
 
   new MutationObserver(() => {
     const spinners = [...document.querySelectorAll('[role="progressbar"]:not([aria-valuenow])')];
@@ -36,6 +37,7 @@ function watch() {
       const parts = (rest + text).split('"documentChange"');
       rest = parts.pop()!;
       seen.documents += parts.length;
+      lastReadAt = performance.now();
     };
     // The SDK ends its streams by cancelling them.
     response
@@ -49,7 +51,7 @@ function watch() {
 
 async function launch(page: Page) {
   await page.reload();
-  await page.waitForFunction((quiet) => seen.ms > 0 && performance.now() > seen.ms + quiet, QUIET);
+  await page.waitForFunction((quiet) => seen.ms > 0 && performance.now() > Math.max(seen.ms, lastReadAt) + quiet, QUIET);
   return page.evaluate(() => seen);
 }
 

@@ -74,23 +74,24 @@ export class Draft {
 
   /** A document that was read is written on condition that it has not changed since. */
   toWrite(): Write | null {
-    const { path, stored, whole, fields, increments, value } = this;
+    const { path, stored, whole, fields, increments } = this;
     const changed = this.changedFields();
     if (!whole && changed.length === 0) return null;
 
+    if (!this.known) {
+      assert(incrementPaths(increments).length <= MAX_TRANSFORMS, `${path} has too many increments`);
+      return Object.keys(fields).length > 0
+        ? { path, kind: 'update', data: fields, increments }
+        : { path, kind: 'merge', data: { id: this.id }, increments };
+    }
+
+    const { value } = this;
     const lastUpdateTime = stored?.lastUpdateTime;
     if (!value) return { path, kind: 'delete', lastUpdateTime };
     if (whole?.kind === 'create' || stored?.data === null) return { path, kind: 'create', data: value };
-    if (stored) {
-      const data = whole ? value : Object.fromEntries(changed.map((field) => [field, value[field]]));
-      return { path, kind: 'update', data, increments: {}, lastUpdateTime };
-    }
-    if (whole) return { path, kind: 'set', data: value };
-
-    assert(incrementPaths(increments).length <= MAX_TRANSFORMS, `${path} has too many increments`);
-    return Object.keys(fields).length > 0
-      ? { path, kind: 'update', data: fields, increments }
-      : { path, kind: 'merge', data: { id: this.id }, increments };
+    if (!stored) return { path, kind: 'set', data: value };
+    const data = whole ? value : Object.fromEntries(changed.map((field) => [field, value[field]]));
+    return { path, kind: 'update', data, increments: {}, lastUpdateTime };
   }
 
   private changedFields(): string[] {

@@ -67,12 +67,16 @@ export class Store implements Reader {
   }
 
   /** Every match, a page at a time. */
-  async *pages<Document>(query: Query<Document>, size: number = SCAN_PAGE): AsyncGenerator<Document[]> {
+  async *snapshotPages<Document>(query: Query<Document>, size: number): AsyncGenerator<QueryDocumentSnapshot<Document>[]> {
     let page = await this.snapshots(query.limit(size));
     while (page.length > 0) {
-      yield page.map((snapshot) => snapshot.data());
+      yield page;
       page = page.length < size ? [] : await this.snapshots(query.startAfter(page.at(-1)).limit(size));
     }
+  }
+
+  async *pages<Document>(query: Query<Document>, size: number = SCAN_PAGE): AsyncGenerator<Document[]> {
+    for await (const page of this.snapshotPages(query, size)) yield page.map((snapshot) => snapshot.data());
   }
 
   async *scan<Document>(query: Query<Document>): AsyncGenerator<Document> {

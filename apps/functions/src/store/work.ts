@@ -92,11 +92,6 @@ export class Work {
     this.draft(name, id).replace({ kind: 'delete', data: null });
   }
 
-  /** Makes a guarded commit depend on a document that it read and would not otherwise write. */
-  guard(name: StoredName, id: string): void {
-    this.draft(name, id).update({ id });
-  }
-
   /** In path order, so that concurrent commits take their locks in the same order. */
   writes(): Write[] {
     return [...this.drafts.values()]
