@@ -16,13 +16,15 @@ export interface Log {
 }
 
 export interface Tuning {
+  /** Documents that a job walks before it records its progress. */
+  pageSize: number;
   /** Orders or holders in one commit. */
   chunkSize: number;
   /** Commits that one job keeps in flight. */
   concurrency: number;
 }
 
-export const DEFAULT_TUNING: Tuning = { chunkSize: 100, concurrency: 8 };
+export const DEFAULT_TUNING: Tuning = { pageSize: 4000, chunkSize: 100, concurrency: 8 };
 
 /** Everything outside the server's own code. The entry point hands it in. */
 export interface Services {

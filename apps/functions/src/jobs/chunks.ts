@@ -5,7 +5,6 @@ import type { Stored, StoredName } from '../store/collections';
 import type { Work } from '../store/work';
 import type { Progress } from './handler';
 
-const PAGE = 4000;
 /** A page is fetched in parts, so that reading overlaps committing and few snapshots are held at once. */
 const PART = 400;
 
@@ -33,14 +32,14 @@ export async function walkPage<Name extends StoredName>(
 ): Promise<Progress> {
   const { collection, cursor } = walk;
   const ordered = walk.where(store.collection(collection)).orderBy(FieldPath.documentId());
-  const { chunkSize, concurrency } = services.tuning;
+  const { pageSize, chunkSize, concurrency } = services.tuning;
   const page: Stored[Name][] = [];
 
   async function* chunks(): AsyncGenerator<QueryDocumentSnapshot<Stored[Name]>[]> {
     for await (const part of store.snapshotPages(cursor ? ordered.startAfter(cursor) : ordered, PART)) {
       page.push(...part.map((snapshot) => snapshot.data()));
       yield* inChunks(part, chunkSize);
-      if (page.length >= PAGE) return;
+      if (page.length >= pageSize) return;
     }
   }
 
@@ -58,5 +57,5 @@ export async function walkPage<Name extends StoredName>(
       }),
     { concurrency, stopOnError: false },
   );
-  return { cursor: page.length < PAGE ? null : (page.at(-1)?.id ?? null), processed: page.length };
+  return { cursor: page.length < pageSize ? null : (page.at(-1)?.id ?? null), processed: page.length };
 }
