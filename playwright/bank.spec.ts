@@ -5,11 +5,23 @@ import { personInn } from '../dev/driver/fictional';
 import { saveAccount } from '../dev/driver/money';
 import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import { paidIn, paidOut, statementFile } from '../dev/driver/statements';
-import { carryOut, press } from './support/actions';
+import { carryOut, exportCsv, press } from './support/actions';
 import { expect, test } from './support/test';
 
 const upload = (page: Page, buffer: Buffer) =>
   page.locator('input[type=file]').setInputFiles({ name: 'kl_to_1c.txt', mimeType: 'text/plain', buffer });
+
+async function drop(page: Page, buffer: Buffer) {
+  const dataTransfer = await page.evaluateHandle(
+    (bytes) => {
+      const dragged = new DataTransfer();
+      dragged.items.add(new File([Uint8Array.from(bytes)], 'kl_to_1c.txt'));
+      return dragged;
+    },
+    [...buffer],
+  );
+  await page.getByText('Drop a statement here').dispatchEvent('drop', { dataTransfer });
+}
 
 test('a treasurer’s day ends with no difference', async ({ platform, backoffice }) => {
   const admin = await addStaff(platform);
@@ -26,7 +38,7 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   ]);
   await upload(page, morning.subarray(0, -200));
   await expect(page.getByRole('alert')).toContainText('The file is cut off');
-  await upload(page, morning);
+  await drop(page, morning);
   await expect(page.getByTestId('outcome-deposit')).toContainText('5 000 ₽');
   await expect(page.getByTestId('outcome-unmatched')).toContainText('2 payments');
   await carryOut(page, 'Import');
@@ -55,6 +67,7 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   expect(orders).toEqual(
     expect.arrayContaining(['Сумма=1200.00', 'Сумма=300.00', `Получатель1=${stranger.name}`]),
   );
+  expect(await exportCsv(page)).toContain(`${investor.name};Withdrawal;01.03.2027;1200,00;In a batch`);
 
   await page.getByRole('link', { name: 'Statements' }).click();
   const payouts = await platform.store.list(platform.store.collection('payouts'));
@@ -66,4 +79,5 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   await carryOut(page, 'Reconcile now');
   await expect(page.getByTestId('difference')).toContainText('All the money is there');
   await expect(page.getByRole('row').last()).toContainText('4 500 ₽');
+  expect((await exportCsv(page))[1]).toMatch(/;4500,00;4500,00;0,00$/);
 });

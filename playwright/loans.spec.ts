@@ -46,6 +46,9 @@ test('an application is priced, accepted, priced again and withdrawn; the next i
   await press(app, 'Done');
   await expect(desk.getByRole('button', { name: 'Publish', exact: true })).toBeVisible();
 
+  // Enter in the untouched form must not offer the terms again, which would void the acceptance.
+  await desk.getByRole('textbox', { name: 'Yearly rate' }).press('Enter');
+  await desk.reload();
   await fill(desk, { 'Yearly rate': '28' });
   await expect(desk.getByText('will have to accept the new ones')).toBeVisible();
   await press(desk, 'Change the terms');
@@ -120,6 +123,7 @@ test('credit staff find a late loan from the overview, and take it through defau
     'Funded loans0',
   ]);
   await desk.getByRole('button', { name: /31–60 days.*500\s000\s₽/ }).click();
+  await expect(desk).toHaveURL(/status=late-60/);
   await desk.getByRole('cell', { name: '31', exact: true }).click();
   await carryOut(desk, 'Add a note', { 'What happened': 'A claim was sent' });
   await expect(desk.getByText('A claim was sent')).toBeVisible();

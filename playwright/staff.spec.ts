@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { bankDetails } from '../dev/driver/fictional';
 import { addInvestor, addStaff, register, setUpOperator } from '../dev/driver/people';
-import { carryOut, press } from './support/actions';
+import { carryOut, exportCsv, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('roles open desks and passports, and revoking them closes both at once', async ({
@@ -23,7 +22,7 @@ test('roles open desks and passports, and revoking them closes both at once', as
   await dialog.getByRole('checkbox', { name: 'Treasury' }).click();
   await dialog.getByLabel('E-mail or phone').fill('Vera@lepta.test');
   await adminDesk.keyboard.press('Enter');
-  await expect(adminDesk.getByText('The member is added')).toBeVisible();
+  await expect(adminDesk.getByText('Member added')).toBeVisible();
 
   const desk = await backoffice('vera@lepta.test', { path: `/clients/${investor.id}` });
   await expect(desk.getByText(investor.inn)).toBeVisible();
@@ -53,9 +52,7 @@ test('clients are paged, exported, found, opened by keyboard and frozen', async 
   const names = desk.getByRole('rowheader');
 
   await expect(desk.getByText('Showing 25 of 28')).toBeVisible();
-  const download = desk.waitForEvent('download');
-  await press(desk, 'Export CSV');
-  const lines = (await readFile(await (await download).path(), 'utf8')).split('\r\n');
+  const lines = await exportCsv(desk);
   expect(lines).toHaveLength(29);
   expect(lines.at(-1)).toContain(`"'=1+1;""<b>Рога</b>";Investor`);
   await press(desk, 'Show more');
@@ -99,7 +96,7 @@ test('the operator’s bank details change only after a second approval', async 
 
   const first = await backoffice(admin, { path: '/settings' });
   await carryOut(first, 'Change bank details', { 'Account number': account }, 'Send for approval');
-  await expect(first.getByText('Another member of staff must approve them.')).toBeVisible();
+  await expect(first.getByRole('button', { name: 'Approve' })).toBeDisabled();
   await expect(first.getByText(bank.account)).toBeVisible();
 
   const second = await backoffice(approver, { path: '/settings' });

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { BankDetails } from '@lepta/domain';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { bankDetails } from '../../dev/driver/fictional';
@@ -20,6 +21,12 @@ export async function carryOut(
   await fill(page.getByRole('dialog'), fields);
   await press(page.getByRole('dialog'), confirm);
   await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** The lines of the CSV that the page's table gives. */
+export async function exportCsv(page: Page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export CSV')]);
+  return (await readFile(await download.path(), 'utf8')).split('\r\n');
 }
 
 export const accountFields = ({ bik, account, bankName, corrAccount }: BankDetails) => ({

@@ -70,7 +70,20 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   ],
   applicationsInReview: ['credit'],
   loansByStatus: ['credit', [['active']]],
-  loanBook: ['credit', [['active'], LOAN_STATUSES]],
+  loanBook: [
+    'credit',
+    [['active'], LOAN_STATUSES],
+    [
+      ['createdAt', 'desc'],
+      ['nextDueDate', 'asc'],
+      ...['amount', 'rate', 'principalOutstanding'].flatMap((field) =>
+        ['asc', 'desc'].map((way) => [field, way]),
+      ),
+    ],
+  ],
+  loansOfBorrowers: ['credit', [[], ['one']]],
+  loanFilesWith: ['credit', ['one']],
+  liveLoansRated: ['credit', ['A']],
   loansDueBetween: ['credit', [day], [day]],
   holdersOfLoan: ['credit', ['one']],
   backersOfLoan: ['credit', ['one']],
@@ -96,7 +109,11 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
 };
 
 /** The fields that the overview adds up. */
-const SUMS = { loansByStatus: ['raised', 'principalOutstanding'], loansDueBetween: ['principalOutstanding'] };
+const SUMS = {
+  loansByStatus: ['raised', 'principalOutstanding'],
+  loansDueBetween: ['principalOutstanding'],
+  liveLoansRated: ['principalOutstanding'],
+};
 
 test.each(Object.entries(LISTS))(
   '%s passes the rules and has its index',

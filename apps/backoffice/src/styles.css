@@ -146,14 +146,3 @@ body {
   right: 12px;
   pointer-events: none;
 }
-
-.record {
-  margin: 0;
-  padding: 12px;
-  border-radius: 12px;
-  background: var(--page);
-  font-size: 13px;
-  line-height: 20px;
-  white-space: pre-wrap;
-  overflow-wrap: anywhere;
-}

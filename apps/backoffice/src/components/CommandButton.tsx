@@ -36,7 +36,7 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
 }: CommandButtonProps<Name, Typed, Parsed>): ReactNode {
   const [open, setOpen] = useState(false);
   const online = useConnection() === 'online';
-  const { form, submit, reset, busy, error } = useCommandForm({
+  const { form, submit, reset, canSubmit, busy, error } = useCommandForm({
     ...options,
     onDone: (result) => {
       setOpen(false);
@@ -70,6 +70,7 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
         message={message}
         confirmTitle={confirmTitle}
         danger={variant === 'danger'}
+        disabled={!canSubmit}
         loading={busy}
         error={error}
         onConfirm={submit}

@@ -1,8 +1,9 @@
 import { readList, useClient, useCount, usePagedList, type ListSpec } from '@lepta/client';
-import { CSV_TYPE, csvRubles, toCsv, type CollectionName, type Documents } from '@lepta/domain';
+import { CSV_TYPE, type CollectionName, type Documents } from '@lepta/domain';
 import {
   Button,
   FailureBanner,
+  Heading,
   Loaded,
   Row,
   Stack,
@@ -17,26 +18,16 @@ import { useToday } from '../hooks/useClock';
 import { download } from './download';
 import { ShowMore } from './ShowMore';
 import { partStrings } from './strings';
-import { Table, type Column, type TableProps } from './Table';
-
-function csvOf<Item>(columns: readonly Column<Item>[], items: Item[]): string {
-  const exported = columns.filter(({ value }) => value);
-  const rows = items.map((item) =>
-    exported.map(({ value, kind }) => {
-      const held = value?.(item) ?? '';
-      return kind === 'money' && typeof held === 'number' ? csvRubles(held) : held;
-    }),
-  );
-  return toCsv([exported.map(({ title }) => title), ...rows]);
-}
+import { Table, type TableProps } from './Table';
+import { tableCsv } from './tableCsv';
 
 interface PagedTableProps<Name extends CollectionName> extends Omit<TableProps<Documents[Name]>, 'items'> {
   /** Null while what to list is not yet known. */
   list: ListSpec<Name> | null;
-  /** Stand above the table. */
+  /** Stand above the table, in place of its label. */
   filters?: ReactNode;
   /** Offers every matching row, loaded or not, as `csvName-DATE.csv`. */
-  csvName?: string;
+  csvName: string;
   empty?: StateCardProps;
 }
 
@@ -50,32 +41,30 @@ export function PagedTable<Name extends CollectionName>({
 }: PagedTableProps<Name>): ReactNode {
   const t = useStrings(partStrings);
   const today = useToday();
-  const { firestore } = useClient();
+  const client = useClient();
   const pages = usePagedList(list);
   const total = useCount(pages.hasNextPage ? list : null).data;
   const exporting = useMutation({
-    mutationFn: async ({ limit: _pageSize, ...all }: ListSpec<Name>) =>
-      download(`${csvName}-${today}.csv`, csvOf(table.columns, await readList(firestore, all)), CSV_TYPE),
+    mutationFn: async ({ limit: _pageSize, ...all }: ListSpec<Name>) => {
+      const csv = await tableCsv(client, table.columns, await readList(client.firestore, all));
+      download(`${csvName}-${today}.csv`, csv, CSV_TYPE);
+    },
   });
   return (
     <Stack>
-      {!!(filters || csvName) && (
-        <Row gap={16} align="flex-end">
-          <Stack gap={8} flex>
-            {filters}
-          </Stack>
-          {!!csvName && (
-            <Button
-              variant="outline"
-              icon="download-outline"
-              title={t('exportCsv')}
-              disabled={!pages.data?.length}
-              loading={exporting.isPending}
-              onPress={() => list && exporting.mutate(list)}
-            />
-          )}
-        </Row>
-      )}
+      <Row gap={16} align="flex-end">
+        <Stack gap={8} flex>
+          {filters ?? <Heading title={table.label} />}
+        </Stack>
+        <Button
+          variant="outline"
+          icon="download-outline"
+          title={t('exportCsv')}
+          disabled={!pages.data?.length}
+          loading={exporting.isPending}
+          onPress={() => list && exporting.mutate(list)}
+        />
+      </Row>
       <FailureBanner error={exporting.error} />
       <Loaded query={pages}>
         {(items) =>

@@ -1,4 +1,4 @@
-import { usePagedList, type ListSpec } from '@lepta/client';
+import { useDocument, usePagedList, type ListSpec, type PagedList } from '@lepta/client';
 import type { CollectionName, Documents } from '@lepta/domain';
 import {
   Card,
@@ -10,7 +10,7 @@ import {
   type ListRowProps,
   type StateCardProps,
 } from '@lepta/ui';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUrlText } from '../hooks/useUrlState';
 import { moveFocus } from './moveFocus';
@@ -18,11 +18,28 @@ import { ShowMore } from './ShowMore';
 
 interface QueueProps<Name extends CollectionName> {
   label: string;
+  /** Filtered by equality only. */
   list: ListSpec<Name>;
   row: (item: Documents[Name]) => Omit<ListRowProps, 'onPress'>;
   empty: StateCardProps;
   /** The chosen item's detail. It starts afresh for each item, so nothing typed for one reaches the next. */
   children: (item: Documents[Name]) => ReactNode;
+}
+
+/** The item asked for, even from a page not yet loaded. Otherwise the one already open, so that a new arrival never takes its place. */
+function useChosen<Name extends CollectionName>(
+  { collection, where = [] }: ListSpec<Name>,
+  { data: items = [], hasNextPage }: PagedList<Documents[Name]>,
+  askedId: string,
+): Documents[Name] | undefined {
+  const [openId, setOpenId] = useState<string>();
+  const loaded = items.find(({ id }) => id === askedId);
+  const further = useDocument(askedId && !loaded && hasNextPage ? { collection, id: askedId } : null).data;
+  const waits =
+    further && where.every(([field, , value]) => further[field as keyof typeof further] === value);
+  const chosen = waits ? further : (loaded ?? items.find(({ id }) => id === openId) ?? items[0]);
+  if (chosen?.id !== openId) setOpenId(chosen?.id);
+  return chosen;
 }
 
 /** A live queue beside the detail of one item: the one in `?item=`, or else the first. */
@@ -34,11 +51,11 @@ export function Queue<Name extends CollectionName>({
   children,
 }: QueueProps<Name>): ReactNode {
   const pages = usePagedList(list);
-  const [chosenId, choose] = useUrlText('item');
+  const [askedId, choose] = useUrlText('item');
+  const chosen = useChosen(list, pages, askedId);
   return (
     <Loaded query={pages}>
       {(items) => {
-        const chosen = items.find(({ id }) => id === chosenId) ?? items[0];
         if (!chosen) return <StateCard {...empty} />;
         return (
           <Row wrap gap={20} align="flex-start">

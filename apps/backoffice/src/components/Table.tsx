@@ -3,6 +3,7 @@ import { clsx } from 'clsx';
 import type { MouseEvent, ReactNode } from 'react';
 import type { Sort } from '../hooks/useUrlState';
 import type { Place } from '../navigation/routes';
+import { ClientLink } from './ClientLink';
 import { Link } from './Link';
 import { moveFocus } from './moveFocus';
 
@@ -12,8 +13,8 @@ export interface Column<Item> {
   value?: (item: Item) => string | number | null;
   /** Draws the cell in the value's place. */
   cell?: (item: Item) => ReactNode;
-  /** `money` takes kopecks. It and `number` stand at the right, and neither they nor `code` ever wrap. */
-  kind?: 'money' | 'number' | 'code';
+  /** `money` takes kopecks, and `client` an id. Figures stand at the right, and neither they nor `code` wrap. */
+  kind?: 'money' | 'number' | 'code' | 'client';
   sortBy?: string;
 }
 
@@ -33,6 +34,7 @@ const classOf = ({ kind }: Pick<Column<never>, 'kind'>): string =>
 function contentOf<Item>({ value, cell, kind }: Column<Item>, item: Item, format: Format): ReactNode {
   if (cell) return cell(item);
   const held = value?.(item) ?? '—';
+  if (kind === 'client') return <ClientLink userId={String(held)} />;
   return typeof held === 'number' ? format[kind === 'money' ? 'money' : 'number'](held) : held;
 }
 

@@ -7,5 +7,7 @@ export * from './Page';
 export * from './PagedTable';
 export * from './Queue';
 export * from './SearchField';
+export * from './SecondApproval';
 export * from './Select';
 export * from './Table';
+export * from './Views';

@@ -10,6 +10,9 @@ export const partStrings = defineStrings('desk.parts', {
     nothingFound: 'Ничего не найдено',
     nothingFoundHint: 'Измените запрос или фильтры.',
     cause: 'Причина',
+    views: 'Раздел',
+    approve: 'Утвердить',
+    decline: 'Отклонить',
   },
   en: {
     offline: 'The server cannot be reached. Data may be out of date, and actions are off.',
@@ -20,5 +23,8 @@ export const partStrings = defineStrings('desk.parts', {
     nothingFound: 'Nothing found',
     nothingFoundHint: 'Change the search or the filters.',
     cause: 'Reason',
+    views: 'Section',
+    approve: 'Approve',
+    decline: 'Decline',
   },
 });

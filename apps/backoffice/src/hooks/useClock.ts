@@ -1,8 +1,18 @@
-import { moscowDay, type Day, type Instant } from '@lepta/domain';
-import { createContext, use } from 'react';
+import { moscowDay, SECOND, type Day, type Instant } from '@lepta/domain';
+import { createContext, use, useEffect, useReducer } from 'react';
 
 export const Clock = createContext<() => Instant>(Date.now);
 
-export const useNow = (): Instant => use(Clock)();
+const TICK = 30 * SECOND;
+
+/** It ticks, since a desk stays open all day, and a job that has stalled sends no update. */
+export function useNow(): Instant {
+  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(tick, TICK);
+    return () => clearInterval(timer);
+  }, []);
+  return use(Clock)();
+}
 
 export const useToday = (): Day => moscowDay(useNow());

@@ -1,4 +1,4 @@
-import { useCommand } from '@lepta/client';
+import { useCommand, useConnection } from '@lepta/client';
 import type { CommandOfKind, InputOf, ResultOf } from '@lepta/domain';
 import { useZodForm } from '@lepta/ui';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
@@ -13,6 +13,8 @@ export interface CommandFormOptions<Name extends StaffCommand, Typed extends Fie
   schema?: z.ZodType<Parsed, Typed>;
   defaults?: NoInfer<DefaultValues<Typed>>;
   input: (values: NoInfer<Parsed>) => NoInfer<InputOf<Name>>;
+  /** False while there is nothing to send, which stops Enter as well as the button. */
+  ready?: (form: { isDirty: boolean }) => boolean;
   /** Announced on success. */
   done?: string;
   onDone?: (result: NoInfer<ResultOf<Name>>) => void;
@@ -23,6 +25,7 @@ export interface CommandForm<Typed extends FieldValues, Parsed> {
   submit(): Promise<void>;
   /** Back to the defaults, with no error. */
   reset(): void;
+  canSubmit: boolean;
   busy: boolean;
   error: Error | null;
 }
@@ -33,11 +36,14 @@ export function useCommandForm<Name extends StaffCommand, Typed extends FieldVal
   schema = z.custom<Parsed>() as z.ZodType as z.ZodType<Parsed, Typed>,
   defaults = {} as DefaultValues<Typed>,
   input,
+  ready = () => true,
   done,
   onDone,
 }: CommandFormOptions<Name, Typed, Parsed>): CommandForm<Typed, Parsed> {
   const form = useZodForm(schema, defaults);
   const mutation = useCommand(command);
+  // A call that went unanswered may be retried at once.
+  const canSubmit = useConnection() !== 'offline' && ready(form.formState);
 
   // Live data can unmount the form before the answer comes, and `mutate` would then drop its callback.
   const send = (values: Parsed): Promise<void> =>
@@ -51,11 +57,12 @@ export function useCommandForm<Name extends StaffCommand, Typed extends FieldVal
 
   return {
     form,
-    submit: async () => (mutation.isPending ? undefined : form.handleSubmit(send)()),
+    submit: async () => (canSubmit && !mutation.isPending ? form.handleSubmit(send)() : undefined),
     reset: () => {
       form.reset(defaults);
       mutation.reset();
     },
+    canSubmit,
     busy: mutation.isPending,
     error: mutation.error,
   };

@@ -20,7 +20,7 @@ export const shellStrings = defineStrings('desk.shell', {
       Applications: 'Заявки',
       LoanBook: 'Займы',
       Loan: 'Заём',
-      Payments: 'Поступления',
+      Payments: 'Платежи',
       Statements: 'Выписки',
       Payouts: 'Выплаты',
       Reconciliation: 'Сверка',

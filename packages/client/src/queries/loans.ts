@@ -1,5 +1,5 @@
-import { loanQueue, type Day, type LoanStatus } from '@lepta/domain';
-import type { DocumentSpec, ListSpec } from '../specs';
+import { loanQueue, type Day, type LoanStatus, type MacroRating } from '@lepta/domain';
+import type { DocumentSpec, ListSpec, Order } from '../specs';
 
 export const currentStats = (): DocumentSpec<'platform'> => ({ collection: 'platform', id: 'stats' });
 
@@ -40,12 +40,28 @@ export const loansByStatus = (statuses: readonly LoanStatus[]): ListSpec<'loans'
   where: [['status', 'in', statuses]],
 });
 
-/** Loans that are being repaid come most overdue first, and any others newest first. */
-export const loanBook = (statuses: readonly LoanStatus[]): ListSpec<'loans'> => ({
+export const loanBook = (statuses: readonly LoanStatus[], order: Order<'loans'>): ListSpec<'loans'> => ({
   ...loansByStatus(statuses),
-  orderBy: statuses.every((status) => ['active', 'overdue', 'default'].includes(status))
-    ? [['nextDueDate', 'asc']]
-    : [['createdAt', 'desc']],
+  orderBy: [order],
+});
+
+export const loansOfBorrowers = (ids: string[]): ListSpec<'loans'> => ({
+  collection: 'loans',
+  where: [['borrowerId', 'in', ids.length > 0 ? ids : ['']]],
+  orderBy: [['createdAt', 'desc']],
+});
+
+export const loanFilesWith = (reference: string): ListSpec<'loanFiles'> => ({
+  collection: 'loanFiles',
+  where: [['reference', '==', reference]],
+});
+
+export const liveLoansRated = (macroRating: MacroRating): ListSpec<'loans'> => ({
+  collection: 'loans',
+  where: [
+    ['status', 'in', ['active', 'overdue']],
+    ['macroRating', '==', macroRating],
+  ],
 });
 
 /** Loans not yet in default whose oldest unpaid installment falls due within these days. */

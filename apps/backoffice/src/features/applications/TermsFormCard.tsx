@@ -1,4 +1,4 @@
-import { operatorSettings, useConnection, useDocument } from '@lepta/client';
+import { operatorSettings, useDocument } from '@lepta/client';
 import { feeOf, loanCost, RATINGS, SCHEDULE_TYPES, tariffOf, termsForm, type Loan } from '@lepta/domain';
 import {
   Banner,
@@ -70,17 +70,17 @@ export function TermsFormCard({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(applicationsStrings);
   const field = useStrings(loanFieldStrings);
   const common = useStrings(commonStrings);
-  const online = useConnection() === 'online';
-  const { form, submit, busy, error } = useCommandForm({
+  const isFirst = loan.termsOfferedAt === null;
+  const { form, submit, canSubmit, busy, error } = useCommandForm({
     command: 'offerTerms',
     schema: termsForm,
     defaults: asTyped(loan, useFormat()),
     input: (terms) => ({ loanId: loan.id, ...terms }),
+    ready: ({ isDirty }) => isFirst || isDirty,
     done: t('offered'),
   });
   const { control } = form;
   const { isDirty } = form.formState;
-  const isFirst = loan.termsOfferedAt === null;
   return (
     <Card title={t('terms')} subtitle={t('termsHint')}>
       <Form onSubmit={submit}>
@@ -128,7 +128,7 @@ export function TermsFormCard({ loan }: { loan: Loan }): ReactNode {
           <Button
             variant={isFirst ? 'filled' : 'tinted'}
             title={t(isFirst ? 'offer' : 'offerAgain')}
-            disabled={!online || !(isFirst || isDirty)}
+            disabled={!canSubmit}
             loading={busy}
             onPress={submit}
           />

@@ -1,23 +1,30 @@
 import { auditEntries } from '@lepta/client';
 import type { AuditEntry } from '@lepta/domain';
-import { Field, Sheet, useFormat, useLanguage, useStrings } from '@lepta/ui';
+import { Fact, Ruled, Sheet, Text, useFormat, useLanguage, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Page, PagedTable, type Column } from '../../components';
 import { ACTIONS } from './actions';
 import { AuditFilterFields, useAuditFilters } from './AuditFilterFields';
-import { EntryDetails, EntrySubject } from './entryCells';
+import { EntrySubject } from './EntrySubject';
 import { auditStrings } from './strings';
+import { useEntryFacts } from './useEntryFacts';
 
 export function AuditTrailScreen(): ReactNode {
   const t = useStrings(auditStrings);
   const format = useFormat();
   const language = useLanguage();
   const filters = useAuditFilters();
+  const factsOf = useEntryFacts();
   const [opened, setOpened] = useState<AuditEntry | null>(null);
 
   const actionOf = ({ command }: AuditEntry): string => ACTIONS[command]?.[language] ?? command;
   const timeOf = ({ createdAt }: AuditEntry): string =>
     `${format.numericDay(createdAt)} ${format.time(createdAt)}`;
+  const detailsOf = (entry: AuditEntry): string =>
+    factsOf(entry)
+      .map(({ label, value }) => `${label}: ${value}`)
+      .join(' · ');
   const columns: Column<AuditEntry>[] = [
     { title: t('action'), value: actionOf },
     {
@@ -25,7 +32,15 @@ export function AuditTrailScreen(): ReactNode {
       value: ({ subjects }) => subjects.join(' '),
       cell: (entry) => <EntrySubject entry={entry} />,
     },
-    { title: t('details'), value: ({ input }) => input, cell: (entry) => <EntryDetails entry={entry} /> },
+    {
+      title: t('details'),
+      value: detailsOf,
+      cell: (entry) => (
+        <Text variant="caption" color="secondary" numberOfLines={2} style={styles.details}>
+          {detailsOf(entry) || '—'}
+        </Text>
+      ),
+    },
     { title: t('who'), kind: 'code', value: ({ staffName }) => staffName },
     { title: t('when'), kind: 'code', value: timeOf },
   ];
@@ -47,11 +62,23 @@ export function AuditTrailScreen(): ReactNode {
           subtitle={`${opened.staffName} · ${timeOf(opened)}`}
           onClose={() => setOpened(null)}
         >
-          <Field label={t('input')}>
-            <pre className="record">{JSON.stringify(JSON.parse(opened.input), null, 2)}</pre>
-          </Field>
+          <Ruled>
+            <Fact
+              label={t('about')}
+              value={
+                <Text align="right">
+                  <EntrySubject entry={opened} />
+                </Text>
+              }
+            />
+            {factsOf(opened).map((fact) => (
+              <Fact key={fact.label} {...fact} />
+            ))}
+          </Ruled>
         </Sheet>
       )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ details: { maxWidth: 280 } });

@@ -1,6 +1,6 @@
 import type { CommandName, Language } from '@lepta/domain';
 
-type Wording = Record<Language, string>;
+export type Wording = Record<Language, string>;
 
 /** What each staff command is called in the audit trail. */
 export const ACTIONS: Record<string, Wording> = {
@@ -15,23 +15,23 @@ export const ACTIONS: Record<string, Wording> = {
   offerTerms: { ru: 'Условия предложены', en: 'Terms offered' },
   rejectApplication: { ru: 'Заявка отклонена', en: 'Application rejected' },
   publishLoan: { ru: 'Заём опубликован', en: 'Loan published' },
-  orderLoanPayout: { ru: 'Выдача займа назначена', en: 'Loan payout ordered' },
+  orderLoanPayout: { ru: 'Выплата заёмщику заказана', en: 'Loan payout ordered' },
   cancelFundedLoan: { ru: 'Собранный заём отменён', en: 'Funded loan cancelled' },
   postDefault: { ru: 'Объявлен дефолт', en: 'Default posted' },
   addCollectionNote: { ru: 'Добавлена запись о взыскании', en: 'Collection note added' },
-  endCollection: { ru: 'Взыскание завершено', en: 'Collection ended' },
-  returnExcess: { ru: 'Назначен возврат переплаты', en: 'Overpayment returned' },
+  endCollection: { ru: 'Взыскание прекращено', en: 'Collection ended' },
+  returnExcess: { ru: 'Заказан возврат переплаты', en: 'Excess returned' },
 
-  recordPayment: { ru: 'Платёж внесён вручную', en: 'Payment entered by hand' },
-  approvePayment: { ru: 'Крупный платёж подтверждён', en: 'Large payment approved' },
+  recordPayment: { ru: 'Платёж введён вручную', en: 'Payment entered by hand' },
+  approvePayment: { ru: 'Крупный платёж утверждён', en: 'Large payment approved' },
   declinePayment: { ru: 'Крупный платёж отклонён', en: 'Large payment declined' },
   assignPayment: { ru: 'Невыясненный платёж зачислен', en: 'Unmatched payment assigned' },
-  returnPayment: { ru: 'Назначен возврат платежа', en: 'Payment returned' },
+  returnPayment: { ru: 'Заказан возврат платежа', en: 'Payment returned' },
   reversePayment: { ru: 'Платёж сторнирован', en: 'Payment reversed' },
   confirmStatement: { ru: 'Выписка проведена', en: 'Statement imported' },
-  discardStatement: { ru: 'Выписка отменена', en: 'Statement discarded' },
-  createBatch: { ru: 'Реестр выплат создан', en: 'Batch created' },
-  approveBatch: { ru: 'Реестр выплат подтверждён', en: 'Batch approved' },
+  discardStatement: { ru: 'Выписка удалена', en: 'Statement discarded' },
+  createBatch: { ru: 'Реестр выплат собран', en: 'Batch created' },
+  approveBatch: { ru: 'Реестр выплат утверждён', en: 'Batch approved' },
   declineBatch: { ru: 'Реестр выплат отклонён', en: 'Batch declined' },
   exportBatch: { ru: 'Реестр выплат выгружен', en: 'Batch exported' },
   settlePayout: { ru: 'Выплата исполнена', en: 'Payout settled' },
@@ -42,6 +42,6 @@ export const ACTIONS: Record<string, Wording> = {
   saveOperator: { ru: 'Данные оператора изменены', en: 'Operator’s details changed' },
   saveTariff: { ru: 'Тариф изменён', en: 'Tariff changed' },
   proposeBankDetails: { ru: 'Реквизиты предложены', en: 'Bank details proposed' },
-  approveBankDetails: { ru: 'Реквизиты подтверждены', en: 'Bank details approved' },
+  approveBankDetails: { ru: 'Реквизиты утверждены', en: 'Bank details approved' },
   declineBankDetails: { ru: 'Реквизиты отклонены', en: 'Bank details declined' },
 } satisfies Partial<Record<CommandName, Wording>>;

@@ -3,6 +3,7 @@ import { defineStrings } from '@lepta/ui';
 export const auditStrings = defineStrings('desk.auditTrail', {
   ru: {
     subtitle: 'Кто, что и когда сделал. Записи нельзя изменить или удалить.',
+    open: 'Действия сотрудников',
     action: 'Действие',
     who: 'Сотрудник',
     when: 'Время (МСК)',
@@ -12,10 +13,10 @@ export const auditStrings = defineStrings('desk.auditTrail', {
     to: 'По дату',
     datePattern: 'ДД.ММ.ГГГГ',
     oneSubject: 'Только по одному объекту',
-    input: 'Что было отправлено',
   },
   en: {
     subtitle: 'Who did what, and when. Entries cannot be changed or deleted.',
+    open: 'Staff actions',
     action: 'Action',
     who: 'Member of staff',
     when: 'Time (Moscow)',
@@ -25,6 +26,5 @@ export const auditStrings = defineStrings('desk.auditTrail', {
     to: 'To',
     datePattern: 'DD.MM.YYYY',
     oneSubject: 'About one record only',
-    input: 'What was sent',
   },
 });

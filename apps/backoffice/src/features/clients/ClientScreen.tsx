@@ -1,7 +1,6 @@
 import { useDocument, userById } from '@lepta/client';
 import { formatIdentifier, nameOfClient, type User } from '@lepta/domain';
 import {
-  Button,
   Card,
   clientStrings,
   Fact,
@@ -15,9 +14,9 @@ import {
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
-import { useGo, useStaff } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
-import { BorrowerLoans } from './BorrowerLoans';
+import { AuditTrailButton } from '../auditTrail/AuditTrailButton';
+import { BorrowerLoans } from '../loans/BorrowerLoans';
 import { ClientActions } from './ClientActions';
 import { ClientAnswers } from './ClientAnswers';
 import { InvestorHistory, InvestorMoneyCard } from './InvestorMoney';
@@ -27,8 +26,6 @@ import { clientsStrings } from './strings';
 function AccountCard({ user }: { user: User }): ReactNode {
   const t = useStrings(clientsStrings);
   const format = useFormat();
-  const go = useGo();
-  const staff = useStaff();
   return (
     <Card title={t('account')} action={<StandingBadge user={user} />} gap={4}>
       <Ruled>
@@ -40,15 +37,7 @@ function AccountCard({ user }: { user: User }): ReactNode {
         )}
         {!!user.reference && <Fact label={t('reference')} value={user.reference} />}
       </Ruled>
-      {staff.holds('compliance') && (
-        <Button
-          variant="tinted"
-          size="sm"
-          icon="history"
-          title={t('auditTrail')}
-          onPress={() => go(['AuditTrail', { subject: user.id }])}
-        />
-      )}
+      <AuditTrailButton subject={user.id} />
     </Card>
   );
 }
@@ -65,7 +54,7 @@ function ClientFile({ user }: { user: User }): ReactNode {
       </Grid>
       {hasWallet && <InvestorMoneyCard userId={user.id} />}
       {hasWallet && <InvestorHistory userId={user.id} />}
-      {user.role === 'borrower' && <BorrowerLoans userId={user.id} />}
+      {user.role === 'borrower' && <BorrowerLoans borrowerId={user.id} />}
     </>
   );
 }

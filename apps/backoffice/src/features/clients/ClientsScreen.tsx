@@ -1,9 +1,10 @@
-import { clientsBy, MOST_FOUND } from '@lepta/client';
+import { clientsBy } from '@lepta/client';
 import { formatIdentifier, KYC_STATUSES, nameOfClient, ROLES, type User } from '@lepta/domain';
-import { Banner, clientStrings, FailureBanner, Grid, useFormat, useStrings } from '@lepta/ui';
+import { clientStrings, Grid, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page, PagedTable, SearchField, Select, type Column } from '../../components';
 import { useUrlChoice, useUrlSort, useUrlText } from '../../hooks';
+import { SearchNotes } from './SearchNotes';
 import { StandingBadge, standingOf } from './StandingBadge';
 import { clientsStrings } from './strings';
 import { useClientSearch } from './useClientSearch';
@@ -77,8 +78,7 @@ export function ClientsScreen(): ReactNode {
           </Grid>
         }
       />
-      <FailureBanner error={search.error} />
-      {search.cutShort && <Banner message={t('tooMany', { shown: MOST_FOUND })} />}
+      <SearchNotes {...search} />
     </Page>
   );
 }

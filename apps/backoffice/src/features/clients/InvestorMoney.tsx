@@ -6,18 +6,7 @@ import {
   type Transaction,
   type WalletRowType,
 } from '@lepta/domain';
-import {
-  Card,
-  commonStrings,
-  Fact,
-  Grid,
-  Heading,
-  Loaded,
-  Ruled,
-  Tile,
-  useFormat,
-  useStrings,
-} from '@lepta/ui';
+import { Card, commonStrings, Fact, Grid, Loaded, Ruled, Tile, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Link, PagedTable, type Column } from '../../components';
 import { clientsStrings } from './strings';
@@ -60,15 +49,15 @@ export function InvestorHistory({ userId }: { userId: string }): ReactNode {
       title: t('loan'),
       value: ({ companyName }) => companyName,
       cell: ({ loanId, companyName }) =>
-        loanId && companyName && <Link to={['Loan', { loanId }]}>{companyName}</Link>,
+        loanId && companyName ? <Link to={['Loan', { loanId }]}>{companyName}</Link> : '—',
     },
     { title: t('date'), kind: 'code', value: ({ createdAt }) => format.dateTime(createdAt) },
+    { title: t('status'), value: ({ status }) => t(`transaction.${status}`) },
     { title: t('amount'), kind: 'money', value: signedAmount },
   ];
   return (
     <PagedTable
       label={t('history')}
-      filters={<Heading title={t('history')} />}
       list={historyOf(userId, WALLET_ROW_TYPES, null)}
       columns={columns}
       csvName="transactions"

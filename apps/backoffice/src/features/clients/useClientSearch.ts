@@ -1,6 +1,7 @@
 import {
   clientsAmong,
   clientsWith,
+  loanFilesWith,
   MOST_FOUND,
   profilesFoundBy,
   useList,
@@ -21,7 +22,8 @@ export function useClientSearch(text: string): ClientSearch {
   const key = searchKey(text);
   const contact = contactIn(text);
   const { data: profiles, error } = useList(key ? profilesFoundBy(key) : null);
-  const ids = profiles?.map(({ id }) => id);
+  const { data: loans = [] } = useList(contact?.[0] === 'reference' ? loanFilesWith(contact[1]) : null);
+  const ids = loans.length > 0 ? loans.map(({ borrowerId }) => borrowerId) : profiles?.map(({ id }) => id);
   const list = ids && (ids.length === 0 && contact ? clientsWith(contact) : clientsAmong(ids));
   return { active: key !== '', list: list ?? null, cutShort: ids?.length === MOST_FOUND, error };
 }

@@ -46,7 +46,7 @@ export function IdentityChecksScreen(): ReactNode {
           title: nameOfClient(user),
           caption: `${label(`role.${user.role ?? 'none'}`)} · ${format.age(user.kycSubmittedAt ?? now, now)}`,
         })}
-        empty={{ icon: 'check-all', title: t('empty'), hint: t('emptyHint') }}
+        empty={{ state: 'success', title: t('empty'), hint: t('emptyHint') }}
       >
         {(user) => <IdentityCheck user={user} />}
       </Queue>

@@ -22,7 +22,7 @@ const jobStrings = defineStrings('desk.jobs', {
       'auto-invest': 'Автоинвест',
       'refresh-offers': 'Пересчёт доходности на рынке',
       'withdraw-offers': 'Снятие предложений с рынка',
-      'import-statement': 'Загрузка выписки',
+      'import-statement': 'Проведение выписки',
     },
   },
   en: {

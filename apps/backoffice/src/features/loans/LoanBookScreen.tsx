@@ -1,8 +1,12 @@
-import { loanBook } from '@lepta/client';
-import { ChoiceChips, commonStrings, useStrings } from '@lepta/ui';
+import { loanBook, loansOfBorrowers, useList, type ListSpec } from '@lepta/client';
+import { commonStrings, Grid, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page, PagedTable } from '../../components';
-import { useUrlChoice } from '../../hooks';
+import { Page, PagedTable, SearchField, Select } from '../../components';
+import { useToday, useUrlSort, useUrlText } from '../../hooks';
+import { SearchNotes } from '../clients/SearchNotes';
+import { clientsStrings } from '../clients/strings';
+import { useClientSearch } from '../clients/useClientSearch';
+import { ARREARS_AGES, loansLateBy } from './arrearsAges';
 import { loanFieldStrings, loanStrings } from './strings';
 import { useLoanColumns } from './useLoanColumns';
 
@@ -17,27 +21,60 @@ const STATUSES = [
   'rejected',
 ] as const;
 
+const BEING_REPAID = ['active', 'overdue', 'default'];
+
 export function LoanBookScreen(): ReactNode {
   const t = useStrings(loanStrings);
   const field = useStrings(loanFieldStrings);
   const common = useStrings(commonStrings);
-  const [status, setStatus] = useUrlChoice('status', STATUSES);
+  const clients = useStrings(clientsStrings);
+  const today = useToday();
+  const { appliedAt: _appliedAt, ...columns } = useLoanColumns();
+  const [text, setText] = useUrlText('q');
+  const [filter, setFilter] = useUrlText('status');
+  const search = useClientSearch(text);
+  const found = useList(search.list);
+  const status = STATUSES.find((each) => each === filter);
+  const age = ARREARS_AGES.find((each) => each.filter === filter);
+  const mostOverdueFirst = BEING_REPAID.includes(filter);
+  const sort = useUrlSort(
+    [mostOverdueFirst ? 'nextDueDate' : 'createdAt', 'amount', 'rate', 'principalOutstanding'],
+    mostOverdueFirst ? 'asc' : 'desc',
+  );
+
+  function listed(): ListSpec<'loans'> | null {
+    if (search.active) return found.data ? loansOfBorrowers(found.data.map(({ id }) => id)) : null;
+    return age ? loansLateBy(age, today) : loanBook(status ? [status] : STATUSES, sort.order);
+  }
+
   const options = [
-    { value: null, label: common('all') },
     ...STATUSES.map((value) => ({ value, label: common(`loanStatus.${value}`) })),
+    ...ARREARS_AGES.map((each) => ({ value: each.filter, label: t('late', each) })),
   ];
   return (
     <Page subtitle={t('bookSubtitle')}>
       <PagedTable
         label={t('bookSubtitle')}
-        list={loanBook(status ? [status] : STATUSES)}
-        columns={Object.values(useLoanColumns())}
-        filters={
-          <ChoiceChips label={field('status')} options={options} value={status} onChange={setStatus} />
-        }
-        csvName="loans"
+        list={listed()}
+        columns={Object.values(columns)}
+        sort={search.active || age ? undefined : sort}
         linkTo={({ id }) => ['Loan', { loanId: id }]}
+        csvName="loans"
+        filters={
+          <Grid minWidth={360} gap={12}>
+            <SearchField
+              label={clients('search')}
+              placeholder={t('searchHint')}
+              value={text}
+              onChange={setText}
+            />
+            {!search.active && (
+              <Select label={field('status')} options={options} value={filter} onChange={setFilter} />
+            )}
+          </Grid>
+        }
       />
+      <SearchNotes cutShort={search.cutShort} error={search.error ?? found.error} />
     </Page>
   );
 }

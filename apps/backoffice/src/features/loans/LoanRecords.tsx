@@ -1,8 +1,8 @@
-import { backersOfLoan, holdersOfLoan, paymentsTo, scheduleOf, useDocument, userById } from '@lepta/client';
-import { LOAN_LIMITS, nameOfClient, totalOf, type Loan, type Position } from '@lepta/domain';
-import { Badge, ChoiceChips, Heading, useFormat, useStrings } from '@lepta/ui';
+import { backersOfLoan, holdersOfLoan, paymentsTo, scheduleOf } from '@lepta/client';
+import { LOAN_LIMITS, totalOf, type Loan, type Position } from '@lepta/domain';
+import { Badge, ChoiceChips, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Link, PagedTable, type Column } from '../../components';
+import { PagedTable, type Column } from '../../components';
 import { useStaff, useUrlChoice } from '../../hooks';
 import { usePaymentColumns } from '../payments/columns';
 import { loanFieldStrings, loanStrings } from './strings';
@@ -10,7 +10,7 @@ import { loanFieldStrings, loanStrings } from './strings';
 interface RecordsProps {
   loan: Loan;
   label: string;
-  filters: ReactNode;
+  filters?: ReactNode;
 }
 
 const INSTALLMENT_TONES = {
@@ -46,22 +46,13 @@ function Schedule({ loan, ...table }: RecordsProps): ReactNode {
   );
 }
 
-function InvestorLink({ userId }: { userId: string }): ReactNode {
-  const user = useDocument(userById(userId)).data;
-  return <Link to={['Client', { userId }]}>{user ? nameOfClient(user) : userId}</Link>;
-}
-
 function Holders({ loan, ...table }: RecordsProps): ReactNode {
   const t = useStrings(loanStrings);
   const field = useStrings(loanFieldStrings);
   const format = useFormat();
   const shared = { ...table, csvName: 'holders', empty: { title: t('noInvestors') } };
   const who: Column<Pick<Position, 'investorId' | 'source' | 'createdAt'>>[] = [
-    {
-      title: t('investor'),
-      value: ({ investorId }) => investorId,
-      cell: ({ investorId }) => <InvestorLink userId={investorId} />,
-    },
+    { title: t('investor'), kind: 'client', value: ({ investorId }) => investorId },
     { title: t('source'), value: ({ source }) => t(`sources.${source}`) },
     { title: t('date'), value: ({ createdAt }) => format.numericDay(createdAt) },
   ];
@@ -97,7 +88,13 @@ function Holders({ loan, ...table }: RecordsProps): ReactNode {
 
 function Payments({ loan, ...table }: RecordsProps): ReactNode {
   return (
-    <PagedTable {...table} list={paymentsTo(loan.id)} columns={usePaymentColumns()} csvName="loan-payments" />
+    <PagedTable
+      {...table}
+      list={paymentsTo(loan.id)}
+      columns={usePaymentColumns()}
+      csvName="loan-payments"
+      empty={{ title: useStrings(loanStrings)('noPayments') }}
+    />
   );
 }
 
@@ -111,8 +108,7 @@ export function LoanRecords({ loan }: { loan: Loan }): ReactNode {
     (name) => name !== 'payments' || seesPayments,
   );
   const [chosen, choose] = useUrlChoice('tab', names);
-  if (loan.issuedAt === null)
-    return <Holders loan={loan} label={t('investors')} filters={<Heading title={t('investors')} />} />;
+  if (loan.issuedAt === null) return <Holders loan={loan} label={t('investors')} />;
 
   const name = chosen ?? 'schedule';
   const Records = TABLES[name];

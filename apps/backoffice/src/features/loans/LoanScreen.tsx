@@ -22,14 +22,6 @@ function Actions({ loan }: { loan: Loan }): ReactNode {
   return (
     <>
       <LoanStatusBadge status={loan.status} />
-      {holds('compliance') && (
-        <Button
-          variant="ghost"
-          icon="history"
-          title={t('auditTrail')}
-          onPress={() => go(['AuditTrail', { subject: loan.id }])}
-        />
-      )}
       {holds('credit') && loan.status === 'review' && (
         <Button title={t('openApplication')} onPress={() => go(['Applications', { item: loan.id }])} />
       )}

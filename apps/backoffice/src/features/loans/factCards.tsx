@@ -3,6 +3,7 @@ import { isRated, type Loan } from '@lepta/domain';
 import { Card, commonStrings, Fact, RatingBadge, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Link } from '../../components';
+import { AuditTrailButton } from '../auditTrail/AuditTrailButton';
 import { loanFieldStrings, loanStrings } from './strings';
 
 export function TermsCard({ loan }: { loan: Loan }): ReactNode {
@@ -48,6 +49,7 @@ export function BorrowerCard({ loan }: { loan: Loan }): ReactNode {
         {account && <Fact label={t('payoutAccount')} value={account.account} />}
         {account && <Fact label={t('bank')} value={`${account.bankName}, ${account.bik}`} />}
       </Ruled>
+      <AuditTrailButton subject={loan.id} />
     </Card>
   );
 }

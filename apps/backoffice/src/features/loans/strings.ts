@@ -61,14 +61,17 @@ export const loanFieldStrings = defineStrings('desk.loanFields', {
 export const loanStrings = defineStrings('desk.loan', {
   ru: {
     bookSubtitle: 'Все займы, от сбора средств до погашения',
+    searchHint: 'Компания, ИНН или код платежа',
+    late: 'Просрочка {{from}}–{{to}} дней',
     missing: 'Заём не найден',
+    ofBorrower: 'Займы и заявки компании',
+    noApplications: 'Заявок пока нет',
     terms: 'Условия',
     arrears: 'Просрочено',
     waiting: 'На счёте займа',
-    payoff: 'Погасить сегодня',
+    payoff: 'Полное погашение сегодня',
     investors: 'Инвесторы',
     openApplication: 'Открыть заявку',
-    auditTrail: 'Действия сотрудников',
     ended: {
       rejected: 'Заявка отклонена',
       withdrawn: 'Заёмщик отозвал заявку.',
@@ -87,7 +90,7 @@ export const loanStrings = defineStrings('desk.loan', {
       failed: 'Банк не исполнил перевод, и заёмщик ещё не исправил счёт',
       order: 'Заказать выплату',
       orderMessage:
-        '{{amount, money}} встанут в очередь выплат. После этого заёмщик не сможет изменить счёт.',
+        'Выплата на {{amount, money}} встанет в очередь. После этого заёмщик не сможет изменить счёт.',
       ordered: 'Выплата заказана',
       cancel: 'Отменить заём',
       cancelMessage: 'Все деньги вернутся инвесторам. Это действие необратимо.',
@@ -97,7 +100,7 @@ export const loanStrings = defineStrings('desk.loan', {
     },
     payment: {
       repayment: 'Провести платёж',
-      recovery: 'Провести взысканное',
+      recovery: 'Провести возврат долга',
       preview: 'Как распределится',
       installments: 'Погасит платежей',
       stays: 'Останется на счёте займа',
@@ -132,17 +135,21 @@ export const loanStrings = defineStrings('desk.loan', {
     share: 'Доля',
     price: 'Заплачено',
     noInvestors: 'Инвесторов пока нет',
+    noPayments: 'Платежей пока нет',
   },
   en: {
     bookSubtitle: 'Every loan, from fundraising to repayment',
+    searchHint: 'Company, INN or reference',
+    late: '{{from}}–{{to}} days late',
     missing: 'Loan not found',
+    ofBorrower: 'The company’s loans and applications',
+    noApplications: 'No applications yet',
     terms: 'Terms',
     arrears: 'In arrears',
     waiting: 'On the loan’s account',
     payoff: 'Payoff today',
     investors: 'Investors',
     openApplication: 'Open the application',
-    auditTrail: 'Staff actions',
     ended: {
       rejected: 'The application was rejected',
       withdrawn: 'The borrower withdrew the application.',
@@ -205,5 +212,6 @@ export const loanStrings = defineStrings('desk.loan', {
     share: 'Share',
     price: 'Price paid',
     noInvestors: 'No investors yet',
+    noPayments: 'No payments yet',
   },
 });

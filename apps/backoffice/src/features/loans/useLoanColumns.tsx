@@ -11,11 +11,11 @@ type Name =
   | 'amount'
   | 'rate'
   | 'outstanding'
+  | 'appliedAt'
   | 'issuedAt'
   | 'dueDate'
   | 'daysOverdue';
 
-/** The loan book's columns, in its order. */
 export function useLoanColumns(): Record<Name, Column<Loan>> {
   const t = useStrings(loanFieldStrings);
   const common = useStrings(commonStrings);
@@ -34,13 +34,20 @@ export function useLoanColumns(): Record<Name, Column<Loan>> {
       value: (loan) => loan.rating,
       cell: ({ rating }) => (rating ? <RatingBadge rating={rating} /> : '—'),
     },
-    amount: { title: t('amount'), kind: 'money', value: (loan) => loan.amount },
-    rate: { title: t('rate'), kind: 'number', value: ({ rate }) => rate && format.percent(rate) },
+    amount: { title: t('amount'), kind: 'money', sortBy: 'amount', value: (loan) => loan.amount },
+    rate: {
+      title: t('rate'),
+      kind: 'number',
+      sortBy: 'rate',
+      value: ({ rate }) => rate && format.percent(rate),
+    },
     outstanding: {
       title: t('outstanding'),
       kind: 'money',
+      sortBy: 'principalOutstanding',
       value: (loan) => (isIssued(loan) ? loan.principalOutstanding : null),
     },
+    appliedAt: { title: t('appliedAt'), kind: 'code', value: (loan) => format.numericDay(loan.createdAt) },
     issuedAt: { title: t('issuedAt'), kind: 'code', value: (loan) => day(loan.issuedAt) },
     dueDate: { title: t('dueDate'), kind: 'code', value: (loan) => day(loan.nextDueDate) },
     daysOverdue: {

@@ -7,6 +7,7 @@ import { JobsCard } from '../jobs/JobsCard';
 import { ArrearsCard, LiveLoansCard } from './loanCards';
 import { MoneyHero } from './MoneyHero';
 import { QueuesCard } from './QueuesCard';
+import { RatingsCard } from './RatingsCard';
 
 export function OverviewScreen(): ReactNode {
   return (
@@ -18,6 +19,7 @@ export function OverviewScreen(): ReactNode {
           <Loaded query={useList(pendingJobs())}>{(jobs) => <JobsCard jobs={jobs} linked />}</Loaded>
         </Stack>
         <Stack gap={20}>
+          <RatingsCard />
           <LiveLoansCard />
           <ArrearsCard />
         </Stack>

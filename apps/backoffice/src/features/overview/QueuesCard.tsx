@@ -15,24 +15,38 @@ import type { CollectionName } from '@lepta/domain';
 import { Badge, Card, ListRow, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useGo, useStaff } from '../../hooks';
-import type { Place } from '../../navigation/routes';
 import { overviewStrings } from './strings';
 
-function QueueRow<Name extends CollectionName>({
-  title,
-  list,
-  to,
-}: {
-  title: string;
-  list: ListSpec<Name>;
-  to: Place;
-}): ReactNode {
+const QUEUES = [
+  { name: 'identityChecks', roles: ['compliance'], list: pendingIdentityChecks(), to: ['IdentityChecks'] },
+  { name: 'qualifications', roles: ['compliance'], list: pendingQualifications(), to: ['Qualifications'] },
+  { name: 'applications', roles: ['credit'], list: applicationsInReview(), to: ['Applications'] },
+  {
+    name: 'funded',
+    roles: ['credit', 'treasury'],
+    list: loansByStatus(['funded']),
+    to: ['LoanBook', { status: 'funded' }],
+  },
+  { name: 'unmatched', roles: ['treasury'], list: unmatchedPayments(), to: ['Payments'] },
+  {
+    name: 'paymentApprovals',
+    roles: ['treasury'],
+    list: pendingPaymentApprovals(),
+    to: ['Payments', { view: 'approvals' }],
+  },
+  { name: 'payouts', roles: ['treasury'], list: queuedPayouts(), to: ['Payouts'] },
+  { name: 'batches', roles: ['treasury'], list: pendingBatches(), to: ['Payouts', { view: 'batches' }] },
+  { name: 'bankDetails', roles: ['treasury'], list: pendingBankDetails(), to: ['Settings'] },
+] as const;
+
+function QueueRow({ name, list, to }: (typeof QUEUES)[number]): ReactNode {
+  const t = useStrings(overviewStrings);
   const format = useFormat();
   const go = useGo();
-  const count = useCount(list).data;
+  const count = useCount(list as ListSpec<CollectionName>).data;
   return (
     <ListRow
-      title={title}
+      title={t(`queue.${name}`)}
       value={
         <Badge
           label={count === undefined ? '—' : format.number(count)}
@@ -51,62 +65,9 @@ export function QueuesCard(): ReactNode {
   return (
     <Card gap={4} title={t('queues')} testID="queues">
       <Ruled>
-        {holds('compliance') && [
-          <QueueRow
-            key="checks"
-            title={t('queue.identityChecks')}
-            list={pendingIdentityChecks()}
-            to={['IdentityChecks']}
-          />,
-          <QueueRow
-            key="qualifications"
-            title={t('queue.qualifications')}
-            list={pendingQualifications()}
-            to={['Qualifications']}
-          />,
-        ]}
-        {holds('credit') && (
-          <QueueRow title={t('queue.applications')} list={applicationsInReview()} to={['Applications']} />
-        )}
-        {holds('credit', 'treasury') && (
-          <QueueRow
-            title={t('queue.funded')}
-            list={loansByStatus(['funded'])}
-            to={['LoanBook', { status: 'funded' }]}
-          />
-        )}
-        {holds('treasury') && [
-          <QueueRow
-            key="unmatched"
-            title={t('queue.unmatched')}
-            list={unmatchedPayments()}
-            to={['Payments', { view: 'unmatched' }]}
-          />,
-          <QueueRow
-            key="approvals"
-            title={t('queue.paymentApprovals')}
-            list={pendingPaymentApprovals()}
-            to={['Payments', { view: 'approvals' }]}
-          />,
-          <QueueRow
-            key="payouts"
-            title={t('queue.payouts')}
-            list={queuedPayouts()}
-            to={['Payouts', { view: 'queue' }]}
-          />,
-          <QueueRow
-            key="batches"
-            title={t('queue.batches')}
-            list={pendingBatches()}
-            to={['Payouts', { view: 'batches' }]}
-          />,
-          <QueueRow
-            key="details"
-            title={t('queue.bankDetails')}
-            list={pendingBankDetails()}
-            to={['Settings']}
-          />,
-        ]}
+        {QUEUES.filter(({ roles }) => holds(...roles)).map((queue) => (
+          <QueueRow key={queue.name} {...queue} />
+        ))}
       </Ruled>
     </Card>
   );

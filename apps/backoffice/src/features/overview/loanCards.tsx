@@ -1,41 +1,40 @@
-import { loansByStatus, loansDueBetween, useCount, useSum, type ListSpec } from '@lepta/client';
-import { addDays, DEFAULT_AFTER_DAYS, type LoanStatus } from '@lepta/domain';
+import { loansByStatus, useCount, useSum, type ListSpec } from '@lepta/client';
+import type { LoanStatus } from '@lepta/domain';
 import { Card, commonStrings, ListRow, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useGo, useToday } from '../../hooks';
+import { ARREARS_AGES, loansLateBy } from '../loans/arrearsAges';
 import { overviewStrings } from './strings';
 
-const AGES = [
-  { from: 1, to: 30 },
-  { from: 31, to: 60 },
-  { from: 61, to: DEFAULT_AFTER_DAYS },
-];
-
 interface LoansRowProps {
-  /** The loans counted, unless `list` narrows them, and the filter of the loan book that the row opens. */
-  status: LoanStatus;
-  title?: string;
-  list?: ListSpec<'loans'>;
+  title: string;
+  list: ListSpec<'loans'>;
+  /** Shows the same loans in the loan book. */
+  filter: string;
 }
 
-function LoansRow({ status, title, list = loansByStatus([status]) }: LoansRowProps): ReactNode {
+function LoansRow({ title, list, filter }: LoansRowProps): ReactNode {
   const t = useStrings(overviewStrings);
-  const common = useStrings(commonStrings);
   const { money } = useFormat();
   const go = useGo();
   const count = useCount(list).data;
   const total = useSum(
     list,
-    status === 'fundraising' || status === 'funded' ? 'raised' : 'principalOutstanding',
+    filter === 'fundraising' || filter === 'funded' ? 'raised' : 'principalOutstanding',
   ).data;
   return (
     <ListRow
-      title={title ?? common(`loanStatus.${status}`)}
+      title={title}
       caption={count === undefined ? '—' : t('loans', { count })}
       value={total === undefined ? '—' : money(total)}
-      onPress={() => go(['LoanBook', { status }])}
+      onPress={() => go(['LoanBook', { status: filter }])}
     />
   );
+}
+
+function StatusRow({ status }: { status: LoanStatus }): ReactNode {
+  const common = useStrings(commonStrings);
+  return <LoansRow title={common(`loanStatus.${status}`)} list={loansByStatus([status])} filter={status} />;
 }
 
 export function LiveLoansCard(): ReactNode {
@@ -43,9 +42,9 @@ export function LiveLoansCard(): ReactNode {
   return (
     <Card gap={4} title={t('book')} subtitle={t('bookHint')}>
       <Ruled>
-        <LoansRow status="fundraising" />
-        <LoansRow status="funded" />
-        <LoansRow status="active" />
+        <StatusRow status="fundraising" />
+        <StatusRow status="funded" />
+        <StatusRow status="active" />
       </Ruled>
     </Card>
   );
@@ -57,15 +56,10 @@ export function ArrearsCard(): ReactNode {
   return (
     <Card gap={4} title={t('arrears')} subtitle={t('arrearsHint')} testID="arrears-by-age">
       <Ruled>
-        {AGES.map((age) => (
-          <LoansRow
-            key={age.from}
-            status="overdue"
-            title={t('age', age)}
-            list={loansDueBetween(addDays(today, -age.to), addDays(today, -age.from))}
-          />
+        {ARREARS_AGES.map((age) => (
+          <LoansRow key={age.from} filter={age.filter} title={t('age', age)} list={loansLateBy(age, today)} />
         ))}
-        <LoansRow status="default" />
+        <StatusRow status="default" />
       </Ruled>
     </Card>
   );

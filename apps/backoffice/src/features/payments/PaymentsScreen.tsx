@@ -2,14 +2,13 @@ import { bankPayments, pendingPaymentApprovals, unmatchedPayments, useCount } fr
 import { PAYMENT_STATUSES } from '@lepta/domain';
 import { Row, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page, PagedTable, Select } from '../../components';
+import { Page, PagedTable, Select, Views } from '../../components';
 import { useUrlChoice } from '../../hooks';
 import { ApprovalsQueue } from './ApprovalsQueue';
 import { usePaymentColumns } from './columns';
 import { PaymentForm } from './PaymentForm';
 import { paymentsStrings } from './strings';
 import { UnmatchedQueue } from './UnmatchedQueue';
-import { Views } from './Views';
 
 function AllPayments(): ReactNode {
   const t = useStrings(paymentsStrings);

@@ -3,8 +3,7 @@ import { defineStrings } from '@lepta/ui';
 export const paymentsStrings = defineStrings('desk.payments', {
   ru: {
     subtitle: 'Все поступления и списания по счёту оператора',
-    views: 'Раздел',
-    view: { unmatched: 'Невыясненные', approvals: 'Ждут второй подписи', all: 'Все платежи' },
+    view: { unmatched: 'Невыясненные', approvals: 'Ждут утверждения', all: 'Все платежи' },
     date: 'Дата в банке',
     number: 'Номер платежа',
     shortNumber: '№',
@@ -40,11 +39,11 @@ export const paymentsStrings = defineStrings('desk.payments', {
     entry: {
       title: 'Подтвердить поступление',
       message:
-        'Перепишите данные из банка точно: по ним выписка узнает этот платёж и не зачислит его второй раз.',
+        'Укажите данные точно как в банке: тогда при проведении выписки платёж не зачислится второй раз.',
       confirm: 'Зачислить',
-      needsApproval: 'Сумма больше {{limit, money}}: деньги зачислятся после подписи второго сотрудника.',
+      needsApproval: 'Сумма больше {{limit, money}}: платёж должен утвердить другой сотрудник.',
       credited: 'Платёж зачислен',
-      'awaits-approval': 'Платёж ждёт второй подписи',
+      'awaits-approval': 'Платёж ждёт утверждения',
     },
     cause: {
       'no-reference': 'Нет верного кода платежа',
@@ -53,7 +52,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
       'account-closed': 'Аккаунт закрыт',
       'loan-not-payable': 'Заём не выдан или уже погашен',
       'returned-payout': 'Банк вернул выплату',
-      'entered-for-another': 'Такой же платёж введён вручную на другого',
+      'entered-for-another': 'Уже зачислен вручную другому получателю',
       reversed: 'Зачисление сторнировано',
       'return-failed': 'Возврат не прошёл',
     },
@@ -68,12 +67,11 @@ export const paymentsStrings = defineStrings('desk.payments', {
       returned: 'Возврат в очереди выплат',
     },
     approval: {
-      empty: 'Подписывать нечего',
+      empty: 'Платежей на утверждение нет',
       emptyHint: 'Сюда попадают введённые вручную суммы больше {{limit, money}}.',
       enteredBy: 'Кто ввёл',
-      approve: 'Подписать',
       approveMessage: 'Сверьте платёж с банком: деньги зачислятся сразу.',
-      decline: 'Отклонить',
+      approved: 'Платёж утверждён и зачислен',
       declineMessage: 'Деньги не будут зачислены. Платёж можно ввести заново.',
       declined: 'Платёж отклонён',
     },
@@ -91,7 +89,6 @@ export const paymentsStrings = defineStrings('desk.payments', {
   },
   en: {
     subtitle: 'Everything paid into and out of the operator’s account',
-    views: 'Section',
     view: { unmatched: 'Unmatched', approvals: 'Awaiting approval', all: 'All payments' },
     date: 'Bank date',
     number: 'Payment number',
@@ -159,9 +156,8 @@ export const paymentsStrings = defineStrings('desk.payments', {
       empty: 'Nothing to approve',
       emptyHint: 'Hand-entered sums over {{limit, money}} wait here.',
       enteredBy: 'Entered by',
-      approve: 'Approve',
       approveMessage: 'Check the payment against the bank: the money is credited at once.',
-      decline: 'Decline',
+      approved: 'Payment approved and credited',
       declineMessage: 'Nothing is credited. The payment can be entered again.',
       declined: 'Payment declined',
     },

@@ -1,9 +1,8 @@
 import { payoutBatches, payoutsOfBatch } from '@lepta/client';
 import type { PayoutBatch } from '@lepta/domain';
-import { Badge, Banner, Card, Row, Text, useFailureText, useFormat, useStrings } from '@lepta/ui';
+import { Badge, Card, Row, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CommandButton, download, Queue } from '../../components';
-import { useStaff } from '../../hooks';
+import { CommandButton, download, Queue, SecondApproval } from '../../components';
 import { PayoutsTable } from './PayoutsTable';
 import { payoutsStrings } from './strings';
 
@@ -19,13 +18,11 @@ function BatchBadge({ batch }: { batch: PayoutBatch }): ReactNode {
 
 function BatchDetail({ batch }: { batch: PayoutBatch }): ReactNode {
   const t = useStrings(payoutsStrings);
-  const failureText = useFailureText();
   const { dateTime } = useFormat();
   const { id: batchId, number, count, total, status, exportedAt } = batch;
-  const isOwn = useStaff().id === batch.proposedBy;
   const name = t('batch.name', { number });
   const size = t('batch.size', { count, total });
-  const onBatch = { subject: `${name} · ${size}`, input: () => ({ batchId }) };
+  const subject = `${name} · ${size}`;
   return (
     <>
       <Card
@@ -35,36 +32,25 @@ function BatchDetail({ batch }: { batch: PayoutBatch }): ReactNode {
       >
         <Text variant="heading">{size}</Text>
         {status === 'declined' && <Text color="secondary">{t('batch.declined')}</Text>}
-        {status === 'pending' && isOwn && <Banner message={failureText({ reason: 'own-proposal' })} />}
         {status === 'pending' && (
-          <Row wrap>
-            <CommandButton
-              {...onBatch}
-              command="approveBatch"
-              title={t('batch.approve')}
-              disabled={isOwn}
-              message={t('batch.approveMessage')}
-              done={t('batch.approved')}
-            />
-            <CommandButton
-              {...onBatch}
-              command="declineBatch"
-              title={t('batch.decline')}
-              variant="danger"
-              message={t('batch.declineMessage')}
-              done={t('batch.declined')}
-            />
-          </Row>
+          <SecondApproval
+            of="Batch"
+            proposedBy={batch.proposedBy}
+            subject={subject}
+            input={{ batchId }}
+            wording={(key) => t(`batch.${key}`)}
+          />
         )}
         {status === 'approved' && (
           <Row>
             <CommandButton
-              {...onBatch}
               command="exportBatch"
               title={t('batch.export')}
               icon="download-outline"
               variant={exportedAt ? 'outline' : 'filled'}
               message={exportedAt ? t('batch.exportAgain', { when: exportedAt }) : t('batch.exportMessage')}
+              subject={subject}
+              input={() => ({ batchId })}
               onDone={({ fileName, base64 }) =>
                 download(fileName, bytesOf(base64), 'text/plain;charset=windows-1251')
               }
@@ -72,7 +58,9 @@ function BatchDetail({ batch }: { batch: PayoutBatch }): ReactNode {
           </Row>
         )}
       </Card>
-      {status !== 'declined' && <PayoutsTable label={name} list={payoutsOfBatch(batchId)} />}
+      {status !== 'declined' && (
+        <PayoutsTable label={t('batch.payouts')} list={payoutsOfBatch(batchId)} csvName={`batch-${number}`} />
+      )}
     </>
   );
 }

@@ -22,6 +22,7 @@ export function CreateBatchButton(): ReactNode {
       subject={t('batch.size', { count: chosen.length, total: sum(chosen.map(({ amount }) => amount)) })}
       message={t('batch.createMessage')}
       input={() => ({ payoutIds: chosen.map(({ id }) => id) })}
+      ready={() => chosen.length > 0}
       done={t('batch.created')}
       onDone={({ batchId }) => {
         setLeftOut({});

@@ -2,9 +2,8 @@ import { payoutsWith, pendingBatches, queuedPayouts, useCount } from '@lepta/cli
 import { PAYOUT_STATUSES } from '@lepta/domain';
 import { Badge, Card, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page, Queue, Select } from '../../components';
+import { Page, Queue, Select, Views } from '../../components';
 import { useUrlChoice } from '../../hooks';
-import { Views } from '../payments/Views';
 import { Batches } from './Batches';
 import { CreateBatchButton } from './CreateBatchButton';
 import { PayoutDetails } from './PayoutDetails';

@@ -9,7 +9,7 @@ interface PayoutsTableProps {
   label: string;
   list: ListSpec<'payouts'>;
   filters?: ReactNode;
-  csvName?: string;
+  csvName: string;
 }
 
 /** A row opens its payout's details and controls. */

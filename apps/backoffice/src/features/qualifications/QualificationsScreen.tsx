@@ -40,7 +40,7 @@ export function QualificationsScreen(): ReactNode {
           title: applicantName,
           caption: `${label(`ground.${ground}`)} · ${format.age(submittedAt, now)}`,
         })}
-        empty={{ icon: 'check-all', title: t('empty'), hint: t('emptyHint') }}
+        empty={{ state: 'success', title: t('empty'), hint: t('emptyHint') }}
       >
         {(application) => <Application {...application} />}
       </Queue>

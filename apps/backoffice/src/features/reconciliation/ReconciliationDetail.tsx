@@ -1,6 +1,6 @@
 import { unconfirmedPayments } from '@lepta/client';
 import { CLAIMS, sum, type Day, type Reconciliation } from '@lepta/domain';
-import { Banner, Card, Fact, Grid, Heading, Hero, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Banner, Card, Fact, Grid, Hero, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { PagedTable } from '../../components';
 import { useStaff } from '../../hooks';
@@ -13,7 +13,7 @@ function UnconfirmedEntries({ date }: { date: Day }): ReactNode {
   return (
     <PagedTable
       label={t('unconfirmed')}
-      filters={<Heading title={t('unconfirmed')} />}
+      csvName="unconfirmed-payments"
       list={unconfirmedPayments(date)}
       columns={usePaymentColumns()}
       empty={{ state: 'success', title: t('allConfirmed') }}

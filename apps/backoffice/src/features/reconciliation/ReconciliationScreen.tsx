@@ -1,6 +1,6 @@
 import { reconciliations, usePagedList } from '@lepta/client';
 import { blankAsNull, dateInput, rublesOrZeroInput, sum } from '@lepta/domain';
-import { FormMoney, FormText, Heading, Loaded, StateCard, useFormat, useStrings } from '@lepta/ui';
+import { FormMoney, FormText, Loaded, StateCard, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { CommandButton, Page, PagedTable } from '../../components';
@@ -48,7 +48,6 @@ export function ReconciliationScreen(): ReactNode {
               <ReconciliationDetail {...shown} />
               <PagedTable
                 label={t('history')}
-                filters={<Heading title={t('history')} />}
                 list={reconciliations()}
                 csvName="reconciliations"
                 onOpen={({ id }) => choose(id)}

@@ -1,8 +1,7 @@
 import { bankDetailsInput, type BankDetails, type BankDetailsApproval } from '@lepta/domain';
-import { Card, Fact, FormText, IconDisc, Row, Ruled, Text, useStrings } from '@lepta/ui';
+import { Card, Fact, FormText, IconDisc, Ruled, Text, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CommandButton } from '../../components';
-import { useStaff } from '../../hooks';
+import { CommandButton, SecondApproval } from '../../components';
 import { settingsStrings } from './strings';
 
 const FIELDS = ['bankName', 'bik', 'corrAccount', 'account'] as const;
@@ -50,37 +49,20 @@ export function BankCard({ bank, changing }: { bank: BankDetails | null; changin
 
 export function BankChangeCard({ approval }: { approval: BankDetailsApproval }): ReactNode {
   const t = useStrings(settingsStrings);
-  const own = useStaff().id === approval.proposedBy;
-  const input = (): { approvalId: string } => ({ approvalId: approval.id });
   return (
     <Card
       title={t('change.title')}
       subtitle={t('change.by', { name: approval.proposedByName, at: approval.createdAt })}
       action={<IconDisc name="clock-outline" tone="warning" />}
-      gap={4}
     >
       <BankFacts bank={approval.bank} />
-      <Row gap={12}>
-        {!own && (
-          <CommandButton
-            command="approveBankDetails"
-            icon="check"
-            title={t('change.approve')}
-            message={t('change.approveMessage', { account: approval.bank.account })}
-            input={input}
-            done={t('change.approved')}
-          />
-        )}
-        <CommandButton
-          command="declineBankDetails"
-          variant="danger"
-          title={t('change.decline')}
-          message={t('change.declineMessage')}
-          input={input}
-          done={t('change.declined')}
-        />
-        {own && <Text color="faint">{t('change.own')}</Text>}
-      </Row>
+      <SecondApproval
+        of="BankDetails"
+        proposedBy={approval.proposedBy}
+        subject={approval.bank.bankName}
+        input={{ approvalId: approval.id }}
+        wording={(key) => t(`change.${key}`, approval.bank)}
+      />
     </Card>
   );
 }

@@ -27,23 +27,20 @@ export const settingsStrings = defineStrings('desk.settings', {
     bank: {
       title: 'Счёт для денег клиентов',
       edit: 'Изменить реквизиты',
-      message: 'Реквизиты изменятся, когда их подтвердит второй сотрудник.',
-      send: 'На подтверждение',
+      message: 'Реквизиты изменятся, когда их утвердит другой сотрудник.',
+      send: 'На утверждение',
       bankName: 'Банк',
       bik: 'БИК',
       corrAccount: 'Корреспондентский счёт',
       account: 'Номер счёта',
-      done: 'Реквизиты ждут подтверждения',
+      done: 'Реквизиты ждут утверждения',
     },
     change: {
-      title: 'Новые реквизиты ждут подтверждения',
+      title: 'Новые реквизиты ждут утверждения',
       by: '{{name}} · {{at, dateTime}}',
-      own: 'Подтвердить их должен другой сотрудник.',
-      approve: 'Подтвердить',
       approveMessage:
-        'Клиенты сразу начнут переводить деньги на счёт {{account}}. Сверьте его с договором с банком.',
+        'Клиенты сразу начнут переводить деньги на счёт {{account}}. Сверьте его с банковским договором.',
       approved: 'Реквизиты изменены',
-      decline: 'Отклонить',
       declineMessage: 'Действующие реквизиты останутся прежними.',
       declined: 'Изменение отклонено',
     },
@@ -61,7 +58,7 @@ export const settingsStrings = defineStrings('desk.settings', {
       registerEntry: 'Bank of Russia register entry',
       registerHint: 'Without an entry, the app claims none.',
       supportEmail: 'Support e-mail',
-      done: 'The operator’s details are saved',
+      done: 'Operator’s details saved',
     },
     tariff: {
       title: 'Tariff',
@@ -69,7 +66,7 @@ export const settingsStrings = defineStrings('desk.settings', {
       message: 'Fees that clients have already confirmed stay as they are.',
       originationFeePercent: 'Origination fee',
       sellerFeePercent: 'Seller’s fee on the market',
-      done: 'The tariff is saved',
+      done: 'Tariff saved',
     },
     bank: {
       title: 'Account for clients’ money',
@@ -85,14 +82,11 @@ export const settingsStrings = defineStrings('desk.settings', {
     change: {
       title: 'New bank details await approval',
       by: '{{name}} · {{at, dateTime}}',
-      own: 'Another member of staff must approve them.',
-      approve: 'Approve',
       approveMessage:
         'Clients will at once start paying into account {{account}}. Check it against the bank’s contract.',
-      approved: 'The bank details are changed',
-      decline: 'Decline',
+      approved: 'Bank details changed',
       declineMessage: 'The current details stay as they are.',
-      declined: 'The change is declined',
+      declined: 'Change declined',
     },
   },
 });

@@ -1,6 +1,7 @@
 import { useClient } from '@lepta/client';
 import { identifierInput, type CodeSent } from '@lepta/domain';
 import {
+  Banner,
   Button,
   CodeEntry,
   commonStrings,
@@ -23,7 +24,7 @@ export function SignInForm(): ReactNode {
   const language = useLanguage();
   const { call, signIn } = useClient();
   const [sent, setSent] = useState<CodeSent | null>(null);
-  const { form, submit, busy, error } = useCommandForm({
+  const { form, submit, canSubmit, busy, error } = useCommandForm({
     command: 'requestCode',
     schema,
     defaults: { identifier: '' },
@@ -53,8 +54,9 @@ export function SignInForm(): ReactNode {
         autoCapitalize="none"
         autoFocus
       />
+      {!canSubmit && <Banner tone="warning" icon="wifi-off" message={common('offline')} />}
       <FailureBanner error={error} />
-      <Button title={t('getCode')} loading={busy} onPress={submit} />
+      <Button title={t('getCode')} disabled={!canSubmit} loading={busy} onPress={submit} />
     </Form>
   );
 }

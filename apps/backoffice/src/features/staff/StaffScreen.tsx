@@ -15,10 +15,15 @@ export function StaffScreen(): ReactNode {
   const me = useStaff();
 
   const columns: Column<StaffMember>[] = [
-    { title: t('name'), value: ({ id, name }) => (id === me.id ? t('you', { name }) : name) },
+    {
+      title: t('name'),
+      value: ({ name }) => name,
+      cell: ({ id, name }) => (id === me.id ? t('you', { name }) : name),
+    },
     { title: t('identifier'), value: ({ identifier }) => formatIdentifier(identifier) },
     {
       title: t('roles'),
+      value: ({ roles }) => roles.map((role) => shell(`role.${role}`)).join(', ') || t('revoked'),
       cell: ({ roles }) => (
         <Row wrap gap={4}>
           {roles.length === 0 && <Badge label={t('revoked')} />}
@@ -42,7 +47,7 @@ export function StaffScreen(): ReactNode {
 
   return (
     <Page subtitle={t('subtitle')} actions={<AddStaffButton />}>
-      <PagedTable label={shell('page.Staff')} list={allStaff()} columns={columns} />
+      <PagedTable label={t('team')} list={allStaff()} columns={columns} csvName="staff" />
       <Card title={t('rights')} gap={4}>
         <Ruled>
           {STAFF_ROLES.map((role) => (

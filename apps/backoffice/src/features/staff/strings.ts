@@ -3,6 +3,7 @@ import { defineStrings } from '@lepta/ui';
 export const staffStrings = defineStrings('desk.staff', {
   ru: {
     subtitle: 'Права действуют и отзываются сразу',
+    team: 'Команда',
     name: 'Имя',
     you: '{{name}} (вы)',
     identifier: 'Почта или телефон',
@@ -22,11 +23,12 @@ export const staffStrings = defineStrings('desk.staff', {
       admin: 'Всё, что и остальные роли, а также сотрудники, данные оператора и тариф',
       compliance: 'Анкеты и паспорта, квалификация, заморозка, смена входа, журнал действий',
       credit: 'Заявки, условия и публикация займов, дефолты и взыскание',
-      treasury: 'Поступления, выписки, выплаты, сверка и реквизиты оператора',
+      treasury: 'Платежи, выписки, выплаты, сверка и реквизиты оператора',
     },
   },
   en: {
     subtitle: 'Rights are granted and revoked at once',
+    team: 'Team',
     name: 'Name',
     you: '{{name}} (you)',
     identifier: 'E-mail or phone',
@@ -37,10 +39,10 @@ export const staffStrings = defineStrings('desk.staff', {
     revoked: 'Access revoked',
     add: 'Add a member',
     addConfirm: 'Add',
-    added: 'The member is added',
+    added: 'Member added',
     change: 'Change roles',
     changeHint: 'Clear every role to revoke access.',
-    changed: 'The roles are changed',
+    changed: 'Roles changed',
     rights: 'What each role may do',
     may: {
       admin: 'All that the other roles do, and staff, the operator’s details and the tariff',

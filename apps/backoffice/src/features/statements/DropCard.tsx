@@ -14,7 +14,7 @@ export function DropCard(): ReactNode {
   const [isOver, setOver] = useState(false);
 
   function take(file: File | undefined): void {
-    if (file && !upload.isPending) upload.mutate(file);
+    if (file && online && !upload.isPending) upload.mutate(file);
   }
 
   return (

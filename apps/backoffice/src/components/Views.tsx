@@ -1,7 +1,7 @@
 import { ChoiceChips, useStrings, type Option } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { useUrlText } from '../../hooks';
-import { paymentsStrings } from './strings';
+import { useUrlText } from '../hooks/useUrlState';
+import { partStrings } from './strings';
 
 interface View extends Option<string> {
   /** How many items wait there. */
@@ -11,7 +11,7 @@ interface View extends Option<string> {
 
 /** A desk's sections, one at a time: the one in `?view=`, or else the first. */
 export function Views({ views }: { views: readonly [View, ...View[]] }): ReactNode {
-  const t = useStrings(paymentsStrings);
+  const t = useStrings(partStrings);
   const [chosen, choose] = useUrlText('view');
   const shown = views.find(({ value }) => value === chosen) ?? views[0];
   const options = views.map(({ value, label, count }) => ({

@@ -1,0 +1,71 @@
+import { loanQueue, MINUTE, rubles } from '@lepta/domain';
+import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
+import { arrangeFundedLoan, arrangeIssuedLoan, passTo } from '../test/support/servicing';
+import { carryOut, exportCsv, fill, payment, press } from './support/actions';
+import { expect, test } from './support/test';
+
+test('the loan book is sorted and searched, a funded loan is cancelled, and a stuck job shows', async ({
+  platform,
+  backoffice,
+}) => {
+  const staff = await addStaff(platform);
+  const investor = await addInvestor(platform, staff);
+  const borrower = await addBorrower(platform, staff);
+  const small = await arrangeFundedLoan(platform, staff, [[investor, rubles(500_000)]], { borrower });
+  await arrangeFundedLoan(platform, staff, [rubles(700_000)]);
+  const desk = await backoffice(staff, { path: '/loans?sort=amount' });
+  const rows = desk.locator('tbody tr');
+
+  await expect(rows).toContainText(['500 000 ₽', '700 000 ₽']);
+  await press(desk, 'Amount');
+  await expect(rows).toContainText(['700 000 ₽', '500 000 ₽']);
+  await fill(desk, { Search: borrower.inn });
+  await expect(rows).toHaveText([/500\s000/]);
+  await rows.getByRole('link').click();
+  await expect(desk.getByRole('link', { name: investor.name })).toBeVisible();
+  expect((await exportCsv(desk))[1]).toBe(`${investor.name};By hand;01.03.2027;500000,00`);
+  await carryOut(desk, 'Cancel the loan', { Reason: 'Forged accounts' });
+  await expect(desk.getByText('Staff cancelled the loan')).toBeVisible();
+
+  await platform.backend.finishJobs();
+  const jobs = platform.store.collection('jobs');
+  const [job] = await platform.store.list(jobs.where('queue', '==', loanQueue(small.id)));
+  await desk.getByRole('link', { name: 'Overview' }).click();
+  await jobs
+    .doc(job!.id)
+    .update({ status: 'pending', processed: 1, total: 4, touchedAt: job!.touchedAt - 5 * MINUTE });
+  await expect(desk.getByTestId('jobs')).toContainText(/Stuck.*1 of 4/);
+  await jobs.doc(job!.id).set(job!);
+});
+
+test('a recovery over a million needs a second approver, and its excess is returned', async ({
+  platform,
+  backoffice,
+}) => {
+  const admin = await addStaff(platform);
+  const treasurer = await addStaff(platform, ['treasury']);
+  await setUpOperator(platform, admin, { approver: treasurer });
+  const { id: loanId, companyName } = await arrangeIssuedLoan(platform, admin, [rubles(1_000_000)]);
+  await passTo(platform, '2027-04-05');
+  await platform.call(admin, 'postDefault', { loanId, reason: 'Bankruptcy' });
+
+  const desk = await backoffice(treasurer, { path: '/payments?view=approvals' });
+  const dialog = desk.getByRole('dialog');
+  await press(desk, 'Confirm a deposit');
+  await dialog.getByRole('radio', { name: 'Loan', exact: true }).click();
+  await fill(dialog, { Borrower: (await platform.store.need('loanFiles', loanId)).reference! });
+  await dialog.getByRole('button', { name: companyName }).click();
+  await dialog.getByRole('radio', { name: '01.03.2027' }).click();
+  await fill(dialog, payment(1, '1 200 000'));
+  await press(dialog, 'Credit');
+  await expect(desk.getByRole('button', { name: 'Approve', exact: true })).toBeDisabled();
+  await carryOut(await backoffice(admin, { path: '/payments?view=approvals' }), 'Approve');
+
+  await desk.getByRole('link', { name: 'Payouts' }).click();
+  await carryOut(desk, 'Mark as failed', { Reason: 'The bank is down' });
+  await desk.goto(`/loans/${loanId}?tab=payments`);
+  await expect(desk.getByText('Repaid on 5 Apr 2027')).toBeVisible();
+  expect((await exportCsv(desk))[1]).toContain(';1200000,00;');
+  await carryOut(desk, 'Return the excess');
+  await expect(desk.getByText('Excess to return')).toBeHidden();
+});
