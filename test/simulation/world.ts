@@ -54,9 +54,9 @@ export class World {
       info() {},
       error: (message: string) => void (message.includes('passed over') && this.breaches.push(message)),
     };
-    // Small chunks, so that a job of a few dozen holders can die part-way.
+    // Small pages and chunks, so that a job of a few dozen holders can die part-way.
     this.platform = new Platform(
-      { connection: watched, log, tuning: { chunkSize: 25, concurrency: 3 } },
+      { connection: watched, log, tuning: { pageSize: 40, chunkSize: 20, concurrency: 3 } },
       START,
     );
 
