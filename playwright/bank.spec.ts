@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { personInn } from '../dev/driver/fictional';
 import { saveAccount } from '../dev/driver/money';
 import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
-import { paidIn, paidOut, statementFile } from '../dev/driver/statements';
+import { paidIn, paidOut, statementFile, uploadStatement } from '../dev/driver/statements';
 import { carryOut, exportCsv, press } from './support/actions';
 import { expect, test } from './support/test';
 
@@ -70,6 +70,11 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   expect(await exportCsv(page)).toContain(`${investor.name};Withdrawal;01.03.2027;1200,00;In a batch`);
 
   await page.getByRole('link', { name: 'Statements' }).click();
+  // A colleague's upload heads the queue, and leaves the open statement where it is.
+  await expect(page.getByTestId('outcome-deposit')).toBeVisible();
+  await uploadStatement(platform, admin, await statementFile(platform, []));
+  await expect(page.getByRole('button', { name: '0 payments' })).toBeVisible();
+  await expect(page.getByTestId('outcome-deposit')).toBeVisible();
   const payouts = await platform.store.list(platform.store.collection('payouts'));
   await upload(page, await statementFile(platform, payouts.map(paidOut), rubles(6000)));
   await expect(page.getByTestId('outcome-payout')).toContainText('1 500 ₽');

@@ -50,6 +50,9 @@ test('an application is priced, accepted, priced again and withdrawn; the next i
   await desk.getByRole('textbox', { name: 'Yearly rate' }).press('Enter');
   await desk.reload();
   await fill(desk, { 'Yearly rate': '28' });
+  await desk.getByRole('link', { name: borrower.name }).click();
+  await expect(desk).toHaveURL(/clients/);
+  await desk.goBack();
   await expect(desk.getByText('will have to accept the new ones')).toBeVisible();
   await press(desk, 'Change the terms');
   await expect(desk.getByRole('button', { name: 'Publish', exact: true })).toBeHidden();

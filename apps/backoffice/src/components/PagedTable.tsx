@@ -52,7 +52,7 @@ export function PagedTable<Name extends CollectionName>({
   });
   return (
     <Stack>
-      <Row gap={16} align="flex-end">
+      <Row gap={16} align={filters ? 'flex-end' : 'center'}>
         <Stack gap={8} flex>
           {filters ?? <Heading title={table.label} />}
         </Stack>

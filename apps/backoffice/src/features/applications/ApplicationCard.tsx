@@ -14,15 +14,6 @@ function Decisions({ loan }: { loan: Loan }): ReactNode {
   const { id: loanId, companyName } = loan;
   return (
     <Row>
-      <CauseButton
-        command="rejectApplication"
-        size="sm"
-        title={t('reject')}
-        subject={companyName}
-        hint={t('rejectHint')}
-        input={({ cause }) => ({ loanId, cause })}
-        done={t('rejected')}
-      />
       {isRated(loan) && loan.termsAcceptedAt !== null && (
         <CommandButton
           command="publishLoan"
@@ -46,6 +37,15 @@ function Decisions({ loan }: { loan: Loan }): ReactNode {
           )}
         </CommandButton>
       )}
+      <CauseButton
+        command="rejectApplication"
+        size="sm"
+        title={t('reject')}
+        subject={companyName}
+        hint={t('rejectHint')}
+        input={({ cause }) => ({ loanId, cause })}
+        done={t('rejected')}
+      />
     </Row>
   );
 }

@@ -17,15 +17,18 @@ import {
   useStrings,
   type Format,
 } from '@lepta/ui';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { Form } from '../../components';
-import { useCommandForm, useToday } from '../../hooks';
+import { useCommandForm, useStaff, useToday } from '../../hooks';
 import { loanFieldStrings } from '../loans/strings';
 import { applicationsStrings } from './strings';
 
 const pricing = termsForm.pick({ rate: true, scheduleType: true });
+
+/** Terms typed but not sent, which outlast a look at the borrower or at another application. */
+const drafts = new Map<string, z.input<typeof termsForm>>();
 
 function asTyped(
   { rating, rate, scheduleType, collateralNote, financials }: Loan,
@@ -81,6 +84,13 @@ export function TermsFormCard({ loan }: { loan: Loan }): ReactNode {
   });
   const { control } = form;
   const { isDirty } = form.formState;
+
+  const draftKey = [useStaff().id, loan.id, loan.termsOfferedAt].join();
+  useEffect(() => {
+    if (drafts.has(draftKey)) form.reset(drafts.get(draftKey), { keepDefaultValues: true });
+    return () => void drafts.set(draftKey, form.getValues());
+  }, [form, draftKey]);
+
   return (
     <Card title={t('terms')} subtitle={t('termsHint')}>
       <Form onSubmit={submit}>

@@ -11,7 +11,6 @@ export function AuditTrailButton({ subject }: { subject: string }): ReactNode {
   return (
     <Button
       variant="tinted"
-      size="sm"
       icon="history"
       title={t('open')}
       onPress={() => go(['AuditTrail', { subject }])}

@@ -4,8 +4,8 @@ import { ACTIONS } from './actions';
 
 test('every command that the audit trail records has a name', () => {
   const recorded = commandNames.filter((name) => {
-    const { kind, access } = commands[name];
-    return kind === 'once' && (access === 'staff' || Array.isArray(access));
+    const { access } = commands[name];
+    return access === 'staff' || Array.isArray(access);
   });
   expect(Object.keys(ACTIONS).sort()).toEqual(recorded.sort());
 });

@@ -28,6 +28,7 @@ export const ACTIONS: Record<string, Wording> = {
   assignPayment: { ru: 'Невыясненный платёж зачислен', en: 'Unmatched payment assigned' },
   returnPayment: { ru: 'Заказан возврат платежа', en: 'Payment returned' },
   reversePayment: { ru: 'Платёж сторнирован', en: 'Payment reversed' },
+  uploadStatement: { ru: 'Выписка загружена', en: 'Statement uploaded' },
   confirmStatement: { ru: 'Выписка проведена', en: 'Statement imported' },
   discardStatement: { ru: 'Выписка удалена', en: 'Statement discarded' },
   createBatch: { ru: 'Реестр выплат собран', en: 'Batch created' },
@@ -35,7 +36,8 @@ export const ACTIONS: Record<string, Wording> = {
   declineBatch: { ru: 'Реестр выплат отклонён', en: 'Batch declined' },
   exportBatch: { ru: 'Реестр выплат выгружен', en: 'Batch exported' },
   settlePayout: { ru: 'Выплата исполнена', en: 'Payout settled' },
-  failPayout: { ru: 'Выплата не прошла', en: 'Payout failed' },
+  failPayout: { ru: 'Выплата отклонена', en: 'Payout failed' },
+  reconcile: { ru: 'Сверка выполнена', en: 'Reconciliation run' },
 
   addStaff: { ru: 'Сотрудник добавлен', en: 'Member of staff added' },
   setStaffRoles: { ru: 'Роли изменены', en: 'Roles changed' },

@@ -11,6 +11,8 @@ const FIELDS: Record<string, Wording> = {
   date: { ru: 'Дата', en: 'Date' },
   number: { ru: 'Номер платежа', en: 'Payment number' },
   payerAccount: { ru: 'Счёт плательщика', en: 'Payer’s account' },
+  fileName: { ru: 'Файл', en: 'File' },
+  bankBalance: { ru: 'Остаток в банке', en: 'Balance in the bank' },
   cause: REASON,
   reason: REASON,
   text: { ru: 'Запись', en: 'Note' },
@@ -56,7 +58,8 @@ export function useEntryFacts(): (entry: AuditEntry) => { label: string; value: 
   const language = useLanguage();
 
   function worded(key: string, value: unknown): string {
-    if (/^(amount|annualRevenue|annualProfit|debt)$/.test(key)) return format.money(Number(value));
+    if (/^(amount|bankBalance|annualRevenue|annualProfit|debt)$/.test(key))
+      return format.money(Number(value));
     if (/^rate$|Percent$/.test(key)) return format.percent(Number(value));
     if (key === 'date' || key === 'lastDay') return format.numericDay(value as Day);
     if (key === 'scheduleType') return common(`scheduleType.${value as ScheduleType}`);

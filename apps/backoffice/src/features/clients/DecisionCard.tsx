@@ -24,7 +24,6 @@ export function DecisionCard({ about, userId, name, subtitle, children }: Decisi
       <Row>
         <CommandButton
           command={`approve${about}`}
-          icon="check"
           title={t(`decision.${about}.approve`)}
           subject={name}
           message={t(`decision.${about}.message`)}

@@ -14,33 +14,32 @@ export function LoanFigures({ loan }: { loan: Loan }): ReactNode {
   if (isIssued(loan)) {
     const days = daysOverdue(loan, today);
     return (
-      <Hero>
+      <Hero label={field('outstanding')} value={format.money(loan.principalOutstanding)}>
         <Grid minWidth={180}>
           <Tile
-            testID="outstanding"
-            label={field('outstanding')}
-            value={format.money(loan.principalOutstanding)}
-          />
-          <Tile
-            testID="arrears"
             label={days > 0 ? `${t('arrears')} · ${common('days', { count: days })}` : t('arrears')}
             value={format.money(duesOf(loan, today).arrears)}
           />
           <Tile label={t('waiting')} value={format.money(loan.servicing.waiting)} />
-          <Tile testID="payoff" label={t('payoff')} value={format.money(payoffQuote(loan, today).total)} />
+          <Tile label={t('payoff')} value={format.money(payoffQuote(loan, today).total)} />
         </Grid>
       </Hero>
     );
   }
   if (loan.fundraisingEndsAt === null) return null;
   return (
-    <Hero>
-      <Grid minWidth={180}>
-        <Tile label={field('raised')} value={format.money(loan.raised)} />
-        <Tile label={t('investors')} value={format.number(loan.investorsCount)} />
-        <Tile label={field('deadline')} value={format.dateTime(loan.fundraisingEndsAt)} />
-      </Grid>
+    <Hero label={field('raised')} value={format.money(loan.raised)}>
       <ProgressBar label={field('raised')} value={loan.raised} max={loan.amount} />
+      <Grid minWidth={180}>
+        {loan.status === 'fundraising' && (
+          <Tile label={t('toRaise')} value={format.money(loan.amount - loan.raised)} />
+        )}
+        <Tile label={t('investors')} value={format.number(loan.investorsCount)} />
+        <Tile
+          label={field(loan.fundedAt ? 'fundedAt' : 'deadline')}
+          value={format.dateTime(loan.fundedAt ?? loan.fundraisingEndsAt)}
+        />
+      </Grid>
     </Hero>
   );
 }

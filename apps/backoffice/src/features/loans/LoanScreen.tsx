@@ -1,10 +1,11 @@
 import { loanById, pendingJobsOfLoan, useDocument, useList } from '@lepta/client';
 import { holdsExcess, isIssued, isPublished, takesPayments, type Loan } from '@lepta/domain';
-import { Button, Grid, Loaded, LoanStatusBadge, StateCard, useStrings } from '@lepta/ui';
+import { Button, Grid, Loaded, LoanStatusBadge, RatingBadge, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
 import { useGo, useStaff } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
+import { AuditTrailButton } from '../auditTrail/AuditTrailButton';
 import { JobsCard } from '../jobs/JobsCard';
 import { CollectionCard } from './CollectionCard';
 import { BorrowerCard, TermsCard } from './factCards';
@@ -22,6 +23,8 @@ function Actions({ loan }: { loan: Loan }): ReactNode {
   return (
     <>
       <LoanStatusBadge status={loan.status} />
+      {loan.rating && <RatingBadge rating={loan.rating} />}
+      <AuditTrailButton subject={loan.id} />
       {holds('credit') && loan.status === 'review' && (
         <Button title={t('openApplication')} onPress={() => go(['Applications', { item: loan.id }])} />
       )}

@@ -1,9 +1,8 @@
 import { loanFileOf, useDocument } from '@lepta/client';
 import { isRated, type Loan } from '@lepta/domain';
-import { Card, commonStrings, Fact, RatingBadge, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Card, commonStrings, Fact, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Link } from '../../components';
-import { AuditTrailButton } from '../auditTrail/AuditTrailButton';
 import { loanFieldStrings, loanStrings } from './strings';
 
 export function TermsCard({ loan }: { loan: Loan }): ReactNode {
@@ -12,12 +11,7 @@ export function TermsCard({ loan }: { loan: Loan }): ReactNode {
   const format = useFormat();
   const rated = isRated(loan);
   return (
-    <Card
-      flex
-      gap={4}
-      title={useStrings(loanStrings)('terms')}
-      action={rated && <RatingBadge rating={loan.rating} />}
-    >
+    <Card flex gap={4} title={useStrings(loanStrings)('terms')}>
       <Ruled>
         <Fact label={t('amount')} value={format.money(loan.amount)} />
         <Fact label={t('term')} value={common('months', { count: loan.termMonths })} />
@@ -49,7 +43,6 @@ export function BorrowerCard({ loan }: { loan: Loan }): ReactNode {
         {account && <Fact label={t('payoutAccount')} value={account.account} />}
         {account && <Fact label={t('bank')} value={`${account.bankName}, ${account.bik}`} />}
       </Ruled>
-      <AuditTrailButton subject={loan.id} />
     </Card>
   );
 }

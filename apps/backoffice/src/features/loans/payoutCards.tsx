@@ -31,15 +31,6 @@ export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
 
   const choices = (
     <Row>
-      <CauseButton
-        command="cancelFundedLoan"
-        size="sm"
-        title={t('payout.cancel')}
-        subject={companyName}
-        message={t('payout.cancelMessage')}
-        input={({ cause }) => ({ loanId, reason: cause })}
-        done={t('payout.cancelled')}
-      />
       <CommandButton
         command="orderLoanPayout"
         size="sm"
@@ -48,6 +39,15 @@ export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
         message={t('payout.orderMessage', { amount })}
         input={() => ({ loanId })}
         done={t('payout.ordered')}
+      />
+      <CauseButton
+        command="cancelFundedLoan"
+        size="sm"
+        title={t('payout.cancel')}
+        subject={companyName}
+        message={t('payout.cancelMessage')}
+        input={({ cause }) => ({ loanId, reason: cause })}
+        done={t('payout.cancelled')}
       />
     </Row>
   );

@@ -19,6 +19,7 @@ export const loanFieldStrings = defineStrings('desk.loanFields', {
     outstanding: 'Остаток долга',
     appliedAt: 'Заявка подана',
     deadline: 'Сбор до',
+    fundedAt: 'Сбор завершён',
     issuedAt: 'Выдан',
     dueDate: 'Срок платежа',
     daysOverdue: 'Дней просрочки',
@@ -46,6 +47,7 @@ export const loanFieldStrings = defineStrings('desk.loanFields', {
     outstanding: 'Principal left',
     appliedAt: 'Applied',
     deadline: 'Fundraising until',
+    fundedAt: 'Funded on',
     issuedAt: 'Issued',
     dueDate: 'Due date',
     daysOverdue: 'Days overdue',
@@ -70,6 +72,7 @@ export const loanStrings = defineStrings('desk.loan', {
     arrears: 'Просрочено',
     waiting: 'На счёте займа',
     payoff: 'Полное погашение сегодня',
+    toRaise: 'Осталось собрать',
     investors: 'Инвесторы',
     openApplication: 'Открыть заявку',
     ended: {
@@ -148,6 +151,7 @@ export const loanStrings = defineStrings('desk.loan', {
     arrears: 'In arrears',
     waiting: 'On the loan’s account',
     payoff: 'Payoff today',
+    toRaise: 'Left to raise',
     investors: 'Investors',
     openApplication: 'Open the application',
     ended: {

@@ -16,18 +16,13 @@ export function MoneyHero(): ReactNode {
         <>
           {!!checked?.difference && <Banner tone="error" message={t('difference', checked)} />}
           <Hero
-            testID="bank-balance"
             label={t('bank')}
             value={money(-held('bank'))}
             caption={checked?.difference === 0 ? t('reconciled', checked) : undefined}
           >
             <Grid minWidth={180}>
               {/* The ledger sums to zero, so what the house accounts leave is on wallets and loans. */}
-              <Tile
-                testID="clients-money"
-                label={t('clients')}
-                value={money(-sum(all.map(({ balance }) => balance)))}
-              />
+              <Tile label={t('clients')} value={money(-sum(all.map(({ balance }) => balance)))} />
               {(['payouts', 'unmatched', 'operator'] as const).map((name) => (
                 <Tile key={name} label={t(name)} value={money(held(name))} />
               ))}

@@ -16,12 +16,12 @@ export function OverviewScreen(): ReactNode {
       <Grid minWidth={380} gap={20}>
         <Stack gap={20}>
           <QueuesCard />
-          <Loaded query={useList(pendingJobs())}>{(jobs) => <JobsCard jobs={jobs} linked />}</Loaded>
+          <ArrearsCard />
         </Stack>
         <Stack gap={20}>
           <RatingsCard />
           <LiveLoansCard />
-          <ArrearsCard />
+          <Loaded query={useList(pendingJobs())}>{(jobs) => <JobsCard jobs={jobs} linked />}</Loaded>
         </Stack>
       </Grid>
     </Page>

@@ -54,7 +54,7 @@ export function ArrearsCard(): ReactNode {
   const t = useStrings(overviewStrings);
   const today = useToday();
   return (
-    <Card gap={4} title={t('arrears')} subtitle={t('arrearsHint')} testID="arrears-by-age">
+    <Card gap={4} title={t('arrears')} subtitle={t('arrearsHint')}>
       <Ruled>
         {ARREARS_AGES.map((age) => (
           <LoansRow key={age.from} filter={age.filter} title={t('age', age)} list={loansLateBy(age, today)} />

@@ -22,7 +22,7 @@ export const overviewStrings = defineStrings('desk.overview', {
     reconciled: 'Сверка на {{date, day}}: расхождений нет',
     difference: 'Сверка на {{date, day}} показала расхождение {{difference, money}}.',
     book: 'Займы в работе',
-    bookHint: 'Собрано, а по выданным — остаток долга',
+    bookHint: 'До выдачи — собранная сумма, после — остаток долга',
     ratings: 'Портфель по макрорейтингам',
     ratingsHint: 'Остаток долга без дефолтов',
     arrears: 'Просрочка по срокам',

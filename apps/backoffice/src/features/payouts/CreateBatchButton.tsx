@@ -17,6 +17,7 @@ export function CreateBatchButton(): ReactNode {
     <CommandButton
       command="createBatch"
       title={t('batch.create')}
+      variant="tinted"
       icon="playlist-check"
       disabled={queued.length === 0}
       subject={t('batch.size', { count: chosen.length, total: sum(chosen.map(({ amount }) => amount)) })}

@@ -46,14 +46,14 @@ export function ReconciliationDetail({
         <Banner tone="warning" message={t('shortfall', { amount: -claims.operator })} />
       )}
       <Grid minWidth={320} gap={16}>
-        <Card title={t('bank')} gap={4}>
+        <Card flex title={t('bank')} gap={4}>
           <Ruled>
             <Fact label={t('bankBalance', { date: numericDay(date) })} value={money(bankBalance)} />
             <Fact label={t('movedSince')} value={signedMoney(movedSince)} />
             <Fact label={t('total')} value={money(bankBalance + movedSince)} strong />
           </Ruled>
         </Card>
-        <Card title={t('books')} gap={4}>
+        <Card flex title={t('books')} gap={4}>
           <Ruled>
             {CLAIMS.map((claim) => (
               <Fact key={claim} label={t(`claim.${claim}`)} value={money(claims[claim])} />

@@ -2,7 +2,7 @@ import { defineStrings } from '@lepta/ui';
 
 export const reconciliationStrings = defineStrings('desk.reconciliation', {
   ru: {
-    subtitle: 'Остаток в банке против денег клиентов и оператора. Проходит каждый вечер и по запросу',
+    subtitle: 'Остаток в банке сверяется с учётом каждый вечер и по запросу',
     run: 'Сверить сейчас',
     runMessage: 'Остаток берётся из последней проведённой выписки. Чтобы сверить с другим, введите его.',
     typedBalance: 'Остаток в банке (необязательно)',
@@ -40,8 +40,7 @@ export const reconciliationStrings = defineStrings('desk.reconciliation', {
     date: 'Дата остатка',
   },
   en: {
-    subtitle:
-      'The bank’s balance against clients’ and the operator’s money. It runs each evening, and on demand',
+    subtitle: 'The bank’s balance against the books, each evening and on demand',
     run: 'Reconcile now',
     runMessage: 'The balance comes from the latest imported statement. To compare with another, enter it.',
     typedBalance: 'Balance in the bank (optional)',
