@@ -2,7 +2,9 @@ import { holdingsIn, MACRO_RATINGS, planAutoInvest, rubles } from '@lepta/domain
 import { describe, expect } from 'vitest';
 import { derivedId } from '../../apps/functions/src/store/ids';
 import { BUY_ANYTHING, invest, switchOnAutoInvest } from '../../dev/driver/investing';
+import { acceptTerms, applyForLoan, offerTerms } from '../../dev/driver/loans';
 import { deposit } from '../../dev/driver/money';
+import { addBorrower } from '../../dev/driver/people';
 import type { Platform } from '../../dev/driver/platform';
 import { arrangeInvesting } from '../support/investing';
 import { arrangeInvestors } from '../support/investors';
@@ -220,7 +222,7 @@ describe('its bounds', () => {
   test('twenty loans published at once never break the cap, the reserve or the yearly limit', async ({
     platform,
   }) => {
-    const { openLoan, investorWith, walletOf } = await arrangeInvesting(platform);
+    const { staff, openLoan, investorWith, walletOf } = await arrangeInvesting(platform);
     const [capped, thrifty, limited] = [
       await investorWith(50_000),
       await investorWith(50_000),
@@ -236,8 +238,16 @@ describe('its bounds', () => {
     await switchOnAutoInvest(platform, capped, { maxMacroShare: 40 });
     await switchOnAutoInvest(platform, thrifty, { reserve: rubles(46_500) });
     await switchOnAutoInvest(platform, limited);
+    const loanIds: string[] = [];
+    while (loanIds.length < 20) {
+      const borrower = await addBorrower(platform, staff);
+      const loanId = await applyForLoan(platform, borrower);
+      await offerTerms(platform, staff, loanId, { rating: 'C' });
+      await acceptTerms(platform, borrower, loanId);
+      loanIds.push(loanId);
+    }
 
-    await Promise.all(times(20, () => openLoan({ rating: 'C' })));
+    await Promise.all(loanIds.map((loanId) => platform.call(staff, 'publishLoan', { loanId })));
     await Promise.all(times(3, () => platform.instance().finishJobs()));
 
     expect(holdingsIn(await walletOf(capped), ['C'])).toBe(rubles(6_000));

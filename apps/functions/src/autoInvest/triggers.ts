@@ -6,8 +6,8 @@ import type { Sweep } from '../subject';
 /** One queue for the whole platform, since every run contends for the same wallets. */
 const QUEUE = 'auto-invest';
 
-async function queueRun(work: Work, scope: Partial<AutoInvestTask>): Promise<void> {
-  await enqueue(work, QUEUE, { kind: 'auto-invest', loanId: null, investorIds: null, ...scope });
+function queueRun(work: Work, scope: Partial<AutoInvestTask>): void {
+  enqueue(work, QUEUE, { kind: 'auto-invest', loanId: null, investorIds: null, ...scope });
 }
 
 export async function enabledAmong(
@@ -21,12 +21,12 @@ export async function enabledAmong(
 }
 
 /** Drafts a run that offers a newly published loan to everyone. */
-export const autoInvestInLoan = (work: Work, loanId: string): Promise<void> => queueRun(work, { loanId });
+export const autoInvestInLoan = (work: Work, loanId: string): void => queueRun(work, { loanId });
 
 /** Drafts a run over the open loans for those of these investors who have auto-invest on. */
 export async function autoInvestFor(work: Work, investorIds: readonly string[]): Promise<void> {
   const enabled = await enabledAmong(work, investorIds);
-  if (enabled.length > 0) await queueRun(work, { investorIds: enabled.map(({ id }) => id) });
+  if (enabled.length > 0) queueRun(work, { investorIds: enabled.map(({ id }) => id) });
 }
 
 /** Puts repaid and refunded money back to work. It runs after the night's installments have been paid out. */
@@ -36,6 +36,6 @@ export const reinvestDaily: Sweep = {
     store.guarded(async (work) => {
       if ((await work.get('sweepMarks', QUEUE))?.round === today) return;
       work.set('sweepMarks', { id: QUEUE, round: today });
-      await queueRun(work, {});
+      queueRun(work, {});
     }),
 };

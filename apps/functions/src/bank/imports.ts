@@ -117,7 +117,7 @@ async function needPreview(work: Work, importId: string): Promise<StatementImpor
 export const confirmStatement: Handler<'confirmStatement'> = async (work, { importId }) => {
   const { count } = await needPreview(work, importId);
   work.update('statementImports', importId, { status: 'importing', outcomes: {} });
-  await enqueue(work, IMPORT_QUEUE, { kind: 'import-statement', importId }, count);
+  enqueue(work, IMPORT_QUEUE, { kind: 'import-statement', importId }, count);
   return null;
 };
 

@@ -11,7 +11,7 @@ const setFrozen =
   async (work, { userId }) => {
     const { role } = await work.need('users', userId);
     work.update('users', userId, { frozen });
-    if (frozen && role === 'investor') await withdrawOffersOf(work, userId);
+    if (frozen && role === 'investor') withdrawOffersOf(work, userId);
     return null;
   };
 

@@ -8,16 +8,11 @@ import { overHeldReservations } from './heldReservations';
 import { release } from './reservations';
 
 /** Cancels a loan that has not been issued, which `work` must have read. A job refunds its investors. */
-export async function cancelLoan(
-  work: Work,
-  loan: Loan,
-  because: NonNullable<Loan['cancelledBecause']>,
-): Promise<void> {
+export function cancelLoan(work: Work, loan: Loan, because: NonNullable<Loan['cancelledBecause']>): void {
   const { id: loanId, borrowerId, companyName } = loan;
   work.update('loans', loanId, { status: 'cancelled', cancelledBecause: because });
   if (because !== 'withdrawn') notify(work, borrowerId, { kind: 'loan-cancelled', loanId, companyName });
-  if (loan.raised > 0)
-    await enqueue(work, loanQueue(loanId), { kind: 'refund', loanId }, loan.investorsCount);
+  if (loan.raised > 0) enqueue(work, loanQueue(loanId), { kind: 'refund', loanId }, loan.investorsCount);
 }
 
 export const refund = overHeldReservations((work, held) => {
@@ -40,7 +35,7 @@ export const cancelUnfundedLoans: Sweep = {
         .orderBy('fundraisingEndsAt'),
       async (work, { id }) => {
         const loan = await work.need('loans', id);
-        if (loan.status === 'fundraising') await cancelLoan(work, loan, 'deadline');
+        if (loan.status === 'fundraising') cancelLoan(work, loan, 'deadline');
       },
     ),
 };

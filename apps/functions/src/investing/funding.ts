@@ -9,7 +9,7 @@ export async function markFunded(work: Work, loanId: string): Promise<void> {
   const { borrowerId, companyName, investorsCount } = await work.need('loans', loanId);
   work.update('loans', loanId, { status: 'funded', fundedAt: work.now });
   notify(work, borrowerId, { kind: 'loan-funded', loanId, companyName });
-  await enqueue(work, loanQueue(loanId), { kind: 'announce-funding', loanId }, investorsCount);
+  enqueue(work, loanQueue(loanId), { kind: 'announce-funding', loanId }, investorsCount);
 }
 
 const noticeId = ({ id }: Reservation): string => derivedId('loan-funded', id);

@@ -17,13 +17,8 @@ export type JobOf<Kind> = Omit<Job, 'task'> & { task: Kind };
  */
 export type JobHandler<Kind> = (context: Context, job: JobOf<Kind>) => Promise<Progress>;
 
-/** Drafts a job at the end of a queue, and returns its id. `total` is how many items it expects, if known. */
-export async function enqueue(
-  work: Work,
-  queue: string,
-  task: Task,
-  total: number | null = null,
-): Promise<string> {
+/** Drafts a job at the end of a queue. `total` is how many items it expects, if known. */
+export function enqueue(work: Work, queue: string, task: Task, total: number | null = null): void {
   const id = newId();
   // Unread, so that commands which share a queue never wait for each other.
   work.add('jobQueues', queue, { pending: [id] });
@@ -39,7 +34,6 @@ export async function enqueue(
     createdAt: work.now,
     touchedAt: work.now,
   });
-  return id;
 }
 
 /** A queue's document exists only while it has jobs. */

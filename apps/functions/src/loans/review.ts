@@ -47,6 +47,6 @@ export const publishLoan: Handler<'publishLoan'> = async (work, { loanId, lastDa
     fundraisingEndsAt: fundraisingDeadline(work.now, lastDay),
   });
   tellBorrower(work, loan, 'loan-published');
-  await autoInvestInLoan(work, loanId);
+  autoInvestInLoan(work, loanId);
   return null;
 };

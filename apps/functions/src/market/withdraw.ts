@@ -21,8 +21,8 @@ export const withdrawOffer: Handler<'withdrawOffer'> = ({ store }, { offerId }, 
   });
 
 /** Takes a frozen client's offers off the market. They cannot be bought from the moment of the freeze. */
-export async function withdrawOffersOf(work: Work, sellerId: string): Promise<void> {
-  await enqueue(work, `seller-${sellerId}`, { kind: 'withdraw-offers', sellerId });
+export function withdrawOffersOf(work: Work, sellerId: string): void {
+  enqueue(work, `seller-${sellerId}`, { kind: 'withdraw-offers', sellerId });
 }
 
 export const withdrawOffers: JobHandler<{ sellerId: string }> = (context, { task, cursor, createdAt }) =>

@@ -12,6 +12,6 @@ export async function idleFundedLoan(work: Work, loanId: string): Promise<Loan> 
 }
 
 export const cancelFundedLoan: Handler<'cancelFundedLoan'> = async (work, { loanId }) => {
-  await cancelLoan(work, await idleFundedLoan(work, loanId), 'staff');
+  cancelLoan(work, await idleFundedLoan(work, loanId), 'staff');
   return null;
 };

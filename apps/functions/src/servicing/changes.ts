@@ -39,7 +39,6 @@ export async function recordChange(work: Work, before: IssuedLoan, change: LoanC
 
   const notice = arrearsNotice(before.status, status);
   if (notice) notify(work, borrowerId, { kind: notice, loanId, companyName });
-  if (step)
-    await enqueue(work, loanQueue(loanId), { kind: kindOf(change), loanId, step }, loan.investorsCount);
+  if (step) enqueue(work, loanQueue(loanId), { kind: kindOf(change), loanId, step }, loan.investorsCount);
   if (excess > 0) await payBorrower(work, loan, 'excess', excess);
 }

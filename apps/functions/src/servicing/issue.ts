@@ -49,7 +49,7 @@ export async function issueLoan(work: Work, payout: Payout, bankDate: Day): Prom
     });
   });
   notify(work, borrowerId, { kind: 'loan-issued', loanId, companyName });
-  await enqueue(work, loanQueue(loanId), { kind: 'issue', loanId }, loan.investorsCount);
+  enqueue(work, loanQueue(loanId), { kind: 'issue', loanId }, loan.investorsCount);
 
   const row = { from: loanAccountOf(loanId), loanId, companyName };
   postUnlessZero(work, { ...row, type: 'origination', amount: loan.amount - payout.amount, to: 'operator' });

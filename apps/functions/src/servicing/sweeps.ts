@@ -63,7 +63,7 @@ export const cancelUnissuedLoans: Sweep = {
       .where('fundedAt', '<=', now - ISSUE_WITHIN_DAYS * DAY);
     return commitEach(context, stale.orderBy('fundedAt'), async (work, { id }) => {
       const loan = await work.need('loans', id);
-      if (loan.status === 'funded' && !loan.payoutId) await cancelLoan(work, loan, 'not-issued');
+      if (loan.status === 'funded' && !loan.payoutId) cancelLoan(work, loan, 'not-issued');
     });
   },
 };
