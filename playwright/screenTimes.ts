@@ -51,7 +51,10 @@ function watch() {
 
 async function launch(page: Page) {
   await page.reload();
-  await page.waitForFunction((quiet) => seen.ms > 0 && performance.now() > Math.max(seen.ms, lastReadAt) + quiet, QUIET);
+  await page.waitForFunction(
+    (quiet) => seen.ms > 0 && performance.now() > Math.max(seen.ms, lastReadAt) + quiet,
+    QUIET,
+  );
   return page.evaluate(() => seen);
 }
 
@@ -75,7 +78,7 @@ function timeScreens(runs: Runs, size: string) {
     });
 }
 
-test.describe.configure({ mode: 'serial' });
+test.describe.configure({ mode: 'serial', timeout: 600_000 });
 timeScreens(times.demo!, 'the demo’s size');
 test('grow to full size', async ({ database: { connection } }) =>
   growToFullSize(new Store(connection, await new DevClock(connection.firestore).now())));

@@ -113,9 +113,22 @@ describe('when it runs', () => {
     expect((await daily('2027-03-02')).reads).toBeLessThan(15);
     for (const rating of MACRO_RATINGS) await openLoan({ rating });
     const { reads, writes } = await daily('2027-03-03');
-    expect(reads).toBeLessThan(50 * 5 + 25);
+    expect(reads).toBeLessThan(50 * 3 + 25);
     expect(writes).toBeLessThan(10);
     expect((await daily('2027-03-03')).writes).toBe(0);
+  });
+
+  test('the daily run reads only the reservation of an investor who is in a loan already', async ({
+    platform,
+    metered,
+  }) => {
+    const { openLoan } = await arrangeInvesting(platform);
+    await arrangeInvestors(platform, 20, { autoInvest: {} });
+    for (const rating of MACRO_RATINGS) await openLoan({ rating });
+    await platform.backend.finishJobs();
+
+    const { reads } = await metered.measure(() => platform.sweep('reinvestDaily'));
+    expect(reads).toBeLessThan(20 * (3 + MACRO_RATINGS.length) + 25);
   });
 
   test('not with settings that are out of bounds', async ({ platform }) => {

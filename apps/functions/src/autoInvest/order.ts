@@ -1,4 +1,4 @@
-import { decideAutoPurchase, isPublished, isRaising, type Buyer } from '@lepta/domain';
+import { decideAutoPurchase, isPublished, isRaising, type Wallet } from '@lepta/domain';
 import { contractRefusal } from '../commands/authorise';
 import { investmentKeys, type Order } from '../investing/allocation';
 import { prospectOf } from '../investing/prospects';
@@ -6,8 +6,8 @@ import { reserve } from '../investing/reservations';
 
 export interface AutoOutcome {
   loanWasOpen: boolean;
-  /** The investor as the order left them, if it had to look. */
-  buyer?: Buyer;
+  /** As the order left it, if it had to look. */
+  wallet?: Wallet;
 }
 
 /** It reads the settings afresh, so switching off or changing them takes effect within a run. */
@@ -20,17 +20,14 @@ export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome
     const user = await work.need('users', investorId);
     if (!settings?.enabled || contractRefusal(user)) return { loanWasOpen: true };
 
-    const buyer = async (): Promise<Buyer> => ({
-      investorType: user.investorType,
-      wallet: await work.need('wallets', investorId),
-    });
+    const buyer = { investorType: user.investorType, wallet: await work.need('wallets', investorId) };
     const prospect = await prospectOf(work, loan, investorId);
-    const { amount, skip } = decideAutoPurchase(settings, await buyer(), prospect, work.now);
+    const { amount, skip } = decideAutoPurchase(settings, buyer, prospect, work.now);
     if (!skip) {
       // Writing what was read makes the commit fail if the investor has switched off since.
       work.update('autoInvestSettings', investorId, { enabled: true });
       await reserve(work, prospect, { investorId, amount, source: 'auto' });
     }
-    return { loanWasOpen: true, buyer: await buyer() };
+    return { loanWasOpen: true, wallet: await work.need('wallets', investorId) };
   },
 });

@@ -1,11 +1,10 @@
 import {
   checkFilters,
-  decideAutoPurchase,
   isPublished,
   isRaising,
+  JOB_STALLS_AFTER,
   type AutoInvestSettings,
   type AutoInvestTask,
-  type Buyer,
   type PublishedLoan,
 } from '@lepta/domain';
 import { allocate, isBrokenOrder } from '../investing/allocation';
@@ -15,10 +14,12 @@ import type { Context, Services } from '../services';
 import { derivedId } from '../store/ids';
 import { openLoans } from './openLoans';
 import { autoOrder, type AutoOutcome } from './order';
+import { Shortlist } from './shortlist';
 import { enabledAmong } from './triggers';
 
 /** Each step has to read every candidate's settings to put them in order, so steps are long. */
 const GROUPS_A_STEP = 200;
+const LONGEST_STEP = JOB_STALLS_AFTER / 2;
 
 async function loansOf(context: Context, { loanId }: AutoInvestTask): Promise<PublishedLoan[]> {
   if (!loanId) return context.store.list(openLoans(context));
@@ -37,9 +38,11 @@ async function candidatesOf(
   return enabled;
 }
 
+const placeOf = (loan: PublishedLoan): string => `${loan.fundraisingEndsAt} ${loan.id} `;
+
 /** Sorts by loan, then by a hash of loan and investor, so nobody is always first. It is also the cursor. */
 const turnOf = (loan: PublishedLoan, investorId: string): string =>
-  `${loan.fundraisingEndsAt} ${loan.id} ${derivedId(loan.id, investorId)}`;
+  placeOf(loan) + derivedId(loan.id, investorId);
 
 /** Offers a loan to one group. An investor whose documents are broken must not hold up the whole queue. */
 async function offer(services: Services, loanId: string, group: { id: string }[]): Promise<AutoOutcome[]> {
@@ -54,34 +57,31 @@ async function offer(services: Services, loanId: string, group: { id: string }[]
 }
 
 export const runAutoInvest: JobHandler<AutoInvestTask> = async (context, job) => {
-  const { services, now } = context;
+  const { services } = context;
   const loans = await loansOf(context, job.task);
   const candidates = loans.length > 0 ? await candidatesOf(context, job.task) : [];
 
-  // Remembering each investor spares reading them again for loans that they cannot buy.
-  const lastSeen = new Map<string, Buyer>();
-  function mightBuy(settings: AutoInvestSettings, loan: PublishedLoan): boolean {
-    const buyer = lastSeen.get(settings.id);
-    if (!buyer) return !checkFilters(settings, loan);
-    return !decideAutoPurchase(settings, buyer, { loan, own: false, reservation: null }, now).skip;
-  }
-
+  const shortlist = new Shortlist(context);
   const progress = { cursor: job.cursor ?? '', processed: 0 };
   let groups = 0;
   for (const loan of loans) {
-    const line = candidates
-      .filter((settings) => mightBuy(settings, loan))
+    const afterLastTurn = `${placeOf(loan)}~`;
+    if (afterLastTurn <= progress.cursor) continue;
+    const willing = candidates.filter((settings) => !checkFilters(settings, loan));
+    const line = (loans.length > 1 ? await shortlist.forLoan(loan, willing) : willing)
       .map(({ id }) => ({ id, turn: turnOf(loan, id) }))
       .filter(({ turn }) => turn > progress.cursor)
       .sort((a, b) => (a.turn < b.turn ? -1 : 1));
     for (const group of inChunks(line, services.tuning.chunkSize)) {
       if (groups++ === GROUPS_A_STEP) return progress;
       const outcomes = await offer(services, loan.id, group);
-      for (const { buyer } of outcomes) if (buyer) lastSeen.set(buyer.wallet.id, buyer);
+      for (const { wallet } of outcomes) if (wallet) shortlist.remember(wallet);
       progress.cursor = group.at(-1)?.turn ?? progress.cursor;
       progress.processed += group.length;
       if (outcomes.some(({ loanWasOpen }) => !loanWasOpen)) break;
     }
+    progress.cursor = afterLastTurn;
+    if ((await services.clock()) > context.now + LONGEST_STEP) return progress;
   }
   return { ...progress, cursor: null };
 };
