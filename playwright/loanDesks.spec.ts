@@ -49,7 +49,11 @@ test('a recovery over a million needs a second approver, and its excess is retur
   await passTo(platform, '2027-04-05');
   await platform.call(admin, 'postDefault', { loanId, reason: 'Bankruptcy' });
 
-  const desk = await backoffice(treasurer, { path: '/payments?view=approvals' });
+  const desk = await backoffice(treasurer, { path: `/loans/${loanId}` });
+  await carryOut(desk, 'Post a recovery', payment(2, '1 000'), 'Credit');
+  await expect(desk.getByText('999 000 ₽')).toBeVisible();
+
+  await desk.goto('/payments?view=approvals');
   const dialog = desk.getByRole('dialog');
   await press(desk, 'Confirm a deposit');
   await dialog.getByRole('radio', { name: 'Loan', exact: true }).click();

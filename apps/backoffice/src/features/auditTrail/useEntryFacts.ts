@@ -5,7 +5,7 @@ import type { Wording } from './actions';
 
 const REASON = { ru: 'Причина', en: 'Reason' };
 
-/** A field means the same in every command that has it. */
+/** A field means the same in every command that has it. They are shown in this order. */
 const FIELDS: Record<string, Wording> = {
   amount: { ru: 'Сумма', en: 'Amount' },
   date: { ru: 'Дата', en: 'Date' },
@@ -42,6 +42,8 @@ const FIELDS: Record<string, Wording> = {
   account: { ru: 'Номер счёта', en: 'Account number' },
 };
 
+const ORDER = Object.keys(FIELDS);
+
 /** These say what the entry is about, which is shown apart. */
 const NAMES_A_RECORD = /^to$|Ids?$/;
 
@@ -70,5 +72,6 @@ export function useEntryFacts(): (entry: AuditEntry) => { label: string; value: 
   return ({ input }) =>
     leavesOf(JSON.parse(input))
       .filter(([key, value]) => value !== null && !NAMES_A_RECORD.test(key))
+      .sort(([a], [b]) => ORDER.indexOf(a) - ORDER.indexOf(b))
       .map(([key, value]) => ({ label: FIELDS[key]?.[language] ?? key, value: worded(key, value) }));
 }

@@ -27,7 +27,7 @@ function AccountCard({ user }: { user: User }): ReactNode {
   const t = useStrings(clientsStrings);
   const format = useFormat();
   return (
-    <Card title={t('account')} action={<StandingBadge user={user} />} gap={4}>
+    <Card flex title={t('account')} action={<StandingBadge user={user} />} gap={4}>
       <Ruled>
         <Fact label={t('signsInWith')} value={formatIdentifier(user.identifier)} />
         <Fact label={t('registered')} value={format.dateTime(user.createdAt)} />
@@ -37,7 +37,6 @@ function AccountCard({ user }: { user: User }): ReactNode {
         )}
         {!!user.reference && <Fact label={t('reference')} value={user.reference} />}
       </Ruled>
-      <AuditTrailButton subject={user.id} />
     </Card>
   );
 }
@@ -66,7 +65,12 @@ export function ClientScreen({ route }: ScreenProps<'Client'>): ReactNode {
   const heading = client.data && {
     title: nameOfClient(client.data),
     subtitle: label(`role.${client.data.role ?? 'none'}`),
-    actions: <ClientActions key={client.data.id} user={client.data} />,
+    actions: (
+      <>
+        <AuditTrailButton subject={client.data.id} />
+        <ClientActions key={client.data.id} user={client.data} />
+      </>
+    ),
   };
   return (
     <Page {...heading}>

@@ -51,9 +51,18 @@ export function InvestorHistory({ userId }: { userId: string }): ReactNode {
       cell: ({ loanId, companyName }) =>
         loanId && companyName ? <Link to={['Loan', { loanId }]}>{companyName}</Link> : '—',
     },
-    { title: t('date'), kind: 'code', value: ({ createdAt }) => format.dateTime(createdAt) },
+    {
+      title: t('date'),
+      kind: 'code',
+      value: ({ createdAt }) => `${format.numericDay(createdAt)} ${format.time(createdAt)}`,
+    },
     { title: t('status'), value: ({ status }) => t(`transaction.${status}`) },
-    { title: t('amount'), kind: 'money', value: signedAmount },
+    {
+      title: t('amount'),
+      kind: 'money',
+      value: signedAmount,
+      cell: (row) => format.signedMoney(signedAmount(row)),
+    },
   ];
   return (
     <PagedTable

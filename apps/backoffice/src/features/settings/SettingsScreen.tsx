@@ -16,13 +16,11 @@ export function SettingsScreen(): ReactNode {
       <Loaded query={settings}>
         {(operator) => (
           <Grid minWidth={420} gap={20}>
-            <Stack gap={20}>
-              <OperatorCard operator={operator} />
-              {operator && <TariffCard tariff={operator.tariff} />}
-            </Stack>
+            <OperatorCard operator={operator} />
             <Stack gap={20}>
               {operator && <BankCard bank={operator.bank} changing={!!change} />}
               {change && <BankChangeCard key={change.id} approval={change} />}
+              {operator && <TariffCard tariff={operator.tariff} />}
             </Stack>
           </Grid>
         )}
