@@ -18,7 +18,10 @@ import type { Actor, Platform } from '../../dev/driver/platform';
 import { issueLoan } from '../../dev/driver/servicing';
 import { arrangeLoan } from './loans';
 
-/** An investor and what they lend. A bare amount is lent by someone who has nothing but a wallet. */
+/**
+ * An investor and what they lend. A bare amount is lent by someone who has nothing but a wallet, and whose id
+ * sorts last, so that a lone named investor always gets the first slice and the same rounding.
+ */
 export type Stake = Kopecks | readonly [Actor, Kopecks];
 
 type Options = LoanOptions & { borrower?: Actor };
@@ -32,7 +35,7 @@ export async function arrangeFundedLoan(
 ) {
   const lenders = stakes.map((stake) =>
     typeof stake === 'number'
-      ? { investorId: newId(), amount: stake, isNew: true }
+      ? { investorId: `z${newId()}`, amount: stake, isNew: true }
       : { investorId: stake[0].id, amount: stake[1], isNew: false },
   );
   const { borrower = await addBorrower(platform, staff), ...terms } = options;
