@@ -66,20 +66,20 @@ const scenes = takes
   .map(({ scene }) => scene)
   .filter((scene, index, all) => all.findIndex((other) => routeOf(other) === routeOf(scene)) === index);
 
-const times: Record<string, Runs> = { demo: {}, full: {} };
+const runs: Runs = {};
 
-function timeScreens(runs: Runs, size: string) {
+function timeScreens(size: string) {
   for (const scene of scenes)
     test(`${routeOf(scene)} at ${size}`, async ({ stage }) => {
       const page = await stage({ ...scene, act: undefined }, 'ready', 'ru');
       await page.addInitScript(watch);
       for (let run = 0; run < RUNS; run++) (runs[routeOf(scene)] ??= []).push(await launch(page));
-      await writeFile(SCREEN_TIMES, JSON.stringify(times));
+      await writeFile(SCREEN_TIMES, JSON.stringify(runs));
     });
 }
 
 test.describe.configure({ mode: 'serial', timeout: 600_000 });
-timeScreens(times.demo!, 'the demo’s size');
+timeScreens('demo size');
 test('grow to full size', async ({ database: { connection } }) =>
   growToFullSize(new Store(connection, await new DevClock(connection.firestore).now())));
-timeScreens(times.full!, 'full size');
+timeScreens('full size');
