@@ -103,6 +103,9 @@ test('an investor lists two positions under one code, finds them on the market, 
   await press('Sell');
   await press('Select all');
   await press('Set a price');
+  await press('Back');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
+  await press('Set a price');
   await page.getByLabel('Price, % of par').fill('97,5');
   await expect(page.getByTestId('sale-proceeds')).toContainText('1 950 ₽');
   await expect(page.getByTestId('sale-gain')).toContainText('−50 ₽');

@@ -124,4 +124,10 @@ test("hidden balances leave no sum on any screen, and another investor's positio
 
   await open(`/positions/${positionIdOf(loan, other)}`);
   await expect(page.getByText('Position not found')).toBeVisible();
+  await page.goto('/sell/missing');
+  await expect(page.getByText('Position not found')).toBeVisible();
+  await page.goto('/loans/missing');
+  await expect(page.getByText('Loan not found')).toBeVisible();
+  await page.goto('/loans/a%2Fb');
+  await expect(page.getByTestId('wallet-available')).toBeVisible();
 });

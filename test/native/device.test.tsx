@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { CodeEntry } from '@lepta/ui';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { launch } from './launch';
 import { sample } from './sample';
@@ -75,4 +76,16 @@ test('a screen that fails to draw recovers with fresh data', async () => {
   report.mockClear();
   await press('Повторить');
   expect(await screen.findByTestId('wallet-available')).toBeOnTheScreen();
+});
+
+test('a code that autofill delivers four times is submitted once', async () => {
+  const onSubmit = jest.fn(async () => {});
+  const sent = { sentTo: 'a@lepta.test', expiresAt: sample.now, resendInSeconds: 30 };
+  render(<CodeEntry sent={sent} onSubmit={onSubmit} onResend={async () => {}} />);
+  const field = screen.getByTestId('otp-input-hidden');
+  await act(async () => {
+    for (const code of ['123456', '123456', '123 456']) fireEvent.changeText(field, code);
+  });
+  await type(field, '123456');
+  expect(onSubmit.mock.calls).toEqual([['123456']]);
 });

@@ -33,6 +33,8 @@ interface MoneySheetProps<Name extends MoneyCommand> {
   done: (quote: QuoteOf<Name>, result: ResultOf<Name>) => DoneText;
   /** Called when the sheet is closed after success. */
   onDone?: (result: ResultOf<Name>) => void;
+  /** A `Sheet` that leads to this one. They share a modal, as iOS cannot present one while another closes. */
+  children?: ReactNode;
 }
 
 function Success({ title, hint }: DoneText): ReactNode {
@@ -58,6 +60,7 @@ export function MoneySheet<Name extends MoneyCommand>({
   quote,
   done,
   onDone,
+  children,
 }: MoneySheetProps<Name>): ReactNode {
   const t = useStrings(moneyStrings);
   const common = useStrings(commonStrings);
@@ -67,7 +70,8 @@ export function MoneySheet<Name extends MoneyCommand>({
   const unsettled = useSaved((state) => state.unsettledRequestId !== null);
   // On Android a sheet that opened while the app is locked would stand above the cover.
   const locked = useLocked();
-  if (!action.attempt || locked) return null;
+  if (locked) return null;
+  if (!action.attempt) return children;
   const { requestId, sent, quoteChanged, end } = action.attempt;
 
   function close(): void {

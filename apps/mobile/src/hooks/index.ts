@@ -1,6 +1,7 @@
 export { useMoneyBlock } from '../features/money/useMoneyBlock';
 export { useServices } from '../runtime';
 export { useFormDraft } from './useFormDraft';
+export { useLinkedDocument } from './useLinkedDocument';
 export { useMe } from './useMe';
 export { useMoneyAction, type MoneyAction } from './useMoneyAction';
 export { useNow } from './useNow';

@@ -1,6 +1,9 @@
 import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
 import type { Routes, TabName } from './routes';
 
+/** Firestore would read an escaped slash in an id as part of a path. */
+const ID = '([\\w-]+)';
+
 const tabs: Record<TabName, string> = {
   Home: 'home',
   Loans: 'loans',
@@ -25,15 +28,15 @@ const screens: Required<PathConfigMap<Routes>> = {
   Security: 'security',
   CloseAccount: 'close-account',
 
-  LoanDetail: 'loans/:loanId',
-  PositionDetail: 'positions/:positionId',
+  LoanDetail: `loans/:loanId${ID}`,
+  PositionDetail: `positions/:positionId${ID}`,
   Deposit: 'deposit',
   Withdraw: 'withdraw',
   BankAccount: 'bank-account',
   History: 'history',
   AutoInvest: 'auto-invest',
   YearlyLimit: 'yearly-limit',
-  Sell: 'sell/:positionId?',
+  Sell: `sell/:positionId${ID}?`,
   MyOffers: 'my-offers',
   Qualification: 'qualification',
 

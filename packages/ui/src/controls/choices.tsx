@@ -100,6 +100,7 @@ export function ChoiceChips<Value>({
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       ref={line}
       style={styles.line}
       contentContainerStyle={styles.lineContent}

@@ -87,6 +87,8 @@ export function TextField({
           aria-describedby={error || hint ? noteId : undefined}
           accessibilityHint={error || hint}
           autoCorrect={!!props.multiline}
+          // iOS lifts a multiline field above the keyboard only if it does not scroll by itself.
+          scrollEnabled={!props.multiline}
           placeholder={compact ? label : undefined}
           placeholderTextColor={colors.faint}
           cursorColor={colors.primary}

@@ -3,8 +3,7 @@ import { defineStrings } from '@lepta/ui';
 export const loanDetailStrings = defineStrings('loanDetail', {
   ru: {
     title: 'Заём',
-    missing: 'Такого займа нет',
-    missingHint: 'Возможно, в ссылке ошибка.',
+    missing: { title: 'Заём не найден', hint: 'Возможно, в ссылке ошибка.', action: 'Смотреть займы' },
     borrower: 'Заёмщик',
     amount: 'Сумма',
     hero: {
@@ -83,8 +82,7 @@ export const loanDetailStrings = defineStrings('loanDetail', {
   },
   en: {
     title: 'Loan',
-    missing: 'There is no such loan',
-    missingHint: 'The link may have a mistake in it.',
+    missing: { title: 'Loan not found', hint: 'The link may have a mistake in it.', action: 'Browse loans' },
     borrower: 'Borrower',
     amount: 'Amount',
     hero: {

@@ -76,8 +76,14 @@ export function BuySheet({ offer, today, onClose }: BuySheetProps): ReactNode {
     />
   );
   return (
-    <>
-      <Sheet visible={!action.attempt} title={t('offer')} onClose={onClose} footer={buy}>
+    <MoneySheet
+      action={{ ...action, close: onClose }}
+      title={t('confirm')}
+      quote={(confirmed) => <PurchaseFacts offer={offer} quote={confirmed} />}
+      done={({ total }) => ({ title: t('bought'), hint: t('boughtHint', { amount: total }) })}
+      onDone={(bought) => navigation.navigate('PositionDetail', bought)}
+    >
+      <Sheet visible title={t('offer')} onClose={onClose} footer={buy}>
         {paused && <Banner message={failureText({ reason: 'installment-unpaid', companyName })} />}
         <PurchaseFacts offer={offer} quote={quote} />
         <PaymentsToCome offer={offer} />
@@ -93,13 +99,6 @@ export function BuySheet({ offer, today, onClose }: BuySheetProps): ReactNode {
           }}
         />
       </Sheet>
-      <MoneySheet
-        action={{ ...action, close: onClose }}
-        title={t('confirm')}
-        quote={(confirmed) => <PurchaseFacts offer={offer} quote={confirmed} />}
-        done={({ total }) => ({ title: t('bought'), hint: t('boughtHint', { amount: total }) })}
-        onDone={(bought) => navigation.navigate('PositionDetail', bought)}
-      />
-    </>
+    </MoneySheet>
   );
 }

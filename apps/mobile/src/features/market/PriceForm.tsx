@@ -19,7 +19,7 @@ import {
   useStrings,
   useZodForm,
 } from '@lepta/ui';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -64,6 +64,7 @@ function SalePreview({ positions, today, typed }: Selling & { typed: string }): 
   );
 }
 
+/** `onBack` answers every way back: the header, Android's button and the iOS swipe. */
 export function PriceForm({ positions, today, onBack }: Selling & { onBack?: () => void }): ReactNode {
   const t = useStrings(sellStrings);
   const market = useStrings(marketStrings);
@@ -76,12 +77,12 @@ export function PriceForm({ positions, today, onBack }: Selling & { onBack?: () 
     action.start({ positionIds: positions.map(({ id }) => id), pricePercent }),
   );
   const refusal = action.attempt ? null : positions.map((each) => listingRefusal(each, today)).find(Boolean);
+  usePreventRemove(!!onBack && !action.isDone, () => onBack?.());
   const only = positions.length === 1 ? positions[0] : undefined;
 
   return (
     <Screen
       title={t('title')}
-      onBack={onBack}
       footer={<MoneyButton action={action} title={t('list')} disabled={!!refusal} onPress={submit} />}
     >
       <FailureBanner error={refusal} />

@@ -2,6 +2,7 @@ import { isRaising } from '@lepta/domain';
 import { Loaded, RatingBadge, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { MoneyButton, Screen } from '../../components';
+import { IdentityNotice } from '../../features/identity/IdentityNotice';
 import { BorrowerCards } from '../../features/loanDetail/BorrowerCards';
 import { InvestCard } from '../../features/loanDetail/InvestCard';
 import { InvestSheet } from '../../features/loanDetail/InvestSheet';
@@ -10,13 +11,14 @@ import { loanDetailStrings } from '../../features/loanDetail/strings';
 import { TermsHero } from '../../features/loanDetail/TermsHero';
 import { useInvestForm } from '../../features/loanDetail/useInvestForm';
 import { useProspect } from '../../features/loanDetail/useProspect';
-import { useMe, useNow } from '../../hooks';
+import { useMe, useNow, useOpenTab } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNode {
   const t = useStrings(loanDetailStrings);
   const now = useNow();
-  const approved = useMe().kycStatus === 'approved';
+  const openTab = useOpenTab();
+  const { kycStatus } = useMe();
   const query = useProspect(route.params.loanId);
   const form = useInvestForm(query.data, now);
   const loan = query.data?.loan;
@@ -43,7 +45,8 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
             <>
               <TermsHero loan={prospect.loan} now={now} />
               {prospect.reservation && <StakeCard reservation={prospect.reservation} raising={raising} />}
-              {raising && approved && (
+              {raising && kycStatus !== 'pending' && <IdentityNotice />}
+              {raising && kycStatus === 'approved' && (
                 <Loaded query={form.buyer}>
                   {(buyer) => <InvestCard prospect={prospect} buyer={buyer} form={form} now={now} />}
                 </Loaded>
@@ -51,7 +54,12 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
               <BorrowerCards loan={prospect.loan} />
             </>
           ) : (
-            <StateCard title={t('missing')} hint={t('missingHint')} />
+            <StateCard
+              icon="briefcase-search-outline"
+              title={t('missing.title')}
+              hint={t('missing.hint')}
+              action={{ title: t('missing.action'), onPress: () => openTab('Loans') }}
+            />
           )
         }
       </Loaded>

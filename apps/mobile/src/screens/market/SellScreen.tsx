@@ -1,24 +1,25 @@
-import { positionById, useDocument } from '@lepta/client';
+import { positionById } from '@lepta/client';
 import { moscowDay } from '@lepta/domain';
-import { FailureBanner, Loaded, useStrings } from '@lepta/ui';
+import { Loaded, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components';
 import { PositionPicker } from '../../features/market/PositionPicker';
 import { PriceForm } from '../../features/market/PriceForm';
 import { sellStrings } from '../../features/market/sellStrings';
-import { useNow } from '../../hooks';
+import { MissingPositionCard } from '../../features/position/MissingPositionCard';
+import { useLinkedDocument, useNow } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SellScreen({ route }: ScreenProps<'Sell'>): ReactNode {
   const t = useStrings(sellStrings);
   const today = moscowDay(useNow());
   const positionId = route.params?.positionId;
-  const position = useDocument(positionId ? positionById(positionId) : null);
+  const position = useLinkedDocument(positionId ? positionById(positionId) : null);
   if (!positionId) return <PositionPicker today={today} />;
   if (position.data) return <PriceForm positions={[position.data]} today={today} />;
   return (
     <Screen title={t('title')}>
-      <Loaded query={position}>{() => <FailureBanner error={{ reason: 'not-found' }} />}</Loaded>
+      <Loaded query={position}>{() => <MissingPositionCard />}</Loaded>
     </Screen>
   );
 }

@@ -1,15 +1,16 @@
-import { positionById, refusalOf, useDocument } from '@lepta/client';
+import { positionById } from '@lepta/client';
 import { moscowDay, type Position } from '@lepta/domain';
-import { Button, Loaded, StateCard, useStrings } from '@lepta/ui';
+import { Button, Loaded, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { MoneyButton, Screen } from '../../components';
 import { CollectionNotesCard } from '../../features/position/CollectionNotesCard';
 import { LoanTermsCard, PurchaseCard, SaleCard } from '../../features/position/factCards';
+import { MissingPositionCard } from '../../features/position/MissingPositionCard';
 import { PositionHero } from '../../features/position/PositionHero';
 import { RepaymentCards } from '../../features/position/RepaymentCards';
 import { positionStrings } from '../../features/position/strings';
-import { useNow, useOpenTab } from '../../hooks';
+import { useLinkedDocument, useNow } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 
 function Details({ position }: { position: Position }): ReactNode {
@@ -36,26 +37,16 @@ function SellButton({ id, offer }: Position): ReactNode {
 
 export function PositionDetailScreen({ route }: ScreenProps<'PositionDetail'>): ReactNode {
   const t = useStrings(positionStrings);
-  const openTab = useOpenTab();
-  const query = useDocument(positionById(route.params.positionId));
+  const query = useLinkedDocument(positionById(route.params.positionId));
   const position = query.data;
-  // The rules answer alike for a position that is someone else's and for one that does not exist.
-  const missing = position === null || refusalOf(query.error)?.reason === 'forbidden';
   return (
     <Screen
       title={position?.companyName ?? t('title')}
       footer={position?.group === 'active' && <SellButton {...position} />}
     >
-      {missing ? (
-        <StateCard
-          icon="briefcase-search-outline"
-          title={t('missing.title')}
-          hint={t('missing.hint')}
-          action={{ title: t('missing.action'), onPress: () => openTab('Portfolio') }}
-        />
-      ) : (
-        <Loaded query={query}>{(found) => found && <Details position={found} />}</Loaded>
-      )}
+      <Loaded query={query}>
+        {(found) => (found ? <Details position={found} /> : <MissingPositionCard />)}
+      </Loaded>
     </Screen>
   );
 }
