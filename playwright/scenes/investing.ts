@@ -57,6 +57,8 @@ export const scenes: Scene[] = [
     },
   },
   { ...investor, name: 'loan-detail-reserved', path: reservedLoan },
+  { ...investor, name: 'loan-detail-missing', path: '/loans/missing' },
+  { app: 'phone', as: 'fresh', name: 'loan-detail-unchecked', path: openLoan },
   { app: 'phone', as: 'pending', name: 'loan-detail-pending', path: openLoan },
   ...(['funded', 'active', 'default'] as const).map((status) => ({
     ...investor,

@@ -21,14 +21,13 @@ export const scenes: Scene[] = [
     name: `home-${as}`,
     path: '/home',
   })),
-  { ...investor, name: 'portfolio', path: '/portfolio', states: ['offline'] },
+  { ...investor, name: 'portfolio', path: '/portfolio', states: ['loading', 'error', 'offline'] },
   { app: 'phone', as: 'empty', name: 'portfolio-empty', path: '/portfolio' },
   {
     ...investor,
     name: 'portfolio-explained',
     path: '/portfolio',
-    act: (page, say) =>
-      page.getByRole('button', { name: say('Как мы считаем', 'How this is worked out') }).click(),
+    act: (page, say) => page.getByRole('button', { name: say('Как мы считаем', 'How we count') }).click(),
   },
   {
     ...investor,

@@ -5,6 +5,7 @@ export * from './controls/checkable';
 export * from './controls/choices';
 export * from './controls/IconButton';
 export * from './controls/LanguageSwitch';
+export * from './controls/ShowMore';
 export * from './controls/toggles';
 export * from './display/Amount';
 export * from './display/badges';

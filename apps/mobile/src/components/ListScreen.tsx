@@ -1,15 +1,13 @@
-import type { PagedList } from '@lepta/client';
 import {
-  Button,
-  commonStrings,
   Divider,
   Loaded,
   radius,
+  ShowMore,
   Stack,
   StateCard,
-  useStrings,
   useTheme,
   type Loadable,
+  type Pageable,
   type StateCardProps,
 } from '@lepta/ui';
 import { useScrollToTop } from '@react-navigation/native';
@@ -20,8 +18,7 @@ import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import { useScrollProps } from './useScrollProps';
 
 /** A paged list, or rows derived from one. */
-export type ListSource<Item> = Loadable<Item[]> &
-  Pick<PagedList<unknown>, 'hasNextPage' | 'isFetchingNextPage' | 'fetchNextPage'>;
+export type ListSource<Item> = Loadable<Item[]> & Pageable;
 
 interface ListScreenProps<Item> extends FrameProps {
   list: ListSource<Item>;
@@ -46,7 +43,7 @@ function CardSlice({
   const { colors } = useTheme();
   const look = { backgroundColor: colors.card, borderColor: colors.divider };
   return (
-    <View style={[styles.slice, first && styles.first, last && styles.last, look]}>
+    <View style={[styles.slice, first && styles.first, last ? styles.last : styles.joined, look]}>
       {!first && <Divider />}
       {children}
     </View>
@@ -63,7 +60,6 @@ export function ListScreen<Item extends { id: string }>({
   ...frame
 }: ListScreenProps<Item>): ReactNode {
   const items = list.data ?? [];
-  const t = useStrings(commonStrings);
   const scroll = useRef<FlashListRef<Item>>(null);
   useScrollToTop(scroll);
   const loadMore = (): unknown => list.hasNextPage && !list.isFetchingNextPage && list.fetchNextPage();
@@ -96,18 +92,7 @@ export function ListScreen<Item extends { id: string }>({
         ListEmptyComponent={
           <Loaded query={list}>{() => list.hasNextPage || <StateCard {...empty} />}</Loaded>
         }
-        ListFooterComponent={
-          list.hasNextPage ? (
-            <Button
-              variant="ghost"
-              title={t('showMore')}
-              loading={list.isFetchingNextPage}
-              disabled={list.isPaused}
-              onPress={loadMore}
-              style={styles.apart}
-            />
-          ) : null
-        }
+        ListFooterComponent={<ShowMore list={list} />}
       />
     </ScreenFrame>
   );
@@ -117,6 +102,8 @@ const styles = StyleSheet.create({
   header: { paddingBottom: 16 },
   apart: { marginTop: 12 },
   slice: { paddingHorizontal: 16, borderLeftWidth: 1, borderRightWidth: 1 },
+  // Rows can land between pixels, so each reaches under the next to leave no seam.
+  joined: { paddingBottom: 1, marginBottom: -1 },
   first: {
     paddingTop: 4,
     borderTopWidth: 1,

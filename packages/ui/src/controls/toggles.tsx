@@ -77,6 +77,16 @@ export function Checkbox(props: ToggleProps): ReactNode {
   );
 }
 
+export function RadioMark({ chosen }: { chosen: boolean }): ReactNode {
+  return (
+    <Icon
+      name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
+      size={24}
+      color={chosen ? 'primary' : 'faint'}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: TOUCH_TARGET, paddingVertical: 8 },
   reversed: { flexDirection: 'row-reverse' },

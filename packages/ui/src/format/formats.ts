@@ -23,6 +23,8 @@ export interface Format {
   money: (amount: Kopecks) => string;
   /** `+1 024,10 ₽` */
   signedMoney: (amount: Kopecks) => string;
+  /** `1 024,1`, to fill a field with. */
+  typedMoney: (amount: Kopecks) => string;
   /** `1,2 млн ₽` */
   compactMoney: (amount: Kopecks) => string;
   /** `12 400` */
@@ -76,6 +78,7 @@ function formatFor(language: Language): Format {
   return {
     money: (amount) => formatRubles(amount, language),
     signedMoney: (amount) => (amount > 0 ? '+' : '') + formatRubles(amount, language),
+    typedMoney: (amount) => number(amount / 100, 2),
     compactMoney: (amount) => {
       const scaled = (power: number): number => amount / 100 / 1000 ** power;
       const power = SCALES[language].findIndex((_, each) => Math.abs(scaled(each)) < 999.95);

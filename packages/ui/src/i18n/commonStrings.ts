@@ -26,6 +26,7 @@ export const commonStrings = defineStrings('common', {
     months_one: '{{count}} месяц',
     months_few: '{{count}} месяца',
     months_many: '{{count}} месяцев',
+    shortMonths: '{{months}}\u00a0мес.',
     loanStatus: {
       draft: 'Черновик',
       review: 'На рассмотрении',
@@ -78,6 +79,7 @@ export const commonStrings = defineStrings('common', {
     days_other: '{{count}} days',
     months_one: '{{count}} month',
     months_other: '{{count}} months',
+    shortMonths: '{{months}}\u00a0mo',
     loanStatus: {
       draft: 'Draft',
       review: 'In review',

@@ -1,42 +1,21 @@
 import { autoInvestSettingsOf, useDocument } from '@lepta/client';
-import { Amount, Card, Grid, ListRow, Ruled, Text, useStrings } from '@lepta/ui';
+import { Amount, Card, ListRow, Ruled, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { MoneyButton } from '../../components';
-import { useMe, useMoneyBlock, useWallet } from '../../hooks';
+import { useMe, useWallet } from '../../hooks';
+import { WalletButtons } from '../wallet/WalletButtons';
 import { accountStrings } from './strings';
 
 export function WalletCard(): ReactNode {
   const t = useStrings(accountStrings);
   const { navigate } = useNavigation();
   const wallet = useWallet().data;
-  const block = useMoneyBlock();
   return (
     <Card
       title={t('section.wallet')}
       action={wallet && <Amount variant="subheading" value={wallet.available} />}
     >
-      <Grid>
-        <MoneyButton
-          quiet
-          variant="tinted"
-          size="sm"
-          title={t('deposit')}
-          onPress={() => navigate('Deposit')}
-        />
-        <MoneyButton
-          quiet
-          variant="tinted"
-          size="sm"
-          title={t('withdraw')}
-          onPress={() => navigate('Withdraw')}
-        />
-      </Grid>
-      {block !== null && (
-        <Text variant="caption" color="secondary">
-          {block}
-        </Text>
-      )}
+      <WalletButtons />
       <Ruled>
         <ListRow icon="history" title={t('history')} onPress={() => navigate('History')} />
         <ListRow icon="bank-outline" title={t('bankAccount')} onPress={() => navigate('BankAccount')} />

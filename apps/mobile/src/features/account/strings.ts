@@ -3,10 +3,7 @@ import { defineStrings } from '@lepta/ui';
 export const accountStrings = defineStrings('account', {
   ru: {
     profile: 'Профиль',
-    role: { investor: 'Инвестор', borrower: 'Заёмщик' },
     section: { wallet: 'Кошелёк', investing: 'Инвестиции', company: 'Компания', account: 'Аккаунт' },
-    deposit: 'Пополнить',
-    withdraw: 'Вывести',
     history: 'История операций',
     bankAccount: 'Счёт для вывода',
     autoInvest: { title: 'Автоинвест', on: 'Включён', off: 'Выключен' },
@@ -46,10 +43,7 @@ export const accountStrings = defineStrings('account', {
   },
   en: {
     profile: 'Profile',
-    role: { investor: 'Investor', borrower: 'Borrower' },
     section: { wallet: 'Wallet', investing: 'Investing', company: 'Company', account: 'Account' },
-    deposit: 'Deposit',
-    withdraw: 'Withdraw',
     history: 'Transaction history',
     bankAccount: 'Bank account',
     autoInvest: { title: 'Auto-invest', on: 'On', off: 'Off' },

@@ -20,7 +20,7 @@ export function TermsFacts({ quote }: { quote: TermsQuote & { account: BankDetai
       <Fact label={t('fee')} value={format.money(quote.fee)} />
       <Fact
         strong
-        label={`${t('payout')} *${accountTail(quote.account.account)}`}
+        label={`${t('payout')} ••••\u00a0${accountTail(quote.account.account)}`}
         value={format.money(quote.payout)}
       />
     </Ruled>

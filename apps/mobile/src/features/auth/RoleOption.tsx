@@ -1,5 +1,5 @@
 import type { Role } from '@lepta/domain';
-import { Card, Icon, IconDisc, Row, Text, Touchable, useStrings, useTheme } from '@lepta/ui';
+import { Card, checkable, IconDisc, RadioMark, Row, Text, Touchable, useStrings, useTheme } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { authStrings } from './strings';
 
@@ -15,18 +15,14 @@ export function RoleOption({ option, chosen, onPress }: RoleOptionProps): ReactN
   const t = useStrings(authStrings);
   const { colors } = useTheme();
   return (
-    <Touchable role="radio" aria-checked={chosen} onPress={onPress}>
+    <Touchable {...checkable('radio', chosen, onPress)}>
       <Card style={chosen && { borderColor: colors.primary }}>
         <Row gap={12}>
           <IconDisc name={ICONS[option]} size={48} />
           <Text variant="heading" flex>
             {t(`role.${option}.title`)}
           </Text>
-          <Icon
-            name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
-            size={24}
-            color={chosen ? 'primary' : 'faint'}
-          />
+          <RadioMark chosen={chosen} />
         </Row>
         <Text color="secondary">{t(`role.${option}.hint`)}</Text>
       </Card>

@@ -1,5 +1,5 @@
 import { PRESET_NAMES } from '@lepta/domain';
-import { checkable, Icon, ListRow, Ruled, Stack, Touchable, useStrings } from '@lepta/ui';
+import { checkable, ListRow, RadioMark, Ruled, Stack, Touchable, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { autoInvestStrings } from './strings';
 import type { StrategyForm } from './useStrategyForm';
@@ -17,13 +17,7 @@ export function PresetPicker({
             <ListRow
               title={t(`presets.${name}.name`)}
               caption={t(`presets.${name}.hint`)}
-              leading={
-                name === preset ? (
-                  <Icon name="radiobox-marked" color="primary" />
-                ) : (
-                  <Icon name="radiobox-blank" color="faint" />
-                )
-              }
+              leading={<RadioMark chosen={name === preset} />}
             />
           </Touchable>
         ))}

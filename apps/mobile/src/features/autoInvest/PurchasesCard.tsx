@@ -1,15 +1,5 @@
 import { autoPurchasesOf, usePagedList } from '@lepta/client';
-import {
-  Amount,
-  Button,
-  Card,
-  commonStrings,
-  ListRow,
-  RatingBadge,
-  Ruled,
-  useFormat,
-  useStrings,
-} from '@lepta/ui';
+import { Amount, Card, ListRow, RatingBadge, Ruled, ShowMore, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useMe } from '../../hooks';
@@ -17,15 +7,14 @@ import { autoInvestStrings } from './strings';
 
 export function PurchasesCard(): ReactNode {
   const t = useStrings(autoInvestStrings);
-  const common = useStrings(commonStrings);
   const { day } = useFormat();
   const { navigate } = useNavigation();
-  const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = usePagedList(autoPurchasesOf(useMe().id));
-  if (!data?.length) return null;
+  const list = usePagedList(autoPurchasesOf(useMe().id));
+  if (!list.data?.length) return null;
   return (
     <Card gap={4} testID="auto-purchases" title={t('purchases.title')}>
       <Ruled>
-        {data.map(({ id, loanId, rating, companyName, amount, status, createdAt }) => (
+        {list.data.map(({ id, loanId, rating, companyName, amount, status, createdAt }) => (
           <ListRow
             key={id}
             leading={<RatingBadge rating={rating} />}
@@ -37,14 +26,7 @@ export function PurchasesCard(): ReactNode {
           />
         ))}
       </Ruled>
-      {hasNextPage && (
-        <Button
-          variant="ghost"
-          title={common('showMore')}
-          loading={isFetchingNextPage}
-          onPress={fetchNextPage}
-        />
-      )}
+      <ShowMore list={list} />
     </Card>
   );
 }

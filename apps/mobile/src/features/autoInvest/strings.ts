@@ -2,7 +2,7 @@ import { defineStrings } from '@lepta/ui';
 
 export const autoInvestStrings = defineStrings('autoInvest', {
   ru: {
-    title: 'Автоинвестирование',
+    title: 'Автоинвест',
     switch: {
       label: 'Вкладывать автоматически',
       on: 'В новые займы — сразу, свободные деньги — после пополнения и раз в день',
@@ -12,7 +12,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
     saveAndStart: 'Сохранить и включить',
     confirm: 'Настройки',
     done: 'Настройки сохранены',
-    doneHint: 'Автоинвестирование включено и уже проверяет открытые займы.',
+    doneHint: 'Автоинвест включён и уже проверяет открытые займы.',
     presets: {
       title: 'Стратегия',
       custom: 'Готовая или ваша собственная',
@@ -33,7 +33,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       amountPerLoan: 'В один заём',
       amountPerLoanHint: 'Сейчас ваш максимум на заём — {{maximum}}.',
       reserve: 'Оставлять в кошельке',
-      reserveHint: 'Эту сумму автоинвестирование не тронет.',
+      reserveHint: 'Эту сумму автоинвест не тронет.',
       stall:
         'С такой долей покупки могут остановиться: все выбранные макрорейтинги упрутся в предел. Укажите не меньше {{cap, percent}}.',
     },
@@ -71,7 +71,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       refunded: 'возвращено',
     },
     notice: {
-      title: 'Автоинвестирование на паузе',
+      title: 'Автоинвест на паузе',
       stalled: 'Все выбранные макрорейтинги достигли предельной доли.',
       settings: 'Открыть настройки',
     },

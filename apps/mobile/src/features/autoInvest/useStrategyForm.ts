@@ -35,8 +35,8 @@ export function useStrategyForm(saved: Strategy | null): StrategyForm {
   const initial = saved ?? SUGGESTED_STRATEGY;
   const form = useZodForm(strategyForm, {
     ...typedRisk(format, initial),
-    amountPerLoan: format.number(initial.amountPerLoan / 100, 2),
-    reserve: format.number(initial.reserve / 100, 2),
+    amountPerLoan: format.typedMoney(initial.amountPerLoan),
+    reserve: format.typedMoney(initial.reserve),
   });
   const typed = useWatch({ control: form.control });
   const withPreset = (name: PresetName): TypedStrategy => ({

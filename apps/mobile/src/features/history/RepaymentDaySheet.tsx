@@ -2,13 +2,13 @@ import { historyOf, usePagedList } from '@lepta/client';
 import { HISTORY_KINDS, type RepaymentDay } from '@lepta/domain';
 import {
   Amount,
-  Button,
   commonStrings,
   Fact,
   ListRow,
   Loaded,
   Ruled,
   Sheet,
+  ShowMore,
   useFormat,
   useStrings,
 } from '@lepta/ui';
@@ -59,14 +59,7 @@ export function RepaymentDaySheet({
           </Ruled>
         )}
       </Loaded>
-      {list.hasNextPage && (
-        <Button
-          variant="ghost"
-          title={common('showMore')}
-          loading={list.isFetchingNextPage}
-          onPress={list.fetchNextPage}
-        />
-      )}
+      <ShowMore list={list} />
     </Sheet>
   );
 }

@@ -34,7 +34,7 @@ export const historyStrings = defineStrings('history', {
     empty: {
       title: 'Операций пока нет',
       hint: 'Здесь появятся пополнения, инвестиции и выплаты по займам.',
-      action: 'Пополнить счёт',
+      action: 'Пополнить кошелёк',
     },
     noMatch: {
       title: 'Таких операций нет',

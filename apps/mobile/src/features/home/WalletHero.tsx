@@ -1,21 +1,17 @@
-import { Grid, Hero, Text, Tile, usePrivateFormat, useStrings } from '@lepta/ui';
-import { useNavigation } from '@react-navigation/native';
+import { Hero, Tile, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { MoneyButton } from '../../components';
 import { useMe } from '../../hooks';
 import { HideBalancesButton } from '../account/HideBalancesButton';
-import { useMoneyBlock } from '../money/useMoneyBlock';
 import { portfolioStrings } from '../portfolio/strings';
 import { ReturnTiles } from '../portfolio/ReturnTiles';
 import type { Portfolio } from '../portfolio/usePortfolio';
+import { WalletButtons } from '../wallet/WalletButtons';
 import { homeStrings } from './strings';
 
 export function WalletHero({ wallet, value, rate, overdue, incomeThisMonth }: Portfolio): ReactNode {
   const t = useStrings(homeStrings);
   const portfolio = useStrings(portfolioStrings);
   const { money } = usePrivateFormat();
-  const { navigate } = useNavigation();
-  const block = useMoneyBlock();
   // Until approval, the next step above already says why the buttons are off.
   const approved = useMe().kycStatus === 'approved';
   return (
@@ -33,15 +29,7 @@ export function WalletHero({ wallet, value, rate, overdue, incomeThisMonth }: Po
         <Tile testID="portfolio-value" label={portfolio('value')} value={money(value)} />
         <Tile testID="wallet-reserved" label={t('reserved')} value={money(wallet.reserved)} />
       </ReturnTiles>
-      <Grid>
-        <MoneyButton quiet title={t('deposit')} onPress={() => navigate('Deposit')} />
-        <MoneyButton quiet variant="tinted" title={t('withdraw')} onPress={() => navigate('Withdraw')} />
-      </Grid>
-      {approved && block !== null && (
-        <Text variant="caption" color="secondary" align="center">
-          {block}
-        </Text>
-      )}
+      <WalletButtons quiet={!approved} />
     </Hero>
   );
 }

@@ -6,13 +6,11 @@ export const homeStrings = defineStrings('home', {
     available: 'Свободные деньги',
     reserved: 'В резерве',
     income: 'Доход за этот месяц',
-    deposit: 'Пополнить',
-    withdraw: 'Вывести',
     progress: 'Шаг {{step}} из {{steps}}',
     step: {
       none: {
         title: 'Подтвердите личность',
-        hint: 'Понадобятся паспорт и ИНН. После проверки можно будет пополнить счёт.',
+        hint: 'Понадобятся паспорт и ИНН. После проверки можно будет пополнить кошелёк.',
         action: 'Пройти проверку',
       },
       pending: {
@@ -26,7 +24,7 @@ export const homeStrings = defineStrings('home', {
         action: 'Исправить данные',
       },
       deposit: {
-        title: 'Пополните счёт',
+        title: 'Пополните кошелёк',
         hint: 'Переведите деньги со своего банковского счёта по реквизитам или QR-коду.',
         action: 'Показать реквизиты',
       },
@@ -49,8 +47,6 @@ export const homeStrings = defineStrings('home', {
     available: 'Available balance',
     reserved: 'Reserved',
     income: 'Income this month',
-    deposit: 'Deposit',
-    withdraw: 'Withdraw',
     progress: 'Step {{step}} of {{steps}}',
     step: {
       none: {

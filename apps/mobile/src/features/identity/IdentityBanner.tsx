@@ -6,7 +6,7 @@ import { identityStrings } from './strings';
 
 const LOOKS: Record<KycStatus, { tone: Tone; icon: IconName }> = {
   none: { tone: 'primary', icon: 'shield-account-outline' },
-  pending: { tone: 'warning', icon: 'clock-outline' },
+  pending: { tone: 'info', icon: 'clock-outline' },
   rejected: { tone: 'error', icon: 'alert-circle-outline' },
   approved: { tone: 'success', icon: 'shield-check-outline' },
 };

@@ -28,7 +28,7 @@ const startingAnswers = (me: User, sent: SentIdentity | undefined, format: Forma
     inn: sent?.company?.inn ?? '',
     ogrn: sent?.company?.ogrn ?? '',
   },
-  requestedAmount: sent?.requestedAmount ? format.number(sent.requestedAmount / 100, 2) : '',
+  requestedAmount: sent?.requestedAmount ? format.typedMoney(sent.requestedAmount) : '',
   fullName: sent?.profile.fullName ?? '',
   birthDate: sent ? format.numericDay(sent.profile.birthDate) : '',
   passport: sent?.passport ? formatPassport(sent.passport) : '',

@@ -8,8 +8,8 @@ import { yearlyLimitStrings } from './strings';
 export function DeclarationCard({ year, declared }: { year: number; declared: Kopecks }): ReactNode {
   const t = useStrings(yearlyLimitStrings);
   const common = useStrings(commonStrings);
-  const { number } = useFormat();
-  const form = useZodForm(declarationForm, { amount: number(declared / 100, 2) });
+  const { typedMoney } = useFormat();
+  const form = useZodForm(declarationForm, { amount: typedMoney(declared) });
   const { isDirty } = form.formState;
   const declare = useCommand('declareOtherInvestments');
   const save = form.handleSubmit((input) =>

@@ -17,7 +17,7 @@ export function LoanCard({ loan, now }: { loan: PublishedLoan; now: Instant }): 
       <BorrowerLine rating={loan.rating} name={loan.companyName} caption={loan.purpose} />
       <Row wrap align="flex-end" justify="space-between">
         <Figure main value={percent(loan.rate)} caption={t('perYear')} />
-        <Figure value={t('months', { months: loan.termMonths })} caption={t('term')} />
+        <Figure value={common('shortMonths', { months: loan.termMonths })} caption={t('term')} />
         <Figure value={count > 0 ? common('days', { count }) : t('lastDay')} caption={t('left')} />
       </Row>
       <FundingProgress loan={loan} />

@@ -6,7 +6,6 @@ export const loansStrings = defineStrings('openLoans', {
     subtitle: 'Сначала те, что скоро закроются',
     perYear: 'годовых',
     term: 'срок',
-    months: '{{months}} мес.',
     progress: 'Ход сбора',
     raisedOf: '{{raised, money}} из\u00a0{{amount, money}}',
     left: 'до закрытия',
@@ -14,7 +13,7 @@ export const loansStrings = defineStrings('openLoans', {
     empty: {
       title: 'Подходящих займов нет',
       filtered: 'Измените или сбросьте фильтры.',
-      unfiltered: 'Загляните позже или включите автоинвестирование: оно не пропустит новый заём.',
+      unfiltered: 'Загляните позже или включите автоинвест: он не пропустит новый заём.',
       autoInvest: 'Настроить',
     },
     filters: {
@@ -38,7 +37,6 @@ export const loansStrings = defineStrings('openLoans', {
     subtitle: 'Those closing soonest come first',
     perYear: 'a year',
     term: 'term',
-    months: '{{months}} mo',
     progress: 'Funding progress',
     raisedOf: '{{raised, money}} of\u00a0{{amount, money}}',
     left: 'left',

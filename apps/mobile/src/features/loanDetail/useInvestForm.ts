@@ -33,7 +33,7 @@ export interface InvestForm {
 
 /** Checks the amount as it is typed, with the function that the server decides by. */
 export function useInvestForm(prospect: Prospect | null | undefined, now: Instant): InvestForm {
-  const { number } = useFormat();
+  const { typedMoney } = useFormat();
   const buyer = useBuyer();
   const action = useMoneyAction('invest');
   const { control, formState, ...form } = useZodForm(investmentForm, { amount: '' });
@@ -57,7 +57,7 @@ export function useInvestForm(prospect: Prospect | null | undefined, now: Instan
     allows: (amount) => !check(amount),
     fill(amount) {
       action.reset();
-      form.setValue('amount', number(amount / 100, 2), { shouldValidate: true });
+      form.setValue('amount', typedMoney(amount), { shouldValidate: true });
     },
     submit: form.handleSubmit(({ amount }) =>
       prospect && !check(amount)

@@ -1,9 +1,9 @@
 import type { Loan } from '@lepta/domain';
 import {
   Chip,
-  Icon,
   ListRow,
   LoanStatusBadge,
+  RadioMark,
   Row,
   Ruled,
   Sheet,
@@ -34,13 +34,7 @@ export function LoanSwitcher({ loans, shownId, onPick }: LoanSwitcherProps): Rea
           {loans.map((loan) => (
             <ListRow
               key={loan.id}
-              leading={
-                loan.id === shownId ? (
-                  <Icon name="radiobox-marked" color="primary" />
-                ) : (
-                  <Icon name="radiobox-blank" color="faint" />
-                )
-              }
+              leading={<RadioMark chosen={loan.id === shownId} />}
               title={format.compactMoney(loan.amount)}
               caption={
                 <Text variant="caption" color="faint" numberOfLines={2}>

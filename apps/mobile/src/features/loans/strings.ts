@@ -16,7 +16,6 @@ export const myLoanStrings = defineStrings('myLoan', {
     missing: 'Заём не найден',
     allLoans: 'Все займы',
     term: 'Срок',
-    months: '{{termMonths}} мес.',
     rate: 'Ставка в год',
     next: {
       review: 'Мы изучаем заявку и сообщим, когда подготовим условия.',
@@ -44,7 +43,7 @@ export const myLoanStrings = defineStrings('myLoan', {
     payoutAccount: 'Счёт для выплаты',
     funding: {
       title: 'Сбор средств',
-      until: 'до {{deadline, dateTime}}',
+      until: 'до {{deadline, dateTime}} мск',
       raised: 'Собрано',
       left: 'Осталось собрать',
       investors: 'Инвесторов',
@@ -85,7 +84,6 @@ export const myLoanStrings = defineStrings('myLoan', {
     missing: 'Loan not found',
     allLoans: 'All loans',
     term: 'Term',
-    months: '{{termMonths}} mo.',
     rate: 'Yearly rate',
     next: {
       review: 'We are reviewing your application, and will tell you when the terms are ready.',
@@ -113,7 +111,7 @@ export const myLoanStrings = defineStrings('myLoan', {
     payoutAccount: 'Payout account',
     funding: {
       title: 'Funding progress',
-      until: 'until {{deadline, dateTime}}',
+      until: 'until {{deadline, dateTime}} Moscow time',
       raised: 'Raised',
       left: 'Left to raise',
       investors: 'Investors',

@@ -7,7 +7,7 @@ import {
   type Day,
   type Position,
 } from '@lepta/domain';
-import { Button, Checkbox, Fact, usePrivateFormat, useStrings } from '@lepta/ui';
+import { Button, Checkbox, commonStrings, Fact, usePrivateFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { ListScreen } from '../../components';
 import { PriceForm } from './PriceForm';
@@ -19,6 +19,7 @@ import { useSelection } from './useSelection';
 export function PositionPicker({ today }: { today: Day }): ReactNode {
   const t = useStrings(sellStrings);
   const market = useStrings(marketStrings);
+  const common = useStrings(commonStrings);
   const { money, percent } = usePrivateFormat();
   const { list, chosen, full, toggle, toggleAll } = useSelection(today);
   // Kept apart from the list, which they leave the moment they are on sale.
@@ -31,7 +32,7 @@ export function PositionPicker({ today }: { today: Day }): ReactNode {
       money(principalOutstanding),
       rating,
       percent(rate),
-      t('months', { months: monthsLeft(position) }),
+      common('shortMonths', { months: monthsLeft(position) }),
     ];
     const on = chosen.includes(position);
     return (
@@ -62,7 +63,7 @@ export function PositionPicker({ today }: { today: Day }): ReactNode {
           />
         )
       }
-      empty={{ state: 'empty', icon: 'tag-outline', title: t('nothing'), hint: t('nothingHint') }}
+      empty={{ icon: 'tag-outline', title: t('nothing'), hint: t('nothingHint') }}
       footer={
         any && (
           <>

@@ -66,7 +66,7 @@ export const marketStrings = defineStrings('market', {
     principal: 'Principal',
     interest: 'Accrued interest',
     total: 'Total',
-    terms: 'Rate {{rate, percent}} · {{months}} mo. left',
+    terms: 'Rate {{rate, percent}} · {{months}} mo left',
     nextPayment: 'Payment on {{date, day}}',
     allPayments: 'All payments to come',
     yieldNote:

@@ -9,7 +9,7 @@ export const notificationStrings = defineStrings('notifications', {
     empty: 'Уведомлений пока нет',
     emptyHint: 'Здесь появятся новости о ваших деньгах и займах.',
     detail: {
-      account: 'Счёт •• {{tail}}. Если это сделали не вы, напишите в поддержку.',
+      account: 'Счёт ••••\u00a0{{tail}}. Если это сделали не вы, напишите в поддержку.',
       due: '{{amount, money}} до {{dueDate, day}}',
     },
     title: {
@@ -44,7 +44,7 @@ export const notificationStrings = defineStrings('notifications', {
     empty: 'No notifications yet',
     emptyHint: 'News of your money and loans will appear here.',
     detail: {
-      account: 'Account •• {{tail}}. If this was not you, contact support.',
+      account: 'Account ••••\u00a0{{tail}}. If this was not you, contact support.',
       due: '{{amount, money}} by {{dueDate, day}}',
     },
     title: {

@@ -39,7 +39,7 @@ export function LegalTextsCard(): ReactNode {
   }
 
   return (
-    <Card title={t('legal.title')}>
+    <Card title={t('legal.title')} gap={4}>
       <Ruled>
         {LEGAL_TEXTS.map((text) => (
           <ListRow

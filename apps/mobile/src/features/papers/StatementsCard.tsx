@@ -24,7 +24,7 @@ export function StatementsCard(): ReactNode {
   const yearly = { title: t(`statements.yearly.${role}`), hint: t(`statements.yearlyHint.${role}`) };
 
   return (
-    <Card title={t('statements.title')}>
+    <Card title={t('statements.title')} gap={4}>
       <Ruled>
         <ListRow
           icon="format-list-bulleted"

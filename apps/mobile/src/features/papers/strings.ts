@@ -21,7 +21,6 @@ export const papersStrings = defineStrings('papers', {
     },
     contracts: {
       title: 'Договоры',
-      open: 'Договор в PDF',
       loan: 'Заём от {{date}}',
       assignment: 'Уступка от {{date}}',
       empty: 'Договоров пока нет',
@@ -41,14 +40,13 @@ export const papersStrings = defineStrings('papers', {
     statements: {
       title: 'Statements',
       account: 'Account statement',
-      accountHint: 'Operations and balance for any period',
+      accountHint: 'Transactions and balance for any period',
       year: 'Year',
       yearly: { investor: 'Income statement', borrower: 'Statement of loan costs' },
       yearlyHint: { investor: 'For a year’s tax return', borrower: 'A year’s interest and fees' },
     },
     contracts: {
       title: 'Contracts',
-      open: 'Contract as PDF',
       loan: 'Loan of {{date}}',
       assignment: 'Assignment of {{date}}',
       empty: 'No contracts yet',

@@ -137,7 +137,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       platform: 'Platform',
     },
     explain: {
-      title: 'How this is worked out',
+      title: 'How we count',
       value:
         'The principal still owed on your active positions, overdue ones included. Loans in default, reserved money and your balance are left out.',
       rate: 'Your yearly return over every payment: what you paid, what you received and what is still scheduled. Buying below par raises it, and above par lowers it. A late payment counts as scheduled; after a default, only what you received counts.',

@@ -2,7 +2,7 @@ import { proceedsOf, type Position, type Sale } from '@lepta/domain';
 import { Button, Card, commonStrings, Fact, Ruled, usePrivateFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ContractButton } from '../papers/ContractButton';
+import { PaperButton } from '../papers/PaperButton';
 import { portfolioStrings } from '../portfolio/strings';
 import { positionStrings } from './strings';
 
@@ -38,7 +38,7 @@ export function PurchaseCard({ position }: { position: Position }): ReactNode {
         <Fact label={t('purchase.paid')} value={money(position.purchasePrice)} />
         {interestBought > 0 && <Fact label={t('purchase.interest')} value={money(interestBought)} />}
       </Ruled>
-      <ContractButton positionId={position.id} />
+      <PaperButton title={t('purchase.contract')} paper={{ kind: 'position', positionId: position.id }} />
     </Card>
   );
 }

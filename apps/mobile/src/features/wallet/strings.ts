@@ -26,6 +26,7 @@ export const walletStrings = defineStrings('wallet', {
       noneHint: 'Оператор ещё не указал счёт для переводов. Загляните позже.',
     },
     deposit: {
+      open: 'Пополнить',
       title: 'Пополнение',
       subtitle: 'Банковским переводом',
       reference: 'Ваш код платежа',
@@ -93,6 +94,7 @@ export const walletStrings = defineStrings('wallet', {
       noneHint: 'The operator has not named an account for transfers yet. Please look again later.',
     },
     deposit: {
+      open: 'Deposit',
       title: 'Deposit',
       subtitle: 'By bank transfer',
       reference: 'Your payment reference',

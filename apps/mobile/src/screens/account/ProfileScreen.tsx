@@ -1,4 +1,15 @@
-import { FailureBanner, Hero, IconDisc, LanguageSwitch, Row, Stack, Text, useStrings } from '@lepta/ui';
+import { formatIdentifier } from '@lepta/domain';
+import {
+  clientStrings,
+  FailureBanner,
+  Hero,
+  IconDisc,
+  LanguageSwitch,
+  Row,
+  Stack,
+  Text,
+  useStrings,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components';
 import { AccountCard } from '../../features/account/AccountCard';
@@ -12,6 +23,7 @@ import { useRuntime } from '../../runtime';
 
 export function ProfileScreen(): ReactNode {
   const t = useStrings(accountStrings);
+  const label = useStrings(clientStrings);
   const { saved } = useRuntime();
   const { role, kind, displayName, identifier, frozen } = useMe();
   return (
@@ -20,8 +32,8 @@ export function ProfileScreen(): ReactNode {
         <Row gap={12}>
           <IconDisc name={kind === 'company' ? 'domain' : 'account-outline'} size={48} />
           <Stack gap={0} flex>
-            <Text variant="subheading">{displayName ?? (role && t(`role.${role}`))}</Text>
-            <Text color="secondary">{identifier}</Text>
+            <Text variant="subheading">{displayName ?? (role && label(`role.${role}`))}</Text>
+            <Text color="secondary">{formatIdentifier(identifier)}</Text>
           </Stack>
         </Row>
       </Hero>

@@ -14,7 +14,7 @@ export function ApplicationScreen({ navigation }: ScreenProps<'Application'>): R
   const format = useFormat();
   const draft = useMyLoans().data?.find(({ status }) => status === 'draft');
   const { control, formState, handleSubmit } = useZodForm(applicationForm, {
-    amount: draft ? format.number(draft.amount / 100, 2) : '',
+    amount: draft ? format.typedMoney(draft.amount) : '',
     termMonths: String(LOAN_LIMITS.termMonths.usual),
     purpose: '',
   });

@@ -74,12 +74,11 @@ export function MarketScreen(): ReactNode {
         empty={
           active
             ? {
-                state: 'empty',
                 icon: 'filter-off-outline',
                 title: t('noMatch'),
                 action: { title: t('filters.reset'), onPress: () => setFilters(NO_FILTERS) },
               }
-            : { state: 'empty', icon: 'swap-horizontal', title: t('empty'), hint: t('emptyHint') }
+            : { icon: 'swap-horizontal', title: t('empty'), hint: t('emptyHint') }
         }
       />
       {filtering && (

@@ -56,7 +56,6 @@ export function MyOffersScreen({ navigation }: ScreenProps<'MyOffers'>): ReactNo
         ruled={status !== 'open'}
         renderItem={renderOffer}
         empty={{
-          state: 'empty',
           icon: 'tag-outline',
           title: t(`none.${status}`),
           hint: t('noneHint'),

@@ -26,7 +26,6 @@ export function DocumentsScreen(): ReactNode {
       </>
     ),
     empty: {
-      state: 'empty',
       icon: 'file-document-outline',
       title: t('contracts.empty'),
       hint: t('contracts.emptyHint'),

@@ -28,7 +28,7 @@ const withdrawalForm = z.object({ amount: rublesInput });
 
 export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNode {
   const t = useStrings(walletStrings);
-  const { money } = useFormat();
+  const { money, typedMoney } = useFormat();
   const own = usePrivateFormat();
   const wallet = useWallet().data;
   const account = useSavedAccount();
@@ -38,7 +38,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
 
   function fill(amount: number): void {
     action.reset();
-    form.setValue('amount', money(amount).replace(/\s₽$/, ''), { shouldValidate: true });
+    form.setValue('amount', typedMoney(amount), { shouldValidate: true });
   }
 
   const footer = account.data !== null && (
