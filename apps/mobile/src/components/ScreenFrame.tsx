@@ -19,6 +19,9 @@ export interface FrameProps {
   onBack?: () => void;
 }
 
+/** A company's name can be long. */
+const nestedTitle = (title: string): 'label' | 'heading' => (title.length > 24 ? 'label' : 'heading');
+
 /** What every screen has around its scrolling content. */
 export function ScreenFrame({
   title,
@@ -44,7 +47,12 @@ export function ScreenFrame({
         {goBack && <IconButton icon="arrow-left" label={t('back')} onPress={goBack} />}
         <Stack gap={0} flex>
           {typeof title === 'string' ? (
-            <Text role="heading" aria-level={1} variant={goBack ? 'heading' : 'title'} numberOfLines={2}>
+            <Text
+              role="heading"
+              aria-level={1}
+              variant={goBack ? nestedTitle(title) : 'title'}
+              numberOfLines={2}
+            >
               {title}
             </Text>
           ) : (

@@ -1,4 +1,4 @@
-export * from './DatePickerButton';
+export * from './FormDate';
 export * from './ListScreen';
 export * from './MoneyButton';
 export * from './MoneySheet';

@@ -5,6 +5,7 @@ export const shellStrings = defineStrings('shell', {
     offline: 'Нет связи',
     unreachable: 'Сервер не отвечает',
     dataAge: 'Данные обновлены {{age}}',
+    date: { pattern: 'ДД.ММ.ГГГГ', pick: 'Выбрать в календаре' },
     staff: {
       title: 'Это аккаунт сотрудника',
       hint: 'Сотрудники работают в бэк-офисе. Для приложения нужен другой телефон или e-mail.',
@@ -33,6 +34,7 @@ export const shellStrings = defineStrings('shell', {
     offline: 'You are offline',
     unreachable: 'The server is not responding',
     dataAge: 'Data updated {{age}}',
+    date: { pattern: 'DD.MM.YYYY', pick: 'Pick from the calendar' },
     staff: {
       title: 'This is a staff account',
       hint: 'Staff work in the back-office. The app needs another phone or e-mail.',

@@ -51,15 +51,18 @@ function Toggle({
 // react-native-web takes the colour of a thumb that is on from a prop of its own.
 const THUMB = { thumbColor: palettes.light.card, activeThumbColor: palettes.light.card };
 
+const OFF_ALPHA = '73';
+
 export function SwitchRow(props: ToggleProps): ReactNode {
   const { colors } = useTheme();
+  const off = colors.faint + OFF_ALPHA;
   return (
     <Toggle {...props} role="switch">
       <Switch
         {...THUMB}
         value={props.value}
-        trackColor={{ false: colors.faint, true: colors.primary }}
-        ios_backgroundColor={colors.faint}
+        trackColor={{ false: off, true: colors.primary }}
+        ios_backgroundColor={off}
       />
     </Toggle>
   );

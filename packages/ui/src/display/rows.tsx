@@ -103,6 +103,9 @@ interface FactProps {
   testID?: string;
 }
 
+/** A longer label wraps to leave its value room. */
+const SHORT_LABEL = 14;
+
 /** A label and its value. A value too long for the line moves under the label. */
 export function Fact({ label, value, color, strong, testID }: FactProps): ReactNode {
   return (
@@ -110,7 +113,7 @@ export function Fact({ label, value, color, strong, testID }: FactProps): ReactN
       <Text
         variant={strong ? 'label' : 'body'}
         color={strong ? 'text' : 'secondary'}
-        style={styles.factLabel}
+        style={label.length > SHORT_LABEL && styles.longLabel}
       >
         {label}
       </Text>
@@ -127,6 +130,6 @@ const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: 10 },
   pressed: { opacity: 0.6 },
   fact: { rowGap: 0, paddingVertical: 10 },
-  factLabel: { flexGrow: 1, flexBasis: 110 },
+  longLabel: { flexGrow: 1, flexBasis: 110 },
   factValue: { marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -37,5 +37,7 @@ test.each(['Pacific/Honolulu', 'UTC', 'Asia/Kamchatka'])('keeps to Moscow time o
 
 test('a device whose clock is behind never shows an age in the future', () => {
   expect(ru.age(0, 5 * MINUTE)).toBe('5 минут назад');
-  expect(en.age(5 * MINUTE, 0)).toBe('less than a minute ago');
+  expect(en.age(5 * MINUTE, 0)).toBe('just now');
+  expect(ru.age(0, MINUTE)).toBe('1 минуту назад');
+  expect(ru.age(0, 65 * MINUTE)).toBe('1 час назад');
 });

@@ -2,6 +2,7 @@ import {
   DECIMAL_MARK,
   formatRubles,
   groupDigits,
+  MINUTE,
   MOSCOW_OFFSET,
   moscowDay,
   NBSP,
@@ -13,7 +14,7 @@ import {
   type Percent,
 } from '@lepta/domain';
 import { format as formatDate } from 'date-fns/format';
-import { formatDistance } from 'date-fns/formatDistance';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { ru } from 'date-fns/locale/ru';
 
@@ -52,6 +53,7 @@ export interface Format {
 }
 
 const LOCALES = { ru, en: enUS };
+const JUST_NOW = { ru: 'только что', en: 'just now' };
 const HIGHEST_RATE = 999;
 const SCALES: Record<Language, string[]> = {
   ru: ['', `${NBSP}тыс.`, `${NBSP}млн`, `${NBSP}млрд`, `${NBSP}трлн`],
@@ -98,7 +100,9 @@ function formatFor(language: Language): Format {
     time,
     dateTime: (instant) => `${day(instant)}, ${time(instant)}`,
     age: (instant, now) =>
-      formatDistance(Math.min(instant, now), now, { addSuffix: true, locale: LOCALES[language] }),
+      now - instant < MINUTE
+        ? JUST_NOW[language]
+        : formatDistanceStrict(instant, now, { addSuffix: true, locale: LOCALES[language] }),
   };
 }
 

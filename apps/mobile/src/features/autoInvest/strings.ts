@@ -90,7 +90,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
     doneHint: 'Auto-invest is on, and is going through the open loans now.',
     presets: {
       title: 'Strategy',
-      custom: 'A ready one, or your own',
+      custom: 'Pick a preset, or set your own',
       careful: { name: 'Careful', hint: 'The safest borrowers, and short terms' },
       balanced: { name: 'Balanced', hint: 'Most loans, except the riskiest' },
       bold: { name: 'Bold', hint: 'High rates, and more defaults with them' },

@@ -1,8 +1,8 @@
 import { dateInput, moscowDay, USUAL_PERIODS, usualPeriods, type Period } from '@lepta/domain';
-import { Button, Chip, FormText, Row, Sheet, useFormat, useStrings, useZodForm } from '@lepta/ui';
+import { Button, Chip, Row, Sheet, useFormat, useStrings, useZodForm } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { DatePickerButton } from '../../components';
+import { FormDate } from '../../components';
 import { useNow } from '../../hooks';
 import { historyStrings } from './strings';
 
@@ -45,22 +45,7 @@ export function PeriodSheet({ title, initial, onPick, onClose, children }: Perio
         ))}
       </Row>
       {datesInput.keyof().options.map((name) => (
-        <FormText
-          key={name}
-          control={form.control}
-          name={name}
-          label={t(`period.${name}`)}
-          placeholder={t('period.placeholder')}
-          inputMode="decimal"
-          suffix={
-            <DatePickerButton
-              title={t('period.pick')}
-              initial={shown[name]}
-              latest={today}
-              onPick={(day) => form.setValue(name, numericDay(day), { shouldValidate: true })}
-            />
-          }
-        />
+        <FormDate key={name} control={form.control} name={name} label={t(`period.${name}`)} />
       ))}
     </Sheet>
   );

@@ -1,7 +1,7 @@
-import { addMonths, dateInput, isEmail, LOAN_LIMITS, moscowDay } from '@lepta/domain';
-import { Card, clientStrings, FormMoney, FormText, useField, useFormat, useStrings } from '@lepta/ui';
+import { addMonths, isEmail, LOAN_LIMITS, moscowDay } from '@lepta/domain';
+import { Card, clientStrings, FormMoney, FormText, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { DatePickerButton } from '../../components';
+import { FormDate } from '../../components';
 import { useMe, useNow } from '../../hooks';
 import { identityStrings } from './strings';
 import type { IdentityControl } from './useIdentityForm';
@@ -52,24 +52,10 @@ export function CompanyFields({ control }: FieldsProps): ReactNode {
   );
 }
 
-function BirthDatePicker({ control }: FieldsProps): ReactNode {
-  const t = useStrings(identityStrings);
-  const format = useFormat();
-  const today = moscowDay(useNow());
-  const birthDate = useField({ control, name: 'birthDate' });
-  return (
-    <DatePickerButton
-      title={t('pickDate')}
-      initial={dateInput.safeParse(birthDate.value).data ?? addMonths(today, -12 * TYPICAL_AGE)}
-      latest={today}
-      onPick={(day) => birthDate.onChange(format.numericDay(day))}
-    />
-  );
-}
-
 export function PersonFields({ control, title }: FieldsProps & { title: string }): ReactNode {
   const t = useStrings(identityStrings);
   const label = useStrings(clientStrings);
+  const today = moscowDay(useNow());
   return (
     <Card title={title} gap={16}>
       <FormText
@@ -80,14 +66,11 @@ export function PersonFields({ control, title }: FieldsProps & { title: string }
         autoComplete="name"
         autoCapitalize="words"
       />
-      <FormText
+      <FormDate
         control={control}
         name="birthDate"
         label={label('birthDate')}
-        placeholder={t('datePattern')}
-        inputMode="decimal"
-        autoComplete="off"
-        suffix={<BirthDatePicker control={control} />}
+        likely={addMonths(today, -12 * TYPICAL_AGE)}
       />
       <FormText
         control={control}

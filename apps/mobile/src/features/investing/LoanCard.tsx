@@ -1,8 +1,8 @@
 import { daysToRaise, type Instant, type PublishedLoan } from '@lepta/domain';
-import { Card, commonStrings, Row, useFormat, useStrings } from '@lepta/ui';
+import { Card, commonStrings, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { BorrowerLine, Figure } from './cardParts';
+import { BorrowerLine, Figures } from './cardParts';
 import { FundingProgress } from './FundingProgress';
 import { loansStrings } from './strings';
 
@@ -15,11 +15,13 @@ export function LoanCard({ loan, now }: { loan: PublishedLoan; now: Instant }): 
   return (
     <Card testID="loan-card" onPress={() => navigate('LoanDetail', { loanId: loan.id })}>
       <BorrowerLine rating={loan.rating} name={loan.companyName} caption={loan.purpose} />
-      <Row wrap align="flex-end" justify="space-between">
-        <Figure main value={percent(loan.rate)} caption={t('perYear')} />
-        <Figure value={common('shortMonths', { months: loan.termMonths })} caption={t('term')} />
-        <Figure value={count > 0 ? common('days', { count }) : t('lastDay')} caption={t('left')} />
-      </Row>
+      <Figures
+        figures={[
+          [percent(loan.rate), t('perYear')],
+          [common('shortMonths', { months: loan.termMonths }), t('term')],
+          [count > 0 ? common('days', { count }) : t('lastDay'), t('left')],
+        ]}
+      />
       <FundingProgress loan={loan} />
     </Card>
   );

@@ -1,6 +1,7 @@
 import type { Rating } from '@lepta/domain';
 import { RatingBadge, Row, Stack, Text } from '@lepta/ui';
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 
 export function BorrowerLine({
   rating,
@@ -26,23 +27,25 @@ export function BorrowerLine({
   );
 }
 
-export function Figure({
-  value,
-  caption,
-  main,
-}: {
-  value: string;
-  caption: string;
-  main?: boolean;
-}): ReactNode {
+type Figure = [value: string, caption: string];
+
+/** Each figure keeps its column from card to card. */
+const COLUMNS: ViewStyle[] = [{ minWidth: '30%' }, {}, { marginLeft: 'auto', alignItems: 'flex-end' }];
+
+/** The first is the main one. */
+export function Figures({ figures }: { figures: [Figure, Figure, Figure] }): ReactNode {
   return (
-    <Stack gap={0}>
-      <Text variant={main ? 'figure' : 'subheading'} color={main ? 'primary' : 'text'}>
-        {value}
-      </Text>
-      <Text variant="caption" color="faint">
-        {caption}
-      </Text>
-    </Stack>
+    <Row wrap align="flex-end">
+      {figures.map(([value, caption], index) => (
+        <Stack key={caption} gap={0} style={COLUMNS[index]}>
+          <Text variant={index === 0 ? 'figure' : 'subheading'} color={index === 0 ? 'primary' : 'text'}>
+            {value}
+          </Text>
+          <Text variant="caption" color="faint">
+            {caption}
+          </Text>
+        </Stack>
+      ))}
+    </Row>
   );
 }

@@ -89,7 +89,7 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       caption: 'a year, for {{term}}',
       left: 'Left to raise',
       investors: 'Investors',
-      until: 'Open until {{deadline, dateTime}} Moscow time',
+      until: 'Open until {{deadline, dateTime}} MSK',
       closed: 'Closed',
       expired: 'The deadline has passed. Investors will be refunded within a few minutes.',
       funded: 'The whole amount is raised. Interest starts on the day that the borrower receives it.',

@@ -111,7 +111,7 @@ export const myLoanStrings = defineStrings('myLoan', {
     payoutAccount: 'Payout account',
     funding: {
       title: 'Funding progress',
-      until: 'until {{deadline, dateTime}} Moscow time',
+      until: 'until {{deadline, dateTime}} MSK',
       raised: 'Raised',
       left: 'Left to raise',
       investors: 'Investors',

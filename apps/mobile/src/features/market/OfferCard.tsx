@@ -1,7 +1,7 @@
 import { isInstallmentDue, monthsLeft, type Day, type MarketOffer } from '@lepta/domain';
-import { Badge, Card, Row, useFormat, useStrings } from '@lepta/ui';
+import { Badge, Card, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { BorrowerLine, Figure } from '../investing/cardParts';
+import { BorrowerLine, Figures } from '../investing/cardParts';
 import { marketStrings } from './strings';
 
 export function OfferLine({ offer }: { offer: MarketOffer }): ReactNode {
@@ -29,11 +29,13 @@ export function OfferCard({ offer, today, own, onPress, children }: OfferCardPro
   return (
     <Card onPress={onPress} testID="offer-card">
       <OfferLine offer={offer} />
-      <Row wrap align="flex-end" justify="space-between">
-        <Figure main value={rate(offer.yieldToMaturity)} caption={t('card.yield')} />
-        <Figure value={percent(offer.pricePercent)} caption={t('card.price')} />
-        <Figure value={money(offer.principalOutstanding)} caption={t('card.principal')} />
-      </Row>
+      <Figures
+        figures={[
+          [rate(offer.yieldToMaturity), t('card.yield')],
+          [percent(offer.pricePercent), t('card.price')],
+          [money(offer.principalOutstanding), t('card.principal')],
+        ]}
+      />
       {own && <Badge label={t('own')} tone="primary" />}
       {isInstallmentDue(offer, today) && <Badge label={t('paused')} tone="warning" />}
       {children}
