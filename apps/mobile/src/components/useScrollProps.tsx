@@ -7,7 +7,7 @@ const contentContainerStyle = { paddingHorizontal: GUTTER, paddingTop: 4, paddin
 
 type ScrollProps = Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl'
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl' | 'tabIndex'
 >;
 
 /** How a screen scrolls. Pulling down reads again all that is on screen. */
@@ -21,6 +21,8 @@ export function useScrollProps(): ScrollProps {
   return {
     contentContainerStyle,
     keyboardShouldPersistTaps: 'handled',
+    // A keyboard can then scroll a screen that has no control of its own.
+    tabIndex: 0,
     refreshControl: (
       <RefreshControl
         refreshing={refresh.isPending && !offline}
