@@ -18,6 +18,7 @@ export const DEMO_LOGINS = {
   raising: 'Borrower whose loan has raised 99%',
   funded: 'Borrower who waits for the payout',
   late: 'Borrower in arrears',
+  defaulted: 'Borrower in default',
 };
 
 export type DemoLogin = keyof typeof DEMO_LOGINS;

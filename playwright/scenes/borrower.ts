@@ -35,9 +35,11 @@ const screens: Omit<Scene, 'app'>[] = [
   { name: 'payout-account', as: 'funded', path: ownLoan('funded', '/payout-account/:id') },
   { name: 'schedule', as: 'borrower', path: '/schedule', states: ['empty', 'loading', 'error', 'offline'] },
   { name: 'schedule-overdue', as: 'late', path: '/schedule' },
+  { name: 'schedule-default', as: 'defaulted', path: '/schedule' },
   { name: 'payment-paid', as: 'borrower', path: ownLoan('active', '/payment/:id/1') },
   { name: 'payment-payoff', as: 'borrower', path: ownLoan('active', '/payment/:id/payoff') },
   { name: 'payment-arrears', as: 'late', path: ownLoan('overdue', '/payment/:id/arrears') },
+  { name: 'payment-default', as: 'defaulted', path: ownLoan('default', '/payment/:id/4') },
 ];
 
 export const scenes: Scene[] = screens.map((screen) => ({ ...screen, app: 'phone' }));
