@@ -38,6 +38,9 @@ export interface Pending<Name extends MoneyCommand> {
   confirm(options?: { code?: string; backend?: Backend }): Promise<ResultOf<Name>>;
 }
 
+/** Where the clock starts in tests and benchmarks. */
+export const START: Instant = Date.parse('2027-03-01T12:00:00+03:00');
+
 export const codeIn = (text: string): string | null => /^(?:Код|Code) (\d{6})\./.exec(text)?.[1] ?? null;
 
 export const credentialsOf = (actor: Actor | null): Credentials => ({

@@ -5,13 +5,18 @@ import {
   plainRubles,
   sum,
   type Day,
+  type InputOf,
   type Kopecks,
   type Payee,
   type Payout,
   type StatementImport,
 } from '@lepta/domain';
 import { accountHolder } from '../../apps/functions/src/bank/owners';
-import { orderLines, writeExchangeFile } from '../../apps/functions/src/bank/paymentOrders';
+import {
+  orderLines,
+  writeExchangeFile,
+  type PaymentOrder,
+} from '../../apps/functions/src/bank/paymentOrders';
 import { bankDetails, nextSerial } from './fictional';
 import type { Actor, Platform } from './platform';
 
@@ -43,6 +48,35 @@ export const paidOut = (payout: Payout): Movement => ({
   number: String(payout.orderNumber ?? 1),
 });
 
+interface Period {
+  from: Day;
+  to: Day;
+  /** The balance that it starts with. */
+  opening: Kopecks;
+}
+
+/** An account's statement, as its bank writes it. */
+export function writeStatement(
+  account: string,
+  { from, to, opening }: Period,
+  orders: readonly PaymentOrder[],
+): Buffer {
+  const total = (side: 'payer' | 'payee'): Kopecks =>
+    sum(orders.map((order) => (order[side].account === account ? order.amount : 0)));
+  return writeExchangeFile(account, from, to, [
+    'СекцияРасчСчет',
+    `ДатаНачала=${dottedDate(from)}`,
+    `ДатаКонца=${dottedDate(to)}`,
+    `РасчСчет=${account}`,
+    `НачальныйОстаток=${plainRubles(opening)}`,
+    `ВсегоПоступило=${plainRubles(total('payee'))}`,
+    `ВсегоСписано=${plainRubles(total('payer'))}`,
+    `КонечныйОстаток=${plainRubles(opening + total('payee') - total('payer'))}`,
+    'КонецРасчСчет',
+    ...orders.flatMap(orderLines),
+  ]);
+}
+
 /** The bank's statement of these movements up to today. It opens with the books' own balance, unless told otherwise. */
 export async function statementFile(
   { store, today }: Platform,
@@ -50,33 +84,23 @@ export async function statementFile(
   opening?: Kopecks,
 ): Promise<Buffer> {
   const holder = await accountHolder(store);
-  const start = opening ?? -((await store.get('houseAccounts', 'bank'))?.balance ?? 0);
-  const received = sum(movements.map(({ payer, amount }) => (payer ? amount : 0)));
-  const paid = sum(movements.map(({ payee, amount }) => (payee ? amount : 0)));
+  opening ??= -((await store.get('houseAccounts', 'bank'))?.balance ?? 0);
   const [from = today] = movements.flatMap(({ date }) => date ?? []).sort();
-  return writeExchangeFile(holder.account, from, today, [
-    'СекцияРасчСчет',
-    `ДатаНачала=${dottedDate(from)}`,
-    `ДатаКонца=${dottedDate(today)}`,
-    `РасчСчет=${holder.account}`,
-    `НачальныйОстаток=${plainRubles(start)}`,
-    `ВсегоПоступило=${plainRubles(received)}`,
-    `ВсегоСписано=${plainRubles(paid)}`,
-    `КонечныйОстаток=${plainRubles(start + received - paid)}`,
-    'КонецРасчСчет',
-    ...movements.flatMap((movement) =>
-      orderLines({ payer: holder, payee: holder, date: today, ...movement }),
-    ),
-  ]);
+  const orders = movements.map((movement) => ({ payer: holder, payee: holder, date: today, ...movement }));
+  return writeStatement(holder.account, { from, to: today, opening }, orders);
 }
+
+export const asUpload = (file: Buffer): InputOf<'uploadStatement'> => ({
+  fileName: 'kl_to_1c.txt',
+  gzipBase64: gzipSync(file).toString('base64'),
+});
 
 export async function uploadStatement(
   platform: Platform,
   staff: Actor,
   file: Buffer,
 ): Promise<StatementImport> {
-  const upload = { fileName: 'kl_to_1c.txt', gzipBase64: gzipSync(file).toString('base64') };
-  const { importId } = await platform.call(staff, 'uploadStatement', upload);
+  const { importId } = await platform.call(staff, 'uploadStatement', asUpload(file));
   return platform.store.need('statementImports', importId);
 }
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
-import type { Platform } from '../../dev/driver/platform';
+import { START, type Platform } from '../../dev/driver/platform';
 import { DevClock } from '../../dev/stack/clock';
 import { emulatorsLog } from '../../dev/stack/emulators';
 import { livePlatform } from '../../dev/stack/livePlatform';
@@ -9,8 +9,6 @@ import { ports, type DeviceOptions, type Devices, type Who } from './devices';
 import { stackTest } from './stackTest';
 
 export { expect };
-
-const START = Date.parse('2027-03-01T12:00:00+03:00');
 
 const serverErrors = async () =>
   (await readFile(emulatorsLog(ports), 'utf8'))

@@ -10,9 +10,9 @@ import {
   setUpOperator,
   type ClientOptions,
 } from '../../dev/driver/people';
-import { Platform, type Actor } from '../../dev/driver/platform';
+import { Platform, START, type Actor } from '../../dev/driver/platform';
 import { payDue, payOff } from '../../dev/driver/servicing';
-import { outcomesOf, refusalOf, START, test, times } from '../support/platform';
+import { outcomesOf, refusalOf, test, times } from '../support/platform';
 import { seasonedPosition } from '../support/portfolio';
 import { arrangeIssuedLoan, availableTo, noticesTo, passTo, positionIdOf } from '../support/servicing';
 

@@ -1,8 +1,8 @@
 import { addDays, newLoan, newUser, rubles, type Loan, type User } from '@lepta/domain';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { Platform } from '../../dev/driver/platform';
-import { START, test as withDatabase, times } from '../support/platform';
+import { Platform, START } from '../../dev/driver/platform';
+import { test as withDatabase, times } from '../support/platform';
 
 /** These loans are bare records with no ledger behind them, so the platform is not audited. */
 const test = withDatabase.extend<{ book: Platform }>({

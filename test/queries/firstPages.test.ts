@@ -17,7 +17,7 @@ import {
   type OfferSearch,
 } from '@lepta/client';
 import { arrangePortfolio, seasonedPosition } from '../support/portfolio';
-import { START } from '../support/platform';
+import { START } from '../../dev/driver/platform';
 
 const database = openDatabase();
 const store = new Store(database.connection, START);

@@ -1,18 +1,6 @@
-import { gzipSync } from 'node:zlib';
-import {
-  dottedDate,
-  payoutPurpose,
-  plainRubles,
-  sum,
-  type Day,
-  type Payee,
-  type Payout,
-} from '@lepta/domain';
-import {
-  orderLines,
-  writeExchangeFile,
-  type PaymentOrder,
-} from '../../apps/functions/src/bank/paymentOrders';
+import { payoutPurpose, sum, type Day, type Payee, type Payout } from '@lepta/domain';
+import type { PaymentOrder } from '../../apps/functions/src/bank/paymentOrders';
+import { asUpload, writeStatement } from '../../dev/driver/statements';
 
 /** The operator's account as the bank keeps it: the truth that the books must come to. */
 export class Bank {
@@ -54,19 +42,9 @@ export class Bank {
   /** From `earliest`, or from the oldest line not yet shown, through today. */
   statement(earliest: Day, today: Day) {
     const [from] = [earliest, ...this.lines.slice(this.shown).map(({ date }) => date)].sort();
-    const file = writeExchangeFile(this.operator.account, from, today, [
-      'СекцияРасчСчет',
-      `ДатаНачала=${dottedDate(from)}`,
-      `ДатаКонца=${dottedDate(today)}`,
-      `РасчСчет=${this.operator.account}`,
-      `НачальныйОстаток=${plainRubles(this.balance(this.lines.filter(({ date }) => date < from)))}`,
-      `КонечныйОстаток=${plainRubles(this.balance())}`,
-      'КонецРасчСчет',
-      ...this.lines.filter(({ date }) => date >= from).flatMap(orderLines),
-    ]);
-    return {
-      shows: this.lines.length,
-      upload: { fileName: 'kl_to_1c.txt', gzipBase64: gzipSync(file).toString('base64') },
-    };
+    const opening = this.balance(this.lines.filter(({ date }) => date < from));
+    const within = this.lines.filter(({ date }) => date >= from);
+    const file = writeStatement(this.operator.account, { from, to: today, opening }, within);
+    return { shows: this.lines.length, upload: asUpload(file) };
   }
 }

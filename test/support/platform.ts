@@ -2,10 +2,8 @@ import { Refused, type Refusal } from '@lepta/domain';
 import { test as base, expect } from 'vitest';
 import { openDatabase } from '../../dev/driver/emulator';
 import { meter, type Meter } from '../../dev/driver/meter';
-import { Platform } from '../../dev/driver/platform';
+import { Platform, START } from '../../dev/driver/platform';
 import { watchIndexes } from '../indexes/serverQueries';
-
-export const START = Date.parse('2027-03-01T12:00:00+03:00');
 
 /** Gives each test an empty database and a platform on it, and ends it with the audit and the index check. */
 export const test = base.extend<{ metered: Meter; platform: Platform }>({
