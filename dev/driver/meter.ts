@@ -30,6 +30,14 @@ export function meter(inner: Connection): Meter {
       firestore: inner.firestore,
       read: async (paths, transaction) => read(await inner.read(paths, transaction)),
       query: async (query, transaction) => read(await inner.query(query, transaction)),
+      async *stream(query) {
+        let rows = 0;
+        usage.reads++;
+        for await (const row of inner.stream(query)) {
+          if (rows++ > 0) usage.reads++;
+          yield row;
+        }
+      },
       aggregate(query, field) {
         usage.reads++;
         return inner.aggregate(query, field);

@@ -37,6 +37,7 @@ export function watchIndexes(inner: Connection) {
         watch(inner.firestore.collection(name), { collection: name, where: [], orderBy: [] } as Shape),
     } as Firestore,
     query: (query, transaction) => inner.query(checked(query), transaction),
+    stream: (query) => inner.stream(checked(query)),
     aggregate: (query, field) => inner.aggregate(checked(query, field), field),
   };
   return { connection, missing };

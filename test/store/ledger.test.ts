@@ -62,6 +62,17 @@ test('additions fold into one write, and an empty one erases nothing', async ({ 
   expect((await platform.store.need('wallets', 'owner')).declaredByYear).toEqual({ 2027: 7, 2028: 1 });
 });
 
+test('a list that gains an item keeps it, even one equal to an earlier item', async ({ platform }) => {
+  const { store } = platform;
+  await store.guarded((work) => work.create('jobQueues', { id: 'queue', pending: ['a'] }));
+  for (const item of ['b', 'a', 'a'])
+    await store.guarded(async (work) => {
+      const { pending } = await work.need('jobQueues', 'queue');
+      work.update('jobQueues', 'queue', { pending: [...pending, item] });
+    });
+  expect((await store.need('jobQueues', 'queue')).pending).toEqual(['a', 'b', 'a', 'a']);
+});
+
 test('an increment that a resend would repeat is not committed', async ({ platform }) => {
   await expect(
     platform.store.guarded((work) => work.add('houseAccounts', 'bank', { balance: 1 })),

@@ -5,57 +5,58 @@ import type { Stored, StoredName } from '../store/collections';
 import type { Work } from '../store/work';
 import type { Progress } from './handler';
 
-/** A page is fetched in parts, so that reading overlaps committing and few snapshots are held at once. */
-const PART = 400;
-
 export const inChunks = <Item>(items: readonly Item[], size: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),
   );
 
-interface Walk<Name extends StoredName> {
+interface Walk<Name extends StoredName, Field extends keyof Stored[Name]> {
   collection: Name;
   /** Equality filters only: the walk is in id order. */
   where(all: Query<Stored[Name]>): Query<Stored[Name]>;
+  /** What to fetch of each document, if not all of it. */
+  fields?: readonly (Field & string)[];
   cursor: string | null;
-  /**
-   * Must write each document that it acts on, and pass over those that it finds already dealt with. `page`
-   * holds all that has been read so far, which includes this chunk.
-   */
-  apply(work: Work, chunk: Stored[Name][], page: Stored[Name][]): void | Promise<void>;
+  /** Sees each document once, in id order, before its chunk is applied. */
+  inOrder?(document: Pick<Stored[Name], Field>): void;
+  /** Must write each document that it acts on, and pass over those that it finds already dealt with. */
+  apply(work: Work, chunk: Pick<Stored[Name], Field>[]): void | Promise<void>;
 }
 
-/** One step of a job: reads a page, and commits it in guarded chunks, several at a time. */
-export async function walkPage<Name extends StoredName>(
-  { store, services }: Context,
-  walk: Walk<Name>,
-): Promise<Progress> {
-  const { collection, cursor } = walk;
-  const ordered = walk.where(store.collection(collection)).orderBy(FieldPath.documentId());
+/** One step of a job: commits a page in guarded chunks, several at a time, while the rest still arrives. */
+export async function walkPage<
+  Name extends StoredName,
+  Field extends keyof Stored[Name] = keyof Stored[Name],
+>({ store, services }: Context, walk: Walk<Name, Field>): Promise<Progress> {
+  const { collection, fields } = walk;
   const { pageSize, chunkSize, concurrency } = services.tuning;
-  const page: Stored[Name][] = [];
+  let { cursor } = walk;
+  let processed = 0;
+  let page = walk.where(store.collection(collection)).orderBy(FieldPath.documentId()).limit(pageSize);
+  if (cursor) page = page.startAfter(cursor);
+  if (fields) page = page.select(...fields) as typeof page;
 
   async function* chunks(): AsyncGenerator<QueryDocumentSnapshot<Stored[Name]>[]> {
-    for await (const part of store.snapshotPages(cursor ? ordered.startAfter(cursor) : ordered, PART)) {
-      page.push(...part.map((snapshot) => snapshot.data()));
-      yield* inChunks(part, chunkSize);
-      if (page.length >= pageSize) return;
+    const chunk: QueryDocumentSnapshot<Stored[Name]>[] = [];
+    for await (const snapshot of store.stream(page)) {
+      walk.inOrder?.(snapshot.data());
+      cursor = snapshot.id;
+      processed++;
+      if (chunk.push(snapshot) === chunkSize) yield chunk.splice(0);
     }
+    if (chunk.length > 0) yield chunk;
   }
 
-  await pMap(
-    chunks(),
-    (chunk) =>
-      store.guarded(async (work, attempt) => {
-        if (attempt === 0) return walk.apply(work, work.adopt(chunk), page);
-        await work.load(chunk.map(({ id }) => [collection, id]));
-        return walk.apply(
-          work,
-          chunk.flatMap(({ id }) => work.peek(collection, id) ?? []) as Stored[Name][],
-          page,
-        );
-      }),
-    { concurrency, stopOnError: false },
-  );
-  return { cursor: page.length < pageSize ? null : (page.at(-1)?.id ?? null), processed: page.length };
+  function commit(chunk: QueryDocumentSnapshot<Stored[Name]>[]): Promise<void> {
+    const ids = chunk.map(({ id }) => id);
+    return store.guarded(async (work) => {
+      // The first attempt uses the snapshots up, so a later one reads afresh.
+      work.adopt(chunk.splice(0));
+      await work.load(ids.map((id) => [collection, id]));
+      return walk.apply(work, ids.flatMap((id) => work.peek(collection, id) ?? []) as Stored[Name][]);
+    });
+  }
+
+  await pMap(chunks(), commit, { concurrency, stopOnError: false });
+  return { cursor: processed < pageSize ? null : cursor, processed };
 }

@@ -6,17 +6,18 @@ const MAY_BE_NEGATIVE = ['bank', 'operator'];
 
 export const auditLedger: AuditCheck = async (store, compare) => {
   const rebuilt = new Tally();
-  for await (const { id, from, to, amount } of store.scan(store.collection('transactions'))) {
+  for await (const { id, from, to, amount } of store.readThrough(store.collection('transactions'))) {
     compare(`transactions/${id} is positive kopecks`, Number.isSafeInteger(amount) && amount > 0, true);
     rebuilt.add(from, -amount);
     rebuilt.add(to, amount);
   }
 
   const stored = new Tally();
-  for await (const { id, balance } of store.scan(store.collection('houseAccounts'))) stored.add(id, balance);
-  for await (const { id, balance } of store.scan(store.collection('loanAccounts')))
+  for await (const { id, balance } of store.readThrough(store.collection('houseAccounts')))
+    stored.add(id, balance);
+  for await (const { id, balance } of store.readThrough(store.collection('loanAccounts')))
     stored.add(loanAccountOf(id), balance);
-  for await (const { id, available, reserved } of store.scan(store.collection('wallets'))) {
+  for await (const { id, available, reserved } of store.readThrough(store.collection('wallets'))) {
     stored.add(availableOf(id), available);
     stored.add(reservedOf(id), reserved);
   }

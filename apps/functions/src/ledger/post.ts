@@ -20,19 +20,22 @@ function adjust(work: Work, account: Account, change: Kopecks): void {
 
 /** Drafts a row together with both balances, and returns its id. Nothing else changes a balance. */
 export function post(work: Work, entry: Entry): string {
-  const { id = newId(), amount, from, to } = entry;
+  const { id = newId(), type, amount, from, to } = entry;
   assert(Number.isSafeInteger(amount) && amount > 0, `${amount} is not a positive number of kopecks`);
   const wallets = [from, to].filter((account) => account.startsWith('available:'));
   assert(from !== to && wallets.length < 2, 'A row joins two accounts, and belongs to one history at most');
 
   work.create('transactions', {
-    loanId: null,
-    positionId: null,
-    companyName: null,
-    linkedId: null,
-    status: 'done',
-    ...entry,
     id,
+    type,
+    amount,
+    from,
+    to,
+    loanId: entry.loanId ?? null,
+    positionId: entry.positionId ?? null,
+    companyName: entry.companyName ?? null,
+    linkedId: entry.linkedId ?? null,
+    status: entry.status ?? 'done',
     userId: wallets[0]?.split(':')[1] ?? null,
     day: work.today,
     createdAt: work.now,

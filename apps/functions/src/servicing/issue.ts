@@ -9,7 +9,6 @@ import {
   repaymentId,
   reservedOf,
   startServicing,
-  sum,
   type Day,
   type Kopecks,
   type Payout,
@@ -64,8 +63,6 @@ function lend(work: Work, reservation: Reservation, rowId: string): void {
   post(work, { id: rowId, type: 'issue', amount, ...accounts, loanId, positionId: id, companyName });
 }
 
-const amountOf = (reservations: Reservation[]): Kopecks => sum(reservations.map(({ amount }) => amount));
-
 /** Turns reservations into positions, whose slices lie end to end in id order. */
 export const issue: JobHandler<{ loanId: string }> = async (context, job) => {
   const loan = await context.store.need('loans', job.task.loanId);
@@ -73,25 +70,23 @@ export const issue: JobHandler<{ loanId: string }> = async (context, job) => {
   const schedule = buildSchedule(loan);
   // The cursor also holds where its page's first slice starts.
   const [start = '0', after = null] = job.cursor?.split(':') ?? [];
-  let end = 0;
+  const starts = new Map<string, Kopecks>();
+  let end = Number(start);
 
   const { cursor, processed } = await walkPage(context, {
     collection: 'reservations',
     where: (all) => all.where('loanId', '==', loan.id).where('status', 'in', ['held', 'issued']),
     cursor: after,
-    apply(work, reservations, page) {
-      const earlier = page.slice(
-        0,
-        page.findIndex(({ id }) => id === reservations[0]?.id),
-      );
-      let lo = Number(start) + amountOf(earlier);
-      end = Number(start) + amountOf(page);
-      for (const reservation of reservations) {
-        if (reservation.status === 'held') {
-          lend(work, reservation, derivedId(job.id, lo));
-          addPosition(work, openPosition(loan, reservation, lo, work.now), schedule);
-        }
-        lo += reservation.amount;
+    inOrder({ id, amount }) {
+      starts.set(id, end);
+      end += amount;
+    },
+    apply(work, reservations) {
+      for (const reservation of reservations.filter(({ status }) => status === 'held')) {
+        const lo = starts.get(reservation.id);
+        assert(lo !== undefined);
+        lend(work, reservation, derivedId(job.id, lo));
+        addPosition(work, openPosition(loan, reservation, lo, work.now), schedule);
       }
     },
   });

@@ -1,7 +1,10 @@
+import assert from 'node:assert';
 import {
   availableOf,
   buildSchedule,
+  isIssued,
   loanAccountOf,
+  loanPartOf,
   receiptOf,
   takeStep,
   type Installment,
@@ -28,27 +31,53 @@ function follow(work: Work, job: JobOf<StepTask>, position: Position, schedule: 
   changePosition(work, position, after, staysActive ? schedule.slice(0, step.paidInstallments) : schedule);
   keepOfferInStep(work, position, after);
 
-  const row = { from: loanAccountOf(loanId), to: availableOf(investorId), loanId, positionId, companyName };
-  for (const type of ['principal', 'interest'] as const)
-    postUnlessZero(work, { ...row, id: derivedId(job.id, lo, type), type, amount: receipt[type] });
+  const [from, to] = [loanAccountOf(loanId), availableOf(investorId)];
+  for (const type of ['principal', 'interest'] as const) {
+    const id = derivedId(job.id, lo, type);
+    postUnlessZero(work, { id, type, amount: receipt[type], from, to, loanId, positionId, companyName });
+  }
 
   const notice = arrearsNotice(position.group, step.status);
   if (notice) notify(work, investorId, { kind: notice, loanId, companyName }, derivedId(job.id, lo));
 }
 
-/** Takes one step of a loan to each position that has not been sold. It reads nothing but the positions. */
-export const handStepToHolders: JobHandler<StepTask> = (context, job) => {
+/** What a position has beside its loan's part, which is half of the document and is not fetched for each. */
+const OWN_FIELDS = [
+  'id',
+  'investorId',
+  'lo',
+  'hi',
+  'source',
+  'createdAt',
+  'purchasedAt',
+  'purchasePrice',
+  'principalBought',
+  'interestBought',
+  'status',
+  'group',
+  'step',
+  'paidInstallments',
+  'principalOutstanding',
+  'received',
+  'defaultedAt',
+  'offer',
+  'sale',
+] as const;
+
+/** Takes one step of a loan to each position that has not been sold. Of a holder it reads only the position. */
+export const handStepToHolders: JobHandler<StepTask> = async (context, job) => {
   const { loanId, step } = job.task;
-  let schedule: Installment[] | undefined;
+  const loan = await context.store.need('loans', loanId);
+  assert(isIssued(loan));
+  const [shared, schedule] = [loanPartOf(loan), buildSchedule(loan)];
   return walkPage(context, {
     collection: 'positions',
     where: (all) => all.where('loanId', '==', loanId).where('sale', '==', null),
+    fields: OWN_FIELDS,
     cursor: job.cursor,
     apply(work, positions) {
-      for (const position of positions) {
-        if (position.step < step.number)
-          follow(work, job, position, (schedule ??= buildSchedule(position.terms)));
-      }
+      for (const own of positions)
+        if (own.step < step.number) follow(work, job, Object.assign({}, shared, own), schedule);
     },
   });
 };

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   AggregateField,
@@ -14,7 +15,7 @@ import {
 } from 'firebase-admin/firestore';
 
 /** An amount to add, or new items for the end of a list. */
-type Increment = number | string[];
+type Increment = number | unknown[];
 
 /** Nested as the document is. */
 export interface Increments {
@@ -33,6 +34,8 @@ export interface Connection {
   firestore: Firestore;
   read(paths: string[], transaction?: Transaction): Promise<DocumentSnapshot[]>;
   query(query: Query, transaction?: Transaction): Promise<QueryDocumentSnapshot[]>;
+  /** The matches as they arrive, no faster than they are taken. */
+  stream(query: Query): AsyncIterable<QueryDocumentSnapshot>;
   /** The sum of a field over the matches, or with no field their count. */
   aggregate(query: Query, field?: string): Promise<number>;
   commit(writes: Write[]): Promise<void>;
@@ -41,27 +44,27 @@ export interface Connection {
 
 const TRANSACTION_ATTEMPTS = 10;
 
-const isIncrement = (by: Increment | Increments): by is Increment =>
+export const isIncrement = (by: Increment | Increments): by is Increment =>
   typeof by === 'number' || Array.isArray(by);
 
 const transform = (by: Increment): FieldValue =>
   typeof by === 'number' ? FieldValue.increment(by) : FieldValue.arrayUnion(...by);
 
-export const incrementPaths = (increments: Increments, prefix = ''): [string, Increment][] =>
-  Object.entries(increments).flatMap(([field, by]): [string, Increment][] =>
-    isIncrement(by) ? [[prefix + field, by]] : incrementPaths(by, `${prefix}${field}.`),
-  );
+/** Sets each increment in `target`, nested as a merge takes them. */
+function nested(increments: Increments, target: DocumentData = {}): DocumentData {
+  for (const [field, by] of Object.entries(increments))
+    target[field] = isIncrement(by) ? transform(by) : nested(by);
+  return target;
+}
 
-const nestedTransforms = (increments: Increments): DocumentData =>
-  Object.fromEntries(
-    Object.entries(increments).map(([field, by]) => [
-      field,
-      isIncrement(by) ? transform(by) : nestedTransforms(by),
-    ]),
-  );
-
-const dottedTransforms = (increments: Increments): DocumentData =>
-  Object.fromEntries(incrementPaths(increments).map(([path, by]) => [path, transform(by)]));
+/** Sets each increment in `target`, under its dotted path as an update takes them. */
+function dotted(increments: Increments, target: DocumentData, prefix = ''): DocumentData {
+  for (const [field, by] of Object.entries(increments)) {
+    if (isIncrement(by)) target[prefix + field] = transform(by);
+    else dotted(by, target, `${prefix}${field}.`);
+  }
+  return target;
+}
 
 function stage(firestore: Firestore, target: WriteBatch | Transaction, write: Write): unknown {
   const batch = target as WriteBatch;
@@ -72,11 +75,11 @@ function stage(firestore: Firestore, target: WriteBatch | Transaction, write: Wr
     case 'set':
       return batch.set(ref, write.data);
     case 'merge':
-      return batch.set(ref, { ...write.data, ...nestedTransforms(write.increments) }, { merge: true });
+      return batch.set(ref, nested(write.increments, Object.assign({}, write.data)), { merge: true });
     case 'update': {
       const { data, increments, lastUpdateTime } = write;
       const precondition = lastUpdateTime ? { lastUpdateTime } : { exists: true };
-      return batch.update(ref, { ...data, ...dottedTransforms(increments) }, precondition);
+      return batch.update(ref, dotted(increments, Object.assign({}, data)), precondition);
     }
     case 'delete':
       return batch.delete(ref, write.lastUpdateTime && { lastUpdateTime: write.lastUpdateTime });
@@ -108,6 +111,7 @@ export const connect = (firestore: Firestore): Connection => ({
   firestore,
   read: reader(firestore),
   query: async (query, transaction) => (await (transaction ? transaction.get(query) : query.get())).docs,
+  stream: (query) => query.stream() as Readable,
   aggregate: async (query, field) =>
     (
       await query.aggregate({ value: field ? AggregateField.sum(field) : AggregateField.count() }).get()

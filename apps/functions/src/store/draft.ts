@@ -1,17 +1,23 @@
 import assert from 'node:assert';
+import { isDeepStrictEqual } from 'node:util';
 import type { DocumentData, DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
-import { incrementPaths, type Increments, type Write } from './connection';
+import { isIncrement, type Increments, type Write } from './connection';
 
 /** Production enforces this limit per document and commit; the emulator does not. */
 const MAX_TRANSFORMS = 500;
 
+const countOf = (increments: Increments): number =>
+  Object.values(increments).reduce((count: number, by) => count + (isIncrement(by) ? 1 : countOf(by)), 0);
+
 function added(base: DocumentData, increments: Increments): DocumentData {
-  const sums = { ...base };
+  // A spread copy is several times slower to add fields to, and a payout makes a dozen for each holder.
+  const sums: DocumentData = Object.assign({}, base);
   for (const [field, by] of Object.entries(increments)) {
+    if (by === 0) continue;
     if (typeof by === 'number') {
       sums[field] = (base[field] ?? 0) + by;
       // Firestore stores NaN and 100.5 without complaint.
-      assert(Number.isSafeInteger(sums[field]), `${field} would not be a whole number`);
+      if (!Number.isSafeInteger(sums[field])) assert.fail(`${field} would not be a whole number`);
     } else if (Array.isArray(by)) {
       sums[field] = [...(base[field] ?? []), ...by];
     } else {
@@ -22,6 +28,13 @@ function added(base: DocumentData, increments: Increments): DocumentData {
   }
   return sums;
 }
+
+/** Such a list need not be sent whole. Firestore would drop an appended item that equals an earlier one. */
+const gainsNewItem = (before: unknown, after: unknown): boolean =>
+  Array.isArray(before) &&
+  Array.isArray(after) &&
+  after.length === before.length + 1 &&
+  before.every((item, index) => item === after[index] && !isDeepStrictEqual(item, after.at(-1)));
 
 /** One document within a unit of work: what was read, and all changes to it, folded into one write. */
 export class Draft {
@@ -79,7 +92,7 @@ export class Draft {
     if (!whole && changed.length === 0) return null;
 
     if (!this.known) {
-      assert(incrementPaths(increments).length <= MAX_TRANSFORMS, `${path} has too many increments`);
+      assert(countOf(increments) <= MAX_TRANSFORMS, `${path} has too many increments`);
       return Object.keys(fields).length > 0
         ? { path, kind: 'update', data: fields, increments }
         : { path, kind: 'merge', data: { id: this.id }, increments };
@@ -90,8 +103,14 @@ export class Draft {
     if (!value) return { path, kind: 'delete', lastUpdateTime };
     if (whole?.kind === 'create' || stored?.data === null) return { path, kind: 'create', data: value };
     if (!stored) return { path, kind: 'set', data: value };
-    const data = whole ? value : Object.fromEntries(changed.map((field) => [field, value[field]]));
-    return { path, kind: 'update', data, increments: {}, lastUpdateTime };
+    if (whole) return { path, kind: 'update', data: value, increments: {}, lastUpdateTime };
+
+    const write: Write = { path, kind: 'update', data: {}, increments: {}, lastUpdateTime };
+    for (const field of changed) {
+      if (gainsNewItem(stored.data[field], value[field])) write.increments[field] = value[field].slice(-1);
+      else write.data[field] = value[field];
+    }
+    return write;
   }
 
   private changedFields(): string[] {

@@ -58,7 +58,7 @@ export class Store implements Reader {
     return this.scratch().need(name, id);
   }
 
-  async snapshots<Document>(query: Query<Document>): Promise<QueryDocumentSnapshot<Document>[]> {
+  private async snapshots<Document>(query: Query<Document>): Promise<QueryDocumentSnapshot<Document>[]> {
     return (await this.connection.query(query as Query)) as QueryDocumentSnapshot<Document>[];
   }
 
@@ -66,17 +66,23 @@ export class Store implements Reader {
     return (await this.snapshots(query)).map((snapshot) => snapshot.data());
   }
 
-  /** Every match, a page at a time. */
-  async *snapshotPages<Document>(query: Query<Document>, size: number): AsyncGenerator<QueryDocumentSnapshot<Document>[]> {
-    let page = await this.snapshots(query.limit(size));
-    while (page.length > 0) {
-      yield page;
-      page = page.length < size ? [] : await this.snapshots(query.startAfter(page.at(-1)).limit(size));
-    }
+  /** The matches of one query as they arrive. Read it briskly and to its end, since nothing else closes it. */
+  stream<Document>(query: Query<Document>): AsyncIterable<QueryDocumentSnapshot<Document>> {
+    return this.connection.stream(query as Query) as AsyncIterable<QueryDocumentSnapshot<Document>>;
   }
 
+  /** As `stream`, for the audit, which only adds up what it reads. */
+  async *readThrough<Document>(query: Query<Document>): AsyncGenerator<Document> {
+    for await (const snapshot of this.stream(query)) yield snapshot.data();
+  }
+
+  /** Every match, a page at a time. */
   async *pages<Document>(query: Query<Document>, size: number = SCAN_PAGE): AsyncGenerator<Document[]> {
-    for await (const page of this.snapshotPages(query, size)) yield page.map((snapshot) => snapshot.data());
+    let page = await this.snapshots(query.limit(size));
+    while (page.length > 0) {
+      yield page.map((snapshot) => snapshot.data());
+      page = page.length < size ? [] : await this.snapshots(query.startAfter(page.at(-1)).limit(size));
+    }
   }
 
   async *scan<Document>(query: Query<Document>): AsyncGenerator<Document> {

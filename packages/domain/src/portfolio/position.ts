@@ -8,6 +8,25 @@ import { shareOf } from '../servicing/slices';
 import type { Claim, Position, Receipt, Sale } from './model';
 import { positionKeywords } from './search';
 
+type LoanPart = Pick<
+  Position,
+  'loanId' | 'companyName' | 'keywords' | 'rating' | 'macroRating' | 'rate' | 'terms'
+>;
+
+/** The fields that every position in a loan copies from it. They never change after issue. */
+export function loanPartOf(loan: IssuedLoan): LoanPart {
+  const { id, amount, companyName, rating, macroRating, rate, termMonths, issuedAt, scheduleType } = loan;
+  return {
+    loanId: id,
+    companyName,
+    keywords: positionKeywords(companyName),
+    rating,
+    macroRating,
+    rate,
+    terms: { amount, rate, termMonths, issuedAt, scheduleType },
+  };
+}
+
 /** The position that a reservation becomes at issue, under the same id. Its slice starts at `lo`. */
 export function openPosition(
   loan: IssuedLoan,
@@ -15,17 +34,10 @@ export function openPosition(
   lo: Kopecks,
   now: Instant,
 ): Position {
-  const { companyName, rating, macroRating, rate, termMonths, issuedAt, scheduleType } = loan;
   return {
     id,
     investorId,
-    loanId: loan.id,
-    companyName,
-    keywords: positionKeywords(companyName),
-    rating,
-    macroRating,
-    rate,
-    terms: { amount: loan.amount, rate, termMonths, issuedAt, scheduleType },
+    ...loanPartOf(loan),
     lo,
     hi: lo + amount,
     paidInstallments: 0,
@@ -33,7 +45,7 @@ export function openPosition(
     purchasePrice: amount,
     principalBought: amount,
     interestBought: 0,
-    purchasedAt: issuedAt,
+    purchasedAt: loan.issuedAt,
     source,
     status: 'active',
     group: 'active',
