@@ -21,6 +21,16 @@ test('a phone signs in to one account however it is typed', async ({ platform })
   });
 });
 
+test('an address on a Cyrillic domain signs in to one account in either form', async ({ platform }) => {
+  const stored = 'ivan@xn--e1afmkfd.xn--80akhbyknj4f';
+  const first = await platform.signIn(stored);
+  expect(await request(platform, 'Ivan@Пример.Испытание')).toMatchObject({ sentTo: 'i•••@пример.испытание' });
+  const code = platform.lastCode(stored);
+  const { token } = await platform.call(null, 'verifyCode', { identifier: 'ivan@пример.испытание', code });
+
+  expect(JSON.parse(token).id).toBe(first.id);
+});
+
 test('only a hash of the code is stored, and it works once', async ({ platform }) => {
   await request(platform);
   const code = platform.lastCode(identifier);

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { emailInput } from '@lepta/domain';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { gatewaySender, smsGatewaySettings } from '../../apps/functions/src/messaging/smsGateway';
 import { smtpSender } from '../../apps/functions/src/messaging/smtp';
@@ -26,6 +27,12 @@ describe('e-mail', () => {
     const { received, sender } = await mailServer(false);
     await sender.send(message);
     expect(received).toEqual([message]);
+  });
+
+  test('reaches an address on a Cyrillic domain', async () => {
+    const { received, sender } = await mailServer(false);
+    await sender.send({ ...message, to: emailInput.parse('ivan@пример.испытание') });
+    expect(received).toMatchObject([{ to: 'ivan@пример.испытание' }]);
   });
 
   test('is not sent in the clear when encryption is required', async () => {

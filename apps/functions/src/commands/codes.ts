@@ -1,6 +1,7 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import {
   CODE_LENGTH,
+  formatIdentifier,
   isEmail,
   MINUTE,
   refuse,
@@ -20,7 +21,9 @@ const RESEND_AFTER = 30 * SECOND;
 const MAX_ATTEMPTS = 5;
 
 const masked = (to: string): string =>
-  isEmail(to) ? to.replace(/^(.)[^@]*/, '$1•••') : `+7 ••• •••-${to.slice(-4, -2)}-${to.slice(-2)}`;
+  isEmail(to)
+    ? formatIdentifier(to).replace(/^(.)[^@]*/, '$1•••')
+    : `+7 ••• •••-${to.slice(-4, -2)}-${to.slice(-2)}`;
 
 const wording = (code: string, purpose: Localised): Record<Language, Omit<Message, 'to'>> => ({
   ru: {

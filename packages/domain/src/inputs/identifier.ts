@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { readEmail } from './email';
 import { readInput } from './text';
 
 const MOBILE = /^(?:\+?7|8)?(9\d{9})$/;
@@ -7,8 +7,6 @@ function readPhone(text: string): string | null {
   const digits = MOBILE.exec(text.replace(/[ ().\u2010-\u2015\u2212-]/g, ''))?.[1];
   return digits ? `+7${digits}` : null;
 }
-
-const readEmail = (text: string): string | null => z.email().safeParse(text.toLowerCase()).data ?? null;
 
 export const isEmail = (identifier: string): boolean => identifier.includes('@');
 
