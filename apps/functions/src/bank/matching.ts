@@ -33,7 +33,7 @@ const claimOf = ({ counterparty: { inn } }: StatementLine): string[] =>
   /^\d{10,12}$/.test(inn) ? [innClaimId('investor', inn)] : [];
 
 async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
-  const suggest = async (cause: UnmatchedCause, id?: string | null): Promise<Match> => ({
+  const suggest = async (cause: UnmatchedCause, id?: string): Promise<Match> => ({
     cause,
     target: id ? (await examineTarget(work, { kind: 'investor', id }, line.date)).target : null,
   });
@@ -46,7 +46,10 @@ async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
   const { kind, targetId: id } = reference;
   if (kind === 'payout') {
     const payout = await work.need('payouts', id);
-    return suggest('returned-payout', payout.kind === 'withdrawal' ? payout.userId : null);
+    if (payout.kind !== 'withdrawal') return suggest('returned-payout');
+    // By the INN, since the investor may have closed that account and opened another.
+    const claim = await work.get('innClaims', innClaimId('investor', payout.payee.inn));
+    return suggest('returned-payout', claim?.userId);
   }
   const { target, refusal } = await examineTarget(work, { kind, id }, line.date);
   // Anyone may repay a loan, but only its owner may fund a wallet.

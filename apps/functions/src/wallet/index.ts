@@ -1,8 +1,10 @@
 import type { walletCommands } from '@lepta/domain';
 import type { Subject } from '../subject';
+import { forwardLateMoney } from './lateMoney';
 import { saveBankAccount, withdraw } from './withdrawals';
 
 export const wallet = (): Subject<typeof walletCommands> => ({
   handlers: { saveBankAccount, withdraw },
   jobs: {},
+  sweeps: { forwardLateMoney },
 });

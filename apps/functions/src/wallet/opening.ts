@@ -1,11 +1,8 @@
-import { availableOf, emptyWallet, investedThisYear, yearOf } from '@lepta/domain';
-import { postUnlessZero } from '../ledger/post';
+import { emptyWallet, investedThisYear, yearOf } from '@lepta/domain';
 import type { Work } from '../store/work';
+import { handOver } from './lateMoney';
 
-/**
- * Someone who returns after closing an account keeps its use of the yearly limit, and gets any money that
- * reached it since, such as a late recovery.
- */
+/** Someone who returns after closing an account keeps its use of the yearly limit, and its money. */
 export async function openWallet(work: Work, userId: string, closedUserId: string | null): Promise<void> {
   work.create('wallets', emptyWallet(userId));
   if (!closedUserId) return;
@@ -14,7 +11,6 @@ export async function openWallet(work: Work, userId: string, closedUserId: strin
     carriedByYear: { [yearOf(work.today)]: investedThisYear(closed, work.today).here },
     declaredByYear: closed.declaredByYear,
   });
-  const amount = closed.available;
-  postUnlessZero(work, { type: 'withdrawal', amount, from: availableOf(closedUserId), to: 'operator' });
-  postUnlessZero(work, { type: 'deposit', amount, from: 'operator', to: availableOf(userId) });
+  work.update('wallets', closedUserId, { replaced: true });
+  handOver(work, closed, userId);
 }

@@ -20,6 +20,8 @@ export interface Wallet {
   carriedByYear?: Record<string, Kopecks>;
   /** Year → what the investor declared as invested on other platforms. */
   declaredByYear: Record<string, Kopecks>;
+  /** Its account is closed, and its owner has a later one. */
+  replaced?: true;
 }
 
 export const emptyWallet = (userId: string): Wallet => ({
