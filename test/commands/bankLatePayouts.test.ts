@@ -18,7 +18,7 @@ describe('when the bank pays a payout that staff had failed', () => {
 
     expect((await desk.import([line])).outcomes).toEqual({ payout: { count: 1, amount: 1000 } });
     expect([await desk.available(), await desk.house('operator')]).toEqual([5000, 0]);
-    await desk.import([line, line]);
+    await desk.import([line, line], 6000);
     expect([await desk.available(), await desk.house('operator')]).toEqual([5000, -1000]);
   });
 
@@ -30,7 +30,7 @@ describe('when the bank pays a payout that staff had failed', () => {
 
     expect((await desk.import([paidOut(payout)])).outcomes).toEqual({ charge: { count: 1, amount: 1000 } });
     expect([await desk.available(), await desk.house('operator')]).toEqual([0, -300]);
-    await desk.import([paidOut(payout), paidOut(payout)]);
+    await desk.import([paidOut(payout), paidOut(payout)], 1000);
     expect(await desk.house('operator')).toBe(-1300);
   });
 

@@ -1,5 +1,5 @@
 import { DAY, rubles } from '@lepta/domain';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { bankDetails, companyInn, personInn } from '../../dev/driver/fictional';
 import { enterPayment, settlePayout } from '../../dev/driver/money';
 import { addInvestor } from '../../dev/driver/people';
@@ -62,10 +62,64 @@ test('a preview foresees the import, moves nothing, and is confirmed once', asyn
 test('identical payments in one file both count, and no overlapping file repeats them', async ({ desk }) => {
   const twin = paidIn(desk.investor, 100, desk.investor.reference);
   await desk.import([twin, twin]);
-  expect((await desk.import([twin, twin])).outcomes).toEqual({ known: { count: 2, amount: 200 } });
-  await desk.import([paidIn(desk.investor, 5, desk.investor.reference), twin, twin, twin]);
+  expect((await desk.import([twin, twin], 0)).outcomes).toEqual({ known: { count: 2, amount: 200 } });
+  await desk.import([paidIn(desk.investor, 5, desk.investor.reference), twin, twin, twin], 0);
 
   expect(await desk.available()).toBe(305);
+});
+
+describe('a day that comes in parts', () => {
+  const split = { reason: 'statement-splits-day', day: '2027-03-01' };
+
+  test.for([
+    [0, 100],
+    [100, 0],
+  ])(
+    'with identical payments, opening at %i and then at %i, must come whole',
+    async ([first, second], { desk }) => {
+      const twin = paidIn(desk.investor, 100, desk.investor.reference);
+      await desk.import([twin], first);
+      expect(await refusalOf(desk.import([twin], second))).toEqual(split);
+
+      await desk.import([twin, twin], 0);
+      expect(await desk.available()).toBe(200);
+    },
+  );
+
+  test('is noticed while the first part is still a preview', async ({ platform, desk }) => {
+    const twin = paidIn(desk.investor, 100, desk.investor.reference);
+    await uploadStatement(platform, desk.staff, await statementFile(platform, [twin], 0));
+    expect(await refusalOf(desk.import([paidIn(stranger, 7, ''), twin], 100))).toEqual(split);
+  });
+
+  test('is noticed when the first payment was entered by hand', async ({ platform, desk }) => {
+    const twin = paidIn(desk.investor, 100, desk.investor.reference);
+    await byHand(platform, desk, twin);
+    await desk.import([twin], 0);
+    expect(await refusalOf(desk.import([twin], 100))).toEqual(split);
+  });
+
+  test('with different payments is imported, and either part again adds nothing', async ({ desk }) => {
+    const [morning, evening] = [100, 5].map((amount) =>
+      paidIn(desk.investor, amount, desk.investor.reference),
+    );
+    for (let round = 0; round < 2; round++) {
+      await desk.import([morning], 0);
+      await desk.import([evening], 100);
+    }
+    expect(await desk.available()).toBe(105);
+  });
+
+  test('is not seen in whole days that follow an empty morning', async ({ platform, desk }) => {
+    const on = (date, amount) => ({ ...paidIn(desk.investor, amount, desk.investor.reference), date });
+    const lines = [on('2027-03-01', 1), on('2027-03-01', 10), on('2027-03-02', 100)];
+    await desk.import([], 0);
+    await desk.import(lines.slice(0, 1), 0);
+    platform.now += DAY;
+    await desk.import(lines, 0);
+    await desk.import(lines, 0);
+    expect(await desk.available()).toBe(111);
+  });
 });
 
 test('transfers that differ only in their reference keep apart in any order', async ({ platform, desk }) => {
@@ -77,7 +131,7 @@ test('transfers that differ only in their reference keep apart in any order', as
     purpose: reference,
   });
   await desk.import([viaBank(other)]);
-  await desk.import([viaBank(desk.investor), viaBank(other)]);
+  await desk.import([viaBank(desk.investor), viaBank(other)], 0);
 
   expect([await desk.available(), await desk.available(other.id)]).toEqual([100, 100]);
 });
@@ -90,8 +144,8 @@ test('a hand entry and a statement credit a payment once, in either order or at 
     paidIn(desk.investor, amount, desk.investor.reference),
   );
   await byHand(platform, desk, early);
-  await desk.import([early, early, late]);
-  await desk.import([early, early, late]);
+  await desk.import([early, early, late], 0);
+  await desk.import([early, early, late], 0);
   expect(await refusalOf(byHand(platform, desk, late))).toEqual({ reason: 'payment-already-recorded' });
   expect(await desk.available()).toBe(12);
 
@@ -190,12 +244,12 @@ test('outgoing lines settle each payout once, with or without its reference', as
   await settlePayout(platform, desk.staff, settled.id);
   const lines = [paidOut(plain), paidOut(plain), { ...paidOut(retyped), purpose: 'Вывод' }, paidOut(settled)];
 
-  expect((await desk.import(lines)).outcomes).toEqual({
+  expect((await desk.import(lines, 111)).outcomes).toEqual({
     payout: { count: 2, amount: 11 },
     known: { count: 1, amount: 100 },
     charge: { count: 1, amount: 1 },
   });
-  expect((await desk.import(lines)).outcomes).toEqual({ known: { count: 4, amount: 112 } });
+  expect((await desk.import(lines, 111)).outcomes).toEqual({ known: { count: 4, amount: 112 } });
 });
 
 test('an order that was paid to another account settles nothing', async ({ desk }) => {

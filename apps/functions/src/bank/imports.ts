@@ -14,24 +14,21 @@ import type { Handler } from '../commands/handlers';
 import { inChunks } from '../jobs/chunks';
 import { enqueue, type JobHandler } from '../jobs/handler';
 import { recordAction } from '../staff/auditTrail';
-import { derivedId, newId } from '../store/ids';
+import { newId } from '../store/ids';
 import type { Reader } from '../store/store';
 import type { Work } from '../store/work';
 import type { Sweep } from '../subject';
 import { importLines } from './matching';
 import { accountHolder } from './owners';
+import { refuseSplitDay } from './splitDay';
 import { readStatement } from './statement';
 import { linesOf } from './statementLines';
+import { PART_SIZE, partId, partIds } from './statementParts';
 
 /** Statements are imported one at a time, in the order that they were confirmed. */
 export const IMPORT_QUEUE = 'statements';
 
-/** With every text at its longest, so many lines still fit in one document. */
-const PART_SIZE = 200;
 const SAMPLE_OF_EACH_OUTCOME = 20;
-
-const partId = (importId: string, index: number): string => derivedId(importId, index);
-const partCount = ({ count }: StatementImport): number => Math.ceil(count / PART_SIZE);
 
 const unpack = (gzipBase64: string): Promise<Buffer> =>
   promisify(gunzip)(Buffer.from(gzipBase64, 'base64'), { maxOutputLength: BANK_FILE_LIMITS.bytes }).catch(
@@ -65,12 +62,16 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
   const lines = linesOf(statement);
   const lastDate = lines.at(-1)?.date ?? from;
   if (lastDate > today) refuse({ reason: 'bank-date-in-future' });
-  const before = await latestStatement(store);
-  if (before && before.to < from && before.closing !== opening) warnings.push('gap');
 
   const { concurrency } = context.services.tuning;
   const parts = inChunks(lines, PART_SIZE);
-  const preview = (await pMap(parts, (part) => importLines(store.scratch(), part), { concurrency })).flat();
+  const [before, previewed] = await Promise.all([
+    latestStatement(store),
+    pMap(parts, (part) => importLines(store.scratch(), part), { concurrency }),
+    refuseSplitDay(store, statement, lines),
+  ]);
+  if (before && before.to < from && before.closing !== opening) warnings.push('gap');
+  const preview = previewed.flat();
 
   const importId = newId();
   await store.guarded((work) =>
@@ -125,7 +126,7 @@ export const confirmStatement: Handler<'confirmStatement'> = async (work, { impo
 export const importPart: JobHandler<{ importId: string }> = ({ store }, { task: { importId }, cursor }) =>
   store.transact(async (work) => {
     const index = Number(cursor);
-    const isLast = index + 1 >= partCount(await work.need('statementImports', importId));
+    const isLast = index + 1 >= partIds(await work.need('statementImports', importId)).length;
     const part = await work.get('statementParts', partId(importId, index));
     const lines = await importLines(work, part?.lines ?? []);
     if (part) work.delete('statementParts', part.id);
@@ -135,8 +136,7 @@ export const importPart: JobHandler<{ importId: string }> = ({ store }, { task: 
   });
 
 function discard(work: Work, upload: StatementImport): void {
-  for (let index = 0; index < partCount(upload); index++)
-    work.delete('statementParts', partId(upload.id, index));
+  for (const id of partIds(upload)) work.delete('statementParts', id);
   work.delete('statementImports', upload.id);
 }
 

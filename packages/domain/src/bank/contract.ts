@@ -5,7 +5,7 @@ import { accountNumberInput, causeInput, dateInput, problem, textInput } from '.
 import { kopecks, MAX_AMOUNT, rubles, type Kopecks } from '../money';
 import { PAYMENT_TARGETS } from './model';
 
-/** A hand-entered sum above this needs a second member of staff. */
+/** Hand entries credit one wallet or loan with at most this in a day, unless a second member of staff approves. */
 export const SOLE_ENTRY_LIMIT = rubles(1_000_000);
 
 const MEGABYTE = 2 ** 20;
@@ -33,6 +33,7 @@ export type BankRefusal =
   | { reason: 'statement-of-another-account'; account: string }
   | { reason: 'statement-foreign-payment'; line: number }
   | { reason: 'statement-totals-disagree'; field: string; stated: Kopecks; counted: Kopecks }
+  | { reason: 'statement-splits-day'; day: Day }
   | { reason: 'statement-already-confirmed' }
   | { reason: 'statement-importing' }
   | { reason: 'no-statement' }

@@ -66,6 +66,10 @@ export const bankRefusals: RefusalWording<BankRefusal> = {
     ru: `Итоги не сходятся: в поле ${field} указано ${money(stated)}, а по платежам выходит ${money(counted)}.`,
     en: `The totals disagree: ${field} says ${money(stated)}, and the payments come to ${money(counted)}.`,
   }),
+  'statement-splits-day': ({ day }, { numericDay }) => ({
+    ru: `Судя по остаткам, в этой выписке только часть дня ${numericDay(day)}, а в уже загруженной части есть точно такой же платёж. Выгрузите этот день целиком, чтобы учесть оба.`,
+    en: `By its balances this statement holds only part of ${numericDay(day)}, and the part already uploaded has an identical payment. Export that whole day, so that both count.`,
+  }),
   'statement-already-confirmed': {
     ru: 'Эта выписка уже проведена.',
     en: 'This statement has been confirmed already.',
