@@ -1,4 +1,4 @@
-import { rubles, SOLE_ENTRY_LIMIT } from '@lepta/domain';
+import { DAY, rubles, SOLE_ENTRY_LIMIT } from '@lepta/domain';
 import { expect } from 'vitest';
 import { bankDetails } from '../../dev/driver/fictional';
 import { switchOnAutoInvest } from '../../dev/driver/investing';
@@ -79,6 +79,25 @@ test('a sum over a million waits for a second member of staff', async ({ platfor
   expect(await desk.available()).toBe(SOLE_ENTRY_LIMIT + 1);
 });
 
+test('so do a day’s entries for one client that pass a million together', async ({ platform, desk }) => {
+  const { staff, colleague, investor } = desk;
+  const record = async (who, client, number, amount) =>
+    (await platform.call(who, 'recordPayment', entry(client, { number, amount }))).status;
+
+  const halves = [
+    record(staff, investor, '1', rubles(600_000)),
+    record(colleague, investor, '2', rubles(600_000)),
+  ];
+  expect((await Promise.all(halves)).sort()).toEqual(['awaits-approval', 'credited']);
+  expect(await record(staff, investor, '3', rubles(400_000))).toBe('credited');
+  expect(await record(staff, investor, '4', 1)).toBe('awaits-approval');
+  expect(await desk.available()).toBe(SOLE_ENTRY_LIMIT);
+
+  expect(await record(staff, await addInvestor(platform, staff), '5', 1)).toBe('credited');
+  platform.now += DAY;
+  expect(await record(staff, investor, '6', 1)).toBe('credited');
+});
+
 test('what was spent of a reversed deposit falls on the operator', async ({ platform, desk }) => {
   const paymentId = await deposit(platform, desk.staff, desk.investor, 1000);
   await saveAccount(platform, desk.investor);
@@ -104,7 +123,7 @@ test('a reversed payment that the bank has shown waits unmatched', async ({ plat
   const transfer = paidIn(desk.investor, 500, desk.investor.reference);
   const { sample } = await desk.import([transfer]);
   await reverse(platform, desk, sample[0].id);
-  await desk.import([transfer]);
+  await desk.import([transfer], 0);
 
   expect(await desk.unmatched()).toMatchObject([{ amount: 500, cause: 'reversed' }]);
   expect(await desk.available()).toBe(0);

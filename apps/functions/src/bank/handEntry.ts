@@ -8,6 +8,7 @@ import {
   type PaymentEntry,
 } from '@lepta/domain';
 import type { Handler } from '../commands/handlers';
+import { rateLimit, takeTurn } from '../commands/rateLimit';
 import { decideApproval, proposal } from '../staff/approvals';
 import { derivedId } from '../store/ids';
 import type { Work } from '../store/work';
@@ -63,7 +64,9 @@ export const recordPayment: Handler<'recordPayment'> = async (work, { to, target
   if (typed.date > work.today) refuse({ reason: 'bank-date-in-future' });
   await refuseRepeat(work, typed);
   const target = await needTarget(work, { kind: to, id: targetId }, typed.date);
-  if (typed.amount <= SOLE_ENTRY_LIMIT)
+  // The day's entries count together, so a large sum cannot be split to stay under the limit.
+  const allowance = rateLimit('sole-entries', target.id, work.today, SOLE_ENTRY_LIMIT);
+  if (await takeTurn(work, [allowance], typed.amount))
     return { status: 'credited', paymentId: await enter(work, typed, target) };
 
   const approval = { ...proposal(work, caller), ...typed, target };

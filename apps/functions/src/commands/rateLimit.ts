@@ -18,12 +18,12 @@ export const rateLimit = (
   max,
 });
 
-/** Drafts one use against each limit, and says whether all of them had room. */
-export async function takeTurn(work: Work, limits: readonly RateLimit[]): Promise<boolean> {
+/** Drafts so many uses against each limit, and says whether all of them had room. */
+export async function takeTurn(work: Work, limits: readonly RateLimit[], uses: number = 1): Promise<boolean> {
   await work.load(limits.map(({ id }) => ['rateCounters', id]));
   const used = (id: string): number => work.peek('rateCounters', id)?.count ?? 0;
-  if (limits.some(({ id, max }) => used(id) >= max)) return false;
+  if (limits.some(({ id, max }) => used(id) + uses > max)) return false;
   const expireAt = new Date(work.now + 2 * DAY);
-  for (const { id } of limits) work.set('rateCounters', { id, count: used(id) + 1, expireAt });
+  for (const { id } of limits) work.set('rateCounters', { id, count: used(id) + uses, expireAt });
   return true;
 }
