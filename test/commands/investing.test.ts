@@ -66,7 +66,9 @@ describe('invest', () => {
     expect(platform.inbox).toHaveLength(sent);
   });
 
-  test('refuses the borrowing company and its representative', async ({ platform }) => {
+  test('refuses the borrowing company and its representative, as the preview foretells', async ({
+    platform,
+  }) => {
     const { staff, investorWith } = await arrangeInvesting(platform);
     const inn = personInn();
     const borrower = await addBorrower(platform, staff, { inn });
@@ -75,7 +77,11 @@ describe('invest', () => {
     for (const options of [{ inn }, { company: { inn: borrower.inn } }]) {
       const owner = await investorWith(1_000, options);
       expect(await refusalOf(invest(platform, owner, loan.id, rubles(100)))).toEqual({ reason: 'own-loan' });
+      expect(await platform.call(owner, 'listProspects', {})).toMatchObject([{ own: true }]);
     }
+    const otherCompany = await investorWith(1_000, { inn, company: {} });
+    expect(await platform.call(otherCompany, 'listProspects', {})).toMatchObject([{ own: false }]);
+    expect(await refusalOf(invest(platform, otherCompany, loan.id, rubles(100)))).toBeNull();
   });
 
   test('funds the loan with the last ruble, keeps the money reserved, and tells everyone once', async ({

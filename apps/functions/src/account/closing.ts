@@ -1,4 +1,4 @@
-import { closingBlocks, refuse, sum, type ClosingBlock } from '@lepta/domain';
+import { closingBlocks, refuse, sum, type ClosingBlock, type Kopecks } from '@lepta/domain';
 import { identifierKey } from '../auth/signIn';
 import type { Handler } from '../commands/handlers';
 import type { Work } from '../store/work';
@@ -16,24 +16,35 @@ async function countCollections(work: Work, investorId: string): Promise<number>
   }).length;
 }
 
+async function sumInFlight(work: Work, userId: string): Promise<Kopecks> {
+  const payouts = await work.list(
+    work.collection('payouts').where('userId', '==', userId).where('status', 'in', ['queued', 'batched']),
+  );
+  return sum(payouts.map(({ amount }) => amount));
+}
+
 async function findBlocks(work: Work, userId: string): Promise<ClosingBlock[]> {
   await work.load([
     ['users', userId],
     ['wallets', userId],
     ['summaries', userId],
   ]);
+  const user = await work.need('users', userId);
   const groups = (await work.get('summaries', userId))?.groups;
-  const payouts = await work.list(
-    work.collection('payouts').where('userId', '==', userId).where('status', 'in', ['queued', 'batched']),
-  );
-  return closingBlocks({
-    user: await work.need('users', userId),
-    wallet: await work.get('wallets', userId),
-    inFlight: sum(payouts.map(({ amount }) => amount)),
-    activePositions: (groups?.active?.count ?? 0) + (groups?.overdue?.count ?? 0),
-    collections: await countCollections(work, userId),
-    loans: await work.list(work.collection('loans').where('borrowerId', '==', userId)),
-  });
+  const activePositions = (groups?.active?.count ?? 0) + (groups?.overdue?.count ?? 0);
+  const defaulted = groups?.default?.count ?? 0;
+  // Only an approved client can have moved money or applied for a loan.
+  const approved = user.kycStatus === 'approved';
+  const [inFlight, collections, loans] = await Promise.all([
+    approved ? sumInFlight(work, userId) : 0,
+    // While active positions block the closing anyway, each defaulted one is taken to be in collection.
+    defaulted > 0 && activePositions === 0 ? countCollections(work, userId) : defaulted,
+    approved && user.role === 'borrower'
+      ? work.list(work.collection('loans').where('borrowerId', '==', userId))
+      : [],
+  ]);
+  const wallet = await work.get('wallets', userId);
+  return closingBlocks({ user, wallet, inFlight, activePositions, collections, loans });
 }
 
 export const reviewClosing: Handler<'reviewClosing'> = ({ store }, _input, { id }) =>

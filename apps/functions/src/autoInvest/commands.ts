@@ -1,6 +1,6 @@
 import { formatRubles, MAX_PROSPECTS, reservationId } from '@lepta/domain';
 import type { Handler } from '../commands/handlers';
-import { loadOwners, prospectOf } from '../investing/prospects';
+import { ownLoanIds } from '../investing/prospects';
 import { openLoans } from './openLoans';
 import { autoInvestFor } from './triggers';
 
@@ -19,13 +19,16 @@ export const placeAutoInvest: Handler<'placeAutoInvest'> = {
   }),
 };
 
-export const listProspects: Handler<'listProspects'> = async (context, _input, caller) => {
+export const listProspects: Handler<'listProspects'> = async (context, _input, { id, user }) => {
   const work = context.store.scratch();
-  const loans = await work.list(openLoans(context).limit(MAX_PROSPECTS));
-  const loanIds = loans.map(({ id }) => id);
-  await Promise.all([
-    loadOwners(work, loanIds),
-    work.load(loanIds.map((loanId) => ['reservations', reservationId(loanId, caller.id)])),
+  const [loans, own] = await Promise.all([
+    work.list(openLoans(context).limit(MAX_PROSPECTS)),
+    user?.kycStatus === 'approved' ? ownLoanIds(work, id) : null,
   ]);
-  return Promise.all(loans.map((loan) => prospectOf(work, loan, caller.id)));
+  await work.load(loans.map((loan) => ['reservations', reservationId(loan.id, id)]));
+  return loans.map((loan) => ({
+    loan,
+    own: own?.includes(loan.id) ?? false,
+    reservation: work.peek('reservations', reservationId(loan.id, id)) ?? null,
+  }));
 };

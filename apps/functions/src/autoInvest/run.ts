@@ -47,7 +47,7 @@ const turnOf = (loan: PublishedLoan, investorId: string): string =>
 /** Offers a loan to one group. An investor whose documents are broken must not hold up the whole queue. */
 async function offer(services: Services, loanId: string, group: { id: string }[]): Promise<AutoOutcome[]> {
   const orders = group.map(({ id }) => autoOrder(loanId, id));
-  return (await allocate(services, loanId, orders)).flatMap((ending, index) => {
+  return (await allocate(services, orders)).flatMap((ending, index) => {
     if (ending.status === 'fulfilled') return ending.value;
     if (!isBrokenOrder(ending.reason)) throw ending.reason;
     const fields = { loanId, uid: group[index]?.id, cause: String(ending.reason) };

@@ -5,7 +5,6 @@ import { inChunks } from '../jobs/chunks';
 import type { Services } from '../services';
 import { Contention } from '../store/store';
 import type { Work } from '../store/work';
-import { loadOwners } from './prospects';
 
 const ATTEMPTS_BEFORE_HALVING = 6;
 
@@ -31,13 +30,8 @@ export const investmentKeys = (loanId: string, investorId: string): Keys => [
 export const isBrokenOrder = (error: unknown): boolean =>
   [Refused, AssertionError, TypeError, RangeError].some((kind) => error instanceof kind);
 
-async function placeAll<Result>(
-  work: Work,
-  loanId: string,
-  orders: readonly Order<Result>[],
-): Promise<Result[]> {
+async function placeAll<Result>(work: Work, orders: readonly Order<Result>[]): Promise<Result[]> {
   await work.load(orders.flatMap(({ reads }) => reads));
-  await loadOwners(work, [loanId]);
   const results: Result[] = [];
   for (const order of orders) results.push(await order.place(work));
   return results;
@@ -49,14 +43,13 @@ async function placeAll<Result>(
  */
 export async function allocate<Result>(
   services: Services,
-  loanId: string,
   orders: readonly Order<Result>[],
 ): Promise<PromiseSettledResult<Result>[]> {
   const divisible = orders.length > 1;
   try {
     const { store } = await openContext(services);
     const attempts = divisible ? ATTEMPTS_BEFORE_HALVING : undefined;
-    const results = await store.guarded((work) => placeAll(work, loanId, orders), attempts);
+    const results = await store.guarded((work) => placeAll(work, orders), attempts);
     return results.map((value) => ({ status: 'fulfilled', value }));
   } catch (reason) {
     if (!divisible || !(reason instanceof Contention || isBrokenOrder(reason)))
@@ -64,7 +57,7 @@ export async function allocate<Result>(
 
     const settled: PromiseSettledResult<Result>[] = [];
     for (const half of inChunks(orders, Math.ceil(orders.length / 2)))
-      settled.push(...(await allocate(services, loanId, half)));
+      settled.push(...(await allocate(services, half)));
     return settled;
   }
 }

@@ -32,7 +32,7 @@ export class OrderLines {
     this.lines.set(loanId, line);
     while (line.length > 0) {
       const group = line.splice(0, services.tuning.chunkSize);
-      for (const [index, ending] of (await allocate(services, loanId, group)).entries()) {
+      for (const [index, ending] of (await allocate(services, group)).entries()) {
         if (ending.status === 'fulfilled') group[index]?.resolve(ending.value);
         else group[index]?.reject(ending.reason);
       }

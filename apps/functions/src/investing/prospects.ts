@@ -1,21 +1,22 @@
 import { innClaimId, reservationId, type Prospect, type PublishedLoan } from '@lepta/domain';
+import { ownerOf } from '../bank/owners';
 import type { Work } from '../store/work';
-
-function claimIds(work: Work, loanId: string): string[] {
-  const file = work.peek('loanFiles', loanId);
-  return file ? [file.companyInn, file.representativeInn].map((inn) => innClaimId('investor', inn)) : [];
-}
-
-/** Reads ahead whatever `isOwnLoan` needs for these loans. */
-export async function loadOwners(work: Work, loanIds: readonly string[]): Promise<void> {
-  await work.load(loanIds.map((id) => ['loanFiles', id]));
-  await work.load(loanIds.flatMap((loanId) => claimIds(work, loanId)).map((id) => ['innClaims', id]));
-}
 
 /** Whether the investor has the INN of the borrowing company, or of its representative. */
 export async function isOwnLoan(work: Work, loanId: string, investorId: string): Promise<boolean> {
-  await loadOwners(work, [loanId]);
-  return claimIds(work, loanId).some((id) => work.peek('innClaims', id)?.userId === investorId);
+  const file = await work.get('loanFiles', loanId);
+  const claimIds = file
+    ? [file.companyInn, file.representativeInn].map((inn) => innClaimId('investor', inn))
+    : [];
+  await work.load(claimIds.map((id) => ['innClaims', id]));
+  return claimIds.some((id) => work.peek('innClaims', id)?.userId === investorId);
+}
+
+/** Every loan that `isOwnLoan` holds for, found from an approved investor's side. */
+export async function ownLoanIds(work: Work, investorId: string): Promise<string[]> {
+  const { inn, isCompany } = await ownerOf(work, investorId);
+  const files = work.collection('loanFiles').where(isCompany ? 'companyInn' : 'representativeInn', '==', inn);
+  return (await work.list(files)).map(({ id }) => id);
 }
 
 export const prospectOf = async (work: Work, loan: PublishedLoan, investorId: string): Promise<Prospect> => ({

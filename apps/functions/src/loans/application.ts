@@ -1,10 +1,13 @@
-import { LOAN_LIMITS, newLoan, refuse, type Loan } from '@lepta/domain';
+import { LOAN_LIMITS, newLoan, refuse, type Loan, type LoanStatus } from '@lepta/domain';
 import { assignReference } from '../bank/references';
 import { standingRefusal } from '../commands/authorise';
 import type { Handler } from '../commands/handlers';
 import { rateLimit, takeTurn } from '../commands/rateLimit';
 import { newId } from '../store/ids';
 import type { Work } from '../store/work';
+import { draftId } from './draft';
+
+const OPEN: readonly LoanStatus[] = ['draft', 'review'];
 
 /** Another borrower's loan is refused as if it did not exist. */
 export async function ownLoan(work: Work, loanId: string, borrowerId: string): Promise<Loan> {
@@ -15,27 +18,33 @@ export async function ownLoan(work: Work, loanId: string, borrowerId: string): P
 export const underReview = (loan: Loan): Loan =>
   loan.status === 'review' ? loan : refuse({ reason: 'application-closed' });
 
+/** The first application takes over the draft, so while that is open the borrower has no other. */
+async function openApplication(work: Work, borrowerId: string): Promise<Loan | undefined> {
+  const first = await work.get('loans', draftId(borrowerId));
+  if (first && OPEN.includes(first.status)) return first;
+  const own = work.collection('loans').where('borrowerId', '==', borrowerId);
+  return (await work.list(own.where('status', 'in', OPEN).limit(1)))[0];
+}
+
 export const applyForLoan: Handler<'applyForLoan'> = async (work, request, caller) => {
-  // Read within the transaction, so that an account being closed cannot gain an application.
+  await work.load([
+    // Read within the transaction, so that an account being closed cannot gain an application.
+    ['users', caller.id],
+    ['companies', caller.id],
+    ['profiles', caller.id],
+    ['loans', draftId(caller.id)],
+  ]);
   const user = await work.need('users', caller.id);
   const refusal = standingRefusal(user);
   if (refusal) refuse(refusal);
   if (!(await takeTurn(work, [rateLimit('applications', user.id, work.today, LOAN_LIMITS.applicationsADay)])))
     refuse({ reason: 'too-many-applications' });
 
-  const [open] = await work.list(
-    work
-      .collection('loans')
-      .where('borrowerId', '==', user.id)
-      .where('status', 'in', ['draft', 'review'])
-      .limit(1),
-  );
+  const open = await openApplication(work, user.id);
   if (open?.status === 'review') refuse({ reason: 'application-open' });
 
-  const [company, representative] = await Promise.all([
-    work.need('companies', user.id),
-    work.need('profiles', user.id),
-  ]);
+  const company = await work.need('companies', user.id);
+  const representative = await work.need('profiles', user.id);
   const loanId = open?.id ?? newId();
   work.set('loans', { ...newLoan(loanId, company, request, work.now), status: 'review' });
   work.create('loanFiles', {

@@ -2,8 +2,10 @@ import { LOAN_LIMITS, newLoan, type Company, type Kopecks } from '@lepta/domain'
 import { derivedId } from '../store/ids';
 import type { Work } from '../store/work';
 
+export const draftId = (borrowerId: string): string => derivedId('draft', borrowerId);
+
 /** Keeps the amount named in a borrower's identity check for the first application. A corrected check replaces it. */
 export function openDraft(work: Work, company: Company, amount: Kopecks): void {
   const request = { amount, termMonths: LOAN_LIMITS.termMonths.usual, purpose: '' };
-  work.set('loans', newLoan(derivedId('draft', company.id), company, request, work.now));
+  work.set('loans', newLoan(draftId(company.ownerUserId), company, request, work.now));
 }

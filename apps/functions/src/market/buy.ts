@@ -3,7 +3,9 @@ import {
   buyPosition,
   checkPurchase,
   formatRubles,
+  holderId,
   isInstallmentDue,
+  loanQueue,
   proceedsOf,
   quotePurchase,
   refuse,
@@ -28,6 +30,12 @@ import { requireSettledLoan } from './offers';
 async function positionOnOffer(work: Work, offer: MarketOffer, buyerId: string): Promise<Position> {
   const { positionId, sellerId, loanId, companyName } = offer;
   if (offer.status !== 'open') refuse({ reason: 'offer-unavailable' });
+  await work.load([
+    ['users', sellerId],
+    ['positions', positionId],
+    ['jobQueues', loanQueue(loanId)],
+    ['loanFiles', loanId],
+  ]);
   if (standingRefusal(await work.need('users', sellerId))) refuse({ reason: 'offer-unavailable' });
   const position = await work.need('positions', positionId);
   await requireSettledLoan(work, position);
@@ -38,6 +46,7 @@ async function positionOnOffer(work: Work, offer: MarketOffer, buyerId: string):
 }
 
 async function principalHeld(work: Work, loanId: string, investorId: string): Promise<Kopecks> {
+  if (!(await work.get('holders', holderId(loanId, investorId)))) return 0;
   const held = work
     .collection('positions')
     .where('loanId', '==', loanId)
