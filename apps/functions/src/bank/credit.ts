@@ -2,7 +2,6 @@ import {
   availableOf,
   refuse,
   takesPayments,
-  type BankLine,
   type BankPayment,
   type Day,
   type PaymentTarget,
@@ -15,33 +14,6 @@ import { receiveLoanPayment } from '../servicing/payments';
 import type { Work } from '../store/work';
 
 type Wanted = Pick<PaymentTarget, 'kind' | 'id'>;
-
-/** Drafts the record of a line of the bank account. It moves no money. */
-export function recordLine(
-  work: Work,
-  { direction, date, number, amount, counterparty, purpose }: BankLine,
-  fields: Pick<BankPayment, 'id' | 'status'> & Partial<BankPayment>,
-): BankPayment {
-  const payment: BankPayment = {
-    direction,
-    date,
-    number,
-    amount,
-    counterparty,
-    purpose,
-    entryKey: null,
-    lineId: null,
-    target: null,
-    cause: null,
-    note: null,
-    payoutId: null,
-    rowId: null,
-    createdAt: work.now,
-    ...fields,
-  };
-  work.create('bankPayments', payment);
-  return payment;
-}
 
 /** The target with its name, and why it cannot take a payment of this date, if so. */
 export async function examineTarget(

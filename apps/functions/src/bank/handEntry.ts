@@ -12,7 +12,8 @@ import { rateLimit, takeTurn } from '../commands/rateLimit';
 import { decideApproval, proposal } from '../staff/approvals';
 import { derivedId } from '../store/ids';
 import type { Work } from '../store/work';
-import { creditAndInvest, needTarget, recordLine } from './credit';
+import { creditAndInvest, needTarget } from './credit';
+import { recordLine } from './records';
 
 /** Staff may type the order's date, or the day that they saw it, and holidays can put those far from the bank's. */
 const SAME_PAYMENT_WITHIN_DAYS = 10;

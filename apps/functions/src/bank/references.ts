@@ -1,5 +1,11 @@
 import { randomInt } from 'node:crypto';
-import { formatReference, hasCheckDigit, REFERENCE_DIGITS, type PaymentReference } from '@lepta/domain';
+import {
+  formatReference,
+  hasCheckDigit,
+  REFERENCE_DIGITS,
+  type PaymentReference,
+  type StatementLine,
+} from '@lepta/domain';
 import type { Work } from '../store/work';
 
 /** Drafts an unused reference and returns it. It is random, so that no client's neighbours another's. */
@@ -16,3 +22,7 @@ export async function assignReference(
     return id;
   }
 }
+
+/** What a line's references point to. `work` must have loaded them. */
+export const referencesOf = (work: Work, line: StatementLine): PaymentReference[] =>
+  line.references.flatMap((id) => work.peek('references', id) ?? []);

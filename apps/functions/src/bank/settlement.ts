@@ -5,7 +5,7 @@ import { notify } from '../messaging/notify';
 import { loanPayoutFailed } from '../servicing/borrowerPayouts';
 import { issueLoan } from '../servicing/issue';
 import type { Work } from '../store/work';
-import { recordLine } from './credit';
+import { recordLine } from './records';
 
 /** Books a payout that the bank has paid. Its record in `bankPayments` has the payout's own id. */
 export async function settle(work: Work, payout: Payout, date: Day): Promise<void> {

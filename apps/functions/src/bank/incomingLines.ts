@@ -1,0 +1,72 @@
+import {
+  innClaimId,
+  isPaidByOwner,
+  type LineOutcome,
+  type PaymentTarget,
+  type StatementLine,
+  type UnmatchedCause,
+} from '@lepta/domain';
+import { post } from '../ledger/post';
+import type { Work } from '../store/work';
+import { credit, examineTarget } from './credit';
+import { datedNear, handEntriesAt } from './handEntry';
+import { ownerOf } from './owners';
+import { confirmRecord, recordLine } from './records';
+import { referencesOf } from './references';
+
+/** With a cause, the payment waits for staff, and the target is only a suggestion. */
+type Match = { target: PaymentTarget; cause: null } | { target: PaymentTarget | null; cause: UnmatchedCause };
+
+export type Imported = Partial<Match> & { outcome: LineOutcome };
+
+/** The id of the investor's claim on the payer's INN, if that is one. */
+export const claimOf = ({ counterparty: { inn } }: StatementLine): string[] =>
+  /^\d{10,12}$/.test(inn) ? [innClaimId('investor', inn)] : [];
+
+async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
+  const suggest = async (cause: UnmatchedCause, id?: string): Promise<Match> => ({
+    cause,
+    target: id ? (await examineTarget(work, { kind: 'investor', id }, line.date)).target : null,
+  });
+  const [reference, another] = referencesOf(work, line);
+  if (!reference || another) {
+    const [payerId] = claimOf(line).map((id) => work.peek('innClaims', id)?.userId);
+    return suggest(another ? 'several-references' : 'no-reference', payerId);
+  }
+
+  const { kind, targetId: id } = reference;
+  if (kind === 'payout') {
+    const payout = await work.need('payouts', id);
+    if (payout.kind !== 'withdrawal') return suggest('returned-payout');
+    // By the INN, since the investor may have closed that account and opened another.
+    const claim = await work.get('innClaims', innClaimId('investor', payout.payee.inn));
+    return suggest('returned-payout', claim?.userId);
+  }
+  const { target, refusal } = await examineTarget(work, { kind, id }, line.date);
+  // Anyone may repay a loan, but only its owner may fund a wallet.
+  if (kind === 'loan') return refusal ? { target, cause: 'loan-not-payable' } : { target, cause: null };
+  if (refusal) return { target, cause: 'account-closed' };
+  return isPaidByOwner(line.counterparty, await ownerOf(work, id))
+    ? { target, cause: null }
+    : { target, cause: 'not-the-owner' };
+}
+
+export async function importIncoming(work: Work, line: StatementLine): Promise<Imported> {
+  const { id, amount, entryKey } = line;
+  const entries = entryKey ? datedNear(line.date, await handEntriesAt(work, entryKey)) : [];
+  if (entries.some((entry) => entry.lineId === id)) return { outcome: 'known' };
+
+  let match = await matchIncoming(work, line);
+  const entry = entries.find((each) => each.lineId === null);
+  if (entry && (match.cause || match.target.id === entry.target?.id)) {
+    confirmRecord(work, entry.id, line);
+    return { outcome: 'known' };
+  }
+  if (entry) match = { target: match.target, cause: 'entered-for-another' };
+
+  const rowId = match.cause && post(work, { type: 'receipt', amount, from: 'bank', to: 'unmatched' });
+  const payment = recordLine(work, line, { id, status: 'unmatched', entryKey, lineId: id, rowId, ...match });
+  if (match.cause) return { ...match, outcome: 'unmatched' };
+  await credit(work, payment, match.target);
+  return { ...match, outcome: match.target.kind === 'loan' ? 'repayment' : 'deposit' };
+}
