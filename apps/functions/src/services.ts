@@ -4,13 +4,13 @@ import type { Connection } from './store/connection';
 import type { Store } from './store/store';
 
 /** The part of Firebase Authentication that the server uses. */
-export interface Accounts {
+interface Accounts {
   createCustomToken(uid: string, claims: { epoch: number }): Promise<string>;
   revokeRefreshTokens(uid: string): Promise<void>;
 }
 
 /** Structured logs. Fields hold ids and reasons, never a client's details. */
-export interface Log {
+interface Log {
   info(message: string, fields: object): void;
   error(message: string, fields: object): void;
 }

@@ -5,8 +5,7 @@ import type { Kopecks } from './money';
  * The platform's own accounts. `bank` is the outside world, so its balance is minus what the bank holds.
  * `market` clears a trade within one commit, and always stands at zero.
  */
-export const HOUSE_ACCOUNTS = ['bank', 'payouts', 'unmatched', 'operator', 'market'] as const;
-export type HouseAccount = (typeof HOUSE_ACCOUNTS)[number];
+export type HouseAccount = 'bank' | 'payouts' | 'unmatched' | 'operator' | 'market';
 
 export type Account = HouseAccount | `available:${string}` | `reserved:${string}` | `loan:${string}`;
 
@@ -30,7 +29,7 @@ export const WALLET_ROW_TYPES = [
 export type WalletRowType = (typeof WALLET_ROW_TYPES)[number];
 
 /** Rows that do not. */
-export type InternalRowType =
+type InternalRowType =
   'issue' | 'origination' | 'repayment' | 'receipt' | 'payout' | 'settlement' | 'charge' | 'correction';
 
 /** Moves a positive amount from one account to another. Only `status` ever changes. */

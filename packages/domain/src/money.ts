@@ -30,6 +30,8 @@ export const percentOf = (amount: Kopecks, share: Percent): Kopecks =>
 /** A positive stored amount. */
 export const kopecks = z.int().min(1).max(MAX_AMOUNT);
 
+export const kopecksOrZero = z.int().min(0).max(MAX_AMOUNT);
+
 /** A stored percentage within bounds. */
 export const percent = (min: number, max: number): z.ZodNumber =>
   z

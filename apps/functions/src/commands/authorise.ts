@@ -39,6 +39,11 @@ export function standingRefusal(user: User): Refusal | null {
   return user.frozen || user.closedAt ? { reason: 'account-frozen' } : null;
 }
 
+export function requireStanding(user: User): void {
+  const refusal = standingRefusal(user);
+  if (refusal) refuse(refusal);
+}
+
 /** Why this client may not make a new contract, if so. */
 export const contractRefusal = (user: User): Refusal | null =>
   standingRefusal(user) ??

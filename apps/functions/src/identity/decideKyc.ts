@@ -1,4 +1,5 @@
 import { innClaimId, refuse, type Role, type User } from '@lepta/domain';
+import { ownerOf } from '../bank/owners';
 import { assignReference } from '../bank/references';
 import type { Handler } from '../commands/handlers';
 import { notify } from '../messaging/notify';
@@ -14,11 +15,8 @@ async function applicant(work: Work, userId: string): Promise<User & { role: Rol
  * Two approvals of one INN meet on the same document, so only one commits. Closing an account frees its INN,
  * and this returns that account's uid.
  */
-async function claimInn(
-  work: Work,
-  { id: userId, role, kind }: User & { role: Role },
-): Promise<string | null> {
-  const { inn } = await work.need(kind === 'company' ? 'companies' : 'profiles', userId);
+async function claimInn(work: Work, { id: userId, role }: User & { role: Role }): Promise<string | null> {
+  const { inn } = await ownerOf(work, userId);
   const id = innClaimId(role, inn);
   const claim = await work.get('innClaims', id);
   if (claim && !(await work.need('users', claim.userId)).closedAt)

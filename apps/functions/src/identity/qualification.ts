@@ -1,13 +1,12 @@
 import { nameOfClient, refuse } from '@lepta/domain';
-import { standingRefusal } from '../commands/authorise';
+import { requireStanding } from '../commands/authorise';
 import type { Handler } from '../commands/handlers';
 import { notify } from '../messaging/notify';
 import type { Work } from '../store/work';
 
 export const applyForQualification: Handler<'applyForQualification'> = async (work, input, { id }) => {
   const user = await work.need('users', id);
-  const refusal = standingRefusal(user);
-  if (refusal) refuse(refusal);
+  requireStanding(user);
   if (user.investorType === 'qualified') refuse({ reason: 'already-qualified' });
   if ((await work.get('qualifications', id))?.status === 'pending')
     refuse({ reason: 'qualification-pending' });

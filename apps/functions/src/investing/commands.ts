@@ -7,7 +7,7 @@ import {
   reservationId,
   yearOf,
 } from '@lepta/domain';
-import { standingRefusal } from '../commands/authorise';
+import { requireStanding } from '../commands/authorise';
 import type { Handler } from '../commands/handlers';
 import { investmentKeys } from './allocation';
 import { prospectOf } from './prospects';
@@ -64,8 +64,7 @@ export const declareOtherInvestments: Handler<'declareOtherInvestments'> = (
   { id, user },
 ) =>
   store.guarded(async (work) => {
-    const refusal = user && standingRefusal(user);
-    if (refusal) refuse(refusal);
+    if (user) requireStanding(user);
     const { declaredByYear } = await work.need('wallets', id);
     work.update('wallets', id, { declaredByYear: { ...declaredByYear, [yearOf(work.today)]: amount } });
     return null;

@@ -1,8 +1,9 @@
 import { LOAN_LIMITS, newLoan, refuse, type Loan, type LoanStatus } from '@lepta/domain';
 import { assignReference } from '../bank/references';
-import { standingRefusal } from '../commands/authorise';
+import { requireStanding } from '../commands/authorise';
 import type { Handler } from '../commands/handlers';
 import { rateLimit, takeTurn } from '../commands/rateLimit';
+import { cancelLoan } from '../investing/cancel';
 import { newId } from '../store/ids';
 import type { Work } from '../store/work';
 import { draftId } from './draft';
@@ -35,8 +36,7 @@ export const applyForLoan: Handler<'applyForLoan'> = async (work, request, calle
     ['loans', draftId(caller.id)],
   ]);
   const user = await work.need('users', caller.id);
-  const refusal = standingRefusal(user);
-  if (refusal) refuse(refusal);
+  requireStanding(user);
   if (!(await takeTurn(work, [rateLimit('applications', user.id, work.today, LOAN_LIMITS.applicationsADay)])))
     refuse({ reason: 'too-many-applications' });
 
@@ -60,7 +60,6 @@ export const applyForLoan: Handler<'applyForLoan'> = async (work, request, calle
 };
 
 export const withdrawApplication: Handler<'withdrawApplication'> = async (work, { loanId }, caller) => {
-  underReview(await ownLoan(work, loanId, caller.id));
-  work.update('loans', loanId, { status: 'cancelled', cancelledBecause: 'withdrawn' });
+  cancelLoan(work, underReview(await ownLoan(work, loanId, caller.id)), 'withdrawn');
   return null;
 };

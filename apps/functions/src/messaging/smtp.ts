@@ -5,7 +5,7 @@ import type { EmailSender } from './senders';
 /** Someone is waiting for a code, so a silent server must fail well inside the call's own time-out. */
 const TIMEOUT = 10 * SECOND;
 
-export interface SmtpSettings {
+interface SmtpSettings {
   url: string;
   from: string;
   /** Refuses a server that offers no encryption. */

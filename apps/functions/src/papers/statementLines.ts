@@ -14,7 +14,7 @@ import {
 } from '@lepta/domain';
 import type { Desk } from './paper';
 
-export interface Line extends Pick<Transaction, 'day' | 'type' | 'companyName'> {
+interface Line extends Pick<Transaction, 'day' | 'type' | 'companyName'> {
   /** Signed. */
   amount: Kopecks;
 }

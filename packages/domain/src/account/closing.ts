@@ -10,7 +10,7 @@ export type ClosingBlock =
   | { kind: 'positions' | 'collections' | 'loans'; count: number };
 
 /** What a client still has on the platform. */
-export interface Dealings {
+interface Dealings {
   user: Pick<User, 'frozen'>;
   wallet: Pick<Wallet, 'available' | 'reserved'> | null;
   /** On its way to the bank. It comes back if the payment fails. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { answers, confirmed, direct, noInput } from '../commands/define';
 import type { Prospect } from '../investing/investment';
 import { RATINGS } from '../loans/model';
-import { MAX_AMOUNT, percent } from '../money';
+import { kopecksOrZero, percent } from '../money';
 import type { Strategy } from './model';
 import { STRATEGY_BOUNDS } from './strategy';
 
@@ -25,7 +25,7 @@ export const autoInvestCommands = {
         .transform((chosen) => RATINGS.filter((rating) => chosen.includes(rating))),
       maxMacroShare: percent(maxMacroShare.min, maxMacroShare.max),
       maxTermMonths: z.int().min(maxTermMonths.min).max(maxTermMonths.max),
-      reserve: z.int().min(0).max(MAX_AMOUNT),
+      reserve: kopecksOrZero,
     }),
     answers<null, Strategy>(),
   ),

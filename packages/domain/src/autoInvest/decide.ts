@@ -16,7 +16,7 @@ import { allowedMacros } from './strategy';
 const STARTING_TICKETS = 10;
 
 /** Why auto-invest passes a loan over. */
-export type Skip =
+type Skip =
   | 'already-reserved'
   | 'cancelled-by-investor'
   | 'rating-filter'

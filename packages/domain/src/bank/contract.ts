@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Day } from '../calendar';
 import { answers, direct, documentId, once } from '../commands/define';
 import { accountNumberInput, causeInput, dateInput, problem, textInput } from '../inputs';
-import { kopecks, MAX_AMOUNT, rubles, type Kopecks } from '../money';
+import { kopecks, kopecksOrZero, rubles, type Kopecks } from '../money';
 import { PAYMENT_TARGETS } from './model';
 
 /** Hand entries credit one wallet or loan with at most this in a day, unless a second member of staff approves. */
@@ -101,7 +101,7 @@ export const bankCommands = {
   /** Against a balance that staff read in the bank, or else against the latest statement. */
   reconcile: direct(
     treasury,
-    z.object({ bank: z.object({ date: dateInput, bankBalance: z.int().min(0).max(MAX_AMOUNT) }).nullish() }),
+    z.object({ bank: z.object({ date: dateInput, bankBalance: kopecksOrZero }).nullish() }),
     answers<{ reconciliationId: string; difference: Kopecks }>(),
   ),
 };

@@ -1,6 +1,7 @@
 import type { Day, Instant } from '../calendar';
 import type { Kopecks } from '../money';
 import type { Approval } from '../staff/model';
+import type { PaymentEntry } from './contract';
 
 export interface BankDetails {
   bik: string;
@@ -118,11 +119,7 @@ export interface BankPayment extends BankLine {
 }
 
 /** A hand-entered payment that waits for a second member of staff. */
-export interface PaymentApproval extends Approval {
-  date: Day;
-  number: string;
-  payerAccount: string;
-  amount: Kopecks;
+export interface PaymentApproval extends Approval, PaymentEntry {
   target: PaymentTarget;
 }
 

@@ -19,7 +19,7 @@ export type Access = 'anyone' | 'client' | 'investor' | 'borrower' | 'staff' | r
  * - `once` carries a `requestId`; a repeat returns the stored result.
  * - `confirmed` is `once`, called first for a quote and a one-time code, then again with the code.
  */
-export type CommandKind = 'direct' | 'once' | 'confirmed';
+type CommandKind = 'direct' | 'once' | 'confirmed';
 
 /** Names the types that a command answers with. It exists for the compiler alone. */
 export interface Answers<Result, Quote> {

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { plainRubles } from '../bank/transfer';
 import type { Kopecks } from '../money';
 
-export type CsvCell = string | number | null;
+type CsvCell = string | number | null;
 
 export const CSV_TYPE = 'text/csv';
 

@@ -72,7 +72,7 @@ export interface InnClaim {
 export const innClaimId = (role: Role, inn: string): string => `${role}-${inn}`;
 
 export const QUALIFICATION_GROUNDS = ['assets', 'income', 'trading', 'work', 'education'] as const;
-export type QualificationGround = (typeof QUALIFICATION_GROUNDS)[number];
+type QualificationGround = (typeof QUALIFICATION_GROUNDS)[number];
 
 /** An application for qualified status. By uid. */
 export interface Qualification {

@@ -1,5 +1,5 @@
 /** Why a typed value was refused. It travels as a zod message, and the apps word it. */
-export const PROBLEMS = [
+const PROBLEMS = [
   'required',
   'invalid',
   'too-long',

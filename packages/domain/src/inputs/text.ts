@@ -20,11 +20,12 @@ export const wordsOf = (text: string): string[] =>
     .replaceAll('ё', 'е')
     .match(/[\p{L}\d]+/gu) ?? [];
 
-/** Text that may be left empty. */
-export const optionalTextInput = (max: number): z.ZodString =>
-  z.string(problem('required')).overwrite(foldText).max(max, problem('too-long', max));
-
-export const textInput = (max: number): z.ZodString => optionalTextInput(max).min(1, problem('required'));
+export const textInput = (max: number): z.ZodString =>
+  z
+    .string(problem('required'))
+    .overwrite(foldText)
+    .max(max, problem('too-long', max))
+    .min(1, problem('required'));
 
 /** The reason that staff give for a decision. */
 export const causeInput = textInput(500);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { answers, confirmed, direct, documentId } from '../commands/define';
-import { kopecks, MAX_AMOUNT, type Kopecks, type Percent } from '../money';
+import { kopecks, kopecksOrZero, type Kopecks, type Percent } from '../money';
 
 export type InvestingRefusal =
   | { reason: 'loan-not-open' }
@@ -13,7 +13,7 @@ export type InvestingRefusal =
   | { reason: 'per-loan-maximum'; maximum: Kopecks; remaining: Kopecks }
   | { reason: 'no-reservation' };
 
-export interface InvestmentQuote {
+interface InvestmentQuote {
   amount: Kopecks;
   companyName: string;
   rate: Percent;
@@ -32,5 +32,5 @@ export const investingCommands = {
     answers<{ refunded: Kopecks }, { amount: Kopecks; companyName: string }>(),
   ),
   /** Replaces this year's figure, so a repeat changes nothing. */
-  declareOtherInvestments: direct('investor', z.object({ amount: z.int().min(0).max(MAX_AMOUNT) })),
+  declareOtherInvestments: direct('investor', z.object({ amount: kopecksOrZero })),
 };

@@ -3,7 +3,7 @@ import type { BankDetails } from '../bank/model';
 import { day, type Day } from '../calendar';
 import { answers, confirmed, documentId, once } from '../commands/define';
 import { bankDetailsInput, causeInput, textInput } from '../inputs';
-import { MAX_AMOUNT, percent } from '../money';
+import { kopecksOrZero, MAX_AMOUNT, percent } from '../money';
 import { LOAN_LIMITS } from './limits';
 import { RATINGS, SCHEDULE_TYPES } from './model';
 import type { TermsQuote } from './terms';
@@ -22,7 +22,6 @@ export type LoansRefusal =
 const { amount, termMonths, rate, textLength, yearsInBusiness } = LOAN_LIMITS;
 const oneLoan = z.object({ loanId: documentId });
 const withAccount = oneLoan.extend({ account: bankDetailsInput });
-const figure = z.int().max(MAX_AMOUNT);
 
 export const loansCommands = {
   applyForLoan: once(
@@ -43,9 +42,9 @@ export const loansCommands = {
       scheduleType: z.enum(SCHEDULE_TYPES),
       collateralNote: textInput(textLength).nullable(),
       financials: z.object({
-        annualRevenue: figure.min(0),
-        annualProfit: figure.min(-MAX_AMOUNT),
-        debt: figure.min(0),
+        annualRevenue: kopecksOrZero,
+        annualProfit: z.int().min(-MAX_AMOUNT).max(MAX_AMOUNT),
+        debt: kopecksOrZero,
         yearsInBusiness: z.int().min(0).max(yearsInBusiness),
       }),
     }),

@@ -28,7 +28,7 @@ export const LOAN_STATUSES = [
 ] as const;
 export type LoanStatus = (typeof LOAN_STATUSES)[number];
 
-export interface Financials {
+interface Financials {
   annualRevenue: Kopecks;
   annualProfit: Kopecks;
   debt: Kopecks;

@@ -23,7 +23,7 @@ export const canChangePayoutAccount = (loan: Loan): boolean =>
   holdsExcess(loan) ||
   (['accepted', 'fundraising', 'funded'].includes(stageOf(loan)) && loan.payoutId === null);
 
-export interface Milestone {
+interface Milestone {
   name: 'applied' | 'reviewed' | 'accepted' | 'published' | 'funded' | 'issued' | 'repaid';
   reachedAt: Instant | Day | null;
   state: 'done' | 'current' | 'upcoming' | 'failed';

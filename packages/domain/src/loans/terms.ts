@@ -26,7 +26,7 @@ export function quoteTerms(loan: RatedLoan, tariff: Tariff): TermsQuote {
   return { amount, termMonths, rate, rating, scheduleType, collateralNote, fee, payout: amount - fee };
 }
 
-export interface LoanCost {
+interface LoanCost {
   schedule: Installment[];
   firstPayment: Kopecks;
   lastPayment: Kopecks;

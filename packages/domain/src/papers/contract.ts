@@ -24,7 +24,7 @@ const paper = z.discriminatedUnion('kind', [
 
 export type PaperRequest = z.output<typeof paper>;
 
-export interface PaperFile {
+interface PaperFile {
   fileName: string;
   base64: string;
 }

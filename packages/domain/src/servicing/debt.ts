@@ -66,7 +66,7 @@ export function unpaidInstallments(loan: IssuedLoan): UnpaidInstallment[] {
     });
 }
 
-export interface Dues {
+interface Dues {
   /** Still to pay on installments past their due date. After a default, the whole debt. */
   arrears: Kopecks;
   /** The first installment from today on that money waiting does not cover. */

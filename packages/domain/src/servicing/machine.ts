@@ -6,7 +6,7 @@ import type { LoanStep, Servicing } from './model';
 import { buildSchedule, totalOf, type Installment } from './schedule';
 import { smallestPrincipalStep } from './slices';
 
-export interface PaidInstallment extends Installment {
+interface PaidInstallment extends Installment {
   number: number;
   paidAt: Day;
 }
