@@ -1,4 +1,5 @@
 import { availableOf, innClaimId, type Wallet } from '@lepta/domain';
+import { autoInvestFor } from '../autoInvest/triggers';
 import { ownerOf } from '../bank/owners';
 import { commitEach } from '../jobs/commitEach';
 import { post } from '../ledger/post';
@@ -29,6 +30,7 @@ export const forwardLateMoney: Sweep = {
         const { inn } = await ownerOf(work, id);
         const { userId } = await work.need('innClaims', innClaimId('investor', inn));
         handOver(work, await work.need('wallets', id), userId);
+        await autoInvestFor(work, [userId]);
       },
     ),
 };
