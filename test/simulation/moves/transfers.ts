@@ -86,6 +86,8 @@ async function mistype(world: World) {
     to: 'investor',
     targetId: world.client('investor').id,
   });
+  if (entered?.status === 'awaits-approval')
+    return world.call(world.staff.treasury, 'declinePayment', entered);
   await world.onServer((backend) => backend.finishJobs(), 'job killed');
   if (entered?.status === 'credited')
     await world.call(world.staff.treasury, 'reversePayment', { ...entered, cause: 'Ошибка ввода' });
