@@ -68,7 +68,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
     },
     approval: {
       empty: 'Платежей на утверждение нет',
-      emptyHint: 'Сюда попадают введённые вручную суммы больше {{limit, money}}.',
+      emptyHint: 'Сюда попадают ручные зачисления сверх {{limit, money}} в день на один кошелёк или заём.',
       enteredBy: 'Кто ввёл',
       approveMessage: 'Сверьте платёж с банком: деньги зачислятся сразу.',
       approved: 'Платёж утверждён и зачислен',
@@ -154,7 +154,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
     },
     approval: {
       empty: 'Nothing to approve',
-      emptyHint: 'Hand-entered sums over {{limit, money}} wait here.',
+      emptyHint: 'Hand entries wait here past {{limit, money}} a day for one wallet or loan.',
       enteredBy: 'Entered by',
       approveMessage: 'Check the payment against the bank: the money is credited at once.',
       approved: 'Payment approved and credited',
