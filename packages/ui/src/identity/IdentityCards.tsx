@@ -36,7 +36,7 @@ export function IdentityCards({ user, profile, company, passport }: IdentityCard
           {!!passport && <Fact label={t('passport')} value={formatPassport(passport)} />}
           <Fact label={t('inn')} value={profile.inn} />
           {!!user.phone && <Fact label={t('phone')} value={formatIdentifier(user.phone)} />}
-          {!!user.email && <Fact label={t('email')} value={user.email} />}
+          {!!user.email && <Fact label={t('email')} value={formatIdentifier(user.email)} />}
         </Ruled>
       </Card>
     </>

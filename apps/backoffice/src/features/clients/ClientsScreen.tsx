@@ -31,7 +31,7 @@ export function ClientsScreen(): ReactNode {
       cell: (user) => <StandingBadge user={user} />,
     },
     { title: label('phone'), kind: 'code', value: ({ phone }) => phone && formatIdentifier(phone) },
-    { title: label('email'), value: ({ email }) => email },
+    { title: label('email'), value: ({ email }) => email && formatIdentifier(email) },
     { title: t('reference'), kind: 'code', value: ({ reference }) => reference },
     {
       title: t('registered'),

@@ -1,4 +1,4 @@
-import { commands, type Operator } from '@lepta/domain';
+import { commands, formatIdentifier, type Operator } from '@lepta/domain';
 import { Card, commonStrings, Fact, FormText, Ruled, Text, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { CommandButton } from '../../components';
@@ -10,6 +10,7 @@ const FIELDS = schema.keyof().options;
 export function OperatorCard({ operator }: { operator: Operator | null }): ReactNode {
   const t = useStrings(settingsStrings);
   const common = useStrings(commonStrings);
+  const shown = operator && { ...operator, supportEmail: formatIdentifier(operator.supportEmail) };
   const edit = (
     <CommandButton
       command="saveOperator"
@@ -18,7 +19,7 @@ export function OperatorCard({ operator }: { operator: Operator | null }): React
       title={t('operator.edit')}
       confirmTitle={common('save')}
       schema={schema}
-      defaults={Object.fromEntries(FIELDS.map((name) => [name, operator?.[name] ?? '']))}
+      defaults={Object.fromEntries(FIELDS.map((name) => [name, shown?.[name] ?? '']))}
       input={(details) => details}
       done={t('operator.done')}
     >
@@ -38,10 +39,10 @@ export function OperatorCard({ operator }: { operator: Operator | null }): React
   );
   return (
     <Card title={t('operator.title')} action={edit} gap={4}>
-      {operator ? (
+      {shown ? (
         <Ruled>
           {FIELDS.map((name) => (
-            <Fact key={name} label={t(`operator.${name}`)} value={operator[name] ?? '—'} />
+            <Fact key={name} label={t(`operator.${name}`)} value={shown[name] ?? '—'} />
           ))}
         </Ruled>
       ) : (

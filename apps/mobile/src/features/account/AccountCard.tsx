@@ -1,4 +1,4 @@
-import type { KycStatus } from '@lepta/domain';
+import { formatIdentifier, type KycStatus } from '@lepta/domain';
 import { Card, ListRow, Ruled, useStrings, type Tone } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -35,7 +35,7 @@ export function AccountCard(): ReactNode {
           <ListRow
             icon="email-outline"
             title={t('support')}
-            caption={support}
+            caption={formatIdentifier(support)}
             onPress={() => Linking.openURL(`mailto:${support}`).catch(() => copyText(support))}
           />
         )}

@@ -34,7 +34,7 @@ const startingAnswers = (me: User, sent: SentIdentity | undefined, format: Forma
   passport: sent?.passport ? formatPassport(sent.passport) : '',
   inn: sent?.profile.inn ?? '',
   phone: formatIdentifier(me.phone ?? ''),
-  email: me.email ?? '',
+  email: formatIdentifier(me.email ?? ''),
   consentsToPersonalData: false,
   acceptsRulesAndRisks: false,
 });
