@@ -20,8 +20,12 @@ test.each(Object.keys(COMPLETE))('names %s when it is missing', (name) => {
   expect(readSettings).toThrow(name);
 });
 
-test('names a malformed secret without showing it', () => {
-  vi.stubEnv('SMTP_URL', 'https://lepta:hunter2@mail.example.com');
-  expect(readSettings).toThrow('SMTP_URL');
+test.each([
+  ['CODE_SECRET', 'hunter2'],
+  ['SMTP_URL', 'https://lepta:hunter2@mail.example.com'],
+  ['SMS_GATEWAY', '{"url":"https://sms.example.com/send","fields":{"key":hunter2}}'],
+])('names a malformed %s without showing it', (name, value) => {
+  vi.stubEnv(name, value);
+  expect(readSettings).toThrow(name);
   expect(readSettings).not.toThrow('hunter2');
 });
