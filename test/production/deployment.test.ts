@@ -1,0 +1,51 @@
+import { commandNames } from '@lepta/domain';
+import { expect, test, vi } from 'vitest';
+import config from '../../firestore.indexes.json' with { type: 'json' };
+
+vi.stubEnv('GCLOUD_PROJECT', 'demo-lepta');
+const { functions } = await import('../../apps/functions/src/firebase/main');
+
+/** What the Firebase CLI reads from each function to deploy it. */
+const endpoints = Object.fromEntries(
+  Object.entries(functions).map(([name, each]) => [name, each.__endpoint]),
+);
+
+test('every function states its region and size, and is given the secrets', () => {
+  for (const [name, endpoint] of Object.entries(endpoints)) {
+    expect(endpoint, name).toMatchObject({
+      region: ['europe-west1'],
+      cpu: 1,
+      availableMemoryMb: expect.any(Number),
+      concurrency: expect.any(Number),
+      maxInstances: expect.any(Number),
+      secretEnvironmentVariables: [{ key: 'CODE_SECRET' }, { key: 'SMTP_URL' }, { key: 'SMS_GATEWAY' }],
+    });
+    expect(endpoint.timeoutSeconds, name).toBeLessThanOrEqual(540);
+  }
+});
+
+test('only commands can be called, and every other function is retried', () => {
+  const { runJob, ...others } = endpoints;
+  expect(runJob.eventTrigger).toMatchObject({
+    retry: true,
+    eventFilterPathPatterns: { document: 'jobs/{id}' },
+  });
+  expect(Object.keys(others).filter((name) => others[name].callableTrigger)).toEqual(commandNames);
+
+  const sweeps = Object.keys(others).filter((name) => !commandNames.includes(name));
+  expect(sweeps).toContain('resumeJobsSweep');
+  for (const name of sweeps)
+    expect(others[name].scheduleTrigger, name).toMatchObject({
+      timeZone: 'Europe/Moscow',
+      retryConfig: { retryCount: 3 },
+    });
+});
+
+test('codes and rate counters have a TTL policy', () => {
+  const expiring = config.fieldOverrides.filter(({ ttl }) => ttl);
+  expect(expiring.map(({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`)).toEqual([
+    'requests.expireAt',
+    'signInCodes.expireAt',
+    'rateCounters.expireAt',
+  ]);
+});
