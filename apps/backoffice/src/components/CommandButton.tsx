@@ -1,6 +1,7 @@
 import { useConnection } from '@lepta/client';
 import { causeInput } from '@lepta/domain';
-import { Button, ConfirmDialog, FormText, useStrings, type ButtonProps } from '@lepta/ui';
+import { Banner, Button, ConfirmDialog, FormText, useStrings, type ButtonProps } from '@lepta/ui';
+import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -9,7 +10,7 @@ import { useStaff } from '../hooks/useStaff';
 import { Form } from './Form';
 import { partStrings } from './strings';
 
-export interface CommandButtonProps<Name extends StaffCommand, Typed extends FieldValues, Parsed>
+interface CommandButtonProps<Name extends StaffCommand, Typed extends FieldValues, Parsed>
   extends
     CommandFormOptions<Name, Typed, Parsed>,
     Pick<ButtonProps, 'title' | 'variant' | 'size' | 'icon' | 'disabled'> {
@@ -17,7 +18,10 @@ export interface CommandButtonProps<Name extends StaffCommand, Typed extends Fie
   subject?: string;
   /** Says what will happen. */
   message?: string;
+  /** Live data that the decision rests on. If it or the message changes, the open dialog cannot be confirmed. */
+  restsOn?: unknown;
   confirmTitle?: string;
+  onOpen?: () => void;
   children?: (form: NoInfer<UseFormReturn<Typed, unknown, Parsed>>) => ReactNode;
 }
 
@@ -30,14 +34,22 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
   disabled,
   subject,
   message,
+  restsOn,
   confirmTitle = title,
+  onOpen,
+  ready = () => true,
   children,
   ...options
 }: CommandButtonProps<Name, Typed, Parsed>): ReactNode {
+  const t = useStrings(partStrings);
   const [open, setOpen] = useState(false);
+  const grounds = hashKey([message, restsOn]);
+  const [groundsSeen, setGroundsSeen] = useState(grounds);
+  const outdated = grounds !== groundsSeen;
   const online = useConnection() === 'online';
   const { form, submit, reset, canSubmit, busy, error } = useCommandForm({
     ...options,
+    ready: (state) => !outdated && ready(state),
     onDone: (result) => {
       setOpen(false);
       reset();
@@ -48,8 +60,10 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
   if (!useStaff().mayCall(options.command)) return null;
 
   function show(): void {
-    // What was typed before the dialog was dismissed is still there.
-    if (!isDirty) reset();
+    // What was typed before the dialog was dismissed is still there, unless it was typed on other grounds.
+    if (!isDirty || outdated) reset();
+    setGroundsSeen(grounds);
+    onOpen?.();
     setOpen(true);
   }
 
@@ -76,6 +90,7 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
         onConfirm={submit}
         onClose={() => setOpen(busy)}
       >
+        {outdated && !busy && <Banner tone="warning" message={t('outdated')} />}
         {children && <Form onSubmit={submit}>{children(form)}</Form>}
       </ConfirmDialog>
     </>

@@ -21,6 +21,7 @@ function Decisions({ loan }: { loan: Loan }): ReactNode {
           title={t('publish')}
           subject={companyName}
           message={t('publishMessage', { amount: loan.amount, rate: loan.rate, rating: loan.rating })}
+          restsOn={loan.termsOfferedAt}
           schema={deadlineForm}
           defaults={{ lastDay: '' }}
           input={({ lastDay }) => ({ loanId, lastDay })}

@@ -1,3 +1,4 @@
+import type { Instant } from '@lepta/domain';
 import { Card, Row, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { CauseButton, CommandButton, Link } from '../../components';
@@ -7,17 +8,19 @@ interface DecisionCardProps {
   about: 'Kyc' | 'Qualification';
   userId: string;
   name: string;
-  subtitle: string;
+  /** In what capacity, or on what ground, they apply. */
+  basis: string;
+  sentAt: Instant;
   children: ReactNode;
 }
 
 /** Something that a client has applied for, with the two answers to it. */
-export function DecisionCard({ about, userId, name, subtitle, children }: DecisionCardProps): ReactNode {
+export function DecisionCard({ about, userId, name, basis, sentAt, children }: DecisionCardProps): ReactNode {
   const t = useStrings(clientsStrings);
   return (
     <Card
       title={name}
-      subtitle={subtitle}
+      subtitle={t(`decision.${about}.sent`, { basis, at: sentAt })}
       action={<Link to={['Client', { userId }]}>{t('decision.openClient')}</Link>}
     >
       {children}
@@ -26,6 +29,7 @@ export function DecisionCard({ about, userId, name, subtitle, children }: Decisi
           command={`approve${about}`}
           title={t(`decision.${about}.approve`)}
           subject={name}
+          restsOn={sentAt}
           message={t(`decision.${about}.message`)}
           input={() => ({ userId })}
           done={t(`decision.${about}.approved`)}
@@ -34,6 +38,7 @@ export function DecisionCard({ about, userId, name, subtitle, children }: Decisi
           command={`reject${about}`}
           title={t('decision.reject')}
           subject={name}
+          restsOn={sentAt}
           hint={t('decision.rejectHint')}
           input={({ cause }) => ({ userId, cause })}
           done={t(`decision.${about}.rejected`)}

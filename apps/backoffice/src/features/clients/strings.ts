@@ -47,12 +47,14 @@ export const clientsStrings = defineStrings('desk.clients', {
       reject: 'Отклонить',
       rejectHint: 'Клиент увидит этот текст и сможет обратиться снова.',
       Kyc: {
+        sent: '{{basis}} · отправлена {{at, dateTime}}',
         approve: 'Одобрить',
         message: 'Клиенту откроются операции с деньгами. Изменить одобренную анкету он не сможет.',
         approved: 'Анкета одобрена',
         rejected: 'Анкета отклонена',
       },
       Qualification: {
+        sent: '{{basis}} · подано {{at, dateTime}}',
         approve: 'Присвоить статус',
         message: 'Годовой лимит перестанет действовать. Убедитесь, что основание подтверждено документами.',
         approved: 'Статус присвоен',
@@ -123,12 +125,14 @@ export const clientsStrings = defineStrings('desk.clients', {
       reject: 'Reject',
       rejectHint: 'The client sees this text and can try again.',
       Kyc: {
+        sent: '{{basis}} · sent {{at, dateTime}}',
         approve: 'Approve',
         message: 'Money actions open to the client, who cannot change an approved check.',
         approved: 'Identity check approved',
         rejected: 'Identity check rejected',
       },
       Qualification: {
+        sent: '{{basis}} · sent {{at, dateTime}}',
         approve: 'Grant the status',
         message: 'The yearly limit will no longer apply. Make sure that documents support the ground.',
         approved: 'Status granted',

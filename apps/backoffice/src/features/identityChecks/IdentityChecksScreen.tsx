@@ -19,10 +19,8 @@ function IdentityCheck({ user }: { user: User }): ReactNode {
         about="Kyc"
         userId={user.id}
         name={nameOfClient(user)}
-        subtitle={t('sent', {
-          role: label(`role.${user.role ?? 'none'}`),
-          at: user.kycSubmittedAt ?? user.createdAt,
-        })}
+        basis={label(`role.${user.role ?? 'none'}`)}
+        sentAt={user.kycSubmittedAt ?? user.createdAt}
       >
         {draft && <Fact label={t('asksFor')} value={format.money(draft.amount)} />}
       </DecisionCard>

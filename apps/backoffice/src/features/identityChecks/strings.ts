@@ -6,7 +6,6 @@ export const identityCheckStrings = defineStrings('desk.identityChecks', {
     queue: 'Анкеты на проверке',
     empty: 'Все анкеты рассмотрены',
     emptyHint: 'Новые появятся здесь автоматически.',
-    sent: '{{role}} · отправлена {{at, dateTime}}',
     asksFor: 'Хочет занять',
   },
   en: {
@@ -14,7 +13,6 @@ export const identityCheckStrings = defineStrings('desk.identityChecks', {
     queue: 'Pending identity checks',
     empty: 'Every check has been decided',
     emptyHint: 'New ones appear here as they arrive.',
-    sent: '{{role}} · sent {{at, dateTime}}',
     asksFor: 'Asks to borrow',
   },
 });

@@ -20,6 +20,7 @@ export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
   const amount = loan.amount - loan.fee;
   const title = t('payout.title', { amount });
   const payout = useDocument(useStaff().holds('treasury') && payoutId ? payoutById(payoutId) : null).data;
+  const account = useDocument(loanFileOf(loanId)).data?.payoutAccount;
   if (payoutId)
     return (
       <Card
@@ -37,6 +38,8 @@ export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
         title={t('payout.order')}
         subject={companyName}
         message={t('payout.orderMessage', { amount })}
+        restsOn={account}
+        disabled={!account}
         input={() => ({ loanId })}
         done={t('payout.ordered')}
       />

@@ -42,6 +42,7 @@ function ReverseButton({ payment }: { payment: BankPayment }): ReactNode {
       size="sm"
       subject={`${target?.name || counterparty.name || counterparty.account} · ${money(amount)}`}
       message={t(`reversal.${lineId ? 'ofStatement' : ofHandEntry}`)}
+      restsOn={target}
       input={({ cause }) => ({ paymentId, cause })}
       onDone={({ operatorLoss: loss }) =>
         announce(loss > 0 ? t('reversal.doneWithLoss', { loss }) : t('reversal.done'))

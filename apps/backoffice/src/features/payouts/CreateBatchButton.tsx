@@ -1,5 +1,5 @@
 import { payoutsForNextBatch, useList } from '@lepta/client';
-import { sum } from '@lepta/domain';
+import { sum, type Payout } from '@lepta/domain';
 import { Checkbox, Ruled, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { CommandButton } from '../../components';
@@ -11,8 +11,10 @@ export function CreateBatchButton(): ReactNode {
   const { money } = useFormat();
   const go = useGo();
   const queued = useList(payoutsForNextBatch()).data ?? [];
+  // The dialog keeps the queue as it stood at opening, so nothing joins the batch unseen.
+  const [offered, setOffered] = useState<Payout[]>([]);
   const [leftOut, setLeftOut] = useState<Record<string, boolean>>({});
-  const chosen = queued.filter(({ id }) => !leftOut[id]);
+  const chosen = offered.filter(({ id }) => !leftOut[id]);
   return (
     <CommandButton
       command="createBatch"
@@ -20,6 +22,7 @@ export function CreateBatchButton(): ReactNode {
       variant="tinted"
       icon="playlist-check"
       disabled={queued.length === 0}
+      onOpen={() => setOffered(queued)}
       subject={t('batch.size', { count: chosen.length, total: sum(chosen.map(({ amount }) => amount)) })}
       message={t('batch.createMessage')}
       input={() => ({ payoutIds: chosen.map(({ id }) => id) })}
@@ -32,7 +35,7 @@ export function CreateBatchButton(): ReactNode {
     >
       {() => (
         <Ruled>
-          {queued.map(({ id, payee, amount, kind, accountIsNew }) => (
+          {offered.map(({ id, payee, amount, kind, accountIsNew }) => (
             <Checkbox
               key={id}
               label={`${payee.name} · ${money(amount)}`}

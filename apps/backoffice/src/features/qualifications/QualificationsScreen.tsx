@@ -9,7 +9,6 @@ import { InvestorMoneyCard } from '../clients/InvestorMoney';
 import { qualificationsStrings } from './strings';
 
 function Application({ id: userId, applicantName, ground, details, submittedAt }: Qualification): ReactNode {
-  const t = useStrings(qualificationsStrings);
   const label = useStrings(clientStrings);
   return (
     <>
@@ -17,7 +16,8 @@ function Application({ id: userId, applicantName, ground, details, submittedAt }
         about="Qualification"
         userId={userId}
         name={applicantName}
-        subtitle={t('sent', { ground: label(`ground.${ground}`), at: submittedAt })}
+        basis={label(`ground.${ground}`)}
+        sentAt={submittedAt}
       >
         <Text>{details}</Text>
       </DecisionCard>

@@ -5,12 +5,10 @@ export const qualificationsStrings = defineStrings('desk.qualifications', {
     subtitle: 'Заявления на статус квалифицированного инвестора',
     empty: 'Все заявления рассмотрены',
     emptyHint: 'Новые появятся здесь автоматически.',
-    sent: '{{ground}} · подано {{at, dateTime}}',
   },
   en: {
     subtitle: 'Applications for qualified-investor status',
     empty: 'Every application has been decided',
     emptyHint: 'New ones appear here as they arrive.',
-    sent: '{{ground}} · sent {{at, dateTime}}',
   },
 });

@@ -11,15 +11,17 @@ export function OperatorCard({ operator }: { operator: Operator | null }): React
   const t = useStrings(settingsStrings);
   const common = useStrings(commonStrings);
   const shown = operator && { ...operator, supportEmail: formatIdentifier(operator.supportEmail) };
+  const saved = Object.fromEntries(FIELDS.map((name) => [name, shown?.[name] ?? '']));
   const edit = (
     <CommandButton
       command="saveOperator"
       variant="tinted"
       size="sm"
       title={t('operator.edit')}
+      restsOn={saved}
       confirmTitle={common('save')}
       schema={schema}
-      defaults={Object.fromEntries(FIELDS.map((name) => [name, shown?.[name] ?? '']))}
+      defaults={saved}
       input={(details) => details}
       done={t('operator.done')}
     >

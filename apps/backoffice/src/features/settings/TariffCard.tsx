@@ -20,6 +20,7 @@ export function TariffCard({ tariff }: { tariff: Tariff }): ReactNode {
       size="sm"
       title={t('tariff.edit')}
       message={t('tariff.message')}
+      restsOn={tariff}
       confirmTitle={common('save')}
       schema={schema}
       defaults={Object.fromEntries(FEES.map((name) => [name, format.number(tariff[name], 2)]))}

@@ -27,6 +27,7 @@ export function BankCard({ bank, changing }: { bank: BankDetails | null; changin
       disabled={changing}
       title={t('bank.edit')}
       message={t('bank.message')}
+      restsOn={bank}
       confirmTitle={t('bank.send')}
       schema={bankDetailsInput}
       defaults={bank ?? { bankName: '', bik: '', corrAccount: '', account: '' }}

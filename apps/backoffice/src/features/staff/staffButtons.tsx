@@ -54,6 +54,7 @@ export function ChangeRolesButton({ member }: { member: StaffMember }): ReactNod
       size="sm"
       title={t('change')}
       subject={member.name}
+      restsOn={member.roles}
       confirmTitle={common('save')}
       schema={rolesOnly}
       defaults={{ roles: member.roles }}

@@ -1,0 +1,85 @@
+import { rubles } from '@lepta/domain';
+import type { Page } from '@playwright/test';
+import { bankDetails } from '../dev/driver/fictional';
+import { deposit, saveAccount } from '../dev/driver/money';
+import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
+import { arrangeFundedLoan } from '../test/support/servicing';
+import { carryOut, press } from './support/actions';
+import { expect, test } from './support/test';
+
+async function dismissOutdated(desk: Page, confirm: string) {
+  const dialog = desk.getByRole('dialog');
+  await expect(dialog).toContainText('The record changed while this dialog was open');
+  await expect(dialog.getByRole('button', { name: confirm })).toBeDisabled();
+  await press(dialog, 'Cancel');
+}
+
+test('a batch takes no payout that arrived unseen, and is not exported twice unawares', async ({
+  platform,
+  backoffice,
+}) => {
+  const { store } = platform;
+  const [admin, treasurer] = [await addStaff(platform), await addStaff(platform, ['treasury'])];
+  await setUpOperator(platform, admin, { approver: treasurer });
+  const investor = await addInvestor(platform, admin);
+  await deposit(platform, admin, investor, rubles(5000));
+  await saveAccount(platform, investor);
+  await platform.confirm(investor, 'withdraw', { amount: rubles(1200) });
+  const desk = await backoffice(treasurer, { path: '/payouts' });
+
+  await press(desk, 'Create a batch');
+  await platform.confirm(investor, 'withdraw', { amount: rubles(3000) });
+  await expect(desk.getByText('3 000 ₽', { exact: true })).toBeVisible();
+  await expect(desk.getByRole('dialog')).toContainText('1 payout of 1 200 ₽');
+  await press(desk.getByRole('dialog'), 'Create a batch');
+  await expect(desk.getByText('The batch awaits approval')).toBeVisible();
+  expect(await store.list(store.collection('payouts').orderBy('amount'))).toMatchObject([
+    { amount: rubles(1200), status: 'batched' },
+    { amount: rubles(3000), status: 'queued' },
+  ]);
+
+  const [{ id: batchId }] = await store.list(store.collection('payoutBatches'));
+  await platform.call(admin, 'approveBatch', { batchId });
+  await press(desk, 'Export for the bank');
+  await platform.call(admin, 'exportBatch', { batchId });
+  await dismissOutdated(desk, 'Export for the bank');
+
+  await press(desk, 'Create a batch');
+  await expect(desk.getByRole('dialog')).toContainText('1 payout of 3 000 ₽');
+});
+
+test('a loan is not paid to an account that changed under the dialog', async ({ platform, backoffice }) => {
+  const staff = await addStaff(platform);
+  const borrower = await addBorrower(platform, staff);
+  const { id: loanId } = await arrangeFundedLoan(platform, staff, [rubles(500_000)], { borrower });
+  const desk = await backoffice(staff, { path: `/loans/${loanId}` });
+
+  await press(desk, 'Order the payout');
+  await platform.confirm(borrower, 'changePayoutAccount', { loanId, account: bankDetails('company') });
+  await dismissOutdated(desk, 'Order the payout');
+
+  await carryOut(desk, 'Order the payout');
+  await expect(desk.getByText('The payout is ordered')).toBeVisible();
+});
+
+test('saving roles does not restore one that a colleague has just revoked', async ({
+  platform,
+  backoffice,
+}) => {
+  const [admin, colleague] = [await addStaff(platform), await addStaff(platform)];
+  const { id: staffId } = await addStaff(platform, ['treasury'], { name: 'Vera' });
+  const desk = await backoffice(admin, { path: '/staff' });
+  const addCredit = async () => {
+    await press(desk.getByRole('row', { name: /Vera/ }), 'Change roles');
+    await desk.getByRole('checkbox', { name: 'Credit' }).click();
+  };
+
+  await addCredit();
+  await platform.call(colleague, 'setStaffRoles', { staffId, roles: [] });
+  await dismissOutdated(desk, 'Save');
+
+  await addCredit();
+  await press(desk, 'Save');
+  await expect(desk.getByText('Roles changed')).toBeVisible();
+  expect((await platform.store.need('staff', staffId)).roles).toEqual(['credit']);
+});
