@@ -1,5 +1,5 @@
 import { bankDetails } from '../dev/driver/fictional';
-import { addInvestor, addStaff, register, setUpOperator } from '../dev/driver/people';
+import { addApplicant, addInvestor, addStaff, register, setUpOperator } from '../dev/driver/people';
 import { carryOut, exportCsv, press } from './support/actions';
 import { expect, test } from './support/test';
 
@@ -86,6 +86,24 @@ test('clients are paged, exported, found, opened by keyboard and frozen', async 
   await expect(desk.getByRole('row', { name: /Account frozen/ })).toContainText('A court order');
   await desk.goBack();
   await expect(desk.getByRole('heading', { name: investor.name })).toBeVisible();
+});
+
+test('a search that leaves clients out says so, wherever it is made', async ({ platform, backoffice }) => {
+  const namesake = () => addApplicant(platform, 'investor', { fullName: 'Иванов Иван' });
+  for (let each = 0; each < 30; each++) await namesake();
+  const desk = await backoffice(await addStaff(platform), { path: '/clients?q=Иванов' });
+  const warning = desk.getByText('More than 30 clients match');
+  await expect(desk.getByText('Showing 25 of 30')).toBeVisible();
+  await expect(warning).toBeHidden();
+
+  await namesake();
+  await expect(warning).toBeInViewport();
+  await desk.goto('/loans?q=Иванов');
+  await expect(warning).toBeInViewport();
+  await desk.goto('/payments');
+  await press(desk, 'Confirm a deposit');
+  await desk.getByLabel('Investor').fill('Иванов');
+  await expect(warning).toBeInViewport();
 });
 
 test('the operator’s bank details change only after a second approval', async ({ platform, backoffice }) => {

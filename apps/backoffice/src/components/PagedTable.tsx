@@ -26,6 +26,8 @@ interface PagedTableProps<Name extends CollectionName> extends Omit<TableProps<D
   list: ListSpec<Name> | null;
   /** Stand above the table, in place of its label. */
   filters?: ReactNode;
+  /** Stand between the filters and the rows. */
+  notes?: ReactNode;
   /** Offers every matching row, loaded or not, as `csvName-DATE.csv`. */
   csvName: string;
   empty?: StateCardProps;
@@ -35,6 +37,7 @@ interface PagedTableProps<Name extends CollectionName> extends Omit<TableProps<D
 export function PagedTable<Name extends CollectionName>({
   list,
   filters,
+  notes,
   csvName,
   empty,
   ...table
@@ -65,6 +68,7 @@ export function PagedTable<Name extends CollectionName>({
           onPress={() => list && exporting.mutate(list)}
         />
       </Row>
+      {notes}
       <FailureBanner error={exporting.error} />
       <Loaded query={pages}>
         {(items) =>

@@ -38,10 +38,11 @@ export function clientsBy({ role, status }: ClientFilters, direction: Order<'use
 /** The most values that Firestore takes in one `in` filter. */
 export const MOST_FOUND = 30;
 
+/** It reads one more than can be shown, to tell whether any are left out. */
 export const profilesFoundBy = (key: string): ListSpec<'profiles'> => ({
   collection: 'profiles',
   where: [['searchKeys', 'array-contains', key]],
-  limit: MOST_FOUND,
+  limit: MOST_FOUND + 1,
 });
 
 /** Firestore refuses an empty `in`, so no ids are asked for as one that nobody has. */

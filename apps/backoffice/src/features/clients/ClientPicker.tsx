@@ -1,8 +1,9 @@
 import { useDocument, useList, userById } from '@lepta/client';
 import { formatIdentifier, nameOfClient, type Role, type User } from '@lepta/domain';
-import { FailureBanner, Field, IconButton, ListRow, Ruled, Stack, useStrings } from '@lepta/ui';
+import { Field, IconButton, ListRow, Ruled, Stack, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { SearchField } from '../../components';
+import { SearchNotes } from './SearchNotes';
 import { clientsStrings } from './strings';
 import { useClientSearch } from './useClientSearch';
 
@@ -25,7 +26,8 @@ export function ClientPicker({ label, role, value, onChange, error }: ClientPick
   const t = useStrings(clientsStrings);
   const [text, setText] = useState('');
   const search = useClientSearch(text);
-  const found = useList(search.list).data?.filter(
+  const matches = useList(search.list);
+  const found = matches.data?.filter(
     (user) => user.role === role && user.kycStatus === 'approved' && !user.closedAt,
   );
   const chosen = useDocument(value ? userById(value) : null).data;
@@ -46,10 +48,10 @@ export function ClientPicker({ label, role, value, onChange, error }: ClientPick
         label={label}
         value={text}
         onChange={setText}
-        hint={t(found?.length === 0 ? 'nobody' : 'searchHint')}
+        hint={t(found?.length === 0 && !search.cutShort ? 'nobody' : 'searchHint')}
         error={error}
       />
-      <FailureBanner error={search.error} />
+      <SearchNotes cutShort={search.cutShort} error={search.error ?? matches.error} />
       <Ruled>
         {found?.map((user) => (
           <ListRow key={user.id} {...described(user)} onPress={() => onChange(user)} />

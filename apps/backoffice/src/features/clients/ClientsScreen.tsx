@@ -50,6 +50,7 @@ export function ClientsScreen(): ReactNode {
         sort={search.active ? undefined : sort}
         linkTo={({ id }) => ['Client', { userId: id }]}
         csvName="clients"
+        notes={<SearchNotes {...search} />}
         filters={
           <Grid minWidth={360} gap={12}>
             <SearchField
@@ -78,7 +79,6 @@ export function ClientsScreen(): ReactNode {
           </Grid>
         }
       />
-      <SearchNotes {...search} />
     </Page>
   );
 }

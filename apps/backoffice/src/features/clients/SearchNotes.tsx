@@ -8,7 +8,7 @@ export function SearchNotes({ cutShort, error }: { cutShort: boolean; error: Err
   return (
     <>
       <FailureBanner error={error} />
-      {cutShort && <Banner message={t('tooMany', { shown: MOST_FOUND })} />}
+      {cutShort && <Banner message={t('tooMany', { most: MOST_FOUND })} />}
     </>
   );
 }

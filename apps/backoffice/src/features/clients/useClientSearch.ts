@@ -24,6 +24,7 @@ export function useClientSearch(text: string): ClientSearch {
   const { data: profiles, error } = useList(key ? profilesFoundBy(key) : null);
   const { data: loans = [] } = useList(contact?.[0] === 'reference' ? loanFilesWith(contact[1]) : null);
   const ids = loans.length > 0 ? loans.map(({ borrowerId }) => borrowerId) : profiles?.map(({ id }) => id);
-  const list = ids && (ids.length === 0 && contact ? clientsWith(contact) : clientsAmong(ids));
-  return { active: key !== '', list: list ?? null, cutShort: ids?.length === MOST_FOUND, error };
+  const list =
+    ids && (ids.length === 0 && contact ? clientsWith(contact) : clientsAmong(ids.slice(0, MOST_FOUND)));
+  return { active: key !== '', list: list ?? null, cutShort: !!ids && ids.length > MOST_FOUND, error };
 }

@@ -60,6 +60,7 @@ export function LoanBookScreen(): ReactNode {
         sort={search.active || age ? undefined : sort}
         linkTo={({ id }) => ['Loan', { loanId: id }]}
         csvName="loans"
+        notes={<SearchNotes cutShort={search.cutShort} error={search.error ?? found.error} />}
         filters={
           <Grid minWidth={360} gap={12}>
             <SearchField
@@ -74,7 +75,6 @@ export function LoanBookScreen(): ReactNode {
           </Grid>
         }
       />
-      <SearchNotes cutShort={search.cutShort} error={search.error ?? found.error} />
     </Page>
   );
 }
