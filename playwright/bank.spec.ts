@@ -56,7 +56,8 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   await expect(page.getByRole('button', { name: investor.name })).toBeVisible();
   await carryOut(page, 'Create a batch');
   await expect(page.getByRole('button', { name: 'Approve', exact: true })).toBeDisabled();
-  await carryOut(await backoffice(admin, { path: '/payouts?view=batches' }), 'Approve');
+  const adminDesk = await backoffice(admin, { path: '/payouts?view=batches' });
+  await carryOut(adminDesk, 'Approve');
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
@@ -85,4 +86,15 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   await expect(page.getByTestId('difference')).toContainText('All the money is there');
   await expect(page.getByRole('row').last()).toContainText('4 500 ₽');
   expect((await exportCsv(page))[1]).toMatch(/;4500,00;4500,00;0,00$/);
+
+  await adminDesk.getByRole('link', { name: 'Audit trail' }).click();
+  await expect(adminDesk.getByRole('link', { name: 'Batch 1' })).toHaveCount(3);
+  expect((await exportCsv(adminDesk)).map((line) => line.split(';', 2).join(': '))).toEqual(
+    expect.arrayContaining([
+      'Statement uploaded: kl_to_1c.txt',
+      `Unmatched payment assigned: ${investor.name}`,
+      `Payment returned: ${stranger.name} · 300\u00a0₽`,
+      'Batch created: Batch 1',
+    ]),
+  );
 });

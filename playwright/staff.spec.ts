@@ -84,6 +84,9 @@ test('clients are paged, exported, found, opened by keyboard and frozen', async 
   await press(desk, 'Staff actions');
   await expect(names).toHaveText(['Account frozen', 'Identity check approved']);
   await expect(desk.getByRole('row', { name: /Account frozen/ })).toContainText('A court order');
+  expect((await exportCsv(desk))[1]).toMatch(
+    new RegExp(`^Account frozen;${investor.name};Reason: A court order;.*${investor.id}`),
+  );
   await desk.goBack();
   await expect(desk.getByRole('heading', { name: investor.name })).toBeVisible();
 });

@@ -7,7 +7,7 @@ export * from './failure';
 export * from './firebase';
 export { isLiveKey, type LiveKey } from './listeners';
 export * from './queries';
-export { readCount, readDocument, readList } from './readers';
+export { readCount, readDocument, readDocuments, readList } from './readers';
 export * from './readHooks';
 export * from './specs';
 export * from './writes';

@@ -18,7 +18,14 @@ import {
   type Query,
 } from 'firebase/firestore';
 import { Unanswered } from './failure';
-import { sortOf, type AnyListSpec, type DocumentSpec, type Field, type ListSpec } from './specs';
+import {
+  MOST_IN_A_FILTER,
+  sortOf,
+  type AnyListSpec,
+  type DocumentSpec,
+  type Field,
+  type ListSpec,
+} from './specs';
 
 /** The sort values and the id of the last item before a page. Null for the first page. */
 export type Cursor = unknown[] | null;
@@ -55,6 +62,22 @@ export async function readDocument<Name extends CollectionName>(
 ): Promise<Documents[Name] | null> {
   const snapshot = await getDocFromServer(doc(firestore, spec.collection, spec.id)).catch(explain);
   return (snapshot.data() as Documents[Name] | undefined) ?? null;
+}
+
+/** Reads many documents of a collection, a query for each 30. The map leaves out those that do not exist. */
+export async function readDocuments<Name extends CollectionName>(
+  firestore: Firestore,
+  name: Name,
+  ids: string[],
+): Promise<Map<string, Documents[Name]>> {
+  const distinct = [...new Set(ids)];
+  const reads = [];
+  for (let at = 0; at < distinct.length; at += MOST_IN_A_FILTER) {
+    const among = where(documentId(), 'in', distinct.slice(at, at + MOST_IN_A_FILTER));
+    reads.push(getDocsFromServer(query(collection(firestore, name), among)));
+  }
+  const found = (await Promise.all(reads).catch(explain)).flatMap(({ docs }) => docs);
+  return new Map(found.map((each) => [each.id, each.data() as Documents[Name]]));
 }
 
 export async function readList<Name extends CollectionName>(

@@ -2,6 +2,9 @@ import type { CollectionName, Documents } from '@lepta/domain';
 
 export const PAGE_SIZE = 25;
 
+/** The most values that Firestore takes in one `in` filter. */
+export const MOST_IN_A_FILTER = 30;
+
 export type Field<Name extends CollectionName> = keyof Documents[Name] & string;
 
 type FilterOn<Path, Value> =

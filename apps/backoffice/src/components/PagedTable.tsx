@@ -18,7 +18,7 @@ import { useToday } from '../hooks/useClock';
 import { download } from './download';
 import { ShowMore } from './ShowMore';
 import { partStrings } from './strings';
-import { Table, type TableProps } from './Table';
+import { Table, type Column, type TableProps } from './Table';
 import { tableCsv } from './tableCsv';
 
 interface PagedTableProps<Name extends CollectionName> extends Omit<TableProps<Documents[Name]>, 'items'> {
@@ -30,6 +30,8 @@ interface PagedTableProps<Name extends CollectionName> extends Omit<TableProps<D
   notes?: ReactNode;
   /** Offers every matching row, loaded or not, as `csvName-DATE.csv`. */
   csvName: string;
+  /** Further columns, which the screen has no room for. */
+  csvOnly?: Column<Documents[Name]>[];
   empty?: StateCardProps;
 }
 
@@ -39,17 +41,18 @@ export function PagedTable<Name extends CollectionName>({
   filters,
   notes,
   csvName,
+  csvOnly = [],
   empty,
   ...table
 }: PagedTableProps<Name>): ReactNode {
   const t = useStrings(partStrings);
   const today = useToday();
-  const client = useClient();
+  const { firestore } = useClient();
   const pages = usePagedList(list);
   const total = useCount(pages.hasNextPage ? list : null).data;
   const exporting = useMutation({
     mutationFn: async ({ limit: _pageSize, ...all }: ListSpec<Name>) => {
-      const csv = await tableCsv(client, table.columns, await readList(client.firestore, all));
+      const csv = await tableCsv([...table.columns, ...csvOnly], await readList(firestore, all));
       download(`${csvName}-${today}.csv`, csv, CSV_TYPE);
     },
   });

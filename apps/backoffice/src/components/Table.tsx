@@ -3,18 +3,19 @@ import { clsx } from 'clsx';
 import type { MouseEvent, ReactNode } from 'react';
 import type { Sort } from '../hooks/useUrlState';
 import type { Place } from '../navigation/routes';
-import { ClientLink } from './ClientLink';
 import { Link } from './Link';
 import { moveFocus } from './moveFocus';
 
 export interface Column<Item> {
   title: string;
-  /** What the cell and the CSV hold. A column without it, such as one of buttons, is not exported. */
+  /** What the cell and the CSV hold. A column of buttons has none, and is not exported. */
   value?: (item: Item) => string | number | null;
+  /** Gives the CSV a value that other records hold, by reading those of all the rows at once. */
+  lookUp?: (items: Item[]) => Promise<(item: Item) => string>;
   /** Draws the cell in the value's place. */
   cell?: (item: Item) => ReactNode;
-  /** `money` takes kopecks, and `client` an id. Figures stand at the right, and neither they nor `code` wrap. */
-  kind?: 'money' | 'number' | 'code' | 'client';
+  /** `money` takes kopecks. Figures stand at the right, and neither they nor `code` wrap. */
+  kind?: 'money' | 'number' | 'code';
   sortBy?: string;
 }
 
@@ -34,7 +35,6 @@ const classOf = ({ kind }: Pick<Column<never>, 'kind'>): string =>
 function contentOf<Item>({ value, cell, kind }: Column<Item>, item: Item, format: Format): ReactNode {
   if (cell) return cell(item);
   const held = value?.(item) ?? '—';
-  if (kind === 'client') return <ClientLink userId={String(held)} />;
   return typeof held === 'number' ? format[kind === 'money' ? 'money' : 'number'](held) : held;
 }
 

@@ -1,5 +1,5 @@
 import type { ClientContact, KycStatus, Role } from '@lepta/domain';
-import type { DocumentSpec, Filter, ListSpec, Order } from '../specs';
+import { MOST_IN_A_FILTER, type DocumentSpec, type Filter, type ListSpec, type Order } from '../specs';
 
 export const passportOf = (userId: string): DocumentSpec<'passports'> => ({
   collection: 'passports',
@@ -35,8 +35,8 @@ export function clientsBy({ role, status }: ClientFilters, direction: Order<'use
   return { collection: 'users', where, orderBy: [['createdAt', direction]] };
 }
 
-/** The most values that Firestore takes in one `in` filter. */
-export const MOST_FOUND = 30;
+/** The clients that a search finds are listed by their ids. */
+export const MOST_FOUND = MOST_IN_A_FILTER;
 
 /** It reads one more than can be shown, to tell whether any are left out. */
 export const profilesFoundBy = (key: string): ListSpec<'profiles'> => ({

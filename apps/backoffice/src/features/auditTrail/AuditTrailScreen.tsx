@@ -9,12 +9,14 @@ import { AuditFilterFields, useAuditFilters } from './AuditFilterFields';
 import { EntrySubject } from './EntrySubject';
 import { auditStrings } from './strings';
 import { useEntryFacts } from './useEntryFacts';
+import { useSubjects } from './useSubjects';
 
 export function AuditTrailScreen(): ReactNode {
   const t = useStrings(auditStrings);
   const format = useFormat();
   const language = useLanguage();
   const filters = useAuditFilters();
+  const { lookUp } = useSubjects();
   const factsOf = useEntryFacts();
   const [opened, setOpened] = useState<AuditEntry | null>(null);
 
@@ -29,7 +31,7 @@ export function AuditTrailScreen(): ReactNode {
     { title: t('action'), value: actionOf },
     {
       title: t('about'),
-      value: ({ subjects }) => subjects.join(' '),
+      lookUp,
       cell: (entry) => <EntrySubject entry={entry} />,
     },
     {
@@ -53,6 +55,7 @@ export function AuditTrailScreen(): ReactNode {
         columns={columns}
         filters={<AuditFilterFields />}
         csvName="audit-trail"
+        csvOnly={[{ title: t('ids'), value: ({ subjects }) => subjects.join(' ') }]}
         onOpen={setOpened}
       />
       {opened && (

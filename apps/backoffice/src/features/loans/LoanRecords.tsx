@@ -1,9 +1,17 @@
-import { backersOfLoan, holdersOfLoan, paymentsTo, scheduleOf } from '@lepta/client';
-import { LOAN_LIMITS, totalOf, type Loan, type Position } from '@lepta/domain';
+import {
+  backersOfLoan,
+  holdersOfLoan,
+  paymentsTo,
+  readDocuments,
+  scheduleOf,
+  useClient,
+} from '@lepta/client';
+import { LOAN_LIMITS, nameOfClient, totalOf, type Loan, type Position } from '@lepta/domain';
 import { Badge, ChoiceChips, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { PagedTable, type Column } from '../../components';
 import { useStaff, useUrlChoice } from '../../hooks';
+import { ClientLink } from '../clients/ClientLink';
 import { usePaymentColumns } from '../payments/columns';
 import { loanFieldStrings, loanStrings } from './strings';
 
@@ -50,9 +58,21 @@ function Holders({ loan, ...table }: RecordsProps): ReactNode {
   const t = useStrings(loanStrings);
   const field = useStrings(loanFieldStrings);
   const format = useFormat();
+  const { firestore } = useClient();
   const shared = { ...table, csvName: 'holders', empty: { title: t('noInvestors') } };
   const who: Column<Pick<Position, 'investorId' | 'source' | 'createdAt'>>[] = [
-    { title: t('investor'), kind: 'client', value: ({ investorId }) => investorId },
+    {
+      title: t('investor'),
+      cell: ({ investorId }) => <ClientLink userId={investorId} />,
+      async lookUp(stakes) {
+        const ids = stakes.map(({ investorId }) => investorId);
+        const users = await readDocuments(firestore, 'users', ids);
+        return ({ investorId }) => {
+          const user = users.get(investorId);
+          return user ? nameOfClient(user) : investorId;
+        };
+      },
+    },
     { title: t('source'), value: ({ source }) => t(`sources.${source}`) },
     { title: t('date'), value: ({ createdAt }) => format.numericDay(createdAt) },
   ];

@@ -1,7 +1,7 @@
 import { useDocument, userById } from '@lepta/client';
 import { nameOfClient } from '@lepta/domain';
 import type { ReactNode } from 'react';
-import { Link } from './Link';
+import { Link } from '../../components';
 
 export function ClientLink({ userId }: { userId: string }): ReactNode {
   const { data: user, isPending } = useDocument(userById(userId));

@@ -1,0 +1,88 @@
+import { readDocuments, useClient, type DocumentSpec } from '@lepta/client';
+import { nameOfClient, type AuditEntry, type Documents, type Kopecks } from '@lepta/domain';
+import { useFormat, useStrings } from '@lepta/ui';
+import { useStaff } from '../../hooks';
+import { payoutsStrings } from '../payouts/strings';
+
+type Kind =
+  | 'users'
+  | 'loans'
+  | 'staff'
+  | 'payoutBatches'
+  | 'statementImports'
+  | 'payouts'
+  | 'bankPayments'
+  | 'paymentApprovals';
+
+export type Subject = DocumentSpec<Kind>;
+
+interface Subjects {
+  /** The record that an entry is about, if this member of staff may read it. */
+  subjectOf(entry: AuditEntry): Subject | null;
+  /** Without its record, an entry is known by the name that was typed, or by the start of an id. */
+  nameOf(entry: AuditEntry, record: Documents[Kind] | null | undefined): string;
+  lookUp(entries: AuditEntry[]): Promise<(entry: AuditEntry) => string>;
+}
+
+const sentWith = ({ input }: AuditEntry): Partial<Record<string, string>> => JSON.parse(input);
+
+function firstNamed(entry: AuditEntry, seesBank: boolean): Subject | null {
+  const { command, subjects } = entry;
+  const sent = sentWith(entry);
+  const named: [Kind, string | false | undefined][] = [
+    ['users', sent.to === 'investor' ? sent.targetId : sent.userId],
+    ['loans', sent.to === 'loan' ? sent.targetId : sent.loanId],
+    ['staff', sent.staffId],
+    ['payoutBatches', seesBank && command.endsWith('Batch') && subjects.at(-1)],
+    ['statementImports', seesBank && command.endsWith('Statement') && subjects.at(-1)],
+    ['payouts', seesBank && sent.payoutId],
+    ['bankPayments', seesBank && sent.paymentId],
+    ['paymentApprovals', seesBank && command.endsWith('Payment') && sent.approvalId],
+  ];
+  const [collection, id] = named.find(([, each]) => each) ?? [];
+  return collection && id ? { collection, id } : null;
+}
+
+export function useSubjects(): Subjects {
+  const payouts = useStrings(payoutsStrings);
+  const { money } = useFormat();
+  const { firestore } = useClient();
+  const seesBank = useStaff().holds('treasury');
+
+  const transfer = (party: string, amount: Kopecks): string =>
+    [party, money(amount)].filter(Boolean).join(' · ');
+  const names: { [Name in Kind]: (record: Documents[Name]) => string } = {
+    users: nameOfClient,
+    loans: ({ companyName }) => companyName,
+    staff: ({ name }) => name,
+    payoutBatches: ({ number }) => payouts('batch.name', { number }),
+    statementImports: ({ fileName }) => fileName,
+    payouts: ({ payee, amount }) => transfer(payee.name, amount),
+    bankPayments: ({ counterparty, amount }) => transfer(counterparty.name, amount),
+    paymentApprovals: ({ target, amount }) => transfer(target.name, amount),
+  };
+  const nameIn = <Name extends Kind>(kind: Name, record: Documents[Name]): string => names[kind](record);
+
+  const subjectOf: Subjects['subjectOf'] = (entry) => firstNamed(entry, seesBank);
+
+  const nameOf: Subjects['nameOf'] = (entry, record) => {
+    const subject = subjectOf(entry);
+    if (subject && record) return nameIn(subject.collection, record);
+    return sentWith(entry).name ?? entry.subjects.at(-1)?.slice(0, 8) ?? '';
+  };
+
+  const lookUp: Subjects['lookUp'] = async (entries) => {
+    const subjects = entries.flatMap((entry) => subjectOf(entry) ?? []);
+    const records = new Map<Kind, Map<string, Documents[Kind]>>();
+    for (const kind of new Set(subjects.map(({ collection }) => collection))) {
+      const ids = subjects.filter(({ collection }) => collection === kind).map(({ id }) => id);
+      records.set(kind, await readDocuments(firestore, kind, ids));
+    }
+    return (entry) => {
+      const subject = subjectOf(entry);
+      return nameOf(entry, subject && records.get(subject.collection)?.get(subject.id));
+    };
+  };
+
+  return { subjectOf, nameOf, lookUp };
+}
