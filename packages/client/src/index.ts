@@ -1,11 +1,9 @@
-export * from './callables';
 export * from './client';
 export * from './ClientProvider';
 export * from './commandHooks';
-export { connectionOf, type Connection } from './connectivity';
 export * from './failure';
 export * from './firebase';
-export { isLiveKey, type LiveKey } from './listeners';
+export { isLiveKey } from './listeners';
 export * from './queries';
 export { readCount, readDocument, readDocuments, readList } from './readers';
 export * from './readHooks';

@@ -5,7 +5,7 @@ import { toQuery, type Cursor } from './readers';
 import type { AnyListSpec, DocumentSpec } from './specs';
 
 /** The key of a query that Firestore keeps up to date. */
-export type LiveKey = readonly ['document', DocumentSpec] | readonly ['list' | 'pages', AnyListSpec];
+type LiveKey = readonly ['document', DocumentSpec] | readonly ['list' | 'pages', AnyListSpec];
 
 export const isLiveKey = (key: readonly unknown[]): key is LiveKey =>
   ['document', 'list', 'pages'].includes(key[0] as string) && key[1] !== null;

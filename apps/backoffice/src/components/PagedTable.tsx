@@ -6,6 +6,7 @@ import {
   Heading,
   Loaded,
   Row,
+  ShowMore,
   Stack,
   StateCard,
   Text,
@@ -16,7 +17,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useToday } from '../hooks/useClock';
 import { download } from './download';
-import { ShowMore } from './ShowMore';
 import { partStrings } from './strings';
 import { Table, type Column, type TableProps } from './Table';
 import { tableCsv } from './tableCsv';
@@ -86,7 +86,7 @@ export function PagedTable<Name extends CollectionName>({
       </Loaded>
       {pages.hasNextPage && (
         <Row gap={16}>
-          <ShowMore pages={pages} />
+          <ShowMore list={pages} />
           {!!total && <Text color="faint">{t('shown', { shown: pages.data?.length ?? 0, total })}</Text>}
         </Row>
       )}

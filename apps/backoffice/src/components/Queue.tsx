@@ -5,6 +5,7 @@ import {
   ListRow,
   Loaded,
   Row,
+  ShowMore,
   Stack,
   StateCard,
   type ListRowProps,
@@ -14,7 +15,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUrlText } from '../hooks/useUrlState';
 import { moveFocus } from './moveFocus';
-import { ShowMore } from './ShowMore';
 
 interface QueueProps<Name extends CollectionName> {
   label: string;
@@ -80,7 +80,7 @@ export function Queue<Name extends CollectionName>({
                   </button>
                 ))}
               </div>
-              {pages.hasNextPage && <ShowMore pages={pages} />}
+              <ShowMore list={pages} />
             </Card>
             <Stack key={chosen.id} gap={16} style={styles.detail}>
               {children(chosen)}

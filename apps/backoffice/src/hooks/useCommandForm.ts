@@ -20,7 +20,7 @@ export interface CommandFormOptions<Name extends StaffCommand, Typed extends Fie
   onDone?: (result: NoInfer<ResultOf<Name>>) => void;
 }
 
-export interface CommandForm<Typed extends FieldValues, Parsed> {
+interface CommandForm<Typed extends FieldValues, Parsed> {
   form: UseFormReturn<Typed, unknown, Parsed>;
   submit(): Promise<void>;
   /** Back to the defaults, with no error. */

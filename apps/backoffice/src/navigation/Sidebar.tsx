@@ -14,6 +14,7 @@ import {
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Link } from '../components/Link';
+import { useRoleNames } from '../features/staff/useRoleNames';
 import { useStaff } from '../hooks/useStaff';
 import { DESKS, ROUTE_NAMES } from './desks';
 import type { Place, RouteName } from './routes';
@@ -22,6 +23,7 @@ import { shellStrings } from './strings';
 export function Sidebar({ current }: { current: RouteName }): ReactNode {
   const t = useStrings(shellStrings);
   const staff = useStaff();
+  const roleNames = useRoleNames();
   const { signOut } = useClient();
   return (
     <Card role="navigation" aria-label={t('desks')} padding={12} style={styles.sidebar}>
@@ -54,7 +56,7 @@ export function Sidebar({ current }: { current: RouteName }): ReactNode {
             {staff.name}
           </Text>
           <Text variant="caption" color="faint" numberOfLines={2}>
-            {staff.roles.map((role) => t(`role.${role}`)).join(', ')}
+            {roleNames(...staff.roles)}
           </Text>
         </Stack>
         <IconButton plain icon="logout" label={t('signOut')} onPress={signOut} />

@@ -7,12 +7,6 @@ export const shellStrings = defineStrings('desk.shell', {
     signOut: 'Выйти',
     forbidden: 'Этот раздел вам недоступен',
     forbiddenHint: 'Нужную роль может выдать администратор.',
-    role: {
-      admin: 'Администратор',
-      compliance: 'Комплаенс',
-      credit: 'Кредитный отдел',
-      treasury: 'Казначейство',
-    },
     page: {
       Overview: 'Обзор',
       IdentityChecks: 'Анкеты',
@@ -37,7 +31,6 @@ export const shellStrings = defineStrings('desk.shell', {
     signOut: 'Sign out',
     forbidden: 'This desk is not open to you',
     forbiddenHint: 'An admin can grant the role that it needs.',
-    role: { admin: 'Admin', compliance: 'Compliance', credit: 'Credit', treasury: 'Treasury' },
     page: {
       Overview: 'Overview',
       IdentityChecks: 'Identity checks',

@@ -1,4 +1,5 @@
 import type { DocumentSpec, ListSpec } from '../specs';
+import { NEWEST_FIRST } from './clauses';
 
 export const userById = (id: string): DocumentSpec<'users'> => ({ collection: 'users', id });
 
@@ -14,7 +15,7 @@ export const preferencesOf = (userId: string): DocumentSpec<'preferences'> => ({
 export const notificationsOf = (userId: string): ListSpec<'notifications'> => ({
   collection: 'notifications',
   where: [['userId', '==', userId]],
-  orderBy: [['createdAt', 'desc']],
+  orderBy: NEWEST_FIRST,
 });
 
 export const unreadNotificationsOf = (userId: string, limit: number): ListSpec<'notifications'> => ({

@@ -1,9 +1,6 @@
 import { MAX_BATCH_SIZE, type BankPayment, type Day, type Payout } from '@lepta/domain';
 import type { DocumentSpec, ListSpec } from '../specs';
-
-const OLDEST_FIRST = [['createdAt', 'asc']] as const;
-const NEWEST_FIRST = [['createdAt', 'desc']] as const;
-const PENDING = [['status', '==', 'pending']] as const;
+import { NEWEST_FIRST, OLDEST_FIRST, PENDING } from './clauses';
 
 export const bankPayments = (status: BankPayment['status'] | null): ListSpec<'bankPayments'> => ({
   collection: 'bankPayments',

@@ -1,5 +1,6 @@
 import { DAY, startOfMoscowDay, type Period, type WalletRowType } from '@lepta/domain';
 import type { Filter, ListSpec } from '../specs';
+import { NEWEST_FIRST } from './clauses';
 
 const within = ({ from, to }: Period): Filter<'transactions'>[] => [
   ['createdAt', '>=', startOfMoscowDay(from)],
@@ -13,5 +14,5 @@ export const historyOf = (
 ): ListSpec<'transactions'> => ({
   collection: 'transactions',
   where: [['userId', '==', userId], ['type', 'in', types], ...(period ? within(period) : [])],
-  orderBy: [['createdAt', 'desc']],
+  orderBy: NEWEST_FIRST,
 });

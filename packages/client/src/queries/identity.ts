@@ -1,5 +1,6 @@
 import type { ClientContact, KycStatus, Role } from '@lepta/domain';
 import { MOST_IN_A_FILTER, type DocumentSpec, type Filter, type ListSpec, type Order } from '../specs';
+import { anyOf, PENDING } from './clauses';
 
 export const passportOf = (userId: string): DocumentSpec<'passports'> => ({
   collection: 'passports',
@@ -19,11 +20,11 @@ export const pendingIdentityChecks = (): ListSpec<'users'> => ({
 
 export const pendingQualifications = (): ListSpec<'qualifications'> => ({
   collection: 'qualifications',
-  where: [['status', '==', 'pending']],
+  where: PENDING,
   orderBy: [['submittedAt', 'asc']],
 });
 
-export interface ClientFilters {
+interface ClientFilters {
   role: Role | null;
   status: KycStatus | 'frozen' | null;
 }
@@ -45,10 +46,9 @@ export const profilesFoundBy = (key: string): ListSpec<'profiles'> => ({
   limit: MOST_FOUND + 1,
 });
 
-/** Firestore refuses an empty `in`, so no ids are asked for as one that nobody has. */
 export const clientsAmong = (ids: string[]): ListSpec<'users'> => ({
   collection: 'users',
-  where: [['id', 'in', ids.length > 0 ? ids : ['']]],
+  where: [['id', 'in', anyOf(ids)]],
 });
 
 export const clientsWith = ([field, value]: ClientContact): ListSpec<'users'> => ({

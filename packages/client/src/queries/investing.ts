@@ -1,5 +1,6 @@
 import { isFiltered, LOAN_LIMITS, RATINGS, reservationId, type LoanFilter } from '@lepta/domain';
 import type { DocumentSpec, Filter, ListSpec } from '../specs';
+import { NEWEST_FIRST } from './clauses';
 
 /** A filter that is left open takes its widest bounds, so one index serves every combination. */
 const conditionsOf = ({ ratings, minRate, maxRate, maxTermMonths }: LoanFilter): Filter<'loans'>[] => [
@@ -26,6 +27,6 @@ export const autoPurchasesOf = (investorId: string): ListSpec<'reservations'> =>
     ['investorId', '==', investorId],
     ['source', '==', 'auto'],
   ],
-  orderBy: [['createdAt', 'desc']],
+  orderBy: NEWEST_FIRST,
   limit: 5,
 });

@@ -1,5 +1,6 @@
 import { loanQueue, type Day, type LoanStatus, type MacroRating } from '@lepta/domain';
 import type { DocumentSpec, ListSpec, Order } from '../specs';
+import { anyOf, NEWEST_FIRST, OLDEST_FIRST, PENDING } from './clauses';
 
 export const currentStats = (): DocumentSpec<'platform'> => ({ collection: 'platform', id: 'stats' });
 
@@ -16,7 +17,7 @@ export const loansOfBorrower = (borrowerId: string, statuses: readonly LoanStatu
     ['borrowerId', '==', borrowerId],
     ['status', 'in', statuses],
   ],
-  orderBy: [['createdAt', 'desc']],
+  orderBy: NEWEST_FIRST,
 });
 
 /** The borrower is named so that the rules let the borrower read it. */
@@ -32,7 +33,7 @@ export const scheduleOf = (loan: { id: string; borrowerId: string }): ListSpec<'
 export const applicationsInReview = (): ListSpec<'loans'> => ({
   collection: 'loans',
   where: [['status', '==', 'review']],
-  orderBy: [['createdAt', 'asc']],
+  orderBy: OLDEST_FIRST,
 });
 
 export const loansByStatus = (statuses: readonly LoanStatus[]): ListSpec<'loans'> => ({
@@ -47,8 +48,8 @@ export const loanBook = (statuses: readonly LoanStatus[], order: Order<'loans'>)
 
 export const loansOfBorrowers = (ids: string[]): ListSpec<'loans'> => ({
   collection: 'loans',
-  where: [['borrowerId', 'in', ids.length > 0 ? ids : ['']]],
-  orderBy: [['createdAt', 'desc']],
+  where: [['borrowerId', 'in', anyOf(ids)]],
+  orderBy: NEWEST_FIRST,
 });
 
 export const loanFilesWith = (reference: string): ListSpec<'loanFiles'> => ({
@@ -101,7 +102,7 @@ export const pendingJobsOfLoan = (loanId: string): ListSpec<'jobs'> => ({
 /** Those that have stood still the longest come first. */
 export const pendingJobs = (): ListSpec<'jobs'> => ({
   collection: 'jobs',
-  where: [['status', '==', 'pending']],
+  where: PENDING,
   orderBy: [['touchedAt', 'asc']],
   limit: 10,
 });

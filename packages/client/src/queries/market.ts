@@ -1,5 +1,6 @@
 import { MAX_POSITIONS_LISTED, type MacroRating, type MarketOffer, type TermBand } from '@lepta/domain';
 import type { Filter, ListSpec } from '../specs';
+import { NEWEST_FIRST } from './clauses';
 
 export interface OfferSearch {
   sort: 'yield' | 'price';
@@ -25,7 +26,7 @@ export const offersOf = (sellerId: string, status: MarketOffer['status']): ListS
     ['sellerId', '==', sellerId],
     ['status', '==', status],
   ],
-  orderBy: [['createdAt', 'desc']],
+  orderBy: NEWEST_FIRST,
 });
 
 /** A page is as many as one code can list, so that they can all be chosen at once. */
@@ -36,6 +37,6 @@ export const unlistedPositionsOf = (investorId: string): ListSpec<'positions'> =
     ['group', '==', 'active'],
     ['offer', '==', null],
   ],
-  orderBy: [['createdAt', 'desc']],
+  orderBy: NEWEST_FIRST,
   limit: MAX_POSITIONS_LISTED,
 });

@@ -1,4 +1,5 @@
 import type { ListSpec } from '../specs';
+import { NEWEST_FIRST } from './clauses';
 
 export const consentsOf = (userId: string): ListSpec<'consents'> => ({
   collection: 'consents',
@@ -9,5 +10,5 @@ export const consentsOf = (userId: string): ListSpec<'consents'> => ({
 export const allPositionsOf = (userId: string): ListSpec<'positions'> => ({
   collection: 'positions',
   where: [['investorId', '==', userId]],
-  orderBy: [['createdAt', 'desc']],
+  orderBy: NEWEST_FIRST,
 });

@@ -1,5 +1,6 @@
 import type { PositionGroup } from '@lepta/domain';
 import type { DocumentSpec, Filter, ListSpec } from '../specs';
+import { NEWEST_FIRST } from './clauses';
 
 export const summaryOf = (userId: string): DocumentSpec<'summaries'> => ({
   collection: 'summaries',
@@ -11,7 +12,7 @@ export const positionById = (id: string): DocumentSpec<'positions'> => ({ collec
 const positionsWhere = (userId: string, filter: Filter<'positions'>): ListSpec<'positions'> => ({
   collection: 'positions',
   where: [['investorId', '==', userId], filter],
-  orderBy: [['createdAt', 'desc']],
+  orderBy: NEWEST_FIRST,
 });
 
 export const positionsIn = (userId: string, group: PositionGroup): ListSpec<'positions'> =>
@@ -26,5 +27,5 @@ export const heldReservationsOf = (userId: string): ListSpec<'reservations'> => 
     ['investorId', '==', userId],
     ['status', '==', 'held'],
   ],
-  orderBy: [['createdAt', 'desc']],
+  orderBy: NEWEST_FIRST,
 });

@@ -1,5 +1,6 @@
 import { addDays, startOfMoscowDay, type Day } from '@lepta/domain';
 import type { DocumentSpec, Filter, ListSpec } from '../specs';
+import { NEWEST_FIRST, PENDING } from './clauses';
 
 export const staffMember = (id: string): DocumentSpec<'staff'> => ({ collection: 'staff', id });
 
@@ -7,7 +8,7 @@ export const allStaff = (): ListSpec<'staff'> => ({ collection: 'staff', orderBy
 
 export const pendingBankDetails = (): ListSpec<'bankDetailsApprovals'> => ({
   collection: 'bankDetailsApprovals',
-  where: [['status', '==', 'pending']],
+  where: PENDING,
 });
 
 export interface AuditFilters {
@@ -26,5 +27,5 @@ export function auditEntries({ staffId, command, subject, from, to }: AuditFilte
   if (subject) where.push(['subjects', 'array-contains', subject]);
   if (from) where.push(['createdAt', '>=', startOfMoscowDay(from)]);
   if (to) where.push(['createdAt', '<', startOfMoscowDay(addDays(to, 1))]);
-  return { collection: 'auditTrail', where, orderBy: [['createdAt', 'desc']] };
+  return { collection: 'auditTrail', where, orderBy: NEWEST_FIRST };
 }

@@ -1,6 +1,6 @@
 import type { AuditEntry, Day, ScheduleType, StaffRole } from '@lepta/domain';
 import { commonStrings, useFormat, useLanguage, useStrings } from '@lepta/ui';
-import { shellStrings } from '../../navigation/strings';
+import { useRoleNames } from '../staff/useRoleNames';
 import type { Wording } from './actions';
 
 const REASON = { ru: 'Причина', en: 'Reason' };
@@ -55,7 +55,7 @@ const leavesOf = (record: object): [string, unknown][] =>
 /** What a command was sent with, as labels and readable values. */
 export function useEntryFacts(): (entry: AuditEntry) => { label: string; value: string }[] {
   const common = useStrings(commonStrings);
-  const shell = useStrings(shellStrings);
+  const roleNames = useRoleNames();
   const format = useFormat();
   const language = useLanguage();
 
@@ -65,7 +65,7 @@ export function useEntryFacts(): (entry: AuditEntry) => { label: string; value: 
     if (/^rate$|Percent$/.test(key)) return format.percent(Number(value));
     if (key === 'date' || key === 'lastDay') return format.numericDay(value as Day);
     if (key === 'scheduleType') return common(`scheduleType.${value as ScheduleType}`);
-    if (key === 'roles') return (value as StaffRole[]).map((role) => shell(`role.${role}`)).join(', ') || '—';
+    if (key === 'roles') return roleNames(...(value as StaffRole[])) || '—';
     return String(value);
   }
 

@@ -19,7 +19,7 @@ export type Subject = DocumentSpec<Kind>;
 interface Subjects {
   /** The record that an entry is about, if this member of staff may read it. */
   subjectOf(entry: AuditEntry): Subject | null;
-  /** Without its record, an entry is known by the name that was typed, or by the start of an id. */
+  /** Without its record, an entry is known by a name in its input, or by the start of an id. */
   nameOf(entry: AuditEntry, record: Documents[Kind] | null | undefined): string;
   lookUp(entries: AuditEntry[]): Promise<(entry: AuditEntry) => string>;
 }
@@ -68,7 +68,8 @@ export function useSubjects(): Subjects {
   const nameOf: Subjects['nameOf'] = (entry, record) => {
     const subject = subjectOf(entry);
     if (subject && record) return nameIn(subject.collection, record);
-    return sentWith(entry).name ?? entry.subjects.at(-1)?.slice(0, 8) ?? '';
+    const { name, fileName } = sentWith(entry);
+    return name ?? fileName ?? entry.subjects.at(-1)?.slice(0, 8) ?? '';
   };
 
   const lookUp: Subjects['lookUp'] = async (entries) => {

@@ -3,7 +3,6 @@ import { CLAIMS, sum, type Day, type Reconciliation } from '@lepta/domain';
 import { Banner, Card, Fact, Grid, Hero, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { PagedTable } from '../../components';
-import { useStaff } from '../../hooks';
 import { usePaymentColumns } from '../payments/columns';
 import { reconciliationStrings } from './strings';
 
@@ -31,7 +30,6 @@ export function ReconciliationDetail({
 }: Reconciliation): ReactNode {
   const t = useStrings(reconciliationStrings);
   const { money, signedMoney, numericDay, dateTime } = useFormat();
-  const isTreasurer = useStaff().holds('treasury');
   const way = difference > 0 ? 'bankHasMore' : 'bankHasLess';
   return (
     <>
@@ -62,7 +60,7 @@ export function ReconciliationDetail({
           </Ruled>
         </Card>
       </Grid>
-      {difference !== 0 && isTreasurer && <UnconfirmedEntries date={date} />}
+      {difference !== 0 && <UnconfirmedEntries date={date} />}
     </>
   );
 }

@@ -4,13 +4,13 @@ import { Badge, Card, ListRow, Row, Ruled, useFormat, useStrings } from '@lepta/
 import type { ReactNode } from 'react';
 import { Page, PagedTable, type Column } from '../../components';
 import { useStaff } from '../../hooks';
-import { shellStrings } from '../../navigation/strings';
 import { AddStaffButton, ChangeRolesButton } from './staffButtons';
 import { staffStrings } from './strings';
+import { useRoleNames } from './useRoleNames';
 
 export function StaffScreen(): ReactNode {
   const t = useStrings(staffStrings);
-  const shell = useStrings(shellStrings);
+  const roleNames = useRoleNames();
   const format = useFormat();
   const me = useStaff();
 
@@ -23,12 +23,12 @@ export function StaffScreen(): ReactNode {
     { title: t('identifier'), value: ({ identifier }) => formatIdentifier(identifier) },
     {
       title: t('roles'),
-      value: ({ roles }) => roles.map((role) => shell(`role.${role}`)).join(', ') || t('revoked'),
+      value: ({ roles }) => roleNames(...roles) || t('revoked'),
       cell: ({ roles }) => (
         <Row wrap gap={4}>
           {roles.length === 0 && <Badge label={t('revoked')} />}
           {roles.map((role) => (
-            <Badge key={role} tone="primary" label={shell(`role.${role}`)} />
+            <Badge key={role} tone="primary" label={roleNames(role)} />
           ))}
         </Row>
       ),
@@ -51,7 +51,7 @@ export function StaffScreen(): ReactNode {
       <Card title={t('rights')} gap={4}>
         <Ruled>
           {STAFF_ROLES.map((role) => (
-            <ListRow key={role} title={shell(`role.${role}`)} caption={t(`may.${role}`)} />
+            <ListRow key={role} title={roleNames(role)} caption={t(`may.${role}`)} />
           ))}
         </Ruled>
       </Card>

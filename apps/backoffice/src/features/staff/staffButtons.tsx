@@ -2,14 +2,14 @@ import { commands, STAFF_ROLES, type StaffMember, type StaffRole } from '@lepta/
 import { commonStrings, FormChoice, FormText, useStrings, type Option } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { CommandButton } from '../../components';
-import { shellStrings } from '../../navigation/strings';
 import { staffStrings } from './strings';
+import { useRoleNames } from './useRoleNames';
 
 const rolesOnly = commands.setStaffRoles.input.pick({ roles: true });
 
 function useRoleOptions(): Option<StaffRole>[] {
-  const shell = useStrings(shellStrings);
-  return STAFF_ROLES.map((value) => ({ value, label: shell(`role.${value}`) }));
+  const roleNames = useRoleNames();
+  return STAFF_ROLES.map((value) => ({ value, label: roleNames(value) }));
 }
 
 export function AddStaffButton(): ReactNode {
