@@ -13,7 +13,7 @@ import { DevClock } from './stack/clock';
 import { runFolder } from './stack/emulators';
 import { onStop, runScript, serve } from './stack/lifetime';
 import { livePlatform } from './stack/livePlatform';
-import { portsFor } from './stack/prerequisites';
+import { portsFor } from './stack/ports';
 import { startStack, awaitFunctions, withoutTriggers } from './stack/stack';
 import { prebundle, startMetro, WEB_APPS } from './stack/webApps';
 

@@ -18,7 +18,7 @@ const BASE_PORTS = {
   editorHook: 8091,
 };
 
-export type PortName = keyof typeof BASE_PORTS;
+type PortName = keyof typeof BASE_PORTS;
 export type Ports = Record<PortName, number>;
 export type WebApp = 'app' | 'backoffice';
 

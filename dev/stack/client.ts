@@ -8,7 +8,7 @@ import { DEMO_PROJECT, portsBeside, urlOf, type WebApp } from './addresses';
 const CLOCK_POLL = 2 * SECOND;
 
 /** The local stack, as the dev entry of an app sees it. */
-export interface LocalStack {
+interface LocalStack {
   firebaseOptions: FirebaseOptions;
   consoleUrl: string;
   connectEmulators(firebase: { auth: Auth; firestore: Firestore; functions: Functions }): void;

@@ -19,7 +19,7 @@ export function stopAll(): Promise<void> {
   return stopping;
 }
 
-export async function exitWith(code: number): Promise<never> {
+async function exitWith(code: number): Promise<never> {
   await stopAll();
   process.exit(code);
 }
@@ -29,9 +29,13 @@ export function fail(error: unknown): Promise<never> {
   return exitWith(1);
 }
 
+export function exitOnSignals(): void {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exitWith(130));
+}
+
 /** Runs a script so that, however it ends, it leaves no process behind. */
 export async function runScript(main: () => Promise<number | void>): Promise<never> {
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exitWith(130));
+  exitOnSignals();
   process.on('uncaughtException', fail);
   return main().then((code) => exitWith(code ?? 0), fail);
 }

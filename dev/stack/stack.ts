@@ -5,7 +5,8 @@ import { startEmulators, type EmulatorOptions } from './emulators';
 import { Inbox } from './inbox';
 import { onStop } from './lifetime';
 import { startMailServer } from './mailServer';
-import { portsFor, requireEmulators, requireFreePorts } from './prerequisites';
+import { portsFor, requireFreePorts } from './ports';
+import { requireEmulators } from './prerequisites';
 
 /** The emulator runs one call at a time, so an answer means that the functions are loaded and earlier calls are over. */
 export async function awaitFunctions(ports: Ports): Promise<void> {

@@ -7,7 +7,7 @@ import {
 } from '@playwright/test';
 import { LOOPBACK, urlOf, type WebApp } from '../../dev/stack/addresses';
 import type { Inbox } from '../../dev/stack/inbox';
-import { portsFor } from '../../dev/stack/prerequisites';
+import { portsFor } from '../../dev/stack/ports';
 import { exportApp } from '../../dev/stack/webApps';
 
 export const ports = portsFor('browser');

@@ -1,7 +1,7 @@
 import { devConsole } from '../../dev/console/server';
 import { LOOPBACK } from '../../dev/stack/addresses';
-import { exitWith, fail, serve, stopAll } from '../../dev/stack/lifetime';
-import { portsFor } from '../../dev/stack/prerequisites';
+import { exitOnSignals, fail, serve, stopAll } from '../../dev/stack/lifetime';
+import { portsFor } from '../../dev/stack/ports';
 import { startStack, awaitFunctions } from '../../dev/stack/stack';
 import { serveExport, WEB_APPS } from '../../dev/stack/webApps';
 
@@ -13,7 +13,7 @@ async function start() {
 }
 
 export default async function globalSetup() {
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exitWith(130));
+  exitOnSignals();
   await start().catch(fail);
   return stopAll;
 }
