@@ -5,10 +5,10 @@ import { deposit, saveAccount } from '../dev/driver/money';
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import { payDue } from '../dev/driver/servicing';
 import { arrangeIssuedLoan } from '../test/support/servicing';
+import { openTab } from './support/actions';
 import { expect, test } from './support/test';
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** In a browser both of the phone's stores are localStorage. The sign-in belongs to the secure one. */
 const stored = (page: Page, store: 'plain' | 'secure') =>

@@ -8,7 +8,7 @@ import { expect, test } from './support/test';
 test('acceptance 8: with a 40% cap and C at 39%, a C loan is skipped and an A loan is bought', async ({
   platform,
   phone,
-  enterCode,
+  confirmByCode,
 }) => {
   const { staff, openLoan, investorWith, latest } = await arrangeInvesting(platform);
   const anna = await investorWith(20_000);
@@ -17,9 +17,7 @@ test('acceptance 8: with a 40% cap and C at 39%, a C loan is skipped and an A lo
   const page = await phone(anna, { path: '/auto-invest' });
   await page.getByLabel('Amount per loan').fill('3 000');
   await page.getByLabel('Maximum share per macro rating').fill('40');
-  await press(page, 'Save and switch on');
-  await enterCode(page);
-  await press(page, 'Done');
+  await confirmByCode(page, 'Save and switch on');
   await expect(page).toHaveURL(/\/profile$/);
 
   const risky = await openLoan({ rating: 'CCC', name: 'ООО «Риск»' });

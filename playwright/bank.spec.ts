@@ -1,11 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { rubles } from '@lepta/domain';
 import type { Page } from '@playwright/test';
 import { personInn } from '../dev/driver/fictional';
 import { saveAccount } from '../dev/driver/money';
 import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import { paidIn, paidOut, statementFile, uploadStatement } from '../dev/driver/statements';
-import { carryOut, exportCsv, press } from './support/actions';
+import { carryOut, exportCsv, openDesk, press, savedBy } from './support/actions';
 import { expect, test } from './support/test';
 
 const upload = (page: Page, buffer: Buffer) =>
@@ -52,25 +51,22 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
 
   await saveAccount(platform, investor);
   await platform.confirm(investor, 'withdraw', { amount: rubles(1200) });
-  await page.getByRole('link', { name: 'Payouts' }).click();
+  await openDesk(page, 'Payouts');
   await expect(page.getByRole('button', { name: investor.name })).toBeVisible();
   await carryOut(page, 'Create a batch');
   await expect(page.getByRole('button', { name: 'Approve', exact: true })).toBeDisabled();
   const adminDesk = await backoffice(admin, { path: '/payouts?view=batches' });
   await carryOut(adminDesk, 'Approve');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    carryOut(page, 'Export for the bank'),
-  ]);
-  const orders = new TextDecoder('windows-1251').decode(await readFile(await download.path())).split('\r\n');
-  expect(download.suggestedFilename()).toBe('1c_to_kl.txt');
+  const file = await savedBy(page, () => carryOut(page, 'Export for the bank'));
+  const orders = new TextDecoder('windows-1251').decode(file.bytes).split('\r\n');
+  expect(file.name).toBe('1c_to_kl.txt');
   expect(orders).toEqual(
     expect.arrayContaining(['Сумма=1200.00', 'Сумма=300.00', `Получатель1=${stranger.name}`]),
   );
   expect(await exportCsv(page)).toContain(`${investor.name};Withdrawal;01.03.2027;1200,00;In a batch`);
 
-  await page.getByRole('link', { name: 'Statements' }).click();
+  await openDesk(page, 'Statements');
   // A colleague's upload heads the queue, and leaves the open statement where it is.
   await expect(page.getByTestId('outcome-deposit')).toBeVisible();
   await uploadStatement(platform, admin, await statementFile(platform, []));
@@ -87,7 +83,7 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   await expect(page.getByRole('row').last()).toContainText('4 500 ₽');
   expect((await exportCsv(page))[1]).toMatch(/;4500,00;4500,00;0,00$/);
 
-  await adminDesk.getByRole('link', { name: 'Audit trail' }).click();
+  await openDesk(adminDesk, 'Audit trail');
   await expect(adminDesk.getByRole('link', { name: 'Batch 1' })).toHaveCount(3);
   expect((await exportCsv(adminDesk)).map((line) => line.split(';', 2).join(': '))).toEqual(
     expect.arrayContaining([

@@ -1,10 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { rubles, sum } from '@lepta/domain';
 import Papa from 'papaparse';
 import { deposit } from '../dev/driver/money';
 import { addBorrower, addInvestor, addStaff } from '../dev/driver/people';
 import { payDue } from '../dev/driver/servicing';
 import { arrangeIssuedLoan, availableTo, passTo } from '../test/support/servicing';
+import { savedBy } from './support/actions';
 import { expect, test } from './support/test';
 
 test("History pages, filters, folds a day's repayments, and exports rows that sum to the wallet", async ({
@@ -26,10 +26,8 @@ test("History pages, filters, folds a day's repayments, and exports rows that su
   const rows = page.getByTestId('history-row');
   await expect(rows.first()).toContainText('Deposit');
 
-  const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export as CSV' }).click();
-  const file = await readFile(await (await downloading).path(), 'utf8');
-  const { data } = Papa.parse<Record<string, string>>(file, { header: true });
+  const { bytes } = await savedBy(page, () => page.getByRole('button', { name: 'Export as CSV' }).click());
+  const { data } = Papa.parse<Record<string, string>>(bytes.toString(), { header: true });
   const amounts = data.map((row) => Number(row['Amount, ₽']?.replace(',', '')));
   expect(sum(amounts)).toBe(await availableTo(platform, investor));
   expect(data).toContainEqual(

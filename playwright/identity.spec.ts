@@ -1,6 +1,6 @@
 import { companyInn, ogrn, personInn } from '../dev/driver/fictional';
 import { addInvestor, addStaff, register } from '../dev/driver/people';
-import { carryOut, press } from './support/actions';
+import { carryOut, consentAndSend, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('an identity check is corrected after a rejection, and approved', async ({
@@ -10,11 +10,6 @@ test('an identity check is corrected after a rejection, and approved', async ({
 }) => {
   const app = await phone(await register(platform, 'borrower'), { path: '/identity' });
   const field = (label: string) => app.getByLabel(label, { exact: true });
-  const send = async () => {
-    await app.getByRole('checkbox', { name: /personal data/ }).check();
-    await app.getByRole('checkbox', { name: /rules/ }).check();
-    await press(app, 'Send for review');
-  };
 
   await field('Company name').fill('ООО «Тёплый хлеб»');
   await field('Company INN').fill(companyInn());
@@ -24,7 +19,7 @@ test('an identity check is corrected after a rejection, and approved', async ({
   await field('Passport series and number').fill('45 00 000123');
   await field('INN').fill('770000000171');
   await field('Phone').fill('8 (900) 000-12-34');
-  await send();
+  await consentAndSend(app);
   await expect(field('Full name')).toBeFocused();
   await expect(app.getByText('You must be 18 or older')).toBeVisible();
   await expect(app.getByText('This INN has a typo')).toBeVisible();
@@ -32,7 +27,7 @@ test('an identity check is corrected after a rejection, and approved', async ({
   await field('Full name').fill('Соколова Анна');
   await field('Date of birth').fill('12.4.1988');
   await field('INN').fill(personInn());
-  await send();
+  await consentAndSend(app);
   await expect(app.getByText('Identity check pending').last()).toBeVisible();
 
   const desk = await backoffice(await addStaff(platform, ['compliance']), { path: '/identity-checks' });
@@ -43,7 +38,7 @@ test('an identity check is corrected after a rejection, and approved', async ({
   await expect(field('Date of birth')).toHaveValue('12.04.1988');
   await expect(field('Requested loan amount')).toHaveValue(/^750\s000$/);
   await field('Passport series and number').fill('4500 000999');
-  await send();
+  await consentAndSend(app);
 
   await expect(desk.getByText('4500 000999')).toBeVisible();
   await carryOut(desk, 'Approve');

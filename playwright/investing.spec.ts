@@ -76,16 +76,14 @@ test('acceptance 5: after 599,900 ₽ this year, 200 ₽ is refused, with the re
 test('acceptance 6: the last 1% funds the loan, and shows as reserved in the wallet', async ({
   platform,
   phone,
-  enterCode,
+  confirmByCode,
 }) => {
   const { loan, investorWith } = await nearlyFullLoan(platform, 9_900);
   const page = await phone(await investorWith(8_000), { path: `/loans/${loan.id}` });
   await expect(page.getByTestId('funding-progress')).toContainText('99%');
 
   await press(page, 'Max');
-  await press(page, 'Invest');
-  await enterCode(page);
-  await press(page, 'Done');
+  await confirmByCode(page, 'Invest');
 
   await expect(page.getByTestId('loan-status')).toContainText('Funded');
   await press(page, 'Back');
@@ -153,6 +151,7 @@ test('an investor declares other platforms, invests what the limit leaves, and c
   platform,
   phone,
   enterCode,
+  confirmByCode,
 }) => {
   const { openLoan, investorWith } = await arrangeInvesting(platform);
   const page = await phone(await investorWith(5_000), { path: `/loans/${(await openLoan()).id}` });
@@ -170,8 +169,6 @@ test('an investor declares other platforms, invests what the limit leaves, and c
   await expect(page.getByTestId('my-stake')).toContainText('1 024.10 ₽');
   await expect(investButton(page)).toBeDisabled();
 
-  await press(page, 'Cancel the reservation');
-  await enterCode(page);
-  await press(page, 'Done');
+  await confirmByCode(page, 'Cancel the reservation');
   await expect(page.getByTestId('yearly-limit')).toContainText('1 024.10 ₽ remaining');
 });

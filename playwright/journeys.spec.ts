@@ -11,12 +11,19 @@ import {
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import type { Platform } from '../dev/driver/platform';
 import { arrangeFundedLoan } from '../test/support/servicing';
-import { accountFields, carryOut, fill, payment, press } from './support/actions';
+import {
+  accountFields,
+  carryOut,
+  confirmDeposit,
+  consentAndSend,
+  fill,
+  offerTerms,
+  openDesk,
+  openTab,
+  payment,
+  press,
+} from './support/actions';
 import { expect, test } from './support/test';
-
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-const openDesk = (page: Page, name: string) =>
-  page.getByRole('navigation').getByRole('link', { name }).click();
 
 async function chooseRole(page: Page, name: string) {
   await page.getByRole('radio', { name }).click();
@@ -31,12 +38,10 @@ async function sendIdentityCheck(page: Page, fields: Record<string, string>) {
     Phone: fictionalPhone(),
   });
   await page.getByRole('textbox', { name: 'INN', exact: true }).fill(personInn());
-  await page.getByRole('checkbox', { name: /personal data/ }).check();
-  await page.getByRole('checkbox', { name: /rules/ }).check();
-  await press(page, 'Send for review');
+  await consentAndSend(page);
 }
 
-test('a new investor lends to a new borrower', async ({ platform, phone, backoffice, enterCode }) => {
+test('a new investor lends to a new borrower', async ({ platform, phone, backoffice, confirmByCode }) => {
   const admin = await addStaff(platform);
   await setUpOperator(platform, admin);
   const desk = await backoffice(admin);
@@ -68,20 +73,10 @@ test('a new investor lends to a new borrower', async ({ platform, phone, backoff
 
   await test.step('staff set terms and, once the borrower accepts, publish', async () => {
     await openDesk(desk, 'Applications');
-    await desk.getByRole('radio', { name: 'BBB', exact: true }).click();
-    await fill(desk, {
-      'Yearly rate': '24',
-      'Years in business': '6',
-      'Annual revenue': '48 000 000',
-      'Annual profit': '5 200 000',
-      'Current debt': '0',
-    });
-    await press(desk, 'Offer the terms');
+    await offerTerms(desk, 'BBB', { 'Yearly rate': '24' });
     await press(borrower, 'See the terms');
     await fill(borrower, accountFields(bankDetails('company')));
-    await press(borrower, 'Accept the terms');
-    await enterCode(borrower);
-    await press(borrower, 'Done');
+    await confirmByCode(borrower, 'Accept the terms');
     await carryOut(desk, 'Publish');
   });
 
@@ -95,11 +90,7 @@ test('a new investor lends to a new borrower', async ({ platform, phone, backoff
     await press(investor, 'Back');
 
     await openDesk(desk, 'Payments');
-    await press(desk, 'Confirm a deposit');
-    await desk.getByLabel('Investor').fill(reference);
-    await desk.getByRole('button', { name: 'Примерова Анна' }).click();
-    await fill(desk, payment(17, '25 000'));
-    await press(desk, 'Credit');
+    await confirmDeposit(desk, reference, 'Примерова Анна', '25 000');
     await expect(investor.getByTestId('wallet-available')).toContainText('25 000 ₽');
   });
 
@@ -107,9 +98,7 @@ test('a new investor lends to a new borrower', async ({ platform, phone, backoff
     await openTab(investor, 'Loans');
     await investor.getByTestId('loan-card').click();
     await fill(investor, { Amount: '10 000' });
-    await press(investor, 'Invest');
-    await enterCode(investor);
-    await press(investor, 'Done');
+    await confirmByCode(investor, 'Invest');
     await expect(investor.getByTestId('funding-progress').last()).toContainText('2%');
     await expect(borrower.getByTestId('funding')).toContainText('490 000 ₽');
 
@@ -147,6 +136,7 @@ test('a loan is issued, misses a payment and is repaid, and the investor withdra
   phone,
   backoffice,
   enterCode,
+  confirmByCode,
 }) => {
   const { admin, anna, bakery, path } = await fundedLoan(platform);
   const [desk, investor, borrower] = [
@@ -181,9 +171,7 @@ test('a loan is issued, misses a payment and is repaid, and the investor withdra
   await press(investor, 'Withdraw');
   await press(investor, 'Add a bank account');
   await fill(investor, accountFields(bankDetails()));
-  await press(investor, 'Save');
-  await enterCode(investor);
-  await press(investor, 'Done');
+  await confirmByCode(investor, 'Save');
   await press(investor, 'Withdraw all');
   await press(investor, 'Withdraw');
   await enterCode(investor);

@@ -1,7 +1,7 @@
 import { loanQueue, MINUTE, rubles } from '@lepta/domain';
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import { arrangeFundedLoan, arrangeIssuedLoan, passTo } from '../test/support/servicing';
-import { carryOut, exportCsv, fill, payment, press } from './support/actions';
+import { carryOut, exportCsv, fill, openDesk, payment, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('the loan book is sorted and searched, a funded loan is cancelled, and a stuck job shows', async ({
@@ -30,11 +30,12 @@ test('the loan book is sorted and searched, a funded loan is cancelled, and a st
   await platform.backend.finishJobs();
   const jobs = platform.store.collection('jobs');
   const [job] = await platform.store.list(jobs.where('queue', '==', loanQueue(small.id)));
-  await desk.getByRole('link', { name: 'Overview' }).click();
   await jobs
     .doc(job!.id)
     .update({ status: 'pending', processed: 1, total: 4, touchedAt: job!.touchedAt - 5 * MINUTE });
   await expect(desk.getByTestId('jobs')).toContainText(/Stuck.*1 of 4/);
+  await openDesk(desk, 'Overview');
+  await expect(desk.getByTestId('jobs')).toContainText(/Stuck.*Open the loan.*1 of 4/);
   await jobs.doc(job!.id).set(job!);
 });
 
@@ -65,7 +66,7 @@ test('a recovery over a million needs a second approver, and its excess is retur
   await expect(desk.getByRole('button', { name: 'Approve', exact: true })).toBeDisabled();
   await carryOut(await backoffice(admin, { path: '/payments?view=approvals' }), 'Approve');
 
-  await desk.getByRole('link', { name: 'Payouts' }).click();
+  await openDesk(desk, 'Payouts');
   await carryOut(desk, 'Mark as failed', { Reason: 'The bank is down' });
   await desk.goto(`/loans/${loanId}?tab=payments`);
   await expect(desk.getByText('Repaid on 5 Apr 2027')).toBeVisible();

@@ -3,14 +3,14 @@ import { bankDetails } from '../dev/driver/fictional';
 import { applyForLoan } from '../dev/driver/loans';
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import { arrangeFundedLoan, arrangeIssuedLoan, passTo } from '../test/support/servicing';
-import { accountFields, carryOut, fill, payment, press } from './support/actions';
+import { accountFields, carryOut, fill, offerTerms, payment, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('an application is priced, accepted, priced again and withdrawn; the next is rejected', async ({
   platform,
   phone,
   backoffice,
-  enterCode,
+  confirmByCode,
 }) => {
   const staff = await addStaff(platform);
   await setUpOperator(platform, staff, { tariff: { originationFeePercent: 2, sellerFeePercent: 0 } });
@@ -28,22 +28,12 @@ test('an application is priced, accepted, priced again and withdrawn; the next i
   await expect(app.getByTestId('my-loan')).toContainText('In review');
 
   const desk = await backoffice(staff, { path: '/applications' });
-  await desk.getByRole('radio', { name: 'BB', exact: true }).click();
-  await fill(desk, {
-    'Yearly rate': '26,5',
-    'Years in business': '4',
-    'Annual revenue': '12 000 000',
-    'Annual profit': '-150 000',
-    'Current debt': '0',
-  });
-  await press(desk, 'Offer the terms');
+  await offerTerms(desk, 'BB', { 'Yearly rate': '26,5', 'Annual profit': '-150 000' });
 
   await press(app, 'See the terms');
   await expect(app.getByTestId('terms-payout')).toContainText('490 000 ₽');
   await fill(app, accountFields(bankDetails('company')));
-  await press(app, 'Accept the terms');
-  await enterCode(app);
-  await press(app, 'Done');
+  await confirmByCode(app, 'Accept the terms');
   await expect(desk.getByRole('button', { name: 'Publish', exact: true })).toBeVisible();
 
   // Enter in the untouched form must not offer the terms again, which would void the acceptance.
@@ -71,7 +61,7 @@ test('a failed payout is corrected and issued, and the loan is part paid and the
   platform,
   phone,
   backoffice,
-  enterCode,
+  confirmByCode,
 }) => {
   const staff = await addStaff(platform);
   await setUpOperator(platform, staff);
@@ -87,9 +77,7 @@ test('a failed payout is corrected and issued, and the loan is part paid and the
   const corrected = bankDetails('company');
   await press(app, 'Correct the account');
   await fill(app, accountFields(corrected));
-  await press(app, 'Save the account');
-  await enterCode(app);
-  await press(app, 'Done');
+  await confirmByCode(app, 'Save the account');
   await expect(desk.getByText(corrected.account)).toBeVisible();
   await carryOut(desk, 'Order the payout');
   await carryOut(desk, 'Mark as settled');

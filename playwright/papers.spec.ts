@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
 import { deposit } from '../dev/driver/money';
 import { addInvestor, addStaff } from '../dev/driver/people';
+import { savedBy } from './support/actions';
 import { expect, test } from './support/test';
 
 test('an investor accepts changed rules and saves a statement', async ({ platform, phone }) => {
@@ -19,8 +19,7 @@ test('an investor accepts changed rules and saves a statement', async ({ platfor
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('button', { name: 'Account statement' }).click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'This month' }).click();
-  const { text } = await extractText(new Uint8Array(await readFile(await (await download).path())));
+  const { bytes } = await savedBy(page, () => page.getByRole('button', { name: 'This month' }).click());
+  const { text } = await extractText(new Uint8Array(bytes));
   expect(text.join()).toMatch(/Closing balance 1\s024\.10\s₽/);
 });

@@ -5,6 +5,7 @@ import { deposit } from '../dev/driver/money';
 import { addBorrower, addInvestor, addStaff } from '../dev/driver/people';
 import { payDue } from '../dev/driver/servicing';
 import { arrangeIssuedLoan, passTo, positionIdOf } from '../test/support/servicing';
+import { openTab } from './support/actions';
 import { expect, test } from './support/test';
 
 test('acceptance 1: an approved investor with 0 ₽ sees the empty portfolio and no effective rate', async ({
@@ -13,7 +14,7 @@ test('acceptance 1: an approved investor with 0 ₽ sees the empty portfolio and
 }) => {
   const page = await phone(await addInvestor(platform, await addStaff(platform)));
   await expect(page.getByTestId('wallet-available')).toContainText(/\D0\s₽$/);
-  await page.getByRole('tab', { name: 'Portfolio' }).click();
+  await openTab(page, 'Portfolio');
 
   await expect(page.getByText('No investments yet — browse loans')).toBeVisible();
   await expect(page.getByTestId('effective-rate').last()).toHaveText('Effective rate—');
@@ -39,7 +40,7 @@ test('Home leads a newcomer to a first reservation, which Portfolio links to its
   await expect(page.getByTestId('wallet-reserved')).toContainText('1 024.10 ₽');
   await expect(page.getByTestId('next-step')).toBeHidden();
 
-  await page.getByRole('tab', { name: 'Portfolio' }).click();
+  await openTab(page, 'Portfolio');
   await page.getByTestId('group-reserved').click();
   await page.getByTestId('holding-row').click();
   await expect(page).toHaveURL(new RegExp(`/loans/${loan.id}$`));

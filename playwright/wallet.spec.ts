@@ -4,7 +4,7 @@ import { PNG } from 'pngjs';
 import { bankDetails } from '../dev/driver/fictional';
 import { deposit } from '../dev/driver/money';
 import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
-import { accountFields, carryOut, fill, payment, press } from './support/actions';
+import { accountFields, carryOut, confirmDeposit, fill, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('an investor pays by the QR, and the wallet follows when staff confirm it', async ({
@@ -39,11 +39,7 @@ test('an investor pays by the QR, and the wallet follows when staff confirm it',
 
   await page.goto('/home');
   const desk = await backoffice(staff, { path: '/payments' });
-  await press(desk, 'Confirm a deposit');
-  await desk.getByLabel('Investor').fill(investor.reference.toLowerCase());
-  await desk.getByRole('button', { name: investor.name }).click();
-  await fill(desk, payment(17, '1024.10'));
-  await press(desk, 'Credit');
+  await confirmDeposit(desk, investor.reference.toLowerCase(), investor.name, '1024.10');
   await expect(page.getByTestId('wallet-available')).toContainText('1 024.10 ₽');
 
   await desk.getByRole('radio', { name: 'All payments' }).click();
@@ -56,6 +52,7 @@ test('a withdrawal goes to a saved account, and comes back if it fails', async (
   phone,
   backoffice,
   enterCode,
+  confirmByCode,
 }) => {
   const staff = await addStaff(platform);
   const investor = await addInvestor(platform, staff);
@@ -70,9 +67,7 @@ test('a withdrawal goes to a saved account, and comes back if it fails', async (
   await press(page, 'Add a bank account');
   await expect(page.getByLabel('BIK')).toHaveValue(details.bik);
   await page.getByLabel('Account number').fill(details.account);
-  await press(page, 'Save');
-  await enterCode(page);
-  await press(page, 'Done');
+  await confirmByCode(page, 'Save');
 
   await page.getByLabel('Amount').fill('6000');
   await press(page, 'Withdraw');

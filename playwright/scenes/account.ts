@@ -1,9 +1,4 @@
-import type { Scene } from '../support/scene';
-
-const press =
-  (ru: string, en: string): Scene['act'] =>
-  (page, say) =>
-    page.getByRole('button', { name: say(ru, en) }).click();
+import { pressing, type Scene } from '../support/scene';
 
 export const scenes: Scene[] = [
   { name: 'sign-in', app: 'phone', as: null, path: '/sign-in' },
@@ -42,7 +37,7 @@ export const scenes: Scene[] = [
     app: 'phone',
     as: 'investor',
     path: '/security',
-    act: press('Выйти на всех', 'Sign out on all'),
+    act: pressing('Выйти на всех', 'Sign out on all'),
   },
   {
     name: 'locked',

@@ -1,12 +1,7 @@
-import type { Scene } from '../support/scene';
+import { pressing, type Scene } from '../support/scene';
 
 const treasurer = { app: 'backoffice', as: 'treasurer' } as const;
 const desk = { ...treasurer, states: ['empty', 'loading', 'error', 'offline'] } satisfies Partial<Scene>;
-
-const pressing =
-  (ru: string, en: string): Scene['act'] =>
-  (page, say) =>
-    page.getByRole('button', { name: say(ru, en), exact: true }).click();
 
 export const scenes: Scene[] = [
   { ...desk, name: 'payments', path: '/payments' },

@@ -1,5 +1,5 @@
 import type { LoanStatus } from '@lepta/domain';
-import type { Demo, Scene } from '../support/scene';
+import { pressing, type Demo, type Scene } from '../support/scene';
 
 const ownLoan =
   (status: LoanStatus, path: string) =>
@@ -10,27 +10,32 @@ const ownLoan =
     return path.replace(':id', loan!.id);
   };
 
-const press =
-  (ru: string, en: string): Scene['act'] =>
-  (page, say) =>
-    page.getByRole('button', { name: say(ru, en) }).click();
-
 const screens: Omit<Scene, 'app'>[] = [
-  { name: 'statistics-explained', as: null, path: '/welcome', act: press('Как мы считаем', 'How we count') },
+  {
+    name: 'statistics-explained',
+    as: null,
+    path: '/welcome',
+    act: pressing('Как мы считаем', 'How we count'),
+  },
   { name: 'my-loan', as: 'borrower', path: '/my-loan', states: ['empty', 'loading', 'error', 'offline'] },
-  { name: 'my-loan-list', as: 'borrower', path: '/my-loan', act: press('Все займы', 'All loans') },
+  { name: 'my-loan-list', as: 'borrower', path: '/my-loan', act: pressing('Все займы', 'All loans') },
   ...['founder', 'review', 'offered', 'raising', 'funded'].map((as) => ({
     name: `my-loan-${as}`,
     as,
     path: '/my-loan',
   })),
-  { name: 'application', as: 'applicant', path: '/my-loan', act: press('Подать заявку', 'Apply for a loan') },
+  {
+    name: 'application',
+    as: 'applicant',
+    path: '/my-loan',
+    act: pressing('Подать заявку', 'Apply for a loan'),
+  },
   { name: 'terms', as: 'offered', path: ownLoan('review', '/terms/:id'), states: ['loading', 'error'] },
   {
     name: 'terms-schedule',
     as: 'offered',
     path: ownLoan('review', '/terms/:id'),
-    act: press('Предварительный график', 'Provisional schedule'),
+    act: pressing('Предварительный график', 'Provisional schedule'),
   },
   { name: 'payout-account', as: 'funded', path: ownLoan('funded', '/payout-account/:id') },
   { name: 'schedule', as: 'borrower', path: '/schedule', states: ['empty', 'loading', 'error', 'offline'] },

@@ -1,17 +1,9 @@
-import type { Demo, Scene } from '../support/scene';
+import { pressing, type Demo, type Scene } from '../support/scene';
 
 const pageOf =
   (identifier: string) =>
   async ({ store }: Demo) =>
     `/clients/${(await store.list(store.collection('users').where('identifier', '==', identifier)))[0]!.id}`;
-
-const press =
-  (ru: string, en: string): Scene['act'] =>
-  (page, say) =>
-    page
-      .getByRole('button', { name: say(ru, en) })
-      .first()
-      .click();
 
 const desk = { app: 'backoffice', as: 'admin' } as const;
 
@@ -25,22 +17,22 @@ export const scenes: Scene[] = [
     ...desk,
     name: 'client-sign-in',
     path: pageOf('empty@lepta.test'),
-    act: press('Сменить вход', 'Change sign-in'),
+    act: pressing('Сменить вход', 'Change sign-in'),
   },
   { ...desk, name: 'staff', path: '/staff' },
-  { ...desk, name: 'staff-add', path: '/staff', act: press('Добавить сотрудника', 'Add a member') },
+  { ...desk, name: 'staff-add', path: '/staff', act: pressing('Добавить сотрудника', 'Add a member') },
   { ...desk, name: 'audit-trail', path: '/audit-trail' },
   {
     ...desk,
     name: 'audit-entry',
     path: '/audit-trail?action=offerTerms',
-    act: press('Условия предложены', 'Terms offered'),
+    act: pressing('Условия предложены', 'Terms offered'),
   },
   { ...desk, name: 'settings', path: '/settings' },
   {
     ...desk,
     name: 'settings-bank',
     path: '/settings',
-    act: press('Изменить реквизиты', 'Change bank details'),
+    act: pressing('Изменить реквизиты', 'Change bank details'),
   },
 ];

@@ -6,6 +6,11 @@ import { bankDetails } from '../../dev/driver/fictional';
 export const press = (within: Page | Locator, name: string) =>
   within.getByRole('button', { name, exact: true }).click();
 
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export const openDesk = (page: Page, name: string) =>
+  page.getByRole('navigation').getByRole('link', { name }).click();
+
 export async function fill(within: Page | Locator, fields: Record<string, string>) {
   for (const [name, text] of Object.entries(fields)) await within.getByRole('textbox', { name }).fill(text);
 }
@@ -23,10 +28,32 @@ export async function carryOut(
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+/** The file that an action saves. */
+export async function savedBy(page: Page, action: () => Promise<unknown>) {
+  const [download] = await Promise.all([page.waitForEvent('download'), action()]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
 /** The lines of the CSV that the page's table gives. */
-export async function exportCsv(page: Page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export CSV')]);
-  return (await readFile(await download.path(), 'utf8')).split('\r\n');
+export const exportCsv = async (page: Page) =>
+  (await savedBy(page, () => press(page, 'Export CSV'))).bytes.toString().split('\r\n');
+
+export async function consentAndSend(page: Page) {
+  await page.getByRole('checkbox', { name: /personal data/ }).check();
+  await page.getByRole('checkbox', { name: /rules/ }).check();
+  await press(page, 'Send for review');
+}
+
+export async function offerTerms(desk: Page, rating: string, fields: Record<string, string>) {
+  await desk.getByRole('radio', { name: rating, exact: true }).click();
+  await fill(desk, {
+    'Years in business': '6',
+    'Annual revenue': '48 000 000',
+    'Annual profit': '5 200 000',
+    'Current debt': '0',
+    ...fields,
+  });
+  await press(desk, 'Offer the terms');
 }
 
 export const accountFields = ({ bik, account, bankName, corrAccount }: BankDetails) => ({
@@ -41,3 +68,11 @@ export const payment = (number: number, Amount: string) => ({
   'Payer’s account': bankDetails('company').account,
   Amount,
 });
+
+export async function confirmDeposit(desk: Page, search: string, name: string, amount: string) {
+  await press(desk, 'Confirm a deposit');
+  await desk.getByLabel('Investor').fill(search);
+  await desk.getByRole('button', { name }).click();
+  await fill(desk, payment(17, amount));
+  await press(desk, 'Credit');
+}

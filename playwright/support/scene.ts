@@ -22,3 +22,12 @@ export interface Scene {
   /** Further states, which are made by tampering with the screen's requests, and without `act`. */
   states?: Exclude<SceneState, 'ready'>[];
 }
+
+/** An `act` that presses the first button of this name. */
+export const pressing =
+  (ru: string, en: string): Scene['act'] =>
+  (page, say) =>
+    page
+      .getByRole('button', { name: say(ru, en) })
+      .first()
+      .click();

@@ -5,6 +5,7 @@ import { DevClock } from '../../dev/stack/clock';
 import { emulatorsLog } from '../../dev/stack/emulators';
 import { livePlatform } from '../../dev/stack/livePlatform';
 import { awaitFunctions } from '../../dev/stack/stack';
+import { press } from './actions';
 import { ports, type DeviceOptions, type Devices, type Who } from './devices';
 import { stackTest } from './stackTest';
 
@@ -21,6 +22,8 @@ interface Fixtures extends Pick<Devices, 'signIn' | 'enterCode'> {
   platform: Platform;
   phone: Open;
   backoffice: Open;
+  /** Presses a money action's button, types its code and closes the receipt. */
+  confirmByCode(page: Page, button: string): Promise<void>;
 }
 
 /** Each test starts with an empty database, arranges its data through `platform`, and ends with the audit. */
@@ -43,4 +46,10 @@ export const test = stackTest.extend<Fixtures>({
   backoffice: ({ devices }, provide) => provide((who, options) => devices.open('backoffice', who, options)),
   signIn: ({ devices }, provide) => provide((page, who) => devices.signIn(page, who)),
   enterCode: ({ devices }, provide) => provide((page) => devices.enterCode(page)),
+  confirmByCode: ({ enterCode }, provide) =>
+    provide(async (page, button) => {
+      await press(page, button);
+      await enterCode(page);
+      await press(page, 'Done');
+    }),
 });
