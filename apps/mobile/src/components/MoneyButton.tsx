@@ -2,7 +2,7 @@ import { Button, FailureBanner, Stack, Text, type ButtonProps } from '@lepta/ui'
 import type { ReactNode } from 'react';
 import { useMoneyBlock } from '../features/money/useMoneyBlock';
 
-interface MoneyButtonProps extends ButtonProps {
+interface MoneyButtonProps extends Omit<ButtonProps, 'loading'> {
   /** The action that it starts: the button shows that one is under way, and why it was refused. */
   action?: { isPending: boolean; error: Error | null };
   /** Leaves the reason out, where a neighbour already gives it. */
@@ -10,7 +10,7 @@ interface MoneyButtonProps extends ButtonProps {
 }
 
 /** Every button that leads to moving money. It is disabled, with the reason, whenever money cannot move. */
-export function MoneyButton({ action, quiet, disabled, loading, ...button }: MoneyButtonProps): ReactNode {
+export function MoneyButton({ action, quiet, disabled, ...button }: MoneyButtonProps): ReactNode {
   const block = useMoneyBlock();
   return (
     <Stack gap={8}>
@@ -19,7 +19,7 @@ export function MoneyButton({ action, quiet, disabled, loading, ...button }: Mon
         {...button}
         accessibilityHint={block ?? undefined}
         disabled={disabled || block !== null}
-        loading={loading || action?.isPending}
+        loading={action?.isPending}
       />
       {block !== null && !quiet && (
         <Text variant="caption" color="secondary" align="center" testID="money-block">

@@ -17,7 +17,7 @@ import { useRuntime } from '../runtime';
 export type MoneyCommand = CommandOfKind<'confirmed'>;
 
 /** One request, from its quote to its end. */
-export interface Attempt<Name extends MoneyCommand> {
+interface Attempt<Name extends MoneyCommand> {
   requestId: string;
   input: InputOf<Name>;
   sent: Quoted<QuoteOf<Name>>;

@@ -17,7 +17,7 @@ export interface DatePickerProps {
   onDismiss(): void;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   content: string;

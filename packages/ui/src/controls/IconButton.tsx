@@ -15,25 +15,15 @@ interface IconButtonProps {
   /** Without the disc, for use inside a card or a field. */
   plain?: boolean;
   disabled?: boolean;
-  testID?: string;
 }
 
 const HIGHEST_BADGE = 9;
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  badge = 0,
-  plain,
-  disabled,
-  testID,
-}: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, onPress, badge = 0, plain, disabled }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
-      testID={testID}
       disabled={disabled}
       onPress={() => onPress()}
       style={[

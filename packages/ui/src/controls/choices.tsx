@@ -14,23 +14,14 @@ interface ChipProps {
   selected?: boolean;
   icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
-  disabled?: boolean;
 }
 
-export function Chip({
-  label,
-  onPress,
-  selected = false,
-  icon,
-  role = 'button',
-  disabled,
-}: ChipProps): ReactNode {
+export function Chip({ label, onPress, selected = false, icon, role = 'button' }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const ink = selected ? 'onPrimary' : 'secondary';
   return (
     <Touchable
       {...(role === 'button' ? { onPress: () => onPress() } : checkable(role, selected, onPress))}
-      disabled={disabled}
       style={styles.target}
     >
       <Row
@@ -42,7 +33,6 @@ export function Chip({
             backgroundColor: colors[selected ? 'primary' : 'card'],
             borderColor: colors[selected ? 'primary' : 'divider'],
           },
-          disabled && styles.disabled,
         ]}
       >
         {icon && <Icon name={icon} size={16} color={ink} />}
@@ -175,6 +165,5 @@ const styles = StyleSheet.create({
   chips: { rowGap: 0 },
   line: { flexGrow: 0, marginHorizontal: -GUTTER },
   lineContent: { paddingHorizontal: GUTTER },
-  disabled: { opacity: 0.5 },
   segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8, borderWidth: 3, borderRadius: radius.md },
 });

@@ -35,7 +35,7 @@ export function Heading({
   );
 }
 
-export interface CardProps extends StackProps, Partial<HeadingProps> {
+interface CardProps extends StackProps, Partial<HeadingProps> {
   /** Makes the whole card a button, so it must hold no other. */
   onPress?: () => unknown;
   /** It holds only rows, which bring their own space above and below. */

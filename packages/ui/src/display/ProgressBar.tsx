@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, type ColorName } from '../theme/tokens';
+import { radius } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
 interface ProgressBarProps {
   label: string;
   value: number;
   max: number;
-  color?: ColorName;
 }
 
-export function ProgressBar({ label, value, max, color = 'primary' }: ProgressBarProps): ReactNode {
+export function ProgressBar({ label, value, max }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   const percent = max > 0 ? Math.min(100, Math.max(0, (100 * value) / max)) : 0;
   return (
@@ -23,7 +22,7 @@ export function ProgressBar({ label, value, max, color = 'primary' }: ProgressBa
       aria-valuenow={Math.floor(percent)}
       style={[styles.bar, { backgroundColor: colors.divider }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
     </View>
   );
 }

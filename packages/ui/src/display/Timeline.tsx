@@ -7,7 +7,7 @@ import { Text } from '../primitives/Text';
 import type { Tone } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
-export interface TimelineStep {
+interface TimelineStep {
   title: string;
   caption?: string;
   state: 'done' | 'current' | 'upcoming' | 'failed';

@@ -41,7 +41,7 @@ type Translator<All extends Entry> = <Key extends All['key']>(
   ...values: Values<Extract<All, { key: Key }>['needs']>
 ) => string;
 
-export interface Strings<All extends Entry> {
+interface Strings<All extends Entry> {
   namespace: string;
   /** Never set: it carries the keys' type. */
   entries?: All;

@@ -1,7 +1,6 @@
 const light = {
   page: '#F4F7F5',
   card: '#FFFFFF',
-  raised: '#FBFFFD',
   tile: '#F4F7F5',
   tint: '#DDF7F1',
   divider: '#E1ECE8',
@@ -32,7 +31,6 @@ export type ColorName = keyof Palette;
 const dark: Palette = {
   page: '#0D100C',
   card: '#1C2018',
-  raised: '#22261D',
   tile: '#272B21',
   tint: '#302D20',
   divider: '#313327',
@@ -98,7 +96,7 @@ export type Space = 0 | 2 | 4 | 8 | 12 | 16 | 20 | 24 | 32 | 40;
 export const GUTTER = 20;
 export const TOUCH_TARGET = 44;
 
-export const radius = { sm: 8, md: 12, lg: 16, xl: 20, pill: 999 };
+export const radius = { sm: 8, md: 12, xl: 20, pill: 999 };
 
 export const fontFamily = {
   regular: 'Montserrat_400Regular',

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 import { palettes, type Palette } from './tokens';
 
-export interface Theme {
+interface Theme {
   colors: Palette;
   dark: boolean;
 }

@@ -4,7 +4,7 @@ import { Button, commonStrings, Field, MultiChoiceChips, Sheet, useStrings } fro
 import type { ReactNode } from 'react';
 import { marketStrings } from './strings';
 
-export type OfferFilters = Omit<OfferSearch, 'sort'>;
+type OfferFilters = Omit<OfferSearch, 'sort'>;
 
 export const NO_FILTERS: OfferFilters = { macroRatings: [], termBands: [] };
 

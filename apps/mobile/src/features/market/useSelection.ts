@@ -3,7 +3,7 @@ import { listingRefusal, MAX_POSITIONS_LISTED, type Day, type Position } from '@
 import { useState } from 'react';
 import { useMe } from '../../hooks';
 
-export interface Selection {
+interface Selection {
   list: PagedList<Position>;
   chosen: Position[];
   /** Whether no more can be chosen. */

@@ -15,7 +15,6 @@ const SAVED_COLLECTIONS: readonly CollectionName[] = [
   'autoInvestSettings',
   'collectionNotes',
   'consents',
-  'loanAccounts',
   'loans',
   'marketOffers',
   'notifications',

@@ -4,7 +4,6 @@ import {
   LEGAL_TEXTS,
   LEGAL_VERSIONS,
   LEGAL_WORDING,
-  moscowDay,
   outdatedTexts,
   type LegalText,
 } from '@lepta/domain';
@@ -34,7 +33,7 @@ export function LegalTextsCard(): ReactNode {
     const version = LEGAL_VERSIONS[text];
     const consent = consents?.find(({ id }) => id === consentId(me.id, text));
     return consent
-      ? t('legal.accepted', { version, date: numericDay(moscowDay(consent.acceptedAt)) })
+      ? t('legal.accepted', { version, date: numericDay(consent.acceptedAt) })
       : t('legal.version', { version });
   }
 

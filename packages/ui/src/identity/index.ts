@@ -1,2 +1,0 @@
-export * from './IdentityCards';
-export * from './strings';
