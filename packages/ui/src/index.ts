@@ -12,6 +12,7 @@ export * from './display/badges';
 export * from './display/Banner';
 export * from './display/Card';
 export * from './display/Hero';
+export * from './display/Loaded';
 export * from './display/Logo';
 export * from './display/ProgressBar';
 export * from './display/rows';

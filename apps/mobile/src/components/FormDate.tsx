@@ -1,8 +1,8 @@
-import { dateInput, moscowDay, type Day } from '@lepta/domain';
+import { dateInput, type Day } from '@lepta/domain';
 import { IconButton, TextField, useField, useFormat, useStrings, type Bound } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useNow } from '../hooks/useNow';
+import { useToday } from '../hooks/useNow';
 import { useServices } from '../runtime';
 import { shellStrings } from './strings';
 
@@ -21,7 +21,7 @@ export function FormDate<Values extends FieldValues>({
   const t = useStrings(shellStrings);
   const { numericDay } = useFormat();
   const { DatePicker } = useServices();
-  const today = moscowDay(useNow());
+  const today = useToday();
   const { ref, value, onChange, onBlur, error } = useField(bound);
   const [picking, setPicking] = useState(false);
   return (

@@ -9,6 +9,18 @@ interface MoneyButtonProps extends Omit<ButtonProps, 'loading'> {
   quiet?: boolean;
 }
 
+/** Says why money cannot move, and draws nothing while it can. */
+export function MoneyBlockNote(): ReactNode {
+  const block = useMoneyBlock();
+  return (
+    block !== null && (
+      <Text variant="caption" color="secondary" align="center" testID="money-block">
+        {block}
+      </Text>
+    )
+  );
+}
+
 /** Every button that leads to moving money. It is disabled, with the reason, whenever money cannot move. */
 export function MoneyButton({ action, quiet, disabled, ...button }: MoneyButtonProps): ReactNode {
   const block = useMoneyBlock();
@@ -21,11 +33,7 @@ export function MoneyButton({ action, quiet, disabled, ...button }: MoneyButtonP
         disabled={disabled || block !== null}
         loading={action?.isPending}
       />
-      {block !== null && !quiet && (
-        <Text variant="caption" color="secondary" align="center" testID="money-block">
-          {block}
-        </Text>
-      )}
+      {!quiet && <MoneyBlockNote />}
     </Stack>
   );
 }

@@ -5,10 +5,9 @@ import {
   CodeEntry,
   commonStrings,
   FailureBanner,
-  IconDisc,
   Sheet,
   Stack,
-  Text,
+  StateMessage,
   useFailureText,
   useStrings,
 } from '@lepta/ui';
@@ -20,37 +19,16 @@ import { moneyStrings } from '../features/money/strings';
 import type { MoneyAction, MoneyCommand } from '../hooks/useMoneyAction';
 import { useRuntime, useSaved } from '../runtime';
 
-interface DoneText {
-  title: string;
-  hint?: string;
-}
-
 interface MoneySheetProps<Name extends MoneyCommand> {
   action: MoneyAction<Name>;
   title: string;
   /** What the user agrees to: usually `Fact`s in a `Ruled`. */
   quote: (quote: QuoteOf<Name>) => ReactNode;
-  done: (quote: QuoteOf<Name>, result: ResultOf<Name>) => DoneText;
+  done: (quote: QuoteOf<Name>, result: ResultOf<Name>) => { title: string; hint: string };
   /** Called when the sheet is closed after success. */
   onDone?: (result: ResultOf<Name>) => void;
   /** A `Sheet` that leads to this one. They share a modal, as iOS cannot present one while another closes. */
   children?: ReactNode;
-}
-
-function Success({ title, hint }: DoneText): ReactNode {
-  return (
-    <Stack role="status" aria-live="polite" align="center" gap={8} testID="money-done">
-      <IconDisc name="check" tone="success" size={64} />
-      <Text variant="heading" align="center">
-        {title}
-      </Text>
-      {!!hint && (
-        <Text color="secondary" align="center">
-          {hint}
-        </Text>
-      )}
-    </Stack>
-  );
 }
 
 /** The one sheet of every money action: its quote and code, then its result. */
@@ -85,7 +63,11 @@ export function MoneySheet<Name extends MoneyCommand>({
   const footer = end && <Button title={common(end.status === 'done' ? 'done' : 'close')} onPress={close} />;
   return (
     <Sheet visible title={title} onClose={close} footer={footer}>
-      {end?.status === 'done' && <Success {...done(sent.quote, end.result)} />}
+      {end?.status === 'done' && (
+        <Stack role="status" testID="money-done">
+          <StateMessage state="success" {...done(sent.quote, end.result)} />
+        </Stack>
+      )}
       {end?.status === 'refused' && <FailureBanner error={end.refusal} />}
       {!end && (
         <>

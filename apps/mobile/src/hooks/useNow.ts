@@ -1,4 +1,4 @@
-import { MINUTE, SECOND, type Instant } from '@lepta/domain';
+import { MINUTE, moscowDay, SECOND, type Day, type Instant } from '@lepta/domain';
 import { useEffect, useState } from 'react';
 import { useServices } from '../runtime';
 
@@ -12,3 +12,5 @@ export function useNow(): Instant {
   }, [clock, now]);
   return now;
 }
+
+export const useToday = (): Day => moscowDay(useNow());

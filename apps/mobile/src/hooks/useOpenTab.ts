@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import type { TabName } from '../navigation/routes';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { TabName, TabRoutes } from '../navigation/routes';
 
 /** Opens a tab from anywhere, closing the screens that cover the tabs. */
-export function useOpenTab(): (tab: TabName) => void {
-  const navigation = useNavigation();
-  return (screen) => navigation.navigate('Tabs', { screen }, { pop: true });
+export function useOpenTab(): <Tab extends TabName>(tab: Tab, params?: TabRoutes[Tab]) => void {
+  const { navigate } = useNavigation();
+  return (screen, params) =>
+    navigate('Tabs', { screen, params } as NavigatorScreenParams<TabRoutes>, { pop: true });
 }

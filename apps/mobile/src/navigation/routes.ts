@@ -1,4 +1,4 @@
-import type { LegalText } from '@lepta/domain';
+import type { LegalText, Payable } from '@lepta/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -43,7 +43,7 @@ export type Routes = {
   Application: undefined;
   Terms: { loanId: string };
   PayoutAccount: { loanId: string };
-  PaymentDetails: { loanId: string; installment?: number | 'arrears' | 'payoff' };
+  PaymentDetails: { loanId: string; installment?: Payable };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -28,6 +28,9 @@ export const isRaising = (loan: Loan, now: Instant): boolean =>
 
 export const leftToRaise = (loan: Loan): Kopecks => loan.amount - loan.raised;
 
+/** In whole percent, rounded down so that only a funded loan shows 100. */
+export const percentRaised = (loan: Loan): number => Math.floor((100 * loan.raised) / loan.amount);
+
 /** Whole days after today on which the loan still takes money. */
 export const daysToRaise = (loan: PublishedLoan, now: Instant): number =>
   daysBetween(moscowDay(now), moscowDay(loan.fundraisingEndsAt - 1));

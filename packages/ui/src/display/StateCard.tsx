@@ -21,13 +21,12 @@ interface Message {
   icon?: IconName;
 }
 
-export interface StateCardProps extends Message {
+interface StateMessageProps extends Message {
   state?: 'empty' | 'loading' | 'error' | 'offline' | 'success';
-  action?: ButtonProps;
 }
 
-/** Stands where data would: says why there is none, and what to do next. */
-export function StateCard({ state = 'empty', action, ...given }: StateCardProps): ReactNode {
+/** A disc over a title and a hint. Whatever is not given is the usual one for the state. */
+export function StateMessage({ state = 'empty', ...given }: StateMessageProps): ReactNode {
   const t = useStrings(commonStrings);
   const usual: Record<typeof state, Message & { tone?: Tone }> = {
     empty: { icon: 'tray' },
@@ -38,7 +37,7 @@ export function StateCard({ state = 'empty', action, ...given }: StateCardProps)
   };
   const { title = usual[state].title, hint = usual[state].hint, icon = usual[state].icon } = given;
   return (
-    <Card align="center" padding={24} testID={`state-${state}`}>
+    <Stack align="center">
       {icon ? <IconDisc name={icon} tone={usual[state].tone} size={48} /> : <Spinner size="large" />}
       <Stack gap={4} aria-live="polite" style={{ alignSelf: 'stretch' }}>
         {!!title && (
@@ -52,42 +51,20 @@ export function StateCard({ state = 'empty', action, ...given }: StateCardProps)
           </Text>
         )}
       </Stack>
-      {action && <Button variant="tinted" {...action} />}
-    </Card>
+    </Stack>
   );
 }
 
-/** The part of a React Query result that says how its data stands. */
-export interface Loadable<Data> {
-  data: Data | undefined;
-  isError: boolean;
-  isPaused: boolean;
-  refetch: () => unknown;
+export interface StateCardProps extends StateMessageProps {
+  action?: ButtonProps;
 }
 
-/** Draws a query's data whenever there is any, fresh or cached, and otherwise its state. */
-export function Loaded<Data>({
-  query,
-  children,
-}: {
-  query: Loadable<Data>;
-  children: (data: Data) => ReactNode;
-}): ReactNode {
-  const t = useStrings(commonStrings);
-  if (query.data !== undefined) return children(query.data);
-  if (query.isError)
-    return <StateCard state="error" action={{ title: t('retry'), onPress: query.refetch }} />;
-  return <StateCard state={query.isPaused ? 'offline' : 'loading'} />;
+/** Stands where data would: says why there is none, and what to do next. */
+export function StateCard({ state = 'empty', action, ...message }: StateCardProps): ReactNode {
+  return (
+    <Card padding={24} testID={`state-${state}`}>
+      <StateMessage state={state} {...message} />
+      {action && <Button variant="tinted" style={{ alignSelf: 'center' }} {...action} />}
+    </Card>
+  );
 }
-
-/** Two queries as one, which has data once both have. */
-export const loadedTogether = <First, Second, Data>(
-  first: Loadable<First>,
-  second: Loadable<Second>,
-  combine: (first: First, second: Second) => Data,
-): Loadable<Data> => ({
-  data: first.data === undefined || second.data === undefined ? undefined : combine(first.data, second.data),
-  isError: first.isError || second.isError,
-  isPaused: first.isPaused || second.isPaused,
-  refetch: () => Promise.all([first.refetch(), second.refetch()]),
-});

@@ -1,5 +1,5 @@
 import { currentStats, useDocument } from '@lepta/client';
-import { applicationForm, LOAN_LIMITS, loanCost, moscowDay, originationFee, tariffOf } from '@lepta/domain';
+import { applicationForm, LOAN_LIMITS, loanCost, originationFee, tariffOf } from '@lepta/domain';
 import {
   Card,
   Fact,
@@ -13,7 +13,7 @@ import {
   useStrings,
 } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { useNow, useOperator } from '../../hooks';
+import { useOperator, useToday } from '../../hooks';
 import { applicationStrings } from './strings';
 
 const figures = applicationForm.omit({ purpose: true });
@@ -27,7 +27,7 @@ export function PaymentCalculatorCard({
 }): ReactNode {
   const t = useStrings(applicationStrings);
   const format = useFormat();
-  const issuedAt = moscowDay(useNow());
+  const issuedAt = useToday();
   const tariff = tariffOf(useOperator().data ?? null);
   const { min, max, usual } = LOAN_LIMITS.rate;
   const average = Math.round(useDocument(currentStats()).data?.weightedRate30d ?? usual);

@@ -1,4 +1,4 @@
-import { loanCost, moscowDay, totalOf, type TermsQuote } from '@lepta/domain';
+import { loanCost, totalOf, type TermsQuote } from '@lepta/domain';
 import {
   Button,
   Card,
@@ -14,7 +14,7 @@ import {
   useStrings,
 } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { useNow } from '../../hooks';
+import { useToday } from '../../hooks';
 import { TermTiles } from '../loans/TermTiles';
 import { applicationStrings } from './strings';
 
@@ -23,7 +23,7 @@ export function TermsSummary({ terms }: { terms: TermsQuote }): ReactNode {
   const t = useStrings(applicationStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
-  const cost = loanCost({ ...terms, issuedAt: moscowDay(useNow()) });
+  const cost = loanCost({ ...terms, issuedAt: useToday() });
   const [scheduleOpen, setScheduleOpen] = useState(false);
   return (
     <>

@@ -1,4 +1,5 @@
-import { Card, ListRow, Ruled, Text, useStrings } from '@lepta/ui';
+import { LEGAL_WORDING } from '@lepta/domain';
+import { Card, ListRow, Ruled, Text, useLanguage, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useOperator } from '../../hooks';
@@ -7,6 +8,7 @@ import { authStrings } from './strings';
 /** Without a register entry in the operator's settings, it claims none. */
 export function RegulatoryCard(): ReactNode {
   const t = useStrings(authStrings);
+  const language = useLanguage();
   const navigation = useNavigation();
   const operator = useOperator().data;
   return (
@@ -23,7 +25,7 @@ export function RegulatoryCard(): ReactNode {
         {(['rules', 'risks'] as const).map((text) => (
           <ListRow
             key={text}
-            title={t(`legal.${text}`)}
+            title={LEGAL_WORDING[text][language].title}
             onPress={() => navigation.navigate('LegalText', { text })}
           />
         ))}

@@ -1,9 +1,9 @@
 import { autoInvestSettingsOf, useDocument } from '@lepta/client';
-import { autoInvestObstacle, moscowDay, outdatedTexts } from '@lepta/domain';
+import { autoInvestObstacle, outdatedTexts } from '@lepta/domain';
 import { Banner, Button, useFailureText, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useMe, useNow } from '../../hooks';
+import { useMe, useToday } from '../../hooks';
 import { useBuyer } from '../investing/useBuyer';
 import { autoInvestStrings } from './strings';
 
@@ -13,7 +13,7 @@ function useObstacleText(): string | null {
   const { id, frozen, acceptedVersions } = useMe();
   const settings = useDocument(autoInvestSettingsOf(id)).data;
   const buyer = useBuyer().data;
-  const today = moscowDay(useNow());
+  const today = useToday();
 
   if (!settings?.enabled || !buyer) return null;
   if (frozen) return failureText({ reason: 'account-frozen' });

@@ -1,9 +1,9 @@
-import { dateInput, moscowDay, USUAL_PERIODS, usualPeriods, type Period } from '@lepta/domain';
+import { dateInput, USUAL_PERIODS, usualPeriods, type Period } from '@lepta/domain';
 import { Button, Chip, Row, Sheet, useFormat, useStrings, useZodForm } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { FormDate } from '../../components';
-import { useNow } from '../../hooks';
+import { useToday } from '../../hooks';
 import { historyStrings } from './strings';
 
 const datesInput = z.object({ from: dateInput, to: dateInput });
@@ -21,7 +21,7 @@ interface PeriodSheetProps {
 export function PeriodSheet({ title, initial, onPick, onClose, children }: PeriodSheetProps): ReactNode {
   const t = useStrings(historyStrings);
   const { numericDay } = useFormat();
-  const today = moscowDay(useNow());
+  const today = useToday();
   const usual = usualPeriods(today);
   const shown = initial ?? usual.thisMonth;
   const form = useZodForm(datesInput, { from: numericDay(shown.from), to: numericDay(shown.to) });

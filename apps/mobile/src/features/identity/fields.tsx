@@ -1,8 +1,8 @@
-import { addMonths, isEmail, LOAN_LIMITS, moscowDay } from '@lepta/domain';
+import { addMonths, isEmail, LOAN_LIMITS } from '@lepta/domain';
 import { Card, clientStrings, FormMoney, FormText, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { FormDate } from '../../components';
-import { useMe, useNow } from '../../hooks';
+import { useMe, useToday } from '../../hooks';
 import { identityStrings } from './strings';
 import type { IdentityControl } from './useIdentityForm';
 
@@ -55,7 +55,7 @@ export function CompanyFields({ control }: FieldsProps): ReactNode {
 export function PersonFields({ control, title }: FieldsProps & { title: string }): ReactNode {
   const t = useStrings(identityStrings);
   const label = useStrings(clientStrings);
-  const today = moscowDay(useNow());
+  const today = useToday();
   return (
     <Card title={title} gap={16}>
       <FormText

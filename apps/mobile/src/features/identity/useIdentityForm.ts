@@ -1,7 +1,7 @@
 import { useCommand } from '@lepta/client';
-import { identityForm, moscowDay, type IdentityAnswers } from '@lepta/domain';
+import { identityForm, type IdentityAnswers } from '@lepta/domain';
 import { useZodForm, type Bound } from '@lepta/ui';
-import { useFormDraft, useMe, useNow, useServices } from '../../hooks';
+import { useFormDraft, useMe, useServices, useToday } from '../../hooks';
 
 export type IdentityControl = Bound<IdentityAnswers>['control'];
 
@@ -16,7 +16,7 @@ interface IdentityForm {
 
 export function useIdentityForm(answers: IdentityAnswers): IdentityForm {
   const { vibrate } = useServices();
-  const form = useZodForm(identityForm(useMe().role, moscowDay(useNow())), answers);
+  const form = useZodForm(identityForm(useMe().role, useToday()), answers);
   const discardDraft = useFormDraft('identity', form);
   const submit = useCommand('submitKyc');
   const { isSubmitted, errors } = form.formState;

@@ -1,11 +1,12 @@
-import type { PublishedLoan } from '@lepta/domain';
+import { percentRaised, type PublishedLoan } from '@lepta/domain';
 import { ProgressBar, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { loansStrings } from './strings';
 
-export function FundingProgress({ loan: { raised, amount } }: { loan: PublishedLoan }): ReactNode {
+export function FundingProgress({ loan }: { loan: PublishedLoan }): ReactNode {
   const t = useStrings(loansStrings);
   const { percent } = useFormat();
+  const { raised, amount } = loan;
   return (
     <Stack gap={4} testID="funding-progress">
       <ProgressBar label={t('progress')} value={raised} max={amount} />
@@ -14,7 +15,7 @@ export function FundingProgress({ loan: { raised, amount } }: { loan: PublishedL
           {t('raisedOf', { raised, amount })}
         </Text>
         <Text variant="caption" weight="semibold">
-          {percent(Math.floor((100 * raised) / amount))}
+          {percent(percentRaised(loan))}
         </Text>
       </Row>
     </Stack>

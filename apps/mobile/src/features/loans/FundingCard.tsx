@@ -1,4 +1,4 @@
-import { leftToRaise, type PublishedLoan } from '@lepta/domain';
+import { leftToRaise, percentRaised, type PublishedLoan } from '@lepta/domain';
 import { Card, Fact, ProgressBar, Ruled, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { myLoanStrings } from './strings';
@@ -14,7 +14,7 @@ export function FundingCard({ loan }: { loan: PublishedLoan }): ReactNode {
       subtitle={raising ? t('funding.until', { deadline: loan.fundraisingEndsAt }) : undefined}
       action={
         <Text variant="figure" color="primary">
-          {format.percent(Math.floor((100 * loan.raised) / loan.amount))}
+          {format.percent(percentRaised(loan))}
         </Text>
       }
     >

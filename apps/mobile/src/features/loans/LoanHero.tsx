@@ -2,6 +2,7 @@ import { isIssued, stageOf, type Loan } from '@lepta/domain';
 import { Button, commonStrings, Hero, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useOpenTab } from '../../hooks';
 import { myLoanStrings } from './strings';
 import { TermTiles } from './TermTiles';
 
@@ -10,6 +11,7 @@ export function LoanHero({ loan }: { loan: Loan }): ReactNode {
   const common = useStrings(commonStrings);
   const format = useFormat();
   const { navigate } = useNavigation();
+  const openTab = useOpenTab();
   const params = { loanId: loan.id };
   return (
     <Hero
@@ -22,9 +24,7 @@ export function LoanHero({ loan }: { loan: Loan }): ReactNode {
       {stageOf(loan) === 'offered' && (
         <Button title={t('seeTerms')} onPress={() => navigate('Terms', params)} />
       )}
-      {isIssued(loan) && (
-        <Button title={t('seeSchedule')} onPress={() => navigate('Tabs', { screen: 'Schedule', params })} />
-      )}
+      {isIssued(loan) && <Button title={t('seeSchedule')} onPress={() => openTab('Schedule', params)} />}
     </Hero>
   );
 }

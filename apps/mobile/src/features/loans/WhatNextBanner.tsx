@@ -1,17 +1,9 @@
 import { loanFileOf, useDocument } from '@lepta/client';
-import {
-  canChangePayoutAccount,
-  duesOf,
-  isIssued,
-  moscowDay,
-  stageOf,
-  type IssuedLoan,
-  type Loan,
-} from '@lepta/domain';
+import { canChangePayoutAccount, duesOf, isIssued, stageOf, type IssuedLoan, type Loan } from '@lepta/domain';
 import { Banner, Button, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useNow } from '../../hooks';
+import { useToday } from '../../hooks';
 import { myLoanStrings } from './strings';
 
 const TONES = {
@@ -26,7 +18,7 @@ const TONES = {
 
 function NextPaymentBanner({ loan }: { loan: IssuedLoan }): ReactNode {
   const t = useStrings(myLoanStrings);
-  const { arrears, next } = duesOf(loan, moscowDay(useNow()));
+  const { arrears, next } = duesOf(loan, useToday());
   if (arrears > 0) return <Banner tone="warning" message={t('next.overdue')} />;
   return next && <Banner icon="calendar-clock-outline" message={t('nextPayment', next)} />;
 }

@@ -21,12 +21,10 @@ export function useOpenSubject(): (notice: FeedEntry['notice']) => void {
       case 'offer-sold':
         return navigate('PositionDetail', { positionId: notice.positionId });
       case 'installment-due':
-        return navigate('Tabs', { screen: 'Schedule', params: { loanId: notice.loanId } }, { pop: true });
+        return openTab('Schedule', { loanId: notice.loanId });
     }
     if (!('loanId' in notice)) return navigate('History');
     const params = { loanId: notice.loanId };
-    return isInvestor
-      ? navigate('LoanDetail', params)
-      : navigate('Tabs', { screen: 'MyLoan', params }, { pop: true });
+    return isInvestor ? navigate('LoanDetail', params) : openTab('MyLoan', params);
   };
 }

@@ -1,7 +1,7 @@
 import { moscowDay, yearOf } from '@lepta/domain';
 import { Card, ChoiceChips, FailureBanner, ListRow, Ruled, Sheet, Spinner, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { useMe, useNow } from '../../hooks';
+import { useMe, useToday } from '../../hooks';
 import { PeriodSheet } from '../history/PeriodSheet';
 import { PaperButton } from './PaperButton';
 import { papersStrings } from './strings';
@@ -10,7 +10,7 @@ import { usePaper } from './usePaper';
 export function StatementsCard(): ReactNode {
   const t = useStrings(papersStrings);
   const { role, kycStatus, createdAt } = useMe();
-  const thisYear = yearOf(moscowDay(useNow()));
+  const thisYear = yearOf(useToday());
   const [year, setYear] = useState(thisYear);
   const [open, setOpen] = useState<'statement' | 'year' | null>(null);
   const statement = usePaper();

@@ -1,14 +1,9 @@
 import { contributionOf, resultOf, type Position, type Reservation } from '@lepta/domain';
-import { Amount, Badge, ListRow, LoanStatusBadge, RatingBadge, useStrings } from '@lepta/ui';
+import { Amount, ListRow, RatingBadge, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { PositionBadge } from './PositionBadge';
 import { portfolioStrings } from './strings';
-
-export function PositionBadge({ group, offer }: Position): ReactNode {
-  const t = useStrings(portfolioStrings);
-  if (offer) return <Badge tone="info" label={t('listed')} />;
-  return group === 'sold' ? <Badge label={t('sold')} /> : <LoanStatusBadge status={group} />;
-}
 
 /** Its figure is what is still lent or, once a position has ended, what it earned. */
 export function HoldingRow({ holding }: { holding: Position | Reservation }): ReactNode {

@@ -1,7 +1,6 @@
 import { summaryOf, useDocument } from '@lepta/client';
 import {
   emptyWallet,
-  moscowDay,
   portfolioFigures,
   type Day,
   type PortfolioFigures,
@@ -9,7 +8,7 @@ import {
   type Wallet,
 } from '@lepta/domain';
 import { loadedTogether, type Loadable } from '@lepta/ui';
-import { useMe, useNow, useWallet } from '../../hooks';
+import { useMe, useToday, useWallet } from '../../hooks';
 
 export interface Portfolio extends PortfolioFigures {
   wallet: Wallet;
@@ -20,7 +19,7 @@ export interface Portfolio extends PortfolioFigures {
 /** Every figure of Home and of Portfolio's overview, from two documents however many positions there are. */
 export function usePortfolio(): Loadable<Portfolio> {
   const { id } = useMe();
-  const today = moscowDay(useNow());
+  const today = useToday();
   return loadedTogether(useWallet(), useDocument(summaryOf(id)), (stored, summary) => {
     const wallet = stored ?? emptyWallet(id);
     const totals = summary ?? {};

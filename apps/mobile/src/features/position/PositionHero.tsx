@@ -1,7 +1,7 @@
 import {
   contributionOf,
   overdueAmount,
-  portfolioRate,
+  positionRate,
   resultOf,
   type Day,
   type Position,
@@ -9,7 +9,7 @@ import {
 import { Banner, Hero, RatingBadge, Row, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { FiguresExplanation } from '../portfolio/FiguresExplanation';
-import { PositionBadge } from '../portfolio/HoldingRow';
+import { PositionBadge } from '../portfolio/PositionBadge';
 import { portfolioStrings } from '../portfolio/strings';
 import { ReturnTiles } from '../portfolio/ReturnTiles';
 import { positionStrings } from './strings';
@@ -36,7 +36,7 @@ export function PositionHero({ position, today }: { position: Position; today: D
           <PositionBadge {...position} />
         </Row>
         <ReturnTiles
-          rate={portfolioRate(totals)}
+          rate={positionRate(position)}
           overdue={overdueAmount(totals, today)}
           gain={{ label: portfolio('result.title'), amount: net, testID: 'result' }}
         />

@@ -1,15 +1,13 @@
-import { Grid, Stack, Text, useStrings } from '@lepta/ui';
+import { Grid, Stack, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { MoneyButton } from '../../components';
-import { useMoneyBlock } from '../../hooks';
+import { MoneyBlockNote, MoneyButton } from '../../components';
 import { walletStrings } from './strings';
 
 /** Deposit and Withdraw. Unless `quiet`, it says why they are off. */
 export function WalletButtons({ quiet }: { quiet?: boolean }): ReactNode {
   const t = useStrings(walletStrings);
   const { navigate } = useNavigation();
-  const block = useMoneyBlock();
   return (
     <Stack gap={8}>
       <Grid>
@@ -21,11 +19,7 @@ export function WalletButtons({ quiet }: { quiet?: boolean }): ReactNode {
           onPress={() => navigate('Withdraw')}
         />
       </Grid>
-      {block !== null && !quiet && (
-        <Text variant="caption" color="secondary" align="center">
-          {block}
-        </Text>
-      )}
+      {!quiet && <MoneyBlockNote />}
     </Stack>
   );
 }

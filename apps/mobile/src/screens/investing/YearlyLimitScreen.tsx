@@ -1,11 +1,4 @@
-import {
-  investedThisYear,
-  moscowDay,
-  remainingYearlyLimit,
-  YEARLY_LIMIT,
-  yearOf,
-  type Buyer,
-} from '@lepta/domain';
+import { investedThisYear, remainingYearlyLimit, YEARLY_LIMIT, yearOf, type Buyer } from '@lepta/domain';
 import {
   Card,
   Fact,
@@ -25,13 +18,13 @@ import { Screen } from '../../components';
 import { DeclarationCard } from '../../features/investing/DeclarationCard';
 import { yearlyLimitStrings } from '../../features/investing/strings';
 import { useBuyer } from '../../features/investing/useBuyer';
-import { useNow } from '../../hooks';
+import { useToday } from '../../hooks';
 
 function YearlyLimit({ buyer }: { buyer: Buyer }): ReactNode {
   const t = useStrings(yearlyLimitStrings);
   const { money } = usePrivateFormat();
   const { navigate } = useNavigation();
-  const today = moscowDay(useNow());
+  const today = useToday();
   const remaining = remainingYearlyLimit(buyer, today);
   if (remaining === null) return <StateCard state="success" title={t('none')} hint={t('noneHint')} />;
 

@@ -13,12 +13,13 @@ import { myLoanStrings } from '../../features/loans/strings';
 import { useMyLoans } from '../../features/loans/useMyLoans';
 import { WhatNextBanner } from '../../features/loans/WhatNextBanner';
 import { NotificationBell } from '../../features/notifications/NotificationBell';
-import { useMe } from '../../hooks';
+import { useMe, useOpenTab } from '../../hooks';
 import type { TabRoutes } from '../../navigation/routes';
 
 export function MyLoanScreen(): ReactNode {
   const t = useStrings(myLoanStrings);
   const { navigate } = useNavigation();
+  const openTab = useOpenTab();
   const { params } = useRoute<RouteProp<TabRoutes, 'MyLoan'>>();
   const query = useMyLoans();
   const loans = query.data?.filter(({ status }) => status !== 'draft') ?? [];
@@ -31,11 +32,7 @@ export function MyLoanScreen(): ReactNode {
     <Screen title={t('title')} subtitle={useMe().displayName ?? undefined} actions={<NotificationBell />}>
       {loan ? (
         <>
-          <LoanSwitcher
-            loans={loans}
-            shownId={loan.id}
-            onPick={(loanId) => navigate('Tabs', { screen: 'MyLoan', params: { loanId } })}
-          />
+          <LoanSwitcher loans={loans} shownId={loan.id} onPick={(loanId) => openTab('MyLoan', { loanId })} />
           <LoanHero loan={loan} />
           <WhatNextBanner loan={loan} />
           {isPublished(loan) && ['fundraising', 'funded'].includes(loan.status) && (

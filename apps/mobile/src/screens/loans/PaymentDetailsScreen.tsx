@@ -1,16 +1,16 @@
-import { isIssued, moscowDay } from '@lepta/domain';
+import { isIssued } from '@lepta/domain';
 import { useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components';
 import { WithLoan } from '../../features/loans/WithLoan';
 import { DebtBill, InstallmentBill } from '../../features/schedule/bills';
 import { scheduleStrings } from '../../features/schedule/strings';
-import { useNow } from '../../hooks';
+import { useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function PaymentDetailsScreen({ route }: ScreenProps<'PaymentDetails'>): ReactNode {
   const t = useStrings(scheduleStrings);
-  const today = moscowDay(useNow());
+  const today = useToday();
   const { loanId, installment = 'arrears' } = route.params;
   const numbered = typeof installment === 'number';
   const title = numbered ? t('installment', { number: installment }) : t(`bill.${installment}`);

@@ -1,4 +1,4 @@
-import { isIssued, isOnSchedule, moscowDay, payoffQuote, type IssuedLoan } from '@lepta/domain';
+import { isIssued, isOnSchedule, payoffQuote, type IssuedLoan } from '@lepta/domain';
 import { Card, ListRow, Loaded, StateCard, useStrings } from '@lepta/ui';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { ArrearsBanner, WaitingMoneyBanner } from '../../features/schedule/DebtB
 import { DuesHero } from '../../features/schedule/DuesHero';
 import { InstallmentCards } from '../../features/schedule/InstallmentCards';
 import { scheduleStrings } from '../../features/schedule/strings';
-import { useNow, useOpenTab } from '../../hooks';
+import { useOpenTab, useToday } from '../../hooks';
 import type { TabRoutes } from '../../navigation/routes';
 
 function dueSoonest(loans: IssuedLoan[]): IssuedLoan | undefined {
@@ -22,7 +22,7 @@ export function ScheduleScreen(): ReactNode {
   const { navigate } = useNavigation();
   const openTab = useOpenTab();
   const { params } = useRoute<RouteProp<TabRoutes, 'Schedule'>>();
-  const today = moscowDay(useNow());
+  const today = useToday();
   const query = useMyLoans();
   const loans = query.data?.filter(isIssued) ?? [];
   const loan = loans.find(({ id }) => id === params?.loanId) ?? dueSoonest(loans);
@@ -34,7 +34,7 @@ export function ScheduleScreen(): ReactNode {
           <LoanSwitcher
             loans={loans}
             shownId={loan.id}
-            onPick={(loanId) => navigate('Tabs', { screen: 'Schedule', params: { loanId } })}
+            onPick={(loanId) => openTab('Schedule', { loanId })}
           />
           <DuesHero loan={loan} today={today} />
           <ArrearsBanner loan={loan} today={today} />

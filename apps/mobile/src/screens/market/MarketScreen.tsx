@@ -1,5 +1,5 @@
 import { openOffers, usePagedList, type OfferSearch } from '@lepta/client';
-import { moscowDay, type MarketOffer } from '@lepta/domain';
+import type { MarketOffer } from '@lepta/domain';
 import { Button, ChoiceChips, Grid, IconButton, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { BuySheet } from '../../features/market/BuySheet';
 import { OfferCard } from '../../features/market/OfferCard';
 import { NO_FILTERS, OfferFiltersSheet } from '../../features/market/OfferFiltersSheet';
 import { marketStrings } from '../../features/market/strings';
-import { useMe, useNow } from '../../hooks';
+import { useMe, useToday } from '../../hooks';
 
 const SORTS = ['yield', 'price'] as const;
 
@@ -16,7 +16,7 @@ export function MarketScreen(): ReactNode {
   const t = useStrings(marketStrings);
   const navigation = useNavigation();
   const me = useMe();
-  const today = moscowDay(useNow());
+  const today = useToday();
   const [sort, setSort] = useState<OfferSearch['sort']>('yield');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [filtering, setFiltering] = useState(false);

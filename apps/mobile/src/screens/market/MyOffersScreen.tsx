@@ -1,5 +1,5 @@
 import { offersOf, useConnection, usePagedList } from '@lepta/client';
-import { moscowDay, type MarketOffer } from '@lepta/domain';
+import type { MarketOffer } from '@lepta/domain';
 import { Button, ChoiceChips, IconButton, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { ListScreen } from '../../components';
@@ -8,7 +8,7 @@ import { OfferCard } from '../../features/market/OfferCard';
 import { sellStrings } from '../../features/market/sellStrings';
 import { marketStrings } from '../../features/market/strings';
 import { WithdrawOfferDialog } from '../../features/market/WithdrawOfferDialog';
-import { useMe, useNow } from '../../hooks';
+import { useMe, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 
 const STATUSES = ['open', 'sold', 'withdrawn'] as const;
@@ -16,7 +16,7 @@ const STATUSES = ['open', 'sold', 'withdrawn'] as const;
 export function MyOffersScreen({ navigation }: ScreenProps<'MyOffers'>): ReactNode {
   const t = useStrings(sellStrings);
   const market = useStrings(marketStrings);
-  const today = moscowDay(useNow());
+  const today = useToday();
   const online = useConnection() === 'online';
   const [status, setStatus] = useState<MarketOffer['status']>('open');
   const [withdrawing, setWithdrawing] = useState<MarketOffer | null>(null);

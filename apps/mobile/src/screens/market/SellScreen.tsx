@@ -1,5 +1,4 @@
 import { positionById } from '@lepta/client';
-import { moscowDay } from '@lepta/domain';
 import { Loaded, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components';
@@ -7,12 +6,12 @@ import { PositionPicker } from '../../features/market/PositionPicker';
 import { PriceForm } from '../../features/market/PriceForm';
 import { sellStrings } from '../../features/market/sellStrings';
 import { MissingPositionCard } from '../../features/position/MissingPositionCard';
-import { useLinkedDocument, useNow } from '../../hooks';
+import { useLinkedDocument, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SellScreen({ route }: ScreenProps<'Sell'>): ReactNode {
   const t = useStrings(sellStrings);
-  const today = moscowDay(useNow());
+  const today = useToday();
   const positionId = route.params?.positionId;
   const position = useLinkedDocument(positionId ? positionById(positionId) : null);
   if (!positionId) return <PositionPicker today={today} />;

@@ -1,5 +1,5 @@
 import { positionById } from '@lepta/client';
-import { moscowDay, type Position } from '@lepta/domain';
+import type { Position } from '@lepta/domain';
 import { Button, Loaded, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -10,11 +10,11 @@ import { MissingPositionCard } from '../../features/position/MissingPositionCard
 import { PositionHero } from '../../features/position/PositionHero';
 import { RepaymentCards } from '../../features/position/RepaymentCards';
 import { positionStrings } from '../../features/position/strings';
-import { useLinkedDocument, useNow } from '../../hooks';
+import { useLinkedDocument, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 
 function Details({ position }: { position: Position }): ReactNode {
-  const today = moscowDay(useNow());
+  const today = useToday();
   const { loanId, group, sale } = position;
   return (
     <>
