@@ -1,11 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
+import { Refused } from '@lepta/domain';
 import { CodeEntry } from '@lepta/ui';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { launch } from './launch';
 import { sample } from './sample';
 
-async function press(name: string) {
+async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
 }
@@ -63,6 +64,25 @@ test('leaving a form asks first', async () => {
   await press('Назад');
   await press('Выйти');
   expect(screen.queryByDisplayValue('2000')).toBeNull();
+});
+
+test('a command’s dialog waits for the answer, and opens again without the last failure', async () => {
+  await launch('investor', 'security');
+  await press(/Выйти на всех устройствах/);
+  let fail;
+  jest
+    .spyOn(jest.requireActual('../../packages/client/src/callables'), 'callCommand')
+    .mockReturnValueOnce(new Promise((_, reject) => (fail = reject)));
+  await press('Выйти везде');
+  await screen.findByRole('button', { name: 'Выйти везде', busy: true });
+  await press('Закрыть');
+  await act(async () => fail(new Refused({ reason: 'busy' })));
+  expect(await screen.findByText(/Сервер занят/)).toBeOnTheScreen();
+
+  await press('Отмена');
+  await press(/Выйти на всех устройствах/);
+  expect(screen.getByRole('button', { name: 'Выйти везде' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Сервер занят/)).toBeNull();
 });
 
 test('a screen that fails to draw recovers with fresh data', async () => {

@@ -1,3 +1,4 @@
+export * from './CommandDialog';
 export * from './FormDate';
 export * from './ListScreen';
 export * from './MoneyButton';

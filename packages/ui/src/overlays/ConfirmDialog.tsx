@@ -8,7 +8,7 @@ import { Grid } from '../primitives/layout';
 import { Text } from '../primitives/Text';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface ConfirmDialogProps extends Omit<SheetProps, 'footer'> {
+export interface ConfirmDialogProps extends Omit<SheetProps, 'footer'> {
   message?: string;
   confirmTitle: string;
   cancelTitle?: string;

@@ -1,31 +1,25 @@
-import { useCommand } from '@lepta/client';
 import { canChangePayoutAccount, stageOf, type Loan } from '@lepta/domain';
-import { Button, Card, ConfirmDialog, ListRow, Ruled, useStrings } from '@lepta/ui';
+import { Button, Card, ListRow, Ruled, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { CommandDialog } from '../../components';
 import { myLoanStrings } from './strings';
 
 function WithdrawButton({ loanId }: { loanId: string }): ReactNode {
   const t = useStrings(myLoanStrings);
   const [asking, setAsking] = useState(false);
-  const withdraw = useCommand('withdrawApplication');
-  const close = (): void => {
-    setAsking(false);
-    withdraw.reset();
-  };
   return (
     <>
       <Button variant="danger" title={t('withdraw.action')} onPress={() => setAsking(true)} />
-      <ConfirmDialog
+      <CommandDialog
         danger
+        command="withdrawApplication"
+        input={{ loanId }}
         visible={asking}
         title={t('withdraw.title')}
         message={t('withdraw.message')}
         confirmTitle={t('withdraw.confirm')}
-        loading={withdraw.isPending}
-        error={withdraw.error}
-        onConfirm={() => withdraw.mutate({ loanId }, { onSuccess: close })}
-        onClose={close}
+        onClose={() => setAsking(false)}
       />
     </>
   );

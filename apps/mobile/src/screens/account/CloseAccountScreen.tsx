@@ -1,7 +1,7 @@
-import { useClient, useCommand, useCommandQuery } from '@lepta/client';
-import { Banner, Button, Card, ConfirmDialog, ListRow, Loaded, Ruled, useStrings } from '@lepta/ui';
+import { useClient, useCommandQuery } from '@lepta/client';
+import { Banner, Button, Card, ListRow, Loaded, Ruled, useStrings } from '@lepta/ui';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Screen } from '../../components';
+import { CommandDialog, Screen } from '../../components';
 import { ClosingBlocksCard } from '../../features/account/ClosingBlocksCard';
 import { closingStrings } from '../../features/account/strings';
 import type { ScreenProps } from '../../navigation/routes';
@@ -10,7 +10,6 @@ export function CloseAccountScreen({ navigation }: ScreenProps<'CloseAccount'>):
   const t = useStrings(closingStrings);
   const { signOut } = useClient();
   const review = useCommandQuery('reviewClosing', {});
-  const close = useCommand('closeAccount');
   const [asking, setAsking] = useState(false);
   const { refetch } = review;
   useEffect(
@@ -47,15 +46,16 @@ export function CloseAccountScreen({ navigation }: ScreenProps<'CloseAccount'>):
           <ListRow icon="account-plus-outline" title={t('again.title')} caption={t('again.hint')} />
         </Ruled>
       </Card>
-      <ConfirmDialog
+      <CommandDialog
         danger
+        command="closeAccount"
+        input={{}}
         visible={asking}
         title={t('ask')}
         message={t('askHint')}
         confirmTitle={t('confirm')}
-        loading={close.isPending}
-        error={close.error}
-        onConfirm={() => close.mutate({}, { onSuccess: signOut, onError: () => refetch() })}
+        onDone={signOut}
+        onFailed={refetch}
         onClose={() => setAsking(false)}
       />
     </Screen>

@@ -1,7 +1,7 @@
-import { useClient, useCommand } from '@lepta/client';
-import { Card, ConfirmDialog, ListRow, Ruled, SwitchRow, useStrings } from '@lepta/ui';
+import { useClient } from '@lepta/client';
+import { Card, ListRow, Ruled, SwitchRow, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { Screen } from '../../components';
+import { CommandDialog, Screen } from '../../components';
 import { LockSwitch } from '../../features/account/LockSwitch';
 import { accountStrings, closingStrings } from '../../features/account/strings';
 import { usePreferences } from '../../features/account/usePreferences';
@@ -14,7 +14,6 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNo
   const { role } = useMe();
   const { signOut } = useClient();
   const [preferences, change] = usePreferences();
-  const everywhere = useCommand('signOutEverywhere');
   const [asking, setAsking] = useState(false);
   return (
     <Screen title={t('security')}>
@@ -47,15 +46,15 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNo
           />
         </Ruled>
       </Card>
-      <ConfirmDialog
+      <CommandDialog
         danger
+        command="signOutEverywhere"
+        input={{}}
         visible={asking}
         title={t('everywhere.title')}
         message={t('everywhere.message')}
         confirmTitle={t('everywhere.confirm')}
-        loading={everywhere.isPending}
-        error={everywhere.error}
-        onConfirm={() => everywhere.mutate({}, { onSuccess: signOut })}
+        onDone={signOut}
         onClose={() => setAsking(false)}
       />
     </Screen>

@@ -2,12 +2,11 @@ import { offersOf, useConnection, usePagedList } from '@lepta/client';
 import type { MarketOffer } from '@lepta/domain';
 import { Button, ChoiceChips, IconButton, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { ListScreen } from '../../components';
+import { CommandDialog, ListScreen } from '../../components';
 import { ClosedOfferRow } from '../../features/market/ClosedOfferRow';
 import { OfferCard } from '../../features/market/OfferCard';
 import { sellStrings } from '../../features/market/sellStrings';
 import { marketStrings } from '../../features/market/strings';
-import { WithdrawOfferDialog } from '../../features/market/WithdrawOfferDialog';
 import { useMe, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -62,7 +61,18 @@ export function MyOffersScreen({ navigation }: ScreenProps<'MyOffers'>): ReactNo
           action: sell,
         }}
       />
-      {withdrawing && <WithdrawOfferDialog offer={withdrawing} onClose={() => setWithdrawing(null)} />}
+      {withdrawing && (
+        <CommandDialog
+          visible
+          command="withdrawOffer"
+          input={{ offerId: withdrawing.id }}
+          title={t('withdrawTitle')}
+          subtitle={withdrawing.companyName}
+          message={t('withdrawHint')}
+          confirmTitle={t('withdraw')}
+          onClose={() => setWithdrawing(null)}
+        />
+      )}
     </>
   );
 }
