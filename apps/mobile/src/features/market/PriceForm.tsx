@@ -2,8 +2,6 @@ import {
   listingRefusal,
   OFFER_PRICE,
   percentInput,
-  quotePurchase,
-  quoteSale,
   sum,
   tariffOf,
   type Day,
@@ -14,18 +12,20 @@ import {
   ChoiceChips,
   FailureBanner,
   FormPercent,
+  Loaded,
   Text,
   useFormat,
   useStrings,
   useZodForm,
 } from '@lepta/ui';
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { MoneyButton, MoneySheet, Screen } from '../../components';
 import { useMoneyAction, useOperator } from '../../hooks';
 import { SaleFacts } from './SaleFacts';
+import { SalePreview } from './SalePreview';
 import { sellStrings } from './sellStrings';
 import { marketStrings } from './strings';
 
@@ -33,46 +33,24 @@ const priceInput = percentInput(OFFER_PRICE.min, OFFER_PRICE.max);
 const priceForm = z.object({ pricePercent: priceInput });
 const USUAL_PRICES = ['95', '98', '100'].map((value) => ({ value, label: `${value}%` }));
 
-interface Selling {
+interface PriceFormProps {
   positions: Position[];
   today: Day;
+  /** Answers every way back: the header, Android's button and the iOS swipe. */
+  onBack?: () => void;
 }
 
-function SalePreview({ positions, today, typed }: Selling & { typed: string }): ReactNode {
-  const t = useStrings(sellStrings);
-  const feePercent = tariffOf(useOperator().data ?? null).sellerFeePercent;
-  // A hundred yields take long enough to be felt between two keys.
-  const pricePercent = useDeferredValue(priceInput.safeParse(typed).data);
-  const preview = useMemo(
-    () =>
-      pricePercent === undefined
-        ? null
-        : {
-            quote: quoteSale(positions, { pricePercent, feePercent }, today),
-            buyersYields: positions.map(
-              (position) => quotePurchase(position, pricePercent, today).yieldToMaturity,
-            ),
-          },
-    [positions, pricePercent, feePercent, today],
-  );
-  return (
-    preview && (
-      <Card title={t('preview')} gap={4}>
-        <SaleFacts {...preview} />
-      </Card>
-    )
-  );
-}
-
-/** `onBack` answers every way back: the header, Android's button and the iOS swipe. */
-export function PriceForm({ positions, today, onBack }: Selling & { onBack?: () => void }): ReactNode {
+export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNode {
   const t = useStrings(sellStrings);
   const market = useStrings(marketStrings);
   const { money } = useFormat();
   const navigation = useNavigation();
+  const operator = useOperator();
   const action = useMoneyAction('listOffer');
   const { control, handleSubmit, setValue } = useZodForm(priceForm, { pricePercent: '100' });
   const typed = useWatch({ control, name: 'pricePercent' });
+  // A hundred yields take long enough to be felt between two keys.
+  const previewed = useDeferredValue(priceInput.safeParse(typed).data);
   const submit = handleSubmit(({ pricePercent }) =>
     action.start({ positionIds: positions.map(({ id }) => id), pricePercent }),
   );
@@ -104,7 +82,18 @@ export function PriceForm({ positions, today, onBack }: Selling & { onBack?: () 
           onChange={(price) => setValue('pricePercent', price, { shouldValidate: true })}
         />
       </Card>
-      {!refusal && <SalePreview positions={positions} today={today} typed={typed} />}
+      {!refusal && previewed !== undefined && (
+        <Loaded query={operator}>
+          {(settings) => (
+            <SalePreview
+              positions={positions}
+              today={today}
+              pricePercent={previewed}
+              feePercent={tariffOf(settings).sellerFeePercent}
+            />
+          )}
+        </Loaded>
+      )}
       <Text variant="caption" color="faint">
         {t('note')}
       </Text>

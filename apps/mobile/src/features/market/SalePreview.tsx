@@ -1,0 +1,28 @@
+import { quotePurchase, quoteSale, type Day, type Percent, type Position } from '@lepta/domain';
+import { Card, useStrings } from '@lepta/ui';
+import { useMemo, type ReactNode } from 'react';
+import { SaleFacts } from './SaleFacts';
+import { sellStrings } from './sellStrings';
+
+interface SalePreviewProps {
+  positions: Position[];
+  pricePercent: Percent;
+  feePercent: Percent;
+  today: Day;
+}
+
+export function SalePreview({ positions, pricePercent, feePercent, today }: SalePreviewProps): ReactNode {
+  const t = useStrings(sellStrings);
+  const preview = useMemo(
+    () => ({
+      quote: quoteSale(positions, { pricePercent, feePercent }, today),
+      buyersYields: positions.map((position) => quotePurchase(position, pricePercent, today).yieldToMaturity),
+    }),
+    [positions, pricePercent, feePercent, today],
+  );
+  return (
+    <Card title={t('preview')} gap={4}>
+      <SaleFacts {...preview} />
+    </Card>
+  );
+}
