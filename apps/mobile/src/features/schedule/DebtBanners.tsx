@@ -1,4 +1,11 @@
-import { addDays, DEFAULT_AFTER_DAYS, unpaidInstallments, type Day, type IssuedLoan } from '@lepta/domain';
+import {
+  addDays,
+  DEFAULT_AFTER_DAYS,
+  duesOf,
+  unpaidInstallments,
+  type Day,
+  type IssuedLoan,
+} from '@lepta/domain';
 import { Banner, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { scheduleStrings } from './strings';
@@ -6,7 +13,7 @@ import { scheduleStrings } from './strings';
 export function ArrearsBanner({ loan, today }: { loan: IssuedLoan; today: Day }): ReactNode {
   const t = useStrings(scheduleStrings);
   const { nextDueDate, servicing } = loan;
-  if (!nextDueDate || nextDueDate >= today) return null;
+  if (!nextDueDate || duesOf(loan, today).arrears === 0) return null;
   if (servicing.defaultedAt)
     return <Banner tone="error" message={t('defaulted', { date: servicing.defaultedAt })} />;
   return (

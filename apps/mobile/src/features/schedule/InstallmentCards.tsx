@@ -16,7 +16,7 @@ const COLORS = {
   covered: 'info',
   paid: 'success',
   late: 'error',
-  written_off: 'error',
+  written_off: 'faint',
 } as const;
 
 function InstallmentRow({
@@ -50,9 +50,13 @@ function InstallmentRow({
 /** What is still to pay comes first, so that a long history does not bury it. */
 export function InstallmentCards({ loan }: { loan: IssuedLoan }): ReactNode {
   const t = useStrings(scheduleStrings);
+  const schedule = useList(scheduleOf(loan));
   const unpaid = unpaidInstallments(loan);
-  const card = (rows: Repayment[], title: string, subtitle?: string): ReactNode =>
-    rows.length > 0 && (
+
+  function card(statuses: Repayment['status'][], title: string, subtitle?: string): ReactNode {
+    const rows = schedule.data?.filter(({ status }) => statuses.includes(status));
+    if (!rows?.length) return null;
+    return (
       <Card gap={4} title={title} subtitle={subtitle}>
         <Ruled>
           {rows.map((row) => (
@@ -65,19 +69,19 @@ export function InstallmentCards({ loan }: { loan: IssuedLoan }): ReactNode {
         </Ruled>
       </Card>
     );
+  }
+
   return (
-    <Loaded query={useList(scheduleOf(loan))}>
-      {(schedule) => (
+    <Loaded query={schedule}>
+      {() => (
         <>
+          {card(['late', 'scheduled'], t('installments'), t('installmentsHint'))}
           {card(
-            schedule.filter(({ status }) => status !== 'paid'),
-            t('installments'),
-            t('installmentsHint'),
+            ['written_off'],
+            t('calledIn'),
+            t(loan.status === 'repaid' ? 'calledInRepaid' : 'calledInHint'),
           )}
-          {card(
-            schedule.filter(({ status }) => status === 'paid'),
-            t('paidInstallments'),
-          )}
+          {card(['paid'], t('paidInstallments'))}
         </>
       )}
     </Loaded>
