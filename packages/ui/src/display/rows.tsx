@@ -71,7 +71,7 @@ export function ListRow({
       {icon && !crowded ? <IconDisc name={icon} tone={tone} /> : leading}
       <Stack gap={0} flex>
         <Row align="flex-start">
-          <Text variant="label" flex numberOfLines={3}>
+          <Text variant="label" flex>
             {title}
           </Text>
           <Value>{value}</Value>

@@ -5,14 +5,16 @@ import {
   BarChart,
   Card,
   Fact,
+  FitText,
   IconButton,
   Row,
   Ruled,
-  Text,
+  Stack,
   useFormat,
   useStrings,
 } from '@lepta/ui';
 import { use, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { portfolioStrings } from './strings';
 import type { Portfolio } from './usePortfolio';
 
@@ -48,7 +50,7 @@ export function PaymentsCard({ totals, today }: Portfolio): ReactNode {
 
   return (
     <Card testID="payments-card" title={t('payments.title')} subtitle={t(`payments.${scale.name}`)} gap={4}>
-      <Row gap={0}>
+      <Row gap={0} style={styles.pager}>
         <IconButton
           plain
           icon="chevron-left"
@@ -56,9 +58,11 @@ export function PaymentsCard({ totals, today }: Portfolio): ReactNode {
           disabled={payments.every(({ month }) => month >= first)}
           onPress={() => setStart(start - MONTHS_SHOWN)}
         />
-        <Text flex weight="medium" align="center" aria-live="polite">
-          {[first, last].map((month) => `${format.shortMonth(month)}\u00a0${yearOf(month)}`).join(' – ')}
-        </Text>
+        <Stack flex>
+          <FitText weight="medium" align="center" aria-live="polite">
+            {[first, last].map((month) => `${format.shortMonth(month)}\u00a0${yearOf(month)}`).join(' – ')}
+          </FitText>
+        </Stack>
         <IconButton
           plain
           icon="chevron-right"
@@ -92,3 +96,6 @@ export function PaymentsCard({ totals, today }: Portfolio): ReactNode {
     </Card>
   );
 }
+
+// The arrows' targets reach into the card's padding, to leave the months room.
+const styles = StyleSheet.create({ pager: { marginHorizontal: -14 } });

@@ -33,7 +33,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       label: 'Поиск по заёмщику',
       clear: 'Очистить поиск',
       none: 'Таких позиций нет',
-      noneHint: 'Проверьте название или выберите другой статус.',
+      noneHint: 'Введите начало любого слова из названия заёмщика.',
     },
     shares: { title: 'Доли по рейтингам', subtitle: 'Остаток долга: A — надёжнее, D — рискованнее' },
     result: {
@@ -106,7 +106,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       label: 'Search by borrower',
       clear: 'Clear the search',
       none: 'No such positions',
-      noneHint: 'Check the name, or choose another status.',
+      noneHint: 'Type the start of any word in the borrower’s name.',
     },
     shares: { title: 'Shares by rating', subtitle: 'Outstanding principal: A is safer, D riskier' },
     result: {
