@@ -30,7 +30,11 @@ export function BorrowerLine({
 type Figure = [value: string, caption: string];
 
 /** Each figure keeps its column from card to card. */
-const COLUMNS: ViewStyle[] = [{ minWidth: '30%' }, {}, { marginLeft: 'auto', alignItems: 'flex-end' }];
+const COLUMNS: ViewStyle[] = [
+  { minWidth: '30%' },
+  { flexGrow: 1, alignItems: 'center' },
+  { minWidth: '36%', marginLeft: 'auto', alignItems: 'flex-end' },
+];
 
 /** The first is the main one. */
 export function Figures({ figures }: { figures: [Figure, Figure, Figure] }): ReactNode {

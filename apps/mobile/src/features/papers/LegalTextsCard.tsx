@@ -7,17 +7,11 @@ import {
   outdatedTexts,
   type LegalText,
 } from '@lepta/domain';
-import { Card, ListRow, Ruled, useFormat, useLanguage, useStrings, type IconName } from '@lepta/ui';
+import { Badge, Card, ListRow, Ruled, useFormat, useLanguage, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useMe } from '../../hooks';
 import { papersStrings } from './strings';
-
-const ICONS: Record<LegalText, IconName> = {
-  rules: 'book-open-outline',
-  risks: 'alert-outline',
-  personalData: 'shield-account-outline',
-};
 
 export function LegalTextsCard(): ReactNode {
   const t = useStrings(papersStrings);
@@ -28,8 +22,8 @@ export function LegalTextsCard(): ReactNode {
   const consents = useList(consentsOf(me.id)).data;
   const outdated = outdatedTexts(me.acceptedVersions);
 
-  function caption(text: LegalText): string {
-    if (outdated.includes(text)) return t('legal.changed');
+  function caption(text: LegalText): ReactNode {
+    if (outdated.includes(text)) return <Badge tone="warning" label={t('legal.changed')} />;
     const version = LEGAL_VERSIONS[text];
     const consent = consents?.find(({ id }) => id === consentId(me.id, text));
     return consent
@@ -43,8 +37,6 @@ export function LegalTextsCard(): ReactNode {
         {LEGAL_TEXTS.map((text) => (
           <ListRow
             key={text}
-            icon={ICONS[text]}
-            tone={outdated.includes(text) ? 'warning' : 'primary'}
             title={LEGAL_WORDING[text][language].title}
             caption={caption(text)}
             onPress={() => navigation.navigate('LegalText', { text })}
