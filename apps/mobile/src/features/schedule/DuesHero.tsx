@@ -1,4 +1,12 @@
-import { daysOverdue, duesOf, type Day, type IssuedLoan, type Kopecks, type Payable } from '@lepta/domain';
+import {
+  daysOverdue,
+  debtOn,
+  duesOf,
+  type Day,
+  type IssuedLoan,
+  type Kopecks,
+  type Payable,
+} from '@lepta/domain';
 import { Button, commonStrings, Fact, Hero, Ruled, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -52,6 +60,9 @@ export function DuesHero({ loan, today }: { loan: IssuedLoan; today: Day }): Rea
     <Hero testID="dues" value={format.money(amount)} {...texts}>
       <Ruled>
         <Fact label={t('principalLeft')} value={format.money(loan.principalOutstanding)} />
+        {loan.status === 'default' && (
+          <Fact label={t('bill.interest')} value={format.money(debtOn(loan, today).interest)} />
+        )}
         <Fact label={t('paidCount')} value={t('outOf', { paid: paidInstallments, all: loan.termMonths })} />
         {arrears > 0 && next && (
           <Fact label={`${t('then')} ${due(next.dueDate)}`} value={format.money(next.toPay)} />

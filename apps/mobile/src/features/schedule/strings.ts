@@ -18,7 +18,7 @@ export const scheduleStrings = defineStrings('schedule', {
     allCovered: 'Внесённых денег хватит на все платежи',
     repaid: 'Заём погашен',
     repaidCaption: 'выплачено всего, последний платёж {{repaidAt, day}}',
-    principalLeft: 'Остаток долга',
+    principalLeft: 'Основной долг',
     paidCount: 'Внесено платежей',
     outOf: '{{paid}} из {{all}}',
     pay: 'Оплатить',
