@@ -32,13 +32,12 @@ async function findBlocks(work: Work, userId: string): Promise<ClosingBlock[]> {
   const user = await work.need('users', userId);
   const groups = (await work.get('summaries', userId))?.groups;
   const activePositions = (groups?.active?.count ?? 0) + (groups?.overdue?.count ?? 0);
-  const defaulted = groups?.default?.count ?? 0;
   // Only an approved client can have moved money or applied for a loan.
   const approved = user.kycStatus === 'approved';
   const [inFlight, collections, loans] = await Promise.all([
     approved ? sumInFlight(work, userId) : 0,
-    // While active positions block the closing anyway, each defaulted one is taken to be in collection.
-    defaulted > 0 && activePositions === 0 ? countCollections(work, userId) : defaulted,
+    // Each costs two reads, so they are not looked into while active positions block the closing anyway.
+    groups?.default?.count && activePositions === 0 ? countCollections(work, userId) : 0,
     approved && user.role === 'borrower'
       ? work.list(work.collection('loans').where('borrowerId', '==', userId))
       : [],
