@@ -110,6 +110,15 @@ describe('a day that comes in parts', () => {
     expect(await desk.available()).toBe(105);
   });
 
+  test('reconciles against its later part, whichever was imported last', async ({ platform, desk }) => {
+    const [morning, evening] = [100, 5].map((amount) =>
+      paidIn(desk.investor, amount, desk.investor.reference),
+    );
+    await byHand(platform, desk, evening);
+    for (const lines of [[morning], [morning, evening], [morning]]) await desk.import(lines, 0);
+    expect(await platform.call(desk.staff, 'reconcile', {})).toMatchObject({ difference: 0 });
+  });
+
   test('is not seen in whole days that follow an empty morning', async ({ platform, desk }) => {
     const on = (date, amount) => ({ ...paidIn(desk.investor, amount, desk.investor.reference), date });
     const lines = [on('2027-03-01', 1), on('2027-03-01', 10), on('2027-03-02', 100)];

@@ -46,9 +46,13 @@ function totalsOf(lines: readonly PreviewLine[]): OutcomeTotals {
   return totals;
 }
 
+/** Of several that end on one day, the bank wrote last the one that last added a payment to that day. */
 export async function latestStatement(reader: Reader): Promise<StatementImport | undefined> {
   const imported = reader.collection('statementImports').where('status', '==', 'done');
-  return (await reader.list(imported.orderBy('to', 'desc').orderBy('createdAt', 'desc').limit(1)))[0];
+  const [last] = await reader.list(imported.orderBy('to', 'desc').orderBy('createdAt', 'desc').limit(1));
+  if (!last || last.newOnLastDay) return last;
+  const sameDay = await reader.list(imported.where('to', '==', last.to));
+  return sameDay.sort((a, b) => b.createdAt - a.createdAt).find((each) => each.newOnLastDay) ?? last;
 }
 
 export const uploadStatement: Handler<'uploadStatement'> = async (
@@ -126,11 +130,16 @@ export const confirmStatement: Handler<'confirmStatement'> = async (work, { impo
 export const importPart: JobHandler<{ importId: string }> = ({ store }, { task: { importId }, cursor }) =>
   store.transact(async (work) => {
     const index = Number(cursor);
-    const isLast = index + 1 >= partIds(await work.need('statementImports', importId)).length;
+    const upload = await work.need('statementImports', importId);
+    const isLast = index + 1 >= partIds(upload).length;
     const part = await work.get('statementParts', partId(importId, index));
     const lines = await importLines(work, part?.lines ?? []);
     if (part) work.delete('statementParts', part.id);
-    work.add('statementImports', importId, { imported: lines.length, outcomes: totalsOf(lines) });
+    work.add('statementImports', importId, {
+      imported: lines.length,
+      outcomes: totalsOf(lines),
+      newOnLastDay: lines.filter(({ isNew, date }) => isNew && date === upload.to).length,
+    });
     if (isLast) work.update('statementImports', importId, { status: 'done' });
     return { cursor: isLast ? null : String(index + 1), processed: lines.length };
   });

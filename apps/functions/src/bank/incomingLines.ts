@@ -51,10 +51,11 @@ async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
     : { target, cause: 'not-the-owner' };
 }
 
-export async function importIncoming(work: Work, line: StatementLine): Promise<Imported> {
+/** Null if an earlier statement has shown the line. */
+export async function importIncoming(work: Work, line: StatementLine): Promise<Imported | null> {
   const { id, amount, entryKey } = line;
   const entries = entryKey ? datedNear(line.date, await handEntriesAt(work, entryKey)) : [];
-  if (entries.some((entry) => entry.lineId === id)) return { outcome: 'known' };
+  if (entries.some((entry) => entry.lineId === id)) return null;
 
   let match = await matchIncoming(work, line);
   const entry = entries.find((each) => each.lineId === null);

@@ -147,6 +147,8 @@ export interface StatementImport {
   status: 'reading' | 'preview' | 'importing' | 'done';
   count: number;
   imported: number;
+  /** Payments of the day `to` that no earlier import had shown. Missing if there were none. */
+  newOnLastDay?: number;
   /** What the preview foresees or, once confirmed, what the import has done. */
   outcomes: OutcomeTotals;
   /** The first lines of each outcome. */
