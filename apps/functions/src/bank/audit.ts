@@ -6,11 +6,11 @@ const EXPLAINED: readonly HouseAccount[] = ['bank', 'unmatched', 'payouts'];
 /** Each of these house accounts must come to the payments and payouts that stand behind it. */
 export const auditBank: AuditCheck = async (store, compare) => {
   const rebuilt = new Tally<HouseAccount>();
-  for await (const payment of store.scan(store.collection('bankPayments'))) {
+  for await (const payment of store.readThrough(store.collection('bankPayments'))) {
     rebuilt.add('bank', -bankMovement(payment));
     if (payment.status === 'unmatched') rebuilt.add('unmatched', payment.amount);
   }
-  for await (const payout of store.scan(store.collection('payouts'))) {
+  for await (const payout of store.readThrough(store.collection('payouts'))) {
     if (isInFlight(payout) && payout.kind !== 'loan') rebuilt.add('payouts', payout.amount);
   }
   for (const account of EXPLAINED) {

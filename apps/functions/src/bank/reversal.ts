@@ -9,15 +9,9 @@ import {
 import type { Handler } from '../commands/handlers';
 import { post, postUnlessZero } from '../ledger/post';
 import { notify } from '../messaging/notify';
-import { reverseLoanPayment } from '../servicing/payments';
+import { reverseLoanPayment, type Reversal } from '../servicing/payments';
 import type { Work } from '../store/work';
 import { fail } from './settlement';
-
-interface Reversal {
-  amount: Kopecks;
-  to: 'bank' | 'unmatched';
-  linkedId: string;
-}
 
 /** Takes back as much as the target still has, and returns how much that is. */
 async function takeBack(work: Work, { kind, id }: PaymentTarget, reversal: Reversal): Promise<Kopecks> {

@@ -7,7 +7,7 @@ export interface Difference {
 }
 
 /** Reports where a stored figure differs from its rebuild. Maps are compared key by key, a missing key as zero. */
-export type Compare = (what: string, stored: unknown, rebuilt: unknown) => void;
+type Compare = (what: string, stored: unknown, rebuilt: unknown) => void;
 
 /** Rebuilds stored figures from the records. It expects no job to be pending. */
 export type AuditCheck = (store: Store, compare: Compare) => Promise<void>;

@@ -3,7 +3,9 @@ import type { AuditCheck } from '../ledger/differences';
 /** Open offers and listed positions name each other, and agree on what is for sale. */
 export const auditOffers: AuditCheck = async (store, compare) => {
   const stored: Record<string, unknown> = {};
-  for await (const offer of store.scan(store.collection('marketOffers').where('status', '==', 'open'))) {
+  for await (const offer of store.readThrough(
+    store.collection('marketOffers').where('status', '==', 'open'),
+  )) {
     const { positionId, sellerId, pricePercent, principalOutstanding, paidInstallments } = offer;
     stored[offer.id] = {
       positionId,
@@ -16,7 +18,7 @@ export const auditOffers: AuditCheck = async (store, compare) => {
   }
 
   const rebuilt: Record<string, unknown> = {};
-  for await (const position of store.scan(store.collection('positions'))) {
+  for await (const position of store.readThrough(store.collection('positions'))) {
     const {
       id: positionId,
       investorId: sellerId,

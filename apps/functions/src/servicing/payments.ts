@@ -31,9 +31,9 @@ export async function receiveLoanPayment(work: Work, loanId: string, payment: Lo
   return post(work, { type: 'repayment', amount, from, to: loanAccountOf(loanId), loanId, companyName });
 }
 
-interface Reversal {
+export interface Reversal {
   amount: Kopecks;
-  to: Account;
+  to: 'bank' | 'unmatched';
   /** The row of the payment that was posted in error. */
   linkedId: string;
 }

@@ -10,7 +10,7 @@ export interface SentCode {
 }
 
 /** A document that holds a code. Firestore's TTL policy deletes it after `expireAt`. */
-export interface CodeHolder {
+interface CodeHolder {
   id: string;
   code: SentCode | null;
   expireAt: Date | null;

@@ -5,7 +5,7 @@ import type { Connection, Increments, Write } from './connection';
 import { Draft } from './draft';
 
 /** The numbers and lists of a document, at any depth, each optional. */
-export type Additions<Document> = {
+type Additions<Document> = {
   [Field in keyof Document]?: NonNullable<Document[Field]> extends number | string[]
     ? NonNullable<Document[Field]>
     : NonNullable<Document[Field]> extends object
