@@ -3,6 +3,7 @@ import { nameOfClient, type AuditEntry, type Documents, type Kopecks } from '@le
 import { useFormat, useStrings } from '@lepta/ui';
 import { useStaff } from '../../hooks';
 import { payoutsStrings } from '../payouts/strings';
+import { auditStrings } from './strings';
 
 type Kind =
   | 'users'
@@ -12,7 +13,9 @@ type Kind =
   | 'statementImports'
   | 'payouts'
   | 'bankPayments'
-  | 'paymentApprovals';
+  | 'paymentApprovals'
+  | 'bankDetailsApprovals'
+  | 'reconciliations';
 
 export type Subject = DocumentSpec<Kind>;
 
@@ -38,12 +41,15 @@ function firstNamed(entry: AuditEntry, seesBank: boolean): Subject | null {
     ['payouts', seesBank && sent.payoutId],
     ['bankPayments', seesBank && sent.paymentId],
     ['paymentApprovals', seesBank && command.endsWith('Payment') && sent.approvalId],
+    ['bankDetailsApprovals', seesBank && command.endsWith('BankDetails') && subjects.at(-1)],
+    ['reconciliations', command === 'reconcile' && subjects.at(-1)],
   ];
   const [collection, id] = named.find(([, each]) => each) ?? [];
   return collection && id ? { collection, id } : null;
 }
 
 export function useSubjects(): Subjects {
+  const t = useStrings(auditStrings);
   const payouts = useStrings(payoutsStrings);
   const { money } = useFormat();
   const { firestore } = useClient();
@@ -60,6 +66,8 @@ export function useSubjects(): Subjects {
     payouts: ({ payee, amount }) => transfer(payee.name, amount),
     bankPayments: ({ counterparty, amount }) => transfer(counterparty.name, amount),
     paymentApprovals: ({ target, amount }) => transfer(target.name, amount),
+    bankDetailsApprovals: ({ bank }) => `${bank.bankName} · ${bank.account}`,
+    reconciliations: ({ date }) => t('balanceOn', { date }),
   };
   const nameIn = <Name extends Kind>(kind: Name, record: Documents[Name]): string => names[kind](record);
 
