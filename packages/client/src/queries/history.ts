@@ -1,4 +1,4 @@
-import { DAY, startOfMoscowDay, type Period, type WalletRowType } from '@lepta/domain';
+import { DAY, startOfMoscowDay, WALLET_ROW_TYPES, type Period, type WalletRowType } from '@lepta/domain';
 import type { Filter, ListSpec } from '../specs';
 import { NEWEST_FIRST } from './clauses';
 
@@ -7,12 +7,16 @@ const within = ({ from, to }: Period): Filter<'transactions'>[] => [
   ['createdAt', '<', startOfMoscowDay(to) + DAY],
 ];
 
+/** Firestore runs a query for each type that is named, so all of them are better left unnamed. */
+const ofTypes = (types: readonly WalletRowType[]): Filter<'transactions'>[] =>
+  types.length < WALLET_ROW_TYPES.length ? [['type', 'in', types]] : [];
+
 export const historyOf = (
   userId: string,
   types: readonly WalletRowType[],
   period: Period | null,
 ): ListSpec<'transactions'> => ({
   collection: 'transactions',
-  where: [['userId', '==', userId], ['type', 'in', types], ...(period ? within(period) : [])],
+  where: [['userId', '==', userId], ...ofTypes(types), ...(period ? within(period) : [])],
   orderBy: NEWEST_FIRST,
 });
