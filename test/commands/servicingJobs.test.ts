@@ -58,6 +58,15 @@ test('a payout killed part-way, resumed by two workers and replayed is exact', a
   expect(await credited(platform)).toBe(amount + rest);
 });
 
+test('a payout reaches every holder when its pages come back short', async ({ platform }) => {
+  const { amount } = await installmentPosted(platform, 50);
+  const { connection } = platform.services;
+  await platform
+    .instance({ connection: { ...connection, stream: (query) => connection.stream(query.limit(19)) } })
+    .finishJobs();
+  expect(await credited(platform)).toBe(amount);
+});
+
 test('a payout takes one read and five writes a holder', async ({ platform, metered }) => {
   const holders = 200;
   await installmentPosted(platform, holders);

@@ -73,6 +73,19 @@ test('a list that gains an item keeps it, even one equal to an earlier item', as
   expect((await store.need('jobQueues', 'queue')).pending).toEqual(['a', 'b', 'a', 'a']);
 });
 
+test('a scan goes on past a short page', async ({ platform, metered: { connection } }) => {
+  await platform.store.guarded((work) =>
+    times(5, (index) => work.create('wallets', emptyWallet(`w${index}`))),
+  );
+  const store = new Store(
+    { ...connection, query: (query) => connection.query(query.limit(2)) },
+    platform.now,
+  );
+  const ids = [];
+  for await (const { id } of store.scan(store.collection('wallets'))) ids.push(id);
+  expect(ids).toEqual(['w0', 'w1', 'w2', 'w3', 'w4']);
+});
+
 test('an increment that a resend would repeat is not committed', async ({ platform }) => {
   await expect(
     platform.store.guarded((work) => work.add('houseAccounts', 'bank', { balance: 1 })),

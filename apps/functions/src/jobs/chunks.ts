@@ -32,19 +32,22 @@ export async function walkPage<
   const { pageSize, chunkSize, concurrency } = services.tuning;
   let { cursor } = walk;
   let processed = 0;
-  let page = walk.where(store.collection(collection)).orderBy(FieldPath.documentId()).limit(pageSize);
-  if (cursor) page = page.startAfter(cursor);
-  if (fields) page = page.select(...fields) as typeof page;
+  const ordered = walk.where(store.collection(collection)).orderBy(FieldPath.documentId());
+  const matches = fields ? (ordered.select(...fields) as typeof ordered) : ordered;
+  const next = (count: number): typeof ordered =>
+    (cursor ? matches.startAfter(cursor) : matches).limit(count);
 
   async function* chunks(): AsyncGenerator<QueryDocumentSnapshot<Stored[Name]>[]> {
     const chunk: QueryDocumentSnapshot<Stored[Name]>[] = [];
-    for await (const snapshot of store.stream(page)) {
+    for await (const snapshot of store.stream(next(pageSize))) {
       walk.inOrder?.(snapshot.data());
       cursor = snapshot.id;
       processed++;
       if (chunk.push(snapshot) === chunkSize) yield chunk.splice(0);
     }
     if (chunk.length > 0) yield chunk;
+    // A short page need not be the last: see `Store.pages`.
+    if (processed === 0 || (processed < pageSize && (await store.list(next(1))).length === 0)) cursor = null;
   }
 
   function commit(chunk: QueryDocumentSnapshot<Stored[Name]>[]): Promise<void> {
@@ -58,5 +61,5 @@ export async function walkPage<
   }
 
   await pMap(chunks(), commit, { concurrency, stopOnError: false });
-  return { cursor: processed < pageSize ? null : cursor, processed };
+  return { cursor, processed };
 }

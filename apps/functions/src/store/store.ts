@@ -76,12 +76,15 @@ export class Store implements Reader {
     for await (const snapshot of this.stream(query)) yield snapshot.data();
   }
 
-  /** Every match, a page at a time. */
+  /**
+   * Every match, a page at a time. Only an empty page is the end: when the SDK resumes a broken query, it counts
+   * Firestore's progress messages against the limit, and the page comes back short.
+   */
   async *pages<Document>(query: Query<Document>, size: number = SCAN_PAGE): AsyncGenerator<Document[]> {
     let page = await this.snapshots(query.limit(size));
     while (page.length > 0) {
       yield page.map((snapshot) => snapshot.data());
-      page = page.length < size ? [] : await this.snapshots(query.startAfter(page.at(-1)).limit(size));
+      page = await this.snapshots(query.startAfter(page.at(-1)).limit(size));
     }
   }
 
