@@ -110,12 +110,26 @@ describe('a day that comes in parts', () => {
     expect(await desk.available()).toBe(105);
   });
 
-  test('reconciles against its later part, whichever was imported last', async ({ platform, desk }) => {
-    const [morning, evening] = [100, 5].map((amount) =>
-      paidIn(desk.investor, amount, desk.investor.reference),
-    );
-    await byHand(platform, desk, evening);
-    for (const lines of [[morning], [morning, evening], [morning]]) await desk.import(lines, 0);
+  test('is noticed when its later part runs into the next day, and came first', async ({
+    platform,
+    desk,
+  }) => {
+    const twin = { ...paidIn(desk.investor, 100, desk.investor.reference), date: platform.today };
+    const morning = await statementFile(platform, [twin], 0);
+    platform.now += DAY;
+    await desk.import([twin], 100);
+    expect(await refusalOf(uploadStatement(platform, desk.staff, morning))).toEqual(split);
+  });
+
+  test.for([
+    ['whole', 'morning'],
+    ['evening', 'morning'],
+    ['morning', 'whole'],
+  ])('reconciles against its end when imported as %s, %s', async (order, { platform, desk }) => {
+    const [early, late] = [100, 5].map((amount) => paidIn(desk.investor, amount, desk.investor.reference));
+    const files = { morning: [[early], 0], evening: [[late], 100], whole: [[early, late], 0] };
+    await byHand(platform, desk, late);
+    for (const part of order) await desk.import(...files[part]);
     expect(await platform.call(desk.staff, 'reconcile', {})).toMatchObject({ difference: 0 });
   });
 

@@ -4,6 +4,8 @@ import {
   DAY,
   LINE_OUTCOMES,
   refuse,
+  signedSum,
+  sum,
   BANK_FILE_LIMITS,
   type OutcomeTotals,
   type PreviewLine,
@@ -15,13 +17,14 @@ import { inChunks } from '../jobs/chunks';
 import { enqueue, type JobHandler } from '../jobs/handler';
 import { recordAction } from '../staff/auditTrail';
 import { newId } from '../store/ids';
-import type { Reader } from '../store/store';
+import type { Store } from '../store/store';
 import type { Work } from '../store/work';
 import type { Sweep } from '../subject';
+import { importedNewestFirst, latestStatement } from './latestStatement';
 import { importLines } from './matching';
 import { accountHolder } from './owners';
 import { refuseSplitDay } from './splitDay';
-import { readStatement } from './statement';
+import { readStatement, type Statement } from './statement';
 import { linesOf } from './statementLines';
 import { PART_SIZE, partId, partIds } from './statementParts';
 
@@ -46,13 +49,11 @@ function totalsOf(lines: readonly PreviewLine[]): OutcomeTotals {
   return totals;
 }
 
-/** Of several that end on one day, the bank wrote last the one that last added a payment to that day. */
-export async function latestStatement(reader: Reader): Promise<StatementImport | undefined> {
-  const imported = reader.collection('statementImports').where('status', '==', 'done');
-  const [last] = await reader.list(imported.orderBy('to', 'desc').orderBy('createdAt', 'desc').limit(1));
-  if (!last || last.newOnLastDay) return last;
-  const sameDay = await reader.list(imported.where('to', '==', last.to));
-  return sameDay.sort((a, b) => b.createdAt - a.createdAt).find((each) => each.newOnLastDay) ?? last;
+/** Whether the latest statement ends before this one begins, at another balance than it opens with. */
+async function leavesGap(store: Store, { from, opening }: Statement): Promise<boolean> {
+  const [last] = await store.list(importedNewestFirst(store).limit(1));
+  if (!last || last.to >= from) return false;
+  return (await latestStatement(store))?.closing !== opening;
 }
 
 export const uploadStatement: Handler<'uploadStatement'> = async (
@@ -67,14 +68,19 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
   const lastDate = lines.at(-1)?.date ?? from;
   if (lastDate > today) refuse({ reason: 'bank-date-in-future' });
 
+  // The closing balance stands after the last payment, and no later than today, whatever period was asked for.
+  const to = [lastDate, statement.to, today].sort()[1] ?? today;
+  const lastLines = lines.filter(({ date }) => date === to);
+  const lastDay = { day: to, opening: closing - sum(lastLines.map(signedSum)), lines: lastLines };
+
   const { concurrency } = context.services.tuning;
   const parts = inChunks(lines, PART_SIZE);
-  const [before, previewed] = await Promise.all([
-    latestStatement(store),
+  const [gap, previewed] = await Promise.all([
+    leavesGap(store, statement),
     pMap(parts, (part) => importLines(store.scratch(), part), { concurrency }),
-    refuseSplitDay(store, statement, lines),
+    refuseSplitDay(store, { day: from, opening, lines }, lastDay, closing),
   ]);
-  if (before && before.to < from && before.closing !== opening) warnings.push('gap');
+  if (gap) warnings.push('gap');
   const preview = previewed.flat();
 
   const importId = newId();
@@ -83,9 +89,9 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
       id: importId,
       fileName,
       from,
-      // The closing balance stands after the last payment, and no later than today, whatever period was asked for.
-      to: [lastDate, statement.to, today].sort()[1] ?? today,
+      to,
       opening,
+      lastDayOpening: lastDay.opening,
       closing,
       warnings,
       status: 'reading',
@@ -130,16 +136,11 @@ export const confirmStatement: Handler<'confirmStatement'> = async (work, { impo
 export const importPart: JobHandler<{ importId: string }> = ({ store }, { task: { importId }, cursor }) =>
   store.transact(async (work) => {
     const index = Number(cursor);
-    const upload = await work.need('statementImports', importId);
-    const isLast = index + 1 >= partIds(upload).length;
+    const isLast = index + 1 >= partIds(await work.need('statementImports', importId)).length;
     const part = await work.get('statementParts', partId(importId, index));
     const lines = await importLines(work, part?.lines ?? []);
     if (part) work.delete('statementParts', part.id);
-    work.add('statementImports', importId, {
-      imported: lines.length,
-      outcomes: totalsOf(lines),
-      newOnLastDay: lines.filter(({ isNew, date }) => isNew && date === upload.to).length,
-    });
+    work.add('statementImports', importId, { imported: lines.length, outcomes: totalsOf(lines) });
     if (isLast) work.update('statementImports', importId, { status: 'done' });
     return { cursor: isLast ? null : String(index + 1), processed: lines.length };
   });

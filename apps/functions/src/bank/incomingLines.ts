@@ -51,11 +51,10 @@ async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
     : { target, cause: 'not-the-owner' };
 }
 
-/** Null if an earlier statement has shown the line. */
-export async function importIncoming(work: Work, line: StatementLine): Promise<Imported | null> {
+export async function importIncoming(work: Work, line: StatementLine): Promise<Imported> {
   const { id, amount, entryKey } = line;
   const entries = entryKey ? datedNear(line.date, await handEntriesAt(work, entryKey)) : [];
-  if (entries.some((entry) => entry.lineId === id)) return null;
+  if (entries.some((entry) => entry.lineId === id)) return { outcome: 'known' };
 
   let match = await matchIncoming(work, line);
   const entry = entries.find((each) => each.lineId === null);

@@ -6,14 +6,9 @@ import { claimOf, importIncoming, type Imported } from './incomingLines';
 import { importOutgoing } from './outgoingLines';
 import { referencesOf } from './references';
 
-/** `isNew` says that no earlier statement has shown the line, though staff may have entered it by hand. */
-type ImportedLine = PreviewLine & { isNew: boolean };
-
-async function importLine(work: Work, line: StatementLine): Promise<Imported | null> {
-  if (await work.get('bankPayments', line.id)) return null;
-  if (line.direction === 'in') return importIncoming(work, line);
-  const outcome = await importOutgoing(work, line);
-  return outcome && { outcome };
+async function importLine(work: Work, line: StatementLine): Promise<Imported> {
+  if (await work.get('bankPayments', line.id)) return { outcome: 'known' };
+  return line.direction === 'in' ? importIncoming(work, line) : { outcome: await importOutgoing(work, line) };
 }
 
 const BEHIND_A_REFERENCE = {
@@ -43,15 +38,14 @@ async function readAhead(work: Work, lines: readonly StatementLine[]): Promise<v
 }
 
 /** Drafts whatever these lines bring that is new. A preview is the same work, left uncommitted. */
-export async function importLines(work: Work, lines: readonly StatementLine[]): Promise<ImportedLine[]> {
+export async function importLines(work: Work, lines: readonly StatementLine[]): Promise<PreviewLine[]> {
   await readAhead(work, lines);
-  const results: ImportedLine[] = [];
+  const results: PreviewLine[] = [];
   const depositors: string[] = [];
   for (const line of lines) {
-    const imported = await importLine(work, line);
-    const { outcome, target, cause = null }: Imported = imported ?? { outcome: 'known' };
+    const { outcome, target, cause = null } = await importLine(work, line);
     if (outcome === 'deposit' && target) depositors.push(target.id);
-    results.push({ ...line, outcome, cause, isNew: imported !== null });
+    results.push({ ...line, outcome, cause });
   }
   await autoInvestFor(work, depositors);
   return results;

@@ -36,13 +36,12 @@ async function importCharge(work: Work, line: StatementLine, failed?: Payout): P
   return isCovered ? 'payout' : 'charge';
 }
 
-/** Null if an earlier statement has shown the line. */
-export async function importOutgoing(work: Work, line: StatementLine): Promise<LineOutcome | null> {
+export async function importOutgoing(work: Work, line: StatementLine): Promise<LineOutcome> {
   const { id, date } = line;
   const payouts = await payoutsLike(work, line);
   await work.load(payouts.map((payout) => ['bankPayments', payout.id]));
   const records = payouts.flatMap((payout) => work.peek('bankPayments', payout.id) ?? []);
-  if (records.some(({ lineId }) => lineId === id)) return null;
+  if (records.some(({ lineId }) => lineId === id)) return 'known';
 
   const byHand = records.filter(({ status, lineId }) => status === 'settled' && !lineId);
   const inFlight = payouts.find(isInFlight);

@@ -13,7 +13,8 @@ import { recordAction } from '../staff/auditTrail';
 import { newId } from '../store/ids';
 import type { Store } from '../store/store';
 import type { Sweep } from '../subject';
-import { IMPORT_QUEUE, latestStatement } from './imports';
+import { IMPORT_QUEUE } from './imports';
+import { latestStatement } from './latestStatement';
 
 type BankBalance = Pick<Reconciliation, 'date' | 'bankBalance'>;
 type Reading = Pick<Reconciliation, 'movedSince' | 'claims' | 'difference'>;

@@ -7,9 +7,12 @@ import {
   type StatementImport,
   type StatementLine,
 } from '@lepta/domain';
+import type { Query } from 'firebase-admin/firestore';
 import type { Store } from '../store/store';
-import type { Statement } from './statement';
 import { partIds } from './statementParts';
+
+const closingAt = (store: Store, day: Day, balance: Kopecks): Query<StatementImport> =>
+  store.collection('statementImports').where('to', '==', day).where('closing', '==', balance);
 
 /** The lines that these statements have yet to import, and those of the day that any has imported. */
 async function knownLineIds(store: Store, waiting: StatementImport[], day: Day): Promise<Set<string>> {
@@ -31,28 +34,46 @@ async function isShownWhole(store: Store, day: Day, opening: Kopecks): Promise<b
   return false;
 }
 
+/** A file from one of its days onward. */
+interface Stretch {
+  day: Day;
+  opening: Kopecks;
+  lines: readonly StatementLine[];
+}
+
+async function refuseRepeats(
+  store: Store,
+  { day, opening, lines }: Stretch,
+  others: Query<StatementImport>,
+): Promise<void> {
+  const adjoining = await store.list(others);
+  if (adjoining.length === 0) return;
+
+  const waiting = adjoining.filter(({ status }) => status !== 'done');
+  const known = await knownLineIds(store, waiting, day);
+  const repeated = sum(lines.filter(({ id }) => known.has(id)).map(signedSum));
+  if (repeated === 0) return;
+  // The lines of a true overlap lead to the balance at which some statement closed.
+  if ((await store.count(closingAt(store, day, opening + repeated))) > 0) return;
+  if (!(await isShownWhole(store, day, opening))) refuse({ reason: 'statement-splits-day', day });
+}
+
 /**
  * Two files are parts of one day when one opens at the balance that the other closes at. They share no
  * payment, so a line that looks known is a second payment, which the import would pass over.
  */
 export async function refuseSplitDay(
   store: Store,
-  { from: day, opening, closing }: Statement,
-  lines: readonly StatementLine[],
+  whole: Stretch,
+  lastDay: Stretch,
+  closing: Kopecks,
 ): Promise<void> {
-  const sameDay = await store.list(store.collection('statementImports').where('to', '==', day));
-  const adjoining = sameDay.filter(
-    (other) => other.closing === opening || (other.from === day && other.opening === closing),
-  );
-  if (adjoining.length === 0) return;
-
-  const known = await knownLineIds(
-    store,
-    adjoining.filter(({ status }) => status !== 'done'),
-    day,
-  );
-  const repeated = sum(lines.filter(({ id }) => known.has(id)).map(signedSum));
-  // The lines of a true overlap lead to the balance at which some statement closed.
-  if (repeated === 0 || sameDay.some((other) => other.closing === opening + repeated)) return;
-  if (!(await isShownWhole(store, day, opening))) refuse({ reason: 'statement-splits-day', day });
+  const later = store
+    .collection('statementImports')
+    .where('from', '==', lastDay.day)
+    .where('opening', '==', closing);
+  await Promise.all([
+    refuseRepeats(store, whole, closingAt(store, whole.day, whole.opening)),
+    refuseRepeats(store, lastDay, later),
+  ]);
 }

@@ -142,13 +142,13 @@ export interface StatementImport {
   from: Day;
   to: Day;
   opening: Kopecks;
+  /** The balance before its payments of the day `to`. Where it is missing, `opening` stands for it. */
+  lastDayOpening?: Kopecks;
   closing: Kopecks;
   warnings: StatementWarning[];
   status: 'reading' | 'preview' | 'importing' | 'done';
   count: number;
   imported: number;
-  /** Payments of the day `to` that no earlier import had shown. Missing if there were none. */
-  newOnLastDay?: number;
   /** What the preview foresees or, once confirmed, what the import has done. */
   outcomes: OutcomeTotals;
   /** The first lines of each outcome. */
