@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@lepta/domain';
+import { DAY, MINUTE, type Instant, type UserNotification } from '@lepta/domain';
 import pMap from 'p-map';
 import { deliver, type Localised, type Message } from '../messaging/senders';
 import type { Context } from '../services';
@@ -11,10 +11,14 @@ const GIVE_UP_AFTER = DAY;
 const SENDER: Localised = { ru: 'Лепта', en: 'Lepta' };
 const SUBJECT: Localised = { ru: 'Уведомление от Лепты', en: 'A notice from Lepta' };
 
+const isDue = ({ delivery, triedAt = 0 }: UserNotification, now: Instant): boolean =>
+  delivery === 'waiting' && now >= triedAt + TRY_AGAIN_AFTER;
+
 /** Takes the notification's turn, so that two runs at once send it once. Null if it is not due. */
 async function claim(work: Work, id: string): Promise<Message | null> {
-  const { userId, notice, delivery, triedAt = 0 } = await work.need('notifications', id);
-  if (delivery !== 'waiting' || work.now < triedAt + TRY_AGAIN_AFTER) return null;
+  const notification = await work.need('notifications', id);
+  if (!isDue(notification, work.now)) return null;
+  const { userId, notice } = notification;
   work.update('notifications', id, { triedAt: work.now });
 
   const [user, preferences] = await Promise.all([
@@ -35,7 +39,7 @@ export async function deliverNotices({ store, services, now }: Context): Promise
   const waiting = store.collection('notifications').where('delivery', '==', 'waiting');
   for await (const page of store.pages(waiting, chunkSize)) {
     await pMap(
-      page,
+      page.filter((notification) => isDue(notification, now)),
       async ({ id, createdAt, triedAt }) => {
         try {
           const message = await store.guarded((work) => claim(work, id));
