@@ -100,7 +100,9 @@ async function checkBooks(world: World) {
     0,
     'reconciliation shows a difference',
   );
-  const withdrawals = mirror.all('transactions').filter(({ type }) => type === 'withdrawal');
+  const withdrawals = mirror
+    .all('transactions')
+    .filter(({ type, to }) => type === 'withdrawal' && to === 'payouts');
   assert.equal(
     sum(withdrawals.map(({ amount }) => amount)),
     world.withdrawn,
