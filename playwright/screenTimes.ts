@@ -58,12 +58,15 @@ async function launch(page: Page) {
   return page.evaluate(() => seen);
 }
 
-/** Scenes whose path is looked up share a route when their names begin alike. */
-const routeOf = ({ app, name, path }: Scene) =>
-  `${app} ${typeof path === 'string' ? path : name.split('-')[0]}`;
+const routeOf = ({ app, name, path }: Scene) => `${app} ${typeof path === 'string' ? path : name}`;
+
+/** A scene that acts on a looked-up record starts from the same page as another. */
+const isOwnScreen = ({ name, path, act }: Scene) =>
+  name !== 'forbidden' && (typeof path === 'string' || !act);
 
 const scenes = takes
   .map(({ scene }) => scene)
+  .filter(isOwnScreen)
   .filter((scene, index, all) => all.findIndex((other) => routeOf(other) === routeOf(scene)) === index);
 
 const runs: Runs = {};

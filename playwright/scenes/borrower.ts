@@ -24,12 +24,7 @@ const screens: Omit<Scene, 'app'>[] = [
     as,
     path: '/my-loan',
   })),
-  {
-    name: 'application',
-    as: 'applicant',
-    path: '/my-loan',
-    act: pressing('Подать заявку', 'Apply for a loan'),
-  },
+  { name: 'application', as: 'applicant', path: '/application' },
   { name: 'terms', as: 'offered', path: ownLoan('review', '/terms/:id'), states: ['loading', 'error'] },
   {
     name: 'terms-schedule',
