@@ -1,6 +1,6 @@
 import {
-  accumulate,
   activePrincipal,
+  changeOfTotals,
   contributionOf,
   holderId,
   type Installment,
@@ -10,9 +10,8 @@ import type { Work } from '../store/work';
 
 function account(work: Work, before: Position | null, after: Position, schedule?: Installment[]): void {
   const { investorId, macroRating } = after;
-  const difference = contributionOf(after, schedule);
-  if (before) accumulate(difference, contributionOf(before, schedule), -1);
-  work.add('summaries', investorId, difference);
+  const earlier = before ? contributionOf(before, schedule) : {};
+  work.add('summaries', investorId, changeOfTotals(contributionOf(after, schedule), earlier));
   const principal = activePrincipal(after) - activePrincipal(before);
   if (principal !== 0) work.add('wallets', investorId, { principalByMacro: { [macroRating]: principal } });
 }

@@ -42,19 +42,35 @@ interface Tree {
   [key: string]: number | Tree | undefined;
 }
 
-function addInto(target: Tree, source: Tree, sign: 1 | -1): Tree {
+function addInto(target: Tree, source: Tree): Tree {
   for (const key in source) {
     const value = source[key] ?? 0;
     const total =
       typeof value === 'number'
-        ? ((target[key] as number | undefined) ?? 0) + sign * value
-        : addInto((target[key] as Tree | undefined) ?? {}, value, sign);
+        ? ((target[key] as number | undefined) ?? 0) + value
+        : addInto((target[key] as Tree | undefined) ?? {}, value);
     if (total === 0) delete target[key];
     else target[key] = total;
   }
   return target;
 }
 
-/** Adds `totals` to `target` in place, or takes them away, and leaves no zeros behind. */
-export const accumulate = (target: Totals, totals: Totals, sign: 1 | -1 = 1): Totals =>
-  addInto(target as Tree, totals as Tree, sign);
+/** Adds `totals` to `target` in place, and leaves no zeros behind. */
+export const accumulate = (target: Totals, totals: Totals): Totals => addInto(target as Tree, totals as Tree);
+
+function minus(after: Tree[string], before: Tree[string]): Tree[string] {
+  if (typeof after !== 'object' && typeof before !== 'object') return (after ?? 0) - (before ?? 0);
+  const [now = {}, then = {}] = [after, before] as (Tree | undefined)[];
+  let changes: Tree | undefined;
+  const compare = (key: string): void => {
+    const change = minus(now[key], then[key]);
+    if (change !== undefined && change !== 0) (changes ??= {})[key] = change;
+  };
+  for (const key in now) compare(key);
+  for (const key in then) if (!(key in now)) compare(key);
+  return changes;
+}
+
+/** Only the figures that differ, and by how much. */
+export const changeOfTotals = (after: Totals, before: Totals): Totals =>
+  (minus(after as Tree, before as Tree) ?? {}) as Totals;

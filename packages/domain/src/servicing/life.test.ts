@@ -5,7 +5,7 @@ import { SCHEDULE_TYPES, type IssuedLoan } from '../loans/model';
 import { listingRefusal } from '../market/offers';
 import { saleOf } from '../market/pricing';
 import { rubles, sum } from '../money';
-import { accumulate, contributionOf } from '../portfolio/contribution';
+import { accumulate, changeOfTotals, contributionOf } from '../portfolio/contribution';
 import { resultOf } from '../portfolio/figures';
 import type { Position, Totals } from '../portfolio/model';
 import { buyPosition, installmentsOf, proceedsOf, receiptOf, sellPosition } from '../portfolio/position';
@@ -60,8 +60,7 @@ class Book {
 
   put(index: number, after: Position) {
     const before = this.positions[index];
-    if (before) accumulate(this.summary, contributionOf(before), -1);
-    accumulate(this.summary, contributionOf(after));
+    accumulate(this.summary, changeOfTotals(contributionOf(after), before ? contributionOf(before) : {}));
     this.positions[index] = after;
   }
 
