@@ -67,6 +67,18 @@ test('a payout reaches every holder when its pages come back short', async ({ pl
   expect(await credited(platform)).toBe(amount);
 });
 
+test('a payout whose stream breaks stays pending, and is exact once resumed', async ({ platform }) => {
+  const { amount } = await installmentPosted(platform, 250);
+  const { connection } = platform.services;
+  async function* stream(query) {
+    yield* connection.stream(query.limit(130));
+    throw new Error('Broken');
+  }
+  await expect(platform.instance({ connection: { ...connection, stream } }).finishJobs()).rejects.toThrow();
+  await platform.backend.finishJobs();
+  expect(await credited(platform)).toBe(amount);
+});
+
 test('a payout takes one read and five writes a holder', async ({ platform, metered }) => {
   const holders = 200;
   await installmentPosted(platform, holders);

@@ -1,9 +1,20 @@
 import { rubles, type HouseAccount, type Kopecks } from '@lepta/domain';
-import { deposit, saveAccount } from '../../dev/driver/money';
+import { personInn } from '../../dev/driver/fictional';
+import { deposit, enterPayment, saveAccount } from '../../dev/driver/money';
 import { addInvestor, addStaff, setUpOperator } from '../../dev/driver/people';
-import type { Platform } from '../../dev/driver/platform';
-import { importStatement, statementFile, type Movement } from '../../dev/driver/statements';
+import type { Actor, Platform } from '../../dev/driver/platform';
+import { importStatement, statementFile, type Movement, type paidIn } from '../../dev/driver/statements';
 import { test as base } from './platform';
+
+export const stranger = { name: 'Чужов Олег Петрович', inn: personInn() };
+
+/** Types in a transfer that a statement would show. */
+export const byHand = (
+  platform: Platform,
+  { staff, investor }: Record<'staff' | 'investor', Actor>,
+  { amount, number, payer }: ReturnType<typeof paidIn>,
+  targetId = investor.id,
+) => enterPayment(platform, staff, { to: 'investor', targetId, amount, number, payerAccount: payer.account });
 
 /** An operator with a bank account, two treasurers and an investor with an empty wallet. */
 export async function openTreasury(platform: Platform) {
