@@ -66,7 +66,7 @@ describe('invest', () => {
     expect(platform.inbox).toHaveLength(sent);
   });
 
-  test('refuses the borrowing company and its representative, as the preview foretells', async ({
+  test('refuses the borrowing company, its representative and their other company, as the preview foretells', async ({
     platform,
   }) => {
     const { staff, investorWith } = await arrangeInvesting(platform);
@@ -74,12 +74,12 @@ describe('invest', () => {
     const borrower = await addBorrower(platform, staff, { inn });
     const loan = await publishLoan(platform, staff, borrower);
 
-    for (const options of [{ inn }, { company: { inn: borrower.inn } }]) {
+    for (const options of [{ inn }, { company: { inn: borrower.inn } }, { inn, company: {} }]) {
       const owner = await investorWith(1_000, options);
       expect(await refusalOf(invest(platform, owner, loan.id, rubles(100)))).toEqual({ reason: 'own-loan' });
       expect(await platform.call(owner, 'listProspects', {})).toMatchObject([{ own: true }]);
     }
-    const otherCompany = await investorWith(1_000, { inn, company: {} });
+    const otherCompany = await investorWith(1_000, { company: {} });
     expect(await platform.call(otherCompany, 'listProspects', {})).toMatchObject([{ own: false }]);
     expect(await refusalOf(invest(platform, otherCompany, loan.id, rubles(100)))).toBeNull();
   });

@@ -21,7 +21,7 @@ export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome
     if (!settings?.enabled || contractRefusal(user)) return { loanWasOpen: true };
 
     const buyer = { investorType: user.investorType, wallet: await work.need('wallets', investorId) };
-    const prospect = await prospectOf(work, loan, investorId);
+    const prospect = await prospectOf(work, loan, user);
     const { amount, skip } = decideAutoPurchase(settings, buyer, prospect, work.now);
     if (!skip) {
       // Writing what was read makes the commit fail if the investor has switched off since.

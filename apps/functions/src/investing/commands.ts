@@ -13,15 +13,12 @@ import { investmentKeys } from './allocation';
 import { prospectOf } from './prospects';
 import { release, reserve } from './reservations';
 
-export const invest: Handler<'invest'>['decide'] = async (
-  work,
-  { loanId, amount },
-  { id: investorId, investorType },
-) => {
+export const invest: Handler<'invest'>['decide'] = async (work, { loanId, amount }, user) => {
+  const { id: investorId, investorType } = user;
   await work.load(investmentKeys(loanId, investorId));
   const loan = await work.get('loans', loanId);
   if (!loan || !isPublished(loan)) refuse({ reason: 'loan-not-open' });
-  const prospect = await prospectOf(work, loan, investorId);
+  const prospect = await prospectOf(work, loan, user);
   const wallet = await work.need('wallets', investorId);
   const refusal = checkInvestment({ investorType, wallet }, prospect, amount, work.now);
   if (refusal) refuse(refusal);

@@ -1,26 +1,30 @@
-import { innClaimId, reservationId, type Prospect, type PublishedLoan } from '@lepta/domain';
+import { innClaimId, reservationId, type Prospect, type PublishedLoan, type User } from '@lepta/domain';
 import { ownerOf } from '../bank/owners';
 import type { Work } from '../store/work';
 
-/** Whether the investor has the INN of the borrowing company, or of its representative. */
-export async function isOwnLoan(work: Work, loanId: string, investorId: string): Promise<boolean> {
-  const file = await work.get('loanFiles', loanId);
-  const claimIds = file
-    ? [file.companyInn, file.representativeInn].map((inn) => innClaimId('investor', inn))
-    : [];
+/** Whether the investor, or whoever represents it, has the INN of the borrowing company or of its representative. */
+export async function isOwnLoan(work: Work, loanId: string, investor: User): Promise<boolean> {
+  const { companyInn, representativeInn } = await work.need('loanFiles', loanId);
+  const claimIds = [companyInn, representativeInn].map((inn) => innClaimId('investor', inn));
   await work.load(claimIds.map((id) => ['innClaims', id]));
-  return claimIds.some((id) => work.peek('innClaims', id)?.userId === investorId);
+  if (claimIds.some((id) => work.peek('innClaims', id)?.userId === investor.id)) return true;
+  return investor.kind === 'company' && (await work.need('profiles', investor.id)).inn === representativeInn;
 }
 
 /** Every loan that `isOwnLoan` holds for, found from an approved investor's side. */
 export async function ownLoanIds(work: Work, investorId: string): Promise<string[]> {
-  const { inn, isCompany } = await ownerOf(work, investorId);
-  const files = work.collection('loanFiles').where(isCompany ? 'companyInn' : 'representativeInn', '==', inn);
-  return (await work.list(files)).map(({ id }) => id);
+  const owner = await ownerOf(work, investorId);
+  const person = await work.need('profiles', investorId);
+  const files = work.collection('loanFiles');
+  const found = await Promise.all([
+    work.list(files.where('representativeInn', '==', person.inn)),
+    owner.isCompany ? work.list(files.where('companyInn', '==', owner.inn)) : [],
+  ]);
+  return found.flat().map(({ id }) => id);
 }
 
-export const prospectOf = async (work: Work, loan: PublishedLoan, investorId: string): Promise<Prospect> => ({
+export const prospectOf = async (work: Work, loan: PublishedLoan, investor: User): Promise<Prospect> => ({
   loan,
-  own: await isOwnLoan(work, loan.id, investorId),
-  reservation: await work.get('reservations', reservationId(loan.id, investorId)),
+  own: await isOwnLoan(work, loan.id, investor),
+  reservation: await work.get('reservations', reservationId(loan.id, investor.id)),
 });

@@ -16,6 +16,7 @@ import {
   type Kopecks,
   type MarketOffer,
   type Position,
+  type User,
 } from '@lepta/domain';
 import { standingRefusal } from '../commands/authorise';
 import type { Handler } from '../commands/handlers';
@@ -27,7 +28,7 @@ import { newId } from '../store/ids';
 import type { Work } from '../store/work';
 import { requireSettledLoan } from './offers';
 
-async function positionOnOffer(work: Work, offer: MarketOffer, buyerId: string): Promise<Position> {
+async function positionOnOffer(work: Work, offer: MarketOffer, buyer: User): Promise<Position> {
   const { positionId, sellerId, loanId, companyName } = offer;
   if (offer.status !== 'open') refuse({ reason: 'offer-unavailable' });
   await work.load([
@@ -40,8 +41,8 @@ async function positionOnOffer(work: Work, offer: MarketOffer, buyerId: string):
   const position = await work.need('positions', positionId);
   await requireSettledLoan(work, position);
   if (isInstallmentDue(position, work.today)) refuse({ reason: 'installment-unpaid', companyName });
-  if (sellerId === buyerId) refuse({ reason: 'own-offer' });
-  if (await isOwnLoan(work, loanId, buyerId)) refuse({ reason: 'own-loan' });
+  if (sellerId === buyer.id) refuse({ reason: 'own-offer' });
+  if (await isOwnLoan(work, loanId, buyer)) refuse({ reason: 'own-loan' });
   return position;
 }
 
@@ -86,9 +87,10 @@ async function trade(work: Work, offer: MarketOffer, position: Position, buyerId
 }
 
 export const buyOffer: Handler<'buyOffer'> = {
-  async decide(work, { offerId }, { id: buyerId, investorType }) {
+  async decide(work, { offerId }, buyer) {
+    const { id: buyerId, investorType } = buyer;
     const offer = (await work.get('marketOffers', offerId)) ?? refuse({ reason: 'offer-unavailable' });
-    const position = await positionOnOffer(work, offer, buyerId);
+    const position = await positionOnOffer(work, offer, buyer);
     const quote = quotePurchase(position, offer.pricePercent, work.today);
     const [wallet, held] = await Promise.all([
       work.need('wallets', buyerId),
