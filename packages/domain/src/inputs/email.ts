@@ -1,3 +1,4 @@
+/// <reference types="./punycode.d.ts" />
 import punycode from 'punycode.js';
 import { z } from 'zod';
 
