@@ -74,7 +74,8 @@ await runScript(async () => {
     ports.console,
     host,
   );
-  await Promise.all([prepareData(database, ports, reset), startApps(ports, lan)]);
+  await prepareData(database, ports, reset);
+  await startApps(ports, lan);
 
   ready = true;
   console.log(greeting(ports));
