@@ -16,13 +16,33 @@ const HIGHEST_GROWTH = Math.log(Number.MAX_VALUE);
 const PRECISION = 1e-12;
 const MOST_ROUNDS = 200;
 
-function netByDay(flows: readonly Flow[]): { years: number; amount: number }[] {
-  const days = new Map<Day, number>();
-  for (const { date, amount } of flows) days.set(date, (days.get(date) ?? 0) + amount);
-  return [...days]
-    .map(([date, amount]) => ({ years: Date.parse(date) / (365 * DAY), amount }))
-    .filter(({ amount }) => amount !== 0)
-    .sort((a, b) => a.years - b.years);
+/** `day` counts from the Unix epoch. */
+interface DayFlow {
+  day: number;
+  amount: number;
+}
+
+function netByDay(flows: readonly Flow[]): DayFlow[] {
+  const days = new Map<Day, DayFlow>();
+  for (const { date, amount } of flows) {
+    const net = days.get(date);
+    if (net) net.amount += amount;
+    else days.set(date, { day: Date.parse(date) / DAY, amount });
+  }
+  return [...days.values()].filter(({ amount }) => amount !== 0).sort((a, b) => a.day - b.day);
+}
+
+/** The sum as of the last flow listed, each shrunk by `daily` for every day that parts it from that one. */
+function carried(flows: readonly DayFlow[], daily: number): number {
+  let total = 0;
+  let previous = flows[0]?.day ?? 0;
+  for (const { day, amount } of flows) {
+    const gap = Math.abs(day - previous);
+    // A large portfolio has a flow on nearly every day, and a power costs many multiplications.
+    total = total * (gap === 1 ? daily : daily ** gap) + amount;
+    previous = day;
+  }
+  return total;
 }
 
 interface Point {
@@ -59,13 +79,9 @@ export function xirr(flows: readonly Flow[]): number | null {
   const days = netByDay(flows);
   if (!days.some(({ amount }) => amount > 0) || !days.some(({ amount }) => amount < 0)) return null;
 
-  const value: Value = (growth) => {
-    // Measured from this end of the period, no factor passes 1, so none overflows.
-    const origin = days.at(growth > 0 ? 0 : -1)?.years ?? 0;
-    let total = 0;
-    for (const { years, amount } of days) total += amount * Math.exp(growth * (origin - years));
-    return total;
-  };
+  const backwards = [...days].reverse();
+  // Carried towards this end of the period, no factor passes 1, so none overflows.
+  const value: Value = (growth) => carried(growth > 0 ? backwards : days, Math.exp(-Math.abs(growth) / 365));
   if (value(0) === 0) return 0;
 
   const gain = firstRoot(value, HIGHEST_GROWTH);
