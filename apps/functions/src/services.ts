@@ -24,7 +24,7 @@ export interface Tuning {
   concurrency: number;
 }
 
-export const DEFAULT_TUNING: Tuning = { pageSize: 4000, chunkSize: 100, concurrency: 8 };
+export const DEFAULT_TUNING: Tuning = { pageSize: 6000, chunkSize: 100, concurrency: 8 };
 
 /** Everything outside the server's own code. The entry point hands it in. */
 export interface Services {
