@@ -28,13 +28,13 @@ async function loansOf(context: Context, { loanId }: AutoInvestTask): Promise<Pu
 }
 
 async function candidatesOf(
-  { store }: Context,
+  { store, services }: Context,
   { investorIds }: AutoInvestTask,
 ): Promise<AutoInvestSettings[]> {
   if (investorIds) return enabledAmong(store.scratch(), investorIds);
   const enabled: AutoInvestSettings[] = [];
-  for await (const page of store.pages(store.collection('autoInvestSettings').where('enabled', '==', true)))
-    enabled.push(...page);
+  const switchedOn = store.collection('autoInvestSettings').where('enabled', '==', true);
+  for await (const page of store.pages(switchedOn, services.tuning.pageSize)) enabled.push(...page);
   return enabled;
 }
 
