@@ -126,12 +126,12 @@ export class Store implements Reader {
    * only the documents that it both read and writes, or creates.
    */
   async guarded<Result>(
-    decide: (work: Work, attempt: number) => Result | Promise<Result>,
+    decide: (work: Work) => Result | Promise<Result>,
     attempts: number = GUARDED_ATTEMPTS,
   ): Promise<Result> {
     for (let attempt = 0; ; attempt++) {
       const work = this.scratch();
-      const result = await decide(work, attempt);
+      const result = await decide(work);
       const writes = work.writes();
       // The SDK resends a batch whose answer was lost, which would add twice.
       assert(
