@@ -17,6 +17,37 @@ const layer = (folder, group) => ({
   },
 });
 
+/** The server's folders, lowest first. */
+const SERVER = [
+  'core',
+  'migrations',
+  'auth',
+  'papers',
+  'transfers',
+  'portfolio',
+  'investing',
+  'autoInvest',
+  'market',
+  'servicing',
+  'loans',
+  'wallet',
+  'account',
+  'identity',
+  'staff',
+  'bank',
+  'stats',
+];
+const BANK = ['payouts', 'payments', 'statements'];
+
+/** Within `parent`, each folder imports only those listed before it, and the shared files. */
+const oneWay = (parent, folders, shared = []) =>
+  folders.map((folder, index) => ({
+    target: `${parent}/${folder}`,
+    from: parent,
+    except: [...shared, ...folders.slice(0, index + 1)],
+    message: 'Subjects depend one way: see docs/architecture.md.',
+  }));
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.dev', '.cache', 'test-results', 'playwright-report']),
   expo,
@@ -56,6 +87,15 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...oneWay('apps/functions/src', SERVER),
+            ...oneWay('apps/functions/src/bank', BANK, ['exchangeFile.ts', 'statement.ts', 'records.ts']),
+          ],
+        },
+      ],
     },
   },
   layer('apps', [...tooling, ...apps]),

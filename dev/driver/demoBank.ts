@@ -1,5 +1,5 @@
 import { rubles } from '@lepta/domain';
-import { ownerOf } from '../../apps/functions/src/bank/owners';
+import { ownerOf } from '../../apps/functions/src/transfers/owners';
 import { personInn } from './fictional';
 import type { Platform } from './platform';
 import { paidIn, paidOut, statementFile, type Movement } from './statements';

@@ -12,7 +12,7 @@ import {
 } from '@lepta/domain';
 import { claimIdentifier } from '../../apps/functions/src/identity/identifiers';
 import { addStaff as enrol } from '../../apps/functions/src/staff/members';
-import { newId } from '../../apps/functions/src/store/ids';
+import { newId } from '../../apps/functions/src/core/store/ids';
 import {
   bankDetails,
   companyInn,

@@ -11,12 +11,12 @@ import {
   type Payout,
   type StatementImport,
 } from '@lepta/domain';
-import { accountHolder } from '../../apps/functions/src/bank/owners';
+import { accountHolder } from '../../apps/functions/src/transfers/owners';
 import {
   orderLines,
   writeExchangeFile,
   type PaymentOrder,
-} from '../../apps/functions/src/bank/paymentOrders';
+} from '../../apps/functions/src/bank/payouts/paymentOrders';
 import { bankDetails, nextSerial } from './fictional';
 import type { Actor, Platform } from './platform';
 

@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { cloudFunctions } from '../../apps/functions/src/firebase/cloudFunctions';
-import { smtpSender } from '../../apps/functions/src/messaging/smtp';
+import { smtpSender } from '../../apps/functions/src/core/messaging/smtp';
 import { LOOPBACK } from '../stack/addresses';
 import { DevClock } from '../stack/clock';
 import { Inbox } from '../stack/inbox';

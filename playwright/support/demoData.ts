@@ -3,7 +3,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Firestore } from 'firebase-admin/firestore';
 import pMap from 'p-map';
-import { inChunks } from '../../apps/functions/src/jobs/chunks';
+import { inChunks } from '../../apps/functions/src/core/jobs/chunks';
 import { openDatabase, type EmulatedDatabase } from '../../dev/driver/emulator';
 import { isSeeded, seedDemo } from '../../dev/seed/demo';
 import { fingerprint } from '../../dev/stack/fingerprint';

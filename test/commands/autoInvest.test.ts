@@ -1,6 +1,6 @@
 import { holdingsIn, MACRO_RATINGS, planAutoInvest, rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
-import { derivedId } from '../../apps/functions/src/store/ids';
+import { derivedId } from '../../apps/functions/src/core/store/ids';
 import { BUY_ANYTHING, invest, switchOnAutoInvest } from '../../dev/driver/investing';
 import { acceptTerms, applyForLoan, offerTerms } from '../../dev/driver/loans';
 import { deposit } from '../../dev/driver/money';

@@ -1,6 +1,6 @@
 import { DAY, positionRate, resultOf, rubles, signedAmount, sum } from '@lepta/domain';
 import { describe, expect } from 'vitest';
-import { addPosition } from '../../apps/functions/src/servicing/positions';
+import { addPosition } from '../../apps/functions/src/portfolio/positions';
 import { buyOffer, listPosition } from '../../dev/driver/market';
 import { deposit, repay } from '../../dev/driver/money';
 import {

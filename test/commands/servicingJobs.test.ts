@@ -1,6 +1,6 @@
 import { buildSchedule, DAY, rubles, sum, totalOf } from '@lepta/domain';
 import { expect } from 'vitest';
-import { openContext } from '../../apps/functions/src/context';
+import { openContext } from '../../apps/functions/src/core/context';
 import { servicing } from '../../apps/functions/src/servicing';
 import { repay, settlePayout } from '../../dev/driver/money';
 import { addStaff, setUpOperator } from '../../dev/driver/people';

@@ -4,8 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { emailInput } from '@lepta/domain';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { gatewaySender, smsGatewaySettings } from '../../apps/functions/src/messaging/smsGateway';
-import { smtpSender } from '../../apps/functions/src/messaging/smtp';
+import { gatewaySender, smsGatewaySettings } from '../../apps/functions/src/core/messaging/smsGateway';
+import { smtpSender } from '../../apps/functions/src/core/messaging/smtp';
 import { startMailServer } from '../../dev/stack/mailServer';
 
 describe('e-mail', () => {

@@ -10,7 +10,7 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 import { expect, test } from 'vitest';
-import type { StoredName } from '../../apps/functions/src/store/collections';
+import type { StoredName } from '../../apps/functions/src/core/store/collections';
 import { isAllowed, READERS, rulesEnvironment, type Reader } from './environment';
 
 const rules = rulesEnvironment();

@@ -1,5 +1,5 @@
 import { payoutPurpose, sum, type Day, type Payee, type Payout } from '@lepta/domain';
-import type { PaymentOrder } from '../../apps/functions/src/bank/paymentOrders';
+import type { PaymentOrder } from '../../apps/functions/src/bank/payouts/paymentOrders';
 import { asUpload, writeStatement } from '../../dev/driver/statements';
 
 /** The operator's account as the bank keeps it: the truth that the books must come to. */

@@ -1,5 +1,5 @@
 import { commandNames, LOAN_STATUSES, PAYMENT_STATUSES, PAYOUT_STATUSES } from '@lepta/domain';
-import { Tally } from '../../apps/functions/src/ledger/differences';
+import { Tally } from '../../apps/functions/src/core/ledger/differences';
 
 const DECISIONS = ['pending', 'approved', 'declined'];
 

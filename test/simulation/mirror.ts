@@ -1,5 +1,5 @@
 import type { Store, Write } from '@lepta/functions';
-import type { Stored, StoredName } from '../../apps/functions/src/store/collections';
+import type { Stored, StoredName } from '../../apps/functions/src/core/store/collections';
 
 function addTo(target: object | undefined, increments: object) {
   if (Array.isArray(increments)) return [...((target as []) ?? []), ...increments];

@@ -12,7 +12,7 @@ const MUTANTS = [
   },
   {
     name: 'a dropped precondition',
-    file: 'apps/functions/src/store/draft.ts',
+    file: 'apps/functions/src/core/store/draft.ts',
     from: 'stored?.lastUpdateTime',
     to: '/^(wallets|loans)/.test(path) ? undefined : stored?.lastUpdateTime',
   },

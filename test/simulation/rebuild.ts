@@ -1,5 +1,5 @@
 import { addDays, sum, type Day } from '@lepta/domain';
-import { differences, Tally } from '../../apps/functions/src/ledger/differences';
+import { differences, Tally } from '../../apps/functions/src/core/ledger/differences';
 import type { Mirror } from './mirror';
 
 // Unlike the product's audit, these rebuilds call none of its rules: they start from ledger rows and schedules.

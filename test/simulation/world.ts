@@ -9,7 +9,7 @@ import {
   type StaffRole,
 } from '@lepta/domain';
 import type { Backend, Connection, Write } from '@lepta/functions';
-import type { Stored, StoredName } from '../../apps/functions/src/store/collections';
+import type { Stored, StoredName } from '../../apps/functions/src/core/store/collections';
 import { credentialsOf, Platform, type Actor } from '../../dev/driver/platform';
 import type { Bank } from './bank';
 import { CommitRules } from './commitRules';

@@ -1,7 +1,7 @@
 import { availableOf, emptyWallet } from '@lepta/domain';
 import { Store } from '@lepta/functions';
 import { expect } from 'vitest';
-import { post } from '../../apps/functions/src/ledger/post';
+import { post } from '../../apps/functions/src/core/ledger/post';
 import type { Platform } from '../../dev/driver/platform';
 import { test, times } from '../support/platform';
 

@@ -1,7 +1,7 @@
 import { availableOf, emptyWallet, newUser, rubles, type Kopecks, type Strategy } from '@lepta/domain';
-import { inChunks } from '../../apps/functions/src/jobs/chunks';
-import { post } from '../../apps/functions/src/ledger/post';
-import { newId } from '../../apps/functions/src/store/ids';
+import { inChunks } from '../../apps/functions/src/core/jobs/chunks';
+import { post } from '../../apps/functions/src/core/ledger/post';
+import { newId } from '../../apps/functions/src/core/store/ids';
 import { BUY_ANYTHING } from '../../dev/driver/investing';
 import type { Platform } from '../../dev/driver/platform';
 

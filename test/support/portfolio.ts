@@ -11,8 +11,8 @@ import {
   type Position,
 } from '@lepta/domain';
 import type { Store } from '@lepta/functions';
-import { addPosition } from '../../apps/functions/src/servicing/positions';
-import { inChunks } from '../../apps/functions/src/jobs/chunks';
+import { addPosition } from '../../apps/functions/src/portfolio/positions';
+import { inChunks } from '../../apps/functions/src/core/jobs/chunks';
 import { following, issuedLoan, positionIn } from '../../packages/domain/src/servicing/fixtures';
 
 /** A position in a loan of its own, issued within the last two years and paid on time ever since. */

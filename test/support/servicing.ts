@@ -9,9 +9,9 @@ import {
   type PublishedLoan,
 } from '@lepta/domain';
 import { reserve } from '../../apps/functions/src/investing/reservations';
-import { inChunks } from '../../apps/functions/src/jobs/chunks';
-import { post } from '../../apps/functions/src/ledger/post';
-import { newId } from '../../apps/functions/src/store/ids';
+import { inChunks } from '../../apps/functions/src/core/jobs/chunks';
+import { post } from '../../apps/functions/src/core/ledger/post';
+import { newId } from '../../apps/functions/src/core/store/ids';
 import type { LoanOptions } from '../../dev/driver/loans';
 import { addBorrower } from '../../dev/driver/people';
 import type { Actor, Platform } from '../../dev/driver/platform';

@@ -1,12 +1,12 @@
 import type { CommandName, ReplyOf } from '@lepta/domain';
-import { execute } from './commands/execute';
-import type { Credentials } from './commands/handlers';
-import { openContext } from './context';
-import { resumeQueues, runJob, type JobHandlers } from './jobs/runner';
-import { auditLedger } from './ledger/audit';
-import { differences, type Difference } from './ledger/differences';
-import type { Services } from './services';
-import type { Sweep } from './subject';
+import { execute } from './core/commands/execute';
+import type { Credentials } from './core/commands/handlers';
+import { openContext } from './core/context';
+import { resumeQueues, runJob, type JobHandlers } from './core/jobs/runner';
+import { auditLedger } from './core/ledger/audit';
+import { differences, type Difference } from './core/ledger/differences';
+import type { Services } from './core/services';
+import type { Sweep } from './core/subject';
 import { subjects } from './subjects';
 
 /** One instance of the server, with no transport. */

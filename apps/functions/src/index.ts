@@ -1,6 +1,6 @@
 export { createBackend, type Backend } from './backend';
-export type { Credentials } from './commands/handlers';
-export type { EmailSender, Message, SmsSender } from './messaging/senders';
-export { DEFAULT_TUNING, type Services } from './services';
-export { connect, type Connection, type Write } from './store/connection';
-export { Store } from './store/store';
+export type { Credentials } from './core/commands/handlers';
+export type { EmailSender, Message, SmsSender } from './core/messaging/senders';
+export { DEFAULT_TUNING, type Services } from './core/services';
+export { connect, type Connection, type Write } from './core/store/connection';
+export { Store } from './core/store/store';

@@ -7,6 +7,7 @@ import { investing } from './investing';
 import { loans } from './loans';
 import { market } from './market';
 import { papers } from './papers';
+import { portfolio } from './portfolio';
 import { servicing } from './servicing';
 import { staff } from './staff';
 import { stats } from './stats';
@@ -20,6 +21,7 @@ export const subjects = [
   account,
   papers,
   loans,
+  portfolio,
   investing,
   autoInvest,
   servicing,

@@ -1,7 +1,7 @@
 import { closingBlocks, refuse, sum, type ClosingBlock, type Kopecks } from '@lepta/domain';
 import { identifierKey } from '../auth/signIn';
-import type { Handler } from '../commands/handlers';
-import type { Work } from '../store/work';
+import type { Handler } from '../core/commands/handlers';
+import type { Work } from '../core/store/work';
 import { endSessions } from './sessions';
 
 /** A defaulted position can bring money until collection has ended and its last step has reached it. */

@@ -1,8 +1,8 @@
 import { DAY, MINUTE, type Instant, type UserNotification } from '@lepta/domain';
 import pMap from 'p-map';
-import { deliver, type Localised, type Message } from '../messaging/senders';
-import type { Context } from '../services';
-import type { Work } from '../store/work';
+import { deliver, type Localised, type Message } from '../core/messaging/senders';
+import type { Context } from '../core/services';
+import type { Work } from '../core/store/work';
 import { noticeText } from './noticeText';
 
 const TRY_AGAIN_AFTER = 10 * MINUTE;

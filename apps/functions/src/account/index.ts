@@ -1,5 +1,5 @@
 import type { accountCommands } from '@lepta/domain';
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { closeAccount, reviewClosing } from './closing';
 import { deliverNotices } from './deliverNotices';
 import { signOutEverywhere } from './sessions';

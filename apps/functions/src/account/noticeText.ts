@@ -1,5 +1,5 @@
 import { dottedDate, formatRubles, type Notice } from '@lepta/domain';
-import type { Localised } from '../messaging/senders';
+import type { Localised } from '../core/messaging/senders';
 
 /** What an e-mail or SMS says. What staff typed stays in the app, behind the sign-in. */
 export function noticeText(notice: Notice): Localised {

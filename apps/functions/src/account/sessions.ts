@@ -1,6 +1,6 @@
 import type { User } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import type { Work } from '../store/work';
+import type { Handler } from '../core/commands/handlers';
+import type { Work } from '../core/store/work';
 
 /** From this commit on, the rules and every callable refuse the sign-ins that the user has. */
 export function endSessions(work: Work, { id, sessionEpoch }: User): void {

@@ -1,5 +1,5 @@
 import type { authCommands } from '@lepta/domain';
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { resolveRequest } from './resolveRequest';
 import { requestCode, verifyCode } from './signIn';
 

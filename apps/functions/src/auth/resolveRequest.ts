@@ -1,5 +1,5 @@
-import type { Handler } from '../commands/handlers';
-import { requestKey } from '../commands/requests';
+import type { Handler } from '../core/commands/handlers';
+import { requestKey } from '../core/commands/requests';
 
 /** Voiding the code makes "not done" final: a confirmation that is still on its way will be refused. */
 export const resolveRequest: Handler<'resolveRequest'> = ({ store }, { requestId }, caller) =>

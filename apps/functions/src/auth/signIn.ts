@@ -1,9 +1,9 @@
 import { DAY, HOUR, newUser, refuse } from '@lepta/domain';
-import { CodeSlot } from '../commands/codes';
-import type { Handler } from '../commands/handlers';
-import { rateLimit } from '../commands/rateLimit';
-import { derivedId, newId } from '../store/ids';
-import type { Work } from '../store/work';
+import { CodeSlot } from '../core/commands/codes';
+import type { Handler } from '../core/commands/handlers';
+import { rateLimit } from '../core/commands/rateLimit';
+import { derivedId, newId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
 
 const UNUSED_CODES_A_DAY = 10;
 /** Mobile networks put many people behind one address. */

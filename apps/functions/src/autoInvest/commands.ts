@@ -1,5 +1,5 @@
 import { formatRubles, MAX_PROSPECTS, reservationId } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
+import type { Handler } from '../core/commands/handlers';
 import { ownLoanIds } from '../investing/prospects';
 import { openLoans } from './openLoans';
 import { autoInvestFor } from './triggers';

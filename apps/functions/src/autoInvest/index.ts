@@ -1,5 +1,5 @@
 import type { autoInvestCommands, AutoInvestTask } from '@lepta/domain';
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { listProspects, placeAutoInvest } from './commands';
 import { runAutoInvest } from './run';
 import { reinvestDaily } from './triggers';

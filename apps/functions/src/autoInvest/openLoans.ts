@@ -1,6 +1,6 @@
 import type { PublishedLoan } from '@lepta/domain';
 import type { Query } from 'firebase-admin/firestore';
-import type { Context } from '../services';
+import type { Context } from '../core/services';
 
 /** The loans that are raising, in the order in which auto-invest takes them: the nearest deadline first. */
 export const openLoans = ({ store, now }: Context): Query<PublishedLoan> =>

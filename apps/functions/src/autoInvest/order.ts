@@ -1,5 +1,5 @@
 import { decideAutoPurchase, isPublished, isRaising, type Wallet } from '@lepta/domain';
-import { contractRefusal } from '../commands/authorise';
+import { contractRefusal } from '../core/commands/authorise';
 import { investmentKeys, type Order } from '../investing/allocation';
 import { prospectOf } from '../investing/prospects';
 import { reserve } from '../investing/reservations';

@@ -8,10 +8,10 @@ import {
   type PublishedLoan,
 } from '@lepta/domain';
 import { allocate, isBrokenOrder } from '../investing/allocation';
-import { inChunks } from '../jobs/chunks';
-import type { JobHandler } from '../jobs/handler';
-import type { Context, Services } from '../services';
-import { derivedId } from '../store/ids';
+import { inChunks } from '../core/jobs/chunks';
+import type { JobHandler } from '../core/jobs/handler';
+import type { Context, Services } from '../core/services';
+import { derivedId } from '../core/store/ids';
 import { openLoans } from './openLoans';
 import { autoOrder, type AutoOutcome } from './order';
 import { Shortlist } from './shortlist';

@@ -6,12 +6,12 @@ import {
   type Reservation,
   type Wallet,
 } from '@lepta/domain';
-import { contractRefusal } from '../commands/authorise';
+import { contractRefusal } from '../core/commands/authorise';
 import { isBrokenOrder } from '../investing/allocation';
-import { inChunks } from '../jobs/chunks';
-import type { Context } from '../services';
-import type { StoredName } from '../store/collections';
-import type { Work } from '../store/work';
+import { inChunks } from '../core/jobs/chunks';
+import type { Context } from '../core/services';
+import type { StoredName } from '../core/store/collections';
+import type { Work } from '../core/store/work';
 
 const READ_AT_ONCE = 1000;
 

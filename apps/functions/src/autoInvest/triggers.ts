@@ -1,7 +1,7 @@
 import type { AutoInvestSettings, AutoInvestTask } from '@lepta/domain';
-import { enqueue } from '../jobs/handler';
-import type { Work } from '../store/work';
-import type { Sweep } from '../subject';
+import { enqueue } from '../core/jobs/handler';
+import type { Work } from '../core/store/work';
+import type { Sweep } from '../core/subject';
 
 /** One queue for the whole platform, since every run contends for the same wallets. */
 const QUEUE = 'auto-invest';

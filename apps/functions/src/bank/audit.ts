@@ -1,5 +1,5 @@
 import { bankMovement, isInFlight, type HouseAccount } from '@lepta/domain';
-import { Tally, type AuditCheck } from '../ledger/differences';
+import { Tally, type AuditCheck } from '../core/ledger/differences';
 
 const EXPLAINED: readonly HouseAccount[] = ['bank', 'unmatched', 'payouts'];
 

@@ -1,19 +1,19 @@
 import type { bankCommands, BankTask } from '@lepta/domain';
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { auditBank } from './audit';
-import { approveBatch, createBatch, declineBatch, exportBatch } from './batches';
-import { approvePayment, declinePayment, recordPayment } from './handEntry';
+import { approveBatch, createBatch, declineBatch, exportBatch } from './payouts/batches';
+import { approvePayment, declinePayment, recordPayment } from './payments/handEntry';
 import {
   confirmStatement,
   discardStalePreviews,
   discardStatement,
   importPart,
   uploadStatement,
-} from './imports';
-import { reconcile, reconcileDaily } from './reconciliation';
-import { reversePayment } from './reversal';
-import { failPayout, settlePayout } from './settlement';
-import { assignPayment, returnPayment } from './unmatched';
+} from './statements/imports';
+import { reconcile, reconcileDaily } from './statements/reconciliation';
+import { reversePayment } from './payments/reversal';
+import { failPayout, settlePayout } from './payouts/settlement';
+import { assignPayment, returnPayment } from './payments/unmatched';
 
 export const bank = (): Subject<typeof bankCommands, BankTask> => ({
   handlers: {

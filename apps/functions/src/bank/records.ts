@@ -1,5 +1,5 @@
 import type { BankLine, BankPayment, StatementLine } from '@lepta/domain';
-import type { Work } from '../store/work';
+import type { Work } from '../core/store/work';
 
 /** Drafts the record of a line of the bank account. It moves no money. */
 export function recordLine(

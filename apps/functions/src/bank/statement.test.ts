@@ -1,7 +1,7 @@
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { readExchangeFile } from './exchangeFile';
-import { writePaymentOrders } from './paymentOrders';
+import { writePaymentOrders } from './payouts/paymentOrders';
 import { readStatement } from './statement';
 
 const OWN = '40701810000000000009';

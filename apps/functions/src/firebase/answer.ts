@@ -1,7 +1,7 @@
 import { refuse, Refused, type CommandName, type RefusalReason } from '@lepta/domain';
 import { HttpsError, type CallableRequest, type FunctionsErrorCode } from 'firebase-functions/https';
 import type { Backend } from '../backend';
-import type { Credentials } from '../commands/handlers';
+import type { Credentials } from '../core/commands/handlers';
 import { sizingOf } from './options';
 
 const STATUS: Partial<Record<RefusalReason, FunctionsErrorCode>> = {

@@ -7,8 +7,8 @@ import * as logger from 'firebase-functions/logger';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { createBackend } from '../backend';
-import { DEFAULT_TUNING, type Services } from '../services';
-import { connect } from '../store/connection';
+import { DEFAULT_TUNING, type Services } from '../core/services';
+import { connect } from '../core/store/connection';
 import { answer } from './answer';
 import { JOB, sizingOf, SWEEP, TIME_ZONE } from './options';
 

@@ -1,8 +1,8 @@
 import { initializeApp } from 'firebase-admin/app';
 import { onInit } from 'firebase-functions/core';
-import { gatewaySender } from '../messaging/smsGateway';
-import type { EmailSender, SmsSender } from '../messaging/senders';
-import { smtpSender } from '../messaging/smtp';
+import { gatewaySender } from '../core/messaging/smsGateway';
+import type { EmailSender, SmsSender } from '../core/messaging/senders';
+import { smtpSender } from '../core/messaging/smtp';
 import { cloudFunctions } from './cloudFunctions';
 import { readSettings, secrets } from './settings';
 

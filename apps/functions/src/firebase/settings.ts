@@ -1,6 +1,6 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { z } from 'zod';
-import { smsGatewaySettings } from '../messaging/smsGateway';
+import { smsGatewaySettings } from '../core/messaging/smsGateway';
 
 export const secrets = ['CODE_SECRET', 'SMTP_URL', 'SMS_GATEWAY'].map((name) => defineSecret(name));
 

@@ -1,7 +1,7 @@
 import { isEmail, refuse } from '@lepta/domain';
 import { endSessions } from '../account/sessions';
 import { identifierKey } from '../auth/signIn';
-import type { Handler } from '../commands/handlers';
+import type { Handler } from '../core/commands/handlers';
 import { withdrawOffersOf } from '../market/withdraw';
 import { claimIdentifier } from './identifiers';
 

@@ -1,9 +1,9 @@
 import { innClaimId, refuse, type Role, type User } from '@lepta/domain';
-import { ownerOf } from '../bank/owners';
-import { assignReference } from '../bank/references';
-import type { Handler } from '../commands/handlers';
-import { notify } from '../messaging/notify';
-import type { Work } from '../store/work';
+import { ownerOf } from '../transfers/owners';
+import { assignReference } from '../transfers/references';
+import type { Handler } from '../core/commands/handlers';
+import { notify } from '../core/messaging/notify';
+import type { Work } from '../core/store/work';
 import { openWallet } from '../wallet/opening';
 
 async function applicant(work: Work, userId: string): Promise<User & { role: Role }> {

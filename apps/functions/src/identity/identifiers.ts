@@ -1,7 +1,7 @@
 import { refuse } from '@lepta/domain';
 import { endSessions } from '../account/sessions';
 import { identifierKey } from '../auth/signIn';
-import type { Work } from '../store/work';
+import type { Work } from '../core/store/work';
 
 /**
  * Makes a phone or e-mail sign in to the given account. Merely trying to sign in registers a client, so an

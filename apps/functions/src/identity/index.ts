@@ -1,5 +1,5 @@
 import type { identityCommands } from '@lepta/domain';
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { changeIdentifier, freezeClient, unfreezeClient } from './clients';
 import { approveKyc, rejectKyc } from './decideKyc';
 import { applyForQualification, approveQualification, rejectQualification } from './qualification';

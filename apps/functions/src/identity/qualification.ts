@@ -1,8 +1,8 @@
 import { nameOfClient, refuse } from '@lepta/domain';
-import { requireStanding } from '../commands/authorise';
-import type { Handler } from '../commands/handlers';
-import { notify } from '../messaging/notify';
-import type { Work } from '../store/work';
+import { requireStanding } from '../core/commands/authorise';
+import type { Handler } from '../core/commands/handlers';
+import { notify } from '../core/messaging/notify';
+import type { Work } from '../core/store/work';
 
 export const applyForQualification: Handler<'applyForQualification'> = async (work, input, { id }) => {
   const user = await work.need('users', id);

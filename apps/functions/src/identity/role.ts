@@ -1,5 +1,5 @@
 import { refuse } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
+import type { Handler } from '../core/commands/handlers';
 
 export const chooseRole: Handler<'chooseRole'> = ({ store }, { role }, { id }) =>
   store.guarded(async (work) => {

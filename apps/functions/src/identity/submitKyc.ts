@@ -1,5 +1,5 @@
 import { isAdult, isEmail, refuse, searchKeysOf, type Company, type Problem } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
+import type { Handler } from '../core/commands/handlers';
 import { openDraft } from '../loans/draft';
 import { recordConsent } from '../papers/consents';
 

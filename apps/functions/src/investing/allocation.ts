@@ -1,10 +1,10 @@
 import { AssertionError } from 'node:assert';
 import { Refused, reservationId } from '@lepta/domain';
-import { openContext } from '../context';
-import { inChunks } from '../jobs/chunks';
-import type { Services } from '../services';
-import { Contention } from '../store/store';
-import type { Work } from '../store/work';
+import { openContext } from '../core/context';
+import { inChunks } from '../core/jobs/chunks';
+import type { Services } from '../core/services';
+import { Contention } from '../core/store/store';
+import type { Work } from '../core/store/work';
 
 const ATTEMPTS_BEFORE_HALVING = 6;
 

@@ -1,5 +1,5 @@
 import { yearOf, type LoanStatus } from '@lepta/domain';
-import { Tally, type AuditCheck } from '../ledger/differences';
+import { Tally, type AuditCheck } from '../core/ledger/differences';
 
 const HOLDING_MONEY: readonly LoanStatus[] = ['fundraising', 'funded'];
 

@@ -1,9 +1,9 @@
 import { loanQueue, type Loan } from '@lepta/domain';
-import { commitEach } from '../jobs/commitEach';
-import { enqueue } from '../jobs/handler';
-import { notify } from '../messaging/notify';
-import type { Work } from '../store/work';
-import type { Sweep } from '../subject';
+import { commitEach } from '../core/jobs/commitEach';
+import { enqueue } from '../core/jobs/handler';
+import { notify } from '../core/messaging/notify';
+import type { Work } from '../core/store/work';
+import type { Sweep } from '../core/subject';
 import { overHeldReservations } from './heldReservations';
 import { release } from './reservations';
 

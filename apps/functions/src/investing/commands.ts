@@ -7,8 +7,8 @@ import {
   reservationId,
   yearOf,
 } from '@lepta/domain';
-import { requireStanding } from '../commands/authorise';
-import type { Handler } from '../commands/handlers';
+import { requireStanding } from '../core/commands/authorise';
+import type { Handler } from '../core/commands/handlers';
 import { investmentKeys } from './allocation';
 import { prospectOf } from './prospects';
 import { release, reserve } from './reservations';

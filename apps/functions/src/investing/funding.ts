@@ -1,8 +1,8 @@
 import { loanQueue, type Reservation } from '@lepta/domain';
-import { enqueue } from '../jobs/handler';
-import { notify } from '../messaging/notify';
-import { derivedId } from '../store/ids';
-import type { Work } from '../store/work';
+import { enqueue } from '../core/jobs/handler';
+import { notify } from '../core/messaging/notify';
+import { derivedId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
 import { overHeldReservations } from './heldReservations';
 
 export async function markFunded(work: Work, loanId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { InvestingTask, Reservation } from '@lepta/domain';
-import { walkPage } from '../jobs/chunks';
-import type { JobHandler } from '../jobs/handler';
-import type { Work } from '../store/work';
+import { walkPage } from '../core/jobs/chunks';
+import type { JobHandler } from '../core/jobs/handler';
+import type { Work } from '../core/store/work';
 
 /** A job that works through a loan's held reservations, a chunk to a commit. */
 export const overHeldReservations =

@@ -1,5 +1,5 @@
 import type { investingCommands, InvestingTask } from '@lepta/domain';
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { auditInvesting } from './audit';
 import { cancelUnfundedLoans, refund } from './cancel';
 import { cancelReservation, declareOtherInvestments, invest } from './commands';

@@ -1,5 +1,5 @@
-import type { Confirmation, Outcome } from '../commands/confirmation';
-import type { Context, Services } from '../services';
+import type { Confirmation, Outcome } from '../core/commands/confirmation';
+import type { Context, Services } from '../core/services';
 import { allocate, investmentKeys, type Order } from './allocation';
 
 interface Waiting extends Order<unknown> {

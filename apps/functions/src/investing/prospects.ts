@@ -1,6 +1,6 @@
 import { innClaimId, reservationId, type Prospect, type PublishedLoan, type User } from '@lepta/domain';
-import { ownerOf } from '../bank/owners';
-import type { Work } from '../store/work';
+import { ownerOf } from '../transfers/owners';
+import type { Work } from '../core/store/work';
 
 /** Whether the investor, or whoever represents it, has the INN of the borrowing company or of its representative. */
 export async function isOwnLoan(work: Work, loanId: string, investor: User): Promise<boolean> {

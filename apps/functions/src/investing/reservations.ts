@@ -9,8 +9,8 @@ import {
   type Reservation,
   type ResultOf,
 } from '@lepta/domain';
-import { post } from '../ledger/post';
-import type { Work } from '../store/work';
+import { post } from '../core/ledger/post';
+import type { Work } from '../core/store/work';
 import { markFunded } from './funding';
 
 interface Investment {

@@ -8,9 +8,9 @@ import {
   stageOf,
   tariffOf,
 } from '@lepta/domain';
-import { refuseOperatorAccount } from '../bank/owners';
-import type { Handler } from '../commands/handlers';
-import { notify } from '../messaging/notify';
+import { refuseOperatorAccount } from '../transfers/owners';
+import type { Handler } from '../core/commands/handlers';
+import { notify } from '../core/messaging/notify';
 import { ownLoan, underReview } from './application';
 
 export const acceptTerms: Handler<'acceptTerms'> = {

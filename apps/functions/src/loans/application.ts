@@ -1,11 +1,11 @@
 import { LOAN_LIMITS, newLoan, refuse, type Loan, type LoanStatus } from '@lepta/domain';
-import { assignReference } from '../bank/references';
-import { requireStanding } from '../commands/authorise';
-import type { Handler } from '../commands/handlers';
-import { rateLimit, takeTurn } from '../commands/rateLimit';
+import { assignReference } from '../transfers/references';
+import { requireStanding } from '../core/commands/authorise';
+import type { Handler } from '../core/commands/handlers';
+import { rateLimit, takeTurn } from '../core/commands/rateLimit';
 import { cancelLoan } from '../investing/cancel';
-import { newId } from '../store/ids';
-import type { Work } from '../store/work';
+import { newId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
 import { draftId } from './draft';
 
 const OPEN: readonly LoanStatus[] = ['draft', 'review'];

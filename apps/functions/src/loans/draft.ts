@@ -1,6 +1,6 @@
 import { LOAN_LIMITS, newLoan, type Company, type Kopecks } from '@lepta/domain';
-import { derivedId } from '../store/ids';
-import type { Work } from '../store/work';
+import { derivedId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
 
 export const draftId = (borrowerId: string): string => derivedId('draft', borrowerId);
 

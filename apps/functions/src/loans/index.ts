@@ -1,5 +1,5 @@
 import type { loansCommands } from '@lepta/domain';
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { acceptTerms, changePayoutAccount } from './acceptance';
 import { applyForLoan, withdrawApplication } from './application';
 import { offerTerms, publishLoan, rejectApplication } from './review';

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { fundraisingDeadline, macroOf, refuse, stageOf, type Loan } from '@lepta/domain';
 import { autoInvestInLoan } from '../autoInvest/triggers';
-import { standingRefusal } from '../commands/authorise';
-import type { Handler } from '../commands/handlers';
-import { notify } from '../messaging/notify';
-import type { Work } from '../store/work';
+import { standingRefusal } from '../core/commands/authorise';
+import type { Handler } from '../core/commands/handlers';
+import { notify } from '../core/messaging/notify';
+import type { Work } from '../core/store/work';
 import { underReview } from './application';
 
 function tellBorrower(

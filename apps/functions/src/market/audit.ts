@@ -1,4 +1,4 @@
-import type { AuditCheck } from '../ledger/differences';
+import type { AuditCheck } from '../core/ledger/differences';
 
 /** Open offers and listed positions name each other, and agree on what is for sale. */
 export const auditOffers: AuditCheck = async (store, compare) => {

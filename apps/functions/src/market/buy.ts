@@ -18,14 +18,14 @@ import {
   type Position,
   type User,
 } from '@lepta/domain';
-import { standingRefusal } from '../commands/authorise';
-import type { Handler } from '../commands/handlers';
+import { standingRefusal } from '../core/commands/authorise';
+import type { Handler } from '../core/commands/handlers';
 import { isOwnLoan } from '../investing/prospects';
-import { post } from '../ledger/post';
-import { notify } from '../messaging/notify';
-import { addPosition, changePosition } from '../servicing/positions';
-import { newId } from '../store/ids';
-import type { Work } from '../store/work';
+import { post } from '../core/ledger/post';
+import { notify } from '../core/messaging/notify';
+import { addPosition, changePosition } from '../portfolio/positions';
+import { newId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
 import { requireSettledLoan } from './offers';
 
 async function positionOnOffer(work: Work, offer: MarketOffer, buyer: User): Promise<Position> {

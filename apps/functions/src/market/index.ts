@@ -1,5 +1,5 @@
 import type { marketCommands, MarketTask } from '@lepta/domain';
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { auditOffers } from './audit';
 import { buyOffer } from './buy';
 import { listOffer } from './list';

@@ -8,9 +8,9 @@ import {
   tariffOf,
   type Position,
 } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import { newId } from '../store/ids';
-import type { Work } from '../store/work';
+import type { Handler } from '../core/commands/handlers';
+import { newId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
 import { requireSettledLoan } from './offers';
 
 async function sellablePositions(work: Work, ids: string[], sellerId: string): Promise<Position[]> {

@@ -1,6 +1,6 @@
 import { loanQueue, offerFigures, refuse, type MarketOffer, type Position } from '@lepta/domain';
-import { isQueueBusy } from '../jobs/handler';
-import type { Work } from '../store/work';
+import { isQueueBusy } from '../core/jobs/handler';
+import type { Work } from '../core/store/work';
 
 export type Withdrawal = NonNullable<MarketOffer['withdrawnBecause']>;
 

@@ -1,8 +1,8 @@
 import { refuse, type MarketOffer } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import { walkPage } from '../jobs/chunks';
-import { enqueue, type JobHandler } from '../jobs/handler';
-import type { Work } from '../store/work';
+import type { Handler } from '../core/commands/handlers';
+import { walkPage } from '../core/jobs/chunks';
+import { enqueue, type JobHandler } from '../core/jobs/handler';
+import type { Work } from '../core/store/work';
 import { markWithdrawn, type Withdrawal } from './offers';
 
 function withdraw(work: Work, offer: MarketOffer, because: Withdrawal): void {

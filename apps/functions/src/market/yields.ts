@@ -1,7 +1,7 @@
 import { offerFigures } from '@lepta/domain';
-import { walkPage } from '../jobs/chunks';
-import { enqueue, type JobHandler } from '../jobs/handler';
-import type { Sweep } from '../subject';
+import { walkPage } from '../core/jobs/chunks';
+import { enqueue, type JobHandler } from '../core/jobs/handler';
+import type { Sweep } from '../core/subject';
 
 export const refreshYields: Sweep = {
   schedule: '20 0 * * *',

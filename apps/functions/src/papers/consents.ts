@@ -1,6 +1,6 @@
 import { consentId, LEGAL_VERSIONS, refuse, type LegalText } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import type { Work } from '../store/work';
+import type { Handler } from '../core/commands/handlers';
+import type { Work } from '../core/store/work';
 
 /** Drafts the acceptance of each text's current version. An earlier acceptance of it keeps its date. */
 export async function recordConsent(work: Work, userId: string, texts: readonly LegalText[]): Promise<void> {

@@ -9,7 +9,7 @@ import {
   type Installment,
   type IssuedLoan,
 } from '@lepta/domain';
-import { derivedId } from '../store/ids';
+import { derivedId } from '../core/store/ids';
 import { ASSIGNMENT_CLAUSES, LOAN_CLAUSES } from './contractClauses';
 import type { Block, Desk, Fact, Paper } from './paper';
 import { describeParty } from './parties';

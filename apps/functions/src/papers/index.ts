@@ -1,5 +1,5 @@
 import type { papersCommands } from '@lepta/domain';
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { acceptLegalText } from './consents';
 import { renderPaper } from './renderPaper';
 

@@ -9,7 +9,7 @@ import {
   type Percent,
   type User,
 } from '@lepta/domain';
-import type { Store } from '../store/store';
+import type { Store } from '../core/store/store';
 
 export type Fact = [label: string, value: string];
 

@@ -1,6 +1,6 @@
 import { HOUR, PAPERS_AN_HOUR, refuse, type PaperRequest } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import { rateLimit, takeTurn } from '../commands/rateLimit';
+import type { Handler } from '../core/commands/handlers';
+import { rateLimit, takeTurn } from '../core/commands/rateLimit';
 import { loanContract, positionContract } from './contracts';
 import { legalPaper } from './legalPaper';
 import { openDesk, type Desk, type Paper } from './paper';

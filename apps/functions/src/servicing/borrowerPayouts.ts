@@ -1,9 +1,9 @@
 import assert from 'node:assert';
 import { isIssued, refuse, type Kopecks, type Loan, type Payout } from '@lepta/domain';
-import { queuePayout } from '../bank/payouts';
-import type { Handler } from '../commands/handlers';
-import { notify } from '../messaging/notify';
-import type { Work } from '../store/work';
+import { queuePayout } from '../transfers/queuePayout';
+import type { Handler } from '../core/commands/handlers';
+import { notify } from '../core/messaging/notify';
+import type { Work } from '../core/store/work';
 import { idleFundedLoan } from './cancel';
 
 export async function payBorrower(

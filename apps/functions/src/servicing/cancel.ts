@@ -1,7 +1,7 @@
 import { refuse, type Loan } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
+import type { Handler } from '../core/commands/handlers';
 import { cancelLoan } from '../investing/cancel';
-import type { Work } from '../store/work';
+import type { Work } from '../core/store/work';
 
 /** A funded loan with no payout in flight. */
 export async function idleFundedLoan(work: Work, loanId: string): Promise<Loan> {

@@ -8,9 +8,9 @@ import {
   type LoanChange,
   type StepTask,
 } from '@lepta/domain';
-import { enqueue } from '../jobs/handler';
-import { notify } from '../messaging/notify';
-import type { Work } from '../store/work';
+import { enqueue } from '../core/jobs/handler';
+import { notify } from '../core/messaging/notify';
+import type { Work } from '../core/store/work';
 import { payBorrower } from './borrowerPayouts';
 import { arrearsNotice } from './notices';
 

@@ -1,7 +1,7 @@
 import { declareDefault, isIssued, refuse, stopCollecting, type CollectionNote } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import { newId } from '../store/ids';
-import type { Work } from '../store/work';
+import type { Handler } from '../core/commands/handlers';
+import { newId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
 import { recordChange } from './changes';
 
 function addNote(work: Work, note: Pick<CollectionNote, 'loanId' | 'date' | 'text'>): void {

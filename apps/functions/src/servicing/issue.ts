@@ -14,13 +14,13 @@ import {
   type Payout,
   type Reservation,
 } from '@lepta/domain';
-import { walkPage } from '../jobs/chunks';
-import { enqueue, type JobHandler } from '../jobs/handler';
-import { post, postUnlessZero } from '../ledger/post';
-import { notify } from '../messaging/notify';
-import { derivedId } from '../store/ids';
-import type { Work } from '../store/work';
-import { addPosition } from './positions';
+import { walkPage } from '../core/jobs/chunks';
+import { enqueue, type JobHandler } from '../core/jobs/handler';
+import { post, postUnlessZero } from '../core/ledger/post';
+import { notify } from '../core/messaging/notify';
+import { derivedId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
+import { addPosition } from '../portfolio/positions';
 
 /**
  * Issues a loan whose payout the bank has settled, and returns the id of the settlement's row. The loan's

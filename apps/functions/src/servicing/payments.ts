@@ -9,8 +9,8 @@ import {
   type Day,
   type Kopecks,
 } from '@lepta/domain';
-import { post, postUnlessZero } from '../ledger/post';
-import type { Work } from '../store/work';
+import { post, postUnlessZero } from '../core/ledger/post';
+import type { Work } from '../core/store/work';
 import { recordChange } from './changes';
 
 interface LoanPayment {

@@ -9,10 +9,10 @@ import {
   unpaidInstallments,
 } from '@lepta/domain';
 import { cancelLoan } from '../investing/cancel';
-import { commitEach } from '../jobs/commitEach';
-import { notify } from '../messaging/notify';
-import { derivedId } from '../store/ids';
-import type { Sweep } from '../subject';
+import { commitEach } from '../core/jobs/commitEach';
+import { notify } from '../core/messaging/notify';
+import { derivedId } from '../core/store/ids';
+import type { Sweep } from '../core/subject';
 import { recordChange } from './changes';
 
 /** Pays waiting money on its due date, and marks installments late and loans overdue or in default. */

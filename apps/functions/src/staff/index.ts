@@ -1,5 +1,5 @@
 import type { staffCommands } from '@lepta/domain';
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { addStaff, setStaffRoles } from './members';
 import {
   approveBankDetails,

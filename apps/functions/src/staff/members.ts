@@ -1,10 +1,10 @@
 import { refuse, STAFF_ROLES, type ParsedOf, type StaffMember, type StaffRole } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
+import type { Handler } from '../core/commands/handlers';
 import { claimIdentifier } from '../identity/identifiers';
-import { newId } from '../store/ids';
-import type { Store } from '../store/store';
-import type { Work } from '../store/work';
-import { recordAction } from './auditTrail';
+import { newId } from '../core/store/ids';
+import type { Store } from '../core/store/store';
+import type { Work } from '../core/store/work';
+import { recordAction } from '../core/commands/auditTrail';
 
 const inOrder = (roles: StaffRole[]): StaffRole[] => STAFF_ROLES.filter((role) => roles.includes(role));
 

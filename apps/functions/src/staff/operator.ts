@@ -1,7 +1,7 @@
 import { refuse, tariffOf } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import type { Work } from '../store/work';
-import { decideApproval, proposal } from './approvals';
+import type { Handler } from '../core/commands/handlers';
+import type { Work } from '../core/store/work';
+import { decideApproval, proposal } from '../core/commands/approvals';
 
 export const saveOperator: Handler<'saveOperator'> = async (work, details) => {
   const before = await work.get('settings', 'operator');

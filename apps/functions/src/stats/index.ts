@@ -1,4 +1,4 @@
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { recomputeStats } from './recompute';
 
 export const stats = (): Subject<object> => ({

@@ -7,8 +7,8 @@ import {
   type Day,
   type IssuedLoan,
 } from '@lepta/domain';
-import type { Context } from '../services';
-import type { Store } from '../store/store';
+import type { Context } from '../core/services';
+import type { Store } from '../core/store/store';
 
 /** Firestore adds these up from its indexes, so no loan is fetched. */
 async function cohortOf(store: Store, year: number): Promise<[number, Cohort]> {

@@ -1,5 +1,5 @@
 import type { walletCommands } from '@lepta/domain';
-import type { Subject } from '../subject';
+import type { Subject } from '../core/subject';
 import { forwardLateMoney } from './lateMoney';
 import { saveBankAccount, withdraw } from './withdrawals';
 

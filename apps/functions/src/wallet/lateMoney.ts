@@ -1,11 +1,11 @@
 import { availableOf, innClaimId, type Wallet } from '@lepta/domain';
 import { autoInvestFor } from '../autoInvest/triggers';
-import { ownerOf } from '../bank/owners';
-import { commitEach } from '../jobs/commitEach';
-import { post } from '../ledger/post';
-import { notify } from '../messaging/notify';
-import type { Work } from '../store/work';
-import type { Sweep } from '../subject';
+import { ownerOf } from '../transfers/owners';
+import { commitEach } from '../core/jobs/commitEach';
+import { post } from '../core/ledger/post';
+import { notify } from '../core/messaging/notify';
+import type { Work } from '../core/store/work';
+import type { Sweep } from '../core/subject';
 
 /** Moves what has reached a closed wallet to its owner's new one. It takes two rows, one for each history. */
 export function handOver(work: Work, { id, available: amount }: Wallet, userId: string): void {

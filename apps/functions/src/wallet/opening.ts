@@ -1,5 +1,5 @@
 import { emptyWallet, investedThisYear, yearOf } from '@lepta/domain';
-import type { Work } from '../store/work';
+import type { Work } from '../core/store/work';
 import { handOver } from './lateMoney';
 
 /** Someone who returns after closing an account keeps its use of the yearly limit, and its money. */

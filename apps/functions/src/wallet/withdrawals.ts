@@ -7,10 +7,10 @@ import {
   refuse,
   savedAccount,
 } from '@lepta/domain';
-import { ownerOf, refuseOperatorAccount } from '../bank/owners';
-import { queuePayout } from '../bank/payouts';
-import type { Handler } from '../commands/handlers';
-import { notify } from '../messaging/notify';
+import { ownerOf, refuseOperatorAccount } from '../transfers/owners';
+import { queuePayout } from '../transfers/queuePayout';
+import type { Handler } from '../core/commands/handlers';
+import { notify } from '../core/messaging/notify';
 
 export const saveBankAccount: Handler<'saveBankAccount'> = {
   async decide(work, details, user) {

@@ -7,13 +7,13 @@ import {
   type PaymentTarget,
   type PaymentEntry,
 } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import { rateLimit, takeTurn } from '../commands/rateLimit';
-import { decideApproval, proposal } from '../staff/approvals';
-import { derivedId } from '../store/ids';
-import type { Work } from '../store/work';
+import type { Handler } from '../../core/commands/handlers';
+import { rateLimit, takeTurn } from '../../core/commands/rateLimit';
+import { decideApproval, proposal } from '../../core/commands/approvals';
+import { derivedId } from '../../core/store/ids';
+import type { Work } from '../../core/store/work';
 import { creditAndInvest, needTarget } from './credit';
-import { recordLine } from './records';
+import { recordLine } from '../records';
 
 /** Staff may type the order's date, or the day that they saw it, and holidays can put those far from the bank's. */
 const SAME_PAYMENT_WITHIN_DAYS = 10;

@@ -1,10 +1,10 @@
 import { isInFlight, moscowDay, type LineOutcome, type Payout, type StatementLine } from '@lepta/domain';
-import { post } from '../ledger/post';
-import type { Work } from '../store/work';
-import { reclaim, reinstateLoanPayout } from './paidAfterAll';
-import { confirmRecord, recordLine } from './records';
-import { referencesOf } from './references';
-import { settle } from './settlement';
+import { post } from '../../core/ledger/post';
+import type { Work } from '../../core/store/work';
+import { reclaim, reinstateLoanPayout } from '../payouts/paidAfterAll';
+import { confirmRecord, recordLine } from '../records';
+import { referencesOf } from '../../transfers/references';
+import { settle } from '../payouts/settlement';
 
 /** The payouts that a line could be paying. An order that was typed into the bank by hand may lack its reference. */
 async function payoutsLike(work: Work, line: StatementLine): Promise<Payout[]> {

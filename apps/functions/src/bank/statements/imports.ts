@@ -12,21 +12,21 @@ import {
   type StatementImport,
 } from '@lepta/domain';
 import pMap from 'p-map';
-import type { Handler } from '../commands/handlers';
-import { inChunks } from '../jobs/chunks';
-import { enqueue, type JobHandler } from '../jobs/handler';
-import { recordAction } from '../staff/auditTrail';
-import { newId } from '../store/ids';
-import type { Store } from '../store/store';
-import type { Work } from '../store/work';
-import type { Sweep } from '../subject';
-import { importedNewestFirst, latestStatement } from './latestStatement';
+import type { Handler } from '../../core/commands/handlers';
+import { inChunks } from '../../core/jobs/chunks';
+import { enqueue, type JobHandler } from '../../core/jobs/handler';
+import { recordAction } from '../../core/commands/auditTrail';
+import { newId } from '../../core/store/ids';
+import type { Store } from '../../core/store/store';
+import type { Work } from '../../core/store/work';
+import type { Sweep } from '../../core/subject';
+import { importedNewestFirst, latestStatement } from './latest';
 import { importLines } from './matching';
-import { accountHolder } from './owners';
+import { accountHolder } from '../../transfers/owners';
 import { refuseSplitDay } from './splitDay';
-import { readStatement, type Statement } from './statement';
-import { linesOf } from './statementLines';
-import { PART_SIZE, partId, partIds } from './statementParts';
+import { readStatement, type Statement } from '../statement';
+import { linesOf } from './lines';
+import { PART_SIZE, partId, partIds } from './parts';
 
 /** Statements are imported one at a time, in the order that they were confirmed. */
 export const IMPORT_QUEUE = 'statements';

@@ -7,14 +7,14 @@ import {
   type Kopecks,
   type Reconciliation,
 } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import { isQueueBusy } from '../jobs/handler';
-import { recordAction } from '../staff/auditTrail';
-import { newId } from '../store/ids';
-import type { Store } from '../store/store';
-import type { Sweep } from '../subject';
+import type { Handler } from '../../core/commands/handlers';
+import { isQueueBusy } from '../../core/jobs/handler';
+import { recordAction } from '../../core/commands/auditTrail';
+import { newId } from '../../core/store/ids';
+import type { Store } from '../../core/store/store';
+import type { Sweep } from '../../core/subject';
 import { IMPORT_QUEUE } from './imports';
-import { latestStatement } from './latestStatement';
+import { latestStatement } from './latest';
 
 type BankBalance = Pick<Reconciliation, 'date' | 'bankBalance'>;
 type Reading = Pick<Reconciliation, 'movedSince' | 'claims' | 'difference'>;

@@ -1,11 +1,11 @@
 import { isInFlight, moscowDay, payoutPurpose, refuse, type Day, type Payout } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import { conclude, post } from '../ledger/post';
-import { notify } from '../messaging/notify';
-import { loanPayoutFailed } from '../servicing/borrowerPayouts';
-import { issueLoan } from '../servicing/issue';
-import type { Work } from '../store/work';
-import { recordLine } from './records';
+import type { Handler } from '../../core/commands/handlers';
+import { conclude, post } from '../../core/ledger/post';
+import { notify } from '../../core/messaging/notify';
+import { loanPayoutFailed } from '../../servicing/borrowerPayouts';
+import { issueLoan } from '../../servicing/issue';
+import type { Work } from '../../core/store/work';
+import { recordLine } from '../records';
 
 /** Books a payout that the bank has paid. Its record in `bankPayments` has the payout's own id. */
 export async function settle(work: Work, payout: Payout, date: Day): Promise<void> {

@@ -1,5 +1,5 @@
 import type { StatementImport } from '@lepta/domain';
-import { derivedId } from '../store/ids';
+import { derivedId } from '../../core/store/ids';
 
 /** With every text at its longest, so many lines still fit in one document. */
 export const PART_SIZE = 200;

@@ -1,8 +1,8 @@
 import { moscowDay, refuse, sum, type Payout } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import { decideApproval, proposal } from '../staff/approvals';
-import type { Work } from '../store/work';
-import { accountHolder } from './owners';
+import type { Handler } from '../../core/commands/handlers';
+import { decideApproval, proposal } from '../../core/commands/approvals';
+import type { Work } from '../../core/store/work';
+import { accountHolder } from '../../transfers/owners';
 import { writePaymentOrders } from './paymentOrders';
 
 /** A payment order's number has six digits at most. */

@@ -6,7 +6,7 @@ import {
   type PaymentReference,
   type StatementLine,
 } from '@lepta/domain';
-import type { Work } from '../store/work';
+import type { Work } from '../core/store/work';
 
 /** Drafts an unused reference and returns it. It is random, so that no client's neighbours another's. */
 export async function assignReference(

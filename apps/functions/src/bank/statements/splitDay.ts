@@ -8,8 +8,8 @@ import {
   type StatementLine,
 } from '@lepta/domain';
 import type { Query } from 'firebase-admin/firestore';
-import type { Store } from '../store/store';
-import { partIds } from './statementParts';
+import type { Store } from '../../core/store/store';
+import { partIds } from './parts';
 
 const closingAt = (store: Store, day: Day, balance: Kopecks): Query<StatementImport> =>
   store.collection('statementImports').where('to', '==', day).where('closing', '==', balance);

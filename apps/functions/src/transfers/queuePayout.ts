@@ -1,7 +1,7 @@
 import { availableOf, loanAccountOf, type Account, type Payout } from '@lepta/domain';
-import { post } from '../ledger/post';
-import { newId } from '../store/ids';
-import type { Work } from '../store/work';
+import { post } from '../core/ledger/post';
+import { newId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
 import { assignReference } from './references';
 
 type Order = Pick<Payout, 'amount' | 'payee'> &

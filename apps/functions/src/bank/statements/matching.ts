@@ -1,10 +1,10 @@
 import type { PreviewLine, StatementLine } from '@lepta/domain';
-import { autoInvestFor } from '../autoInvest/triggers';
-import type { Work } from '../store/work';
-import { handEntryId } from './handEntry';
+import { autoInvestFor } from '../../autoInvest/triggers';
+import type { Work } from '../../core/store/work';
+import { handEntryId } from '../payments/handEntry';
 import { claimOf, importIncoming, type Imported } from './incomingLines';
 import { importOutgoing } from './outgoingLines';
-import { referencesOf } from './references';
+import { referencesOf } from '../../transfers/references';
 
 async function importLine(work: Work, line: StatementLine): Promise<Imported> {
   if (await work.get('bankPayments', line.id)) return { outcome: 'known' };

@@ -1,6 +1,6 @@
 import { refuse, type BankDetails, type Payee, type WalletOwner } from '@lepta/domain';
-import type { Reader } from '../store/store';
-import type { Work } from '../store/work';
+import type { Reader } from '../core/store/store';
+import type { Work } from '../core/store/work';
 
 /** Whose money a wallet holds: the company's if the client represents one, or else the person's. */
 export async function ownerOf(work: Work, userId: string): Promise<WalletOwner> {

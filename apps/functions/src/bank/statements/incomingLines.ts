@@ -6,13 +6,13 @@ import {
   type StatementLine,
   type UnmatchedCause,
 } from '@lepta/domain';
-import { post } from '../ledger/post';
-import type { Work } from '../store/work';
-import { credit, examineTarget } from './credit';
-import { datedNear, handEntriesAt } from './handEntry';
-import { ownerOf } from './owners';
-import { confirmRecord, recordLine } from './records';
-import { referencesOf } from './references';
+import { post } from '../../core/ledger/post';
+import type { Work } from '../../core/store/work';
+import { credit, examineTarget } from '../payments/credit';
+import { datedNear, handEntriesAt } from '../payments/handEntry';
+import { ownerOf } from '../../transfers/owners';
+import { confirmRecord, recordLine } from '../records';
+import { referencesOf } from '../../transfers/references';
 
 /** With a cause, the payment waits for staff, and the target is only a suggestion. */
 type Match = { target: PaymentTarget; cause: null } | { target: PaymentTarget | null; cause: UnmatchedCause };

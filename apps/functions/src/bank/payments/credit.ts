@@ -7,11 +7,11 @@ import {
   type PaymentTarget,
   type Refusal,
 } from '@lepta/domain';
-import { autoInvestFor } from '../autoInvest/triggers';
-import { post } from '../ledger/post';
-import { notify } from '../messaging/notify';
-import { receiveLoanPayment } from '../servicing/payments';
-import type { Work } from '../store/work';
+import { autoInvestFor } from '../../autoInvest/triggers';
+import { post } from '../../core/ledger/post';
+import { notify } from '../../core/messaging/notify';
+import { receiveLoanPayment } from '../../servicing/payments';
+import type { Work } from '../../core/store/work';
 
 type Wanted = Pick<PaymentTarget, 'kind' | 'id'>;
 

@@ -1,8 +1,8 @@
 import { bankDetailsInput, refuse, type BankPayment } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import type { Work } from '../store/work';
+import type { Handler } from '../../core/commands/handlers';
+import type { Work } from '../../core/store/work';
 import { creditAndInvest, needTarget } from './credit';
-import { queuePayout } from './payouts';
+import { queuePayout } from '../../transfers/queuePayout';
 
 async function needUnmatched(work: Work, paymentId: string): Promise<BankPayment> {
   const payment = await work.need('bankPayments', paymentId);

@@ -6,12 +6,12 @@ import {
   type Kopecks,
   type PaymentTarget,
 } from '@lepta/domain';
-import type { Handler } from '../commands/handlers';
-import { post, postUnlessZero } from '../ledger/post';
-import { notify } from '../messaging/notify';
-import { reverseLoanPayment, type Reversal } from '../servicing/payments';
-import type { Work } from '../store/work';
-import { fail } from './settlement';
+import type { Handler } from '../../core/commands/handlers';
+import { post, postUnlessZero } from '../../core/ledger/post';
+import { notify } from '../../core/messaging/notify';
+import { reverseLoanPayment, type Reversal } from '../../servicing/payments';
+import type { Work } from '../../core/store/work';
+import { fail } from '../payouts/settlement';
 
 /** Takes back as much as the target still has, and returns how much that is. */
 async function takeBack(work: Work, { kind, id }: PaymentTarget, reversal: Reversal): Promise<Kopecks> {

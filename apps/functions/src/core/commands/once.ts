@@ -1,5 +1,5 @@
 import type { Context } from '../services';
-import { recordAction } from '../staff/auditTrail';
+import { recordAction } from './auditTrail';
 import type { StoredRequest } from '../store/collections';
 import type { Caller, OnceHandler } from './handlers';
 import { earlierUse } from './requests';

@@ -1,7 +1,7 @@
 import { availableOf, loanAccountOf, type Kopecks, type Payout } from '@lepta/domain';
-import { postUnlessZero } from '../ledger/post';
-import { notify } from '../messaging/notify';
-import type { Work } from '../store/work';
+import { postUnlessZero } from '../../core/ledger/post';
+import { notify } from '../../core/messaging/notify';
+import type { Work } from '../../core/store/work';
 
 /** Makes a failed payout its loan's own again, if the loan still waits for one, and stops any later order. */
 export async function reinstateLoanPayout(work: Work, payout: Payout): Promise<boolean> {

@@ -9,7 +9,7 @@ import {
   type Payout,
 } from '@lepta/domain';
 import iconv from 'iconv-lite';
-import { SIGNATURE } from './exchangeFile';
+import { SIGNATURE } from '../exchangeFile';
 
 export interface PaymentOrder {
   number: string;

@@ -6,7 +6,7 @@ import {
   type Installment,
   type Position,
 } from '@lepta/domain';
-import type { Work } from '../store/work';
+import type { Work } from '../core/store/work';
 
 function account(work: Work, before: Position | null, after: Position, schedule?: Installment[]): void {
   const { investorId, macroRating } = after;

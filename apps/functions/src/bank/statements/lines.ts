@@ -1,8 +1,8 @@
 import { findReferences, plainNumber, type StatementLine } from '@lepta/domain';
-import { Tally } from '../ledger/differences';
-import { derivedId } from '../store/ids';
-import { entryKey } from './handEntry';
-import type { Statement } from './statement';
+import { Tally } from '../../core/ledger/differences';
+import { derivedId } from '../../core/store/ids';
+import { entryKey } from '../payments/handEntry';
+import type { Statement } from '../statement';
 
 const MOST_REFERENCES = 4;
 

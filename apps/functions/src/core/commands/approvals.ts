@@ -1,5 +1,5 @@
 import { refuse, type Approval } from '@lepta/domain';
-import type { Caller } from '../commands/handlers';
+import type { Caller } from './handlers';
 import { newId } from '../store/ids';
 import type { Work } from '../store/work';
 

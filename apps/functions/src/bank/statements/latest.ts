@@ -1,6 +1,6 @@
 import { signedSum, type StatementImport } from '@lepta/domain';
 import type { Query } from 'firebase-admin/firestore';
-import type { Store } from '../store/store';
+import type { Store } from '../../core/store/store';
 
 export const importedNewestFirst = (store: Store): Query<StatementImport> =>
   store

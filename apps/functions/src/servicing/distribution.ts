@@ -11,15 +11,15 @@ import {
   type Position,
   type StepTask,
 } from '@lepta/domain';
-import { walkPage } from '../jobs/chunks';
-import type { JobHandler, JobOf } from '../jobs/handler';
-import { postUnlessZero } from '../ledger/post';
+import { walkPage } from '../core/jobs/chunks';
+import type { JobHandler, JobOf } from '../core/jobs/handler';
+import { postUnlessZero } from '../core/ledger/post';
 import { keepOfferInStep } from '../market/offers';
-import { notify } from '../messaging/notify';
-import { derivedId } from '../store/ids';
-import type { Work } from '../store/work';
+import { notify } from '../core/messaging/notify';
+import { derivedId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
 import { arrearsNotice } from './notices';
-import { changePosition } from './positions';
+import { changePosition } from '../portfolio/positions';
 
 function follow(work: Work, job: JobOf<StepTask>, position: Position, schedule: Installment[]): void {
   const { id: positionId, investorId, loanId, companyName, lo } = position;
