@@ -48,6 +48,30 @@ const oneWay = (parent, folders, shared = []) =>
     message: 'Subjects depend one way: see docs/architecture.md.',
   }));
 
+/** The phone app's features, lowest first. A feature imports only from the rows before its own. */
+const phoneFeatures = [
+  ['auth', 'history', 'identity', 'lock', 'myLoan', 'notifications', 'offline', 'portfolio', 'stats'],
+  ['money'],
+  ['documents', 'loans', 'wallet', 'yearlyLimit'],
+  ['application', 'autoInvest', 'loanDetail', 'market', 'positionDetail', 'profile', 'schedule'],
+  ['home'],
+];
+
+const phoneLayer = (folder, group) => layer(`apps/mobile/${folder}`, [...tooling, ...apps, '..', ...group]);
+const phoneScreens = ['@/createApp', '@/screens/*', '@/navigation/*', '!@/navigation/routes'];
+
+/** navigation → screens → features → the shared folders. Another folder is reached by `@/`, never by `../`. */
+const phoneLayers = [
+  phoneLayer('src', [...phoneScreens, '@/features/*']),
+  phoneLayer('src/screens', phoneScreens),
+  { ...phoneLayer('src', []), files: ['apps/mobile/src/createApp.tsx', 'apps/mobile/src/navigation/**'] },
+  ...phoneFeatures.flatMap((row, level) => {
+    const lower = phoneFeatures.slice(0, level).flat();
+    const forbidden = [...phoneScreens, '@/features/*', ...lower.map((name) => `!@/features/${name}`)];
+    return row.map((name) => phoneLayer(`src/features/${name}`, forbidden));
+  }),
+];
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.dev', '.cache', 'test-results', 'playwright-report']),
   expo,
@@ -99,6 +123,7 @@ export default defineConfig(
     },
   },
   layer('apps', [...tooling, ...apps]),
+  phoneLayers,
   layer('packages/client', [...tooling, ...apps, '@lepta/ui']),
   layer('packages/ui', [...tooling, ...apps, '@lepta/client', 'firebase*']),
   layer('packages/domain', [...tooling, ...apps, '@lepta/*', 'react*', 'firebase*', 'node:*']),

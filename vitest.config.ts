@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     projects: [
       {
+        resolve: { alias: { '@': `${import.meta.dirname}/apps/mobile/src` } },
         test: { name: 'unit', include: ['{apps,packages}/*/src/**/*.test.ts', '{dev,scripts}/**/*.test.ts'] },
       },
       {

@@ -4,22 +4,26 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ComponentType } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashBoundary } from './components/CrashBoundary';
-import { LockCover } from './features/account/LockCover';
-import { followNetwork } from './features/offline/followNetwork';
-import { followSession } from './features/offline/followSession';
-import { RootNavigator } from './navigation/RootNavigator';
+import { CrashBoundary } from '@/components/CrashBoundary';
+import { createLock, LockContext } from '@/features/lock/lock';
+import { LockCover } from '@/features/lock/LockCover';
+import { createSettlement, SettlementContext } from '@/features/money/settlement';
+import { followNetwork } from '@/features/offline/followNetwork';
+import { followSession } from '@/features/offline/followSession';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { Services } from '@/services/services';
 import { createRuntime, RuntimeContext } from './runtime';
-import type { Services } from './services/services';
 
 /** Starts the app on the given services, and returns its root component. */
 export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   const runtime = createRuntime(services);
+  const settlement = createSettlement(runtime.client.call, runtime.saved);
+  const lock = createLock(services.biometrics);
   runtime.saved.subscribe(({ language }, before) => language === before.language || setLanguage(language));
   setLanguage(runtime.saved.getState().language);
   followNetwork();
-  const restored = followSession(runtime).then(runtime.settlement.resume);
+  const restored = followSession(runtime).then(settlement.resume);
 
   return function App() {
     const [isRestored, setRestored] = useState(false);
@@ -30,11 +34,15 @@ export function createApp(services: Services): ComponentType {
     return (
       <RuntimeContext value={runtime}>
         <ClientProvider client={runtime.client}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <StatusBar style="auto" />
-            <CrashBoundary>{ready && <RootNavigator />}</CrashBoundary>
-            {ready && <LockCover />}
-          </SafeAreaProvider>
+          <SettlementContext value={settlement}>
+            <LockContext value={lock}>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <StatusBar style="auto" />
+                <CrashBoundary>{ready && <RootNavigator />}</CrashBoundary>
+                {ready && <LockCover />}
+              </SafeAreaProvider>
+            </LockContext>
+          </SettlementContext>
         </ClientProvider>
       </RuntimeContext>
     );

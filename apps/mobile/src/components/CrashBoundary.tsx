@@ -1,7 +1,7 @@
 import { Button, commonStrings, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useRuntime } from '../runtime';
+import { useRuntime } from '@/runtime';
 import { Centred } from './Centred';
 import { shellStrings } from './strings';
 

@@ -1,9 +1,9 @@
 import { dateInput, type Day } from '@lepta/domain';
-import { IconButton, TextField, useField, useFormat, useStrings, type Bound } from '@lepta/ui';
+import { type Bound, IconButton, TextField, useField, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useToday } from '../hooks/useNow';
-import { useServices } from '../runtime';
+import { useToday } from '@/hooks/useNow';
+import { useServices } from '@/runtime';
 import { shellStrings } from './strings';
 
 interface FormDateProps<Values extends FieldValues> extends Bound<Values> {

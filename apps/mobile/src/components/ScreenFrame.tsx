@@ -1,11 +1,12 @@
 import { commonStrings, GUTTER, IconButton, Row, Stack, Text, useStrings, useTheme } from '@lepta/ui';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LostAnswerStrip } from '../features/money/LostAnswerStrip';
-import { OfflineStrip } from '../features/offline/OfflineStrip';
+
+/** The banners about the whole app, which every screen shows under its header. */
+export const HeaderBannersContext = createContext<ReactNode>(null);
 
 export interface FrameProps {
   /** Text, or an element to stand in its place. */
@@ -36,6 +37,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const { key } = useRoute();
+  const banners = use(HeaderBannersContext);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const isFirst = useNavigationState((state) => state.routes[0]?.key === key) || isTab;
   const goBack = onBack ?? (isFirst ? undefined : navigation.goBack);
@@ -66,8 +68,7 @@ export function ScreenFrame({
         </Stack>
         {!!actions && <Row>{actions}</Row>}
       </Row>
-      <OfflineStrip />
-      <LostAnswerStrip />
+      {banners}
       <View style={styles.fill}>{children}</View>
       {!!footer && (
         <Stack gap={8} style={[styles.footer, { backgroundColor: colors.card, borderColor: colors.divider }]}>

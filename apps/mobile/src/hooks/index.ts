@@ -1,9 +1,10 @@
-export { useServices } from '../runtime';
+export { useServices } from '@/runtime';
+export { useBuyer } from './useBuyer';
 export { useFormDraft } from './useFormDraft';
 export { useLinkedDocument } from './useLinkedDocument';
 export { useMe } from './useMe';
-export { useMoneyAction, type MoneyAction } from './useMoneyAction';
 export { useNow, useToday } from './useNow';
 export { useOpenTab } from './useOpenTab';
 export { useOperator } from './useOperator';
+export { usePreferences } from './usePreferences';
 export { useWallet } from './useWallet';

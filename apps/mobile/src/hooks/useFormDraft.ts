@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { draftKey, type DraftName } from '../features/offline/drafts';
-import { useServices } from '../runtime';
+import { useServices } from '@/runtime';
+import { draftKey, type DraftName } from '@/stores/drafts';
 import { useMe } from './useMe';
 
 /** Keeps what is typed into a form in secure storage. Call the returned function once the form is sent. */

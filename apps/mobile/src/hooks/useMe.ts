@@ -1,11 +1,8 @@
 import type { User } from '@lepta/domain';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from './useRequiredContext';
 
 export const MeContext = createContext<User | null>(null);
 
 /** The signed-in client, live. The navigator shows no signed-in screen before it is known. */
-export function useMe(): User {
-  const me = use(MeContext);
-  if (!me) throw new Error('useMe works only on a signed-in screen');
-  return me;
-}
+export const useMe = (): User => useRequiredContext(MeContext, 'MeContext');

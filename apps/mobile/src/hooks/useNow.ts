@@ -1,6 +1,6 @@
 import { MINUTE, moscowDay, SECOND, type Day, type Instant } from '@lepta/domain';
 import { useEffect, useState } from 'react';
-import { useServices } from '../runtime';
+import { useServices } from '@/runtime';
 
 /** The time, renewed when it has moved by a minute, which it may do at a jump. */
 export function useNow(): Instant {

@@ -1,5 +1,5 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
-import type { TabName, TabRoutes } from '../navigation/routes';
+import type { TabName, TabRoutes } from '@/navigation/routes';
 
 /** Opens a tab from anywhere, closing the screens that cover the tabs. */
 export function useOpenTab(): <Tab extends TabName>(tab: Tab, params?: TabRoutes[Tab]) => void {

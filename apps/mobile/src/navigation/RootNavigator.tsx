@@ -2,14 +2,24 @@ import { refusalOf, useClient, useDocument, userById, useSession } from '@lepta/
 import { BalancesHidden, commonStrings, Loaded, Spinner, StateCard, useStrings, useTheme } from '@lepta/ui';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Centred } from '../components/Centred';
-import { shellStrings } from '../components/strings';
-import { SignOutButton } from '../features/account/SignOutButton';
-import { useMessageLanguage } from '../features/account/useMessageLanguage';
-import { usePreferences } from '../features/account/usePreferences';
-import { MeContext } from '../hooks/useMe';
+import { Centred } from '@/components/Centred';
+import { HeaderBannersContext } from '@/components/ScreenFrame';
+import { shellStrings } from '@/components/strings';
+import { LostAnswerStrip } from '@/features/money/LostAnswerStrip';
+import { OfflineStrip } from '@/features/offline/OfflineStrip';
+import { SignOutButton } from '@/features/profile/SignOutButton';
+import { useMessageLanguage } from '@/features/profile/useMessageLanguage';
+import { usePreferences } from '@/hooks';
+import { MeContext } from '@/hooks/useMe';
 import { linking } from './linking';
-import { ScreenStack, type Audience } from './ScreenStack';
+import { type Audience, ScreenStack } from './ScreenStack';
+
+const HEADER_BANNERS = (
+  <>
+    <OfflineStrip />
+    <LostAnswerStrip />
+  </>
+);
 
 function useNavigationTheme(): Theme {
   const { colors, dark } = useTheme();
@@ -70,7 +80,9 @@ export function RootNavigator(): ReactNode {
       theme={useNavigationTheme()}
       documentTitle={{ formatter: () => t('brand') }}
     >
-      <SessionScreens />
+      <HeaderBannersContext value={HEADER_BANNERS}>
+        <SessionScreens />
+      </HeaderBannersContext>
     </NavigationContainer>
   );
 }

@@ -1,18 +1,18 @@
 import type { Role } from '@lepta/domain';
-import { Icon, Text, useStrings, useTheme, type IconName } from '@lepta/ui';
+import { Icon, type IconName, Text, useStrings, useTheme } from '@lepta/ui';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CrashBoundary } from '../components/CrashBoundary';
-import { shellStrings } from '../components/strings';
-import { ProfileScreen } from '../screens/account/ProfileScreen';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { LoansScreen } from '../screens/investing/LoansScreen';
-import { MyLoanScreen } from '../screens/loans/MyLoanScreen';
-import { ScheduleScreen } from '../screens/loans/ScheduleScreen';
-import { MarketScreen } from '../screens/market/MarketScreen';
-import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
+import { CrashBoundary } from '@/components/CrashBoundary';
+import { shellStrings } from '@/components/strings';
+import { HomeScreen } from '@/screens/app/HomeScreen';
+import { LoansScreen } from '@/screens/app/LoansScreen';
+import { MarketScreen } from '@/screens/app/MarketScreen';
+import { MyLoanScreen } from '@/screens/app/MyLoanScreen';
+import { PortfolioScreen } from '@/screens/app/PortfolioScreen';
+import { ProfileScreen } from '@/screens/app/ProfileScreen';
+import { ScheduleScreen } from '@/screens/app/ScheduleScreen';
 import type { TabName, TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();

@@ -2,7 +2,7 @@ import type { Language } from '@lepta/domain';
 import { getLocales } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { SecureStorage } from '../services/services';
+import type { SecureStorage } from '@/services/services';
 
 /** What the app remembers between runs, apart from the server's data. */
 export interface SavedState {

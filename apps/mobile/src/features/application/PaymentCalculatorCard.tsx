@@ -13,7 +13,7 @@ import {
   useStrings,
 } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { useOperator, useToday } from '../../hooks';
+import { useOperator, useToday } from '@/hooks';
 import { applicationStrings } from './strings';
 
 const figures = applicationForm.omit({ purpose: true });

@@ -1,7 +1,7 @@
 import type { Loan } from '@lepta/domain';
 import { Card, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { BankDetailsFields } from '../wallet/BankDetailsFields';
+import { BankDetailsFields } from '@/features/wallet/BankDetailsFields';
 import { applicationStrings } from './strings';
 import type { AccountForm } from './usePayoutAccountForm';
 

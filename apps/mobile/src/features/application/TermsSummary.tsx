@@ -14,8 +14,8 @@ import {
   useStrings,
 } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { useToday } from '../../hooks';
-import { TermTiles } from '../loans/TermTiles';
+import { TermTiles } from '@/features/myLoan/TermTiles';
+import { useToday } from '@/hooks';
 import { applicationStrings } from './strings';
 
 /** What the borrower gets, and what it costs. */

@@ -3,8 +3,8 @@ import { bankDetailsInput, type BankDetails } from '@lepta/domain';
 import { useZodForm } from '@lepta/ui';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useFormDraft } from '../../hooks';
-import { NO_BANK_DETAILS } from '../wallet/BankDetailsFields';
+import { NO_BANK_DETAILS } from '@/features/wallet/BankDetailsFields';
+import { useFormDraft } from '@/hooks';
 
 export type AccountForm = UseFormReturn<BankDetails, unknown, BankDetails>;
 

@@ -2,7 +2,7 @@ import { LEGAL_WORDING } from '@lepta/domain';
 import { Card, ListRow, Ruled, Text, useLanguage, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useOperator } from '../../hooks';
+import { useOperator } from '@/hooks';
 import { authStrings } from './strings';
 
 /** Without a register entry in the operator's settings, it claims none. */

@@ -3,8 +3,7 @@ import { autoInvestObstacle, outdatedTexts } from '@lepta/domain';
 import { Banner, Button, useFailureText, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useMe, useToday } from '../../hooks';
-import { useBuyer } from '../investing/useBuyer';
+import { useBuyer, useMe, useToday } from '@/hooks';
 import { autoInvestStrings } from './strings';
 
 function useObstacleText(): string | null {

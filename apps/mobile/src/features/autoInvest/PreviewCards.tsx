@@ -20,7 +20,7 @@ import {
   useStrings,
 } from '@lepta/ui';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useNow } from '../../hooks';
+import { useNow } from '@/hooks';
 import { autoInvestStrings } from './strings';
 import { VerdictRow } from './VerdictRow';
 

@@ -2,7 +2,7 @@ import { autoPurchasesOf, usePagedList } from '@lepta/client';
 import { Amount, Card, ListRow, RatingBadge, Ruled, ShowMore, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useMe } from '../../hooks';
+import { useMe } from '@/hooks';
 import { autoInvestStrings } from './strings';
 
 export function PurchasesCard(): ReactNode {

@@ -10,7 +10,7 @@ import {
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { RatingsField } from '../investing/RatingsField';
+import { RatingsField } from '@/features/loans/RatingsField';
 import { PresetPicker } from './PresetPicker';
 import { autoInvestStrings } from './strings';
 import type { StrategyForm } from './useStrategyForm';

@@ -1,7 +1,7 @@
 import { Fact, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { MoneySheet } from '../../components';
-import { useOpenTab, type MoneyAction } from '../../hooks';
+import { type MoneyAction, MoneySheet } from '@/features/money';
+import { useOpenTab } from '@/hooks';
 import { autoInvestStrings } from './strings';
 
 export function StrategySheet({ action }: { action: MoneyAction<'placeAutoInvest'> }): ReactNode {

@@ -1,7 +1,7 @@
 import { switchAutoInvestOff, useWrite } from '@lepta/client';
 import { Card, FailureBanner, SwitchRow, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { useMe } from '../../hooks';
+import { useMe } from '@/hooks';
 import { autoInvestStrings } from './strings';
 
 interface SwitchCardProps {

@@ -2,8 +2,8 @@ import { dateInput, USUAL_PERIODS, usualPeriods, type Period } from '@lepta/doma
 import { Button, Chip, Row, Sheet, useFormat, useStrings, useZodForm } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { FormDate } from '../../components';
-import { useToday } from '../../hooks';
+import { FormDate } from '@/components';
+import { useToday } from '@/hooks';
 import { historyStrings } from './strings';
 
 const datesInput = z.object({ from: dateInput, to: dateInput });

@@ -14,7 +14,7 @@ import {
 } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useMe } from '../../hooks';
+import { useMe } from '@/hooks';
 import { historyStrings } from './strings';
 
 /** The rows behind one day's folded repayments. */

@@ -1,8 +1,8 @@
 import { historyOf, summaryOf, useDocument, usePagedList } from '@lepta/client';
 import { historyEntries, unfoldedTypes, type HistoryEntry, type HistoryFilter } from '@lepta/domain';
 import { loadedTogether } from '@lepta/ui';
-import type { ListSource } from '../../components';
-import { useMe } from '../../hooks';
+import { type ListSource } from '@/components';
+import { useMe } from '@/hooks';
 
 export function useHistory(filter: HistoryFilter): ListSource<HistoryEntry> {
   const { id } = useMe();

@@ -12,7 +12,7 @@ import {
 } from '@lepta/domain';
 import { commonStrings, useFormat, useStrings } from '@lepta/ui';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useMe, useServices } from '../../hooks';
+import { useMe, useServices } from '@/hooks';
 import { historyStrings } from './strings';
 
 const COLUMNS = ['date', 'time', 'type', 'borrower', 'amount', 'status'] as const;

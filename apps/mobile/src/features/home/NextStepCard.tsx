@@ -1,10 +1,10 @@
 import { MIN_INVESTMENT, type KycStatus } from '@lepta/domain';
-import { Button, Card, IconDisc, ProgressBar, Text, useStrings, type IconName } from '@lepta/ui';
+import { Button, Card, IconDisc, type IconName, ProgressBar, Text, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useMe, useOpenTab } from '../../hooks';
-import { shelvesOf } from '../portfolio/shelves';
-import type { Portfolio } from '../portfolio/usePortfolio';
+import { shelvesOf } from '@/features/portfolio/shelves';
+import type { Portfolio } from '@/features/portfolio/usePortfolio';
+import { useMe, useOpenTab } from '@/hooks';
 import { homeStrings } from './strings';
 
 type Step = Exclude<KycStatus, 'approved'> | 'deposit' | 'invest';

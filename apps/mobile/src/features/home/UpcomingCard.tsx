@@ -1,7 +1,7 @@
 import { daysBetween } from '@lepta/domain';
 import { Amount, Card, ListRow, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import type { Portfolio } from '../portfolio/usePortfolio';
+import type { Portfolio } from '@/features/portfolio/usePortfolio';
 import { homeStrings } from './strings';
 
 const DAYS_SHOWN = 3;

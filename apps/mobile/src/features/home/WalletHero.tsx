@@ -1,11 +1,11 @@
 import { Hero, Tile, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { useMe } from '../../hooks';
-import { HideBalancesButton } from '../account/HideBalancesButton';
-import { portfolioStrings } from '../portfolio/strings';
-import { ReturnTiles } from '../portfolio/ReturnTiles';
-import type { Portfolio } from '../portfolio/usePortfolio';
-import { WalletButtons } from '../wallet/WalletButtons';
+import { ReturnTiles } from '@/features/portfolio/ReturnTiles';
+import { portfolioStrings } from '@/features/portfolio/strings';
+import type { Portfolio } from '@/features/portfolio/usePortfolio';
+import { HideBalancesButton } from '@/features/profile/HideBalancesButton';
+import { WalletButtons } from '@/features/wallet/WalletButtons';
+import { useMe } from '@/hooks';
 import { homeStrings } from './strings';
 
 export function WalletHero({ wallet, value, rate, overdue, incomeThisMonth }: Portfolio): ReactNode {

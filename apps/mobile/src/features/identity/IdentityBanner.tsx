@@ -1,7 +1,7 @@
 import type { KycStatus } from '@lepta/domain';
-import { Banner, useStrings, type IconName, type Tone } from '@lepta/ui';
+import { Banner, type IconName, type Tone, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { useMe } from '../../hooks';
+import { useMe } from '@/hooks';
 import { identityStrings } from './strings';
 
 const LOOKS: Record<KycStatus, { tone: Tone; icon: IconName }> = {

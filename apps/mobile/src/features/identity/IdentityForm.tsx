@@ -5,14 +5,14 @@ import {
   Button,
   clientStrings,
   FailureBanner,
+  type Format,
   FormChoice,
   useFormat,
   useStrings,
-  type Format,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useMe } from '../../hooks';
+import { useMe } from '@/hooks';
 import { ConsentsCard } from './ConsentsCard';
 import { CompanyFields, ContactFields, PersonFields } from './fields';
 import { identityStrings } from './strings';

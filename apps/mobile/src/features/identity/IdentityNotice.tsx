@@ -1,7 +1,7 @@
 import { Button, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useMe } from '../../hooks';
+import { useMe } from '@/hooks';
 import { IdentityBanner } from './IdentityBanner';
 import { identityStrings } from './strings';
 

@@ -14,7 +14,7 @@ import {
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { UnsavedGuard } from '../../components';
+import { UnsavedGuard } from '@/components';
 import { qualificationStrings } from './strings';
 
 export function QualificationForm({ rejected }: { rejected: Qualification | null }): ReactNode {

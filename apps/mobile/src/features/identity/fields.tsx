@@ -1,8 +1,8 @@
 import { addMonths, isEmail, LOAN_LIMITS } from '@lepta/domain';
 import { Card, clientStrings, FormMoney, FormText, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { FormDate } from '../../components';
-import { useMe, useToday } from '../../hooks';
+import { FormDate } from '@/components';
+import { useMe, useToday } from '@/hooks';
 import { identityStrings } from './strings';
 import type { IdentityControl } from './useIdentityForm';
 

@@ -1,7 +1,7 @@
 import { useCommand } from '@lepta/client';
 import { identityForm, type IdentityAnswers } from '@lepta/domain';
-import { useZodForm, type Bound } from '@lepta/ui';
-import { useFormDraft, useMe, useServices, useToday } from '../../hooks';
+import { type Bound, useZodForm } from '@lepta/ui';
+import { useFormDraft, useMe, useServices, useToday } from '@/hooks';
 
 export type IdentityControl = Bound<IdentityAnswers>['control'];
 

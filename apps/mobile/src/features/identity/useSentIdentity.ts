@@ -1,7 +1,7 @@
 import { companyOf, loansOfBorrower, passportOf, profileOf, useDocument, useList } from '@lepta/client';
 import type { Company, Kopecks, PersonProfile } from '@lepta/domain';
 import type { Loadable } from '@lepta/ui';
-import { useMe } from '../../hooks';
+import { useMe } from '@/hooks';
 
 export interface SentIdentity {
   profile: PersonProfile;

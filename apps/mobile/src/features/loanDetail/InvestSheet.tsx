@@ -1,6 +1,6 @@
 import { commonStrings, Fact, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { MoneySheet } from '../../components';
+import { MoneySheet } from '@/features/money';
 import { loanDetailStrings } from './strings';
 import type { InvestForm } from './useInvestForm';
 

@@ -2,8 +2,7 @@ import type { Reservation } from '@lepta/domain';
 import { Amount, Button, Card, Fact, Ruled, Text, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { MoneyButton, MoneySheet } from '../../components';
-import { useMoneyAction } from '../../hooks';
+import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { loanDetailStrings } from './strings';
 
 /** The investor's reservation, and what became of it. */

@@ -1,7 +1,7 @@
 import { isRaising, leftToRaise, type Instant, type PublishedLoan } from '@lepta/domain';
-import { commonStrings, Grid, Hero, Text, Tile, useFormat, useStrings, type Translate } from '@lepta/ui';
+import { commonStrings, Grid, Hero, Text, Tile, type Translate, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { FundingProgress } from '../investing/FundingProgress';
+import { FundingProgress } from '@/features/loans/FundingProgress';
 import { loanDetailStrings } from './strings';
 
 function standing(t: Translate<typeof loanDetailStrings>, loan: PublishedLoan, now: Instant): string {

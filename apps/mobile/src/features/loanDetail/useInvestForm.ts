@@ -9,10 +9,10 @@ import {
   type Kopecks,
   type Prospect,
 } from '@lepta/domain';
-import { useFormat, useZodForm, type Loadable } from '@lepta/ui';
+import { type Loadable, useFormat, useZodForm } from '@lepta/ui';
 import { useWatch, type Control } from 'react-hook-form';
-import { useMoneyAction, type MoneyAction } from '../../hooks';
-import { useBuyer } from '../investing/useBuyer';
+import { type MoneyAction, useMoneyAction } from '@/features/money';
+import { useBuyer } from '@/hooks';
 
 export interface InvestForm {
   control: Control<{ amount: string }, unknown, { amount: Kopecks }>;

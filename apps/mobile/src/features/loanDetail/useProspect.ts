@@ -1,7 +1,7 @@
 import { loanById, reservationIn, useDocument } from '@lepta/client';
 import { isPublished, type Prospect } from '@lepta/domain';
-import { loadedTogether, type Loadable } from '@lepta/ui';
-import { useLinkedDocument, useMe } from '../../hooks';
+import { type Loadable, loadedTogether } from '@lepta/ui';
+import { useLinkedDocument, useMe } from '@/hooks';
 
 /** A published loan with the investor's reservation, live. Only the server can tell whose own loan it is. */
 export function useProspect(loanId: string): Loadable<Prospect | null> {

@@ -11,8 +11,7 @@ import {
 import { Banner, Button, Fact, Ruled, Sheet, Text, useFailureText, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { MoneyButton, MoneySheet } from '../../components';
-import { useMoneyAction } from '../../hooks';
+import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { OfferLine } from './OfferCard';
 import { marketStrings } from './strings';
 

@@ -1,7 +1,7 @@
 import { isInstallmentDue, monthsLeft, type Day, type MarketOffer } from '@lepta/domain';
 import { Badge, Card, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { BorrowerLine, Figures } from '../investing/cardParts';
+import { BorrowerLine, Figures } from '@/features/loans/cardParts';
 import { marketStrings } from './strings';
 
 export function OfferLine({ offer }: { offer: MarketOffer }): ReactNode {

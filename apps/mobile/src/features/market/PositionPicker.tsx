@@ -9,7 +9,7 @@ import {
 } from '@lepta/domain';
 import { Button, Checkbox, commonStrings, Fact, usePrivateFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { ListScreen } from '../../components';
+import { ListScreen } from '@/components';
 import { PriceForm } from './PriceForm';
 import { sellStrings } from './sellStrings';
 import { marketStrings } from './strings';

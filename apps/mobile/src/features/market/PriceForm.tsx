@@ -22,8 +22,9 @@ import { StackActions, useNavigation, usePreventRemove } from '@react-navigation
 import { useDeferredValue, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { MoneyButton, MoneySheet, Screen } from '../../components';
-import { useMoneyAction, useOperator } from '../../hooks';
+import { Screen } from '@/components';
+import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
+import { useOperator } from '@/hooks';
 import { SaleFacts } from './SaleFacts';
 import { SalePreview } from './SalePreview';
 import { sellStrings } from './sellStrings';

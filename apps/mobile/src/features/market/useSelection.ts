@@ -1,7 +1,7 @@
 import { unlistedPositionsOf, usePagedList, type PagedList } from '@lepta/client';
 import { listingRefusal, MAX_POSITIONS_LISTED, type Day, type Position } from '@lepta/domain';
 import { useState } from 'react';
-import { useMe } from '../../hooks';
+import { useMe } from '@/hooks';
 
 interface Selection {
   list: PagedList<Position>;

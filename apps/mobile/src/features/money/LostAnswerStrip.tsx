@@ -1,8 +1,8 @@
 import { commonStrings, IconButton, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Strip } from '../../components/Strip';
-import { useRuntime } from '../../runtime';
+import { Strip } from '@/components/Strip';
+import { useSettlement } from './settlement';
 import { moneyStrings } from './strings';
 
 export const LOST_ANSWER_LOOKS = {
@@ -15,7 +15,7 @@ export const LOST_ANSWER_LOOKS = {
 export function LostAnswerStrip(): ReactNode {
   const t = useStrings(moneyStrings);
   const common = useStrings(commonStrings);
-  const { lostAnswer } = useRuntime().settlement;
+  const { lostAnswer } = useSettlement();
   const status = useStore(lostAnswer);
   return (
     status && (

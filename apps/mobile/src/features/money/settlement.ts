@@ -1,7 +1,9 @@
 import { Unanswered, type Client } from '@lepta/client';
 import { SECOND, type Done } from '@lepta/domain';
+import { createContext } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import type { SavedStore } from '../../stores/savedState';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import type { SavedStore } from '@/stores/savedState';
 
 const ASK_AGAIN_AFTER = 2 * SECOND;
 
@@ -57,3 +59,7 @@ export function createSettlement(call: Client['call'], saved: SavedStore): Settl
     },
   };
 }
+
+export const SettlementContext = createContext<Settlement | null>(null);
+
+export const useSettlement = (): Settlement => useRequiredContext(SettlementContext, 'SettlementContext');

@@ -1,7 +1,7 @@
 import { useConnection } from '@lepta/client';
 import { useFailureText, useStrings } from '@lepta/ui';
-import { useMe } from '../../hooks/useMe';
-import { useSaved } from '../../runtime';
+import { useMe } from '@/hooks/useMe';
+import { useSaved } from '@/runtime';
 import { moneyStrings } from './strings';
 
 /** Why money cannot move just now, in words, or null if it can. */

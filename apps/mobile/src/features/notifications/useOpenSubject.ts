@@ -1,6 +1,6 @@
 import type { FeedEntry } from '@lepta/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMe, useOpenTab } from '../../hooks';
+import { useMe, useOpenTab } from '@/hooks';
 
 /** Opens the screen that a notice is about. */
 export function useOpenSubject(): (notice: FeedEntry['notice']) => void {

@@ -9,8 +9,7 @@ import {
 } from '@lepta/client';
 import { repaymentEntries, repaymentsByDay, type FeedEntry } from '@lepta/domain';
 import { useMemo } from 'react';
-import { useMe } from '../../hooks';
-import { usePreferences } from '../account/usePreferences';
+import { useMe, usePreferences } from '@/hooks';
 
 /** The badge says "9+" from here on. */
 const ENOUGH_FOR_BADGE = 10;

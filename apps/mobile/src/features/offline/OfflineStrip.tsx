@@ -2,9 +2,9 @@ import { useClient, useConnection } from '@lepta/client';
 import { commonStrings, IconButton, useFormat, useStrings } from '@lepta/ui';
 import { notifyManager } from '@tanstack/react-query';
 import { useCallback, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { shellStrings } from '../../components/strings';
-import { Strip } from '../../components/Strip';
-import { useNow } from '../../hooks/useNow';
+import { shellStrings } from '@/components/strings';
+import { Strip } from '@/components/Strip';
+import { useNow } from '@/hooks/useNow';
 
 /** When the oldest of the data in use was read, or infinity if there is none. */
 function useOldestRead(): number {

@@ -1,6 +1,6 @@
-import type { Runtime } from '../../runtime';
-import { NOBODY } from '../../stores/savedState';
-import { deleteDrafts } from './drafts';
+import type { Runtime } from '@/runtime';
+import { deleteDrafts } from '@/stores/drafts';
+import { NOBODY } from '@/stores/savedState';
 import { openSavedCopy } from './savedCopy';
 
 /**

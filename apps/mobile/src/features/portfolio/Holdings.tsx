@@ -1,6 +1,6 @@
 import { ChoiceChips, IconButton, TextField, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { ListScreen } from '../../components';
+import { ListScreen } from '@/components';
 import { HoldingRow } from './HoldingRow';
 import type { Shelf, ShelfName } from './shelves';
 import { portfolioStrings } from './strings';

@@ -1,16 +1,16 @@
 import { MIN_INVESTMENT, resultOf } from '@lepta/domain';
 import { Appear, Hero, Stack, StateCard, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { useOpenTab } from '../../hooks';
+import { useOpenTab } from '@/hooks';
 import { DefaultsCard } from './DefaultsCard';
 import { FiguresExplanation } from './FiguresExplanation';
 import { PaymentsCard } from './PaymentsCard';
 import { ResultCard } from './ResultCard';
+import { ReturnTiles } from './ReturnTiles';
 import { SharesCard } from './SharesCard';
-import { shelvesOf, type ShelfName } from './shelves';
+import { type ShelfName, shelvesOf } from './shelves';
 import { ShelvesCard } from './ShelvesCard';
 import { portfolioStrings } from './strings';
-import { ReturnTiles } from './ReturnTiles';
 import type { Portfolio } from './usePortfolio';
 
 export function Overview({

@@ -1,8 +1,8 @@
 import { heldReservationsOf, positionsIn, positionsMatching, usePagedList } from '@lepta/client';
 import { positionKeyword, type Position, type Reservation } from '@lepta/domain';
 import { useEffect, useState } from 'react';
-import type { ListSource } from '../../components';
-import { useMe } from '../../hooks';
+import { type ListSource } from '@/components';
+import { useMe } from '@/hooks';
 import type { ShelfName } from './shelves';
 
 const TYPING_PAUSE = 250;

@@ -7,8 +7,8 @@ import {
   type Totals,
   type Wallet,
 } from '@lepta/domain';
-import { loadedTogether, type Loadable } from '@lepta/ui';
-import { useMe, useToday, useWallet } from '../../hooks';
+import { type Loadable, loadedTogether } from '@lepta/ui';
+import { useMe, useToday, useWallet } from '@/hooks';
 
 export interface Portfolio extends PortfolioFigures {
   wallet: Wallet;

@@ -2,7 +2,7 @@ import { loanFileOf, useDocument } from '@lepta/client';
 import type { Bill } from '@lepta/domain';
 import { Fact, Hero, Loaded, Ruled, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { TransferDetailsCard } from '../wallet/TransferDetailsCard';
+import { TransferDetailsCard } from '@/features/wallet/TransferDetailsCard';
 import { scheduleStrings } from './strings';
 
 interface BillDetailsProps {

@@ -16,7 +16,7 @@ import {
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { useNow } from '../../hooks';
+import { useNow } from '@/hooks';
 import { CohortDefaults } from './CohortDefaults';
 import { statsStrings } from './strings';
 

@@ -15,7 +15,7 @@ import {
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import QRCode from 'react-native-qrcode-svg';
-import { useOperator } from '../../hooks';
+import { useOperator } from '@/hooks';
 import { walletStrings } from './strings';
 import { useCopy } from './useCopy';
 

@@ -1,7 +1,7 @@
 import { Grid, Stack, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { MoneyBlockNote, MoneyButton } from '../../components';
+import { MoneyBlockNote, MoneyButton } from '@/features/money';
 import { walletStrings } from './strings';
 
 /** Deposit and Withdraw. Unless `quiet`, it says why they are off. */

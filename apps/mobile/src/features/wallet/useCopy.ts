@@ -1,8 +1,8 @@
 import { SECOND } from '@lepta/domain';
-import { useStrings, type IconName } from '@lepta/ui';
+import { type IconName, useStrings } from '@lepta/ui';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useServices } from '../../hooks';
+import { useServices } from '@/hooks';
 import { walletStrings } from './strings';
 
 const CONFIRMED_FOR = 2 * SECOND;

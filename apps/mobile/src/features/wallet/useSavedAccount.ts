@@ -1,7 +1,7 @@
 import { profileOf, useDocument } from '@lepta/client';
 import { savedAccount, type BankDetails } from '@lepta/domain';
 import type { Loadable } from '@lepta/ui';
-import { useMe } from '../../hooks';
+import { useMe } from '@/hooks';
 
 /** The account that withdrawals go to. Its data is null until one is saved. */
 export function useSavedAccount(): Loadable<BankDetails | null> {

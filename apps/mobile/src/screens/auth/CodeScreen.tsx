@@ -1,10 +1,10 @@
 import { formatIdentifier } from '@lepta/domain';
 import { Banner, CodeEntry, useStrings } from '@lepta/ui';
 import { useEffect, type ReactNode } from 'react';
-import { Screen } from '../../components';
-import { authStrings } from '../../features/auth/strings';
-import { useSignIn } from '../../features/auth/useSignIn';
-import type { ScreenProps } from '../../navigation/routes';
+import { Screen } from '@/components';
+import { authStrings } from '@/features/auth/strings';
+import { useSignIn } from '@/features/auth/useSignIn';
+import type { ScreenProps } from '@/navigation/routes';
 
 export function CodeScreen({ navigation }: ScreenProps<'Code'>): ReactNode {
   const t = useStrings(authStrings);

@@ -2,14 +2,14 @@ import { useClient, useCommand } from '@lepta/client';
 import { ROLES, type Role } from '@lepta/domain';
 import { Button, commonStrings, FailureBanner, IconButton, Stack, Text, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { Screen } from '../../components';
-import { accountStrings } from '../../features/account/strings';
-import { RoleOption } from '../../features/auth/RoleOption';
-import { authStrings } from '../../features/auth/strings';
+import { Screen } from '@/components';
+import { RoleOption } from '@/features/auth/RoleOption';
+import { authStrings } from '@/features/auth/strings';
+import { profileStrings } from '@/features/profile/strings';
 
 export function RoleScreen(): ReactNode {
   const t = useStrings(authStrings);
-  const account = useStrings(accountStrings);
+  const account = useStrings(profileStrings);
   const common = useStrings(commonStrings);
   const { signOut } = useClient();
   const choose = useCommand('chooseRole');

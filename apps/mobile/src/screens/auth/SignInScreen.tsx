@@ -2,10 +2,10 @@ import { commands } from '@lepta/domain';
 import { Button, FailureBanner, FormText, Text, useStrings, useZodForm } from '@lepta/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import { Screen } from '../../components';
-import { authStrings } from '../../features/auth/strings';
-import { forgetAwaitedCode, useSignIn } from '../../features/auth/useSignIn';
-import type { ScreenProps } from '../../navigation/routes';
+import { Screen } from '@/components';
+import { authStrings } from '@/features/auth/strings';
+import { forgetAwaitedCode, useSignIn } from '@/features/auth/useSignIn';
+import type { ScreenProps } from '@/navigation/routes';
 
 const schema = commands.requestCode.input.pick({ identifier: true });
 

@@ -1,12 +1,12 @@
 import { MIN_INVESTMENT } from '@lepta/domain';
 import { Button, Hero, Logo, Stack, Text, useLanguage, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Screen } from '../../components';
-import { RegulatoryCard } from '../../features/auth/RegulatoryCard';
-import { authStrings } from '../../features/auth/strings';
-import { StatsCard } from '../../features/stats/StatsCard';
-import type { ScreenProps } from '../../navigation/routes';
-import { useRuntime } from '../../runtime';
+import { Screen } from '@/components';
+import { RegulatoryCard } from '@/features/auth/RegulatoryCard';
+import { authStrings } from '@/features/auth/strings';
+import { StatsCard } from '@/features/stats/StatsCard';
+import type { ScreenProps } from '@/navigation/routes';
+import { useRuntime } from '@/runtime';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const t = useStrings(authStrings);

@@ -1,0 +1,26 @@
+import type { PaperRequest } from '@lepta/domain';
+import { Button, type ButtonProps, FailureBanner, Stack, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { documentStrings } from './strings';
+import { usePaper } from './usePaper';
+
+interface PaperButtonProps extends Partial<Pick<ButtonProps, 'title' | 'variant'>> {
+  paper: PaperRequest;
+}
+
+export function PaperButton({ paper, title, variant = 'outline' }: PaperButtonProps): ReactNode {
+  const t = useStrings(documentStrings);
+  const { mutate, isPending, error } = usePaper();
+  return (
+    <Stack gap={8}>
+      <FailureBanner error={error} />
+      <Button
+        variant={variant}
+        icon="file-download-outline"
+        title={title ?? t('savePdf')}
+        loading={isPending}
+        onPress={() => mutate(paper)}
+      />
+    </Stack>
+  );
+}

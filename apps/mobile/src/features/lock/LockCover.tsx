@@ -1,0 +1,55 @@
+import { Button, Logo, Stack, Text, useStrings } from '@lepta/ui';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useStore } from 'zustand';
+import { Centred } from '@/components/Centred';
+import { useRuntime } from '@/runtime';
+import { useLock } from './lock';
+import { lockStrings } from './strings';
+import { useLocked } from './useLocked';
+
+/** iOS will not present a modal while a sheet is open, and the cover must hide that too. */
+function Cover({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal aria-label={label} statusBarTranslucent navigationBarTranslucent>
+      {children}
+    </Modal>
+  );
+}
+
+/** Hides the app until its owner is recognised. The screens beneath keep what was typed. */
+export function LockCover(): ReactNode {
+  const t = useStrings(lockStrings);
+  const { client } = useRuntime();
+  const lock = useLock();
+  const presence = useStore(lock.presence);
+  const locked = useLocked();
+
+  const unlock = (): Promise<boolean> => lock.ask(t('prompt'));
+  const onReturn = useEffectEvent(() => {
+    Keyboard.dismiss();
+    void unlock();
+  });
+  useEffect(() => {
+    if (locked && presence === 'back') onReturn();
+  }, [locked, presence]);
+
+  return (
+    locked && (
+      <Cover label={t('locked')}>
+        <Centred>
+          <Stack align="center" padding={24}>
+            <Logo size={56} />
+            <Text color="secondary" align="center">
+              {t('locked')}
+            </Text>
+          </Stack>
+          <Button icon="lock-open-outline" title={t('unlock')} onPress={unlock} />
+          <Button variant="ghost" title={t('signOut')} onPress={client.signOut} />
+        </Centred>
+      </Cover>
+    )
+  );
+}

@@ -1,0 +1,93 @@
+import type { QuoteOf, ResultOf } from '@lepta/domain';
+import {
+  Banner,
+  Button,
+  CodeEntry,
+  commonStrings,
+  FailureBanner,
+  Sheet,
+  Stack,
+  StateMessage,
+  useFailureText,
+  useStrings,
+} from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useLocked } from '@/features/lock/useLocked';
+import { useSaved } from '@/runtime';
+import { LOST_ANSWER_LOOKS } from './LostAnswerStrip';
+import { useSettlement } from './settlement';
+import { moneyStrings } from './strings';
+import type { MoneyAction, MoneyCommand } from './useMoneyAction';
+
+interface MoneySheetProps<Name extends MoneyCommand> {
+  action: MoneyAction<Name>;
+  title: string;
+  /** What the user agrees to: usually `Fact`s in a `Ruled`. */
+  quote: (quote: QuoteOf<Name>) => ReactNode;
+  done: (quote: QuoteOf<Name>, result: ResultOf<Name>) => { title: string; hint: string };
+  /** Called when the sheet is closed after success. */
+  onDone?: (result: ResultOf<Name>) => void;
+  /** A `Sheet` that leads to this one. They share a modal, as iOS cannot present one while another closes. */
+  children?: ReactNode;
+}
+
+/** The one sheet of every money action: its quote and code, then its result. */
+export function MoneySheet<Name extends MoneyCommand>({
+  action,
+  title,
+  quote,
+  done,
+  onDone,
+  children,
+}: MoneySheetProps<Name>): ReactNode {
+  const t = useStrings(moneyStrings);
+  const common = useStrings(commonStrings);
+  const failureText = useFailureText();
+  const { lostAnswer } = useSettlement();
+  const lost = useStore(lostAnswer);
+  const unsettled = useSaved((state) => state.unsettledRequestId !== null);
+  // On Android a sheet that opened while the app is locked would stand above the cover.
+  const locked = useLocked();
+  if (locked) return null;
+  if (!action.attempt) return children;
+  const { requestId, sent, quoteChanged, end } = action.attempt;
+
+  function close(): void {
+    // An answer is on its way. Once it is known to be lost, the banner takes over.
+    if (unsettled && !lost) return;
+    if (lost !== 'unknown') lostAnswer.setState(null);
+    action.close();
+    if (end?.status === 'done') onDone?.(end.result);
+  }
+
+  const footer = end && <Button title={common(end.status === 'done' ? 'done' : 'close')} onPress={close} />;
+  return (
+    <Sheet visible title={title} onClose={close} footer={footer}>
+      {end?.status === 'done' && (
+        <Stack role="status" testID="money-done">
+          <StateMessage state="success" {...done(sent.quote, end.result)} />
+        </Stack>
+      )}
+      {end?.status === 'refused' && <FailureBanner error={end.refusal} />}
+      {!end && (
+        <>
+          {quoteChanged && (
+            <Banner tone="warning" message={failureText({ reason: 'quote-changed', quote: sent.quote })} />
+          )}
+          {quote(sent.quote)}
+          {lost && (
+            <Banner
+              {...LOST_ANSWER_LOOKS[lost]}
+              title={t(`lost.${lost}.title`)}
+              message={t(`lost.${lost}.hint`)}
+            />
+          )}
+          {lost !== 'unknown' && (
+            <CodeEntry key={requestId} sent={sent} onSubmit={action.confirm} onResend={action.resend} />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export { MoneyBlockNote, MoneyButton } from './MoneyButton';
+export { MoneySheet } from './MoneySheet';
+export { useMoneyAction, type MoneyAction } from './useMoneyAction';

@@ -1,0 +1,65 @@
+import { proceedsOf, type Position, type Sale } from '@lepta/domain';
+import { Button, Card, commonStrings, Fact, Ruled, usePrivateFormat, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { PaperButton } from '@/features/documents/PaperButton';
+import { portfolioStrings } from '@/features/portfolio/strings';
+import { positionStrings } from './strings';
+
+export function SaleCard({ sale }: { sale: Sale }): ReactNode {
+  const t = useStrings(positionStrings);
+  const { money, day } = usePrivateFormat();
+  return (
+    <Card title={t('sale.title')} gap={4}>
+      <Ruled>
+        <Fact label={t('purchase.date')} value={day(sale.date)} />
+        <Fact label={t('outstanding')} value={money(sale.principal)} />
+        <Fact label={t('sale.price')} value={money(sale.price)} />
+        <Fact label={t('sale.interest')} value={money(sale.interest)} />
+        {sale.fee > 0 && <Fact label={t('sale.fee')} value={money(-sale.fee)} />}
+        <Fact strong label={t('sale.proceeds')} value={money(proceedsOf(sale))} />
+      </Ruled>
+    </Card>
+  );
+}
+
+export function PurchaseCard({ position }: { position: Position }): ReactNode {
+  const t = useStrings(positionStrings);
+  const { money, day } = usePrivateFormat();
+  const { source, interestBought } = position;
+  return (
+    <Card title={t('purchase.title')} gap={4}>
+      <Ruled>
+        <Fact label={t('purchase.date')} value={day(position.purchasedAt)} />
+        <Fact label={t('purchase.source')} value={t(`source.${source}`)} />
+        {source === 'secondary' && (
+          <Fact label={t('purchase.principal')} value={money(position.principalBought)} />
+        )}
+        <Fact label={t('purchase.paid')} value={money(position.purchasePrice)} />
+        {interestBought > 0 && <Fact label={t('purchase.interest')} value={money(interestBought)} />}
+      </Ruled>
+      <PaperButton title={t('purchase.contract')} paper={{ kind: 'position', positionId: position.id }} />
+    </Card>
+  );
+}
+
+export function LoanTermsCard({ position: { loanId, terms } }: { position: Position }): ReactNode {
+  const t = useStrings(positionStrings);
+  const portfolio = useStrings(portfolioStrings);
+  const common = useStrings(commonStrings);
+  const { navigate } = useNavigation();
+  return (
+    <Card title={t('loan.title')} gap={4}>
+      <Ruled>
+        <Fact
+          testID="nominal-rate"
+          label={t('loan.rate')}
+          value={portfolio('perYear', { rate: terms.rate })}
+        />
+        <Fact label={t('loan.term')} value={common('months', { count: terms.termMonths })} />
+        <Fact label={t('loan.schedule')} value={common(`scheduleType.${terms.scheduleType}`)} />
+      </Ruled>
+      <Button variant="tinted" title={t('loan.open')} onPress={() => navigate('LoanDetail', { loanId })} />
+    </Card>
+  );
+}

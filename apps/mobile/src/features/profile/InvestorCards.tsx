@@ -1,0 +1,53 @@
+import { autoInvestSettingsOf, useDocument } from '@lepta/client';
+import { Amount, Card, ListRow, Ruled, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { WalletButtons } from '@/features/wallet/WalletButtons';
+import { useMe, useWallet } from '@/hooks';
+import { profileStrings } from './strings';
+
+export function WalletCard(): ReactNode {
+  const t = useStrings(profileStrings);
+  const { navigate } = useNavigation();
+  const wallet = useWallet().data;
+  return (
+    <Card
+      title={t('section.wallet')}
+      action={wallet && <Amount variant="subheading" value={wallet.available} />}
+    >
+      <WalletButtons />
+      <Ruled>
+        <ListRow icon="history" title={t('history')} onPress={() => navigate('History')} />
+        <ListRow icon="bank-outline" title={t('bankAccount')} onPress={() => navigate('BankAccount')} />
+      </Ruled>
+    </Card>
+  );
+}
+
+export function InvestingCard(): ReactNode {
+  const t = useStrings(profileStrings);
+  const { navigate } = useNavigation();
+  const me = useMe();
+  const autoInvest = useDocument(autoInvestSettingsOf(me.id)).data;
+  return (
+    <Card title={t('section.investing')} gap={4}>
+      <Ruled>
+        <ListRow
+          icon="autorenew"
+          title={t('autoInvest.title')}
+          caption={autoInvest !== undefined && t(autoInvest?.enabled ? 'autoInvest.on' : 'autoInvest.off')}
+          onPress={() => navigate('AutoInvest')}
+        />
+        {me.investorType === 'unqualified' && (
+          <ListRow icon="gauge" title={t('yearlyLimit')} onPress={() => navigate('YearlyLimit')} />
+        )}
+        <ListRow
+          icon="certificate-outline"
+          title={t('status.title')}
+          caption={t(`status.${me.investorType}`)}
+          onPress={() => navigate('Qualification')}
+        />
+      </Ruled>
+    </Card>
+  );
+}

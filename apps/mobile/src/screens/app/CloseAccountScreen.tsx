@@ -1,0 +1,63 @@
+import { useClient, useCommandQuery } from '@lepta/client';
+import { Banner, Button, Card, ListRow, Loaded, Ruled, useStrings } from '@lepta/ui';
+import { useEffect, useState, type ReactNode } from 'react';
+import { CommandDialog, Screen } from '@/components';
+import { ClosingBlocksCard } from '@/features/profile/ClosingBlocksCard';
+import { closingStrings } from '@/features/profile/strings';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function CloseAccountScreen({ navigation }: ScreenProps<'CloseAccount'>): ReactNode {
+  const t = useStrings(closingStrings);
+  const { signOut } = useClient();
+  const review = useCommandQuery('reviewClosing', {});
+  const [asking, setAsking] = useState(false);
+  const { refetch } = review;
+  useEffect(
+    () => navigation.addListener('focus', () => void refetch({ cancelRefetch: false })),
+    [navigation, refetch],
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <Button
+          variant="danger"
+          title={t('close')}
+          disabled={review.data?.length !== 0}
+          onPress={() => setAsking(true)}
+        />
+      }
+    >
+      <Loaded query={review}>
+        {(blocks) =>
+          blocks.length > 0 ? <ClosingBlocksCard blocks={blocks} /> : <Banner message={t('free')} />
+        }
+      </Loaded>
+      <Card title={t('after')} gap={4}>
+        <Ruled>
+          <ListRow
+            icon="file-download-outline"
+            title={t('ends.title')}
+            caption={t('ends.hint')}
+            onPress={() => navigation.navigate('Documents')}
+          />
+          <ListRow icon="archive-outline" title={t('kept.title')} caption={t('kept.hint')} />
+          <ListRow icon="account-plus-outline" title={t('again.title')} caption={t('again.hint')} />
+        </Ruled>
+      </Card>
+      <CommandDialog
+        danger
+        command="closeAccount"
+        input={{}}
+        visible={asking}
+        title={t('ask')}
+        message={t('askHint')}
+        confirmTitle={t('confirm')}
+        onDone={signOut}
+        onFailed={refetch}
+        onClose={() => setAsking(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { useConnection } from '@lepta/client';
+import { MAX_EXPORTED_ROWS, type HistoryFilter, type RepaymentDay } from '@lepta/domain';
+import { Banner, FailureBanner, IconButton, Spinner, Text, useFormat, useStrings } from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ListScreen } from '@/components';
+import { HistoryFilters } from '@/features/history/HistoryFilters';
+import { HistoryRow } from '@/features/history/HistoryRow';
+import { RepaymentDaySheet } from '@/features/history/RepaymentDaySheet';
+import { historyStrings } from '@/features/history/strings';
+import { useHistory } from '@/features/history/useHistory';
+import { useHistoryExport } from '@/features/history/useHistoryExport';
+import type { ScreenProps } from '@/navigation/routes';
+
+const EVERYTHING: HistoryFilter = { kind: 'all', period: null };
+
+export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode {
+  const t = useStrings(historyStrings);
+  const { longDay } = useFormat();
+  const online = useConnection() === 'online';
+  const [filter, setFilter] = useState(EVERYTHING);
+  const [unfolded, setUnfolded] = useState<RepaymentDay | null>(null);
+  const history = useHistory(filter);
+  const exporting = useHistoryExport();
+  const nothing = filter.kind === 'all' && !filter.period ? 'empty' : 'noMatch';
+
+  function changeFilter(changed: HistoryFilter): void {
+    exporting.reset();
+    setFilter(changed);
+  }
+
+  return (
+    <>
+      <ListScreen
+        ruled
+        title={t('title')}
+        actions={
+          exporting.isPending ? (
+            <Spinner />
+          ) : (
+            <IconButton
+              icon="export-variant"
+              label={t('export.action')}
+              disabled={!online || !history.data?.length}
+              onPress={() => exporting.mutate(filter)}
+            />
+          )
+        }
+        header={
+          <>
+            <HistoryFilters filter={filter} onChange={changeFilter} />
+            <FailureBanner error={exporting.error} />
+            {exporting.data === 'too-many' && (
+              <Banner tone="warning" message={t('export.tooMany', { limit: MAX_EXPORTED_ROWS })} />
+            )}
+          </>
+        }
+        list={history}
+        renderItem={(entry, index) => (
+          <>
+            {entry.day !== history.data?.[index - 1]?.day && (
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="caption"
+                weight="semibold"
+                color="faint"
+                style={styles.day}
+              >
+                {longDay(entry.day)}
+              </Text>
+            )}
+            <HistoryRow entry={entry} onUnfold={setUnfolded} />
+          </>
+        )}
+        empty={{
+          icon: 'history',
+          title: t(`${nothing}.title`),
+          hint: t(`${nothing}.hint`),
+          action: {
+            title: t(`${nothing}.action`),
+            onPress: () => (nothing === 'empty' ? navigation.navigate('Deposit') : changeFilter(EVERYTHING)),
+          },
+        }}
+      />
+      {unfolded && <RepaymentDaySheet {...unfolded} onClose={() => setUnfolded(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ day: { paddingTop: 12 } });

@@ -1,0 +1,41 @@
+import { Appear, Card, ListRow, Loaded, Ruled, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components';
+import { AutoInvestNotice } from '@/features/autoInvest/AutoInvestNotice';
+import { NextStepCard } from '@/features/home/NextStepCard';
+import { homeStrings } from '@/features/home/strings';
+import { UpcomingCard } from '@/features/home/UpcomingCard';
+import { WalletHero } from '@/features/home/WalletHero';
+import { NotificationBell } from '@/features/notifications/NotificationBell';
+import { usePortfolio } from '@/features/portfolio/usePortfolio';
+import { StatsCard } from '@/features/stats/StatsCard';
+import { useMe } from '@/hooks';
+
+export function HomeScreen(): ReactNode {
+  const t = useStrings(homeStrings);
+  const { navigate } = useNavigation();
+  return (
+    <Screen title={t('title')} subtitle={useMe().displayName ?? undefined} actions={<NotificationBell />}>
+      <Loaded query={usePortfolio()}>
+        {(portfolio) => (
+          <>
+            <NextStepCard {...portfolio} />
+            <Appear>
+              <WalletHero {...portfolio} />
+            </Appear>
+            <AutoInvestNotice />
+            <UpcomingCard {...portfolio} />
+          </>
+        )}
+      </Loaded>
+      <Card rows>
+        <Ruled>
+          <ListRow icon="history" title={t('link.History')} onPress={() => navigate('History')} />
+          <ListRow icon="autorenew" title={t('link.AutoInvest')} onPress={() => navigate('AutoInvest')} />
+        </Ruled>
+      </Card>
+      <StatsCard />
+    </Screen>
+  );
+}

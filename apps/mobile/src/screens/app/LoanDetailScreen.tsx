@@ -1,0 +1,70 @@
+import { isRaising } from '@lepta/domain';
+import { Loaded, RatingBadge, StateCard, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components';
+import { IdentityNotice } from '@/features/identity/IdentityNotice';
+import { BorrowerCards } from '@/features/loanDetail/BorrowerCards';
+import { InvestCard } from '@/features/loanDetail/InvestCard';
+import { InvestSheet } from '@/features/loanDetail/InvestSheet';
+import { StakeCard } from '@/features/loanDetail/StakeCard';
+import { loanDetailStrings } from '@/features/loanDetail/strings';
+import { TermsHero } from '@/features/loanDetail/TermsHero';
+import { useInvestForm } from '@/features/loanDetail/useInvestForm';
+import { useProspect } from '@/features/loanDetail/useProspect';
+import { MoneyButton } from '@/features/money';
+import { useMe, useNow, useOpenTab } from '@/hooks';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNode {
+  const t = useStrings(loanDetailStrings);
+  const now = useNow();
+  const openTab = useOpenTab();
+  const { kycStatus } = useMe();
+  const query = useProspect(route.params.loanId);
+  const form = useInvestForm(query.data, now);
+  const loan = query.data?.loan;
+  const raising = !!loan && isRaising(loan, now);
+
+  return (
+    <Screen
+      title={loan?.companyName ?? t('title')}
+      actions={loan && <RatingBadge rating={loan.rating} />}
+      footer={
+        raising && (
+          <MoneyButton
+            action={form.action}
+            title={t('invest.submit')}
+            disabled={form.largest === 0}
+            onPress={form.submit}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(prospect) =>
+          prospect ? (
+            <>
+              <TermsHero loan={prospect.loan} now={now} />
+              {prospect.reservation && <StakeCard reservation={prospect.reservation} raising={raising} />}
+              {raising && kycStatus !== 'pending' && <IdentityNotice />}
+              {raising && kycStatus === 'approved' && (
+                <Loaded query={form.buyer}>
+                  {(buyer) => <InvestCard prospect={prospect} buyer={buyer} form={form} now={now} />}
+                </Loaded>
+              )}
+              <BorrowerCards loan={prospect.loan} />
+            </>
+          ) : (
+            <StateCard
+              icon="briefcase-search-outline"
+              title={t('missing.title')}
+              hint={t('missing.hint')}
+              action={{ title: t('missing.action'), onPress: () => openTab('Loans') }}
+            />
+          )
+        }
+      </Loaded>
+      <InvestSheet form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { formatIdentifier } from '@lepta/domain';
+import {
+  clientStrings,
+  FailureBanner,
+  Hero,
+  IconDisc,
+  LanguageSwitch,
+  Row,
+  Stack,
+  Text,
+  useStrings,
+} from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components';
+import { NotificationBell } from '@/features/notifications/NotificationBell';
+import { AccountCard } from '@/features/profile/AccountCard';
+import { CompanyCard } from '@/features/profile/CompanyCard';
+import { InvestingCard, WalletCard } from '@/features/profile/InvestorCards';
+import { SignOutButton } from '@/features/profile/SignOutButton';
+import { profileStrings } from '@/features/profile/strings';
+import { useMe } from '@/hooks';
+import { useRuntime } from '@/runtime';
+
+export function ProfileScreen(): ReactNode {
+  const t = useStrings(profileStrings);
+  const label = useStrings(clientStrings);
+  const { saved } = useRuntime();
+  const { role, kind, displayName, identifier, frozen } = useMe();
+  return (
+    <Screen title={t('profile')} actions={<NotificationBell />}>
+      <Hero>
+        <Row gap={12}>
+          <IconDisc name={kind === 'company' ? 'domain' : 'account-outline'} size={48} />
+          <Stack gap={0} flex>
+            <Text variant="subheading">{displayName ?? (role && label(`role.${role}`))}</Text>
+            <Text color="secondary">{formatIdentifier(identifier)}</Text>
+          </Stack>
+        </Row>
+      </Hero>
+      {frozen && <FailureBanner error={{ reason: 'account-frozen' }} />}
+      {role === 'investor' && <WalletCard />}
+      {role === 'investor' && <InvestingCard />}
+      {kind === 'company' && <CompanyCard />}
+      <AccountCard />
+      <LanguageSwitch onChange={(language) => void saved.save({ language })} />
+      <SignOutButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useClient } from '@lepta/client';
+import { Card, ListRow, Ruled, SwitchRow, useStrings } from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
+import { CommandDialog, Screen } from '@/components';
+import { LockSwitch } from '@/features/lock/LockSwitch';
+import { closingStrings, profileStrings } from '@/features/profile/strings';
+import { useMe, usePreferences } from '@/hooks';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNode {
+  const t = useStrings(profileStrings);
+  const closing = useStrings(closingStrings);
+  const { role } = useMe();
+  const { signOut } = useClient();
+  const [preferences, change] = usePreferences();
+  const [asking, setAsking] = useState(false);
+  return (
+    <Screen title={t('security')}>
+      <Card rows>
+        <Ruled>
+          <LockSwitch />
+          {role === 'investor' && (
+            <SwitchRow
+              label={t('hideBalances')}
+              hint={t('hideBalancesHint')}
+              value={preferences?.hideBalances ?? false}
+              onChange={(hideBalances) => change({ hideBalances })}
+            />
+          )}
+        </Ruled>
+      </Card>
+      <Card rows>
+        <Ruled>
+          <ListRow
+            icon="cellphone-remove"
+            title={t('everywhere.title')}
+            caption={t('everywhere.hint')}
+            onPress={() => setAsking(true)}
+          />
+          <ListRow
+            icon="account-remove-outline"
+            tone="error"
+            title={closing('close')}
+            onPress={() => navigation.navigate('CloseAccount')}
+          />
+        </Ruled>
+      </Card>
+      <CommandDialog
+        danger
+        command="signOutEverywhere"
+        input={{}}
+        visible={asking}
+        title={t('everywhere.title')}
+        message={t('everywhere.message')}
+        confirmTitle={t('everywhere.confirm')}
+        onDone={signOut}
+        onClose={() => setAsking(false)}
+      />
+    </Screen>
+  );
+}

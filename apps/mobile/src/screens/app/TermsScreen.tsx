@@ -1,0 +1,53 @@
+import { isRated, quoteTerms, stageOf, tariffOf, type RatedLoan } from '@lepta/domain';
+import { Loaded, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components';
+import { PayoutAccountCard } from '@/features/application/PayoutAccountCard';
+import { applicationStrings } from '@/features/application/strings';
+import { TermsFacts } from '@/features/application/TermsFacts';
+import { TermsSummary } from '@/features/application/TermsSummary';
+import { usePayoutAccountForm } from '@/features/application/usePayoutAccountForm';
+import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
+import { WithLoan } from '@/features/myLoan/WithLoan';
+import { useOperator } from '@/hooks';
+import type { ScreenProps } from '@/navigation/routes';
+
+function Terms({ loan }: { loan: RatedLoan }): ReactNode {
+  const t = useStrings(applicationStrings);
+  const { goBack } = useNavigation();
+  const accept = useMoneyAction('acceptTerms');
+  const { form, discardDraft } = usePayoutAccountForm(loan.id);
+  const start = form.handleSubmit((account) => accept.start({ loanId: loan.id, account }));
+  const offered = stageOf(loan) === 'offered';
+  return (
+    <Screen
+      title={t('terms.title')}
+      footer={offered && <MoneyButton action={accept} title={t('terms.accept')} onPress={start} />}
+    >
+      <Loaded query={useOperator()}>
+        {(operator) => <TermsSummary terms={quoteTerms(loan, tariffOf(operator))} />}
+      </Loaded>
+      {offered && <PayoutAccountCard loan={loan} form={form} />}
+      <MoneySheet
+        action={accept}
+        title={t('terms.accept')}
+        quote={(quote) => <TermsFacts quote={quote} />}
+        done={() => ({ title: t('terms.done'), hint: t('terms.doneHint') })}
+        onDone={() => {
+          discardDraft();
+          goBack();
+        }}
+      />
+    </Screen>
+  );
+}
+
+export function TermsScreen({ route }: ScreenProps<'Terms'>): ReactNode {
+  const t = useStrings(applicationStrings);
+  return (
+    <WithLoan title={t('terms.title')} loanId={route.params.loanId} that={isRated}>
+      {(loan) => <Terms loan={loan} />}
+    </WithLoan>
+  );
+}

@@ -1,0 +1,121 @@
+import { accountTail, rublesInput } from '@lepta/domain';
+import {
+  Card,
+  Chip,
+  Fact,
+  FormMoney,
+  Hero,
+  ListRow,
+  Loaded,
+  Row,
+  Ruled,
+  StateCard,
+  Text,
+  useFormat,
+  usePrivateFormat,
+  useStrings,
+  useZodForm,
+} from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { Screen } from '@/components';
+import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
+import { walletStrings } from '@/features/wallet/strings';
+import { useSavedAccount } from '@/features/wallet/useSavedAccount';
+import { useWallet } from '@/hooks';
+import type { ScreenProps } from '@/navigation/routes';
+
+const withdrawalForm = z.object({ amount: rublesInput });
+
+export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNode {
+  const t = useStrings(walletStrings);
+  const { money, typedMoney } = useFormat();
+  const own = usePrivateFormat();
+  const wallet = useWallet().data;
+  const account = useSavedAccount();
+  const action = useMoneyAction('withdraw');
+  const form = useZodForm(withdrawalForm, { amount: '' });
+  const editAccount = (): void => navigation.navigate('BankAccount');
+
+  function fill(amount: number): void {
+    action.reset();
+    form.setValue('amount', typedMoney(amount), { shouldValidate: true });
+  }
+
+  const footer = account.data !== null && (
+    <MoneyButton
+      action={action}
+      title={t('withdraw.submit')}
+      disabled={!account.data}
+      onPress={form.handleSubmit((input) => action.start(input))}
+    />
+  );
+  return (
+    <Screen title={t('withdraw.title')} footer={footer}>
+      {wallet && (
+        <Hero
+          label={t('withdraw.available')}
+          value={own.money(wallet.available)}
+          caption={
+            wallet.reserved > 0 ? t('withdraw.reserved', { amount: own.money(wallet.reserved) }) : undefined
+          }
+        />
+      )}
+      <Loaded query={account}>
+        {(saved) =>
+          saved ? (
+            <>
+              <Card gap={4}>
+                <FormMoney
+                  control={form.control}
+                  name="amount"
+                  label={t('field.amount')}
+                  onChange={action.reset}
+                />
+                {!!wallet?.available && (
+                  <Row>
+                    <Chip label={t('withdraw.all')} onPress={() => fill(wallet.available)} />
+                  </Row>
+                )}
+              </Card>
+              <Card title={t('withdraw.to')} gap={4}>
+                <ListRow
+                  icon="bank-outline"
+                  title={saved.bankName}
+                  caption={t('withdraw.account', { tail: accountTail(saved.account) })}
+                  onPress={editAccount}
+                />
+                <Text variant="caption" color="faint">
+                  {t('withdraw.hint')}
+                </Text>
+              </Card>
+            </>
+          ) : (
+            <StateCard
+              icon="bank-outline"
+              title={t('withdraw.noAccount')}
+              hint={t('withdraw.noAccountHint')}
+              action={{ title: t('withdraw.addAccount'), variant: 'filled', onPress: editAccount }}
+            />
+          )
+        }
+      </Loaded>
+      <MoneySheet
+        action={action}
+        title={t('withdraw.title')}
+        quote={(quote) => (
+          <Ruled>
+            <Fact label={t('field.bankName')} value={quote.bankName} />
+            <Fact label={t('withdraw.to')} value={quote.account} />
+            <Fact label={t('field.amount')} value={money(quote.amount)} strong />
+          </Ruled>
+        )}
+        done={(quote) => ({
+          title: t('withdraw.done'),
+          hint: t('withdraw.doneHint', { amount: quote.amount, tail: accountTail(quote.account) }),
+        })}
+        onDone={navigation.goBack}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { investedThisYear, remainingYearlyLimit, YEARLY_LIMIT, yearOf, type Buyer } from '@lepta/domain';
+import {
+  Card,
+  Fact,
+  Hero,
+  ListRow,
+  Loaded,
+  ProgressBar,
+  Ruled,
+  StateCard,
+  Text,
+  usePrivateFormat,
+  useStrings,
+} from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components';
+import { DeclarationCard } from '@/features/yearlyLimit/DeclarationCard';
+import { yearlyLimitStrings } from '@/features/yearlyLimit/strings';
+import { useBuyer, useToday } from '@/hooks';
+
+function YearlyLimit({ buyer }: { buyer: Buyer }): ReactNode {
+  const t = useStrings(yearlyLimitStrings);
+  const { money } = usePrivateFormat();
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const remaining = remainingYearlyLimit(buyer, today);
+  if (remaining === null) return <StateCard state="success" title={t('none')} hint={t('noneHint')} />;
+
+  const year = yearOf(today);
+  const { here, elsewhere } = investedThisYear(buyer.wallet, today);
+  return (
+    <>
+      <Hero
+        testID="remaining-limit"
+        label={t('remaining', { year })}
+        value={money(remaining)}
+        caption={t('of', { limit: YEARLY_LIMIT })}
+      >
+        <ProgressBar label={t('used')} value={here + elsewhere} max={YEARLY_LIMIT} />
+        <Ruled>
+          <Fact label={t('here')} value={money(here)} />
+          <Fact label={t('elsewhere')} value={money(elsewhere)} />
+        </Ruled>
+      </Hero>
+      <DeclarationCard key={year} year={year} declared={elsewhere} />
+      <Card title={t('how')}>
+        <Text color="secondary">{t('rules')}</Text>
+      </Card>
+      <Card rows>
+        <ListRow title={t('qualify')} caption={t('qualifyHint')} onPress={() => navigate('Qualification')} />
+      </Card>
+    </>
+  );
+}
+
+export function YearlyLimitScreen(): ReactNode {
+  const t = useStrings(yearlyLimitStrings);
+  return (
+    <Screen title={t('title')}>
+      <Loaded query={useBuyer()}>{(buyer) => <YearlyLimit buyer={buyer} />}</Loaded>
+    </Screen>
+  );
+}
