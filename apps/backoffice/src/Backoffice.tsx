@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { v4 as uuid } from 'uuid';
 import { CrashBoundary } from './components/CrashBoundary';
 import { StaffGate } from './features/signIn/StaffGate';
-import { Clock } from './hooks/useClock';
+import { ClockContext } from './hooks/useClock';
 import { useCssTheme } from './hooks/useCssTheme';
 import { useSavedLanguage } from './hooks/useSavedLanguage';
 import { DeskNavigator } from './navigation/DeskNavigator';
@@ -27,13 +27,13 @@ export function createBackoffice({ firebase, clock }: Services): ComponentType {
     return (
       <SafeAreaProvider>
         <ClientProvider client={client}>
-          <Clock value={clock}>
+          <ClockContext value={clock}>
             <CrashBoundary>
               <StaffGate>
                 <DeskNavigator />
               </StaffGate>
             </CrashBoundary>
-          </Clock>
+          </ClockContext>
         </ClientProvider>
       </SafeAreaProvider>
     );

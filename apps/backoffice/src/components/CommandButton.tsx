@@ -1,11 +1,11 @@
 import { useConnection } from '@lepta/client';
 import { causeInput } from '@lepta/domain';
-import { Banner, Button, ConfirmDialog, FormText, useStrings, type ButtonProps } from '@lepta/ui';
+import { Banner, Button, type ButtonProps, ConfirmDialog, FormText, useStrings } from '@lepta/ui';
 import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { useCommandForm, type CommandFormOptions, type StaffCommand } from '../hooks/useCommandForm';
+import { type CommandFormOptions, type StaffCommand, useCommandForm } from '../hooks/useCommandForm';
 import { useStaff } from '../hooks/useStaff';
 import { Form } from './Form';
 import { partStrings } from './strings';
@@ -101,7 +101,7 @@ const withCause = z.object({ cause: causeInput });
 type Cause = z.output<typeof withCause>;
 
 /** A `CommandButton` that asks only for the reason. */
-export function CauseButton<Name extends StaffCommand>({
+export function CommandWithReasonButton<Name extends StaffCommand>({
   hint,
   ...props
 }: Omit<CommandButtonProps<Name, Cause, Cause>, 'schema' | 'defaults' | 'children'> & {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { partStrings } from './strings';
 
-function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {
+function CrashMessage({ resetErrorBoundary }: FallbackProps): ReactNode {
   const t = useStrings(partStrings);
   const common = useStrings(commonStrings);
   return (
@@ -19,5 +19,5 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {
 }
 
 export function CrashBoundary({ children }: { children: ReactNode }): ReactNode {
-  return <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>;
+  return <ErrorBoundary FallbackComponent={CrashMessage}>{children}</ErrorBoundary>;
 }

@@ -4,21 +4,21 @@ import {
   Button,
   FailureBanner,
   Heading,
-  Loaded,
+  QueryContent,
   Row,
-  ShowMore,
+  ShowMoreButton,
   Stack,
   StateCard,
+  type StateCardProps,
   Text,
   useStrings,
-  type StateCardProps,
 } from '@lepta/ui';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useToday } from '../hooks/useClock';
 import { download } from './download';
 import { partStrings } from './strings';
-import { Table, type Column, type TableProps } from './Table';
+import { type Column, Table, type TableProps } from './Table';
 import { tableCsv } from './tableCsv';
 
 interface PagedTableProps<Name extends CollectionName> extends Omit<TableProps<Documents[Name]>, 'items'> {
@@ -73,7 +73,7 @@ export function PagedTable<Name extends CollectionName>({
       </Row>
       {notes}
       <FailureBanner error={exporting.error} />
-      <Loaded query={pages}>
+      <QueryContent query={pages}>
         {(items) =>
           items.length === 0 ? (
             <StateCard
@@ -83,10 +83,10 @@ export function PagedTable<Name extends CollectionName>({
             <Table {...table} items={items} />
           )
         }
-      </Loaded>
+      </QueryContent>
       {pages.hasNextPage && (
         <Row gap={16}>
-          <ShowMore list={pages} />
+          <ShowMoreButton list={pages} />
           {!!total && <Text color="faint">{t('shown', { shown: pages.data?.length ?? 0, total })}</Text>}
         </Row>
       )}

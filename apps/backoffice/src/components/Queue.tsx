@@ -3,12 +3,12 @@ import type { CollectionName, Documents } from '@lepta/domain';
 import {
   Card,
   ListRow,
-  Loaded,
+  type ListRowProps,
+  QueryContent,
   Row,
-  ShowMore,
+  ShowMoreButton,
   Stack,
   StateCard,
-  type ListRowProps,
   type StateCardProps,
 } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
@@ -54,7 +54,7 @@ export function Queue<Name extends CollectionName>({
   const [askedId, choose] = useUrlText('item');
   const chosen = useChosen(list, pages, askedId);
   return (
-    <Loaded query={pages}>
+    <QueryContent query={pages}>
       {(items) => {
         if (!chosen) return <StateCard {...empty} />;
         return (
@@ -80,7 +80,7 @@ export function Queue<Name extends CollectionName>({
                   </button>
                 ))}
               </div>
-              <ShowMore list={pages} />
+              <ShowMoreButton list={pages} />
             </Card>
             <Stack key={chosen.id} gap={16} style={styles.detail}>
               {children(chosen)}
@@ -88,7 +88,7 @@ export function Queue<Name extends CollectionName>({
           </Row>
         );
       }}
-    </Loaded>
+    </QueryContent>
   );
 }
 

@@ -1,4 +1,4 @@
-import { Icon, useFormat, type Format } from '@lepta/ui';
+import { type Format, Icon, useFormat } from '@lepta/ui';
 import { clsx } from 'clsx';
 import type { MouseEvent, ReactNode } from 'react';
 import type { Sort } from '../hooks/useUrlState';
@@ -45,7 +45,7 @@ function openRow({ target, currentTarget: row }: MouseEvent<HTMLElement>): void 
     row.querySelector<HTMLElement>('[data-row]')?.click();
 }
 
-function Head<Item>({ column, sort }: { column: Column<Item>; sort?: Sort }): ReactNode {
+function ColumnHeader<Item>({ column, sort }: { column: Column<Item>; sort?: Sort }): ReactNode {
   const { title, sortBy } = column;
   const direction = sort && sort.order[0] === sortBy ? sort.order[1] : undefined;
   return (
@@ -88,7 +88,7 @@ export function Table<Item extends object>({
         <thead>
           <tr>
             {columns.map((column) => (
-              <Head key={column.title} column={column} sort={sort} />
+              <ColumnHeader key={column.title} column={column} sort={sort} />
             ))}
           </tr>
         </thead>

@@ -1,4 +1,3 @@
-export { announce } from './Announcement';
 export * from './CommandButton';
 export * from './download';
 export * from './Form';
@@ -8,6 +7,7 @@ export * from './PagedTable';
 export * from './Queue';
 export * from './SearchField';
 export * from './SecondApproval';
+export * from './SectionTabs';
 export * from './Select';
+export { announce } from './SuccessToast';
 export * from './Table';
-export * from './Views';

@@ -1,7 +1,7 @@
 import { moscowDay, SECOND, type Day, type Instant } from '@lepta/domain';
 import { createContext, use, useEffect, useReducer } from 'react';
 
-export const Clock = createContext<() => Instant>(Date.now);
+export const ClockContext = createContext<() => Instant>(Date.now);
 
 const TICK = 30 * SECOND;
 
@@ -12,7 +12,7 @@ export function useNow(): Instant {
     const timer = setInterval(tick, TICK);
     return () => clearInterval(timer);
   }, []);
-  return use(Clock)();
+  return use(ClockContext)();
 }
 
 export const useToday = (): Day => moscowDay(useNow());

@@ -3,7 +3,7 @@ import type { CommandOfKind, InputOf, ResultOf } from '@lepta/domain';
 import { useZodForm } from '@lepta/ui';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { announce } from '../components/Announcement';
+import { announce } from '../components/SuccessToast';
 
 export type StaffCommand = CommandOfKind<'direct' | 'once'>;
 

@@ -1,7 +1,7 @@
 import { commands, holdsRole, type CommandName, type StaffMember, type StaffRole } from '@lepta/domain';
 import { createContext, use } from 'react';
 
-export const SignedInStaff = createContext<StaffMember | null>(null);
+export const SignedInStaffContext = createContext<StaffMember | null>(null);
 
 interface Staff extends StaffMember {
   /** Whether they hold any of these roles. An admin holds all. */
@@ -11,7 +11,7 @@ interface Staff extends StaffMember {
 
 /** The signed-in member of staff. It decides only what is shown: the server and the rules decide what is allowed. */
 export function useStaff(): Staff {
-  const member = use(SignedInStaff);
+  const member = use(SignedInStaffContext);
   if (!member) throw new Error('useStaff needs a StaffGate above it');
   return {
     ...member,

@@ -2,9 +2,9 @@ import { Row, Stack, StateCard, useStrings, useTheme } from '@lepta/ui';
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
-import { Announcement } from '../components/Announcement';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { Page } from '../components/Page';
+import { SuccessToast } from '../components/SuccessToast';
 import { useStaff } from '../hooks/useStaff';
 import { DESKS, ROUTE_NAMES } from './desks';
 import { linking, type RouteName, type Routes } from './routes';
@@ -14,7 +14,7 @@ import { shellStrings } from './strings';
 const Pages = createNativeStackNavigator<Routes>();
 
 /** Pages behind the current one are not drawn, so a day's history holds no listeners. */
-function Guarded({ name, children }: { name: RouteName; children: ReactNode }): ReactNode {
+function DeskGuard({ name, children }: { name: RouteName; children: ReactNode }): ReactNode {
   const t = useStrings(shellStrings);
   const staff = useStaff();
   if (!useIsFocused()) return null;
@@ -42,11 +42,11 @@ export function DeskNavigator(): ReactNode {
             <Sidebar current={state.routes[state.index]?.name ?? 'Overview'} />
             <Stack flex role="main">
               {children}
-              <Announcement />
+              <SuccessToast />
             </Stack>
           </Row>
         )}
-        screenLayout={({ route, children }) => <Guarded name={route.name}>{children}</Guarded>}
+        screenLayout={({ route, children }) => <DeskGuard name={route.name}>{children}</DeskGuard>}
       >
         {ROUTE_NAMES.map((name) => (
           <Pages.Screen key={name} name={name} component={DESKS[name].screen as ComponentType} />

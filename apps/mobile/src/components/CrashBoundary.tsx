@@ -2,7 +2,7 @@ import { Button, commonStrings, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useRuntime } from '@/runtime';
-import { Centred } from './Centred';
+import { CentredPage } from './CentredPage';
 import { shellStrings } from './strings';
 
 /** Catches a fault in drawing. Trying again drops the data that is not on screen, in case it was the cause. */
@@ -14,7 +14,7 @@ export function CrashBoundary({ onBack, children }: { onBack?: () => void; child
     <ErrorBoundary
       onReset={() => queries.removeQueries({ type: 'inactive' })}
       fallbackRender={({ resetErrorBoundary }) => (
-        <Centred>
+        <CentredPage>
           <StateCard
             state="error"
             title={t('crashed.title')}
@@ -22,7 +22,7 @@ export function CrashBoundary({ onBack, children }: { onBack?: () => void; child
             action={{ title: common('retry'), onPress: resetErrorBoundary }}
           />
           {onBack && <Button variant="ghost" title={common('back')} onPress={onBack} />}
-        </Centred>
+        </CentredPage>
       )}
     >
       {children}

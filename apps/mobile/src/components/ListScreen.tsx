@@ -1,20 +1,20 @@
 import {
   Divider,
-  Loaded,
-  radius,
-  ShowMore,
-  Stack,
-  StateCard,
-  useTheme,
   type Loadable,
   type Pageable,
+  QueryContent,
+  radius,
+  ShowMoreButton,
+  Stack,
+  StateCard,
   type StateCardProps,
+  useTheme,
 } from '@lepta/ui';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScreenFrame, type FrameProps } from './ScreenFrame';
+import { type FrameProps, ScreenFrame } from './ScreenFrame';
 import { useScrollProps } from './useScrollProps';
 
 /** A paged list, or rows derived from one. */
@@ -28,7 +28,7 @@ interface ListScreenProps<Item> extends FrameProps {
   header?: ReactNode;
   empty: StateCardProps;
   /** Draws the rows as one ruled card, instead of spacing them apart. */
-  ruled?: boolean;
+  divided?: boolean;
 }
 
 function CardSlice({
@@ -56,7 +56,7 @@ export function ListScreen<Item extends { id: string }>({
   renderItem,
   header,
   empty,
-  ruled,
+  divided,
   ...frame
 }: ListScreenProps<Item>): ReactNode {
   const items = list.data ?? [];
@@ -74,7 +74,7 @@ export function ListScreen<Item extends { id: string }>({
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={loadMore}
         renderItem={({ item, index }) =>
-          ruled ? (
+          divided ? (
             <CardSlice first={index === 0} last={index === items.length - 1}>
               {renderItem(item, index)}
             </CardSlice>
@@ -90,9 +90,9 @@ export function ListScreen<Item extends { id: string }>({
           ) : null
         }
         ListEmptyComponent={
-          <Loaded query={list}>{() => list.hasNextPage || <StateCard {...empty} />}</Loaded>
+          <QueryContent query={list}>{() => list.hasNextPage || <StateCard {...empty} />}</QueryContent>
         }
-        ListFooterComponent={<ShowMore list={list} />}
+        ListFooterComponent={<ShowMoreButton list={list} />}
       />
     </ScreenFrame>
   );

@@ -1,12 +1,20 @@
 import { refusalOf, useClient, useDocument, userById, useSession } from '@lepta/client';
-import { BalancesHidden, commonStrings, Loaded, Spinner, StateCard, useStrings, useTheme } from '@lepta/ui';
+import {
+  BalancesHiddenContext,
+  commonStrings,
+  QueryContent,
+  Spinner,
+  StateCard,
+  useStrings,
+  useTheme,
+} from '@lepta/ui';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Centred } from '@/components/Centred';
+import { CentredPage } from '@/components/CentredPage';
 import { HeaderBannersContext } from '@/components/ScreenFrame';
 import { shellStrings } from '@/components/strings';
-import { LostAnswerStrip } from '@/features/money/LostAnswerStrip';
-import { OfflineStrip } from '@/features/offline/OfflineStrip';
+import { LostAnswerBanner } from '@/features/money/LostAnswerBanner';
+import { OfflineBanner } from '@/features/offline/OfflineBanner';
 import { SignOutButton } from '@/features/profile/SignOutButton';
 import { useMessageLanguage } from '@/features/profile/useMessageLanguage';
 import { usePreferences } from '@/hooks';
@@ -16,8 +24,8 @@ import { type Audience, ScreenStack } from './ScreenStack';
 
 const HEADER_BANNERS = (
   <>
-    <OfflineStrip />
-    <LostAnswerStrip />
+    <OfflineBanner />
+    <LostAnswerBanner />
   </>
 );
 
@@ -51,24 +59,24 @@ function SessionScreens(): ReactNode {
   if (known || (waiting && audience === 'guest'))
     return (
       <MeContext value={me.data ?? null}>
-        <BalancesHidden value={preferences?.hideBalances ?? false}>
+        <BalancesHiddenContext value={preferences?.hideBalances ?? false}>
           <ScreenStack audience={known ?? 'guest'} />
-        </BalancesHidden>
+        </BalancesHiddenContext>
       </MeContext>
     );
   if (waiting)
     return (
-      <Centred>
+      <CentredPage>
         <Spinner size="large" />
-      </Centred>
+      </CentredPage>
     );
   return (
-    <Centred>
-      <Loaded query={me}>
+    <CentredPage>
+      <QueryContent query={me}>
         {() => <StateCard icon="badge-account-outline" title={t('staff.title')} hint={t('staff.hint')} />}
-      </Loaded>
+      </QueryContent>
       <SignOutButton />
-    </Centred>
+    </CentredPage>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 import { useFormat } from '../i18n/i18n';
-import { Row, Ruled, Stack } from '../primitives/layout';
+import { DividedList, Row, Stack } from '../primitives/layout';
 import { Text } from '../primitives/Text';
 import type { ColorName } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -52,7 +52,7 @@ export function DonutChart({
         </Stack>
       </View>
       <View style={styles.legend}>
-        <Ruled>
+        <DividedList>
           {shown.map(({ label, value, color, caption }) => (
             <Row key={label} accessible style={styles.entry}>
               <Swatch color={color} />
@@ -69,7 +69,7 @@ export function DonutChart({
               </Stack>
             </Row>
           ))}
-        </Ruled>
+        </DividedList>
       </View>
     </Row>
   );

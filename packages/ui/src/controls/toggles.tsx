@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch } from 'react-native';
 import { Icon } from '../primitives/Icon';
-import { Decoration, Stack } from '../primitives/layout';
+import { DecorativeView, Stack } from '../primitives/layout';
 import { Text } from '../primitives/Text';
 import { palettes, TOUCH_TARGET } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -35,7 +35,7 @@ function Toggle({
         (pressed || disabled) && styles.dimmed,
       ]}
     >
-      <Decoration>{children}</Decoration>
+      <DecorativeView>{children}</DecorativeView>
       <Stack gap={0} flex>
         <Text weight="medium">{label}</Text>
         {!!hint && (

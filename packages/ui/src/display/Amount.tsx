@@ -4,14 +4,14 @@ import type { Format } from '../format/formats';
 import { useFormat } from '../i18n/i18n';
 import { Text, type TextProps } from '../primitives/Text';
 
-export const BalancesHidden = createContext(false);
+export const BalancesHiddenContext = createContext(false);
 
 const masked = (): string => `••••${NBSP}₽`;
 
 /** `useFormat` for the user's own money, which is masked while balances are hidden. */
 export function usePrivateFormat(): Format {
   const format = useFormat();
-  return use(BalancesHidden)
+  return use(BalancesHiddenContext)
     ? { ...format, money: masked, signedMoney: masked, compactMoney: masked }
     : format;
 }

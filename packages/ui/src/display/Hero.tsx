@@ -2,8 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../primitives/layout';
 import { FitText, Text } from '../primitives/Text';
-import { onHero, radius, type ColorName } from '../theme/tokens';
-import { SurfacePalette, useTheme } from '../theme/useTheme';
+import { type ColorName, onHero, radius } from '../theme/tokens';
+import { SurfacePaletteContext, useTheme } from '../theme/useTheme';
 
 interface FigureProps {
   label: string;
@@ -23,7 +23,7 @@ export function Hero({ label, value, caption, action, testID, children }: HeroPr
   const { colors } = useTheme();
   const palette = useMemo(() => onHero(colors), [colors]);
   return (
-    <SurfacePalette value={palette}>
+    <SurfacePaletteContext value={palette}>
       <Stack gap={16} padding={20} style={[styles.hero, { backgroundColor: colors.hero }]}>
         {!!value && (
           <Stack gap={2} testID={testID}>
@@ -39,12 +39,12 @@ export function Hero({ label, value, caption, action, testID, children }: HeroPr
         )}
         {children}
       </Stack>
-    </SurfacePalette>
+    </SurfacePaletteContext>
   );
 }
 
 /** A labelled figure for a `Grid`, on the hero or in a card. */
-export function Tile({
+export function FigureTile({
   label,
   value,
   caption,

@@ -94,7 +94,7 @@ export function ListRow({
   );
 }
 
-interface FactProps {
+interface LabelValueRowProps {
   label: string;
   value: ReactNode;
   color?: ColorName;
@@ -107,7 +107,7 @@ interface FactProps {
 const SHORT_LABEL = 14;
 
 /** A label and its value. A value too long for the line moves under the label. */
-export function Fact({ label, value, color, strong, testID }: FactProps): ReactNode {
+export function LabelValueRow({ label, value, color, strong, testID }: LabelValueRowProps): ReactNode {
   return (
     <Row wrap gap={12} testID={testID} style={styles.fact}>
       <Text

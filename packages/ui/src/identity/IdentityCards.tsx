@@ -1,10 +1,10 @@
 import { formatIdentifier, formatPassport, type Company, type PersonProfile, type User } from '@lepta/domain';
 import type { ReactNode } from 'react';
 import { Card } from '../display/Card';
-import { Fact } from '../display/rows';
+import { LabelValueRow } from '../display/rows';
 import { useFormat } from '../i18n/i18n';
 import { useStrings } from '../i18n/strings';
-import { Ruled } from '../primitives/layout';
+import { DividedList } from '../primitives/layout';
 import { clientStrings } from './strings';
 
 interface IdentityCardsProps {
@@ -22,22 +22,22 @@ export function IdentityCards({ user, profile, company, passport }: IdentityCard
     <>
       {company && (
         <Card title={t('company')} gap={4}>
-          <Ruled>
-            <Fact label={t('companyName')} value={company.name} />
-            <Fact label={t('inn')} value={company.inn} />
-            <Fact label={t('ogrn')} value={company.ogrn} />
-          </Ruled>
+          <DividedList>
+            <LabelValueRow label={t('companyName')} value={company.name} />
+            <LabelValueRow label={t('inn')} value={company.inn} />
+            <LabelValueRow label={t('ogrn')} value={company.ogrn} />
+          </DividedList>
         </Card>
       )}
       <Card title={t(user.kind === 'company' ? 'representative' : 'person')} gap={4}>
-        <Ruled>
-          <Fact label={t('fullName')} value={profile.fullName} />
-          <Fact label={t('birthDate')} value={format.numericDay(profile.birthDate)} />
-          {!!passport && <Fact label={t('passport')} value={formatPassport(passport)} />}
-          <Fact label={t('inn')} value={profile.inn} />
-          {!!user.phone && <Fact label={t('phone')} value={formatIdentifier(user.phone)} />}
-          {!!user.email && <Fact label={t('email')} value={formatIdentifier(user.email)} />}
-        </Ruled>
+        <DividedList>
+          <LabelValueRow label={t('fullName')} value={profile.fullName} />
+          <LabelValueRow label={t('birthDate')} value={format.numericDay(profile.birthDate)} />
+          {!!passport && <LabelValueRow label={t('passport')} value={formatPassport(passport)} />}
+          <LabelValueRow label={t('inn')} value={profile.inn} />
+          {!!user.phone && <LabelValueRow label={t('phone')} value={formatIdentifier(user.phone)} />}
+          {!!user.email && <LabelValueRow label={t('email')} value={formatIdentifier(user.email)} />}
+        </DividedList>
       </Card>
     </>
   );

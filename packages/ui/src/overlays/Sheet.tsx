@@ -8,7 +8,7 @@ import { useStrings } from '../i18n/strings';
 import { Stack } from '../primitives/layout';
 import { Appear } from '../primitives/motion';
 import { GUTTER, palettes, radius } from '../theme/tokens';
-import { SurfacePalette, useTheme } from '../theme/useTheme';
+import { SurfacePaletteContext, useTheme } from '../theme/useTheme';
 
 export interface SheetProps {
   visible: boolean;
@@ -42,7 +42,7 @@ export function Sheet({ visible, title, subtitle, onClose, footer, children }: S
       aria-label={title}
       onRequestClose={onClose}
     >
-      <SurfacePalette value={colors}>
+      <SurfacePaletteContext value={colors}>
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
           <View
             style={[styles.fill, wide ? styles.centre : styles.bottom, { paddingTop: insets.top + GUTTER }]}
@@ -85,7 +85,7 @@ export function Sheet({ visible, title, subtitle, onClose, footer, children }: S
             </Appear>
           </View>
         </KeyboardAvoidingView>
-      </SurfacePalette>
+      </SurfacePaletteContext>
     </Modal>
   );
 }

@@ -64,7 +64,7 @@ export function Divider(): ReactNode {
 }
 
 /** Draws a rule between its children. */
-export function Ruled({ children }: { children: ReactNode }): ReactNode {
+export function DividedList({ children }: { children: ReactNode }): ReactNode {
   return (
     <View>
       {Children.toArray(children).map((child, index) => (
@@ -78,7 +78,7 @@ export function Ruled({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Takes no touch or focus, and screen readers pass over it. `inert` is the web's way to say so. */
-export function Decoration({ children }: { children: ReactNode }): ReactNode {
+export function DecorativeView({ children }: { children: ReactNode }): ReactNode {
   return (
     <View aria-hidden {...{ inert: true }} style={styles.decoration}>
       {children}

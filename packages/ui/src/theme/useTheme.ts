@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
-import { palettes, type Palette } from './tokens';
+import { type Palette, palettes } from './tokens';
 
 interface Theme {
   colors: Palette;
@@ -8,9 +8,9 @@ interface Theme {
 }
 
 /** Set by a surface that has colours of its own. */
-export const SurfacePalette = createContext<Palette | null>(null);
+export const SurfacePaletteContext = createContext<Palette | null>(null);
 
 export function useTheme(): Theme {
   const dark = useColorScheme() === 'dark';
-  return { colors: use(SurfacePalette) ?? palettes[dark ? 'dark' : 'light'], dark };
+  return { colors: use(SurfacePaletteContext) ?? palettes[dark ? 'dark' : 'light'], dark };
 }

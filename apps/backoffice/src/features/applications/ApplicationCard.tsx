@@ -1,15 +1,24 @@
 import { loanFileOf, useDocument } from '@lepta/client';
 import { blankAsNull, dateInput, isRated, LOAN_LIMITS, type Loan } from '@lepta/domain';
-import { Card, commonStrings, Fact, FormText, Row, Ruled, useFormat, useStrings } from '@lepta/ui';
+import {
+  Card,
+  commonStrings,
+  DividedList,
+  FormText,
+  LabelValueRow,
+  Row,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { CauseButton, CommandButton, Link } from '../../components';
+import { CommandButton, CommandWithReasonButton, Link } from '../../components';
 import { loanFieldStrings } from '../loans/strings';
 import { applicationsStrings } from './strings';
 
 const deadlineForm = z.object({ lastDay: blankAsNull(dateInput) });
 
-function Decisions({ loan }: { loan: Loan }): ReactNode {
+function DecisionButtons({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(applicationsStrings);
   const { id: loanId, companyName } = loan;
   return (
@@ -38,7 +47,7 @@ function Decisions({ loan }: { loan: Loan }): ReactNode {
           )}
         </CommandButton>
       )}
-      <CauseButton
+      <CommandWithReasonButton
         command="rejectApplication"
         size="sm"
         title={t('reject')}
@@ -60,16 +69,16 @@ export function ApplicationCard({ loan }: { loan: Loan }): ReactNode {
     <Card
       title={`${format.money(loan.amount)} · ${common('months', { count: loan.termMonths })}`}
       subtitle={`${t('appliedAt')} ${format.dateTime(loan.createdAt)}`}
-      action={<Decisions loan={loan} />}
+      action={<DecisionButtons loan={loan} />}
     >
-      <Ruled>
-        <Fact
+      <DividedList>
+        <LabelValueRow
           label={t('company')}
           value={<Link to={['Client', { userId: loan.borrowerId }]}>{loan.companyName}</Link>}
         />
-        <Fact label={t('inn')} value={file?.companyInn ?? '—'} />
-        <Fact label={t('purpose')} value={loan.purpose} />
-      </Ruled>
+        <LabelValueRow label={t('inn')} value={file?.companyInn ?? '—'} />
+        <LabelValueRow label={t('purpose')} value={loan.purpose} />
+      </DividedList>
     </Card>
   );
 }

@@ -6,16 +6,16 @@ import {
   Card,
   commonStrings,
   FailureBanner,
+  FigureTile,
+  type Format,
   FormChoice,
   FormMoney,
   FormPercent,
   FormText,
   Grid,
   Row,
-  Tile,
   useFormat,
   useStrings,
-  type Format,
 } from '@lepta/ui';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -61,10 +61,10 @@ function CostPreview({ loan, typed }: { loan: Loan; typed: unknown }): ReactNode
   const cost = priced && loanCost({ ...loan, ...priced, issuedAt });
   return (
     <Grid>
-      <Tile label={t('firstPayment')} value={cost ? money(cost.firstPayment) : '—'} />
-      <Tile label={t('lastPayment')} value={cost ? money(cost.lastPayment) : '—'} />
-      <Tile label={field('interest')} value={cost ? money(cost.interest) : '—'} />
-      <Tile label={field('fee')} value={money(feeOf(loan, tariff))} />
+      <FigureTile label={t('firstPayment')} value={cost ? money(cost.firstPayment) : '—'} />
+      <FigureTile label={t('lastPayment')} value={cost ? money(cost.lastPayment) : '—'} />
+      <FigureTile label={field('interest')} value={cost ? money(cost.interest) : '—'} />
+      <FigureTile label={field('fee')} value={money(feeOf(loan, tariff))} />
     </Grid>
   );
 }

@@ -1,9 +1,9 @@
 import { auditEntries } from '@lepta/client';
 import type { AuditEntry } from '@lepta/domain';
-import { Fact, Ruled, Sheet, Text, useFormat, useLanguage, useStrings } from '@lepta/ui';
+import { DividedList, LabelValueRow, Sheet, Text, useFormat, useLanguage, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Page, PagedTable, type Column } from '../../components';
+import { type Column, Page, PagedTable } from '../../components';
 import { ACTIONS } from './actions';
 import { AuditFilterFields, useAuditFilters } from './AuditFilterFields';
 import { EntrySubject } from './EntrySubject';
@@ -65,8 +65,8 @@ export function AuditTrailScreen(): ReactNode {
           subtitle={`${opened.staffName} · ${timeOf(opened)}`}
           onClose={() => setOpened(null)}
         >
-          <Ruled>
-            <Fact
+          <DividedList>
+            <LabelValueRow
               label={t('about')}
               value={
                 <Text align="right">
@@ -75,9 +75,9 @@ export function AuditTrailScreen(): ReactNode {
               }
             />
             {factsOf(opened).map((fact) => (
-              <Fact key={fact.label} {...fact} />
+              <LabelValueRow key={fact.label} {...fact} />
             ))}
-          </Ruled>
+          </DividedList>
         </Sheet>
       )}
     </Page>

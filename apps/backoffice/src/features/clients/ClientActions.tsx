@@ -1,7 +1,7 @@
 import { commands, nameOfClient, type User } from '@lepta/domain';
 import { FormText, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CauseButton, CommandButton } from '../../components';
+import { CommandButton, CommandWithReasonButton } from '../../components';
 import { partStrings } from '../../components/strings';
 import { clientsStrings } from './strings';
 
@@ -41,7 +41,7 @@ export function ClientActions({ user }: { user: User }): ReactNode {
           </>
         )}
       </CommandButton>
-      <CauseButton
+      <CommandWithReasonButton
         key={toggle}
         command={`${toggle}Client`}
         variant={user.frozen ? 'tinted' : 'danger'}

@@ -1,6 +1,6 @@
 import { useDocument, useList, userById } from '@lepta/client';
 import { formatIdentifier, nameOfClient, type Role, type User } from '@lepta/domain';
-import { Field, IconButton, ListRow, Ruled, Stack, useStrings } from '@lepta/ui';
+import { DividedList, Field, IconButton, ListRow, Stack, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { SearchField } from '../../components';
 import { SearchNotes } from './SearchNotes';
@@ -52,11 +52,11 @@ export function ClientPicker({ label, role, value, onChange, error }: ClientPick
         error={error}
       />
       <SearchNotes cutShort={search.cutShort} error={search.error ?? matches.error} />
-      <Ruled>
+      <DividedList>
         {found?.map((user) => (
           <ListRow key={user.id} {...described(user)} onPress={() => onChange(user)} />
         ))}
-      </Ruled>
+      </DividedList>
     </Stack>
   );
 }

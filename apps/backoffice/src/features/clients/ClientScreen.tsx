@@ -3,10 +3,10 @@ import { formatIdentifier, nameOfClient, type User } from '@lepta/domain';
 import {
   Card,
   clientStrings,
-  Fact,
+  DividedList,
   Grid,
-  Loaded,
-  Ruled,
+  LabelValueRow,
+  QueryContent,
   Stack,
   StateCard,
   useFormat,
@@ -18,25 +18,25 @@ import type { ScreenProps } from '../../navigation/routes';
 import { AuditTrailButton } from '../auditTrail/AuditTrailButton';
 import { BorrowerLoans } from '../loans/BorrowerLoans';
 import { ClientActions } from './ClientActions';
-import { ClientAnswers } from './ClientAnswers';
+import { ClientIdentityCards } from './ClientIdentityCards';
+import { ClientStatusBadge } from './ClientStatusBadge';
 import { InvestorHistory, InvestorMoneyCard } from './InvestorMoney';
-import { StandingBadge } from './StandingBadge';
 import { clientsStrings } from './strings';
 
 function AccountCard({ user }: { user: User }): ReactNode {
   const t = useStrings(clientsStrings);
   const format = useFormat();
   return (
-    <Card flex title={t('account')} action={<StandingBadge user={user} />} gap={4}>
-      <Ruled>
-        <Fact label={t('signsInWith')} value={formatIdentifier(user.identifier)} />
-        <Fact label={t('registered')} value={format.dateTime(user.createdAt)} />
-        {!!user.kycRejectReason && <Fact label={t('rejectReason')} value={user.kycRejectReason} />}
+    <Card flex title={t('account')} action={<ClientStatusBadge user={user} />} gap={4}>
+      <DividedList>
+        <LabelValueRow label={t('signsInWith')} value={formatIdentifier(user.identifier)} />
+        <LabelValueRow label={t('registered')} value={format.dateTime(user.createdAt)} />
+        {!!user.kycRejectReason && <LabelValueRow label={t('rejectReason')} value={user.kycRejectReason} />}
         {user.role === 'investor' && (
-          <Fact label={t('investorType')} value={t(`type.${user.investorType}`)} />
+          <LabelValueRow label={t('investorType')} value={t(`type.${user.investorType}`)} />
         )}
-        {!!user.reference && <Fact label={t('reference')} value={user.reference} />}
-      </Ruled>
+        {!!user.reference && <LabelValueRow label={t('reference')} value={user.reference} />}
+      </DividedList>
     </Card>
   );
 }
@@ -47,7 +47,7 @@ function ClientFile({ user }: { user: User }): ReactNode {
     <>
       <Grid minWidth={380} gap={20}>
         <Stack gap={20}>
-          <ClientAnswers user={user} />
+          <ClientIdentityCards user={user} />
         </Stack>
         <AccountCard user={user} />
       </Grid>
@@ -74,7 +74,7 @@ export function ClientScreen({ route }: ScreenProps<'Client'>): ReactNode {
   };
   return (
     <Page {...heading}>
-      <Loaded query={client}>
+      <QueryContent query={client}>
         {(user) =>
           user ? (
             <ClientFile user={user} />
@@ -82,7 +82,7 @@ export function ClientScreen({ route }: ScreenProps<'Client'>): ReactNode {
             <StateCard icon="account-question-outline" title={t('notFound')} hint={t('notFoundHint')} />
           )
         }
-      </Loaded>
+      </QueryContent>
     </Page>
   );
 }

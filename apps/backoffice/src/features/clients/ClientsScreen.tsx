@@ -2,10 +2,10 @@ import { clientsBy } from '@lepta/client';
 import { formatIdentifier, KYC_STATUSES, nameOfClient, ROLES, type User } from '@lepta/domain';
 import { clientStrings, Grid, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page, PagedTable, SearchField, Select, type Column } from '../../components';
+import { type Column, Page, PagedTable, SearchField, Select } from '../../components';
 import { useUrlChoice, useUrlSort, useUrlText } from '../../hooks';
+import { ClientStatusBadge, standingOf } from './ClientStatusBadge';
 import { SearchNotes } from './SearchNotes';
-import { StandingBadge, standingOf } from './StandingBadge';
 import { clientsStrings } from './strings';
 import { useClientSearch } from './useClientSearch';
 
@@ -28,7 +28,7 @@ export function ClientsScreen(): ReactNode {
       title: t('status'),
       kind: 'code',
       value: (user) => t(`standing.${standingOf(user)}`),
-      cell: (user) => <StandingBadge user={user} />,
+      cell: (user) => <ClientStatusBadge user={user} />,
     },
     { title: label('phone'), kind: 'code', value: ({ phone }) => phone && formatIdentifier(phone) },
     { title: label('email'), value: ({ email }) => email && formatIdentifier(email) },

@@ -1,7 +1,7 @@
 import type { Instant } from '@lepta/domain';
 import { Card, Row, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CauseButton, CommandButton, Link } from '../../components';
+import { CommandButton, CommandWithReasonButton, Link } from '../../components';
 import { clientsStrings } from './strings';
 
 interface DecisionCardProps {
@@ -34,7 +34,7 @@ export function DecisionCard({ about, userId, name, basis, sentAt, children }: D
           input={() => ({ userId })}
           done={t(`decision.${about}.approved`)}
         />
-        <CauseButton
+        <CommandWithReasonButton
           command={`reject${about}`}
           title={t('decision.reject')}
           subject={name}

@@ -6,9 +6,19 @@ import {
   type Transaction,
   type WalletRowType,
 } from '@lepta/domain';
-import { Card, commonStrings, Fact, Grid, Loaded, Ruled, Tile, useFormat, useStrings } from '@lepta/ui';
+import {
+  Card,
+  commonStrings,
+  DividedList,
+  FigureTile,
+  Grid,
+  LabelValueRow,
+  QueryContent,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Link, PagedTable, type Column } from '../../components';
+import { type Column, Link, PagedTable } from '../../components';
 import { clientsStrings } from './strings';
 
 export function InvestorMoneyCard({ userId }: { userId: string }): ReactNode {
@@ -17,25 +27,28 @@ export function InvestorMoneyCard({ userId }: { userId: string }): ReactNode {
   const wallet = useDocument(walletOf(userId));
   const profile = useDocument(profileOf(userId)).data;
   return (
-    <Loaded query={wallet}>
+    <QueryContent query={wallet}>
       {(held) =>
         held && (
           <Card title={t('money')}>
             <Grid gap={12}>
-              <Tile label={t('available')} value={format.money(held.available)} />
-              <Tile label={t('reserved')} value={format.money(held.reserved)} />
-              <Tile label={t('portfolio')} value={format.money(portfolioValue(held))} />
+              <FigureTile label={t('available')} value={format.money(held.available)} />
+              <FigureTile label={t('reserved')} value={format.money(held.reserved)} />
+              <FigureTile label={t('portfolio')} value={format.money(portfolioValue(held))} />
             </Grid>
             {!!profile?.bankAccountChangedAt && (
-              <Ruled>
-                <Fact label={t('bankAccount')} value={`${profile.bankAccount}, ${profile.bankName}`} />
-                <Fact label={t('changedAt')} value={format.dateTime(profile.bankAccountChangedAt)} />
-              </Ruled>
+              <DividedList>
+                <LabelValueRow
+                  label={t('bankAccount')}
+                  value={`${profile.bankAccount}, ${profile.bankName}`}
+                />
+                <LabelValueRow label={t('changedAt')} value={format.dateTime(profile.bankAccountChangedAt)} />
+              </DividedList>
             )}
           </Card>
         )
       }
-    </Loaded>
+    </QueryContent>
   );
 }
 

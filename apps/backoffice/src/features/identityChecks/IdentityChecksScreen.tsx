@@ -1,11 +1,11 @@
 import { loansOfBorrower, pendingIdentityChecks, useList } from '@lepta/client';
 import { nameOfClient, type User } from '@lepta/domain';
-import { clientStrings, Fact, useFormat, useStrings } from '@lepta/ui';
+import { clientStrings, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page, Queue } from '../../components';
 import { useNow } from '../../hooks';
+import { ClientIdentityCards } from '../clients/ClientIdentityCards';
 import { DecisionCard } from '../clients/DecisionCard';
-import { ClientAnswers } from '../clients/ClientAnswers';
 import { identityCheckStrings } from './strings';
 
 function IdentityCheck({ user }: { user: User }): ReactNode {
@@ -22,9 +22,9 @@ function IdentityCheck({ user }: { user: User }): ReactNode {
         basis={label(`role.${user.role ?? 'none'}`)}
         sentAt={user.kycSubmittedAt ?? user.createdAt}
       >
-        {draft && <Fact label={t('asksFor')} value={format.money(draft.amount)} />}
+        {draft && <LabelValueRow label={t('asksFor')} value={format.money(draft.amount)} />}
       </DecisionCard>
-      <ClientAnswers user={user} />
+      <ClientIdentityCards user={user} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { collectionNotesOf, useList } from '@lepta/client';
 import { servicingCommands, type IssuedLoan } from '@lepta/domain';
-import { Card, FormText, Loaded, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
+import { Card, FormText, QueryContent, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CauseButton, CommandButton } from '../../components';
+import { CommandButton, CommandWithReasonButton } from '../../components';
 import { useToday } from '../../hooks';
 import { loanStrings } from './strings';
 
@@ -41,7 +41,7 @@ function CollectionButtons({ loan }: { loan: IssuedLoan }): ReactNode {
         )}
       </CommandButton>
       {loan.status === 'overdue' && (
-        <CauseButton
+        <CommandWithReasonButton
           command="postDefault"
           size="sm"
           title={t('collection.default')}
@@ -83,7 +83,7 @@ export function CollectionCard({ loan }: { loan: IssuedLoan }): ReactNode {
       action={collecting && <CollectionButtons loan={loan} />}
     >
       {notes.data?.length === 0 && <Text color="secondary">{t('collection.noNotes')}</Text>}
-      <Loaded query={notes}>
+      <QueryContent query={notes}>
         {(items) =>
           items.map(({ id, date, text }) => (
             <Stack key={id} gap={0}>
@@ -94,7 +94,7 @@ export function CollectionCard({ loan }: { loan: IssuedLoan }): ReactNode {
             </Stack>
           ))
         }
-      </Loaded>
+      </QueryContent>
     </Card>
   );
 }

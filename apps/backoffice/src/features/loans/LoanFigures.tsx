@@ -1,5 +1,5 @@
 import { daysOverdue, duesOf, isIssued, payoffQuote, type Loan } from '@lepta/domain';
-import { commonStrings, Grid, Hero, ProgressBar, Tile, useFormat, useStrings } from '@lepta/ui';
+import { commonStrings, FigureTile, Grid, Hero, ProgressBar, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useToday } from '../../hooks';
 import { loanFieldStrings, loanStrings } from './strings';
@@ -16,12 +16,12 @@ export function LoanFigures({ loan }: { loan: Loan }): ReactNode {
     return (
       <Hero label={field('outstanding')} value={format.money(loan.principalOutstanding)}>
         <Grid minWidth={180}>
-          <Tile
+          <FigureTile
             label={days > 0 ? `${t('arrears')} · ${common('days', { count: days })}` : t('arrears')}
             value={format.money(duesOf(loan, today).arrears)}
           />
-          <Tile label={t('waiting')} value={format.money(loan.servicing.waiting)} />
-          <Tile label={t('payoff')} value={format.money(payoffQuote(loan, today).total)} />
+          <FigureTile label={t('waiting')} value={format.money(loan.servicing.waiting)} />
+          <FigureTile label={t('payoff')} value={format.money(payoffQuote(loan, today).total)} />
         </Grid>
       </Hero>
     );
@@ -32,10 +32,10 @@ export function LoanFigures({ loan }: { loan: Loan }): ReactNode {
       <ProgressBar label={field('raised')} value={loan.raised} max={loan.amount} />
       <Grid minWidth={180}>
         {loan.status === 'fundraising' && (
-          <Tile label={t('toRaise')} value={format.money(loan.amount - loan.raised)} />
+          <FigureTile label={t('toRaise')} value={format.money(loan.amount - loan.raised)} />
         )}
-        <Tile label={t('investors')} value={format.number(loan.investorsCount)} />
-        <Tile
+        <FigureTile label={t('investors')} value={format.number(loan.investorsCount)} />
+        <FigureTile
           label={field(loan.fundedAt ? 'fundedAt' : 'deadline')}
           value={format.dateTime(loan.fundedAt ?? loan.fundraisingEndsAt)}
         />

@@ -1,6 +1,6 @@
 import { loanById, pendingJobsOfLoan, useDocument, useList } from '@lepta/client';
 import { holdsExcess, isIssued, isPublished, takesPayments, type Loan } from '@lepta/domain';
-import { Button, Grid, Loaded, LoanStatusBadge, RatingBadge, StateCard, useStrings } from '@lepta/ui';
+import { Button, Grid, LoanStatusBadge, QueryContent, RatingBadge, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
 import { useGo, useStaff } from '../../hooks';
@@ -12,7 +12,7 @@ import { BorrowerCard, TermsCard } from './factCards';
 import { LoanFigures } from './LoanFigures';
 import { LoanRecords } from './LoanRecords';
 import { OutcomeBanner } from './OutcomeBanner';
-import { ExcessCard, LoanPayoutCard } from './payoutCards';
+import { LoanPayoutCard, OverpaymentCard } from './payoutCards';
 import { RepaymentForm } from './RepaymentForm';
 import { loanStrings } from './strings';
 
@@ -41,7 +41,9 @@ export function LoanScreen({ route }: ScreenProps<'Loan'>): ReactNode {
   if (!loan) {
     return (
       <Page>
-        <Loaded query={query}>{() => <StateCard icon="file-search-outline" title={t('missing')} />}</Loaded>
+        <QueryContent query={query}>
+          {() => <StateCard icon="file-search-outline" title={t('missing')} />}
+        </QueryContent>
       </Page>
     );
   }
@@ -51,7 +53,7 @@ export function LoanScreen({ route }: ScreenProps<'Loan'>): ReactNode {
       <OutcomeBanner loan={loan} />
       {jobs.length > 0 && <JobsCard jobs={jobs} />}
       {loan.status === 'funded' && <LoanPayoutCard loan={loan} />}
-      {isIssued(loan) && holdsExcess(loan) && <ExcessCard loan={loan} />}
+      {isIssued(loan) && holdsExcess(loan) && <OverpaymentCard loan={loan} />}
       {isIssued(loan) && <CollectionCard loan={loan} />}
       <Grid minWidth={380} gap={20}>
         <TermsCard loan={loan} />

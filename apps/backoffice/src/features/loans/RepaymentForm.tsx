@@ -1,5 +1,5 @@
 import { applyPayment, type Day, type IssuedLoan, type Kopecks } from '@lepta/domain';
-import { Card, Fact, LoanStatusBadge, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Card, DividedList, LabelValueRow, LoanStatusBadge, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useToday } from '../../hooks';
 import { PaymentForm } from '../payments/PaymentForm';
@@ -27,13 +27,16 @@ function Preview({
   ];
   return (
     <Card gap={4} title={t('payment.preview')} testID="payment-preview">
-      <Ruled>
-        {installments.length > 0 && <Fact label={t('payment.installments')} value={installments.length} />}
-        {sums.map(
-          ([label, amount]) => amount > 0 && <Fact key={label} label={label} value={money(amount)} />,
+      <DividedList>
+        {installments.length > 0 && (
+          <LabelValueRow label={t('payment.installments')} value={installments.length} />
         )}
-        <Fact label={t('payment.after')} value={<LoanStatusBadge status={after.status} />} />
-      </Ruled>
+        {sums.map(
+          ([label, amount]) =>
+            amount > 0 && <LabelValueRow key={label} label={label} value={money(amount)} />,
+        )}
+        <LabelValueRow label={t('payment.after')} value={<LoanStatusBadge status={after.status} />} />
+      </DividedList>
     </Card>
   );
 }

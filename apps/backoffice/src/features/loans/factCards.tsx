@@ -1,6 +1,6 @@
 import { loanFileOf, useDocument } from '@lepta/client';
 import { isRated, type Loan } from '@lepta/domain';
-import { Card, commonStrings, Fact, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Card, commonStrings, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Link } from '../../components';
 import { loanFieldStrings, loanStrings } from './strings';
@@ -12,15 +12,17 @@ export function TermsCard({ loan }: { loan: Loan }): ReactNode {
   const rated = isRated(loan);
   return (
     <Card flex gap={4} title={useStrings(loanStrings)('terms')}>
-      <Ruled>
-        <Fact label={t('amount')} value={format.money(loan.amount)} />
-        <Fact label={t('term')} value={common('months', { count: loan.termMonths })} />
-        {rated && <Fact label={t('rate')} value={format.percent(loan.rate)} />}
-        {rated && <Fact label={t('scheduleType')} value={common(`scheduleType.${loan.scheduleType}`)} />}
-        {rated && <Fact label={t('collateralNote')} value={loan.collateralNote ?? '—'} />}
-        {loan.termsAcceptedAt !== null && <Fact label={t('fee')} value={format.money(loan.fee)} />}
-        {loan.issuedAt !== null && <Fact label={t('issuedAt')} value={format.day(loan.issuedAt)} />}
-      </Ruled>
+      <DividedList>
+        <LabelValueRow label={t('amount')} value={format.money(loan.amount)} />
+        <LabelValueRow label={t('term')} value={common('months', { count: loan.termMonths })} />
+        {rated && <LabelValueRow label={t('rate')} value={format.percent(loan.rate)} />}
+        {rated && (
+          <LabelValueRow label={t('scheduleType')} value={common(`scheduleType.${loan.scheduleType}`)} />
+        )}
+        {rated && <LabelValueRow label={t('collateralNote')} value={loan.collateralNote ?? '—'} />}
+        {loan.termsAcceptedAt !== null && <LabelValueRow label={t('fee')} value={format.money(loan.fee)} />}
+        {loan.issuedAt !== null && <LabelValueRow label={t('issuedAt')} value={format.day(loan.issuedAt)} />}
+      </DividedList>
     </Card>
   );
 }
@@ -32,17 +34,17 @@ export function BorrowerCard({ loan }: { loan: Loan }): ReactNode {
   const account = file?.payoutAccount;
   return (
     <Card flex gap={4} title={t('borrower')}>
-      <Ruled>
-        <Fact
+      <DividedList>
+        <LabelValueRow
           label={t('company')}
           value={<Link to={['Client', { userId: loan.borrowerId }]}>{loan.companyName}</Link>}
         />
-        <Fact label={t('inn')} value={file?.companyInn ?? '—'} />
-        <Fact label={t('appliedAt')} value={format.dateTime(loan.createdAt)} />
-        <Fact label={t('reference')} value={file?.reference ?? '—'} />
-        {account && <Fact label={t('payoutAccount')} value={account.account} />}
-        {account && <Fact label={t('bank')} value={`${account.bankName}, ${account.bik}`} />}
-      </Ruled>
+        <LabelValueRow label={t('inn')} value={file?.companyInn ?? '—'} />
+        <LabelValueRow label={t('appliedAt')} value={format.dateTime(loan.createdAt)} />
+        <LabelValueRow label={t('reference')} value={file?.reference ?? '—'} />
+        {account && <LabelValueRow label={t('payoutAccount')} value={account.account} />}
+        {account && <LabelValueRow label={t('bank')} value={`${account.bankName}, ${account.bik}`} />}
+      </DividedList>
     </Card>
   );
 }

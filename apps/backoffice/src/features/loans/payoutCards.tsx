@@ -2,7 +2,7 @@ import { loanFileOf, payoutById, useDocument } from '@lepta/client';
 import { DAY, ISSUE_WITHIN_DAYS, type IssuedLoan, type Loan } from '@lepta/domain';
 import { Banner, Card, Row, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CauseButton, CommandButton } from '../../components';
+import { CommandButton, CommandWithReasonButton } from '../../components';
 import { useStaff } from '../../hooks';
 import { PayoutControls } from '../payouts/PayoutControls';
 import { loanStrings } from './strings';
@@ -43,7 +43,7 @@ export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
         input={() => ({ loanId })}
         done={t('payout.ordered')}
       />
-      <CauseButton
+      <CommandWithReasonButton
         command="cancelFundedLoan"
         size="sm"
         title={t('payout.cancel')}
@@ -65,7 +65,7 @@ export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
   );
 }
 
-export function ExcessCard({ loan }: { loan: IssuedLoan }): ReactNode {
+export function OverpaymentCard({ loan }: { loan: IssuedLoan }): ReactNode {
   const t = useStrings(loanStrings);
   const title = t('payout.excess', { amount: loan.servicing.waiting });
   const send = (

@@ -1,6 +1,6 @@
 import { houseAccounts, latestReconciliation, useList } from '@lepta/client';
 import { sum, type HouseAccount } from '@lepta/domain';
-import { Banner, Grid, Hero, Loaded, Tile, useFormat, useStrings } from '@lepta/ui';
+import { Banner, FigureTile, Grid, Hero, QueryContent, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { overviewStrings } from './strings';
 
@@ -11,7 +11,7 @@ export function MoneyHero(): ReactNode {
   const checked = useList(latestReconciliation()).data?.[0];
   const held = (name: HouseAccount): number => accounts.data?.find(({ id }) => id === name)?.balance ?? 0;
   return (
-    <Loaded query={accounts}>
+    <QueryContent query={accounts}>
       {(all) => (
         <>
           {!!checked?.difference && <Banner tone="error" message={t('difference', checked)} />}
@@ -22,14 +22,14 @@ export function MoneyHero(): ReactNode {
           >
             <Grid minWidth={180}>
               {/* The ledger sums to zero, so what the house accounts leave is on wallets and loans. */}
-              <Tile label={t('clients')} value={money(-sum(all.map(({ balance }) => balance)))} />
+              <FigureTile label={t('clients')} value={money(-sum(all.map(({ balance }) => balance)))} />
               {(['payouts', 'unmatched', 'operator'] as const).map((name) => (
-                <Tile key={name} label={t(name)} value={money(held(name))} />
+                <FigureTile key={name} label={t(name)} value={money(held(name))} />
               ))}
             </Grid>
           </Hero>
         </>
       )}
-    </Loaded>
+    </QueryContent>
   );
 }

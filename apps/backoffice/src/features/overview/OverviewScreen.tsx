@@ -1,5 +1,5 @@
 import { pendingJobs, useList } from '@lepta/client';
-import { Grid, Loaded, Stack, useFormat } from '@lepta/ui';
+import { Grid, QueryContent, Stack, useFormat } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
 import { useToday } from '../../hooks';
@@ -21,7 +21,9 @@ export function OverviewScreen(): ReactNode {
         <Stack gap={20}>
           <RatingsCard />
           <LiveLoansCard />
-          <Loaded query={useList(pendingJobs())}>{(jobs) => <JobsCard jobs={jobs} linked />}</Loaded>
+          <QueryContent query={useList(pendingJobs())}>
+            {(jobs) => <JobsCard jobs={jobs} linked />}
+          </QueryContent>
         </Stack>
       </Grid>
     </Page>

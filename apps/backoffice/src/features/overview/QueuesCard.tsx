@@ -12,7 +12,7 @@ import {
   type ListSpec,
 } from '@lepta/client';
 import type { CollectionName } from '@lepta/domain';
-import { Badge, Card, ListRow, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Badge, Card, DividedList, ListRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useGo, useStaff } from '../../hooks';
 import { overviewStrings } from './strings';
@@ -64,11 +64,11 @@ export function QueuesCard(): ReactNode {
   const { holds } = useStaff();
   return (
     <Card gap={4} title={t('queues')} testID="queues">
-      <Ruled>
+      <DividedList>
         {QUEUES.filter(({ roles }) => holds(...roles)).map((queue) => (
           <QueueRow key={queue.name} {...queue} />
         ))}
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { loansByStatus, useCount, useSum, type ListSpec } from '@lepta/client';
 import type { LoanStatus } from '@lepta/domain';
-import { Card, commonStrings, ListRow, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Card, commonStrings, DividedList, ListRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useGo, useToday } from '../../hooks';
 import { ARREARS_AGES, loansLateBy } from '../loans/arrearsAges';
@@ -41,11 +41,11 @@ export function LiveLoansCard(): ReactNode {
   const t = useStrings(overviewStrings);
   return (
     <Card gap={4} title={t('book')} subtitle={t('bookHint')}>
-      <Ruled>
+      <DividedList>
         <StatusRow status="fundraising" />
         <StatusRow status="funded" />
         <StatusRow status="active" />
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }
@@ -55,12 +55,12 @@ export function ArrearsCard(): ReactNode {
   const today = useToday();
   return (
     <Card gap={4} title={t('arrears')} subtitle={t('arrearsHint')}>
-      <Ruled>
+      <DividedList>
         {ARREARS_AGES.map((age) => (
           <LoansRow key={age.from} filter={age.filter} title={t('age', age)} list={loansLateBy(age, today)} />
         ))}
         <StatusRow status="default" />
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

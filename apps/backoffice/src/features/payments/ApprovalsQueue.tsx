@@ -1,6 +1,6 @@
 import { pendingPaymentApprovals } from '@lepta/client';
 import { SOLE_ENTRY_LIMIT, type PaymentApproval } from '@lepta/domain';
-import { Card, Fact, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Card, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Queue, SecondApproval } from '../../components';
 import { paymentsStrings } from './strings';
@@ -11,13 +11,13 @@ function ApprovalCard({ approval }: { approval: PaymentApproval }): ReactNode {
   const { money, numericDay, dateTime } = useFormat();
   return (
     <Card title={money(approval.amount)} subtitle={dateTime(approval.createdAt)} gap={16}>
-      <Ruled>
-        <Fact label={t('target.label')} value={<TargetLink target={approval.target} />} />
-        <Fact label={t('date')} value={numericDay(approval.date)} />
-        <Fact label={t('number')} value={approval.number} />
-        <Fact label={t('payerAccount')} value={approval.payerAccount} />
-        <Fact label={t('approval.enteredBy')} value={approval.proposedByName} />
-      </Ruled>
+      <DividedList>
+        <LabelValueRow label={t('target.label')} value={<TargetLink target={approval.target} />} />
+        <LabelValueRow label={t('date')} value={numericDay(approval.date)} />
+        <LabelValueRow label={t('number')} value={approval.number} />
+        <LabelValueRow label={t('payerAccount')} value={approval.payerAccount} />
+        <LabelValueRow label={t('approval.enteredBy')} value={approval.proposedByName} />
+      </DividedList>
       <SecondApproval
         of="Payment"
         proposedBy={approval.proposedBy}

@@ -2,7 +2,7 @@ import { bankPayments, pendingPaymentApprovals, unmatchedPayments, useCount } fr
 import { PAYMENT_STATUSES } from '@lepta/domain';
 import { Row, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page, PagedTable, Select, Views } from '../../components';
+import { Page, PagedTable, SectionTabs, Select } from '../../components';
 import { useUrlChoice } from '../../hooks';
 import { ApprovalsQueue } from './ApprovalsQueue';
 import { usePaymentColumns } from './columns';
@@ -36,7 +36,7 @@ export function PaymentsScreen(): ReactNode {
       subtitle={t('subtitle')}
       actions={<PaymentForm title={t('entry.title')} variant="tinted" icon="plus" />}
     >
-      <Views
+      <SectionTabs
         views={[
           {
             value: 'unmatched',

@@ -1,6 +1,6 @@
 import { unmatchedPayments } from '@lepta/client';
 import { commands, type BankPayment } from '@lepta/domain';
-import { Banner, Card, Fact, FormText, Row, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Banner, Card, DividedList, FormText, LabelValueRow, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { CommandButton, Queue } from '../../components';
@@ -28,12 +28,12 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
   return (
     <Card title={money(amount)} gap={16}>
       {cause && <Banner tone="warning" message={[t(`cause.${cause}`), note].filter(Boolean).join(': ')} />}
-      <Ruled>
+      <DividedList>
         {(Object.keys(facts) as (keyof typeof facts)[]).map((key) => (
-          <Fact key={key} label={t(key)} value={facts[key] || '—'} />
+          <LabelValueRow key={key} label={t(key)} value={facts[key] || '—'} />
         ))}
-        {target && <Fact label={t('unmatched.likely')} value={<TargetLink target={target} />} />}
-      </Ruled>
+        {target && <LabelValueRow label={t('unmatched.likely')} value={<TargetLink target={target} />} />}
+      </DividedList>
       <Row wrap>
         <CommandButton
           command="assignPayment"

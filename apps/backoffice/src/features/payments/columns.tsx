@@ -1,7 +1,7 @@
 import { isReversible, signedSum, type BankLine, type BankPayment } from '@lepta/domain';
-import { Badge, Stack, Text, useFormat, useStrings, type Tone } from '@lepta/ui';
+import { Badge, Stack, Text, type Tone, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { announce, CauseButton, type Column } from '../../components';
+import { announce, type Column, CommandWithReasonButton } from '../../components';
 import { paymentsStrings } from './strings';
 import { TargetLink } from './TargetLink';
 
@@ -16,7 +16,7 @@ const TONES: Record<BankPayment['status'], Tone> = {
 
 const listed = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
-function Captioned({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
+function CaptionedCell({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
   return (
     <Stack gap={2} style={{ paddingVertical: 4 }}>
       {children}
@@ -35,7 +35,7 @@ function ReverseButton({ payment }: { payment: BankPayment }): ReactNode {
   const { id: paymentId, direction, lineId, target, counterparty, amount } = payment;
   const ofHandEntry = direction === 'in' ? 'ofEntry' : 'ofPayout';
   return (
-    <CauseButton
+    <CommandWithReasonButton
       command="reversePayment"
       title={t('reversal.title')}
       variant="ghost"
@@ -62,9 +62,9 @@ export function useLineColumns(): Column<BankLine>[] {
       title: t('counterparty'),
       value: ({ counterparty: { name, account }, purpose }) => listed(name, account, purpose),
       cell: ({ counterparty: { name, account }, purpose }) => (
-        <Captioned caption={purpose}>
+        <CaptionedCell caption={purpose}>
           <Text>{name || account}</Text>
-        </Captioned>
+        </CaptionedCell>
       ),
     },
     { title: t('amount'), kind: 'money', value: signedSum, cell: (line) => signedMoney(signedSum(line)) },
@@ -86,9 +86,9 @@ export function usePaymentColumns(): Column<BankPayment>[] {
       title: t('state'),
       value: (payment) => listed(t(`status.${payment.status}`), remarks(payment)),
       cell: (payment) => (
-        <Captioned caption={remarks(payment)}>
+        <CaptionedCell caption={remarks(payment)}>
           <Badge label={t(`status.${payment.status}`)} tone={TONES[payment.status]} />
-        </Captioned>
+        </CaptionedCell>
       ),
     },
     {

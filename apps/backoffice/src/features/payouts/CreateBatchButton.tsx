@@ -1,6 +1,6 @@
 import { payoutsForNextBatch, useList } from '@lepta/client';
 import { sum, type Payout } from '@lepta/domain';
-import { Checkbox, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Checkbox, DividedList, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { CommandButton } from '../../components';
 import { useGo } from '../../hooks';
@@ -34,7 +34,7 @@ export function CreateBatchButton(): ReactNode {
       }}
     >
       {() => (
-        <Ruled>
+        <DividedList>
           {offered.map(({ id, payee, amount, kind, accountIsNew }) => (
             <Checkbox
               key={id}
@@ -44,7 +44,7 @@ export function CreateBatchButton(): ReactNode {
               onChange={(included) => setLeftOut({ ...leftOut, [id]: !included })}
             />
           ))}
-        </Ruled>
+        </DividedList>
       )}
     </CommandButton>
   );

@@ -1,7 +1,7 @@
 import { commands, isInFlight, type Payout } from '@lepta/domain';
 import { FormText, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CauseButton, CommandButton } from '../../components';
+import { CommandButton, CommandWithReasonButton } from '../../components';
 import { useToday } from '../../hooks';
 import { payoutsStrings } from './strings';
 
@@ -31,7 +31,7 @@ export function PayoutControls({ payout }: { payout: Payout }): ReactNode {
           <FormText control={control} name="date" label={t('settle.date')} autoComplete="off" />
         )}
       </CommandButton>
-      <CauseButton
+      <CommandWithReasonButton
         command="failPayout"
         title={t('fail.title')}
         subject={subject}

@@ -1,6 +1,6 @@
 import { useDocument, userById } from '@lepta/client';
 import { isInFlight, payoutPurpose, type Payout } from '@lepta/domain';
-import { Badge, Banner, Fact, Row, Ruled, useFormat, useStrings, type Tone } from '@lepta/ui';
+import { Badge, Banner, DividedList, LabelValueRow, Row, type Tone, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { TargetLink } from '../payments/TargetLink';
 import { PayoutControls } from './PayoutControls';
@@ -39,8 +39,8 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
         <Banner tone="warning" icon="flag-outline" title={t('newAccount')} message={t('newAccountHint')} />
       )}
       {!!payout.failure && <Banner tone="neutral" title={t('status.failed')} message={payout.failure} />}
-      <Ruled>
-        <Fact
+      <DividedList>
+        <LabelValueRow
           label={t('payee')}
           value={
             id ? (
@@ -51,12 +51,12 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
           }
         />
         {PAYEE_FIELDS.map((field) => (
-          <Fact key={field} label={t(field)} value={payee[field] || '—'} />
+          <LabelValueRow key={field} label={t(field)} value={payee[field] || '—'} />
         ))}
-        <Fact label={t('purpose')} value={payoutPurpose(payout)} />
-        <Fact label={t('created')} value={dateTime(payout.createdAt)} />
-        <Fact label={t('amount')} value={money(payout.amount)} strong />
-      </Ruled>
+        <LabelValueRow label={t('purpose')} value={payoutPurpose(payout)} />
+        <LabelValueRow label={t('created')} value={dateTime(payout.createdAt)} />
+        <LabelValueRow label={t('amount')} value={money(payout.amount)} strong />
+      </DividedList>
       <PayoutControls payout={payout} />
     </>
   );

@@ -2,9 +2,9 @@ import { payoutsWith, pendingBatches, queuedPayouts, useCount } from '@lepta/cli
 import { PAYOUT_STATUSES } from '@lepta/domain';
 import { Badge, Card, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page, Queue, Select, Views } from '../../components';
+import { Page, Queue, SectionTabs, Select } from '../../components';
 import { useUrlChoice } from '../../hooks';
-import { Batches } from './Batches';
+import { BatchQueue } from './BatchQueue';
 import { CreateBatchButton } from './CreateBatchButton';
 import { PayoutDetails } from './PayoutDetails';
 import { PayoutsTable } from './PayoutsTable';
@@ -60,7 +60,7 @@ export function PayoutsScreen(): ReactNode {
   const t = useStrings(payoutsStrings);
   return (
     <Page subtitle={t('subtitle')} actions={<CreateBatchButton />}>
-      <Views
+      <SectionTabs
         views={[
           {
             value: 'queue',
@@ -72,7 +72,7 @@ export function PayoutsScreen(): ReactNode {
             value: 'batches',
             label: t('view.batches'),
             count: useCount(pendingBatches()).data,
-            content: <Batches />,
+            content: <BatchQueue />,
           },
           { value: 'all', label: t('view.all'), content: <AllPayouts /> },
         ]}

@@ -1,6 +1,6 @@
 import { unconfirmedPayments } from '@lepta/client';
 import { CLAIMS, sum, type Day, type Reconciliation } from '@lepta/domain';
-import { Banner, Card, Fact, Grid, Hero, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Banner, Card, DividedList, Grid, Hero, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { PagedTable } from '../../components';
 import { usePaymentColumns } from '../payments/columns';
@@ -45,19 +45,19 @@ export function ReconciliationDetail({
       )}
       <Grid minWidth={320} gap={16}>
         <Card flex title={t('bank')} gap={4}>
-          <Ruled>
-            <Fact label={t('bankBalance', { date: numericDay(date) })} value={money(bankBalance)} />
-            <Fact label={t('movedSince')} value={signedMoney(movedSince)} />
-            <Fact label={t('total')} value={money(bankBalance + movedSince)} strong />
-          </Ruled>
+          <DividedList>
+            <LabelValueRow label={t('bankBalance', { date: numericDay(date) })} value={money(bankBalance)} />
+            <LabelValueRow label={t('movedSince')} value={signedMoney(movedSince)} />
+            <LabelValueRow label={t('total')} value={money(bankBalance + movedSince)} strong />
+          </DividedList>
         </Card>
         <Card flex title={t('books')} gap={4}>
-          <Ruled>
+          <DividedList>
             {CLAIMS.map((claim) => (
-              <Fact key={claim} label={t(`claim.${claim}`)} value={money(claims[claim])} />
+              <LabelValueRow key={claim} label={t(`claim.${claim}`)} value={money(claims[claim])} />
             ))}
-            <Fact label={t('total')} value={money(sum(Object.values(claims)))} strong />
-          </Ruled>
+            <LabelValueRow label={t('total')} value={money(sum(Object.values(claims)))} strong />
+          </DividedList>
         </Card>
       </Grid>
       {difference !== 0 && <UnconfirmedEntries date={date} />}

@@ -1,6 +1,6 @@
 import { reconciliations, usePagedList } from '@lepta/client';
 import { blankAsNull, dateInput, rublesOrZeroInput, sum } from '@lepta/domain';
-import { FormMoney, FormText, Loaded, StateCard, useFormat, useStrings } from '@lepta/ui';
+import { FormMoney, FormText, QueryContent, StateCard, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { CommandButton, Page, PagedTable } from '../../components';
@@ -39,7 +39,7 @@ export function ReconciliationScreen(): ReactNode {
   const [chosenId, choose] = useUrlText('item');
   return (
     <Page subtitle={t('subtitle')} actions={<ReconcileButton onDone={() => choose(null)} />}>
-      <Loaded query={usePagedList(reconciliations())}>
+      <QueryContent query={usePagedList(reconciliations())}>
         {(runs) => {
           const shown = runs.find(({ id }) => id === chosenId) ?? runs[0];
           if (!shown) return <StateCard icon="scale-balance" title={t('empty')} hint={t('emptyHint')} />;
@@ -67,7 +67,7 @@ export function ReconciliationScreen(): ReactNode {
             </>
           );
         }}
-      </Loaded>
+      </QueryContent>
     </Page>
   );
 }

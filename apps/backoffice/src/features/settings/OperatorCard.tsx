@@ -1,5 +1,5 @@
 import { commands, formatIdentifier, type Operator } from '@lepta/domain';
-import { Card, commonStrings, Fact, FormText, Ruled, Text, useStrings } from '@lepta/ui';
+import { Card, commonStrings, DividedList, FormText, LabelValueRow, Text, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { CommandButton } from '../../components';
 import { settingsStrings } from './strings';
@@ -42,11 +42,11 @@ export function OperatorCard({ operator }: { operator: Operator | null }): React
   return (
     <Card title={t('operator.title')} action={edit} gap={4}>
       {shown ? (
-        <Ruled>
+        <DividedList>
           {FIELDS.map((name) => (
-            <Fact key={name} label={t(`operator.${name}`)} value={shown[name] ?? '—'} />
+            <LabelValueRow key={name} label={t(`operator.${name}`)} value={shown[name] ?? '—'} />
           ))}
-        </Ruled>
+        </DividedList>
       ) : (
         <Text color="faint">{t('unset')}</Text>
       )}

@@ -1,5 +1,5 @@
 import { operatorSettings, pendingBankDetails, useDocument, useList } from '@lepta/client';
-import { Grid, Loaded, Stack, useStrings } from '@lepta/ui';
+import { Grid, QueryContent, Stack, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
 import { BankCard, BankChangeCard } from './bankCards';
@@ -13,7 +13,7 @@ export function SettingsScreen(): ReactNode {
   const change = useList(pendingBankDetails()).data?.[0];
   return (
     <Page subtitle={t('subtitle')}>
-      <Loaded query={settings}>
+      <QueryContent query={settings}>
         {(operator) => (
           <Grid minWidth={420} gap={20}>
             <OperatorCard operator={operator} />
@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactNode {
             </Stack>
           </Grid>
         )}
-      </Loaded>
+      </QueryContent>
     </Page>
   );
 }

@@ -1,5 +1,13 @@
 import { MAX_FEE_PERCENT, percentInput, type Tariff } from '@lepta/domain';
-import { Card, commonStrings, Fact, FormPercent, Ruled, useFormat, useStrings } from '@lepta/ui';
+import {
+  Card,
+  commonStrings,
+  DividedList,
+  FormPercent,
+  LabelValueRow,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { CommandButton } from '../../components';
@@ -36,11 +44,11 @@ export function TariffCard({ tariff }: { tariff: Tariff }): ReactNode {
   );
   return (
     <Card title={t('tariff.title')} action={edit} gap={4}>
-      <Ruled>
+      <DividedList>
         {FEES.map((name) => (
-          <Fact key={name} label={t(`tariff.${name}`)} value={format.percent(tariff[name])} />
+          <LabelValueRow key={name} label={t(`tariff.${name}`)} value={format.percent(tariff[name])} />
         ))}
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

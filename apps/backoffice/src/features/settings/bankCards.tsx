@@ -1,19 +1,19 @@
 import { bankDetailsInput, type BankDetails, type BankDetailsApproval } from '@lepta/domain';
-import { Card, Fact, FormText, IconDisc, Ruled, Text, useStrings } from '@lepta/ui';
+import { Card, DividedList, FormText, IconDisc, LabelValueRow, Text, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { CommandButton, SecondApproval } from '../../components';
 import { settingsStrings } from './strings';
 
 const FIELDS = ['bankName', 'bik', 'corrAccount', 'account'] as const;
 
-function BankFacts({ bank }: { bank: BankDetails }): ReactNode {
+function BankAccountRows({ bank }: { bank: BankDetails }): ReactNode {
   const t = useStrings(settingsStrings);
   return (
-    <Ruled>
+    <DividedList>
       {FIELDS.map((name) => (
-        <Fact key={name} label={t(`bank.${name}`)} value={bank[name]} />
+        <LabelValueRow key={name} label={t(`bank.${name}`)} value={bank[name]} />
       ))}
-    </Ruled>
+    </DividedList>
   );
 }
 
@@ -43,7 +43,7 @@ export function BankCard({ bank, changing }: { bank: BankDetails | null; changin
   );
   return (
     <Card title={t('bank.title')} action={edit} gap={4}>
-      {bank ? <BankFacts bank={bank} /> : <Text color="faint">{t('unset')}</Text>}
+      {bank ? <BankAccountRows bank={bank} /> : <Text color="faint">{t('unset')}</Text>}
     </Card>
   );
 }
@@ -56,7 +56,7 @@ export function BankChangeCard({ approval }: { approval: BankDetailsApproval }):
       subtitle={t('change.by', { name: approval.proposedByName, at: approval.createdAt })}
       action={<IconDisc name="clock-outline" tone="warning" />}
     >
-      <BankFacts bank={approval.bank} />
+      <BankAccountRows bank={approval.bank} />
       <SecondApproval
         of="BankDetails"
         proposedBy={approval.proposedBy}

@@ -5,8 +5,8 @@ import {
   Card,
   Heading,
   LanguageSwitch,
-  Loaded,
   Logo,
+  QueryContent,
   Row,
   Spinner,
   Stack,
@@ -14,7 +14,7 @@ import {
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SignedInStaff } from '../../hooks/useStaff';
+import { SignedInStaffContext } from '../../hooks/useStaff';
 import { SignInForm } from './SignInForm';
 import { signInStrings } from './strings';
 
@@ -25,7 +25,8 @@ export function StaffGate({ children }: { children: ReactNode }): ReactNode {
   const { userId } = useSession();
   const member = useDocument(userId ? staffMember(userId) : null);
 
-  if (member.data?.roles.length) return <SignedInStaff value={member.data}>{children}</SignedInStaff>;
+  if (member.data?.roles.length)
+    return <SignedInStaffContext value={member.data}>{children}</SignedInStaffContext>;
   return (
     <ScrollView role="main" contentContainerStyle={styles.page}>
       {userId === undefined || member.isLoading ? (
@@ -40,9 +41,9 @@ export function StaffGate({ children }: { children: ReactNode }): ReactNode {
             <Heading variant="title" title={t('title')} subtitle={t('subtitle')} />
             {userId ? (
               <>
-                <Loaded query={member}>
+                <QueryContent query={member}>
                   {() => <Banner tone="warning" title={t('notStaff')} message={t('notStaffHint')} />}
-                </Loaded>
+                </QueryContent>
                 <Button title={t('otherAccount')} onPress={signOut} />
               </>
             ) : (

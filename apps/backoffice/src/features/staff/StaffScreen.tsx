@@ -1,8 +1,8 @@
 import { allStaff } from '@lepta/client';
 import { formatIdentifier, STAFF_ROLES, type StaffMember } from '@lepta/domain';
-import { Badge, Card, ListRow, Row, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Badge, Card, DividedList, ListRow, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page, PagedTable, type Column } from '../../components';
+import { type Column, Page, PagedTable } from '../../components';
 import { useStaff } from '../../hooks';
 import { AddStaffButton, ChangeRolesButton } from './staffButtons';
 import { staffStrings } from './strings';
@@ -49,11 +49,11 @@ export function StaffScreen(): ReactNode {
     <Page subtitle={t('subtitle')} actions={<AddStaffButton />}>
       <PagedTable label={t('team')} list={allStaff()} columns={columns} csvName="staff" />
       <Card title={t('rights')} gap={4}>
-        <Ruled>
+        <DividedList>
           {STAFF_ROLES.map((role) => (
             <ListRow key={role} title={roleNames(role)} caption={t(`may.${role}`)} />
           ))}
-        </Ruled>
+        </DividedList>
       </Card>
     </Page>
   );

@@ -4,13 +4,13 @@ import {
   Banner,
   Button,
   Card,
-  Fact,
+  DividedList,
+  FigureTile,
   Grid,
+  LabelValueRow,
   ProgressBar,
   Row,
-  Ruled,
   Text,
-  Tile,
   useFormat,
   useStrings,
 } from '@lepta/ui';
@@ -73,7 +73,7 @@ function NextStep({ statement }: { statement: StatementImport }): ReactNode {
   );
 }
 
-function Sample({ sample, count, fileName }: StatementImport): ReactNode {
+function SampleLinesTable({ sample, count, fileName }: StatementImport): ReactNode {
   const t = useStrings(statementsStrings);
   const payments = useStrings(paymentsStrings);
   const result = ({ outcome, cause }: PreviewLine): ReactNode => (
@@ -120,7 +120,7 @@ export function StatementDetail({
           {LINE_OUTCOMES.map(
             (kind) =>
               outcomes[kind] && (
-                <Tile
+                <FigureTile
                   key={kind}
                   label={t(`outcome.${kind}`)}
                   value={money(outcomes[kind].amount)}
@@ -130,13 +130,13 @@ export function StatementDetail({
               ),
           )}
         </Grid>
-        <Ruled>
-          <Fact label={t('opening')} value={money(statement.opening)} />
-          <Fact label={t('closing')} value={money(statement.closing)} strong />
-        </Ruled>
+        <DividedList>
+          <LabelValueRow label={t('opening')} value={money(statement.opening)} />
+          <LabelValueRow label={t('closing')} value={money(statement.closing)} strong />
+        </DividedList>
         <NextStep statement={statement} />
       </Card>
-      {statement.count > 0 && <Sample {...statement} />}
+      {statement.count > 0 && <SampleLinesTable {...statement} />}
     </>
   );
 }

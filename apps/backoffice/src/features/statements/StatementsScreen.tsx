@@ -3,8 +3,8 @@ import type { StatementImport } from '@lepta/domain';
 import { useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page, Queue } from '../../components';
-import { DropCard } from './DropCard';
 import { StatementBadge, StatementDetail } from './StatementDetail';
+import { StatementUploadCard } from './StatementUploadCard';
 import { statementsStrings } from './strings';
 
 export function StatementsScreen(): ReactNode {
@@ -14,7 +14,7 @@ export function StatementsScreen(): ReactNode {
     [...new Set([from, to])].map(numericDay).join(' – ');
   return (
     <Page subtitle={t('subtitle')}>
-      <DropCard />
+      <StatementUploadCard />
       <Queue
         label={t('list')}
         list={statementImports()}

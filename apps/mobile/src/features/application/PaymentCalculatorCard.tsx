@@ -2,10 +2,10 @@ import { currentStats, useDocument } from '@lepta/client';
 import { applicationForm, LOAN_LIMITS, loanCost, originationFee, tariffOf } from '@lepta/domain';
 import {
   Card,
-  Fact,
+  DividedList,
   Field,
   FitText,
-  Ruled,
+  LabelValueRow,
   SegmentedControl,
   Stack,
   Text,
@@ -55,11 +55,11 @@ export function PaymentCalculatorCard({
         )}
       </Stack>
       {cost && (
-        <Ruled>
-          <Fact label={t('interest')} value={format.money(cost.interest)} />
-          <Fact label={t('total')} value={format.money(cost.total)} />
-          {fee > 0 && <Fact label={t('fee')} value={format.money(fee)} />}
-        </Ruled>
+        <DividedList>
+          <LabelValueRow label={t('interest')} value={format.money(cost.interest)} />
+          <LabelValueRow label={t('total')} value={format.money(cost.total)} />
+          {fee > 0 && <LabelValueRow label={t('fee')} value={format.money(fee)} />}
+        </DividedList>
       )}
       <Field label={t('calculator.rate')} hint={t('calculator.note')}>
         <SegmentedControl label={t('calculator.rate')} options={options} value={step} onChange={setStep} />

@@ -3,11 +3,11 @@ import {
   Button,
   Card,
   commonStrings,
-  Fact,
+  DividedList,
   Hero,
+  LabelValueRow,
   ListRow,
   RatingBadge,
-  Ruled,
   Sheet,
   Text,
   useFormat,
@@ -31,25 +31,25 @@ export function TermsSummary({ terms }: { terms: TermsQuote }): ReactNode {
         <TermTiles termMonths={terms.termMonths} rate={terms.rate} />
       </Hero>
       <Card rows>
-        <Ruled>
-          <Fact label={t('amount')} value={format.money(terms.amount)} />
-          <Fact label={t('fee')} value={format.money(terms.fee)} />
-          <Fact label={t('rating')} value={<RatingBadge rating={terms.rating} />} />
-          <Fact label={t('collateral')} value={terms.collateralNote ?? t('noCollateral')} />
-        </Ruled>
+        <DividedList>
+          <LabelValueRow label={t('amount')} value={format.money(terms.amount)} />
+          <LabelValueRow label={t('fee')} value={format.money(terms.fee)} />
+          <LabelValueRow label={t('rating')} value={<RatingBadge rating={terms.rating} />} />
+          <LabelValueRow label={t('collateral')} value={terms.collateralNote ?? t('noCollateral')} />
+        </DividedList>
       </Card>
       <Card title={t('scheduleType')} subtitle={common(`scheduleType.${terms.scheduleType}`)}>
-        <Ruled>
-          <Fact label={t('terms.firstPayment')} value={format.money(cost.firstPayment)} />
-          <Fact label={t('terms.lastPayment')} value={format.money(cost.lastPayment)} />
-          <Fact label={t('interest')} value={format.money(cost.interest)} />
-          <Fact strong label={t('total')} value={format.money(cost.total)} />
-        </Ruled>
+        <DividedList>
+          <LabelValueRow label={t('terms.firstPayment')} value={format.money(cost.firstPayment)} />
+          <LabelValueRow label={t('terms.lastPayment')} value={format.money(cost.lastPayment)} />
+          <LabelValueRow label={t('interest')} value={format.money(cost.interest)} />
+          <LabelValueRow strong label={t('total')} value={format.money(cost.total)} />
+        </DividedList>
         <Button variant="tinted" title={t('terms.schedule')} onPress={() => setScheduleOpen(true)} />
       </Card>
       <Sheet visible={scheduleOpen} title={t('terms.schedule')} onClose={() => setScheduleOpen(false)}>
         <Text color="secondary">{t('terms.scheduleNote')}</Text>
-        <Ruled>
+        <DividedList>
           {cost.schedule.map(({ dueDate, ...parts }) => (
             <ListRow
               key={dueDate}
@@ -58,7 +58,7 @@ export function TermsSummary({ terms }: { terms: TermsQuote }): ReactNode {
               value={format.money(totalOf(parts))}
             />
           ))}
-        </Ruled>
+        </DividedList>
       </Sheet>
     </>
   );

@@ -1,5 +1,5 @@
 import { LEGAL_WORDING } from '@lepta/domain';
-import { Card, ListRow, Ruled, Text, useLanguage, useStrings } from '@lepta/ui';
+import { Card, DividedList, ListRow, Text, useLanguage, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useOperator } from '@/hooks';
@@ -21,7 +21,7 @@ export function RegulatoryCard(): ReactNode {
         </Text>
       )}
       <Text color="secondary">{t('notice.risk')}</Text>
-      <Ruled>
+      <DividedList>
         {(['rules', 'risks'] as const).map((text) => (
           <ListRow
             key={text}
@@ -29,7 +29,7 @@ export function RegulatoryCard(): ReactNode {
             onPress={() => navigation.navigate('LegalText', { text })}
           />
         ))}
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { PRESET_NAMES } from '@lepta/domain';
-import { checkable, ListRow, RadioMark, Ruled, Stack, Touchable, useStrings } from '@lepta/ui';
+import { checkable, DividedList, ListRow, RadioMark, Stack, Touchable, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { autoInvestStrings } from './strings';
 import type { StrategyForm } from './useStrategyForm';
@@ -11,7 +11,7 @@ export function PresetPicker({
   const t = useStrings(autoInvestStrings);
   return (
     <Stack role="radiogroup" aria-label={t('presets.title')}>
-      <Ruled>
+      <DividedList>
         {PRESET_NAMES.map((name) => (
           <Touchable key={name} {...checkable('radio', name === preset, () => applyPreset(name))}>
             <ListRow
@@ -21,7 +21,7 @@ export function PresetPicker({
             />
           </Touchable>
         ))}
-      </Ruled>
+      </DividedList>
     </Stack>
   );
 }

@@ -12,10 +12,10 @@ import {
   Button,
   Card,
   commonStrings,
+  DividedList,
   DonutChart,
-  Loaded,
   MACRO_COLORS,
-  Ruled,
+  QueryContent,
   usePrivateFormat,
   useStrings,
 } from '@lepta/ui';
@@ -37,11 +37,11 @@ function VerdictsCard({ steps }: AutoInvestPlan): ReactNode {
   const summary = total > 0 ? t('preview.buys', { count: buys.length, total }) : t('preview.nothing');
   return (
     <Card gap={4} testID="auto-preview" title={t('preview.title')} subtitle={summary}>
-      <Ruled>
+      <DividedList>
         {[...buys, ...steps.filter(({ skip }) => skip)].slice(0, shown).map((step) => (
           <VerdictRow key={step.loan.id} {...step} />
         ))}
-      </Ruled>
+      </DividedList>
       {steps.length > shown && (
         <Button variant="ghost" title={common('showMore')} onPress={() => setShown(Infinity)} />
       )}
@@ -81,7 +81,7 @@ export function PreviewCards({
 
   if (!strategy) return <Card title={t('preview.title')} subtitle={t('preview.invalid')} />;
   return (
-    <Loaded query={query}>
+    <QueryContent query={query}>
       {(prospects) => {
         const plan = planAutoInvest(strategy, buyer, prospects, now);
         return (
@@ -91,6 +91,6 @@ export function PreviewCards({
           </>
         );
       }}
-    </Loaded>
+    </QueryContent>
   );
 }

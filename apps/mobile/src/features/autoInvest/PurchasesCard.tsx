@@ -1,5 +1,14 @@
 import { autoPurchasesOf, usePagedList } from '@lepta/client';
-import { Amount, Card, ListRow, RatingBadge, Ruled, ShowMore, useFormat, useStrings } from '@lepta/ui';
+import {
+  Amount,
+  Card,
+  DividedList,
+  ListRow,
+  RatingBadge,
+  ShowMoreButton,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useMe } from '@/hooks';
@@ -13,7 +22,7 @@ export function PurchasesCard(): ReactNode {
   if (!list.data?.length) return null;
   return (
     <Card gap={4} testID="auto-purchases" title={t('purchases.title')}>
-      <Ruled>
+      <DividedList>
         {list.data.map(({ id, loanId, rating, companyName, amount, status, createdAt }) => (
           <ListRow
             key={id}
@@ -25,8 +34,8 @@ export function PurchasesCard(): ReactNode {
             onPress={() => navigate('LoanDetail', { loanId })}
           />
         ))}
-      </Ruled>
-      <ShowMore list={list} />
+      </DividedList>
+      <ShowMoreButton list={list} />
     </Card>
   );
 }

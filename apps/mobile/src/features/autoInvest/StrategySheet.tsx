@@ -1,4 +1,4 @@
-import { Fact, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { type MoneyAction, MoneySheet } from '@/features/money';
 import { useOpenTab } from '@/hooks';
@@ -13,14 +13,17 @@ export function StrategySheet({ action }: { action: MoneyAction<'placeAutoInvest
       action={action}
       title={t('confirm')}
       quote={(strategy) => (
-        <Ruled>
-          <Fact label={t('form.ratings')} value={strategy.ratings.join(', ')} />
-          <Fact label={t('form.minRate')} value={percent(strategy.minRate)} />
-          <Fact label={t('form.maxTermMonths')} value={`${strategy.maxTermMonths} ${t('form.months')}`} />
-          <Fact label={t('form.maxMacroShare')} value={percent(strategy.maxMacroShare)} />
-          <Fact label={t('form.reserve')} value={money(strategy.reserve)} />
-          <Fact strong label={t('form.amountPerLoan')} value={money(strategy.amountPerLoan)} />
-        </Ruled>
+        <DividedList>
+          <LabelValueRow label={t('form.ratings')} value={strategy.ratings.join(', ')} />
+          <LabelValueRow label={t('form.minRate')} value={percent(strategy.minRate)} />
+          <LabelValueRow
+            label={t('form.maxTermMonths')}
+            value={`${strategy.maxTermMonths} ${t('form.months')}`}
+          />
+          <LabelValueRow label={t('form.maxMacroShare')} value={percent(strategy.maxMacroShare)} />
+          <LabelValueRow label={t('form.reserve')} value={money(strategy.reserve)} />
+          <LabelValueRow strong label={t('form.amountPerLoan')} value={money(strategy.amountPerLoan)} />
+        </DividedList>
       )}
       done={() => ({ title: t('done'), hint: t('doneHint') })}
       onDone={() => openTab('Profile')}

@@ -7,7 +7,7 @@ import {
   outdatedTexts,
   type LegalText,
 } from '@lepta/domain';
-import { Badge, Card, ListRow, Ruled, useFormat, useLanguage, useStrings } from '@lepta/ui';
+import { Badge, Card, DividedList, ListRow, useFormat, useLanguage, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useMe } from '@/hooks';
@@ -33,7 +33,7 @@ export function LegalTextsCard(): ReactNode {
 
   return (
     <Card title={t('legal.title')} gap={4}>
-      <Ruled>
+      <DividedList>
         {LEGAL_TEXTS.map((text) => (
           <ListRow
             key={text}
@@ -42,7 +42,7 @@ export function LegalTextsCard(): ReactNode {
             onPress={() => navigation.navigate('LegalText', { text })}
           />
         ))}
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

@@ -1,9 +1,18 @@
 import { moscowDay, yearOf } from '@lepta/domain';
-import { Card, ChoiceChips, FailureBanner, ListRow, Ruled, Sheet, Spinner, useStrings } from '@lepta/ui';
+import {
+  Card,
+  ChoiceChips,
+  DividedList,
+  FailureBanner,
+  ListRow,
+  Sheet,
+  Spinner,
+  useStrings,
+} from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { PeriodSheet } from '@/features/history/PeriodSheet';
 import { useMe, useToday } from '@/hooks';
-import { PaperButton } from './PaperButton';
+import { SavePdfButton } from './SavePdfButton';
 import { documentStrings } from './strings';
 import { usePaper } from './usePaper';
 
@@ -25,7 +34,7 @@ export function StatementsCard(): ReactNode {
 
   return (
     <Card title={t('statements.title')} gap={4}>
-      <Ruled>
+      <DividedList>
         <ListRow
           icon="format-list-bulleted"
           title={t('statements.account')}
@@ -39,7 +48,7 @@ export function StatementsCard(): ReactNode {
           caption={yearly.hint}
           onPress={() => setOpen('year')}
         />
-      </Ruled>
+      </DividedList>
       <FailureBanner error={statement.error} />
       {open === 'statement' && (
         <PeriodSheet
@@ -56,7 +65,7 @@ export function StatementsCard(): ReactNode {
         onClose={close}
         title={yearly.title}
         subtitle={yearly.hint}
-        footer={<PaperButton variant="filled" paper={{ kind: 'year', year }} />}
+        footer={<SavePdfButton variant="filled" paper={{ kind: 'year', year }} />}
       >
         <ChoiceChips
           label={t('statements.year')}

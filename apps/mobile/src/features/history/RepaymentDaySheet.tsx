@@ -3,12 +3,12 @@ import { HISTORY_KINDS, type RepaymentDay } from '@lepta/domain';
 import {
   Amount,
   commonStrings,
-  Fact,
+  DividedList,
+  LabelValueRow,
   ListRow,
-  Loaded,
-  Ruled,
+  QueryContent,
   Sheet,
-  ShowMore,
+  ShowMoreButton,
   useFormat,
   useStrings,
 } from '@lepta/ui';
@@ -41,12 +41,16 @@ export function RepaymentDaySheet({
       subtitle={longDay(day)}
       onClose={onClose}
       footer={
-        <Fact strong label={t('dayTotal')} value={<Amount signed variant="subheading" value={amount} />} />
+        <LabelValueRow
+          strong
+          label={t('dayTotal')}
+          value={<Amount signed variant="subheading" value={amount} />}
+        />
       }
     >
-      <Loaded query={list}>
+      <QueryContent query={list}>
         {(rows) => (
-          <Ruled>
+          <DividedList>
             {rows.map(({ id, type, companyName, positionId, ...row }) => (
               <ListRow
                 key={id}
@@ -56,10 +60,10 @@ export function RepaymentDaySheet({
                 onPress={positionId ? () => open(positionId) : undefined}
               />
             ))}
-          </Ruled>
+          </DividedList>
         )}
-      </Loaded>
-      <ShowMore list={list} />
+      </QueryContent>
+      <ShowMoreButton list={list} />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { MIN_INVESTMENT, type KycStatus } from '@lepta/domain';
 import { Button, Card, IconDisc, type IconName, ProgressBar, Text, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { shelvesOf } from '@/features/portfolio/shelves';
+import { holdingGroupsOf } from '@/features/portfolio/holdingGroups';
 import type { Portfolio } from '@/features/portfolio/usePortfolio';
 import { useMe, useOpenTab } from '@/hooks';
 import { homeStrings } from './strings';
@@ -19,7 +19,7 @@ const STEPS: Record<Step, { number: number; icon: IconName; leadsTo: 'Identity' 
 
 function nextStep(kycStatus: KycStatus, portfolio: Portfolio): Step | null {
   if (kycStatus !== 'approved') return kycStatus;
-  if (shelvesOf(portfolio).length > 0) return null;
+  if (holdingGroupsOf(portfolio).length > 0) return null;
   return portfolio.wallet.available < MIN_INVESTMENT ? 'deposit' : 'invest';
 }
 

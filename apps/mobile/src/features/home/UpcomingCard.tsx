@@ -1,5 +1,5 @@
 import { daysBetween } from '@lepta/domain';
-import { Amount, Card, ListRow, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Amount, Card, DividedList, ListRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import type { Portfolio } from '@/features/portfolio/usePortfolio';
 import { homeStrings } from './strings';
@@ -16,7 +16,7 @@ export function UpcomingCard({ totals: { expected = {} }, today }: Portfolio): R
   if (upcoming.length === 0) return null;
   return (
     <Card testID="upcoming" title={t('upcoming')} subtitle={t('upcomingHint')} gap={4}>
-      <Ruled>
+      <DividedList>
         {upcoming.map(([date, amount]) => (
           <ListRow
             key={date}
@@ -26,7 +26,7 @@ export function UpcomingCard({ totals: { expected = {} }, today }: Portfolio): R
             value={<Amount value={amount} />}
           />
         ))}
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

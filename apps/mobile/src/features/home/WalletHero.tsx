@@ -1,4 +1,4 @@
-import { Hero, Tile, usePrivateFormat, useStrings } from '@lepta/ui';
+import { FigureTile, Hero, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { ReturnTiles } from '@/features/portfolio/ReturnTiles';
 import { portfolioStrings } from '@/features/portfolio/strings';
@@ -26,8 +26,8 @@ export function WalletHero({ wallet, value, rate, overdue, incomeThisMonth }: Po
         overdue={overdue}
         gain={{ label: t('income'), amount: incomeThisMonth, testID: 'income-this-month' }}
       >
-        <Tile testID="portfolio-value" label={portfolio('value')} value={money(value)} />
-        <Tile testID="wallet-reserved" label={t('reserved')} value={money(wallet.reserved)} />
+        <FigureTile testID="portfolio-value" label={portfolio('value')} value={money(value)} />
+        <FigureTile testID="wallet-reserved" label={t('reserved')} value={money(wallet.reserved)} />
       </ReturnTiles>
       <WalletButtons quiet={!approved} />
     </Hero>

@@ -1,5 +1,5 @@
 import { loanCost, totalOf, type LoanTerms } from '@lepta/domain';
-import { Fact, ListRow, Ruled, Sheet, useFormat, useStrings } from '@lepta/ui';
+import { DividedList, LabelValueRow, ListRow, Sheet, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { loanDetailStrings } from './strings';
 
@@ -22,9 +22,9 @@ export function ExpectedPayments({ terms }: { terms: LoanTerms }): ReactNode {
         title={t('payments.title')}
         subtitle={t('payments.assumption')}
         onClose={() => setOpen(false)}
-        footer={<Fact strong label={t('payments.total')} value={money(total)} />}
+        footer={<LabelValueRow strong label={t('payments.total')} value={money(total)} />}
       >
-        <Ruled>
+        <DividedList>
           {schedule.map((payment) => (
             <ListRow
               key={payment.dueDate}
@@ -33,7 +33,7 @@ export function ExpectedPayments({ terms }: { terms: LoanTerms }): ReactNode {
               value={money(totalOf(payment))}
             />
           ))}
-        </Ruled>
+        </DividedList>
       </Sheet>
     </>
   );

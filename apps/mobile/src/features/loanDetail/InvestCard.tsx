@@ -11,10 +11,10 @@ import {
   Banner,
   Card,
   Chip,
+  DividedList,
   FormMoney,
   ListRow,
   Row,
-  Ruled,
   useFailureText,
   useFormat,
   usePrivateFormat,
@@ -86,7 +86,7 @@ export function InvestCard({ prospect, buyer, form, now }: InvestCardProps): Rea
       ) : (
         <AmountField prospect={prospect} form={form} />
       )}
-      <Ruled>
+      <DividedList>
         {form.amount !== null && (
           <ExpectedPayments terms={{ ...prospect.loan, amount: form.amount, issuedAt: today }} />
         )}
@@ -103,7 +103,7 @@ export function InvestCard({ prospect, buyer, form, now }: InvestCardProps): Rea
             onPress={() => navigate('YearlyLimit')}
           />
         )}
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

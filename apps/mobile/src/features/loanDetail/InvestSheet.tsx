@@ -1,4 +1,4 @@
-import { commonStrings, Fact, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { commonStrings, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { MoneySheet } from '@/features/money';
 import { loanDetailStrings } from './strings';
@@ -13,14 +13,14 @@ export function InvestSheet({ form }: { form: InvestForm }): ReactNode {
       action={form.action}
       title={t('invest.title')}
       quote={({ companyName, rate, termMonths, amount }) => (
-        <Ruled>
-          <Fact label={t('borrower')} value={companyName} />
-          <Fact
+        <DividedList>
+          <LabelValueRow label={t('borrower')} value={companyName} />
+          <LabelValueRow
             label={t('invest.terms')}
             value={`${percent(rate)} · ${common('months', { count: termMonths })}`}
           />
-          <Fact strong label={t('amount')} value={money(amount)} />
-        </Ruled>
+          <LabelValueRow strong label={t('amount')} value={money(amount)} />
+        </DividedList>
       )}
       done={({ amount }, { funded }) => ({
         title: t('invest.done', { amount }),

@@ -1,5 +1,5 @@
 import type { Reservation } from '@lepta/domain';
-import { Amount, Button, Card, Fact, Ruled, Text, useFormat, useStrings } from '@lepta/ui';
+import { Amount, Button, Card, DividedList, LabelValueRow, Text, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
@@ -44,10 +44,10 @@ export function StakeCard({
         action={cancel}
         title={t('stake.cancelTitle')}
         quote={(quote) => (
-          <Ruled>
-            <Fact label={t('borrower')} value={quote.companyName} />
-            <Fact strong label={t('stake.refund')} value={money(quote.amount)} />
-          </Ruled>
+          <DividedList>
+            <LabelValueRow label={t('borrower')} value={quote.companyName} />
+            <LabelValueRow strong label={t('stake.refund')} value={money(quote.amount)} />
+          </DividedList>
         )}
         done={(quote) => ({ title: t('stake.cancelDone'), hint: t('stake.cancelHint', quote) })}
       />

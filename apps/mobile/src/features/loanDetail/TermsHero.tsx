@@ -1,5 +1,14 @@
 import { isRaising, leftToRaise, type Instant, type PublishedLoan } from '@lepta/domain';
-import { commonStrings, Grid, Hero, Text, Tile, type Translate, useFormat, useStrings } from '@lepta/ui';
+import {
+  commonStrings,
+  FigureTile,
+  Grid,
+  Hero,
+  Text,
+  type Translate,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { FundingProgress } from '@/features/loans/FundingProgress';
 import { loanDetailStrings } from './strings';
@@ -30,16 +39,16 @@ export function TermsHero({ loan, now }: { loan: PublishedLoan; now: Instant }):
     >
       {loan.issuedAt ? (
         <Grid>
-          <Tile label={t('amount')} value={money(loan.amount)} />
-          <Tile label={t('hero.outstanding')} value={money(loan.principalOutstanding)} />
+          <FigureTile label={t('amount')} value={money(loan.amount)} />
+          <FigureTile label={t('hero.outstanding')} value={money(loan.principalOutstanding)} />
         </Grid>
       ) : (
         <FundingProgress loan={loan} />
       )}
       {isRaising(loan, now) && (
         <Grid>
-          <Tile label={t('hero.left')} value={money(leftToRaise(loan))} />
-          <Tile label={t('hero.investors')} value={number(loan.investorsCount)} />
+          <FigureTile label={t('hero.left')} value={money(leftToRaise(loan))} />
+          <FigureTile label={t('hero.investors')} value={number(loan.investorsCount)} />
         </Grid>
       )}
       <Text variant="caption" color="secondary">

@@ -2,7 +2,7 @@ import { daysToRaise, type Instant, type PublishedLoan } from '@lepta/domain';
 import { Card, commonStrings, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { BorrowerLine, Figures } from './cardParts';
+import { BorrowerLine, KeyFiguresRow } from './cardParts';
 import { FundingProgress } from './FundingProgress';
 import { loansStrings } from './strings';
 
@@ -15,7 +15,7 @@ export function LoanCard({ loan, now }: { loan: PublishedLoan; now: Instant }): 
   return (
     <Card testID="loan-card" onPress={() => navigate('LoanDetail', { loanId: loan.id })}>
       <BorrowerLine rating={loan.rating} name={loan.companyName} caption={loan.purpose} />
-      <Figures
+      <KeyFiguresRow
         figures={[
           [percent(loan.rate), t('perYear')],
           [common('shortMonths', { months: loan.termMonths }), t('term')],

@@ -37,7 +37,7 @@ const COLUMNS: ViewStyle[] = [
 ];
 
 /** The first is the main one. */
-export function Figures({ figures }: { figures: [Figure, Figure, Figure] }): ReactNode {
+export function KeyFiguresRow({ figures }: { figures: [Figure, Figure, Figure] }): ReactNode {
   return (
     <Row wrap align="flex-end">
       {figures.map(([value, caption], index) => (

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
-import { Centred } from '@/components/Centred';
+import { CentredPage } from '@/components/CentredPage';
 import { useRuntime } from '@/runtime';
 import { useLock } from './lock';
 import { lockStrings } from './strings';
@@ -39,7 +39,7 @@ export function LockCover(): ReactNode {
   return (
     locked && (
       <Cover label={t('locked')}>
-        <Centred>
+        <CentredPage>
           <Stack align="center" padding={24}>
             <Logo size={56} />
             <Text color="secondary" align="center">
@@ -48,7 +48,7 @@ export function LockCover(): ReactNode {
           </Stack>
           <Button icon="lock-open-outline" title={t('unlock')} onPress={unlock} />
           <Button variant="ghost" title={t('signOut')} onPress={client.signOut} />
-        </Centred>
+        </CentredPage>
       </Cover>
     )
   );

@@ -8,31 +8,41 @@ import {
   type MarketOffer,
   type PurchaseQuote,
 } from '@lepta/domain';
-import { Banner, Button, Fact, Ruled, Sheet, Text, useFailureText, useFormat, useStrings } from '@lepta/ui';
+import {
+  Banner,
+  Button,
+  DividedList,
+  LabelValueRow,
+  Sheet,
+  Text,
+  useFailureText,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { OfferLine } from './OfferCard';
 import { marketStrings } from './strings';
 
-function PurchaseFacts({ offer, quote }: { offer: MarketOffer; quote: PurchaseQuote }): ReactNode {
+function PurchaseDetails({ offer, quote }: { offer: MarketOffer; quote: PurchaseQuote }): ReactNode {
   const t = useStrings(marketStrings);
   const { money, rate } = useFormat();
   const premium = quote.price - quote.principal;
   return (
     <>
       <OfferLine offer={offer} />
-      <Ruled>
-        <Fact label={t('priceAt', { share: quote.pricePercent })} value={money(quote.price)} />
-        <Fact label={t('interest')} value={money(quote.interest)} />
-        <Fact label={t('total')} value={money(quote.total)} strong testID="purchase-total" />
-        <Fact label={t('principal')} value={money(quote.principal)} />
-        <Fact
+      <DividedList>
+        <LabelValueRow label={t('priceAt', { share: quote.pricePercent })} value={money(quote.price)} />
+        <LabelValueRow label={t('interest')} value={money(quote.interest)} />
+        <LabelValueRow label={t('total')} value={money(quote.total)} strong testID="purchase-total" />
+        <LabelValueRow label={t('principal')} value={money(quote.principal)} />
+        <LabelValueRow
           label={t('yieldToMaturity')}
           value={rate(quote.yieldToMaturity)}
           color={quote.yieldToMaturity < 0 ? 'error' : 'primary'}
         />
-      </Ruled>
+      </DividedList>
       {premium > 0 && <Banner tone="warning" message={t('earlyLoss', { amount: premium })} />}
     </>
   );
@@ -44,10 +54,12 @@ function PaymentsToCome({ offer }: { offer: MarketOffer }): ReactNode {
   const payments = installmentsOf(offer);
   const [next] = payments;
   return (
-    <Ruled>
-      {next && <Fact label={t('nextPayment', { date: next.dueDate })} value={money(totalOf(next))} />}
-      <Fact label={t('allPayments')} value={money(sum(payments.map(totalOf)))} />
-    </Ruled>
+    <DividedList>
+      {next && (
+        <LabelValueRow label={t('nextPayment', { date: next.dueDate })} value={money(totalOf(next))} />
+      )}
+      <LabelValueRow label={t('allPayments')} value={money(sum(payments.map(totalOf)))} />
+    </DividedList>
   );
 }
 
@@ -78,13 +90,13 @@ export function BuySheet({ offer, today, onClose }: BuySheetProps): ReactNode {
     <MoneySheet
       action={{ ...action, close: onClose }}
       title={t('confirm')}
-      quote={(confirmed) => <PurchaseFacts offer={offer} quote={confirmed} />}
+      quote={(confirmed) => <PurchaseDetails offer={offer} quote={confirmed} />}
       done={({ total }) => ({ title: t('bought'), hint: t('boughtHint', { amount: total }) })}
       onDone={(bought) => navigation.navigate('PositionDetail', bought)}
     >
       <Sheet visible title={t('offer')} onClose={onClose} footer={buy}>
         {paused && <Banner message={failureText({ reason: 'installment-unpaid', companyName })} />}
-        <PurchaseFacts offer={offer} quote={quote} />
+        <PurchaseDetails offer={offer} quote={quote} />
         <PaymentsToCome offer={offer} />
         <Text variant="caption" color="faint">
           {t('yieldNote')}

@@ -1,7 +1,7 @@
 import { isInstallmentDue, monthsLeft, type Day, type MarketOffer } from '@lepta/domain';
 import { Badge, Card, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { BorrowerLine, Figures } from '@/features/loans/cardParts';
+import { BorrowerLine, KeyFiguresRow } from '@/features/loans/cardParts';
 import { marketStrings } from './strings';
 
 export function OfferLine({ offer }: { offer: MarketOffer }): ReactNode {
@@ -29,7 +29,7 @@ export function OfferCard({ offer, today, own, onPress, children }: OfferCardPro
   return (
     <Card onPress={onPress} testID="offer-card">
       <OfferLine offer={offer} />
-      <Figures
+      <KeyFiguresRow
         figures={[
           [rate(offer.yieldToMaturity), t('card.yield')],
           [percent(offer.pricePercent), t('card.price')],

@@ -7,7 +7,7 @@ import {
   type Day,
   type Position,
 } from '@lepta/domain';
-import { Button, Checkbox, commonStrings, Fact, usePrivateFormat, useStrings } from '@lepta/ui';
+import { Button, Checkbox, commonStrings, LabelValueRow, usePrivateFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { ListScreen } from '@/components';
 import { PriceForm } from './PriceForm';
@@ -49,7 +49,7 @@ export function PositionPicker({ today }: { today: Day }): ReactNode {
   const any = !!list.data?.length;
   return (
     <ListScreen
-      ruled
+      divided
       title={t('title')}
       subtitle={t('pick', { most: MAX_POSITIONS_LISTED })}
       list={list}
@@ -67,7 +67,7 @@ export function PositionPicker({ today }: { today: Day }): ReactNode {
       footer={
         any && (
           <>
-            <Fact
+            <LabelValueRow
               label={t('positions', { count: chosen.length })}
               value={money(sum(chosen.map((each) => each.principalOutstanding)))}
             />

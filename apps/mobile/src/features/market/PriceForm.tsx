@@ -12,7 +12,7 @@ import {
   ChoiceChips,
   FailureBanner,
   FormPercent,
-  Loaded,
+  QueryContent,
   Text,
   useFormat,
   useStrings,
@@ -25,7 +25,7 @@ import { z } from 'zod';
 import { Screen } from '@/components';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { useOperator } from '@/hooks';
-import { SaleFacts } from './SaleFacts';
+import { SaleDetails } from './SaleDetails';
 import { SalePreview } from './SalePreview';
 import { sellStrings } from './sellStrings';
 import { marketStrings } from './strings';
@@ -84,7 +84,7 @@ export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNo
         />
       </Card>
       {!refusal && previewed !== undefined && (
-        <Loaded query={operator}>
+        <QueryContent query={operator}>
           {(settings) => (
             <SalePreview
               positions={positions}
@@ -93,7 +93,7 @@ export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNo
               feePercent={tariffOf(settings).sellerFeePercent}
             />
           )}
-        </Loaded>
+        </QueryContent>
       )}
       <Text variant="caption" color="faint">
         {t('note')}
@@ -101,7 +101,7 @@ export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNo
       <MoneySheet
         action={action}
         title={t('confirm')}
-        quote={(quote) => <SaleFacts quote={quote} />}
+        quote={(quote) => <SaleDetails quote={quote} />}
         done={() => ({ title: t('listed'), hint: t('listedHint') })}
         onDone={() => navigation.dispatch(StackActions.popTo('MyOffers'))}
       />

@@ -1,7 +1,7 @@
 import { quotePurchase, quoteSale, type Day, type Percent, type Position } from '@lepta/domain';
 import { Card, useStrings } from '@lepta/ui';
 import { useMemo, type ReactNode } from 'react';
-import { SaleFacts } from './SaleFacts';
+import { SaleDetails } from './SaleDetails';
 import { sellStrings } from './sellStrings';
 
 interface SalePreviewProps {
@@ -22,7 +22,7 @@ export function SalePreview({ positions, pricePercent, feePercent, today }: Sale
   );
   return (
     <Card title={t('preview')} gap={4}>
-      <SaleFacts {...preview} />
+      <SaleDetails {...preview} />
     </Card>
   );
 }

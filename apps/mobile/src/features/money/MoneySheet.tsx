@@ -15,7 +15,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useLocked } from '@/features/lock/useLocked';
 import { useSaved } from '@/runtime';
-import { LOST_ANSWER_LOOKS } from './LostAnswerStrip';
+import { LOST_ANSWER_LOOKS } from './LostAnswerBanner';
 import { useSettlement } from './settlement';
 import { moneyStrings } from './strings';
 import type { MoneyAction, MoneyCommand } from './useMoneyAction';
@@ -23,7 +23,7 @@ import type { MoneyAction, MoneyCommand } from './useMoneyAction';
 interface MoneySheetProps<Name extends MoneyCommand> {
   action: MoneyAction<Name>;
   title: string;
-  /** What the user agrees to: usually `Fact`s in a `Ruled`. */
+  /** What the user agrees to: usually `LabelValueRow`s in a `DividedList`. */
   quote: (quote: QuoteOf<Name>) => ReactNode;
   done: (quote: QuoteOf<Name>, result: ResultOf<Name>) => { title: string; hint: string };
   /** Called when the sheet is closed after success. */

@@ -1,5 +1,5 @@
 import { leftToRaise, percentRaised, type PublishedLoan } from '@lepta/domain';
-import { Card, Fact, ProgressBar, Ruled, Text, useFormat, useStrings } from '@lepta/ui';
+import { Card, DividedList, LabelValueRow, ProgressBar, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { myLoanStrings } from './strings';
 
@@ -19,11 +19,11 @@ export function FundingCard({ loan }: { loan: PublishedLoan }): ReactNode {
       }
     >
       <ProgressBar label={t('funding.title')} value={loan.raised} max={loan.amount} />
-      <Ruled>
-        <Fact label={t('funding.raised')} value={format.money(loan.raised)} />
-        {raising && <Fact label={t('funding.left')} value={format.money(leftToRaise(loan))} />}
-        <Fact label={t('funding.investors')} value={format.number(loan.investorsCount)} />
-      </Ruled>
+      <DividedList>
+        <LabelValueRow label={t('funding.raised')} value={format.money(loan.raised)} />
+        {raising && <LabelValueRow label={t('funding.left')} value={format.money(leftToRaise(loan))} />}
+        <LabelValueRow label={t('funding.investors')} value={format.number(loan.investorsCount)} />
+      </DividedList>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { canChangePayoutAccount, stageOf, type Loan } from '@lepta/domain';
-import { Button, Card, ListRow, Ruled, useStrings } from '@lepta/ui';
+import { Button, Card, DividedList, ListRow, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { CommandDialog } from '@/components';
@@ -34,7 +34,7 @@ export function LoanActions({ loan }: { loan: Loan }): ReactNode {
     <>
       {['accepted', 'fundraising', 'funded'].includes(stageOf(loan)) && (
         <Card rows>
-          <Ruled>
+          <DividedList>
             <ListRow
               icon="file-document-outline"
               title={t('terms')}
@@ -47,7 +47,7 @@ export function LoanActions({ loan }: { loan: Loan }): ReactNode {
                 onPress={() => navigate('PayoutAccount', params)}
               />
             )}
-          </Ruled>
+          </DividedList>
         </Card>
       )}
       {loan.status === 'review' && <WithdrawButton {...params} />}

@@ -1,11 +1,11 @@
 import type { Loan } from '@lepta/domain';
 import {
   Chip,
+  DividedList,
   ListRow,
   LoanStatusBadge,
   RadioMark,
   Row,
-  Ruled,
   Sheet,
   Text,
   useFormat,
@@ -30,7 +30,7 @@ export function LoanSwitcher({ loans, shownId, onPick }: LoanSwitcherProps): Rea
     <Row>
       <Chip icon="swap-vertical" label={`${t('allLoans')} · ${loans.length}`} onPress={() => setOpen(true)} />
       <Sheet visible={open} title={t('allLoans')} onClose={() => setOpen(false)}>
-        <Ruled>
+        <DividedList>
           {loans.map((loan) => (
             <ListRow
               key={loan.id}
@@ -48,7 +48,7 @@ export function LoanSwitcher({ loans, shownId, onPick }: LoanSwitcherProps): Rea
               }}
             />
           ))}
-        </Ruled>
+        </DividedList>
       </Sheet>
     </Row>
   );

@@ -1,5 +1,5 @@
 import type { Loan } from '@lepta/domain';
-import { commonStrings, Grid, Tile, useFormat, useStrings } from '@lepta/ui';
+import { commonStrings, FigureTile, Grid, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { myLoanStrings } from './strings';
 
@@ -9,8 +9,8 @@ export function TermTiles({ termMonths, rate }: Pick<Loan, 'termMonths' | 'rate'
   const format = useFormat();
   return (
     <Grid>
-      <Tile label={t('term')} value={common('shortMonths', { months: termMonths })} />
-      <Tile label={t('rate')} value={rate === null ? '—' : format.percent(rate)} />
+      <FigureTile label={t('term')} value={common('shortMonths', { months: termMonths })} />
+      <FigureTile label={t('rate')} value={rate === null ? '—' : format.percent(rate)} />
     </Grid>
   );
 }

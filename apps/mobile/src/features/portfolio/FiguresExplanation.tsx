@@ -1,11 +1,11 @@
-import { Glossary, useStrings } from '@lepta/ui';
+import { GlossaryButton, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { portfolioStrings } from './strings';
 
 export function FiguresExplanation(): ReactNode {
   const t = useStrings(portfolioStrings);
   return (
-    <Glossary
+    <GlossaryButton
       title={t('explain.title')}
       terms={[
         [t('value'), t('explain.value')],

@@ -1,14 +1,14 @@
 import { addMonths, monthOf, paymentsByMonth, rubles, sum, yearOf, type Month } from '@lepta/domain';
 import {
   Amount,
-  BalancesHidden,
+  BalancesHiddenContext,
   BarChart,
   Card,
-  Fact,
+  DividedList,
   FitText,
   IconButton,
+  LabelValueRow,
   Row,
-  Ruled,
   Stack,
   useFormat,
   useStrings,
@@ -36,7 +36,7 @@ function scaleFor(highest: number): {
 export function PaymentsCard({ totals, today }: Portfolio): ReactNode {
   const t = useStrings(portfolioStrings);
   const format = useFormat();
-  const hidden = use(BalancesHidden);
+  const hidden = use(BalancesHiddenContext);
   const [start, setStart] = useState(-MONTHS_BEHIND);
 
   const payments = paymentsByMonth(totals);
@@ -84,15 +84,15 @@ export function PaymentsCard({ totals, today }: Portfolio): ReactNode {
         }))}
         formatValue={(amount) => (hidden ? '••' : format.number(amount / scale.unit, scale.decimals))}
       />
-      <Ruled>
+      <DividedList>
         {(['received', 'expected'] as const).map((kind) => (
-          <Fact
+          <LabelValueRow
             key={kind}
             label={t(`payments.${kind}`)}
             value={<Amount value={sum(shown.map((month) => month[kind]))} />}
           />
         ))}
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { resultOf, yearOf } from '@lepta/domain';
-import { Amount, Card, ChoiceChips, Fact, Ruled, useStrings } from '@lepta/ui';
+import { Amount, Card, ChoiceChips, DividedList, LabelValueRow, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { portfolioStrings } from './strings';
 import type { Portfolio } from './usePortfolio';
@@ -20,13 +20,17 @@ export function ResultCard({ totals }: Portfolio): ReactNode {
       {years.length > 1 && (
         <ChoiceChips label={t('result.periodLabel')} options={periods} value={period} onChange={setPeriod} />
       )}
-      <Ruled>
-        <Fact label={t('result.interest')} value={<Amount signed value={interest} />} />
-        <Fact label={t('result.trading')} value={<Amount signed value={trading} />} />
-        <Fact label={t('result.fees')} value={<Amount signed value={-fees} />} />
-        <Fact label={t('result.losses')} value={<Amount signed value={-losses} />} />
-        <Fact strong label={t('result.net')} value={<Amount signed variant="subheading" value={net} />} />
-      </Ruled>
+      <DividedList>
+        <LabelValueRow label={t('result.interest')} value={<Amount signed value={interest} />} />
+        <LabelValueRow label={t('result.trading')} value={<Amount signed value={trading} />} />
+        <LabelValueRow label={t('result.fees')} value={<Amount signed value={-fees} />} />
+        <LabelValueRow label={t('result.losses')} value={<Amount signed value={-losses} />} />
+        <LabelValueRow
+          strong
+          label={t('result.net')}
+          value={<Amount signed variant="subheading" value={net} />}
+        />
+      </DividedList>
     </Card>
   );
 }

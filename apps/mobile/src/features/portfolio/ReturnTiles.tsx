@@ -1,5 +1,5 @@
 import type { Kopecks, Percent } from '@lepta/domain';
-import { Grid, Icon, Row, Stack, Text, Tile, usePrivateFormat, useStrings } from '@lepta/ui';
+import { FigureTile, Grid, Icon, Row, Stack, Text, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { portfolioStrings } from './strings';
 
@@ -26,8 +26,8 @@ export function ReturnTiles({
     <Stack gap={8}>
       <Grid>
         {children}
-        <Tile testID="effective-rate" label={t('rate')} value={format.rate(rate)} />
-        <Tile {...gain} value={format.signedMoney(amount)} color={amount === 0 ? 'text' : color} />
+        <FigureTile testID="effective-rate" label={t('rate')} value={format.rate(rate)} />
+        <FigureTile {...gain} value={format.signedMoney(amount)} color={amount === 0 ? 'text' : color} />
       </Grid>
       {overdue > 0 && (
         <Row gap={4} testID="overdue">

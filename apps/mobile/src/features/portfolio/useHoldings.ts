@@ -3,12 +3,15 @@ import { positionKeyword, type Position, type Reservation } from '@lepta/domain'
 import { useEffect, useState } from 'react';
 import { type ListSource } from '@/components';
 import { useMe } from '@/hooks';
-import type { ShelfName } from './shelves';
+import type { HoldingGroupName } from './holdingGroups';
 
 const TYPING_PAUSE = 250;
 
-/** What is on one shelf or, while there is a search, the matching positions of every status. */
-export function useHoldings(shelf: ShelfName, search: string): ListSource<Position | Reservation> {
+/** What is in one group or, while there is a search, the matching positions of every status. */
+export function useHoldings(
+  holdingGroup: HoldingGroupName,
+  search: string,
+): ListSource<Position | Reservation> {
   const { id } = useMe();
   const [keyword, setKeyword] = useState<string | null>(null);
   useEffect(() => {
@@ -16,8 +19,8 @@ export function useHoldings(shelf: ShelfName, search: string): ListSource<Positi
     return () => clearTimeout(timer);
   }, [search]);
 
-  const shelved = shelf === 'reserved' ? null : positionsIn(id, shelf);
-  const wanted = keyword ? positionsMatching(id, keyword) : shelved;
+  const inGroup = holdingGroup === 'reserved' ? null : positionsIn(id, holdingGroup);
+  const wanted = keyword ? positionsMatching(id, keyword) : inGroup;
   const positions = usePagedList(wanted);
   const reservations = usePagedList(wanted ? null : heldReservationsOf(id));
   return wanted ? positions : reservations;

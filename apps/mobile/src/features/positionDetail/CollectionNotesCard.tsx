@@ -1,5 +1,5 @@
 import { collectionNotesOf, useList } from '@lepta/client';
-import { Card, Loaded, Stack, Text, useFormat, useStrings } from '@lepta/ui';
+import { Card, QueryContent, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { positionStrings } from './strings';
 
@@ -10,7 +10,7 @@ export function CollectionNotesCard({ loanId, expected }: { loanId: string; expe
   const query = useList(collectionNotesOf(loanId));
   if (!expected && !query.data?.length) return null;
   return (
-    <Loaded query={query}>
+    <QueryContent query={query}>
       {(notes) => (
         <Card title={t('notes.title')}>
           {notes.length === 0 && <Text color="secondary">{t('notes.none')}</Text>}
@@ -24,6 +24,6 @@ export function CollectionNotesCard({ loanId, expected }: { loanId: string; expe
           ))}
         </Card>
       )}
-    </Loaded>
+    </QueryContent>
   );
 }

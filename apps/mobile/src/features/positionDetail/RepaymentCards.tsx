@@ -1,5 +1,5 @@
 import { positionPayments, sum, totalOf, type Day, type Position, type PositionPayment } from '@lepta/domain';
-import { Amount, Badge, Button, Card, ListRow, Ruled, usePrivateFormat, useStrings } from '@lepta/ui';
+import { Amount, Badge, Button, Card, DividedList, ListRow, usePrivateFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { positionStrings } from './strings';
 
@@ -12,7 +12,7 @@ function RepaymentsCard({ title, payments }: { title: string; payments: Position
   if (payments.length === 0) return null;
   return (
     <Card title={title} subtitle={t('payments.total', { amount: money(sum(payments.map(totalOf))) })} gap={4}>
-      <Ruled>
+      <DividedList>
         {payments.slice(0, shown).map(({ date, status, ...parts }, index) => (
           <ListRow
             key={index}
@@ -30,7 +30,7 @@ function RepaymentsCard({ title, payments }: { title: string; payments: Position
             }
           />
         ))}
-      </Ruled>
+      </DividedList>
       {payments.length > shown && (
         <Button
           variant="ghost"

@@ -1,5 +1,5 @@
 import { formatIdentifier, type KycStatus } from '@lepta/domain';
-import { Card, ListRow, Ruled, type Tone, useStrings } from '@lepta/ui';
+import { Card, DividedList, ListRow, type Tone, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
@@ -21,7 +21,7 @@ export function AccountCard(): ReactNode {
   const support = useOperator().data?.supportEmail;
   return (
     <Card title={t('section.account')} gap={4}>
-      <Ruled>
+      <DividedList>
         <ListRow
           icon="card-account-details-outline"
           tone={IDENTITY_TONES[kycStatus]}
@@ -39,7 +39,7 @@ export function AccountCard(): ReactNode {
             onPress={() => Linking.openURL(`mailto:${support}`).catch(() => copyText(support))}
           />
         )}
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { ClosingBlock } from '@lepta/domain';
-import { Amount, Card, ListRow, Ruled, useStrings } from '@lepta/ui';
+import { Amount, Card, DividedList, ListRow, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useOpenTab } from '@/hooks';
@@ -19,7 +19,7 @@ export function ClosingBlocksCard({ blocks }: { blocks: ClosingBlock[] }): React
   };
   return (
     <Card title={t('blocked')} gap={4}>
-      <Ruled>
+      <DividedList>
         {blocks.map((block) => (
           <ListRow
             key={block.kind}
@@ -29,7 +29,7 @@ export function ClosingBlocksCard({ blocks }: { blocks: ClosingBlock[] }): React
             onPress={remedies[block.kind]}
           />
         ))}
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

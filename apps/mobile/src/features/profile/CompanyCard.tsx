@@ -1,5 +1,5 @@
 import { companyOf, profileOf, useDocument } from '@lepta/client';
-import { Card, Fact, Loaded, Ruled, useStrings } from '@lepta/ui';
+import { Card, DividedList, LabelValueRow, QueryContent, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useMe } from '@/hooks';
 import { profileStrings } from './strings';
@@ -10,19 +10,21 @@ export function CompanyCard(): ReactNode {
   const query = useDocument(companyOf(id));
   const representative = useDocument(profileOf(id)).data;
   return (
-    <Loaded query={query}>
+    <QueryContent query={query}>
       {(company) =>
         company && (
           <Card title={t('section.company')} gap={4}>
-            <Ruled>
-              <Fact label={t('company.name')} value={company.name} />
-              <Fact label={t('company.inn')} value={company.inn} />
-              <Fact label={t('company.ogrn')} value={company.ogrn} />
-              {representative && <Fact label={t('company.representative')} value={representative.fullName} />}
-            </Ruled>
+            <DividedList>
+              <LabelValueRow label={t('company.name')} value={company.name} />
+              <LabelValueRow label={t('company.inn')} value={company.inn} />
+              <LabelValueRow label={t('company.ogrn')} value={company.ogrn} />
+              {representative && (
+                <LabelValueRow label={t('company.representative')} value={representative.fullName} />
+              )}
+            </DividedList>
           </Card>
         )
       }
-    </Loaded>
+    </QueryContent>
   );
 }

@@ -1,5 +1,5 @@
 import { autoInvestSettingsOf, useDocument } from '@lepta/client';
-import { Amount, Card, ListRow, Ruled, useStrings } from '@lepta/ui';
+import { Amount, Card, DividedList, ListRow, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { WalletButtons } from '@/features/wallet/WalletButtons';
@@ -16,10 +16,10 @@ export function WalletCard(): ReactNode {
       action={wallet && <Amount variant="subheading" value={wallet.available} />}
     >
       <WalletButtons />
-      <Ruled>
+      <DividedList>
         <ListRow icon="history" title={t('history')} onPress={() => navigate('History')} />
         <ListRow icon="bank-outline" title={t('bankAccount')} onPress={() => navigate('BankAccount')} />
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }
@@ -31,7 +31,7 @@ export function InvestingCard(): ReactNode {
   const autoInvest = useDocument(autoInvestSettingsOf(me.id)).data;
   return (
     <Card title={t('section.investing')} gap={4}>
-      <Ruled>
+      <DividedList>
         <ListRow
           icon="autorenew"
           title={t('autoInvest.title')}
@@ -47,7 +47,7 @@ export function InvestingCard(): ReactNode {
           caption={t(`status.${me.investorType}`)}
           onPress={() => navigate('Qualification')}
         />
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { loanFileOf, useDocument } from '@lepta/client';
 import type { Bill } from '@lepta/domain';
-import { Fact, Hero, Loaded, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { DividedList, Hero, LabelValueRow, QueryContent, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { TransferDetailsCard } from '@/features/wallet/TransferDetailsCard';
 import { scheduleStrings } from './strings';
@@ -23,17 +23,17 @@ export function BillDetails({ loanId, bill, label, caption, children }: BillDeta
   return (
     <>
       <Hero testID="bill" label={label} value={money(toPay || principal + interest)} caption={caption}>
-        <Ruled>
-          <Fact label={t('bill.principal')} value={money(principal)} />
-          <Fact label={t('bill.interest')} value={money(interest)} />
-          {covered > 0 && toPay > 0 && <Fact label={t('bill.covered')} value={money(-covered)} />}
-        </Ruled>
+        <DividedList>
+          <LabelValueRow label={t('bill.principal')} value={money(principal)} />
+          <LabelValueRow label={t('bill.interest')} value={money(interest)} />
+          {covered > 0 && toPay > 0 && <LabelValueRow label={t('bill.covered')} value={money(-covered)} />}
+        </DividedList>
       </Hero>
       {children}
       {toPay > 0 && (
-        <Loaded query={file}>
+        <QueryContent query={file}>
           {(found) => found && <TransferDetailsCard kind="loan" reference={found.reference} amount={toPay} />}
-        </Loaded>
+        </QueryContent>
       )}
     </>
   );

@@ -7,7 +7,7 @@ import {
   type Kopecks,
   type Payable,
 } from '@lepta/domain';
-import { Button, commonStrings, Fact, Hero, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { Button, commonStrings, DividedList, Hero, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { scheduleStrings } from './strings';
@@ -58,16 +58,19 @@ export function DuesHero({ loan, today }: { loan: IssuedLoan; today: Day }): Rea
   const { amount, payable, ...texts } = headline();
   return (
     <Hero testID="dues" value={format.money(amount)} {...texts}>
-      <Ruled>
-        <Fact label={t('principalLeft')} value={format.money(loan.principalOutstanding)} />
+      <DividedList>
+        <LabelValueRow label={t('principalLeft')} value={format.money(loan.principalOutstanding)} />
         {loan.status === 'default' && (
-          <Fact label={t('bill.interest')} value={format.money(debtOn(loan, today).interest)} />
+          <LabelValueRow label={t('bill.interest')} value={format.money(debtOn(loan, today).interest)} />
         )}
-        <Fact label={t('paidCount')} value={t('outOf', { paid: paidInstallments, all: loan.termMonths })} />
+        <LabelValueRow
+          label={t('paidCount')}
+          value={t('outOf', { paid: paidInstallments, all: loan.termMonths })}
+        />
         {arrears > 0 && next && (
-          <Fact label={`${t('then')} ${due(next.dueDate)}`} value={format.money(next.toPay)} />
+          <LabelValueRow label={`${t('then')} ${due(next.dueDate)}`} value={format.money(next.toPay)} />
         )}
-      </Ruled>
+      </DividedList>
       {payable !== undefined && (
         <Button
           icon="qrcode"

@@ -6,7 +6,7 @@ import {
   type Repayment,
   type UnpaidInstallment,
 } from '@lepta/domain';
-import { Card, ListRow, Loaded, Ruled, Text, useFormat, useStrings } from '@lepta/ui';
+import { Card, DividedList, ListRow, QueryContent, Text, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { scheduleStrings } from './strings';
@@ -58,7 +58,7 @@ export function InstallmentCards({ loan }: { loan: IssuedLoan }): ReactNode {
     if (!rows?.length) return null;
     return (
       <Card gap={4} title={title} subtitle={subtitle}>
-        <Ruled>
+        <DividedList>
           {rows.map((row) => (
             <InstallmentRow
               key={row.id}
@@ -66,13 +66,13 @@ export function InstallmentCards({ loan }: { loan: IssuedLoan }): ReactNode {
               unpaid={unpaid.find(({ number }) => number === row.number)}
             />
           ))}
-        </Ruled>
+        </DividedList>
       </Card>
     );
   }
 
   return (
-    <Loaded query={schedule}>
+    <QueryContent query={schedule}>
       {() => (
         <>
           {card(['late', 'scheduled'], t('installments'), t('installmentsHint'))}
@@ -84,6 +84,6 @@ export function InstallmentCards({ loan }: { loan: IssuedLoan }): ReactNode {
           {card(['paid'], t('paidInstallments'))}
         </>
       )}
-    </Loaded>
+    </QueryContent>
   );
 }

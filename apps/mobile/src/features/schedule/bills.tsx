@@ -1,6 +1,6 @@
 import { scheduleOf, useList } from '@lepta/client';
 import { billFor, type Day, type IssuedLoan } from '@lepta/domain';
-import { Banner, Button, Loaded, StateCard, useFormat, useStrings } from '@lepta/ui';
+import { Banner, Button, QueryContent, StateCard, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { BillDetails } from './BillDetails';
@@ -28,7 +28,8 @@ export function InstallmentBill({ loan, today, number }: BillProps & { number: n
   const { navigate } = useNavigation();
   const schedule = useList(scheduleOf(loan));
   const repayment = schedule.data?.find((each) => each.number === number);
-  if (!repayment) return <Loaded query={schedule}>{() => <StateCard title={t('bill.nothing')} />}</Loaded>;
+  if (!repayment)
+    return <QueryContent query={schedule}>{() => <StateCard title={t('bill.nothing')} />}</QueryContent>;
 
   const { status, dueDate, paidAt } = repayment;
   if (status === 'paid' || status === 'written_off') {

@@ -4,14 +4,14 @@ import {
   Banner,
   Card,
   Divider,
-  Glossary,
+  FigureTile,
+  GlossaryButton,
   Grid,
-  Loaded,
+  QueryContent,
   Row,
   Stack,
   StateCard,
   Text,
-  Tile,
   useFormat,
   useStrings,
 } from '@lepta/ui';
@@ -22,7 +22,7 @@ import { statsStrings } from './strings';
 
 const FIGURES = ['rate', 'issued', 'investors', 'defaults'] as const;
 
-function Figures({ stats }: { stats: PlatformStats }): ReactNode {
+function PlatformFigures({ stats }: { stats: PlatformStats }): ReactNode {
   const t = useStrings(statsStrings);
   const format = useFormat();
   const now = useNow();
@@ -34,9 +34,12 @@ function Figures({ stats }: { stats: PlatformStats }): ReactNode {
       title={t('title')}
       subtitle={t('updated', { age: format.age(stats.updatedAt, now) })}
       action={
-        <Glossary title={t('explain')} terms={FIGURES.map((figure) => [t(figure), t(`about.${figure}`)])}>
+        <GlossaryButton
+          title={t('explain')}
+          terms={FIGURES.map((figure) => [t(figure), t(`about.${figure}`)])}
+        >
           <Banner tone="warning" message={t('noPromise')} />
-        </Glossary>
+        </GlossaryButton>
       }
     >
       <Stack accessible gap={0} testID="stats-rate">
@@ -49,12 +52,16 @@ function Figures({ stats }: { stats: PlatformStats }): ReactNode {
         </Row>
       </Stack>
       <Grid>
-        <Tile
+        <FigureTile
           testID="stats-issued"
           label={t('issued')}
           value={issued > 0 ? format.compactMoney(issued) : '—'}
         />
-        <Tile testID="stats-investors" label={t('investors')} value={format.number(stats.investorsCount)} />
+        <FigureTile
+          testID="stats-investors"
+          label={t('investors')}
+          value={format.number(stats.investorsCount)}
+        />
       </Grid>
       <Divider />
       <CohortDefaults stats={stats} />
@@ -66,14 +73,14 @@ function Figures({ stats }: { stats: PlatformStats }): ReactNode {
 export function StatsCard(): ReactNode {
   const t = useStrings(statsStrings);
   return (
-    <Loaded query={useDocument(currentStats())}>
+    <QueryContent query={useDocument(currentStats())}>
       {(stats) =>
         stats ? (
-          <Figures stats={stats} />
+          <PlatformFigures stats={stats} />
         ) : (
           <StateCard icon="chart-box-outline" title={t('title')} hint={t('notReady')} />
         )
       }
-    </Loaded>
+    </QueryContent>
   );
 }

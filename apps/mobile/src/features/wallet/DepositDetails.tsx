@@ -1,5 +1,5 @@
 import { blankAsNull, rublesInput } from '@lepta/domain';
-import { Card, FormMoney, Hero, IconButton, ListRow, Ruled, useStrings, useZodForm } from '@lepta/ui';
+import { Card, DividedList, FormMoney, Hero, IconButton, ListRow, useStrings, useZodForm } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -27,14 +27,14 @@ export function DepositDetails({ reference }: { reference: string }): ReactNode 
       <FormMoney control={control} name="amount" label={t('deposit.amount')} hint={t('deposit.amountHint')} />
       <TransferDetailsCard kind="investor" reference={reference} amount={amount} />
       <Card rows>
-        <Ruled>
+        <DividedList>
           <ListRow
             icon="account-check-outline"
             title={t('deposit.ownAccount')}
             caption={t('deposit.ownAccountHint')}
           />
           <ListRow icon="clock-outline" title={t('deposit.timing')} caption={t('deposit.timingHint')} />
-        </Ruled>
+        </DividedList>
       </Card>
     </>
   );

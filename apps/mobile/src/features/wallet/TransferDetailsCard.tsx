@@ -2,11 +2,11 @@ import { paymentQr, plainRubles, transferTo, type Kopecks, type Transfer } from 
 import {
   Button,
   Card,
+  DividedList,
   FitText,
   IconButton,
-  Loaded,
+  QueryContent,
   Row,
-  Ruled,
   Stack,
   StateCard,
   Text,
@@ -66,11 +66,11 @@ function Details({ transfer }: { transfer: Transfer }): ReactNode {
         </Stack>
       </Card>
       <Card title={t('transfer.details')}>
-        <Ruled>
+        <DividedList>
           {details.map((detail) => (
             <DetailRow key={detail.label} {...detail} />
           ))}
-        </Ruled>
+        </DividedList>
         <Button
           variant="tinted"
           icon={all.icon}
@@ -92,12 +92,12 @@ interface TransferDetailsProps {
 export function TransferDetailsCard({ kind, reference, amount }: TransferDetailsProps): ReactNode {
   const t = useStrings(walletStrings);
   return (
-    <Loaded query={useOperator()}>
+    <QueryContent query={useOperator()}>
       {(operator) => {
         const transfer = operator && transferTo(operator, kind, reference, amount);
         if (transfer) return <Details transfer={transfer} />;
         return <StateCard icon="bank-outline" title={t('transfer.none')} hint={t('transfer.noneHint')} />;
       }}
-    </Loaded>
+    </QueryContent>
   );
 }

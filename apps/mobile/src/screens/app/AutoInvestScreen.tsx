@@ -1,20 +1,20 @@
 import { autoInvestSettingsOf, useDocument } from '@lepta/client';
 import type { AutoInvestSettings, Buyer } from '@lepta/domain';
-import { commonStrings, Loaded, loadedTogether, useStrings } from '@lepta/ui';
+import { commonStrings, loadedTogether, QueryContent, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { Screen, UnsavedGuard } from '@/components';
 import { AutoInvestNotice } from '@/features/autoInvest/AutoInvestNotice';
+import { AutoInvestSwitchCard } from '@/features/autoInvest/AutoInvestSwitchCard';
 import { PreviewCards } from '@/features/autoInvest/PreviewCards';
 import { PurchasesCard } from '@/features/autoInvest/PurchasesCard';
 import { StrategyCards } from '@/features/autoInvest/StrategyCards';
 import { StrategySheet } from '@/features/autoInvest/StrategySheet';
 import { autoInvestStrings } from '@/features/autoInvest/strings';
-import { SwitchCard } from '@/features/autoInvest/SwitchCard';
 import { useStrategyForm } from '@/features/autoInvest/useStrategyForm';
 import { MoneyButton, useMoneyAction } from '@/features/money';
 import { useBuyer, useMe } from '@/hooks';
 
-function Editor({ saved, buyer }: { saved: AutoInvestSettings | null; buyer: Buyer }): ReactNode {
+function StrategyEditor({ saved, buyer }: { saved: AutoInvestSettings | null; buyer: Buyer }): ReactNode {
   const t = useStrings(autoInvestStrings);
   const common = useStrings(commonStrings);
   const editing = useStrategyForm(saved);
@@ -30,7 +30,7 @@ function Editor({ saved, buyer }: { saved: AutoInvestSettings | null; buyer: Buy
         <MoneyButton action={action} title={enabled ? common('save') : t('saveAndStart')} onPress={save} />
       }
     >
-      <SwitchCard enabled={enabled} armed={armed} onArm={setArmed} />
+      <AutoInvestSwitchCard enabled={enabled} armed={armed} onArm={setArmed} />
       <AutoInvestNotice withLink={false} />
       <StrategyCards {...editing} wallet={buyer.wallet} />
       <PreviewCards strategy={editing.strategy} buyer={buyer} />
@@ -45,10 +45,10 @@ export function AutoInvestScreen(): ReactNode {
   const t = useStrings(autoInvestStrings);
   const settings = useDocument(autoInvestSettingsOf(useMe().id));
   const query = loadedTogether(settings, useBuyer(), (saved, buyer) => ({ saved, buyer }));
-  if (query.data) return <Editor {...query.data} />;
+  if (query.data) return <StrategyEditor {...query.data} />;
   return (
     <Screen title={t('title')}>
-      <Loaded query={query}>{() => null}</Loaded>
+      <QueryContent query={query}>{() => null}</QueryContent>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { accountTail, bankDetailsInput } from '@lepta/domain';
-import { Card, commonStrings, Loaded, useStrings, useZodForm } from '@lepta/ui';
+import { Card, commonStrings, QueryContent, useStrings, useZodForm } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
-import { BankAccountFacts } from '@/features/wallet/BankAccountFacts';
+import { BankAccountDetails } from '@/features/wallet/BankAccountDetails';
 import { BankDetailsFields, NO_BANK_DETAILS } from '@/features/wallet/BankDetailsFields';
 import { walletStrings } from '@/features/wallet/strings';
 import { useSavedAccount } from '@/features/wallet/useSavedAccount';
@@ -24,22 +24,22 @@ export function BankAccountScreen({ navigation }: ScreenProps<'BankAccount'>): R
       title={t('account.title')}
       footer={<MoneyButton action={action} title={common('save')} onPress={save} />}
     >
-      <Loaded query={account}>
+      <QueryContent query={account}>
         {(saved) =>
           saved && (
             <Card title={t('account.current')} gap={4}>
-              <BankAccountFacts details={saved} />
+              <BankAccountDetails details={saved} />
             </Card>
           )
         }
-      </Loaded>
+      </QueryContent>
       <Card title={t(account.data ? 'account.another' : 'account.first')} subtitle={t('account.hint')}>
         <BankDetailsFields control={form.control} />
       </Card>
       <MoneySheet
         action={action}
         title={t('account.title')}
-        quote={(details) => <BankAccountFacts details={details} />}
+        quote={(details) => <BankAccountDetails details={details} />}
         done={(details) => ({
           title: t('account.done'),
           hint: t('account.doneHint', { tail: accountTail(details.account) }),

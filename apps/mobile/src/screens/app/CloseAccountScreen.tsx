@@ -1,5 +1,5 @@
 import { useClient, useCommandQuery } from '@lepta/client';
-import { Banner, Button, Card, ListRow, Loaded, Ruled, useStrings } from '@lepta/ui';
+import { Banner, Button, Card, DividedList, ListRow, QueryContent, useStrings } from '@lepta/ui';
 import { useEffect, useState, type ReactNode } from 'react';
 import { CommandDialog, Screen } from '@/components';
 import { ClosingBlocksCard } from '@/features/profile/ClosingBlocksCard';
@@ -29,13 +29,13 @@ export function CloseAccountScreen({ navigation }: ScreenProps<'CloseAccount'>):
         />
       }
     >
-      <Loaded query={review}>
+      <QueryContent query={review}>
         {(blocks) =>
           blocks.length > 0 ? <ClosingBlocksCard blocks={blocks} /> : <Banner message={t('free')} />
         }
-      </Loaded>
+      </QueryContent>
       <Card title={t('after')} gap={4}>
-        <Ruled>
+        <DividedList>
           <ListRow
             icon="file-download-outline"
             title={t('ends.title')}
@@ -44,7 +44,7 @@ export function CloseAccountScreen({ navigation }: ScreenProps<'CloseAccount'>):
           />
           <ListRow icon="archive-outline" title={t('kept.title')} caption={t('kept.hint')} />
           <ListRow icon="account-plus-outline" title={t('again.title')} caption={t('again.hint')} />
-        </Ruled>
+        </DividedList>
       </Card>
       <CommandDialog
         danger

@@ -16,7 +16,7 @@ export function DocumentsScreen(): ReactNode {
     role === 'borrower' ? loansOfBorrower(id, ['active', 'overdue', 'default', 'repaid']) : null,
   );
   const page = {
-    ruled: true,
+    divided: true,
     title: t('title'),
     header: (
       <>

@@ -32,7 +32,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   return (
     <>
       <ListScreen
-        ruled
+        divided
         title={t('title')}
         actions={
           exporting.isPending ? (

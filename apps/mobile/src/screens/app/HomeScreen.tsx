@@ -1,4 +1,4 @@
-import { Appear, Card, ListRow, Loaded, Ruled, useStrings } from '@lepta/ui';
+import { Appear, Card, DividedList, ListRow, QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
@@ -17,7 +17,7 @@ export function HomeScreen(): ReactNode {
   const { navigate } = useNavigation();
   return (
     <Screen title={t('title')} subtitle={useMe().displayName ?? undefined} actions={<NotificationBell />}>
-      <Loaded query={usePortfolio()}>
+      <QueryContent query={usePortfolio()}>
         {(portfolio) => (
           <>
             <NextStepCard {...portfolio} />
@@ -28,12 +28,12 @@ export function HomeScreen(): ReactNode {
             <UpcomingCard {...portfolio} />
           </>
         )}
-      </Loaded>
+      </QueryContent>
       <Card rows>
-        <Ruled>
+        <DividedList>
           <ListRow icon="history" title={t('link.History')} onPress={() => navigate('History')} />
           <ListRow icon="autorenew" title={t('link.AutoInvest')} onPress={() => navigate('AutoInvest')} />
-        </Ruled>
+        </DividedList>
       </Card>
       <StatsCard />
     </Screen>

@@ -1,4 +1,4 @@
-import { IdentityCards, Loaded, useStrings } from '@lepta/ui';
+import { IdentityCards, QueryContent, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { IdentityBanner } from '@/features/identity/IdentityBanner';
@@ -18,7 +18,7 @@ export function IdentityScreen(): ReactNode {
       {me.kycStatus === 'none' ? (
         <IdentityForm />
       ) : (
-        <Loaded query={sent}>
+        <QueryContent query={sent}>
           {(answers) =>
             me.kycStatus === 'rejected' ? (
               <IdentityForm sent={answers} />
@@ -26,7 +26,7 @@ export function IdentityScreen(): ReactNode {
               <IdentityCards user={me} {...answers} />
             )
           }
-        </Loaded>
+        </QueryContent>
       )}
     </Screen>
   );

@@ -2,8 +2,8 @@ import { LEGAL_VERSIONS, LEGAL_WORDING, outdatedTexts } from '@lepta/domain';
 import { Card, Stack, Text, useLanguage, useStrings } from '@lepta/ui';
 import { use, type ReactNode } from 'react';
 import { Screen } from '@/components';
-import { AcceptButton } from '@/features/documents/AcceptButton';
-import { PaperButton } from '@/features/documents/PaperButton';
+import { AcceptLegalTextButton } from '@/features/documents/AcceptLegalTextButton';
+import { SavePdfButton } from '@/features/documents/SavePdfButton';
 import { documentStrings } from '@/features/documents/strings';
 import { MeContext } from '@/hooks/useMe';
 import type { ScreenProps } from '@/navigation/routes';
@@ -17,7 +17,7 @@ export function LegalTextScreen({ route }: ScreenProps<'LegalText'>): ReactNode 
   const outdated = outdatedTexts(me?.acceptedVersions).includes(text);
 
   return (
-    <Screen title={t('title')} footer={outdated && <AcceptButton text={text} />}>
+    <Screen title={t('title')} footer={outdated && <AcceptLegalTextButton text={text} />}>
       <Card title={title} subtitle={t('legal.version', { version: LEGAL_VERSIONS[text] })}>
         {clauses.map(([heading, body], index) => (
           <Stack key={heading} gap={4}>
@@ -26,7 +26,7 @@ export function LegalTextScreen({ route }: ScreenProps<'LegalText'>): ReactNode 
           </Stack>
         ))}
       </Card>
-      {me && <PaperButton paper={{ kind: 'legal', text }} />}
+      {me && <SavePdfButton paper={{ kind: 'legal', text }} />}
     </Screen>
   );
 }

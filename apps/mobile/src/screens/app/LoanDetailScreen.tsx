@@ -1,5 +1,5 @@
 import { isRaising } from '@lepta/domain';
-import { Loaded, RatingBadge, StateCard, useStrings } from '@lepta/ui';
+import { QueryContent, RatingBadge, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { IdentityNotice } from '@/features/identity/IdentityNotice';
@@ -40,7 +40,7 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
         )
       }
     >
-      <Loaded query={query}>
+      <QueryContent query={query}>
         {(prospect) =>
           prospect ? (
             <>
@@ -48,9 +48,9 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
               {prospect.reservation && <StakeCard reservation={prospect.reservation} raising={raising} />}
               {raising && kycStatus !== 'pending' && <IdentityNotice />}
               {raising && kycStatus === 'approved' && (
-                <Loaded query={form.buyer}>
+                <QueryContent query={form.buyer}>
                   {(buyer) => <InvestCard prospect={prospect} buyer={buyer} form={form} now={now} />}
-                </Loaded>
+                </QueryContent>
               )}
               <BorrowerCards loan={prospect.loan} />
             </>
@@ -63,7 +63,7 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
             />
           )
         }
-      </Loaded>
+      </QueryContent>
       <InvestSheet form={form} />
     </Screen>
   );

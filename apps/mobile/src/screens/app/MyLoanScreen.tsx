@@ -1,5 +1,5 @@
 import { isPublished } from '@lepta/domain';
-import { Button, Loaded, useStrings } from '@lepta/ui';
+import { Button, QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
@@ -50,7 +50,7 @@ export function MyLoanScreen(): ReactNode {
           )}
         </>
       ) : (
-        <Loaded query={query}>{() => <NoApplicationsCard />}</Loaded>
+        <QueryContent query={query}>{() => <NoApplicationsCard />}</QueryContent>
       )}
     </Screen>
   );

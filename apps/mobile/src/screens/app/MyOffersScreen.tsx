@@ -52,7 +52,7 @@ export function MyOffersScreen({ navigation }: ScreenProps<'MyOffers'>): ReactNo
           />
         }
         list={list}
-        ruled={status !== 'open'}
+        divided={status !== 'open'}
         renderItem={renderOffer}
         empty={{
           icon: 'tag-outline',

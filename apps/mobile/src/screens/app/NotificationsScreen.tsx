@@ -16,7 +16,7 @@ export function NotificationsScreen(): ReactNode {
   const openSubject = useOpenSubject();
   return (
     <ListScreen
-      ruled
+      divided
       title={t('screen')}
       actions={
         unread.count > 0 && <IconButton icon="check-all" label={t('readAll')} onPress={unread.markAllRead} />

@@ -2,7 +2,7 @@ import { isIssued } from '@lepta/domain';
 import { useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
-import { WithLoan } from '@/features/myLoan/WithLoan';
+import { MyLoanGate } from '@/features/myLoan/MyLoanGate';
 import { DebtBill, InstallmentBill } from '@/features/schedule/bills';
 import { scheduleStrings } from '@/features/schedule/strings';
 import { useToday } from '@/hooks';
@@ -15,7 +15,7 @@ export function PaymentDetailsScreen({ route }: ScreenProps<'PaymentDetails'>): 
   const numbered = typeof installment === 'number';
   const title = numbered ? t('installment', { number: installment }) : t(`bill.${installment}`);
   return (
-    <WithLoan title={title} loanId={loanId} that={isIssued}>
+    <MyLoanGate title={title} loanId={loanId} that={isIssued}>
       {(loan) => (
         <Screen title={title} subtitle={t('loan', { amount: loan.amount, issuedAt: loan.issuedAt })}>
           {numbered ? (
@@ -25,6 +25,6 @@ export function PaymentDetailsScreen({ route }: ScreenProps<'PaymentDetails'>): 
           )}
         </Screen>
       )}
-    </WithLoan>
+    </MyLoanGate>
   );
 }

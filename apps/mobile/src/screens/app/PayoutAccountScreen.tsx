@@ -7,8 +7,8 @@ import { PayoutAccountCard } from '@/features/application/PayoutAccountCard';
 import { applicationStrings } from '@/features/application/strings';
 import { usePayoutAccountForm } from '@/features/application/usePayoutAccountForm';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
-import { WithLoan } from '@/features/myLoan/WithLoan';
-import { BankAccountFacts } from '@/features/wallet/BankAccountFacts';
+import { MyLoanGate } from '@/features/myLoan/MyLoanGate';
+import { BankAccountDetails } from '@/features/wallet/BankAccountDetails';
 import type { ScreenProps } from '@/navigation/routes';
 
 function PayoutAccount({ loan }: { loan: Loan }): ReactNode {
@@ -26,7 +26,7 @@ function PayoutAccount({ loan }: { loan: Loan }): ReactNode {
       <MoneySheet
         action={change}
         title={t('account.title')}
-        quote={({ account }) => <BankAccountFacts details={account} />}
+        quote={({ account }) => <BankAccountDetails details={account} />}
         done={() => ({ title: t('account.done'), hint: t('account.doneHint') })}
         onDone={() => {
           discardDraft();
@@ -40,8 +40,8 @@ function PayoutAccount({ loan }: { loan: Loan }): ReactNode {
 export function PayoutAccountScreen({ route }: ScreenProps<'PayoutAccount'>): ReactNode {
   const t = useStrings(applicationStrings);
   return (
-    <WithLoan title={t('account.title')} loanId={route.params.loanId} that={isRated}>
+    <MyLoanGate title={t('account.title')} loanId={route.params.loanId} that={isRated}>
       {(loan) => <PayoutAccount loan={loan} />}
-    </WithLoan>
+    </MyLoanGate>
   );
 }

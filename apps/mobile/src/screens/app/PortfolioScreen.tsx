@@ -1,9 +1,9 @@
-import { Loaded, SegmentedControl, useStrings } from '@lepta/ui';
+import { QueryContent, SegmentedControl, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { Screen } from '@/components';
-import { Holdings } from '@/features/portfolio/Holdings';
-import { Overview } from '@/features/portfolio/Overview';
-import { type ShelfName, shelvesOf } from '@/features/portfolio/shelves';
+import { type HoldingGroupName, holdingGroupsOf } from '@/features/portfolio/holdingGroups';
+import { PortfolioOverview } from '@/features/portfolio/PortfolioOverview';
+import { PortfolioPositions } from '@/features/portfolio/PortfolioPositions';
 import { portfolioStrings } from '@/features/portfolio/strings';
 import { usePortfolio } from '@/features/portfolio/usePortfolio';
 
@@ -12,11 +12,11 @@ const VIEWS = ['overview', 'positions'] as const;
 export function PortfolioScreen(): ReactNode {
   const t = useStrings(portfolioStrings);
   const portfolio = usePortfolio();
-  const [chosen, choose] = useState<ShelfName | null>(null);
-  const shelves = portfolio.data ? shelvesOf(portfolio.data) : [];
-  const first = shelves[0];
-  // A shelf can empty while it is open, as when its last reservation is issued.
-  const open = chosen && (shelves.find(({ group }) => group === chosen) ?? first);
+  const [chosen, choose] = useState<HoldingGroupName | null>(null);
+  const holdingGroups = portfolio.data ? holdingGroupsOf(portfolio.data) : [];
+  const first = holdingGroups[0];
+  // A group can empty while it is open, as when its last reservation is issued.
+  const open = chosen && (holdingGroups.find(({ group }) => group === chosen) ?? first);
 
   const viewSwitch = first && (
     <SegmentedControl
@@ -28,13 +28,15 @@ export function PortfolioScreen(): ReactNode {
   );
 
   return open ? (
-    <Holdings shelves={shelves} open={open.group} onOpen={choose}>
+    <PortfolioPositions holdingGroups={holdingGroups} open={open.group} onOpen={choose}>
       {viewSwitch}
-    </Holdings>
+    </PortfolioPositions>
   ) : (
     <Screen title={t('title')}>
       {viewSwitch}
-      <Loaded query={portfolio}>{(data) => <Overview portfolio={data} onOpen={choose} />}</Loaded>
+      <QueryContent query={portfolio}>
+        {(data) => <PortfolioOverview portfolio={data} onOpen={choose} />}
+      </QueryContent>
     </Screen>
   );
 }

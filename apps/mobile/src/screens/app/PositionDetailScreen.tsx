@@ -1,12 +1,12 @@
 import { positionById } from '@lepta/client';
 import type { Position } from '@lepta/domain';
-import { Button, Loaded, useStrings } from '@lepta/ui';
+import { Button, QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { MoneyButton } from '@/features/money';
 import { CollectionNotesCard } from '@/features/positionDetail/CollectionNotesCard';
-import { LoanTermsCard, PurchaseCard, SaleCard } from '@/features/positionDetail/factCards';
+import { LoanTermsCard, PurchaseCard, SaleCard } from '@/features/positionDetail/detailCards';
 import { MissingPositionCard } from '@/features/positionDetail/MissingPositionCard';
 import { PositionHero } from '@/features/positionDetail/PositionHero';
 import { RepaymentCards } from '@/features/positionDetail/RepaymentCards';
@@ -45,9 +45,9 @@ export function PositionDetailScreen({ route }: ScreenProps<'PositionDetail'>): 
       title={position?.companyName ?? t('title')}
       footer={position?.group === 'active' && <SellButton {...position} />}
     >
-      <Loaded query={query}>
+      <QueryContent query={query}>
         {(found) => (found ? <Details position={found} /> : <MissingPositionCard />)}
-      </Loaded>
+      </QueryContent>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { qualificationOf, useDocument } from '@lepta/client';
 import { YEARLY_LIMIT } from '@lepta/domain';
-import { Banner, Loaded, StateCard, useStrings } from '@lepta/ui';
+import { Banner, QueryContent, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { IdentityNotice } from '@/features/identity/IdentityNotice';
@@ -23,7 +23,7 @@ export function QualificationScreen(): ReactNode {
       />
       <IdentityNotice />
       {mayApply && (
-        <Loaded query={latest}>
+        <QueryContent query={latest}>
           {(application) =>
             application && application.status !== 'rejected' ? (
               <StateCard
@@ -35,7 +35,7 @@ export function QualificationScreen(): ReactNode {
               <QualificationForm rejected={application} />
             )
           }
-        </Loaded>
+        </QueryContent>
       )}
     </Screen>
   );

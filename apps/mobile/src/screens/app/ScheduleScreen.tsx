@@ -1,5 +1,5 @@
 import { isIssued, isOnSchedule, payoffQuote, type IssuedLoan } from '@lepta/domain';
-import { Card, ListRow, Loaded, StateCard, useStrings } from '@lepta/ui';
+import { Card, ListRow, QueryContent, StateCard, useStrings } from '@lepta/ui';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
@@ -52,7 +52,7 @@ export function ScheduleScreen(): ReactNode {
           <InstallmentCards loan={loan} />
         </>
       ) : (
-        <Loaded query={query}>
+        <QueryContent query={query}>
           {() => (
             <StateCard
               icon="calendar-blank-outline"
@@ -61,7 +61,7 @@ export function ScheduleScreen(): ReactNode {
               action={{ title: t('openMyLoan'), onPress: () => openTab('MyLoan') }}
             />
           )}
-        </Loaded>
+        </QueryContent>
       )}
     </Screen>
   );

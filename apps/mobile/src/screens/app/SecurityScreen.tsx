@@ -1,5 +1,5 @@
 import { useClient } from '@lepta/client';
-import { Card, ListRow, Ruled, SwitchRow, useStrings } from '@lepta/ui';
+import { Card, DividedList, ListRow, SwitchRow, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { CommandDialog, Screen } from '@/components';
 import { LockSwitch } from '@/features/lock/LockSwitch';
@@ -17,7 +17,7 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNo
   return (
     <Screen title={t('security')}>
       <Card rows>
-        <Ruled>
+        <DividedList>
           <LockSwitch />
           {role === 'investor' && (
             <SwitchRow
@@ -27,10 +27,10 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNo
               onChange={(hideBalances) => change({ hideBalances })}
             />
           )}
-        </Ruled>
+        </DividedList>
       </Card>
       <Card rows>
-        <Ruled>
+        <DividedList>
           <ListRow
             icon="cellphone-remove"
             title={t('everywhere.title')}
@@ -43,7 +43,7 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNo
             title={closing('close')}
             onPress={() => navigation.navigate('CloseAccount')}
           />
-        </Ruled>
+        </DividedList>
       </Card>
       <CommandDialog
         danger

@@ -1,5 +1,5 @@
 import { positionById } from '@lepta/client';
-import { Loaded, useStrings } from '@lepta/ui';
+import { QueryContent, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { PositionPicker } from '@/features/market/PositionPicker';
@@ -18,7 +18,7 @@ export function SellScreen({ route }: ScreenProps<'Sell'>): ReactNode {
   if (position.data) return <PriceForm positions={[position.data]} today={today} />;
   return (
     <Screen title={t('title')}>
-      <Loaded query={position}>{() => <MissingPositionCard />}</Loaded>
+      <QueryContent query={position}>{() => <MissingPositionCard />}</QueryContent>
     </Screen>
   );
 }

@@ -1,15 +1,15 @@
 import { isRated, quoteTerms, stageOf, tariffOf, type RatedLoan } from '@lepta/domain';
-import { Loaded, useStrings } from '@lepta/ui';
+import { QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { PayoutAccountCard } from '@/features/application/PayoutAccountCard';
 import { applicationStrings } from '@/features/application/strings';
-import { TermsFacts } from '@/features/application/TermsFacts';
+import { TermsDetails } from '@/features/application/TermsDetails';
 import { TermsSummary } from '@/features/application/TermsSummary';
 import { usePayoutAccountForm } from '@/features/application/usePayoutAccountForm';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
-import { WithLoan } from '@/features/myLoan/WithLoan';
+import { MyLoanGate } from '@/features/myLoan/MyLoanGate';
 import { useOperator } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -25,14 +25,14 @@ function Terms({ loan }: { loan: RatedLoan }): ReactNode {
       title={t('terms.title')}
       footer={offered && <MoneyButton action={accept} title={t('terms.accept')} onPress={start} />}
     >
-      <Loaded query={useOperator()}>
+      <QueryContent query={useOperator()}>
         {(operator) => <TermsSummary terms={quoteTerms(loan, tariffOf(operator))} />}
-      </Loaded>
+      </QueryContent>
       {offered && <PayoutAccountCard loan={loan} form={form} />}
       <MoneySheet
         action={accept}
         title={t('terms.accept')}
-        quote={(quote) => <TermsFacts quote={quote} />}
+        quote={(quote) => <TermsDetails quote={quote} />}
         done={() => ({ title: t('terms.done'), hint: t('terms.doneHint') })}
         onDone={() => {
           discardDraft();
@@ -46,8 +46,8 @@ function Terms({ loan }: { loan: RatedLoan }): ReactNode {
 export function TermsScreen({ route }: ScreenProps<'Terms'>): ReactNode {
   const t = useStrings(applicationStrings);
   return (
-    <WithLoan title={t('terms.title')} loanId={route.params.loanId} that={isRated}>
+    <MyLoanGate title={t('terms.title')} loanId={route.params.loanId} that={isRated}>
       {(loan) => <Terms loan={loan} />}
-    </WithLoan>
+    </MyLoanGate>
   );
 }

@@ -2,13 +2,13 @@ import { accountTail, rublesInput } from '@lepta/domain';
 import {
   Card,
   Chip,
-  Fact,
+  DividedList,
   FormMoney,
   Hero,
+  LabelValueRow,
   ListRow,
-  Loaded,
+  QueryContent,
   Row,
-  Ruled,
   StateCard,
   Text,
   useFormat,
@@ -61,7 +61,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
           }
         />
       )}
-      <Loaded query={account}>
+      <QueryContent query={account}>
         {(saved) =>
           saved ? (
             <>
@@ -99,16 +99,16 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
             />
           )
         }
-      </Loaded>
+      </QueryContent>
       <MoneySheet
         action={action}
         title={t('withdraw.title')}
         quote={(quote) => (
-          <Ruled>
-            <Fact label={t('field.bankName')} value={quote.bankName} />
-            <Fact label={t('withdraw.to')} value={quote.account} />
-            <Fact label={t('field.amount')} value={money(quote.amount)} strong />
-          </Ruled>
+          <DividedList>
+            <LabelValueRow label={t('field.bankName')} value={quote.bankName} />
+            <LabelValueRow label={t('withdraw.to')} value={quote.account} />
+            <LabelValueRow label={t('field.amount')} value={money(quote.amount)} strong />
+          </DividedList>
         )}
         done={(quote) => ({
           title: t('withdraw.done'),

@@ -1,12 +1,12 @@
 import { investedThisYear, remainingYearlyLimit, YEARLY_LIMIT, yearOf, type Buyer } from '@lepta/domain';
 import {
   Card,
-  Fact,
+  DividedList,
   Hero,
+  LabelValueRow,
   ListRow,
-  Loaded,
   ProgressBar,
-  Ruled,
+  QueryContent,
   StateCard,
   Text,
   usePrivateFormat,
@@ -38,10 +38,10 @@ function YearlyLimit({ buyer }: { buyer: Buyer }): ReactNode {
         caption={t('of', { limit: YEARLY_LIMIT })}
       >
         <ProgressBar label={t('used')} value={here + elsewhere} max={YEARLY_LIMIT} />
-        <Ruled>
-          <Fact label={t('here')} value={money(here)} />
-          <Fact label={t('elsewhere')} value={money(elsewhere)} />
-        </Ruled>
+        <DividedList>
+          <LabelValueRow label={t('here')} value={money(here)} />
+          <LabelValueRow label={t('elsewhere')} value={money(elsewhere)} />
+        </DividedList>
       </Hero>
       <DeclarationCard key={year} year={year} declared={elsewhere} />
       <Card title={t('how')}>
@@ -58,7 +58,7 @@ export function YearlyLimitScreen(): ReactNode {
   const t = useStrings(yearlyLimitStrings);
   return (
     <Screen title={t('title')}>
-      <Loaded query={useBuyer()}>{(buyer) => <YearlyLimit buyer={buyer} />}</Loaded>
+      <QueryContent query={useBuyer()}>{(buyer) => <YearlyLimit buyer={buyer} />}</QueryContent>
     </Screen>
   );
 }

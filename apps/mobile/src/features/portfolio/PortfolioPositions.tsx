@@ -1,30 +1,35 @@
 import { ChoiceChips, IconButton, TextField, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { ListScreen } from '@/components';
+import type { HoldingGroup, HoldingGroupName } from './holdingGroups';
 import { HoldingRow } from './HoldingRow';
-import type { Shelf, ShelfName } from './shelves';
 import { portfolioStrings } from './strings';
 import { useHoldings } from './useHoldings';
 
-interface HoldingsProps {
-  shelves: Shelf[];
-  open: ShelfName;
-  onOpen: (name: ShelfName) => void;
+interface PortfolioPositionsProps {
+  holdingGroups: HoldingGroup[];
+  open: HoldingGroupName;
+  onOpen: (name: HoldingGroupName) => void;
   /** Stands above the search. */
   children: ReactNode;
 }
 
-export function Holdings({ shelves, open, onOpen, children }: HoldingsProps): ReactNode {
+export function PortfolioPositions({
+  holdingGroups,
+  open,
+  onOpen,
+  children,
+}: PortfolioPositionsProps): ReactNode {
   const t = useStrings(portfolioStrings);
   const { number } = useFormat();
   const [search, setSearch] = useState('');
-  const options = shelves.map(({ group, count }) => ({
+  const options = holdingGroups.map(({ group, count }) => ({
     value: group,
     label: t(`group.${group}`) + (count ? ` · ${number(count)}` : ''),
   }));
   return (
     <ListScreen
-      ruled
+      divided
       title={t('title')}
       header={
         <>

@@ -11,7 +11,7 @@ export interface Pageable {
   fetchNextPage: () => unknown;
 }
 
-export function ShowMore({ list }: { list: Pageable }): ReactNode {
+export function ShowMoreButton({ list }: { list: Pageable }): ReactNode {
   const t = useStrings(commonStrings);
   return (
     list.hasNextPage && (

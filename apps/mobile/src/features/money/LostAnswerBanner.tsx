@@ -1,7 +1,7 @@
 import { commonStrings, IconButton, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Strip } from '@/components/Strip';
+import { HeaderBanner } from '@/components/HeaderBanner';
 import { useSettlement } from './settlement';
 import { moneyStrings } from './strings';
 
@@ -12,14 +12,14 @@ export const LOST_ANSWER_LOOKS = {
 } as const;
 
 /** Tells the user what became of a money action whose answer was lost. */
-export function LostAnswerStrip(): ReactNode {
+export function LostAnswerBanner(): ReactNode {
   const t = useStrings(moneyStrings);
   const common = useStrings(commonStrings);
   const { lostAnswer } = useSettlement();
   const status = useStore(lostAnswer);
   return (
     status && (
-      <Strip
+      <HeaderBanner
         {...LOST_ANSWER_LOOKS[status]}
         testID="lost-answer"
         title={t(`lost.${status}.title`)}

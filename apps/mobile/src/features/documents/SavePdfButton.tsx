@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { documentStrings } from './strings';
 import { usePaper } from './usePaper';
 
-interface PaperButtonProps extends Partial<Pick<ButtonProps, 'title' | 'variant'>> {
+interface SavePdfButtonProps extends Partial<Pick<ButtonProps, 'title' | 'variant'>> {
   paper: PaperRequest;
 }
 
-export function PaperButton({ paper, title, variant = 'outline' }: PaperButtonProps): ReactNode {
+export function SavePdfButton({ paper, title, variant = 'outline' }: SavePdfButtonProps): ReactNode {
   const t = useStrings(documentStrings);
   const { mutate, isPending, error } = usePaper();
   return (

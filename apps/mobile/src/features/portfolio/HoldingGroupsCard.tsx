@@ -1,9 +1,17 @@
-import { Card, ListRow, Ruled, usePrivateFormat, useStrings, type IconName, type Tone } from '@lepta/ui';
+import {
+  Card,
+  DividedList,
+  type IconName,
+  ListRow,
+  type Tone,
+  usePrivateFormat,
+  useStrings,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
-import type { Shelf, ShelfName } from './shelves';
+import type { HoldingGroup, HoldingGroupName } from './holdingGroups';
 import { portfolioStrings } from './strings';
 
-const LOOKS: Record<ShelfName, { icon: IconName; tone: Tone }> = {
+const LOOKS: Record<HoldingGroupName, { icon: IconName; tone: Tone }> = {
   active: { icon: 'trending-up', tone: 'success' },
   overdue: { icon: 'clock-alert-outline', tone: 'warning' },
   default: { icon: 'alert-octagon-outline', tone: 'error' },
@@ -12,19 +20,19 @@ const LOOKS: Record<ShelfName, { icon: IconName; tone: Tone }> = {
   reserved: { icon: 'timer-sand', tone: 'info' },
 };
 
-export function ShelvesCard({
-  shelves,
+export function HoldingGroupsCard({
+  holdingGroups,
   onOpen,
 }: {
-  shelves: Shelf[];
-  onOpen: (name: ShelfName) => void;
+  holdingGroups: HoldingGroup[];
+  onOpen: (name: HoldingGroupName) => void;
 }): ReactNode {
   const t = useStrings(portfolioStrings);
   const { money } = usePrivateFormat();
   return (
     <Card title={t('view.positions')} gap={4}>
-      <Ruled>
-        {shelves.map(({ group, count, principal }) => (
+      <DividedList>
+        {holdingGroups.map(({ group, count, principal }) => (
           <ListRow
             key={group}
             {...LOOKS[group]}
@@ -37,7 +45,7 @@ export function ShelvesCard({
             onPress={() => onOpen(group)}
           />
         ))}
-      </Ruled>
+      </DividedList>
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { statementsStrings } from './strings';
 import { useUpload } from './useUpload';
 
-export function DropCard(): ReactNode {
+export function StatementUploadCard(): ReactNode {
   const t = useStrings(statementsStrings);
   const { colors } = useTheme();
   const online = useConnection() === 'online';

@@ -65,7 +65,7 @@ function BatchDetail({ batch }: { batch: PayoutBatch }): ReactNode {
   );
 }
 
-export function Batches(): ReactNode {
+export function BatchQueue(): ReactNode {
   const t = useStrings(payoutsStrings);
   const { money, day } = useFormat();
   return (

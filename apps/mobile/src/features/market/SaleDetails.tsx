@@ -1,10 +1,10 @@
 import type { Percent, SaleQuote } from '@lepta/domain';
-import { Fact, Ruled, useFormat, useStrings } from '@lepta/ui';
+import { DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { sellStrings } from './sellStrings';
 import { marketStrings } from './strings';
 
-export function SaleFacts({
+export function SaleDetails({
   quote,
   buyersYields = [],
 }: {
@@ -17,20 +17,20 @@ export function SaleFacts({
   const { pricePercent, price, interest, fee, proceeds, gain } = quote;
   const [from, to] = [rate(Math.min(...buyersYields)), rate(Math.max(...buyersYields))];
   return (
-    <Ruled>
-      <Fact label={market('priceAt', { share: pricePercent })} value={money(price)} />
-      <Fact label={market('interest')} value={money(interest)} />
-      {fee > 0 && <Fact label={t('fee')} value={money(-fee)} />}
-      <Fact label={t('proceeds')} value={money(proceeds)} strong testID="sale-proceeds" />
-      <Fact
+    <DividedList>
+      <LabelValueRow label={market('priceAt', { share: pricePercent })} value={money(price)} />
+      <LabelValueRow label={market('interest')} value={money(interest)} />
+      {fee > 0 && <LabelValueRow label={t('fee')} value={money(-fee)} />}
+      <LabelValueRow label={t('proceeds')} value={money(proceeds)} strong testID="sale-proceeds" />
+      <LabelValueRow
         label={t(gain < 0 ? 'loss' : 'gain')}
         value={signedMoney(gain)}
         color={gain < 0 ? 'error' : 'success'}
         testID="sale-gain"
       />
       {buyersYields.length > 0 && (
-        <Fact label={t('buyersYield')} value={from === to ? from : t('range', { from, to })} />
+        <LabelValueRow label={t('buyersYield')} value={from === to ? from : t('range', { from, to })} />
       )}
-    </Ruled>
+    </DividedList>
   );
 }

@@ -1,4 +1,4 @@
-import { ChoiceChips, useStrings, type Option } from '@lepta/ui';
+import { ChoiceChips, type Option, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useUrlText } from '../hooks/useUrlState';
 import { partStrings } from './strings';
@@ -10,7 +10,7 @@ interface View extends Option<string> {
 }
 
 /** A desk's sections, one at a time: the one in `?view=`, or else the first. */
-export function Views({ views }: { views: readonly [View, ...View[]] }): ReactNode {
+export function SectionTabs({ views }: { views: readonly [View, ...View[]] }): ReactNode {
   const t = useStrings(partStrings);
   const [chosen, choose] = useUrlText('view');
   const shown = views.find(({ value }) => value === chosen) ?? views[0];

@@ -1,12 +1,12 @@
 import type { Loan } from '@lepta/domain';
-import { Loaded, StateCard, useStrings } from '@lepta/ui';
+import { QueryContent, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { useOpenTab } from '@/hooks';
 import { myLoanStrings } from './strings';
 import { useMyLoans } from './useMyLoans';
 
-interface WithLoanProps<Kind extends Loan> {
+interface MyLoanGateProps<Kind extends Loan> {
   title: string;
   loanId: string;
   /** The screen makes sense only for a loan that has got this far. */
@@ -15,12 +15,12 @@ interface WithLoanProps<Kind extends Loan> {
 }
 
 /** Draws a screen about one of the borrower's loans, or a screen that says why it cannot. */
-export function WithLoan<Kind extends Loan>({
+export function MyLoanGate<Kind extends Loan>({
   title,
   loanId,
   that,
   children,
-}: WithLoanProps<Kind>): ReactNode {
+}: MyLoanGateProps<Kind>): ReactNode {
   const t = useStrings(myLoanStrings);
   const openTab = useOpenTab();
   const loans = useMyLoans();
@@ -28,7 +28,7 @@ export function WithLoan<Kind extends Loan>({
   if (loan) return children(loan);
   return (
     <Screen title={title}>
-      <Loaded query={loans}>
+      <QueryContent query={loans}>
         {() => (
           <StateCard
             icon="file-search-outline"
@@ -36,7 +36,7 @@ export function WithLoan<Kind extends Loan>({
             action={{ title: t('title'), onPress: () => openTab('MyLoan') }}
           />
         )}
-      </Loaded>
+      </QueryContent>
     </Screen>
   );
 }

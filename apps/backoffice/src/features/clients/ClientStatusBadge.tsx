@@ -1,5 +1,5 @@
 import type { KycStatus, User } from '@lepta/domain';
-import { Badge, useStrings, type Tone } from '@lepta/ui';
+import { Badge, type Tone, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { clientsStrings } from './strings';
 
@@ -19,7 +19,7 @@ export function standingOf({ closedAt, frozen, kycStatus }: User): Standing {
   return frozen ? 'frozen' : kycStatus;
 }
 
-export function StandingBadge({ user }: { user: User }): ReactNode {
+export function ClientStatusBadge({ user }: { user: User }): ReactNode {
   const t = useStrings(clientsStrings);
   const standing = standingOf(user);
   return <Badge label={t(`standing.${standing}`)} tone={TONES[standing]} />;

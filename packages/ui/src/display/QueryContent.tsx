@@ -12,7 +12,7 @@ export interface Loadable<Data> {
 }
 
 /** Draws a query's data whenever there is any, fresh or cached, and otherwise its state. */
-export function Loaded<Data>({
+export function QueryContent<Data>({
   query,
   children,
 }: {

@@ -1,9 +1,9 @@
-import { GUTTER, Icon, Row, Stack, Text, tones, useTheme, type IconName, type Tone } from '@lepta/ui';
+import { GUTTER, Icon, type IconName, Row, Stack, Text, type Tone, tones, useTheme } from '@lepta/ui';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-interface StripProps {
+interface HeaderBannerProps {
   tone: Tone;
   icon: IconName;
   title: string;
@@ -14,7 +14,7 @@ interface StripProps {
 }
 
 /** A slim banner about the whole app, under the header of the screen in front. */
-export function Strip({ tone, icon, title, caption, action, testID }: StripProps): ReactNode {
+export function HeaderBanner({ tone, icon, title, caption, action, testID }: HeaderBannerProps): ReactNode {
   const backgroundColor = useTheme().colors[tones[tone].ground];
   return (
     useIsFocused() && (
@@ -23,7 +23,7 @@ export function Strip({ tone, icon, title, caption, action, testID }: StripProps
         aria-live="polite"
         testID={testID}
         gap={12}
-        style={[styles.strip, { backgroundColor }]}
+        style={[styles.banner, { backgroundColor }]}
       >
         <Icon name={icon} color={tones[tone].ink} />
         <Stack gap={0} flex>
@@ -41,5 +41,5 @@ export function Strip({ tone, icon, title, caption, action, testID }: StripProps
 }
 
 const styles = StyleSheet.create({
-  strip: { marginBottom: 8, paddingLeft: GUTTER, paddingRight: 12, paddingVertical: 8 },
+  banner: { marginBottom: 8, paddingLeft: GUTTER, paddingRight: 12, paddingVertical: 8 },
 });

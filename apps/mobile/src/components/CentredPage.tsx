@@ -2,7 +2,7 @@ import { GUTTER, Stack, useTheme } from '@lepta/ui';
 import type { ReactNode } from 'react';
 
 /** A whole page with one thing in its middle, for when no screen can be shown. */
-export function Centred({ children }: { children: ReactNode }): ReactNode {
+export function CentredPage({ children }: { children: ReactNode }): ReactNode {
   return (
     <Stack flex justify="center" padding={GUTTER} style={{ backgroundColor: useTheme().colors.page }}>
       {children}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { portfolioStrings } from './strings';
 import type { Portfolio } from './usePortfolio';
 
-export function SharesCard({ wallet, value }: Portfolio): ReactNode {
+export function RatingSharesCard({ wallet, value }: Portfolio): ReactNode {
   const t = useStrings(portfolioStrings);
   const { money, compactMoney } = usePrivateFormat();
   if (value === 0) return null;

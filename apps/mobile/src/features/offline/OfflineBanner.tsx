@@ -2,8 +2,8 @@ import { useClient, useConnection } from '@lepta/client';
 import { commonStrings, IconButton, useFormat, useStrings } from '@lepta/ui';
 import { notifyManager } from '@tanstack/react-query';
 import { useCallback, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { HeaderBanner } from '@/components/HeaderBanner';
 import { shellStrings } from '@/components/strings';
-import { Strip } from '@/components/Strip';
 import { useNow } from '@/hooks/useNow';
 
 /** When the oldest of the data in use was read, or infinity if there is none. */
@@ -15,7 +15,7 @@ function useOldestRead(): number {
   );
 }
 
-function Disconnected({ connection }: { connection: 'offline' | 'unreachable' }): ReactNode {
+function DisconnectedBanner({ connection }: { connection: 'offline' | 'unreachable' }): ReactNode {
   const t = useStrings(shellStrings);
   const common = useStrings(commonStrings);
   const { age } = useFormat();
@@ -25,7 +25,7 @@ function Disconnected({ connection }: { connection: 'offline' | 'unreachable' })
   const [clockAhead] = useState(() => now - Date.now());
   const readAt = useOldestRead();
   return (
-    <Strip
+    <HeaderBanner
       testID="offline-banner"
       tone="warning"
       icon={connection === 'offline' ? 'wifi-off' : 'cloud-off-outline'}
@@ -41,7 +41,7 @@ function Disconnected({ connection }: { connection: 'offline' | 'unreachable' })
 }
 
 /** Says that the app is cut off, and how old its data is. */
-export function OfflineStrip(): ReactNode {
+export function OfflineBanner(): ReactNode {
   const connection = useConnection();
-  return connection !== 'online' && <Disconnected connection={connection} />;
+  return connection !== 'online' && <DisconnectedBanner connection={connection} />;
 }

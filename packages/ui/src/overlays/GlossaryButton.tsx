@@ -4,7 +4,7 @@ import { Stack } from '../primitives/layout';
 import { Text } from '../primitives/Text';
 import { Sheet } from './Sheet';
 
-interface GlossaryProps {
+interface GlossaryButtonProps {
   title: string;
   terms: readonly (readonly [term: string, meaning: string])[];
   /** Stands after the terms. */
@@ -12,7 +12,7 @@ interface GlossaryProps {
 }
 
 /** A question mark that opens the meaning of the figures beside it. */
-export function Glossary({ title, terms, children }: GlossaryProps): ReactNode {
+export function GlossaryButton({ title, terms, children }: GlossaryButtonProps): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <>

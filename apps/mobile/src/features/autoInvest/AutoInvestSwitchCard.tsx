@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useMe } from '@/hooks';
 import { autoInvestStrings } from './strings';
 
-interface SwitchCardProps {
+interface AutoInvestSwitchCardProps {
   enabled: boolean;
   /** Switched on here, but not yet saved with a code. */
   armed: boolean;
@@ -12,7 +12,7 @@ interface SwitchCardProps {
 }
 
 /** Switching off takes effect at once, and needs no code. */
-export function SwitchCard({ enabled, armed, onArm }: SwitchCardProps): ReactNode {
+export function AutoInvestSwitchCard({ enabled, armed, onArm }: AutoInvestSwitchCardProps): ReactNode {
   const t = useStrings(autoInvestStrings);
   const { id } = useMe();
   const switchOff = useWrite(switchAutoInvestOff);

@@ -4,27 +4,27 @@ import type { ReactNode } from 'react';
 import { useOpenTab } from '@/hooks';
 import { DefaultsCard } from './DefaultsCard';
 import { FiguresExplanation } from './FiguresExplanation';
+import { type HoldingGroupName, holdingGroupsOf } from './holdingGroups';
+import { HoldingGroupsCard } from './HoldingGroupsCard';
 import { PaymentsCard } from './PaymentsCard';
+import { RatingSharesCard } from './RatingSharesCard';
 import { ResultCard } from './ResultCard';
 import { ReturnTiles } from './ReturnTiles';
-import { SharesCard } from './SharesCard';
-import { type ShelfName, shelvesOf } from './shelves';
-import { ShelvesCard } from './ShelvesCard';
 import { portfolioStrings } from './strings';
 import type { Portfolio } from './usePortfolio';
 
-export function Overview({
+export function PortfolioOverview({
   portfolio,
   onOpen,
 }: {
   portfolio: Portfolio;
-  onOpen: (name: ShelfName) => void;
+  onOpen: (name: HoldingGroupName) => void;
 }): ReactNode {
   const t = useStrings(portfolioStrings);
   const { money } = usePrivateFormat();
   const openTab = useOpenTab();
   const { value, wallet, totals } = portfolio;
-  const shelves = shelvesOf(portfolio);
+  const holdingGroups = holdingGroupsOf(portfolio);
   return (
     <>
       <Appear>
@@ -42,7 +42,7 @@ export function Overview({
         </Hero>
       </Appear>
       <Appear order={1}>
-        {shelves.length === 0 ? (
+        {holdingGroups.length === 0 ? (
           <StateCard
             icon="briefcase-outline"
             title={t('empty.title')}
@@ -51,8 +51,8 @@ export function Overview({
           />
         ) : (
           <Stack gap={16}>
-            <SharesCard {...portfolio} />
-            <ShelvesCard shelves={shelves} onOpen={onOpen} />
+            <RatingSharesCard {...portfolio} />
+            <HoldingGroupsCard holdingGroups={holdingGroups} onOpen={onOpen} />
             <PaymentsCard {...portfolio} />
             {totals.earned && <ResultCard {...portfolio} />}
             <DefaultsCard {...portfolio} />

@@ -11,7 +11,7 @@ const useAnnounced = create<{ message: string | null }>(() => ({ message: null }
 /** Says that an action succeeded, since its item has often left the screen by then. */
 export const announce = (message: string | null): void => useAnnounced.setState({ message });
 
-export function Announcement(): ReactNode {
+export function SuccessToast(): ReactNode {
   const announced = useAnnounced();
   useEffect(() => {
     if (!announced.message) return;

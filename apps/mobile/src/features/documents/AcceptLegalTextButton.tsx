@@ -4,7 +4,7 @@ import { Button, FailureBanner, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { documentStrings } from './strings';
 
-export function AcceptButton({ text }: { text: LegalText }): ReactNode {
+export function AcceptLegalTextButton({ text }: { text: LegalText }): ReactNode {
   const t = useStrings(documentStrings);
   const { mutate, isPending, error } = useCommand('acceptLegalText');
   return (

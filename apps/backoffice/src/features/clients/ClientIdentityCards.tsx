@@ -1,12 +1,12 @@
 import { companyOf, passportOf, profileOf, useDocument } from '@lepta/client';
 import type { User } from '@lepta/domain';
-import { FailureBanner, IdentityCards, Loaded, StateCard, useStrings } from '@lepta/ui';
+import { FailureBanner, IdentityCards, QueryContent, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useStaff } from '../../hooks';
 import { clientsStrings } from './strings';
 
 /** A client's identity check. Only compliance and admins may read the passport. */
-export function ClientAnswers({ user }: { user: User }): ReactNode {
+export function ClientIdentityCards({ user }: { user: User }): ReactNode {
   const t = useStrings(clientsStrings);
   const profile = useDocument(profileOf(user.id));
   const company = useDocument(user.kind === 'company' ? companyOf(user.id) : null);
@@ -14,7 +14,7 @@ export function ClientAnswers({ user }: { user: User }): ReactNode {
   return (
     <>
       <FailureBanner error={company.error ?? passport.error} />
-      <Loaded query={profile}>
+      <QueryContent query={profile}>
         {(sent) =>
           sent ? (
             <IdentityCards
@@ -27,7 +27,7 @@ export function ClientAnswers({ user }: { user: User }): ReactNode {
             <StateCard icon="card-account-details-outline" title={t('noAnswers')} />
           )
         }
-      </Loaded>
+      </QueryContent>
     </>
   );
 }

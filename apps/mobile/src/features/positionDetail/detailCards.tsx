@@ -1,0 +1,73 @@
+import { proceedsOf, type Position, type Sale } from '@lepta/domain';
+import {
+  Button,
+  Card,
+  commonStrings,
+  DividedList,
+  LabelValueRow,
+  usePrivateFormat,
+  useStrings,
+} from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { SavePdfButton } from '@/features/documents/SavePdfButton';
+import { portfolioStrings } from '@/features/portfolio/strings';
+import { positionStrings } from './strings';
+
+export function SaleCard({ sale }: { sale: Sale }): ReactNode {
+  const t = useStrings(positionStrings);
+  const { money, day } = usePrivateFormat();
+  return (
+    <Card title={t('sale.title')} gap={4}>
+      <DividedList>
+        <LabelValueRow label={t('purchase.date')} value={day(sale.date)} />
+        <LabelValueRow label={t('outstanding')} value={money(sale.principal)} />
+        <LabelValueRow label={t('sale.price')} value={money(sale.price)} />
+        <LabelValueRow label={t('sale.interest')} value={money(sale.interest)} />
+        {sale.fee > 0 && <LabelValueRow label={t('sale.fee')} value={money(-sale.fee)} />}
+        <LabelValueRow strong label={t('sale.proceeds')} value={money(proceedsOf(sale))} />
+      </DividedList>
+    </Card>
+  );
+}
+
+export function PurchaseCard({ position }: { position: Position }): ReactNode {
+  const t = useStrings(positionStrings);
+  const { money, day } = usePrivateFormat();
+  const { source, interestBought } = position;
+  return (
+    <Card title={t('purchase.title')} gap={4}>
+      <DividedList>
+        <LabelValueRow label={t('purchase.date')} value={day(position.purchasedAt)} />
+        <LabelValueRow label={t('purchase.source')} value={t(`source.${source}`)} />
+        {source === 'secondary' && (
+          <LabelValueRow label={t('purchase.principal')} value={money(position.principalBought)} />
+        )}
+        <LabelValueRow label={t('purchase.paid')} value={money(position.purchasePrice)} />
+        {interestBought > 0 && <LabelValueRow label={t('purchase.interest')} value={money(interestBought)} />}
+      </DividedList>
+      <SavePdfButton title={t('purchase.contract')} paper={{ kind: 'position', positionId: position.id }} />
+    </Card>
+  );
+}
+
+export function LoanTermsCard({ position: { loanId, terms } }: { position: Position }): ReactNode {
+  const t = useStrings(positionStrings);
+  const portfolio = useStrings(portfolioStrings);
+  const common = useStrings(commonStrings);
+  const { navigate } = useNavigation();
+  return (
+    <Card title={t('loan.title')} gap={4}>
+      <DividedList>
+        <LabelValueRow
+          testID="nominal-rate"
+          label={t('loan.rate')}
+          value={portfolio('perYear', { rate: terms.rate })}
+        />
+        <LabelValueRow label={t('loan.term')} value={common('months', { count: terms.termMonths })} />
+        <LabelValueRow label={t('loan.schedule')} value={common(`scheduleType.${terms.scheduleType}`)} />
+      </DividedList>
+      <Button variant="tinted" title={t('loan.open')} onPress={() => navigate('LoanDetail', { loanId })} />
+    </Card>
+  );
+}
