@@ -46,6 +46,9 @@ service cloud.firestore {
     match /settings/operator {
       allow get: if true;
     }
+    match /release/current {
+      allow get: if true;
+    }
 
     // A client's own
 

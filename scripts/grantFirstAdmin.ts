@@ -1,14 +1,8 @@
 import { parseArgs } from 'node:util';
 import { commands, Refused } from '@lepta/domain';
-import { connect, Store } from '@lepta/functions';
-import { initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
+import { fenced, Store } from '@lepta/functions';
 import { grantFirstAdmin } from '../apps/functions/src/staff/members';
-
-function fail(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
+import { fail, openProject } from './project';
 
 const text = { type: 'string' } as const;
 const { values } = parseArgs({ options: { project: text, identifier: text, name: text } });
@@ -19,11 +13,12 @@ if (!values.project || !person)
   );
 
 try {
-  const firestore = getFirestore(initializeApp({ projectId: values.project }));
-  await grantFirstAdmin(new Store(connect(firestore), Date.now()), person);
+  await grantFirstAdmin(new Store(fenced(openProject(values.project)), Date.now()), person);
   console.log(`${person.name} can now sign in to the back-office as ${person.identifier}.`);
 } catch (error) {
   if (!(error instanceof Refused)) throw error;
+  if (error.refusal.reason === 'upgrading')
+    fail('The database is in another format: run `npm run migrate` first.');
   fail(
     error.refusal.reason === 'identifier-taken'
       ? `${person.identifier} already signs in to an account. Use another e-mail or phone.`

@@ -15,8 +15,10 @@ import {
 import {
   createBackend,
   DEFAULT_TUNING,
+  fenced,
   Store,
   type Backend,
+  type Connection,
   type Credentials,
   type Services,
 } from '@lepta/functions';
@@ -55,6 +57,7 @@ export class Platform {
   readonly inbox: { to: string; text: string }[] = [];
   readonly services: Services;
   readonly backend: Backend;
+  private readonly connection: Connection;
 
   constructor(
     services: Pick<Services, 'connection'> & Partial<Services>,
@@ -75,6 +78,7 @@ export class Platform {
       tuning: DEFAULT_TUNING,
       ...services,
     };
+    this.connection = fenced(this.services);
     this.backend = createBackend(this.services);
   }
 
@@ -83,7 +87,7 @@ export class Platform {
   }
 
   get store(): Store {
-    return new Store(this.services.connection, this.now);
+    return new Store(this.connection, this.now);
   }
 
   /** Another server instance on the same data, with any of its services changed. */

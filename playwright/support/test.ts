@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { migrate } from '@lepta/functions';
 import { expect, type Page } from '@playwright/test';
 import { START, type Platform } from '../../dev/driver/platform';
 import { DevClock } from '../../dev/stack/clock';
@@ -33,6 +34,7 @@ export const test = stackTest.extend<Fixtures>({
       await clear();
       await new DevClock(connection.firestore).set(START);
       const platform = await livePlatform(connection);
+      await migrate(platform.services);
       const logged = (await serverErrors()).length;
       await provide(platform);
       await awaitFunctions(ports);

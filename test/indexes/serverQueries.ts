@@ -1,5 +1,5 @@
 import type { Connection } from '@lepta/functions';
-import { Query, type Firestore } from 'firebase-admin/firestore';
+import { Query } from 'firebase-admin/firestore';
 import { missingIndexes, type Shape } from './planner';
 
 /** A connection that notes each of the server's queries that no index in firestore.indexes.json serves. */
@@ -30,12 +30,14 @@ export function watchIndexes(inner: Connection) {
     return query;
   }
 
+  const collection = (name) =>
+    watch(inner.firestore.collection(name), { collection: name, where: [], orderBy: [] } as Shape);
+
   const connection: Connection = {
     ...inner,
-    firestore: {
-      collection: (name) =>
-        watch(inner.firestore.collection(name), { collection: name, where: [], orderBy: [] } as Shape),
-    } as Firestore,
+    firestore: new Proxy(inner.firestore, {
+      get: (firestore, key) => (key === 'collection' ? collection : firestore[key]),
+    }),
     query: (query, transaction) => inner.query(checked(query), transaction),
     stream: (query) => inner.stream(checked(query)),
     aggregate: (query, field) => inner.aggregate(checked(query, field), field),

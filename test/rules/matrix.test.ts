@@ -40,6 +40,7 @@ const forInvestors = (data: object): Row => ({ data, clients: ['owner', 'investo
 const COLLECTIONS: Record<StoredName, Row> = {
   platform: { id: 'stats', public: true },
   settings: { id: 'operator', public: true },
+  release: { id: 'current', public: true },
 
   users: own({ role: 'investor', sessionEpoch: 0 }),
   profiles: own(),
@@ -85,6 +86,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   requests: {},
   rateCounters: {},
   sweepMarks: {},
+  migrations: {},
 };
 
 async function whoMay(operation: (firestore: Firestore) => Promise<unknown>) {

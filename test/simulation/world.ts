@@ -56,7 +56,11 @@ export class World {
     };
     // Small pages and chunks, so that a job of a few dozen holders can die part-way.
     this.platform = new Platform(
-      { connection: watched, log, tuning: { pageSize: 40, chunkSize: 20, concurrency: 3 } },
+      {
+        connection: watched,
+        log,
+        tuning: { pageSize: 40, chunkSize: 20, concurrency: 3, formatLease: Infinity },
+      },
       START,
     );
 

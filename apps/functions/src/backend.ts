@@ -2,6 +2,7 @@ import type { CommandName, ReplyOf } from '@lepta/domain';
 import { execute } from './core/commands/execute';
 import type { Credentials } from './core/commands/handlers';
 import { openContext } from './core/context';
+import { fenced } from './core/formats/fence';
 import { resumeQueues, runJob, type JobHandlers } from './core/jobs/runner';
 import { auditLedger } from './core/ledger/audit';
 import { differences, type Difference } from './core/ledger/differences';
@@ -20,7 +21,8 @@ export interface Backend {
   audit(): Promise<Difference[]>;
 }
 
-export function createBackend(services: Services): Backend {
+export function createBackend(given: Services): Backend {
+  const services = { ...given, connection: fenced(given) };
   const parts = subjects.map((create) => create());
   const handlers: Record<string, unknown> = Object.assign({}, ...parts.map((part) => part.handlers));
   const jobs: JobHandlers = Object.assign({}, ...parts.map((part) => part.jobs));

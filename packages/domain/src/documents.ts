@@ -18,6 +18,7 @@ import type { Loan, LoanFile } from './loans/model';
 import type { MarketOffer } from './market/model';
 import type { Consent } from './papers/model';
 import type { Position, Summary } from './portfolio/model';
+import type { Release } from './release';
 import type { CollectionNote, Holder, Repayment } from './servicing/model';
 import type { AuditEntry, BankDetailsApproval, Operator, StaffMember } from './staff/model';
 import type { PlatformStats } from './stats/model';
@@ -67,6 +68,7 @@ export interface Documents {
   jobQueues: JobQueue;
   platform: PlatformStats;
   settings: Operator;
+  release: Release;
 }
 
 export type CollectionName = keyof Documents;

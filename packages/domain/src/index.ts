@@ -19,6 +19,7 @@ export * from './market';
 export * from './money';
 export * from './papers';
 export * from './portfolio';
+export * from './release';
 export * from './servicing';
 export * from './staff';
 export * from './stats';

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '@lepta/domain';
+import { SECOND, type Day, type Instant } from '@lepta/domain';
 import type { EmailSender, SmsSender } from './messaging/senders';
 import type { Connection } from './store/connection';
 import type { Store } from './store/store';
@@ -22,9 +22,16 @@ export interface Tuning {
   chunkSize: number;
   /** Commits that one job keeps in flight. */
   concurrency: number;
+  /** For how many milliseconds a server trusts its last look at the database's format. */
+  formatLease: number;
 }
 
-export const DEFAULT_TUNING: Tuning = { pageSize: 6000, chunkSize: 100, concurrency: 8 };
+export const DEFAULT_TUNING: Tuning = {
+  pageSize: 6000,
+  chunkSize: 100,
+  concurrency: 8,
+  formatLease: 5 * SECOND,
+};
 
 /** Everything outside the server's own code. The entry point hands it in. */
 export interface Services {

@@ -11,7 +11,7 @@ function addNote(work: Work, note: Pick<CollectionNote, 'loanId' | 'date' | 'tex
 export const postDefault: Handler<'postDefault'> = async (work, { loanId, reason }) => {
   const loan = await work.need('loans', loanId);
   if (!isIssued(loan) || loan.status !== 'overdue') refuse({ reason: 'loan-not-overdue' });
-  await recordChange(work, loan, declareDefault(loan, reason, work.today));
+  await recordChange(work, loan, declareDefault(loan, work.today));
   addNote(work, { loanId, date: work.today, text: reason });
   return null;
 };

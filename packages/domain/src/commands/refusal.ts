@@ -20,7 +20,8 @@ export type CommonRefusal =
   | { reason: 'account-frozen' }
   | { reason: 'request-reused' }
   | { reason: 'quote-changed'; quote: unknown }
-  | { reason: 'busy' };
+  | { reason: 'busy' }
+  | { reason: 'upgrading' };
 
 /** Why the server said no: a stable key, with the figures that apply beside it. */
 export type Refusal =

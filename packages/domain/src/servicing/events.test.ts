@@ -117,7 +117,7 @@ describe('after a default', () => {
 
   test('money waiting goes to holders as principal', () => {
     const part = pay(loan, rubles(1000), '2027-03-05').loan;
-    expect(declareDefault(part, 'Банкротство', '2027-03-20')).toMatchObject({
+    expect(declareDefault(part, '2027-03-20')).toMatchObject({
       principal: rubles(1000),
       interest: 0,
       step: { status: 'default' },
@@ -125,7 +125,7 @@ describe('after a default', () => {
   });
 
   test('one that staff posted stands against a back-dated payment', () => {
-    const posted = declareDefault(on('2027-03-20'), 'Банкротство', '2027-03-20').loan;
+    const posted = declareDefault(on('2027-03-20'), '2027-03-20').loan;
     expect(pay(posted, INSTALLMENT, '2027-03-19', '2027-03-21')).toMatchObject({
       principal: INSTALLMENT,
       loan: { status: 'default' },

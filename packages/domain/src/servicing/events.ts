@@ -22,7 +22,7 @@ export const startServicing = (loan: PublishedLoan, issuedAt: Day): IssuedLoan =
     interestFrom: issuedAt,
     interestOwed: 0,
     defaultedAt: null,
-    defaultReason: null,
+    defaultPosted: false,
     collectionEndedAt: null,
     recovered: 0,
     repaidAt: null,
@@ -46,8 +46,8 @@ export const applyPayment = (
 ): LoanChange => new LoanMachine(loan).receive(payment.amount, payment.date).advance(today).change();
 
 /** Staff post the default of an overdue loan before its day. */
-export const declareDefault = (loan: IssuedLoan, reason: string, today: Day): LoanChange =>
-  new LoanMachine(loan).default(today, reason).change();
+export const declareDefault = (loan: IssuedLoan, today: Day): LoanChange =>
+  new LoanMachine(loan).default(today, 'staff').change();
 
 export const stopCollecting = (loan: IssuedLoan, today: Day): LoanChange =>
   new LoanMachine(loan).endCollection(today).change();

@@ -110,8 +110,7 @@ class Book {
     if (kind === 'part') this.pay(Math.ceil((payoffQuote(loan, today).total * size) / 3000), lateBy);
     if (kind === 'crumb') this.pay(size, lateBy);
     if (kind === 'wait') this.record(advanceLoan(loan, today));
-    if (kind === 'staff' && loan.status === 'overdue')
-      this.record(declareDefault(loan, 'Банкротство', today));
+    if (kind === 'staff' && loan.status === 'overdue') this.record(declareDefault(loan, today));
     if (kind === 'staff' && loan.status === 'default') this.record(stopCollecting(loan, today));
   }
 }

@@ -46,9 +46,17 @@ export class LoanMachine {
 
   /** Spends the money waiting as of a day, and sets the status that the loan then has. */
   advance(date: Day): this {
-    while (isOnSchedule(this.loan) && !this.payOff(date) && this.payInstallment(date));
+    while (isOnSchedule(this.loan)) {
+      const due = this.payableInstallment(date);
+      if (this.coversDebt(date)) this.payOff(date);
+      else if (due) this.payInstallment(due);
+      else break;
+    }
     if (isOnSchedule(this.loan)) this.age(date);
-    if (this.loan.status === 'default' && !this.payOff(date)) this.recover(date);
+    if (this.loan.status === 'default') {
+      if (this.coversDebt(date)) this.payOff(date);
+      else this.recover(date);
+    }
     return this;
   }
 
@@ -63,9 +71,13 @@ export class LoanMachine {
     return this.advance(asOf);
   }
 
-  default(date: Day, reason: string | null): this {
+  default(date: Day, declaredBy: 'staff' | 'calendar'): this {
     this.loan.status = 'default';
-    Object.assign(this.state, { defaultedAt: date, defaultReason: reason, lateInstallments: 0 });
+    Object.assign(this.state, {
+      defaultedAt: date,
+      defaultPosted: declaredBy === 'staff',
+      lateInstallments: 0,
+    });
     this.recover(date);
     return this;
   }
@@ -102,8 +114,8 @@ export class LoanMachine {
 
   /** A default that the calendar declared is decided again when a payment made before it comes to light. */
   private reviewDefault(paidAt: Day): void {
-    const { defaultedAt, defaultReason, collectionEndedAt, recovered } = this.state;
-    if (!defaultedAt || paidAt >= defaultedAt || defaultReason || collectionEndedAt || recovered > 0) return;
+    const { defaultedAt, defaultPosted, collectionEndedAt, recovered } = this.state;
+    if (!defaultedAt || paidAt >= defaultedAt || defaultPosted || collectionEndedAt || recovered > 0) return;
     this.loan.status = 'overdue';
     this.state.defaultedAt = null;
   }
@@ -112,24 +124,30 @@ export class LoanMachine {
     const days = daysOverdue(this.loan, date);
     this.loan.status = days >= OVERDUE_AFTER_DAYS ? 'overdue' : 'active';
     this.state.lateInstallments = this.unpaid().filter(({ dueDate }) => dueDate < date).length;
-    if (days >= DEFAULT_AFTER_DAYS) this.default(addDays(date, DEFAULT_AFTER_DAYS - days), null);
+    if (days >= DEFAULT_AFTER_DAYS) this.default(addDays(date, DEFAULT_AFTER_DAYS - days), 'calendar');
   }
 
-  private payInstallment(date: Day): boolean {
-    const [due, following] = this.unpaid();
-    if (!due || due.dueDate > date || totalOf(due) > this.state.waiting) return false;
+  private payableInstallment(date: Day): Installment | null {
+    const [next] = this.unpaid();
+    return next && next.dueDate <= date && totalOf(next) <= this.state.waiting ? next : null;
+  }
+
+  private coversDebt(date: Day): boolean {
+    return debtOn(this.loan, date).total === 0;
+  }
+
+  private payInstallment(due: Installment): void {
+    const [, following] = this.unpaid();
     const paidAt = later(due.dueDate, this.state.lastPaymentAt);
     this.payHolders(due.principal, due.interest);
     this.markPaid(due, paidAt);
     this.state.interestFrom = due.dueDate;
     if (following) this.loan.nextDueDate = following.dueDate;
     else this.close(paidAt);
-    return true;
   }
 
-  private payOff(date: Day): boolean {
-    const { principal, interest, total } = debtOn(this.loan, date);
-    if (total > 0) return false;
+  private payOff(date: Day): void {
+    const { principal, interest } = debtOn(this.loan, date);
     this.payHolders(principal, interest);
     if (isOnSchedule(this.loan)) {
       this.unpaid().forEach((each, index) =>
@@ -137,7 +155,6 @@ export class LoanMachine {
       );
     }
     this.close(date);
-    return true;
   }
 
   /** Principal first. A step too small to share exactly waits for more, until collection has ended. */

@@ -16,8 +16,8 @@ export interface Servicing {
   /** Interest accrued up to `interestFrom` and unpaid. Only recoveries leave any. */
   interestOwed: Kopecks;
   defaultedAt: Day | null;
-  /** Given when staff post a default before its day. */
-  defaultReason: string | null;
+  /** Staff posted the default before its day. Their reason is a collection note, which only holders read. */
+  defaultPosted: boolean;
   collectionEndedAt: Day | null;
   /** What has gone to holders since the default. */
   recovered: Kopecks;

@@ -19,7 +19,7 @@ export function OutcomeBanner({
     <Banner
       tone="error"
       title={t('ended.default', { date: servicing.defaultedAt })}
-      message={servicing.defaultReason ?? t('ended.byCalendar')}
+      message={t(servicing.defaultPosted ? 'ended.byStaff' : 'ended.byCalendar')}
     />
   );
 }

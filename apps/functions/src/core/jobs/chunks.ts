@@ -1,7 +1,8 @@
 import { FieldPath, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import pMap from 'p-map';
-import type { Context } from '../services';
+import type { Services } from '../services';
 import type { Stored, StoredName } from '../store/collections';
+import type { Store } from '../store/store';
 import type { Work } from '../store/work';
 import type { Progress } from './handler';
 
@@ -27,7 +28,10 @@ interface Walk<Name extends StoredName, Field extends keyof Stored[Name]> {
 export async function walkPage<
   Name extends StoredName,
   Field extends keyof Stored[Name] = keyof Stored[Name],
->({ store, services }: Context, walk: Walk<Name, Field>): Promise<Progress> {
+>(
+  { store, services }: { store: Store; services: Pick<Services, 'tuning'> },
+  walk: Walk<Name, Field>,
+): Promise<Progress> {
   const { collection, fields } = walk;
   const { pageSize, chunkSize, concurrency } = services.tuning;
   let { cursor } = walk;

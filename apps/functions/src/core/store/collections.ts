@@ -26,6 +26,15 @@ export interface StoredRequest extends CodeHolder {
   result: unknown;
 }
 
+/** How far one migration has got. By the number of the format that it makes. */
+export interface MigrationProgress {
+  id: string;
+  /** The index of the pass in hand. */
+  pass: number;
+  cursor: string | null;
+  processed: number;
+}
+
 /** The collections that only the server knows. */
 interface ServerDocuments {
   /** By a digest of the phone or e-mail. */
@@ -35,6 +44,7 @@ interface ServerDocuments {
   rateCounters: { id: string; count: number; expireAt: Date };
   /** The last round, such as a day, that a scheduled function has done. */
   sweepMarks: { id: string; round: string };
+  migrations: MigrationProgress;
 }
 
 export type Stored = Documents & ServerDocuments;

@@ -32,4 +32,8 @@ export const commonRefusals: RefusalWording<CommonRefusal> = {
     ru: 'Сервер занят, ничего не изменилось. Повторите через несколько секунд.',
     en: 'The server is busy and nothing has changed. Try again in a few seconds.',
   },
+  upgrading: {
+    ru: 'Платформа обновляется. Повторите через несколько минут.',
+    en: 'The platform is being upgraded. Try again in a few minutes.',
+  },
 };

@@ -1,0 +1,5 @@
+import { runMigrations, type MigrationServices, type Report } from '../core/formats/runner';
+import { format2 } from './format2';
+
+export const migrate = (services: MigrationServices, report: Report = () => {}): Promise<void> =>
+  runMigrations(services, [format2], report);
