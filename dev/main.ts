@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { migrate, SCHEDULES, type Schedule } from '@lepta/functions';
 import { Cron } from 'croner';
 import { TIME_ZONE } from '../apps/functions/src/firebase/options';
 import { fromRoot } from '../scripts/paths';
@@ -18,10 +19,11 @@ import { startStack, awaitFunctions, withoutTriggers } from './stack/stack';
 import { prebundle, startMetro, WEB_APPS } from './stack/webApps';
 
 /** Scheduled functions never fire in the emulator, so their handlers run here, on the same schedules. */
-function scheduleSweeps({ backend }: Platform): void {
-  for (const [name, { schedule, run }] of Object.entries(backend.sweeps)) {
-    const report = (error: unknown): void => console.error(`The ${name} sweep failed:`, error);
-    const job = new Cron(schedule, { timezone: TIME_ZONE, protect: true, catch: report }, run);
+function scheduleSweeps(platform: Platform): void {
+  const backend = platform.instance({ log: { ...platform.services.log, error: console.error } });
+  for (const [name, cron] of Object.entries(SCHEDULES)) {
+    const run = (): Promise<void> => backend.runSchedule(name as Schedule, Date.now());
+    const job = new Cron(cron, { timezone: TIME_ZONE, protect: true, catch: true }, run);
     onStop(() => job.stop());
   }
 }
@@ -33,6 +35,7 @@ async function prepareData(database: EmulatedDatabase, ports: Ports, reset: bool
     await new DevClock(database.connection.firestore).set(Date.now());
   }
   const platform = await livePlatform(database.connection);
+  await migrate(platform.services, console.log);
   await platform.sweep();
   scheduleSweeps(platform);
   await awaitFunctions(ports);

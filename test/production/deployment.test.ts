@@ -1,4 +1,4 @@
-import { commandNames } from '@lepta/domain';
+import { CALLABLES } from '@lepta/domain';
 import { expect, test, vi } from 'vitest';
 import config from '../../firestore.indexes.json' with { type: 'json' };
 
@@ -30,15 +30,26 @@ test('only commands can be called, and every other function is retried', () => {
     retry: true,
     eventFilterPathPatterns: { document: 'jobs/{id}' },
   });
-  expect(Object.keys(others).filter((name) => others[name].callableTrigger)).toEqual(commandNames);
+  expect(Object.keys(others).filter((name) => others[name].callableTrigger)).toEqual(CALLABLES);
 
-  const sweeps = Object.keys(others).filter((name) => !commandNames.includes(name));
-  expect(sweeps).toContain('resumeJobsSweep');
+  const sweeps = Object.keys(others).filter((name) => !CALLABLES.includes(name));
+  expect(sweeps).toContain('everyTwoMinutes');
   for (const name of sweeps)
     expect(others[name].scheduleTrigger, name).toMatchObject({
       timeZone: 'Europe/Moscow',
       retryConfig: { retryCount: 3 },
     });
+});
+
+test('at most 20 functions are deployed, those that outside programs call among them', () => {
+  expect(Object.keys(endpoints).length).toBeLessThanOrEqual(20);
+  expect(Object.keys(endpoints)).toEqual(
+    expect.arrayContaining(
+      'requestCode verifyCode invest placeAutoInvest buyOffer listOffer withdraw submitKyc applyForLoan client staff'.split(
+        ' ',
+      ),
+    ),
+  );
 });
 
 test('codes and rate counters have a TTL policy', () => {

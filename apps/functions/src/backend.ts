@@ -1,4 +1,4 @@
-import type { CommandName, ReplyOf } from '@lepta/domain';
+import type { CommandName, Instant, ReplyOf } from '@lepta/domain';
 import { execute } from './core/commands/execute';
 import type { Credentials } from './core/commands/handlers';
 import { openContext } from './core/context';
@@ -7,7 +7,7 @@ import { resumeQueues, runJob, type JobHandlers } from './core/jobs/runner';
 import { auditLedger } from './core/ledger/audit';
 import { differences, type Difference } from './core/ledger/differences';
 import type { Services } from './core/services';
-import type { Sweep } from './core/subject';
+import { runSchedule, type Schedule, type Sweep } from './core/sweeps';
 import { subjects } from './subjects';
 
 /** One instance of the server, with no transport. */
@@ -17,7 +17,10 @@ export interface Backend {
   runJob(jobId: string): Promise<void>;
   /** Runs every pending job, and those that they start, without waiting for triggers. */
   finishJobs(): Promise<void>;
-  sweeps: Record<string, { schedule: string; run(): Promise<void> }>;
+  /** Runs the sweeps of one schedule that are due at that instant. */
+  runSchedule(schedule: Schedule, at: Instant): Promise<void>;
+  /** Each sweep by itself, whatever the time. */
+  sweeps: Record<string, { run(): Promise<void> }>;
   audit(): Promise<Difference[]>;
 }
 
@@ -27,24 +30,28 @@ export function createBackend(given: Services): Backend {
   const handlers: Record<string, unknown> = Object.assign({}, ...parts.map((part) => part.handlers));
   const jobs: JobHandlers = Object.assign({}, ...parts.map((part) => part.jobs));
   const resumeJobs: Sweep = {
-    schedule: '*/2 * * * *',
-    run: async (context) => void (await resumeQueues(context, jobs)),
+    schedule: 'everyTwoMinutes',
+    async run(context) {
+      await resumeQueues(context, jobs);
+    },
   };
-  const sweeps = [{ resumeJobs }, ...parts.map((part) => part.sweeps ?? {})].flatMap((each) =>
-    Object.entries(each),
-  );
+  const sweeps: Record<string, Sweep> = Object.assign({ resumeJobs }, ...parts.map((part) => part.sweeps));
 
   return {
     call: <Name extends CommandName>(name: Name, credentials: Credentials, data: unknown) =>
       execute(services, { name, handler: handlers[name], credentials, data }) as Promise<ReplyOf<Name>>,
     runJob: (jobId) => runJob(services, jobs, jobId),
     async finishJobs() {
-      while ((await resumeQueues(await openContext(services), jobs, -Infinity)) > 0);
+      let resumed: number;
+      do {
+        resumed = await resumeQueues(await openContext(services), jobs, -Infinity);
+      } while (resumed > 0);
     },
+    runSchedule: (schedule, at) => runSchedule(services, sweeps, { schedule, at }),
     sweeps: Object.fromEntries(
-      sweeps.map(([name, sweep]) => [
+      Object.entries(sweeps).map(([name, sweep]) => [
         name,
-        { schedule: sweep.schedule, run: async () => sweep.run(await openContext(services)) },
+        { run: async () => sweep.run(await openContext(services)) },
       ]),
     ),
     async audit() {

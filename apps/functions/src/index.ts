@@ -6,4 +6,5 @@ export type { EmailSender, Message, SmsSender } from './core/messaging/senders';
 export { DEFAULT_TUNING, type Services } from './core/services';
 export { connect, type Connection, type Write } from './core/store/connection';
 export { Store } from './core/store/store';
+export { SCHEDULES, type Schedule } from './core/sweeps';
 export { migrate } from './migrations';

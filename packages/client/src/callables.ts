@@ -1,5 +1,7 @@
 import {
+  callableOf,
   commands,
+  isForStaff,
   Refused,
   SECOND,
   type CommandName,
@@ -23,10 +25,12 @@ export async function callCommand<Name extends CommandName>(
   name: Name,
   request: RequestOf<Name>,
 ): Promise<ReplyOf<Name>> {
-  const { kind, access }: { kind: string; access: unknown } = commands[name];
-  const timeout = Array.isArray(access) ? STAFF_TIMEOUT : CLIENT_TIMEOUT;
+  const { kind, access } = commands[name];
+  const callable = callableOf(name);
+  const body = callable === name ? request : { ...request, command: name };
+  const timeout = isForStaff(access) ? STAFF_TIMEOUT : CLIENT_TIMEOUT;
   try {
-    return (await httpsCallable<RequestOf<Name>, ReplyOf<Name>>(functions, name, { timeout })(request)).data;
+    return (await httpsCallable<unknown, ReplyOf<Name>>(functions, callable, { timeout })(body)).data;
   } catch (error) {
     const { details } = error as FunctionsError;
     if (isRefusal(details)) throw new Refused(details);

@@ -21,6 +21,8 @@ const utcDay = (instant: Instant): Day => new Date(instant).toISOString().slice(
 
 export const moscowDay = (instant: Instant): Day => utcDay(instant + MOSCOW_OFFSET);
 
+export const moscowHour = (instant: Instant): number => new Date(instant + MOSCOW_OFFSET).getUTCHours();
+
 export const startOfMoscowDay = (date: Day): Instant => Date.parse(date) - MOSCOW_OFFSET;
 
 export const yearOf = (date: Day): number => Number(date.slice(0, 4));
@@ -28,6 +30,10 @@ export const yearOf = (date: Day): number => Number(date.slice(0, 4));
 export const monthOf = (date: Day): Month => date.slice(0, 7);
 
 export const addDays = (date: Day, days: number): Day => utcDay(Date.parse(date) + days * DAY);
+
+export const earlierDay = (one: Day, other: Day): Day => (one < other ? one : other);
+
+export const laterDay = (one: Day, other: Day): Day => (one > other ? one : other);
 
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY;
 

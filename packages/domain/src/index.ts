@@ -3,6 +3,7 @@ export * from './auth';
 export * from './autoInvest';
 export * from './bank';
 export * from './calendar';
+export * from './commands/callables';
 export * from './commands/define';
 export * from './commands/map';
 export * from './commands/refusal';

@@ -7,5 +7,5 @@ import { signOutEverywhere } from './sessions';
 export const account = (): Subject<typeof accountCommands> => ({
   handlers: { ping: async () => null, signOutEverywhere, reviewClosing, closeAccount },
   jobs: {},
-  sweeps: { deliverNotices: { schedule: '* * * * *', run: deliverNotices } },
+  sweeps: { deliverNotices: { schedule: 'everyMinute', run: deliverNotices } },
 });

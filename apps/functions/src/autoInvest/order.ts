@@ -1,5 +1,5 @@
 import { decideAutoPurchase, isPublished, isRaising, type Wallet } from '@lepta/domain';
-import { contractRefusal } from '../core/commands/authorise';
+import { needRefusal } from '../core/commands/authorise';
 import { investmentKeys, type Order } from '../investing/allocation';
 import { prospectOf } from '../investing/prospects';
 import { reserve } from '../investing/reservations';
@@ -18,7 +18,7 @@ export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome
     if (!isPublished(loan) || !isRaising(loan, work.now)) return { loanWasOpen: false };
     const settings = await work.get('autoInvestSettings', investorId);
     const user = await work.need('users', investorId);
-    if (!settings?.enabled || contractRefusal(user)) return { loanWasOpen: true };
+    if (!settings?.enabled || needRefusal('legal-texts', user)) return { loanWasOpen: true };
 
     const buyer = { investorType: user.investorType, wallet: await work.need('wallets', investorId) };
     const prospect = await prospectOf(work, loan, user);

@@ -6,7 +6,7 @@ import {
   type Reservation,
   type Wallet,
 } from '@lepta/domain';
-import { contractRefusal } from '../core/commands/authorise';
+import { needRefusal } from '../core/commands/authorise';
 import { isBrokenOrder } from '../investing/allocation';
 import { inChunks } from '../core/jobs/chunks';
 import type { Context } from '../core/services';
@@ -57,7 +57,10 @@ export class Shortlist {
     try {
       const buyer = { investorType: user.investorType, wallet };
       const prospect = { loan, own: false, reservation };
-      return !contractRefusal(user) && !decideAutoPurchase(settings, buyer, prospect, this.context.now).skip;
+      return (
+        !needRefusal('legal-texts', user) &&
+        !decideAutoPurchase(settings, buyer, prospect, this.context.now).skip
+      );
     } catch (error) {
       if (isBrokenOrder(error)) return true;
       throw error;

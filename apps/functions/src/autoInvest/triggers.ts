@@ -1,7 +1,7 @@
 import type { AutoInvestSettings, AutoInvestTask } from '@lepta/domain';
 import { enqueue } from '../core/jobs/handler';
 import type { Work } from '../core/store/work';
-import type { Sweep } from '../core/subject';
+import type { Sweep } from '../core/sweeps';
 
 /** One queue for the whole platform, since every run contends for the same wallets. */
 const QUEUE = 'auto-invest';
@@ -31,7 +31,8 @@ export async function autoInvestFor(work: Work, investorIds: readonly string[]):
 
 /** Puts repaid and refunded money back to work. It runs after the night's installments have been paid out. */
 export const reinvestDaily: Sweep = {
-  schedule: '0 9 * * *',
+  schedule: 'everyHour',
+  hours: [9],
   run: ({ store, today }) =>
     store.guarded(async (work) => {
       if ((await work.get('sweepMarks', QUEUE))?.round === today) return;

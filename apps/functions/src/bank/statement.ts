@@ -103,7 +103,9 @@ function periodsOf(periods: Section[], account: string): Section[] {
 /** Reads a bank's 1CClientBankExchange statement of one account, or refuses it with the cause. */
 export function readStatement(bytes: Uint8Array, ownAccount: string): Statement {
   const { documents, stopsAt, ...file } = readExchangeFile(bytes);
-  const refuseIfCutOff = (): void => void (stopsAt && refuse({ reason: 'statement-cut-off', line: stopsAt }));
+  function refuseIfCutOff(): void {
+    if (stopsAt) refuse({ reason: 'statement-cut-off', line: stopsAt });
+  }
   const accounts = new Set(file.periods.map((period) => accountIn(period)));
   const periods = periodsOf(file.periods, ownAccount);
   const [first, last, [account]] = [periods[0], periods.at(-1), accounts];

@@ -5,10 +5,11 @@ import { answer } from './answer';
 const request = ({
   forwarded = undefined as string | undefined,
   bytes = 100,
+  data = { amount: 1 } as unknown,
   auth = undefined as unknown,
 } = {}) =>
   ({
-    data: { amount: 1 },
+    data,
     auth,
     rawRequest: {
       get: () => forwarded,
@@ -46,4 +47,33 @@ test('an oversized body is refused before the command runs', async () => {
     details: { reason: 'invalid-input', problem: 'too_big' },
   });
   expect(call).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['client', 'withdrawOffer'],
+  ['client', 'ping'],
+  ['staff', 'approveKyc'],
+])('%s takes %s', async (callable, command) => {
+  const call = vi.fn();
+  await answer({ call }, callable, request({ data: { command } }));
+  expect(call.mock.calls[0][0]).toBe(command);
+});
+
+test.each([
+  ['client', { command: 'approveKyc' }],
+  ['client', { command: 'renderPaper' }],
+  ['staff', { command: 'withdrawOffer' }],
+  ['staff', { command: 'constructor' }],
+  ['staff', {}],
+  ['client', null],
+])('%s refuses %o', async (callable, data) => {
+  await expect(answer({ call: vi.fn() }, callable, request({ data }))).rejects.toMatchObject({
+    details: { reason: 'invalid-input', field: 'command' },
+  });
+});
+
+test('a callable of its own runs no other command', async () => {
+  const call = vi.fn();
+  await answer({ call }, 'withdraw', request({ data: { command: 'closeAccount' } }));
+  expect(call.mock.calls[0][0]).toBe('withdraw');
 });

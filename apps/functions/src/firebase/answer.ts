@@ -1,4 +1,12 @@
-import { refuse, Refused, type CommandName, type RefusalReason } from '@lepta/domain';
+import {
+  callableOf,
+  commandNames,
+  refuse,
+  Refused,
+  type CallableName,
+  type CommandName,
+  type RefusalReason,
+} from '@lepta/domain';
 import { HttpsError, type CallableRequest, type FunctionsErrorCode } from 'firebase-functions/https';
 import type { Backend } from '../backend';
 import type { Credentials } from '../core/commands/handlers';
@@ -10,6 +18,7 @@ const STATUS: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   forbidden: 'permission-denied',
   'not-found': 'not-found',
   busy: 'aborted',
+  upgrading: 'unavailable',
 };
 
 function credentialsOf({ auth, rawRequest }: CallableRequest): Credentials {
@@ -22,16 +31,22 @@ function credentialsOf({ auth, rawRequest }: CallableRequest): Credentials {
   };
 }
 
+function commandFor(callable: CallableName, data: { command?: unknown } | null): CommandName {
+  if (callable !== 'client' && callable !== 'staff') return callable;
+  const name = commandNames.find((each) => each === data?.command && callableOf(each) === callable);
+  return name ?? refuse({ reason: 'invalid-input', field: 'command', problem: 'invalid_value' });
+}
+
 /** Answers a callable. A refusal travels as the `details` of an HttpsError. */
 export async function answer(
   backend: Pick<Backend, 'call'>,
-  name: CommandName,
+  callable: CallableName,
   request: CallableRequest,
 ): Promise<unknown> {
   try {
-    if (request.rawRequest.rawBody.length > sizingOf(name).maxBodyBytes)
+    if (request.rawRequest.rawBody.length > sizingOf(callable).maxBodyBytes)
       refuse({ reason: 'invalid-input', field: '', problem: 'too_big' });
-    return await backend.call(name, credentialsOf(request), request.data);
+    return await backend.call(commandFor(callable, request.data), credentialsOf(request), request.data);
   } catch (error) {
     if (!(error instanceof Refused)) throw error;
     const { refusal } = error;

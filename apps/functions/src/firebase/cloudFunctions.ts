@@ -1,4 +1,4 @@
-import { commandNames } from '@lepta/domain';
+import { CALLABLES } from '@lepta/domain';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/firestore';
@@ -9,10 +9,11 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { createBackend } from '../backend';
 import { DEFAULT_TUNING, type Services } from '../core/services';
 import { connect } from '../core/store/connection';
+import { SCHEDULES, type Schedule } from '../core/sweeps';
 import { answer } from './answer';
 import { JOB, sizingOf, SWEEP, TIME_ZONE } from './options';
 
-/** Every function by its name: a callable for each command, a schedule for each sweep, and the job trigger. */
+/** Every function by its name: the callables, the schedules and the job trigger. */
 export function cloudFunctions(
   services: Pick<Services, 'email' | 'sms' | 'clock' | 'codeSecret'>,
   secrets: GlobalOptions['secrets'] = [],
@@ -25,20 +26,20 @@ export function cloudFunctions(
     tuning: DEFAULT_TUNING,
   });
 
-  const callables = commandNames.map((name) => {
+  const callables = CALLABLES.map((name) => {
     const { maxBodyBytes, ...sizing } = sizingOf(name);
     return [name, onCall({ ...sizing, secrets }, (request) => answer(backend, name, request))];
   });
-  const sweeps = Object.entries(backend.sweeps).map(([name, { schedule, run }]) => [
-    `${name}Sweep`,
+  const schedules = Object.entries(SCHEDULES).map(([name, schedule]) => [
+    name,
     onSchedule(
       { ...SWEEP, secrets, schedule, timeZone: TIME_ZONE, retryCount: 3, minBackoffSeconds: 60 },
-      run,
+      ({ scheduleTime }) => backend.runSchedule(name as Schedule, Date.parse(scheduleTime)),
     ),
   ]);
   const runJob = onDocumentCreated({ ...JOB, secrets, document: 'jobs/{id}', retry: true }, ({ params }) =>
     backend.runJob(params.id),
   );
 
-  return { ...Object.fromEntries([...callables, ...sweeps]), runJob };
+  return { ...Object.fromEntries([...callables, ...schedules]), runJob };
 }

@@ -1,4 +1,4 @@
-import { FUNCTIONS_REGION, type CommandName } from '@lepta/domain';
+import { FUNCTIONS_REGION, type CallableName } from '@lepta/domain';
 import type { GlobalOptions } from 'firebase-functions/options';
 
 type Sizing = Pick<GlobalOptions, 'memory' | 'cpu' | 'timeoutSeconds' | 'concurrency' | 'maxInstances'> & {
@@ -33,11 +33,13 @@ const CALLABLE: CallableSizing = {
   maxBodyBytes: 64 * KIB,
 };
 
-const EXCEPTIONS: Partial<Record<CommandName, Partial<CallableSizing>>> = {
+const EXCEPTIONS: Partial<Record<CallableName, Partial<CallableSizing>>> = {
   // Orders that meet in one instance share a commit, so few busy instances beat many idle ones.
   invest: { memory: '1GiB', concurrency: 500, maxInstances: 3 },
+  // Most of what the phone app does goes through it.
+  client: { maxInstances: 10 },
   renderPaper: { memory: '1GiB', timeoutSeconds: 120, concurrency: 8 },
   uploadStatement: { memory: '2GiB', timeoutSeconds: 540, concurrency: 2, maxBodyBytes: 10 * MIB },
 };
 
-export const sizingOf = (name: CommandName): CallableSizing => ({ ...CALLABLE, ...EXCEPTIONS[name] });
+export const sizingOf = (name: CallableName): CallableSizing => ({ ...CALLABLE, ...EXCEPTIONS[name] });

@@ -1,12 +1,10 @@
 import { nameOfClient, refuse } from '@lepta/domain';
-import { requireStanding } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { notify } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 
 export const applyForQualification: Handler<'applyForQualification'> = async (work, input, { id }) => {
   const user = await work.need('users', id);
-  requireStanding(user);
   if (user.investorType === 'qualified') refuse({ reason: 'already-qualified' });
   if ((await work.get('qualifications', id))?.status === 'pending')
     refuse({ reason: 'qualification-pending' });

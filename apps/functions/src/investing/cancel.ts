@@ -3,7 +3,7 @@ import { commitEach } from '../core/jobs/commitEach';
 import { enqueue } from '../core/jobs/handler';
 import { notify } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
-import type { Sweep } from '../core/subject';
+import type { Sweep } from '../core/sweeps';
 import { overHeldReservations } from './heldReservations';
 import { release } from './reservations';
 
@@ -24,7 +24,7 @@ export const refund = overHeldReservations((work, held) => {
 });
 
 export const cancelUnfundedLoans: Sweep = {
-  schedule: '*/5 * * * *',
+  schedule: 'everyMinute',
   run: (context) =>
     commitEach(
       context,

@@ -7,7 +7,6 @@ import {
   reservationId,
   yearOf,
 } from '@lepta/domain';
-import { requireStanding } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { investmentKeys } from './allocation';
 import { prospectOf } from './prospects';
@@ -55,13 +54,8 @@ export const cancelReservation: Handler<'cancelReservation'>['decide'] = async (
   };
 };
 
-export const declareOtherInvestments: Handler<'declareOtherInvestments'> = (
-  { store },
-  { amount },
-  { id, user },
-) =>
+export const declareOtherInvestments: Handler<'declareOtherInvestments'> = ({ store }, { amount }, { id }) =>
   store.guarded(async (work) => {
-    if (user) requireStanding(user);
     const { declaredByYear } = await work.need('wallets', id);
     work.update('wallets', id, { declaredByYear: { ...declaredByYear, [yearOf(work.today)]: amount } });
     return null;

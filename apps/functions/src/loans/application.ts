@@ -1,6 +1,5 @@
 import { LOAN_LIMITS, newLoan, refuse, type Loan, type LoanStatus } from '@lepta/domain';
 import { assignReference } from '../transfers/references';
-import { requireStanding } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { rateLimit, takeTurn } from '../core/commands/rateLimit';
 import { cancelLoan } from '../investing/cancel';
@@ -29,27 +28,25 @@ async function openApplication(work: Work, borrowerId: string): Promise<Loan | u
 
 export const applyForLoan: Handler<'applyForLoan'> = async (work, request, caller) => {
   await work.load([
-    // Read within the transaction, so that an account being closed cannot gain an application.
-    ['users', caller.id],
     ['companies', caller.id],
     ['profiles', caller.id],
     ['loans', draftId(caller.id)],
   ]);
-  const user = await work.need('users', caller.id);
-  requireStanding(user);
-  if (!(await takeTurn(work, [rateLimit('applications', user.id, work.today, LOAN_LIMITS.applicationsADay)])))
+  if (
+    !(await takeTurn(work, [rateLimit('applications', caller.id, work.today, LOAN_LIMITS.applicationsADay)]))
+  )
     refuse({ reason: 'too-many-applications' });
 
-  const open = await openApplication(work, user.id);
+  const open = await openApplication(work, caller.id);
   if (open?.status === 'review') refuse({ reason: 'application-open' });
 
-  const company = await work.need('companies', user.id);
-  const representative = await work.need('profiles', user.id);
+  const company = await work.need('companies', caller.id);
+  const representative = await work.need('profiles', caller.id);
   const loanId = open?.id ?? newId();
   work.set('loans', { ...newLoan(loanId, company, request, work.now), status: 'review' });
   work.create('loanFiles', {
     id: loanId,
-    borrowerId: user.id,
+    borrowerId: caller.id,
     companyInn: company.inn,
     representativeInn: representative.inn,
     reference: await assignReference(work, 'loan', loanId),

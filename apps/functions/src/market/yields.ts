@@ -1,10 +1,11 @@
 import { offerFigures } from '@lepta/domain';
 import { walkPage } from '../core/jobs/chunks';
 import { enqueue, type JobHandler } from '../core/jobs/handler';
-import type { Sweep } from '../core/subject';
+import type { Sweep } from '../core/sweeps';
 
 export const refreshYields: Sweep = {
-  schedule: '20 0 * * *',
+  schedule: 'everyHour',
+  hours: [0],
   async run({ store }) {
     await store.guarded((work) => enqueue(work, 'market', { kind: 'refresh-offers' }));
   },

@@ -12,12 +12,13 @@ import { cancelLoan } from '../investing/cancel';
 import { commitEach } from '../core/jobs/commitEach';
 import { notify } from '../core/messaging/notify';
 import { derivedId } from '../core/store/ids';
-import type { Sweep } from '../core/subject';
+import type { Sweep } from '../core/sweeps';
 import { recordChange } from './changes';
 
 /** Pays waiting money on its due date, and marks installments late and loans overdue or in default. */
 export const serviceLoans: Sweep = {
-  schedule: '1 */6 * * *',
+  schedule: 'everyHour',
+  hours: [0, 6, 12, 18],
   run(context) {
     const { store, today } = context;
     const due = store
@@ -33,7 +34,8 @@ export const serviceLoans: Sweep = {
 
 /** By day, since it sends messages. An installment that money waiting covers needs no reminder. */
 export const remindBorrowers: Sweep = {
-  schedule: '0 10 * * *',
+  schedule: 'everyHour',
+  hours: [10],
   run(context) {
     const { store, today } = context;
     const soon = store
@@ -54,7 +56,7 @@ export const remindBorrowers: Sweep = {
 };
 
 export const cancelUnissuedLoans: Sweep = {
-  schedule: '10 * * * *',
+  schedule: 'everyHour',
   run(context) {
     const { store, now } = context;
     const stale = store

@@ -4,5 +4,5 @@ import { recomputeStats } from './recompute';
 export const stats = (): Subject<object> => ({
   handlers: {},
   jobs: {},
-  sweeps: { recomputeStats: { schedule: '*/15 * * * *', run: recomputeStats } },
+  sweeps: { recomputeStats: { schedule: 'everyQuarterHour', run: recomputeStats } },
 });

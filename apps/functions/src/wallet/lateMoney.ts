@@ -5,7 +5,7 @@ import { commitEach } from '../core/jobs/commitEach';
 import { post } from '../core/ledger/post';
 import { notify } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
-import type { Sweep } from '../core/subject';
+import type { Sweep } from '../core/sweeps';
 
 /** Moves what has reached a closed wallet to its owner's new one. It takes two rows, one for each history. */
 export function handOver(work: Work, { id, available: amount }: Wallet, userId: string): void {
@@ -17,7 +17,7 @@ export function handOver(work: Work, { id, available: amount }: Wallet, userId: 
 
 /** A recovery, or a withdrawal that comes back, can reach a wallet long after another has replaced it. */
 export const forwardLateMoney: Sweep = {
-  schedule: '40 * * * *',
+  schedule: 'everyHour',
   run: (context) =>
     commitEach(
       context,

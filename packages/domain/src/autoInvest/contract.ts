@@ -28,6 +28,7 @@ export const autoInvestCommands = {
       reserve: kopecksOrZero,
     }),
     answers<null, Strategy>(),
+    { needs: 'legal-texts' },
   ),
   /** The open loans as they stand for the caller, in the order in which auto-invest takes them. */
   listProspects: direct('investor', noInput, answers<Prospect[]>()),

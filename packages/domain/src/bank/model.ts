@@ -1,4 +1,5 @@
 import type { Day, Instant } from '../calendar';
+import type { BookLine } from '../ledger';
 import type { Kopecks } from '../money';
 import type { Approval } from '../staff/model';
 import type { PaymentEntry } from './contract';
@@ -171,15 +172,6 @@ export interface StatementPart {
   lines: StatementLine[];
 }
 
-export const CLAIMS = [
-  'wallets',
-  'reservations',
-  'loanAccounts',
-  'payouts',
-  'unmatched',
-  'operator',
-] as const;
-
 export interface Reconciliation {
   id: string;
   /** The bank's balance at the end of `date`. */
@@ -187,9 +179,9 @@ export interface Reconciliation {
   bankBalance: Kopecks;
   /** Money in, less money out, recorded under later dates. */
   movedSince: Kopecks;
-  /** Whose the money in the bank is. */
-  claims: Record<(typeof CLAIMS)[number], Kopecks>;
-  /** Positive when the bank holds more than the claims. */
+  /** The books, line by line. */
+  claims: Record<BookLine, Kopecks>;
+  /** Positive when the bank holds more than the books. */
   difference: Kopecks;
   /** Null for the daily run. */
   requestedByName: string | null;

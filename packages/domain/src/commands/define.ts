@@ -14,6 +14,17 @@ export const documentId = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
  */
 export type Access = 'anyone' | 'client' | 'investor' | 'borrower' | 'staff' | readonly StaffRole[];
 
+export const isForStaff = (access: Access): access is 'staff' | readonly StaffRole[] =>
+  access === 'staff' || typeof access === 'object';
+
+/**
+ * What a client must have, beyond access.
+ * - `good-standing`: an approved identity check, and an account that is neither frozen nor closed.
+ * - `legal-texts`: that, and the current legal texts accepted. It is for making a contract, never for taking
+ *   money out.
+ */
+export type Need = 'good-standing' | 'legal-texts';
+
 /**
  * - `direct` only reads, or is safe to repeat by nature.
  * - `once` carries a `requestId`; a repeat returns the stored result.
@@ -37,17 +48,35 @@ export interface Command<
   readonly kind: Kind;
   readonly access: Access;
   readonly input: Input;
+  readonly needs?: Need;
 }
 
 type Define<Kind extends CommandKind> = <Input extends z.ZodType, Result = null, Quote = never>(
   access: Access,
   input: Input,
   types?: Answers<Result, Quote>,
+  options?: Pick<Command, 'needs'>,
 ) => Command<Kind, Input, Result, Quote>;
 
-export const direct: Define<'direct'> = (access, input) => ({ kind: 'direct', access, input });
-export const once: Define<'once'> = (access, input) => ({ kind: 'once', access, input });
-export const confirmed: Define<'confirmed'> = (access, input) => ({ kind: 'confirmed', access, input });
+export const direct: Define<'direct'> = (access, input, _types, options) => ({
+  kind: 'direct',
+  access,
+  input,
+  ...options,
+});
+export const once: Define<'once'> = (access, input, _types, options) => ({
+  kind: 'once',
+  access,
+  input,
+  ...options,
+});
+export const confirmed: Define<'confirmed'> = (access, input, _types, options) => ({
+  kind: 'confirmed',
+  access,
+  input,
+  needs: 'good-standing',
+  ...options,
+});
 
 export const CODE_LENGTH = 6;
 

@@ -13,7 +13,7 @@ import { staffCommands } from '../staff/contract';
 import { walletCommands } from '../wallet/contract';
 import type { Done, envelope, Quoted } from './define';
 
-/** Every callable: its kind, who may call it, its input and its answer. */
+/** Every command: its kind, who may call it, what it needs, its input and its answer. */
 export const commands = {
   ...authCommands,
   ...identityCommands,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { direct, documentId, once } from '../commands/define';
+import { answers, direct, documentId, once } from '../commands/define';
 import { causeInput, identifierInput, problem, textInput } from '../inputs';
 import { kycInput } from './kyc';
 import { QUALIFICATION_GROUNDS, ROLES } from './model';
@@ -26,6 +26,8 @@ export const identityCommands = {
   applyForQualification: once(
     'investor',
     z.object({ ground: z.enum(QUALIFICATION_GROUNDS, problem('required')), details: textInput(1000) }),
+    answers(),
+    { needs: 'good-standing' },
   ),
   approveQualification: once(['compliance'], client),
   rejectQualification: once(['compliance'], clientAndCause),

@@ -25,6 +25,7 @@ export const investingCommands = {
     'investor',
     z.object({ loanId: documentId, amount: kopecks }),
     answers<{ reserved: Kopecks; funded: boolean }, InvestmentQuote>(),
+    { needs: 'legal-texts' },
   ),
   cancelReservation: confirmed(
     'investor',
@@ -32,5 +33,7 @@ export const investingCommands = {
     answers<{ refunded: Kopecks }, { amount: Kopecks; companyName: string }>(),
   ),
   /** Replaces this year's figure, so a repeat changes nothing. */
-  declareOtherInvestments: direct('investor', z.object({ amount: kopecksOrZero })),
+  declareOtherInvestments: direct('investor', z.object({ amount: kopecksOrZero }), answers(), {
+    needs: 'good-standing',
+  }),
 };

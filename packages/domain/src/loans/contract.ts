@@ -32,6 +32,7 @@ export const loansCommands = {
       purpose: textInput(textLength),
     }),
     answers<{ loanId: string }>(),
+    { needs: 'good-standing' },
   ),
   withdrawApplication: once('borrower', oneLoan),
   offerTerms: once(
@@ -50,7 +51,9 @@ export const loansCommands = {
     }),
   ),
   rejectApplication: once(['credit'], oneLoan.extend({ cause: causeInput })),
-  acceptTerms: confirmed('borrower', withAccount, answers<null, TermsQuote & { account: BankDetails }>()),
+  acceptTerms: confirmed('borrower', withAccount, answers<null, TermsQuote & { account: BankDetails }>(), {
+    needs: 'legal-texts',
+  }),
   /** `lastDay` is the last day of fundraising, if it is not to run the usual time. */
   publishLoan: once(['credit'], oneLoan.extend({ lastDay: day.nullable().default(null) })),
   changePayoutAccount: confirmed('borrower', withAccount, answers<null, { account: BankDetails }>()),

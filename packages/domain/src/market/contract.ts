@@ -25,11 +25,13 @@ export const marketCommands = {
       pricePercent: percent(OFFER_PRICE.min, OFFER_PRICE.max),
     }),
     answers<{ offerIds: string[] }, SaleQuote>(),
+    { needs: 'legal-texts' },
   ),
   buyOffer: confirmed(
     'investor',
     z.object({ offerId: documentId }),
     answers<{ positionId: string }, PurchaseQuote>(),
+    { needs: 'legal-texts' },
   ),
   withdrawOffer: direct('investor', z.object({ offerId: documentId })),
 };

@@ -1,5 +1,5 @@
 import { unconfirmedPayments } from '@lepta/client';
-import { CLAIMS, sum, type Day, type Reconciliation } from '@lepta/domain';
+import { BOOK_LINES, sum, type Day, type Reconciliation } from '@lepta/domain';
 import { Banner, Card, DividedList, Grid, Hero, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { PagedTable } from '../../components';
@@ -24,7 +24,7 @@ export function ReconciliationDetail({
   date,
   bankBalance,
   movedSince,
-  claims,
+  claims: books,
   difference,
   createdAt,
 }: Reconciliation): ReactNode {
@@ -40,9 +40,7 @@ export function ReconciliationDetail({
         testID="difference"
       />
       {difference !== 0 && <Banner tone="error" message={t(`${way}Hint`)} />}
-      {claims.operator < 0 && (
-        <Banner tone="warning" message={t('shortfall', { amount: -claims.operator })} />
-      )}
+      {books.operator < 0 && <Banner tone="warning" message={t('shortfall', { amount: -books.operator })} />}
       <Grid minWidth={320} gap={16}>
         <Card flex title={t('bank')} gap={4}>
           <DividedList>
@@ -53,10 +51,10 @@ export function ReconciliationDetail({
         </Card>
         <Card flex title={t('books')} gap={4}>
           <DividedList>
-            {CLAIMS.map((claim) => (
-              <LabelValueRow key={claim} label={t(`claim.${claim}`)} value={money(claims[claim])} />
+            {BOOK_LINES.map((line) => (
+              <LabelValueRow key={line} label={t(`line.${line}`)} value={money(books[line])} />
             ))}
-            <LabelValueRow label={t('total')} value={money(sum(Object.values(claims)))} strong />
+            <LabelValueRow label={t('total')} value={money(sum(Object.values(books)))} strong />
           </DividedList>
         </Card>
       </Grid>

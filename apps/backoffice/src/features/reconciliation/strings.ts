@@ -21,7 +21,7 @@ export const reconciliationStrings = defineStrings('desk.reconciliation', {
     movedSince: 'Учтено после этой даты',
     books: 'В учёте',
     total: 'Итого',
-    claim: {
+    line: {
       wallets: 'Кошельки инвесторов',
       reservations: 'Резерв под займы',
       loanAccounts: 'Счета займов',
@@ -60,7 +60,7 @@ export const reconciliationStrings = defineStrings('desk.reconciliation', {
     movedSince: 'Recorded since then',
     books: 'In the books',
     total: 'Total',
-    claim: {
+    line: {
       wallets: 'Investors’ wallets',
       reservations: 'Reserved for loans',
       loanAccounts: 'Loan accounts',

@@ -35,8 +35,11 @@ export function datedNear(date: Day, payments: readonly BankPayment[]): BankPaym
 /** Hand entries are numbered under their key, so that an import finds them with no query for each line. */
 export async function handEntriesAt(work: Work, key: string): Promise<BankPayment[]> {
   const entries: BankPayment[] = [];
-  for (let entry; (entry = await work.get('bankPayments', handEntryId(key, entries.length)));)
+  let entry = await work.get('bankPayments', handEntryId(key));
+  while (entry) {
     entries.push(entry);
+    entry = await work.get('bankPayments', handEntryId(key, entries.length));
+  }
   return entries;
 }
 

@@ -2,6 +2,8 @@ import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 import {
   DAY,
+  earlierDay,
+  laterDay,
   LINE_OUTCOMES,
   refuse,
   signedSum,
@@ -19,7 +21,7 @@ import { recordAction } from '../../core/commands/auditTrail';
 import { newId } from '../../core/store/ids';
 import type { Store } from '../../core/store/store';
 import type { Work } from '../../core/store/work';
-import type { Sweep } from '../../core/subject';
+import type { Sweep } from '../../core/sweeps';
 import { importedNewestFirst, latestStatement } from './latest';
 import { importLines } from './matching';
 import { accountHolder } from '../../transfers/owners';
@@ -69,7 +71,7 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
   if (lastDate > today) refuse({ reason: 'bank-date-in-future' });
 
   // The closing balance stands after the last payment, and no later than today, whatever period was asked for.
-  const to = [lastDate, statement.to, today].sort()[1] ?? today;
+  const to = earlierDay(laterDay(statement.to, lastDate), today);
   const lastLines = lines.filter(({ date }) => date === to);
   const lastDay = { day: to, opening: closing - sum(lastLines.map(signedSum)), lines: lastLines };
 
@@ -156,7 +158,8 @@ export const discardStatement: Handler<'discardStatement'> = async (work, { impo
 };
 
 export const discardStalePreviews: Sweep = {
-  schedule: '0 4 * * *',
+  schedule: 'everyHour',
+  hours: [4],
   async run({ store, now }) {
     const unconfirmed = store.collection('statementImports').where('status', 'in', ['reading', 'preview']);
     for await (const { id, status, createdAt } of store.scan(unconfirmed)) {

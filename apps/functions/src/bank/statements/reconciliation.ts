@@ -1,18 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  ACCOUNT_KINDS,
   bankMovement,
   refuse,
   sum,
-  type HouseAccount,
+  type AccountKind,
   type Kopecks,
   type Reconciliation,
 } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
 import { isQueueBusy } from '../../core/jobs/handler';
+import { totalOfKind } from '../../core/ledger/balances';
 import { recordAction } from '../../core/commands/auditTrail';
 import { newId } from '../../core/store/ids';
 import type { Store } from '../../core/store/store';
-import type { Sweep } from '../../core/subject';
+import type { Sweep } from '../../core/sweeps';
 import { IMPORT_QUEUE } from './imports';
 import { latestStatement } from './latest';
 
@@ -22,22 +24,15 @@ type Reading = Pick<Reconciliation, 'movedSince' | 'claims' | 'difference'>;
 const MOST_READINGS = 8;
 
 async function readBooks(store: Store, { date, bankBalance }: BankBalance): Promise<Reading> {
-  const house = async (id: HouseAccount): Promise<Kopecks> =>
-    (await store.get('houseAccounts', id))?.balance ?? 0;
-  const [wallets, reservations, loanAccounts, payouts, unmatched, operator] = await Promise.all([
-    store.sum(store.collection('wallets'), 'available'),
-    store.sum(store.collection('wallets'), 'reserved'),
-    store.sum(store.collection('loanAccounts'), 'balance'),
-    house('payouts'),
-    house('unmatched'),
-    house('operator'),
-  ]);
+  const lines = Object.entries(ACCOUNT_KINDS)
+    .filter(([, { line }]) => line !== null)
+    .map(async ([kind, { line }]) => [line, await totalOfKind(store, kind as AccountKind)]);
+  const books: Reading['claims'] = Object.fromEntries(await Promise.all(lines));
   let movedSince = 0;
   for await (const payment of store.scan(store.collection('bankPayments').where('date', '>', date)))
     movedSince += bankMovement(payment);
 
-  const claims = { wallets, reservations, loanAccounts, payouts, unmatched, operator };
-  return { movedSince, claims, difference: bankBalance + movedSince - sum(Object.values(claims)) };
+  return { movedSince, claims: books, difference: bankBalance + movedSince - sum(Object.values(books)) };
 }
 
 /** The sums are not one snapshot, so a difference counts only once two readings in a row agree on it. */
@@ -75,7 +70,8 @@ export const reconcile: Handler<'reconcile'> = async ({ store, today }, input, c
 };
 
 export const reconcileDaily: Sweep = {
-  schedule: '0 23 * * *',
+  schedule: 'everyHour',
+  hours: [23],
   async run({ store, today, services }) {
     const bank = await statedBalance(store);
     if (!bank || (await isQueueBusy(store.scratch(), IMPORT_QUEUE))) return;

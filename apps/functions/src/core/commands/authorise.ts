@@ -1,9 +1,11 @@
 import {
   holdsRole,
+  isForStaff,
   outdatedTexts,
   refuse,
   STAFF_ROLES,
   type Access,
+  type Need,
   type Refusal,
   type User,
 } from '@lepta/domain';
@@ -20,7 +22,7 @@ export async function authorise(
   if (access === 'anyone') return caller;
   if (!uid) refuse({ reason: 'signed-out' });
 
-  if (access === 'staff' || typeof access === 'object') {
+  if (isForStaff(access)) {
     const member = await store.get('staff', uid);
     if (!member || !holdsRole(member.roles, access === 'staff' ? STAFF_ROLES : access))
       refuse({ reason: 'forbidden' });
@@ -39,12 +41,13 @@ export function standingRefusal(user: User): Refusal | null {
   return user.frozen || user.closedAt ? { reason: 'account-frozen' } : null;
 }
 
-export function requireStanding(user: User): void {
-  const refusal = standingRefusal(user);
-  if (refusal) refuse(refusal);
+/** Why this client does not meet a command's need, if so. */
+export function needRefusal(need: Need, user: User): Refusal | null {
+  const lacksTexts = need === 'legal-texts' && outdatedTexts(user.acceptedVersions).length > 0;
+  return standingRefusal(user) ?? (lacksTexts ? { reason: 'legal-texts-changed' } : null);
 }
 
-/** Why this client may not make a new contract, if so. */
-export const contractRefusal = (user: User): Refusal | null =>
-  standingRefusal(user) ??
-  (outdatedTexts(user.acceptedVersions).length > 0 ? { reason: 'legal-texts-changed' } : null);
+export function requireNeed(need: Need, user: User): void {
+  const refusal = needRefusal(need, user);
+  if (refusal) refuse(refusal);
+}

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  commands,
   DAY,
   refuse,
   Refused,
-  type CommandName,
   type Done,
   type Language,
   type Quoted,
@@ -13,15 +13,13 @@ import {
 import type { Context } from '../services';
 import type { StoredRequest } from '../store/collections';
 import type { Work } from '../store/work';
-import { contractRefusal, standingRefusal } from './authorise';
+import { requireNeed } from './authorise';
 import { CodeSlot } from './codes';
 import type { ConfirmedHandler, Decision } from './handlers';
 import { rateLimit } from './rateLimit';
 import { earlierUse } from './requests';
 
 const UNUSED_CODES_A_DAY = 20;
-/** These need the current legal texts accepted. Taking money out never does. */
-const MAKE_CONTRACTS: CommandName[] = ['invest', 'placeAutoInvest', 'buyOffer', 'listOffer', 'acceptTerms'];
 
 export type Outcome<Result> = Done<Result> | { status: 'refused'; refusal: Refusal };
 
@@ -116,9 +114,8 @@ export class MoneyAction<Input, Quote, Result> {
   }
 
   private async decide(work: Work): Promise<Decision<Quote, Result>> {
-    const refusal = (MAKE_CONTRACTS.includes(this.request.command) ? contractRefusal : standingRefusal)(
-      this.user,
-    );
-    return refusal ? refuse(refusal) : this.handler.decide(work, this.input, this.user);
+    const { needs } = commands[this.request.command];
+    if (needs) requireNeed(needs, this.user);
+    return this.handler.decide(work, this.input, this.user);
   }
 }

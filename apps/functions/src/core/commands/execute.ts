@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { openContext } from '../context';
 import type { Services } from '../services';
 import { Contention } from '../store/store';
-import { authorise } from './authorise';
+import { authorise, requireNeed } from './authorise';
 import { MoneyAction } from './confirmation';
 import type { ConfirmedHandler, Credentials, DirectHandler, OnceHandler } from './handlers';
 import { runOnce } from './once';
@@ -30,7 +30,10 @@ async function dispatch(services: Services, { name, handler, credentials, data }
   const context = await openContext(services);
   const caller = await authorise(context.store, command.access, credentials);
   const input = parse(command.input, data);
-  if (command.kind === 'direct') return (handler as DirectHandler<unknown, unknown>)(context, input, caller);
+  if (command.kind === 'direct') {
+    if (command.needs && caller.user) requireNeed(command.needs, caller.user);
+    return (handler as DirectHandler<unknown, unknown>)(context, input, caller);
+  }
 
   const { requestId, code, language } = parse(envelope, data);
   const request = newRequest(caller.id, requestId, name, input);
@@ -48,7 +51,7 @@ async function dispatch(services: Services, { name, handler, credentials, data }
   return code ? action.confirm(code) : action.quote(language);
 }
 
-/** The one path of every callable: authorise, parse, check the code, decide, commit. */
+/** The one path of every command: authorise, parse, check the code, decide, commit. */
 export async function execute(services: Services, call: Call): Promise<unknown> {
   const requestId = envelope.shape.requestId.safeParse(
     (call.data as { requestId?: unknown } | null)?.requestId,

@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import { JOB_STALLS_AFTER, type Job } from '@lepta/domain';
 import pMap from 'p-map';
 import { openContext } from '../context';
+import { describeError } from '../describeError';
 import type { Context, Services } from '../services';
 import type { Work } from '../store/work';
 import type { JobHandler, JobOf, Progress } from './handler';
@@ -36,12 +37,10 @@ async function advance(work: Work, job: Job, { cursor, processed }: Progress): P
   return headOf(work, job.queue);
 }
 
-const describe = (error: unknown): string =>
-  String(error instanceof AggregateError ? error.errors[0] : error).slice(0, 500);
-
 /** Runs a queue from its head until it is empty. */
 async function drain(services: Services, handlers: JobHandlers, head: Job): Promise<void> {
-  for (let next: Job | null = head; next;) {
+  let next: Job | null = head;
+  while (next) {
     const job: Job = next;
     const { kind } = (job as JobOf<{ kind: string }>).task;
     const context = await openContext(services);
@@ -51,8 +50,8 @@ async function drain(services: Services, handlers: JobHandlers, head: Job): Prom
       const progress = await handler(context, job);
       next = await context.store.guarded((work) => advance(work, job, progress));
     } catch (error) {
-      services.log.error('Job step failed', { jobId: job.id, kind, cause: describe(error) });
-      await context.store.guarded((work) => work.update('jobs', job.id, { lastError: describe(error) }));
+      services.log.error('Job step failed', { jobId: job.id, kind, cause: describeError(error) });
+      await context.store.guarded((work) => work.update('jobs', job.id, { lastError: describeError(error) }));
       throw error;
     }
   }

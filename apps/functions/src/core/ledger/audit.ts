@@ -1,8 +1,6 @@
-import { availableOf, loanAccountOf, reservedOf } from '@lepta/domain';
+import { ACCOUNT_KINDS, type AccountKind } from '@lepta/domain';
+import { balancesOf } from './balances';
 import { Tally, type AuditCheck } from './differences';
-
-/** The bank is the outside world, and the operator bears charges and errors. */
-const MAY_BE_NEGATIVE = ['bank', 'operator'];
 
 export const auditLedger: AuditCheck = async (store, compare) => {
   const rebuilt = new Tally();
@@ -13,18 +11,13 @@ export const auditLedger: AuditCheck = async (store, compare) => {
   }
 
   const stored = new Tally();
-  for await (const { id, balance } of store.readThrough(store.collection('houseAccounts')))
-    stored.add(id, balance);
-  for await (const { id, balance } of store.readThrough(store.collection('loanAccounts')))
-    stored.add(loanAccountOf(id), balance);
-  for await (const { id, available, reserved } of store.readThrough(store.collection('wallets'))) {
-    stored.add(availableOf(id), available);
-    stored.add(reservedOf(id), reserved);
+  for (const [kind, { mayBeNegative }] of Object.entries(ACCOUNT_KINDS)) {
+    for await (const [account, balance] of balancesOf(store, kind as AccountKind)) {
+      stored.add(account, balance);
+      if (!mayBeNegative) compare(`${account} overdraft`, Math.min(balance, 0), 0);
+    }
   }
 
   compare('balance', Object.fromEntries(stored), Object.fromEntries(rebuilt));
   compare('market clearing', stored.get('market'), 0);
-  for (const [account, balance] of stored) {
-    if (!MAY_BE_NEGATIVE.includes(account)) compare(`${account} overdraft`, Math.min(balance, 0), 0);
-  }
 };

@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import type { Account, Kopecks, Transaction } from '@lepta/domain';
+import { ACCOUNT_KINDS, placeOf, type Account, type Kopecks, type Transaction } from '@lepta/domain';
 import { newId } from '../store/ids';
 import type { Work } from '../store/work';
 
@@ -7,22 +7,21 @@ export type Entry = Pick<Transaction, 'type' | 'amount' | 'from' | 'to'> &
   Partial<Pick<Transaction, 'id' | 'loanId' | 'positionId' | 'companyName' | 'linkedId' | 'status'>>;
 
 function adjust(work: Work, account: Account, change: Kopecks): void {
-  const [part, id] = account.split(':');
-  if (!id) return work.add('houseAccounts', account, { balance: change });
-  if (part !== 'available' && part !== 'reserved') return work.add('loanAccounts', id, { balance: change });
+  const { kind, id } = placeOf(account);
+  const { collection, field } = ACCOUNT_KINDS[kind];
+  work.add(collection, id, { [field]: change });
+  if (change > 0 || collection !== 'wallets') return;
 
-  work.add('wallets', id, { [part]: change });
-  if (change > 0) return;
-  const wallet = work.peek('wallets', id);
+  const wallet = work.peek(collection, id);
   // A held reservation vouches for reserved money. Nothing vouches for available money but the wallet.
-  assert(wallet ? wallet[part] >= 0 : part === 'reserved', `${account} would be overdrawn, or was not read`);
+  assert(wallet ? wallet[field] >= 0 : kind === 'reserved', `${account} would be overdrawn, or was not read`);
 }
 
 /** Drafts a row together with both balances, and returns its id. Nothing else changes a balance. */
 export function post(work: Work, entry: Entry): string {
   const { id = newId(), type, amount, from, to } = entry;
   assert(Number.isSafeInteger(amount) && amount > 0, `${amount} is not a positive number of kopecks`);
-  const wallets = [from, to].filter((account) => account.startsWith('available:'));
+  const wallets = [from, to].map(placeOf).filter(({ kind }) => kind === 'available');
   assert(from !== to && wallets.length < 2, 'A row joins two accounts, and belongs to one history at most');
 
   work.create('transactions', {
@@ -36,7 +35,7 @@ export function post(work: Work, entry: Entry): string {
     companyName: entry.companyName ?? null,
     linkedId: entry.linkedId ?? null,
     status: entry.status ?? 'done',
-    userId: wallets[0]?.split(':')[1] ?? null,
+    userId: wallets[0]?.id ?? null,
     day: work.today,
     createdAt: work.now,
   });

@@ -1,17 +1,6 @@
-import type { Day, Instant } from './calendar';
-import type { Kopecks } from './money';
-
-/**
- * The platform's own accounts. `bank` is the outside world, so its balance is minus what the bank holds.
- * `market` clears a trade within one commit, and always stands at zero.
- */
-export type HouseAccount = 'bank' | 'payouts' | 'unmatched' | 'operator' | 'market';
-
-export type Account = HouseAccount | `available:${string}` | `reserved:${string}` | `loan:${string}`;
-
-export const availableOf = (userId: string): Account => `available:${userId}`;
-export const reservedOf = (userId: string): Account => `reserved:${userId}`;
-export const loanAccountOf = (loanId: string): Account => `loan:${loanId}`;
+import type { Day, Instant } from '../calendar';
+import type { Kopecks } from '../money';
+import type { Account } from './accounts';
 
 /** Rows that touch a wallet's available part. They make up its history. */
 export const WALLET_ROW_TYPES = [
@@ -55,9 +44,3 @@ export interface Transaction {
 /** What a row of a wallet's history does to its available balance. */
 export const signedAmount = ({ from, amount }: Pick<Transaction, 'from' | 'amount'>): Kopecks =>
   from.startsWith('available:') ? -amount : amount;
-
-/** The balance of a house account, by its name, or of a loan's account, by loan id. */
-export interface AccountBalance {
-  id: string;
-  balance: Kopecks;
-}
