@@ -4,11 +4,14 @@ import type { BuildOptions } from 'esbuild';
 import manifest from '../apps/functions/package.json' with { type: 'json' };
 import { fromRoot } from './paths';
 
-/** An ES module, so that it imports its libraries exactly as the tested source does. */
-const BUNDLE = 'server.mjs';
+/** CommonJS, since Node takes half as long again to load Firebase's libraries from an ES module. */
+const BUNDLE = 'server.cjs';
+
+/** Zod's hundred modules load far faster from one file, and p-map is an ES module. */
+const INLINED = /^(@lepta\/.*|zod|p-map)$/;
 
 const dependencies = Object.fromEntries(
-  Object.entries(manifest.dependencies).filter(([name]) => !name.startsWith('@lepta/')),
+  Object.entries(manifest.dependencies).filter(([name]) => !INLINED.test(name)),
 );
 
 /** Prepares a folder of functions, and returns how to bundle an entry into it with the workspaces inlined. */
@@ -25,7 +28,8 @@ export async function functionsBundle(entry: string, folder: string): Promise<Bu
     outfile: path.join(folder, BUNDLE),
     bundle: true,
     platform: 'node',
-    format: 'esm',
+    format: 'cjs',
+    define: { 'import.meta.filename': '__filename' },
     target: 'node20',
     external: Object.keys(dependencies),
     logLevel: 'warning',

@@ -61,7 +61,7 @@ async function cliEnvironment(ports: Ports): Promise<Record<string, string>> {
 
 async function bundleFunctions({ ports, watch }: EmulatorOptions): Promise<void> {
   const options = await functionsBundle('dev/functions/main.ts', path.join(runFolder(ports), 'functions'));
-  const bundler = await context({ ...options, define: { SMTP_PORT: String(ports.smtp) } });
+  const bundler = await context({ ...options, define: { ...options.define, SMTP_PORT: String(ports.smtp) } });
   onStop(() => void bundler.dispose());
   await bundler.rebuild();
   if (watch) await bundler.watch();

@@ -1,5 +1,5 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
-import { z } from 'zod';
+import * as z from 'zod';
 import { smsGatewaySettings } from '../core/messaging/smsGateway';
 
 export const secrets = ['CODE_SECRET', 'SMTP_URL', 'SMS_GATEWAY'].map((name) => defineSecret(name));

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { answers, confirmed, direct, noInput } from '../commands/define';
 import type { Prospect } from '../investing/investment';
 import { RATINGS } from '../loans/model';

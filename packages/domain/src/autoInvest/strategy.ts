@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { percentInput, problem, rublesBetweenInput, rublesOrZeroInput, wholeInput } from '../inputs';
 import { MIN_INVESTMENT } from '../investing/limits';
 import { LOAN_LIMITS } from '../loans/limits';

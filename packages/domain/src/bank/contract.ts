@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Day } from '../calendar';
 import { answers, direct, documentId, once } from '../commands/define';
 import { accountNumberInput, causeInput, dateInput, problem, textInput } from '../inputs';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { answers, direct, documentId, once } from '../commands/define';
 import { causeInput, identifierInput, problem, textInput } from '../inputs';
 import { kycInput } from './kyc';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { addMonths, type Day } from '../calendar';
 import {
   blankAsNull,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { accountFitsBik, corrAccountFitsBik } from './controlDigits';
 import { problem, type Problem } from './problems';
 import { bareNumber, digitsInput } from './registry';

@@ -1,6 +1,6 @@
 /// <reference types="./punycode.d.ts" />
 import punycode from 'punycode.js';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** A label that mixes alphabets is a slip of the keyboard, or a look-alike. */
 const CYRILLIC_LABEL = /^(?!-)[\u0430-\u045f\d-]+$/;

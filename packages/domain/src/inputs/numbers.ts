@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_AMOUNT, type Kopecks, type Percent } from '../money';
 import { problem, type Problem } from './problems';
 import { textInput, type Input } from './text';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { problem, type Problem } from './problems';
 
 /** A schema from what a person typed to the stored value. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { answers, confirmed, direct, documentId } from '../commands/define';
 import { kopecks, kopecksOrZero, type Kopecks, type Percent } from '../money';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { blankAsNull, percentInput, problem, rublesInput, rublesOrZeroInput } from '../inputs';
 import { RATINGS } from '../loans/model';
 

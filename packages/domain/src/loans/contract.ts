@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { BankDetails } from '../bank/model';
 import { day, type Day } from '../calendar';
 import { answers, confirmed, documentId, once } from '../commands/define';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { answers, confirmed, direct, documentId } from '../commands/define';
 import { percent } from '../money';
 import { MAX_POSITIONS_LISTED, OFFER_PRICE } from './model';

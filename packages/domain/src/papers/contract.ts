@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { day } from '../calendar';
 import { answers, direct, documentId, messageLanguage } from '../commands/define';
 import { LEGAL_TEXTS } from './model';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { answers, documentId, once } from '../commands/define';
 import { dateInput, textInput } from '../inputs';
 

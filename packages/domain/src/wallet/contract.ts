@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { BankDetails } from '../bank/model';
 import { answers, confirmed } from '../commands/define';
 import { bankDetailsInput } from '../inputs';

@@ -3,7 +3,6 @@ import type { Handler } from '../../core/commands/handlers';
 import { decideApproval, proposal } from '../../core/commands/approvals';
 import type { Work } from '../../core/store/work';
 import { accountHolder } from '../../transfers/owners';
-import { writePaymentOrders } from './paymentOrders';
 
 /** A payment order's number has six digits at most. */
 const LAST_ORDER_NUMBER = 999_999;
@@ -79,6 +78,8 @@ export const exportBatch: Handler<'exportBatch'> = async (work, { batchId }) => 
 
   const exportedAt = batch.exportedAt ?? work.now;
   work.update('payoutBatches', batchId, { exportedAt });
+  // Loaded here, since its encoding tables would slow every function's start.
+  const { writePaymentOrders } = await import('./paymentOrders');
   const file = writePaymentOrders(payouts, await accountHolder(work), moscowDay(exportedAt));
   return { fileName: '1c_to_kl.txt', base64: file.toString('base64') };
 };

@@ -26,7 +26,7 @@ import { importedNewestFirst, latestStatement } from './latest';
 import { importLines } from './matching';
 import { accountHolder } from '../../transfers/owners';
 import { refuseSplitDay } from './splitDay';
-import { readStatement, type Statement } from '../statement';
+import type { Statement } from '../statement';
 import { linesOf } from './lines';
 import { PART_SIZE, partId, partIds } from './parts';
 
@@ -64,6 +64,8 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
   caller,
 ) => {
   const { store, today } = context;
+  // Loaded here, since its encoding tables would slow every function's start.
+  const { readStatement } = await import('../statement');
   const statement = readStatement(await unpack(gzipBase64), (await accountHolder(store)).account);
   const { from, opening, closing, warnings } = statement;
   const lines = linesOf(statement);

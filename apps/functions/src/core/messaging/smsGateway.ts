@@ -1,5 +1,5 @@
 import { SECOND } from '@lepta/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { SmsSender } from './senders';
 
 const TIMEOUT = 10 * SECOND;

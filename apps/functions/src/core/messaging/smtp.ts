@@ -1,5 +1,4 @@
 import { SECOND } from '@lepta/domain';
-import { createTransport } from 'nodemailer';
 import type { EmailSender } from './senders';
 
 /** Someone is waiting for a code, so a silent server must fail well inside the call's own time-out. */
@@ -13,17 +12,19 @@ interface SmtpSettings {
 }
 
 export function smtpSender({ url, from, requireTLS }: SmtpSettings): EmailSender {
-  const transport = createTransport({
+  const settings = {
     url,
     requireTLS,
     dnsTimeout: TIMEOUT,
     connectionTimeout: TIMEOUT,
     greetingTimeout: TIMEOUT,
     socketTimeout: TIMEOUT,
-  });
+  };
   return {
     async send({ to, subject, text }) {
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      // Loaded here, since most instances send no e-mail and each would start more slowly for it.
+      const { createTransport } = await import('nodemailer');
+      await createTransport(settings).sendMail({ from, to: { name: '', address: to }, subject, text });
     },
   };
 }

@@ -9,12 +9,6 @@ import { Work } from './work';
 const GUARDED_ATTEMPTS = 40;
 const TRANSACTION_RESTARTS = 10;
 const SCAN_PAGE = 1000;
-const CONFLICTS: unknown[] = [
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.NOT_FOUND,
-  GrpcStatus.ABORTED,
-];
 
 /** Other commits kept changing what this one had read. */
 export class Contention extends Error {}
@@ -23,6 +17,14 @@ export class Contention extends Error {}
 export type Reader = Pick<Work, 'collection' | 'get' | 'need' | 'list'>;
 
 const statusOf = (error: unknown): unknown => (error as { code?: unknown }).code;
+
+/** Naming a status loads the whole gRPC library, so it is done only once there is an error. */
+function isConflict(error: unknown): boolean {
+  const { FAILED_PRECONDITION, ALREADY_EXISTS, NOT_FOUND, ABORTED } = GrpcStatus;
+  return [FAILED_PRECONDITION, ALREADY_EXISTS, NOT_FOUND, ABORTED].some(
+    (status) => status === statusOf(error),
+  );
+}
 
 /** The SDK resends a read that lost a lock, and gives up when it then finds its transaction closed. */
 const wasClosed = (error: unknown): boolean =>
@@ -142,7 +144,7 @@ export class Store implements Reader {
         if (writes.length > 0) await this.connection.commit(writes);
         return result;
       } catch (error) {
-        if (!CONFLICTS.includes(statusOf(error))) throw error;
+        if (!isConflict(error)) throw error;
         if (attempt + 1 >= attempts) throw new Contention('Commit kept conflicting', { cause: error });
         await sleep(Math.random() * Math.min(500, 20 * 2 ** attempt));
       }
