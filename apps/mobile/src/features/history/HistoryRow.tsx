@@ -1,5 +1,5 @@
 import { signedAmount, type HistoryEntry, type RepaymentDay, type WalletRowType } from '@lepta/domain';
-import { Amount, Badge, ListRow, commonStrings, useFormat, useStrings, type IconName } from '@lepta/ui';
+import { Amount, Badge, commonStrings, type IconName, ListRow, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { historyStrings } from './strings';
@@ -38,7 +38,7 @@ export function HistoryRow({ entry, onUnfold }: HistoryRowProps): ReactNode {
       <ListRow
         {...row}
         title={t('kind.repayments')}
-        caption={t('repaymentsHint')}
+        caption={t('receiptsHint')}
         onPress={() => onUnfold(entry)}
       />
     );

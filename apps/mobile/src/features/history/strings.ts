@@ -15,7 +15,7 @@ export const historyStrings = defineStrings('history', {
       refunds: 'Возвраты',
     },
     status: { pending: 'В пути', done: 'Выполнено', failed: 'Не выполнено' },
-    repaymentsHint: 'Долг и проценты за день',
+    receiptsHint: 'Долг и проценты за день',
     dayTotal: 'Всего за день',
     period: {
       title: 'Период',
@@ -66,7 +66,7 @@ export const historyStrings = defineStrings('history', {
       refunds: 'Refunds',
     },
     status: { pending: 'Pending', done: 'Done', failed: 'Failed' },
-    repaymentsHint: 'Principal and interest',
+    receiptsHint: 'Principal and interest',
     dayTotal: 'Total for the day',
     period: {
       title: 'Period',

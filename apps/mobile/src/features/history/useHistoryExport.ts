@@ -17,7 +17,7 @@ import { historyStrings } from './strings';
 
 const COLUMNS = ['date', 'time', 'type', 'borrower', 'amount', 'status'] as const;
 
-/** Shares every row that a filter matches, with repayments one by one. */
+/** Shares every row that a filter matches, with receipts one by one. */
 export function useHistoryExport(): UseMutationResult<'shared' | 'too-many', Error, HistoryFilter> {
   const t = useStrings(historyStrings);
   const common = useStrings(commonStrings);

@@ -22,7 +22,7 @@ import {
 } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ExpectedPayments } from './ExpectedPayments';
+import { ExpectedReceipts } from './ExpectedReceipts';
 import { loanDetailStrings } from './strings';
 import type { InvestForm } from './useInvestForm';
 
@@ -88,7 +88,7 @@ export function InvestCard({ prospect, buyer, form, now }: InvestCardProps): Rea
       )}
       <DividedList>
         {form.amount !== null && (
-          <ExpectedPayments terms={{ ...prospect.loan, amount: form.amount, issuedAt: today }} />
+          <ExpectedReceipts terms={{ ...prospect.loan, amount: form.amount, issuedAt: today }} />
         )}
         <ListRow
           title={t('invest.deposit')}

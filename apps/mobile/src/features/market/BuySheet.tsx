@@ -48,7 +48,7 @@ function PurchaseDetails({ offer, quote }: { offer: MarketOffer; quote: Purchase
   );
 }
 
-function PaymentsToCome({ offer }: { offer: MarketOffer }): ReactNode {
+function ReceiptsToCome({ offer }: { offer: MarketOffer }): ReactNode {
   const t = useStrings(marketStrings);
   const { money } = useFormat();
   const payments = installmentsOf(offer);
@@ -97,7 +97,7 @@ export function BuySheet({ offer, today, onClose }: BuySheetProps): ReactNode {
       <Sheet visible title={t('offer')} onClose={onClose} footer={buy}>
         {paused && <Banner message={failureText({ reason: 'installment-unpaid', companyName })} />}
         <PurchaseDetails offer={offer} quote={quote} />
-        <PaymentsToCome offer={offer} />
+        <ReceiptsToCome offer={offer} />
         <Text variant="caption" color="faint">
           {t('yieldNote')}
         </Text>

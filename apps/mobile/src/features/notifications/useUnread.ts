@@ -16,7 +16,7 @@ const ENOUGH_FOR_BADGE = 10;
 
 interface Unread {
   count: number;
-  repayments: FeedEntry[];
+  receipts: FeedEntry[];
   markRead(entry: FeedEntry): void;
   markAllRead(): void;
   error: Error | null;
@@ -30,7 +30,7 @@ export function useUnread(): Unread {
   const markOne = useWrite(markNotificationRead);
   const markAll = useWrite(markAllNotificationsRead);
 
-  const repayments = useMemo(
+  const receipts = useMemo(
     () => (summary && preferences ? repaymentEntries(repaymentsByDay(summary), preferences) : []),
     [summary, preferences],
   );
@@ -42,11 +42,11 @@ export function useUnread(): Unread {
   }
 
   return {
-    count: stored.length + repayments.filter(({ read }) => !read).length,
-    repayments,
+    count: stored.length + receipts.filter(({ read }) => !read).length,
+    receipts,
     markRead,
     markAllRead() {
-      if (repayments[0]) markRead(repayments[0]);
+      if (receipts[0]) markRead(receipts[0]);
       markAll.mutate(me.id);
     },
     error: markAll.error,

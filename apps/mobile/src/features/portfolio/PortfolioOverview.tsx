@@ -6,7 +6,7 @@ import { DefaultsCard } from './DefaultsCard';
 import { FiguresExplanation } from './FiguresExplanation';
 import { type HoldingGroupName, holdingGroupsOf } from './holdingGroups';
 import { HoldingGroupsCard } from './HoldingGroupsCard';
-import { PaymentsCard } from './PaymentsCard';
+import { MonthlyReceiptsCard } from './MonthlyReceiptsCard';
 import { RatingSharesCard } from './RatingSharesCard';
 import { ResultCard } from './ResultCard';
 import { ReturnTiles } from './ReturnTiles';
@@ -53,7 +53,7 @@ export function PortfolioOverview({
           <Stack gap={16}>
             <RatingSharesCard {...portfolio} />
             <HoldingGroupsCard holdingGroups={holdingGroups} onOpen={onOpen} />
-            <PaymentsCard {...portfolio} />
+            <MonthlyReceiptsCard {...portfolio} />
             {totals.earned && <ResultCard {...portfolio} />}
             <DefaultsCard {...portfolio} />
           </Stack>

@@ -35,7 +35,7 @@ export const positionStrings = defineStrings('position', {
       proceeds: 'Зачислено',
     },
     loan: { title: 'Заём', rate: 'Ставка', term: 'Срок', schedule: 'Погашение', open: 'Подробнее о займе' },
-    payments: {
+    receipts: {
       ahead: 'Предстоящие выплаты',
       lost: 'Неполученные выплаты',
       received: 'Полученные выплаты',
@@ -74,7 +74,7 @@ export const positionStrings = defineStrings('position', {
     source: { primary: 'In fundraising', auto: 'By auto-invest', secondary: 'On the market' },
     sale: { title: 'Sale', price: 'Price', interest: 'Accrued interest', fee: 'Fee', proceeds: 'Credited' },
     loan: { title: 'Loan', rate: 'Rate', term: 'Term', schedule: 'Schedule', open: 'More about the loan' },
-    payments: {
+    receipts: {
       ahead: 'Scheduled repayments',
       lost: 'Unpaid repayments',
       received: 'Received repayments',

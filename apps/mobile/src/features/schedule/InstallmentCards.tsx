@@ -20,23 +20,23 @@ const COLORS = {
 } as const;
 
 function InstallmentRow({
-  repayment,
+  installment,
   unpaid,
 }: {
-  repayment: Repayment;
+  installment: Repayment;
   unpaid?: UnpaidInstallment;
 }): ReactNode {
   const t = useStrings(scheduleStrings);
   const format = useFormat();
   const { navigate } = useNavigation();
-  const { loanId, number } = repayment;
-  const status = unpaid?.toPay === 0 ? 'covered' : repayment.status;
+  const { loanId, number } = installment;
+  const status = unpaid?.toPay === 0 ? 'covered' : installment.status;
   return (
     <ListRow
       testID={`installment-${number}`}
-      title={format.day(repayment.dueDate)}
+      title={format.day(installment.dueDate)}
       caption={unpaid?.covered && unpaid.toPay ? t('leftToPay', unpaid) : t('installment', { number })}
-      value={format.money(totalOf(repayment))}
+      value={format.money(totalOf(installment))}
       valueCaption={
         <Text variant="caption" weight="medium" color={COLORS[status]}>
           {t(`status.${status}`)}
@@ -62,7 +62,7 @@ export function InstallmentCards({ loan }: { loan: IssuedLoan }): ReactNode {
           {rows.map((row) => (
             <InstallmentRow
               key={row.id}
-              repayment={row}
+              installment={row}
               unpaid={unpaid.find(({ number }) => number === row.number)}
             />
           ))}

@@ -27,16 +27,16 @@ export function InstallmentBill({ loan, today, number }: BillProps & { number: n
   const format = useFormat();
   const { navigate } = useNavigation();
   const schedule = useList(scheduleOf(loan));
-  const repayment = schedule.data?.find((each) => each.number === number);
-  if (!repayment)
+  const installment = schedule.data?.find((each) => each.number === number);
+  if (!installment)
     return <QueryContent query={schedule}>{() => <StateCard title={t('bill.nothing')} />}</QueryContent>;
 
-  const { status, dueDate, paidAt } = repayment;
+  const { status, dueDate, paidAt } = installment;
   if (status === 'paid' || status === 'written_off') {
     return (
       <BillDetails
         loanId={loan.id}
-        bill={{ ...repayment, covered: 0, toPay: 0 }}
+        bill={{ ...installment, covered: 0, toPay: 0 }}
         label={t(`status.${status}`)}
         caption={format.longDay(paidAt ?? dueDate)}
       >

@@ -4,9 +4,9 @@ import { Banner, FailureBanner, IconButton, Spinner, Text, useFormat, useStrings
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListScreen } from '@/components';
+import { DayReceiptsSheet } from '@/features/history/DayReceiptsSheet';
 import { HistoryFilters } from '@/features/history/HistoryFilters';
 import { HistoryRow } from '@/features/history/HistoryRow';
-import { RepaymentDaySheet } from '@/features/history/RepaymentDaySheet';
 import { historyStrings } from '@/features/history/strings';
 import { useHistory } from '@/features/history/useHistory';
 import { useHistoryExport } from '@/features/history/useHistoryExport';
@@ -83,7 +83,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
           },
         }}
       />
-      {unfolded && <RepaymentDaySheet {...unfolded} onClose={() => setUnfolded(null)} />}
+      {unfolded && <DayReceiptsSheet {...unfolded} onClose={() => setUnfolded(null)} />}
     </>
   );
 }

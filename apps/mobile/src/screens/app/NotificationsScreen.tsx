@@ -22,7 +22,7 @@ export function NotificationsScreen(): ReactNode {
         unread.count > 0 && <IconButton icon="check-all" label={t('readAll')} onPress={unread.markAllRead} />
       }
       header={unread.error && <FailureBanner error={unread.error} />}
-      list={{ ...stored, data: stored.data && mergeFeed(stored.data, unread.repayments, stored.hasNextPage) }}
+      list={{ ...stored, data: stored.data && mergeFeed(stored.data, unread.receipts, stored.hasNextPage) }}
       empty={{ icon: 'bell-outline', title: t('empty'), hint: t('emptyHint') }}
       renderItem={(entry) => (
         <NotificationRow

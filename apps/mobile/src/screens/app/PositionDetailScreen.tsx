@@ -9,7 +9,7 @@ import { CollectionNotesCard } from '@/features/positionDetail/CollectionNotesCa
 import { LoanTermsCard, PurchaseCard, SaleCard } from '@/features/positionDetail/detailCards';
 import { MissingPositionCard } from '@/features/positionDetail/MissingPositionCard';
 import { PositionHero } from '@/features/positionDetail/PositionHero';
-import { RepaymentCards } from '@/features/positionDetail/RepaymentCards';
+import { ReceiptCards } from '@/features/positionDetail/ReceiptCards';
 import { positionStrings } from '@/features/positionDetail/strings';
 import { useLinkedDocument, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
@@ -22,7 +22,7 @@ function Details({ position }: { position: Position }): ReactNode {
       <PositionHero position={position} today={today} />
       <CollectionNotesCard loanId={loanId} expected={group === 'overdue' || group === 'default'} />
       {sale && <SaleCard sale={sale} />}
-      <RepaymentCards position={position} today={today} />
+      <ReceiptCards position={position} today={today} />
       <PurchaseCard position={position} />
       <LoanTermsCard position={position} />
     </>

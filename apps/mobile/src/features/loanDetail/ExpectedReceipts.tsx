@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { loanDetailStrings } from './strings';
 
 /** What an investment would bring in all, and month by month in a sheet. */
-export function ExpectedPayments({ terms }: { terms: LoanTerms }): ReactNode {
+export function ExpectedReceipts({ terms }: { terms: LoanTerms }): ReactNode {
   const t = useStrings(loanDetailStrings);
   const { money, day } = useFormat();
   const [open, setOpen] = useState(false);
@@ -25,12 +25,14 @@ export function ExpectedPayments({ terms }: { terms: LoanTerms }): ReactNode {
         footer={<LabelValueRow strong label={t('payments.total')} value={money(total)} />}
       >
         <DividedList>
-          {schedule.map((payment) => (
+          {schedule.map((installment) => (
             <ListRow
-              key={payment.dueDate}
-              title={day(payment.dueDate)}
-              caption={payment.principal > 0 ? t('payments.interest', payment) : t('payments.interestOnly')}
-              value={money(totalOf(payment))}
+              key={installment.dueDate}
+              title={day(installment.dueDate)}
+              caption={
+                installment.principal > 0 ? t('payments.interest', installment) : t('payments.interestOnly')
+              }
+              value={money(totalOf(installment))}
             />
           ))}
         </DividedList>

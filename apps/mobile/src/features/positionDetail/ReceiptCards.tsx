@@ -5,37 +5,37 @@ import { positionStrings } from './strings';
 
 const SHOWN_AT_FIRST = 4;
 
-function RepaymentsCard({ title, payments }: { title: string; payments: PositionPayment[] }): ReactNode {
+function ReceiptsCard({ title, receipts }: { title: string; receipts: PositionPayment[] }): ReactNode {
   const t = useStrings(positionStrings);
   const { money, day } = usePrivateFormat();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  if (payments.length === 0) return null;
+  if (receipts.length === 0) return null;
   return (
-    <Card title={title} subtitle={t('payments.total', { amount: money(sum(payments.map(totalOf))) })} gap={4}>
+    <Card title={title} subtitle={t('receipts.total', { amount: money(sum(receipts.map(totalOf))) })} gap={4}>
       <DividedList>
-        {payments.slice(0, shown).map(({ date, status, ...parts }, index) => (
+        {receipts.slice(0, shown).map(({ date, status, ...parts }, index) => (
           <ListRow
             key={index}
-            testID={`repayment-${status}`}
+            testID={`receipt-${status}`}
             title={day(date)}
-            caption={t('payments.parts', {
+            caption={t('receipts.parts', {
               principal: money(parts.principal),
               interest: money(parts.interest),
             })}
             value={<Amount signed={status === 'received'} value={totalOf(parts)} />}
             valueCaption={
               (status === 'late' || status === 'written_off') && (
-                <Badge tone={status === 'late' ? 'warning' : 'error'} label={t(`payments.${status}`)} />
+                <Badge tone={status === 'late' ? 'warning' : 'error'} label={t(`receipts.${status}`)} />
               )
             }
           />
         ))}
       </DividedList>
-      {payments.length > shown && (
+      {receipts.length > shown && (
         <Button
           variant="ghost"
           size="sm"
-          title={t('payments.showAll', { total: payments.length })}
+          title={t('receipts.showAll', { total: receipts.length })}
           onPress={() => setShown(Infinity)}
         />
       )}
@@ -44,18 +44,18 @@ function RepaymentsCard({ title, payments }: { title: string; payments: Position
 }
 
 /** What is still to come, soonest first, and what has come, latest first. */
-export function RepaymentCards({ position, today }: { position: Position; today: Day }): ReactNode {
+export function ReceiptCards({ position, today }: { position: Position; today: Day }): ReactNode {
   const t = useStrings(positionStrings);
-  const payments = positionPayments(position, today);
+  const receipts = positionPayments(position, today);
   return (
     <>
-      <RepaymentsCard
-        title={t(position.status === 'default' ? 'payments.lost' : 'payments.ahead')}
-        payments={payments.filter(({ status }) => status !== 'received')}
+      <ReceiptsCard
+        title={t(position.status === 'default' ? 'receipts.lost' : 'receipts.ahead')}
+        receipts={receipts.filter(({ status }) => status !== 'received')}
       />
-      <RepaymentsCard
-        title={t('payments.received')}
-        payments={payments.filter(({ status }) => status === 'received').reverse()}
+      <ReceiptsCard
+        title={t('receipts.received')}
+        receipts={receipts.filter(({ status }) => status === 'received').reverse()}
       />
     </>
   );

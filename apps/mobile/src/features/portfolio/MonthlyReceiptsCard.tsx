@@ -33,7 +33,7 @@ function scaleFor(highest: number): {
   return { name, unit, decimals: highest < 100 * unit ? 1 : 0 };
 }
 
-export function PaymentsCard({ totals, today }: Portfolio): ReactNode {
+export function MonthlyReceiptsCard({ totals, today }: Portfolio): ReactNode {
   const t = useStrings(portfolioStrings);
   const format = useFormat();
   const hidden = use(BalancesHiddenContext);

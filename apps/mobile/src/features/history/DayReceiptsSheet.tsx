@@ -17,8 +17,8 @@ import type { ReactNode } from 'react';
 import { useMe } from '@/hooks';
 import { historyStrings } from './strings';
 
-/** The rows behind one day's folded repayments. */
-export function RepaymentDaySheet({
+/** The rows behind one day's folded receipts. */
+export function DayReceiptsSheet({
   day,
   amount,
   onClose,
