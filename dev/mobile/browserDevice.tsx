@@ -44,4 +44,7 @@ export const browserDevice: Device = {
   },
   copyText: (text) => void navigator.clipboard.writeText(text),
   vibrate: () => undefined,
+  setNativeTheme(theme) {
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
 };

@@ -1,7 +1,7 @@
 import './styles.css';
 import { ClientProvider, createClient, type FirebaseConnection } from '@lepta/client';
 import type { Instant } from '@lepta/domain';
-import { useAppFonts } from '@lepta/ui';
+import { ThemeChoiceContext, useAppFonts } from '@lepta/ui';
 import type { ComponentType, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { v4 as uuid } from 'uuid';
@@ -10,6 +10,7 @@ import { StaffGate } from './features/signIn/StaffGate';
 import { ClockContext } from './hooks/useClock';
 import { useCssTheme } from './hooks/useCssTheme';
 import { useSavedLanguage } from './hooks/useSavedLanguage';
+import { useSavedTheme } from './hooks/useSavedTheme';
 import { DeskNavigator } from './navigation/DeskNavigator';
 
 interface Services {
@@ -17,22 +18,31 @@ interface Services {
   clock: () => Instant;
 }
 
+function Desks(): ReactNode {
+  useCssTheme();
+  useSavedLanguage();
+  if (!useAppFonts()) return null;
+  return (
+    <CrashBoundary>
+      <StaffGate>
+        <DeskNavigator />
+      </StaffGate>
+    </CrashBoundary>
+  );
+}
+
 /** The root component, on the services that an entry point hands in. */
 export function createBackoffice({ firebase, clock }: Services): ComponentType {
   const client = createClient(firebase, uuid);
   return function Backoffice(): ReactNode {
-    useCssTheme();
-    useSavedLanguage();
-    if (!useAppFonts()) return null;
+    const { theme } = useSavedTheme();
     return (
       <SafeAreaProvider>
         <ClientProvider client={client}>
           <ClockContext value={clock}>
-            <CrashBoundary>
-              <StaffGate>
-                <DeskNavigator />
-              </StaffGate>
-            </CrashBoundary>
+            <ThemeChoiceContext value={theme}>
+              <Desks />
+            </ThemeChoiceContext>
           </ClockContext>
         </ClientProvider>
       </SafeAreaProvider>

@@ -1,9 +1,9 @@
 import { ClientProvider } from '@lepta/client';
 import { setLanguage, useAppFonts } from '@lepta/ui';
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ComponentType } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ChosenThemeProvider } from '@/components/ChosenThemeProvider';
 import { CrashBoundary } from '@/components/CrashBoundary';
 import { createLock, LockContext } from '@/features/lock/lock';
 import { LockCover } from '@/features/lock/LockCover';
@@ -37,9 +37,14 @@ export function createApp(services: Services): ComponentType {
           <SettlementContext value={settlement}>
             <LockContext value={lock}>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <StatusBar style="auto" />
-                <CrashBoundary>{ready && <RootNavigator />}</CrashBoundary>
-                {ready && <LockCover />}
+                {ready && (
+                  <ChosenThemeProvider>
+                    <CrashBoundary>
+                      <RootNavigator />
+                    </CrashBoundary>
+                    <LockCover />
+                  </ChosenThemeProvider>
+                )}
               </SafeAreaProvider>
             </LockContext>
           </SettlementContext>

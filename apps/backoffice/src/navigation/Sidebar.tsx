@@ -9,12 +9,14 @@ import {
   Row,
   Stack,
   Text,
+  ThemeSwitch,
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Link } from '../components/Link';
 import { useRoleNames } from '../features/staff/useRoleNames';
+import { saveTheme } from '../hooks/useSavedTheme';
 import { useStaff } from '../hooks/useStaff';
 import { DESKS, ROUTE_NAMES } from './desks';
 import type { Place, RouteName } from './routes';
@@ -48,7 +50,10 @@ export function Sidebar({ current }: { current: RouteName }): ReactNode {
           );
         })}
       </ScrollView>
-      <LanguageSwitch />
+      <Stack gap={4}>
+        <ThemeSwitch compact onChange={saveTheme} />
+        <LanguageSwitch />
+      </Stack>
       <Divider />
       <Row gap={0} style={styles.account}>
         <Stack gap={0} flex>

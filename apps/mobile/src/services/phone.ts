@@ -5,6 +5,7 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
+import { Appearance } from 'react-native';
 import { PhoneDatePicker } from './PhoneDatePicker';
 import type { Device, SecureStorage } from './services';
 
@@ -51,4 +52,5 @@ export const phoneDevice: Device = {
   copyText: (text) => Clipboard.setString(text),
   vibrate: (outcome) =>
     void notificationAsync(NotificationFeedbackType[outcome === 'success' ? 'Success' : 'Error']),
+  setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };

@@ -1,5 +1,6 @@
 import type { FirebaseConnection } from '@lepta/client';
 import type { Day, Instant } from '@lepta/domain';
+import type { ThemeChoice } from '@lepta/ui';
 import type { ComponentType } from 'react';
 
 export interface SecureStorage {
@@ -34,6 +35,8 @@ export interface Device {
   files: { share(file: SharedFile): Promise<void>; clear(): void };
   copyText(text: string): void;
   vibrate(outcome: 'success' | 'error'): void;
+  /** For what the system draws: the keyboard, the date picker and its other dialogs. */
+  setNativeTheme(theme: ThemeChoice): void;
 }
 
 /** Everything outside the app. The entry point hands it in. */

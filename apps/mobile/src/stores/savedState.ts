@@ -1,4 +1,5 @@
 import type { Language } from '@lepta/domain';
+import type { ThemeChoice } from '@lepta/ui';
 import { getLocales } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -7,6 +8,7 @@ import type { SecureStorage } from '@/services/services';
 /** What the app remembers between runs, apart from the server's data. */
 export interface SavedState {
   language: Language;
+  theme: ThemeChoice;
   /** Who was signed in last, so that their data shows before Firebase Auth has reached its server. */
   userId: string | null;
   lockOnReturn: boolean;
@@ -29,7 +31,11 @@ export interface SavedStore extends Pick<StoreApi<SavedState>, 'getState' | 'get
 export function createSavedStore(storage: SecureStorage): SavedStore {
   const store = createStore<SavedState>()(
     persist(
-      (): SavedState => ({ ...NOBODY, language: getLocales()[0].languageCode === 'en' ? 'en' : 'ru' }),
+      (): SavedState => ({
+        ...NOBODY,
+        language: getLocales()[0].languageCode === 'en' ? 'en' : 'ru',
+        theme: 'system',
+      }),
       {
         name: 'lepta.state',
         version: 1,

@@ -125,8 +125,18 @@ export function MultiChoiceChips<Value>({
   );
 }
 
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** An option's icon is drawn in place of its label. */
+  options: readonly (Option<Value> & { icon?: IconName })[];
+}
+
 /** Two or three views of one thing. */
-export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
     <Row
@@ -138,9 +148,11 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
     >
       {options.map((option) => {
         const selected = option.value === value;
+        const ink = selected ? 'primary' : 'secondary';
         return (
           <Touchable
             key={option.label}
+            aria-label={option.label}
             {...checkable('radio', selected, () => onChange(option.value))}
             style={[
               styles.target,
@@ -149,9 +161,13 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
               selected && { backgroundColor: colors.card },
             ]}
           >
-            <Text variant="label" color={selected ? 'primary' : 'secondary'} align="center">
-              {option.label}
-            </Text>
+            {option.icon ? (
+              <Icon name={option.icon} color={ink} />
+            ) : (
+              <Text variant="label" color={ink} align="center">
+                {option.label}
+              </Text>
+            )}
           </Touchable>
         );
       })}
@@ -165,5 +181,12 @@ const styles = StyleSheet.create({
   chips: { rowGap: 0 },
   line: { flexGrow: 0, marginHorizontal: -GUTTER },
   lineContent: { paddingHorizontal: GUTTER },
-  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8, borderWidth: 3, borderRadius: radius.md },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    borderWidth: 3,
+    borderRadius: radius.md,
+  },
 });

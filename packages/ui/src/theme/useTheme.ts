@@ -7,10 +7,17 @@ interface Theme {
   dark: boolean;
 }
 
+export type ThemeChoice = 'light' | 'dark' | 'system';
+
+/** Set by each app's root, to what its user chose. */
+export const ThemeChoiceContext = createContext<ThemeChoice>('system');
+
 /** Set by a surface that has colours of its own. */
 export const SurfacePaletteContext = createContext<Palette | null>(null);
 
 export function useTheme(): Theme {
-  const dark = useColorScheme() === 'dark';
+  const choice = use(ThemeChoiceContext);
+  const system = useColorScheme();
+  const dark = (choice === 'system' ? system : choice) === 'dark';
   return { colors: use(SurfacePaletteContext) ?? palettes[dark ? 'dark' : 'light'], dark };
 }

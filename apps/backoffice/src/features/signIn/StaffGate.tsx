@@ -10,10 +10,12 @@ import {
   Row,
   Spinner,
   Stack,
+  ThemeSwitch,
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { saveTheme } from '../../hooks/useSavedTheme';
 import { SignedInStaffContext } from '../../hooks/useStaff';
 import { SignInForm } from './SignInForm';
 import { signInStrings } from './strings';
@@ -33,9 +35,12 @@ export function StaffGate({ children }: { children: ReactNode }): ReactNode {
         <Spinner size="large" />
       ) : (
         <Stack gap={20} style={styles.column}>
-          <Row justify="space-between">
+          <Row wrap justify="space-between">
             <Logo />
-            <LanguageSwitch />
+            <Row wrap>
+              <ThemeSwitch compact onChange={saveTheme} />
+              <LanguageSwitch />
+            </Row>
           </Row>
           <Card padding={24} gap={20}>
             <Heading variant="title" title={t('title')} subtitle={t('subtitle')} />
@@ -58,5 +63,5 @@ export function StaffGate({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
-  column: { width: '100%', maxWidth: 420 },
+  column: { width: '100%', maxWidth: 460 },
 });

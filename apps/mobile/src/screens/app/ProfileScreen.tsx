@@ -1,30 +1,19 @@
 import { formatIdentifier } from '@lepta/domain';
-import {
-  clientStrings,
-  FailureBanner,
-  Hero,
-  IconDisc,
-  LanguageSwitch,
-  Row,
-  Stack,
-  Text,
-  useStrings,
-} from '@lepta/ui';
+import { clientStrings, FailureBanner, Hero, IconDisc, Row, Stack, Text, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { AccountCard } from '@/features/profile/AccountCard';
 import { CompanyCard } from '@/features/profile/CompanyCard';
+import { DisplaySettings } from '@/features/profile/DisplaySettings';
 import { InvestingCard, WalletCard } from '@/features/profile/InvestorCards';
 import { SignOutButton } from '@/features/profile/SignOutButton';
 import { profileStrings } from '@/features/profile/strings';
 import { useMe } from '@/hooks';
-import { useRuntime } from '@/runtime';
 
 export function ProfileScreen(): ReactNode {
   const t = useStrings(profileStrings);
   const label = useStrings(clientStrings);
-  const { saved } = useRuntime();
   const { role, kind, displayName, identifier, frozen } = useMe();
   return (
     <Screen title={t('profile')} actions={<NotificationBell />}>
@@ -42,7 +31,7 @@ export function ProfileScreen(): ReactNode {
       {role === 'investor' && <InvestingCard />}
       {kind === 'company' && <CompanyCard />}
       <AccountCard />
-      <LanguageSwitch onChange={(language) => void saved.save({ language })} />
+      <DisplaySettings />
       <SignOutButton />
     </Screen>
   );
