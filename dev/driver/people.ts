@@ -10,7 +10,7 @@ import {
   type StaffRole,
   type Tariff,
 } from '@lepta/domain';
-import { claimIdentifier } from '../../apps/functions/src/identity/identifiers';
+import { assignIdentifier } from '../../apps/functions/src/identity/identifiers';
 import { addStaff as enrol } from '../../apps/functions/src/staff/members';
 import { newId } from '../../apps/functions/src/core/store/ids';
 import {
@@ -61,7 +61,7 @@ export async function register(
 ): Promise<Actor> {
   const user = { ...newUser(newId(), identifier, ++platform.now), role };
   await platform.store.guarded(async (work) => {
-    await claimIdentifier(work, identifier, user.id);
+    await assignIdentifier(work, identifier, user.id);
     work.create('users', user);
   });
   return { id: user.id, identifier };

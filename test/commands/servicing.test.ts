@@ -1,4 +1,4 @@
-import { portfolioFigures, repaymentId, resultOf, rubles } from '@lepta/domain';
+import { portfolioFigures, installmentId, resultOf, rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
 import { repay, settlePayout } from '../../dev/driver/money';
 import { addInvestor, addStaff, setUpOperator } from '../../dev/driver/people';
@@ -29,7 +29,7 @@ async function funded(platform: Platform, originationFeePercent = 0) {
     installments: () =>
       Promise.all(
         [1, 2, 3].map(
-          async (number) => (await platform.store.need('repayments', repaymentId(loanId, number))).status,
+          async (number) => (await platform.store.need('repayments', installmentId(loanId, number))).status,
         ),
       ),
     told: async (userId = loan.borrowerId) => (await noticesTo(platform, userId)).map(({ kind }) => kind),

@@ -45,7 +45,7 @@ async function installmentPosted(platform: Platform, holders: number) {
   return { staff, loan, amount };
 }
 
-test('a payout killed part-way, resumed by two workers and replayed is exact', async ({
+test('a distribution killed part-way, resumed by two workers and replayed is exact', async ({
   platform,
   metered,
 }) => {
@@ -58,7 +58,7 @@ test('a payout killed part-way, resumed by two workers and replayed is exact', a
   expect(await credited(platform)).toBe(amount + rest);
 });
 
-test('a payout reaches every holder when its pages come back short', async ({ platform }) => {
+test('a distribution reaches every holder when its pages come back short', async ({ platform }) => {
   const { amount } = await installmentPosted(platform, 50);
   const { connection } = platform.services;
   await platform
@@ -67,7 +67,7 @@ test('a payout reaches every holder when its pages come back short', async ({ pl
   expect(await credited(platform)).toBe(amount);
 });
 
-test('a payout whose stream breaks stays pending, and is exact once resumed', async ({ platform }) => {
+test('a distribution whose stream breaks stays pending, and is exact once resumed', async ({ platform }) => {
   const { amount } = await installmentPosted(platform, 250);
   const { connection } = platform.services;
   async function* stream(query) {
@@ -79,7 +79,7 @@ test('a payout whose stream breaks stays pending, and is exact once resumed', as
   expect(await credited(platform)).toBe(amount);
 });
 
-test('a payout takes one read and five writes a holder', async ({ platform, metered }) => {
+test('a distribution takes one read and five writes a holder', async ({ platform, metered }) => {
   const holders = 200;
   await installmentPosted(platform, holders);
   const { reads, writes } = await metered.measure(() => platform.backend.finishJobs());

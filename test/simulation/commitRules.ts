@@ -1,4 +1,4 @@
-import { sum, type Loan, type Repayment, type Transaction } from '@lepta/domain';
+import { sum, type Loan, type StoredInstallment, type Transaction } from '@lepta/domain';
 import type { Write } from '@lepta/functions';
 import type { Mirror } from './mirror';
 
@@ -20,7 +20,7 @@ function interestByDay(balance: number, rate: number, from: string, to: string) 
   return Number((BigInt(balance) * BigInt(Math.round(rate * 100)) * parts + whole / 2n) / whole);
 }
 
-function* scheduleBreaches(loan: Loan, installments: Repayment[]) {
+function* scheduleBreaches(loan: Loan, installments: StoredInstallment[]) {
   let [balance, from] = [loan.amount, loan.issuedAt];
   for (const { id, dueDate, principal, interest } of installments.sort((a, b) => a.number - b.number)) {
     if (interest !== interestByDay(balance, loan.rate, from, dueDate) || principal < 0)
@@ -32,7 +32,7 @@ function* scheduleBreaches(loan: Loan, installments: Repayment[]) {
 
 /** What must hold after every single commit. */
 export class CommitRules {
-  /** The highest portfolio value of each investor, since a payout may be seen before a purchase that it followed. */
+  /** The highest portfolio value of each investor, since a distribution may be seen before a purchase that it followed. */
   private readonly peaks = new Map<string, number>();
 
   constructor(private readonly mirror: Mirror) {}
@@ -53,7 +53,7 @@ export class CommitRules {
     for (const row of created<Transaction>(writes, 'transactions')) {
       if (row.type === 'invest' || row.type === 'buy') yield* this.purchaseBreaches(row, alone);
     }
-    const installments = created<Repayment>(writes, 'repayments');
+    const installments = created<StoredInstallment>(writes, 'repayments');
     for (const loanId of new Set(installments.map((each) => each.loanId))) {
       yield* scheduleBreaches(
         this.mirror.get('loans', loanId),

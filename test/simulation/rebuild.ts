@@ -101,11 +101,11 @@ function money(mirror: Mirror, inBank: number) {
     ...mirror.all('houseAccounts').filter(({ id }) => id !== 'bank'),
     ...mirror.all('loanAccounts'),
   ];
-  const claims = sum([
+  const books = sum([
     ...mirror.all('wallets').flatMap(({ available, reserved }) => [available, reserved]),
     ...accounts.map(({ balance }) => balance),
   ]);
-  return differences('money against the bank', claims, inBank);
+  return differences('money against the bank', books, inBank);
 }
 
 export const rebuild = (mirror: Mirror, today: Day, inBank: number) => [

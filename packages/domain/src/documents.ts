@@ -10,7 +10,7 @@ import type {
   StatementImport,
   StatementPart,
 } from './bank/model';
-import type { Company, InnClaim, Passport, PersonProfile, Qualification, User } from './identity/model';
+import type { Company, InnRecord, Passport, PersonProfile, Qualification, User } from './identity/model';
 import type { Reservation } from './investing/model';
 import type { Job, JobQueue } from './jobs';
 import type { AccountBalance, Transaction } from './ledger';
@@ -19,7 +19,7 @@ import type { MarketOffer } from './market/model';
 import type { Consent } from './papers/model';
 import type { Position, Summary } from './portfolio/model';
 import type { Release } from './release';
-import type { CollectionNote, Holder, Repayment } from './servicing/model';
+import type { CollectionNote, Holder, StoredInstallment } from './servicing/model';
 import type { AuditEntry, BankDetailsApproval, Operator, StaffMember } from './staff/model';
 import type { PlatformStats } from './stats/model';
 import type { Wallet } from './wallet/model';
@@ -30,7 +30,7 @@ export interface Documents {
   profiles: PersonProfile;
   passports: Passport;
   companies: Company;
-  innClaims: InnClaim;
+  innClaims: InnRecord;
   qualifications: Qualification;
   consents: Consent;
   preferences: Preferences;
@@ -45,7 +45,7 @@ export interface Documents {
   loanFiles: LoanFile;
   reservations: Reservation;
   autoInvestSettings: AutoInvestSettings;
-  repayments: Repayment;
+  repayments: StoredInstallment;
   collectionNotes: CollectionNote;
   holders: Holder;
   positions: Position;

@@ -102,8 +102,8 @@ async function raceForLoan(world: World) {
   ]);
 }
 
-/** A purchase is quoted, the borrower pays off, and the code arrives before the payout or in the middle of it. */
-async function buyDuringPayout(world: World) {
+/** A purchase is quoted, the borrower pays off, and the code arrives before the distribution or in the middle of it. */
+async function buyDuringDistribution(world: World) {
   const offer = openOffer(world);
   if (!offer) return;
   const buy = await world.quote(buyer(world), 'buyOffer', { offerId: offer.id });
@@ -136,6 +136,6 @@ export const tradingMoves: Moves = {
   trade: [9, trade],
   sendOldCode: [8, async (world) => world.quoted.shift()?.()],
   raceForLoan: [1, raceForLoan],
-  buyDuringPayout: [1, buyDuringPayout],
+  buyDuringDistribution: [1, buyDuringDistribution],
   raceForOffer: [0.15, raceForOffer],
 };

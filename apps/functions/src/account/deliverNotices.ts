@@ -15,7 +15,7 @@ const isDue = ({ delivery, triedAt = 0 }: UserNotification, now: Instant): boole
   delivery === 'waiting' && now >= triedAt + TRY_AGAIN_AFTER;
 
 /** Takes the notification's turn, so that two runs at once send it once. Null if it is not due. */
-async function claim(work: Work, id: string): Promise<Message | null> {
+async function takeTurnToSend(work: Work, id: string): Promise<Message | null> {
   const notification = await work.need('notifications', id);
   if (!isDue(notification, work.now)) return null;
   const { userId, notice } = notification;
@@ -42,7 +42,7 @@ export async function deliverNotices({ store, services, now }: Context): Promise
       page.filter((notification) => isDue(notification, now)),
       async ({ id, createdAt, triedAt }) => {
         try {
-          const message = await store.guarded((work) => claim(work, id));
+          const message = await store.guarded((work) => takeTurnToSend(work, id));
           if (!message) return;
           await deliver(services, message);
           await mark(id, 'sent');

@@ -29,7 +29,7 @@ export async function autoInvestFor(work: Work, investorIds: readonly string[]):
   if (enabled.length > 0) queueRun(work, { investorIds: enabled.map(({ id }) => id) });
 }
 
-/** Puts repaid and refunded money back to work. It runs after the night's installments have been paid out. */
+/** Puts repaid and refunded money back to work. It runs after the night's installments have been distributed. */
 export const reinvestDaily: Sweep = {
   schedule: 'everyHour',
   hours: [9],

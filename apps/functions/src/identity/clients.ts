@@ -3,7 +3,7 @@ import { endSessions } from '../account/sessions';
 import { identifierKey } from '../auth/signIn';
 import type { Handler } from '../core/commands/handlers';
 import { withdrawOffersOf } from '../market/withdraw';
-import { claimIdentifier } from './identifiers';
+import { assignIdentifier } from './identifiers';
 
 /** The cause stays in the audit trail, out of the client's sight. */
 const setFrozen =
@@ -23,7 +23,7 @@ export const changeIdentifier: Handler<'changeIdentifier'> = async (work, { user
   const user = await work.need('users', userId);
   if (user.closedAt) refuse({ reason: 'client-closed' });
   if (identifier === user.identifier) refuse({ reason: 'identifier-taken' });
-  await claimIdentifier(work, identifier, userId);
+  await assignIdentifier(work, identifier, userId);
   work.delete('identifiers', identifierKey(user.identifier));
   work.delete('signInCodes', identifierKey(user.identifier));
   work.update('users', userId, {

@@ -1,4 +1,4 @@
-import { innClaimId, refuse, type Role, type User } from '@lepta/domain';
+import { innRecordId, refuse, type Role, type User } from '@lepta/domain';
 import { ownerOf } from '../transfers/owners';
 import { assignReference } from '../transfers/references';
 import type { Handler } from '../core/commands/handlers';
@@ -15,20 +15,20 @@ async function applicant(work: Work, userId: string): Promise<User & { role: Rol
  * Two approvals of one INN meet on the same document, so only one commits. Closing an account frees its INN,
  * and this returns that account's uid.
  */
-async function claimInn(work: Work, { id: userId, role }: User & { role: Role }): Promise<string | null> {
+async function registerInn(work: Work, { id: userId, role }: User & { role: Role }): Promise<string | null> {
   const { inn } = await ownerOf(work, userId);
-  const id = innClaimId(role, inn);
-  const claim = await work.get('innClaims', id);
-  if (claim && !(await work.need('users', claim.userId)).closedAt)
-    refuse({ reason: 'inn-taken', userId: claim.userId });
+  const id = innRecordId(role, inn);
+  const record = await work.get('innClaims', id);
+  if (record && !(await work.need('users', record.userId)).closedAt)
+    refuse({ reason: 'inn-taken', userId: record.userId });
   work.set('innClaims', { id, userId });
-  return claim?.userId ?? null;
+  return record?.userId ?? null;
 }
 
 export const approveKyc: Handler<'approveKyc'> = async (work, { userId }) => {
   const user = await applicant(work, userId);
   if (user.closedAt) refuse({ reason: 'client-closed' });
-  const closedUserId = await claimInn(work, user);
+  const closedUserId = await registerInn(work, user);
   work.update('users', userId, { kycStatus: 'approved' });
   if (user.role === 'investor') {
     await openWallet(work, userId, closedUserId);

@@ -7,7 +7,7 @@ import type { Work } from '../core/store/work';
  * Makes a phone or e-mail sign in to the given account. Merely trying to sign in registers a client, so an
  * account that never sent an identity check is closed to make way. Any other keeps its identifier.
  */
-export async function claimIdentifier(work: Work, identifier: string, userId: string): Promise<void> {
+export async function assignIdentifier(work: Work, identifier: string, userId: string): Promise<void> {
   const id = identifierKey(identifier);
   const taken = await work.get('identifiers', id);
   if (taken) {

@@ -1,13 +1,13 @@
-import { innClaimId, reservationId, type Prospect, type PublishedLoan, type User } from '@lepta/domain';
+import { innRecordId, reservationId, type Prospect, type PublishedLoan, type User } from '@lepta/domain';
 import { ownerOf } from '../transfers/owners';
 import type { Work } from '../core/store/work';
 
 /** Whether the investor, or whoever represents it, has the INN of the borrowing company or of its representative. */
 export async function isOwnLoan(work: Work, loanId: string, investor: User): Promise<boolean> {
   const { companyInn, representativeInn } = await work.need('loanFiles', loanId);
-  const claimIds = [companyInn, representativeInn].map((inn) => innClaimId('investor', inn));
-  await work.load(claimIds.map((id) => ['innClaims', id]));
-  if (claimIds.some((id) => work.peek('innClaims', id)?.userId === investor.id)) return true;
+  const recordIds = [companyInn, representativeInn].map((inn) => innRecordId('investor', inn));
+  await work.load(recordIds.map((id) => ['innClaims', id]));
+  if (recordIds.some((id) => work.peek('innClaims', id)?.userId === investor.id)) return true;
   return investor.kind === 'company' && (await work.need('profiles', investor.id)).inn === representativeInn;
 }
 

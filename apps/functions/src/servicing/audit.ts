@@ -1,4 +1,4 @@
-import { installmentStatus, isIssued, repaymentId } from '@lepta/domain';
+import { installmentStatus, isIssued, installmentId } from '@lepta/domain';
 import type { AuditCheck } from '../core/ledger/differences';
 
 /** A loan's account holds exactly the money waiting, and its installments show how far it has been paid. */
@@ -8,7 +8,7 @@ export const auditLoanAccounts: AuditCheck = async (store, compare) => {
     if (!isIssued(loan)) continue;
     rebuilt[`loanAccounts/${loan.id}`] = loan.servicing.waiting;
     for (let number = 1; number <= loan.termMonths; number++)
-      rebuilt[`repayments/${repaymentId(loan.id, number)}`] = installmentStatus(loan, number);
+      rebuilt[`repayments/${installmentId(loan.id, number)}`] = installmentStatus(loan, number);
   }
 
   const stored: Record<string, unknown> = {};

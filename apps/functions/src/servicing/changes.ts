@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   installmentStatus,
   loanQueue,
-  repaymentId,
+  installmentId,
   totalOf,
   type IssuedLoan,
   type LoanChange,
@@ -18,10 +18,10 @@ function markInstallments(work: Work, before: IssuedLoan, { loan, installments }
   for (let number = 1; number <= loan.termMonths; number++) {
     const status = installmentStatus(loan, number);
     if (status !== installmentStatus(before, number))
-      work.update('repayments', repaymentId(loan.id, number), { status });
+      work.update('repayments', installmentId(loan.id, number), { status });
   }
   for (const { number, interest, paidAt } of installments)
-    work.update('repayments', repaymentId(loan.id, number), { interest, paidAt });
+    work.update('repayments', installmentId(loan.id, number), { interest, paidAt });
 }
 
 function kindOf(change: LoanChange): StepTask['kind'] {

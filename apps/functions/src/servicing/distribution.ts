@@ -65,7 +65,7 @@ const OWN_FIELDS = [
 ] as const;
 
 /** Takes one step of a loan to each position that has not been sold. Of a holder it reads only the position. */
-export const handStepToHolders: JobHandler<StepTask> = async (context, job) => {
+export const distribute: JobHandler<StepTask> = async (context, job) => {
   const { loanId, step } = job.task;
   const loan = await context.store.need('loans', loanId);
   assert(isIssued(loan));

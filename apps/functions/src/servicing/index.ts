@@ -5,7 +5,7 @@ import { orderLoanPayout, returnExcess } from './borrowerPayouts';
 import { cancelFundedLoan } from './cancel';
 import { addCollectionNote, endCollection, postDefault } from './collection';
 import { issue } from './issue';
-import { handStepToHolders } from './distribution';
+import { distribute } from './distribution';
 import { cancelUnissuedLoans, remindBorrowers, serviceLoans } from './sweeps';
 
 export const servicing = (): Subject<typeof servicingCommands, ServicingTask> => ({
@@ -17,7 +17,7 @@ export const servicing = (): Subject<typeof servicingCommands, ServicingTask> =>
     addCollectionNote,
     endCollection,
   },
-  jobs: { issue, payout: handStepToHolders, overdue: handStepToHolders, default: handStepToHolders },
+  jobs: { issue, payout: distribute, overdue: distribute, default: distribute },
   sweeps: { serviceLoans, remindBorrowers, cancelUnissuedLoans },
   audits: [auditLoanAccounts],
 });

@@ -6,7 +6,7 @@ import {
   loanAccountOf,
   loanQueue,
   openPosition,
-  repaymentId,
+  installmentId,
   reservedOf,
   startServicing,
   type Day,
@@ -36,7 +36,7 @@ export async function issueLoan(work: Work, payout: Payout, bankDate: Day): Prom
   work.set('loans', loan);
   buildSchedule(loan).forEach((installment, index) => {
     const number = index + 1;
-    const id = repaymentId(loanId, number);
+    const id = installmentId(loanId, number);
     work.create('repayments', {
       id,
       loanId,

@@ -1,6 +1,6 @@
 import { refuse, STAFF_ROLES, type ParsedOf, type StaffMember, type StaffRole } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
-import { claimIdentifier } from '../identity/identifiers';
+import { assignIdentifier } from '../identity/identifiers';
 import { newId } from '../core/store/ids';
 import type { Store } from '../core/store/store';
 import type { Work } from '../core/store/work';
@@ -13,7 +13,7 @@ const twoAdmins = (work: Work): Promise<StaffMember[]> =>
 
 export async function addStaff(work: Work, member: ParsedOf<'addStaff'>): Promise<{ staffId: string }> {
   const id = newId();
-  await claimIdentifier(work, member.identifier, id);
+  await assignIdentifier(work, member.identifier, id);
   work.create('staff', { ...member, id, roles: inOrder(member.roles), createdAt: work.now });
   return { staffId: id };
 }

@@ -1,4 +1,4 @@
-import { availableOf, innClaimId, type Wallet } from '@lepta/domain';
+import { availableOf, innRecordId, type Wallet } from '@lepta/domain';
 import { autoInvestFor } from '../autoInvest/triggers';
 import { ownerOf } from '../transfers/owners';
 import { commitEach } from '../core/jobs/commitEach';
@@ -28,7 +28,7 @@ export const forwardLateMoney: Sweep = {
         .orderBy('available'),
       async (work, { id }) => {
         const { inn } = await ownerOf(work, id);
-        const { userId } = await work.need('innClaims', innClaimId('investor', inn));
+        const { userId } = await work.need('innClaims', innRecordId('investor', inn));
         handOver(work, await work.need('wallets', id), userId);
         await autoInvestFor(work, [userId]);
       },

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { mergeFeed, repaymentEntries, type FeedEntry } from './feed';
+import { mergeFeed, receiptEntries, type FeedEntry } from './feed';
 
 const days = [
   { date: '2027-03-10', amount: 300 },
@@ -15,16 +15,15 @@ const deposit = (at: string): FeedEntry => ({
 
 test('a day of repayments is read once the mark has reached that Moscow day', () => {
   const readUpTo = (at: string) =>
-    repaymentEntries(days, { repaymentsReadAt: Date.parse(at) }).map(({ read }) => read);
+    receiptEntries(days, { repaymentsReadAt: Date.parse(at) }).map(({ read }) => read);
   expect(readUpTo('2027-03-04T20:59:59Z')).toEqual([false, false, true]);
   expect(readUpTo('2027-03-04T21:00:00Z')).toEqual([false, true, true]);
-  expect(repaymentEntries(days, {}).some(({ read }) => read)).toBe(false);
+  expect(receiptEntries(days, {}).some(({ read }) => read)).toBe(false);
 });
 
 test('repayments older than the loaded notifications wait for the next page', () => {
   const stored = [deposit('2027-03-07'), deposit('2027-03-01')];
-  const ids = (hasMore: boolean) =>
-    mergeFeed(stored, repaymentEntries(days, {}), hasMore).map(({ id }) => id);
+  const ids = (hasMore: boolean) => mergeFeed(stored, receiptEntries(days, {}), hasMore).map(({ id }) => id);
   expect(ids(true)).toEqual(['repayments-2027-03-10', '2027-03-07', 'repayments-2027-03-05', '2027-03-01']);
   expect(ids(false)).toEqual([...ids(true), 'repayments-2027-02-10']);
 });

@@ -6,8 +6,8 @@ export interface FeedEntry extends Pick<UserNotification, 'id' | 'read' | 'creat
   notice: Notice | { kind: 'repayments'; amount: Kopecks };
 }
 
-/** One entry for each day's repayments. They are derived on reading, so a payout writes no notification. */
-export const repaymentEntries = (
+/** One entry for each day's receipts. They are derived on reading, so a distribution writes no notification. */
+export const receiptEntries = (
   days: readonly { date: Day; amount: Kopecks }[],
   { repaymentsReadAt = 0 }: Pick<Preferences, 'repaymentsReadAt'>,
 ): FeedEntry[] =>
@@ -18,14 +18,14 @@ export const repaymentEntries = (
     createdAt: startOfMoscowDay(date),
   }));
 
-/** Newest first. While more notifications can be loaded, repayments older than the last one wait for them. */
+/** Newest first. While more notifications can be loaded, receipts older than the last one wait for them. */
 export function mergeFeed(
   stored: readonly FeedEntry[],
-  repayments: readonly FeedEntry[],
+  receipts: readonly FeedEntry[],
   hasMore: boolean,
 ): FeedEntry[] {
   const since: Instant = (hasMore && stored.at(-1)?.createdAt) || 0;
-  return [...stored, ...repayments.filter(({ createdAt }) => createdAt >= since)].sort(
+  return [...stored, ...receipts.filter(({ createdAt }) => createdAt >= since)].sort(
     (one, other) => other.createdAt - one.createdAt,
   );
 }

@@ -7,7 +7,7 @@ export interface Preferences {
   id: string;
   language?: Language;
   hideBalances?: boolean;
-  /** Repayments credited up to this instant's day have been seen. */
+  /** Receipts credited up to this instant's day have been seen. */
   repaymentsReadAt?: Instant;
 }
 

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar';
 import { WALLET_ROW_TYPES, type Transaction, type WalletRowType } from '../ledger';
 import type { Kopecks } from '../money';
-import { repaymentsByDay } from '../portfolio/figures';
+import { receiptsByDay } from '../portfolio/figures';
 import type { Totals } from '../portfolio/model';
 import type { Period } from './period';
 
@@ -28,23 +28,23 @@ export interface HistoryFilter {
 export const MAX_EXPORTED_ROWS = 20_000;
 
 /** All the principal and interest credited on one day. */
-export interface RepaymentDay {
+export interface ReceiptDay {
   id: string;
   type: 'repayments';
   day: Day;
   amount: Kopecks;
 }
 
-export type HistoryEntry = Transaction | RepaymentDay;
+export type HistoryEntry = Transaction | ReceiptDay;
 
-const isRepayment = (type: WalletRowType): boolean => HISTORY_KINDS.repayments.some((each) => each === type);
+const isReceipt = (type: WalletRowType): boolean => HISTORY_KINDS.repayments.some((each) => each === type);
 
-/** The rows that are listed one by one. Repayments are not: a large portfolio has hundreds a day. */
+/** The rows that are listed one by one. Receipts are not: a large portfolio has hundreds a day. */
 export const unfoldedTypes = (kind: HistoryKind): WalletRowType[] =>
-  HISTORY_KINDS[kind].filter((type) => !isRepayment(type));
+  HISTORY_KINDS[kind].filter((type) => !isReceipt(type));
 
 /**
- * The rows loaded so far, newest first, with each day's repayments at the head of that day. A day's total
+ * The rows loaded so far, newest first, with each day's receipts at the head of that day. A day's total
  * comes from the summary, so it is whole wherever a page ends; days past the last row wait for their page.
  */
 export function historyEntries(
@@ -53,8 +53,8 @@ export function historyEntries(
   { kind, period }: HistoryFilter,
 ): HistoryEntry[] {
   const earliest = loaded.hasMore ? loaded.rows.at(-1)?.day : period?.from;
-  const days = (HISTORY_KINDS[kind].some(isRepayment) ? repaymentsByDay(totals) : [])
+  const days = (HISTORY_KINDS[kind].some(isReceipt) ? receiptsByDay(totals) : [])
     .filter(({ date }) => date >= (earliest ?? date) && date <= (period?.to ?? date))
-    .map(({ date, amount }): RepaymentDay => ({ id: date, type: 'repayments', day: date, amount }));
+    .map(({ date, amount }): ReceiptDay => ({ id: date, type: 'repayments', day: date, amount }));
   return [...days, ...loaded.rows].sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day));
 }

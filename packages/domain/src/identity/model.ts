@@ -64,12 +64,12 @@ export interface Company {
 }
 
 /** The one approved account for an INN in a role. */
-export interface InnClaim {
+export interface InnRecord {
   id: string;
   userId: string;
 }
 
-export const innClaimId = (role: Role, inn: string): string => `${role}-${inn}`;
+export const innRecordId = (role: Role, inn: string): string => `${role}-${inn}`;
 
 export const QUALIFICATION_GROUNDS = ['assets', 'income', 'trading', 'work', 'education'] as const;
 type QualificationGround = (typeof QUALIFICATION_GROUNDS)[number];

@@ -23,7 +23,7 @@ export interface MarketOffer extends Claim {
   /** The seller's fee when it was listed. A later tariff does not change it. */
   feePercent: Percent;
   termBand: TermBand;
-  /** For sorting. It is refreshed daily and after each payout. */
+  /** For sorting. It is refreshed daily and after each distribution. */
   yieldToMaturity: Percent;
   status: 'open' | 'sold' | 'withdrawn';
   withdrawnBecause: 'seller' | 'overdue' | 'repaid' | 'frozen' | null;

@@ -11,7 +11,7 @@ import {
   portfolioFigures,
   positionGroups,
   positionRate,
-  repaymentsByDay,
+  receiptsByDay,
   resultOf,
 } from './figures';
 import { positionPayments } from './position';
@@ -52,7 +52,7 @@ test('a late installment stays on its due date, and a payment is dated when it i
     '2027-03-02',
   );
   const totals = contributionOf(paid);
-  expect(repaymentsByDay(totals)).toEqual([{ date: '2027-03-02', amount: 184_10 }]);
+  expect(receiptsByDay(totals)).toEqual([{ date: '2027-03-02', amount: 184_10 }]);
   expect(resultOf(totals, '2027-03').income).toBe(184_10);
   expect(paymentsByMonth(totals)).toEqual([
     { month: '2027-03', received: 184_10, expected: 203_83 },

@@ -96,8 +96,8 @@ export function paymentsByMonth(totals: Totals): MonthPayments[] {
   return Object.values(months).sort((a, b) => (a.month < b.month ? -1 : 1));
 }
 
-/** Repayments credited on each day, newest first. */
-export const repaymentsByDay = ({ received }: Totals): Flow[] =>
+/** Receipts credited on each day, newest first. */
+export const receiptsByDay = ({ received }: Totals): Flow[] =>
   flowsIn(received).sort((a, b) => (a.date > b.date ? -1 : 1));
 
 /** Year of issue → defaulted principal over principal lent, as a fraction like the platform's. */

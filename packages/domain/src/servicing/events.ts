@@ -3,7 +3,7 @@ import type { IssuedLoan, PublishedLoan } from '../loans/model';
 import type { Kopecks } from '../money';
 import { debtOn, dueDateOf, type PayoffQuote } from './debt';
 import { LoanMachine, type LoanChange } from './machine';
-import type { Repayment } from './model';
+import type { StoredInstallment } from './model';
 
 /** The loan on the day its payout settled. Interest starts then. */
 export const startServicing = (loan: PublishedLoan, issuedAt: Day): IssuedLoan => ({
@@ -53,7 +53,7 @@ export const stopCollecting = (loan: IssuedLoan, today: Day): LoanChange =>
   new LoanMachine(loan).endCollection(today).change();
 
 /** The status of an installment, counted from 1. */
-export function installmentStatus({ servicing }: IssuedLoan, number: number): Repayment['status'] {
+export function installmentStatus({ servicing }: IssuedLoan, number: number): StoredInstallment['status'] {
   if (number <= servicing.paidInstallments) return 'paid';
   if (servicing.defaultedAt) return 'written_off';
   return number <= servicing.paidInstallments + servicing.lateInstallments ? 'late' : 'scheduled';

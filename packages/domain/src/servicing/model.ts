@@ -39,7 +39,7 @@ export interface LoanStep {
   interest: Kopecks[];
 }
 
-export interface Repayment {
+export interface StoredInstallment {
   id: string;
   loanId: string;
   borrowerId: string;
@@ -52,7 +52,7 @@ export interface Repayment {
   status: 'scheduled' | 'paid' | 'late' | 'written_off';
 }
 
-export const repaymentId = (loanId: string, number: number): string => `${loanId}_${number}`;
+export const installmentId = (loanId: string, number: number): string => `${loanId}_${number}`;
 
 export interface CollectionNote {
   id: string;
@@ -71,6 +71,7 @@ export interface Holder {
 
 export const holderId = (loanId: string, investorId: string): string => `${investorId}_${loanId}`;
 
+/** A distribution. One that moves money is stored under the kind `payout`. */
 export type StepTask = { kind: 'payout' | 'overdue' | 'default'; loanId: string; step: LoanStep };
 
 export type ServicingTask = { kind: 'issue'; loanId: string } | StepTask;

@@ -17,7 +17,7 @@ export async function reinstateLoanPayout(work: Work, payout: Payout): Promise<b
 }
 
 /** Moves what a payout's failure gave back to the operator, as far as it is still there, and returns how much. */
-export async function reclaim(work: Work, payout: Payout): Promise<Kopecks> {
+export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopecks> {
   const { id: payoutId, kind, userId, loanId, returnedPaymentId, rowId: linkedId } = payout;
   const row = { type: 'correction', to: 'operator', loanId, linkedId } as const;
   let amount = 0;

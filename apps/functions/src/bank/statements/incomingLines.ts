@@ -1,5 +1,5 @@
 import {
-  innClaimId,
+  innRecordId,
   isPaidByOwner,
   type LineOutcome,
   type PaymentTarget,
@@ -19,9 +19,9 @@ type Match = { target: PaymentTarget; cause: null } | { target: PaymentTarget | 
 
 export type Imported = Partial<Match> & { outcome: LineOutcome };
 
-/** The id of the investor's claim on the payer's INN, if that is one. */
-export const claimOf = ({ counterparty: { inn } }: StatementLine): string[] =>
-  /^\d{10,12}$/.test(inn) ? [innClaimId('investor', inn)] : [];
+/** The id under which an investor would have the payer's INN, if that is one. */
+export const payerRecordOf = ({ counterparty: { inn } }: StatementLine): string[] =>
+  /^\d{10,12}$/.test(inn) ? [innRecordId('investor', inn)] : [];
 
 async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
   const suggest = async (cause: UnmatchedCause, id?: string): Promise<Match> => ({
@@ -30,7 +30,7 @@ async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
   });
   const [reference, another] = referencesOf(work, line);
   if (!reference || another) {
-    const [payerId] = claimOf(line).map((id) => work.peek('innClaims', id)?.userId);
+    const [payerId] = payerRecordOf(line).map((id) => work.peek('innClaims', id)?.userId);
     return suggest(another ? 'several-references' : 'no-reference', payerId);
   }
 
@@ -39,8 +39,8 @@ async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
     const payout = await work.need('payouts', id);
     if (payout.kind !== 'withdrawal') return suggest('returned-payout');
     // By the INN, since the investor may have closed that account and opened another.
-    const claim = await work.get('innClaims', innClaimId('investor', payout.payee.inn));
-    return suggest('returned-payout', claim?.userId);
+    const record = await work.get('innClaims', innRecordId('investor', payout.payee.inn));
+    return suggest('returned-payout', record?.userId);
   }
   const { target, refusal } = await examineTarget(work, { kind, id }, line.date);
   // Anyone may repay a loan, but only its owner may fund a wallet.

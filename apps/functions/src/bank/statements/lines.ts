@@ -6,7 +6,7 @@ import type { Statement } from '../statement';
 
 const MOST_REFERENCES = 4;
 
-/** Oldest first, as a loan must take them. Within a day, a line with a reference has first claim on a hand entry. */
+/** Oldest first, as a loan must take them. Within a day, a line with a reference is matched to a hand entry first. */
 const inImportOrder = (a: StatementLine, b: StatementLine): number =>
   a.date.localeCompare(b.date) || b.references.length - a.references.length;
 

@@ -2,7 +2,7 @@ import type { PreviewLine, StatementLine } from '@lepta/domain';
 import { autoInvestFor } from '../../autoInvest/triggers';
 import type { Work } from '../../core/store/work';
 import { handEntryId } from '../payments/handEntry';
-import { claimOf, importIncoming, type Imported } from './incomingLines';
+import { payerRecordOf, importIncoming, type Imported } from './incomingLines';
 import { importOutgoing } from './outgoingLines';
 import { referencesOf } from '../../transfers/references';
 
@@ -27,10 +27,10 @@ async function readAhead(work: Work, lines: readonly StatementLine[]): Promise<v
     ]),
   );
   const fresh = lines.filter(({ id }) => !work.peek('bankPayments', id));
-  const claimIds = fresh.filter((line) => referencesOf(work, line).length !== 1).flatMap(claimOf);
+  const recordIds = fresh.filter((line) => referencesOf(work, line).length !== 1).flatMap(payerRecordOf);
   const named = fresh.flatMap((line) => referencesOf(work, line));
   await work.load([
-    ...claimIds.map((id) => ['innClaims', id] as const),
+    ...recordIds.map((id) => ['innClaims', id] as const),
     ...named.flatMap(({ kind, targetId }) =>
       BEHIND_A_REFERENCE[kind].map((name) => [name, targetId] as const),
     ),

@@ -1,7 +1,7 @@
 import { isInFlight, moscowDay, type LineOutcome, type Payout, type StatementLine } from '@lepta/domain';
 import { post } from '../../core/ledger/post';
 import type { Work } from '../../core/store/work';
-import { reclaim, reinstateLoanPayout } from '../payouts/paidAfterAll';
+import { takeRefundBack, reinstateLoanPayout } from '../payouts/paidAfterAll';
 import { confirmRecord, recordLine } from '../records';
 import { referencesOf } from '../../transfers/references';
 import { settle } from '../payouts/settlement';
@@ -30,7 +30,7 @@ async function importCharge(work: Work, line: StatementLine, failed?: Payout): P
   const { id, amount, date } = line;
   const rowId = post(work, { type: 'charge', amount, from: 'operator', to: 'bank' });
   if (failed) work.update('payouts', failed.id, { status: 'settled', settledOn: date, failure: null });
-  const isCovered = failed && (await reclaim(work, failed)) === amount;
+  const isCovered = failed && (await takeRefundBack(work, failed)) === amount;
   const status = isCovered ? 'settled' : 'charged';
   recordLine(work, line, { id, status, lineId: id, rowId, payoutId: failed?.id ?? null });
   return isCovered ? 'payout' : 'charge';

@@ -10,7 +10,7 @@ const countOf = (increments: Increments): number =>
   Object.values(increments).reduce((count: number, by) => count + (isIncrement(by) ? 1 : countOf(by)), 0);
 
 function added(base: DocumentData, increments: Increments): DocumentData {
-  // A spread copy is several times slower to add fields to, and a payout makes a dozen for each holder.
+  // A spread copy is several times slower to add fields to, and a distribution makes a dozen for each holder.
   const sums: DocumentData = Object.assign({}, base);
   for (const [field, by] of Object.entries(increments)) {
     if (by === 0) continue;

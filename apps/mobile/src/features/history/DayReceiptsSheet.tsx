@@ -1,5 +1,5 @@
 import { historyOf, usePagedList } from '@lepta/client';
-import { HISTORY_KINDS, type RepaymentDay } from '@lepta/domain';
+import { HISTORY_KINDS, type ReceiptDay } from '@lepta/domain';
 import {
   Amount,
   commonStrings,
@@ -18,11 +18,7 @@ import { useMe } from '@/hooks';
 import { historyStrings } from './strings';
 
 /** The rows behind one day's folded receipts. */
-export function DayReceiptsSheet({
-  day,
-  amount,
-  onClose,
-}: RepaymentDay & { onClose: () => void }): ReactNode {
+export function DayReceiptsSheet({ day, amount, onClose }: ReceiptDay & { onClose: () => void }): ReactNode {
   const t = useStrings(historyStrings);
   const common = useStrings(commonStrings);
   const { longDay } = useFormat();

@@ -1,4 +1,4 @@
-import { signedAmount, type HistoryEntry, type RepaymentDay, type WalletRowType } from '@lepta/domain';
+import { signedAmount, type HistoryEntry, type ReceiptDay, type WalletRowType } from '@lepta/domain';
 import { Amount, Badge, commonStrings, type IconName, ListRow, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -18,7 +18,7 @@ const ICONS: Partial<Record<HistoryEntry['type'], IconName>> = {
 
 interface HistoryRowProps {
   entry: HistoryEntry;
-  onUnfold: (day: RepaymentDay) => void;
+  onUnfold: (day: ReceiptDay) => void;
 }
 
 export function HistoryRow({ entry, onUnfold }: HistoryRowProps): ReactNode {

@@ -7,7 +7,7 @@ import {
   useList,
   useWrite,
 } from '@lepta/client';
-import { repaymentEntries, repaymentsByDay, type FeedEntry } from '@lepta/domain';
+import { receiptEntries, receiptsByDay, type FeedEntry } from '@lepta/domain';
 import { useMemo } from 'react';
 import { useMe, usePreferences } from '@/hooks';
 
@@ -31,7 +31,7 @@ export function useUnread(): Unread {
   const markAll = useWrite(markAllNotificationsRead);
 
   const receipts = useMemo(
-    () => (summary && preferences ? repaymentEntries(repaymentsByDay(summary), preferences) : []),
+    () => (summary && preferences ? receiptEntries(receiptsByDay(summary), preferences) : []),
     [summary, preferences],
   );
 

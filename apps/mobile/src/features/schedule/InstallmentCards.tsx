@@ -3,7 +3,7 @@ import {
   totalOf,
   unpaidInstallments,
   type IssuedLoan,
-  type Repayment,
+  type StoredInstallment,
   type UnpaidInstallment,
 } from '@lepta/domain';
 import { Card, DividedList, ListRow, QueryContent, Text, useFormat, useStrings } from '@lepta/ui';
@@ -23,7 +23,7 @@ function InstallmentRow({
   installment,
   unpaid,
 }: {
-  installment: Repayment;
+  installment: StoredInstallment;
   unpaid?: UnpaidInstallment;
 }): ReactNode {
   const t = useStrings(scheduleStrings);
@@ -53,7 +53,7 @@ export function InstallmentCards({ loan }: { loan: IssuedLoan }): ReactNode {
   const schedule = useList(scheduleOf(loan));
   const unpaid = unpaidInstallments(loan);
 
-  function card(statuses: Repayment['status'][], title: string, subtitle?: string): ReactNode {
+  function card(statuses: StoredInstallment['status'][], title: string, subtitle?: string): ReactNode {
     const rows = schedule.data?.filter(({ status }) => statuses.includes(status));
     if (!rows?.length) return null;
     return (

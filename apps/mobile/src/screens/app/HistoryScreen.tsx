@@ -1,5 +1,5 @@
 import { useConnection } from '@lepta/client';
-import { MAX_EXPORTED_ROWS, type HistoryFilter, type RepaymentDay } from '@lepta/domain';
+import { MAX_EXPORTED_ROWS, type HistoryFilter, type ReceiptDay } from '@lepta/domain';
 import { Banner, FailureBanner, IconButton, Spinner, Text, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,7 +19,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   const { longDay } = useFormat();
   const online = useConnection() === 'online';
   const [filter, setFilter] = useState(EVERYTHING);
-  const [unfolded, setUnfolded] = useState<RepaymentDay | null>(null);
+  const [unfolded, setUnfolded] = useState<ReceiptDay | null>(null);
   const history = useHistory(filter);
   const exporting = useHistoryExport();
   const nothing = filter.kind === 'all' && !filter.period ? 'empty' : 'noMatch';
