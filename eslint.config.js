@@ -51,7 +51,7 @@ const oneWay = (parent, folders, shared = []) =>
 /** The phone app's features, lowest first. A feature imports only from the rows before its own. */
 const phoneFeatures = [
   ['auth', 'history', 'identity', 'lock', 'myLoan', 'notifications', 'offline', 'portfolio', 'stats'],
-  ['money'],
+  ['money', 'update'],
   ['documents', 'loans', 'wallet', 'yearlyLimit'],
   ['application', 'autoInvest', 'loanDetail', 'market', 'positionDetail', 'profile', 'schedule'],
   ['home'],

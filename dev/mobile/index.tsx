@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { connectFirebase } from '@lepta/client';
+import config from '@lepta/mobile/app.json';
 import { createApp } from '@lepta/mobile/src/createApp';
 import type * as Phone from '@lepta/mobile/src/services/phone';
 import type { Device } from '@lepta/mobile/src/services/services';
@@ -21,4 +22,12 @@ const [device, persistence] = chooseDevice();
 const firebase = connectFirebase(stack.firebaseOptions, persistence);
 stack.connectEmulators(firebase);
 
-registerRootComponent(createApp({ ...device, firebase, clock: stack.clock }));
+registerRootComponent(
+  createApp({
+    ...device,
+    firebase,
+    clock: stack.clock,
+    version: config.expo.version,
+    storeUrl: stack.consoleUrl,
+  }),
+);

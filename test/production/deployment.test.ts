@@ -1,5 +1,7 @@
-import { CALLABLES } from '@lepta/domain';
+import { CALLABLES, isOlderVersion, OLDEST_APP } from '@lepta/domain';
 import { expect, test, vi } from 'vitest';
+import backoffice from '../../apps/backoffice/package.json' with { type: 'json' };
+import phone from '../../apps/mobile/app.json' with { type: 'json' };
 import config from '../../firestore.indexes.json' with { type: 'json' };
 
 vi.stubEnv('GCLOUD_PROJECT', 'demo-lepta');
@@ -50,6 +52,10 @@ test('at most 20 functions are deployed, those that outside programs call among 
       ),
     ),
   );
+});
+
+test('the server serves the apps of its own release', () => {
+  for (const { version } of [phone.expo, backoffice]) expect(isOlderVersion(version, OLDEST_APP)).toBe(false);
 });
 
 test('codes and rate counters have a TTL policy', () => {

@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { v4 as uuid } from 'uuid';
 import { CrashBoundary } from './components/CrashBoundary';
 import { StaffGate } from './features/signIn/StaffGate';
+import { UpdateGate } from './features/update/UpdateGate';
 import { ClockContext } from './hooks/useClock';
 import { useCssTheme } from './hooks/useCssTheme';
 import { useSavedLanguage } from './hooks/useSavedLanguage';
@@ -23,11 +24,13 @@ function Desks(): ReactNode {
   useSavedLanguage();
   if (!useAppFonts()) return null;
   return (
-    <CrashBoundary>
-      <StaffGate>
-        <DeskNavigator />
-      </StaffGate>
-    </CrashBoundary>
+    <UpdateGate>
+      <CrashBoundary>
+        <StaffGate>
+          <DeskNavigator />
+        </StaffGate>
+      </CrashBoundary>
+    </UpdateGate>
   );
 }
 

@@ -10,6 +10,7 @@ import { LockCover } from '@/features/lock/LockCover';
 import { createSettlement, SettlementContext } from '@/features/money/settlement';
 import { followNetwork } from '@/features/offline/followNetwork';
 import { followSession } from '@/features/offline/followSession';
+import { UpdateGate } from '@/features/update/UpdateGate';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/services';
 import { createRuntime, RuntimeContext } from './runtime';
@@ -39,9 +40,11 @@ export function createApp(services: Services): ComponentType {
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 {ready && (
                   <ChosenThemeProvider>
-                    <CrashBoundary>
-                      <RootNavigator />
-                    </CrashBoundary>
+                    <UpdateGate>
+                      <CrashBoundary>
+                        <RootNavigator />
+                      </CrashBoundary>
+                    </UpdateGate>
                     <LockCover />
                   </ChosenThemeProvider>
                 )}

@@ -8,4 +8,5 @@ export * from './queries';
 export { readCount, readDocument, readDocuments, readList } from './readers';
 export * from './readHooks';
 export * from './specs';
+export * from './useAppBlock';
 export * from './writes';

@@ -43,4 +43,7 @@ export interface Device {
 export interface Services extends Device {
   firebase: FirebaseConnection;
   clock(): Instant;
+  version: string;
+  /** The app's page in this phone's store, if it has one. */
+  storeUrl?: string;
 }

@@ -13,7 +13,7 @@ const deposit = (at: string): FeedEntry => ({
   createdAt: Date.parse(at),
 });
 
-test('a day of repayments is read once the mark has reached that Moscow day', () => {
+test('a day of receipts is read once the mark has reached that Moscow day', () => {
   const readUpTo = (at: string) =>
     receiptEntries(days, { repaymentsReadAt: Date.parse(at) }).map(({ read }) => read);
   expect(readUpTo('2027-03-04T20:59:59Z')).toEqual([false, false, true]);
@@ -21,9 +21,9 @@ test('a day of repayments is read once the mark has reached that Moscow day', ()
   expect(receiptEntries(days, {}).some(({ read }) => read)).toBe(false);
 });
 
-test('repayments older than the loaded notifications wait for the next page', () => {
+test('receipts older than the loaded notifications wait for the next page', () => {
   const stored = [deposit('2027-03-07'), deposit('2027-03-01')];
   const ids = (hasMore: boolean) => mergeFeed(stored, receiptEntries(days, {}), hasMore).map(({ id }) => id);
-  expect(ids(true)).toEqual(['repayments-2027-03-10', '2027-03-07', 'repayments-2027-03-05', '2027-03-01']);
-  expect(ids(false)).toEqual([...ids(true), 'repayments-2027-02-10']);
+  expect(ids(true)).toEqual(['receipts-2027-03-10', '2027-03-07', 'receipts-2027-03-05', '2027-03-01']);
+  expect(ids(false)).toEqual([...ids(true), 'receipts-2027-02-10']);
 });

@@ -3,7 +3,7 @@ import type { Kopecks } from '../money';
 import type { Notice, Preferences, UserNotification } from './model';
 
 export interface FeedEntry extends Pick<UserNotification, 'id' | 'read' | 'createdAt'> {
-  notice: Notice | { kind: 'repayments'; amount: Kopecks };
+  notice: Notice | { kind: 'receipts'; amount: Kopecks };
 }
 
 /** One entry for each day's receipts. They are derived on reading, so a distribution writes no notification. */
@@ -12,8 +12,8 @@ export const receiptEntries = (
   { repaymentsReadAt = 0 }: Pick<Preferences, 'repaymentsReadAt'>,
 ): FeedEntry[] =>
   days.map(({ date, amount }) => ({
-    id: `repayments-${date}`,
-    notice: { kind: 'repayments', amount },
+    id: `receipts-${date}`,
+    notice: { kind: 'receipts', amount },
     read: date <= moscowDay(repaymentsReadAt),
     createdAt: startOfMoscowDay(date),
   }));

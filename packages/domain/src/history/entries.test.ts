@@ -12,7 +12,7 @@ const rows = [
 const idsOf = (loaded, filter = {}) =>
   historyEntries(loaded, totals, { kind: 'all', period: null, ...filter }).map(({ id }) => id);
 
-test("puts each day's repayments at the head of that day", () => {
+test("puts each day's receipts at the head of that day", () => {
   expect(idsOf({ rows, hasMore: false })).toEqual(['c', '2027-03-05', '2027-03-01', 'b', 'a', '2027-02-01']);
 });
 
@@ -24,13 +24,13 @@ test.each([1, 2, 3])('after a page of %i, the next page only adds to the end', (
 
 test('a period takes in both its days', () => {
   const period = { from: '2027-02-01', to: '2027-03-01' };
-  expect(idsOf({ rows: [], hasMore: false }, { kind: 'repayments', period })).toEqual([
+  expect(idsOf({ rows: [], hasMore: false }, { kind: 'receipts', period })).toEqual([
     '2027-03-01',
     '2027-02-01',
   ]);
 });
 
-test('another kind leaves repayments out', () => {
+test('another kind leaves receipts out', () => {
   expect(idsOf({ rows, hasMore: false }, { kind: 'deposits' })).toEqual(['c', 'b', 'a']);
 });
 

@@ -11,7 +11,7 @@ export const HISTORY_KINDS = {
   deposits: ['deposit', 'reversal'],
   withdrawals: ['withdrawal'],
   investments: ['invest'],
-  repayments: ['principal', 'interest'],
+  receipts: ['principal', 'interest'],
   trades: ['buy', 'sell'],
   fees: ['fee'],
   refunds: ['refund'],
@@ -30,14 +30,14 @@ export const MAX_EXPORTED_ROWS = 20_000;
 /** All the principal and interest credited on one day. */
 export interface ReceiptDay {
   id: string;
-  type: 'repayments';
+  type: 'receipts';
   day: Day;
   amount: Kopecks;
 }
 
 export type HistoryEntry = Transaction | ReceiptDay;
 
-const isReceipt = (type: WalletRowType): boolean => HISTORY_KINDS.repayments.some((each) => each === type);
+const isReceipt = (type: WalletRowType): boolean => HISTORY_KINDS.receipts.some((each) => each === type);
 
 /** The rows that are listed one by one. Receipts are not: a large portfolio has hundreds a day. */
 export const unfoldedTypes = (kind: HistoryKind): WalletRowType[] =>
@@ -55,6 +55,6 @@ export function historyEntries(
   const earliest = loaded.hasMore ? loaded.rows.at(-1)?.day : period?.from;
   const days = (HISTORY_KINDS[kind].some(isReceipt) ? receiptsByDay(totals) : [])
     .filter(({ date }) => date >= (earliest ?? date) && date <= (period?.to ?? date))
-    .map(({ date, amount }): ReceiptDay => ({ id: date, type: 'repayments', day: date, amount }));
+    .map(({ date, amount }): ReceiptDay => ({ id: date, type: 'receipts', day: date, amount }));
   return [...days, ...loaded.rows].sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day));
 }

@@ -23,7 +23,7 @@ export function DayReceiptsSheet({ day, amount, onClose }: ReceiptDay & { onClos
   const common = useStrings(commonStrings);
   const { longDay } = useFormat();
   const { navigate } = useNavigation();
-  const list = usePagedList(historyOf(useMe().id, HISTORY_KINDS.repayments, { from: day, to: day }));
+  const list = usePagedList(historyOf(useMe().id, HISTORY_KINDS.receipts, { from: day, to: day }));
 
   function open(positionId: string): void {
     onClose();
@@ -33,7 +33,7 @@ export function DayReceiptsSheet({ day, amount, onClose }: ReceiptDay & { onClos
   return (
     <Sheet
       visible
-      title={t('kind.repayments')}
+      title={t('kind.receipts')}
       subtitle={longDay(day)}
       onClose={onClose}
       footer={

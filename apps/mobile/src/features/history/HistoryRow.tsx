@@ -8,7 +8,7 @@ const ICONS: Partial<Record<HistoryEntry['type'], IconName>> = {
   deposit: 'arrow-bottom-left',
   withdrawal: 'arrow-top-right',
   invest: 'briefcase-outline',
-  repayments: 'hand-coin-outline',
+  receipts: 'hand-coin-outline',
   buy: 'cart-outline',
   sell: 'tag-outline',
   fee: 'percent-outline',
@@ -26,18 +26,18 @@ export function HistoryRow({ entry, onUnfold }: HistoryRowProps): ReactNode {
   const common = useStrings(commonStrings);
   const { time } = useFormat();
   const { navigate } = useNavigation();
-  const amount = entry.type === 'repayments' ? entry.amount : signedAmount(entry);
+  const amount = entry.type === 'receipts' ? entry.amount : signedAmount(entry);
   const row = {
     testID: 'history-row',
     icon: ICONS[entry.type],
     tone: amount > 0 ? 'success' : 'neutral',
     value: <Amount signed value={amount} />,
   } as const;
-  if (entry.type === 'repayments')
+  if (entry.type === 'receipts')
     return (
       <ListRow
         {...row}
-        title={t('kind.repayments')}
+        title={t('kind.receipts')}
         caption={t('receiptsHint')}
         onPress={() => onUnfold(entry)}
       />

@@ -37,7 +37,7 @@ const LOOKS: Record<AnyNotice['kind'], [IconName, Tone]> = {
   'loan-defaulted': ['alert-octagon-outline', 'error'],
   'offer-sold': ['swap-horizontal', 'success'],
   'installment-due': ['calendar-clock-outline', 'warning'],
-  repayments: ['cash-multiple', 'success'],
+  receipts: ['cash-multiple', 'success'],
 };
 
 function detailOf(notice: AnyNotice, t: Translate<typeof notificationStrings>, { money }: Format): string {
@@ -65,7 +65,7 @@ export function NotificationRow({ entry, onPress }: { entry: FeedEntry; onPress:
         <>
           {!!detail && <Text color="secondary">{detail}</Text>}
           <Text variant="caption" color="faint">
-            {notice.kind === 'repayments' ? format.day(createdAt) : format.dateTime(createdAt)}
+            {notice.kind === 'receipts' ? format.day(createdAt) : format.dateTime(createdAt)}
           </Text>
         </>
       }

@@ -33,7 +33,7 @@ export const notificationStrings = defineStrings('notifications', {
       'loan-defaulted': 'По займу объявлен дефолт',
       'offer-sold': 'Ваше предложение купили',
       'installment-due': 'Скоро платёж по займу',
-      repayments: 'Выплаты по займам',
+      receipts: 'Выплаты по займам',
     },
   },
   en: {
@@ -68,7 +68,7 @@ export const notificationStrings = defineStrings('notifications', {
       'loan-defaulted': 'Loan in default',
       'offer-sold': 'Your offer was bought',
       'installment-due': 'Installment due soon',
-      repayments: 'Repayments received',
+      receipts: 'Repayments received',
     },
   },
 });
