@@ -1,10 +1,10 @@
-import { DAY, documentId, identifierInput, isRaising, Refused } from '@lepta/domain';
+import { DAY, documentId, identifierInput, isEmail, isRaising, Refused } from '@lepta/domain';
 import type { Connection } from '@lepta/functions';
 import { build } from 'esbuild';
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
 import { z } from 'zod';
 import { fromRoot } from '../../scripts/paths';
-import { nextStatement } from '../driver/demoBank';
+import { DemoBank } from '../driver/demoBank';
 import { DevClock } from '../stack/clock';
 import { Inbox } from '../stack/inbox';
 import { livePlatform } from '../stack/livePlatform';
@@ -13,6 +13,11 @@ import type { ConsoleState } from './state';
 
 const clockMove = z.object({ days: z.number().min(0).max(3660) });
 const aboutLoan = z.object({ loanId: documentId });
+/** A plus that is typed into a URL arrives as a space. */
+const addressee = z
+  .string()
+  .transform((typed) => (isEmail(typed) ? typed.trim().replaceAll(' ', '+') : typed))
+  .pipe(identifierInput);
 
 const pageScript: RequestHandler = async (_request, response) => {
   const entryPoints = [fromRoot('dev/console/page/index.tsx')];
@@ -50,6 +55,8 @@ export function devConsole(connection: Connection, isReady: () => boolean = () =
       await clock.advance(Math.round(days * DAY));
       const platform = await livePlatform(connection);
       await platform.sweep();
+      // Once more, for the notices that the other sweeps have just written.
+      await platform.sweep('deliverNotices');
       response.json({ now: platform.now, today: platform.today });
     })
     .post('/api/fill', whenReady, async (request, response) => {
@@ -58,11 +65,11 @@ export function devConsole(connection: Connection, isReady: () => boolean = () =
       response.json({ loanId });
     })
     .get('/api/statement', whenReady, async (_request, response) => {
-      const file = await nextStatement(await livePlatform(connection));
+      const file = await new DemoBank(await livePlatform(connection)).statement();
       response.attachment('kl_to_1c.txt').send(file);
     })
     .get('/api/inbox', async (request, response) => {
-      response.json(await inbox.read(identifierInput.optional().parse(request.query.to)));
+      response.json(await inbox.read(addressee.optional().parse(request.query.to)));
     })
     .get('/api/state', whenReady, async (_request, response) => {
       const { store, now } = await livePlatform(connection);

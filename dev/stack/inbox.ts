@@ -1,3 +1,4 @@
+import { identifierInput } from '@lepta/domain';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import { codeIn } from '../driver/platform';
 
@@ -18,7 +19,13 @@ export class Inbox {
   }
 
   async send({ to, text }: Pick<InboxMessage, 'to' | 'text'>): Promise<void> {
-    await this.messages.add({ to, text, code: codeIn(text), receivedAt: Date.now() });
+    // The mail server decodes a Cyrillic domain, which an identifier holds in Punycode.
+    await this.messages.add({
+      to: identifierInput.catch(to).parse(to),
+      text,
+      code: codeIn(text),
+      receivedAt: Date.now(),
+    });
   }
 
   /** Newest first. */

@@ -1,9 +1,10 @@
 import { SECOND, type Instant } from '@lepta/domain';
-import type { Connection } from '@lepta/functions';
-import { Platform } from '../driver/platform';
+import type { Connection, SmsSender } from '@lepta/functions';
+import { codeIn, Platform } from '../driver/platform';
 import { DevClock } from './clock';
+import { Inbox } from './inbox';
 
-/** A platform on the stack's clock: it follows that clock, and moving its own time forward moves it. */
+/** A platform on the stack's inbox and clock. It follows that clock, and moving its own time forward moves it. */
 export async function livePlatform(connection: Connection): Promise<Platform> {
   const shared = new DevClock(connection.firestore);
   const clock = async (): Promise<Instant> => {
@@ -12,6 +13,14 @@ export async function livePlatform(connection: Connection): Promise<Platform> {
     platform.now = Math.max(now, platform.now + 1);
     return platform.now;
   };
-  const platform = new Platform({ connection, clock }, await shared.now());
+  const inbox = new Inbox(connection.firestore);
+  // A code sent from here is for an actor that the platform plays itself, and nobody else needs to see it.
+  const sender: SmsSender = {
+    async send(message) {
+      if (codeIn(message.text)) platform.inbox.push(message);
+      else await inbox.send(message);
+    },
+  };
+  const platform = new Platform({ connection, clock, email: sender, sms: sender }, await shared.now());
   return platform;
 }

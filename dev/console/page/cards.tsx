@@ -1,4 +1,4 @@
-import { formatRubles, isEmail, SECOND } from '@lepta/domain';
+import { formatIdentifier, formatRubles, isEmail, SECOND } from '@lepta/domain';
 import { useState, type ReactNode } from 'react';
 import { DEMO_LOGINS, emailOf, type DemoLogin } from '../../demoLogins';
 import type { ConsoleState } from '../state';
@@ -72,7 +72,7 @@ export function InboxCard({ inbox }: ConsoleState): ReactNode {
         {inbox.map(({ to, text, code }, index) => (
           <li key={code ? to + code : index} className="row">
             <div className="grow">
-              {isEmail(to) ? 'E-mail' : 'SMS'} to <b>{to}</b>
+              {isEmail(to) ? 'E-mail' : 'SMS'} to <b>{formatIdentifier(to)}</b>
               <small>{text}</small>
             </div>
             {code && <CopyButton text={code} label={code} />}
@@ -132,10 +132,10 @@ export function BankCard(): ReactNode {
   return (
     <Card
       title="Bank"
-      hint="It pays exported batches and brings a few transfers. Import it at the Statements desk."
+      hint="It pays exported batches, brings a few transfers a day and never sees a hand entry. Import its statement at the Statements desk."
     >
       <a className="button" href="/api/statement" download>
-        Download the next statement
+        Download the statement
       </a>
     </Card>
   );
