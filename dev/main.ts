@@ -6,17 +6,22 @@ import { TIME_ZONE } from '../apps/functions/src/firebase/options';
 import { fromRoot } from '../scripts/paths';
 import { devConsole } from './console/server';
 import { emailOf } from './demoLogins';
+import { DemoBank } from './driver/demoBank';
 import type { EmulatedDatabase } from './driver/emulator';
 import type { Platform } from './driver/platform';
 import { isSeeded, seedDemo } from './seed/demo';
 import { LOOPBACK, urlOf, type Ports } from './stack/addresses';
+import { Autosave } from './stack/autosave';
+import { claim } from './stack/claim';
 import { DevClock } from './stack/clock';
 import { runFolder } from './stack/emulators';
-import { onStop, runScript, serve } from './stack/lifetime';
+import { exitWithParent, onStop, runScript, serve } from './stack/lifetime';
 import { livePlatform } from './stack/livePlatform';
 import { portsFor } from './stack/ports';
 import { startStack, awaitFunctions, withoutTriggers } from './stack/stack';
 import { prebundle, startMetro, WEB_APPS } from './stack/webApps';
+
+const DATA_FOLDER = fromRoot('.dev/data');
 
 /** Scheduled functions never fire in the emulator, so their handlers run here, on the same schedules. */
 function scheduleSweeps(platform: Platform): void {
@@ -33,6 +38,7 @@ async function prepareData(database: EmulatedDatabase, ports: Ports, reset: bool
     const report = (step: string): void => console.log(`Seeding the demo: ${step}`);
     await withoutTriggers(ports, () => seedDemo(database, Date.now(), report));
     await new DevClock(database.connection.firestore).set(Date.now());
+    await new DemoBank(await livePlatform(database.connection)).openAtBooks();
   }
   const platform = await livePlatform(database.connection);
   await migrate(platform.services, console.log);
@@ -70,14 +76,19 @@ await runScript(async () => {
   const host = lan ? '0.0.0.0' : LOOPBACK;
   let ready = false;
 
+  exitWithParent();
+  await claim(DATA_FOLDER, 'Another `npm run dev`');
   console.log('Starting the emulators…');
-  const database = await startStack({ ports, host, dataFolder: fromRoot('.dev/data'), watch: true });
+  const started = await startStack({ ports, host, dataFolder: DATA_FOLDER, watch: true });
+  const autosave = new Autosave(started.connection, ports, DATA_FOLDER);
+  const database = { ...started, connection: autosave.connection };
   await serve(
     devConsole(database.connection, () => ready),
     ports.console,
     host,
   );
   await prepareData(database, ports, reset);
+  await autosave.start();
   await startApps(ports, lan);
 
   ready = true;

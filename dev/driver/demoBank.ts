@@ -87,7 +87,7 @@ export class DemoBank {
   }
 
   /** For data that has no record of the bank's: the last imported statement is all that it has vouched for. */
-  async ensureOpen(): Promise<void> {
+  private async ensureOpen(): Promise<void> {
     if ((await this.account.get()).exists) return;
     const last = await latestStatement(this.platform.store);
     if (last) await this.openAt({ at: last.createdAt, day: last.to, balance: last.closing });

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@lepta/domain';
 import { execa, type Options } from 'execa';
+import { KEEPER, recordProcesses } from './leftovers';
 import { fail, isStopping, onStop, SetupError } from './lifetime';
 
 const START_WITHIN = 4 * MINUTE;
@@ -12,34 +13,37 @@ interface Server {
   name: string;
   command: [string, ...string[]];
   options: Pick<Options, 'cwd' | 'env' | 'preferLocal'>;
+  /** In the stack's run folder. */
   logFile: string;
   isReady(log: string): boolean | Promise<boolean>;
 }
 
 /** Starts a server and waits until it is ready. If it dies, the script ends and names its log. */
 export async function startChild({ name, command, options, logFile, isReady }: Server): Promise<void> {
-  const [file, ...args] = command;
+  const folder = path.dirname(logFile);
   const seeLog = `see ${path.relative(process.cwd(), logFile)}`;
-  mkdirSync(path.dirname(logFile), { recursive: true });
+  mkdirSync(folder, { recursive: true });
   const log = openSync(logFile, 'w');
-  // Detached, so that Ctrl-C reaches it once, from here: a second would make the emulators skip saving.
-  const child = execa(file, args, {
+  // Detached, so that a signal to this script's group leaves the keeper to stop the server in good order.
+  const keeper = execa(process.execPath, ['--import', 'tsx', KEEPER, ...command], {
     ...options,
-    stdio: ['ignore', log, log],
+    stdio: ['pipe', log, log],
     detached: true,
     reject: false,
   } as Options);
   closeSync(log);
 
-  void child.then(() => isStopping() || fail(new SetupError(`${name} stopped: ${seeLog}`)));
+  void keeper.then(() => isStopping() || fail(new SetupError(`${name} stopped: ${seeLog}`)));
   onStop(() => {
-    child.kill('SIGINT');
-    return child;
+    keeper.stdin?.end();
+    return keeper;
   });
 
   const deadline = Date.now() + START_WITHIN;
   while (!(await isReady(await readFile(logFile, 'utf8')))) {
     if (Date.now() > deadline) throw new SetupError(`${name} did not start: ${seeLog}`);
-    await sleep(200);
+    await recordProcesses(folder, keeper.pid);
+    await sleep(300);
   }
+  await recordProcesses(folder, keeper.pid);
 }

@@ -1,12 +1,13 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { context } from 'esbuild';
 import { functionsBundle } from '../../scripts/functionsBundle';
 import { fromRoot } from '../../scripts/paths';
 import { DEMO_PROJECT, LOOPBACK, type Ports } from './addresses';
 import { startChild } from './child';
+import { shortPathFor } from './claim';
 import { onStop, SetupError } from './lifetime';
+import { adoptExport, dataFlags } from './savedData';
 
 export interface EmulatorOptions {
   ports: Ports;
@@ -23,11 +24,16 @@ export const runFolder = (ports: Ports): string => fromRoot('.dev', `run-${ports
 
 export const emulatorsLog = (ports: Ports): string => path.join(runFolder(ports), 'emulators.log');
 
+const cliHome = (ports: Ports): string => shortPathFor(runFolder(ports));
+
+/** The CLI watches no file below a folder such as `.dev`, so it is given the functions through this link. */
+const functionsLink = (ports: Ports): string => path.join(cliHome(ports), 'functions');
+
 function firebaseConfig({ ports, host }: EmulatorOptions): object {
   const internal = (port: number): object => ({ host: LOOPBACK, port });
   return {
     firestore: { rules: fromRoot('firestore.rules') },
-    functions: { source: 'functions' },
+    functions: { source: path.relative(runFolder(ports), functionsLink(ports)) },
     emulators: {
       auth: { host, port: ports.auth },
       firestore: { host, port: ports.firestore, websocketPort: ports.websocket },
@@ -44,8 +50,11 @@ function firebaseConfig({ ports, host }: EmulatorOptions): object {
 
 /** A home of its own keeps the CLI off the network, away from any real account, and apart from other stacks. */
 async function cliEnvironment(ports: Ports): Promise<Record<string, string>> {
-  const home = await mkdtemp(path.join(tmpdir(), 'lepta-'));
-  onStop(() => rm(home, { recursive: true, force: true }));
+  const home = cliHome(ports);
+  const removeHome = (): Promise<void> => rm(home, { recursive: true, force: true });
+  await removeHome();
+  await mkdir(home, { mode: 0o700 });
+  onStop(removeHome);
   await mkdir(path.join(home, 'configstore'));
   const preferences = { motd: { fetched: Date.now() }, usage: false };
   await writeFile(path.join(home, 'configstore', 'firebase-tools.json'), JSON.stringify(preferences));
@@ -60,7 +69,11 @@ async function cliEnvironment(ports: Ports): Promise<Record<string, string>> {
 }
 
 async function bundleFunctions({ ports, watch }: EmulatorOptions): Promise<void> {
-  const options = await functionsBundle('dev/functions/main.ts', path.join(runFolder(ports), 'functions'));
+  const folder = path.join(runFolder(ports), 'functions');
+  const options = await functionsBundle('dev/functions/main.ts', folder);
+  await symlink(folder, functionsLink(ports));
+  await symlink(fromRoot('node_modules'), path.join(cliHome(ports), 'node_modules'));
+
   const bundler = await context({ ...options, define: { ...options.define, SMTP_PORT: String(ports.smtp) } });
   onStop(() => void bundler.dispose());
   await bundler.rebuild();
@@ -77,8 +90,13 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   await mkdir(cwd, { recursive: true });
   await writeFile(path.join(cwd, 'firebase.json'), JSON.stringify(firebaseConfig(options), null, 2));
 
+  const env = await cliEnvironment(ports);
   const flags = ['--project', DEMO_PROJECT, '--only', only.join()];
-  if (dataFolder) flags.push('--import', dataFolder, '--export-on-exit');
+  if (dataFolder) {
+    await adoptExport(dataFolder);
+    onStop(() => adoptExport(dataFolder));
+    flags.push(...dataFlags(dataFolder));
+  }
   if (only.includes('functions')) {
     await bundleFunctions(options);
     // One process serves every function. Without this the emulator starts one for each concurrent call.
@@ -88,7 +106,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   await startChild({
     name: 'The Firebase emulators',
     command: ['firebase', 'emulators:start', ...flags],
-    options: { cwd, env: await cliEnvironment(ports) },
+    options: { cwd, env },
     logFile,
     isReady(log) {
       if (log.includes('Failed to load function'))

@@ -33,6 +33,12 @@ export function exitOnSignals(): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exitWith(130));
 }
 
+/** An npm that is killed outright passes no signal on. Its script only gets another parent. */
+export function exitWithParent(): void {
+  const parent = process.ppid;
+  setInterval(() => process.ppid === parent || exitWith(130), 200);
+}
+
 /** Runs a script so that, however it ends, it leaves no process behind. */
 export async function runScript(main: () => Promise<number | void>): Promise<never> {
   exitOnSignals();

@@ -1,8 +1,11 @@
+import { rm } from 'node:fs/promises';
 import { FUNCTIONS_REGION } from '@lepta/domain';
 import { openDatabase, type EmulatedDatabase } from '../driver/emulator';
 import { DEMO_PROJECT, LOOPBACK, urlOf, type Ports } from './addresses';
-import { startEmulators, type EmulatorOptions } from './emulators';
+import { claim } from './claim';
+import { runFolder, startEmulators, type EmulatorOptions } from './emulators';
 import { Inbox } from './inbox';
+import { endLeftovers } from './leftovers';
 import { onStop } from './lifetime';
 import { startMailServer } from './mailServer';
 import { portsFor, requireFreePorts } from './ports';
@@ -17,10 +20,20 @@ export async function awaitFunctions(ports: Ports): Promise<void> {
   });
 }
 
+/** Clears away whatever a killed run on these ports has left, and refuses to start beside a living one. */
+async function makeWay(ports: Ports, host: string): Promise<void> {
+  const folder = runFolder(ports);
+  await requireEmulators();
+  await claim(folder, `A stack with Firestore on port ${ports.firestore}`);
+  await endLeftovers(folder);
+  onStop(() => endLeftovers(folder));
+  await requireFreePorts(ports, host);
+  await rm(folder, { recursive: true, force: true });
+}
+
 /** The server's side of Lepta on this machine: Auth, Firestore, the functions and a mail server. */
 export async function startStack(options: Omit<EmulatorOptions, 'only'>): Promise<EmulatedDatabase> {
-  await requireEmulators();
-  await requireFreePorts(options.ports, options.host);
+  await makeWay(options.ports, options.host);
   await startEmulators({ ...options, only: ['auth', 'firestore', 'functions'] });
 
   const database = openDatabase(DEMO_PROJECT);
@@ -33,8 +46,7 @@ export async function startStack(options: Omit<EmulatorOptions, 'only'>): Promis
 export async function ensureFirestore(): Promise<void> {
   if (process.env.FIRESTORE_EMULATOR_HOST) return;
   const ports = portsFor('database');
-  await requireEmulators();
-  await requireFreePorts(ports, LOOPBACK);
+  await makeWay(ports, LOOPBACK);
   await startEmulators({ ports, host: LOOPBACK, only: ['firestore'] });
 }
 
