@@ -25,7 +25,8 @@ async function newFolder() {
   const folder = await mkdtemp(path.join(tmpdir(), 'lepta-test-'));
   onTestFinished(async () => {
     await endLeftovers(folder);
-    for (const each of [folder, `${shortPathFor(folder)}.sock`]) await rm(each, { recursive: true, force: true });
+    for (const each of [folder, `${shortPathFor(folder)}.sock`])
+      await rm(each, { recursive: true, force: true });
   });
   return folder;
 }
