@@ -15,7 +15,9 @@ interface Process {
 }
 
 const PS_ROW = /^\s*(\d+)\s+(\d+)\s+(\d+)\s+(\S+)\s+(.{24})\s+(.*)$/;
-const ZOMBIE = 'Z';
+
+/** A zombie (Z) still holds its ports while it has other threads (l), as a dying Java does. */
+const hasEnded = (state: string): boolean => state.startsWith('Z') && !state.includes('l');
 
 async function livingProcesses(): Promise<Process[]> {
   const columns = ['pid', 'ppid', 'pgid', 'stat', 'lstart', 'args'].flatMap((name) => ['-o', `${name}=`]);
@@ -25,7 +27,7 @@ async function livingProcesses(): Promise<Process[]> {
   });
   return stdout.flatMap((row) => {
     const [, pid, parent, group, state, startedAt = '', command = ''] = PS_ROW.exec(row) ?? [];
-    if (!state || state.startsWith(ZOMBIE)) return [];
+    if (!state || hasEnded(state)) return [];
     return { pid: Number(pid), parent: Number(parent), group: Number(group), startedAt, command };
   });
 }
