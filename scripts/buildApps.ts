@@ -7,7 +7,7 @@ import { fromRoot } from './paths';
 import { assertOnlyShippedSources } from './shippedSources';
 
 const MEGABYTE = 1_000_000;
-const LARGEST_HERMES_BUNDLE = 6 * MEGABYTE;
+const LARGEST_HERMES_BUNDLE = 7 * MEGABYTE;
 
 async function exportApp(workspace: string, platforms: string[], largest: number = Infinity): Promise<void> {
   const flags = platforms.flatMap((platform) => ['--platform', platform]);

@@ -1,74 +1,58 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  Animated,
-  Platform,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewProps,
-  type ViewStyle,
-} from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withDelay,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-const DRIVER = { useNativeDriver: Platform.OS !== 'web' };
-const SPRING = { ...DRIVER, damping: 18, stiffness: 260, mass: 0.6 };
+/** Like any of Reanimated's animations, it jumps to its end under reduced motion. */
+export const SPRING = { damping: 18, stiffness: 260, mass: 0.6 };
 
-/** Runs from 0 to 1. */
-const useProgress = (): Animated.Value => useState(() => new Animated.Value(0))[0];
+const ENTRY_MS = 250;
+const STAGGER_MS = 35;
 
-const between = (
-  progress: Animated.Value,
-  from: number,
-  to: number,
-): Animated.AnimatedInterpolation<number> =>
-  progress.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
-
-/** Under reduced motion it jumps to the end. */
-async function move(
-  progress: Animated.Value,
-  toValue: number,
-  animation: Animated.CompositeAnimation,
-): Promise<void> {
-  if (await AccessibilityInfo.isReduceMotionEnabled()) progress.setValue(toValue);
-  else animation.start();
-}
-
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
+> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** A button that dips under the finger. */
 export function Touchable({ style, ...props }: TouchableProps): ReactNode {
-  const pressed = useProgress();
-  const springTo = (toValue: number) => () =>
-    move(pressed, toValue, Animated.spring(pressed, { ...SPRING, toValue }));
+  const pressed = useSharedValue(0);
+  const dip = useAnimatedStyle(() => ({
+    opacity: interpolate(pressed.get(), [0, 1], [1, 0.85], 'clamp'),
+    transform: [{ scale: interpolate(pressed.get(), [0, 1], [1, 0.96]) }],
+  }));
   return (
     <AnimatedPressable
       role="button"
       {...props}
-      onPressIn={springTo(1)}
-      onPressOut={springTo(0)}
-      style={[
-        style,
-        { opacity: between(pressed, 1, 0.85), transform: [{ scale: between(pressed, 1, 0.96) }] },
-      ]}
+      onPressIn={() => pressed.set(withSpring(1, SPRING))}
+      onPressOut={() => pressed.set(withSpring(0, SPRING))}
+      style={[style, dip]}
     />
   );
 }
 
 /** Fades its content in from below; `order` staggers neighbours. */
 export function Appear({ order = 0, style, ...props }: ViewProps & { order?: number }): ReactNode {
-  const shown = useProgress();
+  const shown = useSharedValue(useReducedMotion() ? 1 : 0);
   useEffect(() => {
-    void move(shown, 1, Animated.timing(shown, { ...DRIVER, toValue: 1, duration: 250, delay: 35 * order }));
+    shown.set(withDelay(STAGGER_MS * order, withTiming(1, { duration: ENTRY_MS })));
   }, [order, shown]);
-  return (
-    <Animated.View
-      {...props}
-      style={[style, { opacity: shown, transform: [{ translateY: between(shown, 20, 0) }] }]}
-    />
-  );
+  const entry = useAnimatedStyle(() => ({
+    opacity: shown.get(),
+    transform: [{ translateY: interpolate(shown.get(), [0, 1], [20, 0]) }],
+  }));
+  return <Animated.View {...props} style={[style, entry]} />;
 }
