@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
 import { Heading } from '../display/Card';
@@ -9,12 +10,13 @@ import { Stack } from '../primitives/layout';
 import { Appear } from '../primitives/motion';
 import { GUTTER, palettes, radius } from '../theme/tokens';
 import { SurfacePaletteContext, useTheme } from '../theme/useTheme';
+import { useSwipeToClose } from './useSwipeToClose';
 
 export interface SheetProps {
   visible: boolean;
   title: string;
   subtitle?: string;
-  /** Called by the close button, the scrim, Escape and Android's back. */
+  /** Called by the close button, a swipe down, the scrim, Escape and Android's back. It may do nothing. */
   onClose: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
@@ -27,13 +29,28 @@ const DIALOG_FROM_WIDTH = 640;
  * A bottom sheet on a phone, and a centred dialog in a wide window. iOS presents only one modal from each
  * parent, so a sheet that opens over another must be rendered among that one's children.
  */
-export function Sheet({ visible, title, subtitle, onClose, footer, children }: SheetProps): ReactNode {
+export function Sheet({ visible, ...props }: SheetProps): ReactNode {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+/** Mounted at each opening, so that it keeps nothing of the swipe that closed it. */
+function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetProps, 'visible'>): ReactNode {
   const t = useStrings(commonStrings);
   // Opened from the hero, it would otherwise take the hero's colours.
   const colors = palettes[useTheme().dark ? 'dark' : 'light'];
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= DIALOG_FROM_WIDTH;
-  if (!visible) return null;
+  const swipe = useSwipeToClose(onClose);
+  const head = (
+    <View style={styles.head}>
+      <Heading
+        variant="heading"
+        title={title}
+        subtitle={subtitle}
+        action={<IconButton plain icon="close" label={t('close')} onPress={onClose} />}
+      />
+    </View>
+  );
   return (
     <Modal
       transparent
@@ -43,7 +60,11 @@ export function Sheet({ visible, title, subtitle, onClose, footer, children }: S
       onRequestClose={onClose}
     >
       <SurfacePaletteContext value={colors}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <Animated.View
+          testID="sheet-scrim"
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, swipe.scrimStyle]}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.window}>
           <View
             style={[styles.fill, wide ? styles.centre : styles.bottom, { paddingTop: insets.top + GUTTER }]}
           >
@@ -52,37 +73,39 @@ export function Sheet({ visible, title, subtitle, onClose, footer, children }: S
               onStartShouldSetResponder={() => true}
               onResponderRelease={() => onClose()}
             />
-            <Appear
-              onAccessibilityEscape={onClose}
-              style={[
-                styles.panel,
-                wide && styles.dialog,
-                { backgroundColor: colors.card, paddingBottom: insets.bottom + GUTTER },
-              ]}
-            >
-              {!wide && <View style={[styles.handle, { backgroundColor: colors.divider }]} />}
-              <View style={styles.head}>
-                <Heading
-                  variant="heading"
-                  title={title}
-                  subtitle={subtitle}
-                  action={<IconButton plain icon="close" label={t('close')} onPress={onClose} />}
-                />
-              </View>
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.content}
+            <Animated.View onLayout={swipe.onPanelLayout} style={[styles.shrink, swipe.panelStyle]}>
+              <Appear
+                testID="sheet-panel"
+                onAccessibilityEscape={onClose}
+                style={[
+                  styles.panel,
+                  wide && styles.dialog,
+                  { backgroundColor: colors.card, paddingBottom: insets.bottom + GUTTER },
+                ]}
               >
-                {children}
-              </ScrollView>
-              {!!footer && (
-                <Stack gap={8} style={styles.footer}>
-                  {footer}
-                </Stack>
-              )}
-            </Appear>
+                {wide ? (
+                  head
+                ) : (
+                  <View {...swipe.gripHandlers} style={styles.grip}>
+                    <View style={[styles.handle, { backgroundColor: colors.divider }]} />
+                    {head}
+                  </View>
+                )}
+                <ScrollView
+                  tabIndex={0}
+                  keyboardShouldPersistTaps="handled"
+                  alwaysBounceVertical={false}
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+                {!!footer && (
+                  <Stack gap={8} style={styles.footer}>
+                    {footer}
+                  </Stack>
+                )}
+              </Appear>
+            </Animated.View>
           </View>
         </KeyboardAvoidingView>
       </SurfacePaletteContext>
@@ -91,11 +114,15 @@ export function Sheet({ visible, title, subtitle, onClose, footer, children }: S
 }
 
 const styles = StyleSheet.create({
+  window: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   bottom: { justifyContent: 'flex-end' },
   centre: { justifyContent: 'center', alignItems: 'center', paddingBottom: GUTTER },
-  panel: { flexShrink: 1, paddingTop: 8, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
-  dialog: { width: 520, borderRadius: radius.xl },
+  panel: { flexShrink: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  dialog: { width: 520, paddingTop: 8, borderRadius: radius.xl },
+  // A mouse would otherwise select the title, which ends the drag.
+  grip: { paddingTop: 8, userSelect: 'none' },
   handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: radius.pill },
   head: { paddingLeft: GUTTER, paddingRight: 8, paddingVertical: 8 },
   content: { gap: 16, paddingHorizontal: GUTTER },
