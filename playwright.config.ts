@@ -1,14 +1,15 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
+import { MOST_BROWSER_WORKERS } from './dev/stack/ports';
 import { findChromium } from './dev/stack/prerequisites';
-
-const ACCEPTANCE = /acceptance \d+:/;
-const specs = { testMatch: '*.spec.ts', testIgnore: 'accessibility.spec.ts' };
 
 export default defineConfig({
   testDir: 'playwright',
-  globalSetup: './playwright/support/globalSetup.ts',
-  // The tests take turns with one database and one clock.
-  workers: 1,
+  // Each worker starts a stack of its own, where its tests take turns with the database and the clock.
+  workers: Math.min(availableParallelism(), MOST_BROWSER_WORKERS),
+  fullyParallel: true,
+  // A failure costs a new worker, and so a new stack.
+  maxFailures: 10,
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 1 : 0,
   timeout: 240_000,
@@ -22,13 +23,14 @@ export default defineConfig({
       args: [
         '--disable-background-networking',
         '--disable-gpu',
+        // No request leaves this machine.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+        '--no-proxy-server',
       ],
     },
   },
   projects: [
-    { name: 'acceptance', ...specs, grep: ACCEPTANCE },
-    { name: 'journeys', ...specs, grepInvert: ACCEPTANCE },
+    { name: 'journeys', testMatch: '*.spec.ts', testIgnore: 'accessibility.spec.ts' },
     { name: 'accessibility', testMatch: 'accessibility.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
     { name: 'screen-times', testMatch: 'screenTimes.ts' },

@@ -1,16 +1,23 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { createRequire } from 'node:module';
 import { expect, type Page } from '@playwright/test';
+import type Axe from 'axe-core';
 import { settle, takes, test } from './support/sceneTest';
 
+const AXE_SCRIPT = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 const SMALLEST_TARGET = 44;
 const CONTROLS = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch']
   .map((role) => `[role="${role}"]`)
   .concat('button', 'a[href]', 'input', 'textarea', 'select')
   .join();
 
-async function violations(axe: AxeBuilder) {
-  // The apps have no frames, so axe needs no second page to join results in.
-  const { violations } = await axe.setLegacyMode().analyze();
+declare const axe: typeof Axe;
+
+async function violations(page: Page, options: Axe.RunOptions = {}) {
+  // Every rule runs on every element, but only those that fail are described.
+  const violations = await page.evaluate(
+    async (options) => (await axe.run({ ...options, resultTypes: ['violations'] })).violations,
+    options,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
@@ -36,10 +43,11 @@ const smallTargets = (page: Page) =>
 for (const { scene } of takes.filter(({ state }) => state === 'ready'))
   test(`${scene.app} ${scene.name} is accessible`, async ({ stage }) => {
     const page = await stage(scene, 'ready', 'ru');
-    expect.soft(await violations(new AxeBuilder({ page }))).toEqual([]);
+    await page.addScriptTag({ path: AXE_SCRIPT });
+    expect.soft(await violations(page)).toEqual([]);
     if (scene.app === 'phone') expect.soft(await smallTargets(page), 'Small targets').toEqual([]);
 
     await page.emulateMedia({ colorScheme: 'dark' });
     await settle(page);
-    expect(await violations(new AxeBuilder({ page }).withRules('color-contrast')), 'In the dark').toEqual([]);
+    expect(await violations(page, { runOnly: ['color-contrast'] }), 'In the dark').toEqual([]);
   });

@@ -75,8 +75,11 @@ function timeScreens(size: string) {
   for (const scene of scenes)
     test(`${routeOf(scene)} at ${size}`, async ({ stage }) => {
       const page = await stage({ ...scene, act: undefined }, 'ready', 'ru');
-      await page.addInitScript(watch);
+      // Any route turns the browser's cache off, so each launch fetches the app.
+      await page.route(/^$/, (route) => route.fallback());
+      const watching = await page.addInitScript(watch);
       for (let run = 0; run < RUNS; run++) (runs[routeOf(scene)] ??= []).push(await launch(page));
+      await watching.dispose();
       await writeFile(SCREEN_TIMES, JSON.stringify(runs));
     });
 }

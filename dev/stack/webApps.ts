@@ -1,4 +1,3 @@
-import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { execa } from 'execa';
 import express from 'express';
@@ -7,10 +6,13 @@ import { fromRoot } from '../../scripts/paths';
 import { LOOPBACK, urlOf, type Ports, type WebApp } from './addresses';
 import { startChild } from './child';
 import { runFolder } from './emulators';
-import { fingerprint } from './fingerprint';
 import { serve } from './lifetime';
+import { keepUpToDate } from './upToDate';
 
 export const WEB_APPS: WebApp[] = ['app', 'backoffice'];
+
+/** An empty page beside a static build, from which a test can reach the app's storage. */
+export const BLANK_PATH = '/blank';
 
 const FOLDER = { app: 'mobile', backoffice: 'backoffice' };
 
@@ -41,19 +43,19 @@ export async function prebundle(app: WebApp, ports: Ports): Promise<void> {
 const exportFolder = (app: WebApp): string => fromRoot('dev', FOLDER[app], 'dist');
 
 /** Makes a static build of an app's dev entry, unless the last one is of the same source. */
-export async function exportApp(app: WebApp): Promise<void> {
+export function exportApp(app: WebApp): Promise<void> {
   const workspace = `dev/${FOLDER[app]}`;
-  const stampFile = path.join(exportFolder(app), '.source');
-  const stamp = await fingerprint([workspace, `apps/${FOLDER[app]}`, 'packages', 'dev/stack']);
-  if (stamp === (await readFile(stampFile, 'utf8').catch(() => null))) return;
-  await execa('expo', ['export', '--platform', 'web', '--no-minify'], expoIn(workspace));
-  await writeFile(stampFile, stamp);
+  return keepUpToDate(exportFolder(app), [workspace, `apps/${FOLDER[app]}`, 'packages', 'dev/stack'], () =>
+    execa('expo', ['export', '--platform', 'web', '--no-minify'], expoIn(workspace)),
+  );
 }
 
 export function serveExport(app: WebApp, ports: Ports): Promise<void> {
   const root = exportFolder(app);
   const site = express()
-    .use(express.static(root, { dotfiles: 'allow' }))
+    .get(BLANK_PATH, (_request, response) => response.send('<!doctype html>'))
+    // But for the page itself, a file's name holds a hash of its content.
+    .use(express.static(root, { dotfiles: 'allow', index: false, immutable: true, maxAge: '1d' }))
     .use((_request, response) => response.sendFile('index.html', { root }));
   return serve(site, ports[app], LOOPBACK);
 }

@@ -1,19 +1,18 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { readFile, writeFile } from 'node:fs/promises';
 import type { Firestore } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { inChunks } from '../../apps/functions/src/core/jobs/chunks';
 import { openDatabase, type EmulatedDatabase } from '../../dev/driver/emulator';
-import { isSeeded, seedDemo } from '../../dev/seed/demo';
-import { fingerprint } from '../../dev/stack/fingerprint';
+import { seedDemo } from '../../dev/seed/demo';
 import { withoutTriggers } from '../../dev/stack/stack';
+import { keepUpToDate } from '../../dev/stack/upToDate';
 import { fromRoot } from '../../scripts/paths';
 import { ports } from './devices';
 
 const NOW = Date.parse('2027-10-21T12:00:00+03:00');
 const SOURCES = ['dev/seed', 'dev/driver', 'apps/functions', 'packages/domain'];
-const SAVED = fromRoot('.cache/demo.json');
+const SAVED = fromRoot('.cache/demo-documents.json');
 const SHORT_LIVED = ['requests', 'rateCounters', 'signInCodes'];
 
 type Documents = [path: string, data: object][];
@@ -31,24 +30,23 @@ export async function writeAll(firestore: Firestore, documents: Documents) {
 }
 
 /** Seeds a project of its own, where no trigger or listener slows it, unless the same code has done so before. */
-export async function demoDocuments(): Promise<Documents> {
-  const source = await fingerprint(SOURCES);
-  const saved = existsSync(SAVED) ? JSON.parse(await readFile(SAVED, 'utf8')) : null;
-  if (saved && (saved.source === source || process.env.LEPTA_KEEP_DEMO)) return saved.documents;
-
-  const scratch = openDatabase();
-  await seedDemo(scratch, NOW);
-  const documents = await readAll(scratch.connection.firestore);
-  await scratch.clear();
-  await scratch.close();
-  await mkdir(path.dirname(SAVED), { recursive: true });
-  await writeFile(SAVED, JSON.stringify({ source, documents }));
-  return documents;
+export async function saveDemo() {
+  if (process.env.LEPTA_KEEP_DEMO && existsSync(SAVED)) return;
+  await keepUpToDate(SAVED, SOURCES, async () => {
+    const scratch = openDatabase();
+    await seedDemo(scratch, NOW);
+    await writeFile(SAVED, JSON.stringify(await readAll(scratch.connection.firestore)));
+    await scratch.clear();
+    await scratch.close();
+  });
 }
 
-export async function loadDemo(database: EmulatedDatabase) {
-  if (await isSeeded(database)) return;
+export async function demoDocuments(): Promise<Documents> {
+  await saveDemo();
+  return JSON.parse(await readFile(SAVED, 'utf8'));
+}
+
+export async function loadDemo({ connection }: EmulatedDatabase) {
   const documents = await demoDocuments();
-  await database.clear();
-  await withoutTriggers(ports, () => writeAll(database.connection.firestore, documents));
+  await withoutTriggers(ports, () => writeAll(connection.firestore, documents));
 }

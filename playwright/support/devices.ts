@@ -5,20 +5,21 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { LOOPBACK, urlOf, type WebApp } from '../../dev/stack/addresses';
+import { urlOf, type WebApp } from '../../dev/stack/addresses';
 import type { Inbox } from '../../dev/stack/inbox';
 import { portsFor } from '../../dev/stack/ports';
 import { exportApp } from '../../dev/stack/webApps';
 
-export const ports = portsFor('browser');
+/** The ports of this worker's stack. */
+export const ports = portsFor('browser', Number(process.env.TEST_PARALLEL_INDEX ?? 0));
 
 export const LISTENS = /\/Listen\/channel/;
 
-const SCREEN = {
+export const SCREEN = {
   app: { viewport: { width: 390, height: 844 }, hasTouch: true },
   backoffice: { viewport: { width: 1440, height: 900 } },
 };
-const SIGN_IN_PATH = { app: '/sign-in', backoffice: '/' };
+export const SIGN_IN_PATH = { app: '/sign-in', backoffice: '/' };
 
 /** What the browser and Firestore's SDK print for a refusal or a cut connection, which tests cause on purpose. */
 const NETWORK_NOISE = /^Failed to load resource|Could not reach Cloud Firestore backend/;
@@ -33,9 +34,9 @@ export interface DeviceOptions extends BrowserContextOptions {
 
 const builds: Partial<Record<WebApp, Promise<void>>> = {};
 
-/** The browsers that one test opens. Each is a separate device, in English unless `locale` says otherwise. */
+/** The browsers that tests open. Each is a separate device, in English unless `locale` says otherwise. */
 export class Devices {
-  readonly consoleErrors: string[] = [];
+  private readonly consoleErrors: string[] = [];
   private readonly contexts: BrowserContext[] = [];
   private readonly channels = new Set<string>();
   private readonly owners = new Map<Page, string>();
@@ -57,7 +58,6 @@ export class Devices {
       ...options,
     });
     this.contexts.push(context);
-    await context.route(new RegExp(`^https?://(?!${LOOPBACK}:)`), (route) => route.abort());
     context.on('request', (request) => {
       const { origin, pathname, searchParams } = new URL(request.url());
       const session = LISTENS.test(pathname) && searchParams.get('SID');
@@ -98,7 +98,17 @@ export class Devices {
 
   async close() {
     await Promise.all(this.contexts.map((context) => context.close()));
-    // A closed page says no goodbye, and the emulator would go on checking its listeners at every commit.
+    await this.endListeners();
+  }
+
+  /** A page that is gone has said no goodbye, and the emulator would go on checking its listeners at every commit. */
+  async endListeners() {
     await Promise.all([...this.channels].map((channel) => fetch(`${channel}&TYPE=terminate`)));
+    this.channels.clear();
+  }
+
+  /** Fails if a page has logged an error since the last check. */
+  expectCleanConsole() {
+    expect(this.consoleErrors.splice(0), "The browser's console").toEqual([]);
   }
 }

@@ -1,19 +1,19 @@
 import { readdirSync } from 'node:fs';
 import { MINUTE, type Language } from '@lepta/domain';
 import { Store } from '@lepta/functions';
-import { expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { identifierKey } from '../../apps/functions/src/auth/signIn';
 import { emailOf } from '../../dev/demoLogins';
-import type { WebApp } from '../../dev/stack/addresses';
 import { DevClock } from '../../dev/stack/clock';
+import { Inbox } from '../../dev/stack/inbox';
 import { fromRoot } from '../../scripts/paths';
 import { loadDemo } from './demoData';
-import type { Devices } from './devices';
+import { Devices } from './devices';
 import type { Scene, SceneState } from './scene';
+import { ScenePages } from './scenePages';
 import { stackTest } from './stackTest';
 import { TAMPER } from './states';
 
-const LOCALE = { ru: 'ru-RU', en: 'en-GB' };
 const QUIET = 400;
 
 const modules = await Promise.all(
@@ -43,46 +43,31 @@ async function loaded(page: Page) {
   } while ((await busy.count()) > 0);
 }
 
-const sessions = new Map<string, BrowserContextOptions['storageState']>();
-
-/** Signs in once for each login, and keeps the sign-in without the app's saved data. */
-async function sessionOf(devices: Devices, app: WebApp, email: string) {
-  if (!sessions.has(app + email)) {
-    const context = (await devices.open(app, email)).context();
-    const state = await context.storageState({ indexedDB: true });
-    for (const origin of state.origins)
-      origin.localStorage = origin.localStorage.filter(({ name }) => name.includes('firebase'));
-    sessions.set(app + email, state);
-    await context.close();
-  }
-  return sessions.get(app + email);
-}
-
 type Stage = (scene: Scene, state: SceneState, language: Language) => Promise<Page>;
 
-export const test = stackTest.extend<{ stage: Stage }, { demo: void }>({
+export const test = stackTest.extend<{ stage: Stage }, { demo: void; scenePages: ScenePages }>({
   demo: [
     ({ database }, provide) => loadDemo(database).then(provide),
     { scope: 'worker', auto: true, timeout: 900_000 },
   ],
-  stage: ({ devices, database: { connection } }, provide) =>
-    provide(async (scene, state, language) => {
+  scenePages: [
+    ({ browser, database }, provide) =>
+      provide(new ScenePages(new Devices(browser, new Inbox(database.connection.firestore)))),
+    { scope: 'worker' },
+  ],
+  stage: async ({ scenePages, database: { connection } }, provide) => {
+    await provide(async (scene, state, language) => {
       // Past the wait between two codes, in case the last scene asked for one.
       const clock = new DevClock(connection.firestore);
       await clock.set((await clock.now()) + MINUTE / 2);
 
       const app = scene.app === 'phone' ? 'app' : 'backoffice';
       const email = scene.as && emailOf(scene.as);
-      const storageState = email ? await sessionOf(devices, app, email) : undefined;
       const store = new Store(connection, await clock.now());
       const userId = email ? (await store.get('identifiers', identifierKey(email)))!.userId : '';
       const path = typeof scene.path === 'string' ? scene.path : await scene.path({ store, userId });
 
-      const page = await devices.open(app, null, {
-        path: 'about:blank',
-        storageState,
-        locale: LOCALE[language],
-      });
+      const page = await scenePages.open(app, language, email);
       if (state !== 'ready' && state !== 'offline') await TAMPER[state](page);
       await page.goto(path);
       await expect(page.locator('#root')).toHaveText(/\S/);
@@ -94,5 +79,7 @@ export const test = stackTest.extend<{ stage: Stage }, { demo: void }>({
       }
       if (state === 'loading' || state === 'offline') await settle(page);
       return page;
-    }),
+    });
+    await scenePages.leave();
+  },
 });
