@@ -1,5 +1,13 @@
 import assert from 'node:assert';
-import { isIssued, payoffQuote, sum, unpaidInstallments, type IssuedLoan, type Kopecks } from '@lepta/domain';
+import {
+  isIssued,
+  payoffQuote,
+  sum,
+  unpaidInstallments,
+  type Day,
+  type IssuedLoan,
+  type Kopecks,
+} from '@lepta/domain';
 import { repay, settlePayout } from './money';
 import type { Actor, Platform } from './platform';
 
@@ -24,15 +32,15 @@ async function pay(platform: Platform, staff: Actor, loanId: string, amount: Kop
   return amount;
 }
 
-/** Pays every installment that has fallen due, and gives the sum. */
-export async function payDue(platform: Platform, staff: Actor, loanId: string): Promise<Kopecks> {
+/** Pays every installment that falls due by a day, and gives the sum. */
+export async function payDue(
+  platform: Platform,
+  staff: Actor,
+  loanId: string,
+  by: Day = platform.today,
+): Promise<Kopecks> {
   const unpaid = unpaidInstallments(await readIssuedLoan(platform, loanId));
-  return pay(
-    platform,
-    staff,
-    loanId,
-    sum(unpaid.map(({ dueDate, toPay }) => (dueDate <= platform.today ? toPay : 0))),
-  );
+  return pay(platform, staff, loanId, sum(unpaid.map(({ dueDate, toPay }) => (dueDate <= by ? toPay : 0))));
 }
 
 /** Pays today's payoff quote, and gives the sum. */

@@ -1,5 +1,5 @@
 import type { Connection, Write } from '@lepta/functions';
-import type { Dice } from './dice';
+import type { Dice } from '../../dev/driver/dice';
 
 export class Fault extends Error {}
 

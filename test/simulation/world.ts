@@ -14,7 +14,7 @@ import { credentialsOf, Platform, type Actor } from '../../dev/driver/platform';
 import type { Bank } from './bank';
 import { CommitRules } from './commitRules';
 import { STATUSES, type Coverage } from './coverage';
-import { Dice } from './dice';
+import { Dice } from '../../dev/driver/dice';
 import { isFault, observed, unreliable, unreliableSender } from './faults';
 import { Mirror } from './mirror';
 
