@@ -1,22 +1,11 @@
-import { rubles, type StaffRole } from '@lepta/domain';
-import pMap from 'p-map';
+import assert from 'node:assert';
+import { MINUTE, type Instant, type StaffRole, type Strategy } from '@lepta/domain';
 import { emailOf, type DemoLogin } from '../demoLogins';
-import { switchOnAutoInvest } from '../driver/investing';
-import { deposit, saveAccount } from '../driver/money';
-import {
-  addBorrower,
-  addInvestor,
-  addStaff,
-  setUpOperator,
-  type Client,
-  type Investor,
-} from '../driver/people';
+import { saveAccount } from '../driver/money';
+import { addInvestor, addStaff, setUpOperator, type Client, type Investor } from '../driver/people';
 import type { Actor, Platform } from '../driver/platform';
-import { importStatement, paidIn, statementFile } from '../driver/statements';
-import type { Business } from './businesses';
 
-/** At 10,000 ₽ each at the most, enough for the largest loan that was issued. */
-const CROWD = 70;
+const CROWD = 90;
 
 const SURNAMES = [
   'Примеров',
@@ -41,9 +30,15 @@ export function fullNameOf(serial: number): string {
     : `${surname}а ${WOMEN[serial % WOMEN.length]}`;
 }
 
-/** The investors who stand behind the demo's loans. */
+/** The investors who stand behind the demo's loans, in the order of joining. */
 export const CROWD_EMAILS = Array.from({ length: CROWD }, (_, index) => `crowd${index + 1}@lepta.test`);
 
+export interface Member extends Investor {
+  /** Null for one who picks loans by hand. */
+  strategy: Strategy | null;
+}
+
+/** Everyone who has come to the platform so far. */
 export interface Cast {
   platform: Platform;
   admin: Actor;
@@ -52,11 +47,37 @@ export interface Cast {
   compliance: Actor;
   investor: Investor;
   trader: Investor;
-  crowd: Investor[];
+  crowd: Member[];
+  /** By the business's name. */
   borrowers: Record<string, Client>;
+  /** Each business's latest loan, by its name. */
+  loanIds: Record<string, string>;
 }
 
-/** Opens the platform: its staff, its details and its first investors. */
+/** Something that happens at one moment of the demo. */
+export interface Episode {
+  at: Instant;
+  play(cast: Cast): Promise<unknown>;
+}
+
+export function loanIdOf({ loanIds }: Cast, name: string): string {
+  assert(loanIds[name], `${name} has not applied for a loan yet`);
+  return loanIds[name];
+}
+
+/** The one who signs in as `crowdN@`. */
+export function memberOf({ crowd }: Cast, number: number): Member {
+  const member = crowd.find(({ identifier }) => identifier === CROWD_EMAILS[number - 1]);
+  assert(member, `Member ${number} of the crowd has not joined yet`);
+  return member;
+}
+
+/** People take a while between the steps of an episode. */
+export function pause({ platform }: Cast, minutes: number): void {
+  platform.now += minutes * MINUTE;
+}
+
+/** Opens the platform: its staff, its details, its tariff and the two demo investors. */
 export async function assembleCast(platform: Platform): Promise<Cast> {
   const hire = (login: DemoLogin, role: StaffRole, name: string): Promise<Actor> =>
     addStaff(platform, [role], { identifier: emailOf(login), name });
@@ -64,41 +85,18 @@ export async function assembleCast(platform: Platform): Promise<Cast> {
   const treasurer = await hire('treasurer', 'treasury', 'Пётр Копейкин');
   const credit = await hire('credit', 'credit', 'Ирина Балансова');
   const compliance = await hire('compliance', 'compliance', 'Глеб Сверкин');
-  await setUpOperator(platform, admin, { approver: treasurer, registerEntry: '000 (демо)' });
+  await setUpOperator(platform, admin, {
+    approver: treasurer,
+    registerEntry: '000 (демо)',
+    tariff: { originationFeePercent: 2.5, sellerFeePercent: 0.5 },
+  });
 
   const join = (identifier: string, fullName: string): Promise<Investor> =>
     addInvestor(platform, compliance, { identifier, fullName });
   const investor = await join(emailOf('investor'), 'Примерова Анна Сергеевна');
   const trader = await join(emailOf('trader'), 'Образцов Денис Викторович');
-  for (const client of [investor, trader]) {
-    await deposit(platform, treasurer, client, rubles(100_000));
-    await saveAccount(platform, client);
-  }
+  for (const client of [investor, trader]) await saveAccount(platform, client);
 
-  const crowd = await pMap(CROWD_EMAILS, (email, index) => join(email, fullNameOf(index)), {
-    concurrency: 8,
-  });
-  const transfers = crowd.map((member, index) =>
-    paidIn(member, rubles(380_000 + (index % 12) * 10_000), member.reference),
-  );
-  await importStatement(platform, treasurer, await statementFile(platform, transfers));
-  // Auto-invest fills a loan in one commit, where confirming each investment would take dozens.
-  for (const [index, member] of crowd.entries())
-    await switchOnAutoInvest(platform, member, { amountPerLoan: rubles(index % 5 ? 10_000 : 7_500) });
-  await platform.backend.finishJobs();
-
-  return { platform, admin, treasurer, credit, compliance, investor, trader, crowd, borrowers: {} };
-}
-
-/** Registers a company, unless it has borrowed before. */
-export async function borrowerOf(
-  { platform, compliance, borrowers }: Cast,
-  { name, login, loan }: Business,
-): Promise<Client> {
-  return (borrowers[name] ??= await addBorrower(platform, compliance, {
-    identifier: login && emailOf(login),
-    fullName: fullNameOf(name.length + loan.termMonths),
-    company: { name },
-    amount: loan.amount,
-  }));
+  const staff = { admin, treasurer, credit, compliance };
+  return { platform, ...staff, investor, trader, crowd: [], borrowers: {}, loanIds: {} };
 }

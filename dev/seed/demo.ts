@@ -1,13 +1,10 @@
 import assert from 'node:assert';
-import { HOUR, monthOf, moscowDay, startOfMoscowDay, type Instant } from '@lepta/domain';
+import { HOUR, monthOf, moscowDay, type Instant } from '@lepta/domain';
 import type { EmulatedDatabase } from '../driver/emulator';
 import { Platform } from '../driver/platform';
 import { DevClock } from '../stack/clock';
 import { assembleCast } from './cast';
-import { fillDesks } from './desks';
-import { HISTORY_MONTHS, payday, playHistory } from './history';
-import { openMarket } from './market';
-import { openLoans } from './openLoans';
+import { timeline } from './timeline';
 
 /** Written last, so a seeding that was cut short starts again. */
 const MARK = 'dev/seed';
@@ -22,22 +19,18 @@ export async function seedDemo(
   report: (step: string) => void = () => {},
 ): Promise<void> {
   await clear();
-  const today = moscowDay(now);
-  const platform = new Platform(
-    { connection },
-    startOfMoscowDay(payday(today, HISTORY_MONTHS + 1)) + 10 * HOUR,
-  );
-
-  report('staff and investors');
+  const episodes = timeline(now);
+  const opening = Math.min(...episodes.map(({ at }) => at)) - HOUR;
+  const platform = new Platform({ connection }, opening);
   const cast = await assembleCast(platform);
-  await playHistory(cast, today, (day) => report(`loans and repayments of ${monthOf(day)}`));
-  report('open loans');
-  await openLoans(cast, today);
 
-  report('the market and the desks');
-  platform.now = now - HOUR;
-  await openMarket(cast);
-  await fillDesks(cast);
+  for (const { at, play } of episodes) {
+    const month = monthOf(moscowDay(at));
+    if (month > monthOf(platform.today)) report(month);
+    // The episode before may have run past this one's moment.
+    platform.now = Math.max(platform.now, at);
+    await play(cast);
+  }
   platform.now = now;
   await platform.sweep();
 

@@ -2,12 +2,15 @@ import assert from 'node:assert';
 import { rubles } from '@lepta/domain';
 import { emailOf } from '../demoLogins';
 import { bankDetails, companyInn } from '../driver/fictional';
-import { acceptTerms, applyForLoan, offerTerms } from '../driver/loans';
+import { acceptTerms, offerTerms } from '../driver/loans';
 import { saveAccount } from '../driver/money';
 import { addApplicant, addInvestor, register } from '../driver/people';
 import { importStatement, paidIn, statementFile } from '../driver/statements';
 import { APPLYING, type Business } from './businesses';
-import { borrowerOf, fullNameOf, type Cast } from './cast';
+import { fullNameOf, pause, type Cast } from './cast';
+import { richest } from './crowd';
+import { apply, borrowerOf } from './fundraising';
+import { askForFreeMoney } from './wallets';
 
 async function identityChecks({ platform, compliance, crowd }: Cast): Promise<void> {
   await platform.signIn(emailOf('newcomer'));
@@ -45,7 +48,9 @@ async function applications(cast: Cast): Promise<void> {
   for (const [stage, business] of Object.entries<Business>(APPLYING)) {
     const borrower = await borrowerOf(cast, business);
     if (stage === 'draft') continue;
-    const loanId = await applyForLoan(platform, borrower, business.loan);
+    const loanId = await apply(cast, business);
+    pause(cast, 2);
+    if (stage === 'withdrawn') await platform.call(borrower, 'withdrawApplication', { loanId });
     if (stage === 'rejected')
       await platform.call(credit, 'rejectApplication', {
         loanId,
@@ -69,14 +74,12 @@ async function collections({ platform, credit }: Cast): Promise<void> {
       await platform.call(credit, 'addCollectionNote', { loanId: id, date: today, text });
 }
 
-async function payouts({ platform, admin, crowd }: Cast): Promise<void> {
+async function payouts(cast: Cast): Promise<void> {
+  const { platform, admin } = cast;
   const payoutIds: string[] = [];
-  for (const [index, member] of crowd.slice(2, 7).entries()) {
+  for (const member of await richest(cast, 5)) {
     await saveAccount(platform, member);
-    const { payoutId } = await platform.confirm(member, 'withdraw', {
-      amount: rubles(12_000 + index * 7_350),
-    });
-    payoutIds.push(payoutId);
+    payoutIds.push(await askForFreeMoney(cast, member));
   }
   await platform.call(admin, 'createBatch', { payoutIds: payoutIds.slice(0, 2) });
 }
@@ -101,7 +104,10 @@ async function payments({ platform, admin, treasurer, crowd }: Cast): Promise<vo
   });
 }
 
-/** Leaves something waiting at each desk of the back-office. */
+/** Leaves something waiting at each desk of the back-office. It takes under an hour. */
 export async function fillDesks(cast: Cast): Promise<void> {
-  for (const desk of [identityChecks, applications, collections, payouts, payments]) await desk(cast);
+  for (const desk of [identityChecks, applications, collections, payouts, payments]) {
+    await desk(cast);
+    pause(cast, 7);
+  }
 }

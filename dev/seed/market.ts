@@ -1,42 +1,52 @@
 import assert from 'node:assert';
-import { listingRefusal, type Percent, type Position } from '@lepta/domain';
+import { listingRefusal, quotePurchase, sum, type Percent, type Position } from '@lepta/domain';
 import { buyOffer, listPosition } from '../driver/market';
 import type { Actor } from '../driver/platform';
-import type { Cast } from './cast';
+import { pause, type Cast } from './cast';
+import { afford } from './wallets';
 
-const TRADER_PRICES = [95, 97.5, 101, 99, 103.5, 94, 100, 98.2, 104];
-const INVESTOR_PRICES = [101, 105, 99.5, 102];
-const CROWD_PRICES = [96, 98, 100.5, 102.5];
+const positionsOf = ({ platform: { store } }: Cast, { id }: Actor): Promise<Position[]> =>
+  store.list(store.collection('positions').where('investorId', '==', id).orderBy('companyName'));
 
-/** Offers above and below par. The demo investor has bought one, sold one and withdrawn one. */
-export async function openMarket({ platform, investor, trader, crowd: [seller] }: Cast): Promise<void> {
-  const { store } = platform;
-  const sellable = async (owner: Actor): Promise<Position[]> => {
-    const positions = await store.list(
-      store.collection('positions').where('investorId', '==', owner.id).orderBy('companyName'),
+/** What a seller can list. Those that leave the buyer furthest from the per-loan maximum come first. */
+async function sellable(cast: Cast, seller: Actor, buyer: Actor): Promise<Position[]> {
+  const held = await positionsOf(cast, buyer);
+  const heldAfter = (offered: Position): number =>
+    sum(
+      [offered, ...held.filter(({ loanId }) => loanId === offered.loanId)].map(
+        (position) => position.principalOutstanding,
+      ),
     );
-    return positions.filter((position) => !listingRefusal(position, platform.today));
-  };
-  const list = async (seller: Actor, positions: Position[], prices: Percent[]): Promise<string[]> => {
-    const offerIds: string[] = [];
-    for (const [index, price] of prices.entries()) {
-      const position = positions[index];
-      assert(position);
-      offerIds.push(await listPosition(platform, seller, position.id, price));
-    }
-    return offerIds;
-  };
+  return (await positionsOf(cast, seller))
+    .filter((position) => position.source !== 'secondary' && !listingRefusal(position, cast.platform.today))
+    .sort((one, other) => heldAfter(one) - heldAfter(other));
+}
 
-  const own = await sellable(investor);
-  const isHeld = ({ loanId }: Position): number => Number(own.some((position) => position.loanId === loanId));
-  const newToInvestorFirst = (await sellable(trader)).sort((a, b) => isHeld(a) - isHeld(b));
-  const smallestFirst = own.toSorted((a, b) => a.principalOutstanding - b.principalOutstanding);
+/** Lists a position at each price, chosen to suit a buyer, and gives the offers' ids. */
+export async function offer(cast: Cast, seller: Actor, buyer: Actor, prices: Percent[]): Promise<string[]> {
+  const positions = await sellable(cast, seller, buyer);
+  const offerIds: string[] = [];
+  for (const [index, price] of prices.entries()) {
+    const position = positions[index];
+    assert(position, `${seller.identifier} has too few positions to sell`);
+    offerIds.push(await listPosition(cast.platform, seller, position.id, price));
+    pause(cast, 2);
+  }
+  return offerIds;
+}
 
-  const [bought] = await list(trader, newToInvestorFirst, TRADER_PRICES);
-  const [sold, withdrawn] = await list(investor, smallestFirst, INVESTOR_PRICES);
-  assert(bought && sold && withdrawn && seller);
-  await buyOffer(platform, investor, bought);
-  await buyOffer(platform, trader, sold);
-  await platform.call(investor, 'withdrawOffer', { offerId: withdrawn });
-  await list(seller, await sellable(seller), CROWD_PRICES);
+export async function trade(cast: Cast, seller: Actor, buyer: Actor, price: Percent): Promise<void> {
+  const { platform } = cast;
+  for (const offerId of await offer(cast, seller, buyer, [price])) {
+    const listed = await platform.store.need('marketOffers', offerId);
+    await afford(cast, buyer, quotePurchase(listed, price, platform.today).total);
+    pause(cast, 15);
+    await buyOffer(platform, buyer, offerId);
+  }
+}
+
+/** Lists a position, and thinks better of it. */
+export async function offerAndWithdraw(cast: Cast, seller: Actor, price: Percent): Promise<void> {
+  for (const offerId of await offer(cast, seller, cast.trader, [price]))
+    await cast.platform.call(seller, 'withdrawOffer', { offerId });
 }

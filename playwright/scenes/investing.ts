@@ -46,7 +46,7 @@ export const scenes: Scene[] = [
     act: typeAmount('1 000'),
     states: ['loading', 'error', 'offline'],
   },
-  { ...investor, name: 'loan-detail-refused', path: openLoan, act: typeAmount('50 000') },
+  { ...investor, name: 'loan-detail-refused', path: openLoan, act: typeAmount('15 000') },
   {
     ...investor,
     name: 'loan-detail-payments',

@@ -1,0 +1,64 @@
+import {
+  addDays,
+  DEFAULT_AFTER_DAYS,
+  dueDateOf,
+  MINUTE,
+  OVERDUE_AFTER_DAYS,
+  startOfMoscowDay,
+  type Day,
+} from '@lepta/domain';
+import { Dice } from '../driver/dice';
+import { payDue, payOff } from '../driver/servicing';
+import type { Issued } from './businesses';
+import { loanIdOf, type Episode } from './cast';
+import { issueDay } from './fundraising';
+import { officeTime, workingDayBy, workingDayFrom, workingDaysBefore } from './workingDays';
+
+/** To keep the seeding short, loans are serviced only on the nights when that changes something. */
+const night = (day: Day): Episode => ({
+  at: startOfMoscowDay(day) + MINUTE,
+  play: ({ platform }) => platform.sweep('serviceLoans'),
+});
+
+/** Always before today, so that the loan can be traded at whatever hour the demo starts. */
+function payDay({ habit }: Issued, dueDate: Day, today: Day, dice: Dice): Day {
+  if (habit === 'early') return workingDaysBefore(dueDate, dice.between(1, 4));
+  const lateDay = workingDayFrom(addDays(dueDate, dice.between(0, 3)));
+  if (habit === 'late' && lateDay < today) return lateDay;
+  return dueDate < today ? workingDayBy(dueDate) : workingDaysBefore(today, 1);
+}
+
+/** What a borrower has paid, or failed to pay, up to today. */
+export function installments(business: Issued, today: Day): Episode[] {
+  const { name, loan, pays = loan.termMonths } = business;
+  const dice = new Dice(`${name} pays`);
+  const issuedAt = issueDay(business, today);
+  const payments: Episode[] = [];
+  const nights: Day[] = [];
+
+  for (let number = 1; number <= pays; number++) {
+    const dueDate = dueDateOf({ issuedAt }, number);
+    if (dueDate > today) break;
+    const paidOn = payDay(business, dueDate, today, dice);
+    const overdueOn = addDays(dueDate, OVERDUE_AFTER_DAYS);
+    // The last installment, sent early, would be more than the debt.
+    const endsEarly = number === loan.termMonths && paidOn < dueDate;
+    payments.push({
+      at: officeTime(paidOn, dice),
+      play(cast) {
+        const { platform, treasurer } = cast;
+        const loanId = loanIdOf(cast, name);
+        return endsEarly ? payOff(platform, treasurer, loanId) : payDue(platform, treasurer, loanId, dueDate);
+      },
+    });
+    if (paidOn < dueDate) nights.push(dueDate);
+    if (paidOn >= overdueOn) nights.push(overdueOn);
+  }
+
+  if (pays < loan.termMonths) {
+    const missed = dueDateOf({ issuedAt }, pays + 1);
+    nights.push(addDays(missed, OVERDUE_AFTER_DAYS), addDays(missed, DEFAULT_AFTER_DAYS));
+  }
+  // Today's servicing is left to the sweep that ends the seeding.
+  return [...payments, ...nights.filter((day) => day < today).map(night)];
+}
