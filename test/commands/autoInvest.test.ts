@@ -1,4 +1,4 @@
-import { holdingsIn, MACRO_RATINGS, planAutoInvest, rubles } from '@lepta/domain';
+import { holdingsIn, MACRO_RATINGS, planAutoInvest, refuse, rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
 import { derivedId } from '../../apps/functions/src/core/store/ids';
 import { BUY_ANYTHING, invest, switchOnAutoInvest } from '../../dev/driver/investing';
@@ -216,6 +216,17 @@ describe('whom it serves', () => {
 
     await Promise.all(times(2, () => platform.instance().finishJobs()));
     expect(await latest(loan)).toMatchObject({ investorsCount: 45, raised: rubles(45_000) });
+  });
+
+  test('a run that a migration stops passes nobody over', async ({ platform }) => {
+    const { openLoan, latest } = await arrangeInvesting(platform);
+    await arrangeInvestors(platform, 3, { balance: rubles(5_000), autoInvest: {} });
+    const loan = await openLoan();
+
+    await Promise.allSettled([beforePurchases(platform, () => refuse({ reason: 'upgrading' })).finishJobs()]);
+    await platform.backend.finishJobs();
+
+    expect(await latest(loan)).toMatchObject({ investorsCount: 3, raised: rubles(3_000) });
   });
 });
 

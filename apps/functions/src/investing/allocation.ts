@@ -27,8 +27,10 @@ export const investmentKeys = (loanId: string, investorId: string): Keys => [
 ];
 
 /** Whether the fault lies in one order's documents, and not in reaching the database. */
-export const isBrokenOrder = (error: unknown): boolean =>
-  [Refused, AssertionError, TypeError, RangeError].some((kind) => error instanceof kind);
+export function isBrokenOrder(error: unknown): boolean {
+  if (error instanceof Refused) return error.refusal.reason !== 'upgrading';
+  return [AssertionError, TypeError, RangeError].some((kind) => error instanceof kind);
+}
 
 async function placeAll<Result>(work: Work, orders: readonly Order<Result>[]): Promise<Result[]> {
   await work.load(orders.flatMap(({ reads }) => reads));
