@@ -69,6 +69,35 @@ test('passes run in order and reach every document once, though two runs race', 
   expect(await recorded(platform)).toEqual(current);
 });
 
+test('a run that dies in a later migration has recorded the earlier one', async ({ platform }) => {
+  const { store, services } = platform;
+  await store.guarded((work) => work.set('sweepMarks', { id: 'mark', round: '' }));
+  await record(platform).set({ ...current, format: FORMAT - 2 });
+  const dying = overEach('sweepMarks', () => Promise.reject(new Error('Killed')));
+  const migrations = [
+    { format: FORMAT - 1, passes: [] },
+    { format: FORMAT, passes: [dying] },
+  ];
+  await expect(runMigrations({ ...services, tuning }, migrations, () => {})).rejects.toThrow();
+  const left = await recorded(platform);
+  await record(platform).set(current);
+  expect(left).toEqual({ ...current, format: FORMAT - 1, upgrading: true });
+});
+
+test('a run that a later release has overtaken leaves its record alone', async ({ platform }) => {
+  const { store, services } = platform;
+  await store.guarded((work) => work.set('sweepMarks', { id: 'mark', round: '' }));
+  await record(platform).set({ ...current, format: FORMAT - 1 });
+  const later = { ...current, format: FORMAT + 1 };
+  const overtaken = overEach('sweepMarks', async () => {
+    await record(platform).set(later);
+  });
+  await runMigrations({ ...services, tuning }, [{ format: FORMAT, passes: [overtaken] }], () => {});
+  const left = await recorded(platform);
+  await record(platform).set(current);
+  expect(left).toEqual(later);
+});
+
 test('npm run migrate publishes the oldest app when the format is unchanged', async ({ platform }) => {
   await addStaff(platform);
   await record(platform).update({ oldestApp: '0.0.1' });

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { FORMAT } from '@lepta/domain';
@@ -57,12 +58,21 @@ async function finish(run: Run, { format, passes }: Migration): Promise<void> {
   }
 }
 
+/** The record never goes back, so an earlier release cannot take a later one's half-changed data for its own. */
+const recordFormat = (store: Store, format: number): Promise<void> =>
+  store.guarded(async (work) => {
+    const release = await storedRelease(work);
+    if (release.format >= format) return;
+    work.set('release', format === FORMAT ? THIS_RELEASE : { ...release, format });
+  });
+
 /** Brings the database to today's format, going on from where an earlier run stopped. It is safe to repeat. */
 export async function runMigrations(
   services: MigrationServices,
   migrations: Migration[],
   report: Report,
 ): Promise<void> {
+  assert(migrations.at(-1)?.format === FORMAT, `No migration leads to format ${FORMAT}`);
   const store = new Store(services.connection, await services.clock());
   const found = await store.guarded(async (work) => {
     const release = await storedRelease(work);
@@ -71,17 +81,16 @@ export async function runMigrations(
         `A later release has upgraded the database past format ${FORMAT}. Use that release.`,
       );
     if (release.format < FORMAT) work.set('release', { ...release, upgrading: true });
+    else if (release.oldestApp !== THIS_RELEASE.oldestApp) work.set('release', THIS_RELEASE);
     return release.format;
   });
+  if (found === FORMAT) return;
 
-  if (found < FORMAT) {
-    report(
-      `Upgrading the database from format ${found} to ${FORMAT}. The server refuses commands meanwhile.`,
-    );
-    // Every server's lease runs out, and so does a commit that it began under one.
-    await sleep(2 * services.tuning.formatLease);
-    for (const migration of migrations.filter(({ format }) => format > found))
-      await finish({ store, services, report }, migration);
+  report(`Upgrading the database from format ${found} to ${FORMAT}. The server refuses commands meanwhile.`);
+  // Every server's lease runs out, and so does a commit that it began under one.
+  await sleep(2 * services.tuning.formatLease);
+  for (const migration of migrations.filter(({ format }) => format > found)) {
+    await finish({ store, services, report }, migration);
+    await recordFormat(store, migration.format);
   }
-  await store.guarded((work) => work.set('release', THIS_RELEASE));
 }
