@@ -1,4 +1,4 @@
-import { Unanswered, type Client } from '@lepta/client';
+import { refusalOf, Unanswered, type Client } from '@lepta/client';
 import { SECOND, type Done } from '@lepta/domain';
 import { createContext } from 'react';
 import { createStore, type StoreApi } from 'zustand';
@@ -17,6 +17,12 @@ export interface Settlement {
   confirm(requestId: string, send: () => Promise<Outcome>): Promise<Outcome>;
   /** Settles the request that an earlier run left unanswered. */
   resume(): void;
+}
+
+/** A migration can stop a command after its commit, while it reads back whether that commit arrived. */
+function leavesOutcomeUnknown(error: unknown): boolean {
+  if (error instanceof Unanswered) return error.reason === 'outcome-unknown';
+  return refusalOf(error)?.reason === 'upgrading';
 }
 
 export function createSettlement(call: Client['call'], saved: SavedStore): Settlement {
@@ -47,7 +53,7 @@ export function createSettlement(call: Client['call'], saved: SavedStore): Settl
         await saved.save({ unsettledRequestId: requestId });
         return await send();
       } catch (error) {
-        if (error instanceof Unanswered && error.reason === 'outcome-unknown') return await settle(requestId);
+        if (leavesOutcomeUnknown(error)) return await settle(requestId);
         throw error;
       } finally {
         forget();
