@@ -33,7 +33,9 @@ export async function startChild({ name, command, options, logFile, isReady }: S
   } as Options);
   closeSync(log);
 
-  void keeper.then(() => isStopping() || fail(new SetupError(`${name} stopped: ${seeLog}`)));
+  void keeper.then(() => {
+    if (!isStopping()) void fail(new SetupError(`${name} stopped: ${seeLog}`));
+  });
   onStop(() => {
     keeper.stdin?.end();
     return keeper;

@@ -36,7 +36,9 @@ export function exitOnSignals(): void {
 /** An npm that is killed outright passes no signal on. Its script only gets another parent. */
 export function exitWithParent(): void {
   const parent = process.ppid;
-  setInterval(() => process.ppid === parent || exitWith(130), 200);
+  setInterval(() => {
+    if (process.ppid !== parent) void exitWith(130);
+  }, 200);
 }
 
 /** Runs a script so that, however it ends, it leaves no process behind. */

@@ -38,10 +38,13 @@ export function createClient(firebase: FirebaseConnection, newRequestId: () => s
   const onDatabaseAnswer = (): void => connectivity.setState({ databaseAnswers: true });
   const queries = new QueryClient({
     queryCache: new QueryCache({
-      onSuccess: (_data, { queryKey }) => queryKey[0] === 'command' || onDatabaseAnswer(),
-      onError: (error, { queryKey }) =>
-        queryKey[0] === 'command' ||
-        connectivity.setState({ databaseAnswers: !(error instanceof Unanswered) }),
+      onSuccess: (_data, { queryKey }) => {
+        if (queryKey[0] !== 'command') onDatabaseAnswer();
+      },
+      onError: (error, { queryKey }) => {
+        if (queryKey[0] !== 'command')
+          connectivity.setState({ databaseAnswers: !(error instanceof Unanswered) });
+      },
     }),
     // A mutation runs now or fails now: it is never queued for later.
     defaultOptions: { queries: { retry: false }, mutations: { networkMode: 'always' } },
@@ -70,10 +73,10 @@ export function createClient(firebase: FirebaseConnection, newRequestId: () => s
 
   async function reconnect(): Promise<void> {
     const { functionsAnswer, databaseAnswers } = connectivity.getState();
-    await Promise.allSettled([
-      functionsAnswer || call('ping', {}),
-      databaseAnswers || queries.refetchQueries({ type: 'active' }, { cancelRefetch: false }),
-    ]);
+    const tries: Promise<unknown>[] = [];
+    if (!functionsAnswer) tries.push(call('ping', {}));
+    if (!databaseAnswers) tries.push(queries.refetchQueries({ type: 'active' }, { cancelRefetch: false }));
+    await Promise.allSettled(tries);
   }
 
   let reconnecting: ReturnType<typeof setTimeout> | undefined;
@@ -93,7 +96,9 @@ export function createClient(firebase: FirebaseConnection, newRequestId: () => s
     newRequestId,
     call,
     reconnect,
-    signIn: async (token) => void (await signInWithCustomToken(auth, token)),
+    async signIn(token) {
+      await signInWithCustomToken(auth, token);
+    },
     signOut: () => signOut(auth),
   };
 }

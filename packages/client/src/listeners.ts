@@ -25,13 +25,17 @@ function listen(
     ? onSnapshot(
         doc(firestore, spec.collection, spec.id),
         options,
-        (snapshot) => snapshot.metadata.fromCache || onData(snapshot.data() ?? null),
+        (snapshot) => {
+          if (!snapshot.metadata.fromCache) onData(snapshot.data() ?? null);
+        },
         onError,
       )
     : onSnapshot(
         toQuery(firestore, spec, cursor),
         options,
-        ({ metadata, docs }) => metadata.fromCache || onData(docs.map((each) => each.data())),
+        ({ metadata, docs }) => {
+          if (!metadata.fromCache) onData(docs.map((each) => each.data()));
+        },
         onError,
       );
 }
@@ -53,7 +57,10 @@ export function feedFromListeners(queries: QueryClient, firestore: Firestore, on
 
     const onData = (data: unknown): void => {
       onAnswer();
-      if (queryKey[0] !== 'pages') return void queries.setQueryData(queryKey, data);
+      if (queryKey[0] !== 'pages') {
+        queries.setQueryData(queryKey, data);
+        return;
+      }
       // A change to one page can move the start of the next, so the pages are read again in order.
       const held = query.state.data as Pages;
       const page = held?.pages[held.pageParams.findIndex((each) => String(each) === String(cursor))];

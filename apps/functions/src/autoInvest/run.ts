@@ -73,7 +73,8 @@ export const runAutoInvest: JobHandler<AutoInvestTask> = async (context, job) =>
       .filter(({ turn }) => turn > progress.cursor)
       .sort((a, b) => (a.turn < b.turn ? -1 : 1));
     for (const group of inChunks(line, services.tuning.chunkSize)) {
-      if (groups++ === GROUPS_A_STEP) return progress;
+      if (groups === GROUPS_A_STEP) return progress;
+      groups++;
       const outcomes = await offer(services, loan.id, group);
       for (const { wallet } of outcomes) if (wallet) shortlist.remember(wallet);
       progress.cursor = group.at(-1)?.turn ?? progress.cursor;

@@ -47,7 +47,8 @@ export async function walkPage<
       walk.inOrder?.(snapshot.data());
       cursor = snapshot.id;
       processed++;
-      if (chunk.push(snapshot) === chunkSize) yield chunk.splice(0);
+      chunk.push(snapshot);
+      if (chunk.length === chunkSize) yield chunk.splice(0);
     }
     if (chunk.length > 0) yield chunk;
     // A short page need not be the last: see `Store.pages`.

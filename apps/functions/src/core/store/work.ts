@@ -101,8 +101,8 @@ export class Work {
 
   private draft(name: string, id: string): Draft {
     const path = `${name}/${id}`;
-    let draft = this.drafts.get(path);
-    if (!draft) this.drafts.set(path, (draft = new Draft(path, id)));
+    const draft = this.drafts.get(path) ?? new Draft(path, id);
+    this.drafts.set(path, draft);
     return draft;
   }
 }

@@ -98,8 +98,12 @@ export function useMoneyAction<Name extends MoneyCommand>(name: Name): MoneyActi
     reset: starting.reset,
     isDone,
     attempt,
-    confirm: async (code) => void (attempt && (await confirm(attempt, code))),
-    resend: async () => void (attempt && (await quote(attempt.input, attempt.requestId, attempt))),
+    async confirm(code) {
+      if (attempt) await confirm(attempt, code);
+    },
+    async resend() {
+      if (attempt) await quote(attempt.input, attempt.requestId, attempt);
+    },
     close: () => setAttempt(null),
   };
 }
