@@ -1,4 +1,4 @@
-import { moscowHour, type Instant } from '@lepta/domain';
+import { moscowDay, moscowHour, type Instant } from '@lepta/domain';
 import { openContext } from './context';
 import { describeError } from './describeError';
 import type { Context, Services } from './services';
@@ -15,9 +15,23 @@ export type Schedule = keyof typeof SCHEDULES;
 /** Work that the clock starts. It must be safe to run late, twice at once, and again after dying part-way. */
 export interface Sweep {
   schedule: Schedule;
-  /** The hours of the Moscow day to which it keeps, if not all. */
+  /** The hours of the Moscow day to which it keeps, if not all. One that it misses is made up later that day. */
   hours?: number[];
   run(context: Context): Promise<void>;
+}
+
+/** Runs a sweep unless it has already finished for the latest of its hours. */
+async function runOnHours(
+  context: Context,
+  name: string,
+  { hours = [], run }: Sweep,
+  at: Instant,
+): Promise<void> {
+  const hour = hours.findLast((each) => each <= moscowHour(at));
+  const round = `${moscowDay(at)} ${hour}`;
+  if (hour === undefined || (await context.store.get('sweepMarks', name))?.round === round) return;
+  await run(context);
+  await context.store.guarded((work) => work.set('sweepMarks', { id: name, round }));
 }
 
 /** Runs the sweeps due at a tick side by side, so that none stops another. It fails if any did, to be retried. */
@@ -27,10 +41,11 @@ export async function runSchedule(
   tick: { schedule: Schedule; at: Instant },
 ): Promise<void> {
   const failed: string[] = [];
-  async function runIfDue([name, { schedule, hours, run }]: [string, Sweep]): Promise<void> {
-    if (schedule !== tick.schedule || (hours && !hours.includes(moscowHour(tick.at)))) return;
+  async function runIfDue([name, sweep]: [string, Sweep]): Promise<void> {
+    if (sweep.schedule !== tick.schedule) return;
     try {
-      await run(await openContext(services));
+      const context = await openContext(services);
+      await (sweep.hours ? runOnHours(context, name, sweep, tick.at) : sweep.run(context));
     } catch (error) {
       failed.push(name);
       services.log.error('Sweep failed', { sweep: name, cause: describeError(error) });
