@@ -94,6 +94,21 @@ export class DemoBank {
     else await this.openAtBooks();
   }
 
+  /** The hand entries that `play` makes stand for real transfers, so the bank gets a line for each. */
+  async receiveDuring(play: () => Promise<unknown>): Promise<void> {
+    await this.ensureOpen();
+    const { store, now, today } = this.platform;
+    try {
+      await play();
+    } finally {
+      const payments = await store.list(store.collection('bankPayments').where('date', '==', today));
+      for (const { id, date, number, amount, counterparty: payer, lineId, createdAt } of payments) {
+        const line: Line = { id, date, number, amount, payer, purpose: 'Пополнение счёта инвестора' };
+        if (!lineId && createdAt >= now) await this.lines.doc(id).set(line);
+      }
+    }
+  }
+
   /** Whole days, from the last one that the books have imported, so a file that was never imported is covered. */
   async statement(): Promise<Buffer> {
     await this.ensureOpen();

@@ -1,9 +1,13 @@
 import { rubles, type Payout } from '@lepta/domain';
 import { expect } from 'vitest';
+import { emailOf } from '../../dev/demoLogins';
 import { DemoBank } from '../../dev/driver/demoBank';
 import { deposit, settlePayout } from '../../dev/driver/money';
+import { addBorrower, addInvestor } from '../../dev/driver/people';
 import { importStatement, paidIn } from '../../dev/driver/statements';
+import { CROWD_EMAILS } from '../../dev/seed/cast';
 import { stranger } from '../support/bank';
+import { arrangeLoan } from '../support/loans';
 import { openConsole, test as base } from './console';
 
 /** A treasurer's steps, with the console's bank. A withdrawal waits, and today's statement is imported. */
@@ -18,6 +22,7 @@ async function openDay({ platform, desk }) {
     download,
     import: async () => importStatement(platform, staff, await download()),
     passDays: (days: number) => ask('clock', { days }),
+    fill: (loanId: string) => ask('fill', { loanId }),
     difference: async () => (await platform.call(staff, 'reconcile', {})).difference,
     async export({ id }: Payout) {
       const batch = await platform.call(staff, 'createBatch', { payoutIds: [id] });
@@ -47,7 +52,26 @@ test('a made-up hand entry shows as a difference until it is reversed', async ({
   expect(await day.difference()).toBe(0);
 });
 
-test('so does a payout that is settled by hand and never sent', async ({ platform, desk, day }) => {
+test('the money with which the console fills a loan is in the bank', async ({ platform, desk, day }) => {
+  const borrower = await addBorrower(platform, desk.staff);
+  await platform.call(desk.staff, 'addStaff', {
+    identifier: emailOf('admin'),
+    name: 'Админ',
+    roles: ['admin'],
+  });
+  await addInvestor(platform, desk.staff, { identifier: CROWD_EMAILS[0] });
+  const { id: loanId } = await arrangeLoan(platform, desk.staff, borrower, { amount: rubles(15_000) });
+  await day.fill(loanId);
+  expect(await platform.store.need('loans', loanId)).toMatchObject({ status: 'funded', investorsCount: 2 });
+  await day.import();
+  expect(await day.difference()).toBe(0);
+});
+
+test('a difference also shows for a payout that is settled by hand and never sent', async ({
+  platform,
+  desk,
+  day,
+}) => {
   await settlePayout(platform, desk.staff, day.payout.id);
   await day.import();
   expect(await day.difference()).toBe(rubles(1000));
