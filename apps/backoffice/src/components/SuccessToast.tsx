@@ -1,5 +1,5 @@
 import { SECOND } from '@lepta/domain';
-import { Appear, Banner, radius } from '@lepta/ui';
+import { FadeInView, Banner, radius } from '@lepta/ui';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
@@ -20,9 +20,9 @@ export function SuccessToast(): ReactNode {
   }, [announced]);
   if (!announced.message) return null;
   return (
-    <Appear style={styles.toast}>
+    <FadeInView style={styles.toast}>
       <Banner tone="success" message={announced.message} />
-    </Appear>
+    </FadeInView>
   );
 }
 

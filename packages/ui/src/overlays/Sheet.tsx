@@ -7,7 +7,7 @@ import { Heading } from '../display/Card';
 import { commonStrings } from '../i18n/commonStrings';
 import { useStrings } from '../i18n/strings';
 import { Stack } from '../primitives/layout';
-import { Appear } from '../primitives/motion';
+import { FadeInView } from '../primitives/motion';
 import { GUTTER, palettes, radius } from '../theme/tokens';
 import { SurfacePaletteContext, useTheme } from '../theme/useTheme';
 import { useSwipeToClose } from './useSwipeToClose';
@@ -74,7 +74,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
               onResponderRelease={() => onClose()}
             />
             <Animated.View onLayout={swipe.onPanelLayout} style={[styles.shrink, swipe.panelStyle]}>
-              <Appear
+              <FadeInView
                 testID="sheet-panel"
                 onAccessibilityEscape={onClose}
                 style={[
@@ -104,7 +104,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
                     {footer}
                   </Stack>
                 )}
-              </Appear>
+              </FadeInView>
             </Animated.View>
           </View>
         </KeyboardAvoidingView>

@@ -45,7 +45,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactNode {
 }
 
 /** Fades its content in from below; `order` staggers neighbours. */
-export function Appear({ order = 0, style, ...props }: ViewProps & { order?: number }): ReactNode {
+export function FadeInView({ order = 0, style, ...props }: ViewProps & { order?: number }): ReactNode {
   const shown = useSharedValue(useReducedMotion() ? 1 : 0);
   useEffect(() => {
     shown.set(withDelay(STAGGER_MS * order, withTiming(1, { duration: ENTRY_MS })));

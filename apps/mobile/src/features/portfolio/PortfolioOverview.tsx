@@ -1,5 +1,5 @@
 import { MIN_INVESTMENT, resultOf } from '@lepta/domain';
-import { Appear, Hero, Stack, StateCard, usePrivateFormat, useStrings } from '@lepta/ui';
+import { FadeInView, Hero, Stack, StateCard, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useOpenTab } from '@/hooks';
 import { DefaultsCard } from './DefaultsCard';
@@ -27,7 +27,7 @@ export function PortfolioOverview({
   const holdingGroups = holdingGroupsOf(portfolio);
   return (
     <>
-      <Appear>
+      <FadeInView>
         <Hero
           testID="portfolio-value"
           label={t('value')}
@@ -40,8 +40,8 @@ export function PortfolioOverview({
             gain={{ label: t('result.title'), amount: resultOf(totals).net, testID: 'result' }}
           />
         </Hero>
-      </Appear>
-      <Appear order={1}>
+      </FadeInView>
+      <FadeInView order={1}>
         {holdingGroups.length === 0 ? (
           <StateCard
             icon="briefcase-outline"
@@ -58,7 +58,7 @@ export function PortfolioOverview({
             <DefaultsCard {...portfolio} />
           </Stack>
         )}
-      </Appear>
+      </FadeInView>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Appear, Card, DividedList, ListRow, QueryContent, useStrings } from '@lepta/ui';
+import { FadeInView, Card, DividedList, ListRow, QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
@@ -21,9 +21,9 @@ export function HomeScreen(): ReactNode {
         {(portfolio) => (
           <>
             <NextStepCard {...portfolio} />
-            <Appear>
+            <FadeInView>
               <WalletHero {...portfolio} />
-            </Appear>
+            </FadeInView>
             <AutoInvestNotice />
             <UpcomingCard {...portfolio} />
           </>
