@@ -7,7 +7,6 @@ export default defineConfig({
   testDir: 'playwright',
   // Each worker starts a stack of its own, where its tests take turns with the database and the clock.
   workers: Math.min(availableParallelism(), MOST_BROWSER_WORKERS),
-  fullyParallel: true,
   // A failure costs a new worker, and so a new stack.
   maxFailures: 10,
   forbidOnly: Boolean(process.env.CI),
@@ -31,8 +30,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testMatch: '*.spec.ts', testIgnore: 'accessibility.spec.ts' },
-    { name: 'accessibility', testMatch: 'accessibility.spec.ts' },
-    { name: 'screenshots', testMatch: 'screenshots.ts' },
+    { name: 'accessibility', testMatch: 'accessibility.spec.ts', fullyParallel: true },
+    { name: 'screenshots', testMatch: 'screenshots.ts', fullyParallel: true },
     { name: 'screen-times', testMatch: 'screenTimes.ts' },
   ],
 });

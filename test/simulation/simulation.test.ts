@@ -3,7 +3,7 @@ import { test } from '../support/platform';
 import { Coverage } from './coverage';
 import { simulate } from './simulate';
 
-test('half a year of trading under faults breaks no rule', { timeout: 600_000 }, async ({ metered }) => {
+test('half a year of trading under faults breaks no rule', async ({ metered }) => {
   const coverage = new Coverage();
   await simulate(metered.connection, 1, 1000, coverage);
 
