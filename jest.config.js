@@ -28,7 +28,6 @@ const project = (platform) => ({
 export default {
   projects: ['ios', 'android'].map(project),
   globalSetup: '<rootDir>/test/native/globalSetup.js',
-  // With a cold cache, the first test waits for Babel.
-  testTimeout: 600_000,
+  testTimeout: 180_000,
   maxWorkers: 2,
 };

@@ -3,6 +3,7 @@ import { connectFirebase } from '@lepta/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import config from '../../apps/mobile/app.json';
 import { createApp } from '../../apps/mobile/src/createApp';
 import { phoneDevice } from '../../apps/mobile/src/services/phone';
 import type { Services } from '../../apps/mobile/src/services/services';
@@ -34,6 +35,7 @@ export async function launch(
     JSON.stringify({ version: 1, state: { userId: user && sample.users[user], ...state } }),
   );
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`lepta://${path}`);
-  const App = createApp({ ...phoneDevice, firebase, clock: () => sample.now, ...services });
+  const { version } = config.expo;
+  const App = createApp({ ...phoneDevice, firebase, version, clock: () => sample.now, ...services });
   render(<App />);
 }
