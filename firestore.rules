@@ -46,6 +46,9 @@ service cloud.firestore {
     match /settings/operator {
       allow get: if true;
     }
+    match /calendar/workingDays {
+      allow get: if true;
+    }
     match /release/current {
       allow get: if true;
     }
@@ -125,6 +128,12 @@ service cloud.firestore {
     }
     match /loanAccounts/{id} {
       allow read: if isOwner(get(/databases/$(database)/documents/loans/$(id)).data.borrowerId) || isStaff();
+    }
+    match /loanJournals/{id} {
+      allow read: if isOwner(resource.data.borrowerId) || isStaff();
+    }
+    match /schedules/{id} {
+      allow read: if isInvestor() || isOwner(resource.data.borrowerId) || isStaff();
     }
     match /repayments/{id} {
       allow read: if isInvestor() || isOwner(resource.data.borrowerId) || isStaff();

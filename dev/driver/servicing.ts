@@ -1,13 +1,14 @@
 import assert from 'node:assert';
 import {
+  dueNow,
   isIssued,
-  payoffQuote,
-  sum,
-  unpaidInstallments,
+  stateOn,
   type Day,
   type IssuedLoan,
   type Kopecks,
+  type LoanState,
 } from '@lepta/domain';
+import { readLoanRecords } from '../../apps/functions/src/portfolio/schedules';
 import { repay, settlePayout } from './money';
 import type { Actor, Platform } from './platform';
 
@@ -16,6 +17,10 @@ export async function readIssuedLoan(platform: Platform, loanId: string): Promis
   assert(isIssued(loan), 'The loan has not been issued');
   return loan;
 }
+
+/** The loan as its borrower sees it today. */
+export const readLoanState = async (platform: Platform, loanId: string): Promise<LoanState> =>
+  stateOn(await readLoanRecords(platform.store.scratch(), loanId), platform.today);
 
 /** Orders a funded loan's payout and settles it today. Like the other steps here, it then runs the jobs. */
 export async function issueLoan(platform: Platform, staff: Actor, loanId: string): Promise<IssuedLoan> {
@@ -33,16 +38,14 @@ async function pay(platform: Platform, staff: Actor, loanId: string, amount: Kop
 }
 
 /** Pays every installment that falls due by a day, and gives the sum. */
-export async function payDue(
+export const payDue = async (
   platform: Platform,
   staff: Actor,
   loanId: string,
   by: Day = platform.today,
-): Promise<Kopecks> {
-  const unpaid = unpaidInstallments(await readIssuedLoan(platform, loanId));
-  return pay(platform, staff, loanId, sum(unpaid.map(({ dueDate, toPay }) => (dueDate <= by ? toPay : 0))));
-}
+): Promise<Kopecks> =>
+  pay(platform, staff, loanId, dueNow({ ...(await readLoanState(platform, loanId)), today: by }));
 
-/** Pays today's payoff quote, and gives the sum. */
+/** Pays today's closing price, and gives the sum. */
 export const payOff = async (platform: Platform, staff: Actor, loanId: string): Promise<Kopecks> =>
-  pay(platform, staff, loanId, payoffQuote(await readIssuedLoan(platform, loanId), platform.today).total);
+  pay(platform, staff, loanId, (await readLoanState(platform, loanId)).payoff);

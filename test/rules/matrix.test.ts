@@ -40,6 +40,7 @@ const forInvestors = (data: object): Row => ({ data, clients: ['owner', 'investo
 const COLLECTIONS: Record<StoredName, Row> = {
   platform: { id: 'stats', public: true },
   settings: { id: 'operator', public: true },
+  calendar: { id: 'workingDays', public: true },
   release: { id: 'current', public: true },
 
   users: own({ role: 'investor', sessionEpoch: 0 }),
@@ -61,6 +62,8 @@ const COLLECTIONS: Record<StoredName, Row> = {
   loanFiles: own({ borrowerId: 'owner' }),
   loanAccounts: own(),
   collectionNotes: own({ loanId: 'held' }),
+  loanJournals: own({ borrowerId: 'owner' }),
+  schedules: { ...forInvestors({ borrowerId: 'someone' }), listed: true },
   repayments: { ...forInvestors({ borrowerId: 'someone' }), listed: true },
   marketOffers: forInvestors({ sellerId: 'owner', status: 'open' }),
 

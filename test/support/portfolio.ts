@@ -1,47 +1,33 @@
-import {
-  addDays,
-  applyPayment,
-  buildSchedule,
-  emptyWallet,
-  macroOf,
-  RATINGS,
-  rubles,
-  totalOf,
-  type Day,
-  type Position,
-} from '@lepta/domain';
+import { addDays, emptyWallet, macroOf, RATINGS, rubles, totalOf, type Day } from '@lepta/domain';
 import type { Store } from '@lepta/functions';
 import { addPosition } from '../../apps/functions/src/portfolio/positions';
 import { inChunks } from '../../apps/functions/src/core/jobs/chunks';
-import { following, issuedLoan, positionIn } from '../../packages/domain/src/servicing/fixtures';
+import { following, issuedLoan, paying, positionIn } from '../../packages/domain/src/servicing/fixtures';
 
 /** A position in a loan of its own, issued within the last two years and paid on time ever since. */
-export function seasonedPosition(investorId: string, index: number, today: Day): Position {
-  const loan = issuedLoan({
+export function seasonedPosition(investorId: string, index: number, today: Day) {
+  let loan = issuedLoan({
     issuedAt: addDays(today, -((index * 37) % 730)),
     termMonths: 12 + (index % 3) * 6,
     rate: 18 + (index % 15),
   });
   const rating = RATINGS[index % RATINGS.length]!;
   const id = `${investorId}_${index}`;
-  let state = {
-    loan,
-    position: {
-      ...positionIn(loan, rubles(1_000 + (index % 900))),
-      id,
-      investorId,
-      loanId: id,
-      rating,
-      macroRating: macroOf(rating),
-      createdAt: index,
-    },
+  let position = {
+    ...positionIn(loan, rubles(1_000 + (index % 900))),
+    id,
+    investorId,
+    loanId: id,
+    rating,
+    macroRating: macroOf(rating),
+    createdAt: index,
   };
-  for (const installment of buildSchedule(loan).filter(({ dueDate }) => dueDate <= today)) {
-    const date = installment.dueDate;
-    const change = applyPayment(state.loan, { amount: totalOf(installment), date }, date);
-    state = { loan: change.loan, position: following(state.position, change, date) };
+  const { schedule } = loan.state;
+  for (const installment of schedule.installments.filter(({ dueDate }) => dueDate <= today)) {
+    loan = paying(loan, totalOf(installment), installment.dueDate);
+    position = following(position, loan);
   }
-  return state.position;
+  return { position, schedule };
 }
 
 /** Stores a large portfolio with its wallet and summary, but none of its loans, so it cannot be audited. */

@@ -4,6 +4,7 @@ export * from './commandHooks';
 export * from './failure';
 export * from './firebase';
 export { isLiveKey } from './listeners';
+export * from './loanHooks';
 export * from './queries';
 export { readCount, readDocument, readDocuments, readList } from './readers';
 export * from './readHooks';

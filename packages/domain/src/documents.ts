@@ -19,10 +19,17 @@ import type { MarketOffer } from './market/model';
 import type { Consent } from './papers/model';
 import type { Position, Summary } from './portfolio/model';
 import type { Release } from './release';
-import type { CollectionNote, Holder, StoredInstallment } from './servicing/model';
+import type {
+  CollectionNote,
+  Holder,
+  LoanJournal,
+  StoredInstallment,
+  StoredSchedule,
+} from './servicing/model';
 import type { AuditEntry, BankDetailsApproval, Operator, StaffMember } from './staff/model';
 import type { PlatformStats } from './stats/model';
 import type { Wallet } from './wallet/model';
+import type { WorkingCalendar } from './workingDays';
 
 /** Each Firestore collection, and what it holds. Every document repeats its own id. */
 export interface Documents {
@@ -45,6 +52,8 @@ export interface Documents {
   loanFiles: LoanFile;
   reservations: Reservation;
   autoInvestSettings: AutoInvestSettings;
+  loanJournals: LoanJournal;
+  schedules: StoredSchedule;
   repayments: StoredInstallment;
   collectionNotes: CollectionNote;
   holders: Holder;
@@ -69,6 +78,8 @@ export interface Documents {
   platform: PlatformStats;
   settings: Operator;
   release: Release;
+  /** `calendar/workingDays`: public, and edited by staff. */
+  calendar: WorkingCalendar & { id: string };
 }
 
 export type CollectionName = keyof Documents;

@@ -2,7 +2,7 @@ import { innRecordId, refuse, type Role, type User } from '@lepta/domain';
 import { ownerOf } from '../transfers/owners';
 import { assignReference } from '../transfers/references';
 import type { Handler } from '../core/commands/handlers';
-import { notify } from '../core/messaging/notify';
+import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import { openWallet } from '../wallet/opening';
 
@@ -37,13 +37,13 @@ export const approveKyc: Handler<'approveKyc'> = async (work, { userId }) => {
       investorType: user.kind === 'company' ? 'qualified' : 'unqualified',
     });
   }
-  notify(work, userId, { kind: 'identity-approved' });
+  notifyAndSend(work, userId, { kind: 'identity-approved' });
   return null;
 };
 
 export const rejectKyc: Handler<'rejectKyc'> = async (work, { userId, cause }) => {
   await applicant(work, userId);
   work.update('users', userId, { kycStatus: 'rejected', kycRejectReason: cause });
-  notify(work, userId, { kind: 'identity-rejected', cause });
+  notifyAndSend(work, userId, { kind: 'identity-rejected', cause });
   return null;
 };

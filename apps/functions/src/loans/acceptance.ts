@@ -10,7 +10,7 @@ import {
 } from '@lepta/domain';
 import { refuseOperatorAccount } from '../transfers/owners';
 import type { Handler } from '../core/commands/handlers';
-import { notify } from '../core/messaging/notify';
+import { notifyAndSend } from '../core/messaging/notify';
 import { ownLoan, underReview } from './application';
 
 export const acceptTerms: Handler<'acceptTerms'> = {
@@ -27,7 +27,11 @@ export const acceptTerms: Handler<'acceptTerms'> = {
         en: `acceptance of the terms of a ${formatRubles(loan.amount, 'en')} loan`,
       },
       apply() {
-        work.update('loans', loanId, { termsAcceptedAt: work.now, fee: terms.fee });
+        work.update('loans', loanId, {
+          termsAcceptedAt: work.now,
+          fee: terms.fee,
+          lateChargeRate: terms.lateChargeRate,
+        });
         work.update('loanFiles', loanId, { payoutAccount: account });
         return null;
       },
@@ -49,7 +53,7 @@ export const changePayoutAccount: Handler<'changePayoutAccount'> = {
       },
       apply() {
         work.update('loanFiles', loanId, { payoutAccount: account, payoutFailure: null });
-        notify(work, user.id, { kind: 'bank-account-changed', accountTail: tail });
+        notifyAndSend(work, user.id, { kind: 'bank-account-changed', accountTail: tail });
         return null;
       },
     };

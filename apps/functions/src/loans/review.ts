@@ -25,6 +25,7 @@ export const offerTerms: Handler<'offerTerms'> = async (work, { loanId, ...terms
     termsOfferedAt: work.now,
     termsAcceptedAt: null,
     fee: 0,
+    lateChargeRate: 0,
   });
   tellBorrower(work, loan, 'terms-offered');
   return null;

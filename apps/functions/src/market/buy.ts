@@ -24,6 +24,7 @@ import { isOwnLoan } from '../investing/prospects';
 import { post } from '../core/ledger/post';
 import { notify } from '../core/messaging/notify';
 import { addPosition, changePosition } from '../portfolio/positions';
+import { scheduleKey, scheduleOf } from '../portfolio/schedules';
 import { newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import { requireSettledLoan } from './offers';
@@ -36,6 +37,7 @@ async function positionOnOffer(work: Work, offer: MarketOffer, buyer: User): Pro
     ['positions', positionId],
     ['jobQueues', loanQueue(loanId)],
     ['loanFiles', loanId],
+    scheduleKey(offer),
   ]);
   if (standingRefusal(await work.need('users', sellerId))) refuse({ reason: 'offer-unavailable' });
   const position = await work.need('positions', positionId);
@@ -58,12 +60,13 @@ async function principalHeld(work: Work, loanId: string, investorId: string): Pr
 /** Drafts both sides of the trade, and returns the id of the buyer's position. */
 async function trade(work: Work, offer: MarketOffer, position: Position, buyerId: string): Promise<string> {
   const { positionId, sellerId, loanId, companyName } = offer;
-  const sale = saleOf(position, offer, work.today);
+  const schedule = await scheduleOf(work, position);
+  const sale = saleOf(position, schedule, offer, work.today);
   const bought = buyPosition(position, sale, { id: newId(), investorId: buyerId, createdAt: work.now });
   const amount = bought.purchasePrice;
   const proceeds = proceedsOf(sale);
-  addPosition(work, bought);
-  changePosition(work, position, sellPosition(position, sale));
+  addPosition(work, { position: bought, schedule });
+  changePosition(work, { position, schedule }, { position: sellPosition(position, sale), schedule });
   work.update('marketOffers', offer.id, { status: 'sold', proceeds, closedAt: work.now });
   work.add('wallets', buyerId, { investedByYear: { [yearOf(work.today)]: amount } });
 
@@ -91,7 +94,7 @@ export const buyOffer: Handler<'buyOffer'> = {
     const { id: buyerId, investorType } = buyer;
     const offer = (await work.get('marketOffers', offerId)) ?? refuse({ reason: 'offer-unavailable' });
     const position = await positionOnOffer(work, offer, buyer);
-    const quote = quotePurchase(position, offer.pricePercent, work.today);
+    const quote = quotePurchase(position, await scheduleOf(work, position), offer.pricePercent, work.today);
     const [wallet, held] = await Promise.all([
       work.need('wallets', buyerId),
       principalHeld(work, offer.loanId, buyerId),

@@ -6,24 +6,29 @@ import {
   quoteSale,
   refuse,
   tariffOf,
-  type Position,
+  type ScheduledPosition,
 } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
+import { scheduleKey, scheduleOf } from '../portfolio/schedules';
 import { requireSettledLoan } from './offers';
 
-async function sellablePositions(work: Work, ids: string[], sellerId: string): Promise<Position[]> {
+async function sellablePositions(work: Work, ids: string[], sellerId: string): Promise<ScheduledPosition[]> {
   await work.load(ids.map((id) => ['positions', id]));
   const positions = await Promise.all(ids.map((id) => work.need('positions', id)));
   if (positions.some(({ investorId }) => investorId !== sellerId)) refuse({ reason: 'not-found' });
-  await work.load(positions.map(({ loanId }) => ['jobQueues', loanQueue(loanId)]));
+  await work.load(
+    positions.flatMap((each) => [['jobQueues', loanQueue(each.loanId)] as const, scheduleKey(each)]),
+  );
   for (const position of positions) {
     await requireSettledLoan(work, position);
     const refusal = listingRefusal(position, work.today);
     if (refusal) refuse(refusal);
   }
-  return positions;
+  return Promise.all(
+    positions.map(async (position) => ({ position, schedule: await scheduleOf(work, position) })),
+  );
 }
 
 export const listOffer: Handler<'listOffer'> = {
@@ -41,10 +46,10 @@ export const listOffer: Handler<'listOffer'> = {
         en: `sale of positions (${quote.count}) for ${formatRubles(quote.price, 'en')}`,
       },
       apply: () => ({
-        offerIds: positions.map((position) => {
+        offerIds: positions.map((listed) => {
           const id = newId();
-          work.create('marketOffers', newOffer(id, position, asking, work.now));
-          work.update('positions', position.id, { offer: { id, pricePercent } });
+          work.create('marketOffers', newOffer(id, listed, asking, work.now));
+          work.update('positions', listed.position.id, { offer: { id, pricePercent } });
           return id;
         }),
       }),

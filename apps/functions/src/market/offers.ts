@@ -1,4 +1,11 @@
-import { loanQueue, offerFigures, refuse, type MarketOffer, type Position } from '@lepta/domain';
+import {
+  loanQueue,
+  offerFigures,
+  refuse,
+  type MarketOffer,
+  type Position,
+  type ScheduledPosition,
+} from '@lepta/domain';
 import { isQueueBusy } from '../core/jobs/handler';
 import type { Work } from '../core/store/work';
 
@@ -8,11 +15,17 @@ export function markWithdrawn(work: Work, offerId: string, withdrawnBecause: Wit
   work.update('marketOffers', offerId, { status: 'withdrawn', withdrawnBecause, closedAt: work.now });
 }
 
-/** An offer survives its position's installments, and goes when the loan falls overdue or ends. */
-export function keepOfferInStep(work: Work, { offer }: Position, after: Position): void {
+/** An offer survives its position's installments, and goes when the loan falls overdue, is rescheduled or ends. */
+export function keepOfferInStep(
+  work: Work,
+  { offer }: Position,
+  { position, schedule }: ScheduledPosition,
+): void {
   if (!offer) return;
-  if (after.offer) work.update('marketOffers', offer.id, offerFigures(after, offer.pricePercent, work.today));
-  else markWithdrawn(work, offer.id, after.status === 'repaid' ? 'repaid' : 'overdue');
+  if (position.offer)
+    work.update('marketOffers', offer.id, offerFigures(position, schedule, offer.pricePercent, work.today));
+  else if (position.group === 'active') markWithdrawn(work, offer.id, 'rescheduled');
+  else markWithdrawn(work, offer.id, position.group === 'repaid' ? 'repaid' : 'overdue');
 }
 
 /** While a loan has a job, its positions lag behind it, and one that changed hands could be missed. */

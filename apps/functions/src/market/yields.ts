@@ -2,6 +2,7 @@ import { offerFigures } from '@lepta/domain';
 import { walkPage } from '../core/jobs/chunks';
 import { enqueue, type JobHandler } from '../core/jobs/handler';
 import type { Sweep } from '../core/sweeps';
+import { scheduleKey, scheduleOf } from '../portfolio/schedules';
 
 export const refreshYields: Sweep = {
   schedule: 'everyHour',
@@ -16,9 +17,15 @@ export const refreshOffers: JobHandler<unknown> = (context, { cursor }) =>
     collection: 'marketOffers',
     where: (all) => all.where('status', '==', 'open'),
     cursor,
-    apply(work, offers) {
+    async apply(work, offers) {
+      await work.load(offers.map(scheduleKey));
       for (const offer of offers.filter(({ status }) => status === 'open')) {
-        const { yieldToMaturity } = offerFigures(offer, offer.pricePercent, work.today);
+        const { yieldToMaturity } = offerFigures(
+          offer,
+          await scheduleOf(work, offer),
+          offer.pricePercent,
+          work.today,
+        );
         if (yieldToMaturity !== offer.yieldToMaturity)
           work.update('marketOffers', offer.id, { yieldToMaturity });
       }

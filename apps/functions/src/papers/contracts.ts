@@ -10,6 +10,7 @@ import {
   type IssuedLoan,
 } from '@lepta/domain';
 import { derivedId } from '../core/store/ids';
+import { scheduleOf } from '../portfolio/schedules';
 import { ASSIGNMENT_CLAUSES, LOAN_CLAUSES } from './contractClauses';
 import type { Block, Desk, Fact, Paper } from './paper';
 import { describeParty } from './parties';
@@ -115,7 +116,10 @@ export async function positionContract(desk: Desk, positionId: string): Promise<
     blocks: [
       { facts },
       { clauses: (bought ? ASSIGNMENT_CLAUSES : LOAN_CLAUSES)[language] },
-      scheduleBlock(desk, installmentsOf({ ...position, paidInstallments })),
+      scheduleBlock(
+        desk,
+        installmentsOf({ ...position, paidInstallments }, await scheduleOf(store, position)),
+      ),
     ],
   };
 }

@@ -9,6 +9,7 @@ const OPERATIONS: Record<Transaction['type'], [ru: string, en: string]> = {
   invest: ['Инвестиция', 'Investment'],
   principal: ['Возврат долга', 'Principal'],
   interest: ['Проценты', 'Interest'],
+  lateCharge: ['Пени', 'Late charge'],
   buy: ['Покупка на рынке', 'Market purchase'],
   sell: ['Продажа на рынке', 'Market sale'],
   fee: ['Комиссия', 'Fee'],

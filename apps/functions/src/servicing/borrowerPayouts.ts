@@ -1,21 +1,15 @@
 import assert from 'node:assert';
-import { isIssued, refuse, type Kopecks, type Loan, type Payout } from '@lepta/domain';
-import { queuePayout } from '../transfers/queuePayout';
+import { isIssued, refuse, type Kopecks, type Payout } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
-import { notify } from '../core/messaging/notify';
+import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import { idleFundedLoan } from './cancel';
+import { payBorrower } from './payBorrower';
+import { editJournal } from './revise';
 
-export async function payBorrower(
-  work: Work,
-  loan: Loan,
-  kind: 'loan' | 'excess',
-  amount: Kopecks,
-): Promise<string> {
-  const { payoutAccount, companyInn } = await work.need('loanFiles', loan.id);
-  assert(payoutAccount, 'A loan is published only once its borrower has named an account');
-  const payee = { ...payoutAccount, name: loan.companyName, inn: companyInn };
-  return queuePayout(work, { kind, amount, payee, userId: loan.borrowerId, loanId: loan.id });
+/** Records that this much of a loan's excess has left its account or, if negative, has come back to it. */
+export async function countAsReturned(work: Work, loanId: string, amount: Kopecks): Promise<void> {
+  await editJournal(work, loanId, ({ returned }) => ({ returned: returned + amount }));
 }
 
 export const orderLoanPayout: Handler<'orderLoanPayout'> = async (work, { loanId }) => {
@@ -30,7 +24,7 @@ export const returnExcess: Handler<'returnExcess'> = async (work, { loanId }) =>
   const loan = await work.need('loans', loanId);
   if (loan.status !== 'repaid' || !loan.servicing?.waiting) refuse({ reason: 'no-excess' });
   const payoutId = await payBorrower(work, loan, 'excess', loan.servicing.waiting);
-  work.update('loans', loanId, { servicing: { ...loan.servicing, waiting: 0 } });
+  await countAsReturned(work, loanId, loan.servicing.waiting);
   work.update('loanFiles', loanId, { payoutFailure: null });
   return { payoutId };
 };
@@ -40,8 +34,8 @@ export async function loanPayoutFailed(work: Work, payout: Payout, cause: string
   assert(payout.loanId, 'Not a payout to a borrower');
   const loan = await work.need('loans', payout.loanId);
   const { id: loanId, borrowerId, companyName } = loan;
-  if (isIssued(loan)) work.add('loans', loanId, { servicing: { waiting: payout.amount } });
+  if (isIssued(loan)) await countAsReturned(work, loanId, -payout.amount);
   else work.update('loans', loanId, { payoutId: null });
   work.update('loanFiles', loanId, { payoutFailure: cause });
-  notify(work, borrowerId, { kind: 'loan-payout-failed', loanId, companyName });
+  notifyAndSend(work, borrowerId, { kind: 'loan-payout-failed', loanId, companyName });
 }

@@ -1,8 +1,8 @@
-import { declareDefault, isIssued, refuse, stopCollecting, type CollectionNote } from '@lepta/domain';
+import { isIssued, refuse, type CollectionNote } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
-import { recordChange } from './changes';
+import { addEvent } from './revise';
 
 function addNote(work: Work, note: Pick<CollectionNote, 'loanId' | 'date' | 'text'>): void {
   work.create('collectionNotes', { id: newId(), ...note, createdAt: work.now });
@@ -11,7 +11,8 @@ function addNote(work: Work, note: Pick<CollectionNote, 'loanId' | 'date' | 'tex
 export const postDefault: Handler<'postDefault'> = async (work, { loanId, reason }) => {
   const loan = await work.need('loans', loanId);
   if (!isIssued(loan) || loan.status !== 'overdue') refuse({ reason: 'loan-not-overdue' });
-  await recordChange(work, loan, declareDefault(loan, work.today));
+  const { state } = await addEvent(work, loanId, { kind: 'default', date: work.today });
+  if (state.status !== 'default') refuse({ reason: 'loan-not-overdue' });
   addNote(work, { loanId, date: work.today, text: reason });
   return null;
 };
@@ -29,6 +30,6 @@ export const endCollection: Handler<'endCollection'> = async (work, { loanId }) 
   const loan = await work.need('loans', loanId);
   if (!isIssued(loan) || loan.status !== 'default' || loan.servicing.collectionEndedAt)
     refuse({ reason: 'loan-not-in-collection' });
-  await recordChange(work, loan, stopCollecting(loan, work.today));
+  await addEvent(work, loanId, { kind: 'collection-end', date: work.today });
   return null;
 };

@@ -1,44 +1,70 @@
 import assert from 'node:assert';
 import {
   availableOf,
-  buildSchedule,
   isIssued,
   loanAccountOf,
   loanPartOf,
   receiptOf,
   takeStep,
-  type Installment,
   type Position,
+  type Schedule,
   type StepTask,
 } from '@lepta/domain';
 import { walkPage } from '../core/jobs/chunks';
 import type { JobHandler, JobOf } from '../core/jobs/handler';
-import { postUnlessZero } from '../core/ledger/post';
+import { post } from '../core/ledger/post';
 import { keepOfferInStep } from '../market/offers';
 import { notify } from '../core/messaging/notify';
 import { derivedId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import { arrearsNotice } from './notices';
 import { changePosition } from '../portfolio/positions';
+import { scheduleOf } from '../portfolio/schedules';
 
-function follow(work: Work, job: JobOf<StepTask>, position: Position, schedule: Installment[]): void {
+/** The versions of the schedule that positions stand on before a step, and after it. */
+type Versions = Record<'before' | 'after', Schedule>;
+
+/** Where only whole installments are paid, the later ones are the same before and after, and can be left out. */
+function changedPart({ before, after }: Versions, position: Position, next: Position): Versions {
+  const isPlain = ({ status, ahead }: Position): boolean =>
+    status === 'active' && !ahead.principal && !ahead.interest;
+  if (before !== after || !isPlain(position) || !isPlain(next)) return { before, after };
+  const paid = {
+    ...after,
+    installments: after.installments.slice(0, Math.max(position.paidInstallments, next.paidInstallments)),
+  };
+  return { before: paid, after: paid };
+}
+
+const ROW_TYPES = { principal: 'principal', interest: 'interest', charge: 'lateCharge' } as const;
+
+function follow(work: Work, job: JobOf<StepTask>, position: Position, versions: Versions): void {
   const { id: positionId, investorId, loanId, companyName, lo } = position;
   const { step } = job.task;
   const receipt = receiptOf(position, step, work.today);
-  const after = takeStep(position, step, receipt);
-  // While a position stays active its later installments are the same before and after, so they are left out.
-  const staysActive = position.status === 'active' && after.status === 'active';
-  changePosition(work, position, after, staysActive ? schedule.slice(0, step.paidInstallments) : schedule);
-  keepOfferInStep(work, position, after);
+  const next = takeStep(position, step, receipt);
+  const { before, after } = changedPart(versions, position, next);
+  changePosition(work, { position, schedule: before }, { position: next, schedule: after });
+  keepOfferInStep(work, position, { position: next, schedule: versions.after });
 
   const [from, to] = [loanAccountOf(loanId), availableOf(investorId)];
-  for (const type of ['principal', 'interest'] as const) {
-    const id = derivedId(job.id, lo, type);
-    postUnlessZero(work, { id, type, amount: receipt[type], from, to, loanId, positionId, companyName });
+  for (const part of ['principal', 'interest', 'charge'] as const) {
+    const [type, amount] = [ROW_TYPES[part], receipt[part]];
+    if (amount)
+      post(work, {
+        id: derivedId(job.id, lo, type),
+        type,
+        amount,
+        from,
+        to,
+        loanId,
+        positionId,
+        companyName,
+      });
   }
 
-  const notice = arrearsNotice(position.group, step.status);
-  if (notice) notify(work, investorId, { kind: notice, loanId, companyName }, derivedId(job.id, lo));
+  const kind = arrearsNotice(position.group, step.status) ?? step.news;
+  if (kind) notify(work, investorId, { kind, loanId, companyName }, derivedId(job.id, lo));
 }
 
 /** What a position has beside its loan's part, which is half of the document and is not fetched for each. */
@@ -56,7 +82,12 @@ const OWN_FIELDS = [
   'status',
   'group',
   'step',
+  'scheduleVersion',
   'paidInstallments',
+  'monthsLeft',
+  'nextDueDate',
+  'ahead',
+  'restructured',
   'principalOutstanding',
   'received',
   'defaultedAt',
@@ -67,9 +98,14 @@ const OWN_FIELDS = [
 /** Takes one step of a loan to each position that has not been sold. Of a holder it reads only the position. */
 export const distribute: JobHandler<StepTask> = async (context, job) => {
   const { loanId, step } = job.task;
-  const loan = await context.store.need('loans', loanId);
+  const records = context.store.scratch();
+  const loan = await records.need('loans', loanId);
   assert(isIssued(loan));
-  const [shared, schedule] = [loanPartOf(loan), buildSchedule(loan)];
+  const shared = loanPartOf(loan);
+  const versions = {
+    before: await scheduleOf(records, { loanId, scheduleVersion: step.earlierVersion }),
+    after: await scheduleOf(records, { loanId, ...step }),
+  };
   return walkPage(context, {
     collection: 'positions',
     where: (all) => all.where('loanId', '==', loanId).where('sale', '==', null),
@@ -77,7 +113,7 @@ export const distribute: JobHandler<StepTask> = async (context, job) => {
     cursor: job.cursor,
     apply(work, positions) {
       for (const own of positions)
-        if (own.step < step.number) follow(work, job, Object.assign({}, shared, own), schedule);
+        if (own.step < step.number) follow(work, job, Object.assign({}, shared, own), versions);
     },
   });
 };

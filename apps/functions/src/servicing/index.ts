@@ -1,6 +1,6 @@
 import type { servicingCommands, ServicingTask } from '@lepta/domain';
 import type { Subject } from '../core/subject';
-import { auditLoanAccounts } from './audit';
+import { auditLoans } from './audit';
 import { orderLoanPayout, returnExcess } from './borrowerPayouts';
 import { cancelFundedLoan } from './cancel';
 import { addCollectionNote, endCollection, postDefault } from './collection';
@@ -19,5 +19,5 @@ export const servicing = (): Subject<typeof servicingCommands, ServicingTask> =>
   },
   jobs: { issue, payout: distribute, overdue: distribute, default: distribute },
   sweeps: { serviceLoans, remindBorrowers, cancelUnissuedLoans },
-  audits: [auditLoanAccounts],
+  audits: [auditLoans],
 });

@@ -1,14 +1,12 @@
 import assert from 'node:assert';
 import {
-  buildSchedule,
   isIssued,
   isPublished,
   loanAccountOf,
   loanQueue,
   openPosition,
-  installmentId,
+  recordsAtIssue,
   reservedOf,
-  startServicing,
   type Day,
   type Kopecks,
   type Payout,
@@ -21,6 +19,8 @@ import { notify } from '../core/messaging/notify';
 import { derivedId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import { addPosition } from '../portfolio/positions';
+import { readCalendar, scheduleOf } from '../portfolio/schedules';
+import { draftRevision } from './revise';
 
 /**
  * Issues a loan whose payout the bank has settled, and returns the id of the settlement's row. The loan's
@@ -30,23 +30,14 @@ export async function issueLoan(work: Work, payout: Payout, bankDate: Day): Prom
   assert(payout.loanId, 'Not a payout to a borrower');
   const funded = await work.need('loans', payout.loanId);
   assert(isPublished(funded) && funded.status === 'funded' && funded.payoutId === payout.id);
-  const loan = startServicing(funded, bankDate);
+  const { records } = await draftRevision(
+    work,
+    recordsAtIssue(funded, bankDate, await readCalendar(work)),
+    {},
+    bankDate,
+  );
+  const { loan } = records;
   const { id: loanId, borrowerId, companyName } = loan;
-
-  work.set('loans', loan);
-  buildSchedule(loan).forEach((installment, index) => {
-    const number = index + 1;
-    const id = installmentId(loanId, number);
-    work.create('repayments', {
-      id,
-      loanId,
-      borrowerId,
-      number,
-      ...installment,
-      paidAt: null,
-      status: 'scheduled',
-    });
-  });
   notify(work, borrowerId, { kind: 'loan-issued', loanId, companyName });
   enqueue(work, loanQueue(loanId), { kind: 'issue', loanId }, loan.investorsCount);
 
@@ -67,7 +58,7 @@ function lend(work: Work, reservation: Reservation, rowId: string): void {
 export const issue: JobHandler<{ loanId: string }> = async (context, job) => {
   const loan = await context.store.need('loans', job.task.loanId);
   assert(isIssued(loan));
-  const schedule = buildSchedule(loan);
+  const schedule = await scheduleOf(context.store, { loanId: loan.id, scheduleVersion: 1 });
   // The cursor also holds where its page's first slice starts.
   const [start = '0', after = null] = job.cursor?.split(':') ?? [];
   const starts = new Map<string, Kopecks>();
@@ -86,7 +77,7 @@ export const issue: JobHandler<{ loanId: string }> = async (context, job) => {
         const lo = starts.get(reservation.id);
         assert(lo !== undefined);
         lend(work, reservation, derivedId(job.id, lo));
-        addPosition(work, openPosition(loan, reservation, lo, work.now), schedule);
+        addPosition(work, { position: openPosition(loan, reservation, lo, work.now), schedule });
       }
     },
   });

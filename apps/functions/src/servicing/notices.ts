@@ -1,11 +1,13 @@
 import type { LoanStatus, PositionGroup } from '@lepta/domain';
 
-/** What the borrower and the holders are told when a loan moves between these statuses, if anything. */
-export function arrearsNotice(
-  before: LoanStatus | PositionGroup,
-  after: LoanStatus,
-): 'loan-overdue' | 'loan-defaulted' | null {
+type ArrearsNotice = 'loan-overdue' | 'loan-defaulted' | null;
+
+/** What holders are told when a loan moves between these statuses, if anything. */
+export function arrearsNotice(before: LoanStatus | PositionGroup, after: LoanStatus): ArrearsNotice {
   if (after === before) return null;
   if (after === 'overdue') return 'loan-overdue';
   return after === 'default' ? 'loan-defaulted' : null;
 }
+
+export const borrowerNotice = (before: LoanStatus, after: LoanStatus): ArrearsNotice | 'loan-repaid' =>
+  after === 'repaid' && before !== 'repaid' ? 'loan-repaid' : arrearsNotice(before, after);

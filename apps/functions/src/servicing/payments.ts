@@ -1,34 +1,66 @@
 import assert from 'node:assert';
 import {
-  applyPayment,
   isInFlight,
   loanAccountOf,
   refuse,
-  takesPayments,
+  repaymentUses,
+  shortfallAfter,
+  totalOf,
+  withoutPayment,
   type Account,
   type Day,
   type Kopecks,
+  type Revision,
 } from '@lepta/domain';
-import { post, postUnlessZero } from '../core/ledger/post';
+import { post } from '../core/ledger/post';
+import { notify, notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
-import { recordChange } from './changes';
+import { addEvent, editJournal } from './revise';
 
-interface LoanPayment {
+interface Repayment {
   amount: Kopecks;
   /** The bank's date, today or earlier. */
   date: Day;
   from: Account;
 }
 
-/** Credits a repayment or a recovery to the loan's account, applies it, and returns the id of its row. */
-export async function receiveLoanPayment(work: Work, loanId: string, payment: LoanPayment): Promise<string> {
-  const { amount, date, from } = payment;
+function tellBorrower(work: Work, { records, state }: Revision, eventId: string): void {
+  const { id: loanId, borrowerId, companyName } = records.loan;
+  const use = repaymentUses(records.journal.events, state).find(({ id }) => id === eventId);
+  assert(use);
+  const { amount, waiting, returned } = use;
+  const short = shortfallAfter(state, use.date);
+  const tell = short > 0 ? notifyAndSend : notify;
+  tell(work, borrowerId, {
+    kind: 'repayment-received',
+    loanId,
+    companyName,
+    amount,
+    paid: totalOf(use),
+    waiting,
+    returned,
+    short,
+  });
+}
+
+/** Credits a repayment to the account of a loan that takes it, applies it, and returns the id of its row. */
+export async function receiveRepayment(
+  work: Work,
+  loanId: string,
+  { amount, date, from }: Repayment,
+): Promise<string> {
   assert(date <= work.today, 'A payment cannot be dated in the future');
-  const loan = await work.need('loans', loanId);
-  if (!takesPayments(loan)) refuse({ reason: 'loan-takes-no-payments' });
-  await recordChange(work, loan, applyPayment(loan, payment, work.today));
-  const { companyName } = loan;
-  return post(work, { type: 'repayment', amount, from, to: loanAccountOf(loanId), loanId, companyName });
+  const { companyName } = await work.need('loans', loanId);
+  const id = post(work, { type: 'repayment', amount, from, to: loanAccountOf(loanId), loanId, companyName });
+  tellBorrower(work, await addEvent(work, loanId, { kind: 'payment', id, date, amount }), id);
+  return id;
+}
+
+/** A statement has shown another date than staff typed, and the bank's decides. */
+export async function redateRepayment(work: Work, loanId: string, rowId: string, date: Day): Promise<void> {
+  await editJournal(work, loanId, ({ events }) => ({
+    events: events.map((event) => (event.id === rowId ? { ...event, date } : event)),
+  }));
 }
 
 export interface Reversal {
@@ -38,23 +70,20 @@ export interface Reversal {
   linkedId: string;
 }
 
-/** Takes a payment back as far as money is waiting, and returns how much. What was paid out stays paid. */
-export async function reverseLoanPayment(work: Work, loanId: string, reversal: Reversal): Promise<Kopecks> {
-  const { servicing, companyName } = await work.need('loans', loanId);
-  assert(servicing, 'Only an issued loan can have taken a payment');
-  // An excess that came of the error must be stopped first, or the operator would pay it to the borrower.
-  const payouts = await work.list(work.collection('payouts').where('loanId', '==', loanId));
-  if (payouts.some(isInFlight)) refuse({ reason: 'excess-in-flight' });
+/** Takes a payment away, so that the debt comes back. Returns how much of it the operator has to cover. */
+export async function reverseRepayment(work: Work, loanId: string, reversal: Reversal): Promise<Kopecks> {
+  const { amount, linkedId } = reversal;
+  const { records, state, fromOperator } = await editJournal(work, loanId, ({ events }) => ({
+    events: withoutPayment(events, linkedId, amount),
+  }));
+  if (records.journal.returned > state.excess) {
+    // An excess that came of the error must be stopped first, or the operator would pay it to the borrower.
+    const payouts = await work.list(work.collection('payouts').where('loanId', '==', loanId));
+    if (payouts.some(isInFlight)) refuse({ reason: 'excess-in-flight' });
+  }
 
-  const amount = Math.min(reversal.amount, servicing.waiting);
-  work.add('loans', loanId, { servicing: { waiting: -amount } });
-  postUnlessZero(work, {
-    ...reversal,
-    type: 'correction',
-    amount,
-    from: loanAccountOf(loanId),
-    loanId,
-    companyName,
-  });
-  return amount;
+  const { borrowerId, companyName } = records.loan;
+  post(work, { ...reversal, type: 'correction', from: loanAccountOf(loanId), loanId, companyName });
+  notifyAndSend(work, borrowerId, { kind: 'repayment-reversed', loanId, companyName, amount });
+  return Math.max(0, fromOperator);
 }

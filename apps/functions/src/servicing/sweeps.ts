@@ -1,19 +1,11 @@
-import {
-  addDays,
-  advanceLoan,
-  DAY,
-  ISSUE_WITHIN_DAYS,
-  isIssued,
-  isOnSchedule,
-  REMIND_BEFORE_DAYS,
-  unpaidInstallments,
-} from '@lepta/domain';
+import { addDays, DAY, ISSUE_WITHIN_DAYS, REMIND_BEFORE_DAYS, rowsOf, stateOn } from '@lepta/domain';
 import { cancelLoan } from '../investing/cancel';
 import { commitEach } from '../core/jobs/commitEach';
-import { notify } from '../core/messaging/notify';
+import { notifyAndSend } from '../core/messaging/notify';
 import { derivedId } from '../core/store/ids';
 import type { Sweep } from '../core/sweeps';
-import { recordChange } from './changes';
+import { readLoanRecords } from '../portfolio/schedules';
+import { draftRevision } from './revise';
 
 /** Pays waiting money on its due date, and marks installments late and loans overdue or in default. */
 export const serviceLoans: Sweep = {
@@ -21,13 +13,9 @@ export const serviceLoans: Sweep = {
   hours: [0, 6, 12, 18],
   run(context) {
     const { store, today } = context;
-    const due = store
-      .collection('loans')
-      .where('status', 'in', ['active', 'overdue'])
-      .where('nextDueDate', '<=', today);
-    return commitEach(context, due.orderBy('nextDueDate'), async (work, { id }) => {
-      const loan = await work.need('loans', id);
-      if (isIssued(loan) && isOnSchedule(loan)) await recordChange(work, loan, advanceLoan(loan, today));
+    const due = store.collection('loans').where('servicing.reviseOn', '<=', today);
+    return commitEach(context, due.orderBy('servicing.reviseOn'), async (work, { id }) => {
+      await draftRevision(work, await readLoanRecords(work, id), {});
     });
   },
 };
@@ -46,11 +34,18 @@ export const remindBorrowers: Sweep = {
     return commitEach(context, soon.orderBy('dueDate'), async (work, { id, loanId, number, dueDate }) => {
       const noticeId = derivedId('reminder', id);
       if (await work.get('notifications', noticeId)) return;
-      const loan = await work.need('loans', loanId);
-      const amount = isIssued(loan) && unpaidInstallments(loan).find((each) => each.number === number)?.toPay;
-      const { borrowerId, companyName } = loan;
+      const records = await readLoanRecords(work, loanId);
+      const amount = rowsOf(stateOn(records, today), records.calendar).find(
+        (each) => each.number === number,
+      )?.toPay;
+      const { borrowerId, companyName } = records.loan;
       if (amount)
-        notify(work, borrowerId, { kind: 'installment-due', loanId, companyName, dueDate, amount }, noticeId);
+        notifyAndSend(
+          work,
+          borrowerId,
+          { kind: 'installment-due', loanId, companyName, dueDate, amount },
+          noticeId,
+        );
     });
   },
 };

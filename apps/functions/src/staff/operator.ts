@@ -15,7 +15,9 @@ async function needOperator(work: Work): Promise<void> {
 
 export const saveTariff: Handler<'saveTariff'> = async (work, tariff) => {
   await needOperator(work);
-  work.update('settings', 'operator', { tariff });
+  const lateChargeRate =
+    tariff.lateChargeRate ?? tariffOf(await work.get('settings', 'operator')).lateChargeRate;
+  work.update('settings', 'operator', { tariff: { ...tariff, lateChargeRate } });
   return null;
 };
 

@@ -10,7 +10,7 @@ import {
 import { ownerOf, refuseOperatorAccount } from '../transfers/owners';
 import { queuePayout } from '../transfers/queuePayout';
 import type { Handler } from '../core/commands/handlers';
-import { notify } from '../core/messaging/notify';
+import { notifyAndSend } from '../core/messaging/notify';
 
 export const saveBankAccount: Handler<'saveBankAccount'> = {
   async decide(work, details, user) {
@@ -27,7 +27,7 @@ export const saveBankAccount: Handler<'saveBankAccount'> = {
           bankCorrAccount: details.corrAccount,
           bankAccountChangedAt: work.now,
         });
-        notify(work, user.id, { kind: 'bank-account-changed', accountTail: tail });
+        notifyAndSend(work, user.id, { kind: 'bank-account-changed', accountTail: tail });
         return null;
       },
     };

@@ -31,7 +31,9 @@ export function closingBlocks({
   collections,
   loans,
 }: Dealings): ClosingBlock[] {
-  const unsettled = loans.filter(({ status, servicing }) => !ENDED.includes(status) || servicing?.waiting);
+  const unsettled = loans.filter(
+    ({ status, servicing }) => !ENDED.includes(status) || servicing?.waiting || servicing?.lateCharge,
+  );
   const figures = [
     { kind: 'balance', amount: wallet?.available ?? 0 },
     { kind: 'reserved', amount: wallet?.reserved ?? 0 },

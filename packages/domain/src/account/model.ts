@@ -27,6 +27,13 @@ export type Notice =
   | (AboutLoan & {
       kind: 'loan-funded' | 'loan-issued' | 'loan-cancelled' | 'loan-overdue' | 'loan-defaulted';
     })
+  | (AboutLoan & { kind: 'loan-repaid' | 'loan-rescheduled' | 'loan-restructured' | 'collection-ended' })
+  /** `paid` met the debt, `waiting` is on the account, `returned` goes back, and `short` is still to pay. */
+  | (AboutLoan & { kind: 'repayment-received' } & Record<
+        'amount' | 'paid' | 'waiting' | 'returned' | 'short',
+        Kopecks
+      >)
+  | (AboutLoan & { kind: 'repayment-reversed'; amount: Kopecks })
   | (AboutLoan & { kind: 'offer-sold'; positionId: string; amount: Kopecks })
   | (AboutLoan & { kind: 'installment-due'; dueDate: Day; amount: Kopecks });
 

@@ -11,7 +11,7 @@ export const HISTORY_KINDS = {
   deposits: ['deposit', 'reversal'],
   withdrawals: ['withdrawal'],
   investments: ['invest'],
-  receipts: ['principal', 'interest'],
+  receipts: ['principal', 'interest', 'lateCharge'],
   trades: ['buy', 'sell'],
   fees: ['fee'],
   refunds: ['refund'],
@@ -27,7 +27,7 @@ export interface HistoryFilter {
 
 export const MAX_EXPORTED_ROWS = 20_000;
 
-/** All the principal and interest credited on one day. */
+/** All the principal, interest and late charges credited on one day. */
 export interface ReceiptDay {
   id: string;
   type: 'receipts';

@@ -9,6 +9,7 @@ export const WALLET_ROW_TYPES = [
   'invest',
   'principal',
   'interest',
+  'lateCharge',
   'buy',
   'sell',
   'fee',

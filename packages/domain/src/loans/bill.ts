@@ -1,15 +1,12 @@
-import type { Day } from '../calendar';
 import { sum, type Kopecks } from '../money';
-import { unpaidInstallments } from '../servicing/debt';
-import { payoffQuote } from '../servicing/events';
-import type { IssuedLoan } from './model';
+import { rowsOf } from '../servicing/debt';
+import type { DebtParts, LoanState } from '../servicing/state';
+import type { WorkingCalendar } from '../workingDays';
 
-/** An installment by its number, everything past due, or the whole loan. */
-export type Payable = number | 'arrears' | 'payoff';
+/** An installment by its number, everything late with its charge, the charge alone, or the whole loan. */
+export type Payable = number | 'arrears' | 'charge' | 'payoff';
 
-export interface Bill {
-  principal: Kopecks;
-  interest: Kopecks;
+export interface Bill extends DebtParts {
   /** The part that money waiting on the loan's account covers. */
   covered: Kopecks;
   toPay: Kopecks;
@@ -17,24 +14,28 @@ export interface Bill {
   owedBefore: Kopecks;
 }
 
-/** What the borrower must send today for one thing. After a default there is only the whole debt. */
-export function billFor(loan: IssuedLoan, payable: Payable, today: Day): Bill {
-  if (payable === 'payoff' || loan.status === 'default') {
-    const { principal, interest, total } = payoffQuote(loan, today);
-    return { principal, interest, covered: principal + interest - total, toPay: total, owedBefore: 0 };
-  }
-  const unpaid = unpaidInstallments(loan);
-  const billed = unpaid.filter(({ number, dueDate }) =>
-    payable === 'arrears' ? dueDate < today : number === payable,
+/** What the borrower must send today for one thing. Once there is no schedule, there is only the whole debt. */
+export function billFor(state: LoanState, payable: Payable, calendar: WorkingCalendar): Bill {
+  const { principalOutstanding: principal, interest, lateCharge, waiting, payoff, today } = state;
+  if (payable === 'payoff' || state.unpaid.length === 0)
+    return { principal, interest, charge: lateCharge, covered: waiting, toPay: payoff, owedBefore: 0 };
+
+  const unpaid = rowsOf(state, calendar).filter(({ status }) => status !== 'paid');
+  const billed = unpaid.filter(({ number, status }) =>
+    payable === 'arrears' ? status === 'late' : number === payable,
   );
-  const earlier = unpaid.filter(({ number }) => payable !== 'arrears' && number < payable);
-  const total = (part: Exclude<keyof Bill, 'owedBefore'>, of = billed): Kopecks =>
+  const earlier = unpaid.filter(({ number, dueDate }) =>
+    typeof payable === 'number' ? number < payable : payable === 'charge' && dueDate <= today,
+  );
+  const total = (part: 'principal' | 'interest' | 'covered' | 'toPay', of = billed): Kopecks =>
     sum(of.map((each) => each[part]));
+  const charge = typeof payable === 'number' ? 0 : lateCharge;
   return {
     principal: total('principal'),
     interest: total('interest'),
+    charge,
     covered: total('covered'),
-    toPay: total('toPay'),
+    toPay: total('toPay') + charge,
     owedBefore: total('toPay', earlier),
   };
 }

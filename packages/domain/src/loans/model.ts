@@ -53,6 +53,8 @@ export interface Loan {
   financials: Financials | null;
   /** The origination fee that the borrower accepted. */
   fee: Kopecks;
+  /** The late charge that the borrower accepted, in percent a day. */
+  lateChargeRate: Percent;
   raised: Kopecks;
   investorsCount: number;
   /** When the application was sent. */

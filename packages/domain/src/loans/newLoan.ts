@@ -22,6 +22,7 @@ export const newLoan = (
   collateralNote: null,
   financials: null,
   fee: 0,
+  lateChargeRate: 0,
   raised: 0,
   investorsCount: 0,
   createdAt: now,

@@ -1,4 +1,4 @@
-import { percentOf, sum, type Kopecks } from '../money';
+import { basisPoints, percentOf, sum, type Kopecks, type Percent } from '../money';
 import { buildSchedule, totalOf, type Installment, type LoanTerms } from '../servicing/schedule';
 import type { Tariff } from '../staff/model';
 import type { Loan, RatedLoan } from './model';
@@ -9,6 +9,7 @@ export interface TermsQuote extends Pick<
   'amount' | 'termMonths' | 'rate' | 'rating' | 'scheduleType' | 'collateralNote'
 > {
   fee: Kopecks;
+  lateChargeRate: Percent;
   /** What reaches the borrower's account. */
   payout: Kopecks;
 }
@@ -20,10 +21,27 @@ export const originationFee = (amount: Kopecks, tariff: Tariff): Kopecks =>
 export const feeOf = (loan: Loan, tariff: Tariff): Kopecks =>
   loan.termsAcceptedAt === null ? originationFee(loan.amount, tariff) : loan.fee;
 
+/** As the fee, but never under a day's interest, or paying late would be the cheaper way to borrow. */
+export function lateChargeRateOf(loan: RatedLoan, tariff: Tariff): Percent {
+  if (loan.termsAcceptedAt !== null) return loan.lateChargeRate;
+  const dailyInterest = Math.ceil(basisPoints(loan.rate) / 365) / 100;
+  return tariff.lateChargeRate === 0 ? 0 : Math.max(tariff.lateChargeRate, dailyInterest);
+}
+
 export function quoteTerms(loan: RatedLoan, tariff: Tariff): TermsQuote {
   const { amount, termMonths, rate, rating, scheduleType, collateralNote } = loan;
   const fee = feeOf(loan, tariff);
-  return { amount, termMonths, rate, rating, scheduleType, collateralNote, fee, payout: amount - fee };
+  return {
+    amount,
+    termMonths,
+    rate,
+    rating,
+    scheduleType,
+    collateralNote,
+    fee,
+    lateChargeRate: lateChargeRateOf(loan, tariff),
+    payout: amount - fee,
+  };
 }
 
 interface LoanCost {

@@ -14,7 +14,6 @@ export type TermBand = (typeof TERM_BANDS)[number];
 export interface MarketOffer extends Claim {
   id: string;
   positionId: string;
-  loanId: string;
   sellerId: string;
   companyName: string;
   rating: Rating;
@@ -26,7 +25,7 @@ export interface MarketOffer extends Claim {
   /** For sorting. It is refreshed daily and after each distribution. */
   yieldToMaturity: Percent;
   status: 'open' | 'sold' | 'withdrawn';
-  withdrawnBecause: 'seller' | 'overdue' | 'repaid' | 'frozen' | null;
+  withdrawnBecause: 'seller' | 'overdue' | 'rescheduled' | 'repaid' | 'frozen' | null;
   /** What the seller received. */
   proceeds: Kopecks | null;
   createdAt: Instant;

@@ -1,23 +1,31 @@
 import { moscowDay, type Day, type Instant } from '../calendar';
 import type { Percent } from '../money';
 import type { Claim, Position } from '../portfolio/model';
+import { standingOf, type Standing } from '../servicing/holders';
+import type { Schedule } from '../servicing/versions';
 import type { MarketRefusal } from './contract';
 import { TERM_BANDS, type MarketOffer } from './model';
-import { monthsLeft, nextDueDateOf, quotePurchase, type Asking } from './pricing';
+import { quotePurchase, type Asking, type ScheduledPosition } from './pricing';
 
 /** The fields of an open offer that follow its position and the calendar. */
 export const offerFigures = (
   claim: Claim,
+  schedule: Schedule,
   pricePercent: Percent,
   today: Day,
-): Pick<MarketOffer, 'paidInstallments' | 'principalOutstanding' | 'termBand' | 'yieldToMaturity'> => ({
-  paidInstallments: claim.paidInstallments,
+): Standing & Pick<MarketOffer, 'principalOutstanding' | 'termBand' | 'yieldToMaturity'> => ({
+  ...standingOf(claim),
   principalOutstanding: claim.principalOutstanding,
-  termBand: TERM_BANDS.find((months) => monthsLeft(claim) <= months) ?? 36,
-  yieldToMaturity: quotePurchase(claim, pricePercent, today).yieldToMaturity,
+  termBand: TERM_BANDS.find((months) => claim.monthsLeft <= months) ?? 36,
+  yieldToMaturity: quotePurchase(claim, schedule, pricePercent, today).yieldToMaturity,
 });
 
-export function newOffer(id: string, position: Position, asking: Asking, now: Instant): MarketOffer {
+export function newOffer(
+  id: string,
+  { position, schedule }: ScheduledPosition,
+  asking: Asking,
+  now: Instant,
+): MarketOffer {
   const { loanId, companyName, rating, macroRating, terms, lo, hi } = position;
   return {
     id,
@@ -25,7 +33,7 @@ export function newOffer(id: string, position: Position, asking: Asking, now: In
     sellerId: position.investorId,
     ...{ loanId, companyName, rating, macroRating, terms, lo, hi },
     ...asking,
-    ...offerFigures(position, asking.pricePercent, moscowDay(now)),
+    ...offerFigures(position, schedule, asking.pricePercent, moscowDay(now)),
     status: 'open',
     withdrawnBecause: null,
     proceeds: null,
@@ -35,7 +43,8 @@ export function newOffer(id: string, position: Position, asking: Asking, now: In
 }
 
 /** Nothing trades from a due date until that installment is paid. */
-export const isInstallmentDue = (claim: Claim, today: Day): boolean => nextDueDateOf(claim) <= today;
+export const isInstallmentDue = ({ nextDueDate }: Claim, today: Day): boolean =>
+  nextDueDate !== null && nextDueDate <= today;
 
 export function listingRefusal(position: Position, today: Day): MarketRefusal | null {
   const { companyName, group, principalOutstanding, offer } = position;

@@ -1,27 +1,50 @@
-import { addDays, type Day } from '../calendar';
+import { addDays, earlierDay, type Day } from '../calendar';
 import { percentOf, sum, type Kopecks, type Percent } from '../money';
-import { contributionOf } from '../portfolio/contribution';
+import { earningsOf } from '../portfolio/earnings';
 import { resultOf } from '../portfolio/figures';
 import type { Claim, Position, Sale } from '../portfolio/model';
-import { installmentsOf, proceedsOf, sellPosition } from '../portfolio/position';
+import { installmentsOf, principalRepaid, proceedsOf, sellPosition } from '../portfolio/position';
 import { effectiveRate } from '../portfolio/rate';
-import { dueDateOf } from '../servicing/debt';
 import { interestBetween } from '../servicing/interest';
 import { totalOf } from '../servicing/schedule';
+import { shareOf } from '../servicing/slices';
+import type { Schedule } from '../servicing/versions';
 import type { MarketOffer } from './model';
 
 export type Asking = Pick<MarketOffer, 'pricePercent' | 'feePercent'>;
 
-export const monthsLeft = ({ terms, paidInstallments }: Claim): number => terms.termMonths - paidInstallments;
+/** A position, with the version of the schedule that it stands on. */
+export interface ScheduledPosition {
+  position: Position;
+  schedule: Schedule;
+}
 
-export const nextDueDateOf = ({ terms, paidInstallments }: Claim): Day =>
-  dueDateOf(terms, paidInstallments + 1);
+/** A claim's share of the interest that is earned by a day and not yet given to holders. */
+function accruedInterest(claim: Claim, schedule: Schedule, date: Day): Kopecks {
+  const { terms, paidInstallments, ahead, lo, hi } = claim;
+  const { plan, installments } = schedule;
+  const share = (total: Kopecks): Kopecks => shareOf(total, claim, terms.amount);
+  const lent = hi - lo - share(principalRepaid(claim, schedule));
+  const earned = interestBetween(
+    lent,
+    terms.rate,
+    installments[paidInstallments - 1]?.dueDate ?? plan.from,
+    date,
+  );
+  const carried = paidInstallments === 0 ? share(plan.carried) : 0;
+  return Math.max(0, earned + carried - share(ahead.interest));
+}
 
-/** Interest accrues from the last paid due date, or issue. The fee is on the price alone. */
-export function saleOf(claim: Claim, { pricePercent, feePercent }: Asking, date: Day): Sale {
-  const { terms, paidInstallments, principalOutstanding: principal } = claim;
+/** The fee is on the price alone. */
+export function saleOf(
+  claim: Claim,
+  schedule: Schedule,
+  { pricePercent, feePercent }: Asking,
+  date: Day,
+): Sale {
+  const principal = claim.principalOutstanding;
   const price = percentOf(principal, pricePercent);
-  const interest = interestBetween(principal, terms.rate, dueDateOf(terms, paidInstallments), date);
+  const interest = accruedInterest(claim, schedule, date);
   return { date, principal, price, interest, fee: percentOf(price, feePercent) };
 }
 
@@ -34,13 +57,20 @@ export interface PurchaseQuote {
   yieldToMaturity: Percent;
 }
 
-export function quotePurchase(claim: Claim, pricePercent: Percent, today: Day): PurchaseQuote {
+export function quotePurchase(
+  claim: Claim,
+  schedule: Schedule,
+  pricePercent: Percent,
+  today: Day,
+): PurchaseQuote {
   // Nothing trades while an installment is due, so the figures stand as on the last day that it could.
-  const lastDay = addDays(nextDueDateOf(claim), -1);
-  const date = today < lastDay ? today : lastDay;
-  const { principal, price, interest } = saleOf(claim, { pricePercent, feePercent: 0 }, date);
+  const date = claim.nextDueDate ? earlierDay(today, addDays(claim.nextDueDate, -1)) : today;
+  const { principal, price, interest } = saleOf(claim, schedule, { pricePercent, feePercent: 0 }, date);
   const total = price + interest;
-  const payments = installmentsOf(claim).map((each) => ({ date: each.dueDate, amount: totalOf(each) }));
+  const payments = installmentsOf(claim, schedule).map((each) => ({
+    date: each.dueDate,
+    amount: totalOf(each),
+  }));
   const yieldToMaturity = effectiveRate([{ date, amount: -total }, ...payments]) ?? 0;
   return { principal, pricePercent, price, interest, total, yieldToMaturity };
 }
@@ -55,13 +85,13 @@ export interface SaleQuote extends Omit<Sale, 'date'> {
 }
 
 function tradingResult(position: Position): Kopecks {
-  const { trading, fees } = resultOf(contributionOf(position));
+  const { trading, fees } = resultOf({ earned: earningsOf(position) });
   return trading - fees;
 }
 
-export function quoteSale(positions: readonly Position[], asking: Asking, today: Day): SaleQuote {
-  const sales = positions.map((position) => {
-    const sale = saleOf(position, asking, today);
+export function quoteSale(positions: readonly ScheduledPosition[], asking: Asking, today: Day): SaleQuote {
+  const sales = positions.map(({ position, schedule }) => {
+    const sale = saleOf(position, schedule, asking, today);
     return { ...sale, gain: tradingResult(sellPosition(position, sale)) - tradingResult(position) };
   });
   const total = (part: Exclude<keyof Sale, 'date'> | 'gain'): Kopecks => sum(sales.map((sale) => sale[part]));

@@ -1,6 +1,7 @@
 import { yearOf, type Day } from '../calendar';
 import type { Kopecks } from '../money';
-import { totalOf, type Installment } from '../servicing/schedule';
+import { totalOf } from '../servicing/schedule';
+import type { Schedule } from '../servicing/versions';
 import { earningsOf } from './earnings';
 import type { Position, Totals } from './model';
 import { installmentsOf, proceedsOf } from './position';
@@ -15,7 +16,7 @@ function byDay(flows: (readonly [Day, Kopecks])[]): Record<Day, Kopecks> {
  * What one position adds to its owner's summary. Every event applies the difference between this after and
  * before, and each figure of a portfolio can be read from it for the position alone.
  */
-export function contributionOf(position: Position, schedule?: Installment[]): Totals {
+export function contributionOf(position: Position, schedule: Schedule): Totals {
   const { status, sale, principalOutstanding } = position;
   const expected = status === 'active' ? installmentsOf(position, schedule) : [];
   const sales = sale ? [[sale.date, proceedsOf(sale)] as const] : [];

@@ -2,7 +2,7 @@ import { monthOf, type Day, type Month } from '../calendar';
 import { proportion } from '../money';
 import type { Earnings, Position } from './model';
 
-const NO_EARNINGS: Earnings = { interest: 0, trading: 0, fees: 0, losses: 0 };
+const NO_EARNINGS: Earnings = { interest: 0, lateCharges: 0, trading: 0, fees: 0, losses: 0 };
 
 /**
  * Each payment first returns the part of the position's cost that it stands for, and the rest is earned:
@@ -35,6 +35,7 @@ export function earningsOf(position: Position): Record<Month, Earnings> {
       at(date).losses -= principal + interest + premium;
     }
   }
+  for (const { date, charge = 0 } of received) at(date).lateCharges += charge;
   if (sale) {
     at(sale.date).trading += sale.price - sale.principal;
     at(sale.date).fees += sale.fee;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { rubles } from '../money';
-import { advanceLoan, applyPayment } from '../servicing/events';
-import { following, issuedLoan, positionIn } from '../servicing/fixtures';
+import { following, issuedLoan, later, paying, positionIn } from '../servicing/fixtures';
+import { BUILT_IN_CALENDAR } from '../workingDays';
 import { contributionOf } from './contribution';
 import {
   macroShares,
@@ -19,6 +19,7 @@ import { positionKeyword, positionKeywords } from './search';
 
 const loan = issuedLoan({ scheduleType: 'bullet' });
 const position = positionIn(loan, rubles(10_000));
+const { schedule } = loan.state;
 const wallet = (A: number, C: number) => ({ principalByMacro: { A, B: 0, C, D: 0 } });
 
 test('an empty portfolio has no rate', () => {
@@ -39,39 +40,37 @@ test('macro shares are parts of the outstanding principal', () => {
 });
 
 test('a 24% loan compounds to about 26.8% at par', () => {
-  expect(positionRate(position)).toBeCloseTo(26.8, 1);
+  expect(positionRate(position, schedule)).toBeCloseTo(26.8, 1);
 });
 
 test('a late installment stays on its due date, and a payment is dated when it is credited', () => {
-  expect(overdueAmount(contributionOf(position), '2027-02-28')).toBe(0);
-  expect(overdueAmount(contributionOf(position), '2027-03-01')).toBe(184_10);
+  // It falls due on a Sunday, so Monday is still in time.
+  expect(overdueAmount(contributionOf(position, schedule), '2027-03-01')).toBe(0);
+  expect(overdueAmount(contributionOf(position, schedule), '2027-03-02')).toBe(184_10);
 
   const paid = following(
     position,
-    applyPayment(loan, { amount: 9_205_48, date: '2027-02-28' }, '2027-03-02'),
-    '2027-03-02',
+    later(loan, '2027-03-02', { kind: 'payment', amount: 9_205_48, date: '2027-02-28' }),
   );
-  const totals = contributionOf(paid);
+  const totals = contributionOf(paid, schedule);
   expect(receiptsByDay(totals)).toEqual([{ date: '2027-03-02', amount: 184_10 }]);
   expect(resultOf(totals, '2027-03').income).toBe(184_10);
   expect(paymentsByMonth(totals)).toEqual([
     { month: '2027-03', received: 184_10, expected: 203_83 },
     { month: '2027-04', received: 0, expected: 10_197_26 },
   ]);
-  expect(positionPayments(paid, '2027-04-01').map(({ status }) => status)).toEqual([
-    'received',
-    'late',
-    'scheduled',
-  ]);
+  expect(
+    positionPayments(paid, schedule, '2027-04-01', BUILT_IN_CALENDAR).map(({ status }) => status),
+  ).toEqual(['received', 'late', 'scheduled']);
 });
 
 test('a default is a loss in its month, and a recovery undoes part of it in its own', () => {
-  const change = advanceLoan(loan, '2027-05-29');
-  const lost = following(position, change, '2027-05-29');
-  expect(positionRate(lost)).toBe(-100);
+  const change = later(loan, '2027-05-30');
+  const lost = following(position, change);
+  expect(positionRate(lost, schedule)).toBe(-100);
 
-  const recovery = applyPayment(change.loan, { amount: rubles(125_000), date: '2028-01-10' }, '2028-01-10');
-  const totals = contributionOf(following(lost, recovery, '2028-01-10'));
+  const recovery = paying(change, rubles(125_000), '2028-01-10');
+  const totals = contributionOf(following(lost, recovery), schedule);
   expect(resultOf(totals, '2027')).toMatchObject({ income: 0, losses: rubles(10_000) });
   expect(resultOf(totals, '2028')).toMatchObject({ income: 0, losses: -rubles(2_500) });
   expect(ownDefaultRates(totals)).toEqual({ 2027: 0.75 });
@@ -81,6 +80,6 @@ test('a default is a loss in its month, and a recovery undoes part of it in its 
 test.each(['хлеб', 'ТЕПЛ', ' ооо «Тёплый ', 'Те\u0308плыи\u0306'])(
   'a search for "%s" finds the borrower',
   (typed) => {
-    expect(positionKeywords(loan.companyName)).toContain(positionKeyword(typed));
+    expect(positionKeywords(position.companyName)).toContain(positionKeyword(typed));
   },
 );

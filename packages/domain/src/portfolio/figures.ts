@@ -1,7 +1,9 @@
 import { monthOf, type Day, type Month } from '../calendar';
 import { MACRO_RATINGS, type MacroRating } from '../loans/model';
 import { sum, type Kopecks, type Percent } from '../money';
+import type { Schedule } from '../servicing/versions';
 import type { Wallet } from '../wallet/model';
+import { BUILT_IN_CALENDAR, lateThrough, type WorkingCalendar } from '../workingDays';
 import { contributionOf } from './contribution';
 import { POSITION_GROUPS, type Earnings, type Position, type PositionGroup, type Totals } from './model';
 import { effectiveRate } from './rate';
@@ -37,14 +39,21 @@ export const portfolioRate = ({ traded, received, expected }: Totals): Percent |
   effectiveRate([...flowsIn(traded), ...flowsIn(received), ...flowsIn(expected)]);
 
 /** A sold position ends with its net proceeds; a defaulted one keeps only what it received. */
-export const positionRate = (position: Position): Percent | null => portfolioRate(contributionOf(position));
+export const positionRate = (position: Position, schedule: Schedule): Percent | null =>
+  portfolioRate(contributionOf(position, schedule));
 
-/** Installments of active positions that have passed their due date unpaid. */
-export const overdueAmount = ({ expected }: Totals, today: Day): Kopecks =>
-  sum(flowsIn(expected).map(({ date, amount }) => (date < today ? amount : 0)));
+/** Installments of active positions that have passed their pay-by day unpaid. */
+export function overdueAmount(
+  { expected }: Totals,
+  today: Day,
+  calendar: WorkingCalendar = BUILT_IN_CALENDAR,
+): Kopecks {
+  const lastLate = lateThrough(today, calendar);
+  return sum(flowsIn(expected).map(({ date, amount }) => (date <= lastLate ? amount : 0)));
+}
 
 export interface Result extends Earnings {
-  /** Interest plus the trading result, less fees. */
+  /** Interest, late charges and the trading result, less fees. */
   income: Kopecks;
   /** Income less losses. */
   net: Kopecks;
@@ -54,14 +63,15 @@ export interface Result extends Earnings {
 export function resultOf({ earned = {} }: Totals, period: string = ''): Result {
   const months = Object.entries(earned).filter(([month]) => month.startsWith(period));
   const total = (line: keyof Earnings): Kopecks => sum(months.map(([, each]) => each[line] ?? 0));
-  const [interest, trading, fees, losses] = [
+  const [interest, lateCharges, trading, fees, losses] = [
     total('interest'),
+    total('lateCharges'),
     total('trading'),
     total('fees'),
     total('losses'),
   ];
-  const income = interest + trading - fees;
-  return { interest, trading, fees, losses, income, net: income - losses };
+  const income = interest + lateCharges + trading - fees;
+  return { interest, lateCharges, trading, fees, losses, income, net: income - losses };
 }
 
 export interface PortfolioFigures {
@@ -71,10 +81,15 @@ export interface PortfolioFigures {
   incomeThisMonth: Kopecks;
 }
 
-export const portfolioFigures = (wallet: Holdings, totals: Totals, today: Day): PortfolioFigures => ({
+export const portfolioFigures = (
+  wallet: Holdings,
+  totals: Totals,
+  today: Day,
+  calendar?: WorkingCalendar,
+): PortfolioFigures => ({
   value: portfolioValue(wallet),
   rate: portfolioRate(totals),
-  overdue: overdueAmount(totals, today),
+  overdue: overdueAmount(totals, today, calendar),
   incomeThisMonth: resultOf(totals, monthOf(today)).income,
 });
 

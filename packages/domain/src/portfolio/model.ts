@@ -1,6 +1,7 @@
 import type { Day, Instant, Month } from '../calendar';
 import type { MacroRating, Rating } from '../loans/model';
 import type { Kopecks, Percent } from '../money';
+import type { Standing } from '../servicing/holders';
 import type { LoanTerms } from '../servicing/schedule';
 import type { Slice } from '../servicing/slices';
 
@@ -8,10 +9,10 @@ import type { Slice } from '../servicing/slices';
 export const POSITION_GROUPS = ['active', 'overdue', 'default', 'repaid', 'sold'] as const;
 export type PositionGroup = (typeof POSITION_GROUPS)[number];
 
-/** A slice of a loan at one point of its life: enough to derive every payment still to come. */
-export interface Claim extends Slice {
+/** A slice of a loan at one point of its life: with its schedule, enough to derive every payment still to come. */
+export interface Claim extends Slice, Standing {
+  loanId: string;
   terms: LoanTerms;
-  paidInstallments: number;
   principalOutstanding: Kopecks;
 }
 
@@ -20,10 +21,12 @@ export interface Receipt {
   date: Day;
   principal: Kopecks;
   interest: Kopecks;
+  /** A late charge. It is left out when there is none. */
+  charge?: Kopecks;
 }
 
 /** The buyer paid `price` for the principal, and the accrued `interest` on top. */
-export interface Sale extends Receipt {
+export interface Sale extends Omit<Receipt, 'charge'> {
   price: Kopecks;
   fee: Kopecks;
 }
@@ -31,7 +34,6 @@ export interface Sale extends Receipt {
 export interface Position extends Claim {
   id: string;
   investorId: string;
-  loanId: string;
   companyName: string;
   /** What a search by the borrower's name matches. */
   keywords: string[];
@@ -59,6 +61,7 @@ export interface Position extends Claim {
 /** Fees and losses are positive. A recovery is a negative loss. */
 export interface Earnings {
   interest: Kopecks;
+  lateCharges: Kopecks;
   /** Premiums and discounts realised, and the results of sales. */
   trading: Kopecks;
   fees: Kopecks;

@@ -1,10 +1,19 @@
-import { type Day, type Instant } from '../calendar';
+import { addMonths, type Day, type Instant } from '../calendar';
 import type { Reservation } from '../investing/model';
 import type { IssuedLoan } from '../loans/model';
 import { sum, type Kopecks } from '../money';
+import {
+  principalShare,
+  principalToGive,
+  standingOf,
+  type PrincipalGiven,
+  type Standing,
+} from '../servicing/holders';
 import type { LoanStep } from '../servicing/model';
-import { buildSchedule, totalOf, type Installment } from '../servicing/schedule';
+import { totalOf, type Installment } from '../servicing/schedule';
 import { shareOf } from '../servicing/slices';
+import type { Schedule } from '../servicing/versions';
+import { lateThrough, type WorkingCalendar } from '../workingDays';
 import type { Claim, Position, Receipt, Sale } from './model';
 import { positionKeywords } from './search';
 
@@ -27,6 +36,15 @@ export function loanPartOf(loan: IssuedLoan): LoanPart {
   };
 }
 
+const standingAtIssue = ({ issuedAt, termMonths }: IssuedLoan): Standing => ({
+  scheduleVersion: 1,
+  paidInstallments: 0,
+  monthsLeft: termMonths,
+  nextDueDate: addMonths(issuedAt, 1),
+  ahead: { principal: 0, interest: 0 },
+  restructured: false,
+});
+
 /** The position that a reservation becomes at issue, under the same id. Its slice starts at `lo`. */
 export function openPosition(
   loan: IssuedLoan,
@@ -40,7 +58,7 @@ export function openPosition(
     ...loanPartOf(loan),
     lo,
     hi: lo + amount,
-    paidInstallments: 0,
+    ...standingAtIssue(loan),
     principalOutstanding: amount,
     purchasePrice: amount,
     principalBought: amount,
@@ -61,11 +79,13 @@ export function openPosition(
 /** A position's share of what a loan's step pays out. */
 export function receiptOf(position: Position, step: LoanStep, date: Day): Receipt {
   const { amount } = position.terms;
-  const outstanding = position.hi - position.lo - shareOf(step.principalPaid, position, amount);
+  const outstanding = position.hi - position.lo - principalShare(step, position, amount);
+  const charge = shareOf(step.charge, position, amount);
   return {
     date,
     principal: position.principalOutstanding - outstanding,
     interest: sum(step.interest.map((each) => shareOf(each, position, amount))),
+    ...(charge > 0 && { charge }),
   };
 }
 
@@ -75,26 +95,38 @@ export const takeStep = (position: Position, step: LoanStep, receipt: Receipt): 
   step: step.number,
   status: step.status === 'overdue' ? 'active' : step.status,
   group: step.status,
-  paidInstallments: step.paidInstallments,
+  ...standingOf(step),
   principalOutstanding: position.principalOutstanding - receipt.principal,
   received: totalOf(receipt) === 0 ? position.received : [...position.received, receipt],
   defaultedAt: step.defaultedAt,
-  offer: step.status === 'active' ? position.offer : null,
+  offer:
+    step.status === 'active' && step.scheduleVersion === position.scheduleVersion ? position.offer : null,
 });
 
-/** A claim's share of each unpaid installment. Pass the loan's schedule when working through many. */
-export function installmentsOf(
-  claim: Claim,
-  schedule: Installment[] = buildSchedule(claim.terms),
-): Installment[] {
-  const share = (total: Kopecks): Kopecks => shareOf(total, claim, claim.terms.amount);
-  let paid = sum(schedule.slice(0, claim.paidInstallments).map(({ principal }) => principal));
-  let mine = share(paid);
-  return schedule.slice(claim.paidInstallments).map(({ dueDate, principal, interest }) => {
+/** All the principal that the borrower had repaid when a claim took its last step. */
+export const principalRepaid = (
+  { terms, paidInstallments }: Claim,
+  { plan, installments }: Schedule,
+): Kopecks =>
+  terms.amount -
+  plan.principal +
+  sum(installments.slice(0, paidInstallments).map(({ principal }) => principal));
+
+/** A claim's share of each unpaid installment, less what its slice has been given ahead of the borrower. */
+export function installmentsOf(claim: Claim, schedule: Schedule): Installment[] {
+  const { amount } = claim.terms;
+  let repaid = principalRepaid(claim, schedule);
+  let given: PrincipalGiven = { principalPaid: repaid + claim.ahead.principal, remnants: [] };
+  let mine = principalShare(given, claim, amount);
+  let interestAhead = claim.ahead.interest;
+  return schedule.installments.slice(claim.paidInstallments).map(({ dueDate, principal, interest }) => {
     const earlier = mine;
-    paid += principal;
-    mine = share(paid);
-    return { dueDate, principal: mine - earlier, interest: share(interest) };
+    repaid += principal;
+    given = principalToGive(given, repaid, amount);
+    mine = principalShare(given, claim, amount);
+    const prepaid = Math.min(interest, interestAhead);
+    interestAhead -= prepaid;
+    return { dueDate, principal: mine - earlier, interest: shareOf(interest - prepaid, claim, amount) };
   });
 }
 
@@ -103,13 +135,19 @@ export interface PositionPayment extends Receipt {
 }
 
 /** What a position has received, then what it is still to receive or lost at default. */
-export function positionPayments(position: Position, today: Day): PositionPayment[] {
+export function positionPayments(
+  position: Position,
+  schedule: Schedule,
+  today: Day,
+  calendar: WorkingCalendar,
+): PositionPayment[] {
+  const lastLate = lateThrough(today, calendar);
   const unpaid =
-    position.status === 'active' || position.status === 'default' ? installmentsOf(position) : [];
+    position.status === 'active' || position.status === 'default' ? installmentsOf(position, schedule) : [];
   return [
     ...position.received.map((receipt): PositionPayment => ({ ...receipt, status: 'received' })),
     ...unpaid.map(({ dueDate, ...parts }): PositionPayment => {
-      const timing = dueDate < today ? 'late' : 'scheduled';
+      const timing = dueDate <= lastLate ? 'late' : 'scheduled';
       return { date: dueDate, ...parts, status: position.status === 'default' ? 'written_off' : timing };
     }),
   ];

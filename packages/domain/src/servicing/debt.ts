@@ -1,83 +1,77 @@
-import { addMonths, daysBetween, type Day } from '../calendar';
+import { daysBetween, type Day } from '../calendar';
 import type { IssuedLoan, Loan } from '../loans/model';
 import { sum, type Kopecks } from '../money';
-import { interestBetween } from './interest';
-import { buildSchedule, totalOf, type Installment } from './schedule';
+import { payByDay, type WorkingCalendar } from '../workingDays';
+import type { StoredInstallment } from './model';
+import { totalOf, type Installment } from './schedule';
+import type { LoanState } from './state';
 
-export const OVERDUE_AFTER_DAYS = 2;
-export const DEFAULT_AFTER_DAYS = 90;
 export const REMIND_BEFORE_DAYS = 3;
 /** A funded loan that has not been paid out by then is cancelled. */
 export const ISSUE_WITHIN_DAYS = 10;
+/** A loan's events are kept in one document. */
+export const MAX_LOAN_EVENTS = 3000;
 
-export interface PayoffQuote {
-  date: Day;
-  principal: Kopecks;
-  interest: Kopecks;
-  waiting: Kopecks;
-  /** What the borrower must send on that date to end the loan. */
-  total: Kopecks;
-}
-
-/** Unpaid principal, with interest on it up to a day. */
-export function debtOn(loan: IssuedLoan, date: Day): PayoffQuote {
-  const { interestFrom, interestOwed, waiting } = loan.servicing;
-  const principal = loan.principalOutstanding;
-  const interest = interestOwed + interestBetween(principal, loan.rate, interestFrom, date);
-  return { date, principal, interest, waiting, total: Math.max(0, principal + interest - waiting) };
-}
-
-export const isOnSchedule = ({ status }: Pick<IssuedLoan, 'status'>): boolean =>
+export const isOnSchedule = ({ status }: Pick<Loan, 'status'>): boolean =>
   status === 'active' || status === 'overdue';
 
-/** Money that arrives for any other loan has no debt to meet, and stays unmatched. */
-export const takesPayments = (
-  loan: Loan,
-): loan is IssuedLoan & { status: 'active' | 'overdue' | 'default' } =>
-  isOnSchedule(loan) || loan.status === 'default';
+/** Whether money of this bank date has a debt to meet. Any other stays unmatched. */
+export function takesPayments(loan: Loan, date: Day): loan is IssuedLoan {
+  const { servicing } = loan;
+  if (!servicing || servicing.events >= MAX_LOAN_EVENTS) return false;
+  return !servicing.repaidAt || date < servicing.repaidAt || servicing.lateCharge > 0;
+}
 
-/** Days since the oldest unpaid due date, or zero. */
-export const daysOverdue = ({ nextDueDate }: Pick<IssuedLoan, 'nextDueDate'>, today: Day): number =>
-  nextDueDate ? Math.max(0, daysBetween(nextDueDate, today)) : 0;
+/** Days since the oldest unpaid pay-by day, or zero. */
+export const daysOverdue = ({ servicing }: Pick<Loan, 'servicing'>, today: Day): number =>
+  servicing?.payBy ? Math.max(0, daysBetween(servicing.payBy, today)) : 0;
 
-/** The due date of an installment, counted from 1. Zero gives the day of issue. */
-export const dueDateOf = ({ issuedAt }: Pick<IssuedLoan, 'issuedAt'>, number: number): Day =>
-  addMonths(issuedAt, number);
-
-export interface UnpaidInstallment extends Installment {
-  number: number;
-  /** The part that money waiting covers. */
+export interface ScheduleRow extends Installment, Pick<StoredInstallment, 'number' | 'paidAt' | 'status'> {
+  kind: 'installment' | 'prepayment' | 'payoff';
+  payBy: Day;
+  /** The part of an unpaid one that money waiting covers, and the rest. */
   covered: Kopecks;
   toPay: Kopecks;
 }
 
-/** Oldest first. A defaulted or repaid loan has none. */
-export function unpaidInstallments(loan: IssuedLoan): UnpaidInstallment[] {
-  if (!isOnSchedule(loan)) return [];
-  const { paidInstallments } = loan.servicing;
-  let { waiting } = loan.servicing;
-  return buildSchedule(loan)
-    .slice(paidInstallments)
-    .map((installment, index) => {
-      const covered = Math.min(waiting, totalOf(installment));
-      waiting -= covered;
-      const number = paidInstallments + index + 1;
-      return { ...installment, number, covered, toPay: totalOf(installment) - covered };
-    });
+/** The schedule as it stands: what has been paid, with each early payment as one row, and then what has not. */
+export function rowsOf(state: LoanState, calendar: WorkingCalendar): ScheduleRow[] {
+  const rows: ScheduleRow[] = [];
+  function add({ dueDate, principal, interest }: Installment, fields: Partial<ScheduleRow>): void {
+    const payBy = payByDay(dueDate, calendar);
+    const status = payBy < state.today ? 'late' : 'scheduled';
+    const usual = { kind: 'installment', paidAt: null, covered: 0, toPay: 0 } as const;
+    rows.push({ number: rows.length + 1, dueDate, principal, interest, payBy, status, ...usual, ...fields });
+  }
+
+  for (const { kind, date: paidAt, ...parts } of state.applied)
+    if (kind !== 'recovery' && kind !== 'charge') add(parts, { kind, paidAt, status: 'paid' });
+  for (const installment of state.writtenOff) add(installment, { status: 'written_off' });
+  let { waiting } = state;
+  for (const installment of state.unpaid) {
+    const covered = Math.min(waiting, totalOf(installment));
+    waiting -= covered;
+    add(installment, { covered, toPay: totalOf(installment) - covered });
+  }
+  return rows;
 }
 
-interface Dues {
-  /** Still to pay on installments past their due date. After a default, the whole debt. */
+/** Still to pay on the installments that have fallen due, whether or not they are late yet. */
+export const dueNow = ({ unpaid, waiting, today }: LoanState): Kopecks =>
+  Math.max(0, sum(unpaid.filter(({ dueDate }) => dueDate <= today).map(totalOf)) - waiting);
+
+export interface Dues {
+  /** Still to pay on late installments. After a default, the whole debt. */
   arrears: Kopecks;
-  /** The first installment from today on that money waiting does not cover. */
-  next: UnpaidInstallment | null;
+  /** The first installment that is not late and that money waiting does not cover. */
+  next: ScheduleRow | null;
 }
 
-export function duesOf(loan: IssuedLoan, today: Day): Dues {
-  if (loan.status === 'default') return { arrears: debtOn(loan, today).total, next: null };
-  const unpaid = unpaidInstallments(loan);
+export function duesOf(state: LoanState, calendar: WorkingCalendar): Dues {
+  if (state.status === 'default') return { arrears: state.payoff, next: null };
+  const rows = rowsOf(state, calendar);
   return {
-    arrears: sum(unpaid.filter(({ dueDate }) => dueDate < today).map(({ toPay }) => toPay)),
-    next: unpaid.find(({ dueDate, toPay }) => dueDate >= today && toPay > 0) ?? null,
+    arrears: sum(rows.filter(({ status }) => status === 'late').map(({ toPay }) => toPay)),
+    next: rows.find(({ status, toPay }) => status === 'scheduled' && toPay > 0) ?? null,
   };
 }

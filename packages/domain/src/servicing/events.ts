@@ -1,60 +1,75 @@
-import { yearOf, type Day } from '../calendar';
-import type { IssuedLoan, PublishedLoan } from '../loans/model';
+import { addDays, type Day, type Instant } from '../calendar';
 import type { Kopecks } from '../money';
-import { debtOn, dueDateOf, type PayoffQuote } from './debt';
-import { LoanMachine, type LoanChange } from './machine';
-import type { StoredInstallment } from './model';
+import type { Applied, Default } from './state';
 
-/** The loan on the day its payout settled. Interest starts then. */
-export const startServicing = (loan: PublishedLoan, issuedAt: Day): IssuedLoan => ({
-  ...loan,
-  status: 'active',
-  issuedAt,
-  cohortYear: yearOf(issuedAt),
-  principalOutstanding: loan.amount,
-  nextDueDate: dueDateOf({ issuedAt }, 1),
-  servicing: {
-    paidInstallments: 0,
-    lateInstallments: 0,
-    waiting: 0,
-    lastPaymentAt: null,
-    interestPaid: 0,
-    interestFrom: issuedAt,
-    interestOwed: 0,
-    defaultedAt: null,
-    defaultPosted: false,
-    collectionEndedAt: null,
-    recovered: 0,
-    repaidAt: null,
-    steps: 0,
-  },
-});
-
-/** The passing of time, over any number of days: waiting money falls due, and arrears age. */
-export const advanceLoan = (loan: IssuedLoan, today: Day): LoanChange =>
-  new LoanMachine(loan).advance(today).change();
-
-/** What ends the loan on a day. Money waiting first pays the installments that fall due before then. */
-export const payoffQuote = (loan: IssuedLoan, date: Day): PayoffQuote =>
-  debtOn(advanceLoan(loan, date).loan, date);
-
-/** A borrower's payment or a recovery. The bank's `date`, today or earlier, decides what was owed. */
-export const applyPayment = (
-  loan: IssuedLoan,
-  payment: { amount: Kopecks; date: Day },
-  today: Day,
-): LoanChange => new LoanMachine(loan).receive(payment.amount, payment.date).advance(today).change();
-
-/** Staff post the default of an overdue loan before its day. */
-export const declareDefault = (loan: IssuedLoan, today: Day): LoanChange =>
-  new LoanMachine(loan).default(today, 'staff').change();
-
-export const stopCollecting = (loan: IssuedLoan, today: Day): LoanChange =>
-  new LoanMachine(loan).endCollection(today).change();
-
-/** The status of an installment, counted from 1. */
-export function installmentStatus({ servicing }: IssuedLoan, number: number): StoredInstallment['status'] {
-  if (number <= servicing.paidInstallments) return 'paid';
-  if (servicing.defaultedAt) return 'written_off';
-  return number <= servicing.paidInstallments + servicing.lateInstallments ? 'late' : 'scheduled';
+interface Dated {
+  date: Day;
+  /** A stored event has both. A payment's id is that of its ledger row. */
+  id?: string;
+  enteredAt?: Instant;
 }
+
+/** Its date is the bank's. */
+export interface PaymentEvent extends Dated {
+  kind: 'payment';
+  amount: Kopecks;
+}
+
+/** The borrower asks for a sum to be applied early. */
+export interface PrepaymentEvent extends Dated {
+  kind: 'prepayment';
+  amount: Kopecks;
+  reduce: 'payment' | 'term';
+  withdrawnOn?: Day;
+}
+
+export interface RestructuringEvent extends Dated {
+  kind: 'restructuring';
+  months: number;
+  /** How many of those months are interest only. */
+  holidayMonths: number;
+}
+
+/** How a loan stood on the day when its database began to keep events. */
+export interface OpeningEvent extends Dated {
+  kind: 'opening';
+  applied: Applied[];
+  /** All that had been received and not applied, with any excess that was sent back. */
+  unapplied: Kopecks;
+  /** Earlier payments that have since been reversed. */
+  reversed: Kopecks;
+  defaulted: Default | null;
+  collectionEndedAt: Day | null;
+}
+
+export type LoanEvent =
+  | PaymentEvent
+  | PrepaymentEvent
+  | RestructuringEvent
+  | OpeningEvent
+  | (Dated & { kind: 'waiver'; amount: Kopecks })
+  | (Dated & { kind: 'default' })
+  | (Dated & { kind: 'collection-end' });
+
+export const eventsOfKind = <Kind extends LoanEvent['kind']>(
+  events: readonly LoanEvent[],
+  kind: Kind,
+): Extract<LoanEvent, { kind: Kind }>[] =>
+  events.filter((event): event is Extract<LoanEvent, { kind: Kind }> => event.kind === kind);
+
+const sizeOf = (event: LoanEvent): number =>
+  'amount' in event ? event.amount : 'months' in event ? event.months : 0;
+
+export const inDateOrder = <Event extends LoanEvent>(events: readonly Event[]): Event[] =>
+  [...events].sort(
+    (a, b) =>
+      Date.parse(a.date) - Date.parse(b.date) ||
+      (a.enteredAt ?? 0) - (b.enteredAt ?? 0) ||
+      sizeOf(a) - sizeOf(b),
+  );
+
+export const PREPAYMENT_DAYS = 14;
+
+/** The last day on which a request can be applied. */
+export const lastDayOf = ({ date, withdrawnOn }: Pick<PrepaymentEvent, 'date' | 'withdrawnOn'>): Day =>
+  withdrawnOn ? addDays(withdrawnOn, -1) : addDays(date, PREPAYMENT_DAYS);

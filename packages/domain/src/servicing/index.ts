@@ -1,8 +1,16 @@
 export * from './contract';
 export * from './debt';
 export * from './events';
+export * from './holders';
 export * from './interest';
-export type { LoanChange } from './machine';
 export * from './model';
+export * from './records';
+export * from './repayments';
+export * from './replay';
+export * from './revision';
 export * from './schedule';
 export * from './slices';
+export * from './state';
+export * from './versions';
+export { leastPrepaidPrincipal, NEAR_PAYOFF_PERCENT } from './spending';
+export { receivedBefore } from './opening';

@@ -9,7 +9,7 @@ import { buildSchedule, totalOf } from './schedule';
 import { smallestPrincipalStep } from './slices';
 
 test('an annuity issued on the 31st falls due at each month’s end, and its last installment takes the rest', () => {
-  expect(buildSchedule(issuedLoan()).map((each) => [each.dueDate, totalOf(each)])).toEqual([
+  expect(buildSchedule(issuedLoan().records.loan).map((each) => [each.dueDate, totalOf(each)])).toEqual([
     ['2027-02-28', 173_377_34],
     ['2027-03-31', 173_377_34],
     ['2027-04-30', 172_635_71],
@@ -20,7 +20,9 @@ test.each([
   ['equalPrincipal', [166_666_67, 166_666_67, 166_666_66]],
   ['bullet', [0, 0, 500_000_00]],
 ] as const)('%s returns principal as %j', (scheduleType, principals) => {
-  expect(buildSchedule(issuedLoan({ scheduleType })).map(({ principal }) => principal)).toEqual(principals);
+  expect(buildSchedule(issuedLoan({ scheduleType }).records.loan).map(({ principal }) => principal)).toEqual(
+    principals,
+  );
 });
 
 test('each day earns over its own year’s length', () => {

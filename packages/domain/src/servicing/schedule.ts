@@ -31,29 +31,53 @@ function levelPayment({ amount, rate, termMonths }: LoanTerms): Kopecks {
   return divideHalfUp(BigInt(amount) * monthly * grown, one * (grown - flat));
 }
 
-function principalRule(terms: LoanTerms): (interest: Kopecks) => Kopecks {
-  if (terms.scheduleType === 'bullet') return () => 0;
-  if (terms.scheduleType === 'equalPrincipal') return () => proportion(terms.amount, 1, terms.termMonths);
-  const level = levelPayment(terms);
-  return (interest) => Math.max(level - interest, smallestPrincipalStep(terms.amount));
+/** What stays the same each month: an annuity's whole payment, or else the principal part. */
+export function regularPayment(terms: LoanTerms): Kopecks {
+  if (terms.scheduleType === 'bullet') return 0;
+  return terms.scheduleType === 'annuity'
+    ? levelPayment(terms)
+    : proportion(terms.amount, 1, terms.termMonths);
 }
 
-export function buildSchedule(terms: LoanTerms): Installment[] {
-  const { amount, rate, termMonths, issuedAt } = terms;
-  const planned = principalRule(terms);
+interface Start {
+  /** The schedule runs from this many months after `issuedAt`, whose day of the month it keeps. */
+  monthsPassed: number;
+  /** How many of its first installments hold no principal. */
+  interestOnly: number;
+}
+
+const AT_ISSUE: Start = { monthsPassed: 0, interestOnly: 0 };
+
+export function buildSchedule(
+  terms: LoanTerms,
+  { monthsPassed, interestOnly }: Start = AT_ISSUE,
+): Installment[] {
+  const { amount, rate, termMonths, issuedAt, scheduleType } = terms;
+  const regular = regularPayment({ ...terms, termMonths: termMonths - interestOnly });
+  const smallest = smallestPrincipalStep(amount);
   const schedule: Installment[] = [];
   let balance = amount;
-  for (let month = 1; month <= termMonths; month++) {
-    const dueDate = addMonths(issuedAt, month);
-    const interest = interestBetween(balance, rate, schedule.at(-1)?.dueDate ?? issuedAt, dueDate);
+
+  function principalIn(month: number, interest: Kopecks): Kopecks {
+    if (month === termMonths) return balance;
+    if (month <= interestOnly) return 0;
+    const planned = scheduleType === 'annuity' ? Math.max(regular - interest, smallest) : regular;
     // At high rates a short first month compounds, and level payments would clear the loan before its term.
-    const room = balance - (termMonths - month) * smallestPrincipalStep(amount);
-    const principal = month === termMonths ? balance : Math.min(planned(interest), room);
+    const room = Math.max(0, balance - (termMonths - month) * smallest);
+    return Math.min(planned, room);
+  }
+
+  let start = addMonths(issuedAt, monthsPassed);
+  for (let month = 1; month <= termMonths; month++) {
+    const dueDate = addMonths(issuedAt, monthsPassed + month);
+    const interest = interestBetween(balance, rate, start, dueDate);
+    const principal = principalIn(month, interest);
     schedule.push({ dueDate, principal, interest });
     balance -= principal;
+    start = dueDate;
   }
   return schedule;
 }
 
-export const totalOf = (parts: { principal: Kopecks; interest: Kopecks }): Kopecks =>
-  parts.principal + parts.interest;
+export const totalOf = (parts: { principal: Kopecks; interest: Kopecks; charge?: Kopecks }): Kopecks =>
+  parts.principal + parts.interest + (parts.charge ?? 0);

@@ -12,7 +12,7 @@ import {
   textInput,
 } from '../inputs';
 import { percent } from '../money';
-import { MAX_FEE_PERCENT, STAFF_ROLES } from './model';
+import { MAX_FEE_PERCENT, MAX_LATE_CHARGE_RATE, STAFF_ROLES } from './model';
 
 export type StaffRefusal =
   | { reason: 'last-admin' }
@@ -44,7 +44,15 @@ export const staffCommands = {
       supportEmail: emailInput,
     }),
   ),
-  saveTariff: once(['admin'], z.object({ originationFeePercent: fee, sellerFeePercent: fee })),
+  /** Without `lateChargeRate`, the one in force stays. */
+  saveTariff: once(
+    ['admin'],
+    z.object({
+      originationFeePercent: fee,
+      sellerFeePercent: fee,
+      lateChargeRate: percent(0, MAX_LATE_CHARGE_RATE).nullish(),
+    }),
+  ),
   proposeBankDetails: once(['treasury'], bankDetailsInput, answers<{ approvalId: string }>()),
   approveBankDetails: once(['treasury'], approval),
   declineBankDetails: once(['treasury'], approval),

@@ -32,10 +32,13 @@ export interface AuditEntry {
 }
 
 export const MAX_FEE_PERCENT: Percent = 20;
+export const MAX_LATE_CHARGE_RATE: Percent = 1;
 
 export interface Tariff {
   originationFeePercent: Percent;
   sellerFeePercent: Percent;
+  /** Percent a day. Zero is no late charge at all. */
+  lateChargeRate: Percent;
 }
 
 /** `settings/operator`: public, and edited by staff. */
@@ -53,7 +56,7 @@ export interface Operator {
 }
 
 export const tariffOf = (operator: Operator | null): Tariff =>
-  operator?.tariff ?? { originationFeePercent: 0, sellerFeePercent: 0 };
+  operator?.tariff ?? { originationFeePercent: 0, sellerFeePercent: 0, lateChargeRate: 0.1 };
 
 /** A staff action that waits for a second member of staff. */
 export interface Approval {

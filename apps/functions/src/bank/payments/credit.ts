@@ -10,7 +10,7 @@ import {
 import { autoInvestFor } from '../../autoInvest/triggers';
 import { post } from '../../core/ledger/post';
 import { notify } from '../../core/messaging/notify';
-import { receiveLoanPayment } from '../../servicing/payments';
+import { receiveRepayment } from '../../servicing/payments';
 import type { Work } from '../../core/store/work';
 
 type Wanted = Pick<PaymentTarget, 'kind' | 'id'>;
@@ -32,7 +32,7 @@ export async function examineTarget(
   }
   const loan = await work.need('loans', id);
   const target = { kind, id, name: loan.companyName };
-  if (!takesPayments(loan)) return { target, refusal: { reason: 'loan-takes-no-payments' } };
+  if (!takesPayments(loan, date)) return { target, refusal: { reason: 'loan-takes-no-payments' } };
   const earliest = loan.issuedAt;
   return { target, refusal: date < earliest ? { reason: 'bank-date-too-early', earliest } : null };
 }
@@ -47,7 +47,7 @@ export async function credit(work: Work, payment: BankPayment, target: PaymentTa
   const { amount, date, rowId: linkedId } = payment;
   const from = linkedId ? 'unmatched' : 'bank';
   const book = {
-    loan: () => receiveLoanPayment(work, target.id, { amount, date, from }),
+    loan: () => receiveRepayment(work, target.id, { amount, date, from }),
     operator: () => post(work, { type: 'receipt', amount, from, to: 'operator', linkedId }),
     investor: () => {
       notify(work, target.id, { kind: 'deposit', amount });

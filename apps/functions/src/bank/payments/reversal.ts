@@ -9,23 +9,25 @@ import {
 import type { Handler } from '../../core/commands/handlers';
 import { post, postUnlessZero } from '../../core/ledger/post';
 import { notify } from '../../core/messaging/notify';
-import { reverseLoanPayment, type Reversal } from '../../servicing/payments';
+import { reverseRepayment, type Reversal } from '../../servicing/payments';
 import type { Work } from '../../core/store/work';
 import { fail } from '../payouts/settlement';
 
-/** Takes back as much as the target still has, and returns how much that is. */
+/** Takes a credit back, and returns how much of it falls on the operator. */
 async function takeBack(work: Work, { kind, id }: PaymentTarget, reversal: Reversal): Promise<Kopecks> {
-  if (kind === 'loan') return reverseLoanPayment(work, id, reversal);
+  if (kind === 'loan') return reverseRepayment(work, id, reversal);
   if (kind === 'operator') {
     post(work, { ...reversal, type: 'correction', from: 'operator' });
-    return reversal.amount;
+    return 0;
   }
   const amount = Math.min(reversal.amount, (await work.need('wallets', id)).available);
   if (amount > 0) {
     post(work, { ...reversal, type: 'reversal', amount, from: availableOf(id) });
     notify(work, id, { kind: 'deposit-reversed', amount });
   }
-  return amount;
+  const loss = reversal.amount - amount;
+  postUnlessZero(work, { ...reversal, type: 'correction', amount: loss, from: 'operator' });
+  return loss;
 }
 
 /** A payout that was marked as paid and never was. */
@@ -51,8 +53,7 @@ export const reversePayment: Handler<'reversePayment'> = async (work, { paymentI
   }
 
   const reversal: Reversal = { amount, to: lineId ? 'unmatched' : 'bank', linkedId };
-  const operatorLoss = amount - (await takeBack(work, target, reversal));
-  postUnlessZero(work, { ...reversal, type: 'correction', amount: operatorLoss, from: 'operator' });
+  const operatorLoss = await takeBack(work, target, reversal);
   work.update(
     'bankPayments',
     paymentId,

@@ -2,6 +2,7 @@ import { availableOf, loanAccountOf, type Kopecks, type Payout } from '@lepta/do
 import { postUnlessZero } from '../../core/ledger/post';
 import { notify } from '../../core/messaging/notify';
 import type { Work } from '../../core/store/work';
+import { countAsReturned } from '../../servicing/borrowerPayouts';
 
 /** Makes a failed payout its loan's own again, if the loan still waits for one, and stops any later order. */
 export async function reinstateLoanPayout(work: Work, payout: Payout): Promise<boolean> {
@@ -28,7 +29,7 @@ export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopeck
   } else if (kind === 'excess' && loanId) {
     amount = Math.min(payout.amount, (await work.need('loans', loanId)).servicing?.waiting ?? 0);
     postUnlessZero(work, { ...row, type: 'payout', amount, from: loanAccountOf(loanId) });
-    work.add('loans', loanId, { servicing: { waiting: -amount } });
+    await countAsReturned(work, loanId, amount);
   } else if (
     returnedPaymentId &&
     (await work.need('bankPayments', returnedPaymentId)).status === 'unmatched'

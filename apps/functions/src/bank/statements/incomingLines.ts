@@ -8,6 +8,7 @@ import {
 } from '@lepta/domain';
 import { post } from '../../core/ledger/post';
 import type { Work } from '../../core/store/work';
+import { redateRepayment } from '../../servicing/payments';
 import { credit, examineTarget } from '../payments/credit';
 import { datedNear, handEntriesAt } from '../payments/handEntry';
 import { ownerOf } from '../../transfers/owners';
@@ -60,6 +61,8 @@ export async function importIncoming(work: Work, line: StatementLine): Promise<I
   const entry = entries.find((each) => each.lineId === null);
   if (entry && (match.cause || match.target.id === entry.target?.id)) {
     confirmRecord(work, entry.id, line);
+    if (entry.target?.kind === 'loan' && entry.rowId && entry.date !== line.date)
+      await redateRepayment(work, entry.target.id, entry.rowId, line.date);
     return { outcome: 'known' };
   }
   if (entry) match = { target: match.target, cause: 'entered-for-another' };

@@ -13,7 +13,7 @@ async function importLine(work: Work, line: StatementLine): Promise<Imported> {
 
 const BEHIND_A_REFERENCE = {
   investor: ['users', 'profiles', 'companies'],
-  loan: ['loans'],
+  loan: ['loans', 'loanJournals'],
   payout: ['payouts', 'bankPayments'],
 } as const;
 
