@@ -132,6 +132,10 @@ service cloud.firestore {
     match /loanJournals/{id} {
       allow read: if isOwner(resource.data.borrowerId) || isStaff();
     }
+    match /restructurings/{id} {
+      // By the loan, so that a borrower can watch one that does not exist yet.
+      allow read: if isStaff() || isOwner(get(/databases/$(database)/documents/loans/$(id)).data.borrowerId);
+    }
     match /schedules/{id} {
       allow read: if isInvestor() || isOwner(resource.data.borrowerId) || isStaff();
     }
@@ -150,6 +154,9 @@ service cloud.firestore {
 
     match /staff/{uid} {
       allow read: if isOwner(uid) || holds(['compliance']);
+    }
+    match /approvals/{id} {
+      allow read: if isStaff();
     }
     match /auditTrail/{id} {
       allow read: if holds(['compliance']);

@@ -1,6 +1,7 @@
 import type { CommandName, Instant, ReplyOf } from '@lepta/domain';
 import { execute } from './core/commands/execute';
 import type { Credentials } from './core/commands/handlers';
+import { deciding } from './core/commands/proposals';
 import { openContext } from './core/context';
 import { fenced } from './core/formats/fence';
 import { resumeQueues, runJob, type JobHandlers } from './core/jobs/runner';
@@ -27,7 +28,8 @@ export interface Backend {
 export function createBackend(given: Services): Backend {
   const services = { ...given, connection: fenced(given) };
   const parts = subjects.map((create) => create());
-  const handlers: Record<string, unknown> = Object.assign({}, ...parts.map((part) => part.handlers));
+  const ofSubjects = Object.assign({}, ...parts.map((part) => part.handlers));
+  const handlers: Record<string, unknown> = { ...ofSubjects, ...deciding(ofSubjects) };
   const jobs: JobHandlers = Object.assign({}, ...parts.map((part) => part.jobs));
   const resumeJobs: Sweep = {
     schedule: 'everyTwoMinutes',

@@ -1,4 +1,5 @@
 import type { Preferences, UserNotification } from './account/model';
+import type { Proposal } from './approvals/model';
 import type { AutoInvestSettings } from './autoInvest/model';
 import type {
   BankPayment,
@@ -26,6 +27,7 @@ import type {
   StoredInstallment,
   StoredSchedule,
 } from './servicing/model';
+import type { Restructuring } from './servicing/restructuring';
 import type { AuditEntry, BankDetailsApproval, Operator, StaffMember } from './staff/model';
 import type { PlatformStats } from './stats/model';
 import type { Wallet } from './wallet/model';
@@ -55,6 +57,7 @@ export interface Documents {
   loanJournals: LoanJournal;
   schedules: StoredSchedule;
   repayments: StoredInstallment;
+  restructurings: Restructuring;
   collectionNotes: CollectionNote;
   holders: Holder;
   positions: Position;
@@ -71,6 +74,7 @@ export interface Documents {
   reconciliations: Reconciliation;
 
   staff: StaffMember;
+  approvals: Proposal;
   auditTrail: AuditEntry;
   bankDetailsApprovals: BankDetailsApproval;
   jobs: Job;

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './approvals';
 export * from './auth';
 export * from './autoInvest';
 export * from './bank';

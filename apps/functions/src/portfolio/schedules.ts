@@ -46,3 +46,9 @@ export async function readLoanRecords(work: Work, loanId: string): Promise<LoanR
     calendar: await readCalendar(work),
   };
 }
+
+/** Another borrower's loan is refused as if it did not exist. */
+export async function readOwnRecords(work: Work, loanId: string, borrowerId: string): Promise<LoanRecords> {
+  const records = await readLoanRecords(work, loanId);
+  return records.loan.borrowerId === borrowerId ? records : refuse({ reason: 'not-found' });
+}

@@ -6,7 +6,16 @@ import { cancelFundedLoan } from './cancel';
 import { addCollectionNote, endCollection, postDefault } from './collection';
 import { issue } from './issue';
 import { distribute } from './distribution';
+import { requestPrepayment, withdrawPrepayment } from './prepayment';
+import {
+  acceptRestructuring,
+  askRestructuring,
+  declineRestructuring,
+  proposeRestructuring,
+  withdrawRestructuring,
+} from './restructuring';
 import { cancelUnissuedLoans, remindBorrowers, serviceLoans } from './sweeps';
+import { waiveLateCharge } from './waiver';
 
 export const servicing = (): Subject<typeof servicingCommands, ServicingTask> => ({
   handlers: {
@@ -16,6 +25,14 @@ export const servicing = (): Subject<typeof servicingCommands, ServicingTask> =>
     postDefault,
     addCollectionNote,
     endCollection,
+    requestPrepayment,
+    withdrawPrepayment,
+    askRestructuring,
+    proposeRestructuring,
+    acceptRestructuring,
+    declineRestructuring,
+    withdrawRestructuring,
+    waiveLateCharge,
   },
   jobs: { issue, payout: distribute, overdue: distribute, default: distribute },
   sweeps: { serviceLoans, remindBorrowers, cancelUnissuedLoans },

@@ -91,3 +91,7 @@ export const addEvent = (work: Work, loanId: string, event: LoanEvent): Promise<
     if (events.length >= MAX_LOAN_EVENTS) refuse({ reason: 'loan-takes-no-payments' });
     return { events: [...events, { id: newId(), enteredAt: work.now, ...event }] };
   });
+
+/** What a proposal about a loan rests on. The passing of a day does not change it. */
+export const eventsBasis = ({ journal }: LoanRecords): unknown =>
+  journal.events.map(({ id, date }) => [id, date]);

@@ -33,7 +33,9 @@ export type Notice =
         'amount' | 'paid' | 'waiting' | 'returned' | 'short',
         Kopecks
       >)
-  | (AboutLoan & { kind: 'repayment-reversed'; amount: Kopecks })
+  | (AboutLoan & { kind: 'repayment-reversed' | 'late-charge-waived'; amount: Kopecks })
+  | (AboutLoan & { kind: 'restructuring-offered'; lastDay: Day })
+  | (AboutLoan & { kind: 'restructuring-declined' })
   | (AboutLoan & { kind: 'offer-sold'; positionId: string; amount: Kopecks })
   | (AboutLoan & { kind: 'installment-due'; dueDate: Day; amount: Kopecks });
 

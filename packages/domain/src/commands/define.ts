@@ -78,6 +78,24 @@ export const confirmed: Define<'confirmed'> = (access, input, _types, options) =
   ...options,
 });
 
+/**
+ * A `once` command of staff that only proposes. It is carried out when a second member with the same access
+ * approves. `Figures` are what that member is shown, before and after.
+ */
+export const seconded = <Input extends z.ZodType, Figures>(
+  access: readonly StaffRole[],
+  input: Input,
+  _types: Answers<null, Figures>,
+): Command<'once', Input, { approvalId: string }, Figures> & {
+  access: readonly StaffRole[];
+  seconded: true;
+} => ({
+  kind: 'once',
+  access,
+  input,
+  seconded: true,
+});
+
 export const CODE_LENGTH = 6;
 
 export const oneTimeCode = z

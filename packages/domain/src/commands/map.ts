@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountCommands } from '../account/contract';
+import { approvalsCommands } from '../approvals/contract';
 import { authCommands } from '../auth/contract';
 import { autoInvestCommands } from '../autoInvest/contract';
 import { bankCommands } from '../bank/contract';
@@ -18,6 +19,7 @@ export const commands = {
   ...authCommands,
   ...identityCommands,
   ...staffCommands,
+  ...approvalsCommands,
   ...accountCommands,
   ...papersCommands,
   ...loansCommands,
@@ -35,6 +37,10 @@ export type CommandName = keyof Commands;
 
 export type CommandOfKind<Kind> = {
   [Name in CommandName]: Commands[Name]['kind'] extends Kind ? Name : never;
+}[CommandName];
+
+export type SecondedCommand = {
+  [Name in CommandName]: Commands[Name] extends { seconded: true } ? Name : never;
 }[CommandName];
 
 export const commandNames = Object.keys(commands) as CommandName[];

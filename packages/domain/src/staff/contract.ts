@@ -18,6 +18,7 @@ export type StaffRefusal =
   | { reason: 'last-admin' }
   | { reason: 'operator-details-first' }
   | { reason: 'bank-change-pending' }
+  | { reason: 'already-proposed' }
   | { reason: 'own-proposal' };
 
 const roles = z.array(z.enum(STAFF_ROLES)).max(STAFF_ROLES.length);

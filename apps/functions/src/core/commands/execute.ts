@@ -1,13 +1,22 @@
 import assert from 'node:assert';
-import { commands, envelope, refuse, Refused, type Command, type CommandName } from '@lepta/domain';
+import {
+  commands,
+  envelope,
+  refuse,
+  Refused,
+  type Command,
+  type CommandName,
+  type SecondedCommand,
+} from '@lepta/domain';
 import type { z } from 'zod';
 import { openContext } from '../context';
 import type { Services } from '../services';
 import { Contention } from '../store/store';
 import { authorise, requireNeed } from './authorise';
 import { MoneyAction } from './confirmation';
-import type { ConfirmedHandler, Credentials, DirectHandler, OnceHandler } from './handlers';
+import type { ConfirmedHandler, Credentials, DirectHandler, OnceHandler, SecondedHandler } from './handlers';
 import { runOnce } from './once';
+import { proposing } from './proposals';
 import { newRequest } from './requests';
 
 interface Call {
@@ -37,8 +46,13 @@ async function dispatch(services: Services, { name, handler, credentials, data }
 
   const { requestId, code, language } = parse(envelope, data);
   const request = newRequest(caller.id, requestId, name, input);
-  if (command.kind === 'once')
-    return runOnce(context, handler as OnceHandler<unknown, unknown>, request, input, caller);
+  if (command.kind === 'once') {
+    const run =
+      'seconded' in command
+        ? proposing(name as SecondedCommand, handler as SecondedHandler<unknown, unknown>)
+        : (handler as OnceHandler<unknown, unknown>);
+    return runOnce(context, run, request, input, caller);
+  }
 
   assert(caller.user, 'Only clients confirm with a code');
   const action = new MoneyAction(

@@ -1,4 +1,13 @@
-import type { CommandName, CommandOfKind, ParsedOf, QuoteOf, ResultOf, StaffRole, User } from '@lepta/domain';
+import type {
+  CommandName,
+  CommandOfKind,
+  ParsedOf,
+  QuoteOf,
+  ResultOf,
+  SecondedCommand,
+  StaffRole,
+  User,
+} from '@lepta/domain';
 import type { Localised } from '../messaging/senders';
 import type { Context } from '../services';
 import type { Work } from '../store/work';
@@ -50,9 +59,24 @@ export interface ConfirmedHandler<Input, Quote, Result> {
   ): ReturnType<Confirmation<Result>['redeem']>;
 }
 
+/** A staff action that has passed every rule, and needs a second member. Deciding drafts nothing; `apply` does. */
+export interface Proposed<Figures> {
+  subject: { id: string; name: string };
+  /** The record as it stands. If this differs when the second member approves, the proposal lapses. */
+  basis: unknown;
+  before: Figures;
+  after: Figures;
+  apply(): unknown;
+}
+
+/** Runs when the command is proposed, and again when it is approved. */
+export type SecondedHandler<Input, Figures> = (work: Work, input: Input) => Promise<Proposed<Figures>>;
+
 export type Handler<Name extends CommandName> =
   Name extends CommandOfKind<'confirmed'>
     ? ConfirmedHandler<ParsedOf<Name>, QuoteOf<Name>, ResultOf<Name>>
-    : Name extends CommandOfKind<'once'>
-      ? OnceHandler<ParsedOf<Name>, ResultOf<Name>>
-      : DirectHandler<ParsedOf<Name>, ResultOf<Name>>;
+    : Name extends SecondedCommand
+      ? SecondedHandler<ParsedOf<Name>, QuoteOf<Name>>
+      : Name extends CommandOfKind<'once'>
+        ? OnceHandler<ParsedOf<Name>, ResultOf<Name>>
+        : DirectHandler<ParsedOf<Name>, ResultOf<Name>>;

@@ -22,4 +22,40 @@ export const servicingRefusals: RefusalWording<ServicingRefusal> = {
     en: 'An excess on this loan is about to be returned. Mark that payout as failed first',
   },
   'no-excess': { ru: 'По займу нет переплаты к возврату', en: 'This loan has no excess to return' },
+  'loan-not-on-schedule': {
+    ru: 'Заём погашен или в дефолте, его график изменить нельзя.',
+    en: 'The loan is repaid or in default, so its schedule cannot change.',
+  },
+  'prepayment-open': {
+    ru: 'Заявка на досрочный платёж уже есть. Оплатите или отзовите её.',
+    en: 'A prepayment request is already open. Pay it or withdraw it.',
+  },
+  'too-little-to-prepay': {
+    ru: 'Остаток слишком мал для частичного погашения. Заём можно погасить полностью.',
+    en: 'Too little is left to prepay in part. You can repay the loan in full.',
+  },
+  'prepayment-out-of-range': ({ minimum, maximum }, { money }) => ({
+    ru: `Досрочно можно внести от ${money(minimum)} до ${money(maximum)}. Большая сумма погасит заём полностью.`,
+    en: `You can prepay from ${money(minimum)} to ${money(maximum)}. More would repay the loan in full.`,
+  }),
+  'prepayment-equals-installment': {
+    ru: 'Сумма равна очередному платежу и будет зачтена как он. Укажите другую.',
+    en: 'This sum equals the next installment, and would be kept for it. Enter another.',
+  },
+  'no-prepayment': {
+    ru: 'Заявка уже исполнена, отозвана или истекла.',
+    en: 'The request has been applied or withdrawn, or has run out.',
+  },
+  'restructuring-open': {
+    ru: 'По этому займу уже есть запрос или предложение.',
+    en: 'This loan already has a request or an offer.',
+  },
+  'no-restructuring': {
+    ru: 'Запрос или предложение больше не действует.',
+    en: 'The request or offer is no longer open.',
+  },
+  'exceeds-late-charge': ({ owed }, { money }) => ({
+    ru: `Списать можно не больше начисленных пеней: ${money(owed)}.`,
+    en: `No more than the late charge that is owed can be waived: ${money(owed)}.`,
+  }),
 };

@@ -14,6 +14,10 @@ export const staffRefusals: RefusalWording<StaffRefusal> = {
     ru: 'Другое изменение реквизитов уже ждёт решения.',
     en: 'Another change of bank details is waiting for a decision.',
   },
+  'already-proposed': {
+    ru: 'Такое предложение уже ждёт подтверждения.',
+    en: 'Such a proposal is already waiting for approval.',
+  },
   'own-proposal': {
     ru: 'Это должен подтвердить другой сотрудник.',
     en: 'Another member of staff must approve this.',

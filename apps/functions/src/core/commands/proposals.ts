@@ -1,0 +1,97 @@
+import {
+  commands,
+  holdsRole,
+  refuse,
+  Refused,
+  type approvalsCommands,
+  type Proposal,
+  type SecondedCommand,
+} from '@lepta/domain';
+import { derivedId } from '../store/ids';
+import type { Work } from '../store/work';
+import type { Subject } from '../subject';
+import { proposal } from './approvals';
+import type { Caller, OnceHandler, Proposed, SecondedHandler } from './handlers';
+
+type AnyHandler = SecondedHandler<unknown, unknown>;
+
+const digestOf = ({ basis }: Proposed<unknown>): string => derivedId(JSON.stringify(basis));
+
+function close(work: Work, id: string, status: Proposal['status'], caller: Caller): void {
+  work.update('approvals', id, {
+    status,
+    decidedBy: caller.id,
+    decidedByName: caller.staffName,
+    decidedAt: work.now,
+  });
+}
+
+/** What calling a seconded command does. One record has one proposal of a command waiting at a time. */
+export const proposing =
+  (command: SecondedCommand, decide: AnyHandler): OnceHandler<unknown, { approvalId: string }> =>
+  async (work, input, caller) => {
+    const proposed = await decide(work, input);
+    const { subject, before, after } = proposed;
+    const basis = digestOf(proposed);
+    const waiting = work
+      .collection('approvals')
+      .where('subjectId', '==', subject.id)
+      .where('status', '==', 'pending');
+    for (const earlier of await work.list(waiting.where('command', '==', command))) {
+      if (earlier.basis === basis) refuse({ reason: 'already-proposed' });
+      close(work, earlier.id, 'lapsed', caller);
+    }
+
+    const record = { command, input, subjectId: subject.id, subjectName: subject.name, basis, before, after };
+    const approval = {
+      ...proposal(work, caller),
+      ...record,
+      decidedByName: null,
+      decidedAt: null,
+    } as Proposal;
+    work.create('approvals', approval);
+    return { approvalId: approval.id };
+  };
+
+async function pendingFor(work: Work, approvalId: string, caller: Caller): Promise<Proposal> {
+  const approval = await work.need('approvals', approvalId);
+  if (!holdsRole(caller.staffRoles, commands[approval.command].access)) refuse({ reason: 'forbidden' });
+  return approval.status === 'pending' ? approval : refuse({ reason: 'already-decided' });
+}
+
+/** The same action, decided again. Null if its record has changed, or its author could not propose it today. */
+async function stillProposed(
+  work: Work,
+  approval: Proposal,
+  decide: AnyHandler,
+): Promise<Proposed<unknown> | null> {
+  const author = await work.need('staff', approval.proposedBy);
+  if (!holdsRole(author.roles, commands[approval.command].access)) return null;
+  try {
+    const proposed = await decide(work, approval.input);
+    return digestOf(proposed) === approval.basis ? proposed : null;
+  } catch (error) {
+    if (error instanceof Refused) return null;
+    throw error;
+  }
+}
+
+/** The two commands that decide any proposal, over every subject's handlers. */
+export const deciding = (
+  handlers: Record<string, unknown>,
+): Subject<typeof approvalsCommands>['handlers'] => ({
+  async approveProposal(work, { approvalId }, caller) {
+    const approval = await pendingFor(work, approvalId, caller);
+    if (approval.proposedBy === caller.id) refuse({ reason: 'own-proposal' });
+    const proposed = await stillProposed(work, approval, handlers[approval.command] as AnyHandler);
+    await proposed?.apply();
+    const status = proposed ? 'approved' : 'lapsed';
+    close(work, approvalId, status, caller);
+    return { status, subjectId: approval.subjectId };
+  },
+  async declineProposal(work, { approvalId }, caller) {
+    const { subjectId } = await pendingFor(work, approvalId, caller);
+    close(work, approvalId, 'declined', caller);
+    return { subjectId };
+  },
+});

@@ -1,0 +1,11 @@
+import * as z from 'zod';
+import { answers, documentId, once } from '../commands/define';
+
+const approval = z.object({ approvalId: documentId });
+
+export const approvalsCommands = {
+  /** Answers `lapsed`, and does nothing else, if the record has changed since it was proposed. */
+  approveProposal: once('staff', approval, answers<{ status: 'approved' | 'lapsed'; subjectId: string }>()),
+  /** Its author may take a proposal back in this way. */
+  declineProposal: once('staff', approval, answers<{ subjectId: string }>()),
+};
