@@ -1,9 +1,11 @@
 import {
   addDays,
+  addMonths,
+  BUILT_IN_CALENDAR,
   DEFAULT_AFTER_DAYS,
-  dueDateOf,
   MINUTE,
   OVERDUE_AFTER_DAYS,
+  payByDay,
   startOfMoscowDay,
   type Day,
 } from '@lepta/domain';
@@ -37,10 +39,10 @@ export function installments(business: Issued, today: Day): Episode[] {
   const nights: Day[] = [];
 
   for (let number = 1; number <= pays; number++) {
-    const dueDate = dueDateOf({ issuedAt }, number);
+    const dueDate = addMonths(issuedAt, number);
     if (dueDate > today) break;
     const paidOn = payDay(business, dueDate, today, dice);
-    const overdueOn = addDays(dueDate, OVERDUE_AFTER_DAYS);
+    const overdueOn = addDays(payByDay(dueDate, BUILT_IN_CALENDAR), OVERDUE_AFTER_DAYS);
     // The last installment, sent early, would be more than the debt.
     const endsEarly = number === loan.termMonths && paidOn < dueDate;
     payments.push({
@@ -56,7 +58,7 @@ export function installments(business: Issued, today: Day): Episode[] {
   }
 
   if (pays < loan.termMonths) {
-    const missed = dueDateOf({ issuedAt }, pays + 1);
+    const missed = payByDay(addMonths(issuedAt, pays + 1), BUILT_IN_CALENDAR);
     nights.push(addDays(missed, OVERDUE_AFTER_DAYS), addDays(missed, DEFAULT_AFTER_DAYS));
   }
   // Today's servicing is left to the sweep that ends the seeding.

@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import { listingRefusal, quotePurchase, sum, type Percent, type Position } from '@lepta/domain';
+import { scheduleOf } from '../../apps/functions/src/portfolio/schedules';
 import { buyOffer, listPosition } from '../driver/market';
 import type { Actor } from '../driver/platform';
 import { pause, type Cast } from './cast';
@@ -39,7 +40,11 @@ export async function trade(cast: Cast, seller: Actor, buyer: Actor, price: Perc
   const { platform } = cast;
   for (const offerId of await offer(cast, seller, buyer, [price])) {
     const listed = await platform.store.need('marketOffers', offerId);
-    await afford(cast, buyer, quotePurchase(listed, price, platform.today).total);
+    await afford(
+      cast,
+      buyer,
+      quotePurchase(listed, await scheduleOf(platform.store, listed), price, platform.today).total,
+    );
     pause(cast, 15);
     await buyOffer(platform, buyer, offerId);
   }
