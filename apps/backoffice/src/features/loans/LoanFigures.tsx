@@ -1,4 +1,5 @@
-import { daysOverdue, duesOf, isIssued, payoffQuote, type Loan } from '@lepta/domain';
+import { useLoanRecords } from '@lepta/client';
+import { daysOverdue, duesOf, isIssued, stateOn, type Loan } from '@lepta/domain';
 import { commonStrings, FigureTile, Grid, Hero, ProgressBar, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useToday } from '../../hooks';
@@ -10,18 +11,21 @@ export function LoanFigures({ loan }: { loan: Loan }): ReactNode {
   const common = useStrings(commonStrings);
   const format = useFormat();
   const today = useToday();
+  const records = useLoanRecords(isIssued(loan) ? loan : null).data;
 
   if (isIssued(loan)) {
+    if (!records) return null;
+    const state = stateOn(records, today);
     const days = daysOverdue(loan, today);
     return (
       <Hero label={field('outstanding')} value={format.money(loan.principalOutstanding)}>
         <Grid minWidth={180}>
           <FigureTile
             label={days > 0 ? `${t('arrears')} · ${common('days', { count: days })}` : t('arrears')}
-            value={format.money(duesOf(loan, today).arrears)}
+            value={format.money(duesOf(state, records.calendar).arrears)}
           />
           <FigureTile label={t('waiting')} value={format.money(loan.servicing.waiting)} />
-          <FigureTile label={t('payoff')} value={format.money(payoffQuote(loan, today).total)} />
+          <FigureTile label={t('payoff')} value={format.money(state.payoff)} />
         </Grid>
       </Hero>
     );

@@ -3,7 +3,7 @@ import { holdsExcess, isIssued, isPublished, takesPayments, type Loan } from '@l
 import { Button, Grid, LoanStatusBadge, QueryContent, RatingBadge, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
-import { useGo, useStaff } from '../../hooks';
+import { useGo, useStaff, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { AuditTrailButton } from '../auditTrail/AuditTrailButton';
 import { JobsCard } from '../jobs/JobsCard';
@@ -20,6 +20,7 @@ function Actions({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(loanStrings);
   const go = useGo();
   const { holds } = useStaff();
+  const today = useToday();
   return (
     <>
       <LoanStatusBadge status={loan.status} />
@@ -28,7 +29,7 @@ function Actions({ loan }: { loan: Loan }): ReactNode {
       {holds('credit') && loan.status === 'review' && (
         <Button title={t('openApplication')} onPress={() => go(['Applications', { item: loan.id }])} />
       )}
-      {takesPayments(loan) && <RepaymentForm loan={loan} />}
+      {takesPayments(loan, today) && <RepaymentForm loan={loan} />}
     </>
   );
 }

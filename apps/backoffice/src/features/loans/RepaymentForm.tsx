@@ -1,4 +1,5 @@
-import { applyPayment, type Day, type IssuedLoan, type Kopecks } from '@lepta/domain';
+import { useLoanRecords } from '@lepta/client';
+import { reviseLoan, type Day, type IssuedLoan, type Kopecks } from '@lepta/domain';
 import { Card, DividedList, LabelValueRow, LoanStatusBadge, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useToday } from '../../hooks';
@@ -17,20 +18,19 @@ function Preview({
   const field = useStrings(loanFieldStrings);
   const { money } = useFormat();
   const today = useToday();
-  if (payment.date > today || payment.date < loan.issuedAt) return null;
-  const { loan: after, installments, principal, interest, excess } = applyPayment(loan, payment, today);
+  const records = useLoanRecords(loan).data;
+  if (!records || payment.date > today || payment.date < loan.issuedAt) return null;
+  const events = records.journal.events.concat({ kind: 'payment', ...payment });
+  const { state: after, toHolders, toBorrower } = reviseLoan(records, { events }, today);
   const sums: [string, Kopecks][] = [
-    [field('principal'), principal],
-    [field('interest'), interest],
-    [t('payment.stays'), after.servicing.waiting],
-    [t('payment.excess'), excess],
+    [field('principal'), toHolders.principal],
+    [field('interest'), toHolders.interest],
+    [t('payment.stays'), after.waiting],
+    [t('payment.excess'), toBorrower],
   ];
   return (
     <Card gap={4} title={t('payment.preview')} testID="payment-preview">
       <DividedList>
-        {installments.length > 0 && (
-          <LabelValueRow label={t('payment.installments')} value={installments.length} />
-        )}
         {sums.map(
           ([label, amount]) =>
             amount > 0 && <LabelValueRow key={label} label={label} value={money(amount)} />,
