@@ -49,6 +49,7 @@ const ALLOWED: Record<string, CommandName[]> = {
     'offerTerms',
     'rejectApplication',
     'publishLoan',
+    'stopFundraising',
     'postDefault',
     'addCollectionNote',
     'endCollection',

@@ -60,6 +60,12 @@ export function payByDay(dueDate: Day, calendar: WorkingCalendar): Day {
   return date;
 }
 
+export function addWorkingDays(from: Day, days: number, calendar: WorkingCalendar): Day {
+  let date = from;
+  for (let counted = 0; counted < days; counted++) date = payByDay(addDays(date, 1), calendar);
+  return date;
+}
+
 /** The last working day before today. Whatever fell due on it or earlier, and is unpaid, is late. */
 export function lateThrough(today: Day, calendar: WorkingCalendar): Day {
   let date = addDays(today, -1);

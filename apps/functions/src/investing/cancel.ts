@@ -15,6 +15,12 @@ export function cancelLoan(work: Work, loan: Loan, because: NonNullable<Loan['ca
   if (loan.raised > 0) enqueue(work, loanQueue(loanId), { kind: 'refund', loanId }, loan.investorsCount);
 }
 
+/** Any investor reads the loan, so the reason goes in its file, for the borrower. */
+export function cancelByStaff(work: Work, loan: Loan, cancelReason: string): void {
+  cancelLoan(work, loan, 'staff');
+  work.update('loanFiles', loan.id, { cancelReason });
+}
+
 export const refund = overHeldReservations((work, held) => {
   for (const reservation of held) {
     const { investorId, loanId, companyName } = reservation;

@@ -52,6 +52,8 @@ export const applyForLoan: Handler<'applyForLoan'> = async (work, request, calle
     reference: await assignReference(work, 'loan', loanId),
     payoutAccount: null,
     payoutFailure: null,
+    payoutFailedOn: null,
+    cancelReason: null,
   });
   return { loanId };
 };

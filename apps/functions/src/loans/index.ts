@@ -2,7 +2,7 @@ import type { loansCommands } from '@lepta/domain';
 import type { Subject } from '../core/subject';
 import { acceptTerms, changePayoutAccount } from './acceptance';
 import { applyForLoan, withdrawApplication } from './application';
-import { offerTerms, publishLoan, rejectApplication } from './review';
+import { offerTerms, publishLoan, rejectApplication, stopFundraising } from './review';
 
 export const loans = (): Subject<typeof loansCommands> => ({
   handlers: {
@@ -12,6 +12,7 @@ export const loans = (): Subject<typeof loansCommands> => ({
     rejectApplication,
     acceptTerms,
     publishLoan,
+    stopFundraising,
     changePayoutAccount,
   },
   jobs: {},

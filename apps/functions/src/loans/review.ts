@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { fundraisingDeadline, macroOf, refuse, stageOf, type Loan } from '@lepta/domain';
 import { autoInvestInLoan } from '../autoInvest/triggers';
-import { standingRefusal } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { notify } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
+import { cancelByStaff } from '../investing/cancel';
 import { underReview } from './application';
+import { requireEligibleBorrower } from './eligibility';
 
 function tellBorrower(
   work: Work,
@@ -41,7 +42,7 @@ export const rejectApplication: Handler<'rejectApplication'> = async (work, { lo
 export const publishLoan: Handler<'publishLoan'> = async (work, { loanId, lastDay }) => {
   const loan = underReview(await work.need('loans', loanId));
   if (stageOf(loan) !== 'accepted') refuse({ reason: 'terms-not-accepted' });
-  if (standingRefusal(await work.need('users', loan.borrowerId))) refuse({ reason: 'borrower-blocked' });
+  await requireEligibleBorrower(work, loan);
   work.update('loans', loanId, {
     status: 'fundraising',
     publishedAt: work.now,
@@ -49,5 +50,12 @@ export const publishLoan: Handler<'publishLoan'> = async (work, { loanId, lastDa
   });
   tellBorrower(work, loan, 'loan-published');
   autoInvestInLoan(work, loanId);
+  return null;
+};
+
+export const stopFundraising: Handler<'stopFundraising'> = async (work, { loanId, reason }) => {
+  const loan = await work.need('loans', loanId);
+  if (loan.status !== 'fundraising') refuse({ reason: 'loan-not-raising' });
+  cancelByStaff(work, loan, reason);
   return null;
 };

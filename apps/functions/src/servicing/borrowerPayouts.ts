@@ -3,6 +3,7 @@ import { isIssued, refuse, type Kopecks, type Payout } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
+import { requireEligibleBorrower } from '../loans/eligibility';
 import { idleFundedLoan } from './cancel';
 import { payBorrower } from './payBorrower';
 import { editJournal } from './revise';
@@ -14,6 +15,7 @@ export async function countAsReturned(work: Work, loanId: string, amount: Kopeck
 
 export const orderLoanPayout: Handler<'orderLoanPayout'> = async (work, { loanId }) => {
   const loan = await idleFundedLoan(work, loanId);
+  await requireEligibleBorrower(work, loan);
   const payoutId = await payBorrower(work, loan, 'loan', loan.amount - loan.fee);
   work.update('loans', loanId, { payoutId });
   work.update('loanFiles', loanId, { payoutFailure: null });
@@ -34,8 +36,12 @@ export async function loanPayoutFailed(work: Work, payout: Payout, cause: string
   assert(payout.loanId, 'Not a payout to a borrower');
   const loan = await work.need('loans', payout.loanId);
   const { id: loanId, borrowerId, companyName } = loan;
-  if (isIssued(loan)) await countAsReturned(work, loanId, -payout.amount);
-  else work.update('loans', loanId, { payoutId: null });
+  if (isIssued(loan)) {
+    await countAsReturned(work, loanId, -payout.amount);
+  } else {
+    work.update('loans', loanId, { payoutId: null });
+    work.update('loanFiles', loanId, { payoutFailedOn: work.today });
+  }
   work.update('loanFiles', loanId, { payoutFailure: cause });
   notifyAndSend(work, borrowerId, { kind: 'loan-payout-failed', loanId, companyName });
 }

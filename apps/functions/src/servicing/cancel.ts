@@ -1,6 +1,6 @@
 import { refuse, type Loan } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
-import { cancelLoan } from '../investing/cancel';
+import { cancelByStaff } from '../investing/cancel';
 import type { Work } from '../core/store/work';
 
 /** A funded loan with no payout in flight. */
@@ -11,7 +11,7 @@ export async function idleFundedLoan(work: Work, loanId: string): Promise<Loan> 
   return loan;
 }
 
-export const cancelFundedLoan: Handler<'cancelFundedLoan'> = async (work, { loanId }) => {
-  cancelLoan(work, await idleFundedLoan(work, loanId), 'staff');
+export const cancelFundedLoan: Handler<'cancelFundedLoan'> = async (work, { loanId, reason }) => {
+  cancelByStaff(work, await idleFundedLoan(work, loanId), reason);
   return null;
 };

@@ -1,10 +1,10 @@
-import { addDays, DAY, ISSUE_WITHIN_DAYS, REMIND_BEFORE_DAYS, rowsOf, stateOn } from '@lepta/domain';
+import { addDays, DAY, ISSUE_WITHIN_DAYS, payoutDeadline, REMIND_BEFORE_DAYS, rowsOf, stateOn } from '@lepta/domain';
 import { cancelLoan } from '../investing/cancel';
 import { commitEach } from '../core/jobs/commitEach';
 import { notifyAndSend } from '../core/messaging/notify';
 import { derivedId } from '../core/store/ids';
 import type { Sweep } from '../core/sweeps';
-import { readLoanRecords } from '../portfolio/schedules';
+import { readCalendar, readLoanRecords } from '../portfolio/schedules';
 import { draftRevision } from './revise';
 
 /** Pays waiting money on its due date, and marks installments late and loans overdue or in default. */
@@ -60,7 +60,9 @@ export const cancelUnissuedLoans: Sweep = {
       .where('fundedAt', '<=', now - ISSUE_WITHIN_DAYS * DAY);
     return commitEach(context, stale.orderBy('fundedAt'), async (work, { id }) => {
       const loan = await work.need('loans', id);
-      if (loan.status === 'funded' && !loan.payoutId) cancelLoan(work, loan, 'not-issued');
+      if (loan.status !== 'funded' || loan.payoutId) return;
+      const deadline = payoutDeadline(loan, await work.need('loanFiles', id), await readCalendar(work));
+      if (deadline !== null && deadline <= now) cancelLoan(work, loan, 'not-issued');
     });
   },
 };

@@ -8,6 +8,8 @@ import { LOAN_LIMITS } from './limits';
 import { RATINGS, SCHEDULE_TYPES } from './model';
 import type { TermsQuote } from './terms';
 
+export type BadDebt = 'arrears' | 'default' | 'late-charge';
+
 export type LoansRefusal =
   | { reason: 'application-open' }
   | { reason: 'application-closed' }
@@ -16,6 +18,9 @@ export type LoansRefusal =
   | { reason: 'terms-not-accepted' }
   | { reason: 'terms-already-accepted' }
   | { reason: 'borrower-blocked' }
+  /** `debtor` owes on the loan with this `reference`, and shares an INN or a representative with `borrower`. */
+  | { reason: 'borrower-in-debt'; debt: BadDebt; borrower: string; debtor: string; reference: string }
+  | { reason: 'loan-not-raising' }
   | { reason: 'deadline-out-of-range'; earliest: Day; latest: Day }
   | { reason: 'payout-account-locked' };
 
@@ -56,5 +61,7 @@ export const loansCommands = {
   }),
   /** `lastDay` is the last day of fundraising, if it is not to run the usual time. */
   publishLoan: once(['credit'], oneLoan.extend({ lastDay: day.nullable().default(null) })),
+  /** The borrower sees the reason. */
+  stopFundraising: once(['credit'], oneLoan.extend({ reason: textInput(300) })),
   changePayoutAccount: confirmed('borrower', withAccount, answers<null, { account: BankDetails }>()),
 };

@@ -4,5 +4,6 @@ export * from './forms';
 export * from './limits';
 export * from './model';
 export * from './newLoan';
+export * from './payoutDeadline';
 export * from './progress';
 export * from './terms';

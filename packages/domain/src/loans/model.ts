@@ -98,4 +98,8 @@ export interface LoanFile {
   payoutAccount: BankDetails | null;
   /** Why the last payout failed, until the account is corrected or the next is ordered. */
   payoutFailure: string | null;
+  /** When the loan's own payout last failed, which can put off its cancellation. */
+  payoutFailedOn: Day | null;
+  /** Why staff stopped the fundraising or cancelled the loan. */
+  cancelReason: string | null;
 }

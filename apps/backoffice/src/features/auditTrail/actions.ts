@@ -15,6 +15,7 @@ export const ACTIONS: Record<string, Wording> = {
   offerTerms: { ru: 'Условия предложены', en: 'Terms offered' },
   rejectApplication: { ru: 'Заявка отклонена', en: 'Application rejected' },
   publishLoan: { ru: 'Заём опубликован', en: 'Loan published' },
+  stopFundraising: { ru: 'Сбор остановлен', en: 'Fundraising stopped' },
   orderLoanPayout: { ru: 'Выплата заёмщику заказана', en: 'Loan payout ordered' },
   cancelFundedLoan: { ru: 'Собранный заём отменён', en: 'Funded loan cancelled' },
   postDefault: { ru: 'Объявлен дефолт', en: 'Default posted' },

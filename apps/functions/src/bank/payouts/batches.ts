@@ -2,16 +2,19 @@ import { moscowDay, refuse, sum, type Payout } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
 import { decideApproval, proposal } from '../../core/commands/approvals';
 import type { Work } from '../../core/store/work';
+import { requireEligibleBorrower } from '../../loans/eligibility';
 import { accountHolder } from '../../transfers/owners';
 
 /** A payment order's number has six digits at most. */
 const LAST_ORDER_NUMBER = 999_999;
 
-/** Checked at every step, since an account may be frozen after its owner asked for the money. */
-async function refuseFrozen(work: Work, payouts: readonly Payout[]): Promise<void> {
+/** Checked at every step, since a client may be frozen, or a borrower fall behind, after a payout is queued. */
+async function requirePayable(work: Work, payouts: readonly Payout[]): Promise<void> {
   await work.load(payouts.flatMap(({ userId }) => (userId ? [['users', userId] as const] : [])));
   const frozen = payouts.find(({ userId }) => userId && work.peek('users', userId)?.frozen);
   if (frozen) refuse({ reason: 'payee-frozen', payee: frozen.payee.name });
+  for (const { kind, loanId } of payouts)
+    if (kind === 'loan' && loanId) await requireEligibleBorrower(work, await work.need('loans', loanId));
 }
 
 /** Those of a batch's payouts that have neither settled nor failed. */
@@ -27,7 +30,7 @@ export const createBatch: Handler<'createBatch'> = async (work, { payoutIds }, c
   const payouts = await Promise.all([...new Set(payoutIds)].map((id) => work.need('payouts', id)));
   const taken = payouts.find(({ status }) => status !== 'queued');
   if (taken) refuse({ reason: 'payout-not-queued', payee: taken.payee.name });
-  await refuseFrozen(work, payouts);
+  await requirePayable(work, payouts);
 
   const [previous] = await work.list(work.collection('payoutBatches').orderBy('number', 'desc').limit(1));
   const batch = proposal(work, caller);
@@ -53,7 +56,7 @@ export const approveBatch: Handler<'approveBatch'> = async (work, { batchId }, c
     batchId,
     decideApproval(await work.need('payoutBatches', batchId), 'approved', caller),
   );
-  await refuseFrozen(work, await unpaidIn(work, batchId));
+  await requirePayable(work, await unpaidIn(work, batchId));
   return null;
 };
 
@@ -74,7 +77,7 @@ export const exportBatch: Handler<'exportBatch'> = async (work, { batchId }) => 
   if (batch.status !== 'approved') refuse({ reason: 'batch-not-approved' });
   const payouts = await unpaidIn(work, batchId);
   if (payouts.length === 0) refuse({ reason: 'batch-finished' });
-  await refuseFrozen(work, payouts);
+  await requirePayable(work, payouts);
 
   const exportedAt = batch.exportedAt ?? work.now;
   work.update('payoutBatches', batchId, { exportedAt });

@@ -1,5 +1,11 @@
-import type { LoansRefusal } from '@lepta/domain';
+import type { BadDebt, Language, LoansRefusal } from '@lepta/domain';
 import type { RefusalWording } from './wording';
+
+const DEBTS: Record<BadDebt, Record<Language, string>> = {
+  arrears: { ru: 'есть просрочка', en: 'is in arrears' },
+  default: { ru: 'наступил дефолт', en: 'is in default' },
+  'late-charge': { ru: 'не уплачены пени', en: 'has an unpaid late charge' },
+};
 
 export const loansRefusals: RefusalWording<LoansRefusal> = {
   'application-open': {
@@ -24,8 +30,16 @@ export const loansRefusals: RefusalWording<LoansRefusal> = {
     en: 'You have already accepted these terms.',
   },
   'borrower-blocked': {
-    ru: 'Аккаунт заёмщика заморожен или закрыт, поэтому опубликовать заём нельзя.',
-    en: 'The borrower’s account is frozen or closed, so the loan cannot be published.',
+    ru: 'Аккаунт заёмщика заморожен или закрыт, поэтому опубликовать или выдать заём нельзя.',
+    en: 'The borrower’s account is frozen or closed, so the loan cannot be published or paid out.',
+  },
+  'borrower-in-debt': ({ debt, borrower, debtor, reference }) => ({
+    ru: `Заём для ${borrower} нельзя опубликовать или выдать: по займу ${reference} (${debtor}) ${DEBTS[debt].ru}.`,
+    en: `No loan can be published or paid out for ${borrower}: loan ${reference} (${debtor}) ${DEBTS[debt].en}.`,
+  }),
+  'loan-not-raising': {
+    ru: 'Сбор по этому займу не идёт: он ещё не начат или уже закончен.',
+    en: 'This loan is not raising money: fundraising has not begun, or has ended.',
   },
   'deadline-out-of-range': ({ earliest, latest }, format) => ({
     ru: `Последний день сбора — с ${format.numericDay(earliest)} по ${format.numericDay(latest)}.`,

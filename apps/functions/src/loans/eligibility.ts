@@ -1,0 +1,31 @@
+import { daysOverdue, refuse, type BadDebt, type Day, type Loan, type LoanFile } from '@lepta/domain';
+import { standingRefusal } from '../core/commands/authorise';
+import type { Work } from '../core/store/work';
+
+function badDebtOn(loan: Loan, today: Day): BadDebt | null {
+  if (loan.status === 'default') return 'default';
+  if (loan.status !== 'repaid' && daysOverdue(loan, today) > 0) return 'arrears';
+  return loan.servicing?.lateCharge ? 'late-charge' : null;
+}
+
+/** The other loans of the same company or the same representative, on any account. */
+async function relatedFiles(work: Work, loanId: string): Promise<LoanFile[]> {
+  const file = await work.need('loanFiles', loanId);
+  const sharing = (inn: 'companyInn' | 'representativeInn'): Promise<LoanFile[]> =>
+    work.list(work.collection('loanFiles').where(inn, '==', file[inn]));
+  const files = await Promise.all([sharing('companyInn'), sharing('representativeInn')]);
+  return files.flat().filter(({ id }) => id !== loanId);
+}
+
+/** Checked at publication and at each step of the payout, since a borrower may fall behind between any two. */
+export async function requireEligibleBorrower(work: Work, loan: Loan): Promise<void> {
+  if (standingRefusal(await work.need('users', loan.borrowerId))) refuse({ reason: 'borrower-blocked' });
+  const files = await relatedFiles(work, loan.id);
+  await work.load(files.map(({ id }) => ['loans', id]));
+  for (const { id, reference } of files) {
+    const other = await work.need('loans', id);
+    const debt = badDebtOn(other, work.today);
+    const names = { borrower: loan.companyName, debtor: other.companyName };
+    if (debt) refuse({ reason: 'borrower-in-debt', debt, ...names, reference });
+  }
+}
