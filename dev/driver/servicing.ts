@@ -4,9 +4,11 @@ import {
   isIssued,
   stateOn,
   type Day,
+  type InputOf,
   type IssuedLoan,
   type Kopecks,
   type LoanState,
+  type PrepaymentQuote,
 } from '@lepta/domain';
 import { readLoanRecords } from '../../apps/functions/src/portfolio/schedules';
 import { repay, settlePayout } from './money';
@@ -49,3 +51,32 @@ export const payDue = async (
 /** Pays today's closing price, and gives the sum. */
 export const payOff = async (platform: Platform, staff: Actor, loanId: string): Promise<Kopecks> =>
   pay(platform, staff, loanId, (await readLoanState(platform, loanId)).payoff);
+
+export const payLateCharge = async (platform: Platform, staff: Actor, loanId: string): Promise<Kopecks> =>
+  pay(platform, staff, loanId, (await readLoanState(platform, loanId)).lateCharge);
+
+/** The borrower asks to prepay, and sends what the quote says. */
+export async function prepay(
+  platform: Platform,
+  { staff, borrower }: Record<'staff' | 'borrower', Actor>,
+  request: InputOf<'requestPrepayment'>,
+): Promise<PrepaymentQuote> {
+  const { quote, confirm } = await platform.begin(borrower, 'requestPrepayment', request);
+  await confirm();
+  await pay(platform, staff, request.loanId, quote.toSend);
+  return quote;
+}
+
+/** One member of staff proposes a restructuring and another approves, so that the borrower can accept it. */
+export async function offerRestructuring(
+  platform: Platform,
+  { staff, colleague }: Record<'staff' | 'colleague', Actor>,
+  terms: Omit<InputOf<'proposeRestructuring'>, 'reason'>,
+): Promise<void> {
+  const reason = 'Сезонный спад выручки подтверждён выписками';
+  await platform.call(
+    colleague,
+    'approveProposal',
+    await platform.call(staff, 'proposeRestructuring', { ...terms, reason }),
+  );
+}

@@ -65,6 +65,11 @@ export function loanIdOf({ loanIds }: Cast, name: string): string {
   return loanIds[name];
 }
 
+export function borrowerOf({ borrowers }: Cast, name: string): Client {
+  assert(borrowers[name], `${name} has not registered yet`);
+  return borrowers[name];
+}
+
 /** The one who signs in as `crowdN@`. */
 export function memberOf({ crowd }: Cast, number: number): Member {
   const member = crowd.find(({ identifier }) => identifier === CROWD_EMAILS[number - 1]);

@@ -10,7 +10,7 @@ import {
   type Day,
 } from '@lepta/domain';
 import { Dice } from '../driver/dice';
-import { payDue, payOff } from '../driver/servicing';
+import { payDue, payLateCharge, payOff } from '../driver/servicing';
 import type { Issued } from './businesses';
 import { loanIdOf, type Episode } from './cast';
 import { issueDay } from './fundraising';
@@ -47,10 +47,12 @@ export function installments(business: Issued, today: Day): Episode[] {
     const endsEarly = number === loan.termMonths && paidOn < dueDate;
     payments.push({
       at: officeTime(paidOn, dice),
-      play(cast) {
+      async play(cast) {
         const { platform, treasurer } = cast;
         const loanId = loanIdOf(cast, name);
-        return endsEarly ? payOff(platform, treasurer, loanId) : payDue(platform, treasurer, loanId, dueDate);
+        if (endsEarly) await payOff(platform, treasurer, loanId);
+        else await payDue(platform, treasurer, loanId, dueDate);
+        if (paidOn > dueDate) await payLateCharge(platform, treasurer, loanId);
       },
     });
     if (paidOn < dueDate) nights.push(dueDate);

@@ -2,6 +2,7 @@ import { rubles } from '@lepta/domain';
 import { repay } from '../driver/money';
 import { payOff } from '../driver/servicing';
 import { loanIdOf, memberOf, type Episode } from './cast';
+import { askForNewTerm, offerNewTerm, prepayPart, proposeWaiver, restructure } from './changedLoans';
 import { someWithdraw } from './crowd';
 import { offer, offerAndWithdraw, trade } from './market';
 import { readNotifications } from './notifications';
@@ -32,12 +33,14 @@ export const STORIES: Story[] = [
   // A borrower pays off ten months early.
   daysAgo(117, (cast) => payOff(cast.platform, cast.treasurer, loanIdOf(cast, 'Кедровая мастерская'))),
   daysAgo(83, (cast) => trade(cast, memberOf(cast, 4), memberOf(cast, 58), 99)),
+  daysAgo(72, (cast) => prepayPart(cast, 'Сырный погреб', rubles(120_000))),
   daysAgo(68, (cast) => trade(cast, cast.trader, memberOf(cast, 60), 101.5)),
   daysAgo(54, async (cast) => {
     await trade(cast, cast.investor, memberOf(cast, 62), 100.5);
     await withdrawFreeMoney(cast, cast.investor);
   }),
   daysAgo(41, (cast) => someWithdraw(cast, 2)),
+  daysAgo(34, (cast) => restructure(cast, 'Быстрая коробка', { months: 15, holidayMonths: 2 })),
   daysAgo(33, (cast) => trade(cast, memberOf(cast, 11), cast.trader, 97)),
   daysAgo(26, async (cast) => {
     await trade(cast, cast.trader, memberOf(cast, 64), 102);
@@ -51,6 +54,9 @@ export const STORIES: Story[] = [
   daysAgo(4, (cast) => offer(cast, cast.trader, cast.investor, [97.5, 101, 99, 103.5, 98.2, 100])),
   daysAgo(3, (cast) => offer(cast, cast.investor, cast.trader, [99.5, 102])),
   daysAgo(2, (cast) => offer(cast, memberOf(cast, 20), cast.trader, [98, 102.5])),
+  daysAgo(2, (cast) => askForNewTerm(cast, 'Город самокатов', { months: 14, holidayMonths: 3 })),
+  daysAgo(1, (cast) => offerNewTerm(cast, 'Тёплый хлеб', { months: 20, holidayMonths: 1 })),
+  daysAgo(1, (cast) => proposeWaiver(cast, 'Пар и веник')),
   // Enough for whoever tries the demo to invest, buy and withdraw at once.
   daysAgo(1, (cast) => topUpTo(cast, cast.trader, rubles(35_000))),
   daysAgo(1, (cast) => topUpTo(cast, cast.investor, rubles(35_000))),

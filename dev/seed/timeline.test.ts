@@ -1,4 +1,14 @@
-import { addDays, checkFilters, HOUR, moscowDay, percentOf, startOfMoscowDay, sum } from '@lepta/domain';
+import {
+  addDays,
+  BUILT_IN_CALENDAR,
+  checkFilters,
+  HOUR,
+  isWorkingDay,
+  moscowDay,
+  percentOf,
+  startOfMoscowDay,
+  sum,
+} from '@lepta/domain';
 import { describe, expect, test } from 'vitest';
 import { ISSUED, OPEN } from './businesses';
 import { NEWCOMERS } from './crowd';
@@ -7,7 +17,7 @@ import { installments } from './installments';
 import { STORIES } from './stories';
 import { timeline } from './timeline';
 import { LARGEST_TICKET } from './wallets';
-import { isWorkingDay, workingDaysBefore } from './workingDays';
+import { workingDaysBefore } from './workingDays';
 
 test('working days skip weekends and holidays', () => {
   expect(workingDaysBefore('2027-01-11', 1)).toBe('2026-12-31');
@@ -19,7 +29,8 @@ describe('around New Year and at the ends of months', { timeout: 30_000 }, () =>
   const days = [...newYear, '2027-01-31', '2027-05-10', '2027-08-31', '2028-02-29'];
   const daysWhen = (isWrong) => days.filter(isWrong);
   const hourOf = (at) => (at - startOfMoscowDay(moscowDay(at))) / HOUR;
-  const inOfficeHours = ({ at }) => isWorkingDay(moscowDay(at)) && hourOf(at) >= 9 && hourOf(at) <= 18;
+  const inOfficeHours = ({ at }) =>
+    isWorkingDay(moscowDay(at), BUILT_IN_CALENDAR) && hourOf(at) >= 9 && hourOf(at) <= 18;
 
   test('installments fall due on at least half of the days of a month', () => {
     const dueDays = (today) => new Set(ISSUED.map((business) => issueDay(business, today).slice(-2)));

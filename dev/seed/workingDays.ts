@@ -1,18 +1,18 @@
-import { addDays, HOUR, startOfMoscowDay, type Day, type Instant } from '@lepta/domain';
+import {
+  addDays,
+  BUILT_IN_CALENDAR,
+  HOUR,
+  lateThrough,
+  payByDay,
+  startOfMoscowDay,
+  type Day,
+  type Instant,
+} from '@lepta/domain';
 import type { Dice } from '../driver/dice';
 
-const WEEKEND = [6, 0];
-const NEW_YEAR_ENDS = '01-08';
-const HOLIDAYS = ['02-23', '03-08', '05-01', '05-09', '06-12', '11-04'];
+export const workingDayBy = (day: Day): Day => lateThrough(addDays(day, 1), BUILT_IN_CALENDAR);
 
-export function isWorkingDay(day: Day): boolean {
-  const date = day.slice('YYYY-'.length);
-  return !WEEKEND.includes(new Date(day).getUTCDay()) && date > NEW_YEAR_ENDS && !HOLIDAYS.includes(date);
-}
-
-export const workingDayBy = (day: Day): Day => (isWorkingDay(day) ? day : workingDayBy(addDays(day, -1)));
-
-export const workingDayFrom = (day: Day): Day => (isWorkingDay(day) ? day : workingDayFrom(addDays(day, 1)));
+export const workingDayFrom = (day: Day): Day => payByDay(day, BUILT_IN_CALENDAR);
 
 export const workingDaysBefore = (day: Day, count: number): Day =>
   count === 0 ? day : workingDaysBefore(workingDayBy(addDays(day, -1)), count - 1);
