@@ -170,9 +170,9 @@ async function decideWhatWaitsForStaff(platform: Platform) {
 }
 
 async function payOldDebts(platform: Platform) {
-  // A payment dated before a default undoes the calendar's, but not one that staff posted.
-  for (const loanId of [loans.calendarDefault, loans.postedDefault])
-    await repay(platform, treasurer, loanId, rubles(4_000), '2027-03-09');
+  // A payment dated before a default decides it again. The second leaves its loan overdue that day.
+  await repay(platform, treasurer, loans.calendarDefault, rubles(4_000), '2027-03-09');
+  await repay(platform, treasurer, loans.postedDefault, rubles(2_000), '2027-03-09');
   expect(await statusOf(platform, loans.calendarDefault)).toBe('overdue');
   expect(await statusOf(platform, loans.postedDefault)).toBe('default');
 

@@ -80,3 +80,8 @@ export async function noticesTo({ store }: Platform, userId: string) {
   const all = await store.list(store.collection('notifications').where('userId', '==', userId));
   return all.sort((a, b) => a.createdAt - b.createdAt).map(({ notice }) => notice);
 }
+
+export async function storedRows({ store }: Platform, loanId: string) {
+  const rows = await store.list(store.collection('repayments').where('loanId', '==', loanId));
+  return rows.sort((a, b) => a.number - b.number);
+}
