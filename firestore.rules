@@ -133,8 +133,11 @@ service cloud.firestore {
       allow read: if isOwner(resource.data.borrowerId) || isStaff();
     }
     match /restructurings/{id} {
-      // By the loan, so that a borrower can watch one that does not exist yet.
-      allow read: if isStaff() || isOwner(get(/databases/$(database)/documents/loans/$(id)).data.borrowerId);
+      allow read: if isStaff() || isOwner(resource.data.borrowerId);
+    }
+    match /payouts/{id} {
+      // An excess goes to the borrower's own account, so its payout names nobody else.
+      allow read: if resource.data.kind == 'excess' && isOwner(resource.data.userId);
     }
     match /schedules/{id} {
       allow read: if isInvestor() || isOwner(resource.data.borrowerId) || isStaff();

@@ -37,6 +37,10 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   ],
   offersOf: ['owner', ['owner'], ['open', 'sold']],
 
+  loanFilesOfBorrower: ['borrower', ['borrower']],
+  restructuringsOfBorrower: ['borrower', ['borrower']],
+  excessPayoutsOf: ['borrower', [{ id: 'one', borrowerId: 'borrower' }]],
+  schedulesOf: ['borrower', [{ id: 'one', borrowerId: 'borrower' }]],
   loansOfBorrower: ['borrower', ['borrower'], [LOAN_STATUSES]],
   scheduleOf: ['borrower', [{ id: 'one', borrowerId: 'borrower' }]],
 

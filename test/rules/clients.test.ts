@@ -1,4 +1,13 @@
-import { doc, getDocFromServer, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
 import { expect, test } from 'vitest';
 import { isAllowed, rulesEnvironment, type Reader } from './environment';
 
@@ -66,6 +75,27 @@ test('an offer that has ended is seen by its seller alone', async () => {
     true,
     false,
   ]);
+});
+
+test('of all payouts, a borrower reads only their own excess', async () => {
+  const payouts = {
+    'payouts/own': { kind: 'excess', userId: 'borrower', loanId: 'one' },
+    'payouts/another': { kind: 'excess', userId: 'someone', loanId: 'two' },
+    'payouts/loan': { kind: 'loan', userId: 'borrower', loanId: 'one' },
+    'payouts/stranger': { kind: 'return', userId: null, loanId: 'one' },
+  };
+  await rules.store(payouts);
+  const seen = await Promise.all(Object.keys(payouts).map((path) => reads('borrower', path)));
+  expect(seen).toEqual([true, false, false, false]);
+
+  const lists = (fields: object) => {
+    const filters = Object.entries(fields).map(([field, value]) => where(field, '==', value));
+    return isAllowed(getDocsFromServer(query(collection(rules.as('borrower'), 'payouts'), ...filters)));
+  };
+  expect(await lists({ kind: 'excess', userId: 'borrower' })).toBe(true);
+  expect(await lists({ kind: 'excess', userId: 'someone' })).toBe(false);
+  expect(await lists({ kind: 'excess', loanId: 'one' })).toBe(false);
+  expect(await lists({ userId: 'borrower' })).toBe(false);
 });
 
 test('signing out everywhere ends older sign-ins at once', async () => {

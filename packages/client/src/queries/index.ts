@@ -1,5 +1,6 @@
 export * from './account';
 export * from './bank';
+export * from './borrower';
 export * from './history';
 export * from './identity';
 export * from './investing';

@@ -3,6 +3,7 @@ export * from './contract';
 export * from './forms';
 export * from './limits';
 export * from './model';
+export * from './needs';
 export * from './newLoan';
 export * from './payoutDeadline';
 export * from './progress';

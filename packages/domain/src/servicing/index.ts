@@ -10,6 +10,8 @@ export * from './prepayment';
 export * from './records';
 export * from './repayments';
 export * from './replay';
+export * from './requestForms';
+export * from './requests';
 export * from './restructuring';
 export * from './revision';
 export * from './schedule';
