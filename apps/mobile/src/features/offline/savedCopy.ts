@@ -5,16 +5,17 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { serializeCopy } from './serializeCopy';
+import { FORMAT_VERSION, upgradeCopy } from './upgradeCopy';
 
-/** Raise it when a saved document changes shape: a copy in another format is dropped unread. */
-const FORMAT_VERSION = '1';
 const KEEP_FOR = 30 * DAY;
 
 /** AsyncStorage is not encrypted. These hold no passport, INN or account number. */
 const SAVED_COLLECTIONS: readonly CollectionName[] = [
   'autoInvestSettings',
+  'calendar',
   'collectionNotes',
   'consents',
+  'loanJournals',
   'loans',
   'marketOffers',
   'notifications',
@@ -23,6 +24,8 @@ const SAVED_COLLECTIONS: readonly CollectionName[] = [
   'preferences',
   'repayments',
   'reservations',
+  'restructurings',
+  'schedules',
   'summaries',
   'transactions',
   'users',
@@ -41,6 +44,7 @@ export async function openSavedCopy(queryClient: QueryClient, userId: string): P
   const persister = createAsyncStoragePersister({
     key: `lepta.data.${userId}`,
     serialize: serializeCopy,
+    deserialize: (text) => upgradeCopy(JSON.parse(text)),
     storage: {
       getItem: AsyncStorage.getItem,
       removeItem: AsyncStorage.removeItem,

@@ -1,7 +1,7 @@
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
-type SavedQuery = DehydratedState['queries'][number];
+export type SavedQuery = DehydratedState['queries'][number];
 
 /** Android cannot read back an AsyncStorage value over 2 MB, and Cyrillic takes two bytes a letter. */
 export const LONGEST_COPY = 900_000;
