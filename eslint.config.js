@@ -54,7 +54,7 @@ const phoneFeatures = [
   ['money', 'update'],
   ['documents', 'loans', 'wallet', 'yearlyLimit'],
   ['application', 'autoInvest', 'loanDetail', 'market', 'positionDetail', 'profile', 'schedule'],
-  ['home'],
+  ['home', 'rescheduling'],
 ];
 
 const phoneLayer = (folder, group) => layer(`apps/mobile/${folder}`, [...tooling, ...apps, '..', ...group]);

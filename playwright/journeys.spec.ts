@@ -147,10 +147,10 @@ test('a loan is issued, misses a payment and is repaid, and the investor withdra
   const available = investor.getByTestId('wallet-available');
   await issue(desk, investor);
 
-  // 500,000 × 24% × 31/365, due on 1 April.
+  // 500,000 × 24% × 31/365, due on 1 April, with four days' late charge.
   await openTab(borrower, 'Schedule');
   await platform.passDays(35);
-  await expect(borrower.getByTestId('dues')).toContainText(/Overdue.*10\s191.78\s₽/);
+  await expect(borrower.getByTestId('dues')).toContainText(/Overdue.*10\s232.55\s₽/);
   await openTab(investor, 'Portfolio');
   await expect(investor.getByTestId('group-overdue')).toContainText('10 000 ₽');
 

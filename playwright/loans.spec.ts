@@ -85,11 +85,12 @@ test('a failed payout is corrected and issued, and the loan is part paid and the
   await press(app, 'Payment schedule');
   await expect(app.getByTestId('dues')).toContainText('173 377.34 ₽');
   await carryOut(desk, 'Post a repayment', payment(1, '200 000'), 'Credit');
-  await expect(app.getByTestId('waiting-money')).toContainText('leaving 146 754.68 ₽ to pay');
+  await expect(app.getByRole('status')).toContainText('leaving 146 754.68 ₽ to pay');
   await expect(app.getByTestId('installment-1')).toContainText('Paid ahead');
 
   await passTo(platform, '2027-03-16');
-  await app.getByRole('button', { name: 'Pay off early' }).click();
+  await app.getByRole('button', { name: 'Repay early' }).click();
+  await app.getByRole('radio', { name: 'In full' }).click();
   await expect(app.getByTestId('bill')).toContainText('304 931.51 ₽');
   await expect(app.getByRole('img', { name: 'QR' })).toBeVisible();
   await press(desk, 'Post a repayment');

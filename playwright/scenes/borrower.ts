@@ -10,6 +10,16 @@ const ownLoan =
     return path.replace(':id', loan!.id);
   };
 
+async function offeredRestructuring({ store, userId }: Demo) {
+  const talks = await store.list(store.collection('restructurings').where('borrowerId', '==', userId));
+  return `/restructuring/${talks.find(({ status }) => status === 'offered')!.id}`;
+}
+
+const typing =
+  (ru: string, en: string, text: string): Scene['act'] =>
+  (page, say) =>
+    page.getByRole('textbox', { name: say(ru, en) }).fill(text);
+
 const screens: Omit<Scene, 'app'>[] = [
   {
     name: 'statistics-explained',
@@ -40,6 +50,17 @@ const screens: Omit<Scene, 'app'>[] = [
   { name: 'payment-payoff', as: 'borrower', path: ownLoan('active', '/payment/:id/payoff') },
   { name: 'payment-arrears', as: 'late', path: ownLoan('overdue', '/payment/:id/arrears') },
   { name: 'payment-default', as: 'defaulted', path: ownLoan('default', '/payment/:id/4') },
+  {
+    name: 'early-repayment',
+    as: 'borrower',
+    path: ownLoan('active', '/early-repayment/:id'),
+    act: typing('Сколько внести досрочно', 'Amount to prepay', '150 000'),
+    states: ['loading', 'error'],
+  },
+  { name: 'restructuring-offer', as: 'borrower', path: offeredRestructuring, states: ['offline'] },
+  { name: 'restructuring', as: 'late', path: ownLoan('overdue', '/restructuring/:id') },
+  { name: 'repayments', as: 'borrower', path: ownLoan('active', '/repayments/:id') },
+  { name: 'earlier-schedules', as: 'borrower', path: ownLoan('active', '/earlier-schedules/:id') },
 ];
 
 export const scenes: Scene[] = screens.map((screen) => ({ ...screen, app: 'phone' }));

@@ -40,6 +40,10 @@ const VISITS: [string, string, RegExp][] = [
   ['borrower', `terms/${ids.offered}`, /24%/],
   ['borrower', `payout-account/${ids.funded}`, /БИК/],
   ['borrower', `payment/${ids.issued}/2`, /БИК/],
+  ['borrower', `early-repayment/${ids.issued}`, /Экономия на процентах/],
+  ['borrower', `restructuring/${ids.issued}`, /Сейчас осталось 11/],
+  ['borrower', `repayments/${ids.issued}`, /1\sапреля/],
+  ['borrower', `earlier-schedules/${ids.issued}`, /График не менялся/],
 ];
 
 test.each(VISITS)('the %s opens lepta://%s', async (user, path, content) => {

@@ -7,6 +7,8 @@ import { BankAccountScreen } from '@/screens/app/BankAccountScreen';
 import { CloseAccountScreen } from '@/screens/app/CloseAccountScreen';
 import { DepositScreen } from '@/screens/app/DepositScreen';
 import { DocumentsScreen } from '@/screens/app/DocumentsScreen';
+import { EarlierSchedulesScreen } from '@/screens/app/EarlierSchedulesScreen';
+import { EarlyRepaymentScreen } from '@/screens/app/EarlyRepaymentScreen';
 import { HistoryScreen } from '@/screens/app/HistoryScreen';
 import { IdentityScreen } from '@/screens/app/IdentityScreen';
 import { LegalTextScreen } from '@/screens/app/LegalTextScreen';
@@ -17,6 +19,8 @@ import { PaymentDetailsScreen } from '@/screens/app/PaymentDetailsScreen';
 import { PayoutAccountScreen } from '@/screens/app/PayoutAccountScreen';
 import { PositionDetailScreen } from '@/screens/app/PositionDetailScreen';
 import { QualificationScreen } from '@/screens/app/QualificationScreen';
+import { RepaymentsScreen } from '@/screens/app/RepaymentsScreen';
+import { RestructuringScreen } from '@/screens/app/RestructuringScreen';
 import { SecurityScreen } from '@/screens/app/SecurityScreen';
 import { SellScreen } from '@/screens/app/SellScreen';
 import { TermsScreen } from '@/screens/app/TermsScreen';
@@ -82,6 +86,10 @@ export function ScreenStack({ audience }: { audience: Audience }): ReactNode {
           <RootStack.Screen name="Terms" component={TermsScreen} />
           <RootStack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
           <RootStack.Screen name="PaymentDetails" component={PaymentDetailsScreen} />
+          <RootStack.Screen name="EarlyRepayment" component={EarlyRepaymentScreen} />
+          <RootStack.Screen name="Restructuring" component={RestructuringScreen} />
+          <RootStack.Screen name="Repayments" component={RepaymentsScreen} />
+          <RootStack.Screen name="EarlierSchedules" component={EarlierSchedulesScreen} />
         </>
       )}
       <RootStack.Screen name="LegalText" component={LegalTextScreen} navigationKey={audience} />

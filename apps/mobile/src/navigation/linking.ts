@@ -46,9 +46,14 @@ const screens: Required<PathConfigMap<Routes>> = {
   PaymentDetails: {
     path: 'payment/:loanId/:installment?',
     parse: {
-      installment: (text) => (text === 'arrears' || text === 'payoff' ? text : Number(text) || undefined),
+      installment: (text) =>
+        ['arrears', 'charge', 'payoff'].includes(text) ? text : Number(text) || undefined,
     },
   },
+  EarlyRepayment: 'early-repayment/:loanId',
+  Restructuring: 'restructuring/:loanId',
+  Repayments: 'repayments/:loanId',
+  EarlierSchedules: 'earlier-schedules/:loanId',
 };
 
 export const linking: LinkingOptions<Routes> = {

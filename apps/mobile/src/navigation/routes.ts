@@ -44,6 +44,10 @@ export type Routes = {
   Terms: { loanId: string };
   PayoutAccount: { loanId: string };
   PaymentDetails: { loanId: string; installment?: Payable };
+  EarlyRepayment: { loanId: string };
+  Restructuring: { loanId: string };
+  Repayments: { loanId: string };
+  EarlierSchedules: { loanId: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

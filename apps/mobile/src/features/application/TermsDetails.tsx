@@ -18,6 +18,7 @@ export function TermsDetails({ quote }: { quote: TermsQuote & { account: BankDet
       <LabelValueRow label={t('scheduleType')} value={common(`scheduleType.${quote.scheduleType}`)} />
       {!!quote.collateralNote && <LabelValueRow label={t('collateral')} value={quote.collateralNote} />}
       <LabelValueRow label={t('fee')} value={format.money(quote.fee)} />
+      <LabelValueRow label={t('lateCharge')} value={t('perDay', { rate: quote.lateChargeRate })} />
       <LabelValueRow
         strong
         label={`${t('payout')} ••••\u00a0${accountTail(quote.account.account)}`}

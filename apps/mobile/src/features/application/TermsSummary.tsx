@@ -1,4 +1,4 @@
-import { loanCost, totalOf, type TermsQuote } from '@lepta/domain';
+import { loanCost, type TermsQuote } from '@lepta/domain';
 import {
   Button,
   Card,
@@ -6,7 +6,6 @@ import {
   DividedList,
   Hero,
   LabelValueRow,
-  ListRow,
   RatingBadge,
   Sheet,
   Text,
@@ -14,6 +13,7 @@ import {
   useStrings,
 } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
+import { InstallmentList } from '@/features/myLoan/InstallmentList';
 import { TermTiles } from '@/features/myLoan/TermTiles';
 import { useToday } from '@/hooks';
 import { applicationStrings } from './strings';
@@ -34,6 +34,7 @@ export function TermsSummary({ terms }: { terms: TermsQuote }): ReactNode {
         <DividedList>
           <LabelValueRow label={t('amount')} value={format.money(terms.amount)} />
           <LabelValueRow label={t('fee')} value={format.money(terms.fee)} />
+          <LabelValueRow label={t('lateCharge')} value={t('perDay', { rate: terms.lateChargeRate })} />
           <LabelValueRow label={t('rating')} value={<RatingBadge rating={terms.rating} />} />
           <LabelValueRow label={t('collateral')} value={terms.collateralNote ?? t('noCollateral')} />
         </DividedList>
@@ -49,16 +50,7 @@ export function TermsSummary({ terms }: { terms: TermsQuote }): ReactNode {
       </Card>
       <Sheet visible={scheduleOpen} title={t('terms.schedule')} onClose={() => setScheduleOpen(false)}>
         <Text color="secondary">{t('terms.scheduleNote')}</Text>
-        <DividedList>
-          {cost.schedule.map(({ dueDate, ...parts }) => (
-            <ListRow
-              key={dueDate}
-              title={format.day(dueDate)}
-              caption={t('terms.parts', parts)}
-              value={format.money(totalOf(parts))}
-            />
-          ))}
-        </DividedList>
+        <InstallmentList installments={cost.schedule} />
       </Sheet>
     </>
   );

@@ -1,52 +1,46 @@
-import { loanFileOf, useDocument } from '@lepta/client';
-import { canChangePayoutAccount, duesOf, isIssued, stageOf, type IssuedLoan, type Loan } from '@lepta/domain';
-import { Banner, Button, useStrings } from '@lepta/ui';
-import { useNavigation } from '@react-navigation/native';
+import { loanFileOf, useCalendar, useDocument } from '@lepta/client';
+import { payoutDeadline, reviewStageOf, type Loan } from '@lepta/domain';
+import { Banner, Text, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { useToday } from '@/hooks';
+import { PayoutFailedBanner } from './PayoutFailedBanner';
 import { myLoanStrings } from './strings';
 
-const TONES = {
-  review: 'info',
-  offered: 'primary',
-  accepted: 'info',
-  funded: 'success',
-  overdue: 'warning',
-  default: 'error',
-  repaid: 'success',
-} as const;
-
-function NextPaymentBanner({ loan }: { loan: IssuedLoan }): ReactNode {
+function FundedBanner({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(myLoanStrings);
-  const { arrears, next } = duesOf(loan, useToday());
-  if (arrears > 0) return <Banner tone="warning" message={t('next.overdue')} />;
-  return next && <Banner icon="calendar-clock-outline" message={t('nextPayment', next)} />;
+  const calendar = useCalendar();
+  const file = useDocument(loanFileOf(loan.id)).data;
+  const payout = loan.amount - loan.fee;
+  if (loan.payoutId) return <Banner tone="success" message={t('next.paying', { payout })} />;
+
+  const deadline = file && payoutDeadline(loan, file, calendar);
+  if (file?.payoutFailure)
+    return <PayoutFailedBanner loanId={loan.id} cause={file.payoutFailure} deadline={deadline} />;
+  return (
+    <Banner tone="success" message={t('next.funded', { payout })}>
+      {!!deadline && <Text>{t('payoutBy', { deadline })}</Text>}
+    </Banner>
+  );
 }
 
-/** Says where a loan stands and what happens next, wherever the figures alone do not. */
+function CancelledBanner({ loan }: { loan: Loan }): ReactNode {
+  const t = useStrings(myLoanStrings);
+  const reason = useDocument(loan.cancelledBecause === 'staff' ? loanFileOf(loan.id) : null).data
+    ?.cancelReason;
+  return (
+    <Banner tone="neutral" message={t(`cancelled.${loan.cancelledBecause ?? 'staff'}`)}>
+      {!!reason && <Text>{t('reason', { reason })}</Text>}
+    </Banner>
+  );
+}
+
+/** Says where a loan that has not been issued stands, and what happens next. */
 export function WhatNextBanner({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(myLoanStrings);
-  const { navigate } = useNavigation();
-  const failure = useDocument(canChangePayoutAccount(loan) ? loanFileOf(loan.id) : null).data?.payoutFailure;
-  const stage = stageOf(loan);
-
-  if (failure) {
-    return (
-      <Banner tone="error" title={t('payoutFailed')} message={failure}>
-        <Button
-          size="sm"
-          title={t('correctAccount')}
-          onPress={() => navigate('PayoutAccount', { loanId: loan.id })}
-        />
-      </Banner>
-    );
-  }
-  if (stage === 'rejected')
+  if (loan.status === 'funded') return <FundedBanner loan={loan} />;
+  if (loan.status === 'cancelled') return <CancelledBanner loan={loan} />;
+  if (loan.status === 'rejected')
     return <Banner tone="error" title={t('rejected')} message={loan.rejectReason ?? ''} />;
-  if (stage === 'cancelled')
-    return <Banner tone="neutral" message={t(`cancelled.${loan.cancelledBecause ?? 'staff'}`)} />;
-  if (stage === 'active') return isIssued(loan) && <NextPaymentBanner loan={loan} />;
-  if (stage === 'draft' || stage === 'fundraising') return null;
-  const step = stage === 'funded' && loan.payoutId ? 'paying' : stage;
-  return <Banner tone={TONES[stage]} message={t(`next.${step}`, { payout: loan.amount - loan.fee })} />;
+  if (loan.status !== 'review') return null;
+  const stage = reviewStageOf(loan);
+  return <Banner tone={stage === 'offered' ? 'primary' : 'info'} message={t(`next.${stage}`)} />;
 }

@@ -1,7 +1,14 @@
-import { loansOfBorrower, useList } from '@lepta/client';
-import { LOAN_STATUSES, type Loan } from '@lepta/domain';
+import { loanFilesOfBorrower, loansOfBorrower, restructuringsOfBorrower, useList } from '@lepta/client';
+import { LOAN_STATUSES, loansInNeed, type Loan, type LoanInNeed } from '@lepta/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMe } from '@/hooks';
+import { useMe, useToday } from '@/hooks';
 
 /** Newest first. Every borrower's screen reads this one list, so they all work offline once one has opened. */
 export const useMyLoans = (): UseQueryResult<Loan[]> => useList(loansOfBorrower(useMe().id, LOAN_STATUSES));
+
+export function useLoansInNeed(loans: readonly Loan[]): LoanInNeed[] {
+  const { id } = useMe();
+  const files = useList(loanFilesOfBorrower(id)).data ?? [];
+  const talks = useList(restructuringsOfBorrower(id)).data ?? [];
+  return loansInNeed(loans, { files, talks, today: useToday() });
+}

@@ -1,14 +1,8 @@
-import { scheduleOf, useList } from '@lepta/client';
-import {
-  totalOf,
-  unpaidInstallments,
-  type IssuedLoan,
-  type StoredInstallment,
-  type UnpaidInstallment,
-} from '@lepta/domain';
-import { Card, DividedList, ListRow, QueryContent, Text, useFormat, useStrings } from '@lepta/ui';
+import { rowsOf, totalOf, type ScheduleRow } from '@lepta/domain';
+import { Card, DividedList, ListRow, Text, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import type { LiveLoanProps } from '@/features/myLoan/useLiveLoan';
 import { scheduleStrings } from './strings';
 
 const COLORS = {
@@ -19,24 +13,23 @@ const COLORS = {
   written_off: 'faint',
 } as const;
 
-function InstallmentRow({
-  installment,
-  unpaid,
-}: {
-  installment: StoredInstallment;
-  unpaid?: UnpaidInstallment;
-}): ReactNode {
+function InstallmentRow({ loanId, row }: { loanId: string; row: ScheduleRow }): ReactNode {
   const t = useStrings(scheduleStrings);
   const format = useFormat();
   const { navigate } = useNavigation();
-  const { loanId, number } = installment;
-  const status = unpaid?.toPay === 0 ? 'covered' : installment.status;
+  const { kind, number, dueDate, payBy, covered, toPay } = row;
+  const status = covered > 0 && toPay === 0 ? 'covered' : row.status;
+  const name = kind === 'installment' ? t('installment', { number }) : t(`early.${kind}`);
+  const lines = [
+    covered > 0 && toPay > 0 ? t('leftToPay', { toPay }) : name,
+    toPay > 0 && payBy !== dueDate && t('payBy', { payBy }),
+  ];
   return (
     <ListRow
       testID={`installment-${number}`}
-      title={format.day(installment.dueDate)}
-      caption={unpaid?.covered && unpaid.toPay ? t('leftToPay', unpaid) : t('installment', { number })}
-      value={format.money(totalOf(installment))}
+      title={format.day(dueDate)}
+      caption={lines.filter(Boolean).join('\n')}
+      value={format.money(totalOf(row))}
       valueCaption={
         <Text variant="caption" weight="medium" color={COLORS[status]}>
           {t(`status.${status}`)}
@@ -48,23 +41,18 @@ function InstallmentRow({
 }
 
 /** What is still to pay comes first, so that a long history does not bury it. */
-export function InstallmentCards({ loan }: { loan: IssuedLoan }): ReactNode {
+export function InstallmentCards({ live: { loan, state, calendar } }: LiveLoanProps): ReactNode {
   const t = useStrings(scheduleStrings);
-  const schedule = useList(scheduleOf(loan));
-  const unpaid = unpaidInstallments(loan);
+  const schedule = rowsOf(state, calendar);
 
-  function card(statuses: StoredInstallment['status'][], title: string, subtitle?: string): ReactNode {
-    const rows = schedule.data?.filter(({ status }) => statuses.includes(status));
-    if (!rows?.length) return null;
+  function card(statuses: ScheduleRow['status'][], title: string, subtitle?: string): ReactNode {
+    const rows = schedule.filter(({ status }) => statuses.includes(status));
+    if (rows.length === 0) return null;
     return (
       <Card gap={4} title={title} subtitle={subtitle}>
         <DividedList>
           {rows.map((row) => (
-            <InstallmentRow
-              key={row.id}
-              installment={row}
-              unpaid={unpaid.find(({ number }) => number === row.number)}
-            />
+            <InstallmentRow key={row.number} loanId={loan.id} row={row} />
           ))}
         </DividedList>
       </Card>
@@ -72,18 +60,10 @@ export function InstallmentCards({ loan }: { loan: IssuedLoan }): ReactNode {
   }
 
   return (
-    <QueryContent query={schedule}>
-      {() => (
-        <>
-          {card(['late', 'scheduled'], t('installments'), t('installmentsHint'))}
-          {card(
-            ['written_off'],
-            t('calledIn'),
-            t(loan.status === 'repaid' ? 'calledInRepaid' : 'calledInHint'),
-          )}
-          {card(['paid'], t('paidInstallments'))}
-        </>
-      )}
-    </QueryContent>
+    <>
+      {card(['late', 'scheduled'], t('installments'), t('installmentsHint'))}
+      {card(['written_off'], t('calledIn'), t(state.repaidAt ? 'calledInRepaid' : 'calledInHint'))}
+      {card(['paid'], t('paidInstallments'))}
+    </>
   );
 }

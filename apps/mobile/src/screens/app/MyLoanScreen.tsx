@@ -1,20 +1,38 @@
-import { isPublished } from '@lepta/domain';
+import { isIssued, isPublished, type IssuedLoan } from '@lepta/domain';
 import { Button, QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { FundingCard } from '@/features/myLoan/FundingCard';
+import { KeepRecords } from '@/features/myLoan/KeepRecords';
 import { LoanActions } from '@/features/myLoan/LoanActions';
 import { LoanHero } from '@/features/myLoan/LoanHero';
 import { LoanSwitcher } from '@/features/myLoan/LoanSwitcher';
 import { MilestonesCard } from '@/features/myLoan/MilestonesCard';
 import { NoApplicationsCard } from '@/features/myLoan/NoApplicationsCard';
+import { OtherNeedsCard } from '@/features/myLoan/OtherNeedsCard';
 import { myLoanStrings } from '@/features/myLoan/strings';
-import { useMyLoans } from '@/features/myLoan/useMyLoans';
+import { useLiveLoan } from '@/features/myLoan/useLiveLoan';
+import { useLoansInNeed, useMyLoans } from '@/features/myLoan/useMyLoans';
 import { WhatNextBanner } from '@/features/myLoan/WhatNextBanner';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
+import { LoanBanners } from '@/features/rescheduling/LoanBanners';
+import { DuesBanner } from '@/features/schedule/DebtBanners';
 import { useMe, useOpenTab } from '@/hooks';
 import type { TabRoutes } from '@/navigation/routes';
+
+function IssuedLoanBanners({ loan }: { loan: IssuedLoan }): ReactNode {
+  return (
+    <QueryContent query={useLiveLoan(loan)}>
+      {(live) => (
+        <>
+          <DuesBanner live={live} />
+          <LoanBanners live={live} />
+        </>
+      )}
+    </QueryContent>
+  );
+}
 
 export function MyLoanScreen(): ReactNode {
   const t = useStrings(myLoanStrings);
@@ -23,18 +41,22 @@ export function MyLoanScreen(): ReactNode {
   const { params } = useRoute<RouteProp<TabRoutes, 'MyLoan'>>();
   const query = useMyLoans();
   const loans = query.data?.filter(({ status }) => status !== 'draft') ?? [];
+  const needs = useLoansInNeed(loans);
   const loan =
     loans.find(({ id }) => id === params?.loanId) ??
+    needs[0]?.loan ??
     loans.find(({ cancelledBecause }) => cancelledBecause !== 'withdrawn') ??
     loans[0];
+  const show = (loanId: string): void => openTab('MyLoan', { loanId });
 
   return (
     <Screen title={t('title')} subtitle={useMe().displayName ?? undefined} actions={<NotificationBell />}>
       {loan ? (
         <>
-          <LoanSwitcher loans={loans} shownId={loan.id} onPick={(loanId) => openTab('MyLoan', { loanId })} />
+          <LoanSwitcher loans={loans} shownId={loan.id} onPick={show} />
+          <OtherNeedsCard needs={needs} shownId={loan.id} onPick={show} />
           <LoanHero loan={loan} />
-          <WhatNextBanner loan={loan} />
+          {isIssued(loan) ? <IssuedLoanBanners loan={loan} /> : <WhatNextBanner loan={loan} />}
           {isPublished(loan) && ['fundraising', 'funded'].includes(loan.status) && (
             <FundingCard loan={loan} />
           )}
@@ -52,6 +74,7 @@ export function MyLoanScreen(): ReactNode {
       ) : (
         <QueryContent query={query}>{() => <NoApplicationsCard />}</QueryContent>
       )}
+      <KeepRecords loans={loans} />
     </Screen>
   );
 }

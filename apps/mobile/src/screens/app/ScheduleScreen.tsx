@@ -1,15 +1,19 @@
-import { isIssued, isOnSchedule, payoffQuote, type IssuedLoan } from '@lepta/domain';
-import { Card, ListRow, QueryContent, StateCard, useStrings } from '@lepta/ui';
-import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { isIssued, type IssuedLoan } from '@lepta/domain';
+import { QueryContent, StateCard, useStrings } from '@lepta/ui';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components';
+import { IssuedLoanScreen } from '@/features/myLoan/LiveLoanGate';
 import { LoanSwitcher } from '@/features/myLoan/LoanSwitcher';
-import { useMyLoans } from '@/features/myLoan/useMyLoans';
-import { ArrearsBanner, WaitingMoneyBanner } from '@/features/schedule/DebtBanners';
+import { OtherNeedsCard } from '@/features/myLoan/OtherNeedsCard';
+import { useLiveLoan } from '@/features/myLoan/useLiveLoan';
+import { useLoansInNeed, useMyLoans } from '@/features/myLoan/useMyLoans';
+import { LoanBanners } from '@/features/rescheduling/LoanBanners';
+import { ArrearsBanner } from '@/features/schedule/DebtBanners';
 import { DuesHero } from '@/features/schedule/DuesHero';
 import { InstallmentCards } from '@/features/schedule/InstallmentCards';
+import { LoanLinksCard } from '@/features/schedule/LoanLinksCard';
 import { scheduleStrings } from '@/features/schedule/strings';
-import { useOpenTab, useToday } from '@/hooks';
+import { useOpenTab } from '@/hooks';
 import type { TabRoutes } from '@/navigation/routes';
 
 function dueSoonest(loans: IssuedLoan[]): IssuedLoan | undefined {
@@ -19,37 +23,33 @@ function dueSoonest(loans: IssuedLoan[]): IssuedLoan | undefined {
 
 export function ScheduleScreen(): ReactNode {
   const t = useStrings(scheduleStrings);
-  const { navigate } = useNavigation();
   const openTab = useOpenTab();
   const { params } = useRoute<RouteProp<TabRoutes, 'Schedule'>>();
-  const today = useToday();
   const query = useMyLoans();
   const loans = query.data?.filter(isIssued) ?? [];
-  const loan = loans.find(({ id }) => id === params?.loanId) ?? dueSoonest(loans);
+  const needs = useLoansInNeed(loans);
+  const wantedId = params?.loanId ?? needs[0]?.loan.id;
+  const loan = loans.find(({ id }) => id === wantedId) ?? dueSoonest(loans);
+  const liveLoan = useLiveLoan(loan ?? null);
+  const show = (loanId: string): void => openTab('Schedule', { loanId });
 
   return (
-    <Screen title={t('title')} subtitle={loan && t('loan', { amount: loan.amount, issuedAt: loan.issuedAt })}>
+    <IssuedLoanScreen title={t('title')} loan={loan}>
       {loan ? (
         <>
-          <LoanSwitcher
-            loans={loans}
-            shownId={loan.id}
-            onPick={(loanId) => openTab('Schedule', { loanId })}
-          />
-          <DuesHero loan={loan} today={today} />
-          <ArrearsBanner loan={loan} today={today} />
-          <WaitingMoneyBanner loan={loan} />
-          {isOnSchedule(loan) && (
-            <Card rows>
-              <ListRow
-                icon="flag-checkered"
-                title={t('payoff')}
-                caption={t('payoffCaption', payoffQuote(loan, today))}
-                onPress={() => navigate('PaymentDetails', { loanId: loan.id, installment: 'payoff' })}
-              />
-            </Card>
-          )}
-          <InstallmentCards loan={loan} />
+          <LoanSwitcher loans={loans} shownId={loan.id} onPick={show} />
+          <OtherNeedsCard needs={needs} shownId={loan.id} onPick={show} />
+          <QueryContent query={liveLoan}>
+            {(live) => (
+              <>
+                <DuesHero live={live} />
+                <ArrearsBanner live={live} />
+                <LoanBanners live={live} />
+                <LoanLinksCard live={live} />
+                <InstallmentCards live={live} />
+              </>
+            )}
+          </QueryContent>
         </>
       ) : (
         <QueryContent query={query}>
@@ -63,6 +63,6 @@ export function ScheduleScreen(): ReactNode {
           )}
         </QueryContent>
       )}
-    </Screen>
+    </IssuedLoanScreen>
   );
 }
