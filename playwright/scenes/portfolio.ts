@@ -1,17 +1,21 @@
-import { POSITION_GROUPS, type PositionGroup } from '@lepta/domain';
+import { POSITION_GROUPS, type Position } from '@lepta/domain';
 import type { Demo, Scene } from '../support/scene';
 
 const investor = { app: 'phone', as: 'investor' } as const;
 
-const positionIn =
-  (group: PositionGroup) =>
-  async ({ store, userId }: Demo) => {
-    const [position] = await store.list(
-      store.collection('positions').where('investorId', '==', userId).where('group', '==', group).limit(1),
-    );
-    if (!position) throw new Error(`The demo investor has no ${group} position`);
-    return `/positions/${position.id}`;
-  };
+async function positionThat(fits: (position: Position) => boolean, { store, userId }: Demo) {
+  const held = await store.list(store.collection('positions').where('investorId', '==', userId));
+  const position = held.find(fits);
+  if (!position) throw new Error('The demo investor has no such position');
+  return position;
+}
+
+const POSITIONS: Record<string, (position: Position) => boolean> = {
+  ...Object.fromEntries(POSITION_GROUPS.map((name) => [name, ({ group }: Position) => group === name])),
+  prepaid: ({ scheduleVersion, restructured }) => scheduleVersion > 1 && !restructured,
+  restructured: ({ restructured }) => restructured,
+  'late-charge': ({ received }) => received.some(({ charge }) => charge),
+};
 
 export const scenes: Scene[] = [
   { ...investor, name: 'home', path: '/home', states: ['loading', 'error', 'offline'] },
@@ -35,10 +39,15 @@ export const scenes: Scene[] = [
     path: '/portfolio',
     act: (page) => page.getByTestId('group-active').click(),
   },
-  ...POSITION_GROUPS.map((group): Scene => ({
+  ...Object.entries(POSITIONS).map(([name, fits]): Scene => ({
     ...investor,
-    name: `position-${group}`,
-    path: positionIn(group),
-    states: group === 'active' ? ['loading', 'error', 'offline'] : [],
+    name: `position-${name}`,
+    path: async (demo) => `/positions/${(await positionThat(fits, demo)).id}`,
+    states: name === 'active' ? ['loading', 'error', 'offline'] : [],
+  })),
+  ...['restructured', 'sold'].map((name): Scene => ({
+    ...investor,
+    name: `held-loan-${name}`,
+    path: async (demo) => `/loans/${(await positionThat(POSITIONS[name], demo)).loanId}`,
   })),
 ];

@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { invest } from '../../dev/driver/investing';
 import { publishLoan } from '../../dev/driver/loans';
 import { buyOffer, listPosition } from '../../dev/driver/market';
-import { deposit, saveAccount } from '../../dev/driver/money';
+import { deposit, repay, saveAccount } from '../../dev/driver/money';
 import { addBorrower, addInvestor, addStaff, register, setUpOperator } from '../../dev/driver/people';
 import type { Actor, Platform } from '../../dev/driver/platform';
 import { payDue } from '../../dev/driver/servicing';
@@ -78,15 +78,45 @@ test("a borrower's statement shows the payout, the fee and each payment", async 
 test('the yearly statements give the interest received and paid', async ({ platform }) => {
   const { investor, borrower, loan, positionId } = await arrange(platform);
   const { received } = await platform.store.need('positions', positionId);
-  const { servicing } = await platform.store.need('loans', loan.id);
+  const { given } = await platform.store.need('loanJournals', loan.id);
 
   expect(await read(platform, investor, { kind: 'year', year: 2027 })).toContain(
     `Доход ${shown(sum(received.map(({ interest }) => interest)))}`,
   );
   expect(await read(platform, investor, { kind: 'year', year: 2026 }, 'en')).toContain('Income 0 ₽');
   expect(await read(platform, borrower, { kind: 'year', year: 2027 })).toContain(
-    `${shown(servicing.interestPaid)} 10 000 ₽`,
+    `${shown(given.interest)} 0 ₽ 10 000 ₽`,
   );
+});
+
+test('late charges have a line of their own in both statements', async ({ platform }) => {
+  const staff = await addStaff(platform);
+  const [investor, borrower] = [await addInvestor(platform, staff), await addBorrower(platform, staff)];
+  const lend = () => arrangeIssuedLoan(platform, staff, [[investor, rubles(10_000)]], { borrower });
+  const loans = [await lend(), await lend()];
+  await passTo(platform, '2027-04-11');
+  for (const { id } of loans) await repay(platform, staff, id, 945_60 + 9_46);
+  await platform.backend.finishJobs();
+
+  const april = await read(platform, investor, { kind: 'statement', from: '2027-04-01', to: '2027-04-30' });
+  expect(april.match(/Пени.*?₽/gs)).toEqual([expect.stringContaining('+18,92 ₽')]);
+  const year = { kind: 'year', year: 2027 } as const;
+  expect(await read(platform, investor, year)).toMatch(/Проценты 407,68 ₽\nПени 18,92 ₽.*Доход 426,60 ₽/s);
+  expect(await read(platform, borrower, year)).toContain('203,84 ₽ 9,46 ₽ 0 ₽');
+});
+
+test('a borrower’s statements leave out what the operator covered after a reversal', async ({ platform }) => {
+  const staff = await addStaff(platform);
+  const borrower = await addBorrower(platform, staff);
+  const loan = await arrangeIssuedLoan(platform, staff, [rubles(10_000)], { borrower });
+  await passTo(platform, '2027-04-01');
+  const paymentId = await repay(platform, staff, loan.id, 945_60);
+  await platform.backend.finishJobs();
+  await platform.call(staff, 'reversePayment', { paymentId, cause: 'Ошибка' });
+
+  const period = { kind: 'statement', from: '2027-03-01', to: '2027-04-01' } as const;
+  expect(figuresIn(await read(platform, borrower, period)).closing).toBe(rubles(10_000));
+  expect(await read(platform, borrower, { kind: 'year', year: 2027 })).toContain(' 0 ₽ 0 ₽ 0 ₽');
 });
 
 test('a loan, a position and a purchase each have a contract, for its party alone', async ({ platform }) => {

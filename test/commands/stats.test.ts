@@ -147,3 +147,16 @@ test('older loans add no reads', async ({ book, metered }) => {
   );
   expect(await metered.measure(() => recomputed(book))).toEqual(small);
 });
+
+test('a restructured loan counts in its cohort for good', async ({ book }) => {
+  const servicing = { standing: { restructured: true } };
+  await keep(book, [
+    issued('2026-02-01', { servicing }),
+    issued('2026-03-01', { servicing, status: 'repaid', amount: rubles(500_000) }),
+    issued('2026-04-01'),
+    issued('2027-01-01'),
+  ]);
+  const { cohorts } = await recomputed(book);
+  expect(cohorts[2026].restructured).toEqual({ loansCount: 2, issued: rubles(1_500_000) });
+  expect(cohorts[2027]).not.toHaveProperty('restructured');
+});

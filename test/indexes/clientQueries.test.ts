@@ -28,6 +28,7 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   autoPurchasesOf: ['owner', ['owner']],
   allPositionsOf: ['owner', ['owner']],
   positionsIn: ['owner', ['owner'], ['active']],
+  positionsInLoan: ['owner', ['owner'], ['one']],
   positionsMatching: ['owner', ['owner'], ['хлеб']],
   unlistedPositionsOf: ['owner', ['owner']],
   collectionNotesOf: ['owner', ['held']],

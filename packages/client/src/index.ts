@@ -8,6 +8,7 @@ export * from './loanHooks';
 export * from './queries';
 export { readCount, readDocument, readDocuments, readList } from './readers';
 export * from './readHooks';
+export * from './scheduleHooks';
 export * from './specs';
 export * from './useAppBlock';
 export * from './writes';

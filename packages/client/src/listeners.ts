@@ -72,7 +72,7 @@ export function feedFromListeners(queries: QueryClient, firestore: Firestore, on
 
   queries.getQueryCache().subscribe(({ type, query }) => {
     const { queryKey } = query as Query;
-    if (!isLiveKey(queryKey)) return;
+    if (!isLiveKey(queryKey) || 'fixed' in queryKey[1]) return;
     const running = listeners.get(query) ?? new Map<string, Unsubscribe>();
     const wanted = new Map(
       (type === 'removed' ? [] : wantedCursors(query)).map((cursor) => [

@@ -5,13 +5,24 @@ import {
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { Firestore } from 'firebase/firestore';
 import { useClient } from './ClientProvider';
 import { cursorAfter, readCount, readDocument, readList, readSum, type Cursor } from './readers';
 import { PAGE_SIZE, type AnyListSpec, type DocumentSpec, type Field, type ListSpec } from './specs';
 
 const RECOUNT_EVERY = 30 * SECOND;
+
+export const documentQuery = <Name extends CollectionName>(
+  firestore: Firestore,
+  spec: DocumentSpec<Name> | null,
+): UseQueryOptions<Documents[Name] | null> => ({
+  queryKey: ['document', spec],
+  queryFn: spec ? () => readDocument(firestore, spec) : skipToken,
+  staleTime: spec?.fixed ? Infinity : 0,
+});
 
 // Each hook takes null for "not yet", and stays pending.
 
@@ -20,10 +31,7 @@ export function useDocument<Name extends CollectionName>(
   spec: DocumentSpec<Name> | null,
 ): UseQueryResult<Documents[Name] | null> {
   const { firestore } = useClient();
-  return useQuery({
-    queryKey: ['document', spec],
-    queryFn: spec ? () => readDocument(firestore, spec) : skipToken,
-  });
+  return useQuery(documentQuery(firestore, spec));
 }
 
 /** A live list that is short by nature or by its limit. */

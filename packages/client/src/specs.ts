@@ -21,6 +21,8 @@ export type Order<Name extends CollectionName> = readonly [Field<Name>, 'asc' | 
 export interface DocumentSpec<Name extends CollectionName = CollectionName> {
   collection: Name;
   id: string;
+  /** It never changes, so it is read once and has no listener. */
+  fixed?: true;
 }
 
 export interface ListSpec<Name extends CollectionName> {

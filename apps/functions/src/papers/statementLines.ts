@@ -1,6 +1,7 @@
 import {
   addDays,
   availableOf,
+  isReceipt,
   loanAccountOf,
   refuse,
   signedAmount,
@@ -33,7 +34,11 @@ const BORROWER_ROWS: Transaction['type'][] = [
   'correction',
 ];
 
-/** An investor's available balance. A day's principal makes one line, and its interest another. */
+/** What the operator puts in for holders who are ahead, or gets back, is no payment of the borrower's. */
+const isOperatorsCover = ({ type, from, to }: Transaction): boolean =>
+  type === 'correction' && (from === 'operator' || to === 'operator');
+
+/** An investor's available balance. A day's principal, interest and late charges make one line each. */
 export async function walletMovements({ store, user }: Desk, from: Day, to: Day): Promise<Movements> {
   const rows = store.collection('transactions').where('userId', '==', user.id);
   const before = (side: 'from' | 'to'): Promise<Kopecks> =>
@@ -52,7 +57,7 @@ export async function walletMovements({ store, user }: Desk, from: Day, to: Day)
   const lines = new Map<string, Line>();
   for await (const row of store.scan(within)) {
     const { day, type, companyName } = row;
-    const key = type === 'principal' || type === 'interest' ? `${day} ${type}` : row.id;
+    const key = isReceipt(type) ? `${day} ${type}` : row.id;
     const earlier = lines.get(key) ?? { companyName, amount: 0 };
     const sameBorrower = earlier.companyName === companyName;
     lines.set(key, {
@@ -82,6 +87,7 @@ export async function borrowerMovements(desk: Desk, from: Day, to: Day): Promise
       store.collection('transactions').where('loanId', '==', id).where('type', 'in', BORROWER_ROWS),
     );
     return rows.flatMap((row) => {
+      if (isOperatorsCover(row)) return [];
       if (row.from === loanAccountOf(id)) return row;
       return row.to === loanAccountOf(id) ? { ...row, amount: -row.amount } : [];
     });

@@ -1,4 +1,5 @@
-import { refuse, resultOf, yearOf, type Loan, type Result } from '@lepta/domain';
+import { paidByBorrower, refuse, resultOf, stateOn, yearOf, type Loan, type Result } from '@lepta/domain';
+import { readLoanRecords } from '../portfolio/schedules';
 import { contractNumber } from './contracts';
 import type { Block, Desk, Fact, Paper, Table } from './paper';
 import { describeParty } from './parties';
@@ -13,6 +14,7 @@ async function incomeBlocks({ store, user, say, money, date }: Desk, year: strin
   const summary = (await store.get('summaries', user.id)) ?? { earned: {} };
   const lines: [keyof Result, string][] = [
     ['interest', say('Проценты', 'Interest')],
+    ['lateCharges', say('Пени', 'Late charges')],
     ['trading', say('Результат сделок', 'Trading result')],
     ['fees', say('Комиссии', 'Fees')],
     ['income', say('Доход', 'Income')],
@@ -33,7 +35,7 @@ async function incomeBlocks({ store, user, say, money, date }: Desk, year: strin
   const columns = amountColumns(
     say('Месяц', 'Month'),
     lines.map(([, title]) => title),
-    105,
+    88,
   );
   return [
     { heading: say('Итоги года', 'The year’s totals'), facts },
@@ -42,26 +44,24 @@ async function incomeBlocks({ store, user, say, money, date }: Desk, year: strin
 }
 
 async function expenseBlocks(desk: Desk, year: string): Promise<Block[]> {
-  const { store, say, money } = desk;
+  const { store, today, say, money } = desk;
   const rowOf = async (loan: Loan): Promise<string[]> => {
-    const paid = store
-      .collection('transactions')
-      .where('loanId', '==', loan.id)
-      .where('type', '==', 'interest')
-      .where('day', '>=', `${year}-01-01`)
-      .where('day', '<=', `${year}-12-31`);
+    // From the loan's events: the holders' rows also hold what the operator covered after a reversal.
+    const { applied } = stateOn(await readLoanRecords(store.scratch(), loan.id), today);
+    const paid = paidByBorrower({ applied: applied.filter(({ date }) => date.startsWith(year)) });
     const fee = loan.cohortYear === Number(year) ? loan.fee : 0;
-    return [`№ ${contractNumber(loan.id)}`, money(await store.sum(paid, 'amount')), money(fee)];
+    return [`№ ${contractNumber(loan.id)}`, money(paid.interest), money(paid.charge), money(fee)];
   };
   const titles = [
     say('Проценты инвесторам', 'Interest to investors'),
+    say('Пени', 'Late charges'),
     say('Комиссия за выдачу', 'Origination fee'),
   ];
   const rows = await Promise.all((await loansOf(desk)).map(rowOf));
   return [
     {
       heading: say('По займам', 'By loan'),
-      table: { columns: amountColumns(say('Договор', 'Contract'), titles, 150), rows },
+      table: { columns: amountColumns(say('Договор', 'Contract'), titles, 130), rows },
     },
   ];
 }

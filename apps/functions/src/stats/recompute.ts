@@ -13,12 +13,17 @@ import type { Store } from '../core/store/store';
 /** Firestore adds these up from its indexes, so no loan is fetched. */
 async function cohortOf(store: Store, year: number): Promise<[number, Cohort]> {
   const loans = store.collection('loans').where('cohortYear', '==', year);
-  const [loansCount, issued, defaulted] = await Promise.all([
+  const marked = loans.where('servicing.standing.restructured', '==', true);
+  const [loansCount, issued, defaulted, markedCount] = await Promise.all([
     store.count(loans),
     store.sum(loans, 'amount'),
     store.sum(loans.where('status', '==', 'default'), 'principalOutstanding'),
+    store.count(marked),
   ]);
-  return [year, { loansCount, issued, defaulted }];
+  const cohort: Cohort = { loansCount, issued, defaulted };
+  if (markedCount > 0)
+    cohort.restructured = { loansCount: markedCount, issued: await store.sum(marked, 'amount') };
+  return [year, cohort];
 }
 
 async function allCohorts(store: Store, thisYear: number): Promise<[number, Cohort][]> {

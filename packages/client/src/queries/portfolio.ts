@@ -21,6 +21,15 @@ export const positionsIn = (userId: string, group: PositionGroup): ListSpec<'pos
 export const positionsMatching = (userId: string, keyword: string): ListSpec<'positions'> =>
   positionsWhere(userId, ['keywords', 'array-contains', keyword]);
 
+/** Unordered, so that it needs no index of its own: an investor has few in one loan. */
+export const positionsInLoan = (userId: string, loanId: string): ListSpec<'positions'> => ({
+  collection: 'positions',
+  where: [
+    ['investorId', '==', userId],
+    ['loanId', '==', loanId],
+  ],
+});
+
 export const heldReservationsOf = (userId: string): ListSpec<'reservations'> => ({
   collection: 'reservations',
   where: [

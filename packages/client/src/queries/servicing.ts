@@ -23,6 +23,7 @@ export type OnSchedule = Pick<Claim, 'loanId' | 'scheduleVersion'>;
 export const scheduleUnder = ({ loanId, scheduleVersion }: OnSchedule): DocumentSpec<'schedules'> => ({
   collection: 'schedules',
   id: scheduleId(loanId, scheduleVersion),
+  fixed: true,
 });
 
 /** Every version. The borrower is named so that the rules let the borrower read them. */

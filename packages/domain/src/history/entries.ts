@@ -37,7 +37,8 @@ export interface ReceiptDay {
 
 export type HistoryEntry = Transaction | ReceiptDay;
 
-const isReceipt = (type: WalletRowType): boolean => HISTORY_KINDS.receipts.some((each) => each === type);
+export const isReceipt = (type: Transaction['type']): boolean =>
+  HISTORY_KINDS.receipts.some((each) => each === type);
 
 /** The rows that are listed one by one. Receipts are not: a large portfolio has hundreds a day. */
 export const unfoldedTypes = (kind: HistoryKind): WalletRowType[] =>

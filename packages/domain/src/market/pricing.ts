@@ -1,7 +1,6 @@
 import { addDays, earlierDay, type Day } from '../calendar';
 import { percentOf, sum, type Kopecks, type Percent } from '../money';
-import { earningsOf } from '../portfolio/earnings';
-import { resultOf } from '../portfolio/figures';
+import { positionResult } from '../portfolio/figures';
 import type { Claim, Position, Sale } from '../portfolio/model';
 import { installmentsOf, principalRepaid, proceedsOf, sellPosition } from '../portfolio/position';
 import { effectiveRate } from '../portfolio/rate';
@@ -75,6 +74,10 @@ export function quotePurchase(
   return { principal, pricePercent, price, interest, total, yieldToMaturity };
 }
 
+/** The most that an early repayment can cost a buyer. It returns the principal and the interest bought. */
+export const earlyRepaymentLoss = ({ price, principal }: PurchaseQuote): Kopecks =>
+  Math.max(0, price - principal);
+
 /** What a seller would get if every position were bought today. */
 export interface SaleQuote extends Omit<Sale, 'date'> {
   count: number;
@@ -85,7 +88,7 @@ export interface SaleQuote extends Omit<Sale, 'date'> {
 }
 
 function tradingResult(position: Position): Kopecks {
-  const { trading, fees } = resultOf({ earned: earningsOf(position) });
+  const { trading, fees } = positionResult(position);
   return trading - fees;
 }
 

@@ -55,9 +55,9 @@ test('a late installment stays on its due date, and a payment is dated when it i
   const totals = contributionOf(paid, schedule);
   expect(receiptsByDay(totals)).toEqual([{ date: '2027-03-02', amount: 184_10 }]);
   expect(resultOf(totals, '2027-03').income).toBe(184_10);
-  expect(paymentsByMonth(totals)).toEqual([
-    { month: '2027-03', received: 184_10, expected: 203_83 },
-    { month: '2027-04', received: 0, expected: 10_197_26 },
+  expect(paymentsByMonth(totals, '2027-03-02', BUILT_IN_CALENDAR)).toEqual([
+    { month: '2027-03', received: 184_10, overdue: 0, expected: 203_83 },
+    { month: '2027-04', received: 0, overdue: 0, expected: 10_197_26 },
   ]);
   expect(
     positionPayments(paid, schedule, '2027-04-01', BUILT_IN_CALENDAR).map(({ status }) => status),

@@ -5,6 +5,7 @@ import type { Schedule } from '../servicing/versions';
 import type { Wallet } from '../wallet/model';
 import { BUILT_IN_CALENDAR, lateThrough, type WorkingCalendar } from '../workingDays';
 import { contributionOf } from './contribution';
+import { earningsOf } from './earnings';
 import { POSITION_GROUPS, type Earnings, type Position, type PositionGroup, type Totals } from './model';
 import { effectiveRate } from './rate';
 import type { Flow } from './xirr';
@@ -52,6 +53,14 @@ export function overdueAmount(
   return sum(flowsIn(expected).map(({ date, amount }) => (date <= lastLate ? amount : 0)));
 }
 
+/** Unpaid installments that are not late, by due date, soonest first. */
+export function upcomingReceipts({ expected }: Totals, today: Day, calendar: WorkingCalendar): Flow[] {
+  const lastLate = lateThrough(today, calendar);
+  return flowsIn(expected)
+    .filter(({ date }) => date > lastLate)
+    .sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
 export interface Result extends Earnings {
   /** Interest, late charges and the trading result, less fees. */
   income: Kopecks;
@@ -73,6 +82,8 @@ export function resultOf({ earned = {} }: Totals, period: string = ''): Result {
   const income = interest + lateCharges + trading - fees;
   return { interest, lateCharges, trading, fees, losses, income, net: income - losses };
 }
+
+export const positionResult = (position: Position): Result => resultOf({ earned: earningsOf(position) });
 
 export interface PortfolioFigures {
   value: Kopecks;
@@ -96,18 +107,26 @@ export const portfolioFigures = (
 export interface MonthPayments {
   month: Month;
   received: Kopecks;
+  /** Unpaid after its pay-by day. */
+  overdue: Kopecks;
   expected: Kopecks;
 }
 
+export const noPaymentsIn = (month: Month): MonthPayments => ({
+  month,
+  received: 0,
+  overdue: 0,
+  expected: 0,
+});
+
 /** The months that have any payment, oldest first. */
-export function paymentsByMonth(totals: Totals): MonthPayments[] {
+export function paymentsByMonth(totals: Totals, today: Day, calendar: WorkingCalendar): MonthPayments[] {
+  const lastLate = lateThrough(today, calendar);
   const months: Record<Month, MonthPayments> = {};
-  for (const kind of ['received', 'expected'] as const) {
-    for (const { date, amount } of flowsIn(totals[kind])) {
-      const month = monthOf(date);
-      (months[month] ??= { month, received: 0, expected: 0 })[kind] += amount;
-    }
-  }
+  const at = (date: Day): MonthPayments => (months[monthOf(date)] ??= noPaymentsIn(monthOf(date)));
+  for (const { date, amount } of flowsIn(totals.received)) at(date).received += amount;
+  for (const { date, amount } of flowsIn(totals.expected))
+    at(date)[date <= lastLate ? 'overdue' : 'expected'] += amount;
   return Object.values(months).sort((a, b) => (a.month < b.month ? -1 : 1));
 }
 

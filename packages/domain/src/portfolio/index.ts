@@ -3,5 +3,6 @@ export * from './figures';
 export * from './model';
 export * from './position';
 export * from './rate';
+export * from './recovery';
 export * from './search';
 export * from './xirr';

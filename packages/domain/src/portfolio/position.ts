@@ -130,11 +130,18 @@ export function installmentsOf(claim: Claim, schedule: Schedule): Installment[] 
   });
 }
 
+/** Those that will bring it anything. */
+export const installmentsToReceive = (claim: Claim, schedule: Schedule): Installment[] =>
+  installmentsOf(claim, schedule).filter((installment) => totalOf(installment) > 0);
+
+/** Whether a correction has left the loan's holders with more than the borrower has paid. */
+export const isPaidAhead = ({ ahead }: Standing): boolean => ahead.principal > 0 || ahead.interest > 0;
+
 export interface PositionPayment extends Receipt {
-  status: 'received' | 'scheduled' | 'late' | 'written_off';
+  status: 'received' | 'scheduled' | 'late';
 }
 
-/** What a position has received, then what it is still to receive or lost at default. */
+/** What a position has received, then what its schedule still holds for it. */
 export function positionPayments(
   position: Position,
   schedule: Schedule,
@@ -142,14 +149,14 @@ export function positionPayments(
   calendar: WorkingCalendar,
 ): PositionPayment[] {
   const lastLate = lateThrough(today, calendar);
-  const unpaid =
-    position.status === 'active' || position.status === 'default' ? installmentsOf(position, schedule) : [];
+  const unpaid = position.status === 'active' ? installmentsToReceive(position, schedule) : [];
   return [
     ...position.received.map((receipt): PositionPayment => ({ ...receipt, status: 'received' })),
-    ...unpaid.map(({ dueDate, ...parts }): PositionPayment => {
-      const timing = dueDate <= lastLate ? 'late' : 'scheduled';
-      return { date: dueDate, ...parts, status: position.status === 'default' ? 'written_off' : timing };
-    }),
+    ...unpaid.map(({ dueDate, ...parts }): PositionPayment => ({
+      date: dueDate,
+      ...parts,
+      status: dueDate <= lastLate ? 'late' : 'scheduled',
+    })),
   ];
 }
 

@@ -7,6 +7,8 @@ export interface Cohort {
   issued: Kopecks;
   /** The principal still unpaid on those of them that are in default. */
   defaulted: Kopecks;
+  /** Those of them that were ever restructured. It is left out when there are none. */
+  restructured?: { loansCount: number; issued: Kopecks };
 }
 
 /** `platform/stats`. */

@@ -37,6 +37,8 @@ export interface ListRowProps {
   caption?: ReactNode;
   value?: ReactNode;
   valueCaption?: ReactNode;
+  /** Stands under both captions, with the whole width to itself. */
+  footer?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   /** Stands in the icon's place. */
@@ -56,6 +58,7 @@ export function ListRow({
   caption,
   value,
   valueCaption,
+  footer,
   icon,
   tone,
   leading,
@@ -82,6 +85,7 @@ export function ListRow({
           </Stack>
           <Caption>{valueCaption}</Caption>
         </Row>
+        {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
       </Stack>
       {trailing ?? (onPress && !hasValue && <Icon name="chevron-right" color="faint" />)}
     </Row>
@@ -128,6 +132,7 @@ export function LabelValueRow({ label, value, color, strong, testID }: LabelValu
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: 10 },
+  footer: { marginTop: 4 },
   pressed: { opacity: 0.6 },
   fact: { rowGap: 0, paddingVertical: 10 },
   longLabel: { flexGrow: 1, flexBasis: 110 },

@@ -1,5 +1,5 @@
 import { historyOf, usePagedList } from '@lepta/client';
-import { HISTORY_KINDS, type ReceiptDay } from '@lepta/domain';
+import { HISTORY_KINDS, type ReceiptDay, type WalletRowType } from '@lepta/domain';
 import {
   Amount,
   commonStrings,
@@ -50,7 +50,7 @@ export function DayReceiptsSheet({ day, amount, onClose }: ReceiptDay & { onClos
             {rows.map(({ id, type, companyName, positionId, ...row }) => (
               <ListRow
                 key={id}
-                title={common(type === 'interest' ? 'rowType.interest' : 'rowType.principal')}
+                title={common(`rowType.${type as WalletRowType}`)}
                 caption={companyName}
                 value={<Amount value={row.amount} />}
                 onPress={positionId ? () => open(positionId) : undefined}

@@ -15,7 +15,7 @@ export const historyStrings = defineStrings('history', {
       refunds: 'Возвраты',
     },
     status: { pending: 'В пути', done: 'Выполнено', failed: 'Не выполнено' },
-    receiptsHint: 'Долг и проценты за день',
+    receiptsHint: 'Долг и доход за день',
     dayTotal: 'Всего за день',
     period: {
       title: 'Период',
@@ -66,7 +66,7 @@ export const historyStrings = defineStrings('history', {
       refunds: 'Refunds',
     },
     status: { pending: 'Pending', done: 'Done', failed: 'Failed' },
-    receiptsHint: 'Principal and interest',
+    receiptsHint: 'Principal and income',
     dayTotal: 'Total for the day',
     period: {
       title: 'Period',

@@ -43,6 +43,15 @@ export function BorrowerCards({ loan }: { loan: PublishedLoan }): ReactNode {
           label={t('about.scheduleType')}
           text={common(`scheduleType.${loan.scheduleType}`)}
         />
+        {loan.servicing?.standing.restructured && (
+          <LabelledParagraph label={t('about.restructuring')} text={t('about.restructured')} />
+        )}
+        {loan.lateChargeRate > 0 && (
+          <LabelledParagraph
+            label={t('about.lateCharge')}
+            text={t('about.lateChargeRate', { rate: loan.lateChargeRate })}
+          />
+        )}
         <LabelledParagraph
           label={t('about.collateral')}
           text={loan.collateralNote || t('about.noCollateral')}

@@ -1,11 +1,10 @@
 import type { Reservation } from '@lepta/domain';
-import { Amount, Button, Card, DividedList, LabelValueRow, Text, useFormat, useStrings } from '@lepta/ui';
-import { useNavigation } from '@react-navigation/native';
+import { Amount, Card, DividedList, LabelValueRow, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { loanDetailStrings } from './strings';
 
-/** The investor's reservation, and what became of it. */
+/** The investor's reservation, until it becomes a position. */
 export function StakeCard({
   reservation,
   raising,
@@ -15,9 +14,9 @@ export function StakeCard({
 }): ReactNode {
   const t = useStrings(loanDetailStrings);
   const { money } = useFormat();
-  const { navigate } = useNavigation();
   const cancel = useMoneyAction('cancelReservation');
-  const { id, loanId, amount, status, source } = reservation;
+  const { loanId, amount, status, source } = reservation;
+  if (status === 'issued') return null;
   return (
     <Card testID="my-stake" title={t('stake.title')} action={<Amount variant="subheading" value={amount} />}>
       <Text color="secondary">
@@ -31,13 +30,6 @@ export function StakeCard({
           action={cancel}
           title={t('stake.cancel')}
           onPress={() => cancel.start({ loanId })}
-        />
-      )}
-      {status === 'issued' && (
-        <Button
-          variant="tinted"
-          title={t('stake.position')}
-          onPress={() => navigate('PositionDetail', { positionId: id })}
         />
       )}
       <MoneySheet

@@ -1,4 +1,12 @@
-import { isRaising, leftToRaise, type Instant, type PublishedLoan } from '@lepta/domain';
+import {
+  isIssued,
+  isOnSchedule,
+  isRaising,
+  leftToRaise,
+  type Instant,
+  type IssuedLoan,
+  type PublishedLoan,
+} from '@lepta/domain';
 import {
   commonStrings,
   FigureTile,
@@ -11,10 +19,23 @@ import {
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { FundingProgress } from '@/features/loans/FundingProgress';
+import { RestructuredBadge } from '@/features/loans/RestructuredBadge';
 import { loanDetailStrings } from './strings';
 
+function sinceIssue(t: Translate<typeof loanDetailStrings>, loan: IssuedLoan): string {
+  const {
+    standing: { monthsLeft },
+    collectionEndedAt,
+  } = loan.servicing;
+  const lines = [t('hero.issued', { date: loan.issuedAt })];
+  if (isOnSchedule(loan)) lines.push(t('hero.installmentsLeft', { left: monthsLeft }));
+  if (loan.status === 'default' && collectionEndedAt)
+    lines.push(t('hero.collectionEnded', { date: collectionEndedAt }));
+  return lines.join('\n');
+}
+
 function standing(t: Translate<typeof loanDetailStrings>, loan: PublishedLoan, now: Instant): string {
-  if (loan.issuedAt) return t('hero.issued', { date: loan.issuedAt });
+  if (isIssued(loan)) return sinceIssue(t, loan);
   if (isRaising(loan, now)) return t('hero.until', { deadline: loan.fundraisingEndsAt });
   if (loan.status === 'cancelled')
     return t(loan.cancelledBecause === 'deadline' ? 'hero.unfunded' : 'hero.cancelled');
@@ -26,6 +47,7 @@ export function TermsHero({ loan, now }: { loan: PublishedLoan; now: Instant }):
   const common = useStrings(commonStrings);
   const { money, number, percent } = useFormat();
   const term = common('months', { count: loan.termMonths });
+  const { scheduleVersion = 1, restructured = false } = loan.servicing?.standing ?? {};
   return (
     <Hero
       testID="loan-status"
@@ -35,8 +57,9 @@ export function TermsHero({ loan, now }: { loan: PublishedLoan; now: Instant }):
           : common(`loanStatus.${loan.status}`)
       }
       value={percent(loan.rate)}
-      caption={t('hero.caption', { term })}
+      caption={t(scheduleVersion > 1 ? 'hero.captionRescheduled' : 'hero.caption', { term })}
     >
+      {restructured && <RestructuredBadge />}
       {loan.issuedAt ? (
         <Grid>
           <FigureTile label={t('amount')} value={money(loan.amount)} />

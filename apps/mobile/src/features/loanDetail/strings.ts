@@ -8,6 +8,7 @@ export const loanDetailStrings = defineStrings('loanDetail', {
     amount: 'Сумма',
     hero: {
       caption: 'годовых на {{term}}',
+      captionRescheduled: 'годовых, срок при выдаче — {{term}}',
       left: 'Осталось',
       investors: 'Инвесторов',
       until: 'Сбор идёт до {{deadline, dateTime}} мск',
@@ -17,6 +18,8 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       unfunded: 'Заём не собран в срок. Деньги возвращены инвесторам.',
       cancelled: 'Заём не был выдан. Деньги возвращены инвесторам.',
       issued: 'Выдан {{date, day}}',
+      installmentsLeft: 'Осталось платежей: {{left}}',
+      collectionEnded: 'Взыскание завершено {{date, day}}',
       outstanding: 'Остаток долга',
     },
     about: {
@@ -25,6 +28,11 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       rating: 'Рейтинг',
       risk: { A: 'Низкий риск', B: 'Умеренный риск', C: 'Высокий риск', D: 'Очень высокий риск' },
       scheduleType: 'Погашение',
+      restructuring: 'Реструктуризация',
+      restructured:
+        'Заёмщику согласован новый график под прежнюю ставку. Это может говорить о трудностях с выплатами.',
+      lateCharge: 'Пени за просрочку',
+      lateChargeRate: '{{rate, percent}} в день, в пользу инвесторов',
       collateral: 'Обеспечение',
       noCollateral: 'Нет',
       warning:
@@ -65,14 +73,17 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       interestOnly: 'только проценты',
       total: 'Всего',
     },
+    positions: {
+      allSold: 'Вы продали свою долю',
+      held: 'Позиция от {{date, day}}',
+      sold: 'Продана {{date, day}}',
+    },
     stake: {
       title: 'Ваша инвестиция',
       auto: 'Сделана автоматически.',
       held: 'Деньги в резерве, пока заём не выдан.',
       cancelled: 'Вы отменили её, и деньги вернулись в кошелёк.',
       refunded: 'Деньги вернулись в кошелёк.',
-      issued: 'Заём выдан, выплаты по нему — в портфеле.',
-      position: 'Открыть позицию',
       cancel: 'Отменить резерв',
       cancelTitle: 'Отмена резерва',
       refund: 'Вернётся в кошелёк',
@@ -87,6 +98,7 @@ export const loanDetailStrings = defineStrings('loanDetail', {
     amount: 'Amount',
     hero: {
       caption: 'a year, for {{term}}',
+      captionRescheduled: 'a year, issued for {{term}}',
       left: 'Left to raise',
       investors: 'Investors',
       until: 'Open until {{deadline, dateTime}} MSK',
@@ -96,6 +108,8 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       unfunded: 'It was not raised in time. Investors have been refunded.',
       cancelled: 'It was not issued. Investors have been refunded.',
       issued: 'Issued on {{date, day}}',
+      installmentsLeft: 'Installments left: {{left}}',
+      collectionEnded: 'Collection ended on {{date, day}}',
       outstanding: 'Outstanding',
     },
     about: {
@@ -104,6 +118,11 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       rating: 'Rating',
       risk: { A: 'Low risk', B: 'Moderate risk', C: 'High risk', D: 'Very high risk' },
       scheduleType: 'Schedule',
+      restructuring: 'Restructuring',
+      restructured:
+        'The borrower was given a new schedule at the same rate. This can be a sign of trouble with paying.',
+      lateCharge: 'Late charge',
+      lateChargeRate: '{{rate, percent}} a day, paid to investors',
       collateral: 'Collateral',
       noCollateral: 'None',
       warning:
@@ -143,14 +162,17 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       interestOnly: 'interest only',
       total: 'Total',
     },
+    positions: {
+      allSold: 'You sold your share',
+      held: 'Position of {{date, day}}',
+      sold: 'Sold on {{date, day}}',
+    },
     stake: {
       title: 'Your investment',
       auto: 'Made by auto-invest.',
       held: 'The money is reserved until the loan is issued.',
       cancelled: 'You cancelled it, and the money is back in your wallet.',
       refunded: 'The money is back in your wallet.',
-      issued: 'The loan is issued. Its payments are in your portfolio.',
-      position: 'Open the position',
       cancel: 'Cancel the reservation',
       cancelTitle: 'Cancelling',
       refund: 'Back to your wallet',

@@ -1,5 +1,7 @@
+import { useScheduleUnder } from '@lepta/client';
 import {
-  installmentsOf,
+  earlyRepaymentLoss,
+  installmentsToReceive,
   isInstallmentDue,
   quotePurchase,
   sum,
@@ -7,12 +9,14 @@ import {
   type Day,
   type MarketOffer,
   type PurchaseQuote,
+  type Schedule,
 } from '@lepta/domain';
 import {
   Banner,
   Button,
   DividedList,
   LabelValueRow,
+  QueryContent,
   Sheet,
   Text,
   useFailureText,
@@ -28,7 +32,7 @@ import { marketStrings } from './strings';
 function PurchaseDetails({ offer, quote }: { offer: MarketOffer; quote: PurchaseQuote }): ReactNode {
   const t = useStrings(marketStrings);
   const { money, rate } = useFormat();
-  const premium = quote.price - quote.principal;
+  const loss = earlyRepaymentLoss(quote);
   return (
     <>
       <OfferLine offer={offer} />
@@ -43,15 +47,15 @@ function PurchaseDetails({ offer, quote }: { offer: MarketOffer; quote: Purchase
           color={quote.yieldToMaturity < 0 ? 'error' : 'primary'}
         />
       </DividedList>
-      {premium > 0 && <Banner tone="warning" message={t('earlyLoss', { amount: premium })} />}
+      {loss > 0 && <Banner tone="warning" message={t('earlyLoss', { amount: loss })} />}
     </>
   );
 }
 
-function ReceiptsToCome({ offer }: { offer: MarketOffer }): ReactNode {
+function ReceiptsToCome({ offer, schedule }: { offer: MarketOffer; schedule: Schedule }): ReactNode {
   const t = useStrings(marketStrings);
   const { money } = useFormat();
-  const payments = installmentsOf(offer);
+  const payments = installmentsToReceive(offer, schedule);
   const [next] = payments;
   return (
     <DividedList>
@@ -76,12 +80,13 @@ export function BuySheet({ offer, today, onClose }: BuySheetProps): ReactNode {
   const navigation = useNavigation();
   const action = useMoneyAction('buyOffer');
   const { id: offerId, loanId, companyName } = offer;
-  const quote = quotePurchase(offer, offer.pricePercent, today);
+  const { data: schedule, ...reading } = useScheduleUnder(offer);
+  const priced = schedule && { schedule, quote: quotePurchase(offer, schedule, offer.pricePercent, today) };
   const paused = isInstallmentDue(offer, today);
-  const buy = (
+  const buy = priced && (
     <MoneyButton
       action={action}
-      title={t('buyFor', { amount: quote.total })}
+      title={t('buyFor', { amount: priced.quote.total })}
       disabled={paused}
       onPress={() => action.start({ offerId })}
     />
@@ -96,8 +101,14 @@ export function BuySheet({ offer, today, onClose }: BuySheetProps): ReactNode {
     >
       <Sheet visible title={t('offer')} onClose={onClose} footer={buy}>
         {paused && <Banner message={failureText({ reason: 'installment-unpaid', companyName })} />}
-        <PurchaseDetails offer={offer} quote={quote} />
-        <ReceiptsToCome offer={offer} />
+        <QueryContent query={{ ...reading, data: priced }}>
+          {(found) => (
+            <>
+              <PurchaseDetails offer={offer} quote={found.quote} />
+              <ReceiptsToCome offer={offer} schedule={found.schedule} />
+            </>
+          )}
+        </QueryContent>
         <Text variant="caption" color="faint">
           {t('yieldNote')}
         </Text>

@@ -1,17 +1,21 @@
-import { isInstallmentDue, monthsLeft, type Day, type MarketOffer } from '@lepta/domain';
+import { isInstallmentDue, type Day, type MarketOffer } from '@lepta/domain';
 import { Badge, Card, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { BorrowerLine, KeyFiguresRow } from '@/features/loans/cardParts';
+import { RestructuredBadge } from '@/features/loans/RestructuredBadge';
 import { marketStrings } from './strings';
 
 export function OfferLine({ offer }: { offer: MarketOffer }): ReactNode {
   const t = useStrings(marketStrings);
   return (
-    <BorrowerLine
-      rating={offer.rating}
-      name={offer.companyName}
-      caption={t('terms', { rate: offer.terms.rate, months: monthsLeft(offer) })}
-    />
+    <>
+      <BorrowerLine
+        rating={offer.rating}
+        name={offer.companyName}
+        caption={t('terms', { rate: offer.terms.rate, months: offer.monthsLeft })}
+      />
+      {offer.restructured && <RestructuredBadge />}
+    </>
   );
 }
 

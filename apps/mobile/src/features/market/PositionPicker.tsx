@@ -2,7 +2,6 @@ import {
   isInstallmentDue,
   listingRefusal,
   MAX_POSITIONS_LISTED,
-  monthsLeft,
   sum,
   type Day,
   type Position,
@@ -10,6 +9,7 @@ import {
 import { Button, Checkbox, commonStrings, LabelValueRow, usePrivateFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { ListScreen } from '@/components';
+import { loansStrings } from '@/features/loans/strings';
 import { PriceForm } from './PriceForm';
 import { sellStrings } from './sellStrings';
 import { marketStrings } from './strings';
@@ -19,6 +19,7 @@ import { useSelection } from './useSelection';
 export function PositionPicker({ today }: { today: Day }): ReactNode {
   const t = useStrings(sellStrings);
   const market = useStrings(marketStrings);
+  const loans = useStrings(loansStrings);
   const common = useStrings(commonStrings);
   const { money, percent } = usePrivateFormat();
   const { list, chosen, full, toggle, toggleAll } = useSelection(today);
@@ -32,8 +33,9 @@ export function PositionPicker({ today }: { today: Day }): ReactNode {
       money(principalOutstanding),
       rating,
       percent(rate),
-      common('shortMonths', { months: monthsLeft(position) }),
+      common('shortMonths', { months: position.monthsLeft }),
     ];
+    if (position.restructured) facts.push(loans('restructured'));
     const on = chosen.includes(position);
     return (
       <Checkbox

@@ -1,3 +1,4 @@
+import { useScheduledPositions } from '@lepta/client';
 import {
   listingRefusal,
   OFFER_PRICE,
@@ -12,6 +13,7 @@ import {
   ChoiceChips,
   FailureBanner,
   FormPercent,
+  loadedTogether,
   QueryContent,
   Text,
   useFormat,
@@ -46,7 +48,10 @@ export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNo
   const market = useStrings(marketStrings);
   const { money } = useFormat();
   const navigation = useNavigation();
-  const operator = useOperator();
+  const selling = loadedTogether(useScheduledPositions(positions), useOperator(), (scheduled, settings) => ({
+    positions: scheduled,
+    feePercent: tariffOf(settings).sellerFeePercent,
+  }));
   const action = useMoneyAction('listOffer');
   const { control, handleSubmit, setValue } = useZodForm(priceForm, { pricePercent: '100' });
   const typed = useWatch({ control, name: 'pricePercent' });
@@ -84,15 +89,8 @@ export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNo
         />
       </Card>
       {!refusal && previewed !== undefined && (
-        <QueryContent query={operator}>
-          {(settings) => (
-            <SalePreview
-              positions={positions}
-              today={today}
-              pricePercent={previewed}
-              feePercent={tariffOf(settings).sellerFeePercent}
-            />
-          )}
+        <QueryContent query={selling}>
+          {(sale) => <SalePreview {...sale} today={today} pricePercent={previewed} />}
         </QueryContent>
       )}
       <Text variant="caption" color="faint">

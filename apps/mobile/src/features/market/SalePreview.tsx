@@ -1,11 +1,11 @@
-import { quotePurchase, quoteSale, type Day, type Percent, type Position } from '@lepta/domain';
+import { quotePurchase, quoteSale, type Day, type Percent, type ScheduledPosition } from '@lepta/domain';
 import { Card, useStrings } from '@lepta/ui';
 import { useMemo, type ReactNode } from 'react';
 import { SaleDetails } from './SaleDetails';
 import { sellStrings } from './sellStrings';
 
 interface SalePreviewProps {
-  positions: Position[];
+  positions: ScheduledPosition[];
   pricePercent: Percent;
   feePercent: Percent;
   today: Day;
@@ -16,7 +16,9 @@ export function SalePreview({ positions, pricePercent, feePercent, today }: Sale
   const preview = useMemo(
     () => ({
       quote: quoteSale(positions, { pricePercent, feePercent }, today),
-      buyersYields: positions.map((position) => quotePurchase(position, pricePercent, today).yieldToMaturity),
+      buyersYields: positions.map(
+        ({ position, schedule }) => quotePurchase(position, schedule, pricePercent, today).yieldToMaturity,
+      ),
     }),
     [positions, pricePercent, feePercent, today],
   );

@@ -34,6 +34,7 @@ export const sellStrings = defineStrings('sell', {
     because: {
       seller: 'Снято вами {{date, day}}',
       overdue: 'Снято {{date, day}}: просрочка',
+      rescheduled: 'Снято {{date, day}}: изменился график выплат',
       repaid: 'Снято {{date, day}}: заём погашен',
       frozen: 'Снято {{date, day}}: операции приостановлены',
     },
@@ -73,6 +74,7 @@ export const sellStrings = defineStrings('sell', {
     because: {
       seller: 'Withdrawn by you on {{date, day}}',
       overdue: 'Withdrawn on {{date, day}}: loan overdue',
+      rescheduled: 'Withdrawn on {{date, day}}: the schedule changed',
       repaid: 'Withdrawn on {{date, day}}: loan repaid',
       frozen: 'Withdrawn on {{date, day}}: account frozen',
     },

@@ -1,22 +1,11 @@
 import type { FeedEntry } from '@lepta/domain';
-import {
-  Icon,
-  ListRow,
-  Text,
-  usePrivateFormat,
-  useStrings,
-  type Format,
-  type IconName,
-  type Tone,
-  type Translate,
-} from '@lepta/ui';
+import { Icon, ListRow, Text, usePrivateFormat, useStrings, type IconName, type Tone } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { notificationStrings } from './strings';
+import { detailOf, headlineOf, type Headline } from './wording';
 
-type AnyNotice = FeedEntry['notice'];
-
-const LOOKS: Record<AnyNotice['kind'], [IconName, Tone]> = {
+const LOOKS: Record<Headline, [IconName, Tone]> = {
   'identity-approved': ['account-check-outline', 'success'],
   'identity-rejected': ['account-alert-outline', 'error'],
   'qualification-approved': ['certificate-outline', 'success'],
@@ -35,31 +24,33 @@ const LOOKS: Record<AnyNotice['kind'], [IconName, Tone]> = {
   'loan-cancelled': ['cancel', 'neutral'],
   'loan-overdue': ['clock-alert-outline', 'warning'],
   'loan-defaulted': ['alert-octagon-outline', 'error'],
+  'loan-repaid': ['check-circle-outline', 'success'],
+  'loan-rescheduled': ['calendar-edit-outline', 'info'],
+  'loan-restructured': ['calendar-sync-outline', 'warning'],
+  'collection-ended': ['gavel', 'neutral'],
+  'repayment-received': ['cash-check', 'success'],
+  'repayment-short': ['cash-minus', 'warning'],
+  'repayment-reversed': ['undo-variant', 'warning'],
+  'late-charge-waived': ['cash-remove', 'success'],
+  'restructuring-offered': ['file-sign', 'primary'],
+  'restructuring-declined': ['file-cancel-outline', 'error'],
   'offer-sold': ['swap-horizontal', 'success'],
   'installment-due': ['calendar-clock-outline', 'warning'],
   receipts: ['cash-multiple', 'success'],
 };
 
-function detailOf(notice: AnyNotice, t: Translate<typeof notificationStrings>, { money }: Format): string {
-  if ('cause' in notice) return notice.cause;
-  if ('accountTail' in notice) return t('detail.account', { tail: notice.accountTail });
-  if ('dueDate' in notice) return t('detail.due', { amount: notice.amount, dueDate: notice.dueDate });
-  return ['amount' in notice && money(notice.amount), 'companyName' in notice && notice.companyName]
-    .filter(Boolean)
-    .join(' · ');
-}
-
 export function NotificationRow({ entry, onPress }: { entry: FeedEntry; onPress: () => void }): ReactNode {
   const t = useStrings(notificationStrings);
   const format = usePrivateFormat();
   const { notice, read, createdAt } = entry;
-  const [icon, tone] = LOOKS[notice.kind];
+  const headline = headlineOf(notice);
+  const [icon, tone] = LOOKS[headline];
   const detail = detailOf(notice, t, format);
   return (
     <ListRow
       icon={icon}
       tone={tone}
-      title={t(`title.${notice.kind}`)}
+      title={t(`title.${headline}`)}
       onPress={onPress}
       caption={
         <>

@@ -21,6 +21,9 @@ export function useOpenSubject(): (notice: FeedEntry['notice']) => void {
       case 'offer-sold':
         return navigate('PositionDetail', { positionId: notice.positionId });
       case 'installment-due':
+      case 'repayment-received':
+      case 'repayment-reversed':
+      case 'late-charge-waived':
         return openTab('Schedule', { loanId: notice.loanId });
     }
     if (!('loanId' in notice)) return navigate('History');

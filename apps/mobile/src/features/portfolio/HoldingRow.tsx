@@ -1,7 +1,8 @@
-import { contributionOf, resultOf, type Position, type Reservation } from '@lepta/domain';
+import { positionResult, type Position, type Reservation } from '@lepta/domain';
 import { Amount, ListRow, RatingBadge, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { RestructuredBadge } from '@/features/loans/RestructuredBadge';
 import { PositionBadge } from './PositionBadge';
 import { portfolioStrings } from './strings';
 
@@ -32,11 +33,9 @@ export function HoldingRow({ holding }: { holding: Position | Reservation }): Re
       {...row}
       caption={holding.group === 'active' && !holding.offer ? row.caption : <PositionBadge {...holding} />}
       valueCaption={
-        <Amount
-          signed={ended}
-          value={ended ? resultOf(contributionOf(holding)).net : holding.principalOutstanding}
-        />
+        <Amount signed={ended} value={ended ? positionResult(holding).net : holding.principalOutstanding} />
       }
+      footer={holding.restructured && <RestructuredBadge />}
       onPress={() => navigate('PositionDetail', { positionId: holding.id })}
     />
   );

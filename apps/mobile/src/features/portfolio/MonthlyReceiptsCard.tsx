@@ -1,4 +1,13 @@
-import { addMonths, monthOf, paymentsByMonth, rubles, sum, yearOf, type Month } from '@lepta/domain';
+import {
+  addMonths,
+  monthOf,
+  noPaymentsIn,
+  paymentsByMonth,
+  rubles,
+  sum,
+  yearOf,
+  type Month,
+} from '@lepta/domain';
 import {
   Amount,
   BalancesHiddenContext,
@@ -21,6 +30,12 @@ import type { Portfolio } from './usePortfolio';
 const MONTHS_SHOWN = 6;
 const MONTHS_BEHIND = 2;
 
+const SERIES = [
+  { kind: 'received', color: 'series1' },
+  { kind: 'overdue', color: 'series3' },
+  { kind: 'expected', color: 'series2' },
+] as const;
+
 /** The unit that keeps the highest bar's figure within four digits. */
 function scaleFor(highest: number): {
   name: 'rubles' | 'thousands' | 'millions';
@@ -33,20 +48,25 @@ function scaleFor(highest: number): {
   return { name, unit, decimals: highest < 100 * unit ? 1 : 0 };
 }
 
-export function MonthlyReceiptsCard({ totals, today }: Portfolio): ReactNode {
+export function MonthlyReceiptsCard({ totals, today, calendar }: Portfolio): ReactNode {
   const t = useStrings(portfolioStrings);
   const format = useFormat();
   const hidden = use(BalancesHiddenContext);
   const [start, setStart] = useState(-MONTHS_BEHIND);
 
-  const payments = paymentsByMonth(totals);
+  const payments = paymentsByMonth(totals, today, calendar);
   if (payments.length === 0) return null;
   const monthAt = (index: number): Month => monthOf(addMonths(today, start + index));
   const [first, last] = [monthAt(0), monthAt(MONTHS_SHOWN - 1)];
   const shown = Array.from({ length: MONTHS_SHOWN }, (_, index) => monthAt(index)).map(
-    (month) => payments.find((each) => each.month === month) ?? { month, received: 0, expected: 0 },
+    (month) => payments.find((each) => each.month === month) ?? noPaymentsIn(month),
   );
-  const scale = scaleFor(Math.max(...shown.map(({ received, expected }) => received + expected)));
+  const series = SERIES.filter(({ kind }) => kind !== 'overdue' || shown.some(({ overdue }) => overdue > 0));
+  const groups = shown.map((each) => ({
+    label: format.shortMonth(each.month),
+    values: series.map(({ kind }) => each[kind]),
+  }));
+  const scale = scaleFor(Math.max(...groups.map(({ values }) => sum(values))));
 
   return (
     <Card testID="payments-card" title={t('payments.title')} subtitle={t(`payments.${scale.name}`)} gap={4}>
@@ -74,18 +94,12 @@ export function MonthlyReceiptsCard({ totals, today }: Portfolio): ReactNode {
       <BarChart
         stacked
         label={t(`payments.${scale.name}`)}
-        series={[
-          { label: t('payments.received'), color: 'series1' },
-          { label: t('payments.expected'), color: 'series2' },
-        ]}
-        groups={shown.map(({ month, received, expected }) => ({
-          label: format.shortMonth(month),
-          values: [received, expected],
-        }))}
+        series={series.map(({ kind, color }) => ({ label: t(`payments.${kind}`), color }))}
+        groups={groups}
         formatValue={(amount) => (hidden ? '••' : format.number(amount / scale.unit, scale.decimals))}
       />
       <DividedList>
-        {(['received', 'expected'] as const).map((kind) => (
+        {series.map(({ kind }) => (
           <LabelValueRow
             key={kind}
             label={t(`payments.${kind}`)}

@@ -54,7 +54,7 @@ export function PortfolioOverview({
             <RatingSharesCard {...portfolio} />
             <HoldingGroupsCard holdingGroups={holdingGroups} onOpen={onOpen} />
             <MonthlyReceiptsCard {...portfolio} />
-            {totals.earned && <ResultCard {...portfolio} />}
+            {totals.earned && <ResultCard totals={totals} />}
             <DefaultsCard {...portfolio} />
           </Stack>
         )}

@@ -1,13 +1,20 @@
-import { resultOf, yearOf } from '@lepta/domain';
+import { resultOf, yearOf, type Totals } from '@lepta/domain';
 import { Amount, Card, ChoiceChips, DividedList, LabelValueRow, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { portfolioStrings } from './strings';
-import type { Portfolio } from './usePortfolio';
 
-export function ResultCard({ totals }: Portfolio): ReactNode {
+/** A `brief` one leaves out the lines that are zero. */
+export function ResultCard({ totals, brief }: { totals: Totals; brief?: boolean }): ReactNode {
   const t = useStrings(portfolioStrings);
   const [period, setPeriod] = useState('');
-  const { interest, trading, fees, losses, net } = resultOf(totals, period);
+  const { interest, lateCharges, trading, fees, losses, net } = resultOf(totals, period);
+  const lines = [
+    ['interest', interest],
+    ['lateCharges', lateCharges],
+    ['trading', trading],
+    ['fees', -fees],
+    ['losses', -losses],
+  ] as const;
   const years = [...new Set(Object.keys(totals.earned ?? {}).map((month) => String(yearOf(month))))]
     .sort()
     .reverse();
@@ -21,10 +28,11 @@ export function ResultCard({ totals }: Portfolio): ReactNode {
         <ChoiceChips label={t('result.periodLabel')} options={periods} value={period} onChange={setPeriod} />
       )}
       <DividedList>
-        <LabelValueRow label={t('result.interest')} value={<Amount signed value={interest} />} />
-        <LabelValueRow label={t('result.trading')} value={<Amount signed value={trading} />} />
-        <LabelValueRow label={t('result.fees')} value={<Amount signed value={-fees} />} />
-        <LabelValueRow label={t('result.losses')} value={<Amount signed value={-losses} />} />
+        {lines
+          .filter(([, amount]) => !brief || amount !== 0)
+          .map(([line, amount]) => (
+            <LabelValueRow key={line} label={t(`result.${line}`)} value={<Amount signed value={amount} />} />
+          ))}
         <LabelValueRow
           strong
           label={t('result.net')}

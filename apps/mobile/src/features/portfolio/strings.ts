@@ -8,6 +8,7 @@ export const portfolioStrings = defineStrings('portfolio', {
     reserved: 'Ещё {{amount}} в резерве',
     rate: 'Эффективная ставка',
     overdue: 'Просрочено выплат: {{amount}}',
+    dayOff: 'Выходной, ждём до {{payBy, day}}',
     empty: {
       title: 'Инвестиций пока нет — выберите заём',
       hint: 'Начать можно со {{minimum, money}}. Чем больше разных займов в портфеле, тем меньше он зависит от одного заёмщика.',
@@ -41,6 +42,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       periodLabel: 'Период результата',
       allTime: 'Всё время',
       interest: 'Проценты',
+      lateCharges: 'Пени',
       trading: 'Сделки на рынке',
       fees: 'Комиссии',
       losses: 'Потери от дефолтов',
@@ -49,10 +51,11 @@ export const portfolioStrings = defineStrings('portfolio', {
     },
     payments: {
       title: 'Выплаты по месяцам',
-      rubles: 'Долг и проценты, ₽',
-      thousands: 'Долг и проценты, тыс. ₽',
-      millions: 'Долг и проценты, млн ₽',
+      rubles: 'Долг и доход, ₽',
+      thousands: 'Долг и доход, тыс. ₽',
+      millions: 'Долг и доход, млн ₽',
       received: 'Получено',
+      overdue: 'Просрочено',
       expected: 'Ожидается',
       earlier: 'Более ранние месяцы',
       later: 'Более поздние месяцы',
@@ -72,7 +75,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       compoundingText:
         'Выплаты приходят каждый месяц, и расчёт предполагает, что вы вкладываете их снова. Поэтому заём под 24% даёт около 26,8%.',
       result:
-        'Полученные проценты и итог сделок на рынке за вычетом комиссий и потерь от дефолтов. Скидка или наценка при покупке учитывается по мере возврата долга. Налог не вычтен.',
+        'Полученные проценты, пени за просрочку и итог сделок на рынке за вычетом комиссий и потерь от дефолтов. Скидка или наценка при покупке учитывается по мере возврата долга. Налог не вычтен.',
     },
   },
   en: {
@@ -82,6 +85,7 @@ export const portfolioStrings = defineStrings('portfolio', {
     reserved: '{{amount}} more is reserved',
     rate: 'Effective rate',
     overdue: 'Overdue repayments: {{amount}}',
+    dayOff: 'A day off: expected by {{payBy, day}}',
     empty: {
       title: 'No investments yet — browse loans',
       hint: 'You can start with {{minimum, money}}. The more loans you hold, the less you depend on any one borrower.',
@@ -114,6 +118,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       periodLabel: 'Period of the result',
       allTime: 'All time',
       interest: 'Interest',
+      lateCharges: 'Late charges',
       trading: 'Market trades',
       fees: 'Fees',
       losses: 'Default losses',
@@ -122,10 +127,11 @@ export const portfolioStrings = defineStrings('portfolio', {
     },
     payments: {
       title: 'Payments by month',
-      rubles: 'Principal and interest, ₽',
-      thousands: 'Principal and interest, thousand ₽',
-      millions: 'Principal and interest, million ₽',
+      rubles: 'Principal and income, ₽',
+      thousands: 'Principal and income, thousand ₽',
+      millions: 'Principal and income, million ₽',
       received: 'Received',
+      overdue: 'Overdue',
       expected: 'Expected',
       earlier: 'Earlier months',
       later: 'Later months',
@@ -145,7 +151,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       compoundingText:
         'Payments come monthly, and the figure assumes that you invest them again. So a loan at 24% yields about 26.8%.',
       result:
-        'Interest received and the outcome of market trades, less fees and default losses. A discount or premium on a purchase counts as the principal comes back. Tax is not deducted.',
+        'Interest and late charges received and the outcome of market trades, less fees and default losses. A discount or premium on a purchase counts as the principal comes back. Tax is not deducted.',
     },
   },
 });

@@ -1,4 +1,4 @@
-import { summaryOf, useDocument } from '@lepta/client';
+import { summaryOf, useCalendar, useDocument } from '@lepta/client';
 import {
   emptyWallet,
   portfolioFigures,
@@ -6,6 +6,7 @@ import {
   type PortfolioFigures,
   type Totals,
   type Wallet,
+  type WorkingCalendar,
 } from '@lepta/domain';
 import { type Loadable, loadedTogether } from '@lepta/ui';
 import { useMe, useToday, useWallet } from '@/hooks';
@@ -14,15 +15,17 @@ export interface Portfolio extends PortfolioFigures {
   wallet: Wallet;
   totals: Totals;
   today: Day;
+  calendar: WorkingCalendar;
 }
 
-/** Every figure of Home and of Portfolio's overview, from two documents however many positions there are. */
+/** Every figure of Home and of Portfolio's overview, from three documents however many positions there are. */
 export function usePortfolio(): Loadable<Portfolio> {
   const { id } = useMe();
   const today = useToday();
+  const calendar = useCalendar();
   return loadedTogether(useWallet(), useDocument(summaryOf(id)), (stored, summary) => {
     const wallet = stored ?? emptyWallet(id);
     const totals = summary ?? {};
-    return { wallet, totals, today, ...portfolioFigures(wallet, totals, today) };
+    return { wallet, totals, today, calendar, ...portfolioFigures(wallet, totals, today, calendar) };
   });
 }

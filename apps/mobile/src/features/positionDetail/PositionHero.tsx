@@ -1,48 +1,31 @@
-import {
-  contributionOf,
-  overdueAmount,
-  positionRate,
-  resultOf,
-  type Day,
-  type Position,
-} from '@lepta/domain';
-import { Banner, Hero, RatingBadge, Row, usePrivateFormat, useStrings } from '@lepta/ui';
+import { overdueAmount, positionRate, resultOf } from '@lepta/domain';
+import { Hero, RatingBadge, Row, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
+import { RestructuredBadge } from '@/features/loans/RestructuredBadge';
 import { FiguresExplanation } from '@/features/portfolio/FiguresExplanation';
 import { PositionBadge } from '@/features/portfolio/PositionBadge';
 import { ReturnTiles } from '@/features/portfolio/ReturnTiles';
 import { portfolioStrings } from '@/features/portfolio/strings';
+import { mainFigureOf, type PositionView } from './positionView';
 import { positionStrings } from './strings';
 
-/** A position's main figures, and under them whatever is unusual about it. */
-export function PositionHero({ position, today }: { position: Position; today: Day }): ReactNode {
+export function PositionHero({ position, schedule, totals, today, calendar }: PositionView): ReactNode {
   const t = useStrings(positionStrings);
   const portfolio = useStrings(portfolioStrings);
   const { money } = usePrivateFormat();
-  const { group, offer } = position;
-  const totals = contributionOf(position);
-  const { net } = resultOf(totals);
-  const ended = group === 'repaid' || group === 'sold';
+  const { name, amount } = mainFigureOf(position);
   return (
-    <>
-      <Hero
-        testID="position-value"
-        label={t(ended ? 'returned' : 'outstanding')}
-        value={money(ended ? position.purchasePrice + net : position.principalOutstanding)}
-        action={<FiguresExplanation />}
-      >
-        <Row>
-          <RatingBadge rating={position.rating} />
-          <PositionBadge {...position} />
-        </Row>
-        <ReturnTiles
-          rate={positionRate(position)}
-          overdue={overdueAmount(totals, today)}
-          gain={{ label: portfolio('result.title'), amount: net, testID: 'result' }}
-        />
-      </Hero>
-      {(group === 'overdue' || group === 'default') && <Banner tone="warning" message={t(group)} />}
-      {offer && <Banner icon="tag-outline" message={t('listed', { price: offer.pricePercent })} />}
-    </>
+    <Hero testID="position-value" label={t(name)} value={money(amount)} action={<FiguresExplanation />}>
+      <Row wrap>
+        <RatingBadge rating={position.rating} />
+        <PositionBadge {...position} />
+        {position.restructured && <RestructuredBadge />}
+      </Row>
+      <ReturnTiles
+        rate={positionRate(position, schedule)}
+        overdue={overdueAmount(totals, today, calendar)}
+        gain={{ label: portfolio('result.title'), amount: resultOf(totals).net, testID: 'result' }}
+      />
+    </Hero>
   );
 }

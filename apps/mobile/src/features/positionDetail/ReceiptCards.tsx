@@ -1,34 +1,80 @@
-import { positionPayments, sum, totalOf, type Day, type Position, type PositionPayment } from '@lepta/domain';
-import { Amount, Badge, Button, Card, DividedList, ListRow, usePrivateFormat, useStrings } from '@lepta/ui';
+import {
+  payByDay,
+  positionPayments,
+  sum,
+  totalOf,
+  type PositionPayment,
+  type WorkingCalendar,
+} from '@lepta/domain';
+import {
+  Amount,
+  Badge,
+  Button,
+  Card,
+  DividedList,
+  ListRow,
+  Text,
+  usePrivateFormat,
+  useStrings,
+} from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
+import { portfolioStrings } from '@/features/portfolio/strings';
+import type { PositionView } from './positionView';
 import { positionStrings } from './strings';
 
 const SHOWN_AT_FIRST = 4;
 
-function ReceiptsCard({ title, receipts }: { title: string; receipts: PositionPayment[] }): ReactNode {
+function ReceiptRow({
+  receipt,
+  calendar,
+}: {
+  receipt: PositionPayment;
+  calendar: WorkingCalendar;
+}): ReactNode {
   const t = useStrings(positionStrings);
+  const portfolio = useStrings(portfolioStrings);
   const { money, day } = usePrivateFormat();
+  const { date, status, principal, interest, charge } = receipt;
+  const payBy = payByDay(date, calendar);
+  const lines = [
+    principal + interest > 0 &&
+      t('receipts.parts', { principal: money(principal), interest: money(interest) }),
+    charge && t('receipts.charge', { amount: money(charge) }),
+    status === 'scheduled' && payBy !== date && portfolio('dayOff', { payBy }),
+  ];
+  return (
+    <ListRow
+      testID={`receipt-${status}`}
+      title={day(date)}
+      caption={lines.filter(Boolean).join('\n')}
+      value={<Amount signed={status === 'received'} value={totalOf(receipt)} />}
+      valueCaption={status === 'late' && <Badge tone="warning" label={t('receipts.late')} />}
+    />
+  );
+}
+
+interface ReceiptsCardProps {
+  title: string;
+  note?: string;
+  receipts: PositionPayment[];
+  calendar: WorkingCalendar;
+}
+
+function ReceiptsCard({ title, note, receipts, calendar }: ReceiptsCardProps): ReactNode {
+  const t = useStrings(positionStrings);
+  const { money } = usePrivateFormat();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   if (receipts.length === 0) return null;
   return (
     <Card title={title} subtitle={t('receipts.total', { amount: money(sum(receipts.map(totalOf))) })} gap={4}>
+      {!!note && (
+        <Text variant="caption" color="secondary">
+          {note}
+        </Text>
+      )}
       <DividedList>
-        {receipts.slice(0, shown).map(({ date, status, ...parts }, index) => (
-          <ListRow
-            key={index}
-            testID={`receipt-${status}`}
-            title={day(date)}
-            caption={t('receipts.parts', {
-              principal: money(parts.principal),
-              interest: money(parts.interest),
-            })}
-            value={<Amount signed={status === 'received'} value={totalOf(parts)} />}
-            valueCaption={
-              (status === 'late' || status === 'written_off') && (
-                <Badge tone={status === 'late' ? 'warning' : 'error'} label={t(`receipts.${status}`)} />
-              )
-            }
-          />
+        {receipts.slice(0, shown).map((receipt, index) => (
+          <ReceiptRow key={index} receipt={receipt} calendar={calendar} />
         ))}
       </DividedList>
       {receipts.length > shown && (
@@ -44,17 +90,22 @@ function ReceiptsCard({ title, receipts }: { title: string; receipts: PositionPa
 }
 
 /** What is still to come, soonest first, and what has come, latest first. */
-export function ReceiptCards({ position, today }: { position: Position; today: Day }): ReactNode {
+export function ReceiptCards({ position, schedule, today, calendar }: PositionView): ReactNode {
   const t = useStrings(positionStrings);
-  const receipts = positionPayments(position, today);
+  const receipts = positionPayments(position, schedule, today, calendar);
+  const { cause, from } = schedule.plan;
+  const change = cause === 'restructuring' ? 'receipts.restructured' : 'receipts.prepaid';
   return (
     <>
       <ReceiptsCard
-        title={t(position.status === 'default' ? 'receipts.lost' : 'receipts.ahead')}
+        title={t('receipts.ahead')}
+        note={cause === 'issue' ? undefined : t(change, { date: from })}
+        calendar={calendar}
         receipts={receipts.filter(({ status }) => status !== 'received')}
       />
       <ReceiptsCard
         title={t('receipts.received')}
+        calendar={calendar}
         receipts={receipts.filter(({ status }) => status === 'received').reverse()}
       />
     </>

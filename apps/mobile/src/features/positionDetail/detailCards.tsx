@@ -51,7 +51,8 @@ export function PurchaseCard({ position }: { position: Position }): ReactNode {
   );
 }
 
-export function LoanTermsCard({ position: { loanId, terms } }: { position: Position }): ReactNode {
+export function LoanTermsCard({ position }: { position: Position }): ReactNode {
+  const { loanId, terms, status, scheduleVersion, monthsLeft } = position;
   const t = useStrings(positionStrings);
   const portfolio = useStrings(portfolioStrings);
   const common = useStrings(commonStrings);
@@ -64,7 +65,13 @@ export function LoanTermsCard({ position: { loanId, terms } }: { position: Posit
           label={t('loan.rate')}
           value={portfolio('perYear', { rate: terms.rate })}
         />
-        <LabelValueRow label={t('loan.term')} value={common('months', { count: terms.termMonths })} />
+        <LabelValueRow
+          label={t(scheduleVersion > 1 ? 'loan.termAtIssue' : 'loan.term')}
+          value={common('months', { count: terms.termMonths })}
+        />
+        {status === 'active' && (
+          <LabelValueRow testID="installments-left" label={t('loan.left')} value={monthsLeft} />
+        )}
         <LabelValueRow label={t('loan.schedule')} value={common(`scheduleType.${terms.scheduleType}`)} />
       </DividedList>
       <Button variant="tinted" title={t('loan.open')} onPress={() => navigate('LoanDetail', { loanId })} />

@@ -39,7 +39,12 @@ export function CohortDefaults({ stats }: { stats: PlatformStats }): ReactNode {
     cohort.defaulted > 0
       ? t('cohortDefaulted', { amount: format.compactMoney(cohort.defaulted) })
       : t('cohortClean'),
-    ...(year === thisYear ? [t('cohortYoung')] : []),
+    cohort.restructured &&
+      t('cohortRestructured', {
+        count: cohort.restructured.loansCount,
+        amount: format.compactMoney(cohort.restructured.issued),
+      }),
+    year === thisYear && t('cohortYoung'),
   ];
   return (
     <Stack>
@@ -69,7 +74,7 @@ export function CohortDefaults({ stats }: { stats: PlatformStats }): ReactNode {
         formatValue={(value) => format.percent(value, 1)}
       />
       <Text variant="caption" color="secondary" aria-live="polite">
-        {story?.join('\n')}
+        {story?.filter(Boolean).join('\n')}
       </Text>
     </Stack>
   );

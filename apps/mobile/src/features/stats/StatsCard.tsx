@@ -20,7 +20,7 @@ import { useNow } from '@/hooks';
 import { CohortDefaults } from './CohortDefaults';
 import { statsStrings } from './strings';
 
-const FIGURES = ['rate', 'issued', 'investors', 'defaults'] as const;
+const FIGURES = ['rate', 'issued', 'investors', 'defaults', 'restructured'] as const;
 
 function PlatformFigures({ stats }: { stats: PlatformStats }): ReactNode {
   const t = useStrings(statsStrings);

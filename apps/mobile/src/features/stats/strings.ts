@@ -20,6 +20,10 @@ export const statsStrings = defineStrings('stats', {
     cohortIssued_many: 'В {{year}} году выдано {{count, number}} займов на {{amount}}.',
     cohortDefaulted: 'В дефолте — {{amount}}.',
     cohortClean: 'Дефолтов нет.',
+    restructured: 'Реструктурированные займы',
+    cohortRestructured_one: 'Реструктурирован {{count, number}} заём на {{amount}}.',
+    cohortRestructured_few: 'Реструктурировано {{count, number}} займа на {{amount}}.',
+    cohortRestructured_many: 'Реструктурировано {{count, number}} займов на {{amount}}.',
     cohortYoung: 'Год не закончился, и доля может вырасти.',
     explain: 'Как мы считаем',
     about: {
@@ -28,6 +32,8 @@ export const statsStrings = defineStrings('stats', {
       investors: 'Люди и компании с открытым аккаунтом инвестора, которые прошли проверку личности.',
       defaults:
         'Какая часть денег, выданных за год, сейчас не возвращена из-за дефолта. Дефолт — это просрочка от 90 дней или, например, банкротство. 3% означают 3 ₽ из каждых 100 ₽.',
+      restructured:
+        'Займы, по которым заёмщику согласовали новый график. Это не дефолт, но отметка остаётся навсегда, даже после погашения. Указана сумма при выдаче.',
     },
     noPromise: 'Прошлые результаты не гарантируют будущего дохода.',
   },
@@ -49,6 +55,9 @@ export const statsStrings = defineStrings('stats', {
     cohortIssued_other: '{{count, number}} loans for {{amount}} were issued in {{year}}.',
     cohortDefaulted: '{{amount}} is in default.',
     cohortClean: 'Nothing is in default.',
+    restructured: 'Restructured loans',
+    cohortRestructured_one: '{{count, number}} loan for {{amount}} was restructured.',
+    cohortRestructured_other: '{{count, number}} loans for {{amount}} were restructured.',
     cohortYoung: 'The year is not over, and the rate may grow.',
     explain: 'How we count',
     about: {
@@ -57,6 +66,8 @@ export const statsStrings = defineStrings('stats', {
       investors: 'People and companies with an open investor account who have passed the identity check.',
       defaults:
         'The part of the money lent in a year that is now unpaid because of default. A default is 90 days overdue or, for example, a bankruptcy. 3% means 3 ₽ of every 100 ₽.',
+      restructured:
+        'Loans whose borrower was given a new schedule. That is not a default, but the mark stays for good, even after repayment. The sum is what was issued.',
     },
     noPromise: 'Past results do not guarantee future income.',
   },

@@ -6,6 +6,7 @@ import { IdentityNotice } from '@/features/identity/IdentityNotice';
 import { BorrowerCards } from '@/features/loanDetail/BorrowerCards';
 import { InvestCard } from '@/features/loanDetail/InvestCard';
 import { InvestSheet } from '@/features/loanDetail/InvestSheet';
+import { MyPositionsCard } from '@/features/loanDetail/MyPositionsCard';
 import { StakeCard } from '@/features/loanDetail/StakeCard';
 import { loanDetailStrings } from '@/features/loanDetail/strings';
 import { TermsHero } from '@/features/loanDetail/TermsHero';
@@ -45,7 +46,11 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
           prospect ? (
             <>
               <TermsHero loan={prospect.loan} now={now} />
-              {prospect.reservation && <StakeCard reservation={prospect.reservation} raising={raising} />}
+              {prospect.loan.issuedAt ? (
+                <MyPositionsCard loanId={prospect.loan.id} />
+              ) : (
+                prospect.reservation && <StakeCard reservation={prospect.reservation} raising={raising} />
+              )}
               {raising && kycStatus !== 'pending' && <IdentityNotice />}
               {raising && kycStatus === 'approved' && (
                 <QueryContent query={form.buyer}>

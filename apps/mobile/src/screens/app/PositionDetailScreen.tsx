@@ -1,31 +1,51 @@
-import { positionById } from '@lepta/client';
-import type { Position } from '@lepta/domain';
+import { positionById, useCalendar, useScheduleUnder } from '@lepta/client';
+import { contributionOf, recoveryOf, type Position, type ScheduledPosition } from '@lepta/domain';
 import { Button, QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { MoneyButton } from '@/features/money';
+import { ResultCard } from '@/features/portfolio/ResultCard';
 import { CollectionNotesCard } from '@/features/positionDetail/CollectionNotesCard';
+import { DefaultCards } from '@/features/positionDetail/DefaultCards';
 import { LoanTermsCard, PurchaseCard, SaleCard } from '@/features/positionDetail/detailCards';
 import { MissingPositionCard } from '@/features/positionDetail/MissingPositionCard';
+import { PositionBanners } from '@/features/positionDetail/PositionBanners';
 import { PositionHero } from '@/features/positionDetail/PositionHero';
 import { ReceiptCards } from '@/features/positionDetail/ReceiptCards';
 import { positionStrings } from '@/features/positionDetail/strings';
 import { useLinkedDocument, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 
-function Details({ position }: { position: Position }): ReactNode {
+function Cards({ position, schedule }: ScheduledPosition): ReactNode {
   const today = useToday();
-  const { loanId, group, sale } = position;
+  const calendar = useCalendar();
+  const { loanId, group, sale, received } = position;
+  const view = { position, schedule, totals: contributionOf(position, schedule), today, calendar };
+  const recovery = recoveryOf(position, schedule);
   return (
     <>
-      <PositionHero position={position} today={today} />
-      <CollectionNotesCard loanId={loanId} expected={group === 'overdue' || group === 'default'} />
+      <PositionHero {...view} />
+      <PositionBanners position={position} />
+      {recovery ? (
+        <DefaultCards loanId={loanId} recovery={recovery} />
+      ) : (
+        <CollectionNotesCard loanId={loanId} expected={group === 'overdue'} />
+      )}
       {sale && <SaleCard sale={sale} />}
-      <ReceiptCards position={position} today={today} />
+      <ReceiptCards {...view} />
+      {(sale || received.length > 0) && <ResultCard brief totals={view.totals} />}
       <PurchaseCard position={position} />
       <LoanTermsCard position={position} />
     </>
+  );
+}
+
+function Details({ position }: { position: Position }): ReactNode {
+  return (
+    <QueryContent query={useScheduleUnder(position)}>
+      {(schedule) => <Cards position={position} schedule={schedule} />}
+    </QueryContent>
   );
 }
 
@@ -43,7 +63,9 @@ export function PositionDetailScreen({ route }: ScreenProps<'PositionDetail'>): 
   return (
     <Screen
       title={position?.companyName ?? t('title')}
-      footer={position?.group === 'active' && <SellButton {...position} />}
+      footer={
+        position?.group === 'active' && position.principalOutstanding > 0 && <SellButton {...position} />
+      }
     >
       <QueryContent query={query}>
         {(found) => (found ? <Details position={found} /> : <MissingPositionCard />)}

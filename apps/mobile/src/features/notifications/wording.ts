@@ -1,0 +1,43 @@
+import type { FeedEntry } from '@lepta/domain';
+import type { Format, Translate } from '@lepta/ui';
+import type { notificationStrings } from './strings';
+
+type AnyNotice = FeedEntry['notice'];
+type Say = Translate<typeof notificationStrings>;
+
+export type Headline = AnyNotice['kind'] | 'repayment-short';
+
+export const headlineOf = (notice: AnyNotice): Headline =>
+  notice.kind === 'repayment-received' && notice.short > 0 ? 'repayment-short' : notice.kind;
+
+const REPAYMENT_PARTS = ['paid', 'waiting', 'returned', 'short'] as const;
+
+/** What follows from the news, a line each. */
+function consequencesOf(notice: AnyNotice, t: Say, { money }: Format): string[] {
+  switch (notice.kind) {
+    case 'repayment-received':
+      return REPAYMENT_PARTS.filter((part) => notice[part] > 0).map((part) =>
+        t(`repayment.${part}`, { amount: money(notice[part]) }),
+      );
+    case 'restructuring-offered':
+      return [t('detail.acceptBy', { date: notice.lastDay })];
+    case 'repayment-reversed':
+    case 'loan-rescheduled':
+    case 'loan-restructured':
+    case 'collection-ended':
+      return [t(`detail.${notice.kind}`)];
+    default:
+      return [];
+  }
+}
+
+export function detailOf(notice: AnyNotice, t: Say, format: Format): string {
+  if ('cause' in notice) return notice.cause;
+  if ('accountTail' in notice) return t('detail.account', { tail: notice.accountTail });
+  if ('dueDate' in notice) return t('detail.due', { amount: notice.amount, dueDate: notice.dueDate });
+  const subject = [
+    'amount' in notice && format.money(notice.amount),
+    'companyName' in notice && notice.companyName,
+  ];
+  return [subject.filter(Boolean).join(' · '), ...consequencesOf(notice, t, format)].join('\n');
+}
