@@ -1,5 +1,6 @@
 import { DAY, MINUTE, type Instant, type UserNotification } from '@lepta/domain';
 import pMap from 'p-map';
+import type { SentNotice } from '../core/messaging/notify';
 import { deliver, type Localised, type Message } from '../core/messaging/senders';
 import type { Context } from '../core/services';
 import type { Work } from '../core/store/work';
@@ -26,7 +27,7 @@ async function takeTurnToSend(work: Work, id: string): Promise<Message | null> {
     work.get('preferences', userId),
   ]);
   const language = preferences?.language ?? 'ru';
-  const text = `${SENDER[language]}: ${noticeText(notice)[language]}`;
+  const text = `${SENDER[language]}: ${noticeText(notice as SentNotice)[language]}`;
   return { to: user.identifier, subject: SUBJECT[language], text };
 }
 

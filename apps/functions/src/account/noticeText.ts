@@ -1,8 +1,9 @@
-import { dottedDate, formatRubles, type Notice } from '@lepta/domain';
+import { dottedDate, formatRubles } from '@lepta/domain';
+import type { SentNotice } from '../core/messaging/notify';
 import type { Localised } from '../core/messaging/senders';
 
 /** What an e-mail or SMS says. What staff typed stays in the app, behind the sign-in. */
-export function noticeText(notice: Notice): Localised {
+export function noticeText(notice: SentNotice): Localised {
   switch (notice.kind) {
     case 'identity-approved':
       return {
@@ -16,17 +17,71 @@ export function noticeText(notice: Notice): Localised {
       };
     case 'bank-account-changed':
       return {
-        ru: `для вывода денег сохранён счёт *${notice.accountTail}. Если это сделали не вы, срочно напишите в поддержку.`,
-        en: `withdrawals now go to account *${notice.accountTail}. If this was not you, contact support at once.`,
+        ru: `для выплат сохранён счёт *${notice.accountTail}. Если это сделали не вы, срочно напишите в поддержку.`,
+        en: `your payouts now go to account *${notice.accountTail}. If this was not you, contact support at once.`,
       };
-    case 'installment-due': {
-      const date = dottedDate(notice.dueDate);
+    case 'terms-offered':
       return {
-        ru: `${date} срок платежа по займу: ${formatRubles(notice.amount, 'ru')}. Реквизиты — в приложении.`,
-        en: `a loan installment of ${formatRubles(notice.amount, 'en')} is due on ${date}. Payment details are in the app.`,
+        ru: 'условия займа готовы. Посмотрите их в приложении.',
+        en: 'the terms of your loan are ready. See them in the app.',
       };
-    }
-    default:
-      return { ru: 'в приложении новое уведомление.', en: 'there is a new notification in the app.' };
+    case 'application-rejected':
+      return {
+        ru: 'заявка на заём отклонена. Причина — в приложении.',
+        en: 'your loan application was rejected. See why in the app.',
+      };
+    case 'loan-cancelled':
+      return {
+        ru: 'заём отменён и выдан не будет. Причина — в приложении.',
+        en: 'your loan is cancelled and will not be paid out. See why in the app.',
+      };
+    case 'loan-payout-failed':
+      return {
+        ru: 'перевод на ваш счёт не прошёл. Посмотрите причину в приложении и проверьте реквизиты.',
+        en: 'the transfer to your account did not go through. See why in the app, and check your bank details.',
+      };
+    case 'installment-due':
+      return {
+        ru: `платёж по займу ${formatRubles(notice.amount, 'ru')} должен поступить не позднее ${dottedDate(notice.dueDate)}. Реквизиты — в приложении.`,
+        en: `a loan installment of ${formatRubles(notice.amount, 'en')} must reach us by ${dottedDate(notice.dueDate)}. Payment details are in the app.`,
+      };
+    // Only one that fell short is sent.
+    case 'repayment-received':
+      return {
+        ru: `платёж ${formatRubles(notice.amount, 'ru')} получен, но не хватает ${formatRubles(notice.short, 'ru')}. Сумма к оплате на сегодня — в приложении.`,
+        en: `your payment of ${formatRubles(notice.amount, 'en')} arrived, but is ${formatRubles(notice.short, 'en')} short. Today’s sum to pay is in the app.`,
+      };
+    case 'repayment-reversed':
+      return {
+        ru: `зачисление ${formatRubles(notice.amount, 'ru')} по займу отменено, долг пересчитан. Подробности — в приложении.`,
+        en: `a payment of ${formatRubles(notice.amount, 'en')} on your loan was reversed, and the debt recalculated. See the app.`,
+      };
+    case 'loan-overdue':
+      return {
+        ru: 'платёж по займу просрочен. Сумма и реквизиты — в приложении.',
+        en: 'your loan is overdue. The sum and payment details are in the app.',
+      };
+    case 'loan-defaulted':
+      return {
+        ru: 'по займу наступил дефолт, вернуть нужно весь долг. Сумма и реквизиты — в приложении.',
+        en: 'your loan is in default, and the whole debt is due. The sum and payment details are in the app.',
+      };
+    case 'loan-repaid':
+      if (!notice.lateCharge)
+        return { ru: 'заём погашен полностью. Спасибо!', en: 'your loan is repaid in full. Thank you!' };
+      return {
+        ru: `заём погашен, осталось уплатить пени: ${formatRubles(notice.lateCharge, 'ru')}. Реквизиты — в приложении.`,
+        en: `your loan is repaid, but a late charge of ${formatRubles(notice.lateCharge, 'en')} is still owed. Payment details are in the app.`,
+      };
+    case 'restructuring-offered':
+      return {
+        ru: `вам предложен новый график платежей. Принять его можно в приложении по ${dottedDate(notice.lastDay)}.`,
+        en: `you are offered a new repayment schedule. You can accept it in the app through ${dottedDate(notice.lastDay)}.`,
+      };
+    case 'restructuring-declined':
+      return {
+        ru: 'в реструктуризации отказано, график остаётся прежним. Причина — в приложении.',
+        en: 'the restructuring was declined, and your schedule stays as it is. See why in the app.',
+      };
   }
 }

@@ -1,7 +1,7 @@
 import { loanQueue, type Loan } from '@lepta/domain';
 import { commitEach } from '../core/jobs/commitEach';
 import { enqueue } from '../core/jobs/handler';
-import { notify } from '../core/messaging/notify';
+import { notify, notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import type { Sweep } from '../core/sweeps';
 import { overHeldReservations } from './heldReservations';
@@ -11,7 +11,7 @@ import { release } from './reservations';
 export function cancelLoan(work: Work, loan: Loan, because: NonNullable<Loan['cancelledBecause']>): void {
   const { id: loanId, borrowerId, companyName } = loan;
   work.update('loans', loanId, { status: 'cancelled', cancelledBecause: because });
-  if (because !== 'withdrawn') notify(work, borrowerId, { kind: 'loan-cancelled', loanId, companyName });
+  if (because !== 'withdrawn') notifyAndSend(work, borrowerId, { kind: 'loan-cancelled', loanId, companyName });
   if (loan.raised > 0) enqueue(work, loanQueue(loanId), { kind: 'refund', loanId }, loan.investorsCount);
 }
 

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { fundraisingDeadline, macroOf, refuse, stageOf, type Loan } from '@lepta/domain';
 import { autoInvestInLoan } from '../autoInvest/triggers';
 import type { Handler } from '../core/commands/handlers';
-import { notify } from '../core/messaging/notify';
+import { notify, notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import { cancelByStaff } from '../investing/cancel';
 import { underReview } from './application';
@@ -13,7 +13,9 @@ function tellBorrower(
   loan: Loan,
   kind: 'terms-offered' | 'application-rejected' | 'loan-published',
 ): void {
-  notify(work, loan.borrowerId, { kind, loanId: loan.id, companyName: loan.companyName });
+  const about = { loanId: loan.id, companyName: loan.companyName };
+  if (kind === 'loan-published') notify(work, loan.borrowerId, { kind, ...about });
+  else notifyAndSend(work, loan.borrowerId, { kind, ...about });
 }
 
 export const offerTerms: Handler<'offerTerms'> = async (work, { loanId, ...terms }) => {

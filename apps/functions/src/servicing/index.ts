@@ -7,6 +7,7 @@ import { addCollectionNote, endCollection, postDefault } from './collection';
 import { issue } from './issue';
 import { distribute } from './distribution';
 import { requestPrepayment, withdrawPrepayment } from './prepayment';
+import { remindBorrowers } from './reminders';
 import {
   acceptRestructuring,
   askRestructuring,
@@ -14,7 +15,7 @@ import {
   proposeRestructuring,
   withdrawRestructuring,
 } from './restructuring';
-import { cancelUnissuedLoans, remindBorrowers, serviceLoans } from './sweeps';
+import { cancelUnissuedLoans, serviceLoans } from './sweeps';
 import { waiveLateCharge } from './waiver';
 
 export const servicing = (): Subject<typeof servicingCommands, ServicingTask> => ({

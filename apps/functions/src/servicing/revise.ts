@@ -73,7 +73,9 @@ export async function draftRevision(
   if (toBorrower > 0) await payBorrower(work, loan, 'excess', toBorrower);
   if (step) enqueue(work, loanQueue(loanId), { kind: kindOf(revision), loanId, step }, loan.investorsCount);
   const kind = borrowerNotice(before.loan.status, loan.status);
-  if (kind) notifyAndSend(work, borrowerId, { kind, loanId, companyName });
+  const { lateCharge } = loan.servicing;
+  if (kind === 'loan-repaid') notifyAndSend(work, borrowerId, { kind, loanId, companyName, lateCharge });
+  else if (kind) notifyAndSend(work, borrowerId, { kind, loanId, companyName });
   return revision;
 }
 

@@ -27,7 +27,9 @@ export type Notice =
   | (AboutLoan & {
       kind: 'loan-funded' | 'loan-issued' | 'loan-cancelled' | 'loan-overdue' | 'loan-defaulted';
     })
-  | (AboutLoan & { kind: 'loan-repaid' | 'loan-rescheduled' | 'loan-restructured' | 'collection-ended' })
+  /** Only the borrower is told of a `lateCharge` that is still owed. */
+  | (AboutLoan & { kind: 'loan-repaid'; lateCharge?: Kopecks })
+  | (AboutLoan & { kind: 'loan-rescheduled' | 'loan-restructured' | 'collection-ended' })
   /** `paid` met the debt, `waiting` is on the account, `returned` goes back, and `short` is still to pay. */
   | (AboutLoan & { kind: 'repayment-received' } & Record<
         'amount' | 'paid' | 'waiting' | 'returned' | 'short',
@@ -37,6 +39,7 @@ export type Notice =
   | (AboutLoan & { kind: 'restructuring-offered'; lastDay: Day })
   | (AboutLoan & { kind: 'restructuring-declined' })
   | (AboutLoan & { kind: 'offer-sold'; positionId: string; amount: Kopecks })
+  /** Its `dueDate` is the pay-by day. */
   | (AboutLoan & { kind: 'installment-due'; dueDate: Day; amount: Kopecks });
 
 export interface UserNotification {

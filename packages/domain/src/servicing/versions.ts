@@ -40,7 +40,7 @@ export const planAtIssue = ({ amount, issuedAt, termMonths }: LoanTerms): Schedu
 export const isSamePlan = (one: SchedulePlan, other: SchedulePlan): boolean =>
   Object.entries(one).every(([field, value]) => other[field as keyof SchedulePlan] === value);
 
-function monthsPassedBy(issuedAt: Day, date: Day): number {
+export function monthsPassedBy(issuedAt: Day, date: Day): number {
   let months = 0;
   while (addMonths(issuedAt, months + 1) <= date) months++;
   return months;

@@ -2,13 +2,33 @@ import type { Notice, UserNotification } from '@lepta/domain';
 import { newId } from '../store/ids';
 import type { Work } from '../store/work';
 
+/** The notices that have words for an e-mail or SMS. */
+export type SentNotice = Notice & {
+  kind:
+    | 'identity-approved'
+    | 'identity-rejected'
+    | 'bank-account-changed'
+    | 'terms-offered'
+    | 'application-rejected'
+    | 'loan-cancelled'
+    | 'loan-payout-failed'
+    | 'installment-due'
+    | 'repayment-received'
+    | 'repayment-reversed'
+    | 'loan-overdue'
+    | 'loan-defaulted'
+    | 'loan-repaid'
+    | 'restructuring-offered'
+    | 'restructuring-declined';
+};
+
 const notifying =
-  (delivery: UserNotification['delivery']) =>
-  (work: Work, userId: string, notice: Notice, id: string = newId()): void =>
+  <Told extends Notice>(delivery: UserNotification['delivery']) =>
+  (work: Work, userId: string, notice: Told, id: string = newId()): void =>
     work.create('notifications', { id, userId, notice, read: false, delivery, createdAt: work.now });
 
 /** Drafts a notification for the app. A job passes a derived `id`. */
-export const notify = notifying('none');
+export const notify = notifying<Notice>('none');
 
 /** The same, and it also goes by e-mail or SMS. That is after the commit, so a failed send never undoes money. */
-export const notifyAndSend = notifying('waiting');
+export const notifyAndSend = notifying<SentNotice>('waiting');
