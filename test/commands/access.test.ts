@@ -45,7 +45,7 @@ const ALLOWED: Record<string, CommandName[]> = {
     'acceptRestructuring',
     'withdrawRestructuring',
   ],
-  admin: ['addStaff', 'setStaffRoles', 'saveOperator', 'saveTariff'],
+  admin: ['addStaff', 'setStaffRoles', 'saveOperator', 'saveTariff', 'saveCalendarYear'],
   'admin compliance': [
     'approveKyc',
     'rejectKyc',

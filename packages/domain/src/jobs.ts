@@ -4,9 +4,10 @@ import { MINUTE, type Instant } from './calendar';
 import type { InvestingTask } from './investing/model';
 import type { MarketTask } from './market/model';
 import type { ServicingTask } from './servicing/model';
+import type { CalendarTask } from './staff/calendar';
 
 /** What a job does: a `kind`, and its parameters. */
-export type Task = InvestingTask | AutoInvestTask | ServicingTask | MarketTask | BankTask;
+export type Task = InvestingTask | AutoInvestTask | ServicingTask | MarketTask | BankTask | CalendarTask;
 
 /** Work that touches too many documents for one commit. */
 export interface Job {

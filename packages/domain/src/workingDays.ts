@@ -1,4 +1,4 @@
-import { addDays, yearOf, type Day } from './calendar';
+import { addDays, addMonths, yearOf, type Day } from './calendar';
 
 /** The weekdays of one year that are off, and the weekend days that are worked, as `MM-DD`. */
 export interface CalendarYear {
@@ -42,6 +42,12 @@ const HOLIDAYS_ONLY = year(
 
 export const isYearKnown = ({ years }: WorkingCalendar, number: number): boolean =>
   number in years || number in OFFICIAL;
+
+/** The year that staff should enter now: this one, or from December the next. */
+export function missingYear(calendar: WorkingCalendar, today: Day): number | null {
+  const needed = [yearOf(today), yearOf(addMonths(today, 1))];
+  return needed.find((number) => !isYearKnown(calendar, number)) ?? null;
+}
 
 export const calendarYear = ({ years }: WorkingCalendar, number: number): CalendarYear =>
   years[number] ?? OFFICIAL[number] ?? HOLIDAYS_ONLY;

@@ -1,5 +1,6 @@
-import type { staffCommands } from '@lepta/domain';
+import type { CalendarTask, staffCommands } from '@lepta/domain';
 import type { Subject } from '../core/subject';
+import { movePayByDays, saveCalendarYear } from './calendar';
 import { addStaff, setStaffRoles } from './members';
 import {
   approveBankDetails,
@@ -9,15 +10,16 @@ import {
   saveTariff,
 } from './operator';
 
-export const staff = (): Subject<typeof staffCommands> => ({
+export const staff = (): Subject<typeof staffCommands, CalendarTask> => ({
   handlers: {
     addStaff,
     setStaffRoles,
     saveOperator,
     saveTariff,
+    saveCalendarYear,
     proposeBankDetails,
     approveBankDetails,
     declineBankDetails,
   },
-  jobs: {},
+  jobs: { 'move-pay-by-days': movePayByDays },
 });

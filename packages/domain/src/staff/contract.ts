@@ -12,9 +12,11 @@ import {
   textInput,
 } from '../inputs';
 import { percent } from '../money';
+import { calendarYearInput, type CalendarRefusal } from './calendar';
 import { MAX_FEE_PERCENT, MAX_LATE_CHARGE_RATE, STAFF_ROLES } from './model';
 
 export type StaffRefusal =
+  | CalendarRefusal
   | { reason: 'last-admin' }
   | { reason: 'operator-details-first' }
   | { reason: 'bank-change-pending' }
@@ -54,6 +56,7 @@ export const staffCommands = {
       lateChargeRate: percent(0, MAX_LATE_CHARGE_RATE).nullish(),
     }),
   ),
+  saveCalendarYear: once(['admin'], calendarYearInput),
   proposeBankDetails: once(['treasury'], bankDetailsInput, answers<{ approvalId: string }>()),
   approveBankDetails: once(['treasury'], approval),
   declineBankDetails: once(['treasury'], approval),

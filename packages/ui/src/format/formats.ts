@@ -40,6 +40,8 @@ export interface Format {
   longDay: (when: Day | Instant) => string;
   /** `07.01.2027` */
   numericDay: (when: Day | Instant) => string;
+  /** `январь` */
+  month: (month: Month) => string;
   /** `янв.` */
   shortMonth: (month: Month) => string;
   /** `14:05` */
@@ -93,6 +95,7 @@ function formatFor(language: Language): Format {
     day,
     longDay: date(`d${NBSP}MMMM yyyy`),
     numericDay: date('dd.MM.yyyy'),
+    month: (month) => date('LLLL')(`${month}-01`),
     shortMonth: (month) => date('LLL')(`${month}-01`),
     time,
     dateTime: (instant) => `${day(instant)}, ${time(instant)}`,

@@ -19,6 +19,7 @@ export const jobStrings = defineStrings('desk.jobs', {
       'refresh-offers': 'Пересчёт доходности на рынке',
       'withdraw-offers': 'Снятие предложений с рынка',
       'import-statement': 'Проведение выписки',
+      'move-pay-by-days': 'Перенос сроков оплаты по календарю',
     },
   },
   en: {
@@ -39,6 +40,7 @@ export const jobStrings = defineStrings('desk.jobs', {
       'refresh-offers': 'Refreshing market yields',
       'withdraw-offers': 'Withdrawing market offers',
       'import-statement': 'Importing a statement',
+      'move-pay-by-days': 'Moving pay-by days by the calendar',
     },
   },
 });

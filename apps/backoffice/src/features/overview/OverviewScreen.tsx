@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Page } from '../../components';
 import { useToday } from '../../hooks';
 import { JobsCard } from '../jobs/JobsCard';
+import { CalendarBanner } from './CalendarBanner';
 import { ArrearsCard, LiveLoansCard } from './loanCards';
 import { MoneyHero } from './MoneyHero';
 import { QueuesCard } from './QueuesCard';
@@ -12,6 +13,7 @@ import { RatingsCard } from './RatingsCard';
 export function OverviewScreen(): ReactNode {
   return (
     <Page subtitle={useFormat().longDay(useToday())}>
+      <CalendarBanner />
       <MoneyHero />
       <Grid minWidth={380} gap={20}>
         <Stack gap={20}>

@@ -2,6 +2,11 @@ import { defineStrings } from '@lepta/ui';
 
 export const overviewStrings = defineStrings('desk.overview', {
   ru: {
+    calendar: {
+      title: 'Нужен производственный календарь на {{year}} год',
+      message: 'Пока администратор его не внёс, сроки оплаты не учитывают переносы выходных.',
+      enter: 'Внести календарь',
+    },
     queues: 'Ждут решения',
     queue: {
       identityChecks: 'Анкеты',
@@ -26,13 +31,18 @@ export const overviewStrings = defineStrings('desk.overview', {
     ratings: 'Портфель по макрорейтингам',
     ratingsHint: 'Остаток долга без дефолтов',
     arrears: 'Просрочка по срокам',
-    arrearsHint: 'Остаток долга по займам с просрочкой',
+    arrearsHint: 'Остаток долга; дни считаются от срока оплаты',
     age: '{{from}}–{{to}} дней',
     loans_one: '{{count, number}} заём',
     loans_few: '{{count, number}} займа',
     loans_many: '{{count, number}} займов',
   },
   en: {
+    calendar: {
+      title: 'The working-day calendar for {{year}} is needed',
+      message: 'Until an admin enters it, pay-by days take no account of days off that were moved.',
+      enter: 'Enter the calendar',
+    },
     queues: 'Waiting for a decision',
     queue: {
       identityChecks: 'Identity checks',
@@ -57,7 +67,7 @@ export const overviewStrings = defineStrings('desk.overview', {
     ratings: 'The book by macro rating',
     ratingsHint: 'Principal left, without defaults',
     arrears: 'Arrears by age',
-    arrearsHint: 'Principal left on loans that are late',
+    arrearsHint: 'Principal left, by days since the pay-by day',
     age: '{{from}}–{{to}} days',
     loans_one: '{{count, number}} loan',
     loans_other: '{{count, number}} loans',

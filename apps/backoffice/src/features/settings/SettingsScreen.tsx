@@ -1,8 +1,10 @@
-import { operatorSettings, pendingBankDetails, useDocument, useList } from '@lepta/client';
+import { operatorSettings, pendingBankDetails, useDocument, useList, workingDays } from '@lepta/client';
+import { BUILT_IN_CALENDAR } from '@lepta/domain';
 import { Grid, QueryContent, Stack, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
 import { BankCard, BankChangeCard } from './bankCards';
+import { CalendarCard } from './CalendarCard';
 import { OperatorCard } from './OperatorCard';
 import { settingsStrings } from './strings';
 import { TariffCard } from './TariffCard';
@@ -10,6 +12,7 @@ import { TariffCard } from './TariffCard';
 export function SettingsScreen(): ReactNode {
   const t = useStrings(settingsStrings);
   const settings = useDocument(operatorSettings());
+  const calendar = useDocument(workingDays());
   const change = useList(pendingBankDetails()).data?.[0];
   return (
     <Page subtitle={t('subtitle')}>
@@ -25,6 +28,7 @@ export function SettingsScreen(): ReactNode {
           </Grid>
         )}
       </QueryContent>
+      <QueryContent query={calendar}>{(entered) => <CalendarCard calendar={entered ?? BUILT_IN_CALENDAR} />}</QueryContent>
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_FEE_PERCENT, percentInput, type Tariff } from '@lepta/domain';
+import { MAX_FEE_PERCENT, MAX_LATE_CHARGE_RATE, percentInput, type Tariff } from '@lepta/domain';
 import {
   Card,
   commonStrings,
@@ -14,8 +14,8 @@ import { CommandButton } from '../../components';
 import { settingsStrings } from './strings';
 
 const fee = percentInput(0, MAX_FEE_PERCENT);
-const schema = z.object({ originationFeePercent: fee, sellerFeePercent: fee });
-const FEES = schema.keyof().options;
+const schema = z.object({ originationFeePercent: fee, sellerFeePercent: fee, lateChargeRate: percentInput(0, MAX_LATE_CHARGE_RATE) });
+const RATES = schema.keyof().options;
 
 export function TariffCard({ tariff }: { tariff: Tariff }): ReactNode {
   const t = useStrings(settingsStrings);
@@ -31,13 +31,13 @@ export function TariffCard({ tariff }: { tariff: Tariff }): ReactNode {
       restsOn={tariff}
       confirmTitle={common('save')}
       schema={schema}
-      defaults={Object.fromEntries(FEES.map((name) => [name, format.number(tariff[name], 2)]))}
-      input={(fees) => fees}
+      defaults={Object.fromEntries(RATES.map((name) => [name, format.number(tariff[name], 2)]))}
+      input={(rates) => rates}
       done={t('tariff.done')}
     >
       {({ control }) =>
-        FEES.map((name) => (
-          <FormPercent key={name} control={control} name={name} label={t(`tariff.${name}`)} />
+        RATES.map((name) => (
+          <FormPercent key={name} control={control} name={name} label={t(`tariff.${name}`)} hint={name === 'lateChargeRate' ? t('tariff.lateChargeHint') : undefined} />
         ))
       }
     </CommandButton>
@@ -45,7 +45,7 @@ export function TariffCard({ tariff }: { tariff: Tariff }): ReactNode {
   return (
     <Card title={t('tariff.title')} action={edit} gap={4}>
       <DividedList>
-        {FEES.map((name) => (
+        {RATES.map((name) => (
           <LabelValueRow key={name} label={t(`tariff.${name}`)} value={format.percent(tariff[name])} />
         ))}
       </DividedList>

@@ -19,9 +19,11 @@ export const settingsStrings = defineStrings('desk.settings', {
     tariff: {
       title: 'Тариф',
       edit: 'Изменить тариф',
-      message: 'Комиссии, которые клиенты уже подтвердили, не изменятся.',
+      message: 'Комиссии и пени, которые клиенты уже подтвердили, не изменятся.',
       originationFeePercent: 'Комиссия за выдачу займа',
       sellerFeePercent: 'Комиссия продавца на рынке',
+      lateChargeRate: 'Пени за день просрочки',
+      lateChargeHint: 'Для каждого займа — не ниже его ставки за день. 0 — без пеней.',
       done: 'Тариф сохранён',
     },
     bank: {
@@ -63,9 +65,11 @@ export const settingsStrings = defineStrings('desk.settings', {
     tariff: {
       title: 'Tariff',
       edit: 'Edit the tariff',
-      message: 'Fees that clients have already confirmed stay as they are.',
+      message: 'Fees and late charges that clients have already confirmed stay as they are.',
       originationFeePercent: 'Origination fee',
       sellerFeePercent: 'Seller’s fee on the market',
+      lateChargeRate: 'Late charge, a day',
+      lateChargeHint: 'For each loan it is raised to a day’s interest, if that is more. 0 is no charge.',
       done: 'Tariff saved',
     },
     bank: {

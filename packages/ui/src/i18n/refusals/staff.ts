@@ -2,6 +2,22 @@ import type { StaffRefusal } from '@lepta/domain';
 import type { RefusalWording } from './wording';
 
 export const staffRefusals: RefusalWording<StaffRefusal> = {
+  'calendar-year-out-of-range': ({ earliest, latest }) => ({
+    ru: `Изменить можно календарь только на ${earliest} и ${latest} годы.`,
+    en: `Only the calendars for ${earliest} and ${latest} can be changed.`,
+  }),
+  'calendar-day-not-ahead': ({ day }, format) => ({
+    ru: `Менять можно только будущие дни, а ${format.numericDay(day)} уже наступило.`,
+    en: `Only days ahead can be changed, and ${format.numericDay(day)} is not one.`,
+  }),
+  'calendar-too-many-exceptions': ({ most }) => ({
+    ru: `В году может быть не больше ${most} нерабочих будней и столько же рабочих выходных.`,
+    en: `A year can have at most ${most} weekdays off, and as many working weekend days.`,
+  }),
+  'calendar-break-too-long': ({ from, most }, format) => ({
+    ru: `С ${format.numericDay(from)} получается больше ${most} нерабочих дней подряд. Проверьте даты.`,
+    en: `From ${format.numericDay(from)} there would be more than ${most} days off in a row. Check the dates.`,
+  }),
   'last-admin': {
     ru: 'Это последний администратор. Сначала назначьте другого.',
     en: 'This is the last admin. Appoint another one first.',
