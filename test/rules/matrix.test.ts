@@ -91,6 +91,8 @@ const COLLECTIONS: Record<StoredName, Row> = {
   requests: {},
   rateCounters: {},
   sweepMarks: {},
+  contracts: {},
+  contractTexts: {},
   migrations: {},
 };
 

@@ -11,6 +11,8 @@ import {
 import { refuseOperatorAccount } from '../transfers/owners';
 import type { Handler } from '../core/commands/handlers';
 import { notifyAndSend } from '../core/messaging/notify';
+import { LOAN_CLAUSES } from '../papers/contractClauses';
+import { signContract } from '../papers/contractSigning';
 import { ownLoan, underReview } from './application';
 
 export const acceptTerms: Handler<'acceptTerms'> = {
@@ -26,7 +28,8 @@ export const acceptTerms: Handler<'acceptTerms'> = {
         ru: `согласие с условиями займа на ${formatRubles(loan.amount, 'ru')}`,
         en: `acceptance of the terms of a ${formatRubles(loan.amount, 'en')} loan`,
       },
-      apply() {
+      async apply() {
+        await signContract(work, { id: loanId, signerId: user.id, clauses: LOAN_CLAUSES });
         work.update('loans', loanId, {
           termsAcceptedAt: work.now,
           fee: terms.fee,

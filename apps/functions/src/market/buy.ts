@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import {
   availableOf,
   buyPosition,
@@ -5,12 +6,14 @@ import {
   formatRubles,
   holderId,
   isInstallmentDue,
+  isIssued,
   loanQueue,
   proceedsOf,
   quotePurchase,
   refuse,
   saleOf,
   sellPosition,
+  standingOf,
   sum,
   yearOf,
   type Kopecks,
@@ -23,6 +26,8 @@ import type { Handler } from '../core/commands/handlers';
 import { isOwnLoan } from '../investing/prospects';
 import { post } from '../core/ledger/post';
 import { notify } from '../core/messaging/notify';
+import { ASSIGNMENT_CLAUSES } from '../papers/contractClauses';
+import { signContract } from '../papers/contractSigning';
 import { addPosition, changePosition } from '../portfolio/positions';
 import { scheduleKey, scheduleOf } from '../portfolio/schedules';
 import { newId } from '../core/store/ids';
@@ -57,6 +62,13 @@ async function principalHeld(work: Work, loanId: string, investorId: string): Pr
   return sum((await work.list(held.where('sale', '==', null))).map((each) => each.principalOutstanding));
 }
 
+async function signAssignment(work: Work, bought: Position): Promise<void> {
+  const loan = await work.need('loans', bought.loanId);
+  assert(isIssued(loan));
+  const purchase = { standing: standingOf(bought), schedules: loan.servicing.schedules };
+  await signContract(work, { id: bought.id, signerId: bought.investorId, clauses: ASSIGNMENT_CLAUSES, purchase });
+}
+
 /** Drafts both sides of the trade, and returns the id of the buyer's position. */
 async function trade(work: Work, offer: MarketOffer, position: Position, buyerId: string): Promise<string> {
   const { positionId, sellerId, loanId, companyName } = offer;
@@ -65,6 +77,7 @@ async function trade(work: Work, offer: MarketOffer, position: Position, buyerId
   const bought = buyPosition(position, sale, { id: newId(), investorId: buyerId, createdAt: work.now });
   const amount = bought.purchasePrice;
   const proceeds = proceedsOf(sale);
+  await signAssignment(work, bought);
   addPosition(work, { position: bought, schedule });
   changePosition(work, { position, schedule }, { position: sellPosition(position, sale), schedule });
   work.update('marketOffers', offer.id, { status: 'sold', proceeds, closedAt: work.now });

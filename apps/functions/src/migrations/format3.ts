@@ -12,6 +12,7 @@ import {
 } from '@lepta/domain';
 import { overEach, type Migration, type Pass } from '../core/formats/migration';
 import type { Work } from '../core/store/work';
+import { filesAndContracts } from './format3Loans';
 
 async function openJournal(work: Work, loan: Loan): Promise<void> {
   if (Object.hasOwn(loan, 'lateChargeRate')) return;
@@ -59,5 +60,6 @@ export const format3: Migration = {
     overEach('settings', (work, { id, tariff }) => {
       work.update('settings', id, { tariff: { ...tariffOf(null), ...tariff } });
     }),
+    ...filesAndContracts,
   ],
 };

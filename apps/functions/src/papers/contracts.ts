@@ -1,19 +1,10 @@
-import {
-  buildSchedule,
-  installmentsOf,
-  isIssued,
-  refuse,
-  sum,
-  totalOf,
-  type Day,
-  type Installment,
-  type IssuedLoan,
-} from '@lepta/domain';
+import { installmentsOf, isIssued, refuse, type Day, type Installment, type IssuedLoan, type Schedule } from '@lepta/domain';
+import type { SignedContract } from '../core/store/collections';
 import { derivedId } from '../core/store/ids';
 import { scheduleOf } from '../portfolio/schedules';
-import { ASSIGNMENT_CLAUSES, LOAN_CLAUSES } from './contractClauses';
+import { annexBlocks, scheduleBlock } from './contractSchedules';
 import type { Block, Desk, Fact, Paper } from './paper';
-import { describeParty } from './parties';
+import { describeParty, nameParty } from './parties';
 
 export const contractNumber = (id: string): string => derivedId('contract', id).slice(0, 14).toUpperCase();
 
@@ -24,31 +15,22 @@ const heading = ({ say, date }: Desk, id: string, madeOn: Day): Pick<Paper, 'nam
 
 const loanFacts = ({ say, percent, date }: Desk, loan: IssuedLoan): Fact[] => [
   [say('Ставка, годовых', 'Rate, per year'), percent(loan.rate)],
+  ...(loan.lateChargeRate > 0 ? [[say('Пени, в день', 'Late charge, a day'), percent(loan.lateChargeRate)] satisfies Fact] : []),
   [say('Срок, месяцев', 'Term, months'), String(loan.termMonths)],
   [say('Дата выдачи', 'Issued on'), date(loan.issuedAt)],
   [say('Цель', 'Purpose'), loan.purpose],
   [say('Обеспечение', 'Collateral'), loan.collateralNote || say('Нет', 'None')],
 ];
 
-function scheduleBlock({ say, money, date }: Desk, installments: Installment[]): Block {
-  const amounts = (parts: Omit<Installment, 'dueDate'>): string[] =>
-    [parts.principal, parts.interest, totalOf(parts)].map(money);
-  const total = (part: 'principal' | 'interest'): number => sum(installments.map((each) => each[part]));
-  const titles = [say('Основной долг', 'Principal'), say('Проценты', 'Interest'), say('Платёж', 'Payment')];
-  return {
-    heading: say('График платежей', 'Repayment schedule'),
-    table: {
-      columns: [
-        { title: say('Дата', 'Date'), width: '*' },
-        ...titles.map((title) => ({ title, width: 125, align: 'right' as const })),
-      ],
-      rows: [
-        ...installments.map((each) => [date(each.dueDate), ...amounts(each)]),
-        [say('Итого', 'Total'), ...amounts({ principal: total('principal'), interest: total('interest') })],
-      ],
-    },
-  };
+async function clausesBlock({ store, language }: Desk, { textId }: SignedContract): Promise<Block> {
+  const { clauses } = await store.need('contractTexts', textId);
+  return { clauses: clauses[language].map((clause) => [clause.heading, clause.text]) };
 }
+
+const versionsNow = ({ servicing }: IssuedLoan): { atEnd: number; inForce: number } => ({
+  atEnd: servicing.schedules,
+  inForce: servicing.standing.scheduleVersion,
+});
 
 async function issuedLoan({ store }: Desk, loanId: string): Promise<IssuedLoan> {
   const loan = await store.need('loans', loanId);
@@ -57,12 +39,15 @@ async function issuedLoan({ store }: Desk, loanId: string): Promise<IssuedLoan> 
 
 /** The borrower's contract with all of a loan's investors. */
 export async function loanContract(desk: Desk, loanId: string): Promise<Paper> {
-  const { user, language, say, money } = desk;
+  const { store, user, say, money } = desk;
   const loan = await issuedLoan(desk, loanId);
   if (loan.borrowerId !== user.id) refuse({ reason: 'not-found' });
+  const contract = await store.need('contracts', loanId);
+  const schedule = await scheduleOf(store, { loanId, scheduleVersion: 1 });
+  const versions = { loanId, signed: 1, atSigning: 1, ...versionsNow(loan) };
 
   const facts: Fact[] = [
-    [say('Заёмщик', 'Borrower'), await describeParty(desk, user.id)],
+    [say('Заёмщик', 'Borrower'), nameParty(desk, contract.signer)],
     [
       say('Займодавцы', 'Lenders'),
       `${say('Инвесторы по реестру оператора', 'The investors in the operator’s register')}: ${loan.investorsCount}`,
@@ -74,24 +59,23 @@ export async function loanContract(desk: Desk, loanId: string): Promise<Paper> {
   return {
     ...heading(desk, loan.id, loan.issuedAt),
     title: say('Договор займа', 'Loan contract'),
-    blocks: [{ facts }, { clauses: LOAN_CLAUSES[language] }, scheduleBlock(desk, buildSchedule(loan))],
+    operatorName: contract.operatorName,
+    blocks: [{ facts }, await clausesBlock(desk, contract), scheduleBlock(desk, schedule.installments), ...(await annexBlocks(desk, versions, ({ installments }) => installments))],
   };
 }
 
 /** An investor's contract as it was made: a loan, or for a market purchase an assignment. */
 export async function positionContract(desk: Desk, positionId: string): Promise<Paper> {
-  const { store, user, language, say, money } = desk;
+  const { store, user, say, money } = desk;
   const position = await store.need('positions', positionId);
   if (position.investorId !== user.id) refuse({ reason: 'not-found' });
   const loan = await issuedLoan(desk, position.loanId);
-  const [investor, borrower] = await Promise.all([
-    describeParty(desk, user.id),
-    describeParty(desk, loan.borrowerId),
-  ]);
+  const ofLoan = await store.need('contracts', loan.id);
+  const contract = position.source === 'secondary' ? await store.need('contracts', positionId) : ofLoan;
+  const { purchase } = contract;
 
   const { purchasedAt, purchasePrice, principalBought, interestBought } = position;
-  const bought = position.source === 'secondary';
-  const price: Fact[] = bought
+  const price: Fact[] = purchase
     ? [
         [say('Остаток долга', 'Outstanding principal'), money(principalBought)],
         [say('Цена', 'Price'), money(purchasePrice - interestBought)],
@@ -100,26 +84,35 @@ export async function positionContract(desk: Desk, positionId: string): Promise<
       ]
     : [[say('Сумма займа', 'Amount'), money(principalBought)]];
   const facts: Fact[] = [
-    [bought ? say('Покупатель', 'Buyer') : say('Займодавец', 'Lender'), investor],
-    [say('Заёмщик', 'Borrower'), borrower],
+    // A lender is named by their approved identity check, which nothing edits.
+    purchase ? [say('Покупатель', 'Buyer'), nameParty(desk, contract.signer)] : [say('Займодавец', 'Lender'), await describeParty(desk, user.id)],
+    [say('Заёмщик', 'Borrower'), nameParty(desk, ofLoan.signer)],
     ...price,
     [say('Часть займа', 'Part of loan'), `№ ${contractNumber(loan.id)}, ${money(loan.amount)}`],
     ...loanFacts(desk, loan),
   ];
-  // Nothing trades while an installment is due, so all that had fallen due by the purchase were paid.
-  const paidInstallments = buildSchedule(loan).filter(({ dueDate }) => dueDate <= purchasedAt).length;
+  const wholeShare = (schedule: Schedule): Installment[] =>
+    installmentsOf({ ...position, paidInstallments: 0, ahead: { principal: 0, interest: 0 } }, schedule);
+  const signed = purchase?.standing.scheduleVersion ?? 1;
+  const schedule = await scheduleOf(store, { loanId: loan.id, scheduleVersion: signed });
+  const installments = purchase ? installmentsOf({ ...position, ...purchase.standing }, schedule) : wholeShare(schedule);
+  const versions = {
+    loanId: loan.id,
+    signed,
+    atSigning: purchase?.schedules ?? 1,
+    ...(position.sale ? { atEnd: position.scheduleVersion, inForce: position.scheduleVersion } : versionsNow(loan)),
+  };
   return {
     ...heading(desk, position.id, purchasedAt),
-    title: bought
+    title: purchase
       ? say('Договор уступки права требования', 'Assignment contract')
       : say('Договор займа', 'Loan contract'),
+    operatorName: contract.operatorName,
     blocks: [
       { facts },
-      { clauses: (bought ? ASSIGNMENT_CLAUSES : LOAN_CLAUSES)[language] },
-      scheduleBlock(
-        desk,
-        installmentsOf({ ...position, paidInstallments }, await scheduleOf(store, position)),
-      ),
+      await clausesBlock(desk, contract),
+      scheduleBlock(desk, installments),
+      ...(await annexBlocks(desk, versions, wholeShare)),
     ],
   };
 }

@@ -26,6 +26,8 @@ export interface Paper {
   name: string;
   title: string;
   subtitle: string;
+  /** A contract names the operator as it was at the signing. Any other paper names it as it is. */
+  operatorName?: string | null;
   blocks: Block[];
 }
 

@@ -1,12 +1,19 @@
+import type { Party } from '../core/store/collections';
+import type { Reader } from '../core/store/store';
 import type { Desk } from './paper';
 
 /** A company by its official numbers, or else the person by name and INN. */
-export async function describeParty({ store, say }: Desk, userId: string): Promise<string> {
-  const [company, profile] = await Promise.all([
-    store.get('companies', userId),
-    store.need('profiles', userId),
-  ]);
-  return company
-    ? `${company.name}, ${say('ИНН', 'INN')} ${company.inn}, ${say('ОГРН', 'OGRN')} ${company.ogrn}`
-    : `${profile.fullName}, ${say('ИНН', 'INN')} ${profile.inn}`;
+export async function readParty(reader: Reader, userId: string): Promise<Party> {
+  const company = await reader.get('companies', userId);
+  if (company) return { name: company.name, inn: company.inn, ogrn: company.ogrn };
+  const { fullName, inn } = await reader.need('profiles', userId);
+  return { name: fullName, inn, ogrn: null };
 }
+
+export function nameParty({ say }: Desk, { name, inn, ogrn }: Party): string {
+  const named = `${name}, ${say('ИНН', 'INN')} ${inn}`;
+  return ogrn ? `${named}, ${say('ОГРН', 'OGRN')} ${ogrn}` : named;
+}
+
+export const describeParty = async (desk: Desk, userId: string): Promise<string> =>
+  nameParty(desk, await readParty(desk.store, userId));

@@ -37,11 +37,12 @@ export const renderPaper: Handler<'renderPaper'> = async (
 
   const desk = openDesk(store, user, today, language);
   const [paper, operator] = await Promise.all([compose(desk, request), store.get('settings', 'operator')]);
+  const { operatorName = operator?.legalName } = paper;
   const made = `${desk.say('сформировано', 'made on')} ${desk.date(today)}`;
   const pdf = await toPdf(
     paper,
     desk.say('Лепта', 'Lepta'),
-    operator ? `${made} · ${operator.legalName}` : made,
+    operatorName ? `${made} · ${operatorName}` : made,
   );
   return { fileName: `lepta-${paper.name}.pdf`, base64: pdf.toString('base64') };
 };

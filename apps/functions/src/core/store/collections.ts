@@ -1,4 +1,4 @@
-import type { CommandName, Documents, Instant } from '@lepta/domain';
+import type { CommandName, Documents, Instant, Language, Standing } from '@lepta/domain';
 
 /** A one-time code that has been sent and not yet used. */
 export interface SentCode {
@@ -35,6 +35,24 @@ export interface MigrationProgress {
   processed: number;
 }
 
+/** A client as a paper names them. A person has no `ogrn`. */
+export interface Party {
+  name: string;
+  inn: string;
+  ogrn: string | null;
+}
+
+/** What was signed: by loan id for a loan, which its lenders share, and by position id for a market purchase. */
+export interface SignedContract {
+  id: string;
+  textId: string;
+  /** The borrower, or the buyer. */
+  signer: Party;
+  operatorName: string | null;
+  /** How the claim stood when it was bought, and how many schedules its loan had on record. */
+  purchase: { standing: Standing; schedules: number } | null;
+}
+
 /** The collections that only the server knows. */
 interface ServerDocuments {
   /** By a digest of the phone or e-mail. */
@@ -45,6 +63,9 @@ interface ServerDocuments {
   /** The last round, such as a day, that a scheduled function has done. */
   sweepMarks: { id: string; round: string };
   migrations: MigrationProgress;
+  contracts: SignedContract;
+  /** By a digest of the clauses, so each wording is stored once and never changes. */
+  contractTexts: { id: string; clauses: Record<Language, { heading: string; text: string }[]> };
 }
 
 export type Stored = Documents & ServerDocuments;
