@@ -1,7 +1,7 @@
 import {
   holdsRole,
   isForStaff,
-  outdatedTexts,
+  mustAcceptTexts,
   refuse,
   STAFF_ROLES,
   type Access,
@@ -43,7 +43,7 @@ export function standingRefusal(user: User): Refusal | null {
 
 /** Why this client does not meet a command's need, if so. */
 export function needRefusal(need: Need, user: User): Refusal | null {
-  const lacksTexts = need === 'legal-texts' && outdatedTexts(user.acceptedVersions).length > 0;
+  const lacksTexts = need === 'legal-texts' && mustAcceptTexts(user.acceptedVersions);
   return standingRefusal(user) ?? (lacksTexts ? { reason: 'legal-texts-changed' } : null);
 }
 

@@ -1,5 +1,5 @@
 import { autoInvestSettingsOf, useDocument } from '@lepta/client';
-import { autoInvestObstacle, outdatedTexts } from '@lepta/domain';
+import { autoInvestObstacle, mustAcceptTexts } from '@lepta/domain';
 import { Banner, Button, useFailureText, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -16,7 +16,7 @@ function useObstacleText(): string | null {
 
   if (!settings?.enabled || !buyer) return null;
   if (frozen) return failureText({ reason: 'account-frozen' });
-  if (outdatedTexts(acceptedVersions).length > 0) return failureText({ reason: 'legal-texts-changed' });
+  if (mustAcceptTexts(acceptedVersions)) return failureText({ reason: 'legal-texts-changed' });
   const obstacle = autoInvestObstacle(settings, buyer, today);
   if (obstacle === 'macro-cap') return t('notice.stalled');
   return obstacle && `${t(`skip.${obstacle}`)}.`;
