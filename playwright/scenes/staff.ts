@@ -29,6 +29,8 @@ export const scenes: Scene[] = [
     act: pressing('Условия предложены', 'Terms offered'),
   },
   { ...desk, name: 'settings', path: '/settings' },
+  { ...desk, name: 'settings-tariff', path: '/settings', act: pressing('Изменить тариф', 'Edit the tariff') },
+  { ...desk, name: 'settings-calendar', path: '/settings', act: (page) => page.locator('.day').last().scrollIntoViewIfNeeded() },
   {
     ...desk,
     name: 'settings-bank',
