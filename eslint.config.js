@@ -20,11 +20,11 @@ const layer = (folder, group) => ({
 /** The server's folders, lowest first. */
 const SERVER = [
   'core',
-  'migrations',
   'auth',
   'transfers',
   'portfolio',
   'papers',
+  'migrations',
   'investing',
   'autoInvest',
   'market',

@@ -39,7 +39,7 @@ async function arrange(platform: Platform) {
 }
 
 /** Without the footers, which give the day of printing and the count of pages. */
-const bodyOf = (text: string) => text.split('\n').filter((line) => !/made on|^\d+ \/ \d+$/.test(line)).join('\n');
+const bodyOf = (text: string) => text.split('\n').filter((line) => !line.includes('made on')).join('\n');
 const annexesIn = (text: string) => text.match(/^Annex \d+/gm) ?? [];
 
 test('edits to the templates and details reach only contracts that are signed later', async ({ platform }) => {

@@ -5,8 +5,8 @@ import type { Handler } from '../core/commands/handlers';
 import { notify, notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import { cancelByStaff } from '../investing/cancel';
+import { requireEligibleBorrower } from '../servicing/eligibility';
 import { underReview } from './application';
-import { requireEligibleBorrower } from './eligibility';
 
 function tellBorrower(
   work: Work,

@@ -3,8 +3,8 @@ import { isIssued, refuse, type Kopecks, type Payout } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
-import { requireEligibleBorrower } from '../loans/eligibility';
 import { idleFundedLoan } from './cancel';
+import { requireEligibleBorrower } from './eligibility';
 import { payBorrower } from './payBorrower';
 import { editJournal } from './revise';
 

@@ -2,7 +2,7 @@ import { moscowDay, refuse, sum, type Payout } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
 import { decideApproval, proposal } from '../../core/commands/approvals';
 import type { Work } from '../../core/store/work';
-import { requireEligibleBorrower } from '../../loans/eligibility';
+import { requireEligibleBorrower } from '../../servicing/eligibility';
 import { accountHolder } from '../../transfers/owners';
 
 /** A payment order's number has six digits at most. */
