@@ -3,7 +3,10 @@ import { passTo } from '../test/support/servicing';
 import { carryOut, openDesk, press } from './support/actions';
 import { expect, test } from './support/test';
 
-test('in December an admin enters next year’s calendar, and sets the late charge', async ({ platform, backoffice }) => {
+test('in December an admin enters next year’s calendar, and sets the late charge', async ({
+  platform,
+  backoffice,
+}) => {
   const admin = await addStaff(platform);
   await setUpOperator(platform, admin);
   await passTo(platform, '2027-12-01');
@@ -27,7 +30,10 @@ test('in December an admin enters next year’s calendar, and sets the late char
   await desk.getByRole('radio', { name: '2028' }).click();
   await carryOut(desk, 'Save 2028', {}, 'Save');
   const { years } = await platform.store.need('calendar', 'workingDays');
-  expect(years[2028]).toEqual({ off: expect.arrayContaining(['01-03', '03-06', '03-07', '03-08']), working: ['03-04'] });
+  expect(years[2028]).toEqual({
+    off: expect.arrayContaining(['01-03', '03-06', '03-07', '03-08']),
+    working: ['03-04'],
+  });
 
   await carryOut(desk, 'Edit the tariff', { 'Late charge': '0,25' }, 'Save');
   await expect(desk.getByText('0.25%')).toBeVisible();

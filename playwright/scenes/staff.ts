@@ -30,7 +30,12 @@ export const scenes: Scene[] = [
   },
   { ...desk, name: 'settings', path: '/settings' },
   { ...desk, name: 'settings-tariff', path: '/settings', act: pressing('Изменить тариф', 'Edit the tariff') },
-  { ...desk, name: 'settings-calendar', path: '/settings', act: (page) => page.locator('.day').last().scrollIntoViewIfNeeded() },
+  {
+    ...desk,
+    name: 'settings-calendar',
+    path: '/settings',
+    act: (page) => page.locator('.day').last().scrollIntoViewIfNeeded(),
+  },
   {
     ...desk,
     name: 'settings-bank',

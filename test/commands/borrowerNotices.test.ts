@@ -13,7 +13,11 @@ const cause = 'Только для приложения';
 
 async function arrange(platform: Platform, language) {
   const staff = await addStaff(platform);
-  const borrower = await addBorrower(platform, staff, language === 'ru' ? { identifier: '+79000001234' } : {});
+  const borrower = await addBorrower(
+    platform,
+    staff,
+    language === 'ru' ? { identifier: '+79000001234' } : {},
+  );
   await platform.store.guarded((work) => work.set('preferences', { id: borrower.id, language }));
 
   /** What has been sent to the borrower since the last look. */
@@ -34,21 +38,24 @@ async function arrange(platform: Platform, language) {
   return { staff, borrower, sent, issue, expectSent, money: (amount) => formatRubles(amount, language) };
 }
 
-test.for(['ru', 'en'])('each turn before the issue is sent in its own words: %s', async (language, { platform }) => {
-  const { staff, borrower, expectSent } = await arrange(platform, language);
-  const rejected = await applyForLoan(platform, borrower);
-  await offerTerms(platform, staff, rejected);
-  await expectSent('условия займа готовы', 'terms of your loan are ready');
-  await platform.call(staff, 'rejectApplication', { loanId: rejected, cause });
-  await expectSent('заявка на заём отклонена', 'application was rejected');
+test.for(['ru', 'en'])(
+  'each turn before the issue is sent in its own words: %s',
+  async (language, { platform }) => {
+    const { staff, borrower, expectSent } = await arrange(platform, language);
+    const rejected = await applyForLoan(platform, borrower);
+    await offerTerms(platform, staff, rejected);
+    await expectSent('условия займа готовы', 'terms of your loan are ready');
+    await platform.call(staff, 'rejectApplication', { loanId: rejected, cause });
+    await expectSent('заявка на заём отклонена', 'application was rejected');
 
-  const { id: loanId } = await arrangeFundedLoan(platform, staff, [rubles(1_000)], { borrower });
-  const { payoutId } = await platform.call(staff, 'orderLoanPayout', { loanId });
-  await platform.call(staff, 'failPayout', { payoutId, cause });
-  await expectSent('перевод на ваш счёт не прошёл', 'did not go through');
-  await platform.call(staff, 'cancelFundedLoan', { loanId, reason: cause });
-  await expectSent('заём отменён', 'loan is cancelled');
-});
+    const { id: loanId } = await arrangeFundedLoan(platform, staff, [rubles(1_000)], { borrower });
+    const { payoutId } = await platform.call(staff, 'orderLoanPayout', { loanId });
+    await platform.call(staff, 'failPayout', { payoutId, cause });
+    await expectSent('перевод на ваш счёт не прошёл', 'did not go through');
+    await platform.call(staff, 'cancelFundedLoan', { loanId, reason: cause });
+    await expectSent('заём отменён', 'loan is cancelled');
+  },
+);
 
 test.for(['ru', 'en'])('so is each turn of a loan that goes wrong: %s', async (language, { platform }) => {
   const { staff, issue, expectSent, money } = await arrange(platform, language);
@@ -63,7 +70,11 @@ test.for(['ru', 'en'])('so is each turn of a loan that goes wrong: %s', async (l
   await expectSent('просрочен', 'is overdue');
 
   const terms = { loanId, months: 18, holidayMonths: 2, reason: cause };
-  await platform.call(await addStaff(platform), 'approveProposal', await platform.call(staff, 'proposeRestructuring', terms));
+  await platform.call(
+    await addStaff(platform),
+    'approveProposal',
+    await platform.call(staff, 'proposeRestructuring', terms),
+  );
   await expectSent('предложен новый график', 'offered a new repayment schedule');
   await platform.call(staff, 'declineRestructuring', { loanId, reason: cause });
   await expectSent('в реструктуризации отказано', 'restructuring was declined');

@@ -23,15 +23,22 @@ test('a change of days ahead moves stored pay-by days, and lateness with them', 
   await passTo(platform, '2027-04-03');
   expect(await payByAfter(alsoOff('04-01', '04-02'))).toBe('2027-04-05');
   await passTo(platform, '2027-04-05');
-  expect(await readIssuedLoan(platform, id)).toMatchObject({ status: 'active', servicing: { lateCharge: 0 } });
+  expect(await readIssuedLoan(platform, id)).toMatchObject({
+    status: 'active',
+    servicing: { lateCharge: 0 },
+  });
   await passTo(platform, '2027-04-07');
   // Two days at 0.1% of 9,455.96 ₽.
-  expect(await readIssuedLoan(platform, id)).toMatchObject({ status: 'overdue', servicing: { lateCharge: 18_91 } });
+  expect(await readIssuedLoan(platform, id)).toMatchObject({
+    status: 'overdue',
+    servicing: { lateCharge: 18_91 },
+  });
 });
 
 test('a new year is asked for from December, and joins those already entered', async ({ platform }) => {
   const admin = await addStaff(platform);
-  const asked = (calendar) => ['2027-11-30', '2027-12-01', '2028-12-01'].map((day) => missingYear(calendar, day));
+  const asked = (calendar) =>
+    ['2027-11-30', '2027-12-01', '2028-12-01'].map((day) => missingYear(calendar, day));
   expect(asked(BUILT_IN_CALENDAR)).toEqual([null, 2028, 2028]);
 
   await Promise.all(
@@ -49,7 +56,10 @@ test('a slip is refused, and saves nothing', async ({ platform }) => {
   const in2028 = (off: string[], working = []) => ({ year: 2028, off, working });
   for (const [entered, refusal] of [
     [alsoOff('03-01'), { reason: 'calendar-day-not-ahead', day: '2027-03-01' }],
-    [{ ...official, working: [] }, { reason: 'calendar-day-not-ahead', day: '2027-02-20' }],
+    [
+      { ...official, working: [] },
+      { reason: 'calendar-day-not-ahead', day: '2027-02-20' },
+    ],
     [{ ...official, year: 2026 }, { reason: 'calendar-year-out-of-range' }],
     [{ ...official, year: 2029 }, { reason: 'calendar-year-out-of-range' }],
     [in2028(daysOf2028), { reason: 'calendar-too-many-exceptions' }],

@@ -22,7 +22,8 @@ async function arrange(platform: Platform) {
   const stakes = [[lender, rubles(10_000)], [seller, rubles(5_000)], rubles(85_000)];
   const loan = await arrangeIssuedLoan(platform, staff, stakes, { borrower });
   const reader = (actor, paper) => () => readPaper(platform, actor, paper, 'en');
-  const ofHolder = (actor, positionId = positionIdOf(loan, actor)) => reader(actor, { kind: 'position', positionId });
+  const ofHolder = (actor, positionId = positionIdOf(loan, actor)) =>
+    reader(actor, { kind: 'position', positionId });
   return {
     staff,
     borrower,
@@ -39,10 +40,16 @@ async function arrange(platform: Platform) {
 }
 
 /** Without the footers, which give the day of printing and the count of pages. */
-const bodyOf = (text: string) => text.split('\n').filter((line) => !line.includes('made on')).join('\n');
+const bodyOf = (text: string) =>
+  text
+    .split('\n')
+    .filter((line) => !line.includes('made on'))
+    .join('\n');
 const annexesIn = (text: string) => text.match(/^Annex \d+/gm) ?? [];
 
-test('edits to the templates and details reach only contracts that are signed later', async ({ platform }) => {
+test('edits to the templates and details reach only contracts that are signed later', async ({
+  platform,
+}) => {
   const { staff, borrower, borrowers, lenders, trade } = await arrange(platform);
   const buyers = await trade();
   const accepted = await arrangeFundedLoan(platform, staff, [rubles(1_000)], { borrower });
@@ -55,17 +62,22 @@ test('edits to the templates and details reach only contracts that are signed la
     onTestFinished(() => void en.pop());
   }
   await setUpOperator(platform, staff, { legalName: 'ООО «Новое имя»', tariff: { lateChargeRate: 0.5 } });
-  await platform.store.guarded((work) => work.update('companies', borrower.id, { name: 'ООО «Другой хлеб»' }));
+  await platform.store.guarded((work) =>
+    work.update('companies', borrower.id, { name: 'ООО «Другой хлеб»' }),
+  );
   expect(await all()).toEqual(signed);
 
   const contractOf = ({ id }) => readPaper(platform, borrower, { kind: 'loan', loanId: id }, 'en');
   expect(await contractOf(await issueLoan(platform, staff, accepted.id))).not.toContain('Arbitration');
   const later = await contractOf(await arrangeIssuedLoan(platform, staff, [rubles(1_000)], { borrower }));
-  for (const words of ['Arbitration', 'Новое имя', 'Другой хлеб', 'a day 0.5%']) expect(later).toContain(words);
+  for (const words of ['Arbitration', 'Новое имя', 'Другой хлеб', 'a day 0.5%'])
+    expect(later).toContain(words);
   expect(await platform.store.count(platform.store.collection('contractTexts'))).toBe(3);
 });
 
-test('each rescheduling adds an annex for those who hold the loan, and changes nothing before it', async ({ platform }) => {
+test('each rescheduling adds an annex for those who hold the loan, and changes nothing before it', async ({
+  platform,
+}) => {
   const { staff, loanId, borrowers, lenders, sellers, prepay, trade } = await arrange(platform);
   const signed = [await borrowers(), await lenders()];
   await prepay(20_000);
@@ -81,12 +93,19 @@ test('each rescheduling adds an annex for those who hold the loan, and changes n
 
   const latest = [await borrowers(), await lenders(), await buyers(), await sellers()];
   signed.forEach((text, index) => expect(bodyOf(latest[index])).toContain(bodyOf(text)));
-  expect(latest.map(annexesIn)).toEqual([['Annex 1', 'Annex 2'], ['Annex 1', 'Annex 2'], ['Annex 2'], ['Annex 1']]);
+  expect(latest.map(annexesIn)).toEqual([
+    ['Annex 1', 'Annex 2'],
+    ['Annex 1', 'Annex 2'],
+    ['Annex 2'],
+    ['Annex 1'],
+  ]);
   expect(latest[0]).toMatch(/Total 80.000 ₽/);
   expect(latest[1]).toMatch(/Total 8.000 ₽/);
 });
 
-test('a reversal leaves an assignment as it was bought, and says which schedule is back', async ({ platform }) => {
+test('a reversal leaves an assignment as it was bought, and says which schedule is back', async ({
+  platform,
+}) => {
   const { staff, prepay, trade } = await arrange(platform);
   const paymentId = await prepay(20_000);
   const buyers = await trade();
@@ -100,13 +119,17 @@ test('a reversal leaves an assignment as it was bought, and says which schedule 
   expect(latest).toContain('an earlier schedule is in force');
 });
 
-test('contracts from before the upgrade keep their clauses, and their signers go on investing', async ({ metered }) => {
+test('contracts from before the upgrade keep their clauses, and their signers go on investing', async ({
+  metered,
+}) => {
   const frozen = readFrozen(1);
   const platform = await openFrozen(frozen, metered.connection);
   await migrateInSmallPages(platform);
   const positions = await platform.store.list(platform.store.collection('positions'));
   const headingsOf = async (id: string, paper) =>
-    (await readPaper(platform, { ...(await platform.store.need('users', id)) }, paper, 'en')).match(/(?<=^\d\. ).+/gm);
+    (await readPaper(platform, { ...(await platform.store.need('users', id)) }, paper, 'en')).match(
+      /(?<=^\d\. ).+/gm,
+    );
   const ofPosition = (source: string) => {
     const { id, investorId } = positions.find((each) => each.source === source);
     return headingsOf(investorId, { kind: 'position', positionId: id });
@@ -118,6 +141,11 @@ test('contracts from before the upgrade keep their clauses, and their signers go
   expect(await ofPosition('primary')).toEqual(ofLoan);
   expect(await ofPosition('secondary')).toEqual(['Subject', 'Payment', 'Liability', 'Formation']);
 
-  expect(await refusalOf(invest(platform, frozen.people.trader, frozen.loans.fundraising, rubles(100)))).toBeNull();
-  expect(await platform.store.need('loanFiles', frozen.loans.payoutFailed)).toMatchObject({ payoutFailedOn: platform.today, cancelReason: null });
+  expect(
+    await refusalOf(invest(platform, frozen.people.trader, frozen.loans.fundraising, rubles(100))),
+  ).toBeNull();
+  expect(await platform.store.need('loanFiles', frozen.loans.payoutFailed)).toMatchObject({
+    payoutFailedOn: platform.today,
+    cancelReason: null,
+  });
 });

@@ -15,12 +15,15 @@ const reason = 'Отчётность не подтвердилась';
 const statusOf = async ({ store }: Platform, loanId: string) => (await store.need('loans', loanId)).status;
 
 describe('stopping a raise', () => {
-  test('refunds everyone once, however it is repeated, and only the file has the reason', async ({ platform }) => {
+  test('refunds everyone once, however it is repeated, and only the file has the reason', async ({
+    platform,
+  }) => {
     const { staff, openLoan, investorWith, walletOf } = await arrangeInvesting(platform);
     const { id: loanId, borrowerId } = await openLoan();
     const investors = [await investorWith(5_000), await investorWith(5_000)];
     for (const investor of investors) await invest(platform, investor, loanId, rubles(3_000));
-    const stop = (requestId: string) => platform.call(staff, 'stopFundraising', { loanId, reason, requestId });
+    const stop = (requestId: string) =>
+      platform.call(staff, 'stopFundraising', { loanId, reason, requestId });
 
     expect(await outcomesOf(times(2, () => stop('one')))).toEqual({ done: 2 });
     expect(await refusalOf(stop('two'))).toEqual({ reason: 'loan-not-raising' });
@@ -32,7 +35,9 @@ describe('stopping a raise', () => {
     expect(loan).toMatchObject({ status: 'cancelled', cancelledBecause: 'staff' });
     expect(JSON.stringify(loan)).not.toContain(reason);
     expect(await platform.store.need('loanFiles', loanId)).toMatchObject({ cancelReason: reason });
-    expect((await noticesTo(platform, borrowerId)).filter(({ kind }) => kind === 'loan-cancelled')).toHaveLength(1);
+    expect(
+      (await noticesTo(platform, borrowerId)).filter(({ kind }) => kind === 'loan-cancelled'),
+    ).toHaveLength(1);
   });
 
   test('against the investment that fills the loan, exactly one wins', async ({ platform }) => {
@@ -41,17 +46,25 @@ describe('stopping a raise', () => {
     const investor = await investorWith(5_000);
     const order = await platform.begin(investor, 'invest', { loanId, amount });
 
-    const outcomes = await outcomesOf([order.confirm(), platform.call(staff, 'stopFundraising', { loanId, reason })]);
+    const outcomes = await outcomesOf([
+      order.confirm(),
+      platform.call(staff, 'stopFundraising', { loanId, reason }),
+    ]);
     await platform.backend.finishJobs();
 
     expect(outcomes.done).toBe(1);
     const { reserved } = await walletOf(investor);
-    expect([['funded', amount], ['cancelled', 0]]).toContainEqual([await statusOf(platform, loanId), reserved]);
+    expect([
+      ['funded', amount],
+      ['cancelled', 0],
+    ]).toContainEqual([await statusOf(platform, loanId), reserved]);
   });
 });
 
 describe('a funded loan', () => {
-  test('has three working days after a failed payout, even once the account is corrected', async ({ platform }) => {
+  test('has three working days after a failed payout, even once the account is corrected', async ({
+    platform,
+  }) => {
     const staff = await addStaff(platform);
     const borrower = await addBorrower(platform, staff);
     const { id: loanId } = await arrangeFundedLoan(platform, staff, [rubles(1_000)], { borrower });
@@ -68,7 +81,9 @@ describe('a funded loan', () => {
 
   test('keeps its ten days after an early failure', () => {
     const fundedAt = Date.parse('2027-03-01T12:00:00+03:00');
-    expect(payoutDeadline({ fundedAt }, { payoutFailedOn: '2027-03-02' }, BUILT_IN_CALENDAR)).toBe(fundedAt + 10 * DAY);
+    expect(payoutDeadline({ fundedAt }, { payoutFailedOn: '2027-03-02' }, BUILT_IN_CALENDAR)).toBe(
+      fundedAt + 10 * DAY,
+    );
   });
 
   test('is either paid out or cancelled when the order meets the sweep', async ({ platform }) => {
@@ -82,11 +97,15 @@ describe('a funded loan', () => {
     expect(await statusOf(platform, loanId)).toBe(refusal ? 'cancelled' : 'funded');
   });
 
-  test('of a frozen borrower is not paid out, and its cancellation keeps the reason', async ({ platform }) => {
+  test('of a frozen borrower is not paid out, and its cancellation keeps the reason', async ({
+    platform,
+  }) => {
     const staff = await addStaff(platform);
     const { id: loanId, borrowerId } = await arrangeFundedLoan(platform, staff, [rubles(1_000)]);
     await platform.call(staff, 'freezeClient', { userId: borrowerId, cause: reason });
-    expect(await refusalOf(platform.call(staff, 'orderLoanPayout', { loanId }))).toEqual({ reason: 'borrower-blocked' });
+    expect(await refusalOf(platform.call(staff, 'orderLoanPayout', { loanId }))).toEqual({
+      reason: 'borrower-blocked',
+    });
     await platform.call(staff, 'cancelFundedLoan', { loanId, reason });
     expect(await platform.store.need('loanFiles', loanId)).toMatchObject({ cancelReason: reason });
   });
@@ -109,7 +128,13 @@ describe('a borrower in debt', () => {
 
     const publish = await accepted();
     await passTo(platform, '2027-04-02');
-    expect(await publish()).toEqual({ reason: 'borrower-in-debt', debt: 'arrears', borrower: borrower.name, debtor: debtor.name, reference });
+    expect(await publish()).toEqual({
+      reason: 'borrower-in-debt',
+      debt: 'arrears',
+      borrower: borrower.name,
+      debtor: debtor.name,
+      reference,
+    });
     await payDue(platform, staff, old.id);
     expect(await publish()).toMatchObject({ debt: 'late-charge' });
     await repay(platform, staff, old.id, (await readLoanState(platform, old.id)).lateCharge);

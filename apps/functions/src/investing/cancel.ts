@@ -11,7 +11,8 @@ import { release } from './reservations';
 export function cancelLoan(work: Work, loan: Loan, because: NonNullable<Loan['cancelledBecause']>): void {
   const { id: loanId, borrowerId, companyName } = loan;
   work.update('loans', loanId, { status: 'cancelled', cancelledBecause: because });
-  if (because !== 'withdrawn') notifyAndSend(work, borrowerId, { kind: 'loan-cancelled', loanId, companyName });
+  if (because !== 'withdrawn')
+    notifyAndSend(work, borrowerId, { kind: 'loan-cancelled', loanId, companyName });
   if (loan.raised > 0) enqueue(work, loanQueue(loanId), { kind: 'refund', loanId }, loan.investorsCount);
 }
 

@@ -66,7 +66,12 @@ async function signAssignment(work: Work, bought: Position): Promise<void> {
   const loan = await work.need('loans', bought.loanId);
   assert(isIssued(loan));
   const purchase = { standing: standingOf(bought), schedules: loan.servicing.schedules };
-  await signContract(work, { id: bought.id, signerId: bought.investorId, clauses: ASSIGNMENT_CLAUSES, purchase });
+  await signContract(work, {
+    id: bought.id,
+    signerId: bought.investorId,
+    clauses: ASSIGNMENT_CLAUSES,
+    purchase,
+  });
 }
 
 /** Drafts both sides of the trade, and returns the id of the buyer's position. */

@@ -10,11 +10,18 @@ import { EARLIER_ASSIGNMENT_CLAUSES, EARLIER_LOAN_CLAUSES } from './format3Claus
  */
 async function completeFile(work: Work, file: LoanFile): Promise<void> {
   if (Object.hasOwn(file, 'cancelReason')) return;
-  const awaitsAccount = file.payoutFailure !== null && (await work.need('loans', file.id)).status === 'funded';
-  work.update('loanFiles', file.id, { payoutFailedOn: awaitsAccount ? work.today : null, cancelReason: null });
+  const awaitsAccount =
+    file.payoutFailure !== null && (await work.need('loans', file.id)).status === 'funded';
+  work.update('loanFiles', file.id, {
+    payoutFailedOn: awaitsAccount ? work.today : null,
+    cancelReason: null,
+  });
 }
 
-async function recordAssignment(work: Work, { id, source, investorId, terms, purchasedAt }: Position): Promise<void> {
+async function recordAssignment(
+  work: Work,
+  { id, source, investorId, terms, purchasedAt }: Position,
+): Promise<void> {
   if (source !== 'secondary' || (await work.get('contracts', id))) return;
   // Nothing traded while an installment was due, so all that had fallen due by the purchase were paid.
   const standing = standingAfter(monthsPassedBy(terms.issuedAt, purchasedAt), terms);

@@ -65,7 +65,10 @@ export async function annexBlocks(
     last = version;
   }
   if (inForce !== last) {
-    const heading = say('После исправления платежей действует прежний график', 'After a correction of payments, an earlier schedule is in force');
+    const heading = say(
+      'После исправления платежей действует прежний график',
+      'After a correction of payments, an earlier schedule is in force',
+    );
     blocks.push(...(await describe(heading, inForce)));
   }
   return blocks;

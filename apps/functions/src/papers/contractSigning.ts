@@ -14,7 +14,10 @@ const storable = (clauses: Clause[]): { heading: string; text: string }[] =>
   clauses.map(([heading, text]) => ({ heading, text }));
 
 /** Drafts the record from which a contract is rendered ever after. */
-export async function signContract(work: Work, { id, signerId, clauses, purchase = null }: Signing): Promise<void> {
+export async function signContract(
+  work: Work,
+  { id, signerId, clauses, purchase = null }: Signing,
+): Promise<void> {
   const textId = derivedId('clauses', JSON.stringify(clauses));
   const [text, operator, signer] = await Promise.all([
     work.get('contractTexts', textId),
@@ -22,6 +25,9 @@ export async function signContract(work: Work, { id, signerId, clauses, purchase
     readParty(work, signerId),
   ]);
   if (!text)
-    work.create('contractTexts', { id: textId, clauses: { ru: storable(clauses.ru), en: storable(clauses.en) } });
+    work.create('contractTexts', {
+      id: textId,
+      clauses: { ru: storable(clauses.ru), en: storable(clauses.en) },
+    });
   work.set('contracts', { id, textId, signer, operatorName: operator?.legalName ?? null, purchase });
 }

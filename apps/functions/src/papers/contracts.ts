@@ -1,4 +1,12 @@
-import { installmentsOf, isIssued, refuse, type Day, type Installment, type IssuedLoan, type Schedule } from '@lepta/domain';
+import {
+  installmentsOf,
+  isIssued,
+  refuse,
+  type Day,
+  type Installment,
+  type IssuedLoan,
+  type Schedule,
+} from '@lepta/domain';
 import type { SignedContract } from '../core/store/collections';
 import { derivedId } from '../core/store/ids';
 import { scheduleOf } from '../portfolio/schedules';
@@ -15,7 +23,9 @@ const heading = ({ say, date }: Desk, id: string, madeOn: Day): Pick<Paper, 'nam
 
 const loanFacts = ({ say, percent, date }: Desk, loan: IssuedLoan): Fact[] => [
   [say('Ставка, годовых', 'Rate, per year'), percent(loan.rate)],
-  ...(loan.lateChargeRate > 0 ? [[say('Пени, в день', 'Late charge, a day'), percent(loan.lateChargeRate)] satisfies Fact] : []),
+  ...(loan.lateChargeRate > 0
+    ? [[say('Пени, в день', 'Late charge, a day'), percent(loan.lateChargeRate)] satisfies Fact]
+    : []),
   [say('Срок, месяцев', 'Term, months'), String(loan.termMonths)],
   [say('Дата выдачи', 'Issued on'), date(loan.issuedAt)],
   [say('Цель', 'Purpose'), loan.purpose],
@@ -60,7 +70,12 @@ export async function loanContract(desk: Desk, loanId: string): Promise<Paper> {
     ...heading(desk, loan.id, loan.issuedAt),
     title: say('Договор займа', 'Loan contract'),
     operatorName: contract.operatorName,
-    blocks: [{ facts }, await clausesBlock(desk, contract), scheduleBlock(desk, schedule.installments), ...(await annexBlocks(desk, versions, ({ installments }) => installments))],
+    blocks: [
+      { facts },
+      await clausesBlock(desk, contract),
+      scheduleBlock(desk, schedule.installments),
+      ...(await annexBlocks(desk, versions, ({ installments }) => installments)),
+    ],
   };
 }
 
@@ -85,7 +100,9 @@ export async function positionContract(desk: Desk, positionId: string): Promise<
     : [[say('Сумма займа', 'Amount'), money(principalBought)]];
   const facts: Fact[] = [
     // A lender is named by their approved identity check, which nothing edits.
-    purchase ? [say('Покупатель', 'Buyer'), nameParty(desk, contract.signer)] : [say('Займодавец', 'Lender'), await describeParty(desk, user.id)],
+    purchase
+      ? [say('Покупатель', 'Buyer'), nameParty(desk, contract.signer)]
+      : [say('Займодавец', 'Lender'), await describeParty(desk, user.id)],
     [say('Заёмщик', 'Borrower'), nameParty(desk, ofLoan.signer)],
     ...price,
     [say('Часть займа', 'Part of loan'), `№ ${contractNumber(loan.id)}, ${money(loan.amount)}`],
@@ -95,12 +112,16 @@ export async function positionContract(desk: Desk, positionId: string): Promise<
     installmentsOf({ ...position, paidInstallments: 0, ahead: { principal: 0, interest: 0 } }, schedule);
   const signed = purchase?.standing.scheduleVersion ?? 1;
   const schedule = await scheduleOf(store, { loanId: loan.id, scheduleVersion: signed });
-  const installments = purchase ? installmentsOf({ ...position, ...purchase.standing }, schedule) : wholeShare(schedule);
+  const installments = purchase
+    ? installmentsOf({ ...position, ...purchase.standing }, schedule)
+    : wholeShare(schedule);
   const versions = {
     loanId: loan.id,
     signed,
     atSigning: purchase?.schedules ?? 1,
-    ...(position.sale ? { atEnd: position.scheduleVersion, inForce: position.scheduleVersion } : versionsNow(loan)),
+    ...(position.sale
+      ? { atEnd: position.scheduleVersion, inForce: position.scheduleVersion }
+      : versionsNow(loan)),
   };
   return {
     ...heading(desk, position.id, purchasedAt),

@@ -1,4 +1,12 @@
-import { addDays, installmentId, monthsPassedBy, REMIND_BEFORE_DAYS, rowsOf, stateOn, type StoredInstallment } from '@lepta/domain';
+import {
+  addDays,
+  installmentId,
+  monthsPassedBy,
+  REMIND_BEFORE_DAYS,
+  rowsOf,
+  stateOn,
+  type StoredInstallment,
+} from '@lepta/domain';
 import { commitEach } from '../core/jobs/commitEach';
 import { notifyAndSend } from '../core/messaging/notify';
 import { derivedId } from '../core/store/ids';

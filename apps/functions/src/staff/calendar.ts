@@ -1,4 +1,12 @@
-import { checkCalendarYear, payByDay, refuse, withYear, type Day, type Loan, type WorkingCalendar } from '@lepta/domain';
+import {
+  checkCalendarYear,
+  payByDay,
+  refuse,
+  withYear,
+  type Day,
+  type Loan,
+  type WorkingCalendar,
+} from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { walkPage } from '../core/jobs/chunks';
 import { enqueue, type JobHandler } from '../core/jobs/handler';

@@ -22,7 +22,9 @@ export const calendarYearInput = z
   .refine(
     ({ year, off, working }) => {
       const all = [...off, ...working];
-      return new Set(all).size === all.length && all.every((each) => day.safeParse(`${year}-${each}`).success);
+      return (
+        new Set(all).size === all.length && all.every((each) => day.safeParse(`${year}-${each}`).success)
+      );
     },
     { path: ['off'], error: problem('invalid') },
   );
@@ -47,14 +49,20 @@ export const withYear = ({ years }: WorkingCalendar, { year, ...days }: EnteredY
 });
 
 /** Today and the days before it are fixed, since loans have already been judged late or not by them. */
-export function checkCalendarYear(calendar: WorkingCalendar, entered: EnteredYear, today: Day): CalendarRefusal | null {
+export function checkCalendarYear(
+  calendar: WorkingCalendar,
+  entered: EnteredYear,
+  today: Day,
+): CalendarRefusal | null {
   const [earliest, latest] = [yearOf(today), yearOf(today) + 1];
   if (entered.year < earliest || entered.year > latest)
     return { reason: 'calendar-year-out-of-range', earliest, latest };
 
   const after = withYear(calendar, entered);
   const days = daysOfYear(entered.year);
-  const past = days.find((date) => date <= today && isWorkingDay(date, after) !== isWorkingDay(date, calendar));
+  const past = days.find(
+    (date) => date <= today && isWorkingDay(date, after) !== isWorkingDay(date, calendar),
+  );
   if (past) return { reason: 'calendar-day-not-ahead', day: past };
 
   const { exceptions, daysOffInARow } = CALENDAR_LIMITS;

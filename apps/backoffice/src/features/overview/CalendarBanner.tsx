@@ -14,7 +14,12 @@ export function CalendarBanner(): ReactNode {
   const year = entered === undefined ? null : missingYear(entered ?? BUILT_IN_CALENDAR, today);
   if (year === null) return null;
   return (
-    <Banner tone="warning" icon="calendar-alert" title={t('calendar.title', { year })} message={t('calendar.message')}>
+    <Banner
+      tone="warning"
+      icon="calendar-alert"
+      title={t('calendar.title', { year })}
+      message={t('calendar.message')}
+    >
       {mayEnter && <Link to={['Settings', { year: String(year) }]}>{t('calendar.enter')}</Link>}
     </Banner>
   );

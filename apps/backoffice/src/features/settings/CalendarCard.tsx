@@ -1,5 +1,26 @@
-import { checkCalendarYear, daysOfYear, exceptionsIn, isWorkingDay, isYearKnown, yearOf, type Day, type WorkingCalendar } from '@lepta/domain';
-import { Banner, Button, Card, commonStrings, FailureBanner, Row, SegmentedControl, Stack, Text, useFormat, useStrings } from '@lepta/ui';
+import {
+  checkCalendarYear,
+  daysOfYear,
+  exceptionsIn,
+  isWorkingDay,
+  isYearKnown,
+  yearOf,
+  type Day,
+  type WorkingCalendar,
+} from '@lepta/domain';
+import {
+  Banner,
+  Button,
+  Card,
+  commonStrings,
+  FailureBanner,
+  Row,
+  SegmentedControl,
+  Stack,
+  Text,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { CommandButton } from '../../components';
 import { useStaff, useToday, useUrlChoice } from '../../hooks';
@@ -49,7 +70,9 @@ export function CalendarCard({ calendar }: { calendar: WorkingCalendar }): React
     >
       {!known && <Banner tone="warning" message={t('unknown', { year })} />}
       <Row wrap>
-        <Text flex color="secondary">{t(mayEdit ? 'howTo' : 'readOnly')}</Text>
+        <Text flex color="secondary">
+          {t(mayEdit ? 'howTo' : 'readOnly')}
+        </Text>
         {changed.length > 0 && <Button variant="ghost" size="sm" title={t('discard')} onPress={discard} />}
         <CommandButton
           command="saveCalendarYear"

@@ -28,7 +28,9 @@ export function SettingsScreen(): ReactNode {
           </Grid>
         )}
       </QueryContent>
-      <QueryContent query={calendar}>{(entered) => <CalendarCard calendar={entered ?? BUILT_IN_CALENDAR} />}</QueryContent>
+      <QueryContent query={calendar}>
+        {(entered) => <CalendarCard calendar={entered ?? BUILT_IN_CALENDAR} />}
+      </QueryContent>
     </Page>
   );
 }

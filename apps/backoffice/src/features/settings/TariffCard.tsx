@@ -14,7 +14,11 @@ import { CommandButton } from '../../components';
 import { settingsStrings } from './strings';
 
 const fee = percentInput(0, MAX_FEE_PERCENT);
-const schema = z.object({ originationFeePercent: fee, sellerFeePercent: fee, lateChargeRate: percentInput(0, MAX_LATE_CHARGE_RATE) });
+const schema = z.object({
+  originationFeePercent: fee,
+  sellerFeePercent: fee,
+  lateChargeRate: percentInput(0, MAX_LATE_CHARGE_RATE),
+});
 const RATES = schema.keyof().options;
 
 export function TariffCard({ tariff }: { tariff: Tariff }): ReactNode {
@@ -37,7 +41,13 @@ export function TariffCard({ tariff }: { tariff: Tariff }): ReactNode {
     >
       {({ control }) =>
         RATES.map((name) => (
-          <FormPercent key={name} control={control} name={name} label={t(`tariff.${name}`)} hint={name === 'lateChargeRate' ? t('tariff.lateChargeHint') : undefined} />
+          <FormPercent
+            key={name}
+            control={control}
+            name={name}
+            label={t(`tariff.${name}`)}
+            hint={name === 'lateChargeRate' ? t('tariff.lateChargeHint') : undefined}
+          />
         ))
       }
     </CommandButton>

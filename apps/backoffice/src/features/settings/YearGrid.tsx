@@ -57,9 +57,13 @@ export function YearGrid({ year, changed, isWorking, isEditable, onToggle }: Yea
       {[...new Set(days.map(monthOf))].map((month) => (
         <div key={month} role="group" aria-label={format.month(month)} className="month">
           <h3>{format.month(month)}</h3>
-          {t('weekdays').split(' ').map((name) => (
-            <span key={name} aria-hidden>{name}</span>
-          ))}
+          {t('weekdays')
+            .split(' ')
+            .map((name) => (
+              <span key={name} aria-hidden>
+                {name}
+              </span>
+            ))}
           {days.filter((date) => monthOf(date) === month).map(dayButton)}
         </div>
       ))}

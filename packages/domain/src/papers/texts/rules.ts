@@ -28,10 +28,22 @@ export const rules: LegalWording = {
         'Платежи и просрочка',
         'Проценты начисляются со дня, следующего за выдачей займа. Каждый платёж делится между инвесторами по их долям. Платёж, выпавший на нерабочий день, можно внести в следующий рабочий. Через 90 дней после пропущенного срока оплаты наступает дефолт, а по просроченному займу оператор может объявить его раньше; долг при этом сохраняется, а взысканные суммы получают инвесторы.',
       ],
-['Пени', 'На просроченные платежи начисляются пени за каждый день после срока оплаты до оплаты или дефолта. Их ставка берётся из тарифа, когда заёмщик принимает условия, указывается в договоре и не бывает ниже ставки займа за день. По займу, принятому без пеней, их нет. Пени получают инвесторы; оператор может их списать.'],
-['Досрочное погашение', 'Заёмщик может вернуть заём досрочно целиком или частично, сократив платежи или срок. Проценты на возвращённую сумму больше не начисляются, поэтому доход инвестора уменьшается.'],
-['Реструктуризация', 'Оператор может согласовать с заёмщиком новый график по прежней ставке: до 36 месяцев, из которых до 6 — с уплатой одних процентов. Инвесторы получают уведомление, их предложения снимаются с рынка, а заём навсегда получает отметку.'],
-['Исправления', 'Долг определяется датами платежей по данным банка. Если ошибочное зачисление отменено, долг восстанавливается. Инвесторы не возвращают полученное по займу: разницу покрывает оператор и возмещает её из следующих платежей.'],
+      [
+        'Пени',
+        'На просроченные платежи начисляются пени за каждый день после срока оплаты до оплаты или дефолта. Их ставка берётся из тарифа, когда заёмщик принимает условия, указывается в договоре и не бывает ниже ставки займа за день. По займу, принятому без пеней, их нет. Пени получают инвесторы; оператор может их списать.',
+      ],
+      [
+        'Досрочное погашение',
+        'Заёмщик может вернуть заём досрочно целиком или частично, сократив платежи или срок. Проценты на возвращённую сумму больше не начисляются, поэтому доход инвестора уменьшается.',
+      ],
+      [
+        'Реструктуризация',
+        'Оператор может согласовать с заёмщиком новый график по прежней ставке: до 36 месяцев, из которых до 6 — с уплатой одних процентов. Инвесторы получают уведомление, их предложения снимаются с рынка, а заём навсегда получает отметку.',
+      ],
+      [
+        'Исправления',
+        'Долг определяется датами платежей по данным банка. Если ошибочное зачисление отменено, долг восстанавливается. Инвесторы не возвращают полученное по займу: разницу покрывает оператор и возмещает её из следующих платежей.',
+      ],
       [
         'Вторичный рынок',
         'Право требования по займу без просрочки можно уступить другому инвестору целиком, по цене от 50 до 150% остатка долга. Покупатель также оплачивает накопленные проценты.',
@@ -73,10 +85,22 @@ export const rules: LegalWording = {
         'Payments and arrears',
         'Interest runs from the day after a loan is issued. Each payment is divided among investors by their shares. An installment that falls on a day off may be paid on the next working day. A loan defaults 90 days after a missed pay-by day, and the operator may declare an overdue loan in default sooner; the debt stands, and whatever is recovered goes to investors.',
       ],
-['Late charge', 'Late installments bear a charge for each day after the pay-by day, until payment or default. Its rate is taken from the tariff when the borrower accepts the terms, is stated in the contract, and is never below a day’s interest on the loan. A loan accepted without one has none. It goes to investors, and the operator may waive it.'],
-['Early repayment', 'A borrower may repay early in full, or in part for lower payments or a shorter term. What is repaid bears no more interest, so investors earn less.'],
-['Restructuring', 'The operator may agree a new schedule with a borrower at the same rate: up to 36 months, of which up to 6 are interest only. Investors are told, their offers are withdrawn from the market, and the loan is marked for good.'],
-['Corrections', 'The bank’s dates decide what is owed. If a payment credited in error is reversed, the debt comes back. Investors give back nothing that a loan has paid them: the operator covers the gap, and recovers it from later payments.'],
+      [
+        'Late charge',
+        'Late installments bear a charge for each day after the pay-by day, until payment or default. Its rate is taken from the tariff when the borrower accepts the terms, is stated in the contract, and is never below a day’s interest on the loan. A loan accepted without one has none. It goes to investors, and the operator may waive it.',
+      ],
+      [
+        'Early repayment',
+        'A borrower may repay early in full, or in part for lower payments or a shorter term. What is repaid bears no more interest, so investors earn less.',
+      ],
+      [
+        'Restructuring',
+        'The operator may agree a new schedule with a borrower at the same rate: up to 36 months, of which up to 6 are interest only. Investors are told, their offers are withdrawn from the market, and the loan is marked for good.',
+      ],
+      [
+        'Corrections',
+        'The bank’s dates decide what is owed. If a payment credited in error is reversed, the debt comes back. Investors give back nothing that a loan has paid them: the operator covers the gap, and recovers it from later payments.',
+      ],
       [
         'Secondary market',
         'A claim on a loan that is not overdue may be assigned, whole, to another investor at 50 to 150% of its outstanding principal. The buyer also pays accrued interest.',
