@@ -80,6 +80,12 @@ describe('the late charge', () => {
     });
   });
 
+  test('is paid on the day when a prepayment leaves just that much', () => {
+    const events = [late, ask('2027-04-26', rubles(50_000)), pay('2027-04-26', rubles(50_000) + 1_203_84)];
+    expect(on('2027-04-26', ...events)).toMatchObject({ lateCharge: 0, waiting: 0 });
+    expect(on('2027-04-30', ...events, pay('2027-04-30', 5))).toMatchObject({ lateCharge: 0, waiting: 5 });
+  });
+
   test('is waived no further than it is owed', () => {
     const waiver = { kind: 'waiver', date: '2027-04-23', amount: 1_203_84 };
     expect(on('2027-04-30', late, waiver).lateCharge).toBe(0);

@@ -60,13 +60,15 @@ function payEarly(
 }
 
 function serveRequests(debt: RunningDebt, date: Day): void {
-  for (const request of debt.requests) {
-    const isFunded = debt.waiting >= request.amount && debt.waiting !== nextTotal(debt);
-    const isWorthIt = request.amount - debt.interestOn(date) >= leastPrepaidPrincipal(debt.terms.amount);
-    if (!isFunded || !isWorthIt) continue;
-    payEarly(debt, date, 'prepayment', request);
-    debt.requests = debt.requests.filter((other) => other !== request);
-  }
+  if (debt.waiting === nextTotal(debt)) return;
+  const least = leastPrepaidPrincipal(debt.terms.amount);
+  const request = debt.requests.find(
+    ({ amount }) => amount <= debt.waiting && amount - debt.interestOn(date) >= least,
+  );
+  if (!request) return;
+  payEarly(debt, date, 'prepayment', request);
+  debt.requests = debt.requests.filter((other) => other !== request);
+  serveRequests(debt, date);
 }
 
 function spendOnSchedule(debt: RunningDebt, date: Day, payments: readonly Kopecks[]): void {
@@ -84,6 +86,8 @@ function spendOnSchedule(debt: RunningDebt, date: Day, payments: readonly Kopeck
     if (paid > 0) payCharge(debt, date, debt.waiting >= next ? debt.waiting - next : debt.waiting);
     else if ([...payments, debt.waiting].includes(debt.lateCharge())) payCharge(debt, date, debt.waiting);
     serveRequests(debt, date);
+    // What is left after installments and prepayments may be just the charge.
+    if (debt.waiting === debt.lateCharge()) payCharge(debt, date, debt.waiting);
   }
 
   const isNearPayoff = debt.waiting * 100 >= closingDebt() * NEAR_PAYOFF_PERCENT;
@@ -91,7 +95,10 @@ function spendOnSchedule(debt: RunningDebt, date: Day, payments: readonly Kopeck
     payEarly(debt, date, 'short-payoff', { amount: debt.waiting, reduce: 'term' });
 }
 
-/** Spends the money waiting at the end of a day, which holds that day's `payments`. */
+/**
+ * Spends the money waiting at the end of a day, which holds that day's `payments`. It must leave nothing that a
+ * day with no event would spend, since the replay skips such days.
+ */
 export function spend(debt: RunningDebt, date: Day, payments: readonly Kopecks[] = []): void {
   const { defaulted, waiting } = debt;
   if (debt.repaidAt) return close(debt, date);
