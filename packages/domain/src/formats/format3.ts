@@ -15,6 +15,7 @@ export interface LoanBeforeEvents extends Omit<IssuedLoan, 'servicing' | 'lateCh
   servicing: {
     paidInstallments: number;
     waiting: Kopecks;
+    lastPaymentAt: Day | null;
     interestPaid: Kopecks;
     interestFrom: Day;
     interestOwed: Kopecks;
@@ -79,6 +80,7 @@ export function recordsAtUpgrade(
     date: today,
     applied: appliedBefore(old, schedule.installments, rows),
     unapplied: waiting + returned,
+    lastPaidAt: old.servicing.lastPaymentAt,
     reversed: 0,
     defaulted: defaultedAt
       ? {

@@ -36,6 +36,8 @@ export interface OpeningEvent extends Dated {
   applied: Applied[];
   /** All that had been received and not applied, with any excess that was sent back. */
   unapplied: Kopecks;
+  /** The bank's date by which all of that had come. */
+  lastPaidAt: Day | null;
   /** Earlier payments that have since been reversed. */
   reversed: Kopecks;
   defaulted: Default | null;

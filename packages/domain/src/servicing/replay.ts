@@ -95,9 +95,13 @@ export function replayLoan(
   stored: readonly Schedule[] = [],
 ): LoanState {
   const debt = new RunningDebt(terms, calendar, stored);
-  let ahead = inDateOrder(events);
-  const [opening] = eventsOfKind(ahead, 'opening');
-  let date = opening ? open(debt, opening, eventsOfKind(ahead, 'payment')[0]?.date) : terms.issuedAt;
+  const [opening] = eventsOfKind(events, 'opening');
+  const [firstPayment] = inDateOrder(eventsOfKind(events, 'payment'));
+  const { from, rest } = opening
+    ? open(debt, opening, firstPayment?.date)
+    : { from: terms.issuedAt, rest: [] };
+  let ahead = inDateOrder([...events, ...rest]);
+  let date = from;
 
   function liveThrough(next: Day): void {
     debt.runCharge(date, next);
