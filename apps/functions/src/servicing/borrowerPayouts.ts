@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { isIssued, refuse, type Kopecks, type Payout } from '@lepta/domain';
+import { isIssued, refuse, type Kopecks, type Payout, type Revision } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
@@ -9,9 +9,8 @@ import { payBorrower } from './payBorrower';
 import { editJournal } from './revise';
 
 /** Records that this much of a loan's excess has left its account or, if negative, has come back to it. */
-export async function countAsReturned(work: Work, loanId: string, amount: Kopecks): Promise<void> {
-  await editJournal(work, loanId, ({ returned }) => ({ returned: returned + amount }));
-}
+export const countAsReturned = (work: Work, loanId: string, amount: Kopecks): Promise<Revision> =>
+  editJournal(work, loanId, ({ returned }) => ({ returned: returned + amount }));
 
 export const orderLoanPayout: Handler<'orderLoanPayout'> = async (work, { loanId }) => {
   const loan = await idleFundedLoan(work, loanId);

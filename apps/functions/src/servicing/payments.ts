@@ -58,9 +58,12 @@ export async function receiveRepayment(
 
 /** A statement has shown another date than staff typed, and the bank's decides. */
 export async function redateRepayment(work: Work, loanId: string, rowId: string, date: Day): Promise<void> {
-  await editJournal(work, loanId, ({ events }) => ({
+  const revision = await editJournal(work, loanId, ({ events }) => ({
     events: events.map((event) => (event.id === rowId ? { ...event, date } : event)),
   }));
+  // A payment from before a loan's opening event has no event of its own, and keeps its date.
+  const hasMoved = revision.records.journal.events.some(({ id }) => id === rowId);
+  if (hasMoved && shortfallAfter(revision.state, date) > 0) tellBorrower(work, revision, rowId);
 }
 
 export interface Reversal {

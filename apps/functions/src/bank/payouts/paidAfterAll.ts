@@ -1,5 +1,5 @@
 import { availableOf, loanAccountOf, type Kopecks, type Payout } from '@lepta/domain';
-import { postUnlessZero } from '../../core/ledger/post';
+import { post, postUnlessZero } from '../../core/ledger/post';
 import { notify } from '../../core/messaging/notify';
 import type { Work } from '../../core/store/work';
 import { countAsReturned } from '../../servicing/borrowerPayouts';
@@ -27,9 +27,11 @@ export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopeck
     postUnlessZero(work, { ...row, type: 'withdrawal', amount, from: availableOf(userId) });
     notify(work, userId, { kind: 'withdrawal-settled', amount: payout.amount });
   } else if (kind === 'excess' && loanId) {
-    amount = Math.min(payout.amount, (await work.need('loans', loanId)).servicing?.waiting ?? 0);
-    postUnlessZero(work, { ...row, type: 'payout', amount, from: loanAccountOf(loanId) });
-    await countAsReturned(work, loanId, amount);
+    // All of it has reached the borrower. The revision has the operator put back what the account did not hold.
+    post(work, { ...row, type: 'payout', amount: payout.amount, from: loanAccountOf(loanId) });
+    const { records, state } = await countAsReturned(work, loanId, payout.amount);
+    const overpaid = Math.max(0, records.journal.returned - state.excess);
+    amount = Math.max(0, payout.amount - overpaid);
   } else if (
     returnedPaymentId &&
     (await work.need('bankPayments', returnedPaymentId)).status === 'unmatched'
