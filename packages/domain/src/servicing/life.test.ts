@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays } from '../calendar';
-import { SCHEDULE_TYPES } from '../loans/model';
 import { listingRefusal } from '../market/offers';
 import { saleOf } from '../market/pricing';
 import { rubles, sum } from '../money';
@@ -12,17 +11,12 @@ import { buyPosition, installmentsOf, proceedsOf, receiptOf, sellPosition } from
 import { duesOf } from './debt';
 import { eventsOfKind } from './events';
 import { following, issuedLoan, later, positionIn } from './fixtures';
+import { anyTerms } from './randomLives';
 import { stateOn } from './records';
 import { repaymentUses } from './repayments';
 import { reviseLoan, type Revision } from './revision';
 import { totalOf } from './schedule';
 
-const terms = fc.record({
-  rate: fc.integer({ min: 100, max: 9900 }).map((points) => points / 100),
-  termMonths: fc.integer({ min: 3, max: 36 }),
-  issuedAt: fc.nat(800).map((days) => addDays('2027-01-01', days)),
-  scheduleType: fc.constantFrom(...SCHEDULE_TYPES),
-});
 const stakes = fc.array(
   fc.oneof(
     fc.integer({ min: rubles(100), max: rubles(101) }),
@@ -100,6 +94,7 @@ class Book {
       this.put(index, following(position, revision));
       return receiptOf(position, step, this.today);
     });
+    expect(Math.min(...this.positions.map((each) => each.principalOutstanding))).toBeGreaterThanOrEqual(0);
     for (const part of ['principal', 'interest', 'charge']) {
       const shares = receipts.map((receipt) => receipt[part] ?? 0);
       expect([Math.min(0, ...shares), sum(shares)]).toEqual([0, toHolders[part]]);
@@ -162,39 +157,48 @@ class Book {
 test('through any life, no share is negative, every kopeck reaches a holder and every total adds up', () => {
   const reached = new Set<string>();
   fc.assert(
-    fc.property(terms, stakes, fc.array(event, { maxLength: 30, size: 'max' }), (each, amounts, events) => {
-      const book = new Book(issuedLoan({ ...each, amount: sum(amounts), lateChargeRate: 0.1 }), amounts);
-      for (const next of events) {
-        book.live(next);
-        const { state, records } = book.loan;
-        reached.add(state.status).add(state.schedule.plan.cause);
-        if (records.journal.covered > 0) reached.add('covered');
-        if (records.journal.given.remnants.length > 0) reached.add('remnant');
-        const held = book.positions.find(({ status }) => status === 'active');
-        if (held && records.journal.given.remnants.length === 0)
-          expect(sum(installmentsOf(held, book.scheduleOf(held)).map(({ principal }) => principal))).toBe(
-            held.principalOutstanding,
-          );
-      }
-      const rebuilt = book.positions.reduce(
-        (total, position) => accumulate(total, book.totalsOf(position)),
-        {},
-      );
-      expect(Object.fromEntries(leaves(book.summary))).toEqual(Object.fromEntries(leaves(rebuilt)));
+    fc.property(
+      anyTerms,
+      stakes,
+      fc.array(event, { maxLength: 30, size: 'max' }),
+      (each, amounts, events) => {
+        const book = new Book(issuedLoan({ ...each, amount: sum(amounts) }), amounts);
+        for (const next of events) {
+          book.live(next);
+          const { state, records } = book.loan;
+          reached.add(state.status).add(state.schedule.plan.cause);
+          if (records.journal.covered > 0) reached.add('covered');
+          if (records.journal.given.remnants.length > 0) reached.add('remnant');
+          const held = book.positions.find(({ status }) => status === 'active');
+          if (held && records.journal.given.remnants.length === 0)
+            expect(sum(installmentsOf(held, book.scheduleOf(held)).map(({ principal }) => principal))).toBe(
+              held.principalOutstanding,
+            );
+        }
+        const rebuilt = book.positions.reduce(
+          (total, position) => accumulate(total, book.totalsOf(position)),
+          {},
+        );
+        expect(Object.fromEntries(leaves(book.summary))).toEqual(Object.fromEntries(leaves(rebuilt)));
 
-      if (book.loan.state.status !== 'default' || events.length % 2)
-        book.pay(stateOn(book.loan.records, book.today).payoff);
-      for (const use of repaymentUses(book.loan.records.journal.events, book.loan.state))
-        expect(totalOf(use) + use.waiting + use.returned).toBe(use.amount);
-      for (const position of book.positions) {
-        const { sale, status, principalBought, purchasePrice } = position;
-        const cash = sum(position.received.map(totalOf)) + (sale ? proceedsOf(sale) : 0);
-        const principal = sum(position.received.map((receipt) => receipt.principal)) + (sale?.principal ?? 0);
-        reached.add(status);
-        expect(resultOf(book.totalsOf(position)).net).toBe(cash - purchasePrice);
-        if (status !== 'default') expect(principal).toBe(principalBought);
-      }
-    }),
+        if (book.loan.state.status !== 'default' || events.length % 2) {
+          book.record(later(book.loan, book.today));
+          book.pay(book.loan.state.payoff);
+          expect(book.positions.filter(({ status }) => status !== 'repaid' && status !== 'sold')).toEqual([]);
+        }
+        for (const use of repaymentUses(book.loan.records.journal.events, book.loan.state))
+          expect(totalOf(use) + use.waiting + use.returned).toBe(use.amount);
+        for (const position of book.positions) {
+          const { sale, status, principalBought, purchasePrice } = position;
+          const cash = sum(position.received.map(totalOf)) + (sale ? proceedsOf(sale) : 0);
+          const principal =
+            sum(position.received.map((receipt) => receipt.principal)) + (sale?.principal ?? 0);
+          reached.add(status);
+          expect(resultOf(book.totalsOf(position)).net).toBe(cash - purchasePrice);
+          if (status !== 'default') expect(principal).toBe(principalBought);
+        }
+      },
+    ),
     { seed: 2027, numRuns: 300 },
   );
   expect([...reached].sort().join(' ')).toBe(
