@@ -163,10 +163,10 @@ async function decideWhatWaitsForStaff(platform: Platform) {
   await platform.call(compliance, 'approveKyc', { userId: people.applicant.id });
 
   await acceptTerms(platform, people.borrower, loans.offered);
-  for (const loanId of [loans.offered, loans.accepted]) {
-    await platform.call(credit, 'publishLoan', { loanId });
-    expect(await statusOf(platform, loanId)).toBe('fundraising');
-  }
+  await platform.call(credit, 'publishLoan', { loanId: loans.offered });
+  expect(await statusOf(platform, loans.offered)).toBe('fundraising');
+  const ofLateBorrower = platform.call(credit, 'publishLoan', { loanId: loans.accepted });
+  expect(await refusalOf(ofLateBorrower)).toMatchObject({ reason: 'borrower-in-debt' });
 }
 
 async function payOldDebts(platform: Platform) {
