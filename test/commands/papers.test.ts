@@ -1,21 +1,15 @@
-import { formatRubles, PAPERS_AN_HOUR, rubles, sum, type Language, type PaperRequest } from '@lepta/domain';
-import { extractText } from 'unpdf';
+import { formatRubles, PAPERS_AN_HOUR, rubles, sum } from '@lepta/domain';
 import { expect } from 'vitest';
 import { invest } from '../../dev/driver/investing';
 import { publishLoan } from '../../dev/driver/loans';
 import { buyOffer, listPosition } from '../../dev/driver/market';
 import { deposit, repay, saveAccount } from '../../dev/driver/money';
 import { addBorrower, addInvestor, addStaff, register, setUpOperator } from '../../dev/driver/people';
-import type { Actor, Platform } from '../../dev/driver/platform';
+import type { Platform } from '../../dev/driver/platform';
 import { payDue } from '../../dev/driver/servicing';
+import { readPaper as read } from '../support/papers';
 import { refusalOf, test } from '../support/platform';
 import { arrangeIssuedLoan, availableTo, passTo, positionIdOf } from '../support/servicing';
-
-async function read(platform: Platform, actor: Actor, paper: PaperRequest, language: Language = 'ru') {
-  const { base64 } = await platform.call(actor, 'renderPaper', { paper, language });
-  const { text } = await extractText(Uint8Array.from(Buffer.from(base64, 'base64')));
-  return text.join('\n').replaceAll('\u00a0', ' ');
-}
 
 const shown = (amount: number) => formatRubles(amount, 'ru').replaceAll('\u00a0', ' ');
 const kopecksIn = (text: string) =>
