@@ -36,6 +36,10 @@ body {
   cursor: pointer;
   grid-template-columns: 100%;
 }
+/* Every desk stays in view on a laptop. */
+nav .item {
+  min-height: clamp(36px, 4.2vh, 44px);
+}
 .item:hover {
   background: var(--page);
 }
@@ -72,6 +76,9 @@ body {
   text-align: left;
   overflow-wrap: break-word;
 }
+.table.dense :is(th, td) {
+  height: 36px;
+}
 .table tr > :first-child {
   padding-left: 16px;
 }
@@ -90,8 +97,10 @@ body {
 .table tbody tr {
   border-top: 1px solid var(--divider);
 }
-.table tbody th {
+.table tbody th,
+.table strong {
   font-family: var(--font-semibold);
+  font-weight: normal;
 }
 .table .numeric {
   text-align: right;

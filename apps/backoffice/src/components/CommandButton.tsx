@@ -1,13 +1,30 @@
 import { useConnection } from '@lepta/client';
-import { causeInput } from '@lepta/domain';
-import { Banner, Button, type ButtonProps, ConfirmDialog, FormText, useStrings } from '@lepta/ui';
+import { causeInput, commands } from '@lepta/domain';
+import {
+  Banner,
+  Button,
+  type ButtonProps,
+  ConfirmDialog,
+  FailureBanner,
+  FormText,
+  Row,
+  Stack,
+  useStrings,
+} from '@lepta/ui';
 import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import {
+  useWatch,
+  type DeepPartialSkipArrayKey,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { type CommandFormOptions, type StaffCommand, useCommandForm } from '../hooks/useCommandForm';
 import { useStaff } from '../hooks/useStaff';
 import { Form } from './Form';
+import { PreviewStateContext, type PreviewState } from './previewState';
 import { partStrings } from './strings';
 
 interface CommandButtonProps<Name extends StaffCommand, Typed extends FieldValues, Parsed>
@@ -20,9 +37,16 @@ interface CommandButtonProps<Name extends StaffCommand, Typed extends FieldValue
   message?: string;
   /** Live data that the decision rests on. If it or the message changes, the open dialog cannot be confirmed. */
   restsOn?: unknown;
+  /** Shows what the command would do with what has been typed so far. It stands beside the fields. */
+  preview?: (typed: NoInfer<DeepPartialSkipArrayKey<Typed>>) => ReactNode;
   confirmTitle?: string;
   onOpen?: () => void;
   children?: (form: NoInfer<UseFormReturn<Typed, unknown, Parsed>>) => ReactNode;
+}
+
+/** A long dialog scrolls, and what stops it must not go unseen. */
+function reveal(notice: HTMLElement | null): void {
+  notice?.scrollIntoView({ block: 'nearest' });
 }
 
 /** A button that runs a command from a dialog. Staff who may not call the command do not see it. */
@@ -35,6 +59,7 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
   subject,
   message,
   restsOn,
+  preview,
   confirmTitle = title,
   onOpen,
   ready = () => true,
@@ -46,10 +71,11 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
   const grounds = hashKey([message, restsOn]);
   const [groundsSeen, setGroundsSeen] = useState(grounds);
   const outdated = grounds !== groundsSeen;
+  const [previewState, setPreviewState] = useState<PreviewState>('current');
   const online = useConnection() === 'online';
   const { form, submit, reset, canSubmit, busy, error } = useCommandForm({
     ...options,
-    ready: (state) => !outdated && ready(state),
+    ready: (state) => !outdated && previewState === 'current' && ready(state),
     onDone: (result) => {
       setOpen(false);
       reset();
@@ -57,6 +83,7 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
     },
   });
   const { isDirty } = form.formState;
+  const typed = useWatch({ control: form.control });
   if (!useStaff().mayCall(options.command)) return null;
 
   function show(): void {
@@ -67,6 +94,7 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
     setOpen(true);
   }
 
+  const previewed = open && preview?.(typed);
   return (
     <>
       <Button
@@ -86,19 +114,46 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
         danger={variant === 'danger'}
         disabled={!canSubmit}
         loading={busy}
-        error={error}
+        large={Boolean(children && previewed)}
         onConfirm={submit}
         onClose={() => setOpen(busy)}
       >
-        {outdated && !busy && <Banner tone="warning" message={t('outdated')} />}
-        {children && <Form onSubmit={submit}>{children(form)}</Form>}
+        {(outdated || previewState === 'outdated') && !busy && (
+          <div ref={reveal}>
+            <Banner tone="warning" message={t('outdated')} />
+          </div>
+        )}
+        {Boolean(children || previewed) && (
+          <Row wrap gap={24} align="flex-start">
+            {children && (
+              <Stack style={styles.fields}>
+                <Form onSubmit={submit}>{children(form)}</Form>
+              </Stack>
+            )}
+            {Boolean(previewed) && (
+              <Stack style={styles.preview} testID="preview">
+                <PreviewStateContext value={setPreviewState}>{previewed}</PreviewStateContext>
+              </Stack>
+            )}
+          </Row>
+        )}
+        {error && (
+          <div ref={reveal}>
+            <FailureBanner error={error} />
+          </div>
+        )}
       </ConfirmDialog>
     </>
   );
 }
 
-const withCause = z.object({ cause: causeInput });
-type Cause = z.output<typeof withCause>;
+type Cause = Record<'cause', string>;
+
+/** A command that calls it `reason` sets its own length. */
+function causeForm(command: StaffCommand): z.ZodType<Cause, Cause> {
+  const { shape } = commands[command].input as z.ZodObject;
+  return z.object({ cause: (shape.reason as z.ZodString | undefined) ?? causeInput });
+}
 
 /** A `CommandButton` that asks only for the reason. */
 export function CommandWithReasonButton<Name extends StaffCommand>({
@@ -109,10 +164,15 @@ export function CommandWithReasonButton<Name extends StaffCommand>({
 }): ReactNode {
   const t = useStrings(partStrings);
   return (
-    <CommandButton variant="danger" {...props} schema={withCause} defaults={{ cause: '' }}>
+    <CommandButton variant="danger" {...props} schema={causeForm(props.command)} defaults={{ cause: '' }}>
       {({ control }) => (
         <FormText control={control} name="cause" label={t('cause')} hint={hint} multiline autoFocus />
       )}
     </CommandButton>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexGrow: 1, flexShrink: 1, flexBasis: 360 },
+  preview: { flexGrow: 1, flexShrink: 1, flexBasis: 500 },
+});

@@ -1,8 +1,6 @@
 import { readList, useClient, useCount, usePagedList, type ListSpec } from '@lepta/client';
-import { CSV_TYPE, type CollectionName, type Documents } from '@lepta/domain';
+import type { CollectionName, Documents } from '@lepta/domain';
 import {
-  Button,
-  FailureBanner,
   Heading,
   QueryContent,
   Row,
@@ -13,13 +11,10 @@ import {
   Text,
   useStrings,
 } from '@lepta/ui';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useToday } from '../hooks/useClock';
-import { download } from './download';
 import { partStrings } from './strings';
 import { type Column, Table, type TableProps } from './Table';
-import { tableCsv } from './tableCsv';
+import { TableBar } from './TableBar';
 
 interface PagedTableProps<Name extends CollectionName> extends Omit<TableProps<Documents[Name]>, 'items'> {
   /** Null while what to list is not yet known. */
@@ -46,33 +41,17 @@ export function PagedTable<Name extends CollectionName>({
   ...table
 }: PagedTableProps<Name>): ReactNode {
   const t = useStrings(partStrings);
-  const today = useToday();
   const { firestore } = useClient();
   const pages = usePagedList(list);
   const total = useCount(pages.hasNextPage ? list : null).data;
-  const exporting = useMutation({
-    mutationFn: async ({ limit: _pageSize, ...all }: ListSpec<Name>) => {
-      const csv = await tableCsv([...table.columns, ...csvOnly], await readList(firestore, all));
-      download(`${csvName}-${today}.csv`, csv, CSV_TYPE);
-    },
-  });
+  const readAll =
+    list && pages.data?.length ? () => readList(firestore, { ...list, limit: undefined }) : null;
   return (
     <Stack>
-      <Row gap={16} align={filters ? 'flex-end' : 'center'}>
-        <Stack gap={8} flex>
-          {filters ?? <Heading title={table.label} />}
-        </Stack>
-        <Button
-          variant="outline"
-          icon="download-outline"
-          title={t('exportCsv')}
-          disabled={!pages.data?.length}
-          loading={exporting.isPending}
-          onPress={() => list && exporting.mutate(list)}
-        />
-      </Row>
+      <TableBar csvName={csvName} columns={[...table.columns, ...csvOnly]} rows={readAll}>
+        {filters ?? <Heading title={table.label} />}
+      </TableBar>
       {notes}
-      <FailureBanner error={exporting.error} />
       <QueryContent query={pages}>
         {(items) =>
           items.length === 0 ? (

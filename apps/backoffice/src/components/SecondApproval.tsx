@@ -13,10 +13,19 @@ interface SecondApprovalProps {
   subject: string;
   input: InputOf<`approve${Proposal}`>;
   wording: (key: 'approveMessage' | 'approved' | 'declineMessage' | 'declined') => string;
+  /** What approving would do. */
+  preview?: ReactNode;
 }
 
 /** The two answers to a proposal. Its author may only decline it. */
-export function SecondApproval({ of, proposedBy, subject, input, wording }: SecondApprovalProps): ReactNode {
+export function SecondApproval({
+  of,
+  proposedBy,
+  subject,
+  input,
+  wording,
+  preview,
+}: SecondApprovalProps): ReactNode {
   const t = useStrings(partStrings);
   const failureText = useFailureText();
   const isOwn = useStaff().id === proposedBy;
@@ -33,6 +42,7 @@ export function SecondApproval({ of, proposedBy, subject, input, wording }: Seco
             disabled={answer === 'approve' && isOwn}
             subject={subject}
             message={wording(`${answer}Message`)}
+            preview={() => answer === 'approve' && preview}
             input={() => input}
             done={wording(`${answer}d`)}
           />

@@ -27,6 +27,8 @@ export interface TableProps<Item> {
   linkTo?: (item: Item) => Place;
   onOpen?: (item: Item) => void;
   sort?: Sort;
+  /** Lower rows, for figures that are only read. */
+  dense?: boolean;
 }
 
 const classOf = ({ kind }: Pick<Column<never>, 'kind'>): string =>
@@ -73,6 +75,7 @@ export function Table<Item extends object>({
   linkTo,
   onOpen,
   sort,
+  dense,
 }: TableProps<Item>): ReactNode {
   const format = useFormat();
 
@@ -84,7 +87,7 @@ export function Table<Item extends object>({
 
   return (
     <div className="table-frame" role="group" aria-label={label} tabIndex={0}>
-      <table className="table" aria-label={label}>
+      <table className={clsx('table', { dense })} aria-label={label}>
         <thead>
           <tr>
             {columns.map((column) => (

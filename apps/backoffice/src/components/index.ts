@@ -1,9 +1,12 @@
+export * from './CaptionedCell';
+export * from './ChangesTable';
 export * from './CommandButton';
 export * from './download';
 export * from './Form';
 export * from './Link';
 export * from './Page';
 export * from './PagedTable';
+export { useReportPreview } from './previewState';
 export * from './Queue';
 export * from './SearchField';
 export * from './SecondApproval';
@@ -11,3 +14,4 @@ export * from './SectionTabs';
 export * from './Select';
 export { announce } from './SuccessToast';
 export * from './Table';
+export * from './TableBar';

@@ -20,10 +20,13 @@ export interface SheetProps {
   onClose: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
+  /** As a dialog, it has room for two columns. */
+  large?: boolean;
   children?: ReactNode;
 }
 
 const DIALOG_FROM_WIDTH = 640;
+const LARGE_DIALOG_WIDTH = 1020;
 
 /**
  * A bottom sheet on a phone, and a centred dialog in a wide window. iOS presents only one modal from each
@@ -34,12 +37,20 @@ export function Sheet({ visible, ...props }: SheetProps): ReactNode {
 }
 
 /** Mounted at each opening, so that it keeps nothing of the swipe that closed it. */
-function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetProps, 'visible'>): ReactNode {
+function OpenSheet({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  large,
+  children,
+}: Omit<SheetProps, 'visible'>): ReactNode {
   const t = useStrings(commonStrings);
   // Opened from the hero, it would otherwise take the hero's colours.
   const colors = palettes[useTheme().dark ? 'dark' : 'light'];
   const insets = useSafeAreaInsets();
-  const wide = useWindowDimensions().width >= DIALOG_FROM_WIDTH;
+  const { width } = useWindowDimensions();
+  const wide = width >= DIALOG_FROM_WIDTH;
   const swipe = useSwipeToClose(onClose);
   const head = (
     <View style={styles.head}>
@@ -80,6 +91,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
                 style={[
                   styles.panel,
                   wide && styles.dialog,
+                  wide && large && { width: Math.min(LARGE_DIALOG_WIDTH, width - 2 * GUTTER) },
                   { backgroundColor: colors.card, paddingBottom: insets.bottom + GUTTER },
                 ]}
               >
