@@ -1,7 +1,8 @@
 import { loanQueue, MINUTE, rubles } from '@lepta/domain';
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
+import { arrangeLoan } from '../test/support/loans';
 import { arrangeFundedLoan, arrangeIssuedLoan, passTo } from '../test/support/servicing';
-import { carryOut, exportCsv, fill, openDesk, payment, press } from './support/actions';
+import { carryOut, cellsOf, exportCsv, fill, openDesk, payment, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('the loan book is sorted and searched, a funded loan is cancelled, and a stuck job shows', async ({
@@ -64,7 +65,11 @@ test('a recovery over a million needs a second approver, and its excess is retur
   await fill(dialog, payment(1, '1 200 000'));
   await press(dialog, 'Credit');
   await expect(desk.getByRole('button', { name: 'Approve', exact: true })).toBeDisabled();
-  await carryOut(await backoffice(admin, { path: '/payments?view=approvals' }), 'Approve');
+  const second = await backoffice(admin, { path: '/payments?view=approvals' });
+  await press(second, 'Approve');
+  await expect(cellsOf(second, 'Status')).toHaveText(['Default', 'Repaid']);
+  await expect(second.getByTestId('preview')).toContainText('Goes back to the borrower');
+  await press(second.getByRole('dialog'), 'Approve');
 
   await openDesk(desk, 'Payouts');
   await carryOut(desk, 'Mark as failed', { Reason: 'The bank is down' });
@@ -73,4 +78,43 @@ test('a recovery over a million needs a second approver, and its excess is retur
   expect((await exportCsv(desk))[1]).toContain(';1200000,00;');
   await carryOut(desk, 'Return the excess');
   await expect(desk.getByText('Excess to return')).toBeHidden();
+});
+
+test('credit staff stop a raise, and see when a funded loan must be paid out', async ({
+  platform,
+  backoffice,
+}) => {
+  const admin = await addStaff(platform);
+  const raising = await arrangeLoan(platform, admin, await addBorrower(platform, admin));
+  const funded = await arrangeFundedLoan(platform, admin, [rubles(500_000)]);
+  const desk = await backoffice(await addStaff(platform, ['credit']), { path: `/loans/${raising.id}` });
+
+  await press(desk, 'Stop fundraising');
+  await fill(desk, { Reason: 'x'.repeat(301) });
+  await press(desk.getByRole('dialog'), 'Stop fundraising');
+  await expect(desk.getByText('Use at most 300 characters')).toBeVisible();
+  await press(desk, 'Cancel');
+  await carryOut(desk, 'Stop fundraising', { Reason: 'Forged accounts' });
+  await expect(desk.getByRole('status').filter({ hasText: 'Staff cancelled' })).toContainText(
+    'Forged accounts',
+  );
+
+  await desk.goto(`/loans/${funded.id}`);
+  await expect(desk.getByText('unless its payout is ordered by 11 Mar 2027')).toBeVisible();
+});
+
+test('arrears age from the pay-by day', async ({ platform, backoffice }) => {
+  const staff = await addStaff(platform);
+  await passTo(platform, '2027-03-03');
+  // Due on Saturday 3 April, so 32 days ago, and to be paid by Monday.
+  await arrangeIssuedLoan(platform, staff, [rubles(500_000)]);
+  await passTo(platform, '2027-05-05');
+  const desk = await backoffice(staff, { path: '/loans?status=late-30' });
+
+  await expect(desk.locator('tbody tr')).toHaveText([/05\.04\.2027\s*30$/]);
+  await desk.getByRole('combobox', { name: 'Status' }).selectOption('late-60');
+  await expect(desk.getByText('Nothing found')).toBeVisible();
+  await platform.passDays(1);
+  await desk.reload();
+  await expect(desk.locator('tbody tr')).toHaveText([/05\.04\.2027\s*31$/]);
 });

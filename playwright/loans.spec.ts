@@ -95,9 +95,7 @@ test('a failed payout is corrected and issued, and the loan is part paid and the
   await expect(app.getByRole('img', { name: 'QR' })).toBeVisible();
   await press(desk, 'Post a repayment');
   await fill(desk, { 'Bank date': '16.03.2027', ...payment(2, '305 000') });
-  await expect(desk.getByTestId('payment-preview')).toContainText(
-    /Goes back to the borrower\s*68.49\s₽.*Repaid/,
-  );
+  await expect(desk.getByTestId('preview')).toContainText(/Repaid.*Goes back to the borrower\s*68.49\s₽/);
   await press(desk, 'Credit');
   await expect(app.getByText('There is nothing to pay')).toBeVisible();
 });
@@ -111,7 +109,9 @@ test('credit staff find a late loan from the overview, and take it through defau
   const desk = await backoffice(await addStaff(platform, ['credit']));
 
   await expect(desk.getByTestId('queues').getByRole('button')).toHaveText([
+    'Proposals to approve0',
     'Loan applications0',
+    'Restructuring requests0',
     'Funded loans0',
   ]);
   await desk.getByRole('button', { name: /31–60 days.*500\s000\s₽/ }).click();

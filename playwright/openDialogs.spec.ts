@@ -1,18 +1,10 @@
 import { rubles } from '@lepta/domain';
-import type { Page } from '@playwright/test';
 import { bankDetails } from '../dev/driver/fictional';
 import { deposit, saveAccount } from '../dev/driver/money';
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import { arrangeFundedLoan } from '../test/support/servicing';
-import { carryOut, press } from './support/actions';
+import { carryOut, dismissOutdated, press } from './support/actions';
 import { expect, test } from './support/test';
-
-async function dismissOutdated(desk: Page, confirm: string) {
-  const dialog = desk.getByRole('dialog');
-  await expect(dialog).toContainText('The record changed while this dialog was open');
-  await expect(dialog.getByRole('button', { name: confirm })).toBeDisabled();
-  await press(dialog, 'Cancel');
-}
 
 test('a batch takes no payout that arrived unseen, and is not exported twice unawares', async ({
   platform,

@@ -1,5 +1,5 @@
 import type { LoanStatus } from '@lepta/domain';
-import type { Demo, Scene } from '../support/scene';
+import { pressing, type Demo, type Scene } from '../support/scene';
 
 const loanPage =
   (status: LoanStatus, search = '') =>
@@ -9,6 +9,20 @@ const loanPage =
     );
     return `/loans/${loan!.id}${search}`;
   };
+
+const restructuredLoan =
+  (search: string) =>
+  async ({ store }: Demo) => {
+    const [talks] = await store.list(store.collection('restructurings').where('status', '==', 'accepted'));
+    return `/loans/${talks!.id}${search}`;
+  };
+
+async function loanWithWaiver({ store }: Demo) {
+  const [proposal] = await store.list(
+    store.collection('approvals').where('command', '==', 'waiveLateCharge'),
+  );
+  return `/loans/${proposal!.subjectId}`;
+}
 
 const desks: Omit<Scene, 'app' | 'as'>[] = [
   { name: 'overview', path: '/', states: ['loading', 'error', 'offline'] },
@@ -27,6 +41,29 @@ const desks: Omit<Scene, 'app' | 'as'>[] = [
       await page.getByRole('textbox', { name: say('Сумма', 'Amount') }).fill('150 000');
     },
   },
+  { name: 'loan-events', path: restructuredLoan('?tab=events') },
+  { name: 'loan-earlier-schedule', path: restructuredLoan('?version=1') },
+  {
+    name: 'loan-reversal',
+    path: loanPage('repaid', '?tab=payments'),
+    act: pressing('Сторнировать', 'Reverse'),
+  },
+  { name: 'loan-proposal', path: loanWithWaiver },
+  { name: 'loan-waiver', path: loanWithWaiver, act: pressing('Списать пени', 'Waive the charge') },
+  {
+    name: 'loan-post-default',
+    path: loanPage('overdue'),
+    act: pressing('Объявить дефолт', 'Post a default'),
+  },
+  { name: 'restructurings', path: '/restructurings', states: ['empty', 'loading', 'error'] },
+  { name: 'restructuring-offers', path: '/restructurings?view=offers' },
+  {
+    name: 'restructuring-proposal',
+    path: '/restructurings',
+    act: pressing('Предложить новый график', 'Propose a new schedule'),
+  },
+  { name: 'approvals', path: '/approvals', states: ['empty', 'loading', 'error'] },
+  { name: 'approvals-decided', path: '/approvals?view=decided' },
 ];
 
 export const scenes: Scene[] = desks.map((desk) => ({ ...desk, app: 'backoffice', as: 'admin' }));

@@ -28,6 +28,17 @@ export async function carryOut(
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+export async function dismissOutdated(desk: Page, confirm: string) {
+  const dialog = desk.getByRole('dialog');
+  await expect(dialog).toContainText('The record changed while this dialog was open');
+  await expect(dialog.getByRole('button', { name: confirm })).toBeDisabled();
+  await press(dialog, 'Cancel');
+}
+
+/** The cells that follow a row's heading. */
+export const cellsOf = (within: Page | Locator, name: string) =>
+  within.getByRole('row', { name }).getByRole('cell');
+
 /** The file that an action saves. */
 export async function savedBy(page: Page, action: () => Promise<unknown>) {
   const [download] = await Promise.all([page.waitForEvent('download'), action()]);

@@ -1,5 +1,6 @@
 import { useClient } from '@lepta/client';
 import {
+  Badge,
   Card,
   Divider,
   Icon,
@@ -15,6 +16,7 @@ import {
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Link } from '../components/Link';
+import { usePendingCount } from '../features/approvals/useDecidable';
 import { useRoleNames } from '../features/staff/useRoleNames';
 import { saveTheme } from '../hooks/useSavedTheme';
 import { useStaff } from '../hooks/useStaff';
@@ -27,6 +29,7 @@ export function Sidebar({ current }: { current: RouteName }): ReactNode {
   const staff = useStaff();
   const roleNames = useRoleNames();
   const { signOut } = useClient();
+  const proposals = usePendingCount();
   return (
     <Card role="navigation" aria-label={t('desks')} padding={12} style={styles.sidebar}>
       <Stack padding={8}>
@@ -42,9 +45,10 @@ export function Sidebar({ current }: { current: RouteName }): ReactNode {
             <Link key={name} to={[name] as Place} className="item" aria-current={active ? 'page' : undefined}>
               <Row gap={12}>
                 <Icon name={icon} color={ink} />
-                <Text weight={active ? 'semibold' : 'medium'} color={ink}>
+                <Text weight={active ? 'semibold' : 'medium'} color={ink} flex>
                   {t(`page.${name}`)}
                 </Text>
+                {name === 'Approvals' && !!proposals && <Badge label={String(proposals)} tone="warning" />}
               </Row>
             </Link>
           );

@@ -2,6 +2,8 @@ import { STAFF_ROLES, type StaffRole } from '@lepta/domain';
 import type { IconName } from '@lepta/ui';
 import type { ComponentType } from 'react';
 import { ApplicationsScreen } from '../features/applications/ApplicationsScreen';
+import { ApprovalsScreen } from '../features/approvals/ApprovalsScreen';
+import { APPROVER_ROLES } from '../features/approvals/proposals';
 import { AuditTrailScreen } from '../features/auditTrail/AuditTrailScreen';
 import { ClientScreen } from '../features/clients/ClientScreen';
 import { ClientsScreen } from '../features/clients/ClientsScreen';
@@ -13,6 +15,7 @@ import { PaymentsScreen } from '../features/payments/PaymentsScreen';
 import { PayoutsScreen } from '../features/payouts/PayoutsScreen';
 import { QualificationsScreen } from '../features/qualifications/QualificationsScreen';
 import { ReconciliationScreen } from '../features/reconciliation/ReconciliationScreen';
+import { RestructuringsScreen } from '../features/restructurings/RestructuringsScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StaffScreen } from '../features/staff/StaffScreen';
 import { StatementsScreen } from '../features/statements/StatementsScreen';
@@ -26,9 +29,11 @@ type Desk<Name extends RouteName> = {
 
 export const DESKS: { [Name in RouteName]: Desk<Name> } = {
   Overview: { screen: OverviewScreen, roles: STAFF_ROLES, icon: 'view-dashboard-outline' },
+  Approvals: { screen: ApprovalsScreen, roles: APPROVER_ROLES, icon: 'check-decagram-outline' },
   IdentityChecks: { screen: IdentityChecksScreen, roles: ['compliance'], icon: 'account-check-outline' },
   Qualifications: { screen: QualificationsScreen, roles: ['compliance'], icon: 'certificate-outline' },
   Applications: { screen: ApplicationsScreen, roles: ['credit'], icon: 'file-document-edit-outline' },
+  Restructurings: { screen: RestructuringsScreen, roles: ['credit'], icon: 'calendar-edit' },
   LoanBook: { screen: LoanBookScreen, roles: STAFF_ROLES, icon: 'book-open-outline' },
   Loan: { screen: LoanScreen, roles: STAFF_ROLES, under: 'LoanBook' },
   Payments: { screen: PaymentsScreen, roles: ['treasury'], icon: 'tray-arrow-down' },

@@ -8,11 +8,13 @@ import {
 
 const PATHS = {
   Overview: '',
+  Approvals: 'approvals',
   IdentityChecks: 'identity-checks',
   Qualifications: 'qualifications',
   Clients: 'clients',
   Client: 'clients/:userId',
   Applications: 'applications',
+  Restructurings: 'restructurings',
   LoanBook: 'loans',
   Loan: 'loans/:loanId',
   Payments: 'payments',

@@ -9,9 +9,11 @@ export const shellStrings = defineStrings('desk.shell', {
     forbiddenHint: 'Нужную роль может выдать администратор.',
     page: {
       Overview: 'Обзор',
+      Approvals: 'Утверждения',
       IdentityChecks: 'Анкеты',
       Qualifications: 'Квалификация',
       Applications: 'Заявки',
+      Restructurings: 'Реструктуризация',
       LoanBook: 'Займы',
       Loan: 'Заём',
       Payments: 'Платежи',
@@ -33,9 +35,11 @@ export const shellStrings = defineStrings('desk.shell', {
     forbiddenHint: 'An admin can grant the role that it needs.',
     page: {
       Overview: 'Overview',
+      Approvals: 'Approvals',
       IdentityChecks: 'Identity checks',
       Qualifications: 'Qualifications',
       Applications: 'Applications',
+      Restructurings: 'Restructurings',
       LoanBook: 'Loan book',
       Loan: 'Loan',
       Payments: 'Payments',

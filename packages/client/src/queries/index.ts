@@ -1,4 +1,5 @@
 export * from './account';
+export * from './approvals';
 export * from './bank';
 export * from './borrower';
 export * from './history';

@@ -20,16 +20,6 @@ export const loansOfBorrower = (borrowerId: string, statuses: readonly LoanStatu
   orderBy: NEWEST_FIRST,
 });
 
-/** The borrower is named so that the rules let the borrower read it. */
-export const scheduleOf = (loan: { id: string; borrowerId: string }): ListSpec<'repayments'> => ({
-  collection: 'repayments',
-  where: [
-    ['borrowerId', '==', loan.borrowerId],
-    ['loanId', '==', loan.id],
-  ],
-  orderBy: [['number', 'asc']],
-});
-
 export const applicationsInReview = (): ListSpec<'loans'> => ({
   collection: 'loans',
   where: [['status', '==', 'review']],

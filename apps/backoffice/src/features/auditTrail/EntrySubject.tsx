@@ -8,6 +8,7 @@ import { useSubjects, type Subject } from './useSubjects';
 const PAGES: Partial<Record<Subject['collection'], (id: string) => Place>> = {
   users: (userId) => ['Client', { userId }],
   loans: (loanId) => ['Loan', { loanId }],
+  approvals: (decision) => ['Approvals', { view: 'decided', decision }],
   payoutBatches: (item) => ['Payouts', { view: 'batches', item }],
   statementImports: (item) => ['Statements', { item }],
 };

@@ -22,6 +22,12 @@ export const ACTIONS: Record<string, Wording> = {
   addCollectionNote: { ru: 'Добавлена запись о взыскании', en: 'Collection note added' },
   endCollection: { ru: 'Взыскание прекращено', en: 'Collection ended' },
   returnExcess: { ru: 'Заказан возврат переплаты', en: 'Excess returned' },
+  proposeRestructuring: { ru: 'Предложена реструктуризация', en: 'Restructuring proposed' },
+  declineRestructuring: { ru: 'В реструктуризации отказано', en: 'Restructuring declined' },
+  waiveLateCharge: { ru: 'Предложено списать пени', en: 'Late charge waiver proposed' },
+
+  approveProposal: { ru: 'Утверждение предложения', en: 'Approval of a proposal' },
+  declineProposal: { ru: 'Предложение отклонено или отозвано', en: 'Proposal declined or taken back' },
 
   recordPayment: { ru: 'Платёж введён вручную', en: 'Payment entered by hand' },
   approvePayment: { ru: 'Крупный платёж утверждён', en: 'Large payment approved' },

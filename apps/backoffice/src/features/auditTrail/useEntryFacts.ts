@@ -13,6 +13,8 @@ const FIELDS: Record<string, Wording> = {
   payerAccount: { ru: 'Счёт плательщика', en: 'Payer’s account' },
   fileName: { ru: 'Файл', en: 'File' },
   bankBalance: { ru: 'Остаток в банке', en: 'Balance in the bank' },
+  months: { ru: 'Новый срок, месяцев', en: 'New term, months' },
+  holidayMonths: { ru: 'Из них только проценты', en: 'Interest-only months' },
   cause: REASON,
   reason: REASON,
   text: { ru: 'Запись', en: 'Note' },

@@ -1,7 +1,10 @@
 import { readDocuments, useClient, type DocumentSpec } from '@lepta/client';
 import { nameOfClient, type AuditEntry, type Documents, type Kopecks } from '@lepta/domain';
 import { useFormat, useStrings } from '@lepta/ui';
+import { listed } from '../../components';
 import { useStaff } from '../../hooks';
+import { approvalsStrings } from '../approvals/strings';
+import { useProposalWords } from '../approvals/useProposalWords';
 import { payoutsStrings } from '../payouts/strings';
 import { auditStrings } from './strings';
 
@@ -9,6 +12,7 @@ type Kind =
   | 'users'
   | 'loans'
   | 'staff'
+  | 'approvals'
   | 'payoutBatches'
   | 'statementImports'
   | 'payouts'
@@ -36,6 +40,7 @@ function firstNamed(entry: AuditEntry, seesBank: boolean): Subject | null {
     ['users', sent.to === 'investor' ? sent.targetId : sent.userId],
     ['loans', sent.to === 'loan' ? sent.targetId : sent.loanId],
     ['staff', sent.staffId],
+    ['approvals', command.endsWith('Proposal') && sent.approvalId],
     ['payoutBatches', seesBank && command.endsWith('Batch') && subjects.at(-1)],
     ['statementImports', seesBank && command.endsWith('Statement') && subjects.at(-1)],
     ['payouts', seesBank && sent.payoutId],
@@ -51,16 +56,23 @@ function firstNamed(entry: AuditEntry, seesBank: boolean): Subject | null {
 export function useSubjects(): Subjects {
   const t = useStrings(auditStrings);
   const payouts = useStrings(payoutsStrings);
+  const approvals = useStrings(approvalsStrings);
+  const { titleOf } = useProposalWords();
   const { money } = useFormat();
   const { firestore } = useClient();
   const seesBank = useStaff().holds('treasury');
 
-  const transfer = (party: string, amount: Kopecks): string =>
-    [party, money(amount)].filter(Boolean).join(' · ');
+  const transfer = (party: string, amount: Kopecks): string => listed(party, money(amount));
   const names: { [Name in Kind]: (record: Documents[Name]) => string } = {
     users: nameOfClient,
     loans: ({ companyName }) => companyName,
     staff: ({ name }) => name,
+    approvals: (proposal) =>
+      listed(
+        titleOf(proposal),
+        proposal.subjectName,
+        proposal.status === 'lapsed' && approvals('outcome.lapsed'),
+      ),
     payoutBatches: ({ number }) => payouts('batch.name', { number }),
     statementImports: ({ fileName }) => fileName,
     payouts: ({ payee, amount }) => transfer(payee.name, amount),

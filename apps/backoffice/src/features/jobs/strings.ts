@@ -11,7 +11,7 @@ export const jobStrings = defineStrings('desk.jobs', {
     kind: {
       issue: 'Выдача займа',
       payout: 'Выплата инвесторам',
-      overdue: 'Отметка о просрочке',
+      overdue: 'Обновление позиций',
       default: 'Отметка о дефолте',
       refund: 'Возврат денег инвесторам',
       'announce-funding': 'Уведомление о конце сбора',
@@ -32,7 +32,7 @@ export const jobStrings = defineStrings('desk.jobs', {
     kind: {
       issue: 'Issuing the loan',
       payout: 'Paying the holders',
-      overdue: 'Marking as overdue',
+      overdue: 'Updating the positions',
       default: 'Marking the default',
       refund: 'Refunding investors',
       'announce-funding': 'Announcing the funding',

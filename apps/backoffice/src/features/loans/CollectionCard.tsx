@@ -4,6 +4,7 @@ import { Card, FormText, QueryContent, Row, Stack, Text, useFormat, useStrings }
 import type { ReactNode } from 'react';
 import { CommandButton, CommandWithReasonButton } from '../../components';
 import { useToday } from '../../hooks';
+import { EventPreview } from '../loanPreviews/previews';
 import { loanStrings } from './strings';
 
 const noteForm = servicingCommands.addCollectionNote.input.omit({ loanId: true });
@@ -49,6 +50,7 @@ function CollectionButtons({ loan }: { loan: IssuedLoan }): ReactNode {
           message={t('collection.defaultMessage')}
           hint={t('collection.seenByHolders')}
           input={({ cause }) => ({ loanId, reason: cause })}
+          preview={() => <EventPreview loanId={loanId} event={{ kind: 'default', date: today }} />}
           done={t('collection.defaulted')}
         />
       )}
@@ -61,6 +63,7 @@ function CollectionButtons({ loan }: { loan: IssuedLoan }): ReactNode {
           subject={companyName}
           message={t('collection.endMessage')}
           input={() => ({ loanId })}
+          preview={() => <EventPreview loanId={loanId} event={{ kind: 'collection-end', date: today }} />}
           done={t('collection.ended')}
         />
       )}

@@ -1,4 +1,4 @@
-import { loanBook, loansOfBorrowers, useList, type ListSpec } from '@lepta/client';
+import { loanBook, loansOfBorrowers, useCalendar, useList, type ListSpec } from '@lepta/client';
 import { commonStrings, Grid, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page, PagedTable, SearchField, Select } from '../../components';
@@ -29,6 +29,7 @@ export function LoanBookScreen(): ReactNode {
   const common = useStrings(commonStrings);
   const clients = useStrings(clientsStrings);
   const today = useToday();
+  const calendar = useCalendar();
   const { appliedAt: _appliedAt, ...columns } = useLoanColumns();
   const [text, setText] = useUrlText('q');
   const [filter, setFilter] = useUrlText('status');
@@ -44,7 +45,7 @@ export function LoanBookScreen(): ReactNode {
 
   function listed(): ListSpec<'loans'> | null {
     if (search.active) return found.data ? loansOfBorrowers(found.data.map(({ id }) => id)) : null;
-    return age ? loansLateBy(age, today) : loanBook(status ? [status] : STATUSES, sort.order);
+    return age ? loansLateBy(age, today, calendar) : loanBook(status ? [status] : STATUSES, sort.order);
   }
 
   const options = [

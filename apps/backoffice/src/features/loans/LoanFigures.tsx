@@ -1,35 +1,49 @@
-import { useLoanRecords } from '@lepta/client';
-import { daysOverdue, duesOf, isIssued, stateOn, type Loan } from '@lepta/domain';
+import { daysOverdue, duesOf, stateOn, type Loan, type LoanRecords } from '@lepta/domain';
 import { commonStrings, FigureTile, Grid, Hero, ProgressBar, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useToday } from '../../hooks';
 import { loanFieldStrings, loanStrings } from './strings';
 
-export function LoanFigures({ loan }: { loan: Loan }): ReactNode {
+export function DebtFigures({ records }: { records: LoanRecords }): ReactNode {
   const t = useStrings(loanStrings);
   const field = useStrings(loanFieldStrings);
   const common = useStrings(commonStrings);
-  const format = useFormat();
+  const { money } = useFormat();
   const today = useToday();
-  const records = useLoanRecords(isIssued(loan) ? loan : null).data;
-
-  if (isIssued(loan)) {
-    if (!records) return null;
-    const state = stateOn(records, today);
-    const days = daysOverdue(loan, today);
-    return (
-      <Hero label={field('outstanding')} value={format.money(loan.principalOutstanding)}>
-        <Grid minWidth={180}>
+  const state = stateOn(records, today);
+  const { arrears, next } = duesOf(state, records.calendar);
+  const days = daysOverdue(records.loan, today);
+  const { covered } = records.journal;
+  const lateness =
+    state.payBy && days > 0 && t('lateSince', { date: state.payBy, days: common('days', { count: days }) });
+  return (
+    <Hero
+      label={field('outstanding')}
+      value={money(state.principalOutstanding)}
+      caption={lateness || undefined}
+    >
+      <Grid minWidth={130}>
+        <FigureTile label={field('arrears')} value={money(arrears)} testID="arrears" />
+        <FigureTile label={field('lateCharge')} value={money(state.lateCharge)} testID="late-charge" />
+        {next && (
           <FigureTile
-            label={days > 0 ? `${t('arrears')} · ${common('days', { count: days })}` : t('arrears')}
-            value={format.money(duesOf(state, records.calendar).arrears)}
+            label={t('nextBy', { date: next.payBy })}
+            value={money(next.toPay)}
+            testID="next-payment"
           />
-          <FigureTile label={t('waiting')} value={format.money(loan.servicing.waiting)} />
-          <FigureTile label={t('payoff')} value={format.money(state.payoff)} />
-        </Grid>
-      </Hero>
-    );
-  }
+        )}
+        <FigureTile label={field('waiting')} value={money(state.waiting)} />
+        <FigureTile label={field('payoff')} value={money(state.payoff)} testID="payoff" />
+        {covered > 0 && <FigureTile label={t('covered')} value={money(covered)} testID="covered" />}
+      </Grid>
+    </Hero>
+  );
+}
+
+export function RaiseFigures({ loan }: { loan: Loan }): ReactNode {
+  const t = useStrings(loanStrings);
+  const field = useStrings(loanFieldStrings);
+  const format = useFormat();
   if (loan.fundraisingEndsAt === null) return null;
   return (
     <Hero label={field('raised')} value={format.money(loan.raised)}>

@@ -1,35 +1,67 @@
-import { loanById, pendingJobsOfLoan, useDocument, useList } from '@lepta/client';
+import { loanById, pendingJobsOfLoan, useDocument, useList, useLoanRecords } from '@lepta/client';
 import { holdsExcess, isIssued, isPublished, takesPayments, type Loan } from '@lepta/domain';
-import { Button, Grid, LoanStatusBadge, QueryContent, RatingBadge, StateCard, useStrings } from '@lepta/ui';
+import {
+  Badge,
+  Button,
+  Grid,
+  LoanStatusBadge,
+  QueryContent,
+  RatingBadge,
+  StateCard,
+  useStrings,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page } from '../../components';
+import { CommandWithReasonButton, Page } from '../../components';
 import { useGo, useStaff, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
+import { RecordProposals } from '../approvals/RecordProposals';
 import { AuditTrailButton } from '../auditTrail/AuditTrailButton';
 import { JobsCard } from '../jobs/JobsCard';
+import { PaymentForm } from '../payments/PaymentForm';
+import { RestructuringCard } from '../restructurings/RestructuringCard';
 import { CollectionCard } from './CollectionCard';
 import { BorrowerCard, TermsCard } from './factCards';
-import { LoanFigures } from './LoanFigures';
-import { LoanRecords } from './LoanRecords';
+import { LateChargeCard } from './LateChargeCard';
+import { DebtFigures, RaiseFigures } from './LoanFigures';
+import { HoldersTable, LoanTables } from './LoanTables';
 import { OutcomeBanner } from './OutcomeBanner';
 import { LoanPayoutCard, OverpaymentCard } from './payoutCards';
-import { RepaymentForm } from './RepaymentForm';
-import { loanStrings } from './strings';
+import { loanFieldStrings, loanStrings } from './strings';
 
 function Actions({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(loanStrings);
+  const field = useStrings(loanFieldStrings);
   const go = useGo();
   const { holds } = useStaff();
   const today = useToday();
   return (
     <>
       <LoanStatusBadge status={loan.status} />
+      {loan.servicing?.standing.restructured && <Badge label={field('restructured')} tone="info" />}
       {loan.rating && <RatingBadge rating={loan.rating} />}
       <AuditTrailButton subject={loan.id} />
       {holds('credit') && loan.status === 'review' && (
         <Button title={t('openApplication')} onPress={() => go(['Applications', { item: loan.id }])} />
       )}
-      {takesPayments(loan, today) && <RepaymentForm loan={loan} />}
+      {loan.status === 'fundraising' && (
+        <CommandWithReasonButton
+          command="stopFundraising"
+          title={t('stop.title')}
+          subject={loan.companyName}
+          message={t('payout.cancelMessage')}
+          hint={t('seenByBorrower')}
+          input={({ cause }) => ({ loanId: loan.id, reason: cause })}
+          done={t('stop.done')}
+        />
+      )}
+      {takesPayments(loan, today) && (
+        <PaymentForm
+          to="loan"
+          targetId={loan.id}
+          subject={loan.companyName}
+          title={t(loan.status === 'default' ? 'payment.recovery' : 'payment.repayment')}
+        />
+      )}
     </>
   );
 }
@@ -39,6 +71,7 @@ export function LoanScreen({ route }: ScreenProps<'Loan'>): ReactNode {
   const query = useDocument(loanById(route.params.loanId));
   const jobs = useList(pendingJobsOfLoan(route.params.loanId)).data ?? [];
   const loan = query.data;
+  const replay = useLoanRecords(loan && isIssued(loan) ? loan : null);
   if (!loan) {
     return (
       <Page>
@@ -50,17 +83,25 @@ export function LoanScreen({ route }: ScreenProps<'Loan'>): ReactNode {
   }
   return (
     <Page key={loan.id} title={loan.companyName} subtitle={loan.purpose} actions={<Actions loan={loan} />}>
-      <LoanFigures loan={loan} />
+      {isIssued(loan) ? (
+        <QueryContent query={replay}>{(records) => <DebtFigures records={records} />}</QueryContent>
+      ) : (
+        <RaiseFigures loan={loan} />
+      )}
       <OutcomeBanner loan={loan} />
+      <RecordProposals subjectId={loan.id} />
       {jobs.length > 0 && <JobsCard jobs={jobs} />}
       {loan.status === 'funded' && <LoanPayoutCard loan={loan} />}
       {isIssued(loan) && holdsExcess(loan) && <OverpaymentCard loan={loan} />}
       {isIssued(loan) && <CollectionCard loan={loan} />}
+      {replay.data && <LateChargeCard records={replay.data} />}
+      {isIssued(loan) && <RestructuringCard loan={loan} />}
       <Grid minWidth={380} gap={20}>
         <TermsCard loan={loan} />
         <BorrowerCard loan={loan} />
       </Grid>
-      {isPublished(loan) && <LoanRecords loan={loan} />}
+      {isPublished(loan) && !isIssued(loan) && <HoldersTable loan={loan} label={t('investors')} />}
+      {replay.data && <LoanTables records={replay.data} />}
     </Page>
   );
 }

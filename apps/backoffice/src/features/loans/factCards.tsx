@@ -21,6 +21,12 @@ export function TermsCard({ loan }: { loan: Loan }): ReactNode {
         )}
         {rated && <LabelValueRow label={t('collateralNote')} value={loan.collateralNote ?? '—'} />}
         {loan.termsAcceptedAt !== null && <LabelValueRow label={t('fee')} value={format.money(loan.fee)} />}
+        {loan.termsAcceptedAt !== null && (
+          <LabelValueRow
+            label={t('lateChargeRate')}
+            value={loan.lateChargeRate > 0 ? format.percent(loan.lateChargeRate, 4) : '—'}
+          />
+        )}
         {loan.issuedAt !== null && <LabelValueRow label={t('issuedAt')} value={format.day(loan.issuedAt)} />}
       </DividedList>
     </Card>

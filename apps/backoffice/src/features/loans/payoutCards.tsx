@@ -1,5 +1,5 @@
-import { loanFileOf, payoutById, useDocument } from '@lepta/client';
-import { DAY, ISSUE_WITHIN_DAYS, type IssuedLoan, type Loan } from '@lepta/domain';
+import { loanFileOf, payoutById, useCalendar, useDocument } from '@lepta/client';
+import { payoutDeadline, type IssuedLoan, type Loan } from '@lepta/domain';
 import { Banner, Card, Row, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { CommandButton, CommandWithReasonButton } from '../../components';
@@ -16,11 +16,12 @@ function PayoutFailure({ loanId }: { loanId: string }): ReactNode {
 /** A funded loan's payout: ordering it or cancelling the loan, and then recording what the bank did. */
 export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(loanStrings);
-  const { id: loanId, companyName, payoutId, fundedAt } = loan;
+  const { id: loanId, companyName, payoutId } = loan;
   const amount = loan.amount - loan.fee;
   const title = t('payout.title', { amount });
   const payout = useDocument(useStaff().holds('treasury') && payoutId ? payoutById(payoutId) : null).data;
-  const account = useDocument(loanFileOf(loanId)).data?.payoutAccount;
+  const file = useDocument(loanFileOf(loanId)).data;
+  const calendar = useCalendar();
   if (payoutId)
     return (
       <Card
@@ -30,6 +31,8 @@ export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
       />
     );
 
+  const account = file?.payoutAccount;
+  const deadline = file && payoutDeadline(loan, file, calendar);
   const choices = (
     <Row>
       <CommandButton
@@ -49,17 +52,14 @@ export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
         title={t('payout.cancel')}
         subject={companyName}
         message={t('payout.cancelMessage')}
+        hint={t('seenByBorrower')}
         input={({ cause }) => ({ loanId, reason: cause })}
         done={t('payout.cancelled')}
       />
     </Row>
   );
   return (
-    <Card
-      title={title}
-      subtitle={fundedAt ? t('payout.idle', { deadline: fundedAt + ISSUE_WITHIN_DAYS * DAY }) : undefined}
-      action={choices}
-    >
+    <Card title={title} subtitle={deadline ? t('payout.idle', { deadline }) : undefined} action={choices}>
       <PayoutFailure loanId={loanId} />
     </Card>
   );

@@ -1,6 +1,6 @@
 import { daysOverdue, isIssued, type Day, type Loan } from '@lepta/domain';
 import { commonStrings, LoanStatusBadge, RatingBadge, useFormat, useStrings } from '@lepta/ui';
-import type { Column } from '../../components';
+import { CaptionedCell, listed, type Column } from '../../components';
 import { useToday } from '../../hooks';
 import { loanFieldStrings } from './strings';
 
@@ -13,7 +13,7 @@ type Name =
   | 'outstanding'
   | 'appliedAt'
   | 'issuedAt'
-  | 'dueDate'
+  | 'payBy'
   | 'daysOverdue';
 
 export function useLoanColumns(): Record<Name, Column<Loan>> {
@@ -22,12 +22,17 @@ export function useLoanColumns(): Record<Name, Column<Loan>> {
   const format = useFormat();
   const today = useToday();
   const day = (date: Day | null): string | null => date && format.numericDay(date);
+  const markOf = ({ servicing }: Loan): string => (servicing?.standing.restructured ? t('restructured') : '');
   return {
     borrower: { title: t('borrower'), value: (loan) => loan.companyName },
     status: {
       title: t('status'),
-      value: ({ status }) => common(`loanStatus.${status}`),
-      cell: ({ status }) => <LoanStatusBadge status={status} />,
+      value: (loan) => listed(common(`loanStatus.${loan.status}`), markOf(loan)),
+      cell: (loan) => (
+        <CaptionedCell caption={markOf(loan)}>
+          <LoanStatusBadge status={loan.status} />
+        </CaptionedCell>
+      ),
     },
     rating: {
       title: t('rating'),
@@ -49,7 +54,7 @@ export function useLoanColumns(): Record<Name, Column<Loan>> {
     },
     appliedAt: { title: t('appliedAt'), kind: 'code', value: (loan) => format.numericDay(loan.createdAt) },
     issuedAt: { title: t('issuedAt'), kind: 'code', value: (loan) => day(loan.issuedAt) },
-    dueDate: { title: t('dueDate'), kind: 'code', value: (loan) => day(loan.nextDueDate) },
+    payBy: { title: t('payBy'), kind: 'code', value: (loan) => day(loan.servicing?.payBy ?? null) },
     daysOverdue: {
       title: t('daysOverdue'),
       kind: 'number',

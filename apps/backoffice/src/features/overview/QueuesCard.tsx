@@ -5,22 +5,28 @@ import {
   pendingBatches,
   pendingIdentityChecks,
   pendingPaymentApprovals,
+  pendingProposals,
   pendingQualifications,
   queuedPayouts,
+  restructuringRequests,
   unmatchedPayments,
   useCount,
+  type AnyListSpec,
   type ListSpec,
 } from '@lepta/client';
 import type { CollectionName } from '@lepta/domain';
 import { Badge, Card, DividedList, ListRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useGo, useStaff } from '../../hooks';
+import type { Place } from '../../navigation/routes';
+import { useDecidable } from '../approvals/useDecidable';
 import { overviewStrings } from './strings';
 
 const QUEUES = [
   { name: 'identityChecks', roles: ['compliance'], list: pendingIdentityChecks(), to: ['IdentityChecks'] },
   { name: 'qualifications', roles: ['compliance'], list: pendingQualifications(), to: ['Qualifications'] },
   { name: 'applications', roles: ['credit'], list: applicationsInReview(), to: ['Applications'] },
+  { name: 'restructurings', roles: ['credit'], list: restructuringRequests(), to: ['Restructurings'] },
   {
     name: 'funded',
     roles: ['credit', 'treasury'],
@@ -39,7 +45,13 @@ const QUEUES = [
   { name: 'bankDetails', roles: ['treasury'], list: pendingBankDetails(), to: ['Settings'] },
 ] as const;
 
-function QueueRow({ name, list, to }: (typeof QUEUES)[number]): ReactNode {
+interface QueueRowProps {
+  name: (typeof QUEUES)[number]['name'] | 'proposals';
+  list: AnyListSpec;
+  to: Place;
+}
+
+function QueueRow({ name, list, to }: QueueRowProps): ReactNode {
   const t = useStrings(overviewStrings);
   const format = useFormat();
   const go = useGo();
@@ -62,9 +74,13 @@ function QueueRow({ name, list, to }: (typeof QUEUES)[number]): ReactNode {
 export function QueuesCard(): ReactNode {
   const t = useStrings(overviewStrings);
   const { holds } = useStaff();
+  const decidable = useDecidable();
   return (
     <Card gap={4} title={t('queues')} testID="queues">
       <DividedList>
+        {decidable.length > 0 && (
+          <QueueRow name="proposals" list={pendingProposals(decidable)} to={['Approvals']} />
+        )}
         {QUEUES.filter(({ roles }) => holds(...roles)).map((queue) => (
           <QueueRow key={queue.name} {...queue} />
         ))}

@@ -1,4 +1,4 @@
-import { loansByStatus, useCount, useSum, type ListSpec } from '@lepta/client';
+import { loansByStatus, useCalendar, useCount, useSum, type ListSpec } from '@lepta/client';
 import type { LoanStatus } from '@lepta/domain';
 import { Card, commonStrings, DividedList, ListRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
@@ -53,11 +53,17 @@ export function LiveLoansCard(): ReactNode {
 export function ArrearsCard(): ReactNode {
   const t = useStrings(overviewStrings);
   const today = useToday();
+  const calendar = useCalendar();
   return (
     <Card gap={4} title={t('arrears')} subtitle={t('arrearsHint')}>
       <DividedList>
         {ARREARS_AGES.map((age) => (
-          <LoansRow key={age.from} filter={age.filter} title={t('age', age)} list={loansLateBy(age, today)} />
+          <LoansRow
+            key={age.from}
+            filter={age.filter}
+            title={t('age', age)}
+            list={loansLateBy(age, today, calendar)}
+          />
         ))}
         <StatusRow status="default" />
       </DividedList>

@@ -3,6 +3,7 @@ import { SOLE_ENTRY_LIMIT, type PaymentApproval } from '@lepta/domain';
 import { Card, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Queue, SecondApproval } from '../../components';
+import { RepaymentPreview } from '../loanPreviews/previews';
 import { paymentsStrings } from './strings';
 import { TargetLink } from './TargetLink';
 
@@ -23,6 +24,11 @@ function ApprovalCard({ approval }: { approval: PaymentApproval }): ReactNode {
         proposedBy={approval.proposedBy}
         subject={money(approval.amount)}
         input={{ approvalId: approval.id }}
+        preview={
+          approval.target.kind === 'loan' && (
+            <RepaymentPreview loanId={approval.target.id} payment={approval} />
+          )
+        }
         wording={(key) => t(`approval.${key}`)}
       />
     </Card>

@@ -1,4 +1,4 @@
-import { paymentEntryInput, rublesInput, SOLE_ENTRY_LIMIT, type PaymentEntry } from '@lepta/domain';
+import { paymentEntryInput, rublesInput, SOLE_ENTRY_LIMIT } from '@lepta/domain';
 import {
   Banner,
   FormMoney,
@@ -14,44 +14,27 @@ import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { announce, CommandButton } from '../../components';
 import { useToday } from '../../hooks';
+import { RepaymentPreview } from '../loanPreviews/previews';
 import { paymentsStrings } from './strings';
-import { TargetField, targetInput, type Target } from './TargetField';
+import { loanIdOf, TargetField, targetInput, type Target } from './TargetField';
 
 const paymentForm = paymentEntryInput.extend({ amount: rublesInput, target: targetInput });
 const previewed = paymentForm.pick({ amount: true, date: true });
 
-type Preview = (payment: Pick<PaymentEntry, 'amount' | 'date'>) => ReactNode;
-
-function Consequences({
-  control,
-  preview,
-}: Pick<Bound<z.input<typeof paymentForm>>, 'control'> & { preview?: Preview }): ReactNode {
+function ApprovalNote({ control }: Pick<Bound<z.input<typeof paymentForm>>, 'control'>): ReactNode {
   const t = useStrings(paymentsStrings);
-  const payment = previewed.safeParse(useWatch({ control })).data;
-  if (!payment) return null;
+  const amount = rublesInput.safeParse(useWatch({ control, name: 'amount' })).data ?? 0;
   return (
-    <>
-      {preview?.(payment)}
-      {payment.amount > SOLE_ENTRY_LIMIT && (
-        <Banner message={t('entry.needsApproval', { limit: SOLE_ENTRY_LIMIT })} />
-      )}
-    </>
+    amount > SOLE_ENTRY_LIMIT && <Banner message={t('entry.needsApproval', { limit: SOLE_ENTRY_LIMIT })} />
   );
 }
 
 interface PaymentFormProps extends Partial<Target>, Pick<ButtonProps, 'title' | 'variant' | 'icon'> {
   subject?: string;
-  /** Shows what a payment of the typed amount and date would do. */
-  preview?: Preview;
 }
 
 /** Enters an incoming payment by hand. Without a `targetId`, it also asks whose the money is. */
-export function PaymentForm({
-  to = 'investor',
-  targetId = '',
-  preview,
-  ...button
-}: PaymentFormProps): ReactNode {
+export function PaymentForm({ to = 'investor', targetId = '', ...button }: PaymentFormProps): ReactNode {
   const t = useStrings(paymentsStrings);
   const date = useFormat().numericDay(useToday());
   return (
@@ -64,6 +47,10 @@ export function PaymentForm({
       defaults={{ date, number: '', payerAccount: '', amount: '', target: { to, targetId } }}
       input={({ target, ...entry }) => ({ ...entry, ...target })}
       onDone={({ status }) => announce(t(`entry.${status}`))}
+      preview={(typed) => {
+        const loanId = loanIdOf(typed.target);
+        return loanId && <RepaymentPreview loanId={loanId} payment={previewed.safeParse(typed).data} />;
+      }}
     >
       {({ control }) => (
         <>
@@ -80,7 +67,7 @@ export function PaymentForm({
             autoComplete="off"
           />
           <FormMoney control={control} name="amount" label={t('amount')} />
-          <Consequences control={control} preview={preview} />
+          <ApprovalNote control={control} />
         </>
       )}
     </CommandButton>

@@ -1,9 +1,10 @@
 import { loanById, loansOfBorrower, useDocument, useList } from '@lepta/client';
 import { PAYMENT_TARGETS, problem } from '@lepta/domain';
-import { ChoiceChips, Field, useField, useFormat, useStrings, type Bound } from '@lepta/ui';
+import { ChoiceChips, commonStrings, Field, useField, useFormat, useStrings, type Bound } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { z } from 'zod';
+import { listed } from '../../components';
 import { ClientPicker } from '../clients/ClientPicker';
 import { paymentsStrings } from './strings';
 
@@ -13,6 +14,13 @@ export const targetInput = z
 
 export type Target = z.output<typeof targetInput>;
 
+/** The loan that has been chosen so far, if any. */
+export const loanIdOf = (target?: Partial<Target>): string | undefined =>
+  target?.to === 'loan' ? target.targetId : undefined;
+
+/** A repaid loan still takes its late charge, and money that reached the bank before it was repaid. */
+const ISSUED = ['active', 'overdue', 'default', 'repaid'] as const;
+
 interface LoanPickerProps {
   loanId: string;
   onChange: (loanId: string) => void;
@@ -21,13 +29,12 @@ interface LoanPickerProps {
 
 function LoanPicker({ loanId, onChange, error }: LoanPickerProps): ReactNode {
   const t = useStrings(paymentsStrings);
+  const common = useStrings(commonStrings);
   const { numericDay } = useFormat();
   const [picked, pick] = useState<string | null>(null);
   const suggested = useDocument(loanId ? loanById(loanId) : null).data;
   const borrowerId = picked ?? suggested?.borrowerId ?? null;
-  const loans = useList(
-    borrowerId ? loansOfBorrower(borrowerId, ['active', 'overdue', 'default']) : null,
-  ).data;
+  const loans = useList(borrowerId ? loansOfBorrower(borrowerId, ISSUED) : null).data;
   return (
     <>
       <ClientPicker
@@ -44,9 +51,12 @@ function LoanPicker({ loanId, onChange, error }: LoanPickerProps): ReactNode {
         <Field label={t('target.loan')} error={loans.length === 0 ? t('target.noLoans') : error}>
           <ChoiceChips
             label={t('target.loan')}
-            options={loans.map(({ id, amount, issuedAt, createdAt }) => ({
+            options={loans.map(({ id, amount, issuedAt, createdAt, status }) => ({
               value: id,
-              label: t('target.loanOption', { amount, date: numericDay(issuedAt ?? createdAt) }),
+              label: listed(
+                t('target.loanOption', { amount, date: numericDay(issuedAt ?? createdAt) }),
+                status === 'repaid' && common('loanStatus.repaid'),
+              ),
             }))}
             value={loanId}
             onChange={onChange}

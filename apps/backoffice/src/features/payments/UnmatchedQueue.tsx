@@ -4,8 +4,9 @@ import { Banner, Card, DividedList, FormText, LabelValueRow, Row, useFormat, use
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { CommandButton, Queue } from '../../components';
+import { RepaymentPreview } from '../loanPreviews/previews';
 import { paymentsStrings } from './strings';
-import { TargetField, targetInput } from './TargetField';
+import { loanIdOf, TargetField, targetInput } from './TargetField';
 import { TargetLink } from './TargetLink';
 
 const assignForm = z.object({ target: targetInput });
@@ -43,6 +44,10 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
           defaults={{ target: { to: target?.kind ?? 'investor', targetId: target?.id ?? '' } }}
           input={(values) => ({ paymentId, ...values.target })}
           done={t('entry.credited')}
+          preview={(typed) => {
+            const loanId = loanIdOf(typed.target);
+            return loanId && <RepaymentPreview loanId={loanId} payment={payment} />;
+          }}
         >
           {({ control }) => <TargetField control={control} name="target" />}
         </CommandButton>

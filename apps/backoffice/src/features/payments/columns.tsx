@@ -1,7 +1,8 @@
 import { isReversible, signedSum, type BankLine, type BankPayment } from '@lepta/domain';
-import { Badge, Stack, Text, type Tone, useFormat, useStrings } from '@lepta/ui';
+import { Badge, Text, type Tone, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { announce, type Column, CommandWithReasonButton } from '../../components';
+import { announce, CaptionedCell, type Column, CommandWithReasonButton, listed } from '../../components';
+import { ReversalPreview } from '../loanPreviews/previews';
 import { paymentsStrings } from './strings';
 import { TargetLink } from './TargetLink';
 
@@ -14,25 +15,10 @@ const TONES: Record<BankPayment['status'], Tone> = {
   charged: 'neutral',
 };
 
-const listed = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
-
-function CaptionedCell({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
-  return (
-    <Stack gap={2} style={{ paddingVertical: 4 }}>
-      {children}
-      {!!caption && (
-        <Text variant="caption" color="faint">
-          {caption}
-        </Text>
-      )}
-    </Stack>
-  );
-}
-
 function ReverseButton({ payment }: { payment: BankPayment }): ReactNode {
   const t = useStrings(paymentsStrings);
   const { money } = useFormat();
-  const { id: paymentId, direction, lineId, target, counterparty, amount } = payment;
+  const { id: paymentId, direction, lineId, target, counterparty, amount, rowId } = payment;
   const ofHandEntry = direction === 'in' ? 'ofEntry' : 'ofPayout';
   return (
     <CommandWithReasonButton
@@ -43,6 +29,10 @@ function ReverseButton({ payment }: { payment: BankPayment }): ReactNode {
       subject={`${target?.name || counterparty.name || counterparty.account} · ${money(amount)}`}
       message={t(`reversal.${lineId ? 'ofStatement' : ofHandEntry}`)}
       restsOn={target}
+      preview={() =>
+        target?.kind === 'loan' &&
+        rowId && <ReversalPreview loanId={target.id} rowId={rowId} amount={amount} />
+      }
       input={({ cause }) => ({ paymentId, cause })}
       onDone={({ operatorLoss: loss }) =>
         announce(loss > 0 ? t('reversal.doneWithLoss', { loss }) : t('reversal.done'))

@@ -33,7 +33,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
       pickInvestor: 'Инвестор',
       pickBorrower: 'Заёмщик',
       loanOption: '{{amount, money}} от {{date}}',
-      noLoans: 'У этого заёмщика нет непогашенных займов.',
+      noLoans: 'У этого заёмщика нет выданных займов.',
       operatorHint: 'Собственные деньги оператора: начальный остаток, проценты банка, покрытие ошибки.',
     },
     entry: {
@@ -119,7 +119,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
       pickInvestor: 'Investor',
       pickBorrower: 'Borrower',
       loanOption: '{{amount, money}} of {{date}}',
-      noLoans: 'This borrower has no loan to repay.',
+      noLoans: 'This borrower has no issued loan.',
       operatorHint: 'The operator’s own money: an opening balance, the bank’s interest, cover for an error.',
     },
     entry: {

@@ -1,60 +1,22 @@
-import {
-  backersOfLoan,
-  holdersOfLoan,
-  paymentsTo,
-  readDocuments,
-  scheduleOf,
-  useClient,
-} from '@lepta/client';
-import { LOAN_LIMITS, nameOfClient, totalOf, type Loan, type Position } from '@lepta/domain';
-import { Badge, ChoiceChips, useFormat, useStrings } from '@lepta/ui';
+import { backersOfLoan, holdersOfLoan, paymentsTo, readDocuments, useClient } from '@lepta/client';
+import { nameOfClient, type Loan, type LoanRecords, type Position } from '@lepta/domain';
+import { ChoiceChips, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { PagedTable, type Column } from '../../components';
 import { useStaff, useUrlChoice } from '../../hooks';
 import { ClientLink } from '../clients/ClientLink';
 import { usePaymentColumns } from '../payments/columns';
+import { EventsTable } from './EventsTable';
+import { ScheduleTable } from './ScheduleTable';
 import { loanFieldStrings, loanStrings } from './strings';
 
-interface RecordsProps {
+interface LoanTableProps {
   loan: Loan;
   label: string;
-  filters?: ReactNode;
 }
 
-const INSTALLMENT_TONES = {
-  scheduled: 'neutral',
-  paid: 'success',
-  late: 'warning',
-  written_off: 'error',
-} as const;
-
-function Schedule({ loan, ...table }: RecordsProps): ReactNode {
-  const t = useStrings(loanStrings);
-  const field = useStrings(loanFieldStrings);
-  const { numericDay } = useFormat();
-  return (
-    <PagedTable
-      {...table}
-      list={{ ...scheduleOf(loan), limit: LOAN_LIMITS.termMonths.max + 1 }}
-      csvName="schedule"
-      columns={[
-        { title: t('number'), value: ({ number }) => number },
-        { title: field('dueDate'), value: ({ dueDate }) => numericDay(dueDate) },
-        {
-          title: field('status'),
-          value: ({ status }) => t(`installment.${status}`),
-          cell: ({ status }) => <Badge label={t(`installment.${status}`)} tone={INSTALLMENT_TONES[status]} />,
-        },
-        { title: t('paidAt'), value: ({ paidAt }) => paidAt && numericDay(paidAt) },
-        { title: field('principal'), kind: 'money', value: ({ principal }) => principal },
-        { title: field('interest'), kind: 'money', value: ({ interest }) => interest },
-        { title: field('total'), kind: 'money', value: totalOf },
-      ]}
-    />
-  );
-}
-
-function Holders({ loan, ...table }: RecordsProps): ReactNode {
+/** Before issue, those who have reserved. */
+export function HoldersTable({ loan, ...table }: LoanTableProps): ReactNode {
   const t = useStrings(loanStrings);
   const field = useStrings(loanFieldStrings);
   const format = useFormat();
@@ -106,7 +68,7 @@ function Holders({ loan, ...table }: RecordsProps): ReactNode {
   );
 }
 
-function Payments({ loan, ...table }: RecordsProps): ReactNode {
+function PaymentsTable({ loan, ...table }: LoanTableProps): ReactNode {
   return (
     <PagedTable
       {...table}
@@ -118,26 +80,24 @@ function Payments({ loan, ...table }: RecordsProps): ReactNode {
   );
 }
 
-const TABLES = { schedule: Schedule, holders: Holders, payments: Payments };
-
-/** The tables of a published loan, one at a time. */
-export function LoanRecords({ loan }: { loan: Loan }): ReactNode {
+/** The tables of an issued loan, one at a time. */
+export function LoanTables({ records }: { records: LoanRecords }): ReactNode {
   const t = useStrings(loanStrings);
   const seesPayments = useStaff().holds('treasury', 'credit');
-  const names = (['schedule', 'holders', 'payments'] as const).filter(
+  const names = (['schedule', 'events', 'holders', 'payments'] as const).filter(
     (name) => name !== 'payments' || seesPayments,
   );
   const [chosen, choose] = useUrlChoice('tab', names);
-  if (loan.issuedAt === null) return <Holders loan={loan} label={t('investors')} />;
-
   const name = chosen ?? 'schedule';
-  const Records = TABLES[name];
   const options = names.map((value) => ({ value, label: t(`tab.${value}`) }));
+  const label = t(`tab.${name}`);
   return (
-    <Records
-      loan={loan}
-      label={t(`tab.${name}`)}
-      filters={<ChoiceChips label={t('records')} options={options} value={name} onChange={choose} />}
-    />
+    <>
+      <ChoiceChips label={t('records')} options={options} value={name} onChange={choose} />
+      {name === 'schedule' && <ScheduleTable records={records} label={label} />}
+      {name === 'events' && <EventsTable records={records} label={label} />}
+      {name === 'holders' && <HoldersTable loan={records.loan} label={label} />}
+      {name === 'payments' && <PaymentsTable loan={records.loan} label={label} />}
+    </>
   );
 }

@@ -1,0 +1,74 @@
+import type { Proposal } from '@lepta/domain';
+import { Badge, Card, Grid, Row, Text, useFailureText, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { announce, CommandButton, listed } from '../../components';
+import { useStaff } from '../../hooks';
+import { ProposalChanges, ProposalFacts } from './ProposalDetails';
+import { approvalsStrings } from './strings';
+import { useProposalWords } from './useProposalWords';
+
+interface ProposalCardProps {
+  proposal: Proposal;
+  /** Called once the server has answered, whatever became of the proposal. */
+  onDecided?: () => void;
+}
+
+function Answers({ proposal, onDecided }: ProposalCardProps): ReactNode {
+  const t = useStrings(approvalsStrings);
+  const failureText = useFailureText();
+  const { titleOf, effectOf } = useProposalWords();
+  const isOwn = useStaff().id === proposal.proposedBy;
+  const refusal = isOwn ? 'takeBack' : 'decline';
+  const shared = {
+    subject: listed(titleOf(proposal), proposal.subjectName),
+    input: () => ({ approvalId: proposal.id }),
+  };
+  return (
+    <Row wrap gap={12}>
+      {!isOwn && (
+        <CommandButton
+          {...shared}
+          command="approveProposal"
+          title={t('approve')}
+          message={effectOf(proposal)}
+          preview={() => <ProposalChanges proposal={proposal} />}
+          onDone={({ status }) => {
+            announce(status === 'approved' ? t('approved') : null);
+            onDecided?.();
+          }}
+        />
+      )}
+      <CommandButton
+        {...shared}
+        command="declineProposal"
+        variant="danger"
+        title={t(`${refusal}.title`)}
+        message={t('declineMessage')}
+        done={t(`${refusal}.done`)}
+        onDone={onDecided}
+      />
+      {isOwn && <Text color="secondary">{failureText({ reason: 'own-proposal' })}</Text>}
+    </Row>
+  );
+}
+
+/** A proposal that waits. Staff who may not decide it only read it. */
+export function ProposalCard({ proposal, onDecided }: ProposalCardProps): ReactNode {
+  const t = useStrings(approvalsStrings);
+  const { titleOf } = useProposalWords();
+  const { mayCall } = useStaff();
+  return (
+    <Card
+      gap={16}
+      title={titleOf(proposal)}
+      action={<Badge label={t('outcome.pending')} tone="warning" />}
+      testID="proposal"
+    >
+      <Grid minWidth={440} gap={20}>
+        <ProposalFacts proposal={proposal} />
+        <ProposalChanges proposal={proposal} />
+      </Grid>
+      {mayCall(proposal.command) && <Answers proposal={proposal} onDecided={onDecided} />}
+    </Card>
+  );
+}
