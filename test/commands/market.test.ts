@@ -1,6 +1,7 @@
-import { DAY, positionRate, resultOf, rubles, signedAmount, sum } from '@lepta/domain';
+import { DAY, positionRate, resultOf, rubles, scheduleId, signedAmount, sum } from '@lepta/domain';
 import { describe, expect } from 'vitest';
 import { addPosition } from '../../apps/functions/src/portfolio/positions';
+import { scheduleOf } from '../../apps/functions/src/portfolio/schedules';
 import { buyOffer, listPosition } from '../../dev/driver/market';
 import { deposit, repay } from '../../dev/driver/money';
 import {
@@ -67,7 +68,9 @@ describe('a trade', () => {
       purchasePrice: 9_598_63,
       principalOutstanding: 10_000_00,
     });
-    expect(positionRate(position)).toBe(pending.quote.yieldToMaturity);
+    expect(positionRate(position, await scheduleOf(platform.store, position))).toBe(
+      pending.quote.yieldToMaturity,
+    );
     expect((await noticesTo(platform, seller.id)).at(-1)).toMatchObject({
       kind: 'offer-sold',
       amount: 9_598_63,
@@ -166,10 +169,13 @@ describe('an offer', () => {
     // These positions have no loans behind them, so this platform is not audited.
     const platform = new Platform({ connection }, START);
     const seller = await addInvestor(platform, await addStaff(platform));
-    const position = seasonedPosition(seller.id, 0, platform.today);
+    const { position, schedule } = seasonedPosition(seller.id, 0, platform.today);
     const ids = times(101, (index) => `position${index}`);
     await platform.store.guarded((work) =>
-      ids.forEach((id) => addPosition(work, { ...position, id, loanId: id })),
+      ids.forEach((id) => {
+        work.set('schedules', { ...schedule, id: scheduleId(id, 1) });
+        addPosition(work, { position: { ...position, id, loanId: id }, schedule });
+      }),
     );
     const list = (positionIds: string[]) =>
       platform.confirm(seller, 'listOffer', { positionIds, pricePercent: 99 });

@@ -238,7 +238,7 @@ describe('default', () => {
     await book.pay(rubles(10_000));
     expect(resultOf(await book.summary())).toMatchObject({ interest: 0, losses: rubles(5_300) });
     await payOff(platform, staff, loanId);
-    expect(resultOf(await book.summary())).toMatchObject({ interest: 580_80, losses: 0 });
+    expect(resultOf(await book.summary())).toMatchObject({ interest: 441_60, losses: 0 });
     expect((await book.position()).status).toBe('repaid');
   });
 

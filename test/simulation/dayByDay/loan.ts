@@ -70,12 +70,13 @@ class Loan {
       ({ date, withdrawnOn }) => day <= daysAfter(date, 14) && day !== withdrawnOn,
     );
 
+    if (this.isLateBy(90)) this.leaveSchedule('default', this.interest);
     const payments = of('payment').map(({ amount }) => amount);
     this.waiting += sum(payments);
     this.spend(payments);
 
     for (const agreed of of('restructuring')) this.restructure(agreed);
-    if (this.isLateBy(of('default').length > 0 ? 2 : 90)) {
+    if (of('default').length > 0 && this.isLateBy(2)) {
       this.leaveSchedule('default', this.interest);
       this.spend();
     }

@@ -26,10 +26,9 @@ function restructure(debt: RunningDebt, date: Day, { months, holidayMonths }: Re
   spend(debt, date);
 }
 
-function reviewDefault(debt: RunningDebt, date: Day, isPosted: boolean): void {
-  const byCalendar = debt.daysLate(date) >= DEFAULT_AFTER_DAYS;
-  if (debt.statusOn(date) !== 'overdue' || !(byCalendar || isPosted)) return;
-  debt.defaulted = { date, posted: !byCalendar, interest: debt.interestOn(date), interestFrom: date };
+function defaultIfOverdue(debt: RunningDebt, date: Day, by: 'calendar' | 'staff'): void {
+  if (debt.statusOn(date) !== 'overdue') return;
+  debt.defaulted = { date, posted: by === 'staff', interest: debt.interestOn(date), interestFrom: date };
   spend(debt, date);
 }
 
@@ -40,12 +39,14 @@ function liveDay(debt: RunningDebt, date: Day, events: readonly LoanEvent[]): vo
   debt.requests = requests.filter((request) => date <= lastDayOf(request));
   for (const { amount } of eventsOfKind(events, 'waiver')) debt.waive(amount);
 
+  // The calendar's default comes with the day. One that staff post is judged after that day's payments.
+  if (debt.daysLate(date) >= DEFAULT_AFTER_DAYS) defaultIfOverdue(debt, date, 'calendar');
   const payments = eventsOfKind(events, 'payment').map(({ amount }) => amount);
   debt.waiting += sum(payments);
   spend(debt, date, payments);
 
   for (const agreed of eventsOfKind(events, 'restructuring')) restructure(debt, date, agreed);
-  reviewDefault(debt, date, has('default'));
+  if (has('default')) defaultIfOverdue(debt, date, 'staff');
   if (has('collection-end') && debt.statusOn(date) === 'default') debt.collectionEndedAt ??= date;
 }
 
