@@ -22,7 +22,7 @@ export function DebtFigures({ records }: { records: LoanRecords }): ReactNode {
       value={money(state.principalOutstanding)}
       caption={lateness || undefined}
     >
-      <Grid minWidth={130}>
+      <Grid minWidth={160}>
         <FigureTile label={field('arrears')} value={money(arrears)} testID="arrears" />
         <FigureTile label={field('lateCharge')} value={money(state.lateCharge)} testID="late-charge" />
         {next && (
