@@ -3,6 +3,7 @@ import { Tally } from '../../apps/functions/src/core/ledger/differences';
 
 const DECISIONS = ['pending', 'approved', 'declined'];
 
+/** A schedule's cause counts as its status. */
 export const STATUSES = {
   users: ['none', 'pending', 'approved', 'rejected'],
   qualifications: ['pending', 'approved', 'rejected'],
@@ -10,6 +11,8 @@ export const STATUSES = {
   reservations: ['held', 'cancelled', 'refunded', 'issued'],
   positions: ['active', 'repaid', 'default', 'sold'],
   repayments: ['scheduled', 'paid', 'late', 'written_off'],
+  schedules: ['issue', 'prepayment', 'short-payoff', 'restructuring'],
+  restructurings: ['asked', 'offered', 'accepted', 'declined', 'withdrawn'],
   marketOffers: ['open', 'sold', 'withdrawn'],
   transactions: ['pending', 'done', 'failed'],
   payouts: PAYOUT_STATUSES,
@@ -18,6 +21,7 @@ export const STATUSES = {
   payoutBatches: DECISIONS,
   paymentApprovals: DECISIONS,
   bankDetailsApprovals: DECISIONS,
+  approvals: [...DECISIONS, 'lapsed'],
   jobs: ['pending', 'done'],
 };
 

@@ -9,6 +9,7 @@ import { Bank } from './bank';
 import type { Coverage } from './coverage';
 import { lendingMoves } from './moves/lending';
 import { peopleMoves } from './moves/people';
+import { servicingMoves } from './moves/servicing';
 import { timeMoves } from './moves/time';
 import { tradingMoves } from './moves/trading';
 import { transferMoves } from './moves/transfers';
@@ -24,6 +25,7 @@ const AUTO_INVESTORS = 50;
 const MOVES = Object.entries({
   ...peopleMoves,
   ...lendingMoves,
+  ...servicingMoves,
   ...tradingMoves,
   ...transferMoves,
   ...treasuryMoves,
@@ -79,6 +81,7 @@ async function checkBooks(world: World) {
     'houseAccounts',
     'loanAccounts',
     'loans',
+    'loanJournals',
     'reservations',
     'positions',
     'summaries',

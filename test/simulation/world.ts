@@ -171,7 +171,8 @@ export class World {
   private follow(write: Write) {
     this.mirror.follow(write);
     const [name] = write.path.split('/');
-    const status = write.kind !== 'delete' && (write.data.status ?? write.data.kycStatus);
+    const status =
+      write.kind !== 'delete' && (write.data.status ?? write.data.kycStatus ?? write.data.plan?.cause);
     if (status && name in STATUSES) this.coverage.statuses.add(`${name}.${status}`, 1);
   }
 }

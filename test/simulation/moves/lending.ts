@@ -7,16 +7,21 @@ const text = 'По решению кредитного комитета';
 export const loanIn = (world: World, ...statuses: LoanStatus[]) =>
   world.some('loans', ({ status }) => statuses.includes(status));
 
-const borrowerOf = (world: World, loan: Loan) => world.mirror.get('users', loan.borrowerId);
+export const borrowerOf = (world: World, loan: Loan) => world.mirror.get('users', loan.borrowerId);
 
 function apply(world: World) {
-  const { dice } = world;
+  const { dice, mirror } = world;
   const amount = dice.pick([
     rubles(500_000),
     dice.between(rubles(495_000), rubles(520_000)),
     dice.between(rubles(500_000), rubles(560_000)),
   ]);
-  return world.call(world.client('borrower'), 'applyForLoan', {
+  const inDefault = mirror.all('loans').flatMap((loan) => (loan.status === 'default' ? loan.borrowerId : []));
+  const borrower = world.some(
+    'users',
+    ({ id, role, kycStatus }) => role === 'borrower' && kycStatus === 'approved' && !inDefault.includes(id),
+  );
+  return world.call(borrower, 'applyForLoan', {
     amount,
     termMonths: dice.pick([3, 3, 4, 6, 12, 36]),
     purpose: 'Закупка сырья',
@@ -54,6 +59,11 @@ async function review(world: World) {
   });
 }
 
+async function stopRaising(world: World) {
+  const loan = loanIn(world, 'fundraising');
+  return loan && world.call(world.staff.credit, 'stopFundraising', { loanId: loan.id, reason: text });
+}
+
 async function payOut(world: World) {
   const { dice, staff } = world;
   const loan = world.some(
@@ -86,6 +96,7 @@ async function collect(world: World) {
 export const lendingMoves: Moves = {
   review: [10, review],
   applyAgain: [0.2, apply],
+  stopRaising: [0.15, stopRaising],
   payOut: [8, payOut],
   collect: [0.7, collect],
 };

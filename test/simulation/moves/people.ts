@@ -100,7 +100,11 @@ async function administer(world: World) {
     [
       dice.pick([staff.admin, staff.admin, staff.credit]),
       'saveTariff',
-      { originationFeePercent: dice.between(0, 400) / 100, sellerFeePercent: dice.between(0, 150) / 100 },
+      {
+        originationFeePercent: dice.between(0, 400) / 100,
+        sellerFeePercent: dice.between(0, 150) / 100,
+        lateChargeRate: dice.pick([0, 0.01, 0.1, 0.1, 0.25]),
+      },
     ],
     [staff.treasury, 'proposeBankDetails', { ...operator.bank, bankName: `Банк № ${dice.between(1, 99)}` }],
   ]);

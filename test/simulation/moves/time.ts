@@ -1,5 +1,15 @@
-import { HOUR, SECOND, startOfMoscowDay, yearOf } from '@lepta/domain';
+import {
+  addDays,
+  BUILT_IN_CALENDAR,
+  exceptionsIn,
+  HOUR,
+  isWorkingDay,
+  SECOND,
+  startOfMoscowDay,
+  yearOf,
+} from '@lepta/domain';
 import type { Moves, World } from '../world';
+import { loanIn } from './lending';
 
 /** Delivers the trigger of a queue's first job, sometimes twice at once. */
 export async function runQueue(world: World, queue: string) {
@@ -38,4 +48,18 @@ async function passTime(world: World) {
   }
 }
 
-export const timeMoves: Moves = { runJobs: [30, runJobs], passTime: [7, passTime] };
+/** Turns a day into a day off, or back: mostly one on which a loan falls due, which may have passed. */
+function changeCalendar(world: World) {
+  const { dice, mirror, today } = world;
+  const calendar = mirror.get('calendar', 'workingDays') ?? BUILT_IN_CALENDAR;
+  const changed = loanIn(world, 'active')?.nextDueDate ?? addDays(today, dice.between(0, 60));
+  const year = yearOf(changed);
+  const days = exceptionsIn(year, (day) => isWorkingDay(day, calendar) !== (day === changed));
+  return world.call(world.staff.admin, 'saveCalendarYear', { year, ...days });
+}
+
+export const timeMoves: Moves = {
+  runJobs: [30, runJobs],
+  passTime: [7, passTime],
+  changeCalendar: [0.5, changeCalendar],
+};

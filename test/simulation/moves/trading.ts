@@ -2,7 +2,7 @@ import { RATINGS, rubles, type Loan } from '@lepta/domain';
 import type { Moves, World } from '../world';
 import { loanIn } from './lending';
 import { runQueue } from './time';
-import { repayByHand } from './transfers';
+import { payOff } from './transfers';
 
 type Action = Parameters<World['quote']>;
 
@@ -108,7 +108,7 @@ async function buyDuringDistribution(world: World) {
   if (!offer) return;
   const buy = await world.quote(buyer(world), 'buyOffer', { offerId: offer.id });
   if (!buy) return;
-  await repayByHand(world, world.mirror.get('loans', offer.loanId), true);
+  await payOff(world, world.mirror.get('loans', offer.loanId), true);
   await (world.dice.chance(0.5) ? buy() : world.atOnce([buy, () => runQueue(world, `loan-${offer.loanId}`)]));
 }
 

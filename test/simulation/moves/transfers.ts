@@ -1,15 +1,20 @@
 import {
   addDays,
-  duesOf,
+  isInFlight,
   isIssued,
-  payoffQuote,
   rubles,
+  sum,
+  totalOf,
   type InputOf,
   type IssuedLoan,
   type Loan,
 } from '@lepta/domain';
 import { bankDetails } from '../../../dev/driver/fictional';
+import { calculated } from '../loans';
 import type { Moves, World } from '../world';
+import { loanIn } from './lending';
+
+const cause = 'Ошибка ввода';
 
 type Target = Pick<InputOf<'recordPayment'>, 'to' | 'targetId'>;
 
@@ -45,52 +50,114 @@ async function deposit(world: World) {
   if (dice.chance(0.05)) await enter(world, line, { to: 'investor', targetId: investor.id });
 }
 
-function sendRepayment(world: World, loan: IssuedLoan, inFull = world.dice.chance(0.05)) {
+/** The closing price: today's, with or without some more, or one that is days old. */
+function payoffOf({ dice, mirror, today }: World, loan: IssuedLoan) {
+  const quotedOn = addDays(today, dice.pick([0, 0, -1, -5]));
+  const { principal, interest, charge, waiting } = calculated(mirror, loan.id, quotedOn);
+  return principal + interest - waiting + dice.pick([0, charge, charge + dice.between(1, rubles(5_000))]);
+}
+
+/** What is due, or else the next installment, with or without the late charge. Now and then, only a part. */
+function billOf({ dice, mirror, today }: World, loan: IssuedLoan) {
+  const { status, unpaid, charge, waiting } = calculated(mirror, loan.id, today);
+  const due =
+    sum(unpaid.filter(({ dueDate }, index) => index === 0 || dueDate <= today).map(totalOf)) - waiting;
+  const part = dice.between(1, dice.pick([due || rubles(100_000), rubles(60)]));
+  return status === 'default' || dice.chance(0.25) ? part : due + dice.pick([0, charge]);
+}
+
+/** The borrower's money reaches the bank. Staff may type it in, some with another date than the statement's. */
+export async function sendRepayment(
+  world: World,
+  loan: Loan,
+  amount: number,
+  byHand = world.dice.chance(0.7),
+) {
   const { dice, today } = world;
-  const { arrears, next } = duesOf(loan, today);
-  const due = arrears || next?.toPay || 0;
-  const payoff = payoffQuote(loan, today).total + dice.pick([0, dice.between(1, rubles(5_000))]);
-  const part = dice.pick([dice.between(1, due), dice.between(1, rubles(60))]);
-  const amount = inFull ? payoff : loan.status === 'default' || dice.chance(0.25) ? part : due;
-  return world.bank.receive({
+  const line = world.bank.receive({
     payer: payerOf(world, loan.borrowerId),
     amount: Math.max(1, amount),
     purpose: `${world.mirror.get('loanFiles', loan.id).reference} по договору`,
-    date: addDays(today, dice.pick([0, 0, 0, -1, -4])),
+    date: addDays(today, dice.pick([0, 0, 0, 0, -1, -4, -9])),
   });
+  const date = dice.chance(0.2) ? today : line.date;
+  if (byHand) await enter(world, { ...line, date }, { to: 'loan', targetId: loan.id });
 }
 
-export const repayByHand = async (world: World, loan: Loan, inFull?: boolean) =>
-  isIssued(loan) && enter(world, sendRepayment(world, loan, inFull), { to: 'loan', targetId: loan.id });
+export const payOff = async (world: World, loan: Loan | undefined, byHand?: boolean) =>
+  loan && isIssued(loan) && sendRepayment(world, loan, payoffOf(world, loan), byHand);
 
 /** The riskiest grades hardly ever pay. */
 async function repay(world: World) {
-  const { dice } = world;
   const loan = world.some(
     'loans',
     ({ nextDueDate }) => nextDueDate && nextDueDate <= addDays(world.today, 4),
   );
-  if (!loan || !isIssued(loan) || (['C', 'D'].includes(loan.rating) && dice.chance(0.97))) return;
-  return dice.chance(0.7) ? repayByHand(world, loan) : sendRepayment(world, loan);
+  if (!loan || !isIssued(loan) || (['C', 'D'].includes(loan.rating) && world.dice.chance(0.97))) return;
+  return sendRepayment(world, loan, billOf(world, loan));
 }
 
-/** Staff type in money that never came, and reverse it after auto-invest has had time to spend it. */
-async function mistype(world: World) {
-  const line = {
-    date: world.today,
-    number: '1',
-    amount: world.dice.between(1, rubles(50_000)),
-    payer: bankDetails(),
-  };
-  const entered = await enter(world, line as never, {
-    to: 'investor',
-    targetId: world.client('investor').id,
-  });
+async function payCharge(world: World) {
+  const loan = world.some('loans', ({ status, servicing }) => status !== 'default' && servicing?.lateCharge);
+  return loan?.servicing && sendRepayment(world, loan, loan.servicing.lateCharge);
+}
+
+/** An excess that is on its way must be stopped first. The bank may have paid it all the same. */
+async function reverse(world: World, paymentId: string) {
+  const { mirror, staff } = world;
+  const attempt = () => world.call(staff.treasury, 'reversePayment', { paymentId, cause });
+  const { target } = mirror.get('bankPayments', paymentId);
+  if (await attempt()) return;
+  for (const payout of mirror.all('payouts').filter(isInFlight))
+    if (payout.loanId === target.id)
+      await world.call(staff.treasury, 'failPayout', { payoutId: payout.id, cause });
+  await attempt();
+}
+
+/** Staff type in money that never came, and reverse it after the jobs have had time to spend it. */
+async function mistype(world: World, target: Target, most: number) {
+  const line = { date: world.today, number: '1', amount: world.dice.between(1, most), payer: bankDetails() };
+  const entered = await enter(world, line as never, target);
   if (entered?.status === 'awaits-approval')
     return world.call(world.staff.treasury, 'declinePayment', entered);
   await world.onServer((backend) => backend.finishJobs(), 'job killed');
-  if (entered?.status === 'credited')
-    await world.call(world.staff.treasury, 'reversePayment', { ...entered, cause: 'Ошибка ввода' });
+  if (entered?.status === 'credited') await reverse(world, entered.paymentId);
 }
 
-export const transferMoves: Moves = { deposit: [8, deposit], repay: [12, repay], mistype: [0.4, mistype] };
+const mistypeDeposit = (world: World) =>
+  mistype(world, { to: 'investor', targetId: world.client('investor').id }, rubles(50_000));
+
+async function mistypeRepayment(world: World) {
+  const loan = loanIn(world, 'active', 'overdue', 'default');
+  return (
+    loan && mistype(world, { to: 'loan', targetId: loan.id }, Math.ceil(loan.principalOutstanding * 1.4))
+  );
+}
+
+/** A true repayment, however old, is reversed. Most are then assigned to the same loan again. */
+async function undoRepayment(world: World) {
+  const { dice, mirror, staff } = world;
+  const payment = dice.pick(
+    mirror
+      .all('bankPayments')
+      .filter(({ status, target, lineId }) => status === 'credited' && target.kind === 'loan' && lineId),
+  );
+  if (!payment) return;
+  await reverse(world, payment.id);
+  if (dice.chance(0.7))
+    await world.call(staff.treasury, 'assignPayment', {
+      paymentId: payment.id,
+      to: 'loan',
+      targetId: payment.target.id,
+    });
+}
+
+export const transferMoves: Moves = {
+  deposit: [8, deposit],
+  repay: [12, repay],
+  payOff: [0.5, (world) => payOff(world, loanIn(world, 'active', 'overdue', 'default'))],
+  payCharge: [1, payCharge],
+  mistypeDeposit: [0.4, mistypeDeposit],
+  mistypeRepayment: [0.5, mistypeRepayment],
+  undoRepayment: [0.6, undoRepayment],
+};

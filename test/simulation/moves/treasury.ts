@@ -61,8 +61,11 @@ async function payByHand(world: World) {
   const payout = world.some('payouts', isInFlight);
   if (!payout) return;
   const input = { payoutId: payout.id, cause };
-  if (!bank.paid.has(payout.id) && dice.chance(payout.kind === 'excess' ? 0.5 : 0.2))
+  if (!bank.paid.has(payout.id) && dice.chance(payout.kind === 'excess' ? 0.5 : 0.2)) {
+    // Some of these the bank pays after all.
+    if (payout.kind === 'excess' && isInFlight(payout) && dice.chance(0.4)) bank.pay(payout, world.today);
     return world.call(staff.treasury, 'failPayout', input);
+  }
   return world.call(staff.treasury, 'settlePayout', {
     ...input,
     date: isInFlight(payout) ? bank.pay(payout, world.today) : world.today,

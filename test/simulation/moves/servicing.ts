@@ -1,0 +1,67 @@
+import { isUnderTalks, rubles } from '@lepta/domain';
+import type { Moves, World } from '../world';
+import { borrowerOf, loanIn } from './lending';
+import { sendRepayment } from './transfers';
+
+const reason = 'Задержка оплаты от заказчика';
+
+/** The money comes before the request, after it, or never. */
+async function prepay(world: World) {
+  const { dice } = world;
+  const loan = loanIn(world, 'active', 'overdue');
+  if (!loan?.servicing) return;
+  const [borrower, loanId] = [borrowerOf(world, loan), loan.id];
+  const amount = dice.between(rubles(4_000), Math.ceil(loan.principalOutstanding / 2));
+  const course = dice.pick(['paid first', 'paid', 'paid', 'withdrawn', 'forgotten']);
+  const send = () => sendRepayment(world, loan, amount + dice.pick([0, loan.servicing.lateCharge]));
+  if (course === 'paid first') await send();
+  await world.act(borrower, 'requestPrepayment', { loanId, amount, reduce: dice.pick(['payment', 'term']) });
+  if (course === 'paid') await send();
+  if (course === 'withdrawn') await world.call(borrower, 'withdrawPrepayment', { loanId });
+}
+
+/** Opens talks about a restructuring, takes them one step further, or ends them. */
+async function restructure(world: World) {
+  const { dice, staff, mirror, today } = world;
+  const talks = world.some('restructurings', (each) => isUnderTalks(each, today));
+  const loan = talks ? mirror.get('loans', talks.id) : loanIn(world, 'active', 'overdue');
+  if (!loan || (!talks && dice.chance(0.7))) return;
+  const borrower = borrowerOf(world, loan);
+  const input = {
+    loanId: loan.id,
+    reason,
+    months: dice.pick([1, 3, 4, 8, 36]),
+    holidayMonths: dice.pick([0, 0, 0, 2, 6]),
+  };
+  if (talks && dice.chance(0.15)) return world.call(staff.credit, 'declineRestructuring', input);
+  if (talks && dice.chance(0.15)) return world.call(borrower, 'withdrawRestructuring', input);
+  if (talks?.status === 'offered') return world.act(borrower, 'acceptRestructuring', input);
+  if (!talks && dice.chance(0.5)) return world.call(borrower, 'askRestructuring', input);
+  return world.call(staff.credit, 'proposeRestructuring', input);
+}
+
+async function waive(world: World) {
+  const loan = world.some('loans', ({ servicing }) => servicing?.lateCharge);
+  if (!loan?.servicing) return;
+  const owed = loan.servicing.lateCharge;
+  const amount = world.dice.pick([owed, world.dice.between(1, owed + 1)]);
+  return world.call(world.staff.credit, 'waiveLateCharge', { loanId: loan.id, reason, amount });
+}
+
+/** A proposal lapses if its loan has had an event meanwhile. Its author, or a member with no right to, may try. */
+async function decide(world: World) {
+  const { dice, staff } = world;
+  const proposal = world.some('approvals', ({ status }) => status === 'pending');
+  if (!proposal) return;
+  const member = dice.chance(0.85) ? staff.admin : dice.pick([staff.credit, staff.treasury]);
+  return world.call(member, dice.chance(0.85) ? 'approveProposal' : 'declineProposal', {
+    approvalId: proposal.id,
+  });
+}
+
+export const servicingMoves: Moves = {
+  prepay: [1.5, prepay],
+  restructure: [6, restructure],
+  waive: [0.7, waive],
+  decide: [6, decide],
+};
