@@ -96,7 +96,7 @@ async function collect(world: World) {
 export const lendingMoves: Moves = {
   review: [10, review],
   applyAgain: [0.2, apply],
-  stopRaising: [0.15, stopRaising],
+  stopRaising: [0.25, stopRaising],
   payOut: [8, payOut],
-  collect: [0.7, collect],
+  collect: [1.5, collect],
 };

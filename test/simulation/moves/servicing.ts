@@ -62,6 +62,6 @@ async function decide(world: World) {
 export const servicingMoves: Moves = {
   prepay: [1.5, prepay],
   restructure: [6, restructure],
-  waive: [0.7, waive],
+  waive: [1.2, waive],
   decide: [6, decide],
 };

@@ -87,13 +87,15 @@ export async function sendRepayment(
 export const payOff = async (world: World, loan: Loan | undefined, byHand?: boolean) =>
   loan && isIssued(loan) && sendRepayment(world, loan, payoffOf(world, loan), byHand);
 
-/** The riskiest grades hardly ever pay. */
+/** By macro rating. The riskiest borrowers hardly ever pay. */
+const READINESS_TO_PAY = { A: 1, B: 0.25, C: 0.05, D: 0.02 };
+
 async function repay(world: World) {
   const loan = world.some(
     'loans',
     ({ nextDueDate }) => nextDueDate && nextDueDate <= addDays(world.today, 4),
   );
-  if (!loan || !isIssued(loan) || (['C', 'D'].includes(loan.rating) && world.dice.chance(0.97))) return;
+  if (!loan || !isIssued(loan) || !world.dice.chance(READINESS_TO_PAY[loan.macroRating])) return;
   return sendRepayment(world, loan, billOf(world, loan));
 }
 
