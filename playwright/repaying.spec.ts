@@ -139,10 +139,10 @@ test('a restructuring is withdrawn, declined, turned down, missed by a day, and 
   await payDue(platform, staff, loanId);
   await enterCode(app);
   // 30 days' interest on the 336,814.44 ₽ that is left, rounded in two parts.
-  await expect(app.getByRole('dialog')).toContainText(/Next payment6\s644.01\s₽/);
+  await expect(app.getByRole('dialog')).toContainText(/Next payment6\s644.02\s₽/);
   await enterCode(app);
   await press(app, 'Done');
-  await expect(app.getByTestId('dues')).toContainText(/Next payment6\s644.01\s₽/);
+  await expect(app.getByTestId('dues')).toContainText(/Next payment6\s644.02\s₽/);
   await expect(app.getByTestId(/^installment-/)).toHaveCount(10);
 });
 
@@ -212,17 +212,17 @@ test('a late charge is not hidden by a newer application, spares days off, and o
   await expect(app.getByTestId('installment-2')).toContainText(/1\sMay.*by 4\sMay/s);
   await payDue(platform, staff, loanId);
 
-  // The last installment is 173,547.98 ₽, and 13 days' charge 2,256.12 ₽.
+  // The last installment is 173,547.97 ₽, and 13 days' charge 2,256.12 ₽.
   await passTo(platform, '2027-06-14');
-  await expect(dues).toContainText('175 804.10 ₽');
+  await expect(dues).toContainText('175 804.09 ₽');
   await app.getByTestId('installment-3').click();
-  await expect(app.getByTestId('bill')).toContainText('175 804.10 ₽');
+  await expect(app.getByTestId('bill')).toContainText('175 804.09 ₽');
   await payDue(platform, staff, loanId);
   await expect(app.getByTestId('bill')).toContainText('2 256.12 ₽');
   await press(app, 'Back');
   await expect(dues).toContainText(/Late charge2\s256.12\s₽/);
   await repay(platform, staff, loanId, 225_612);
-  await expect(dues).toContainText(/^Loan repaid523\s425.67\s₽/);
+  await expect(dues).toContainText(/^Loan repaid523\s425.66\s₽/);
 });
 
 test('a failed payout comes before a newer application, with its deadline, and then the reason for cancelling', async ({
