@@ -22,7 +22,6 @@ const SAVED_COLLECTIONS: readonly CollectionName[] = [
   'platform',
   'positions',
   'preferences',
-  'repayments',
   'reservations',
   'restructurings',
   'schedules',

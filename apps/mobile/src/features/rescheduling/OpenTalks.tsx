@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { MoneySheet, type MoneyAction } from '@/features/money';
 import type { LiveLoanProps } from '@/features/myLoan/useLiveLoan';
 import { useOpenTab } from '@/hooks';
-import { NewScheduleCards, OutlookList } from './NewScheduleCards';
+import { NewScheduleCards } from './NewScheduleCards';
 import { reschedulingStrings } from './strings';
-import { WithdrawRequestButton } from './WithdrawRequestButton';
 
 /** A restructuring that is asked for or on offer, with the schedule that it would give today. */
 export function OpenTalks({ live, talks }: LiveLoanProps & { talks: Restructuring }): ReactNode {
@@ -43,7 +42,6 @@ export function OpenTalks({ live, talks }: LiveLoanProps & { talks: Restructurin
       {!lastDay && <Banner message={t('talks.askedHint')} />}
       {!!lastDay && notes.length > 0 && <Banner message={notes.join(' ')} />}
       <NewScheduleCards before={plan.before} after={plan.after} />
-      <WithdrawRequestButton loanId={live.loan.id} what={lastDay ? 'offer' : 'request'} />
     </>
   );
 }
@@ -56,20 +54,24 @@ interface AcceptOfferSheetProps {
 export function AcceptOfferSheet({ loanId, action }: AcceptOfferSheetProps): ReactNode {
   const t = useStrings(reschedulingStrings);
   const common = useStrings(commonStrings);
+  const { money } = useFormat();
   const openTab = useOpenTab();
   return (
     <MoneySheet
       action={action}
       title={t('newSchedule')}
       quote={(quote) => (
-        <OutlookList after={quote} figures={['nextPayment', 'monthsLeft', 'totalInterest']}>
+        <DividedList>
+          <LabelValueRow label={t('outlook.nextPayment')} value={money(quote.nextPayment)} />
+          <LabelValueRow label={t('outlook.monthsLeft')} value={quote.monthsLeft} />
           {quote.holidayMonths > 0 && (
             <LabelValueRow
               label={t('talks.interestOnly')}
               value={common('months', { count: quote.holidayMonths })}
             />
           )}
-        </OutlookList>
+          <LabelValueRow label={t('outlook.totalInterest')} value={money(quote.totalInterest)} />
+        </DividedList>
       )}
       done={(quote) => ({ title: t('talks.accepted'), hint: t('talks.acceptedHint', quote) })}
       onDone={() => openTab('Schedule', { loanId })}

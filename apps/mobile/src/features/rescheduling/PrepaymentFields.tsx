@@ -1,5 +1,5 @@
-import { prepaymentRange } from '@lepta/domain';
-import { FormChoice, FormMoney, Hero, useFormat, useStrings } from '@lepta/ui';
+import { duesOf, prepaymentRange, totalOf } from '@lepta/domain';
+import { Banner, FormChoice, FormMoney, Hero, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import type { LiveLoanProps } from '@/features/myLoan/useLiveLoan';
 import { NewScheduleCards } from './NewScheduleCards';
@@ -15,6 +15,8 @@ export function PrepaymentFields({
 }: LiveLoanProps & { form: PrepaymentForm }): ReactNode {
   const t = useStrings(reschedulingStrings);
   const { money } = useFormat();
+  const latest = live.state.applied.at(-1);
+  const next = plan && duesOf(plan.after, live.calendar).next;
 
   function nextStep(): string {
     if (!plan) return t('prepay.needsSum');
@@ -23,6 +25,9 @@ export function PrepaymentFields({
 
   return (
     <>
+      {latest?.kind === 'prepayment' && (
+        <Banner tone="success" message={t('prepay.latest', { amount: totalOf(latest), date: latest.date })} />
+      )}
       <FormMoney
         control={control}
         name="amount"
@@ -43,6 +48,7 @@ export function PrepaymentFields({
         value={plan ? money(plan.quote.interestSaved) : '—'}
         caption={nextStep()}
       />
+      {next && <Banner icon="calendar-clock-outline" message={t('prepay.nextStands', next)} />}
       {plan && <NewScheduleCards before={live.state} after={plan.after} />}
     </>
   );

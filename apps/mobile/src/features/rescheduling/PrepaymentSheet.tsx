@@ -1,8 +1,7 @@
-import { LabelValueRow, useFormat, useStrings } from '@lepta/ui';
+import { DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { MoneySheet, type MoneyAction } from '@/features/money';
 import { useOpenTab } from '@/hooks';
-import { OutlookList } from './NewScheduleCards';
 import { reschedulingStrings } from './strings';
 
 interface PrepaymentSheetProps {
@@ -19,10 +18,12 @@ export function PrepaymentSheet({ loanId, action }: PrepaymentSheetProps): React
       action={action}
       title={t('prepay.sheet')}
       quote={(quote) => (
-        <OutlookList after={quote} figures={['nextPayment', 'monthsLeft']}>
+        <DividedList>
           <LabelValueRow strong label={t('prepay.sum')} value={money(quote.amount)} />
           <LabelValueRow label={t('prepay.saved')} value={money(quote.interestSaved)} color="success" />
-        </OutlookList>
+          <LabelValueRow label={t('outlook.nextPayment')} value={money(quote.nextPayment)} />
+          <LabelValueRow label={t('outlook.monthsLeft')} value={quote.monthsLeft} />
+        </DividedList>
       )}
       done={(quote, { applied }) =>
         applied

@@ -21,7 +21,11 @@ export function WithdrawRequestButton({
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button variant="outline" title={t(`end.${what}.action`)} onPress={() => setAsking(true)} />
+      <Button
+        variant={what === 'offer' ? 'ghost' : 'outline'}
+        title={t(`end.${what}.action`)}
+        onPress={() => setAsking(true)}
+      />
       <CommandDialog
         danger
         command={COMMANDS[what]}

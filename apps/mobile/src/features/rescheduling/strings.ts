@@ -25,6 +25,9 @@ export const reschedulingStrings = defineStrings('rescheduling', {
       needsSum: 'Укажите сумму, и мы покажем новый график',
       ifSentToday: 'если {{toSend, money}} поступят сегодня',
       fromWaiting: 'Деньги уже на счёте займа: переводить ничего не нужно',
+      nextStands:
+        'Досрочный платёж не заменяет очередной: до {{payBy, day}} нужно будет внести ещё {{toPay, money}}.',
+      latest: 'Досрочный платёж {{amount, money}} зачтён {{date, day}}.',
       request: 'Подать заявку',
       apply: 'Зачесть досрочно',
       applyHint: 'Если зачесть эти деньги сейчас, вы сэкономите на процентах {{saved, money}}.',
@@ -126,6 +129,9 @@ export const reschedulingStrings = defineStrings('rescheduling', {
       needsSum: 'Enter an amount to see the new schedule',
       ifSentToday: 'if {{toSend, money}} arrives today',
       fromWaiting: 'The money is on the loan’s account: there is nothing to send',
+      nextStands:
+        'A prepayment does not replace the next payment: {{toPay, money}} more is due by {{payBy, day}}.',
+      latest: 'Your prepayment of {{amount, money}} was applied on {{date, day}}.',
       request: 'Request the prepayment',
       apply: 'Apply it now',
       applyHint: 'Applied now, this money saves you {{saved, money}} of interest.',

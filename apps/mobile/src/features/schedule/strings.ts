@@ -15,7 +15,7 @@ export const scheduleStrings = defineStrings('schedule', {
     allCovered: 'Внесённых денег хватит на все платежи',
     repaid: 'Заём погашен',
     repaidCaption: 'выплачено всего, последний платёж {{repaidAt, day}}',
-    principalLeft: 'Основной долг',
+    principalLeft: 'Остаток займа',
     paidCount: 'Внесено платежей',
     outOf: '{{paid}} из {{all}}',
     pay: 'Оплатить',

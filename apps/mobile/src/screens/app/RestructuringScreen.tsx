@@ -1,4 +1,4 @@
-import { isOnOffer, isOnSchedule, isUnderTalks } from '@lepta/domain';
+import { isOnSchedule, isUnderTalks } from '@lepta/domain';
 import { QueryContent, StateCard, useFailureText, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { MoneyButton, useMoneyAction, type MoneyAction } from '@/features/money';
@@ -7,6 +7,7 @@ import { useTalks, type LiveLoanProps } from '@/features/myLoan/useLiveLoan';
 import { AcceptOfferSheet, OpenTalks } from '@/features/rescheduling/OpenTalks';
 import { RestructuringForm } from '@/features/rescheduling/RestructuringForm';
 import { reschedulingStrings } from '@/features/rescheduling/strings';
+import { WithdrawRequestButton } from '@/features/rescheduling/WithdrawRequestButton';
 import type { ScreenProps } from '@/navigation/routes';
 
 function Restructuring({
@@ -34,12 +35,18 @@ function Restructuring({
   if (talks === null || (talks && !isUnderTalks(talks, state.today)))
     return <RestructuringForm live={live} />;
 
-  const footer = talks && isOnOffer(talks, state.today) && (
-    <MoneyButton
-      action={accept}
-      title={t('talks.accept')}
-      onPress={() => accept.start({ loanId: loan.id })}
-    />
+  const isOffer = talks?.status === 'offered';
+  const footer = talks && (
+    <>
+      {isOffer && (
+        <MoneyButton
+          action={accept}
+          title={t('talks.accept')}
+          onPress={() => accept.start({ loanId: loan.id })}
+        />
+      )}
+      <WithdrawRequestButton key={talks.status} loanId={loan.id} what={isOffer ? 'offer' : 'request'} />
+    </>
   );
   return (
     <IssuedLoanScreen {...frame} footer={footer}>
