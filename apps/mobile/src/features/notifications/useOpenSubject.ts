@@ -20,8 +20,14 @@ export function useOpenSubject(): (notice: FeedEntry['notice']) => void {
         return isInvestor ? navigate('BankAccount') : openTab('MyLoan');
       case 'offer-sold':
         return navigate('PositionDetail', { positionId: notice.positionId });
-      case 'installment-due':
+      case 'restructuring-offered':
+      case 'restructuring-declined':
+        return navigate('Restructuring', { loanId: notice.loanId });
       case 'repayment-received':
+        return notice.short > 0
+          ? openTab('Schedule', { loanId: notice.loanId })
+          : navigate('Repayments', { loanId: notice.loanId });
+      case 'installment-due':
       case 'repayment-reversed':
       case 'late-charge-waived':
         return openTab('Schedule', { loanId: notice.loanId });
