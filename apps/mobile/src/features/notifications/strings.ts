@@ -11,6 +11,7 @@ export const notificationStrings = defineStrings('notifications', {
     detail: {
       account: 'Счёт ••••\u00a0{{tail}}. Если это сделали не вы, напишите в поддержку.',
       due: '{{amount, money}} до {{dueDate, day}}',
+      chargeLeft: 'Осталось оплатить пени: {{amount}}',
       acceptBy: 'Принять можно по {{date, day}}',
       'repayment-reversed': 'Долг пересчитан без этого платежа.',
       'loan-rescheduled': 'Будущие выплаты и доходность пересчитаны.',
@@ -67,6 +68,7 @@ export const notificationStrings = defineStrings('notifications', {
     detail: {
       account: 'Account ••••\u00a0{{tail}}. If this was not you, contact support.',
       due: '{{amount, money}} by {{dueDate, day}}',
+      chargeLeft: 'Late charge still to pay: {{amount}}',
       acceptBy: 'Accept by {{date, day}}',
       'repayment-reversed': 'The debt is recalculated without this payment.',
       'loan-rescheduled': 'Your repayments to come and your return are recalculated.',

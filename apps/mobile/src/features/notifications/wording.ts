@@ -19,6 +19,8 @@ function consequencesOf(notice: AnyNotice, t: Say, { money }: Format): string[] 
       return REPAYMENT_PARTS.filter((part) => notice[part] > 0).map((part) =>
         t(`repayment.${part}`, { amount: money(notice[part]) }),
       );
+    case 'loan-repaid':
+      return notice.lateCharge ? [t('detail.chargeLeft', { amount: money(notice.lateCharge) })] : [];
     case 'restructuring-offered':
       return [t('detail.acceptBy', { date: notice.lastDay })];
     case 'repayment-reversed':

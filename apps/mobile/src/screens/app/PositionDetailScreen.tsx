@@ -1,5 +1,5 @@
 import { positionById, useCalendar, useScheduleUnder } from '@lepta/client';
-import { contributionOf, recoveryOf, type Position, type ScheduledPosition } from '@lepta/domain';
+import { contributionOf, recoveryOf, resultOf, type Position, type ScheduledPosition } from '@lepta/domain';
 import { Button, QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -20,7 +20,7 @@ import type { ScreenProps } from '@/navigation/routes';
 function Cards({ position, schedule }: ScheduledPosition): ReactNode {
   const today = useToday();
   const calendar = useCalendar();
-  const { loanId, group, sale, received } = position;
+  const { loanId, group, sale } = position;
   const view = { position, schedule, totals: contributionOf(position, schedule), today, calendar };
   const recovery = recoveryOf(position, schedule);
   return (
@@ -34,7 +34,7 @@ function Cards({ position, schedule }: ScheduledPosition): ReactNode {
       )}
       {sale && <SaleCard sale={sale} />}
       <ReceiptCards {...view} />
-      {(sale || received.length > 0) && <ResultCard brief totals={view.totals} />}
+      {resultOf(view.totals).income !== 0 && <ResultCard brief totals={view.totals} />}
       <PurchaseCard position={position} />
       <LoanTermsCard position={position} />
     </>
