@@ -3,7 +3,7 @@ import { Icon, ListRow, Text, usePrivateFormat, useStrings, type IconName, type 
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { notificationStrings } from './strings';
-import { detailOf, headlineOf, type Headline } from './wording';
+import { consequencesOf, detailOf, headlineOf, type Headline } from './wording';
 
 const LOOKS: Record<Headline, [IconName, Tone]> = {
   'identity-approved': ['account-check-outline', 'success'],
@@ -55,6 +55,11 @@ export function NotificationRow({ entry, onPress }: { entry: FeedEntry; onPress:
       caption={
         <>
           {!!detail && <Text color="secondary">{detail}</Text>}
+          {consequencesOf(notice, t, format).map((line) => (
+            <Text key={line} variant="caption" color="secondary">
+              {line}
+            </Text>
+          ))}
           <Text variant="caption" color="faint">
             {notice.kind === 'receipts' ? format.day(createdAt) : format.dateTime(createdAt)}
           </Text>

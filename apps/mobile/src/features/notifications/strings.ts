@@ -19,10 +19,10 @@ export const notificationStrings = defineStrings('notifications', {
       'collection-ended': 'Новых выплат не ожидается.',
     },
     repayment: {
-      paid: 'Зачтено в погашение: {{amount}}',
-      waiting: 'Ждёт на счёте займа: {{amount}}',
+      paid: 'Зачтено: {{amount}}',
+      waiting: 'Ждёт на счёте: {{amount}}',
       returned: 'Вернём вам: {{amount}}',
-      short: 'Осталось доплатить: {{amount}}',
+      short: 'Доплатите: {{amount}}',
     },
     title: {
       'identity-approved': 'Проверка личности пройдена',
@@ -76,8 +76,8 @@ export const notificationStrings = defineStrings('notifications', {
       'collection-ended': 'No more repayments are expected.',
     },
     repayment: {
-      paid: 'Paid towards the debt: {{amount}}',
-      waiting: 'Waiting on the loan’s account: {{amount}}',
+      paid: 'Debt paid: {{amount}}',
+      waiting: 'Waiting on the account: {{amount}}',
       returned: 'Coming back to you: {{amount}}',
       short: 'Still to pay: {{amount}}',
     },

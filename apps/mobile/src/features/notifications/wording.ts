@@ -13,7 +13,7 @@ export const headlineOf = (notice: AnyNotice): Headline =>
 const REPAYMENT_PARTS = ['paid', 'waiting', 'returned', 'short'] as const;
 
 /** What follows from the news, a line each. */
-function consequencesOf(notice: AnyNotice, t: Say, { money }: Format): string[] {
+export function consequencesOf(notice: AnyNotice, t: Say, { money }: Format): string[] {
   switch (notice.kind) {
     case 'repayment-received':
       return REPAYMENT_PARTS.filter((part) => notice[part] > 0).map((part) =>
@@ -41,5 +41,5 @@ export function detailOf(notice: AnyNotice, t: Say, format: Format): string {
     'amount' in notice && format.money(notice.amount),
     'companyName' in notice && notice.companyName,
   ];
-  return [subject.filter(Boolean).join(' · '), ...consequencesOf(notice, t, format)].join('\n');
+  return subject.filter(Boolean).join(' · ');
 }

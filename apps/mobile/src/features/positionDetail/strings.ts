@@ -14,7 +14,7 @@ export const positionStrings = defineStrings('position', {
     default:
       'Невозвращённая сумма учтена как потеря. Долг остаётся за заёмщиком: ваша доля взысканного поступит в кошелёк.',
     paidAhead:
-      'Платёж заёмщика исправили уже после выплаты инвесторам. Возвращать ничего не нужно: выплаченное вперёд вычтено из остатка долга и будущих выплат.',
+      'Платёж заёмщика исправили уже после выплаты инвесторам. Возвращать ничего не нужно: выплаченное вперёд вычтено из остатка долга и будущих выплат. Проценты идут по графику заёмщика, поэтому эффективная ставка может быть выше обычной.',
     listed: 'Позиция выставлена на рынок за {{price, percent}} от остатка долга.',
     sell: 'Продать',
     myOffers: 'Мои продажи',
@@ -82,7 +82,7 @@ export const positionStrings = defineStrings('position', {
     default:
       'What has not come back counts as a loss. The debt stands: your share of anything recovered goes to your wallet.',
     paidAhead:
-      'A payment of the borrower’s was corrected after it had been paid out. Nothing is taken back: what was paid ahead is left out of the principal and the repayments to come.',
+      'A payment of the borrower’s was corrected after it had been paid out. Nothing is taken back: what was paid ahead is left out of the principal and the repayments to come. Interest follows the borrower’s schedule, so the effective rate can be higher than usual.',
     listed: 'This position is on the market at {{price, percent}} of its outstanding principal.',
     sell: 'Sell',
     myOffers: 'My offers',
