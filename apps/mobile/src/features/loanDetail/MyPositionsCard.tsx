@@ -2,15 +2,15 @@ import { positionsInLoan, useList } from '@lepta/client';
 import { Amount, Card, DividedList, Icon, ListRow, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { mainFigureOf } from '@/features/positionDetail/positionView';
-import { positionStrings } from '@/features/positionDetail/strings';
+import { mainFigureOf } from '@/features/portfolio/mainFigure';
+import { portfolioStrings } from '@/features/portfolio/strings';
 import { useMe } from '@/hooks';
 import { loanDetailStrings } from './strings';
 
 /** What the investor holds of an issued loan or has sold, however it was bought. */
 export function MyPositionsCard({ loanId }: { loanId: string }): ReactNode {
   const t = useStrings(loanDetailStrings);
-  const figures = useStrings(positionStrings);
+  const portfolio = useStrings(portfolioStrings);
   const { navigate } = useNavigation();
   const positions = useList(positionsInLoan(useMe().id, loanId)).data ?? [];
   if (positions.length === 0) return null;
@@ -25,7 +25,7 @@ export function MyPositionsCard({ loanId }: { loanId: string }): ReactNode {
           return (
             <ListRow
               key={positionId}
-              title={figures(name)}
+              title={portfolio(name)}
               caption={
                 sale ? t('positions.sold', { date: sale.date }) : t('positions.held', { date: purchasedAt })
               }

@@ -19,7 +19,7 @@ import {
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { FundingProgress } from '@/features/loans/FundingProgress';
-import { RestructuredBadge } from '@/features/loans/RestructuredBadge';
+import { RestructuredBadge } from '@/features/portfolio/RestructuredBadge';
 import { loanDetailStrings } from './strings';
 
 function sinceIssue(t: Translate<typeof loanDetailStrings>, loan: IssuedLoan): string {

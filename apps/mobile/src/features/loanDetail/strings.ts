@@ -8,7 +8,7 @@ export const loanDetailStrings = defineStrings('loanDetail', {
     amount: 'Сумма',
     hero: {
       caption: 'годовых на {{term}}',
-      captionRescheduled: 'годовых, срок при выдаче — {{term}}',
+      captionRescheduled: 'годовых, выдан на {{term}}',
       left: 'Осталось',
       investors: 'Инвесторов',
       until: 'Сбор идёт до {{deadline, dateTime}} мск',

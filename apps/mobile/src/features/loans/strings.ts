@@ -4,7 +4,6 @@ export const loansStrings = defineStrings('openLoans', {
   ru: {
     title: 'Займы',
     subtitle: 'Сначала те, что скоро закроются',
-    restructured: 'Реструктурирован',
     perYear: 'годовых',
     term: 'срок',
     progress: 'Ход сбора',
@@ -36,7 +35,6 @@ export const loansStrings = defineStrings('openLoans', {
   en: {
     title: 'Loans',
     subtitle: 'Those closing soonest come first',
-    restructured: 'Restructured',
     perYear: 'a year',
     term: 'term',
     progress: 'Funding progress',

@@ -2,7 +2,7 @@ import { isInstallmentDue, type Day, type MarketOffer } from '@lepta/domain';
 import { Badge, Card, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { BorrowerLine, KeyFiguresRow } from '@/features/loans/cardParts';
-import { RestructuredBadge } from '@/features/loans/RestructuredBadge';
+import { RestructuredBadge } from '@/features/portfolio/RestructuredBadge';
 import { marketStrings } from './strings';
 
 export function OfferLine({ offer }: { offer: MarketOffer }): ReactNode {

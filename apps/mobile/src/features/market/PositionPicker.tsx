@@ -9,7 +9,7 @@ import {
 import { Button, Checkbox, commonStrings, LabelValueRow, usePrivateFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { ListScreen } from '@/components';
-import { loansStrings } from '@/features/loans/strings';
+import { portfolioStrings } from '@/features/portfolio/strings';
 import { PriceForm } from './PriceForm';
 import { sellStrings } from './sellStrings';
 import { marketStrings } from './strings';
@@ -19,7 +19,7 @@ import { useSelection } from './useSelection';
 export function PositionPicker({ today }: { today: Day }): ReactNode {
   const t = useStrings(sellStrings);
   const market = useStrings(marketStrings);
-  const loans = useStrings(loansStrings);
+  const portfolio = useStrings(portfolioStrings);
   const common = useStrings(commonStrings);
   const { money, percent } = usePrivateFormat();
   const { list, chosen, full, toggle, toggleAll } = useSelection(today);
@@ -35,7 +35,7 @@ export function PositionPicker({ today }: { today: Day }): ReactNode {
       percent(rate),
       common('shortMonths', { months: position.monthsLeft }),
     ];
-    if (position.restructured) facts.push(loans('restructured'));
+    if (position.restructured) facts.push(portfolio('restructured'));
     const on = chosen.includes(position);
     return (
       <Checkbox

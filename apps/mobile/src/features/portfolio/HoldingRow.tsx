@@ -2,8 +2,8 @@ import { positionResult, type Position, type Reservation } from '@lepta/domain';
 import { Amount, ListRow, RatingBadge, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { RestructuredBadge } from '@/features/loans/RestructuredBadge';
 import { PositionBadge } from './PositionBadge';
+import { RestructuredBadge } from './RestructuredBadge';
 import { portfolioStrings } from './strings';
 
 /** Its figure is what is still lent or, once a position has ended, what it earned. */

@@ -30,6 +30,9 @@ export const portfolioStrings = defineStrings('portfolio', {
     perYear: '{{rate, percent}} годовых',
     listed: 'В продаже',
     sold: 'Продана',
+    restructured: 'Реструктурирован',
+    outstanding: 'Остаток долга',
+    returned: 'Всего получено',
     search: {
       label: 'Поиск по заёмщику',
       clear: 'Очистить поиск',
@@ -106,6 +109,9 @@ export const portfolioStrings = defineStrings('portfolio', {
     perYear: '{{rate, percent}} a year',
     listed: 'On sale',
     sold: 'Sold',
+    restructured: 'Restructured',
+    outstanding: 'Outstanding principal',
+    returned: 'Received in all',
     search: {
       label: 'Search by borrower',
       clear: 'Clear the search',

@@ -1,21 +1,25 @@
 import { overdueAmount, positionRate, resultOf } from '@lepta/domain';
 import { Hero, RatingBadge, Row, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { RestructuredBadge } from '@/features/loans/RestructuredBadge';
+import { RestructuredBadge } from '@/features/portfolio/RestructuredBadge';
 import { FiguresExplanation } from '@/features/portfolio/FiguresExplanation';
+import { mainFigureOf } from '@/features/portfolio/mainFigure';
 import { PositionBadge } from '@/features/portfolio/PositionBadge';
 import { ReturnTiles } from '@/features/portfolio/ReturnTiles';
 import { portfolioStrings } from '@/features/portfolio/strings';
-import { mainFigureOf, type PositionView } from './positionView';
-import { positionStrings } from './strings';
+import type { PositionView } from './positionView';
 
 export function PositionHero({ position, schedule, totals, today, calendar }: PositionView): ReactNode {
-  const t = useStrings(positionStrings);
   const portfolio = useStrings(portfolioStrings);
   const { money } = usePrivateFormat();
   const { name, amount } = mainFigureOf(position);
   return (
-    <Hero testID="position-value" label={t(name)} value={money(amount)} action={<FiguresExplanation />}>
+    <Hero
+      testID="position-value"
+      label={portfolio(name)}
+      value={money(amount)}
+      action={<FiguresExplanation />}
+    >
       <Row wrap>
         <RatingBadge rating={position.rating} />
         <PositionBadge {...position} />

@@ -16,12 +16,13 @@ import { positionStrings } from './strings';
 
 export function SaleCard({ sale }: { sale: Sale }): ReactNode {
   const t = useStrings(positionStrings);
+  const portfolio = useStrings(portfolioStrings);
   const { money, day } = usePrivateFormat();
   return (
     <Card title={t('sale.title')} gap={4}>
       <DividedList>
         <LabelValueRow label={t('purchase.date')} value={day(sale.date)} />
-        <LabelValueRow label={t('outstanding')} value={money(sale.principal)} />
+        <LabelValueRow label={portfolio('outstanding')} value={money(sale.principal)} />
         <LabelValueRow label={t('sale.price')} value={money(sale.price)} />
         <LabelValueRow label={t('sale.interest')} value={money(sale.interest)} />
         {sale.fee > 0 && <LabelValueRow label={t('sale.fee')} value={money(-sale.fee)} />}

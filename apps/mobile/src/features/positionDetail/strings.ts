@@ -3,8 +3,6 @@ import { defineStrings } from '@lepta/ui';
 export const positionStrings = defineStrings('position', {
   ru: {
     title: 'Позиция',
-    outstanding: 'Остаток долга',
-    returned: 'Всего получено',
     missing: {
       title: 'Позиция не найдена',
       hint: 'В вашем портфеле её нет. Проверьте ссылку.',
@@ -71,8 +69,6 @@ export const positionStrings = defineStrings('position', {
   },
   en: {
     title: 'Position',
-    outstanding: 'Outstanding principal',
-    returned: 'Received in all',
     missing: {
       title: 'Position not found',
       hint: 'It is not in your portfolio. Check the link.',

@@ -1,8 +1,8 @@
 import { Badge, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { loansStrings } from './strings';
+import { portfolioStrings } from './strings';
 
 export function RestructuredBadge(): ReactNode {
-  const t = useStrings(loansStrings);
+  const t = useStrings(portfolioStrings);
   return <Badge tone="warning" icon="calendar-sync-outline" label={t('restructured')} />;
 }
