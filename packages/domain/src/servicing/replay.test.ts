@@ -164,6 +164,14 @@ test('a restructuring after the last due date starts from the loan’s latest mo
   });
 });
 
+test('a restructuring ends a default that a correction has put before it, and the end of its collection', () => {
+  const agreed = { kind: 'restructuring', date: '2027-08-02', months: 6, holidayMonths: 0 };
+  expect(on('2027-08-02', { kind: 'collection-end', date: '2027-08-01' }, agreed)).toMatchObject({
+    status: 'active',
+    collectionEndedAt: null,
+  });
+});
+
 test('a schedule on record stands, whatever the formula would give', () => {
   const { schedule } = on('2027-03-10');
   const installments = schedule.installments.map((each) => ({ ...each, interest: 1 }));

@@ -13,6 +13,7 @@ function restructure(debt: RunningDebt, date: Day, { months, holidayMonths }: Re
   if (debt.principal === 0) return;
   const carried = debt.interestOn(date);
   debt.defaulted = null;
+  debt.collectionEndedAt = null;
   debt.restructuredAt = date;
   debt.reschedule({
     cause: 'restructuring',
