@@ -2,4 +2,5 @@ export * from './contract';
 export * from './model';
 export * from './payments';
 export * from './reference';
+export * from './repayment';
 export * from './transfer';

@@ -1,15 +1,14 @@
 import {
   duesOf,
+  repaymentRefusal,
   reviseLoan,
   shortfallAfter,
   stateOn,
-  takesPayments,
   withoutPayment,
   type Day,
   type Kopecks,
   type LoanEvent,
   type LoanRecords,
-  type Refusal,
   type Revision,
 } from '@lepta/domain';
 import { Banner, Card, DividedList, FailureBanner, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
@@ -27,12 +26,6 @@ interface Payment {
 
 const withEvent = (records: LoanRecords, event: LoanEvent, today: Day): Revision =>
   reviseLoan(records, { events: [...records.journal.events, event] }, today);
-
-function refusalOf({ loan }: LoanRecords, { date }: Payment, today: Day): Refusal | null {
-  if (date > today) return { reason: 'bank-date-in-future' };
-  if (date < loan.issuedAt) return { reason: 'bank-date-too-early', earliest: loan.issuedAt };
-  return takesPayments(loan, date) ? null : { reason: 'loan-takes-no-payments' };
-}
 
 function OwedCard({ records }: { records: LoanRecords }): ReactNode {
   const t = useStrings(previewStrings);
@@ -62,9 +55,9 @@ export function RepaymentPreview({ loanId, payment }: { loanId: string; payment?
     <PreviewedLoan key={loanId} loanId={loanId}>
       {(records) => {
         if (!payment) return <OwedCard records={records} />;
-        const refusal = refusalOf(records, payment, today);
-        if (refusal) return <FailureBanner error={refusal} />;
         const { amount, date } = payment;
+        const refusal = repaymentRefusal(records.loan, date, today);
+        if (refusal) return <FailureBanner error={refusal} />;
         const revision = withEvent(records, { kind: 'payment', amount, date }, today);
         const short = shortfallAfter(revision.state, date);
         return (

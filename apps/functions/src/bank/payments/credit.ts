@@ -1,7 +1,7 @@
 import {
   availableOf,
   refuse,
-  takesPayments,
+  repaymentRefusal,
   type BankPayment,
   type Day,
   type PaymentTarget,
@@ -31,10 +31,7 @@ export async function examineTarget(
     };
   }
   const loan = await work.need('loans', id);
-  const target = { kind, id, name: loan.companyName };
-  if (!takesPayments(loan, date)) return { target, refusal: { reason: 'loan-takes-no-payments' } };
-  const earliest = loan.issuedAt;
-  return { target, refusal: date < earliest ? { reason: 'bank-date-too-early', earliest } : null };
+  return { target: { kind, id, name: loan.companyName }, refusal: repaymentRefusal(loan, date, work.today) };
 }
 
 export async function needTarget(work: Work, wanted: Wanted, date: Day): Promise<PaymentTarget> {
