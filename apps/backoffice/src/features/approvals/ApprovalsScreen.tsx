@@ -5,6 +5,7 @@ import { listed, Page, Queue, SectionTabs } from '../../components';
 import { DecisionsTable } from './DecisionsTable';
 import { ProposalCard } from './ProposalCard';
 import { LapsedBanner, SubjectLink } from './ProposalDetails';
+import { ProposalWatch } from './ProposalWatch';
 import { approvalsStrings } from './strings';
 import { useDecidable, usePendingCount } from './useDecidable';
 import { useProposalWords } from './useProposalWords';
@@ -17,7 +18,7 @@ function PendingQueue(): ReactNode {
   const [decidedId, setDecidedId] = useState<string>();
   const decided = useDocument(decidedId ? proposalById(decidedId) : null).data;
   return (
-    <>
+    <ProposalWatch>
       {decided?.status === 'lapsed' && (
         <LapsedBanner proposal={decided}>
           <SubjectLink proposal={decided} />
@@ -35,7 +36,7 @@ function PendingQueue(): ReactNode {
       >
         {(proposal) => <ProposalCard proposal={proposal} onDecided={() => setDecidedId(proposal.id)} />}
       </Queue>
-    </>
+    </ProposalWatch>
   );
 }
 

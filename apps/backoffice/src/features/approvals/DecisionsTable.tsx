@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { PagedTable } from '../../components';
 import { useUrlText } from '../../hooks';
 import { LapsedBanner, ProposalChanges, ProposalFacts, SubjectLink } from './ProposalDetails';
+import { outcomeOf } from './proposals';
 import { approvalsStrings } from './strings';
 import { useDecidable } from './useDecidable';
 import { useProposalWords } from './useProposalWords';
@@ -16,9 +17,6 @@ const TONES = {
   takenBack: 'neutral',
   lapsed: 'warning',
 } as const;
-
-const outcomeOf = ({ status, decidedBy, proposedBy }: Proposal): keyof typeof TONES =>
-  status === 'declined' && decidedBy === proposedBy ? 'takenBack' : status;
 
 export function DecisionsTable(): ReactNode {
   const t = useStrings(approvalsStrings);

@@ -1,9 +1,10 @@
 import type { Proposal } from '@lepta/domain';
 import { Badge, Card, Grid, Row, Text, useFailureText, useStrings } from '@lepta/ui';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { announce, CommandButton, listed } from '../../components';
 import { useStaff } from '../../hooks';
 import { ProposalChanges, ProposalFacts } from './ProposalDetails';
+import { WatchProposalContext } from './ProposalWatch';
 import { approvalsStrings } from './strings';
 import { useProposalWords } from './useProposalWords';
 
@@ -17,11 +18,13 @@ function Answers({ proposal, onDecided }: ProposalCardProps): ReactNode {
   const t = useStrings(approvalsStrings);
   const failureText = useFailureText();
   const { titleOf, effectOf } = useProposalWords();
+  const watch = use(WatchProposalContext);
   const isOwn = useStaff().id === proposal.proposedBy;
   const refusal = isOwn ? 'takeBack' : 'decline';
   const shared = {
     subject: listed(titleOf(proposal), proposal.subjectName),
     input: () => ({ approvalId: proposal.id }),
+    onOpen: () => watch(proposal.id),
   };
   return (
     <Row wrap gap={12}>

@@ -3,6 +3,7 @@ import {
   type Day,
   type Kopecks,
   type ParsedOf,
+  type Proposal,
   type QuoteOf,
   type SecondedCommand,
 } from '@lepta/domain';
@@ -78,3 +79,6 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
 export const SECONDED_COMMANDS = Object.keys(PROPOSALS) as SecondedCommand[];
 
 export const APPROVER_ROLES = SECONDED_COMMANDS.flatMap((name) => commands[name].access);
+
+export const outcomeOf = ({ status, decidedBy, proposedBy }: Proposal): Proposal['status'] | 'takenBack' =>
+  status === 'declined' && decidedBy === proposedBy ? 'takenBack' : status;

@@ -24,6 +24,7 @@ export const approvalsStrings = defineStrings('desk.approvals', {
     lapsed: '{{what}}: предложение утратило силу',
     lapsedHint:
       'Ничего не выполнено: данные с тех пор изменились или у автора больше нет нужной роли. Если это всё ещё нужно, предложите заново.',
+    closedMeanwhile: 'Коллега уже закрыл это предложение',
     propose: 'Отправить на утверждение',
     proposed: 'Предложение ждёт второго сотрудника',
     reasonHint: 'Её прочитает тот, кто будет утверждать. Заёмщик её не увидит.',
@@ -56,6 +57,7 @@ export const approvalsStrings = defineStrings('desk.approvals', {
     lapsed: '{{what}}: the proposal has lapsed',
     lapsedHint:
       'Nothing was done: the record has changed since, or the author has lost the role. If it is still needed, propose it again.',
+    closedMeanwhile: 'A colleague has already closed this proposal',
     propose: 'Send for approval',
     proposed: 'The proposal awaits a second member of staff',
     reasonHint: 'The approver will read it. The borrower will not.',

@@ -14,6 +14,7 @@ import type { ReactNode } from 'react';
 import { CommandWithReasonButton, Page } from '../../components';
 import { useGo, useStaff, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
+import { ProposalWatch } from '../approvals/ProposalWatch';
 import { RecordProposals } from '../approvals/RecordProposals';
 import { AuditTrailButton } from '../auditTrail/AuditTrailButton';
 import { JobsCard } from '../jobs/JobsCard';
@@ -89,7 +90,9 @@ export function LoanScreen({ route }: ScreenProps<'Loan'>): ReactNode {
         <RaiseFigures loan={loan} />
       )}
       <OutcomeBanner loan={loan} />
-      <RecordProposals subjectId={loan.id} />
+      <ProposalWatch>
+        <RecordProposals subjectId={loan.id} />
+      </ProposalWatch>
       {jobs.length > 0 && <JobsCard jobs={jobs} />}
       {loan.status === 'funded' && <LoanPayoutCard loan={loan} />}
       {isIssued(loan) && holdsExcess(loan) && <OverpaymentCard loan={loan} />}

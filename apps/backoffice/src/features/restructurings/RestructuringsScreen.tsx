@@ -4,6 +4,7 @@ import { commonStrings, LoanStatusBadge, QueryContent, Row, useFormat, useString
 import type { ReactNode } from 'react';
 import { Link, Page, PagedTable, Queue, SectionTabs } from '../../components';
 import { useToday } from '../../hooks';
+import { ProposalWatch } from '../approvals/ProposalWatch';
 import { RecordProposals } from '../approvals/RecordProposals';
 import { useRecordsOf } from '../loanPreviews/PreviewedLoan';
 import { DebtFigures } from '../loans/LoanFigures';
@@ -36,18 +37,20 @@ function RequestsQueue(): ReactNode {
   const common = useStrings(commonStrings);
   const { day } = useFormat();
   return (
-    <Queue
-      label={t('view.requests')}
-      list={restructuringRequests()}
-      row={({ companyName, months, updatedAt }) => ({
-        title: companyName,
-        caption: day(updatedAt),
-        value: common('shortMonths', { months }),
-      })}
-      empty={{ state: 'success', title: t('noRequests'), hint: t('noRequestsHint') }}
-    >
-      {(request) => <RequestDetail request={request} />}
-    </Queue>
+    <ProposalWatch>
+      <Queue
+        label={t('view.requests')}
+        list={restructuringRequests()}
+        row={({ companyName, months, updatedAt }) => ({
+          title: companyName,
+          caption: day(updatedAt),
+          value: common('shortMonths', { months }),
+        })}
+        empty={{ state: 'success', title: t('noRequests'), hint: t('noRequestsHint') }}
+      >
+        {(request) => <RequestDetail request={request} />}
+      </Queue>
+    </ProposalWatch>
   );
 }
 
