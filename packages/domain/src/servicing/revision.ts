@@ -2,7 +2,8 @@ import { addDays, laterDay, type Day } from '../calendar';
 import type { IssuedLoan } from '../loans/model';
 import { sum, type Kopecks } from '../money';
 import { isOnSchedule, rowsOf } from './debt';
-import { givenAfter, interestToGive, paidByBorrower, partsGiven, partsLess, type Given } from './holders';
+import { eventsOfKind } from './events';
+import { givenAfter, interestToGive, paidByBorrower, partsGiven, partsLess } from './holders';
 import { scheduleId, type LoanJournal, type LoanStep, type Servicing, type StoredSchedule } from './model';
 import { stateOn, type DatedLoan, type LoanRecords } from './records';
 import { totalOf } from './schedule';
@@ -75,10 +76,19 @@ function servicingOf(
   };
 }
 
-function newsOf(before: Servicing, after: Servicing, state: LoanState): LoanStep['news'] {
+const restructuringsIn = ({ events }: LoanJournal): number => eventsOfKind(events, 'restructuring').length;
+
+function newsOf(
+  before: Servicing,
+  after: Servicing,
+  journals: [LoanJournal, LoanJournal],
+  state: LoanState,
+): LoanStep['news'] {
   if (after.collectionEndedAt && !before.collectionEndedAt) return 'collection-ended';
   if (after.standing.scheduleVersion === before.standing.scheduleVersion || !isOnSchedule(state)) return null;
-  return state.schedule.plan.cause === 'restructuring' ? 'loan-restructured' : 'loan-rescheduled';
+  // A correction can redraw a restructured schedule, or bring it back, and that is no new restructuring.
+  const [earlier, revised] = journals;
+  return restructuringsIn(revised) > restructuringsIn(earlier) ? 'loan-restructured' : 'loan-rescheduled';
 }
 
 /** All of a loan that its positions repeat, in a form that can be compared. */
@@ -94,8 +104,14 @@ const asHoldersSeeIt = (status: string, { standing, defaultedAt, collectionEnded
     standing.restructured,
   ].join();
 
-function stepBetween(before: Servicing, after: Servicing, given: [Given, Given], state: LoanState): LoanStep {
-  const [earlier, { principalPaid, remnants, charge }] = given;
+function stepBetween(
+  before: Servicing,
+  after: Servicing,
+  journals: [LoanJournal, LoanJournal],
+  state: LoanState,
+): LoanStep {
+  const [{ given: earlier }, { given }] = journals;
+  const { principalPaid, remnants, charge } = given;
   return {
     ...after.standing,
     number: before.steps + 1,
@@ -106,7 +122,7 @@ function stepBetween(before: Servicing, after: Servicing, given: [Given, Given],
     remnants,
     interest: interestToGive(earlier, state),
     charge: charge - earlier.charge,
-    news: newsOf(before, after, state),
+    news: newsOf(before, after, journals, state),
   };
 }
 
@@ -141,7 +157,7 @@ export function reviseLoan(records: LoanRecords<DatedLoan>, edit: JournalEdit, a
   const moves =
     before &&
     (totalOf(toHolders) > 0 || asHoldersSeeIt(loan.status, before) !== asHoldersSeeIt(state.status, after));
-  const step = moves ? stepBetween(before, after, [edited.given, given], state) : null;
+  const step = moves ? stepBetween(before, after, [records.journal, journal], state) : null;
   const revised: IssuedLoan = {
     ...loan,
     status: state.status,
