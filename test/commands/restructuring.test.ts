@@ -57,6 +57,18 @@ describe('a restructuring', () => {
     expect(await accept()).toBe('no-restructuring');
   });
 
+  test('that a payoff has overtaken is declined with no word to the borrower', async ({ platform, loan }) => {
+    const { id: loanId, people } = loan;
+    const ask = () => platform.call(people.borrower, 'askRestructuring', { loanId, ...term });
+    const decline = () => platform.call(people.staff, 'declineRestructuring', { loanId, reason: 'Не нужна' });
+    await ask();
+    await decline();
+    await ask();
+    await loan.pay((await loan.state()).payoff);
+    await decline();
+    expect(await loan.told('restructuring-declined')).toHaveLength(1);
+  });
+
   test('is never interest only to its end', async ({ platform, loan }) => {
     const proposal = platform.call(loan.people.staff, 'proposeRestructuring', {
       loanId: loan.id,

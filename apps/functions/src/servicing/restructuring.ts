@@ -1,6 +1,7 @@
 import {
   addDays,
   isOnOffer,
+  isOnSchedule,
   isUnderTalks,
   outlookOf,
   planRestructuring,
@@ -81,8 +82,11 @@ export const acceptRestructuring: Handler<'acceptRestructuring'> = {
 export const declineRestructuring: Handler<'declineRestructuring'> = async (work, { loanId, reason }) => {
   const { borrowerId, companyName } =
     (await talksUnderWay(work, loanId)) ?? refuse({ reason: 'no-restructuring' });
+  const loan = await work.need('loans', loanId);
   work.update('restructurings', loanId, { status: 'declined', reason, updatedAt: work.now });
-  notifyAndSend(work, borrowerId, { kind: 'restructuring-declined', loanId, companyName });
+  // Talks that a payoff or a default has overtaken are only cleared away: no schedule stays as it was.
+  if (isOnSchedule(loan))
+    notifyAndSend(work, borrowerId, { kind: 'restructuring-declined', loanId, companyName });
   return null;
 };
 
