@@ -96,4 +96,4 @@ export const addEvent = (work: Work, loanId: string, event: LoanEvent): Promise<
 
 /** What a proposal about a loan rests on. The passing of a day does not change it. */
 export const eventsBasis = ({ journal }: LoanRecords): unknown =>
-  journal.events.map(({ id, date }) => [id, date]);
+  journal.events.map((event) => (event.kind === 'opening' ? event.reversed : [event.id, event.date]));
