@@ -52,7 +52,10 @@ export function repaymentUses(events: readonly LoanEvent[], state: LoanState): R
 /** By how much a repayment of this date fell short: of the installments that are due, or of a payoff. */
 export function shortfallAfter(state: LoanState, date: Day): Kopecks {
   const { cause, from } = state.schedule.plan;
-  return cause === 'short-payoff' && from === date && state.unpaid.length > 0 ? state.payoff : dueNow(state);
+  if (cause === 'short-payoff' && from === date && state.unpaid.length > 0) return state.payoff;
+  // Money that was spent in full was not meant for an installment that has fallen due since.
+  const wasEnough = state.waiting === 0 && state.unpaid.every(({ dueDate }) => dueDate > date);
+  return wasEnough ? 0 : dueNow(state);
 }
 
 /** The events without one payment. One from before a loan's opening event is taken off that. */

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { rubles } from '../money';
 import { issuedLoan, later, paying } from './fixtures';
+import { shortfallAfter } from './repayments';
 import { reviseLoan } from './revision';
 
 test('holders hear of a restructuring once, however corrections redraw its schedule', () => {
@@ -16,4 +17,13 @@ test('holders hear of a restructuring once, however corrections redraw its sched
     'loan-rescheduled',
     'loan-rescheduled',
   ]);
+});
+
+test('a repayment entered late is short of a later installment only if some of it waits for that one', () => {
+  const [date, dueDate] = ['2027-02-26', '2027-02-28'];
+  const amount = rubles(100_000);
+  const shortOn = (loan) =>
+    shortfallAfter(later(loan, dueDate, { kind: 'payment', date, amount }).state, date);
+  const asked = later(issuedLoan(), date, { kind: 'prepayment', date, amount, reduce: 'term' });
+  expect([shortOn(asked), shortOn(issuedLoan())]).toEqual([0, 73_377_34]);
 });
