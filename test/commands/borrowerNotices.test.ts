@@ -114,3 +114,14 @@ test('a rescheduled loan has one reminder a month, which names the pay-by day', 
   await passTo(platform, '2027-05-29');
   expect(await sent()).toEqual([expect.stringContaining('by 01.06.2027')]);
 });
+
+test('a shortfall that the next transfer has made up is not sent', async ({ platform }) => {
+  const { staff, issue, sent } = await arrange(platform, 'en');
+  const loanId = await issue();
+  await passTo(platform, '2027-04-01');
+  await sent();
+  const due = totalOf((await readLoanState(platform, loanId)).unpaid[0]);
+  await repay(platform, staff, loanId, rubles(1_000));
+  await repay(platform, staff, loanId, due - rubles(1_000));
+  expect(await sent()).toEqual([]);
+});

@@ -1,9 +1,19 @@
-import { DAY, MINUTE, type Instant, type UserNotification } from '@lepta/domain';
+import {
+  DAY,
+  dueNow,
+  isShortOfPayoff,
+  MINUTE,
+  stateOn,
+  type Instant,
+  type Notice,
+  type UserNotification,
+} from '@lepta/domain';
 import pMap from 'p-map';
 import type { SentNotice } from '../core/messaging/notify';
 import { deliver, type Localised, type Message } from '../core/messaging/senders';
 import type { Context } from '../core/services';
 import type { Work } from '../core/store/work';
+import { readLoanRecords } from '../portfolio/schedules';
 import { noticeText } from './noticeText';
 
 const TRY_AGAIN_AFTER = 10 * MINUTE;
@@ -15,11 +25,22 @@ const SUBJECT: Localised = { ru: 'Уведомление от Лепты', en: '
 const isDue = ({ delivery, triedAt = 0 }: UserNotification, now: Instant): boolean =>
   delivery === 'waiting' && now >= triedAt + TRY_AGAIN_AFTER;
 
+/** A repayment that fell short may be made up by the next line of the same statement. */
+async function isMadeUp(work: Work, notice: Notice): Promise<boolean> {
+  if (notice.kind !== 'repayment-received') return false;
+  const state = stateOn(await readLoanRecords(work, notice.loanId), work.today);
+  return dueNow(state) === 0 && !isShortOfPayoff(state);
+}
+
 /** Takes the notification's turn, so that two runs at once send it once. Null if it is not due. */
 async function takeTurnToSend(work: Work, id: string): Promise<Message | null> {
   const notification = await work.need('notifications', id);
   if (!isDue(notification, work.now)) return null;
   const { userId, notice } = notification;
+  if (await isMadeUp(work, notice)) {
+    work.update('notifications', id, { delivery: 'none' });
+    return null;
+  }
   work.update('notifications', id, { triedAt: work.now });
 
   const [user, preferences] = await Promise.all([
