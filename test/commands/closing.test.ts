@@ -89,6 +89,7 @@ describe('closing an account', () => {
     await platform.call(old, 'declareOtherInvestments', { amount: rubles(900) });
     await passTo(platform, '2027-07-01');
     await platform.call(staff, 'endCollection', { loanId });
+    await platform.backend.finishJobs();
     await platform.call(old, 'closeAccount', {});
     await repay(platform, staff, loanId, rubles(1000));
     await platform.backend.finishJobs();
@@ -129,6 +130,7 @@ describe('money that reaches a closed wallet after its owner has returned', () =
     const { id: loanId } = await arrangeIssuedLoan(platform, staff, [[old, rubles(5000)]]);
     await passTo(platform, '2027-07-01');
     await platform.call(staff, 'endCollection', { loanId });
+    await platform.backend.finishJobs();
     await platform.call(old, 'closeAccount', {});
     const fresh = await addInvestor(platform, staff, { inn: old.inn });
     await repay(platform, staff, loanId, rubles(1000));

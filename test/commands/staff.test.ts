@@ -64,7 +64,7 @@ describe('the operator', () => {
     const operator = await setUpOperator(platform, admin, { tariff: { sellerFeePercent: 0.5 } });
     await platform.call(admin, 'saveOperator', { ...operator, registerEntry: '№ 0' });
 
-    expect(operator.tariff).toEqual({ originationFeePercent: 0, sellerFeePercent: 0.5 });
+    expect(operator.tariff).toEqual({ originationFeePercent: 0, sellerFeePercent: 0.5, lateChargeRate: 0.1 });
     expect(await platform.store.get('settings', 'operator')).toEqual({ ...operator, registerEntry: '№ 0' });
   });
 

@@ -1,5 +1,5 @@
 import type { AddressInfo } from 'node:net';
-import { daysBetween, rubles, unpaidInstallments } from '@lepta/domain';
+import { daysBetween, rubles } from '@lepta/domain';
 import { createTransport } from 'nodemailer';
 import { expect, onTestFinished } from 'vitest';
 import { addBorrower, addStaff } from '../../dev/driver/people';
@@ -38,7 +38,7 @@ test('a move of the clock shows the reminder that falls due, and nothing sent be
   await platform.sweep();
   const ask = await openConsole(platform);
 
-  await ask('clock', { days: daysBetween(platform.today, unpaidInstallments(loan)[0].dueDate) - 1 });
+  await ask('clock', { days: daysBetween(platform.today, loan.nextDueDate) - 1 });
   expect(await (await ask('inbox')).json()).toEqual([
     { to: borrower.identifier, text: expect.stringMatching(/^Лепта: .*₽/), code: null },
   ]);

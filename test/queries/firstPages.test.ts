@@ -54,11 +54,9 @@ test('with 100 offers or 10,000, the Market reads one page, filtered and sorted 
   const { firstPage } = await phoneOf('buyer');
   const search: OfferSearch = { sort: 'price', macroRatings: ['A', 'B'], termBands: [12, 36] };
   const samples = Array.from({ length: 100 }, (_, index) => {
-    const position = {
-      ...seasonedPosition('seller', 0, '2027-03-01'),
-      macroRating: index % 2 ? 'A' : 'C',
-    } as const;
-    return newOffer('', position, { pricePercent: 50 + index, feePercent: 0 }, START);
+    const { position, schedule } = seasonedPosition('seller', 0, '2027-03-01');
+    const rated = { ...position, macroRating: index % 2 ? 'A' : 'C' } as const;
+    return newOffer('', { position: rated, schedule }, { pricePercent: 50 + index, feePercent: 0 }, START);
   });
   const add = (batch: number) =>
     store.guarded((work) =>
