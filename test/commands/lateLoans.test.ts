@@ -1,4 +1,4 @@
-import { rubles } from '@lepta/domain';
+import { HOUR, rubles } from '@lepta/domain';
 import { expect } from 'vitest';
 import { listPosition } from '../../dev/driver/market';
 import { FIRST, SECOND, test } from '../support/liveLoan';
@@ -85,4 +85,18 @@ test('a charge left after the loan is repaid can still be paid, and keeps the ac
   expect(await loan.result()).toMatchObject({ lateCharges: 17_57 });
   expect(await refusalOf(loan.pay(1))).toEqual({ reason: 'loan-takes-no-payments' });
   expect(await refusalOf(close())).toBeNull();
+});
+
+test.for([
+  ['in the morning', 0, 1],
+  ['not at all if a payment comes to light by then', FIRST, 0],
+])('word of arrears goes out %s', async ([, paid, sent], { platform, loan }) => {
+  const told = () => platform.inbox.filter(({ text }) => text.includes('просрочен'));
+  platform.now = Date.parse('2027-04-03T00:01:00+03:00');
+  await platform.sweep('serviceLoans', 'deliverNotices');
+  expect(told()).toEqual([]);
+  if (paid) await loan.pay(paid, '2027-04-01');
+  platform.now += 10 * HOUR;
+  await platform.sweep('deliverNotices');
+  expect(told()).toHaveLength(sent);
 });

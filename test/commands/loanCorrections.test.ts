@@ -85,3 +85,16 @@ test('a default lapses when an earlier payment comes to light, and holders lose 
   expect(await loan.position()).toMatchObject({ group: 'active', defaultedAt: null });
   expect(await loan.result()).toMatchObject({ losses: 0, interest: 148_80 });
 });
+
+test('a debt that comes back reopens its borrower’s closed account, and holders are told', async ({
+  platform,
+  desk,
+  loan,
+}) => {
+  const { borrower } = loan.people;
+  const wrong = await loan.pay((await loan.state()).payoff);
+  await platform.call(borrower, 'closeAccount', {});
+  await loan.reverse(wrong);
+  expect((await platform.signIn(borrower.identifier)).id).toBe(borrower.id);
+  expect(await loan.told('loan-resumed', desk.investor)).toHaveLength(1);
+});

@@ -3,8 +3,10 @@ import {
   dueNow,
   isShortOfPayoff,
   MINUTE,
+  moscowHour,
   stateOn,
   type Instant,
+  type LoanStatus,
   type Notice,
   type UserNotification,
 } from '@lepta/domain';
@@ -22,14 +24,24 @@ const GIVE_UP_AFTER = DAY;
 const SENDER: Localised = { ru: 'Лепта', en: 'Lepta' };
 const SUBJECT: Localised = { ru: 'Уведомление от Лепты', en: 'A notice from Lepta' };
 
-const isDue = ({ delivery, triedAt = 0 }: UserNotification, now: Instant): boolean =>
-  delivery === 'waiting' && now >= triedAt + TRY_AGAIN_AFTER;
+/** Arrears begin at midnight, and word of them waits for this Moscow hour. */
+const ARREARS_TOLD_FROM = 9;
+const ARREARS: Partial<Record<Notice['kind'], LoanStatus>> = {
+  'loan-overdue': 'overdue',
+  'loan-defaulted': 'default',
+};
 
-/** A repayment that fell short may be made up by the next line of the same statement. */
+function isDue({ delivery, notice, triedAt = 0 }: UserNotification, now: Instant): boolean {
+  if (ARREARS[notice.kind] && moscowHour(now) < ARREARS_TOLD_FROM) return false;
+  return delivery === 'waiting' && now >= triedAt + TRY_AGAIN_AFTER;
+}
+
+/** A shortfall or arrears may be made up before word of them goes out, as by a statement's next line. */
 async function isMadeUp(work: Work, notice: Notice): Promise<boolean> {
-  if (notice.kind !== 'repayment-received') return false;
+  if (!('loanId' in notice) || (notice.kind !== 'repayment-received' && !ARREARS[notice.kind])) return false;
   const state = stateOn(await readLoanRecords(work, notice.loanId), work.today);
-  return dueNow(state) === 0 && !isShortOfPayoff(state);
+  if (notice.kind === 'repayment-received') return dueNow(state) === 0 && !isShortOfPayoff(state);
+  return state.status !== ARREARS[notice.kind];
 }
 
 /** Takes the notification's turn, so that two runs at once send it once. Null if it is not due. */

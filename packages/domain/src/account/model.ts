@@ -29,7 +29,7 @@ export type Notice =
     })
   /** Only the borrower is told of a `lateCharge` that is still owed. */
   | (AboutLoan & { kind: 'loan-repaid'; lateCharge?: Kopecks })
-  | (AboutLoan & { kind: 'loan-rescheduled' | 'loan-restructured' | 'collection-ended' })
+  | (AboutLoan & { kind: 'loan-rescheduled' | 'loan-restructured' | 'loan-resumed' | 'collection-ended' })
   /** `paid` met the debt, `waiting` is on the account, `returned` goes back, and `short` is still to pay. */
   | (AboutLoan & { kind: 'repayment-received' } & Record<
         'amount' | 'paid' | 'waiting' | 'returned' | 'short',

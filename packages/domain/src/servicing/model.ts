@@ -66,7 +66,7 @@ export interface LoanStep extends Standing, PrincipalGiven {
   interest: Kopecks[];
   charge: Kopecks;
   /** What holders are told, beside a change of status. */
-  news: 'loan-rescheduled' | 'loan-restructured' | 'collection-ended' | null;
+  news: 'loan-rescheduled' | 'loan-restructured' | 'loan-resumed' | 'collection-ended' | null;
 }
 
 /** A row of the schedule as it stands: what has been paid, early payments included, and then what has not. */

@@ -85,7 +85,9 @@ function newsOf(
   state: LoanState,
 ): LoanStep['news'] {
   if (after.collectionEndedAt && !before.collectionEndedAt) return 'collection-ended';
-  if (after.standing.scheduleVersion === before.standing.scheduleVersion || !isOnSchedule(state)) return null;
+  if (!isOnSchedule(state)) return null;
+  if (before.defaultedAt || before.repaidAt) return 'loan-resumed';
+  if (after.standing.scheduleVersion === before.standing.scheduleVersion) return null;
   // A correction can redraw a restructured schedule, or bring it back, and that is no new restructuring.
   const [earlier, revised] = journals;
   return restructuringsIn(revised) > restructuringsIn(earlier) ? 'loan-restructured' : 'loan-rescheduled';

@@ -2,6 +2,7 @@ import {
   availableOf,
   isReversible,
   refuse,
+  takesPayments,
   type BankPayment,
   type Kopecks,
   type PaymentTarget,
@@ -9,13 +10,19 @@ import {
 import type { Handler } from '../../core/commands/handlers';
 import { post, postUnlessZero } from '../../core/ledger/post';
 import { notify } from '../../core/messaging/notify';
+import { reopenBorrower } from '../../identity/reopening';
 import { reverseRepayment, type Reversal } from '../../servicing/payments';
 import type { Work } from '../../core/store/work';
 import { fail } from '../payouts/settlement';
 
 /** Takes a credit back, and returns how much of it falls on the operator. */
 async function takeBack(work: Work, { kind, id }: PaymentTarget, reversal: Reversal): Promise<Kopecks> {
-  if (kind === 'loan') return reverseRepayment(work, id, reversal);
+  if (kind === 'loan') {
+    const loss = await reverseRepayment(work, id, reversal);
+    const loan = await work.need('loans', id);
+    if (takesPayments(loan, work.today)) await reopenBorrower(work, loan.borrowerId);
+    return loss;
+  }
   if (kind === 'operator') {
     post(work, { ...reversal, type: 'correction', from: 'operator' });
     return 0;

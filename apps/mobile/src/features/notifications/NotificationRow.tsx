@@ -27,6 +27,7 @@ const LOOKS: Record<Headline, [IconName, Tone]> = {
   'loan-repaid': ['check-circle-outline', 'success'],
   'loan-rescheduled': ['calendar-edit-outline', 'info'],
   'loan-restructured': ['calendar-sync-outline', 'warning'],
+  'loan-resumed': ['backup-restore', 'neutral'],
   'collection-ended': ['gavel', 'neutral'],
   'repayment-received': ['cash-check', 'success'],
   'repayment-short': ['cash-minus', 'warning'],

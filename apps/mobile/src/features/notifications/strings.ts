@@ -16,6 +16,7 @@ export const notificationStrings = defineStrings('notifications', {
       'repayment-reversed': 'Долг пересчитан без этого платежа.',
       'loan-rescheduled': 'Будущие выплаты и доходность пересчитаны.',
       'loan-restructured': 'График новый, ставка прежняя.',
+      'loan-resumed': 'Исправлен платёж заёмщика. Всё полученное остаётся у вас.',
       'collection-ended': 'Новых выплат не ожидается.',
     },
     repayment: {
@@ -46,6 +47,7 @@ export const notificationStrings = defineStrings('notifications', {
       'loan-repaid': 'Заём погашен',
       'loan-rescheduled': 'График выплат изменился',
       'loan-restructured': 'Заём реструктурирован',
+      'loan-resumed': 'Заём снова погашается',
       'collection-ended': 'Взыскание завершено',
       'repayment-received': 'Платёж получен',
       'repayment-short': 'Платёж получен, но его не хватило',
@@ -73,6 +75,7 @@ export const notificationStrings = defineStrings('notifications', {
       'repayment-reversed': 'The debt is recalculated without this payment.',
       'loan-rescheduled': 'Your repayments to come and your return are recalculated.',
       'loan-restructured': 'The schedule is new, and the rate is the same.',
+      'loan-resumed': 'A payment of the borrower’s was corrected. You keep all that you have received.',
       'collection-ended': 'No more repayments are expected.',
     },
     repayment: {
@@ -103,6 +106,7 @@ export const notificationStrings = defineStrings('notifications', {
       'loan-repaid': 'Loan repaid',
       'loan-rescheduled': 'The schedule has changed',
       'loan-restructured': 'Loan restructured',
+      'loan-resumed': 'A loan is being repaid again',
       'collection-ended': 'Collection has ended',
       'repayment-received': 'Payment received',
       'repayment-short': 'Payment received, but it fell short',

@@ -26,6 +26,7 @@ export function consequencesOf(notice: AnyNotice, t: Say, { money }: Format): st
     case 'repayment-reversed':
     case 'loan-rescheduled':
     case 'loan-restructured':
+    case 'loan-resumed':
     case 'collection-ended':
       return [t(`detail.${notice.kind}`)];
     default:
