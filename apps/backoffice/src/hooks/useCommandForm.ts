@@ -1,8 +1,9 @@
 import { useCommand, useConnection } from '@lepta/client';
-import type { CommandOfKind, InputOf, ResultOf } from '@lepta/domain';
-import { useZodForm } from '@lepta/ui';
+import { awaitsApproval, type CommandOfKind, type InputOf, type ResultOf } from '@lepta/domain';
+import { useStrings, useZodForm } from '@lepta/ui';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { partStrings } from '../components/strings';
 import { announce } from '../components/SuccessToast';
 
 export type StaffCommand = CommandOfKind<'direct' | 'once'>;
@@ -15,7 +16,7 @@ export interface CommandFormOptions<Name extends StaffCommand, Typed extends Fie
   input: (values: NoInfer<Parsed>) => NoInfer<InputOf<Name>>;
   /** False while there is nothing to send, which stops Enter as well as the button. */
   ready?: (form: { isDirty: boolean }) => boolean;
-  /** Announced on success. */
+  /** Announced on success, unless the command waits for a second member. */
   done?: string;
   onDone?: (result: NoInfer<ResultOf<Name>>) => void;
 }
@@ -40,6 +41,7 @@ export function useCommandForm<Name extends StaffCommand, Typed extends FieldVal
   done,
   onDone,
 }: CommandFormOptions<Name, Typed, Parsed>): CommandForm<Typed, Parsed> {
+  const t = useStrings(partStrings);
   const form = useZodForm(schema, defaults);
   const mutation = useCommand(command);
   // A call that went unanswered may be retried at once.
@@ -49,7 +51,8 @@ export function useCommandForm<Name extends StaffCommand, Typed extends FieldVal
   const send = (values: Parsed): Promise<void> =>
     mutation.mutateAsync(input(values)).then(
       (result) => {
-        if (done) announce(done);
+        if (awaitsApproval(result)) announce(t('proposed'));
+        else if (done) announce(done);
         onDone?.(result);
       },
       () => {},

@@ -56,6 +56,7 @@ export const proposeRestructuring: Handler<'proposeRestructuring'> = async (
       const lastDay = addDays(work.today, RESTRUCTURING_LIMITS.offerDays);
       openTalks(work, records.loan, { months, holidayMonths, status: 'offered', reason: null, lastDay });
       notifyAndSend(work, borrowerId, { kind: 'restructuring-offered', loanId, companyName, lastDay });
+      return null;
     },
   };
 };

@@ -17,6 +17,7 @@ export const waiveLateCharge: Handler<'waiveLateCharge'> = async (work, { loanId
     async apply() {
       await addEvent(work, loanId, { kind: 'waiver', date: work.today, amount });
       notify(work, borrowerId, { kind: 'late-charge-waived', loanId, companyName, amount });
+      return null;
     },
   };
 };

@@ -5,7 +5,11 @@ const approval = z.object({ approvalId: documentId });
 
 export const approvalsCommands = {
   /** Answers `lapsed`, and does nothing else, if the record has changed since it was proposed. */
-  approveProposal: once('staff', approval, answers<{ status: 'approved' | 'lapsed'; subjectId: string }>()),
+  approveProposal: once(
+    'staff',
+    approval,
+    answers<{ status: 'approved' | 'lapsed'; subjectId: string; result: unknown }>(),
+  ),
   /** Its author may take a proposal back in this way. */
   declineProposal: once('staff', approval, answers<{ subjectId: string }>()),
 };

@@ -78,18 +78,25 @@ export const confirmed: Define<'confirmed'> = (access, input, _types, options) =
   ...options,
 });
 
+export interface AwaitsApproval {
+  status: 'awaits-approval';
+  approvalId: string;
+}
+
+export const awaitsApproval = (reply: unknown): reply is AwaitsApproval =>
+  (reply as Partial<AwaitsApproval> | null)?.status === 'awaits-approval';
+
+type Seconded = { access: readonly StaffRole[]; seconded: true };
+
 /**
- * A `once` command of staff that only proposes. It is carried out when a second member with the same access
- * approves. `Figures` are what that member is shown, before and after.
+ * A `once` command of staff that is carried out when a second member with the same access approves. `Figures`
+ * are what that member is shown, before and after. Where one member is enough, it answers with `Result`.
  */
-export const seconded = <Input extends z.ZodType, Figures>(
+export const seconded = <Input extends z.ZodType, Result, Figures>(
   access: readonly StaffRole[],
   input: Input,
-  _types: Answers<null, Figures>,
-): Command<'once', Input, { approvalId: string }, Figures> & {
-  access: readonly StaffRole[];
-  seconded: true;
-} => ({
+  _types: Answers<Result, Figures>,
+): Command<'once', Input, Result | AwaitsApproval, Figures> & Seconded => ({
   kind: 'once',
   access,
   input,

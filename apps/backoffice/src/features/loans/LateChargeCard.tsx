@@ -31,7 +31,6 @@ export function LateChargeCard({ records }: { records: LoanRecords }): ReactNode
       schema={commands.waiveLateCharge.input.pick({ reason: true }).extend({ amount: amountInput })}
       defaults={{ amount: typedMoney(lateCharge), reason: '' }}
       input={(values) => ({ loanId, ...values })}
-      done={approvals('proposed')}
       preview={(typed) => {
         const amount = amountInput.safeParse(typed.amount).data ?? 0;
         return <EventPreview loanId={loanId} event={{ kind: 'waiver', date, amount }} />;

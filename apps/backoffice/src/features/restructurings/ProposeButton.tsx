@@ -81,7 +81,6 @@ export function ProposeButton({ loan, talks }: ProposeButtonProps): ReactNode {
         reason: '',
       }}
       input={(values) => ({ loanId: loan.id, ...values })}
-      done={approvals('proposed')}
       preview={(typed) => {
         const term = wantedTermForm.safeParse(typed).data;
         return (

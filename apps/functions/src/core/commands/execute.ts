@@ -49,7 +49,7 @@ async function dispatch(services: Services, { name, handler, credentials, data }
   if (command.kind === 'once') {
     const run =
       'seconded' in command
-        ? proposing(name as SecondedCommand, handler as SecondedHandler<unknown, unknown>)
+        ? proposing(name as SecondedCommand, handler as SecondedHandler<unknown, unknown, unknown>)
         : (handler as OnceHandler<unknown, unknown>);
     return runOnce(context, run, request, input, caller);
   }

@@ -1,4 +1,5 @@
 import type {
+  AwaitsApproval,
   CommandName,
   CommandOfKind,
   ParsedOf,
@@ -60,23 +61,30 @@ export interface ConfirmedHandler<Input, Quote, Result> {
 }
 
 /** A staff action that has passed every rule, and needs a second member. Deciding drafts nothing; `apply` does. */
-export interface Proposed<Figures> {
+export interface Proposed<Figures, Result> {
   subject: { id: string; name: string };
   /** The record as it stands. If this differs when the second member approves, the proposal lapses. */
   basis: unknown;
   before: Figures;
   after: Figures;
-  apply(): unknown;
+  /** This case needs no second member, and is carried out at once. */
+  alone?: boolean;
+  /** `approver` is null when it is carried out alone. */
+  apply(approver: Caller | null): Result | Promise<Result>;
 }
 
 /** Runs when the command is proposed, and again when it is approved. */
-export type SecondedHandler<Input, Figures> = (work: Work, input: Input) => Promise<Proposed<Figures>>;
+export type SecondedHandler<Input, Figures, Result> = (
+  work: Work,
+  input: Input,
+  author: Pick<Caller, 'id' | 'staffName'>,
+) => Promise<Proposed<Figures, Result>>;
 
 export type Handler<Name extends CommandName> =
   Name extends CommandOfKind<'confirmed'>
     ? ConfirmedHandler<ParsedOf<Name>, QuoteOf<Name>, ResultOf<Name>>
     : Name extends SecondedCommand
-      ? SecondedHandler<ParsedOf<Name>, QuoteOf<Name>>
+      ? SecondedHandler<ParsedOf<Name>, QuoteOf<Name>, Exclude<ResultOf<Name>, AwaitsApproval>>
       : Name extends CommandOfKind<'once'>
         ? OnceHandler<ParsedOf<Name>, ResultOf<Name>>
         : DirectHandler<ParsedOf<Name>, ResultOf<Name>>;

@@ -4,6 +4,7 @@ import {
   refuse,
   Refused,
   type approvalsCommands,
+  type AwaitsApproval,
   type Proposal,
   type SecondedCommand,
 } from '@lepta/domain';
@@ -13,9 +14,10 @@ import type { Subject } from '../subject';
 import { proposal } from './approvals';
 import type { Caller, OnceHandler, Proposed, SecondedHandler } from './handlers';
 
-type AnyHandler = SecondedHandler<unknown, unknown>;
+type AnyHandler = SecondedHandler<unknown, unknown, unknown>;
+type AnyProposed = Proposed<unknown, unknown>;
 
-const digestOf = ({ basis }: Proposed<unknown>): string => derivedId(JSON.stringify(basis));
+const digestOf = ({ basis }: AnyProposed): string => derivedId(JSON.stringify(basis));
 
 function close(work: Work, id: string, status: Proposal['status'], caller: Caller): void {
   work.update('approvals', id, {
@@ -28,9 +30,11 @@ function close(work: Work, id: string, status: Proposal['status'], caller: Calle
 
 /** What calling a seconded command does. One record has one proposal of a command waiting at a time. */
 export const proposing =
-  (command: SecondedCommand, decide: AnyHandler): OnceHandler<unknown, { approvalId: string }> =>
+  (command: SecondedCommand, decide: AnyHandler): OnceHandler<unknown, unknown> =>
   async (work, input, caller) => {
-    const proposed = await decide(work, input);
+    const proposed = await decide(work, input, caller);
+    if (proposed.alone) return proposed.apply(null);
+
     const { subject, before, after } = proposed;
     const basis = digestOf(proposed);
     const waiting = work
@@ -50,7 +54,7 @@ export const proposing =
       decidedAt: null,
     } as Proposal;
     work.create('approvals', approval);
-    return { approvalId: approval.id };
+    return { status: 'awaits-approval', approvalId: approval.id } satisfies AwaitsApproval;
   };
 
 async function pendingFor(work: Work, approvalId: string, caller: Caller): Promise<Proposal> {
@@ -64,11 +68,11 @@ async function stillProposed(
   work: Work,
   approval: Proposal,
   decide: AnyHandler,
-): Promise<Proposed<unknown> | null> {
+): Promise<AnyProposed | null> {
   const author = await work.need('staff', approval.proposedBy);
   if (!holdsRole(author.roles, commands[approval.command].access)) return null;
   try {
-    const proposed = await decide(work, approval.input);
+    const proposed = await decide(work, approval.input, { id: author.id, staffName: author.name });
     return digestOf(proposed) === approval.basis ? proposed : null;
   } catch (error) {
     if (error instanceof Refused) return null;
@@ -84,10 +88,10 @@ export const deciding = (
     const approval = await pendingFor(work, approvalId, caller);
     if (approval.proposedBy === caller.id) refuse({ reason: 'own-proposal' });
     const proposed = await stillProposed(work, approval, handlers[approval.command] as AnyHandler);
-    await proposed?.apply();
+    const result = proposed ? await proposed.apply(caller) : null;
     const status = proposed ? 'approved' : 'lapsed';
     close(work, approvalId, status, caller);
-    return { status, subjectId: approval.subjectId };
+    return { status, subjectId: approval.subjectId, result };
   },
   async declineProposal(work, { approvalId }, caller) {
     const { subjectId } = await pendingFor(work, approvalId, caller);
