@@ -91,6 +91,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   requests: {},
   rateCounters: {},
   sweepMarks: {},
+  alerts: {},
   contracts: {},
   contractTexts: {},
   migrations: {},

@@ -1,4 +1,5 @@
 import type { accountCommands } from '@lepta/domain';
+import { deliverAlerts } from '../core/messaging/alerts';
 import type { Subject } from '../core/subject';
 import { closeAccount, reviewClosing } from './closing';
 import { deliverNotices } from './deliverNotices';
@@ -7,5 +8,5 @@ import { signOutEverywhere } from './sessions';
 export const account = (): Subject<typeof accountCommands> => ({
   handlers: { ping: async () => null, signOutEverywhere, reviewClosing, closeAccount },
   jobs: {},
-  sweeps: { deliverNotices: { schedule: 'everyMinute', run: deliverNotices } },
+  sweeps: { deliverNotices: { schedule: 'everyMinute', run: deliverNotices }, deliverAlerts },
 });

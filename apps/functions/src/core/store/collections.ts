@@ -53,6 +53,18 @@ export interface SignedContract {
   purchase: { standing: Standing; schedules: number } | null;
 }
 
+/** A message to every admin. By a digest of its key, and kept, so that the key is never told again. */
+export interface Alert {
+  id: string;
+  subject: string;
+  text: string;
+  delivery: 'waiting' | 'sent' | 'failed';
+  /** The admins whom it has reached. */
+  sentTo: string[];
+  triedAt: Instant;
+  createdAt: Instant;
+}
+
 /** The collections that only the server knows. */
 interface ServerDocuments {
   /** By a digest of the phone or e-mail. */
@@ -62,6 +74,7 @@ interface ServerDocuments {
   rateCounters: { id: string; count: number; expireAt: Date };
   /** The last round, such as a day, that a scheduled function has done. */
   sweepMarks: { id: string; round: string };
+  alerts: Alert;
   migrations: MigrationProgress;
   contracts: SignedContract;
   /** By a digest of the clauses, so each wording is stored once and never changes. */
