@@ -55,7 +55,7 @@ export const servicingCommands = {
   withdrawPrepayment: once('borrower', aboutLoan),
 
   askRestructuring: once('borrower', withNewTerm, answers(), { needs: 'good-standing' }),
-  proposeRestructuring: seconded(['credit'], withNewTerm, answers<null, Outlook>()),
+  proposeRestructuring: seconded(['credit'], withNewTerm, answers<never, Outlook>()),
   acceptRestructuring: confirmed('borrower', aboutLoan, answers<null, RestructuringQuote>(), {
     needs: 'legal-texts',
   }),
@@ -66,6 +66,6 @@ export const servicingCommands = {
   waiveLateCharge: seconded(
     ['credit'],
     withReason.extend({ amount: kopecks }),
-    answers<null, { lateCharge: Kopecks; payoff: Kopecks }>(),
+    answers<never, { lateCharge: Kopecks; payoff: Kopecks }>(),
   ),
 };

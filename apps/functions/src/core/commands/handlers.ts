@@ -80,11 +80,14 @@ export type SecondedHandler<Input, Figures, Result> = (
   author: Pick<Caller, 'id' | 'staffName'>,
 ) => Promise<Proposed<Figures, Result>>;
 
+/** A command that always waits for approval has no result of its own. */
+type OrNull<Result> = [Result] extends [never] ? null : Result;
+
 export type Handler<Name extends CommandName> =
   Name extends CommandOfKind<'confirmed'>
     ? ConfirmedHandler<ParsedOf<Name>, QuoteOf<Name>, ResultOf<Name>>
     : Name extends SecondedCommand
-      ? SecondedHandler<ParsedOf<Name>, QuoteOf<Name>, Exclude<ResultOf<Name>, AwaitsApproval>>
+      ? SecondedHandler<ParsedOf<Name>, QuoteOf<Name>, OrNull<Exclude<ResultOf<Name>, AwaitsApproval>>>
       : Name extends CommandOfKind<'once'>
         ? OnceHandler<ParsedOf<Name>, ResultOf<Name>>
         : DirectHandler<ParsedOf<Name>, ResultOf<Name>>;
