@@ -36,6 +36,7 @@ const SERVER = [
   'staff',
   'bank',
   'stats',
+  'audit',
 ];
 const BANK = ['payouts', 'payments', 'statements'];
 

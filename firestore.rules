@@ -161,6 +161,12 @@ service cloud.firestore {
     match /approvals/{id} {
       allow read: if isStaff();
     }
+    match /auditRuns/{day} {
+      allow read: if isStaff();
+    }
+    match /auditFindings/{id} {
+      allow read: if isStaff();
+    }
     match /auditTrail/{id} {
       allow read: if holds(['compliance']);
     }

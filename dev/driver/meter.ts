@@ -38,9 +38,9 @@ export function meter(inner: Connection): Meter {
           yield row;
         }
       },
-      aggregate(query, field) {
+      aggregate(...request) {
         usage.reads++;
-        return inner.aggregate(query, field);
+        return inner.aggregate(...request);
       },
       async commit(writes) {
         await inner.commit(writes);

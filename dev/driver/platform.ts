@@ -147,9 +147,14 @@ export class Platform {
     return (await this.begin(actor, name, input)).confirm();
   }
 
-  /** Runs the named scheduled functions, or all of them, and then every job. */
+  /** Every sweep but the nightly audit, which changes no books and is run by name. */
+  get routineSweeps(): string[] {
+    return Object.keys(this.backend.sweeps).filter((name) => name !== 'auditNightly');
+  }
+
+  /** Runs the named scheduled functions, or the routine ones, and then every job. */
   async sweep(...names: string[]): Promise<void> {
-    for (const name of names.length > 0 ? names : Object.keys(this.backend.sweeps)) {
+    for (const name of names.length > 0 ? names : this.routineSweeps) {
       const sweep = this.backend.sweeps[name];
       assert(sweep, `No scheduled function is named ${name}`);
       await sweep.run();

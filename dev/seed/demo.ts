@@ -35,6 +35,7 @@ export async function seedDemo(
   await platform.sweep();
 
   report('the audit');
+  await platform.sweep('auditNightly');
   assert.deepStrictEqual(await platform.backend.audit(), []);
   await new DevClock(connection.firestore).set(platform.now);
   await connection.firestore.doc(MARK).set({ now });

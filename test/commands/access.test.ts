@@ -90,6 +90,8 @@ const ALLOWED: Record<string, CommandName[]> = {
     'confirmStatement',
     'discardStatement',
     'reconcile',
+    'rebuildSummary',
+    'auditAgain',
   ],
 };
 

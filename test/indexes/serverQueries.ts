@@ -40,7 +40,7 @@ export function watchIndexes(inner: Connection) {
     }),
     query: (query, transaction) => inner.query(checked(query), transaction),
     stream: (query) => inner.stream(checked(query)),
-    aggregate: (query, field) => inner.aggregate(checked(query, field), field),
+    aggregate: (query, field, transaction) => inner.aggregate(checked(query, field), field, transaction),
   };
   return { connection, missing };
 }

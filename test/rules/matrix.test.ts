@@ -75,6 +75,8 @@ const COLLECTIONS: Record<StoredName, Row> = {
   jobQueues: { staff },
   houseAccounts: { staff },
   references: { staff },
+  auditRuns: { staff },
+  auditFindings: { staff },
   reconciliations: { staff },
   payouts: own({ kind: 'excess', userId: 'owner' }, ['admin', 'credit', 'treasury']),
   bankPayments: { staff: ['admin', 'credit', 'treasury'] },

@@ -74,7 +74,10 @@ async function checkBooks(world: World) {
     await platform.call(staff.treasury, 'uploadStatement', upload),
   );
   bank.shown = shows;
-  await platform.backend.finishJobs();
+  // The nightly audit runs beside the jobs that are still pending.
+  await platform.sweep('auditNightly');
+  const { store } = platform;
+  assert.deepEqual(await store.list(store.collection('auditFindings').where('status', '==', 'differs')), []);
   await platform.sweep('recomputeStats');
   await mirror.reload(platform.store, [
     'wallets',

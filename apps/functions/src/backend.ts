@@ -1,12 +1,11 @@
-import type { CommandName, Instant, ReplyOf } from '@lepta/domain';
+import type { CommandName, Difference, Instant, ReplyOf } from '@lepta/domain';
+import { auditEverything } from './audit/everything';
 import { execute } from './core/commands/execute';
 import type { Credentials } from './core/commands/handlers';
 import { deciding } from './core/commands/proposals';
 import { openContext } from './core/context';
 import { fenced } from './core/formats/fence';
 import { resumeQueues, runJob, type JobHandlers } from './core/jobs/runner';
-import { auditLedger } from './core/ledger/audit';
-import { differences, type Difference } from './core/ledger/differences';
 import type { Services } from './core/services';
 import { runSchedule, type Schedule, type Sweep } from './core/sweeps';
 import { subjects } from './subjects';
@@ -22,6 +21,7 @@ export interface Backend {
   runSchedule(schedule: Schedule, at: Instant): Promise<void>;
   /** Each sweep by itself, whatever the time. */
   sweeps: Record<string, { run(): Promise<void> }>;
+  /** Audits the whole database, which must be at rest and fit in memory. */
   audit(): Promise<Difference[]>;
 }
 
@@ -56,14 +56,6 @@ export function createBackend(given: Services): Backend {
         { run: async () => sweep.run(await openContext(services)) },
       ]),
     ),
-    async audit() {
-      const { store } = await openContext(services);
-      const found: Difference[] = [];
-      const checks = [auditLedger, ...parts.flatMap((part) => part.audits ?? [])];
-      await Promise.all(
-        checks.map((check) => check(store, (...figures) => found.push(...differences(...figures)))),
-      );
-      return found;
-    },
+    audit: async () => auditEverything((await openContext(services)).store),
   };
 }

@@ -1,4 +1,5 @@
 import { account } from './account';
+import { audit } from './audit';
 import { auth } from './auth';
 import { autoInvest } from './autoInvest';
 import { bank } from './bank';
@@ -7,7 +8,6 @@ import { investing } from './investing';
 import { loans } from './loans';
 import { market } from './market';
 import { papers } from './papers';
-import { portfolio } from './portfolio';
 import { servicing } from './servicing';
 import { staff } from './staff';
 import { stats } from './stats';
@@ -21,7 +21,6 @@ export const subjects = [
   account,
   papers,
   loans,
-  portfolio,
   investing,
   autoInvest,
   servicing,
@@ -29,4 +28,5 @@ export const subjects = [
   wallet,
   bank,
   stats,
+  audit,
 ];

@@ -1,5 +1,6 @@
 import type { Preferences, UserNotification } from './account/model';
 import type { Proposal } from './approvals/model';
+import type { AuditFinding, AuditRun } from './audit/model';
 import type { AutoInvestSettings } from './autoInvest/model';
 import type {
   BankPayment,
@@ -49,6 +50,8 @@ export interface Documents {
   transactions: Transaction;
   houseAccounts: AccountBalance;
   loanAccounts: AccountBalance;
+  auditRuns: AuditRun;
+  auditFindings: AuditFinding;
 
   loans: Loan;
   loanFiles: LoanFile;

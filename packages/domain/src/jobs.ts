@@ -1,3 +1,4 @@
+import type { AuditTask } from './audit/model';
 import type { AutoInvestTask } from './autoInvest/model';
 import type { BankTask } from './bank/model';
 import { MINUTE, type Instant } from './calendar';
@@ -7,7 +8,7 @@ import type { ServicingTask } from './servicing/model';
 import type { CalendarTask } from './staff/calendar';
 
 /** What a job does: a `kind`, and its parameters. */
-export type Task = InvestingTask | AutoInvestTask | ServicingTask | MarketTask | BankTask | CalendarTask;
+export type Task = InvestingTask | AutoInvestTask | ServicingTask | MarketTask | BankTask | CalendarTask | AuditTask;
 
 /** Work that touches too many documents for one commit. */
 export interface Job {

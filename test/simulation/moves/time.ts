@@ -42,7 +42,7 @@ async function passTime(world: World) {
   platform.now = Math.min(nextStop(world), platform.now + dice.between(1, 170) * HOUR);
   if (/(12-31|01-01|02-29)$/.test(world.today)) coverage.dates.add(world.today, 1);
   world.steps++;
-  for (const name of Object.keys(platform.backend.sweeps)) {
+  for (const name of platform.routineSweeps) {
     if (dice.chance(0.25)) coverage.faults.add('sweep missed', 1);
     else await world.onServer((backend) => backend.sweeps[name].run(), 'sweep killed');
   }

@@ -1,24 +1,25 @@
-import { bankMovement, isInFlight, type HouseAccount } from '@lepta/domain';
-import { Tally, type AuditCheck } from '../core/ledger/differences';
+import { signedSum, sum } from '@lepta/domain';
+import type { AuditChecks } from '../core/ledger/differences';
 
-const EXPLAINED: readonly HouseAccount[] = ['bank', 'unmatched', 'payouts'];
-
-/** Each of these house accounts must come to the payments and payouts that stand behind it. */
-export const auditBank: AuditCheck = async (store, compare) => {
-  const rebuilt = new Tally<HouseAccount>();
-  for await (const payment of store.readThrough(store.collection('bankPayments'))) {
-    rebuilt.add('bank', -bankMovement(payment));
-    if (payment.status === 'unmatched') rebuilt.add('unmatched', payment.amount);
-  }
-  for await (const payout of store.readThrough(store.collection('payouts'))) {
-    if (isInFlight(payout) && payout.kind !== 'loan') rebuilt.add('payouts', payout.amount);
-  }
-  for (const account of EXPLAINED) {
-    const stored = await store.get('houseAccounts', account);
-    compare(
-      `houseAccounts/${account} by the bank's records`,
-      stored?.balance ?? 0,
-      rebuilt.get(account) ?? 0,
-    );
-  }
+/** Three of the house accounts must come to the payments and payouts that stand behind them. */
+export const auditBank: AuditChecks = {
+  async house(records, compare) {
+    const [paidIn, paidOut, reversed, unmatched, ...inFlight] = await Promise.all([
+      records.total('bankPayments', { direction: 'in' }),
+      records.total('bankPayments', { direction: 'out' }),
+      records.list('bankPayments', { status: 'reversed' }),
+      records.list('bankPayments', { status: 'unmatched' }),
+      records.list('payouts', { status: 'queued' }),
+      records.list('payouts', { status: 'batched' }),
+    ]);
+    const rebuilt = {
+      bank: paidOut - paidIn + sum(reversed.map(signedSum)),
+      unmatched: sum(unmatched.map(({ amount }) => amount)),
+      payouts: sum(inFlight.flat().map(({ kind, amount }) => (kind === 'loan' ? 0 : amount))),
+    };
+    for (const [account, balance] of Object.entries(rebuilt)) {
+      const stored = await records.get('houseAccounts', account);
+      compare('bankRecords', `houseAccounts/${account}.balance`, stored?.balance, balance);
+    }
+  },
 };

@@ -1,6 +1,5 @@
 import type { bankCommands, BankTask } from '@lepta/domain';
 import type { Subject } from '../core/subject';
-import { auditBank } from './audit';
 import { approveBatch, createBatch, declineBatch, exportBatch } from './payouts/batches';
 import { approvePayment, declinePayment, recordPayment } from './payments/handEntry';
 import {
@@ -36,5 +35,4 @@ export const bank = (): Subject<typeof bankCommands, BankTask> => ({
   },
   jobs: { 'import-statement': importPart },
   sweeps: { reconcileDaily, discardStalePreviews },
-  audits: [auditBank],
 });

@@ -1,44 +1,45 @@
-import { yearOf, type LoanStatus } from '@lepta/domain';
-import { Tally, type AuditCheck } from '../core/ledger/differences';
+import { sum, yearOf, type Kopecks, type LoanStatus, type Reservation } from '@lepta/domain';
+import { sumsByKey, type AuditChecks } from '../core/ledger/differences';
 
 const HOLDING_MONEY: readonly LoanStatus[] = ['fundraising', 'funded'];
 
-/** Rebuilds what loans have raised, and the wallets' figures for limits, from reservations and trades. */
-export const auditInvesting: AuditCheck = async (store, compare) => {
-  const rebuilt = new Tally();
-  for await (const reservation of store.readThrough(store.collection('reservations'))) {
-    const { loanId, investorId, macroRating, amount, status } = reservation;
-    if (status === 'cancelled') continue;
-    rebuilt.add(`loans/${loanId}.raised`, amount);
-    rebuilt.add(`loans/${loanId}.investorsCount`, 1);
-    if (status === 'refunded') continue;
-    for (const [year, charged] of Object.entries(reservation.chargedByYear))
-      rebuilt.add(`wallets/${investorId}.investedByYear.${year}`, charged);
-    if (status === 'issued') continue;
-    rebuilt.add(`loans/${loanId} held`, amount);
-    rebuilt.add(`wallets/${investorId}.reserved`, amount);
-    rebuilt.add(`wallets/${investorId}.reservedByMacro.${macroRating}`, amount);
-  }
-  for await (const { userId, day, amount } of store.readThrough(
-    store.collection('transactions').where('type', '==', 'buy'),
-  ))
-    rebuilt.add(`wallets/${userId}.investedByYear.${yearOf(day)}`, amount);
+const amountOf = (reservations: Reservation[]): Kopecks => sum(reservations.map(({ amount }) => amount));
+const isHeld = ({ status }: Reservation): boolean => status === 'held';
 
-  const stored = new Tally();
-  for await (const { id, status, amount, raised, investorsCount } of store.readThrough(
-    store.collection('loans'),
-  )) {
-    compare(`loans/${id} oversubscription`, Math.max(raised - amount, 0), 0);
-    stored.add(`loans/${id}.raised`, raised);
-    stored.add(`loans/${id}.investorsCount`, investorsCount);
-    if (HOLDING_MONEY.includes(status)) stored.add(`loans/${id} held`, raised);
-  }
-  for await (const wallet of store.readThrough(store.collection('wallets'))) {
-    stored.add(`wallets/${wallet.id}.reserved`, wallet.reserved);
-    for (const field of ['reservedByMacro', 'investedByYear'] as const) {
-      for (const [key, amount] of Object.entries(wallet[field]))
-        stored.add(`wallets/${wallet.id}.${field}.${key}`, amount);
-    }
-  }
-  compare('investing', Object.fromEntries(stored), Object.fromEntries(rebuilt));
+/** Rebuilds what loans have raised, and the wallets' figures for limits, from reservations and trades. */
+export const auditInvesting: AuditChecks = {
+  async investor(records, compare, id) {
+    const [wallet, reservations, purchases] = await Promise.all([
+      records.get('wallets', id),
+      records.list('reservations', { investorId: id }),
+      records.list('transactions', { userId: id, type: 'buy' }),
+    ]);
+    const held = reservations.filter(isHeld);
+    const byMacro = sumsByKey(held.map(({ macroRating, amount }) => [macroRating, amount]));
+    compare('reserved', `wallets/${id}.reserved`, wallet?.reserved, amountOf(held));
+    compare('reserved', `wallets/${id}.reservedByMacro`, wallet?.reservedByMacro, byMacro);
+
+    const charged = reservations.filter(({ status }) => status === 'held' || status === 'issued');
+    const byYear = sumsByKey([
+      ...charged.flatMap(({ chargedByYear }) => Object.entries(chargedByYear)),
+      ...purchases.map(({ day, amount }) => [String(yearOf(day)), amount] as const),
+    ]);
+    compare('investedInYear', `wallets/${id}.investedByYear`, wallet?.investedByYear, byYear);
+  },
+
+  async loan(records, compare, id) {
+    const [loan, reservations] = await Promise.all([
+      records.get('loans', id),
+      records.list('reservations', { loanId: id }),
+    ]);
+    const counted = reservations.filter(({ status }) => status !== 'cancelled');
+    compare('raised', `loans/${id}.raised`, loan?.raised, amountOf(counted));
+    compare('investorsCount', `loans/${id}.investorsCount`, loan?.investorsCount, counted.length);
+    if (!loan) return;
+
+    const { raised, amount, status } = loan;
+    if (raised > amount) compare('raised', `loans/${id} oversubscription`, raised, amount);
+    const holding = HOLDING_MONEY.includes(status) ? raised : 0;
+    compare('reserved', `loans/${id} held`, holding, amountOf(reservations.filter(isHeld)));
+  },
 };

@@ -1,6 +1,5 @@
 import type { investingCommands, InvestingTask } from '@lepta/domain';
 import type { Subject } from '../core/subject';
-import { auditInvesting } from './audit';
 import { cancelUnfundedLoans, refund } from './cancel';
 import { cancelReservation, declareOtherInvestments, invest } from './commands';
 import { announceFunding } from './funding';
@@ -16,6 +15,5 @@ export function investing(): Subject<typeof investingCommands, InvestingTask> {
     },
     jobs: { 'announce-funding': announceFunding, refund },
     sweeps: { cancelUnfundedLoans },
-    audits: [auditInvesting],
   };
 }

@@ -1,36 +1,28 @@
 import { standingOf } from '@lepta/domain';
-import type { AuditCheck } from '../core/ledger/differences';
+import type { AuditChecks } from '../core/ledger/differences';
 
-/** Open offers and listed positions name each other, and agree on what is for sale. */
-export const auditOffers: AuditCheck = async (store, compare) => {
-  const stored: Record<string, unknown> = {};
-  for await (const offer of store.readThrough(
-    store.collection('marketOffers').where('status', '==', 'open'),
-  )) {
-    const { positionId, sellerId, pricePercent, principalOutstanding } = offer;
-    stored[offer.id] = {
-      positionId,
-      sellerId,
-      pricePercent,
-      principalOutstanding,
-      ...standingOf(offer),
-      group: 'active',
-    };
-  }
+/** A seller's open offers and listed positions name each other, and agree on what is for sale. */
+export const auditOffers: AuditChecks = {
+  async investor(records, compare, id) {
+    const [offers, positions] = await Promise.all([
+      records.list('marketOffers', { sellerId: id, status: 'open' }),
+      records.list('positions', { investorId: id }),
+    ]);
 
-  const rebuilt: Record<string, unknown> = {};
-  for await (const position of store.readThrough(store.collection('positions'))) {
-    const { id: positionId, investorId: sellerId, offer, principalOutstanding, group } = position;
-    if (!offer) continue;
-    const { pricePercent } = offer;
-    rebuilt[offer.id] = {
-      positionId,
-      sellerId,
-      pricePercent,
-      principalOutstanding,
-      ...standingOf(position),
-      group,
-    };
-  }
-  compare('marketOffers', stored, rebuilt);
+    const stored: Record<string, unknown> = {};
+    for (const offer of offers) {
+      const { positionId, pricePercent, principalOutstanding } = offer;
+      const group = 'active';
+      stored[offer.id] = { positionId, pricePercent, principalOutstanding, ...standingOf(offer), group };
+    }
+
+    const rebuilt: Record<string, unknown> = {};
+    for (const position of positions) {
+      const { id: positionId, offer, principalOutstanding, group } = position;
+      if (!offer) continue;
+      const { pricePercent } = offer;
+      rebuilt[offer.id] = { positionId, pricePercent, principalOutstanding, ...standingOf(position), group };
+    }
+    compare('offer', 'marketOffers', stored, rebuilt);
+  },
 };

@@ -1,6 +1,5 @@
 import type { marketCommands, MarketTask } from '@lepta/domain';
 import type { Subject } from '../core/subject';
-import { auditOffers } from './audit';
 import { buyOffer } from './buy';
 import { listOffer } from './list';
 import { withdrawOffer, withdrawOffers } from './withdraw';
@@ -10,5 +9,4 @@ export const market = (): Subject<typeof marketCommands, MarketTask> => ({
   handlers: { listOffer, buyOffer, withdrawOffer },
   jobs: { 'refresh-offers': refreshOffers, 'withdraw-offers': withdrawOffers },
   sweeps: { refreshYields },
-  audits: [auditOffers],
 });

@@ -1,62 +1,45 @@
-import {
-  accumulate,
-  activePrincipal,
-  contributionOf,
-  holderId,
-  partsGiven,
-  scheduleId,
-  sum,
-  type Schedule,
-  type Totals,
-} from '@lepta/domain';
-import { Tally, type AuditCheck } from '../core/ledger/differences';
+import { activePrincipal, holderId, partsGiven, sum } from '@lepta/domain';
+import { sumsByKey, type AuditChecks } from '../core/ledger/differences';
+import { summaryOf } from './summary';
+
+const PARTS = ['principal', 'interest', 'charge'] as const;
+
+const present = (ids: string[]): Record<string, number> => Object.fromEntries(ids.map((id) => [id, 1]));
 
 /** Rebuilds from the positions: summaries, portfolio values, holders, and what each loan has given them. */
-export const auditPositions: AuditCheck = async (store, compare) => {
-  const schedules = new Map<string, Schedule>();
-  for await (const each of store.readThrough(store.collection('schedules'))) schedules.set(each.id, each);
+export const auditPositions: AuditChecks = {
+  async investor(records, compare, id) {
+    const [wallet, summary, positions] = await Promise.all([
+      records.get('wallets', id),
+      records.get('summaries', id),
+      records.list('positions', { investorId: id }),
+    ]);
+    compare('summary', `summaries/${id}`, { id, ...summary }, { id, ...(await summaryOf(records, positions)) });
 
-  const summaries = new Map<string, Totals>();
-  const rebuilt = new Tally();
-  for await (const position of store.readThrough(store.collection('positions'))) {
-    const { id, investorId, loanId, macroRating, principalOutstanding, received, sale } = position;
-    const schedule = schedules.get(scheduleId(loanId, position.scheduleVersion));
-    compare(`positions/${id} has a schedule`, schedule !== undefined, true);
-    if (!schedule) continue;
-    summaries.set(
-      investorId,
-      accumulate(summaries.get(investorId) ?? {}, contributionOf(position, schedule)),
-    );
-    rebuilt.add(`wallets/${investorId}.principalByMacro.${macroRating}`, activePrincipal(position));
-    rebuilt.set(`holders/${holderId(loanId, investorId)}`, 1);
-    rebuilt.add(`loans/${loanId}.amount`, sale ? 0 : position.hi - position.lo);
-    for (const part of ['principal', 'interest', 'charge'] as const)
-      rebuilt.add(`loanJournals/${loanId}.given.${part}`, sum(received.map((receipt) => receipt[part] ?? 0)));
-    const returned = sum(received.map(({ principal }) => principal)) + (sale?.principal ?? 0);
-    compare(
-      `positions/${id}.principalOutstanding`,
-      principalOutstanding,
-      position.principalBought - returned,
-    );
-  }
+    const byMacro = sumsByKey(positions.map((position) => [position.macroRating, activePrincipal(position)]));
+    compare('portfolioValue', `wallets/${id}.principalByMacro`, wallet?.principalByMacro, byMacro);
 
-  for await (const { id, ...totals } of store.readThrough(store.collection('summaries'))) {
-    compare(`summaries/${id}`, totals, summaries.get(id));
-    summaries.delete(id);
-  }
-  compare('summaries', {}, Object.fromEntries(summaries));
+    for (const { id: positionId, principalBought, principalOutstanding, received, sale } of positions) {
+      const left = principalBought - sum(received.map(({ principal }) => principal)) - (sale?.principal ?? 0);
+      compare('principal', `positions/${positionId}.principalOutstanding`, principalOutstanding, left);
+    }
+  },
 
-  const stored = new Tally();
-  for await (const { id, principalByMacro } of store.readThrough(store.collection('wallets'))) {
-    for (const [macroRating, principal] of Object.entries(principalByMacro))
-      stored.add(`wallets/${id}.principalByMacro.${macroRating}`, principal);
-  }
-  for await (const { id } of store.readThrough(store.collection('holders'))) stored.add(`holders/${id}`, 1);
-  for await (const { id, amount, servicing } of store.readThrough(store.collection('loans')))
-    stored.add(`loans/${id}.amount`, servicing ? amount : 0);
-  for await (const { id, given } of store.readThrough(store.collection('loanJournals'))) {
-    for (const [part, amount] of Object.entries(partsGiven(given)))
-      stored.add(`loanJournals/${id}.given.${part}`, amount);
-  }
-  compare('holdings', Object.fromEntries(stored), Object.fromEntries(rebuilt));
+  async loan(records, compare, id) {
+    const [loan, journal, holders, positions] = await Promise.all([
+      records.get('loans', id),
+      records.get('loanJournals', id),
+      records.list('holders', { loanId: id }),
+      records.list('positions', { loanId: id }),
+    ]);
+    const owners = positions.map(({ investorId }) => holderId(id, investorId));
+    compare('holders', 'holders', present(holders.map((holder) => holder.id)), present(owners));
+
+    const slices = sum(positions.map(({ sale, lo, hi }) => (sale ? 0 : hi - lo)));
+    compare('slices', `loans/${id}.amount`, loan?.servicing ? loan.amount : 0, slices);
+
+    const receipts = positions.flatMap(({ received }) => received);
+    const received = sumsByKey(PARTS.map((part) => [part, sum(receipts.map((receipt) => receipt[part] ?? 0))]));
+    compare('paidToHolders', `loanJournals/${id}.given`, journal && partsGiven(journal.given), received);
+  },
 };

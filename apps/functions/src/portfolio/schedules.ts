@@ -22,7 +22,7 @@ export const scheduleKey = (claim: OnSchedule): ['schedules', string] => [
 export const scheduleOf = (reader: Reader, claim: OnSchedule): Promise<StoredSchedule> =>
   reader.need(...scheduleKey(claim));
 
-export const readCalendar = async (reader: Reader): Promise<WorkingCalendar> =>
+export const readCalendar = async (reader: Pick<Reader, 'get'>): Promise<WorkingCalendar> =>
   (await reader.get('calendar', 'workingDays')) ?? BUILT_IN_CALENDAR;
 
 export async function readLoanRecords(work: Work, loanId: string): Promise<LoanRecords> {

@@ -1,15 +1,19 @@
+import assert from 'node:assert';
 import {
   eventsOfKind,
+  isIssued,
   partsGiven,
   receivedBefore,
   reviseLoan,
   rowsOf,
   sum,
   totalOf,
+  type IssuedLoan,
   type LoanJournal,
+  type StoredSchedule,
 } from '@lepta/domain';
-import { Tally, type AuditCheck } from '../core/ledger/differences';
-import { readLoanRecords } from '../portfolio/schedules';
+import { sumsByKey, type AuditChecks, type Records } from '../core/ledger/differences';
+import { readCalendar, scheduleKey } from '../portfolio/schedules';
 
 function balanceBy({ events, given, returned, covered }: LoanJournal): number {
   const received = [
@@ -19,34 +23,36 @@ function balanceBy({ events, given, returned, covered }: LoanJournal): number {
   return sum(received) + covered - totalOf(partsGiven(given)) - returned;
 }
 
-/** Replays each loan: its figures, its account and its rows must be what its events give. */
-export const auditLoans: AuditCheck = async (store, compare) => {
-  const work = store.scratch();
-  await work.list(work.collection('loans').where('cohortYear', '>', 0));
-  await work.list(work.collection('schedules'));
+const schedulesOf = (records: Records, { id: loanId, servicing }: IssuedLoan): Promise<StoredSchedule[]> =>
+  Promise.all(
+    Array.from({ length: servicing.schedules }, async (_, index) => {
+      const key = scheduleKey({ loanId, scheduleVersion: index + 1 });
+      return (await records.get(...key)) ?? assert.fail(`${key.join('/')} is missing`);
+    }),
+  );
 
-  const rebuilt = new Tally();
-  for (const journal of await work.list(work.collection('loanJournals'))) {
-    const { id, revisedOn } = journal;
-    const records = await readLoanRecords(work, id);
-    rebuilt.add(`loanAccounts/${id}`, balanceBy(journal));
-    rebuilt.add(`repayments of ${id}`, journal.rows);
-    if (!revisedOn) continue;
+/** Replays a loan: its figures, its account and its rows must be what its events give. */
+export const auditLoans: AuditChecks = {
+  async loan(records, compare, id) {
+    const [loan, journal, account, rows] = await Promise.all([
+      records.get('loans', id),
+      records.get('loanJournals', id),
+      records.get('loanAccounts', id),
+      records.list('repayments', { loanId: id }),
+    ]);
+    compare('loanAccount', `loanAccounts/${id}.balance`, account?.balance, journal ? balanceBy(journal) : 0);
+    compare('installments', `repayments of ${id}.count`, rows.length, journal?.rows);
+    if (!journal?.revisedOn) return;
 
-    const again = reviseLoan(records, {}, revisedOn);
-    compare(`loans/${id}`, records.loan, again.records.loan);
-    compare(`loanJournals/${id}`, journal, { ...again.records.journal, rows: journal.rows });
-    for (const row of rowsOf(again.state, records.calendar))
-      rebuilt.add(`repayments of ${id} ${row.status}`, totalOf(row));
-  }
-
-  const stored = new Tally();
-  for await (const { id, balance } of store.readThrough(store.collection('loanAccounts')))
-    stored.add(`loanAccounts/${id}`, balance);
-  for await (const row of store.readThrough(store.collection('repayments'))) {
-    stored.add(`repayments of ${row.loanId}`, 1);
-    if (work.peek('loanJournals', row.loanId)?.revisedOn)
-      stored.add(`repayments of ${row.loanId} ${row.status}`, totalOf(row));
-  }
-  compare('servicing', Object.fromEntries(stored), Object.fromEntries(rebuilt));
+    assert(loan && isIssued(loan), `loans/${id} has a journal, and is not issued`);
+    const calendar = await readCalendar(records);
+    const schedules = await schedulesOf(records, loan);
+    const again = reviseLoan({ loan, journal, schedules, calendar }, {}, journal.revisedOn);
+    compare('loanState', `loans/${id}`, loan, again.records.loan);
+    compare('loanState', `loanJournals/${id}`, journal, { ...again.records.journal, rows: journal.rows });
+    const [stored, rebuilt] = [rows, rowsOf(again.state, calendar)].map((installments) =>
+      sumsByKey(installments.map((row) => [row.status, totalOf(row)])),
+    );
+    compare('installments', `repayments of ${id}`, stored, rebuilt);
+  },
 };

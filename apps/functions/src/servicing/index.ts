@@ -1,6 +1,5 @@
 import type { servicingCommands, ServicingTask } from '@lepta/domain';
 import type { Subject } from '../core/subject';
-import { auditLoans } from './audit';
 import { orderLoanPayout, returnExcess } from './borrowerPayouts';
 import { cancelFundedLoan } from './cancel';
 import { addCollectionNote, endCollection, postDefault } from './collection';
@@ -37,5 +36,4 @@ export const servicing = (): Subject<typeof servicingCommands, ServicingTask> =>
   },
   jobs: { issue, payout: distribute, overdue: distribute, default: distribute },
   sweeps: { serviceLoans, remindBorrowers, cancelUnissuedLoans },
-  audits: [auditLoans],
 });

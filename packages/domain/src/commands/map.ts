@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountCommands } from '../account/contract';
 import { approvalsCommands } from '../approvals/contract';
+import { auditCommands } from '../audit/contract';
 import { authCommands } from '../auth/contract';
 import { autoInvestCommands } from '../autoInvest/contract';
 import { bankCommands } from '../bank/contract';
@@ -20,6 +21,7 @@ export const commands = {
   ...identityCommands,
   ...staffCommands,
   ...approvalsCommands,
+  ...auditCommands,
   ...accountCommands,
   ...papersCommands,
   ...loansCommands,

@@ -1,4 +1,5 @@
 import type { AccountRefusal } from '../account/contract';
+import type { AuditRefusal } from '../audit/contract';
 import type { AuthRefusal } from '../auth/contract';
 import type { BankRefusal } from '../bank/contract';
 import type { IdentityRefusal } from '../identity/contract';
@@ -31,6 +32,7 @@ export type Refusal =
   | StaffRefusal
   | AccountRefusal
   | PapersRefusal
+  | AuditRefusal
   | LoansRefusal
   | InvestingRefusal
   | ServicingRefusal

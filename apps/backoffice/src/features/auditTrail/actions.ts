@@ -45,6 +45,8 @@ export const ACTIONS: Record<string, Wording> = {
   settlePayout: { ru: 'Выплата исполнена', en: 'Payout settled' },
   failPayout: { ru: 'Выплата отклонена', en: 'Payout failed' },
   reconcile: { ru: 'Сверка выполнена', en: 'Reconciliation run' },
+  rebuildSummary: { ru: 'Сводка инвестора пересчитана', en: 'Investor’s summary rebuilt' },
+  auditAgain: { ru: 'Учёт проверен повторно', en: 'Books audited again' },
 
   addStaff: { ru: 'Сотрудник добавлен', en: 'Member of staff added' },
   setStaffRoles: { ru: 'Роли изменены', en: 'Roles changed' },

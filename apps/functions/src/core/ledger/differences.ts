@@ -1,21 +1,39 @@
-import type { Store } from '../store/store';
+import type { AuditedFigure, AuditScope } from '@lepta/domain';
+import type { Stored, StoredName } from '../store/collections';
 
-export interface Difference {
+/** The values that a document's fields must have. Put the most selective first. */
+export type Match<Name extends StoredName> = Partial<Stored[Name]>;
+
+/** The database at one instant, as a check reads it. */
+export interface Records {
+  get<Name extends StoredName>(name: Name, id: string): Promise<Stored[Name] | null>;
+  list<Name extends StoredName>(name: Name, match: Match<Name>): Promise<Stored[Name][]>;
+  /** The sum of the matches' amounts. */
+  total<Name extends 'transactions' | 'bankPayments'>(name: Name, match: Match<Name>): Promise<number>;
+  smallestRow(match: Match<'transactions'>): Promise<Stored['transactions'] | undefined>;
+}
+
+/** Reports where a stored figure differs from its rebuild. Maps are compared key by key, a missing key as zero. */
+export type Compare = (figure: AuditedFigure, what: string, stored: unknown, rebuilt: unknown) => void;
+
+/**
+ * Rebuilds one subject's stored figures from its records. What it expects of an investor or of the house must
+ * hold after every commit. What it expects of a loan must hold whenever the loan's holders are not behind it.
+ */
+export type AuditCheck = (records: Records, compare: Compare, subjectId: string) => Promise<void>;
+
+export type AuditChecks = Partial<Record<AuditScope, AuditCheck>>;
+
+interface Mismatch {
   what: string;
   stored: unknown;
   rebuilt: unknown;
 }
 
-/** Reports where a stored figure differs from its rebuild. Maps are compared key by key, a missing key as zero. */
-type Compare = (what: string, stored: unknown, rebuilt: unknown) => void;
-
-/** Rebuilds stored figures from the records. It expects no job to be pending. */
-export type AuditCheck = (store: Store, compare: Compare) => Promise<void>;
-
 const isMap = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
 
-export function differences(what: string, stored: unknown, rebuilt: unknown): Difference[] {
+export function differences(what: string, stored: unknown, rebuilt: unknown): Mismatch[] {
   const [left, right] = [stored ?? {}, rebuilt ?? {}];
   if (isMap(left) && isMap(right)) {
     return Object.keys({ ...left, ...right }).flatMap((key) =>
@@ -30,4 +48,10 @@ export class Tally<Key = string> extends Map<Key, number> {
   add(key: Key, amount: number): void {
     this.set(key, (this.get(key) ?? 0) + amount);
   }
+}
+
+export function sumsByKey(amounts: (readonly [key: string, amount: number])[]): Record<string, number> {
+  const sums = new Tally();
+  for (const [key, amount] of amounts) sums.add(key, amount);
+  return Object.fromEntries(sums);
 }

@@ -37,7 +37,7 @@ export interface Connection {
   /** The matches as they arrive, no faster than they are taken. */
   stream(query: Query): AsyncIterable<QueryDocumentSnapshot>;
   /** The sum of a field over the matches, or with no field their count. */
-  aggregate(query: Query, field?: string): Promise<number>;
+  aggregate(query: Query, field?: string, transaction?: Transaction): Promise<number>;
   commit(writes: Write[]): Promise<void>;
   transact(decide: (transaction: Transaction) => Promise<Write[]>): Promise<void>;
 }
@@ -112,10 +112,10 @@ export const connect = (firestore: Firestore): Connection => ({
   read: reader(firestore),
   query: async (query, transaction) => (await (transaction ? transaction.get(query) : query.get())).docs,
   stream: (query) => query.stream() as Readable,
-  aggregate: async (query, field) =>
-    (
-      await query.aggregate({ value: field ? AggregateField.sum(field) : AggregateField.count() }).get()
-    ).data().value,
+  async aggregate(query, field, transaction) {
+    const total = query.aggregate({ value: field ? AggregateField.sum(field) : AggregateField.count() });
+    return (await (transaction ? transaction.get(total) : total.get())).data().value;
+  },
   async commit(writes) {
     const batch = firestore.batch();
     for (const write of writes) stage(firestore, batch, write);

@@ -102,6 +102,14 @@ export class Store implements Reader {
     return this.connection.aggregate(query as Query, field);
   }
 
+  /** Every read sees the database as of the first. It takes no locks, and commits nothing. */
+  atOneInstant<Result>(read: (work: Work) => Promise<Result>): Promise<Result> {
+    return this.connection.firestore.runTransaction(
+      (transaction) => read(new Work(this.connection, this.now, transaction)),
+      { readOnly: true },
+    );
+  }
+
   /** A Firestore transaction: nothing that `decide` read can change before the commit. */
   async transact<Result>(
     decide: (work: Work) => Result | Promise<Result>,

@@ -60,6 +60,10 @@ export class Work {
     return this.adopt(await this.connection.query(query as Query, this.transaction)) as Document[];
   }
 
+  sum<Document>(query: Query<Document>, field: string): Promise<number> {
+    return this.connection.aggregate(query as Query, field, this.transaction);
+  }
+
   /** Takes snapshots that were fetched elsewhere as this unit's own reads. */
   adopt<Document>(snapshots: readonly DocumentSnapshot<Document>[]): Document[] {
     return snapshots.flatMap((snapshot) => {

@@ -2,6 +2,7 @@ import { Refused, type Refusal } from '@lepta/domain';
 import { formats } from '../../format/formats';
 import { useLanguage } from '../i18n';
 import { accountRefusals } from './account';
+import { auditRefusals } from './audit';
 import { authRefusals } from './auth';
 import { bankRefusals } from './bank';
 import { commonRefusals } from './common';
@@ -23,6 +24,7 @@ const wordings: RefusalWording<Failure> = {
   ...commonRefusals,
   ...authRefusals,
   ...accountRefusals,
+  ...auditRefusals,
   ...bankRefusals,
   ...identityRefusals,
   ...investingRefusals,

@@ -1,0 +1,44 @@
+import { documentId, type Audited } from '@lepta/domain';
+import type { Query } from 'firebase-admin/firestore';
+import type { Match, Records } from '../core/ledger/differences';
+import type { Stored, StoredName } from '../core/store/collections';
+import type { Store } from '../core/store/store';
+import type { Work } from '../core/store/work';
+import { ReadFailed, runChecks, type Outcome } from './checks';
+
+function recordsIn(work: Work, schedules: Work): Records {
+  const answers: Record<string, Promise<unknown>> = {};
+  const once = <Answer>(question: unknown[], read: () => Promise<Answer>): Promise<Answer> =>
+    (answers[JSON.stringify(question)] ??= read().catch((cause) => {
+      throw new ReadFailed('A read failed', { cause });
+    })) as Promise<Answer>;
+
+  const matching = <Name extends StoredName>(name: Name, match: Match<Name>): Query<Stored[Name]> =>
+    Object.entries(match).reduce(
+      (query, [field, value]) => query.where(field, '==', value),
+      work.collection(name),
+    );
+
+  return {
+    async get(name, id) {
+      // A damaged record may name a document that cannot exist.
+      if (!documentId.safeParse(id).success) return null;
+      return once([name, id], () => (name === 'schedules' ? schedules : work).get(name, id));
+    },
+    list: (name, match) => once([name, match], () => work.list(matching(name, match))),
+    total: (name, match) => once(['total', name, match], () => work.sum(matching(name, match), 'amount')),
+    async smallestRow(match) {
+      const first = matching('transactions', match).orderBy('amount').limit(1);
+      return (await once(['smallest', match], () => work.list(first)))[0];
+    },
+  };
+}
+
+/**
+ * Audits subjects one at a time, each as of one instant, so that commits made meanwhile raise no alarm.
+ * Schedules never change, so the subjects share one reading of each.
+ */
+export function auditor(store: Store): (audited: Audited) => Promise<Outcome> {
+  const schedules = store.scratch();
+  return (audited) => store.atOneInstant((work) => runChecks(recordsIn(work, schedules), audited));
+}

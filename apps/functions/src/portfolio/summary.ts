@@ -1,0 +1,27 @@
+import assert from 'node:assert';
+import { accumulate, contributionOf, type Position, type Totals } from '@lepta/domain';
+import type { Reader } from '../core/store/store';
+import { scheduleKey } from './schedules';
+
+export class UnreadablePosition extends Error {}
+
+const isWhole = (figure: unknown): boolean =>
+  figure instanceof Object ? Object.values(figure).every(isWhole) : Number.isSafeInteger(figure);
+
+/** What an investor's positions add up to. */
+export async function summaryOf(reader: Pick<Reader, 'get'>, positions: Position[]): Promise<Totals> {
+  const schedules = await Promise.all(positions.map((position) => reader.get(...scheduleKey(position))));
+  const totals: Totals = {};
+  for (const [index, position] of positions.entries()) {
+    try {
+      const schedule = schedules[index];
+      assert(schedule, 'It has no schedule');
+      const contribution = contributionOf(position, schedule);
+      assert(isWhole(contribution), 'Its figures are not whole numbers');
+      accumulate(totals, contribution);
+    } catch (cause) {
+      throw new UnreadablePosition(`positions/${position.id}: ${(cause as Error).message}`, { cause });
+    }
+  }
+  return totals;
+}
