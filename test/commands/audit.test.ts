@@ -38,7 +38,9 @@ test('each check can fail, by night and in the whole audit alike', async ({ plat
   const { store, backend } = platform;
   const userId = desk.investor.id;
   const offerId = await listPosition(platform, desk.investor, loan.positionId, 100);
-  const [row] = await store.list(store.collection('transactions').where('userId', '==', userId).where('type', '==', 'invest'));
+  const [row] = await store.list(
+    store.collection('transactions').where('userId', '==', userId).where('type', '==', 'invest'),
+  );
   const [installment] = await storedRows(platform, loan.id);
   const payout = await desk.withdrawal();
   const investor = { scope: 'investor', subjectId: userId };
@@ -46,16 +48,31 @@ test('each check can fail, by night and in the whole audit alike', async ({ plat
 
   for (const [audited, path, fields, figures] of [
     [investor, `wallets/${userId}`, { available: -1 }, ['balance', 'overdraft']],
-    [investor, `wallets/${userId}`, { reservedByMacro: { A: 1 }, investedByYear: { 2027: more }, principalByMacro: { A: more } }, ['reserved', 'investedInYear', 'portfolioValue']],
+    [
+      investor,
+      `wallets/${userId}`,
+      { reservedByMacro: { A: 1 }, investedByYear: { 2027: more }, principalByMacro: { A: more } },
+      ['reserved', 'investedInYear', 'portfolioValue'],
+    ],
     [investor, `transactions/${row.id}`, { amount: 0 }, ['balance', 'row']],
     [investor, `summaries/${userId}`, undefined, ['summary']],
     [investor, `positions/${loan.positionId}`, { principalBought: more }, ['summary', 'principal']],
     [investor, `positions/${loan.positionId}`, { scheduleVersion: 'a/b' }, ['unreadable', 'offer']],
     [investor, `marketOffers/${offerId}`, { pricePercent: 90 }, ['offer']],
-    [theLoan, `loans/${loan.id}`, { raised: more, investorsCount: more, principalOutstanding: more }, ['raised', 'investorsCount', 'loanState']],
+    [
+      theLoan,
+      `loans/${loan.id}`,
+      { raised: more, investorsCount: more, principalOutstanding: more },
+      ['raised', 'investorsCount', 'loanState'],
+    ],
     [theLoan, `reservations/${loan.positionId}`, { status: 'held' }, ['reserved']],
     [theLoan, `positions/${loan.positionId}`, undefined, ['holders', 'slices']],
-    [theLoan, `positions/${loan.positionId}`, { received: [{ date: platform.today, principal: 0, interest: 1 }] }, ['paidToHolders']],
+    [
+      theLoan,
+      `positions/${loan.positionId}`,
+      { received: [{ date: platform.today, principal: 0, interest: 1 }] },
+      ['paidToHolders'],
+    ],
     [theLoan, `loanAccounts/${loan.id}`, { balance: more }, ['balance', 'loanAccount']],
     [theLoan, `repayments/${installment.id}`, { interest: more }, ['installments']],
     [HOUSE_BOOKS, 'houseAccounts/market', { balance: more }, ['balance', 'clearing']],
@@ -70,11 +87,18 @@ test('each check can fail, by night and in the whole audit alike', async ({ plat
   }
 });
 
-test('a difference is e-mailed, and stands until the summary is rebuilt', async ({ platform, desk, loan }) => {
+test('a difference is e-mailed, and stands until the summary is rebuilt', async ({
+  platform,
+  desk,
+  loan,
+}) => {
   const userId = desk.investor.id;
   await addQuietWallets(platform, 5);
   const summary = await platform.store.need('summaries', userId);
-  await damage(platform, `summaries/${userId}`, { groups: { active: { principal: more } }, stray: { a: 'b' } });
+  await damage(platform, `summaries/${userId}`, {
+    groups: { active: { principal: more } },
+    stray: { a: 'b' },
+  });
 
   expect(await night(platform)).toMatchObject({ differing: 1, checked: { investor: 4, loan: 1, house: 1 } });
   const [finding] = await findings(platform);
@@ -107,7 +131,11 @@ test('a difference is e-mailed, and stands until the summary is rebuilt', async 
   expect(await findings(platform)).toEqual([]);
 });
 
-test('a night reads what moved and a share of the rest, and writes nothing for either', async ({ platform, metered, desk }) => {
+test('a night reads what moved and a share of the rest, and writes nothing for either', async ({
+  platform,
+  metered,
+  desk,
+}) => {
   await addQuietWallets(platform, 4);
   await night(platform);
   const measureNight = () => metered.measure(() => night(platform));
@@ -135,7 +163,11 @@ test('the rotation reaches a quiet record, and starts over', async ({ platform }
   await repair();
 });
 
-test('a missed night is made up, by a job that dies and is delivered twice', async ({ platform, metered, loan }) => {
+test('a missed night is made up, by a job that dies and is delivered twice', async ({
+  platform,
+  metered,
+  loan,
+}) => {
   await addQuietWallets(platform, 1);
   platform.now -= DAY;
   await night(platform);
@@ -144,7 +176,8 @@ test('a missed night is made up, by a job that dies and is delivered twice', asy
 
   const tuning = { ...DEFAULT_TUNING, chunkSize: 3 };
   let commits = 0;
-  const commit = (writes) => (++commits > 9 ? Promise.reject(new Error('Killed')) : metered.connection.commit(writes));
+  const commit = (writes) =>
+    ++commits > 9 ? Promise.reject(new Error('Killed')) : metered.connection.commit(writes);
   const dying = platform.instance({ tuning, connection: { ...metered.connection, commit } });
   await expect(dying.finishJobs()).rejects.toThrow();
   const aggregate = () => Promise.reject(new Error('Unavailable'));

@@ -101,6 +101,9 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   pendingJobs: ['credit'],
   houseAccounts: ['credit'],
   latestReconciliation: ['credit'],
+  auditRuns: ['treasury'],
+  latestAuditRun: ['credit'],
+  auditFindings: ['credit', ['differs']],
 
   bankPayments: ['treasury', [null, 'credited']],
   unmatchedPayments: ['treasury'],

@@ -8,7 +8,8 @@ import type { ServicingTask } from './servicing/model';
 import type { CalendarTask } from './staff/calendar';
 
 /** What a job does: a `kind`, and its parameters. */
-export type Task = InvestingTask | AutoInvestTask | ServicingTask | MarketTask | BankTask | CalendarTask | AuditTask;
+export type Task =
+  InvestingTask | AutoInvestTask | ServicingTask | MarketTask | BankTask | CalendarTask | AuditTask;
 
 /** Work that touches too many documents for one commit. */
 export interface Job {

@@ -5,6 +5,7 @@ import { ApplicationsScreen } from '../features/applications/ApplicationsScreen'
 import { ApprovalsScreen } from '../features/approvals/ApprovalsScreen';
 import { APPROVER_ROLES } from '../features/approvals/proposals';
 import { AuditTrailScreen } from '../features/auditTrail/AuditTrailScreen';
+import { BooksScreen } from '../features/books/BooksScreen';
 import { ClientScreen } from '../features/clients/ClientScreen';
 import { ClientsScreen } from '../features/clients/ClientsScreen';
 import { IdentityChecksScreen } from '../features/identityChecks/IdentityChecksScreen';
@@ -40,6 +41,7 @@ export const DESKS: { [Name in RouteName]: Desk<Name> } = {
   Statements: { screen: StatementsScreen, roles: ['treasury'], icon: 'bank-outline' },
   Payouts: { screen: PayoutsScreen, roles: ['treasury'], icon: 'tray-arrow-up' },
   Reconciliation: { screen: ReconciliationScreen, roles: ['treasury'], icon: 'scale-balance' },
+  Books: { screen: BooksScreen, roles: ['treasury'], icon: 'book-check-outline' },
   Clients: { screen: ClientsScreen, roles: STAFF_ROLES, icon: 'account-multiple-outline' },
   Client: { screen: ClientScreen, roles: STAFF_ROLES, under: 'Clients' },
   Staff: { screen: StaffScreen, roles: ['admin'], icon: 'shield-account-outline' },

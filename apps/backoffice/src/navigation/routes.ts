@@ -21,6 +21,7 @@ const PATHS = {
   Statements: 'statements',
   Payouts: 'payouts',
   Reconciliation: 'reconciliation',
+  Books: 'books',
   Staff: 'staff',
   AuditTrail: 'audit-trail',
   Settings: 'settings',

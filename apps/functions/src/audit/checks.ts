@@ -3,7 +3,7 @@ import { loanQueue, type Audited, type Difference } from '@lepta/domain';
 import { auditBank } from '../bank/audit';
 import { describeError } from '../core/describeError';
 import { auditLedger } from '../core/ledger/audit';
-import { differences, type Compare, type Records } from '../core/ledger/differences';
+import { differences, type AuditChecks, type Compare, type Records } from '../core/ledger/differences';
 import { auditInvesting } from '../investing/audit';
 import { auditOffers } from '../market/audit';
 import { auditPositions } from '../portfolio/audit';
@@ -17,6 +17,7 @@ export class ReadFailed extends Error {}
 /** A loan whose holders are behind it cannot be judged yet. */
 export type Outcome = Difference[] | 'behind';
 
+/** A loan's queue is stored only while it has a job, or an item set aside. */
 const isBehind = async (records: Records, loanId: string): Promise<boolean> =>
   (await records.get('jobQueues', loanQueue(loanId))) !== null;
 
@@ -24,22 +25,33 @@ const isBehind = async (records: Records, loanId: string): Promise<boolean> =>
 const storable = (value: unknown): number | string =>
   Number.isFinite(value) ? Number(value) : inspect(value, { depth: -1, maxStringLength: 100 });
 
-/** Every check of one subject. One that trips over a damaged record reports it, and stops no other. */
-export async function runChecks(records: Records, { scope, subjectId }: Audited): Promise<Outcome> {
-  if (scope === 'loan' && (await isBehind(records, subjectId))) return 'behind';
-  const byCheck = CHECKS.map(async (checks) => {
-    const found: Difference[] = [];
-    const compare: Compare = (figure, ...figures) => {
-      for (const { what, stored, rebuilt } of differences(...figures))
-        found.push({ figure, what, stored: storable(stored), rebuilt: storable(rebuilt) });
-    };
-    try {
-      await checks[scope]?.(records, compare, subjectId);
-    } catch (error) {
-      if (error instanceof ReadFailed) throw error.cause;
-      found.push({ figure: 'unreadable', what: describeError(error), stored: '', rebuilt: '' });
-    }
-    return found;
-  });
-  return (await Promise.all(byCheck)).flat();
+/** A check that trips over a damaged record reports it, and stops no other. */
+async function runCheck(
+  checks: AuditChecks,
+  records: Records,
+  { scope, subjectId }: Audited,
+): Promise<Difference[]> {
+  const found: Difference[] = [];
+  const compare: Compare = (figure, ...figures) => {
+    for (const { what, stored, rebuilt } of differences(...figures))
+      found.push({ figure, what, stored: storable(stored), rebuilt: storable(rebuilt) });
+  };
+  try {
+    await checks[scope]?.(records, compare, subjectId);
+  } catch (error) {
+    if (error instanceof ReadFailed) throw error.cause;
+    found.push({ figure: 'unreadable', what: describeError(error), stored: '', rebuilt: '' });
+  }
+  return found;
+}
+
+export async function runChecks(records: Records, audited: Audited): Promise<Outcome> {
+  if (audited.scope === 'loan' && (await isBehind(records, audited.subjectId))) {
+    // Its account must equal its rows even so, though it stands overdrawn while the loan is being issued.
+    const found = (await runCheck(auditLedger, records, audited)).filter(
+      ({ figure }) => figure !== 'overdraft',
+    );
+    return found.length > 0 ? found : 'behind';
+  }
+  return (await Promise.all(CHECKS.map((checks) => runCheck(checks, records, audited)))).flat();
 }

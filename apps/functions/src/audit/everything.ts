@@ -40,7 +40,9 @@ class AllRecords implements Records {
   constructor(private readonly store: Store) {}
 
   all(name: StoredName): Promise<DocumentData[]> {
-    return (this.collections[name] ??= Readable.from(this.store.readThrough(this.store.collection(name))).toArray());
+    return (this.collections[name] ??= Readable.from(
+      this.store.readThrough(this.store.collection(name)),
+    ).toArray());
   }
 
   async list<Name extends StoredName>(name: Name, match: Match<Name>): Promise<Stored[Name][]> {
@@ -64,7 +66,14 @@ class AllRecords implements Records {
 }
 
 /** The rest of what the checks read. It is fetched beside the owners, to save round trips. */
-const OTHERS: StoredName[] = ['schedules', 'calendar', 'jobQueues', 'houseAccounts', 'bankPayments', 'payouts'];
+const OTHERS: StoredName[] = [
+  'schedules',
+  'calendar',
+  'jobQueues',
+  'houseAccounts',
+  'bankPayments',
+  'payouts',
+];
 
 async function everyone(records: AllRecords): Promise<Audited[]> {
   const ids = { investor: new Set<string>(), loan: new Set<string>() };
@@ -74,7 +83,11 @@ async function everyone(records: AllRecords): Promise<Audited[]> {
       if (loan) ids.loan.add(document[loan]);
     }
   });
-  const [rows] = await Promise.all([records.all('transactions'), ...named, ...OTHERS.map((name) => records.all(name))]);
+  const [rows] = await Promise.all([
+    records.all('transactions'),
+    ...named,
+    ...OTHERS.map((name) => records.all(name)),
+  ]);
   for (const account of new Set(rows.flatMap(({ from, to }) => [from, to]))) {
     const { kind, id } = placeOf(account);
     const scope = scopeOf(kind);

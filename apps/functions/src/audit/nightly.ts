@@ -38,7 +38,10 @@ export const auditNightly: Sweep = {
       to: furthest < yesterday ? furthest : yesterday,
       pass: 0,
       cursor: '',
-      rotation: { investor: await nextShare(store, 'investor', last), loan: await nextShare(store, 'loan', last) },
+      rotation: {
+        investor: await nextShare(store, 'investor', last),
+        loan: await nextShare(store, 'loan', last),
+      },
       checked: { investor: 0, loan: 0, house: 0 },
       differing: 0,
       createdAt: now,
@@ -52,11 +55,10 @@ export const auditNightly: Sweep = {
   },
 };
 
-async function finish({ store, services }: Context, work: Work, day: Day): Promise<void> {
+async function finish({ store }: Context, work: Work, day: Day): Promise<void> {
   const differing = await store.count(store.collection('auditFindings').where('status', '==', 'differs'));
   work.update('auditRuns', day, { differing, finishedAt: work.now });
   if (differing === 0) return;
-  services.log.error('The audit found differences', { day, differing });
   await alertAdmins(work, `audit ${day}`, {
     subject: { ru: 'расхождения в учёте', en: 'differences in the books' },
     text: {

@@ -14,7 +14,12 @@ export const auditPositions: AuditChecks = {
       records.get('summaries', id),
       records.list('positions', { investorId: id }),
     ]);
-    compare('summary', `summaries/${id}`, { id, ...summary }, { id, ...(await summaryOf(records, positions)) });
+    compare(
+      'summary',
+      `summaries/${id}`,
+      { id, ...summary },
+      { id, ...(await summaryOf(records, positions)) },
+    );
 
     const byMacro = sumsByKey(positions.map((position) => [position.macroRating, activePrincipal(position)]));
     compare('portfolioValue', `wallets/${id}.principalByMacro`, wallet?.principalByMacro, byMacro);
@@ -39,7 +44,9 @@ export const auditPositions: AuditChecks = {
     compare('slices', `loans/${id}.amount`, loan?.servicing ? loan.amount : 0, slices);
 
     const receipts = positions.flatMap(({ received }) => received);
-    const received = sumsByKey(PARTS.map((part) => [part, sum(receipts.map((receipt) => receipt[part] ?? 0))]));
+    const received = sumsByKey(
+      PARTS.map((part) => [part, sum(receipts.map((receipt) => receipt[part] ?? 0))]),
+    );
     compare('paidToHolders', `loanJournals/${id}.given`, journal && partsGiven(journal.given), received);
   },
 };

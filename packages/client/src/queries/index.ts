@@ -1,5 +1,6 @@
 export * from './account';
 export * from './approvals';
+export * from './audit';
 export * from './bank';
 export * from './borrower';
 export * from './history';

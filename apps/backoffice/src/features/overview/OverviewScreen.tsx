@@ -3,6 +3,7 @@ import { Grid, QueryContent, Stack, useFormat } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
 import { useToday } from '../../hooks';
+import { BooksLine } from '../books/BooksLine';
 import { JobsCard } from '../jobs/JobsCard';
 import { CalendarBanner } from './CalendarBanner';
 import { ArrearsCard, LiveLoansCard } from './loanCards';
@@ -17,6 +18,7 @@ export function OverviewScreen(): ReactNode {
       <MoneyHero />
       <Grid minWidth={380} gap={20}>
         <Stack gap={20}>
+          <BooksLine />
           <QueuesCard />
           <ArrearsCard />
         </Stack>
