@@ -168,7 +168,7 @@ test('a missed night is made up, by a job that dies and is delivered twice', asy
   metered,
   loan,
 }) => {
-  await addQuietWallets(platform, 1);
+  await addQuietWallets(platform, 2);
   platform.now -= DAY;
   await night(platform);
   platform.now += 3 * DAY;
