@@ -1,20 +1,21 @@
 import { findReferences } from '../bank/reference';
 import { identifierInput, isEmail } from '../inputs';
-import { wordsOf } from '../inputs/text';
+import { beginningsOf, cutText, wordsOf } from '../inputs/text';
 import type { Company, PersonProfile } from './model';
 
 const SHORTEST_KEY = 2;
 const LONGEST_KEY = 24;
 const MOST_WORDS = 8;
 
-const keyOf = (words: string[]): string => words.join('').slice(0, LONGEST_KEY);
+const keyOf = (words: string[]): string => cutText(words.join(''), LONGEST_KEY);
 
 /** Every beginning of a name, read from each of its words, and with the given name first. */
 function nameKeys(name: string): string[] {
   const words = wordsOf(name).slice(0, MOST_WORDS);
   return [...words.map((_, start) => words.slice(start)), words.slice(0, 2).reverse()]
     .map(keyOf)
-    .flatMap((key) => Array.from(key, (_, last) => key.slice(0, last + 1)).slice(SHORTEST_KEY - 1));
+    .flatMap(beginningsOf)
+    .filter((key) => key.length >= SHORTEST_KEY);
 }
 
 /** Firestore matches whole values only, so a profile lists all that it can be found by. */

@@ -5,4 +5,4 @@ export * from './identifier';
 export * from './numbers';
 export * from './problems';
 export { companyInnInput, kppInput, ogrnInput, passportInput, personInnInput } from './registry';
-export { blankAsNull, causeInput, foldText, fullNameInput, textInput, type Input } from './text';
+export { blankAsNull, causeInput, cutText, foldText, fullNameInput, textInput, type Input } from './text';

@@ -4,13 +4,20 @@ import { problem, type Problem } from './problems';
 /** A schema from what a person typed to the stored value. */
 export type Input<Value> = z.ZodType<Value, string>;
 
-/** One line: invisible marks are dropped, and each run of spaces, breaks and control characters is one space. */
+/** One line: invisible marks and half letters go, and each run of spaces, breaks and controls is one space. */
 export const foldText = (text: string): string =>
   text
     .normalize()
-    .replace(/\p{Cf}/gu, '')
+    .replace(/[\p{Cf}\p{Cs}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
+
+/** At most `length` UTF-16 units. Half a letter cannot be stored, so one that does not fit whole is left out. */
+export const cutText = (text: string, length: number): string => text.slice(0, length).replace(/\p{Cs}/gu, '');
+
+/** Each run of whole letters that a word starts with, shortest first. */
+export const beginningsOf = (word: string): string[] =>
+  [...word].map((_, last, letters) => letters.slice(0, last + 1).join(''));
 
 /** A name's words as they are compared: in lower case, with `ё` as `е`. */
 export const wordsOf = (text: string): string[] =>

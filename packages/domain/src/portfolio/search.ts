@@ -1,13 +1,13 @@
-import { wordsOf } from '../inputs/text';
+import { beginningsOf, cutText, wordsOf } from '../inputs/text';
 
 const LONGEST_KEYWORD = 12;
 
-const keywordsOf = (text: string): string[] => wordsOf(text).map((word) => word.slice(0, LONGEST_KEYWORD));
+const keywordsOf = (text: string): string[] => wordsOf(text).map((word) => cutText(word, LONGEST_KEYWORD));
 
 /** Every beginning of every word of a borrower's name. */
 export const positionKeywords = (companyName: string): string[] => [
   ...new Set(
-    keywordsOf(companyName).flatMap((word) => [...word].map((_, index) => word.slice(0, index + 1))),
+    keywordsOf(companyName).flatMap(beginningsOf),
   ),
 ];
 
