@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { migrate } from '@lepta/functions';
 import { expect, type Page } from '@playwright/test';
+import { itemsSetAside } from '../../dev/driver/damage';
 import { START, type Platform } from '../../dev/driver/platform';
 import { DevClock } from '../../dev/stack/clock';
 import { emulatorsLog } from '../../dev/stack/emulators';
@@ -15,7 +16,7 @@ export { expect };
 const serverErrors = async () =>
   (await readFile(emulatorsLog(ports), 'utf8'))
     .split('\n')
-    .filter((line) => line.includes('"severity":"ERROR"'));
+    .filter((line) => line.includes('"severity":"ERROR"') && !line.includes('Item set aside'));
 
 type Open = (who: Who, options?: DeviceOptions) => Promise<Page>;
 
@@ -40,6 +41,7 @@ export const test = stackTest.extend<Fixtures>({
       await awaitFunctions(ports);
       expect((await serverErrors()).slice(logged), "The functions' log").toEqual([]);
       await platform.backend.finishJobs();
+      expect(await itemsSetAside(platform), 'Items set aside').toEqual([]);
       expect(await platform.backend.audit(), 'The audit').toEqual([]);
     },
     { auto: true },

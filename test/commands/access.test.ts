@@ -68,7 +68,7 @@ const ALLOWED: Record<string, CommandName[]> = {
     'waiveLateCharge',
   ],
   'admin compliance credit treasury': ['approveProposal', 'declineProposal'],
-  'admin credit treasury': ['orderLoanPayout', 'cancelFundedLoan'],
+  'admin credit treasury': ['retrySetAside', 'orderLoanPayout', 'cancelFundedLoan'],
   'admin treasury': [
     'proposeBankDetails',
     'approveBankDetails',

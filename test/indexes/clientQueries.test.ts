@@ -99,6 +99,7 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   restructuringOffers: ['credit', [day]],
   pendingJobsOfLoan: ['credit', ['one']],
   pendingJobs: ['credit'],
+  setAsideItems: ['credit'],
   houseAccounts: ['credit'],
   latestReconciliation: ['credit'],
   auditRuns: ['treasury'],

@@ -73,6 +73,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   approvals: { staff },
   jobs: { staff },
   jobQueues: { staff },
+  setAside: { staff: ['admin', 'credit', 'treasury'] },
   houseAccounts: { staff },
   references: { staff },
   auditRuns: { staff },

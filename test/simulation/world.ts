@@ -52,7 +52,7 @@ export class World {
     });
     const log = {
       info() {},
-      error: (message: string) => void (message.includes('passed over') && this.breaches.push(message)),
+      error: (message: string) => void (message.includes('set aside') && this.breaches.push(message)),
     };
     // Small pages and chunks, so that a job of a few dozen holders can die part-way.
     this.platform = new Platform(

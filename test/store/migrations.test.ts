@@ -69,11 +69,13 @@ test('passes run in order and reach every document once, though two runs race', 
   expect(await recorded(platform)).toEqual(current);
 });
 
-test('a run that dies in a later migration has recorded the earlier one', async ({ platform }) => {
+test('a run stops at a document that it cannot upgrade, and has recorded the earlier migration', async ({
+  platform,
+}) => {
   const { store, services } = platform;
   await store.guarded((work) => work.set('sweepMarks', { id: 'mark', round: '' }));
   await record(platform).set({ ...current, format: FORMAT - 2 });
-  const dying = overEach('sweepMarks', () => Promise.reject(new Error('Killed')));
+  const dying = overEach('sweepMarks', () => Promise.reject(new TypeError('Damaged')));
   const migrations = [
     { format: FORMAT - 1, passes: [] },
     { format: FORMAT, passes: [dying] },

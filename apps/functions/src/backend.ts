@@ -5,6 +5,7 @@ import type { Credentials } from './core/commands/handlers';
 import { deciding } from './core/commands/proposals';
 import { openContext } from './core/context';
 import { fenced } from './core/formats/fence';
+import { retryJob } from './core/jobs/retry';
 import { resumeQueues, runJob, type JobHandlers } from './core/jobs/runner';
 import type { Services } from './core/services';
 import { runSchedule, type Schedule, type Sweep } from './core/sweeps';
@@ -30,7 +31,8 @@ export function createBackend(given: Services): Backend {
   const parts = subjects.map((create) => create());
   const ofSubjects = Object.assign({}, ...parts.map((part) => part.handlers));
   const handlers: Record<string, unknown> = { ...ofSubjects, ...deciding(ofSubjects) };
-  const jobs: JobHandlers = Object.assign({}, ...parts.map((part) => part.jobs));
+  const jobsOfSubjects = Object.assign({}, ...parts.map((part) => part.jobs));
+  const jobs: JobHandlers = { ...jobsOfSubjects, retry: retryJob(jobsOfSubjects) };
   const resumeJobs: Sweep = {
     schedule: 'everyTwoMinutes',
     async run(context) {

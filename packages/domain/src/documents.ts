@@ -14,7 +14,7 @@ import type {
 } from './bank/model';
 import type { Company, InnRecord, Passport, PersonProfile, Qualification, User } from './identity/model';
 import type { Reservation } from './investing/model';
-import type { Job, JobQueue } from './jobs';
+import type { Job, JobQueue, SetAsideItem } from './jobs';
 import type { AccountBalance, Transaction } from './ledger';
 import type { Loan, LoanFile } from './loans/model';
 import type { MarketOffer } from './market/model';
@@ -82,6 +82,7 @@ export interface Documents {
   bankDetailsApprovals: BankDetailsApproval;
   jobs: Job;
   jobQueues: JobQueue;
+  setAside: SetAsideItem;
   platform: PlatformStats;
   settings: Operator;
   release: Release;

@@ -4,12 +4,25 @@ import type { BankTask } from './bank/model';
 import { MINUTE, type Instant } from './calendar';
 import type { InvestingTask } from './investing/model';
 import type { MarketTask } from './market/model';
+import type { Kopecks } from './money';
 import type { ServicingTask } from './servicing/model';
 import type { CalendarTask } from './staff/calendar';
 
+export interface RetryTask {
+  kind: 'retry';
+  itemId: string;
+}
+
 /** What a job does: a `kind`, and its parameters. */
 export type Task =
-  InvestingTask | AutoInvestTask | ServicingTask | MarketTask | BankTask | CalendarTask | AuditTask;
+  | InvestingTask
+  | AutoInvestTask
+  | ServicingTask
+  | MarketTask
+  | BankTask
+  | CalendarTask
+  | AuditTask
+  | RetryTask;
 
 /** Work that touches too many documents for one commit. */
 export interface Job {
@@ -26,11 +39,36 @@ export interface Job {
   touchedAt: Instant;
 }
 
-/** The jobs of one queue run one at a time, in this order. */
+/** The jobs of one queue run one at a time, in this order. It is stored only while it has jobs or items set aside. */
 export interface JobQueue {
   id: string;
-  pending: string[];
+  pending?: string[];
+  /** How many items its jobs have set aside. */
+  setAside?: number;
 }
+
+/** What a job passed over because of a damaged record. It is deleted when a retry succeeds. */
+export interface SetAsideItem {
+  id: string;
+  queue: string;
+  collection: 'positions' | 'reservations' | 'marketOffers' | 'loans' | 'autoInvestSettings' | 'bankPayments';
+  recordId: string;
+  userId: string | null;
+  loanId: string | null;
+  /** The borrower, the investor or the other side of the payment. */
+  name: string | null;
+  /** The first job of each kind that passed it over, and where a retry of that job starts. */
+  missed: { jobId: string; kind: Task['kind']; cursor: string | null }[];
+  /** The money that waits for it, in named parts so that none counts twice. Null if the record cannot tell. */
+  held: Record<string, Kopecks> | null;
+  cause: string;
+  status: 'waiting' | 'retrying';
+  /** When a retry last failed. */
+  retriedAt: Instant | null;
+  createdAt: Instant;
+}
+
+export const MAX_ITEMS_RETRIED = 200;
 
 export const loanQueue = (loanId: string): string => `loan-${loanId}`;
 

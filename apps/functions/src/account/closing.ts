@@ -16,6 +16,12 @@ async function countCollections(work: Work, investorId: string): Promise<number>
   }).length;
 }
 
+/** A position that has been set aside may be owed money, even if it stands as repaid or written off. */
+async function countSetAside(work: Work, userId: string): Promise<number> {
+  const items = await work.list(work.collection('setAside').where('userId', '==', userId));
+  return items.filter(({ collection }) => collection === 'positions').length;
+}
+
 async function sumInFlight(work: Work, userId: string): Promise<Kopecks> {
   const payouts = await work.list(
     work.collection('payouts').where('userId', '==', userId).where('status', 'in', ['queued', 'batched']),
@@ -31,7 +37,9 @@ async function findBlocks(work: Work, userId: string): Promise<ClosingBlock[]> {
   ]);
   const user = await work.need('users', userId);
   const groups = (await work.get('summaries', userId))?.groups;
-  const activePositions = (groups?.active?.count ?? 0) + (groups?.overdue?.count ?? 0);
+  let activePositions = (groups?.active?.count ?? 0) + (groups?.overdue?.count ?? 0);
+  if (activePositions === 0 && (groups?.repaid?.count || groups?.default?.count))
+    activePositions = await countSetAside(work, userId);
   // Only an approved client can have moved money or applied for a loan.
   const approved = user.kycStatus === 'approved';
   const [inFlight, collections, loans] = await Promise.all([

@@ -1,4 +1,5 @@
-import { decideAutoPurchase, isPublished, isRaising, type Wallet } from '@lepta/domain';
+import assert from 'node:assert';
+import { decideAutoPurchase, isPublished, isRaising, type Strategy, type Wallet } from '@lepta/domain';
 import { needRefusal } from '../core/commands/authorise';
 import { investmentKeys, type Order } from '../investing/allocation';
 import { prospectOf } from '../investing/prospects';
@@ -10,6 +11,17 @@ export interface AutoOutcome {
   wallet?: Wallet;
 }
 
+/** A bound that is not a number would compare as if there were none. */
+export const isSoundStrategy = (strategy: Strategy): boolean =>
+  Array.isArray(strategy.ratings) &&
+  [
+    strategy.amountPerLoan,
+    strategy.minRate,
+    strategy.maxMacroShare,
+    strategy.maxTermMonths,
+    strategy.reserve,
+  ].every(Number.isFinite);
+
 /** It reads the settings afresh, so switching off or changing them takes effect within a run. */
 export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome> => ({
   reads: [['autoInvestSettings', investorId], ['users', investorId], ...investmentKeys(loanId, investorId)],
@@ -19,6 +31,7 @@ export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome
     const settings = await work.get('autoInvestSettings', investorId);
     const user = await work.need('users', investorId);
     if (!settings?.enabled || needRefusal('legal-texts', user)) return { loanWasOpen: true };
+    assert(isSoundStrategy(settings), 'The auto-invest settings lack their ratings or a figure');
 
     const buyer = { investorType: user.investorType, wallet: await work.need('wallets', investorId) };
     const prospect = await prospectOf(work, loan, user);

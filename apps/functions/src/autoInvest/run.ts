@@ -7,15 +7,16 @@ import {
   type AutoInvestTask,
   type PublishedLoan,
 } from '@lepta/domain';
-import { allocate, isBrokenOrder } from '../investing/allocation';
+import { allocate } from '../investing/allocation';
 import { inChunks } from '../core/jobs/chunks';
-import type { JobHandler } from '../core/jobs/handler';
-import type { Context, Services } from '../core/services';
+import type { JobHandler, JobOf } from '../core/jobs/handler';
+import type { Context } from '../core/services';
 import { derivedId } from '../core/store/ids';
+import { requireSoundLoan, setOrderAside } from './faults';
 import { openLoans } from './openLoans';
-import { autoOrder, type AutoOutcome } from './order';
+import { autoOrder, isSoundStrategy, type AutoOutcome } from './order';
 import { Shortlist } from './shortlist';
-import { enabledAmong } from './triggers';
+import { autoInvestInLoan, enabledAmong } from './triggers';
 
 /** Each step has to read every candidate's settings to put them in order, so steps are long. */
 const GROUPS_A_STEP = 200;
@@ -44,19 +45,28 @@ const placeOf = (loan: PublishedLoan): string => `${loan.fundraisingEndsAt} ${lo
 const turnOf = (loan: PublishedLoan, investorId: string): string =>
   placeOf(loan) + derivedId(loan.id, investorId);
 
-/** Offers a loan to one group. An investor whose documents are broken must not hold up the whole queue. */
-async function offer(services: Services, loanId: string, group: { id: string }[]): Promise<AutoOutcome[]> {
-  const orders = group.map(({ id }) => autoOrder(loanId, id));
-  return (await allocate(services, orders)).flatMap((ending, index) => {
-    if (ending.status === 'fulfilled') return ending.value;
-    if (!isBrokenOrder(ending.reason)) throw ending.reason;
-    const fields = { loanId, uid: group[index]?.id, cause: String(ending.reason) };
-    services.log.error('Auto-invest passed over an investor', fields);
-    return [];
-  });
+/** Offers a loan to one group. To the run, a loan that is set aside is no longer open. */
+async function offer(
+  context: Context,
+  job: JobOf<AutoInvestTask>,
+  loan: PublishedLoan,
+  group: { id: string }[],
+): Promise<AutoOutcome[]> {
+  const endings = await allocate(
+    context.services,
+    group.map(({ id }) => autoOrder(loan.id, id)),
+  );
+  const outcomes = endings.flatMap((ending) => (ending.status === 'fulfilled' ? ending.value : []));
+  for (const [index, { id: investorId }] of group.entries()) {
+    const ending = endings[index];
+    if (ending?.status !== 'rejected') continue;
+    const atFault = await setOrderAside(context, job, { loan, investorId }, ending.reason);
+    if (atFault === 'loan') return [...outcomes, { loanWasOpen: false }];
+  }
+  return outcomes;
 }
 
-export const runAutoInvest: JobHandler<AutoInvestTask> = async (context, job) => {
+const run: JobHandler<AutoInvestTask> = async (context, job) => {
   const { services } = context;
   const loans = await loansOf(context, job.task);
   const candidates = loans.length > 0 ? await candidatesOf(context, job.task) : [];
@@ -67,7 +77,10 @@ export const runAutoInvest: JobHandler<AutoInvestTask> = async (context, job) =>
   for (const loan of loans) {
     const afterLastTurn = `${placeOf(loan)}~`;
     if (afterLastTurn <= progress.cursor) continue;
-    const willing = candidates.filter((settings) => !checkFilters(settings, loan));
+    // Damaged settings go on to an order, which reports them.
+    const willing = candidates.filter(
+      (settings) => !isSoundStrategy(settings) || !checkFilters(settings, loan),
+    );
     const line = (loans.length > 1 ? await shortlist.forLoan(loan, willing) : willing)
       .map(({ id }) => ({ id, turn: turnOf(loan, id) }))
       .filter(({ turn }) => turn > progress.cursor)
@@ -75,7 +88,7 @@ export const runAutoInvest: JobHandler<AutoInvestTask> = async (context, job) =>
     for (const group of inChunks(line, services.tuning.chunkSize)) {
       if (groups === GROUPS_A_STEP) return progress;
       groups++;
-      const outcomes = await offer(services, loan.id, group);
+      const outcomes = await offer(context, job, loan, group);
       for (const { wallet } of outcomes) if (wallet) shortlist.remember(wallet);
       progress.cursor = group.at(-1)?.turn ?? progress.cursor;
       progress.processed += group.length;
@@ -85,4 +98,15 @@ export const runAutoInvest: JobHandler<AutoInvestTask> = async (context, job) =>
     if ((await services.clock()) > context.now + LONGEST_STEP) return progress;
   }
   return { ...progress, cursor: null };
+};
+
+/** A retry offers an investor the loans that are open today, or a loan to everyone. */
+export const runAutoInvest: JobHandler<AutoInvestTask> = async (context, job) => {
+  if (!job.retrying) return run(context, job);
+  const { collection, recordId } = job.retrying;
+  if (collection !== 'loans')
+    return run(context, { ...job, task: { ...job.task, loanId: null, investorIds: [recordId] } });
+  await requireSoundLoan(context.store, recordId);
+  await context.store.guarded((work) => autoInvestInLoan(work, recordId));
+  return { cursor: null, processed: 1 };
 };

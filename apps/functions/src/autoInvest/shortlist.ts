@@ -7,11 +7,12 @@ import {
   type Wallet,
 } from '@lepta/domain';
 import { needRefusal } from '../core/commands/authorise';
-import { isBrokenOrder } from '../investing/allocation';
 import { inChunks } from '../core/jobs/chunks';
+import { isRecordFault } from '../core/jobs/faults';
 import type { Context } from '../core/services';
 import type { StoredName } from '../core/store/collections';
 import type { Work } from '../core/store/work';
+import { isSoundStrategy } from './order';
 
 const READ_AT_ONCE = 1000;
 
@@ -53,7 +54,7 @@ export class Shortlist {
     const user = this.seen.peek('users', settings.id);
     const wallet = this.seen.peek('wallets', settings.id);
     // An investor whose documents are broken goes on to an order, which reports it.
-    if (!user || !wallet) return true;
+    if (!user || !wallet || !isSoundStrategy(settings)) return true;
     try {
       const buyer = { investorType: user.investorType, wallet };
       const prospect = { loan, own: false, reservation };
@@ -62,7 +63,7 @@ export class Shortlist {
         !decideAutoPurchase(settings, buyer, prospect, this.context.now).skip
       );
     } catch (error) {
-      if (isBrokenOrder(error)) return true;
+      if (isRecordFault(error)) return true;
       throw error;
     }
   }

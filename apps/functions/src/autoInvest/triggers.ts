@@ -15,9 +15,10 @@ export async function enabledAmong(
   investorIds: readonly string[],
 ): Promise<AutoInvestSettings[]> {
   await work.load(investorIds.map((id) => ['autoInvestSettings', id]));
-  return [...new Set(investorIds)]
-    .flatMap((id) => work.peek('autoInvestSettings', id) ?? [])
-    .filter(({ enabled }) => enabled);
+  return [...new Set(investorIds)].flatMap((id) => {
+    const settings = work.peek('autoInvestSettings', id);
+    return settings?.enabled ? { ...settings, id } : [];
+  });
 }
 
 /** Drafts a run that offers a newly published loan to everyone. */

@@ -6,9 +6,9 @@ import {
   confirmStatement,
   discardStalePreviews,
   discardStatement,
-  importPart,
   uploadStatement,
 } from './statements/imports';
+import { importPart } from './statements/importJob';
 import { reconcile, reconcileDaily } from './statements/reconciliation';
 import { reversePayment } from './payments/reversal';
 import { failPayout, settlePayout } from './payouts/settlement';

@@ -1,7 +1,7 @@
-import { AssertionError } from 'node:assert';
-import { Refused, reservationId } from '@lepta/domain';
+import { reservationId } from '@lepta/domain';
 import { openContext } from '../core/context';
 import { inChunks } from '../core/jobs/chunks';
+import { isRecordFault } from '../core/jobs/faults';
 import type { Services } from '../core/services';
 import { Contention } from '../core/store/store';
 import type { Work } from '../core/store/work';
@@ -26,12 +26,6 @@ export const investmentKeys = (loanId: string, investorId: string): Keys => [
   ['reservations', reservationId(loanId, investorId)],
 ];
 
-/** Whether the fault lies in one order's documents, and not in reaching the database. */
-export function isBrokenOrder(error: unknown): boolean {
-  if (error instanceof Refused) return error.refusal.reason !== 'upgrading';
-  return [AssertionError, TypeError, RangeError].some((kind) => error instanceof kind);
-}
-
 async function placeAll<Result>(work: Work, orders: readonly Order<Result>[]): Promise<Result[]> {
   await work.load(orders.flatMap(({ reads }) => reads));
   const results: Result[] = [];
@@ -54,7 +48,7 @@ export async function allocate<Result>(
     const results = await store.guarded((work) => placeAll(work, orders), attempts);
     return results.map((value) => ({ status: 'fulfilled', value }));
   } catch (reason) {
-    if (!divisible || !(reason instanceof Contention || isBrokenOrder(reason)))
+    if (!divisible || !(reason instanceof Contention || isRecordFault(reason)))
       return orders.map(() => ({ status: 'rejected', reason }));
 
     const settled: PromiseSettledResult<Result>[] = [];

@@ -1,8 +1,10 @@
+import assert from 'node:assert';
 import {
   availableOf,
   leftToRaise,
   reservationId,
   reservedOf,
+  sum,
   yearOf,
   type Kopecks,
   type Prospect,
@@ -64,9 +66,14 @@ export async function reserve(
   return { reserved, funded };
 }
 
+/** A reservation states its owner and its amount twice. No wallet is read to vouch for them, so they must agree. */
+export const isSound = ({ id, loanId, investorId, amount, chargedByYear }: Reservation): boolean =>
+  id === reservationId(loanId, investorId) && amount === sum(Object.values(chargedByYear ?? {}));
+
 /** Gives a held reservation's money back, and restores the limit of each year that it was charged to. */
 export function release(work: Work, reservation: Reservation, status: 'cancelled' | 'refunded'): void {
   const { id, investorId, loanId, companyName, macroRating, amount, chargedByYear } = reservation;
+  assert(isSound(reservation), 'The reservation contradicts itself');
   work.update('reservations', id, { status });
   post(work, {
     type: 'refund',

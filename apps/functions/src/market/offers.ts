@@ -7,9 +7,16 @@ import {
   type ScheduledPosition,
 } from '@lepta/domain';
 import { isQueueBusy } from '../core/jobs/handler';
+import { isSetAside, type ItemFacts } from '../core/jobs/setAside';
 import type { Work } from '../core/store/work';
 
 export type Withdrawal = NonNullable<MarketOffer['withdrawnBecause']>;
+
+export const describeOffer = ({ sellerId, loanId, companyName }: MarketOffer): Partial<ItemFacts> => ({
+  userId: sellerId,
+  loanId,
+  name: companyName,
+});
 
 export function markWithdrawn(work: Work, offerId: string, withdrawnBecause: Withdrawal): void {
   work.update('marketOffers', offerId, { status: 'withdrawn', withdrawnBecause, closedAt: work.now });
@@ -29,6 +36,7 @@ export function keepOfferInStep(
 }
 
 /** While a loan has a job, its positions lag behind it, and one that changed hands could be missed. */
-export async function requireSettledLoan(work: Work, { loanId, companyName }: Position): Promise<void> {
+export async function requireSettledLoan(work: Work, { id, loanId, companyName }: Position): Promise<void> {
   if (await isQueueBusy(work, loanQueue(loanId))) refuse({ reason: 'payout-running', companyName });
+  if (await isSetAside(work, loanQueue(loanId), id)) refuse({ reason: 'position-set-aside', companyName });
 }

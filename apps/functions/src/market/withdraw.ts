@@ -1,9 +1,9 @@
 import { refuse, type MarketOffer } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
-import { walkPage } from '../core/jobs/chunks';
 import { enqueue, type JobHandler } from '../core/jobs/handler';
+import { walkJob } from '../core/jobs/walkJob';
 import type { Work } from '../core/store/work';
-import { markWithdrawn, type Withdrawal } from './offers';
+import { describeOffer, markWithdrawn, type Withdrawal } from './offers';
 
 function withdraw(work: Work, offer: MarketOffer, because: Withdrawal): void {
   if (offer.status !== 'open') return;
@@ -25,12 +25,12 @@ export function withdrawOffersOf(work: Work, sellerId: string): void {
   enqueue(work, `seller-${sellerId}`, { kind: 'withdraw-offers', sellerId });
 }
 
-export const withdrawOffers: JobHandler<{ sellerId: string }> = (context, { task, cursor, createdAt }) =>
-  walkPage(context, {
+export const withdrawOffers: JobHandler<{ sellerId: string }> = (context, job) =>
+  walkJob(context, job, {
     collection: 'marketOffers',
-    where: (all) => all.where('sellerId', '==', task.sellerId).where('status', '==', 'open'),
-    cursor,
+    where: (all) => all.where('sellerId', '==', job.task.sellerId).where('status', '==', 'open'),
+    describe: describeOffer,
     apply(work, offers) {
-      for (const offer of offers) if (offer.createdAt <= createdAt) withdraw(work, offer, 'frozen');
+      for (const offer of offers) if (offer.createdAt <= job.createdAt) withdraw(work, offer, 'frozen');
     },
   });

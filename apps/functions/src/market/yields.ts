@@ -1,8 +1,9 @@
 import { offerFigures } from '@lepta/domain';
-import { walkPage } from '../core/jobs/chunks';
 import { enqueue, type JobHandler } from '../core/jobs/handler';
+import { walkJob } from '../core/jobs/walkJob';
 import type { Sweep } from '../core/sweeps';
 import { scheduleKey, scheduleOf } from '../portfolio/schedules';
+import { describeOffer } from './offers';
 
 export const refreshYields: Sweep = {
   schedule: 'everyHour',
@@ -12,11 +13,11 @@ export const refreshYields: Sweep = {
   },
 };
 
-export const refreshOffers: JobHandler<unknown> = (context, { cursor }) =>
-  walkPage(context, {
+export const refreshOffers: JobHandler<unknown> = (context, job) =>
+  walkJob(context, job, {
     collection: 'marketOffers',
     where: (all) => all.where('status', '==', 'open'),
-    cursor,
+    describe: describeOffer,
     async apply(work, offers) {
       await work.load(offers.map(scheduleKey));
       for (const offer of offers.filter(({ status }) => status === 'open')) {

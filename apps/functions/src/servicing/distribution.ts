@@ -4,18 +4,23 @@ import {
   isIssued,
   loanAccountOf,
   loanPartOf,
+  loanQueue,
   receiptOf,
   takeStep,
+  type Day,
+  type Kopecks,
+  type LoanStep,
   type Position,
   type Schedule,
   type StepTask,
 } from '@lepta/domain';
-import { walkPage } from '../core/jobs/chunks';
 import type { JobHandler, JobOf } from '../core/jobs/handler';
+import { walkJob } from '../core/jobs/walkJob';
 import { post } from '../core/ledger/post';
 import { keepOfferInStep } from '../market/offers';
 import { notify } from '../core/messaging/notify';
 import { derivedId } from '../core/store/ids';
+import type { Reader } from '../core/store/store';
 import type { Work } from '../core/store/work';
 import { arrearsNotice } from './notices';
 import { changePosition } from '../portfolio/positions';
@@ -23,6 +28,11 @@ import { scheduleOf } from '../portfolio/schedules';
 
 /** The versions of the schedule that positions stand on before a step, and after it. */
 type Versions = Record<'before' | 'after', Schedule>;
+
+const versionsOf = async (reader: Reader, { loanId, step }: StepTask): Promise<Versions> => ({
+  before: await scheduleOf(reader, { loanId, scheduleVersion: step.earlierVersion }),
+  after: await scheduleOf(reader, { loanId, ...step }),
+});
 
 /** Where only whole installments are paid, the later ones are the same before and after, and can be left out. */
 function changedPart({ before, after }: Versions, position: Position, next: Position): Versions {
@@ -41,6 +51,8 @@ const ROW_TYPES = { principal: 'principal', interest: 'interest', charge: 'lateC
 function follow(work: Work, job: JobOf<StepTask>, position: Position, versions: Versions): void {
   const { id: positionId, investorId, loanId, companyName, lo } = position;
   const { step } = job.task;
+  assert(position.step === step.number - 1, 'The position has not taken the step before');
+  assert(typeof investorId === 'string' && investorId, 'The position has no owner');
   const receipt = receiptOf(position, step, work.today);
   const next = takeStep(position, step, receipt);
   const { before, after } = changedPart(versions, position, next);
@@ -65,6 +77,27 @@ function follow(work: Work, job: JobOf<StepTask>, position: Position, versions: 
 
   const kind = arrearsNotice(position.group, step.status) ?? step.news;
   if (kind) notify(work, investorId, { kind, loanId, companyName }, derivedId(job.id, lo));
+}
+
+/** Drafts, in order, each step that the loan's other positions have taken and this one has not. */
+export async function catchUp(work: Work, loanId: string, positionId: string): Promise<void> {
+  const finished = await work.list(
+    work.collection('jobs').where('queue', '==', loanQueue(loanId)).where('status', '==', 'done'),
+  );
+  const distributions = finished
+    .flatMap(({ task, ...job }) => ('step' in task ? { ...job, task } : []))
+    .sort((a, b) => a.task.step.number - b.task.step.number);
+  for (const job of distributions) {
+    const position = await work.need('positions', positionId);
+    if (position.status === 'sold' || position.step >= job.task.step.number) continue;
+    follow(work, job, position, await versionsOf(work, job.task));
+  }
+}
+
+/** Principal is counted from where the position stands, so a later step's figure replaces an earlier one's. */
+function heldFor(position: Position, step: LoanStep, today: Day): Record<string, Kopecks> {
+  const { principal, interest, charge = 0 } = receiptOf(position, step, today);
+  return { principal, [`step${step.number}`]: interest + charge };
 }
 
 /** What a position has beside its loan's part, which is half of the document and is not fetched for each. */
@@ -102,18 +135,23 @@ export const distribute: JobHandler<StepTask> = async (context, job) => {
   const loan = await records.need('loans', loanId);
   assert(isIssued(loan));
   const shared = loanPartOf(loan);
-  const versions = {
-    before: await scheduleOf(records, { loanId, scheduleVersion: step.earlierVersion }),
-    after: await scheduleOf(records, { loanId, ...step }),
-  };
-  return walkPage(context, {
+  const versions = await versionsOf(records, job.task);
+  return walkJob(context, job, {
     collection: 'positions',
     where: (all) => all.where('loanId', '==', loanId).where('sale', '==', null),
     fields: OWN_FIELDS,
-    cursor: job.cursor,
+    describe: (own) => ({
+      userId: own.investorId,
+      loanId,
+      name: loan.companyName,
+      held: () => heldFor({ ...own, ...shared }, step, context.today),
+    }),
     apply(work, positions) {
-      for (const own of positions)
-        if (own.step < step.number) follow(work, job, Object.assign({}, shared, own), versions);
+      if (job.retrying) return catchUp(work, loanId, job.retrying.recordId);
+      for (const own of positions) {
+        if (own.step >= step.number) continue;
+        follow(work, job, Object.assign({}, shared, own), versions);
+      }
     },
   });
 };

@@ -7,19 +7,25 @@ import {
   openPosition,
   recordsAtIssue,
   reservedOf,
+  sum,
   type Day,
   type Kopecks,
   type Payout,
   type Reservation,
+  type Slice,
 } from '@lepta/domain';
-import { walkPage } from '../core/jobs/chunks';
 import { enqueue, type JobHandler } from '../core/jobs/handler';
+import { walkJob } from '../core/jobs/walkJob';
 import { post, postUnlessZero } from '../core/ledger/post';
 import { notify } from '../core/messaging/notify';
 import { derivedId } from '../core/store/ids';
+import type { Store } from '../core/store/store';
 import type { Work } from '../core/store/work';
+import { describeReservation } from '../investing/heldReservations';
+import { isSound } from '../investing/reservations';
 import { addPosition } from '../portfolio/positions';
 import { readCalendar, scheduleOf } from '../portfolio/schedules';
+import { catchUp } from './distribution';
 import { draftRevision } from './revise';
 
 /**
@@ -54,32 +60,53 @@ function lend(work: Work, reservation: Reservation, rowId: string): void {
   post(work, { id: rowId, type: 'issue', amount, ...accounts, loanId, positionId: id, companyName });
 }
 
-/** Turns reservations into positions, whose slices lie end to end in id order. */
+/** What the ledger shows to have been reserved, for a reservation whose own word cannot be taken. */
+async function reservedByLedger(store: Store, loanId: string, reservationId: string): Promise<Kopecks> {
+  const investorId = reservationId.replace(`_${loanId}`, '');
+  const rows = await store.list(
+    store.collection('transactions').where('userId', '==', investorId).where('loanId', '==', loanId),
+  );
+  const total = (wanted: string): Kopecks =>
+    sum(rows.filter(({ type }) => type === wanted).map(({ amount }) => amount));
+  return total('invest') - total('refund');
+}
+
+/** Turns reservations into positions, whose slices lie end to end in id order. One set aside keeps its slice. */
 export const issue: JobHandler<{ loanId: string }> = async (context, job) => {
   const loan = await context.store.need('loans', job.task.loanId);
   assert(isIssued(loan));
   const schedule = await scheduleOf(context.store, { loanId: loan.id, scheduleVersion: 1 });
   // The cursor also holds where its page's first slice starts.
   const [start = '0', after = null] = job.cursor?.split(':') ?? [];
-  const starts = new Map<string, Kopecks>();
+  const slices = new Map<string, Slice>();
   let end = Number(start);
 
-  const { cursor, processed } = await walkPage(context, {
-    collection: 'reservations',
-    where: (all) => all.where('loanId', '==', loan.id).where('status', 'in', ['held', 'issued']),
-    cursor: after,
-    inOrder({ id, amount }) {
-      starts.set(id, end);
-      end += amount;
+  const { cursor, processed } = await walkJob(
+    context,
+    { ...job, cursor: after },
+    {
+      collection: 'reservations',
+      where: (all) => all.where('loanId', '==', loan.id).where('status', 'in', ['held', 'issued']),
+      async inOrder(reservation, id) {
+        const lo = end;
+        end += isSound(reservation) ? reservation.amount : await reservedByLedger(context.store, loan.id, id);
+        slices.set(id, { lo, hi: end });
+      },
+      describe: (reservation, id) => ({
+        ...describeReservation(reservation),
+        cursor: `${slices.get(id)?.lo}`,
+      }),
+      async apply(work, reservations) {
+        for (const reservation of reservations.filter(({ status }) => status === 'held')) {
+          const slice = slices.get(reservation.id);
+          assert(slice && isSound(reservation), 'The reservation contradicts itself');
+          assert(slice.lo + reservation.amount === slice.hi, 'The reservation does not fill its slice');
+          lend(work, reservation, derivedId(job.id, slice.lo));
+          addPosition(work, { position: openPosition(loan, reservation, slice.lo, work.now), schedule });
+        }
+        if (job.retrying) await catchUp(work, loan.id, job.retrying.recordId);
+      },
     },
-    apply(work, reservations) {
-      for (const reservation of reservations.filter(({ status }) => status === 'held')) {
-        const lo = starts.get(reservation.id);
-        assert(lo !== undefined);
-        lend(work, reservation, derivedId(job.id, lo));
-        addPosition(work, { position: openPosition(loan, reservation, lo, work.now), schedule });
-      }
-    },
-  });
+  );
   return { cursor: cursor && `${end}:${cursor}`, processed };
 };

@@ -8,8 +8,8 @@ import {
   type WorkingCalendar,
 } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
-import { walkPage } from '../core/jobs/chunks';
 import { enqueue, type JobHandler } from '../core/jobs/handler';
+import { walkJob } from '../core/jobs/walkJob';
 import { readCalendar, readLoanRecords } from '../portfolio/schedules';
 import { draftRevision } from '../servicing/revise';
 
@@ -29,11 +29,11 @@ function needsRevision({ servicing, nextDueDate }: Loan, calendar: WorkingCalend
   return awaitsSweep || servicing.payBy !== payByDay(nextDueDate, calendar);
 }
 
-export const movePayByDays: JobHandler<unknown> = (context, { cursor }) =>
-  walkPage(context, {
+export const movePayByDays: JobHandler<unknown> = (context, job) =>
+  walkJob(context, job, {
     collection: 'loans',
     where: (all) => all.where('status', 'in', ['active', 'overdue', 'default']),
-    cursor,
+    describe: ({ companyName }, loanId) => ({ loanId, name: companyName }),
     async apply(work, loans) {
       const calendar = await readCalendar(work);
       for (const loan of loans)

@@ -1,4 +1,5 @@
 import type { CalendarTask, staffCommands } from '@lepta/domain';
+import { retrySetAside } from '../core/jobs/retry';
 import type { Subject } from '../core/subject';
 import { movePayByDays, saveCalendarYear } from './calendar';
 import { addStaff, setStaffRoles } from './members';
@@ -17,6 +18,7 @@ export const staff = (): Subject<typeof staffCommands, CalendarTask> => ({
     saveOperator,
     saveTariff,
     saveCalendarYear,
+    retrySetAside,
     proposeBankDetails,
     approveBankDetails,
     declineBankDetails,

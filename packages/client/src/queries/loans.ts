@@ -1,4 +1,4 @@
-import { loanQueue, type Day, type LoanStatus, type MacroRating } from '@lepta/domain';
+import { loanQueue, MAX_ITEMS_RETRIED, type Day, type LoanStatus, type MacroRating } from '@lepta/domain';
 import type { DocumentSpec, ListSpec, Order } from '../specs';
 import { anyOf, NEWEST_FIRST, OLDEST_FIRST, PENDING } from './clauses';
 
@@ -95,6 +95,13 @@ export const pendingJobs = (): ListSpec<'jobs'> => ({
   where: PENDING,
   orderBy: [['touchedAt', 'asc']],
   limit: 10,
+});
+
+/** The oldest, as many as one retry takes. */
+export const setAsideItems = (): ListSpec<'setAside'> => ({
+  collection: 'setAside',
+  orderBy: [['createdAt', 'asc']],
+  limit: MAX_ITEMS_RETRIED,
 });
 
 export const houseAccounts = (): ListSpec<'houseAccounts'> => ({ collection: 'houseAccounts' });

@@ -71,6 +71,7 @@ export interface PaymentTarget {
 }
 
 export type UnmatchedCause =
+  | 'damaged-record'
   | 'no-reference'
   | 'several-references'
   | 'not-the-owner'

@@ -13,7 +13,8 @@ export const foldText = (text: string): string =>
     .trim();
 
 /** At most `length` UTF-16 units. Half a letter cannot be stored, so one that does not fit whole is left out. */
-export const cutText = (text: string, length: number): string => text.slice(0, length).replace(/\p{Cs}/gu, '');
+export const cutText = (text: string, length: number): string =>
+  text.slice(0, length).replace(/\p{Cs}/gu, '');
 
 /** Each run of whole letters that a word starts with, shortest first. */
 export const beginningsOf = (word: string): string[] =>

@@ -11,6 +11,7 @@ export type MarketRefusal =
   | { reason: 'position-not-active'; companyName: string }
   | { reason: 'already-listed'; companyName: string }
   | { reason: 'installment-unpaid'; companyName: string }
+  | { reason: 'position-set-aside'; companyName: string }
   | { reason: 'payout-running'; companyName: string };
 
 export const marketCommands = {

@@ -6,9 +6,7 @@ const keywordsOf = (text: string): string[] => wordsOf(text).map((word) => cutTe
 
 /** Every beginning of every word of a borrower's name. */
 export const positionKeywords = (companyName: string): string[] => [
-  ...new Set(
-    keywordsOf(companyName).flatMap(beginningsOf),
-  ),
+  ...new Set(keywordsOf(companyName).flatMap(beginningsOf)),
 ];
 
 /** The one keyword to look up for typed text: its longest word. Null when it has none. */

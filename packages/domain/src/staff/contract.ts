@@ -11,6 +11,7 @@ import {
   problem,
   textInput,
 } from '../inputs';
+import { MAX_ITEMS_RETRIED } from '../jobs';
 import { percent } from '../money';
 import { calendarYearInput, type CalendarRefusal } from './calendar';
 import { MAX_FEE_PERCENT, MAX_LATE_CHARGE_RATE, STAFF_ROLES } from './model';
@@ -57,6 +58,11 @@ export const staffCommands = {
     }),
   ),
   saveCalendarYear: once(['admin'], calendarYearInput),
+  /** An item that is gone, or is being retried already, is passed over. */
+  retrySetAside: once(
+    ['treasury', 'credit'],
+    z.object({ itemIds: z.array(documentId).min(1).max(MAX_ITEMS_RETRIED) }),
+  ),
   proposeBankDetails: once(['treasury'], bankDetailsInput, answers<{ approvalId: string }>()),
   approveBankDetails: once(['treasury'], approval),
   declineBankDetails: once(['treasury'], approval),

@@ -52,6 +52,7 @@ export const ACTIONS: Record<string, Wording> = {
   setStaffRoles: { ru: 'Роли изменены', en: 'Roles changed' },
   saveOperator: { ru: 'Данные оператора изменены', en: 'Operator’s details changed' },
   saveTariff: { ru: 'Тариф изменён', en: 'Tariff changed' },
+  retrySetAside: { ru: 'Повтор отложенных записей', en: 'Items set aside retried' },
   saveCalendarYear: { ru: 'Календарь изменён', en: 'Calendar changed' },
   proposeBankDetails: { ru: 'Реквизиты предложены', en: 'Bank details proposed' },
   approveBankDetails: { ru: 'Реквизиты утверждены', en: 'Bank details approved' },

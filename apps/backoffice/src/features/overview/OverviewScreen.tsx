@@ -5,6 +5,7 @@ import { Page } from '../../components';
 import { useToday } from '../../hooks';
 import { BooksLine } from '../books/BooksLine';
 import { JobsCard } from '../jobs/JobsCard';
+import { SetAsideCard } from '../jobs/SetAsideCard';
 import { CalendarBanner } from './CalendarBanner';
 import { ArrearsCard, LiveLoansCard } from './loanCards';
 import { MoneyHero } from './MoneyHero';
@@ -16,6 +17,7 @@ export function OverviewScreen(): ReactNode {
     <Page subtitle={useFormat().longDay(useToday())}>
       <CalendarBanner />
       <MoneyHero />
+      <SetAsideCard />
       <Grid minWidth={380} gap={20}>
         <Stack gap={20}>
           <BooksLine />

@@ -46,6 +46,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
       'awaits-approval': 'Платёж ждёт утверждения',
     },
     cause: {
+      'damaged-record': 'Отложен: повреждена запись',
       'no-reference': 'Нет верного кода платежа',
       'several-references': 'Несколько кодов платежа',
       'not-the-owner': 'Платит не владелец кошелька',
@@ -132,6 +133,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
       'awaits-approval': 'The payment awaits a second approver',
     },
     cause: {
+      'damaged-record': 'Set aside: a record is damaged',
       'no-reference': 'No valid reference',
       'several-references': 'Several references',
       'not-the-owner': 'The payer does not own the wallet',

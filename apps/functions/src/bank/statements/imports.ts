@@ -9,21 +9,20 @@ import {
   signedSum,
   sum,
   BANK_FILE_LIMITS,
-  type OutcomeTotals,
-  type PreviewLine,
   type StatementImport,
 } from '@lepta/domain';
 import pMap from 'p-map';
 import type { Handler } from '../../core/commands/handlers';
 import { inChunks } from '../../core/jobs/chunks';
-import { enqueue, type JobHandler } from '../../core/jobs/handler';
+import { enqueue } from '../../core/jobs/handler';
 import { recordAction } from '../../core/commands/auditTrail';
 import { newId } from '../../core/store/ids';
 import type { Store } from '../../core/store/store';
 import type { Work } from '../../core/store/work';
 import type { Sweep } from '../../core/sweeps';
 import { importedNewestFirst, latestStatement } from './latest';
-import { importLines } from './matching';
+import { previewLines } from './heldLines';
+import { totalsOf } from './importJob';
 import { accountHolder } from '../../transfers/owners';
 import { refuseSplitDay } from './splitDay';
 import type { Statement } from '../statement';
@@ -40,16 +39,6 @@ const unpack = (gzipBase64: string): Promise<Buffer> =>
     (error: unknown) =>
       refuse({ reason: error instanceof RangeError ? 'statement-too-large' : 'not-a-statement' }),
   );
-
-function totalsOf(lines: readonly PreviewLine[]): OutcomeTotals {
-  const totals: OutcomeTotals = {};
-  for (const { outcome, amount } of lines) {
-    const total = (totals[outcome] ??= { count: 0, amount: 0 });
-    total.count++;
-    total.amount += amount;
-  }
-  return totals;
-}
 
 /** Whether the latest statement ends before this one begins, at another balance than it opens with. */
 async function leavesGap(store: Store, { from, opening }: Statement): Promise<boolean> {
@@ -81,7 +70,7 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
   const parts = inChunks(lines, PART_SIZE);
   const [gap, previewed] = await Promise.all([
     leavesGap(store, statement),
-    pMap(parts, (part) => importLines(store.scratch(), part), { concurrency }),
+    pMap(parts, (part) => previewLines(store, part), { concurrency }),
     refuseSplitDay(store, { day: from, opening, lines }, lastDay, closing),
   ]);
   if (gap) warnings.push('gap');
@@ -135,19 +124,6 @@ export const confirmStatement: Handler<'confirmStatement'> = async (work, { impo
   enqueue(work, IMPORT_QUEUE, { kind: 'import-statement', importId }, count);
   return null;
 };
-
-/** A transaction, so that a hand entry made at the same moment is either seen here or refused there. */
-export const importPart: JobHandler<{ importId: string }> = ({ store }, { task: { importId }, cursor }) =>
-  store.transact(async (work) => {
-    const index = Number(cursor);
-    const isLast = index + 1 >= partIds(await work.need('statementImports', importId)).length;
-    const part = await work.get('statementParts', partId(importId, index));
-    const lines = await importLines(work, part?.lines ?? []);
-    if (part) work.delete('statementParts', part.id);
-    work.add('statementImports', importId, { imported: lines.length, outcomes: totalsOf(lines) });
-    if (isLast) work.update('statementImports', importId, { status: 'done' });
-    return { cursor: isLast ? null : String(index + 1), processed: lines.length };
-  });
 
 function discard(work: Work, upload: StatementImport): void {
   for (const id of partIds(upload)) work.delete('statementParts', id);

@@ -4,6 +4,7 @@ import type { Services } from '../services';
 import type { Stored, StoredName } from '../store/collections';
 import type { Store } from '../store/store';
 import type { Work } from '../store/work';
+import { isolatingFaults } from './faults';
 import type { Progress } from './handler';
 
 export const inChunks = <Item>(items: readonly Item[], size: number): Item[][] =>
@@ -11,7 +12,7 @@ export const inChunks = <Item>(items: readonly Item[], size: number): Item[][] =
     items.slice(index * size, (index + 1) * size),
   );
 
-interface Walk<Name extends StoredName, Field extends keyof Stored[Name]> {
+export interface Walk<Name extends StoredName, Field extends keyof Stored[Name]> {
   collection: Name;
   /** Equality filters only: the walk is in id order. */
   where(all: Query<Stored[Name]>): Query<Stored[Name]>;
@@ -19,12 +20,14 @@ interface Walk<Name extends StoredName, Field extends keyof Stored[Name]> {
   fields?: readonly (Field & string)[];
   cursor: string | null;
   /** Sees each document once, in id order, before its chunk is applied. */
-  inOrder?(document: Pick<Stored[Name], Field>): void;
+  inOrder?(document: Pick<Stored[Name], Field>, id: string): Promise<void>;
   /** Must write each document that it acts on, and pass over those that it finds already dealt with. */
   apply(work: Work, chunk: Pick<Stored[Name], Field>[]): void | Promise<void>;
+  /** Takes a document that `apply` fails on, and the walk goes on. Without it, none is ever passed over. */
+  onFault?(id: string, fault: unknown): Promise<void>;
 }
 
-/** One step of a job: commits a page in guarded chunks, several at a time, while the rest still arrives. */
+/** One step of a job or a migration: commits a page in guarded chunks, several at a time, while the rest still arrives. */
 export async function walkPage<
   Name extends StoredName,
   Field extends keyof Stored[Name] = keyof Stored[Name],
@@ -44,7 +47,7 @@ export async function walkPage<
   async function* chunks(): AsyncGenerator<QueryDocumentSnapshot<Stored[Name]>[]> {
     const chunk: QueryDocumentSnapshot<Stored[Name]>[] = [];
     for await (const snapshot of store.stream(next(pageSize))) {
-      walk.inOrder?.(snapshot.data());
+      if (walk.inOrder) await walk.inOrder(snapshot.data(), snapshot.id);
       cursor = snapshot.id;
       processed++;
       chunk.push(snapshot);
@@ -56,13 +59,15 @@ export async function walkPage<
   }
 
   function commit(chunk: QueryDocumentSnapshot<Stored[Name]>[]): Promise<void> {
+    const attempt = (ids: readonly string[]): Promise<void> =>
+      store.guarded(async (work) => {
+        // The first attempt uses the snapshots up, so a later one reads afresh.
+        work.adopt(chunk.splice(0));
+        await work.load(ids.map((id) => [collection, id]));
+        return walk.apply(work, ids.flatMap((id) => work.peek(collection, id) ?? []) as Stored[Name][]);
+      });
     const ids = chunk.map(({ id }) => id);
-    return store.guarded(async (work) => {
-      // The first attempt uses the snapshots up, so a later one reads afresh.
-      work.adopt(chunk.splice(0));
-      await work.load(ids.map((id) => [collection, id]));
-      return walk.apply(work, ids.flatMap((id) => work.peek(collection, id) ?? []) as Stored[Name][]);
-    });
+    return walk.onFault ? isolatingFaults(ids, attempt, walk.onFault) : attempt(ids);
   }
 
   await pMap(chunks(), commit, { concurrency, stopOnError: false });

@@ -1,4 +1,4 @@
-import type { Job, Task } from '@lepta/domain';
+import type { Job, SetAsideItem, Task } from '@lepta/domain';
 import type { Context } from '../services';
 import { newId } from '../store/ids';
 import type { Work } from '../store/work';
@@ -9,7 +9,11 @@ export interface Progress {
   processed: number;
 }
 
-export type JobOf<Kind> = Omit<Job, 'task'> & { task: Kind };
+export type JobOf<Kind> = Omit<Job, 'task'> & {
+  task: Kind;
+  /** Set when a finished job is run again for one item, which must then get all that it has missed. */
+  retrying?: SetAsideItem;
+};
 
 /**
  * Does one bounded step, from `job.cursor`. A step may be repeated, run twice at once, or run by a stale
@@ -36,6 +40,5 @@ export function enqueue(work: Work, queue: string, task: Task, total: number | n
   });
 }
 
-/** A queue's document exists only while it has jobs. */
 export const isQueueBusy = async (work: Work, queue: string): Promise<boolean> =>
-  (await work.get('jobQueues', queue)) !== null;
+  Boolean((await work.get('jobQueues', queue))?.pending?.length);

@@ -12,7 +12,7 @@ export type JobHandlers = Record<string, JobHandler<{ kind: string }>>;
 const QUEUES_AT_ONCE = 4;
 
 async function headOf(work: Work, queue: string): Promise<Job | null> {
-  const id = (await work.get('jobQueues', queue))?.pending[0];
+  const id = (await work.get('jobQueues', queue))?.pending?.[0];
   return id ? work.get('jobs', id) : null;
 }
 
@@ -31,8 +31,9 @@ async function advance(work: Work, job: Job, { cursor, processed }: Progress): P
   });
   if (status === 'pending') return work.get('jobs', job.id);
 
-  const pending = (await work.get('jobQueues', job.queue))?.pending.filter((id) => id !== job.id) ?? [];
-  if (pending.length > 0) work.update('jobQueues', job.queue, { pending });
+  const queue = await work.get('jobQueues', job.queue);
+  const pending = queue?.pending?.filter((id) => id !== job.id) ?? [];
+  if (pending.length > 0 || queue?.setAside) work.update('jobQueues', job.queue, { pending });
   else work.delete('jobQueues', job.queue);
   return headOf(work, job.queue);
 }

@@ -16,7 +16,7 @@ export class Contention extends Error {}
 /** What a function needs in order to read: a store, or a unit of work. */
 export type Reader = Pick<Work, 'collection' | 'get' | 'need' | 'list'>;
 
-const statusOf = (error: unknown): unknown => (error as { code?: unknown }).code;
+export const statusOf = (error: unknown): unknown => (error as { code?: unknown } | undefined)?.code;
 
 /** Naming a status loads the whole gRPC library, so it is done only once there is an error. */
 function isConflict(error: unknown): boolean {

@@ -17,6 +17,10 @@ export const marketRefusals: RefusalWording<MarketRefusal> = {
     ru: `${companyName}: сделки приостановлены, пока не поступит очередной платёж`,
     en: `${companyName}: trading is paused until the installment that is due arrives`,
   }),
+  'position-set-aside': ({ companyName }) => ({
+    ru: `${companyName}: мы проверяем расчёты по этой позиции. Сделки с ней пока приостановлены`,
+    en: `${companyName}: we are checking this position’s payments. It cannot be traded for now`,
+  }),
   'payout-running': ({ companyName }) => ({
     ru: `${companyName}: идут расчёты по займу. Повторите через минуту`,
     en: `${companyName}: the loan’s payments are being settled. Try again in a minute`,

@@ -1,0 +1,91 @@
+import type { BankTask, OutcomeTotals, PreviewLine, StatementLine } from '@lepta/domain';
+import { isolatingFaults, isRecordFault } from '../../core/jobs/faults';
+import type { JobHandler, JobOf, Progress } from '../../core/jobs/handler';
+import { draftSetAside } from '../../core/jobs/setAside';
+import type { Store } from '../../core/store/store';
+import type { Work } from '../../core/store/work';
+import { holdLine, importHeldLine } from './heldLines';
+import { importLines } from './matching';
+import { partId, partIds } from './parts';
+
+export function totalsOf(lines: readonly PreviewLine[]): OutcomeTotals {
+  const totals: OutcomeTotals = {};
+  for (const { outcome, amount } of lines) {
+    const total = (totals[outcome] ??= { count: 0, amount: 0 });
+    total.count++;
+    total.amount += amount;
+  }
+  return totals;
+}
+
+function count(work: Work, importId: string, lines: PreviewLine[]): void {
+  work.add('statementImports', importId, { imported: lines.length, outcomes: totalsOf(lines) });
+}
+
+/** A transaction, so that a hand entry made at the same moment is either seen here or refused there. */
+const finishPart = (store: Store, { task: { importId }, cursor }: JobOf<BankTask>): Promise<Progress> =>
+  store.transact(async (work) => {
+    const index = Number(cursor);
+    const isLast = index + 1 >= partIds(await work.need('statementImports', importId)).length;
+    const part = await work.get('statementParts', partId(importId, index));
+    const lines = await importLines(work, part?.lines ?? []);
+    if (part) work.delete('statementParts', part.id);
+    count(work, importId, lines);
+    if (isLast) work.update('statementImports', importId, { status: 'done' });
+    return { cursor: isLast ? null : String(index + 1), processed: lines.length };
+  });
+
+async function setLineAside(
+  work: Work,
+  job: JobOf<BankTask>,
+  line: StatementLine,
+  fault: unknown,
+): Promise<PreviewLine> {
+  const facts = {
+    collection: 'bankPayments',
+    recordId: line.id,
+    name: line.counterparty.name,
+    held: () => ({ line: line.amount }),
+    cursor: JSON.stringify(line),
+  } as const;
+  await draftSetAside(work, job, facts, fault);
+  return holdLine(work, line);
+}
+
+/** Empties a part piece by piece, setting aside the lines at fault, and returns how many it had. */
+async function importAroundFaults(store: Store, job: JobOf<BankTask>): Promise<number> {
+  const { importId } = job.task;
+  const id = partId(importId, Number(job.cursor));
+
+  /** Lines leave the part in the commit that books them, so a second worker passes them over. */
+  const take = (wanted: readonly StatementLine[], book: typeof importLines): Promise<void> =>
+    store.transact(async (work) => {
+      const left = (await work.get('statementParts', id))?.lines ?? [];
+      const taken = left.filter((line) => wanted.some((each) => each.id === line.id));
+      if (taken.length === 0) return;
+      count(work, importId, await book(work, taken));
+      work.update('statementParts', id, { lines: left.filter((line) => !taken.includes(line)) });
+    });
+
+  const lines = (await store.get('statementParts', id))?.lines ?? [];
+  await isolatingFaults(
+    lines,
+    (some) => take(some, importLines),
+    (line, fault) => take([line], async (work) => [await setLineAside(work, job, line, fault)]),
+  );
+  return lines.length;
+}
+
+export const importPart: JobHandler<BankTask> = async ({ store }, job) => {
+  if (job.retrying) {
+    await store.transact((work) => importHeldLine(work, JSON.parse(String(job.cursor))));
+    return { cursor: null, processed: 1 };
+  }
+  try {
+    return await finishPart(store, job);
+  } catch (error) {
+    if (!isRecordFault(error)) throw error;
+    const processed = await importAroundFaults(store, job);
+    return { ...(await finishPart(store, job)), processed };
+  }
+};
