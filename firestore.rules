@@ -25,8 +25,14 @@ service cloud.firestore {
       return request.auth != null && exists(userPath()) && get(userPath()).data.role == 'investor' && isCurrent();
     }
 
+    // A staff sign-in ends after 12 hours, and for good when a role is taken away.
+    function isStaffSessionOpen() {
+      return get(staffPath()).data.get('sessionEpoch', 0) == request.auth.token.get('epoch', 0)
+        && request.time.toMillis() < (request.auth.token.auth_time + 12 * 60 * 60) * 1000;
+    }
+
     function holds(roles) {
-      return request.auth != null && exists(staffPath())
+      return request.auth != null && exists(staffPath()) && isStaffSessionOpen()
         && get(staffPath()).data.roles.hasAny(roles.concat(['admin']));
     }
 

@@ -5,6 +5,7 @@ export const DEMO_LOGINS = {
   pending: 'Investor whose identity check waits',
   borrower: 'Borrower who is repaying a loan',
   admin: 'Back-office: every desk',
+  colleague: 'Back-office: a second admin, to approve',
   treasurer: 'Back-office: payments and payouts',
   compliance: 'Back-office: identity checks and clients',
   credit: 'Back-office: applications and loans',

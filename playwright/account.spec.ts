@@ -167,3 +167,18 @@ test('a link to a loan that is opened signed out leads there after sign-in', asy
   await press(page, 'Back');
   await expect(page.getByTestId('wallet-available')).toBeVisible();
 });
+
+test('a client moves their sign-in with a code to each contact', async ({ platform, phone, devices }) => {
+  const investor = await addInvestor(platform, await addStaff(platform));
+  const page = await phone(investor, { path: '/security' });
+  await press(page, 'Change phone or e-mail');
+  await page.getByLabel('New phone or e-mail').fill('8 900 000-22-22');
+  await press(page, 'Get a code');
+  await devices.enterCode(page);
+  await expect(page.getByText('Step 2 of 2')).toBeVisible();
+  await devices.enterCode(page, '+79000002222');
+  await press(page, 'Done');
+
+  await expect(page.getByRole('button', { name: 'Change phone or e-mail' })).toContainText('22-22');
+  await expect(page.getByText(/on hold until 4\sMar\s2027/)).toBeVisible();
+});

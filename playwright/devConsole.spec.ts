@@ -6,7 +6,10 @@ import { press } from './support/actions';
 import { ports } from './support/devices';
 import { expect, test } from './support/test';
 
-test('the dev console shows codes, fills a loan and moves the clock', async ({ platform, phone }) => {
+test('the dev console shows codes, approves, fills a loan and moves the clock', async ({
+  platform,
+  phone,
+}) => {
   const admin = await addStaff(platform, ['admin'], { identifier: emailOf('admin') });
   const { id } = await publishLoan(platform, admin, await addBorrower(platform, admin));
   const page = await phone(null, { baseURL: urlOf(ports.console) });
@@ -19,6 +22,12 @@ test('the dev console shows codes, fills a loan and moves the clock', async ({ p
   expect(await (await page.request.get('/api/inbox?to=+79000001234')).json()).toEqual([
     { to: '+79000001234', code, text: expect.stringContaining(code) },
   ]);
+
+  const { id: staffId } = await addStaff(platform, ['credit']);
+  await platform.call(admin, 'setStaffRoles', { staffId, roles: ['treasury'] });
+  await press(page, 'Approve');
+  await expect(page.getByText('Nothing waits.')).toBeVisible();
+  expect(await platform.store.need('staff', staffId)).toMatchObject({ roles: ['treasury'] });
 
   await press(page, 'Fill');
   await expect(page.getByText('None. Publish one')).toBeVisible({ timeout: 120_000 });

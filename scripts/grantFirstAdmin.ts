@@ -6,7 +6,7 @@ import { fail, openProject } from './project';
 
 const text = { type: 'string' } as const;
 const { values } = parseArgs({ options: { project: text, identifier: text, name: text } });
-const person = commands.addStaff.input.omit({ roles: true }).safeParse(values).data;
+const person = commands.addStaff.input.pick({ identifier: true, name: true }).safeParse(values).data;
 if (!values.project || !person)
   fail(
     'Usage: npm run grant-first-admin -- --project PROJECT_ID --identifier EMAIL_OR_PHONE --name "Full name"',
@@ -22,6 +22,6 @@ try {
   fail(
     error.refusal.reason === 'identifier-taken'
       ? `${person.identifier} already signs in to an account. Use another e-mail or phone.`
-      : 'This project has an admin already, who can add others on the Staff desk.',
+      : 'This project has two admins already, who can add others on the Staff desk.',
   );
 }

@@ -1,9 +1,10 @@
-import { DAY, documentId, identifierInput, isEmail, isRaising, Refused } from '@lepta/domain';
+import { commands, DAY, documentId, identifierInput, isEmail, isRaising, Refused } from '@lepta/domain';
 import type { Connection } from '@lepta/functions';
 import { build } from 'esbuild';
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
 import { z } from 'zod';
 import { fromRoot } from '../../scripts/paths';
+import { colleagueFor } from '../driver/approvals';
 import { DemoBank } from '../driver/demoBank';
 import { DevClock } from '../stack/clock';
 import { Inbox } from '../stack/inbox';
@@ -64,6 +65,15 @@ export function devConsole(connection: Connection, isReady: () => boolean = () =
       await fillWithCrowd(await livePlatform(connection), loanId);
       response.json({ loanId });
     })
+    .post('/api/approve', whenReady, async (request, response) => {
+      const { approvalId } = commands.approveProposal.input.parse(request.body);
+      const platform = await livePlatform(connection);
+      const { proposedBy, command } = await platform.store.need('approvals', approvalId);
+      const colleague = await colleagueFor(platform, { id: proposedBy }, command);
+      const { status } = await platform.call(colleague, 'approveProposal', { approvalId });
+      if (status === 'approved') response.json({ approvalId });
+      else response.status(409).json({ error: 'The proposal has lapsed, as its record has changed.' });
+    })
     .get('/api/statement', whenReady, async (_request, response) => {
       const file = await new DemoBank(await livePlatform(connection)).statement();
       response.attachment('kl_to_1c.txt').send(file);
@@ -77,7 +87,9 @@ export function devConsole(connection: Connection, isReady: () => boolean = () =
         store.collection('loans').where('status', '==', 'fundraising').orderBy('publishedAt', 'desc'),
       );
       const loans = open.filter((loan) => isRaising(loan, now));
-      response.json({ now, loans, inbox: await inbox.read() } satisfies ConsoleState);
+      const waiting = await store.list(store.collection('approvals').where('status', '==', 'pending'));
+      const proposals = waiting.sort((one, other) => other.createdAt - one.createdAt);
+      response.json({ now, loans, proposals, inbox: await inbox.read() } satisfies ConsoleState);
     })
     .use(explain);
 }

@@ -1,4 +1,4 @@
-import type { Instant, Loan } from '@lepta/domain';
+import type { Instant, Loan, Proposal } from '@lepta/domain';
 import type { InboxMessage } from '../stack/inbox';
 
 /** What the console's page shows. */
@@ -6,5 +6,7 @@ export interface ConsoleState {
   now: Instant;
   /** Those that are raising money. */
   loans: Loan[];
+  /** Those that wait for a second member of staff. */
+  proposals: Proposal[];
   inbox: InboxMessage[];
 }

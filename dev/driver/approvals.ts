@@ -11,7 +11,11 @@ import { addStaff } from './people';
 import type { Actor, Platform } from './platform';
 
 /** Another member of staff who may approve this command. One is enrolled if there is none. */
-async function colleagueFor(platform: Platform, staff: Actor, name: SecondedCommand): Promise<Actor> {
+export async function colleagueFor(
+  platform: Platform,
+  staff: Pick<Actor, 'id'>,
+  name: SecondedCommand,
+): Promise<Actor> {
   const { store } = platform;
   const roles = [...commands[name].access];
   const able = await store.list(

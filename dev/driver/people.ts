@@ -11,7 +11,7 @@ import {
   type Tariff,
 } from '@lepta/domain';
 import { assignIdentifier } from '../../apps/functions/src/identity/identifiers';
-import { addStaff as enrol } from '../../apps/functions/src/staff/members';
+import { enrol } from '../../apps/functions/src/staff/members';
 import { newId } from '../../apps/functions/src/core/store/ids';
 import {
   bankDetails,
@@ -123,6 +123,14 @@ export async function addBorrower(
   const client = await addApplicant(platform, 'borrower', options);
   await platform.call(staff, 'approveKyc', { userId: client.id });
   return client;
+}
+
+/** A client's own change of sign-in, with both of its codes. */
+export async function changeOwnSignIn(platform: Platform, client: Actor, identifier: string): Promise<Actor> {
+  await platform.confirm(client, 'allowNewIdentifier', { identifier });
+  const moved = { ...client, identifier };
+  await platform.confirm(moved, 'confirmNewIdentifier', { identifier });
+  return moved;
 }
 
 interface OperatorOptions extends Partial<InputOf<'saveOperator'>> {

@@ -48,6 +48,7 @@ export const codeIn = (text: string): string | null => /^(?:Код|Code) (\d{6})
 export const credentialsOf = (actor: Actor | null): Credentials => ({
   uid: actor?.id ?? null,
   epoch: actor?.sessionEpoch ?? 0,
+  sessionAge: 0,
   address: '127.0.0.1',
 });
 

@@ -87,6 +87,7 @@ export async function assembleCast(platform: Platform): Promise<Cast> {
   const hire = (login: DemoLogin, role: StaffRole, name: string): Promise<Actor> =>
     addStaff(platform, [role], { identifier: emailOf(login), name });
   const admin = await hire('admin', 'admin', 'Ольга Демидова');
+  await hire('colleague', 'admin', 'Марк Второв');
   const treasurer = await hire('treasurer', 'treasury', 'Пётр Копейкин');
   const credit = await hire('credit', 'credit', 'Ирина Балансова');
   const compliance = await hire('compliance', 'compliance', 'Глеб Сверкин');

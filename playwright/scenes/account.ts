@@ -31,6 +31,7 @@ export const scenes: Scene[] = [
     states: ['loading', 'error'],
   },
   { name: 'notifications-borrower', app: 'phone', as: 'borrower', path: '/notifications', states: ['empty'] },
+  { name: 'new-sign-in', app: 'phone', as: 'investor', path: '/new-sign-in' },
   { name: 'security', app: 'phone', as: 'investor', path: '/security' },
   {
     name: 'security-everywhere',

@@ -88,11 +88,11 @@ export class Devices {
     await expect(page.getByTestId('otp-input-hidden')).toHaveCount(0);
   }
 
-  /** Waits for the code field, and types the last code sent to whoever signed in on this page. */
-  async enterCode(page: Page) {
+  /** Waits for the code field, and types the last code sent: by default, to whoever signed in on this page. */
+  async enterCode(page: Page, to = this.owners.get(page)) {
     const field = page.getByTestId('otp-input-hidden');
     await field.waitFor({ state: 'attached' });
-    const messages = await this.inbox.read(this.owners.get(page));
+    const messages = await this.inbox.read(to);
     await field.pressSequentially(messages.find(({ code }) => code)!.code!);
   }
 

@@ -15,6 +15,8 @@ const ALLOWED: Record<string, CommandName[]> = {
     'resolveRequest',
     'chooseRole',
     'submitKyc',
+    'allowNewIdentifier',
+    'confirmNewIdentifier',
     'signOutEverywhere',
     'reviewClosing',
     'closeAccount',

@@ -1,7 +1,8 @@
-import { rubles } from '@lepta/domain';
+import { MINUTE, rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { deposit, saveAccount } from '../../dev/driver/money';
-import { addInvestor, addStaff, setUpOperator } from '../../dev/driver/people';
+import { addInvestor, addStaff, changeOwnSignIn, setUpOperator } from '../../dev/driver/people';
 import { credentialsOf, type Platform } from '../../dev/driver/platform';
 import { refusalOf, test } from '../support/platform';
 
@@ -16,7 +17,8 @@ async function arrange(platform: Platform) {
   await deposit(platform, staff, investor, amount);
   await saveAccount(platform, investor);
   const about = { userId: investor.id, cause: 'Обращение клиента' };
-  const changeTo = (identifier: string) => platform.call(staff, 'changeIdentifier', { ...about, identifier });
+  const changeTo = (identifier: string) =>
+    callSeconded(platform, staff, 'changeIdentifier', { ...about, identifier });
   return { staff, investor, about, changeTo };
 }
 
@@ -62,5 +64,44 @@ describe('changing the sign-in identifier', () => {
     const other = await addInvestor(platform, staff);
     for (const identifier of [other.identifier, staff.identifier, LOST])
       expect(await refusalOf(changeTo(identifier))).toEqual({ reason: 'identifier-taken' });
+  });
+});
+
+describe('a client’s own change of sign-in', () => {
+  test('takes a code to each contact, and keeps the old e-mail and the contact phone', async ({
+    platform,
+  }) => {
+    const client = await addInvestor(platform, await addStaff(platform));
+    const { email, phone } = await platform.store.need('users', client.id);
+    await changeOwnSignIn(platform, client, NEW);
+
+    expect((await platform.signIn(NEW)).id).toBe(client.id);
+    expect((await platform.signIn(email)).id).not.toBe(client.id);
+    expect(await platform.store.need('users', client.id)).toMatchObject({
+      identifier: NEW,
+      phone: NEW,
+      email,
+      formerContacts: [email, phone],
+    });
+    expect(await refusalOf(platform.begin(client, 'withdraw', { amount }))).toMatchObject({
+      reason: 'money-held',
+    });
+  });
+
+  test('needs a fresh leave from the old contact, and names a taken one only after its code', async ({
+    platform,
+  }) => {
+    const { identifier } = await addStaff(platform);
+    const client = await platform.signIn(LOST);
+    const secondStep = (to: string) =>
+      platform.begin({ ...client, identifier: to }, 'confirmNewIdentifier', { identifier: to });
+    const notAllowed = { reason: 'identifier-not-allowed' };
+
+    expect(await refusalOf(secondStep(identifier))).toEqual(notAllowed);
+    await platform.confirm(client, 'allowNewIdentifier', { identifier });
+    expect(await refusalOf(secondStep(NEW))).toEqual(notAllowed);
+    expect(await refusalOf((await secondStep(identifier)).confirm())).toEqual({ reason: 'identifier-taken' });
+    platform.now += 15 * MINUTE;
+    expect(await refusalOf(secondStep(identifier))).toEqual(notAllowed);
   });
 });

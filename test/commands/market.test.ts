@@ -2,8 +2,9 @@ import { DAY, positionRate, resultOf, rubles, scheduleId, signedAmount, sum } fr
 import { describe, expect } from 'vitest';
 import { addPosition } from '../../apps/functions/src/portfolio/positions';
 import { scheduleOf } from '../../apps/functions/src/portfolio/schedules';
+import { bankDetails } from '../../dev/driver/fictional';
 import { buyOffer, listPosition } from '../../dev/driver/market';
-import { deposit, repay } from '../../dev/driver/money';
+import { deposit, repay, saveAccount } from '../../dev/driver/money';
 import {
   addBorrower,
   addInvestor,
@@ -229,6 +230,55 @@ describe('an offer', () => {
     await platform.backend.finishJobs();
     expect(await offer()).toMatchObject({ status: 'withdrawn', withdrawnBecause: 'frozen' });
   });
+});
+
+test('a compliance officer cannot trade a client’s money away through a new sign-in', async ({
+  platform,
+}) => {
+  const { staff, seller, positionId, offerId, offer, refusal, addBuyer } = await listed(platform);
+  const amount = rubles(500);
+  await deposit(platform, staff, seller, 2 * amount);
+  await saveAccount(platform, seller);
+  const { payoutId } = await platform.confirm(seller, 'withdraw', { amount });
+  const payOut = () => platform.call(staff, 'createBatch', { payoutIds: [payoutId] });
+  const [officer, accomplice] = [await addStaff(platform, ['compliance']), await addBuyer()];
+  const identifier = 'mailbox@example.com';
+
+  const proposal = await platform.call(officer, 'changeIdentifier', {
+    userId: seller.id,
+    identifier,
+    cause: 'Потерян телефон',
+  });
+  expect(await refusalOf(platform.call(officer, 'approveProposal', proposal))).toEqual({
+    reason: 'own-proposal',
+  });
+  expect((await platform.signIn(identifier)).id).not.toBe(seller.id);
+
+  // Even a colleague who is talked into approving gives them nothing for three days.
+  await platform.call(staff, 'approveProposal', proposal);
+  const until = (await platform.store.need('users', seller.id)).identifierChangedAt + 3 * DAY;
+  const intruder = await platform.signIn(identifier);
+  for (const [name, input] of Object.entries({
+    withdraw: { amount },
+    saveBankAccount: bankDetails(),
+    listOffer: { positionIds: [positionId], pricePercent: 50 },
+    buyOffer: { offerId },
+  }))
+    expect(await refusalOf(platform.begin(intruder, name, input)), name).toEqual({
+      reason: 'money-held',
+      until,
+    });
+  expect(await refusal(accomplice)).toBe('offer-unavailable');
+  expect(await refusalOf(payOut())).toEqual({ reason: 'payee-held', payee: seller.name, until });
+
+  await platform.sweep('deliverNotices');
+  expect(await offer()).toMatchObject({ status: 'withdrawn', withdrawnBecause: 'new-sign-in' });
+  const told = platform.inbox.filter(({ text }) => text.includes('закрыты до 04.03.2027 12:00'));
+  expect(told.map(({ to }) => to).sort()).toEqual([seller.identifier, identifier].sort());
+
+  platform.now = until;
+  expect(await refusalOf(platform.confirm(intruder, 'withdraw', { amount }))).toBeNull();
+  expect(await refusalOf(payOut())).toBeNull();
 });
 
 describe('races', () => {

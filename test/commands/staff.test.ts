@@ -1,13 +1,18 @@
+import { HOUR, MINUTE } from '@lepta/domain';
 import { describe, expect } from 'vitest';
 import { grantFirstAdmin } from '../../apps/functions/src/staff/members';
+import { callSeconded } from '../../dev/driver/approvals';
 import { bankDetails } from '../../dev/driver/fictional';
 import { addApplicant, addStaff, setUpOperator } from '../../dev/driver/people';
+import { credentialsOf } from '../../dev/driver/platform';
 import { outcomesOf, refusalOf, test } from '../support/platform';
 
 const VERA = { identifier: 'vera@example.com', name: 'Вера' };
 
 describe('staff', () => {
-  test('the first admin is granted once, even after trying to sign in too soon', async ({ platform }) => {
+  test('the script grants two admins at most, even after trying to sign in too soon', async ({
+    platform,
+  }) => {
     const early = await platform.signIn(VERA.identifier);
     await grantFirstAdmin(platform.store, VERA);
     const admin = await platform.signIn(VERA.identifier);
@@ -17,6 +22,7 @@ describe('staff', () => {
     expect(await refusalOf(platform.call(early, 'chooseRole', { role: 'investor' }))).toEqual({
       reason: 'signed-out',
     });
+    await grantFirstAdmin(platform.store, { ...VERA, identifier: 'second@example.com' });
     expect(
       await refusalOf(grantFirstAdmin(platform.store, { ...VERA, identifier: 'x@example.com' })),
     ).toEqual({
@@ -35,7 +41,7 @@ describe('staff', () => {
 
   test('revoking a role takes effect on the next call, and is in the audit trail', async ({ platform }) => {
     const admin = await addStaff(platform);
-    const { staffId } = await platform.call(admin, 'addStaff', { ...VERA, roles: ['compliance'] });
+    const { staffId } = await platform.call(admin, 'addStaff', { ...VERA, roles: ['admin'] });
     const vera = await platform.signIn(VERA.identifier);
     const { id: userId } = await addApplicant(platform, 'investor');
     await platform.call(admin, 'setStaffRoles', { staffId, roles: [] });
@@ -47,6 +53,61 @@ describe('staff', () => {
       { staffId: admin.id, command: 'addStaff', subjects: [staffId] },
       { staffId: admin.id, command: 'setStaffRoles', subjects: [staffId] },
     ]);
+  });
+
+  test('the only member adds a second admin alone, and is asked before a client’s account closes', async ({
+    platform,
+  }) => {
+    const admin = await addStaff(platform);
+    const client = await platform.signIn(VERA.identifier);
+    const closedAt = async () => (await platform.store.need('users', client.id)).closedAt;
+    const add = (more = {}) => platform.call(admin, 'addStaff', { ...VERA, roles: ['admin'], ...more });
+
+    expect(await refusalOf(add({ roles: ['credit'] }))).toEqual({ reason: 'second-admin-first' });
+    expect(await refusalOf(add())).toEqual({ reason: 'closes-client-account' });
+    expect(await closedAt()).toBeNull();
+    expect(await add({ closeClientAccount: true })).toEqual({ staffId: expect.any(String) });
+    expect(await closedAt()).not.toBeNull();
+  });
+
+  test('an admin cannot enrol their own second approver, even with every colleague revoked', async ({
+    platform,
+  }) => {
+    const [admin, colleague] = [await addStaff(platform), await addStaff(platform)];
+    await platform.call(admin, 'setStaffRoles', { staffId: colleague.id, roles: [] });
+    const newcomer = await platform.call(admin, 'addStaff', { ...VERA, roles: ['treasury'] });
+    const wider = await platform.call(admin, 'setStaffRoles', { staffId: colleague.id, roles: ['treasury'] });
+    const treasurers = () =>
+      platform.store.list(platform.store.collection('staff').where('roles', 'array-contains', 'treasury'));
+
+    for (const proposal of [newcomer, wider])
+      expect(await refusalOf(platform.call(admin, 'approveProposal', proposal))).toEqual({
+        reason: 'own-proposal',
+      });
+    expect(await treasurers()).toEqual([]);
+
+    await grantFirstAdmin(platform.store, { identifier: colleague.identifier, name: 'Коллега' });
+    const restored = await platform.signIn(colleague.identifier);
+    expect(await platform.call(restored, 'approveProposal', wider)).toMatchObject({ status: 'lapsed' });
+    await platform.call(restored, 'approveProposal', newcomer);
+    expect(await treasurers()).toMatchObject([VERA]);
+  });
+
+  test('a session ends after 12 hours, and for good on revocation', async ({ platform }) => {
+    const admin = await addStaff(platform);
+    const vera = await addStaff(platform, ['compliance'], VERA);
+    const { id: userId } = await platform.signIn('client@example.com');
+    const input = { requestId: 'one', userId, cause: 'Проверка' };
+    const refusal = (actor, sessionAge = 0) =>
+      refusalOf(platform.backend.call('freezeClient', { ...credentialsOf(actor), sessionAge }, input));
+
+    expect(await refusal(vera, 12 * HOUR - MINUTE)).toBeNull();
+    expect(await refusal(vera, 12 * HOUR)).toEqual({ reason: 'signed-out' });
+
+    await platform.call(admin, 'setStaffRoles', { staffId: vera.id, roles: [] });
+    await callSeconded(platform, admin, 'setStaffRoles', { staffId: vera.id, roles: ['compliance'] });
+    expect(await refusal(vera)).toEqual({ reason: 'signed-out' });
+    expect(await refusal(await platform.signIn(VERA.identifier))).toBeNull();
   });
 
   test('of two admins who step down at once, one stays', async ({ platform }) => {

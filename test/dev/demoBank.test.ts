@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { emailOf } from '../../dev/demoLogins';
 import { DemoBank } from '../../dev/driver/demoBank';
 import { deposit, settlePayout } from '../../dev/driver/money';
-import { addBorrower, addInvestor } from '../../dev/driver/people';
+import { addBorrower, addInvestor, addStaff } from '../../dev/driver/people';
 import { importStatement, paidIn } from '../../dev/driver/statements';
 import { CROWD_EMAILS } from '../../dev/seed/cast';
 import { stranger } from '../support/bank';
@@ -54,11 +54,7 @@ test('a made-up hand entry shows as a difference until it is reversed', async ({
 
 test('the money with which the console fills a loan is in the bank', async ({ platform, desk, day }) => {
   const borrower = await addBorrower(platform, desk.staff);
-  await platform.call(desk.staff, 'addStaff', {
-    identifier: emailOf('admin'),
-    name: 'Админ',
-    roles: ['admin'],
-  });
+  await addStaff(platform, ['admin'], { identifier: emailOf('admin') });
   await addInvestor(platform, desk.staff, { identifier: CROWD_EMAILS[0] });
   const { id: loanId } = await arrangeLoan(platform, desk.staff, borrower, { amount: rubles(15_000) });
   await day.fill(loanId);

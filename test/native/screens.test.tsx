@@ -22,6 +22,7 @@ const VISITS: [string, string, RegExp][] = [
   ['investor', 'profile', /Включён/],
   ['investor', 'documents', /Правила/],
   ['investor', 'notifications', /Выплаты по займам/],
+  ['investor', 'new-sign-in', /Три дня без вывода/],
   ['investor', 'security', /Скрыть суммы/],
   ['investor', 'close-account', /После закрытия/],
   ['investor', 'deposit', /БИК/],

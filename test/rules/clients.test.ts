@@ -12,8 +12,8 @@ import { expect, test } from 'vitest';
 import { isAllowed, rulesEnvironment, type Reader } from './environment';
 
 const rules = rulesEnvironment();
-const reads = (reader: Reader, path: string, epoch = 0) =>
-  isAllowed(getDocFromServer(doc(rules.as(reader, epoch), path)));
+const reads = (reader: Reader, path: string, epoch = 0, hoursOld = 0) =>
+  isAllowed(getDocFromServer(doc(rules.as(reader, epoch, hoursOld), path)));
 const updates = (reader: Reader, path: string, data: object) =>
   isAllowed(updateDoc(doc(rules.as(reader), path), data));
 
@@ -104,4 +104,16 @@ test('signing out everywhere ends older sign-ins at once', async () => {
     await reads('borrower', 'profiles/borrower', 0),
     await reads('borrower', 'profiles/borrower', 1),
   ]).toEqual([false, true]);
+});
+
+test('a staff sign-in ends after 12 hours, and a client’s does not', async () => {
+  expect(await reads('admin', 'users/owner', 0, 11.9)).toBe(true);
+  expect(await reads('admin', 'users/owner', 0, 12.1)).toBe(false);
+  expect(await reads('owner', 'users/owner', 0, 800 * 24)).toBe(true);
+});
+
+test('a staff sign-in from before a revocation stays ended when the role is back', async () => {
+  await rules.store({ 'staff/credit': { roles: ['credit'], sessionEpoch: 1 } });
+  expect(await reads('credit', 'users/owner', 0)).toBe(false);
+  expect(await reads('credit', 'users/owner', 1)).toBe(true);
 });

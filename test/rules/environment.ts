@@ -21,13 +21,14 @@ export function rulesEnvironment() {
       await Promise.all(Object.entries(documents).map(([path, data]) => setDoc(doc(firestore, path), data)));
     });
 
-  function as(reader: Reader, epoch = 0) {
-    const key = `${reader}:${epoch}`;
+  function as(reader: Reader, epoch = 0, hoursOld = 0) {
+    const key = `${reader}:${epoch}:${hoursOld}`;
+    const signedInAt = Math.floor(Date.now() / 1000 - hoursOld * 3600);
     if (!clients.has(key)) {
       const context =
         reader === 'signedOut'
           ? environment.unauthenticatedContext()
-          : environment.authenticatedContext(reader, { epoch });
+          : environment.authenticatedContext(reader, { epoch, auth_time: signedInAt });
       clients.set(key, context.firestore());
     }
     return clients.get(key) as Firestore;

@@ -36,6 +36,7 @@ const MOVES = Object.entries({
 
 async function open(world: World) {
   const { platform, mirror } = world;
+  world.secondAdmin = await addStaff(platform);
   world.staff = {} as World['staff'];
   for (const role of STAFF_ROLES) world.staff[role] = await addStaff(platform, [role]);
   const { admin, treasury } = world.staff;

@@ -33,6 +33,7 @@ export class World {
   readonly quoted: Confirm[] = [];
   bank: Bank;
   staff: Record<StaffRole, Actor>;
+  secondAdmin: Actor;
   steps = 0;
   /** What investors were told they had withdrawn. */
   withdrawn = 0;

@@ -128,6 +128,34 @@ export function LoansCard({ loans }: ConsoleState): ReactNode {
   );
 }
 
+export function ColleagueCard({ proposals }: ConsoleState): ReactNode {
+  const approve = useAction<{ approvalId: string }>('approve');
+  return (
+    <Card
+      title="Colleague"
+      hint="What waits for a second member of staff. Approve answers as one who did not propose it."
+      error={approve.error}
+    >
+      {proposals.length === 0 && <p>Nothing waits.</p>}
+      <ul>
+        {proposals.map(({ id, command, subjectName, proposedByName }) => (
+          <li key={id} className="row">
+            <div className="grow">
+              <b>{subjectName}</b>
+              <small>
+                {proposedByName} asks to {command.replace(/[A-Z]/g, ' $&').toLowerCase()}
+              </small>
+            </div>
+            <button disabled={approve.isPending} onClick={() => approve.mutate({ approvalId: id })}>
+              Approve
+            </button>
+          </li>
+        ))}
+      </ul>
+    </Card>
+  );
+}
+
 export function BankCard(): ReactNode {
   return (
     <Card

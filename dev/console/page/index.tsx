@@ -4,7 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { emailOf } from '../../demoLogins';
 import { portsBeside, urlOf, type WebApp } from '../../stack/addresses';
 import { useConsoleState } from './api';
-import { BankCard, ClockCard, InboxCard, LoansCard, LoginsCard } from './cards';
+import { BankCard, ClockCard, ColleagueCard, InboxCard, LoansCard, LoginsCard } from './cards';
 
 const addressOf = (app: WebApp): string =>
   urlOf(portsBeside('console', Number(location.port))[app], location.hostname);
@@ -51,6 +51,7 @@ function Console(): ReactNode {
             </div>
             <div className="column">
               <ClockCard {...state} />
+              <ColleagueCard {...state} />
               <LoansCard {...state} />
               <BankCard />
             </div>

@@ -26,6 +26,8 @@ export interface Client {
   /** Takes the token that `verifyCode` returns. */
   signIn(token: string): Promise<void>;
   signOut(): Promise<void>;
+  /** What the token says of this sign-in, with its age by the device's own clock. Null when signed out. */
+  readToken(): Promise<{ epoch: number; sessionAge: number } | null>;
   /** Tries again whatever went unanswered. The client also does this by itself. */
   reconnect(): Promise<void>;
 }
@@ -100,5 +102,10 @@ export function createClient(firebase: FirebaseConnection, newRequestId: () => s
       await signInWithCustomToken(auth, token);
     },
     signOut: () => signOut(auth),
+    async readToken() {
+      if (!auth.currentUser) return null;
+      const { claims, authTime } = await auth.currentUser.getIdTokenResult();
+      return { epoch: Number(claims.epoch ?? 0), sessionAge: Date.now() - Date.parse(authTime) };
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { addDays, LEGAL_VERSIONS, STAFF_ROLES, yearOf } from '@lepta/domain';
+import { addDays, awaitsApproval, LEGAL_VERSIONS, STAFF_ROLES, yearOf } from '@lepta/domain';
 import { bankDetails, fictionalPhone } from '../../../dev/driver/fictional';
 import { kycAnswers } from '../../../dev/driver/people';
 import type { Moves, World } from '../world';
@@ -64,6 +64,24 @@ async function keepAccount(world: World) {
   return world.call(user, name, { text: 'rules', version: LEGAL_VERSIONS.rules });
 }
 
+async function changeOwnSignIn(world: World) {
+  const user = world.some('users');
+  const input = { identifier: fictionalPhone() };
+  await world.act(user, 'allowNewIdentifier', input);
+  await world.act({ ...user, ...input }, 'confirmNewIdentifier', input);
+}
+
+async function hire(world: World) {
+  const { dice, staff, mirror } = world;
+  const hired = dice.pick(mirror.all('staff').filter(({ name }) => name === 'Стажёр'));
+  const roles = [dice.pick(STAFF_ROLES)];
+  const reply =
+    hired && dice.chance(0.7)
+      ? await world.call(staff.admin, 'setStaffRoles', { staffId: hired.id, roles: dice.pick([[], roles]) })
+      : await world.call(staff.admin, 'addStaff', { identifier: fictionalPhone(), name: 'Стажёр', roles });
+  if (awaitsApproval(reply)) await world.call(world.secondAdmin, 'approveProposal', reply);
+}
+
 function askForPaper(world: World) {
   const { today } = world;
   const position = world.some('positions');
@@ -88,14 +106,7 @@ async function administer(world: World) {
       { approvalId: proposal.id },
     );
 
-  const hired = dice.pick(mirror.all('staff').filter(({ name }) => name === 'Стажёр'));
   const [actor, name, input] = dice.pick([
-    [
-      staff.admin,
-      'addStaff',
-      { identifier: fictionalPhone(), name: 'Стажёр', roles: [dice.pick(STAFF_ROLES)] },
-    ],
-    [staff.admin, 'setStaffRoles', { staffId: hired?.id, roles: [] }],
     [staff.admin, 'saveOperator', operator],
     [
       dice.pick([staff.admin, staff.admin, staff.credit]),
@@ -116,6 +127,8 @@ export const peopleMoves: Moves = {
   qualify: [1, qualify],
   freeze: [1, freeze],
   keepAccount: [2, keepAccount],
+  changeOwnSignIn: [0.3, changeOwnSignIn],
+  hire: [0.5, hire],
   askForPaper: [0.3, askForPaper],
   administer: [1.5, administer],
   saveAccount: [2, (world) => world.act(world.client('investor'), 'saveBankAccount', bankDetails())],

@@ -19,6 +19,7 @@ export interface CommandFormOptions<Name extends StaffCommand, Typed extends Fie
   /** Announced on success, unless the command waits for a second member. */
   done?: string;
   onDone?: (result: NoInfer<ResultOf<Name>>) => void;
+  onFailed?: (error: Error, values: NoInfer<Parsed>) => void;
 }
 
 interface CommandForm<Typed extends FieldValues, Parsed> {
@@ -40,6 +41,7 @@ export function useCommandForm<Name extends StaffCommand, Typed extends FieldVal
   ready = () => true,
   done,
   onDone,
+  onFailed,
 }: CommandFormOptions<Name, Typed, Parsed>): CommandForm<Typed, Parsed> {
   const t = useStrings(partStrings);
   const form = useZodForm(schema, defaults);
@@ -55,7 +57,7 @@ export function useCommandForm<Name extends StaffCommand, Typed extends FieldVal
         else if (done) announce(done);
         onDone?.(result);
       },
-      () => {},
+      (error) => onFailed?.(error, values),
     );
 
   return {

@@ -61,7 +61,7 @@ async function takeTurnToSend(work: Work, id: string): Promise<Message | null> {
   ]);
   const language = preferences?.language ?? 'ru';
   const text = `${SENDER[language]}: ${noticeText(notice as SentNotice)[language]}`;
-  return { to: user.identifier, subject: SUBJECT[language], text };
+  return { to: 'to' in notice ? notice.to : user.identifier, subject: SUBJECT[language], text };
 }
 
 /** Sends the notifications that also go by e-mail or SMS. One that fails is tried again for a day. */

@@ -1,6 +1,9 @@
-import { dottedDate, formatRubles } from '@lepta/domain';
+import { dottedDate, formatRubles, MOSCOW_OFFSET, moscowDay, type Instant } from '@lepta/domain';
 import type { SentNotice } from '../core/messaging/notify';
 import type { Localised } from '../core/messaging/senders';
+
+const moscowTime = (instant: Instant): string =>
+  `${dottedDate(moscowDay(instant))} ${new Date(instant + MOSCOW_OFFSET).toISOString().slice(11, 16)}`;
 
 /** What an e-mail or SMS says. What staff typed stays in the app, behind the sign-in. */
 export function noticeText(notice: SentNotice): Localised {
@@ -14,6 +17,16 @@ export function noticeText(notice: SentNotice): Localised {
       return {
         ru: 'проверка личности не пройдена. Посмотрите причину в приложении и исправьте анкету.',
         en: 'your identity check was rejected. See why in the app, and correct your details.',
+      };
+    case 'identifier-changed':
+      return {
+        ru: `вход в ваш аккаунт перенесён на другой телефон или почту. Вывод и сделки закрыты до ${moscowTime(notice.until)} мск. Если вы этого не просили, срочно напишите в поддержку.`,
+        en: `your sign-in has moved to another phone or e-mail. Withdrawals and trades are on hold until ${moscowTime(notice.until)} Moscow time. If you did not ask for this, contact support at once.`,
+      };
+    case 'money-held':
+      return {
+        ru: `вход изменён, коды будут приходить сюда. Вывод и сделки закрыты до ${moscowTime(notice.until)} мск.`,
+        en: `your sign-in has changed, and codes will come here. Withdrawals and trades are on hold until ${moscowTime(notice.until)} Moscow time.`,
       };
     case 'bank-account-changed':
       return {

@@ -30,7 +30,10 @@ export const requestCode: Handler<'requestCode'> = async (context, { identifier,
 async function findOrRegister(work: Work, identifier: string): Promise<{ uid: string; epoch: number }> {
   const id = identifierKey(identifier);
   const known = await work.get('identifiers', id);
-  if (known) return { uid: known.userId, epoch: (await work.get('users', known.userId))?.sessionEpoch ?? 0 };
+  if (known) {
+    const account = (await work.get('users', known.userId)) ?? (await work.get('staff', known.userId));
+    return { uid: known.userId, epoch: account?.sessionEpoch ?? 0 };
+  }
 
   const user = newUser(newId(), identifier, work.now);
   work.create('identifiers', { id, userId: user.id });

@@ -18,15 +18,16 @@ const request = ({
     },
   }) as never;
 
-test('passes on the uid, the epoch, and the address that the front end saw', async () => {
+test('passes on the uid, the epoch, the session’s age, and the address that the front end saw', async () => {
   const call = vi.fn().mockResolvedValue('reply');
-  const auth = { uid: 'anna', token: { epoch: 3 } };
+  const auth = { uid: 'anna', token: { epoch: 3, auth_time: 1_000 } };
+  vi.spyOn(Date, 'now').mockReturnValueOnce(1_060_000);
   expect(await answer({ call }, 'verifyCode', request({ auth, forwarded: '192.0.2.1, 203.0.113.7' }))).toBe(
     'reply',
   );
   expect(call).toHaveBeenCalledWith(
     'verifyCode',
-    { uid: 'anna', epoch: 3, address: '203.0.113.7' },
+    { uid: 'anna', epoch: 3, sessionAge: 60_000, address: '203.0.113.7' },
     { amount: 1 },
   );
 });

@@ -3,6 +3,7 @@ import {
   commandNames,
   refuse,
   Refused,
+  SECOND,
   type CallableName,
   type CommandName,
   type RefusalReason,
@@ -27,6 +28,8 @@ function credentialsOf({ auth, rawRequest }: CallableRequest): Credentials {
   return {
     uid: auth?.uid ?? null,
     epoch: Number(auth?.token.epoch ?? 0),
+    // Authentication stamps the token by the real clock, whichever one the backend is handed.
+    sessionAge: Date.now() - (auth?.token.auth_time ?? 0) * SECOND,
     address: forwarded ?? rawRequest.socket.remoteAddress ?? '',
   };
 }

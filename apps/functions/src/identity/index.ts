@@ -1,7 +1,8 @@
 import type { identityCommands } from '@lepta/domain';
 import type { Subject } from '../core/subject';
-import { changeIdentifier, freezeClient, unfreezeClient } from './clients';
+import { freezeClient, unfreezeClient } from './clients';
 import { approveKyc, rejectKyc } from './decideKyc';
+import { allowNewIdentifier, changeIdentifier, confirmNewIdentifier } from './newSignIn';
 import { applyForQualification, approveQualification, rejectQualification } from './qualification';
 import { chooseRole } from './role';
 import { submitKyc } from './submitKyc';
@@ -18,6 +19,8 @@ export const identity = (): Subject<typeof identityCommands> => ({
     freezeClient,
     unfreezeClient,
     changeIdentifier,
+    allowNewIdentifier,
+    confirmNewIdentifier,
   },
   jobs: {},
 });

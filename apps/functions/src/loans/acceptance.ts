@@ -9,6 +9,7 @@ import {
   tariffOf,
 } from '@lepta/domain';
 import { refuseOperatorAccount } from '../transfers/owners';
+import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { notifyAndSend } from '../core/messaging/notify';
 import { LOAN_CLAUSES } from '../papers/contractClauses';
@@ -17,6 +18,7 @@ import { ownLoan, underReview } from './application';
 
 export const acceptTerms: Handler<'acceptTerms'> = {
   async decide(work, { loanId, account }, user) {
+    requireNoHold(user, work.now);
     const loan = underReview(await ownLoan(work, loanId, user.id));
     if (!isRated(loan)) refuse({ reason: 'terms-not-offered' });
     if (stageOf(loan) === 'accepted') refuse({ reason: 'terms-already-accepted' });
@@ -44,6 +46,7 @@ export const acceptTerms: Handler<'acceptTerms'> = {
 
 export const changePayoutAccount: Handler<'changePayoutAccount'> = {
   async decide(work, { loanId, account }, user) {
+    requireNoHold(user, work.now);
     const loan = await ownLoan(work, loanId, user.id);
     if (!canChangePayoutAccount(loan)) refuse({ reason: 'payout-account-locked' });
     await refuseOperatorAccount(work, account);

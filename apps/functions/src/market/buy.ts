@@ -4,6 +4,7 @@ import {
   buyPosition,
   checkPurchase,
   formatRubles,
+  heldUntil,
   holderId,
   isInstallmentDue,
   isIssued,
@@ -21,7 +22,7 @@ import {
   type Position,
   type User,
 } from '@lepta/domain';
-import { standingRefusal } from '../core/commands/authorise';
+import { requireNoHold, standingRefusal } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { isOwnLoan } from '../investing/prospects';
 import { post } from '../core/ledger/post';
@@ -44,7 +45,8 @@ async function positionOnOffer(work: Work, offer: MarketOffer, buyer: User): Pro
     ['loanFiles', loanId],
     scheduleKey(offer),
   ]);
-  if (standingRefusal(await work.need('users', sellerId))) refuse({ reason: 'offer-unavailable' });
+  const seller = await work.need('users', sellerId);
+  if (standingRefusal(seller) || heldUntil(seller, work.now)) refuse({ reason: 'offer-unavailable' });
   const position = await work.need('positions', positionId);
   await requireSettledLoan(work, position);
   if (isInstallmentDue(position, work.today)) refuse({ reason: 'installment-unpaid', companyName });
@@ -109,6 +111,7 @@ async function trade(work: Work, offer: MarketOffer, position: Position, buyerId
 
 export const buyOffer: Handler<'buyOffer'> = {
   async decide(work, { offerId }, buyer) {
+    requireNoHold(buyer, work.now);
     const { id: buyerId, investorType } = buyer;
     const offer = (await work.get('marketOffers', offerId)) ?? refuse({ reason: 'offer-unavailable' });
     const position = await positionOnOffer(work, offer, buyer);

@@ -8,6 +8,7 @@ import {
   tariffOf,
   type ScheduledPosition,
 } from '@lepta/domain';
+import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
@@ -33,6 +34,7 @@ async function sellablePositions(work: Work, ids: string[], sellerId: string): P
 
 export const listOffer: Handler<'listOffer'> = {
   async decide(work, { positionIds, pricePercent }, seller) {
+    requireNoHold(seller, work.now);
     const positions = await sellablePositions(work, positionIds, seller.id);
     const asking = {
       pricePercent,

@@ -20,17 +20,18 @@ export const withdrawOffer: Handler<'withdrawOffer'> = ({ store }, { offerId }, 
     return null;
   });
 
-/** Takes a frozen client's offers off the market. They cannot be bought from the moment of the freeze. */
-export function withdrawOffersOf(work: Work, sellerId: string): void {
-  enqueue(work, `seller-${sellerId}`, { kind: 'withdraw-offers', sellerId });
+/** Takes a client's offers off the market, on a freeze or a new sign-in. They cannot be bought meanwhile. */
+export function withdrawOffersOf(work: Work, sellerId: string, because?: 'new-sign-in'): void {
+  enqueue(work, `seller-${sellerId}`, { kind: 'withdraw-offers', sellerId, ...(because && { because }) });
 }
 
-export const withdrawOffers: JobHandler<{ sellerId: string }> = (context, job) =>
+export const withdrawOffers: JobHandler<{ sellerId: string; because?: Withdrawal }> = (context, job) =>
   walkJob(context, job, {
     collection: 'marketOffers',
     where: (all) => all.where('sellerId', '==', job.task.sellerId).where('status', '==', 'open'),
     describe: describeOffer,
     apply(work, offers) {
-      for (const offer of offers) if (offer.createdAt <= job.createdAt) withdraw(work, offer, 'frozen');
+      for (const offer of offers)
+        if (offer.createdAt <= job.createdAt) withdraw(work, offer, job.task.because ?? 'frozen');
     },
   });

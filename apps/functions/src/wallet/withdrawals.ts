@@ -9,11 +9,13 @@ import {
 } from '@lepta/domain';
 import { ownerOf, refuseOperatorAccount } from '../transfers/owners';
 import { queuePayout } from '../transfers/queuePayout';
+import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { notifyAndSend } from '../core/messaging/notify';
 
 export const saveBankAccount: Handler<'saveBankAccount'> = {
   async decide(work, details, user) {
+    requireNoHold(user, work.now);
     await refuseOperatorAccount(work, details);
     const tail = accountTail(details.account);
     return {
@@ -35,7 +37,9 @@ export const saveBankAccount: Handler<'saveBankAccount'> = {
 };
 
 export const withdraw: Handler<'withdraw'> = {
-  async decide(work, { amount }, { id: userId }) {
+  async decide(work, { amount }, user) {
+    requireNoHold(user, work.now);
+    const userId = user.id;
     const { name, inn } = await ownerOf(work, userId);
     const profile = await work.need('profiles', userId);
     const refusal = checkWithdrawal(await work.need('wallets', userId), amount);

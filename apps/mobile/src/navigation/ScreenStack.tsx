@@ -14,6 +14,7 @@ import { IdentityScreen } from '@/screens/app/IdentityScreen';
 import { LegalTextScreen } from '@/screens/app/LegalTextScreen';
 import { LoanDetailScreen } from '@/screens/app/LoanDetailScreen';
 import { MyOffersScreen } from '@/screens/app/MyOffersScreen';
+import { NewSignInScreen } from '@/screens/app/NewSignInScreen';
 import { NotificationsScreen } from '@/screens/app/NotificationsScreen';
 import { PaymentDetailsScreen } from '@/screens/app/PaymentDetailsScreen';
 import { PayoutAccountScreen } from '@/screens/app/PayoutAccountScreen';
@@ -62,6 +63,7 @@ export function ScreenStack({ audience }: { audience: Audience }): ReactNode {
           <RootStack.Screen name="Documents" component={DocumentsScreen} />
           <RootStack.Screen name="Notifications" component={NotificationsScreen} />
           <RootStack.Screen name="Security" component={SecurityScreen} />
+          <RootStack.Screen name="NewSignIn" component={NewSignInScreen} />
           <RootStack.Screen name="CloseAccount" component={CloseAccountScreen} />
         </>
       )}

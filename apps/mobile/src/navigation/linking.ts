@@ -26,6 +26,7 @@ const screens: Required<PathConfigMap<Routes>> = {
   Documents: 'documents',
   Notifications: 'notifications',
   Security: 'security',
+  NewSignIn: 'new-sign-in',
   CloseAccount: 'close-account',
 
   LoanDetail: `loans/:loanId${ID}`,

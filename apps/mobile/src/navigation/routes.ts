@@ -26,6 +26,7 @@ export type Routes = {
   Documents: undefined;
   Notifications: undefined;
   Security: undefined;
+  NewSignIn: undefined;
   CloseAccount: undefined;
 
   LoanDetail: { loanId: string };

@@ -19,6 +19,8 @@ interface AboutLoan {
 export type Notice =
   | { kind: 'identity-approved' }
   | { kind: 'identity-rejected'; cause: string }
+  /** Sent `to` the old sign-in and the new one. Money is held `until` then. */
+  | { kind: 'identifier-changed' | 'money-held'; to: string; until: Instant }
   | { kind: 'qualification-approved' }
   | { kind: 'qualification-rejected'; cause: string }
   | { kind: 'bank-account-changed'; accountTail: string }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { answers, direct, documentId, once } from '../commands/define';
+import type { Instant } from '../calendar';
+import { answers, confirmed, direct, documentId, once, seconded } from '../commands/define';
 import { causeInput, identifierInput, problem, textInput } from '../inputs';
 import { kycInput } from './kyc';
 import { QUALIFICATION_GROUNDS, ROLES } from './model';
@@ -12,10 +13,14 @@ export type IdentityRefusal =
   | { reason: 'already-qualified' }
   | { reason: 'qualification-pending' }
   | { reason: 'identifier-taken' }
+  | { reason: 'identifier-not-allowed' }
+  | { reason: 'money-held'; until: Instant }
+  | { reason: 'payee-held'; payee: string; until: Instant }
   | { reason: 'client-closed' };
 
 const client = z.object({ userId: documentId });
 const clientAndCause = client.extend({ cause: causeInput });
+const newIdentifier = z.object({ identifier: identifierInput });
 
 export const identityCommands = {
   chooseRole: direct('client', z.object({ role: z.enum(ROLES) })),
@@ -34,5 +39,21 @@ export const identityCommands = {
 
   freezeClient: once(['compliance'], clientAndCause),
   unfreezeClient: once(['compliance'], clientAndCause),
-  changeIdentifier: once(['compliance'], clientAndCause.extend({ identifier: identifierInput })),
+  changeIdentifier: seconded(
+    ['compliance'],
+    clientAndCause.extend(newIdentifier.shape),
+    answers<null, { identifier: string }>(),
+  ),
+
+  /** A client's own change of sign-in, which needs no identity check. This code goes to the present contact. */
+  allowNewIdentifier: confirmed('client', newIdentifier, answers<null, { from: string; to: string }>(), {
+    needs: undefined,
+  }),
+  /** Its second step. This code goes to the new contact. */
+  confirmNewIdentifier: confirmed(
+    'client',
+    newIdentifier,
+    answers<{ heldUntil: Instant }, { from: string; to: string }>(),
+    { needs: undefined },
+  ),
 };

@@ -1,4 +1,5 @@
 export * from './contract';
+export * from './hold';
 export * from './kyc';
 export * from './model';
 export * from './newUser';

@@ -29,6 +29,11 @@ export interface User {
   closedAt: Instant | null;
   /** A sign-in carries the epoch that it began in, so raising this signs the client out everywhere. */
   sessionEpoch: number;
+  identifierChangedAt?: Instant;
+  /** The phones and e-mails that changes of sign-in have replaced, oldest first. */
+  formerContacts?: string[];
+  /** A new sign-in that the client has allowed from the present one, and has yet to confirm. */
+  nextIdentifier?: { identifier: string; expiresAt: Instant } | null;
   createdAt: Instant;
 }
 

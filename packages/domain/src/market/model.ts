@@ -25,11 +25,12 @@ export interface MarketOffer extends Claim {
   /** For sorting. It is refreshed daily and after each distribution. */
   yieldToMaturity: Percent;
   status: 'open' | 'sold' | 'withdrawn';
-  withdrawnBecause: 'seller' | 'overdue' | 'rescheduled' | 'repaid' | 'frozen' | null;
+  withdrawnBecause: 'seller' | 'overdue' | 'rescheduled' | 'repaid' | 'frozen' | 'new-sign-in' | null;
   /** What the seller received. */
   proceeds: Kopecks | null;
   createdAt: Instant;
   closedAt: Instant | null;
 }
 
-export type MarketTask = { kind: 'refresh-offers' } | { kind: 'withdraw-offers'; sellerId: string };
+export type MarketTask =
+  { kind: 'refresh-offers' } | { kind: 'withdraw-offers'; sellerId: string; because?: 'new-sign-in' };

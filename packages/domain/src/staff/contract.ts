@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { answers, documentId, once } from '../commands/define';
+import { answers, documentId, once, seconded } from '../commands/define';
 import {
   bankDetailsInput,
   blankAsNull,
@@ -14,10 +14,12 @@ import {
 import { MAX_ITEMS_RETRIED } from '../jobs';
 import { percent } from '../money';
 import { calendarYearInput, type CalendarRefusal } from './calendar';
-import { MAX_FEE_PERCENT, MAX_LATE_CHARGE_RATE, STAFF_ROLES } from './model';
+import { MAX_FEE_PERCENT, MAX_LATE_CHARGE_RATE, STAFF_ROLES, type StaffRole } from './model';
 
 export type StaffRefusal =
   | CalendarRefusal
+  | { reason: 'second-admin-first' }
+  | { reason: 'closes-client-account' }
   | { reason: 'last-admin' }
   | { reason: 'operator-details-first' }
   | { reason: 'bank-change-pending' }
@@ -29,13 +31,23 @@ const fee = percent(0, MAX_FEE_PERCENT);
 const approval = z.object({ approvalId: documentId });
 
 export const staffCommands = {
-  addStaff: once(
+  addStaff: seconded(
     ['admin'],
-    z.object({ identifier: identifierInput, name: textInput(100), roles: roles.min(1, problem('required')) }),
-    answers<{ staffId: string }>(),
+    z.object({
+      identifier: identifierInput,
+      name: textInput(100),
+      roles: roles.min(1, problem('required')),
+      /** Agrees to close the account of a client who has this sign-in and has sent no identity check. */
+      closeClientAccount: z.boolean().nullish(),
+    }),
+    answers<{ staffId: string }, { roles: StaffRole[] }>(),
   ),
-  /** No roles at all revokes access. */
-  setStaffRoles: once(['admin'], z.object({ staffId: documentId, roles })),
+  /** Only a wider role needs a second admin. No roles at all revokes access. */
+  setStaffRoles: seconded(
+    ['admin'],
+    z.object({ staffId: documentId, roles }),
+    answers<null, { roles: StaffRole[] }>(),
+  ),
 
   saveOperator: once(
     ['admin'],

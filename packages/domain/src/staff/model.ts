@@ -1,5 +1,5 @@
 import type { BankDetails } from '../bank/model';
-import type { Instant } from '../calendar';
+import { HOUR, type Instant } from '../calendar';
 import type { Percent } from '../money';
 
 export const STAFF_ROLES = ['admin', 'compliance', 'credit', 'treasury'] as const;
@@ -12,8 +12,16 @@ export interface StaffMember {
   name: string;
   /** Empty once access is revoked. */
   roles: StaffRole[];
+  /** Raised whenever a role is taken away, which ends the sign-ins that began before. Zero if absent. */
+  sessionEpoch?: number;
   createdAt: Instant;
 }
+
+/** firestore.rules has the same figure. */
+export const STAFF_SESSION = 12 * HOUR;
+
+export const isSessionOver = (member: StaffMember, session: { epoch: number; sessionAge: number }): boolean =>
+  session.epoch < (member.sessionEpoch ?? 0) || session.sessionAge >= STAFF_SESSION;
 
 export const holdsRole = (held: readonly StaffRole[], wanted: readonly StaffRole[]): boolean =>
   held.some((role) => role === 'admin' || wanted.includes(role));

@@ -37,6 +37,9 @@ export function IdentityCards({ user, profile, company, passport }: IdentityCard
           <LabelValueRow label={t('inn')} value={profile.inn} />
           {!!user.phone && <LabelValueRow label={t('phone')} value={formatIdentifier(user.phone)} />}
           {!!user.email && <LabelValueRow label={t('email')} value={formatIdentifier(user.email)} />}
+          {user.formerContacts?.map((contact) => (
+            <LabelValueRow key={contact} label={t('formerContact')} value={formatIdentifier(contact)} />
+          ))}
         </DividedList>
       </Card>
     </>

@@ -1,19 +1,23 @@
 import {
   commands,
+  formatIdentifier,
   type Day,
   type Kopecks,
+  type Language,
   type ParsedOf,
   type Proposal,
   type QuoteOf,
   type SecondedCommand,
+  type StaffRole,
 } from '@lepta/domain';
 import type { Format } from '@lepta/ui';
 import type { Place } from '../../navigation/routes';
 import type { Wording } from '../auditTrail/actions';
+import { roleNames } from '../staff/useRoleNames';
 
 interface Fact<Value> {
   label: Wording;
-  show: (value: Value, format: Format) => string;
+  show: (value: Value, format: Format, language: Language) => string;
 }
 
 /** How each field of a record is named and written, in the order shown. */
@@ -27,6 +31,8 @@ const text = shownAs<string>((value) => value);
 const count = shownAs<number>((value, format) => format.number(value));
 const money = shownAs<Kopecks>((value, format) => format.money(value));
 const day = shownAs<Day | null>((value, format) => (value ? format.numericDay(value) : '—'));
+const contact = shownAs<string>((value) => formatIdentifier(value));
+const roles = shownAs<StaffRole[]>((value, _format, language) => roleNames(value, language) || '—');
 
 interface ProposalKind<Name extends SecondedCommand> {
   title: Wording;
@@ -42,6 +48,33 @@ const reason = text('Причина', 'Reason');
 
 /** How the Approvals desk shows each command that needs two people. */
 export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
+  addStaff: {
+    title: { ru: 'Новый сотрудник', en: 'New member' },
+    effect: {
+      ru: 'Сотрудник сможет входить и подтверждать действия коллег. Убедитесь, что знаете его и что этот контакт принадлежит ему.',
+      en: 'They can sign in and approve what colleagues propose. Make sure that you know them, and that this contact is theirs.',
+    },
+    page: () => ['Staff'],
+    input: { identifier: contact('Почта или телефон', 'E-mail or phone') },
+    figures: { roles: roles('Роли', 'Roles') },
+  },
+  setStaffRoles: {
+    title: { ru: 'Расширение прав', en: 'Wider roles' },
+    effect: { ru: 'Сотрудник сразу получит эти роли.', en: 'The member gets these roles at once.' },
+    page: () => ['Staff'],
+    input: {},
+    figures: { roles: roles('Роли', 'Roles') },
+  },
+  changeIdentifier: {
+    title: { ru: 'Новый вход клиента', en: 'Client’s new sign-in' },
+    effect: {
+      ru: 'Аккаунт перейдёт к владельцу нового контакта: убедитесь, что это сам клиент. Мы сообщим на оба контакта и на три дня закроем вывод и сделки.',
+      en: 'Whoever has the new contact gets the account, so make sure that it is the client. Both contacts are told, and withdrawals and trades wait three days.',
+    },
+    page: (userId) => ['Client', { userId }],
+    input: { cause: reason },
+    figures: { identifier: contact('Вход', 'Sign-in') },
+  },
   proposeRestructuring: {
     title: { ru: 'Реструктуризация', en: 'Restructuring' },
     effect: {

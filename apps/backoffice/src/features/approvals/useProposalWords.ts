@@ -27,7 +27,7 @@ export function useProposalWords(): ProposalWords {
   function write<Fields>(facts: Partial<Facts<Fields>>, record: Fields): Written[] {
     return (Object.keys(facts) as (keyof Fields)[]).flatMap((key) => {
       const fact = facts[key];
-      return fact ? { label: fact.label[language], value: fact.show(record[key], format) } : [];
+      return fact ? { label: fact.label[language], value: fact.show(record[key], format, language) } : [];
     });
   }
 

@@ -26,7 +26,7 @@ export function ClientActions({ user }: { user: User }): ReactNode {
         schema={newSignIn}
         defaults={{ identifier: '', cause: '' }}
         input={(values) => ({ ...values, userId })}
-        done={t('signInChanged')}
+        confirmTitle={t('proposeSignIn')}
       >
         {({ control }) => (
           <>

@@ -21,6 +21,7 @@ import { ClientActions } from './ClientActions';
 import { ClientIdentityCards } from './ClientIdentityCards';
 import { ClientStatusBadge } from './ClientStatusBadge';
 import { InvestorHistory, InvestorMoneyCard } from './InvestorMoney';
+import { SignInNotes } from './SignInNotes';
 import { clientsStrings } from './strings';
 
 function AccountCard({ user }: { user: User }): ReactNode {
@@ -45,6 +46,7 @@ function ClientFile({ user }: { user: User }): ReactNode {
   const hasWallet = user.role === 'investor' && user.kycStatus === 'approved';
   return (
     <>
+      <SignInNotes user={user} />
       <Grid minWidth={380} gap={20}>
         <Stack gap={20}>
           <ClientIdentityCards user={user} />

@@ -75,9 +75,9 @@ export const clientsStrings = defineStrings('desk.clients', {
     },
     changeSignIn: 'Сменить вход',
     changeSignInMessage:
-      'Сначала убедитесь, что обратился сам клиент. Он выйдет на всех устройствах, а отправленные коды перестанут действовать.',
+      'Сначала убедитесь, что обратился сам клиент. Когда коллега подтвердит смену, клиент выйдет на всех устройствах, а вывод и сделки закроются на три дня. Аккаунт без анкеты с новым контактом, если он есть, закроется.',
+    proposeSignIn: 'Отправить на подтверждение',
     newIdentifier: 'Новый телефон или почта',
-    signInChanged: 'Вход изменён',
   },
   en: {
     subtitle: 'The platform’s investors and borrowers',
@@ -153,8 +153,8 @@ export const clientsStrings = defineStrings('desk.clients', {
     },
     changeSignIn: 'Change sign-in',
     changeSignInMessage:
-      'First make sure that it is the client who asks. They are signed out on every device, and codes already sent stop working.',
+      'First make sure that it is the client who asks. Once a colleague approves, they are signed out everywhere, and withdrawals and trades wait three days. Any account with the new contact and no identity check closes.',
+    proposeSignIn: 'Send for approval',
     newIdentifier: 'New phone or e-mail',
-    signInChanged: 'Sign-in changed',
   },
 });

@@ -19,6 +19,7 @@ import { saveTheme } from '../../hooks/useSavedTheme';
 import { SignedInStaffContext } from '../../hooks/useStaff';
 import { SignInForm } from './SignInForm';
 import { signInStrings } from './strings';
+import { useSessionEnd } from './useSessionEnd';
 
 /** Lets in staff who hold a role. It watches their document, so a revoked role closes the desks at once. */
 export function StaffGate({ children }: { children: ReactNode }): ReactNode {
@@ -26,6 +27,7 @@ export function StaffGate({ children }: { children: ReactNode }): ReactNode {
   const { signOut } = useClient();
   const { userId } = useSession();
   const member = useDocument(userId ? staffMember(userId) : null);
+  const ended = useSessionEnd(member.data);
 
   if (member.data?.roles.length)
     return <SignedInStaffContext value={member.data}>{children}</SignedInStaffContext>;
@@ -52,7 +54,12 @@ export function StaffGate({ children }: { children: ReactNode }): ReactNode {
                 <Button title={t('otherAccount')} onPress={signOut} />
               </>
             ) : (
-              <SignInForm />
+              <>
+                {ended && (
+                  <Banner tone="info" icon="lock-clock" title={t('ended')} message={t('endedHint')} />
+                )}
+                <SignInForm />
+              </>
             )}
           </Card>
         </Stack>

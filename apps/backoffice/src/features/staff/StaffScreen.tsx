@@ -1,12 +1,26 @@
-import { allStaff } from '@lepta/client';
+import { allStaff, pendingProposals, useList } from '@lepta/client';
 import { formatIdentifier, STAFF_ROLES, type StaffMember } from '@lepta/domain';
-import { Badge, Card, DividedList, ListRow, Row, useFormat, useStrings } from '@lepta/ui';
+import { Badge, Banner, Card, DividedList, ListRow, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { type Column, Page, PagedTable } from '../../components';
 import { useStaff } from '../../hooks';
+import { ProposalCard } from '../approvals/ProposalCard';
 import { AddStaffButton, ChangeRolesButton } from './staffButtons';
 import { staffStrings } from './strings';
 import { useRoleNames } from './useRoleNames';
+
+function OnlyAdminBanner(): ReactNode {
+  const t = useStrings(staffStrings);
+  const team = useList(allStaff()).data ?? [];
+  if (team.filter(({ roles }) => roles.includes('admin')).length !== 1) return null;
+  const remedy = team.length === 1 ? 'add' : 'restore';
+  return <Banner tone="warning" title={t('onlyAdmin.title')} message={t(`onlyAdmin.${remedy}`)} />;
+}
+
+function WaitingProposals(): ReactNode {
+  const waiting = useList(pendingProposals(['addStaff', 'setStaffRoles'])).data;
+  return waiting?.map((proposal) => <ProposalCard key={proposal.id} proposal={proposal} />);
+}
 
 export function StaffScreen(): ReactNode {
   const t = useStrings(staffStrings);
@@ -47,6 +61,8 @@ export function StaffScreen(): ReactNode {
 
   return (
     <Page subtitle={t('subtitle')} actions={<AddStaffButton />}>
+      <OnlyAdminBanner />
+      <WaitingProposals />
       <PagedTable label={t('team')} list={allStaff()} columns={columns} csvName="staff" />
       <Card title={t('rights')} gap={4}>
         <DividedList>

@@ -1,10 +1,12 @@
+import { refusalOf } from '@lepta/client';
 import { commands, STAFF_ROLES, type StaffMember, type StaffRole } from '@lepta/domain';
-import { commonStrings, FormChoice, FormText, useStrings, type Option } from '@lepta/ui';
-import type { ReactNode } from 'react';
+import { Checkbox, commonStrings, FormChoice, FormText, useStrings, type Option } from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
 import { CommandButton } from '../../components';
 import { staffStrings } from './strings';
 import { useRoleNames } from './useRoleNames';
 
+const newMember = commands.addStaff.input.omit({ closeClientAccount: true });
 const rolesOnly = commands.setStaffRoles.input.pick({ roles: true });
 
 function useRoleOptions(): Option<StaffRole>[] {
@@ -15,15 +17,24 @@ function useRoleOptions(): Option<StaffRole>[] {
 export function AddStaffButton(): ReactNode {
   const t = useStrings(staffStrings);
   const options = useRoleOptions();
+  // The server has said that a client signs in with this, and the answer holds for no other.
+  const [client, setClient] = useState<{ identifier: string; close: boolean } | null>(null);
   return (
     <CommandButton
       command="addStaff"
       icon="plus"
       title={t('add')}
       confirmTitle={t('addConfirm')}
-      schema={commands.addStaff.input}
+      schema={newMember}
       defaults={{ name: '', identifier: '', roles: [] }}
-      input={(member) => member}
+      input={(member) => ({
+        ...member,
+        ...(client?.identifier === member.identifier && { closeClientAccount: client.close }),
+      })}
+      onOpen={() => setClient(null)}
+      onFailed={(error, { identifier }) => {
+        if (refusalOf(error)?.reason === 'closes-client-account') setClient({ identifier, close: false });
+      }}
       done={t('added')}
     >
       {({ control }) => (
@@ -37,6 +48,13 @@ export function AddStaffButton(): ReactNode {
             autoComplete="off"
           />
           <FormChoice control={control} name="roles" label={t('roles')} options={options} multiple />
+          {client && (
+            <Checkbox
+              label={t('closeClientAccount')}
+              value={client.close}
+              onChange={(close) => setClient({ ...client, close })}
+            />
+          )}
         </>
       )}
     </CommandButton>

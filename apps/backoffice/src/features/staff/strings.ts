@@ -2,19 +2,20 @@ import { defineStrings } from '@lepta/ui';
 
 export const staffStrings = defineStrings('desk.staff', {
   ru: {
-    subtitle: 'Права действуют и отзываются сразу',
+    subtitle: 'Новые права подтверждает второй администратор, а отзываются они сразу',
+    onlyAdmin: {
+      title: 'Вы единственный администратор',
+      add: 'Сначала добавьте второго: он будет подтверждать остальных сотрудников.',
+      restore:
+        'Новых сотрудников и роли некому подтвердить. Второго администратора может назначить тот, кто развёртывает платформу.',
+    },
+    closeClientAccount: 'Закрыть аккаунт этого клиента',
     team: 'Команда',
     name: 'Имя',
     you: '{{name}} (вы)',
     identifier: 'Почта или телефон',
     identifierHint: 'Сюда будут приходить коды для входа. Аккаунт клиента не подойдёт.',
     roles: 'Роли',
-    role: {
-      admin: 'Администратор',
-      compliance: 'Комплаенс',
-      credit: 'Кредитный отдел',
-      treasury: 'Казначейство',
-    },
     since: 'Добавлен',
     actions: 'Действия',
     revoked: 'Доступ отозван',
@@ -22,7 +23,8 @@ export const staffStrings = defineStrings('desk.staff', {
     addConfirm: 'Добавить',
     added: 'Сотрудник добавлен',
     change: 'Изменить роли',
-    changeHint: 'Снимите все роли, чтобы отозвать доступ.',
+    changeHint:
+      'С новой ролью всё изменение ждёт второго администратора. Снятие роли завершает сеансы сотрудника. Снимите все, чтобы отозвать доступ.',
     changed: 'Роли изменены',
     rights: 'Что может каждая роль',
     may: {
@@ -33,14 +35,20 @@ export const staffStrings = defineStrings('desk.staff', {
     },
   },
   en: {
-    subtitle: 'Rights are granted and revoked at once',
+    subtitle: 'A second admin approves new rights. Revoking them takes effect at once',
+    onlyAdmin: {
+      title: 'You are the only admin',
+      add: 'Add a second one first: they will approve every other member.',
+      restore:
+        'Nobody can approve new members or roles. Whoever deploys the platform can appoint a second admin.',
+    },
+    closeClientAccount: 'Close this client’s account',
     team: 'Team',
     name: 'Name',
     you: '{{name}} (you)',
     identifier: 'E-mail or phone',
     identifierHint: 'Sign-in codes go here. It cannot be a client’s.',
     roles: 'Roles',
-    role: { admin: 'Admin', compliance: 'Compliance', credit: 'Credit', treasury: 'Treasury' },
     since: 'Added',
     actions: 'Actions',
     revoked: 'Access revoked',
@@ -48,7 +56,8 @@ export const staffStrings = defineStrings('desk.staff', {
     addConfirm: 'Add',
     added: 'Member added',
     change: 'Change roles',
-    changeHint: 'Clear every role to revoke access.',
+    changeHint:
+      'With a new role, the whole change waits for a second admin. Losing a role signs the member out. Clear them all to revoke access.',
     changed: 'Roles changed',
     rights: 'What each role may do',
     may: {

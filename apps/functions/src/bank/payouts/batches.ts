@@ -1,4 +1,4 @@
-import { moscowDay, refuse, sum, type Payout } from '@lepta/domain';
+import { heldUntil, moscowDay, refuse, sum, type Payout } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
 import { decideApproval, proposal } from '../../core/commands/approvals';
 import type { Work } from '../../core/store/work';
@@ -13,6 +13,11 @@ async function requirePayable(work: Work, payouts: readonly Payout[]): Promise<v
   await work.load(payouts.flatMap(({ userId }) => (userId ? [['users', userId] as const] : [])));
   const frozen = payouts.find(({ userId }) => userId && work.peek('users', userId)?.frozen);
   if (frozen) refuse({ reason: 'payee-frozen', payee: frozen.payee.name });
+  for (const { userId, payee } of payouts) {
+    const user = userId && work.peek('users', userId);
+    const until = user && heldUntil(user, work.now);
+    if (until) refuse({ reason: 'payee-held', payee: payee.name, until });
+  }
   for (const { kind, loanId } of payouts)
     if (kind === 'loan' && loanId) await requireEligibleBorrower(work, await work.need('loans', loanId));
 }

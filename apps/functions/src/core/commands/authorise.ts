@@ -1,10 +1,13 @@
 import {
+  heldUntil,
   holdsRole,
   isForStaff,
+  isSessionOver,
   mustAcceptTexts,
   refuse,
   STAFF_ROLES,
   type Access,
+  type Instant,
   type Need,
   type Refusal,
   type User,
@@ -16,7 +19,7 @@ import type { Caller, Credentials } from './handlers';
 export async function authorise(
   store: Store,
   access: Access,
-  { uid, epoch, address }: Credentials,
+  { uid, epoch, sessionAge, address }: Credentials,
 ): Promise<Caller> {
   const caller: Caller = { id: uid ?? '', address, user: null, staffName: '', staffRoles: [] };
   if (access === 'anyone') return caller;
@@ -26,6 +29,7 @@ export async function authorise(
     const member = await store.get('staff', uid);
     if (!member || !holdsRole(member.roles, access === 'staff' ? STAFF_ROLES : access))
       refuse({ reason: 'forbidden' });
+    if (isSessionOver(member, { epoch, sessionAge })) refuse({ reason: 'signed-out' });
     return { ...caller, staffName: member.name, staffRoles: member.roles };
   }
 
@@ -50,4 +54,10 @@ export function needRefusal(need: Need, user: User): Refusal | null {
 export function requireNeed(need: Need, user: User): void {
   const refusal = needRefusal(need, user);
   if (refusal) refuse(refusal);
+}
+
+/** For whatever takes money out, trades it, or names an account to pay it to. */
+export function requireNoHold(user: User, now: Instant): void {
+  const until = heldUntil(user, now);
+  if (until) refuse({ reason: 'money-held', until });
 }

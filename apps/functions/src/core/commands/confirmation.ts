@@ -62,15 +62,15 @@ export class MoneyAction<Input, Quote, Result> {
     const step = await context.store.guarded(async (work) => {
       const done = await this.earlierResult(work);
       if (done) return done;
-      const { quote, purpose } = await this.decide(work);
+      const { quote, purpose, sendTo = user.identifier } = await this.decide(work);
       const { code, sent } = await slot.draw(work, [
         rateLimit('money-codes', user.id, work.today, UNUSED_CODES_A_DAY),
       ]);
       work.set('requests', { ...request, quote, code: sent, expireAt: new Date(work.now + DAY) });
-      return { quote, purpose, code };
+      return { quote, purpose, code, sendTo };
     });
     if ('status' in step) return step;
-    const sent = await slot.send(step.code, user.identifier, step.purpose, language);
+    const sent = await slot.send(step.code, step.sendTo, step.purpose, language);
     return { status: 'code-sent', quote: step.quote, ...sent };
   }
 

@@ -19,6 +19,8 @@ export interface Credentials {
   uid: string | null;
   /** The session epoch in the caller's token. */
   epoch: number;
+  /** Milliseconds since the caller signed in. */
+  sessionAge: number;
   address: string;
 }
 
@@ -38,6 +40,8 @@ export interface Decision<Quote, Result> {
   quote: Quote;
   /** Names the action and amount in the code's message: "withdrawal of 500 ₽". */
   purpose: Localised;
+  /** Where the code goes, if not to the client's sign-in. */
+  sendTo?: string;
   apply(): Result | Promise<Result>;
 }
 

@@ -7,6 +7,8 @@ export type SentNotice = Notice & {
   kind:
     | 'identity-approved'
     | 'identity-rejected'
+    | 'identifier-changed'
+    | 'money-held'
     | 'bank-account-changed'
     | 'terms-offered'
     | 'application-rejected'

@@ -8,6 +8,8 @@ import { consequencesOf, detailOf, headlineOf, type Headline } from './wording';
 const LOOKS: Record<Headline, [IconName, Tone]> = {
   'identity-approved': ['account-check-outline', 'success'],
   'identity-rejected': ['account-alert-outline', 'error'],
+  'identifier-changed': ['cellphone-key', 'info'],
+  'money-held': ['lock-clock', 'warning'],
   'qualification-approved': ['certificate-outline', 'success'],
   'qualification-rejected': ['certificate-outline', 'error'],
   'bank-account-changed': ['bank-outline', 'info'],

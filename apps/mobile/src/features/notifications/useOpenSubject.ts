@@ -13,6 +13,9 @@ export function useOpenSubject(): (notice: FeedEntry['notice']) => void {
       case 'identity-approved':
       case 'identity-rejected':
         return navigate('Identity');
+      case 'identifier-changed':
+      case 'money-held':
+        return navigate('Security');
       case 'qualification-approved':
       case 'qualification-rejected':
         return navigate('Qualification');

@@ -2,7 +2,7 @@ import { accountTail, bankDetailsInput } from '@lepta/domain';
 import { Card, commonStrings, QueryContent, useStrings, useZodForm } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
-import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
+import { HoldBanner, MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { BankAccountDetails } from '@/features/wallet/BankAccountDetails';
 import { BankDetailsFields, NO_BANK_DETAILS } from '@/features/wallet/BankDetailsFields';
 import { walletStrings } from '@/features/wallet/strings';
@@ -24,6 +24,7 @@ export function BankAccountScreen({ navigation }: ScreenProps<'BankAccount'>): R
       title={t('account.title')}
       footer={<MoneyButton action={action} title={common('save')} onPress={save} />}
     >
+      {!action.error && <HoldBanner />}
       <QueryContent query={account}>
         {(saved) =>
           saved && (

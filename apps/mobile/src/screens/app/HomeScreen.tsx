@@ -7,6 +7,7 @@ import { NextStepCard } from '@/features/home/NextStepCard';
 import { homeStrings } from '@/features/home/strings';
 import { UpcomingCard } from '@/features/home/UpcomingCard';
 import { WalletHero } from '@/features/home/WalletHero';
+import { HoldBanner } from '@/features/money';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { usePortfolio } from '@/features/portfolio/usePortfolio';
 import { StatsCard } from '@/features/stats/StatsCard';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactNode {
             <FadeInView>
               <WalletHero {...portfolio} />
             </FadeInView>
+            <HoldBanner />
             <AutoInvestNotice />
             <UpcomingCard {...portfolio} />
           </>

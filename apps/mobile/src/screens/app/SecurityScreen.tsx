@@ -1,8 +1,11 @@
 import { useClient } from '@lepta/client';
+import { formatIdentifier } from '@lepta/domain';
 import { Card, DividedList, ListRow, SwitchRow, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { CommandDialog, Screen } from '@/components';
 import { LockSwitch } from '@/features/lock/LockSwitch';
+import { HoldBanner } from '@/features/money';
+import { newSignInStrings } from '@/features/profile/newSignInStrings';
 import { closingStrings, profileStrings } from '@/features/profile/strings';
 import { useMe, usePreferences } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
@@ -10,12 +13,14 @@ import type { ScreenProps } from '@/navigation/routes';
 export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNode {
   const t = useStrings(profileStrings);
   const closing = useStrings(closingStrings);
-  const { role } = useMe();
+  const newSignIn = useStrings(newSignInStrings);
+  const { role, identifier } = useMe();
   const { signOut } = useClient();
   const [preferences, change] = usePreferences();
   const [asking, setAsking] = useState(false);
   return (
     <Screen title={t('security')}>
+      <HoldBanner />
       <Card rows>
         <DividedList>
           <LockSwitch />
@@ -31,6 +36,12 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNo
       </Card>
       <Card rows>
         <DividedList>
+          <ListRow
+            icon="cellphone-key"
+            title={newSignIn('open')}
+            caption={formatIdentifier(identifier)}
+            onPress={() => navigation.navigate('NewSignIn')}
+          />
           <ListRow
             icon="cellphone-remove"
             title={t('everywhere.title')}

@@ -19,7 +19,7 @@ import {
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Screen } from '@/components';
-import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
+import { HoldBanner, MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { walletStrings } from '@/features/wallet/strings';
 import { useSavedAccount } from '@/features/wallet/useSavedAccount';
 import { useWallet } from '@/hooks';
@@ -61,6 +61,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
           }
         />
       )}
+      {!action.error && <HoldBanner />}
       <QueryContent query={account}>
         {(saved) =>
           saved ? (

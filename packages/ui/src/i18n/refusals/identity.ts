@@ -27,5 +27,17 @@ export const identityRefusals: RefusalWording<IdentityRefusal> = {
     ru: 'Этот телефон или адрес почты уже используется для входа.',
     en: 'This phone or e-mail already signs in to an account.',
   },
+  'identifier-not-allowed': {
+    ru: 'Время на смену входа вышло. Начните заново.',
+    en: 'The time to change your sign-in has run out. Start again.',
+  },
+  'money-held': ({ until }, format) => ({
+    ru: `После смены входа вывод, сделки и смена счёта закрыты до ${format.dateTime(until)}.`,
+    en: `After the change of sign-in, withdrawals, trades and new bank accounts are on hold until ${format.dateTime(until)}.`,
+  }),
+  'payee-held': ({ payee, until }, format) => ({
+    ru: `${payee}: вход недавно изменён, выплаты закрыты до ${format.dateTime(until)}.`,
+    en: `${payee} has a new sign-in, so payouts are on hold until ${format.dateTime(until)}.`,
+  }),
   'client-closed': { ru: 'Аккаунт клиента закрыт.', en: 'The client’s account is closed.' },
 };

@@ -18,6 +18,14 @@ export const staffRefusals: RefusalWording<StaffRefusal> = {
     ru: `С ${format.numericDay(from)} получается больше ${most} нерабочих дней подряд. Проверьте даты.`,
     en: `From ${format.numericDay(from)} there would be more than ${most} days off in a row. Check the dates.`,
   }),
+  'second-admin-first': {
+    ru: 'Сначала добавьте второго администратора: он будет подтверждать остальных сотрудников.',
+    en: 'Add a second admin first: they will approve every other member.',
+  },
+  'closes-client-account': {
+    ru: 'С этим адресом или телефоном входит клиент, который ещё не отправил анкету. Его аккаунт придётся закрыть.',
+    en: 'A client with no identity check signs in with this e-mail or phone. Their account would have to close.',
+  },
   'last-admin': {
     ru: 'Это последний администратор. Сначала назначьте другого.',
     en: 'This is the last admin. Appoint another one first.',
