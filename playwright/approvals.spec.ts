@@ -56,10 +56,12 @@ test('a request becomes a proposal, an offer and a new schedule', async ({ platf
   await expect(second.getByText('Nothing to approve')).toBeVisible();
   await expect(second.getByRole('link', { name: 'Approvals' })).not.toContainText('1');
   await openDesk(second, 'Audit trail');
-  await expect(second.getByRole('row', { name: 'Restructuring proposed' })).toContainText(
+  await expect(second.getByRole('row', { name: 'Proposed: Restructuring' })).toContainText(
     'New term, months: 18',
   );
-  await second.getByRole('link', { name: `Restructuring · ${companyName}` }).click();
+  await press(second, 'Approved: Restructuring');
+  await expect(second.getByRole('dialog')).toContainText(new RegExp(`${companyName}.*Proposed by\\s*Kirill`));
+  await second.getByRole('dialog').getByRole('link', { name: 'Restructuring' }).click();
   await expect(second.getByRole('dialog')).toContainText(/Approved.*Closed by\s*Anna/);
 
   await desk.getByRole('radio', { name: 'On offer' }).click();

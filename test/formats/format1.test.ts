@@ -68,6 +68,19 @@ async function expectDefaultReasonsOnlyInNotes({ store }: Platform) {
   }
 }
 
+async function expectClientsAndSumsInTheTrail({ store }: Platform) {
+  const entries = await store.list(store.collection('auditTrail'));
+  const ofMoney = /^(record|reverse|assign)Payment$|Payout$|^(create|export)Batch$/;
+  for (const { command, clients, amount, subjects } of entries.filter((each) => ofMoney.test(each.command))) {
+    expect(amount, command).toBeGreaterThan(0);
+    expect(subjects, command).toEqual(expect.arrayContaining(clients.map(({ id }) => id)));
+  }
+  for (const entry of entries.filter(({ command }) => command === 'reversePayment')) {
+    const { amount, target } = frozen.documents[`bankPayments/${entry.subjects[0]}`];
+    expect(entry).toMatchObject({ amount, clients: [{ name: target.name }] });
+  }
+}
+
 async function repeatFinishedRequests(platform: Platform, metered: Meter) {
   const { writes } = await metered.measure(async () => {
     for (const [command, request] of Object.entries(frozen.finished))
@@ -234,6 +247,7 @@ test('a database in format 1 is migrated whole, and works on for a year', async 
   await migrateWithOneDeath(platform, metered);
   await expectNothingLost(frozen, metered.connection);
   await expectDefaultReasonsOnlyInNotes(platform);
+  await expectClientsAndSumsInTheTrail(platform);
 
   await repeatFinishedRequests(platform, metered);
   await confirmWithOldCodes(platform);

@@ -29,7 +29,8 @@ import type {
   StoredSchedule,
 } from './servicing/model';
 import type { Restructuring } from './servicing/restructuring';
-import type { AuditEntry, BankDetailsApproval, Operator, StaffMember } from './staff/model';
+import type { AuditEntry } from './staff/auditEntry';
+import type { BankDetailsApproval, Operator, StaffMember } from './staff/model';
 import type { PlatformStats } from './stats/model';
 import type { Wallet } from './wallet/model';
 import type { WorkingCalendar } from './workingDays';

@@ -79,7 +79,7 @@ export const grantFirstAdmin = (
     const member: ParsedOf<'addStaff'> = { ...person, roles: ['admin'] };
     if (existing) work.update('staff', existing.id, { roles: inOrder(['admin', ...existing.roles]) });
     const result = existing ? { staffId: existing.id } : await enrol(work, member);
-    recordAction(
+    await recordAction(
       work,
       { id: result.staffId, staffName: person.name },
       { command: 'addStaff', input: member, result },

@@ -1,3 +1,4 @@
+export * from './auditEntry';
 export * from './calendar';
 export * from './contract';
 export * from './model';

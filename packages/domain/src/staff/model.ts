@@ -26,19 +26,6 @@ export const isSessionOver = (member: StaffMember, session: { epoch: number; ses
 export const holdsRole = (held: readonly StaffRole[], wanted: readonly StaffRole[]): boolean =>
   held.some((role) => role === 'admin' || wanted.includes(role));
 
-/** One staff command, written in that command's own commit. */
-export interface AuditEntry {
-  id: string;
-  staffId: string;
-  staffName: string;
-  command: string;
-  /** The ids that the input names. */
-  subjects: string[];
-  /** The input as JSON, with long texts and lists cut short. */
-  input: string;
-  createdAt: Instant;
-}
-
 export const MAX_FEE_PERCENT: Percent = 20;
 export const MAX_LATE_CHARGE_RATE: Percent = 1;
 

@@ -113,5 +113,9 @@ export const SECONDED_COMMANDS = Object.keys(PROPOSALS) as SecondedCommand[];
 
 export const APPROVER_ROLES = SECONDED_COMMANDS.flatMap((name) => commands[name].access);
 
-export const outcomeOf = ({ status, decidedBy, proposedBy }: Proposal): Proposal['status'] | 'takenBack' =>
+export const outcomeOf = ({
+  status,
+  decidedBy,
+  proposedBy,
+}: Pick<Proposal, 'status' | 'decidedBy' | 'proposedBy'>): Proposal['status'] | 'takenBack' =>
   status === 'declined' && decidedBy === proposedBy ? 'takenBack' : status;

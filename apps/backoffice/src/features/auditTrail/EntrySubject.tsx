@@ -1,25 +1,33 @@
-import { useDocument } from '@lepta/client';
 import type { AuditEntry } from '@lepta/domain';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Link } from '../../components';
 import type { Place } from '../../navigation/routes';
-import { useSubjects, type Subject } from './useSubjects';
+import { useEntryWords } from './useEntryWords';
 
-const PAGES: Partial<Record<Subject['collection'], (id: string) => Place>> = {
-  users: (userId) => ['Client', { userId }],
+const PAGES: Partial<Record<string, (id: string) => Place>> = {
   loans: (loanId) => ['Loan', { loanId }],
-  approvals: (decision) => ['Approvals', { view: 'decided', decision }],
   payoutBatches: (item) => ['Payouts', { view: 'batches', item }],
   statementImports: (item) => ['Statements', { item }],
 };
 
-/** Names the record that an entry is about, and leads to its page if it has one. */
+/** Names an entry's clients and its record, and leads to their pages. */
 export function EntrySubject({ entry }: { entry: AuditEntry }): ReactNode {
-  const { subjectOf, nameOf } = useSubjects();
-  const subject = subjectOf(entry);
-  const { data: record, isLoading } = useDocument(subject);
-  if (isLoading) return '…';
-  const name = nameOf(entry, record) || '—';
-  const page = record && subject && PAGES[subject.collection]?.(subject.id);
-  return page ? <Link to={page}>{name}</Link> : name;
+  const { recordOf, othersOf } = useEntryWords();
+  const { clients, record } = entry;
+  const name = recordOf(entry);
+  const page = record && PAGES[record.collection]?.(record.id);
+  if (clients.length === 0 && !name) return '—';
+  return (
+    <>
+      {clients.map((client, index) => (
+        <Fragment key={client.id}>
+          {index > 0 && ', '}
+          <Link to={['Client', { userId: client.id }]}>{client.name}</Link>
+        </Fragment>
+      ))}
+      {othersOf(entry)}
+      {clients.length > 0 && !!name && ' · '}
+      {page ? <Link to={page}>{name}</Link> : name}
+    </>
+  );
 }

@@ -15,13 +15,13 @@ import {
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
-import { AuditTrailButton } from '../auditTrail/AuditTrailButton';
-import { BorrowerLoans } from '../loans/BorrowerLoans';
 import { ClientActions } from './ClientActions';
 import { ClientIdentityCards } from './ClientIdentityCards';
 import { ClientStatusBadge } from './ClientStatusBadge';
-import { InvestorHistory, InvestorMoneyCard } from './InvestorMoney';
 import { SignInNotes } from './SignInNotes';
+import { ClientTables } from './ClientTables';
+import { AutoInvestCard, LimitCard } from './investingCards';
+import { InvestorMoneyCard } from './InvestorMoney';
 import { clientsStrings } from './strings';
 
 function AccountCard({ user }: { user: User }): ReactNode {
@@ -54,8 +54,13 @@ function ClientFile({ user }: { user: User }): ReactNode {
         <AccountCard user={user} />
       </Grid>
       {hasWallet && <InvestorMoneyCard userId={user.id} />}
-      {hasWallet && <InvestorHistory userId={user.id} />}
-      {user.role === 'borrower' && <BorrowerLoans borrowerId={user.id} />}
+      {hasWallet && (
+        <Grid minWidth={380} gap={20}>
+          <LimitCard user={user} />
+          <AutoInvestCard userId={user.id} />
+        </Grid>
+      )}
+      <ClientTables user={user} hasWallet={hasWallet} />
     </>
   );
 }
@@ -67,12 +72,7 @@ export function ClientScreen({ route }: ScreenProps<'Client'>): ReactNode {
   const heading = client.data && {
     title: nameOfClient(client.data),
     subtitle: label(`role.${client.data.role ?? 'none'}`),
-    actions: (
-      <>
-        <AuditTrailButton subject={client.data.id} />
-        <ClientActions key={client.data.id} user={client.data} />
-      </>
-    ),
+    actions: <ClientActions key={client.data.id} user={client.data} />,
   };
   return (
     <Page {...heading}>

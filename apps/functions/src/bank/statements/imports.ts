@@ -108,7 +108,11 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
   );
   await store.guarded((work) => {
     work.update('statementImports', importId, { status: 'preview' });
-    recordAction(work, caller, { command: 'uploadStatement', input: { fileName }, result: { importId } });
+    return recordAction(work, caller, {
+      command: 'uploadStatement',
+      input: { fileName },
+      result: { importId },
+    });
   });
   return { importId };
 };

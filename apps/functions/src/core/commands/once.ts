@@ -23,6 +23,7 @@ export const runOnce = <Input, Result>(
     if (needs) requireNeed(needs, await work.need('users', caller.id));
     const result = await handler(work, input, caller);
     work.create('requests', { ...request, done: true, result });
-    if (caller.staffRoles.length > 0) recordAction(work, caller, { command: request.command, input, result });
+    if (caller.staffRoles.length > 0)
+      await recordAction(work, caller, { command: request.command, input, result });
     return result;
   });

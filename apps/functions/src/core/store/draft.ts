@@ -63,6 +63,11 @@ export class Draft {
         : added({ id: this.id, ...base, ...this.fields }, this.increments));
   }
 
+  /** The document as it was read. Null if it did not exist, or was replaced unread. */
+  get original(): DocumentData | null {
+    return this.stored?.data ?? null;
+  }
+
   observe(snapshot: DocumentSnapshot): void {
     this.stored ??= { data: snapshot.data() ?? null, lastUpdateTime: snapshot.updateTime };
   }

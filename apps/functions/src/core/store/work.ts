@@ -1,5 +1,5 @@
 import { moscowDay, refuse, type Day, type Instant } from '@lepta/domain';
-import type { DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
+import type { DocumentData, DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
 import type { Stored, StoredName } from './collections';
 import type { Connection, Increments, Write } from './connection';
 import { Draft } from './draft';
@@ -12,6 +12,14 @@ type Additions<Document> = {
       ? Additions<NonNullable<Document[Field]>>
       : never;
 };
+
+/** A document that a unit of work has read or written whole. `after` is `before` itself if nothing changed. */
+export interface Seen {
+  collection: StoredName;
+  id: string;
+  before: DocumentData | null;
+  after: DocumentData | null;
+}
 
 /**
  * A unit of work: reads, and the writes drafted from them, which commit together or not at all. A document
@@ -94,6 +102,15 @@ export class Work {
 
   delete(name: StoredName, id: string): void {
     this.draft(name, id).replace({ kind: 'delete', data: null });
+  }
+
+  seen(): Seen[] {
+    return [...this.drafts.values()]
+      .filter((draft) => draft.known && (draft.original ?? draft.value))
+      .map(({ path, original, value }) => {
+        const [collection, id] = path.split('/') as [StoredName, string];
+        return { collection, id, before: original, after: value };
+      });
   }
 
   /** In path order, so that concurrent commits take their locks in the same order. */

@@ -1,6 +1,10 @@
 import type { Migration } from '../../core/formats/migration';
+import { describeEntries } from './auditTrail';
 
 export const format4: Migration = {
   format: 4,
-  passes: [],
+  passes: [
+    // Last, since it reads the proposals that the other passes make.
+    describeEntries,
+  ],
 };

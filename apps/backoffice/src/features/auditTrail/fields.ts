@@ -1,13 +1,9 @@
-import type { AuditEntry, Day, ScheduleType, StaffRole } from '@lepta/domain';
-import { commonStrings, useFormat, useLanguage, useStrings } from '@lepta/ui';
-import { useRoleNames } from '../staff/useRoleNames';
 import type { Wording } from './actions';
 
 const REASON = { ru: 'Причина', en: 'Reason' };
 
-/** A field means the same in every command that has it. They are shown in this order. */
-const FIELDS: Record<string, Wording> = {
-  amount: { ru: 'Сумма', en: 'Amount' },
+/** A field means the same in every command and record that has it. They are shown in this order. */
+export const FIELDS: Record<string, Wording> = {
   date: { ru: 'Дата', en: 'Date' },
   number: { ru: 'Номер платежа', en: 'Payment number' },
   payerAccount: { ru: 'Счёт плательщика', en: 'Payer’s account' },
@@ -21,6 +17,7 @@ const FIELDS: Record<string, Wording> = {
   name: { ru: 'Имя', en: 'Name' },
   identifier: { ru: 'Почта или телефон', en: 'E-mail or phone' },
   roles: { ru: 'Роли', en: 'Roles' },
+  closeClientAccount: { ru: 'Закрыть аккаунт клиента', en: 'Close the client’s account' },
   rating: { ru: 'Рейтинг', en: 'Rating' },
   rate: { ru: 'Ставка', en: 'Rate' },
   scheduleType: { ru: 'Погашение', en: 'Repayment' },
@@ -38,42 +35,43 @@ const FIELDS: Record<string, Wording> = {
   supportEmail: { ru: 'Почта поддержки', en: 'Support e-mail' },
   originationFeePercent: { ru: 'Комиссия за выдачу', en: 'Origination fee' },
   sellerFeePercent: { ru: 'Комиссия продавца', en: 'Seller’s fee' },
+  lateChargeRate: { ru: 'Пени в день', en: 'Late charge a day' },
+  year: { ru: 'Год', en: 'Year' },
+  off: { ru: 'Нерабочие будни', en: 'Weekdays off' },
+  working: { ru: 'Рабочие выходные', en: 'Working weekend days' },
   bankName: { ru: 'Банк', en: 'Bank' },
   bik: { ru: 'БИК', en: 'BIK' },
   corrAccount: { ru: 'Корреспондентский счёт', en: 'Correspondent account' },
   account: { ru: 'Номер счёта', en: 'Account number' },
+  phone: { ru: 'Телефон', en: 'Phone' },
+  email: { ru: 'Почта', en: 'E-mail' },
+  kycStatus: { ru: 'Анкета', en: 'Identity check' },
+  investorType: { ru: 'Тип инвестора', en: 'Investor type' },
+  frozen: { ru: 'Заморожен', en: 'Frozen' },
+  closedAt: { ru: 'Аккаунт закрыт', en: 'Account closed' },
+  available: { ru: 'Доступно в кошельке', en: 'Available in the wallet' },
+  principalOutstanding: { ru: 'Остаток долга', en: 'Principal outstanding' },
+  nextDueDate: { ru: 'Ближайший платёж', en: 'Next due date' },
+  lateCharge: { ru: 'Пени', en: 'Late charge' },
 };
 
-const ORDER = Object.keys(FIELDS);
+/** Fields whose meaning depends on their collection. */
+export const OWN_FIELDS: Record<string, Wording> = {
+  'users.identifier': { ru: 'Вход', en: 'Sign-in' },
+  'wallets.debt': { ru: 'Долг клиента', en: 'Client’s debt' },
+  'loans.status': { ru: 'Заём', en: 'Loan' },
+  'bankPayments.status': { ru: 'Платёж', en: 'Payment' },
+  'payouts.status': { ru: 'Выплата', en: 'Payout' },
+};
 
-/** These say what the entry is about, which is shown apart. */
-const NAMES_A_RECORD = /^to$|Ids?$/;
-
-const leavesOf = (record: object): [string, unknown][] =>
-  Object.entries(record).flatMap(([key, value]) =>
-    value?.constructor === Object ? leavesOf(value) : [[key, value]],
-  );
-
-/** What a command was sent with, as labels and readable values. */
-export function useEntryFacts(): (entry: AuditEntry) => { label: string; value: string }[] {
-  const common = useStrings(commonStrings);
-  const roleNames = useRoleNames();
-  const format = useFormat();
-  const language = useLanguage();
-
-  function worded(key: string, value: unknown): string {
-    if (/^(amount|bankBalance|annualRevenue|annualProfit|debt)$/.test(key))
-      return format.money(Number(value));
-    if (/^rate$|Percent$/.test(key)) return format.percent(Number(value));
-    if (key === 'date' || key === 'lastDay') return format.numericDay(value as Day);
-    if (key === 'scheduleType') return common(`scheduleType.${value as ScheduleType}`);
-    if (key === 'roles') return roleNames(...(value as StaffRole[])) || '—';
-    return String(value);
-  }
-
-  return ({ input }) =>
-    leavesOf(JSON.parse(input))
-      .filter(([key, value]) => value !== null && !NAMES_A_RECORD.test(key))
-      .sort(([a], [b]) => ORDER.indexOf(a) - ORDER.indexOf(b))
-      .map(([key, value]) => ({ label: FIELDS[key]?.[language] ?? key, value: worded(key, value) }));
-}
+/** The kinds of account that hold money. */
+export const ACCOUNTS: Record<string, Wording> = {
+  available: { ru: 'Кошелёк', en: 'Wallet' },
+  reserved: { ru: 'Резерв', en: 'Reserve' },
+  loan: { ru: 'Счёт займа', en: 'Loan account' },
+  payouts: { ru: 'Выплаты в пути', en: 'Payouts in flight' },
+  unmatched: { ru: 'Невыясненные', en: 'Unmatched money' },
+  operator: { ru: 'Средства оператора', en: 'Operator’s funds' },
+  market: { ru: 'Рынок', en: 'Market' },
+  bank: { ru: 'Банк', en: 'Bank' },
+};
