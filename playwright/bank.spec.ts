@@ -54,9 +54,11 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   await openDesk(page, 'Payouts');
   await expect(page.getByRole('button', { name: investor.name })).toBeVisible();
   await carryOut(page, 'Create a batch');
-  await expect(page.getByRole('button', { name: 'Approve', exact: true })).toBeDisabled();
-  const adminDesk = await backoffice(admin, { path: '/payouts?view=batches' });
+  await expect(page.getByText('This payout is in a batch that awaits approval')).toBeVisible();
+  const adminDesk = await backoffice(admin, { path: '/approvals' });
+  await expect(adminDesk.getByRole('row', { name: investor.name })).toContainText('New account');
   await carryOut(adminDesk, 'Approve');
+  await page.getByRole('radio', { name: 'Batches' }).click();
 
   const file = await savedBy(page, () => carryOut(page, 'Export for the bank'));
   const orders = new TextDecoder('windows-1251').decode(file.bytes).split('\r\n');
@@ -84,7 +86,7 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   expect((await exportCsv(page))[1]).toMatch(/;4500,00;4500,00;0,00$/);
 
   await openDesk(adminDesk, 'Audit trail');
-  await expect(adminDesk.getByRole('link', { name: 'Batch 1' })).toHaveCount(3);
+  await expect(adminDesk.getByRole('link', { name: 'Batch 1' })).toHaveCount(1);
   expect((await exportCsv(adminDesk)).map((line) => line.split(';', 2).join(': '))).toEqual(
     expect.arrayContaining([
       'Statement uploaded: kl_to_1c.txt',

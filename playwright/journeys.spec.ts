@@ -23,6 +23,7 @@ import {
   payment,
   press,
 } from './support/actions';
+import { settleByHand } from './support/payouts';
 import { expect, test } from './support/test';
 
 async function chooseRole(page: Page, name: string) {
@@ -122,9 +123,9 @@ async function fundedLoan(platform: Platform) {
   return { admin, anna, bakery, path: `/loans/${id}` };
 }
 
-async function issue(desk: Page, investor: Page) {
+async function issue(platform: Platform, desk: Page, investor: Page) {
   await carryOut(desk, 'Order the payout');
-  await carryOut(desk, 'Mark as settled');
+  await settleByHand(desk, platform);
   await expect(investor.getByTestId('portfolio-value')).toContainText('10 000 ₽');
 }
 
@@ -145,7 +146,7 @@ test('a loan is issued, misses a payment and is repaid, and the investor withdra
     await phone(bakery),
   ];
   const available = investor.getByTestId('wallet-available');
-  await issue(desk, investor);
+  await issue(platform, desk, investor);
 
   // 500,000 × 24% × 31/365, due on 1 April, with four days' late charge.
   await openTab(borrower, 'Schedule');
@@ -178,7 +179,7 @@ test('a loan is issued, misses a payment and is repaid, and the investor withdra
   await expect(investor.getByTestId('money-done')).toContainText('10 604.92 ₽');
   await press(investor, 'Done');
   await openDesk(desk, 'Payouts');
-  await carryOut(desk, 'Mark as settled');
+  await settleByHand(desk, platform);
   await expect(desk.getByText('No payouts are waiting')).toBeVisible();
   await expect(available).toHaveText(/^\D*0\s₽/);
 });
@@ -191,7 +192,7 @@ test('an unpaid loan defaults, and the statistics follow it and its recovery', a
   const { admin, anna, path } = await fundedLoan(platform);
   const [desk, investor, visitor] = [await backoffice(admin, { path }), await phone(anna), await phone(null)];
   const defaultRate = visitor.getByTestId('stats-default-rate');
-  await issue(desk, investor);
+  await issue(platform, desk, investor);
   await openTab(investor, 'Portfolio');
 
   await platform.passDays(31 + 89);

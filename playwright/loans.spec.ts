@@ -4,6 +4,7 @@ import { applyForLoan } from '../dev/driver/loans';
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import { arrangeFundedLoan, arrangeIssuedLoan, passTo } from '../test/support/servicing';
 import { accountFields, carryOut, fill, offerTerms, payment, press } from './support/actions';
+import { settleByHand } from './support/payouts';
 import { expect, test } from './support/test';
 
 test('an application is priced, accepted, priced again and withdrawn; the next is rejected', async ({
@@ -80,7 +81,7 @@ test('a failed payout is corrected and issued, and the loan is part paid and the
   await confirmByCode(app, 'Save the account');
   await expect(desk.getByText(corrected.account)).toBeVisible();
   await carryOut(desk, 'Order the payout');
-  await carryOut(desk, 'Mark as settled');
+  await settleByHand(desk, platform);
 
   await press(app, 'Payment schedule');
   await expect(app.getByTestId('dues')).toContainText('173 377.34 ₽');

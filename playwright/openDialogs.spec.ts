@@ -24,14 +24,17 @@ test('a batch takes no payout that arrived unseen, and is not exported twice una
   await expect(desk.getByText('3 000 ₽', { exact: true })).toBeVisible();
   await expect(desk.getByRole('dialog')).toContainText('1 payout of 1 200 ₽');
   await press(desk.getByRole('dialog'), 'Create a batch');
-  await expect(desk.getByText('The batch awaits approval')).toBeVisible();
+  await expect(desk.getByText('This payout is in a batch that awaits approval')).toBeVisible();
+  const [{ id: approvalId, subjectId: batchId }] = await store.list(
+    store.collection('approvals').where('status', '==', 'pending'),
+  );
+  await platform.call(admin, 'approveProposal', { approvalId });
   expect(await store.list(store.collection('payouts').orderBy('amount'))).toMatchObject([
     { amount: rubles(1200), status: 'batched' },
     { amount: rubles(3000), status: 'queued' },
   ]);
 
-  const [{ id: batchId }] = await store.list(store.collection('payoutBatches'));
-  await platform.call(admin, 'approveBatch', { batchId });
+  await desk.getByRole('radio', { name: 'Batches' }).click();
   await press(desk, 'Export for the bank');
   await platform.call(admin, 'exportBatch', { batchId });
   await dismissOutdated(desk, 'Export for the bank');

@@ -134,11 +134,11 @@ test('the operator’s bank details change only after a second approval', async 
 
   const first = await backoffice(admin, { path: '/settings' });
   await carryOut(first, 'Change bank details', { 'Account number': account }, 'Send for approval');
-  await expect(first.getByRole('button', { name: 'Approve' })).toBeDisabled();
-  await expect(first.getByText(bank.account)).toBeVisible();
+  await expect(first.getByRole('button', { name: 'Take back' })).toBeVisible();
+  await expect(first.getByRole('row', { name: account })).toContainText(bank.account);
 
   const second = await backoffice(approver, { path: '/settings' });
   await carryOut(second, 'Approve');
-  await expect(first.getByText(bank.account)).toBeHidden();
+  await expect(first.getByText(bank.account)).toHaveCount(0);
   await expect(first.getByText(account)).toBeVisible();
 });

@@ -57,7 +57,7 @@ export function devConsole(connection: Connection, isReady: () => boolean = () =
       const platform = await livePlatform(connection);
       await platform.sweep();
       // Once more, for the notices that the other sweeps have just written.
-      await platform.sweep('deliverNotices');
+      await platform.sweep('deliverNotices', 'deliverAlerts');
       response.json({ now: platform.now, today: platform.today });
     })
     .post('/api/fill', whenReady, async (request, response) => {

@@ -1,4 +1,13 @@
-import { moscowDay, rubles, sum, type Day, type Instant, type Kopecks, type Payout } from '@lepta/domain';
+import {
+  moscowDay,
+  rubles,
+  sum,
+  type Day,
+  type Instant,
+  type Kopecks,
+  type Payout,
+  type StatementImport,
+} from '@lepta/domain';
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import { latestStatement } from '../../apps/functions/src/bank/statements/latest';
 import { ownerOf } from '../../apps/functions/src/transfers/owners';
@@ -29,6 +38,9 @@ interface Account extends Omit<Start, 'balance'> {
 type Line = Movement & { id: string; date: Day };
 
 const net = (lines: Line[]): Kopecks => sum(lines.map(({ payer, amount }) => (payer ? amount : -amount)));
+
+const lastImported = async ({ store }: Platform): Promise<StatementImport | undefined> =>
+  latestStatement(store, (await store.get('settings', 'operator'))?.bank?.account ?? '');
 
 async function todaysTransfers({ store, today }: Platform): Promise<Line[]> {
   const work = store.scratch();
@@ -89,7 +101,7 @@ export class DemoBank {
   /** For data that has no record of the bank's: the last imported statement is all that it has vouched for. */
   private async ensureOpen(): Promise<void> {
     if ((await this.account.get()).exists) return;
-    const last = await latestStatement(this.platform.store);
+    const last = await lastImported(this.platform);
     if (last) await this.openAt({ at: last.createdAt, day: last.to, balance: last.closing });
     else await this.openAtBooks();
   }
@@ -116,7 +128,7 @@ export class DemoBank {
     await this.catchUp(account);
 
     const lines = (await this.lines.orderBy('date').get()).docs.map((line) => line.data() as Line);
-    const from = (await latestStatement(this.platform.store))?.to ?? account.day;
+    const from = (await lastImported(this.platform))?.to ?? account.day;
     const earlier = lines.filter(({ date }) => date < from);
     return statementFile(this.platform, lines.slice(earlier.length), account.opening + net(earlier));
   }

@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import { isPublished, rubles, type BankDetails, type InputOf, type PublishedLoan } from '@lepta/domain';
+import { callSeconded } from './approvals';
 import { bankDetails } from './fictional';
 import type { Actor, Platform } from './platform';
 
@@ -37,7 +38,7 @@ export const offerTerms = (
   staff: Actor,
   loanId: string,
   options: LoanOptions = {},
-): Promise<null> => platform.call(staff, 'offerTerms', { ...TERMS, ...options, loanId });
+): Promise<null> => callSeconded(platform, staff, 'offerTerms', { ...TERMS, ...options, loanId });
 
 export const acceptTerms = (
   platform: Platform,

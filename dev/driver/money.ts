@@ -1,4 +1,5 @@
 import type { BankDetails, Day, InputOf, Kopecks } from '@lepta/domain';
+import { callSeconded } from './approvals';
 import { bankDetails, nextSerial } from './fictional';
 import { addStaff } from './people';
 import type { Actor, Platform } from './platform';
@@ -57,5 +58,20 @@ export async function settlePayout(
   payoutId: string,
   date: Day = platform.today,
 ): Promise<void> {
-  await platform.call(staff, 'settlePayout', { payoutId, date });
+  await callSeconded(platform, staff, 'settlePayout', { payoutId, date });
+}
+
+/** An investor with an empty wallet takes out a deposit and closes the account, and the withdrawal comes back. */
+export async function leaveMoneyBehind(
+  platform: Platform,
+  staff: Actor,
+  investor: Actor,
+  amount: Kopecks,
+): Promise<void> {
+  await deposit(platform, staff, investor, amount);
+  await saveAccount(platform, investor);
+  const { payoutId } = await platform.confirm(investor, 'withdraw', { amount });
+  await settlePayout(platform, staff, payoutId);
+  await platform.call(investor, 'closeAccount', {});
+  await platform.call(staff, 'reversePayment', { paymentId: payoutId, cause: 'Банк не исполнил поручение' });
 }

@@ -157,6 +157,6 @@ export async function setUpOperator(
   if (tariff)
     await platform.call(admin, 'saveTariff', { originationFeePercent: 0, sellerFeePercent: 0, ...tariff });
   const proposal = await platform.call(admin, 'proposeBankDetails', bank);
-  await platform.call(approver ?? (await addStaff(platform, ['treasury'])), 'approveBankDetails', proposal);
+  await platform.call(approver ?? (await addStaff(platform, ['treasury'])), 'approveProposal', proposal);
   return { ...(await platform.store.need('settings', 'operator')), bank };
 }

@@ -1,5 +1,6 @@
 import { rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { repay, settlePayout } from '../../dev/driver/money';
 import { paidIn, paidOut } from '../../dev/driver/statements';
 import { test } from '../support/bank';
@@ -56,6 +57,20 @@ describe('when the bank pays a payout that staff had failed', () => {
     expect(await store.need('loans', loan.id)).toMatchObject({ servicing: { waiting: 0 } });
   });
 
+  test('a second order for an excess is stopped', async ({ platform, desk }) => {
+    const { store } = platform;
+    const { id: loanId } = await arrangeIssuedLoan(platform, desk.staff, [rubles(1000)]);
+    await repay(platform, desk.staff, loanId, rubles(1001));
+    const [excess] = await store.list(store.collection('payouts').where('kind', '==', 'excess'));
+    const line = await failed(platform, desk, excess.id);
+    const { payoutId } = await platform.call(desk.staff, 'returnExcess', { loanId });
+    const funds = await desk.house('operator');
+    await desk.import([line]);
+
+    expect(await store.need('payouts', payoutId)).toMatchObject({ status: 'failed' });
+    expect([await desk.house('payouts'), await desk.house('operator')]).toEqual([0, funds]);
+  });
+
   test('returned money leaves the unmatched queue', async ({ platform, desk }) => {
     const transfer = paidIn(desk.investor, 500, 'Без кода');
     await desk.import([transfer]);
@@ -64,5 +79,30 @@ describe('when the bank pays a payout that staff had failed', () => {
     await desk.import([await failed(platform, desk, payoutId)]);
 
     expect([await desk.unmatched(), await desk.house('operator')]).toEqual([[], 0]);
+  });
+
+  test('a second order to return the payment is stopped', async ({ platform, desk }) => {
+    const transfer = paidIn(desk.investor, 500, 'Без кода');
+    await desk.import([transfer]);
+    const [{ id: paymentId }] = await desk.unmatched();
+    async function exportReturn() {
+      const { payoutId } = await platform.call(desk.staff, 'returnPayment', { paymentId, ...transfer.payer });
+      const batch = await callSeconded(platform, desk.staff, 'createBatch', { payoutIds: [payoutId] });
+      await platform.call(desk.staff, 'exportBatch', batch);
+      return payoutId;
+    }
+    const line = await failed(platform, desk, await exportReturn());
+    const secondId = await exportReturn();
+
+    expect((await desk.import([line])).outcomes).toEqual({ payout: { count: 1, amount: 500 } });
+    const second = await platform.store.need('payouts', secondId);
+    expect(second.status).toBe('failed');
+    expect([await desk.unmatched(), await desk.house('payouts'), await desk.house('operator')]).toEqual([
+      [],
+      0,
+      0,
+    ]);
+    await platform.sweep('deliverAlerts');
+    expect(platform.inbox.at(-1).text).toContain(`Order 2 (${second.reference})`);
   });
 });

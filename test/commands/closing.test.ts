@@ -1,7 +1,7 @@
 import { rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
 import { applyForLoan, publishLoan } from '../../dev/driver/loans';
-import { deposit, repay, saveAccount, settlePayout } from '../../dev/driver/money';
+import { deposit, leaveMoneyBehind, repay, saveAccount, settlePayout } from '../../dev/driver/money';
 import { addApplicant, addBorrower, addInvestor, addStaff, setUpOperator } from '../../dev/driver/people';
 import type { Actor } from '../../dev/driver/platform';
 import { paidIn } from '../../dev/driver/statements';
@@ -161,6 +161,32 @@ describe('money that reaches a closed wallet after its owner has returned', () =
     await desk.import([paidIn(old, payout.amount, `Возврат ${payout.reference}`)]);
 
     expect(await desk.unmatched()).toMatchObject([{ cause: 'returned-payout', target: { id: fresh.id } }]);
+  });
+
+  test('an owner who has not returned is told once, and paid once to their last account', async ({
+    platform,
+    desk,
+  }) => {
+    const { staff, colleague, investor } = desk;
+    const pay = (member) => platform.call(member, 'payClosedWallet', { userId: investor.id });
+    await leaveMoneyBehind(platform, staff, investor, 700);
+    await platform.sweep('tellOfMoneyLeftBehind', 'tellOfMoneyLeftBehind', 'deliverNotices');
+    expect(platform.inbox.filter(({ text }) => text.includes('закрытом кошельке'))).toMatchObject([
+      { to: investor.identifier },
+    ]);
+
+    expect(await outcomesOf([pay(staff), pay(colleague)])).toEqual({ done: 1, 'nothing-left-behind': 1 });
+    const { store } = platform;
+    const { bankAccount: account } = await store.need('profiles', investor.id);
+    expect(await store.list(store.collection('payouts').where('status', '==', 'queued'))).toMatchObject([
+      { amount: 700, payee: { account, inn: investor.inn } },
+    ]);
+  });
+
+  test('staff cannot pay out a wallet that is open', async ({ platform, desk }) => {
+    await deposit(platform, desk.staff, desk.investor, 700);
+    const payment = platform.call(desk.staff, 'payClosedWallet', { userId: desk.investor.id });
+    expect(await refusalOf(payment)).toEqual({ reason: 'nothing-left-behind' });
   });
 
   test('a company’s reversed withdrawal goes to the latest of its accounts', async ({ platform, desk }) => {

@@ -2,6 +2,7 @@ import { BUILT_IN_CALENDAR, DAY, payoutDeadline, rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
 import { bankDetails, personInn } from '../../dev/driver/fictional';
 import { invest } from '../../dev/driver/investing';
+import { callSeconded } from '../../dev/driver/approvals';
 import { acceptTerms, applyForLoan, offerTerms } from '../../dev/driver/loans';
 import { repay } from '../../dev/driver/money';
 import { addBorrower, addStaff, setUpOperator } from '../../dev/driver/people';
@@ -111,6 +112,28 @@ describe('a funded loan', () => {
   });
 });
 
+test('a debt past 5,000,000 ₽ needs two people, however it is split', async ({ platform }) => {
+  const [staff, colleague] = [await addStaff(platform), await addStaff(platform, ['credit'])];
+  const inn = personInn();
+  const [borrower, sister] = [
+    await addBorrower(platform, staff, { inn }),
+    await addBorrower(platform, staff, { inn }),
+  ];
+  const terms = await arrangeIssuedLoan(platform, staff, [rubles(100_000)], { borrower });
+  const offer = (loanId: string) => platform.call(staff, 'offerTerms', { ...terms, loanId });
+
+  expect(await offer(await applyForLoan(platform, sister, { amount: rubles(4_900_000) }))).toBeNull();
+  const loanId = await applyForLoan(platform, borrower, { amount: rubles(500_000) });
+  const proposal = await offer(loanId);
+  expect(await platform.store.need('approvals', proposal.approvalId)).toMatchObject({
+    before: { debt: rubles(5_000_000) },
+    after: { debt: rubles(5_500_000) },
+  });
+  expect(await refusalOf(acceptTerms(platform, borrower, loanId))).toEqual({ reason: 'terms-not-offered' });
+  await platform.call(colleague, 'approveProposal', proposal);
+  expect(await platform.store.need('loans', loanId)).toMatchObject({ rate: terms.rate });
+});
+
 describe('a borrower in debt', () => {
   test('has no loan published, even through another company', async ({ platform }) => {
     const staff = await addStaff(platform);
@@ -163,8 +186,9 @@ describe('a borrower in debt', () => {
       return step();
     }
     const { payoutId } = await onlyOncePaid(() => platform.call(staff, 'orderLoanPayout', { loanId }));
-    const batch = await onlyOncePaid(() => platform.call(staff, 'createBatch', { payoutIds: [payoutId] }));
-    await onlyOncePaid(() => platform.call(colleague, 'approveBatch', batch));
+    const batch = await onlyOncePaid(() =>
+      callSeconded(platform, staff, 'createBatch', { payoutIds: [payoutId] }),
+    );
     await onlyOncePaid(() => platform.call(staff, 'exportBatch', batch));
   });
 });

@@ -53,6 +53,25 @@ async function listed(platform: Platform, pricePercent = 95, sellerFeePercent = 
 const resultFor = async ({ store }: Platform, { id }: Actor) => resultOf(await store.need('summaries', id));
 
 describe('a trade', () => {
+  test('more than ten points from par flags both sides’ withdrawals for 30 days', async ({ platform }) => {
+    const { seller, offerId, addBuyer } = await listed(platform, 110);
+    const buyer = await addBuyer();
+    const flagged = () =>
+      Promise.all(
+        [seller, buyer].map(async (client) => {
+          const { payoutId } = await platform.confirm(client, 'withdraw', { amount: rubles(100) });
+          return (await platform.store.need('payouts', payoutId)).tradedOffPar;
+        }),
+      );
+    for (const client of [seller, buyer]) await saveAccount(platform, client);
+    const positionId = await buyOffer(platform, buyer, offerId);
+    expect(await flagged()).toEqual([false, false]);
+    await buyOffer(platform, seller, await listPosition(platform, buyer, positionId, 89.9));
+    expect(await flagged()).toEqual([true, true]);
+    platform.now += 30 * DAY;
+    expect(await flagged()).toEqual([false, false]);
+  });
+
   test('costs the price plus accrued interest, and the buyer gets the whole next installment', async ({
     platform,
   }) => {

@@ -137,21 +137,21 @@ describe('the operator', () => {
     const changed = bankDetails('company');
 
     const withdrawn = await platform.call(admin, 'proposeBankDetails', changed);
-    expect(await refusalOf(platform.call(admin, 'approveBankDetails', withdrawn))).toEqual({
+    expect(await refusalOf(platform.call(admin, 'approveProposal', withdrawn))).toEqual({
       reason: 'own-proposal',
     });
     expect(await refusalOf(platform.call(approver, 'proposeBankDetails', bank))).toEqual({
-      reason: 'bank-change-pending',
+      reason: 'already-proposed',
     });
-    await platform.call(admin, 'declineBankDetails', withdrawn);
-    expect(await refusalOf(platform.call(approver, 'approveBankDetails', withdrawn))).toEqual({
+    await platform.call(admin, 'declineProposal', withdrawn);
+    expect(await refusalOf(platform.call(approver, 'approveProposal', withdrawn))).toEqual({
       reason: 'already-decided',
     });
     expect(await current()).toEqual(bank);
 
     await platform.call(
       approver,
-      'approveBankDetails',
+      'approveProposal',
       await platform.call(admin, 'proposeBankDetails', changed),
     );
     expect(await current()).toEqual(changed);

@@ -1,5 +1,6 @@
 import { DAY, NEW_ACCOUNT_DAYS, rubles } from '@lepta/domain';
 import { expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { bankDetails } from '../../dev/driver/fictional';
 import { deposit, saveAccount, settlePayout } from '../../dev/driver/money';
 import { addApplicant, addInvestor } from '../../dev/driver/people';
@@ -107,6 +108,7 @@ test('a settled withdrawal leaves the bank, and a failed one returns to the wall
 
 test('a payout that is settled and failed at once ends one way', async ({ platform, desk }) => {
   const { id: payoutId } = await desk.withdrawal();
+  await callSeconded(platform, desk.staff, 'createBatch', { payoutIds: [payoutId] });
   expect(
     await outcomesOf([
       settlePayout(platform, desk.staff, payoutId),

@@ -2,6 +2,7 @@ import { rubles, type Payout } from '@lepta/domain';
 import { expect } from 'vitest';
 import { emailOf } from '../../dev/demoLogins';
 import { DemoBank } from '../../dev/driver/demoBank';
+import { callSeconded } from '../../dev/driver/approvals';
 import { deposit, settlePayout } from '../../dev/driver/money';
 import { addBorrower, addInvestor, addStaff } from '../../dev/driver/people';
 import { importStatement, paidIn } from '../../dev/driver/statements';
@@ -12,7 +13,7 @@ import { openConsole, test as base } from './console';
 
 /** A treasurer's steps, with the console's bank. A withdrawal waits, and today's statement is imported. */
 async function openDay({ platform, desk }) {
-  const { staff, colleague } = desk;
+  const { staff } = desk;
   const payout = await desk.withdrawal(rubles(1000));
   await desk.import([paidIn(stranger, rubles(50), 'Оплата')]);
   const ask = await openConsole(platform);
@@ -25,8 +26,7 @@ async function openDay({ platform, desk }) {
     fill: (loanId: string) => ask('fill', { loanId }),
     difference: async () => (await platform.call(staff, 'reconcile', {})).difference,
     async export({ id }: Payout) {
-      const batch = await platform.call(staff, 'createBatch', { payoutIds: [id] });
-      await platform.call(colleague, 'approveBatch', batch);
+      const batch = await callSeconded(platform, staff, 'createBatch', { payoutIds: [id] });
       await platform.call(staff, 'exportBatch', batch);
     },
   };

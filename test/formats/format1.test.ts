@@ -143,10 +143,10 @@ async function settlePayoutsInFlight(platform: Platform) {
     failedExcess.payoutId,
     confirmed.payoutId,
   ];
-  const { batchId: newBatch } = await platform.call(treasurer, 'createBatch', { payoutIds: queued });
-  for (const batchId of [ids.pendingBatch, newBatch]) {
-    await platform.call(admin, 'approveBatch', { batchId });
-    await platform.call(treasurer, 'exportBatch', { batchId });
+  const newBatch = await platform.call(treasurer, 'createBatch', { payoutIds: queued });
+  for (const approvalId of [ids.pendingBatch, newBatch.approvalId]) {
+    const { result: batch } = await platform.call(admin, 'approveProposal', { approvalId });
+    await platform.call(treasurer, 'exportBatch', batch);
   }
   for (const payoutId of [ids.loanPayout, ids.batchedWithdrawal, ...queued])
     await settlePayout(platform, treasurer, payoutId);
@@ -168,7 +168,7 @@ async function decideWhatWaitsForStaff(platform: Platform) {
   const assign = () => platform.call(treasurer, 'assignPayment', assignment);
   expect(await gainOf(platform, investor, assign)).toBe(rubles(900));
 
-  await platform.call(admin, 'approveBankDetails', { approvalId: ids.pendingBankDetails });
+  await platform.call(admin, 'approveProposal', { approvalId: ids.pendingBankDetails });
   expect(await store.need('settings', 'operator')).toMatchObject({ bank: bankDetails('company', 2) });
 
   await platform.call(compliance, 'approveQualification', { userId: investor.id });

@@ -84,7 +84,6 @@ const COLLECTIONS: Record<StoredName, Row> = {
   payoutBatches: { staff: treasury },
   statementImports: { staff: treasury },
   paymentApprovals: { staff: treasury },
-  bankDetailsApprovals: { staff: treasury },
 
   innClaims: {},
   holders: {},
@@ -95,6 +94,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   rateCounters: {},
   sweepMarks: {},
   alerts: {},
+  bankDetailsApprovals: {},
   contracts: {},
   contractTexts: {},
   migrations: {},

@@ -18,9 +18,8 @@ export const STATUSES = {
   payouts: PAYOUT_STATUSES,
   bankPayments: PAYMENT_STATUSES,
   statementImports: ['reading', 'preview', 'importing', 'done'],
-  payoutBatches: DECISIONS,
+  payoutBatches: ['approved'],
   paymentApprovals: DECISIONS,
-  bankDetailsApprovals: DECISIONS,
   approvals: [...DECISIONS, 'lapsed'],
   jobs: ['pending', 'done'],
 };

@@ -30,7 +30,7 @@ import type {
 } from './servicing/model';
 import type { Restructuring } from './servicing/restructuring';
 import type { AuditEntry } from './staff/auditEntry';
-import type { BankDetailsApproval, Operator, StaffMember } from './staff/model';
+import type { Operator, StaffMember } from './staff/model';
 import type { PlatformStats } from './stats/model';
 import type { Wallet } from './wallet/model';
 import type { WorkingCalendar } from './workingDays';
@@ -80,7 +80,6 @@ export interface Documents {
   staff: StaffMember;
   approvals: Proposal;
   auditTrail: AuditEntry;
-  bankDetailsApprovals: BankDetailsApproval;
   jobs: Job;
   jobQueues: JobQueue;
   setAside: SetAsideItem;

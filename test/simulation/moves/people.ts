@@ -98,14 +98,6 @@ function askForPaper(world: World) {
 async function administer(world: World) {
   const { dice, staff, mirror } = world;
   const operator = mirror.get('settings', 'operator');
-  const proposal = world.some('bankDetailsApprovals', ({ status }) => status === 'pending');
-  if (proposal)
-    return world.call(
-      dice.pick([staff.admin, staff.treasury]),
-      dice.pick(['approveBankDetails', 'declineBankDetails']),
-      { approvalId: proposal.id },
-    );
-
   const [actor, name, input] = dice.pick([
     [staff.admin, 'saveOperator', operator],
     [

@@ -66,10 +66,11 @@ async function payByHand(world: World) {
     if (payout.kind === 'excess' && isInFlight(payout) && dice.chance(0.4)) bank.pay(payout, world.today);
     return world.call(staff.treasury, 'failPayout', input);
   }
-  return world.call(staff.treasury, 'settlePayout', {
+  const proposal = await world.call(staff.treasury, 'settlePayout', {
     ...input,
     date: isInFlight(payout) ? bank.pay(payout, world.today) : world.today,
   });
+  return proposal && world.call(seconder(world), 'approveProposal', proposal);
 }
 
 async function payInBatch(world: World) {
@@ -77,13 +78,13 @@ async function payInBatch(world: World) {
   const chosen = mirror
     .all('payouts')
     .filter(({ status }) => status === 'queued' || (status === 'batched' && dice.chance(0.05)));
-  const batch =
+  const proposal =
     chosen.length > 0 &&
     (await world.call(staff.treasury, 'createBatch', { payoutIds: chosen.map(({ id }) => id) }));
-  if (!batch) return;
-  const approved = dice.chance(0.85) && (await world.call(seconder(world), 'approveBatch', batch)) === null;
-  if (!approved) await world.call(staff.admin, 'declineBatch', batch);
-  if (await world.call(staff.treasury, 'exportBatch', batch))
+  if (!proposal) return;
+  const decided = dice.chance(0.85) && (await world.call(seconder(world), 'approveProposal', proposal));
+  if (!decided) return world.call(staff.admin, 'declineProposal', proposal);
+  if (decided.result && (await world.call(staff.treasury, 'exportBatch', decided.result)))
     for (const payout of chosen) bank.pay(payout, world.today);
 }
 

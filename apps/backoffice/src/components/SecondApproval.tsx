@@ -5,7 +5,7 @@ import { useStaff } from '../hooks/useStaff';
 import { CommandButton } from './CommandButton';
 import { partStrings } from './strings';
 
-type Proposal = 'Payment' | 'Batch' | 'BankDetails';
+type Proposal = 'Payment';
 
 interface SecondApprovalProps {
   of: Proposal;

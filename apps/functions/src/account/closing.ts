@@ -67,6 +67,7 @@ export const closeAccount: Handler<'closeAccount'> = async ({ store, services },
     endSessions(work, user);
     work.update('users', id, { closedAt: work.now });
     work.delete('identifiers', identifierKey(user.identifier));
+    if (await work.get('wallets', id)) work.update('wallets', id, { closed: true });
     work.delete('preferences', id);
     work.delete('autoInvestSettings', id);
     // What still waits for staff leaves their queues.

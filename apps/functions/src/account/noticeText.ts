@@ -38,6 +38,11 @@ export function noticeText(notice: SentNotice): Localised {
         ru: 'условия займа готовы. Посмотрите их в приложении.',
         en: 'the terms of your loan are ready. See them in the app.',
       };
+    case 'money-left-behind':
+      return {
+        ru: `в вашем закрытом кошельке ${formatRubles(notice.amount, 'ru')}. Напишите в поддержку, чтобы получить их на свой последний счёт, или откройте новый аккаунт.`,
+        en: `your closed wallet holds ${formatRubles(notice.amount, 'en')}. Contact support to have it paid to your last bank account, or open a new account.`,
+      };
     case 'application-rejected':
       return {
         ru: 'заявка на заём отклонена. Причина — в приложении.',

@@ -1,6 +1,6 @@
 import type { bankCommands, BankTask } from '@lepta/domain';
 import type { Subject } from '../core/subject';
-import { approveBatch, createBatch, declineBatch, exportBatch } from './payouts/batches';
+import { createBatch, exportBatch } from './payouts/batches';
 import { approvePayment, declinePayment, recordPayment } from './payments/handEntry';
 import {
   confirmStatement,
@@ -11,6 +11,7 @@ import {
 import { importPart } from './statements/importJob';
 import { reconcile, reconcileDaily } from './statements/reconciliation';
 import { reversePayment } from './payments/reversal';
+import { watchOperatorFunds } from './operatorFunds';
 import { failPayout, settlePayout } from './payouts/settlement';
 import { assignPayment, returnPayment } from './payments/unmatched';
 
@@ -25,8 +26,6 @@ export const bank = (): Subject<typeof bankCommands, BankTask> => ({
     settlePayout,
     failPayout,
     createBatch,
-    approveBatch,
-    declineBatch,
     exportBatch,
     uploadStatement,
     confirmStatement,
@@ -34,5 +33,5 @@ export const bank = (): Subject<typeof bankCommands, BankTask> => ({
     reconcile,
   },
   jobs: { 'import-statement': importPart },
-  sweeps: { reconcileDaily, discardStalePreviews },
+  sweeps: { reconcileDaily, discardStalePreviews, watchOperatorFunds },
 });

@@ -58,7 +58,11 @@ export const changePayoutAccount: Handler<'changePayoutAccount'> = {
         en: `payout of the loan to account *${tail}`,
       },
       apply() {
-        work.update('loanFiles', loanId, { payoutAccount: account, payoutFailure: null });
+        work.update('loanFiles', loanId, {
+          payoutAccount: account,
+          payoutAccountChangedAt: work.now,
+          payoutFailure: null,
+        });
         notifyAndSend(work, user.id, { kind: 'bank-account-changed', accountTail: tail });
         return null;
       },

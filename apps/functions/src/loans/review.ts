@@ -1,11 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
-import { fundraisingDeadline, macroOf, refuse, stageOf, type Loan } from '@lepta/domain';
+import {
+  fundraisingDeadline,
+  macroOf,
+  refuse,
+  SOLE_DEBT_LIMIT,
+  stageOf,
+  sum,
+  type Loan,
+} from '@lepta/domain';
 import { autoInvestInLoan } from '../autoInvest/triggers';
 import type { Handler } from '../core/commands/handlers';
 import { notify, notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import { cancelByStaff } from '../investing/cancel';
-import { requireEligibleBorrower } from '../servicing/eligibility';
+import { otherDebts, requireEligibleBorrower } from '../servicing/eligibility';
 import { underReview } from './application';
 
 function tellBorrower(
@@ -20,18 +28,32 @@ function tellBorrower(
 
 export const offerTerms: Handler<'offerTerms'> = async (work, { loanId, ...terms }) => {
   const loan = underReview(await work.need('loans', loanId));
-  // Saving the same terms again must not undo the borrower's acceptance.
-  if (isDeepStrictEqual({ ...loan, ...terms }, loan)) return null;
-  work.update('loans', loanId, {
-    ...terms,
-    macroRating: macroOf(terms.rating),
-    termsOfferedAt: work.now,
-    termsAcceptedAt: null,
-    fee: 0,
-    lateChargeRate: 0,
-  });
-  tellBorrower(work, loan, 'terms-offered');
-  return null;
+  const others = await otherDebts(work, loanId);
+  const owed = sum([...others.values()]);
+  const debt = owed + loan.amount;
+  const isUnchanged = isDeepStrictEqual({ ...loan, ...terms }, loan);
+  return {
+    subject: { id: loanId, name: loan.companyName },
+    // A repayment of another loan leaves the proposal standing. A further loan does not.
+    basis: [loan.termsOfferedAt, loan.termsAcceptedAt, [...others.keys()].sort()],
+    before: { debt: owed, rating: loan.rating, rate: loan.rate },
+    after: { debt, rating: terms.rating, rate: terms.rate },
+    alone: isUnchanged || debt <= SOLE_DEBT_LIMIT,
+    apply() {
+      // Saving the same terms again must not undo the borrower's acceptance.
+      if (isUnchanged) return null;
+      work.update('loans', loanId, {
+        ...terms,
+        macroRating: macroOf(terms.rating),
+        termsOfferedAt: work.now,
+        termsAcceptedAt: null,
+        fee: 0,
+        lateChargeRate: 0,
+      });
+      tellBorrower(work, loan, 'terms-offered');
+      return null;
+    },
+  };
 };
 
 export const rejectApplication: Handler<'rejectApplication'> = async (work, { loanId, cause }) => {

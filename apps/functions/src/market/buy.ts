@@ -6,6 +6,7 @@ import {
   formatRubles,
   heldUntil,
   holderId,
+  isFarFromPar,
   isInstallmentDue,
   isIssued,
   loanQueue,
@@ -105,6 +106,8 @@ async function trade(work: Work, offer: MarketOffer, position: Position, buyerId
     await work.need('wallets', sellerId);
     post(work, { ...about, type: 'fee', amount: sale.fee, from: availableOf(sellerId), to: 'operator' });
   }
+  if (isFarFromPar(offer.pricePercent))
+    for (const id of [buyerId, sellerId]) work.update('wallets', id, { tradedOffParAt: work.now });
   notify(work, sellerId, { ...about, kind: 'offer-sold', amount: proceeds });
   return bought.id;
 }

@@ -1,4 +1,12 @@
-import { daysOverdue, refuse, type BadDebt, type Day, type Loan, type LoanFile } from '@lepta/domain';
+import {
+  daysOverdue,
+  refuse,
+  type BadDebt,
+  type Day,
+  type Kopecks,
+  type Loan,
+  type LoanFile,
+} from '@lepta/domain';
 import { standingRefusal } from '../core/commands/authorise';
 import type { Work } from '../core/store/work';
 
@@ -14,7 +22,23 @@ async function relatedFiles(work: Work, loanId: string): Promise<LoanFile[]> {
   const sharing = (inn: 'companyInn' | 'representativeInn'): Promise<LoanFile[]> =>
     work.list(work.collection('loanFiles').where(inn, '==', file[inn]));
   const files = await Promise.all([sharing('companyInn'), sharing('representativeInn')]);
-  return files.flat().filter(({ id }) => id !== loanId);
+  const byId = new Map(files.flat().map((each) => [each.id, each]));
+  byId.delete(loanId);
+  return [...byId.values()];
+}
+
+/** What is owed on a loan, or will be with no further look at its terms. */
+function debtOn({ status, amount, termsOfferedAt, principalOutstanding }: Loan): Kopecks {
+  if (status === 'review') return termsOfferedAt === null ? 0 : amount;
+  return status === 'fundraising' || status === 'funded' ? amount : principalOutstanding;
+}
+
+/** The principal of each other loan of the same company or representative that is debt, or may become it. */
+export async function otherDebts(work: Work, loanId: string): Promise<Map<string, Kopecks>> {
+  const files = await relatedFiles(work, loanId);
+  await work.load(files.map(({ id }) => ['loans', id]));
+  const loans = await Promise.all(files.map(({ id }) => work.need('loans', id)));
+  return new Map(loans.filter((loan) => debtOn(loan) > 0).map((loan) => [loan.id, debtOn(loan)]));
 }
 
 /** Checked at publication and at each step of the payout, since a borrower may fall behind between any two. */

@@ -9,8 +9,19 @@ export async function payBorrower(
   kind: 'loan' | 'excess',
   amount: Kopecks,
 ): Promise<string> {
-  const { payoutAccount, companyInn } = await work.need('loanFiles', loan.id);
+  const {
+    payoutAccount,
+    payoutAccountChangedAt: accountChangedAt,
+    companyInn,
+  } = await work.need('loanFiles', loan.id);
   assert(payoutAccount, 'A loan is published only once its borrower has named an account');
   const payee = { ...payoutAccount, name: loan.companyName, inn: companyInn };
-  return queuePayout(work, { kind, amount, payee, userId: loan.borrowerId, loanId: loan.id });
+  return queuePayout(work, {
+    kind,
+    amount,
+    payee,
+    accountChangedAt,
+    userId: loan.borrowerId,
+    loanId: loan.id,
+  });
 }

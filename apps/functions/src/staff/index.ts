@@ -3,13 +3,7 @@ import { retrySetAside } from '../core/jobs/retry';
 import type { Subject } from '../core/subject';
 import { movePayByDays, saveCalendarYear } from './calendar';
 import { addStaff, setStaffRoles } from './members';
-import {
-  approveBankDetails,
-  declineBankDetails,
-  proposeBankDetails,
-  saveOperator,
-  saveTariff,
-} from './operator';
+import { proposeBankDetails, saveOperator, saveTariff } from './operator';
 
 export const staff = (): Subject<typeof staffCommands, CalendarTask> => ({
   handlers: {
@@ -20,8 +14,6 @@ export const staff = (): Subject<typeof staffCommands, CalendarTask> => ({
     saveCalendarYear,
     retrySetAside,
     proposeBankDetails,
-    approveBankDetails,
-    declineBankDetails,
   },
   jobs: { 'move-pay-by-days': movePayByDays },
 });

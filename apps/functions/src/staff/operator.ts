@@ -1,11 +1,17 @@
-import { refuse, tariffOf } from '@lepta/domain';
+import { banksOf, refuse, tariffOf } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import type { Work } from '../core/store/work';
-import { decideApproval, proposal } from '../core/commands/approvals';
+import { describeBankChange } from '../transfers/proposed';
 
 export const saveOperator: Handler<'saveOperator'> = async (work, details) => {
   const before = await work.get('settings', 'operator');
-  work.set('settings', { ...details, id: 'operator', bank: before?.bank ?? null, tariff: tariffOf(before) });
+  work.set('settings', {
+    ...before,
+    ...details,
+    id: 'operator',
+    bank: before?.bank ?? null,
+    tariff: tariffOf(before),
+  });
   return null;
 };
 
@@ -21,25 +27,15 @@ export const saveTariff: Handler<'saveTariff'> = async (work, tariff) => {
   return null;
 };
 
-export const proposeBankDetails: Handler<'proposeBankDetails'> = async (work, bank, caller) => {
+export const proposeBankDetails: Handler<'proposeBankDetails'> = async (work, bank) => {
   await needOperator(work);
-  const pending = await work.list(
-    work.collection('bankDetailsApprovals').where('status', '==', 'pending').limit(1),
-  );
-  if (pending.length > 0) refuse({ reason: 'bank-change-pending' });
-  const approval = { ...proposal(work, caller), bank };
-  work.create('bankDetailsApprovals', approval);
-  return { approvalId: approval.id };
-};
-
-const decideBankDetails =
-  (status: 'approved' | 'declined'): Handler<'approveBankDetails'> =>
-  async (work, { approvalId }, caller) => {
-    const approval = await work.need('bankDetailsApprovals', approvalId);
-    work.update('bankDetailsApprovals', approvalId, decideApproval(approval, status, caller));
-    if (status === 'approved') work.update('settings', 'operator', { bank: approval.bank });
-    return null;
+  const operator = await work.need('settings', 'operator');
+  return {
+    ...describeBankChange(operator, bank),
+    apply() {
+      const formerBanks = banksOf(operator).filter(({ account }) => account !== bank.account);
+      work.update('settings', 'operator', { bank, formerBanks });
+      return null;
+    },
   };
-
-export const approveBankDetails = decideBankDetails('approved');
-export const declineBankDetails = decideBankDetails('declined');
+};

@@ -1,4 +1,4 @@
-import { refuse, type BankDetails, type Payee, type WalletOwner } from '@lepta/domain';
+import { banksOf, refuse, type BankDetails, type Payee, type WalletOwner } from '@lepta/domain';
 import type { Reader } from '../core/store/store';
 import type { Work } from '../core/store/work';
 
@@ -27,5 +27,5 @@ export async function accountHolder(reader: Reader): Promise<Payee & { kpp: stri
 /** People paste the details that they last copied, which are those for paying the platform. */
 export async function refuseOperatorAccount(reader: Reader, { account }: BankDetails): Promise<void> {
   const operator = await reader.get('settings', 'operator');
-  if (account === operator?.bank?.account) refuse({ reason: 'operator-account' });
+  if (banksOf(operator).some((bank) => bank.account === account)) refuse({ reason: 'operator-account' });
 }

@@ -1,12 +1,21 @@
-import { availableOf, loanAccountOf, type Account, type Payout } from '@lepta/domain';
+import {
+  availableOf,
+  DAY,
+  FLAGGED_DAYS,
+  loanAccountOf,
+  NEW_ACCOUNT_DAYS,
+  type Account,
+  type Instant,
+  type Payout,
+  type PayoutFlag,
+} from '@lepta/domain';
 import { post } from '../core/ledger/post';
 import { newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import { assignReference } from './references';
 
-type Order = Pick<Payout, 'amount' | 'payee'> &
-  (
-    | { kind: 'withdrawal'; userId: string; accountIsNew: boolean }
+type Order = Pick<Payout, 'amount' | 'payee'> & { accountChangedAt?: Instant | null } & (
+    | { kind: 'withdrawal'; userId: string }
     | { kind: 'loan' | 'excess'; userId: string; loanId: string }
     | { kind: 'return'; returnedPaymentId: string }
   );
@@ -25,16 +34,37 @@ function sourceOf(order: Order): Account | null {
   }
 }
 
+async function flagsFor(work: Work, order: Order): Promise<Record<PayoutFlag, boolean>> {
+  const isWithin = (days: number, at?: Instant | null): boolean => work.now - (at ?? 0) < days * DAY;
+  const user = order.kind === 'return' ? null : await work.get('users', order.userId);
+  const wallet = order.kind === 'withdrawal' ? await work.need('wallets', order.userId) : null;
+  return {
+    accountIsNew: isWithin(NEW_ACCOUNT_DAYS, order.accountChangedAt),
+    signInIsNew: isWithin(FLAGGED_DAYS, user?.identifierChangedAt),
+    tradedOffPar: isWithin(FLAGGED_DAYS, wallet?.tradedOffParAt),
+  };
+}
+
 /** Drafts a payout, moves its money into flight, and returns its id. */
 export async function queuePayout(work: Work, order: Order): Promise<string> {
   const id = newId();
-  const payout = { userId: null, loanId: null, returnedPaymentId: null, accountIsNew: false, ...order };
-  const { amount, loanId } = payout;
+  const { kind, amount, payee, userId, loanId, returnedPaymentId } = {
+    userId: null,
+    loanId: null,
+    returnedPaymentId: null,
+    ...order,
+  };
   const from = sourceOf(order);
   const type = order.kind === 'withdrawal' ? 'withdrawal' : 'payout';
   work.create('payouts', {
-    ...payout,
     id,
+    kind,
+    amount,
+    payee,
+    userId,
+    loanId,
+    returnedPaymentId,
+    ...(await flagsFor(work, order)),
     reference: await assignReference(work, 'payout', id),
     rowId: from && post(work, { type, amount, from, to: 'payouts', loanId, status: 'pending' }),
     status: 'queued',

@@ -1,10 +1,11 @@
 import type { walletCommands } from '@lepta/domain';
 import type { Subject } from '../core/subject';
+import { payClosedWallet, tellOfMoneyLeftBehind } from './closedWallets';
 import { forwardLateMoney } from './lateMoney';
 import { saveBankAccount, withdraw } from './withdrawals';
 
 export const wallet = (): Subject<typeof walletCommands> => ({
-  handlers: { saveBankAccount, withdraw },
+  handlers: { saveBankAccount, withdraw, payClosedWallet },
   jobs: {},
-  sweeps: { forwardLateMoney },
+  sweeps: { forwardLateMoney, tellOfMoneyLeftBehind },
 });

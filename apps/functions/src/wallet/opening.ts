@@ -11,6 +11,6 @@ export async function openWallet(work: Work, userId: string, closedUserId: strin
     carriedByYear: { [yearOf(work.today)]: investedThisYear(closed, work.today).here },
     declaredByYear: closed.declaredByYear,
   });
-  work.update('wallets', closedUserId, { replaced: true });
+  work.update('wallets', closedUserId, { closed: false, replaced: true });
   handOver(work, closed, userId);
 }

@@ -1,12 +1,4 @@
-import {
-  accountTail,
-  checkWithdrawal,
-  DAY,
-  formatRubles,
-  NEW_ACCOUNT_DAYS,
-  refuse,
-  savedAccount,
-} from '@lepta/domain';
+import { accountTail, checkWithdrawal, formatRubles, refuse, savedAccount } from '@lepta/domain';
 import { ownerOf, refuseOperatorAccount } from '../transfers/owners';
 import { queuePayout } from '../transfers/queuePayout';
 import { requireNoHold } from '../core/commands/authorise';
@@ -58,7 +50,7 @@ export const withdraw: Handler<'withdraw'> = {
           amount,
           payee: { ...account, name, inn },
           userId,
-          accountIsNew: work.now - (profile.bankAccountChangedAt ?? 0) < NEW_ACCOUNT_DAYS * DAY,
+          accountChangedAt: profile.bankAccountChangedAt,
         }),
       }),
     };

@@ -59,9 +59,13 @@ export const payoutBatches = (): ListSpec<'payoutBatches'> => ({
   orderBy: [['number', 'desc']],
 });
 
-export const pendingBatches = (): ListSpec<'payoutBatches'> => ({
-  collection: 'payoutBatches',
-  where: PENDING,
+export const closedWalletsWithMoney = (): ListSpec<'wallets'> => ({
+  collection: 'wallets',
+  where: [
+    ['closed', '==', true],
+    ['available', '>', 0],
+  ],
+  orderBy: [['available', 'asc']],
 });
 
 export const statementImports = (): ListSpec<'statementImports'> => ({

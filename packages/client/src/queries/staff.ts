@@ -1,15 +1,10 @@
 import { addDays, startOfMoscowDay, type Day } from '@lepta/domain';
 import type { DocumentSpec, Filter, ListSpec } from '../specs';
-import { NEWEST_FIRST, PENDING } from './clauses';
+import { NEWEST_FIRST } from './clauses';
 
 export const staffMember = (id: string): DocumentSpec<'staff'> => ({ collection: 'staff', id });
 
 export const allStaff = (): ListSpec<'staff'> => ({ collection: 'staff', orderBy: [['name', 'asc']] });
-
-export const pendingBankDetails = (): ListSpec<'bankDetailsApprovals'> => ({
-  collection: 'bankDetailsApprovals',
-  where: PENDING,
-});
 
 export interface AuditFilters {
   staffId?: string | null;

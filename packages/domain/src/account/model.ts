@@ -23,6 +23,7 @@ export type Notice =
   | { kind: 'identifier-changed' | 'money-held'; to: string; until: Instant }
   | { kind: 'qualification-approved' }
   | { kind: 'qualification-rejected'; cause: string }
+  | { kind: 'money-left-behind'; amount: Kopecks }
   | { kind: 'bank-account-changed'; accountTail: string }
   | { kind: 'deposit' | 'deposit-reversed' | 'withdrawal-settled' | 'withdrawal-failed'; amount: Kopecks }
   | (AboutLoan & { kind: 'terms-offered' | 'application-rejected' | 'loan-published' | 'loan-payout-failed' })

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Day } from '../calendar';
-import { answers, direct, documentId, once } from '../commands/define';
+import { answers, direct, documentId, once, seconded } from '../commands/define';
 import { accountNumberInput, causeInput, dateInput, problem, textInput } from '../inputs';
 import { kopecks, kopecksOrZero, rubles, type Kopecks } from '../money';
 import { PAYMENT_TARGETS } from './model';
@@ -80,15 +80,18 @@ export const bankCommands = {
   ),
   reversePayment: once(treasury, payment.extend({ cause: causeInput }), answers<{ operatorLoss: Kopecks }>()),
 
-  settlePayout: once(treasury, payout.extend({ date: dateInput })),
+  /** One member is enough for a payout of an approved batch. */
+  settlePayout: seconded(
+    treasury,
+    payout.extend({ date: dateInput }),
+    answers<null, { inFlight: Kopecks; paid: Kopecks }>(),
+  ),
   failPayout: once(treasury, payout.extend({ cause: causeInput })),
-  createBatch: once(
+  createBatch: seconded(
     treasury,
     z.object({ payoutIds: z.array(documentId).min(1).max(MAX_BATCH_SIZE) }),
-    answers<{ batchId: string }>(),
+    answers<{ batchId: string }, { count: number; total: Kopecks; flagged: number }>(),
   ),
-  approveBatch: once(treasury, batch),
-  declineBatch: once(treasury, batch),
   exportBatch: once(treasury, batch, answers<{ fileName: string; base64: string }>()),
 
   uploadStatement: direct(

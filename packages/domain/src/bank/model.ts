@@ -11,6 +11,8 @@ export interface BankDetails {
   corrAccount: string;
 }
 
+export const NO_BANK_DETAILS: BankDetails = { bik: '', account: '', bankName: '', corrAccount: '' };
+
 export interface Payee extends BankDetails {
   name: string;
   inn: string;
@@ -41,6 +43,10 @@ export interface Payout {
   rowId: string | null;
   /** The client changed the account shortly before asking. */
   accountIsNew: boolean;
+  /** The client's sign-in changed shortly before. */
+  signInIsNew?: boolean;
+  /** The client had lately bought or sold far from par. */
+  tradedOffPar?: boolean;
   status: (typeof PAYOUT_STATUSES)[number];
   batchId: string | null;
   orderNumber: number | null;
@@ -52,6 +58,16 @@ export interface Payout {
 export const isInFlight = ({ status }: Pick<Payout, 'status'>): boolean =>
   status === 'queued' || status === 'batched';
 
+const PAYOUT_FLAGS = ['signInIsNew', 'accountIsNew', 'tradedOffPar'] as const;
+export type PayoutFlag = (typeof PAYOUT_FLAGS)[number];
+
+/** A new sign-in, or a trade far from par, flags a client's payouts for so many days. */
+export const FLAGGED_DAYS = 30;
+
+/** Why staff should make sure of a payout before it goes. */
+export const flagsOf = (payout: Payout): PayoutFlag[] => PAYOUT_FLAGS.filter((flag) => payout[flag]);
+
+/** It is made when it is approved. Only a batch from before format 4 can be `declined`. */
 export interface PayoutBatch extends Approval {
   number: number;
   /** Payment orders are numbered on from one batch to the next. */
@@ -59,6 +75,8 @@ export interface PayoutBatch extends Approval {
   count: number;
   total: Kopecks;
   exportedAt: Instant | null;
+  /** The operator's account when it was first exported. */
+  paidFrom?: BankDetails;
 }
 
 export const PAYMENT_TARGETS = ['investor', 'loan', 'operator'] as const;
@@ -125,7 +143,15 @@ export interface PaymentApproval extends Approval, PaymentEntry {
   target: PaymentTarget;
 }
 
-export const LINE_OUTCOMES = ['deposit', 'repayment', 'unmatched', 'payout', 'charge', 'known'] as const;
+export const LINE_OUTCOMES = [
+  'deposit',
+  'repayment',
+  'unmatched',
+  'payout',
+  'charge',
+  'transfer',
+  'known',
+] as const;
 export type LineOutcome = (typeof LINE_OUTCOMES)[number];
 
 export type OutcomeTotals = Partial<Record<LineOutcome, { count: number; amount: Kopecks }>>;
@@ -141,6 +167,8 @@ export type StatementWarning = 'no-end-marker' | 'gap';
 export interface StatementImport {
   id: string;
   fileName: string;
+  /** Which of the operator's accounts it is of. */
+  account: string;
   from: Day;
   to: Day;
   opening: Kopecks;

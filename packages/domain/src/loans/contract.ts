@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import type { BankDetails } from '../bank/model';
 import { day, type Day } from '../calendar';
-import { answers, confirmed, documentId, once } from '../commands/define';
+import { answers, confirmed, documentId, once, seconded } from '../commands/define';
 import { bankDetailsInput, causeInput, textInput } from '../inputs';
-import { kopecksOrZero, MAX_AMOUNT, percent } from '../money';
+import { kopecksOrZero, MAX_AMOUNT, percent, type Kopecks } from '../money';
 import { LOAN_LIMITS } from './limits';
-import { RATINGS, SCHEDULE_TYPES } from './model';
+import { RATINGS, SCHEDULE_TYPES, type Loan } from './model';
 import type { TermsQuote } from './terms';
 
 export type BadDebt = 'arrears' | 'default' | 'late-charge';
@@ -40,7 +40,8 @@ export const loansCommands = {
     { needs: 'good-standing' },
   ),
   withdrawApplication: once('borrower', oneLoan),
-  offerTerms: once(
+  /** One member is enough while the borrower's debt stays within `SOLE_DEBT_LIMIT`. */
+  offerTerms: seconded(
     ['credit'],
     oneLoan.extend({
       rating: z.enum(RATINGS),
@@ -54,6 +55,7 @@ export const loansCommands = {
         yearsInBusiness: z.int().min(0).max(yearsInBusiness),
       }),
     }),
+    answers<null, Pick<Loan, 'rating' | 'rate'> & { debt: Kopecks }>(),
   ),
   rejectApplication: once(['credit'], oneLoan.extend({ cause: causeInput })),
   acceptTerms: confirmed('borrower', withAccount, answers<null, TermsQuote & { account: BankDetails }>(), {

@@ -9,3 +9,6 @@ export const LOAN_LIMITS = {
   yearsInBusiness: 200,
   applicationsADay: 25,
 } as const;
+
+/** Terms that take a borrower's debt past this need a second member of staff. */
+export const SOLE_DEBT_LIMIT = rubles(5_000_000);

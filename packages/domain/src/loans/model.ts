@@ -96,6 +96,8 @@ export interface LoanFile {
   /** The borrower quotes it in every repayment. */
   reference: string;
   payoutAccount: BankDetails | null;
+  /** When the borrower last replaced the account that they named with the terms. */
+  payoutAccountChangedAt?: Instant;
   /** Why the last payout failed, until the account is corrected or the next is ordered. */
   payoutFailure: string | null;
   /** When the loan's own payout last failed, which can put off its cancellation. */

@@ -6,6 +6,9 @@ import type { Claim } from '../portfolio/model';
 export const OFFER_PRICE = { min: 50, max: 150 } as const;
 export const MAX_POSITIONS_LISTED = 100;
 
+/** A trade more than ten points from par can be a way to pass money to someone, so it flags both sides' payouts. */
+export const isFarFromPar = (pricePercent: Percent): boolean => Math.abs(pricePercent - 100) > 10;
+
 /** The most months left in each band of the market's term filter. */
 export const TERM_BANDS = [6, 12, 36] as const;
 export type TermBand = (typeof TERM_BANDS)[number];

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { BankDetails } from '../bank/model';
 import { answers, documentId, once, seconded } from '../commands/define';
 import {
   bankDetailsInput,
@@ -22,13 +23,11 @@ export type StaffRefusal =
   | { reason: 'closes-client-account' }
   | { reason: 'last-admin' }
   | { reason: 'operator-details-first' }
-  | { reason: 'bank-change-pending' }
   | { reason: 'already-proposed' }
   | { reason: 'own-proposal' };
 
 const roles = z.array(z.enum(STAFF_ROLES)).max(STAFF_ROLES.length);
 const fee = percent(0, MAX_FEE_PERCENT);
-const approval = z.object({ approvalId: documentId });
 
 export const staffCommands = {
   addStaff: seconded(
@@ -75,7 +74,5 @@ export const staffCommands = {
     ['treasury', 'credit'],
     z.object({ itemIds: z.array(documentId).min(1).max(MAX_ITEMS_RETRIED) }),
   ),
-  proposeBankDetails: once(['treasury'], bankDetailsInput, answers<{ approvalId: string }>()),
-  approveBankDetails: once(['treasury'], approval),
-  declineBankDetails: once(['treasury'], approval),
+  proposeBankDetails: seconded(['treasury'], bankDetailsInput, answers<never, BankDetails>()),
 };

@@ -47,8 +47,14 @@ export interface Operator {
   supportEmail: string;
   /** The account that holds clients' money. */
   bank: BankDetails | null;
+  /** Those that held it before. Their statements still import. */
+  formerBanks?: BankDetails[];
   tariff: Tariff;
 }
+
+/** Every account that has held clients' money, today's first. */
+export const banksOf = (operator: Operator | null): BankDetails[] =>
+  operator?.bank ? [operator.bank, ...(operator.formerBanks ?? [])] : [];
 
 export const tariffOf = (operator: Operator | null): Tariff =>
   operator?.tariff ?? { originationFeePercent: 0, sellerFeePercent: 0, lateChargeRate: 0.1 };
@@ -61,8 +67,4 @@ export interface Approval {
   proposedByName: string;
   decidedBy: string | null;
   createdAt: Instant;
-}
-
-export interface BankDetailsApproval extends Approval {
-  bank: BankDetails;
 }

@@ -1,13 +1,15 @@
 import * as z from 'zod';
 import type { BankDetails } from '../bank/model';
-import { answers, confirmed } from '../commands/define';
+import { answers, confirmed, documentId, once } from '../commands/define';
 import { bankDetailsInput } from '../inputs';
 import { kopecks, type Kopecks } from '../money';
 
 export type WalletRefusal =
   | { reason: 'insufficient-balance'; available: Kopecks }
   | { reason: 'no-bank-account' }
-  | { reason: 'operator-account' };
+  | { reason: 'operator-account' }
+  | { reason: 'nothing-left-behind' }
+  | { reason: 'owner-left-no-account' };
 
 export const walletCommands = {
   saveBankAccount: confirmed('investor', bankDetailsInput, answers<null, BankDetails>()),
@@ -16,4 +18,6 @@ export const walletCommands = {
     z.object({ amount: kopecks }),
     answers<{ payoutId: string }, BankDetails & { amount: Kopecks }>(),
   ),
+  /** Queues all that a closed wallet holds for the last account that its owner saved. */
+  payClosedWallet: once(['treasury'], z.object({ userId: documentId }), answers<{ payoutId: string }>()),
 };

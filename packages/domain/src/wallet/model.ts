@@ -1,3 +1,4 @@
+import type { Instant } from '../calendar';
 import type { MacroRating } from '../loans/model';
 import type { Kopecks } from '../money';
 
@@ -20,6 +21,12 @@ export interface Wallet {
   carriedByYear?: Record<string, Kopecks>;
   /** Year → what the investor declared as invested on other platforms. */
   declaredByYear: Record<string, Kopecks>;
+  /** When the investor last bought or sold far from par. */
+  tradedOffParAt?: Instant;
+  /** Its account is closed, and its owner has no other. */
+  closed?: boolean;
+  /** The sum that the owner of a closed wallet was last told is in it. */
+  ownerToldOf?: Kopecks;
   /** Its account is closed, and its owner has a later one. */
   replaced?: true;
 }

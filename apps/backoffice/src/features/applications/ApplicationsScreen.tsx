@@ -3,6 +3,8 @@ import { reviewStageOf } from '@lepta/domain';
 import { Badge, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page, Queue } from '../../components';
+import { ProposalWatch } from '../approvals/ProposalWatch';
+import { RecordProposals } from '../approvals/RecordProposals';
 import { BorrowerLoans } from '../loans/BorrowerLoans';
 import { ApplicationCard } from './ApplicationCard';
 import { applicationsStrings } from './strings';
@@ -31,6 +33,9 @@ export function ApplicationsScreen(): ReactNode {
         {(loan) => (
           <>
             <ApplicationCard loan={loan} />
+            <ProposalWatch>
+              <RecordProposals subjectId={loan.id} />
+            </ProposalWatch>
             <TermsFormCard key={loan.termsOfferedAt} loan={loan} />
             <BorrowerLoans borrowerId={loan.borrowerId} />
           </>

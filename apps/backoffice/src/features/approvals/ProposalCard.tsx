@@ -3,6 +3,7 @@ import { Badge, Card, Grid, Row, Text, useFailureText, useStrings } from '@lepta
 import { use, type ReactNode } from 'react';
 import { announce, CommandButton, listed } from '../../components';
 import { useStaff } from '../../hooks';
+import { ProposedPayouts } from '../payouts/ProposedPayouts';
 import { ProposalChanges, ProposalFacts } from './ProposalDetails';
 import { WatchProposalContext } from './ProposalWatch';
 import { approvalsStrings } from './strings';
@@ -71,6 +72,7 @@ export function ProposalCard({ proposal, onDecided }: ProposalCardProps): ReactN
         <ProposalFacts proposal={proposal} />
         <ProposalChanges proposal={proposal} />
       </Grid>
+      <ProposedPayouts proposal={proposal} />
       {mayCall(proposal.command) && <Answers proposal={proposal} onDecided={onDecided} />}
     </Card>
   );

@@ -28,6 +28,7 @@ const shownAs =
   (ru: string, en: string): Fact<Value> => ({ label: { ru, en }, show });
 
 const text = shownAs<string>((value) => value);
+const textOrNone = shownAs<string | null>((value) => value || '—');
 const count = shownAs<number>((value, format) => format.number(value));
 const money = shownAs<Kopecks>((value, format) => format.money(value));
 const day = shownAs<Day | null>((value, format) => (value ? format.numericDay(value) : '—'));
@@ -92,6 +93,62 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
       nextPayment: money('Очередной платёж', 'First unpaid installment'),
       lastDueDate: day('Последний платёж', 'Last due date'),
       totalInterest: money('Проценты за весь срок', 'Interest in all'),
+    },
+  },
+  offerTerms: {
+    title: { ru: 'Условия крупного займа', en: 'Terms of a large loan' },
+    effect: {
+      ru: 'Заёмщик получит условия. Когда он их примет, заём можно будет опубликовать.',
+      en: 'The borrower gets the terms. Once they accept, the loan can be published.',
+    },
+    page: loanPage,
+    input: { collateralNote: textOrNone('Обеспечение', 'Collateral') },
+    figures: {
+      debt: money('Долг с учётом будущих займов', 'Debt, with loans to come'),
+      rating: textOrNone('Рейтинг', 'Rating'),
+      rate: shownAs<number | null>((value, format) => (value ? format.percent(value) : '—'))(
+        'Ставка',
+        'Yearly rate',
+      ),
+    },
+  },
+  createBatch: {
+    title: { ru: 'Реестр выплат', en: 'Payout batch' },
+    effect: {
+      ru: 'Реестр можно будет выгрузить в банк. Проверьте получателей и суммы, особенно выплаты с отметками.',
+      en: 'The batch can then be exported to the bank. Check the payees and amounts, above all the flagged ones.',
+    },
+    page: (item) => ['Payouts', { view: 'batches', item }],
+    input: {},
+    figures: {
+      count: count('Выплат в реестре', 'Payouts in the batch'),
+      flagged: count('Из них с отметками', 'Of those, flagged'),
+      total: money('Сумма', 'Amount'),
+    },
+  },
+  settlePayout: {
+    title: { ru: 'Исполнение выплаты вне реестра', en: 'Settling a payout outside a batch' },
+    effect: {
+      ru: 'Выплата будет считаться исполненной. Убедитесь в интернет-банке, что деньги списаны.',
+      en: 'The payout then counts as paid. See at the bank for yourself that the money has gone.',
+    },
+    page: (item) => ['Payouts', { item }],
+    input: { date: day('Дата списания в банке', 'Date that the bank paid') },
+    figures: { inFlight: money('В пути', 'In flight'), paid: money('Выплачено', 'Paid') },
+  },
+  proposeBankDetails: {
+    title: { ru: 'Реквизиты оператора', en: 'The operator’s bank details' },
+    effect: {
+      ru: 'Клиенты сразу начнут переводить деньги на этот счёт. Сверьте его с банковским договором.',
+      en: 'Clients will at once start paying into this account. Check it against the bank’s contract.',
+    },
+    page: () => ['Settings'],
+    input: {},
+    figures: {
+      bankName: textOrNone('Банк', 'Bank'),
+      bik: textOrNone('БИК', 'BIK'),
+      corrAccount: textOrNone('Корр. счёт', 'Corr. account'),
+      account: textOrNone('Номер счёта', 'Account number'),
     },
   },
   waiveLateCharge: {

@@ -2,6 +2,14 @@ import type { CommandName, Language } from '@lepta/domain';
 
 export type Wording = Record<Language, string>;
 
+/** Commands of earlier releases, which old entries name. */
+const RETIRED: Record<string, Wording> = {
+  approveBatch: { ru: 'Реестр выплат утверждён', en: 'Batch approved' },
+  declineBatch: { ru: 'Реестр выплат отклонён', en: 'Batch declined' },
+  approveBankDetails: { ru: 'Реквизиты утверждены', en: 'Bank details approved' },
+  declineBankDetails: { ru: 'Реквизиты отклонены', en: 'Bank details declined' },
+};
+
 /** What each staff command is called in the audit trail. */
 export const ACTIONS: Record<string, Wording> = {
   approveKyc: { ru: 'Анкета одобрена', en: 'Identity check approved' },
@@ -38,9 +46,9 @@ export const ACTIONS: Record<string, Wording> = {
   uploadStatement: { ru: 'Выписка загружена', en: 'Statement uploaded' },
   confirmStatement: { ru: 'Выписка проведена', en: 'Statement imported' },
   discardStatement: { ru: 'Выписка удалена', en: 'Statement discarded' },
+  ...RETIRED,
+  payClosedWallet: { ru: 'Выплата из закрытого кошелька', en: 'Closed wallet paid out' },
   createBatch: { ru: 'Реестр выплат собран', en: 'Batch created' },
-  approveBatch: { ru: 'Реестр выплат утверждён', en: 'Batch approved' },
-  declineBatch: { ru: 'Реестр выплат отклонён', en: 'Batch declined' },
   exportBatch: { ru: 'Реестр выплат выгружен', en: 'Batch exported' },
   settlePayout: { ru: 'Выплата исполнена', en: 'Payout settled' },
   failPayout: { ru: 'Выплата отклонена', en: 'Payout failed' },
@@ -55,6 +63,4 @@ export const ACTIONS: Record<string, Wording> = {
   retrySetAside: { ru: 'Повтор отложенных записей', en: 'Items set aside retried' },
   saveCalendarYear: { ru: 'Календарь изменён', en: 'Calendar changed' },
   proposeBankDetails: { ru: 'Реквизиты предложены', en: 'Bank details proposed' },
-  approveBankDetails: { ru: 'Реквизиты утверждены', en: 'Bank details approved' },
-  declineBankDetails: { ru: 'Реквизиты отклонены', en: 'Bank details declined' },
 } satisfies Partial<Record<CommandName, Wording>>;

@@ -11,11 +11,13 @@ import { ArrearsCard, LiveLoansCard } from './loanCards';
 import { MoneyHero } from './MoneyHero';
 import { QueuesCard } from './QueuesCard';
 import { RatingsCard } from './RatingsCard';
+import { ShortfallBanner } from './ShortfallBanner';
 
 export function OverviewScreen(): ReactNode {
   return (
     <Page subtitle={useFormat().longDay(useToday())}>
       <CalendarBanner />
+      <ShortfallBanner />
       <MoneyHero />
       <SetAsideCard />
       <Grid minWidth={380} gap={20}>

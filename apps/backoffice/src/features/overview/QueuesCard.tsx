@@ -1,8 +1,6 @@
 import {
   applicationsInReview,
   loansByStatus,
-  pendingBankDetails,
-  pendingBatches,
   pendingIdentityChecks,
   pendingPaymentApprovals,
   pendingProposals,
@@ -41,8 +39,6 @@ const QUEUES = [
     to: ['Payments', { view: 'approvals' }],
   },
   { name: 'payouts', roles: ['treasury'], list: queuedPayouts(), to: ['Payouts'] },
-  { name: 'batches', roles: ['treasury'], list: pendingBatches(), to: ['Payouts', { view: 'batches' }] },
-  { name: 'bankDetails', roles: ['treasury'], list: pendingBankDetails(), to: ['Settings'] },
 ] as const;
 
 interface QueueRowProps {

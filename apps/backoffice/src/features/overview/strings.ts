@@ -18,8 +18,6 @@ export const overviewStrings = defineStrings('desk.overview', {
       unmatched: 'Невыясненные платежи',
       paymentApprovals: 'Платежи на утверждение',
       payouts: 'Выплаты в очереди',
-      batches: 'Реестры на утверждение',
-      bankDetails: 'Смена реквизитов',
     },
     bank: 'На счёте платформы по данным учёта',
     clients: 'Деньги клиентов',
@@ -28,6 +26,11 @@ export const overviewStrings = defineStrings('desk.overview', {
     operator: 'Средства оператора',
     reconciled: 'Сверка на {{date, day}}: расхождений нет',
     difference: 'Сверка на {{date, day}} показала расхождение {{difference, money}}.',
+    short: {
+      title: 'Не хватает {{amount, money}} денег клиентов',
+      message:
+        'Средства оператора ниже нуля. Переведите эту сумму на счёт платформы и зачислите её оператору.',
+    },
     book: 'Займы в работе',
     bookHint: 'До выдачи — собранная сумма, после — остаток долга',
     ratings: 'Портфель по макрорейтингам',
@@ -56,8 +59,6 @@ export const overviewStrings = defineStrings('desk.overview', {
       unmatched: 'Unmatched payments',
       paymentApprovals: 'Payments to approve',
       payouts: 'Queued payouts',
-      batches: 'Batches to approve',
-      bankDetails: 'Changes of bank details',
     },
     bank: 'On the platform’s account, by the ledger',
     clients: 'Clients’ money',
@@ -66,6 +67,11 @@ export const overviewStrings = defineStrings('desk.overview', {
     operator: 'The operator’s funds',
     reconciled: 'Reconciled as of {{date, day}}, with no difference',
     difference: 'The reconciliation as of {{date, day}} shows a difference of {{difference, money}}.',
+    short: {
+      title: 'Clients’ money is {{amount, money}} short',
+      message:
+        'The operator’s funds are below zero. Pay that sum into the platform’s account, and credit it to the operator.',
+    },
     book: 'Live loans',
     bookHint: 'Money raised or, once issued, principal left',
     ratings: 'The book by macro rating',

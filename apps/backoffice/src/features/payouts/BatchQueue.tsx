@@ -2,17 +2,22 @@ import { payoutBatches, payoutsOfBatch } from '@lepta/client';
 import type { PayoutBatch } from '@lepta/domain';
 import { Badge, Card, Row, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CommandButton, download, Queue, SecondApproval } from '../../components';
+import { CommandButton, download, Queue } from '../../components';
 import { PayoutsTable } from './PayoutsTable';
 import { payoutsStrings } from './strings';
 
-const TONES = { pending: 'warning', approved: 'info', exported: 'success', declined: 'neutral' } as const;
+const TONES = { approved: 'info', exported: 'success', declined: 'neutral' } as const;
 
 const bytesOf = (base64: string): BlobPart => Uint8Array.from(atob(base64), (sign) => sign.charCodeAt(0));
 
+function stageOf({ status, exportedAt }: PayoutBatch): keyof typeof TONES {
+  if (status !== 'approved') return 'declined';
+  return exportedAt ? 'exported' : 'approved';
+}
+
 function BatchBadge({ batch }: { batch: PayoutBatch }): ReactNode {
   const t = useStrings(payoutsStrings);
-  const stage = batch.exportedAt ? 'exported' : batch.status;
+  const stage = stageOf(batch);
   return <Badge label={t(`batch.status.${stage}`)} tone={TONES[stage]} />;
 }
 
@@ -32,15 +37,6 @@ function BatchDetail({ batch }: { batch: PayoutBatch }): ReactNode {
       >
         <Text variant="heading">{size}</Text>
         {status === 'declined' && <Text color="secondary">{t('batch.declined')}</Text>}
-        {status === 'pending' && (
-          <SecondApproval
-            of="Batch"
-            proposedBy={batch.proposedBy}
-            subject={subject}
-            input={{ batchId }}
-            wording={(key) => t(`batch.${key}`)}
-          />
-        )}
         {status === 'approved' && (
           <Row>
             <CommandButton

@@ -1,16 +1,16 @@
 import { payoutsForNextBatch, useList } from '@lepta/client';
-import { sum, type Payout } from '@lepta/domain';
+import { flagsOf, sum, type Payout } from '@lepta/domain';
 import { Checkbox, DividedList, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { CommandButton } from '../../components';
-import { useGo } from '../../hooks';
+import { CommandButton, listed } from '../../components';
 import { payoutsStrings } from './strings';
+import { useProposedPayouts } from './useProposedPayouts';
 
 export function CreateBatchButton(): ReactNode {
   const t = useStrings(payoutsStrings);
   const { money } = useFormat();
-  const go = useGo();
-  const queued = useList(payoutsForNextBatch()).data ?? [];
+  const proposed = useProposedPayouts();
+  const queued = useList(payoutsForNextBatch()).data?.filter(({ id }) => !proposed.has(id)) ?? [];
   // The dialog keeps the queue as it stood at opening, so nothing joins the batch unseen.
   const [offered, setOffered] = useState<Payout[]>([]);
   const [leftOut, setLeftOut] = useState<Record<string, boolean>>({});
@@ -27,21 +27,17 @@ export function CreateBatchButton(): ReactNode {
       message={t('batch.createMessage')}
       input={() => ({ payoutIds: chosen.map(({ id }) => id) })}
       ready={() => chosen.length > 0}
-      done={t('batch.created')}
-      onDone={({ batchId }) => {
-        setLeftOut({});
-        go(['Payouts', { view: 'batches', item: batchId }]);
-      }}
+      onDone={() => setLeftOut({})}
     >
       {() => (
         <DividedList>
-          {offered.map(({ id, payee, amount, kind, accountIsNew }) => (
+          {offered.map((payout) => (
             <Checkbox
-              key={id}
-              label={`${payee.name} · ${money(amount)}`}
-              hint={[t(`kind.${kind}`), accountIsNew && t('newAccount')].filter(Boolean).join(' · ')}
-              value={!leftOut[id]}
-              onChange={(included) => setLeftOut({ ...leftOut, [id]: !included })}
+              key={payout.id}
+              label={listed(payout.payee.name, money(payout.amount))}
+              hint={listed(t(`kind.${payout.kind}`), ...flagsOf(payout).map((flag) => t(`flag.${flag}`)))}
+              value={!leftOut[payout.id]}
+              onChange={(included) => setLeftOut({ ...leftOut, [payout.id]: !included })}
             />
           ))}
         </DividedList>

@@ -13,6 +13,7 @@ export function PayoutControls({ payout }: { payout: Payout }): ReactNode {
   const { money, numericDay } = useFormat();
   const today = useToday();
   if (!isInFlight(payout)) return null;
+  const needsTwo = payout.status === 'queued';
   const subject = `${payout.payee.name} · ${money(payout.amount)}`;
   return (
     <Row wrap>
@@ -22,13 +23,21 @@ export function PayoutControls({ payout }: { payout: Payout }): ReactNode {
         variant="tinted"
         subject={subject}
         message={t(payout.kind === 'loan' ? 'settle.loanMessage' : 'settle.message')}
+        confirmTitle={needsTwo ? t('settle.propose') : undefined}
+        restsOn={needsTwo}
         schema={settleForm}
         defaults={{ date: numericDay(today) }}
         input={({ date }) => ({ payoutId: payout.id, date })}
         done={t('settle.done')}
       >
         {({ control }) => (
-          <FormText control={control} name="date" label={t('settle.date')} autoComplete="off" />
+          <FormText
+            control={control}
+            name="date"
+            label={t('settle.date')}
+            hint={needsTwo ? t('settle.needsTwo') : undefined}
+            autoComplete="off"
+          />
         )}
       </CommandButton>
       <CommandWithReasonButton

@@ -1,10 +1,14 @@
 import { useDocument, userById } from '@lepta/client';
-import { isInFlight, payoutPurpose, type Payout } from '@lepta/domain';
+import { flagsOf, isInFlight, payoutPurpose, type Payout } from '@lepta/domain';
 import { Badge, Banner, DividedList, LabelValueRow, Row, type Tone, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
+import { Link } from '../../components';
+import { useStaff } from '../../hooks';
 import { TargetLink } from '../payments/TargetLink';
 import { PayoutControls } from './PayoutControls';
+import { PayoutFlags } from './PayoutFlags';
 import { payoutsStrings } from './strings';
+import { useProposedPayouts } from './useProposedPayouts';
 
 const TONES: Record<Payout['status'], Tone> = {
   queued: 'neutral',
@@ -19,9 +23,7 @@ export function PayoutBadges({ payout }: { payout: Payout }): ReactNode {
   return (
     <Row wrap gap={4} padding={4}>
       <Badge label={t(`status.${payout.status}`)} tone={TONES[payout.status]} />
-      {payout.accountIsNew && isInFlight(payout) && (
-        <Badge label={t('newAccount')} tone="warning" icon="flag-outline" />
-      )}
+      {isInFlight(payout) && <PayoutFlags payout={payout} />}
     </Row>
   );
 }
@@ -31,13 +33,29 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
   const { money, dateTime } = useFormat();
   const { payee, userId, loanId } = payout;
   const client = useDocument(userId ? userById(userId) : null).data;
+  const proposal = useProposedPayouts().get(payout.id);
+  const { mayCall } = useStaff();
   const id = loanId ?? userId;
   return (
     <>
       {isInFlight(payout) && client?.frozen && <Banner tone="error" message={t('frozen')} />}
-      {isInFlight(payout) && payout.accountIsNew && (
-        <Banner tone="warning" icon="flag-outline" title={t('newAccount')} message={t('newAccountHint')} />
+      {isInFlight(payout) && proposal && (
+        <Banner message={t(proposal.command === 'createBatch' ? 'proposed.batch' : 'proposed.settle')}>
+          {mayCall(proposal.command) && (
+            <Link to={['Approvals', { item: proposal.id }]}>{t('proposed.open')}</Link>
+          )}
+        </Banner>
       )}
+      {isInFlight(payout) &&
+        flagsOf(payout).map((flag) => (
+          <Banner
+            key={flag}
+            tone="warning"
+            icon="flag-outline"
+            title={t(`flag.${flag}`)}
+            message={t(`flagHint.${flag}`)}
+          />
+        ))}
       {!!payout.failure && <Banner tone="neutral" title={t('status.failed')} message={payout.failure} />}
       <DividedList>
         <LabelValueRow

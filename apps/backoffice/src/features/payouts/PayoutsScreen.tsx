@@ -1,31 +1,41 @@
-import { payoutsWith, pendingBatches, queuedPayouts, useCount } from '@lepta/client';
+import { closedWalletsWithMoney, payoutsWith, queuedPayouts, useCount } from '@lepta/client';
 import { PAYOUT_STATUSES } from '@lepta/domain';
-import { Badge, Card, Row, useFormat, useStrings } from '@lepta/ui';
+import { Badge, Card, Row, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page, Queue, SectionTabs, Select } from '../../components';
 import { useUrlChoice } from '../../hooks';
 import { BatchQueue } from './BatchQueue';
+import { ClosedWallets } from './ClosedWallets';
 import { CreateBatchButton } from './CreateBatchButton';
 import { PayoutDetails } from './PayoutDetails';
+import { PayoutFlags } from './PayoutFlags';
 import { PayoutsTable } from './PayoutsTable';
 import { payoutsStrings } from './strings';
+import { useProposedPayouts } from './useProposedPayouts';
 
 function PayoutQueue(): ReactNode {
   const t = useStrings(payoutsStrings);
   const { money, day } = useFormat();
+  const proposed = useProposedPayouts();
   return (
     <Queue
       label={t('view.queue')}
       list={queuedPayouts()}
-      row={({ payee, kind, amount, accountIsNew, createdAt }) => ({
-        title: payee.name,
-        caption: t(`kind.${kind}`),
-        value: money(amount),
-        valueCaption: accountIsNew ? (
-          <Badge label={t('newAccount')} tone="warning" icon="flag-outline" />
-        ) : (
-          day(createdAt)
+      row={(payout) => ({
+        title: payout.payee.name,
+        caption: (
+          <>
+            <Text variant="caption" color="secondary">
+              {t(`kind.${payout.kind}`)}
+            </Text>
+            <Row wrap gap={4}>
+              {proposed.has(payout.id) && <Badge label={t('proposed.badge')} tone="info" />}
+              <PayoutFlags payout={payout} />
+            </Row>
+          </>
         ),
+        value: money(payout.amount),
+        valueCaption: day(payout.createdAt),
       })}
       empty={{ state: 'success', title: t('empty'), hint: t('emptyHint') }}
     >
@@ -71,8 +81,13 @@ export function PayoutsScreen(): ReactNode {
           {
             value: 'batches',
             label: t('view.batches'),
-            count: useCount(pendingBatches()).data,
             content: <BatchQueue />,
+          },
+          {
+            value: 'closed',
+            label: t('view.closed'),
+            count: useCount(closedWalletsWithMoney()).data,
+            content: <ClosedWallets />,
           },
           { value: 'all', label: t('view.all'), content: <AllPayouts /> },
         ]}

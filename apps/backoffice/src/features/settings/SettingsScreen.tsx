@@ -1,9 +1,11 @@
-import { operatorSettings, pendingBankDetails, useDocument, useList, workingDays } from '@lepta/client';
+import { operatorSettings, pendingProposals, useDocument, useList, workingDays } from '@lepta/client';
 import { BUILT_IN_CALENDAR } from '@lepta/domain';
 import { Grid, QueryContent, Stack, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
-import { BankCard, BankChangeCard } from './bankCards';
+import { ProposalWatch } from '../approvals/ProposalWatch';
+import { RecordProposals } from '../approvals/RecordProposals';
+import { BankCard } from './bankCards';
 import { CalendarCard } from './CalendarCard';
 import { OperatorCard } from './OperatorCard';
 import { settingsStrings } from './strings';
@@ -13,16 +15,18 @@ export function SettingsScreen(): ReactNode {
   const t = useStrings(settingsStrings);
   const settings = useDocument(operatorSettings());
   const calendar = useDocument(workingDays());
-  const change = useList(pendingBankDetails()).data?.[0];
+  const change = useList(pendingProposals(['proposeBankDetails'])).data?.[0];
   return (
     <Page subtitle={t('subtitle')}>
+      <ProposalWatch>
+        <RecordProposals subjectId="operator" />
+      </ProposalWatch>
       <QueryContent query={settings}>
         {(operator) => (
           <Grid minWidth={420} gap={20}>
             <OperatorCard operator={operator} />
             <Stack gap={20}>
               {operator && <BankCard bank={operator.bank} changing={!!change} />}
-              {change && <BankChangeCard key={change.id} approval={change} />}
               {operator && <TariffCard tariff={operator.tariff} />}
             </Stack>
           </Grid>

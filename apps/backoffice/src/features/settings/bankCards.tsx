@@ -1,7 +1,7 @@
-import { bankDetailsInput, type BankDetails, type BankDetailsApproval } from '@lepta/domain';
-import { Card, DividedList, FormText, IconDisc, LabelValueRow, Text, useStrings } from '@lepta/ui';
+import { bankDetailsInput, NO_BANK_DETAILS, type BankDetails } from '@lepta/domain';
+import { Card, DividedList, FormText, LabelValueRow, Text, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CommandButton, SecondApproval } from '../../components';
+import { CommandButton } from '../../components';
 import { settingsStrings } from './strings';
 
 const FIELDS = ['bankName', 'bik', 'corrAccount', 'account'] as const;
@@ -30,9 +30,8 @@ export function BankCard({ bank, changing }: { bank: BankDetails | null; changin
       restsOn={bank}
       confirmTitle={t('bank.send')}
       schema={bankDetailsInput}
-      defaults={bank ?? { bankName: '', bik: '', corrAccount: '', account: '' }}
+      defaults={bank ?? NO_BANK_DETAILS}
       input={(details) => details}
-      done={t('bank.done')}
     >
       {({ control }) =>
         FIELDS.map((name) => (
@@ -44,26 +43,6 @@ export function BankCard({ bank, changing }: { bank: BankDetails | null; changin
   return (
     <Card title={t('bank.title')} action={edit} gap={4}>
       {bank ? <BankAccountRows bank={bank} /> : <Text color="faint">{t('unset')}</Text>}
-    </Card>
-  );
-}
-
-export function BankChangeCard({ approval }: { approval: BankDetailsApproval }): ReactNode {
-  const t = useStrings(settingsStrings);
-  return (
-    <Card
-      title={t('change.title')}
-      subtitle={t('change.by', { name: approval.proposedByName, at: approval.createdAt })}
-      action={<IconDisc name="clock-outline" tone="warning" />}
-    >
-      <BankAccountRows bank={approval.bank} />
-      <SecondApproval
-        of="BankDetails"
-        proposedBy={approval.proposedBy}
-        subject={approval.bank.bankName}
-        input={{ approvalId: approval.id }}
-        wording={(key) => t(`change.${key}`, approval.bank)}
-      />
     </Card>
   );
 }

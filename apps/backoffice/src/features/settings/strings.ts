@@ -35,16 +35,6 @@ export const settingsStrings = defineStrings('desk.settings', {
       bik: 'БИК',
       corrAccount: 'Корреспондентский счёт',
       account: 'Номер счёта',
-      done: 'Реквизиты ждут утверждения',
-    },
-    change: {
-      title: 'Новые реквизиты ждут утверждения',
-      by: '{{name}} · {{at, dateTime}}',
-      approveMessage:
-        'Клиенты сразу начнут переводить деньги на счёт {{account}}. Сверьте его с банковским договором.',
-      approved: 'Реквизиты изменены',
-      declineMessage: 'Действующие реквизиты останутся прежними.',
-      declined: 'Изменение отклонено',
     },
   },
   en: {
@@ -81,16 +71,6 @@ export const settingsStrings = defineStrings('desk.settings', {
       bik: 'BIK',
       corrAccount: 'Correspondent account',
       account: 'Account number',
-      done: 'The details await approval',
-    },
-    change: {
-      title: 'New bank details await approval',
-      by: '{{name}} · {{at, dateTime}}',
-      approveMessage:
-        'Clients will at once start paying into account {{account}}. Check it against the bank’s contract.',
-      approved: 'Bank details changed',
-      declineMessage: 'The current details stay as they are.',
-      declined: 'Change declined',
     },
   },
 });

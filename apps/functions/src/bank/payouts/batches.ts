@@ -1,15 +1,14 @@
-import { heldUntil, moscowDay, refuse, sum, type Payout } from '@lepta/domain';
+import { heldUntil, moscowDay, refuse, sum, type Approval, type Payout } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
-import { decideApproval, proposal } from '../../core/commands/approvals';
 import type { Work } from '../../core/store/work';
 import { requireEligibleBorrower } from '../../servicing/eligibility';
 import { accountHolder } from '../../transfers/owners';
+import { describeBatch } from '../../transfers/proposed';
 
 /** A payment order's number has six digits at most. */
 const LAST_ORDER_NUMBER = 999_999;
 
-/** Checked at every step, since a client may be frozen, or a borrower fall behind, after a payout is queued. */
-async function requirePayable(work: Work, payouts: readonly Payout[]): Promise<void> {
+export async function refuseBlockedPayees(work: Work, payouts: readonly Payout[]): Promise<void> {
   await work.load(payouts.flatMap(({ userId }) => (userId ? [['users', userId] as const] : [])));
   const frozen = payouts.find(({ userId }) => userId && work.peek('users', userId)?.frozen);
   if (frozen) refuse({ reason: 'payee-frozen', payee: frozen.payee.name });
@@ -18,6 +17,11 @@ async function requirePayable(work: Work, payouts: readonly Payout[]): Promise<v
     const until = user && heldUntil(user, work.now);
     if (until) refuse({ reason: 'payee-held', payee: payee.name, until });
   }
+}
+
+/** Checked at every step, since a client may be frozen, or a borrower fall behind, after a payout is queued. */
+async function requirePayable(work: Work, payouts: readonly Payout[]): Promise<void> {
+  await refuseBlockedPayees(work, payouts);
   for (const { kind, loanId } of payouts)
     if (kind === 'loan' && loanId) await requireEligibleBorrower(work, await work.need('loans', loanId));
 }
@@ -30,53 +34,51 @@ async function unpaidIn(work: Work, batchId: string): Promise<Payout[]> {
   return payouts.filter(({ status }) => status === 'batched');
 }
 
-export const createBatch: Handler<'createBatch'> = async (work, { payoutIds }, caller) => {
-  await work.load(payoutIds.map((id) => ['payouts', id]));
-  const payouts = await Promise.all([...new Set(payoutIds)].map((id) => work.need('payouts', id)));
-  const taken = payouts.find(({ status }) => status !== 'queued');
-  if (taken) refuse({ reason: 'payout-not-queued', payee: taken.payee.name });
-  await requirePayable(work, payouts);
-
+/** Numbers the batch and its payment orders on from the last. */
+async function addBatch(work: Work, approval: Approval, payouts: readonly Payout[]): Promise<void> {
   const [previous] = await work.list(work.collection('payoutBatches').orderBy('number', 'desc').limit(1));
-  const batch = proposal(work, caller);
   let orderNumber = previous?.lastOrderNumber ?? 0;
   for (const { id } of payouts) {
     orderNumber = (orderNumber % LAST_ORDER_NUMBER) + 1;
-    work.update('payouts', id, { status: 'batched', batchId: batch.id, orderNumber });
+    work.update('payouts', id, { status: 'batched', batchId: approval.id, orderNumber });
   }
   work.create('payoutBatches', {
-    ...batch,
+    ...approval,
     number: (previous?.number ?? 0) + 1,
     lastOrderNumber: orderNumber,
     count: payouts.length,
     total: sum(payouts.map(({ amount }) => amount)),
     exportedAt: null,
   });
-  return { batchId: batch.id };
+}
+
+/** Payouts stay queued until the approval, so of two proposals that share one, the later lapses. */
+export const createBatch: Handler<'createBatch'> = async (work, { payoutIds }, author) => {
+  await work.load(payoutIds.map((id) => ['payouts', id]));
+  const payouts = await Promise.all([...new Set(payoutIds)].map((id) => work.need('payouts', id)));
+  const taken = payouts.find(({ status }) => status !== 'queued');
+  if (taken) refuse({ reason: 'payout-not-queued', payee: taken.payee.name });
+  await requirePayable(work, payouts);
+
+  const proposed = describeBatch(payouts);
+  return {
+    ...proposed,
+    async apply(approver) {
+      const approval: Approval = {
+        id: proposed.subject.id,
+        status: 'approved',
+        proposedBy: author.id,
+        proposedByName: author.staffName,
+        decidedBy: approver?.id ?? null,
+        createdAt: work.now,
+      };
+      await addBatch(work, approval, payouts);
+      return { batchId: approval.id };
+    },
+  };
 };
 
-export const approveBatch: Handler<'approveBatch'> = async (work, { batchId }, caller) => {
-  work.update(
-    'payoutBatches',
-    batchId,
-    decideApproval(await work.need('payoutBatches', batchId), 'approved', caller),
-  );
-  await requirePayable(work, await unpaidIn(work, batchId));
-  return null;
-};
-
-export const declineBatch: Handler<'declineBatch'> = async (work, { batchId }, caller) => {
-  work.update(
-    'payoutBatches',
-    batchId,
-    decideApproval(await work.need('payoutBatches', batchId), 'declined', caller),
-  );
-  for (const { id } of await unpaidIn(work, batchId))
-    work.update('payouts', id, { status: 'queued', batchId: null, orderNumber: null });
-  return null;
-};
-
-/** A second export keeps the orders' numbers and date, so that a bank can tell them for repeats. */
+/** A second export keeps the orders' numbers, date and paying account, so that a bank can tell them for repeats. */
 export const exportBatch: Handler<'exportBatch'> = async (work, { batchId }) => {
   const batch = await work.need('payoutBatches', batchId);
   if (batch.status !== 'approved') refuse({ reason: 'batch-not-approved' });
@@ -85,9 +87,11 @@ export const exportBatch: Handler<'exportBatch'> = async (work, { batchId }) => 
   await requirePayable(work, payouts);
 
   const exportedAt = batch.exportedAt ?? work.now;
-  work.update('payoutBatches', batchId, { exportedAt });
+  const { name, inn, kpp, ...bank } = await accountHolder(work);
+  const paidFrom = batch.paidFrom ?? bank;
+  work.update('payoutBatches', batchId, { exportedAt, paidFrom });
   // Loaded here, since its encoding tables would slow every function's start.
   const { writePaymentOrders } = await import('./paymentOrders');
-  const file = writePaymentOrders(payouts, await accountHolder(work), moscowDay(exportedAt));
+  const file = writePaymentOrders(payouts, { ...paidFrom, name, inn, kpp }, moscowDay(exportedAt));
   return { fileName: '1c_to_kl.txt', base64: file.toString('base64') };
 };

@@ -1,8 +1,53 @@
-import { availableOf, loanAccountOf, type Kopecks, type Payout } from '@lepta/domain';
+import {
+  availableOf,
+  formatRubles,
+  isInFlight,
+  loanAccountOf,
+  type Kopecks,
+  type Payout,
+} from '@lepta/domain';
 import { post, postUnlessZero } from '../../core/ledger/post';
+import { alertAdmins } from '../../core/messaging/alerts';
 import { notify } from '../../core/messaging/notify';
 import type { Work } from '../../core/store/work';
 import { countAsReturned } from '../../servicing/borrowerPayouts';
+import { putBack } from './settlement';
+
+/** Stopping an order here does not reach the bank, if it has been sent there. */
+async function askToRecall(
+  work: Work,
+  { id, batchId, reference, orderNumber, amount }: Payout,
+): Promise<void> {
+  if (!batchId || !(await work.need('payoutBatches', batchId)).exportedAt) return;
+  await alertAdmins(work, `recall ${id}`, {
+    subject: { ru: 'отзовите платёжное поручение', en: 'Recall a payment order' },
+    text: {
+      ru: `Поручение № ${orderNumber} (${reference}) на ${formatRubles(amount, 'ru')} повторяет то, которое банк уже исполнил. Отзовите его в банке, иначе деньги уйдут дважды.`,
+      en: `Order ${orderNumber} (${reference}) for ${formatRubles(amount, 'en')} repeats one that the bank has paid. Recall it at the bank, or the money goes out twice.`,
+    },
+  });
+}
+
+/** Stops a later order that returns the same payment. True if the payment is then among the unmatched. */
+async function reclaimReturn(work: Work, paymentId: string, paid: Payout): Promise<boolean> {
+  const { status, payoutId } = await work.need('bankPayments', paymentId);
+  const later = status === 'returned' && payoutId ? await work.need('payouts', payoutId) : null;
+  if (!later || !isInFlight(later)) return status === 'unmatched';
+  await putBack(work, later, `Платёж возвращён по поручению ${paid.reference}`);
+  await askToRecall(work, later);
+  return true;
+}
+
+/** Stops the later orders that have taken the same excess off the loan's account. */
+async function reclaimExcess(work: Work, loanId: string, paid: Payout): Promise<void> {
+  const orders = work.collection('payouts').where('loanId', '==', loanId).where('kind', '==', 'excess');
+  for (const later of (await work.list(orders)).filter(isInFlight)) {
+    if (((await work.need('loans', loanId)).servicing?.waiting ?? 0) >= paid.amount) return;
+    await putBack(work, later, `Переплата возвращена по поручению ${paid.reference}`);
+    await countAsReturned(work, loanId, -later.amount);
+    await askToRecall(work, later);
+  }
+}
 
 /** Makes a failed payout its loan's own again, if the loan still waits for one, and stops any later order. */
 export async function reinstateLoanPayout(work: Work, payout: Payout): Promise<boolean> {
@@ -11,6 +56,7 @@ export async function reinstateLoanPayout(work: Work, payout: Payout): Promise<b
   if (loan.payoutId) {
     const failure = `Заём выдан по поручению ${payout.reference}`;
     work.update('payouts', loan.payoutId, { status: 'failed', failure });
+    await askToRecall(work, await work.need('payouts', loan.payoutId));
   }
   work.update('loans', loan.id, { payoutId: payout.id });
   work.update('loanFiles', loan.id, { payoutFailure: null });
@@ -27,15 +73,13 @@ export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopeck
     postUnlessZero(work, { ...row, type: 'withdrawal', amount, from: availableOf(userId) });
     notify(work, userId, { kind: 'withdrawal-settled', amount: payout.amount });
   } else if (kind === 'excess' && loanId) {
+    await reclaimExcess(work, loanId, payout);
     // All of it has reached the borrower. The revision has the operator put back what the account did not hold.
     post(work, { ...row, type: 'payout', amount: payout.amount, from: loanAccountOf(loanId) });
     const { records, state } = await countAsReturned(work, loanId, payout.amount);
     const overpaid = Math.max(0, records.journal.returned - state.excess);
     amount = Math.max(0, payout.amount - overpaid);
-  } else if (
-    returnedPaymentId &&
-    (await work.need('bankPayments', returnedPaymentId)).status === 'unmatched'
-  ) {
+  } else if (returnedPaymentId && (await reclaimReturn(work, returnedPaymentId, payout))) {
     amount = payout.amount;
     postUnlessZero(work, { ...row, amount, from: 'unmatched' });
     work.update('bankPayments', returnedPaymentId, { status: 'returned', payoutId });

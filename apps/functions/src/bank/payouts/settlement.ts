@@ -6,6 +6,7 @@ import { loanPayoutFailed } from '../../servicing/borrowerPayouts';
 import { issueLoan } from '../../servicing/issue';
 import type { Work } from '../../core/store/work';
 import { recordLine } from '../records';
+import { refuseBlockedPayees } from './batches';
 
 /** Books a payout that the bank has paid. Its record in `bankPayments` has the payout's own id. */
 export async function settle(work: Work, payout: Payout, date: Day): Promise<void> {
@@ -32,8 +33,8 @@ export async function settle(work: Work, payout: Payout, date: Day): Promise<voi
 }
 
 /** Puts a payout's money back where it came from. */
-export async function fail(work: Work, payout: Payout, cause: string): Promise<void> {
-  const { id, kind, amount, loanId, userId, returnedPaymentId, rowId: linkedId } = payout;
+export async function putBack(work: Work, payout: Payout, cause: string): Promise<void> {
+  const { id, kind, amount, loanId, returnedPaymentId, rowId: linkedId } = payout;
   work.update('payouts', id, { status: 'failed', settledOn: null, failure: cause });
   if (linkedId) {
     const { from: to } = await work.need('transactions', linkedId);
@@ -45,6 +46,12 @@ export async function fail(work: Work, payout: Payout, cause: string): Promise<v
       work.update('bankPayments', returnedPaymentId, { ...waitsAgain, note: cause, rowId });
     }
   }
+}
+
+/** The same, and its client is told. */
+export async function fail(work: Work, payout: Payout, cause: string): Promise<void> {
+  const { amount, loanId, userId } = payout;
+  await putBack(work, payout, cause);
   if (loanId) await loanPayoutFailed(work, payout, cause);
   else if (userId) notify(work, userId, { kind: 'withdrawal-failed', amount });
 }
@@ -59,8 +66,20 @@ export const settlePayout: Handler<'settlePayout'> = async (work, { payoutId, da
   const earliest = moscowDay(payout.createdAt);
   if (date > work.today) refuse({ reason: 'bank-date-in-future' });
   if (date < earliest) refuse({ reason: 'bank-date-too-early', earliest });
-  await settle(work, payout, date);
-  return null;
+  const batch = payout.batchId ? await work.need('payoutBatches', payout.batchId) : null;
+  // Once its order has gone to the bank, a freeze cannot stop it.
+  if (payout.kind === 'withdrawal' && !batch?.exportedAt) await refuseBlockedPayees(work, [payout]);
+  return {
+    subject: { id: payoutId, name: payout.payee.name },
+    basis: payout.status,
+    before: { inFlight: payout.amount, paid: 0 },
+    after: { inFlight: 0, paid: payout.amount },
+    alone: batch?.status === 'approved',
+    async apply() {
+      await settle(work, payout, date);
+      return null;
+    },
+  };
 };
 
 export const failPayout: Handler<'failPayout'> = async (work, { payoutId, cause }) => {

@@ -23,7 +23,7 @@ import type { Sweep } from '../../core/sweeps';
 import { importedNewestFirst, latestStatement } from './latest';
 import { previewLines } from './heldLines';
 import { totalsOf } from './importJob';
-import { accountHolder } from '../../transfers/owners';
+import { readOwnStatement } from './ownAccounts';
 import { refuseSplitDay } from './splitDay';
 import type { Statement } from '../statement';
 import { linesOf } from './lines';
@@ -41,10 +41,10 @@ const unpack = (gzipBase64: string): Promise<Buffer> =>
   );
 
 /** Whether the latest statement ends before this one begins, at another balance than it opens with. */
-async function leavesGap(store: Store, { from, opening }: Statement): Promise<boolean> {
-  const [last] = await store.list(importedNewestFirst(store).limit(1));
+async function leavesGap(store: Store, account: string, { from, opening }: Statement): Promise<boolean> {
+  const [last] = await store.list(importedNewestFirst(store, account).limit(1));
   if (!last || last.to >= from) return false;
-  return (await latestStatement(store))?.closing !== opening;
+  return (await latestStatement(store, account))?.closing !== opening;
 }
 
 export const uploadStatement: Handler<'uploadStatement'> = async (
@@ -53,10 +53,8 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
   caller,
 ) => {
   const { store, today } = context;
-  // Loaded here, since its encoding tables would slow every function's start.
-  const { readStatement } = await import('../statement');
-  const statement = readStatement(await unpack(gzipBase64), (await accountHolder(store)).account);
-  const { from, opening, closing, warnings } = statement;
+  const statement = await readOwnStatement(store.scratch(), await unpack(gzipBase64));
+  const { account, from, opening, closing, warnings } = statement;
   const lines = linesOf(statement);
   const lastDate = lines.at(-1)?.date ?? from;
   if (lastDate > today) refuse({ reason: 'bank-date-in-future' });
@@ -69,7 +67,7 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
   const { concurrency } = context.services.tuning;
   const parts = inChunks(lines, PART_SIZE);
   const [gap, previewed] = await Promise.all([
-    leavesGap(store, statement),
+    leavesGap(store, account, statement),
     pMap(parts, (part) => previewLines(store, part), { concurrency }),
     refuseSplitDay(store, { day: from, opening, lines }, lastDay, closing),
   ]);
@@ -81,6 +79,7 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
     work.set('statementImports', {
       id: importId,
       fileName,
+      account,
       from,
       to,
       opening,

@@ -4,10 +4,12 @@ import type { Work } from '../../core/store/work';
 import { handEntryId } from '../payments/handEntry';
 import { payerRecordOf, importIncoming, type Imported } from './incomingLines';
 import { importOutgoing } from './outgoingLines';
+import { isOwnTransfer } from './ownAccounts';
 import { referencesOf } from '../../transfers/references';
 
 async function importLine(work: Work, line: StatementLine): Promise<Imported> {
   if (await work.get('bankPayments', line.id)) return { outcome: 'known' };
+  if (await isOwnTransfer(work, line)) return { outcome: 'transfer' };
   return line.direction === 'in' ? importIncoming(work, line) : { outcome: await importOutgoing(work, line) };
 }
 

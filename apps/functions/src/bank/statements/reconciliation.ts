@@ -16,7 +16,7 @@ import { newId } from '../../core/store/ids';
 import type { Store } from '../../core/store/store';
 import type { Sweep } from '../../core/sweeps';
 import { IMPORT_QUEUE } from './imports';
-import { latestStatement } from './latest';
+import { statedBalance } from './latest';
 
 type BankBalance = Pick<Reconciliation, 'date' | 'bankBalance'>;
 type Reading = Pick<Reconciliation, 'movedSince' | 'claims' | 'difference'>;
@@ -51,11 +51,6 @@ async function reconcileWith(
     work.set('reconciliations', { ...run, ...bank, ...reading, createdAt: work.now }),
   );
   return reading.difference;
-}
-
-async function statedBalance(store: Store): Promise<BankBalance | undefined> {
-  const statement = await latestStatement(store);
-  return statement && { date: statement.to, bankBalance: statement.closing };
 }
 
 export const reconcile: Handler<'reconcile'> = async ({ store, today }, input, caller) => {

@@ -12,6 +12,7 @@ export type SentNotice = Notice & {
     | 'bank-account-changed'
     | 'terms-offered'
     | 'application-rejected'
+    | 'money-left-behind'
     | 'loan-cancelled'
     | 'loan-payout-failed'
     | 'installment-due'

@@ -1,4 +1,12 @@
-import type { CommandName, Documents, Instant, Language, Standing } from '@lepta/domain';
+import type {
+  Approval,
+  BankDetails,
+  CommandName,
+  Documents,
+  Instant,
+  Language,
+  Standing,
+} from '@lepta/domain';
 
 /** A one-time code that has been sent and not yet used. */
 export interface SentCode {
@@ -76,6 +84,8 @@ interface ServerDocuments {
   sweepMarks: { id: string; round: string };
   alerts: Alert;
   migrations: MigrationProgress;
+  /** From before format 4, which copies each into `approvals`. */
+  bankDetailsApprovals: Approval & { bank: BankDetails };
   contracts: SignedContract;
   /** By a digest of the clauses, so each wording is stored once and never changes. */
   contractTexts: { id: string; clauses: Record<Language, { heading: string; text: string }[]> };

@@ -1,9 +1,11 @@
 import type { Migration } from '../../core/formats/migration';
 import { describeEntries } from './auditTrail';
+import { payoutPasses } from './payouts';
 
 export const format4: Migration = {
   format: 4,
   passes: [
+    ...payoutPasses,
     // Last, since it reads the proposals that the other passes make.
     describeEntries,
   ],

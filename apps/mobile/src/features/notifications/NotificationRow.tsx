@@ -17,6 +17,7 @@ const LOOKS: Record<Headline, [IconName, Tone]> = {
   'deposit-reversed': ['undo-variant', 'warning'],
   'withdrawal-settled': ['arrow-top-right', 'primary'],
   'withdrawal-failed': ['undo-variant', 'error'],
+  'money-left-behind': ['wallet-outline', 'info'],
   'terms-offered': ['file-sign', 'primary'],
   'application-rejected': ['file-cancel-outline', 'error'],
   'loan-published': ['bullhorn-outline', 'primary'],

@@ -34,10 +34,6 @@ export const staffRefusals: RefusalWording<StaffRefusal> = {
     ru: 'Сначала сохраните данные оператора.',
     en: 'Save the operator’s details first.',
   },
-  'bank-change-pending': {
-    ru: 'Другое изменение реквизитов уже ждёт решения.',
-    en: 'Another change of bank details is waiting for a decision.',
-  },
   'already-proposed': {
     ru: 'Такое предложение уже ждёт подтверждения.',
     en: 'Such a proposal is already waiting for approval.',

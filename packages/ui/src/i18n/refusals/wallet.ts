@@ -10,6 +10,14 @@ export const walletRefusals: RefusalWording<WalletRefusal> = {
     ru: 'Сначала укажите счёт для вывода.',
     en: 'Add a bank account for withdrawals first.',
   },
+  'nothing-left-behind': {
+    ru: 'Выплачивать нечего: кошелёк пуст или у владельца есть открытый аккаунт.',
+    en: 'There is nothing to pay: the wallet is empty, or its owner has an open account.',
+  },
+  'owner-left-no-account': {
+    ru: 'Владелец не сохранил счёт для вывода. Он получит деньги, когда откроет новый аккаунт.',
+    en: 'The owner saved no bank account. They get the money when they open a new account.',
+  },
   'operator-account': {
     ru: 'Это счёт платформы. Укажите свой счёт в банке.',
     en: 'This is the platform’s account. Enter your own bank account.',
