@@ -12,32 +12,61 @@ const ENDS = { секциярасчсчет: 'конецрасчсчет', се�
 const END_OF_FILE = 'конецфайла';
 const isOpener = (key: string): key is keyof typeof ENDS => Object.hasOwn(ENDS, key);
 
-/** The `Key=Value` lines of one account period or one document. Banks differ in the case of the keys. */
+const SIDES = ['Плательщик', 'Получатель'] as const;
+const OF_A_SIDE = ['', '1', 'ИНН', 'Счет', 'РасчСчет', 'БИК', 'Банк1', 'Корсчет'] as const;
+export const PURPOSE_LINES = [1, 2, 3, 4, 5, 6] as const;
+
+/** Only these are kept, and only so much of each, so a section's memory is bounded whatever the file holds. */
+const FIELDS = [
+  ...(['ДатаНачала', 'ДатаКонца', 'РасчСчет'] as const),
+  ...(['НачальныйОстаток', 'ВсегоПоступило', 'ВсегоСписано', 'КонечныйОстаток'] as const),
+  ...(['Номер', 'Дата', 'Сумма', 'ДатаПоступило', 'ДатаСписано', 'НазначениеПлатежа'] as const),
+  ...PURPOSE_LINES.map((line) => `НазначениеПлатежа${line}` as const),
+  ...SIDES.flatMap((side) => OF_A_SIDE.map((detail) => `${side}${detail}` as const)),
+];
+const LONGEST_VALUE = 1000;
+
+export type Field = (typeof FIELDS)[number];
+
+/** Banks differ in the case of the keys. */
+const FIELD_BY_KEY = new Map(FIELDS.map((field) => [field.toLowerCase(), field]));
+
+/** The `Key=Value` lines of one account period or one document. */
 export class Section {
-  private readonly values = new Map<string, string>();
-  private lastKey = '';
+  private readonly values = new Map<Field, string>();
+  private lastField: Field | undefined;
 
   constructor(readonly line: number) {}
 
   /** A line with no key of its own is the rest of a value that held a line break. */
   take(key: string, value: string | null, line: string): void {
-    const continues = value === null || (!!this.values.get(key) && this.values.get(key) !== value);
-    if (!continues) this.lastKey = key;
-    this.values.set(this.lastKey, continues ? `${this.values.get(this.lastKey) ?? ''} ${line}` : value);
+    const field = FIELD_BY_KEY.get(key);
+    const earlier = field && this.values.get(field);
+    if (value === null || (earlier && earlier !== value)) return this.continueWith(line);
+    this.lastField = field;
+    if (field) this.values.set(field, value.slice(0, LONGEST_VALUE));
   }
 
-  text(key: string, longest = 40): string {
-    return bankText(this.values.get(key.toLowerCase()) ?? '', longest);
+  private continueWith(line: string): void {
+    if (!this.lastField) return;
+    const start = this.values.get(this.lastField) ?? '';
+    // `join` makes one flat string, where `+` would keep every piece.
+    if (start.length < LONGEST_VALUE)
+      this.values.set(this.lastField, [start, line.trim().slice(0, LONGEST_VALUE)].join(' '));
   }
 
-  read<Value>(field: string, input: Input<Value>): Value {
+  text(field: Field, longest = 40): string {
+    return bankText(this.values.get(field) ?? '', longest);
+  }
+
+  read<Value>(field: Field, input: Input<Value>): Value {
     const value = this.text(field);
     return (
       input.safeParse(value).data ?? refuse({ reason: 'statement-bad-value', line: this.line, field, value })
     );
   }
 
-  readIfGiven<Value>(field: string, input: Input<Value>): Value | null {
+  readIfGiven<Value>(field: Field, input: Input<Value>): Value | null {
     return this.text(field) ? this.read(field, input) : null;
   }
 }

@@ -101,6 +101,12 @@ test('a date tells the direction where neither account is the statement’s', ()
   );
 });
 
+test('a value of very many lines is cut, and a field that is not read takes its own lines', () => {
+  const purposeWith = (lines) => read(TEXT.replace('а=б', `а=б${lines}`)).payments[0].purpose;
+  expect(purposeWith('\nя'.repeat(100_000))).toBe(`Счёт № 1, а=б${' я'.repeat(210)}`.slice(0, 420));
+  expect(purposeWith('\nОчередность=5\nя')).toBe('Счёт № 1, а=б');
+});
+
 test('a missing end marker is a warning while the totals agree', () => {
   expect(read(TEXT.replace('КонецФайла', '')).warnings).toEqual(['no-end-marker']);
 });

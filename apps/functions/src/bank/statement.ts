@@ -11,10 +11,10 @@ import {
   type Payee,
   type StatementWarning,
 } from '@lepta/domain';
-import { readExchangeFile, type Section } from './exchangeFile';
+import { PURPOSE_LINES, readExchangeFile, type Field, type Section } from './exchangeFile';
 
 const DIRECTIONS = ['in', 'out'] as const;
-const DATE_KEYS = { in: 'ДатаПоступило', out: 'ДатаСписано' };
+const DATE_KEYS = { in: 'ДатаПоступило', out: 'ДатаСписано' } as const;
 
 type Direction = (typeof DIRECTIONS)[number];
 type Party = Pick<Payee, 'name' | 'inn' | 'account' | 'bik'>;
@@ -43,10 +43,10 @@ export interface Statement {
 
 const LONGEST_NAME = 300;
 const LONGEST_PURPOSE = 420;
-const PURPOSE_LINES = [1, 2, 3, 4, 5, 6];
 const LEADING_INN = /^(?:ИНН ?)?\d{10,12}[ ,]+/;
 
-const accountIn = (section: Section, key = 'РасчСчет'): string => section.text(key).replace(/[ .]/g, '');
+const accountIn = (section: Section, key: Field = 'РасчСчет'): string =>
+  section.text(key).replace(/[ .]/g, '');
 
 const partyIn = (document: Section, side: 'Плательщик' | 'Получатель'): Party => ({
   name: document.text(`${side}1`, LONGEST_NAME) || document.text(side, LONGEST_NAME).replace(LEADING_INN, ''),
@@ -119,7 +119,7 @@ export function readStatement(bytes: Uint8Array, ownAccount: string): Statement 
   const closing = opening + moved('in') - moved('out');
 
   /** False if the bank left the figure out, as it may for a day that is not over. */
-  function confirms(field: string, stating: Section[], counted: Kopecks): boolean {
+  function confirms(field: Field, stating: Section[], counted: Kopecks): boolean {
     if (stating.some((period) => !period.text(field))) return false;
     const stated = sum(stating.map((period) => period.read(field, signedRublesInput)));
     if (stated === counted) return true;

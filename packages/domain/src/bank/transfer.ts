@@ -43,7 +43,7 @@ export const transferTo = (
 
 /** Banks' formats have no escaping, so a text goes into them as one line of a bounded length. */
 export function bankText(text: string, longest: number): string {
-  const line = foldText(text);
+  const line = foldText(text, longest);
   return line.length > longest ? Array.from(line).slice(0, longest).join('') : line;
 }
 

@@ -4,10 +4,23 @@ import { problem, type Problem } from './problems';
 /** A schema from what a person typed to the stored value. */
 export type Input<Value> = z.ZodType<Value, string>;
 
-/** One line: invisible marks and half letters go, and each run of spaces, breaks and controls is one space. */
-export const foldText = (text: string): string =>
+/** Text may be so many times its limit before it is folded, for padding and decomposed letters. */
+const SLACK = 4;
+const LONGEST_NAME = 300;
+
+/**
+ * Normalising takes the square of the length of a run of combining marks. No language has more than 30 in a
+ * row (Unicode's UAX #15), so the rest are dropped, as is whatever lies far past `longest`.
+ */
+const normalised = (text: string, longest: number): string =>
   text
-    .normalize()
+    .slice(0, longest * SLACK)
+    .replace(/(\p{M}{30})\p{M}+/gu, '$1')
+    .normalize();
+
+/** One line: invisible marks and half letters go, and each run of spaces, breaks and controls is one space. */
+export const foldText = (text: string, longest: number): string =>
+  normalised(text, longest)
     .replace(/[\p{Cf}\p{Cs}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
@@ -22,8 +35,7 @@ export const beginningsOf = (word: string): string[] =>
 
 /** A name's words as they are compared: in lower case, with `ё` as `е`. */
 export const wordsOf = (text: string): string[] =>
-  text
-    .normalize()
+  normalised(text, LONGEST_NAME)
     .toLowerCase()
     .replaceAll('ё', 'е')
     .match(/[\p{L}\d]+/gu) ?? [];
@@ -31,7 +43,8 @@ export const wordsOf = (text: string): string[] =>
 export const textInput = (max: number): z.ZodString =>
   z
     .string(problem('required'))
-    .overwrite(foldText)
+    .refine((text) => text.length <= max * SLACK, { error: problem('too-long', max), abort: true })
+    .overwrite((text) => foldText(text, max))
     .max(max, problem('too-long', max))
     .min(1, problem('required'));
 
