@@ -32,8 +32,8 @@ export async function catchMutants(options: string[]) {
   for (const { name, file, from, to } of MUTANTS) {
     await rm(COPY, { recursive: true, force: true });
     await mkdir(path.join(COPY, 'node_modules/@lepta'), { recursive: true });
-    for (const folder of [...WORKSPACES, 'dev/driver', 'test/simulation'])
-      await cp(folder, path.join(COPY, folder), { recursive: true });
+    for (const entry of [...WORKSPACES, 'dev/driver', 'test/simulation', 'firestore.indexes.json'])
+      await cp(entry, path.join(COPY, entry), { recursive: true });
     for (const folder of WORKSPACES)
       await symlink(
         path.join(COPY, folder),

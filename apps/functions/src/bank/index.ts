@@ -9,6 +9,7 @@ import {
   uploadStatement,
 } from './statements/imports';
 import { importPart } from './statements/importJob';
+import { deleteParts } from './statements/parts';
 import { reconcile, reconcileDaily } from './statements/reconciliation';
 import { reversePayment } from './payments/reversal';
 import { watchOperatorFunds } from './operatorFunds';
@@ -32,6 +33,6 @@ export const bank = (): Subject<typeof bankCommands, BankTask> => ({
     discardStatement,
     reconcile,
   },
-  jobs: { 'import-statement': importPart },
+  jobs: { 'import-statement': importPart, 'discard-statement': deleteParts },
   sweeps: { reconcileDaily, discardStalePreviews, watchOperatorFunds },
 });

@@ -217,7 +217,9 @@ export interface Reconciliation {
   createdAt: Instant;
 }
 
-export interface BankTask {
+export interface ImportTask {
   kind: 'import-statement';
   importId: string;
 }
+
+export type BankTask = ImportTask | { kind: 'discard-statement'; importId: string; parts: number };

@@ -1,4 +1,4 @@
-import type { BankTask, OutcomeTotals, PreviewLine, StatementLine } from '@lepta/domain';
+import type { ImportTask, OutcomeTotals, PreviewLine, StatementLine } from '@lepta/domain';
 import { isolatingFaults, isRecordFault } from '../../core/jobs/faults';
 import type { JobHandler, JobOf, Progress } from '../../core/jobs/handler';
 import { draftSetAside } from '../../core/jobs/setAside';
@@ -23,7 +23,7 @@ function count(work: Work, importId: string, lines: PreviewLine[]): void {
 }
 
 /** A transaction, so that a hand entry made at the same moment is either seen here or refused there. */
-const finishPart = (store: Store, { task: { importId }, cursor }: JobOf<BankTask>): Promise<Progress> =>
+const finishPart = (store: Store, { task: { importId }, cursor }: JobOf<ImportTask>): Promise<Progress> =>
   store.transact(async (work) => {
     const index = Number(cursor);
     const isLast = index + 1 >= partIds(await work.need('statementImports', importId)).length;
@@ -37,7 +37,7 @@ const finishPart = (store: Store, { task: { importId }, cursor }: JobOf<BankTask
 
 async function setLineAside(
   work: Work,
-  job: JobOf<BankTask>,
+  job: JobOf<ImportTask>,
   line: StatementLine,
   fault: unknown,
 ): Promise<PreviewLine> {
@@ -53,7 +53,7 @@ async function setLineAside(
 }
 
 /** Empties a part piece by piece, setting aside the lines at fault, and returns how many it had. */
-async function importAroundFaults(store: Store, job: JobOf<BankTask>): Promise<number> {
+async function importAroundFaults(store: Store, job: JobOf<ImportTask>): Promise<number> {
   const { importId } = job.task;
   const id = partId(importId, Number(job.cursor));
 
@@ -76,7 +76,7 @@ async function importAroundFaults(store: Store, job: JobOf<BankTask>): Promise<n
   return lines.length;
 }
 
-export const importPart: JobHandler<BankTask> = async ({ store }, job) => {
+export const importPart: JobHandler<ImportTask> = async ({ store }, job) => {
   if (job.retrying) {
     await store.transact((work) => importHeldLine(work, JSON.parse(String(job.cursor))));
     return { cursor: null, processed: 1 };

@@ -27,7 +27,7 @@ import { readOwnStatement } from './ownAccounts';
 import { refuseSplitDay } from './splitDay';
 import type { Statement } from '../statement';
 import { linesOf } from './lines';
-import { PART_SIZE, partId, partIds } from './parts';
+import { discardParts, PART_SIZE, partId } from './parts';
 
 /** Statements are imported one at a time, in the order that they were confirmed. */
 export const IMPORT_QUEUE = 'statements';
@@ -129,8 +129,8 @@ export const confirmStatement: Handler<'confirmStatement'> = async (work, { impo
 };
 
 function discard(work: Work, upload: StatementImport): void {
-  for (const id of partIds(upload)) work.delete('statementParts', id);
   work.delete('statementImports', upload.id);
+  discardParts(work, upload);
 }
 
 export const discardStatement: Handler<'discardStatement'> = async (work, { importId }) => {

@@ -63,9 +63,9 @@ export class Draft {
         : added({ id: this.id, ...base, ...this.fields }, this.increments));
   }
 
-  /** The document as it was read. Null if it did not exist, or was replaced unread. */
-  get original(): DocumentData | null {
-    return this.stored?.data ?? null;
+  /** The document as it was read: null if there was none, undefined if it was not read. */
+  get original(): DocumentData | null | undefined {
+    return this.stored?.data;
   }
 
   observe(snapshot: DocumentSnapshot): void {

@@ -1,6 +1,8 @@
+import assert from 'node:assert';
 import { moscowDay, refuse, type Day, type Instant } from '@lepta/domain';
 import type { DocumentData, DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
 import type { Stored, StoredName } from './collections';
+import { MAX_COMMIT_BYTES, writeBytes } from './commitSize';
 import type { Connection, Increments, Write } from './connection';
 import { Draft } from './draft';
 
@@ -115,9 +117,16 @@ export class Work {
 
   /** In path order, so that concurrent commits take their locks in the same order. */
   writes(): Write[] {
-    return [...this.drafts.values()]
-      .flatMap((draft) => draft.toWrite() ?? [])
-      .sort((a, b) => (a.path < b.path ? -1 : 1));
+    const writes: Write[] = [];
+    let bytes = 0;
+    for (const draft of this.drafts.values()) {
+      const write = draft.toWrite();
+      if (!write) continue;
+      writes.push(write);
+      bytes += writeBytes(write, draft.original);
+    }
+    assert(bytes <= MAX_COMMIT_BYTES, `A commit of ${bytes} bytes is too large for Firestore`);
+    return writes.sort((a, b) => (a.path < b.path ? -1 : 1));
   }
 
   private draft(name: string, id: string): Draft {
