@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import {
   DAY,
   moscowDay,
@@ -45,11 +45,17 @@ export const START: Instant = Date.parse('2027-03-01T12:00:00+03:00');
 
 export const codeIn = (text: string): string | null => /^(?:Код|Code) (\d{6})\./.exec(text)?.[1] ?? null;
 
+/** Each actor has a network of their own, in the range kept for examples, as limits by address would stop a crowd. */
+function addressOf({ id }: Actor): string {
+  const digest = hash('sha256', id);
+  return `2001:db8:${digest.slice(0, 4)}:${digest.slice(4, 8)}::1`;
+}
+
 export const credentialsOf = (actor: Actor | null): Credentials => ({
   uid: actor?.id ?? null,
   epoch: actor?.sessionEpoch ?? 0,
   sessionAge: 0,
-  address: '127.0.0.1',
+  address: actor ? addressOf(actor) : '127.0.0.1',
 });
 
 /** Drives the real handlers in this process, with its own clock and inbox. Jobs run when it is told to. */

@@ -1,6 +1,10 @@
-import { DAY, MINUTE, SECOND } from '@lepta/domain';
+import { randomUUID } from 'node:crypto';
+import { HOUR, MINUTE, SECOND } from '@lepta/domain';
 import { expect } from 'vitest';
-import { credentialsOf, type Platform } from '../../dev/driver/platform';
+import { strangerLimits } from '../../apps/functions/src/core/commands/codeLimits';
+import { perHour } from '../../apps/functions/src/core/commands/rateLimit';
+import { credentialsOf, START, type Platform } from '../../dev/driver/platform';
+import { useUp } from '../support/ceilings';
 import { otherThan, outcomesOf, refusalOf, test, times } from '../support/platform';
 
 const identifier = '+79000001234';
@@ -59,6 +63,23 @@ test('twenty wrong codes at once get five attempts', async ({ platform }) => {
   expect(await refusalOf(verify(platform, code))).toEqual({ reason: 'too-many-attempts' });
 });
 
+const MIDNIGHT = Date.parse('2027-03-02T00:00:00+03:00');
+const NEXT_HOUR = START + HOUR;
+const tooMany = (retryAt: number) => ({ reason: 'too-many-codes', retryAt });
+
+const requestFrom = (platform: Platform, address: string, input = {}) =>
+  refusalOf(
+    platform.backend.call('requestCode', { ...credentialsOf(null), address }, { identifier, ...input }),
+  );
+
+function deviceOf(platform: Platform) {
+  const deviceKey = randomUUID();
+  const ask = () => platform.call(null, 'requestCode', { identifier, deviceKey });
+  const enter = (code = platform.lastCode(identifier)) =>
+    platform.call(null, 'verifyCode', { identifier, code, deviceKey });
+  return { ask, enter, signIn: () => ask().then(() => enter()) };
+}
+
 test('a code is resent after 30 seconds, ten times a day', async ({ platform }) => {
   await request(platform);
   expect(await refusalOf(request(platform))).toEqual({ reason: 'resend-too-soon', retryInSeconds: 30 });
@@ -67,22 +88,60 @@ test('a code is resent after 30 seconds, ten times a day', async ({ platform }) 
     await request(platform);
   }
   platform.now += 30 * SECOND;
-  expect(await refusalOf(request(platform))).toEqual({ reason: 'too-many-codes' });
-  platform.now += DAY;
+  expect(await refusalOf(request(platform))).toEqual(tooMany(MIDNIGHT));
+  platform.now = MIDNIGHT;
   expect(await refusalOf(request(platform))).toBeNull();
 });
 
-test('used codes do not count', async ({ platform }) => {
-  for (let round = 0; round < 12; round++) await platform.signIn(identifier);
-  expect(platform.inbox).toHaveLength(12);
+test('used codes stop at fifty a day', async ({ platform }) => {
+  for (let round = 0; round < 50; round++) await platform.signIn(identifier);
+  expect(await refusalOf(request(platform))).toEqual(tooMany(MIDNIGHT));
 });
 
-test('one address gets a hundred unused codes an hour', async ({ platform }) => {
-  for (let index = 0; index < 100; index++) await request(platform, `person${index}@example.com`);
-  expect(await refusalOf(request(platform))).toEqual({ reason: 'too-many-codes' });
+test('a stranger can neither lock out a known device nor void its code', async ({ platform }) => {
+  const [own, strange] = [deviceOf(platform), deviceOf(platform)];
+  const { token } = await own.signIn();
+  await own.ask();
+  const code = platform.lastCode(identifier);
 
-  const elsewhere = { ...credentialsOf(null), address: '127.0.0.2' };
-  expect(await refusalOf(platform.backend.call('requestCode', elsewhere, { identifier }))).toBeNull();
+  for (let sent = 0; sent < 10; sent++) {
+    if (sent > 0) platform.now += 30 * SECOND;
+    await strange.ask();
+  }
+  await outcomesOf(times(5, () => strange.enter(otherThan(platform.lastCode(identifier)))));
+  expect(await refusalOf(strange.enter())).toEqual({ reason: 'too-many-attempts' });
+  expect(await own.enter(code)).toEqual({ token });
+
+  platform.now += 30 * SECOND;
+  expect(await refusalOf(strange.ask())).toEqual(tooMany(MIDNIGHT));
+  await useUp(platform, (work) => strangerLimits(work, identifier, credentialsOf(null).address));
+  expect(await own.signIn()).toEqual({ token });
+});
+
+test('a device is known only for the identifiers that it has signed in with', async ({ platform }) => {
+  const other = { identifier: 'other@example.com', deviceKey: randomUUID() };
+  await platform.call(null, 'requestCode', other);
+  await platform.call(null, 'verifyCode', { ...other, code: platform.lastCode(other.identifier) });
+
+  await request(platform);
+  expect(await requestFrom(platform, '192.0.2.1', { deviceKey: other.deviceKey })).toMatchObject({
+    reason: 'resend-too-soon',
+  });
+});
+
+test('one /64 gets a hundred unused codes an hour', async ({ platform }) => {
+  for (let index = 0; index < 100; index++)
+    await requestFrom(platform, `2001:db8:0:1::${index}`, { identifier: `person${index}@example.com` });
+  expect(platform.inbox).toHaveLength(100);
+  expect(await requestFrom(platform, '2001:db8:0:1:ffff::1')).toEqual(tooMany(NEXT_HOUR));
+  expect(await requestFrom(platform, '2001:db8:0:2::1')).toBeNull();
+});
+
+test('the platform’s ceiling stops new devices at any address', async ({ platform }) => {
+  await useUp(platform, (work) => times(20, (index) => perHour(work, 'platform-codes', `${index}`, 250)));
+  expect(await requestFrom(platform, '192.0.2.1')).toEqual(tooMany(NEXT_HOUR));
+  platform.now = NEXT_HOUR;
+  expect(await requestFrom(platform, '192.0.2.1')).toBeNull();
 });
 
 test('a code that could not be sent can be asked for again at once', async ({ platform }) => {
@@ -90,6 +149,8 @@ test('a code that could not be sent can be asked for again at once', async ({ pl
   expect(await refusalOf(down.call('requestCode', credentialsOf(null), { identifier }))).toEqual({
     reason: 'delivery-failed',
   });
+  const counters = await platform.store.list(platform.store.collection('rateCounters'));
+  expect(counters.map(({ count }) => count)).toEqual([0, 0, 0, 0, 0]);
   expect(await request(platform)).toMatchObject({ sentTo: '+7 ••• •••-12-34', resendInSeconds: 30 });
 });
 

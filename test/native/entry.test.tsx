@@ -26,7 +26,7 @@ test('the production entry opens on Welcome, and asks its own project for a code
   expect(fetch).toHaveBeenCalledWith(
     'https://europe-west1-demo-native.cloudfunctions.net/requestCode',
     expect.objectContaining({
-      body: JSON.stringify({ data: { identifier: '+79000001234', language: 'ru' } }),
+      body: JSON.stringify({ data: { identifier: '+79000001234', language: 'ru', deviceKey: null } }),
     }),
   );
 });

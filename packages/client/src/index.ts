@@ -1,6 +1,7 @@
 export * from './client';
 export * from './ClientProvider';
 export * from './commandHooks';
+export * from './deviceKey';
 export * from './failure';
 export * from './firebase';
 export { isLiveKey } from './listeners';

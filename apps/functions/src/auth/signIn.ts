@@ -1,27 +1,27 @@
-import { DAY, HOUR, newUser, refuse } from '@lepta/domain';
+import { DAY, newUser, refuse } from '@lepta/domain';
+import { knownDeviceLimits, strangerLimits } from '../core/commands/codeLimits';
 import { CodeSlot } from '../core/commands/codes';
 import type { Handler } from '../core/commands/handlers';
-import { rateLimit } from '../core/commands/rateLimit';
 import { derivedId, newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
-
-const UNUSED_CODES_A_DAY = 10;
-/** Mobile networks put many people behind one address. */
-const UNUSED_CODES_AN_HOUR_BY_ADDRESS = 100;
+import { knownDeviceId, rememberDevice } from './devices';
 
 /** The id of a phone's or e-mail's documents in `identifiers` and `signInCodes`. */
 export const identifierKey = (identifier: string): string => derivedId('identifier', identifier);
 
 /** It never looks at accounts, so neither its answer nor its timing tells whether one exists. */
-export const requestCode: Handler<'requestCode'> = async (context, { identifier, language }, { address }) => {
-  const id = identifierKey(identifier);
+export const requestCode: Handler<'requestCode'> = async (context, input, { address }) => {
+  const { identifier, language } = input;
+  const deviceId = await knownDeviceId(context.store, input);
+  const id = deviceId ?? identifierKey(identifier);
   const slot = new CodeSlot(context, 'signInCodes', id);
   const code = await context.store.guarded(async (work) => {
-    const drawn = await slot.draw(work, [
-      rateLimit('sign-in-codes', identifier, work.today, UNUSED_CODES_A_DAY),
-      rateLimit('sign-in-address', address, Math.floor(work.now / HOUR), UNUSED_CODES_AN_HOUR_BY_ADDRESS),
-    ]);
-    work.set('signInCodes', { id, code: drawn.sent, expireAt: new Date(work.now + DAY) });
+    const drawn = await slot.draw(
+      work,
+      deviceId ? knownDeviceLimits(work, identifier, deviceId) : strangerLimits(work, identifier, address),
+    );
+    if (deviceId) work.update('signInCodes', id, { code: drawn.sent });
+    else work.set('signInCodes', { id, code: drawn.sent, expireAt: new Date(work.now + DAY) });
     return drawn.code;
   });
   return slot.send(code, identifier, { ru: 'вход', en: 'sign-in' }, language);
@@ -41,12 +41,15 @@ async function findOrRegister(work: Work, identifier: string): Promise<{ uid: st
   return { uid: user.id, epoch: user.sessionEpoch };
 }
 
-export const verifyCode: Handler<'verifyCode'> = async (context, { identifier, code }) => {
-  const slot = new CodeSlot(context, 'signInCodes', identifierKey(identifier));
+export const verifyCode: Handler<'verifyCode'> = async (context, input) => {
+  const { identifier, code } = input;
+  const deviceId = await knownDeviceId(context.store, input);
+  const slot = new CodeSlot(context, 'signInCodes', deviceId ?? identifierKey(identifier));
   const outcome = await context.store.guarded(async (work) => {
     const refusal = await slot.check(work, code);
     if (refusal) return refusal;
     await slot.useUp(work);
+    rememberDevice(work, input);
     return findOrRegister(work, identifier);
   });
   if ('reason' in outcome) refuse(outcome);

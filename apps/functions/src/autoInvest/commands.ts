@@ -1,22 +1,31 @@
 import { formatRubles, MAX_PROSPECTS, reservationId } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
+import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
 import { ownLoanIds } from '../investing/prospects';
 import { openLoans } from './openLoans';
 import { autoInvestFor } from './triggers';
 
+/** Each starts a job in the queue that all investors share. */
+const CHANGES_A_DAY = 20;
+
 export const placeAutoInvest: Handler<'placeAutoInvest'> = {
-  decide: async (work, { enabled, ...strategy }, { id }) => ({
-    quote: strategy,
-    purpose: {
-      ru: `настройка автоинвестирования, до ${formatRubles(strategy.amountPerLoan, 'ru')} в один заём`,
-      en: `auto-invest settings, up to ${formatRubles(strategy.amountPerLoan, 'en')} a loan`,
-    },
-    async apply() {
-      work.set('autoInvestSettings', { id, userId: id, enabled, ...strategy });
-      await autoInvestFor(work, [id]);
-      return null;
-    },
-  }),
+  async decide(work, { enabled, ...strategy }, { id }) {
+    const ceilings = enabled ? [perDay(work, 'auto-invest-changes', id, CHANGES_A_DAY)] : [];
+    await requireRoom(work, ceilings, 'too-many-auto-invest-changes');
+    return {
+      quote: strategy,
+      purpose: {
+        ru: `настройка автоинвестирования, до ${formatRubles(strategy.amountPerLoan, 'ru')} в один заём`,
+        en: `auto-invest settings, up to ${formatRubles(strategy.amountPerLoan, 'en')} a loan`,
+      },
+      async apply() {
+        await takeTurn(work, ceilings);
+        work.set('autoInvestSettings', { id, userId: id, enabled, ...strategy });
+        await autoInvestFor(work, [id]);
+        return null;
+      },
+    };
+  },
 };
 
 export const listProspects: Handler<'listProspects'> = async (context, _input, { id, user }) => {

@@ -1,17 +1,28 @@
 import { isAdult, isEmail, refuse, searchKeysOf, type Company, type Problem } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
+import { networkOf } from '../core/commands/network';
+import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
 import { openDraft } from '../loans/draft';
 import { recordConsent } from '../papers/consents';
+
+/** Staff read every one, and anyone can open accounts. */
+const CHECKS_A_DAY = { byClient: 5, byAddress: 100 };
 
 const invalid = (field: string, problem: Problem): never =>
   refuse({ reason: 'invalid-input', field, problem });
 
-export const submitKyc: Handler<'submitKyc'> = async (work, input, { id }) => {
+export const submitKyc: Handler<'submitKyc'> = async (work, input, { id, address }) => {
   const { role, kycStatus, identifier } = await work.need('users', id);
   const { fullName, birthDate, inn } = input;
   if (!role) refuse({ reason: 'forbidden' });
   if (kycStatus === 'pending' || kycStatus === 'approved') refuse({ reason: 'identity-already-sent' });
   if (!isAdult(birthDate, work.today)) invalid('birthDate', 'under-age');
+  const ceilings = [
+    perDay(work, 'identity-checks', id, CHECKS_A_DAY.byClient),
+    perDay(work, 'identity-checks-address', networkOf(address), CHECKS_A_DAY.byAddress),
+  ];
+  await requireRoom(work, ceilings, 'too-many-identity-checks');
+  await takeTurn(work, ceilings);
 
   const company: Company | null = input.company ? { ...input.company, id, ownerUserId: id } : null;
   if (role === 'borrower')

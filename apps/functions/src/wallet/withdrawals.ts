@@ -1,8 +1,16 @@
-import { accountTail, checkWithdrawal, formatRubles, refuse, savedAccount } from '@lepta/domain';
+import {
+  accountTail,
+  checkWithdrawal,
+  formatRubles,
+  refuse,
+  savedAccount,
+  SMALL_WITHDRAWALS,
+} from '@lepta/domain';
 import { ownerOf, refuseOperatorAccount } from '../transfers/owners';
 import { queuePayout } from '../transfers/queuePayout';
 import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
+import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
 import { notifyAndSend } from '../core/messaging/notify';
 
 export const saveBankAccount: Handler<'saveBankAccount'> = {
@@ -34,8 +42,12 @@ export const withdraw: Handler<'withdraw'> = {
     const userId = user.id;
     const { name, inn } = await ownerOf(work, userId);
     const profile = await work.need('profiles', userId);
-    const refusal = checkWithdrawal(await work.need('wallets', userId), amount);
+    const wallet = await work.need('wallets', userId);
+    const refusal = checkWithdrawal(wallet, amount);
     if (refusal) refuse(refusal);
+    const isSmall = amount < SMALL_WITHDRAWALS.below && amount < wallet.available;
+    const ceilings = isSmall ? [perDay(work, 'small-withdrawals', userId, SMALL_WITHDRAWALS.aDay)] : [];
+    await requireRoom(work, ceilings, 'too-many-small-withdrawals');
     const account = savedAccount(profile) ?? refuse({ reason: 'no-bank-account' });
     const tail = accountTail(account.account);
     return {
@@ -44,15 +56,17 @@ export const withdraw: Handler<'withdraw'> = {
         ru: `вывод ${formatRubles(amount, 'ru')} на счёт *${tail}`,
         en: `withdrawal of ${formatRubles(amount, 'en')} to account *${tail}`,
       },
-      apply: async () => ({
-        payoutId: await queuePayout(work, {
+      async apply() {
+        await takeTurn(work, ceilings);
+        const payoutId = await queuePayout(work, {
           kind: 'withdrawal',
           amount,
           payee: { ...account, name, inn },
           userId,
           accountChangedAt: profile.bankAccountChangedAt,
-        }),
-      }),
+        });
+        return { payoutId };
+      },
     };
   },
 };

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Instant } from '../calendar';
 import {
   answers,
   direct,
@@ -15,18 +16,24 @@ export type AuthRefusal =
   | { reason: 'code-expired' }
   | { reason: 'too-many-attempts' }
   | { reason: 'resend-too-soon'; retryInSeconds: number }
-  | { reason: 'too-many-codes' }
+  | { reason: 'too-many-codes'; retryAt: Instant }
   | { reason: 'delivery-failed' };
+
+/** A random secret that a device makes once and keeps. */
+const deviceKey = z
+  .string()
+  .regex(/^[\w-]{32,80}$/)
+  .nullish();
 
 export const authCommands = {
   requestCode: direct(
     'anyone',
-    z.object({ identifier: identifierInput, language: messageLanguage }),
+    z.object({ identifier: identifierInput, language: messageLanguage, deviceKey }),
     answers<CodeSent>(),
   ),
   verifyCode: direct(
     'anyone',
-    z.object({ identifier: identifierInput, code: oneTimeCode }),
+    z.object({ identifier: identifierInput, code: oneTimeCode, deviceKey }),
     answers<{ token: string }>(),
   ),
   /** Settles a money action whose answer was lost: either it is done, or its code is void from now on. */

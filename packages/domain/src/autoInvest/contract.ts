@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Instant } from '../calendar';
 import { answers, confirmed, direct, noInput } from '../commands/define';
 import type { Prospect } from '../investing/investment';
 import { RATINGS } from '../loans/model';
@@ -8,6 +9,8 @@ import { STRATEGY_BOUNDS } from './strategy';
 
 /** The preview covers this many open loans, those that close first. */
 export const MAX_PROSPECTS = 100;
+
+export type AutoInvestRefusal = { reason: 'too-many-auto-invest-changes'; retryAt: Instant };
 
 const { amountPerLoan, minRate, maxMacroShare, maxTermMonths } = STRATEGY_BOUNDS;
 

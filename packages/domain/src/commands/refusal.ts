@@ -1,6 +1,7 @@
 import type { AccountRefusal } from '../account/contract';
 import type { AuditRefusal } from '../audit/contract';
 import type { AuthRefusal } from '../auth/contract';
+import type { AutoInvestRefusal } from '../autoInvest/contract';
 import type { BankRefusal } from '../bank/contract';
 import type { IdentityRefusal } from '../identity/contract';
 import type { InvestingRefusal } from '../investing/contract';
@@ -35,6 +36,7 @@ export type Refusal =
   | AuditRefusal
   | LoansRefusal
   | InvestingRefusal
+  | AutoInvestRefusal
   | ServicingRefusal
   | MarketRefusal
   | WalletRefusal

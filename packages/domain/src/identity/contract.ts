@@ -8,6 +8,7 @@ import { QUALIFICATION_GROUNDS, ROLES } from './model';
 export type IdentityRefusal =
   | { reason: 'role-already-chosen' }
   | { reason: 'identity-already-sent' }
+  | { reason: 'too-many-identity-checks'; retryAt: Instant }
   | { reason: 'already-decided' }
   | { reason: 'inn-taken'; userId: string }
   | { reason: 'already-qualified' }

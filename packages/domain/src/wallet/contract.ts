@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import type { BankDetails } from '../bank/model';
+import type { Instant } from '../calendar';
 import { answers, confirmed, documentId, once } from '../commands/define';
 import { bankDetailsInput } from '../inputs';
 import { kopecks, type Kopecks } from '../money';
 
 export type WalletRefusal =
   | { reason: 'insufficient-balance'; available: Kopecks }
+  | { reason: 'too-many-small-withdrawals'; retryAt: Instant }
   | { reason: 'no-bank-account' }
   | { reason: 'operator-account' }
   | { reason: 'nothing-left-behind' }

@@ -1,11 +1,14 @@
 import type { BankDetails } from '../bank/model';
 import type { PersonProfile } from '../identity/model';
-import type { Kopecks } from '../money';
+import { rubles, type Kopecks } from '../money';
 import type { WalletRefusal } from './contract';
 import type { Wallet } from './model';
 
 /** Staff see a flag on a withdrawal that is asked for within so many days of a change of account. */
 export const NEW_ACCOUNT_DAYS = 3;
+
+/** Each payout costs the operator a bank fee. One that empties the wallet does not count as small. */
+export const SMALL_WITHDRAWALS = { below: rubles(100), aDay: 3 };
 
 export const accountTail = (account: string): string => account.slice(-4);
 

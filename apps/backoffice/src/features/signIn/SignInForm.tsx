@@ -1,5 +1,5 @@
-import { useClient } from '@lepta/client';
-import { identifierInput, type CodeSent } from '@lepta/domain';
+import { DEVICE_KEY_ITEM, ensureDeviceKey, useClient } from '@lepta/client';
+import { identifierInput, type CodeSent, type Language } from '@lepta/domain';
 import {
   Banner,
   Button,
@@ -22,23 +22,32 @@ export function SignInForm(): ReactNode {
   const t = useStrings(signInStrings);
   const common = useStrings(commonStrings);
   const language = useLanguage();
-  const { call, signIn } = useClient();
+  const { call, signIn, newRequestId } = useClient();
   const [sent, setSent] = useState<CodeSent | null>(null);
+  const sender = (): { language: Language; deviceKey: string | null } => ({
+    language,
+    deviceKey: localStorage.getItem(DEVICE_KEY_ITEM),
+  });
   const { form, submit, canSubmit, busy, error } = useCommandForm({
     command: 'requestCode',
     schema,
     defaults: { identifier: '' },
-    input: (values) => ({ ...values, language }),
+    input: (values) => ({ ...values, ...sender() }),
     onDone: setSent,
   });
+
+  async function verify(code: string): Promise<void> {
+    const deviceKey = await ensureDeviceKey(localStorage, newRequestId);
+    await signIn((await call('verifyCode', { ...form.getValues(), code, deviceKey })).token);
+  }
 
   if (sent)
     return (
       <>
         <CodeEntry
           sent={sent}
-          onSubmit={async (code) => signIn((await call('verifyCode', { ...form.getValues(), code })).token)}
-          onResend={async () => setSent(await call('requestCode', { ...form.getValues(), language }))}
+          onSubmit={verify}
+          onResend={async () => setSent(await call('requestCode', { ...form.getValues(), ...sender() }))}
         />
         <Button variant="outline" title={common('back')} onPress={() => setSent(null)} />
       </>

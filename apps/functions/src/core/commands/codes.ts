@@ -14,7 +14,8 @@ import { deliver, type Localised, type Message } from '../messaging/senders';
 import type { Context } from '../services';
 import type { SentCode } from '../store/collections';
 import type { Work } from '../store/work';
-import { takeTurn, type RateLimit } from './rateLimit';
+import type { CodeLimit } from './codeLimits';
+import { requireRoom, takeTurn } from './rateLimit';
 
 const LIFETIME = 5 * MINUTE;
 const RESEND_AFTER = 30 * SECOND;
@@ -38,6 +39,9 @@ const wording = (code: string, purpose: Localised): Record<Language, Omit<Messag
 
 /** The one-time code kept in one document. Its hash covers the document's id, so it serves no other. */
 export class CodeSlot {
+  /** The limits that go on counting the drawn code after it is used. */
+  private lasting: CodeLimit[] = [];
+
   constructor(
     private readonly context: Context,
     private readonly collection: 'signInCodes' | 'requests',
@@ -47,13 +51,15 @@ export class CodeSlot {
   ) {}
 
   /** Draws a new code and charges it to the limits. The caller stores `sent` in the document. */
-  async draw(work: Work, limits: RateLimit[]): Promise<{ code: string; sent: SentCode }> {
-    const counters = limits.map(({ id }) => id);
-    await work.load([[this.collection, this.id], ...counters.map((id) => ['rateCounters', id] as const)]);
+  async draw(work: Work, limits: CodeLimit[]): Promise<{ code: string; sent: SentCode }> {
+    await work.load([[this.collection, this.id], ...limits.map(({ id }) => ['rateCounters', id] as const)]);
     const wait = ((await this.read(work))?.sentAt ?? 0) + RESEND_AFTER - this.context.now;
     if (wait > 0) refuse({ reason: 'resend-too-soon', retryInSeconds: Math.ceil(wait / SECOND) });
-    if (!(await takeTurn(work, limits))) refuse({ reason: 'too-many-codes' });
+    await requireRoom(work, limits, 'too-many-codes');
+    await takeTurn(work, limits);
+    this.lasting = limits.filter(({ unusedOnly }) => !unusedOnly);
 
+    const counters = limits.filter(({ unusedOnly }) => unusedOnly).map(({ id }) => id);
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     return { code, sent: { hash: this.hash(code), sentAt: this.context.now, attempts: 0, counters } };
   }
@@ -68,7 +74,9 @@ export class CodeSlot {
       await store.guarded(async (work) => {
         const sent = await this.read(work);
         // One that has been guessed at stays charged, or an outage would give unlimited guesses.
-        if (sent?.hash === this.hash(code) && sent.attempts === 0) await this.useUp(work);
+        if (sent?.hash !== this.hash(code) || sent.attempts > 0) return;
+        await this.useUp(work);
+        for (const { id } of this.lasting) work.add('rateCounters', id, { count: -1 });
       });
       refuse({ reason: 'delivery-failed' });
     }
@@ -87,7 +95,7 @@ export class CodeSlot {
     return { reason: 'wrong-code', attemptsLeft: MAX_ATTEMPTS - attempts };
   }
 
-  /** Voids the code and takes it off the limits, which count unused codes only. */
+  /** Voids the code and takes it off the limits that count unused codes only. */
   async useUp(work: Work): Promise<void> {
     for (const id of (await this.read(work))?.counters ?? []) work.add('rateCounters', id, { count: -1 });
     work.update(this.collection, this.id, { code: null });

@@ -14,12 +14,10 @@ import type { Context } from '../services';
 import type { StoredRequest } from '../store/collections';
 import type { Work } from '../store/work';
 import { requireNeed } from './authorise';
+import { moneyCodeLimits, strangerLimits } from './codeLimits';
 import { CodeSlot } from './codes';
 import type { ConfirmedHandler, Decision } from './handlers';
-import { rateLimit } from './rateLimit';
 import { earlierUse } from './requests';
-
-const UNUSED_CODES_A_DAY = 20;
 
 export type Outcome<Result> = Done<Result> | { status: 'refused'; refusal: Refusal };
 
@@ -57,15 +55,15 @@ export class MoneyAction<Input, Quote, Result> {
   }
 
   /** Validates the action, and only then sends a code. */
-  async quote(language: Language): Promise<Quoted<Quote> | Done<Result>> {
+  async quote(language: Language, address: string): Promise<Quoted<Quote> | Done<Result>> {
     const { context, request, user, slot } = this;
     const step = await context.store.guarded(async (work) => {
       const done = await this.earlierResult(work);
       if (done) return done;
       const { quote, purpose, sendTo = user.identifier } = await this.decide(work);
-      const { code, sent } = await slot.draw(work, [
-        rateLimit('money-codes', user.id, work.today, UNUSED_CODES_A_DAY),
-      ]);
+      const limits = moneyCodeLimits(work, user.id, request.command);
+      if (sendTo !== user.identifier) limits.push(...strangerLimits(work, sendTo, address));
+      const { code, sent } = await slot.draw(work, limits);
       work.set('requests', { ...request, quote, code: sent, expireAt: new Date(work.now + DAY) });
       return { quote, purpose, code, sendTo };
     });

@@ -62,7 +62,7 @@ async function dispatch(services: Services, { name, handler, credentials, data }
     input,
     caller.user,
   );
-  return code ? action.confirm(code) : action.quote(language);
+  return code ? action.confirm(code) : action.quote(language, caller.address);
 }
 
 /** The one path of every command: authorise, parse, check the code, decide, commit. */

@@ -1,4 +1,4 @@
-import { DAY } from '@lepta/domain';
+import { DAY, HOUR, refuse, startOfMoscowDay, type Instant, type Refusal } from '@lepta/domain';
 import { derivedId } from '../store/ids';
 import type { Work } from '../store/work';
 
@@ -26,4 +26,30 @@ export async function takeTurn(work: Work, limits: readonly RateLimit[], uses: n
   const expireAt = new Date(work.now + 2 * DAY);
   for (const { id } of limits) work.set('rateCounters', { id, count: used(id) + uses, expireAt });
   return true;
+}
+
+/** A limit that can tell when it starts afresh. */
+export interface Ceiling extends RateLimit {
+  endsAt: Instant;
+}
+
+export const perDay = ({ today }: Work, name: string, subject: string, max: number): Ceiling => ({
+  ...rateLimit(name, subject, today, max),
+  endsAt: startOfMoscowDay(today) + DAY,
+});
+
+export function perHour({ now }: Work, name: string, subject: string, max: number): Ceiling {
+  const hour = Math.floor(now / HOUR);
+  return { ...rateLimit(name, subject, hour, max), endsAt: (hour + 1) * HOUR };
+}
+
+/** Refuses, saying when to try again, unless each ceiling has room for one more use. It drafts nothing. */
+export async function requireRoom(
+  work: Work,
+  ceilings: readonly Ceiling[],
+  reason: Extract<Refusal, { retryAt: Instant }>['reason'],
+): Promise<void> {
+  await work.load(ceilings.map(({ id }) => ['rateCounters', id]));
+  const reached = ceilings.filter(({ id, max }) => (work.peek('rateCounters', id)?.count ?? 0) >= max);
+  if (reached.length > 0) refuse({ reason, retryAt: Math.max(...reached.map(({ endsAt }) => endsAt)) });
 }

@@ -77,6 +77,7 @@ export interface Alert {
 interface ServerDocuments {
   /** By a digest of the phone or e-mail. */
   identifiers: { id: string; userId: string };
+  /** One for each phone or e-mail, and one for each device that has signed in with it. */
   signInCodes: CodeHolder;
   requests: StoredRequest;
   rateCounters: { id: string; count: number; expireAt: Date };

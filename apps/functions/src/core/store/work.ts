@@ -111,7 +111,7 @@ export class Work {
       .filter((draft) => draft.known && (draft.original ?? draft.value))
       .map(({ path, original, value }) => {
         const [collection, id] = path.split('/') as [StoredName, string];
-        return { collection, id, before: original, after: value };
+        return { collection, id, before: original ?? null, after: value };
       });
   }
 

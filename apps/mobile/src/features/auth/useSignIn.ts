@@ -1,7 +1,8 @@
-import { refusalOf, useClient } from '@lepta/client';
+import { DEVICE_KEY_ITEM, ensureDeviceKey, refusalOf, useClient } from '@lepta/client';
 import type { CodeSent } from '@lepta/domain';
 import { useLanguage } from '@lepta/ui';
 import { create } from 'zustand';
+import { useServices } from '@/runtime';
 
 interface AwaitedCode {
   identifier: string;
@@ -20,19 +21,25 @@ interface SignIn {
 }
 
 export function useSignIn(): SignIn {
-  const { call, signIn } = useClient();
+  const { call, signIn, newRequestId } = useClient();
+  const { secureStorage } = useServices();
   const language = useLanguage();
   const awaited = useAwaitedCode();
   return {
     awaited,
     async requestCode(identifier) {
       try {
-        useAwaitedCode.setState({ identifier, sent: await call('requestCode', { identifier, language }) });
+        const deviceKey = await secureStorage.getItem(DEVICE_KEY_ITEM);
+        const sent = await call('requestCode', { identifier, language, deviceKey });
+        useAwaitedCode.setState({ identifier, sent });
       } catch (error) {
         // Someone who went back and came again can still use the code that they have.
         if (refusalOf(error)?.reason !== 'resend-too-soon' || awaited?.identifier !== identifier) throw error;
       }
     },
-    verifyCode: async (identifier, code) => signIn((await call('verifyCode', { identifier, code })).token),
+    async verifyCode(identifier, code) {
+      const deviceKey = await ensureDeviceKey(secureStorage, newRequestId);
+      await signIn((await call('verifyCode', { identifier, code, deviceKey })).token);
+    },
   };
 }

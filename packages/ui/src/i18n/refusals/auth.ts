@@ -1,5 +1,5 @@
 import type { AuthRefusal } from '@lepta/domain';
-import type { RefusalWording } from './wording';
+import { withRetryTime, type RefusalWording } from './wording';
 
 export const authRefusals: RefusalWording<AuthRefusal> = {
   'wrong-code': ({ attemptsLeft }) => ({
@@ -18,10 +18,10 @@ export const authRefusals: RefusalWording<AuthRefusal> = {
     ru: `Новый код можно запросить через ${retryInSeconds} с.`,
     en: `You can request a new code in ${retryInSeconds} s.`,
   }),
-  'too-many-codes': {
-    ru: 'Запрошено слишком много кодов. Попробуйте позже.',
-    en: 'Too many codes were requested. Try again later.',
-  },
+  'too-many-codes': withRetryTime({
+    ru: 'Запрошено слишком много кодов.',
+    en: 'Too many codes were requested.',
+  }),
   'delivery-failed': {
     ru: 'Не удалось отправить код. Попробуйте ещё раз.',
     en: 'The code could not be sent. Try again.',

@@ -1,5 +1,5 @@
 import type { IdentityRefusal } from '@lepta/domain';
-import type { RefusalWording } from './wording';
+import { withRetryTime, type RefusalWording } from './wording';
 
 export const identityRefusals: RefusalWording<IdentityRefusal> = {
   'role-already-chosen': {
@@ -10,6 +10,10 @@ export const identityRefusals: RefusalWording<IdentityRefusal> = {
     ru: 'Анкета уже отправлена, изменить её нельзя.',
     en: 'The identity check has been sent and cannot be changed.',
   },
+  'too-many-identity-checks': withRetryTime({
+    ru: 'Сегодня отправлено слишком много анкет.',
+    en: 'Too many identity checks were sent today.',
+  }),
   'already-decided': { ru: 'Решение уже принято.', en: 'This has already been decided.' },
   'inn-taken': {
     ru: 'С этим ИНН в этой роли уже есть подтверждённый аккаунт. Найдите его в разделе «Клиенты».',

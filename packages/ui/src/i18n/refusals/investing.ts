@@ -1,7 +1,7 @@
-import { MIN_INVESTMENT, type InvestingRefusal } from '@lepta/domain';
-import type { RefusalWording } from './wording';
+import { MIN_INVESTMENT, type AutoInvestRefusal, type InvestingRefusal } from '@lepta/domain';
+import { withRetryTime, type RefusalWording } from './wording';
 
-export const investingRefusals: RefusalWording<InvestingRefusal> = {
+export const investingRefusals: RefusalWording<InvestingRefusal | AutoInvestRefusal> = {
   'loan-not-open': {
     ru: 'Сбор средств по этому займу завершён.',
     en: 'This loan is no longer raising money.',
@@ -29,6 +29,10 @@ export const investingRefusals: RefusalWording<InvestingRefusal> = {
   'per-loan-maximum': ({ maximum, remaining }, { money }) => ({
     ru: `В один заём можно вложить не больше ${money(maximum)}${remaining < maximum ? `. В этот — ещё ${money(remaining)}` : ''}.`,
     en: `You can put at most ${money(maximum)} in one loan${remaining < maximum ? `, and ${money(remaining)} more in this one` : ''}.`,
+  }),
+  'too-many-auto-invest-changes': withRetryTime({
+    ru: 'Сегодня настройки менялись слишком часто. Выключить автоинвест можно в любой момент.',
+    en: 'The settings were changed too often today. You can still switch auto-invest off.',
   }),
   'no-reservation': { ru: 'У вас нет резерва в этом займе.', en: 'You have no reservation in this loan.' },
 };

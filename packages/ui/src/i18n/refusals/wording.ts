@@ -1,4 +1,4 @@
-import type { Language } from '@lepta/domain';
+import type { Instant, Language } from '@lepta/domain';
 import type { Format } from '../../format/formats';
 
 type Sentence = Record<Language, string>;
@@ -9,3 +9,11 @@ export type Wording<Refusal> = Sentence | ((refusal: Refusal, format: Format) =>
 export type RefusalWording<Refusal extends { reason: string }> = {
   [Reason in Refusal['reason']]: Wording<Refusal & { reason: Reason }>;
 };
+
+/** What has reached its ceiling, and when to try again. */
+export const withRetryTime =
+  ({ ru, en }: Sentence): Wording<{ retryAt: Instant }> =>
+  ({ retryAt }, { day, time }) => ({
+    ru: `${ru} Повторите ${day(retryAt)} после ${time(retryAt)} по Москве.`,
+    en: `${en} Try again on ${day(retryAt)} after ${time(retryAt)} Moscow time.`,
+  });
