@@ -179,8 +179,7 @@ service cloud.firestore {
     match /{collection}/{id} {
       allow read: if collection in ['jobs', 'jobQueues', 'houseAccounts', 'references', 'reconciliations'] && isStaff();
       allow read: if collection in ['payouts', 'bankPayments', 'setAside'] && holds(['treasury', 'credit']);
-      allow read: if collection in ['payoutBatches', 'statementImports', 'paymentApprovals']
-        && holds(['treasury']);
+      allow read: if collection in ['payoutBatches', 'statementImports'] && holds(['treasury']);
     }
   }
 }

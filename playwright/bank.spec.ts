@@ -83,7 +83,7 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   await carryOut(page, 'Reconcile now');
   await expect(page.getByTestId('difference')).toContainText('All the money is there');
   await expect(page.getByRole('row').last()).toContainText('4 500 ₽');
-  expect((await exportCsv(page))[1]).toMatch(/;4500,00;4500,00;0,00$/);
+  expect((await exportCsv(page))[1]).toMatch(/;4500,00;4500,00;0,00;0,00$/);
 
   await openDesk(adminDesk, 'Audit trail');
   await expect(adminDesk.getByRole('link', { name: 'Batch 1' })).toHaveCount(1);

@@ -1,4 +1,5 @@
 import { BUILT_IN_CALENDAR, calendarYear, rubles } from '@lepta/domain';
+import { callSeconded } from '../dev/driver/approvals';
 import { buyOffer, listPosition } from '../dev/driver/market';
 import { deposit, repay } from '../dev/driver/money';
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
@@ -171,7 +172,7 @@ test('a position that a reversed payoff paid ahead says so, and has nothing to s
   await passTo(platform, '2027-04-01');
   const paymentId = await repay(platform, staff, loanId, (await readLoanState(platform, loanId)).payoff);
   await platform.backend.finishJobs();
-  await platform.call(staff, 'reversePayment', { paymentId, cause: 'Ошибка в сумме' });
+  await callSeconded(platform, staff, 'reversePayment', { paymentId, cause: 'Ошибка в сумме' });
   await payDue(platform, staff, loanId);
 
   const page = await phone(investor, { path: `/positions/${positionId}` });

@@ -10,21 +10,22 @@ import { expect, test } from './support/test';
 /** 500,000 ₽ at 24%, on the day that its first 10,191.78 ₽ of interest falls due. */
 async function dueLoan(platform: Platform) {
   const admin = await addStaff(platform);
-  await setUpOperator(platform, admin, { approver: await addStaff(platform, ['treasury']) });
+  const treasurer = await addStaff(platform, ['treasury']);
+  await setUpOperator(platform, admin, { approver: treasurer });
   const borrower = await addBorrower(platform, admin);
   const loan = await arrangeIssuedLoan(platform, admin, [rubles(500_000)], {
     borrower,
     scheduleType: 'bullet',
   });
   await passTo(platform, '2027-04-01');
-  return { admin, borrower, loanId: loan.id, companyName: loan.companyName };
+  return { admin, treasurer, borrower, loanId: loan.id, companyName: loan.companyName };
 }
 
 test('a reversal shows what the operator covers, and an assignment what it recovers', async ({
   platform,
   backoffice,
 }) => {
-  const { admin, borrower, loanId, companyName } = await dueLoan(platform);
+  const { admin, treasurer, borrower, loanId, companyName } = await dueLoan(platform);
   await repay(platform, admin, loanId, 510_191_78);
   const desk = await backoffice(admin, { path: `/loans/${loanId}?tab=payments` });
   const [dialog, preview] = [desk.getByRole('dialog'), desk.getByTestId('preview')];
@@ -34,7 +35,9 @@ test('a reversal shows what the operator covers, and an assignment what it recov
   await expect(cellsOf(preview, 'Payoff today')).toHaveText(['0 ₽', '510 191.78 ₽']);
   await expect(preview).toContainText('The operator covers 510 191.78 ₽');
   await fill(dialog, { Reason: 'Mistyped' });
+  await expect(preview).toContainText('A second member of staff must approve');
   await press(dialog, 'Reverse');
+  await carryOut(await backoffice(treasurer, { path: '/approvals' }), 'Approve');
   await expect(desk.getByTestId('covered')).toContainText('510 191.78 ₽');
 
   const transfer = paidIn({ name: companyName, inn: borrower.inn }, rubles(12_000), 'Проценты');

@@ -2,9 +2,10 @@ import { rubles } from '@lepta/domain';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { bankDetails } from '../dev/driver/fictional';
-import { deposit } from '../dev/driver/money';
+import { deposit, saveAccount } from '../dev/driver/money';
 import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
-import { accountFields, carryOut, confirmDeposit, fill, press } from './support/actions';
+import { importStatement, paidOut, statementFile } from '../dev/driver/statements';
+import { accountFields, carryOut, cellsOf, confirmDeposit, fill, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('an investor pays by the QR, and the wallet follows when staff confirm it', async ({
@@ -83,4 +84,35 @@ test('a withdrawal goes to a saved account, and comes back if it fails', async (
   await expect(desk.getByText('The client changed the account shortly before asking')).toBeVisible();
   await carryOut(desk, 'Mark as failed', { Reason: 'The account is closed' });
   await expect(page.getByTestId('wallet-available')).toContainText('5 000 ₽');
+});
+
+test('a reversed deposit that was withdrawn takes two people, and leaves a debt', async ({
+  platform,
+  phone,
+  backoffice,
+}) => {
+  const admin = await addStaff(platform);
+  const treasurer = await addStaff(platform, ['treasury']);
+  await setUpOperator(platform, admin, { approver: treasurer });
+  const investor = await addInvestor(platform, admin);
+  await deposit(platform, admin, investor, rubles(50_000));
+  await saveAccount(platform, investor);
+  const { payoutId } = await platform.confirm(investor, 'withdraw', { amount: rubles(30_000) });
+  const paid = paidOut(await platform.store.need('payouts', payoutId));
+  await importStatement(platform, admin, await statementFile(platform, [paid]));
+  await platform.confirm(investor, 'withdraw', { amount: rubles(15_000) });
+
+  const desk = await backoffice(treasurer, { path: '/payments?view=all' });
+  await press(desk, 'Reverse');
+  const dialog = desk.getByRole('dialog');
+  await expect(cellsOf(dialog, 'Withdrawals in flight')).toHaveText(['15 000 ₽', '0 ₽']);
+  await expect(cellsOf(dialog, 'Client’s debt')).toHaveText(['0 ₽', '30 000 ₽']);
+  await fill(dialog, { Reason: 'Never reached the bank' });
+  await press(dialog, 'Reverse');
+  await carryOut(await backoffice(admin, { path: '/approvals' }), 'Approve');
+
+  const page = await phone(investor);
+  await expect(page.getByTestId('debt')).toContainText('You owe the platform 30 000 ₽');
+  await deposit(platform, admin, investor, rubles(31_000));
+  await expect(page.getByTestId('debt')).toBeHidden();
 });

@@ -1,30 +1,19 @@
 import type { BankDetails, Day, InputOf, Kopecks } from '@lepta/domain';
 import { callSeconded } from './approvals';
 import { bankDetails, nextSerial } from './fictional';
-import { addStaff } from './people';
 import type { Actor, Platform } from './platform';
 
 type Entry = Pick<InputOf<'recordPayment'>, 'to' | 'amount'> & Partial<InputOf<'recordPayment'>>;
 
-/** Another member of staff who may second a treasurer's proposal. One is enrolled if there is none. */
-async function colleagueOf(platform: Platform, staff: Actor): Promise<Actor> {
-  const { store } = platform;
-  const treasurers = await store.list(
-    store.collection('staff').where('roles', 'array-contains-any', ['treasury', 'admin']),
-  );
-  return treasurers.find(({ id }) => id !== staff.id) ?? addStaff(platform, ['treasury']);
-}
-
-/** Enters an incoming payment by hand, has a large one approved, and returns its id. */
+/** Enters an incoming payment by hand, has it approved if need be, and returns its id. */
 export async function enterPayment(platform: Platform, staff: Actor, entry: Entry): Promise<string> {
-  const outcome = await platform.call(staff, 'recordPayment', {
+  const { paymentId } = await callSeconded(platform, staff, 'recordPayment', {
     date: platform.today,
     number: String((nextSerial() % 999) + 1),
     payerAccount: bankDetails(entry.to === 'investor' ? 'person' : 'company').account,
     ...entry,
   });
-  if (outcome.status === 'credited') return outcome.paymentId;
-  return (await platform.call(await colleagueOf(platform, staff), 'approvePayment', outcome)).paymentId;
+  return paymentId;
 }
 
 /** Returns the payment's id. Like the other steps here, it leaves the jobs that it starts to `finishJobs`. */

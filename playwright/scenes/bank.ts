@@ -12,7 +12,6 @@ export const scenes: Scene[] = [
     act: pressing('Подтвердить поступление', 'Confirm a deposit'),
   },
   { ...treasurer, name: 'payments-assign', path: '/payments', act: pressing('Зачислить', 'Assign') },
-  { ...treasurer, name: 'payments-approvals', path: '/payments?view=approvals' },
   { ...treasurer, name: 'payments-all', path: '/payments?view=all' },
   { ...desk, name: 'statements', path: '/statements' },
   { ...desk, name: 'payouts', path: '/payouts' },

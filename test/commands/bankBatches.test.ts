@@ -182,7 +182,7 @@ test('the daily reconciliation shows an entry that the bank never saw, until it 
   await platform.sweep('reconcileDaily');
   expect(await platform.store.need('reconciliations', platform.today)).toMatchObject({ difference: -900 });
 
-  await platform.call(desk.staff, 'reversePayment', { paymentId, cause: 'Не поступало' });
+  await callSeconded(platform, desk.staff, 'reversePayment', { paymentId, cause: 'Не поступало' });
   const against = (bank) => platform.call(desk.staff, 'reconcile', { bank });
   expect(await against(null)).toMatchObject({ difference: 0 });
   expect(await against({ date: platform.today, bankBalance: 5 })).toMatchObject({ difference: 5 });

@@ -1,5 +1,6 @@
 import { addDays, rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { enterPayment } from '../../dev/driver/money';
 import { readLoanState } from '../../dev/driver/servicing';
 import { paidIn, paidOut } from '../../dev/driver/statements';
@@ -25,7 +26,7 @@ describe('an excess that staff failed, and that the bank paid after all, is not 
   test('when its payment has been reversed, and is posted anew', async ({ platform, desk }) => {
     const { paymentId, line, overpay, queued } = await failedExcess(platform, desk);
     const before = await desk.house('operator');
-    await platform.call(desk.staff, 'reversePayment', { paymentId, cause });
+    await callSeconded(platform, desk.staff, 'reversePayment', { paymentId, cause });
     expect((await desk.import([line])).outcomes).toEqual({ charge: { count: 1, amount: rubles(200) } });
     await overpay();
 

@@ -1,9 +1,10 @@
 import { DAY, rubles, SOLE_ENTRY_LIMIT } from '@lepta/domain';
 import { expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { bankDetails } from '../../dev/driver/fictional';
 import { switchOnAutoInvest } from '../../dev/driver/investing';
 import { publishLoan } from '../../dev/driver/loans';
-import { deposit, repay, saveAccount, settlePayout } from '../../dev/driver/money';
+import { deposit, repay, settlePayout } from '../../dev/driver/money';
 import { addApplicant, addBorrower, addInvestor } from '../../dev/driver/people';
 import { paidIn, paidOut } from '../../dev/driver/statements';
 import { test } from '../support/bank';
@@ -22,7 +23,7 @@ const entry = (investor, changes = {}) =>
     ...changes,
   }) as const;
 const reverse = (platform, { staff }, paymentId) =>
-  platform.call(staff, 'reversePayment', { paymentId, cause: 'Ошибка ввода' });
+  callSeconded(platform, staff, 'reversePayment', { paymentId, cause: 'Ошибка ввода' });
 
 test('one payment is credited once, however often and however it is typed', async ({ platform, desk }) => {
   const record = (changes) => platform.call(desk.staff, 'recordPayment', entry(desk.investor, changes));
@@ -38,15 +39,16 @@ test('one payment is credited once, however often and however it is typed', asyn
   expect(await desk.available()).toBe(1000);
 });
 
-test('a deposit needs an open wallet and a date that has come', async ({
-  platform,
-  desk: { staff, investor },
-}) => {
+test('a deposit needs an open wallet and a recent date', async ({ platform, desk: { staff, investor } }) => {
   const record = (input) => refusalOf(platform.call(staff, 'recordPayment', input));
   expect(await record(entry(await addApplicant(platform, 'investor')))).toEqual({
     reason: 'wallet-takes-no-deposits',
   });
   expect(await record(entry(investor, { date: '02.03.2027' }))).toEqual({ reason: 'bank-date-in-future' });
+  expect(await record(entry(investor, { date: '01.03.1927' }))).toEqual({
+    reason: 'bank-date-too-early',
+    earliest: '2026-12-01',
+  });
 });
 
 test('a deposit starts auto-invest, by hand and from a statement', async ({ platform, desk }) => {
@@ -66,48 +68,40 @@ test('a sum over a million waits for a second member of staff', async ({ platfor
   const { staff, colleague, investor } = desk;
   const propose = () =>
     platform.call(staff, 'recordPayment', entry(investor, { amount: SOLE_ENTRY_LIMIT + 1 }));
-  const [first, twin, declined] = [await propose(), await propose(), await propose()];
-  const approve = (who, proposal) => refusalOf(platform.call(who, 'approvePayment', proposal));
-
-  expect(await approve(staff, first)).toEqual({ reason: 'own-proposal' });
-  await platform.call(staff, 'declinePayment', declined);
+  const approve = (who, proposal) => refusalOf(platform.call(who, 'approveProposal', proposal));
+  const declined = await propose();
+  await platform.call(staff, 'declineProposal', declined);
   expect(await approve(colleague, declined)).toEqual({ reason: 'already-decided' });
+
+  const proposal = await propose();
+  expect(await refusalOf(propose())).toEqual({ reason: 'already-proposed' });
+  expect(await approve(staff, proposal)).toEqual({ reason: 'own-proposal' });
   expect(await desk.available()).toBe(0);
 
-  expect(await approve(colleague, first)).toBeNull();
-  expect(await approve(colleague, twin)).toEqual({ reason: 'payment-already-recorded' });
+  expect(await approve(colleague, proposal)).toBeNull();
+  expect(await refusalOf(propose())).toEqual({ reason: 'payment-already-recorded' });
   expect(await desk.available()).toBe(SOLE_ENTRY_LIMIT + 1);
 });
 
-test('so do a day’s entries for one client that pass a million together', async ({ platform, desk }) => {
+test('so do one member’s credits that pass a million in a day, whoever receives them', async ({
+  platform,
+  desk,
+}) => {
   const { staff, colleague, investor } = desk;
+  const other = await addInvestor(platform, staff);
   const record = async (who, client, number, amount) =>
     (await platform.call(who, 'recordPayment', entry(client, { number, amount }))).status;
 
-  const halves = [
-    record(staff, investor, '1', rubles(600_000)),
-    record(colleague, investor, '2', rubles(600_000)),
-  ];
+  const halves = [record(staff, investor, '1', rubles(600_000)), record(staff, other, '2', rubles(600_000))];
   expect((await Promise.all(halves)).sort()).toEqual(['awaits-approval', 'credited']);
-  expect(await record(staff, investor, '3', rubles(400_000))).toBe('credited');
+  const { sample } = await desk.import([paidIn(other, rubles(400_000), 'Перевод')]);
+  const assignment = { paymentId: sample[0].id, to: 'investor', targetId: other.id };
+  expect(await platform.call(staff, 'assignPayment', assignment)).toBeNull();
   expect(await record(staff, investor, '4', 1)).toBe('awaits-approval');
-  expect(await desk.available()).toBe(SOLE_ENTRY_LIMIT);
 
-  expect(await record(staff, await addInvestor(platform, staff), '5', 1)).toBe('credited');
+  expect(await record(colleague, investor, '5', 1)).toBe('credited');
   platform.now += DAY;
   expect(await record(staff, investor, '6', 1)).toBe('credited');
-});
-
-test('what was spent of a reversed deposit falls on the operator', async ({ platform, desk }) => {
-  const paymentId = await deposit(platform, desk.staff, desk.investor, 1000);
-  await saveAccount(platform, desk.investor);
-  await platform.confirm(desk.investor, 'withdraw', { amount: 700 });
-
-  expect(await reverse(platform, desk, paymentId)).toEqual({ operatorLoss: 700 });
-  expect([await desk.available(), await desk.house('operator'), await desk.house('bank')]).toEqual([
-    0, -700, 0,
-  ]);
-  expect(await refusalOf(reverse(platform, desk, paymentId))).toEqual({ reason: 'payment-not-reversible' });
 });
 
 test('a reversed entry can be made again, for the right client', async ({ platform, desk }) => {

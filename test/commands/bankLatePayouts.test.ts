@@ -26,7 +26,10 @@ describe('when the bank pays a payout that staff had failed', () => {
   test('what has been spent since falls on the operator', async ({ platform, desk }) => {
     const payout = await desk.withdrawal(1000);
     await settlePayout(platform, desk.staff, payout.id);
-    await platform.call(desk.staff, 'reversePayment', { paymentId: payout.id, cause: 'Не оплачено' });
+    await callSeconded(platform, desk.staff, 'reversePayment', {
+      paymentId: payout.id,
+      cause: 'Не оплачено',
+    });
     await platform.confirm(desk.investor, 'withdraw', { amount: 300 });
 
     expect((await desk.import([paidOut(payout)])).outcomes).toEqual({ charge: { count: 1, amount: 1000 } });

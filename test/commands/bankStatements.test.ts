@@ -1,5 +1,6 @@
 import { DAY, rubles } from '@lepta/domain';
 import { expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { bankDetails, companyInn } from '../../dev/driver/fictional';
 import { settlePayout } from '../../dev/driver/money';
 import { addInvestor } from '../../dev/driver/people';
@@ -208,7 +209,7 @@ test('unmatched money is assigned or returned once, and waits again if its retur
   await desk.import([transfer]);
   const [{ id: paymentId }] = await desk.unmatched();
   const sendBack = () => platform.call(desk.staff, 'returnPayment', { paymentId, ...transfer.payer });
-  const keep = () => platform.call(desk.staff, 'assignPayment', { paymentId, to: 'operator' });
+  const keep = () => callSeconded(platform, desk.staff, 'assignPayment', { paymentId, to: 'operator' });
 
   const { payoutId } = await sendBack();
   expect(await platform.store.need('payouts', payoutId)).toMatchObject({

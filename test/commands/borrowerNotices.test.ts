@@ -1,5 +1,6 @@
 import { formatRubles, rubles, totalOf } from '@lepta/domain';
 import { expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { applyForLoan, offerTerms } from '../../dev/driver/loans';
 import { repay } from '../../dev/driver/money';
 import { addBorrower, addStaff } from '../../dev/driver/people';
@@ -64,7 +65,7 @@ test.for(['ru', 'en'])('so is each turn of a loan that goes wrong: %s', async (l
   const due = totalOf((await readLoanState(platform, loanId)).unpaid[0]);
   const paymentId = await repay(platform, staff, loanId, due - 657_54);
   await expectSent(`не хватает ${money(657_54)}`, `${money(657_54)} short`);
-  await platform.call(staff, 'reversePayment', { paymentId, cause });
+  await callSeconded(platform, staff, 'reversePayment', { paymentId, cause });
   await expectSent(`${money(due - 657_54)} по займу отменено`, 'was reversed');
   await passTo(platform, '2027-04-03');
   await expectSent('просрочен', 'is overdue');
@@ -107,7 +108,7 @@ test('a rescheduled loan has one reminder a month, which names the pay-by day', 
   expect(await sent()).toEqual([expect.stringContaining('by 04.05.2027')]);
 
   // Without it, June's installment takes the number that May's was reminded under.
-  await platform.call(staff, 'reversePayment', { paymentId, cause });
+  await callSeconded(platform, staff, 'reversePayment', { paymentId, cause });
   await payDue(platform, staff, loanId, '2027-05-01');
   await repay(platform, staff, loanId, rubles(500));
   await sent();

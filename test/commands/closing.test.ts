@@ -1,5 +1,6 @@
 import { rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { applyForLoan, publishLoan } from '../../dev/driver/loans';
 import { deposit, leaveMoneyBehind, repay, saveAccount, settlePayout } from '../../dev/driver/money';
 import { addApplicant, addBorrower, addInvestor, addStaff, setUpOperator } from '../../dev/driver/people';
@@ -201,7 +202,7 @@ describe('money that reaches a closed wallet after its owner has returned', () =
     await platform.call(await reopen(), 'closeAccount', {});
     const third = await reopen();
 
-    await platform.call(staff, 'reversePayment', { paymentId: payoutId, cause: 'Не оплачено' });
+    await callSeconded(platform, staff, 'reversePayment', { paymentId: payoutId, cause: 'Не оплачено' });
     await platform.sweep('forwardLateMoney');
 
     expect([await desk.available(first.id), await desk.available(third.id)]).toEqual([0, 700]);

@@ -1,6 +1,7 @@
 import { rubles } from '@lepta/domain';
 import { expect, onTestFinished } from 'vitest';
 import { ASSIGNMENT_CLAUSES, LOAN_CLAUSES } from '../../apps/functions/src/papers/contractClauses';
+import { callSeconded } from '../../dev/driver/approvals';
 import { invest } from '../../dev/driver/investing';
 import { buyOffer, listPosition } from '../../dev/driver/market';
 import { addBorrower, setUpOperator } from '../../dev/driver/people';
@@ -111,7 +112,7 @@ test('a reversal leaves an assignment as it was bought, and says which schedule 
   const buyers = await trade();
   const signed = await buyers();
 
-  await platform.call(staff, 'reversePayment', { paymentId, cause: 'Ошибка' });
+  await callSeconded(platform, staff, 'reversePayment', { paymentId, cause: 'Ошибка' });
   await platform.backend.finishJobs();
 
   const latest = await buyers();

@@ -1,5 +1,6 @@
 import { rubles } from '@lepta/domain';
 import { expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { enterPayment } from '../../dev/driver/money';
 import { payOff } from '../../dev/driver/servicing';
 import { paidIn } from '../../dev/driver/statements';
@@ -52,7 +53,7 @@ test('a transfer that is reversed and assigned to the same loan counts once', as
   await loan.reverse(paymentId);
   expect((await loan.stored()).status).toBe('overdue');
 
-  await platform.call(desk.staff, 'assignPayment', { paymentId, to: 'loan', targetId: loan.id });
+  await callSeconded(platform, desk.staff, 'assignPayment', { paymentId, to: 'loan', targetId: loan.id });
   await platform.backend.finishJobs();
   expect(await loan.state()).toEqual(before);
   expect([await desk.available(), await loan.operatorLoss()]).toEqual([FIRST / 5, 0]);

@@ -1,5 +1,6 @@
 import { BUILT_IN_CALENDAR, DAY, payoutDeadline, rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { bankDetails, personInn } from '../../dev/driver/fictional';
 import { invest } from '../../dev/driver/investing';
 import { callSeconded } from '../../dev/driver/approvals';
@@ -180,7 +181,7 @@ describe('a borrower in debt', () => {
     const { id: loanId } = await arrangeFundedLoan(platform, staff, [rubles(1_000)], { borrower });
 
     async function onlyOncePaid(step) {
-      await platform.call(staff, 'reversePayment', { paymentId, cause: reason });
+      await callSeconded(platform, staff, 'reversePayment', { paymentId, cause: reason });
       expect(await refusalOf(step())).toMatchObject({ reason: 'borrower-in-debt', debt: 'arrears' });
       paymentId = await repay(platform, staff, old.id, amount);
       return step();

@@ -1,5 +1,6 @@
 import { formatRubles, PAPERS_AN_HOUR, rubles, sum } from '@lepta/domain';
 import { expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { invest } from '../../dev/driver/investing';
 import { publishLoan } from '../../dev/driver/loans';
 import { buyOffer, listPosition } from '../../dev/driver/market';
@@ -106,7 +107,7 @@ test('a borrower’s statements leave out what the operator covered after a reve
   await passTo(platform, '2027-04-01');
   const paymentId = await repay(platform, staff, loan.id, 945_60);
   await platform.backend.finishJobs();
-  await platform.call(staff, 'reversePayment', { paymentId, cause: 'Ошибка' });
+  await callSeconded(platform, staff, 'reversePayment', { paymentId, cause: 'Ошибка' });
 
   const period = { kind: 'statement', from: '2027-03-01', to: '2027-04-01' } as const;
   expect(figuresIn(await read(platform, borrower, period)).closing).toBe(rubles(10_000));

@@ -1,5 +1,6 @@
 import { portfolioFigures, resultOf, rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { repay, settlePayout } from '../../dev/driver/money';
 import { addInvestor, addStaff, setUpOperator } from '../../dev/driver/people';
 import type { Platform } from '../../dev/driver/platform';
@@ -198,7 +199,7 @@ describe('payments', () => {
     await passTo(platform, '2027-04-01');
     const before = await operatorFunds(platform);
     const paymentId = await pay(rubles(1_000));
-    await platform.call(staff, 'reversePayment', { paymentId, cause: 'Ошибка ввода' });
+    await callSeconded(platform, staff, 'reversePayment', { paymentId, cause: 'Ошибка ввода' });
     expect((await readIssuedLoan(platform, loanId)).servicing.waiting).toBe(0);
     expect(before - (await operatorFunds(platform))).toBe(FIRST);
     expect(await availableTo(platform, investor)).toBe(FIRST / 5);
@@ -209,7 +210,8 @@ describe('payments', () => {
   }) => {
     const { staff, pay, payouts } = await issued(platform);
     const paymentId = await pay(rubles(744_000));
-    const reverse = () => platform.call(staff, 'reversePayment', { paymentId, cause: 'Ошибка ввода' });
+    const reverse = () =>
+      callSeconded(platform, staff, 'reversePayment', { paymentId, cause: 'Ошибка ввода' });
     expect(await refusalOf(reverse())).toEqual({ reason: 'excess-in-flight' });
     await platform.call(staff, 'failPayout', {
       payoutId: (await payouts('excess'))[0]!.id,

@@ -1,6 +1,7 @@
 import { rubles, type Payout } from '@lepta/domain';
 import { expect } from 'vitest';
 import { emailOf } from '../../dev/demoLogins';
+import { callSeconded } from '../../dev/driver/approvals';
 import { DemoBank } from '../../dev/driver/demoBank';
 import { callSeconded } from '../../dev/driver/approvals';
 import { deposit, settlePayout } from '../../dev/driver/money';
@@ -48,7 +49,7 @@ test('a made-up hand entry shows as a difference until it is reversed', async ({
   await day.import();
   expect(await day.difference()).toBe(-rubles(777));
 
-  await platform.call(desk.staff, 'reversePayment', { paymentId, cause: 'Банк его не видел' });
+  await callSeconded(platform, desk.staff, 'reversePayment', { paymentId, cause: 'Банк его не видел' });
   expect(await day.difference()).toBe(0);
 });
 

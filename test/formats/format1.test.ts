@@ -1,5 +1,6 @@
 import { rubles } from '@lepta/domain';
 import { expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { bankDetails } from '../../dev/driver/fictional';
 import { invest } from '../../dev/driver/investing';
 import { acceptTerms } from '../../dev/driver/loans';
@@ -161,11 +162,11 @@ async function settlePayoutsInFlight(platform: Platform) {
 
 async function decideWhatWaitsForStaff(platform: Platform) {
   const { store } = platform;
-  const approveEntry = () => platform.call(admin, 'approvePayment', { approvalId: ids.pendingEntry });
+  const approveEntry = () => platform.call(admin, 'approveProposal', { approvalId: ids.pendingEntry });
   expect(await gainOf(platform, company, approveEntry)).toBe(rubles(1_500_000));
 
   const assignment = { paymentId: ids.unmatchedPayment, to: 'investor', targetId: investor.id } as const;
-  const assign = () => platform.call(treasurer, 'assignPayment', assignment);
+  const assign = () => callSeconded(platform, treasurer, 'assignPayment', assignment);
   expect(await gainOf(platform, investor, assign)).toBe(rubles(900));
 
   await platform.call(admin, 'approveProposal', { approvalId: ids.pendingBankDetails });

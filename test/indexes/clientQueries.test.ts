@@ -108,8 +108,7 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
 
   bankPayments: ['treasury', [null, 'credited']],
   unmatchedPayments: ['treasury'],
-  unconfirmedPayments: ['treasury', [day]],
-  pendingPaymentApprovals: ['treasury'],
+  unconfirmedPayments: ['treasury'],
   payoutsWith: ['treasury', [null, 'settled']],
   queuedPayouts: ['treasury'],
   payoutsForNextBatch: ['treasury'],

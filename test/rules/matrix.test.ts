@@ -83,7 +83,6 @@ const COLLECTIONS: Record<StoredName, Row> = {
   bankPayments: { staff: ['admin', 'credit', 'treasury'] },
   payoutBatches: { staff: treasury },
   statementImports: { staff: treasury },
-  paymentApprovals: { staff: treasury },
 
   innClaims: {},
   holders: {},

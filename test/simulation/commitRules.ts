@@ -34,6 +34,10 @@ export class CommitRules {
       if (name === 'loanJournals' && alone) yield* debtDifferences(this.mirror, id);
     }
     for (const row of created<Transaction>(writes, 'transactions')) {
+      if (alone && ['invest', 'buy', 'withdrawal'].includes(row.type) && row.to !== 'operator') {
+        const { available, debt = 0 } = this.mirror.get('wallets', row.userId);
+        if (available < debt) yield `${row.userId} spent money that they owe`;
+      }
       if (row.type === 'invest' || row.type === 'buy') yield* this.purchaseBreaches(row, alone);
     }
   }

@@ -19,7 +19,6 @@ export const STATUSES = {
   bankPayments: PAYMENT_STATUSES,
   statementImports: ['reading', 'preview', 'importing', 'done'],
   payoutBatches: ['approved'],
-  paymentApprovals: DECISIONS,
   approvals: [...DECISIONS, 'lapsed'],
   jobs: ['pending', 'done'],
 };

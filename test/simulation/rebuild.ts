@@ -99,7 +99,7 @@ function money(mirror: Mirror, inBank: number) {
     ...mirror.all('loanAccounts'),
   ];
   const books = sum([
-    ...mirror.all('wallets').flatMap(({ available, reserved }) => [available, reserved]),
+    ...mirror.all('wallets').flatMap(({ available, reserved, debt = 0 }) => [available, reserved, debt]),
     ...accounts.map(({ balance }) => balance),
   ]);
   return differences('money against the bank', books, inBank);

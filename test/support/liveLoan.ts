@@ -1,4 +1,5 @@
 import { resultOf, rubles } from '@lepta/domain';
+import { callSeconded } from '../../dev/driver/approvals';
 import { repay } from '../../dev/driver/money';
 import { addBorrower, addStaff } from '../../dev/driver/people';
 import { readLoanState } from '../../dev/driver/servicing';
@@ -35,7 +36,7 @@ async function openLoan(platform, desk) {
       (await noticesTo(platform, userId)).filter((notice) => notice.kind === kind),
     pay: (amount, date?) => thenJobs(repay(platform, staff, id, amount, date)),
     reverse: (paymentId) =>
-      thenJobs(platform.call(staff, 'reversePayment', { paymentId, cause: 'Ошибка ввода' })),
+      thenJobs(callSeconded(platform, staff, 'reversePayment', { paymentId, cause: 'Ошибка ввода' })),
   };
 }
 

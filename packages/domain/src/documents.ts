@@ -4,7 +4,6 @@ import type { AuditFinding, AuditRun } from './audit/model';
 import type { AutoInvestSettings } from './autoInvest/model';
 import type {
   BankPayment,
-  PaymentApproval,
   PaymentReference,
   Payout,
   PayoutBatch,
@@ -70,7 +69,6 @@ export interface Documents {
 
   references: PaymentReference;
   bankPayments: BankPayment;
-  paymentApprovals: PaymentApproval;
   statementImports: StatementImport;
   statementParts: StatementPart;
   payouts: Payout;

@@ -1,5 +1,6 @@
 import {
   addDays,
+  awaitsApproval,
   isInFlight,
   isIssued,
   rubles,
@@ -104,10 +105,19 @@ async function payCharge(world: World) {
   return loan?.servicing && sendRepayment(world, loan, loan.servicing.lateCharge);
 }
 
+/** The admin approves if need be. A proposal that lapses meanwhile is made again. */
+async function withSecond(world: World, command: 'reversePayment' | 'assignPayment', input) {
+  const reply = await world.call(world.staff.treasury, command, input);
+  if (!awaitsApproval(reply)) return reply;
+  const decision = await world.call(world.staff.admin, 'approveProposal', reply);
+  return decision?.status === 'approved' ? decision.result : withSecond(world, command, input);
+}
+
 /** An excess that is on its way must be stopped first. The bank may have paid it all the same. */
 async function reverse(world: World, paymentId: string) {
   const { mirror, staff } = world;
-  const attempt = () => world.call(staff.treasury, 'reversePayment', { paymentId, cause });
+  const attempt = () => withSecond(world, 'reversePayment', { paymentId, cause });
+  await world.call(staff.treasury, 'previewPayment', { paymentId });
   const { target } = mirror.get('bankPayments', paymentId);
   if (await attempt()) return;
   for (const payout of mirror.all('payouts').filter(isInFlight))
@@ -121,7 +131,7 @@ async function mistype(world: World, target: Target, most: number) {
   const line = { date: world.today, number: '1', amount: world.dice.between(1, most), payer: bankDetails() };
   const entered = await enter(world, line as never, target);
   if (entered?.status === 'awaits-approval')
-    return world.call(world.staff.treasury, 'declinePayment', entered);
+    return world.call(world.staff.treasury, 'declineProposal', entered);
   await world.onServer((backend) => backend.finishJobs(), 'job killed');
   if (entered?.status === 'credited') await reverse(world, entered.paymentId);
 }
@@ -138,7 +148,7 @@ async function mistypeRepayment(world: World) {
 
 /** A true repayment, however old, is reversed. Most are then assigned to the same loan again. */
 async function undoRepayment(world: World) {
-  const { dice, mirror, staff } = world;
+  const { dice, mirror } = world;
   const payment = dice.pick(
     mirror
       .all('bankPayments')
@@ -147,7 +157,7 @@ async function undoRepayment(world: World) {
   if (!payment) return;
   await reverse(world, payment.id);
   if (dice.chance(0.7))
-    await world.call(staff.treasury, 'assignPayment', {
+    await withSecond(world, 'assignPayment', {
       paymentId: payment.id,
       to: 'loan',
       targetId: payment.target.id,

@@ -25,9 +25,12 @@ async function importStatement(world: World) {
 
 async function resolvePayment(world: World) {
   const { dice, staff } = world;
-  const approval = world.some('paymentApprovals', ({ status }) => status === 'pending');
+  const approval = world.some(
+    'approvals',
+    ({ status, command }) => status === 'pending' && command.endsWith('Payment'),
+  );
   if (approval)
-    return world.call(seconder(world), dice.pick(['approvePayment', 'approvePayment', 'declinePayment']), {
+    return world.call(seconder(world), dice.pick(['approveProposal', 'approveProposal', 'declineProposal']), {
       approvalId: approval.id,
     });
 

@@ -9,7 +9,6 @@ export * from './PagedTable';
 export { useReportPreview } from './previewState';
 export * from './Queue';
 export * from './SearchField';
-export * from './SecondApproval';
 export * from './SectionTabs';
 export * from './Select';
 export { announce } from './SuccessToast';

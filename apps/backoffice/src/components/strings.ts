@@ -15,8 +15,6 @@ export const partStrings = defineStrings('desk.parts', {
     views: 'Раздел',
     before: 'До',
     after: 'После',
-    approve: 'Утвердить',
-    decline: 'Отклонить',
   },
   en: {
     offline: 'The server cannot be reached. Data may be out of date, and actions are off.',
@@ -32,7 +30,5 @@ export const partStrings = defineStrings('desk.parts', {
     views: 'Section',
     before: 'Before',
     after: 'After',
-    approve: 'Approve',
-    decline: 'Decline',
   },
 });

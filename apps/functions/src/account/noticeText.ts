@@ -74,6 +74,11 @@ export function noticeText(notice: SentNotice): Localised {
         ru: `зачисление ${formatRubles(notice.amount, 'ru')} по займу отменено, долг пересчитан. Подробности — в приложении.`,
         en: `a payment of ${formatRubles(notice.amount, 'en')} on your loan was reversed, and the debt recalculated. See the app.`,
       };
+    case 'debt-arose':
+      return {
+        ru: `ошибочное зачисление отменено, и в кошельке не хватило ${formatRubles(notice.amount, 'ru')}. Этот долг погасят следующие поступления.`,
+        en: `a credit made in error was taken back, and your wallet was ${formatRubles(notice.amount, 'en')} short. Later credits will repay this debt.`,
+      };
     case 'loan-overdue':
       return {
         ru: 'платёж по займу просрочен. Сумма и реквизиты — в приложении.',

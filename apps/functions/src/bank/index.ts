@@ -1,7 +1,8 @@
 import type { bankCommands, BankTask } from '@lepta/domain';
 import type { Subject } from '../core/subject';
 import { createBatch, exportBatch } from './payouts/batches';
-import { approvePayment, declinePayment, recordPayment } from './payments/handEntry';
+import { recordPayment } from './payments/handEntry';
+import { previewPayment } from './payments/preview';
 import {
   confirmStatement,
   discardStalePreviews,
@@ -19,8 +20,7 @@ import { assignPayment, returnPayment } from './payments/unmatched';
 export const bank = (): Subject<typeof bankCommands, BankTask> => ({
   handlers: {
     recordPayment,
-    approvePayment,
-    declinePayment,
+    previewPayment,
     assignPayment,
     returnPayment,
     reversePayment,

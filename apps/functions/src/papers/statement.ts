@@ -15,6 +15,7 @@ const OPERATIONS: Record<Transaction['type'], [ru: string, en: string]> = {
   fee: ['Комиссия', 'Fee'],
   refund: ['Возврат', 'Refund'],
   reversal: ['Отмена зачисления', 'Reversal'],
+  debt: ['Погашение долга', 'Debt repayment'],
   issue: ['Передано заёмщику', 'Lent'],
   settlement: ['Выдача займа', 'Loan paid out'],
   origination: ['Комиссия за выдачу', 'Origination fee'],

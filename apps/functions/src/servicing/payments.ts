@@ -4,6 +4,7 @@ import {
   loanAccountOf,
   refuse,
   repaymentUses,
+  reviseLoan,
   shortfallAfter,
   totalOf,
   withoutPayment,
@@ -15,6 +16,7 @@ import {
 import { post } from '../core/ledger/post';
 import { notify, notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
+import { readLoanRecords } from '../portfolio/schedules';
 import { addEvent, editJournal } from './revise';
 
 interface Repayment {
@@ -73,20 +75,27 @@ export interface Reversal {
   linkedId: string;
 }
 
-/** Takes a payment away, so that the debt comes back. Returns how much of it the operator has to cover. */
-export async function reverseRepayment(work: Work, loanId: string, reversal: Reversal): Promise<Kopecks> {
+/** An excess that came of the error must be stopped first, or the operator would pay it to the borrower. */
+export async function refuseExcessInFlight(
+  work: Work,
+  loanId: string,
+  { amount, linkedId }: Reversal,
+): Promise<void> {
+  const before = await readLoanRecords(work, loanId);
+  const events = withoutPayment(before.journal.events, linkedId, amount);
+  const { records, state } = reviseLoan(before, { events }, work.today);
+  if (records.journal.returned <= state.excess) return;
+  const payouts = await work.list(work.collection('payouts').where('loanId', '==', loanId));
+  if (payouts.some(isInFlight)) refuse({ reason: 'excess-in-flight' });
+}
+
+/** Takes a payment away, so that the debt comes back. */
+export async function reverseRepayment(work: Work, loanId: string, reversal: Reversal): Promise<void> {
   const { amount, linkedId } = reversal;
-  const { records, state, fromOperator } = await editJournal(work, loanId, ({ events }) => ({
+  const { records } = await editJournal(work, loanId, ({ events }) => ({
     events: withoutPayment(events, linkedId, amount),
   }));
-  if (records.journal.returned > state.excess) {
-    // An excess that came of the error must be stopped first, or the operator would pay it to the borrower.
-    const payouts = await work.list(work.collection('payouts').where('loanId', '==', loanId));
-    if (payouts.some(isInFlight)) refuse({ reason: 'excess-in-flight' });
-  }
-
   const { borrowerId, companyName } = records.loan;
   post(work, { ...reversal, type: 'correction', from: loanAccountOf(loanId), loanId, companyName });
   notifyAndSend(work, borrowerId, { kind: 'repayment-reversed', loanId, companyName, amount });
-  return Math.max(0, fromOperator);
 }

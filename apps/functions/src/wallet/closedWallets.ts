@@ -1,4 +1,4 @@
-import { refuse, savedAccount, type Kopecks, type Wallet } from '@lepta/domain';
+import { refuse, savedAccount, spendable, type Kopecks, type Wallet } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { commitEach } from '../core/jobs/commitEach';
 import { notifyAndSend } from '../core/messaging/notify';
@@ -6,7 +6,7 @@ import type { Sweep } from '../core/sweeps';
 import { ownerOf } from '../transfers/owners';
 import { queuePayout } from '../transfers/queuePayout';
 
-const leftBehindIn = ({ closed, available }: Wallet): Kopecks => (closed ? available : 0);
+const leftBehindIn = (wallet: Wallet): Kopecks => (wallet.closed ? spendable(wallet) : 0);
 
 /** It only queues the payout, which then needs two people like any other. */
 export const payClosedWallet: Handler<'payClosedWallet'> = async (work, { userId }) => {

@@ -1,5 +1,6 @@
 import { emptyWallet, investedThisYear, yearOf } from '@lepta/domain';
 import type { Work } from '../core/store/work';
+import { carryDebt } from './debts';
 import { handOver } from './lateMoney';
 
 /** Someone who returns after closing an account keeps its use of the yearly limit, and its money. */
@@ -13,4 +14,5 @@ export async function openWallet(work: Work, userId: string, closedUserId: strin
   });
   work.update('wallets', closedUserId, { closed: false, replaced: true });
   handOver(work, closed, userId);
+  await carryDebt(work, closedUserId, userId);
 }

@@ -1,6 +1,6 @@
-import { MAX_BATCH_SIZE, type BankPayment, type Day, type Payout } from '@lepta/domain';
+import { MAX_BATCH_SIZE, type BankPayment, type Payout } from '@lepta/domain';
 import type { DocumentSpec, ListSpec } from '../specs';
-import { NEWEST_FIRST, OLDEST_FIRST, PENDING } from './clauses';
+import { NEWEST_FIRST, OLDEST_FIRST } from './clauses';
 
 export const bankPayments = (status: BankPayment['status'] | null): ListSpec<'bankPayments'> => ({
   collection: 'bankPayments',
@@ -19,22 +19,17 @@ export const unmatchedPayments = (): ListSpec<'bankPayments'> => ({
   orderBy: OLDEST_FIRST,
 });
 
-/** Entered by hand under a date up to this one, and shown by no statement. */
-export const unconfirmedPayments = (date: Day): ListSpec<'bankPayments'> => ({
+/** Entered by hand, and shown by no statement. */
+export const unconfirmedPayments = (): ListSpec<'bankPayments'> => ({
   collection: 'bankPayments',
   where: [
     ['lineId', '==', null],
     ['status', 'in', ['credited', 'settled']],
-    ['date', '<=', date],
   ],
   orderBy: [['date', 'desc']],
 });
 
-export const pendingPaymentApprovals = (): ListSpec<'paymentApprovals'> => ({
-  collection: 'paymentApprovals',
-  where: PENDING,
-  orderBy: OLDEST_FIRST,
-});
+export const paymentById = (id: string): DocumentSpec<'bankPayments'> => ({ collection: 'bankPayments', id });
 
 export const payoutById = (id: string): DocumentSpec<'payouts'> => ({ collection: 'payouts', id });
 

@@ -1,18 +1,19 @@
 import type { User } from '../identity/model';
 import type { Loan, LoanStatus } from '../loans/model';
 import type { Kopecks } from '../money';
+import { spendable, stillOwed } from '../wallet/debt';
 import type { Wallet } from '../wallet/model';
 
 /** Something that must end before an account can be closed. */
 export type ClosingBlock =
   | { kind: 'frozen' }
-  | { kind: 'balance' | 'reserved' | 'payouts'; amount: Kopecks }
+  | { kind: 'balance' | 'debt' | 'reserved' | 'payouts'; amount: Kopecks }
   | { kind: 'positions' | 'collections' | 'loans'; count: number };
 
 /** What a client still has on the platform. */
 interface Dealings {
   user: Pick<User, 'frozen'>;
-  wallet: Pick<Wallet, 'available' | 'reserved'> | null;
+  wallet: Pick<Wallet, 'available' | 'reserved' | 'debt'> | null;
   /** On its way to the bank. It comes back if the payment fails. */
   inFlight: Kopecks;
   activePositions: number;
@@ -35,7 +36,8 @@ export function closingBlocks({
     ({ status, servicing }) => !ENDED.includes(status) || servicing?.waiting || servicing?.lateCharge,
   );
   const figures = [
-    { kind: 'balance', amount: wallet?.available ?? 0 },
+    { kind: 'balance', amount: wallet ? spendable(wallet) : 0 },
+    { kind: 'debt', amount: wallet ? stillOwed(wallet) : 0 },
     { kind: 'reserved', amount: wallet?.reserved ?? 0 },
     { kind: 'payouts', amount: inFlight },
     { kind: 'positions', count: activePositions },

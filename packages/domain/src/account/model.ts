@@ -26,6 +26,7 @@ export type Notice =
   | { kind: 'money-left-behind'; amount: Kopecks }
   | { kind: 'bank-account-changed'; accountTail: string }
   | { kind: 'deposit' | 'deposit-reversed' | 'withdrawal-settled' | 'withdrawal-failed'; amount: Kopecks }
+  | { kind: 'debt-arose'; amount: Kopecks }
   | (AboutLoan & { kind: 'terms-offered' | 'application-rejected' | 'loan-published' | 'loan-payout-failed' })
   | (AboutLoan & {
       kind: 'loan-funded' | 'loan-issued' | 'loan-cancelled' | 'loan-overdue' | 'loan-defaulted';

@@ -8,6 +8,7 @@ import {
 import { checkPurchase, perLoanMaximum, type Buyer } from '../investing/limits';
 import { MACRO_RATINGS, type MacroRating, type PublishedLoan } from '../loans/model';
 import { basisPoints, sum, type Kopecks } from '../money';
+import { spendable } from '../wallet/debt';
 import type { Wallet } from '../wallet/model';
 import type { Strategy } from './model';
 import { allowedMacros } from './strategy';
@@ -46,7 +47,7 @@ const checkFirstTicket = ({ reservation }: Prospect): Skip | null =>
   reservation && (reservation.status === 'cancelled' ? 'cancelled-by-investor' : 'already-reserved');
 
 const checkReserve = ({ reserve }: Strategy, wallet: Wallet, amount: Kopecks): Skip | null =>
-  wallet.available - amount < reserve ? 'reserve' : null;
+  spendable(wallet) - amount < reserve ? 'reserve' : null;
 
 function checkCap(
   { maxMacroShare: cap }: Strategy,

@@ -3,10 +3,14 @@ import type { Day } from '../calendar';
 import { answers, direct, documentId, once, seconded } from '../commands/define';
 import { accountNumberInput, causeInput, dateInput, problem, textInput } from '../inputs';
 import { kopecks, kopecksOrZero, rubles, type Kopecks } from '../money';
+import type { PaymentChange, PaymentFigures } from './figures';
 import { PAYMENT_TARGETS } from './model';
 
-/** Hand entries credit one wallet or loan with at most this in a day, unless a second member of staff approves. */
+/** One member of staff directs at most this in a day, by hand entry or assignment, unless a second approves. */
 export const SOLE_ENTRY_LIMIT = rubles(1_000_000);
+
+/** A hand entry for a wallet or the operator is no older than this. A loan's may go back to its issue. */
+export const OLDEST_ENTRY_DAYS = 90;
 
 const MEGABYTE = 2 ** 20;
 
@@ -58,27 +62,34 @@ export type PaymentEntry = z.output<typeof paymentEntryInput>;
 const target = { to: z.enum(PAYMENT_TARGETS), targetId: documentId.default('operator') };
 const payment = z.object({ paymentId: documentId });
 const payout = z.object({ payoutId: documentId });
-const approval = z.object({ approvalId: documentId });
 const batch = z.object({ batchId: documentId });
 const statement = z.object({ importId: documentId });
 const treasury = ['treasury'] as const;
 
 export const bankCommands = {
-  recordPayment: once(
+  recordPayment: seconded(
     treasury,
     paymentEntryInput.extend(target),
-    answers<{ status: 'credited'; paymentId: string } | { status: 'awaits-approval'; approvalId: string }>(),
+    answers<{ status: 'credited'; paymentId: string }, PaymentFigures>(),
   ),
-  approvePayment: once(treasury, approval, answers<{ paymentId: string; targetId: string }>()),
-  declinePayment: once(treasury, approval),
-  assignPayment: once(treasury, payment.extend(target)),
+  assignPayment: seconded(treasury, payment.extend(target), answers<null, PaymentFigures>()),
   /** Money goes back only to the account that it came from. Staff add what a statement may leave out. */
   returnPayment: once(
     treasury,
     payment.extend({ bankName: textInput(160), corrAccount: textInput(30) }),
     answers<{ payoutId: string }>(),
   ),
-  reversePayment: once(treasury, payment.extend({ cause: causeInput }), answers<{ operatorLoss: Kopecks }>()),
+  reversePayment: seconded(
+    treasury,
+    payment.extend({ cause: causeInput }),
+    answers<{ operatorLoss: Kopecks }, PaymentFigures>(),
+  ),
+  /** What assigning a payment would do or, with no `assignTo`, reversing it. */
+  previewPayment: direct(
+    treasury,
+    payment.extend({ assignTo: z.object(target).nullish() }),
+    answers<PaymentChange>(),
+  ),
 
   /** One member is enough for a payout of an approved batch. */
   settlePayout: seconded(
@@ -105,6 +116,6 @@ export const bankCommands = {
   reconcile: direct(
     treasury,
     z.object({ bank: z.object({ date: dateInput, bankBalance: kopecksOrZero }).nullish() }),
-    answers<{ reconciliationId: string; difference: Kopecks }>(),
+    answers<{ reconciliationId: string; difference: Kopecks; unconfirmed: Kopecks }>(),
   ),
 };

@@ -1,4 +1,5 @@
 export * from './contract';
+export * from './figures';
 export * from './model';
 export * from './payments';
 export * from './reference';

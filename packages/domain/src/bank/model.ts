@@ -2,7 +2,6 @@ import type { Day, Instant } from '../calendar';
 import type { BookLine } from '../ledger';
 import type { Kopecks } from '../money';
 import type { Approval } from '../staff/model';
-import type { PaymentEntry } from './contract';
 
 export interface BankDetails {
   bik: string;
@@ -138,11 +137,6 @@ export interface BankPayment extends BankLine {
   createdAt: Instant;
 }
 
-/** A hand-entered payment that waits for a second member of staff. */
-export interface PaymentApproval extends Approval, PaymentEntry {
-  target: PaymentTarget;
-}
-
 export const LINE_OUTCOMES = [
   'deposit',
   'repayment',
@@ -208,6 +202,8 @@ export interface Reconciliation {
   bankBalance: Kopecks;
   /** Money in, less money out, recorded under later dates. */
   movedSince: Kopecks;
+  /** The part of that money in which stands on hand entries alone. Runs before 0.2.0 lack it. */
+  unconfirmed?: Kopecks;
   /** The books, line by line. */
   claims: Record<BookLine, Kopecks>;
   /** Positive when the bank holds more than the books. */

@@ -8,7 +8,7 @@ import type { Period } from './period';
 /** What the history can be narrowed to, and the rows that each choice takes in. */
 export const HISTORY_KINDS = {
   all: WALLET_ROW_TYPES,
-  deposits: ['deposit', 'reversal'],
+  deposits: ['deposit', 'reversal', 'debt'],
   withdrawals: ['withdrawal'],
   investments: ['invest'],
   receipts: ['principal', 'interest', 'lateCharge'],

@@ -1,6 +1,7 @@
 import { daysBetween, moscowDay, type Instant } from '../calendar';
 import type { Loan, PublishedLoan } from '../loans/model';
 import type { Kopecks } from '../money';
+import { spendable } from '../wallet/debt';
 import type { InvestingRefusal } from './contract';
 import {
   checkPurchase,
@@ -76,7 +77,7 @@ export const smallestInvestment = (loan: Loan): Kopecks =>
 export function largestInvestment(buyer: Buyer, prospect: Prospect, now: Instant): Kopecks {
   const withinLimits = Math.min(
     remainingYearlyLimit(buyer, moscowDay(now)) ?? Infinity,
-    buyer.wallet.available,
+    spendable(buyer.wallet),
     perLoanMaximum(buyer.wallet) - reservedAmount(prospect.reservation),
   );
   const amount = trimToRemainder(prospect.loan, withinLimits);

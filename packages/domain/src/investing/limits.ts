@@ -3,6 +3,7 @@ import type { Refusal } from '../commands/refusal';
 import type { InvestorType } from '../identity/model';
 import { rubles, type Kopecks } from '../money';
 import { portfolioValue } from '../portfolio/figures';
+import { spendable } from '../wallet/debt';
 import type { Wallet } from '../wallet/model';
 
 export const MIN_INVESTMENT: Kopecks = rubles(100);
@@ -53,7 +54,7 @@ export function checkPurchase(
   const remaining = remainingYearlyLimit(buyer, today);
   if (remaining !== null && cost > remaining) return { reason: 'yearly-limit', remaining };
 
-  const { available } = buyer.wallet;
+  const available = spendable(buyer.wallet);
   if (cost > available) return { reason: 'insufficient-balance', available };
 
   const maximum = perLoanMaximum(buyer.wallet);

@@ -9,6 +9,10 @@ const HOUSE = { collection: 'houseAccounts', field: 'balance' } as const;
 export const ACCOUNT_KINDS = {
   available: { collection: 'wallets', field: 'available', line: 'wallets', mayBeNegative: false },
   reserved: { collection: 'wallets', field: 'reserved', line: 'reservations', mayBeNegative: false },
+  /** What a client owes the operator, whose funds cover it meanwhile. It is no money, so it is in no line. */
+  debt: { collection: 'wallets', field: 'debt', line: null, mayBeNegative: false },
+  /** The other side of every debt: its balance is minus what all clients owe. */
+  debtors: { ...HOUSE, line: null, mayBeNegative: true },
   /** A borrower's money that has not yet gone to holders. */
   loan: { collection: 'loanAccounts', field: 'balance', line: 'loanAccounts', mayBeNegative: false },
   payouts: { ...HOUSE, line: 'payouts', mayBeNegative: false },
@@ -33,6 +37,7 @@ export type Account = HouseAccount | `${Exclude<AccountKind, HouseAccount>}:${st
 
 export const availableOf = (userId: string): Account => `available:${userId}`;
 export const reservedOf = (userId: string): Account => `reserved:${userId}`;
+export const debtOf = (userId: string): Account => `debt:${userId}`;
 export const loanAccountOf = (loanId: string): Account => `loan:${loanId}`;
 
 /** An account's kind, with the id of the document that holds its balance. */

@@ -15,6 +15,7 @@ export const WALLET_ROW_TYPES = [
   'fee',
   'refund',
   'reversal',
+  'debt',
 ] as const;
 export type WalletRowType = (typeof WALLET_ROW_TYPES)[number];
 

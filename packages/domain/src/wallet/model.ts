@@ -11,6 +11,10 @@ export interface Wallet {
   userId: string;
   available: Kopecks;
   reserved: Kopecks;
+  /** What a correction could not take back. It has the first call on `available`. */
+  debt?: Kopecks;
+  /** Whether `debt` is above zero, for the sweep's query. */
+  inDebt?: boolean;
   /** The outstanding principal of active positions. It sums to the portfolio value. */
   principalByMacro: Record<MacroRating, Kopecks>;
   /** Held reservations. It sums to `reserved`. */

@@ -2,6 +2,7 @@ import type { BankDetails } from '../bank/model';
 import type { PersonProfile } from '../identity/model';
 import { rubles, type Kopecks } from '../money';
 import type { WalletRefusal } from './contract';
+import { spendable } from './debt';
 import type { Wallet } from './model';
 
 /** Staff see a flag on a withdrawal that is asked for within so many days of a change of account. */
@@ -17,5 +18,7 @@ export function savedAccount(profile: PersonProfile): BankDetails | null {
   return bik && account && bankName && corrAccount ? { bik, account, bankName, corrAccount } : null;
 }
 
-export const checkWithdrawal = ({ available }: Wallet, amount: Kopecks): WalletRefusal | null =>
-  amount > available ? { reason: 'insufficient-balance', available } : null;
+export function checkWithdrawal(wallet: Wallet, amount: Kopecks): WalletRefusal | null {
+  const available = spendable(wallet);
+  return amount > available ? { reason: 'insufficient-balance', available } : null;
+}

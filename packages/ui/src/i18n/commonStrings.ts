@@ -52,6 +52,7 @@ export const commonStrings = defineStrings('common', {
       fee: 'Комиссия',
       refund: 'Возврат',
       reversal: 'Отмена зачисления',
+      debt: 'Погашение долга',
     },
     scheduleType: {
       annuity: 'Равными платежами',
@@ -107,6 +108,7 @@ export const commonStrings = defineStrings('common', {
       fee: 'Fee',
       refund: 'Refund',
       reversal: 'Deposit reversed',
+      debt: 'Debt repayment',
     },
     scheduleType: {
       annuity: 'Equal payments',

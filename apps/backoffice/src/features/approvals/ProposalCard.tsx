@@ -3,6 +3,7 @@ import { Badge, Card, Grid, Row, Text, useFailureText, useStrings } from '@lepta
 import { use, type ReactNode } from 'react';
 import { announce, CommandButton, listed } from '../../components';
 import { useStaff } from '../../hooks';
+import { isAboutPayment, ProposedLoanPreview } from '../payments/ProposedPayment';
 import { ProposedPayouts } from '../payouts/ProposedPayouts';
 import { ProposalChanges, ProposalFacts } from './ProposalDetails';
 import { WatchProposalContext } from './ProposalWatch';
@@ -35,7 +36,13 @@ function Answers({ proposal, onDecided }: ProposalCardProps): ReactNode {
           command="approveProposal"
           title={t('approve')}
           message={effectOf(proposal)}
-          preview={() => <ProposalChanges proposal={proposal} />}
+          preview={() =>
+            isAboutPayment(proposal) && proposal.after.target?.kind === 'loan' ? (
+              <ProposedLoanPreview proposal={proposal} loanId={proposal.after.target.id} />
+            ) : (
+              <ProposalChanges proposal={proposal} />
+            )
+          }
           onDone={({ status }) => {
             announce(status === 'approved' ? t('approved') : null);
             onDecided?.();

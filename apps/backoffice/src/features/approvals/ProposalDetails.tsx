@@ -1,7 +1,8 @@
 import type { Proposal, SecondedCommand } from '@lepta/domain';
-import { Banner, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
+import { Banner, DividedList, LabelValueRow, Stack, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { ChangesTable, Link, listed } from '../../components';
+import { isAboutPayment, ProposedPayment } from '../payments/ProposedPayment';
 import { PROPOSALS } from './proposals';
 import { approvalsStrings } from './strings';
 import { useProposalWords } from './useProposalWords';
@@ -29,16 +30,19 @@ export function ProposalFacts({ proposal }: ProposalProps): ReactNode {
   const { inputOf } = useProposalWords();
   const { proposedByName, createdAt, decidedByName, decidedAt } = proposal;
   return (
-    <DividedList>
-      <LabelValueRow label={t('about')} value={<SubjectLink proposal={proposal} />} />
-      {inputOf<SecondedCommand>(proposal).map((fact) => (
-        <LabelValueRow key={fact.label} {...fact} />
-      ))}
-      <LabelValueRow label={t('proposedBy')} value={listed(proposedByName, dateTime(createdAt))} />
-      {decidedAt !== null && (
-        <LabelValueRow label={t('closedBy')} value={listed(decidedByName, dateTime(decidedAt))} />
-      )}
-    </DividedList>
+    <Stack gap={4}>
+      {isAboutPayment(proposal) && <ProposedPayment proposal={proposal} />}
+      <DividedList>
+        <LabelValueRow label={t('about')} value={<SubjectLink proposal={proposal} />} />
+        {inputOf<SecondedCommand>(proposal).map((fact) => (
+          <LabelValueRow key={fact.label} {...fact} />
+        ))}
+        <LabelValueRow label={t('proposedBy')} value={listed(proposedByName, dateTime(createdAt))} />
+        {decidedAt !== null && (
+          <LabelValueRow label={t('closedBy')} value={listed(decidedByName, dateTime(decidedAt))} />
+        )}
+      </DividedList>
+    </Stack>
   );
 }
 

@@ -5,6 +5,7 @@ import {
   type Kopecks,
   type Language,
   type ParsedOf,
+  type PaymentFigures,
   type Proposal,
   type QuoteOf,
   type SecondedCommand,
@@ -21,7 +22,7 @@ interface Fact<Value> {
 }
 
 /** How each field of a record is named and written, in the order shown. */
-export type Facts<Fields> = { [Key in keyof Fields]: Fact<Fields[Key]> };
+export type Facts<Fields> = { [Key in keyof Fields]: Fact<Exclude<Fields[Key], undefined>> };
 
 const shownAs =
   <Value>(show: Fact<Value>['show']) =>
@@ -46,6 +47,18 @@ interface ProposalKind<Name extends SecondedCommand> {
 
 const loanPage = (loanId: string): Place => ['Loan', { loanId }];
 const reason = text('Причина', 'Reason');
+
+const paymentsPage = (): Place => ['Payments', { view: 'all' }];
+const paymentFigures: Facts<PaymentFigures> = {
+  credited: money('Зачислено', 'Credited'),
+  paidOut: money('Выплачено', 'Paid out'),
+  wallet: money('Доступно в кошельке', 'Available in the wallet'),
+  withdrawals: money('Выводы в пути', 'Withdrawals in flight'),
+  debt: money('Долг клиента', 'Client’s debt'),
+  payoff: money('Полное погашение', 'Payoff'),
+  operatorFunds: money('Средства оператора', 'Operator’s funds'),
+  operatorLoss: money('Покрывает оператор', 'Covered by the operator'),
+};
 
 /** How the Approvals desk shows each command that needs two people. */
 export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
@@ -150,6 +163,40 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
       corrAccount: textOrNone('Корр. счёт', 'Corr. account'),
       account: textOrNone('Номер счёта', 'Account number'),
     },
+  },
+  recordPayment: {
+    title: { ru: 'Ручное зачисление', en: 'Hand entry' },
+    effect: {
+      ru: 'Сверьте платёж с банком: деньги зачислятся сразу.',
+      en: 'Check the payment against the bank: the money is credited at once.',
+    },
+    page: paymentsPage,
+    input: {
+      amount: money('Сумма', 'Amount'),
+      date: day('Дата в банке', 'Bank date'),
+      payerAccount: text('Счёт плательщика', 'Payer’s account'),
+    },
+    figures: paymentFigures,
+  },
+  assignPayment: {
+    title: { ru: 'Зачисление невыясненного платежа', en: 'Assignment of a payment' },
+    effect: {
+      ru: 'Убедитесь, что деньги предназначены этому получателю: они зачислятся сразу.',
+      en: 'Make sure that the money is meant for this recipient: it is credited at once.',
+    },
+    page: paymentsPage,
+    input: {},
+    figures: paymentFigures,
+  },
+  reversePayment: {
+    title: { ru: 'Сторно платежа', en: 'Reversal of a payment' },
+    effect: {
+      ru: 'Зачисление отменится сразу. Чего не удастся вернуть, покроет оператор.',
+      en: 'The credit is taken back at once. The operator covers whatever cannot be.',
+    },
+    page: paymentsPage,
+    input: { cause: reason },
+    figures: paymentFigures,
   },
   waiveLateCharge: {
     title: { ru: 'Списание пеней', en: 'Late charge waiver' },

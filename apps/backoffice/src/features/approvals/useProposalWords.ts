@@ -27,7 +27,9 @@ export function useProposalWords(): ProposalWords {
   function write<Fields>(facts: Partial<Facts<Fields>>, record: Fields): Written[] {
     return (Object.keys(facts) as (keyof Fields)[]).flatMap((key) => {
       const fact = facts[key];
-      return fact ? { label: fact.label[language], value: fact.show(record[key], format, language) } : [];
+      if (!fact || record[key] === undefined) return [];
+      const value = record[key] as Exclude<Fields[keyof Fields], undefined>;
+      return { label: fact.label[language], value: fact.show(value, format, language) };
     });
   }
 

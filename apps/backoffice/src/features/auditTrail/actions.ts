@@ -4,6 +4,8 @@ export type Wording = Record<Language, string>;
 
 /** Commands of earlier releases, which old entries name. */
 const RETIRED: Record<string, Wording> = {
+  approvePayment: { ru: 'Крупный платёж утверждён', en: 'Large payment approved' },
+  declinePayment: { ru: 'Крупный платёж отклонён', en: 'Large payment declined' },
   approveBatch: { ru: 'Реестр выплат утверждён', en: 'Batch approved' },
   declineBatch: { ru: 'Реестр выплат отклонён', en: 'Batch declined' },
   approveBankDetails: { ru: 'Реквизиты утверждены', en: 'Bank details approved' },
@@ -38,8 +40,6 @@ export const ACTIONS: Record<string, Wording> = {
   declineProposal: { ru: 'Предложение отклонено или отозвано', en: 'Proposal declined or taken back' },
 
   recordPayment: { ru: 'Платёж введён вручную', en: 'Payment entered by hand' },
-  approvePayment: { ru: 'Крупный платёж утверждён', en: 'Large payment approved' },
-  declinePayment: { ru: 'Крупный платёж отклонён', en: 'Large payment declined' },
   assignPayment: { ru: 'Невыясненный платёж зачислен', en: 'Unmatched payment assigned' },
   returnPayment: { ru: 'Заказан возврат платежа', en: 'Payment returned' },
   reversePayment: { ru: 'Платёж сторнирован', en: 'Payment reversed' },

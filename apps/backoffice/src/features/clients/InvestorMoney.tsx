@@ -2,6 +2,8 @@ import { historyOf, profileOf, useDocument, walletOf } from '@lepta/client';
 import {
   portfolioValue,
   signedAmount,
+  spendable,
+  stillOwed,
   WALLET_ROW_TYPES,
   type Transaction,
   type WalletRowType,
@@ -32,7 +34,8 @@ export function InvestorMoneyCard({ userId }: { userId: string }): ReactNode {
         held && (
           <Card title={t('money')}>
             <Grid gap={12}>
-              <FigureTile label={t('available')} value={format.money(held.available)} />
+              <FigureTile label={t('available')} value={format.money(spendable(held))} />
+              {stillOwed(held) > 0 && <FigureTile label={t('debt')} value={format.money(stillOwed(held))} />}
               <FigureTile label={t('reserved')} value={format.money(held.reserved)} />
               <FigureTile label={t('portfolio')} value={format.money(portfolioValue(held))} />
             </Grid>

@@ -2,7 +2,6 @@ import {
   applicationsInReview,
   loansByStatus,
   pendingIdentityChecks,
-  pendingPaymentApprovals,
   pendingProposals,
   pendingQualifications,
   queuedPayouts,
@@ -32,12 +31,6 @@ const QUEUES = [
     to: ['LoanBook', { status: 'funded' }],
   },
   { name: 'unmatched', roles: ['treasury'], list: unmatchedPayments(), to: ['Payments'] },
-  {
-    name: 'paymentApprovals',
-    roles: ['treasury'],
-    list: pendingPaymentApprovals(),
-    to: ['Payments', { view: 'approvals' }],
-  },
   { name: 'payouts', roles: ['treasury'], list: queuedPayouts(), to: ['Payouts'] },
 ] as const;
 

@@ -12,9 +12,10 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { announce, CommandButton } from '../../components';
+import { CommandButton } from '../../components';
 import { useToday } from '../../hooks';
 import { RepaymentPreview } from '../loanPreviews/previews';
+import { DepositPreview } from './previews';
 import { paymentsStrings } from './strings';
 import { loanIdOf, TargetField, targetInput, type Target } from './TargetField';
 
@@ -46,8 +47,11 @@ export function PaymentForm({ to = 'investor', targetId = '', ...button }: Payme
       schema={paymentForm}
       defaults={{ date, number: '', payerAccount: '', amount: '', target: { to, targetId } }}
       input={({ target, ...entry }) => ({ ...entry, ...target })}
-      onDone={({ status }) => announce(t(`entry.${status}`))}
+      done={t('entry.credited')}
       preview={(typed) => {
+        const userId = typed.target?.to === 'investor' && typed.target.targetId;
+        if (userId)
+          return <DepositPreview userId={userId} amount={rublesInput.safeParse(typed.amount).data ?? 0} />;
         const loanId = loanIdOf(typed.target);
         return loanId && <RepaymentPreview loanId={loanId} payment={previewed.safeParse(typed).data} />;
       }}

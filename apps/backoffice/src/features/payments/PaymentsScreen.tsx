@@ -1,10 +1,9 @@
-import { bankPayments, pendingPaymentApprovals, unmatchedPayments, useCount } from '@lepta/client';
+import { bankPayments, unmatchedPayments, useCount } from '@lepta/client';
 import { PAYMENT_STATUSES } from '@lepta/domain';
 import { Row, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page, PagedTable, SectionTabs, Select } from '../../components';
 import { useUrlChoice } from '../../hooks';
-import { ApprovalsQueue } from './ApprovalsQueue';
 import { usePaymentColumns } from './columns';
 import { PaymentForm } from './PaymentForm';
 import { paymentsStrings } from './strings';
@@ -43,12 +42,6 @@ export function PaymentsScreen(): ReactNode {
             label: t('view.unmatched'),
             count: useCount(unmatchedPayments()).data,
             content: <UnmatchedQueue />,
-          },
-          {
-            value: 'approvals',
-            label: t('view.approvals'),
-            count: useCount(pendingPaymentApprovals()).data,
-            content: <ApprovalsQueue />,
           },
           { value: 'all', label: t('view.all'), content: <AllPayments /> },
         ]}

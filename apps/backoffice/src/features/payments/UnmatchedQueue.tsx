@@ -5,8 +5,9 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { CommandButton, Queue } from '../../components';
 import { RepaymentPreview } from '../loanPreviews/previews';
+import { CorrectionPreview } from './previews';
 import { paymentsStrings } from './strings';
-import { loanIdOf, TargetField, targetInput } from './TargetField';
+import { TargetField, targetInput } from './TargetField';
 import { TargetLink } from './TargetLink';
 
 const assignForm = z.object({ target: targetInput });
@@ -17,6 +18,8 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
   const { money, numericDay } = useFormat();
   const { id: paymentId, amount, counterparty: payer, target, cause, note } = payment;
   const subject = `${payer.name} · ${money(amount)}`;
+  // A wallet that a stranger's transfer names is no suggestion.
+  const suggested = cause === 'not-the-owner' ? null : target;
   const facts = {
     date: numericDay(payment.date),
     number: payment.number,
@@ -33,7 +36,12 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
         {(Object.keys(facts) as (keyof typeof facts)[]).map((key) => (
           <LabelValueRow key={key} label={t(key)} value={facts[key] || '—'} />
         ))}
-        {target && <LabelValueRow label={t('unmatched.likely')} value={<TargetLink target={target} />} />}
+        {target && (
+          <LabelValueRow
+            label={t(suggested ? 'unmatched.likely' : 'unmatched.named')}
+            value={<TargetLink target={target} />}
+          />
+        )}
       </DividedList>
       <Row wrap>
         <CommandButton
@@ -41,12 +49,18 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
           title={t('unmatched.assign')}
           subject={subject}
           schema={assignForm}
-          defaults={{ target: { to: target?.kind ?? 'investor', targetId: target?.id ?? '' } }}
+          defaults={{ target: { to: suggested?.kind ?? 'investor', targetId: suggested?.id ?? '' } }}
           input={(values) => ({ paymentId, ...values.target })}
           done={t('entry.credited')}
           preview={(typed) => {
-            const loanId = loanIdOf(typed.target);
-            return loanId && <RepaymentPreview loanId={loanId} payment={payment} />;
+            const chosen = targetInput.safeParse(typed.target).data;
+            return (
+              chosen && (
+                <CorrectionPreview paymentId={paymentId} assignTo={chosen}>
+                  {chosen.to === 'loan' && <RepaymentPreview loanId={chosen.targetId} payment={payment} />}
+                </CorrectionPreview>
+              )
+            );
           }}
         >
           {({ control }) => <TargetField control={control} name="target" />}

@@ -1,8 +1,9 @@
 import { isReversible, signedSum, type BankLine, type BankPayment } from '@lepta/domain';
 import { Badge, Text, type Tone, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { announce, CaptionedCell, type Column, CommandWithReasonButton, listed } from '../../components';
+import { CaptionedCell, type Column, CommandWithReasonButton, listed } from '../../components';
 import { ReversalPreview } from '../loanPreviews/previews';
+import { CorrectionPreview } from './previews';
 import { paymentsStrings } from './strings';
 import { TargetLink } from './TargetLink';
 
@@ -29,14 +30,15 @@ function ReverseButton({ payment }: { payment: BankPayment }): ReactNode {
       subject={`${target?.name || counterparty.name || counterparty.account} · ${money(amount)}`}
       message={t(`reversal.${lineId ? 'ofStatement' : ofHandEntry}`)}
       restsOn={target}
-      preview={() =>
-        target?.kind === 'loan' &&
-        rowId && <ReversalPreview loanId={target.id} rowId={rowId} amount={amount} />
-      }
+      preview={() => (
+        <CorrectionPreview paymentId={paymentId}>
+          {target?.kind === 'loan' && rowId && (
+            <ReversalPreview loanId={target.id} rowId={rowId} amount={amount} />
+          )}
+        </CorrectionPreview>
+      )}
       input={({ cause }) => ({ paymentId, cause })}
-      onDone={({ operatorLoss: loss }) =>
-        announce(loss > 0 ? t('reversal.doneWithLoss', { loss }) : t('reversal.done'))
-      }
+      done={t('reversal.done')}
     />
   );
 }

@@ -3,7 +3,7 @@ import { defineStrings } from '@lepta/ui';
 export const paymentsStrings = defineStrings('desk.payments', {
   ru: {
     subtitle: 'Все поступления и списания по счёту оператора',
-    view: { unmatched: 'Невыясненные', approvals: 'Ждут утверждения', all: 'Все платежи' },
+    view: { unmatched: 'Невыясненные', all: 'Все платежи' },
     date: 'Дата в банке',
     number: 'Номер платежа',
     shortNumber: '№',
@@ -43,7 +43,6 @@ export const paymentsStrings = defineStrings('desk.payments', {
       confirm: 'Зачислить',
       needsApproval: 'Сумма больше {{limit, money}}: платёж должен утвердить другой сотрудник.',
       credited: 'Платёж зачислен',
-      'awaits-approval': 'Платёж ждёт утверждения',
     },
     cause: {
       'damaged-record': 'Отложен: повреждена запись',
@@ -60,6 +59,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
     unmatched: {
       empty: 'Невыясненных платежей нет',
       emptyHint: 'Сюда попадают платежи из выписки, владельца которых не удалось определить.',
+      named: 'Кошелёк в назначении',
       likely: 'Вероятный получатель',
       assign: 'Зачислить',
       return: 'Вернуть плательщику',
@@ -67,30 +67,29 @@ export const paymentsStrings = defineStrings('desk.payments', {
       corrAccount: 'Корреспондентский счёт',
       returned: 'Возврат в очереди выплат',
     },
-    approval: {
-      empty: 'Платежей на утверждение нет',
-      emptyHint: 'Сюда попадают ручные зачисления сверх {{limit, money}} в день на один кошелёк или заём.',
-      enteredBy: 'Кто ввёл',
-      approveMessage: 'Сверьте платёж с банком: деньги зачислятся сразу.',
-      approved: 'Платёж утверждён и зачислен',
-      declineMessage: 'Деньги не будут зачислены. Платёж можно ввести заново.',
-      declined: 'Платёж отклонён',
+    recipient: 'Получатель',
+    changes: 'Что изменится',
+    needsSecond: 'Нужно утверждение второго сотрудника',
+    ground: {
+      'not-the-owner': 'Перевод пришёл не от владельца кошелька. Обычно такие деньги возвращают плательщику.',
+      'daily-limit': 'Зачисления одного сотрудника за день превышают {{limit, money}}.',
+      'in-a-statement': 'Этот платёж подтверждён выпиской.',
+      'operator-pays': 'Средства оператора уменьшатся.',
     },
     reversal: {
       column: 'Действия',
       title: 'Сторнировать',
       ofStatement:
-        'Деньги вернутся в невыясненные. То, что уже потрачено или выплачено, спишется со средств оператора.',
+        'Деньги вернутся в невыясненные. Чего не удастся вернуть, покроет оператор, и это останется долгом клиента.',
       ofEntry:
-        'Поступление будет отменено. То, что уже потрачено или выплачено, спишется со средств оператора.',
+        'Поступление будет отменено. Чего не удастся вернуть, покроет оператор, и это останется долгом клиента.',
       ofPayout: 'Выплата будет считаться неисполненной, и деньги вернутся туда, откуда были взяты.',
       done: 'Сторно проведено',
-      doneWithLoss: 'Сторно проведено. За счёт оператора: {{loss, money}}',
     },
   },
   en: {
     subtitle: 'Everything paid into and out of the operator’s account',
-    view: { unmatched: 'Unmatched', approvals: 'Awaiting approval', all: 'All payments' },
+    view: { unmatched: 'Unmatched', all: 'All payments' },
     date: 'Bank date',
     number: 'Payment number',
     shortNumber: 'No.',
@@ -130,7 +129,6 @@ export const paymentsStrings = defineStrings('desk.payments', {
       confirm: 'Credit',
       needsApproval: 'Over {{limit, money}}: the money is credited once a second member of staff approves.',
       credited: 'Payment credited',
-      'awaits-approval': 'The payment awaits a second approver',
     },
     cause: {
       'damaged-record': 'Set aside: a record is damaged',
@@ -147,6 +145,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
     unmatched: {
       empty: 'No unmatched payments',
       emptyHint: 'A statement’s payments wait here when their owner is not clear.',
+      named: 'Wallet that it names',
       likely: 'Likely meant for',
       assign: 'Assign',
       return: 'Return to payer',
@@ -154,24 +153,25 @@ export const paymentsStrings = defineStrings('desk.payments', {
       corrAccount: 'Correspondent account',
       returned: 'The return is in the payout queue',
     },
-    approval: {
-      empty: 'Nothing to approve',
-      emptyHint: 'Hand entries wait here past {{limit, money}} a day for one wallet or loan.',
-      enteredBy: 'Entered by',
-      approveMessage: 'Check the payment against the bank: the money is credited at once.',
-      approved: 'Payment approved and credited',
-      declineMessage: 'Nothing is credited. The payment can be entered again.',
-      declined: 'Payment declined',
+    recipient: 'Recipient',
+    changes: 'What changes',
+    needsSecond: 'A second member of staff must approve',
+    ground: {
+      'not-the-owner':
+        'The transfer is not from the wallet’s owner. Such money usually goes back to its payer.',
+      'daily-limit': 'One member’s credits for the day pass {{limit, money}}.',
+      'in-a-statement': 'A statement has confirmed this payment.',
+      'operator-pays': 'It takes money from the operator’s funds.',
     },
     reversal: {
       column: 'Actions',
       title: 'Reverse',
       ofStatement:
-        'The money goes back to the unmatched queue. What has been spent or paid out falls on the operator’s funds.',
-      ofEntry: 'The entry is cancelled. What has been spent or paid out falls on the operator’s funds.',
+        'The money goes back to the unmatched queue. The operator covers what cannot be taken back, and the client owes it.',
+      ofEntry:
+        'The entry is cancelled. The operator covers what cannot be taken back, and the client owes it.',
       ofPayout: 'The payout counts as failed, and its money goes back where it came from.',
       done: 'Reversed',
-      doneWithLoss: 'Reversed. The operator bears {{loss, money}}',
     },
   },
 });

@@ -1,5 +1,5 @@
 import { unconfirmedPayments } from '@lepta/client';
-import { BOOK_LINES, sum, type Day, type Reconciliation } from '@lepta/domain';
+import { BOOK_LINES, sum, type Reconciliation } from '@lepta/domain';
 import { Banner, Card, DividedList, Grid, Hero, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { PagedTable } from '../../components';
@@ -7,13 +7,13 @@ import { usePaymentColumns } from '../payments/columns';
 import { reconciliationStrings } from './strings';
 
 /** The usual cause of a difference. */
-function UnconfirmedEntries({ date }: { date: Day }): ReactNode {
+function UnconfirmedEntries(): ReactNode {
   const t = useStrings(reconciliationStrings);
   return (
     <PagedTable
       label={t('unconfirmed')}
       csvName="unconfirmed-payments"
-      list={unconfirmedPayments(date)}
+      list={unconfirmedPayments()}
       columns={usePaymentColumns()}
       empty={{ state: 'success', title: t('allConfirmed') }}
     />
@@ -24,21 +24,31 @@ export function ReconciliationDetail({
   date,
   bankBalance,
   movedSince,
+  unconfirmed = 0,
   claims: books,
   difference,
   createdAt,
 }: Reconciliation): ReactNode {
   const t = useStrings(reconciliationStrings);
   const { money, signedMoney, numericDay, dateTime } = useFormat();
+  const agreement = unconfirmed > 0 ? t('agreesOnTrust', { amount: unconfirmed }) : t('agrees');
   const way = difference > 0 ? 'bankHasMore' : 'bankHasLess';
   return (
     <>
       <Hero
         label={t('difference')}
         value={signedMoney(difference)}
-        caption={`${t(difference === 0 ? 'agrees' : way)} · ${dateTime(createdAt)}`}
+        caption={`${difference === 0 ? agreement : t(way)} · ${dateTime(createdAt)}`}
         testID="difference"
       />
+      {unconfirmed > 0 && (
+        <Banner
+          tone="warning"
+          title={t('notConfirmed', { amount: unconfirmed })}
+          message={t('notConfirmedHint')}
+          testID="unconfirmed"
+        />
+      )}
       {difference !== 0 && <Banner tone="error" message={t(`${way}Hint`)} />}
       {books.operator < 0 && <Banner tone="warning" message={t('shortfall', { amount: -books.operator })} />}
       <Grid minWidth={320} gap={16}>
@@ -46,6 +56,7 @@ export function ReconciliationDetail({
           <DividedList>
             <LabelValueRow label={t('bankBalance', { date: numericDay(date) })} value={money(bankBalance)} />
             <LabelValueRow label={t('movedSince')} value={signedMoney(movedSince)} />
+            {unconfirmed > 0 && <LabelValueRow label={t('ofWhichByHand')} value={signedMoney(unconfirmed)} />}
             <LabelValueRow label={t('total')} value={money(bankBalance + movedSince)} strong />
           </DividedList>
         </Card>
@@ -58,7 +69,7 @@ export function ReconciliationDetail({
           </DividedList>
         </Card>
       </Grid>
-      {difference !== 0 && <UnconfirmedEntries date={date} />}
+      {(difference !== 0 || unconfirmed > 0) && <UnconfirmedEntries />}
     </>
   );
 }

@@ -61,6 +61,7 @@ export function ReconciliationScreen(): ReactNode {
                   { title: t('date'), kind: 'code', value: ({ date }) => numericDay(date) },
                   { title: t('bank'), kind: 'money', value: (run) => run.bankBalance + run.movedSince },
                   { title: t('books'), kind: 'money', value: ({ claims }) => sum(Object.values(claims)) },
+                  { title: t('byHand'), kind: 'money', value: ({ unconfirmed }) => unconfirmed ?? null },
                   { title: t('difference'), kind: 'money', value: ({ difference }) => difference },
                 ]}
               />

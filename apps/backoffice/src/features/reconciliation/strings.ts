@@ -11,6 +11,12 @@ export const reconciliationStrings = defineStrings('desk.reconciliation', {
     emptyHint: 'Проведите выписку и сверьте остаток.',
     difference: 'Расхождение',
     agrees: 'Все деньги на месте',
+    agreesOnTrust: 'Сходится, только если банк подтвердит {{amount, money}}',
+    notConfirmed: 'Банк не подтвердил {{amount, money}}',
+    notConfirmedHint:
+      'Эти поступления введены вручную позже даты остатка. Проведите свежую выписку и сверьте снова.',
+    ofWhichByHand: 'В том числе зачислено вручную',
+    byHand: 'Не подтверждено',
     bankHasMore: 'В банке больше, чем в учёте',
     bankHasLess: 'В банке меньше, чем в учёте',
     bankHasMoreHint:
@@ -49,6 +55,12 @@ export const reconciliationStrings = defineStrings('desk.reconciliation', {
     emptyHint: 'Import a statement, then reconcile.',
     difference: 'Difference',
     agrees: 'All the money is there',
+    agreesOnTrust: 'It agrees only if the bank confirms {{amount, money}}',
+    notConfirmed: 'No bank has confirmed {{amount, money}}',
+    notConfirmedHint:
+      'It was entered by hand under dates after the balance. Import a fresh statement, and reconcile again.',
+    ofWhichByHand: 'Of which credited by hand',
+    byHand: 'Unconfirmed',
     bankHasMore: 'The bank holds more than the books',
     bankHasLess: 'The bank holds less than the books',
     bankHasMoreHint:

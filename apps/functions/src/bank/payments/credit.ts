@@ -7,7 +7,6 @@ import {
   type PaymentTarget,
   type Refusal,
 } from '@lepta/domain';
-import { autoInvestFor } from '../../autoInvest/triggers';
 import { post } from '../../core/ledger/post';
 import { notify } from '../../core/messaging/notify';
 import { receiveRepayment } from '../../servicing/payments';
@@ -53,14 +52,4 @@ export async function credit(work: Work, payment: BankPayment, target: PaymentTa
   };
   const rowId = await book[target.kind]();
   work.update('bankPayments', payment.id, { status: 'credited', target, cause: null, rowId });
-}
-
-/** Credits a single payment. An import starts auto-invest once for a whole run of them. */
-export async function creditAndInvest(
-  work: Work,
-  payment: BankPayment,
-  target: PaymentTarget,
-): Promise<void> {
-  await credit(work, payment, target);
-  if (target.kind === 'investor') await autoInvestFor(work, [target.id]);
 }

@@ -1,18 +1,17 @@
 import {
+  addDays,
   daysBetween,
+  OLDEST_ENTRY_DAYS,
   refuse,
-  SOLE_ENTRY_LIMIT,
   type BankPayment,
   type Day,
-  type PaymentTarget,
   type PaymentEntry,
 } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
-import { rateLimit, takeTurn } from '../../core/commands/rateLimit';
-import { decideApproval, proposal } from '../../core/commands/approvals';
 import { derivedId } from '../../core/store/ids';
 import type { Work } from '../../core/store/work';
-import { creditAndInvest, needTarget } from './credit';
+import { needTarget } from './credit';
+import { directCredit } from './directing';
 import { recordLine } from '../records';
 
 /** Staff may type the order's date, or the day that they saw it, and holidays can put those far from the bank's. */
@@ -48,7 +47,7 @@ async function refuseRepeat(work: Work, typed: PaymentEntry): Promise<void> {
   if (datedNear(typed.date, alike).length > 0) refuse({ reason: 'payment-already-recorded' });
 }
 
-async function enter(work: Work, typed: PaymentEntry, target: PaymentTarget): Promise<string> {
+async function enter(work: Work, typed: PaymentEntry): Promise<BankPayment> {
   const key = entryKey(typed);
   const id = handEntryId(key, (await handEntriesAt(work, key)).length);
   const counterparty = {
@@ -60,34 +59,20 @@ async function enter(work: Work, typed: PaymentEntry, target: PaymentTarget): Pr
     corrAccount: '',
   };
   const line = { ...typed, direction: 'in', counterparty, purpose: '' } as const;
-  await creditAndInvest(work, recordLine(work, line, { id, status: 'unmatched', entryKey: key }), target);
-  return id;
+  return recordLine(work, line, { id, status: 'unmatched', entryKey: key });
 }
 
-export const recordPayment: Handler<'recordPayment'> = async (work, { to, targetId, ...typed }, caller) => {
+export const recordPayment: Handler<'recordPayment'> = async (work, { to, targetId, ...typed }, author) => {
+  const earliest = addDays(work.today, -OLDEST_ENTRY_DAYS);
   if (typed.date > work.today) refuse({ reason: 'bank-date-in-future' });
+  if (to !== 'loan' && typed.date < earliest) refuse({ reason: 'bank-date-too-early', earliest });
   await refuseRepeat(work, typed);
   const target = await needTarget(work, { kind: to, id: targetId }, typed.date);
-  // The day's entries count together, so a large sum cannot be split to stay under the limit.
-  const allowance = rateLimit('sole-entries', target.id, work.today, SOLE_ENTRY_LIMIT);
-  if (await takeTurn(work, [allowance], typed.amount))
-    return { status: 'credited', paymentId: await enter(work, typed, target) };
-
-  const approval = { ...proposal(work, caller), ...typed, target };
-  work.create('paymentApprovals', approval);
-  return { status: 'awaits-approval', approvalId: approval.id };
-};
-
-export const approvePayment: Handler<'approvePayment'> = async (work, { approvalId }, caller) => {
-  const approval = await work.need('paymentApprovals', approvalId);
-  work.update('paymentApprovals', approvalId, decideApproval(approval, 'approved', caller));
-  await refuseRepeat(work, approval);
-  const target = await needTarget(work, approval.target, approval.date);
-  return { paymentId: await enter(work, approval, target), targetId: target.id };
-};
-
-export const declinePayment: Handler<'declinePayment'> = async (work, { approvalId }, caller) => {
-  const approval = await work.need('paymentApprovals', approvalId);
-  work.update('paymentApprovals', approvalId, decideApproval(approval, 'declined', caller));
-  return null;
+  // Under its key, so that one payment waits for approval once, whoever it is entered for.
+  const money = { ...typed, id: entryKey(typed), rowId: null, payer: null, record: () => enter(work, typed) };
+  const proposed = await directCredit(work, money, target, author.id);
+  return {
+    ...proposed,
+    apply: async (approver) => ({ status: 'credited', paymentId: await proposed.apply(approver) }),
+  };
 };

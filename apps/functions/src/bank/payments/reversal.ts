@@ -1,52 +1,60 @@
 import {
-  availableOf,
   isReversible,
+  paymentTitle,
   refuse,
   takesPayments,
+  walletChange,
+  withoutPayment,
   type BankPayment,
-  type Kopecks,
+  type PaymentGround,
   type PaymentTarget,
 } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
-import { post, postUnlessZero } from '../../core/ledger/post';
-import { notify } from '../../core/messaging/notify';
+import { post } from '../../core/ledger/post';
 import { reopenBorrower } from '../../identity/reopening';
-import { reverseRepayment, type Reversal } from '../../servicing/payments';
+import { refuseExcessInFlight, reverseRepayment, type Reversal } from '../../servicing/payments';
 import type { Work } from '../../core/store/work';
 import { fail } from '../payouts/settlement';
+import { loanChange, operatorChange } from './figures';
+import { undoDeposit, type Undoing } from './walletReversal';
 
-/** Takes a credit back, and returns how much of it falls on the operator. */
-async function takeBack(work: Work, { kind, id }: PaymentTarget, reversal: Reversal): Promise<Kopecks> {
-  if (kind === 'loan') {
-    const loss = await reverseRepayment(work, id, reversal);
-    const loan = await work.need('loans', id);
-    if (takesPayments(loan, work.today)) await reopenBorrower(work, loan.borrowerId);
-    return loss;
-  }
+async function undoCredit(work: Work, { kind, id }: PaymentTarget, reversal: Reversal): Promise<Undoing> {
+  const { amount, linkedId } = reversal;
+  if (kind === 'investor') return undoDeposit(work, id, reversal);
   if (kind === 'operator') {
-    post(work, { ...reversal, type: 'correction', from: 'operator' });
-    return 0;
+    return {
+      ...(await operatorChange(work, -amount)),
+      draft() {
+        post(work, { ...reversal, type: 'correction', from: 'operator' });
+      },
+    };
   }
-  const amount = Math.min(reversal.amount, (await work.need('wallets', id)).available);
-  if (amount > 0) {
-    post(work, { ...reversal, type: 'reversal', amount, from: availableOf(id) });
-    notify(work, id, { kind: 'deposit-reversed', amount });
-  }
-  const loss = reversal.amount - amount;
-  postUnlessZero(work, { ...reversal, type: 'correction', amount: loss, from: 'operator' });
-  return loss;
+  await refuseExcessInFlight(work, id, reversal);
+  return {
+    ...(await loanChange(work, id, (events) => withoutPayment(events, linkedId, amount))),
+    async draft() {
+      await reverseRepayment(work, id, reversal);
+      const loan = await work.need('loans', id);
+      if (takesPayments(loan, work.today)) await reopenBorrower(work, loan.borrowerId);
+    },
+  };
 }
 
 /** A payout that was marked as paid and never was. */
-async function reverseSettlement(
+async function undoSettlement(
   work: Work,
   { id, amount, rowId }: BankPayment,
   note: string,
-): Promise<void> {
+): Promise<Undoing> {
   const payout = await work.need('payouts', id);
-  post(work, { type: 'correction', amount, from: 'bank', to: 'payouts', linkedId: rowId });
-  work.update('bankPayments', id, { status: 'reversed', note });
-  await fail(work, payout, note);
+  const wallet = payout.userId ? await work.get('wallets', payout.userId) : null;
+  return {
+    ...(wallet ? walletChange(wallet, amount) : { before: {}, after: {} }),
+    async draft() {
+      post(work, { type: 'correction', amount, from: 'bank', to: 'payouts', linkedId: rowId });
+      await fail(work, payout, note);
+    },
+  };
 }
 
 /** Money that a statement has shown is really in the bank, so it goes back to the unmatched queue. */
@@ -54,17 +62,32 @@ export const reversePayment: Handler<'reversePayment'> = async (work, { paymentI
   const payment = await work.need('bankPayments', paymentId);
   const { amount, target, lineId, rowId: linkedId } = payment;
   if (!isReversible(payment) || !linkedId) refuse({ reason: 'payment-not-reversible' });
-  if (!target) {
-    await reverseSettlement(work, payment, note);
-    return { operatorLoss: 0 };
-  }
+  const { before, after, draft } = target
+    ? await undoCredit(work, target, { amount, to: lineId ? 'unmatched' : 'bank', linkedId })
+    : await undoSettlement(work, payment, note);
 
-  const reversal: Reversal = { amount, to: lineId ? 'unmatched' : 'bank', linkedId };
-  const operatorLoss = await takeBack(work, target, reversal);
-  work.update(
-    'bankPayments',
-    paymentId,
-    lineId ? { status: 'unmatched', cause: 'reversed', target: null, note } : { status: 'reversed', note },
-  );
-  return { operatorLoss };
+  const { operatorLoss = 0 } = after;
+  const grounds: PaymentGround[] = [];
+  if (lineId) grounds.push('in-a-statement');
+  if (operatorLoss > 0 || target?.kind === 'operator') grounds.push('operator-pays');
+
+  const undone = target ? 'credited' : 'paidOut';
+  return {
+    subject: { id: paymentId, name: paymentTitle(payment.number, (target ?? payment.counterparty).name) },
+    basis: [linkedId, lineId, operatorLoss],
+    before: { ...before, [undone]: amount },
+    after: { ...after, [undone]: 0, ...(target && { target }), grounds },
+    alone: grounds.length === 0,
+    async apply() {
+      await draft();
+      work.update(
+        'bankPayments',
+        paymentId,
+        lineId
+          ? { status: 'unmatched', cause: 'reversed', target: null, note }
+          : { status: 'reversed', note },
+      );
+      return { operatorLoss };
+    },
+  };
 };

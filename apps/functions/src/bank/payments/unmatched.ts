@@ -1,7 +1,8 @@
 import { bankDetailsInput, refuse, type BankPayment } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
 import type { Work } from '../../core/store/work';
-import { creditAndInvest, needTarget } from './credit';
+import { needTarget } from './credit';
+import { directCredit } from './directing';
 import { queuePayout } from '../../transfers/queuePayout';
 
 async function needUnmatched(work: Work, paymentId: string): Promise<BankPayment> {
@@ -9,10 +10,18 @@ async function needUnmatched(work: Work, paymentId: string): Promise<BankPayment
   return payment.status === 'unmatched' ? payment : refuse({ reason: 'payment-already-resolved' });
 }
 
-export const assignPayment: Handler<'assignPayment'> = async (work, { paymentId, to, targetId }) => {
+export const assignPayment: Handler<'assignPayment'> = async (work, { paymentId, to, targetId }, author) => {
   const payment = await needUnmatched(work, paymentId);
-  await creditAndInvest(work, payment, await needTarget(work, { kind: to, id: targetId }, payment.date));
-  return null;
+  const target = await needTarget(work, { kind: to, id: targetId }, payment.date);
+  const money = { ...payment, payer: payment.counterparty, record: () => payment };
+  const proposed = await directCredit(work, money, target, author.id);
+  return {
+    ...proposed,
+    async apply(approver) {
+      await proposed.apply(approver);
+      return null;
+    },
+  };
 };
 
 export const returnPayment: Handler<'returnPayment'> = async (work, { paymentId, ...bank }) => {

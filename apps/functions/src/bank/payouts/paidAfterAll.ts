@@ -11,6 +11,7 @@ import { alertAdmins } from '../../core/messaging/alerts';
 import { notify } from '../../core/messaging/notify';
 import type { Work } from '../../core/store/work';
 import { countAsReturned } from '../../servicing/borrowerPayouts';
+import { addDebt } from '../../wallet/debts';
 import { putBack } from './settlement';
 
 /** Stopping an order here does not reach the bank, if it has been sent there. */
@@ -72,6 +73,7 @@ export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopeck
     amount = Math.min(payout.amount, (await work.need('wallets', userId)).available);
     postUnlessZero(work, { ...row, type: 'withdrawal', amount, from: availableOf(userId) });
     notify(work, userId, { kind: 'withdrawal-settled', amount: payout.amount });
+    await addDebt(work, userId, payout.amount - amount, linkedId);
   } else if (kind === 'excess' && loanId) {
     await reclaimExcess(work, loanId, payout);
     // All of it has reached the borrower. The revision has the operator put back what the account did not hold.

@@ -5,6 +5,7 @@ import { notify } from '../../core/messaging/notify';
 import { loanPayoutFailed } from '../../servicing/borrowerPayouts';
 import { issueLoan } from '../../servicing/issue';
 import type { Work } from '../../core/store/work';
+import { collectDebt } from '../../wallet/debts';
 import { recordLine } from '../records';
 import { refuseBlockedPayees } from './batches';
 
@@ -53,7 +54,10 @@ export async function fail(work: Work, payout: Payout, cause: string): Promise<v
   const { amount, loanId, userId } = payout;
   await putBack(work, payout, cause);
   if (loanId) await loanPayoutFailed(work, payout, cause);
-  else if (userId) notify(work, userId, { kind: 'withdrawal-failed', amount });
+  else if (userId) {
+    notify(work, userId, { kind: 'withdrawal-failed', amount });
+    await collectDebt(work, userId);
+  }
 }
 
 async function needInFlight(work: Work, payoutId: string): Promise<Payout> {

@@ -20,9 +20,11 @@ type Match = { target: PaymentTarget; cause: null } | { target: PaymentTarget | 
 
 export type Imported = Partial<Match> & { outcome: LineOutcome };
 
-/** The id under which an investor would have the payer's INN, if that is one. */
-export const payerRecordOf = ({ counterparty: { inn } }: StatementLine): string[] =>
-  /^\d{10,12}$/.test(inn) ? [innRecordId('investor', inn)] : [];
+/** The id under which a client in this role would have the payer's INN, if that is one. */
+const payerRecordAs = (role: 'investor' | 'borrower', { counterparty: { inn } }: StatementLine): string[] =>
+  /^\d{10,12}$/.test(inn) ? [innRecordId(role, inn)] : [];
+
+export const payerRecordOf = (line: StatementLine): string[] => payerRecordAs('investor', line);
 
 async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
   const suggest = async (cause: UnmatchedCause, id?: string): Promise<Match> => ({
@@ -52,6 +54,33 @@ async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
     : { target, cause: 'not-the-owner' };
 }
 
+async function isFromClient(work: Work, line: StatementLine): Promise<boolean> {
+  const ids = [...payerRecordOf(line), ...payerRecordAs('borrower', line)];
+  await work.load(ids.map((id) => ['innClaims', id]));
+  return ids.some((id) => work.peek('innClaims', id));
+}
+
+/** Whether a line bears out whom its hand entry credited. */
+async function bearsOut(
+  work: Work,
+  line: StatementLine,
+  match: Match,
+  credited: PaymentTarget,
+): Promise<boolean> {
+  const namesIt = match.target?.id === credited.id;
+  if (!match.cause || (namesIt && match.cause === 'returned-payout')) return namesIt;
+  const isFrom = async (userId: string): Promise<boolean> =>
+    isPaidByOwner(line.counterparty, await ownerOf(work, userId));
+  if (credited.kind === 'investor') return isFrom(credited.id);
+  if (
+    credited.kind === 'loan' &&
+    (namesIt || (await isFrom((await work.need('loans', credited.id)).borrowerId)))
+  )
+    return true;
+  // A loan and the operator take anyone's money, unless it seems to be another client's.
+  return !match.target && !(await isFromClient(work, line));
+}
+
 export async function importIncoming(work: Work, line: StatementLine): Promise<Imported> {
   const { id, amount, entryKey } = line;
   const entries = entryKey ? datedNear(line.date, await handEntriesAt(work, entryKey)) : [];
@@ -59,13 +88,14 @@ export async function importIncoming(work: Work, line: StatementLine): Promise<I
 
   let match = await matchIncoming(work, line);
   const entry = entries.find((each) => each.lineId === null);
-  if (entry && (match.cause || match.target.id === entry.target?.id)) {
+  if (entry?.target && (await bearsOut(work, line, match, entry.target))) {
     confirmRecord(work, entry.id, line);
-    if (entry.target?.kind === 'loan' && entry.rowId && entry.date !== line.date)
+    if (entry.target.kind === 'loan' && entry.rowId && entry.date !== line.date)
       await redateRepayment(work, entry.target.id, entry.rowId, line.date);
     return { outcome: 'known' };
   }
-  if (entry) match = { target: match.target, cause: 'entered-for-another' };
+  if (entry)
+    match = { target: match.cause === 'not-the-owner' ? null : match.target, cause: 'entered-for-another' };
 
   const rowId = match.cause && post(work, { type: 'receipt', amount, from: 'bank', to: 'unmatched' });
   const payment = recordLine(work, line, { id, status: 'unmatched', entryKey, lineId: id, rowId, ...match });

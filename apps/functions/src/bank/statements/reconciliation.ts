@@ -5,7 +5,6 @@ import {
   refuse,
   sum,
   type AccountKind,
-  type Kopecks,
   type Reconciliation,
 } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
@@ -19,7 +18,7 @@ import { IMPORT_QUEUE } from './imports';
 import { statedBalance } from './latest';
 
 type BankBalance = Pick<Reconciliation, 'date' | 'bankBalance'>;
-type Reading = Pick<Reconciliation, 'movedSince' | 'claims' | 'difference'>;
+type Reading = Required<Pick<Reconciliation, 'movedSince' | 'unconfirmed' | 'claims' | 'difference'>>;
 
 const MOST_READINGS = 8;
 
@@ -29,10 +28,19 @@ async function readBooks(store: Store, { date, bankBalance }: BankBalance): Prom
     .map(async ([kind, { line }]) => [line, await totalOfKind(store, kind as AccountKind)]);
   const books: Reading['claims'] = Object.fromEntries(await Promise.all(lines));
   let movedSince = 0;
-  for await (const payment of store.scan(store.collection('bankPayments').where('date', '>', date)))
+  // A later hand entry adds to both sides, so the difference cannot show one that was made up.
+  let unconfirmed = 0;
+  for await (const payment of store.scan(store.collection('bankPayments').where('date', '>', date))) {
     movedSince += bankMovement(payment);
+    if (payment.status === 'credited' && !payment.lineId) unconfirmed += payment.amount;
+  }
 
-  return { movedSince, claims: books, difference: bankBalance + movedSince - sum(Object.values(books)) };
+  return {
+    movedSince,
+    unconfirmed,
+    claims: books,
+    difference: bankBalance + movedSince - sum(Object.values(books)),
+  };
 }
 
 /** The sums are not one snapshot, so a difference counts only once two readings in a row agree on it. */
@@ -40,7 +48,7 @@ async function reconcileWith(
   store: Store,
   bank: BankBalance,
   run: Pick<Reconciliation, 'id' | 'requestedByName'>,
-): Promise<Kopecks> {
+): Promise<Reading> {
   let reading = await readBooks(store, bank);
   for (let count = 1; reading.difference !== 0 && count < MOST_READINGS; count++) {
     const earlier = reading;
@@ -50,7 +58,7 @@ async function reconcileWith(
   await store.guarded((work) =>
     work.set('reconciliations', { ...run, ...bank, ...reading, createdAt: work.now }),
   );
-  return reading.difference;
+  return reading;
 }
 
 export const reconcile: Handler<'reconcile'> = async ({ store, today }, input, caller) => {
@@ -58,8 +66,11 @@ export const reconcile: Handler<'reconcile'> = async ({ store, today }, input, c
   const bank = input.bank ?? (await statedBalance(store)) ?? refuse({ reason: 'no-statement' });
   if (bank.date > today) refuse({ reason: 'bank-date-in-future' });
   const id = newId();
-  const difference = await reconcileWith(store, bank, { id, requestedByName: caller.staffName });
-  const result = { reconciliationId: id, difference };
+  const { difference, unconfirmed } = await reconcileWith(store, bank, {
+    id,
+    requestedByName: caller.staffName,
+  });
+  const result = { reconciliationId: id, difference, unconfirmed };
   await store.guarded((work) => recordAction(work, caller, { command: 'reconcile', input, result }));
   return result;
 };
@@ -70,7 +81,7 @@ export const reconcileDaily: Sweep = {
   async run({ store, today, services }) {
     const bank = await statedBalance(store);
     if (!bank || (await isQueueBusy(store.scratch(), IMPORT_QUEUE))) return;
-    const difference = await reconcileWith(store, bank, { id: today, requestedByName: null });
+    const { difference } = await reconcileWith(store, bank, { id: today, requestedByName: null });
     if (difference !== 0)
       services.log.error('The bank and the books differ', { difference, date: bank.date });
   },

@@ -8,10 +8,9 @@ import {
   type Proposal,
   type SecondedCommand,
 } from '@lepta/domain';
-import { derivedId } from '../store/ids';
+import { derivedId, newId } from '../store/ids';
 import type { Work } from '../store/work';
 import type { Subject } from '../subject';
-import { proposal } from './approvals';
 import type { Caller, OnceHandler, Proposed, SecondedHandler } from './handlers';
 
 type AnyHandler = SecondedHandler<unknown, unknown, unknown>;
@@ -48,8 +47,13 @@ export const proposing =
 
     const record = { command, input, subjectId: subject.id, subjectName: subject.name, basis, before, after };
     const approval = {
-      ...proposal(work, caller),
       ...record,
+      id: newId(),
+      status: 'pending',
+      proposedBy: caller.id,
+      proposedByName: caller.staffName,
+      createdAt: work.now,
+      decidedBy: null,
       decidedByName: null,
       decidedAt: null,
     } as Proposal;

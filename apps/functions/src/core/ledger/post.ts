@@ -14,7 +14,10 @@ function adjust(work: Work, account: Account, change: Kopecks): void {
 
   const wallet = work.peek(collection, id);
   // A held reservation vouches for reserved money. Nothing vouches for available money but the wallet.
-  assert(wallet ? wallet[field] >= 0 : kind === 'reserved', `${account} would be overdrawn, or was not read`);
+  assert(
+    wallet ? (wallet[field] ?? 0) >= 0 : kind === 'reserved',
+    `${account} would be overdrawn, or was not read`,
+  );
 }
 
 /** Drafts a row together with both balances, and returns its id. Nothing else changes a balance. */

@@ -18,6 +18,7 @@ export type SentNotice = Notice & {
     | 'installment-due'
     | 'repayment-received'
     | 'repayment-reversed'
+    | 'debt-arose'
     | 'loan-overdue'
     | 'loan-defaulted'
     | 'loan-repaid'

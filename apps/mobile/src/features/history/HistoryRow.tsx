@@ -14,6 +14,7 @@ const ICONS: Partial<Record<HistoryEntry['type'], IconName>> = {
   fee: 'percent-outline',
   refund: 'arrow-u-left-top',
   reversal: 'cancel',
+  debt: 'undo-variant',
 };
 
 interface HistoryRowProps {

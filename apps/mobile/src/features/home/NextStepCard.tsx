@@ -19,7 +19,7 @@ const STEPS: Record<Step, { number: number; icon: IconName; leadsTo: 'Identity' 
 
 function nextStep(kycStatus: KycStatus, portfolio: Portfolio): Step | null {
   if (kycStatus !== 'approved') return kycStatus;
-  if (holdingGroupsOf(portfolio).length > 0) return null;
+  if (holdingGroupsOf(portfolio).length > 0 || portfolio.wallet.debt) return null;
   return portfolio.wallet.available < MIN_INVESTMENT ? 'deposit' : 'invest';
 }
 

@@ -1,3 +1,4 @@
+import { spendable } from '@lepta/domain';
 import { FigureTile, Hero, usePrivateFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { ReturnTiles } from '@/features/portfolio/ReturnTiles';
@@ -18,7 +19,7 @@ export function WalletHero({ wallet, value, rate, overdue, incomeThisMonth }: Po
     <Hero
       testID="wallet-available"
       label={t('available')}
-      value={money(wallet.available)}
+      value={money(spendable(wallet))}
       action={<HideBalancesButton />}
     >
       <ReturnTiles

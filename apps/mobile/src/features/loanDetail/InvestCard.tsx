@@ -3,6 +3,7 @@ import {
   remainingYearlyLimit,
   rubles,
   smallestInvestment,
+  spendable,
   type Buyer,
   type Instant,
   type Prospect,
@@ -92,7 +93,7 @@ export function InvestCard({ prospect, buyer, form, now }: InvestCardProps): Rea
         )}
         <ListRow
           title={t('invest.deposit')}
-          caption={t('invest.available', { amount: money(buyer.wallet.available) })}
+          caption={t('invest.available', { amount: money(spendable(buyer.wallet)) })}
           onPress={() => navigate('Deposit')}
         />
         {remaining !== null && (

@@ -14,6 +14,7 @@ const LOOKS: Record<Headline, [IconName, Tone]> = {
   'qualification-rejected': ['certificate-outline', 'error'],
   'bank-account-changed': ['bank-outline', 'info'],
   deposit: ['arrow-bottom-left', 'success'],
+  'debt-arose': ['undo-variant', 'warning'],
   'deposit-reversed': ['undo-variant', 'warning'],
   'withdrawal-settled': ['arrow-top-right', 'primary'],
   'withdrawal-failed': ['undo-variant', 'error'],

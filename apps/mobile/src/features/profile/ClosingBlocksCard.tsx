@@ -12,6 +12,7 @@ export function ClosingBlocksCard({ blocks }: { blocks: ClosingBlock[] }): React
   const openTab = useOpenTab();
   const remedies: Partial<Record<ClosingBlock['kind'], () => void>> = {
     balance: () => navigate('Withdraw'),
+    debt: () => navigate('Deposit'),
     reserved: () => openTab('Portfolio'),
     positions: () => openTab('Portfolio'),
     collections: () => openTab('Portfolio'),

@@ -1,4 +1,5 @@
 import { autoInvestSettingsOf, useDocument } from '@lepta/client';
+import { spendable } from '@lepta/domain';
 import { Amount, Card, DividedList, ListRow, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -13,7 +14,7 @@ export function WalletCard(): ReactNode {
   return (
     <Card
       title={t('section.wallet')}
-      action={wallet && <Amount variant="subheading" value={wallet.available} />}
+      action={wallet && <Amount variant="subheading" value={spendable(wallet)} />}
     >
       <WalletButtons />
       <DividedList>

@@ -76,6 +76,7 @@ export const closingStrings = defineStrings('closing', {
     block: {
       frozen: { title: 'Операции приостановлены', hint: 'Напишите в поддержку' },
       balance: { title: 'Кошелёк', hint: 'Выведите деньги на свой счёт' },
+      debt: { title: 'Долг перед платформой', hint: 'Пополните кошелёк на эту сумму' },
       reserved: { title: 'Резерв', hint: 'Отмените вложения в займы на сборе' },
       payouts: { title: 'В пути', hint: 'Дождитесь, когда банк проведёт перевод' },
       positions: { title: 'Займы в портфеле', hint: 'Продайте их или дождитесь погашения' },
@@ -98,6 +99,7 @@ export const closingStrings = defineStrings('closing', {
     block: {
       frozen: { title: 'The account is frozen', hint: 'Contact support' },
       balance: { title: 'Wallet', hint: 'Withdraw the money to your bank' },
+      debt: { title: 'Owed to the platform', hint: 'Deposit this sum to repay it' },
       reserved: { title: 'Reserved', hint: 'Cancel your investments in loans still raising' },
       payouts: { title: 'In transit', hint: 'Wait for the bank to settle the transfer' },
       positions: { title: 'Loans in your portfolio', hint: 'Sell them, or wait until they are repaid' },

@@ -2,6 +2,10 @@ import { defineStrings } from '@lepta/ui';
 
 export const walletStrings = defineStrings('wallet', {
   ru: {
+    debt: {
+      title: 'Долг перед платформой: {{amount}}',
+      hint: 'Мы отменили ошибочное зачисление, когда деньги уже ушли из кошелька. Долг погасят пополнения и другие поступления, без процентов.',
+    },
     field: {
       purpose: 'Назначение платежа',
       amount: 'Сумма',
@@ -71,6 +75,10 @@ export const walletStrings = defineStrings('wallet', {
     },
   },
   en: {
+    debt: {
+      title: 'You owe the platform {{amount}}',
+      hint: 'We took back a credit made in error after the money had left your wallet. Deposits and other credits repay it, with no interest.',
+    },
     field: {
       purpose: 'Payment purpose',
       amount: 'Amount',

@@ -1,6 +1,7 @@
 import { FailureBanner, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
+import { DebtBanner } from '@/features/wallet/DebtBanner';
 import { DepositDetails } from '@/features/wallet/DepositDetails';
 import { walletStrings } from '@/features/wallet/strings';
 import { useMe } from '@/hooks';
@@ -12,6 +13,7 @@ export function DepositScreen({ navigation }: ScreenProps<'Deposit'>): ReactNode
   return (
     <Screen title={t('deposit.title')} subtitle={t('deposit.subtitle')}>
       {frozen && <FailureBanner error={{ reason: 'account-frozen' }} />}
+      <DebtBanner />
       {reference ? (
         <DepositDetails reference={reference} />
       ) : (

@@ -11,6 +11,7 @@ import { HoldBanner } from '@/features/money';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { usePortfolio } from '@/features/portfolio/usePortfolio';
 import { StatsCard } from '@/features/stats/StatsCard';
+import { DebtBanner } from '@/features/wallet/DebtBanner';
 import { useMe } from '@/hooks';
 
 export function HomeScreen(): ReactNode {
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactNode {
       <QueryContent query={usePortfolio()}>
         {(portfolio) => (
           <>
+            <DebtBanner />
             <NextStepCard {...portfolio} />
             <FadeInView>
               <WalletHero {...portfolio} />

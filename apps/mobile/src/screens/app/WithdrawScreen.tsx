@@ -1,4 +1,4 @@
-import { accountTail, rublesInput } from '@lepta/domain';
+import { accountTail, rublesInput, spendable } from '@lepta/domain';
 import {
   Card,
   Chip,
@@ -20,6 +20,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Screen } from '@/components';
 import { HoldBanner, MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
+import { DebtBanner } from '@/features/wallet/DebtBanner';
 import { walletStrings } from '@/features/wallet/strings';
 import { useSavedAccount } from '@/features/wallet/useSavedAccount';
 import { useWallet } from '@/hooks';
@@ -32,6 +33,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
   const { money, typedMoney } = useFormat();
   const own = usePrivateFormat();
   const wallet = useWallet().data;
+  const available = wallet ? spendable(wallet) : 0;
   const account = useSavedAccount();
   const action = useMoneyAction('withdraw');
   const form = useZodForm(withdrawalForm, { amount: '' });
@@ -55,13 +57,14 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
       {wallet && (
         <Hero
           label={t('withdraw.available')}
-          value={own.money(wallet.available)}
+          value={own.money(available)}
           caption={
             wallet.reserved > 0 ? t('withdraw.reserved', { amount: own.money(wallet.reserved) }) : undefined
           }
         />
       )}
       {!action.error && <HoldBanner />}
+      <DebtBanner />
       <QueryContent query={account}>
         {(saved) =>
           saved ? (
@@ -73,9 +76,9 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
                   label={t('field.amount')}
                   onChange={action.reset}
                 />
-                {!!wallet?.available && (
+                {available > 0 && (
                   <Row>
-                    <Chip label={t('withdraw.all')} onPress={() => fill(wallet.available)} />
+                    <Chip label={t('withdraw.all')} onPress={() => fill(available)} />
                   </Row>
                 )}
               </Card>
