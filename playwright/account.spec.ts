@@ -180,5 +180,5 @@ test('a client moves their sign-in with a code to each contact', async ({ platfo
   await press(page, 'Done');
 
   await expect(page.getByRole('button', { name: 'Change phone or e-mail' })).toContainText('22-22');
-  await expect(page.getByText(/on hold until 4\sMar\s2027/)).toBeVisible();
+  await expect(page.getByRole('status').getByText(/on hold until 4\sMar\s2027/)).toBeVisible();
 });
