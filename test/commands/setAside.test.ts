@@ -174,3 +174,20 @@ test('lines behind a damaged profile, loan or payout are booked, and stop no oth
   ]);
   expect(await platform.store.need('payouts', payout.id)).toMatchObject({ status: 'settled' });
 });
+
+test('a payout that is lost once settled is named, and not booked again by an overlapping file', async ({
+  platform,
+  desk,
+}) => {
+  const payout = await desk.withdrawal();
+  await desk.import([paidOut(payout)]);
+  const document = platform.services.connection.firestore.doc(`payouts/${payout.id}`);
+  const settled = (await document.get()).data();
+  await document.delete();
+  await desk.import([paidOut(payout)], payout.amount);
+  expect(await desk.house('bank')).toBe(0);
+  expect(await itemsSetAside(platform)).toMatchObject([{ cause: `Error: not-found (${document.path})` }]);
+
+  await document.set(settled);
+  expect([await retryAll(platform, desk.staff), await desk.house('bank')]).toEqual([[], 0]);
+});

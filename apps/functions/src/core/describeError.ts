@@ -1,5 +1,8 @@
 import { cutText } from '@lepta/domain';
 
-/** An error in a line, or the first of several. */
-export const describeError = (error: unknown): string =>
-  cutText(String(error instanceof AggregateError ? error.errors[0] : error), 500);
+/** An error in a line, or the first of several. A refusal for a missing document names it as its cause. */
+export function describeError(error: unknown): string {
+  const first: unknown = error instanceof AggregateError ? error.errors[0] : error;
+  const cause = first instanceof Error && typeof first.cause === 'string' ? ` (${first.cause})` : '';
+  return cutText(String(first) + cause, 500);
+}

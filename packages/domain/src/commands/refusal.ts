@@ -47,8 +47,8 @@ export type RefusalReason = Refusal['reason'];
 export class Refused extends Error {
   readonly refusal: Refusal;
 
-  constructor(refusal: Refusal) {
-    super(refusal.reason);
+  constructor(refusal: Refusal, options?: ErrorOptions) {
+    super(refusal.reason, options);
     this.refusal = refusal;
   }
 }

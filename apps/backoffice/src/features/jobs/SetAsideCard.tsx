@@ -62,10 +62,6 @@ function ItemRow({ item }: { item: SetAsideItem }): ReactNode {
             {[...missed, format.age(item.createdAt, now)].join(' · ')}
           </Text>
         </Stack>
-        {item.status === 'retrying' && <Badge tone="info" label={t('aside.retrying')} />}
-        {item.status === 'waiting' && retriedAt !== null && (
-          <Badge tone="error" label={t('aside.retryFailed', { age: format.age(retriedAt, now) })} />
-        )}
         {heldFor(item) > 0 ? (
           <Text variant="label">{format.money(heldFor(item))}</Text>
         ) : (
@@ -77,6 +73,10 @@ function ItemRow({ item }: { item: SetAsideItem }): ReactNode {
         {item.cause}
       </Text>
       <Row wrap gap={12}>
+        {item.status === 'retrying' && <Badge tone="info" label={t('aside.retrying')} />}
+        {item.status === 'waiting' && retriedAt !== null && (
+          <Badge tone="error" label={t('aside.retryFailed', { age: format.age(retriedAt, now) })} />
+        )}
         <Text variant="caption" color="secondary" selectable>
           {`${collection}/${recordId}`}
         </Text>

@@ -1,8 +1,9 @@
-import type { PreviewLine, StatementLine } from '@lepta/domain';
+import type { BankPayment, PreviewLine, StatementLine } from '@lepta/domain';
 import { isolatingFaults } from '../../core/jobs/faults';
 import { post } from '../../core/ledger/post';
 import type { Store } from '../../core/store/store';
 import type { Work } from '../../core/store/work';
+import { referencesOf } from '../../transfers/references';
 import { datedNear, handEntriesAt } from '../payments/handEntry';
 import { recordLine } from '../records';
 import { importLines } from './matching';
@@ -15,16 +16,25 @@ const HOLDING = {
   out: { status: 'charged', outcome: 'charge', row: { type: 'charge', from: 'operator', to: 'bank' } },
 } as const;
 
-async function isEnteredByHand(work: Work, { entryKey, date }: StatementLine): Promise<boolean> {
-  const entries = entryKey ? await handEntriesAt(work, entryKey) : [];
-  return datedNear(date, entries).some(({ lineId }) => lineId === null);
+/** Whether its money is in the books already, if only by a hand entry or as a payout's settlement. */
+async function isBooked(work: Work, line: StatementLine): Promise<boolean> {
+  if (await work.get('bankPayments', line.id)) return true;
+  const awaitsIt = ({ lineId }: BankPayment): boolean => lineId === null || lineId === line.id;
+  if (line.entryKey) return datedNear(line.date, await handEntriesAt(work, line.entryKey)).some(awaitsIt);
+
+  await work.load(line.references.map((id) => ['references', id]));
+  const records = await Promise.all(
+    referencesOf(work, line).map(({ targetId }) => work.get('bankPayments', targetId)),
+  );
+  return records.some(
+    (record) => record?.status === 'settled' && record.amount === line.amount && awaitsIt(record),
+  );
 }
 
 /** Books a line that a damaged record keeps from being matched, so that the books still agree with the bank. */
 export async function holdLine(work: Work, line: StatementLine): Promise<PreviewLine> {
   const { id, amount } = line;
-  if ((await work.get('bankPayments', id)) || (await isEnteredByHand(work, line)))
-    return { ...line, outcome: 'known', cause };
+  if (await isBooked(work, line)) return { ...line, outcome: 'known', cause };
   const { status, outcome, row } = HOLDING[line.direction];
   recordLine(work, line, {
     id,

@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { moscowDay, refuse, type Day, type Instant } from '@lepta/domain';
+import { moscowDay, Refused, type Day, type Instant } from '@lepta/domain';
 import type { DocumentData, DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
 import type { Stored, StoredName } from './collections';
 import { MAX_COMMIT_BYTES, writeBytes } from './commitSize';
@@ -63,7 +63,9 @@ export class Work {
 
   /** As `get`, but refuses with `not-found`. */
   async need<Name extends StoredName>(name: Name, id: string): Promise<Stored[Name]> {
-    return (await this.get(name, id)) ?? refuse({ reason: 'not-found' });
+    const document = await this.get(name, id);
+    if (!document) throw new Refused({ reason: 'not-found' }, { cause: `${name}/${id}` });
+    return document;
   }
 
   async list<Document>(query: Query<Document>): Promise<Document[]> {

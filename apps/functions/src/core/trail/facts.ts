@@ -77,7 +77,7 @@ function mainRecord(records: Seen[]): AuditEntry['record'] {
   return null;
 }
 
-/** The sum that was typed, or else that of the batch, payouts, payments, ledger rows or loan. */
+/** The sum that was typed, or else that of the batch, payouts, payments, ledger rows, items set aside or loan. */
 function amountOf(input: unknown, records: Seen[]): Kopecks | null {
   const amountsIn = (name: StoredName): Kopecks[] => latestIn(records, name).map(({ amount }) => amount);
   const candidates: Kopecks[][] = [
@@ -89,6 +89,7 @@ function amountOf(input: unknown, records: Seen[]): Kopecks | null {
       .slice(0, 1)
       .map(({ collection }) => amountsIn(collection)),
     movedIn(records).map(({ amount }) => amount),
+    latestIn(records, 'setAside').flatMap(({ held }) => Object.values<Kopecks>(held ?? {})),
     amountsIn('loans'),
   ];
   const amounts = candidates.find((each) => each.length > 0 && each.every(Number.isSafeInteger));
