@@ -98,5 +98,5 @@ export function FindingCard({ finding }: { finding: AuditFinding }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
-  value: { width: 150 },
+  value: { minWidth: 150 },
 });
