@@ -65,7 +65,7 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
   addStaff: {
     title: { ru: 'Новый сотрудник', en: 'New member' },
     effect: {
-      ru: 'Сотрудник сможет входить и подтверждать действия коллег. Убедитесь, что знаете его и что этот контакт принадлежит ему.',
+      ru: 'Сотрудник сможет входить и утверждать действия коллег. Убедитесь, что знаете его и что этот контакт принадлежит ему.',
       en: 'They can sign in and approve what colleagues propose. Make sure that you know them, and that this contact is theirs.',
     },
     page: () => ['Staff'],

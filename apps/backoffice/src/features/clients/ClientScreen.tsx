@@ -15,12 +15,13 @@ import {
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
+import { RecordProposals } from '../approvals/RecordProposals';
 import { ClientActions } from './ClientActions';
 import { ClientIdentityCards } from './ClientIdentityCards';
 import { ClientStatusBadge } from './ClientStatusBadge';
-import { SignInNotes } from './SignInNotes';
 import { ClientTables } from './ClientTables';
 import { AutoInvestCard, LimitCard } from './investingCards';
+import { HoldBanner } from './HoldBanner';
 import { InvestorMoneyCard } from './InvestorMoney';
 import { clientsStrings } from './strings';
 
@@ -46,7 +47,8 @@ function ClientFile({ user }: { user: User }): ReactNode {
   const hasWallet = user.role === 'investor' && user.kycStatus === 'approved';
   return (
     <>
-      <SignInNotes user={user} />
+      <RecordProposals subjectId={user.id} />
+      <HoldBanner user={user} />
       <Grid minWidth={380} gap={20}>
         <Stack gap={20}>
           <ClientIdentityCards user={user} />

@@ -4,6 +4,7 @@ import { Badge, Banner, DividedList, LabelValueRow, Row, type Tone, useFormat, u
 import type { ReactNode } from 'react';
 import { Link } from '../../components';
 import { useStaff } from '../../hooks';
+import { HoldBanner } from '../clients/HoldBanner';
 import { TargetLink } from '../payments/TargetLink';
 import { PayoutControls } from './PayoutControls';
 import { PayoutFlags } from './PayoutFlags';
@@ -39,6 +40,7 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
   return (
     <>
       {isInFlight(payout) && client?.frozen && <Banner tone="error" message={t('frozen')} />}
+      {isInFlight(payout) && client && <HoldBanner user={client} />}
       {isInFlight(payout) && proposal && (
         <Banner message={t(proposal.command === 'createBatch' ? 'proposed.batch' : 'proposed.settle')}>
           {mayCall(proposal.command) && (

@@ -25,7 +25,7 @@ export const notificationStrings = defineStrings('notifications', {
       returned: 'Вернём вам: {{amount}}',
       short: 'Доплатите: {{amount}}',
     },
-    signIn: { former: 'Прежний: {{contact}}', until: 'До {{until}}' },
+    signIn: { notYou: 'Если вы этого не просили, напишите в поддержку', until: 'До {{until}}' },
     title: {
       'identity-approved': 'Проверка личности пройдена',
       'identity-rejected': 'Анкету нужно исправить',
@@ -89,7 +89,7 @@ export const notificationStrings = defineStrings('notifications', {
       returned: 'Coming back to you: {{amount}}',
       short: 'Still to pay: {{amount}}',
     },
-    signIn: { former: 'It was {{contact}}', until: 'Until {{until}}' },
+    signIn: { notYou: 'If you did not ask for this, contact support', until: 'Until {{until}}' },
     title: {
       'identity-approved': 'Identity check approved',
       'identity-rejected': 'Your details need correcting',

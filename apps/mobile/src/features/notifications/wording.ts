@@ -1,4 +1,4 @@
-import { formatIdentifier, type FeedEntry } from '@lepta/domain';
+import type { FeedEntry } from '@lepta/domain';
 import type { Format, Translate } from '@lepta/ui';
 import type { notificationStrings } from './strings';
 
@@ -36,8 +36,7 @@ export function consequencesOf(notice: AnyNotice, t: Say, { money }: Format): st
 
 export function detailOf(notice: AnyNotice, t: Say, format: Format): string {
   if ('cause' in notice) return notice.cause;
-  if (notice.kind === 'identifier-changed')
-    return t('signIn.former', { contact: formatIdentifier(notice.to) });
+  if (notice.kind === 'identifier-changed') return t('signIn.notYou');
   if (notice.kind === 'money-held') return t('signIn.until', { until: format.dateTime(notice.until) });
   if ('accountTail' in notice) return t('detail.account', { tail: notice.accountTail });
   if ('dueDate' in notice) return t('detail.due', { amount: notice.amount, dueDate: notice.dueDate });

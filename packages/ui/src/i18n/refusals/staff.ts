@@ -19,7 +19,7 @@ export const staffRefusals: RefusalWording<StaffRefusal> = {
     en: `From ${format.numericDay(from)} there would be more than ${most} days off in a row. Check the dates.`,
   }),
   'second-admin-first': {
-    ru: 'Сначала добавьте второго администратора: он будет подтверждать остальных сотрудников.',
+    ru: 'Сначала добавьте второго администратора: он будет утверждать остальных сотрудников.',
     en: 'Add a second admin first: they will approve every other member.',
   },
   'closes-client-account': {
