@@ -3,7 +3,6 @@ import { expect } from 'vitest';
 import { emailOf } from '../../dev/demoLogins';
 import { callSeconded } from '../../dev/driver/approvals';
 import { DemoBank } from '../../dev/driver/demoBank';
-import { callSeconded } from '../../dev/driver/approvals';
 import { deposit, settlePayout } from '../../dev/driver/money';
 import { addBorrower, addInvestor, addStaff } from '../../dev/driver/people';
 import { importStatement, paidIn } from '../../dev/driver/statements';
