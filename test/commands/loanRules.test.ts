@@ -3,7 +3,6 @@ import { describe, expect } from 'vitest';
 import { callSeconded } from '../../dev/driver/approvals';
 import { bankDetails, personInn } from '../../dev/driver/fictional';
 import { invest } from '../../dev/driver/investing';
-import { callSeconded } from '../../dev/driver/approvals';
 import { acceptTerms, applyForLoan, offerTerms } from '../../dev/driver/loans';
 import { repay } from '../../dev/driver/money';
 import { addBorrower, addStaff, setUpOperator } from '../../dev/driver/people';
