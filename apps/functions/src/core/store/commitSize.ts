@@ -35,18 +35,19 @@ for (const { collectionGroup, fieldPath, indexes } of config.fieldOverrides)
 for (const { collectionGroup, fields } of config.indexes)
   indexesOf(collectionGroup).composite.push(fields.map(({ fieldPath }) => fieldPath.replace(/\..*/, '')));
 
-const textBytes = (text: string): number => Buffer.byteLength(text) + 1;
+/** Paths and the names of fields are ASCII. */
+const nameBytes = (name: string): number => name.length + 1;
 
 const isMap = (value: unknown): value is DocumentData =>
   typeof value === 'object' && value !== null && Object.getPrototypeOf(value) === Object.prototype;
 
 function valueBytes(value: unknown): number {
-  if (typeof value === 'string') return textBytes(value);
+  if (typeof value === 'string') return Buffer.byteLength(value) + 1;
   if (value === null || typeof value === 'boolean') return 1;
   if (Array.isArray(value)) return value.reduce((bytes: number, item) => bytes + valueBytes(item), 0);
   if (!isMap(value)) return 8;
   let bytes = 0;
-  for (const field in value) bytes += textBytes(field) + valueBytes(value[field]);
+  for (const field in value) bytes += nameBytes(field) + valueBytes(value[field]);
   return bytes;
 }
 
@@ -58,7 +59,7 @@ function singleFieldBytes(base: number, value: unknown, indexes: number): number
   if (Array.isArray(value)) return base * value.length + valueBytes(value);
   if (!isMap(value)) return indexes * (base + indexedBytes(value));
   let bytes = 0;
-  for (const field in value) bytes += singleFieldBytes(base + textBytes(field), value[field], indexes);
+  for (const field in value) bytes += singleFieldBytes(base + nameBytes(field), value[field], indexes);
   return bytes;
 }
 
@@ -75,12 +76,12 @@ function compositeBytes(base: number, values: unknown[]): number {
 /** These fields of a document, and their index entries so many times. */
 function documentBytes(path: string, data: DocumentData, entryChanges: number): number {
   const { single, composite } = indexesOf(path.slice(0, path.indexOf('/')));
-  const base = textBytes(path) + NAME_OVERHEAD + OVERHEAD;
+  const base = nameBytes(path) + NAME_OVERHEAD + OVERHEAD;
   const usual = single.get('*') ?? 2;
   let entries = 0;
   for (const field in data) {
     const indexes = single.get(field) ?? usual;
-    if (indexes > 0) entries += singleFieldBytes(base + textBytes(field), data[field], indexes);
+    if (indexes > 0) entries += singleFieldBytes(base + nameBytes(field), data[field], indexes);
   }
   for (const fields of composite)
     entries += compositeBytes(
