@@ -74,3 +74,32 @@ test('sign-in gives the reason for each refusal', async ({ platform, phone, inbo
   await type(code!);
   await expect(alert).toContainText('expired');
 });
+
+test('a stranger’s requests stop a new device, but not one that has signed out', async ({
+  platform,
+  phone,
+  backoffice,
+  signIn,
+}) => {
+  const admin = await addStaff(platform);
+  const [app, desk] = [await phone(admin), await backoffice(admin)];
+  await app.getByRole('button', { name: 'Sign out' }).click();
+  await app.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await desk.getByRole('button', { name: 'Sign out' }).click();
+  for (let sent = 0; sent < 10; sent++) {
+    await platform.call(null, 'requestCode', { identifier: admin.identifier });
+    platform.now += MINUTE;
+  }
+  await platform.sweep();
+
+  await app.getByRole('button', { name: 'Sign in' }).click();
+  await signIn(app, admin);
+  await expect(app.getByText('This is a staff account')).toBeVisible();
+  await signIn(desk, admin);
+  await desk.getByRole('button', { name: 'Sign out' }).click();
+
+  await desk.evaluate(() => localStorage.removeItem('lepta.device'));
+  await desk.getByTestId('identifier').fill(admin.identifier);
+  await desk.getByTestId('identifier').press('Enter');
+  await expect(desk.getByText(/Try again on 2\sMar\s2027 after 00:00 Moscow time/)).toBeVisible();
+});
