@@ -125,7 +125,7 @@ describe('closing an account', () => {
   });
 });
 
-describe('money that reaches a closed wallet after its owner has returned', () => {
+describe('money that reaches a closed wallet', () => {
   test('a recovery is forwarded once, and the owner is told', async ({ platform, desk, metered }) => {
     const { staff, investor: old } = desk;
     const { id: loanId } = await arrangeIssuedLoan(platform, staff, [[old, rubles(5000)]]);

@@ -71,7 +71,7 @@ test('a code does not pay an account that was saved after it was sent', async ({
   expect(await refusalOf(pending.confirm())).toMatchObject({ reason: 'quote-changed' });
 });
 
-test('a company is paid in its own name, and only a recent account is flagged', async ({
+test('a company is paid in its own name, and only a recent account or sign-in is flagged', async ({
   platform,
   desk: { staff },
 }) => {
@@ -86,7 +86,13 @@ test('a company is paid in its own name, and only a recent account is flagged', 
     payee: { name: company.name, inn: company.inn },
   });
   platform.now += NEW_ACCOUNT_DAYS * DAY;
-  expect(await withdraw()).toMatchObject({ accountIsNew: false });
+  expect(await withdraw()).toMatchObject({ accountIsNew: false, signInIsNew: false });
+
+  const change = { userId: company.id, identifier: 'new@example.com', cause: 'Потерян телефон' };
+  await callSeconded(platform, staff, 'changeIdentifier', change);
+  platform.now += 29 * DAY;
+  const { payoutId } = await platform.confirm(await platform.signIn(change.identifier), 'withdraw', { amount: 100 });
+  expect(await platform.store.need('payouts', payoutId)).toMatchObject({ signInIsNew: true });
 });
 
 test('a settled withdrawal leaves the bank, and a failed one returns to the wallet', async ({

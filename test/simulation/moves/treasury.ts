@@ -91,10 +91,17 @@ async function payInBatch(world: World) {
     for (const payout of chosen) bank.pay(payout, world.today);
 }
 
+async function payClosedWallet(world: World) {
+  const wallet = world.some('wallets', ({ closed, available }) => closed && available > 0);
+  const paid = wallet && (await world.call(world.staff.treasury, 'payClosedWallet', { userId: wallet.id }));
+  if (paid) world.withdrawn += world.mirror.get('payouts', paid.payoutId).amount;
+}
+
 export const treasuryMoves: Moves = {
   importStatement: [2, importStatement],
   resolvePayment: [4, resolvePayment],
   payByHand: [5, payByHand],
   payInBatch: [2, payInBatch],
+  payClosedWallet: [0.3, payClosedWallet],
   reconcile: [0.3, (world) => world.call(world.staff.treasury, 'reconcile', {})],
 };
