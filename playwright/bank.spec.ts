@@ -86,7 +86,7 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   expect((await exportCsv(page))[1]).toMatch(/;4500,00;4500,00;0,00;0,00$/);
 
   await openDesk(adminDesk, 'Audit trail');
-  await expect(adminDesk.getByRole('link', { name: 'Batch 1' })).toHaveCount(1);
+  await expect(adminDesk.getByRole('link', { name: 'Batch 1' })).toHaveCount(2);
   expect((await exportCsv(adminDesk)).map((line) => line.split(';', 2).join(': '))).toEqual(
     expect.arrayContaining([
       'Statement uploaded: kl_to_1c.txt',

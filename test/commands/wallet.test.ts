@@ -91,7 +91,9 @@ test('a company is paid in its own name, and only a recent account or sign-in is
   const change = { userId: company.id, identifier: 'new@example.com', cause: 'Потерян телефон' };
   await callSeconded(platform, staff, 'changeIdentifier', change);
   platform.now += 29 * DAY;
-  const { payoutId } = await platform.confirm(await platform.signIn(change.identifier), 'withdraw', { amount: 100 });
+  const { payoutId } = await platform.confirm(await platform.signIn(change.identifier), 'withdraw', {
+    amount: 100,
+  });
   expect(await platform.store.need('payouts', payoutId)).toMatchObject({ signInIsNew: true });
 });
 

@@ -8,17 +8,18 @@ import {
   type PaymentFigures,
   type Proposal,
   type QuoteOf,
+  type ScheduleType,
   type SecondedCommand,
   type StaffRole,
 } from '@lepta/domain';
-import type { Format } from '@lepta/ui';
+import type { commonStrings, Format, Translate } from '@lepta/ui';
 import type { Place } from '../../navigation/routes';
 import type { Wording } from '../auditTrail/actions';
 import { roleNames } from '../staff/useRoleNames';
 
 interface Fact<Value> {
   label: Wording;
-  show: (value: Value, format: Format, language: Language) => string;
+  show: (value: Value, format: Format, language: Language, common: Translate<typeof commonStrings>) => string;
 }
 
 /** How each field of a record is named and written, in the order shown. */
@@ -30,6 +31,9 @@ const shownAs =
 
 const text = shownAs<string>((value) => value);
 const textOrNone = shownAs<string | null>((value) => value || '—');
+const scheduleType = shownAs<ScheduleType>((value, _format, _language, common) =>
+  common(`scheduleType.${value}`),
+);
 const count = shownAs<number>((value, format) => format.number(value));
 const money = shownAs<Kopecks>((value, format) => format.money(value));
 const day = shownAs<Day | null>((value, format) => (value ? format.numericDay(value) : '—'));
@@ -46,6 +50,7 @@ interface ProposalKind<Name extends SecondedCommand> {
 }
 
 const loanPage = (loanId: string): Place => ['Loan', { loanId }];
+const allPayouts = (): Place => ['Payouts', { view: 'all' }];
 const reason = text('Причина', 'Reason');
 
 const paymentsPage = (): Place => ['Payments', { view: 'all' }];
@@ -115,7 +120,15 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
       en: 'The borrower gets the terms. Once they accept, the loan can be published.',
     },
     page: loanPage,
-    input: { collateralNote: textOrNone('Обеспечение', 'Collateral') },
+    input: {
+      scheduleType: scheduleType('Погашение', 'Repayment'),
+      collateralNote: textOrNone('Обеспечение', 'Collateral'),
+      financials: {
+        label: { ru: 'Выручка, прибыль и долг', en: 'Revenue, profit and debt' },
+        show: ({ annualRevenue, annualProfit, debt }, format) =>
+          [annualRevenue, annualProfit, debt].map((each) => format.compactMoney(each)).join(' · '),
+      },
+    },
     figures: {
       debt: money('Долг с учётом будущих займов', 'Debt, with loans to come'),
       rating: textOrNone('Рейтинг', 'Rating'),
@@ -131,7 +144,7 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
       ru: 'Реестр можно будет выгрузить в банк. Проверьте получателей и суммы, особенно выплаты с отметками.',
       en: 'The batch can then be exported to the bank. Check the payees and amounts, above all the flagged ones.',
     },
-    page: (item) => ['Payouts', { view: 'batches', item }],
+    page: allPayouts,
     input: {},
     figures: {
       count: count('Выплат в реестре', 'Payouts in the batch'),
@@ -145,7 +158,7 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
       ru: 'Выплата будет считаться исполненной. Убедитесь в интернет-банке, что деньги списаны.',
       en: 'The payout then counts as paid. See at the bank for yourself that the money has gone.',
     },
-    page: (item) => ['Payouts', { item }],
+    page: allPayouts,
     input: { date: day('Дата списания в банке', 'Date that the bank paid') },
     figures: { inFlight: money('В пути', 'In flight'), paid: money('Выплачено', 'Paid') },
   },

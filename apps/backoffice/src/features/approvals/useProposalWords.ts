@@ -1,5 +1,5 @@
 import type { Proposal, ProposalOf, QuoteOf, SecondedCommand } from '@lepta/domain';
-import { useFormat, useLanguage } from '@lepta/ui';
+import { commonStrings, useFormat, useLanguage, useStrings } from '@lepta/ui';
 import type { Change } from '../../components';
 import { PROPOSALS, type Facts } from './proposals';
 
@@ -23,13 +23,14 @@ interface ProposalWords {
 export function useProposalWords(): ProposalWords {
   const language = useLanguage();
   const format = useFormat();
+  const common = useStrings(commonStrings);
 
   function write<Fields>(facts: Partial<Facts<Fields>>, record: Fields): Written[] {
     return (Object.keys(facts) as (keyof Fields)[]).flatMap((key) => {
       const fact = facts[key];
       if (!fact || record[key] === undefined) return [];
       const value = record[key] as Exclude<Fields[keyof Fields], undefined>;
-      return { label: fact.label[language], value: fact.show(value, format, language) };
+      return { label: fact.label[language], value: fact.show(value, format, language, common) };
     });
   }
 

@@ -1,8 +1,10 @@
 import { payoutsForNextBatch, useList } from '@lepta/client';
 import { flagsOf, sum, type Payout } from '@lepta/domain';
-import { Checkbox, DividedList, useFormat, useStrings } from '@lepta/ui';
+import { Checkbox, DividedList, Row, Stack, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { CommandButton, listed } from '../../components';
+import { PayoutFlags } from './PayoutFlags';
 import { payoutsStrings } from './strings';
 import { useProposedPayouts } from './useProposedPayouts';
 
@@ -32,16 +34,24 @@ export function CreateBatchButton(): ReactNode {
       {() => (
         <DividedList>
           {offered.map((payout) => (
-            <Checkbox
-              key={payout.id}
-              label={listed(payout.payee.name, money(payout.amount))}
-              hint={listed(t(`kind.${payout.kind}`), ...flagsOf(payout).map((flag) => t(`flag.${flag}`)))}
-              value={!leftOut[payout.id]}
-              onChange={(included) => setLeftOut({ ...leftOut, [payout.id]: !included })}
-            />
+            <Stack key={payout.id} gap={0}>
+              <Checkbox
+                label={listed(payout.payee.name, money(payout.amount))}
+                hint={t(`kind.${payout.kind}`)}
+                value={!leftOut[payout.id]}
+                onChange={(included) => setLeftOut({ ...leftOut, [payout.id]: !included })}
+              />
+              {flagsOf(payout).length > 0 && (
+                <Row wrap gap={4} style={styles.flags}>
+                  <PayoutFlags payout={payout} />
+                </Row>
+              )}
+            </Stack>
           ))}
         </DividedList>
       )}
     </CommandButton>
   );
 }
+
+const styles = StyleSheet.create({ flags: { paddingLeft: 36, paddingBottom: 12 } });

@@ -1,9 +1,9 @@
 import { readDocuments, useClient } from '@lepta/client';
 import { flagsOf, type Payout, type Proposal } from '@lepta/domain';
-import { QueryContent, Row, useStrings } from '@lepta/ui';
+import { QueryContent, Row, Text, useStrings } from '@lepta/ui';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Table } from '../../components';
+import { CaptionedCell, Table } from '../../components';
 import { PayoutFlags } from './PayoutFlags';
 import { payoutsStrings } from './strings';
 import { payoutIdsOf } from './useProposedPayouts';
@@ -29,8 +29,14 @@ export function ProposedPayouts({ proposal }: { proposal: Proposal }): ReactNode
           label={t('proposed.payouts')}
           items={items}
           columns={[
-            { title: t('payee'), value: ({ payee }) => payee.name },
-            { title: t('type'), value: ({ kind }) => t(`kind.${kind}`) },
+            {
+              title: t('payee'),
+              cell: ({ payee, kind }) => (
+                <CaptionedCell caption={t(`kind.${kind}`)}>
+                  <Text weight="semibold">{payee.name}</Text>
+                </CaptionedCell>
+              ),
+            },
             { title: t('account'), kind: 'code', value: ({ payee }) => payee.account },
             { title: t('amount'), kind: 'money', value: ({ amount }) => amount },
             {
