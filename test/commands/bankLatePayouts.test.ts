@@ -23,6 +23,25 @@ describe('when the bank pays a payout that staff had failed', () => {
     expect([await desk.available(), await desk.house('operator')]).toEqual([5000, -1000]);
   });
 
+  test('a second withdrawal of the same money is stopped', async ({ platform, desk }) => {
+    const line = await failed(platform, desk, (await desk.withdrawal(1000)).id);
+    const { payoutId } = await platform.confirm(desk.investor, 'withdraw', { amount: 1000 });
+
+    expect((await desk.import([line])).outcomes).toEqual({ payout: { count: 1, amount: 1000 } });
+    expect(await platform.store.need('payouts', payoutId)).toMatchObject({ status: 'failed' });
+    expect([await desk.available(), await desk.house('operator')]).toEqual([0, 0]);
+  });
+
+  test('a second withdrawal that the same statement pays first is owed', async ({ platform, desk }) => {
+    const { store } = platform;
+    const line = await failed(platform, desk, (await desk.withdrawal(1000)).id);
+    const { payoutId } = await platform.confirm(desk.investor, 'withdraw', { amount: 1000 });
+    await desk.import([paidOut(await store.need('payouts', payoutId)), line]);
+
+    expect(await store.need('payouts', payoutId)).toMatchObject({ status: 'settled' });
+    expect(await store.need('wallets', desk.investor.id)).toMatchObject({ available: 0, debt: 1000 });
+  });
+
   test('what has been spent since falls on the operator', async ({ platform, desk }) => {
     const payout = await desk.withdrawal(1000);
     await settlePayout(platform, desk.staff, payout.id);
@@ -30,7 +49,8 @@ describe('when the bank pays a payout that staff had failed', () => {
       paymentId: payout.id,
       cause: 'Не оплачено',
     });
-    await platform.confirm(desk.investor, 'withdraw', { amount: 300 });
+    const spent = await platform.confirm(desk.investor, 'withdraw', { amount: 300 });
+    await settlePayout(platform, desk.staff, spent.payoutId);
 
     expect((await desk.import([paidOut(payout)])).outcomes).toEqual({ charge: { count: 1, amount: 1000 } });
     expect([await desk.available(), await desk.house('operator')]).toEqual([0, -300]);

@@ -12,7 +12,8 @@ import { notify } from '../../core/messaging/notify';
 import type { Work } from '../../core/store/work';
 import { countAsReturned } from '../../servicing/borrowerPayouts';
 import { addDebt } from '../../wallet/debts';
-import { putBack } from './settlement';
+import { fail, putBack } from './settlement';
+import { chooseToStop } from './stopping';
 
 /** Stopping an order here does not reach the bank, if it has been sent there. */
 async function askToRecall(
@@ -27,6 +28,12 @@ async function askToRecall(
       en: `Order ${orderNumber} (${reference}) for ${formatRubles(amount, 'en')} repeats one that the bank has paid. Recall it at the bank, or the money goes out twice.`,
     },
   });
+}
+
+/** Stops the later withdrawals that would send the same money out again. */
+async function reclaimWithdrawal(work: Work, userId: string, paid: Payout): Promise<void> {
+  const { stopped } = await chooseToStop(work, await work.need('wallets', userId), paid.amount);
+  for (const later of stopped) await fail(work, later, `Деньги выведены по поручению ${paid.reference}`);
 }
 
 /** Stops a later order that returns the same payment. True if the payment is then among the unmatched. */
@@ -70,6 +77,7 @@ export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopeck
   const row = { type: 'correction', to: 'operator', loanId, linkedId } as const;
   let amount = 0;
   if (kind === 'withdrawal' && userId) {
+    await reclaimWithdrawal(work, userId, payout);
     amount = Math.min(payout.amount, (await work.need('wallets', userId)).available);
     postUnlessZero(work, { ...row, type: 'withdrawal', amount, from: availableOf(userId) });
     notify(work, userId, { kind: 'withdrawal-settled', amount: payout.amount });
