@@ -38,8 +38,8 @@ describe('an excess that staff failed, and that the bank paid after all, is not 
     const before = await desk.house('operator');
     const { payoutId } = await platform.call(desk.staff, 'returnExcess', { loanId });
     await desk.import([line]);
-    await platform.call(desk.staff, 'failPayout', { payoutId, cause });
 
+    expect(await platform.store.need('payouts', payoutId)).toMatchObject({ status: 'failed' });
     const { servicing } = await platform.store.need('loans', loanId);
     expect([servicing.waiting, await desk.house('operator')]).toEqual([0, before]);
   });
