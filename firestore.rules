@@ -165,7 +165,12 @@ service cloud.firestore {
       allow read: if isOwner(uid) || holds(['compliance']);
     }
     match /approvals/{id} {
-      allow read: if isStaff();
+      // A proposal repeats its record, so it is read by those who read that.
+      function isAboutPeople() {
+        return resource.data.command in ['addStaff', 'setStaffRoles', 'changeIdentifier'];
+      }
+      allow get: if resource == null && isStaff();
+      allow read: if isAboutPeople() ? holds(['compliance']) : holds(['treasury', 'credit']);
     }
     match /auditRuns/{day} {
       allow read: if isStaff();

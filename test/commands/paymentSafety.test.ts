@@ -175,3 +175,11 @@ test('reconciliation names what was entered by hand after the statement', async 
   await deposit(platform, desk.staff, desk.investor, SUM);
   expect(await platform.call(desk.staff, 'reconcile', {})).toMatchObject({ difference: 0, unconfirmed: SUM });
 });
+
+test('and an entry that a hand settlement offsets', async ({ platform, desk }) => {
+  const { staff, investor } = desk;
+  await desk.import([paidIn(investor, SUM, investor.reference)]);
+  const { id: payoutId } = await desk.withdrawal(SUM);
+  await callSeconded(platform, staff, 'settlePayout', { payoutId, date: platform.today });
+  expect(await platform.call(staff, 'reconcile', {})).toMatchObject({ difference: 0, unconfirmed: SUM });
+});

@@ -70,7 +70,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
 
   staff: { id: 'revoked', data: { roles: [] }, clients: ['revoked'], staff: compliance },
   auditTrail: { staff: compliance },
-  approvals: { staff },
+  approvals: { data: { command: 'recordPayment' }, clients: ['admin', 'credit', 'treasury'] },
   jobs: { staff },
   jobQueues: { staff },
   setAside: { staff: ['admin', 'credit', 'treasury'] },
@@ -131,3 +131,8 @@ test.each(Object.entries(COLLECTIONS))(
     });
   },
 );
+
+test('a proposal about a sign-in or a member is read only by those who read the staff', async () => {
+  await rules.store({ 'approvals/member': { command: 'addStaff' } });
+  expect(await whoMay((db) => getDocFromServer(doc(db, 'approvals', 'member')))).toEqual(compliance);
+});

@@ -19,9 +19,15 @@ export const decidedProposals = (commands: readonly SecondedCommand[]): ListSpec
   orderBy: [['decidedAt', 'desc']],
 });
 
-export const proposalsAbout = (subjectId: string): ListSpec<'approvals'> => ({
+export const proposalsAbout = (
+  subjectId: string,
+  commands: readonly SecondedCommand[],
+): ListSpec<'approvals'> => ({
   collection: 'approvals',
-  where: [['subjectId', '==', subjectId]],
+  where: [
+    ['subjectId', '==', subjectId],
+    ['command', 'in', commands],
+  ],
   orderBy: NEWEST_FIRST,
 });
 

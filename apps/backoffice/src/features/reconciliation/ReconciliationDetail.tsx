@@ -56,7 +56,6 @@ export function ReconciliationDetail({
           <DividedList>
             <LabelValueRow label={t('bankBalance', { date: numericDay(date) })} value={money(bankBalance)} />
             <LabelValueRow label={t('movedSince')} value={signedMoney(movedSince)} />
-            {unconfirmed > 0 && <LabelValueRow label={t('ofWhichByHand')} value={signedMoney(unconfirmed)} />}
             <LabelValueRow label={t('total')} value={money(bankBalance + movedSince)} strong />
           </DividedList>
         </Card>

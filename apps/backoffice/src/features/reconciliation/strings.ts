@@ -14,8 +14,7 @@ export const reconciliationStrings = defineStrings('desk.reconciliation', {
     agreesOnTrust: 'Сходится, только если банк подтвердит {{amount, money}}',
     notConfirmed: 'Банк не подтвердил {{amount, money}}',
     notConfirmedHint:
-      'Эти поступления введены вручную позже даты остатка. Проведите свежую выписку и сверьте снова.',
-    ofWhichByHand: 'В том числе зачислено вручную',
+      'Эти поступления введены вручную, и их нет в выписках. Проведите свежую выписку и сверьте снова.',
     byHand: 'Не подтверждено',
     bankHasMore: 'В банке больше, чем в учёте',
     bankHasLess: 'В банке меньше, чем в учёте',
@@ -58,8 +57,7 @@ export const reconciliationStrings = defineStrings('desk.reconciliation', {
     agreesOnTrust: 'It agrees only if the bank confirms {{amount, money}}',
     notConfirmed: 'No bank has confirmed {{amount, money}}',
     notConfirmedHint:
-      'It was entered by hand under dates after the balance. Import a fresh statement, and reconcile again.',
-    ofWhichByHand: 'Of which credited by hand',
+      'It was entered by hand and is in no statement. Import a fresh statement, and reconcile again.',
     byHand: 'Unconfirmed',
     bankHasMore: 'The bank holds more than the books',
     bankHasLess: 'The bank holds less than the books',

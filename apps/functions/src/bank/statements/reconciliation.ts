@@ -1,10 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   ACCOUNT_KINDS,
+  addDays,
   bankMovement,
+  earlierDay,
   refuse,
   sum,
   type AccountKind,
+  type Day,
+  type Kopecks,
   type Reconciliation,
 } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
@@ -22,22 +26,34 @@ type Reading = Required<Pick<Reconciliation, 'movedSince' | 'unconfirmed' | 'cla
 
 const MOST_READINGS = 8;
 
+/**
+ * Hand entries that no statement has shown. The difference can miss one that was made up: a later one adds to both
+ * sides, and another error can offset an earlier one. Those from before the first statement are in its balance.
+ */
+async function unconfirmedCredits(store: Store, date: Day): Promise<Kopecks> {
+  const imported = store.collection('statementImports').where('status', '==', 'done');
+  const [first] = await store.list(imported.orderBy('from').limit(1));
+  const next = addDays(date, 1);
+  const byHand = store
+    .collection('bankPayments')
+    .where('lineId', '==', null)
+    .where('status', '==', 'credited')
+    .where('date', '>=', earlierDay(first?.from ?? next, next));
+  return store.sum(byHand, 'amount');
+}
+
 async function readBooks(store: Store, { date, bankBalance }: BankBalance): Promise<Reading> {
   const lines = Object.entries(ACCOUNT_KINDS)
     .filter(([, { line }]) => line !== null)
     .map(async ([kind, { line }]) => [line, await totalOfKind(store, kind as AccountKind)]);
   const books: Reading['claims'] = Object.fromEntries(await Promise.all(lines));
   let movedSince = 0;
-  // A later hand entry adds to both sides, so the difference cannot show one that was made up.
-  let unconfirmed = 0;
-  for await (const payment of store.scan(store.collection('bankPayments').where('date', '>', date))) {
+  for await (const payment of store.scan(store.collection('bankPayments').where('date', '>', date)))
     movedSince += bankMovement(payment);
-    if (payment.status === 'credited' && !payment.lineId) unconfirmed += payment.amount;
-  }
 
   return {
     movedSince,
-    unconfirmed,
+    unconfirmed: await unconfirmedCredits(store, date),
     claims: books,
     difference: bankBalance + movedSince - sum(Object.values(books)),
   };
