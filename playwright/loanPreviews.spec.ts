@@ -4,7 +4,16 @@ import { addBorrower, addStaff, setUpOperator } from '../dev/driver/people';
 import type { Platform } from '../dev/driver/platform';
 import { importStatement, paidIn, statementFile } from '../dev/driver/statements';
 import { arrangeIssuedLoan, passTo } from '../test/support/servicing';
-import { cellsOf, dismissOutdated, exportCsv, fill, openDesk, payment, press } from './support/actions';
+import {
+  carryOut,
+  cellsOf,
+  dismissOutdated,
+  exportCsv,
+  fill,
+  openDesk,
+  payment,
+  press,
+} from './support/actions';
 import { expect, test } from './support/test';
 
 /** 500,000 ₽ at 24%, on the day that its first 10,191.78 ₽ of interest falls due. */
