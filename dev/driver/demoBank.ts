@@ -114,9 +114,13 @@ export class DemoBank {
       await play();
     } finally {
       const payments = await store.list(store.collection('bankPayments').where('date', '==', today));
-      for (const { id, date, number, amount, counterparty: payer, lineId, createdAt } of payments) {
+      for (const { id, date, number, amount, counterparty, target, lineId, createdAt } of payments) {
+        if (lineId || createdAt < now || target?.kind !== 'investor') continue;
+        // A line bears out a hand entry only if it comes from the wallet's owner.
+        const { name, inn } = await ownerOf(store.scratch(), target.id);
+        const payer = { ...counterparty, name, inn };
         const line: Line = { id, date, number, amount, payer, purpose: 'Пополнение счёта инвестора' };
-        if (!lineId && createdAt >= now) await this.lines.doc(id).set(line);
+        await this.lines.doc(id).set(line);
       }
     }
   }
