@@ -94,7 +94,7 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   paymentsTo: ['credit', ['one']],
   pendingProposals: ['credit', [['proposeRestructuring', 'waiveLateCharge']]],
   decidedProposals: ['compliance', [['changeIdentifier']]],
-  proposalsAbout: ['admin', ['one', ['changeIdentifier', 'recordPayment']]],
+  proposalsAbout: ['admin', ['one'], [['changeIdentifier', 'recordPayment']]],
   restructuringRequests: ['credit'],
   restructuringOffers: ['credit', [day]],
   pendingJobsOfLoan: ['credit', ['one']],
