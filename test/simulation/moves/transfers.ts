@@ -31,12 +31,13 @@ function payerOf({ mirror }: World, userId: string) {
 const enter = (world: World, line: ReturnType<World['bank']['receive']>, target: Target) =>
   world.call(world.staff.treasury, 'recordPayment', { ...line, ...target, payerAccount: line.payer.account });
 
-/** Money reaches the bank. Staff may type it in, and a statement shows it in any case. */
+/** Money reaches the bank. Staff may type it in if it is the client's own, and a statement shows it in any case. */
 async function deposit(world: World) {
   const { dice } = world;
   const investor = world.client('investor');
+  const fromStranger = dice.chance(0.07);
   const line = world.bank.receive({
-    payer: payerOf(world, dice.chance(0.07) ? 'a stranger' : investor.id),
+    payer: payerOf(world, fromStranger ? 'a stranger' : investor.id),
     amount: dice.chance(0.05) ? rubles(1_200_000) : dice.between(1, rubles(150_000)),
     purpose:
       dice.pick([
@@ -47,6 +48,7 @@ async function deposit(world: World) {
       ]) ?? '',
     date: world.today,
   });
+  if (fromStranger) return;
   if (dice.chance(0.5)) await enter(world, line, { to: 'investor', targetId: investor.id });
   if (dice.chance(0.05)) await enter(world, line, { to: 'investor', targetId: investor.id });
 }
