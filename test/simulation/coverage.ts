@@ -29,6 +29,7 @@ export class Coverage {
   readonly refusals = new Tally();
   readonly statuses = new Tally();
   readonly faults = new Tally();
+  readonly schemes = new Tally();
   readonly dates = new Tally();
 
   report() {

@@ -7,8 +7,10 @@ import { saveAccount } from '../../dev/driver/money';
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../../dev/driver/people';
 import { Bank } from './bank';
 import type { Coverage } from './coverage';
+import { Insider } from './insider';
 import { lendingMoves } from './moves/lending';
 import { peopleMoves } from './moves/people';
+import { schemeMoves } from './moves/schemes';
 import { servicingMoves } from './moves/servicing';
 import { timeMoves } from './moves/time';
 import { tradingMoves } from './moves/trading';
@@ -29,6 +31,7 @@ const MOVES = Object.entries({
   ...tradingMoves,
   ...transferMoves,
   ...treasuryMoves,
+  ...schemeMoves,
   ...timeMoves,
 }).flatMap(([name, [weight, move]]) =>
   Array.from({ length: Math.round(weight * 20) }, () => ({ name, move })),
@@ -42,6 +45,7 @@ async function open(world: World) {
   const { admin, treasury } = world.staff;
   const { bank, legalName, inn } = await setUpOperator(platform, admin, { approver: treasury });
   world.bank = new Bank({ ...bank, name: legalName, inn });
+  world.insider = await Insider.join(world);
 
   for (let index = 0; index < FIRST_INVESTORS; index++) {
     // Each borrower's representative also invests.
@@ -79,6 +83,7 @@ async function checkBooks(world: World) {
   await platform.sweep('auditNightly');
   const { store } = platform;
   assert.deepEqual(await store.list(store.collection('auditFindings').where('status', '==', 'differs')), []);
+  await world.insider.expose();
   await platform.sweep('recomputeStats');
   await mirror.reload(platform.store, [
     'wallets',
@@ -130,6 +135,7 @@ export async function simulate(connection: Connection, seed: number, steps: numb
         const { name, move } = world.dice.pick(MOVES);
         lastMove = name;
         await move(world);
+        world.insider.checkLimit();
         assert.deepEqual(world.breaches, []);
       }
       await checkBooks(world);

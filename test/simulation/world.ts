@@ -16,6 +16,7 @@ import { CommitRules } from './commitRules';
 import { STATUSES, type Coverage } from './coverage';
 import { Dice } from '../../dev/driver/dice';
 import { isFault, observed, unreliable, unreliableSender } from './faults';
+import type { Insider } from './insider';
 import { Mirror } from './mirror';
 
 const START = Date.parse('2027-11-20T10:00:00+03:00');
@@ -34,6 +35,7 @@ export class World {
   bank: Bank;
   staff: Record<StaffRole, Actor>;
   secondAdmin: Actor;
+  insider: Insider;
   steps = 0;
   /** What investors were told they had withdrawn. */
   withdrawn = 0;
@@ -81,7 +83,7 @@ export class World {
 
   /** A document that suits the move, or now and then one that does not. */
   some<Name extends StoredName>(name: Name, suits: (document: Stored[Name]) => unknown = () => true) {
-    const all = this.mirror.all(name);
+    const all = this.mirror.all(name).filter((document) => !this.insider.owns(document));
     return this.dice.pick(this.dice.chance(0.03) ? all : all.filter(suits));
   }
 

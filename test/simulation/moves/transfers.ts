@@ -9,6 +9,7 @@ import {
   type InputOf,
   type IssuedLoan,
   type Loan,
+  type SecondedCommand,
 } from '@lepta/domain';
 import { bankDetails } from '../../../dev/driver/fictional';
 import { calculated } from '../loans';
@@ -19,7 +20,7 @@ const cause = 'Ошибка ввода';
 
 type Target = Pick<InputOf<'recordPayment'>, 'to' | 'targetId'>;
 
-function payerOf({ mirror }: World, userId: string) {
+export function payerOf({ mirror }: World, userId: string) {
   const profile = mirror.get('profiles', userId);
   const { name, inn } = mirror.get('companies', userId) ?? {
     name: profile?.fullName ?? 'Прохожий',
@@ -108,7 +109,7 @@ async function payCharge(world: World) {
 }
 
 /** The admin approves if need be. A proposal that lapses meanwhile is made again. */
-async function withSecond(world: World, command: 'reversePayment' | 'assignPayment', input) {
+export async function withSecond(world: World, command: SecondedCommand, input) {
   const reply = await world.call(world.staff.treasury, command, input);
   if (!awaitsApproval(reply)) return reply;
   const decision = await world.call(world.staff.admin, 'approveProposal', reply);
@@ -123,8 +124,7 @@ async function reverse(world: World, paymentId: string) {
   const { target } = mirror.get('bankPayments', paymentId);
   if (await attempt()) return;
   for (const payout of mirror.all('payouts').filter(isInFlight))
-    if (payout.loanId === target.id)
-      await world.call(staff.treasury, 'failPayout', { payoutId: payout.id, cause });
+    if (payout.loanId === target.id) await withSecond(world, 'failPayout', { payoutId: payout.id, cause });
   await attempt();
 }
 

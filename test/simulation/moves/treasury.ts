@@ -1,13 +1,14 @@
 import { addDays, isInFlight, rubles } from '@lepta/domain';
 import { bankDetails } from '../../../dev/driver/fictional';
 import type { Moves, World } from '../world';
+import { withSecond } from './transfers';
 
 const cause = 'Счёт получателя закрыт';
 
 /** The treasurer proposes, so mostly the admin seconds. */
 const seconder = ({ dice, staff }: World) => (dice.chance(0.9) ? staff.admin : staff.treasury);
 
-async function importStatement(world: World) {
+export async function importStatement(world: World) {
   const { dice, bank, staff, today } = world;
   if (dice.chance(0.1))
     bank.send({
@@ -52,7 +53,7 @@ async function resolvePayment(world: World) {
     world.mirror
       .all('bankPayments')
       .slice(-30)
-      .filter(({ lineId }) => lineId),
+      .filter((payment) => payment.lineId && !world.insider.owns(payment)),
   );
   return (
     shown && dice.chance(0.3) && world.call(staff.treasury, 'reversePayment', { paymentId: shown.id, cause })
@@ -67,7 +68,7 @@ async function payByHand(world: World) {
   if (!bank.paid.has(payout.id) && dice.chance(payout.kind === 'excess' ? 0.5 : 0.2)) {
     // Some of these the bank pays after all.
     if (payout.kind === 'excess' && isInFlight(payout) && dice.chance(0.4)) bank.pay(payout, world.today);
-    return world.call(staff.treasury, 'failPayout', input);
+    return withSecond(world, 'failPayout', input);
   }
   const proposal = await world.call(staff.treasury, 'settlePayout', {
     ...input,
@@ -76,11 +77,14 @@ async function payByHand(world: World) {
   return proposal && world.call(seconder(world), 'approveProposal', proposal);
 }
 
-async function payInBatch(world: World) {
-  const { dice, bank, staff, mirror } = world;
-  const chosen = mirror
+const waitingPayouts = ({ dice, mirror }: World) =>
+  mirror
     .all('payouts')
     .filter(({ status }) => status === 'queued' || (status === 'batched' && dice.chance(0.05)));
+
+/** The bank leaves a few orders unpaid for now. */
+export async function payInBatch(world: World, chosen = waitingPayouts(world)) {
+  const { dice, bank, staff } = world;
   const proposal =
     chosen.length > 0 &&
     (await world.call(staff.treasury, 'createBatch', { payoutIds: chosen.map(({ id }) => id) }));
@@ -88,7 +92,13 @@ async function payInBatch(world: World) {
   const decided = dice.chance(0.85) && (await world.call(seconder(world), 'approveProposal', proposal));
   if (!decided) return world.call(staff.admin, 'declineProposal', proposal);
   if (decided.result && (await world.call(staff.treasury, 'exportBatch', decided.result)))
-    for (const payout of chosen) bank.pay(payout, world.today);
+    for (const payout of chosen) if (dice.chance(0.8)) bank.pay(payout, world.today);
+}
+
+function tendBooks(world: World) {
+  const { id } = world.client('investor');
+  const name = world.dice.pick(['rebuildSummary', 'auditAgain']);
+  return world.call(world.staff.treasury, name, { userId: id, scope: 'investor', subjectId: id });
 }
 
 async function payClosedWallet(world: World) {
@@ -98,6 +108,7 @@ async function payClosedWallet(world: World) {
 }
 
 export const treasuryMoves: Moves = {
+  tendBooks: [0.6, tendBooks],
   importStatement: [2, importStatement],
   resolvePayment: [4, resolvePayment],
   payByHand: [5, payByHand],

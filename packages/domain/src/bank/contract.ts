@@ -97,7 +97,12 @@ export const bankCommands = {
     payout.extend({ date: dateInput }),
     answers<null, { inFlight: Kopecks; paid: Kopecks }>(),
   ),
-  failPayout: once(treasury, payout.extend({ cause: causeInput })),
+  /** An exported order counts toward `SOLE_ENTRY_LIMIT`. One member is enough for any other. */
+  failPayout: seconded(
+    treasury,
+    payout.extend({ cause: causeInput }),
+    answers<null, { inFlight: Kopecks; givenBack: Kopecks }>(),
+  ),
   createBatch: seconded(
     treasury,
     z.object({ payoutIds: z.array(documentId).min(1).max(MAX_BATCH_SIZE) }),

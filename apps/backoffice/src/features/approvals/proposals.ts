@@ -162,6 +162,16 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
     input: { date: day('Дата списания в банке', 'Date that the bank paid') },
     figures: { inFlight: money('В пути', 'In flight'), paid: money('Выплачено', 'Paid') },
   },
+  failPayout: {
+    title: { ru: 'Отклонение выгруженной выплаты', en: 'Failing an exported payout' },
+    effect: {
+      ru: 'Деньги вернутся туда, откуда были взяты. Убедитесь в интернет-банке, что поручение не исполнено и не будет исполнено.',
+      en: 'The money goes back where it came from. See at the bank for yourself that the order is not paid, and will not be.',
+    },
+    page: () => ['Payouts', { view: 'all' }],
+    input: { cause: reason },
+    figures: { inFlight: money('В пути', 'In flight'), givenBack: money('Возвращено', 'Given back') },
+  },
   proposeBankDetails: {
     title: { ru: 'Реквизиты оператора', en: 'The operator’s bank details' },
     effect: {

@@ -72,6 +72,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
     needsSecond: 'Нужно утверждение второго сотрудника',
     ground: {
       'not-the-owner': 'Перевод пришёл не от владельца кошелька. Обычно такие деньги возвращают плательщику.',
+      'not-the-borrower': 'Перевод пришёл не от заёмщика, и выписка не отнесла его к этому займу.',
       'daily-limit': 'Зачисления одного сотрудника за день превышают {{limit, money}}.',
       'in-a-statement': 'Этот платёж подтверждён выпиской.',
       'operator-pays': 'Средства оператора уменьшатся.',
@@ -159,6 +160,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
     ground: {
       'not-the-owner':
         'The transfer is not from the wallet’s owner. Such money usually goes back to its payer.',
+      'not-the-borrower': 'The transfer is not from the borrower, and was not matched to this loan.',
       'daily-limit': 'One member’s credits for the day pass {{limit, money}}.',
       'in-a-statement': 'A statement has confirmed this payment.',
       'operator-pays': 'It takes money from the operator’s funds.',

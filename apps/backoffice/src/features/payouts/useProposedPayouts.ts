@@ -3,7 +3,7 @@ import type { Proposal } from '@lepta/domain';
 
 export function payoutIdsOf({ command, input }: Proposal): string[] {
   if (command === 'createBatch') return input.payoutIds;
-  return command === 'settlePayout' ? [input.payoutId] : [];
+  return command === 'settlePayout' || command === 'failPayout' ? [input.payoutId] : [];
 }
 
 /** By payout id, the proposal to batch or settle it that waits for a second member. */

@@ -14,7 +14,7 @@ export const reconciliationStrings = defineStrings('desk.reconciliation', {
     agreesOnTrust: 'Сходится, только если банк подтвердит {{amount, money}}',
     notConfirmed: 'Банк не подтвердил {{amount, money}}',
     notConfirmedHint:
-      'Эти поступления введены вручную, и их нет в выписках. Проведите свежую выписку и сверьте снова.',
+      'Эти платежи введены вручную, и их нет в выписках. Проведите свежую выписку и сверьте снова.',
     byHand: 'Не подтверждено',
     bankHasMore: 'В банке больше, чем в учёте',
     bankHasLess: 'В банке меньше, чем в учёте',

@@ -1,7 +1,6 @@
 import {
   isPaidByOwner,
   paymentTitle,
-  SOLE_ENTRY_LIMIT,
   walletChange,
   type BankPayment,
   type Payee,
@@ -12,10 +11,10 @@ import {
 } from '@lepta/domain';
 import { autoInvestFor } from '../../autoInvest/triggers';
 import type { Proposed } from '../../core/commands/handlers';
-import { rateLimit, takeTurn } from '../../core/commands/rateLimit';
 import type { Work } from '../../core/store/work';
 import { ownerOf } from '../../transfers/owners';
 import { collectDebt } from '../../wallet/debts';
+import { soleAllowance } from '../allowance';
 import { credit } from './credit';
 import { loanChange, operatorChange } from './figures';
 
@@ -23,6 +22,8 @@ import { loanChange, operatorChange } from './figures';
 interface Directed extends Pick<BankPayment, 'id' | 'amount' | 'date' | 'number' | 'rowId'> {
   /** Unknown for a hand entry, whose payer is checked when a statement shows it. */
   payer: Payee | null;
+  /** Whose its statement's line seems to say that it is. */
+  target?: PaymentTarget | null;
   /** Gives its record, drafting it if there is none yet. */
   record(): BankPayment | Promise<BankPayment>;
 }
@@ -46,15 +47,18 @@ export async function directCredit(
 ): Promise<Proposed<PaymentFigures, string>> {
   const { amount, payer } = money;
   const toWallet = target.kind === 'investor';
-  const allowance = rateLimit('sole-credits', authorId, work.today, SOLE_ENTRY_LIMIT);
-  const directedToday = (await work.get('rateCounters', allowance.id))?.count ?? 0;
+  const allowance = await soleAllowance(work, authorId, amount);
   const { before, after } = await changeOf(work, money, target);
 
   const grounds: PaymentGround[] = [];
   if (toWallet && payer && !isPaidByOwner(payer, await ownerOf(work, target.id)))
     grounds.push('not-the-owner');
+  if (target.kind === 'loan' && payer && money.target?.id !== target.id) {
+    const { borrowerId } = await work.need('loans', target.id);
+    if (!isPaidByOwner(payer, await ownerOf(work, borrowerId))) grounds.push('not-the-borrower');
+  }
   if (after.operatorLoss) grounds.push('operator-pays');
-  if (directedToday + amount > SOLE_ENTRY_LIMIT) grounds.push('daily-limit');
+  if (!allowance.fits) grounds.push('daily-limit');
 
   return {
     subject: { id: money.id, name: paymentTitle(money.number, target.name) },
@@ -63,7 +67,7 @@ export async function directCredit(
     after: { ...after, credited: amount, target, grounds },
     alone: grounds.length === 0,
     async apply(approver) {
-      if (!approver) await takeTurn(work, [allowance], amount);
+      if (!approver) await allowance.spend();
       const payment = await money.record();
       await credit(work, payment, target);
       if (toWallet) {

@@ -14,6 +14,7 @@ import { post } from '../../core/ledger/post';
 import { reopenBorrower } from '../../identity/reopening';
 import { refuseExcessInFlight, reverseRepayment, type Reversal } from '../../servicing/payments';
 import type { Work } from '../../core/store/work';
+import { soleAllowance } from '../allowance';
 import { fail } from '../payouts/settlement';
 import { loanChange, operatorChange } from './figures';
 import { undoDeposit, type Undoing } from './walletReversal';
@@ -58,7 +59,7 @@ async function undoSettlement(
 }
 
 /** Money that a statement has shown is really in the bank, so it goes back to the unmatched queue. */
-export const reversePayment: Handler<'reversePayment'> = async (work, { paymentId, cause: note }) => {
+export const reversePayment: Handler<'reversePayment'> = async (work, { paymentId, cause: note }, author) => {
   const payment = await work.need('bankPayments', paymentId);
   const { amount, target, lineId, rowId: linkedId } = payment;
   if (!isReversible(payment) || !linkedId) refuse({ reason: 'payment-not-reversible' });
@@ -70,6 +71,9 @@ export const reversePayment: Handler<'reversePayment'> = async (work, { paymentI
   const grounds: PaymentGround[] = [];
   if (lineId) grounds.push('in-a-statement');
   if (operatorLoss > 0 || target?.kind === 'operator') grounds.push('operator-pays');
+  // Undoing a settlement gives back money that the bank may have paid.
+  const allowance = await soleAllowance(work, author.id, target ? 0 : amount);
+  if (!allowance.fits) grounds.push('daily-limit');
 
   const undone = target ? 'credited' : 'paidOut';
   return {
@@ -78,7 +82,8 @@ export const reversePayment: Handler<'reversePayment'> = async (work, { paymentI
     before: { ...before, [undone]: amount },
     after: { ...after, [undone]: 0, ...(target && { target }), grounds },
     alone: grounds.length === 0,
-    async apply() {
+    async apply(approver) {
+      if (!approver) await allowance.spend();
       await draft();
       work.update(
         'bankPayments',

@@ -6,6 +6,7 @@ import { loanPayoutFailed } from '../../servicing/borrowerPayouts';
 import { issueLoan } from '../../servicing/issue';
 import type { Work } from '../../core/store/work';
 import { collectDebt } from '../../wallet/debts';
+import { soleAllowance, sumWithBank } from '../allowance';
 import { recordLine } from '../records';
 import { refuseBlockedPayees } from './batches';
 
@@ -86,7 +87,19 @@ export const settlePayout: Handler<'settlePayout'> = async (work, { payoutId, da
   };
 };
 
-export const failPayout: Handler<'failPayout'> = async (work, { payoutId, cause }) => {
-  await fail(work, await needInFlight(work, payoutId), cause);
-  return null;
+export const failPayout: Handler<'failPayout'> = async (work, { payoutId, cause }, author) => {
+  const payout = await needInFlight(work, payoutId);
+  const allowance = await soleAllowance(work, author.id, await sumWithBank(work, payout));
+  return {
+    subject: { id: payoutId, name: payout.payee.name },
+    basis: payout.status,
+    before: { inFlight: payout.amount, givenBack: 0 },
+    after: { inFlight: 0, givenBack: payout.amount },
+    alone: allowance.fits,
+    async apply(approver) {
+      if (!approver) await allowance.spend();
+      await fail(work, payout, cause);
+      return null;
+    },
+  };
 };

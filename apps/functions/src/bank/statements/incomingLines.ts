@@ -72,12 +72,8 @@ async function bearsOut(
   const isFrom = async (userId: string): Promise<boolean> =>
     isPaidByOwner(line.counterparty, await ownerOf(work, userId));
   if (credited.kind === 'investor') return isFrom(credited.id);
-  if (
-    credited.kind === 'loan' &&
-    (namesIt || (await isFrom((await work.need('loans', credited.id)).borrowerId)))
-  )
-    return true;
-  // A loan and the operator take anyone's money, unless it seems to be another client's.
+  if (credited.kind === 'loan') return namesIt || isFrom((await work.need('loans', credited.id)).borrowerId);
+  // The operator takes anyone's money, unless it seems to be another client's.
   return !match.target && !(await isFromClient(work, line));
 }
 

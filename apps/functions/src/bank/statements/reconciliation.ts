@@ -37,9 +37,14 @@ async function unconfirmedCredits(store: Store, date: Day): Promise<Kopecks> {
   const byHand = store
     .collection('bankPayments')
     .where('lineId', '==', null)
-    .where('status', '==', 'credited')
     .where('date', '>=', earlierDay(first?.from ?? next, next));
-  return store.sum(byHand, 'amount');
+  const credited = await store.sum(byHand.where('status', '==', 'credited'), 'amount');
+  // A payout that was falsely marked as paid can hide as much in entries of any date.
+  const settled = await store.sum(
+    byHand.where('status', '==', 'settled').where('date', '<=', date),
+    'amount',
+  );
+  return Math.max(credited, settled);
 }
 
 async function readBooks(store: Store, { date, bankBalance }: BankBalance): Promise<Reading> {
