@@ -18,8 +18,10 @@ interface AuditTableProps {
 
 export function AuditTable({ matching, ...table }: AuditTableProps): ReactNode {
   const t = useStrings(auditStrings);
-  const { actionOf, othersOf, recordOf, detailsOf, timeOf } = useEntryWords();
+  const { actionOf, othersOf, recordOf, factsOf, timeOf } = useEntryWords();
   const [opened, setOpened] = useState<AuditEntry | null>(null);
+  const linesOf = (entry: AuditEntry): string[] =>
+    factsOf(entry).map(({ label, value }) => `${label}: ${value}`);
 
   const columns: Column<AuditEntry>[] = [
     { title: t('action'), value: actionOf },
@@ -32,10 +34,10 @@ export function AuditTable({ matching, ...table }: AuditTableProps): ReactNode {
     { title: t('amount'), kind: 'money', value: ({ amount }) => amount },
     {
       title: t('details'),
-      value: detailsOf,
+      value: (entry) => listed(...linesOf(entry)),
       cell: (entry) => (
         <Text variant="caption" color="secondary" numberOfLines={4} style={styles.details}>
-          {detailsOf(entry) || '—'}
+          {linesOf(entry).join('\n') || '—'}
         </Text>
       ),
     },

@@ -1,7 +1,8 @@
-import type { AuditEntry } from '@lepta/domain';
+import { commands, type AuditEntry, type SecondedCommand } from '@lepta/domain';
 import { DividedList, LabelValueRow, Sheet, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { ChangesTable, Link } from '../../components';
+import { Link } from '../../components';
+import { useStaff } from '../../hooks';
 import { approvalsStrings } from '../approvals/strings';
 import { EntrySubject } from './EntrySubject';
 import { auditStrings } from './strings';
@@ -11,10 +12,10 @@ export function EntrySheet({ entry, onClose }: { entry: AuditEntry; onClose: () 
   const t = useStrings(auditStrings);
   const approvals = useStrings(approvalsStrings);
   const format = useFormat();
+  const { holds } = useStaff();
   const words = useEntryWords();
   const { proposal, amount, staffName } = entry;
-  const changes = words.changesOf(entry);
-  const wasDone = !proposal || proposal.status === 'approved';
+  const isDecided = proposal !== null && proposal.status !== 'pending';
   return (
     <Sheet
       visible
@@ -32,7 +33,7 @@ export function EntrySheet({ entry, onClose }: { entry: AuditEntry; onClose: () 
           }
         />
         {amount !== null && <LabelValueRow label={t('amount')} value={format.money(amount)} />}
-        {proposal && proposal.status !== 'pending' && (
+        {isDecided && holds(...commands[proposal.command as SecondedCommand].access) && (
           <LabelValueRow
             label={approvals('what')}
             value={
@@ -44,13 +45,10 @@ export function EntrySheet({ entry, onClose }: { entry: AuditEntry; onClose: () 
             }
           />
         )}
-        {words.factsOf(entry).map((fact) => (
-          <LabelValueRow key={fact.label} {...fact} />
+        {words.factsOf(entry).map((fact, index) => (
+          <LabelValueRow key={index} {...fact} />
         ))}
       </DividedList>
-      {changes.length > 0 && (
-        <ChangesTable label={t(wasDone ? 'changes' : 'proposedChanges')} changes={changes} />
-      )}
     </Sheet>
   );
 }

@@ -12,8 +12,6 @@ export const auditStrings = defineStrings('desk.auditTrail', {
     amount: 'Сумма',
     loan: 'Заём',
     others: 'и ещё {{others, number}}',
-    changes: 'Что изменилось',
-    proposedChanges: 'Что предлагалось',
     yes: 'Да',
     no: 'Нет',
     proposal: {
@@ -42,8 +40,6 @@ export const auditStrings = defineStrings('desk.auditTrail', {
     amount: 'Amount',
     loan: 'Loan',
     others: 'and {{others, number}} more',
-    changes: 'What changed',
-    proposedChanges: 'What was proposed',
     yes: 'Yes',
     no: 'No',
     proposal: {

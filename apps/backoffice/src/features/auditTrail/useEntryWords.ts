@@ -6,7 +6,7 @@ import {
   type SecondedCommand,
 } from '@lepta/domain';
 import { useFormat, useLanguage, useStrings } from '@lepta/ui';
-import { listed, type Change } from '../../components';
+import type { Change } from '../../components';
 import { outcomeOf, PROPOSALS } from '../approvals/proposals';
 import { approvalsStrings } from '../approvals/strings';
 import { useProposalWords } from '../approvals/useProposalWords';
@@ -29,11 +29,8 @@ interface EntryWords {
   othersOf(entry: AuditEntry): string;
   /** Its record, unless a client's name says as much. */
   recordOf(entry: AuditEntry): string;
-  /** Who proposed it, what was typed, and what money moved. */
+  /** Who proposed it, what was typed, old and new values, and what money moved. */
   factsOf(entry: AuditEntry): Fact[];
-  changesOf(entry: AuditEntry): Change[];
-  /** The facts and the changes in one line. */
-  detailsOf(entry: AuditEntry): string;
 }
 
 const ORDER = Object.keys(FIELDS);
@@ -76,17 +73,20 @@ export function useEntryWords(): EntryWords {
     return [...proposed.filter((figure) => !isMade(figure)), ...made];
   }
 
-  function factsOf({ input, proposal, changes, moved }: AuditEntry): Fact[] {
-    const changed = changes.map(({ field }) => keyOf(field));
+  function factsOf(entry: AuditEntry): Fact[] {
+    const { input, proposal, moved } = entry;
+    const changes = changesOf(entry);
     const typed = leavesOf(JSON.parse(proposal?.input ?? input))
       .map(([path, value]) => ({ key: keyOf(path), value }))
       // Ids and the sum are shown apart.
-      .filter(
-        ({ key, value }) =>
-          value !== null && !/^(to|scope|amount)$|Ids?$/.test(key) && !changed.includes(key),
-      )
+      .filter(({ key, value }) => value !== null && !/^(to|scope|amount)$|Ids?$/.test(key))
       .sort((a, b) => ORDER.indexOf(a.key) - ORDER.indexOf(b.key))
-      .map(({ key, value }) => ({ label: FIELDS[key]?.[language] ?? key, value: worded(key, value) }));
+      .map(({ key, value }) => ({ label: FIELDS[key]?.[language] ?? key, value: worded(key, value) }))
+      .filter(({ value }) => changes.every(({ after }) => after !== value));
+    const changed = changes.map(({ label, before, after }) => ({
+      label,
+      value: before === '—' ? after : `${before} → ${after}`,
+    }));
     const rows = moved
       .filter(({ from, to }) => from in ACCOUNTS && to in ACCOUNTS)
       .map(({ from, to, amount }) => ({
@@ -95,7 +95,7 @@ export function useEntryWords(): EntryWords {
       }));
     const decides = proposal !== null && proposal.status !== 'pending';
     const author = decides ? [{ label: approvals('proposedBy'), value: proposal.proposedByName }] : [];
-    return [...author, ...typed, ...rows];
+    return [...author, ...typed, ...changed, ...rows];
   }
 
   function recordOf({ record, clients }: AuditEntry): string {
@@ -117,11 +117,5 @@ export function useEntryWords(): EntryWords {
       clientCount > clients.length ? ` ${t('others', { others: clientCount - clients.length })}` : '',
     recordOf,
     factsOf,
-    changesOf,
-    detailsOf: (entry) =>
-      listed(
-        ...factsOf(entry).map(({ label, value }) => `${label}: ${value}`),
-        ...changesOf(entry).map(({ label, before, after }) => `${label}: ${before} → ${after}`),
-      ),
   };
 }
