@@ -90,7 +90,7 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   expect((await exportCsv(adminDesk)).map((line) => line.split(';', 2).join(': '))).toEqual(
     expect.arrayContaining([
       'Statement uploaded: kl_to_1c.txt',
-      `Payment returned: ${stranger.name}`,
+      `Payment returned: ${investor.name} · ${stranger.name}`,
       `Batch exported: ${investor.name} · Batch 1`,
       'Reconciliation run: Balance on 1\u00a0Mar\u00a02027',
     ]),
