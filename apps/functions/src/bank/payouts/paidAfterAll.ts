@@ -31,13 +31,13 @@ async function askToRecall(
 }
 
 /** Stops the later withdrawals that would send the same money out again. */
-async function reclaimWithdrawal(work: Work, userId: string, paid: Payout): Promise<void> {
+async function stopLaterWithdrawal(work: Work, userId: string, paid: Payout): Promise<void> {
   const { stopped } = await chooseToStop(work, await work.need('wallets', userId), paid.amount);
   for (const later of stopped) await fail(work, later, `Деньги выведены по поручению ${paid.reference}`);
 }
 
 /** Stops a later order that returns the same payment. True if the payment is then among the unmatched. */
-async function reclaimReturn(work: Work, paymentId: string, paid: Payout): Promise<boolean> {
+async function stopLaterReturn(work: Work, paymentId: string, paid: Payout): Promise<boolean> {
   const { status, payoutId } = await work.need('bankPayments', paymentId);
   const later = status === 'returned' && payoutId ? await work.need('payouts', payoutId) : null;
   if (!later || !isInFlight(later)) return status === 'unmatched';
@@ -47,7 +47,7 @@ async function reclaimReturn(work: Work, paymentId: string, paid: Payout): Promi
 }
 
 /** Stops the later orders that have taken the same excess off the loan's account. */
-async function reclaimExcess(work: Work, loanId: string, paid: Payout): Promise<void> {
+async function stopLaterExcess(work: Work, loanId: string, paid: Payout): Promise<void> {
   const orders = work.collection('payouts').where('loanId', '==', loanId).where('kind', '==', 'excess');
   for (const later of (await work.list(orders)).filter(isInFlight)) {
     if (((await work.need('loans', loanId)).servicing?.waiting ?? 0) >= paid.amount) return;
@@ -77,19 +77,19 @@ export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopeck
   const row = { type: 'correction', to: 'operator', loanId, linkedId } as const;
   let amount = 0;
   if (kind === 'withdrawal' && userId) {
-    await reclaimWithdrawal(work, userId, payout);
+    await stopLaterWithdrawal(work, userId, payout);
     amount = Math.min(payout.amount, (await work.need('wallets', userId)).available);
     postUnlessZero(work, { ...row, type: 'withdrawal', amount, from: availableOf(userId) });
     notify(work, userId, { kind: 'withdrawal-settled', amount: payout.amount });
     await addDebt(work, userId, payout.amount - amount, linkedId);
   } else if (kind === 'excess' && loanId) {
-    await reclaimExcess(work, loanId, payout);
+    await stopLaterExcess(work, loanId, payout);
     // All of it has reached the borrower. The revision has the operator put back what the account did not hold.
     post(work, { ...row, type: 'payout', amount: payout.amount, from: loanAccountOf(loanId) });
     const { records, state } = await countAsReturned(work, loanId, payout.amount);
     const overpaid = Math.max(0, records.journal.returned - state.excess);
     amount = Math.max(0, payout.amount - overpaid);
-  } else if (returnedPaymentId && (await reclaimReturn(work, returnedPaymentId, payout))) {
+  } else if (returnedPaymentId && (await stopLaterReturn(work, returnedPaymentId, payout))) {
     amount = payout.amount;
     postUnlessZero(work, { ...row, amount, from: 'unmatched' });
     work.update('bankPayments', returnedPaymentId, { status: 'returned', payoutId });

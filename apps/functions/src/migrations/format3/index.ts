@@ -10,9 +10,9 @@ import {
   type Loan,
   type LoanBeforeEvents,
 } from '@lepta/domain';
-import { overEach, type Migration, type Pass } from '../core/formats/migration';
-import type { Work } from '../core/store/work';
-import { filesAndContracts } from './format3Loans';
+import { overEach, type Migration, type Pass } from '../../core/formats/migration';
+import type { Work } from '../../core/store/work';
+import { filesAndContracts } from './loans';
 
 async function openJournal(work: Work, loan: Loan): Promise<void> {
   if (Object.hasOwn(loan, 'lateChargeRate')) return;

@@ -1,8 +1,8 @@
 import { monthsPassedBy, standingAfter, type LoanFile, type Position } from '@lepta/domain';
-import { overEach, type Pass } from '../core/formats/migration';
-import type { Work } from '../core/store/work';
-import { signContract } from '../papers/contractSigning';
-import { EARLIER_ASSIGNMENT_CLAUSES, EARLIER_LOAN_CLAUSES } from './format3Clauses';
+import { overEach, type Pass } from '../../core/formats/migration';
+import type { Work } from '../../core/store/work';
+import { signContract } from '../../papers/contractSigning';
+import { EARLIER_ASSIGNMENT_CLAUSES, EARLIER_LOAN_CLAUSES } from './clauses';
 
 /**
  * The day of a failed payout was not kept, so its working days run from the upgrade. An earlier reason for
