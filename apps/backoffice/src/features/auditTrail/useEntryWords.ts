@@ -75,15 +75,18 @@ export function useEntryWords(): EntryWords {
 
   function factsOf(entry: AuditEntry): Fact[] {
     const { input, proposal, moved } = entry;
-    const changes = changesOf(entry);
+    const changedKeys = [
+      ...entry.changes.map(({ field }) => keyOf(field)),
+      ...Object.keys(proposal?.figures ? JSON.parse(proposal.figures).after : {}),
+    ];
     const typed = leavesOf(JSON.parse(proposal?.input ?? input))
       .map(([path, value]) => ({ key: keyOf(path), value }))
       // Ids and the sum are shown apart.
       .filter(({ key, value }) => value !== null && !/^(to|scope|amount)$|Ids?$/.test(key))
+      .filter(({ key }) => !changedKeys.includes(key))
       .sort((a, b) => ORDER.indexOf(a.key) - ORDER.indexOf(b.key))
-      .map(({ key, value }) => ({ label: FIELDS[key]?.[language] ?? key, value: worded(key, value) }))
-      .filter(({ value }) => changes.every(({ after }) => after !== value));
-    const changed = changes.map(({ label, before, after }) => ({
+      .map(({ key, value }) => ({ label: FIELDS[key]?.[language] ?? key, value: worded(key, value) }));
+    const changed = changesOf(entry).map(({ label, before, after }) => ({
       label,
       value: before === '—' ? after : `${before} → ${after}`,
     }));

@@ -14,7 +14,7 @@ import type { Proposed } from '../../core/commands/handlers';
 import type { Work } from '../../core/store/work';
 import { ownerOf } from '../../transfers/owners';
 import { collectDebt } from '../../wallet/debts';
-import { soleAllowance } from '../allowance';
+import { soleAllowance } from '../../transfers/allowance';
 import { credit } from './credit';
 import { loanChange, operatorChange } from './figures';
 

@@ -14,7 +14,7 @@ import { post } from '../../core/ledger/post';
 import { reopenBorrower } from '../../identity/reopening';
 import { refuseExcessInFlight, reverseRepayment, type Reversal } from '../../servicing/payments';
 import type { Work } from '../../core/store/work';
-import { soleAllowance } from '../allowance';
+import { soleAllowance } from '../../transfers/allowance';
 import { fail } from '../payouts/settlement';
 import { loanChange, operatorChange } from './figures';
 import { undoDeposit, type Undoing } from './walletReversal';

@@ -6,7 +6,7 @@ import { loanPayoutFailed } from '../../servicing/borrowerPayouts';
 import { issueLoan } from '../../servicing/issue';
 import type { Work } from '../../core/store/work';
 import { collectDebt } from '../../wallet/debts';
-import { soleAllowance, sumWithBank } from '../allowance';
+import { soleAllowance, sumWithBank } from '../../transfers/allowance';
 import { recordLine } from '../records';
 import { refuseBlockedPayees } from './batches';
 
