@@ -1,4 +1,4 @@
-import { isLiveKey, journalOf, schedulesOf, scheduleUnder } from '@lepta/client';
+import { isLiveKey, journalOf, schedulesOf, scheduleUnder, type AnyListSpec } from '@lepta/client';
 import {
   isIssued,
   moscowDay,
@@ -6,6 +6,7 @@ import {
   recordsAtUpgrade,
   scheduleFor,
   standingAfter,
+  unfoldedTypes,
   type Claim,
   type Day,
   type Loan,
@@ -65,6 +66,17 @@ function upgradeClaim(old: Claim, imply: Imply): Claim {
   return claim;
 }
 
+/** A saved history is found by the types of row that it lists, and today's go with `debt` beside `reversal`. */
+function withTodaysTypes(query: SavedQuery): SavedQuery {
+  const [kind, spec] = query.queryKey as [string, AnyListSpec];
+  const where = spec.where?.map(([field, operator, value]) => {
+    if (!Array.isArray(value) || !value.includes('reversal')) return [field, operator, value];
+    return [field, operator, unfoldedTypes(value.includes('withdrawal') ? 'all' : 'deposits')];
+  });
+  const queryKey = [kind, { ...spec, where }];
+  return { ...query, queryKey, queryHash: hashKey(queryKey) };
+}
+
 /** Version 1 is from before loans kept their events and schedules. This does to it what the server's migration does. */
 function fromVersion1(queries: SavedQuery[]): SavedQuery[] {
   const rows = queries
@@ -92,6 +104,8 @@ function fromVersion1(queries: SavedQuery[]): SavedQuery[] {
       case 'positions':
       case 'marketOffers':
         return mapDocuments<Claim>(query, (claim) => upgradeClaim(claim, imply));
+      case 'transactions':
+        return withTodaysTypes(query);
       default:
         return query;
     }
