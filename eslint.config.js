@@ -117,7 +117,12 @@ export default defineConfig(
         {
           zones: [
             ...oneWay('apps/functions/src', SERVER),
-            ...oneWay('apps/functions/src/bank', BANK, ['exchangeFile.ts', 'statement.ts', 'records.ts']),
+            ...oneWay('apps/functions/src/bank', BANK, [
+              'exchangeFile.ts',
+              'statement.ts',
+              'records.ts',
+              'allowance.ts',
+            ]),
           ],
         },
       ],

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { daysBetween, rubles } from '@lepta/domain';
 import { createTransport } from 'nodemailer';
 import { expect, onTestFinished } from 'vitest';
+import { enterPayment } from '../../dev/driver/money';
 import { addBorrower, addStaff } from '../../dev/driver/people';
 import { LOOPBACK } from '../../dev/stack/addresses';
 import { Inbox } from '../../dev/stack/inbox';
@@ -35,6 +36,8 @@ test('a move of the clock shows the reminder that falls due, and nothing sent be
   const staff = await addStaff(platform);
   const borrower = await addBorrower(platform, staff);
   const loan = await arrangeIssuedLoan(platform, staff, [rubles(100_000)], { borrower });
+  // The lender's money came from the operator, whose admins would be told of the gap.
+  await enterPayment(platform, staff, { to: 'operator', amount: rubles(100_000) });
   await platform.sweep();
   const ask = await openConsole(platform);
 

@@ -1,11 +1,11 @@
-import { commandNames, commands } from '@lepta/domain';
+import { commandNames, commands, isForStaff } from '@lepta/domain';
 import { expect, test } from 'vitest';
-import { ACTIONS } from './actions';
+import { ACTIONS, RETIRED } from './actions';
 
 test('every command that the audit trail records has a name', () => {
-  const recorded = commandNames.filter((name) => {
-    const { access } = commands[name];
-    return access === 'staff' || Array.isArray(access);
-  });
-  expect(Object.keys(ACTIONS).sort()).toEqual(recorded.sort());
+  // A preview only reads, and leaves no entry.
+  const recorded = commandNames.filter(
+    (name) => isForStaff(commands[name].access) && name !== 'previewPayment',
+  );
+  expect(Object.keys(ACTIONS).sort()).toEqual([...recorded, ...Object.keys(RETIRED)].sort());
 });

@@ -3,7 +3,7 @@ import type { CommandName, Language } from '@lepta/domain';
 export type Wording = Record<Language, string>;
 
 /** Commands of earlier releases, which old entries name. */
-const RETIRED: Record<string, Wording> = {
+export const RETIRED: Record<string, Wording> = {
   approvePayment: { ru: 'Крупный платёж утверждён', en: 'Large payment approved' },
   declinePayment: { ru: 'Крупный платёж отклонён', en: 'Large payment declined' },
   approveBatch: { ru: 'Реестр выплат утверждён', en: 'Batch approved' },
