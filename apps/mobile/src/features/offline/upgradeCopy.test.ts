@@ -35,7 +35,11 @@ test('each saved position and offer gets its schedule, and no read is lost', () 
   const { old } = frozenCopy('investor');
   const copy = upgradeCopy(old);
   expect(copy.buster).toBe(FORMAT_VERSION);
-  for (const { queryKey } of old.clientState.queries) expect(read(copy, queryKey)).toBeDefined();
+  const isHistory = ({ queryKey }) => queryKey[1].collection === 'transactions';
+  const histories = ({ clientState }) => clientState.queries.filter(isHistory).map(({ state }) => state.data);
+  expect(histories(copy)).toEqual(histories(old));
+  for (const { queryKey } of old.clientState.queries.filter((query) => !isHistory(query)))
+    expect(read(copy, queryKey)).toBeDefined();
 
   const claims = copy.clientState.queries
     .filter(({ queryKey }) => ['positions', 'marketOffers'].includes(queryKey[1].collection))
