@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { startOfMoscowDay } from '../calendar';
 import { rubles } from '../money';
-import { issuedLoan, paying } from './fixtures';
+import { issuedLoan, later, paying } from './fixtures';
 import { planPrepayment, prepaymentRange } from './prepayment';
 import { totalOf } from './schedule';
 
@@ -16,3 +16,10 @@ test.each([60, 99])(
     ).toBeGreaterThan(0);
   },
 );
+
+test('on the day that arrears are restructured, the sum to send covers them too', () => {
+  const date = '2027-03-15';
+  const { records } = later(issuedLoan(), date, { kind: 'restructuring', date, months: 6, holidayMonths: 0 });
+  const plan = planPrepayment(records, { amount: rubles(200_000), reduce: 'term' }, startOfMoscowDay(date));
+  expect(plan).toMatchObject({ quote: { toSend: rubles(200_000) + 173_377_34 }, after: { waiting: 0 } });
+});

@@ -51,12 +51,11 @@ export function fundingOf(
   const state = stateOn(records, today);
   const asked: LoanEvent[] = records.journal.events.includes(request) ? [] : [request];
   const lacking = Math.max(0, request.amount + sum(fallenDue(state).map(totalOf)) - state.waiting);
+  // A day's payments come before its restructuring, so they meet the arrears that it ended.
+  const events = records.journal.events.filter(({ kind, date }) => kind !== 'restructuring' || date < today);
+  const arrears = dueNow(stateOn({ ...records, journal: { ...records.journal, events } }, today));
   // On a day when an installment is paid, the late charge is taken before the prepayment.
-  for (const toSend of [
-    lacking,
-    lacking + state.lateCharge,
-    request.amount + dueNow(state) + state.lateCharge,
-  ]) {
+  for (const toSend of [lacking, lacking + state.lateCharge, request.amount + arrears + state.lateCharge]) {
     const after = stateOn(records, today, [...asked, { kind: 'payment', date: today, amount: toSend }]);
     if (!after.prepayment) return { toSend, after };
   }
