@@ -2,76 +2,23 @@ import { DAY, positionRate, resultOf, rubles, scheduleId, signedAmount, sum } fr
 import { describe, expect } from 'vitest';
 import { addPosition } from '../../apps/functions/src/portfolio/positions';
 import { scheduleOf } from '../../apps/functions/src/portfolio/schedules';
-import { bankDetails } from '../../dev/driver/fictional';
 import { buyOffer, listPosition } from '../../dev/driver/market';
-import { deposit, repay, saveAccount } from '../../dev/driver/money';
-import {
-  addBorrower,
-  addInvestor,
-  addStaff,
-  setUpOperator,
-  type ClientOptions,
-} from '../../dev/driver/people';
+import { repay } from '../../dev/driver/money';
+import { addInvestor, addStaff } from '../../dev/driver/people';
 import { Platform, START, type Actor } from '../../dev/driver/platform';
 import { payDue, payOff } from '../../dev/driver/servicing';
+import { FUNDS, listed } from '../support/market';
 import { outcomesOf, refusalOf, test, times } from '../support/platform';
 import { seasonedPosition } from '../support/portfolio';
 import { arrangeIssuedLoan, availableTo, noticesTo, passTo, positionIdOf } from '../support/servicing';
 
-const FUNDS = rubles(30_000);
 /** The first installment, on 1 April, and the seller's fifth of it. */
 const INSTALLMENT = 6_019_18;
 const SHARE = expect.toBeOneOf([1_203_83, 1_203_84]);
 
-/** The seller has listed 10,000 ₽ of a 24% loan, issued on 1 March. */
-async function listed(platform: Platform, pricePercent = 95, sellerFeePercent = 0) {
-  const staff = await addStaff(platform);
-  await setUpOperator(platform, staff, { tariff: { sellerFeePercent } });
-  const [seller, borrower] = [await addInvestor(platform, staff), await addBorrower(platform, staff)];
-  const lend = (amount: number) =>
-    arrangeIssuedLoan(platform, staff, [[seller, amount], 4 * amount], {
-      borrower,
-      termMonths: 10,
-      scheduleType: 'equalPrincipal',
-    });
-  const loan = await lend(rubles(10_000));
-  const positionId = positionIdOf(loan, seller);
-  const offerId = await listPosition(platform, seller, positionId, pricePercent);
-  return {
-    ...{ staff, seller, borrower, loanId: loan.id, positionId, offerId, lend },
-    offer: () => platform.store.need('marketOffers', offerId),
-    refusal: async (buyer: Actor) =>
-      (await refusalOf(platform.begin(buyer, 'buyOffer', { offerId })))?.reason,
-    async addBuyer(funds = FUNDS, options: ClientOptions = {}) {
-      const buyer = await addInvestor(platform, staff, options);
-      await deposit(platform, staff, buyer, funds);
-      return buyer;
-    },
-  };
-}
-
 const resultFor = async ({ store }: Platform, { id }: Actor) => resultOf(await store.need('summaries', id));
 
 describe('a trade', () => {
-  test('more than ten points from par flags both sides’ withdrawals for 30 days', async ({ platform }) => {
-    const { seller, offerId, addBuyer } = await listed(platform, 110);
-    const buyer = await addBuyer();
-    const flagged = () =>
-      Promise.all(
-        [seller, buyer].map(async (client) => {
-          const { payoutId } = await platform.confirm(client, 'withdraw', { amount: rubles(100) });
-          return (await platform.store.need('payouts', payoutId)).tradedOffPar;
-        }),
-      );
-    for (const client of [seller, buyer]) await saveAccount(platform, client);
-    const positionId = await buyOffer(platform, buyer, offerId);
-    expect(await flagged()).toEqual([false, false]);
-    await buyOffer(platform, seller, await listPosition(platform, buyer, positionId, 89.9));
-    expect(await flagged()).toEqual([true, true]);
-    platform.now += 30 * DAY;
-    expect(await flagged()).toEqual([false, false]);
-  });
-
   test('costs the price plus accrued interest, and the buyer gets the whole next installment', async ({
     platform,
   }) => {
@@ -249,55 +196,6 @@ describe('an offer', () => {
     await platform.backend.finishJobs();
     expect(await offer()).toMatchObject({ status: 'withdrawn', withdrawnBecause: 'frozen' });
   });
-});
-
-test('a compliance officer cannot trade a client’s money away through a new sign-in', async ({
-  platform,
-}) => {
-  const { staff, seller, positionId, offerId, offer, refusal, addBuyer } = await listed(platform);
-  const amount = rubles(500);
-  await deposit(platform, staff, seller, 2 * amount);
-  await saveAccount(platform, seller);
-  const { payoutId } = await platform.confirm(seller, 'withdraw', { amount });
-  const payOut = () => platform.call(staff, 'createBatch', { payoutIds: [payoutId] });
-  const [officer, accomplice] = [await addStaff(platform, ['compliance']), await addBuyer()];
-  const identifier = 'mailbox@example.com';
-
-  const proposal = await platform.call(officer, 'changeIdentifier', {
-    userId: seller.id,
-    identifier,
-    cause: 'Потерян телефон',
-  });
-  expect(await refusalOf(platform.call(officer, 'approveProposal', proposal))).toEqual({
-    reason: 'own-proposal',
-  });
-  expect((await platform.signIn(identifier)).id).not.toBe(seller.id);
-
-  // Even a colleague who is talked into approving gives them nothing for three days.
-  await platform.call(staff, 'approveProposal', proposal);
-  const until = (await platform.store.need('users', seller.id)).identifierChangedAt + 3 * DAY;
-  const intruder = await platform.signIn(identifier);
-  for (const [name, input] of Object.entries({
-    withdraw: { amount },
-    saveBankAccount: bankDetails(),
-    listOffer: { positionIds: [positionId], pricePercent: 50 },
-    buyOffer: { offerId },
-  }))
-    expect(await refusalOf(platform.begin(intruder, name, input)), name).toEqual({
-      reason: 'money-held',
-      until,
-    });
-  expect(await refusal(accomplice)).toBe('offer-unavailable');
-  expect(await refusalOf(payOut())).toEqual({ reason: 'payee-held', payee: seller.name, until });
-
-  await platform.sweep('deliverNotices');
-  expect(await offer()).toMatchObject({ status: 'withdrawn', withdrawnBecause: 'new-sign-in' });
-  const told = platform.inbox.filter(({ text }) => text.includes('закрыты до 04.03.2027 12:00'));
-  expect(told.map(({ to }) => to).sort()).toEqual([seller.identifier, identifier].sort());
-
-  platform.now = until;
-  expect(await refusalOf(platform.confirm(intruder, 'withdraw', { amount }))).toBeNull();
-  expect(await refusalOf(payOut())).toBeNull();
 });
 
 describe('races', () => {
