@@ -2,6 +2,7 @@ import { runMigrations, type MigrationServices, type Report } from '../core/form
 import { format2 } from './format2';
 import { format3 } from './format3';
 import { format4 } from './format4';
+import { format5 } from './format5';
 
 export const migrate = (services: MigrationServices, report: Report = () => {}): Promise<void> =>
-  runMigrations(services, [format2, format3, format4], report);
+  runMigrations(services, [format2, format3, format4, format5], report);
