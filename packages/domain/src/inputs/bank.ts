@@ -1,20 +1,36 @@
 import * as z from 'zod';
+import type { BankDetails } from '../bank/model';
 import { accountFitsBik, corrAccountFitsBik } from './controlDigits';
 import { problem, type Problem } from './problems';
 import { bareNumber, digitsInput } from './registry';
 import { textInput } from './text';
 
 const RUBLE_ACCOUNT = /^\d{5}810/;
+/** A public body's account with the Federal Treasury. It writes rubles as 643, and has no control key. */
+const TREASURY_ACCOUNT = /^0\d{4}643/;
+/** The single treasury account, which stands where a bank's correspondent account would. */
+const SINGLE_TREASURY_ACCOUNT = /^40102810/;
+const TREASURY_BIK = /^0[0-2]/;
 const CARD_NUMBER = /^\d{16}$/;
 
-const bik = digitsInput(9, 'bik');
+export const bikInput = digitsInput(9, 'bik');
 
 /** A 20-digit ruble account on its own. Its control key can be checked only beside a BIK. */
 export const accountNumberInput = digitsInput(
   20,
   'account',
   bareNumber.refine((text) => !CARD_NUMBER.test(text), problem('card-number')),
-).regex(RUBLE_ACCOUNT, problem('not-rubles'));
+).refine((account) => RUBLE_ACCOUNT.test(account) || TREASURY_ACCOUNT.test(account), problem('not-rubles'));
+
+const isAccountAt = (bik: string, account: string): boolean =>
+  TREASURY_ACCOUNT.test(account) ? TREASURY_BIK.test(bik) : accountFitsBik(account, bik);
+
+/** The control key is the same for all banks of a region, so only the last digits tell them apart. */
+const isCorrAccountOf = ({ bik, account, corrAccount }: Omit<BankDetails, 'bankName'>): boolean =>
+  corrAccountFitsBik(corrAccount, bik) &&
+  (TREASURY_ACCOUNT.test(account)
+    ? SINGLE_TREASURY_ACCOUNT.test(corrAccount)
+    : corrAccount.startsWith('301') && corrAccount.endsWith(bik.slice(-3)));
 
 /** A control key is checked as soon as its field and the BIK are well formed, whatever the rest of the form holds. */
 const keyOf = (field: string, wrong: Problem): z.core.$ZodCustomParams => ({
@@ -24,13 +40,13 @@ const keyOf = (field: string, wrong: Problem): z.core.$ZodCustomParams => ({
 });
 
 export const bankAccountInput = z
-  .object({ bik, account: accountNumberInput })
-  .refine((bank) => accountFitsBik(bank.account, bank.bik), keyOf('account', 'account'));
+  .object({ bik: bikInput, account: accountNumberInput })
+  .refine((bank) => isAccountAt(bank.bik, bank.account), keyOf('account', 'account'));
 
-/** All that a payment order needs of the payee's bank: to `BankDetails`. */
+/** All that a payment order needs of any payee's bank or treasury office: to `BankDetails`. */
 export const bankDetailsInput = bankAccountInput
   .safeExtend({
     bankName: textInput(160),
-    corrAccount: digitsInput(20, 'corr-account').startsWith('301', problem('corr-account')),
+    corrAccount: digitsInput(20, 'corr-account'),
   })
-  .refine((bank) => corrAccountFitsBik(bank.corrAccount, bank.bik), keyOf('corrAccount', 'corr-account'));
+  .refine(isCorrAccountOf, keyOf('corrAccount', 'corr-account'));
