@@ -30,6 +30,19 @@ test('Android asks only for the network, biometrics and vibration, and makes no 
   expect(manifest).toContain('android:scheme="lepta"');
 });
 
+test('hiding from Recents brings no right to read photos, and keeps the one that its module needs to start', async () => {
+  const manifest = await read('android/app/src/main/AndroidManifest.xml');
+  expect(manifest).toMatch(/READ_MEDIA_IMAGES"[^>]*"remove"/);
+  expect(manifest).not.toMatch(/DETECT_SCREEN_CAPTURE"[^>]*"remove"/);
+});
+
+test('iOS starts the app from a scene, as iOS 27 requires', async () => {
+  expect(await read('ios/Lepta/Info.plist')).toContain('<string>EXExpoAppSceneDelegate</string>');
+  const delegate = await read('ios/Lepta/AppDelegate.swift');
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('UIWindow(frame:');
+});
+
 test('iOS asks only for Face ID', async () => {
   const plist = await read('ios/Lepta/Info.plist');
   expect(plist.match(/NS\w+UsageDescription/g)).toEqual(['NSFaceIDUsageDescription']);
