@@ -1,20 +1,9 @@
-import { NBSP, type Kopecks } from '@lepta/domain';
-import { createContext, use, type ReactNode } from 'react';
-import type { Format } from '../format/formats';
+import type { Kopecks } from '@lepta/domain';
+import type { ReactNode } from 'react';
 import { useFormat } from '../i18n/i18n';
 import { Text, type TextProps } from '../primitives/Text';
 
-export const BalancesHiddenContext = createContext(false);
-
-const masked = (): string => `••••${NBSP}₽`;
-
-/** `useFormat` for the user's own money, which is masked while balances are hidden. */
-export function usePrivateFormat(): Format {
-  const format = useFormat();
-  return use(BalancesHiddenContext)
-    ? { ...format, money: masked, signedMoney: masked, compactMoney: masked }
-    : format;
-}
+export { BalancesHiddenContext, useUnmaskedFormat } from '../i18n/i18n';
 
 interface AmountProps extends Omit<TextProps, 'children'> {
   value: Kopecks;
@@ -24,7 +13,7 @@ interface AmountProps extends Omit<TextProps, 'children'> {
 
 /** A sum of the user's own money. */
 export function Amount({ value, signed, style, ...props }: AmountProps): ReactNode {
-  const { money, signedMoney } = usePrivateFormat();
+  const { money, signedMoney } = useFormat();
   return (
     <Text
       variant="label"

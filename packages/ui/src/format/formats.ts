@@ -22,6 +22,8 @@ import { ru } from 'date-fns/locale/ru';
 export interface Format {
   /** `1 024,10 ₽` */
   money: (amount: Kopecks) => string;
+  /** `money` that shows even while balances are hidden. */
+  unmaskedMoney: (amount: Kopecks) => string;
   /** `+1 024,10 ₽` */
   signedMoney: (amount: Kopecks) => string;
   /** `1 024,1`, to fill a field with. */
@@ -79,6 +81,7 @@ function formatFor(language: Language): Format {
 
   return {
     money: (amount) => formatRubles(amount, language),
+    unmaskedMoney: (amount) => formatRubles(amount, language),
     signedMoney: (amount) => (amount > 0 ? '+' : '') + formatRubles(amount, language),
     typedMoney: (amount) => number(amount / 100, 2),
     compactMoney: (amount) => {
@@ -107,3 +110,15 @@ function formatFor(language: Language): Format {
 }
 
 export const formats: Record<Language, Format> = { ru: formatFor('ru'), en: formatFor('en') };
+
+export const MASK = '••••';
+
+const dots = (): string => `${MASK}${NBSP}₽`;
+const masked = (format: Format): Format => ({
+  ...format,
+  money: dots,
+  signedMoney: dots,
+  compactMoney: dots,
+});
+
+export const maskedFormats: Record<Language, Format> = { ru: masked(formats.ru), en: masked(formats.en) };

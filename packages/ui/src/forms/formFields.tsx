@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import {
+  get,
   useController,
+  useFormState,
   type Control,
   type ControllerRenderProps,
   type FieldPath,
@@ -8,6 +10,8 @@ import {
 } from 'react-hook-form';
 import { ChoiceChips, MultiChoiceChips, type Option } from '../controls/choices';
 import { Checkbox, type ToggleProps } from '../controls/toggles';
+import { MASK } from '../format/formats';
+import { BalancesHiddenContext } from '../i18n/i18n';
 import { useProblemText } from '../i18n/problems';
 import { Field, TextField, type TextFieldProps } from './TextField';
 
@@ -34,14 +38,15 @@ type FormTextProps<Values extends FieldValues> = Bound<Values> &
 export function FormText<Values extends FieldValues>({
   control,
   name,
+  masked,
   ...props
-}: FormTextProps<Values>): ReactNode {
+}: FormTextProps<Values> & { masked?: boolean }): ReactNode {
   const { ref, value, onChange, onBlur, error } = useField({ control, name });
   return (
     <TextField
       {...props}
       ref={ref}
-      value={value ?? ''}
+      value={masked && value ? MASK : (value ?? '')}
       onChangeText={onChange}
       onBlur={onBlur}
       error={error ?? props.error}
@@ -49,8 +54,25 @@ export function FormText<Values extends FieldValues>({
   );
 }
 
+/** While balances are hidden, a sum that the form opens with is masked until the field is entered or changed. */
 export function FormMoney<Values extends FieldValues>(props: FormTextProps<Values>): ReactNode {
-  return <FormText inputMode="decimal" autoComplete="off" suffix="₽" {...props} />;
+  const { control, name, onFocus } = props;
+  const hidden = use(BalancesHiddenContext);
+  const changed = get(useFormState({ control, name }).dirtyFields, name);
+  const [entered, setEntered] = useState(false);
+  return (
+    <FormText
+      inputMode="decimal"
+      autoComplete="off"
+      suffix="₽"
+      {...props}
+      masked={hidden && !entered && !changed}
+      onFocus={(event) => {
+        setEntered(true);
+        onFocus?.(event);
+      }}
+    />
+  );
 }
 
 export function FormPercent<Values extends FieldValues>(props: FormTextProps<Values>): ReactNode {

@@ -2,8 +2,9 @@
 import 'intl-pluralrules';
 import type { Language } from '@lepta/domain';
 import { createInstance } from 'i18next';
+import { createContext, use } from 'react';
 import { initReactI18next, useTranslation } from 'react-i18next';
-import { formats, type Format } from '../format/formats';
+import { formats, maskedFormats, type Format } from '../format/formats';
 
 export const i18n = createInstance();
 
@@ -15,9 +16,15 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-for (const name of ['money', 'percent', 'number', 'day', 'dateTime'] as const) {
-  i18n.services.formatter?.add(name, (value, language) =>
-    formats[language as Language][name](value as never),
+/** While it is true, formats, strings and refusals mask every sum that is not marked as unmasked. */
+export const BalancesHiddenContext = createContext(false);
+
+const formatIn = (language: Language, hidden: boolean): Format =>
+  (hidden ? maskedFormats : formats)[language];
+
+for (const name of ['money', 'unmaskedMoney', 'percent', 'number', 'day', 'dateTime'] as const) {
+  i18n.services.formatter?.add(name, (value, language, { balancesHidden }) =>
+    formatIn(language as Language, balancesHidden)[name](value as never),
   );
 }
 
@@ -27,4 +34,7 @@ export function setLanguage(language: Language): void {
 
 export const useLanguage = (): Language => useTranslation().i18n.language as Language;
 
-export const useFormat = (): Format => formats[useLanguage()];
+export const useFormat = (): Format => formatIn(useLanguage(), use(BalancesHiddenContext));
+
+/** For sums that are public, or that the user has just typed or is confirming. */
+export const useUnmaskedFormat = (): Format => formats[useLanguage()];

@@ -1,5 +1,6 @@
+import { use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { i18n } from './i18n';
+import { BalancesHiddenContext, i18n } from './i18n';
 
 interface Tree {
   [key: string]: string | Tree;
@@ -59,5 +60,11 @@ export function defineStrings<const Ru extends Tree>(
   return { namespace };
 }
 
-export const useStrings = <All extends Entry>({ namespace }: Strings<All>): Translator<All> =>
-  useTranslation(namespace).t as unknown as Translator<All>;
+export function useStrings<All extends Entry>({ namespace }: Strings<All>): Translator<All> {
+  const { t } = useTranslation(namespace);
+  const balancesHidden = use(BalancesHiddenContext);
+  return useCallback(
+    (key: string, values?: object) => t(key, { ...values, balancesHidden }),
+    [t, balancesHidden],
+  ) as Translator<All>;
+}

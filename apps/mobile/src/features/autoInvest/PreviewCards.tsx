@@ -16,7 +16,7 @@ import {
   DonutChart,
   MACRO_COLORS,
   QueryContent,
-  usePrivateFormat,
+  useFormat,
   useStrings,
 } from '@lepta/ui';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -51,7 +51,7 @@ function VerdictsCard({ steps }: AutoInvestPlan): ReactNode {
 
 function ResultingSharesCard({ wallet }: AutoInvestPlan): ReactNode {
   const t = useStrings(autoInvestStrings);
-  const { money } = usePrivateFormat();
+  const { money } = useFormat();
   if (holdingsIn(wallet, MACRO_RATINGS) === 0) return null;
   const slices = MACRO_RATINGS.map((macro) => {
     const value = holdingsIn(wallet, [macro]);

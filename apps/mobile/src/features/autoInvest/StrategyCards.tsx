@@ -1,14 +1,5 @@
 import { lowestSafeCap, perLoanMaximum, type Wallet } from '@lepta/domain';
-import {
-  Banner,
-  Card,
-  FormMoney,
-  FormPercent,
-  FormText,
-  Grid,
-  usePrivateFormat,
-  useStrings,
-} from '@lepta/ui';
+import { Banner, Card, FormMoney, FormPercent, FormText, Grid, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { RatingsField } from '@/features/loans/RatingsField';
 import { PresetPicker } from './PresetPicker';
@@ -34,7 +25,7 @@ export function StrategyCards({
   wallet,
 }: StrategyForm & { wallet: Wallet }): ReactNode {
   const t = useStrings(autoInvestStrings);
-  const { money } = usePrivateFormat();
+  const { money } = useFormat();
   return (
     <>
       <Card gap={4} title={t('presets.title')} subtitle={t('presets.custom')}>

@@ -1,4 +1,4 @@
-import { DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
+import { DividedList, LabelValueRow, useUnmaskedFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { type MoneyAction, MoneySheet } from '@/features/money';
 import { useOpenTab } from '@/hooks';
@@ -6,7 +6,7 @@ import { autoInvestStrings } from './strings';
 
 export function StrategySheet({ action }: { action: MoneyAction<'placeAutoInvest'> }): ReactNode {
   const t = useStrings(autoInvestStrings);
-  const { money, percent } = useFormat();
+  const { money, percent } = useUnmaskedFormat();
   const openTab = useOpenTab();
   return (
     <MoneySheet

@@ -1,5 +1,5 @@
 import type { Loan, PaperRequest, Position } from '@lepta/domain';
-import { FailureBanner, Icon, ListRow, Spinner, useFormat, usePrivateFormat, useStrings } from '@lepta/ui';
+import { FailureBanner, Icon, ListRow, Spinner, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { documentStrings } from './strings';
 import { usePaper } from './usePaper';
@@ -21,7 +21,7 @@ function ContractRow({ paper, ...row }: { paper: PaperRequest; title: string; ca
 export function PositionContractRow({ position }: { position: Position }): ReactNode {
   const t = useStrings(documentStrings);
   const date = useFormat().numericDay(position.purchasedAt);
-  const amount = usePrivateFormat().money(position.purchasePrice);
+  const amount = useFormat().money(position.purchasePrice);
   const made = t(position.source === 'secondary' ? 'contracts.assignment' : 'contracts.loan', { date });
   return (
     <ContractRow

@@ -1,4 +1,4 @@
-import { historyOf, usePagedList } from '@lepta/client';
+import { historyOf, summaryOf, useDocument, usePagedList } from '@lepta/client';
 import { HISTORY_KINDS, type ReceiptDay, type WalletRowType } from '@lepta/domain';
 import {
   Amount,
@@ -23,7 +23,9 @@ export function DayReceiptsSheet({ day, amount, onClose }: ReceiptDay & { onClos
   const common = useStrings(commonStrings);
   const { longDay } = useFormat();
   const { navigate } = useNavigation();
-  const list = usePagedList(historyOf(useMe().id, HISTORY_KINDS.receipts, { from: day, to: day }));
+  const me = useMe();
+  const total = useDocument(summaryOf(me.id)).data?.received?.[day] ?? amount;
+  const list = usePagedList(historyOf(me.id, HISTORY_KINDS.receipts, { from: day, to: day }));
 
   function open(positionId: string): void {
     onClose();
@@ -40,7 +42,7 @@ export function DayReceiptsSheet({ day, amount, onClose }: ReceiptDay & { onClos
         <LabelValueRow
           strong
           label={t('dayTotal')}
-          value={<Amount signed variant="subheading" value={amount} />}
+          value={<Amount signed variant="subheading" value={total} />}
         />
       }
     >

@@ -1,5 +1,5 @@
 import { spendable } from '@lepta/domain';
-import { FigureTile, Hero, usePrivateFormat, useStrings } from '@lepta/ui';
+import { FigureTile, Hero, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { ReturnTiles } from '@/features/portfolio/ReturnTiles';
 import { portfolioStrings } from '@/features/portfolio/strings';
@@ -12,7 +12,7 @@ import { homeStrings } from './strings';
 export function WalletHero({ wallet, value, rate, overdue, incomeThisMonth }: Portfolio): ReactNode {
   const t = useStrings(homeStrings);
   const portfolio = useStrings(portfolioStrings);
-  const { money } = usePrivateFormat();
+  const { money } = useFormat();
   // Until approval, the next step above already says why the buttons are off.
   const approved = useMe().kycStatus === 'approved';
   return (

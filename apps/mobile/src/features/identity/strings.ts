@@ -68,11 +68,11 @@ export const qualificationStrings = defineStrings('qualification', {
     title: 'Статус инвестора',
     unqualified: {
       title: 'Неквалифицированный инвестор',
-      hint: 'По закону вы можете вложить до {{limit, money}} за календарный год на всех платформах вместе. У квалифицированных инвесторов такого лимита нет.',
+      hint: 'По закону вы можете вложить до {{limit, unmaskedMoney}} за календарный год на всех платформах вместе. У квалифицированных инвесторов такого лимита нет.',
     },
     qualified: {
       title: 'Квалифицированный инвестор',
-      hint: 'Годовой лимит в {{limit, money}} к вам не применяется. Ограничение на один заём действует для всех.',
+      hint: 'Годовой лимит в {{limit, unmaskedMoney}} к вам не применяется. Ограничение на один заём действует для всех.',
     },
     apply: 'Заявление на квалификацию',
     applyHint: 'Сотрудник проверит основание и может запросить документы.',
@@ -94,11 +94,11 @@ export const qualificationStrings = defineStrings('qualification', {
     title: 'Investor status',
     unqualified: {
       title: 'Unqualified investor',
-      hint: 'By law you may invest up to {{limit, money}} a calendar year across all platforms. Qualified investors have no such limit.',
+      hint: 'By law you may invest up to {{limit, unmaskedMoney}} a calendar year across all platforms. Qualified investors have no such limit.',
     },
     qualified: {
       title: 'Qualified investor',
-      hint: 'The yearly limit of {{limit, money}} does not apply to you. The maximum per loan applies to everyone.',
+      hint: 'The yearly limit of {{limit, unmaskedMoney}} does not apply to you. The maximum per loan applies to everyone.',
     },
     apply: 'Apply for qualified status',
     applyHint: 'Staff check the ground and may ask for documents.',

@@ -7,7 +7,7 @@ import {
   LabelValueRow,
   Stack,
   Text,
-  useFormat,
+  useUnmaskedFormat,
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
@@ -28,7 +28,7 @@ function LabelledParagraph({ label, text }: { label: string; text: string }): Re
 export function BorrowerCards({ loan }: { loan: PublishedLoan }): ReactNode {
   const t = useStrings(loanDetailStrings);
   const common = useStrings(commonStrings);
-  const { compactMoney } = useFormat();
+  const { compactMoney } = useUnmaskedFormat();
   const { annualRevenue, annualProfit, debt, yearsInBusiness: count } = loan.financials;
   return (
     <>

@@ -1,12 +1,12 @@
 import { loanCost, totalOf, type LoanTerms } from '@lepta/domain';
-import { DividedList, LabelValueRow, ListRow, Sheet, useFormat, useStrings } from '@lepta/ui';
+import { DividedList, LabelValueRow, ListRow, Sheet, useUnmaskedFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { loanDetailStrings } from './strings';
 
 /** What an investment would bring in all, and month by month in a sheet. */
 export function ExpectedReceipts({ terms }: { terms: LoanTerms }): ReactNode {
   const t = useStrings(loanDetailStrings);
-  const { money, day } = useFormat();
+  const { money, day } = useUnmaskedFormat();
   const [open, setOpen] = useState(false);
   const { schedule, total, interest } = loanCost(terms);
   return (

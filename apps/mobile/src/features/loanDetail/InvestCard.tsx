@@ -18,7 +18,6 @@ import {
   Row,
   useFailureText,
   useFormat,
-  usePrivateFormat,
   useStrings,
 } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
@@ -38,11 +37,11 @@ interface InvestCardProps {
 
 function AmountField({ prospect, form }: Pick<InvestCardProps, 'prospect' | 'form'>): ReactNode {
   const t = useStrings(loanDetailStrings);
-  const { number } = useFormat();
+  const { money, number } = useFormat();
   const failureText = useFailureText();
   const bounds = {
     minimum: smallestInvestment(prospect.loan),
-    largest: usePrivateFormat().money(form.largest),
+    largest: money(form.largest),
   };
   return (
     <>
@@ -75,7 +74,7 @@ function AmountField({ prospect, form }: Pick<InvestCardProps, 'prospect' | 'for
 
 export function InvestCard({ prospect, buyer, form, now }: InvestCardProps): ReactNode {
   const t = useStrings(loanDetailStrings);
-  const { money } = usePrivateFormat();
+  const { money } = useFormat();
   const failureText = useFailureText();
   const { navigate } = useNavigation();
   const today = moscowDay(now);

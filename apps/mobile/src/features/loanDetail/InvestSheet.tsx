@@ -1,4 +1,4 @@
-import { commonStrings, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
+import { commonStrings, DividedList, LabelValueRow, useUnmaskedFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { MoneySheet } from '@/features/money';
 import { loanDetailStrings } from './strings';
@@ -7,7 +7,7 @@ import type { InvestForm } from './useInvestForm';
 export function InvestSheet({ form }: { form: InvestForm }): ReactNode {
   const t = useStrings(loanDetailStrings);
   const common = useStrings(commonStrings);
-  const { money, percent } = useFormat();
+  const { money, percent } = useUnmaskedFormat();
   return (
     <MoneySheet
       action={form.action}

@@ -1,5 +1,5 @@
 import type { Reservation } from '@lepta/domain';
-import { Amount, Card, DividedList, LabelValueRow, Text, useFormat, useStrings } from '@lepta/ui';
+import { Amount, Card, DividedList, LabelValueRow, Text, useUnmaskedFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { loanDetailStrings } from './strings';
@@ -13,7 +13,7 @@ export function StakeCard({
   raising: boolean;
 }): ReactNode {
   const t = useStrings(loanDetailStrings);
-  const { money } = useFormat();
+  const { money } = useUnmaskedFormat();
   const cancel = useMoneyAction('cancelReservation');
   const { loanId, amount, status, source } = reservation;
   if (status === 'issued') return null;

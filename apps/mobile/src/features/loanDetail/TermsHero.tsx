@@ -14,7 +14,7 @@ import {
   Hero,
   Text,
   type Translate,
-  useFormat,
+  useUnmaskedFormat,
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
@@ -45,7 +45,7 @@ function standing(t: Translate<typeof loanDetailStrings>, loan: PublishedLoan, n
 export function TermsHero({ loan, now }: { loan: PublishedLoan; now: Instant }): ReactNode {
   const t = useStrings(loanDetailStrings);
   const common = useStrings(commonStrings);
-  const { money, number, percent } = useFormat();
+  const { money, number, percent } = useUnmaskedFormat();
   const term = common('months', { count: loan.termMonths });
   const { scheduleVersion = 1, restructured = false } = loan.servicing?.standing ?? {};
   return (

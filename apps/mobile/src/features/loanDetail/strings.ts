@@ -52,7 +52,7 @@ export const loanDetailStrings = defineStrings('loanDetail', {
     invest: {
       title: 'Инвестиция',
       topUp: 'Вложить ещё',
-      range: 'От {{minimum, money}} до {{largest}}',
+      range: 'От {{minimum, unmaskedMoney}} до {{largest}}',
       only: 'Можно вложить ровно {{largest}}',
       largest: 'Макс.',
       available: 'Доступно {{amount}}',
@@ -67,9 +67,9 @@ export const loanDetailStrings = defineStrings('loanDetail', {
     },
     payments: {
       title: 'Ожидаемые выплаты',
-      summary: '{{total, money}}, из них доход {{interest, money}}',
+      summary: '{{total, unmaskedMoney}}, из них доход {{interest, unmaskedMoney}}',
       assumption: 'Если заём выдадут сегодня и погасят по графику. Налог не учтён.',
-      interest: 'в т. ч. проценты {{interest, money}}',
+      interest: 'в т. ч. проценты {{interest, unmaskedMoney}}',
       interestOnly: 'только проценты',
       total: 'Всего',
     },
@@ -141,7 +141,7 @@ export const loanDetailStrings = defineStrings('loanDetail', {
     invest: {
       title: 'Investment',
       topUp: 'Add to it',
-      range: 'From {{minimum, money}} to {{largest}}',
+      range: 'From {{minimum, unmaskedMoney}} to {{largest}}',
       only: 'You can invest exactly {{largest}}',
       largest: 'Max',
       available: '{{amount}} available',
@@ -156,9 +156,9 @@ export const loanDetailStrings = defineStrings('loanDetail', {
     },
     payments: {
       title: 'Expected payments',
-      summary: '{{total, money}}, of which {{interest, money}} is income',
+      summary: '{{total, unmaskedMoney}}, of which {{interest, unmaskedMoney}} is income',
       assumption: 'If the loan is issued today and repaid on schedule. Before tax.',
-      interest: 'incl. {{interest, money}} of interest',
+      interest: 'incl. {{interest, unmaskedMoney}} of interest',
       interestOnly: 'interest only',
       total: 'Total',
     },

@@ -7,7 +7,7 @@ export const loansStrings = defineStrings('openLoans', {
     perYear: 'годовых',
     term: 'срок',
     progress: 'Ход сбора',
-    raisedOf: '{{raised, money}} из\u00a0{{amount, money}}',
+    raisedOf: '{{raised, unmaskedMoney}} из\u00a0{{amount, unmaskedMoney}}',
     left: 'до закрытия',
     lastDay: '< 1 дня',
     empty: {
@@ -38,7 +38,7 @@ export const loansStrings = defineStrings('openLoans', {
     perYear: 'a year',
     term: 'term',
     progress: 'Funding progress',
-    raisedOf: '{{raised, money}} of\u00a0{{amount, money}}',
+    raisedOf: '{{raised, unmaskedMoney}} of\u00a0{{amount, unmaskedMoney}}',
     left: 'left',
     lastDay: '< 1 day',
     empty: {

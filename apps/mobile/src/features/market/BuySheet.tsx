@@ -20,7 +20,7 @@ import {
   Sheet,
   Text,
   useFailureText,
-  useFormat,
+  useUnmaskedFormat,
   useStrings,
 } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
@@ -31,7 +31,7 @@ import { marketStrings } from './strings';
 
 function PurchaseDetails({ offer, quote }: { offer: MarketOffer; quote: PurchaseQuote }): ReactNode {
   const t = useStrings(marketStrings);
-  const { money, rate } = useFormat();
+  const { money, rate } = useUnmaskedFormat();
   const loss = earlyRepaymentLoss(quote);
   return (
     <>
@@ -54,7 +54,7 @@ function PurchaseDetails({ offer, quote }: { offer: MarketOffer; quote: Purchase
 
 function ReceiptsToCome({ offer, schedule }: { offer: MarketOffer; schedule: Schedule }): ReactNode {
   const t = useStrings(marketStrings);
-  const { money } = useFormat();
+  const { money } = useUnmaskedFormat();
   const payments = installmentsToReceive(offer, schedule);
   const [next] = payments;
   return (

@@ -3,6 +3,7 @@ import { Badge, Card, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { BorrowerLine, KeyFiguresRow } from '@/features/loans/cardParts';
 import { RestructuredBadge } from '@/features/portfolio/RestructuredBadge';
+import { useMe } from '@/hooks';
 import { marketStrings } from './strings';
 
 export function OfferLine({ offer }: { offer: MarketOffer }): ReactNode {
@@ -29,7 +30,8 @@ interface OfferCardProps {
 
 export function OfferCard({ offer, today, own, onPress, children }: OfferCardProps): ReactNode {
   const t = useStrings(marketStrings);
-  const { money, percent, rate } = useFormat();
+  const { money, unmaskedMoney, percent, rate } = useFormat();
+  const principal = (offer.sellerId === useMe().id ? money : unmaskedMoney)(offer.principalOutstanding);
   return (
     <Card onPress={onPress} testID="offer-card">
       <OfferLine offer={offer} />
@@ -37,7 +39,7 @@ export function OfferCard({ offer, today, own, onPress, children }: OfferCardPro
         figures={[
           [rate(offer.yieldToMaturity), t('card.yield')],
           [percent(offer.pricePercent), t('card.price')],
-          [money(offer.principalOutstanding), t('card.principal')],
+          [principal, t('card.principal')],
         ]}
       />
       {own && <Badge label={t('own')} tone="primary" />}

@@ -6,7 +6,7 @@ import {
   type Day,
   type Position,
 } from '@lepta/domain';
-import { Button, Checkbox, commonStrings, LabelValueRow, usePrivateFormat, useStrings } from '@lepta/ui';
+import { Button, Checkbox, commonStrings, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { ListScreen } from '@/components';
 import { portfolioStrings } from '@/features/portfolio/strings';
@@ -21,7 +21,7 @@ export function PositionPicker({ today }: { today: Day }): ReactNode {
   const market = useStrings(marketStrings);
   const portfolio = useStrings(portfolioStrings);
   const common = useStrings(commonStrings);
-  const { money, percent } = usePrivateFormat();
+  const { money, percent } = useFormat();
   const { list, chosen, full, toggle, toggleAll } = useSelection(today);
   // Kept apart from the list, which they leave the moment they are on sale.
   const [pricing, setPricing] = useState<Position[] | null>(null);

@@ -9,6 +9,7 @@ import {
   type Position,
 } from '@lepta/domain';
 import {
+  BalancesHiddenContext,
   Card,
   ChoiceChips,
   FailureBanner,
@@ -99,7 +100,11 @@ export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNo
       <MoneySheet
         action={action}
         title={t('confirm')}
-        quote={(quote) => <SaleDetails quote={quote} />}
+        quote={(quote) => (
+          <BalancesHiddenContext value={false}>
+            <SaleDetails quote={quote} />
+          </BalancesHiddenContext>
+        )}
         done={() => ({ title: t('listed'), hint: t('listedHint') })}
         onDone={() => navigation.dispatch(StackActions.popTo('MyOffers'))}
       />

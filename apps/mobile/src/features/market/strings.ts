@@ -33,9 +33,9 @@ export const marketStrings = defineStrings('market', {
     yieldNote:
       'Доходность учитывает цену и сложный процент при платежах по графику. Она не гарантирована: заёмщик может не вернуть долг.',
     earlyLoss:
-      'Цена выше остатка долга. Если заёмщик погасит заём досрочно, вы потеряете до {{amount, money}}.',
+      'Цена выше остатка долга. Если заёмщик погасит заём досрочно, вы потеряете до {{amount, unmaskedMoney}}.',
     aboutLoan: 'О займе',
-    buyFor: 'Купить за {{amount, money}}',
+    buyFor: 'Купить за {{amount, unmaskedMoney}}',
     confirm: 'Подтвердите покупку',
     bought: 'Позиция ваша',
     boughtHint: 'Списано {{amount, money}}. Следующий платёж по ней целиком придёт вам.',
@@ -71,9 +71,10 @@ export const marketStrings = defineStrings('market', {
     allPayments: 'All payments to come',
     yieldNote:
       'The yield allows for the price and for compounding, if payments keep to the schedule. It is not guaranteed: the borrower may not repay.',
-    earlyLoss: 'The price is above par. If the borrower repays early, you lose up to {{amount, money}}.',
+    earlyLoss:
+      'The price is above par. If the borrower repays early, you lose up to {{amount, unmaskedMoney}}.',
     aboutLoan: 'About the loan',
-    buyFor: 'Buy for {{amount, money}}',
+    buyFor: 'Buy for {{amount, unmaskedMoney}}',
     confirm: 'Confirm the purchase',
     bought: 'The position is yours',
     boughtHint: 'You paid {{amount, money}}. Its whole next payment comes to you.',

@@ -1,5 +1,5 @@
 import type { FeedEntry } from '@lepta/domain';
-import { Icon, ListRow, Text, usePrivateFormat, useStrings, type IconName, type Tone } from '@lepta/ui';
+import { Icon, ListRow, Text, useFormat, useStrings, type IconName, type Tone } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { notificationStrings } from './strings';
@@ -46,7 +46,7 @@ const LOOKS: Record<Headline, [IconName, Tone]> = {
 
 export function NotificationRow({ entry, onPress }: { entry: FeedEntry; onPress: () => void }): ReactNode {
   const t = useStrings(notificationStrings);
-  const format = usePrivateFormat();
+  const format = useFormat();
   const { notice, read, createdAt } = entry;
   const headline = headlineOf(notice);
   const [icon, tone] = LOOKS[headline];

@@ -1,12 +1,4 @@
-import {
-  Card,
-  DividedList,
-  type IconName,
-  ListRow,
-  type Tone,
-  usePrivateFormat,
-  useStrings,
-} from '@lepta/ui';
+import { Card, DividedList, type IconName, ListRow, type Tone, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import type { HoldingGroup, HoldingGroupName } from './holdingGroups';
 import { portfolioStrings } from './strings';
@@ -28,7 +20,7 @@ export function HoldingGroupsCard({
   onOpen: (name: HoldingGroupName) => void;
 }): ReactNode {
   const t = useStrings(portfolioStrings);
-  const { money } = usePrivateFormat();
+  const { money } = useFormat();
   return (
     <Card title={t('view.positions')} gap={4}>
       <DividedList>

@@ -66,7 +66,8 @@ export function MonthlyReceiptsCard({ totals, today, calendar }: Portfolio): Rea
     label: format.shortMonth(each.month),
     values: series.map(({ kind }) => each[kind]),
   }));
-  const scale = scaleFor(Math.max(...groups.map(({ values }) => sum(values))));
+  // The unit alone would tell the portfolio's size.
+  const scale = scaleFor(hidden ? 0 : Math.max(...groups.map(({ values }) => sum(values))));
 
   return (
     <Card testID="payments-card" title={t('payments.title')} subtitle={t(`payments.${scale.name}`)} gap={4}>

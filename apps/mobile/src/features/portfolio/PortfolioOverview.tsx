@@ -1,5 +1,5 @@
 import { MIN_INVESTMENT, resultOf } from '@lepta/domain';
-import { FadeInView, Hero, Stack, StateCard, usePrivateFormat, useStrings } from '@lepta/ui';
+import { FadeInView, Hero, Stack, StateCard, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useOpenTab } from '@/hooks';
 import { DefaultsCard } from './DefaultsCard';
@@ -21,7 +21,7 @@ export function PortfolioOverview({
   onOpen: (name: HoldingGroupName) => void;
 }): ReactNode {
   const t = useStrings(portfolioStrings);
-  const { money } = usePrivateFormat();
+  const { money } = useFormat();
   const openTab = useOpenTab();
   const { value, wallet, totals } = portfolio;
   const holdingGroups = holdingGroupsOf(portfolio);

@@ -1,12 +1,12 @@
 import { macroShares } from '@lepta/domain';
-import { Card, DonutChart, FitText, MACRO_COLORS, usePrivateFormat, useStrings } from '@lepta/ui';
+import { Card, DonutChart, FitText, MACRO_COLORS, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { portfolioStrings } from './strings';
 import type { Portfolio } from './usePortfolio';
 
 export function RatingSharesCard({ wallet, value }: Portfolio): ReactNode {
   const t = useStrings(portfolioStrings);
-  const { money, compactMoney } = usePrivateFormat();
+  const { money, compactMoney } = useFormat();
   if (value === 0) return null;
   const slices = macroShares(wallet).map(({ macroRating, principal }) => ({
     label: macroRating,

@@ -1,5 +1,5 @@
 import type { Kopecks, Percent } from '@lepta/domain';
-import { FigureTile, Grid, Icon, Row, Stack, Text, usePrivateFormat, useStrings } from '@lepta/ui';
+import { FigureTile, Grid, Icon, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { portfolioStrings } from './strings';
 
@@ -20,7 +20,7 @@ export function ReturnTiles({
   children,
 }: ReturnTilesProps): ReactNode {
   const t = useStrings(portfolioStrings);
-  const format = usePrivateFormat();
+  const format = useFormat();
   const color = amount < 0 ? 'error' : 'success';
   return (
     <Stack gap={8}>

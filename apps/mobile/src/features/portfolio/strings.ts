@@ -11,7 +11,7 @@ export const portfolioStrings = defineStrings('portfolio', {
     dayOff: 'Выходной, ждём до {{payBy, day}}',
     empty: {
       title: 'Инвестиций пока нет — выберите заём',
-      hint: 'Начать можно со {{minimum, money}}. Чем больше разных займов в портфеле, тем меньше он зависит от одного заёмщика.',
+      hint: 'Начать можно со {{minimum, unmaskedMoney}}. Чем больше разных займов в портфеле, тем меньше он зависит от одного заёмщика.',
       action: 'Смотреть займы',
     },
     group: {
@@ -91,7 +91,7 @@ export const portfolioStrings = defineStrings('portfolio', {
     dayOff: 'A day off: expected by {{payBy, day}}',
     empty: {
       title: 'No investments yet — browse loans',
-      hint: 'You can start with {{minimum, money}}. The more loans you hold, the less you depend on any one borrower.',
+      hint: 'You can start with {{minimum, unmaskedMoney}}. The more loans you hold, the less you depend on any one borrower.',
       action: 'Browse loans',
     },
     group: {

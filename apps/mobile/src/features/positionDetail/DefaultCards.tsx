@@ -1,6 +1,6 @@
 import { loanById, useDocument } from '@lepta/client';
 import type { Recovery } from '@lepta/domain';
-import { Banner, Card, DividedList, LabelValueRow, usePrivateFormat, useStrings } from '@lepta/ui';
+import { Banner, Card, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { CollectionNotesCard } from './CollectionNotesCard';
 import { positionStrings } from './strings';
@@ -8,7 +8,7 @@ import { positionStrings } from './strings';
 /** How collection stands, and what it has brought. Only the loan says whether it has ended. */
 export function DefaultCards({ loanId, recovery }: { loanId: string; recovery: Recovery }): ReactNode {
   const t = useStrings(positionStrings);
-  const { money } = usePrivateFormat();
+  const { money } = useFormat();
   const endedAt = useDocument(loanById(loanId)).data?.servicing?.collectionEndedAt;
   const goesOn = endedAt === null;
   const { defaultedAt, owed, recovered, left } = recovery;

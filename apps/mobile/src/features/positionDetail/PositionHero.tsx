@@ -1,5 +1,5 @@
 import { overdueAmount, positionRate, resultOf } from '@lepta/domain';
-import { Hero, RatingBadge, Row, usePrivateFormat, useStrings } from '@lepta/ui';
+import { Hero, RatingBadge, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { RestructuredBadge } from '@/features/portfolio/RestructuredBadge';
 import { FiguresExplanation } from '@/features/portfolio/FiguresExplanation';
@@ -11,7 +11,7 @@ import type { PositionView } from './positionView';
 
 export function PositionHero({ position, schedule, totals, today, calendar }: PositionView): ReactNode {
   const portfolio = useStrings(portfolioStrings);
-  const { money } = usePrivateFormat();
+  const { money } = useFormat();
   const { name, amount } = mainFigureOf(position);
   return (
     <Hero

@@ -6,17 +6,7 @@ import {
   type PositionPayment,
   type WorkingCalendar,
 } from '@lepta/domain';
-import {
-  Amount,
-  Badge,
-  Button,
-  Card,
-  DividedList,
-  ListRow,
-  Text,
-  usePrivateFormat,
-  useStrings,
-} from '@lepta/ui';
+import { Amount, Badge, Button, Card, DividedList, ListRow, Text, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { portfolioStrings } from '@/features/portfolio/strings';
 import type { PositionView } from './positionView';
@@ -33,7 +23,7 @@ function ReceiptRow({
 }): ReactNode {
   const t = useStrings(positionStrings);
   const portfolio = useStrings(portfolioStrings);
-  const { money, day } = usePrivateFormat();
+  const { money, day } = useFormat();
   const { date, status, principal, interest, charge } = receipt;
   const payBy = payByDay(date, calendar);
   const lines = [
@@ -62,7 +52,7 @@ interface ReceiptsCardProps {
 
 function ReceiptsCard({ title, note, receipts, calendar }: ReceiptsCardProps): ReactNode {
   const t = useStrings(positionStrings);
-  const { money } = usePrivateFormat();
+  const { money } = useFormat();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   if (receipts.length === 0) return null;
   return (

@@ -1,13 +1,5 @@
 import { proceedsOf, type Position, type Sale } from '@lepta/domain';
-import {
-  Button,
-  Card,
-  commonStrings,
-  DividedList,
-  LabelValueRow,
-  usePrivateFormat,
-  useStrings,
-} from '@lepta/ui';
+import { Button, Card, commonStrings, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { SavePdfButton } from '@/features/documents/SavePdfButton';
@@ -17,7 +9,7 @@ import { positionStrings } from './strings';
 export function SaleCard({ sale }: { sale: Sale }): ReactNode {
   const t = useStrings(positionStrings);
   const portfolio = useStrings(portfolioStrings);
-  const { money, day } = usePrivateFormat();
+  const { money, day } = useFormat();
   return (
     <Card title={t('sale.title')} gap={4}>
       <DividedList>
@@ -34,7 +26,7 @@ export function SaleCard({ sale }: { sale: Sale }): ReactNode {
 
 export function PurchaseCard({ position }: { position: Position }): ReactNode {
   const t = useStrings(positionStrings);
-  const { money, day } = usePrivateFormat();
+  const { money, day } = useFormat();
   const { source, interestBought } = position;
   return (
     <Card title={t('purchase.title')} gap={4}>

@@ -12,7 +12,7 @@ import {
   Stack,
   StateCard,
   Text,
-  useFormat,
+  useUnmaskedFormat,
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
@@ -24,7 +24,7 @@ const FIGURES = ['rate', 'issued', 'investors', 'defaults', 'restructured'] as c
 
 function PlatformFigures({ stats }: { stats: PlatformStats }): ReactNode {
   const t = useStrings(statsStrings);
-  const format = useFormat();
+  const format = useUnmaskedFormat();
   const now = useNow();
   const { weightedRate30d: rate, loansIssuedTotal: issued } = stats;
   return (

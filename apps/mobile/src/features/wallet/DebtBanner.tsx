@@ -1,5 +1,5 @@
 import { stillOwed } from '@lepta/domain';
-import { Banner, usePrivateFormat, useStrings } from '@lepta/ui';
+import { Banner, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useWallet } from '@/hooks';
 import { walletStrings } from './strings';
@@ -7,7 +7,7 @@ import { walletStrings } from './strings';
 /** Draws nothing unless the investor owes the platform. */
 export function DebtBanner(): ReactNode {
   const t = useStrings(walletStrings);
-  const { money } = usePrivateFormat();
+  const { money } = useFormat();
   const wallet = useWallet().data;
   const owed = wallet ? stillOwed(wallet) : 0;
   return (

@@ -10,7 +10,7 @@ import {
   Stack,
   StateCard,
   Text,
-  useFormat,
+  useUnmaskedFormat,
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
@@ -50,7 +50,7 @@ function DetailRow({ label, text, shown = text }: Detail): ReactNode {
 
 function Details({ transfer }: { transfer: Transfer }): ReactNode {
   const t = useStrings(walletStrings);
-  const { money } = useFormat();
+  const { money } = useUnmaskedFormat();
   const { amount } = transfer;
   const details: Detail[] = [
     ...(amount ? [{ label: t('field.amount'), text: plainRubles(amount), shown: money(amount) }] : []),

@@ -4,7 +4,7 @@ export const yearlyLimitStrings = defineStrings('yearlyLimit', {
   ru: {
     title: 'Годовой лимит',
     remaining: 'Остаток на {{year}} год',
-    of: 'из {{limit, money}}',
+    of: 'из {{limit, unmaskedMoney}}',
     used: 'Использованная часть лимита',
     here: 'В Лепте',
     elsewhere: 'На других платформах',
@@ -24,7 +24,7 @@ export const yearlyLimitStrings = defineStrings('yearlyLimit', {
   en: {
     title: 'Yearly limit',
     remaining: 'Remaining for {{year}}',
-    of: 'of {{limit, money}}',
+    of: 'of {{limit, unmaskedMoney}}',
     used: 'The part of the limit that is used',
     here: 'On Lepta',
     elsewhere: 'On other platforms',

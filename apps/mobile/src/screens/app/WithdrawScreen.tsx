@@ -12,7 +12,6 @@ import {
   StateCard,
   Text,
   useFormat,
-  usePrivateFormat,
   useStrings,
   useZodForm,
 } from '@lepta/ui';
@@ -30,8 +29,7 @@ const withdrawalForm = z.object({ amount: rublesInput });
 
 export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNode {
   const t = useStrings(walletStrings);
-  const { money, typedMoney } = useFormat();
-  const own = usePrivateFormat();
+  const { money, unmaskedMoney, typedMoney } = useFormat();
   const wallet = useWallet().data;
   const available = wallet ? spendable(wallet) : 0;
   const account = useSavedAccount();
@@ -57,9 +55,9 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
       {wallet && (
         <Hero
           label={t('withdraw.available')}
-          value={own.money(available)}
+          value={money(available)}
           caption={
-            wallet.reserved > 0 ? t('withdraw.reserved', { amount: own.money(wallet.reserved) }) : undefined
+            wallet.reserved > 0 ? t('withdraw.reserved', { amount: money(wallet.reserved) }) : undefined
           }
         />
       )}
@@ -111,7 +109,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
           <DividedList>
             <LabelValueRow label={t('field.bankName')} value={quote.bankName} />
             <LabelValueRow label={t('withdraw.to')} value={quote.account} />
-            <LabelValueRow label={t('field.amount')} value={money(quote.amount)} strong />
+            <LabelValueRow label={t('field.amount')} value={unmaskedMoney(quote.amount)} strong />
           </DividedList>
         )}
         done={(quote) => ({

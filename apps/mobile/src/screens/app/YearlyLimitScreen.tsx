@@ -1,5 +1,6 @@
 import { investedThisYear, remainingYearlyLimit, YEARLY_LIMIT, yearOf, type Buyer } from '@lepta/domain';
 import {
+  BalancesHiddenContext,
   Card,
   DividedList,
   Hero,
@@ -9,11 +10,11 @@ import {
   QueryContent,
   StateCard,
   Text,
-  usePrivateFormat,
+  useFormat,
   useStrings,
 } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Screen } from '@/components';
 import { DeclarationCard } from '@/features/yearlyLimit/DeclarationCard';
 import { yearlyLimitStrings } from '@/features/yearlyLimit/strings';
@@ -21,7 +22,8 @@ import { useBuyer, useToday } from '@/hooks';
 
 function YearlyLimit({ buyer }: { buyer: Buyer }): ReactNode {
   const t = useStrings(yearlyLimitStrings);
-  const { money } = usePrivateFormat();
+  const { money } = useFormat();
+  const hidden = use(BalancesHiddenContext);
   const { navigate } = useNavigation();
   const today = useToday();
   const remaining = remainingYearlyLimit(buyer, today);
@@ -37,7 +39,7 @@ function YearlyLimit({ buyer }: { buyer: Buyer }): ReactNode {
         value={money(remaining)}
         caption={t('of', { limit: YEARLY_LIMIT })}
       >
-        <ProgressBar label={t('used')} value={here + elsewhere} max={YEARLY_LIMIT} />
+        {!hidden && <ProgressBar label={t('used')} value={here + elsewhere} max={YEARLY_LIMIT} />}
         <DividedList>
           <LabelValueRow label={t('here')} value={money(here)} />
           <LabelValueRow label={t('elsewhere')} value={money(elsewhere)} />

@@ -1,6 +1,5 @@
 import { Refused, type Refusal } from '@lepta/domain';
-import { formats } from '../../format/formats';
-import { useLanguage } from '../i18n';
+import { useFormat, useLanguage } from '../i18n';
 import { accountRefusals } from './account';
 import { auditRefusals } from './audit';
 import { authRefusals } from './auth';
@@ -44,10 +43,11 @@ function reasonOf(cause: Failure | Error): Failure {
 /** Words a refusal or a thrown error. */
 export function useFailureText(): (cause: Failure | Error) => string {
   const language = useLanguage();
+  const format = useFormat();
   return (cause) => {
     const failure = reasonOf(cause);
     // A newer server may give a reason that this build has no words for.
     const wording = (wordings[failure.reason] ?? wordings.unexpected) as Wording<Failure>;
-    return (typeof wording === 'function' ? wording(failure, formats[language]) : wording)[language];
+    return (typeof wording === 'function' ? wording(failure, format) : wording)[language];
   };
 }

@@ -10,15 +10,15 @@ export const investingRefusals: RefusalWording<InvestingRefusal | AutoInvestRefu
     ru: 'Нельзя инвестировать в заём своей компании.',
     en: 'You cannot invest in your own company’s loan.',
   },
-  'below-minimum': ({ minimum }, { money }) => ({
+  'below-minimum': ({ minimum }, { unmaskedMoney: money }) => ({
     ru: `Минимальная сумма — ${money(minimum)}.`,
     en: `The minimum is ${money(minimum)}.`,
   }),
-  'exceeds-remainder': ({ maximum }, { money }) => ({
+  'exceeds-remainder': ({ maximum }, { unmaskedMoney: money }) => ({
     ru: `Это больше, чем осталось собрать. Максимум — ${money(maximum)}.`,
     en: `That is more than is left to raise. The maximum is ${money(maximum)}.`,
   }),
-  'remainder-too-small': ({ lower, upper }, { money }) => ({
+  'remainder-too-small': ({ lower, upper }, { unmaskedMoney: money }) => ({
     ru: `Остаток меньше ${money(MIN_INVESTMENT)} никто не сможет вложить. Вложите ${lower ? `${money(lower)} или ` : ''}${money(upper)}.`,
     en: `Nobody could invest a remainder under ${money(MIN_INVESTMENT)}. Invest ${lower ? `${money(lower)} or ` : ''}${money(upper)}.`,
   }),
