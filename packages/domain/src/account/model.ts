@@ -1,6 +1,7 @@
 import type { Day, Instant } from '../calendar';
 import type { Language } from '../commands/define';
 import type { Kopecks } from '../money';
+import type { WithdrawalFailure } from '../wallet/withdrawalDetails';
 
 /** By uid, and written by its owner. */
 export interface Preferences {
@@ -25,7 +26,9 @@ export type Notice =
   | { kind: 'qualification-rejected'; cause: string }
   | { kind: 'money-left-behind'; amount: Kopecks }
   | { kind: 'bank-account-changed'; accountTail: string }
-  | { kind: 'deposit' | 'deposit-reversed' | 'withdrawal-settled' | 'withdrawal-failed'; amount: Kopecks }
+  | { kind: 'deposit' | 'deposit-reversed' | 'withdrawal-settled'; amount: Kopecks }
+  /** One from before format 5 has no `failure`. */
+  | { kind: 'withdrawal-failed'; amount: Kopecks; failure?: WithdrawalFailure }
   | { kind: 'debt-arose'; amount: Kopecks }
   | (AboutLoan & { kind: 'terms-offered' | 'application-rejected' | 'loan-published' | 'loan-payout-failed' })
   | (AboutLoan & {

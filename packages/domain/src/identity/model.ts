@@ -1,5 +1,6 @@
 import type { Day, Instant } from '../calendar';
 import type { AcceptedVersions } from '../papers/model';
+import type { WithdrawalFailure } from '../wallet/withdrawalDetails';
 
 export const ROLES = ['investor', 'borrower'] as const;
 export type Role = (typeof ROLES)[number];
@@ -49,6 +50,8 @@ export interface PersonProfile {
   bankName: string | null;
   bankCorrAccount: string | null;
   bankAccountChangedAt: Instant | null;
+  /** Why a bank has refused this account since it was saved. */
+  bankAccountRefused?: WithdrawalFailure | null;
   /** What staff find the client by. */
   searchKeys: string[];
 }

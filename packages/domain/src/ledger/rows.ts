@@ -1,5 +1,6 @@
 import type { Day, Instant } from '../calendar';
 import type { Kopecks } from '../money';
+import type { WithdrawalDetails } from '../wallet/withdrawalDetails';
 import type { Account } from './accounts';
 
 /** Rows that touch a wallet's available part. They make up its history. */
@@ -39,6 +40,8 @@ export interface Transaction {
   /** The row that this one corrects or completes. */
   linkedId: string | null;
   status: 'pending' | 'done' | 'failed';
+  /** Only where money leaves a wallet for its owner's bank account. */
+  withdrawal?: WithdrawalDetails;
   day: Day;
   createdAt: Instant;
 }

@@ -9,6 +9,7 @@ export type WalletRefusal =
   | { reason: 'insufficient-balance'; available: Kopecks }
   | { reason: 'too-many-small-withdrawals'; retryAt: Instant }
   | { reason: 'no-bank-account' }
+  | { reason: 'bank-account-refused' }
   | { reason: 'operator-account' }
   | { reason: 'nothing-left-behind' }
   | { reason: 'owner-left-no-account' };

@@ -2,3 +2,4 @@ export * from './contract';
 export * from './debt';
 export * from './model';
 export * from './withdrawal';
+export * from './withdrawalDetails';

@@ -1,9 +1,10 @@
-import type { BankDetails } from '../bank/model';
+import type { BankDetails, Payout } from '../bank/model';
 import type { PersonProfile } from '../identity/model';
 import { rubles, type Kopecks } from '../money';
 import type { WalletRefusal } from './contract';
 import { spendable } from './debt';
 import type { Wallet } from './model';
+import type { WithdrawalDetails, WithdrawalFailure } from './withdrawalDetails';
 
 /** Staff see a flag on a withdrawal that is asked for within so many days of a change of account. */
 export const NEW_ACCOUNT_DAYS = 3;
@@ -17,6 +18,17 @@ export function savedAccount(profile: PersonProfile): BankDetails | null {
   const { bankBik: bik, bankAccount: account, bankName, bankCorrAccount: corrAccount } = profile;
   return bik && account && bankName && corrAccount ? { bik, account, bankName, corrAccount } : null;
 }
+
+export const withdrawalDetails = (
+  { payee, reference, settledOn }: Pick<Payout, 'payee' | 'reference' | 'settledOn'>,
+  failure: WithdrawalFailure | null = null,
+): WithdrawalDetails => ({
+  bankName: payee.bankName,
+  accountTail: accountTail(payee.account),
+  reference,
+  settledOn,
+  failure,
+});
 
 export function checkWithdrawal(wallet: Wallet, amount: Kopecks): WalletRefusal | null {
   const available = spendable(wallet);

@@ -54,6 +54,16 @@ export const commonStrings = defineStrings('common', {
       reversal: 'Отмена зачисления',
       debt: 'Погашение долга',
     },
+    withdrawalFailure: {
+      'account-closed': 'Счёт получателя закрыт или заблокирован',
+      'wrong-details': 'Банк не принял реквизиты счёта',
+      'bank-declined': 'Банк не исполнил перевод',
+      'client-asked': 'Вывод отменён по вашей просьбе',
+      other: 'Причину можно узнать в поддержке',
+      'sent-back': 'Банк получателя вернул перевод',
+      'deposit-reversed': 'Вывод остановлен из-за отмены пополнения',
+      'paid-earlier': 'Эти деньги уже выведены по прошлой заявке',
+    },
     scheduleType: {
       annuity: 'Равными платежами',
       equalPrincipal: 'Долг равными долями',
@@ -109,6 +119,16 @@ export const commonStrings = defineStrings('common', {
       refund: 'Refund',
       reversal: 'Deposit reversed',
       debt: 'Debt repayment',
+    },
+    withdrawalFailure: {
+      'account-closed': 'The receiving account is closed or blocked',
+      'wrong-details': 'The bank did not accept the account’s details',
+      'bank-declined': 'The bank did not make the transfer',
+      'client-asked': 'Cancelled at your request',
+      other: 'Support can tell you why',
+      'sent-back': 'The receiving bank sent the transfer back',
+      'deposit-reversed': 'Stopped because a deposit was reversed',
+      'paid-earlier': 'An earlier withdrawal has already paid this money',
     },
     scheduleType: {
       annuity: 'Equal payments',

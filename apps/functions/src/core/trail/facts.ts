@@ -66,7 +66,10 @@ export async function recordsOf(work: Work, sources: unknown[]): Promise<Seen[]>
   const ids = new Set(named.map(({ id }) => id));
   const seen = work.seen();
   const isNamed = ({ id, before }: Seen): boolean => ids.has(id) || ids.has(before?.batchId);
-  return [...new Set([...seen.filter(isNamed), ...seen.filter(({ before, after }) => before !== after)])];
+  // A batch counts its payouts off as they end, which does not make it the subject.
+  const isChanged = ({ collection, before, after }: Seen): boolean =>
+    before !== after && !(before && collection === 'payoutBatches');
+  return [...new Set([...seen.filter(isNamed), ...seen.filter(isChanged)])];
 }
 
 function mainRecord(records: Seen[]): AuditEntry['record'] {

@@ -10,6 +10,10 @@ export const walletRefusals: RefusalWording<WalletRefusal> = {
     ru: 'Лимит мелких выводов на сегодня исчерпан, но весь остаток вывести можно.',
     en: 'You have reached today’s limit on small withdrawals, but can still withdraw your whole balance.',
   }),
+  'bank-account-refused': {
+    ru: 'Прошлый перевод на этот счёт не прошёл. Укажите другой счёт или, если этот снова работает, сохраните его заново.',
+    en: 'The last transfer to this account failed. Enter another account or, if this one works now, save it again.',
+  },
   'no-bank-account': {
     ru: 'Сначала укажите счёт для вывода.',
     en: 'Add a bank account for withdrawals first.',
