@@ -51,6 +51,8 @@ nav .item {
   display: flex;
   flex-direction: column;
   gap: 2px;
+}
+.queue.beside {
   max-height: calc(100vh - 220px);
   overflow-y: auto;
 }

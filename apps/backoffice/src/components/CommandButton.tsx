@@ -25,6 +25,7 @@ import { type CommandFormOptions, type StaffCommand, useCommandForm } from '../h
 import { useStaff } from '../hooks/useStaff';
 import { Form } from './Form';
 import { PreviewStateContext, type PreviewState } from './previewState';
+import { reveal } from './reveal';
 import { partStrings } from './strings';
 
 interface CommandButtonProps<Name extends StaffCommand, Typed extends FieldValues, Parsed>
@@ -42,11 +43,6 @@ interface CommandButtonProps<Name extends StaffCommand, Typed extends FieldValue
   confirmTitle?: string;
   onOpen?: () => void;
   children?: (form: NoInfer<UseFormReturn<Typed, unknown, Parsed>>) => ReactNode;
-}
-
-/** A long dialog scrolls, and what stops it must not go unseen. */
-function reveal(notice: HTMLElement | null): void {
-  notice?.scrollIntoView({ block: 'nearest' });
 }
 
 /** A button that runs a command from a dialog. Staff who may not call the command do not see it. */

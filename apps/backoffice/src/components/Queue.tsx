@@ -1,6 +1,7 @@
-import { useDocument, usePagedList, type ListSpec, type PagedList } from '@lepta/client';
-import type { CollectionName, Documents } from '@lepta/domain';
+import { usePagedList, type ListSpec } from '@lepta/client';
+import type { CollectionName, CommandName, Documents } from '@lepta/domain';
 import {
+  Button,
   Card,
   ListRow,
   type ListRowProps,
@@ -10,81 +11,134 @@ import {
   Stack,
   StateCard,
   type StateCardProps,
+  StateMessage,
+  useStrings,
 } from '@lepta/ui';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUrlText } from '../hooks/useUrlState';
+import { CommandProgressContext, type ProgressListener } from '../hooks/commandProgress';
+import { useRoomFor } from '../hooks/useRoomFor';
+import type { Place } from '../navigation/routes';
+import { Link } from './Link';
 import { moveFocus } from './moveFocus';
+import { reveal } from './reveal';
+import { partStrings } from './strings';
+import { useOpenItem } from './useOpenItem';
+
+/** What became of an item, and the page that shows it now. */
+interface Fate {
+  message: string;
+  record: Place;
+}
 
 interface QueueProps<Name extends CollectionName> {
   label: string;
-  /** Filtered by equality only. */
+  /** Filtered by `==` and `in` only. */
   list: ListSpec<Name>;
   row: (item: Documents[Name]) => Omit<ListRowProps, 'onPress'>;
   empty: StateCardProps;
-  /** The chosen item's detail. It starts afresh for each item, so nothing typed for one reaches the next. */
+  /** The commands in the detail that take an item out of the queue. After one of them the next item opens. */
+  decidedBy?: readonly CommandName[];
+  /** Describes an item that has left the queue in any other way. */
+  fate?: (item: Documents[Name]) => Fate;
+  /** The open item's detail. It starts afresh for each item, so nothing typed for one reaches the next. */
   children: (item: Documents[Name]) => ReactNode;
 }
 
-/** The item asked for, even from a page not yet loaded. Otherwise the one already open, so that a new arrival never takes its place. */
-function useChosen<Name extends CollectionName>(
-  { collection, where = [] }: ListSpec<Name>,
-  { data: items = [], hasNextPage }: PagedList<Documents[Name]>,
-  askedId: string,
-): Documents[Name] | undefined {
-  const [openId, setOpenId] = useState<string>();
-  const loaded = items.find(({ id }) => id === askedId);
-  const further = useDocument(askedId && !loaded && hasNextPage ? { collection, id: askedId } : null).data;
-  const waits =
-    further && where.every(([field, , value]) => further[field as keyof typeof further] === value);
-  const chosen = waits ? further : (loaded ?? items.find(({ id }) => id === openId) ?? items[0]);
-  if (chosen?.id !== openId) setOpenId(chosen?.id);
-  return chosen;
+function GoneCard({ name, fate }: { name: string; fate?: Fate }): ReactNode {
+  const t = useStrings(partStrings);
+  return (
+    <Card padding={24} align="center" role="alert" testID="left-queue">
+      <StateMessage icon="tray-remove" title={t('queue.gone', { name })} hint={fate?.message} />
+      {fate && <Link to={fate.record}>{t('queue.openRecord')}</Link>}
+    </Card>
+  );
 }
 
-/** A live queue beside the detail of one item: the one in `?item=`, or else the first. */
+/** A live queue beside the detail of one item. A narrow window shows one of the two at a time. */
 export function Queue<Name extends CollectionName>({
   label,
   list,
   row,
   empty,
+  decidedBy = [],
+  fate,
   children,
 }: QueueProps<Name>): ReactNode {
+  const t = useStrings(partStrings);
+  const sideBySide = useRoomFor('queueBesideDetail');
   const pages = usePagedList(list);
-  const [askedId, choose] = useUrlText('item');
-  const chosen = useChosen(list, pages, askedId);
+  const open = useOpenItem(list, pages, sideBySide);
+  const onProgress: ProgressListener = (command, progress) => {
+    if (decidedBy.includes(command)) open.noteDecision(progress);
+  };
+
+  function entries(items: Documents[Name][]): ReactNode {
+    const tabStop = items.find(({ id }) => id === open.id) ?? items[0];
+    return (
+      <Card padding={8} gap={8} flex={!sideBySide} style={sideBySide && styles.queue}>
+        <div
+          role="group"
+          aria-label={label}
+          className={sideBySide ? 'queue beside' : 'queue'}
+          onKeyDown={(event) => {
+            const focused = moveFocus(event);
+            if (sideBySide) focused?.click();
+          }}
+        >
+          {items.map((item) => (
+            <button
+              key={item.id}
+              type="button"
+              className="item"
+              data-row
+              aria-current={item.id === open.id || undefined}
+              tabIndex={item === tabStop ? 0 : -1}
+              onClick={() => open.choose(item.id)}
+            >
+              <ListRow {...row(item)} />
+            </button>
+          ))}
+        </div>
+        <ShowMoreButton list={pages} />
+      </Card>
+    );
+  }
+
+  function detail(item: Documents[Name] | null): ReactNode {
+    if (!item)
+      return <StateCard icon="tray-remove" title={t('queue.missing')} hint={t('queue.missingHint')} />;
+    if (open.gone) return <GoneCard name={row(item).title} fate={fate?.(item)} />;
+    return <CommandProgressContext value={onProgress}>{children(item)}</CommandProgressContext>;
+  }
+
   return (
     <QueryContent query={pages}>
       {(items) => {
-        if (!chosen) return <StateCard {...empty} />;
+        if (items.length === 0 && !open.id) return <StateCard {...empty} />;
         return (
-          <Row wrap gap={20} align="flex-start">
-            <Card padding={8} gap={8} style={styles.queue}>
-              <div
-                role="group"
-                aria-label={label}
-                className="queue"
-                onKeyDown={(event) => moveFocus(event)?.click()}
-              >
-                {items.map((item) => (
-                  <button
-                    key={item.id}
-                    type="button"
-                    className="item"
-                    data-row
-                    aria-current={item === chosen || undefined}
-                    tabIndex={item === chosen ? 0 : -1}
-                    onClick={() => choose(item.id)}
-                  >
-                    <ListRow {...row(item)} />
-                  </button>
-                ))}
-              </div>
-              <ShowMoreButton list={pages} />
-            </Card>
-            <Stack key={chosen.id} gap={16} style={styles.detail}>
-              {children(chosen)}
-            </Stack>
+          <Row gap={20} align="flex-start">
+            {items.length > 0 && (sideBySide || !open.id) && entries(items)}
+            {items.length === 0 && sideBySide && (
+              <Stack style={styles.queue}>
+                <StateCard {...empty} />
+              </Stack>
+            )}
+            {!!open.id && (
+              <Stack key={open.id} gap={16} flex>
+                {!sideBySide && (
+                  <div ref={reveal}>
+                    <Button
+                      variant="outline"
+                      icon="arrow-left"
+                      title={t('queue.back')}
+                      onPress={open.close}
+                    />
+                  </div>
+                )}
+                <QueryContent query={open.record}>{detail}</QueryContent>
+              </Stack>
+            )}
           </Row>
         );
       }}
@@ -94,5 +148,4 @@ export function Queue<Name extends CollectionName>({
 
 const styles = StyleSheet.create({
   queue: { width: 360 },
-  detail: { flexGrow: 1, flexShrink: 1, flexBasis: 420 },
 });

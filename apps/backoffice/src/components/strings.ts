@@ -15,6 +15,13 @@ export const partStrings = defineStrings('desk.parts', {
     views: 'Раздел',
     before: 'До',
     after: 'После',
+    queue: {
+      gone: '{{name}}: нет в очереди',
+      openRecord: 'Открыть запись',
+      missing: 'Такой записи нет',
+      missingHint: 'Её удалили, или в ссылке ошибка.',
+      back: 'К списку',
+    },
   },
   en: {
     offline: 'The server cannot be reached. Data may be out of date, and actions are off.',
@@ -30,5 +37,12 @@ export const partStrings = defineStrings('desk.parts', {
     views: 'Section',
     before: 'Before',
     after: 'After',
+    queue: {
+      gone: '{{name}}: not in the queue',
+      openRecord: 'Open the record',
+      missing: 'There is no such record',
+      missingHint: 'It was removed, or the link is wrong.',
+      back: 'Back to the list',
+    },
   },
 });

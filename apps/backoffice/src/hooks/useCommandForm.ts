@@ -1,10 +1,12 @@
 import { useCommand, useConnection } from '@lepta/client';
 import { awaitsApproval, type CommandOfKind, type InputOf, type ResultOf } from '@lepta/domain';
 import { useStrings, useZodForm } from '@lepta/ui';
+import { use } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { partStrings } from '../components/strings';
 import { announce } from '../components/SuccessToast';
+import { CommandProgressContext } from './commandProgress';
 
 export type StaffCommand = CommandOfKind<'direct' | 'once'>;
 
@@ -46,19 +48,26 @@ export function useCommandForm<Name extends StaffCommand, Typed extends FieldVal
   const t = useStrings(partStrings);
   const form = useZodForm(schema, defaults);
   const mutation = useCommand(command);
+  const report = use(CommandProgressContext);
   // A call that went unanswered may be retried at once.
   const canSubmit = useConnection() !== 'offline' && ready(form.formState);
 
   // Live data can unmount the form before the answer comes, and `mutate` would then drop its callback.
-  const send = (values: Parsed): Promise<void> =>
-    mutation.mutateAsync(input(values)).then(
+  const send = (values: Parsed): Promise<void> => {
+    report(command, 'sent');
+    return mutation.mutateAsync(input(values)).then(
       (result) => {
+        report(command, awaitsApproval(result) ? 'not-done' : 'done');
         if (awaitsApproval(result)) announce(t('proposed'));
         else if (done) announce(done);
         onDone?.(result);
       },
-      (error) => onFailed?.(error, values),
+      (error) => {
+        report(command, 'not-done');
+        onFailed?.(error, values);
+      },
     );
+  };
 
   return {
     form,

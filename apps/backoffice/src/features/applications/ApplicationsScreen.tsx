@@ -1,5 +1,5 @@
 import { applicationsInReview } from '@lepta/client';
-import { reviewStageOf } from '@lepta/domain';
+import { reviewStageOf, type Loan } from '@lepta/domain';
 import { Badge, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page, Queue } from '../../components';
@@ -11,6 +11,11 @@ import { applicationsStrings } from './strings';
 import { TermsFormCard } from './TermsFormCard';
 
 const STAGE_TONES = { review: 'warning', offered: 'neutral', accepted: 'success' } as const;
+
+function fateOf({ status, publishedAt }: Loan): 'published' | 'rejected' | 'draft' | 'withdrawn' {
+  if (publishedAt !== null) return 'published';
+  return status === 'rejected' || status === 'draft' ? status : 'withdrawn';
+}
 
 export function ApplicationsScreen(): ReactNode {
   const t = useStrings(applicationsStrings);
@@ -29,6 +34,11 @@ export function ApplicationsScreen(): ReactNode {
           valueCaption: format.day(loan.createdAt),
         })}
         empty={{ state: 'success', title: t('empty'), hint: t('emptyHint') }}
+        decidedBy={['publishLoan', 'rejectApplication']}
+        fate={(loan) => ({
+          message: t(`fate.${fateOf(loan)}`, { cause: loan.rejectReason ?? '' }),
+          record: ['Loan', { loanId: loan.id }],
+        })}
       >
         {(loan) => (
           <>

@@ -5,7 +5,7 @@ import { listed, Page, Queue, SectionTabs } from '../../components';
 import { DecisionsTable } from './DecisionsTable';
 import { ProposalCard } from './ProposalCard';
 import { LapsedBanner, SubjectLink } from './ProposalDetails';
-import { ProposalWatch } from './ProposalWatch';
+import { outcomeOf } from './proposals';
 import { approvalsStrings } from './strings';
 import { useDecidable, usePendingCount } from './useDecidable';
 import { useProposalWords } from './useProposalWords';
@@ -18,7 +18,7 @@ function PendingQueue(): ReactNode {
   const [decidedId, setDecidedId] = useState<string>();
   const decided = useDocument(decidedId ? proposalById(decidedId) : null).data;
   return (
-    <ProposalWatch>
+    <>
       {decided?.status === 'lapsed' && (
         <LapsedBanner proposal={decided}>
           <SubjectLink proposal={decided} />
@@ -33,10 +33,15 @@ function PendingQueue(): ReactNode {
           valueCaption: day(proposal.createdAt),
         })}
         empty={{ state: 'success', title: t('empty'), hint: t('emptyHint') }}
+        decidedBy={['approveProposal', 'declineProposal']}
+        fate={(proposal) => ({
+          message: listed(titleOf(proposal), t(`outcome.${outcomeOf(proposal)}`), proposal.decidedByName),
+          record: ['Approvals', { view: 'decided', decision: proposal.id }],
+        })}
       >
         {(proposal) => <ProposalCard proposal={proposal} onDecided={() => setDecidedId(proposal.id)} />}
       </Queue>
-    </ProposalWatch>
+    </>
   );
 }
 

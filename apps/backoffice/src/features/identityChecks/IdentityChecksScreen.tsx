@@ -29,6 +29,11 @@ function IdentityCheck({ user }: { user: User }): ReactNode {
   );
 }
 
+function fateOf({ kycStatus, closedAt }: User): 'approved' | 'rejected' | 'closed' | 'unsent' {
+  if (kycStatus === 'approved' || kycStatus === 'rejected') return kycStatus;
+  return closedAt ? 'closed' : 'unsent';
+}
+
 export function IdentityChecksScreen(): ReactNode {
   const t = useStrings(identityCheckStrings);
   const label = useStrings(clientStrings);
@@ -45,6 +50,11 @@ export function IdentityChecksScreen(): ReactNode {
           caption: `${label(`role.${user.role ?? 'none'}`)} · ${format.age(user.kycSubmittedAt ?? now, now)}`,
         })}
         empty={{ state: 'success', title: t('empty'), hint: t('emptyHint') }}
+        decidedBy={['approveKyc', 'rejectKyc']}
+        fate={(user) => ({
+          message: t(`fate.${fateOf(user)}`, { cause: user.kycRejectReason ?? '' }),
+          record: ['Client', { userId: user.id }],
+        })}
       >
         {(user) => <IdentityCheck user={user} />}
       </Queue>

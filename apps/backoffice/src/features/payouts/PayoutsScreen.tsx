@@ -38,6 +38,11 @@ function PayoutQueue(): ReactNode {
         valueCaption: day(payout.createdAt),
       })}
       empty={{ state: 'success', title: t('empty'), hint: t('emptyHint') }}
+      decidedBy={['settlePayout', 'failPayout']}
+      fate={({ status }) => ({
+        message: t(`status.${status}`),
+        record: ['Payouts', { view: 'all', status }],
+      })}
     >
       {(payout) => (
         <Card title={t(`kind.${payout.kind}`)} gap={16}>

@@ -41,6 +41,11 @@ export function QualificationsScreen(): ReactNode {
           caption: `${label(`ground.${ground}`)} · ${format.age(submittedAt, now)}`,
         })}
         empty={{ state: 'success', title: t('empty'), hint: t('emptyHint') }}
+        decidedBy={['approveQualification', 'rejectQualification']}
+        fate={({ id: userId, rejectReason: cause }) => ({
+          message: cause === null ? t('fate.approved') : t('fate.rejected', { cause }),
+          record: ['Client', { userId }],
+        })}
       >
         {(application) => <Application {...application} />}
       </Queue>

@@ -47,6 +47,11 @@ function RequestsQueue(): ReactNode {
           value: common('shortMonths', { months }),
         })}
         empty={{ state: 'success', title: t('noRequests'), hint: t('noRequestsHint') }}
+        decidedBy={['declineRestructuring']}
+        fate={({ id: loanId, status, reason }) => ({
+          message: status === 'asked' ? '' : t(`fate.${status}`, { cause: reason ?? '' }),
+          record: ['Loan', { loanId }],
+        })}
       >
         {(request) => <RequestDetail request={request} />}
       </Queue>

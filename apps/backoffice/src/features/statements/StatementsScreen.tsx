@@ -24,6 +24,7 @@ export function StatementsScreen(): ReactNode {
           valueCaption: <StatementBadge status={statement.status} />,
         })}
         empty={{ title: t('empty'), hint: t('emptyHint') }}
+        decidedBy={['discardStatement']}
       >
         {(statement) => <StatementDetail statement={statement} period={periodOf(statement)} />}
       </Queue>
