@@ -21,6 +21,7 @@ test.each([
   ['an account at a bank', bank, []],
   ['a bank’s transit account', { ...bank, account: '30233810900000700002' }, []],
   ['a treasury account', treasury, []],
+  ['a treasury office whose BIK looks like a bank’s', { ...treasury, bik: '049999101' }, []],
   [
     'the correspondent account of a neighbour',
     { ...bank, corrAccount: '30101810900000000124' },
@@ -31,7 +32,7 @@ test.each([
     { ...bank, corrAccount: treasury.corrAccount },
     ['corr-account'],
   ],
-  ['a treasury account at a bank', { ...bank, account: treasury.account }, ['account', 'corr-account']],
+  ['a treasury account at a bank', { ...bank, account: treasury.account }, ['corr-account']],
   [
     'a mistyped single treasury account',
     { ...treasury, corrAccount: '40102810945370000098' },

@@ -10,7 +10,6 @@ const RUBLE_ACCOUNT = /^\d{5}810/;
 const TREASURY_ACCOUNT = /^0\d{4}643/;
 /** The single treasury account, which stands where a bank's correspondent account would. */
 const SINGLE_TREASURY_ACCOUNT = /^40102810/;
-const TREASURY_BIK = /^0[0-2]/;
 const CARD_NUMBER = /^\d{16}$/;
 
 export const bikInput = digitsInput(9, 'bik');
@@ -23,7 +22,7 @@ export const accountNumberInput = digitsInput(
 ).refine((account) => RUBLE_ACCOUNT.test(account) || TREASURY_ACCOUNT.test(account), problem('not-rubles'));
 
 const isAccountAt = (bik: string, account: string): boolean =>
-  TREASURY_ACCOUNT.test(account) ? TREASURY_BIK.test(bik) : accountFitsBik(account, bik);
+  TREASURY_ACCOUNT.test(account) || accountFitsBik(account, bik);
 
 /** The control key is the same for all banks of a region, so only the last digits tell them apart. */
 const isCorrAccountOf = ({ bik, account, corrAccount }: Omit<BankDetails, 'bankName'>): boolean =>
