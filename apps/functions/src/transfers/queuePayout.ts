@@ -17,7 +17,7 @@ import { assignReference } from './references';
 type Order = Pick<Payout, 'amount' | 'payee'> & { accountChangedAt?: Instant | null } & (
     | { kind: 'withdrawal'; userId: string }
     | { kind: 'loan' | 'excess'; userId: string; loanId: string }
-    | { kind: 'return'; returnedPaymentId: string }
+    | ({ kind: 'return'; returnedPaymentId: string } & Required<Pick<Payout, 'returnedPayment'>>)
   );
 
 /** A loan's money stays reserved in its investors' wallets until the payout settles. */
@@ -64,6 +64,7 @@ export async function queuePayout(work: Work, order: Order): Promise<string> {
     userId,
     loanId,
     returnedPaymentId,
+    ...(order.kind === 'return' && { returnedPayment: order.returnedPayment }),
     ...(await flagsFor(work, order)),
     reference: await assignReference(work, 'payout', id),
     rowId: from && post(work, { type, amount, from, to: 'payouts', loanId, status: 'pending' }),

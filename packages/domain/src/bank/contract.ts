@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Day } from '../calendar';
 import { answers, direct, documentId, once, seconded } from '../commands/define';
-import { accountNumberInput, causeInput, dateInput, problem, textInput } from '../inputs';
+import { accountNumberInput, causeInput, dateInput, nameInput, problem, textInput } from '../inputs';
 import { kopecks, kopecksOrZero, rubles, type Kopecks } from '../money';
 import type { PaymentChange, PaymentFigures } from './figures';
 import { PAYMENT_TARGETS } from './model';
@@ -25,6 +25,7 @@ export type BankRefusal =
   | { reason: 'payment-already-resolved' }
   | { reason: 'payment-not-reversible' }
   | { reason: 'payer-details-incomplete' }
+  | { reason: 'wrong-corr-account'; bik: string }
   | { reason: 'wallet-takes-no-deposits' }
   | { reason: 'payout-not-in-flight' }
   | { reason: 'bank-date-in-future' }
@@ -76,7 +77,7 @@ export const bankCommands = {
   /** Money goes back only to the account that it came from. Staff add what a statement may leave out. */
   returnPayment: once(
     treasury,
-    payment.extend({ bankName: textInput(160), corrAccount: textInput(30) }),
+    payment.extend({ bankName: nameInput, corrAccount: textInput(30) }),
     answers<{ payoutId: string }>(),
   ),
   reversePayment: seconded(

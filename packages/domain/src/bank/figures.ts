@@ -5,7 +5,7 @@ import type { PaymentTarget } from './model';
 
 /** Why crediting or reversing a payment needs a second member of staff. */
 export type PaymentGround =
-  'daily-limit' | 'not-the-owner' | 'not-the-borrower' | 'in-a-statement' | 'operator-pays';
+  'daily-limit' | 'not-the-owner' | 'payer-unknown' | 'not-the-borrower' | 'in-a-statement' | 'operator-pays';
 
 /** Each figure is there only where the action bears on it. */
 export interface PaymentFigures {

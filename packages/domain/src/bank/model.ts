@@ -38,6 +38,8 @@ export interface Payout {
   loanId: string | null;
   /** The incoming payment that a `return` sends back. */
   returnedPaymentId: string | null;
+  /** What the purpose quotes of that payment. A return exported before format 5 has none. */
+  returnedPayment?: Pick<BankLine, 'number' | 'date'>;
   /** The pending row that moved the money into flight. A loan's payout has none. */
   rowId: string | null;
   /** The client changed the account shortly before asking. */
@@ -92,6 +94,7 @@ export type UnmatchedCause =
   | 'no-reference'
   | 'several-references'
   | 'not-the-owner'
+  | 'payer-unknown'
   | 'account-closed'
   | 'loan-not-payable'
   | 'returned-payout'

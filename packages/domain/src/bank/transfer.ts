@@ -1,7 +1,9 @@
+import { dottedDate } from '../format';
 import { foldText } from '../inputs';
 import type { Kopecks } from '../money';
 import type { Operator } from '../staff/model';
 import type { Payee, Payout } from './model';
+import { payerName } from './payer';
 
 /** What a client gives their bank in order to pay the operator. */
 export interface Transfer extends Payee {
@@ -22,8 +24,21 @@ const PAYOUT_PURPOSES: Record<Payout['kind'], string> = {
 /** The reference comes first, since banks cut a long purpose short. */
 const paymentPurpose = (reference: string, what: string): string => `${reference} ${what}. НДС не облагается`;
 
-export const payoutPurpose = ({ reference, kind }: Payout): string =>
-  paymentPurpose(reference, PAYOUT_PURPOSES[kind]);
+/** What is left for it of a purpose's 210 characters. */
+const LONGEST_PAYER = 80;
+
+/** A return may land on an account that many share, whose holder finds the payer by what the purpose quotes. */
+export function payoutPurpose({ reference, kind, payee, returnedPayment }: Payout): string {
+  if (!returnedPayment) return paymentPurpose(reference, PAYOUT_PURPOSES[kind]);
+  const { number, date } = returnedPayment;
+  const payer = bankText(payerName(payee), LONGEST_PAYER);
+  const parts = [
+    number ? `${PAYOUT_PURPOSES[kind]} № ${number}` : PAYOUT_PURPOSES[kind],
+    `поступившего ${dottedDate(date)}`,
+    payer && `плательщик ${payer}`,
+  ];
+  return paymentPurpose(reference, parts.filter(Boolean).join(', '));
+}
 
 /** Null until the operator has a bank account. */
 export const transferTo = (

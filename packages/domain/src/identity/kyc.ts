@@ -6,13 +6,13 @@ import {
   dateInput,
   emailInput,
   fullNameInput,
+  nameInput,
   ogrnInput,
   passportInput,
   personInnInput,
   phoneInput,
   problem,
   rublesBetweenInput,
-  textInput,
 } from '../inputs';
 import { LOAN_LIMITS } from '../loans/limits';
 import type { Role, User } from './model';
@@ -24,7 +24,7 @@ export const isAdult = (birthDate: Day, today: Day): boolean =>
 
 const consent = z.boolean(problem('consent')).refine(Boolean, problem('consent'));
 
-const companyInput = z.object({ name: textInput(160), inn: companyInnInput, ogrn: ogrnInput });
+const companyInput = z.object({ name: nameInput, inn: companyInnInput, ogrn: ogrnInput });
 
 /** What every identity check asks of the client, or of a company's representative. */
 const applicantInput = z.object({

@@ -81,8 +81,26 @@ reads('text', inputs.textInput(12), [
 ]);
 
 reads('a name', inputs.fullNameInput, [
-  ['Римская-Корсакова  Жанна', 'Римская-Корсакова Жанна'],
+  ['Римская\u2011Корсакова  Жанна', 'Римская-Корсакова Жанна'],
   ['Жанна', '!full-name'],
+  ['\u0043ем\u00ebнов П\u0065\u0308тр', 'Семёнов Пётр'],
+  ['Д\u02bcАрк Я\u0301на', 'Д’Арк Яна'],
+  ['Moore Анна', 'Moore Анна'],
+  ['Иваnов Пётр', '!mixed-alphabets'],
+  ['Шәрипов Айдар', `!unwritable:${0x4d9}`],
+  ['Սարյան Արամ', `!unwritable:${0x54d}`],
+  ['Müller Anna', `!unwritable:${0xfc}`],
+]);
+
+reads('a company’s name', inputs.nameInput, [
+  ['ООО «Р\u006fмашка — IT-цех № 1»', 'ООО «Ромашка — IT-цех № 1»'],
+  ['ООО «Хлеб 🍞»', `!unwritable:${0x1f35e}`],
+  ['\u0301', '!required'],
+]);
+
+reads('text for a contract', inputs.printedTextInput(60), [
+  ['Кафе «Чәк\u2011чәк», 40 м² × 900 ₽', 'Кафе «Чәк-чәк», 40 м² × 900 ₽'],
+  ['Печь 🔥', `!unprintable:${0x1f525}`],
 ]);
 
 reads('a passport', inputs.passportInput, [
@@ -107,6 +125,8 @@ reads('an OGRN', inputs.ogrnInput, [
   ['1207700000012', '1207700000012'],
   ['1207700000019', '!ogrn'],
   ['0000000000011', '!ogrn'],
+  ['5207700000019', '5207700000019'],
+  ['2207700000011', '!record-number'],
 ]);
 
 const bik = '049999123';

@@ -27,9 +27,12 @@ export const personInnInput = digitsInput(12, 'inn').refine(
 
 export const companyInnInput = digitsInput(10, 'inn').refine((inn) => innHoldsAt(inn, 9), problem('inn'));
 
-export const ogrnInput = digitsInput(13, 'ogrn').refine(
-  (ogrn) => !ogrn.startsWith('0') && ogrn.endsWith(ogrnControlDigit(ogrn.slice(0, 12))),
-  problem('ogrn'),
-);
+/** A register extract also shows the numbers of later records, which have the same length and control digit. */
+export const ogrnInput = digitsInput(13, 'ogrn')
+  .refine(
+    (ogrn) => !ogrn.startsWith('0') && ogrn.endsWith(ogrnControlDigit(ogrn.slice(0, 12))),
+    problem('ogrn'),
+  )
+  .regex(/^[15]/, problem('record-number'));
 
 export const kppInput = bareNumber.toUpperCase().regex(/^\d{4}[\dA-Z]{2}\d{3}$/, problem('kpp'));

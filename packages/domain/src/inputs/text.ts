@@ -64,11 +64,3 @@ export const blankAsNull = <Value>(input: Input<Value>): z.ZodType<Value | null,
     .nullish()
     .transform((text) => (text?.trim() ? text : null))
     .pipe(input.nullable());
-
-const NAME_WORD = String.raw`\p{L}[\p{L}'’.\u2010-\u2015-]*`;
-
-/** At least a family name and a given name, in any alphabet. */
-export const fullNameInput = textInput(160).regex(
-  new RegExp(`^${NAME_WORD}( ${NAME_WORD})+$`, 'u'),
-  problem('full-name'),
-);

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { BankDetails } from '../bank/model';
 import { day, type Day } from '../calendar';
 import { answers, confirmed, documentId, once, seconded } from '../commands/define';
-import { bankDetailsInput, causeInput, textInput } from '../inputs';
+import { bankDetailsInput, causeInput, printedTextInput, textInput } from '../inputs';
 import { kopecksOrZero, MAX_AMOUNT, percent, type Kopecks } from '../money';
 import { LOAN_LIMITS } from './limits';
 import { RATINGS, SCHEDULE_TYPES, type Loan } from './model';
@@ -34,7 +34,7 @@ export const loansCommands = {
     z.object({
       amount: z.int().min(amount.min).max(amount.max),
       termMonths: z.int().min(termMonths.min).max(termMonths.max),
-      purpose: textInput(textLength),
+      purpose: printedTextInput(textLength),
     }),
     answers<{ loanId: string }>(),
     { needs: 'good-standing' },
@@ -47,7 +47,7 @@ export const loansCommands = {
       rating: z.enum(RATINGS),
       rate: percent(rate.min, rate.max),
       scheduleType: z.enum(SCHEDULE_TYPES),
-      collateralNote: textInput(textLength).nullable(),
+      collateralNote: printedTextInput(textLength).nullable(),
       financials: z.object({
         annualRevenue: kopecksOrZero,
         annualProfit: z.int().min(-MAX_AMOUNT).max(MAX_AMOUNT),

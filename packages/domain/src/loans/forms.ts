@@ -2,11 +2,11 @@ import * as z from 'zod';
 import {
   blankAsNull,
   percentInput,
+  printedTextInput,
   problem,
   rublesBetweenInput,
   rublesOrZeroInput,
   signedRublesInput,
-  textInput,
   wholeInput,
 } from '../inputs';
 import { LOAN_LIMITS } from './limits';
@@ -18,7 +18,7 @@ const { amount, termMonths, rate, textLength, yearsInBusiness } = LOAN_LIMITS;
 export const applicationForm = z.object({
   amount: rublesBetweenInput(amount.min, amount.max),
   termMonths: wholeInput(termMonths.min, termMonths.max),
-  purpose: textInput(textLength),
+  purpose: printedTextInput(textLength),
 });
 
 /** From what staff type to the input of `offerTerms`. */
@@ -26,7 +26,7 @@ export const termsForm = z.object({
   rating: z.enum(RATINGS, problem('required')),
   rate: percentInput(rate.min, rate.max),
   scheduleType: z.enum(SCHEDULE_TYPES, problem('required')),
-  collateralNote: blankAsNull(textInput(textLength)),
+  collateralNote: blankAsNull(printedTextInput(textLength)),
   financials: z.object({
     annualRevenue: rublesOrZeroInput,
     annualProfit: signedRublesInput,

@@ -8,7 +8,9 @@ import {
   emailInput,
   identifierInput,
   kppInput,
+  nameInput,
   ogrnInput,
+  printedTextInput,
   problem,
   textInput,
 } from '../inputs';
@@ -51,11 +53,11 @@ export const staffCommands = {
   saveOperator: once(
     ['admin'],
     z.object({
-      legalName: textInput(160),
+      legalName: nameInput,
       inn: companyInnInput,
       kpp: kppInput,
       ogrn: ogrnInput,
-      registerEntry: blankAsNull(textInput(100)),
+      registerEntry: blankAsNull(printedTextInput(100)),
       supportEmail: emailInput,
     }),
   ),

@@ -22,10 +22,14 @@ const problemStrings = defineStrings('problems', {
     'future-date': 'Эта дата ещё не наступила',
     'under-age': 'Платформа доступна с 18 лет',
     'full-name': 'Введите фамилию и имя, как в паспорте',
+    'mixed-alphabets': 'В одном слове смешаны русские и латинские буквы',
+    unwritable: 'Банк не примет знак «{{sign}}». Напишите русскими буквами, как в документах',
+    unprintable: 'Знак «{{sign}}» нельзя напечатать в договоре. Уберите или замените его',
     digits: 'Нужно ровно {{first}} цифр',
     passport: 'Проверьте серию и номер паспорта',
     inn: 'В ИНН опечатка: проверьте цифры',
     ogrn: 'В ОГРН опечатка: проверьте цифры',
+    'record-number': 'Это номер записи в реестре (ГРН). ОГРН начинается с 1 или 5',
     kpp: 'В КПП должно быть 9 знаков',
     bik: 'Такого БИК не бывает',
     'card-number': 'Это номер карты. Нужен номер счёта из 20 цифр',
@@ -54,10 +58,14 @@ const problemStrings = defineStrings('problems', {
     'future-date': 'This date is in the future',
     'under-age': 'You must be 18 or older',
     'full-name': 'Enter your family and given names as in your passport',
+    'mixed-alphabets': 'One word mixes Russian and Latin letters',
+    unwritable: 'Banks do not take “{{sign}}”. Spell the name as Russian documents do',
+    unprintable: '“{{sign}}” cannot be printed in a contract. Remove or replace it',
     digits: 'Enter exactly {{first}} digits',
     passport: 'Check the passport’s series and number',
     inn: 'This INN has a typo: check its digits',
     ogrn: 'This OGRN has a typo: check its digits',
+    'record-number': 'This is the number of a register entry. An OGRN starts with 1 or 5',
     kpp: 'A KPP has 9 characters',
     bik: 'No bank has this BIK',
     'card-number': 'This is a card number. Enter the 20-digit account number',
@@ -74,6 +82,7 @@ export function useProblemText(): (message: string) => string {
   return (message) => {
     const { key, figures } = readProblem(message);
     const [first = 0, second = 0] = figures;
-    return t(key, { first, second });
+    const sign = key === 'unwritable' || key === 'unprintable' ? String.fromCodePoint(first) : '';
+    return t(key, { first, second, sign });
   };
 }

@@ -1,5 +1,5 @@
 import { unmatchedPayments } from '@lepta/client';
-import { commands, type BankPayment } from '@lepta/domain';
+import { commands, isBanksOwnAccount, payerName, type BankPayment } from '@lepta/domain';
 import { Banner, Card, DividedList, FormText, LabelValueRow, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -17,7 +17,8 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
   const t = useStrings(paymentsStrings);
   const { money, numericDay } = useFormat();
   const { id: paymentId, amount, counterparty: payer, target, cause, note } = payment;
-  const subject = `${payer.name} · ${money(amount)}`;
+  const viaBank = isBanksOwnAccount(payer.account);
+  const subject = `${payerName(payer) || payer.name} · ${money(amount)}`;
   // A wallet that a stranger's transfer names is no suggestion.
   const suggested = cause === 'not-the-owner' ? null : target;
   const facts = {
@@ -34,7 +35,11 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
       {cause && <Banner tone="warning" message={[t(`cause.${cause}`), note].filter(Boolean).join(': ')} />}
       <DividedList>
         {(Object.keys(facts) as (keyof typeof facts)[]).map((key) => (
-          <LabelValueRow key={key} label={t(key)} value={facts[key] || '—'} />
+          <LabelValueRow
+            key={key}
+            label={t(key === 'payerAccount' && viaBank ? 'banksAccount' : key)}
+            value={facts[key] || '—'}
+          />
         ))}
         {target && (
           <LabelValueRow
@@ -70,7 +75,9 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
           title={t('unmatched.return')}
           variant="outline"
           subject={subject}
-          message={t('unmatched.returnMessage', { account: payer.account })}
+          message={t(viaBank ? 'unmatched.returnToBank' : 'unmatched.returnMessage', {
+            account: payer.account,
+          })}
           schema={returnForm}
           defaults={{ bankName: payer.bankName, corrAccount: payer.corrAccount }}
           input={(bank) => ({ paymentId, ...bank })}
@@ -101,7 +108,7 @@ export function UnmatchedQueue(): ReactNode {
       label={t('view.unmatched')}
       list={unmatchedPayments()}
       row={({ counterparty, cause, amount, date }) => ({
-        title: counterparty.name || counterparty.account,
+        title: payerName(counterparty) || counterparty.name || counterparty.account,
         caption: cause && t(`cause.${cause}`),
         value: money(amount),
         valueCaption: day(date),

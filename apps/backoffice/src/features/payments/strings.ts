@@ -10,6 +10,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
     amount: 'Сумма',
     payer: 'Плательщик',
     payerAccount: 'Счёт плательщика',
+    banksAccount: 'Общий счёт банка',
     counterparty: 'Контрагент',
     inn: 'ИНН',
     bank: 'Банк',
@@ -49,6 +50,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
       'no-reference': 'Нет верного кода платежа',
       'several-references': 'Несколько кодов платежа',
       'not-the-owner': 'Платит не владелец кошелька',
+      'payer-unknown': 'Плательщик неизвестен',
       'account-closed': 'Аккаунт закрыт',
       'loan-not-payable': 'Заём не выдан или уже погашен',
       'returned-payout': 'Банк вернул выплату',
@@ -64,6 +66,8 @@ export const paymentsStrings = defineStrings('desk.payments', {
       assign: 'Зачислить',
       return: 'Вернуть плательщику',
       returnMessage: 'Возврат на счёт {{account}} встанет в очередь выплат.',
+      returnToBank:
+        'Счёт {{account}} принадлежит банку, а не плательщику. Чтобы банк нашёл отправителя, в назначении будут номер и дата платежа, а также имя, если оно есть в выписке. Возврат встанет в очередь выплат.',
       corrAccount: 'Корреспондентский счёт',
       returned: 'Возврат в очереди выплат',
     },
@@ -72,6 +76,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
     needsSecond: 'Нужно утверждение второго сотрудника',
     ground: {
       'not-the-owner': 'Перевод пришёл не от владельца кошелька. Обычно такие деньги возвращают плательщику.',
+      'payer-unknown': 'По выписке нельзя установить, кто платил. Сначала уточните это в банке.',
       'not-the-borrower': 'Перевод пришёл не от заёмщика, и выписка не отнесла его к этому займу.',
       'daily-limit': 'Зачисления одного сотрудника за день превышают {{limit, money}}.',
       'in-a-statement': 'Этот платёж подтверждён выпиской.',
@@ -97,6 +102,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
     amount: 'Amount',
     payer: 'Payer',
     payerAccount: 'Payer’s account',
+    banksAccount: 'The bank’s shared account',
     counterparty: 'Counterparty',
     inn: 'INN',
     bank: 'Bank',
@@ -136,6 +142,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
       'no-reference': 'No valid reference',
       'several-references': 'Several references',
       'not-the-owner': 'The payer does not own the wallet',
+      'payer-unknown': 'Payer unknown',
       'account-closed': 'The account is closed',
       'loan-not-payable': 'The loan is not issued, or is repaid',
       'returned-payout': 'The bank sent a payout back',
@@ -151,6 +158,8 @@ export const paymentsStrings = defineStrings('desk.payments', {
       assign: 'Assign',
       return: 'Return to payer',
       returnMessage: 'A return to account {{account}} joins the payout queue.',
+      returnToBank:
+        'Account {{account}} is the bank’s own, not the payer’s. So that the bank can find them, the purpose quotes the payment’s number and date, and their name if the statement has it. The return joins the payout queue.',
       corrAccount: 'Correspondent account',
       returned: 'The return is in the payout queue',
     },
@@ -160,6 +169,7 @@ export const paymentsStrings = defineStrings('desk.payments', {
     ground: {
       'not-the-owner':
         'The transfer is not from the wallet’s owner. Such money usually goes back to its payer.',
+      'payer-unknown': 'The statement does not show who paid. Ask the bank first.',
       'not-the-borrower': 'The transfer is not from the borrower, and was not matched to this loan.',
       'daily-limit': 'One member’s credits for the day pass {{limit, money}}.',
       'in-a-statement': 'A statement has confirmed this payment.',

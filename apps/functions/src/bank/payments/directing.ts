@@ -1,5 +1,5 @@
 import {
-  isPaidByOwner,
+  doubtAboutPayer,
   paymentTitle,
   walletChange,
   type BankPayment,
@@ -51,11 +51,14 @@ export async function directCredit(
   const { before, after } = await changeOf(work, money, target);
 
   const grounds: PaymentGround[] = [];
-  if (toWallet && payer && !isPaidByOwner(payer, await ownerOf(work, target.id)))
-    grounds.push('not-the-owner');
+  if (toWallet && payer) {
+    const doubt = doubtAboutPayer(payer, await ownerOf(work, target.id));
+    if (doubt) grounds.push(doubt);
+  }
   if (target.kind === 'loan' && payer && money.target?.id !== target.id) {
     const { borrowerId } = await work.need('loans', target.id);
-    if (!isPaidByOwner(payer, await ownerOf(work, borrowerId))) grounds.push('not-the-borrower');
+    const doubt = doubtAboutPayer(payer, await ownerOf(work, borrowerId));
+    if (doubt) grounds.push(doubt === 'not-the-owner' ? 'not-the-borrower' : doubt);
   }
   if (after.operatorLoss) grounds.push('operator-pays');
   if (!allowance.fits) grounds.push('daily-limit');

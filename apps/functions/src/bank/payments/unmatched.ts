@@ -1,4 +1,4 @@
-import { bankDetailsInput, refuse, type BankPayment } from '@lepta/domain';
+import { bankAccountInput, bankDetailsInput, refuse, type BankPayment } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
 import type { Work } from '../../core/store/work';
 import { needTarget } from './credit';
@@ -25,12 +25,20 @@ export const assignPayment: Handler<'assignPayment'> = async (work, { paymentId,
 };
 
 export const returnPayment: Handler<'returnPayment'> = async (work, { paymentId, ...bank }) => {
-  const { amount, counterparty } = await needUnmatched(work, paymentId);
+  const { amount, counterparty, number, date } = await needUnmatched(work, paymentId);
+  if (!counterparty.name || !bankAccountInput.safeParse(counterparty).success)
+    refuse({ reason: 'payer-details-incomplete' });
   const details = bankDetailsInput.safeParse({ ...counterparty, ...bank }).data;
-  if (!details || !counterparty.name) refuse({ reason: 'payer-details-incomplete' });
+  if (!details) refuse({ reason: 'wrong-corr-account', bik: counterparty.bik });
 
   const payee = { ...counterparty, ...details };
-  const payoutId = await queuePayout(work, { kind: 'return', amount, payee, returnedPaymentId: paymentId });
+  const payoutId = await queuePayout(work, {
+    kind: 'return',
+    amount,
+    payee,
+    returnedPaymentId: paymentId,
+    returnedPayment: { number, date },
+  });
   work.update('bankPayments', paymentId, { status: 'returned', payoutId });
   return { payoutId };
 };

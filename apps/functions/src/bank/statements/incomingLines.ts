@@ -1,4 +1,5 @@
 import {
+  doubtAboutPayer,
   innRecordId,
   isPaidByOwner,
   type LineOutcome,
@@ -49,9 +50,7 @@ async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
   // Anyone may repay a loan, but only its owner may fund a wallet.
   if (kind === 'loan') return refusal ? { target, cause: 'loan-not-payable' } : { target, cause: null };
   if (refusal) return { target, cause: 'account-closed' };
-  return isPaidByOwner(line.counterparty, await ownerOf(work, id))
-    ? { target, cause: null }
-    : { target, cause: 'not-the-owner' };
+  return { target, cause: doubtAboutPayer(line.counterparty, await ownerOf(work, id)) };
 }
 
 async function isFromClient(work: Work, line: StatementLine): Promise<boolean> {
@@ -90,8 +89,10 @@ export async function importIncoming(work: Work, line: StatementLine): Promise<I
       await redateRepayment(work, entry.target.id, entry.rowId, line.date);
     return { outcome: 'known' };
   }
-  if (entry)
-    match = { target: match.cause === 'not-the-owner' ? null : match.target, cause: 'entered-for-another' };
+  if (entry) {
+    const inDoubt = match.cause === 'not-the-owner' || match.cause === 'payer-unknown';
+    match = { target: inDoubt ? null : match.target, cause: 'entered-for-another' };
+  }
 
   const rowId = match.cause && post(work, { type: 'receipt', amount, from: 'bank', to: 'unmatched' });
   const payment = recordLine(work, line, { id, status: 'unmatched', entryKey, lineId: id, rowId, ...match });

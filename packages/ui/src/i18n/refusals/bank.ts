@@ -14,9 +14,13 @@ export const bankRefusals: RefusalWording<BankRefusal> = {
     ru: 'Эту операцию сторнировать нельзя: она уже сторнирована, подтверждена банком или выдала заём.',
     en: 'This cannot be reversed: it is reversed already, the bank has confirmed it, or it issued a loan.',
   },
+  'wrong-corr-account': {
+    ru: 'Корреспондентский счёт не сходится с БИК {{bik}}. Проверьте его.',
+    en: 'The correspondent account does not match BIK {{bik}}. Check it.',
+  },
   'payer-details-incomplete': {
-    ru: 'Реквизиты плательщика неполны или не сходятся с БИК. Проверьте корреспондентский счёт.',
-    en: 'The payer’s details are incomplete or do not fit the BIK. Check the correspondent account.',
+    ru: 'В выписке нет имени плательщика либо верного счёта и БИК, поэтому поручение не составить. Зачислите платёж в средства оператора и верните его через банк.',
+    en: 'The statement lacks the payer’s name, or a valid account and BIK, so no order can be made. Assign the payment to the operator’s funds, and return it at the bank.',
   },
   'wallet-takes-no-deposits': {
     ru: 'У клиента нет открытого кошелька: он не инвестор, не прошёл проверку или закрыл аккаунт.',

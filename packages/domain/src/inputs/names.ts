@@ -1,0 +1,28 @@
+import type * as z from 'zod';
+import { mendName, mendSigns, mixesAlphabets, UNPRINTABLE, UNWRITABLE } from './letters';
+import { problem, type Problem } from './problems';
+import { textInput } from './text';
+
+/** The problem carries the code point of the first such character. */
+const without = (input: z.ZodString, characters: RegExp, wrong: Problem): z.ZodString =>
+  input.superRefine((text, context) => {
+    const found = text.match(characters)?.[0].codePointAt(0);
+    if (found) context.addIssue({ code: 'custom', message: problem(wrong, found) });
+  });
+
+/** Text that a contract quotes. */
+export const printedTextInput = (max: number): z.ZodString =>
+  without(textInput(max).overwrite(mendSigns), UNPRINTABLE, 'unprintable').min(1, problem('required'));
+
+/** A company's or a bank's name, which goes into PDFs and payment orders as it is. */
+export const nameInput = without(textInput(160).overwrite(mendName), UNWRITABLE, 'unwritable')
+  .min(1, problem('required'))
+  .refine((name) => !mixesAlphabets(name), problem('mixed-alphabets'));
+
+const NAME_WORD = String.raw`\p{L}[\p{L}'’.–—-]*`;
+
+/** At least a family name and a given name. */
+export const fullNameInput = nameInput.regex(
+  new RegExp(`^${NAME_WORD}( ${NAME_WORD})+$`, 'u'),
+  problem('full-name'),
+);
