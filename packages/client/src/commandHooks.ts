@@ -33,14 +33,19 @@ export function useCommand<Name extends CommandOfKind<'direct' | 'once'>>(
   });
 }
 
-/** The answer of a command that only reads. Null input means "not yet". */
+/**
+ * The answer of a command that only reads. Null input means "not yet". `basis` is the live data that the answer
+ * depends on: when that changes the command is called again, and the last answer stands meanwhile.
+ */
 export function useCommandQuery<Name extends CommandOfKind<'direct'>>(
   name: Name,
   input: InputOf<Name> | null,
+  basis?: unknown,
 ): UseQueryResult<ResultOf<Name>> {
   const { call } = useClient();
   return useQuery({
-    queryKey: ['command', name, input],
+    queryKey: ['command', name, input, basis],
+    placeholderData: (last, query) => (hashKey([query?.queryKey[2]]) === hashKey([input]) ? last : undefined),
     queryFn: input ? async () => (await call(name, input as RequestOf<Name>)) as ResultOf<Name> : skipToken,
   });
 }

@@ -1,21 +1,17 @@
-import { useClient, useCommandQuery } from '@lepta/client';
+import { useClient } from '@lepta/client';
 import { Banner, Button, Card, DividedList, ListRow, QueryContent, useStrings } from '@lepta/ui';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { CommandDialog, Screen } from '@/components';
 import { ClosingBlocksCard } from '@/features/profile/ClosingBlocksCard';
 import { closingStrings } from '@/features/profile/strings';
+import { useClosingReview } from '@/features/profile/useClosingReview';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function CloseAccountScreen({ navigation }: ScreenProps<'CloseAccount'>): ReactNode {
   const t = useStrings(closingStrings);
   const { signOut } = useClient();
-  const review = useCommandQuery('reviewClosing', {});
+  const review = useClosingReview();
   const [asking, setAsking] = useState(false);
-  const { refetch } = review;
-  useEffect(
-    () => navigation.addListener('focus', () => void refetch({ cancelRefetch: false })),
-    [navigation, refetch],
-  );
 
   return (
     <Screen
@@ -55,7 +51,7 @@ export function CloseAccountScreen({ navigation }: ScreenProps<'CloseAccount'>):
         message={t('askHint')}
         confirmTitle={t('confirm')}
         onDone={signOut}
-        onFailed={refetch}
+        onFailed={review.refetch}
         onClose={() => setAsking(false)}
       />
     </Screen>
