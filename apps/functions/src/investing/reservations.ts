@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import {
+  automaticPart,
   availableOf,
   leftToRaise,
   reservationId,
@@ -44,6 +45,7 @@ export async function reserve(
     status: 'held',
     createdAt: work.now,
     ...held,
+    ...(held?.source === 'auto' && { addedByHand: reserved - automaticPart(held) }),
     amount: reserved,
     chargedByYear: { ...held?.chargedByYear, [year]: (held?.chargedByYear[year] ?? 0) + amount },
   });

@@ -15,11 +15,18 @@ export interface Reservation {
   amount: Kopecks;
   /** Year → the part charged to that year's limit. */
   chargedByYear: Record<string, Kopecks>;
+  /** How it began. */
   source: 'primary' | 'auto';
+  /** What the investor has added to an automatic one. It is left out when there is none. */
+  addedByHand?: Kopecks;
   status: 'held' | 'cancelled' | 'refunded' | 'issued';
   createdAt: Instant;
 }
 
 export const reservationId = (loanId: string, investorId: string): string => `${investorId}_${loanId}`;
+
+/** The part of a reservation that auto-invest put in. */
+export const automaticPart = ({ source, amount, addedByHand = 0 }: Reservation): Kopecks =>
+  source === 'auto' ? amount - addedByHand : 0;
 
 export type InvestingTask = { kind: 'announce-funding'; loanId: string } | { kind: 'refund'; loanId: string };

@@ -1,3 +1,4 @@
+import { reservationIn, useDocument } from '@lepta/client';
 import { proceedsOf, type Position, type Sale } from '@lepta/domain';
 import { Button, Card, commonStrings, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
@@ -27,16 +28,18 @@ export function SaleCard({ sale }: { sale: Sale }): ReactNode {
 export function PurchaseCard({ position }: { position: Position }): ReactNode {
   const t = useStrings(positionStrings);
   const { money, day } = useFormat();
-  const { source, interestBought } = position;
+  const { source, interestBought, loanId, investorId } = position;
+  const byHand = useDocument(source === 'auto' ? reservationIn(loanId, investorId) : null).data?.addedByHand;
   return (
     <Card title={t('purchase.title')} gap={4}>
       <DividedList>
         <LabelValueRow label={t('purchase.date')} value={day(position.purchasedAt)} />
-        <LabelValueRow label={t('purchase.source')} value={t(`source.${source}`)} />
+        <LabelValueRow label={t('purchase.source')} value={t(`source.${byHand ? 'mixed' : source}`)} />
         {source === 'secondary' && (
           <LabelValueRow label={t('purchase.principal')} value={money(position.principalBought)} />
         )}
         <LabelValueRow label={t('purchase.paid')} value={money(position.purchasePrice)} />
+        {!!byHand && <LabelValueRow label={t('purchase.byHand')} value={money(byHand)} />}
         {interestBought > 0 && <LabelValueRow label={t('purchase.interest')} value={money(interestBought)} />}
       </DividedList>
       <SavePdfButton title={t('purchase.contract')} paper={{ kind: 'position', positionId: position.id }} />

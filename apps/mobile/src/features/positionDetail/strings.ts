@@ -32,13 +32,19 @@ export const positionStrings = defineStrings('position', {
     purchase: {
       title: 'Покупка',
       source: 'Способ',
+      byHand: 'В том числе вручную',
       date: 'Дата',
       paid: 'Заплачено',
       contract: 'Договор в PDF',
       principal: 'Куплено долга',
       interest: 'В том числе накопленные проценты',
     },
-    source: { primary: 'При сборе', auto: 'Автоинвест', secondary: 'На рынке' },
+    source: {
+      primary: 'При сборе',
+      auto: 'Автоинвест',
+      mixed: 'Автоинвест и вручную',
+      secondary: 'На рынке',
+    },
     sale: {
       title: 'Продажа',
       price: 'Цена',
@@ -97,13 +103,19 @@ export const positionStrings = defineStrings('position', {
     purchase: {
       title: 'Purchase',
       source: 'Bought',
+      byHand: 'Of which by hand',
       date: 'Date',
       paid: 'Paid',
       contract: 'Contract as PDF',
       principal: 'Principal bought',
       interest: 'Of which accrued interest',
     },
-    source: { primary: 'In fundraising', auto: 'By auto-invest', secondary: 'On the market' },
+    source: {
+      primary: 'In fundraising',
+      auto: 'By auto-invest',
+      mixed: 'By auto-invest and by hand',
+      secondary: 'On the market',
+    },
     sale: { title: 'Sale', price: 'Price', interest: 'Accrued interest', fee: 'Fee', proceeds: 'Credited' },
     loan: {
       title: 'Loan',
