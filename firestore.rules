@@ -101,11 +101,12 @@ service cloud.firestore {
 
     match /preferences/{uid} {
       function isValid(data) {
-        return data.keys().hasOnly(['id', 'language', 'hideBalances', 'repaymentsReadAt'])
+        return data.keys().hasOnly(['id', 'language', 'hideBalances', 'repaymentsReadAt', 'repaymentsReadSum'])
           && data.id == uid
           && data.get('language', 'ru') in ['ru', 'en']
           && data.get('hideBalances', false) is bool
-          && data.get('repaymentsReadAt', 0) is int;
+          && data.get('repaymentsReadAt', 0) is int
+          && data.get('repaymentsReadSum', 0) is int;
       }
       allow read: if isOwner(uid);
       allow create, update: if isOwner(uid) && isValid(request.resource.data);

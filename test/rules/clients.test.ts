@@ -44,7 +44,8 @@ test.each<[Reader, string, object, boolean]>([
 });
 
 test.each<[Reader, object, boolean]>([
-  ['owner', { language: 'en', hideBalances: true, repaymentsReadAt: 5 }, true],
+  ['owner', { language: 'en', hideBalances: true, repaymentsReadAt: 5, repaymentsReadSum: 300 }, true],
+  ['owner', { repaymentsReadSum: '300' }, false],
   ['owner', { language: 'fr' }, false],
   ['owner', { hideBalances: 'x' }, false],
   ['owner', { role: 'admin' }, false],
