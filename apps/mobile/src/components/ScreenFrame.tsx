@@ -20,6 +20,9 @@ export interface FrameProps {
   onBack?: () => void;
 }
 
+/** The header does not scroll, so it follows large text only this far. */
+const HEADER_FONT_SCALE = 1.2;
+
 /** A company's name can be long. */
 const nestedTitle = (title: string): 'label' | 'heading' => (title.length > 24 ? 'label' : 'heading');
 
@@ -54,6 +57,7 @@ export function ScreenFrame({
               aria-level={1}
               variant={goBack ? nestedTitle(title) : 'title'}
               numberOfLines={2}
+              maxFontSizeMultiplier={HEADER_FONT_SCALE}
             >
               {title}
             </Text>
@@ -61,7 +65,7 @@ export function ScreenFrame({
             title
           )}
           {!!subtitle && (
-            <Text variant="caption" color="faint" numberOfLines={2}>
+            <Text variant="caption" color="faint" numberOfLines={2} maxFontSizeMultiplier={HEADER_FONT_SCALE}>
               {subtitle}
             </Text>
           )}

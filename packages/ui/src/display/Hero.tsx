@@ -12,19 +12,24 @@ interface FigureProps {
   testID?: string;
 }
 
+export type HeroTone = 'warning' | 'error' | 'neutral';
+
 interface HeroProps extends Partial<FigureProps> {
+  /** For a subject that is in trouble, or has ended. */
+  tone?: HeroTone;
   /** Stands at the top right. */
   action?: ReactNode;
   children?: ReactNode;
 }
 
 /** The dark panel with a screen's main figure. Every part inside it takes colours that suit it. */
-export function Hero({ label, value, caption, action, testID, children }: HeroProps): ReactNode {
+export function Hero({ label, value, caption, tone, action, testID, children }: HeroProps): ReactNode {
   const { colors } = useTheme();
-  const palette = useMemo(() => onHero(colors), [colors]);
+  const backgroundColor = colors[tone ? (`${tone}Hero` as const) : 'hero'];
+  const palette = useMemo(() => onHero(colors, backgroundColor), [colors, backgroundColor]);
   return (
     <SurfacePaletteContext value={palette}>
-      <Stack gap={16} padding={20} style={[styles.hero, { backgroundColor: colors.hero }]}>
+      <Stack gap={16} padding={20} style={[styles.hero, { backgroundColor }]}>
         {!!value && (
           <Stack gap={2} testID={testID}>
             <Row>

@@ -18,6 +18,9 @@ const light = {
   info: '#2563EB',
   infoTint: '#EFF5FF',
   hero: '#134E4A',
+  warningHero: '#63400E',
+  errorHero: '#6E1E18',
+  neutralHero: '#3A4744',
   scrim: 'rgba(0, 0, 0, 0.5)',
   series1: '#0F766E',
   series2: '#2563EB',
@@ -48,6 +51,9 @@ const dark: Palette = {
   info: '#A9D7FF',
   infoTint: '#172A3A',
   hero: '#302D20',
+  warningHero: '#50340B',
+  errorHero: '#4A181E',
+  neutralHero: '#292C28',
   scrim: 'rgba(0, 0, 0, 0.5)',
   series1: '#D6C889',
   series2: '#8FE8D8',
@@ -60,9 +66,9 @@ export const palettes = { light, dark };
 const SHADE = 'rgba(0, 0, 0, 0.3)';
 
 /** What every part looks like on the hero, which is dark in both schemes. */
-export const onHero = (palette: Palette): Palette => ({
+export const onHero = (palette: Palette, hero = palette.hero): Palette => ({
   ...dark,
-  hero: palette.hero,
+  hero,
   tile: 'rgba(255, 255, 255, 0.1)',
   card: 'rgba(255, 255, 255, 0.1)',
   tint: 'rgba(255, 255, 255, 0.16)',
@@ -76,7 +82,7 @@ export const onHero = (palette: Palette): Palette => ({
   secondary: 'rgba(255, 255, 255, 0.82)',
   faint: 'rgba(255, 255, 255, 0.78)',
   primary: palette === dark ? dark.primary : '#FFFFFF',
-  onPrimary: palette === dark ? dark.onPrimary : palette.hero,
+  onPrimary: palette === dark ? dark.onPrimary : hero,
 });
 
 /** A meaning, as a text colour and the ground that it stands on. */
