@@ -1,6 +1,7 @@
 import { NBSP } from '../format';
 import { formatEmail } from '../inputs/email';
 import { isEmail } from '../inputs/identifier';
+import { shortCompanyName } from '../loans/shortName';
 import type { User } from './model';
 
 /** A phone as `+7 900 000-12-34`, and an e-mail with its domain in its own alphabet. */
@@ -13,4 +14,5 @@ export const formatPassport = (passport: string): string =>
   `${passport.slice(0, 4)}${NBSP}${passport.slice(4)}`;
 
 /** Until the identity check is sent, a client is known only by the identifier. */
-export const nameOfClient = (user: User): string => user.displayName ?? formatIdentifier(user.identifier);
+export const nameOfClient = (user: User): string =>
+  user.displayName ? shortCompanyName(user.displayName) : formatIdentifier(user.identifier);

@@ -7,4 +7,5 @@ export * from './needs';
 export * from './newLoan';
 export * from './payoutDeadline';
 export * from './progress';
+export * from './shortName';
 export * from './terms';

@@ -1,5 +1,5 @@
 import { applicationsInReview } from '@lepta/client';
-import { reviewStageOf, type Loan } from '@lepta/domain';
+import { reviewStageOf, shortCompanyName, type Loan } from '@lepta/domain';
 import { Badge, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page, Queue } from '../../components';
@@ -26,7 +26,7 @@ export function ApplicationsScreen(): ReactNode {
         label={t('queue')}
         list={applicationsInReview()}
         row={(loan) => ({
-          title: loan.companyName,
+          title: shortCompanyName(loan.companyName),
           caption: (
             <Badge label={t(`stage.${reviewStageOf(loan)}`)} tone={STAGE_TONES[reviewStageOf(loan)]} />
           ),

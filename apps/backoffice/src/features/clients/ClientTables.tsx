@@ -1,5 +1,5 @@
 import { allPositionsOf } from '@lepta/client';
-import type { Position, User } from '@lepta/domain';
+import { shortCompanyName, type Position, type User } from '@lepta/domain';
 import { useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { type Column, PagedTable, SectionTabs } from '../../components';
@@ -19,7 +19,7 @@ function InvestorPositions({ userId }: { userId: string }): ReactNode {
   const field = useStrings(loanFieldStrings);
   const format = useFormat();
   const columns: Column<Position>[] = [
-    { title: client('loan'), value: ({ companyName }) => companyName },
+    { title: client('loan'), value: ({ companyName }) => shortCompanyName(companyName) },
     { title: client('status'), value: ({ group }) => t(`group.${group}`) },
     { title: loan('source'), value: ({ source }) => loan(`sources.${source}`) },
     { title: t('bought'), kind: 'code', value: ({ purchasedAt }) => format.numericDay(purchasedAt) },

@@ -1,6 +1,7 @@
 import { historyOf, profileOf, useDocument, walletOf } from '@lepta/client';
 import {
   portfolioValue,
+  shortCompanyName,
   signedAmount,
   spendable,
   stillOwed,
@@ -65,7 +66,7 @@ export function InvestorHistory({ userId }: { userId: string }): ReactNode {
       title: t('loan'),
       value: ({ companyName }) => companyName,
       cell: ({ loanId, companyName }) =>
-        loanId && companyName ? <Link to={['Loan', { loanId }]}>{companyName}</Link> : '—',
+        loanId && companyName ? <Link to={['Loan', { loanId }]}>{shortCompanyName(companyName)}</Link> : '—',
     },
     {
       title: t('date'),

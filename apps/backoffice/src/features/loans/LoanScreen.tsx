@@ -1,5 +1,12 @@
 import { loanById, pendingJobsOfLoan, useDocument, useList, useLoanRecords } from '@lepta/client';
-import { holdsExcess, isIssued, isPublished, takesPayments, type Loan } from '@lepta/domain';
+import {
+  holdsExcess,
+  isIssued,
+  isPublished,
+  shortCompanyName,
+  takesPayments,
+  type Loan,
+} from '@lepta/domain';
 import {
   Badge,
   Button,
@@ -83,7 +90,12 @@ export function LoanScreen({ route }: ScreenProps<'Loan'>): ReactNode {
     );
   }
   return (
-    <Page key={loan.id} title={loan.companyName} subtitle={loan.purpose} actions={<Actions loan={loan} />}>
+    <Page
+      key={loan.id}
+      title={shortCompanyName(loan.companyName)}
+      subtitle={loan.purpose}
+      actions={<Actions loan={loan} />}
+    >
       {isIssued(loan) ? (
         <QueryContent query={replay}>{(records) => <DebtFigures records={records} />}</QueryContent>
       ) : (

@@ -1,4 +1,4 @@
-import { daysOverdue, isIssued, type Day, type Loan } from '@lepta/domain';
+import { daysOverdue, isIssued, shortCompanyName, type Day, type Loan } from '@lepta/domain';
 import { commonStrings, LoanStatusBadge, RatingBadge, useFormat, useStrings } from '@lepta/ui';
 import { CaptionedCell, listed, type Column } from '../../components';
 import { useToday } from '../../hooks';
@@ -24,7 +24,7 @@ export function useLoanColumns(): Record<Name, Column<Loan>> {
   const day = (date: Day | null): string | null => date && format.numericDay(date);
   const markOf = ({ servicing }: Loan): string => (servicing?.standing.restructured ? t('restructured') : '');
   return {
-    borrower: { title: t('borrower'), value: (loan) => loan.companyName },
+    borrower: { title: t('borrower'), value: (loan) => shortCompanyName(loan.companyName) },
     status: {
       title: t('status'),
       value: (loan) => listed(common(`loanStatus.${loan.status}`), markOf(loan)),

@@ -1,5 +1,5 @@
 import { restructuringOffers, restructuringRequests, useCount } from '@lepta/client';
-import type { Restructuring } from '@lepta/domain';
+import { shortCompanyName, type Restructuring } from '@lepta/domain';
 import { commonStrings, LoanStatusBadge, QueryContent, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Link, Page, PagedTable, Queue, SectionTabs } from '../../components';
@@ -42,7 +42,7 @@ function RequestsQueue(): ReactNode {
         label={t('view.requests')}
         list={restructuringRequests()}
         row={({ companyName, months, updatedAt }) => ({
-          title: companyName,
+          title: shortCompanyName(companyName),
           caption: day(updatedAt),
           value: common('shortMonths', { months }),
         })}
@@ -70,7 +70,7 @@ function OffersTable(): ReactNode {
       empty={{ title: t('noOffers'), hint: t('noOffersHint') }}
       linkTo={({ id }) => ['Loan', { loanId: id }]}
       columns={[
-        { title: t('borrower'), value: ({ companyName }) => companyName },
+        { title: t('borrower'), value: ({ companyName }) => shortCompanyName(companyName) },
         { title: t('months'), kind: 'number', value: ({ months }) => months },
         { title: t('holidayMonths'), kind: 'number', value: ({ holidayMonths }) => holidayMonths },
         { title: t('lastDay'), kind: 'code', value: ({ lastDay }) => lastDay && numericDay(lastDay) },

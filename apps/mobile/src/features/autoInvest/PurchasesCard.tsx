@@ -1,4 +1,5 @@
 import { autoPurchasesOf, usePagedList } from '@lepta/client';
+import { shortCompanyName } from '@lepta/domain';
 import {
   Amount,
   Card,
@@ -27,7 +28,7 @@ export function PurchasesCard(): ReactNode {
           <ListRow
             key={id}
             leading={<RatingBadge rating={rating} />}
-            title={companyName}
+            title={shortCompanyName(companyName)}
             caption={`${day(createdAt)} · ${t(`purchases.${status}`)}`}
             valueCaption={<Amount value={amount} />}
             trailing={false}

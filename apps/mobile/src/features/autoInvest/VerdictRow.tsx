@@ -1,4 +1,4 @@
-import type { Prospect, Verdict } from '@lepta/domain';
+import { shortCompanyName, type Prospect, type Verdict } from '@lepta/domain';
 import { ListRow, RatingBadge, Text, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -16,7 +16,7 @@ export function VerdictRow({ loan, amount, skip }: Prospect & Verdict): ReactNod
     <ListRow
       testID="auto-verdict"
       leading={<RatingBadge rating={loan.rating} />}
-      title={loan.companyName}
+      title={shortCompanyName(loan.companyName)}
       caption={skip ? t(`skip.${skip}`) : purchase}
       onPress={() => navigate('LoanDetail', { loanId: loan.id })}
     />

@@ -1,4 +1,10 @@
-import { signedAmount, type HistoryEntry, type ReceiptDay, type WalletRowType } from '@lepta/domain';
+import {
+  shortCompanyName,
+  signedAmount,
+  type HistoryEntry,
+  type ReceiptDay,
+  type WalletRowType,
+} from '@lepta/domain';
 import { Amount, Badge, commonStrings, type IconName, ListRow, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -51,7 +57,7 @@ export function HistoryRow({ entry, onUnfold }: HistoryRowProps): ReactNode {
     <ListRow
       {...row}
       title={common(`rowType.${entry.type as WalletRowType}`)}
-      caption={entry.companyName ?? time(entry.createdAt)}
+      caption={entry.companyName ? shortCompanyName(entry.companyName) : time(entry.createdAt)}
       valueCaption={
         status !== 'done' && (
           <Badge label={t(`status.${status}`)} tone={status === 'failed' ? 'error' : 'warning'} />

@@ -1,4 +1,4 @@
-import type { Rating } from '@lepta/domain';
+import { shortCompanyName, type Rating } from '@lepta/domain';
 import { RatingBadge, Row, Stack, Text } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
@@ -17,7 +17,7 @@ export function BorrowerLine({
       <RatingBadge rating={rating} />
       <Stack gap={0} flex>
         <Text variant="label" numberOfLines={2}>
-          {name}
+          {shortCompanyName(name)}
         </Text>
         <Text variant="caption" color="faint" numberOfLines={1}>
           {caption}

@@ -1,4 +1,4 @@
-import type { MarketOffer } from '@lepta/domain';
+import { shortCompanyName, type MarketOffer } from '@lepta/domain';
 import { Amount, ListRow, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -11,7 +11,7 @@ export function ClosedOfferRow({ offer }: { offer: MarketOffer }): ReactNode {
   const date = offer.closedAt ?? offer.createdAt;
   return (
     <ListRow
-      title={companyName}
+      title={shortCompanyName(companyName)}
       caption={
         withdrawnBecause
           ? t(`because.${withdrawnBecause}`, { date })

@@ -2,6 +2,7 @@ import {
   isInstallmentDue,
   listingRefusal,
   MAX_POSITIONS_LISTED,
+  shortCompanyName,
   sum,
   type Day,
   type Position,
@@ -39,7 +40,7 @@ export function PositionPicker({ today }: { today: Day }): ReactNode {
     const on = chosen.includes(position);
     return (
       <Checkbox
-        label={companyName}
+        label={shortCompanyName(companyName)}
         hint={isInstallmentDue(position, today) ? market('paused') : facts.join(' · ')}
         value={on}
         disabled={!on && (full || listingRefusal(position, today) !== null)}

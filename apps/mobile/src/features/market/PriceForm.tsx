@@ -3,6 +3,7 @@ import {
   listingRefusal,
   OFFER_PRICE,
   percentInput,
+  shortCompanyName,
   sum,
   tariffOf,
   type Day,
@@ -72,7 +73,7 @@ export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNo
     >
       <FailureBanner error={refusal} />
       <Card
-        title={only?.companyName ?? t('positions', { count: positions.length })}
+        title={only ? shortCompanyName(only.companyName) : t('positions', { count: positions.length })}
         subtitle={`${market('principal')}: ${money(sum(positions.map((each) => each.principalOutstanding)))}`}
       >
         <FormPercent

@@ -1,4 +1,4 @@
-import type { FeedEntry } from '@lepta/domain';
+import { shortCompanyName, type FeedEntry } from '@lepta/domain';
 import type { Format, Translate } from '@lepta/ui';
 import type { notificationStrings } from './strings';
 
@@ -42,7 +42,7 @@ export function detailOf(notice: AnyNotice, t: Say, format: Format): string {
   if ('dueDate' in notice) return t('detail.due', { amount: notice.amount, dueDate: notice.dueDate });
   const subject = [
     'amount' in notice && format.money(notice.amount),
-    'companyName' in notice && notice.companyName,
+    'companyName' in notice && shortCompanyName(notice.companyName),
   ];
   return subject.filter(Boolean).join(' · ');
 }

@@ -1,4 +1,4 @@
-import { positionResult, type Position, type Reservation } from '@lepta/domain';
+import { positionResult, shortCompanyName, type Position, type Reservation } from '@lepta/domain';
 import { Amount, ListRow, RatingBadge, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -12,7 +12,7 @@ export function HoldingRow({ holding }: { holding: Position | Reservation }): Re
   const { navigate } = useNavigation();
   const row = {
     testID: 'holding-row',
-    title: holding.companyName,
+    title: shortCompanyName(holding.companyName),
     leading: <RatingBadge rating={holding.rating} />,
     caption: t('perYear', { rate: holding.rate }),
     trailing: false,

@@ -1,3 +1,4 @@
+import { shortCompanyName } from '@lepta/domain';
 import { FadeInView, Card, DividedList, ListRow, QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -18,7 +19,11 @@ export function HomeScreen(): ReactNode {
   const t = useStrings(homeStrings);
   const { navigate } = useNavigation();
   return (
-    <Screen title={t('title')} subtitle={useMe().displayName ?? undefined} actions={<NotificationBell />}>
+    <Screen
+      title={t('title')}
+      subtitle={shortCompanyName(useMe().displayName ?? '')}
+      actions={<NotificationBell />}
+    >
       <QueryContent query={usePortfolio()}>
         {(portfolio) => (
           <>

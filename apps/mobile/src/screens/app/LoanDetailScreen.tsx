@@ -1,4 +1,4 @@
-import { isRaising } from '@lepta/domain';
+import { isRaising, shortCompanyName } from '@lepta/domain';
 import { QueryContent, RatingBadge, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
@@ -28,7 +28,7 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
 
   return (
     <Screen
-      title={loan?.companyName ?? t('title')}
+      title={loan ? shortCompanyName(loan.companyName) : t('title')}
       actions={loan && <RatingBadge rating={loan.rating} />}
       footer={
         raising && (

@@ -1,4 +1,4 @@
-import { isIssued, isPublished, type IssuedLoan } from '@lepta/domain';
+import { isIssued, isPublished, shortCompanyName, type IssuedLoan } from '@lepta/domain';
 import { Button, QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -50,7 +50,11 @@ export function MyLoanScreen(): ReactNode {
   const show = (loanId: string): void => openTab('MyLoan', { loanId });
 
   return (
-    <Screen title={t('title')} subtitle={useMe().displayName ?? undefined} actions={<NotificationBell />}>
+    <Screen
+      title={t('title')}
+      subtitle={shortCompanyName(useMe().displayName ?? '')}
+      actions={<NotificationBell />}
+    >
       {loan ? (
         <>
           <LoanSwitcher loans={loans} shownId={loan.id} onPick={show} />

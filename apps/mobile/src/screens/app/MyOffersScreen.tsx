@@ -1,5 +1,5 @@
 import { offersOf, useConnection, usePagedList } from '@lepta/client';
-import type { MarketOffer } from '@lepta/domain';
+import { shortCompanyName, type MarketOffer } from '@lepta/domain';
 import { Button, ChoiceChips, IconButton, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { CommandDialog, ListScreen } from '@/components';
@@ -67,7 +67,7 @@ export function MyOffersScreen({ navigation }: ScreenProps<'MyOffers'>): ReactNo
           command="withdrawOffer"
           input={{ offerId: withdrawing.id }}
           title={t('withdrawTitle')}
-          subtitle={withdrawing.companyName}
+          subtitle={shortCompanyName(withdrawing.companyName)}
           message={t('withdrawHint')}
           confirmTitle={t('withdraw')}
           onClose={() => setWithdrawing(null)}

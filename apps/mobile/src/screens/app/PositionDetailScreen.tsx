@@ -1,5 +1,12 @@
 import { positionById, useCalendar, useScheduleUnder } from '@lepta/client';
-import { contributionOf, recoveryOf, resultOf, type Position, type ScheduledPosition } from '@lepta/domain';
+import {
+  contributionOf,
+  recoveryOf,
+  resultOf,
+  shortCompanyName,
+  type Position,
+  type ScheduledPosition,
+} from '@lepta/domain';
 import { Button, QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -62,7 +69,7 @@ export function PositionDetailScreen({ route }: ScreenProps<'PositionDetail'>): 
   const position = query.data;
   return (
     <Screen
-      title={position?.companyName ?? t('title')}
+      title={position ? shortCompanyName(position.companyName) : t('title')}
       footer={
         position?.group === 'active' && position.principalOutstanding > 0 && <SellButton {...position} />
       }
