@@ -2,6 +2,7 @@ import {
   callableOf,
   commands,
   isForStaff,
+  PAPER_SECONDS,
   Refused,
   SECOND,
   type CommandName,
@@ -15,6 +16,13 @@ import { Unanswered } from './failure';
 const CLIENT_TIMEOUT = 30 * SECOND;
 /** Staff import statements and reconcile the ledger. */
 const STAFF_TIMEOUT = 300 * SECOND;
+/** The server's own limit, and the usual wait for its answer to arrive. */
+const PAPER_TIMEOUT = PAPER_SECONDS * SECOND + CLIENT_TIMEOUT;
+
+function timeoutOf(name: CommandName): number {
+  if (name === 'renderPaper') return PAPER_TIMEOUT;
+  return isForStaff(commands[name].access) ? STAFF_TIMEOUT : CLIENT_TIMEOUT;
+}
 
 const isRefusal = (details: unknown): details is Refusal =>
   typeof details === 'object' && details !== null && 'reason' in details;
@@ -25,10 +33,10 @@ export async function callCommand<Name extends CommandName>(
   name: Name,
   request: RequestOf<Name>,
 ): Promise<ReplyOf<Name>> {
-  const { kind, access } = commands[name];
+  const { kind } = commands[name];
   const callable = callableOf(name);
   const body = callable === name ? request : { ...request, command: name };
-  const timeout = isForStaff(access) ? STAFF_TIMEOUT : CLIENT_TIMEOUT;
+  const timeout = timeoutOf(name);
   try {
     return (await httpsCallable<unknown, ReplyOf<Name>>(functions, callable, { timeout })(body)).data;
   } catch (error) {

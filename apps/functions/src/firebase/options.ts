@@ -1,4 +1,4 @@
-import { FUNCTIONS_REGION, type CallableName } from '@lepta/domain';
+import { FUNCTIONS_REGION, PAPER_SECONDS, type CallableName } from '@lepta/domain';
 import type { GlobalOptions } from 'firebase-functions/options';
 
 type Sizing = Pick<GlobalOptions, 'memory' | 'cpu' | 'timeoutSeconds' | 'concurrency' | 'maxInstances'> & {
@@ -38,7 +38,7 @@ const EXCEPTIONS: Partial<Record<CallableName, Partial<CallableSizing>>> = {
   invest: { memory: '1GiB', concurrency: 500, maxInstances: 3 },
   // Most of what the phone app does goes through it.
   client: { maxInstances: 10 },
-  renderPaper: { memory: '1GiB', timeoutSeconds: 120, concurrency: 8 },
+  renderPaper: { memory: '1GiB', timeoutSeconds: PAPER_SECONDS, concurrency: 8 },
   uploadStatement: { memory: '2GiB', timeoutSeconds: 540, concurrency: 2, maxBodyBytes: 10 * MIB },
 };
 

@@ -4,6 +4,8 @@ import { answers, direct, documentId, messageLanguage } from '../commands/define
 import { LEGAL_TEXTS } from './model';
 
 export const PAPERS_AN_HOUR = 60;
+/** How long the server may take over one paper. */
+export const PAPER_SECONDS = 120;
 /** Operations in one statement, and lines once a day's repayments are folded. */
 export const STATEMENT_LIMITS = { operations: 100_000, lines: 10_000 };
 
