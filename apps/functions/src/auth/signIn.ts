@@ -2,6 +2,7 @@ import { DAY, newUser, refuse } from '@lepta/domain';
 import { knownDeviceLimits, strangerLimits } from '../core/commands/codeLimits';
 import { CodeSlot } from '../core/commands/codes';
 import type { Handler } from '../core/commands/handlers';
+import { codeFor } from '../core/messaging/codeMessages';
 import { derivedId, newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import { knownDeviceId, rememberDevice } from './devices';
@@ -24,7 +25,7 @@ export const requestCode: Handler<'requestCode'> = async (context, input, { addr
     else work.set('signInCodes', { id, code: drawn.sent, expireAt: new Date(work.now + DAY) });
     return drawn.code;
   });
-  return slot.send(code, identifier, { ru: 'вход', en: 'sign-in' }, language);
+  return slot.send(code, identifier, codeFor.signIn(), language);
 };
 
 async function findOrRegister(work: Work, identifier: string): Promise<{ uid: string; epoch: number }> {

@@ -1,6 +1,7 @@
-import { formatRubles, MAX_PROSPECTS, reservationId } from '@lepta/domain';
+import { MAX_PROSPECTS, reservationId } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
+import { codeFor } from '../core/messaging/codeMessages';
 import { ownLoanIds } from '../investing/prospects';
 import { openLoans } from './openLoans';
 import { autoInvestFor } from './triggers';
@@ -14,10 +15,7 @@ export const placeAutoInvest: Handler<'placeAutoInvest'> = {
     await requireRoom(work, ceilings, 'too-many-auto-invest-changes');
     return {
       quote: strategy,
-      purpose: {
-        ru: `настройка автоинвестирования, до ${formatRubles(strategy.amountPerLoan, 'ru')} в один заём`,
-        en: `auto-invest settings, up to ${formatRubles(strategy.amountPerLoan, 'en')} a loan`,
-      },
+      purpose: codeFor.autoInvest({ amount: strategy.amountPerLoan }),
       async apply() {
         await takeTurn(work, ceilings);
         work.set('autoInvestSettings', { id, userId: id, enabled, ...strategy });

@@ -1,16 +1,8 @@
-import {
-  formatIdentifier,
-  isEmail,
-  MINUTE,
-  nameOfClient,
-  refuse,
-  SIGN_IN_HOLD,
-  type Instant,
-  type User,
-} from '@lepta/domain';
+import { isEmail, MINUTE, nameOfClient, refuse, SIGN_IN_HOLD, type Instant, type User } from '@lepta/domain';
 import { endSessions } from '../account/sessions';
 import { identifierKey } from '../auth/signIn';
 import type { Handler } from '../core/commands/handlers';
+import { codeFor } from '../core/messaging/codeMessages';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import { withdrawOffersOf } from '../market/withdraw';
@@ -73,10 +65,9 @@ async function changingClient(work: Work, caller: User, identifier: string): Pro
 export const allowNewIdentifier: Handler<'allowNewIdentifier'> = {
   async decide(work, { identifier }, caller) {
     const user = await changingClient(work, caller, identifier);
-    const shown = formatIdentifier(identifier);
     return {
       quote: { from: user.identifier, to: identifier },
-      purpose: { ru: `перенос входа на ${shown}`, en: `moving your sign-in to ${shown}` },
+      purpose: codeFor.movingSignIn({ identifier }),
       apply() {
         work.update('users', user.id, {
           nextIdentifier: { identifier, expiresAt: work.now + CONFIRM_WITHIN },
@@ -96,7 +87,7 @@ export const confirmNewIdentifier: Handler<'confirmNewIdentifier'> = {
       refuse({ reason: 'identifier-not-allowed' });
     return {
       quote: { from: user.identifier, to: identifier },
-      purpose: { ru: 'подтверждение нового входа', en: 'confirming your new sign-in' },
+      purpose: codeFor.newSignIn(),
       sendTo: identifier,
       apply: async () => ({ heldUntil: await moveSignIn(work, user, identifier) }),
     };

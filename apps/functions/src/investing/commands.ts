@@ -1,13 +1,6 @@
-import {
-  checkInvestment,
-  formatRubles,
-  isPublished,
-  isRaising,
-  refuse,
-  reservationId,
-  yearOf,
-} from '@lepta/domain';
+import { checkInvestment, isPublished, isRaising, refuse, reservationId, yearOf } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
+import { codeFor } from '../core/messaging/codeMessages';
 import { investmentKeys } from './allocation';
 import { prospectOf } from './prospects';
 import { release, reserve } from './reservations';
@@ -25,10 +18,7 @@ export const invest: Handler<'invest'>['decide'] = async (work, { loanId, amount
   const { companyName, rate, termMonths } = loan;
   return {
     quote: { amount, companyName, rate, termMonths },
-    purpose: {
-      ru: `инвестиция ${formatRubles(amount, 'ru')} в заём ${companyName}`,
-      en: `investment of ${formatRubles(amount, 'en')} in the loan to ${companyName}`,
-    },
+    purpose: codeFor.investment({ amount, companyName }),
     apply: () => reserve(work, prospect, { investorId, amount, source: 'primary' }),
   };
 };
@@ -42,10 +32,7 @@ export const cancelReservation: Handler<'cancelReservation'>['decide'] = async (
   const { amount, companyName } = reservation;
   return {
     quote: { amount, companyName },
-    purpose: {
-      ru: `отмена инвестиции ${formatRubles(amount, 'ru')} в заём ${companyName}`,
-      en: `cancelling the investment of ${formatRubles(amount, 'en')} in the loan to ${companyName}`,
-    },
+    purpose: codeFor.cancellation({ amount, companyName }),
     apply() {
       release(work, reservation, 'cancelled');
       work.add('loans', loanId, { raised: -amount, investorsCount: -1 });

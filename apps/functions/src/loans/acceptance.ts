@@ -1,7 +1,6 @@
 import {
   accountTail,
   canChangePayoutAccount,
-  formatRubles,
   isRated,
   quoteTerms,
   refuse,
@@ -11,6 +10,7 @@ import {
 import { refuseOperatorAccount } from '../transfers/owners';
 import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
+import { codeFor } from '../core/messaging/codeMessages';
 import { notifyAndSend } from '../core/messaging/notify';
 import { LOAN_CLAUSES } from '../papers/contractClauses';
 import { signContract } from '../papers/contractSigning';
@@ -26,10 +26,7 @@ export const acceptTerms: Handler<'acceptTerms'> = {
     const terms = quoteTerms(loan, tariffOf(await work.get('settings', 'operator')));
     return {
       quote: { ...terms, account },
-      purpose: {
-        ru: `согласие с условиями займа на ${formatRubles(loan.amount, 'ru')}`,
-        en: `acceptance of the terms of a ${formatRubles(loan.amount, 'en')} loan`,
-      },
+      purpose: codeFor.loanTerms(loan),
       async apply() {
         await signContract(work, { id: loanId, signerId: user.id, clauses: LOAN_CLAUSES });
         work.update('loans', loanId, {
@@ -50,20 +47,19 @@ export const changePayoutAccount: Handler<'changePayoutAccount'> = {
     const loan = await ownLoan(work, loanId, user.id);
     if (!canChangePayoutAccount(loan)) refuse({ reason: 'payout-account-locked' });
     await refuseOperatorAccount(work, account);
-    const tail = accountTail(account.account);
     return {
       quote: { account },
-      purpose: {
-        ru: `выплата займа на счёт *${tail}`,
-        en: `payout of the loan to account *${tail}`,
-      },
+      purpose: codeFor.payoutAccount(account),
       apply() {
         work.update('loanFiles', loanId, {
           payoutAccount: account,
           payoutAccountChangedAt: work.now,
           payoutFailure: null,
         });
-        notifyAndSend(work, user.id, { kind: 'bank-account-changed', accountTail: tail });
+        notifyAndSend(work, user.id, {
+          kind: 'bank-account-changed',
+          accountTail: accountTail(account.account),
+        });
         return null;
       },
     };

@@ -3,7 +3,6 @@ import {
   availableOf,
   buyPosition,
   checkPurchase,
-  formatRubles,
   heldUntil,
   holderId,
   isFarFromPar,
@@ -27,6 +26,7 @@ import { requireNoHold, standingRefusal } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { isOwnLoan } from '../investing/prospects';
 import { post } from '../core/ledger/post';
+import { codeFor } from '../core/messaging/codeMessages';
 import { notify } from '../core/messaging/notify';
 import { ASSIGNMENT_CLAUSES } from '../papers/contractClauses';
 import { signContract } from '../papers/contractSigning';
@@ -131,10 +131,7 @@ export const buyOffer: Handler<'buyOffer'> = {
     if (refusal) refuse(refusal);
     return {
       quote,
-      purpose: {
-        ru: `покупка на вторичном рынке за ${formatRubles(quote.total, 'ru')}`,
-        en: `market purchase for ${formatRubles(quote.total, 'en')}`,
-      },
+      purpose: codeFor.purchase({ amount: quote.total }),
       apply: async () => ({ positionId: await trade(work, offer, position, buyerId) }),
     };
   },

@@ -1,5 +1,4 @@
 import {
-  formatRubles,
   listingRefusal,
   loanQueue,
   newOffer,
@@ -10,6 +9,7 @@ import {
 } from '@lepta/domain';
 import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
+import { codeFor } from '../core/messaging/codeMessages';
 import { newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import { scheduleKey, scheduleOf } from '../portfolio/schedules';
@@ -43,10 +43,7 @@ export const listOffer: Handler<'listOffer'> = {
     const quote = quoteSale(positions, asking, work.today);
     return {
       quote,
-      purpose: {
-        ru: `продажа позиций (${quote.count}) за ${formatRubles(quote.price, 'ru')}`,
-        en: `sale of positions (${quote.count}) for ${formatRubles(quote.price, 'en')}`,
-      },
+      purpose: codeFor.sale({ amount: quote.price }),
       apply: () => ({
         offerIds: positions.map((listed) => {
           const id = newId();

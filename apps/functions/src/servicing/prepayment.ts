@@ -1,5 +1,6 @@
-import { formatRubles, planPrepayment, refuse, stateOn } from '@lepta/domain';
+import { planPrepayment, refuse, stateOn } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
+import { codeFor } from '../core/messaging/codeMessages';
 import { readOwnRecords } from '../portfolio/schedules';
 import { addEvent, draftRevision } from './revise';
 
@@ -9,10 +10,7 @@ export const requestPrepayment: Handler<'requestPrepayment'> = {
     if ('reason' in plan) refuse(plan);
     return {
       quote: plan.quote,
-      purpose: {
-        ru: `досрочный платёж ${formatRubles(asked.amount, 'ru')}`,
-        en: `prepayment of ${formatRubles(asked.amount, 'en')}`,
-      },
+      purpose: codeFor.prepayment(asked),
       async apply() {
         const { state } = await addEvent(work, loanId, plan.event);
         return { applied: state.prepayment === null };

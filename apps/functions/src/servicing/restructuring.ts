@@ -12,6 +12,7 @@ import {
 } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { rateLimit, takeTurn } from '../core/commands/rateLimit';
+import { codeFor } from '../core/messaging/codeMessages';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import { readLoanRecords, readOwnRecords } from '../portfolio/schedules';
@@ -70,7 +71,7 @@ export const acceptRestructuring: Handler<'acceptRestructuring'> = {
     if ('reason' in plan) refuse(plan);
     return {
       quote: plan.quote,
-      purpose: { ru: `новый график на ${offer.months} мес`, en: `a new ${offer.months}-month schedule` },
+      purpose: codeFor.newSchedule(offer),
       async apply() {
         work.update('restructurings', loanId, { status: 'accepted', updatedAt: work.now });
         await addEvent(work, loanId, plan.event);

@@ -1,26 +1,19 @@
-import {
-  accountTail,
-  checkWithdrawal,
-  formatRubles,
-  refuse,
-  savedAccount,
-  SMALL_WITHDRAWALS,
-} from '@lepta/domain';
+import { accountTail, checkWithdrawal, refuse, savedAccount, SMALL_WITHDRAWALS } from '@lepta/domain';
 import { ownerOf, refuseOperatorAccount } from '../transfers/owners';
 import { queuePayout } from '../transfers/queuePayout';
 import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
+import { codeFor } from '../core/messaging/codeMessages';
 import { notifyAndSend } from '../core/messaging/notify';
 
 export const saveBankAccount: Handler<'saveBankAccount'> = {
   async decide(work, details, user) {
     requireNoHold(user, work.now);
     await refuseOperatorAccount(work, details);
-    const tail = accountTail(details.account);
     return {
       quote: details,
-      purpose: { ru: `новый счёт для вывода *${tail}`, en: `new withdrawal account *${tail}` },
+      purpose: codeFor.bankAccount(details),
       apply() {
         work.update('profiles', user.id, {
           bankBik: details.bik,
@@ -29,7 +22,10 @@ export const saveBankAccount: Handler<'saveBankAccount'> = {
           bankCorrAccount: details.corrAccount,
           bankAccountChangedAt: work.now,
         });
-        notifyAndSend(work, user.id, { kind: 'bank-account-changed', accountTail: tail });
+        notifyAndSend(work, user.id, {
+          kind: 'bank-account-changed',
+          accountTail: accountTail(details.account),
+        });
         return null;
       },
     };
@@ -49,13 +45,9 @@ export const withdraw: Handler<'withdraw'> = {
     const ceilings = isSmall ? [perDay(work, 'small-withdrawals', userId, SMALL_WITHDRAWALS.aDay)] : [];
     await requireRoom(work, ceilings, 'too-many-small-withdrawals');
     const account = savedAccount(profile) ?? refuse({ reason: 'no-bank-account' });
-    const tail = accountTail(account.account);
     return {
       quote: { ...account, amount },
-      purpose: {
-        ru: `вывод ${formatRubles(amount, 'ru')} на счёт *${tail}`,
-        en: `withdrawal of ${formatRubles(amount, 'en')} to account *${tail}`,
-      },
+      purpose: codeFor.withdrawal({ amount, account: account.account }),
       async apply() {
         await takeTurn(work, ceilings);
         const payoutId = await queuePayout(work, {

@@ -10,7 +10,8 @@ import {
   type Language,
   type Refusal,
 } from '@lepta/domain';
-import { deliver, type Localised, type Message } from '../messaging/senders';
+import { codeMessage } from '../messaging/codeMessages';
+import { deliver, type Localised } from '../messaging/senders';
 import type { Context } from '../services';
 import type { SentCode } from '../store/collections';
 import type { Work } from '../store/work';
@@ -25,17 +26,6 @@ const masked = (to: string): string =>
   isEmail(to)
     ? formatIdentifier(to).replace(/^(.)[^@]*/, '$1•••')
     : `+7 ••• •••-${to.slice(-4, -2)}-${to.slice(-2)}`;
-
-const wording = (code: string, purpose: Localised): Record<Language, Omit<Message, 'to'>> => ({
-  ru: {
-    subject: 'Код подтверждения Лепты',
-    text: `Код ${code}. Лепта: ${purpose.ru}. Никому его не сообщайте.`,
-  },
-  en: {
-    subject: 'Your Lepta code',
-    text: `Code ${code}. Lepta: ${purpose.en}. Do not share it with anyone.`,
-  },
-});
 
 /** The one-time code kept in one document. Its hash covers the document's id, so it serves no other. */
 export class CodeSlot {
@@ -68,7 +58,7 @@ export class CodeSlot {
   async send(code: string, to: string, purpose: Localised, language: Language): Promise<CodeSent> {
     const { services, store, now } = this.context;
     try {
-      await deliver(services, { to, ...wording(code, purpose)[language] });
+      await deliver(services, codeMessage(to, code, purpose, language));
     } catch (error) {
       services.log.error('A code could not be sent', { cause: String(error).replaceAll(to, masked(to)) });
       await store.guarded(async (work) => {

@@ -38,7 +38,7 @@ export interface Caller {
 export interface Decision<Quote, Result> {
   /** What the user agrees to. If it differs when the code comes back, the action is refused. */
   quote: Quote;
-  /** Names the action and amount in the code's message: "withdrawal of 500 ₽". */
+  /** Names the action and amount in the code's message. It comes from `codeFor`. */
   purpose: Localised;
   /** Where the code goes, if not to the client's sign-in. */
   sendTo?: string;
