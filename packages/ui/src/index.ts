@@ -34,6 +34,8 @@ export * from './identity/strings';
 export * from './overlays/ConfirmDialog';
 export * from './overlays/GlossaryButton';
 export * from './overlays/Sheet';
+export * from './primitives/AboveKeyboard';
+export * from './primitives/announcements';
 export * from './primitives/Icon';
 export * from './primitives/layout';
 export * from './primitives/motion';

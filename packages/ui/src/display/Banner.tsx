@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnounced } from '../primitives/announcements';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Row, Stack } from '../primitives/layout';
 import { Text } from '../primitives/Text';
@@ -35,10 +36,11 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { ink, ground } = tones[tone];
   const backgroundColor = useTheme().colors[ground];
+  const announced = useAnnounced([title, message]);
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
+      {...announced}
       testID={testID}
       align="flex-start"
       padding={12}

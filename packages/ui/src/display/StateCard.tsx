@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { Button, type ButtonProps } from '../controls/Button';
 import { commonStrings } from '../i18n/commonStrings';
 import { useStrings } from '../i18n/strings';
+import { useAnnounced } from '../primitives/announcements';
 import { IconDisc, type IconName } from '../primitives/Icon';
 import { Stack } from '../primitives/layout';
 import { Text } from '../primitives/Text';
@@ -36,10 +37,14 @@ export function StateMessage({ state = 'empty', ...given }: StateMessageProps): 
     success: { icon: 'check', tone: 'success' },
   };
   const { title = usual[state].title, hint = usual[state].hint, icon = usual[state].icon } = given;
+  const announced = useAnnounced(
+    [title, hint],
+    state === 'loading' || state === 'empty' ? 'changed' : 'shown',
+  );
   return (
     <Stack align="center">
       {icon ? <IconDisc name={icon} tone={usual[state].tone} size={48} /> : <Spinner size="large" />}
-      <Stack gap={4} aria-live="polite" style={{ alignSelf: 'stretch' }}>
+      <Stack gap={4} {...announced} style={{ alignSelf: 'stretch' }}>
         {!!title && (
           <Text variant="subheading" align="center">
             {title}

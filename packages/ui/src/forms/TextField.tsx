@@ -1,5 +1,6 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useAnnounced } from '../primitives/announcements';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Row, Stack } from '../primitives/layout';
 import { Text } from '../primitives/Text';
@@ -18,6 +19,7 @@ interface FieldProps {
 /** A label above any control, and its error or hint below. */
 export function Field({ label, hint, error, noteId, children }: FieldProps): ReactNode {
   const note = error || hint;
+  const announced = useAnnounced([note], error ? 'shown' : 'changed');
   return (
     <Stack gap={4}>
       {!!label && (
@@ -30,7 +32,7 @@ export function Field({ label, hint, error, noteId, children }: FieldProps): Rea
         <Text
           id={noteId}
           role={error ? 'alert' : undefined}
-          aria-live="polite"
+          {...announced}
           variant="caption"
           color={error ? 'error' : 'faint'}
         >

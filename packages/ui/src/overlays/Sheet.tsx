@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
 import { Heading } from '../display/Card';
 import { commonStrings } from '../i18n/commonStrings';
 import { useStrings } from '../i18n/strings';
+import { AboveKeyboard } from '../primitives/AboveKeyboard';
 import { Stack } from '../primitives/layout';
 import { FadeInView } from '../primitives/motion';
 import { GUTTER, palettes, radius } from '../theme/tokens';
@@ -75,7 +76,7 @@ function OpenSheet({
           testID="sheet-scrim"
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, swipe.scrimStyle]}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.window}>
+        <AboveKeyboard style={styles.window}>
           <View
             style={[styles.fill, wide ? styles.centre : styles.bottom, { paddingTop: insets.top + GUTTER }]}
           >
@@ -119,7 +120,7 @@ function OpenSheet({
               </FadeInView>
             </Animated.View>
           </View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </SurfacePaletteContext>
     </Modal>
   );

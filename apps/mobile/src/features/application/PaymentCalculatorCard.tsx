@@ -11,6 +11,7 @@ import {
   Text,
   useFormat,
   useStrings,
+  useAnnounced,
 } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { useOperator, useToday } from '@/hooks';
@@ -42,9 +43,13 @@ export function PaymentCalculatorCard({
       label: format.percent(average + value),
     }),
   );
+  const announced = useAnnounced(
+    cost ? [t('calculator.payment'), format.money(cost.firstPayment)] : [],
+    'changed',
+  );
   return (
     <Card testID="calculator">
-      <Stack gap={0} aria-live="polite">
+      <Stack gap={0} {...announced}>
         <Text color="secondary">{t('calculator.payment')}</Text>
         {cost ? (
           <FitText variant="figure" color="primary">

@@ -21,6 +21,7 @@ import {
   Stack,
   useFormat,
   useStrings,
+  useAnnounced,
 } from '@lepta/ui';
 import { use, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -55,9 +56,13 @@ export function MonthlyReceiptsCard({ totals, today, calendar }: Portfolio): Rea
   const [start, setStart] = useState(-MONTHS_BEHIND);
 
   const payments = paymentsByMonth(totals, today, calendar);
-  if (payments.length === 0) return null;
   const monthAt = (index: number): Month => monthOf(addMonths(today, start + index));
   const [first, last] = [monthAt(0), monthAt(MONTHS_SHOWN - 1)];
+  const period = [first, last]
+    .map((month) => `${format.shortMonth(month)}\u00a0${yearOf(month)}`)
+    .join(' – ');
+  const announced = useAnnounced([period], 'changed');
+  if (payments.length === 0) return null;
   const shown = Array.from({ length: MONTHS_SHOWN }, (_, index) => monthAt(index)).map(
     (month) => payments.find((each) => each.month === month) ?? noPaymentsIn(month),
   );
@@ -80,8 +85,8 @@ export function MonthlyReceiptsCard({ totals, today, calendar }: Portfolio): Rea
           onPress={() => setStart(start - MONTHS_SHOWN)}
         />
         <Stack flex>
-          <FitText weight="medium" align="center" aria-live="polite">
-            {[first, last].map((month) => `${format.shortMonth(month)}\u00a0${yearOf(month)}`).join(' – ')}
+          <FitText weight="medium" align="center" {...announced}>
+            {period}
           </FitText>
         </Stack>
         <IconButton

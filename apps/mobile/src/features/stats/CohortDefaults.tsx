@@ -8,12 +8,22 @@ import {
   Text,
   useFormat,
   useStrings,
+  useAnnounced,
 } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { statsStrings } from './strings';
 
 /** As many as keep their figures readable on a narrow phone. */
 const BARS = 4;
+
+function Story({ text }: { text?: string }): ReactNode {
+  const announced = useAnnounced([text], 'changed');
+  return (
+    <Text variant="caption" color="secondary" {...announced}>
+      {text}
+    </Text>
+  );
+}
 
 export function CohortDefaults({ stats }: { stats: PlatformStats }): ReactNode {
   const t = useStrings(statsStrings);
@@ -73,9 +83,7 @@ export function CohortDefaults({ stats }: { stats: PlatformStats }): ReactNode {
         }))}
         formatValue={(value) => format.percent(value, 1)}
       />
-      <Text variant="caption" color="secondary" aria-live="polite">
-        {story?.filter(Boolean).join('\n')}
-      </Text>
+      <Story text={story?.filter(Boolean).join('\n')} />
     </Stack>
   );
 }
