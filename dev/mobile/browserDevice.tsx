@@ -30,6 +30,7 @@ export const browserDevice: Device = {
     setItem: async (key, value) => localStorage.setItem(SECURE + key, value),
     removeItem: async (key) => localStorage.removeItem(SECURE + key),
   },
+  afterInstall: async () => undefined,
   DatePicker: BrowserDatePicker,
   biometrics: { isSetUp: async () => true, confirm: async (prompt) => window.confirm(prompt) },
   files: {
@@ -42,6 +43,8 @@ export const browserDevice: Device = {
     },
     clear: () => undefined,
   },
+  isBehindSystemScreen: () => false,
+  hideFromRecents: () => () => undefined,
   copyText: (text) => void navigator.clipboard.writeText(text),
   vibrate: () => undefined,
   setNativeTheme(theme) {

@@ -30,6 +30,7 @@ export async function launch(
   services: Partial<Services> = {},
 ) {
   await AsyncStorage.clear();
+  await phoneDevice.afterInstall(async () => {});
   await phoneDevice.secureStorage.setItem(
     'lepta.state',
     JSON.stringify({ version: 1, state: { userId: user && sample.users[user], ...state } }),

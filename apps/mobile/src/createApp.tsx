@@ -20,11 +20,17 @@ export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   const runtime = createRuntime(services);
   const settlement = createSettlement(runtime.client.call, runtime.saved);
-  const lock = createLock(services.biometrics);
+  const lock = createLock(services);
   runtime.saved.subscribe(({ language }, before) => language === before.language || setLanguage(language));
   setLanguage(runtime.saved.getState().language);
   followNetwork();
-  const restored = followSession(runtime).then(settlement.resume);
+  // The keychain outlives an uninstall. Signing out makes `followSession` wipe what is left in it.
+  const restored = services
+    .afterInstall(runtime.client.signOut)
+    // The next start tries again.
+    .catch(() => undefined)
+    .then(() => followSession(runtime))
+    .then(settlement.resume);
 
   return function App() {
     const [isRestored, setRestored] = useState(false);
@@ -40,12 +46,13 @@ export function createApp(services: Services): ComponentType {
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 {ready && (
                   <ChosenThemeProvider>
-                    <UpdateGate>
-                      <CrashBoundary>
-                        <RootNavigator />
-                      </CrashBoundary>
-                    </UpdateGate>
-                    <LockCover />
+                    <LockCover>
+                      <UpdateGate>
+                        <CrashBoundary>
+                          <RootNavigator />
+                        </CrashBoundary>
+                      </UpdateGate>
+                    </LockCover>
                   </ChosenThemeProvider>
                 )}
               </SafeAreaProvider>

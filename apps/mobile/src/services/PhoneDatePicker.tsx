@@ -1,7 +1,10 @@
 import type { Day } from '@lepta/domain';
 import { Button, commonStrings, Sheet, useLanguage, useStrings } from '@lepta/ui';
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactNode } from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { DatePickerProps } from './services';
 
@@ -9,17 +12,39 @@ import type { DatePickerProps } from './services';
 const noonOf = (day: Day): Date => new Date(`${day}T12:00:00Z`);
 const dayOf = (date: Date): Day => date.toISOString().slice(0, 10);
 
-/** Android's dialog, or the iOS wheels in a sheet. */
-export function PhoneDatePicker({ title, initial, latest, onPick, onDismiss }: DatePickerProps): ReactNode {
+/** Given only a maximum, Android's dialog takes 1970 for the minimum. */
+const EARLIEST: Day = '1900-01-01';
+
+const showing = (
+  day: Day,
+  latest: Day,
+): Pick<AndroidNativeProps, 'value' | 'minimumDate' | 'maximumDate' | 'timeZoneName'> => ({
+  value: noonOf(day),
+  minimumDate: noonOf(EARLIEST),
+  maximumDate: noonOf(latest),
+  timeZoneName: 'UTC',
+});
+
+/** Opened once. The library's component opens it again, on the first date, whenever a callback changes. */
+function AndroidDialog({ initial, latest, onPick, onDismiss }: DatePickerProps): ReactNode {
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...showing(initial, latest),
+      onValueChange: (_, date) => onPick(dayOf(date)),
+      onDismiss,
+    }),
+  );
+  useEffect(() => {
+    open();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+function IosWheels({ title, initial, latest, onPick, onDismiss }: DatePickerProps): ReactNode {
   const t = useStrings(commonStrings);
   const language = useLanguage();
   const [day, setDay] = useState(initial);
-  const picker = { value: noonOf(day), maximumDate: noonOf(latest), timeZoneName: 'UTC' };
-
-  if (Platform.OS === 'android')
-    return (
-      <DateTimePicker {...picker} onValueChange={(_, date) => onPick(dayOf(date))} onDismiss={onDismiss} />
-    );
   return (
     <Sheet
       visible
@@ -28,7 +53,7 @@ export function PhoneDatePicker({ title, initial, latest, onPick, onDismiss }: D
       footer={<Button title={t('done')} onPress={() => onPick(day)} />}
     >
       <DateTimePicker
-        {...picker}
+        {...showing(day, latest)}
         display="spinner"
         locale={language}
         style={{ alignSelf: 'center' }}
@@ -37,3 +62,5 @@ export function PhoneDatePicker({ title, initial, latest, onPick, onDismiss }: D
     </Sheet>
   );
 }
+
+export const PhoneDatePicker = Platform.OS === 'android' ? AndroidDialog : IosWheels;

@@ -6,8 +6,10 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 import { Appearance } from 'react-native';
+import { afterInstall } from './installation';
 import { PhoneDatePicker } from './PhoneDatePicker';
 import type { Device, SecureStorage } from './services';
+import { hideFromRecents, isBehindSystemScreen, showSystemScreen } from './systemScreens';
 
 // Only the SDK's React Native build has it, and TypeScript reads the browser build's types.
 declare module 'firebase/auth' {
@@ -32,6 +34,7 @@ export const phoneAuthPersistence = (): Persistence => getReactNativePersistence
 
 export const phoneDevice: Device = {
   secureStorage,
+  afterInstall,
   DatePicker: PhoneDatePicker,
   biometrics: {
     isSetUp: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
@@ -42,13 +45,15 @@ export const phoneDevice: Device = {
       const file = new File(sharedFolder(), name);
       file.create({ intermediates: true, overwrite: true });
       file.write(content, { encoding });
-      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+      await showSystemScreen(() => shareAsync(file.uri, { mimeType, dialogTitle: name }));
     },
     clear() {
       const folder = sharedFolder();
       if (folder.exists) folder.delete();
     },
   },
+  isBehindSystemScreen,
+  hideFromRecents,
   copyText: (text) => Clipboard.setString(text),
   vibrate: (outcome) =>
     void notificationAsync(NotificationFeedbackType[outcome === 'success' ? 'Success' : 'Error']),

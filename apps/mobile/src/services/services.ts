@@ -28,11 +28,17 @@ interface SharedFile {
 /** What the app asks of the device that it runs on. */
 export interface Device {
   secureStorage: SecureStorage;
+  /** Runs `task` at the first start after the app is installed, and not after an update. */
+  afterInstall(task: () => Promise<void>): Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
   /** A fingerprint, a face or the device's passcode. */
   biometrics: { isSetUp(): Promise<boolean>; confirm(prompt: string): Promise<boolean> };
   /** `clear` deletes the copies that sharing left on the device. */
   files: { share(file: SharedFile): Promise<void>; clear(): void };
+  /** Whether the app has put a screen of the system's in front of itself, such as the share sheet. */
+  isBehindSystemScreen(): boolean;
+  /** Keeps the app's content out of Android's Recents, until the returned function is called. */
+  hideFromRecents(): () => void;
   copyText(text: string): void;
   vibrate(outcome: 'success' | 'error'): void;
   /** For what the system draws: the keyboard, the date picker and its other dialogs. */

@@ -1,10 +1,10 @@
-import { Button, Logo, Stack, Text, useStrings } from '@lepta/ui';
+import { Button, Logo, Silence, Stack, Text, useStrings } from '@lepta/ui';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { CentredPage } from '@/components/CentredPage';
-import { useRuntime } from '@/runtime';
+import { useRuntime, useSaved } from '@/runtime';
 import { useLock } from './lock';
 import { lockStrings } from './strings';
 import { useLocked } from './useLocked';
@@ -20,12 +20,15 @@ function Cover({ label, children }: { label: string; children: ReactNode }): Rea
 }
 
 /** Hides the app until its owner is recognised. The screens beneath keep what was typed. */
-export function LockCover(): ReactNode {
+export function LockCover({ children }: { children: ReactNode }): ReactNode {
   const t = useStrings(lockStrings);
-  const { client } = useRuntime();
+  const { client, services } = useRuntime();
   const lock = useLock();
   const presence = useStore(lock.presence);
   const locked = useLocked();
+  const enabled = useSaved((state) => state.lockOnReturn);
+
+  useEffect(() => (enabled ? services.hideFromRecents() : undefined), [enabled, services]);
 
   const unlock = (): Promise<boolean> => lock.ask(t('prompt'));
   const onReturn = useEffectEvent(() => {
@@ -37,19 +40,28 @@ export function LockCover(): ReactNode {
   }, [locked, presence]);
 
   return (
-    locked && (
-      <Cover label={t('locked')}>
-        <CentredPage>
-          <Stack align="center" padding={24}>
-            <Logo size={56} />
-            <Text color="secondary" align="center">
-              {t('locked')}
-            </Text>
-          </Stack>
-          <Button icon="lock-open-outline" title={t('unlock')} onPress={unlock} />
-          <Button variant="ghost" title={t('signOut')} onPress={client.signOut} />
-        </CentredPage>
-      </Cover>
-    )
+    <>
+      <Silence when={locked}>{children}</Silence>
+      {enabled && presence !== 'proven' && (
+        <Cover label={t('locked')}>
+          <CentredPage>
+            <Stack align="center" padding={24} testID="lock-cover">
+              <Logo size={56} />
+              {locked && (
+                <Text color="secondary" align="center">
+                  {t('locked')}
+                </Text>
+              )}
+            </Stack>
+            {locked && (
+              <>
+                <Button icon="lock-open-outline" title={t('unlock')} onPress={unlock} />
+                <Button variant="ghost" title={t('signOut')} onPress={client.signOut} />
+              </>
+            )}
+          </CentredPage>
+        </Cover>
+      )}
+    </>
   );
 }

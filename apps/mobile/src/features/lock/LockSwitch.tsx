@@ -1,5 +1,6 @@
 import { SwitchRow, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useRuntime, useSaved } from '@/runtime';
 import { useLock } from './lock';
 import { lockStrings } from './strings';
@@ -11,6 +12,7 @@ export function LockSwitch(): ReactNode {
   const lock = useLock();
   const value = useSaved((state) => state.lockOnReturn);
   const [available, setAvailable] = useState(true);
+  const hint = Platform.OS === 'android' ? `${t('hint')}. ${t('noScreenshots')}` : t('hint');
 
   async function change(lockOnReturn: boolean): Promise<void> {
     const isSetUp = await services.biometrics.isSetUp();
@@ -21,7 +23,7 @@ export function LockSwitch(): ReactNode {
   return (
     <SwitchRow
       label={t('label')}
-      hint={t(available ? 'hint' : 'unavailable')}
+      hint={available ? hint : t('unavailable')}
       value={value}
       onChange={change}
     />

@@ -3,6 +3,6 @@ import { useSaved } from '@/runtime';
 import { useLock } from './lock';
 
 export function useLocked(): boolean {
-  const proven = useStore(useLock().presence, (presence) => presence === 'proven');
-  return useSaved((state) => state.lockOnReturn) && !proven;
+  const left = useStore(useLock().presence, (presence) => presence === 'away' || presence === 'back');
+  return useSaved((state) => state.lockOnReturn) && left;
 }
