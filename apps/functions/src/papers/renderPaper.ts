@@ -39,10 +39,11 @@ export const renderPaper: Handler<'renderPaper'> = async (
   const [paper, operator] = await Promise.all([compose(desk, request), store.get('settings', 'operator')]);
   const { operatorName = operator?.legalName } = paper;
   const made = `${desk.say('сформировано', 'made on')} ${desk.date(today)}`;
+  const { printable } = await import('../core/spelling');
   const pdf = await toPdf(
-    paper,
+    printable(paper),
     desk.say('Лепта', 'Lepta'),
-    operatorName ? `${made} · ${operatorName}` : made,
+    operatorName ? `${made} · ${printable(operatorName)}` : made,
   );
   return { fileName: `lepta-${paper.name}.pdf`, base64: pdf.toString('base64') };
 };

@@ -15,6 +15,8 @@ const PERSON_INN = /^(?!0+$)\d{12}$/;
 const ORGANISATION_ACCOUNT = /^(0|40[1-7])/;
 const CLIENT_ACCOUNT = /^(0|40[1-8]|4[12]|$)/;
 
+export const isTreasuryAccount = (account: string): boolean => account.startsWith('0');
+
 /** Banks send many people's transfers from one account of their own, such as 30233. */
 export const isBanksOwnAccount = (account: string): boolean => !CLIENT_ACCOUNT.test(account);
 

@@ -1,6 +1,7 @@
 import {
   bankText,
   dottedDate,
+  isTreasuryAccount,
   payoutPurpose,
   plainRubles,
   type Day,
@@ -9,6 +10,7 @@ import {
   type Payout,
 } from '@lepta/domain';
 import iconv from 'iconv-lite';
+import { writable } from '../../core/spelling';
 import { SIGNATURE } from '../exchangeFile';
 
 export interface PaymentOrder {
@@ -20,16 +22,34 @@ export interface PaymentOrder {
   purpose: string;
 }
 
+/** Spelling can lengthen a text, so it is cut again. */
+const orderText = (text: string, longest: number): string =>
+  bankText(writable(bankText(text, longest)), longest);
+
+/** An order to the Treasury must have these. Status 08 is for a payment that is no tax, and 0 stands for none. */
+const BUDGET_LINES = [
+  'СтатусСоставителя=08',
+  ...[
+    'ПоказательКБК',
+    'ОКАТО',
+    'ПоказательОснования',
+    'ПоказательПериода',
+    'ПоказательНомера',
+    'ПоказательДаты',
+    'Код',
+  ].map((key) => `${key}=0`),
+];
+
 function partyLines(side: string, party: PaymentOrder['payer']): string[] {
-  const name = bankText(party.name, 160);
+  const name = orderText(party.name, 160);
   return [
     `Счет=${party.account}`,
     `=${party.inn ? `ИНН ${party.inn} ${name}` : name}`,
-    `ИНН=${party.inn}`,
-    `КПП=${party.kpp ?? ''}`,
+    `ИНН=${party.inn || 0}`,
+    `КПП=${party.kpp ?? (isTreasuryAccount(party.account) ? 0 : '')}`,
     `1=${name}`,
     `РасчСчет=${party.account}`,
-    `Банк1=${bankText(party.bankName, 160)}`,
+    `Банк1=${orderText(party.bankName, 160)}`,
     `БИК=${party.bik}`,
     `Корсчет=${party.corrAccount}`,
   ].map((line) => side + line);
@@ -43,8 +63,9 @@ export const orderLines = (order: PaymentOrder): string[] => [
   ...partyLines('Плательщик', order.payer),
   ...partyLines('Получатель', order.payee),
   'ВидОплаты=01',
+  ...(isTreasuryAccount(order.payee.account) ? BUDGET_LINES : []),
   'Очередность=5',
-  `НазначениеПлатежа=${bankText(order.purpose, 210)}`,
+  `НазначениеПлатежа=${orderText(order.purpose, 210)}`,
   'КонецДокумента',
 ];
 
