@@ -3,7 +3,13 @@ import { describe, expect, it } from 'vitest';
 import type { PublishedLoan } from '../loans/model';
 import { rubles } from '../money';
 import { emptyWallet, type Wallet } from '../wallet/model';
-import { checkInvestment, largestInvestment, type Prospect } from './investment';
+import {
+  checkInvestment,
+  largestInvestment,
+  smallestInvestment,
+  usualInvestments,
+  type Prospect,
+} from './investment';
 import { checkPurchase, perLoanMaximum, remainingYearlyLimit, type Buyer } from './limits';
 import type { Reservation } from './model';
 
@@ -47,13 +53,38 @@ describe('checkInvestment', () => {
     ]).toEqual([
       { reason: 'loan-not-open' },
       { reason: 'own-loan' },
-      { reason: 'below-minimum', minimum: rubles(100) },
-      { reason: 'exceeds-remainder', maximum: rubles(300) },
-      { reason: 'remainder-too-small', lower: rubles(200), upper: rubles(300) },
-      { reason: 'yearly-limit', remaining: rubles(100) },
+      { reason: 'below-minimum', minimum: rubles(100), largest: 0 },
+      { reason: 'exceeds-remainder', maximum: rubles(300), largest: 0 },
+      { reason: 'remainder-too-small', lower: null, upper: null, largest: 0 },
+      { reason: 'yearly-limit', remaining: rubles(100), largest: 0 },
       { reason: 'insufficient-balance', available: rubles(5_000) },
       { reason: 'per-loan-maximum', maximum: rubles(10_000), remaining: rubles(6_000) },
       null,
+    ]);
+  });
+
+  it('suggests only what the balance allows too', () => {
+    const withBalance = (available: number, amount: number) =>
+      checkInvestment(
+        buyer({ available: rubles(available) }),
+        prospect({ left: rubles(300) }),
+        rubles(amount),
+        NOW,
+      );
+    expect([
+      withBalance(300, 250),
+      withBalance(260, 250),
+      withBalance(150, 250),
+      withBalance(300, 500),
+      withBalance(260, 500),
+      withBalance(260, 300),
+    ]).toEqual([
+      { reason: 'remainder-too-small', lower: rubles(200), upper: rubles(300) },
+      { reason: 'remainder-too-small', lower: rubles(200), upper: null },
+      { reason: 'remainder-too-small', lower: null, upper: null, largest: rubles(150) },
+      { reason: 'exceeds-remainder', maximum: rubles(300) },
+      { reason: 'exceeds-remainder', maximum: rubles(300), largest: rubles(200) },
+      { reason: 'insufficient-balance', available: rubles(260), largest: rubles(200) },
     ]);
   });
 
@@ -92,8 +123,9 @@ describe('the limits', () => {
   });
 });
 
+const upTo = (most: number) => fc.integer({ min: 0, max: rubles(most) });
+
 it('finds the largest investment: it passes, and nothing above it does', () => {
-  const upTo = (most: number) => fc.integer({ min: 0, max: rubles(most) });
   fc.assert(
     fc.property(
       upTo(900),
@@ -110,5 +142,29 @@ it('finds the largest investment: it passes, and nothing above it does', () => {
       },
     ),
     { seed: 1, numRuns: 2_000 },
+  );
+});
+
+it('accepts every amount that a refusal, a chip or the hint suggests', () => {
+  const sum = fc.oneof(upTo(400), upTo(6_000));
+  fc.assert(
+    fc.property(sum, sum, sum, sum, sum, (available, limit, room, left, typed) => {
+      const anna = buyer({ available, investedByYear: { 2027: rubles(600_000) - limit } });
+      const loan = prospect({ left: rubles(100) + left, reserved: rubles(10_000) - room });
+      const most = largestInvestment(anna, loan, NOW);
+      const refusal = checkInvestment(anna, loan, typed, NOW);
+      const named: Partial<Record<string, number>> = Object(refusal);
+      const fromRefusal = [
+        named.largest ?? named.remaining ?? named.available ?? named.minimum ?? named.maximum,
+        named.lower,
+        named.upper,
+      ].filter(Boolean);
+      const fromForm = most ? [smallestInvestment(loan.loan), most] : [];
+
+      if (refusal) expect(fromRefusal.length > 0).toBe(most > 0);
+      for (const amount of [...fromRefusal, ...fromForm, ...usualInvestments(anna, loan, NOW)])
+        expect(checkInvestment(anna, loan, amount!, NOW)).toBeNull();
+    }),
+    { seed: 1, numRuns: 3_000 },
   );
 });

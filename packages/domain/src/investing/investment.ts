@@ -1,8 +1,8 @@
 import { daysBetween, moscowDay, type Instant } from '../calendar';
 import type { Loan, PublishedLoan } from '../loans/model';
-import type { Kopecks } from '../money';
+import { rubles, type Kopecks } from '../money';
 import { spendable } from '../wallet/debt';
-import type { InvestingRefusal } from './contract';
+import type { InvestingRefusal, Tighter } from './contract';
 import {
   checkPurchase,
   MIN_INVESTMENT,
@@ -21,7 +21,8 @@ export interface Prospect {
   reservation: Reservation | null;
 }
 
-export type InvestmentRefusal = Exclude<InvestingRefusal, { reason: 'no-reservation' }> | LimitRefusal;
+export type InvestmentRefusal = (Exclude<InvestingRefusal, { reason: 'no-reservation' }> | LimitRefusal) &
+  Tighter;
 
 /** Past its deadline a loan takes no money, whether or not the sweep has cancelled it. */
 export const isRaising = (loan: Loan, now: Instant): boolean =>
@@ -45,8 +46,11 @@ export function trimToRemainder(loan: Loan, amount: Kopecks): Kopecks {
   return amount >= left ? left : Math.min(amount, left - MIN_INVESTMENT);
 }
 
-/** The first rule that this investment breaks, if any. */
-export function checkInvestment(
+/** A remainder too small to split can only be taken whole. */
+export const smallestInvestment = (loan: Loan): Kopecks =>
+  leftToRaise(loan) < 2 * MIN_INVESTMENT ? leftToRaise(loan) : MIN_INVESTMENT;
+
+function firstBrokenRule(
   buyer: Buyer,
   { loan, own, reservation }: Prospect,
   amount: Kopecks,
@@ -54,7 +58,7 @@ export function checkInvestment(
 ): InvestmentRefusal | null {
   if (!isRaising(loan, now)) return { reason: 'loan-not-open' };
   if (own) return { reason: 'own-loan' };
-  if (amount < MIN_INVESTMENT) return { reason: 'below-minimum', minimum: MIN_INVESTMENT };
+  if (amount < MIN_INVESTMENT) return { reason: 'below-minimum', minimum: smallestInvestment(loan) };
 
   const left = leftToRaise(loan);
   if (amount > left) return { reason: 'exceeds-remainder', maximum: left };
@@ -69,10 +73,6 @@ export function checkInvestment(
   );
 }
 
-/** A remainder too small to split can only be taken whole. */
-export const smallestInvestment = (loan: Loan): Kopecks =>
-  leftToRaise(loan) < 2 * MIN_INVESTMENT ? leftToRaise(loan) : MIN_INVESTMENT;
-
 /** The largest amount that passes every rule, or 0 if none does. */
 export function largestInvestment(buyer: Buyer, prospect: Prospect, now: Instant): Kopecks {
   const withinLimits = Math.min(
@@ -81,5 +81,46 @@ export function largestInvestment(buyer: Buyer, prospect: Prospect, now: Instant
     perLoanMaximum(buyer.wallet) - reservedAmount(prospect.reservation),
   );
   const amount = trimToRemainder(prospect.loan, withinLimits);
-  return checkInvestment(buyer, prospect, amount, now) ? 0 : amount;
+  return firstBrokenRule(buyer, prospect, amount, now) ? 0 : amount;
+}
+
+/** The round sums worth offering: those that pass every rule. */
+export const usualInvestments = (buyer: Buyer, prospect: Prospect, now: Instant): Kopecks[] =>
+  [1_000, 5_000].map(rubles).filter((amount) => !firstBrokenRule(buyer, prospect, amount, now));
+
+/** The amount that an investor would try next. */
+function figureOf(refusal: InvestmentRefusal): Kopecks | null {
+  switch (refusal.reason) {
+    case 'below-minimum':
+      return refusal.minimum;
+    case 'exceeds-remainder':
+      return refusal.maximum;
+    case 'insufficient-balance':
+      return refusal.available;
+    case 'yearly-limit':
+    case 'per-loan-maximum':
+      return refusal.remaining;
+    default:
+      return null;
+  }
+}
+
+/** The first rule that this investment breaks, if any. What the refusal suggests passes every rule. */
+export function checkInvestment(
+  buyer: Buyer,
+  prospect: Prospect,
+  amount: Kopecks,
+  now: Instant,
+): InvestmentRefusal | null {
+  const refusal = firstBrokenRule(buyer, prospect, amount, now);
+  if (!refusal) return null;
+  const fails = (other: Kopecks | null): boolean => !!other && !!firstBrokenRule(buyer, prospect, other, now);
+  const largest = largestInvestment(buyer, prospect, now);
+  if (refusal.reason !== 'remainder-too-small')
+    return fails(figureOf(refusal)) ? { ...refusal, largest } : refusal;
+
+  if (!fails(refusal.upper)) return refusal;
+  return largest === refusal.lower
+    ? { ...refusal, upper: null }
+    : { ...refusal, lower: null, upper: null, largest };
 }

@@ -3,10 +3,11 @@ import type { BankDetails } from '../bank/model';
 import type { Instant } from '../calendar';
 import { answers, confirmed, documentId, once } from '../commands/define';
 import { bankDetailsInput } from '../inputs';
+import type { Tighter } from '../investing/contract';
 import { kopecks, type Kopecks } from '../money';
 
 export type WalletRefusal =
-  | { reason: 'insufficient-balance'; available: Kopecks }
+  | ({ reason: 'insufficient-balance'; available: Kopecks } & Tighter)
   | { reason: 'too-many-small-withdrawals'; retryAt: Instant }
   | { reason: 'no-bank-account' }
   | { reason: 'bank-account-refused' }

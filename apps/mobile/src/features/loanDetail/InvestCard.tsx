@@ -1,7 +1,6 @@
 import {
   moscowDay,
   remainingYearlyLimit,
-  rubles,
   smallestInvestment,
   spendable,
   type Buyer,
@@ -25,8 +24,6 @@ import type { ReactNode } from 'react';
 import { ExpectedReceipts } from './ExpectedReceipts';
 import { loanDetailStrings } from './strings';
 import type { InvestForm } from './useInvestForm';
-
-const USUAL_AMOUNTS = [1_000, 5_000].map(rubles);
 
 interface InvestCardProps {
   prospect: Prospect;
@@ -54,7 +51,7 @@ function AmountField({ prospect, form }: Pick<InvestCardProps, 'prospect' | 'for
         onChange={form.action.reset}
       />
       <Row wrap gap={4}>
-        {USUAL_AMOUNTS.filter(form.allows).map((amount) => (
+        {form.usual.map((amount) => (
           <Chip
             key={amount}
             label={number(amount / 100)}

@@ -3,6 +3,7 @@ import {
   investmentForm,
   largestInvestment,
   smallestInvestment,
+  usualInvestments,
   type Buyer,
   type Instant,
   type InvestmentRefusal,
@@ -21,11 +22,11 @@ export interface InvestForm {
   /** What is typed, if it passes every rule. */
   amount: Kopecks | null;
   largest: Kopecks;
+  usual: Kopecks[];
   /** The rule that the typed amount breaks. */
   refusal: InvestmentRefusal | null;
   /** The rule that leaves no amount possible. */
   obstacle: InvestmentRefusal | null;
-  allows(amount: Kopecks): boolean;
   fill(amount: Kopecks): void;
   submit(): Promise<void>;
   clear(): void;
@@ -52,9 +53,9 @@ export function useInvestForm(prospect: Prospect | null | undefined, now: Instan
     buyer,
     amount: refusal ? null : typed,
     largest: prospect && buyer.data ? largestInvestment(buyer.data, prospect, now) : 0,
+    usual: prospect && buyer.data ? usualInvestments(buyer.data, prospect, now) : [],
     refusal: premature || action.attempt ? null : refusal,
     obstacle: check(prospect ? smallestInvestment(prospect.loan) : null),
-    allows: (amount) => !check(amount),
     fill(amount) {
       action.reset();
       form.setValue('amount', typedMoney(amount), { shouldValidate: true });

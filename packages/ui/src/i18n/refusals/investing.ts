@@ -1,5 +1,5 @@
 import { MIN_INVESTMENT, type AutoInvestRefusal, type InvestingRefusal } from '@lepta/domain';
-import { withRetryTime, type RefusalWording } from './wording';
+import { withLargest, withRetryTime, type RefusalWording } from './wording';
 
 export const investingRefusals: RefusalWording<InvestingRefusal | AutoInvestRefusal> = {
   'loan-not-open': {
@@ -10,25 +10,31 @@ export const investingRefusals: RefusalWording<InvestingRefusal | AutoInvestRefu
     ru: 'Нельзя инвестировать в заём своей компании.',
     en: 'You cannot invest in your own company’s loan.',
   },
-  'below-minimum': ({ minimum }, { unmaskedMoney: money }) => ({
+  'below-minimum': withLargest(({ minimum }, { unmaskedMoney: money }) => ({
     ru: `Минимальная сумма — ${money(minimum)}.`,
     en: `The minimum is ${money(minimum)}.`,
+  })),
+  'exceeds-remainder': withLargest(({ maximum, largest }, { unmaskedMoney: money }) => ({
+    ru: `Это больше, чем осталось собрать.${largest === undefined ? ` Максимум — ${money(maximum)}.` : ''}`,
+    en: `That is more than is left to raise.${largest === undefined ? ` The maximum is ${money(maximum)}.` : ''}`,
+  })),
+  'remainder-too-small': withLargest(({ lower, upper }, { unmaskedMoney: money }) => {
+    const choices = [lower, upper].flatMap((amount) => (amount ? money(amount) : []));
+    return {
+      ru: `Остаток меньше ${money(MIN_INVESTMENT)} никто не сможет вложить.${choices[0] ? ` Вложите ${choices.join(' или ')}.` : ''}`,
+      en: `Nobody could invest a remainder under ${money(MIN_INVESTMENT)}.${choices[0] ? ` Invest ${choices.join(' or ')}.` : ''}`,
+    };
   }),
-  'exceeds-remainder': ({ maximum }, { unmaskedMoney: money }) => ({
-    ru: `Это больше, чем осталось собрать. Максимум — ${money(maximum)}.`,
-    en: `That is more than is left to raise. The maximum is ${money(maximum)}.`,
-  }),
-  'remainder-too-small': ({ lower, upper }, { unmaskedMoney: money }) => ({
-    ru: `Остаток меньше ${money(MIN_INVESTMENT)} никто не сможет вложить. Вложите ${lower ? `${money(lower)} или ` : ''}${money(upper)}.`,
-    en: `Nobody could invest a remainder under ${money(MIN_INVESTMENT)}. Invest ${lower ? `${money(lower)} or ` : ''}${money(upper)}.`,
-  }),
-  'yearly-limit': ({ remaining }, { money }) => ({
+  'yearly-limit': withLargest(({ remaining }, { money }) => ({
     ru: `Превышен годовой лимит. Остаток лимита — ${money(remaining)}.`,
     en: `That passes your yearly limit. The remaining limit is ${money(remaining)}.`,
-  }),
-  'per-loan-maximum': ({ maximum, remaining }, { money }) => ({
-    ru: `В один заём можно вложить не больше ${money(maximum)}${remaining < maximum ? `. В этот — ещё ${money(remaining)}` : ''}.`,
-    en: `You can put at most ${money(maximum)} in one loan${remaining < maximum ? `, and ${money(remaining)} more in this one` : ''}.`,
+  })),
+  'per-loan-maximum': withLargest(({ maximum, remaining, largest }, { money }) => {
+    const topsUp = remaining < maximum && largest === undefined;
+    return {
+      ru: `В один заём можно вложить не больше ${money(maximum)}${topsUp ? `. В этот — ещё ${money(remaining)}` : ''}.`,
+      en: `You can put at most ${money(maximum)} in one loan${topsUp ? `, and ${money(remaining)} more in this one` : ''}.`,
+    };
   }),
   'too-many-auto-invest-changes': withRetryTime({
     ru: 'Сегодня настройки менялись слишком часто. Выключить автоинвест можно в любой момент.',

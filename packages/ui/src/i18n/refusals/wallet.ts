@@ -1,11 +1,11 @@
 import type { WalletRefusal } from '@lepta/domain';
-import { withRetryTime, type RefusalWording } from './wording';
+import { withLargest, withRetryTime, type RefusalWording } from './wording';
 
 export const walletRefusals: RefusalWording<WalletRefusal> = {
-  'insufficient-balance': ({ available }, { money }) => ({
+  'insufficient-balance': withLargest(({ available }, { money }) => ({
     ru: `Недостаточно средств. Доступно ${money(available)}.`,
     en: `Insufficient balance. You have ${money(available)} available.`,
-  }),
+  })),
   'too-many-small-withdrawals': withRetryTime({
     ru: 'Лимит мелких выводов на сегодня исчерпан, но весь остаток вывести можно.',
     en: 'You have reached today’s limit on small withdrawals, but can still withdraw your whole balance.',

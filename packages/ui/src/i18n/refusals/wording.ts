@@ -1,4 +1,4 @@
-import type { Instant, Language } from '@lepta/domain';
+import type { Instant, Language, Tighter } from '@lepta/domain';
 import type { Format } from '../../format/formats';
 
 type Sentence = Record<Language, string>;
@@ -17,3 +17,18 @@ export const withRetryTime =
     ru: `${ru} Повторите ${day(retryAt)} после ${time(retryAt)} по Москве.`,
     en: `${en} Try again on ${day(retryAt)} after ${time(retryAt)} Moscow time.`,
   });
+
+/** A refusal, followed by what can be invested where its own figure would not do. */
+export const withLargest =
+  <Refusal extends Tighter>(wording: (refusal: Refusal, format: Format) => Sentence): Wording<Refusal> =>
+  (refusal, format) => {
+    const { ru, en } = wording(refusal, format);
+    if (refusal.largest === undefined) return { ru, en };
+    const largest = format.money(refusal.largest);
+    return refusal.largest > 0
+      ? { ru: `${ru} Вы можете вложить до ${largest}.`, en: `${en} You can invest up to ${largest}.` }
+      : {
+          ru: `${ru} Сейчас вложить в этот заём не получится.`,
+          en: `${en} You cannot invest in this loan for now.`,
+        };
+  };
