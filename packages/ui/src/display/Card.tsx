@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { Row, Stack, type StackProps } from '../primitives/layout';
+import { SplitRow, Stack, type StackProps } from '../primitives/layout';
 import { Text, type TextProps } from '../primitives/Text';
 import { radius } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -19,19 +19,16 @@ export function Heading({
   variant = 'subheading',
 }: HeadingProps & Pick<TextProps, 'variant'>): ReactNode {
   return (
-    <Row>
-      <Stack gap={0} flex>
-        <Text role="heading" aria-level={variant === 'title' ? 1 : 2} variant={variant}>
-          {title}
+    <SplitRow end={action}>
+      <Text role="heading" aria-level={variant === 'title' ? 1 : 2} variant={variant}>
+        {title}
+      </Text>
+      {!!subtitle && (
+        <Text variant={variant === 'subheading' ? 'caption' : 'body'} color="faint">
+          {subtitle}
         </Text>
-        {!!subtitle && (
-          <Text variant={variant === 'subheading' ? 'caption' : 'body'} color="faint">
-            {subtitle}
-          </Text>
-        )}
-      </Stack>
-      {action}
-    </Row>
+      )}
+    </SplitRow>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, IconDisc, type IconName } from '../primitives/Icon';
-import { Row, Stack } from '../primitives/layout';
-import { Text } from '../primitives/Text';
+import { Row, SplitRow, Stack } from '../primitives/layout';
+import { Text, useFontScale } from '../primitives/Text';
 import type { ColorName, Tone } from '../theme/tokens';
 
 /** Text takes the given look; an element stands as it is. */
@@ -73,18 +73,14 @@ export function ListRow({
     <Row gap={12} testID={testID} style={styles.row}>
       {icon && !crowded ? <IconDisc name={icon} tone={tone} /> : leading}
       <Stack gap={0} flex>
-        <Row align="flex-start">
-          <Text variant="label" flex>
-            {title}
-          </Text>
-          <Value>{value}</Value>
-        </Row>
-        <Row align="baseline">
-          <Stack gap={0} flex align="flex-start">
+        <SplitRow align="flex-start" end={hasValue && <Value>{value}</Value>}>
+          <Text variant="label">{title}</Text>
+        </SplitRow>
+        <SplitRow align="baseline" minWidth={64} end={!!valueCaption && <Caption>{valueCaption}</Caption>}>
+          <Stack gap={0} align="flex-start">
             <Caption>{caption}</Caption>
           </Stack>
-          <Caption>{valueCaption}</Caption>
-        </Row>
+        </SplitRow>
         {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
       </Stack>
       {trailing ?? (onPress && !hasValue && <Icon name="chevron-right" color="faint" />)}
@@ -109,15 +105,17 @@ interface LabelValueRowProps {
 
 /** A longer label wraps to leave its value room. */
 const SHORT_LABEL = 14;
+const LABEL_WIDTH = 110;
 
 /** A label and its value. A value too long for the line moves under the label. */
 export function LabelValueRow({ label, value, color, strong, testID }: LabelValueRowProps): ReactNode {
+  const flexBasis = LABEL_WIDTH * useFontScale();
   return (
     <Row wrap gap={12} testID={testID} style={styles.fact}>
       <Text
         variant={strong ? 'label' : 'body'}
         color={strong ? 'text' : 'secondary'}
-        style={label.length > SHORT_LABEL && styles.longLabel}
+        style={label.length > SHORT_LABEL && { flexGrow: 1, flexBasis }}
       >
         {label}
       </Text>
@@ -135,6 +133,5 @@ const styles = StyleSheet.create({
   footer: { marginTop: 4 },
   pressed: { opacity: 0.6 },
   fact: { rowGap: 0, paddingVertical: 10 },
-  longLabel: { flexGrow: 1, flexBasis: 110 },
   factValue: { marginLeft: 'auto', maxWidth: '100%' },
 });

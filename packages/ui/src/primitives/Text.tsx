@@ -19,6 +19,10 @@ export interface TextProps extends NativeTextProps {
 }
 
 const MAX_FONT_SCALE = 2;
+const MAX_FONT_SIZE = 44;
+
+/** How many times the phone's setting enlarges body text. Room that is kept for text grows by it too. */
+export const useFontScale = (): number => Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
 export function Text({
   variant = 'body',
@@ -32,7 +36,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize)}
       {...props}
       style={[
         styles.text,
@@ -46,26 +50,28 @@ export function Text({
   );
 }
 
-/** Widths in Montserrat Bold, as shares of the font size. */
-const GLYPH = { wide: 0.72, narrow: 0.3 };
+/** More than any figure needs. */
+const SPARE_ROOM = 2000;
 
-/** A figure on one line, set smaller when its column is too narrow for it. */
+/**
+ * A figure on one line, drawn smaller when its column is too narrow for it. It is measured, since its width does
+ * not follow from the font scale: Android 14 enlarges each size by a different factor.
+ */
 export function FitText({
-  children,
-  variant = 'body',
+  align = 'left',
   style,
   ...props
-}: TextProps & { children: string }): ReactNode {
+}: Omit<TextProps, 'align'> & { align?: 'left' | 'center' }): ReactNode {
+  const [room, setRoom] = useState(0);
   const [width, setWidth] = useState(0);
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const wide = children.replace(/[\s.,]/g, '').length;
-  const ems = wide * GLYPH.wide + (children.length - wide) * GLYPH.narrow;
-  const fontSize = Math.min(typography[variant].fontSize, Math.floor(width / ems / scale) || Infinity);
+  const scale = room > 0 && width > room ? room / width : 1;
   return (
-    <View style={styles.column} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <Text {...props} variant={variant} numberOfLines={1} style={[{ fontSize }, style]}>
-        {children}
-      </Text>
+    <View style={styles.column} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <Text
+        {...props}
+        style={[styles[align], { transform: [{ scale }] }, style]}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      />
     </View>
   );
 }
@@ -74,4 +80,6 @@ const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
   flex: { flex: 1, minWidth: 0 },
   column: { alignSelf: 'stretch' },
+  left: { alignSelf: 'flex-start', marginRight: -SPARE_ROOM, transformOrigin: 'left' },
+  center: { alignSelf: 'center', marginHorizontal: -SPARE_ROOM },
 });

@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import type { Space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { useFontScale } from './Text';
 
 export interface StackProps extends ViewProps {
   gap?: Space;
@@ -36,6 +37,22 @@ export function Row({
   return <Stack {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
+interface SplitRowProps extends StackProps {
+  /** Stands at the right, and moves under the children rather than leave them less than `minWidth`. */
+  end?: ReactNode;
+  minWidth?: number;
+}
+
+export function SplitRow({ end, minWidth = 88, style, children, ...props }: SplitRowProps): ReactNode {
+  const flexBasis = minWidth * useFontScale();
+  return (
+    <Row {...props} wrap style={[styles.split, style]}>
+      <View style={[styles.cell, { flexBasis }]}>{children}</View>
+      {!!end && <View style={styles.end}>{end}</View>}
+    </Row>
+  );
+}
+
 const keyOf = (child: ReactNode, index: number): string | number =>
   (isValidElement(child) && child.key) || index;
 
@@ -48,10 +65,11 @@ interface GridProps {
 
 /** Cells of equal width. */
 export function Grid({ minWidth = 112, gap = 8, children }: GridProps): ReactNode {
+  const flexBasis = minWidth * useFontScale();
   return (
     <Row wrap gap={gap} align="stretch">
       {Children.toArray(children).map((child, index) => (
-        <View key={keyOf(child, index)} style={[styles.cell, { flexBasis: minWidth }]}>
+        <View key={keyOf(child, index)} style={[styles.cell, { flexBasis }]}>
           {child}
         </View>
       ))}
@@ -90,6 +108,8 @@ const styles = StyleSheet.create({
   flex: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+  split: { rowGap: 0 },
+  end: { marginLeft: 'auto', maxWidth: '100%' },
   decoration: { pointerEvents: 'none' },
   cell: { flexGrow: 1, flexShrink: 1 },
 });
