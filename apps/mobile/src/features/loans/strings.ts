@@ -11,9 +11,10 @@ export const loansStrings = defineStrings('openLoans', {
     left: 'до закрытия',
     lastDay: '< 1 дня',
     empty: {
-      title: 'Подходящих займов нет',
+      noMatch: 'Подходящих займов нет',
+      none: 'Открытых займов сейчас нет',
       filtered: 'Измените или сбросьте фильтры.',
-      unfiltered: 'Загляните позже или включите автоинвест: он не пропустит новый заём.',
+      unfiltered: 'Новые появятся здесь. Автоинвест может вкладывать в них за вас.',
       autoInvest: 'Настроить',
     },
     filters: {
@@ -42,9 +43,10 @@ export const loansStrings = defineStrings('openLoans', {
     left: 'left',
     lastDay: '< 1 day',
     empty: {
-      title: 'No open loans match filters',
+      noMatch: 'No open loans match filters',
+      none: 'No open loans right now',
       filtered: 'Change or reset the filters.',
-      unfiltered: 'Come back later, or switch on auto-invest so that no new loan passes you by.',
+      unfiltered: 'New ones will appear here. Auto-invest can invest in them for you.',
       autoInvest: 'Set it up',
     },
     filters: {

@@ -16,8 +16,13 @@ export function LoansScreen(): ReactNode {
   const [filter, setFilter] = useState(ANY_LOAN);
   const loans = usePagedList(openLoans(filter));
   const advice = isFiltered(filter)
-    ? { hint: t('empty.filtered'), action: { title: t('filters.reset'), onPress: () => setFilter(ANY_LOAN) } }
+    ? {
+        title: t('empty.noMatch'),
+        hint: t('empty.filtered'),
+        action: { title: t('filters.reset'), onPress: () => setFilter(ANY_LOAN) },
+      }
     : {
+        title: t('empty.none'),
         hint: t('empty.unfiltered'),
         action: { title: t('empty.autoInvest'), onPress: () => navigate('AutoInvest') },
       };
@@ -28,7 +33,7 @@ export function LoansScreen(): ReactNode {
       header={<LoanFilters filter={filter} onChange={setFilter} />}
       list={{ ...loans, data: loans.data?.filter(isPublished).filter((loan) => isRaising(loan, now)) }}
       renderItem={(loan) => <LoanCard loan={loan} now={now} />}
-      empty={{ icon: 'briefcase-search-outline', title: t('empty.title'), ...advice }}
+      empty={{ icon: 'briefcase-search-outline', ...advice }}
     />
   );
 }
