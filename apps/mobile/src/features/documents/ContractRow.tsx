@@ -1,4 +1,4 @@
-import type { Loan, PaperRequest, Position } from '@lepta/domain';
+import { shortCompanyName, type Loan, type PaperRequest, type Position } from '@lepta/domain';
 import { FailureBanner, Icon, ListRow, Spinner, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { documentStrings } from './strings';
@@ -27,7 +27,7 @@ export function PositionContractRow({ position }: { position: Position }): React
     <ContractRow
       key={position.id}
       paper={{ kind: 'position', positionId: position.id }}
-      title={position.companyName}
+      title={shortCompanyName(position.companyName)}
       caption={`${made} · ${amount}`}
     />
   );

@@ -1,5 +1,5 @@
 import { historyOf, summaryOf, useDocument, usePagedList } from '@lepta/client';
-import { HISTORY_KINDS, type ReceiptDay, type WalletRowType } from '@lepta/domain';
+import { HISTORY_KINDS, shortCompanyName, type ReceiptDay, type WalletRowType } from '@lepta/domain';
 import {
   Amount,
   commonStrings,
@@ -53,7 +53,7 @@ export function DayReceiptsSheet({ day, amount, onClose }: ReceiptDay & { onClos
               <ListRow
                 key={id}
                 title={common(`rowType.${type as WalletRowType}`)}
-                caption={companyName}
+                caption={companyName && shortCompanyName(companyName)}
                 value={<Amount value={row.amount} />}
                 onPress={positionId ? () => open(positionId) : undefined}
               />
