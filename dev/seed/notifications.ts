@@ -8,6 +8,7 @@ export async function readNotifications({ platform, investor, trader, borrowers 
     await platform.store.guarded(async (work) => {
       for (const notification of await work.list(work.collection('notifications').where('userId', '==', id)))
         work.update('notifications', notification.id, { read: true });
-      work.set('preferences', { id, repaymentsReadAt: work.now });
+      const repaymentsReadSum = (await work.get('summaries', id))?.received?.[work.today] ?? 0;
+      work.set('preferences', { id, repaymentsReadAt: work.now, repaymentsReadSum });
     });
 }

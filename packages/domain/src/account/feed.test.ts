@@ -21,6 +21,15 @@ test('a day of receipts is read once the mark has reached that Moscow day', () =
   expect(receiptEntries(days, {}).some(({ read }) => read)).toBe(false);
 });
 
+test('a day that was read is unread again once more has come in, and no other day is', () => {
+  const readWhenItWas = (repaymentsReadSum: number) =>
+    receiptEntries(days, { repaymentsReadAt: Date.parse('2027-03-10'), repaymentsReadSum }).map(
+      ({ read }) => read,
+    );
+  expect(readWhenItWas(300)).toEqual([true, true, true]);
+  expect(readWhenItWas(50)).toEqual([false, true, true]);
+});
+
 test('receipts older than the loaded notifications wait for the next page', () => {
   const stored = [deposit('2027-03-07'), deposit('2027-03-01')];
   const ids = (hasMore: boolean) => mergeFeed(stored, receiptEntries(days, {}), hasMore).map(({ id }) => id);

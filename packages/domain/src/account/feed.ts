@@ -6,15 +6,18 @@ export interface FeedEntry extends Pick<UserNotification, 'id' | 'read' | 'creat
   notice: Notice | { kind: 'receipts'; amount: Kopecks };
 }
 
+type ReadMark = Pick<Preferences, 'repaymentsReadAt' | 'repaymentsReadSum'>;
+
 /** One entry for each day's receipts. They are derived on reading, so a distribution writes no notification. */
 export const receiptEntries = (
   days: readonly { date: Day; amount: Kopecks }[],
-  { repaymentsReadAt = 0 }: Pick<Preferences, 'repaymentsReadAt'>,
+  { repaymentsReadAt = 0, repaymentsReadSum = Infinity }: ReadMark,
 ): FeedEntry[] =>
   days.map(({ date, amount }) => ({
     id: `receipts-${date}`,
     notice: { kind: 'receipts', amount },
-    read: date <= moscowDay(repaymentsReadAt),
+    read:
+      date === moscowDay(repaymentsReadAt) ? amount <= repaymentsReadSum : date < moscowDay(repaymentsReadAt),
     createdAt: startOfMoscowDay(date),
   }));
 

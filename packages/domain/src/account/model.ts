@@ -10,6 +10,8 @@ export interface Preferences {
   hideBalances?: boolean;
   /** Receipts credited up to this instant's day have been seen. */
   repaymentsReadAt?: Instant;
+  /** What that day's receipts came to then. */
+  repaymentsReadSum?: Kopecks;
 }
 
 interface AboutLoan {

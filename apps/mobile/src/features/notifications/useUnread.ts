@@ -37,7 +37,7 @@ export function useUnread(): Unread {
 
   function markRead({ id, notice, read, createdAt }: FeedEntry): void {
     if (read) return;
-    if (notice.kind === 'receipts') change({ repaymentsReadAt: createdAt });
+    if (notice.kind === 'receipts') change({ repaymentsReadAt: createdAt, repaymentsReadSum: notice.amount });
     else markOne.mutate(id);
   }
 
