@@ -12,28 +12,48 @@ const DECIMAL = /^(\d+|(?=[.,]\d)|[1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?:([.,])
 /** Fifteen thousand to an English reader, and fifteen to a Russian one. */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+/** A kind of number: the unit that may stand beside it, and what is wrong with `95.555` and with `95.5555`. */
+interface Kind {
+  unit?: RegExp;
+  threeDecimals: Problem;
+  longFraction: Problem;
+}
+
+// Only money runs into thousands.
+const MONEY: Kind = {
+  unit: RUBLE_SIGN,
+  threeDecimals: 'ambiguous-number',
+  longFraction: 'too-many-decimals',
+};
+const PERCENT: Kind = {
+  unit: PERCENT_SIGN,
+  threeDecimals: 'too-many-decimals',
+  longFraction: 'too-many-decimals',
+};
+const WHOLE: Kind = { threeDecimals: 'not-whole', longFraction: 'not-whole' };
+
 /** Reads a decimal as a whole number of hundredths, so that no float is ever rounded. */
-function readHundredths(text: string): number | Problem {
+function readHundredths(text: string, { threeDecimals, longFraction }: Kind): number | Problem {
   const unsigned = text.replace(MINUS, '');
-  if (AMBIGUOUS.test(unsigned)) return 'ambiguous-number';
+  if (AMBIGUOUS.test(unsigned)) return threeDecimals;
   const [, whole, separator, mark, fraction = ''] = DECIMAL.exec(unsigned) ?? [];
   if (whole === undefined || (mark && mark === separator)) return 'not-a-number';
-  if (fraction.length > 2) return 'too-many-decimals';
+  if (fraction.length > 2) return longFraction;
   const size = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
   if (size > MAX_AMOUNT) return 'too-large';
   return size > 0 && unsigned !== text ? -size : size;
 }
 
-const hundredths = (unit?: RegExp): Input<number> =>
+const hundredths = (kind: Kind): Input<number> =>
   textInput(40).transform((text, context) => {
-    const read = readHundredths(unit ? text.replace(unit, '') : text);
+    const read = readHundredths(kind.unit ? text.replace(kind.unit, '') : text, kind);
     if (typeof read === 'number') return read;
     context.addIssue({ code: 'custom', message: problem(read) });
     return z.NEVER;
   });
 
 /** Rubles as typed, to kopecks, where a loss has a minus. */
-export const signedRublesInput: Input<Kopecks> = hundredths(RUBLE_SIGN);
+export const signedRublesInput: Input<Kopecks> = hundredths(MONEY);
 
 export const rublesOrZeroInput = signedRublesInput.refine((amount) => amount >= 0, problem('negative'));
 
@@ -50,12 +70,12 @@ const between = (min: number, max: number): z.ZodNumber =>
   z.number().refine((value) => value >= min && value <= max, problem('out-of-range', min, max));
 
 export const percentInput = (min: Percent, max: Percent): Input<Percent> =>
-  hundredths(PERCENT_SIGN)
+  hundredths(PERCENT)
     .transform((value) => value / 100)
     .pipe(between(min, max));
 
 export const wholeInput = (min: number, max: number): Input<number> =>
-  hundredths()
+  hundredths(WHOLE)
     .transform((value) => value / 100)
     .refine(Number.isInteger, problem('not-whole'))
     .pipe(between(min, max));
