@@ -1,11 +1,12 @@
 import { rubles } from '@lepta/domain';
 import { invest } from '../dev/driver/investing';
 import { publishLoan } from '../dev/driver/loans';
+import { listPosition } from '../dev/driver/market';
 import { deposit } from '../dev/driver/money';
 import { addBorrower, addInvestor, addStaff } from '../dev/driver/people';
 import { payDue } from '../dev/driver/servicing';
 import { arrangeIssuedLoan, passTo, positionIdOf } from '../test/support/servicing';
-import { openTab } from './support/actions';
+import { openTab, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('acceptance 1: an approved investor with 0 ₽ sees the empty portfolio and no effective rate', async ({
@@ -80,9 +81,16 @@ test('Portfolio follows one loan that pays and one that defaults', async ({ plat
 
   await expect(page.getByRole('img', { name: '2027: My portfolio 25%, Platform 25%' })).toBeVisible();
 
+  const raising = await addBorrower(platform, staff, { company: { name: 'ООО «Северный лес 24»' } });
+  await deposit(platform, staff, investor, rubles(500));
+  await invest(platform, investor, (await publishLoan(platform, staff, raising)).id, rubles(500));
   await page.getByRole('radio', { name: 'Positions' }).click();
   await expect(page.getByTestId('holding-row')).toHaveText([/Тёплый хлеб/]);
   await page.getByLabel('Search by borrower').pressSequentially('СЕВЕР');
+  await expect(page.getByTestId('holding-row')).toHaveText([/Северный лес.*Reserved/, /Северный порт/]);
+  await page.getByLabel('Search by borrower').fill('северный хлеб');
+  await expect(page.getByText('No such positions')).toBeVisible();
+  await page.getByLabel('Search by borrower').fill('порт, северный');
   await expect(page.getByTestId('holding-row')).toHaveText([/Северный порт/]);
   await page.getByTestId('holding-row').click();
   await expect(page.getByTestId('effective-rate')).toContainText('−100%');
@@ -99,7 +107,7 @@ test('Portfolio follows one loan that pays and one that defaults', async ({ plat
   await expect(page).toHaveURL(new RegExp(`/sell/${positionIdOf(sound, investor)}$`));
 });
 
-test("hidden balances leave no sum on any screen, and another investor's position is not found", async ({
+test("hidden balances leave no sum but in a confirmation, and another investor's position is not found", async ({
   platform,
   phone,
 }) => {
@@ -122,6 +130,16 @@ test("hidden balances leave no sum on any screen, and another investor's positio
     await expect(page.getByText('••••').filter({ visible: true }).first()).toBeVisible();
     await expect(page.getByText(/\d\w?\s₽/).filter({ visible: true })).toHaveCount(0);
   }
+
+  await press(page, 'Sell');
+  await expect(page.getByTestId('sale-proceeds')).toContainText('••••');
+  await press(page, 'Put on sale');
+  await expect(page.getByRole('dialog').getByTestId('sale-proceeds')).toContainText('7 000 ₽');
+
+  await listPosition(platform, other, positionIdOf(loan, other), 100);
+  await open('/market');
+  await page.getByTestId('offer-card').click();
+  await expect(page.getByRole('dialog')).toContainText(/You have ••••\s₽ available.*Buy for 1\s000\s₽/);
 
   await open(`/positions/${positionIdOf(loan, other)}`);
   await expect(page.getByText('Position not found')).toBeVisible();

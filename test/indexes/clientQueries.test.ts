@@ -29,7 +29,7 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   allPositionsOf: ['owner', ['owner']],
   positionsIn: ['owner', ['owner'], ['active']],
   positionsInLoan: ['owner', ['owner'], ['one']],
-  positionsMatching: ['owner', ['owner'], ['хлеб']],
+  positionsMatching: ['owner', ['owner'], ['хлеб', 'тёплый хлеб 24']],
   unlistedPositionsOf: ['owner', ['owner']],
   collectionNotesOf: ['owner', ['held']],
   openOffers: [

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { newOffer, positionGroups, positionKeyword, sum } from '@lepta/domain';
+import { newOffer, positionGroups, sum } from '@lepta/domain';
 import { Store } from '@lepta/functions';
 import type { Firestore } from 'firebase/firestore';
 import { afterAll, expect, test } from 'vitest';
@@ -47,7 +47,8 @@ test.each([100, 5_000])('with %i positions, Portfolio reads one summary and one 
   const { summary, firstPage } = await phoneOf(id);
   expect(sum(positionGroups((await summary())!).map(({ count }) => count))).toBe(size);
   expect(await firstPage(positionsIn(id, 'active'))).toHaveLength(PAGE_SIZE);
-  expect(await firstPage(positionsMatching(id, positionKeyword('хлеб')!))).toHaveLength(PAGE_SIZE);
+  expect(await firstPage(positionsMatching(id, 'хлеб тёп'))).toHaveLength(PAGE_SIZE);
+  expect(await firstPage(positionsMatching(id, 'тёплый дом 24'))).toEqual([]);
 });
 
 test('with 100 offers or 10,000, the Market reads one page, filtered and sorted by the server', async () => {

@@ -1,4 +1,4 @@
-import type { PositionGroup } from '@lepta/domain';
+import { keywordsOf, type PositionGroup } from '@lepta/domain';
 import type { DocumentSpec, Filter, ListSpec } from '../specs';
 import { NEWEST_FIRST } from './clauses';
 
@@ -9,17 +9,23 @@ export const summaryOf = (userId: string): DocumentSpec<'summaries'> => ({
 
 export const positionById = (id: string): DocumentSpec<'positions'> => ({ collection: 'positions', id });
 
-const positionsWhere = (userId: string, filter: Filter<'positions'>): ListSpec<'positions'> => ({
+export const positionsIn = (userId: string, group: PositionGroup): ListSpec<'positions'> => ({
   collection: 'positions',
-  where: [['investorId', '==', userId], filter],
+  where: [
+    ['investorId', '==', userId],
+    ['group', '==', group],
+  ],
   orderBy: NEWEST_FIRST,
 });
 
-export const positionsIn = (userId: string, group: PositionGroup): ListSpec<'positions'> =>
-  positionsWhere(userId, ['group', '==', group]);
-
-export const positionsMatching = (userId: string, keyword: string): ListSpec<'positions'> =>
-  positionsWhere(userId, ['keywords', 'array-contains', keyword]);
+/** Unordered, so that Firestore can merge the index of each word, and reads only what has them all. */
+export const positionsMatching = (userId: string, typed: string): ListSpec<'positions'> => ({
+  collection: 'positions',
+  where: [
+    ['investorId', '==', userId],
+    ...keywordsOf(typed).map((keyword): Filter<'positions'> => [`keywords.${keyword}`, '==', true]),
+  ],
+});
 
 /** Unordered, so that it needs no index of its own: an investor has few in one loan. */
 export const positionsInLoan = (userId: string, loanId: string): ListSpec<'positions'> => ({

@@ -4,7 +4,7 @@ import { totalOf } from '../servicing/schedule';
 import type { Schedule } from '../servicing/versions';
 import { earningsOf } from './earnings';
 import type { Position, Totals } from './model';
-import { installmentsOf, proceedsOf } from './position';
+import { hasEndedSameDay, installmentsOf, proceedsOf } from './position';
 
 function byDay(flows: (readonly [Day, Kopecks])[]): Record<Day, Kopecks> {
   const days: Record<Day, Kopecks> = {};
@@ -32,6 +32,7 @@ export function contributionOf(position: Position, schedule: Schedule): Totals {
       },
     },
     groups: { [position.group]: { count: 1, principal: principalOutstanding } },
+    endedSameDay: Number(hasEndedSameDay(position)),
   };
 }
 

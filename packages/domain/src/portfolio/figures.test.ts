@@ -2,20 +2,21 @@ import { expect, test } from 'vitest';
 import { rubles } from '../money';
 import { following, issuedLoan, later, paying, positionIn } from '../servicing/fixtures';
 import { BUILT_IN_CALENDAR } from '../workingDays';
-import { contributionOf } from './contribution';
+import { accumulate, contributionOf } from './contribution';
 import {
   macroShares,
   overdueAmount,
   ownDefaultRates,
   paymentsByMonth,
   portfolioFigures,
+  portfolioRate,
   positionGroups,
   positionRate,
   receiptsByDay,
   resultOf,
 } from './figures';
-import { positionPayments } from './position';
-import { positionKeyword, positionKeywords } from './search';
+import { positionPayments, sellPosition } from './position';
+import { isFoundBy, keywordsOf } from './search';
 
 const loan = issuedLoan({ scheduleType: 'bullet' });
 const position = positionIn(loan, rubles(10_000));
@@ -77,9 +78,48 @@ test('a default is a loss in its month, and a recovery undoes part of it in its 
   expect(positionGroups(totals)).toEqual([{ group: 'default', count: 1, principal: rubles(7_500) }]);
 });
 
-test.each(['хлеб', 'ТЕПЛ', ' ооо «Тёплый ', 'Те\u0308плыи\u0306'])(
+const traded = (purchasedAt, date, price) =>
+  sellPosition(
+    { ...position, purchasedAt },
+    { date, principal: rubles(10_000), price: rubles(price), interest: 0, fee: 0 },
+  );
+const rateOf = (...positions) =>
+  portfolioRate(positions.reduce((totals, each) => accumulate(totals, contributionOf(each, schedule)), {}));
+
+test('money that never stayed overnight has no rate, whatever it gained or lost', () => {
+  const [loss, gain] = [
+    traded('2027-02-01', '2027-02-01', 9_950),
+    traded('2027-02-03', '2027-02-03', 10_100),
+  ];
+  const payoff = { date: position.purchasedAt, principal: rubles(10_000), interest: 0 };
+  const repaid = {
+    ...position,
+    status: 'repaid',
+    group: 'repaid',
+    purchasePrice: rubles(10_500),
+    received: [payoff],
+  };
+  expect([loss, gain, repaid].map((each) => positionRate(each, schedule))).toEqual([null, null, null]);
+  expect(rateOf(loss, gain, repaid)).toBeNull();
+  expect(portfolioRate({ traded: { '2027-02-01': -50_00 } })).toBeNull();
+});
+
+test('one night is enough for a rate, and a same-day loss then lowers it', () => {
+  expect(rateOf(traded('2027-02-01', '2027-02-02', 9_990))).toBe(-30.59);
+  expect(rateOf(position, traded('2027-02-01', '2027-02-01', 9_950))).toBeLessThan(rateOf(position));
+});
+
+test.each(['хлеб', 'хл тёп', 'ТЕПЛ', ' ооо «Тёплый ', 'Те\u0308плыи\u0306'])(
   'a search for "%s" finds the borrower',
   (typed) => {
-    expect(positionKeywords(position.companyName)).toContain(positionKeyword(typed));
+    expect(isFoundBy(position.companyName, keywordsOf(typed))).toBe(true);
   },
 );
+
+test.each(['тёплый дом', 'леб', 'constructor'])('a search for "%s" does not', (typed) => {
+  expect(isFoundBy(position.companyName, keywordsOf(typed))).toBe(false);
+});
+
+test('a spelt-out legal form is found by the initials that the list shows', () => {
+  expect(isFoundBy('Общество с ограниченной ответственностью «Луч»', keywordsOf('ООО Луч'))).toBe(true);
+});

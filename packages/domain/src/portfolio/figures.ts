@@ -35,9 +35,15 @@ export function macroShares(wallet: Holdings): MacroShare[] {
   });
 }
 
-/** The effective rate over everything paid, received and scheduled. */
-export const portfolioRate = ({ traded, received, expected }: Totals): Percent | null =>
-  effectiveRate([...flowsIn(traded), ...flowsIn(received), ...flowsIn(expected)]);
+/** The effective rate over everything paid, received and scheduled. There is none until money has stayed overnight. */
+export function portfolioRate(totals: Totals): Percent | null {
+  const { traded, received, expected, groups, endedSameDay } = totals;
+  if (endedSameDay === sum(positionGroups(totals).map(({ count }) => count))) return null;
+  const flows = [...flowsIn(traded), ...flowsIn(received), ...flowsIn(expected)];
+  // What is paid on one day and never comes back is a total loss only in a default.
+  const spansDays = flows.some(({ date }) => date !== flows[0]?.date);
+  return spansDays || groups?.default?.count ? effectiveRate(flows) : null;
+}
 
 /** A sold position ends with its net proceeds; a defaulted one keeps only what it received. */
 export const positionRate = (position: Position, schedule: Schedule): Percent | null =>

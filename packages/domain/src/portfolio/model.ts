@@ -35,8 +35,8 @@ export interface Position extends Claim {
   id: string;
   investorId: string;
   companyName: string;
-  /** What a search by the borrower's name matches. */
-  keywords: string[];
+  /** What a search by the borrower's name matches. A query can ask for many keys of a map, but one item of a list. */
+  keywords: Record<string, true>;
   rating: Rating;
   macroRating: MacroRating;
   rate: Percent;
@@ -79,6 +79,8 @@ export interface Totals {
   /** By year of issue: principal bought and not sold on, and principal outstanding in default. */
   cohorts?: Record<string, { lent?: Kopecks; defaulted?: Kopecks }>;
   groups?: Partial<Record<PositionGroup, { count?: number; principal?: Kopecks }>>;
+  /** How many positions were sold or repaid on the day of their purchase. */
+  endedSameDay?: number;
 }
 
 /** An investor's running totals over all positions. By uid. */

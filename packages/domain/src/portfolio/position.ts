@@ -162,6 +162,10 @@ export function positionPayments(
 
 export const proceedsOf = ({ price, interest, fee }: Omit<Sale, 'date'>): Kopecks => price + interest - fee;
 
+/** Whether it was sold or repaid on the day of its purchase, so that its money never stayed overnight. */
+export const hasEndedSameDay = ({ status, sale, received, purchasedAt }: Position): boolean =>
+  (status === 'repaid' ? received.findLast(({ principal }) => principal > 0) : sale)?.date === purchasedAt;
+
 export const sellPosition = (position: Position, sale: Sale): Position => ({
   ...position,
   status: 'sold',

@@ -1,16 +1,23 @@
 import { beginningsOf, cutText, wordsOf } from '../inputs/text';
+import { shortCompanyName } from '../loans/shortName';
+import type { Position } from './model';
 
 const LONGEST_KEYWORD = 12;
 
-const keywordsOf = (text: string): string[] => wordsOf(text).map((word) => cutText(word, LONGEST_KEYWORD));
-
-/** Every beginning of every word of a borrower's name. */
-export const positionKeywords = (companyName: string): string[] => [
-  ...new Set(keywordsOf(companyName).flatMap(beginningsOf)),
+/** The distinct words of a name or of a search. A name is found when it has every one that was typed. */
+export const keywordsOf = (text: string): string[] => [
+  ...new Set(wordsOf(text).map((word) => cutText(word, LONGEST_KEYWORD))),
 ];
 
-/** The one keyword to look up for typed text: its longest word. Null when it has none. */
-export const positionKeyword = (typed: string): string | null =>
-  keywordsOf(typed)
-    .sort((a, b) => a.length - b.length)
-    .at(-1) ?? null;
+/** Every beginning of every word of a borrower's name, in full and as lists abbreviate it. */
+export const positionKeywords = (companyName: string): Position['keywords'] =>
+  Object.fromEntries(
+    keywordsOf(`${companyName} ${shortCompanyName(companyName)}`)
+      .flatMap(beginningsOf)
+      .map((keyword) => [keyword, true]),
+  );
+
+export function isFoundBy(companyName: string, typed: readonly string[]): boolean {
+  const keywords = positionKeywords(companyName);
+  return typed.every((keyword) => keywords[keyword] === true);
+}

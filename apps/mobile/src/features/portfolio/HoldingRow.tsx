@@ -1,5 +1,5 @@
 import { positionResult, shortCompanyName, type Position, type Reservation } from '@lepta/domain';
-import { Amount, ListRow, RatingBadge, useStrings } from '@lepta/ui';
+import { Amount, Badge, ListRow, RatingBadge, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { PositionBadge } from './PositionBadge';
@@ -14,13 +14,13 @@ export function HoldingRow({ holding }: { holding: Position | Reservation }): Re
     testID: 'holding-row',
     title: shortCompanyName(holding.companyName),
     leading: <RatingBadge rating={holding.rating} />,
-    caption: t('perYear', { rate: holding.rate }),
     trailing: false,
   };
   if ('amount' in holding) {
     return (
       <ListRow
         {...row}
+        caption={<Badge tone="info" label={t('group.reserved')} />}
         valueCaption={<Amount value={holding.amount} />}
         onPress={() => navigate('LoanDetail', { loanId: holding.loanId })}
       />
@@ -31,7 +31,13 @@ export function HoldingRow({ holding }: { holding: Position | Reservation }): Re
   return (
     <ListRow
       {...row}
-      caption={holding.group === 'active' && !holding.offer ? row.caption : <PositionBadge {...holding} />}
+      caption={
+        holding.group === 'active' && !holding.offer ? (
+          t('perYear', { rate: holding.rate })
+        ) : (
+          <PositionBadge {...holding} />
+        )
+      }
       valueCaption={
         <Amount signed={ended} value={ended ? positionResult(holding).net : holding.principalOutstanding} />
       }

@@ -23,6 +23,7 @@ export function PortfolioPositions({
   const t = useStrings(portfolioStrings);
   const { number } = useFormat();
   const [search, setSearch] = useState('');
+  const { list, searching } = useHoldings(open, search);
   const options = holdingGroups.map(({ group, count }) => ({
     value: group,
     label: t(`group.${group}`) + (count ? ` · ${number(count)}` : ''),
@@ -48,14 +49,18 @@ export function PortfolioPositions({
               )
             }
           />
-          {search === '' && (
+          {!searching && (
             <ChoiceChips scroll label={t('groupLabel')} options={options} value={open} onChange={onOpen} />
           )}
         </>
       }
-      list={useHoldings(open, search)}
+      list={list}
       renderItem={(holding) => <HoldingRow holding={holding} />}
-      empty={{ icon: 'magnify', title: t('search.none'), hint: t('search.noneHint') }}
+      empty={
+        searching
+          ? { icon: 'magnify', title: t('search.none'), hint: t('search.noneHint') }
+          : { icon: 'briefcase-outline', title: t('emptyGroup') }
+      }
     />
   );
 }

@@ -23,6 +23,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       sold: 'Проданные',
     },
     groupLabel: 'Статус позиций',
+    emptyGroup: 'Позиций с этим статусом сейчас нет',
     awaitingIssue: 'До выдачи',
     positions_one: '{{count, number}} позиция',
     positions_few: '{{count, number}} позиции',
@@ -37,7 +38,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       label: 'Поиск по заёмщику',
       clear: 'Очистить поиск',
       none: 'Таких позиций нет',
-      noneHint: 'Введите начало любого слова из названия заёмщика.',
+      noneHint: 'Проверьте название заёмщика или оставьте начало одного слова.',
     },
     shares: { title: 'Доли по рейтингам', subtitle: 'Остаток долга: A — надёжнее, D — рискованнее' },
     result: {
@@ -103,6 +104,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       sold: 'Sold',
     },
     groupLabel: 'Position status',
+    emptyGroup: 'No positions have this status now',
     awaitingIssue: 'Until issue',
     positions_one: '{{count, number}} position',
     positions_other: '{{count, number}} positions',
@@ -116,7 +118,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       label: 'Search by borrower',
       clear: 'Clear the search',
       none: 'No such positions',
-      noneHint: 'Type the start of any word in the borrower’s name.',
+      noneHint: 'Check the borrower’s name, or type just the start of one word.',
     },
     shares: { title: 'Shares by rating', subtitle: 'Outstanding principal: A is safer, D riskier' },
     result: {
