@@ -1,11 +1,13 @@
-import { expect, test } from '@jest/globals';
+import { afterEach, expect, test } from '@jest/globals';
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { linking } from '../../apps/mobile/src/navigation/linking';
 import { launch } from './launch';
 import { sample } from './sample';
 
-const { ids } = sample;
+const { ids, documents } = sample;
+
+afterEach(() => void (sample.documents = documents));
 
 /** Who opens which link, and something that shows only once the screen has its data. */
 const VISITS: [string, string, RegExp][] = [
@@ -51,6 +53,42 @@ test.each(VISITS)('the %s opens lepta://%s', async (user, path, content) => {
   await launch(user, path);
   await screen.findAllByText(content);
   await waitFor(() => expect(screen.queryByTestId('state-error')).toBeNull());
+});
+
+/** The sums that are not the investor's own: limits in law, and what loans and other sellers ask. */
+const PUBLIC_SUMS = {};
+
+/** All that is written or spoken. */
+const textsOf = (node): string[] =>
+  typeof node === 'string'
+    ? [node]
+    : [
+        ...Object.values(node.props).filter((each) => typeof each === 'string'),
+        ...(node.children ?? []).flatMap(textsOf),
+      ];
+
+test.each(VISITS.filter(([user]) => user === 'investor'))(
+  'with balances hidden, the %s sees only public sums at lepta://%s',
+  async (user, path, content) => {
+    sample.documents = {
+      ...documents,
+      preferences: [{ id: sample.users[user], hideBalances: true }],
+      positions: documents.positions.map((each) => ({ ...each, offer: null })),
+    };
+    await launch(user, path);
+    await screen.findAllByText(new RegExp(`${content.source}|••••\\s₽`));
+    await waitFor(() => expect(screen.queryAllByTestId('state-loading')).toHaveLength(0));
+    const text = [screen.toJSON()].flat().flatMap(textsOf).join('|').replace(/\s/g, ' ');
+    const sums = text.match(/\d[\d ,]*(тыс\. |млн )?₽/g) ?? [];
+    expect([...new Set(sums)]).toEqual(PUBLIC_SUMS[path] ?? []);
+  },
+);
+
+test('with balances hidden, a saved sum shows only once its field is entered', async () => {
+  sample.documents = { ...documents, preferences: [{ id: sample.users.investor, hideBalances: true }] };
+  await launch('investor', 'yearly-limit');
+  fireEvent(await screen.findByDisplayValue('••••'), 'focus');
+  expect(screen.getByDisplayValue('0')).toBeOnTheScreen();
 });
 
 test('every screen is visited here, or by the test of the entry', () => {

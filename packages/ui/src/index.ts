@@ -25,7 +25,7 @@ export * from './forms/formFields';
 export * from './forms/TextField';
 export * from './forms/useZodForm';
 export * from './i18n/commonStrings';
-export { setLanguage, useFormat, useLanguage } from './i18n/i18n';
+export { BalancesHiddenContext, setLanguage, useFormat, useLanguage, useUnmaskedFormat } from './i18n/i18n';
 export * from './i18n/problems';
 export * from './i18n/refusals';
 export * from './i18n/strings';

@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { useFormat } from '../i18n/i18n';
 import { Text, type TextProps } from '../primitives/Text';
 
-export { BalancesHiddenContext, useUnmaskedFormat } from '../i18n/i18n';
-
 interface AmountProps extends Omit<TextProps, 'children'> {
   value: Kopecks;
   /** Marks money that came in with a plus and the success colour. */

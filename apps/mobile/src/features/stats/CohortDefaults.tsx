@@ -6,7 +6,7 @@ import {
   SegmentedControl,
   Stack,
   Text,
-  useFormat,
+  useUnmaskedFormat,
   useStrings,
   useAnnounced,
 } from '@lepta/ui';
@@ -27,7 +27,7 @@ function Story({ text }: { text?: string }): ReactNode {
 
 export function CohortDefaults({ stats }: { stats: PlatformStats }): ReactNode {
   const t = useStrings(statsStrings);
-  const format = useFormat();
+  const format = useUnmaskedFormat();
   const [picked, pick] = useState<number>();
 
   const years = Object.keys(stats.defaultRateByCohort).map(Number);
