@@ -1,11 +1,13 @@
 import { rubles } from '@lepta/domain';
 import type { Page } from '@playwright/test';
 import type { LoanOptions } from '../dev/driver/loans';
-import { listPosition } from '../dev/driver/market';
+import { buyOffer, listPosition } from '../dev/driver/market';
 import { deposit } from '../dev/driver/money';
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import type { Platform } from '../dev/driver/platform';
-import { arrangeIssuedLoan, availableTo, positionIdOf } from '../test/support/servicing';
+import { payDue } from '../dev/driver/servicing';
+import { arrangeIssuedLoan, availableTo, passTo, positionIdOf } from '../test/support/servicing';
+import { press } from './support/actions';
 import { expect, test } from './support/test';
 
 async function openMarket(platform: Platform) {
@@ -18,6 +20,7 @@ async function openMarket(platform: Platform) {
       seller,
     );
   return {
+    staff,
     seller,
     lend,
     list: async (price: number, options?: LoanOptions) =>
@@ -97,35 +100,95 @@ test('an investor lists two positions under one code, finds them on the market, 
   await lend();
   await lend();
   const page = await phone(seller, { path: '/market' });
-  const press = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
+  const pressLast = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
   const cards = page.getByTestId('offer-card').filter({ visible: true });
 
-  await press('Sell');
-  await press('Select all');
-  await press('Set a price');
-  await press('Back');
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
-  await press('Set a price');
+  await pressLast('My offers');
+  await page.getByRole('radio', { name: 'Sold' }).click();
+  await pressLast('Sell');
+  await pressLast('Select all');
+  await pressLast('Set a price');
   await page.getByLabel('Price, % of par').fill('97,5');
+  await pressLast('Back');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
+  await pressLast('Set a price');
   await expect(page.getByTestId('sale-proceeds')).toContainText('1 950 ₽');
   await expect(page.getByTestId('sale-gain')).toContainText('−50 ₽');
-  await press('Put on sale');
+  await pressLast('Put on sale');
   await enterCode(page);
-  await press('Done');
+  await pressLast('Done');
 
   await expect(cards).toHaveCount(3);
   await cards.first().getByRole('button', { name: 'Withdraw offer' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Withdraw offer' }).click();
   await expect(cards).toHaveCount(2);
 
-  await press('Back');
+  await pressLast('Back');
   await expect(cards).toContainText(['101%', '97.5%']);
   await page.getByRole('radio', { name: 'Lowest price' }).click();
   await expect(cards).toContainText(['97.5%', '101%']);
-  await press('Filters');
+  await pressLast('Filters');
   await page.getByRole('checkbox', { name: 'Over a year' }).click();
   await expect(cards).toHaveText([/101%/]);
   await page.getByRole('checkbox', { name: 'BBB–B' }).click();
-  await press('Done');
+  await pressLast('Done');
   await expect(page.getByText('No offers match filters')).toBeVisible();
+});
+
+test('an open offer follows the buyer’s balance and its loan’s payments, and goes when it is sold', async ({
+  platform,
+  phone,
+}) => {
+  const { staff, list, addBuyer } = await openMarket(platform);
+  const offerId = await list(100, { termMonths: 10, scheduleType: 'equalPrincipal' });
+  const { loanId } = await platform.store.need('marketOffers', offerId);
+  const buyer = await addInvestor(platform, staff);
+  await deposit(platform, staff, buyer, rubles(700));
+  await passTo(platform, '2027-04-01');
+  const page = await phone(buyer, { path: '/market' });
+  const [sheet, buy] = [page.getByRole('dialog'), page.getByRole('button', { name: 'Buy for' })];
+  await page.getByTestId('offer-card').click();
+  await expect(sheet).toContainText('trading is paused');
+  await expect(buy).toBeDisabled();
+
+  await payDue(platform, staff, loanId);
+  await expect(buy).toHaveText('Buy for 900 ₽');
+  await expect(sheet).toContainText('Insufficient balance. You have 700 ₽ available.');
+  await expect(buy).toBeDisabled();
+
+  await deposit(platform, staff, buyer, rubles(300));
+  await expect(page.getByTestId('buyer-available')).toContainText('1 000 ₽');
+  await expect(page.getByTestId('buyer-limit')).toContainText('600 000 ₽');
+  await expect(buy).toBeEnabled();
+
+  await buyOffer(platform, await addBuyer(), offerId);
+  await expect(sheet).toContainText('Offer no longer available');
+  await expect(buy).toBeHidden();
+  await press(sheet, 'See other offers');
+  await expect(page.getByText('No offers on the market')).toBeVisible();
+});
+
+test('a seller’s forms follow what happens elsewhere, and sales are in their own order', async ({
+  platform,
+  phone,
+}) => {
+  const { seller, lend, list, addBuyer } = await openMarket(platform);
+  const [first, second, buyer, unlisted] = [await list(95), await list(96), await addBuyer(), await lend()];
+  const page = await phone(seller, { path: '/my-offers' });
+  const dialog = page.getByRole('dialog');
+  await press(page.getByTestId('offer-card').first(), 'Withdraw offer');
+  await buyOffer(platform, buyer, second);
+  await expect(dialog).toContainText('This offer has already been bought');
+  await expect(dialog.getByRole('button', { name: 'Withdraw offer' })).toBeDisabled();
+  await dialog.getByText('Close', { exact: true }).click();
+
+  await platform.passDays(1);
+  await buyOffer(platform, buyer, first);
+  await page.getByRole('radio', { name: 'Sold' }).click();
+  await expect(page.getByText(/ at 9\d%/)).toContainText(['95%', '96%']);
+
+  for (const button of ['Sell', 'Select all', 'Set a price']) await press(page, button);
+  await listPosition(platform, seller, unlisted, 99);
+  await expect(page.getByText('this position is already on sale')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Put on sale' })).toBeDisabled();
 });

@@ -1,4 +1,4 @@
-import type { LegalText, Payable } from '@lepta/domain';
+import type { LegalText, MarketOffer, Payable } from '@lepta/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -38,7 +38,7 @@ export type Routes = {
   AutoInvest: undefined;
   YearlyLimit: undefined;
   Sell: { positionId?: string } | undefined;
-  MyOffers: undefined;
+  MyOffers: { status?: MarketOffer['status'] } | undefined;
   Qualification: undefined;
 
   Application: undefined;

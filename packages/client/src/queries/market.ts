@@ -1,5 +1,5 @@
 import { MAX_POSITIONS_LISTED, type MacroRating, type MarketOffer, type TermBand } from '@lepta/domain';
-import type { Filter, ListSpec } from '../specs';
+import type { DocumentSpec, Filter, ListSpec } from '../specs';
 import { NEWEST_FIRST } from './clauses';
 
 export interface OfferSearch {
@@ -20,13 +20,16 @@ export function openOffers({ sort, macroRatings, termBands }: OfferSearch): List
   };
 }
 
+/** Once it is closed, only its seller may read it. */
+export const offerById = (id: string): DocumentSpec<'marketOffers'> => ({ collection: 'marketOffers', id });
+
 export const offersOf = (sellerId: string, status: MarketOffer['status']): ListSpec<'marketOffers'> => ({
   collection: 'marketOffers',
   where: [
     ['sellerId', '==', sellerId],
     ['status', '==', status],
   ],
-  orderBy: NEWEST_FIRST,
+  orderBy: status === 'open' ? NEWEST_FIRST : [['closedAt', 'desc']],
 });
 
 /** A page is as many as one code can list, so that they can all be chosen at once. */

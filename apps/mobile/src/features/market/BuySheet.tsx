@@ -1,9 +1,8 @@
-import { useScheduleUnder } from '@lepta/client';
 import {
   earlyRepaymentLoss,
   installmentsToReceive,
   isInstallmentDue,
-  quotePurchase,
+  Refused,
   sum,
   totalOf,
   type Day,
@@ -18,6 +17,7 @@ import {
   LabelValueRow,
   QueryContent,
   Sheet,
+  StateMessage,
   Text,
   useFailureText,
   useUnmaskedFormat,
@@ -26,8 +26,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
+import { BuyersMeans } from './BuyersMeans';
 import { OfferLine } from './OfferCard';
 import { marketStrings } from './strings';
+import { usePurchase } from './usePurchase';
 
 function PurchaseDetails({ offer, quote }: { offer: MarketOffer; quote: PurchaseQuote }): ReactNode {
   const t = useStrings(marketStrings);
@@ -74,20 +76,26 @@ interface BuySheetProps {
 }
 
 /** An offer in full, which gives way to its confirmation. */
-export function BuySheet({ offer, today, onClose }: BuySheetProps): ReactNode {
+export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): ReactNode {
   const t = useStrings(marketStrings);
   const failureText = useFailureText();
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const action = useMoneyAction('buyOffer');
+  const { offer, gone, priced, refusal } = usePurchase(listed, today);
   const { id: offerId, loanId, companyName } = offer;
-  const { data: schedule, ...reading } = useScheduleUnder(offer);
-  const priced = schedule && { schedule, quote: quotePurchase(offer, schedule, offer.pricePercent, today) };
-  const paused = isInstallmentDue(offer, today);
-  const buy = priced && (
+  const obstacle = isInstallmentDue(offer, today)
+    ? ({ reason: 'installment-unpaid', companyName } as const)
+    : refusal;
+  const leaveFor = (open: () => void) => (): void => {
+    onClose();
+    open();
+  };
+
+  const buy = priced.data && (
     <MoneyButton
-      action={action}
-      title={t('buyFor', { amount: priced.quote.total })}
-      disabled={paused}
+      action={{ ...action, error: obstacle ? new Refused(obstacle) : action.error }}
+      title={t('buyFor', { amount: priced.data.quote.total })}
+      disabled={!!obstacle}
       onPress={() => action.start({ offerId })}
     />
   );
@@ -97,30 +105,50 @@ export function BuySheet({ offer, today, onClose }: BuySheetProps): ReactNode {
       title={t('confirm')}
       quote={(confirmed) => <PurchaseDetails offer={offer} quote={confirmed} />}
       done={({ total }) => ({ title: t('bought'), hint: t('boughtHint', { amount: total }) })}
-      onDone={(bought) => navigation.navigate('PositionDetail', bought)}
+      onDone={(bought) => navigate('PositionDetail', bought)}
     >
-      <Sheet visible title={t('offer')} onClose={onClose} footer={buy}>
-        {paused && <Banner message={failureText({ reason: 'installment-unpaid', companyName })} />}
-        <QueryContent query={{ ...reading, data: priced }}>
-          {(found) => (
-            <>
-              <PurchaseDetails offer={offer} quote={found.quote} />
-              <ReceiptsToCome offer={offer} schedule={found.schedule} />
-            </>
-          )}
-        </QueryContent>
-        <Text variant="caption" color="faint">
-          {t('yieldNote')}
-        </Text>
-        <Button
-          variant="outline"
-          title={t('aboutLoan')}
-          onPress={() => {
-            onClose();
-            navigation.navigate('LoanDetail', { loanId });
-          }}
-        />
-      </Sheet>
+      {gone ? (
+        <Sheet
+          visible
+          title={t('offer')}
+          onClose={onClose}
+          footer={<Button title={t('otherOffers')} onPress={onClose} />}
+        >
+          <StateMessage
+            icon="tag-off-outline"
+            title={failureText({ reason: 'offer-unavailable' })}
+            hint={t('goneHint')}
+          />
+        </Sheet>
+      ) : (
+        <Sheet visible title={t('offer')} onClose={onClose} footer={buy}>
+          <QueryContent query={priced}>
+            {({ quote, schedule }) => (
+              <>
+                <PurchaseDetails offer={offer} quote={quote} />
+                <BuyersMeans today={today} />
+                {obstacle?.reason === 'insufficient-balance' && (
+                  <MoneyButton
+                    quiet
+                    variant="tinted"
+                    title={t('deposit')}
+                    onPress={leaveFor(() => navigate('Deposit'))}
+                  />
+                )}
+                <ReceiptsToCome offer={offer} schedule={schedule} />
+              </>
+            )}
+          </QueryContent>
+          <Text variant="caption" color="faint">
+            {t('yieldNote')}
+          </Text>
+          <Button
+            variant="outline"
+            title={t('aboutLoan')}
+            onPress={leaveFor(() => navigate('LoanDetail', { loanId }))}
+          />
+        </Sheet>
+      )}
     </MoneySheet>
   );
 }

@@ -14,7 +14,7 @@ import { portfolioStrings } from '@/features/portfolio/strings';
 import { PriceForm } from './PriceForm';
 import { sellStrings } from './sellStrings';
 import { marketStrings } from './strings';
-import { useSelection } from './useSelection';
+import { useLatest, useSelection } from './useSelection';
 
 /** Chooses the positions to sell, and then hands them to the price form. */
 export function PositionPicker({ today }: { today: Day }): ReactNode {
@@ -25,8 +25,17 @@ export function PositionPicker({ today }: { today: Day }): ReactNode {
   const { money, percent } = useFormat();
   const { list, chosen, full, toggle, toggleAll } = useSelection(today);
   // Kept apart from the list, which they leave the moment they are on sale.
-  const [pricing, setPricing] = useState<Position[] | null>(null);
-  if (pricing) return <PriceForm positions={pricing} today={today} onBack={() => setPricing(null)} />;
+  const [picked, setPicked] = useState<Position[]>([]);
+  const pricing = useLatest(picked, list.data);
+  const [price, setPrice] = useState<string>();
+
+  function chooseAgain(typed: string): void {
+    setPrice(typed);
+    setPicked([]);
+  }
+
+  if (pricing.length > 0)
+    return <PriceForm positions={pricing} today={today} initialPrice={price} onBack={chooseAgain} />;
 
   function renderPosition(position: Position): ReactNode {
     const { id, companyName, principalOutstanding, rating, rate } = position;
@@ -74,7 +83,7 @@ export function PositionPicker({ today }: { today: Day }): ReactNode {
               label={t('positions', { count: chosen.length })}
               value={money(sum(chosen.map((each) => each.principalOutstanding)))}
             />
-            <Button title={t('next')} disabled={chosen.length === 0} onPress={() => setPricing(chosen)} />
+            <Button title={t('next')} disabled={chosen.length === 0} onPress={() => setPicked(chosen)} />
           </>
         )
       }

@@ -41,11 +41,12 @@ const USUAL_PRICES = ['95', '98', '100'].map((value) => ({ value, label: `${valu
 interface PriceFormProps {
   positions: Position[];
   today: Day;
-  /** Answers every way back: the header, Android's button and the iOS swipe. */
-  onBack?: () => void;
+  initialPrice?: string;
+  /** Answers every way back (the header, Android's button and the iOS swipe) with the price as typed. */
+  onBack?: (price: string) => void;
 }
 
-export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNode {
+export function PriceForm({ positions, today, initialPrice = '100', onBack }: PriceFormProps): ReactNode {
   const t = useStrings(sellStrings);
   const market = useStrings(marketStrings);
   const { money } = useFormat();
@@ -55,7 +56,7 @@ export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNo
     feePercent: tariffOf(settings).sellerFeePercent,
   }));
   const action = useMoneyAction('listOffer');
-  const { control, handleSubmit, setValue } = useZodForm(priceForm, { pricePercent: '100' });
+  const { control, handleSubmit, setValue } = useZodForm(priceForm, { pricePercent: initialPrice });
   const typed = useWatch({ control, name: 'pricePercent' });
   // A hundred yields take long enough to be felt between two keys.
   const previewed = useDeferredValue(priceInput.safeParse(typed).data);
@@ -63,7 +64,7 @@ export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNo
     action.start({ positionIds: positions.map(({ id }) => id), pricePercent }),
   );
   const refusal = action.attempt ? null : positions.map((each) => listingRefusal(each, today)).find(Boolean);
-  usePreventRemove(!!onBack && !action.isDone, () => onBack?.());
+  usePreventRemove(!!onBack && !action.isDone, () => onBack?.(typed));
   const only = positions.length === 1 ? positions[0] : undefined;
 
   return (
@@ -107,7 +108,7 @@ export function PriceForm({ positions, today, onBack }: PriceFormProps): ReactNo
           </BalancesHiddenContext>
         )}
         done={() => ({ title: t('listed'), hint: t('listedHint') })}
-        onDone={() => navigation.dispatch(StackActions.popTo('MyOffers'))}
+        onDone={() => navigation.dispatch(StackActions.popTo('MyOffers', { status: 'open' }))}
       />
     </Screen>
   );

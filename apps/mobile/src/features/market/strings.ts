@@ -34,6 +34,11 @@ export const marketStrings = defineStrings('market', {
       'Доходность учитывает цену и сложный процент при платежах по графику. Она не гарантирована: заёмщик может не вернуть долг.',
     earlyLoss:
       'Цена выше остатка долга. Если заёмщик погасит заём досрочно, вы потеряете до {{amount, unmaskedMoney}}.',
+    available: 'Доступно',
+    limitLeft: 'Остаток лимита',
+    deposit: 'Пополнить кошелёк',
+    goneHint: 'Его купили или сняли с продажи.',
+    otherOffers: 'К другим предложениям',
     aboutLoan: 'О займе',
     buyFor: 'Купить за {{amount, unmaskedMoney}}',
     confirm: 'Подтвердите покупку',
@@ -73,6 +78,11 @@ export const marketStrings = defineStrings('market', {
       'The yield allows for the price and for compounding, if payments keep to the schedule. It is not guaranteed: the borrower may not repay.',
     earlyLoss:
       'The price is above par. If the borrower repays early, you lose up to {{amount, unmaskedMoney}}.',
+    available: 'Available',
+    limitLeft: 'Yearly limit left',
+    deposit: 'Add money',
+    goneHint: 'It has been bought or withdrawn.',
+    otherOffers: 'See other offers',
     aboutLoan: 'About the loan',
     buyFor: 'Buy for {{amount, unmaskedMoney}}',
     confirm: 'Confirm the purchase',

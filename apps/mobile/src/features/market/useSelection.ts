@@ -1,6 +1,6 @@
-import { unlistedPositionsOf, usePagedList, type PagedList } from '@lepta/client';
+import { positionById, unlistedPositionsOf, useDocument, usePagedList, type PagedList } from '@lepta/client';
 import { listingRefusal, MAX_POSITIONS_LISTED, type Day, type Position } from '@lepta/domain';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useMe } from '@/hooks';
 
 interface Selection {
@@ -27,4 +27,14 @@ export function useSelection(today: Day): Selection {
     toggle: (id, on) => setIds(on ? [...ids, id] : ids.filter((each) => each !== id)),
     toggleAll: () => setIds(full ? [] : most.map(({ id }) => id)),
   };
+}
+
+/** The picked positions as they stand now. One that has left the list stops the sale, so only the first is read. */
+export function useLatest(picked: Position[], unlisted: Position[] | undefined): Position[] {
+  const missing = picked.find(({ id }) => !unlisted?.some((each) => each.id === id));
+  const left = useDocument(missing ? positionById(missing.id) : null).data;
+  return useMemo(() => {
+    const known = [...(unlisted ?? []), left];
+    return picked.map((position) => known.find((each) => each?.id === position.id) ?? position);
+  }, [picked, unlisted, left]);
 }

@@ -1,23 +1,24 @@
 import { offersOf, useConnection, usePagedList } from '@lepta/client';
-import { shortCompanyName, type MarketOffer } from '@lepta/domain';
+import type { MarketOffer } from '@lepta/domain';
 import { Button, ChoiceChips, IconButton, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { CommandDialog, ListScreen } from '@/components';
+import { ListScreen } from '@/components';
 import { ClosedOfferRow } from '@/features/market/ClosedOfferRow';
 import { OfferCard } from '@/features/market/OfferCard';
 import { sellStrings } from '@/features/market/sellStrings';
 import { marketStrings } from '@/features/market/strings';
+import { WithdrawOfferDialog } from '@/features/market/WithdrawOfferDialog';
 import { useMe, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 
 const STATUSES = ['open', 'sold', 'withdrawn'] as const;
 
-export function MyOffersScreen({ navigation }: ScreenProps<'MyOffers'>): ReactNode {
+export function MyOffersScreen({ navigation, route }: ScreenProps<'MyOffers'>): ReactNode {
   const t = useStrings(sellStrings);
   const market = useStrings(marketStrings);
   const today = useToday();
   const online = useConnection() === 'online';
-  const [status, setStatus] = useState<MarketOffer['status']>('open');
+  const status = STATUSES.find((each) => each === route.params?.status) ?? 'open';
   const [withdrawing, setWithdrawing] = useState<MarketOffer | null>(null);
   const list = usePagedList(offersOf(useMe().id, status));
   const sell = { title: market('sell'), onPress: () => navigation.navigate('Sell') };
@@ -48,7 +49,7 @@ export function MyOffersScreen({ navigation }: ScreenProps<'MyOffers'>): ReactNo
             label={t('status.label')}
             options={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
             value={status}
-            onChange={setStatus}
+            onChange={(chosen) => navigation.setParams({ status: chosen })}
           />
         }
         list={list}
@@ -61,18 +62,7 @@ export function MyOffersScreen({ navigation }: ScreenProps<'MyOffers'>): ReactNo
           action: sell,
         }}
       />
-      {withdrawing && (
-        <CommandDialog
-          visible
-          command="withdrawOffer"
-          input={{ offerId: withdrawing.id }}
-          title={t('withdrawTitle')}
-          subtitle={shortCompanyName(withdrawing.companyName)}
-          message={t('withdrawHint')}
-          confirmTitle={t('withdraw')}
-          onClose={() => setWithdrawing(null)}
-        />
-      )}
+      {withdrawing && <WithdrawOfferDialog offer={withdrawing} onClose={() => setWithdrawing(null)} />}
     </>
   );
 }
