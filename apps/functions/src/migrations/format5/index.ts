@@ -1,8 +1,9 @@
 import type { Migration } from '../../core/formats/migration';
+import { portfolioPass } from './portfolio';
 import { sumReadReceipts } from './readMarks';
 import { findTopUps } from './topUps';
 
 export const format5: Migration = {
   format: 5,
-  passes: [findTopUps, sumReadReceipts],
+  passes: [portfolioPass, findTopUps, sumReadReceipts],
 };
