@@ -55,8 +55,9 @@ service cloud.firestore {
     match /calendar/workingDays {
       allow get: if true;
     }
-    match /release/current {
-      allow get: if true;
+    // The apps count its one document to learn whether they are connected.
+    match /release/{id} {
+      allow read: if true;
     }
 
     // A client's own

@@ -41,7 +41,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   platform: { id: 'stats', public: true },
   settings: { id: 'operator', public: true },
   calendar: { id: 'workingDays', public: true },
-  release: { id: 'current', public: true },
+  release: { id: 'current', public: true, listed: true },
 
   users: own({ role: 'investor', sessionEpoch: 0 }),
   profiles: own(),
@@ -114,6 +114,7 @@ test.each(Object.entries(COLLECTIONS))(
       [`${name}/${id}`]: data,
     });
 
+    const mayRead = row.public ? READERS : [...clients, ...readers];
     expect({
       read: await whoMay((db) => getDocFromServer(doc(db, name, id))),
       list: await whoMay((db) => getDocsFromServer(collection(db, name))),
@@ -122,8 +123,8 @@ test.each(Object.entries(COLLECTIONS))(
       update: await whoMay((db) => updateDoc(doc(db, name, id), { available: 1 })),
       delete: await whoMay((db) => deleteDoc(doc(db, name, id))),
     }).toEqual({
-      read: row.public ? READERS : [...clients, ...readers],
-      list: row.listed ? [...clients, ...readers] : readers,
+      read: mayRead,
+      list: row.listed ? mayRead : readers,
       create: [],
       createOwn: [],
       update: [],
