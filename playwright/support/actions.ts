@@ -6,6 +6,13 @@ import { bankDetails } from '../../dev/driver/fictional';
 export const press = (within: Page | Locator, name: string) =>
   within.getByRole('button', { name, exact: true }).click();
 
+/** Two presses with no render between them. */
+export const doubleTap = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true, disabled: false }).evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 export const openDesk = (page: Page, name: string) =>

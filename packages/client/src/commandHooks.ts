@@ -2,13 +2,13 @@ import { commands, type CommandOfKind, type InputOf, type RequestOf, type Result
 import {
   hashKey,
   skipToken,
-  useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useClient } from './ClientProvider';
+import { useSend } from './useSend';
 
 /** Runs a command that takes no code. The same input keeps its request id until it succeeds, so a retry is safe. */
 export function useCommand<Name extends CommandOfKind<'direct' | 'once'>>(
@@ -16,20 +16,16 @@ export function useCommand<Name extends CommandOfKind<'direct' | 'once'>>(
 ): UseMutationResult<ResultOf<Name>, Error, InputOf<Name>> {
   const { call, newRequestId, queries } = useClient();
   const [requestIds] = useState(() => new Map<string, string>());
-  return useMutation({
-    mutationFn: async (input) => {
-      const attempt = hashKey([name, input]);
-      const requestId = requestIds.get(attempt) ?? newRequestId();
-      requestIds.set(attempt, requestId);
-      const request = commands[name].kind === 'direct' ? input : { ...input, requestId };
-      const result = await call(name, request as RequestOf<Name>);
-      requestIds.delete(attempt);
-      return result as ResultOf<Name>;
-    },
-    onSuccess: () => {
-      void queries.invalidateQueries({ queryKey: ['total'] });
-      void queries.invalidateQueries({ queryKey: ['command'] });
-    },
+  return useSend(async (input) => {
+    const attempt = hashKey([name, input]);
+    const requestId = requestIds.get(attempt) ?? newRequestId();
+    requestIds.set(attempt, requestId);
+    const request = commands[name].kind === 'direct' ? input : { ...input, requestId };
+    const result = await call(name, request as RequestOf<Name>);
+    requestIds.delete(attempt);
+    void queries.invalidateQueries({ queryKey: ['total'] });
+    void queries.invalidateQueries({ queryKey: ['command'] });
+    return result as ResultOf<Name>;
   });
 }
 

@@ -12,4 +12,5 @@ export * from './readHooks';
 export * from './scheduleHooks';
 export * from './specs';
 export * from './useAppBlock';
+export * from './useSend';
 export * from './writes';

@@ -1,6 +1,6 @@
+import { useSend } from '@lepta/client';
 import { CSV_TYPE } from '@lepta/domain';
 import { Button, FailureBanner, Row, Stack, useStrings } from '@lepta/ui';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useToday } from '../hooks/useClock';
 import { download } from './download';
@@ -22,10 +22,9 @@ interface TableBarProps<Item> {
 export function TableBar<Item>({ csvName, columns, rows, children }: TableBarProps<Item>): ReactNode {
   const t = useStrings(partStrings);
   const today = useToday();
-  const exporting = useMutation({
-    mutationFn: async (read: NonNullable<typeof rows>) =>
-      download(`${csvName}-${today}.csv`, await tableCsv(columns, await read()), CSV_TYPE),
-  });
+  const exporting = useSend(async (read: NonNullable<typeof rows>) =>
+    download(`${csvName}-${today}.csv`, await tableCsv(columns, await read()), CSV_TYPE),
+  );
   return (
     <>
       <Row gap={16} align="flex-end">

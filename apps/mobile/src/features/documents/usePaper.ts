@@ -1,7 +1,7 @@
-import { useClient } from '@lepta/client';
+import { useClient, useSend } from '@lepta/client';
 import type { PaperRequest } from '@lepta/domain';
 import { useLanguage } from '@lepta/ui';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '@/hooks';
 
 /** Has the server make a PDF, and offers it through the phone's share sheet. */
@@ -9,10 +9,8 @@ export function usePaper(): UseMutationResult<void, Error, PaperRequest> {
   const client = useClient();
   const language = useLanguage();
   const { files } = useServices();
-  return useMutation({
-    async mutationFn(paper: PaperRequest) {
-      const { fileName, base64 } = await client.call('renderPaper', { paper, language });
-      await files.share({ name: fileName, mimeType: 'application/pdf', content: base64, encoding: 'base64' });
-    },
+  return useSend(async (paper) => {
+    const { fileName, base64 } = await client.call('renderPaper', { paper, language });
+    await files.share({ name: fileName, mimeType: 'application/pdf', content: base64, encoding: 'base64' });
   });
 }

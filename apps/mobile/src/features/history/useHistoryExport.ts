@@ -1,4 +1,4 @@
-import { historyOf, readCount, readList, useClient } from '@lepta/client';
+import { historyOf, readCount, readList, useClient, useSend } from '@lepta/client';
 import {
   CSV_TYPE,
   csvRubles,
@@ -11,7 +11,7 @@ import {
   type WalletRowType,
 } from '@lepta/domain';
 import { commonStrings, useFormat, useStrings } from '@lepta/ui';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useMe, useServices } from '@/hooks';
 import { historyStrings } from './strings';
 
@@ -35,18 +35,16 @@ export function useHistoryExport(): UseMutationResult<'shared' | 'too-many', Err
     t(`status.${row.status}`),
   ];
 
-  return useMutation({
-    async mutationFn({ kind, period }) {
-      const list = historyOf(id, HISTORY_KINDS[kind], period);
-      if ((await readCount(firestore, list)) > MAX_EXPORTED_ROWS) return 'too-many';
-      const rows = await readList(firestore, list);
-      await files.share({
-        name: period ? `lepta-history-${period.from}-${period.to}.csv` : 'lepta-history.csv',
-        mimeType: CSV_TYPE,
-        encoding: 'utf8',
-        content: toCsv([COLUMNS.map((column) => t(`column.${column}`)), ...rows.map(cellsOf)]),
-      });
-      return 'shared';
-    },
+  return useSend(async ({ kind, period }) => {
+    const list = historyOf(id, HISTORY_KINDS[kind], period);
+    if ((await readCount(firestore, list)) > MAX_EXPORTED_ROWS) return 'too-many';
+    const rows = await readList(firestore, list);
+    await files.share({
+      name: period ? `lepta-history-${period.from}-${period.to}.csv` : 'lepta-history.csv',
+      mimeType: CSV_TYPE,
+      encoding: 'utf8',
+      content: toCsv([COLUMNS.map((column) => t(`column.${column}`)), ...rows.map(cellsOf)]),
+    });
+    return 'shared';
   });
 }
