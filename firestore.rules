@@ -60,6 +60,15 @@ service cloud.firestore {
       allow read: if true;
     }
 
+    // The BIK directory, a bank at a time
+
+    match /banks/{bik} {
+      allow get: if request.auth != null;
+    }
+    match /directory/{id} {
+      allow read: if holds(['treasury']);
+    }
+
     // A client's own
 
     match /users/{uid} {

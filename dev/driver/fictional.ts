@@ -6,10 +6,11 @@ import {
   innControlDigit,
   ogrnControlDigit,
   type BankDetails,
+  type HolderKind,
+  type ListedBank,
 } from '@lepta/domain';
 
-// Numbers that pass their control digits, under a tax office (7700) and a BIK that register nobody.
-const BIK = '049999123';
+// Numbers that pass their control digits, under a tax office (7700) and BIKs that register nobody.
 
 // A random start keeps apart the processes that share one database.
 let lastSerial = randomInt(1_000_000);
@@ -33,19 +34,35 @@ export function ogrn(serial = nextSerial()): string {
   return head + ogrnControlDigit(head);
 }
 
-function keyed(head: string, tail: string, fits: (account: string, bik: string) => boolean): string {
-  const account = Array.from({ length: 10 }, (_, key) => `${head}810${key}${tail}`).find((each) =>
-    fits(each, BIK),
-  );
+function keyed(head: string, tail: string, fits: (account: string) => boolean): string {
+  const account = Array.from({ length: 10 }, (_, key) => `${head}810${key}${tail}`).find(fits);
   assert(account);
   return account;
 }
 
-const LEDGER_CODES = { person: '40817', company: '40702' };
+export const fictionalBank = (id: string, bankName: string, city: string): ListedBank => ({
+  id,
+  bankName,
+  corrAccount: keyed('30101', id.slice(-3).padStart(11, '0'), (each) => corrAccountFitsBik(each, id)),
+  city,
+  closed: false,
+});
 
-export const bankDetails = (owner: 'person' | 'company' = 'person', serial = nextSerial()): BankDetails => ({
-  bik: BIK,
-  account: keyed(LEDGER_CODES[owner], digits(serial, 11), accountFitsBik),
-  bankName: 'АО «Демобанк»',
-  corrAccount: keyed('30101', BIK.slice(-3).padStart(11, '0'), corrAccountFitsBik),
+export const FICTIONAL_BANKS = {
+  usual: fictionalBank('049999123', 'АО «Демобанк»', 'г. Заозёрск'),
+  other: fictionalBank('049999456', 'ПАО «Банк Примерный»', 'г. Верхнереченск'),
+  closed: { ...fictionalBank('049999789', 'ООО КБ «Былой»', 'г. Заозёрск'), closed: true },
+};
+
+const LEDGER_CODES: Record<HolderKind, string> = { person: '40817', company: '40702' };
+
+export const bankDetails = (
+  holder: HolderKind = 'person',
+  serial = nextSerial(),
+  { id: bik, bankName, corrAccount }: ListedBank = FICTIONAL_BANKS.usual,
+): BankDetails => ({
+  bik,
+  account: keyed(LEDGER_CODES[holder], digits(serial, 11), (each) => accountFitsBik(each, bik)),
+  bankName,
+  corrAccount,
 });

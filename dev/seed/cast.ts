@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import { MINUTE, type Instant, type StaffRole, type Strategy } from '@lepta/domain';
 import { emailOf, type DemoLogin } from '../demoLogins';
+import { loadDirectory } from '../driver/directory';
 import { saveAccount } from '../driver/money';
 import { addInvestor, addStaff, setUpOperator, type Client, type Investor } from '../driver/people';
 import type { Actor, Platform } from '../driver/platform';
@@ -91,6 +92,7 @@ export async function assembleCast(platform: Platform): Promise<Cast> {
   const treasurer = await hire('treasurer', 'treasury', 'Пётр Копейкин');
   const credit = await hire('credit', 'credit', 'Ирина Балансова');
   const compliance = await hire('compliance', 'compliance', 'Глеб Сверкин');
+  await loadDirectory(platform, treasurer);
   await setUpOperator(platform, admin, {
     approver: treasurer,
     registerEntry: '000 (демо)',

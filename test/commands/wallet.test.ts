@@ -77,7 +77,7 @@ test('a company is paid in its own name, and only a recent account or sign-in is
 }) => {
   const company = await addInvestor(platform, staff, { company: {} });
   await deposit(platform, staff, company, 1000);
-  await saveAccount(platform, company);
+  await saveAccount(platform, company, bankDetails('company'));
   const withdraw = async () =>
     platform.store.need('payouts', (await platform.confirm(company, 'withdraw', { amount: 1 })).payoutId);
 

@@ -83,6 +83,8 @@ const COLLECTIONS: Record<StoredName, Row> = {
   bankPayments: { staff: ['admin', 'credit', 'treasury'] },
   payoutBatches: { staff: treasury },
   statementImports: { staff: treasury },
+  directory: { staff: treasury },
+  banks: { clients: READERS.filter((reader) => reader !== 'signedOut') },
 
   innClaims: {},
   holders: {},

@@ -3,6 +3,7 @@ import { audit } from './audit';
 import { auth } from './auth';
 import { autoInvest } from './autoInvest';
 import { bank } from './bank';
+import { directory } from './directory';
 import { identity } from './identity';
 import { investing } from './investing';
 import { loans } from './loans';
@@ -27,6 +28,7 @@ export const subjects = [
   market,
   wallet,
   bank,
+  directory,
   stats,
   audit,
 ];

@@ -30,3 +30,5 @@ export function useLoanRecords(loan: IssuedLoan | null): RecordsQuery {
     refetch: () => Promise.all([journal.refetch(), schedules.refetch()]),
   };
 }
+
+export * from './useListedBank';

@@ -11,6 +11,7 @@ import type {
   StatementImport,
   StatementPart,
 } from './bank/model';
+import type { BikDirectory, ListedBank } from './directory/model';
 import type { Company, InnRecord, Passport, PersonProfile, Qualification, User } from './identity/model';
 import type { Reservation } from './investing/model';
 import type { Job, JobQueue, SetAsideItem } from './jobs';
@@ -74,6 +75,8 @@ export interface Documents {
   payouts: Payout;
   payoutBatches: PayoutBatch;
   reconciliations: Reconciliation;
+  banks: ListedBank;
+  directory: BikDirectory;
 
   staff: StaffMember;
   approvals: Proposal;

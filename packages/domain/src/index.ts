@@ -9,6 +9,7 @@ export * from './commands/callables';
 export * from './commands/define';
 export * from './commands/map';
 export * from './commands/refusal';
+export * from './directory';
 export * from './documents';
 export * from './format';
 export * from './formats/format3';

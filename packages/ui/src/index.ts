@@ -20,6 +20,7 @@ export * from './display/rows';
 export * from './display/StateCard';
 export * from './display/Timeline';
 export type { Format } from './format/formats';
+export * from './forms/BankFields';
 export * from './forms/CodeEntry';
 export * from './forms/formFields';
 export * from './forms/TextField';

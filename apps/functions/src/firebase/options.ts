@@ -38,6 +38,8 @@ const EXCEPTIONS: Partial<Record<CallableName, Partial<CallableSizing>>> = {
   invest: { memory: '1GiB', concurrency: 500, maxInstances: 3 },
   // Most of what the phone app does goes through it.
   client: { maxInstances: 10 },
+  // The BIK directory comes through it, in base64.
+  staff: { maxBodyBytes: 3 * MIB },
   renderPaper: { memory: '1GiB', timeoutSeconds: PAPER_SECONDS, concurrency: 8 },
   uploadStatement: { memory: '2GiB', timeoutSeconds: 540, concurrency: 2, maxBodyBytes: 10 * MIB },
 };

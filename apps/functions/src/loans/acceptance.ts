@@ -7,7 +7,7 @@ import {
   stageOf,
   tariffOf,
 } from '@lepta/domain';
-import { refuseOperatorAccount } from '../transfers/owners';
+import { clientAccount } from '../transfers/ownAccount';
 import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { codeFor } from '../core/messaging/codeMessages';
@@ -17,12 +17,12 @@ import { signContract } from '../papers/contractSigning';
 import { ownLoan, underReview } from './application';
 
 export const acceptTerms: Handler<'acceptTerms'> = {
-  async decide(work, { loanId, account }, user) {
+  async decide(work, { loanId, account: named }, user) {
     requireNoHold(user, work.now);
     const loan = underReview(await ownLoan(work, loanId, user.id));
     if (!isRated(loan)) refuse({ reason: 'terms-not-offered' });
     if (stageOf(loan) === 'accepted') refuse({ reason: 'terms-already-accepted' });
-    await refuseOperatorAccount(work, account);
+    const account = await clientAccount(work, user, named);
     const terms = quoteTerms(loan, tariffOf(await work.get('settings', 'operator')));
     return {
       quote: { ...terms, account },
@@ -42,11 +42,11 @@ export const acceptTerms: Handler<'acceptTerms'> = {
 };
 
 export const changePayoutAccount: Handler<'changePayoutAccount'> = {
-  async decide(work, { loanId, account }, user) {
+  async decide(work, { loanId, account: named }, user) {
     requireNoHold(user, work.now);
     const loan = await ownLoan(work, loanId, user.id);
     if (!canChangePayoutAccount(loan)) refuse({ reason: 'payout-account-locked' });
-    await refuseOperatorAccount(work, account);
+    const account = await clientAccount(work, user, named);
     return {
       quote: { account },
       purpose: codeFor.payoutAccount(account),

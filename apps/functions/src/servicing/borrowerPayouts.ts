@@ -5,7 +5,7 @@ import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import { idleFundedLoan } from './cancel';
 import { requireEligibleBorrower } from './eligibility';
-import { payBorrower } from './payBorrower';
+import { payBorrower, requirePayoutAccount } from './payBorrower';
 import { editJournal } from './revise';
 
 /** Records that this much of a loan's excess has left its account or, if negative, has come back to it. */
@@ -15,6 +15,7 @@ export const countAsReturned = (work: Work, loanId: string, amount: Kopecks): Pr
 export const orderLoanPayout: Handler<'orderLoanPayout'> = async (work, { loanId }) => {
   const loan = await idleFundedLoan(work, loanId);
   await requireEligibleBorrower(work, loan);
+  await requirePayoutAccount(work, loan);
   const payoutId = await payBorrower(work, loan, 'loan', loan.amount - loan.fee);
   work.update('loans', loanId, { payoutId });
   work.update('loanFiles', loanId, { payoutFailure: null });
@@ -24,6 +25,7 @@ export const orderLoanPayout: Handler<'orderLoanPayout'> = async (work, { loanId
 export const returnExcess: Handler<'returnExcess'> = async (work, { loanId }) => {
   const loan = await work.need('loans', loanId);
   if (loan.status !== 'repaid' || !loan.servicing?.waiting) refuse({ reason: 'no-excess' });
+  await requirePayoutAccount(work, loan);
   const payoutId = await payBorrower(work, loan, 'excess', loan.servicing.waiting);
   await countAsReturned(work, loanId, loan.servicing.waiting);
   work.update('loanFiles', loanId, { payoutFailure: null });

@@ -1,7 +1,14 @@
 import assert from 'node:assert';
-import type { Kopecks, Loan } from '@lepta/domain';
+import { refuse, type Kopecks, type Loan } from '@lepta/domain';
 import type { Work } from '../core/store/work';
+import { isPayable } from '../transfers/ownAccount';
 import { queuePayout } from '../transfers/queuePayout';
+
+export async function requirePayoutAccount(work: Work, loan: Loan): Promise<void> {
+  const { payoutAccount } = await work.need('loanFiles', loan.id);
+  if (payoutAccount && !(await isPayable(work, loan.borrowerId, payoutAccount)))
+    refuse({ reason: 'payee-account-unfit', payee: loan.companyName });
+}
 
 export async function payBorrower(
   work: Work,

@@ -1,6 +1,7 @@
 import { banksOf, refuse, tariffOf } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import type { Work } from '../core/store/work';
+import { ownAccount } from '../transfers/ownAccount';
 import { describeBankChange } from '../transfers/proposed';
 
 export const saveOperator: Handler<'saveOperator'> = async (work, details) => {
@@ -27,9 +28,10 @@ export const saveTariff: Handler<'saveTariff'> = async (work, tariff) => {
   return null;
 };
 
-export const proposeBankDetails: Handler<'proposeBankDetails'> = async (work, bank) => {
+export const proposeBankDetails: Handler<'proposeBankDetails'> = async (work, named) => {
   await needOperator(work);
   const operator = await work.need('settings', 'operator');
+  const bank = await ownAccount(work, 'company', named);
   return {
     ...describeBankChange(operator, bank),
     apply() {

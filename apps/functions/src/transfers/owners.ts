@@ -1,4 +1,4 @@
-import { banksOf, refuse, type BankDetails, type Payee, type WalletOwner } from '@lepta/domain';
+import { refuse, type Payee, type WalletOwner } from '@lepta/domain';
 import type { Reader } from '../core/store/store';
 import type { Work } from '../core/store/work';
 
@@ -22,10 +22,4 @@ export async function accountHolder(reader: Reader): Promise<Payee & { kpp: stri
   const operator = await reader.get('settings', 'operator');
   if (!operator?.bank) refuse({ reason: 'operator-has-no-account' });
   return { ...operator.bank, name: operator.legalName, inn: operator.inn, kpp: operator.kpp };
-}
-
-/** People paste the details that they last copied, which are those for paying the platform. */
-export async function refuseOperatorAccount(reader: Reader, { account }: BankDetails): Promise<void> {
-  const operator = await reader.get('settings', 'operator');
-  if (banksOf(operator).some((bank) => bank.account === account)) refuse({ reason: 'operator-account' });
 }

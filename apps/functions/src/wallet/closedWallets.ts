@@ -3,6 +3,7 @@ import type { Handler } from '../core/commands/handlers';
 import { commitEach } from '../core/jobs/commitEach';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Sweep } from '../core/sweeps';
+import { isPayable } from '../transfers/ownAccount';
 import { ownerOf } from '../transfers/owners';
 import { queuePayout } from '../transfers/queuePayout';
 
@@ -14,7 +15,8 @@ export const payClosedWallet: Handler<'payClosedWallet'> = async (work, { userId
   if (amount === 0) refuse({ reason: 'nothing-left-behind' });
   const { name, inn } = await ownerOf(work, userId);
   const profile = await work.need('profiles', userId);
-  const account = savedAccount(profile) ?? refuse({ reason: 'owner-left-no-account' });
+  const account = savedAccount(profile);
+  if (!account || !(await isPayable(work, userId, account))) refuse({ reason: 'owner-left-no-account' });
 
   work.update('wallets', userId, { ownerToldOf: 0 });
   const payoutId = await queuePayout(work, {

@@ -1,5 +1,14 @@
-import { accountTail, checkWithdrawal, refuse, savedAccount, SMALL_WITHDRAWALS } from '@lepta/domain';
-import { ownerOf, refuseOperatorAccount } from '../transfers/owners';
+import {
+  accountTail,
+  checkWithdrawal,
+  faultOf,
+  refuse,
+  savedAccount,
+  SMALL_WITHDRAWALS,
+} from '@lepta/domain';
+import { refuseClosedBank } from '../directory/lookUp';
+import { clientAccount } from '../transfers/ownAccount';
+import { ownerOf } from '../transfers/owners';
 import { queuePayout } from '../transfers/queuePayout';
 import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
@@ -8,9 +17,9 @@ import { codeFor } from '../core/messaging/codeMessages';
 import { notifyAndSend } from '../core/messaging/notify';
 
 export const saveBankAccount: Handler<'saveBankAccount'> = {
-  async decide(work, details, user) {
+  async decide(work, named, user) {
     requireNoHold(user, work.now);
-    await refuseOperatorAccount(work, details);
+    const details = await clientAccount(work, user, named);
     return {
       quote: details,
       purpose: codeFor.bankAccount(details),
@@ -45,6 +54,8 @@ export const withdraw: Handler<'withdraw'> = {
     const ceilings = isSmall ? [perDay(work, 'small-withdrawals', userId, SMALL_WITHDRAWALS.aDay)] : [];
     await requireRoom(work, ceilings, 'too-many-small-withdrawals');
     const account = savedAccount(profile) ?? refuse({ reason: 'no-bank-account' });
+    if (faultOf(user.kind, account)) refuse({ reason: 'saved-account-unfit' });
+    await refuseClosedBank(work, account.bik);
     return {
       quote: { ...account, amount },
       purpose: codeFor.withdrawal({ amount, account: account.account }),

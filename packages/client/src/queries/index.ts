@@ -3,6 +3,7 @@ export * from './approvals';
 export * from './audit';
 export * from './bank';
 export * from './borrower';
+export * from './directory';
 export * from './history';
 export * from './identity';
 export * from './investing';

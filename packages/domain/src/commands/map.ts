@@ -5,6 +5,7 @@ import { auditCommands } from '../audit/contract';
 import { authCommands } from '../auth/contract';
 import { autoInvestCommands } from '../autoInvest/contract';
 import { bankCommands } from '../bank/contract';
+import { directoryCommands } from '../directory/contract';
 import { identityCommands } from '../identity/contract';
 import { investingCommands } from '../investing/contract';
 import { loansCommands } from '../loans/contract';
@@ -31,6 +32,7 @@ export const commands = {
   ...marketCommands,
   ...walletCommands,
   ...bankCommands,
+  ...directoryCommands,
 };
 
 type Commands = typeof commands;

@@ -3,6 +3,7 @@ import type { AuditRefusal } from '../audit/contract';
 import type { AuthRefusal } from '../auth/contract';
 import type { AutoInvestRefusal } from '../autoInvest/contract';
 import type { BankRefusal } from '../bank/contract';
+import type { DirectoryRefusal } from '../directory/contract';
 import type { IdentityRefusal } from '../identity/contract';
 import type { InvestingRefusal } from '../investing/contract';
 import type { LoansRefusal } from '../loans/contract';
@@ -40,6 +41,7 @@ export type Refusal =
   | ServicingRefusal
   | MarketRefusal
   | WalletRefusal
+  | DirectoryRefusal
   | BankRefusal;
 
 export type RefusalReason = Refusal['reason'];

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { bankDetailsInput } from './bank';
+import { bankDetailsInput, isAccountOf, ownAccountInput } from './bank';
 
 const bank = {
   bik: '049999123',
@@ -40,4 +40,31 @@ test.each([
   ],
 ])('bank details with %s', (_, details, problems) => {
   expect(problemsOf(details)).toEqual(problems);
+});
+
+test.each([
+  ['person', ['40817', '40820', '42301', '42601']],
+  ['company', ['40502', '40602', '40702']],
+] as const)('a %s holds accounts that start with %s', (holder, own) => {
+  const all = [
+    '03212',
+    '30232',
+    '40502',
+    '40602',
+    '40702',
+    '40802',
+    '40817',
+    '40820',
+    '42301',
+    '42601',
+    '47422',
+  ];
+  expect(all.filter((start) => isAccountOf(holder, start.padEnd(20, '0')))).toEqual(own);
+});
+
+test('a pooled or treasury account is nobody’s own', () => {
+  for (const details of [{ ...bank, account: '30233810900000700002' }, treasury])
+    expect(ownAccountInput('person').safeParse(details).error?.issues).toMatchObject([
+      { path: ['account'], message: 'person-account' },
+    ]);
 });

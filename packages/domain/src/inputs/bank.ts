@@ -42,10 +42,43 @@ export const bankAccountInput = z
   .object({ bik: bikInput, account: accountNumberInput })
   .refine((bank) => isAccountAt(bank.bik, bank.account), keyOf('account', 'account'));
 
+const bankNameInput = textInput(160);
+const corrAccountInput = digitsInput(20, 'corr-account');
+
 /** All that a payment order needs of any payee's bank or treasury office: to `BankDetails`. */
 export const bankDetailsInput = bankAccountInput
-  .safeExtend({
-    bankName: textInput(160),
-    corrAccount: digitsInput(20, 'corr-account'),
-  })
+  .safeExtend({ bankName: bankNameInput, corrAccount: corrAccountInput })
   .refine(isCorrAccountOf, keyOf('corrAccount', 'corr-account'));
+
+/** An account as a command takes it. A bank that the BIK directory lists needs only its BIK. */
+export const namedAccountInput = bankAccountInput
+  .safeExtend({ bankName: bankNameInput.nullish(), corrAccount: corrAccountInput.nullish() })
+  .refine(
+    (bank) => !bank.corrAccount || isCorrAccountOf({ ...bank, corrAccount: bank.corrAccount }),
+    keyOf('corrAccount', 'corr-account'),
+  );
+export type NamedAccount = z.output<typeof namedAccountInput>;
+
+/**
+ * How the accounts of each kind of holder begin. Any other is somebody else's, or one in which a bank pools the
+ * money of many.
+ */
+const OWN_ACCOUNTS = {
+  person: /^(40817|40820|423|426)/,
+  company: /^40[5-7]/,
+};
+export type HolderKind = keyof typeof OWN_ACCOUNTS;
+
+export const isAccountOf = (holder: HolderKind, account: string): boolean =>
+  OWN_ACCOUNTS[holder].test(account);
+
+/** The details of an account that is its holder's own. */
+export const ownAccountInput = (holder: HolderKind): z.ZodType<BankDetails, BankDetails> =>
+  bankDetailsInput.refine(
+    ({ account }) => isAccountOf(holder, account),
+    keyOf('account', `${holder}-account`),
+  );
+
+/** The problem that stops a stored account from being paid: an earlier release saved it under looser rules. */
+export const faultOf = (holder: HolderKind, details: BankDetails): string | undefined =>
+  ownAccountInput(holder).safeParse(details).error?.issues[0]?.message;

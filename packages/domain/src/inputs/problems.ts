@@ -33,6 +33,8 @@ const PROBLEMS = [
   'not-rubles',
   'account',
   'corr-account',
+  'person-account',
+  'company-account',
   'consent',
 ] as const;
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { BankDetails } from '../bank/model';
 import { day, type Day } from '../calendar';
 import { answers, confirmed, documentId, once, seconded } from '../commands/define';
-import { bankDetailsInput, causeInput, printedTextInput, textInput } from '../inputs';
+import { namedAccountInput, causeInput, printedTextInput, textInput } from '../inputs';
 import { kopecksOrZero, MAX_AMOUNT, percent, type Kopecks } from '../money';
 import { LOAN_LIMITS } from './limits';
 import { RATINGS, SCHEDULE_TYPES, type Loan } from './model';
@@ -26,7 +26,7 @@ export type LoansRefusal =
 
 const { amount, termMonths, rate, textLength, yearsInBusiness } = LOAN_LIMITS;
 const oneLoan = z.object({ loanId: documentId });
-const withAccount = oneLoan.extend({ account: bankDetailsInput });
+const withAccount = oneLoan.extend({ account: namedAccountInput });
 
 export const loansCommands = {
   applyForLoan: once(

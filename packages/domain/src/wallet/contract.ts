@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { BankDetails } from '../bank/model';
 import type { Instant } from '../calendar';
 import { answers, confirmed, documentId, once } from '../commands/define';
-import { bankDetailsInput } from '../inputs';
+import { namedAccountInput, type HolderKind } from '../inputs';
 import type { Tighter } from '../investing/contract';
 import { kopecks, type Kopecks } from '../money';
 
@@ -12,11 +12,14 @@ export type WalletRefusal =
   | { reason: 'no-bank-account' }
   | { reason: 'bank-account-refused' }
   | { reason: 'operator-account' }
+  | { reason: 'not-own-account'; holder: HolderKind }
+  | { reason: 'saved-account-unfit' }
+  | { reason: 'payee-account-unfit'; payee: string }
   | { reason: 'nothing-left-behind' }
   | { reason: 'owner-left-no-account' };
 
 export const walletCommands = {
-  saveBankAccount: confirmed('investor', bankDetailsInput, answers<null, BankDetails>()),
+  saveBankAccount: confirmed('investor', namedAccountInput, answers<null, BankDetails>()),
   withdraw: confirmed(
     'investor',
     z.object({ amount: kopecks }),

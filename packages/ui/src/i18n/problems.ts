@@ -36,6 +36,8 @@ const problemStrings = defineStrings('problems', {
     'not-rubles': 'Нужен счёт в рублях',
     account: 'Счёт не сходится с БИК: проверьте оба номера',
     'corr-account': 'Корсчёт не сходится с БИК: проверьте оба номера',
+    'person-account': 'Нужен ваш личный счёт: он начинается с 40817, 40820, 423 или 426',
+    'company-account': 'Нужен расчётный счёт компании: он начинается с 405, 406 или 407',
     consent: 'Без этого мы не сможем продолжить',
   },
   en: {
@@ -72,6 +74,8 @@ const problemStrings = defineStrings('problems', {
     'not-rubles': 'The account must be in rubles',
     account: 'The account does not match the BIK: check both',
     'corr-account': 'The correspondent account does not match the BIK: check both',
+    'person-account': 'Enter your own personal account: it starts with 40817, 40820, 423 or 426',
+    'company-account': 'Enter the company’s own account: it starts with 405, 406 or 407',
     consent: 'We cannot go on without this',
   },
 });

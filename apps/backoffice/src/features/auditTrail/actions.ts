@@ -43,6 +43,7 @@ export const ACTIONS: Record<string, Wording> = {
   assignPayment: { ru: 'Невыясненный платёж зачислен', en: 'Unmatched payment assigned' },
   returnPayment: { ru: 'Заказан возврат платежа', en: 'Payment returned' },
   reversePayment: { ru: 'Платёж сторнирован', en: 'Payment reversed' },
+  loadDirectory: { ru: 'Справочник БИК загружен', en: 'BIK directory loaded' },
   uploadStatement: { ru: 'Выписка загружена', en: 'Statement uploaded' },
   confirmStatement: { ru: 'Выписка проведена', en: 'Statement imported' },
   discardStatement: { ru: 'Выписка удалена', en: 'Statement discarded' },

@@ -1,6 +1,17 @@
-import { bankDetailsInput, NO_BANK_DETAILS, type BankDetails } from '@lepta/domain';
-import { Card, DividedList, FormText, LabelValueRow, Text, useStrings } from '@lepta/ui';
+import { useListedBank } from '@lepta/client';
+import { NO_BANK_DETAILS, ownAccountInput, type BankDetails } from '@lepta/domain';
+import {
+  BankFields,
+  Card,
+  DividedList,
+  FormText,
+  LabelValueRow,
+  Text,
+  useStrings,
+  type Bound,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { CommandButton } from '../../components';
 import { settingsStrings } from './strings';
 
@@ -17,6 +28,18 @@ function BankAccountRows({ bank }: { bank: BankDetails }): ReactNode {
   );
 }
 
+function AccountFields({ control }: Pick<Bound<BankDetails>, 'control'>): ReactNode {
+  const t = useStrings(settingsStrings);
+  const lookup = useListedBank(useWatch({ control, name: 'bik' }));
+  return (
+    <>
+      <FormText control={control} name="bik" label={t('bank.bik')} autoComplete="off" />
+      <BankFields control={control} lookup={lookup} />
+      <FormText control={control} name="account" label={t('bank.account')} autoComplete="off" />
+    </>
+  );
+}
+
 export function BankCard({ bank, changing }: { bank: BankDetails | null; changing: boolean }): ReactNode {
   const t = useStrings(settingsStrings);
   const edit = (
@@ -29,15 +52,11 @@ export function BankCard({ bank, changing }: { bank: BankDetails | null; changin
       message={t('bank.message')}
       restsOn={bank}
       confirmTitle={t('bank.send')}
-      schema={bankDetailsInput}
+      schema={ownAccountInput('company')}
       defaults={bank ?? NO_BANK_DETAILS}
       input={(details) => details}
     >
-      {({ control }) =>
-        FIELDS.map((name) => (
-          <FormText key={name} control={control} name={name} label={t(`bank.${name}`)} autoComplete="off" />
-        ))
-      }
+      {({ control }) => <AccountFields control={control} />}
     </CommandButton>
   );
   return (

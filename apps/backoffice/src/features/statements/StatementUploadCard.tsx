@@ -2,6 +2,7 @@ import { useConnection } from '@lepta/client';
 import { BANK_FILE_LIMITS } from '@lepta/domain';
 import { Button, Card, FailureBanner, ListRow, useStrings, useTheme } from '@lepta/ui';
 import { useRef, useState, type ReactNode } from 'react';
+import { FileInput } from '../../components/FileInput';
 import { statementsStrings } from './strings';
 import { useUpload } from './useUpload';
 
@@ -30,16 +31,7 @@ export function StatementUploadCard(): ReactNode {
         take(event.dataTransfer.files[0]);
       }}
     >
-      <input
-        ref={picker}
-        type="file"
-        hidden
-        onChange={({ target }) => {
-          take(target.files?.[0]);
-          // Or choosing the same file again would raise no event.
-          target.value = '';
-        }}
-      />
+      <FileInput ref={picker} onChoose={take} />
       <Card
         padding={20}
         style={{

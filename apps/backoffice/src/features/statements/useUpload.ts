@@ -1,11 +1,12 @@
 import { useClient } from '@lepta/client';
 import { BANK_FILE_LIMITS, refuse } from '@lepta/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { base64Of } from '../../components/FileInput';
 import { useUrlText } from '../../hooks';
 
 async function pack(file: File): Promise<string> {
   const packed = await new Response(file.stream().pipeThrough(new CompressionStream('gzip'))).arrayBuffer();
-  return btoa(Array.from(new Uint8Array(packed), (byte) => String.fromCharCode(byte)).join(''));
+  return base64Of(packed);
 }
 
 /** Sends a statement to be read, and opens its preview. */

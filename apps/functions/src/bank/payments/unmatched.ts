@@ -1,6 +1,7 @@
 import { bankAccountInput, bankDetailsInput, refuse, type BankPayment } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
 import type { Work } from '../../core/store/work';
+import { completeDetails } from '../../directory/lookUp';
 import { needTarget } from './credit';
 import { directCredit } from './directing';
 import { queuePayout } from '../../transfers/queuePayout';
@@ -28,7 +29,7 @@ export const returnPayment: Handler<'returnPayment'> = async (work, { paymentId,
   const { amount, counterparty, number, date } = await needUnmatched(work, paymentId);
   if (!counterparty.name || !bankAccountInput.safeParse(counterparty).success)
     refuse({ reason: 'payer-details-incomplete' });
-  const details = bankDetailsInput.safeParse({ ...counterparty, ...bank }).data;
+  const details = bankDetailsInput.safeParse(await completeDetails(work, { ...counterparty, ...bank })).data;
   if (!details) refuse({ reason: 'wrong-corr-account', bik: counterparty.bik });
 
   const payee = { ...counterparty, ...details };

@@ -20,6 +20,8 @@ export interface PaymentOrder {
   payer: Payee & { kpp?: string };
   payee: Payee;
   purpose: string;
+  /** Where each bank is, by BIK. */
+  cities?: Partial<Record<string, string>>;
 }
 
 /** Spelling can lengthen a text, so it is cut again. */
@@ -40,7 +42,7 @@ const BUDGET_LINES = [
   ].map((key) => `${key}=0`),
 ];
 
-function partyLines(side: string, party: PaymentOrder['payer']): string[] {
+function partyLines(side: string, party: PaymentOrder['payer'], cities: PaymentOrder['cities']): string[] {
   const name = orderText(party.name, 160);
   return [
     `Счет=${party.account}`,
@@ -50,6 +52,7 @@ function partyLines(side: string, party: PaymentOrder['payer']): string[] {
     `1=${name}`,
     `РасчСчет=${party.account}`,
     `Банк1=${orderText(party.bankName, 160)}`,
+    `Банк2=${orderText(cities?.[party.bik] ?? '', 160)}`,
     `БИК=${party.bik}`,
     `Корсчет=${party.corrAccount}`,
   ].map((line) => side + line);
@@ -60,8 +63,8 @@ export const orderLines = (order: PaymentOrder): string[] => [
   `Номер=${order.number}`,
   `Дата=${dottedDate(order.date)}`,
   `Сумма=${plainRubles(order.amount)}`,
-  ...partyLines('Плательщик', order.payer),
-  ...partyLines('Получатель', order.payee),
+  ...partyLines('Плательщик', order.payer, order.cities),
+  ...partyLines('Получатель', order.payee, order.cities),
   'ВидОплаты=01',
   ...(isTreasuryAccount(order.payee.account) ? BUDGET_LINES : []),
   'Очередность=5',
@@ -89,6 +92,7 @@ export function writePaymentOrders(
   payouts: readonly Payout[],
   payer: PaymentOrder['payer'],
   date: Day,
+  cities?: PaymentOrder['cities'],
 ): Buffer {
   const orders = payouts.flatMap((payout) =>
     orderLines({
@@ -96,6 +100,7 @@ export function writePaymentOrders(
       number: String(payout.orderNumber),
       date,
       payer,
+      cities,
       purpose: payoutPurpose(payout),
     }),
   );

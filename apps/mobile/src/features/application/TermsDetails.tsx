@@ -1,6 +1,7 @@
-import { accountTail, type BankDetails, type TermsQuote } from '@lepta/domain';
+import type { BankDetails, TermsQuote } from '@lepta/domain';
 import { commonStrings, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
+import { BankAccountDetails } from '@/features/wallet/BankAccountDetails';
 import { applicationStrings } from './strings';
 
 /** The terms as the server quotes them, for the borrower to confirm. */
@@ -19,11 +20,8 @@ export function TermsDetails({ quote }: { quote: TermsQuote & { account: BankDet
       {!!quote.collateralNote && <LabelValueRow label={t('collateral')} value={quote.collateralNote} />}
       <LabelValueRow label={t('fee')} value={format.money(quote.fee)} />
       <LabelValueRow label={t('lateCharge')} value={t('perDay', { rate: quote.lateChargeRate })} />
-      <LabelValueRow
-        strong
-        label={`${t('payout')} ••••\u00a0${accountTail(quote.account.account)}`}
-        value={format.money(quote.payout)}
-      />
+      <LabelValueRow strong label={t('payout')} value={format.money(quote.payout)} />
+      <BankAccountDetails details={quote.account} />
     </DividedList>
   );
 }

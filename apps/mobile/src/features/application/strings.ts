@@ -9,6 +9,7 @@ export const applicationStrings = defineStrings('application', {
     termHint: 'От {{min}} до {{max}}',
     purpose: 'Цель займа',
     purposeHint: 'Её прочитают инвесторы. Не указывайте личные данные.',
+    fromLast: 'Мы подставили данные прошлой заявки. Проверьте их.',
     send: 'Отправить заявку',
     calculator: {
       payment: 'Платёж в месяц, примерно',
@@ -40,7 +41,8 @@ export const applicationStrings = defineStrings('application', {
     account: {
       title: 'Счёт для выплаты',
       details: 'Куда перевести деньги',
-      hint: 'Расчётный счёт {{company}} в рублях',
+      hint: 'Нужен расчётный счёт {{company}} в рублях.',
+      asBefore: 'Этот счёт вы указали в прошлый раз. Его можно заменить.',
       save: 'Сохранить счёт',
       done: 'Счёт сохранён',
       doneHint: 'Отправим деньги на него.',
@@ -54,6 +56,7 @@ export const applicationStrings = defineStrings('application', {
     termHint: 'From {{min}} to {{max}}',
     purpose: 'Purpose',
     purposeHint: 'Investors will read it. Leave out personal details.',
+    fromLast: 'We have started from your last application. Check it before sending.',
     send: 'Send the application',
     calculator: {
       payment: 'Monthly payment, about',
@@ -86,7 +89,8 @@ export const applicationStrings = defineStrings('application', {
     account: {
       title: 'Payout account',
       details: 'Where to send the money',
-      hint: 'A ruble account of {{company}}',
+      hint: 'It must be a ruble account of {{company}}.',
+      asBefore: 'You named this account last time. You can change it.',
       save: 'Save the account',
       done: 'Account saved',
       doneHint: 'We will send the money there.',

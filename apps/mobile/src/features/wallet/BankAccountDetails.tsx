@@ -1,14 +1,14 @@
 import type { BankDetails } from '@lepta/domain';
 import { DividedList, LabelValueRow, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { walletStrings } from './strings';
+import { bankAccountStrings } from './bankAccountStrings';
 
 export function BankAccountDetails({ details }: { details: BankDetails }): ReactNode {
-  const t = useStrings(walletStrings);
+  const t = useStrings(bankAccountStrings);
   return (
     <DividedList>
-      {(['bankName', 'bik', 'account'] as const).map((field) => (
-        <LabelValueRow key={field} label={t(`field.${field}`)} value={details[field]} />
+      {(['account', 'bankName', 'bik', 'corrAccount'] as const).map((field) => (
+        <LabelValueRow key={field} label={t(`row.${field}`)} value={details[field]} />
       ))}
     </DividedList>
   );

@@ -1,29 +1,20 @@
+import { useListedBank } from '@lepta/client';
 import type { BankDetails } from '@lepta/domain';
-import { FormText, useStrings, type Bound } from '@lepta/ui';
+import { BankFields, FormText, useStrings, type Bound } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { walletStrings } from './strings';
+import { useWatch } from 'react-hook-form';
+import { bankAccountStrings } from './bankAccountStrings';
 
-export const NO_BANK_DETAILS: BankDetails = { bik: '', account: '', bankName: '', corrAccount: '' };
-
-/** The fields of a form over `bankDetailsInput`. */
+/** The fields of `useAccountForm`. */
 export function BankDetailsFields({ control }: Pick<Bound<BankDetails>, 'control'>): ReactNode {
-  const t = useStrings(walletStrings);
-  const digits = (name: 'bik' | 'account' | 'corrAccount'): ReactNode => (
-    <FormText
-      control={control}
-      name={name}
-      label={t(`field.${name}`)}
-      hint={t(`account.${name}Hint`)}
-      inputMode="numeric"
-      autoComplete="off"
-    />
-  );
+  const t = useStrings(bankAccountStrings);
+  const lookup = useListedBank(useWatch({ control, name: 'bik' }));
+  const digits = { control, inputMode: 'numeric', autoComplete: 'off' } as const;
   return (
     <>
-      {digits('bik')}
-      {digits('account')}
-      <FormText control={control} name="bankName" label={t('field.bankName')} autoComplete="off" />
-      {digits('corrAccount')}
+      <FormText {...digits} name="bik" label={t('row.bik')} hint={t('bikHint')} />
+      <BankFields control={control} lookup={lookup} />
+      <FormText {...digits} name="account" label={t('account')} hint={t('accountHint')} />
     </>
   );
 }

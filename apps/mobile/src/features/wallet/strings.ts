@@ -61,18 +61,6 @@ export const walletStrings = defineStrings('wallet', {
       noAccountHint: 'Укажите свой рублёвый счёт в банке. Это нужно сделать один раз.',
       addAccount: 'Добавить счёт',
     },
-    account: {
-      title: 'Счёт для вывода',
-      current: 'Сохранённый счёт',
-      another: 'Другой счёт',
-      first: 'Реквизиты счёта',
-      hint: 'Они есть в приложении вашего банка. Счёт должен быть открыт на владельца кошелька.',
-      bikHint: '9 цифр',
-      accountHint: '20 цифр, не номер карты',
-      corrAccountHint: '20 цифр, начинается с 301',
-      done: 'Счёт сохранён',
-      doneHint: 'Новые заявки на вывод пойдут на счёт ••••\u00a0{{tail}}.',
-    },
   },
   en: {
     debt: {
@@ -133,18 +121,6 @@ export const walletStrings = defineStrings('wallet', {
       noAccount: 'Where should the money go?',
       noAccountHint: 'Add your own ruble bank account. You only need to do it once.',
       addAccount: 'Add a bank account',
-    },
-    account: {
-      title: 'Bank account',
-      current: 'Saved account',
-      another: 'Another account',
-      first: 'Account details',
-      hint: 'Your bank’s app shows them. The account must be in the name of the wallet’s owner.',
-      bikHint: '9 digits',
-      accountHint: '20 digits, not a card number',
-      corrAccountHint: '20 digits, starting with 301',
-      done: 'Bank account saved',
-      doneHint: 'New withdrawals will go to account ••••\u00a0{{tail}}.',
     },
   },
 });

@@ -1,7 +1,7 @@
 import { useCommand } from '@lepta/client';
-import { applicationForm, LOAN_LIMITS } from '@lepta/domain';
-import { FormMoney, FormText, useFormat, useStrings, useZodForm } from '@lepta/ui';
-import type { ReactNode } from 'react';
+import { applicationForm, isIssued, LOAN_LIMITS, type Loan } from '@lepta/domain';
+import { FormMoney, FormText, QueryContent, Text, useFormat, useStrings, useZodForm } from '@lepta/ui';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Screen, UnsavedGuard } from '@/components';
 import { PaymentCalculatorCard } from '@/features/application/PaymentCalculatorCard';
@@ -10,14 +10,18 @@ import { MoneyButton } from '@/features/money';
 import { useMyLoans } from '@/features/myLoan/useMyLoans';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function ApplicationScreen({ navigation }: ScreenProps<'Application'>): ReactNode {
+type Props = ScreenProps<'Application'>;
+
+function Application({ navigation, loans }: Props & { loans: Loan[] }): ReactNode {
   const t = useStrings(applicationStrings);
   const format = useFormat();
-  const draft = useMyLoans().data?.find(({ status }) => status === 'draft');
+  // The draft that the identity check left, or else the last application.
+  const [last] = useState(loans[0]);
   const { control, formState, handleSubmit } = useZodForm(applicationForm, {
-    amount: draft ? format.typedMoney(draft.amount) : '',
-    termMonths: String(LOAN_LIMITS.termMonths.usual),
-    purpose: '',
+    amount: last ? format.typedMoney(last.amount) : '',
+    termMonths: String(last?.termMonths ?? LOAN_LIMITS.termMonths.usual),
+    // An issued loan has served its purpose.
+    purpose: last && !isIssued(last) ? last.purpose : '',
   });
   const typed = useWatch({ control });
   const apply = useCommand('applyForLoan');
@@ -27,6 +31,7 @@ export function ApplicationScreen({ navigation }: ScreenProps<'Application'>): R
 
   return (
     <Screen title={t('title')} footer={<MoneyButton action={apply} title={t('send')} onPress={send} />}>
+      {last && last.status !== 'draft' && <Text color="faint">{t('fromLast')}</Text>}
       <FormMoney
         control={control}
         name="amount"
@@ -43,6 +48,17 @@ export function ApplicationScreen({ navigation }: ScreenProps<'Application'>): R
       <FormText control={control} name="purpose" multiline label={t('purpose')} hint={t('purposeHint')} />
       <PaymentCalculatorCard typed={typed} />
       <UnsavedGuard when={formState.isDirty && !apply.isSuccess} />
+    </Screen>
+  );
+}
+
+export function ApplicationScreen(props: Props): ReactNode {
+  const t = useStrings(applicationStrings);
+  const loans = useMyLoans();
+  if (loans.data) return <Application {...props} loans={loans.data} />;
+  return (
+    <Screen title={t('title')}>
+      <QueryContent query={loans}>{() => null}</QueryContent>
     </Screen>
   );
 }

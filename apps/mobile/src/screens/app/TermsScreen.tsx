@@ -7,9 +7,11 @@ import { PayoutAccountCard } from '@/features/application/PayoutAccountCard';
 import { applicationStrings } from '@/features/application/strings';
 import { TermsDetails } from '@/features/application/TermsDetails';
 import { TermsSummary } from '@/features/application/TermsSummary';
-import { usePayoutAccountForm } from '@/features/application/usePayoutAccountForm';
+import { usePayoutAccount } from '@/features/application/usePayoutAccount';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { MyLoanGate } from '@/features/myLoan/MyLoanGate';
+import { SavedAccountCard } from '@/features/wallet/BankAccountCards';
+import { useAccountForm } from '@/features/wallet/useAccountForm';
 import { useOperator } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -17,7 +19,8 @@ function Terms({ loan }: { loan: RatedLoan }): ReactNode {
   const t = useStrings(applicationStrings);
   const { goBack } = useNavigation();
   const accept = useMoneyAction('acceptTerms');
-  const { form, discardDraft } = usePayoutAccountForm(loan.id);
+  const saved = usePayoutAccount(loan.id).data;
+  const { form, discardDraft } = useAccountForm('payout-account');
   const start = form.handleSubmit((account) => accept.start({ loanId: loan.id, account }));
   const offered = stageOf(loan) === 'offered';
   return (
@@ -28,7 +31,7 @@ function Terms({ loan }: { loan: RatedLoan }): ReactNode {
       <QueryContent query={useOperator()}>
         {(operator) => <TermsSummary terms={quoteTerms(loan, tariffOf(operator))} />}
       </QueryContent>
-      {offered && <PayoutAccountCard loan={loan} form={form} />}
+      {offered ? <PayoutAccountCard loan={loan} form={form} /> : saved && <SavedAccountCard saved={saved} />}
       <MoneySheet
         action={accept}
         title={t('terms.accept')}

@@ -5,6 +5,7 @@ import { auditRefusals } from './audit';
 import { authRefusals } from './auth';
 import { bankRefusals } from './bank';
 import { commonRefusals } from './common';
+import { directoryRefusals } from './directory';
 import { identityRefusals } from './identity';
 import { investingRefusals } from './investing';
 import { loansRefusals } from './loans';
@@ -25,6 +26,7 @@ const wordings: RefusalWording<Failure> = {
   ...accountRefusals,
   ...auditRefusals,
   ...bankRefusals,
+  ...directoryRefusals,
   ...identityRefusals,
   ...investingRefusals,
   ...loansRefusals,

@@ -23,9 +23,21 @@ export const walletRefusals: RefusalWording<WalletRefusal> = {
     en: 'There is nothing to pay: the wallet is empty, or its owner has an open account.',
   },
   'owner-left-no-account': {
-    ru: 'Владелец не сохранил счёт для вывода. Он получит деньги, когда откроет новый аккаунт.',
-    en: 'The owner saved no bank account. They get the money when they open a new account.',
+    ru: 'Владелец не оставил счёта, на который можно перевести деньги. Он получит деньги, когда откроет новый аккаунт.',
+    en: 'The owner left no bank account that can be paid. They get the money when they open a new account.',
   },
+  'not-own-account': {
+    ru: 'Нужен собственный счёт получателя, а не общий счёт банка или счёт другого лица.',
+    en: 'Enter an account of your own, not a bank’s pooled account or someone else’s.',
+  },
+  'saved-account-unfit': {
+    ru: 'На сохранённый счёт нельзя перевести деньги: он открыт не на вас, или корсчёт не сходится с БИК. Укажите свой счёт заново.',
+    en: 'The saved account cannot be paid: it is not your own, or its correspondent account does not match the BIK. Enter your own account again.',
+  },
+  'payee-account-unfit': ({ payee }) => ({
+    ru: `${payee}: счёт открыт не на клиента, корсчёт неверен или банк закрыт. Клиент должен указать другой счёт. Если выплата уже в очереди, отклоните её.`,
+    en: `${payee}: the account is not the client’s own, its correspondent account is wrong, or its bank has closed. The client must name another. If the payout is queued, mark it as failed.`,
+  }),
   'operator-account': {
     ru: 'Это счёт платформы. Укажите свой счёт в банке.',
     en: 'This is the platform’s account. Enter your own bank account.',
