@@ -2,6 +2,7 @@ import { rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
 import { callSeconded } from '../../dev/driver/approvals';
 import { applyForLoan, publishLoan } from '../../dev/driver/loans';
+import { bankDetails } from '../../dev/driver/fictional';
 import { deposit, leaveMoneyBehind, repay, saveAccount, settlePayout } from '../../dev/driver/money';
 import { addApplicant, addBorrower, addInvestor, addStaff, setUpOperator } from '../../dev/driver/people';
 import type { Actor } from '../../dev/driver/platform';
@@ -195,7 +196,7 @@ describe('money that reaches a closed wallet', () => {
     const first = await addInvestor(platform, staff, { company: {} });
     const reopen = () => addInvestor(platform, staff, { company: { inn: first.inn } });
     await deposit(platform, staff, first, 700);
-    await saveAccount(platform, first);
+    await saveAccount(platform, first, bankDetails('company'));
     const { payoutId } = await platform.confirm(first, 'withdraw', { amount: 700 });
     await settlePayout(platform, staff, payoutId);
     await platform.call(first, 'closeAccount', {});

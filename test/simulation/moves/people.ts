@@ -26,6 +26,11 @@ async function onboard(world: World) {
   return world.call(user, 'submitKyc', kycAnswers(user.role, options));
 }
 
+function saveAccount(world: World) {
+  const investor = world.client('investor');
+  return world.act(investor, 'saveBankAccount', bankDetails(investor.kind));
+}
+
 function qualify(world: World) {
   const pending = world.some('qualifications', ({ status }) => status === 'pending');
   return pending
@@ -123,5 +128,5 @@ export const peopleMoves: Moves = {
   hire: [0.5, hire],
   askForPaper: [0.3, askForPaper],
   administer: [1.5, administer],
-  saveAccount: [2, (world) => world.act(world.client('investor'), 'saveBankAccount', bankDetails())],
+  saveAccount: [2, saveAccount],
 };
