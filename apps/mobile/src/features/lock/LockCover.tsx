@@ -1,23 +1,13 @@
 import { Button, Logo, Silence, Stack, Text, useStrings } from '@lepta/ui';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { CentredPage } from '@/components/CentredPage';
+import { Cover } from '@/components/Cover';
 import { useRuntime, useSaved } from '@/runtime';
 import { useLock } from './lock';
 import { lockStrings } from './strings';
 import { useLocked } from './useLocked';
-
-/** iOS will not present a modal while a sheet is open, and the cover must hide that too. */
-function Cover({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
-  return (
-    <Modal aria-label={label} statusBarTranslucent navigationBarTranslucent>
-      {children}
-    </Modal>
-  );
-}
 
 /** Hides the app until its owner is recognised. The screens beneath keep what was typed. */
 export function LockCover({ children }: { children: ReactNode }): ReactNode {
