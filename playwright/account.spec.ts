@@ -55,6 +55,7 @@ test('nothing sensitive reaches AsyncStorage, and sign-out leaves nothing for th
   await press(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await press(page, 'Sign in');
+  await expect(page.getByTestId('session-end')).toHaveCount(0);
   await expect.poll(() => stored(page, 'plain')).toBe('[]');
   await expect.poll(() => stored(page, 'secure')).not.toContain(first.id);
 
@@ -128,6 +129,8 @@ test('signing out everywhere signs the other device out at once', async ({ platf
     await expect(device.getByRole('button', { name: 'Register' })).toBeVisible();
     await expect.poll(() => stored(device, 'plain')).toBe('[]');
   }
+  await expect(page.getByTestId('session-end')).toContainText('You are signed out on all devices');
+  await expect(lost.getByTestId('session-end')).toContainText('You have been signed out');
 });
 
 test('closing lists what blocks it, and then closes the account', async ({ platform, phone }) => {
@@ -148,7 +151,7 @@ test('closing lists what blocks it, and then closes the account', async ({ platf
   await expect(page.getByText('can be closed')).toBeVisible();
   await press(page, 'Close account');
   await press(page, 'Close for good');
-  await expect(page.getByRole('button', { name: 'Register' })).toBeVisible();
+  await expect(page.getByTestId('session-end')).toContainText('Your account is closed');
   expect((await platform.store.need('users', borrower.id)).closedAt).not.toBeNull();
 });
 
@@ -174,8 +177,16 @@ test('a client moves their sign-in with a code to each contact', async ({ platfo
   await press(page, 'Change phone or e-mail');
   await page.getByLabel('New phone or e-mail').fill('8 900 000-22-22');
   await press(page, 'Get a code');
+  await page.route('**/client', (route) =>
+    route.request().postData()?.includes('confirmNewIdentifier') ? route.abort() : route.fallback(),
+  );
   await devices.enterCode(page);
+  await expect(page.getByRole('alert')).toContainText('did not respond');
+  await page.unrouteAll();
+  await press(page, 'Try again');
   await expect(page.getByText('Step 2 of 2')).toBeVisible();
+  await press(page, 'Back');
+  await press(page, 'Stay');
   await devices.enterCode(page, '+79000002222');
   await press(page, 'Done');
 

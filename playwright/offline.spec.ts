@@ -1,8 +1,10 @@
 import { rubles } from '@lepta/domain';
 import type { Page } from '@playwright/test';
+import { switchOnAutoInvest } from '../dev/driver/investing';
 import { deposit, saveAccount } from '../dev/driver/money';
 import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import type { Platform } from '../dev/driver/platform';
+import { press } from './support/actions';
 import { ports } from './support/devices';
 import { expect, test } from './support/test';
 
@@ -53,6 +55,79 @@ test('acceptance 11: in airplane mode Home shows saved data with the banner, and
   });
 });
 
+for (const [how, cut] of [
+  ['fail', (route) => route.abort()],
+  ['hang', () => {}],
+] as const)
+  test(`with a network on which requests ${how}, an idle Home says so, and catches up afterwards`, async ({
+    platform,
+    phone,
+  }) => {
+    const investor = await investorWith5000(platform);
+    const page = await phone(investor);
+    const balance = page.getByTestId('wallet-available');
+    const banner = page.getByTestId('offline-banner');
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('principalByMacro'));
+
+    for (const [restarts, before, after] of [
+      [false, '5 000 ₽', '6 000 ₽'],
+      [true, '6 000 ₽', '7 000 ₽'],
+    ] as const) {
+      await page.route(FIREBASE, cut);
+      if (restarts) {
+        await page.waitForFunction(() => JSON.stringify(localStorage).includes(':600000'));
+        await page.reload();
+      }
+      await expect(banner).toContainText('not responding');
+      await expect(balance).toContainText(before);
+      await expect(withdrawButton(page)).toBeDisabled();
+
+      await deposit(platform, await addStaff(platform), investor, rubles(1000));
+      await page.unrouteAll();
+      await expect(balance).toContainText(after);
+      await expect(banner).toBeHidden();
+      await expect(withdrawButton(page)).toBeEnabled();
+    }
+  });
+
+test('offline, auto-invest says why it stays on, and hidden balances wait to be saved', async ({
+  platform,
+  phone,
+}) => {
+  const investor = await investorWith5000(platform);
+  await switchOnAutoInvest(platform, investor);
+  const page = await phone(investor, { path: '/auto-invest' });
+  const autoInvest = page.getByRole('switch', { name: 'Invest automatically' });
+  const balance = page.getByTestId('wallet-available');
+  await expect(autoInvest).toBeChecked();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('principalByMacro'));
+
+  await page.context().setOffline(true);
+  await autoInvest.click();
+  await expect(page.getByRole('alert')).toContainText('You were offline');
+  await expect(autoInvest).toBeChecked();
+
+  await press(page, 'Back');
+  await press(page, 'Hide balances');
+  await page.route(FIREBASE, (route) => route.abort());
+  await page.context().setOffline(false);
+  await page.reload();
+  await expect(balance).toContainText('••••');
+
+  await page.unrouteAll();
+  await expect
+    .poll(() => platform.store.get('preferences', investor.id))
+    .toMatchObject({ hideBalances: true });
+  await expect(balance).toContainText('••••');
+
+  await test.step('once saved, it gives way to another device’s choice', async () => {
+    await platform.services.connection.firestore
+      .doc(`preferences/${investor.id}`)
+      .update({ hideBalances: false });
+    await expect(balance).toContainText('5 000 ₽');
+  });
+});
+
 test('a failed call disables money until the server answers again', async ({ platform, phone }) => {
   const page = await phone(await investorWith5000(platform), { path: '/withdraw' });
   await page.route(new RegExp(`:${ports.functions}/`), (route) => route.abort());
@@ -64,6 +139,7 @@ test('a failed call disables money until the server answers again', async ({ pla
   await page.unrouteAll();
   await expect(withdrawButton(page)).toBeEnabled();
   await expect(page.getByTestId('offline-banner')).toBeHidden();
+  await expect(page.getByRole('alert')).toContainText('The server did not respond');
 });
 
 for (const [arrives, outcome, left] of [
@@ -117,7 +193,9 @@ test('the sheet gets through a wrong code, a changed quote and a lost answer', a
 
   const { account } = await saveAccount(platform, investor);
   await enterCode(page);
-  await expect(page.getByRole('dialog')).toContainText(new RegExp(`changed.*${account.slice(-4)}`));
+  await expect(page.getByRole('dialog')).toContainText(
+    new RegExp(`changed: the bank account.*${account.slice(-4)}`),
+  );
 
   await page.route('**/withdraw', (route) => route.fetch().then(() => route.abort()));
   await enterCode(page);

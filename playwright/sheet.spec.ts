@@ -2,7 +2,7 @@ import { rubles } from '@lepta/domain';
 import type { Page, Route } from '@playwright/test';
 import { deposit, saveAccount } from '../dev/driver/money';
 import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
-import { press } from './support/actions';
+import { doubleTap, press } from './support/actions';
 import { expect, test } from './support/test';
 
 const STEPS = 4;
@@ -121,7 +121,7 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const)
     });
   });
 
-test('a sheet that awaits a money action’s answer comes back from a swipe', async ({
+test('a money sheet sends one code, and keeps it and its answer through stray gestures', async ({
   platform,
   phone,
   enterCode,
@@ -133,8 +133,20 @@ test('a sheet that awaits a money action’s answer comes back from a swipe', as
   await saveAccount(platform, investor);
   const page = await phone(investor, { path: '/withdraw', reducedMotion: 'no-preference' });
   await page.getByRole('textbox', { name: 'Amount' }).fill('1000');
+  const quotes = [];
+  page.on('request', (request) => request.url().endsWith('/withdraw') && quotes.push(request));
+  await doubleTap(page, 'Withdraw');
+  await restingTop(page);
+  expect(quotes).toHaveLength(1);
+
+  await page.touchscreen.tap(100, 20);
+  await press(page, 'Cancel this action');
   await press(page, 'Withdraw');
   await restingTop(page);
+  await drag(page, 280);
+  await expect(page.getByRole('button', { name: 'Cancel this action' })).toBeInViewport({ ratio: 1 });
+  await page.keyboard.press('Escape');
+  await titleOf(page).click({ trial: true });
 
   const held = new Promise<Route>((hold) => void page.route('**/withdraw', hold));
   await enterCode(page);

@@ -1,5 +1,7 @@
 import { MINUTE } from '@lepta/domain';
-import { addStaff, setUpOperator } from '../dev/driver/people';
+import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
+import { DevClock } from '../dev/stack/clock';
+import { doubleTap, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test('a newcomer registers by phone, chooses a role, and is still signed in after a restart', async ({
@@ -73,6 +75,53 @@ test('sign-in gives the reason for each refusal', async ({ platform, phone, inbo
   await platform.sweep();
   await type(code!);
   await expect(alert).toContainText('expired');
+});
+
+test('one code is sent, and can still be typed after going back or a restart', async ({
+  platform,
+  phone,
+  backoffice,
+  devices,
+  inbox,
+}) => {
+  const staff = await addStaff(platform);
+  const investor = await addInvestor(platform, staff);
+  for (const [page, { identifier }] of [
+    [await phone(null, { path: '/sign-in' }), investor],
+    [await backoffice(null), staff],
+  ] as const) {
+    const earlier = (await inbox.read(identifier)).length;
+    await page.getByTestId('identifier').fill(identifier);
+    await doubleTap(page, 'Get a code');
+    await expect(page.getByText('We sent a code')).toBeVisible();
+    await press(page, 'Back');
+    await page.reload();
+
+    // However long the restart took, it is too soon for another code.
+    await new DevClock(platform.services.connection.firestore).set(platform.now);
+    await page.getByTestId('identifier').fill(identifier);
+    await press(page, 'Get a code');
+    const countdown = page.getByRole('button', { name: /New code in/ });
+    await expect(countdown).not.toHaveText(await countdown.innerText());
+    expect(await inbox.read(identifier)).toHaveLength(earlier + 1);
+    await devices.enterCode(page, identifier);
+    await expect(page.getByTestId('otp-input-hidden')).toHaveCount(0);
+  }
+});
+
+test('a client who signs in with another contact is told that the account is new', async ({
+  platform,
+  phone,
+  signIn,
+}) => {
+  const investor = await addInvestor(platform, await addStaff(platform));
+  const page = await phone('+79000004321');
+  await expect(page.getByRole('status')).toContainText(/This is a new account.*43-21/);
+  await press(page, 'I have an account');
+  await expect(page.getByTestId('session-end')).toContainText('Sign in to your existing account');
+  await press(page, 'Sign in');
+  await signIn(page, investor);
+  await expect(page.getByTestId('wallet-available')).toBeVisible();
 });
 
 test('a stranger’s requests stop a new device, but not one that has signed out', async ({

@@ -100,8 +100,7 @@ test('a screen that fails to draw recovers with fresh data', async () => {
 
 test('a code that autofill delivers four times is submitted once', async () => {
   const onSubmit = jest.fn(async () => {});
-  const sent = { sentTo: 'a@lepta.test', expiresAt: sample.now, resendInSeconds: 30 };
-  render(<CodeEntry sent={sent} onSubmit={onSubmit} onResend={async () => {}} />);
+  render(<CodeEntry sentTo="a@lepta.test" resendAt={0} onSubmit={onSubmit} onResend={async () => {}} />);
   const field = screen.getByTestId('otp-input-hidden');
   await act(async () => {
     for (const code of ['123456', '123456', '123 456']) fireEvent.changeText(field, code);

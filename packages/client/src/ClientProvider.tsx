@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Client, Session } from './client';
 import { connectionOf, type Connection } from './connectivity';
@@ -7,6 +7,7 @@ import { connectionOf, type Connection } from './connectivity';
 const ClientContext = createContext<Client | null>(null);
 
 export function ClientProvider({ client, children }: { client: Client; children: ReactNode }): ReactElement {
+  useEffect(() => client.watch(), [client]);
   return (
     <ClientContext value={client}>
       <QueryClientProvider client={client.queries}>{children}</QueryClientProvider>

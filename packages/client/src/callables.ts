@@ -42,7 +42,7 @@ export async function callCommand<Name extends CommandName>(
   } catch (error) {
     const { details } = error as FunctionsError;
     if (isRefusal(details)) throw new Refused(details);
-    const commits = kind === 'once' || (kind === 'confirmed' && 'code' in request);
+    const commits = kind === 'once' || (kind === 'confirmed' && 'code' in request && !!request.code);
     throw new Unanswered(commits ? 'outcome-unknown' : 'unreachable', error);
   }
 }

@@ -1,19 +1,24 @@
-import { SECOND, type CommandName, type ReplyOf, type RequestOf } from '@lepta/domain';
+import { type CommandName, type ReplyOf, type RequestOf } from '@lepta/domain';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
-import type { Firestore } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 import { createStore, type StoreApi } from 'zustand';
 import { callCommand } from './callables';
 import { createConnectivity, type Connectivity } from './connectivity';
 import { refusalOf, Unanswered } from './failure';
 import type { FirebaseConnection } from './firebase';
+import { watchPulse, type Pulse } from './heartbeat';
 import { feedFromListeners } from './listeners';
+import { readCount } from './readers';
 
-const RECONNECT_EVERY = 5 * SECOND;
+/** `revoked` is any end that was not asked for on this device. */
+export type SessionEnd = 'sign-out' | 'everywhere' | 'closed' | 'other-account' | 'revoked';
 
 export interface Session {
   /** Null when signed out, and undefined until the stored sign-in has been read. */
   userId: string | null | undefined;
+  /** How the last session ended, until the next one begins. */
+  end: SessionEnd | null;
 }
 
 export interface Client {
@@ -25,17 +30,19 @@ export interface Client {
   call<Name extends CommandName>(name: Name, request: RequestOf<Name>): Promise<ReplyOf<Name>>;
   /** Takes the token that `verifyCode` returns. */
   signIn(token: string): Promise<void>;
-  signOut(): Promise<void>;
+  signOut(end?: SessionEnd): Promise<void>;
   /** What the token says of this sign-in, with its age by the device's own clock. Null when signed out. */
   readToken(): Promise<{ epoch: number; sessionAge: number } | null>;
-  /** Tries again whatever went unanswered. The client also does this by itself. */
+  /** Tries again whatever went unanswered. */
   reconnect(): Promise<void>;
+  /** Notices a lost connection and reconnects, until the returned function is called. */
+  watch(): () => void;
 }
 
 export function createClient(firebase: FirebaseConnection, newRequestId: () => string): Client {
   const { auth, firestore, functions } = firebase;
   const connectivity = createConnectivity();
-  const session = createStore<Session>(() => ({ userId: undefined }));
+  const session = createStore<Session>(() => ({ userId: undefined, end: null }));
 
   const onDatabaseAnswer = (): void => connectivity.setState({ databaseAnswers: true });
   const queries = new QueryClient({
@@ -53,7 +60,9 @@ export function createClient(firebase: FirebaseConnection, newRequestId: () => s
   });
   feedFromListeners(queries, firestore, onDatabaseAnswer);
 
-  onAuthStateChanged(auth, (user) => session.setState({ userId: user?.uid ?? null }));
+  onAuthStateChanged(auth, (user) =>
+    session.setState(user ? { userId: user.uid, end: null } : { userId: null }),
+  );
   session.subscribe(({ userId }, before) => {
     if (before.userId && before.userId !== userId) queries.clear();
   });
@@ -73,7 +82,7 @@ export function createClient(firebase: FirebaseConnection, newRequestId: () => s
     }
   };
 
-  async function reconnect(): Promise<void> {
+  async function retryUnanswered(): Promise<void> {
     const { functionsAnswer, databaseAnswers } = connectivity.getState();
     const tries: Promise<unknown>[] = [];
     if (!functionsAnswer) tries.push(call('ping', {}));
@@ -81,14 +90,29 @@ export function createClient(firebase: FirebaseConnection, newRequestId: () => s
     await Promise.allSettled(tries);
   }
 
-  let reconnecting: ReturnType<typeof setTimeout> | undefined;
-  connectivity.subscribe(({ hasNetwork, functionsAnswer, databaseAnswers }) => {
-    if (!hasNetwork || (functionsAnswer && databaseAnswers)) return;
-    reconnecting ??= setTimeout(() => {
-      reconnecting = undefined;
-      void reconnect();
-    }, RECONNECT_EVERY);
-  });
+  // A count always goes to the server, where a read may be answered by a listener's last snapshot.
+  const probe = (): Promise<number> => readCount(firestore, { collection: 'release' });
+
+  async function onPulse(pulse: Pulse): Promise<void> {
+    const wasLost = connectivity.getState().pulse === 'lost';
+    // Left alone, the SDK keeps a dead stream for minutes, and then waits up to one more before each new try.
+    if (pulse === 'lost') {
+      connectivity.setState({ pulse, databaseAnswers: false });
+      await disableNetwork(firestore);
+    } else if (pulse === 'answering') {
+      connectivity.setState({ pulse });
+      if (wasLost) await enableNetwork(firestore);
+      await retryUnanswered();
+    } else if (!wasLost) connectivity.setState({ pulse });
+  }
+
+  function reconnect(): Promise<void> {
+    if (connectivity.getState().pulse === 'answering') return retryUnanswered();
+    return probe().then(
+      () => onPulse('answering'),
+      () => undefined,
+    );
+  }
 
   return {
     firestore,
@@ -98,10 +122,15 @@ export function createClient(firebase: FirebaseConnection, newRequestId: () => s
     newRequestId,
     call,
     reconnect,
+    watch: () => watchPulse(probe, onPulse),
     async signIn(token) {
       await signInWithCustomToken(auth, token);
     },
-    signOut: () => signOut(auth),
+    signOut(end = 'sign-out') {
+      // The rules can refuse a session before or after the answer of the command that ended it.
+      if (end !== 'revoked' || !session.getState().end) session.setState({ end });
+      return signOut(auth);
+    },
     async readToken() {
       if (!auth.currentUser) return null;
       const { claims, authTime } = await auth.currentUser.getIdTokenResult();

@@ -1,8 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
+import type { Pulse } from './heartbeat';
 
 export interface Connectivity {
   hasNetwork: boolean;
+  pulse: Pulse;
   /** Whether the last call to a function was answered. */
   functionsAnswer: boolean;
   /** Whether the last read of the database was. */
@@ -11,14 +13,20 @@ export interface Connectivity {
 
 export type Connection = 'online' | 'offline' | 'unreachable';
 
-export function connectionOf({ hasNetwork, functionsAnswer, databaseAnswers }: Connectivity): Connection {
+export function connectionOf({
+  hasNetwork,
+  pulse,
+  functionsAnswer,
+  databaseAnswers,
+}: Connectivity): Connection {
   if (!hasNetwork) return 'offline';
-  return functionsAnswer && databaseAnswers ? 'online' : 'unreachable';
+  return pulse === 'answering' && functionsAnswer && databaseAnswers ? 'online' : 'unreachable';
 }
 
 export function createConnectivity(): StoreApi<Connectivity> {
   const store = createStore<Connectivity>(() => ({
     hasNetwork: onlineManager.isOnline(),
+    pulse: 'answering',
     functionsAnswer: true,
     databaseAnswers: true,
   }));

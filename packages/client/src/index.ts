@@ -1,3 +1,4 @@
+export * from './awaitedCode';
 export * from './client';
 export * from './ClientProvider';
 export * from './commandHooks';

@@ -14,10 +14,9 @@ import {
   sum,
   where,
   type Firestore,
-  type FirestoreError,
   type Query,
 } from 'firebase/firestore';
-import { Unanswered } from './failure';
+import { explain } from './failure';
 import {
   MOST_IN_A_FILTER,
   sortOf,
@@ -47,11 +46,6 @@ export function toQuery(firestore: Firestore, spec: AnyListSpec, after: Cursor =
     ...(after ? [startAfter(...after)] : []),
     ...(spec.limit ? [limit(spec.limit)] : []),
   );
-}
-
-function explain(error: FirestoreError): never {
-  if (error.code === 'unavailable') throw new Unanswered('unreachable', error);
-  throw error.code === 'permission-denied' ? new Refused({ reason: 'forbidden' }) : error;
 }
 
 // Offline, a plain read succeeds with what the SDK's empty cache holds. These ask the server, or fail.

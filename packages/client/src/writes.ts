@@ -1,9 +1,11 @@
 import type { Preferences } from '@lepta/domain';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { doc, runTransaction, type Firestore, type Transaction } from 'firebase/firestore';
 import { useClient } from './ClientProvider';
+import { explain, Unanswered } from './failure';
 import { unreadNotificationsOf } from './queries/account';
 import { readList } from './readers';
+import { useSend } from './useSend';
 
 const MARKS_A_COMMIT = 200;
 
@@ -11,7 +13,9 @@ type Write<Input> = (firestore: Firestore, input: Input) => Promise<void>;
 
 /** Unlike a plain write, a transaction fails when offline instead of waiting in the SDK's queue. */
 const writeNow = (firestore: Firestore, write: (transaction: Transaction) => void): Promise<void> =>
-  runTransaction(firestore, async (transaction) => void write(transaction), { maxAttempts: 1 });
+  runTransaction(firestore, async (transaction) => void write(transaction), { maxAttempts: 1 }).catch(
+    explain,
+  );
 
 // The rules let a client write its preferences, read marks and auto-invest's off switch, and nothing else.
 
@@ -42,6 +46,14 @@ export const switchAutoInvestOff: Write<string> = (firestore, userId) =>
   );
 
 export function useWrite<Input>(write: Write<Input>): UseMutationResult<void, Error, Input> {
-  const { firestore } = useClient();
-  return useMutation({ mutationFn: (input) => write(firestore, input) });
+  const { firestore, connectivity } = useClient();
+  return useSend(async (input) => {
+    if (!connectivity.getState().hasNetwork) throw new Unanswered('offline');
+    try {
+      await write(firestore, input);
+    } catch (error) {
+      if (error instanceof Unanswered) connectivity.setState({ databaseAnswers: false });
+      throw error;
+    }
+  });
 }

@@ -24,7 +24,7 @@ export function CommandDialog<Name extends PlainCommand>({
   onClose,
   ...dialog
 }: CommandDialogProps<Name>): ReactNode {
-  const { mutate, reset, isPending, error } = useCommand(command);
+  const { mutateAsync, reset, isPending, error } = useCommand(command);
 
   function close(): void {
     reset();
@@ -41,7 +41,8 @@ export function CommandDialog<Name extends PlainCommand>({
       {...dialog}
       loading={isPending}
       error={error}
-      onConfirm={() => mutate(input, { onSuccess: succeed, onError: () => onFailed?.() })}
+      // Live data can unmount the dialog before the answer comes, and `mutate` would then drop its callbacks.
+      onConfirm={() => mutateAsync(input).then(succeed, () => onFailed?.())}
       onClose={() => isPending || close()}
     />
   );

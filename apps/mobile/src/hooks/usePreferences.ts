@@ -1,26 +1,16 @@
-import { preferencesOf, savePreferences, useClient, useDocument, useSession, useWrite } from '@lepta/client';
-import type { Preferences } from '@lepta/domain';
+import { preferencesOf, useDocument, useSession } from '@lepta/client';
+import { useMemo } from 'react';
+import { useRuntime, useSaved } from '@/runtime';
+import type { Choices } from '@/stores/savedState';
 
-type Choices = Omit<Preferences, 'id'>;
-
-const NO_CHOICES: Choices = {};
-
-/** A change shows at once, offline too. One that could not be saved gives way when the server is heard again. */
+/** A change shows at once, offline too. The device keeps it until `useSendChoices` has saved it. */
 export function usePreferences(): [Choices | undefined, (changes: Choices) => void] {
   const { userId } = useSession();
-  const { queries } = useClient();
-  const spec = userId ? preferencesOf(userId) : null;
-  const { data, dataUpdatedAt } = useDocument(spec);
-  const write = useWrite(savePreferences);
-
-  function change(changes: Choices): void {
-    if (!spec) return;
-    queries.setQueryData(
-      ['document', spec],
-      { ...data, ...changes, id: spec.id },
-      { updatedAt: dataUpdatedAt },
-    );
-    write.mutate({ ...changes, id: spec.id });
-  }
-  return [data === null ? NO_CHOICES : data, change];
+  const { saved } = useRuntime();
+  const { data } = useDocument(userId ? preferencesOf(userId) : null);
+  const unsent = useSaved((state) => state.unsentChoices);
+  return [
+    useMemo(() => (data === undefined && !unsent ? undefined : { ...data, ...unsent }), [data, unsent]),
+    (changes) => void saved.save({ unsentChoices: { ...saved.getState().unsentChoices, ...changes } }),
+  ];
 }

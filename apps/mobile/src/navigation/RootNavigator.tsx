@@ -1,4 +1,4 @@
-import { refusalOf, useClient, useDocument, userById, useSession } from '@lepta/client';
+import { refusalOf, useClient, useConnection, useDocument, userById, useSession } from '@lepta/client';
 import {
   BalancesHiddenContext,
   commonStrings,
@@ -17,6 +17,7 @@ import { LostAnswerBanner } from '@/features/money/LostAnswerBanner';
 import { OfflineBanner } from '@/features/offline/OfflineBanner';
 import { SignOutButton } from '@/features/profile/SignOutButton';
 import { useMessageLanguage } from '@/features/profile/useMessageLanguage';
+import { useSendChoices } from '@/features/profile/useSendChoices';
 import { usePreferences } from '@/hooks';
 import { MeContext } from '@/hooks/useMe';
 import { linking } from './linking';
@@ -44,11 +45,13 @@ function SessionScreens(): ReactNode {
   const { userId } = useSession();
   const me = useDocument(userId ? userById(userId) : null);
   const [preferences] = usePreferences();
+  const online = useConnection() === 'online';
   useMessageLanguage();
+  useSendChoices();
 
   // The rules refuse a sign-in that began before its user signed out everywhere.
   const revoked = refusalOf(me.error) !== null;
-  useEffect(() => void (revoked && signOut()), [revoked, signOut]);
+  useEffect(() => void (revoked && signOut('revoked')), [revoked, signOut]);
 
   // While a new sign-in's user loads, the last screens stay.
   const [audience, setAudience] = useState<Audience | null>(null);
@@ -65,11 +68,7 @@ function SessionScreens(): ReactNode {
       </MeContext>
     );
   if (waiting)
-    return (
-      <CentredPage>
-        <Spinner size="large" />
-      </CentredPage>
-    );
+    return <CentredPage>{online ? <Spinner size="large" /> : <StateCard state="offline" />}</CentredPage>;
   return (
     <CentredPage>
       <QueryContent query={me}>

@@ -1,9 +1,11 @@
-import type { Language } from '@lepta/domain';
+import type { Language, Preferences } from '@lepta/domain';
 import type { ThemeChoice } from '@lepta/ui';
 import { getLocales } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { SecureStorage } from '@/services/services';
+
+export type Choices = Omit<Preferences, 'id'>;
 
 /** What the app remembers between runs, apart from the server's data. */
 export interface SavedState {
@@ -14,12 +16,15 @@ export interface SavedState {
   lockOnReturn: boolean;
   /** The money action whose code was sent, and whose answer has not come. */
   unsettledRequestId: string | null;
+  /** Preferences that were changed here, and have not reached the server. */
+  unsentChoices: Choices | null;
 }
 
 export const NOBODY = {
   userId: null,
   lockOnReturn: false,
   unsettledRequestId: null,
+  unsentChoices: null,
 } satisfies Partial<SavedState>;
 
 export interface SavedStore extends Pick<StoreApi<SavedState>, 'getState' | 'getInitialState' | 'subscribe'> {

@@ -1,4 +1,4 @@
-import { CODE_LENGTH, type CodeSent } from '@lepta/domain';
+import { CODE_LENGTH } from '@lepta/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
@@ -29,16 +29,16 @@ const strings = defineStrings('ui.code', {
 });
 
 function ResendButton({
-  after,
+  at,
   busy,
   onPress,
 }: {
-  after: number;
+  at: number;
   busy: boolean;
   onPress: () => unknown;
 }): ReactNode {
   const t = useStrings(strings);
-  const seconds = useCountdown(after);
+  const seconds = useCountdown(at);
   const title = seconds > 0 ? t('resendIn', { seconds }) : t('resend');
   return (
     <Button
@@ -52,20 +52,23 @@ function ResendButton({
 }
 
 interface CodeEntryProps {
-  sent: CodeSent;
+  sentTo: string;
+  /** When another code can be asked for, by the device's own clock. */
+  resendAt: number;
   /** A rejection is shown, and empties the boxes for another try. */
   onSubmit: (code: string) => Promise<unknown>;
-  /** Should lead to a new `sent`, which restarts the timer. A rejection is shown. */
+  /** Should lead to a new `resendAt`, which restarts the timer. A rejection is shown. */
   onResend: () => Promise<unknown>;
 }
 
 /** Takes a one-time code and submits it as its last digit arrives. */
-export function CodeEntry({ sent, onSubmit, onResend }: CodeEntryProps): ReactNode {
+export function CodeEntry({ sentTo, resendAt, onSubmit, onResend }: CodeEntryProps): ReactNode {
   const t = useStrings(strings);
   const { colors } = useTheme();
   const input = useRef<OtpInputRef>(null);
   // Autofill can deliver a code several times before the next render.
   const submitted = useRef<string>(null);
+  const resending = useRef(false);
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<Error | null>(null);
 
@@ -93,9 +96,17 @@ export function CodeEntry({ sent, onSubmit, onResend }: CodeEntryProps): ReactNo
     void attempt(() => onSubmit(code));
   }
 
+  async function resend(): Promise<void> {
+    if (resending.current) return;
+    resending.current = true;
+    clear();
+    await attempt(onResend);
+    resending.current = false;
+  }
+
   return (
     <Stack gap={16}>
-      <Text color="secondary">{t('sentTo', { sentTo: sent.sentTo })}</Text>
+      <Text color="secondary">{t('sentTo', { sentTo })}</Text>
       <OtpInput
         ref={input}
         numberOfDigits={CODE_LENGTH}
@@ -120,15 +131,7 @@ export function CodeEntry({ sent, onSubmit, onResend }: CodeEntryProps): ReactNo
         }}
       />
       <FailureBanner error={error} />
-      <ResendButton
-        key={sent.expiresAt}
-        after={sent.resendInSeconds}
-        busy={busy}
-        onPress={() => {
-          clear();
-          return attempt(onResend);
-        }}
-      />
+      <ResendButton key={resendAt} at={resendAt} busy={busy} onPress={resend} />
     </Stack>
   );
 }

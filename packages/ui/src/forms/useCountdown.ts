@@ -1,13 +1,14 @@
 import { SECOND } from '@lepta/domain';
 import { useEffect, useState } from 'react';
 
-/** The seconds left since mounting. It reads the clock, since timers stop while the user is away in their messages. */
-export function useCountdown(seconds: number): number {
-  const [left, setLeft] = useState(seconds);
+const secondsUntil = (end: number): number => Math.max(0, Math.ceil((end - Date.now()) / SECOND));
+
+/** It reads the device's clock, since timers stop while the user is away in their messages. */
+export function useCountdown(end: number): number {
+  const [left, setLeft] = useState(() => secondsUntil(end));
   useEffect(() => {
-    const end = Date.now() + seconds * SECOND;
-    const timer = setInterval(() => setLeft(Math.max(0, Math.ceil((end - Date.now()) / SECOND))), SECOND / 2);
+    const timer = setInterval(() => setLeft(secondsUntil(end)), SECOND / 2);
     return () => clearInterval(timer);
-  }, [seconds]);
+  }, [end]);
   return left;
 }

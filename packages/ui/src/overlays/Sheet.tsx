@@ -19,6 +19,8 @@ export interface SheetProps {
   subtitle?: string;
   /** Called by the close button, a swipe down, the scrim, Escape and Android's back. It may do nothing. */
   onClose: () => void;
+  /** Takes its place for all but the close button, where a slip of the finger would cost something. */
+  onDismiss?: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
   /** As a dialog, it has room for two columns. */
@@ -42,6 +44,7 @@ function OpenSheet({
   title,
   subtitle,
   onClose,
+  onDismiss = onClose,
   footer,
   large,
   children,
@@ -52,7 +55,7 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const wide = width >= DIALOG_FROM_WIDTH;
-  const swipe = useSwipeToClose(onClose);
+  const swipe = useSwipeToClose(onDismiss);
   const head = (
     <View style={styles.head}>
       <Heading
@@ -69,7 +72,7 @@ function OpenSheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={onDismiss}
     >
       <SurfacePaletteContext value={colors}>
         <Animated.View
@@ -83,12 +86,12 @@ function OpenSheet({
             <View
               style={StyleSheet.absoluteFill}
               onStartShouldSetResponder={() => true}
-              onResponderRelease={() => onClose()}
+              onResponderRelease={() => onDismiss()}
             />
             <Animated.View onLayout={swipe.onPanelLayout} style={[styles.shrink, swipe.panelStyle]}>
               <FadeInView
                 testID="sheet-panel"
-                onAccessibilityEscape={onClose}
+                onAccessibilityEscape={onDismiss}
                 style={[
                   styles.panel,
                   wide && styles.dialog,

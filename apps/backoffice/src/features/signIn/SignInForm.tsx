@@ -1,5 +1,13 @@
-import { DEVICE_KEY_ITEM, ensureDeviceKey, useClient } from '@lepta/client';
-import { identifierInput, type CodeSent, type Language } from '@lepta/domain';
+import {
+  DEVICE_KEY_ITEM,
+  ensureDeviceKey,
+  requestSignInCode,
+  useClient,
+  useConnection,
+  useSend,
+  type AwaitedCode,
+} from '@lepta/client';
+import { identifierInput } from '@lepta/domain';
 import {
   Banner,
   Button,
@@ -9,11 +17,11 @@ import {
   FormText,
   useLanguage,
   useStrings,
+  useZodForm,
 } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { Form } from '../../components';
-import { useCommandForm } from '../../hooks';
 import { signInStrings } from './strings';
 
 const schema = z.object({ identifier: identifierInput });
@@ -23,33 +31,32 @@ export function SignInForm(): ReactNode {
   const common = useStrings(commonStrings);
   const language = useLanguage();
   const { call, signIn, newRequestId } = useClient();
-  const [sent, setSent] = useState<CodeSent | null>(null);
-  const sender = (): { language: Language; deviceKey: string | null } => ({
-    language,
-    deviceKey: localStorage.getItem(DEVICE_KEY_ITEM),
-  });
-  const { form, submit, canSubmit, busy, error } = useCommandForm({
-    command: 'requestCode',
-    schema,
-    defaults: { identifier: '' },
-    input: (values) => ({ ...values, ...sender() }),
-    onDone: setSent,
-  });
+  const offline = useConnection() === 'offline';
+  const form = useZodForm(schema, { identifier: '' });
+  const [awaited, setAwaited] = useState<{ identifier: string; code: AwaitedCode } | null>(null);
 
-  async function verify(code: string): Promise<void> {
-    const deviceKey = await ensureDeviceKey(localStorage, newRequestId);
-    await signIn((await call('verifyCode', { ...form.getValues(), code, deviceKey })).token);
+  async function requestCode(identifier: string): Promise<void> {
+    const deviceKey = localStorage.getItem(DEVICE_KEY_ITEM);
+    setAwaited({ identifier, code: await requestSignInCode(call, { identifier, language, deviceKey }) });
   }
 
-  if (sent)
+  async function verify(identifier: string, code: string): Promise<void> {
+    const deviceKey = await ensureDeviceKey(localStorage, newRequestId);
+    await signIn((await call('verifyCode', { identifier, code, deviceKey })).token);
+  }
+
+  const request = useSend(requestCode);
+  const submit = form.handleSubmit(({ identifier }) => request.mutate(identifier));
+
+  if (awaited)
     return (
       <>
         <CodeEntry
-          sent={sent}
-          onSubmit={verify}
-          onResend={async () => setSent(await call('requestCode', { ...form.getValues(), ...sender() }))}
+          {...awaited.code}
+          onSubmit={(code) => verify(awaited.identifier, code)}
+          onResend={() => requestCode(awaited.identifier)}
         />
-        <Button variant="outline" title={common('back')} onPress={() => setSent(null)} />
+        <Button variant="outline" title={common('back')} onPress={() => setAwaited(null)} />
       </>
     );
   return (
@@ -63,9 +70,9 @@ export function SignInForm(): ReactNode {
         autoCapitalize="none"
         autoFocus
       />
-      {!canSubmit && <Banner tone="warning" icon="wifi-off" message={common('offline')} />}
-      <FailureBanner error={error} />
-      <Button title={t('getCode')} disabled={!canSubmit} loading={busy} onPress={submit} />
+      {offline && <Banner tone="warning" icon="wifi-off" message={common('offline')} />}
+      <FailureBanner error={request.error} />
+      <Button title={t('getCode')} disabled={offline} loading={request.isPending} onPress={submit} />
     </Form>
   );
 }

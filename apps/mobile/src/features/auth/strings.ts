@@ -21,6 +21,23 @@ export const authStrings = defineStrings('auth', {
     getCode: 'Получить код',
     codeTitle: 'Введите код',
     codeWarning: 'Никому не сообщайте код. Сотрудники Лепты его не спрашивают.',
+    newAccount: {
+      title: 'Это новый аккаунт',
+      hint: 'Он открыт на {{contact}}. Если вы уже клиент, войдите с прежним телефоном или e-mail.',
+      back: 'У меня есть аккаунт',
+    },
+    end: {
+      closed: { title: 'Аккаунт закрыт', hint: 'Вы вышли на всех устройствах. Спасибо, что были с нами.' },
+      everywhere: { title: 'Вы вышли на всех устройствах', hint: 'Чтобы продолжить, войдите снова.' },
+      'other-account': {
+        title: 'Войдите в прежний аккаунт',
+        hint: 'Укажите телефон или e-mail, на который раньше приходили коды. Второй контакт из анкеты для входа не подходит.',
+      },
+      revoked: {
+        title: 'Сеанс завершён',
+        hint: 'Так бывает после выхода на всех устройствах, смены входа или закрытия аккаунта. Если это были не вы, напишите в поддержку.',
+      },
+    },
     role: {
       title: 'Выберите роль',
       hint: 'Роль выбирают один раз. Для другой понадобится отдельный аккаунт.',
@@ -51,6 +68,26 @@ export const authStrings = defineStrings('auth', {
     getCode: 'Get a code',
     codeTitle: 'Enter the code',
     codeWarning: 'Never share the code. Lepta staff do not ask for it.',
+    newAccount: {
+      title: 'This is a new account',
+      hint: 'It was opened for {{contact}}. If you are already a client, sign in with the phone or e-mail you used before.',
+      back: 'I have an account',
+    },
+    end: {
+      closed: {
+        title: 'Your account is closed',
+        hint: 'You are signed out on all devices. Thank you for being with us.',
+      },
+      everywhere: { title: 'You are signed out on all devices', hint: 'Sign in again to continue.' },
+      'other-account': {
+        title: 'Sign in to your existing account',
+        hint: 'Enter the phone or e-mail that your codes came to before. The other contact in your identity check does not sign you in.',
+      },
+      revoked: {
+        title: 'You have been signed out',
+        hint: 'This follows a sign-out on all devices, a change of sign-in or closing the account. If that was not you, contact support.',
+      },
+    },
     role: {
       title: 'Choose your role',
       hint: 'You choose once. The other role needs a separate account.',

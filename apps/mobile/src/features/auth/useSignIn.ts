@@ -1,21 +1,26 @@
-import { DEVICE_KEY_ITEM, ensureDeviceKey, refusalOf, useClient } from '@lepta/client';
-import type { CodeSent } from '@lepta/domain';
+import {
+  DEVICE_KEY_ITEM,
+  ensureDeviceKey,
+  requestSignInCode,
+  useClient,
+  type AwaitedCode,
+} from '@lepta/client';
 import { useLanguage } from '@lepta/ui';
 import { create } from 'zustand';
 import { useServices } from '@/runtime';
 
-interface AwaitedCode {
+interface Awaited {
   identifier: string;
-  sent: CodeSent;
+  code: AwaitedCode;
 }
 
 /** Not a route's parameters, which would put the phone or e-mail into a link. */
-const useAwaitedCode = create<AwaitedCode | null>(() => null);
+const useAwaitedCode = create<Awaited | null>(() => null);
 
 export const forgetAwaitedCode = (): void => useAwaitedCode.setState(null);
 
 interface SignIn {
-  awaited: AwaitedCode | null;
+  awaited: Awaited | null;
   requestCode(identifier: string): Promise<void>;
   verifyCode(identifier: string, code: string): Promise<void>;
 }
@@ -28,14 +33,9 @@ export function useSignIn(): SignIn {
   return {
     awaited,
     async requestCode(identifier) {
-      try {
-        const deviceKey = await secureStorage.getItem(DEVICE_KEY_ITEM);
-        const sent = await call('requestCode', { identifier, language, deviceKey });
-        useAwaitedCode.setState({ identifier, sent });
-      } catch (error) {
-        // Someone who went back and came again can still use the code that they have.
-        if (refusalOf(error)?.reason !== 'resend-too-soon' || awaited?.identifier !== identifier) throw error;
-      }
+      const deviceKey = await secureStorage.getItem(DEVICE_KEY_ITEM);
+      const code = await requestSignInCode(call, { identifier, language, deviceKey });
+      useAwaitedCode.setState({ identifier, code });
     },
     async verifyCode(identifier, code) {
       const deviceKey = await ensureDeviceKey(secureStorage, newRequestId);

@@ -8,10 +8,11 @@ import {
   Sheet,
   Stack,
   StateMessage,
-  useFailureText,
+  Text,
+  useAnnounced,
   useStrings,
 } from '@lepta/ui';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useLocked } from '@/features/lock/useLocked';
 import { useSaved } from '@/runtime';
@@ -32,6 +33,18 @@ interface MoneySheetProps<Name extends MoneyCommand> {
   children?: ReactNode;
 }
 
+function GiveUp({ onPress }: { onPress: () => void }): ReactNode {
+  const t = useStrings(moneyStrings);
+  return (
+    <>
+      <Text {...useAnnounced([t('giveUp.hint')])} variant="caption" color="secondary" align="center">
+        {t('giveUp.hint')}
+      </Text>
+      <Button variant="outline" title={t('giveUp.title')} onPress={onPress} />
+    </>
+  );
+}
+
 /** The one sheet of every money action: its quote and code, then its result. */
 export function MoneySheet<Name extends MoneyCommand>({
   action,
@@ -43,15 +56,15 @@ export function MoneySheet<Name extends MoneyCommand>({
 }: MoneySheetProps<Name>): ReactNode {
   const t = useStrings(moneyStrings);
   const common = useStrings(commonStrings);
-  const failureText = useFailureText();
   const { lostAnswer } = useSettlement();
   const lost = useStore(lostAnswer);
   const unsettled = useSaved((state) => state.unsettledRequestId !== null);
   // On Android a sheet that opened while the app is locked would stand above the cover.
   const locked = useLocked();
+  const [dismissedId, setDismissedId] = useState<string | null>(null);
   if (locked) return null;
   if (!action.attempt) return children;
-  const { requestId, sent, quoteChanged, end } = action.attempt;
+  const { requestId, sent, code, changes, end } = action.attempt;
 
   function close(): void {
     // An answer is on its way. Once it is known to be lost, the banner takes over.
@@ -61,9 +74,15 @@ export function MoneySheet<Name extends MoneyCommand>({
     if (end?.status === 'done') onDone?.(end.result);
   }
 
-  const footer = end && <Button title={common(end.status === 'done' ? 'done' : 'close')} onPress={close} />;
+  const awaitsCode = !end && !lost && !unsettled;
+  const dismiss = awaitsCode ? (): void => setDismissedId(requestId) : close;
+  const footer = end ? (
+    <Button title={common(end.status === 'done' ? 'done' : 'close')} onPress={close} />
+  ) : (
+    awaitsCode && dismissedId === requestId && <GiveUp onPress={close} />
+  );
   return (
-    <Sheet visible title={title} onClose={close} footer={footer}>
+    <Sheet visible title={title} onClose={close} onDismiss={dismiss} footer={footer}>
       {end?.status === 'done' && (
         <Stack role="status" testID="money-done">
           <StateMessage state="success" {...done(sent.quote, end.result)} />
@@ -72,8 +91,12 @@ export function MoneySheet<Name extends MoneyCommand>({
       {end?.status === 'refused' && <FailureBanner error={end.refusal} />}
       {!end && (
         <>
-          {quoteChanged && (
-            <Banner tone="warning" message={failureText({ reason: 'quote-changed', quote: sent.quote })} />
+          {changes.length > 0 && (
+            <Banner
+              tone="warning"
+              title={t('changed.title', { parts: changes.map((part) => t(`part.${part}`)).join(', ') })}
+              message={t('changed.hint')}
+            />
           )}
           {quote(sent.quote)}
           {lost && (
@@ -84,7 +107,7 @@ export function MoneySheet<Name extends MoneyCommand>({
             />
           )}
           {lost !== 'unknown' && (
-            <CodeEntry key={requestId} sent={sent} onSubmit={action.confirm} onResend={action.resend} />
+            <CodeEntry key={requestId} {...code} onSubmit={action.confirm} onResend={action.resend} />
           )}
         </>
       )}

@@ -1,5 +1,6 @@
 import { refusalOf, Unanswered, type Client } from '@lepta/client';
 import { SECOND, type Done } from '@lepta/domain';
+import { focusManager } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
@@ -32,7 +33,8 @@ export function createSettlement(call: Client['call'], saved: SavedStore): Settl
   async function settle(requestId: string): Promise<Outcome> {
     while (saved.getState().unsettledRequestId === requestId) {
       lostAnswer.setState('unknown');
-      const outcome = await call('resolveRequest', { requestId }).catch(() => null);
+      const outcome =
+        focusManager.isFocused() && (await call('resolveRequest', { requestId }).catch(() => null));
       if (outcome) {
         lostAnswer.setState((lost) => lost && outcome.status);
         return outcome;

@@ -1,4 +1,4 @@
-import { refusalOf } from '@lepta/client';
+import { awaitCode, refusalOf, useSend, type AwaitedCode } from '@lepta/client';
 import type {
   CommandOfKind,
   Done,
@@ -10,9 +10,9 @@ import type {
   ResultOf,
 } from '@lepta/domain';
 import { useLanguage } from '@lepta/ui';
-import { hashKey, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useRuntime } from '@/runtime';
+import { quoteChanges, type QuotePart } from './quoteChanges';
 import { useSettlement } from './settlement';
 
 export type MoneyCommand = CommandOfKind<'confirmed'>;
@@ -22,8 +22,9 @@ interface Attempt<Name extends MoneyCommand> {
   requestId: string;
   input: InputOf<Name>;
   sent: Quoted<QuoteOf<Name>>;
-  /** The figures differ from those that the user saw first. */
-  quoteChanged: boolean;
+  code: AwaitedCode;
+  /** What differs from the quote that the user saw before. */
+  changes: QuotePart[];
   end?: Done<ResultOf<Name>> | { status: 'refused'; refusal: Refusal };
 }
 
@@ -36,7 +37,8 @@ export interface MoneyAction<Name extends MoneyCommand> {
   reset(): void;
   isDone: boolean;
   attempt: Attempt<Name> | null;
-  confirm(code: string): Promise<void>;
+  /** Resolves with whether the action went through. */
+  confirm(code: string): Promise<boolean>;
   resend(): Promise<void>;
   close(): void;
 }
@@ -62,23 +64,24 @@ export function useMoneyAction<Name extends MoneyCommand>(name: Name): MoneyActi
 
   async function quote(input: InputOf<Name>, requestId: string, earlier?: Attempt<Name>): Promise<void> {
     const sent = (await send(input, requestId)) as Quoted<QuoteOf<Name>>;
-    const quoteChanged = !!earlier && hashKey([earlier.sent.quote]) !== hashKey([sent.quote]);
+    const changes = earlier ? quoteChanges(name, earlier.sent.quote, sent.quote) : [];
     settlement.lostAnswer.setState(null);
     setDone(false);
-    setAttempt({ requestId, input, sent, quoteChanged });
+    setAttempt({ requestId, input, sent, code: awaitCode(sent), changes });
   }
 
-  async function confirm(current: Attempt<Name>, code: string): Promise<void> {
+  async function confirm(current: Attempt<Name>, code: string): Promise<boolean> {
     const { input, requestId } = current;
     try {
       const end = await settlement.confirm(
         requestId,
         () => send(input, requestId, code) as Promise<Done<unknown>>,
       );
-      if (end.status !== 'done') return;
+      if (end.status !== 'done') return false;
       services.vibrate('success');
       setDone(true);
       setAttempt({ ...current, end: end as Done<ResultOf<Name>> });
+      return true;
     } catch (error) {
       services.vibrate('error');
       const refusal = refusalOf(error);
@@ -86,10 +89,11 @@ export function useMoneyAction<Name extends MoneyCommand>(name: Name): MoneyActi
       // A code is bound to its quote, so new figures take a new request.
       if (refusal.reason === 'quote-changed') await quote(input, client.newRequestId(), current);
       else setAttempt({ ...current, end: { status: 'refused', refusal } });
+      return false;
     }
   }
 
-  const starting = useMutation({ mutationFn: (input: InputOf<Name>) => quote(input, client.newRequestId()) });
+  const starting = useSend((input: InputOf<Name>) => quote(input, client.newRequestId()));
 
   return {
     start: (input) => starting.mutate(input),
@@ -98,9 +102,7 @@ export function useMoneyAction<Name extends MoneyCommand>(name: Name): MoneyActi
     reset: starting.reset,
     isDone,
     attempt,
-    async confirm(code) {
-      if (attempt) await confirm(attempt, code);
-    },
+    confirm: async (code) => attempt !== null && confirm(attempt, code),
     async resend() {
       if (attempt) await quote(attempt.input, attempt.requestId, attempt);
     },

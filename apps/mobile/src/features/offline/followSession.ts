@@ -13,9 +13,11 @@ export async function followSession({ client, saved, services }: Runtime): Promi
   let deleteCopy = owner ? await openSavedCopy(client.queries, owner) : null;
 
   async function handOver(): Promise<void> {
-    const { userId } = client.session.getState();
+    const { userId, end } = client.session.getState();
     if (userId === undefined || userId === owner) return;
     if (owner) {
+      // Firebase Auth drops a revoked sign-in by itself.
+      if (!userId && !end) client.session.setState({ end: 'revoked' });
       await Promise.all([deleteCopy?.(), deleteDrafts(services.secureStorage, owner)]);
       client.queries.removeQueries({ type: 'inactive' });
       services.files.clear();

@@ -50,7 +50,7 @@ export function CloseAccountScreen({ navigation }: ScreenProps<'CloseAccount'>):
         title={t('ask')}
         message={t('askHint')}
         confirmTitle={t('confirm')}
-        onDone={signOut}
+        onDone={() => signOut('closed')}
         onFailed={review.refetch}
         onClose={() => setAsking(false)}
       />

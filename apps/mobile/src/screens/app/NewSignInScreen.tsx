@@ -15,7 +15,7 @@ import {
   useZodForm,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components';
+import { Screen, UnsavedGuard } from '@/components';
 import { HoldBanner, useMoneyAction, type MoneyAction } from '@/features/money';
 import { newSignInStrings } from '@/features/profile/newSignInStrings';
 import { useMe } from '@/hooks';
@@ -27,19 +27,25 @@ interface Steps {
 }
 
 function CodeStep({ allow, confirm }: Steps): ReactNode {
+  const common = useStrings(commonStrings);
   const attempt = confirm.attempt ?? allow.attempt;
   if (attempt?.end?.status === 'refused') return <FailureBanner error={attempt.end.refusal} />;
-  if (confirm.error) return <FailureBanner error={confirm.error} />;
+  if (attempt && confirm.error)
+    return (
+      <>
+        <FailureBanner error={confirm.error} />
+        <Button title={common('retry')} onPress={() => confirm.start(attempt.input)} />
+      </>
+    );
   if (!attempt || attempt.end) return <Spinner />;
-  const { requestId, sent, input } = attempt;
+  const { requestId, input } = attempt;
   const step = confirm.attempt ? confirm : allow;
 
   async function submit(code: string): Promise<void> {
-    await step.confirm(code);
-    if (step === allow) confirm.start(input);
+    if ((await step.confirm(code)) && step === allow) confirm.start(input);
   }
 
-  return <CodeEntry key={requestId} sent={sent} onSubmit={submit} onResend={step.resend} />;
+  return <CodeEntry key={requestId} {...attempt.code} onSubmit={submit} onResend={step.resend} />;
 }
 
 export function NewSignInScreen({ navigation }: ScreenProps<'NewSignIn'>): ReactNode {
@@ -82,6 +88,7 @@ export function NewSignInScreen({ navigation }: ScreenProps<'NewSignIn'>): React
           <CodeStep allow={allow} confirm={confirm} />
         </Card>
         <Button variant="outline" title={t('again')} disabled={confirm.isPending} onPress={startAgain} />
+        <UnsavedGuard when={!(confirm.attempt ?? allow.attempt)?.end} />
       </Screen>
     );
   return (

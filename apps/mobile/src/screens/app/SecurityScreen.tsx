@@ -64,7 +64,7 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactNo
         title={t('everywhere.title')}
         message={t('everywhere.message')}
         confirmTitle={t('everywhere.confirm')}
-        onDone={signOut}
+        onDone={() => signOut('everywhere')}
         onClose={() => setAsking(false)}
       />
     </Screen>

@@ -1,4 +1,3 @@
-import { formatIdentifier } from '@lepta/domain';
 import { Banner, CodeEntry, useStrings } from '@lepta/ui';
 import { useEffect, type ReactNode } from 'react';
 import { Screen } from '@/components';
@@ -16,7 +15,7 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>): ReactNode {
     <Screen title={t('codeTitle')}>
       {awaited && (
         <CodeEntry
-          sent={{ ...awaited.sent, sentTo: formatIdentifier(awaited.identifier) }}
+          {...awaited.code}
           onSubmit={(code) => verifyCode(awaited.identifier, code)}
           onResend={() => requestCode(awaited.identifier)}
         />

@@ -1,17 +1,19 @@
 import { useClient, useCommand } from '@lepta/client';
-import { ROLES, type Role } from '@lepta/domain';
-import { Button, commonStrings, FailureBanner, IconButton, Stack, Text, useStrings } from '@lepta/ui';
+import { formatIdentifier, ROLES, type Role } from '@lepta/domain';
+import { Banner, Button, commonStrings, FailureBanner, IconButton, Stack, Text, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { Screen } from '@/components';
 import { RoleOption } from '@/features/auth/RoleOption';
 import { authStrings } from '@/features/auth/strings';
 import { profileStrings } from '@/features/profile/strings';
+import { useMe } from '@/hooks';
 
 export function RoleScreen(): ReactNode {
   const t = useStrings(authStrings);
   const account = useStrings(profileStrings);
   const common = useStrings(commonStrings);
   const { signOut } = useClient();
+  const { identifier } = useMe();
   const choose = useCommand('chooseRole');
   const [role, setRole] = useState<Role | null>(null);
   return (
@@ -27,6 +29,18 @@ export function RoleScreen(): ReactNode {
         />
       }
     >
+      <Banner
+        icon="account-plus-outline"
+        title={t('newAccount.title')}
+        message={t('newAccount.hint', { contact: formatIdentifier(identifier) })}
+      >
+        <Button
+          variant="outline"
+          size="sm"
+          title={t('newAccount.back')}
+          onPress={() => signOut('other-account')}
+        />
+      </Banner>
       <Text color="secondary">{t('role.hint')}</Text>
       <Stack role="radiogroup" aria-label={t('role.title')}>
         {ROLES.map((option) => (

@@ -1,6 +1,6 @@
+import { useSend } from '@lepta/client';
 import { commands } from '@lepta/domain';
 import { Button, FailureBanner, FormText, Text, useStrings, useZodForm } from '@lepta/ui';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { Screen } from '@/components';
 import { authStrings } from '@/features/auth/strings';
@@ -12,7 +12,7 @@ const schema = commands.requestCode.input.pick({ identifier: true });
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
   const t = useStrings(authStrings);
   const form = useZodForm(schema, { identifier: '' });
-  const request = useMutation({ mutationFn: useSignIn().requestCode });
+  const request = useSend(useSignIn().requestCode);
   useEffect(() => forgetAwaitedCode, []);
 
   const submit = form.handleSubmit(({ identifier }) => {

@@ -3,6 +3,7 @@ import { Button, Hero, Logo, Stack, Text, useLanguage, useStrings } from '@lepta
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { RegulatoryCard } from '@/features/auth/RegulatoryCard';
+import { SessionEndBanner } from '@/features/auth/SessionEndBanner';
 import { authStrings } from '@/features/auth/strings';
 import { StatsCard } from '@/features/stats/StatsCard';
 import type { ScreenProps } from '@/navigation/routes';
@@ -31,6 +32,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         </>
       }
     >
+      <SessionEndBanner />
       <Hero>
         <Stack gap={8}>
           <Text role="heading" aria-level={1} variant="title">

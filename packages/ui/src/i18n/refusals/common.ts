@@ -25,8 +25,8 @@ export const commonRefusals: RefusalWording<CommonRefusal> = {
     en: 'This request was already sent with other details. Start again.',
   },
   'quote-changed': {
-    ru: 'Сумма изменилась. Проверьте новые условия и подтвердите ещё раз.',
-    en: 'The amount has changed. Check the new figures and confirm again.',
+    ru: 'Условия изменились. Проверьте их и подтвердите ещё раз.',
+    en: 'The details have changed. Check them and confirm again.',
   },
   busy: {
     ru: 'Сервер занят, ничего не изменилось. Повторите через несколько секунд.',

@@ -5,18 +5,19 @@ export interface NetworkFailure {
   reason: 'offline' | 'unreachable' | 'outcome-unknown' | 'unexpected';
 }
 
+/** In the past tense, since they stay on screen after the connection is back. */
 export const networkFailures: RefusalWording<NetworkFailure> = {
   offline: {
-    ru: 'Нет связи. Подключитесь к интернету и повторите.',
-    en: 'You are offline. Connect to the internet and try again.',
+    ru: 'Запрос не отправлен: не было связи. Проверьте подключение и повторите.',
+    en: 'You were offline, so this was not sent. Check your connection and try again.',
   },
   unreachable: {
-    ru: 'Сервер не отвечает. Проверьте связь и повторите.',
-    en: 'The server is not responding. Check your connection and try again.',
+    ru: 'Сервер не ответил. Проверьте связь и повторите.',
+    en: 'The server did not respond. Check your connection and try again.',
   },
   'outcome-unknown': {
-    ru: 'Ответ не пришёл, и результат пока неизвестен. Дважды операция не пройдёт.',
-    en: 'No answer came, so the outcome is not known yet. It cannot go through twice.',
+    ru: 'Ответ не пришёл, и результат неизвестен. Повторите: дважды операция не пройдёт.',
+    en: 'No answer came, so the outcome is not known. Try again: it cannot go through twice.',
   },
   unexpected: { ru: 'Что-то пошло не так. Попробуйте ещё раз.', en: 'Something went wrong. Try again.' },
 };
