@@ -116,21 +116,26 @@ test('the lock and hidden balances outlast a restart', async ({ platform, phone 
   await expect(page.getByTestId('wallet-available')).toContainText('••••');
 });
 
-test('signing out everywhere signs the other device out at once', async ({ platform, phone }) => {
+test('signing out everywhere signs the other devices out, and each says so', async ({ platform, phone }) => {
   const investor = await addInvestor(platform, await addStaff(platform));
   const lost = await phone(investor);
   await expect(lost.getByTestId('wallet-available')).toBeVisible();
+  const switchedOff = await phone(investor);
+  await expect(switchedOff.getByTestId('wallet-available')).toBeVisible();
+  await switchedOff.goto('about:blank');
   const page = await phone(investor, { path: '/security' });
 
   await press(page, 'Sign out on all devices');
   await press(page, 'Sign out everywhere');
+  await expect(page.getByTestId('session-end')).toContainText('You are signed out on all devices');
+  await switchedOff.goto('/home');
 
-  for (const device of [page, lost]) {
+  for (const device of [page, lost, switchedOff]) {
     await expect(device.getByRole('button', { name: 'Register' })).toBeVisible();
     await expect.poll(() => stored(device, 'plain')).toBe('[]');
   }
-  await expect(page.getByTestId('session-end')).toContainText('You are signed out on all devices');
-  await expect(lost.getByTestId('session-end')).toContainText('You have been signed out');
+  for (const device of [lost, switchedOff])
+    await expect(device.getByTestId('session-end')).toContainText('You have been signed out');
 });
 
 test('closing lists what blocks it, and then closes the account', async ({ platform, phone }) => {
