@@ -1,37 +1,50 @@
 import { useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useServices } from '@/runtime';
-import { draftKey, type DraftName } from '@/stores/drafts';
+import { draftKey, openDraft, saveDraft, type DraftName } from '@/stores/drafts';
+import { useDraftBasis } from './useDraftBasis';
 import { useMe } from './useMe';
 
-/** Keeps what is typed into a form in secure storage. Call the returned function once the form is sent. */
+/**
+ * Keeps what is typed into a form in secure storage, until the form is sent from this device or another.
+ * Call the returned function once it is sent from here.
+ */
 export function useFormDraft<Values extends FieldValues>(
   name: DraftName,
   { reset, subscribe }: Pick<UseFormReturn<Values>, 'reset' | 'subscribe'>,
 ): () => void {
   const { secureStorage } = useServices();
   const key = draftKey(useMe().id, name);
-  const stopSaving = useRef<() => void>(undefined);
+  const basis = useDraftBasis(name);
+  const stage = useRef<'untouched' | 'restored' | 'typed' | 'sent'>('untouched');
 
   useEffect(() => {
-    let typed = false;
-    void secureStorage.getItem(key).then((draft) => {
-      if (draft && !typed)
-        reset((values) => ({ ...values, ...JSON.parse(draft) }), { keepDefaultValues: true });
+    if (basis === undefined) return;
+    let current = true;
+    void openDraft(secureStorage, key, basis).then((draft) => {
+      if (!current || stage.current === 'typed' || stage.current === 'sent') return;
+      if (draft) reset((values) => ({ ...values, ...draft }), { keepDefaultValues: true });
+      else if (stage.current === 'restored') reset();
+      stage.current = draft ? 'restored' : 'untouched';
     });
-    stopSaving.current = subscribe({
-      formState: { values: true },
-      callback: ({ values, name: field }) => {
-        if (!field) return;
-        typed = true;
-        void secureStorage.setItem(key, JSON.stringify(values));
-      },
-    });
-    return stopSaving.current;
-  }, [secureStorage, key, reset, subscribe]);
+    return () => void (current = false);
+  }, [secureStorage, key, basis, reset]);
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, name: field }) => {
+          if (!field || stage.current === 'sent') return;
+          stage.current = 'typed';
+          void saveDraft(secureStorage, key, basis ?? null, values);
+        },
+      }),
+    [secureStorage, key, basis, subscribe],
+  );
 
   return () => {
-    stopSaving.current?.();
+    stage.current = 'sent';
     void secureStorage.removeItem(key);
   };
 }

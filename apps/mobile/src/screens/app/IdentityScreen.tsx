@@ -7,13 +7,12 @@ import { identityStrings } from '@/features/identity/strings';
 import { useSentIdentity } from '@/features/identity/useSentIdentity';
 import { useMe } from '@/hooks';
 
-export function IdentityScreen(): ReactNode {
+function IdentityCheck(): ReactNode {
   const t = useStrings(identityStrings);
   const me = useMe();
   const sent = useSentIdentity();
   return (
-    // A new status starts again from the top, where it is announced.
-    <Screen key={me.kycStatus} title={t('title')}>
+    <Screen title={t('title')}>
       <IdentityBanner />
       {me.kycStatus === 'none' ? (
         <IdentityForm />
@@ -30,4 +29,10 @@ export function IdentityScreen(): ReactNode {
       )}
     </Screen>
   );
+}
+
+export function IdentityScreen(): ReactNode {
+  const { kycStatus, kycSubmittedAt } = useMe();
+  // A new status or check is read afresh, and starts from the top, where it is announced.
+  return <IdentityCheck key={`${kycStatus} ${kycSubmittedAt}`} />;
 }
