@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import type { BankDetails } from '../bank/model';
 import { accountFitsBik, corrAccountFitsBik } from './controlDigits';
+import { bankNameInput } from './names';
 import { problem, type Problem } from './problems';
 import { bareNumber, digitsInput } from './registry';
-import { textInput } from './text';
 
 const RUBLE_ACCOUNT = /^\d{5}810/;
 /** A public body's account with the Federal Treasury. It writes rubles as 643, and has no control key. */
@@ -42,7 +42,6 @@ export const bankAccountInput = z
   .object({ bik: bikInput, account: accountNumberInput })
   .refine((bank) => isAccountAt(bank.bik, bank.account), keyOf('account', 'account'));
 
-const bankNameInput = textInput(160);
 const corrAccountInput = digitsInput(20, 'corr-account');
 
 /** All that a payment order needs of any payee's bank or treasury office: to `BankDetails`. */
@@ -79,6 +78,11 @@ export const ownAccountInput = (holder: HolderKind): z.ZodType<BankDetails, Bank
     keyOf('account', `${holder}-account`),
   );
 
-/** The problem that stops a stored account from being paid: an earlier release saved it under looser rules. */
+/**
+ * The problem that stops a stored account from being paid: an earlier release saved it under looser rules.
+ * The bank's name never does, since an order respells it.
+ */
 export const faultOf = (holder: HolderKind, details: BankDetails): string | undefined =>
-  ownAccountInput(holder).safeParse(details).error?.issues[0]?.message;
+  ownAccountInput(holder)
+    .safeParse(details)
+    .error?.issues.find(({ path }) => path[0] !== 'bankName')?.message;

@@ -153,6 +153,18 @@ test('bank details report a wrong control key while other fields are still empty
   );
 });
 
+test('a bank’s name that no order can hold is refused, but does not stop a stored account', () => {
+  const details = {
+    bik,
+    account: '40817810800000000001',
+    bankName: 'Ак Барс Бәнк',
+    corrAccount: '30101810600000000123',
+  };
+  expect(read(inputs.bankDetailsInput, details)).toBe(`!unwritable:${0x4d9}`);
+  expect(inputs.faultOf('person', details)).toBeUndefined();
+  expect(inputs.faultOf('company', details)).toBe('company-account');
+});
+
 test('a message that is no problem key reads as invalid', () => {
   expect(inputs.readProblem('out-of-range:0.5:20')).toEqual({ key: 'out-of-range', figures: [0.5, 20] });
   expect(inputs.readProblem('Too big: expected 3')).toEqual({ key: 'invalid', figures: [] });

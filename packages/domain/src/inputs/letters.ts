@@ -5,9 +5,9 @@ const swapping = (from: string, to: string): ((text: string) => string) => {
 };
 
 /** Windows-1251, in which payment orders go to the bank. */
-const IN_ORDERS = String.raw` -~\u00a0Ё-ЌЎ-яё-ќўџҐґ«»„“”‚‘’‹›–—…№§©®™°±·•€`;
+const IN_ORDERS = String.raw` -~\u00a0Ё-ЌЎ-яё-ќўџҐґ«»„“”‚‘’‹›–—…№§©®™°±·•€¤¦¬µ¶†‡‰`;
 /** The typeface of the PDFs has all of those, and these. */
-const IN_PAPERS = String.raw`${IN_ORDERS}¡-¬®-ſЀ-џҊ-ӿ₽₸₴‰′″⅓⅔←-↙−≈≠≤≥`;
+const IN_PAPERS = String.raw`${IN_ORDERS}¡-¬®-ſЀ-џҊ-ӿ₽₸₴′″⅓⅔←-↙−≈≠≤≥`;
 
 export const UNWRITABLE = new RegExp(`[^${IN_ORDERS}]`, 'gu');
 export const UNPRINTABLE = new RegExp(`[^${IN_PAPERS}]`, 'gu');

@@ -14,10 +14,14 @@ const without = (input: z.ZodString, characters: RegExp, wrong: Problem): z.ZodS
 export const printedTextInput = (max: number): z.ZodString =>
   without(textInput(max).overwrite(mendSigns), UNPRINTABLE, 'unprintable').min(1, problem('required'));
 
-/** A company's or a bank's name, which goes into PDFs and payment orders as it is. */
-export const nameInput = without(textInput(160).overwrite(mendName), UNWRITABLE, 'unwritable')
-  .min(1, problem('required'))
-  .refine((name) => !mixesAlphabets(name), problem('mixed-alphabets'));
+/** It goes into payment orders as it is. Every name in the BIK directory passes, even one that mixes alphabets. */
+export const bankNameInput = without(textInput(160).overwrite(mendName), UNWRITABLE, 'unwritable').min(
+  1,
+  problem('required'),
+);
+
+/** A client's or the operator's name, for PDFs and payment orders. */
+export const nameInput = bankNameInput.refine((name) => !mixesAlphabets(name), problem('mixed-alphabets'));
 
 const NAME_WORD = String.raw`\p{L}[\p{L}'’.–—-]*`;
 
