@@ -58,6 +58,8 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   const adminDesk = await backoffice(admin, { path: '/approvals' });
   await expect(adminDesk.getByRole('row', { name: investor.name })).toContainText('New account');
   await carryOut(adminDesk, 'Approve');
+  await openDesk(adminDesk, 'Overview');
+  await expect(adminDesk.getByRole('button', { name: 'Unpaid batches' })).toContainText('1');
   await page.getByRole('radio', { name: 'Batches' }).click();
 
   const file = await savedBy(page, () => carryOut(page, 'Export for the bank'));
@@ -66,9 +68,13 @@ test('a treasurer’s day ends with no difference', async ({ platform, backoffic
   expect(orders).toEqual(
     expect.arrayContaining(['Сумма=1200.00', 'Сумма=300.00', `Получатель1=${stranger.name}`]),
   );
-  expect(await exportCsv(page)).toContain(`${investor.name};Withdrawal;01.03.2027;1200,00;In a batch`);
+  expect((await exportCsv(page)).join()).toContain(
+    `${investor.name};Withdrawal;01.03.2027;1200,00;In a batch;2;;MT-`,
+  );
 
   await openDesk(page, 'Statements');
+  await expect(page.getByRole('row', { name: stranger.name })).toContainText('Returned');
+  await expect(page.getByRole('button', { name: 'Resolve unmatched' })).toBeHidden();
   // A colleague's upload heads the queue, and leaves the open statement where it is.
   await expect(page.getByTestId('outcome-deposit')).toBeVisible();
   await uploadStatement(platform, admin, await statementFile(platform, []));

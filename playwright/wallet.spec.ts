@@ -82,8 +82,25 @@ test('a withdrawal goes to a saved account, and comes back if it fails', async (
 
   const desk = await backoffice(staff, { path: '/payouts' });
   await expect(desk.getByText('The client changed the account shortly before asking')).toBeVisible();
-  await carryOut(desk, 'Mark as failed', { Reason: 'The account is closed' });
+  const history = await phone(investor, { path: '/history' });
+  await history.getByRole('button', { name: /^Withdrawal\b.*Pending/ }).click();
+  await expect(history.getByRole('dialog')).toContainText(details.account.slice(-4));
+
+  const reason = 'The receiving account is closed or blocked';
+  await press(desk, 'Mark as failed');
+  const dialog = desk.getByRole('dialog');
+  await fill(dialog, { Reason: 'Ticket 77' });
+  await dialog.getByRole('radio', { name: reason }).click();
+  await press(dialog, 'Mark as failed');
   await expect(page.getByTestId('wallet-available')).toContainText('5 000 ₽');
+  await expect(history.getByRole('dialog')).toContainText(reason);
+  await history.goto('/notifications');
+  await expect(history.getByText(reason)).toBeVisible();
+
+  await press(page, 'Withdraw');
+  await expect(page.getByText(reason)).toBeVisible();
+  await press(page, 'Change the account');
+  await expect(page.getByLabel('Account number')).toBeVisible();
 });
 
 test('a reversed deposit that was withdrawn takes two people, and leaves a debt', async ({

@@ -1,6 +1,8 @@
 import { DAY } from '@lepta/domain';
 import { describe, expect } from 'vitest';
-import { paidIn, statementFile, uploadStatement } from '../../dev/driver/statements';
+import { callSeconded } from '../../dev/driver/approvals';
+import { bankDetails } from '../../dev/driver/fictional';
+import { importStatement, paidIn, statementFile, uploadStatement } from '../../dev/driver/statements';
 import { byHand, stranger, test } from '../support/bank';
 import { refusalOf } from '../support/platform';
 
@@ -66,6 +68,49 @@ describe('a day that comes in parts', () => {
     const files = { morning: [[early], 0], evening: [[late], 100], whole: [[early, late], 0] };
     await byHand(platform, desk, late);
     for (const part of order) await desk.import(...files[part]);
+    expect(await platform.call(desk.staff, 'reconcile', {})).toMatchObject({ difference: 0 });
+  });
+
+  test.for(['a deposit on the other', 'a transfer between them'])(
+    'reconciles against its end with two accounts and %s',
+    async (other, { platform, desk }) => {
+      const { staff, investor, operator } = desk;
+      const [early, late, elsewhere] = [100, 5, 40].map((amount) =>
+        paidIn(investor, amount, investor.reference),
+      );
+      const holder = { name: operator.legalName, inn: operator.inn };
+      const bank = bankDetails('company', 77);
+      const move = { amount: 30, purpose: 'Перевод остатка', number: '9' };
+      const [leaving, arriving] = other.includes('transfer')
+        ? [[{ ...move, payee: { ...bank, ...holder } }], { ...move, payer: { ...operator.bank, ...holder } }]
+        : [[], elsewhere];
+      const morning = await statementFile(platform, [early], 0);
+      const evening = await statementFile(platform, [late, ...leaving], 100);
+      await callSeconded(platform, staff, 'proposeBankDetails', bank);
+
+      await desk.import([arriving], 0);
+      for (const file of [evening, evening, morning]) await importStatement(platform, staff, file);
+      expect(await platform.call(staff, 'reconcile', {})).toMatchObject({ difference: 0 });
+    },
+  );
+
+  test.for([
+    ['morning', 'evening'],
+    ['evening', 'morning'],
+  ])('that ends where it began reconciles when imported as %s, %s', async (order, { platform, desk }) => {
+    const charge = {
+      payee: { ...bankDetails(), name: 'Банк', inn: '' },
+      amount: 100,
+      purpose: '',
+      number: '1',
+    };
+    const files = { morning: [[paidIn(stranger, 100, '')], 7], evening: [[charge], 107] };
+    await desk.import([paidIn(stranger, 7, '')], 0);
+    platform.now += DAY;
+    for (const part of order) {
+      platform.now += 1000;
+      await desk.import(...files[part]);
+    }
     expect(await platform.call(desk.staff, 'reconcile', {})).toMatchObject({ difference: 0 });
   });
 

@@ -110,7 +110,7 @@ test('a settled withdrawal leaves the bank, and a failed one returns to the wall
   expect(await platform.store.need('transactions', bounced.rowId)).toMatchObject({ status: 'failed' });
   expect((await noticesTo(platform, desk.investor.id)).slice(-2)).toEqual([
     { kind: 'withdrawal-settled', amount: rubles(700) },
-    { kind: 'withdrawal-failed', amount: rubles(300) },
+    { kind: 'withdrawal-failed', amount: rubles(300), failure: 'other' },
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { rubles } from '@lepta/domain';
+import { rubles, transferKey } from '@lepta/domain';
 import { expect } from 'vitest';
 import { callSeconded } from '../../dev/driver/approvals';
 import { bankDetails } from '../../dev/driver/fictional';
@@ -158,6 +158,17 @@ async function settlePayoutsInFlight(platform: Platform) {
     platform.call(treasurer, 'failPayout', { payoutId: ids.frozenWithdrawal, cause: 'Арест' });
   expect(await gainOf(platform, people.frozen, stop)).toBe(rubles(5_000));
   expect(await platform.store.need('houseAccounts', 'payouts')).toMatchObject({ balance: 0 });
+  await expectBankDesksWhole(platform);
+}
+
+async function expectBankDesksWhole({ store }: Platform) {
+  const all = (name) => store.list(store.collection(name));
+  for (const { unpaid } of await all('payoutBatches')) expect(unpaid).toBe(0);
+  for (const { amount, searchKeys } of [...(await all('bankPayments')), ...(await all('payouts'))])
+    expect(searchKeys).toContain(transferKey(String(amount / 100)));
+  for (const { kind, rowId, reference, settledOn } of await all('payouts'))
+    if (kind === 'withdrawal')
+      expect(await store.need('transactions', rowId)).toMatchObject({ withdrawal: { reference, settledOn } });
 }
 
 async function decideWhatWaitsForStaff(platform: Platform) {

@@ -97,7 +97,7 @@ const statementIn = (encoding: string): Target => ({
     return () => {
       try {
         const statement = readStatement(bytes, BANK.account);
-        assertStorable([statement, linesOf(statement)]);
+        assertStorable([statement, linesOf(statement, BANK.account)]);
         return true;
       } catch (error) {
         if (!(error instanceof domain.Refused)) throw error;

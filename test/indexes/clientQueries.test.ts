@@ -17,6 +17,8 @@ const combinations = (choices: Record<string, unknown[]>) =>
     [{}],
   );
 
+const transferFilters = combinations({ status: [null, 'settled'], key: [null, 'one'], to: [null, day] });
+
 /** Each list that the apps read: who reads it, and the values that each argument can take. */
 const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   notificationsOf: ['owner', ['owner']],
@@ -106,14 +108,16 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   latestAuditRun: ['credit'],
   auditFindings: ['credit', ['differs']],
 
-  bankPayments: ['treasury', [null, 'credited']],
+  bankPayments: ['treasury', transferFilters],
   unmatchedPayments: ['treasury'],
   unconfirmedPayments: ['treasury'],
-  payoutsWith: ['treasury', [null, 'settled']],
+  payoutsWith: ['treasury', transferFilters],
   queuedPayouts: ['treasury'],
   payoutsForNextBatch: ['treasury'],
   payoutsOfBatch: ['treasury', ['one']],
   payoutBatches: ['treasury'],
+  unpaidBatches: ['treasury'],
+  clientsHeldOn: ['treasury', [day]],
   closedWalletsWithMoney: ['treasury'],
   statementImports: ['treasury'],
   reconciliations: ['treasury'],

@@ -1,4 +1,4 @@
-import type { CollectionName, Documents } from '@lepta/domain';
+import type { CollectionName, Day, Documents } from '@lepta/domain';
 
 export const PAGE_SIZE = 25;
 
@@ -17,6 +17,12 @@ export type Filter<Name extends CollectionName> = {
 }[Field<Name>];
 
 export type Order<Name extends CollectionName> = readonly [Field<Name>, 'asc' | 'desc'];
+
+/** Moscow days, both included. Either end may be open. */
+export interface DayRange {
+  from?: Day | null;
+  to?: Day | null;
+}
 
 export interface DocumentSpec<Name extends CollectionName = CollectionName> {
   collection: Name;

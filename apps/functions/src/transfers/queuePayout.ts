@@ -4,6 +4,8 @@ import {
   FLAGGED_DAYS,
   loanAccountOf,
   NEW_ACCOUNT_DAYS,
+  payoutKeys,
+  withdrawalDetails,
   type Account,
   type Instant,
   type Payout,
@@ -56,7 +58,7 @@ export async function queuePayout(work: Work, order: Order): Promise<string> {
   };
   const from = sourceOf(order);
   const type = order.kind === 'withdrawal' ? 'withdrawal' : 'payout';
-  work.create('payouts', {
+  const payout: Omit<Payout, 'searchKeys'> = {
     id,
     kind,
     amount,
@@ -74,6 +76,9 @@ export async function queuePayout(work: Work, order: Order): Promise<string> {
     settledOn: null,
     failure: null,
     createdAt: work.now,
-  });
+  };
+  work.create('payouts', { ...payout, searchKeys: payoutKeys(payout) });
+  if (kind === 'withdrawal' && payout.rowId)
+    work.update('transactions', payout.rowId, { withdrawal: withdrawalDetails(payout) });
   return id;
 }

@@ -30,6 +30,7 @@ export const saveBankAccount: Handler<'saveBankAccount'> = {
           bankName: details.bankName,
           bankCorrAccount: details.corrAccount,
           bankAccountChangedAt: work.now,
+          bankAccountRefused: null,
         });
         notifyAndSend(work, user.id, {
           kind: 'bank-account-changed',
@@ -54,6 +55,7 @@ export const withdraw: Handler<'withdraw'> = {
     const ceilings = isSmall ? [perDay(work, 'small-withdrawals', userId, SMALL_WITHDRAWALS.aDay)] : [];
     await requireRoom(work, ceilings, 'too-many-small-withdrawals');
     const account = savedAccount(profile) ?? refuse({ reason: 'no-bank-account' });
+    if (profile.bankAccountRefused) refuse({ reason: 'bank-account-refused' });
     if (faultOf(user.kind, account)) refuse({ reason: 'saved-account-unfit' });
     await refuseClosedBank(work, account.bik);
     return {

@@ -1,12 +1,34 @@
-import { MAX_BATCH_SIZE, type BankPayment, type Payout } from '@lepta/domain';
-import type { DocumentSpec, ListSpec } from '../specs';
-import { NEWEST_FIRST, OLDEST_FIRST } from './clauses';
+import {
+  MAX_BATCH_SIZE,
+  SIGN_IN_HOLD,
+  startOfMoscowDay,
+  type BankPayment,
+  type Day,
+  type Payout,
+} from '@lepta/domain';
+import type { DayRange, DocumentSpec, Filter, ListSpec } from '../specs';
+import { createdWithin, NEWEST_FIRST, OLDEST_FIRST } from './clauses';
 
-export const bankPayments = (status: BankPayment['status'] | null): ListSpec<'bankPayments'> => ({
-  collection: 'bankPayments',
-  where: status ? [['status', '==', status]] : [],
-  orderBy: NEWEST_FIRST,
-});
+export interface TransferFilters<Status> extends DayRange {
+  status?: Status | null;
+  /** From `transferKey`. */
+  key?: string | null;
+}
+
+/** By the bank's date, latest first. */
+export function bankPayments({
+  status,
+  key,
+  from,
+  to,
+}: TransferFilters<BankPayment['status']>): ListSpec<'bankPayments'> {
+  const where: Filter<'bankPayments'>[] = [];
+  if (status) where.push(['status', '==', status]);
+  if (key) where.push(['searchKeys', 'array-contains', key]);
+  if (from) where.push(['date', '>=', from]);
+  if (to) where.push(['date', '<=', to]);
+  return { collection: 'bankPayments', where, orderBy: [['date', 'desc'], ...NEWEST_FIRST] };
+}
 
 export const paymentsTo = (targetId: string): ListSpec<'bankPayments'> => ({
   collection: 'bankPayments',
@@ -15,7 +37,7 @@ export const paymentsTo = (targetId: string): ListSpec<'bankPayments'> => ({
 });
 
 export const unmatchedPayments = (): ListSpec<'bankPayments'> => ({
-  ...bankPayments('unmatched'),
+  ...bankPayments({ status: 'unmatched' }),
   orderBy: OLDEST_FIRST,
 });
 
@@ -33,13 +55,21 @@ export const paymentById = (id: string): DocumentSpec<'bankPayments'> => ({ coll
 
 export const payoutById = (id: string): DocumentSpec<'payouts'> => ({ collection: 'payouts', id });
 
-export const payoutsWith = (status: Payout['status'] | null): ListSpec<'payouts'> => ({
-  collection: 'payouts',
-  where: status ? [['status', '==', status]] : [],
-  orderBy: NEWEST_FIRST,
-});
+export function payoutsWith({
+  status,
+  key,
+  ...days
+}: TransferFilters<Payout['status']>): ListSpec<'payouts'> {
+  const where: Filter<'payouts'>[] = createdWithin(days);
+  if (status) where.push(['status', '==', status]);
+  if (key) where.push(['searchKeys', 'array-contains', key]);
+  return { collection: 'payouts', where, orderBy: NEWEST_FIRST };
+}
 
-export const queuedPayouts = (): ListSpec<'payouts'> => ({ ...payoutsWith('queued'), orderBy: OLDEST_FIRST });
+export const queuedPayouts = (): ListSpec<'payouts'> => ({
+  ...payoutsWith({ status: 'queued' }),
+  orderBy: OLDEST_FIRST,
+});
 
 export const payoutsForNextBatch = (): ListSpec<'payouts'> => ({ ...queuedPayouts(), limit: MAX_BATCH_SIZE });
 
@@ -52,6 +82,19 @@ export const payoutsOfBatch = (batchId: string): ListSpec<'payouts'> => ({
 export const payoutBatches = (): ListSpec<'payoutBatches'> => ({
   collection: 'payoutBatches',
   orderBy: [['number', 'desc']],
+});
+
+export const batchById = (id: string): DocumentSpec<'payoutBatches'> => ({ collection: 'payoutBatches', id });
+
+export const unpaidBatches = (): ListSpec<'payoutBatches'> => ({
+  collection: 'payoutBatches',
+  where: [['unpaid', '>', 0]],
+});
+
+/** Those whose money is held at some time of this day, after a change of sign-in. */
+export const clientsHeldOn = (day: Day): ListSpec<'users'> => ({
+  collection: 'users',
+  where: [['identifierChangedAt', '>', startOfMoscowDay(day) - SIGN_IN_HOLD]],
 });
 
 export const closedWalletsWithMoney = (): ListSpec<'wallets'> => ({

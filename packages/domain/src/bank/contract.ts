@@ -3,6 +3,7 @@ import type { Day } from '../calendar';
 import { answers, direct, documentId, once, seconded } from '../commands/define';
 import { accountNumberInput, causeInput, dateInput, nameInput, problem, textInput } from '../inputs';
 import { kopecks, kopecksOrZero, rubles, type Kopecks } from '../money';
+import { STATED_FAILURES } from '../wallet/withdrawalDetails';
 import type { PaymentChange, PaymentFigures } from './figures';
 import { PAYMENT_TARGETS } from './model';
 
@@ -98,10 +99,13 @@ export const bankCommands = {
     payout.extend({ date: dateInput }),
     answers<null, { inFlight: Kopecks; paid: Kopecks }>(),
   ),
-  /** An exported order counts toward `SOLE_ENTRY_LIMIT`. One member is enough for any other. */
+  /**
+   * An exported order counts toward `SOLE_ENTRY_LIMIT`. One member is enough for any other.
+   * A borrower reads the `cause`. An investor reads only the `failure`.
+   */
   failPayout: seconded(
     treasury,
-    payout.extend({ cause: causeInput }),
+    payout.extend({ cause: causeInput, failure: z.enum(STATED_FAILURES).optional() }),
     answers<null, { inFlight: Kopecks; givenBack: Kopecks }>(),
   ),
   createBatch: seconded(

@@ -5,4 +5,5 @@ export * from './payer';
 export * from './payments';
 export * from './reference';
 export * from './repayment';
+export * from './search';
 export * from './transfer';

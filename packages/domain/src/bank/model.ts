@@ -53,6 +53,7 @@ export interface Payout {
   orderNumber: number | null;
   settledOn: Day | null;
   failure: string | null;
+  searchKeys: string[];
   createdAt: Instant;
 }
 
@@ -75,6 +76,8 @@ export interface PayoutBatch extends Approval {
   lastOrderNumber: number;
   count: number;
   total: Kopecks;
+  /** How many of its payouts have neither settled nor failed. */
+  unpaid: number;
   exportedAt: Instant | null;
   /** The operator's account when it was first exported. */
   paidFrom?: BankDetails;
@@ -119,6 +122,8 @@ export interface BankLine {
   amount: Kopecks;
   counterparty: Payee;
   purpose: string;
+  /** The operator's account whose statement shows it. Statements from before format 5 did not note it. */
+  ownAccount?: string | null;
 }
 
 /** One line of the operator's bank account, entered by hand or read from a statement. */
@@ -137,6 +142,7 @@ export interface BankPayment extends BankLine {
   payoutId: string | null;
   /** The last row that moved it. */
   rowId: string | null;
+  searchKeys: string[];
   createdAt: Instant;
 }
 
@@ -171,6 +177,8 @@ export interface StatementImport {
   opening: Kopecks;
   /** The balance before its payments of the day `to`. Where it is missing, `opening` stands for it. */
   lastDayOpening?: Kopecks;
+  /** That day's signed transfers between the operator's accounts, by line. No payment records them. */
+  lastDayTransfers?: Record<string, Kopecks>;
   closing: Kopecks;
   warnings: StatementWarning[];
   status: 'reading' | 'preview' | 'importing' | 'done';
@@ -178,7 +186,7 @@ export interface StatementImport {
   imported: number;
   /** What the preview foresees or, once confirmed, what the import has done. */
   outcomes: OutcomeTotals;
-  /** The first lines of each outcome. */
+  /** The first lines of each of those outcomes. */
   sample: PreviewLine[];
   uploadedByName: string;
   createdAt: Instant;

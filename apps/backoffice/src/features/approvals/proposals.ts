@@ -11,6 +11,7 @@ import {
   type ScheduleType,
   type SecondedCommand,
   type StaffRole,
+  type WithdrawalFailure,
 } from '@lepta/domain';
 import type { commonStrings, Format, Translate } from '@lepta/ui';
 import type { Place } from '../../navigation/routes';
@@ -33,6 +34,9 @@ const text = shownAs<string>((value) => value);
 const textOrNone = shownAs<string | null>((value) => value || '—');
 const scheduleType = shownAs<ScheduleType>((value, _format, _language, common) =>
   common(`scheduleType.${value}`),
+);
+const failure = shownAs<WithdrawalFailure>((value, _format, _language, common) =>
+  common(`withdrawalFailure.${value}`),
 );
 const count = shownAs<number>((value, format) => format.number(value));
 const money = shownAs<Kopecks>((value, format) => format.money(value));
@@ -169,7 +173,7 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
       en: 'The money goes back where it came from. See at the bank for yourself that the order is not paid, and will not be.',
     },
     page: () => ['Payouts', { view: 'all' }],
-    input: { cause: reason },
+    input: { cause: reason, failure: failure('Инвестор прочитает', 'The investor will read') },
     figures: { inFlight: money('В пути', 'In flight'), givenBack: money('Возвращено', 'Given back') },
   },
   proposeBankDetails: {

@@ -1,8 +1,8 @@
 import { allStaff, useList, type AuditFilters } from '@lepta/client';
-import { dateInput, problem } from '@lepta/domain';
-import { Chip, Grid, Row, useLanguage, useProblemText, useStrings } from '@lepta/ui';
+import { Chip, Grid, Row, useLanguage, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { SearchField, Select } from '../../components';
+import { Select } from '../../components';
+import { DateFilter, useUrlDays } from '../../components/DateFilter';
 import { useUrlText } from '../../hooks';
 import { ACTIONS } from './actions';
 import { auditStrings } from './strings';
@@ -11,26 +11,8 @@ export const useAuditFilters = (): AuditFilters => ({
   staffId: useUrlText('staff')[0],
   command: useUrlText('action')[0],
   subject: useUrlText('subject')[0],
-  from: dateInput.safeParse(useUrlText('from')[0]).data,
-  to: dateInput.safeParse(useUrlText('to')[0]).data,
+  ...useUrlDays(),
 });
-
-function DateFilter({ name }: { name: 'from' | 'to' }): ReactNode {
-  const t = useStrings(auditStrings);
-  const problemText = useProblemText();
-  const [text, setText] = useUrlText(name);
-  const unreadable = text !== '' && !dateInput.safeParse(text).success;
-  return (
-    <SearchField
-      icon="calendar-outline"
-      label={t(name)}
-      placeholder={t('datePattern')}
-      value={text}
-      onChange={setText}
-      error={unreadable ? problemText(problem('date')) : undefined}
-    />
-  );
-}
 
 export function AuditFilterFields(): ReactNode {
   const t = useStrings(auditStrings);

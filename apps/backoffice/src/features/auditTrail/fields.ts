@@ -13,6 +13,7 @@ export const FIELDS: Record<string, Wording> = {
   holidayMonths: { ru: 'Из них только проценты', en: 'Interest-only months' },
   cause: REASON,
   reason: REASON,
+  failure: { ru: 'Инвестору сообщено', en: 'The investor is told' },
   text: { ru: 'Запись', en: 'Note' },
   name: { ru: 'Имя', en: 'Name' },
   identifier: { ru: 'Почта или телефон', en: 'E-mail or phone' },

@@ -24,9 +24,6 @@ export const auditStrings = defineStrings('desk.auditTrail', {
     balanceOn: 'Остаток на {{date, day}}',
     ids: 'Идентификаторы',
     details: 'Подробности',
-    from: 'С даты',
-    to: 'По дату',
-    datePattern: 'ДД.ММ.ГГГГ',
     oneSubject: 'Только по одному объекту',
   },
   en: {
@@ -52,9 +49,6 @@ export const auditStrings = defineStrings('desk.auditTrail', {
     balanceOn: 'Balance on {{date, day}}',
     ids: 'Record ids',
     details: 'Details',
-    from: 'From',
-    to: 'To',
-    datePattern: 'DD.MM.YYYY',
     oneSubject: 'About one record only',
   },
 });

@@ -8,6 +8,7 @@ import {
   type Payout,
   type ScheduleType,
   type StaffRole,
+  type WithdrawalFailure,
 } from '@lepta/domain';
 import { commonStrings, useFormat, useStrings } from '@lepta/ui';
 import { clientsStrings } from '../clients/strings';
@@ -46,6 +47,7 @@ export function useFieldValue(): (key: string, value: unknown, collection?: stri
     if (key === 'kycStatus') return clients(`standing.${value as KycStatus}`);
     if (key === 'investorType') return clients(`type.${value as InvestorType}`);
     if (key === 'scheduleType') return common(`scheduleType.${value as ScheduleType}`);
+    if (key === 'failure') return common(`withdrawalFailure.${value as WithdrawalFailure}`);
     if (key === 'roles') return roleNames(...(value as StaffRole[])) || '—';
     return Array.isArray(value) ? value.join(', ') || '—' : String(value);
   };

@@ -7,6 +7,7 @@ import {
   queuedPayouts,
   restructuringRequests,
   unmatchedPayments,
+  unpaidBatches,
   useCount,
   type AnyListSpec,
   type ListSpec,
@@ -32,6 +33,7 @@ const QUEUES = [
   },
   { name: 'unmatched', roles: ['treasury'], list: unmatchedPayments(), to: ['Payments'] },
   { name: 'payouts', roles: ['treasury'], list: queuedPayouts(), to: ['Payouts'] },
+  { name: 'batches', roles: ['treasury'], list: unpaidBatches(), to: ['Payouts', { view: 'batches' }] },
 ] as const;
 
 interface QueueRowProps {

@@ -1,28 +1,23 @@
 import { bankPayments, unmatchedPayments, useCount } from '@lepta/client';
 import { PAYMENT_STATUSES } from '@lepta/domain';
-import { Row, useStrings } from '@lepta/ui';
+import { useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page, PagedTable, SectionTabs, Select } from '../../components';
-import { useUrlChoice } from '../../hooks';
+import { Page, PagedTable, SectionTabs } from '../../components';
 import { usePaymentColumns } from './columns';
 import { PaymentForm } from './PaymentForm';
 import { paymentsStrings } from './strings';
 import { UnmatchedQueue } from './UnmatchedQueue';
+import { useTransferFilters } from './useTransferFilters';
 
 function AllPayments(): ReactNode {
   const t = useStrings(paymentsStrings);
-  const [status, setStatus] = useUrlChoice('status', PAYMENT_STATUSES);
-  const options = PAYMENT_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }));
+  const [filters, fields] = useTransferFilters(PAYMENT_STATUSES, (status) => t(`status.${status}`));
   return (
     <PagedTable
       label={t('view.all')}
-      list={bankPayments(status)}
+      list={bankPayments(filters)}
       columns={usePaymentColumns()}
-      filters={
-        <Row>
-          <Select label={t('state')} options={options} value={status} onChange={setStatus} />
-        </Row>
-      }
+      filters={fields}
       csvName="payments"
     />
   );

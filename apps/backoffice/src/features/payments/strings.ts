@@ -17,6 +17,8 @@ export const paymentsStrings = defineStrings('desk.payments', {
     purpose: 'Назначение',
     client: 'Клиент',
     state: 'Статус',
+    search: 'Поиск',
+    searchBy: 'Имя, ИНН, счёт, сумма, код платежа или номер документа',
     byHand: 'Вручную',
     status: {
       unmatched: 'Не\u00a0выяснен',
@@ -109,6 +111,8 @@ export const paymentsStrings = defineStrings('desk.payments', {
     purpose: 'Purpose',
     client: 'Client',
     state: 'Status',
+    search: 'Search',
+    searchBy: 'Name, INN, account, sum, reference or document number',
     byHand: 'By hand',
     status: {
       unmatched: 'Unmatched',

@@ -2,16 +2,17 @@ import { payoutBatches, payoutsOfBatch } from '@lepta/client';
 import type { PayoutBatch } from '@lepta/domain';
 import { Badge, Card, Row, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CommandButton, download, Queue } from '../../components';
+import { CommandButton, download, listed, Queue } from '../../components';
 import { PayoutsTable } from './PayoutsTable';
 import { payoutsStrings } from './strings';
 
-const TONES = { approved: 'info', exported: 'success', declined: 'neutral' } as const;
+const TONES = { approved: 'warning', exported: 'info', finished: 'success', declined: 'neutral' } as const;
 
 const bytesOf = (base64: string): BlobPart => Uint8Array.from(atob(base64), (sign) => sign.charCodeAt(0));
 
-function stageOf({ status, exportedAt }: PayoutBatch): keyof typeof TONES {
+function stageOf({ status, unpaid, exportedAt }: PayoutBatch): keyof typeof TONES {
   if (status !== 'approved') return 'declined';
+  if (unpaid === 0) return 'finished';
   return exportedAt ? 'exported' : 'approved';
 }
 
@@ -24,10 +25,11 @@ function BatchBadge({ batch }: { batch: PayoutBatch }): ReactNode {
 function BatchDetail({ batch }: { batch: PayoutBatch }): ReactNode {
   const t = useStrings(payoutsStrings);
   const { dateTime } = useFormat();
-  const { id: batchId, number, count, total, status, exportedAt } = batch;
+  const { id: batchId, number, count, total, unpaid, status, exportedAt } = batch;
   const name = t('batch.name', { number });
   const size = t('batch.size', { count, total });
-  const subject = `${name} · ${size}`;
+  const left = unpaid > 0 && unpaid < count && t('batch.left', { unpaid, all: count });
+  const subject = listed(name, left || size);
   return (
     <>
       <Card
@@ -37,7 +39,9 @@ function BatchDetail({ batch }: { batch: PayoutBatch }): ReactNode {
       >
         <Text variant="heading">{size}</Text>
         {status === 'declined' && <Text color="secondary">{t('batch.declined')}</Text>}
-        {status === 'approved' && (
+        {stageOf(batch) === 'finished' && <Text color="secondary">{t('batch.finished')}</Text>}
+        {!!left && <Text color="secondary">{left}</Text>}
+        {unpaid > 0 && (
           <Row>
             <CommandButton
               command="exportBatch"

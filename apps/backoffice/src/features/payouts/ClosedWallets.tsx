@@ -1,6 +1,6 @@
 import { closedWalletsWithMoney, profileOf, useDocument, useList, userById } from '@lepta/client';
 import { nameOfClient, savedAccount, type Wallet } from '@lepta/domain';
-import { QueryContent, Row, StateCard, Text, useFormat, useStrings } from '@lepta/ui';
+import { Badge, QueryContent, Row, StateCard, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { CommandButton, Link, listed, Table } from '../../components';
 import { payoutsStrings } from './strings';
@@ -23,7 +23,7 @@ function PayButton({ wallet }: { wallet: Wallet }): ReactNode {
   const account = savedAccount(profile);
   if (!account) return <Text color="secondary">{t('closed.noAccount')}</Text>;
   return (
-    <Row>
+    <Row wrap>
       <CommandButton
         command="payClosedWallet"
         title={t('closed.pay')}
@@ -35,6 +35,7 @@ function PayButton({ wallet }: { wallet: Wallet }): ReactNode {
         input={() => ({ userId: wallet.id })}
         done={t('closed.done')}
       />
+      {!!profile.bankAccountRefused && <Badge label={t('closed.refused')} tone="error" />}
     </Row>
   );
 }

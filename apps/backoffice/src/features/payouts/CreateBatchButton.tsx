@@ -6,17 +6,19 @@ import { StyleSheet } from 'react-native';
 import { CommandButton, listed } from '../../components';
 import { PayoutFlags } from './PayoutFlags';
 import { payoutsStrings } from './strings';
+import { usePayoutBlock } from './usePayoutBlock';
 import { useProposedPayouts } from './useProposedPayouts';
 
 export function CreateBatchButton(): ReactNode {
   const t = useStrings(payoutsStrings);
   const { money } = useFormat();
   const proposed = useProposedPayouts();
+  const blockOf = usePayoutBlock();
   const queued = useList(payoutsForNextBatch()).data?.filter(({ id }) => !proposed.has(id)) ?? [];
   // The dialog keeps the queue as it stood at opening, so nothing joins the batch unseen.
   const [offered, setOffered] = useState<Payout[]>([]);
   const [leftOut, setLeftOut] = useState<Record<string, boolean>>({});
-  const chosen = offered.filter(({ id }) => !leftOut[id]);
+  const chosen = offered.filter((payout) => !leftOut[payout.id] && !blockOf(payout));
   return (
     <CommandButton
       command="createBatch"
@@ -38,12 +40,13 @@ export function CreateBatchButton(): ReactNode {
               <Checkbox
                 label={listed(payout.payee.name, money(payout.amount))}
                 hint={t(`kind.${payout.kind}`)}
-                value={!leftOut[payout.id]}
+                value={chosen.includes(payout)}
+                disabled={blockOf(payout) !== null}
                 onChange={(included) => setLeftOut({ ...leftOut, [payout.id]: !included })}
               />
-              {flagsOf(payout).length > 0 && (
+              {(blockOf(payout) !== null || flagsOf(payout).length > 0) && (
                 <Row wrap gap={4} style={styles.flags}>
-                  <PayoutFlags payout={payout} />
+                  <PayoutFlags payout={payout} block={blockOf(payout)} />
                 </Row>
               )}
             </Stack>

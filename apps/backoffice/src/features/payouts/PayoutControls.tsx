@@ -1,8 +1,9 @@
 import { commands, isInFlight, type Payout } from '@lepta/domain';
 import { FormText, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CommandButton, CommandWithReasonButton } from '../../components';
+import { CommandButton } from '../../components';
 import { useToday } from '../../hooks';
+import { FailPayoutButton } from './FailPayoutButton';
 import { payoutsStrings } from './strings';
 
 const settleForm = commands.settlePayout.input.pick({ date: true });
@@ -40,14 +41,7 @@ export function PayoutControls({ payout }: { payout: Payout }): ReactNode {
           />
         )}
       </CommandButton>
-      <CommandWithReasonButton
-        command="failPayout"
-        title={t('fail.title')}
-        subject={subject}
-        message={t('fail.message')}
-        input={({ cause }) => ({ payoutId: payout.id, cause })}
-        done={t('fail.done')}
-      />
+      <FailPayoutButton payout={payout} subject={subject} />
     </Row>
   );
 }

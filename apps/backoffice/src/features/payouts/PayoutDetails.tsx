@@ -1,4 +1,4 @@
-import { useDocument, userById } from '@lepta/client';
+import { batchById, useDocument, userById } from '@lepta/client';
 import { flagsOf, isInFlight, payoutPurpose, type Payout } from '@lepta/domain';
 import { Badge, Banner, DividedList, LabelValueRow, Row, type Tone, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
@@ -7,7 +7,7 @@ import { useStaff } from '../../hooks';
 import { HoldBanner } from '../clients/HoldBanner';
 import { TargetLink } from '../payments/TargetLink';
 import { PayoutControls } from './PayoutControls';
-import { PayoutFlags } from './PayoutFlags';
+import { PayoutFlags, type PayoutFlagsProps } from './PayoutFlags';
 import { payoutsStrings } from './strings';
 import { useProposedPayouts } from './useProposedPayouts';
 
@@ -19,20 +19,21 @@ const TONES: Record<Payout['status'], Tone> = {
 };
 const PAYEE_FIELDS = ['inn', 'account', 'bankName', 'bik', 'corrAccount'] as const;
 
-export function PayoutBadges({ payout }: { payout: Payout }): ReactNode {
+export function PayoutBadges({ payout, block }: PayoutFlagsProps): ReactNode {
   const t = useStrings(payoutsStrings);
   return (
     <Row wrap gap={4} padding={4}>
       <Badge label={t(`status.${payout.status}`)} tone={TONES[payout.status]} />
-      {isInFlight(payout) && <PayoutFlags payout={payout} />}
+      {isInFlight(payout) && <PayoutFlags payout={payout} block={block} />}
     </Row>
   );
 }
 
 export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
   const t = useStrings(payoutsStrings);
-  const { money, dateTime } = useFormat();
-  const { payee, userId, loanId } = payout;
+  const { money, dateTime, numericDay } = useFormat();
+  const { payee, userId, loanId, batchId, orderNumber, settledOn } = payout;
+  const batch = useDocument(batchId ? batchById(batchId) : null).data;
   const client = useDocument(userId ? userById(userId) : null).data;
   const proposal = useProposedPayouts().get(payout.id);
   const { mayCall } = useStaff();
@@ -75,6 +76,18 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
         ))}
         <LabelValueRow label={t('purpose')} value={payoutPurpose(payout)} />
         <LabelValueRow label={t('created')} value={dateTime(payout.createdAt)} />
+        {batch && (
+          <LabelValueRow
+            label={t('batch.label')}
+            value={
+              <Link to={['Payouts', { view: 'batches', item: batch.id }]}>
+                {t('batch.name', { number: batch.number })}
+              </Link>
+            }
+          />
+        )}
+        {orderNumber !== null && <LabelValueRow label={t('order')} value={String(orderNumber)} />}
+        {!!settledOn && <LabelValueRow label={t('settledOn')} value={numericDay(settledOn)} />}
         <LabelValueRow label={t('amount')} value={money(payout.amount)} strong />
       </DividedList>
       <PayoutControls payout={payout} />

@@ -1,9 +1,9 @@
-import { closedWalletsWithMoney, payoutsWith, queuedPayouts, useCount } from '@lepta/client';
+import { closedWalletsWithMoney, payoutsWith, queuedPayouts, unpaidBatches, useCount } from '@lepta/client';
 import { PAYOUT_STATUSES } from '@lepta/domain';
 import { Badge, Card, Row, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Page, Queue, SectionTabs, Select } from '../../components';
-import { useUrlChoice } from '../../hooks';
+import { Page, Queue, SectionTabs } from '../../components';
+import { useTransferFilters } from '../payments/useTransferFilters';
 import { BatchQueue } from './BatchQueue';
 import { ClosedWallets } from './ClosedWallets';
 import { CreateBatchButton } from './CreateBatchButton';
@@ -11,12 +11,14 @@ import { PayoutDetails } from './PayoutDetails';
 import { PayoutFlags } from './PayoutFlags';
 import { PayoutsTable } from './PayoutsTable';
 import { payoutsStrings } from './strings';
+import { usePayoutBlock } from './usePayoutBlock';
 import { useProposedPayouts } from './useProposedPayouts';
 
 function PayoutQueue(): ReactNode {
   const t = useStrings(payoutsStrings);
   const { money, day } = useFormat();
   const proposed = useProposedPayouts();
+  const blockOf = usePayoutBlock();
   return (
     <Queue
       label={t('view.queue')}
@@ -30,7 +32,7 @@ function PayoutQueue(): ReactNode {
             </Text>
             <Row wrap gap={4}>
               {proposed.has(payout.id) && <Badge label={t('proposed.badge')} tone="info" />}
-              <PayoutFlags payout={payout} />
+              <PayoutFlags payout={payout} block={blockOf(payout)} />
             </Row>
           </>
         ),
@@ -55,19 +57,9 @@ function PayoutQueue(): ReactNode {
 
 function AllPayouts(): ReactNode {
   const t = useStrings(payoutsStrings);
-  const [status, setStatus] = useUrlChoice('status', PAYOUT_STATUSES);
-  const options = PAYOUT_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }));
+  const [filters, fields] = useTransferFilters(PAYOUT_STATUSES, (status) => t(`status.${status}`));
   return (
-    <PayoutsTable
-      label={t('view.all')}
-      list={payoutsWith(status)}
-      filters={
-        <Row>
-          <Select label={t('state')} options={options} value={status} onChange={setStatus} />
-        </Row>
-      }
-      csvName="payouts"
-    />
+    <PayoutsTable label={t('view.all')} list={payoutsWith(filters)} filters={fields} csvName="payouts" />
   );
 }
 
@@ -86,6 +78,7 @@ export function PayoutsScreen(): ReactNode {
           {
             value: 'batches',
             label: t('view.batches'),
+            count: useCount(unpaidBatches()).data,
             content: <BatchQueue />,
           },
           {

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { PagedTable } from '../../components';
 import { PayoutBadges, PayoutDetails } from './PayoutDetails';
 import { payoutsStrings } from './strings';
+import { usePayoutBlock } from './usePayoutBlock';
 
 interface PayoutsTableProps {
   label: string;
@@ -16,6 +17,7 @@ interface PayoutsTableProps {
 export function PayoutsTable(table: PayoutsTableProps): ReactNode {
   const t = useStrings(payoutsStrings);
   const { numericDay } = useFormat();
+  const blockOf = usePayoutBlock();
   const [openId, open] = useState<string | null>(null);
   const opened = useDocument(openId ? payoutById(openId) : null).data;
   return (
@@ -31,9 +33,16 @@ export function PayoutsTable(table: PayoutsTableProps): ReactNode {
           {
             title: t('state'),
             value: ({ status }) => t(`status.${status}`),
-            cell: (payout) => <PayoutBadges payout={payout} />,
+            cell: (payout) => <PayoutBadges payout={payout} block={blockOf(payout)} />,
+          },
+          { title: t('order'), kind: 'code', value: ({ orderNumber }) => orderNumber?.toString() ?? null },
+          {
+            title: t('settledOn'),
+            kind: 'code',
+            value: ({ settledOn }) => settledOn && numericDay(settledOn),
           },
         ]}
+        csvOnly={[{ title: t('reference'), kind: 'code', value: ({ reference }) => reference }]}
       />
       {opened && (
         <Sheet

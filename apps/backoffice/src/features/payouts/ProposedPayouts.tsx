@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { CaptionedCell, Table } from '../../components';
 import { PayoutFlags } from './PayoutFlags';
 import { payoutsStrings } from './strings';
+import { usePayoutBlock } from './usePayoutBlock';
 import { payoutIdsOf } from './useProposedPayouts';
 
 const flaggedFirst = (a: Payout, b: Payout): number =>
@@ -15,6 +16,7 @@ const flaggedFirst = (a: Payout, b: Payout): number =>
 export function ProposedPayouts({ proposal }: { proposal: Proposal }): ReactNode {
   const t = useStrings(payoutsStrings);
   const { firestore } = useClient();
+  const blockOf = usePayoutBlock();
   const ids = payoutIdsOf(proposal);
   const payouts = useQuery({
     queryKey: ['proposedPayouts', ids],
@@ -43,7 +45,7 @@ export function ProposedPayouts({ proposal }: { proposal: Proposal }): ReactNode
               title: t('flags'),
               cell: (payout) => (
                 <Row wrap gap={4} padding={4}>
-                  <PayoutFlags payout={payout} />
+                  <PayoutFlags payout={payout} block={blockOf(payout)} />
                 </Row>
               ),
             },

@@ -1,4 +1,5 @@
-import { LINE_OUTCOMES, type PreviewLine, type StatementImport } from '@lepta/domain';
+import { unmatchedPayments, useList } from '@lepta/client';
+import { LINE_OUTCOMES, type StatementImport } from '@lepta/domain';
 import {
   Badge,
   Banner,
@@ -15,10 +16,9 @@ import {
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CommandButton, Table } from '../../components';
+import { CommandButton } from '../../components';
 import { useGo } from '../../hooks';
-import { useLineColumns } from '../payments/columns';
-import { paymentsStrings } from '../payments/strings';
+import { SampleLinesTable } from './SampleLinesTable';
 import { statementsStrings } from './strings';
 
 const TONES = { reading: 'neutral', preview: 'warning', importing: 'info', done: 'success' } as const;
@@ -30,6 +30,7 @@ export function StatementBadge({ status }: Pick<StatementImport, 'status'>): Rea
 function NextStep({ statement }: { statement: StatementImport }): ReactNode {
   const t = useStrings(statementsStrings);
   const go = useGo();
+  const waiting = useList({ ...unmatchedPayments(), limit: 1 }).data?.length;
   const { id: importId, status, imported, count } = statement;
   if (status === 'preview') {
     const onStatement = { subject: statement.fileName, input: () => ({ importId }) };
@@ -54,7 +55,7 @@ function NextStep({ statement }: { statement: StatementImport }): ReactNode {
   if (status === 'done')
     return (
       <Row wrap>
-        {statement.outcomes.unmatched && (
+        {statement.outcomes.unmatched && waiting !== 0 && (
           <Button
             variant="tinted"
             title={t('resolve')}
@@ -69,28 +70,6 @@ function NextStep({ statement }: { statement: StatementImport }): ReactNode {
     <>
       <ProgressBar label={progress} value={imported} max={count} />
       <Text color="secondary">{progress}</Text>
-    </>
-  );
-}
-
-function SampleLinesTable({ sample, count, fileName }: StatementImport): ReactNode {
-  const t = useStrings(statementsStrings);
-  const payments = useStrings(paymentsStrings);
-  const result = ({ outcome, cause }: PreviewLine): ReactNode => (
-    <Text color={cause || outcome === 'charge' ? 'warning' : 'secondary'}>
-      {cause ? payments(`cause.${cause}`) : t(`outcome.${outcome}`)}
-    </Text>
-  );
-  return (
-    <>
-      <Table<PreviewLine>
-        label={fileName}
-        items={sample}
-        columns={[...useLineColumns(), { title: t('result'), cell: result }]}
-      />
-      {sample.length < count && (
-        <Text color="faint">{t('sample', { shown: sample.length, total: count })}</Text>
-      )}
     </>
   );
 }
@@ -136,7 +115,7 @@ export function StatementDetail({
         </DividedList>
         <NextStep statement={statement} />
       </Card>
-      {statement.count > 0 && <SampleLinesTable {...statement} />}
+      {statement.sample.length > 0 && <SampleLinesTable {...statement} />}
     </>
   );
 }

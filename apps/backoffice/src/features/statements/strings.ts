@@ -21,6 +21,7 @@ export const statementsStrings = defineStrings('desk.statements', {
       gap: 'Начальный остаток не равен конечному остатку прошлой выписки. Похоже, пропущены дни.',
     },
     result: 'Результат',
+    atImport: 'Было: {{result}}',
     outcome: {
       deposit: 'Пополнения',
       repayment: 'Погашения займов',
@@ -58,6 +59,7 @@ export const statementsStrings = defineStrings('desk.statements', {
       gap: 'The opening balance is not the last statement’s closing balance. Some days seem to be missing.',
     },
     result: 'Result',
+    atImport: 'Was: {{result}}',
     outcome: {
       deposit: 'Deposits',
       repayment: 'Loan repayments',

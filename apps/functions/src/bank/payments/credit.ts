@@ -11,6 +11,8 @@ import { post } from '../../core/ledger/post';
 import { notify } from '../../core/messaging/notify';
 import { receiveRepayment } from '../../servicing/payments';
 import type { Work } from '../../core/store/work';
+import { reportWithdrawal, withdrawalSentBack } from '../payouts/ending';
+import { amendRecord } from '../records';
 
 type Wanted = Pick<PaymentTarget, 'kind' | 'id'>;
 
@@ -45,11 +47,13 @@ export async function credit(work: Work, payment: BankPayment, target: PaymentTa
   const book = {
     loan: () => receiveRepayment(work, target.id, { amount, date, from }),
     operator: () => post(work, { type: 'receipt', amount, from, to: 'operator', linkedId }),
-    investor: () => {
-      notify(work, target.id, { kind: 'deposit', amount });
+    investor: async () => {
+      const withdrawal = await withdrawalSentBack(work, payment, target.id);
+      if (withdrawal) await reportWithdrawal(work, withdrawal, 'sent-back');
+      else notify(work, target.id, { kind: 'deposit', amount });
       return post(work, { type: 'deposit', amount, from, to: availableOf(target.id), linkedId });
     },
   };
   const rowId = await book[target.kind]();
-  work.update('bankPayments', payment.id, { status: 'credited', target, cause: null, rowId });
+  amendRecord(work, payment.id, { status: 'credited', target, cause: null, rowId });
 }

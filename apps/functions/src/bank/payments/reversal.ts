@@ -16,6 +16,7 @@ import { refuseExcessInFlight, reverseRepayment, type Reversal } from '../../ser
 import type { Work } from '../../core/store/work';
 import { soleAllowance } from '../../transfers/allowance';
 import { fail } from '../payouts/settlement';
+import { amendRecord } from '../records';
 import { loanChange, operatorChange } from './figures';
 import { undoDeposit, type Undoing } from './walletReversal';
 
@@ -41,19 +42,18 @@ async function undoCredit(work: Work, { kind, id }: PaymentTarget, reversal: Rev
   };
 }
 
+/** A borrower reads why their payout failed, and the reason for a reversal is written for staff. */
+const NEVER_PAID = 'Банк не исполнил перевод';
+
 /** A payout that was marked as paid and never was. */
-async function undoSettlement(
-  work: Work,
-  { id, amount, rowId }: BankPayment,
-  note: string,
-): Promise<Undoing> {
+async function undoSettlement(work: Work, { id, amount, rowId }: BankPayment): Promise<Undoing> {
   const payout = await work.need('payouts', id);
   const wallet = payout.userId ? await work.get('wallets', payout.userId) : null;
   return {
     ...(wallet ? walletChange(wallet, amount) : { before: {}, after: {} }),
     async draft() {
       post(work, { type: 'correction', amount, from: 'bank', to: 'payouts', linkedId: rowId });
-      await fail(work, payout, note);
+      await fail(work, payout, NEVER_PAID, 'bank-declined');
     },
   };
 }
@@ -65,7 +65,7 @@ export const reversePayment: Handler<'reversePayment'> = async (work, { paymentI
   if (!isReversible(payment) || !linkedId) refuse({ reason: 'payment-not-reversible' });
   const { before, after, draft } = target
     ? await undoCredit(work, target, { amount, to: lineId ? 'unmatched' : 'bank', linkedId })
-    : await undoSettlement(work, payment, note);
+    : await undoSettlement(work, payment);
 
   const { operatorLoss = 0 } = after;
   const grounds: PaymentGround[] = [];
@@ -85,8 +85,8 @@ export const reversePayment: Handler<'reversePayment'> = async (work, { paymentI
     async apply(approver) {
       if (!approver) await allowance.spend();
       await draft();
-      work.update(
-        'bankPayments',
+      amendRecord(
+        work,
         paymentId,
         lineId
           ? { status: 'unmatched', cause: 'reversed', target: null, note }

@@ -28,7 +28,7 @@ export async function undoDeposit(work: Work, userId: string, reversal: Reversal
   }
 
   async function draft(): Promise<void> {
-    for (const payout of stopped) await fail(work, payout, STOPPED);
+    for (const payout of stopped) await fail(work, payout, STOPPED, 'deposit-reversed');
     const taken = Math.min(amount, (await work.need('wallets', userId)).available);
     postUnlessZero(work, { ...reversal, type: 'reversal', amount: taken, from: availableOf(userId) });
     postUnlessZero(work, { ...reversal, type: 'correction', amount: amount - taken, from: 'operator' });

@@ -1,4 +1,4 @@
-import { heldUntil, moscowDay, refuse, sum, type Approval, type Payout } from '@lepta/domain';
+import { heldUntil, moscowDay, payoutKeys, refuse, sum, type Approval, type Payout } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
 import type { Work } from '../../core/store/work';
 import { requireEligibleBorrower } from '../../servicing/eligibility';
@@ -38,15 +38,17 @@ async function unpaidIn(work: Work, batchId: string): Promise<Payout[]> {
 async function addBatch(work: Work, approval: Approval, payouts: readonly Payout[]): Promise<void> {
   const [previous] = await work.list(work.collection('payoutBatches').orderBy('number', 'desc').limit(1));
   let orderNumber = previous?.lastOrderNumber ?? 0;
-  for (const { id } of payouts) {
+  for (const payout of payouts) {
     orderNumber = (orderNumber % LAST_ORDER_NUMBER) + 1;
-    work.update('payouts', id, { status: 'batched', batchId: approval.id, orderNumber });
+    const searchKeys = payoutKeys({ ...payout, orderNumber });
+    work.update('payouts', payout.id, { status: 'batched', batchId: approval.id, orderNumber, searchKeys });
   }
   work.create('payoutBatches', {
     ...approval,
     number: (previous?.number ?? 0) + 1,
     lastOrderNumber: orderNumber,
     count: payouts.length,
+    unpaid: payouts.length,
     total: sum(payouts.map(({ amount }) => amount)),
     exportedAt: null,
   });

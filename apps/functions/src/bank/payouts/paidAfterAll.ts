@@ -3,15 +3,16 @@ import {
   formatRubles,
   isInFlight,
   loanAccountOf,
+  withdrawalDetails,
   type Kopecks,
   type Payout,
 } from '@lepta/domain';
 import { post, postUnlessZero } from '../../core/ledger/post';
 import { alertAdmins } from '../../core/messaging/alerts';
-import { notify } from '../../core/messaging/notify';
 import type { Work } from '../../core/store/work';
 import { countAsReturned } from '../../servicing/borrowerPayouts';
 import { addDebt } from '../../wallet/debts';
+import { endPayout, markAccount, reportWithdrawal } from './ending';
 import { fail, putBack } from './settlement';
 import { chooseToStop } from './stopping';
 
@@ -33,7 +34,8 @@ async function askToRecall(
 /** Stops the later withdrawals that would send the same money out again. */
 async function stopLaterWithdrawal(work: Work, userId: string, paid: Payout): Promise<void> {
   const { stopped } = await chooseToStop(work, await work.need('wallets', userId), paid.amount);
-  for (const later of stopped) await fail(work, later, `Деньги выведены по поручению ${paid.reference}`);
+  for (const later of stopped)
+    await fail(work, later, `Деньги выведены по поручению ${paid.reference}`, 'paid-earlier');
 }
 
 /** Stops a later order that returns the same payment. True if the payment is then among the unmatched. */
@@ -63,8 +65,8 @@ export async function reinstateLoanPayout(work: Work, payout: Payout): Promise<b
   if (loan?.status !== 'funded') return false;
   if (loan.payoutId) {
     const failure = `Заём выдан по поручению ${payout.reference}`;
-    work.update('payouts', loan.payoutId, { status: 'failed', failure });
-    await askToRecall(work, await work.need('payouts', loan.payoutId));
+    const later = await work.need('payouts', loan.payoutId);
+    await askToRecall(work, endPayout(work, later, { status: 'failed', settledOn: null, failure }));
   }
   work.update('loans', loan.id, { payoutId: payout.id });
   work.update('loanFiles', loan.id, { payoutFailure: null });
@@ -79,8 +81,12 @@ export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopeck
   if (kind === 'withdrawal' && userId) {
     await stopLaterWithdrawal(work, userId, payout);
     amount = Math.min(payout.amount, (await work.need('wallets', userId)).available);
-    postUnlessZero(work, { ...row, type: 'withdrawal', amount, from: availableOf(userId) });
-    notify(work, userId, { kind: 'withdrawal-settled', amount: payout.amount });
+    if (amount > 0) {
+      const rowId = post(work, { ...row, type: 'withdrawal', amount, from: availableOf(userId) });
+      work.update('transactions', rowId, { withdrawal: withdrawalDetails(payout) });
+    }
+    await reportWithdrawal(work, payout, null);
+    await markAccount(work, userId, payout.payee, null);
     await addDebt(work, userId, payout.amount - amount, linkedId);
   } else if (kind === 'excess' && loanId) {
     await stopLaterExcess(work, loanId, payout);

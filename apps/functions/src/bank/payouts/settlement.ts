@@ -1,7 +1,14 @@
-import { isInFlight, moscowDay, payoutPurpose, refuse, type Day, type Payout } from '@lepta/domain';
+import {
+  isInFlight,
+  moscowDay,
+  payoutPurpose,
+  refuse,
+  type Day,
+  type Payout,
+  type WithdrawalFailure,
+} from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
 import { conclude, post } from '../../core/ledger/post';
-import { notify } from '../../core/messaging/notify';
 import { loanPayoutFailed } from '../../servicing/borrowerPayouts';
 import { issueLoan } from '../../servicing/issue';
 import type { Work } from '../../core/store/work';
@@ -9,18 +16,19 @@ import { collectDebt } from '../../wallet/debts';
 import { soleAllowance, sumWithBank } from '../../transfers/allowance';
 import { recordLine } from '../records';
 import { refuseBlockedPayees } from './batches';
+import { endPayout, reportWithdrawal } from './ending';
 
 /** Books a payout that the bank has paid. Its record in `bankPayments` has the payout's own id. */
 export async function settle(work: Work, payout: Payout, date: Day): Promise<void> {
-  const { id, kind, amount, loanId, userId, rowId: linkedId } = payout;
+  const { id, kind, amount, loanId, rowId: linkedId } = payout;
   if (linkedId) conclude(work, linkedId, 'done');
-  if (kind === 'withdrawal' && userId) notify(work, userId, { kind: 'withdrawal-settled', amount });
   const rowId =
     kind === 'loan'
       ? await issueLoan(work, payout, date)
       : post(work, { type: 'settlement', amount, from: 'payouts', to: 'bank', loanId, linkedId });
 
-  work.update('payouts', id, { status: 'settled', settledOn: date, failure: null });
+  const ended = endPayout(work, payout, { status: 'settled', settledOn: date, failure: null });
+  await reportWithdrawal(work, ended, null);
   const order = {
     number: String(payout.orderNumber ?? ''),
     counterparty: payout.payee,
@@ -34,10 +42,10 @@ export async function settle(work: Work, payout: Payout, date: Day): Promise<voi
   );
 }
 
-/** Puts a payout's money back where it came from. */
-export async function putBack(work: Work, payout: Payout, cause: string): Promise<void> {
-  const { id, kind, amount, loanId, returnedPaymentId, rowId: linkedId } = payout;
-  work.update('payouts', id, { status: 'failed', settledOn: null, failure: cause });
+/** Puts a payout's money back where it came from, and returns the payout as it then stands. */
+export async function putBack(work: Work, payout: Payout, cause: string): Promise<Payout> {
+  const { kind, amount, loanId, returnedPaymentId, rowId: linkedId } = payout;
+  const ended = endPayout(work, payout, { status: 'failed', settledOn: null, failure: cause });
   if (linkedId) {
     const { from: to } = await work.need('transactions', linkedId);
     conclude(work, linkedId, 'failed');
@@ -48,15 +56,21 @@ export async function putBack(work: Work, payout: Payout, cause: string): Promis
       work.update('bankPayments', returnedPaymentId, { ...waitsAgain, note: cause, rowId });
     }
   }
+  return ended;
 }
 
-/** The same, and its client is told. */
-export async function fail(work: Work, payout: Payout, cause: string): Promise<void> {
-  const { amount, loanId, userId } = payout;
-  await putBack(work, payout, cause);
+/** The same, and its client is told: a borrower the `cause`, and an investor only the `failure`. */
+export async function fail(
+  work: Work,
+  payout: Payout,
+  cause: string,
+  failure: WithdrawalFailure,
+): Promise<void> {
+  const { loanId, userId } = payout;
+  const ended = await putBack(work, payout, cause);
   if (loanId) await loanPayoutFailed(work, payout, cause);
   else if (userId) {
-    notify(work, userId, { kind: 'withdrawal-failed', amount });
+    await reportWithdrawal(work, ended, failure);
     await collectDebt(work, userId);
   }
 }
@@ -87,7 +101,11 @@ export const settlePayout: Handler<'settlePayout'> = async (work, { payoutId, da
   };
 };
 
-export const failPayout: Handler<'failPayout'> = async (work, { payoutId, cause }, author) => {
+export const failPayout: Handler<'failPayout'> = async (
+  work,
+  { payoutId, cause, failure = 'other' },
+  author,
+) => {
   const payout = await needInFlight(work, payoutId);
   const allowance = await soleAllowance(work, author.id, await sumWithBank(work, payout));
   return {
@@ -98,7 +116,7 @@ export const failPayout: Handler<'failPayout'> = async (work, { payoutId, cause 
     alone: allowance.fits,
     async apply(approver) {
       if (!approver) await allowance.spend();
-      await fail(work, payout, cause);
+      await fail(work, payout, cause, failure);
       return null;
     },
   };

@@ -1,4 +1,4 @@
-import type { ImportTask, OutcomeTotals, PreviewLine, StatementLine } from '@lepta/domain';
+import type { ImportTask, PreviewLine, StatementLine } from '@lepta/domain';
 import { isolatingFaults, isRecordFault } from '../../core/jobs/faults';
 import type { JobHandler, JobOf, Progress } from '../../core/jobs/handler';
 import { draftSetAside } from '../../core/jobs/setAside';
@@ -6,21 +6,8 @@ import type { Store } from '../../core/store/store';
 import type { Work } from '../../core/store/work';
 import { holdLine, importHeldLine } from './heldLines';
 import { importLines } from './matching';
+import { noteOutcomes } from './outcomes';
 import { partId, partIds } from './parts';
-
-export function totalsOf(lines: readonly PreviewLine[]): OutcomeTotals {
-  const totals: OutcomeTotals = {};
-  for (const { outcome, amount } of lines) {
-    const total = (totals[outcome] ??= { count: 0, amount: 0 });
-    total.count++;
-    total.amount += amount;
-  }
-  return totals;
-}
-
-function count(work: Work, importId: string, lines: PreviewLine[]): void {
-  work.add('statementImports', importId, { imported: lines.length, outcomes: totalsOf(lines) });
-}
 
 /** A transaction, so that a hand entry made at the same moment is either seen here or refused there. */
 const finishPart = (store: Store, { task: { importId }, cursor }: JobOf<ImportTask>): Promise<Progress> =>
@@ -30,7 +17,7 @@ const finishPart = (store: Store, { task: { importId }, cursor }: JobOf<ImportTa
     const part = await work.get('statementParts', partId(importId, index));
     const lines = await importLines(work, part?.lines ?? []);
     if (part) work.delete('statementParts', part.id);
-    count(work, importId, lines);
+    await noteOutcomes(work, importId, lines);
     if (isLast) work.update('statementImports', importId, { status: 'done' });
     return { cursor: isLast ? null : String(index + 1), processed: lines.length };
   });
@@ -63,7 +50,7 @@ async function importAroundFaults(store: Store, job: JobOf<ImportTask>): Promise
       const left = (await work.get('statementParts', id))?.lines ?? [];
       const taken = left.filter((line) => wanted.some((each) => each.id === line.id));
       if (taken.length === 0) return;
-      count(work, importId, await book(work, taken));
+      await noteOutcomes(work, importId, await book(work, taken));
       work.update('statementParts', id, { lines: left.filter((line) => !taken.includes(line)) });
     });
 

@@ -4,7 +4,6 @@ import {
   DAY,
   earlierDay,
   laterDay,
-  LINE_OUTCOMES,
   refuse,
   signedSum,
   sum,
@@ -22,7 +21,7 @@ import type { Work } from '../../core/store/work';
 import type { Sweep } from '../../core/sweeps';
 import { importedNewestFirst, latestStatement } from './latest';
 import { previewLines } from './heldLines';
-import { totalsOf } from './importJob';
+import { sampleOf, totalsOf } from './outcomes';
 import { readOwnStatement } from './ownAccounts';
 import { refuseSplitDay } from './splitDay';
 import type { Statement } from '../statement';
@@ -31,8 +30,6 @@ import { discardParts, PART_SIZE, partId } from './parts';
 
 /** Statements are imported one at a time, in the order that they were confirmed. */
 export const IMPORT_QUEUE = 'statements';
-
-const SAMPLE_OF_EACH_OUTCOME = 20;
 
 const unpack = (gzipBase64: string): Promise<Buffer> =>
   promisify(gunzip)(Buffer.from(gzipBase64, 'base64'), { maxOutputLength: BANK_FILE_LIMITS.bytes }).catch(
@@ -55,7 +52,7 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
   const { store, today } = context;
   const statement = await readOwnStatement(store.scratch(), await unpack(gzipBase64));
   const { account, from, opening, closing, warnings } = statement;
-  const lines = linesOf(statement);
+  const lines = linesOf(statement, account);
   const lastDate = lines.at(-1)?.date ?? from;
   if (lastDate > today) refuse({ reason: 'bank-date-in-future' });
 
@@ -90,9 +87,7 @@ export const uploadStatement: Handler<'uploadStatement'> = async (
       count: lines.length,
       imported: 0,
       outcomes: totalsOf(preview),
-      sample: LINE_OUTCOMES.flatMap((kind) =>
-        preview.filter(({ outcome }) => outcome === kind).slice(0, SAMPLE_OF_EACH_OUTCOME),
-      ),
+      sample: sampleOf(preview),
       uploadedByName: caller.staffName,
       createdAt: work.now,
     }),
@@ -123,7 +118,7 @@ async function needPreview(work: Work, importId: string): Promise<StatementImpor
 
 export const confirmStatement: Handler<'confirmStatement'> = async (work, { importId }) => {
   const { count } = await needPreview(work, importId);
-  work.update('statementImports', importId, { status: 'importing', outcomes: {} });
+  work.update('statementImports', importId, { status: 'importing', outcomes: {}, sample: [] });
   enqueue(work, IMPORT_QUEUE, { kind: 'import-statement', importId }, count);
   return null;
 };

@@ -1,4 +1,13 @@
-import { banksOf, laterDay, signedSum, sum, type Reconciliation, type StatementImport } from '@lepta/domain';
+import {
+  banksOf,
+  laterDay,
+  signedSum,
+  sum,
+  type Day,
+  type Kopecks,
+  type Reconciliation,
+  type StatementImport,
+} from '@lepta/domain';
 import type { Query } from 'firebase-admin/firestore';
 import type { Store } from '../../core/store/store';
 
@@ -10,20 +19,41 @@ export const importedNewestFirst = (store: Store, account: string): Query<Statem
     .orderBy('to', 'desc')
     .orderBy('createdAt', 'desc');
 
+/** Money in, less money out, that an account's files of one day have shown between them. */
+async function shownOn(store: Store, account: string, day: Day, files: StatementImport[]): Promise<Kopecks> {
+  const lines = new Map(files.flatMap(({ lastDayTransfers = {} }) => Object.entries(lastDayTransfers)));
+  for await (const payment of store.scan(store.collection('bankPayments').where('date', '==', day)))
+    if (payment.lineId && (payment.ownAccount ?? account) === account)
+      lines.set(payment.lineId, signedSum(payment));
+  return sum([...lines.values()]);
+}
+
 /**
  * An account's statement that ends latest. Files of one day may come in any order and bear no time, so of those
  * it is the one whose closing balance follows from all that they have shown of that day.
  */
-export async function latestStatement(store: Store, account: string): Promise<StatementImport | undefined> {
-  const [last, previous] = await store.list(importedNewestFirst(store, account).limit(2));
+export async function latestStatement(
+  store: Store,
+  account: string,
+  before?: Day,
+): Promise<StatementImport | undefined> {
+  const all = importedNewestFirst(store, account);
+  const imported = before ? all.where('to', '<', before) : all;
+  const [last, previous] = await store.list(imported.limit(2));
   if (!last || last.to !== previous?.to) return last;
 
-  const sameDay = await store.list(importedNewestFirst(store, account).where('to', '>=', last.to));
-  let shown = 0;
-  for await (const payment of store.scan(store.collection('bankPayments').where('date', '==', last.to)))
-    if (payment.lineId) shown += signedSum(payment);
-  const ends = sameDay.map(({ opening, lastDayOpening = opening }) => lastDayOpening + shown);
-  return sameDay.find(({ closing }) => ends.includes(closing)) ?? last;
+  const sameDay = await store.list(imported.where('to', '>=', last.to));
+  const shown = await shownOn(store, account, last.to, sameDay);
+  const openings = sameDay.map(({ opening, lastDayOpening = opening }) => lastDayOpening);
+  const [fitting = last, ...others] = sameDay.filter(({ closing }) => openings.includes(closing - shown));
+  if (others.every(({ closing }) => closing === fitting.closing)) return fitting;
+
+  // Money that came and went fits either order, and only the day before tells which it was.
+  const dayOpening =
+    sameDay.find(({ from }) => from < last.to)?.lastDayOpening ??
+    (await latestStatement(store, account, last.to))?.closing ??
+    0;
+  return others.find(({ closing }) => closing === dayOpening + shown) ?? fitting;
 }
 
 /** What the banks last said of all the operator's accounts together, as of the latest statement. */

@@ -11,7 +11,7 @@ const inImportOrder = (a: StatementLine, b: StatementLine): number =>
   a.date.localeCompare(b.date) || b.references.length - a.references.length;
 
 /** Identical payments are counted off, so two in one file are two, and the same two in the next file are not new. */
-export function linesOf({ payments, banks }: Statement): StatementLine[] {
+export function linesOf({ payments, banks }: Statement, ownAccount: string): StatementLine[] {
   const seen = new Tally();
   const lines = payments.map((payment): StatementLine => {
     const { direction, date, amountKopecks: amount, purpose } = payment;
@@ -28,6 +28,7 @@ export function linesOf({ payments, banks }: Statement): StatementLine[] {
       amount,
       counterparty: { ...party, bankName: '', corrAccount: '', ...banks.get(party.bik) },
       purpose,
+      ownAccount,
       references,
       entryKey: direction === 'in' ? entryKey({ number, payerAccount: party.account, amount }) : null,
     };

@@ -1,6 +1,7 @@
 import { isInFlight, moscowDay, type LineOutcome, type Payout, type StatementLine } from '@lepta/domain';
 import { post } from '../../core/ledger/post';
 import type { Work } from '../../core/store/work';
+import { endPayout } from '../payouts/ending';
 import { takeRefundBack, reinstateLoanPayout } from '../payouts/paidAfterAll';
 import { confirmRecord, recordLine } from '../records';
 import { referencesOf } from '../../transfers/references';
@@ -29,8 +30,8 @@ async function payoutsLike(work: Work, line: StatementLine): Promise<Payout[]> {
 async function importCharge(work: Work, line: StatementLine, failed?: Payout): Promise<LineOutcome> {
   const { id, amount, date } = line;
   const rowId = post(work, { type: 'charge', amount, from: 'operator', to: 'bank' });
-  if (failed) work.update('payouts', failed.id, { status: 'settled', settledOn: date, failure: null });
-  const isCovered = failed && (await takeRefundBack(work, failed)) === amount;
+  const paid = failed && endPayout(work, failed, { status: 'settled', settledOn: date, failure: null });
+  const isCovered = paid && (await takeRefundBack(work, paid)) === amount;
   const status = isCovered ? 'settled' : 'charged';
   recordLine(work, line, { id, status, lineId: id, rowId, payoutId: failed?.id ?? null });
   return isCovered ? 'payout' : 'charge';

@@ -26,9 +26,10 @@ const ICONS: Partial<Record<HistoryEntry['type'], IconName>> = {
 interface HistoryRowProps {
   entry: HistoryEntry;
   onUnfold: (day: ReceiptDay) => void;
+  onOpenWithdrawal: (rowId: string) => void;
 }
 
-export function HistoryRow({ entry, onUnfold }: HistoryRowProps): ReactNode {
+export function HistoryRow({ entry, onUnfold, onOpenWithdrawal }: HistoryRowProps): ReactNode {
   const t = useStrings(historyStrings);
   const common = useStrings(commonStrings);
   const { time } = useFormat();
@@ -51,8 +52,13 @@ export function HistoryRow({ entry, onUnfold }: HistoryRowProps): ReactNode {
     );
 
   const { positionId, loanId, status } = entry;
-  const open = (id: string): void =>
-    positionId ? navigate('PositionDetail', { positionId }) : navigate('LoanDetail', { loanId: id });
+
+  function open(): void {
+    if (positionId) navigate('PositionDetail', { positionId });
+    else if (loanId) navigate('LoanDetail', { loanId });
+    else onOpenWithdrawal(entry.id);
+  }
+
   return (
     <ListRow
       {...row}
@@ -63,7 +69,7 @@ export function HistoryRow({ entry, onUnfold }: HistoryRowProps): ReactNode {
           <Badge label={t(`status.${status}`)} tone={status === 'failed' ? 'error' : 'warning'} />
         )
       }
-      onPress={loanId ? () => open(loanId) : undefined}
+      onPress={loanId || entry.type === 'withdrawal' ? open : undefined}
     />
   );
 }

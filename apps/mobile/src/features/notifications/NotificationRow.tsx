@@ -1,5 +1,14 @@
 import type { FeedEntry } from '@lepta/domain';
-import { Icon, ListRow, Text, useFormat, useStrings, type IconName, type Tone } from '@lepta/ui';
+import {
+  commonStrings,
+  Icon,
+  ListRow,
+  Text,
+  useFormat,
+  useStrings,
+  type IconName,
+  type Tone,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { notificationStrings } from './strings';
@@ -46,6 +55,7 @@ const LOOKS: Record<Headline, [IconName, Tone]> = {
 
 export function NotificationRow({ entry, onPress }: { entry: FeedEntry; onPress: () => void }): ReactNode {
   const t = useStrings(notificationStrings);
+  const common = useStrings(commonStrings);
   const format = useFormat();
   const { notice, read, createdAt } = entry;
   const headline = headlineOf(notice);
@@ -60,7 +70,7 @@ export function NotificationRow({ entry, onPress }: { entry: FeedEntry; onPress:
       caption={
         <>
           {!!detail && <Text color="secondary">{detail}</Text>}
-          {consequencesOf(notice, t, format).map((line) => (
+          {consequencesOf(notice, t, format, common).map((line) => (
             <Text key={line} variant="caption" color="secondary">
               {line}
             </Text>

@@ -1,5 +1,5 @@
 import { shortCompanyName, type FeedEntry } from '@lepta/domain';
-import type { Format, Translate } from '@lepta/ui';
+import type { commonStrings, Format, Translate } from '@lepta/ui';
 import type { notificationStrings } from './strings';
 
 type AnyNotice = FeedEntry['notice'];
@@ -13,8 +13,15 @@ export const headlineOf = (notice: AnyNotice): Headline =>
 const REPAYMENT_PARTS = ['paid', 'waiting', 'returned', 'short'] as const;
 
 /** What follows from the news, a line each. */
-export function consequencesOf(notice: AnyNotice, t: Say, { money }: Format): string[] {
+export function consequencesOf(
+  notice: AnyNotice,
+  t: Say,
+  { money }: Format,
+  common: Translate<typeof commonStrings>,
+): string[] {
   switch (notice.kind) {
+    case 'withdrawal-failed':
+      return [common(`withdrawalFailure.${notice.failure ?? 'other'}`)];
     case 'repayment-received':
       return REPAYMENT_PARTS.filter((part) => notice[part] > 0).map((part) =>
         t(`repayment.${part}`, { amount: money(notice[part]) }),

@@ -10,6 +10,7 @@ import { HistoryRow } from '@/features/history/HistoryRow';
 import { historyStrings } from '@/features/history/strings';
 import { useHistory } from '@/features/history/useHistory';
 import { useHistoryExport } from '@/features/history/useHistoryExport';
+import { WithdrawalSheet } from '@/features/wallet/WithdrawalSheet';
 import type { ScreenProps } from '@/navigation/routes';
 
 const EVERYTHING: HistoryFilter = { kind: 'all', period: null };
@@ -20,7 +21,9 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   const online = useConnection() === 'online';
   const [filter, setFilter] = useState(EVERYTHING);
   const [unfolded, setUnfolded] = useState<ReceiptDay | null>(null);
+  const [openedId, open] = useState<string | null>(null);
   const history = useHistory(filter);
+  const opened = history.data?.find(({ id }) => id === openedId);
   const exporting = useHistoryExport();
   const nothing = filter.kind === 'all' && !filter.period ? 'empty' : 'noMatch';
 
@@ -70,7 +73,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
                 {longDay(entry.day)}
               </Text>
             )}
-            <HistoryRow entry={entry} onUnfold={setUnfolded} />
+            <HistoryRow entry={entry} onUnfold={setUnfolded} onOpenWithdrawal={open} />
           </>
         )}
         empty={{
@@ -84,6 +87,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
         }}
       />
       {unfolded && <DayReceiptsSheet {...unfolded} onClose={() => setUnfolded(null)} />}
+      {opened?.type === 'withdrawal' && <WithdrawalSheet row={opened} onClose={() => open(null)} />}
     </>
   );
 }

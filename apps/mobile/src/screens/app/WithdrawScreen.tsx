@@ -20,7 +20,9 @@ import { z } from 'zod';
 import { Screen } from '@/components';
 import { HoldBanner, MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
+import { RefusedAccountCard } from '@/features/wallet/RefusedAccountCard';
 import { walletStrings } from '@/features/wallet/strings';
+import { useAccountRefusal } from '@/features/wallet/useAccountRefusal';
 import { useSavedAccount } from '@/features/wallet/useSavedAccount';
 import { useWallet } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
@@ -33,6 +35,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
   const wallet = useWallet().data;
   const available = wallet ? spendable(wallet) : 0;
   const account = useSavedAccount();
+  const refusal = useAccountRefusal();
   const action = useMoneyAction('withdraw');
   const form = useZodForm(withdrawalForm, { amount: '' });
   const editAccount = (): void => navigation.navigate('BankAccount');
@@ -42,7 +45,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
     form.setValue('amount', typedMoney(amount), { shouldValidate: true });
   }
 
-  const footer = account.data !== null && (
+  const footer = account.data !== null && !refusal && (
     <MoneyButton
       action={action}
       title={t('withdraw.submit')}
@@ -65,7 +68,9 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
       <DebtBanner />
       <QueryContent query={account}>
         {(saved) =>
-          saved ? (
+          saved && refusal ? (
+            <RefusedAccountCard account={saved} refusal={refusal} onChange={editAccount} />
+          ) : saved ? (
             <>
               <Card gap={4}>
                 <FormMoney

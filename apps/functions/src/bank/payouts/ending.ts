@@ -1,0 +1,62 @@
+import {
+  blamesAccount,
+  findReferences,
+  withdrawalDetails,
+  type BankPayment,
+  type Payout,
+  type WithdrawalFailure,
+} from '@lepta/domain';
+import { notify } from '../../core/messaging/notify';
+import type { Work } from '../../core/store/work';
+
+/** Records how a payout has ended, counts it off in its batch, and returns it as it now stands. */
+export function endPayout(
+  work: Work,
+  payout: Payout,
+  end: Pick<Payout, 'settledOn' | 'failure'> & { status: 'settled' | 'failed' },
+): Payout {
+  if (payout.batchId && payout.status === 'batched')
+    work.add('payoutBatches', payout.batchId, { unpaid: -1 });
+  work.update('payouts', payout.id, end);
+  return { ...payout, ...end };
+}
+
+/** Tells an investor how their withdrawal has ended, and what that shows of their saved account. */
+export async function reportWithdrawal(
+  work: Work,
+  ended: Payout,
+  failure: WithdrawalFailure | null,
+): Promise<void> {
+  const { kind, userId, rowId, amount, payee } = ended;
+  if (kind !== 'withdrawal' || !userId || !rowId) return;
+  work.update('transactions', rowId, { withdrawal: withdrawalDetails(ended, failure) });
+  notify(
+    work,
+    userId,
+    failure ? { kind: 'withdrawal-failed', amount, failure } : { kind: 'withdrawal-settled', amount },
+  );
+  if (failure && blamesAccount(failure)) await markAccount(work, userId, payee, failure);
+}
+
+/** Notes why a bank refuses this account, or that it does not, if it is still the client's saved one. */
+export async function markAccount(
+  work: Work,
+  userId: string,
+  { bik, account }: Payout['payee'],
+  bankAccountRefused: WithdrawalFailure | null,
+): Promise<void> {
+  const { bankBik, bankAccount } = await work.need('profiles', userId);
+  if (bankBik === bik && bankAccount === account) work.update('profiles', userId, { bankAccountRefused });
+}
+
+/** The investor's settled withdrawal that an incoming payment brings back, if it is one. */
+export async function withdrawalSentBack(
+  work: Work,
+  { cause, purpose, amount }: BankPayment,
+  userId: string,
+): Promise<Payout | null> {
+  const [quoted] = cause === 'returned-payout' ? findReferences(purpose) : [];
+  const reference = quoted ? await work.get('references', quoted) : null;
+  const payout = reference && (await work.get('payouts', reference.targetId));
+  return payout?.userId === userId && payout.status === 'settled' && payout.amount === amount ? payout : null;
+}
