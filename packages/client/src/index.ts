@@ -14,4 +14,5 @@ export * from './scheduleHooks';
 export * from './specs';
 export * from './useAppBlock';
 export * from './useSend';
+export * from './useListedBank';
 export * from './writes';

@@ -30,5 +30,3 @@ export function useLoanRecords(loan: IssuedLoan | null): RecordsQuery {
     refetch: () => Promise.all([journal.refetch(), schedules.refetch()]),
   };
 }
-
-export * from './useListedBank';

@@ -1,7 +1,9 @@
 import { heldUntil, moscowDay, payoutKeys, refuse, sum, type Approval, type Payout } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
 import type { Work } from '../../core/store/work';
+import { citiesOf } from '../../directory/lookUp';
 import { requireEligibleBorrower } from '../../servicing/eligibility';
+import { refuseUnfitAccounts } from '../../transfers/ownAccount';
 import { accountHolder } from '../../transfers/owners';
 import { describeBatch } from '../../transfers/proposed';
 
@@ -61,6 +63,7 @@ export const createBatch: Handler<'createBatch'> = async (work, { payoutIds }, a
   const taken = payouts.find(({ status }) => status !== 'queued');
   if (taken) refuse({ reason: 'payout-not-queued', payee: taken.payee.name });
   await requirePayable(work, payouts);
+  await refuseUnfitAccounts(work, payouts);
 
   const proposed = describeBatch(payouts);
   return {
@@ -87,6 +90,8 @@ export const exportBatch: Handler<'exportBatch'> = async (work, { batchId }) => 
   const payouts = await unpaidIn(work, batchId);
   if (payouts.length === 0) refuse({ reason: 'batch-finished' });
   await requirePayable(work, payouts);
+  // An order that may be with the bank already must not be failed for this.
+  if (!batch.exportedAt) await refuseUnfitAccounts(work, payouts);
 
   const exportedAt = batch.exportedAt ?? work.now;
   const { name, inn, kpp, ...bank } = await accountHolder(work);
@@ -94,6 +99,7 @@ export const exportBatch: Handler<'exportBatch'> = async (work, { batchId }) => 
   work.update('payoutBatches', batchId, { exportedAt, paidFrom });
   // Loaded here, since its encoding tables would slow every function's start.
   const { writePaymentOrders } = await import('./paymentOrders');
-  const file = writePaymentOrders(payouts, { ...paidFrom, name, inn, kpp }, moscowDay(exportedAt));
+  const cities = await citiesOf(work, [paidFrom.bik, ...payouts.map(({ payee }) => payee.bik)]);
+  const file = writePaymentOrders(payouts, { ...paidFrom, name, inn, kpp }, moscowDay(exportedAt), cities);
   return { fileName: '1c_to_kl.txt', base64: file.toString('base64') };
 };

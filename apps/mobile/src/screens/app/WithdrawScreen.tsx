@@ -19,6 +19,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Screen } from '@/components';
 import { HoldBanner, MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
+import { UnfitAccountBanner } from '@/features/wallet/BankAccountCards';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
 import { RefusedAccountCard } from '@/features/wallet/RefusedAccountCard';
 import { walletStrings } from '@/features/wallet/strings';
@@ -92,6 +93,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
                   caption={t('withdraw.account', { tail: accountTail(saved.account) })}
                   onPress={editAccount}
                 />
+                <UnfitAccountBanner saved={saved} />
                 <Text variant="caption" color="faint">
                   {t('withdraw.hint')}
                 </Text>
