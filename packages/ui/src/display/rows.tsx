@@ -26,7 +26,7 @@ function Value({
 function Caption({ children }: { children: ReactNode }): ReactNode {
   if (typeof children !== 'string') return children;
   return (
-    <Text variant="caption" color="faint">
+    <Text variant="caption" color="faint" style={styles.caption}>
       {children}
     </Text>
   );
@@ -49,8 +49,8 @@ export interface ListRowProps {
   testID?: string;
 }
 
-/** In a narrower window, a row with a figure gives its icon's room to the name. */
-const ROOM_FOR_ICON = 360;
+/** In a narrower window, a row gives its icon's room to the name. */
+const ROOM_FOR_ICON = { plain: 240, withFigure: 360 };
 
 /** A name over its caption, with a figure at the right. */
 export function ListRow({
@@ -68,7 +68,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const hasValue = value !== undefined;
   const { width, fontScale } = useWindowDimensions();
-  const crowded = hasValue && width / fontScale < ROOM_FOR_ICON;
+  const crowded = width / fontScale < ROOM_FOR_ICON[hasValue ? 'withFigure' : 'plain'];
   const row = (
     <Row gap={12} testID={testID} style={styles.row}>
       {icon && !crowded ? <IconDisc name={icon} tone={tone} /> : leading}
@@ -130,6 +130,7 @@ export function LabelValueRow({ label, value, color, strong, testID }: LabelValu
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: 10 },
+  caption: { maxWidth: '100%' },
   footer: { marginTop: 4 },
   pressed: { opacity: 0.6 },
   fact: { rowGap: 0, paddingVertical: 10 },

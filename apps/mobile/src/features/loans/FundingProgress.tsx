@@ -1,5 +1,5 @@
 import { percentRaised, type PublishedLoan } from '@lepta/domain';
-import { ProgressBar, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
+import { ProgressBar, SplitRow, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { loansStrings } from './strings';
 
@@ -10,14 +10,19 @@ export function FundingProgress({ loan }: { loan: PublishedLoan }): ReactNode {
   return (
     <Stack gap={4} testID="funding-progress">
       <ProgressBar label={t('progress')} value={raised} max={amount} />
-      <Row align="flex-start">
-        <Text variant="caption" color="secondary" flex>
+      <SplitRow
+        align="flex-start"
+        minWidth={112}
+        end={
+          <Text variant="caption" weight="semibold">
+            {percent(percentRaised(loan))}
+          </Text>
+        }
+      >
+        <Text variant="caption" color="secondary">
           {t('raisedOf', { raised, amount })}
         </Text>
-        <Text variant="caption" weight="semibold">
-          {percent(percentRaised(loan))}
-        </Text>
-      </Row>
+      </SplitRow>
     </Stack>
   );
 }

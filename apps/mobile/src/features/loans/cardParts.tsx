@@ -1,5 +1,5 @@
 import { shortCompanyName, type Rating } from '@lepta/domain';
-import { RatingBadge, Row, Stack, Text } from '@lepta/ui';
+import { RatingBadge, Row, Stack, Text, useFontScale } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 
@@ -12,11 +12,12 @@ export function BorrowerLine({
   name: string;
   caption: string;
 }): ReactNode {
+  const nameLines = Math.ceil(2 * useFontScale());
   return (
     <Row gap={12}>
       <RatingBadge rating={rating} />
       <Stack gap={0} flex>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={nameLines}>
           {shortCompanyName(name)}
         </Text>
         <Text variant="caption" color="faint" numberOfLines={1}>
