@@ -1,6 +1,7 @@
-import { holdingsIn, MACRO_RATINGS, planAutoInvest, refuse, rubles } from '@lepta/domain';
+import { automaticPart, holdingsIn, MACRO_RATINGS, planAutoInvest, refuse, rubles } from '@lepta/domain';
 import { describe, expect } from 'vitest';
 import { derivedId } from '../../apps/functions/src/core/store/ids';
+import { findTopUps } from '../../apps/functions/src/migrations/format5/topUps';
 import { BUY_ANYTHING, invest, switchOnAutoInvest } from '../../dev/driver/investing';
 import { acceptTerms, applyForLoan, offerTerms } from '../../dev/driver/loans';
 import { deposit } from '../../dev/driver/money';
@@ -278,4 +279,29 @@ describe('its bounds', () => {
     expect(await walletOf(thrifty)).toMatchObject({ available: rubles(47_000) });
     expect(await walletOf(limited)).toMatchObject({ investedByYear: { 2027: rubles(4_000) } });
   });
+});
+
+test('money added by hand stays apart from the ticket, also in a reservation that did not record it', async ({
+  platform,
+}) => {
+  const { openLoan, investorWith, reservationsOf } = await arrangeInvesting(platform);
+  const [loan, anna] = [await openLoan(), await investorWith(5_000)];
+  await switchOnAutoInvest(platform, anna);
+  await platform.backend.finishJobs();
+  const parts = async () => (await reservationsOf(anna)).map((each) => [automaticPart(each), each.amount]);
+  const [ticket] = await reservationsOf(anna);
+
+  platform.now += 1;
+  await invest(platform, anna, loan.id, rubles(500));
+  await invest(platform, anna, loan.id, rubles(200));
+  expect(await parts()).toEqual([[rubles(1_000), rubles(1_700)]]);
+
+  const unrecorded = { ...ticket!, amount: rubles(1_700), chargedByYear: { 2027: rubles(1_700) } };
+  await platform.store.guarded((work) => work.set('reservations', unrecorded));
+  await platform.store.guarded((work) => findTopUps.upgrade(work, unrecorded));
+  expect(await parts()).toEqual([[rubles(1_000), rubles(1_700)]]);
+
+  await platform.confirm(anna, 'cancelReservation', { loanId: loan.id });
+  await invest(platform, anna, loan.id, rubles(300));
+  expect(await parts()).toEqual([[0, rubles(300)]]);
 });

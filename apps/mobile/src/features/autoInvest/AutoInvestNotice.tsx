@@ -1,22 +1,21 @@
 import { autoInvestSettingsOf, useDocument } from '@lepta/client';
-import { autoInvestObstacle, mustAcceptTexts } from '@lepta/domain';
-import { Banner, Button, useFailureText, useStrings } from '@lepta/ui';
+import { autoInvestObstacle } from '@lepta/domain';
+import { Banner, Button, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useBuyer, useMe, useToday } from '@/hooks';
 import { autoInvestStrings } from './strings';
+import { useAccountObstacle } from './useAccountObstacle';
 
 function useObstacleText(): string | null {
   const t = useStrings(autoInvestStrings);
-  const failureText = useFailureText();
-  const { id, frozen, acceptedVersions } = useMe();
-  const settings = useDocument(autoInvestSettingsOf(id)).data;
+  const accountObstacle = useAccountObstacle();
+  const settings = useDocument(autoInvestSettingsOf(useMe().id)).data;
   const buyer = useBuyer().data;
   const today = useToday();
 
   if (!settings?.enabled || !buyer) return null;
-  if (frozen) return failureText({ reason: 'account-frozen' });
-  if (mustAcceptTexts(acceptedVersions)) return failureText({ reason: 'legal-texts-changed' });
+  if (accountObstacle) return accountObstacle;
   const obstacle = autoInvestObstacle(settings, buyer, today);
   if (obstacle === 'macro-cap') return t('notice.stalled');
   return obstacle && `${t(`skip.${obstacle}`)}.`;

@@ -1,4 +1,3 @@
-import { useCommandQuery } from '@lepta/client';
 import {
   holdingsIn,
   MACRO_RATINGS,
@@ -19,9 +18,10 @@ import {
   useFormat,
   useStrings,
 } from '@lepta/ui';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useNow } from '@/hooks';
 import { autoInvestStrings } from './strings';
+import { useProspects } from './useProspects';
 import { VerdictRow } from './VerdictRow';
 
 const FIRST_ROWS = 6;
@@ -74,10 +74,7 @@ export function PreviewCards({
 }): ReactNode {
   const t = useStrings(autoInvestStrings);
   const now = useNow();
-  const query = useCommandQuery('listProspects', {});
-  const { refetch } = query;
-  // The wallet is live and the loans are not, so a purchase made meanwhile would be counted twice.
-  useEffect(() => void refetch({ cancelRefetch: false }), [refetch, buyer.wallet.reserved]);
+  const query = useProspects(buyer);
 
   if (!strategy) return <Card title={t('preview.title')} subtitle={t('preview.invalid')} />;
   return (

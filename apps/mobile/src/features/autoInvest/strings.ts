@@ -52,7 +52,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
     skip: {
       'already-reserved': 'Вы уже вложили в этот заём',
       'cancelled-by-investor': 'Вы отменили свой резерв',
-      'rating-filter': 'Рейтинг не выбран',
+      'rating-filter': 'Рейтинг не выбран в настройках',
       'rate-filter': 'Ставка ниже заданной',
       'term-filter': 'Срок больше заданного',
       'loan-not-open': 'Сбор завершён',
@@ -63,8 +63,15 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       reserve: 'В кошельке осталось бы меньше заданного',
       'macro-cap': 'Доля макрорейтинга превысила бы предел',
     },
+    loan: {
+      skips: 'Автоинвест пропускает этот заём',
+      othersFirst: 'Сначала он вложит в займы, которые закроются раньше',
+      buys: 'Автоинвест вложит {{amount, money}}',
+      when: 'В течение суток, если сбор ещё будет идти',
+    },
     purchases: {
       title: 'Уже куплено',
+      byHand: 'Ещё {{amount, money}} вы добавили вручную',
       held: 'в резерве',
       issued: 'выдан',
       cancelled: 'отменено',
@@ -137,8 +144,15 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       reserve: 'It would dip into your reserve',
       'macro-cap': 'Its macro rating would pass your cap',
     },
+    loan: {
+      skips: 'Auto-invest skips this loan',
+      othersFirst: 'Loans that close sooner come first',
+      buys: 'Auto-invest will put in {{amount, money}}',
+      when: 'Within a day, if the loan is still open',
+    },
     purchases: {
       title: 'Bought so far',
+      byHand: 'You added {{amount, money}} more by hand',
       held: 'reserved',
       issued: 'issued',
       cancelled: 'cancelled',
