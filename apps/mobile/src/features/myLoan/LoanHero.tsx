@@ -1,10 +1,18 @@
-import { isIssued, stageOf, type Loan } from '@lepta/domain';
-import { Button, commonStrings, Hero, useFormat, useStrings } from '@lepta/ui';
+import { isIssued, stageOf, type Loan, type LoanStatus } from '@lepta/domain';
+import { Button, commonStrings, Hero, useFormat, useStrings, type HeroTone } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useOpenTab } from '@/hooks';
 import { myLoanStrings } from './strings';
 import { TermTiles } from './TermTiles';
+
+const TONES: Partial<Record<LoanStatus, HeroTone>> = {
+  overdue: 'warning',
+  default: 'error',
+  rejected: 'neutral',
+  cancelled: 'neutral',
+  repaid: 'neutral',
+};
 
 export function LoanHero({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(myLoanStrings);
@@ -18,7 +26,7 @@ export function LoanHero({ loan }: { loan: Loan }): ReactNode {
       testID="my-loan"
       label={common(`loanStatus.${loan.status}`)}
       value={format.money(loan.amount)}
-      caption={loan.purpose}
+      tone={TONES[loan.status]}
     >
       <TermTiles termMonths={loan.termMonths} rate={loan.rate} />
       {stageOf(loan) === 'offered' && (

@@ -27,6 +27,7 @@ export const myLoanStrings = defineStrings('myLoan', {
     },
     parts: 'Долг {{principal, money}}, проценты\u00a0{{interest, money}}',
     interestOnly: 'Только проценты',
+    purpose: 'Цель займа',
     term: 'Срок',
     rate: 'Ставка в год',
     next: {
@@ -107,6 +108,7 @@ export const myLoanStrings = defineStrings('myLoan', {
     },
     parts: 'Principal {{principal, money}}, interest\u00a0{{interest, money}}',
     interestOnly: 'Interest only',
+    purpose: 'Purpose of the loan',
     term: 'Term',
     rate: 'Yearly rate',
     next: {

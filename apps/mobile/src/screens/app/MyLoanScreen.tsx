@@ -1,5 +1,5 @@
 import { isIssued, isPublished, shortCompanyName, type IssuedLoan } from '@lepta/domain';
-import { Button, QueryContent, useStrings } from '@lepta/ui';
+import { Button, Card, QueryContent, Text, useStrings } from '@lepta/ui';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
@@ -65,6 +65,9 @@ export function MyLoanScreen(): ReactNode {
             <FundingCard loan={loan} />
           )}
           <MilestonesCard loan={loan} />
+          <Card gap={8} title={t('purpose')}>
+            <Text color="secondary">{loan.purpose}</Text>
+          </Card>
           <LoanActions loan={loan} />
           {loans.every(({ status }) => status !== 'review') && (
             <Button
