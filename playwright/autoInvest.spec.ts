@@ -1,5 +1,5 @@
 import { rubles } from '@lepta/domain';
-import { switchOnAutoInvest } from '../dev/driver/investing';
+import { invest, switchOnAutoInvest } from '../dev/driver/investing';
 import { arrangeInvesting } from '../test/support/investing';
 import { arrangeIssuedLoan } from '../test/support/servicing';
 import { press } from './support/actions';
@@ -32,7 +32,7 @@ test('acceptance 8: with a 40% cap and C at 39%, a C loan is skipped and an A lo
   expect((await latest(risky)).raised).toBe(0);
 });
 
-test('the preview follows presets and typing, and warns of a cap that can stall', async ({
+test('the preview follows the open loans, presets and typing, and warns of a cap that can stall', async ({
   platform,
   phone,
 }) => {
@@ -42,6 +42,11 @@ test('the preview follows presets and typing, and warns of a cap that can stall'
   const preview = page.getByTestId('auto-preview');
   await expect(preview).toContainText('2 purchases for 2 000 ₽');
 
+  const published = await openLoan({ rating: 'BB', amount: rubles(1_500) });
+  await expect(preview).toContainText('3 purchases for 3 000 ₽');
+  await invest(platform, await investorWith(1_000), published.id, rubles(900));
+  await expect(preview).toContainText('3 purchases for 2 600 ₽');
+
   await page.getByLabel('Amount per loan').fill('700');
   await page.getByRole('radio', { name: 'Careful' }).click();
   await expect(preview).toContainText('1 purchase for 700 ₽');
@@ -50,6 +55,36 @@ test('the preview follows presets and typing, and warns of a cap that can stall'
   await page.getByLabel('Maximum share per macro rating').fill('50');
   await expect(page.getByTestId('stall-warning')).toContainText('Set 55% or more');
   await expect(page.getByRole('radio', { name: 'Careful' })).not.toBeChecked();
+});
+
+test('a loan’s page says what auto-invest makes of it, and keeps a top-up apart', async ({
+  platform,
+  phone,
+  confirmByCode,
+}) => {
+  const { openLoan, investorWith } = await arrangeInvesting(platform);
+  const anna = await investorWith(2_000);
+  const [cheap, wanted] = [await openLoan({ rate: 15 }), await openLoan()];
+  await invest(platform, anna, cheap.id, rubles(1_500));
+  await switchOnAutoInvest(platform, anna, { minRate: 20 });
+  await platform.backend.finishJobs();
+  const page = await phone(anna, { path: `/loans/${wanted.id}` });
+  const verdict = page.getByTestId('loan-verdict');
+  await expect(verdict).toContainText('Auto-invest skips this loanToo little money is available');
+
+  await platform.confirm(anna, 'cancelReservation', { loanId: cheap.id });
+  await expect(verdict).toContainText('Auto-invest will put in 1 000 ₽');
+  await platform.sweep('reinvestDaily');
+  await expect(page.getByTestId('my-stake')).toContainText('Made by auto-invest');
+  await expect(verdict).toBeHidden();
+
+  await page.getByLabel('Amount', { exact: true }).fill('400');
+  await confirmByCode(page, 'Invest');
+  await expect(page.getByTestId('my-stake')).toContainText(
+    '1 400 ₽Auto-invest put in 1 000 ₽, and you added 400 ₽',
+  );
+  await page.goto('/auto-invest');
+  await expect(page.getByTestId('auto-purchases')).toContainText('1 000 ₽You added 400 ₽ more by hand');
 });
 
 test('Home says when auto-invest cannot buy, and it is switched off without a code', async ({

@@ -60,7 +60,7 @@ export const scenes: Scene[] = [
   { ...investor, name: 'loan-detail-missing', path: '/loans/missing' },
   { app: 'phone', as: 'fresh', name: 'loan-detail-unchecked', path: openLoan },
   { app: 'phone', as: 'pending', name: 'loan-detail-pending', path: openLoan },
-  ...(['funded', 'active', 'default'] as const).map((status) => ({
+  ...(['funded', 'active', 'overdue', 'default', 'repaid'] as const).map((status) => ({
     ...investor,
     name: `loan-detail-${status}`,
     path: loanThatIs(status),

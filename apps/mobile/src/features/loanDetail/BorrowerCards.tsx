@@ -1,4 +1,4 @@
-import type { PublishedLoan } from '@lepta/domain';
+import { isOnSchedule, type Instant, type PublishedLoan } from '@lepta/domain';
 import {
   Banner,
   Card,
@@ -12,6 +12,7 @@ import {
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { loanDetailStrings } from './strings';
+import { useHeadline } from './useHeadline';
 
 function LabelledParagraph({ label, text }: { label: string; text: string }): ReactNode {
   return (
@@ -25,27 +26,35 @@ function LabelledParagraph({ label, text }: { label: string; text: string }): Re
 }
 
 /** What an investor judges the risk by. */
-export function BorrowerCards({ loan }: { loan: PublishedLoan }): ReactNode {
+export function BorrowerCards({ loan, now }: { loan: PublishedLoan; now: Instant }): ReactNode {
   const t = useStrings(loanDetailStrings);
   const common = useStrings(commonStrings);
-  const { compactMoney } = useUnmaskedFormat();
+  const { compactMoney, percent } = useUnmaskedFormat();
+  const asOffered = !useHeadline(loan, now).tone;
+  const term = common('months', { count: loan.termMonths });
   const { annualRevenue, annualProfit, debt, yearsInBusiness: count } = loan.financials;
   return (
     <>
       <Card title={t('about.title')}>
         <LabelledParagraph label={t('borrower')} text={loan.companyName} />
-        <LabelledParagraph label={t('about.purpose')} text={loan.purpose} />
-        <LabelledParagraph
-          label={t('about.rating')}
-          text={`${loan.rating} · ${t(`about.risk.${loan.macroRating}`)}`}
-        />
+        {asOffered ? (
+          <LabelledParagraph
+            label={t('about.rating')}
+            text={`${loan.rating} · ${t(`about.risk.${loan.macroRating}`)}`}
+          />
+        ) : (
+          <>
+            <LabelledParagraph
+              label={t('about.terms')}
+              text={`${percent(loan.rate)} ${t('hero.caption', { term })}`}
+            />
+            <LabelledParagraph label={t('about.firstRating')} text={loan.rating} />
+          </>
+        )}
         <LabelledParagraph
           label={t('about.scheduleType')}
           text={common(`scheduleType.${loan.scheduleType}`)}
         />
-        {loan.servicing?.standing.restructured && (
-          <LabelledParagraph label={t('about.restructuring')} text={t('about.restructured')} />
-        )}
         {loan.lateChargeRate > 0 && (
           <LabelledParagraph
             label={t('about.lateCharge')}
@@ -56,6 +65,7 @@ export function BorrowerCards({ loan }: { loan: PublishedLoan }): ReactNode {
           label={t('about.collateral')}
           text={loan.collateralNote || t('about.noCollateral')}
         />
+        <LabelledParagraph label={t('about.purpose')} text={loan.purpose} />
       </Card>
       <Card gap={4} title={t('financials.title')}>
         <DividedList>
@@ -72,7 +82,7 @@ export function BorrowerCards({ loan }: { loan: PublishedLoan }): ReactNode {
           />
         </DividedList>
       </Card>
-      <Banner tone="warning" message={t('about.warning')} />
+      {(asOffered || isOnSchedule(loan)) && <Banner tone="warning" message={t('about.warning')} />}
     </>
   );
 }

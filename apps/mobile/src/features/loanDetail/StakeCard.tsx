@@ -1,4 +1,4 @@
-import type { Reservation } from '@lepta/domain';
+import { automaticPart, type Reservation } from '@lepta/domain';
 import { Amount, Card, DividedList, LabelValueRow, Text, useUnmaskedFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
@@ -15,12 +15,13 @@ export function StakeCard({
   const t = useStrings(loanDetailStrings);
   const { money } = useUnmaskedFormat();
   const cancel = useMoneyAction('cancelReservation');
-  const { loanId, amount, status, source } = reservation;
+  const { loanId, amount, status, source, addedByHand } = reservation;
   if (status === 'issued') return null;
   return (
     <Card testID="my-stake" title={t('stake.title')} action={<Amount variant="subheading" value={amount} />}>
       <Text color="secondary">
-        {source === 'auto' && `${t('stake.auto')} `}
+        {source === 'auto' &&
+          `${addedByHand ? t('stake.mixed', { automatic: automaticPart(reservation), addedByHand }) : t('stake.auto')} `}
         {t(`stake.${status}`)}
       </Text>
       {status === 'held' && raising && (

@@ -7,76 +7,72 @@ import {
   type IssuedLoan,
   type PublishedLoan,
 } from '@lepta/domain';
-import {
-  commonStrings,
-  FigureTile,
-  Grid,
-  Hero,
-  Text,
-  type Translate,
-  useUnmaskedFormat,
-  useStrings,
-} from '@lepta/ui';
+import { FigureTile, Grid, Hero, Text, useStrings, useUnmaskedFormat } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { FundingProgress } from '@/features/loans/FundingProgress';
-import { RestructuredBadge } from '@/features/portfolio/RestructuredBadge';
 import { loanDetailStrings } from './strings';
+import { useHeadline } from './useHeadline';
 
-function sinceIssue(t: Translate<typeof loanDetailStrings>, loan: IssuedLoan): string {
-  const {
-    standing: { monthsLeft },
-    collectionEndedAt,
-  } = loan.servicing;
-  const lines = [t('hero.issued', { date: loan.issuedAt })];
-  if (isOnSchedule(loan)) lines.push(t('hero.installmentsLeft', { left: monthsLeft }));
-  if (loan.status === 'default' && collectionEndedAt)
-    lines.push(t('hero.collectionEnded', { date: collectionEndedAt }));
-  return lines.join('\n');
+interface TermsHeroProps {
+  loan: PublishedLoan;
+  now: Instant;
 }
 
-function standing(t: Translate<typeof loanDetailStrings>, loan: PublishedLoan, now: Instant): string {
-  if (isIssued(loan)) return sinceIssue(t, loan);
-  if (isRaising(loan, now)) return t('hero.until', { deadline: loan.fundraisingEndsAt });
-  if (loan.status === 'cancelled')
-    return t(loan.cancelledBecause === 'deadline' ? 'hero.unfunded' : 'hero.cancelled');
-  return t(loan.status === 'funded' ? 'hero.funded' : 'hero.expired');
-}
-
-export function TermsHero({ loan, now }: { loan: PublishedLoan; now: Instant }): ReactNode {
+function FundingFigures({ loan, now }: TermsHeroProps): ReactNode {
   const t = useStrings(loanDetailStrings);
-  const common = useStrings(commonStrings);
-  const { money, number, percent } = useUnmaskedFormat();
-  const term = common('months', { count: loan.termMonths });
-  const { scheduleVersion = 1, restructured = false } = loan.servicing?.standing ?? {};
+  const { money, number } = useUnmaskedFormat();
+  if (loan.status === 'funded') return <FundingProgress loan={loan} />;
+  if (!isRaising(loan, now))
+    return (
+      <Grid>
+        <FigureTile label={t('amount')} value={money(loan.amount)} />
+        <FigureTile label={t('hero.wasRaised')} value={money(loan.raised)} />
+      </Grid>
+    );
   return (
-    <Hero
-      testID="loan-status"
-      label={
-        loan.status === 'fundraising' && !isRaising(loan, now)
-          ? t('hero.closed')
-          : common(`loanStatus.${loan.status}`)
-      }
-      value={percent(loan.rate)}
-      caption={t(scheduleVersion > 1 ? 'hero.captionRescheduled' : 'hero.caption', { term })}
-    >
-      {restructured && <RestructuredBadge />}
-      {loan.issuedAt ? (
-        <Grid>
-          <FigureTile label={t('amount')} value={money(loan.amount)} />
-          <FigureTile label={t('hero.outstanding')} value={money(loan.principalOutstanding)} />
-        </Grid>
-      ) : (
-        <FundingProgress loan={loan} />
-      )}
-      {isRaising(loan, now) && (
-        <Grid>
-          <FigureTile label={t('hero.left')} value={money(leftToRaise(loan))} />
-          <FigureTile label={t('hero.investors')} value={number(loan.investorsCount)} />
-        </Grid>
-      )}
+    <>
+      <FundingProgress loan={loan} />
+      <Grid>
+        <FigureTile label={t('hero.left')} value={money(leftToRaise(loan))} />
+        <FigureTile label={t('hero.investors')} value={number(loan.investorsCount)} />
+      </Grid>
+    </>
+  );
+}
+
+function DebtFigures({ loan }: { loan: IssuedLoan }): ReactNode {
+  const t = useStrings(loanDetailStrings);
+  const { money } = useUnmaskedFormat();
+  const defaulted = loan.status === 'default';
+  return (
+    <>
+      <Grid>
+        <FigureTile label={t('amount')} value={money(loan.amount)} />
+        <FigureTile
+          label={t(defaulted ? 'hero.unpaid' : 'hero.outstanding')}
+          value={money(loan.principalOutstanding)}
+        />
+      </Grid>
       <Text variant="caption" color="secondary">
-        {standing(t, loan, now)}
+        {t('hero.issued', { date: loan.issuedAt })}
+        {isOnSchedule(loan) &&
+          `\n${t('hero.installmentsLeft', { left: loan.servicing.standing.monthsLeft })}`}
+        {defaulted && `\n${t('hero.recovered', { amount: loan.servicing.recovered })}`}
       </Text>
+    </>
+  );
+}
+
+export function TermsHero({ loan, now }: TermsHeroProps): ReactNode {
+  const { note, ...headline } = useHeadline(loan, now);
+  return (
+    <Hero testID="loan-status" {...headline}>
+      {isIssued(loan) ? <DebtFigures loan={loan} /> : <FundingFigures loan={loan} now={now} />}
+      {!!note && (
+        <Text variant="caption" color="secondary">
+          {note}
+        </Text>
+      )}
     </Hero>
   );
 }

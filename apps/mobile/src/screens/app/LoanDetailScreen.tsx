@@ -2,6 +2,7 @@ import { isRaising, shortCompanyName } from '@lepta/domain';
 import { QueryContent, RatingBadge, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
+import { LoanVerdictCard } from '@/features/autoInvest/LoanVerdictCard';
 import { IdentityNotice } from '@/features/identity/IdentityNotice';
 import { BorrowerCards } from '@/features/loanDetail/BorrowerCards';
 import { InvestCard } from '@/features/loanDetail/InvestCard';
@@ -51,13 +52,14 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
               ) : (
                 prospect.reservation && <StakeCard reservation={prospect.reservation} raising={raising} />
               )}
+              {raising && <LoanVerdictCard prospect={prospect} now={now} />}
               {raising && kycStatus !== 'pending' && <IdentityNotice />}
               {raising && kycStatus === 'approved' && (
                 <QueryContent query={form.buyer}>
                   {(buyer) => <InvestCard prospect={prospect} buyer={buyer} form={form} now={now} />}
                 </QueryContent>
               )}
-              <BorrowerCards loan={prospect.loan} />
+              <BorrowerCards loan={prospect.loan} now={now} />
             </>
           ) : (
             <StateCard
