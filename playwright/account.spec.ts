@@ -151,8 +151,6 @@ test('closing lists what blocks it, and then closes the account', async ({ platf
   await expect(page.getByRole('button', { name: 'Close account' })).toBeDisabled();
 
   await platform.passDays(16);
-  await press(page, 'Back');
-  await press(page, 'Close account');
   await expect(page.getByText('can be closed')).toBeVisible();
   await press(page, 'Close account');
   await press(page, 'Close for good');
