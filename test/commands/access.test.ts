@@ -69,7 +69,7 @@ const ALLOWED: Record<string, CommandName[]> = {
     'declineRestructuring',
     'waiveLateCharge',
   ],
-  'admin compliance credit treasury': ['approveProposal', 'declineProposal'],
+  'admin compliance credit treasury': ['approveProposal', 'checkProposal', 'declineProposal'],
   'admin credit treasury': ['retrySetAside', 'orderLoanPayout', 'cancelFundedLoan'],
   'admin treasury': [
     'proposeBankDetails',

@@ -23,6 +23,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { type CommandFormOptions, type StaffCommand, useCommandForm } from '../hooks/useCommandForm';
 import { useStaff } from '../hooks/useStaff';
+import { ConflictNotice } from './ConflictNotice';
 import { Form } from './Form';
 import { PreviewStateContext, type PreviewState } from './previewState';
 import { reveal } from './reveal';
@@ -36,7 +37,7 @@ interface CommandButtonProps<Name extends StaffCommand, Typed extends FieldValue
   subject?: string;
   /** Says what will happen. */
   message?: string;
-  /** Live data that the decision rests on. If it or the message changes, the open dialog cannot be confirmed. */
+  /** Live data that the decision rests on. If it, `seen` or the message changes, the open dialog cannot be confirmed. */
   restsOn?: unknown;
   /** Shows what the command would do with what has been typed so far. It stands beside the fields. */
   preview?: (typed: NoInfer<DeepPartialSkipArrayKey<Typed>>) => ReactNode;
@@ -64,12 +65,13 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
 }: CommandButtonProps<Name, Typed, Parsed>): ReactNode {
   const t = useStrings(partStrings);
   const [open, setOpen] = useState(false);
-  const grounds = hashKey([message, restsOn]);
+  // A form that edits its record offers a choice instead.
+  const grounds = hashKey([message, restsOn, options.editing ? null : options.seen]);
   const [groundsSeen, setGroundsSeen] = useState(grounds);
   const outdated = grounds !== groundsSeen;
   const [previewState, setPreviewState] = useState<PreviewState>('current');
   const online = useConnection() === 'online';
-  const { form, submit, reset, canSubmit, busy, error } = useCommandForm({
+  const { form, submit, reset, conflict, canSubmit, busy, error } = useCommandForm({
     ...options,
     ready: (state) => !outdated && previewState === 'current' && ready(state),
     onDone: (result) => {
@@ -119,6 +121,7 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
             <Banner tone="warning" message={t('outdated')} />
           </div>
         )}
+        <ConflictNotice conflict={conflict} />
         {Boolean(children || previewed) && (
           <Row wrap gap={24} align="flex-start">
             {children && (

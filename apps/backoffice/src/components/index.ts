@@ -1,6 +1,7 @@
 export * from './CaptionedCell';
 export * from './ChangesTable';
 export * from './CommandButton';
+export * from './ConflictNotice';
 export * from './download';
 export * from './Form';
 export * from './Link';

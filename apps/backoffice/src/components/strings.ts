@@ -15,6 +15,17 @@ export const partStrings = defineStrings('desk.parts', {
     views: 'Раздел',
     before: 'До',
     after: 'После',
+    conflict: {
+      title: 'Коллега сохранил другие данные',
+      message:
+        'Ваши правки остались в форме. Выберите, что оставить: в полях без ваших правок будут данные коллеги.',
+      field: 'Поле',
+      theirs: 'У коллеги',
+      mine: 'У вас',
+      untouched: 'без правок',
+      keepMine: 'Оставить мои правки',
+      takeTheirs: 'Взять данные коллеги',
+    },
     queue: {
       gone: '{{name}}: нет в очереди',
       openRecord: 'Открыть запись',
@@ -37,6 +48,17 @@ export const partStrings = defineStrings('desk.parts', {
     views: 'Section',
     before: 'Before',
     after: 'After',
+    conflict: {
+      title: 'A colleague has saved other values',
+      message:
+        'Your edits are still in the form. Choose which stay: fields that you did not edit take your colleague’s values.',
+      field: 'Field',
+      theirs: 'Theirs',
+      mine: 'Yours',
+      untouched: 'not edited',
+      keepMine: 'Keep my edits',
+      takeTheirs: 'Take theirs',
+    },
     queue: {
       gone: '{{name}}: not in the queue',
       openRecord: 'Open the record',

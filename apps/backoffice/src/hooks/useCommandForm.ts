@@ -1,5 +1,5 @@
 import { useCommand, useConnection } from '@lepta/client';
-import { awaitsApproval, type CommandOfKind, type InputOf, type ResultOf } from '@lepta/domain';
+import { awaitsApproval, type CommandOfKind, type InputOf, type ResultOf, type SeenOf } from '@lepta/domain';
 import { useStrings, useZodForm } from '@lepta/ui';
 import { use } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { partStrings } from '../components/strings';
 import { announce } from '../components/SuccessToast';
 import { CommandProgressContext } from './commandProgress';
+import { useEditedRecord, type EditConflict, type Editing } from './useEditedRecord';
 
 export type StaffCommand = CommandOfKind<'direct' | 'once'>;
 
@@ -16,6 +17,10 @@ export interface CommandFormOptions<Name extends StaffCommand, Typed extends Fie
   schema?: z.ZodType<Parsed, Typed>;
   defaults?: NoInfer<DefaultValues<Typed>>;
   input: (values: NoInfer<Parsed>) => NoInfer<InputOf<Name>>;
+  /** The record's fields as they are shown. The server refuses the command if they have changed. */
+  seen?: NoInfer<SeenOf<Name>>;
+  /** Says that `defaults` are a live record's values. */
+  editing?: NoInfer<Editing<Typed>>;
   /** False while there is nothing to send, which stops Enter as well as the button. */
   ready?: (form: { isDirty: boolean }) => boolean;
   /** Announced on success, unless the command waits for a second member. */
@@ -29,6 +34,8 @@ interface CommandForm<Typed extends FieldValues, Parsed> {
   submit(): Promise<void>;
   /** Back to the defaults, with no error. */
   reset(): void;
+  /** The form cannot be sent until it is settled. */
+  conflict: EditConflict | null;
   canSubmit: boolean;
   busy: boolean;
   error: Error | null;
@@ -40,6 +47,8 @@ export function useCommandForm<Name extends StaffCommand, Typed extends FieldVal
   schema = z.custom<Parsed>() as z.ZodType as z.ZodType<Parsed, Typed>,
   defaults = {} as DefaultValues<Typed>,
   input,
+  seen,
+  editing,
   ready = () => true,
   done,
   onDone,
@@ -49,13 +58,14 @@ export function useCommandForm<Name extends StaffCommand, Typed extends FieldVal
   const form = useZodForm(schema, defaults);
   const mutation = useCommand(command);
   const report = use(CommandProgressContext);
+  const conflict = useEditedRecord(form, schema, defaults as Typed, editing);
   // A call that went unanswered may be retried at once.
-  const canSubmit = useConnection() !== 'offline' && ready(form.formState);
+  const canSubmit = useConnection() !== 'offline' && ready(form.formState) && !conflict;
 
   // Live data can unmount the form before the answer comes, and `mutate` would then drop its callback.
   const send = (values: Parsed): Promise<void> => {
     report(command, 'sent');
-    return mutation.mutateAsync(input(values)).then(
+    return mutation.mutateAsync({ ...input(values), ...(seen && { seen }) }).then(
       (result) => {
         report(command, awaitsApproval(result) ? 'not-done' : 'done');
         if (awaitsApproval(result)) announce(t('proposed'));
@@ -76,6 +86,7 @@ export function useCommandForm<Name extends StaffCommand, Typed extends FieldVal
       form.reset(defaults);
       mutation.reset();
     },
+    conflict: mutation.isPending ? null : conflict,
     canSubmit,
     busy: mutation.isPending,
     error: mutation.error,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { answers, documentId, once } from '../commands/define';
+import { answers, direct, documentId, once } from '../commands/define';
 
 const approval = z.object({ approvalId: documentId });
 
@@ -10,6 +10,8 @@ export const approvalsCommands = {
     approval,
     answers<{ status: 'approved' | 'lapsed'; subjectId: string; result: unknown }>(),
   ),
+  /** Whether approving a proposal now would only make it lapse. */
+  checkProposal: direct('staff', approval, answers<{ overtaken: boolean }>()),
   /** Its author may take a proposal back in this way. */
   declineProposal: once('staff', approval, answers<{ subjectId: string }>()),
 };

@@ -25,6 +25,7 @@ export type StaffRefusal =
   | { reason: 'closes-client-account' }
   | { reason: 'last-admin' }
   | { reason: 'operator-details-first' }
+  | { reason: 'record-changed' }
   | { reason: 'already-proposed' }
   | { reason: 'own-proposal' };
 

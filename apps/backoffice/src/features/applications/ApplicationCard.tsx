@@ -15,6 +15,7 @@ import { z } from 'zod';
 import { CommandButton, CommandWithReasonButton, Link } from '../../components';
 import { loanFieldStrings } from '../loans/strings';
 import { applicationsStrings } from './strings';
+import { termsSeen } from './termsSeen';
 
 const deadlineForm = z.object({ lastDay: blankAsNull(dateInput) });
 
@@ -22,7 +23,7 @@ function DecisionButtons({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(applicationsStrings);
   const { id: loanId, companyName } = loan;
   return (
-    <Row>
+    <Row wrap>
       {isRated(loan) && loan.termsAcceptedAt !== null && (
         <CommandButton
           command="publishLoan"
@@ -30,7 +31,7 @@ function DecisionButtons({ loan }: { loan: Loan }): ReactNode {
           title={t('publish')}
           subject={companyName}
           message={t('publishMessage', { amount: loan.amount, rate: loan.rate, rating: loan.rating })}
-          restsOn={loan.termsOfferedAt}
+          seen={termsSeen(loan)}
           schema={deadlineForm}
           defaults={{ lastDay: '' }}
           input={({ lastDay }) => ({ loanId, lastDay })}
@@ -53,6 +54,7 @@ function DecisionButtons({ loan }: { loan: Loan }): ReactNode {
         title={t('reject')}
         subject={companyName}
         hint={t('rejectHint')}
+        seen={termsSeen(loan)}
         input={({ cause }) => ({ loanId, cause })}
         done={t('rejected')}
       />

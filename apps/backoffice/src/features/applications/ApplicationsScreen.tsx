@@ -46,7 +46,7 @@ export function ApplicationsScreen(): ReactNode {
             <ProposalWatch>
               <RecordProposals subjectId={loan.id} />
             </ProposalWatch>
-            <TermsFormCard key={loan.termsOfferedAt} loan={loan} />
+            <TermsFormCard loan={loan} />
             <BorrowerLoans borrowerId={loan.borrowerId} />
           </>
         )}

@@ -17,18 +17,16 @@ import {
   useFormat,
   useStrings,
 } from '@lepta/ui';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { Form } from '../../components';
+import { ConflictNotice, Form } from '../../components';
 import { useCommandForm, useStaff, useToday } from '../../hooks';
 import { loanFieldStrings } from '../loans/strings';
 import { applicationsStrings } from './strings';
+import { termsSeen } from './termsSeen';
 
 const pricing = termsForm.pick({ rate: true, scheduleType: true });
-
-/** Terms typed but not sent, which outlast a look at the borrower or at another application. */
-const drafts = new Map<string, z.input<typeof termsForm>>();
 
 function asTyped(
   { rating, rate, scheduleType, collateralNote, financials }: Loan,
@@ -74,22 +72,31 @@ export function TermsFormCard({ loan }: { loan: Loan }): ReactNode {
   const field = useStrings(loanFieldStrings);
   const common = useStrings(commonStrings);
   const isFirst = loan.termsOfferedAt === null;
-  const { form, submit, canSubmit, busy, error } = useCommandForm({
+  const { form, submit, conflict, canSubmit, busy, error } = useCommandForm({
     command: 'offerTerms',
     schema: termsForm,
     defaults: asTyped(loan, useFormat()),
     input: (terms) => ({ loanId: loan.id, ...terms }),
+    seen: termsSeen(loan),
+    editing: {
+      // Terms typed but not sent outlast a look at the borrower or at another application.
+      draftKey: [useStaff().id, loan.id].join(),
+      describe: ({ rating, scheduleType, rate, financials, collateralNote }) => ({
+        [field('rating')]: rating,
+        [field('scheduleType')]: common(`scheduleType.${scheduleType}`),
+        [t('rate')]: rate,
+        [t('yearsInBusiness')]: financials.yearsInBusiness,
+        [t('annualRevenue')]: financials.annualRevenue,
+        [t('annualProfit')]: financials.annualProfit,
+        [t('debt')]: financials.debt,
+        [field('collateralNote')]: collateralNote ?? '',
+      }),
+    },
     ready: ({ isDirty }) => isFirst || isDirty,
     done: t('offered'),
   });
   const { control } = form;
   const { isDirty } = form.formState;
-
-  const draftKey = [useStaff().id, loan.id, loan.termsOfferedAt].join();
-  useEffect(() => {
-    if (drafts.has(draftKey)) form.reset(drafts.get(draftKey), { keepDefaultValues: true });
-    return () => void drafts.set(draftKey, form.getValues());
-  }, [form, draftKey]);
 
   return (
     <Card title={t('terms')} subtitle={t('termsHint')}>
@@ -133,6 +140,7 @@ export function TermsFormCard({ loan }: { loan: Loan }): ReactNode {
         />
         <CostPreview loan={loan} typed={useWatch({ control })} />
         {isDirty && loan.termsAcceptedAt !== null && <Banner tone="warning" message={t('acceptAgain')} />}
+        <ConflictNotice conflict={conflict} />
         <FailureBanner error={error} />
         <Row>
           <Button

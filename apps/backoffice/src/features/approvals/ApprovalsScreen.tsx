@@ -1,5 +1,6 @@
 import { pendingProposals, proposalById, useDocument } from '@lepta/client';
-import { useFormat, useStrings } from '@lepta/ui';
+import type { Proposal } from '@lepta/domain';
+import { Badge, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { listed, Page, Queue, SectionTabs } from '../../components';
 import { DecisionsTable } from './DecisionsTable';
@@ -8,7 +9,13 @@ import { LapsedBanner, SubjectLink } from './ProposalDetails';
 import { outcomeOf } from './proposals';
 import { approvalsStrings } from './strings';
 import { useDecidable, usePendingCount } from './useDecidable';
+import { useIsOvertaken } from './useIsOvertaken';
 import { useProposalWords } from './useProposalWords';
+
+function OvertakenBadge({ proposal }: { proposal: Proposal }): ReactNode {
+  const t = useStrings(approvalsStrings);
+  return useIsOvertaken(proposal) && <Badge label={t('overtaken')} tone="neutral" />;
+}
 
 function PendingQueue(): ReactNode {
   const t = useStrings(approvalsStrings);
@@ -30,6 +37,7 @@ function PendingQueue(): ReactNode {
         row={(proposal) => ({
           title: proposal.subjectName,
           caption: listed(titleOf(proposal), proposal.proposedByName),
+          value: <OvertakenBadge proposal={proposal} />,
           valueCaption: day(proposal.createdAt),
         })}
         empty={{ state: 'success', title: t('empty'), hint: t('emptyHint') }}

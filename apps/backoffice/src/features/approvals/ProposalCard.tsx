@@ -1,5 +1,5 @@
 import type { Proposal } from '@lepta/domain';
-import { Badge, Card, Grid, Row, Text, useFailureText, useStrings } from '@lepta/ui';
+import { Badge, Banner, Card, Grid, Row, Text, useFailureText, useStrings } from '@lepta/ui';
 import { use, type ReactNode } from 'react';
 import { announce, CommandButton, listed } from '../../components';
 import { useStaff } from '../../hooks';
@@ -8,6 +8,7 @@ import { ProposedPayouts } from '../payouts/ProposedPayouts';
 import { ProposalChanges, ProposalFacts } from './ProposalDetails';
 import { WatchProposalContext } from './ProposalWatch';
 import { approvalsStrings } from './strings';
+import { useIsOvertaken } from './useIsOvertaken';
 import { useProposalWords } from './useProposalWords';
 
 interface ProposalCardProps {
@@ -16,7 +17,7 @@ interface ProposalCardProps {
   onDecided?: () => void;
 }
 
-function Answers({ proposal, onDecided }: ProposalCardProps): ReactNode {
+function Answers({ proposal, overtaken, onDecided }: ProposalCardProps & { overtaken: boolean }): ReactNode {
   const t = useStrings(approvalsStrings);
   const failureText = useFailureText();
   const { titleOf, effectOf } = useProposalWords();
@@ -35,6 +36,7 @@ function Answers({ proposal, onDecided }: ProposalCardProps): ReactNode {
           {...shared}
           command="approveProposal"
           title={t('approve')}
+          disabled={overtaken}
           message={effectOf(proposal)}
           preview={() =>
             isAboutPayment(proposal) && proposal.after.target?.kind === 'loan' ? (
@@ -58,7 +60,7 @@ function Answers({ proposal, onDecided }: ProposalCardProps): ReactNode {
         done={t(`${refusal}.done`)}
         onDone={onDecided}
       />
-      {isOwn && <Text color="secondary">{failureText({ reason: 'own-proposal' })}</Text>}
+      {isOwn && !overtaken && <Text color="secondary">{failureText({ reason: 'own-proposal' })}</Text>}
     </Row>
   );
 }
@@ -68,19 +70,28 @@ export function ProposalCard({ proposal, onDecided }: ProposalCardProps): ReactN
   const t = useStrings(approvalsStrings);
   const { titleOf } = useProposalWords();
   const { mayCall } = useStaff();
+  const overtaken = useIsOvertaken(proposal);
   return (
     <Card
       gap={16}
       title={titleOf(proposal)}
-      action={<Badge label={t('outcome.pending')} tone="warning" />}
+      action={
+        <Badge
+          label={t(overtaken ? 'overtaken' : 'outcome.pending')}
+          tone={overtaken ? 'neutral' : 'warning'}
+        />
+      }
       testID="proposal"
     >
+      {overtaken && <Banner tone="warning" message={t('overtakenHint')} />}
       <Grid minWidth={440} gap={20}>
         <ProposalFacts proposal={proposal} />
         <ProposalChanges proposal={proposal} />
       </Grid>
       <ProposedPayouts proposal={proposal} />
-      {mayCall(proposal.command) && <Answers proposal={proposal} onDecided={onDecided} />}
+      {mayCall(proposal.command) && (
+        <Answers proposal={proposal} overtaken={overtaken} onDecided={onDecided} />
+      )}
     </Card>
   );
 }

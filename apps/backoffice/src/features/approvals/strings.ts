@@ -24,6 +24,9 @@ export const approvalsStrings = defineStrings('desk.approvals', {
     lapsed: '{{what}}: предложение утратило силу',
     lapsedHint:
       'Ничего не выполнено: данные с тех пор изменились или у автора больше нет нужной роли. Если это всё ещё нужно, предложите заново.',
+    overtaken: 'Устарело',
+    overtakenHint:
+      'Утвердить нельзя: данные с тех пор изменились или у автора больше нет нужной роли. Закройте предложение и, если оно ещё нужно, создайте заново.',
     closedMeanwhile: 'Коллега уже закрыл это предложение',
     propose: 'Отправить на утверждение',
     reasonHint: 'Её прочитает тот, кто будет утверждать. Заёмщик её не увидит.',
@@ -56,6 +59,9 @@ export const approvalsStrings = defineStrings('desk.approvals', {
     lapsed: '{{what}}: the proposal has lapsed',
     lapsedHint:
       'Nothing was done: the record has changed since, or the author has lost the role. If it is still needed, propose it again.',
+    overtaken: 'Out of date',
+    overtakenHint:
+      'It cannot be approved: the record has changed since, or the author has lost the role. Close it, and propose it again if it is still needed.',
     closedMeanwhile: 'A colleague has already closed this proposal',
     propose: 'Send for approval',
     reasonHint: 'The approver will read it. The borrower will not.',

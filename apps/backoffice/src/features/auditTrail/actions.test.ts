@@ -3,9 +3,10 @@ import { expect, test } from 'vitest';
 import { ACTIONS, RETIRED } from './actions';
 
 test('every command that the audit trail records has a name', () => {
-  // A preview only reads, and leaves no entry.
+  // These only read, and leave no entry.
+  const reading = ['previewPayment', 'checkProposal'];
   const recorded = commandNames.filter(
-    (name) => isForStaff(commands[name].access) && name !== 'previewPayment',
+    (name) => isForStaff(commands[name].access) && !reading.includes(name),
   );
   expect(Object.keys(ACTIONS).sort()).toEqual([...recorded, ...Object.keys(RETIRED)].sort());
 });

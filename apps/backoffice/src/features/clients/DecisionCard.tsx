@@ -17,6 +17,7 @@ interface DecisionCardProps {
 /** Something that a client has applied for, with the two answers to it. */
 export function DecisionCard({ about, userId, name, basis, sentAt, children }: DecisionCardProps): ReactNode {
   const t = useStrings(clientsStrings);
+  const seen = about === 'Kyc' ? { kycSubmittedAt: sentAt } : { submittedAt: sentAt };
   return (
     <Card
       title={name}
@@ -24,12 +25,12 @@ export function DecisionCard({ about, userId, name, basis, sentAt, children }: D
       action={<Link to={['Client', { userId }]}>{t('decision.openClient')}</Link>}
     >
       {children}
-      <Row>
+      <Row wrap>
         <CommandButton
           command={`approve${about}`}
           title={t(`decision.${about}.approve`)}
           subject={name}
-          restsOn={sentAt}
+          seen={seen}
           message={t(`decision.${about}.message`)}
           input={() => ({ userId })}
           done={t(`decision.${about}.approved`)}
@@ -38,7 +39,7 @@ export function DecisionCard({ about, userId, name, basis, sentAt, children }: D
           command={`reject${about}`}
           title={t('decision.reject')}
           subject={name}
-          restsOn={sentAt}
+          seen={seen}
           hint={t('decision.rejectHint')}
           input={({ cause }) => ({ userId, cause })}
           done={t(`decision.${about}.rejected`)}

@@ -41,7 +41,7 @@ export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
         title={t('payout.order')}
         subject={companyName}
         message={t('payout.orderMessage', { amount })}
-        restsOn={account}
+        seen={{ payoutAccount: account }}
         disabled={!account}
         input={() => ({ loanId })}
         done={t('payout.ordered')}

@@ -18,7 +18,7 @@ export function EndTalksButton({ talks }: { talks: Restructuring }): ReactNode {
       subject={talks.companyName}
       message={t('scheduleStays')}
       hint={loan('seenByBorrower')}
-      restsOn={talks}
+      seen={talks}
       input={({ cause }) => ({ loanId: talks.id, reason: cause })}
       done={t(`${action}.done`)}
     />

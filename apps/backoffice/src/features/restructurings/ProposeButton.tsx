@@ -73,7 +73,7 @@ export function ProposeButton({ loan, talks }: ProposeButtonProps): ReactNode {
       subject={loan.companyName}
       message={t('proposeMessage', { days: RESTRUCTURING_LIMITS.offerDays })}
       confirmTitle={approvals('propose')}
-      restsOn={talks}
+      seen={talks ?? undefined}
       schema={restructuringRequestForm}
       defaults={{
         months: String(talks?.months ?? ''),

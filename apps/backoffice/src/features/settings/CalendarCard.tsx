@@ -1,4 +1,5 @@
 import {
+  BUILT_IN_CALENDAR,
   checkCalendarYear,
   daysOfYear,
   exceptionsIn,
@@ -38,7 +39,8 @@ function ChangedDays({ title, days }: { title: string; days: Day[] }): ReactNode
   );
 }
 
-export function CalendarCard({ calendar }: { calendar: WorkingCalendar }): ReactNode {
+export function CalendarCard({ saved }: { saved: WorkingCalendar | null }): ReactNode {
+  const calendar = saved ?? BUILT_IN_CALENDAR;
   const t = useStrings(calendarStrings);
   const common = useStrings(commonStrings);
   const today = useToday();
@@ -70,7 +72,7 @@ export function CalendarCard({ calendar }: { calendar: WorkingCalendar }): React
     >
       {!known && <Banner tone="warning" message={t('unknown', { year })} />}
       <Row wrap>
-        <Text flex color="secondary">
+        <Text color="secondary" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 240 }}>
           {t(mayEdit ? 'howTo' : 'readOnly')}
         </Text>
         {changed.length > 0 && <Button variant="ghost" size="sm" title={t('discard')} onPress={discard} />}
@@ -81,6 +83,7 @@ export function CalendarCard({ calendar }: { calendar: WorkingCalendar }): React
           disabled={refusal !== null || (known && changed.length === 0)}
           message={t('message')}
           restsOn={entered}
+          seen={{ years: saved?.years ?? null }}
           confirmTitle={common('save')}
           input={() => entered}
           done={t('done')}

@@ -18,7 +18,11 @@ export function OperatorCard({ operator }: { operator: Operator | null }): React
       variant="tinted"
       size="sm"
       title={t('operator.edit')}
-      restsOn={saved}
+      seen={Object.fromEntries(FIELDS.map((name) => [name, operator?.[name] ?? null]))}
+      editing={{
+        describe: (details) =>
+          Object.fromEntries(FIELDS.map((name) => [t(`operator.${name}`), details[name] ?? ''])),
+      }}
       confirmTitle={common('save')}
       schema={schema}
       defaults={saved}

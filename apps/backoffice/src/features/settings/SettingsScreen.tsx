@@ -1,5 +1,4 @@
 import { operatorSettings, pendingProposals, useDocument, useList, workingDays } from '@lepta/client';
-import { BUILT_IN_CALENDAR } from '@lepta/domain';
 import { Grid, QueryContent, Stack, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
@@ -32,9 +31,7 @@ export function SettingsScreen(): ReactNode {
           </Grid>
         )}
       </QueryContent>
-      <QueryContent query={calendar}>
-        {(entered) => <CalendarCard calendar={entered ?? BUILT_IN_CALENDAR} />}
-      </QueryContent>
+      <QueryContent query={calendar}>{(saved) => <CalendarCard saved={saved} />}</QueryContent>
     </Page>
   );
 }

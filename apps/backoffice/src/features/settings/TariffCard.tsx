@@ -32,7 +32,10 @@ export function TariffCard({ tariff }: { tariff: Tariff }): ReactNode {
       size="sm"
       title={t('tariff.edit')}
       message={t('tariff.message')}
-      restsOn={tariff}
+      seen={{ tariff }}
+      editing={{
+        describe: (rates) => Object.fromEntries(RATES.map((name) => [t(`tariff.${name}`), rates[name]])),
+      }}
       confirmTitle={common('save')}
       schema={schema}
       defaults={Object.fromEntries(RATES.map((name) => [name, format.number(tariff[name], 2)]))}

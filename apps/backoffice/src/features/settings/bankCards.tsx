@@ -50,7 +50,10 @@ export function BankCard({ bank, changing }: { bank: BankDetails | null; changin
       disabled={changing}
       title={t('bank.edit')}
       message={t('bank.message')}
-      restsOn={bank}
+      seen={{ bank }}
+      editing={{
+        describe: (details) => Object.fromEntries(FIELDS.map((name) => [t(`bank.${name}`), details[name]])),
+      }}
       confirmTitle={t('bank.send')}
       schema={ownAccountInput('company')}
       defaults={bank ?? NO_BANK_DETAILS}

@@ -64,6 +64,7 @@ export function AddStaffButton(): ReactNode {
 export function ChangeRolesButton({ member }: { member: StaffMember }): ReactNode {
   const t = useStrings(staffStrings);
   const common = useStrings(commonStrings);
+  const roleNames = useRoleNames();
   const options = useRoleOptions();
   return (
     <CommandButton
@@ -72,7 +73,8 @@ export function ChangeRolesButton({ member }: { member: StaffMember }): ReactNod
       size="sm"
       title={t('change')}
       subject={member.name}
-      restsOn={member.roles}
+      seen={{ roles: member.roles }}
+      editing={{ describe: ({ roles }) => ({ [t('roles')]: roleNames(...roles) }) }}
       confirmTitle={common('save')}
       schema={rolesOnly}
       defaults={{ roles: member.roles }}

@@ -4,6 +4,7 @@ import {
   envelope,
   refuse,
   Refused,
+  seenInput,
   type Command,
   type CommandName,
   type SecondedCommand,
@@ -18,6 +19,7 @@ import type { ConfirmedHandler, Credentials, DirectHandler, OnceHandler, Seconde
 import { runOnce } from './once';
 import { proposing } from './proposals';
 import { newRequest } from './requests';
+import { ifUnchanged } from './seen';
 
 interface Call {
   name: CommandName;
@@ -51,7 +53,8 @@ async function dispatch(services: Services, { name, handler, credentials, data }
       'seconded' in command
         ? proposing(name as SecondedCommand, handler as SecondedHandler<unknown, unknown, unknown>)
         : (handler as OnceHandler<unknown, unknown>);
-    return runOnce(context, run, request, input, caller);
+    const { seen } = parse(seenInput, data);
+    return runOnce(context, seen ? ifUnchanged(name, seen, run) : run, request, input, caller);
   }
 
   assert(caller.user, 'Only clients confirm with a code');

@@ -84,7 +84,7 @@ async function stillProposed(
   }
 }
 
-/** The two commands that decide any proposal, over every subject's handlers. */
+/** The commands that check and decide any proposal, over every subject's handlers. */
 export const deciding = (
   handlers: Record<string, unknown>,
 ): Subject<typeof approvalsCommands>['handlers'] => ({
@@ -96,6 +96,11 @@ export const deciding = (
     const status = proposed ? 'approved' : 'lapsed';
     close(work, approvalId, status, caller);
     return { status, subjectId: approval.subjectId, result };
+  },
+  async checkProposal({ store }, { approvalId }, caller) {
+    const work = store.scratch();
+    const approval = await pendingFor(work, approvalId, caller);
+    return { overtaken: !(await stillProposed(work, approval, handlers[approval.command] as AnyHandler)) };
   },
   async declineProposal(work, { approvalId }, caller) {
     const { subjectId } = await pendingFor(work, approvalId, caller);

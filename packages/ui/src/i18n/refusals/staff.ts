@@ -38,6 +38,10 @@ export const staffRefusals: RefusalWording<StaffRefusal> = {
     ru: 'Такое предложение уже ждёт подтверждения.',
     en: 'Such a proposal is already waiting for approval.',
   },
+  'record-changed': {
+    ru: 'Данные только что изменились, и действие не выполнено. Проверьте их ещё раз.',
+    en: 'The record has just changed, so this was not done. Check it again.',
+  },
   'own-proposal': {
     ru: 'Это должен подтвердить другой сотрудник.',
     en: 'Another member of staff must approve this.',
