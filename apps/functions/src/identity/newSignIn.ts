@@ -7,6 +7,7 @@ import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import { withdrawOffersOf } from '../market/withdraw';
 import { accountInTheWay, assignIdentifier } from './identifiers';
+import { renewSearchKeys } from './searchKeys';
 
 const CONFIRM_WITHIN = 15 * MINUTE;
 
@@ -27,6 +28,7 @@ async function moveSignIn(work: Work, user: User, identifier: string): Promise<I
     identifierChangedAt: work.now,
     nextIdentifier: null,
   });
+  await renewSearchKeys(work, user.id);
   if (user.role === 'investor') withdrawOffersOf(work, user.id, 'new-sign-in');
 
   const until = work.now + SIGN_IN_HOLD;

@@ -34,6 +34,11 @@ export const submitKyc: Handler<'submitKyc'> = async (work, input, { id, address
   if (company) work.set('companies', company);
   else if (kycStatus === 'rejected') work.delete('companies', id);
 
+  // The contact that signs the client in has been verified, so the form cannot replace it.
+  const contacts = {
+    phone: isEmail(identifier) ? input.phone : identifier,
+    email: isEmail(identifier) ? identifier : input.email,
+  };
   work.set('passports', { id, passport: input.passport });
   work.set('profiles', {
     id,
@@ -46,12 +51,10 @@ export const submitKyc: Handler<'submitKyc'> = async (work, input, { id, address
     bankName: null,
     bankCorrAccount: null,
     bankAccountChangedAt: null,
-    searchKeys: searchKeysOf(input, company),
+    searchKeys: searchKeysOf({ fullName, inn, ...contacts }, company),
   });
   work.update('users', id, {
-    // The contact that signs the client in has been verified, so the form cannot replace it.
-    phone: isEmail(identifier) ? input.phone : identifier,
-    email: isEmail(identifier) ? identifier : input.email,
+    ...contacts,
     displayName: company?.name ?? fullName,
     kind: company ? 'company' : 'person',
     kycStatus: 'pending',

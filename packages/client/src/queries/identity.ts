@@ -54,4 +54,14 @@ export const clientsAmong = (ids: string[]): ListSpec<'users'> => ({
 export const clientsWith = ([field, value]: ClientContact): ListSpec<'users'> => ({
   collection: 'users',
   where: [[field, '==', value]],
+  limit: MOST_FOUND + 1,
+});
+
+export const clientsSigningInWith = (beginning: string): ListSpec<'users'> => ({
+  collection: 'users',
+  where: [
+    ['identifier', '>=', beginning],
+    ['identifier', '<', `${beginning}\uf8ff`],
+  ],
+  limit: MOST_FOUND + 1,
 });

@@ -114,6 +114,11 @@ export function UnmatchedQueue(): ReactNode {
         valueCaption: day(date),
       })}
       empty={{ state: 'success', title: t('unmatched.empty'), hint: t('unmatched.emptyHint') }}
+      decidedBy={['assignPayment', 'returnPayment', 'reversePayment']}
+      fate={({ status }) => ({
+        message: t(`status.${status}`),
+        record: ['Payments', { view: 'all', status }],
+      })}
     >
       {(payment) => <UnmatchedPayment payment={payment} />}
     </Queue>
