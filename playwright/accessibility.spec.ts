@@ -5,6 +5,7 @@ import { settle, takes, test } from './support/sceneTest';
 
 const AXE_SCRIPT = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 const SMALLEST_TARGET = 44;
+const SMALL_PHONE = { width: 320, height: 568 };
 const CONTROLS = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch']
   .map((role) => `[role="${role}"]`)
   .concat('button', 'a[href]', 'input', 'textarea', 'select')
@@ -40,6 +41,19 @@ const smallTargets = (page: Page) =>
       SMALLEST_TARGET,
     );
 
+/** Text and controls that reach past the window's edge, other than in something that scrolls sideways. */
+const cutOff = (page: Page) =>
+  page.locator(`[dir="auto"], .table-frame, ${CONTROLS}`).evaluateAll((parts) => {
+    const scrolls = (element: Element | null): boolean =>
+      !!element &&
+      (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrolls(element.parentElement));
+    return parts.flatMap((part) => {
+      const { left, right } = part.getBoundingClientRect();
+      const fits = (left > -1 && right < innerWidth + 1) || scrolls(part.parentElement);
+      return fits ? [] : (part.ariaLabel ?? part.textContent);
+    });
+  });
+
 for (const { scene } of takes.filter(({ state }) => state === 'ready'))
   test(`${scene.app} ${scene.name} is accessible`, async ({ stage }) => {
     const page = await stage(scene, 'ready', 'ru');
@@ -50,4 +64,10 @@ for (const { scene } of takes.filter(({ state }) => state === 'ready'))
     await page.emulateMedia({ colorScheme: 'dark' });
     await settle(page);
     expect(await violations(page, { runOnly: ['color-contrast'] }), 'In the dark').toEqual([]);
+
+    if (scene.app === 'backoffice') {
+      await page.setViewportSize(SMALL_PHONE);
+      await settle(page);
+      expect(await cutOff(page), 'Cut off on a phone').toEqual([]);
+    }
   });

@@ -109,8 +109,9 @@ test('a waiver that a repayment overtakes lapses, and is proposed again', async 
   await press(second, 'Approve');
   await carryOut(desk, 'Take back');
   await expect(second.getByRole('dialog')).toBeHidden();
-  await expect(second.getByTestId('closed-meanwhile')).toContainText(/Taken back.*Kirill/);
+  await expect(second.getByTestId('left-queue')).toContainText(/Taken back.*Kirill/);
   await propose('90');
+  await second.getByRole('button', { name: /Kirill/ }).click();
   await carryOut(second, 'Decline');
   await propose('50');
   await carryOut(second, 'Approve');

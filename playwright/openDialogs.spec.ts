@@ -64,14 +64,14 @@ test('saving roles does not restore one that a colleague has just revoked', asyn
   const [admin, colleague] = [await addStaff(platform), await addStaff(platform)];
   const { id: staffId } = await addStaff(platform, ['treasury'], { name: 'Vera' });
   const desk = await backoffice(admin, { path: '/staff' });
-  const addCredit = async () => {
-    await press(desk.getByRole('row', { name: /Vera/ }), 'Change roles');
-    await desk.getByRole('checkbox', { name: 'Credit' }).click();
-  };
+  const addCredit = () => desk.getByRole('checkbox', { name: 'Credit' }).click();
 
+  await press(desk.getByRole('row', { name: /Vera/ }), 'Change roles');
   await addCredit();
   await platform.call(colleague, 'setStaffRoles', { staffId, roles: [] });
-  await dismissOutdated(desk, 'Save');
+  await expect(desk.getByTestId('conflict')).toContainText('A colleague has saved other values');
+  await expect(desk.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await press(desk, 'Take theirs');
 
   await addCredit();
   await press(desk, 'Save');

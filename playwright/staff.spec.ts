@@ -87,6 +87,8 @@ test('clients are paged, exported, found, opened by keyboard and frozen', async 
     [hostile.inn, hostile],
     ['8 (900) 000-56-78', investor],
     [hostile.reference.toLowerCase().replaceAll('-', ' '), hostile],
+    ['56-78', investor],
+    [`ИНН ${hostile.inn}`, hostile],
   ] as const) {
     await desk.getByLabel('Search').fill(text);
     await expect(names).toHaveText([found.name]);

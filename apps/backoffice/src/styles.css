@@ -37,8 +37,10 @@ body {
   grid-template-columns: 100%;
 }
 /* Every desk stays in view on a laptop. */
-nav .item {
-  min-height: clamp(36px, 4.2vh, 44px);
+@media (min-width: 900px) {
+  nav .item {
+    min-height: clamp(36px, 4.2vh, 44px);
+  }
 }
 .item:hover {
   background: var(--page);
@@ -134,6 +136,61 @@ nav .item {
   text-decoration: none;
   outline-offset: 2px;
   cursor: pointer;
+}
+
+/* On a phone each row is a card of labelled values. Dense figures stay a table, which scrolls sideways. */
+@media (max-width: 639px) {
+  .table.dense {
+    font-size: 12px;
+  }
+  .table.dense :is(th, td) {
+    padding-inline: 8px;
+  }
+  .table.dense td.numeric {
+    white-space: normal;
+  }
+
+  .table.cards,
+  .table.cards :is(thead, tbody, tr) {
+    display: block;
+  }
+  .table.cards thead tr {
+    display: flex;
+    flex-wrap: wrap;
+    background: var(--raised);
+  }
+  .table.cards thead th:not(:has(button)),
+  .table.cards td:empty {
+    display: none;
+  }
+  .table.cards tbody tr {
+    padding: 8px 12px;
+  }
+  .table.cards tbody tr:first-child {
+    border-top: 0;
+  }
+  .table.cards tbody :is(th, td) {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    column-gap: 12px;
+    height: auto;
+    padding: 2px 0;
+    overflow-wrap: anywhere;
+  }
+  .table.cards td {
+    justify-content: flex-end;
+    text-align: right;
+  }
+  .table.cards td::before {
+    content: attr(data-title);
+    margin-right: auto;
+    color: var(--faint);
+    font: 12px/18px var(--font-medium);
+  }
+  .table.cards :is(th, td) > * {
+    max-width: 100%;
+  }
 }
 
 .select {

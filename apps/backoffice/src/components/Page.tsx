@@ -3,6 +3,7 @@ import { Banner, Heading, Row, useStrings } from '@lepta/ui';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useRoomFor } from '../hooks/useRoomFor';
 import type { Routes } from '../navigation/routes';
 import { shellStrings } from '../navigation/strings';
 import { partStrings } from './strings';
@@ -20,14 +21,17 @@ export function Page({ title, subtitle, actions, children }: PageProps): ReactNo
   const shell = useStrings(shellStrings);
   const { name } = useRoute<RouteProp<Routes>>();
   const online = useConnection() === 'online';
+  const roomy = useRoomFor('margins');
+  const buttons = actions && <Row wrap>{actions}</Row>;
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView tabIndex={0} contentContainerStyle={[styles.content, !roomy && styles.tight]}>
       <Heading
         variant="title"
         title={title ?? shell(`page.${name}`)}
         subtitle={subtitle}
-        action={<Row>{actions}</Row>}
+        action={roomy && buttons}
       />
+      {!roomy && buttons}
       {!online && <Banner tone="warning" icon="wifi-off" message={t('offline')} />}
       {children}
     </ScrollView>
@@ -36,4 +40,5 @@ export function Page({ title, subtitle, actions, children }: PageProps): ReactNo
 
 const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: 1460, alignSelf: 'center', gap: 20, padding: 24 },
+  tight: { gap: 16, padding: 12 },
 });

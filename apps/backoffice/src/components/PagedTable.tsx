@@ -64,7 +64,7 @@ export function PagedTable<Name extends CollectionName>({
         }
       </QueryContent>
       {pages.hasNextPage && (
-        <Row gap={16}>
+        <Row wrap gap={16}>
           <ShowMoreButton list={pages} />
           {!!total && <Text color="faint">{t('shown', { shown: pages.data?.length ?? 0, total })}</Text>}
         </Row>

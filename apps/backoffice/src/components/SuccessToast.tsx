@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     right: 24,
     bottom: 24,
     width: 360,
+    maxWidth: '86%',
     borderRadius: radius.md,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.12)',
     pointerEvents: 'none',

@@ -87,7 +87,7 @@ export function Table<Item extends object>({
 
   return (
     <div className="table-frame" role="group" aria-label={label} tabIndex={0}>
-      <table className={clsx('table', { dense })} aria-label={label}>
+      <table className={clsx('table', dense ? 'dense' : 'cards')} aria-label={label}>
         <thead>
           <tr>
             {columns.map((column) => (
@@ -108,7 +108,7 @@ export function Table<Item extends object>({
                     {opener(item, contentOf(column, item, format))}
                   </th>
                 ) : (
-                  <td key={column.title} className={classOf(column)}>
+                  <td key={column.title} data-title={column.title} className={classOf(column)}>
                     {contentOf(column, item, format)}
                   </td>
                 ),

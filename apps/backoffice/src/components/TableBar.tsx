@@ -27,8 +27,8 @@ export function TableBar<Item>({ csvName, columns, rows, children }: TableBarPro
   );
   return (
     <>
-      <Row gap={16} align="flex-end">
-        <Stack gap={8} flex style={{ alignSelf: 'center' }}>
+      <Row wrap gap={16} align="flex-end">
+        <Stack gap={8} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 260, alignSelf: 'center' }}>
           {children}
         </Stack>
         <Button

@@ -1,14 +1,15 @@
-import { Row, Stack, StateCard, useStrings, useTheme } from '@lepta/ui';
+import { Stack, StateCard, useStrings, useTheme } from '@lepta/ui';
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { Page } from '../components/Page';
 import { SuccessToast } from '../components/SuccessToast';
+import { useRoomFor } from '../hooks/useRoomFor';
 import { useStaff } from '../hooks/useStaff';
 import { DESKS, ROUTE_NAMES } from './desks';
 import { linking, type RouteName, type Routes } from './routes';
-import { Sidebar } from './Sidebar';
+import { Sidebar, TopBar } from './Sidebar';
 import { shellStrings } from './strings';
 
 const Pages = createNativeStackNavigator<Routes>();
@@ -29,6 +30,8 @@ function DeskGuard({ name, children }: { name: RouteName; children: ReactNode })
 export function DeskNavigator(): ReactNode {
   const t = useStrings(shellStrings);
   const { colors } = useTheme();
+  const wide = useRoomFor('sidebar');
+  const Menu = wide ? Sidebar : TopBar;
   return (
     <NavigationContainer linking={linking}>
       <Pages.Navigator
@@ -38,13 +41,13 @@ export function DeskNavigator(): ReactNode {
           contentStyle: { backgroundColor: colors.page },
         })}
         layout={({ state, children }) => (
-          <Row flex gap={0} align="stretch">
-            <Sidebar current={state.routes[state.index]?.name ?? 'Overview'} />
+          <Stack flex gap={0} style={{ flexDirection: wide ? 'row' : 'column' }}>
+            <Menu current={state.routes[state.index]?.name ?? 'Overview'} />
             <Stack flex role="main">
               {children}
               <SuccessToast />
             </Stack>
-          </Row>
+          </Stack>
         )}
         screenLayout={({ route, children }) => <DeskGuard name={route.name}>{children}</DeskGuard>}
       >

@@ -30,8 +30,8 @@ function DifferenceRow({ difference }: { difference: Difference }): ReactNode {
   const shown = (value: number | string): string =>
     isMoney(difference) && Number.isSafeInteger(value) ? money(Number(value)) : String(value);
   return (
-    <Row gap={16} style={styles.row}>
-      <Stack flex gap={0}>
+    <Row wrap gap={16} justify="flex-end" style={styles.row}>
+      <Stack gap={0} style={styles.figure}>
         <Text>{t(`figure.${difference.figure}`)}</Text>
         <Text variant="caption" color="faint">
           {difference.what}
@@ -97,6 +97,7 @@ export function FindingCard({ finding }: { finding: AuditFinding }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10 },
-  value: { minWidth: 150 },
+  row: { paddingVertical: 10, rowGap: 4 },
+  figure: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  value: { minWidth: 150, maxWidth: '100%' },
 });

@@ -34,7 +34,7 @@ export function LoanPayoutCard({ loan }: { loan: Loan }): ReactNode {
   const account = file?.payoutAccount;
   const deadline = file && payoutDeadline(loan, file, calendar);
   const choices = (
-    <Row>
+    <Row wrap>
       <CommandButton
         command="orderLoanPayout"
         size="sm"

@@ -18,7 +18,7 @@ function RequestDetail({ request }: { request: Restructuring }): ReactNode {
     <QueryContent query={useRecordsOf(request.id)}>
       {(records) => (
         <>
-          <Row gap={12}>
+          <Row wrap gap={12}>
             <Link to={['Loan', { loanId: request.id }]}>{request.companyName}</Link>
             <LoanStatusBadge status={records.loan.status} />
           </Row>
