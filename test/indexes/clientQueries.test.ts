@@ -65,6 +65,7 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
     ['asc', 'desc'],
   ],
   profilesFoundBy: ['credit', ['one']],
+  clientsSigningInWith: ['credit', ['one']],
   clientsAmong: ['credit', [Array.from({ length: queries.MOST_FOUND }, (_, index) => `id${index}`)]],
   clientsWith: [
     'credit',

@@ -3,8 +3,9 @@ import { portfolioPass } from './portfolio';
 import { sumReadReceipts } from './readMarks';
 import { findTopUps } from './topUps';
 import { treasuryPasses } from './treasury';
+import { widenSearchKeys } from './searchKeys';
 
 export const format5: Migration = {
   format: 5,
-  passes: [portfolioPass, findTopUps, sumReadReceipts, ...treasuryPasses],
+  passes: [portfolioPass, findTopUps, sumReadReceipts, ...treasuryPasses, widenSearchKeys],
 };
