@@ -1,7 +1,12 @@
+import type { Page, Route } from '@playwright/test';
 import { companyInn, ogrn, personInn } from '../dev/driver/fictional';
-import { addInvestor, addStaff, register } from '../dev/driver/people';
+import { saveAccount } from '../dev/driver/money';
+import { addInvestor, addStaff, kycAnswers, register } from '../dev/driver/people';
 import { carryOut, consentAndSend, press } from './support/actions';
 import { expect, test } from './support/test';
+
+const draftsOn = (page: Page) =>
+  page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('lepta.draft.')));
 
 test('an identity check is corrected after a rejection, and approved', async ({
   platform,
@@ -44,6 +49,90 @@ test('an identity check is corrected after a rejection, and approved', async ({
   await carryOut(desk, 'Approve');
   await expect(desk.getByText('Every check has been decided')).toBeVisible();
   await expect(app.getByText('Identity check approved')).toBeVisible();
+});
+
+test('a form starts from what was last sent, not from an earlier copy or draft', async ({
+  platform,
+  phone,
+}) => {
+  const staff = await addStaff(platform);
+  const client = await register(platform, 'investor');
+  const answers = kycAnswers('investor');
+  const sendElsewhere = (passport: string) => platform.call(client, 'submitKyc', { ...answers, passport });
+  const reject = (cause: string) => platform.call(staff, 'rejectKyc', { userId: client.id, cause });
+  await sendElsewhere('4500000001');
+
+  const app = await phone(client);
+  const passport = app.getByLabel('Passport series and number');
+  async function correctAfter(cause: string) {
+    await reject(cause);
+    await expect(app.getByText(`Reason: ${cause}`)).toBeVisible();
+    await press(app, 'Correct my details');
+  }
+  await correctAfter('First');
+  await expect(passport).toHaveValue(/^4500\s000001$/);
+
+  await passport.fill('4500 000002');
+  const held = new Promise<Route>((hold) => void app.route('**/submitKyc', hold));
+  await consentAndSend(app);
+  const request = await held;
+  await press(app, 'Back');
+  await request.continue();
+  await expect(app.getByText('We are checking your details')).toBeVisible();
+  await correctAfter('Second');
+  await expect(passport).toHaveValue(/^4500\s000002$/);
+
+  await passport.fill('4500 000003');
+  await app.reload();
+  await expect(passport).toHaveValue('4500 000003');
+  await press(app, 'Back');
+  await sendElsewhere('4500000004');
+  await correctAfter('Third');
+  await expect.poll(() => draftsOn(app)).toEqual([]);
+  await expect(passport).toHaveValue(/^4500\s000004$/);
+});
+
+test('a draft of a bank account lasts until one is saved on another device', async ({ platform, phone }) => {
+  const investor = await addInvestor(platform, await addStaff(platform));
+  const app = await phone(investor, { path: '/bank-account' });
+  const account = app.getByRole('textbox', { name: 'Account number' });
+  await account.fill('408178101');
+  await app.reload();
+  await expect(account).toHaveValue('408178101');
+
+  await saveAccount(platform, investor);
+  await expect(account).toHaveValue('');
+  expect(await draftsOn(app)).toEqual([]);
+});
+
+test('staff are warned of another person’s passport or phone, but not of a client’s own', async ({
+  platform,
+  backoffice,
+}) => {
+  const staff = await addStaff(platform, ['compliance']);
+  const first = kycAnswers('investor', { fullName: 'Первова Анна Ильинична' });
+  const { passport, phone, inn } = first;
+  const holder = await register(platform, 'investor');
+  await platform.call(holder, 'submitKyc', first);
+  await platform.call(staff, 'approveKyc', { userId: holder.id });
+  const herCompany = { ...kycAnswers('borrower', { fullName: first.fullName, inn }), passport, phone };
+  await platform.call(await register(platform, 'borrower'), 'submitKyc', herCompany);
+
+  const desk = await backoffice(staff, { path: '/identity-checks' });
+  const namedFor = (detail: string) => desk.getByTestId(`shared-${detail}`).getByRole('link');
+  for (const [fullName, shared] of [
+    ['Чужов Олег', { passport }],
+    ['Соседов Иван', { phone }],
+  ] as const)
+    await platform.call(await register(platform, 'investor'), 'submitKyc', {
+      ...kycAnswers('investor', { fullName }),
+      ...shared,
+    });
+  await expect(namedFor('passport')).toHaveText(['Чужов Олег']);
+  await expect(namedFor('phone')).toHaveText(['Соседов Иван']);
+
+  await namedFor('passport').click();
+  await expect(namedFor('passport').filter({ hasText: first.fullName })).toBeVisible();
 });
 
 test('an investor applies for qualified status and is granted it', async ({

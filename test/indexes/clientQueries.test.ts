@@ -66,6 +66,8 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   ],
   profilesFoundBy: ['credit', ['one']],
   clientsSigningInWith: ['credit', ['one']],
+  passportsNumbered: ['compliance', ['4500000001']],
+  profilesWithInn: ['credit', ['770000000156']],
   clientsAmong: ['credit', [Array.from({ length: queries.MOST_FOUND }, (_, index) => `id${index}`)]],
   clientsWith: [
     'credit',

@@ -12,4 +12,5 @@ export * from './market';
 export * from './papers';
 export * from './portfolio';
 export * from './servicing';
+export * from './sharedDetails';
 export * from './staff';

@@ -16,6 +16,7 @@ import type { ReactNode } from 'react';
 import { Page } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { RecordProposals } from '../approvals/RecordProposals';
+import { SharedDetailsWarning } from '../identityChecks/SharedDetailsWarning';
 import { ClientActions } from './ClientActions';
 import { ClientIdentityCards } from './ClientIdentityCards';
 import { ClientStatusBadge } from './ClientStatusBadge';
@@ -51,6 +52,7 @@ function ClientFile({ user }: { user: User }): ReactNode {
       <HoldBanner user={user} />
       <Grid minWidth={380} gap={20}>
         <Stack gap={20}>
+          <SharedDetailsWarning user={user} />
           <ClientIdentityCards user={user} />
         </Stack>
         <AccountCard user={user} />

@@ -6,6 +6,7 @@ import { Page, Queue } from '../../components';
 import { useNow } from '../../hooks';
 import { ClientIdentityCards } from '../clients/ClientIdentityCards';
 import { DecisionCard } from '../clients/DecisionCard';
+import { SharedDetailsWarning } from './SharedDetailsWarning';
 import { identityCheckStrings } from './strings';
 
 function IdentityCheck({ user }: { user: User }): ReactNode {
@@ -23,6 +24,7 @@ function IdentityCheck({ user }: { user: User }): ReactNode {
         sentAt={user.kycSubmittedAt ?? user.createdAt}
       >
         {draft && <LabelValueRow label={t('asksFor')} value={format.money(draft.amount)} />}
+        <SharedDetailsWarning user={user} />
       </DecisionCard>
       <ClientIdentityCards user={user} />
     </>
