@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Day } from '../calendar';
 import { answers, direct, documentId, once, seconded } from '../commands/define';
-import { accountNumberInput, causeInput, dateInput, nameInput, problem, textInput } from '../inputs';
+import { accountNumberInput, bankNameInput, causeInput, dateInput, problem, textInput } from '../inputs';
 import { kopecks, kopecksOrZero, rubles, type Kopecks } from '../money';
 import { STATED_FAILURES } from '../wallet/withdrawalDetails';
 import type { PaymentChange, PaymentFigures } from './figures';
@@ -78,7 +78,7 @@ export const bankCommands = {
   /** Money goes back only to the account that it came from. Staff add what a statement may leave out. */
   returnPayment: once(
     treasury,
-    payment.extend({ bankName: nameInput, corrAccount: textInput(30) }),
+    payment.extend({ bankName: bankNameInput, corrAccount: textInput(30) }),
     answers<{ payoutId: string }>(),
   ),
   reversePayment: seconded(

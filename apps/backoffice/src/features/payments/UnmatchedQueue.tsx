@@ -1,5 +1,5 @@
 import { unmatchedPayments } from '@lepta/client';
-import { commands, isBanksOwnAccount, payerName, type BankPayment } from '@lepta/domain';
+import { commands, isBanksOwnAccount, isTreasuryAccount, payerName, type BankPayment } from '@lepta/domain';
 import { Banner, Card, DividedList, FormText, LabelValueRow, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -18,6 +18,7 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
   const { money, numericDay } = useFormat();
   const { id: paymentId, amount, counterparty: payer, target, cause, note } = payment;
   const viaBank = isBanksOwnAccount(payer.account);
+  const toPayer = isTreasuryAccount(payer.account) ? 'returnToTreasury' : 'returnMessage';
   const subject = `${payerName(payer) || payer.name} · ${money(amount)}`;
   // A wallet that a stranger's transfer names is no suggestion.
   const suggested = cause === 'not-the-owner' ? null : target;
@@ -75,7 +76,7 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
           title={t('unmatched.return')}
           variant="outline"
           subject={subject}
-          message={t(viaBank ? 'unmatched.returnToBank' : 'unmatched.returnMessage', {
+          message={t(`unmatched.${viaBank ? 'returnToBank' : toPayer}`, {
             account: payer.account,
           })}
           schema={returnForm}

@@ -1,11 +1,19 @@
 import type { Migration } from '../../core/formats/migration';
 import { portfolioPass } from './portfolio';
 import { sumReadReceipts } from './readMarks';
+import { quoteReturnedPayments } from './returns';
 import { findTopUps } from './topUps';
 import { treasuryPasses } from './treasury';
 import { widenSearchKeys } from './searchKeys';
 
 export const format5: Migration = {
   format: 5,
-  passes: [portfolioPass, findTopUps, sumReadReceipts, ...treasuryPasses, widenSearchKeys],
+  passes: [
+    portfolioPass,
+    findTopUps,
+    sumReadReceipts,
+    ...treasuryPasses,
+    widenSearchKeys,
+    quoteReturnedPayments,
+  ],
 };
