@@ -97,4 +97,11 @@ test('on a phone, staff decide a check, merge a tariff and close an overtaken pr
   await expect(desk.getByRole('button', { name: 'Approve' })).toBeDisabled();
   await carryOut(desk, 'Decline');
   await expect(desk.getByText('Nothing to approve')).toBeVisible();
+
+  await goTo('Payments');
+  await press(desk, 'Confirm a deposit');
+  await fill(desk, { Amount: '500' });
+  await desk.setViewportSize({ width: 932, height: 430 });
+  await expect(desk.getByText('Loan book')).toBeVisible();
+  await expect(desk.getByRole('textbox', { name: 'Amount' })).toHaveValue('500');
 });

@@ -1,5 +1,5 @@
 import { useConnection } from '@lepta/client';
-import { Banner, Heading, Row, useStrings } from '@lepta/ui';
+import { Banner, Heading, Row, Stack, useStrings } from '@lepta/ui';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -22,16 +22,18 @@ export function Page({ title, subtitle, actions, children }: PageProps): ReactNo
   const { name } = useRoute<RouteProp<Routes>>();
   const online = useConnection() === 'online';
   const roomy = useRoomFor('margins');
-  const buttons = actions && <Row wrap>{actions}</Row>;
   return (
     <ScrollView tabIndex={0} contentContainerStyle={[styles.content, !roomy && styles.tight]}>
-      <Heading
-        variant="title"
-        title={title ?? shell(`page.${name}`)}
-        subtitle={subtitle}
-        action={roomy && buttons}
-      />
-      {!roomy && buttons}
+      <Row wrap gap={12}>
+        <Stack style={styles.title}>
+          <Heading variant="title" title={title ?? shell(`page.${name}`)} subtitle={subtitle} />
+        </Stack>
+        {!!actions && (
+          <Row wrap style={styles.actions}>
+            {actions}
+          </Row>
+        )}
+      </Row>
       {!online && <Banner tone="warning" icon="wifi-off" message={t('offline')} />}
       {children}
     </ScrollView>
@@ -40,5 +42,7 @@ export function Page({ title, subtitle, actions, children }: PageProps): ReactNo
 
 const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: 1460, alignSelf: 'center', gap: 20, padding: 24 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  actions: { maxWidth: '100%' },
   tight: { gap: 16, padding: 12 },
 });

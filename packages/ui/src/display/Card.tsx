@@ -12,6 +12,13 @@ interface HeadingProps {
   action?: ReactNode;
 }
 
+const LETTER_WIDTH = 11;
+const FEWEST_LETTERS = 8;
+
+/** The action moves under a title rather than break one of its words. */
+const roomFor = (title: string): number =>
+  LETTER_WIDTH * Math.max(FEWEST_LETTERS, ...title.split(/\P{L}+/u).map(({ length }) => length));
+
 export function Heading({
   title,
   subtitle,
@@ -19,7 +26,7 @@ export function Heading({
   variant = 'subheading',
 }: HeadingProps & Pick<TextProps, 'variant'>): ReactNode {
   return (
-    <SplitRow end={action}>
+    <SplitRow end={action} minWidth={roomFor(title)} style={styles.heading}>
       <Text role="heading" aria-level={variant === 'title' ? 1 : 2} variant={variant}>
         {title}
       </Text>
@@ -76,6 +83,7 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: radius.md, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.05)' },
+  heading: { rowGap: 8 },
   rows: { paddingVertical: 4 },
   pressed: { opacity: 0.8, transform: [{ scale: 0.99 }] },
 });

@@ -28,7 +28,7 @@ export function BooksLine(): ReactNode {
         tone={TONES[verdict]}
         title={t('title')}
         caption={run ? dateTime(run.createdAt) : t('firstRun')}
-        trailing={<Badge tone={TONES[verdict]} label={t(`verdict.${verdict}`)} />}
+        value={<Badge tone={TONES[verdict]} label={t(`verdict.${verdict}`)} />}
         onPress={mayOpen ? () => go(['Books']) : undefined}
       />
     </Card>

@@ -39,7 +39,7 @@ export function StaffGate({ children }: { children: ReactNode }): ReactNode {
         <Stack gap={20} style={styles.column}>
           <Row wrap justify="space-between">
             <Logo />
-            <Row wrap>
+            <Row wrap style={styles.switches}>
               <ThemeSwitch compact onChange={saveTheme} />
               <LanguageSwitch />
             </Row>
@@ -70,5 +70,6 @@ export function StaffGate({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
+  switches: { maxWidth: '100%' },
   column: { width: '100%', maxWidth: 460 },
 });

@@ -1,6 +1,6 @@
 import { useConnection } from '@lepta/client';
 import { BANK_FILE_LIMITS } from '@lepta/domain';
-import { Button, Card, FailureBanner, ListRow, useStrings, useTheme } from '@lepta/ui';
+import { Button, Card, FailureBanner, ListRow, SplitRow, useStrings, useTheme } from '@lepta/ui';
 import { useRef, useState, type ReactNode } from 'react';
 import { FileInput } from '../../components/FileInput';
 import { statementsStrings } from './strings';
@@ -40,11 +40,9 @@ export function StatementUploadCard(): ReactNode {
           backgroundColor: colors[isOver ? 'tint' : 'card'],
         }}
       >
-        <ListRow
-          icon="file-upload-outline"
-          title={t('drop')}
-          caption={t('dropHint', { limit: BANK_FILE_LIMITS.payments })}
-          trailing={
+        <SplitRow
+          minWidth={280}
+          end={
             <Button
               variant="tinted"
               title={t(upload.isPending ? 'status.reading' : 'choose')}
@@ -53,7 +51,13 @@ export function StatementUploadCard(): ReactNode {
               onPress={() => picker.current?.click()}
             />
           }
-        />
+        >
+          <ListRow
+            icon="file-upload-outline"
+            title={t('drop')}
+            caption={t('dropHint', { limit: BANK_FILE_LIMITS.payments })}
+          />
+        </SplitRow>
         <FailureBanner error={upload.error} />
       </Card>
     </div>
