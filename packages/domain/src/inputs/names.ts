@@ -12,13 +12,10 @@ const without = (input: z.ZodString, characters: RegExp, wrong: Problem): z.ZodS
 
 /** Text that a contract quotes. */
 export const printedTextInput = (max: number): z.ZodString =>
-  without(textInput(max).overwrite(mendSigns), UNPRINTABLE, 'unprintable').min(1, problem('required'));
+  without(textInput(max, mendSigns), UNPRINTABLE, 'unprintable');
 
 /** It goes into payment orders as it is. Every name in the BIK directory passes, even one that mixes alphabets. */
-export const bankNameInput = without(textInput(160).overwrite(mendName), UNWRITABLE, 'unwritable').min(
-  1,
-  problem('required'),
-);
+export const bankNameInput = without(textInput(160, mendName), UNWRITABLE, 'unwritable');
 
 /** A client's or the operator's name, for PDFs and payment orders. */
 export const nameInput = bankNameInput.refine((name) => !mixesAlphabets(name), problem('mixed-alphabets'));

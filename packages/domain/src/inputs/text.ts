@@ -40,11 +40,11 @@ export const wordsOf = (text: string): string[] =>
     .replaceAll('ё', 'е')
     .match(/[\p{L}\d]+/gu) ?? [];
 
-export const textInput = (max: number): z.ZodString =>
+export const textInput = (max: number, mend = (text: string): string => text): z.ZodString =>
   z
     .string(problem('required'))
     .refine((text) => text.length <= max * SLACK, { error: problem('too-long', max), abort: true })
-    .overwrite((text) => foldText(text, max))
+    .overwrite((text) => mend(foldText(text, max)))
     .max(max, problem('too-long', max))
     .min(1, problem('required'));
 
