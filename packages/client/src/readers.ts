@@ -1,4 +1,4 @@
-import { Refused, type CollectionName, type Documents } from '@lepta/domain';
+import type { CollectionName, Documents } from '@lepta/domain';
 import {
   collection,
   doc,

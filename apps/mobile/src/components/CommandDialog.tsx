@@ -42,7 +42,7 @@ export function CommandDialog<Name extends PlainCommand>({
       loading={isPending}
       error={error}
       // Live data can unmount the dialog before the answer comes, and `mutate` would then drop its callbacks.
-      onConfirm={() => mutateAsync(input).then(succeed, () => onFailed?.())}
+      onConfirm={() => void mutateAsync(input).then(succeed, () => onFailed?.())}
       onClose={() => isPending || close()}
     />
   );
