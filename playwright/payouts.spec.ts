@@ -40,7 +40,8 @@ test('a treasurer leaves a frozen client out, and finds a paid payout and its ba
 }) => {
   const admin = await addStaff(platform);
   await setUpOperator(platform, admin);
-  const [paid, frozen] = [await addInvestor(platform, admin), await addInvestor(platform, admin)];
+  const paid = await addInvestor(platform, admin);
+  const frozen = await addInvestor(platform, admin, { fullName: 'Морозов Олег Петрович' });
   const payoutIds: string[] = [];
   for (const [investor, amount] of [
     [paid, rubles(1250.5)],

@@ -2,6 +2,7 @@ export * from './CaptionedCell';
 export * from './ChangesTable';
 export * from './CommandButton';
 export * from './ConflictNotice';
+export * from './DateFilter';
 export * from './download';
 export * from './Form';
 export * from './Link';

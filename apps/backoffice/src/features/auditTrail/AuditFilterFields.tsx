@@ -1,8 +1,7 @@
 import { allStaff, useList, type AuditFilters } from '@lepta/client';
 import { Chip, Grid, Row, useLanguage, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { Select } from '../../components';
-import { DateFilter, useUrlDays } from '../../components/DateFilter';
+import { DateFilter, Select, useUrlDays } from '../../components';
 import { useUrlText } from '../../hooks';
 import { ACTIONS } from './actions';
 import { auditStrings } from './strings';

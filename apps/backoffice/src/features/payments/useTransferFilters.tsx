@@ -2,8 +2,7 @@ import type { TransferFilters } from '@lepta/client';
 import { transferKey } from '@lepta/domain';
 import { Grid, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { SearchField, Select } from '../../components';
-import { DateFilter, useUrlDays } from '../../components/DateFilter';
+import { DateFilter, SearchField, Select, useUrlDays } from '../../components';
 import { useUrlChoice, useUrlText } from '../../hooks';
 import { paymentsStrings } from './strings';
 

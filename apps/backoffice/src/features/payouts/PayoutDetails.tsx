@@ -1,6 +1,16 @@
 import { batchById, useDocument, userById } from '@lepta/client';
 import { flagsOf, isInFlight, payoutPurpose, type Payout } from '@lepta/domain';
-import { Badge, Banner, DividedList, LabelValueRow, Row, type Tone, useFormat, useStrings } from '@lepta/ui';
+import {
+  Badge,
+  Banner,
+  DividedList,
+  LabelValueRow,
+  Row,
+  Text,
+  type Tone,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Link } from '../../components';
 import { useStaff } from '../../hooks';
@@ -21,10 +31,16 @@ const PAYEE_FIELDS = ['inn', 'account', 'bankName', 'bik', 'corrAccount'] as con
 
 export function PayoutBadges({ payout, block }: PayoutFlagsProps): ReactNode {
   const t = useStrings(payoutsStrings);
+  const { numericDay } = useFormat();
   return (
     <Row wrap gap={4} padding={4}>
       <Badge label={t(`status.${payout.status}`)} tone={TONES[payout.status]} />
       {isInFlight(payout) && <PayoutFlags payout={payout} block={block} />}
+      {!!payout.settledOn && (
+        <Text variant="caption" color="faint">
+          {numericDay(payout.settledOn)}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -36,13 +36,15 @@ export function PayoutsTable(table: PayoutsTableProps): ReactNode {
             cell: (payout) => <PayoutBadges payout={payout} block={blockOf(payout)} />,
           },
           { title: t('order'), kind: 'code', value: ({ orderNumber }) => orderNumber?.toString() ?? null },
+        ]}
+        csvOnly={[
           {
             title: t('settledOn'),
             kind: 'code',
             value: ({ settledOn }) => settledOn && numericDay(settledOn),
           },
+          { title: t('reference'), kind: 'code', value: ({ reference }) => reference },
         ]}
-        csvOnly={[{ title: t('reference'), kind: 'code', value: ({ reference }) => reference }]}
       />
       {opened && (
         <Sheet
