@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { BankDetails } from '../bank/model';
 import { answers, documentId, once, seconded } from '../commands/define';
 import {
-  bankDetailsInput,
+  namedAccountInput,
   blankAsNull,
   companyInnInput,
   emailInput,
@@ -77,5 +77,5 @@ export const staffCommands = {
     ['treasury', 'credit'],
     z.object({ itemIds: z.array(documentId).min(1).max(MAX_ITEMS_RETRIED) }),
   ),
-  proposeBankDetails: seconded(['treasury'], bankDetailsInput, answers<never, BankDetails>()),
+  proposeBankDetails: seconded(['treasury'], namedAccountInput, answers<never, BankDetails>()),
 };

@@ -65,11 +65,11 @@ export function BankFields<Values extends BankValues>({
         tone={bank.closed ? 'warning' : 'neutral'}
         icon="bank-outline"
         title={bank.bankName}
-        message={
-          bank.closed ? t('closed') : `${bank.city}\n${t('listed', { corrAccount: bank.corrAccount })}`.trim()
-        }
+        message={bank.closed ? t('closed') : bank.city}
         testID="listed-bank"
-      />
+      >
+        <Text variant="caption">{t('listed', { corrAccount: bank.corrAccount })}</Text>
+      </Banner>
     );
   return (
     <>

@@ -1,6 +1,16 @@
-import { unmatchedPayments } from '@lepta/client';
+import { unmatchedPayments, useListedBank } from '@lepta/client';
 import { commands, isBanksOwnAccount, isTreasuryAccount, payerName, type BankPayment } from '@lepta/domain';
-import { Banner, Card, DividedList, FormText, LabelValueRow, Row, useFormat, useStrings } from '@lepta/ui';
+import {
+  BankFields,
+  Banner,
+  Card,
+  DividedList,
+  FailureBanner,
+  LabelValueRow,
+  Row,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { CommandButton, Queue } from '../../components';
@@ -19,6 +29,7 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
   const { id: paymentId, amount, counterparty: payer, target, cause, note } = payment;
   const viaBank = isBanksOwnAccount(payer.account);
   const toPayer = isTreasuryAccount(payer.account) ? 'returnToTreasury' : 'returnMessage';
+  const lookup = useListedBank(payer.bik);
   const subject = `${payerName(payer) || payer.name} · ${money(amount)}`;
   // A wallet that a stranger's transfer names is no suggestion.
   const suggested = cause === 'not-the-owner' ? null : target;
@@ -79,22 +90,19 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
           message={t(`unmatched.${viaBank ? 'returnToBank' : toPayer}`, {
             account: payer.account,
           })}
+          ready={() => lookup.state !== 'no-bik'}
           schema={returnForm}
           defaults={{ bankName: payer.bankName, corrAccount: payer.corrAccount }}
           input={(bank) => ({ paymentId, ...bank })}
           done={t('unmatched.returned')}
         >
-          {({ control }) => (
-            <>
-              <FormText control={control} name="bankName" label={t('bank')} />
-              <FormText
-                control={control}
-                name="corrAccount"
-                label={t('unmatched.corrAccount')}
-                inputMode="numeric"
-              />
-            </>
-          )}
+          {({ control }) =>
+            lookup.state === 'no-bik' ? (
+              <FailureBanner error={{ reason: 'payer-details-incomplete' }} />
+            ) : (
+              <BankFields control={control} lookup={lookup} />
+            )
+          }
         </CommandButton>
       </Row>
     </Card>

@@ -72,7 +72,6 @@ export const paymentsStrings = defineStrings('desk.payments', {
         'Счёт {{account}} принадлежит банку, а не плательщику. Чтобы банк нашёл отправителя, в назначении будут номер и дата платежа, а также имя, если оно есть в выписке. Возврат встанет в очередь выплат.',
       returnToTreasury:
         'Возврат на казначейский счёт {{account}} встанет в очередь выплат. КПП, КБК, ОКТМО и код в поручении будут нулевыми: узнайте у плательщика, нужны ли они, и впишите их в банке.',
-      corrAccount: 'Корреспондентский счёт',
       returned: 'Возврат в очереди выплат',
     },
     recipient: 'Получатель',
@@ -168,7 +167,6 @@ export const paymentsStrings = defineStrings('desk.payments', {
         'Account {{account}} is the bank’s own, not the payer’s. So that the bank can find them, the purpose quotes the payment’s number and date, and their name if the statement has it. The return joins the payout queue.',
       returnToTreasury:
         'A return to Treasury account {{account}} joins the payout queue. Its order has zero for the KPP, KBK, OKTMO and code: ask the payer whether they are needed, and fill them in at the bank.',
-      corrAccount: 'Correspondent account',
       returned: 'The return is in the payout queue',
     },
     recipient: 'Recipient',

@@ -6,6 +6,7 @@ import { ProposalWatch } from '../approvals/ProposalWatch';
 import { RecordProposals } from '../approvals/RecordProposals';
 import { BankCard } from './bankCards';
 import { CalendarCard } from './CalendarCard';
+import { DirectoryCard } from './DirectoryCard';
 import { OperatorCard } from './OperatorCard';
 import { settingsStrings } from './strings';
 import { TariffCard } from './TariffCard';
@@ -23,7 +24,10 @@ export function SettingsScreen(): ReactNode {
       <QueryContent query={settings}>
         {(operator) => (
           <Grid minWidth={420} gap={20}>
-            <OperatorCard operator={operator} />
+            <Stack gap={20}>
+              <OperatorCard operator={operator} />
+              <DirectoryCard />
+            </Stack>
             <Stack gap={20}>
               {operator && <BankCard bank={operator.bank} changing={!!change} />}
               {operator && <TariffCard tariff={operator.tariff} />}
