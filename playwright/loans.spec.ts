@@ -52,6 +52,7 @@ test('an application is priced, accepted, priced again and withdrawn; the next i
   await expect(desk.getByText('No applications to review')).toBeVisible();
 
   await applyForLoan(platform, borrower);
+  await desk.getByRole('button', { name: borrower.name }).click();
   await carryOut(desk, 'Reject', { Reason: 'Too much debt' });
   await press(app, 'All loans · 2');
   await app.getByRole('button', { name: 'Rejected' }).click();

@@ -22,6 +22,8 @@ test('typed terms stay with their application, whatever the borrower or a collea
   await platform.call(bakery.borrower, 'withdrawApplication', { loanId: bakery.loanId });
   await expect(left).toContainText(/Bakery.*The borrower withdrew the application/);
   await expect(rate).toBeHidden();
+  await desk.reload();
+  await expect(left).toContainText('Bakery');
 
   await open('Dairy');
   await expect(rate).toHaveValue('');

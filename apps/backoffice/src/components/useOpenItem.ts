@@ -1,7 +1,7 @@
 import { useDocument, type AnyListSpec, type ListSpec, type PagedList } from '@lepta/client';
 import { documentId, type CollectionName, type Documents } from '@lepta/domain';
 import type { Loadable } from '@lepta/ui';
-import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { CommandProgress } from '../hooks/commandProgress';
 import { useUrlText } from '../hooks/useUrlState';
 
@@ -21,21 +21,23 @@ const belongsTo = ({ where = [] }: AnyListSpec, item: object): boolean =>
   where.every(([field, , wanted]) => [wanted].flat().includes(item[field as keyof object]));
 
 /**
- * The item in `?item=`, even from a page not yet loaded, or else the one that was first when the queue opened.
- * Only the member's own choice or decision replaces it.
+ * The item in `?item=`, even from a page not yet loaded. The first is put there if there is none, so that it is
+ * still open after Back or a reload. Only the member's own choice or decision replaces it.
  */
 export function useOpenItem<Name extends CollectionName>(
   list: ListSpec<Name>,
   { data: items = [], isFetching }: PagedList<Documents[Name]>,
   opensFirst: boolean,
 ): OpenItem<Documents[Name]> {
-  const [askedId, choose] = useUrlText('item');
-  const [firstId, setFirstId] = useState('');
+  const [id, choose] = useUrlText('item');
   const [decision, setDecision] = useState<{ id: string; progress: CommandProgress }>();
-  const id = askedId || firstId;
-  if (askedId && firstId) setFirstId('');
+
   // A list that is being read again may begin with an item that was decided long ago.
-  if (!id && opensFirst && !isFetching && items[0]) setFirstId(items[0].id);
+  const firstId = !id && opensFirst && !isFetching ? items[0]?.id : undefined;
+  const openFirst = useEffectEvent(choose);
+  useEffect(() => {
+    if (firstId) openFirst(firstId);
+  }, [firstId]);
 
   const isId = documentId.safeParse(id).success;
   const { data, isError, isPaused, refetch } = useDocument(isId ? { collection: list.collection, id } : null);
@@ -45,7 +47,6 @@ export function useOpenItem<Name extends CollectionName>(
 
   function close(): void {
     choose(null);
-    setFirstId('');
     setDecision(undefined);
   }
   const moveOn = useEffectEvent(close);
