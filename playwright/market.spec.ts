@@ -119,7 +119,7 @@ test('an investor lists two positions under one code, finds them on the market, 
   await pressLast('Done');
 
   await expect(cards).toHaveCount(3);
-  await cards.first().getByRole('button', { name: 'Withdraw offer' }).click();
+  await press(cards.filter({ hasText: '97.5%' }).first(), 'Withdraw offer');
   await page.getByRole('dialog').getByRole('button', { name: 'Withdraw offer' }).click();
   await expect(cards).toHaveCount(2);
 
