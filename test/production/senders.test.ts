@@ -1,22 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
 import { emailInput } from '@lepta/domain';
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { gatewaySender, smsGatewaySettings } from '../../apps/functions/src/core/messaging/smsGateway';
-import { smtpSender } from '../../apps/functions/src/core/messaging/smtp';
-import { startMailServer } from '../../dev/stack/mailServer';
+import { describe, expect, test } from 'vitest';
+import { gateway, mailServer } from './servers';
 
 describe('e-mail', () => {
-  async function mailServer(requireTLS: boolean) {
-    const received: object[] = [];
-    const server = await startMailServer(0, { send: async (message) => void received.push(message) });
-    onTestFinished(() => server.close());
-    const url = `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`;
-    return { received, sender: smtpSender({ url, from: 'Лепта <no-reply@lepta.test>', requireTLS }) };
-  }
-
   const message = {
     to: 'anna@lepta.test',
     subject: 'Код',
@@ -43,19 +29,6 @@ describe('e-mail', () => {
 });
 
 describe('SMS', () => {
-  async function gateway(settings: object, status = 200, reply = 'OK') {
-    const received: object[] = [];
-    const server = createServer(async (request, response) => {
-      const { authorization, 'content-type': type } = request.headers;
-      received.push({ authorization, type, body: await text(request) });
-      response.writeHead(status).end(reply);
-    }).listen(0, '127.0.0.1');
-    await once(server, 'listening');
-    onTestFinished(() => void server.close());
-    const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/send`;
-    return { received, sender: gatewaySender(smsGatewaySettings.parse({ url, ...settings })) };
-  }
-
   const message = { to: '+79000001234', text: 'Code 123456&a=b' };
 
   test('is posted as JSON with the configured headers', async () => {
