@@ -1,8 +1,19 @@
-import { commonStrings, GUTTER, IconButton, Row, Stack, Text, useStrings, useTheme } from '@lepta/ui';
+import {
+  commonStrings,
+  GUTTER,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+  useStrings,
+  useTheme,
+  AboveKeyboard,
+  Silence,
+} from '@lepta/ui';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The banners about the whole app, which every screen shows under its header. */
@@ -40,6 +51,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const { key } = useRoute();
+  const focused = useIsFocused();
   const banners = use(HeaderBannersContext);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const isFirst = useNavigationState((state) => state.routes[0]?.key === key) || isTab;
@@ -47,7 +59,7 @@ export function ScreenFrame({
   const homeBar = isTab ? 0 : insets.bottom;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+    <AboveKeyboard style={[styles.fill, { paddingTop: insets.top }]}>
       <Row gap={12} style={styles.header}>
         {goBack && <IconButton icon="arrow-left" label={t('back')} onPress={goBack} />}
         <Stack gap={0} flex>
@@ -73,14 +85,19 @@ export function ScreenFrame({
         {!!actions && <Row>{actions}</Row>}
       </Row>
       {banners}
-      <View style={styles.fill}>{children}</View>
-      {!!footer && (
-        <Stack gap={8} style={[styles.footer, { backgroundColor: colors.card, borderColor: colors.divider }]}>
-          {footer}
-        </Stack>
-      )}
+      <Silence when={!focused}>
+        <View style={styles.fill}>{children}</View>
+        {!!footer && (
+          <Stack
+            gap={8}
+            style={[styles.footer, { backgroundColor: colors.card, borderColor: colors.divider }]}
+          >
+            {footer}
+          </Stack>
+        )}
+      </Silence>
       <View style={{ height: homeBar, backgroundColor: colors[footer ? 'card' : 'page'] }} />
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
