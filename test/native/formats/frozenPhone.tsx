@@ -21,12 +21,8 @@ function cutNetwork() {
   });
 }
 
-/**
- * Starts the production entry with no network, on all that an earlier release stored for one user of a
- * `phone.json`, and gives who Firebase Auth has signed in. The entry runs as it is loaded, so once in a test file.
- */
-export async function startOnFrozenPhone({ phones, apiKey, now }, user: string) {
-  const { secureStore, asyncStorage } = phones[user];
+/** Starts the production entry with no network. The entry runs as it is loaded, so once in a test file. */
+export async function startEntryOn({ apiKey, now }, { secureStore, asyncStorage }) {
   for (const [key, value] of Object.entries<string>(secureStore)) await setItemAsync(key, value);
   await AsyncStorage.multiSet(Object.entries(asyncStorage));
   jest.setSystemTime(now);
@@ -41,6 +37,11 @@ export async function startOnFrozenPhone({ phones, apiKey, now }, user: string) 
   render(<App />);
 
   await act(() => getAuth().authStateReady());
+}
+
+/** Starts on all that an earlier release stored for one user of a `phone.json`, and gives who is signed in. */
+export async function startOnFrozenPhone(frozen, user: string) {
+  await startEntryOn(frozen, frozen.phones[user]);
   await screen.findByTestId('offline-banner');
   return getAuth().currentUser?.uid;
 }

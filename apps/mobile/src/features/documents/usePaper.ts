@@ -2,15 +2,15 @@ import { useClient, useSend } from '@lepta/client';
 import type { PaperRequest } from '@lepta/domain';
 import { useLanguage } from '@lepta/ui';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useServices } from '@/hooks';
+import { useShareFile } from '@/features/lock/useShareFile';
 
 /** Has the server make a PDF, and offers it through the phone's share sheet. */
 export function usePaper(): UseMutationResult<void, Error, PaperRequest> {
   const client = useClient();
   const language = useLanguage();
-  const { files } = useServices();
+  const share = useShareFile();
   return useSend(async (paper) => {
     const { fileName, base64 } = await client.call('renderPaper', { paper, language });
-    await files.share({ name: fileName, mimeType: 'application/pdf', content: base64, encoding: 'base64' });
+    await share({ name: fileName, mimeType: 'application/pdf', content: base64, encoding: 'base64' });
   });
 }

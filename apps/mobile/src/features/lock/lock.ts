@@ -18,6 +18,8 @@ export interface Lock {
   presence: StoreApi<Presence>;
   /** Asks the device's owner for proof. */
   ask(prompt: string): Promise<boolean>;
+  /** Resolves once the owner is present. */
+  proven(): Promise<void>;
 }
 
 export function createLock({ biometrics, clock, isBehindSystemScreen }: Services): Lock {
@@ -52,6 +54,15 @@ export function createLock({ biometrics, clock, isBehindSystemScreen }: Services
       if (proven) presence.setState('proven');
       return proven;
     },
+    proven: () =>
+      new Promise((resolve) => {
+        if (presence.getState() === 'proven') return resolve();
+        const stop = presence.subscribe((now) => {
+          if (now !== 'proven') return;
+          stop();
+          resolve();
+        });
+      }),
   };
 }
 
