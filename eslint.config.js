@@ -51,8 +51,8 @@ const oneWay = (parent, folders, shared = []) =>
 
 /** The phone app's features, lowest first. A feature imports only from the rows before its own. */
 const phoneFeatures = [
-  ['auth', 'history', 'identity', 'lock', 'myLoan', 'notifications', 'offline', 'portfolio', 'stats'],
-  ['money', 'update'],
+  ['auth', 'identity', 'lock', 'myLoan', 'notifications', 'offline', 'portfolio', 'stats'],
+  ['history', 'money', 'update'],
   ['documents', 'loans', 'wallet', 'yearlyLimit'],
   ['application', 'autoInvest', 'loanDetail', 'market', 'positionDetail', 'profile', 'schedule'],
   ['home', 'rescheduling'],

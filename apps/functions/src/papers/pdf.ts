@@ -1,8 +1,10 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { sum } from '@lepta/domain';
 import type { Block, Fact, Paper, Table } from './paper';
 
 const MARGIN = 48;
+const PADDING = 5;
 const COLOURS = {
   text: '#13211D',
   secondary: '#49635B',
@@ -10,7 +12,7 @@ const COLOURS = {
   rule: '#E1ECE8',
   tint: '#DDF7F1',
 };
-const RULED = { border: [0, 0, 1, 0] as [0, 0, 1, 0], borderColor: COLOURS.rule, padding: 5 };
+const RULED = { border: [0, 0, 1, 0] as [0, 0, 1, 0], borderColor: COLOURS.rule, padding: PADDING };
 
 const fontFile = (weight: string): string =>
   createRequire(import.meta.filename).resolve(
@@ -38,16 +40,43 @@ function drawFacts(pdf: PDFKit.PDFDocument, facts: Fact[]): void {
     });
 }
 
+/** PDFKit's own tables cannot repeat their headings on each page. */
 function drawTable(pdf: PDFKit.PDFDocument, { columns, rows }: Table): void {
-  pdf
-    .font('regular')
-    .fontSize(9)
-    .table({
-      defaultStyle: { ...RULED, textColor: COLOURS.text },
-      columnStyles: columns.map(({ width, align }) => ({ width, align: { x: align ?? 'left' } })),
-      rowStyles: [{ backgroundColor: COLOURS.tint }],
-      data: [columns.map(({ title }) => title), ...rows],
-    });
+  const whole = pdf.page.width - 2 * MARGIN;
+  const rest = whole - sum(columns.map(({ width }) => (width === '*' ? 0 : width)));
+  const widths = columns.map(({ width }) => (width === '*' ? rest : width));
+  const boxes = widths.map((width, index) => ({
+    left: MARGIN + sum(widths.slice(0, index)) + PADDING,
+    box: { width: width - 2 * PADDING, align: columns[index]?.align },
+  }));
+  const heightOf = (cells: string[]): number =>
+    2 * PADDING + Math.max(...boxes.map(({ box }, index) => pdf.heightOfString(cells[index] ?? '', box)));
+
+  function drawRow(cells: string[], height: number): void {
+    const top = pdf.y;
+    boxes.forEach(({ left, box }, index) => pdf.text(cells[index] ?? '', left, top + PADDING, box));
+    pdf.y = top + height;
+    pdf
+      .moveTo(MARGIN, pdf.y)
+      .lineTo(MARGIN + whole, pdf.y)
+      .stroke();
+  }
+
+  pdf.font('regular').fontSize(9);
+  const titles = columns.map(({ title }) => title);
+  const titlesHeight = heightOf(titles);
+  rows.forEach((cells, index) => {
+    const height = heightOf(cells);
+    const overflows = pdf.y + (index === 0 ? titlesHeight : 0) + height > pdf.page.maxY();
+    if (overflows) pdf.addPage();
+    if (overflows || index === 0) {
+      pdf.rect(MARGIN, pdf.y, whole, titlesHeight).fill(COLOURS.tint);
+      pdf.fillColor(COLOURS.text).strokeColor(COLOURS.rule);
+      drawRow(titles, titlesHeight);
+    }
+    drawRow(cells, height);
+  });
+  pdf.x = MARGIN;
 }
 
 /** Keeps a heading on the page of what follows it. */

@@ -1,18 +1,19 @@
 import {
-  addDays,
   availableOf,
   isReceipt,
   loanAccountOf,
+  MAX_EXPORTED_ROWS,
+  MAX_STATEMENT_LINES,
   refuse,
   signedAmount,
   startOfMoscowDay,
-  STATEMENT_LIMITS,
   sum,
   type Day,
   type Kopecks,
   type Loan,
   type Transaction,
 } from '@lepta/domain';
+import { historyRows } from './history';
 import type { Desk } from './paper';
 
 interface Line extends Pick<Transaction, 'day' | 'type' | 'companyName'> {
@@ -46,18 +47,15 @@ export async function walletMovements({ store, user }: Desk, from: Day, to: Day)
       rows.where(side, '==', availableOf(user.id)).where('createdAt', '<', startOfMoscowDay(from)),
       'amount',
     );
-  const within = rows
-    .where('createdAt', '>=', startOfMoscowDay(from))
-    .where('createdAt', '<', startOfMoscowDay(addDays(to, 1)))
-    .orderBy('createdAt', 'desc');
+  const within = historyRows(store, user.id, { kind: 'all', period: { from, to } });
 
   const [credited, debited, count] = await Promise.all([before('to'), before('from'), store.count(within)]);
-  if (count > STATEMENT_LIMITS.operations) refuse({ reason: 'statement-too-long' });
+  if (count > MAX_EXPORTED_ROWS) refuse({ reason: 'statement-too-long' });
 
-  const lines = new Map<string, Line>();
-  for await (const row of store.scan(within)) {
+  const lines = new Map<string | number, Line>();
+  for await (const row of store.readThrough(within)) {
     const { day, type, companyName } = row;
-    const key = isReceipt(type) ? `${day} ${type}` : row.id;
+    const key = isReceipt(type) ? `${day} ${type}` : lines.size;
     const earlier = lines.get(key) ?? { companyName, amount: 0 };
     const sameBorrower = earlier.companyName === companyName;
     lines.set(key, {
@@ -66,8 +64,8 @@ export async function walletMovements({ store, user }: Desk, from: Day, to: Day)
       companyName: sameBorrower ? companyName : null,
       amount: earlier.amount + signedAmount(row),
     });
-    if (lines.size > STATEMENT_LIMITS.lines) refuse({ reason: 'statement-too-long' });
   }
+  if (lines.size > MAX_STATEMENT_LINES) refuse({ reason: 'statement-too-long' });
   return { opening: credited - debited, lines: [...lines.values()].reverse() };
 }
 

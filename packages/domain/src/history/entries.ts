@@ -25,7 +25,14 @@ export interface HistoryFilter {
   period: Period | null;
 }
 
-export const MAX_EXPORTED_ROWS = 20_000;
+/** In one CSV or statement. 5,000 positions make about 120,000 a year. */
+export const MAX_EXPORTED_ROWS = 250_000;
+
+export interface ExportedRow extends Pick<Transaction, 'createdAt' | 'day' | 'companyName' | 'status'> {
+  type: WalletRowType;
+  /** Signed. */
+  amount: Kopecks;
+}
 
 /** All the principal, interest and late charges credited on one day. */
 export interface ReceiptDay {

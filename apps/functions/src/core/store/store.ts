@@ -73,7 +73,7 @@ export class Store implements Reader {
     return this.connection.stream(query as Query) as AsyncIterable<QueryDocumentSnapshot<Document>>;
   }
 
-  /** As `stream`, for the audit, which only adds up what it reads. */
+  /** As `stream`, for an audit or a statement, which only adds up what it reads. */
   async *readThrough<Document>(query: Query<Document>): AsyncGenerator<Document> {
     for await (const snapshot of this.stream(query)) yield snapshot.data();
   }

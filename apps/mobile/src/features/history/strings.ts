@@ -41,6 +41,7 @@ export const historyStrings = defineStrings('history', {
     },
     export: {
       action: 'Выгрузить в CSV',
+      preparing: 'Готовим файл. Не закрывайте приложение.',
       tooMany: 'В один файл помещается до {{limit, number}} операций. Выберите период короче.',
     },
     column: {
@@ -92,6 +93,7 @@ export const historyStrings = defineStrings('history', {
     },
     export: {
       action: 'Export as CSV',
+      preparing: 'Preparing the file. Keep the app open.',
       tooMany: 'One file holds up to {{limit, number}} transactions. Choose a shorter period.',
     },
     column: {

@@ -1,50 +1,74 @@
-import { historyOf, readCount, readList, useClient, useSend } from '@lepta/client';
+import { historyOf, readCount, useClient, useSend } from '@lepta/client';
 import {
   CSV_TYPE,
   csvRubles,
+  dottedDate,
   HISTORY_KINDS,
   MAX_EXPORTED_ROWS,
-  signedAmount,
   toCsv,
+  type ExportedRow,
+  type HistoryCursor,
   type HistoryFilter,
-  type Transaction,
-  type WalletRowType,
+  type ResultOf,
 } from '@lepta/domain';
 import { commonStrings, useFormat, useStrings } from '@lepta/ui';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useMe, useServices } from '@/hooks';
+import { useState } from 'react';
+import { useShareFile } from '@/features/lock/useShareFile';
+import { useMe } from '@/hooks';
 import { historyStrings } from './strings';
 
 const COLUMNS = ['date', 'time', 'type', 'borrower', 'amount', 'status'] as const;
 
+interface Progress {
+  done: number;
+  total: number;
+}
+
 /** Shares every row that a filter matches, with receipts one by one. */
-export function useHistoryExport(): UseMutationResult<'shared' | 'too-many', Error, HistoryFilter> {
+export function useHistoryExport(): UseMutationResult<'shared' | 'too-many', Error, HistoryFilter> & {
+  progress: Progress | null;
+} {
   const t = useStrings(historyStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
   const { id } = useMe();
-  const { firestore } = useClient();
-  const { files } = useServices();
+  const { call, firestore } = useClient();
+  const share = useShareFile();
+  const [progress, setProgress] = useState<Progress | null>(null);
 
-  const cellsOf = (row: Transaction): (string | null)[] => [
-    format.numericDay(row.day),
+  const cellsOf = (row: ExportedRow): (string | null)[] => [
+    dottedDate(row.day),
     format.time(row.createdAt),
-    common(`rowType.${row.type as WalletRowType}`),
+    common(`rowType.${row.type}`),
     row.companyName,
-    csvRubles(signedAmount(row)),
+    csvRubles(row.amount),
     t(`status.${row.status}`),
   ];
 
-  return useSend(async ({ kind, period }) => {
-    const list = historyOf(id, HISTORY_KINDS[kind], period);
-    if ((await readCount(firestore, list)) > MAX_EXPORTED_ROWS) return 'too-many';
-    const rows = await readList(firestore, list);
-    await files.share({
+  async function readRows(filter: HistoryFilter, total: number): Promise<(string | null)[][]> {
+    const rows: (string | null)[][] = [];
+    let after: HistoryCursor | null = null;
+    do {
+      const page: ResultOf<'readHistory'> = await call('readHistory', { ...filter, after });
+      rows.push(...page.rows.map(cellsOf));
+      setProgress(rows.length < total ? { done: rows.length, total } : null);
+      after = page.next;
+    } while (after);
+    return rows;
+  }
+
+  const exporting = useSend(async ({ kind, period }: HistoryFilter): Promise<'shared' | 'too-many'> => {
+    const total = await readCount(firestore, historyOf(id, HISTORY_KINDS[kind], period));
+    if (total > MAX_EXPORTED_ROWS) return 'too-many';
+    const rows = await readRows({ kind, period }, total).finally(() => setProgress(null));
+    await share({
       name: period ? `lepta-history-${period.from}-${period.to}.csv` : 'lepta-history.csv',
       mimeType: CSV_TYPE,
       encoding: 'utf8',
-      content: toCsv([COLUMNS.map((column) => t(`column.${column}`)), ...rows.map(cellsOf)]),
+      content: toCsv([COLUMNS.map((column) => t(`column.${column}`)), ...rows]),
     });
     return 'shared';
   });
+  return { ...exporting, progress };
 }

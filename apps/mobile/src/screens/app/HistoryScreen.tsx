@@ -1,6 +1,15 @@
 import { useConnection } from '@lepta/client';
 import { MAX_EXPORTED_ROWS, type HistoryFilter, type ReceiptDay } from '@lepta/domain';
-import { Banner, FailureBanner, IconButton, Spinner, Text, useFormat, useStrings } from '@lepta/ui';
+import {
+  Banner,
+  FailureBanner,
+  IconButton,
+  ProgressBar,
+  Spinner,
+  Text,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListScreen } from '@/components';
@@ -28,7 +37,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   const nothing = filter.kind === 'all' && !filter.period ? 'empty' : 'noMatch';
 
   function changeFilter(changed: HistoryFilter): void {
-    exporting.reset();
+    if (!exporting.isPending) exporting.reset();
     setFilter(changed);
   }
 
@@ -52,6 +61,15 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
         header={
           <>
             <HistoryFilters filter={filter} onChange={changeFilter} />
+            {exporting.progress && (
+              <Banner icon="export-variant" message={t('export.preparing')}>
+                <ProgressBar
+                  label={t('export.action')}
+                  value={exporting.progress.done}
+                  max={exporting.progress.total}
+                />
+              </Banner>
+            )}
             <FailureBanner error={exporting.error} />
             {exporting.data === 'too-many' && (
               <Banner tone="warning" message={t('export.tooMany', { limit: MAX_EXPORTED_ROWS })} />

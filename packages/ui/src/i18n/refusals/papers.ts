@@ -18,6 +18,10 @@ export const papersRefusals: RefusalWording<PapersRefusal> = {
     ru: 'За этот период слишком много операций для одной выписки. Выберите период короче.',
     en: 'This period has too many operations for one statement. Choose a shorter one.',
   },
+  'too-many-exports': {
+    ru: 'Слишком много выгрузок за час. Попробуйте позже.',
+    en: 'Too many exports this hour. Try again later.',
+  },
   'too-many-papers': ({ limit }) => ({
     ru: `За час можно получить не больше ${limit} документов. Попробуйте позже.`,
     en: `You can get up to ${limit} documents an hour. Try again later.`,

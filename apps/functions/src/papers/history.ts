@@ -1,0 +1,67 @@
+import {
+  addDays,
+  EXPORT_PAGES_AN_HOUR,
+  HISTORY_KINDS,
+  HOUR,
+  refuse,
+  signedAmount,
+  startOfMoscowDay,
+  type ExportedRow,
+  type HistoryCursor,
+  type HistoryFilter,
+  type Transaction,
+  type WalletRowType,
+} from '@lepta/domain';
+import { FieldPath, type Query } from 'firebase-admin/firestore';
+import type { Handler } from '../core/commands/handlers';
+import { rateLimit, takeTurn } from '../core/commands/rateLimit';
+import type { Store } from '../core/store/store';
+
+const FIELDS = ['createdAt', 'day', 'type', 'companyName', 'from', 'amount', 'status'] as const;
+
+/** The rows of an investor's history, newest first, with only the fields that a file needs. */
+export function historyRows(
+  store: Store,
+  userId: string,
+  { kind, period }: HistoryFilter,
+): Query<Pick<Transaction, (typeof FIELDS)[number]>> {
+  let rows = store.collection('transactions').where('userId', '==', userId);
+  if (kind !== 'all') rows = rows.where('type', 'in', HISTORY_KINDS[kind]);
+  if (period)
+    rows = rows
+      .where('createdAt', '>=', startOfMoscowDay(period.from))
+      .where('createdAt', '<', startOfMoscowDay(addDays(period.to, 1)));
+  return rows
+    .orderBy('createdAt', 'desc')
+    .orderBy(FieldPath.documentId(), 'desc')
+    .select(...FIELDS) as typeof rows;
+}
+
+/** A page for the CSV. A phone could read the rows itself, but only as whole documents, many times the size. */
+export const readHistory: Handler<'readHistory'> = async (
+  { store, now },
+  { after, limit, ...filter },
+  { id },
+) => {
+  const ceiling = rateLimit('history-pages', id, Math.floor(now / HOUR), EXPORT_PAGES_AN_HOUR);
+  if (!(await store.guarded((work) => takeTurn(work, [ceiling])))) refuse({ reason: 'too-many-exports' });
+
+  const all = historyRows(store, id, filter);
+  const rows: ExportedRow[] = [];
+  let next: HistoryCursor | null = null;
+  for await (const found of store.stream(
+    (after ? all.startAfter(after.createdAt, after.id) : all).limit(limit),
+  )) {
+    const { createdAt, day, type, companyName, status, ...moved } = found.data();
+    rows.push({
+      createdAt,
+      day,
+      type: type as WalletRowType,
+      companyName,
+      status,
+      amount: signedAmount(moved),
+    });
+    next = { createdAt, id: found.id };
+  }
+  return { rows, next };
+};
