@@ -30,6 +30,7 @@ const ALLOWED: Record<string, CommandName[]> = {
     'declareOtherInvestments',
     'placeAutoInvest',
     'listProspects',
+    'readHistory',
     'listOffer',
     'buyOffer',
     'withdrawOffer',
