@@ -4,7 +4,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 export async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 export const type = (field, text: string) => act(async () => fireEvent.changeText(field, text));
