@@ -21,6 +21,7 @@ const layer = (folder, group) => ({
 const SERVER = [
   'core',
   'auth',
+  'directory',
   'transfers',
   'portfolio',
   'papers',

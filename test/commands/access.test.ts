@@ -89,6 +89,7 @@ const ALLOWED: Record<string, CommandName[]> = {
     'confirmStatement',
     'discardStatement',
     'reconcile',
+    'loadDirectory',
     'rebuildSummary',
     'auditAgain',
   ],

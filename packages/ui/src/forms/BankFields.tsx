@@ -14,7 +14,7 @@ const bankStrings = defineStrings('bankFields', {
     listed: 'Корсчёт {{corrAccount}}',
     closed: 'Этот банк лишён лицензии или ликвидируется.',
     looking: 'Ищем банк…',
-    unlisted: 'Этого БИК нет в справочнике. Проверьте его или введите реквизиты банка сами.',
+    unlisted: 'Банка нет в справочнике БИК. Проверьте реквизиты и введите недостающие.',
     unreachable: 'Справочник банков сейчас недоступен. Реквизиты банка можно ввести вручную.',
   },
   en: {
@@ -24,7 +24,7 @@ const bankStrings = defineStrings('bankFields', {
     listed: 'Corr. account {{corrAccount}}',
     closed: 'This bank has lost its licence or is being wound up.',
     looking: 'Looking for the bank…',
-    unlisted: 'This BIK is not in the directory. Check it, or enter the bank’s details yourself.',
+    unlisted: 'The bank is not in the BIK directory. Check the details and fill in what is missing.',
     unreachable: 'The directory of banks cannot be reached. You can enter the bank’s details yourself.',
   },
 });
