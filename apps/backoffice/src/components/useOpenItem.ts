@@ -31,6 +31,7 @@ export function useOpenItem<Name extends CollectionName>(
 ): OpenItem<Documents[Name]> {
   const [id, choose] = useUrlText('item');
   const [decision, setDecision] = useState<{ id: string; progress: CommandProgress }>();
+  if (decision && decision.id !== id) setDecision(undefined);
 
   // A list that is being read again may begin with an item that was decided long ago.
   const firstId = !id && opensFirst && !isFetching ? items[0]?.id : undefined;
@@ -43,12 +44,9 @@ export function useOpenItem<Name extends CollectionName>(
   const { data, isError, isPaused, refetch } = useDocument(isId ? { collection: list.collection, id } : null);
   const item = isId ? (items.find((each) => each.id === id) ?? data) : null;
   const hasLeft = item === null || (item !== undefined && !belongsTo(list as AnyListSpec, item));
-  const progress = decision?.id === id ? decision.progress : 'not-done';
+  const progress = decision?.progress ?? 'not-done';
 
-  function close(): void {
-    choose(null);
-    setDecision(undefined);
-  }
+  const close = (): void => choose(null);
   const moveOn = useEffectEvent(close);
   useLayoutEffect(() => {
     if (hasLeft && progress === 'done') moveOn();

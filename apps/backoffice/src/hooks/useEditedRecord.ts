@@ -1,5 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -34,6 +34,15 @@ function merged<Values>(start: Values, typed: Values, saved: Values): Values {
   ) as Values;
 }
 
+function refill<Typed extends FieldValues>(
+  { reset }: Pick<UseFormReturn<Typed>, 'reset'>,
+  start: Typed,
+  typed: Typed,
+): void {
+  reset(start);
+  reset(typed, { keepDefaultValues: true });
+}
+
 /** Keeps a form in step with its record for as long as that costs nothing typed, and otherwise gives the conflict. */
 export function useEditedRecord<Typed extends FieldValues, Parsed>(
   form: UseFormReturn<Typed, unknown, Parsed>,
@@ -42,7 +51,7 @@ export function useEditedRecord<Typed extends FieldValues, Parsed>(
   editing: Editing<Typed> | undefined,
 ): EditConflict | null {
   const draftKey = editing?.draftKey ?? '';
-  const [start, setStart] = useState((drafts.get(draftKey)?.start ?? saved) as Typed);
+  const start = form.formState.defaultValues as Typed;
   const typed = useWatch({ control: form.control, disabled: !editing }) as Typed;
 
   const meaningOf = (values: Typed): string => hashKey([schema.safeParse(values).data ?? values]);
@@ -50,24 +59,15 @@ export function useEditedRecord<Typed extends FieldValues, Parsed>(
   const overtaken = editing !== undefined && !isSaved(start);
   const agreed = overtaken && isSaved(merged(start, typed, saved));
 
-  function restart(values: Typed): void {
-    setStart(saved);
-    form.reset(saved);
-    form.reset(values, { keepDefaultValues: true });
-  }
-
   const keepDraft = useEffectEvent(() => void drafts.set(draftKey, { start, typed: form.getValues() }));
   useEffect(() => {
     if (!draftKey) return;
     const draft = drafts.get(draftKey);
-    if (draft) form.reset(draft.typed as Typed, { keepDefaultValues: true });
+    if (draft) refill(form, draft.start as Typed, draft.typed as Typed);
     return () => keepDraft();
   }, [form, draftKey]);
 
-  // It asks the form again, since a draft may have been put back after this render.
-  const follow = useEffectEvent(() => {
-    if (isSaved(merged(start, form.getValues(), saved))) restart(saved);
-  });
+  const follow = useEffectEvent(() => form.reset(saved));
   useEffect(() => {
     if (agreed) follow();
   }, [agreed]);
@@ -82,7 +82,7 @@ export function useEditedRecord<Typed extends FieldValues, Parsed>(
         mine: mine[label] === before[label] ? null : (mine[label] ?? ''),
       }))
       .filter((field) => field.mine !== null || field.theirs !== before[field.label]),
-    keepMine: () => restart(merged(start, typed, saved)),
-    takeTheirs: () => restart(saved),
+    keepMine: () => refill(form, saved, merged(start, typed, saved)),
+    takeTheirs: () => form.reset(saved),
   };
 }
