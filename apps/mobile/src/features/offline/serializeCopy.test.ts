@@ -49,3 +49,20 @@ test('the oldest reads give way when the copy is full', () => {
       .map(({ queryKey }) => queryKey[0]),
   ).toEqual([3, 2]);
 });
+
+test('a long session’s lists do not push out the account, or its choice to hide balances', () => {
+  const queries = new QueryClient();
+  const keys = ['users', 'preferences', 'wallets', 'summaries'].map((collection) => [
+    'document',
+    { collection, id: 'anna' },
+  ]);
+  for (const key of keys) queries.setQueryData(key, { id: 'anna' }, { updatedAt: 1 });
+  for (const updatedAt of [2, 3, 4])
+    queries.setQueryData(
+      ['list', { collection: 'positions', limit: updatedAt }],
+      'x'.repeat(LONGEST_COPY * 0.4),
+      { updatedAt },
+    );
+  const after = afterRestart(queries);
+  expect(keys.map((key) => after.getQueryData(key))).toEqual(keys.map(() => ({ id: 'anna' })));
+});

@@ -1,3 +1,4 @@
+import type { CollectionName } from '@lepta/domain';
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
@@ -29,12 +30,22 @@ const lastRead = ({ state, ...query }: SavedQuery): SavedQuery => ({
   },
 });
 
-/** Keeps the most recently read queries that fit. */
+/** Read at the start and seldom changed, so they are soon the oldest. Home needs them, to show or hide its sums. */
+const ACCOUNT: readonly CollectionName[] = ['users', 'preferences', 'wallets', 'summaries'];
+
+const isOfAccount = ({ queryKey: [, spec] }: SavedQuery): boolean =>
+  ACCOUNT.some((name) => name === (spec as { collection?: string } | undefined)?.collection);
+
+const byWorth = (one: SavedQuery, other: SavedQuery): number =>
+  Number(isOfAccount(other)) - Number(isOfAccount(one)) ||
+  other.state.dataUpdatedAt - one.state.dataUpdatedAt;
+
+/** Keeps the account's own records, and then the most recently read queries that fit. */
 export function serializeCopy({ clientState, ...copy }: PersistedClient): string {
   let room = LONGEST_COPY;
   const queries = clientState.queries
     .map(lastRead)
-    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .sort(byWorth)
     .filter((query) => (room -= JSON.stringify(query).length) > 0);
   return JSON.stringify({ ...copy, clientState: { ...clientState, queries } }, withoutLongNumbers);
 }
