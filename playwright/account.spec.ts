@@ -117,7 +117,9 @@ test('the lock and hidden balances outlast a restart', async ({ platform, phone 
 });
 
 test('signing out everywhere signs the other devices out, and each says so', async ({ platform, phone }) => {
-  const investor = await addInvestor(platform, await addStaff(platform));
+  const staff = await addStaff(platform);
+  await setUpOperator(platform, staff);
+  const investor = await addInvestor(platform, staff);
   const lost = await phone(investor);
   await expect(lost.getByTestId('wallet-available')).toBeVisible();
   const switchedOff = await phone(investor);
@@ -135,7 +137,12 @@ test('signing out everywhere signs the other devices out, and each says so', asy
     await expect.poll(() => stored(device, 'plain')).toBe('[]');
   }
   for (const device of [lost, switchedOff])
-    await expect(device.getByTestId('session-end')).toContainText('You have been signed out');
+    await expect(device.getByTestId('session-end')).toContainText(
+      /You have been signed out.*support@lepta\.test/,
+    );
+
+  await lost.reload();
+  await expect(lost.getByRole('button', { name: /^Support/ })).toContainText('support@lepta.test');
 });
 
 test('closing lists what blocks it, and then closes the account', async ({ platform, phone }) => {

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useOperator } from '@/hooks';
 import { authStrings } from './strings';
+import { useSupport } from './useSupport';
 
 /** Without a register entry in the operator's settings, it claims none. */
 export function RegulatoryCard(): ReactNode {
@@ -11,6 +12,7 @@ export function RegulatoryCard(): ReactNode {
   const language = useLanguage();
   const navigation = useNavigation();
   const operator = useOperator().data;
+  const support = useSupport();
   return (
     <Card title={t('notice.title')}>
       {operator && (
@@ -29,6 +31,7 @@ export function RegulatoryCard(): ReactNode {
             onPress={() => navigation.navigate('LegalText', { text })}
           />
         ))}
+        {support && <ListRow {...support} />}
       </DividedList>
     </Card>
   );

@@ -1,7 +1,8 @@
 import { useSession } from '@lepta/client';
-import { Banner, useStrings } from '@lepta/ui';
+import { Banner, Button, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { authStrings } from './strings';
+import { useSupport } from './useSupport';
 
 const TONES = {
   closed: 'success',
@@ -14,6 +15,7 @@ const TONES = {
 export function SessionEndBanner(): ReactNode {
   const t = useStrings(authStrings);
   const { end } = useSession();
+  const support = useSupport();
   if (!end || end === 'sign-out') return null;
   return (
     <Banner
@@ -21,6 +23,10 @@ export function SessionEndBanner(): ReactNode {
       tone={TONES[end]}
       title={t(`end.${end}.title`)}
       message={t(`end.${end}.hint`)}
-    />
+    >
+      {end === 'revoked' && support && (
+        <Button variant="outline" size="sm" title={support.caption} onPress={support.onPress} />
+      )}
+    </Banner>
   );
 }

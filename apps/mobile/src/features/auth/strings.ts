@@ -21,9 +21,10 @@ export const authStrings = defineStrings('auth', {
     getCode: 'Получить код',
     codeTitle: 'Введите код',
     codeWarning: 'Никому не сообщайте код. Сотрудники Лепты его не спрашивают.',
+    support: 'Поддержка',
     newAccount: {
       title: 'Это новый аккаунт',
-      hint: 'Он открыт на {{contact}}. Если вы уже клиент, войдите с прежним телефоном или e-mail.',
+      hint: 'Открыт на {{contact}}. Если вы уже клиент, войдите с прежним e-mail или телефоном.',
       back: 'У меня есть аккаунт',
     },
     end: {
@@ -68,6 +69,7 @@ export const authStrings = defineStrings('auth', {
     getCode: 'Get a code',
     codeTitle: 'Enter the code',
     codeWarning: 'Never share the code. Lepta staff do not ask for it.',
+    support: 'Support',
     newAccount: {
       title: 'This is a new account',
       hint: 'It was opened for {{contact}}. If you are already a client, sign in with the phone or e-mail you used before.',

@@ -1,9 +1,9 @@
-import { formatIdentifier, type KycStatus } from '@lepta/domain';
+import type { KycStatus } from '@lepta/domain';
 import { Card, DividedList, ListRow, type Tone, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
-import { useMe, useOperator, useServices } from '@/hooks';
+import { useSupport } from '@/features/auth/useSupport';
+import { useMe } from '@/hooks';
 import { profileStrings } from './strings';
 
 const IDENTITY_TONES: Record<KycStatus, Tone> = {
@@ -16,9 +16,8 @@ const IDENTITY_TONES: Record<KycStatus, Tone> = {
 export function AccountCard(): ReactNode {
   const t = useStrings(profileStrings);
   const { navigate } = useNavigation();
-  const { copyText } = useServices();
   const { kycStatus } = useMe();
-  const support = useOperator().data?.supportEmail;
+  const support = useSupport();
   return (
     <Card title={t('section.account')} gap={4}>
       <DividedList>
@@ -31,14 +30,7 @@ export function AccountCard(): ReactNode {
         />
         <ListRow icon="file-document-outline" title={t('documents')} onPress={() => navigate('Documents')} />
         <ListRow icon="shield-lock-outline" title={t('security')} onPress={() => navigate('Security')} />
-        {!!support && (
-          <ListRow
-            icon="email-outline"
-            title={t('support')}
-            caption={formatIdentifier(support)}
-            onPress={() => Linking.openURL(`mailto:${support}`).catch(() => copyText(support))}
-          />
-        )}
+        {support && <ListRow icon="email-outline" {...support} />}
       </DividedList>
     </Card>
   );
