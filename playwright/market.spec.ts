@@ -145,20 +145,21 @@ test('an open offer follows the buyer’s balance and its loan’s payments, and
   const buyer = await addInvestor(platform, staff);
   await deposit(platform, staff, buyer, rubles(700));
   await passTo(platform, '2027-04-01');
-  const page = await phone(buyer, { path: '/market' });
+  const page = await phone(buyer, { path: '/market', viewport: { width: 320, height: 568 } });
   const [sheet, buy] = [page.getByRole('dialog'), page.getByRole('button', { name: 'Buy for' })];
   await page.getByTestId('offer-card').click();
   await expect(sheet).toContainText('trading is paused');
   await expect(buy).toBeDisabled();
 
   await payDue(platform, staff, loanId);
-  await expect(buy).toHaveText('Buy for 900 ₽');
   await expect(sheet).toContainText('Insufficient balance. You have 700 ₽ available.');
-  await expect(buy).toBeDisabled();
+  await expect(sheet.getByRole('button', { name: 'Add money' })).toBeInViewport();
+  await expect(buy).toBeHidden();
 
   await deposit(platform, staff, buyer, rubles(300));
   await expect(page.getByTestId('buyer-available')).toContainText('1 000 ₽');
   await expect(page.getByTestId('buyer-limit')).toContainText('600 000 ₽');
+  await expect(buy).toHaveText('Buy for 900 ₽');
   await expect(buy).toBeEnabled();
 
   await buyOffer(platform, await addBuyer(), offerId);

@@ -139,7 +139,7 @@ test("hidden balances leave no sum but in a confirmation, and another investor's
   await listPosition(platform, other, positionIdOf(loan, other), 100);
   await open('/market');
   await page.getByTestId('offer-card').click();
-  await expect(page.getByRole('dialog')).toContainText(/You have ••••\s₽ available.*Buy for 1\s000\s₽/);
+  await expect(page.getByRole('dialog')).toContainText(/Total1\s000\s₽.*You have ••••\s₽ available/);
 
   await open(`/positions/${positionIdOf(loan, other)}`);
   await expect(page.getByText('Position not found')).toBeVisible();

@@ -91,9 +91,13 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
     open();
   };
 
+  const standing = { ...action, error: obstacle ? new Refused(obstacle) : action.error };
+  const deposit = obstacle?.reason === 'insufficient-balance' && (
+    <MoneyButton action={standing} title={t('deposit')} onPress={leaveFor(() => navigate('Deposit'))} />
+  );
   const buy = priced.data && (
     <MoneyButton
-      action={{ ...action, error: obstacle ? new Refused(obstacle) : action.error }}
+      action={standing}
       title={t('buyFor', { amount: priced.data.quote.total })}
       disabled={!!obstacle}
       onPress={() => action.start({ offerId })}
@@ -121,20 +125,12 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
           />
         </Sheet>
       ) : (
-        <Sheet visible title={t('offer')} onClose={onClose} footer={buy}>
+        <Sheet visible title={t('offer')} onClose={onClose} footer={deposit || buy}>
           <QueryContent query={priced}>
             {({ quote, schedule }) => (
               <>
                 <PurchaseDetails offer={offer} quote={quote} />
                 <BuyersMeans today={today} />
-                {obstacle?.reason === 'insufficient-balance' && (
-                  <MoneyButton
-                    quiet
-                    variant="tinted"
-                    title={t('deposit')}
-                    onPress={leaveFor(() => navigate('Deposit'))}
-                  />
-                )}
                 <ReceiptsToCome offer={offer} schedule={schedule} />
               </>
             )}
