@@ -19,6 +19,7 @@ test('a loan’s page leads with what has become of it', async ({ platform, phon
   const headline = page.getByTestId('loan-status');
   await expect(headline).toContainText('Active24%');
   await expect(page.getByText('Low risk')).toBeVisible();
+  await expect(page.getByTestId('rating-badge')).toBeVisible();
 
   await passTo(platform, '2027-03-16');
   await offerRestructuring(
@@ -33,6 +34,7 @@ test('a loan’s page leads with what has become of it', async ({ platform, phon
   await expect(headline).toContainText('OverdueA payment is 5 days late');
   await expect(headline).not.toContainText('%');
   await expect(page.getByText('Low risk')).toBeHidden();
+  await expect(page.getByTestId('rating-badge')).toBeHidden();
   await expect(page.getByText('24% a year, for 12 months')).toBeVisible();
 
   await platform.call(staff, 'postDefault', { loanId, reason: 'Банкротство' });

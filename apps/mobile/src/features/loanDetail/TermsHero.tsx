@@ -7,7 +7,7 @@ import {
   type IssuedLoan,
   type PublishedLoan,
 } from '@lepta/domain';
-import { FigureTile, Grid, Hero, Text, useStrings, useUnmaskedFormat } from '@lepta/ui';
+import { FigureTile, Grid, Hero, RatingBadge, Text, useStrings, useUnmaskedFormat } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { FundingProgress } from '@/features/loans/FundingProgress';
 import { loanDetailStrings } from './strings';
@@ -61,6 +61,11 @@ function DebtFigures({ loan }: { loan: IssuedLoan }): ReactNode {
       </Text>
     </>
   );
+}
+
+/** A rating is given once, at publication, so it heads the page only while the loan goes as it was offered. */
+export function OfferedRating({ loan, now }: TermsHeroProps): ReactNode {
+  return !useHeadline(loan, now).tone && <RatingBadge rating={loan.rating} />;
 }
 
 export function TermsHero({ loan, now }: TermsHeroProps): ReactNode {

@@ -1,5 +1,5 @@
 import { isRaising, shortCompanyName } from '@lepta/domain';
-import { QueryContent, RatingBadge, StateCard, useStrings } from '@lepta/ui';
+import { QueryContent, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { LoanVerdictCard } from '@/features/autoInvest/LoanVerdictCard';
@@ -10,7 +10,7 @@ import { InvestSheet } from '@/features/loanDetail/InvestSheet';
 import { MyPositionsCard } from '@/features/loanDetail/MyPositionsCard';
 import { StakeCard } from '@/features/loanDetail/StakeCard';
 import { loanDetailStrings } from '@/features/loanDetail/strings';
-import { TermsHero } from '@/features/loanDetail/TermsHero';
+import { OfferedRating, TermsHero } from '@/features/loanDetail/TermsHero';
 import { useInvestForm } from '@/features/loanDetail/useInvestForm';
 import { useProspect } from '@/features/loanDetail/useProspect';
 import { MoneyButton } from '@/features/money';
@@ -30,7 +30,7 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
   return (
     <Screen
       title={loan ? shortCompanyName(loan.companyName) : t('title')}
-      actions={loan && <RatingBadge rating={loan.rating} />}
+      actions={loan && <OfferedRating loan={loan} now={now} />}
       footer={
         raising && (
           <MoneyButton
@@ -52,13 +52,13 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
               ) : (
                 prospect.reservation && <StakeCard reservation={prospect.reservation} raising={raising} />
               )}
-              {raising && <LoanVerdictCard prospect={prospect} now={now} />}
               {raising && kycStatus !== 'pending' && <IdentityNotice />}
               {raising && kycStatus === 'approved' && (
                 <QueryContent query={form.buyer}>
                   {(buyer) => <InvestCard prospect={prospect} buyer={buyer} form={form} now={now} />}
                 </QueryContent>
               )}
+              {raising && <LoanVerdictCard prospect={prospect} now={now} />}
               <BorrowerCards loan={prospect.loan} now={now} />
             </>
           ) : (
