@@ -65,6 +65,20 @@ test.for([
   expect(searchKeysOf({ fullName, inn: '1' }, null)).toContain(searchKey(text));
 });
 
+test('a legal form is the same spelt out or as initials, and does not hide the name', () => {
+  const forms = ['ООО', 'Общество с ограниченной ответственностью'];
+  for (const stored of forms) {
+    const bakery = searchKeysOf(
+      { fullName: 'Иванов Иван', inn: '1' },
+      { name: `${stored} «Хлеб»`, inn: '2' },
+    );
+    for (const typed of forms) {
+      expect(bakery).toContain(searchKey(`${typed} "Хлеб"`));
+      expect(bakery).not.toContain(searchKey(`${typed} "Молоко"`));
+    }
+  }
+});
+
 test('a search names a contact as people type it', () => {
   expect(['8 (900) 000-56-78', 'Vera@Example.com', 'км 1000 0004', 'Вера'].map(contactIn)).toEqual([
     ['phone', '+79000005678'],

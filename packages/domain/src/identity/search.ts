@@ -1,6 +1,7 @@
 import { findReferences } from '../bank/reference';
 import { identifierInput, isEmail } from '../inputs';
 import { beginningsOf, cutText, wordsOf } from '../inputs/text';
+import { shortCompanyName } from '../loans/shortName';
 import type { Company, PersonProfile, User } from './model';
 import { formatIdentifier } from './written';
 
@@ -64,7 +65,9 @@ export function searchKeysOf(
   company: Pick<Company, 'name' | 'inn'> | null,
 ): string[] {
   const { fullName, phone, email } = person;
-  const names = [...fromEachWord(fullName), ...waysToName(fullName), ...fromEachWord(company?.name ?? '')];
+  // A spelt-out legal form would fill a key before the company's own name began.
+  const companyName = shortCompanyName(company?.name ?? '');
+  const names = [...fromEachWord(fullName), ...waysToName(fullName), ...fromEachWord(companyName)];
   return [
     ...new Set([
       person.inn,
@@ -79,7 +82,7 @@ export function searchKeysOf(
 const unlabelled = (text: string): string => LABELLED_INN.exec(text)?.[1] ?? text.replace(LABEL, '').trim();
 
 /** The key to look for, from a name, an INN or part of a contact as typed. */
-export const searchKey = (text: string): string => keyOf(wordsOf(unlabelled(text)));
+export const searchKey = (text: string): string => keyOf(wordsOf(shortCompanyName(unlabelled(text))));
 
 export type ClientContact = readonly ['phone' | 'email' | 'reference', string];
 
