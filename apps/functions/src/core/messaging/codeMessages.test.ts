@@ -32,6 +32,14 @@ test('an SMS names the action, the amount and the account', () => {
   );
 });
 
+test('a spelt-out legal form leaves room for the borrower’s own name', () => {
+  const companyName = 'Общество с ограниченной ответственностью «Тёплый хлеб»';
+  const purpose = codeFor.investment({ amount: 1_000_000, companyName });
+  expect(codeMessage(PHONE, '123456', purpose, 'ru').text.replace(/\s/g, ' ')).toBe(
+    'Код 123456. Не сообщайте его. Инвестиция 10 000 ₽ в ООО «Тёплый хлеб»',
+  );
+});
+
 test('an e-mail keeps the whole name', () => {
   const { text } = codeMessage('anna@lepta.test', '123456', codeFor.investment(longest), 'ru');
   expect(text).toContain(longest.companyName);

@@ -3,6 +3,7 @@ import {
   formatIdentifier,
   formatRubles,
   isEmail,
+  shortCompanyName,
   type Kopecks,
   type Language,
 } from '@lepta/domain';
@@ -84,7 +85,7 @@ const SUBJECT: Localised = { ru: 'Код подтверждения Лепты',
 /** Keeps the warning, and leaves it to the sender's name to say who writes. */
 function oneSms(code: string, purpose: string, language: Language): string {
   const opening = { ru: `Код ${code}. Не сообщайте его.`, en: `Code ${code}. Never share it.` }[language];
-  const text = `${opening} ${purpose.charAt(0).toUpperCase()}${purpose.slice(1)}`;
+  const text = shortCompanyName(`${opening} ${purpose.charAt(0).toUpperCase()}${purpose.slice(1)}`);
   return text.length > SMS_LENGTH ? `${text.slice(0, SMS_LENGTH - 1).trimEnd()}…` : text;
 }
 
