@@ -56,14 +56,30 @@ test.for([
   expect(await refusalOf(backend.call('renderPaper', credentialsOf(investor), { paper }))).toEqual(refusal);
 });
 
+async function pagesOf(platform, investor, paper) {
+  const { base64 } = await platform.call(investor, 'renderPaper', { paper, language: 'ru' });
+  return (await extractText(Uint8Array.from(Buffer.from(base64, 'base64')))).text;
+}
+
 test('a table has its headings on every page, and each row once', async ({ platform }) => {
   const staff = await addStaff(platform);
   const investor = await addInvestor(platform, staff);
   for (let count = 1; count <= 30; count++) await deposit(platform, staff, investor, rubles(count));
 
-  const { base64 } = await platform.call(investor, 'renderPaper', { paper, language: 'ru' });
-  const { text: pages } = await extractText(Uint8Array.from(Buffer.from(base64, 'base64')));
+  const pages = await pagesOf(platform, investor, paper);
   expect(pages).toHaveLength(2);
   for (const page of pages) expect(page).toContain('Дата Операция Сумма Остаток');
   expect(pages.join().match(/Пополнение/g)).toHaveLength(30);
+});
+
+test('a table with no rows leaves no heading behind', async ({ platform }) => {
+  const investor = await addInvestor(platform, await addStaff(platform));
+  for (const [each, heading] of [
+    [paper, 'Операции'],
+    [{ kind: 'year', year: 2027 }, 'По месяцам'],
+  ] as const) {
+    const [page] = await pagesOf(platform, investor, each);
+    expect(page).toContain('Клиент');
+    expect(page).not.toContain(heading);
+  }
 });

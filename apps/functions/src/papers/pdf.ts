@@ -86,6 +86,7 @@ function writeHeading(pdf: PDFKit.PDFDocument, text: string, size: number): void
 }
 
 function drawBlock(pdf: PDFKit.PDFDocument, block: Block): void {
+  if ('table' in block && block.table.rows.length === 0) return;
   pdf.moveDown();
   if (block.heading) writeHeading(pdf, block.heading, 12);
   if ('facts' in block) return drawFacts(pdf, block.facts);

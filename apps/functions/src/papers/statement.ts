@@ -67,14 +67,10 @@ export async function statement(desk: Desk, from: Day, until: Day): Promise<Pape
     [say('Списания', 'Money out'), money(-sum(amounts.filter((amount) => amount < 0)))],
     [say('Остаток на конец', 'Closing balance'), money(movements.opening + sum(amounts))],
   ];
-  const operations =
-    amounts.length > 0
-      ? [{ heading: say('Операции', 'Operations'), table: operationsTable(desk, movements) }]
-      : [];
   return {
     name: `statement-${from}-${to}`,
     title: say('Выписка по счёту', 'Account statement'),
     subtitle: `${date(from)} — ${date(to)}, ${say('по московскому времени', 'Moscow time')}`,
-    blocks: [{ facts }, ...operations],
+    blocks: [{ facts }, { heading: say('Операции', 'Operations'), table: operationsTable(desk, movements) }],
   };
 }
