@@ -7,7 +7,9 @@ const INSTALLED = 'lepta.installed';
  * whoever was signed in, so any key at all means an update.
  */
 export async function afterInstall(task: () => Promise<void>): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  if (keys.length === 0) await task();
-  if (!keys.includes(INSTALLED)) await AsyncStorage.setItem(INSTALLED, 'true');
+  // Marked first: if the task fails, the app still starts and stores other keys.
+  if ((await AsyncStorage.getAllKeys()).length === 0) await AsyncStorage.setItem(INSTALLED, 'false');
+  const installed = await AsyncStorage.getItem(INSTALLED);
+  if (installed === 'false') await task();
+  if (installed !== 'true') await AsyncStorage.setItem(INSTALLED, 'true');
 }
