@@ -69,7 +69,7 @@ test('on a phone, staff decide a check, merge a tariff and close an overtaken pr
   const { id: staffId } = await addStaff(platform, ['treasury'], { name: 'Vera' });
   await platform.call(colleague, 'setStaffRoles', { staffId, roles: ['treasury', 'credit'] });
   await platform.call(colleague, 'setStaffRoles', { staffId, roles: [] });
-  const desk = await backoffice(admin, { viewport: { width: 390, height: 844 } });
+  const desk = await backoffice(admin, { viewport: { width: 320, height: 844 } });
   const goTo = async (name: string) => {
     await press(desk, 'Desks');
     await openDesk(desk, name);
@@ -97,6 +97,8 @@ test('on a phone, staff decide a check, merge a tariff and close an overtaken pr
   await goTo('Approvals');
   await desk.getByRole('button', { name: /Vera.*Out of date/ }).click();
   await expect(desk.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  const { x, width } = await cellsOf(desk, 'Roles').last().boundingBox();
+  expect(x + width, 'The right edge of the proposed value').toBeLessThan(290);
   await carryOut(desk, 'Decline');
   await expect(desk.getByText('Nothing to approve')).toBeVisible();
 

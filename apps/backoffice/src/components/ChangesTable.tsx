@@ -15,6 +15,7 @@ export function ChangesTable({ label, changes }: { label: string; changes: Chang
   return (
     <Table
       dense
+      cards
       label={label}
       items={changes}
       columns={[

@@ -15,6 +15,7 @@ export function ConflictNotice({ conflict }: { conflict: EditConflict | null }):
         <Banner tone="warning" title={t('conflict.title')} message={t('conflict.message')} />
         <Table
           dense
+          cards
           label={t('conflict.title')}
           items={conflict.fields}
           columns={[

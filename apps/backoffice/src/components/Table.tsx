@@ -29,6 +29,8 @@ export interface TableProps<Item> {
   sort?: Sort;
   /** Lower rows, for figures that are only read. */
   dense?: boolean;
+  /** On a phone each row is a card. Otherwise the table scrolls sideways, as a dense one does by default. */
+  cards?: boolean;
 }
 
 const classOf = ({ kind }: Pick<Column<never>, 'kind'>): string =>
@@ -76,6 +78,7 @@ export function Table<Item extends object>({
   onOpen,
   sort,
   dense,
+  cards = !dense,
 }: TableProps<Item>): ReactNode {
   const format = useFormat();
 
@@ -87,7 +90,7 @@ export function Table<Item extends object>({
 
   return (
     <div className="table-frame" role="group" aria-label={label} tabIndex={0}>
-      <table className={clsx('table', dense ? 'dense' : 'cards')} aria-label={label}>
+      <table className={clsx('table', { dense, cards })} aria-label={label}>
         <thead>
           <tr>
             {columns.map((column) => (
