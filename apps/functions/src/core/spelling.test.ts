@@ -32,6 +32,7 @@ test.each([
   ['Шәрипова Гөлнара Җәмилевна', 'Шарипова Голнара Жамилевна'],
   ['Сем\u00ebнов П\u00ebтр', 'Семёнов Пётр'],
   ['Սարյան Արամ', 'Saryan Aram'],
+  ['ООО «Кто там?»', 'ООО «Кто там»'],
   ['ООО «Café Müller»', 'ООО «Cafe Muller»'],
 ])('a stored %s is written as %s', (stored, written) => {
   expect(writable(stored)).toBe(written);

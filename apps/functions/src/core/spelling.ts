@@ -6,8 +6,9 @@ import anyAscii from 'any-ascii';
 
 const inLatin = (character: string): string => anyAscii(character).replaceAll('?', '');
 
-/** The text in characters that a payment order can hold. */
-export const writable = (text: string): string => inBankSpelling(text).replace(UNWRITABLE, inLatin);
+/** The text in characters that a payment order can hold. A bank takes `?` for a letter that was lost. */
+export const writable = (text: string): string =>
+  inBankSpelling(text).replaceAll('?', '').replace(UNWRITABLE, inLatin);
 
 /** Plain data with each of its texts in characters that the typeface of the PDFs has. */
 export const printable = <Content>(content: Content): Content =>
