@@ -57,6 +57,9 @@ export interface Payout {
   createdAt: Instant;
 }
 
+/** The `failure` of a reversed settlement. A borrower reads it, and a reversal's own reason is for staff. */
+export const NEVER_PAID = 'Банк не исполнил перевод';
+
 export const isInFlight = ({ status }: Pick<Payout, 'status'>): boolean =>
   status === 'queued' || status === 'batched';
 

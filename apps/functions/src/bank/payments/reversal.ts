@@ -1,5 +1,6 @@
 import {
   isReversible,
+  NEVER_PAID,
   paymentTitle,
   refuse,
   takesPayments,
@@ -41,9 +42,6 @@ async function undoCredit(work: Work, { kind, id }: PaymentTarget, reversal: Rev
     },
   };
 }
-
-/** A borrower reads why their payout failed, and the reason for a reversal is written for staff. */
-const NEVER_PAID = 'Банк не исполнил перевод';
 
 /** A payout that was marked as paid and never was. */
 async function undoSettlement(work: Work, { id, amount, rowId }: BankPayment): Promise<Undoing> {

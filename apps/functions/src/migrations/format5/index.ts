@@ -2,6 +2,7 @@ import type { Migration } from '../../core/formats/migration';
 import { portfolioPass } from './portfolio';
 import { sumReadReceipts } from './readMarks';
 import { quoteReturnedPayments } from './returns';
+import { hideReversalNotes } from './reversalNotes';
 import { findTopUps } from './topUps';
 import { treasuryPasses } from './treasury';
 import { widenSearchKeys } from './searchKeys';
@@ -15,5 +16,6 @@ export const format5: Migration = {
     ...treasuryPasses,
     widenSearchKeys,
     quoteReturnedPayments,
+    hideReversalNotes,
   ],
 };
