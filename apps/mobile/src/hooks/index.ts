@@ -1,3 +1,5 @@
+export { useAccountFault, type AccountFault } from './useAccountFault';
+export { useAccountRefusal } from './useAccountRefusal';
 export { useServices } from '@/runtime';
 export { useBuyer } from './useBuyer';
 export { useFormDraft } from './useFormDraft';

@@ -4,17 +4,18 @@ import { Banner, Text, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { PayoutFailedBanner } from './PayoutFailedBanner';
 import { myLoanStrings } from './strings';
+import { usePayoutFault } from './usePayoutFault';
 
 function FundedBanner({ loan }: { loan: Loan }): ReactNode {
   const t = useStrings(myLoanStrings);
   const calendar = useCalendar();
   const file = useDocument(loanFileOf(loan.id)).data;
+  const fault = usePayoutFault(file);
   const payout = loan.amount - loan.fee;
   if (loan.payoutId) return <Banner tone="success" message={t('next.paying', { payout })} />;
 
   const deadline = file && payoutDeadline(loan, file, calendar);
-  if (file?.payoutFailure)
-    return <PayoutFailedBanner loanId={loan.id} cause={file.payoutFailure} deadline={deadline} />;
+  if (fault) return <PayoutFailedBanner loanId={loan.id} fault={fault} deadline={deadline} />;
   return (
     <Banner tone="success" message={t('next.funded', { payout })}>
       {!!deadline && <Text>{t('payoutBy', { deadline })}</Text>}

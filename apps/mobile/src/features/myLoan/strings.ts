@@ -47,7 +47,7 @@ export const myLoanStrings = defineStrings('myLoan', {
     reason: 'Причина: {{reason}}',
     payoutBy: 'Если выплату не удастся оформить до {{deadline, dateTime}} мск, заём будет отменён.',
     correctBy:
-      'Проверьте счёт. Если мы не сможем повторить перевод до {{deadline, dateTime}} мск, заём будет отменён.',
+      'Проверьте счёт. Если мы не сможем перевести деньги до {{deadline, dateTime}} мск, заём будет отменён.',
     payoutFailed: 'Перевод на ваш счёт не прошёл',
     correctAccount: 'Исправить счёт',
     seeTerms: 'Посмотреть условия',
@@ -128,7 +128,7 @@ export const myLoanStrings = defineStrings('myLoan', {
     reason: 'Reason: {{reason}}',
     payoutBy: 'If the payout cannot be ordered by {{deadline, dateTime}} MSK, the loan is cancelled.',
     correctBy:
-      'Check the account. If we cannot send the money again by {{deadline, dateTime}} MSK, the loan is cancelled.',
+      'Check the account. If we cannot send the money by {{deadline, dateTime}} MSK, the loan is cancelled.',
     payoutFailed: 'The transfer to your account failed',
     correctAccount: 'Correct the account',
     seeTerms: 'See the terms',

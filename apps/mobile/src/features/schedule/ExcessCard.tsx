@@ -4,6 +4,7 @@ import { Banner, Card, DividedList, ListRow, QueryContent, Text, useFormat, useS
 import type { ReactNode } from 'react';
 import { PayoutFailedBanner } from '@/features/myLoan/PayoutFailedBanner';
 import type { LiveLoanProps } from '@/features/myLoan/useLiveLoan';
+import { usePayoutFault } from '@/features/myLoan/usePayoutFault';
 import { scheduleStrings } from './strings';
 
 const COLORS = { queued: 'info', batched: 'info', settled: 'success', failed: 'error' } as const;
@@ -31,13 +32,12 @@ export function ExcessCard({ live: { loan, journal, state } }: LiveLoanProps): R
   const hasExcess = state.excess > 0 || journal.returned > 0;
   const payouts = useList(hasExcess ? excessPayoutsOf(loan) : null);
   const file = useDocument(holdsExcess(loan) ? loanFileOf(loan.id) : null).data;
+  const fault = usePayoutFault(file);
   if (!hasExcess) return null;
   return (
     <>
-      {!!file?.payoutFailure && <PayoutFailedBanner loanId={loan.id} cause={file.payoutFailure} />}
-      {file?.payoutFailure === null && (
-        <Banner message={t('excess.again', { amount: loan.servicing.waiting })} />
-      )}
+      {fault && <PayoutFailedBanner loanId={loan.id} fault={fault} />}
+      {file && !fault && <Banner message={t('excess.again', { amount: loan.servicing.waiting })} />}
       <QueryContent query={payouts}>
         {(found) => (
           <Card testID="excess" gap={4} title={t('excess.title')} subtitle={t('excess.hint')}>

@@ -1,31 +1,20 @@
-import { useListedBank } from '@lepta/client';
-import { accountTail, faultOf, type BankDetails } from '@lepta/domain';
-import { Badge, Banner, Card, Text, useFailureText, useProblemText, useStrings, type Bound } from '@lepta/ui';
+import { accountTail, type BankDetails } from '@lepta/domain';
+import { Badge, Banner, Card, Text, useStrings, type Bound } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useMe } from '@/hooks';
 import { BankAccountDetails } from './BankAccountDetails';
 import { bankAccountStrings } from './bankAccountStrings';
 import { BankDetailsFields } from './BankDetailsFields';
-
-/** Says why a saved account cannot be paid, and draws nothing if it can. */
-export function UnfitAccountBanner({ saved }: { saved: BankDetails }): ReactNode {
-  const t = useStrings(bankAccountStrings);
-  const problemText = useProblemText();
-  const failureText = useFailureText();
-  const fault = faultOf(useMe().kind, saved);
-  const closed = useListedBank(saved.bik).bank?.closed;
-  const message = closed ? failureText({ reason: 'bank-closed' }) : fault && problemText(fault);
-  return !!message && <Banner tone="warning" title={t('unfit')} message={message} />;
-}
+import { useAccountFault } from '@/hooks';
 
 /** The account that money goes to, as the server holds it. */
 export function SavedAccountCard({ saved }: { saved: BankDetails }): ReactNode {
   const t = useStrings(bankAccountStrings);
+  const fault = useAccountFault(saved);
   return (
     <Card title={t('saved')} gap={4} testID="saved-account">
       <BankAccountDetails details={saved} />
-      <UnfitAccountBanner saved={saved} />
+      {fault && <Banner tone="warning" {...fault} />}
     </Card>
   );
 }

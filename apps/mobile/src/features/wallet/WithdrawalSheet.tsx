@@ -13,7 +13,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { historyStrings } from '@/features/history/strings';
-import { useAccountRefusal } from './useAccountRefusal';
+import { useAccountRefusal } from '@/hooks';
 import { withdrawalStrings } from './withdrawalStrings';
 
 /** A transfer can come back after its row is done, or be paid after its row has failed. */

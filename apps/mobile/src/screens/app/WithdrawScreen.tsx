@@ -19,24 +19,23 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Screen } from '@/components';
 import { HoldBanner, MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
-import { UnfitAccountBanner } from '@/features/wallet/BankAccountCards';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
-import { RefusedAccountCard } from '@/features/wallet/RefusedAccountCard';
 import { walletStrings } from '@/features/wallet/strings';
-import { useAccountRefusal } from '@/features/wallet/useAccountRefusal';
 import { useSavedAccount } from '@/features/wallet/useSavedAccount';
-import { useWallet } from '@/hooks';
+import { withdrawalStrings } from '@/features/wallet/withdrawalStrings';
+import { useAccountFault, useWallet } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 
 const withdrawalForm = z.object({ amount: rublesInput });
 
 export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNode {
   const t = useStrings(walletStrings);
+  const withdrawal = useStrings(withdrawalStrings);
   const { money, unmaskedMoney, typedMoney } = useFormat();
   const wallet = useWallet().data;
   const available = wallet ? spendable(wallet) : 0;
   const account = useSavedAccount();
-  const refusal = useAccountRefusal();
+  const fault = useAccountFault(account.data);
   const action = useMoneyAction('withdraw');
   const form = useZodForm(withdrawalForm, { amount: '' });
   const editAccount = (): void => navigation.navigate('BankAccount');
@@ -46,7 +45,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
     form.setValue('amount', typedMoney(amount), { shouldValidate: true });
   }
 
-  const footer = account.data !== null && !refusal && (
+  const footer = account.data !== null && !fault && (
     <MoneyButton
       action={action}
       title={t('withdraw.submit')}
@@ -69,8 +68,14 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
       <DebtBanner />
       <QueryContent query={account}>
         {(saved) =>
-          saved && refusal ? (
-            <RefusedAccountCard account={saved} refusal={refusal} onChange={editAccount} />
+          saved && fault ? (
+            <StateCard
+              state="error"
+              icon="bank-off-outline"
+              title={fault.title}
+              hint={fault.message}
+              action={{ title: withdrawal('changeAccount'), variant: 'filled', onPress: editAccount }}
+            />
           ) : saved ? (
             <>
               <Card gap={4}>
@@ -93,7 +98,6 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
                   caption={t('withdraw.account', { tail: accountTail(saved.account) })}
                   onPress={editAccount}
                 />
-                <UnfitAccountBanner saved={saved} />
                 <Text variant="caption" color="faint">
                   {t('withdraw.hint')}
                 </Text>
