@@ -2,7 +2,9 @@ import { rubles } from '@lepta/domain';
 import { directoryFile, loadDirectory } from '../dev/driver/directory';
 import { bankDetails, FICTIONAL_BANKS } from '../dev/driver/fictional';
 import { applyForLoan, offerTerms, publishLoan } from '../dev/driver/loans';
+import { deposit, saveAccount } from '../dev/driver/money';
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
+import { arrangeFundedLoan } from '../test/support/servicing';
 import { fill, press } from './support/actions';
 import { expect, test } from './support/test';
 
@@ -87,4 +89,37 @@ test('a typed payout account is not shown as saved, and the next loan starts fro
   await expect(app.getByLabel('Account number')).toHaveValue(second.account);
   await confirmByCode(app, 'Accept the terms');
   expect(await platform.store.need('loanFiles', loanId)).toMatchObject({ payoutAccount: second });
+});
+
+test('when a bank closes, its clients are asked for another account and a batch leaves them out', async ({
+  platform,
+  phone,
+  backoffice,
+}) => {
+  const staff = await addStaff(platform);
+  await setUpOperator(platform, staff);
+  const borrower = await addBorrower(platform, staff);
+  const investor = await addInvestor(platform, staff);
+  await arrangeFundedLoan(platform, staff, [rubles(500_000)], { borrower });
+  await deposit(platform, staff, investor, rubles(2000));
+  await saveAccount(platform, investor);
+  await platform.confirm(investor, 'withdraw', { amount: rubles(900) });
+  await loadDirectory(platform, staff, directoryFile(platform.today, [{ ...usual, closed: true }, other]));
+
+  for (const [client, path, button] of [
+    [investor, '/withdraw', 'Change the account'],
+    [borrower, '/', 'Correct the account'],
+  ] as const) {
+    const app = await phone(client, { path });
+    await expect(app.getByText('Money cannot be sent to account')).toBeVisible();
+    await expect(app.getByRole('textbox')).toBeHidden();
+    await press(app, button);
+    await expect(app.getByTestId('saved-account')).toContainText('lost its licence');
+  }
+
+  const desk = await backoffice(staff, { path: '/payouts' });
+  await expect(desk.getByText('The client must name another')).toBeVisible();
+  await press(desk, 'Create a batch');
+  await expect(desk.getByRole('dialog')).toContainText('Unfit account');
+  await expect(desk.getByRole('dialog').getByRole('checkbox')).not.toBeChecked();
 });

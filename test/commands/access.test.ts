@@ -77,6 +77,7 @@ const ALLOWED: Record<string, CommandName[]> = {
     'returnExcess',
     'recordPayment',
     'previewPayment',
+    'checkPayouts',
     'assignPayment',
     'returnPayment',
     'reversePayment',

@@ -46,6 +46,24 @@ test('a closed account takes no withdrawal until an account is saved', async ({ 
   expect(await withdraw(platform, desk)).toHaveProperty('payoutId');
 });
 
+test('a second withdrawal to a closed account is kept out of a batch', async ({ platform, desk }) => {
+  const [first, { id, payee }] = [await desk.withdrawal(), await desk.withdrawal()];
+  const check = () => platform.call(desk.staff, 'checkPayouts', {});
+  await fail(platform, desk, first);
+  const { payoutId } = await withdraw(platform, desk);
+  expect(await check()).toEqual({});
+
+  await fail(platform, desk, { id: payoutId }, 'account-closed');
+  const refusal = { reason: 'payee-account-unfit', payee: payee.name };
+  expect(await check()).toEqual({ [id]: refusal });
+  expect(await refusalOf(platform.call(desk.staff, 'createBatch', { payoutIds: [id] }))).toEqual(refusal);
+
+  await platform.confirm(desk.investor, 'saveBankAccount', bankDetails());
+  expect(await check()).toEqual({ [id]: refusal });
+  await platform.confirm(desk.investor, 'saveBankAccount', payee);
+  expect(await check()).toEqual({});
+});
+
 test('an account that was saved since is not blamed', async ({ platform, desk }) => {
   const payout = await desk.withdrawal();
   await platform.confirm(desk.investor, 'saveBankAccount', bankDetails('person', 5));

@@ -85,6 +85,7 @@ const waitingPayouts = ({ dice, mirror }: World) =>
 /** The bank leaves a few orders unpaid for now. */
 export async function payInBatch(world: World, chosen = waitingPayouts(world)) {
   const { dice, bank, staff } = world;
+  await world.call(staff.treasury, 'checkPayouts', {});
   const proposal =
     chosen.length > 0 &&
     (await world.call(staff.treasury, 'createBatch', { payoutIds: chosen.map(({ id }) => id) }));

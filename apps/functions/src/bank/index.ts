@@ -1,6 +1,6 @@
 import type { bankCommands, BankTask } from '@lepta/domain';
 import type { Subject } from '../core/subject';
-import { createBatch, exportBatch } from './payouts/batches';
+import { checkPayouts, createBatch, exportBatch } from './payouts/batches';
 import { recordPayment } from './payments/handEntry';
 import { previewPayment } from './payments/preview';
 import {
@@ -26,6 +26,7 @@ export const bank = (): Subject<typeof bankCommands, BankTask> => ({
     reversePayment,
     settlePayout,
     failPayout,
+    checkPayouts,
     createBatch,
     exportBatch,
     uploadStatement,

@@ -1,7 +1,9 @@
 import {
   banksOf,
+  blamesAccount,
   faultOf,
   isAccountOf,
+  isSavedAccount,
   refuse,
   type BankDetails,
   type HolderKind,
@@ -38,9 +40,39 @@ export async function isPayable(reader: Reader, userId: string, account: BankDet
   return !faultOf(kind, account) && !(await isBankClosed(reader, account.bik));
 }
 
+async function hasFailedTransfer(work: Work, userId: string, account: BankDetails): Promise<boolean> {
+  const profile = await work.need('profiles', userId);
+  // The owner of a closed wallet cannot save an account again, so staff may try theirs once more.
+  if (isSavedAccount(profile, account))
+    return !!profile.bankAccountRefused && !(await work.need('users', userId)).closedAt;
+
+  // Of an account that has been replaced, only its withdrawals tell.
+  const failed = work.collection('payouts').where('userId', '==', userId).where('status', '==', 'failed');
+  for (const { payee, rowId } of await work.list(failed)) {
+    const row = rowId && payee.account === account.account ? await work.need('transactions', rowId) : null;
+    if (row?.withdrawal?.failure && blamesAccount(row.withdrawal.failure)) return true;
+  }
+  return false;
+}
+
+/** Reads at once what the checks of these payouts' accounts need. */
+export async function loadPayees(work: Work, payouts: readonly Payout[]): Promise<void> {
+  await work.load(
+    payouts.flatMap(({ userId, payee }) =>
+      userId
+        ? ([
+            ['users', userId],
+            ['profiles', userId],
+            ['banks', payee.bik],
+          ] as const)
+        : [],
+    ),
+  );
+}
+
 export async function refuseUnfitAccounts(work: Work, payouts: readonly Payout[]): Promise<void> {
-  await work.load(payouts.map(({ payee }) => ['banks', payee.bik]));
+  await loadPayees(work, payouts);
   for (const { userId, payee } of payouts)
-    if (userId && !(await isPayable(work, userId, payee)))
+    if (userId && (!(await isPayable(work, userId, payee)) || (await hasFailedTransfer(work, userId, payee))))
       refuse({ reason: 'payee-account-unfit', payee: payee.name });
 }

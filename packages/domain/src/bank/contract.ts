@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Day } from '../calendar';
 import { answers, direct, documentId, once, seconded } from '../commands/define';
+import type { Refusal } from '../commands/refusal';
 import { accountNumberInput, bankNameInput, causeInput, dateInput, problem, textInput } from '../inputs';
 import { kopecks, kopecksOrZero, rubles, type Kopecks } from '../money';
 import { STATED_FAILURES } from '../wallet/withdrawalDetails';
@@ -108,6 +109,8 @@ export const bankCommands = {
     payout.extend({ cause: causeInput, failure: z.enum(STATED_FAILURES).optional() }),
     answers<null, { inFlight: Kopecks; givenBack: Kopecks }>(),
   ),
+  /** Why `createBatch` would refuse each of the payouts that are next in the queue, by id. */
+  checkPayouts: direct(treasury, z.object({}), answers<Partial<Record<string, Refusal>>>()),
   createBatch: seconded(
     treasury,
     z.object({ payoutIds: z.array(documentId).min(1).max(MAX_BATCH_SIZE) }),

@@ -19,6 +19,9 @@ export function savedAccount(profile: PersonProfile): BankDetails | null {
   return bik && account && bankName && corrAccount ? { bik, account, bankName, corrAccount } : null;
 }
 
+export const isSavedAccount = (profile: PersonProfile, { bik, account }: BankDetails): boolean =>
+  profile.bankBik === bik && profile.bankAccount === account;
+
 export const withdrawalDetails = (
   { payee, reference, settledOn }: Pick<Payout, 'payee' | 'reference' | 'settledOn'>,
   failure: WithdrawalFailure | null = null,

@@ -8,6 +8,7 @@ import {
   Row,
   Text,
   type Tone,
+  useFailureText,
   useFormat,
   useStrings,
 } from '@lepta/ui';
@@ -19,6 +20,7 @@ import { TargetLink } from '../payments/TargetLink';
 import { PayoutControls } from './PayoutControls';
 import { PayoutFlags, type PayoutFlagsProps } from './PayoutFlags';
 import { payoutsStrings } from './strings';
+import { CHECKED_BLOCKS, useBatchRefusals } from './usePayoutBlock';
 import { useProposedPayouts } from './useProposedPayouts';
 
 const TONES: Record<Payout['status'], Tone> = {
@@ -52,12 +54,15 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
   const batch = useDocument(batchId ? batchById(batchId) : null).data;
   const client = useDocument(userId ? userById(userId) : null).data;
   const proposal = useProposedPayouts().get(payout.id);
+  const refusal = useBatchRefusals()[payout.id];
+  const failureText = useFailureText();
   const { mayCall } = useStaff();
   const id = loanId ?? userId;
   return (
     <>
       {isInFlight(payout) && client?.frozen && <Banner tone="error" message={t('frozen')} />}
       {isInFlight(payout) && client && <HoldBanner user={client} />}
+      {refusal && CHECKED_BLOCKS[refusal.reason] && <Banner tone="error" message={failureText(refusal)} />}
       {isInFlight(payout) && proposal && (
         <Banner message={t(proposal.command === 'createBatch' ? 'proposed.batch' : 'proposed.settle')}>
           {mayCall(proposal.command) && (

@@ -25,7 +25,12 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     order: '№\u00a0поручения',
     settledOn: 'Дата списания',
     reference: 'Код платежа',
-    block: { frozen: 'Клиент заморожен', held: 'Выплаты на паузе' },
+    block: {
+      frozen: 'Клиент заморожен',
+      held: 'Выплаты на паузе',
+      unfit: 'Счёт не подходит',
+      inDebt: 'У заёмщика долг',
+    },
     flags: 'Отметки',
     flag: { signInIsNew: 'Новый вход', accountIsNew: 'Новый счёт', tradedOffPar: 'Необычная сделка' },
     flagHint: {
@@ -131,7 +136,12 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     order: 'Order no.',
     settledOn: 'Settled on',
     reference: 'Reference',
-    block: { frozen: 'Client frozen', held: 'Money on hold' },
+    block: {
+      frozen: 'Client frozen',
+      held: 'Money on hold',
+      unfit: 'Unfit account',
+      inDebt: 'Borrower in debt',
+    },
     flags: 'Flags',
     flag: { signInIsNew: 'New sign-in', accountIsNew: 'New account', tradedOffPar: 'Unusual trade' },
     flagHint: {

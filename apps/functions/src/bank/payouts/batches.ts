@@ -1,9 +1,20 @@
-import { heldUntil, moscowDay, payoutKeys, refuse, sum, type Approval, type Payout } from '@lepta/domain';
+import {
+  heldUntil,
+  MAX_BATCH_SIZE,
+  moscowDay,
+  payoutKeys,
+  refuse,
+  Refused,
+  sum,
+  type Approval,
+  type Payout,
+  type ResultOf,
+} from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
 import type { Work } from '../../core/store/work';
 import { citiesOf } from '../../directory/lookUp';
 import { requireEligibleBorrower } from '../../servicing/eligibility';
-import { refuseUnfitAccounts } from '../../transfers/ownAccount';
+import { loadPayees, refuseUnfitAccounts } from '../../transfers/ownAccount';
 import { accountHolder } from '../../transfers/owners';
 import { describeBatch } from '../../transfers/proposed';
 
@@ -81,6 +92,24 @@ export const createBatch: Handler<'createBatch'> = async (work, { payoutIds }, a
       return { batchId: approval.id };
     },
   };
+};
+
+export const checkPayouts: Handler<'checkPayouts'> = async ({ store }) => {
+  const work = store.scratch();
+  const queued = work.collection('payouts').where('status', '==', 'queued');
+  const payouts = await work.list(queued.orderBy('createdAt').limit(MAX_BATCH_SIZE));
+  await loadPayees(work, payouts);
+  const refusals: ResultOf<'checkPayouts'> = {};
+  for (const payout of payouts) {
+    try {
+      await requirePayable(work, [payout]);
+      await refuseUnfitAccounts(work, [payout]);
+    } catch (error) {
+      if (!(error instanceof Refused)) throw error;
+      refusals[payout.id] = error.refusal;
+    }
+  }
+  return refusals;
 };
 
 /** A second export keeps the orders' numbers, date and paying account, so that a bank can tell them for repeats. */

@@ -1,6 +1,7 @@
 import {
   blamesAccount,
   findReferences,
+  isSavedAccount,
   withdrawalDetails,
   type BankPayment,
   type Payout,
@@ -42,11 +43,11 @@ export async function reportWithdrawal(
 export async function markAccount(
   work: Work,
   userId: string,
-  { bik, account }: Payout['payee'],
+  account: Payout['payee'],
   bankAccountRefused: WithdrawalFailure | null,
 ): Promise<void> {
-  const { bankBik, bankAccount } = await work.need('profiles', userId);
-  if (bankBik === bik && bankAccount === account) work.update('profiles', userId, { bankAccountRefused });
+  if (isSavedAccount(await work.need('profiles', userId), account))
+    work.update('profiles', userId, { bankAccountRefused });
 }
 
 /** The investor's settled withdrawal that an incoming payment brings back, if it is one. */

@@ -35,8 +35,8 @@ export const walletRefusals: RefusalWording<WalletRefusal> = {
     en: 'The saved account cannot be paid: it is not your own, or its correspondent account does not match the BIK. Enter your own account again.',
   },
   'payee-account-unfit': ({ payee }) => ({
-    ru: `${payee}: счёт открыт не на клиента, корсчёт неверен или банк закрыт. Клиент должен указать другой счёт. Если выплата уже в очереди, отклоните её.`,
-    en: `${payee}: the account is not the client’s own, its correspondent account is wrong, or its bank has closed. The client must name another. If the payout is queued, mark it as failed.`,
+    ru: `${payee}: счёт открыт не на клиента, корсчёт неверен, банк закрыт или прошлый перевод на этот счёт не прошёл. Клиент должен указать другой счёт. Если выплата уже в очереди, отклоните её.`,
+    en: `${payee}: the account is not the client’s own, its correspondent account is wrong, its bank has closed, or an earlier transfer to it failed. The client must name another. If the payout is queued, mark it as failed.`,
   }),
   'operator-account': {
     ru: 'Это счёт платформы. Укажите свой счёт в банке.',
