@@ -21,7 +21,9 @@ test('state stored without a theme opens whole, in the system’s, and takes a c
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');
   expect(statusBarStyle()).toBe('light-content');
   const { state } = JSON.parse(await phoneDevice.secureStorage.getItem('lepta.state'));
-  expect(state).toEqual({ ...stored, userId: sample.users.investor, theme: 'dark' });
+  // No server answers here, so the account has yet to learn the language.
+  const unsentChoices = { language: 'en' };
+  expect(state).toEqual({ ...stored, userId: sample.users.investor, theme: 'dark', unsentChoices });
 
   await choose('System');
   expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
