@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
 import { type Palette, palettes } from './tokens';
+import { useSystemIsDark } from './useSystemIsDark';
 
 interface Theme {
   colors: Palette;
@@ -17,7 +17,7 @@ export const SurfacePaletteContext = createContext<Palette | null>(null);
 
 export function useTheme(): Theme {
   const choice = use(ThemeChoiceContext);
-  const system = useColorScheme();
-  const dark = (choice === 'system' ? system : choice) === 'dark';
+  const systemIsDark = useSystemIsDark();
+  const dark = choice === 'system' ? systemIsDark : choice === 'dark';
   return { colors: use(SurfacePaletteContext) ?? palettes[dark ? 'dark' : 'light'], dark };
 }
