@@ -25,6 +25,10 @@ service cloud.firestore {
       return request.auth != null && exists(userPath()) && get(userPath()).data.role == 'investor' && isCurrent();
     }
 
+    function isApprovedInvestor() {
+      return isInvestor() && get(userPath()).data.get('kycStatus', 'none') == 'approved';
+    }
+
     // A staff sign-in ends after 12 hours, and for good when a role is taken away.
     function isStaffSessionOpen() {
       return get(staffPath()).data.get('sessionEpoch', 0) == request.auth.token.get('epoch', 0)
@@ -139,6 +143,13 @@ service cloud.firestore {
           || loan.publishedAt > 0;
       }
       allow read: if (isInvestor() && isPublished(resource.data)) || isOwner(resource.data.borrowerId) || isStaff();
+    }
+    match /businesses/{id} {
+      // It can name a sole proprietor.
+      allow read: if isApprovedInvestor() || isStaff() || isOwner(resource.data.ownerId);
+    }
+    match /businessMarks/{id} {
+      allow read: if isInvestor() || isStaff();
     }
     match /loanFiles/{id} {
       allow read: if isOwner(resource.data.borrowerId) || isStaff();

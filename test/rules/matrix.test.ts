@@ -59,6 +59,8 @@ const COLLECTIONS: Record<StoredName, Row> = {
   autoInvestSettings: own({ enabled: true }),
 
   loans: own({ borrowerId: 'owner', status: 'review', publishedAt: null }),
+  businesses: own({ ownerId: 'owner' }),
+  businessMarks: { ...forInvestors({}), listed: true },
   loanFiles: own({ borrowerId: 'owner' }),
   loanAccounts: own(),
   collectionNotes: own({ loanId: 'held' }),

@@ -11,6 +11,7 @@ import type {
   StatementImport,
   StatementPart,
 } from './bank/model';
+import type { Business, BusinessMarks } from './businesses/model';
 import type { BikDirectory, ListedBank } from './directory/model';
 import type { Company, InnRecord, Passport, PersonProfile, Qualification, User } from './identity/model';
 import type { Reservation } from './investing/model';
@@ -54,6 +55,8 @@ export interface Documents {
   auditRuns: AuditRun;
   auditFindings: AuditFinding;
 
+  businesses: Business;
+  businessMarks: BusinessMarks;
   loans: Loan;
   loanFiles: LoanFile;
   reservations: Reservation;

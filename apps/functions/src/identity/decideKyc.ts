@@ -1,4 +1,4 @@
-import { innRecordId, refuse, type Role, type User } from '@lepta/domain';
+import { businessIdOf, innRecordId, refuse, type Role, type User } from '@lepta/domain';
 import { ownerOf } from '../transfers/owners';
 import { assignReference } from '../transfers/references';
 import type { Handler } from '../core/commands/handlers';
@@ -36,6 +36,9 @@ export const approveKyc: Handler<'approveKyc'> = async (work, { userId }) => {
       reference: await assignReference(work, 'investor', userId),
       investorType: user.kind === 'company' ? 'qualified' : 'unqualified',
     });
+  } else if (closedUserId) {
+    const firstAccountId = businessIdOf(await work.need('companies', closedUserId));
+    work.update('companies', userId, { firstAccountId });
   }
   notifyAndSend(work, userId, { kind: 'identity-approved' });
   return null;

@@ -28,7 +28,7 @@ export async function reserve(
   { loan, reservation }: Prospect,
   { investorId, amount, source }: Investment,
 ): Promise<ResultOf<'invest'>> {
-  const { id: loanId, companyName, rating, macroRating, rate, termMonths } = loan;
+  const { id: loanId, businessId, companyName, rating, macroRating, rate, termMonths } = loan;
   const held = reservation?.status === 'held' ? reservation : null;
   const year = yearOf(work.today);
   const reserved = (held?.amount ?? 0) + amount;
@@ -36,6 +36,7 @@ export async function reserve(
     id: reservationId(loanId, investorId),
     investorId,
     loanId,
+    businessId,
     companyName,
     rating,
     macroRating,

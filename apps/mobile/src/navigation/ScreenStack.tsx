@@ -4,6 +4,7 @@ import { CrashBoundary } from '@/components/CrashBoundary';
 import { ApplicationScreen } from '@/screens/app/ApplicationScreen';
 import { AutoInvestScreen } from '@/screens/app/AutoInvestScreen';
 import { BankAccountScreen } from '@/screens/app/BankAccountScreen';
+import { BorrowerScreen } from '@/screens/app/BorrowerScreen';
 import { CloseAccountScreen } from '@/screens/app/CloseAccountScreen';
 import { DepositScreen } from '@/screens/app/DepositScreen';
 import { DocumentsScreen } from '@/screens/app/DocumentsScreen';
@@ -70,6 +71,7 @@ export function ScreenStack({ audience }: { audience: Audience }): ReactNode {
       {audience === 'investor' && (
         <>
           <RootStack.Screen name="LoanDetail" component={LoanDetailScreen} />
+          <RootStack.Screen name="Borrower" component={BorrowerScreen} />
           <RootStack.Screen name="PositionDetail" component={PositionDetailScreen} />
           <RootStack.Screen name="Deposit" component={DepositScreen} />
           <RootStack.Screen name="Withdraw" component={WithdrawScreen} />

@@ -30,6 +30,7 @@ const screens: Required<PathConfigMap<Routes>> = {
   CloseAccount: 'close-account',
 
   LoanDetail: `loans/:loanId${ID}`,
+  Borrower: `borrowers/:businessId${ID}`,
   PositionDetail: `positions/:positionId${ID}`,
   Deposit: 'deposit',
   Withdraw: 'withdraw',

@@ -30,6 +30,7 @@ export type Routes = {
   CloseAccount: undefined;
 
   LoanDetail: { loanId: string };
+  Borrower: { businessId: string };
   PositionDetail: { positionId: string };
   Deposit: undefined;
   Withdraw: undefined;

@@ -3,6 +3,7 @@ export * from './approvals';
 export * from './audit';
 export * from './bank';
 export * from './borrower';
+export * from './businesses';
 export * from './directory';
 export * from './history';
 export * from './identity';

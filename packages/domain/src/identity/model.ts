@@ -69,6 +69,8 @@ export interface Company {
   name: string;
   inn: string;
   ogrn: string;
+  /** The first account that borrowed under this INN, if it was an earlier one. */
+  firstAccountId?: string;
 }
 
 /** The one approved account for an INN in a role. */

@@ -7,6 +7,7 @@ export interface Reservation {
   id: string;
   investorId: string;
   loanId: string;
+  businessId: string;
   companyName: string;
   rating: Rating;
   macroRating: MacroRating;

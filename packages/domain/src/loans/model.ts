@@ -40,6 +40,7 @@ export interface Loan {
   id: string;
   companyId: string;
   borrowerId: string;
+  businessId: string;
   companyName: string;
   amount: Kopecks;
   termMonths: number;

@@ -1,3 +1,4 @@
+import { businessIdOf } from '../businesses/model';
 import type { Instant } from '../calendar';
 import type { Company } from '../identity/model';
 import type { Loan } from './model';
@@ -5,13 +6,14 @@ import type { Loan } from './model';
 /** A draft, which staff have yet to see. */
 export const newLoan = (
   id: string,
-  company: Pick<Company, 'id' | 'ownerUserId' | 'name'>,
+  company: Pick<Company, 'id' | 'ownerUserId' | 'name' | 'firstAccountId'>,
   request: Pick<Loan, 'amount' | 'termMonths' | 'purpose'>,
   now: Instant,
 ): Loan => ({
   id,
   companyId: company.id,
   borrowerId: company.ownerUserId,
+  businessId: businessIdOf(company),
   companyName: company.name,
   ...request,
   status: 'draft',

@@ -18,6 +18,7 @@ export interface MarketOffer extends Claim {
   id: string;
   positionId: string;
   sellerId: string;
+  businessId: string;
   companyName: string;
   rating: Rating;
   macroRating: MacroRating;

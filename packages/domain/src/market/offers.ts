@@ -26,12 +26,12 @@ export function newOffer(
   asking: Asking,
   now: Instant,
 ): MarketOffer {
-  const { loanId, companyName, rating, macroRating, terms, lo, hi } = position;
+  const { loanId, businessId, companyName, rating, macroRating, terms, lo, hi } = position;
   return {
     id,
     positionId: position.id,
     sellerId: position.investorId,
-    ...{ loanId, companyName, rating, macroRating, terms, lo, hi },
+    ...{ loanId, businessId, companyName, rating, macroRating, terms, lo, hi },
     ...asking,
     ...offerFigures(position, schedule, asking.pricePercent, moscowDay(now)),
     status: 'open',

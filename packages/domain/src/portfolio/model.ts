@@ -34,6 +34,7 @@ export interface Sale extends Omit<Receipt, 'charge'> {
 export interface Position extends Claim {
   id: string;
   investorId: string;
+  businessId: string;
   companyName: string;
   /** What a search by the borrower's name matches. A query can ask for many keys of a map, but one item of a list. */
   keywords: Record<string, true>;

@@ -19,7 +19,7 @@ import { positionKeywords } from './search';
 
 type LoanPart = Pick<
   Position,
-  'loanId' | 'companyName' | 'keywords' | 'rating' | 'macroRating' | 'rate' | 'terms'
+  'loanId' | 'businessId' | 'companyName' | 'keywords' | 'rating' | 'macroRating' | 'rate' | 'terms'
 >;
 
 /** The fields that every position in a loan copies from it. They never change after issue. */
@@ -27,6 +27,7 @@ export function loanPartOf(loan: IssuedLoan): LoanPart {
   const { id, amount, companyName, rating, macroRating, rate, termMonths, issuedAt, scheduleType } = loan;
   return {
     loanId: id,
+    businessId: loan.businessId,
     companyName,
     keywords: positionKeywords(companyName),
     rating,

@@ -1,0 +1,62 @@
+import type { Day } from '../calendar';
+import type { Company } from '../identity/model';
+import type { PublishedLoan } from '../loans/model';
+import type { Kopecks } from '../money';
+
+/** A business is one INN across its accounts, and goes by the id of the first. */
+export const businessIdOf = ({ id, firstAccountId }: Pick<Company, 'id' | 'firstAccountId'>): string =>
+  firstAccountId ?? id;
+
+/** How a loan's installments have been paid. It changes only when the loan does, not as days pass. */
+export interface Conduct {
+  /** Paid by their pay-by day. */
+  onTime: number;
+  /** Paid after it, or unpaid when a restructuring or a default replaced them. */
+  late: number;
+  /** The longest delay among those, in days from the due date. */
+  worstDelay: number;
+  /** Oldest first. */
+  unpaid: { dueDate: Day; payBy: Day }[];
+}
+
+type LoanFacts = 'id' | 'status' | 'amount' | 'rate' | 'rating' | 'termMonths' | 'publishedAt' | 'issuedAt';
+
+/** A published loan, as its borrower's record keeps it. */
+export interface RecordedLoan extends Pick<PublishedLoan, LoanFacts | 'principalOutstanding'>, Conduct {
+  restructured: boolean;
+  /** It stays so when the default has been repaid. */
+  defaulted: boolean;
+}
+
+/** Operating inflow and outflow by the borrower's own bank statements. No customer is named. */
+export interface Turnover {
+  suppliedOn: Day;
+  /** Oldest first, as `YYYY-MM`. */
+  months: { month: string; inflow: Kopecks; outflow: Kopecks }[];
+}
+
+/** The borrower's page, from its first published loan on. Approved investors, staff and its owner read it. */
+export interface Business {
+  id: string;
+  /** The account that had the latest loan published. */
+  ownerId: string;
+  kind: 'company' | 'proprietor';
+  name: string;
+  inn: string;
+  ogrn: string;
+  /** When the latest loan was published. The next four fields are as they stood then. */
+  describedOn: Day;
+  industry: string | null;
+  region: string | null;
+  yearsInBusiness: number;
+  turnover: Turnover | null;
+  /** By loan id. */
+  loans: Record<string, RecordedLoan>;
+}
+
+/** What a card says of a borrower. By business id. It names nobody, so any investor reads it. */
+export interface BusinessMarks {
+  id: string;
+  /** Each issued loan, by its id, with the pay-by day of its oldest unpaid installment. */
+  loans: Record<string, { status: RecordedLoan['status']; payBy: Day | null }>;
+}
