@@ -26,6 +26,7 @@ export * from './forms/formFields';
 export * from './forms/TextField';
 export * from './forms/useZodForm';
 export * from './i18n/commonStrings';
+export * from './i18n/declaredStrings';
 export { BalancesHiddenContext, setLanguage, useFormat, useLanguage, useUnmaskedFormat } from './i18n/i18n';
 export * from './i18n/problems';
 export * from './i18n/refusals';

@@ -1,5 +1,6 @@
 export * from './bill';
 export * from './contract';
+export * from './declared';
 export * from './forms';
 export * from './limits';
 export * from './model';
