@@ -5,6 +5,7 @@ import {
   corrAccountFitsBik,
   innControlDigit,
   ogrnControlDigit,
+  ogrnipControlDigit,
   type BankDetails,
   type HolderKind,
   type ListedBank,
@@ -34,6 +35,11 @@ export function ogrn(serial = nextSerial()): string {
   return head + ogrnControlDigit(head);
 }
 
+export function ogrnip(serial = nextSerial()): string {
+  const head = `3217700${digits(serial, 7)}`;
+  return head + ogrnipControlDigit(head);
+}
+
 function keyed(head: string, tail: string, fits: (account: string) => boolean): string {
   const account = Array.from({ length: 10 }, (_, key) => `${head}810${key}${tail}`).find(fits);
   assert(account);
@@ -54,7 +60,7 @@ export const FICTIONAL_BANKS = {
   closed: { ...fictionalBank('049999789', 'ООО КБ «Былой»', 'г. Заозёрск'), closed: true },
 };
 
-const LEDGER_CODES: Record<HolderKind, string> = { person: '40817', company: '40702' };
+const LEDGER_CODES: Record<HolderKind, string> = { person: '40817', proprietor: '40802', company: '40702' };
 
 export const bankDetails = (
   holder: HolderKind = 'person',

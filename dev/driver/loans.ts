@@ -40,12 +40,15 @@ export const offerTerms = (
   options: LoanOptions = {},
 ): Promise<null> => callSeconded(platform, staff, 'offerTerms', { ...TERMS, ...options, loanId });
 
-export const acceptTerms = (
+export async function acceptTerms(
   platform: Platform,
   borrower: Actor,
   loanId: string,
-  account: BankDetails = bankDetails('company'),
-): Promise<null> => platform.confirm(borrower, 'acceptTerms', { loanId, account });
+  named?: BankDetails,
+): Promise<null> {
+  const account = named ?? bankDetails((await platform.store.need('users', borrower.id)).kind);
+  return platform.confirm(borrower, 'acceptTerms', { loanId, account });
+}
 
 /** Takes an application through terms and acceptance to fundraising. Auto-invest waits for the jobs to be run. */
 export async function publishApplication(

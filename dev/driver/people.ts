@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import {
   LOAN_LIMITS,
   newUser,
+  proprietorName,
   type BankDetails,
   type InputOf,
   type Kopecks,
@@ -20,6 +21,7 @@ import {
   fictionalPhone,
   nextSerial,
   ogrn,
+  ogrnip,
   personInn,
 } from './fictional';
 import type { Actor, Platform } from './platform';
@@ -79,6 +81,7 @@ export function kycAnswers(role: Role, options: ClientOptions = {}): InputOf<'su
     email: null,
     consentsToPersonalData: true,
     acceptsRulesAndRisks: true,
+    consentsToShowName: true,
     company:
       borrows || options.company
         ? { name: 'ООО «Тёплый хлеб»', inn: companyInn(), ogrn: ogrn(), ...options.company }
@@ -124,6 +127,16 @@ export async function addBorrower(
   await platform.call(staff, 'approveKyc', { userId: client.id });
   return client;
 }
+
+/** The options that make a borrower a sole proprietor. */
+export function asProprietor(options: ClientOptions = {}): ClientOptions {
+  const { fullName = 'Зимина Вера Олеговна', inn = personInn() } = options;
+  const company = { name: proprietorName(fullName), inn, ogrn: ogrnip(), ...options.company };
+  return { ...options, fullName, inn, company };
+}
+
+export const addProprietor = (platform: Platform, staff: Actor, options?: ClientOptions): Promise<Client> =>
+  addBorrower(platform, staff, asProprietor(options));
 
 /** A client's own change of sign-in, with both of its codes. */
 export async function changeOwnSignIn(platform: Platform, client: Actor, identifier: string): Promise<Actor> {

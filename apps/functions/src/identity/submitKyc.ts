@@ -1,4 +1,13 @@
-import { isAdult, isEmail, refuse, searchKeysOf, type Company, type Problem } from '@lepta/domain';
+import {
+  isAdult,
+  isEmail,
+  proprietorFault,
+  proprietorName,
+  refuse,
+  searchKeysOf,
+  type Company,
+  type Problem,
+} from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { networkOf } from '../core/commands/network';
 import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
@@ -17,6 +26,9 @@ export const submitKyc: Handler<'submitKyc'> = async (work, input, { id, address
   if (!role) refuse({ reason: 'forbidden' });
   if (kycStatus === 'pending' || kycStatus === 'approved') refuse({ reason: 'identity-already-sent' });
   if (!isAdult(birthDate, work.today)) invalid('birthDate', 'under-age');
+  const kind = input.company?.kind ?? 'person';
+  const fault = kind === 'proprietor' && proprietorFault(role, input);
+  if (fault) invalid(...fault);
   const ceilings = [
     perDay(work, 'identity-checks', id, CHECKS_A_DAY.byClient),
     perDay(work, 'identity-checks-address', networkOf(address), CHECKS_A_DAY.byAddress),
@@ -24,7 +36,16 @@ export const submitKyc: Handler<'submitKyc'> = async (work, input, { id, address
   await requireRoom(work, ceilings, 'too-many-identity-checks');
   await takeTurn(work, ceilings);
 
-  const company: Company | null = input.company ? { ...input.company, id, ownerUserId: id } : null;
+  const company: Company | null = input.company
+    ? {
+        id,
+        ownerUserId: id,
+        name: input.company.name,
+        inn: input.company.inn,
+        ogrn: input.company.ogrn,
+        ...(kind === 'proprietor' && { name: proprietorName(fullName), nameConsentAt: work.now }),
+      }
+    : null;
   if (role === 'borrower')
     openDraft(
       work,
@@ -56,7 +77,7 @@ export const submitKyc: Handler<'submitKyc'> = async (work, input, { id, address
   work.update('users', id, {
     ...contacts,
     displayName: company?.name ?? fullName,
-    kind: company ? 'company' : 'person',
+    kind,
     kycStatus: 'pending',
     kycRejectReason: null,
     kycSubmittedAt: work.now,

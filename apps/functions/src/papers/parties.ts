@@ -1,8 +1,9 @@
+import { isProprietor } from '@lepta/domain';
 import type { Party } from '../core/store/collections';
 import type { Reader } from '../core/store/store';
 import type { Desk } from './paper';
 
-/** A company by its official numbers, or else the person by name and INN. */
+/** A business by its official numbers, or else the person by name and INN. */
 export async function readParty(reader: Reader, userId: string): Promise<Party> {
   const company = await reader.get('companies', userId);
   if (company) return { name: company.name, inn: company.inn, ogrn: company.ogrn };
@@ -12,7 +13,8 @@ export async function readParty(reader: Reader, userId: string): Promise<Party> 
 
 export function nameParty({ say }: Desk, { name, inn, ogrn }: Party): string {
   const named = `${name}, ${say('ИНН', 'INN')} ${inn}`;
-  return ogrn ? `${named}, ${say('ОГРН', 'OGRN')} ${ogrn}` : named;
+  const register = isProprietor({ inn }) ? say('ОГРНИП', 'OGRNIP') : say('ОГРН', 'OGRN');
+  return ogrn ? `${named}, ${register} ${ogrn}` : named;
 }
 
 export const describeParty = async (desk: Desk, userId: string): Promise<string> =>

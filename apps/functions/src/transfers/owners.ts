@@ -1,4 +1,4 @@
-import { refuse, type Payee, type WalletOwner } from '@lepta/domain';
+import { isProprietor, refuse, type Payee, type WalletOwner } from '@lepta/domain';
 import type { Reader } from '../core/store/store';
 import type { Work } from '../core/store/work';
 
@@ -13,7 +13,7 @@ export async function ownerOf(work: Work, userId: string): Promise<WalletOwner> 
   return {
     name: company?.name ?? profile.fullName,
     inn: (company ?? profile).inn,
-    isCompany: company !== null,
+    isCompany: company !== null && !isProprietor(company),
   };
 }
 

@@ -7,6 +7,7 @@ type Payer = Pick<Payee, 'name' | 'inn' | 'account'>;
 export interface WalletOwner {
   name: string;
   inn: string;
+  /** False for a sole proprietor, who pays as a person. */
   isCompany: boolean;
 }
 
@@ -21,8 +22,8 @@ export const isTreasuryAccount = (account: string): boolean => account.startsWit
 export const isBanksOwnAccount = (account: string): boolean => !CLIENT_ACCOUNT.test(account);
 
 const BANK_WORD = /(банка?|bank)$|^([поз]?ао|ооо|а?кб|р?нко|филиал|отделение)$/;
-const BEFORE_A_NAME = /^(?:[\d\s,:]|инн(?!\p{L})|ип\s|индивидуальный предприниматель\s)+/iu;
-const AFTER_A_NAME = /[\d,;(]|\s(?:инн|[рл]\/сч?)(?!\p{L})/iu;
+const BEFORE_A_NAME = /^(?:[\d\s,:]|инн(?!\p{L})|ип\s|(?:индивидуальный )?предприниматель\s)+/iu;
+const AFTER_A_NAME = /[\d,;(]|\s(?:инн|ип|индивидуальный предприниматель|[рл]\/сч?)(?!\p{L})/iu;
 
 const nameIn = (part: string): string => part.replace(BEFORE_A_NAME, '').split(AFTER_A_NAME)[0]?.trim() ?? '';
 
@@ -54,7 +55,8 @@ export function doubtAboutPayer(payer: Payer, owner: WalletOwner): 'not-the-owne
   if (payer.inn === owner.inn) return null;
   if (PERSON_INN.test(payer.inn) || ORGANISATION_ACCOUNT.test(payer.account)) return 'not-the-owner';
 
-  const [named, own] = [comparable(payerName(payer)), comparable(owner.name)];
+  const named = comparable(payerName(payer));
+  const own = comparable(owner.isCompany ? owner.name : nameIn(owner.name));
   if (areSame(named, own) || areSame(named, surnameLast(own)) || areSame(surnameLast(named), own))
     return owner.isCompany ? 'payer-unknown' : null;
   // No name, initials, or a patronymic on one side only: it may or may not be the owner.

@@ -18,7 +18,7 @@ export interface User {
   email: string | null;
   /** The person's or the company's name, from the identity check. */
   displayName: string | null;
-  kind: 'person' | 'company';
+  kind: 'person' | 'proprietor' | 'company';
   kycStatus: KycStatus;
   kycRejectReason: string | null;
   kycSubmittedAt: Instant | null;
@@ -62,13 +62,15 @@ export interface Passport {
   passport: string;
 }
 
-/** By its owner's uid. */
+/** A company, or a sole proprietor's business. By its owner's uid. */
 export interface Company {
   id: string;
   ownerUserId: string;
   name: string;
   inn: string;
   ogrn: string;
+  /** When a proprietor consented to approved investors reading these details. */
+  nameConsentAt?: Instant;
   /** The first account that borrowed under this INN, if it was an earlier one. */
   firstAccountId?: string;
 }

@@ -64,6 +64,7 @@ export type NamedAccount = z.output<typeof namedAccountInput>;
  */
 const OWN_ACCOUNTS = {
   person: /^(40817|40820|423|426)/,
+  proprietor: /^40802/,
   company: /^40[5-7]/,
 };
 export type HolderKind = keyof typeof OWN_ACCOUNTS;

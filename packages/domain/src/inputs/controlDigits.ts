@@ -11,6 +11,8 @@ export const innControlDigit = (head: string): string =>
 
 export const ogrnControlDigit = (head: string): string => String((Number(head) % 11) % 10);
 
+export const ogrnipControlDigit = (head: string): string => String((Number(head) % 13) % 10);
+
 const keyHolds = (digits: string): boolean => weigh(digits, [7, 1, 3]) % 10 === 0;
 
 /** A client's account is keyed with its bank's number, the last three digits of the BIK. */

@@ -6,5 +6,5 @@ export { inBankSpelling, UNPRINTABLE, UNWRITABLE } from './letters';
 export * from './names';
 export * from './numbers';
 export * from './problems';
-export { companyInnInput, kppInput, ogrnInput, passportInput, personInnInput } from './registry';
+export { companyInnInput, kppInput, ogrnInput, ogrnipInput, passportInput, personInnInput } from './registry';
 export { blankAsNull, causeInput, cutText, foldText, textInput, type Input } from './text';

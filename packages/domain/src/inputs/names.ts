@@ -14,8 +14,11 @@ const without = (input: z.ZodString, characters: RegExp, wrong: Problem): z.ZodS
 export const printedTextInput = (max: number): z.ZodString =>
   without(textInput(max, mendSigns), UNPRINTABLE, 'unprintable');
 
+/** What a payment order has room for. */
+export const LONGEST_PAYEE = 160;
+
 /** It goes into payment orders as it is. Every name in the BIK directory passes, even one that mixes alphabets. */
-export const bankNameInput = without(textInput(160, mendName), UNWRITABLE, 'unwritable');
+export const bankNameInput = without(textInput(LONGEST_PAYEE, mendName), UNWRITABLE, 'unwritable');
 
 /** A client's or the operator's name, for PDFs and payment orders. */
 export const nameInput = bankNameInput.refine((name) => !mixesAlphabets(name), problem('mixed-alphabets'));

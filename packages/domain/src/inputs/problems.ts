@@ -27,6 +27,11 @@ const PROBLEMS = [
   'inn',
   'ogrn',
   'record-number',
+  'ogrnip',
+  'not-ogrnip',
+  'proprietor-number',
+  'not-the-proprietor',
+  'proprietor-invests',
   'kpp',
   'bik',
   'card-number',
@@ -35,6 +40,7 @@ const PROBLEMS = [
   'corr-account',
   'person-account',
   'company-account',
+  'proprietor-account',
   'consent',
 ] as const;
 

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
-import { innControlDigit, ogrnControlDigit } from './controlDigits';
+import { innControlDigit, ogrnControlDigit, ogrnipControlDigit } from './controlDigits';
 import { problem, type Problem } from './problems';
 import { textInput } from './text';
 
-const LABEL = /серия|номер|инн|огрн|кпп|бик|[рк]\/с|:/gi;
+const LABEL = /серия|номер|инн|огрн(?: ?ип)?|кпп|бик|[рк]\/с|:/gi;
 
 /** An official number without the label, spaces, dots, dashes and `№` that people write it with. */
 export const bareNumber = textInput(60).overwrite((text) =>
@@ -34,5 +34,10 @@ export const ogrnInput = digitsInput(13, 'ogrn')
     problem('ogrn'),
   )
   .regex(/^[15]/, problem('record-number'));
+
+/** A sole proprietor's OGRN. The numbers of their later records start with 4. */
+export const ogrnipInput = digitsInput(15, 'ogrnip')
+  .refine((ogrnip) => ogrnip.endsWith(ogrnipControlDigit(ogrnip.slice(0, 14))), problem('ogrnip'))
+  .regex(/^3/, problem('not-ogrnip'));
 
 export const kppInput = bareNumber.toUpperCase().regex(/^\d{4}[\dA-Z]{2}\d{3}$/, problem('kpp'));

@@ -1,11 +1,25 @@
-import { formatIdentifier, formatPassport, type Company, type PersonProfile, type User } from '@lepta/domain';
+import {
+  formatIdentifier,
+  formatPassport,
+  moscowDay,
+  type Company,
+  type PersonProfile,
+  type User,
+} from '@lepta/domain';
 import type { ReactNode } from 'react';
 import { Card } from '../display/Card';
 import { LabelValueRow } from '../display/rows';
 import { useFormat } from '../i18n/i18n';
 import { useStrings } from '../i18n/strings';
+import type { IconName } from '../primitives/Icon';
 import { DividedList } from '../primitives/layout';
 import { clientStrings } from './strings';
+
+export const CLIENT_ICONS: Record<User['kind'], IconName> = {
+  person: 'account-outline',
+  proprietor: 'storefront-outline',
+  company: 'domain',
+};
 
 interface IdentityCardsProps {
   user: User;
@@ -20,7 +34,20 @@ export function IdentityCards({ user, profile, company, passport }: IdentityCard
   const format = useFormat();
   return (
     <>
-      {company && (
+      {company && user.kind === 'proprietor' && (
+        <Card title={t('proprietor')} gap={4}>
+          <DividedList>
+            <LabelValueRow label={t('ogrnip')} value={company.ogrn} />
+            {!!company.nameConsentAt && (
+              <LabelValueRow
+                label={t('nameConsent')}
+                value={format.numericDay(moscowDay(company.nameConsentAt))}
+              />
+            )}
+          </DividedList>
+        </Card>
+      )}
+      {company && user.kind === 'company' && (
         <Card title={t('company')} gap={4}>
           <DividedList>
             <LabelValueRow label={t('companyName')} value={company.name} />

@@ -9,7 +9,7 @@ import { clientsStrings } from './strings';
 export function ClientIdentityCards({ user }: { user: User }): ReactNode {
   const t = useStrings(clientsStrings);
   const profile = useDocument(profileOf(user.id));
-  const company = useDocument(user.kind === 'company' ? companyOf(user.id) : null);
+  const company = useDocument(user.kind === 'person' ? null : companyOf(user.id));
   const passport = useDocument(useStaff().holds('compliance') ? passportOf(user.id) : null);
   return (
     <>

@@ -1,6 +1,6 @@
 import { loansOfBorrower, pendingIdentityChecks, useList } from '@lepta/client';
 import { nameOfClient, type User } from '@lepta/domain';
-import { clientStrings, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
+import { CLIENT_ICONS, clientStrings, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page, Queue } from '../../components';
 import { useNow } from '../../hooks';
@@ -47,7 +47,7 @@ export function IdentityChecksScreen(): ReactNode {
         label={t('queue')}
         list={pendingIdentityChecks()}
         row={(user) => ({
-          icon: user.kind === 'company' ? 'domain' : 'account-outline',
+          icon: CLIENT_ICONS[user.kind],
           title: nameOfClient(user),
           caption: `${label(`role.${user.role ?? 'none'}`)} · ${format.age(user.kycSubmittedAt ?? now, now)}`,
         })}

@@ -46,7 +46,7 @@ export const authStrings = defineStrings('auth', {
         title: 'Инвестор',
         hint: 'Даю в долг бизнесу и получаю проценты\u00a0— лично или от компании',
       },
-      borrower: { title: 'Заёмщик', hint: 'Представляю компанию, которой нужен заём' },
+      borrower: { title: 'Заёмщик', hint: 'Нужен заём для компании или ИП' },
     },
   },
   en: {
@@ -97,7 +97,7 @@ export const authStrings = defineStrings('auth', {
         title: 'Investor',
         hint: 'I lend to businesses and earn interest, as a person or a company',
       },
-      borrower: { title: 'Borrower', hint: 'I represent a company that needs a loan' },
+      borrower: { title: 'Borrower', hint: 'I need a loan for a company or as a sole proprietor' },
     },
   },
 });

@@ -14,20 +14,23 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useMe } from '@/hooks';
 import { ConsentsCard } from './ConsentsCard';
-import { CompanyFields, ContactFields, PersonFields } from './fields';
+import { CompanyFields, ContactFields, PersonFields, ProprietorFields } from './fields';
 import { identityStrings } from './strings';
 import { useIdentityForm } from './useIdentityForm';
 import type { SentIdentity } from './useSentIdentity';
 
-const KINDS = ['person', 'company'] as const;
+const KINDS = { investor: ['person', 'company'], borrower: ['company', 'proprietor'] } as const;
+
+const companyAnswers = (company: SentIdentity['company']): IdentityAnswers['company'] => ({
+  name: company?.name ?? '',
+  inn: company?.inn ?? '',
+  ogrn: company?.ogrn ?? '',
+});
 
 const startingAnswers = (me: User, sent: SentIdentity | undefined, format: Format): IdentityAnswers => ({
-  kind: me.role === 'borrower' ? 'company' : me.kind,
-  company: {
-    name: sent?.company?.name ?? '',
-    inn: sent?.company?.inn ?? '',
-    ogrn: sent?.company?.ogrn ?? '',
-  },
+  kind: me.role === 'borrower' && me.kind === 'person' ? 'company' : me.kind,
+  company: companyAnswers(me.kind === 'company' ? sent?.company : null),
+  ogrnip: (me.kind === 'proprietor' && sent?.company?.ogrn) || '',
   requestedAmount: sent?.requestedAmount ? format.typedMoney(sent.requestedAmount) : '',
   fullName: sent?.profile.fullName ?? '',
   birthDate: sent ? format.numericDay(sent.profile.birthDate) : '',
@@ -36,6 +39,7 @@ const startingAnswers = (me: User, sent: SentIdentity | undefined, format: Forma
   phone: formatIdentifier(me.phone ?? ''),
   email: formatIdentifier(me.email ?? ''),
   consentsToPersonalData: false,
+  consentsToShowName: false,
   acceptsRulesAndRisks: false,
 });
 
@@ -46,19 +50,20 @@ export function IdentityForm({ sent }: { sent?: SentIdentity }): ReactNode {
   const me = useMe();
   const offline = useConnection() === 'offline';
   const { control, send, sending, invalid, error } = useIdentityForm(startingAnswers(me, sent, useFormat()));
-  const isCompany = useWatch({ control, name: 'kind' }) === 'company';
+  const kind = useWatch({ control, name: 'kind' });
   return (
     <>
-      {me.role === 'investor' && (
+      {me.role && (
         <FormChoice
           control={control}
           name="kind"
-          label={t('investAs')}
-          options={KINDS.map((value) => ({ value, label: label(`kind.${value}`) }))}
+          label={t(`who.${me.role}`)}
+          options={KINDS[me.role].map((value) => ({ value, label: label(`kind.${value}`) }))}
         />
       )}
-      {isCompany && <CompanyFields control={control} />}
-      <PersonFields control={control} title={label(isCompany ? 'representative' : 'person')} />
+      {kind === 'company' && <CompanyFields control={control} />}
+      {kind === 'proprietor' && <ProprietorFields control={control} />}
+      <PersonFields control={control} title={label(kind === 'company' ? 'representative' : 'person')} />
       <ContactFields control={control} />
       <ConsentsCard control={control} />
       {invalid ? <Banner tone="error" message={t('fixErrors')} /> : <FailureBanner error={error} />}

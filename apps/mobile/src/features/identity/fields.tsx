@@ -14,6 +14,18 @@ const DIGITS = { inputMode: 'numeric', autoComplete: 'off' } as const;
 /** Where the calendar opens, to save scrolling. */
 const TYPICAL_AGE = 35;
 
+function RequestedAmountField({ control }: FieldsProps): ReactNode {
+  const t = useStrings(identityStrings);
+  return (
+    <FormMoney
+      control={control}
+      name="requestedAmount"
+      label={t('requestedAmount')}
+      hint={t('requestedAmountHint', LOAN_LIMITS.amount)}
+    />
+  );
+}
+
 export function CompanyFields({ control }: FieldsProps): ReactNode {
   const t = useStrings(identityStrings);
   const label = useStrings(clientStrings);
@@ -40,14 +52,25 @@ export function CompanyFields({ control }: FieldsProps): ReactNode {
         placeholder={t('digits', { length: 13 })}
         {...DIGITS}
       />
-      {role === 'borrower' && (
-        <FormMoney
-          control={control}
-          name="requestedAmount"
-          label={t('requestedAmount')}
-          hint={t('requestedAmountHint', LOAN_LIMITS.amount)}
-        />
-      )}
+      {role === 'borrower' && <RequestedAmountField control={control} />}
+    </Card>
+  );
+}
+
+/** A proprietor's name and INN are among their personal details. */
+export function ProprietorFields({ control }: FieldsProps): ReactNode {
+  const t = useStrings(identityStrings);
+  const label = useStrings(clientStrings);
+  return (
+    <Card title={label('proprietor')} gap={16}>
+      <FormText
+        control={control}
+        name="ogrnip"
+        label={label('ogrnip')}
+        placeholder={t('digits', { length: 15 })}
+        {...DIGITS}
+      />
+      <RequestedAmountField control={control} />
     </Card>
   );
 }

@@ -19,7 +19,7 @@ export function useSentIdentity(): Loadable<SentIdentity> {
   const { id, kind, role, kycStatus } = useMe();
   const correcting = kycStatus === 'rejected';
   const profile = useDocument(kycStatus === 'none' ? null : profileOf(id));
-  const company = useDocument(kind === 'company' ? companyOf(id) : null);
+  const company = useDocument(kind === 'person' ? null : companyOf(id));
   const passport = useDocument(correcting ? passportOf(id) : null);
   const drafts = useList(correcting && role === 'borrower' ? loansOfBorrower(id, ['draft']) : null);
 

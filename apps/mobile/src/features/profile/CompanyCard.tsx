@@ -1,23 +1,25 @@
 import { companyOf, profileOf, useDocument } from '@lepta/client';
-import { Card, DividedList, LabelValueRow, QueryContent, useStrings } from '@lepta/ui';
+import { Card, clientStrings, DividedList, LabelValueRow, QueryContent, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useMe } from '@/hooks';
 import { profileStrings } from './strings';
 
 export function CompanyCard(): ReactNode {
   const t = useStrings(profileStrings);
-  const { id } = useMe();
+  const label = useStrings(clientStrings);
+  const { id, kind } = useMe();
+  const isCompany = kind === 'company';
   const query = useDocument(companyOf(id));
-  const representative = useDocument(profileOf(id)).data;
+  const representative = useDocument(isCompany ? profileOf(id) : null).data;
   return (
     <QueryContent query={query}>
       {(company) =>
         company && (
-          <Card title={t('section.company')} gap={4}>
+          <Card title={label(isCompany ? 'company' : 'proprietor')} gap={4}>
             <DividedList>
-              <LabelValueRow label={t('company.name')} value={company.name} />
-              <LabelValueRow label={t('company.inn')} value={company.inn} />
-              <LabelValueRow label={t('company.ogrn')} value={company.ogrn} />
+              {isCompany && <LabelValueRow label={t('company.name')} value={company.name} />}
+              <LabelValueRow label={label('inn')} value={company.inn} />
+              <LabelValueRow label={label(isCompany ? 'ogrn' : 'ogrnip')} value={company.ogrn} />
               {representative && (
                 <LabelValueRow label={t('company.representative')} value={representative.fullName} />
               )}

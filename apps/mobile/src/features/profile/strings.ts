@@ -3,7 +3,7 @@ import { defineStrings } from '@lepta/ui';
 export const profileStrings = defineStrings('profile', {
   ru: {
     profile: 'Профиль',
-    section: { wallet: 'Кошелёк', investing: 'Инвестиции', company: 'Компания', account: 'Аккаунт' },
+    section: { wallet: 'Кошелёк', investing: 'Инвестиции', account: 'Аккаунт' },
     history: 'История операций',
     bankAccount: 'Счёт для вывода',
     autoInvest: { title: 'Автоинвест', on: 'Включён', off: 'Выключен' },
@@ -16,7 +16,7 @@ export const profileStrings = defineStrings('profile', {
       approved: 'Пройдена',
       rejected: 'Нужно исправить',
     },
-    company: { name: 'Название', inn: 'ИНН', ogrn: 'ОГРН', representative: 'Представитель' },
+    company: { name: 'Название', representative: 'Представитель' },
     documents: 'Документы',
     security: 'Безопасность',
     signOut: 'Выйти',
@@ -34,7 +34,7 @@ export const profileStrings = defineStrings('profile', {
   },
   en: {
     profile: 'Profile',
-    section: { wallet: 'Wallet', investing: 'Investing', company: 'Company', account: 'Account' },
+    section: { wallet: 'Wallet', investing: 'Investing', account: 'Account' },
     history: 'Transaction history',
     bankAccount: 'Bank account',
     autoInvest: { title: 'Auto-invest', on: 'On', off: 'Off' },
@@ -47,7 +47,7 @@ export const profileStrings = defineStrings('profile', {
       approved: 'Approved',
       rejected: 'Rejected',
     },
-    company: { name: 'Name', inn: 'INN', ogrn: 'OGRN', representative: 'Representative' },
+    company: { name: 'Name', representative: 'Representative' },
     documents: 'Documents',
     security: 'Security',
     signOut: 'Sign out',

@@ -1,5 +1,15 @@
 import { formatIdentifier } from '@lepta/domain';
-import { clientStrings, FailureBanner, Hero, IconDisc, Row, Stack, Text, useStrings } from '@lepta/ui';
+import {
+  CLIENT_ICONS,
+  clientStrings,
+  FailureBanner,
+  Hero,
+  IconDisc,
+  Row,
+  Stack,
+  Text,
+  useStrings,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
@@ -19,7 +29,7 @@ export function ProfileScreen(): ReactNode {
     <Screen title={t('profile')} actions={<NotificationBell />}>
       <Hero>
         <Row gap={12}>
-          <IconDisc name={kind === 'company' ? 'domain' : 'account-outline'} size={48} />
+          <IconDisc name={CLIENT_ICONS[kind]} size={48} />
           <Stack gap={0} flex>
             <Text variant="subheading">{displayName ?? (role && label(`role.${role}`))}</Text>
             <Text color="secondary">{formatIdentifier(identifier)}</Text>
@@ -29,7 +39,7 @@ export function ProfileScreen(): ReactNode {
       {frozen && <FailureBanner error={{ reason: 'account-frozen' }} />}
       {role === 'investor' && <WalletCard />}
       {role === 'investor' && <InvestingCard />}
-      {kind === 'company' && <CompanyCard />}
+      {kind !== 'person' && <CompanyCard />}
       <AccountCard />
       <DisplaySettings />
       <SignOutButton />
