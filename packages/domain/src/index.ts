@@ -29,5 +29,6 @@ export * from './release';
 export * from './servicing';
 export * from './staff';
 export * from './stats';
+export * from './underwriting';
 export * from './wallet';
 export * from './workingDays';
