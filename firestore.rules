@@ -154,6 +154,9 @@ service cloud.firestore {
     match /loanFiles/{id} {
       allow read: if isOwner(resource.data.borrowerId) || isStaff();
     }
+    match /creditMemos/{id} {
+      allow read: if holds(['credit']);
+    }
     match /loanAccounts/{id} {
       allow read: if isOwner(get(/databases/$(database)/documents/loans/$(id)).data.borrowerId) || isStaff();
     }

@@ -40,6 +40,7 @@ const ALLOWED: Record<string, CommandName[]> = {
   borrower: [
     'applyForLoan',
     'withdrawApplication',
+    'answerQuestion',
     'acceptTerms',
     'changePayoutAccount',
     'requestPrepayment',
@@ -59,6 +60,8 @@ const ALLOWED: Record<string, CommandName[]> = {
     'changeIdentifier',
   ],
   'admin credit': [
+    'askBorrower',
+    'saveMemo',
     'offerTerms',
     'rejectApplication',
     'publishLoan',

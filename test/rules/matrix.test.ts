@@ -62,6 +62,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   businesses: own({ ownerId: 'owner' }),
   businessMarks: { ...forInvestors({}), listed: true },
   loanFiles: own({ borrowerId: 'owner' }),
+  creditMemos: { data: { borrowerId: 'owner' }, staff: ['admin', 'credit'] },
   loanAccounts: own(),
   collectionNotes: own({ loanId: 'held' }),
   loanJournals: own({ borrowerId: 'owner' }),

@@ -17,7 +17,7 @@ import type { Company, InnRecord, Passport, PersonProfile, Qualification, User }
 import type { Reservation } from './investing/model';
 import type { Job, JobQueue, SetAsideItem } from './jobs';
 import type { AccountBalance, Transaction } from './ledger';
-import type { Loan, LoanFile } from './loans/model';
+import type { CreditMemo, Loan, LoanFile } from './loans/model';
 import type { MarketOffer } from './market/model';
 import type { Consent } from './papers/model';
 import type { Position, Summary } from './portfolio/model';
@@ -59,6 +59,7 @@ export interface Documents {
   businessMarks: BusinessMarks;
   loans: Loan;
   loanFiles: LoanFile;
+  creditMemos: CreditMemo;
   reservations: Reservation;
   autoInvestSettings: AutoInvestSettings;
   loanJournals: LoanJournal;

@@ -4,6 +4,7 @@ import {
   isShortOfPayoff,
   MINUTE,
   moscowHour,
+  openQuestions,
   stateOn,
   type Instant,
   type LoanStatus,
@@ -44,12 +45,19 @@ async function isMadeUp(work: Work, notice: Notice): Promise<boolean> {
   return state.status !== ARREARS[notice.kind];
 }
 
+/** A question may be answered, or its application closed, before word of it goes out. */
+async function needsNoAnswer(work: Work, notice: Notice): Promise<boolean> {
+  if (notice.kind !== 'question-asked') return false;
+  const { loanId } = notice;
+  return openQuestions(await work.need('loans', loanId), await work.need('loanFiles', loanId)).length === 0;
+}
+
 /** Takes the notification's turn, so that two runs at once send it once. Null if it is not due. */
 async function takeTurnToSend(work: Work, id: string): Promise<Message | null> {
   const notification = await work.need('notifications', id);
   if (!isDue(notification, work.now)) return null;
   const { userId, notice } = notification;
-  if (await isMadeUp(work, notice)) {
+  if ((await isMadeUp(work, notice)) || (await needsNoAnswer(work, notice))) {
     work.update('notifications', id, { delivery: 'none' });
     return null;
   }

@@ -33,6 +33,11 @@ export function noticeText(notice: SentNotice): Localised {
         ru: `для выплат сохранён счёт *${notice.accountTail}. Если это сделали не вы, срочно напишите в поддержку.`,
         en: `your payouts now go to account *${notice.accountTail}. If this was not you, contact support at once.`,
       };
+    case 'question-asked':
+      return {
+        ru: 'у нас вопрос по вашей заявке. Ответьте на него в приложении.',
+        en: 'we have a question about your application. Answer it in the app.',
+      };
     case 'terms-offered':
       return {
         ru: 'условия займа готовы. Посмотрите их в приложении.',

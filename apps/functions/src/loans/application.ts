@@ -26,7 +26,7 @@ async function openApplication(work: Work, borrowerId: string): Promise<Loan | u
   return (await work.list(own.where('status', 'in', OPEN).limit(1)))[0];
 }
 
-export const applyForLoan: Handler<'applyForLoan'> = async (work, request, caller) => {
+export const applyForLoan: Handler<'applyForLoan'> = async (work, { declared, ...request }, caller) => {
   await work.load([
     ['companies', caller.id],
     ['profiles', caller.id],
@@ -50,6 +50,9 @@ export const applyForLoan: Handler<'applyForLoan'> = async (work, request, calle
     companyInn: company.inn,
     representativeInn: representative.inn,
     reference: await assignReference(work, 'loan', loanId),
+    asked: { amount: request.amount, termMonths: request.termMonths },
+    declared: declared ?? null,
+    questions: [],
     payoutAccount: null,
     payoutFailure: null,
     payoutFailedOn: null,

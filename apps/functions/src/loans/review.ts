@@ -26,18 +26,37 @@ function tellBorrower(
   else notifyAndSend(work, loan.borrowerId, { kind, ...about });
 }
 
-export const offerTerms: Handler<'offerTerms'> = async (work, { loanId, ...terms }) => {
+export const offerTerms: Handler<'offerTerms'> = async (work, { loanId, ...offer }) => {
   const loan = underReview(await work.need('loans', loanId));
+  const { asked } = await work.need('loanFiles', loanId);
+  const terms = {
+    ...offer,
+    amount: offer.amount ?? loan.amount,
+    termMonths: offer.termMonths ?? loan.termMonths,
+  };
+  if (terms.amount > asked.amount) refuse({ reason: 'more-than-asked', asked: asked.amount });
   const others = await otherDebts(work, loanId);
   const owed = sum([...others.values()]);
-  const debt = owed + loan.amount;
+  const debt = owed + terms.amount;
   const isUnchanged = isDeepStrictEqual({ ...loan, ...terms }, loan);
   return {
     subject: { id: loanId, name: loan.companyName },
     // A repayment of another loan leaves the proposal standing. A further loan does not.
     basis: [loan.termsOfferedAt, loan.termsAcceptedAt, [...others.keys()].sort()],
-    before: { debt: owed, rating: loan.rating, rate: loan.rate },
-    after: { debt, rating: terms.rating, rate: terms.rate },
+    before: {
+      debt: owed,
+      amount: loan.amount,
+      termMonths: loan.termMonths,
+      rating: loan.rating,
+      rate: loan.rate,
+    },
+    after: {
+      debt,
+      amount: terms.amount,
+      termMonths: terms.termMonths,
+      rating: terms.rating,
+      rate: terms.rate,
+    },
     alone: isUnchanged || debt <= SOLE_DEBT_LIMIT,
     apply() {
       // Saving the same terms again must not undo the borrower's acceptance.

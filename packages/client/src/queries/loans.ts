@@ -6,6 +6,11 @@ export const currentStats = (): DocumentSpec<'platform'> => ({ collection: 'plat
 
 export const loanById = (id: string): DocumentSpec<'loans'> => ({ collection: 'loans', id });
 
+export const creditMemoOf = (loanId: string): DocumentSpec<'creditMemos'> => ({
+  collection: 'creditMemos',
+  id: loanId,
+});
+
 export const loanFileOf = (loanId: string): DocumentSpec<'loanFiles'> => ({
   collection: 'loanFiles',
   id: loanId,

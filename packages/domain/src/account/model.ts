@@ -32,6 +32,7 @@ export type Notice =
   /** One from before format 5 has no `failure`. */
   | { kind: 'withdrawal-failed'; amount: Kopecks; failure?: WithdrawalFailure }
   | { kind: 'debt-arose'; amount: Kopecks }
+  | (AboutLoan & { kind: 'question-asked' })
   | (AboutLoan & { kind: 'terms-offered' | 'application-rejected' | 'loan-published' | 'loan-payout-failed' })
   | (AboutLoan & {
       kind: 'loan-funded' | 'loan-issued' | 'loan-cancelled' | 'loan-overdue' | 'loan-defaulted';

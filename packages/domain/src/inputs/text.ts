@@ -40,13 +40,26 @@ export const wordsOf = (text: string): string[] =>
     .replaceAll('ё', 'е')
     .match(/[\p{L}\d]+/gu) ?? [];
 
-export const textInput = (max: number, mend = (text: string): string => text): z.ZodString =>
+const foldedInput = (max: number, fold: (text: string) => string): z.ZodString =>
   z
     .string(problem('required'))
     .refine((text) => text.length <= max * SLACK, { error: problem('too-long', max), abort: true })
-    .overwrite((text) => mend(foldText(text, max)))
-    .max(max, problem('too-long', max))
-    .min(1, problem('required'));
+    .overwrite(fold)
+    .max(max, problem('too-long', max));
+
+export const textInput = (max: number, mend = (text: string): string => text): z.ZodString =>
+  foldedInput(max, (text) => mend(foldText(text, max))).min(1, problem('required'));
+
+/** Text that keeps its lines, with at most one blank line in a row. It may be empty. */
+export const linesInput = (max: number): z.ZodString =>
+  foldedInput(max, (text) =>
+    text
+      .split('\n')
+      .map((line) => foldText(line, max))
+      .join('\n')
+      .replace(/\n{3,}/g, '\n\n')
+      .trim(),
+  );
 
 /** The reason that staff give for a decision. */
 export const causeInput = textInput(500);

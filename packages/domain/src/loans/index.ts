@@ -8,5 +8,6 @@ export * from './needs';
 export * from './newLoan';
 export * from './payoutDeadline';
 export * from './progress';
+export * from './questions';
 export * from './shortName';
 export * from './terms';

@@ -6,6 +6,9 @@ export const LOAN_LIMITS = {
   rate: { min: 1, max: 99, usual: 24 },
   fundraisingDays: { max: 60, usual: 14 },
   textLength: 500,
+  answerLength: 2000,
+  memoLength: 5000,
+  questions: 20,
   yearsInBusiness: 200,
   applicationsADay: 25,
 } as const;

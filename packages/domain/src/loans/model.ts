@@ -2,6 +2,7 @@ import type { BankDetails } from '../bank/model';
 import type { Day, Instant } from '../calendar';
 import type { Kopecks, Percent } from '../money';
 import type { Servicing } from '../servicing/model';
+import type { Declared } from './declared';
 
 export const RATINGS = ['AAA', 'AA', 'A', 'BBB', 'BB', 'B', 'CCC', 'CC', 'C', 'D'] as const;
 export type Rating = (typeof RATINGS)[number];
@@ -42,6 +43,7 @@ export interface Loan {
   borrowerId: string;
   businessId: string;
   companyName: string;
+  /** With the term: as asked, until staff offer another. */
   amount: Kopecks;
   termMonths: number;
   purpose: string;
@@ -88,6 +90,22 @@ export const isRated = (loan: Loan): loan is RatedLoan => loan.rate !== null;
 export const isPublished = (loan: Loan): loan is PublishedLoan => loan.publishedAt !== null;
 export const isIssued = (loan: Loan): loan is IssuedLoan => loan.issuedAt !== null;
 
+/** What credit staff asked the borrower about an application. */
+export interface Question {
+  id: string;
+  text: string;
+  askedAt: Instant;
+  answer: { text: string; sentAt: Instant } | null;
+}
+
+/** What credit staff note for each other about an application. Only they read it. By loan id. */
+export interface CreditMemo {
+  id: string;
+  text: string;
+  savedAt: Instant;
+  savedByName: string;
+}
+
 /** The part of a loan that only its borrower and staff read. By loan id. */
 export interface LoanFile {
   id: string;
@@ -96,6 +114,11 @@ export interface LoanFile {
   representativeInn: string;
   /** The borrower quotes it in every repayment. */
   reference: string;
+  /** What the borrower applied for, whatever staff have offered since. */
+  asked: Pick<Loan, 'amount' | 'termMonths'>;
+  declared: Declared | null;
+  /** Oldest first. */
+  questions: Question[];
   payoutAccount: BankDetails | null;
   /** When the borrower last replaced the account that they named with the terms. */
   payoutAccountChangedAt?: Instant;

@@ -65,3 +65,19 @@ export function loanCost(terms: LoanTerms): LoanCost {
     total,
   };
 }
+
+/**
+ * The yearly cost with the fee, to a tenth of a percent: twelve times the monthly rate at which the installments
+ * are worth what the borrower receives. Article 6 of 353-FZ defines the full cost of credit in the same way.
+ */
+export function allInRate(schedule: readonly Installment[], payout: Kopecks): Percent {
+  const worthAt = (monthly: number): number =>
+    schedule.reduceRight((later, installment) => (later + totalOf(installment)) / (1 + monthly), 0);
+  let [low, high] = [0, worthAt(0) / payout];
+  while (high - low > 1e-9) {
+    const middle = (low + high) / 2;
+    if (worthAt(middle) > payout) low = middle;
+    else high = middle;
+  }
+  return Math.round(low * 12 * 1000) / 10;
+}

@@ -10,6 +10,7 @@ export const SEEN_RECORDS = {
   rejectKyc: ({ userId }) => ['users', userId],
   approveQualification: ({ userId }) => ['qualifications', userId],
   rejectQualification: ({ userId }) => ['qualifications', userId],
+  saveMemo: ({ loanId }) => ['creditMemos', loanId],
   offerTerms: ({ loanId }) => ['loans', loanId],
   publishLoan: ({ loanId }) => ['loans', loanId],
   rejectApplication: ({ loanId }) => ['loans', loanId],

@@ -134,6 +134,8 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
       },
     },
     figures: {
+      amount: money('Сумма займа', 'Loan amount'),
+      termMonths: shownAs<number>(String)('Срок, месяцев', 'Term, months'),
       debt: money('Долг с учётом будущих займов', 'Debt, with loans to come'),
       rating: textOrNone('Рейтинг', 'Rating'),
       rate: shownAs<number | null>((value, format) => (value ? format.percent(value) : '—'))(

@@ -19,6 +19,8 @@ export const FIELDS: Record<string, Wording> = {
   identifier: { ru: 'Почта или телефон', en: 'E-mail or phone' },
   roles: { ru: 'Роли', en: 'Roles' },
   closeClientAccount: { ru: 'Закрыть аккаунт клиента', en: 'Close the client’s account' },
+  question: { ru: 'Вопрос', en: 'Question' },
+  termMonths: { ru: 'Срок, месяцев', en: 'Term, months' },
   rating: { ru: 'Рейтинг', en: 'Rating' },
   rate: { ru: 'Ставка', en: 'Rate' },
   scheduleType: { ru: 'Погашение', en: 'Repayment' },
@@ -60,6 +62,7 @@ export const FIELDS: Record<string, Wording> = {
 export const OWN_FIELDS: Record<string, Wording> = {
   'users.identifier': { ru: 'Вход', en: 'Sign-in' },
   'wallets.debt': { ru: 'Долг клиента', en: 'Client’s debt' },
+  'loans.amount': { ru: 'Сумма займа', en: 'Loan amount' },
   'loans.status': { ru: 'Заём', en: 'Loan' },
   'bankPayments.status': { ru: 'Платёж', en: 'Payment' },
   'payouts.status': { ru: 'Выплата', en: 'Payout' },

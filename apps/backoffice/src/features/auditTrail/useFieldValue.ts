@@ -17,7 +17,8 @@ import { payoutsStrings } from '../payouts/strings';
 import { useRoleNames } from '../staff/useRoleNames';
 import { auditStrings } from './strings';
 
-const MONEY = /^(bankBalance|annualRevenue|annualProfit|debt|available|principalOutstanding|lateCharge)$/;
+const MONEY =
+  /^(amount|bankBalance|annualRevenue|annualProfit|debt|available|principalOutstanding|lateCharge)$/;
 
 /** Words the value of a field of a command's input, or of a record in a collection. */
 export function useFieldValue(): (key: string, value: unknown, collection?: string) => string {

@@ -1,6 +1,6 @@
 const LONGEST_TEXT = 500;
 const LONGEST_LIST = 50;
-const SECRET = /passport|hash$|^code$/i;
+const SECRET = /passport|hash$|^code$|^memo$/i;
 
 function shortened(key: string, value: unknown): unknown {
   if (SECRET.test(key)) return undefined;

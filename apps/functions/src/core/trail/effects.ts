@@ -12,6 +12,8 @@ const TRACKED: Partial<Record<StoredName, string[]>> = {
   wallets: ['available', 'debt'],
   loans: [
     'status',
+    'amount',
+    'termMonths',
     'rating',
     'rate',
     'scheduleType',

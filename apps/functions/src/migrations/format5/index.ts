@@ -1,4 +1,5 @@
 import type { Migration } from '../../core/formats/migration';
+import { applicationPasses } from './applications';
 import { portfolioPass } from './portfolio';
 import { sumReadReceipts } from './readMarks';
 import { quoteReturnedPayments } from './returns';
@@ -17,5 +18,6 @@ export const format5: Migration = {
     widenSearchKeys,
     quoteReturnedPayments,
     hideReversalNotes,
+    ...applicationPasses,
   ],
 };

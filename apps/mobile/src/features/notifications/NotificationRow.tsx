@@ -28,6 +28,7 @@ const LOOKS: Record<Headline, [IconName, Tone]> = {
   'withdrawal-settled': ['arrow-top-right', 'primary'],
   'withdrawal-failed': ['undo-variant', 'error'],
   'money-left-behind': ['wallet-outline', 'info'],
+  'question-asked': ['message-question-outline', 'warning'],
   'terms-offered': ['file-sign', 'primary'],
   'application-rejected': ['file-cancel-outline', 'error'],
   'loan-published': ['bullhorn-outline', 'primary'],

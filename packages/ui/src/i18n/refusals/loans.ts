@@ -20,6 +20,18 @@ export const loansRefusals: RefusalWording<LoansRefusal> = {
     ru: 'Сегодня подано слишком много заявок. Попробуйте завтра.',
     en: 'Too many applications were sent today. Try again tomorrow.',
   },
+  'too-many-questions': ({ most }) => ({
+    ru: `По одной заявке можно задать не больше ${most} вопросов.`,
+    en: `An application takes at most ${most} questions.`,
+  }),
+  'question-answered': {
+    ru: 'На этот вопрос вы уже ответили. Изменить ответ нельзя.',
+    en: 'You have already answered this question. An answer cannot be changed.',
+  },
+  'more-than-asked': ({ asked }, format) => ({
+    ru: `Нельзя предложить больше, чем просит заёмщик: ${format.money(asked)}.`,
+    en: `The offer cannot exceed what the borrower asked for: ${format.money(asked)}.`,
+  }),
   'terms-not-offered': { ru: 'Условия займа ещё не готовы.', en: 'The terms of the loan are not ready yet.' },
   'terms-not-accepted': {
     ru: 'Заёмщик ещё не принял действующие условия.',
