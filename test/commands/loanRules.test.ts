@@ -120,7 +120,7 @@ test('a debt past 5,000,000 ₽ needs two people, however it is split', async ({
     await addBorrower(platform, staff, { inn }),
   ];
   const terms = await arrangeIssuedLoan(platform, staff, [rubles(100_000)], { borrower });
-  const offer = (loanId: string) => platform.call(staff, 'offerTerms', { ...terms, loanId });
+  const offer = (loanId: string) => platform.call(staff, 'offerTerms', { ...terms, amount: null, loanId });
 
   expect(await offer(await applyForLoan(platform, sister, { amount: rubles(4_900_000) }))).toBeNull();
   const loanId = await applyForLoan(platform, borrower, { amount: rubles(500_000) });

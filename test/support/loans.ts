@@ -9,6 +9,12 @@ export async function arrangeLoan(
   { amount, ...options }: LoanOptions = {},
 ) {
   const loanId = await applyForLoan(platform, borrower, options);
-  if (amount) await platform.store.guarded((work) => work.update('loans', loanId, { amount }));
+  if (amount) {
+    await platform.store.guarded(async (work) => {
+      const { asked } = await work.need('loanFiles', loanId);
+      work.update('loans', loanId, { amount });
+      work.update('loanFiles', loanId, { asked: { ...asked, amount } });
+    });
+  }
   return publishApplication(platform, staff, borrower, loanId, options);
 }
