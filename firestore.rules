@@ -157,6 +157,12 @@ service cloud.firestore {
     match /creditMemos/{id} {
       allow read: if holds(['credit']);
     }
+    match /borrowerStatements/{uid} {
+      allow read: if isOwner(uid) || holds(['credit']);
+    }
+    match /statementAnalyses/{id} {
+      allow read: if holds(['credit']);
+    }
     match /loanAccounts/{id} {
       allow read: if isOwner(get(/databases/$(database)/documents/loans/$(id)).data.borrowerId) || isStaff();
     }

@@ -33,6 +33,7 @@ import type { Restructuring } from './servicing/restructuring';
 import type { AuditEntry } from './staff/auditEntry';
 import type { Operator, StaffMember } from './staff/model';
 import type { PlatformStats } from './stats/model';
+import type { BorrowerStatements, StatementAnalysis } from './underwriting/model';
 import type { Wallet } from './wallet/model';
 import type { WorkingCalendar } from './workingDays';
 
@@ -60,6 +61,8 @@ export interface Documents {
   loans: Loan;
   loanFiles: LoanFile;
   creditMemos: CreditMemo;
+  borrowerStatements: BorrowerStatements;
+  statementAnalyses: StatementAnalysis;
   reservations: Reservation;
   autoInvestSettings: AutoInvestSettings;
   loanJournals: LoanJournal;

@@ -15,3 +15,4 @@ export * from './portfolio';
 export * from './servicing';
 export * from './sharedDetails';
 export * from './staff';
+export * from './underwriting';

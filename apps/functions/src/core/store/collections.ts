@@ -87,6 +87,8 @@ interface ServerDocuments {
   migrations: MigrationProgress;
   /** From before format 4, which copies each into `approvals`. */
   bankDetailsApprovals: Approval & { bank: BankDetails };
+  /** What is kept of a borrower's statement, by its file's id: gzipped JSON in base64. */
+  statementDigests: { id: string; packed: string };
   contracts: SignedContract;
   /** By a digest of the clauses, so each wording is stored once and never changes. */
   contractTexts: { id: string; clauses: Record<Language, { heading: string; text: string }[]> };
