@@ -2,6 +2,7 @@ import { defineStrings } from '@lepta/ui';
 
 export const shellStrings = defineStrings('shell', {
   ru: {
+    clearSearch: 'Очистить поиск',
     offline: 'Нет связи',
     unreachable: 'Сервер не отвечает',
     dataAge: 'Данные обновлены {{age}}',
@@ -31,6 +32,7 @@ export const shellStrings = defineStrings('shell', {
     },
   },
   en: {
+    clearSearch: 'Clear the search',
     offline: 'You are offline',
     unreachable: 'The server is not responding',
     dataAge: 'Data updated {{age}}',

@@ -1,5 +1,12 @@
-import { isFiltered, LOAN_LIMITS, RATINGS, reservationId, type LoanFilter } from '@lepta/domain';
-import type { DocumentSpec, Filter, ListSpec } from '../specs';
+import {
+  isFiltered,
+  LOAN_LIMITS,
+  RATINGS,
+  reservationId,
+  type LoanFilter,
+  type LoanSort,
+} from '@lepta/domain';
+import type { DocumentSpec, Filter, ListSpec, Order } from '../specs';
 import { NEWEST_FIRST } from './clauses';
 
 /** A filter that is left open takes its widest bounds, so one index serves every combination. */
@@ -10,10 +17,17 @@ const conditionsOf = ({ ratings, minRate, maxRate, maxTermMonths }: LoanFilter):
   ['termMonths', '<=', maxTermMonths ?? LOAN_LIMITS.termMonths.max],
 ];
 
-export const openLoans = (filter: LoanFilter): ListSpec<'loans'> => ({
+const ORDERS: Record<LoanSort, Order<'loans'>> = {
+  closing: ['fundraisingEndsAt', 'asc'],
+  newest: ['publishedAt', 'desc'],
+  rate: ['rate', 'desc'],
+  term: ['termMonths', 'asc'],
+};
+
+export const openLoans = (filter: LoanFilter, sort: LoanSort = 'closing'): ListSpec<'loans'> => ({
   collection: 'loans',
   where: [['status', '==', 'fundraising'], ...(isFiltered(filter) ? conditionsOf(filter) : [])],
-  orderBy: [['fundraisingEndsAt', 'asc']],
+  orderBy: [ORDERS[sort]],
 });
 
 export const reservationIn = (loanId: string, investorId: string): DocumentSpec<'reservations'> => ({

@@ -27,3 +27,6 @@ export const ANY_LOAN: LoanFilter = { ratings: [], minRate: null, maxRate: null,
 
 export const isFiltered = ({ ratings, ...bounds }: LoanFilter): boolean =>
   ratings.length > 0 || Object.values(bounds).some((bound) => bound !== null);
+
+export const LOAN_SORTS = ['closing', 'newest', 'rate', 'term'] as const;
+export type LoanSort = (typeof LOAN_SORTS)[number];

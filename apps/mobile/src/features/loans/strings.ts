@@ -3,7 +3,14 @@ import { defineStrings } from '@lepta/ui';
 export const loansStrings = defineStrings('openLoans', {
   ru: {
     title: 'Займы',
-    subtitle: 'Сначала те, что скоро закроются',
+    search: 'Заёмщик или цель займа',
+    sort: {
+      title: 'Сортировка',
+      closing: 'Сначала те, что скоро закроются',
+      newest: 'Сначала новые',
+      rate: 'Сначала с высокой ставкой',
+      term: 'Сначала с коротким сроком',
+    },
     perYear: 'годовых',
     term: 'срок',
     progress: 'Ход сбора',
@@ -16,6 +23,8 @@ export const loansStrings = defineStrings('openLoans', {
       filtered: 'Измените или сбросьте фильтры.',
       unfiltered: 'Новые появятся здесь. Автоинвест может вкладывать в них за вас.',
       autoInvest: 'Настроить',
+      notFound: 'Ничего не нашлось',
+      searched: 'Ищем среди открытых займов. Проверьте запрос или введите начало слова.',
     },
     filters: {
       title: 'Фильтры',
@@ -35,7 +44,14 @@ export const loansStrings = defineStrings('openLoans', {
   },
   en: {
     title: 'Loans',
-    subtitle: 'Those closing soonest come first',
+    search: 'Borrower or purpose',
+    sort: {
+      title: 'Sort',
+      closing: 'Closing soonest first',
+      newest: 'Newest first',
+      rate: 'Highest rate first',
+      term: 'Shortest term first',
+    },
     perYear: 'a year',
     term: 'term',
     progress: 'Funding progress',
@@ -48,6 +64,8 @@ export const loansStrings = defineStrings('openLoans', {
       filtered: 'Change or reset the filters.',
       unfiltered: 'New ones will appear here. Auto-invest can invest in them for you.',
       autoInvest: 'Set it up',
+      notFound: 'Nothing found',
+      searched: 'Only open loans are searched. Check the spelling, or type the start of a word.',
     },
     filters: {
       title: 'Filters',

@@ -1,6 +1,6 @@
-import { ChoiceChips, IconButton, TextField, useFormat, useStrings } from '@lepta/ui';
+import { ChoiceChips, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { ListScreen } from '@/components';
+import { ListScreen, SearchBox } from '@/components';
 import type { HoldingGroup, HoldingGroupName } from './holdingGroups';
 import { HoldingRow } from './HoldingRow';
 import { portfolioStrings } from './strings';
@@ -35,20 +35,7 @@ export function PortfolioPositions({
       header={
         <>
           {children}
-          <TextField
-            compact
-            label={t('search.label')}
-            icon="magnify"
-            inputMode="search"
-            maxLength={100}
-            value={search}
-            onChangeText={setSearch}
-            suffix={
-              search !== '' && (
-                <IconButton plain icon="close" label={t('search.clear')} onPress={() => setSearch('')} />
-              )
-            }
-          />
+          <SearchBox label={t('search.label')} value={search} onChange={setSearch} />
           {!searching && (
             <ChoiceChips scroll label={t('groupLabel')} options={options} value={open} onChange={onOpen} />
           )}

@@ -36,7 +36,6 @@ export const portfolioStrings = defineStrings('portfolio', {
     returned: 'Всего получено',
     search: {
       label: 'Поиск по заёмщику',
-      clear: 'Очистить поиск',
       none: 'Таких позиций нет',
       noneHint: 'Проверьте название заёмщика или оставьте начало одного слова.',
     },
@@ -116,7 +115,6 @@ export const portfolioStrings = defineStrings('portfolio', {
     returned: 'Received in all',
     search: {
       label: 'Search by borrower',
-      clear: 'Clear the search',
       none: 'No such positions',
       noneHint: 'Check the borrower’s name, or type just the start of one word.',
     },

@@ -1,12 +1,13 @@
-import { openLoans, usePagedList } from '@lepta/client';
-import { ANY_LOAN, isFiltered, isPublished, isRaising } from '@lepta/domain';
+import { ANY_LOAN, isFiltered, keywordsOf, type LoanSort } from '@lepta/domain';
 import { useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { ListScreen } from '@/components';
+import { ListScreen, SearchBox } from '@/components';
 import { LoanCard } from '@/features/loans/LoanCard';
 import { LoanFilters } from '@/features/loans/LoanFilters';
+import { LoanSortButton } from '@/features/loans/LoanSortButton';
 import { loansStrings } from '@/features/loans/strings';
+import { useOpenLoans } from '@/features/loans/useOpenLoans';
 import { useNow } from '@/hooks';
 
 export function LoansScreen(): ReactNode {
@@ -14,24 +15,37 @@ export function LoansScreen(): ReactNode {
   const { navigate } = useNavigation();
   const now = useNow();
   const [filter, setFilter] = useState(ANY_LOAN);
-  const loans = usePagedList(openLoans(filter));
+  const [sort, setSort] = useState<LoanSort>('closing');
+  const [search, setSearch] = useState('');
+  const keywords = keywordsOf(search);
+  const loans = useOpenLoans({ filter, sort, keywords }, now);
+  const unfiltered =
+    keywords.length > 0
+      ? { title: t('empty.notFound'), hint: t('empty.searched') }
+      : {
+          title: t('empty.none'),
+          hint: t('empty.unfiltered'),
+          action: { title: t('empty.autoInvest'), onPress: () => navigate('AutoInvest') },
+        };
   const advice = isFiltered(filter)
     ? {
         title: t('empty.noMatch'),
         hint: t('empty.filtered'),
         action: { title: t('filters.reset'), onPress: () => setFilter(ANY_LOAN) },
       }
-    : {
-        title: t('empty.none'),
-        hint: t('empty.unfiltered'),
-        action: { title: t('empty.autoInvest'), onPress: () => navigate('AutoInvest') },
-      };
+    : unfiltered;
   return (
     <ListScreen
       title={t('title')}
-      subtitle={t('subtitle')}
-      header={<LoanFilters filter={filter} onChange={setFilter} />}
-      list={{ ...loans, data: loans.data?.filter(isPublished).filter((loan) => isRaising(loan, now)) }}
+      subtitle={t(`sort.${sort}`)}
+      actions={<LoanSortButton sort={sort} onChange={setSort} />}
+      header={
+        <>
+          <SearchBox label={t('search')} value={search} onChange={setSearch} />
+          <LoanFilters filter={filter} onChange={setFilter} />
+        </>
+      }
+      list={loans}
       renderItem={(loan) => <LoanCard loan={loan} now={now} />}
       empty={{ icon: 'briefcase-search-outline', ...advice }}
     />
