@@ -1,4 +1,5 @@
 export * from './awaitedCode';
+export { BorrowerNamesContext, withBorrowerNames, type BorrowerNames } from './borrowerNames';
 export * from './client';
 export * from './ClientProvider';
 export * from './commandHooks';

@@ -5,24 +5,15 @@ import {
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Firestore } from 'firebase/firestore';
+import { useNamed } from './borrowerNames';
 import { useClient } from './ClientProvider';
-import { cursorAfter, readCount, readDocument, readList, readSum, type Cursor } from './readers';
+import { documentQuery } from './documentQuery';
+import { cursorAfter, readCount, readList, readSum, type Cursor } from './readers';
 import { PAGE_SIZE, type AnyListSpec, type DocumentSpec, type Field, type ListSpec } from './specs';
 
 const RECOUNT_EVERY = 30 * SECOND;
-
-export const documentQuery = <Name extends CollectionName>(
-  firestore: Firestore,
-  spec: DocumentSpec<Name> | null,
-): UseQueryOptions<Documents[Name] | null> => ({
-  queryKey: ['document', spec],
-  queryFn: spec ? () => readDocument(firestore, spec) : skipToken,
-  staleTime: spec?.fixed ? Infinity : 0,
-});
 
 // Each hook takes null for "not yet", and stays pending.
 
@@ -31,7 +22,7 @@ export function useDocument<Name extends CollectionName>(
   spec: DocumentSpec<Name> | null,
 ): UseQueryResult<Documents[Name] | null> {
   const { firestore } = useClient();
-  return useQuery(documentQuery(firestore, spec));
+  return useNamed(useQuery(documentQuery(firestore, spec)));
 }
 
 /** A live list that is short by nature or by its limit. */
@@ -39,7 +30,9 @@ export function useList<Name extends CollectionName>(
   spec: ListSpec<Name> | null,
 ): UseQueryResult<Documents[Name][]> {
   const { firestore } = useClient();
-  return useQuery({ queryKey: ['list', spec], queryFn: spec ? () => readList(firestore, spec) : skipToken });
+  return useNamed(
+    useQuery({ queryKey: ['list', spec], queryFn: spec ? () => readList(firestore, spec) : skipToken }),
+  );
 }
 
 /** `data` holds the items of all the pages loaded so far. */
@@ -53,7 +46,7 @@ export function usePagedList<Name extends CollectionName>(
 ): PagedList<Documents[Name]> {
   const { firestore } = useClient();
   const spec = list && { limit: PAGE_SIZE, ...list };
-  return useInfiniteQuery({
+  const pages = useInfiniteQuery({
     queryKey: ['pages', spec],
     queryFn: spec ? ({ pageParam }) => readList(firestore, spec, pageParam) : skipToken,
     initialPageParam: null as Cursor,
@@ -63,6 +56,7 @@ export function usePagedList<Name extends CollectionName>(
     },
     select: flatten<Documents[Name]>,
   });
+  return useNamed(pages);
 }
 
 /** Firestore cannot listen to a count or a sum, so it is read again on a timer and after each command. */

@@ -2,8 +2,8 @@ import type { Position, ScheduledPosition, StoredSchedule } from '@lepta/domain'
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useClient } from './ClientProvider';
+import { documentQuery } from './documentQuery';
 import { scheduleUnder, type OnSchedule } from './queries';
-import { documentQuery } from './readHooks';
 
 type Read<Data> = Pick<UseQueryResult<Data>, 'data' | 'isError' | 'isPaused'> & { refetch(): unknown };
 

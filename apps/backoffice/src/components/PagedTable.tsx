@@ -1,4 +1,4 @@
-import { readList, useClient, useCount, usePagedList, type ListSpec } from '@lepta/client';
+import { readList, useClient, useCount, usePagedList, withBorrowerNames, type ListSpec } from '@lepta/client';
 import type { CollectionName, Documents } from '@lepta/domain';
 import {
   Heading,
@@ -45,7 +45,9 @@ export function PagedTable<Name extends CollectionName>({
   const pages = usePagedList(list);
   const total = useCount(pages.hasNextPage ? list : null).data;
   const readAll =
-    list && pages.data?.length ? () => readList(firestore, { ...list, limit: undefined }) : null;
+    list && pages.data?.length
+      ? async () => withBorrowerNames(firestore, await readList(firestore, { ...list, limit: undefined }))
+      : null;
   return (
     <Stack>
       <TableBar csvName={csvName} columns={[...table.columns, ...csvOnly]} rows={readAll}>

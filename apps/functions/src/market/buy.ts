@@ -37,7 +37,7 @@ import type { Work } from '../core/store/work';
 import { requireSettledLoan } from './offers';
 
 async function positionOnOffer(work: Work, offer: MarketOffer, buyer: User): Promise<Position> {
-  const { positionId, sellerId, loanId, companyName } = offer;
+  const { positionId, sellerId, loanId } = offer;
   if (offer.status !== 'open') refuse({ reason: 'offer-unavailable' });
   await work.load([
     ['users', sellerId],
@@ -50,7 +50,8 @@ async function positionOnOffer(work: Work, offer: MarketOffer, buyer: User): Pro
   if (standingRefusal(seller) || heldUntil(seller, work.now)) refuse({ reason: 'offer-unavailable' });
   const position = await work.need('positions', positionId);
   await requireSettledLoan(work, position);
-  if (isInstallmentDue(position, work.today)) refuse({ reason: 'installment-unpaid', companyName });
+  if (isInstallmentDue(position, work.today))
+    refuse({ reason: 'installment-unpaid', companyName: position.companyName });
   if (sellerId === buyer.id) refuse({ reason: 'own-offer' });
   if (await isOwnLoan(work, loanId, buyer)) refuse({ reason: 'own-loan' });
   return position;
@@ -79,7 +80,7 @@ async function signAssignment(work: Work, bought: Position): Promise<void> {
 
 /** Drafts both sides of the trade, and returns the id of the buyer's position. */
 async function trade(work: Work, offer: MarketOffer, position: Position, buyerId: string): Promise<string> {
-  const { positionId, sellerId, loanId, companyName } = offer;
+  const { positionId, sellerId, loanId } = offer;
   const schedule = await scheduleOf(work, position);
   const sale = saleOf(position, schedule, offer, work.today);
   const bought = buyPosition(position, sale, { id: newId(), investorId: buyerId, createdAt: work.now });
@@ -91,7 +92,7 @@ async function trade(work: Work, offer: MarketOffer, position: Position, buyerId
   work.update('marketOffers', offer.id, { status: 'sold', proceeds, closedAt: work.now });
   work.add('wallets', buyerId, { investedByYear: { [yearOf(work.today)]: amount } });
 
-  const about = { loanId, companyName, positionId };
+  const about = { loanId, companyName: position.companyName, positionId };
   post(work, {
     ...about,
     positionId: bought.id,

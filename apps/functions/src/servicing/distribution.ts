@@ -14,6 +14,7 @@ import {
   type Schedule,
   type StepTask,
 } from '@lepta/domain';
+import { borrowerName } from '../core/borrowerName';
 import type { JobHandler, JobOf } from '../core/jobs/handler';
 import { walkJob } from '../core/jobs/walkJob';
 import { post } from '../core/ledger/post';
@@ -134,7 +135,7 @@ export const distribute: JobHandler<StepTask> = async (context, job) => {
   const records = context.store.scratch();
   const loan = await records.need('loans', loanId);
   assert(isIssued(loan));
-  const shared = loanPartOf(loan);
+  const shared = loanPartOf({ ...loan, companyName: await borrowerName(records, loan) });
   const versions = await versionsOf(records, job.task);
   return walkJob(context, job, {
     collection: 'positions',
@@ -143,7 +144,7 @@ export const distribute: JobHandler<StepTask> = async (context, job) => {
     describe: (own) => ({
       userId: own.investorId,
       loanId,
-      name: loan.companyName,
+      name: shared.companyName,
       held: () => heldFor({ ...own, ...shared }, step, context.today),
     }),
     apply(work, positions) {

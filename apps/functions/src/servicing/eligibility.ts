@@ -7,6 +7,7 @@ import {
   type Loan,
   type LoanFile,
 } from '@lepta/domain';
+import { borrowerName } from '../core/borrowerName';
 import { standingRefusal } from '../core/commands/authorise';
 import type { Work } from '../core/store/work';
 
@@ -49,7 +50,8 @@ export async function requireEligibleBorrower(work: Work, loan: Loan): Promise<v
   for (const { id, reference } of files) {
     const other = await work.need('loans', id);
     const debt = badDebtOn(other, work.today);
-    const names = { borrower: loan.companyName, debtor: other.companyName };
-    if (debt) refuse({ reason: 'borrower-in-debt', debt, ...names, reference });
+    if (!debt) continue;
+    const names = { borrower: await borrowerName(work, loan), debtor: await borrowerName(work, other) };
+    refuse({ reason: 'borrower-in-debt', debt, ...names, reference });
   }
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import { refuse, type Kopecks, type Loan } from '@lepta/domain';
+import { borrowerName } from '../core/borrowerName';
 import type { Work } from '../core/store/work';
 import { isPayable } from '../transfers/ownAccount';
 import { queuePayout } from '../transfers/queuePayout';
@@ -7,7 +8,7 @@ import { queuePayout } from '../transfers/queuePayout';
 export async function requirePayoutAccount(work: Work, loan: Loan): Promise<void> {
   const { payoutAccount } = await work.need('loanFiles', loan.id);
   if (payoutAccount && !(await isPayable(work, loan.borrowerId, payoutAccount)))
-    refuse({ reason: 'payee-account-unfit', payee: loan.companyName });
+    refuse({ reason: 'payee-account-unfit', payee: await borrowerName(work, loan) });
 }
 
 export async function payBorrower(
@@ -22,7 +23,7 @@ export async function payBorrower(
     companyInn,
   } = await work.need('loanFiles', loan.id);
   assert(payoutAccount, 'A loan is published only once its borrower has named an account');
-  const payee = { ...payoutAccount, name: loan.companyName, inn: companyInn };
+  const payee = { ...payoutAccount, name: await borrowerName(work, loan), inn: companyInn };
   return queuePayout(work, {
     kind,
     amount,

@@ -1,4 +1,12 @@
-import { refusalOf, useClient, useConnection, useDocument, userById, useSession } from '@lepta/client';
+import {
+  BorrowerNamesContext,
+  refusalOf,
+  useClient,
+  useConnection,
+  useDocument,
+  userById,
+  useSession,
+} from '@lepta/client';
 import {
   BalancesHiddenContext,
   commonStrings,
@@ -13,6 +21,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { CentredPage } from '@/components/CentredPage';
 import { HeaderBannersContext } from '@/components/ScreenFrame';
 import { shellStrings } from '@/components/strings';
+import { useBorrowerNames } from '@/features/identity/useBorrowerNames';
 import { LostAnswerBanner } from '@/features/money/LostAnswerBanner';
 import { OfflineBanner } from '@/features/offline/OfflineBanner';
 import { SignOutButton } from '@/features/profile/SignOutButton';
@@ -46,6 +55,7 @@ function SessionScreens(): ReactNode {
   const me = useDocument(userId ? userById(userId) : null);
   const [preferences] = usePreferences();
   const online = useConnection() === 'online';
+  const borrowerNames = useBorrowerNames(me.data);
   useMessageLanguage();
   useSendChoices();
 
@@ -63,7 +73,9 @@ function SessionScreens(): ReactNode {
     return (
       <MeContext value={me.data ?? null}>
         <BalancesHiddenContext value={preferences?.hideBalances ?? false}>
-          <ScreenStack audience={known ?? 'guest'} />
+          <BorrowerNamesContext value={borrowerNames}>
+            <ScreenStack audience={known ?? 'guest'} />
+          </BorrowerNamesContext>
         </BalancesHiddenContext>
       </MeContext>
     );

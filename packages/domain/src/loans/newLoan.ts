@@ -1,6 +1,7 @@
 import { businessIdOf } from '../businesses/model';
 import type { Instant } from '../calendar';
 import type { Company } from '../identity/model';
+import { publicName } from '../identity/proprietor';
 import type { Loan } from './model';
 
 /** A draft, which staff have yet to see. */
@@ -14,7 +15,7 @@ export const newLoan = (
   companyId: company.id,
   borrowerId: company.ownerUserId,
   businessId: businessIdOf(company),
-  companyName: company.name,
+  companyName: publicName(company.name),
   ...request,
   status: 'draft',
   rate: null,

@@ -1,3 +1,5 @@
+import { SOLE_PROPRIETOR } from '../identity/proprietor';
+
 /** A form comes before any that it contains. */
 const LEGAL_FORMS = Object.entries({
   'общество с ограниченной ответственностью': 'ООО',
@@ -26,4 +28,6 @@ const LEGAL_FORMS = Object.entries({
 
 /** A name for a list or a title, with its legal form as initials. Papers and payment orders take the whole name. */
 export const shortCompanyName = (name: string): string =>
-  LEGAL_FORMS.reduce((text, { spelt, initials }) => text.replace(spelt, `$1${initials}`), name);
+  name === SOLE_PROPRIETOR
+    ? name
+    : LEGAL_FORMS.reduce((text, { spelt, initials }) => text.replace(spelt, `$1${initials}`), name);

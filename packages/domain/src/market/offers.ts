@@ -1,4 +1,5 @@
 import { moscowDay, type Day, type Instant } from '../calendar';
+import { publicName } from '../identity/proprietor';
 import type { Percent } from '../money';
 import type { Claim, Position } from '../portfolio/model';
 import { standingOf, type Standing } from '../servicing/holders';
@@ -31,7 +32,8 @@ export function newOffer(
     id,
     positionId: position.id,
     sellerId: position.investorId,
-    ...{ loanId, businessId, companyName, rating, macroRating, terms, lo, hi },
+    ...{ loanId, businessId, rating, macroRating, terms, lo, hi },
+    companyName: publicName(companyName),
     ...asking,
     ...offerFigures(position, schedule, asking.pricePercent, moscowDay(now)),
     status: 'open',

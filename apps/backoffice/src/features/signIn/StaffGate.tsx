@@ -1,8 +1,9 @@
-import { staffMember, useClient, useDocument, useSession } from '@lepta/client';
+import { BorrowerNamesContext, staffMember, useClient, useDocument, useSession } from '@lepta/client';
 import {
   Banner,
   Button,
   Card,
+  clientStrings,
   Heading,
   LanguageSwitch,
   Logo,
@@ -13,7 +14,7 @@ import {
   ThemeSwitch,
   useStrings,
 } from '@lepta/ui';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { saveTheme } from '../../hooks/useSavedTheme';
 import { SignedInStaffContext } from '../../hooks/useStaff';
@@ -28,9 +29,15 @@ export function StaffGate({ children }: { children: ReactNode }): ReactNode {
   const { userId } = useSession();
   const member = useDocument(userId ? staffMember(userId) : null);
   const ended = useSessionEnd(member.data);
+  const otherwise = useStrings(clientStrings)('proprietor');
+  const names = useMemo(() => ({ source: 'companies', otherwise }) as const, [otherwise]);
 
   if (member.data?.roles.length)
-    return <SignedInStaffContext value={member.data}>{children}</SignedInStaffContext>;
+    return (
+      <SignedInStaffContext value={member.data}>
+        <BorrowerNamesContext value={names}>{children}</BorrowerNamesContext>
+      </SignedInStaffContext>
+    );
   return (
     <ScrollView role="main" contentContainerStyle={styles.page}>
       {userId === undefined || member.isLoading ? (

@@ -7,6 +7,7 @@ import {
   type PaymentTarget,
   type Refusal,
 } from '@lepta/domain';
+import { borrowerName } from '../../core/borrowerName';
 import { post } from '../../core/ledger/post';
 import { notify } from '../../core/messaging/notify';
 import { receiveRepayment } from '../../servicing/payments';
@@ -32,7 +33,8 @@ export async function examineTarget(
     };
   }
   const loan = await work.need('loans', id);
-  return { target: { kind, id, name: loan.companyName }, refusal: repaymentRefusal(loan, date, work.today) };
+  const name = await borrowerName(work, loan);
+  return { target: { kind, id, name }, refusal: repaymentRefusal(loan, date, work.today) };
 }
 
 export async function needTarget(work: Work, wanted: Wanted, date: Day): Promise<PaymentTarget> {

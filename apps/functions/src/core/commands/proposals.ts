@@ -8,6 +8,7 @@ import {
   type Proposal,
   type SecondedCommand,
 } from '@lepta/domain';
+import { borrowerName } from '../borrowerName';
 import { derivedId, newId } from '../store/ids';
 import type { Work } from '../store/work';
 import type { Subject } from '../subject';
@@ -45,7 +46,8 @@ export const proposing =
       close(work, earlier.id, 'lapsed', caller);
     }
 
-    const record = { command, input, subjectId: subject.id, subjectName: subject.name, basis, before, after };
+    const subjectName = await borrowerName(work, { id: subject.id, companyName: subject.name });
+    const record = { command, input, subjectId: subject.id, subjectName, basis, before, after };
     const approval = {
       ...record,
       id: newId(),

@@ -8,6 +8,7 @@ import {
   type Proposal,
 } from '@lepta/domain';
 import type { DocumentData } from 'firebase-admin/firestore';
+import { borrowerName } from '../borrowerName';
 import type { StoredName } from '../store/collections';
 import type { Seen, Work } from '../store/work';
 import { briefJson } from './brief';
@@ -123,9 +124,12 @@ export async function factsOf(
   const { input, ids, records, proposal } = action;
   const { clients, loanIds } = await ownersOf(work, records);
   const proposed = proposal && { collection: 'approvals', id: proposal.id, name: proposal.subjectName };
+  const record = mainRecord(records);
+  if (record?.collection === 'loans')
+    record.name = await borrowerName(work, { id: record.id, companyName: record.name });
   return {
     subjects: [...new Set([...ids, ...loanIds, ...clients.map(({ id }) => id)])],
-    record: mainRecord(records) ?? proposed,
+    record: record ?? proposed,
     clients: clients.slice(0, NAMED_CLIENTS).map((user) => ({ id: user.id, name: nameOfClient(user) })),
     clientCount: clients.length,
     amount: amountOf(proposal?.input ?? input, records),
