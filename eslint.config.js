@@ -25,6 +25,7 @@ const SERVER = [
   'transfers',
   'portfolio',
   'papers',
+  'businesses',
   'migrations',
   'investing',
   'autoInvest',
@@ -53,7 +54,7 @@ const oneWay = (parent, folders, shared = []) =>
 /** The phone app's features, lowest first. A feature imports only from the rows before its own. */
 const phoneFeatures = [
   ['auth', 'identity', 'lock', 'myLoan', 'notifications', 'offline', 'portfolio', 'stats'],
-  ['history', 'money', 'update'],
+  ['business', 'history', 'money', 'update'],
   ['documents', 'loans', 'wallet', 'yearlyLimit'],
   ['application', 'autoInvest', 'loanDetail', 'market', 'positionDetail', 'profile', 'schedule'],
   ['home', 'rescheduling'],

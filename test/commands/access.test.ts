@@ -62,6 +62,7 @@ const ALLOWED: Record<string, CommandName[]> = {
   'admin credit': [
     'askBorrower',
     'saveMemo',
+    'borrowerRecords',
     'offerTerms',
     'rejectApplication',
     'publishLoan',

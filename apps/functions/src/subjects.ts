@@ -3,6 +3,7 @@ import { audit } from './audit';
 import { auth } from './auth';
 import { autoInvest } from './autoInvest';
 import { bank } from './bank';
+import { businesses } from './businesses';
 import { directory } from './directory';
 import { identity } from './identity';
 import { investing } from './investing';
@@ -21,6 +22,7 @@ export const subjects = [
   staff,
   account,
   papers,
+  businesses,
   loans,
   investing,
   autoInvest,

@@ -68,6 +68,8 @@ class AllRecords implements Records {
 /** The rest of what the checks read. It is fetched beside the owners, to save round trips. */
 const OTHERS: StoredName[] = [
   'schedules',
+  'businesses',
+  'businessMarks',
   'calendar',
   'jobQueues',
   'houseAccounts',

@@ -1,4 +1,5 @@
 import { loanQueue, type Loan } from '@lepta/domain';
+import { recordLoan } from '../businesses/record';
 import { commitEach } from '../core/jobs/commitEach';
 import { enqueue } from '../core/jobs/handler';
 import { notify, notifyAndSend } from '../core/messaging/notify';
@@ -8,17 +9,22 @@ import { overHeldReservations } from './heldReservations';
 import { release } from './reservations';
 
 /** Cancels a loan that has not been issued, which `work` must have read. A job refunds its investors. */
-export function cancelLoan(work: Work, loan: Loan, because: NonNullable<Loan['cancelledBecause']>): void {
+export async function cancelLoan(
+  work: Work,
+  loan: Loan,
+  because: NonNullable<Loan['cancelledBecause']>,
+): Promise<void> {
   const { id: loanId, borrowerId, companyName } = loan;
   work.update('loans', loanId, { status: 'cancelled', cancelledBecause: because });
+  await recordLoan(work, loanId);
   if (because !== 'withdrawn')
     notifyAndSend(work, borrowerId, { kind: 'loan-cancelled', loanId, companyName });
   if (loan.raised > 0) enqueue(work, loanQueue(loanId), { kind: 'refund', loanId }, loan.investorsCount);
 }
 
 /** Any investor reads the loan, so the reason goes in its file, for the borrower. */
-export function cancelByStaff(work: Work, loan: Loan, cancelReason: string): void {
-  cancelLoan(work, loan, 'staff');
+export async function cancelByStaff(work: Work, loan: Loan, cancelReason: string): Promise<void> {
+  await cancelLoan(work, loan, 'staff');
   work.update('loanFiles', loan.id, { cancelReason });
 }
 
@@ -42,7 +48,7 @@ export const cancelUnfundedLoans: Sweep = {
         .orderBy('fundraisingEndsAt'),
       async (work, { id }) => {
         const loan = await work.need('loans', id);
-        if (loan.status === 'fundraising') cancelLoan(work, loan, 'deadline');
+        if (loan.status === 'fundraising') await cancelLoan(work, loan, 'deadline');
       },
     ),
 };

@@ -1,4 +1,5 @@
 import { loanQueue, type Reservation } from '@lepta/domain';
+import { recordLoan } from '../businesses/record';
 import { enqueue } from '../core/jobs/handler';
 import { notify } from '../core/messaging/notify';
 import { derivedId } from '../core/store/ids';
@@ -8,6 +9,7 @@ import { overHeldReservations } from './heldReservations';
 export async function markFunded(work: Work, loanId: string): Promise<void> {
   const { borrowerId, companyName, investorsCount } = await work.need('loans', loanId);
   work.update('loans', loanId, { status: 'funded', fundedAt: work.now });
+  await recordLoan(work, loanId);
   notify(work, borrowerId, { kind: 'loan-funded', loanId, companyName });
   enqueue(work, loanQueue(loanId), { kind: 'announce-funding', loanId }, investorsCount);
 }

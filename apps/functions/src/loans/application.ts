@@ -62,6 +62,6 @@ export const applyForLoan: Handler<'applyForLoan'> = async (work, { declared, ..
 };
 
 export const withdrawApplication: Handler<'withdrawApplication'> = async (work, { loanId }, caller) => {
-  cancelLoan(work, underReview(await ownLoan(work, loanId, caller.id)), 'withdrawn');
+  await cancelLoan(work, underReview(await ownLoan(work, loanId, caller.id)), 'withdrawn');
   return null;
 };

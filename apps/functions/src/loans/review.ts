@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   fundraisingDeadline,
+  isRated,
   macroOf,
   refuse,
   SOLE_DEBT_LIMIT,
@@ -9,6 +10,8 @@ import {
   type Loan,
 } from '@lepta/domain';
 import { autoInvestInLoan } from '../autoInvest/triggers';
+import { describeBusiness } from '../businesses/describe';
+import { recordLoan } from '../businesses/record';
 import type { Handler } from '../core/commands/handlers';
 import { notify, notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
@@ -84,13 +87,12 @@ export const rejectApplication: Handler<'rejectApplication'> = async (work, { lo
 
 export const publishLoan: Handler<'publishLoan'> = async (work, { loanId, lastDay }) => {
   const loan = underReview(await work.need('loans', loanId));
-  if (stageOf(loan) !== 'accepted') refuse({ reason: 'terms-not-accepted' });
+  if (!isRated(loan) || stageOf(loan) !== 'accepted') refuse({ reason: 'terms-not-accepted' });
   await requireEligibleBorrower(work, loan);
-  work.update('loans', loanId, {
-    status: 'fundraising',
-    publishedAt: work.now,
-    fundraisingEndsAt: fundraisingDeadline(work.now, lastDay),
-  });
+  const raising = { publishedAt: work.now, fundraisingEndsAt: fundraisingDeadline(work.now, lastDay) };
+  work.update('loans', loanId, { status: 'fundraising', ...raising });
+  await describeBusiness(work, { ...loan, ...raising });
+  await recordLoan(work, loanId);
   tellBorrower(work, loan, 'loan-published');
   autoInvestInLoan(work, loanId);
   return null;
@@ -99,6 +101,6 @@ export const publishLoan: Handler<'publishLoan'> = async (work, { loanId, lastDa
 export const stopFundraising: Handler<'stopFundraising'> = async (work, { loanId, reason }) => {
   const loan = await work.need('loans', loanId);
   if (loan.status !== 'fundraising') refuse({ reason: 'loan-not-raising' });
-  cancelByStaff(work, loan, reason);
+  await cancelByStaff(work, loan, reason);
   return null;
 };

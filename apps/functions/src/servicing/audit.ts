@@ -1,7 +1,9 @@
 import assert from 'node:assert';
 import {
+  conductOf,
   eventsOfKind,
   isIssued,
+  isPublished,
   partsGiven,
   receivedBefore,
   reviseLoan,
@@ -12,6 +14,7 @@ import {
   type LoanJournal,
   type StoredSchedule,
 } from '@lepta/domain';
+import { auditRecord } from '../businesses/audit';
 import { sumsByKey, type AuditChecks, type Records } from '../core/ledger/differences';
 import { readCalendar, scheduleKey } from '../portfolio/schedules';
 
@@ -31,7 +34,7 @@ const schedulesOf = (records: Records, { id: loanId, servicing }: IssuedLoan): P
     }),
   );
 
-/** Replays a loan: its figures, its account and its rows must be what its events give. */
+/** Replays a loan: its figures, its account, its rows and its borrower's record must be what its events give. */
 export const auditLoans: AuditChecks = {
   async loan(records, compare, id) {
     const [loan, journal, account, rows] = await Promise.all([
@@ -42,6 +45,7 @@ export const auditLoans: AuditChecks = {
     ]);
     compare('loanAccount', `loanAccounts/${id}.balance`, account?.balance, journal ? balanceBy(journal) : 0);
     compare('installments', `repayments of ${id}.count`, rows.length, journal?.rows);
+    if (loan && isPublished(loan) && !isIssued(loan)) await auditRecord(records, compare, loan);
     if (!journal?.revisedOn) return;
 
     assert(loan && isIssued(loan), `loans/${id} has a journal, and is not issued`);
@@ -54,5 +58,6 @@ export const auditLoans: AuditChecks = {
       sumsByKey(installments.map((row) => [row.status, totalOf(row)])),
     );
     compare('installments', `repayments of ${id}`, stored, rebuilt);
+    await auditRecord(records, compare, again.records.loan, conductOf(again.state, calendar));
   },
 };

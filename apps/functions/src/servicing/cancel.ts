@@ -12,6 +12,6 @@ export async function idleFundedLoan(work: Work, loanId: string): Promise<Loan> 
 }
 
 export const cancelFundedLoan: Handler<'cancelFundedLoan'> = async (work, { loanId, reason }) => {
-  cancelByStaff(work, await idleFundedLoan(work, loanId), reason);
+  await cancelByStaff(work, await idleFundedLoan(work, loanId), reason);
   return null;
 };

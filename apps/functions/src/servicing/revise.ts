@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  conductOf,
   installmentId,
   loanAccountOf,
   loanQueue,
@@ -17,6 +18,7 @@ import {
   type Revision,
   type StepTask,
 } from '@lepta/domain';
+import { recordLoan } from '../businesses/record';
 import { enqueue } from '../core/jobs/handler';
 import { post } from '../core/ledger/post';
 import { notifyAndSend } from '../core/messaging/notify';
@@ -67,7 +69,10 @@ export async function draftRevision(
   work.set('loans', loan);
   work.set('loanJournals', journal);
   for (const schedule of schedules.slice(before.schedules.length)) work.create('schedules', schedule);
-  await writeRows(work, before.journal.rows, revision);
+  await Promise.all([
+    writeRows(work, before.journal.rows, revision),
+    recordLoan(work, loanId, conductOf(revision.state, records.calendar)),
+  ]);
 
   settleWithOperator(work, revision);
   if (toBorrower > 0) await payBorrower(work, loan, 'excess', toBorrower);

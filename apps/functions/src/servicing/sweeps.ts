@@ -30,7 +30,7 @@ export const cancelUnissuedLoans: Sweep = {
       const loan = await work.need('loans', id);
       if (loan.status !== 'funded' || loan.payoutId) return;
       const deadline = payoutDeadline(loan, await work.need('loanFiles', id), await readCalendar(work));
-      if (deadline !== null && deadline <= now) cancelLoan(work, loan, 'not-issued');
+      if (deadline !== null && deadline <= now) await cancelLoan(work, loan, 'not-issued');
     });
   },
 };

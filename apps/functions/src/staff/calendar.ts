@@ -1,15 +1,8 @@
-import {
-  checkCalendarYear,
-  payByDay,
-  refuse,
-  withYear,
-  type Day,
-  type Loan,
-  type WorkingCalendar,
-} from '@lepta/domain';
+import { checkCalendarYear, payByDay, refuse, withYear, type Loan, type WorkingCalendar } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { enqueue, type JobHandler } from '../core/jobs/handler';
 import { walkJob } from '../core/jobs/walkJob';
+import type { Work } from '../core/store/work';
 import { readCalendar, readLoanRecords } from '../portfolio/schedules';
 import { draftRevision } from '../servicing/revise';
 
@@ -22,11 +15,14 @@ export const saveCalendarYear: Handler<'saveCalendarYear'> = async (work, entere
   return null;
 };
 
-function needsRevision({ servicing, nextDueDate }: Loan, calendar: WorkingCalendar, today: Day): boolean {
+function needsRevision(work: Work, loan: Loan, calendar: WorkingCalendar): boolean {
+  const { id, businessId, servicing, nextDueDate } = loan;
   if (!servicing || !nextDueDate) return false;
   // A sweep may be revising such a loan by the earlier calendar. Writing it here makes that sweep decide again.
-  const awaitsSweep = servicing.reviseOn !== null && servicing.reviseOn <= today;
-  return awaitsSweep || servicing.payBy !== payByDay(nextDueDate, calendar);
+  const awaitsSweep = servicing.reviseOn !== null && servicing.reviseOn <= work.today;
+  const recorded = work.peek('businesses', businessId)?.loans[id]?.unpaid ?? [];
+  const stored = [{ dueDate: nextDueDate, payBy: servicing.payBy }, ...recorded];
+  return awaitsSweep || stored.some(({ dueDate, payBy }) => payBy !== payByDay(dueDate, calendar));
 }
 
 export const movePayByDays: JobHandler<unknown> = (context, job) =>
@@ -36,8 +32,9 @@ export const movePayByDays: JobHandler<unknown> = (context, job) =>
     describe: ({ companyName }, loanId) => ({ loanId, name: companyName }),
     async apply(work, loans) {
       const calendar = await readCalendar(work);
+      await work.load(loans.map(({ businessId }) => ['businesses', businessId]));
       for (const loan of loans)
-        if (needsRevision(loan, calendar, work.today))
+        if (needsRevision(work, loan, calendar))
           await draftRevision(work, await readLoanRecords(work, loan.id), {});
     },
   });

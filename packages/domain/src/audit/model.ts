@@ -34,6 +34,7 @@ export type AuditedFigure =
   | 'loanAccount'
   | 'loanState'
   | 'installments'
+  | 'trackRecord'
   | 'unreadable';
 
 /** A stored figure that the records behind it do not explain. */

@@ -1,2 +1,4 @@
+export * from './conduct';
+export * from './contract';
 export * from './model';
 export * from './record';

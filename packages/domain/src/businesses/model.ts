@@ -1,5 +1,6 @@
-import type { Day } from '../calendar';
+import type { Day, Month } from '../calendar';
 import type { Company } from '../identity/model';
+import type { Industry, Region } from '../loans/declared';
 import type { PublishedLoan } from '../loans/model';
 import type { Kopecks } from '../money';
 
@@ -11,9 +12,9 @@ export const businessIdOf = ({ id, firstAccountId }: Pick<Company, 'id' | 'first
 export interface Conduct {
   /** Paid by their pay-by day. */
   onTime: number;
-  /** Paid after it, or unpaid when a restructuring or a default replaced them. */
+  /** Paid after it, or past it when a restructuring replaced them. */
   late: number;
-  /** The longest delay among those, in days from the due date. */
+  /** The longest delay among those, in days from the pay-by day. */
   worstDelay: number;
   /** Oldest first. */
   unpaid: { dueDate: Day; payBy: Day }[];
@@ -31,8 +32,8 @@ export interface RecordedLoan extends Pick<PublishedLoan, LoanFacts | 'principal
 /** Operating inflow and outflow by the borrower's own bank statements. No customer is named. */
 export interface Turnover {
   suppliedOn: Day;
-  /** Oldest first, as `YYYY-MM`. */
-  months: { month: string; inflow: Kopecks; outflow: Kopecks }[];
+  /** Whole months only, oldest first. */
+  months: { month: Month; inflow: Kopecks; outflow: Kopecks }[];
 }
 
 /** The borrower's page, from its first published loan on. Approved investors, staff and its owner read it. */
@@ -44,10 +45,10 @@ export interface Business {
   name: string;
   inn: string;
   ogrn: string;
-  /** When the latest loan was published. The next four fields are as they stood then. */
+  /** When the latest loan was published, which last changed all but `loans`. */
   describedOn: Day;
-  industry: string | null;
-  region: string | null;
+  industry: Industry | null;
+  region: Region | null;
   yearsInBusiness: number;
   turnover: Turnover | null;
   /** By loan id. */

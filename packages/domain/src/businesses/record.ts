@@ -12,7 +12,7 @@ export interface TrackRecord {
   onTime: number;
   /** Rounded down, so that 100% means all. Null before the first installment. */
   onTimeShare: Percent | null;
-  /** In days from the due date, as a loan's days overdue are. */
+  /** In days from the pay-by day, as a loan's days overdue are. */
   worstDelay: number;
   currentDelay: number;
   /** Outstanding principal. */
@@ -39,7 +39,7 @@ export function trackRecord(loans: readonly RecordedLoan[], today: Day): TrackRe
   const total = (part: (loan: RecordedLoan) => number | boolean): number =>
     loans.reduce((sum, loan) => sum + Number(part(loan)), 0);
   const missed = loans.flatMap(({ unpaid }) => unpaid.filter(({ payBy }) => payBy < today));
-  const currentDelay = Math.max(0, ...missed.map(({ dueDate }) => daysBetween(dueDate, today)));
+  const currentDelay = Math.max(0, ...missed.map(({ payBy }) => daysBetween(payBy, today)));
   const onTime = total((loan) => loan.onTime);
   const installments = onTime + total(({ late }) => late) + missed.length;
   return {
@@ -55,4 +55,17 @@ export function trackRecord(loans: readonly RecordedLoan[], today: Day): TrackRe
     debt: total(({ principalOutstanding }) => principalOutstanding),
     inArrears: loans.some((loan) => isBehind(markOf(loan), today)),
   };
+}
+
+export const newestLoansFirst = <Loan extends RecordedLoan>(loans: readonly Loan[]): Loan[] =>
+  [...loans].sort((one, other) => other.publishedAt - one.publishedAt);
+
+export type BorrowerMark = 'default' | 'arrears' | 'repeat';
+
+/** The one thing to say beside a loan about its borrower's other loans: the gravest. */
+export function markBeside(loanId: string, marks: BusinessMarks, today: Day): BorrowerMark | null {
+  const others = Object.entries(marks.loans).flatMap(([id, loan]) => (id === loanId ? [] : [loan]));
+  if (others.some(({ status }) => status === 'default')) return 'default';
+  if (others.some((loan) => isBehind(loan, today))) return 'arrears';
+  return others.length > 0 ? 'repeat' : null;
 }

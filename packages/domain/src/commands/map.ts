@@ -5,6 +5,7 @@ import { auditCommands } from '../audit/contract';
 import { authCommands } from '../auth/contract';
 import { autoInvestCommands } from '../autoInvest/contract';
 import { bankCommands } from '../bank/contract';
+import { businessesCommands } from '../businesses/contract';
 import { directoryCommands } from '../directory/contract';
 import { identityCommands } from '../identity/contract';
 import { investingCommands } from '../investing/contract';
@@ -25,6 +26,7 @@ export const commands = {
   ...auditCommands,
   ...accountCommands,
   ...papersCommands,
+  ...businessesCommands,
   ...loansCommands,
   ...investingCommands,
   ...autoInvestCommands,

@@ -1,5 +1,6 @@
 import type { Migration } from '../../core/formats/migration';
 import { applicationPasses } from './applications';
+import { businessPasses } from './businesses';
 import { portfolioPass } from './portfolio';
 import { sumReadReceipts } from './readMarks';
 import { quoteReturnedPayments } from './returns';
@@ -11,6 +12,7 @@ import { widenSearchKeys } from './searchKeys';
 export const format5: Migration = {
   format: 5,
   passes: [
+    ...businessPasses,
     portfolioPass,
     findTopUps,
     sumReadReceipts,
