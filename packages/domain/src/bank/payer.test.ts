@@ -63,3 +63,16 @@ test('a return’s purpose quotes what the statement has, within 210 characters'
   );
   expect(purposeOf('Имя '.repeat(70), '1'.repeat(20)).length).toBeLessThanOrEqual(210);
 });
+
+test.each([
+  ['ИП ПРИМЕРОВА АЛЕНА ТЕСТОВНА', null],
+  ['Индивидуальный предприниматель Примерова Алёна Тестовна', null],
+  ['Предприниматель Примерова Алёна Тестовна', null],
+  ['ПРИМЕРОВА АЛЕНА ТЕСТОВНА (ИП)', null],
+  ['Примерова Алёна Тестовна ИП', null],
+  ['ПАО ДЕМОБАНК//ПРИМЕРОВА АЛЕНА ТЕСТОВНА//', null],
+  ['ИП Примерова А. Т.', 'payer-unknown'],
+  ['ИП Примерова Анна Тестовна', 'not-the-owner'],
+])('a proprietor’s transfer as %s', (name, doubt) => {
+  expect(doubtAboutPayer(viaBank(name), { ...owner, name: `ИП ${owner.name}` })).toBe(doubt);
+});

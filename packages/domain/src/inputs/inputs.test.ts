@@ -129,6 +129,16 @@ reads('an OGRN', inputs.ogrnInput, [
   ['2207700000011', '!record-number'],
 ]);
 
+reads('an OGRNIP', inputs.ogrnipInput, [
+  ['321770000004127', '321770000004127'],
+  ['ОГРНИП: 3 21 77 000000412 7', '321770000004127'],
+  ['ОГРН ИП 321770000004127', '321770000004127'],
+  ['321770000004128', '!ogrnip'],
+  [`42177000000412${inputs.ogrnipControlDigit('42177000000412')}`, '!not-ogrnip'],
+  ['0'.repeat(15), '!ogrnip'],
+  ['1207700000012', '!digits:15'],
+]);
+
 const bik = '049999123';
 
 reads('a bank account', inputs.bankAccountInput, [

@@ -6,11 +6,11 @@ export const rules: LegalWording = {
     clauses: [
       [
         'Что делает платформа',
-        'Оператор сводит инвесторов с компаниями, которым нужен заём, оформляет договоры и ведёт расчёты. Он не банк, не сторона займа и не поручитель заёмщика.',
+        'Оператор сводит инвесторов с компаниями и индивидуальными предпринимателями, которым нужен заём, оформляет договоры и ведёт расчёты. Он не банк, не сторона займа и не поручитель заёмщика.',
       ],
       [
         'Кто может участвовать',
-        'Совершеннолетние граждане и российские компании, прошедшие проверку личности. У аккаунта одна роль: инвестор или заёмщик. Вкладывать в займы своей компании нельзя.',
+        'Совершеннолетние граждане и российские компании, прошедшие проверку личности. У аккаунта одна роль: инвестор или заёмщик. Заёмщиком может быть компания или индивидуальный предприниматель. Имя, ИНН и ОГРНИП предпринимателя с его согласия видят инвесторы, прошедшие проверку. Вкладывать в свои займы и займы своей компании нельзя.',
       ],
       [
         'Подпись',
@@ -63,11 +63,11 @@ export const rules: LegalWording = {
     clauses: [
       [
         'What the platform does',
-        'The operator brings investors together with companies that need a loan, draws up the contracts and keeps the accounts. It is not a bank, a party to the loan or the borrower’s guarantor.',
+        'The operator brings investors together with companies and sole proprietors that need a loan, draws up the contracts and keeps the accounts. It is not a bank, a party to the loan or the borrower’s guarantor.',
       ],
       [
         'Who may take part',
-        'Adults and Russian companies that have passed the identity check. An account has one role: investor or borrower. Nobody may invest in their own company’s loans.',
+        'Adults and Russian companies that have passed the identity check. An account has one role: investor or borrower. A borrower is a company or a sole proprietor. With a proprietor’s consent, investors who have passed the check see their name, INN and OGRNIP. Nobody may invest in their own loans or their company’s.',
       ],
       [
         'Your signature',
