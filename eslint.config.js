@@ -25,6 +25,7 @@ const SERVER = [
   'transfers',
   'portfolio',
   'papers',
+  'collections',
   'businesses',
   'migrations',
   'investing',

@@ -215,6 +215,7 @@ service cloud.firestore {
     match /{collection}/{id} {
       allow read: if collection in ['jobs', 'jobQueues', 'houseAccounts', 'references', 'reconciliations'] && isStaff();
       allow read: if collection in ['payouts', 'bankPayments', 'setAside'] && holds(['treasury', 'credit']);
+      allow read: if collection in ['collectionCases', 'caseEntries'] && holds(['credit']);
       allow read: if collection in ['payoutBatches', 'statementImports'] && holds(['treasury']);
     }
   }

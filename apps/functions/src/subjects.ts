@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { autoInvest } from './autoInvest';
 import { bank } from './bank';
 import { businesses } from './businesses';
+import { collections } from './collections';
 import { directory } from './directory';
 import { identity } from './identity';
 import { investing } from './investing';
@@ -27,6 +28,7 @@ export const subjects = [
   investing,
   autoInvest,
   servicing,
+  collections,
   market,
   wallet,
   bank,

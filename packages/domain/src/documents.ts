@@ -11,6 +11,7 @@ import type {
   StatementImport,
   StatementPart,
 } from './bank/model';
+import type { CaseEntry, CollectionCase } from './collections/model';
 import type { Business, BusinessMarks } from './businesses/model';
 import type { BikDirectory, ListedBank } from './directory/model';
 import type { Company, InnRecord, Passport, PersonProfile, Qualification, User } from './identity/model';
@@ -70,6 +71,8 @@ export interface Documents {
   repayments: StoredInstallment;
   restructurings: Restructuring;
   collectionNotes: CollectionNote;
+  collectionCases: CollectionCase;
+  caseEntries: CaseEntry;
   holders: Holder;
   positions: Position;
   summaries: Summary;

@@ -93,8 +93,28 @@ async function collect(world: World) {
   );
 }
 
+async function chase(world: World) {
+  const { dice, staff, today } = world;
+  const loan = loanIn(world, 'overdue', 'default');
+  const name = dice.pick([
+    'logCall',
+    'logCall',
+    'addPrivateNote',
+    'takeCase',
+    'releaseCase',
+    'printDemand',
+    'exportLenders',
+  ]);
+  const promise = dice.chance(0.5) && { promisedAmount: 100_000, promisedDate: today };
+  return (
+    loan &&
+    world.call(staff.credit, name, { loanId: loan.id, outcome: 'reached', privateNote: text, ...promise })
+  );
+}
+
 export const lendingMoves: Moves = {
   review: [10, review],
+  chase: [2, chase],
   applyAgain: [0.2, apply],
   stopRaising: [0.25, stopRaising],
   payOut: [8, payOut],

@@ -8,6 +8,7 @@ import { AuditTrailScreen } from '../features/auditTrail/AuditTrailScreen';
 import { BooksScreen } from '../features/books/BooksScreen';
 import { ClientScreen } from '../features/clients/ClientScreen';
 import { ClientsScreen } from '../features/clients/ClientsScreen';
+import { CollectionsScreen } from '../features/collections/CollectionsScreen';
 import { IdentityChecksScreen } from '../features/identityChecks/IdentityChecksScreen';
 import { LoanBookScreen } from '../features/loans/LoanBookScreen';
 import { LoanScreen } from '../features/loans/LoanScreen';
@@ -34,6 +35,7 @@ export const DESKS: { [Name in RouteName]: Desk<Name> } = {
   IdentityChecks: { screen: IdentityChecksScreen, roles: ['compliance'], icon: 'account-check-outline' },
   Qualifications: { screen: QualificationsScreen, roles: ['compliance'], icon: 'certificate-outline' },
   Applications: { screen: ApplicationsScreen, roles: ['credit'], icon: 'file-document-edit-outline' },
+  Collections: { screen: CollectionsScreen, roles: ['credit'], icon: 'phone-alert-outline' },
   Restructurings: { screen: RestructuringsScreen, roles: ['credit'], icon: 'calendar-edit' },
   LoanBook: { screen: LoanBookScreen, roles: STAFF_ROLES, icon: 'book-open-outline' },
   Loan: { screen: LoanScreen, roles: STAFF_ROLES, under: 'LoanBook' },

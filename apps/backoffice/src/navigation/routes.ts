@@ -14,6 +14,7 @@ const PATHS = {
   Clients: 'clients',
   Client: 'clients/:userId',
   Applications: 'applications',
+  Collections: 'collections',
   Restructurings: 'restructurings',
   LoanBook: 'loans',
   Loan: 'loans/:loanId',

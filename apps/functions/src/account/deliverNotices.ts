@@ -3,7 +3,6 @@ import {
   dueNow,
   isShortOfPayoff,
   MINUTE,
-  moscowHour,
   openQuestions,
   stateOn,
   type Instant,
@@ -12,6 +11,7 @@ import {
   type UserNotification,
 } from '@lepta/domain';
 import pMap from 'p-map';
+import { arrearsMessage, isDaytime } from '../collections/messages';
 import type { SentNotice } from '../core/messaging/notify';
 import { deliver, type Localised, type Message } from '../core/messaging/senders';
 import type { Context } from '../core/services';
@@ -25,15 +25,13 @@ const GIVE_UP_AFTER = DAY;
 const SENDER: Localised = { ru: 'Лепта', en: 'Lepta' };
 const SUBJECT: Localised = { ru: 'Уведомление от Лепты', en: 'A notice from Lepta' };
 
-/** Arrears begin at midnight, and word of them waits for this Moscow hour. */
-const ARREARS_TOLD_FROM = 9;
 const ARREARS: Partial<Record<Notice['kind'], LoanStatus>> = {
   'loan-overdue': 'overdue',
   'loan-defaulted': 'default',
 };
 
 function isDue({ delivery, notice, triedAt = 0 }: UserNotification, now: Instant): boolean {
-  if (ARREARS[notice.kind] && moscowHour(now) < ARREARS_TOLD_FROM) return false;
+  if ((ARREARS[notice.kind] || notice.kind === 'arrears-reminder') && !isDaytime(now)) return false;
   return delivery === 'waiting' && now >= triedAt + TRY_AGAIN_AFTER;
 }
 
@@ -52,16 +50,24 @@ async function needsNoAnswer(work: Work, notice: Notice): Promise<boolean> {
   return openQuestions(await work.need('loans', loanId), await work.need('loanFiles', loanId)).length === 0;
 }
 
+/** The notice with the figures of the moment when it goes out. Null if it is no longer true. */
+async function asItStands(work: Work, { id, notice }: UserNotification): Promise<Notice | null> {
+  if (notice.kind !== 'arrears-reminder') return (await isMadeUp(work, notice)) ? null : notice;
+  const message = arrearsMessage(await readLoanRecords(work, notice.loanId), work.today);
+  return message?.id === id ? message.notice : null;
+}
+
 /** Takes the notification's turn, so that two runs at once send it once. Null if it is not due. */
 async function takeTurnToSend(work: Work, id: string): Promise<Message | null> {
   const notification = await work.need('notifications', id);
   if (!isDue(notification, work.now)) return null;
-  const { userId, notice } = notification;
-  if ((await isMadeUp(work, notice)) || (await needsNoAnswer(work, notice))) {
+  const { userId } = notification;
+  const notice = await asItStands(work, notification);
+  if (!notice || (await needsNoAnswer(work, notice))) {
     work.update('notifications', id, { delivery: 'none' });
     return null;
   }
-  work.update('notifications', id, { triedAt: work.now });
+  work.update('notifications', id, { notice, triedAt: work.now });
 
   const [user, preferences] = await Promise.all([
     work.need('users', userId),

@@ -68,6 +68,14 @@ export function noticeText(notice: SentNotice): Localised {
         ru: `платёж по займу ${formatRubles(notice.amount, 'ru')} должен поступить не позднее ${dottedDate(notice.dueDate)}. Реквизиты — в приложении.`,
         en: `a loan installment of ${formatRubles(notice.amount, 'en')} must reach us by ${dottedDate(notice.dueDate)}. Payment details are in the app.`,
       };
+    case 'arrears-reminder': {
+      const { days, amount, defaultOn } = notice;
+      const deadline = defaultOn && dottedDate(defaultOn);
+      return {
+        ru: `платёж по займу просрочен на ${days} дн. На сегодня к оплате ${formatRubles(amount, 'ru')}. ${deadline ? `Без оплаты ${deadline} наступит дефолт, и вернуть нужно будет весь долг. ` : ''}Реквизиты — в приложении.`,
+        en: `your loan is overdue by ${days} ${days === 1 ? 'day' : 'days'}, with ${formatRubles(amount, 'en')} to pay today. ${deadline ? `Unless you pay, it will be in default on ${deadline}, and the whole debt will be due. ` : ''}Payment details are in the app.`,
+      };
+    }
     // Only one that fell short is sent.
     case 'repayment-received':
       return {
@@ -84,6 +92,7 @@ export function noticeText(notice: SentNotice): Localised {
         ru: `ошибочное зачисление отменено, и в кошельке не хватило ${formatRubles(notice.amount, 'ru')}. Этот долг погасят следующие поступления.`,
         en: `a credit made in error was taken back, and your wallet was ${formatRubles(notice.amount, 'en')} short. Later credits will repay this debt.`,
       };
+    // One from before format 5 may still be waiting.
     case 'loan-overdue':
       return {
         ru: 'платёж по займу просрочен. Сумма и реквизиты — в приложении.',

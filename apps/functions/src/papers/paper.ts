@@ -31,11 +31,7 @@ export interface Paper {
   blocks: Block[];
 }
 
-/** What writing a paper takes: whose it is, the records, and its language. */
-export interface Desk {
-  store: Store;
-  user: User;
-  today: Day;
+export interface Wording {
   language: Language;
   say(ru: string, en: string): string;
   money(amount: Kopecks): string;
@@ -43,10 +39,14 @@ export interface Desk {
   date(day: Day): string;
 }
 
-export const openDesk = (store: Store, user: User, today: Day, language: Language): Desk => ({
-  store,
-  user,
-  today,
+/** What writing a client's paper takes: whose it is, the records, and its language. */
+export interface Desk extends Wording {
+  store: Store;
+  user: User;
+  today: Day;
+}
+
+export const wordingIn = (language: Language): Wording => ({
   language,
   say: (ru, en) => ({ ru, en })[language],
   money: (amount) => formatRubles(amount, language),

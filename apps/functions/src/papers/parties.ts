@@ -1,7 +1,7 @@
 import { isProprietor } from '@lepta/domain';
 import type { Party } from '../core/store/collections';
 import type { Reader } from '../core/store/store';
-import type { Desk } from './paper';
+import type { Desk, Wording } from './paper';
 
 /** A business by its official numbers, or else the person by name and INN. */
 export async function readParty(reader: Reader, userId: string): Promise<Party> {
@@ -11,7 +11,7 @@ export async function readParty(reader: Reader, userId: string): Promise<Party> 
   return { name: fullName, inn, ogrn: null };
 }
 
-export function nameParty({ say }: Desk, { name, inn, ogrn }: Party): string {
+export function nameParty({ say }: Wording, { name, inn, ogrn }: Party): string {
   const named = `${name}, ${say('ИНН', 'INN')} ${inn}`;
   const register = isProprietor({ inn }) ? say('ОГРНИП', 'OGRNIP') : say('ОГРН', 'OGRN');
   return ogrn ? `${named}, ${register} ${ogrn}` : named;

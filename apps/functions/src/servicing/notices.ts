@@ -9,5 +9,8 @@ export function arrearsNotice(before: LoanStatus | PositionGroup, after: LoanSta
   return after === 'default' ? 'loan-defaulted' : null;
 }
 
-export const borrowerNotice = (before: LoanStatus, after: LoanStatus): ArrearsNotice | 'loan-repaid' =>
-  after === 'repaid' && before !== 'repaid' ? 'loan-repaid' : arrearsNotice(before, after);
+/** That a loan is overdue is no news to its borrower, who is told of arrears from their first day. */
+export function borrowerNotice(before: LoanStatus, after: LoanStatus): ArrearsNotice | 'loan-repaid' {
+  if (after === 'overdue') return null;
+  return after === 'repaid' && before !== 'repaid' ? 'loan-repaid' : arrearsNotice(before, after);
+}

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   conductOf,
+  daysOverdue,
   installmentId,
   loanAccountOf,
   loanQueue,
@@ -19,6 +20,7 @@ import {
   type StepTask,
 } from '@lepta/domain';
 import { recordLoan } from '../businesses/record';
+import { draftCase } from '../collections/cases';
 import { enqueue } from '../core/jobs/handler';
 import { post } from '../core/ledger/post';
 import { notifyAndSend } from '../core/messaging/notify';
@@ -73,6 +75,8 @@ export async function draftRevision(
     writeRows(work, before.journal.rows, revision),
     recordLoan(work, loanId, conductOf(revision.state, records.calendar)),
   ]);
+  if ([before.loan, loan].some((each) => daysOverdue(each, revision.state.today) > 0))
+    await draftCase(work, records, revision.state);
 
   settleWithOperator(work, revision);
   if (toBorrower > 0) await payBorrower(work, loan, 'excess', toBorrower);

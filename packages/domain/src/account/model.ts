@@ -49,6 +49,14 @@ export type Notice =
   | (AboutLoan & { kind: 'restructuring-offered'; lastDay: Day })
   | (AboutLoan & { kind: 'restructuring-declined' })
   | (AboutLoan & { kind: 'offer-sold'; positionId: string; amount: Kopecks })
+  /** `amount` is what is late on `date`, with the charge. The later ones name the day of default. */
+  | (AboutLoan & {
+      kind: 'arrears-reminder';
+      date: Day;
+      days: number;
+      amount: Kopecks;
+      defaultOn: Day | null;
+    })
   /** Its `dueDate` is the pay-by day. */
   | (AboutLoan & { kind: 'installment-due'; dueDate: Day; amount: Kopecks });
 

@@ -6,6 +6,7 @@ import { authCommands } from '../auth/contract';
 import { autoInvestCommands } from '../autoInvest/contract';
 import { bankCommands } from '../bank/contract';
 import { businessesCommands } from '../businesses/contract';
+import { collectionsCommands } from '../collections/contract';
 import { directoryCommands } from '../directory/contract';
 import { identityCommands } from '../identity/contract';
 import { investingCommands } from '../investing/contract';
@@ -31,6 +32,7 @@ export const commands = {
   ...investingCommands,
   ...autoInvestCommands,
   ...servicingCommands,
+  ...collectionsCommands,
   ...marketCommands,
   ...walletCommands,
   ...bankCommands,

@@ -3,6 +3,7 @@ import type { AuditRefusal } from '../audit/contract';
 import type { AuthRefusal } from '../auth/contract';
 import type { AutoInvestRefusal } from '../autoInvest/contract';
 import type { BankRefusal } from '../bank/contract';
+import type { CollectionsRefusal } from '../collections/contract';
 import type { DirectoryRefusal } from '../directory/contract';
 import type { IdentityRefusal } from '../identity/contract';
 import type { InvestingRefusal } from '../investing/contract';
@@ -39,6 +40,7 @@ export type Refusal =
   | InvestingRefusal
   | AutoInvestRefusal
   | ServicingRefusal
+  | CollectionsRefusal
   | MarketRefusal
   | WalletRefusal
   | DirectoryRefusal

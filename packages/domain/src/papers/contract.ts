@@ -30,7 +30,7 @@ const paper = z.discriminatedUnion('kind', [
 
 export type PaperRequest = z.output<typeof paper>;
 
-interface PaperFile {
+export interface PaperFile {
   fileName: string;
   base64: string;
 }

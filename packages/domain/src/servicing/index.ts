@@ -14,6 +14,7 @@ export * from './requestForms';
 export * from './requests';
 export * from './restructuring';
 export * from './revision';
+export { chargeOn, type ChargedSpan } from './runningDebt';
 export * from './schedule';
 export * from './slices';
 export { leastPrepaidPrincipal, NEAR_PAYOFF_PERCENT } from './spending';

@@ -86,16 +86,16 @@ function stateOf(debt: RunningDebt, today: Day): LoanState {
 }
 
 /**
- * A loan's state at the end of `today`, from its terms and its events in any order. Later events are left out.
+ * A loan's debt at the end of `today`, from its terms and its events in any order. Later events are left out.
  * `stored` are the versions of its schedule that are on record.
  */
-export function replayLoan(
+export function replayDebt(
   terms: ServicingTerms,
   events: readonly LoanEvent[],
   today: Day,
   calendar: WorkingCalendar = BUILT_IN_CALENDAR,
   stored: readonly Schedule[] = [],
-): LoanState {
+): { debt: RunningDebt; date: Day } {
   const debt = new RunningDebt(terms, calendar, stored);
   const [opening] = eventsOfKind(events, 'opening');
   const [firstPayment] = inDateOrder(eventsOfKind(events, 'payment'));
@@ -119,5 +119,10 @@ export function replayLoan(
   liveThrough(date);
   while (date < today)
     liveThrough([...turningDays(debt, date), ahead[0]?.date ?? today].reduce(earlierDay, today));
+  return { debt, date };
+}
+
+export function replayLoan(...loan: Parameters<typeof replayDebt>): LoanState {
+  const { debt, date } = replayDebt(...loan);
   return stateOf(debt, date);
 }

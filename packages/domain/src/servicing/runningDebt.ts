@@ -1,5 +1,5 @@
 import { daysBetween, laterDay, type Day } from '../calendar';
-import { divideHalfUp, sum, type Kopecks } from '../money';
+import { divideHalfUp, sum, type Kopecks, type Percent } from '../money';
 import { payByDay, type WorkingCalendar } from '../workingDays';
 import type { PrepaymentEvent } from './events';
 import { interestBetween } from './interest';
@@ -17,11 +17,24 @@ import { isSamePlan, planAtIssue, scheduleFor, type Schedule, type SchedulePlan 
 /** A daily rate is taken to this many parts of a percent. */
 const RATE_PARTS = 1e10;
 
+/** The late charge on sums multiplied by their days, rounded once. */
+export const chargeOn = (kopeckDays: bigint, dailyRate: Percent): Kopecks =>
+  divideHalfUp(kopeckDays * BigInt(Math.round(dailyRate * RATE_PARTS)), BigInt(100 * RATE_PARTS));
+
+/** `base` of an installment was late from the day after `from` through `to`. */
+export interface ChargedSpan {
+  dueDate: Day;
+  from: Day;
+  to: Day;
+  base: Kopecks;
+}
+
 /** A loan part-way through its replay: the figures, and the few ways in which they change. */
 export class RunningDebt {
   principal: Kopecks;
   waiting: Kopecks = 0;
   excess: Kopecks = 0;
+  waived: Kopecks = 0;
   schedule: Schedule;
   unpaid: Installment[];
   requests: PrepaymentEvent[] = [];
@@ -30,12 +43,12 @@ export class RunningDebt {
   restructuredAt: Day | null = null;
   repaidAt: Day | null = null;
   readonly applied: Applied[] = [];
+  readonly charged: ChargedSpan[] = [];
   readonly earlierSchedules: Schedule[] = [];
   readonly terms: ServicingTerms;
   readonly calendar: WorkingCalendar;
   private readonly stored: readonly Schedule[];
   private lateKopeckDays = 0n;
-  private waived: Kopecks = 0;
 
   constructor(terms: ServicingTerms, calendar: WorkingCalendar, stored: readonly Schedule[]) {
     this.terms = terms;
@@ -82,8 +95,7 @@ export class RunningDebt {
   }
 
   lateCharge(): Kopecks {
-    const rate = BigInt(Math.round((this.terms.lateChargeRate ?? 0) * RATE_PARTS));
-    const charged = divideHalfUp(this.lateKopeckDays * rate, BigInt(100 * RATE_PARTS));
+    const charged = chargeOn(this.lateKopeckDays, this.terms.lateChargeRate ?? 0);
     return charged - this.waived - sum(this.applied.map(({ charge }) => charge));
   }
 
@@ -94,8 +106,12 @@ export class RunningDebt {
     for (const installment of this.dueOn(to)) {
       const covered = Math.min(waiting, totalOf(installment));
       waiting -= covered;
-      const days = daysBetween(laterDay(from, payByDay(installment.dueDate, this.calendar)), to);
-      if (days > 0) this.lateKopeckDays += BigInt(totalOf(installment) - covered) * BigInt(days);
+      const { dueDate } = installment;
+      const since = laterDay(from, payByDay(dueDate, this.calendar));
+      const base = totalOf(installment) - covered;
+      if (since >= to || base === 0) continue;
+      this.lateKopeckDays += BigInt(base) * BigInt(daysBetween(since, to));
+      this.charged.push({ dueDate, from: since, to, base });
     }
   }
 

@@ -1,6 +1,7 @@
 import {
   formatIdentifier,
   type BankPayment,
+  type CallOutcome,
   type Day,
   type InvestorType,
   type KycStatus,
@@ -12,19 +13,21 @@ import {
 } from '@lepta/domain';
 import { commonStrings, useFormat, useStrings } from '@lepta/ui';
 import { clientsStrings } from '../clients/strings';
+import { collectionsStrings } from '../collections/strings';
 import { paymentsStrings } from '../payments/strings';
 import { payoutsStrings } from '../payouts/strings';
 import { useRoleNames } from '../staff/useRoleNames';
 import { auditStrings } from './strings';
 
 const MONEY =
-  /^(amount|bankBalance|annualRevenue|annualProfit|debt|available|principalOutstanding|lateCharge)$/;
+  /^(amount|promisedAmount|bankBalance|annualRevenue|annualProfit|debt|available|principalOutstanding|lateCharge)$/;
 
 /** Words the value of a field of a command's input, or of a record in a collection. */
 export function useFieldValue(): (key: string, value: unknown, collection?: string) => string {
   const t = useStrings(auditStrings);
   const common = useStrings(commonStrings);
   const clients = useStrings(clientsStrings);
+  const collections = useStrings(collectionsStrings);
   const payments = useStrings(paymentsStrings);
   const payouts = useStrings(payoutsStrings);
   const roleNames = useRoleNames();
@@ -49,6 +52,7 @@ export function useFieldValue(): (key: string, value: unknown, collection?: stri
     if (key === 'investorType') return clients(`type.${value as InvestorType}`);
     if (key === 'scheduleType') return common(`scheduleType.${value as ScheduleType}`);
     if (key === 'failure') return common(`withdrawalFailure.${value as WithdrawalFailure}`);
+    if (key === 'outcome') return collections(`entry.${value as CallOutcome}`);
     if (key === 'roles') return roleNames(...(value as StaffRole[])) || '—';
     return Array.isArray(value) ? value.join(', ') || '—' : String(value);
   };

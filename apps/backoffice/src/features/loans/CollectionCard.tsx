@@ -1,6 +1,6 @@
 import { collectionNotesOf, useList } from '@lepta/client';
 import { servicingCommands, type IssuedLoan } from '@lepta/domain';
-import { Card, FormText, QueryContent, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
+import { Badge, Card, FormText, QueryContent, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { CommandButton, CommandWithReasonButton } from '../../components';
 import { useToday } from '../../hooks';
@@ -18,9 +18,12 @@ function CollectionButtons({ loan }: { loan: IssuedLoan }): ReactNode {
     <Row wrap>
       <CommandButton
         command="addCollectionNote"
-        variant="tinted"
+        variant="outline"
         size="sm"
+        icon="bullhorn-outline"
         title={t('collection.addNote')}
+        message={t('collection.publicMessage')}
+        confirmTitle={t('collection.publish')}
         subject={companyName}
         schema={noteForm}
         defaults={{ date: format.numericDay(today), text: '' }}
@@ -71,7 +74,7 @@ function CollectionButtons({ loan }: { loan: IssuedLoan }): ReactNode {
   );
 }
 
-/** Shown while a loan is being collected, and afterwards if notes were left. */
+/** What holders are told. Shown while a loan is being collected, and afterwards if they were told anything. */
 export function CollectionCard({ loan }: { loan: IssuedLoan }): ReactNode {
   const t = useStrings(loanStrings);
   const format = useFormat();
@@ -83,8 +86,10 @@ export function CollectionCard({ loan }: { loan: IssuedLoan }): ReactNode {
     <Card
       title={t('collection.notes')}
       subtitle={endedAt ? t('ended.collection', { date: endedAt }) : undefined}
-      action={collecting && <CollectionButtons loan={loan} />}
+      action={<Badge icon="bullhorn-outline" tone="info" label={t('collection.public')} />}
+      testID="updates"
     >
+      {collecting && <CollectionButtons loan={loan} />}
       {notes.data?.length === 0 && <Text color="secondary">{t('collection.noNotes')}</Text>}
       <QueryContent query={notes}>
         {(items) =>

@@ -1,5 +1,6 @@
 import {
   applicationsInReview,
+  casesDueBy,
   loansByStatus,
   pendingIdentityChecks,
   pendingProposals,
@@ -15,7 +16,7 @@ import {
 import type { CollectionName } from '@lepta/domain';
 import { Badge, Card, DividedList, ListRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { useGo, useStaff } from '../../hooks';
+import { useGo, useStaff, useToday } from '../../hooks';
 import type { Place } from '../../navigation/routes';
 import { useDecidable } from '../approvals/useDecidable';
 import { overviewStrings } from './strings';
@@ -37,7 +38,7 @@ const QUEUES = [
 ] as const;
 
 interface QueueRowProps {
-  name: (typeof QUEUES)[number]['name'] | 'proposals';
+  name: (typeof QUEUES)[number]['name'] | 'proposals' | 'collections';
   list: AnyListSpec;
   to: Place;
 }
@@ -66,12 +67,14 @@ export function QueuesCard(): ReactNode {
   const t = useStrings(overviewStrings);
   const { holds } = useStaff();
   const decidable = useDecidable();
+  const today = useToday();
   return (
     <Card gap={4} title={t('queues')} testID="queues">
       <DividedList>
         {decidable.length > 0 && (
           <QueueRow name="proposals" list={pendingProposals(decidable)} to={['Approvals']} />
         )}
+        {holds('credit') && <QueueRow name="collections" list={casesDueBy(today)} to={['Collections']} />}
         {QUEUES.filter(({ roles }) => holds(...roles)).map((queue) => (
           <QueueRow key={queue.name} {...queue} />
         ))}

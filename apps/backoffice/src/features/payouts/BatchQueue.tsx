@@ -2,13 +2,11 @@ import { payoutBatches, payoutsOfBatch } from '@lepta/client';
 import type { PayoutBatch } from '@lepta/domain';
 import { Badge, Card, Row, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CommandButton, download, listed, Queue } from '../../components';
+import { CommandButton, downloadBase64, listed, Queue } from '../../components';
 import { PayoutsTable } from './PayoutsTable';
 import { payoutsStrings } from './strings';
 
 const TONES = { approved: 'warning', exported: 'info', finished: 'success', declined: 'neutral' } as const;
-
-const bytesOf = (base64: string): BlobPart => Uint8Array.from(atob(base64), (sign) => sign.charCodeAt(0));
 
 function stageOf({ status, unpaid, exportedAt }: PayoutBatch): keyof typeof TONES {
   if (status !== 'approved') return 'declined';
@@ -51,9 +49,7 @@ function BatchDetail({ batch }: { batch: PayoutBatch }): ReactNode {
               message={exportedAt ? t('batch.exportAgain', { when: exportedAt }) : t('batch.exportMessage')}
               subject={subject}
               input={() => ({ batchId })}
-              onDone={({ fileName, base64 }) =>
-                download(fileName, bytesOf(base64), 'text/plain;charset=windows-1251')
-              }
+              onDone={(file) => downloadBase64(file, 'text/plain;charset=windows-1251')}
             />
           </Row>
         )}

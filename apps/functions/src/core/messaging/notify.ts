@@ -17,6 +17,7 @@ export type SentNotice = Notice & {
     | 'loan-cancelled'
     | 'loan-payout-failed'
     | 'installment-due'
+    | 'arrears-reminder'
     | 'repayment-received'
     | 'repayment-reversed'
     | 'debt-arose'

@@ -1,6 +1,7 @@
 import type { Migration } from '../../core/formats/migration';
 import { applicationPasses } from './applications';
 import { businessPasses } from './businesses';
+import { openCollectionCases } from './collectionCases';
 import { portfolioPass } from './portfolio';
 import { sumReadReceipts } from './readMarks';
 import { quoteReturnedPayments } from './returns';
@@ -20,6 +21,7 @@ export const format5: Migration = {
     widenSearchKeys,
     quoteReturnedPayments,
     hideReversalNotes,
+    openCollectionCases,
     ...applicationPasses,
   ],
 };

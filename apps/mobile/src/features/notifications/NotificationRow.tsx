@@ -37,6 +37,7 @@ const LOOKS: Record<Headline, [IconName, Tone]> = {
   'loan-issued': ['cash-check', 'success'],
   'loan-cancelled': ['cancel', 'neutral'],
   'loan-overdue': ['clock-alert-outline', 'warning'],
+  'arrears-reminder': ['clock-alert-outline', 'error'],
   'loan-defaulted': ['alert-octagon-outline', 'error'],
   'loan-repaid': ['check-circle-outline', 'success'],
   'loan-rescheduled': ['calendar-edit-outline', 'info'],

@@ -11,6 +11,8 @@ export const notificationStrings = defineStrings('notifications', {
     detail: {
       account: 'Счёт ••••\u00a0{{tail}}. Если это сделали не вы, напишите в поддержку.',
       due: '{{amount, money}} до {{dueDate, day}}',
+      arrears: 'Сумма на {{date, day}}, дней просрочки: {{days}}',
+      defaultOn: 'Без оплаты дефолт наступит {{date, day}}',
       chargeLeft: 'Осталось оплатить пени: {{amount}}',
       acceptBy: 'Принять можно по {{date, day}}',
       'repayment-reversed': 'Долг пересчитан без этого платежа.',
@@ -62,6 +64,7 @@ export const notificationStrings = defineStrings('notifications', {
       'restructuring-offered': 'Вам предложен новый график',
       'restructuring-declined': 'В реструктуризации отказано',
       'offer-sold': 'Ваше предложение купили',
+      'arrears-reminder': 'Погасите просрочку',
       'installment-due': 'Скоро платёж по займу',
       receipts: 'Выплаты по займам',
     },
@@ -76,6 +79,8 @@ export const notificationStrings = defineStrings('notifications', {
     detail: {
       account: 'Account ••••\u00a0{{tail}}. If this was not you, contact support.',
       due: '{{amount, money}} by {{dueDate, day}}',
+      arrears: 'The sum on {{date, day}}. Days late: {{days}}',
+      defaultOn: 'Unless you pay, default follows on {{date, day}}',
       chargeLeft: 'Late charge still to pay: {{amount}}',
       acceptBy: 'Accept by {{date, day}}',
       'repayment-reversed': 'The debt is recalculated without this payment.',
@@ -127,6 +132,7 @@ export const notificationStrings = defineStrings('notifications', {
       'restructuring-offered': 'You are offered a new schedule',
       'restructuring-declined': 'Restructuring declined',
       'offer-sold': 'Your offer was bought',
+      'arrears-reminder': 'Your payment is late',
       'installment-due': 'Installment due soon',
       receipts: 'Repayments received',
     },

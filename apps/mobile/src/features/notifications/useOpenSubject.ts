@@ -31,6 +31,7 @@ export function useOpenSubject(): (notice: FeedEntry['notice']) => void {
           ? openTab('Schedule', { loanId: notice.loanId })
           : navigate('Repayments', { loanId: notice.loanId });
       case 'installment-due':
+      case 'arrears-reminder':
       case 'repayment-reversed':
       case 'late-charge-waived':
         return openTab('Schedule', { loanId: notice.loanId });

@@ -26,6 +26,11 @@ export function consequencesOf(
       return REPAYMENT_PARTS.filter((part) => notice[part] > 0).map((part) =>
         t(`repayment.${part}`, { amount: money(notice[part]) }),
       );
+    case 'arrears-reminder':
+      return [
+        t('detail.arrears', { days: notice.days, date: notice.date }),
+        ...(notice.defaultOn ? [t('detail.defaultOn', { date: notice.defaultOn })] : []),
+      ];
     case 'loan-repaid':
       return notice.lateCharge ? [t('detail.chargeLeft', { amount: money(notice.lateCharge) })] : [];
     case 'restructuring-offered':

@@ -4,6 +4,7 @@ import { accountRefusals } from './account';
 import { auditRefusals } from './audit';
 import { authRefusals } from './auth';
 import { bankRefusals } from './bank';
+import { collectionsRefusals } from './collections';
 import { commonRefusals } from './common';
 import { directoryRefusals } from './directory';
 import { identityRefusals } from './identity';
@@ -26,6 +27,7 @@ const wordings: RefusalWording<Failure> = {
   ...accountRefusals,
   ...auditRefusals,
   ...bankRefusals,
+  ...collectionsRefusals,
   ...directoryRefusals,
   ...identityRefusals,
   ...investingRefusals,

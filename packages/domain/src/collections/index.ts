@@ -1,0 +1,4 @@
+export * from './cases';
+export * from './contract';
+export * from './model';
+export * from './promises';
