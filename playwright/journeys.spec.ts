@@ -17,6 +17,7 @@ import {
   confirmDeposit,
   consentAndSend,
   fill,
+  finishApplication,
   offerTerms,
   openDesk,
   openTab,
@@ -69,7 +70,7 @@ test('a new investor lends to a new borrower', async ({ platform, phone, backoff
     await approve(borrower);
     await press(borrower, 'Apply for a loan');
     await fill(borrower, { 'Term, months': '12', Purpose: 'A second oven' });
-    await press(borrower, 'Send the application');
+    await finishApplication(borrower);
   });
 
   await test.step('staff set terms and, once the borrower accepts, publish', async () => {

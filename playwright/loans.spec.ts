@@ -3,7 +3,15 @@ import { bankDetails } from '../dev/driver/fictional';
 import { applyForLoan } from '../dev/driver/loans';
 import { addBorrower, addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import { arrangeFundedLoan, arrangeIssuedLoan, passTo } from '../test/support/servicing';
-import { accountFields, carryOut, fill, offerTerms, payment, press } from './support/actions';
+import {
+  accountFields,
+  carryOut,
+  fill,
+  finishApplication,
+  offerTerms,
+  payment,
+  press,
+} from './support/actions';
 import { settleByHand } from './support/payouts';
 import { expect, test } from './support/test';
 
@@ -25,7 +33,7 @@ test('an application is priced, accepted, priced again and withdrawn; the next i
   await expect(app.getByRole('alert')).toContainText('500 000 ₽');
   await fill(app, { 'Loan amount': '500 000' });
   await expect(app.getByTestId('calculator')).toContainText('173 377.34 ₽');
-  await press(app, 'Send the application');
+  await finishApplication(app);
   await expect(app.getByTestId('my-loan')).toContainText('In review');
 
   const desk = await backoffice(staff, { path: '/applications' });

@@ -13,7 +13,7 @@ export type LoanOptions = Partial<
 
 const REQUEST: Request = { amount: rubles(500_000), termMonths: 12, purpose: 'Пополнение оборотных средств' };
 
-const TERMS: Terms = {
+export const TERMS: Terms = {
   rating: 'BBB',
   rate: 24,
   scheduleType: 'annuity',

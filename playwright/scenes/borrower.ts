@@ -20,6 +20,11 @@ const typing =
   (page, say) =>
     page.getByRole('textbox', { name: say(ru, en) }).fill(text);
 
+const toBusinessStep: NonNullable<Scene['act']> = async (page, say) => {
+  await page.getByRole('textbox', { name: say('Цель займа', 'Purpose') }).fill('Вторая печь');
+  await page.getByRole('button', { name: say('Продолжить', 'Continue') }).click();
+};
+
 const screens: Omit<Scene, 'app'>[] = [
   {
     name: 'statistics-explained',
@@ -35,6 +40,16 @@ const screens: Omit<Scene, 'app'>[] = [
     path: '/my-loan',
   })),
   { name: 'application', as: 'applicant', path: '/application' },
+  { name: 'application-business', as: 'applicant', path: '/application', act: toBusinessStep },
+  {
+    name: 'application-region',
+    as: 'applicant',
+    path: '/application',
+    async act(page, say) {
+      await toBusinessStep(page, say);
+      await page.getByRole('button', { name: say('Регион', 'Region') }).click();
+    },
+  },
   { name: 'terms', as: 'offered', path: ownLoan('review', '/terms/:id'), states: ['loading', 'error'] },
   {
     name: 'terms-schedule',

@@ -62,15 +62,26 @@ export async function consentAndSend(page: Page) {
   await press(page, 'Send for review');
 }
 
+const FINANCIALS = {
+  'Years in business': '6',
+  'Annual revenue': '48 000 000',
+  'Annual profit': '5 200 000',
+  'Current debt': '0',
+};
+
+/** Takes an application whose first step is filled in through the other two. */
+export async function finishApplication(app: Page) {
+  await press(app, 'Continue');
+  await app.getByRole('button', { name: 'Industry' }).click();
+  await app.getByRole('radio', { name: 'Manufacturing' }).click();
+  await fill(app, FINANCIALS);
+  await press(app, 'Continue');
+  await press(app, 'Send the application');
+}
+
 export async function offerTerms(desk: Page, rating: string, fields: Record<string, string>) {
   await desk.getByRole('radio', { name: rating, exact: true }).click();
-  await fill(desk, {
-    'Years in business': '6',
-    'Annual revenue': '48 000 000',
-    'Annual profit': '5 200 000',
-    'Current debt': '0',
-    ...fields,
-  });
+  await fill(desk, { ...FINANCIALS, ...fields });
   await press(desk, 'Offer the terms');
 }
 

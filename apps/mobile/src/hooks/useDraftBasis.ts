@@ -1,5 +1,5 @@
-import { loanFilesOfBorrower, profileOf, useDocument, useList } from '@lepta/client';
-import { accountTail } from '@lepta/domain';
+import { loanFilesOfBorrower, loansOfBorrower, profileOf, useDocument, useList } from '@lepta/client';
+import { accountTail, LOAN_STATUSES } from '@lepta/domain';
 import type { DraftName } from '@/stores/drafts';
 import { useMe } from './useMe';
 
@@ -11,7 +11,13 @@ export function useDraftBasis(name: DraftName): string | null | undefined {
   const { id, kycSubmittedAt } = useMe();
   const profile = useDocument(name === 'bank-account' ? profileOf(id) : null);
   const files = useList(name === 'payout-account' ? loanFilesOfBorrower(id) : null);
+  const isOfApplication = name === 'application' || name === 'declared' || name === 'answers';
+  const loans = useList(isOfApplication ? loansOfBorrower(id, LOAN_STATUSES) : null);
+  const lastSent = loans.data && [loans.data.find(({ status }) => status !== 'draft')?.id];
   const held = {
+    application: lastSent,
+    declared: lastSent,
+    answers: lastSent,
     identity: [kycSubmittedAt],
     'bank-account': profile.data && [profile.data.bankAccountChangedAt],
     'payout-account': files.data?.flatMap(({ payoutAccount, payoutAccountChangedAt }) =>
@@ -19,5 +25,5 @@ export function useDraftBasis(name: DraftName): string | null | undefined {
     ),
   }[name];
   if (held) return held.join();
-  return [profile, files].some((query) => query.isPaused || query.failureCount > 0) ? null : undefined;
+  return [profile, files, loans].some((query) => query.isPaused || query.failureCount > 0) ? null : undefined;
 }

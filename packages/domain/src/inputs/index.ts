@@ -7,4 +7,13 @@ export * from './names';
 export * from './numbers';
 export * from './problems';
 export { companyInnInput, kppInput, ogrnInput, ogrnipInput, passportInput, personInnInput } from './registry';
-export { blankAsNull, causeInput, cutText, foldText, linesInput, textInput, type Input } from './text';
+export {
+  blankAsNull,
+  causeInput,
+  cutText,
+  foldText,
+  linesInput,
+  textInput,
+  wordsOf,
+  type Input,
+} from './text';

@@ -51,7 +51,8 @@ export const declaredForm = financials
   }));
 
 export const questionForm = loansCommands.askBorrower.input.pick({ question: true });
-export const answerForm = loansCommands.answerQuestion.input.pick({ answer: true });
+/** By question id. */
+export const answersForm = z.record(z.string(), loansCommands.answerQuestion.input.shape.answer);
 export const memoForm = loansCommands.saveMemo.input.pick({ memo: true });
 
 /** From what staff type to the input of `offerTerms`. */

@@ -3,9 +3,18 @@ import { isOnSchedule } from '../servicing/debt';
 import { isOnOffer, type Restructuring } from '../servicing/restructuring';
 import type { Loan, LoanFile } from './model';
 import { canChangePayoutAccount, stageOf } from './progress';
+import { openQuestions } from './questions';
 
 /** What a loan can ask of its borrower, the most pressing first. */
-const NEEDS = ['arrears', 'payout-failed', 'due', 'restructuring', 'terms', 'late-charge'] as const;
+const NEEDS = [
+  'arrears',
+  'payout-failed',
+  'due',
+  'restructuring',
+  'question',
+  'terms',
+  'late-charge',
+] as const;
 type Need = (typeof NEEDS)[number];
 
 export interface LoanInNeed {
@@ -14,7 +23,7 @@ export interface LoanInNeed {
 }
 
 interface Circumstances {
-  files: readonly Pick<LoanFile, 'id' | 'payoutFailure'>[];
+  files: readonly Pick<LoanFile, 'id' | 'payoutFailure' | 'questions'>[];
   talks: readonly Restructuring[];
   today: Day;
 }
@@ -34,6 +43,7 @@ function needOf(loan: Loan, { files, talks, today }: Circumstances): Need | unde
       canChangePayoutAccount(loan) && files.some((file) => file.id === id && file.payoutFailure),
     due: isDue,
     restructuring: isOnSchedule(loan) && talks.some((each) => each.id === id && isOnOffer(each, today)),
+    question: files.some((file) => file.id === id && openQuestions(loan, file).length > 0),
     terms: stageOf(loan) === 'offered',
     'late-charge': !!servicing?.lateCharge,
   };

@@ -1,5 +1,11 @@
 import { basisPoints, percentOf, sum, type Kopecks, type Percent } from '../money';
-import { buildSchedule, totalOf, type Installment, type LoanTerms } from '../servicing/schedule';
+import {
+  buildSchedule,
+  regularPayment,
+  totalOf,
+  type Installment,
+  type LoanTerms,
+} from '../servicing/schedule';
 import type { Tariff } from '../staff/model';
 import type { Loan, RatedLoan } from './model';
 
@@ -66,18 +72,37 @@ export function loanCost(terms: LoanTerms): LoanCost {
   };
 }
 
+type UndatedTerms = Omit<LoanTerms, 'issuedAt'>;
+
+/** The day of issue is not known before the terms are accepted, so each month is a twelfth of a year. */
+function evenMonthPayments(terms: UndatedTerms): number[] {
+  const { amount, rate, termMonths, scheduleType } = terms;
+  const regular = regularPayment(terms);
+  let balance = amount;
+  return Array.from({ length: termMonths }, (_, month) => {
+    const interest = (balance * rate) / 1200;
+    const planned = scheduleType === 'annuity' ? regular - interest : regular;
+    const principal = month === termMonths - 1 ? balance : planned;
+    balance -= principal;
+    return principal + interest;
+  });
+}
+
 /**
- * The yearly cost with the fee, to a tenth of a percent: twelve times the monthly rate at which the installments
- * are worth what the borrower receives. Article 6 of 353-FZ defines the full cost of credit in the same way.
+ * The yearly cost with the fee, to a tenth of a percent: twelve times the monthly rate at which the payments
+ * are worth what the borrower receives. That is the formula of 353-FZ's full cost of credit.
  */
-export function allInRate(schedule: readonly Installment[], payout: Kopecks): Percent {
+export function allInRate(terms: UndatedTerms & { fee: Kopecks }): Percent {
+  if (terms.fee === 0) return terms.rate;
+  const payments = evenMonthPayments(terms);
+  const payout = terms.amount - terms.fee;
   const worthAt = (monthly: number): number =>
-    schedule.reduceRight((later, installment) => (later + totalOf(installment)) / (1 + monthly), 0);
+    payments.reduceRight((later, payment) => (later + payment) / (1 + monthly), 0);
   let [low, high] = [0, worthAt(0) / payout];
   while (high - low > 1e-9) {
     const middle = (low + high) / 2;
     if (worthAt(middle) > payout) low = middle;
     else high = middle;
   }
-  return Math.round(low * 12 * 1000) / 10;
+  return Math.max(terms.rate, Math.round(low * 12 * 1000) / 10);
 }

@@ -80,7 +80,7 @@ test('loans that need the borrower come most pressing first', () => {
     { ...paying(loan, INSTALLMENT, '2027-03-05').records.loan, id: 'ahead' },
     issued,
   ] as const;
-  const files = [{ id: 'failed', payoutFailure: 'Счёт закрыт' }];
+  const files = [{ id: 'failed', payoutFailure: 'Счёт закрыт', questions: [] }];
   const needsOn = (today: string) =>
     loansInNeed(loans, { files, talks: [offer], today }).map((each) => `${each.loan.id} ${each.need}`);
   expect(needsOn('2027-03-15')).toEqual(['failed payout-failed', 'loan restructuring', 'priced terms']);

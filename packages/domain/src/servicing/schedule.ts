@@ -19,7 +19,7 @@ export interface Installment {
 }
 
 /** amount × i × (1 + i)ⁿ / ((1 + i)ⁿ − 1) with i = rate / 12, in whole numbers so every device agrees. */
-function levelPayment({ amount, rate, termMonths }: LoanTerms): Kopecks {
+function levelPayment({ amount, rate, termMonths }: Omit<LoanTerms, 'issuedAt'>): Kopecks {
   const one = 120_000n;
   const monthly = BigInt(basisPoints(rate));
   let grown = 1n;
@@ -32,7 +32,7 @@ function levelPayment({ amount, rate, termMonths }: LoanTerms): Kopecks {
 }
 
 /** What stays the same each month: an annuity's whole payment, or else the principal part. */
-export function regularPayment(terms: LoanTerms): Kopecks {
+export function regularPayment(terms: Omit<LoanTerms, 'issuedAt'>): Kopecks {
   if (terms.scheduleType === 'bullet') return 0;
   return terms.scheduleType === 'annuity'
     ? levelPayment(terms)

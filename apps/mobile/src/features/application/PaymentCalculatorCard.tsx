@@ -1,5 +1,5 @@
 import { currentStats, useDocument } from '@lepta/client';
-import { applicationForm, LOAN_LIMITS, loanCost, originationFee, tariffOf } from '@lepta/domain';
+import { allInRate, applicationForm, LOAN_LIMITS, loanCost, originationFee, tariffOf } from '@lepta/domain';
 import {
   Card,
   DividedList,
@@ -35,7 +35,8 @@ export function PaymentCalculatorCard({
   const [step, setStep] = useState(0);
 
   const request = figures.safeParse(typed).data;
-  const cost = request && loanCost({ ...request, rate: average + step, issuedAt, scheduleType: 'annuity' });
+  const terms = request && ({ ...request, rate: average + step, issuedAt, scheduleType: 'annuity' } as const);
+  const cost = terms && loanCost(terms);
   const fee = request ? originationFee(request.amount, tariff) : 0;
   const options = RATE_STEPS.filter((value) => average + value >= min && average + value <= max).map(
     (value) => ({
@@ -59,11 +60,14 @@ export function PaymentCalculatorCard({
           <Text variant="label">{t('calculator.needsInput')}</Text>
         )}
       </Stack>
-      {cost && (
+      {terms && cost && (
         <DividedList>
           <LabelValueRow label={t('interest')} value={format.money(cost.interest)} />
           <LabelValueRow label={t('total')} value={format.money(cost.total)} />
           {fee > 0 && <LabelValueRow label={t('fee')} value={format.money(fee)} />}
+          {fee > 0 && (
+            <LabelValueRow label={t('allIn')} value={format.percent(allInRate({ ...terms, fee }))} />
+          )}
         </DividedList>
       )}
       <Field label={t('calculator.rate')} hint={t('calculator.note')}>

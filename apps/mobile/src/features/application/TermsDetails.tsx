@@ -1,4 +1,4 @@
-import type { BankDetails, TermsQuote } from '@lepta/domain';
+import { allInRate, type BankDetails, type TermsQuote } from '@lepta/domain';
 import { commonStrings, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { BankAccountDetails } from '@/features/wallet/BankAccountDetails';
@@ -19,6 +19,7 @@ export function TermsDetails({ quote }: { quote: TermsQuote & { account: BankDet
       <LabelValueRow label={t('scheduleType')} value={common(`scheduleType.${quote.scheduleType}`)} />
       {!!quote.collateralNote && <LabelValueRow label={t('collateral')} value={quote.collateralNote} />}
       <LabelValueRow label={t('fee')} value={format.money(quote.fee)} />
+      <LabelValueRow label={t('allIn')} value={format.percent(allInRate(quote))} />
       <LabelValueRow label={t('lateCharge')} value={t('perDay', { rate: quote.lateChargeRate })} />
       <LabelValueRow strong label={t('payout')} value={format.money(quote.payout)} />
       <BankAccountDetails details={quote.account} />

@@ -1,9 +1,10 @@
-import { loanCost, type TermsQuote } from '@lepta/domain';
+import { allInRate, loanCost, type TermsQuote } from '@lepta/domain';
 import {
   Button,
   Card,
   commonStrings,
   DividedList,
+  FigureTile,
   Hero,
   LabelValueRow,
   RatingBadge,
@@ -29,6 +30,12 @@ export function TermsSummary({ terms }: { terms: TermsQuote }): ReactNode {
     <>
       <Hero testID="terms-payout" label={t('payout')} value={format.money(terms.payout)}>
         <TermTiles termMonths={terms.termMonths} rate={terms.rate} />
+        <FigureTile
+          testID="all-in"
+          label={t('allIn')}
+          value={format.percent(allInRate(terms))}
+          caption={t(terms.fee > 0 ? 'allInHint' : 'noFee')}
+        />
       </Hero>
       <Card rows>
         <DividedList>

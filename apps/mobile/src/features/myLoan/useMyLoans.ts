@@ -1,5 +1,12 @@
 import { loanFilesOfBorrower, loansOfBorrower, restructuringsOfBorrower, useList } from '@lepta/client';
-import { LOAN_STATUSES, loansInNeed, type Loan, type LoanInNeed } from '@lepta/domain';
+import {
+  LOAN_STATUSES,
+  loansInNeed,
+  openQuestions,
+  type Loan,
+  type LoanInNeed,
+  type Question,
+} from '@lepta/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMe, useToday } from '@/hooks';
 
@@ -11,4 +18,10 @@ export function useLoansInNeed(loans: readonly Loan[]): LoanInNeed[] {
   const files = useList(loanFilesOfBorrower(id)).data ?? [];
   const talks = useList(restructuringsOfBorrower(id)).data ?? [];
   return loansInNeed(loans, { files, talks, today: useToday() });
+}
+
+export function useQuestions(loan: Loan | undefined): Record<'open' | 'past', Question[]> {
+  const file = useList(loanFilesOfBorrower(useMe().id)).data?.find(({ id }) => id === loan?.id);
+  const open = loan && file ? openQuestions(loan, file) : [];
+  return { open, past: file?.questions.filter((question) => !open.includes(question)) ?? [] };
 }

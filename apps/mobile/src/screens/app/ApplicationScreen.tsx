@@ -1,53 +1,83 @@
 import { useCommand } from '@lepta/client';
-import { applicationForm, isIssued, LOAN_LIMITS, type Loan } from '@lepta/domain';
-import { FormMoney, FormText, QueryContent, Text, useFormat, useStrings, useZodForm } from '@lepta/ui';
+import type { Declared, Loan } from '@lepta/domain';
+import { Button, commonStrings, ProgressBar, QueryContent, Text, useStrings } from '@lepta/ui';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Screen, UnsavedGuard } from '@/components';
-import { PaymentCalculatorCard } from '@/features/application/PaymentCalculatorCard';
+import { Screen } from '@/components';
+import { ApplicationSummaryCard } from '@/features/application/ApplicationSummaryCard';
+import { BusinessFields } from '@/features/application/BusinessFields';
+import { RequestFields } from '@/features/application/RequestFields';
 import { applicationStrings } from '@/features/application/strings';
+import { useApplicationForms } from '@/features/application/useApplicationForms';
 import { MoneyButton } from '@/features/money';
 import { useMyLoans } from '@/features/myLoan/useMyLoans';
 import type { ScreenProps } from '@/navigation/routes';
 
 type Props = ScreenProps<'Application'>;
+type Request = Pick<Loan, 'amount' | 'termMonths' | 'purpose'>;
+
+/** A step, with the checked answers of those before it. */
+type Step =
+  | { name: 'request' }
+  | { name: 'business'; request: Request }
+  | { name: 'statements'; request: Request; declared: Declared };
+
+const STEPS: Step['name'][] = ['request', 'business', 'statements'];
 
 function Application({ navigation, loans }: Props & { loans: Loan[] }): ReactNode {
   const t = useStrings(applicationStrings);
-  const format = useFormat();
-  // The draft that the identity check left, or else the last application.
-  const [last] = useState(loans[0]);
-  const { control, formState, handleSubmit } = useZodForm(applicationForm, {
-    amount: last ? format.typedMoney(last.amount) : '',
-    termMonths: String(last?.termMonths ?? LOAN_LIMITS.termMonths.usual),
-    // An issued loan has served its purpose.
-    purpose: last && !isIssued(last) ? last.purpose : '',
-  });
-  const typed = useWatch({ control });
+  const common = useStrings(commonStrings);
+  const { request, business, fromLast } = useApplicationForms(loans);
   const apply = useCommand('applyForLoan');
-  const send = handleSubmit((request) =>
-    apply.mutate(request, { onSuccess: (params) => navigation.popTo('Tabs', { screen: 'MyLoan', params }) }),
+  const [step, setStep] = useState<Step>({ name: 'request' });
+  const number = STEPS.indexOf(step.name) + 1;
+  const progress = t('step.of', { number, steps: STEPS.length, name: t(`step.${step.name}`) });
+
+  const stepBack = (): void =>
+    setStep(step.name === 'statements' ? { name: 'business', request: step.request } : { name: 'request' });
+  usePreventRemove(number > 1, ({ data: { action } }) =>
+    action.type === 'GO_BACK' || action.type === 'POP' ? stepBack() : navigation.dispatch(action),
   );
 
+  function proceed(): unknown {
+    if (step.name === 'request')
+      return request.form.handleSubmit((checked) => setStep({ name: 'business', request: checked }))();
+    if (step.name === 'business')
+      return business.form.handleSubmit((declared) => setStep({ ...step, name: 'statements', declared }))();
+    return apply.mutate(
+      { ...step.request, declared: step.declared },
+      {
+        onSuccess(params) {
+          request.discardDraft();
+          business.discardDraft();
+          navigation.popTo('Tabs', { screen: 'MyLoan', params });
+        },
+      },
+    );
+  }
+
   return (
-    <Screen title={t('title')} footer={<MoneyButton action={apply} title={t('send')} onPress={send} />}>
-      {last && last.status !== 'draft' && <Text color="faint">{t('fromLast')}</Text>}
-      <FormMoney
-        control={control}
-        name="amount"
-        label={t('amount')}
-        hint={t('amountHint', LOAN_LIMITS.amount)}
-      />
-      <FormText
-        control={control}
-        name="termMonths"
-        inputMode="numeric"
-        label={t('termMonths')}
-        hint={t('termHint', LOAN_LIMITS.termMonths)}
-      />
-      <FormText control={control} name="purpose" multiline label={t('purpose')} hint={t('purposeHint')} />
-      <PaymentCalculatorCard typed={typed} />
-      <UnsavedGuard when={formState.isDirty && !apply.isSuccess} />
+    <Screen
+      // Each step opens at its top.
+      key={step.name}
+      title={t('title')}
+      subtitle={progress}
+      onBack={number > 1 ? stepBack : undefined}
+      footer={
+        step.name === 'statements' ? (
+          <MoneyButton action={apply} title={t('send')} onPress={proceed} />
+        ) : (
+          <Button title={common('continue')} onPress={proceed} />
+        )
+      }
+    >
+      <ProgressBar label={progress} value={number} max={STEPS.length} />
+      {step.name !== 'statements' && fromLast[step.name] && <Text color="faint">{t('fromLast')}</Text>}
+      {step.name === 'request' && <RequestFields control={request.form.control} />}
+      {step.name === 'business' && <BusinessFields control={business.form.control} />}
+      {step.name === 'statements' && (
+        <ApplicationSummaryCard request={step.request} declared={step.declared} />
+      )}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { Button, Card, QueryContent, Text, useStrings } from '@lepta/ui';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
+import { CounterOfferCard } from '@/features/application/CounterOfferCard';
 import { FundingCard } from '@/features/myLoan/FundingCard';
 import { KeepRecords } from '@/features/myLoan/KeepRecords';
 import { LoanActions } from '@/features/myLoan/LoanActions';
@@ -11,9 +12,10 @@ import { LoanSwitcher } from '@/features/myLoan/LoanSwitcher';
 import { MilestonesCard } from '@/features/myLoan/MilestonesCard';
 import { NoApplicationsCard } from '@/features/myLoan/NoApplicationsCard';
 import { OtherNeedsCard } from '@/features/myLoan/OtherNeedsCard';
+import { OpenQuestionsCard, PastQuestionsCard } from '@/features/myLoan/QuestionsCard';
 import { myLoanStrings } from '@/features/myLoan/strings';
 import { useLiveLoan } from '@/features/myLoan/useLiveLoan';
-import { useLoansInNeed, useMyLoans } from '@/features/myLoan/useMyLoans';
+import { useLoansInNeed, useMyLoans, useQuestions } from '@/features/myLoan/useMyLoans';
 import { WhatNextBanner } from '@/features/myLoan/WhatNextBanner';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { LoanBanners } from '@/features/rescheduling/LoanBanners';
@@ -47,6 +49,8 @@ export function MyLoanScreen(): ReactNode {
     needs[0]?.loan ??
     loans.find(({ cancelledBecause }) => cancelledBecause !== 'withdrawn') ??
     loans[0];
+  const questions = useQuestions(loan);
+  const isAsked = questions.open.length > 0;
   const show = (loanId: string): void => openTab('MyLoan', { loanId });
 
   return (
@@ -59,11 +63,14 @@ export function MyLoanScreen(): ReactNode {
         <>
           <LoanSwitcher loans={loans} shownId={loan.id} onPick={show} />
           <OtherNeedsCard needs={needs} shownId={loan.id} onPick={show} />
+          {isAsked && <OpenQuestionsCard loan={loan} questions={questions.open} />}
           <LoanHero loan={loan} />
-          {isIssued(loan) ? <IssuedLoanBanners loan={loan} /> : <WhatNextBanner loan={loan} />}
+          {loan.status === 'review' && <CounterOfferCard loan={loan} />}
+          {isIssued(loan) ? <IssuedLoanBanners loan={loan} /> : !isAsked && <WhatNextBanner loan={loan} />}
           {isPublished(loan) && ['fundraising', 'funded'].includes(loan.status) && (
             <FundingCard loan={loan} />
           )}
+          {!isIssued(loan) && questions.past.length > 0 && <PastQuestionsCard questions={questions.past} />}
           <MilestonesCard loan={loan} />
           <Card gap={8} title={t('purpose')}>
             <Text color="secondary">{loan.purpose}</Text>

@@ -3,6 +3,7 @@ import { QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
+import { CounterOfferCard } from '@/features/application/CounterOfferCard';
 import { PayoutAccountCard } from '@/features/application/PayoutAccountCard';
 import { applicationStrings } from '@/features/application/strings';
 import { TermsDetails } from '@/features/application/TermsDetails';
@@ -28,6 +29,7 @@ function Terms({ loan }: { loan: RatedLoan }): ReactNode {
       title={t('terms.title')}
       footer={offered && <MoneyButton action={accept} title={t('terms.accept')} onPress={start} />}
     >
+      {offered && <CounterOfferCard loan={loan} />}
       <QueryContent query={useOperator()}>
         {(operator) => <TermsSummary terms={quoteTerms(loan, tariffOf(operator))} />}
       </QueryContent>
