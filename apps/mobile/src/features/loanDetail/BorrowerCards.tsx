@@ -11,6 +11,8 @@ import {
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
+import { AgeRow } from '@/features/business/BusinessCard';
+import { BorrowerLinkCard, useBorrowerMark } from '@/features/business/marks';
 import { loanDetailStrings } from './strings';
 import { useHeadline } from './useHeadline';
 
@@ -31,25 +33,29 @@ export function BorrowerCards({ loan, now }: { loan: PublishedLoan; now: Instant
   const common = useStrings(commonStrings);
   const { compactMoney, percent } = useUnmaskedFormat();
   const asOffered = !useHeadline(loan, now).tone;
+  const beside = { loanId: loan.id, businessId: loan.businessId };
+  const mark = useBorrowerMark(beside);
+  const ratingHolds = asOffered && (mark === null || mark === 'repeat');
   const term = common('months', { count: loan.termMonths });
-  const { annualRevenue, annualProfit, debt, yearsInBusiness: count } = loan.financials;
+  const { annualRevenue, annualProfit, debt, yearsInBusiness } = loan.financials;
   return (
     <>
+      <BorrowerLinkCard {...beside} />
       <Card title={t('about.title')}>
         <LabelledParagraph label={t('borrower')} text={loan.companyName} />
-        {asOffered ? (
+        {!asOffered && (
+          <LabelledParagraph
+            label={t('about.terms')}
+            text={`${percent(loan.rate)} ${t('hero.caption', { term })}`}
+          />
+        )}
+        {ratingHolds ? (
           <LabelledParagraph
             label={t('about.rating')}
             text={`${loan.rating} · ${t(`about.risk.${loan.macroRating}`)}`}
           />
         ) : (
-          <>
-            <LabelledParagraph
-              label={t('about.terms')}
-              text={`${percent(loan.rate)} ${t('hero.caption', { term })}`}
-            />
-            <LabelledParagraph label={t('about.firstRating')} text={loan.rating} />
-          </>
+          <LabelledParagraph label={t('about.firstRating')} text={loan.rating} />
         )}
         <LabelledParagraph
           label={t('about.scheduleType')}
@@ -76,10 +82,7 @@ export function BorrowerCards({ loan, now }: { loan: PublishedLoan; now: Instant
             color={annualProfit < 0 ? 'error' : 'text'}
           />
           <LabelValueRow label={t('financials.debt')} value={compactMoney(debt)} />
-          <LabelValueRow
-            label={t('financials.age')}
-            value={count > 0 ? t('financials.years', { count }) : t('financials.young')}
-          />
+          <AgeRow years={yearsInBusiness} />
         </DividedList>
       </Card>
       {(asOffered || isOnSchedule(loan)) && <Banner tone="warning" message={t('about.warning')} />}

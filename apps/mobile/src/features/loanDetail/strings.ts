@@ -53,11 +53,6 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       revenue: 'Выручка за год',
       profit: 'Прибыль за год',
       debt: 'Другие долги',
-      age: 'Возраст бизнеса',
-      young: 'Меньше года',
-      years_one: '{{count}} год',
-      years_few: '{{count}} года',
-      years_many: '{{count}} лет',
     },
     invest: {
       title: 'Инвестиция',
@@ -154,10 +149,6 @@ export const loanDetailStrings = defineStrings('loanDetail', {
       revenue: 'Yearly revenue',
       profit: 'Yearly profit',
       debt: 'Other debt',
-      age: 'In business',
-      young: 'Under a year',
-      years_one: '{{count}} year',
-      years_other: '{{count}} years',
     },
     invest: {
       title: 'Investment',

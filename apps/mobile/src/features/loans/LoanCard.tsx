@@ -2,6 +2,7 @@ import { daysToRaise, type Instant, type PublishedLoan } from '@lepta/domain';
 import { Card, commonStrings, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { BorrowerBadge } from '@/features/business/marks';
 import { BorrowerLine, KeyFiguresRow } from './cardParts';
 import { FundingProgress } from './FundingProgress';
 import { loansStrings } from './strings';
@@ -15,6 +16,7 @@ export function LoanCard({ loan, now }: { loan: PublishedLoan; now: Instant }): 
   return (
     <Card testID="loan-card" onPress={() => navigate('LoanDetail', { loanId: loan.id })}>
       <BorrowerLine rating={loan.rating} name={loan.companyName} caption={loan.purpose} />
+      <BorrowerBadge loanId={loan.id} businessId={loan.businessId} />
       <KeyFiguresRow
         figures={[
           [percent(loan.rate), t('perYear')],

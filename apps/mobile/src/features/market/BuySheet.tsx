@@ -25,6 +25,7 @@ import {
 } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { businessStrings } from '@/features/business/strings';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { BuyersMeans } from './BuyersMeans';
 import { OfferLine } from './OfferCard';
@@ -78,11 +79,12 @@ interface BuySheetProps {
 /** An offer in full, which gives way to its confirmation. */
 export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): ReactNode {
   const t = useStrings(marketStrings);
+  const business = useStrings(businessStrings);
   const failureText = useFailureText();
   const { navigate } = useNavigation();
   const action = useMoneyAction('buyOffer');
   const { offer, gone, priced, refusal } = usePurchase(listed, today);
-  const { id: offerId, loanId, companyName } = offer;
+  const { id: offerId, loanId, businessId, companyName } = offer;
   const obstacle = isInstallmentDue(offer, today)
     ? ({ reason: 'installment-unpaid', companyName } as const)
     : refusal;
@@ -142,6 +144,11 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
             variant="outline"
             title={t('aboutLoan')}
             onPress={leaveFor(() => navigate('LoanDetail', { loanId }))}
+          />
+          <Button
+            variant="outline"
+            title={business('open')}
+            onPress={leaveFor(() => navigate('Borrower', { businessId }))}
           />
         </Sheet>
       )}

@@ -1,6 +1,7 @@
 import { isInstallmentDue, type Day, type MarketOffer } from '@lepta/domain';
 import { Badge, Card, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
+import { BorrowerBadge } from '@/features/business/marks';
 import { BorrowerLine, KeyFiguresRow } from '@/features/loans/cardParts';
 import { RestructuredBadge } from '@/features/portfolio/RestructuredBadge';
 import { useMe } from '@/hooks';
@@ -15,6 +16,7 @@ export function OfferLine({ offer }: { offer: MarketOffer }): ReactNode {
         name={offer.companyName}
         caption={t('terms', { rate: offer.terms.rate, months: offer.monthsLeft })}
       />
+      <BorrowerBadge loanId={offer.loanId} businessId={offer.businessId} />
       {offer.restructured && <RestructuredBadge />}
     </>
   );

@@ -48,6 +48,7 @@ test('each saved position and offer gets its schedule, and no read is lost', () 
   for (const claim of claims) {
     const left = read(copy, ['document', scheduleUnder(claim)]).installments.slice(claim.paidInstallments);
     expect([claim.monthsLeft, claim.nextDueDate]).toEqual([left.length, left[0].dueDate]);
+    expect(claim.businessId).toBe(claim.loanId);
   }
 });
 

@@ -66,6 +66,14 @@ function upgradeClaim(old: Claim, imply: Imply): Claim {
   return claim;
 }
 
+type OfBusiness = Partial<Pick<Loan, 'businessId' | 'companyId'> & Pick<Claim, 'loanId'>>;
+
+/** Only the server knows a business's id. Until it answers, the account or else the loan stands for it. */
+function namingBusinesses(query: SavedQuery): SavedQuery {
+  if (!['loans', 'reservations', 'positions', 'marketOffers'].includes(collectionOf(query) ?? '')) return query;
+  return mapDocuments<OfBusiness>(query, (old) => ({ businessId: old.companyId ?? old.loanId, ...old }));
+}
+
 /** A saved history is found by the types of row that it lists, and today's go with `debt` beside `reversal`. */
 function withTodaysTypes(query: SavedQuery): SavedQuery {
   const [kind, spec] = query.queryKey as [string, AnyListSpec];
@@ -111,7 +119,7 @@ function fromVersion1(queries: SavedQuery[]): SavedQuery[] {
     }
   }
 
-  const upgraded = queries.map(upgrade);
+  const upgraded = queries.map(upgrade).map(namingBusinesses);
   return [...upgraded, ...implied.values()];
 }
 

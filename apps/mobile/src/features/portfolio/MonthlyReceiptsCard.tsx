@@ -3,7 +3,6 @@ import {
   monthOf,
   noPaymentsIn,
   paymentsByMonth,
-  rubles,
   sum,
   yearOf,
   type Month,
@@ -17,6 +16,7 @@ import {
   FitText,
   IconButton,
   LabelValueRow,
+  moneyScale,
   Row,
   Stack,
   useFormat,
@@ -36,18 +36,6 @@ const SERIES = [
   { kind: 'overdue', color: 'series3' },
   { kind: 'expected', color: 'series2' },
 ] as const;
-
-/** The unit that keeps the highest bar's figure within four digits. */
-function scaleFor(highest: number): {
-  name: 'rubles' | 'thousands' | 'millions';
-  unit: number;
-  decimals: number;
-} {
-  if (highest < rubles(1000)) return { name: 'rubles', unit: rubles(1), decimals: 0 };
-  const [name, unit] =
-    highest < rubles(1e6) ? (['thousands', rubles(1000)] as const) : (['millions', rubles(1e6)] as const);
-  return { name, unit, decimals: highest < 100 * unit ? 1 : 0 };
-}
 
 export function MonthlyReceiptsCard({ totals, today, calendar }: Portfolio): ReactNode {
   const t = useStrings(portfolioStrings);
@@ -72,7 +60,7 @@ export function MonthlyReceiptsCard({ totals, today, calendar }: Portfolio): Rea
     values: series.map(({ kind }) => each[kind]),
   }));
   // The unit alone would tell the portfolio's size.
-  const scale = scaleFor(hidden ? 0 : Math.max(...groups.map(({ values }) => sum(values))));
+  const scale = moneyScale(hidden ? 0 : Math.max(...groups.map(({ values }) => sum(values))));
 
   return (
     <Card testID="payments-card" title={t('payments.title')} subtitle={t(`payments.${scale.name}`)} gap={4}>

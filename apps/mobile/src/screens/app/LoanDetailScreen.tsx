@@ -3,6 +3,7 @@ import { QueryContent, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { LoanVerdictCard } from '@/features/autoInvest/LoanVerdictCard';
+import { OtherArrearsBanner } from '@/features/business/marks';
 import { IdentityNotice } from '@/features/identity/IdentityNotice';
 import { BorrowerCards } from '@/features/loanDetail/BorrowerCards';
 import { InvestCard } from '@/features/loanDetail/InvestCard';
@@ -46,6 +47,7 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
         {(prospect) =>
           prospect ? (
             <>
+              <OtherArrearsBanner loanId={prospect.loan.id} businessId={prospect.loan.businessId} />
               <TermsHero loan={prospect.loan} now={now} />
               {prospect.loan.issuedAt ? (
                 <MyPositionsCard loanId={prospect.loan.id} />

@@ -11,6 +11,7 @@ import { Button, QueryContent, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
+import { BorrowerLinkCard, OtherArrearsBanner } from '@/features/business/marks';
 import { MoneyButton } from '@/features/money';
 import { ResultCard } from '@/features/portfolio/ResultCard';
 import { CollectionNotesCard } from '@/features/positionDetail/CollectionNotesCard';
@@ -27,13 +28,14 @@ import type { ScreenProps } from '@/navigation/routes';
 function Cards({ position, schedule }: ScheduledPosition): ReactNode {
   const today = useToday();
   const calendar = useCalendar();
-  const { loanId, group, sale } = position;
+  const { loanId, businessId, group, sale } = position;
   const view = { position, schedule, totals: contributionOf(position, schedule), today, calendar };
   const recovery = recoveryOf(position, schedule);
   return (
     <>
       <PositionHero {...view} />
       <PositionBanners position={position} />
+      <OtherArrearsBanner loanId={loanId} businessId={businessId} />
       {recovery ? (
         <DefaultCards loanId={loanId} recovery={recovery} />
       ) : (
@@ -42,6 +44,7 @@ function Cards({ position, schedule }: ScheduledPosition): ReactNode {
       {sale && <SaleCard sale={sale} />}
       <ReceiptCards {...view} />
       {resultOf(view.totals).income !== 0 && <ResultCard brief totals={view.totals} />}
+      <BorrowerLinkCard loanId={loanId} businessId={businessId} />
       <PurchaseCard position={position} />
       <LoanTermsCard position={position} />
     </>
