@@ -1,6 +1,5 @@
 export * from './charts/BarChart';
 export * from './charts/DonutChart';
-export * from './charts/moneyScale';
 export * from './controls/Button';
 export * from './controls/checkable';
 export * from './controls/choices';

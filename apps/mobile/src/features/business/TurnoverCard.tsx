@@ -3,13 +3,13 @@ import {
   BarChart,
   Card,
   LabelValueRow,
-  moneyScale,
   SegmentedControl,
   Text,
   useStrings,
   useUnmaskedFormat,
 } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
+import { moneyScale } from '@/features/portfolio/moneyScale';
 import { businessStrings } from './strings';
 
 const FLOWS = ['inflow', 'outflow'] as const;
@@ -37,7 +37,6 @@ function SuppliedTurnover({ turnover }: { turnover: Turnover }): ReactNode {
       />
       <BarChart
         height={64}
-        highest={highest}
         label={subtitle}
         series={[{ label: t(`turnover.${flow}`), color: flow === 'inflow' ? 'series1' : 'series2' }]}
         groups={months.map((each) => ({ label: shortMonth(each.month), values: [each[flow]] }))}

@@ -16,7 +16,6 @@ import {
   FitText,
   IconButton,
   LabelValueRow,
-  moneyScale,
   Row,
   Stack,
   useFormat,
@@ -25,6 +24,7 @@ import {
 } from '@lepta/ui';
 import { use, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { moneyScale } from './moneyScale';
 import { portfolioStrings } from './strings';
 import type { Portfolio } from './usePortfolio';
 
