@@ -100,6 +100,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   requests: {},
   rateCounters: {},
   sweepMarks: {},
+  issueMonths: {},
   alerts: {},
   bankDetailsApprovals: {},
   contracts: {},

@@ -1,12 +1,10 @@
 import { sum } from '@lepta/domain';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row, Stack } from '../primitives/layout';
-import { Text } from '../primitives/Text';
+import { Stack } from '../primitives/layout';
 import type { ColorName } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { BarPlot, FIGURE_WIDTH } from './BarPlot';
-import { Swatch } from './Swatch';
+import { Legend } from './Legend';
 
 interface BarGroup {
   label: string;
@@ -25,6 +23,8 @@ interface BarChartProps {
   stacked?: boolean;
   formatValue: (value: number) => string;
   height?: number;
+  /** The least value that fills the height, to put several charts on one scale. */
+  highest?: number;
 }
 
 const MUTED_ALPHA = '59';
@@ -37,6 +37,7 @@ export function BarChart({
   stacked,
   formatValue,
   height = 120,
+  highest: least = 0,
 }: BarChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
@@ -54,7 +55,7 @@ export function BarChart({
     const spoken = series.map((each, index) => `${each.label} ${figureOf(values[index])}`.trim());
     return { ...group, bars, spoken: `${group.label}: ${spoken.join(', ')}` };
   });
-  const highest = Math.max(0, ...drawn.flatMap(({ bars }) => bars.map(({ total }) => total))) || 1;
+  const highest = Math.max(least, ...drawn.flatMap(({ bars }) => bars.map(({ total }) => total))) || 1;
   const perLine = Math.min(groups.length, Math.floor(width / FIGURE_WIDTH / (stacked ? 1 : series.length)));
   const lines = drawn.flatMap((_, index) =>
     index % perLine === 0 ? [drawn.slice(index, index + perLine)] : [],
@@ -72,20 +73,7 @@ export function BarChart({
       {lines.map((line, index) => (
         <BarPlot key={index} groups={line} groupWidth={width / perLine} height={height} highest={highest} />
       ))}
-      {series.length > 1 && (
-        <Row wrap gap={16} justify="center" style={styles.legend}>
-          {series.map((each) => (
-            <Row key={each.label} gap={4}>
-              <Swatch color={each.color} />
-              <Text variant="caption" color="secondary">
-                {each.label}
-              </Text>
-            </Row>
-          ))}
-        </Row>
-      )}
+      {series.length > 1 && <Legend series={series} />}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ legend: { rowGap: 0 } });

@@ -5,6 +5,8 @@ import type {
   Documents,
   Instant,
   Language,
+  LendingHistory,
+  Month,
   Standing,
 } from '@lepta/domain';
 
@@ -83,6 +85,8 @@ interface ServerDocuments {
   rateCounters: { id: string; count: number; expireAt: Date };
   /** The last round, such as a day, that a scheduled function has done. */
   sweepMarks: { id: string; round: string };
+  /** The part of the statistics that comes from one month's loans. */
+  issueMonths: { id: Month; history: LendingHistory; readAt: Instant };
   alerts: Alert;
   migrations: MigrationProgress;
   /** From before format 4, which copies each into `approvals`. */

@@ -1,0 +1,116 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineChart as Lines } from 'react-native-gifted-charts';
+import { Stack } from '../primitives/layout';
+import { Text, type TextProps } from '../primitives/Text';
+import type { ColorName } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { Legend } from './Legend';
+
+interface LineChartProps {
+  /** Opens the chart's text equivalent. */
+  label: string;
+  /** Rising places on the horizontal axis, after its zero. */
+  steps: readonly number[];
+  /** Names the horizontal axis. */
+  unit: string;
+  /** Each starts from zero, and has a value for as many of the steps as it reaches. */
+  lines: readonly { label: string; color: ColorName; values: readonly number[] }[];
+  formatValue: (value: number) => string;
+}
+
+const HEIGHT = 120;
+const AXIS_WIDTH = 40;
+const MARGIN = 10;
+const STEP_WIDTH = 22;
+
+/** The first round number from `value` up whose half is round too. */
+function roundTop(value: number): number {
+  const unit = 2 * 10 ** Math.floor(Math.log10(value / 2));
+  return Math.ceil(value / unit) * unit;
+}
+
+function AxisText(props: TextProps): ReactNode {
+  return <Text variant="caption" color="faint" allowFontScaling={false} {...props} />;
+}
+
+/** Lines over one axis. */
+export function LineChart({ label, steps, unit, lines, formatValue }: LineChartProps): ReactNode {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const top = roundTop(Math.max(1, ...lines.flatMap(({ values }) => values)));
+  const places = [0, ...steps];
+  const xOf = (place = 0): number => ((width - AXIS_WIDTH - MARGIN) * place) / (steps.at(-1) ?? 1);
+  const [first = 1] = steps;
+  const labelEvery = first * Math.ceil(STEP_WIDTH / xOf(first));
+  const spoken = lines.map(
+    (line) =>
+      `${line.label}: ${line.values.map((value, at) => `${steps[at]} — ${formatValue(value)}`).join(', ')}`,
+  );
+
+  return (
+    <Stack
+      accessible
+      role="img"
+      aria-label={[label, ...spoken].join('. ')}
+      gap={4}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <View style={styles.chart}>
+        {[0, 0.5, 1].map((part) => (
+          <View
+            key={part}
+            style={[styles.rule, { top: MARGIN + HEIGHT * (1 - part), borderColor: colors.divider }]}
+          >
+            <AxisText style={styles.value}>{formatValue(top * part)}</AxisText>
+          </View>
+        ))}
+        {width > 0 && (
+          <View style={styles.plot}>
+            <Lines
+              dataSet={lines.map(({ color, values }) => ({
+                color: colors[color],
+                data: [0, ...values].map((value, at) => ({
+                  value,
+                  spacing: Math.max(0, xOf(places[at + 1]) - xOf(places[at])),
+                })),
+              }))}
+              width={width - AXIS_WIDTH}
+              height={HEIGHT}
+              maxValue={top}
+              thickness={3}
+              initialSpacing={0}
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              xAxisThickness={0}
+              hideAxesAndRules
+              hideDataPoints
+              disableScroll
+            />
+            {places
+              .filter((place) => place % labelEvery === 0)
+              .map((place) => (
+                <AxisText
+                  key={place}
+                  align="center"
+                  style={[styles.step, { left: xOf(place) - STEP_WIDTH / 2 }]}
+                >
+                  {place}
+                </AxisText>
+              ))}
+          </View>
+        )}
+      </View>
+      <AxisText align="right">{unit}</AxisText>
+      <Legend series={lines} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: MARGIN + HEIGHT + 22, overflow: 'hidden', pointerEvents: 'none' },
+  plot: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, right: 0 },
+  rule: { position: 'absolute', left: AXIS_WIDTH, right: 0, borderTopWidth: 1 },
+  value: { position: 'absolute', left: -AXIS_WIDTH, top: -MARGIN },
+  step: { position: 'absolute', bottom: 0, width: STEP_WIDTH },
+});
