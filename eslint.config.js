@@ -22,6 +22,7 @@ const SERVER = [
   'core',
   'auth',
   'directory',
+  'cashFlow',
   'transfers',
   'portfolio',
   'papers',
@@ -38,6 +39,7 @@ const SERVER = [
   'identity',
   'staff',
   'bank',
+  'underwriting',
   'stats',
   'audit',
 ];
@@ -54,7 +56,7 @@ const oneWay = (parent, folders, shared = []) =>
 
 /** The phone app's features, lowest first. A feature imports only from the rows before its own. */
 const phoneFeatures = [
-  ['auth', 'identity', 'lock', 'myLoan', 'notifications', 'offline', 'portfolio', 'stats'],
+  ['auth', 'identity', 'lock', 'myLoan', 'notifications', 'offline', 'portfolio', 'statements', 'stats'],
   ['business', 'history', 'money', 'update'],
   ['documents', 'loans', 'wallet', 'yearlyLimit'],
   ['application', 'autoInvest', 'loanDetail', 'market', 'positionDetail', 'profile', 'schedule'],

@@ -2,6 +2,7 @@ import {
   addDays,
   BUILT_IN_CALENDAR,
   daysBetween,
+  firstDayAskedFor,
   isWorkingDay,
   monthOf,
   rubles,
@@ -14,6 +15,7 @@ import {
 import type { PaymentOrder } from '../../apps/functions/src/bank/payouts/paymentOrders';
 import { Dice } from './dice';
 import { bankDetails, companyInn, FICTIONAL_BANKS } from './fictional';
+import type { Actor, Platform } from './platform';
 import { writeStatement } from './statements';
 
 export interface Trade {
@@ -105,4 +107,20 @@ export function businessStatement(trade: Trade, { from, to }: { from: Day; to: D
     sum(earlier.map(({ payee, amount }) => (payee === own ? amount : -amount)));
   const shown = orders.filter(({ date }) => date >= from && date <= to);
   return writeStatement(own.account, { from, to, opening }, shown);
+}
+
+export async function addStatement(platform: Platform, borrower: Actor, file: Buffer): Promise<string> {
+  const upload = { fileName: 'kl_to_1c.txt', base64: file.toString('base64') };
+  return (await platform.call(borrower, 'addBorrowerStatement', upload)).fileId;
+}
+
+/** Sends a statement of the borrower's own business: unless told otherwise, for all the months that are asked for. */
+export async function addOwnStatement(
+  platform: Platform,
+  borrower: Actor,
+  trade: Partial<Trade> = {},
+  period = { from: firstDayAskedFor(platform.today), to: platform.today },
+): Promise<string> {
+  const { name, inn } = await platform.store.need('companies', borrower.id);
+  return addStatement(platform, borrower, businessStatement({ name, inn, ...trade }, period));
 }

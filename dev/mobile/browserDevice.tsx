@@ -1,4 +1,4 @@
-import type { DatePickerProps, Device } from '@lepta/mobile/src/services/services';
+import type { DatePickerProps, Device, PickedFile } from '@lepta/mobile/src/services/services';
 import { Button, commonStrings, Sheet, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 
@@ -23,6 +23,25 @@ function BrowserDatePicker({ title, initial, latest, onPick, onDismiss }: DatePi
   );
 }
 
+const base64Of = (file: File): Promise<string> =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve((reader.result as string).split(',')[1] ?? '');
+    reader.onerror = reject;
+    reader.readAsDataURL(file);
+  });
+
+async function pickFiles(): Promise<PickedFile[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true });
+  await new Promise((resolve) => Object.assign(input, { onchange: resolve, oncancel: resolve }).click());
+  return Array.from(input.files ?? [], (file) => ({
+    name: file.name,
+    size: file.size,
+    base64: () => base64Of(file),
+    release: () => undefined,
+  }));
+}
+
 /** Stands in for what only a phone has. */
 export const browserDevice: Device = {
   secureStorage: {
@@ -41,6 +60,7 @@ export const browserDevice: Device = {
       Object.assign(document.createElement('a'), { href, download: name }).click();
       URL.revokeObjectURL(href);
     },
+    pick: pickFiles,
     clear: () => undefined,
   },
   isBehindSystemScreen: () => false,

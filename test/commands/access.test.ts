@@ -40,6 +40,8 @@ const ALLOWED: Record<string, CommandName[]> = {
   borrower: [
     'applyForLoan',
     'withdrawApplication',
+    'addBorrowerStatement',
+    'removeBorrowerStatement',
     'answerQuestion',
     'acceptTerms',
     'changePayoutAccount',

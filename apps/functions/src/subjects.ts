@@ -14,6 +14,7 @@ import { papers } from './papers';
 import { servicing } from './servicing';
 import { staff } from './staff';
 import { stats } from './stats';
+import { underwriting } from './underwriting';
 import { wallet } from './wallet';
 
 /** Each is called once per server instance, so it can keep state such as a queue of waiting orders. */
@@ -25,6 +26,7 @@ export const subjects = [
   papers,
   businesses,
   loans,
+  underwriting,
   investing,
   autoInvest,
   servicing,

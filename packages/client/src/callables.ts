@@ -18,9 +18,12 @@ const CLIENT_TIMEOUT = 30 * SECOND;
 const STAFF_TIMEOUT = 300 * SECOND;
 /** The server's own limit, and the usual wait for its answer to arrive. */
 const PAPER_TIMEOUT = PAPER_SECONDS * SECOND + CLIENT_TIMEOUT;
+/** A year's statement can take minutes to send over a mobile network. */
+const UPLOAD_TIMEOUT = 300 * SECOND;
 
 function timeoutOf(name: CommandName): number {
   if (name === 'renderPaper') return PAPER_TIMEOUT;
+  if (name === 'addBorrowerStatement') return UPLOAD_TIMEOUT;
   return isForStaff(commands[name].access) ? STAFF_TIMEOUT : CLIENT_TIMEOUT;
 }
 

@@ -18,7 +18,7 @@ export const PURPOSE_LINES = [1, 2, 3, 4, 5, 6] as const;
 
 /** Only these are kept, and only so much of each, so a section's memory is bounded whatever the file holds. */
 const FIELDS = [
-  ...(['ДатаНачала', 'ДатаКонца', 'РасчСчет'] as const),
+  ...(['ДатаСоздания', 'ДатаНачала', 'ДатаКонца', 'РасчСчет'] as const),
   ...(['НачальныйОстаток', 'ВсегоПоступило', 'ВсегоСписано', 'КонечныйОстаток'] as const),
   ...(['Номер', 'Дата', 'Сумма', 'ДатаПоступило', 'ДатаСписано', 'НазначениеПлатежа'] as const),
   ...PURPOSE_LINES.map((line) => `НазначениеПлатежа${line}` as const),
@@ -31,7 +31,7 @@ export type Field = (typeof FIELDS)[number];
 /** Banks differ in the case of the keys. */
 const FIELD_BY_KEY = new Map(FIELDS.map((field) => [field.toLowerCase(), field]));
 
-/** The `Key=Value` lines of one account period or one document. */
+/** The `Key=Value` lines of the header, one account period or one document. */
 export class Section {
   private readonly values = new Map<Field, string>();
   private lastField: Field | undefined;
@@ -71,7 +71,8 @@ export class Section {
   }
 }
 
-interface ExchangeFile {
+export interface ExchangeFile {
+  header: Section;
   periods: Section[];
   documents: Section[];
   /** The last line, if the file stops there without its end marker. */
@@ -86,7 +87,7 @@ export function readExchangeFile(bytes: Uint8Array): ExchangeFile {
   const text = encoding ? iconv.decode(bytes, encoding) : '';
   if (!text.trimStart().startsWith(SIGNATURE)) refuse({ reason: 'not-a-statement' });
 
-  const file: ExchangeFile = { periods: [], documents: [], stopsAt: null };
+  const file: ExchangeFile = { header: new Section(1), periods: [], documents: [], stopsAt: null };
   let open: { section: Section; end: string } | null = null;
   let number = 0;
   for (const [, line = ''] of text.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)) {
@@ -103,7 +104,7 @@ export function readExchangeFile(bytes: Uint8Array): ExchangeFile {
       const count = (key === 'секциядокумент' ? file.documents : file.periods).push(open.section);
       if (count > BANK_FILE_LIMITS.payments) refuse({ reason: 'statement-too-large' });
     } else if (key === open?.end) open = null;
-    else open?.section.take(key, equals < 0 ? null : line.slice(equals + 1).trim(), line);
+    else (open?.section ?? file.header).take(key, equals < 0 ? null : line.slice(equals + 1).trim(), line);
   }
   return open ? refuse({ reason: 'statement-cut-off', line: file.stopsAt ?? number }) : file;
 }

@@ -1,6 +1,8 @@
 import {
   bankText,
   dateInput,
+  earlierDay,
+  laterDay,
   refuse,
   rublesOrZeroInput,
   signedRublesInput,
@@ -11,7 +13,7 @@ import {
   type Payee,
   type StatementWarning,
 } from '@lepta/domain';
-import { PURPOSE_LINES, readExchangeFile, type Field, type Section } from './exchangeFile';
+import { PURPOSE_LINES, readExchangeFile, type ExchangeFile, type Field, type Section } from './exchangeFile';
 
 const DIRECTIONS = ['in', 'out'] as const;
 const DATE_KEYS = { in: 'ДатаПоступило', out: 'ДатаСписано' } as const;
@@ -19,7 +21,7 @@ const DATE_KEYS = { in: 'ДатаПоступило', out: 'ДатаСписан
 type Direction = (typeof DIRECTIONS)[number];
 type Party = Pick<Payee, 'name' | 'inn' | 'account' | 'bik'>;
 
-interface StatementPayment {
+export interface StatementPayment {
   direction: Direction;
   number: string;
   /** The day that the bank moved the money. */
@@ -100,13 +102,15 @@ function periodsOf(periods: Section[], account: string): Section[] {
   return [...byStart].sort(([a], [b]) => a.localeCompare(b)).map(([, period]) => period);
 }
 
-/** Reads a bank's 1CClientBankExchange statement of one account, or refuses it with the cause. */
-export function readStatement(bytes: Uint8Array, ownAccount: string): Statement {
-  const { documents, stopsAt, ...file } = readExchangeFile(bytes);
+const accountsOf = ({ periods }: ExchangeFile): Set<string> =>
+  new Set(periods.map((period) => accountIn(period)));
+
+function statementIn(file: ExchangeFile, ownAccount: string): Statement {
+  const { documents, stopsAt } = file;
   function refuseIfCutOff(): void {
     if (stopsAt) refuse({ reason: 'statement-cut-off', line: stopsAt });
   }
-  const accounts = new Set(file.periods.map((period) => accountIn(period)));
+  const accounts = accountsOf(file);
   const periods = periodsOf(file.periods, ownAccount);
   const [first, last, [account]] = [periods[0], periods.at(-1), accounts];
   if (!first || !last)
@@ -148,4 +152,35 @@ export function readStatement(bytes: Uint8Array, ownAccount: string): Statement 
     banks,
     warnings: stopsAt ? ['no-end-marker'] : [],
   };
+}
+
+/** Reads a bank's 1CClientBankExchange statement of one account, or refuses it with the cause. */
+export const readStatement = (bytes: Uint8Array, ownAccount: string): Statement =>
+  statementIn(readExchangeFile(bytes), ownAccount);
+
+/**
+ * Some banks give a period only for each day with payments, so the header says what the file covers. It cannot
+ * cover a day after it was made, whatever period was asked for.
+ */
+function periodCovered(header: Section, { from, to }: Statement): Pick<Statement, 'from' | 'to'> {
+  const dayIn = (field: Field): Day | undefined => dateInput.safeParse(header.text(field)).data;
+  const end = laterDay(to, dayIn('ДатаКонца') ?? to);
+  return {
+    from: earlierDay(from, dayIn('ДатаНачала') ?? from),
+    to: earlierDay(end, dayIn('ДатаСоздания') ?? end),
+  };
+}
+
+/** Reads the statement of every account in a file, by account number. */
+export function readStatements(bytes: Uint8Array, mostAccounts: number): Map<string, Statement> {
+  const file = readExchangeFile(bytes);
+  const accounts = [...accountsOf(file)].filter(Boolean);
+  if (accounts.length === 0) refuse({ reason: 'not-a-statement' });
+  if (accounts.length > mostAccounts) refuse({ reason: 'statement-file-too-large' });
+  return new Map(
+    accounts.map((account) => {
+      const statement = statementIn(file, account);
+      return [account, { ...statement, ...periodCovered(file.header, statement) }];
+    }),
+  );
 }

@@ -42,6 +42,7 @@ const EXCEPTIONS: Partial<Record<CallableName, Partial<CallableSizing>>> = {
   staff: { maxBodyBytes: 3 * MIB },
   renderPaper: { memory: '1GiB', timeoutSeconds: PAPER_SECONDS, concurrency: 8 },
   uploadStatement: { memory: '2GiB', timeoutSeconds: 540, concurrency: 2, maxBodyBytes: 10 * MIB },
+  addBorrowerStatement: { memory: '2GiB', timeoutSeconds: 300, concurrency: 4, maxBodyBytes: 21 * MIB },
 };
 
 export const sizingOf = (name: CallableName): CallableSizing => ({ ...CALLABLE, ...EXCEPTIONS[name] });

@@ -1,5 +1,6 @@
 import { LOAN_LIMITS, newLoan, refuse, type Loan, type LoanStatus } from '@lepta/domain';
 import { assignReference } from '../transfers/references';
+import { analyseApplication } from '../cashFlow/records';
 import type { Handler } from '../core/commands/handlers';
 import { rateLimit, takeTurn } from '../core/commands/rateLimit';
 import { cancelLoan } from '../investing/cancel';
@@ -19,7 +20,7 @@ export const underReview = (loan: Loan): Loan =>
   loan.status === 'review' ? loan : refuse({ reason: 'application-closed' });
 
 /** The first application takes over the draft, so while that is open the borrower has no other. */
-async function openApplication(work: Work, borrowerId: string): Promise<Loan | undefined> {
+export async function openApplication(work: Work, borrowerId: string): Promise<Loan | undefined> {
   const first = await work.get('loans', draftId(borrowerId));
   if (first && OPEN.includes(first.status)) return first;
   const own = work.collection('loans').where('borrowerId', '==', borrowerId);
@@ -31,6 +32,7 @@ export const applyForLoan: Handler<'applyForLoan'> = async (work, { declared, ..
     ['companies', caller.id],
     ['profiles', caller.id],
     ['loans', draftId(caller.id)],
+    ['borrowerStatements', caller.id],
   ]);
   if (
     !(await takeTurn(work, [rateLimit('applications', caller.id, work.today, LOAN_LIMITS.applicationsADay)]))
@@ -58,6 +60,7 @@ export const applyForLoan: Handler<'applyForLoan'> = async (work, { declared, ..
     payoutFailedOn: null,
     cancelReason: null,
   });
+  await analyseApplication(work, caller.id, loanId);
   return { loanId };
 };
 

@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
@@ -29,6 +30,8 @@ const secureStorage: SecureStorage = {
 };
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
+/** Where the picker puts its copies. */
+const pickedFolder = (): Directory => new Directory(Paths.cache, 'DocumentPicker');
 
 export const phoneAuthPersistence = (): Persistence => getReactNativePersistence(secureStorage);
 
@@ -47,9 +50,21 @@ export const phoneDevice: Device = {
       file.write(content, { encoding });
       await showSystemScreen(() => shareAsync(file.uri, { mimeType, dialogTitle: name }));
     },
+    async pick() {
+      // Any type: banks send statements under several, and a wrong file is told what to export instead.
+      const { assets } = await showSystemScreen(() => getDocumentAsync({ multiple: true }));
+      return (assets ?? []).map(({ name, uri }) => {
+        const copy = new File(uri);
+        return {
+          name,
+          size: copy.size,
+          base64: () => copy.base64(),
+          release: () => copy.exists && copy.delete(),
+        };
+      });
+    },
     clear() {
-      const folder = sharedFolder();
-      if (folder.exists) folder.delete();
+      for (const folder of [sharedFolder(), pickedFolder()]) if (folder.exists) folder.delete();
     },
   },
   isBehindSystemScreen,

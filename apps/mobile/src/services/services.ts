@@ -25,6 +25,15 @@ interface SharedFile {
   encoding: 'utf8' | 'base64';
 }
 
+export interface PickedFile {
+  name: string;
+  /** In bytes. */
+  size: number;
+  base64: () => Promise<string>;
+  /** Deletes the app's copy. The user's own file stays. */
+  release(): void;
+}
+
 /** What the app asks of the device that it runs on. */
 export interface Device {
   secureStorage: SecureStorage;
@@ -33,8 +42,8 @@ export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
   /** A fingerprint, a face or the device's passcode. */
   biometrics: { isSetUp(): Promise<boolean>; confirm(prompt: string): Promise<boolean> };
-  /** `clear` deletes the copies that sharing left on the device. */
-  files: { share(file: SharedFile): Promise<void>; clear(): void };
+  /** `pick` gives no files when it is cancelled. `clear` deletes the copies that either left on the device. */
+  files: { share(file: SharedFile): Promise<void>; pick(): Promise<PickedFile[]>; clear(): void };
   /** Whether the app has put a screen of the system's in front of itself, such as the share sheet. */
   isBehindSystemScreen(): boolean;
   /** Keeps the app's content out of Android's Recents, until the returned function is called. */

@@ -1,7 +1,7 @@
 import { isForStaff } from './define';
 import { commands, type CommandName } from './map';
 
-/** The nine that outside programs call by name, and two that need a size of their own. */
+/** The nine that outside programs call by name, and three that need a size of their own. */
 const OWN_CALLABLES = [
   'requestCode',
   'verifyCode',
@@ -14,6 +14,7 @@ const OWN_CALLABLES = [
   'withdraw',
   'renderPaper',
   'uploadStatement',
+  'addBorrowerStatement',
 ] as const satisfies CommandName[];
 
 /** `client` and `staff` take every other command, as `{ command, ...input }`. */

@@ -12,6 +12,7 @@ import type { MarketRefusal } from '../market/contract';
 import type { PapersRefusal } from '../papers/contract';
 import type { ServicingRefusal } from '../servicing/contract';
 import type { StaffRefusal } from '../staff/contract';
+import type { UnderwritingRefusal } from '../underwriting/contract';
 import type { WalletRefusal } from '../wallet/contract';
 
 /** Refusals that any command can give. */
@@ -37,6 +38,7 @@ export type Refusal =
   | PapersRefusal
   | AuditRefusal
   | LoansRefusal
+  | UnderwritingRefusal
   | InvestingRefusal
   | AutoInvestRefusal
   | ServicingRefusal

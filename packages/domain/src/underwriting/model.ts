@@ -1,4 +1,5 @@
 import type { Day, Instant, Month } from '../calendar';
+import type { Loan } from '../loans/model';
 import type { Kopecks } from '../money';
 
 /** A month is whole when the statements show all of it, for every account. */
@@ -15,8 +16,15 @@ export interface StatementFile {
   accounts: string[];
   from: Day;
   to: Day;
+  payments: number;
   addedAt: Instant;
 }
+
+/** A statement stays in an application under review once terms have been offered on it. */
+export const isRemovable = (
+  { addedAt }: StatementFile,
+  application?: Pick<Loan, 'termsOfferedAt'>,
+): boolean => addedAt > (application?.termsOfferedAt ?? 0);
 
 /** What a borrower sees of their statements. By borrower id, so they carry over to the next application. */
 export interface BorrowerStatements {

@@ -43,8 +43,8 @@ export const bankRefusals: RefusalWording<BankRefusal> = {
     en: 'Set the operator’s bank account in Settings first.',
   },
   'not-a-statement': {
-    ru: 'Это не выписка в формате 1CClientBankExchange: в файле не читается заголовок или раздел с остатками. Выгрузите из банка выписку «для 1С».',
-    en: 'This is not a 1CClientBankExchange statement: it has no readable header or balances. Export the statement “for 1C” from the bank.',
+    ru: 'Это не выписка для 1С: в файле не читается заголовок или раздел с остатками. Выгрузите из банка выписку в формате «1С» (файл .txt). PDF и Excel не подойдут.',
+    en: 'This is not a 1C statement: it has no readable header or balances. Export the statement “for 1C” from the bank, as a .txt file. A PDF or a spreadsheet will not do.',
   },
   'statement-too-large': (_, { number }) => ({
     ru: `В выписке может быть до ${number(BANK_FILE_LIMITS.payments)} платежей и до ${BANK_FILE_LIMITS.bytes / 2 ** 20} МБ. Выгрузите период по частям.`,

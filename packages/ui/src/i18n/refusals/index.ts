@@ -14,6 +14,7 @@ import { marketRefusals } from './market';
 import { papersRefusals } from './papers';
 import { servicingRefusals } from './servicing';
 import { staffRefusals } from './staff';
+import { underwritingRefusals } from './underwriting';
 import { walletRefusals } from './wallet';
 import { networkFailures, type NetworkFailure } from './network';
 import type { RefusalWording, Wording } from './wording';
@@ -36,6 +37,7 @@ const wordings: RefusalWording<Failure> = {
   ...papersRefusals,
   ...servicingRefusals,
   ...staffRefusals,
+  ...underwritingRefusals,
   ...walletRefusals,
 };
 
