@@ -56,7 +56,8 @@ const oneWay = (parent, folders, shared = []) =>
 
 /** The phone app's features, lowest first. A feature imports only from the rows before its own. */
 const phoneFeatures = [
-  ['auth', 'identity', 'lock', 'myLoan', 'notifications', 'offline', 'portfolio', 'statements', 'stats'],
+  ['stats'],
+  ['auth', 'identity', 'lock', 'myLoan', 'notifications', 'offline', 'portfolio', 'statements'],
   ['business', 'history', 'money', 'update'],
   ['documents', 'loans', 'wallet', 'yearlyLimit'],
   ['application', 'autoInvest', 'loanDetail', 'market', 'positionDetail', 'profile', 'schedule'],
