@@ -29,8 +29,11 @@ export function BankStatementsCard({ application }: { application?: Loan }): Rea
   const failureText = useFailureText();
   const from = firstDayAskedFor(useToday());
   const query = useDocument(statementsOfBorrower(useMe().id));
-  const adding = useAddStatements();
+  const { pick, pickFailed, uploads } = useAddStatements();
+  const sending = uploads.find(({ error }) => !error);
   const files = query.data?.files.filter(({ to }) => to >= from) ?? [];
+  // The list is not saved on the device, and My loan is whole without it.
+  if (application && query.data === undefined && !query.isError) return null;
 
   return (
     <QueryContent query={query}>
@@ -41,26 +44,25 @@ export function BankStatementsCard({ application }: { application?: Loan }): Rea
           ) : (
             <Text color="secondary">{t('howTo', { from: numericDay(from), megabytes })}</Text>
           )}
-          {(files.length > 0 || adding.sending !== null) && (
+          {(files.length > 0 || sending) && (
             <DividedList>
               {files.map((file) => (
                 <StatementRow key={file.id} file={file} removable={isRemovable(file, application)} />
               ))}
-              {adding.sending !== null && (
-                <ListRow title={adding.sending} caption={t('sending')} trailing={<Spinner />} />
-              )}
+              {sending && <ListRow title={sending.file.name} caption={t('sending')} trailing={<Spinner />} />}
             </DividedList>
           )}
-          {adding.failures.map(({ name, error }, index) => (
-            <Banner key={index} tone="error" title={name} message={failureText(error)} />
-          ))}
-          {adding.pickFailed && <Banner tone="error" message={t('pickFailed')} />}
+          {uploads.map(
+            ({ file, error }, index) =>
+              error && <Banner key={index} tone="error" title={file.name} message={failureText(error)} />,
+          )}
+          {pickFailed && <Banner tone="error" message={t('pickFailed')} />}
           <Button
             variant="tinted"
             icon="paperclip"
             title={t(files.length > 0 ? 'addMore' : 'add')}
-            disabled={adding.isPending}
-            onPress={() => adding.pick()}
+            disabled={!!sending}
+            onPress={pick}
           />
           <Text variant="caption" color="faint">
             {t('privacy')}

@@ -11,6 +11,7 @@ import { applicationStrings } from '@/features/application/strings';
 import { useApplicationForms } from '@/features/application/useApplicationForms';
 import { MoneyButton } from '@/features/money';
 import { useMyLoans } from '@/features/myLoan/useMyLoans';
+import { BankStatementsCard } from '@/features/statements/BankStatementsCard';
 import type { ScreenProps } from '@/navigation/routes';
 
 type Props = ScreenProps<'Application'>;
@@ -76,7 +77,10 @@ function Application({ navigation, loans }: Props & { loans: Loan[] }): ReactNod
       {step.name === 'request' && <RequestFields control={request.form.control} />}
       {step.name === 'business' && <BusinessFields control={business.form.control} />}
       {step.name === 'statements' && (
-        <ApplicationSummaryCard request={step.request} declared={step.declared} />
+        <>
+          <BankStatementsCard />
+          <ApplicationSummaryCard request={step.request} declared={step.declared} />
+        </>
       )}
     </Screen>
   );

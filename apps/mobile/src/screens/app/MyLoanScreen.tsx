@@ -20,6 +20,7 @@ import { WhatNextBanner } from '@/features/myLoan/WhatNextBanner';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { LoanBanners } from '@/features/rescheduling/LoanBanners';
 import { DuesBanner } from '@/features/schedule/DebtBanners';
+import { BankStatementsCard } from '@/features/statements/BankStatementsCard';
 import { useMe, useOpenTab } from '@/hooks';
 import type { TabRoutes } from '@/navigation/routes';
 
@@ -71,6 +72,7 @@ export function MyLoanScreen(): ReactNode {
             <FundingCard loan={loan} />
           )}
           {!isIssued(loan) && questions.past.length > 0 && <PastQuestionsCard questions={questions.past} />}
+          {loan.status === 'review' && <BankStatementsCard application={loan} />}
           <MilestonesCard loan={loan} />
           <Card gap={8} title={t('purpose')}>
             <Text color="secondary">{loan.purpose}</Text>
