@@ -95,6 +95,7 @@ export function readExchangeFile(bytes: Uint8Array): ExchangeFile {
     const equals = line.indexOf('=');
     const key = (equals < 0 ? line : line.slice(0, equals)).trim().toLowerCase();
     if (!key) continue;
+    const value = equals < 0 ? null : line.slice(equals + 1).trim();
     const ends = key.startsWith(END_OF_FILE);
     if (open && (ends || isOpener(key))) refuse({ reason: 'statement-cut-off', line: number });
     file.stopsAt = ends ? null : number;
@@ -104,7 +105,8 @@ export function readExchangeFile(bytes: Uint8Array): ExchangeFile {
       const count = (key === 'секциядокумент' ? file.documents : file.periods).push(open.section);
       if (count > BANK_FILE_LIMITS.payments) refuse({ reason: 'statement-too-large' });
     } else if (key === open?.end) open = null;
-    else (open?.section ?? file.header).take(key, equals < 0 ? null : line.slice(equals + 1).trim(), line);
+    else if (open) open.section.take(key, value, line);
+    else if (value !== null) file.header.take(key, value, line);
   }
   return open ? refuse({ reason: 'statement-cut-off', line: file.stopsAt ?? number }) : file;
 }

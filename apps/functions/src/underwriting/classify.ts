@@ -22,7 +22,9 @@ const LENDING = /^(выдача|предоставление)/;
 const TRADE = /за (товар|услуг|работ|поставк)|эквайринг/;
 const OWN_MONEY =
   /(собственн|личн)\S+ (денежн\S+ )?(средств|нужд)|между (\S+ )?счетами|уставн\S+ капитал|финансов\S+ помощ|дивиденд|доход\S* от предпринимательской|предпринимательск\S+ доход/;
-const TOP_UP = /^пополнение (расчетного |р\/)?сч?|(возврат|закрытие) (\S+ )?(депозита|вклада)/;
+const TOP_UP =
+  /^пополнение ((расчетного )?счета|р\/с)|(возврат|закрытие|процент\S*) (\S+ )?(депозит|вклад)[ау]/;
+const FEE = /^комиссия/;
 /** At the start only: a bank's card takings name the day's refunds further on. */
 const REFUND = /^(\S+ ){0,2}возврат(?![а-я])/;
 
@@ -37,14 +39,14 @@ export function classify(
   if (LOAN_ACCOUNT.test(account)) return isIn ? 'loan' : 'debt';
   if (TAX_ACCOUNT.test(account)) return isIn ? 'refund' : 'tax';
   // Banks put the client's INN on their own fees and card payments too, so the INN alone does not tell.
-  const isOwner = inn === insiders.inn || (isIn && inn === insiders.representativeInn);
-  const isOwnAccount = BUSINESS_DEPOSIT.test(account) || (isOwner && CLIENT_ACCOUNT.test(account));
-  if (isOwnAccount) return 'own';
+  const isHeldBy = (holder: string): boolean => inn === holder && CLIENT_ACCOUNT.test(account);
+  if (isHeldBy(insiders.inn) || BUSINESS_DEPOSIT.test(account)) return 'own';
 
   const text = purpose.toLowerCase().replaceAll('ё', 'е');
   if (!isIn && TAX.test(text)) return 'tax';
   if (!isIn && LEASING.test(text)) return 'debt';
   if (LOAN.test(text) && !TRADE.test(text)) return isIn || LENDING.test(text) ? 'loan' : 'debt';
-  if (OWN_MONEY.test(text) || (isIn && TOP_UP.test(text))) return 'own';
+  if (isIn && (isHeldBy(insiders.representativeInn) || TOP_UP.test(text))) return 'own';
+  if (OWN_MONEY.test(text) && !FEE.test(text)) return 'own';
   return REFUND.test(text) ? 'refund' : 'operating';
 }
