@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { invest } from '../dev/driver/investing';
 import { addApplicant } from '../dev/driver/people';
 import type { Platform } from '../dev/driver/platform';
+import { PAGE_SIZE } from '../packages/client/src/specs';
 import { arrangeInvesting } from '../test/support/investing';
 import { arrangeInvestors } from '../test/support/investors';
 import { arrangeIssuedLoan } from '../test/support/servicing';
@@ -145,6 +146,46 @@ test('loans are filtered by rating, rate and term', async ({ platform, phone }) 
   await expect(page.getByText('No open loans match filters')).toBeVisible();
   await press(page, 'Reset filters');
   await expect(page.getByTestId('loan-card')).toHaveCount(5);
+});
+
+test('loans are searched and sorted across pages, together with the filters', async ({ platform, phone }) => {
+  const { openLoan, investorWith } = await arrangeInvesting(platform);
+  await Promise.all(Array.from({ length: PAGE_SIZE }, () => openLoan({ lastDay: '2027-03-10' })));
+  await openLoan({ name: 'ООО «Ёлки»', rate: 31, termMonths: 24, rating: 'C' });
+  await openLoan({ name: 'ООО «Питомник»', purpose: 'Ёлки к празднику', rate: 28, termMonths: 3 });
+  await openLoan({ name: 'ООО «Новая»', rate: 20 });
+  const page = await phone(await investorWith(100), { path: '/loans' });
+  const cards = page.getByTestId('loan-card');
+  // The list recycles its views, so their order on the page is told by where they stand.
+  const expectFirst = (name: string) =>
+    expect
+      .poll(() =>
+        cards.evaluateAll(
+          (all) =>
+            all.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)[0]?.textContent,
+        ),
+      )
+      .toContain(name);
+  async function sortBy(name: string) {
+    await press(page, 'Sort');
+    await page.getByRole('radio', { name }).click();
+  }
+
+  await expectFirst('Тёплый хлеб');
+  await page.getByLabel('Borrower or purpose').fill('ЕЛК');
+  await expect(cards).toHaveCount(2);
+  await sortBy('Shortest term');
+  await expectFirst('Питомник');
+  await sortBy('Highest rate');
+  await expectFirst('ООО «Ёлки»');
+
+  await press(page, 'Term');
+  await page.getByRole('radio', { name: 'up to 12 mo' }).click();
+  await press(page, 'Show loans');
+  await expect(cards).toHaveText([/Питомник/]);
+  await press(page, 'Clear the search');
+  await sortBy('Newest');
+  await expectFirst('Новая');
 });
 
 test('an investor declares other platforms, invests what the limit leaves, and cancels', async ({

@@ -41,6 +41,12 @@ export const scenes: Scene[] = [
   },
   {
     ...investor,
+    name: 'loans-sort',
+    path: '/loans',
+    act: (page, say) => page.getByRole('button', { name: say('Сортировка', 'Sort') }).click(),
+  },
+  {
+    ...investor,
     name: 'loan-detail',
     path: openLoan,
     act: typeAmount('1 000'),

@@ -1,4 +1,4 @@
-import { LOAN_STATUSES, MACRO_RATINGS, RATINGS, WALLET_ROW_TYPES } from '@lepta/domain';
+import { LOAN_SORTS, LOAN_STATUSES, MACRO_RATINGS, RATINGS, WALLET_ROW_TYPES } from '@lepta/domain';
 import { expect, test } from 'vitest';
 import * as queries from '../../packages/client/src/queries';
 import { readList } from '../../packages/client/src/readers';
@@ -25,7 +25,11 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   unreadNotificationsOf: ['owner', ['owner'], [10]],
   consentsOf: ['owner', ['owner']],
   historyOf: ['owner', ['owner'], [WALLET_ROW_TYPES], [null, { from: day, to: day }]],
-  openLoans: ['owner', [anyLoan, { ...anyLoan, minRate: 20 }, { ...anyLoan, ratings: RATINGS }]],
+  openLoans: [
+    'owner',
+    [anyLoan, { ...anyLoan, minRate: 20 }, { ...anyLoan, ratings: RATINGS }],
+    [...LOAN_SORTS],
+  ],
   heldReservationsOf: ['owner', ['owner']],
   autoPurchasesOf: ['owner', ['owner']],
   allPositionsOf: ['owner', ['owner']],
