@@ -4,6 +4,13 @@ export const scenes: Scene[] = [
   { name: 'identity', app: 'phone', as: 'fresh', path: '/identity' },
   { name: 'identity-borrower', app: 'phone', as: 'founder', path: '/identity' },
   {
+    name: 'identity-proprietor',
+    app: 'phone',
+    as: 'founder',
+    path: '/identity',
+    act: (page, say) => page.getByRole('radio', { name: say('ИП', 'Sole proprietor') }).click(),
+  },
+  {
     name: 'identity-errors',
     app: 'phone',
     as: 'fresh',

@@ -7,6 +7,7 @@ import { cancelLoan } from '../investing/cancel';
 import { newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import { draftId } from './draft';
+import { requireAnonymous } from './publicText';
 
 const OPEN: readonly LoanStatus[] = ['draft', 'review'];
 
@@ -43,6 +44,7 @@ export const applyForLoan: Handler<'applyForLoan'> = async (work, { declared, ..
   if (open?.status === 'review') refuse({ reason: 'application-open' });
 
   const company = await work.need('companies', caller.id);
+  requireAnonymous(request.purpose, company);
   const representative = await work.need('profiles', caller.id);
   const loanId = open?.id ?? newId();
   work.set('loans', { ...newLoan(loanId, company, request, work.now), status: 'review' });

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   fundraisingDeadline,
+  isNameWithheld,
   isRated,
   macroOf,
   refuse,
@@ -18,6 +19,7 @@ import type { Work } from '../core/store/work';
 import { cancelByStaff } from '../investing/cancel';
 import { otherDebts, requireEligibleBorrower } from '../servicing/eligibility';
 import { underReview } from './application';
+import { requireAnonymous } from './publicText';
 
 function tellBorrower(
   work: Work,
@@ -38,6 +40,8 @@ export const offerTerms: Handler<'offerTerms'> = async (work, { loanId, ...offer
     termMonths: offer.termMonths ?? loan.termMonths,
   };
   if (terms.amount > asked.amount) refuse({ reason: 'more-than-asked', asked: asked.amount });
+  if (isNameWithheld(loan))
+    requireAnonymous(terms.collateralNote, await work.need('companies', loan.companyId));
   const others = await otherDebts(work, loanId);
   const owed = sum([...others.values()]);
   const debt = owed + terms.amount;

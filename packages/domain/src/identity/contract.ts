@@ -11,6 +11,7 @@ export type IdentityRefusal =
   | { reason: 'too-many-identity-checks'; retryAt: Instant }
   | { reason: 'already-decided' }
   | { reason: 'inn-taken'; userId: string }
+  | { reason: 'names-proprietor' }
   | { reason: 'already-qualified' }
   | { reason: 'qualification-pending' }
   | { reason: 'identifier-taken' }

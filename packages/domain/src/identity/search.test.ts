@@ -98,3 +98,14 @@ test('or the beginning of a sign-in', () => {
     null,
   ]);
 });
+
+test.for([
+  'ИП Зимина',
+  'Индивидуальный предприниматель Зимина Вера',
+  'ИП Зимина В.О.',
+  'ИП Вера Зимина',
+  'зимина',
+])('a sole proprietor is found by %j', (text) => {
+  const person = { fullName: 'Зимина Вера Олеговна', inn: '770000041226' };
+  expect(searchKeysOf(person, { ...person, name: `ИП ${person.fullName}` })).toContain(searchKey(text));
+});

@@ -3,6 +3,7 @@ import { identifierInput, isEmail } from '../inputs';
 import { beginningsOf, cutText, wordsOf } from '../inputs/text';
 import { shortCompanyName } from '../loans/shortName';
 import type { Company, PersonProfile, User } from './model';
+import { isProprietor, proprietorName } from './proprietor';
 import { formatIdentifier } from './written';
 
 const SHORTEST = { name: 2, email: 3, phone: 4 };
@@ -67,7 +68,10 @@ export function searchKeysOf(
   const { fullName, phone, email } = person;
   // A spelt-out legal form would fill a key before the company's own name began.
   const companyName = shortCompanyName(company?.name ?? '');
-  const names = [...fromEachWord(fullName), ...waysToName(fullName), ...fromEachWord(companyName)];
+  const ways = waysToName(fullName);
+  const traded =
+    company && isProprietor(company) ? ways.map((way) => wordsOf(proprietorName(way.join(' ')))) : [];
+  const names = [...fromEachWord(fullName), ...ways, ...traded, ...fromEachWord(companyName)];
   return [
     ...new Set([
       person.inn,

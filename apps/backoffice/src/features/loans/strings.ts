@@ -4,7 +4,7 @@ import { defineStrings } from '@lepta/ui';
 export const loanFieldStrings = defineStrings('desk.loanFields', {
   ru: {
     borrower: 'Заёмщик',
-    company: 'Компания',
+    company: 'Наименование',
     inn: 'ИНН',
     status: 'Статус',
     rating: 'Рейтинг',
@@ -41,7 +41,7 @@ export const loanFieldStrings = defineStrings('desk.loanFields', {
   },
   en: {
     borrower: 'Borrower',
-    company: 'Company',
+    company: 'Name',
     inn: 'INN',
     status: 'Status',
     rating: 'Rating',
@@ -81,10 +81,10 @@ export const loanFieldStrings = defineStrings('desk.loanFields', {
 export const loanStrings = defineStrings('desk.loan', {
   ru: {
     bookSubtitle: 'Все займы, от сбора средств до погашения',
-    searchHint: 'Компания, ИНН или код платежа',
+    searchHint: 'Заёмщик, ИНН или код платежа',
     late: 'Просрочка {{from}}–{{to}} дней',
     missing: 'Заём не найден',
-    ofBorrower: 'Займы и заявки компании',
+    ofBorrower: 'Займы и заявки заёмщика',
     noApplications: 'Заявок пока нет',
     terms: 'Условия',
     lateSince: 'Просрочка {{days}}: оплатить нужно было не позже {{date, day}}',
@@ -169,10 +169,10 @@ export const loanStrings = defineStrings('desk.loan', {
   },
   en: {
     bookSubtitle: 'Every loan, from fundraising to repayment',
-    searchHint: 'Company, INN or reference',
+    searchHint: 'Borrower, INN or reference',
     late: '{{from}}–{{to}} days late',
     missing: 'Loan not found',
-    ofBorrower: 'The company’s loans and applications',
+    ofBorrower: 'The borrower’s loans and applications',
     noApplications: 'No applications yet',
     terms: 'Terms',
     lateSince: '{{days}} past the pay-by day, {{date, day}}',

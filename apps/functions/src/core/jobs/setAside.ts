@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { SetAsideItem, Task } from '@lepta/domain';
+import { borrowerName } from '../borrowerName';
 import { describeError } from '../describeError';
 import { alertAdmins } from '../messaging/alerts';
 import type { Context } from '../services';
@@ -62,14 +63,17 @@ export async function draftSetAside(
     return;
   }
 
+  const [loanId, name] = [textOrNull(facts.loanId), textOrNull(facts.name)];
   work.create('setAside', {
     id,
     queue: job.queue,
     collection: facts.collection,
     recordId,
     userId: textOrNull(facts.userId),
-    loanId: textOrNull(facts.loanId),
-    name: textOrNull(facts.name),
+    loanId,
+    // The record that holds a proprietor's name may be the damaged one.
+    name:
+      loanId && name ? await borrowerName(work, { id: loanId, companyName: name }).catch(() => name) : name,
     missed: [miss],
     held,
     cause: describeError(fault),

@@ -5,8 +5,8 @@ export const myLoanStrings = defineStrings('myLoan', {
     title: 'Мой заём',
     empty: 'Заявок пока нет',
     emptyHint: {
-      none: 'Сначала расскажите о себе и о компании. Это нужно сделать один раз.',
-      pending: 'Мы проверяем данные компании. Как только закончим, вы сможете подать заявку.',
+      none: 'Сначала расскажите о себе и о своём бизнесе. Это нужно сделать один раз.',
+      pending: 'Мы проверяем вашу анкету. Как только закончим, вы сможете подать заявку.',
       rejected: 'Проверка не пройдена. Посмотрите причину и исправьте анкету.',
       approved: 'Инвесторы дают бизнесу от {{min}} до {{max}} на срок до {{months}} месяцев.',
     },
@@ -95,8 +95,8 @@ export const myLoanStrings = defineStrings('myLoan', {
     title: 'My loan',
     empty: 'No applications yet',
     emptyHint: {
-      none: 'First tell us about yourself and your company. You only do this once.',
-      pending: 'We are checking your company’s details. You can apply as soon as we finish.',
+      none: 'First tell us about yourself and your business. You only do this once.',
+      pending: 'We are checking your business’s details. You can apply as soon as we finish.',
       rejected: 'The check was not passed. See why, and correct your answers.',
       approved: 'Investors lend businesses from {{min}} to {{max}} for up to {{months}} months.',
     },

@@ -19,6 +19,10 @@ export const identityRefusals: RefusalWording<IdentityRefusal> = {
     ru: 'С этим ИНН в этой роли уже есть подтверждённый аккаунт. Найдите его в разделе «Клиенты».',
     en: 'This INN already has an approved account in this role. Look for it under Clients.',
   },
+  'names-proprietor': {
+    ru: 'Цель займа и обеспечение видят все инвесторы. Уберите из текста фамилию, ИНН и ОГРНИП предпринимателя.',
+    en: 'Every investor reads the purpose and the collateral. Take the proprietor’s surname, INN and OGRNIP out of the text.',
+  },
   'already-qualified': {
     ru: 'Вы уже квалифицированный инвестор.',
     en: 'You are already a qualified investor.',
