@@ -25,7 +25,7 @@ export const LOAN_CLAUSES: Record<Language, Clause[]> = {
     ],
     [
       'Реструктуризация',
-      'Оператор может от имени займодавцев согласовать с заёмщиком новый график на срок до 36 месяцев, из которых до 6 — с уплатой одних процентов, а также списать пени. Ставка не меняется, проценты на проценты не начисляются. Каждый новый график становится приложением к договору.',
+      'Займодавцы поручают оператору от их имени и без отдельного согласия согласовывать с заёмщиком новый график на срок до 36 месяцев, из которых до 6 — с уплатой одних процентов, а также списывать пени. Ставка не меняется, проценты на проценты не начисляются. Каждый новый график становится приложением к договору.',
     ],
     [
       'Исправления',
@@ -34,6 +34,10 @@ export const LOAN_CLAUSES: Record<Language, Clause[]> = {
     [
       'Дефолт',
       'Через 90 дней после самого раннего пропущенного срока оплаты, а по решению оператора при просрочке и раньше, весь долг подлежит возврату. Проценты продолжают начисляться, а взысканные суммы идут в погашение основного долга, затем процентов, затем пеней.',
+    ],
+    [
+      'Взыскание',
+      'Займодавцы поручают оператору от их имени взыскивать просроченный долг: вести переговоры, направлять требования, обращаться в суд и к приставам, привлекать представителей, передавать им для этого реестр займодавцев и принимать взысканное на номинальный счёт. Если нужна доверенность, займодавец выдаёт её по запросу оператора. Заёмщик соглашается на звонки и сообщения о долге. Прекращение взыскания не прощает долг.',
     ],
     [
       'Заключение',
@@ -63,7 +67,7 @@ export const LOAN_CLAUSES: Record<Language, Clause[]> = {
     ],
     [
       'Restructuring',
-      'On the lenders’ behalf, the operator may agree a new schedule with the borrower, of up to 36 months of which up to 6 are interest only, and may waive a late charge. The rate stays, and interest bears no interest. Each new schedule becomes an annex to this contract.',
+      'The lenders authorise the operator, in their name and with no further consent, to agree a new schedule with the borrower, of up to 36 months of which up to 6 are interest only, and to waive a late charge. The rate stays, and interest bears no interest. Each new schedule becomes an annex to this contract.',
     ],
     [
       'Corrections',
@@ -72,6 +76,10 @@ export const LOAN_CLAUSES: Record<Language, Clause[]> = {
     [
       'Default',
       'The whole debt falls due 90 days after the oldest missed pay-by day, or sooner if the operator so decides while the loan is overdue. Interest goes on accruing, and recoveries repay principal, then interest, then late charges.',
+    ],
+    [
+      'Collection',
+      'The lenders authorise the operator to collect a late debt in their name: to negotiate, send demands, go to court and to bailiffs, engage agents, give those the register of lenders for that purpose, and take what is recovered into the nominee account. Where a power of attorney is needed, a lender gives one at the operator’s request. The borrower agrees to calls and messages about the debt. Ending collection does not forgive the debt.',
     ],
     [
       'Formation',
@@ -91,6 +99,10 @@ export const ASSIGNMENT_CLAUSES: Record<Language, Clause[]> = {
       'Покупатель вступает в договор займа на его условиях и получает пени, уплаченные после сделки. Досрочный возврат или реструктуризация могут изменить график; каждый новый график становится приложением к договору.',
     ],
     [
+      'Полномочия оператора',
+      'Покупатель поручает оператору от его имени и без отдельного согласия согласовывать реструктуризацию, списывать пени и взыскивать долг, в том числе через суд, приставов и представителей, с передачей им реестра займодавцев.',
+    ],
+    [
       'Оплата',
       'Цена и накопленные проценты списаны со счёта покупателя в момент сделки. Тогда же перешли права.',
     ],
@@ -108,6 +120,10 @@ export const ASSIGNMENT_CLAUSES: Record<Language, Clause[]> = {
     [
       'The loan’s terms',
       'The buyer joins the loan contract on its terms, and receives the late charges that are paid after the trade. Early repayment or a restructuring may change the schedule; each new schedule becomes an annex to this contract.',
+    ],
+    [
+      'The operator’s authority',
+      'The buyer authorises the operator, in the buyer’s name and with no further consent, to agree a restructuring, waive a late charge and collect the debt, also through courts, bailiffs and agents, who may be given the register of lenders.',
     ],
     [
       'Payment',

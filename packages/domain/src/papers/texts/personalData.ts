@@ -14,7 +14,7 @@ export const personalData: LegalWording = {
       ],
       [
         'Что с ними делают',
-        'Оператор собирает, записывает, хранит, уточняет, использует, блокирует и удаляет данные. Он передаёт их банку для расчётов, службам доставки сообщений и государственным органам, когда этого требует закон.',
+        'Оператор собирает, записывает, хранит, уточняет, использует, блокирует и удаляет данные. Он передаёт их банку для расчётов, службам доставки сообщений и государственным органам, когда этого требует закон, а для взыскания долга по моим договорам — судам, приставам и представителям оператора.',
       ],
       [
         'Срок и отзыв',
@@ -35,7 +35,7 @@ export const personalData: LegalWording = {
       ],
       [
         'What is done with it',
-        'The operator collects, records, stores, corrects, uses, blocks and deletes the data. It passes it to its bank for payments, to message delivery services, and to state bodies where the law requires.',
+        'The operator collects, records, stores, corrects, uses, blocks and deletes the data. It passes it to its bank for payments, to message delivery services, to state bodies where the law requires and, to collect a debt under my contracts, to courts, bailiffs and the operator’s agents.',
       ],
       [
         'Term and withdrawal',

@@ -38,7 +38,11 @@ export const rules: LegalWording = {
       ],
       [
         'Реструктуризация',
-        'Оператор может согласовать с заёмщиком новый график по прежней ставке: до 36 месяцев, из которых до 6 — с уплатой одних процентов. Инвесторы получают уведомление, их предложения снимаются с рынка, а заём навсегда получает отметку.',
+        'Инвестор поручает оператору без отдельного согласия договариваться с заёмщиком о новом графике по прежней ставке: до 36 месяцев, из которых до 6 — с уплатой одних процентов. Инвесторы получают уведомление, их предложения снимаются с рынка, а заём навсегда получает отметку.',
+      ],
+      [
+        'Взыскание',
+        'Инвестор поручает оператору взыскивать просроченный долг от его имени: вести переговоры, направлять требования, обращаться в суд и к приставам, привлекать представителей и передавать им для этого реестр займодавцев с именами, ИНН и суммами требований. Заёмщик соглашается на звонки и сообщения о долге. Оператор может прекратить безнадёжное взыскание; долг при этом не прощается.',
       ],
       [
         'Исправления',
@@ -95,7 +99,11 @@ export const rules: LegalWording = {
       ],
       [
         'Restructuring',
-        'The operator may agree a new schedule with a borrower at the same rate: up to 36 months, of which up to 6 are interest only. Investors are told, their offers are withdrawn from the market, and the loan is marked for good.',
+        'Each investor authorises the operator, with no further consent, to agree a new schedule with a borrower at the same rate: up to 36 months, of which up to 6 are interest only. Investors are told, their offers are withdrawn from the market, and the loan is marked for good.',
+      ],
+      [
+        'Collection',
+        'Each investor authorises the operator to collect a late debt in their name: to negotiate, send demands, go to court and to bailiffs, engage agents, and give those the register of lenders, with names, INNs and claims, for that purpose. The borrower agrees to calls and messages about the debt. The operator may end a hopeless collection, which does not forgive the debt.',
       ],
       [
         'Corrections',
