@@ -120,6 +120,7 @@ test('credit staff find a late loan from the overview, and take it through defau
 
   await expect(desk.getByTestId('queues').getByRole('button')).toHaveText([
     'Proposals to approve0',
+    'Late borrowers to call1',
     'Loan applications0',
     'Restructuring requests0',
     'Funded loans0',
@@ -127,7 +128,7 @@ test('credit staff find a late loan from the overview, and take it through defau
   await desk.getByRole('button', { name: /31–60 days.*500\s000\s₽/ }).click();
   await expect(desk).toHaveURL(/status=late-60/);
   await desk.getByRole('cell', { name: '31', exact: true }).click();
-  await carryOut(desk, 'Add a note', { 'What happened': 'A claim was sent' });
+  await carryOut(desk, 'Update the holders', { 'What happened': 'A claim was sent' }, 'Publish');
   await expect(desk.getByText('A claim was sent')).toBeVisible();
   await expect(desk.getByRole('button', { name: 'Post a repayment' })).toBeHidden();
   await carryOut(desk, 'Post a default', { Reason: 'Bankruptcy' });

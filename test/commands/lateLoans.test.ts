@@ -93,10 +93,10 @@ test.for([
 ])('word of arrears goes out %s', async ([, paid, sent], { platform, loan }) => {
   const told = () => platform.inbox.filter(({ text }) => text.includes('просрочен'));
   platform.now = Date.parse('2027-04-03T00:01:00+03:00');
-  await platform.sweep('serviceLoans', 'deliverNotices');
+  await platform.sweep('serviceLoans', 'chaseArrears', 'deliverNotices');
   expect(told()).toEqual([]);
   if (paid) await loan.pay(paid, '2027-04-01');
   platform.now += 10 * HOUR;
-  await platform.sweep('deliverNotices');
+  await platform.sweep('chaseArrears', 'deliverNotices');
   expect(told()).toHaveLength(sent);
 });

@@ -81,6 +81,9 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
       ['reference', 'one'],
     ],
   ],
+  openCases: ['credit', [null, 'one']],
+  casesDueBy: ['credit', [day]],
+  caseEntriesOf: ['credit', ['one']],
   applicationsInReview: ['credit'],
   loansByStatus: ['credit', [['active']]],
   loanBook: [

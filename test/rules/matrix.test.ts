@@ -67,6 +67,8 @@ const COLLECTIONS: Record<StoredName, Row> = {
   statementAnalyses: { data: { borrowerId: 'owner' }, staff: ['admin', 'credit'] },
   loanAccounts: own(),
   collectionNotes: own({ loanId: 'held' }),
+  collectionCases: { staff: ['admin', 'credit'], data: { borrowerId: 'owner', loanId: 'held' } },
+  caseEntries: { staff: ['admin', 'credit'], data: { loanId: 'held' } },
   loanJournals: own({ borrowerId: 'owner' }),
   restructurings: own({ borrowerId: 'owner' }),
   schedules: { ...forInvestors({ borrowerId: 'someone' }), listed: true },

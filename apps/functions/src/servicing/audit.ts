@@ -1,6 +1,8 @@
 import assert from 'node:assert';
 import {
   conductOf,
+  caseOf,
+  collectionStage,
   eventsOfKind,
   isIssued,
   isPublished,
@@ -8,6 +10,7 @@ import {
   receivedBefore,
   reviseLoan,
   rowsOf,
+  stateOn,
   sum,
   totalOf,
   type IssuedLoan,
@@ -58,6 +61,11 @@ export const auditLoans: AuditChecks = {
       sumsByKey(installments.map((row) => [row.status, totalOf(row)])),
     );
     compare('installments', `repayments of ${id}`, stored, rebuilt);
+
+    if (collectionStage(again.state) === 'closed') return;
+    const onDesk = await records.get('collectionCases', id);
+    const { owed } = caseOf(again.records, onDesk ? stateOn(again.records, onDesk.asOf) : again.state, null);
+    compare('loanState', `collectionCases/${id}.owed`, onDesk?.owed, owed);
     await auditRecord(records, compare, again.records.loan, conductOf(again.state, calendar));
   },
 };

@@ -1,0 +1,81 @@
+import { daysBetween, formatRubles, HOUR, rubles } from '@lepta/domain';
+import { expect } from 'vitest';
+import { FIRST, test as base } from '../support/liveLoan';
+import { passTo } from '../support/servicing';
+
+const test = base.extend({
+  /** What has been sent about arrears since the last look. */
+  sent: async ({ platform, loan }, provide) => {
+    const { id, identifier } = loan.people.borrower;
+    await platform.store.guarded((work) => work.set('preferences', { id, language: 'en' }));
+    await provide(async () => {
+      await platform.sweep('deliverNotices');
+      const mine = platform.inbox.splice(0).filter(({ to }) => to === identifier);
+      return mine.map(({ text }) => text).filter((text) => text.includes('overdue'));
+    });
+  },
+});
+
+async function nextDay(platform, days = 1) {
+  platform.now += days * 24 * HOUR;
+  await platform.sweep('serviceLoans', 'chaseArrears', 'chaseArrears');
+}
+
+const saying = (text) => [expect.stringContaining(text)];
+
+test('the borrower is messaged on days 1, 3, 7, 30, 60 and 83, and on no others', async ({
+  platform,
+  sent,
+}) => {
+  await passTo(platform, '2027-04-01');
+  const messages = [];
+  for (const day of [1, 2, 3, 4, 6, 7, 8, 29, 30, 31, 34, 59, 60, 61, 82, 83, 84, 89, 90]) {
+    await nextDay(platform, day - daysBetween('2027-04-01', platform.today));
+    for (const text of await sent()) messages.push([day, text]);
+  }
+  expect(messages.map(([day]) => day)).toEqual([1, 3, 7, 30, 60, 83]);
+  expect(messages[0][1]).toContain(`by 1 day, with ${formatRubles(FIRST + 4_39, 'en')} to pay today`);
+  expect(messages[5][1]).toContain('in default on 30.06.2027');
+  expect(platform.today).toBe('2027-06-30');
+});
+
+test('missed days make one message, with that day’s figures', async ({ platform, sent }) => {
+  await passTo(platform, '2027-04-11');
+  expect(await sent()).toEqual(saying(`by 10 days, with ${formatRubles(FIRST + 43_94, 'en')}`));
+});
+
+test('a message that waits overnight takes the morning’s figures, or is dropped once paid', async ({
+  platform,
+  loan,
+  sent,
+}) => {
+  await passTo(platform, '2027-04-01');
+  await nextDay(platform);
+  platform.now += 10 * HOUR;
+  expect(await sent()).toEqual([]);
+  platform.now += 11 * HOUR;
+  expect(await sent()).toEqual(saying(`by 2 days, with ${formatRubles(FIRST + 8_79, 'en')}`));
+
+  await nextDay(platform);
+  await loan.pay(FIRST, '2027-04-01');
+  expect(await sent()).toEqual([]);
+});
+
+test('paying the oldest installment moves the count to the next, with no burst of messages', async ({
+  platform,
+  loan,
+  sent,
+}) => {
+  await passTo(platform, '2027-05-08');
+  await sent();
+  const paymentId = await loan.pay(FIRST + rubles(1_000));
+  await nextDay(platform);
+  expect(await sent()).toEqual([]);
+  await nextDay(platform, 2);
+  const { owed } = await platform.store.need('collectionCases', loan.id);
+  expect(await sent()).toEqual(saying(`by 7 days, with ${formatRubles(owed, 'en')}`));
+
+  await loan.reverse(paymentId);
+  await nextDay(platform);
+  expect(await sent()).toEqual([]);
+});
