@@ -71,7 +71,7 @@ export const closeAccount: Handler<'closeAccount'> = async ({ store, services },
     if (await work.get('wallets', id)) work.update('wallets', id, { closed: true });
     work.delete('preferences', id);
     work.delete('autoInvestSettings', id);
-    if (user.role === 'borrower') await keepFiles(work, id, []);
+    if (user.role === 'borrower' && user.kycStatus === 'approved') await keepFiles(work, id, []);
     // What still waits for staff leaves their queues.
     if (user.kycStatus === 'pending') work.update('users', id, { kycStatus: 'none' });
     if ((await work.get('qualifications', id))?.status === 'pending') work.delete('qualifications', id);
