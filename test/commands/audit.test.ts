@@ -43,6 +43,7 @@ test('each check can fail, by night and in the whole audit alike', async ({ plat
   );
   const [installment] = await storedRows(platform, loan.id);
   const payout = await desk.withdrawal();
+  const { businessId } = await loan.stored();
   const investor = { scope: 'investor', subjectId: userId };
   const theLoan = { scope: 'loan', subjectId: loan.id };
 
@@ -75,6 +76,8 @@ test('each check can fail, by night and in the whole audit alike', async ({ plat
     ],
     [theLoan, `loanAccounts/${loan.id}`, { balance: more }, ['balance', 'loanAccount']],
     [theLoan, `repayments/${installment.id}`, { interest: more }, ['installments']],
+    [theLoan, `businesses/${businessId}`, { loans: { [loan.id]: { onTime: more } } }, ['trackRecord']],
+    [theLoan, `businessMarks/${businessId}`, undefined, ['trackRecord']],
     [HOUSE_BOOKS, 'houseAccounts/market', { balance: more }, ['balance', 'clearing']],
     [HOUSE_BOOKS, 'houseAccounts/bank', { balance: more }, ['balance', 'bankRecords']],
     [HOUSE_BOOKS, `payouts/${payout.id}`, { amount: more }, ['bankRecords']],

@@ -37,6 +37,7 @@ async function review(world: World) {
   if (dice.chance(0.04)) return world.call(borrowerOf(world, loan), 'withdrawApplication', { loanId });
   if (dice.chance(0.04)) return world.call(staff.credit, 'rejectApplication', { loanId, cause: text });
   if (!loan.rate || dice.chance(0.1)) {
+    await world.call(staff.credit, 'borrowerRecords', { loanId });
     return world.call(staff.credit, 'offerTerms', {
       loanId,
       rating: dice.pick(RATINGS),

@@ -29,7 +29,7 @@ interface BarChartProps {
 
 const MUTED_ALPHA = '59';
 
-/** Bars with their figures above them, in place of an axis. Groups that do not fit go on a further line. */
+/** Bars with their figures above them, in place of an axis. Groups that do not fit share out over more lines. */
 export function BarChart({
   label,
   groups,
@@ -56,7 +56,8 @@ export function BarChart({
     return { ...group, bars, spoken: `${group.label}: ${spoken.join(', ')}` };
   });
   const highest = Math.max(least, ...drawn.flatMap(({ bars }) => bars.map(({ total }) => total))) || 1;
-  const perLine = Math.min(groups.length, Math.floor(width / FIGURE_WIDTH / (stacked ? 1 : series.length)));
+  const room = Math.floor(width / FIGURE_WIDTH / (stacked ? 1 : series.length));
+  const perLine = Math.ceil(groups.length / Math.ceil(groups.length / room));
   const lines = drawn.flatMap((_, index) =>
     index % perLine === 0 ? [drawn.slice(index, index + perLine)] : [],
   );

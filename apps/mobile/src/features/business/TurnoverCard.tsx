@@ -37,6 +37,7 @@ function SuppliedTurnover({ turnover }: { turnover: Turnover }): ReactNode {
       />
       <BarChart
         height={64}
+        highest={highest}
         label={subtitle}
         series={[{ label: t(`turnover.${flow}`), color: flow === 'inflow' ? 'series1' : 'series2' }]}
         groups={months.map((each) => ({ label: shortMonth(each.month), values: [each[flow]] }))}
