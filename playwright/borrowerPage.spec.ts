@@ -41,7 +41,6 @@ test('a borrower who is late on one loan is marked on the others, and its page s
 
   const page = await phone(anna, { path: '/loans' });
   await expect(page.getByTestId('loan-card')).toContainText('Repeat borrower');
-  //SHOT repeat
   await passTo(platform, '2027-05-09');
   await expect(page.getByTestId('loan-card')).toContainText('Late on another loan');
   await page.getByTestId('loan-card').click();
@@ -51,7 +50,7 @@ test('a borrower who is late on one loan is marked on the others, and its page s
   const reads = watchReads(page);
   await openBorrower(page);
   await expect(page.getByTestId('track-record')).toContainText('In arrears now5 days');
-  await expect(page.getByTestId('on-time')).toContainText('50%1 of 2');
+  await expect(page.getByTestId('on-time')).toHaveText(/^On time: 1 of 2\s*50%$/);
   await expect(page.getByText(borrower.inn)).toBeVisible();
   await expect(page.getByText('Tatarstan')).toBeVisible();
   const turnover = page.getByTestId('turnover');
@@ -73,7 +72,6 @@ test('a borrower who is late on one loan is marked on the others, and its page s
   await expect(visitor.getByTestId('other-arrears')).toBeVisible();
   await openBorrower(visitor);
   await expect(visitor.getByText('Opens after your identity check')).toBeVisible();
-  //SHOT late
 
   const holder = await phone(seller, { path: `/positions/${positionIdOf(held, seller)}` });
   await expect(holder.getByTestId('other-arrears')).toBeVisible();
