@@ -42,7 +42,6 @@ test('a call and its promise are one step, and a broken promise comes back to th
   await passTo(platform, '2027-04-08');
   await expect(rows.first()).toContainText(/Зимина.*Promise broken.*10\s000\s₽ paid/);
   expect((await exportCsv(desk))[1]).toContain('Зимина');
-  // SHOTS
   await payDue(platform, admin, otherId);
   await expect(rows).toHaveCount(1);
 

@@ -44,7 +44,7 @@ function clauses(
     [
       say('Требование', 'Demand'),
       say(
-        `Действуя в интересах займодавцев, оператор требует не позднее ${deadline} уплатить ${money(bill.toPay)}, а также то, что будет начислено по договору до дня оплаты. Сумма на день оплаты указана в приложении. Если долг не будет погашен, он может быть взыскан через суд с отнесением судебных расходов на заёмщика.`,
+        `Действуя в интересах займодавцев, оператор требует не позднее ${deadline} уплатить ${money(bill.toPay)}, а также то, что будет начислено по договору до дня оплаты. Сумма на день оплаты указана в мобильном приложении. Если долг не будет погашен, он может быть взыскан через суд с отнесением судебных расходов на заёмщика.`,
         `Acting for the lenders, the operator demands that you pay ${money(bill.toPay)} by ${deadline}, with whatever accrues under the contract until the day of payment. The app shows the sum for that day. A debt that is not paid may be recovered in court, with costs.`,
       ),
     ],

@@ -5,6 +5,7 @@ import {
   inDateOrder,
   receivedBefore,
   rowsOf,
+  sum,
   type Kopecks,
   type LoanRecords,
 } from '@lepta/domain';
@@ -67,9 +68,16 @@ function lateInstallments(words: Wording, { calendar }: LoanRecords, { state, bi
   };
 }
 
-function defaultedDebt(words: Wording, { loan }: LoanRecords, { bill, interest }: Calculation): Block[] {
-  const { say, money, percent } = words;
-  if (!interest) return [];
+function defaultedDebt(
+  words: Wording,
+  { loan }: LoanRecords,
+  { state, bill, interest }: Calculation,
+): Block[] {
+  const { say, date, money, percent } = words;
+  const { defaulted, writtenOff } = state;
+  if (!interest || !defaulted) return [];
+  const missed = writtenOff.filter(({ dueDate }) => dueDate <= defaulted.date);
+  const rest = interest.atDefault - sum(missed.map((each) => each.interest));
   const rate = percent(loan.rate);
   return [
     {
@@ -81,7 +89,14 @@ function defaultedDebt(words: Wording, { loan }: LoanRecords, { bill, interest }
       ],
     },
     accrualTable(words, say(`Проценты, ${rate} годовых`, `Interest, ${rate} a year`), [
-      sumRow(words, say('Не уплачено на день дефолта', 'Unpaid on the day of default'), interest.atDefault),
+      ...missed.map((each) =>
+        sumRow(words, `${say('В платеже от', 'In the installment of')} ${date(each.dueDate)}`, each.interest),
+      ),
+      sumRow(
+        words,
+        say('На остальной долг по день дефолта', 'On other principal, through the default'),
+        rest,
+      ),
       ...interest.accruals.map((accrual) => accrualRow(words, accrual)),
       ...lessRows(words, say('Уплачено после дефолта', 'Paid since the default'), interest.paid),
       sumRow(words, say('Итого', 'Total'), bill.interest),

@@ -4,6 +4,7 @@ import { Badge, Card, FormText, QueryContent, Row, Stack, Text, useFormat, useSt
 import type { ReactNode } from 'react';
 import { CommandButton, CommandWithReasonButton } from '../../components';
 import { useToday } from '../../hooks';
+import { CaseCard } from '../collections/CaseCard';
 import { EventPreview } from '../loanPreviews/previews';
 import { loanStrings } from './strings';
 
@@ -75,7 +76,7 @@ function CollectionButtons({ loan }: { loan: IssuedLoan }): ReactNode {
 }
 
 /** What holders are told. Shown while a loan is being collected, and afterwards if they were told anything. */
-export function CollectionCard({ loan }: { loan: IssuedLoan }): ReactNode {
+function UpdatesCard({ loan }: { loan: IssuedLoan }): ReactNode {
   const t = useStrings(loanStrings);
   const format = useFormat();
   const notes = useList(collectionNotesOf(loan.id));
@@ -104,5 +105,15 @@ export function CollectionCard({ loan }: { loan: IssuedLoan }): ReactNode {
         }
       </QueryContent>
     </Card>
+  );
+}
+
+/** What staff keep to themselves, and apart from it what holders are told. */
+export function CollectionCard({ loan }: { loan: IssuedLoan }): ReactNode {
+  return (
+    <>
+      <CaseCard loan={loan} />
+      <UpdatesCard loan={loan} />
+    </>
   );
 }
