@@ -79,7 +79,8 @@ test('Portfolio follows one loan that pays and one that defaults', async ({ plat
   await platform.sweep('recomputeStats');
   await expect(page.getByTestId('result-card')).toContainText('Default losses−10 000 ₽Total−9 388.49 ₽');
 
-  await expect(page.getByRole('img', { name: '2027: My portfolio 25%, Platform 25%' })).toBeVisible();
+  for (const whose of ['My portfolio', 'Platform'])
+    await expect(page.getByRole('img', { name: `${whose}. 2027: In default 25%` })).toBeVisible();
 
   const raising = await addBorrower(platform, staff, { company: { name: 'ООО «Северный лес 24»' } });
   await deposit(platform, staff, investor, rubles(500));

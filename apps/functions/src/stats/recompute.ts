@@ -2,39 +2,16 @@ import {
   isIssued,
   platformStats,
   rateWindowStart,
+  sum,
   yearOf,
-  type Cohort,
   type Day,
   type IssuedLoan,
 } from '@lepta/domain';
+import { describeError } from '../core/describeError';
 import type { Context } from '../core/services';
 import type { Store } from '../core/store/store';
-
-/** Firestore adds these up from its indexes, so no loan is fetched. */
-async function cohortOf(store: Store, year: number): Promise<[number, Cohort]> {
-  const loans = store.collection('loans').where('cohortYear', '==', year);
-  const marked = loans.where('servicing.standing.restructured', '==', true);
-  const [loansCount, issued, defaulted, markedCount] = await Promise.all([
-    store.count(loans),
-    store.sum(loans, 'amount'),
-    store.sum(loans.where('status', '==', 'default'), 'principalOutstanding'),
-    store.count(marked),
-  ]);
-  const cohort: Cohort = { loansCount, issued, defaulted };
-  if (markedCount > 0)
-    cohort.restructured = { loansCount: markedCount, issued: await store.sum(marked, 'amount') };
-  return [year, cohort];
-}
-
-async function allCohorts(store: Store, thisYear: number): Promise<[number, Cohort][]> {
-  const [oldest] = await store.list(
-    store.collection('loans').where('cohortYear', '>', 0).orderBy('cohortYear').limit(1),
-  );
-  const firstYear = oldest?.cohortYear ?? thisYear;
-  return Promise.all(
-    Array.from({ length: thisYear - firstYear + 1 }, (_, index) => cohortOf(store, firstYear + index)),
-  );
-}
+import { readCohorts } from './cohorts';
+import { readHistory } from './history';
 
 async function issuedSince(store: Store, start: Day): Promise<IssuedLoan[]> {
   const loans: IssuedLoan[] = [];
@@ -45,7 +22,12 @@ async function issuedSince(store: Store, start: Day): Promise<IssuedLoan[]> {
   return loans;
 }
 
-export async function recomputeStats({ store, now, today }: Context): Promise<void> {
+export async function recomputeStats(context: Context): Promise<void> {
+  const { store, services, now, today } = context;
+  const [oldest] = await store.list(
+    store.collection('loans').where('issuedAt', '>', '').orderBy('issuedAt').limit(1),
+  );
+  const firstIssuedAt = oldest?.issuedAt ?? today;
   const investors = store
     .collection('users')
     .where('role', '==', 'investor')
@@ -53,10 +35,17 @@ export async function recomputeStats({ store, now, today }: Context): Promise<vo
     .where('closedAt', '==', null);
   const [recent, cohorts, investorsCount] = await Promise.all([
     issuedSince(store, rateWindowStart(today)),
-    allCohorts(store, yearOf(today)),
+    readCohorts(store, yearOf(firstIssuedAt), yearOf(today)),
     store.count(investors),
   ]);
-  await store.guarded((work) =>
-    work.set('platform', platformStats({ recent, cohorts, investorsCount }, now)),
-  );
+
+  const loansCount = sum(cohorts.map(([, cohort]) => cohort.loansCount));
+  // One damaged loan must not stop the other figures. The last history states its own age.
+  const history = await readHistory(context, { firstIssuedAt, loansCount }).catch(async (error: unknown) => {
+    const last = await store.get('platform', 'stats');
+    services.log.error('Lending history failed', { sweep: 'recomputeStats', cause: describeError(error) });
+    return last?.history;
+  });
+  const stats = platformStats({ recent, cohorts, investorsCount }, now);
+  await store.guarded((work) => work.set('platform', history ? { ...stats, history } : stats));
 }

@@ -74,7 +74,7 @@ test('a default is a loss in its month, and a recovery undoes part of it in its 
   const totals = contributionOf(following(lost, recovery), schedule);
   expect(resultOf(totals, '2027')).toMatchObject({ income: 0, losses: rubles(10_000) });
   expect(resultOf(totals, '2028')).toMatchObject({ income: 0, losses: -rubles(2_500) });
-  expect(ownDefaultRates(totals)).toEqual({ 2027: 0.75 });
+  expect(ownDefaultRates(totals)).toEqual({ 2027: { defaulted: 75, overdue: 0 } });
   expect(positionGroups(totals)).toEqual([{ group: 'default', count: 1, principal: rubles(7_500) }]);
 });
 

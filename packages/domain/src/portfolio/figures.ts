@@ -2,6 +2,7 @@ import { monthOf, type Day, type Month } from '../calendar';
 import { MACRO_RATINGS, type MacroRating } from '../loans/model';
 import { sum, type Kopecks, type Percent } from '../money';
 import type { Schedule } from '../servicing/versions';
+import type { DefaultFigures } from '../stats/risk';
 import type { Wallet } from '../wallet/model';
 import { BUILT_IN_CALENDAR, lateThrough, type WorkingCalendar } from '../workingDays';
 import { contributionOf } from './contribution';
@@ -140,13 +141,21 @@ export function paymentsByMonth(totals: Totals, today: Day, calendar: WorkingCal
 export const receiptsByDay = ({ received }: Totals): Flow[] =>
   flowsIn(received).sort((a, b) => (a.date > b.date ? -1 : 1));
 
-/** Year of issue → defaulted principal over principal lent, as a fraction like the platform's. */
-export const ownDefaultRates = ({ cohorts = {} }: Totals): Record<string, number> =>
-  Object.fromEntries(
-    Object.entries(cohorts).flatMap(([year, { lent, defaulted = 0 }]) =>
-      lent ? [[year, defaulted / lent]] : [],
+/** Year of issue → defaulted and overdue principal over principal lent, in percent like the platform's. */
+export function ownDefaultRates({
+  cohorts = {},
+  groups,
+}: Totals): Record<string, Omit<DefaultFigures, 'young'>> {
+  // A summary that an earlier release saved does not say in which years its overdue principal is.
+  const known = !groups?.overdue?.principal || Object.values(cohorts).some(({ overdue }) => overdue);
+  return Object.fromEntries(
+    Object.entries(cohorts).flatMap(([year, { lent, defaulted = 0, overdue = 0 }]) =>
+      lent
+        ? [[year, { defaulted: (100 * defaulted) / lent, overdue: known ? (100 * overdue) / lent : null }]]
+        : [],
     ),
   );
+}
 
 export interface GroupTotal {
   group: PositionGroup;

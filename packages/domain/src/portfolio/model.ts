@@ -77,8 +77,8 @@ export interface Totals {
   /** Unpaid installments of active positions, on their due dates. */
   expected?: Record<Day, Kopecks>;
   earned?: Record<Month, Partial<Earnings>>;
-  /** By year of issue: principal bought and not sold on, and principal outstanding in default. */
-  cohorts?: Record<string, { lent?: Kopecks; defaulted?: Kopecks }>;
+  /** By year of issue: principal bought and not sold on, and principal outstanding that is overdue or in default. */
+  cohorts?: Record<string, { lent?: Kopecks; overdue?: Kopecks; defaulted?: Kopecks }>;
   groups?: Partial<Record<PositionGroup, { count?: number; principal?: Kopecks }>>;
   /** How many positions were sold or repaid on the day of their purchase. */
   endedSameDay?: number;

@@ -1,5 +1,4 @@
-import { currentStats, useDocument } from '@lepta/client';
-import type { PlatformStats } from '@lepta/domain';
+import { MATURE_PERCENT, type PlatformStats } from '@lepta/domain';
 import {
   Banner,
   Card,
@@ -7,10 +6,8 @@ import {
   FigureTile,
   GlossaryButton,
   Grid,
-  QueryContent,
   Row,
   Stack,
-  StateCard,
   Text,
   useUnmaskedFormat,
   useStrings,
@@ -19,8 +16,9 @@ import type { ReactNode } from 'react';
 import { useNow } from '@/hooks';
 import { CohortDefaults } from './CohortDefaults';
 import { statsStrings } from './strings';
+import { WithStats } from './WithStats';
 
-const FIGURES = ['rate', 'issued', 'investors', 'defaults', 'restructured'] as const;
+const FIGURES = ['rate', 'issued', 'investors', 'defaults', 'overdue', 'young', 'restructured'] as const;
 
 function PlatformFigures({ stats }: { stats: PlatformStats }): ReactNode {
   const t = useStrings(statsStrings);
@@ -36,7 +34,7 @@ function PlatformFigures({ stats }: { stats: PlatformStats }): ReactNode {
       action={
         <GlossaryButton
           title={t('explain')}
-          terms={FIGURES.map((figure) => [t(figure), t(`about.${figure}`)])}
+          terms={FIGURES.map((figure) => [t(figure), t(`about.${figure}`, { mature: MATURE_PERCENT })])}
         >
           <Banner tone="warning" message={t('noPromise')} />
         </GlossaryButton>
@@ -69,18 +67,6 @@ function PlatformFigures({ stats }: { stats: PlatformStats }): ReactNode {
   );
 }
 
-/** The platform's statistics. Anyone may read them, signed in or not. */
 export function StatsCard(): ReactNode {
-  const t = useStrings(statsStrings);
-  return (
-    <QueryContent query={useDocument(currentStats())}>
-      {(stats) =>
-        stats ? (
-          <PlatformFigures stats={stats} />
-        ) : (
-          <StateCard icon="chart-box-outline" title={t('title')} hint={t('notReady')} />
-        )
-      }
-    </QueryContent>
-  );
+  return <WithStats>{(stats) => <PlatformFigures stats={stats} />}</WithStats>;
 }

@@ -19,12 +19,25 @@ export const statsStrings = defineStrings('stats', {
     cohortIssued_few: 'В {{year}} году выдано {{count, number}} займа на {{amount}}.',
     cohortIssued_many: 'В {{year}} году выдано {{count, number}} займов на {{amount}}.',
     cohortDefaulted: 'В дефолте — {{amount}}.',
-    cohortClean: 'Дефолтов нет.',
+    cohortOverdue: 'В просрочке — {{amount}}.',
+    overdue: 'Просрочка',
+    overdueBeside: 'просрочка {{share}}',
+    part: {
+      repaid: 'Погашено',
+      current: 'Платят в срок',
+      restructured: 'По новому графику',
+      overdue: 'В просрочке',
+      defaulted: 'В дефолте',
+    },
     restructured: 'Реструктурированные займы',
     cohortRestructured_one: 'Реструктурирован {{count, number}} заём на {{amount}}.',
     cohortRestructured_few: 'Реструктурировано {{count, number}} займа на {{amount}}.',
     cohortRestructured_many: 'Реструктурировано {{count, number}} займов на {{amount}}.',
-    cohortYoung: 'Год не закончился, и доля может вырасти.',
+    young: 'Молодые займы',
+    youngYear: 'Займы {{year}} года ещё молодые: доля дефолтов может вырасти.',
+    youngYears: 'Займы {{earlier}} и {{year}} годов ещё молодые: доля дефолтов может вырасти.',
+    incomplete: 'Часть данных появится после обновления. Доля дефолтов может вырасти.',
+    more: 'Вся статистика',
     explain: 'Как мы считаем',
     about: {
       rate: 'Под какой процент бизнес занимал в последние 30 дней. Крупный заём влияет на среднее сильнее мелкого. Это не ваша доходность: дефолты её снижают.',
@@ -32,6 +45,10 @@ export const statsStrings = defineStrings('stats', {
       investors: 'Люди и компании с открытым аккаунтом инвестора, которые прошли проверку личности.',
       defaults:
         'Какая часть денег, выданных за год, сейчас не возвращена из-за дефолта. Дефолт — это просрочка от 90 дней или, например, банкротство. 3% означают 3 ₽ из каждых 100 ₽.',
+      overdue:
+        'Весь остаток долга по займам, где платёж задержан, но дефолта ещё нет, как доля выданного. Часть таких займов уйдёт в дефолт.',
+      young:
+        'Займы считаются молодыми, пока погашено или ушло в дефолт меньше {{mature, percent}} выданной суммы. Их доля дефолтов ещё не окончательная.',
       restructured:
         'Займы, по которым заёмщику согласовали новый график. Это не дефолт, но отметка остаётся навсегда, даже после погашения. Указана сумма при выдаче.',
     },
@@ -54,11 +71,24 @@ export const statsStrings = defineStrings('stats', {
     cohortIssued_one: '{{count, number}} loan for {{amount}} was issued in {{year}}.',
     cohortIssued_other: '{{count, number}} loans for {{amount}} were issued in {{year}}.',
     cohortDefaulted: '{{amount}} is in default.',
-    cohortClean: 'Nothing is in default.',
+    cohortOverdue: '{{amount}} is overdue.',
+    overdue: 'Overdue share',
+    overdueBeside: 'overdue {{share}}',
+    part: {
+      repaid: 'Repaid',
+      current: 'Current',
+      restructured: 'Restructured',
+      overdue: 'Overdue',
+      defaulted: 'In default',
+    },
     restructured: 'Restructured loans',
     cohortRestructured_one: '{{count, number}} loan for {{amount}} was restructured.',
     cohortRestructured_other: '{{count, number}} loans for {{amount}} were restructured.',
-    cohortYoung: 'The year is not over, and the rate may grow.',
+    young: 'Young loans',
+    youngYear: 'The loans of {{year}} are still young: the default rate may grow.',
+    youngYears: 'The loans of {{earlier}} and {{year}} are still young: the default rate may grow.',
+    incomplete: 'Some figures will appear with the next update. The default rate may grow.',
+    more: 'All statistics',
     explain: 'How we count',
     about: {
       rate: 'The interest at which businesses borrowed in the last 30 days. A large loan moves the average more than a small one. It is not your return, which defaults reduce.',
@@ -66,6 +96,10 @@ export const statsStrings = defineStrings('stats', {
       investors: 'People and companies with an open investor account who have passed the identity check.',
       defaults:
         'The part of the money lent in a year that is now unpaid because of default. A default is 90 days overdue or, for example, a bankruptcy. 3% means 3 ₽ of every 100 ₽.',
+      overdue:
+        'All the principal left on loans that are behind with a payment but not yet in default, as a share of what was lent. Some of them will default.',
+      young:
+        'Loans are young until {{mature, percent}} of what was lent is repaid or in default. Their default rate is not final.',
       restructured:
         'Loans whose borrower was given a new schedule. That is not a default, but the mark stays for good, even after repayment. The sum is what was issued.',
     },

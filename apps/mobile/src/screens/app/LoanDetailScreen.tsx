@@ -15,6 +15,7 @@ import { OfferedRating, TermsHero } from '@/features/loanDetail/TermsHero';
 import { useInvestForm } from '@/features/loanDetail/useInvestForm';
 import { useProspect } from '@/features/loanDetail/useProspect';
 import { MoneyButton } from '@/features/money';
+import { RatingRecordCard } from '@/features/stats/RatingRecordCard';
 import { useMe, useNow, useOpenTab } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -62,6 +63,7 @@ export function LoanDetailScreen({ route }: ScreenProps<'LoanDetail'>): ReactNod
               )}
               {raising && <LoanVerdictCard prospect={prospect} now={now} />}
               <BorrowerCards loan={prospect.loan} now={now} />
+              <RatingRecordCard rating={prospect.loan.macroRating} />
             </>
           ) : (
             <StateCard

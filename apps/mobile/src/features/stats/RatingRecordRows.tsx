@@ -1,0 +1,42 @@
+import { ratingFigures, type RatingRecord } from '@lepta/domain';
+import { DividedList, ListRow, Text, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { recordStrings } from './recordStrings';
+import { RiskNote } from './RiskNote';
+import { useShareText } from './useShareText';
+
+const FIGURES = ['rate', 'defaulted', 'overdue', 'recovered', 'afterLosses'] as const;
+
+/** What has come of a macro rating's loans, with the number of loans behind each figure. */
+export function RatingRecordRows({ record }: { record: RatingRecord | undefined }): ReactNode {
+  const t = useStrings(recordStrings);
+  const shareText = useShareText();
+  const figures = record && ratingFigures(record);
+  const over = (count: number, none: string): string => (count > 0 ? t('over', { count }) : none);
+  const captions = record && {
+    rate: t('over', { count: record.loansCount }),
+    defaulted: t('outOf', { part: record.defaulted.loansCount, count: record.loansCount }),
+    overdue: t('outOf', { part: record.overdue.loansCount, count: record.loansCount }),
+    recovered: over(record.defaulted.loansCount, t('rating.noDefaults')),
+    afterLosses: over(record.seasoned.loansCount, t('rating.tooEarly')),
+  };
+  return (
+    <>
+      <DividedList>
+        {FIGURES.map((figure) => (
+          <ListRow
+            key={figure}
+            testID="rating-figure"
+            title={t(`figure.${figure}`)}
+            caption={captions?.[figure]}
+            value={shareText(figures?.[figure])}
+          />
+        ))}
+      </DividedList>
+      <Text variant="caption" color="secondary">
+        {t(record ? 'rating.afterLosses' : 'rating.none')}
+      </Text>
+      {figures?.young && <RiskNote text={t('rating.young')} />}
+    </>
+  );
+}
