@@ -50,6 +50,19 @@ const screens: Omit<Scene, 'app'>[] = [
       await page.getByRole('button', { name: say('Регион', 'Region') }).click();
     },
   },
+  {
+    name: 'application-statements',
+    as: 'applicant',
+    path: '/application',
+    async act(page, say) {
+      await toBusinessStep(page, say);
+      await page.getByRole('button', { name: say('Отрасль', 'Industry') }).click();
+      await page.getByRole('radio', { name: say('Производство', 'Manufacturing') }).click();
+      for (const [index, text] of ['6', '48 000 000', '5 200 000', '0'].entries())
+        await page.getByRole('textbox').nth(index).fill(text);
+      await page.getByRole('button', { name: say('Продолжить', 'Continue') }).click();
+    },
+  },
   { name: 'terms', as: 'offered', path: ownLoan('review', '/terms/:id'), states: ['loading', 'error'] },
   {
     name: 'terms-schedule',

@@ -1,8 +1,23 @@
-import { addDays, RATINGS, rubles, SCHEDULE_TYPES, type Loan, type LoanStatus } from '@lepta/domain';
+import {
+  addDays,
+  INDUSTRIES,
+  RATINGS,
+  REGIONS,
+  rubles,
+  SCHEDULE_TYPES,
+  type Loan,
+  type LoanStatus,
+} from '@lepta/domain';
 import { bankDetails } from '../../../dev/driver/fictional';
 import type { Moves, World } from '../world';
 
 const text = 'По решению кредитного комитета';
+const financials = {
+  annualRevenue: rubles(9_000_000),
+  annualProfit: rubles(560_000),
+  debt: 0,
+  yearsInBusiness: 3,
+};
 
 export const loanIn = (world: World, ...statuses: LoanStatus[]) =>
   world.some('loans', ({ status }) => statuses.includes(status));
@@ -25,7 +40,19 @@ function apply(world: World) {
     amount,
     termMonths: dice.pick([3, 3, 4, 6, 12, 36]),
     purpose: 'Закупка сырья',
+    declared: dice.chance(0.8)
+      ? { ...financials, industry: dice.pick(INDUSTRIES), region: dice.pick(REGIONS) }
+      : null,
   });
+}
+
+async function enquire(world: World, loan: Loan) {
+  const { dice, staff } = world;
+  const loanId = loan.id;
+  await world.call(staff.credit, 'saveMemo', { loanId, memo: text });
+  const asked = await world.call(staff.credit, 'askBorrower', { loanId, question: 'Есть ли лизинг?' });
+  if (asked && dice.chance(0.8))
+    await world.call(borrowerOf(world, loan), 'answerQuestion', { loanId, ...asked, answer: 'Нет' });
 }
 
 /** Takes an application one step further, or ends it. */
@@ -36,6 +63,7 @@ async function review(world: World) {
   const loanId = loan.id;
   if (dice.chance(0.04)) return world.call(borrowerOf(world, loan), 'withdrawApplication', { loanId });
   if (dice.chance(0.04)) return world.call(staff.credit, 'rejectApplication', { loanId, cause: text });
+  if (dice.chance(0.2)) await enquire(world, loan);
   if (!loan.rate || dice.chance(0.1)) {
     await world.call(staff.credit, 'borrowerRecords', { loanId });
     return world.call(staff.credit, 'offerTerms', {
@@ -44,12 +72,9 @@ async function review(world: World) {
       rate: dice.pick([dice.between(1200, 4000), dice.between(100, 9900)]) / 100,
       scheduleType: dice.pick(SCHEDULE_TYPES),
       collateralNote: null,
-      financials: {
-        annualRevenue: rubles(9_000_000),
-        annualProfit: rubles(560_000),
-        debt: 0,
-        yearsInBusiness: 3,
-      },
+      financials,
+      amount: dice.chance(0.3) ? dice.between(rubles(500_000), loan.amount) : null,
+      termMonths: dice.chance(0.2) ? dice.pick([3, 4, 6]) : null,
     });
   }
   if (dice.chance(0.8))

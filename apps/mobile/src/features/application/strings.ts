@@ -34,6 +34,8 @@ export const applicationStrings = defineStrings('application', {
       profitHint: 'После налогов',
       debtHint: 'Кредиты, займы и лизинг. Если их нет — 0.',
     },
+    fixErrors: 'Проверьте отмеченные поля',
+    statementsHelp: 'Заявку можно отправить и без выписок, но с ними мы оценим бизнес быстрее и точнее.',
     summary: 'Проверьте заявку',
     term: 'Срок',
     counter: {
@@ -48,7 +50,7 @@ export const applicationStrings = defineStrings('application', {
     },
     allIn: 'Полная стоимость в год',
     noFee: 'Комиссии нет: вы платите только проценты.',
-    allInHint: 'Ставка, при которой заём без комиссии стоил бы вам столько же.',
+    allInHint: 'Проценты и комиссия вместе, как годовая ставка на полученную сумму.',
     calculator: {
       payment: 'Платёж в месяц, примерно',
       needsInput: 'Укажите сумму и срок',
@@ -119,6 +121,9 @@ export const applicationStrings = defineStrings('application', {
       profitHint: 'After tax',
       debtHint: 'Loans and leases. Enter 0 if there are none.',
     },
+    fixErrors: 'Check the marked fields',
+    statementsHelp:
+      'You can apply without statements, but with them we judge your business sooner and better.',
     summary: 'Check your application',
     term: 'Term',
     counter: {
@@ -132,7 +137,7 @@ export const applicationStrings = defineStrings('application', {
     },
     allIn: 'All-in yearly cost',
     noFee: 'There is no fee: you pay only the interest.',
-    allInHint: 'The rate at which a loan with no fee would cost you the same.',
+    allInHint: 'The interest and the fee together, as a yearly rate on what you receive.',
     calculator: {
       payment: 'Monthly payment, about',
       needsInput: 'Enter an amount and a term',

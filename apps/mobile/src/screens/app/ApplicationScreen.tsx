@@ -33,6 +33,8 @@ function Application({ navigation, loans }: Props & { loans: Loan[] }): ReactNod
   const [step, setStep] = useState<Step>({ name: 'request' });
   const number = STEPS.indexOf(step.name) + 1;
   const progress = t('step.of', { number, steps: STEPS.length, name: t(`step.${step.name}`) });
+  // A list that is left unchosen takes no focus, and may be out of view.
+  const hasErrors = Object.keys(business.form.formState.errors).length > 0 && step.name === 'business';
 
   const stepBack = (): void =>
     setStep(step.name === 'statements' ? { name: 'business', request: step.request } : { name: 'request' });
@@ -63,12 +65,18 @@ function Application({ navigation, loans }: Props & { loans: Loan[] }): ReactNod
       key={step.name}
       title={t('title')}
       subtitle={progress}
-      onBack={number > 1 ? stepBack : undefined}
       footer={
         step.name === 'statements' ? (
           <MoneyButton action={apply} title={t('send')} onPress={proceed} />
         ) : (
-          <Button title={common('continue')} onPress={proceed} />
+          <>
+            <Button title={common('continue')} onPress={proceed} />
+            {hasErrors && (
+              <Text variant="caption" color="error" align="center">
+                {t('fixErrors')}
+              </Text>
+            )}
+          </>
         )
       }
     >
@@ -78,6 +86,7 @@ function Application({ navigation, loans }: Props & { loans: Loan[] }): ReactNod
       {step.name === 'business' && <BusinessFields control={business.form.control} />}
       {step.name === 'statements' && (
         <>
+          <Text color="secondary">{t('statementsHelp')}</Text>
           <BankStatementsCard />
           <ApplicationSummaryCard request={step.request} declared={step.declared} />
         </>
