@@ -8,6 +8,7 @@ import {
   type Loan,
   type LoanStatus,
 } from '@lepta/domain';
+import { businessStatement } from '../../../dev/driver/businessStatement';
 import { bankDetails } from '../../../dev/driver/fictional';
 import type { Moves, World } from '../world';
 
@@ -85,6 +86,25 @@ async function review(world: World) {
   });
 }
 
+/** Adds a statement, which may overlap others or be too old, or removes one. */
+async function showStatements(world: World) {
+  const { dice, mirror, today } = world;
+  const company = world.some('companies', () => true);
+  if (!company) return;
+  const borrower = mirror.get('users', company.id);
+  const file = dice.pick(mirror.get('borrowerStatements', company.id)?.files ?? []);
+  if (file && dice.chance(0.5)) return world.call(borrower, 'removeBorrowerStatement', { fileId: file.id });
+  const to = addDays(today, -dice.between(0, 420));
+  const bytes = businessStatement(
+    { ...company, salesAMonth: 3 },
+    { from: addDays(to, -dice.between(0, 120)), to },
+  );
+  return world.call(borrower, 'addBorrowerStatement', {
+    fileName: 'kl_to_1c.txt',
+    base64: bytes.toString('base64'),
+  });
+}
+
 async function stopRaising(world: World) {
   const loan = loanIn(world, 'fundraising');
   return loan && world.call(world.staff.credit, 'stopFundraising', { loanId: loan.id, reason: text });
@@ -142,6 +162,7 @@ export const lendingMoves: Moves = {
   review: [10, review],
   chase: [2, chase],
   applyAgain: [0.2, apply],
+  showStatements: [0.6, showStatements],
   stopRaising: [0.25, stopRaising],
   payOut: [8, payOut],
   collect: [1.5, collect],
