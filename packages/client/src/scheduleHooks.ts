@@ -17,7 +17,7 @@ function together(reads: UseQueryResult<StoredSchedule | null>[]): Read<StoredSc
   };
 }
 
-function useSchedules(claims: readonly OnSchedule[]): Read<StoredSchedule[]> {
+export function useSchedules(claims: readonly OnSchedule[]): Read<StoredSchedule[]> {
   const { firestore } = useClient();
   const distinct = new Map(claims.map(scheduleUnder).map((spec) => [spec.id, spec]));
   return useQueries({

@@ -1,5 +1,4 @@
-import { loanFileOf, useDocument } from '@lepta/client';
-import { blankAsNull, dateInput, isRated, LOAN_LIMITS, type Loan } from '@lepta/domain';
+import { blankAsNull, dateInput, isRated, LOAN_LIMITS, type Loan, type LoanFile } from '@lepta/domain';
 import {
   Card,
   commonStrings,
@@ -12,7 +11,7 @@ import {
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { CommandButton, CommandWithReasonButton, Link } from '../../components';
+import { CommandButton, CommandWithReasonButton } from '../../components';
 import { loanFieldStrings } from '../loans/strings';
 import { applicationsStrings } from './strings';
 import { termsSeen } from './termsSeen';
@@ -62,24 +61,23 @@ function DecisionButtons({ loan }: { loan: Loan }): ReactNode {
   );
 }
 
-export function ApplicationCard({ loan }: { loan: Loan }): ReactNode {
-  const t = useStrings(loanFieldStrings);
+/** What was asked for, and the decision on it. */
+export function ApplicationCard({ loan, file: { asked } }: { loan: Loan; file: LoanFile }): ReactNode {
+  const t = useStrings(applicationsStrings);
+  const field = useStrings(loanFieldStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
-  const file = useDocument(loanFileOf(loan.id)).data;
+  const sizeOf = ({ amount, termMonths }: LoanFile['asked']): string =>
+    `${format.money(amount)} · ${common('months', { count: termMonths })}`;
   return (
     <Card
-      title={`${format.money(loan.amount)} · ${common('months', { count: loan.termMonths })}`}
-      subtitle={`${t('appliedAt')} ${format.dateTime(loan.createdAt)}`}
+      title={sizeOf(asked)}
+      subtitle={`${field('appliedAt')} ${format.dateTime(loan.createdAt)}`}
       action={<DecisionButtons loan={loan} />}
     >
       <DividedList>
-        <LabelValueRow
-          label={t('company')}
-          value={<Link to={['Client', { userId: loan.borrowerId }]}>{loan.companyName}</Link>}
-        />
-        <LabelValueRow label={t('inn')} value={file?.companyInn ?? '—'} />
-        <LabelValueRow label={t('purpose')} value={loan.purpose} />
+        <LabelValueRow label={field('purpose')} value={loan.purpose} />
+        {sizeOf(loan) !== sizeOf(asked) && <LabelValueRow label={t('counterOffer')} value={sizeOf(loan)} />}
       </DividedList>
     </Card>
   );

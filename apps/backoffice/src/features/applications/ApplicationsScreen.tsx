@@ -1,16 +1,11 @@
 import { applicationsInReview } from '@lepta/client';
-import { reviewStageOf, shortCompanyName, type Loan } from '@lepta/domain';
-import { Badge, useFormat, useStrings } from '@lepta/ui';
+import { shortCompanyName, type Loan } from '@lepta/domain';
+import { useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page, Queue } from '../../components';
-import { ProposalWatch } from '../approvals/ProposalWatch';
-import { RecordProposals } from '../approvals/RecordProposals';
-import { BorrowerLoans } from '../loans/BorrowerLoans';
-import { ApplicationCard } from './ApplicationCard';
+import { ApplicationReview } from './ApplicationReview';
+import { QueueMarks } from './QueueMarks';
 import { applicationsStrings } from './strings';
-import { TermsFormCard } from './TermsFormCard';
-
-const STAGE_TONES = { review: 'warning', offered: 'neutral', accepted: 'success' } as const;
 
 function fateOf({ status, publishedAt }: Loan): 'published' | 'rejected' | 'draft' | 'withdrawn' {
   if (publishedAt !== null) return 'published';
@@ -27,9 +22,7 @@ export function ApplicationsScreen(): ReactNode {
         list={applicationsInReview()}
         row={(loan) => ({
           title: shortCompanyName(loan.companyName),
-          caption: (
-            <Badge label={t(`stage.${reviewStageOf(loan)}`)} tone={STAGE_TONES[reviewStageOf(loan)]} />
-          ),
+          caption: <QueueMarks loan={loan} />,
           value: format.compactMoney(loan.amount),
           valueCaption: format.day(loan.createdAt),
         })}
@@ -40,16 +33,7 @@ export function ApplicationsScreen(): ReactNode {
           record: ['Loan', { loanId: loan.id }],
         })}
       >
-        {(loan) => (
-          <>
-            <ApplicationCard loan={loan} />
-            <ProposalWatch>
-              <RecordProposals subjectId={loan.id} />
-            </ProposalWatch>
-            <TermsFormCard loan={loan} />
-            <BorrowerLoans borrowerId={loan.borrowerId} />
-          </>
-        )}
+        {(loan) => <ApplicationReview loan={loan} />}
       </Queue>
     </Page>
   );

@@ -1,12 +1,18 @@
-import { operatorSettings, useDocument } from '@lepta/client';
-import { feeOf, loanCost, RATINGS, SCHEDULE_TYPES, tariffOf, termsForm, type Loan } from '@lepta/domain';
+import {
+  offerTermsForm,
+  RATINGS,
+  SCHEDULE_TYPES,
+  type CashFlow,
+  type Loan,
+  type LoanFile,
+} from '@lepta/domain';
 import {
   Banner,
   Button,
   Card,
   commonStrings,
+  declaredStrings,
   FailureBanner,
-  FigureTile,
   type Format,
   FormChoice,
   FormMoney,
@@ -24,17 +30,26 @@ import { ConflictNotice, Form } from '../../components';
 import { useCommandForm, useStaff, useToday } from '../../hooks';
 import { loanFieldStrings } from '../loans/strings';
 import { applicationsStrings } from './strings';
+import { TermsPreview } from './TermsPreview';
 import { termsSeen } from './termsSeen';
 
-const pricing = termsForm.pick({ rate: true, scheduleType: true });
+interface TermsFormCardProps {
+  loan: Loan;
+  file: LoanFile;
+  analysis: CashFlow | null;
+}
 
 function asTyped(
-  { rating, rate, scheduleType, collateralNote, financials }: Loan,
+  { amount, termMonths, rating, rate, scheduleType, collateralNote, financials: offered }: Loan,
+  { declared }: LoanFile,
   format: Format,
-): Partial<z.input<typeof termsForm>> {
+): Partial<z.input<ReturnType<typeof offerTermsForm>>> {
+  const financials = offered ?? declared;
   const text = (value: number | null | undefined, unit = 1): string =>
     typeof value === 'number' ? format.number(value / unit, 2) : '';
   return {
+    amount: format.typedMoney(amount),
+    termMonths: text(termMonths),
     rating: rating ?? undefined,
     rate: text(rate),
     scheduleType: scheduleType ?? 'annuity',
@@ -48,47 +63,31 @@ function asTyped(
   };
 }
 
-/** What the terms typed so far would cost the borrower. */
-function CostPreview({ loan, typed }: { loan: Loan; typed: unknown }): ReactNode {
-  const t = useStrings(applicationsStrings);
-  const field = useStrings(loanFieldStrings);
-  const { money } = useFormat();
-  const issuedAt = useToday();
-  const tariff = tariffOf(useDocument(operatorSettings()).data ?? null);
-  const priced = pricing.safeParse(typed).data;
-  const cost = priced && loanCost({ ...loan, ...priced, issuedAt });
-  return (
-    <Grid>
-      <FigureTile label={t('firstPayment')} value={cost ? money(cost.firstPayment) : '—'} />
-      <FigureTile label={t('lastPayment')} value={cost ? money(cost.lastPayment) : '—'} />
-      <FigureTile label={field('interest')} value={cost ? money(cost.interest) : '—'} />
-      <FigureTile label={field('fee')} value={money(feeOf(loan, tariff))} />
-    </Grid>
-  );
-}
-
-export function TermsFormCard({ loan }: { loan: Loan }): ReactNode {
+export function TermsFormCard({ loan, file, analysis }: TermsFormCardProps): ReactNode {
   const t = useStrings(applicationsStrings);
   const field = useStrings(loanFieldStrings);
   const common = useStrings(commonStrings);
+  const declared = useStrings(declaredStrings);
   const isFirst = loan.termsOfferedAt === null;
   const { form, submit, conflict, canSubmit, busy, error } = useCommandForm({
     command: 'offerTerms',
-    schema: termsForm,
-    defaults: asTyped(loan, useFormat()),
+    schema: offerTermsForm(file.asked),
+    defaults: asTyped(loan, file, useFormat()),
     input: (terms) => ({ loanId: loan.id, ...terms }),
     seen: termsSeen(loan),
     editing: {
       // Terms typed but not sent outlast a look at the borrower or at another application.
       draftKey: [useStaff().id, loan.id].join(),
-      describe: ({ rating, scheduleType, rate, financials, collateralNote }) => ({
+      describe: ({ amount, termMonths, rating, scheduleType, rate, financials, collateralNote }) => ({
+        [t('amount')]: amount,
+        [t('termMonths')]: termMonths,
         [field('rating')]: rating,
         [field('scheduleType')]: common(`scheduleType.${scheduleType}`),
         [t('rate')]: rate,
-        [t('yearsInBusiness')]: financials.yearsInBusiness,
-        [t('annualRevenue')]: financials.annualRevenue,
-        [t('annualProfit')]: financials.annualProfit,
-        [t('debt')]: financials.debt,
+        [declared('field.yearsInBusiness')]: financials.yearsInBusiness,
+        [declared('field.annualRevenue')]: financials.annualRevenue,
+        [declared('field.annualProfit')]: financials.annualProfit,
+        [declared('field.debt')]: financials.debt,
         [field('collateralNote')]: collateralNote ?? '',
       }),
     },
@@ -101,44 +100,56 @@ export function TermsFormCard({ loan }: { loan: Loan }): ReactNode {
   return (
     <Card title={t('terms')} subtitle={t('termsHint')}>
       <Form onSubmit={submit}>
-        <FormChoice
-          control={control}
-          name="rating"
-          label={field('rating')}
-          options={RATINGS.map((value) => ({ value, label: value }))}
-        />
+        <FormMoney control={control} name="amount" label={t('amount')} hint={t('amountHint', file.asked)} />
+        <Grid minWidth={120} gap={16}>
+          <FormText control={control} name="termMonths" inputMode="numeric" label={t('termMonths')} />
+          <FormPercent control={control} name="rate" label={t('rate')} />
+        </Grid>
         <FormChoice
           control={control}
           name="scheduleType"
           label={field('scheduleType')}
           options={SCHEDULE_TYPES.map((value) => ({ value, label: common(`scheduleType.${value}`) }))}
         />
-        <Grid minWidth={260} gap={16}>
-          <FormPercent control={control} name="rate" label={t('rate')} />
-          <FormText
-            control={control}
-            name="financials.yearsInBusiness"
-            inputMode="numeric"
-            label={t('yearsInBusiness')}
-          />
-        </Grid>
-        <Grid minWidth={180} gap={16}>
-          <FormMoney control={control} name="financials.annualRevenue" label={t('annualRevenue')} />
-          <FormMoney
-            control={control}
-            name="financials.annualProfit"
-            label={t('annualProfit')}
-            hint={t('profitHint')}
-          />
-          <FormMoney control={control} name="financials.debt" label={t('debt')} />
-        </Grid>
+        <TermsPreview
+          loan={loan}
+          file={file}
+          analysis={analysis}
+          typed={useWatch({ control })}
+          changed={isDirty}
+        />
+        <FormChoice
+          control={control}
+          name="rating"
+          label={field('rating')}
+          options={RATINGS.map((value) => ({ value, label: value }))}
+        />
         <FormText
           control={control}
           name="collateralNote"
           label={field('collateralNote')}
           hint={t('collateralHint')}
         />
-        <CostPreview loan={loan} typed={useWatch({ control })} />
+        <Grid minWidth={200} gap={16}>
+          <FormMoney
+            control={control}
+            name="financials.annualRevenue"
+            label={declared('field.annualRevenue')}
+          />
+          <FormMoney
+            control={control}
+            name="financials.annualProfit"
+            label={declared('field.annualProfit')}
+            hint={t('profitHint')}
+          />
+          <FormMoney control={control} name="financials.debt" label={declared('field.debt')} />
+          <FormText
+            control={control}
+            name="financials.yearsInBusiness"
+            inputMode="numeric"
+            label={declared('field.yearsInBusiness')}
+          />
+        </Grid>
         {isDirty && loan.termsAcceptedAt !== null && <Banner tone="warning" message={t('acceptAgain')} />}
         <ConflictNotice conflict={conflict} />
         <FailureBanner error={error} />

@@ -21,6 +21,7 @@ import type { ReactNode } from 'react';
 import { CommandWithReasonButton, Page } from '../../components';
 import { useGo, useStaff, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
+import { CreditFile } from '../applications/CreditFile';
 import { ProposalWatch } from '../approvals/ProposalWatch';
 import { RecordProposals } from '../approvals/RecordProposals';
 import { AuditTrailButton } from '../auditTrail/AuditTrailButton';
@@ -115,6 +116,7 @@ export function LoanScreen({ route }: ScreenProps<'Loan'>): ReactNode {
         <TermsCard loan={loan} />
         <BorrowerCard loan={loan} />
       </Grid>
+      <CreditFile loan={loan} />
       {isPublished(loan) && !isIssued(loan) && <HoldersTable loan={loan} label={t('investors')} />}
       {replay.data && <LoanTables records={replay.data} />}
     </Page>
