@@ -1,11 +1,20 @@
 import { rubles, type Kopecks, type Percent, type Rating, type ScheduleType } from '@lepta/domain';
 import type { DemoLogin } from '../demoLogins';
+import type { Trade } from '../driver/businessStatement';
 import type { LoanOptions } from '../driver/loans';
 
 /** A fictional company and its loan. */
 export interface Business {
   name: string;
-  loan: LoanOptions & Required<Pick<LoanOptions, 'amount' | 'termMonths' | 'purpose'>>;
+  loan: LoanOptions & Required<Pick<LoanOptions, 'amount' | 'termMonths' | 'purpose' | 'financials'>>;
+  /** The business that takes this loan while it still has another. `name` then only tells the two apart. */
+  of?: string;
+  /** It borrows under its owner's name. */
+  proprietor?: boolean;
+  /** What it applied for, if staff offered less. */
+  asked?: Kopecks;
+  /** Where its statement is not a whole year that bears out its financials. */
+  statement?: Partial<Trade> & { months?: number };
   login?: DemoLogin;
   /** Without one it pays on the due date, or on the working day before. */
   habit?: 'early' | 'late';
@@ -80,6 +89,7 @@ const open = (
 ): Open => ({ ...published(row, tickets, details), workingDaysAgo, daysLeft });
 
 const bullet: Details = { scheduleType: 'bullet' };
+const noStatement: Details = { statement: { months: 0 } };
 const equalPrincipal: Details = { scheduleType: 'equalPrincipal' };
 
 /**
@@ -88,7 +98,10 @@ const equalPrincipal: Details = { scheduleType: 'equalPrincipal' };
  */
 export const ISSUED: Issued[] = [
   issued(702, ['Северная ягода', 'Закупка урожая клюквы', 'A', 20.4, 510, 3], [5_000, 6_000]),
-  issued(611, ['Попутный груз', 'Ремонт двух тягачей', 'CC', 31, 500, 4], [3_000, 4_000], { pays: 3 }),
+  issued(611, ['Попутный груз', 'Ремонт двух тягачей', 'CC', 31, 500, 4], [3_000, 4_000], {
+    pays: 3,
+    ...noStatement,
+  }),
   issued(521, ['Тёплый хлеб', 'Мука и упаковка к сезону', 'BB', 25.2, 520, 3], [7_500, 6_000], {
     login: 'borrower',
   }),
@@ -120,6 +133,7 @@ export const ISSUED: Issued[] = [
   issued(72, ['Точный срез', 'Лазерный станок', 'AA', 19.2, 615, 36], [10_000, 9_000], { habit: 'early' }),
   issued(64, ['Доктор Хвост', 'Аппарат УЗИ для ветклиники', 'A', 20.9, 538, 12], [10_000, 0]),
   issued(57, ['Зерно и пенка', 'Ростер для обжарки кофе', 'BB', 25.3, 574, 15], [9_000, 10_000], {
+    proprietor: true,
     habit: 'late',
   }),
   issued(51, ['Ровная дорога', 'Обеспечение контракта', 'B', 27.6, 607, 6], [7_000, 10_000], bullet),
@@ -143,6 +157,11 @@ export const ISSUED: Issued[] = [
 
 /** Working days since publication, and days left. Each asks more than auto-invest can give, so it stays open. */
 export const OPEN: Open[] = [
+  // Published before its borrower fell behind on the first loan.
+  open([22, 12], ['Город самокатов 2', 'Зарядные станции', 'C', 35.5, 920, 12], [0, 0], {
+    of: 'Город самокатов',
+    ...noStatement,
+  }),
   open([7, 4], ['Верный курс', 'Учебные автомобили', 'BB', 25.1, 735, 18], [7_500, 0], {
     login: 'funded',
     raised: 100,
@@ -151,10 +170,14 @@ export const OPEN: Open[] = [
     login: 'raising',
     raised: 99,
   }),
-  open([6, 6], ['Северный ветер', 'Вентиляция для нового цеха', 'BBB', 23.8, 860, 18], [5_000, 0]),
-  open([5, 7], ['Громкая сцена', 'Звуковое оборудование', 'C', 34.5, 640, 9], [0, 3_000]),
+  open([6, 6], ['Светлый фасад', 'Строительные леса и люльки', 'BBB', 23.8, 860, 18], [5_000, 0]),
+  open([5, 7], ['Громкая сцена', 'Звуковое оборудование', 'C', 34.5, 640, 9], [0, 3_000], noStatement),
   open([5, 9], ['Точная проба', 'Анализатор для лаборатории', 'AAA', 17.4, 1180, 36], [0, 0]),
-  open([4, 10], ['Мягкий угол', 'Раскройный комплекс', 'BB', 25.7, 925, 24], [0, 0], equalPrincipal),
+  open([4, 10], ['Мягкий угол', 'Раскройный комплекс', 'BB', 25.7, 925, 24], [0, 0], {
+    ...equalPrincipal,
+    proprietor: true,
+    login: 'proprietor',
+  }),
   open([3, 11], ['Горячий вок', 'Фудтрак к фестивалям', 'D', 39, 630, 6], [0, 0]),
   open([3, 13], ['Второе дыхание', 'Тренажёры для нового зала', 'CCC', 29.6, 745, 15], [0, 0]),
   open([2, 16], ['Книжная гавань', 'Закупка к учебному году', 'B', 27.2, 1340, 12], [0, 0]),
@@ -169,9 +192,16 @@ export const OPEN: Open[] = [
 
 export const APPLYING = {
   draft: business(['Новый виток', 'Швейное оборудование', 'BB', 25, 1500, 12], { login: 'applicant' }),
-  review: business(['Ладный дом', 'Склад отделочных материалов', 'BBB', 24, 2400, 24], { login: 'review' }),
-  offered: business(['Утренняя ферма', 'Пастеризатор молока', 'A', 21, 1800, 18], { login: 'offered' }),
-  accepted: business(['Яркая вывеска', 'Широкоформатный принтер', 'BB', 26, 950, 12]),
+  review: business(['Ладный дом', 'Склад отделочных материалов', 'BBB', 24, 2400, 24], {
+    login: 'review',
+    statement: { months: 10, monthlyRevenue: rubles(4_100_000), margin: 0.095 },
+  }),
+  repeat: business(['Сырный погреб', 'Фирменный магазин', 'A', 21, 600, 18]),
+  offered: business(['Утренняя ферма', 'Пастеризатор молока', 'A', 21, 1800, 18], {
+    login: 'offered',
+    asked: rubles(2_500_000),
+  }),
+  accepted: business(['Яркая вывеска', 'Широкоформатный принтер', 'BB', 26, 950, 12], noStatement),
   withdrawn: business(['Мята и лён', 'Ткани для новой коллекции', 'BB', 24, 680, 9]),
   rejected: business(['Золотые горы', 'Погашение других долгов', 'D', 40, 9000, 36]),
 };

@@ -2,14 +2,12 @@ import assert from 'node:assert';
 import { rubles } from '@lepta/domain';
 import { emailOf } from '../demoLogins';
 import { bankDetails, companyInn } from '../driver/fictional';
-import { acceptTerms, offerTerms } from '../driver/loans';
 import { saveAccount } from '../driver/money';
 import { addApplicant, addInvestor, register } from '../driver/people';
 import { importStatement, paidIn, statementFile } from '../driver/statements';
-import { APPLYING, type Business } from './businesses';
+import { applications } from './applications';
 import { fullNameOf, pause, type Cast } from './cast';
 import { richest } from './crowd';
-import { apply, borrowerOf } from './fundraising';
 import { askForFreeMoney } from './wallets';
 
 async function identityChecks({ platform, compliance, crowd }: Cast): Promise<void> {
@@ -41,25 +39,6 @@ async function identityChecks({ platform, compliance, crowd }: Cast): Promise<vo
       ground: 'assets',
       details: 'Вклады и облигации; выписки отправлены в поддержку',
     });
-}
-
-async function applications(cast: Cast): Promise<void> {
-  const { platform, credit } = cast;
-  for (const [stage, business] of Object.entries<Business>(APPLYING)) {
-    const borrower = await borrowerOf(cast, business);
-    if (stage === 'draft') continue;
-    const loanId = await apply(cast, business);
-    pause(cast, 2);
-    if (stage === 'withdrawn') await platform.call(borrower, 'withdrawApplication', { loanId });
-    if (stage === 'rejected')
-      await platform.call(credit, 'rejectApplication', {
-        loanId,
-        cause: 'Выручка не покрывает платежи по займу.',
-      });
-    if (stage === 'offered' || stage === 'accepted')
-      await offerTerms(platform, credit, loanId, business.loan);
-    if (stage === 'accepted') await acceptTerms(platform, borrower, loanId);
-  }
 }
 
 async function collections({ platform, credit }: Cast): Promise<void> {

@@ -3,30 +3,36 @@ import { addDays, percentOf, rubles, type Day, type Percent } from '@lepta/domai
 import { emailOf } from '../demoLogins';
 import { Dice } from '../driver/dice';
 import { acceptTerms, applyForLoan, offerTerms } from '../driver/loans';
-import { addBorrower, type Client } from '../driver/people';
+import { addBorrower, asProprietor, type Client } from '../driver/people';
 import { issueLoan } from '../driver/servicing';
 import type { Business, Issued, Open, Published } from './businesses';
 import { fullNameOf, loanIdOf, pause, type Cast, type Episode } from './cast';
 import { handPickers, topUpFor } from './crowd';
+import { declaredBy, sendStatement } from './dossiers';
 import { LARGEST_TICKET, lend } from './wallets';
 import { officeTime, workingDayBy, workingDaysBefore } from './workingDays';
 
-/** Registers a company, unless it has borrowed before. */
+/** Registers a business, unless it has borrowed before. */
 export async function borrowerOf(
   { platform, compliance, borrowers }: Cast,
-  { name, login, loan }: Business,
+  { name, of = name, proprietor, login, loan }: Business,
 ): Promise<Client> {
-  return (borrowers[name] ??= await addBorrower(platform, compliance, {
+  const person = {
     identifier: login && emailOf(login),
-    fullName: fullNameOf(new Dice(name).between(0, 109)),
-    company: { name: `ООО «${name}»` },
+    fullName: fullNameOf(new Dice(of).between(0, 109)),
     amount: loan.amount,
-  }));
+  };
+  const options = proprietor ? asProprietor(person) : { ...person, company: { name: `ООО «${of}»` } };
+  return (borrowers[of] ??= await addBorrower(platform, compliance, options));
 }
 
 /** Gives the loan's id. */
 export async function apply(cast: Cast, business: Business): Promise<string> {
-  const loanId = await applyForLoan(cast.platform, await borrowerOf(cast, business), business.loan);
+  const { loan, asked = loan.amount } = business;
+  const borrower = await borrowerOf(cast, business);
+  await sendStatement(cast, borrower, business);
+  const request = { ...loan, amount: asked, declared: declaredBy(business) };
+  const loanId = await applyForLoan(cast.platform, borrower, request);
   cast.loanIds[business.name] = loanId;
   return loanId;
 }

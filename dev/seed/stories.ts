@@ -1,6 +1,7 @@
 import { rubles } from '@lepta/domain';
 import { repay } from '../driver/money';
 import { payOff } from '../driver/servicing';
+import { callUnanswered, takePromise } from './calls';
 import { loanIdOf, memberOf, type Episode } from './cast';
 import { askForNewTerm, offerNewTerm, prepayPart, proposeWaiver, restructure } from './changedLoans';
 import { someWithdraw } from './crowd';
@@ -46,15 +47,33 @@ export const STORIES: Story[] = [
     await trade(cast, cast.trader, memberOf(cast, 64), 102);
     await withdrawFreeMoney(cast, cast.trader);
   }),
+  daysAgo(22, (cast) => callUnanswered(cast, 'Пар и веник')),
   daysAgo(18, (cast) => offerAndWithdraw(cast, cast.investor, 105)),
   daysAgo(13, (cast) => trade(cast, cast.investor, cast.trader, 101)),
+  // The first promise is broken, and the second kept.
+  daysAgo(10, (cast) =>
+    takePromise(cast, 'Пар и веник', {
+      amount: rubles(50_000),
+      days: 7,
+      note: 'Директор ждёт оплату от заказчика. Звонить лучше до обеда.',
+    }),
+  ),
+  daysAgo(10, (cast) =>
+    takePromise(cast, 'Модный чердак', {
+      amount: rubles(15_000),
+      days: 20,
+      note: 'Распродают остатки коллекции, готовы платить частями.',
+    }),
+  ),
   daysAgo(9, readNotifications),
+  daysAgo(7, (cast) => repay(cast.platform, cast.treasurer, loanIdOf(cast, 'Модный чердак'), rubles(15_000))),
   daysAgo(6, (cast) => trade(cast, cast.trader, cast.investor, 98.5)),
   daysAgo(5, (cast) => offer(cast, memberOf(cast, 1), cast.investor, [96, 100.5])),
   daysAgo(4, (cast) => offer(cast, cast.trader, cast.investor, [97.5, 101, 99, 103.5, 98.2, 100])),
   daysAgo(3, (cast) => offer(cast, cast.investor, cast.trader, [99.5, 102])),
   daysAgo(2, (cast) => offer(cast, memberOf(cast, 20), cast.trader, [98, 102.5])),
   daysAgo(2, (cast) => askForNewTerm(cast, 'Город самокатов', { months: 14, holidayMonths: 3 })),
+  daysAgo(1, (cast) => callUnanswered(cast, 'Попутный груз')),
   daysAgo(1, (cast) => offerNewTerm(cast, 'Тёплый хлеб', { months: 20, holidayMonths: 1 })),
   daysAgo(1, (cast) => proposeWaiver(cast, 'Пар и веник')),
   // Enough for whoever tries the demo to invest, buy and withdraw at once.

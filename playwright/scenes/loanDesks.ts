@@ -24,9 +24,23 @@ async function loanWithWaiver({ store }: Demo) {
   return `/loans/${proposal!.subjectId}`;
 }
 
+const applicationOf =
+  (name: string) =>
+  async ({ store }: Demo) => {
+    const loans = await store.list(store.collection('loans').where('status', '==', 'review'));
+    return `/applications?item=${loans.find(({ companyName }) => companyName.includes(name))!.id}`;
+  };
+
+const typeRate: Scene['act'] = (page, say) =>
+  page.getByRole('textbox', { name: say('Ставка, годовых', 'Yearly rate') }).fill('24');
+
 const desks: Omit<Scene, 'app' | 'as'>[] = [
   { name: 'overview', path: '/', states: ['loading', 'error', 'offline'] },
   { name: 'applications', path: '/applications', states: ['empty', 'loading', 'error'] },
+  { name: 'application-thin-cover', path: applicationOf('Ладный дом'), act: typeRate },
+  { name: 'application-repeat', path: applicationOf('Сырный погреб'), act: typeRate },
+  { name: 'application-no-statements', path: applicationOf('Яркая вывеска') },
+  { name: 'loan-credit-file', path: loanPage('rejected', '?file=open') },
   { name: 'loan-book', path: '/loans', states: ['empty', 'loading', 'error'] },
   { name: 'loan-raising', path: loanPage('fundraising') },
   { name: 'loan-funded', path: loanPage('funded') },
