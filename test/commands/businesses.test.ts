@@ -7,7 +7,10 @@ import { arrangeAnalysis, DECLARED, recordOf, registerAgain } from '../support/b
 import { FIRST, test } from '../support/liveLoan';
 import { arrangeFundedLoan, arrangeIssuedLoan, passTo } from '../support/servicing';
 
-test('an application reaches the page only with its publication, and names no customer', async ({ platform, desk }) => {
+test('an application reaches the page only with its publication, and names no customer', async ({
+  platform,
+  desk,
+}) => {
   const borrower = await addBorrower(platform, desk.staff);
   const page = () => platform.store.get('businesses', borrower.id);
   const loanId = await applyForLoan(platform, borrower, { declared: DECLARED });
@@ -44,7 +47,10 @@ test('the record follows a loan that is funded or cancelled', async ({ platform,
   expect(await platform.store.get('businessMarks', borrower.id)).toBeNull();
 });
 
-test('a reversal puts the borrower in arrears, and a back-dated payment clears them', async ({ platform, loan }) => {
+test('a reversal puts the borrower in arrears, and a back-dated payment clears them', async ({
+  platform,
+  loan,
+}) => {
   const { id } = loan.people.borrower;
   const isMarked = async () => isInArrears(await platform.store.get('businessMarks', id), platform.today);
   await passTo(platform, '2027-04-01');
@@ -67,7 +73,11 @@ test('loans of one borrower that change at once all reach its record', async ({ 
   const loans = [await lend(), await lend(), await lend()];
   await passTo(platform, '2027-04-05');
   await Promise.all(loans.map(({ id }) => payDue(platform, desk.staff, id)));
-  expect(await recordOf(platform, borrower.id)).toMatchObject({ installments: 3, worstDelay: 4, inArrears: false });
+  expect(await recordOf(platform, borrower.id)).toMatchObject({
+    installments: 3,
+    worstDelay: 4,
+    inArrears: false,
+  });
 });
 
 test('a business keeps its id and its record through two new accounts', async ({ platform, desk, loan }) => {
@@ -79,11 +89,17 @@ test('a business keeps its id and its record through two new accounts', async ({
 
   const { businessId } = await publishLoan(platform, desk.staff, third);
   expect(businessId).toBe(first.id);
-  expect(await platform.store.need('businesses', businessId)).toMatchObject({ ownerId: third.id, name: third.name });
+  expect(await platform.store.need('businesses', businessId)).toMatchObject({
+    ownerId: third.id,
+    name: third.name,
+  });
   expect(await recordOf(platform, businessId)).toMatchObject({ repaid: 1, worstDelay: 12 });
 });
 
-test('staff get the record of the company, and of its representative elsewhere', async ({ platform, desk }) => {
+test('staff get the record of the company, and of its representative elsewhere', async ({
+  platform,
+  desk,
+}) => {
   const { staff } = desk;
   const proprietor = await addProprietor(platform, staff);
   const company = await addBorrower(platform, staff, { inn: proprietor.inn });
@@ -103,8 +119,14 @@ test('staff get the record of the company, and of its representative elsewhere',
     company: [{ id: repaid.id }],
     representative: [{ id: repaid.id }, { id: late.id, companyName: proprietor.name }],
   });
-  expect(trackRecord(records.representative, platform.today)).toMatchObject({ worstDelay: 7, inArrears: true });
+  expect(trackRecord(records.representative, platform.today)).toMatchObject({
+    worstDelay: 7,
+    inArrears: true,
+  });
 
   const underNewDirector = await registerAgain(platform, staff, company);
-  expect(await recordsFor(underNewDirector)).toMatchObject({ company: [{ id: repaid.id }], representative: [] });
+  expect(await recordsFor(underNewDirector)).toMatchObject({
+    company: [{ id: repaid.id }],
+    representative: [],
+  });
 });

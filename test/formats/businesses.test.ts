@@ -20,7 +20,11 @@ const NEW_FIELDS = {
   businessMarks: null,
 };
 
-test('format 4’s borrowers get the record that they would have earned, across accounts', async ({ platform, desk, loan }) => {
+test('format 4’s borrowers get the record that they would have earned, across accounts', async ({
+  platform,
+  desk,
+  loan,
+}) => {
   const { firestore } = platform.services.connection;
   const { staff, investor } = desk;
   const first = loan.people.borrower;
@@ -35,7 +39,9 @@ test('format 4’s borrowers get the record that they would have earned, across 
   await platform.backend.finishJobs();
 
   const read = async () =>
-    (await Promise.all(Object.keys(NEW_FIELDS).map((name) => firestore.collection(name).get()))).flatMap(({ docs }) => docs);
+    (await Promise.all(Object.keys(NEW_FIELDS).map((name) => firestore.collection(name).get()))).flatMap(
+      ({ docs }) => docs,
+    );
   const earned = await read();
   for (const { ref } of earned) {
     const field = NEW_FIELDS[ref.parent.id];

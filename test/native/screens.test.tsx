@@ -21,6 +21,7 @@ const VISITS: [string, string, RegExp][] = [
   ['investor', 'market', /98%/],
   ['investor', 'portfolio', /26,\d%/],
   ['investor', `positions/${ids.position}`, /Пример/],
+  ['investor', `borrowers/${sample.users.borrower}`, /1 из 1 по всем займам/],
   ['investor', 'profile', /Включён/],
   ['investor', 'documents', /Правила/],
   ['investor', 'notifications', /Выплаты по займам/],
@@ -59,6 +60,7 @@ test.each(VISITS)('the %s opens lepta://%s', async (user, path, content) => {
 const PUBLIC_SUMS = {
   loans: ['70 000 ₽', '500 000 ₽'],
   [`loans/${ids.open}`]: ['70 000 ₽', '500 000 ₽', '430 000 ₽', '100 ₽', '48 млн ₽', '5,2 млн ₽', '3 млн ₽'],
+  [`borrowers/${sample.users.borrower}`]: ['9,3 тыс. ₽', '500 000 ₽', '1 000 ₽', '10 000 ₽'],
   market: ['4 629,12 ₽'],
   'yearly-limit': ['600 000 ₽'],
   qualification: ['600 000 ₽'],

@@ -14,7 +14,12 @@ export const DECLARED = {
 export const recordOf = async ({ store, today }: Platform, businessId: string) =>
   trackRecord(Object.values((await store.need('businesses', businessId)).loans), today);
 
-export async function registerAgain(platform: Platform, staff: Actor, borrower: Client, name = borrower.name) {
+export async function registerAgain(
+  platform: Platform,
+  staff: Actor,
+  borrower: Client,
+  name = borrower.name,
+) {
   await platform.call(borrower, 'closeAccount', {});
   return addBorrower(platform, staff, { company: { name, inn: borrower.inn } });
 }

@@ -1,4 +1,11 @@
-import { checkCalendarYear, payByDay, refuse, withYear, type Loan, type WorkingCalendar } from '@lepta/domain';
+import {
+  checkCalendarYear,
+  payByDay,
+  refuse,
+  withYear,
+  type Loan,
+  type WorkingCalendar,
+} from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { enqueue, type JobHandler } from '../core/jobs/handler';
 import { walkJob } from '../core/jobs/walkJob';

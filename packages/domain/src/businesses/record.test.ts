@@ -13,11 +13,13 @@ import { everyMonthOf, turnoverIn } from './turnover';
 /** Due on Wednesday 10 February, Wednesday 10 March and Saturday 10 April. */
 const issued = (terms = {}) => issuedLoan({ issuedAt: '2027-01-10', ...terms });
 
-const recorded = ({ records, state }: Revision) => recordedLoan(records.loan, conductOf(state, records.calendar));
+const recorded = ({ records, state }: Revision) =>
+  recordedLoan(records.loan, conductOf(state, records.calendar));
 const recordOf = (loan: Revision, today = loan.state.today) => trackRecord([recorded(loan)], today);
 const payingDue = (loan: Revision, ...days: string[]) =>
   days.reduce((each, day) => paying(each, dueNow(later(each, day).state), day), loan);
-const payingOff = (loan: Revision, day: string, less = 0) => paying(loan, later(loan, day).state.payoff - less, day);
+const payingOff = (loan: Revision, day: string, less = 0) =>
+  paying(loan, later(loan, day).state.payoff - less, day);
 
 test('there is no share before the first installment', () => {
   expect(recordOf(issued(), '2027-02-10')).toMatchObject({
@@ -67,20 +69,33 @@ test('a last installment that is paid in two parts counts once, by the second', 
   const short = payingOff(payingDue(issued(), '2027-02-10', '2027-03-10'), '2027-04-12', rubles(100));
   expect(short.state.schedule.plan.cause).toBe('short-payoff');
   expect(recordOf(short)).toMatchObject({ onTime: 2, installments: 2 });
-  expect(recordOf(payingOff(short, '2027-04-15'))).toMatchObject({ onTime: 2, installments: 3, worstDelay: 3 });
+  expect(recordOf(payingOff(short, '2027-04-15'))).toMatchObject({
+    onTime: 2,
+    installments: 3,
+    worstDelay: 3,
+  });
 });
 
 test('a restructuring ends the arrears, and keeps what was missed on record', () => {
-  const agreed = (date: string) => later(issued(), date, { kind: 'restructuring', date, months: 6, holidayMonths: 0 });
+  const agreed = (date: string) =>
+    later(issued(), date, { kind: 'restructuring', date, months: 6, holidayMonths: 0 });
   const missedTwo = agreed('2027-03-15');
-  expect(recordOf(missedTwo, '2027-04-01')).toMatchObject({ installments: 2, worstDelay: 33, inArrears: false });
+  expect(recordOf(missedTwo, '2027-04-01')).toMatchObject({
+    installments: 2,
+    worstDelay: 33,
+    inArrears: false,
+  });
   expect(recordOf(payingDue(missedTwo, '2027-04-10'))).toMatchObject({ onTimeShare: 33, restructured: 1 });
   expect(recordOf(agreed('2027-02-10'))).toMatchObject({ installments: 0, worstDelay: 0 });
 });
 
 test('a default is late until all of it is recovered', () => {
   const partly = paying(later(issued(), '2027-06-01'), rubles(400_000), '2027-06-01');
-  expect(recordOf(partly, '2027-06-10')).toMatchObject({ worstDelay: 120, debt: rubles(100_000), inArrears: true });
+  expect(recordOf(partly, '2027-06-10')).toMatchObject({
+    worstDelay: 120,
+    debt: rubles(100_000),
+    inArrears: true,
+  });
   expect(recordOf(payingOff(partly, '2027-06-20'), '2028-01-01')).toMatchObject({
     defaults: 1,
     onTimeShare: 0,

@@ -4,7 +4,8 @@ import { recordLoan } from '../../businesses/record';
 import { overEach, type Pass } from '../../core/formats/migration';
 import { readLoanRecords } from '../../portfolio/schedules';
 
-const hasBorrowersInn = ({ role, kycStatus }: User): boolean => role === 'borrower' && kycStatus === 'approved';
+const hasBorrowersInn = ({ role, kycStatus }: User): boolean =>
+  role === 'borrower' && kycStatus === 'approved';
 
 /** An INN has one open account at a time, so the first to close was the first to have it. */
 const findFirstAccounts = overEach('companies', async (work, { id, inn, firstAccountId }) => {
@@ -25,7 +26,8 @@ const recordLoans = overEach('loans', async (work, { id, businessId: named, comp
   if (!isPublished(loan)) return;
 
   const recorded = Object.values((await work.get('businesses', businessId))?.loans ?? {});
-  if (recorded.every(({ publishedAt }) => publishedAt <= loan.publishedAt)) await describeBusiness(work, loan);
+  if (recorded.every(({ publishedAt }) => publishedAt <= loan.publishedAt))
+    await describeBusiness(work, loan);
   if (!isIssued(loan)) return recordLoan(work, id);
   const records = await readLoanRecords(work, id);
   const state = stateOn(records, records.journal.revisedOn ?? work.today);
@@ -34,7 +36,8 @@ const recordLoans = overEach('loans', async (work, { id, businessId: named, comp
 
 const nameBusiness = (collection: 'reservations' | 'positions' | 'marketOffers'): Pass =>
   overEach(collection, async (work, { id, loanId, businessId }) => {
-    if (!businessId) work.update(collection, id, { businessId: (await work.need('loans', loanId)).businessId });
+    if (!businessId)
+      work.update(collection, id, { businessId: (await work.need('loans', loanId)).businessId });
   });
 
 /** Each loan names its business, which gets its page and its record. */

@@ -5,7 +5,9 @@ import { businessStrings } from './strings';
 
 export function AgeRow({ years: count }: { years: number }): ReactNode {
   const t = useStrings(businessStrings);
-  return <LabelValueRow label={t('age.label')} value={count > 0 ? t('age.years', { count }) : t('age.young')} />;
+  return (
+    <LabelValueRow label={t('age.label')} value={count > 0 ? t('age.years', { count }) : t('age.young')} />
+  );
 }
 
 export function BusinessCard({ business }: { business: Business }): ReactNode {
@@ -19,7 +21,9 @@ export function BusinessCard({ business }: { business: Business }): ReactNode {
         <LabelValueRow label={t('about.name')} value={name} />
         <LabelValueRow label={label('inn')} value={inn} />
         <LabelValueRow label={label(kind === 'proprietor' ? 'ogrnip' : 'ogrn')} value={ogrn} />
-        {industry && <LabelValueRow label={declared('field.industry')} value={declared(`industry.${industry}`)} />}
+        {industry && (
+          <LabelValueRow label={declared('field.industry')} value={declared(`industry.${industry}`)} />
+        )}
         {region && <LabelValueRow label={declared('field.region')} value={declared(`region.${region}`)} />}
         <AgeRow years={business.yearsInBusiness} />
       </DividedList>

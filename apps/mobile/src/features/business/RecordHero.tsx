@@ -28,7 +28,11 @@ export function RecordHero({ loans, today }: { loans: RecordedLoan[]; today: Day
     <Hero testID="track-record" {...(inArrears ? arrears : punctuality)}>
       <Grid>
         {inArrears && (
-          <FigureTile testID="on-time" label={t('record.of', { onTime, installments })} value={punctuality.value} />
+          <FigureTile
+            testID="on-time"
+            label={t('record.of', { onTime, installments })}
+            value={punctuality.value}
+          />
         )}
         {installments > 0 && (
           <FigureTile

@@ -70,7 +70,8 @@ type OfBusiness = Partial<Pick<Loan, 'businessId' | 'companyId'> & Pick<Claim, '
 
 /** Only the server knows a business's id. Until it answers, the account or else the loan stands for it. */
 function namingBusinesses(query: SavedQuery): SavedQuery {
-  if (!['loans', 'reservations', 'positions', 'marketOffers'].includes(collectionOf(query) ?? '')) return query;
+  if (!['loans', 'reservations', 'positions', 'marketOffers'].includes(collectionOf(query) ?? ''))
+    return query;
   return mapDocuments<OfBusiness>(query, (old) => ({ businessId: old.companyId ?? old.loanId, ...old }));
 }
 

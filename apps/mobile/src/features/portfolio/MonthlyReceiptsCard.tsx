@@ -1,12 +1,4 @@
-import {
-  addMonths,
-  monthOf,
-  noPaymentsIn,
-  paymentsByMonth,
-  sum,
-  yearOf,
-  type Month,
-} from '@lepta/domain';
+import { addMonths, monthOf, noPaymentsIn, paymentsByMonth, sum, yearOf, type Month } from '@lepta/domain';
 import {
   Amount,
   BalancesHiddenContext,
