@@ -42,10 +42,23 @@ test('a call and its promise are one step, and a broken promise comes back to th
   await passTo(platform, '2027-04-08');
   await expect(rows.first()).toContainText(/Зимина.*Promise broken.*10\s000\s₽ paid/);
   expect((await exportCsv(desk))[1]).toContain('Зимина');
+
+  await press(rows.last(), 'Log a call');
+  await dialog.getByRole('radio', { name: 'No answer' }).click();
+  await press(dialog, 'Log it');
+  await expect(rows.last()).toContainText(/Call again.*9\sApr.*No answer/);
+  await platform.call(admin, 'takeCase', { loanId: otherId });
+  await desk.getByRole('radio', { name: 'Mine' }).click();
+  await expect(rows).toHaveCount(1);
+  await desk.getByRole('radio', { name: 'All', exact: true }).click();
+  await expect(rows).toHaveCount(2);
   await payDue(platform, admin, otherId);
   await expect(rows).toHaveCount(1);
 
   await rows.getByRole('link', { name: 'Зимина' }).click();
+  await carryOut(desk, 'Step off it');
+  await expect(desk.getByTestId('case')).toContainText('Nobody');
+  await carryOut(desk, 'Take it on');
   await carryOut(desk, 'Private note', { Note: 'Her accountant has left' }, 'Save');
   await carryOut(desk, 'Update the holders', { 'What happened': 'We are in touch' }, 'Publish');
   await expect(desk.getByTestId('case')).toContainText(

@@ -39,7 +39,7 @@ body {
 /* Every desk stays in view on a laptop. */
 @media (min-width: 900px) {
   nav .item {
-    min-height: clamp(36px, 4.2vh, 44px);
+    min-height: clamp(34px, 3.9vh, 44px);
   }
 }
 .item:hover {
@@ -106,7 +106,8 @@ body {
   font-family: var(--font-semibold);
   font-weight: normal;
 }
-.table .numeric {
+.table .numeric,
+.table .numeric * {
   text-align: right;
 }
 .table td.numeric,
@@ -181,6 +182,9 @@ body {
   .table.cards td {
     justify-content: flex-end;
     text-align: right;
+  }
+  .table.cards td * {
+    text-align: inherit;
   }
   .table.cards td::before {
     content: attr(data-title);

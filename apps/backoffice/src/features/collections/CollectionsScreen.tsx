@@ -1,8 +1,8 @@
 import { openCases, readDocuments, useClient } from '@lepta/client';
 import type { CollectionCase } from '@lepta/domain';
-import { ChoiceChips, useFormat, useStrings } from '@lepta/ui';
+import { ChoiceChips, Stack, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { CaptionedCell, listed, Page, PagedTable, type Column } from '../../components';
+import { listed, Page, PagedTable, type Column } from '../../components';
 import { useStaff, useToday, useUrlChoice } from '../../hooks';
 import { contactOf } from './borrowerContact';
 import {
@@ -64,10 +64,10 @@ function useColumns(): Column<CollectionCase>[] {
       kind: 'code',
       lookUp: fromAccount('phone'),
       cell: (item) => (
-        <CaptionedCell>
+        <Stack gap={8} padding={4}>
           <PhoneLink item={item} />
           <LogCallButton item={item} />
-        </CaptionedCell>
+        </Stack>
       ),
     },
   ];
