@@ -1,5 +1,13 @@
 import { sum, type Kopecks } from '../money';
-import { COHORT_PARTS, type Cohort, type CohortPart, type PlatformStats, type RatingRecord } from './model';
+import {
+  COHORT_PARTS,
+  COMPARED_AGES,
+  type Cohort,
+  type CohortPart,
+  type LendingHistory,
+  type PlatformStats,
+  type RatingRecord,
+} from './model';
 
 /** Loans are young until this many percent of their principal is repaid or in default. */
 export const MATURE_PERCENT = 80;
@@ -26,6 +34,22 @@ export function openingYear({ cohorts }: Pick<PlatformStats, 'cohorts'>): string
   const years = Object.entries(cohorts);
   return (years.findLast(([, cohort]) => cohortFigures(cohort).young === false) ?? years[0])?.[0];
 }
+
+/** Hardly a loan can default sooner. */
+const FIRST_TELLING_AGE = 6;
+
+/** The greatest telling age that most of the latest cohort has reached: a few early loans could flatter it. */
+export const openingAge = (
+  cohorts: PlatformStats['cohorts'],
+  byAge: LendingHistory['byAge'],
+): number | undefined =>
+  Object.entries(cohorts)
+    .flatMap(([year, { loansCount }]) =>
+      COMPARED_AGES.filter(
+        (age) => age >= FIRST_TELLING_AGE && 2 * (byAge[year]?.[age]?.loansCount ?? 0) >= loansCount,
+      ),
+    )
+    .at(-1);
 
 /** Percentages to one decimal that add up to 100. Overdue and defaulted, which also stand alone, give way last. */
 export function cohortShares(parts: NonNullable<Cohort['parts']>): Record<CohortPart, number> {

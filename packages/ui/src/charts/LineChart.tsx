@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LineChart as Lines } from 'react-native-gifted-charts';
+import Svg, { Polyline } from 'react-native-svg';
 import { Stack } from '../primitives/layout';
 import { Text, type TextProps } from '../primitives/Text';
 import type { ColorName } from '../theme/tokens';
@@ -34,13 +34,14 @@ function AxisText(props: TextProps): ReactNode {
   return <Text variant="caption" color="faint" allowFontScaling={false} {...props} />;
 }
 
-/** Lines over one axis. */
+/** Lines over one axis. The chart library's own keep their first spacing when the width changes. */
 export function LineChart({ label, steps, unit, lines, formatValue }: LineChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const top = roundTop(Math.max(1, ...lines.flatMap(({ values }) => values)));
   const places = [0, ...steps];
   const xOf = (place = 0): number => ((width - AXIS_WIDTH - MARGIN) * place) / (steps.at(-1) ?? 1);
+  const yOf = (value: number): number => MARGIN + HEIGHT * (1 - value / top);
   const [first = 1] = steps;
   const labelEvery = first * Math.ceil(STEP_WIDTH / xOf(first));
   const spoken = lines.map(
@@ -58,35 +59,25 @@ export function LineChart({ label, steps, unit, lines, formatValue }: LineChartP
     >
       <View style={styles.chart}>
         {[0, 0.5, 1].map((part) => (
-          <View
-            key={part}
-            style={[styles.rule, { top: MARGIN + HEIGHT * (1 - part), borderColor: colors.divider }]}
-          >
+          <View key={part} style={[styles.rule, { top: yOf(top * part), borderColor: colors.divider }]}>
             <AxisText style={styles.value}>{formatValue(top * part)}</AxisText>
           </View>
         ))}
         {width > 0 && (
           <View style={styles.plot}>
-            <Lines
-              dataSet={lines.map(({ color, values }) => ({
-                color: colors[color],
-                data: [0, ...values].map((value, at) => ({
-                  value,
-                  spacing: Math.max(0, xOf(places[at + 1]) - xOf(places[at])),
-                })),
-              }))}
-              width={width - AXIS_WIDTH}
-              height={HEIGHT}
-              maxValue={top}
-              thickness={3}
-              initialSpacing={0}
-              yAxisLabelWidth={0}
-              yAxisThickness={0}
-              xAxisThickness={0}
-              hideAxesAndRules
-              hideDataPoints
-              disableScroll
-            />
+            <Svg width={width - AXIS_WIDTH} height={HEIGHT + 2 * MARGIN}>
+              {lines.map(({ color, values }) => (
+                <Polyline
+                  key={color}
+                  points={[0, ...values].map((value, at) => `${xOf(places[at])},${yOf(value)}`).join(' ')}
+                  fill="none"
+                  stroke={colors[color]}
+                  strokeWidth={3}
+                  strokeLinecap="round"
+                  strokeLinejoin="round"
+                />
+              ))}
+            </Svg>
             {places
               .filter((place) => place % labelEvery === 0)
               .map((place) => (
