@@ -26,6 +26,7 @@ export const scenes: Scene[] = [
     path: '/home',
   })),
   { ...investor, name: 'portfolio', path: '/portfolio', states: ['loading', 'error', 'offline'] },
+  { ...investor, name: 'blocked-borrowers', path: '/blocked-borrowers' },
   { app: 'phone', as: 'empty', name: 'portfolio-empty', path: '/portfolio' },
   {
     ...investor,

@@ -30,6 +30,8 @@ const ALLOWED: Record<string, CommandName[]> = {
     'declareOtherInvestments',
     'placeAutoInvest',
     'listProspects',
+    'blockBorrower',
+    'unblockBorrower',
     'readHistory',
     'listOffer',
     'buyOffer',

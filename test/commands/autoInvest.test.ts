@@ -6,25 +6,9 @@ import { BUY_ANYTHING, invest, switchOnAutoInvest } from '../../dev/driver/inves
 import { acceptTerms, applyForLoan, offerTerms } from '../../dev/driver/loans';
 import { deposit } from '../../dev/driver/money';
 import { addBorrower } from '../../dev/driver/people';
-import type { Platform } from '../../dev/driver/platform';
-import { arrangeInvesting } from '../support/investing';
+import { arrangeInvesting, beforePurchases } from '../support/investing';
 import { arrangeInvestors } from '../support/investors';
 import { refusalOf, test, times } from '../support/platform';
-
-/** An instance that calls `interfere` before each commit that holds a purchase. */
-function beforePurchases(platform: Platform, interfere: () => unknown) {
-  const { connection, tuning } = platform.services;
-  return platform.instance({
-    tuning: { ...tuning, chunkSize: 10 },
-    connection: {
-      ...connection,
-      async commit(writes) {
-        if (writes.some(({ path }) => path.startsWith('reservations/'))) await interfere();
-        return connection.commit(writes);
-      },
-    },
-  });
-}
 
 describe('when it runs', () => {
   test('on saving, it buys exactly what the preview showed', async ({ platform }) => {

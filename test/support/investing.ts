@@ -29,3 +29,18 @@ export async function arrangeInvesting(platform: Platform) {
     latest: ({ id }: PublishedLoan) => platform.store.need('loans', id),
   };
 }
+
+/** An instance that calls `interfere` before each commit that holds a purchase. */
+export function beforePurchases(platform: Platform, interfere: () => unknown) {
+  const { connection, tuning } = platform.services;
+  return platform.instance({
+    tuning: { ...tuning, chunkSize: 10 },
+    connection: {
+      ...connection,
+      async commit(writes) {
+        if (writes.some(({ path }) => path.startsWith('reservations/'))) await interfere();
+        return connection.commit(writes);
+      },
+    },
+  });
+}

@@ -2,7 +2,11 @@ import { addDays, emptyWallet, macroOf, RATINGS, rubles, totalOf, type Day } fro
 import type { Store } from '@lepta/functions';
 import { addPosition } from '../../apps/functions/src/portfolio/positions';
 import { inChunks } from '../../apps/functions/src/core/jobs/chunks';
+import { derivedId } from '../../apps/functions/src/core/store/ids';
 import { following, issuedLoan, paying, positionIn } from '../../packages/domain/src/servicing/fixtures';
+
+/** As many as auto-invest holds by default. */
+const LOANS_A_BORROWER = 2;
 
 /** A position in a loan of its own, issued within the last two years and paid on time ever since. */
 export function seasonedPosition(investorId: string, index: number, today: Day) {
@@ -18,6 +22,7 @@ export function seasonedPosition(investorId: string, index: number, today: Day) 
     id,
     investorId,
     loanId: id,
+    businessId: derivedId('business', Math.floor(index / LOANS_A_BORROWER)),
     rating,
     macroRating: macroOf(rating),
     createdAt: index,

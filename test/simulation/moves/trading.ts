@@ -60,7 +60,14 @@ function setAutoInvest(world: World) {
     maxMacroShare: dice.pick([40, 60, 100]),
     maxTermMonths: dice.pick([12, 36]),
     reserve: dice.pick([0, rubles(5_000)]),
+    maxPerBorrower: dice.pick([null, rubles(15_000), rubles(100_000)]),
   });
+}
+
+async function block(world: World) {
+  const loan = loanIn(world, 'fundraising');
+  const command = world.dice.pick(['blockBorrower', 'unblockBorrower'] as const);
+  return loan && world.call(world.client('investor'), command, { businessId: loan.businessId });
 }
 
 async function list(world: World) {
@@ -130,6 +137,7 @@ export const tradingMoves: Moves = {
   cancel: [1, cancel],
   declare: [0.7, declare],
   setAutoInvest: [0.5, setAutoInvest],
+  block: [0.5, block],
   preview: [0.5, (world) => world.call(buyer(world), 'listProspects', {})],
   withdraw: [3, (world) => world.act(...withdrawal(world))],
   list: [6, list],

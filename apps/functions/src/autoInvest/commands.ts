@@ -1,4 +1,4 @@
-import { MAX_PROSPECTS, reservationId } from '@lepta/domain';
+import { isInArrears, MAX_PROSPECTS, principalOwedBy, reservationId } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
 import { codeFor } from '../core/messaging/codeMessages';
@@ -28,14 +28,20 @@ export const placeAutoInvest: Handler<'placeAutoInvest'> = {
 
 export const listProspects: Handler<'listProspects'> = async (context, _input, { id, user }) => {
   const work = context.store.scratch();
-  const [loans, own] = await Promise.all([
+  const [loans, own, summary] = await Promise.all([
     work.list(openLoans(context).limit(MAX_PROSPECTS)),
     user?.kycStatus === 'approved' ? ownLoanIds(work, id) : null,
+    work.get('summaries', id),
   ]);
-  await work.load(loans.map((loan) => ['reservations', reservationId(loan.id, id)]));
+  await Promise.all([
+    work.load(loans.map((loan) => ['reservations', reservationId(loan.id, id)])),
+    work.load(loans.map((loan) => ['businessMarks', loan.businessId])),
+  ]);
   return loans.map((loan) => ({
     loan,
     own: own?.includes(loan.id) ?? false,
     reservation: work.peek('reservations', reservationId(loan.id, id)) ?? null,
+    inArrears: isInArrears(work.peek('businessMarks', loan.businessId), work.today),
+    owed: principalOwedBy(summary, loan.businessId),
   }));
 };

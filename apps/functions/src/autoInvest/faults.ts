@@ -8,16 +8,17 @@ import type { Reader } from '../core/store/store';
 
 /** Throws if the loan lacks something that every order needs of it. */
 export async function requireSoundLoan(reader: Reader, loanId: string): Promise<void> {
-  const { amount, raised, investorsCount, rate, termMonths, macroRating, companyName } = (await reader.need(
-    'loans',
-    loanId,
-  )) as PublishedLoan;
+  const { amount, raised, investorsCount, rate, termMonths, macroRating, companyName, businessId } =
+    (await reader.need('loans', loanId)) as PublishedLoan;
   await reader.need('loanFiles', loanId);
   assert(
     [amount, raised, investorsCount, termMonths].every(Number.isSafeInteger) && Number.isFinite(rate),
     'A figure of the loan is not a number',
   );
-  assert(MACRO_RATINGS.includes(macroRating) && companyName, 'The loan lacks its rating or its name');
+  assert(
+    MACRO_RATINGS.includes(macroRating) && companyName && businessId,
+    'The loan lacks its rating or its borrower',
+  );
 }
 
 /** Sets aside whichever is at fault for a failed order, so that one damaged loan is not blamed on every investor. */

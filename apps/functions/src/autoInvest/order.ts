@@ -1,9 +1,20 @@
 import assert from 'node:assert';
-import { decideAutoPurchase, isPublished, isRaising, type Strategy, type Wallet } from '@lepta/domain';
+import {
+  decideAutoPurchase,
+  isInArrears,
+  isPublished,
+  isRaising,
+  principalOwedBy,
+  type BusinessMarks,
+  type PublishedLoan,
+  type Strategy,
+  type Wallet,
+} from '@lepta/domain';
 import { needRefusal } from '../core/commands/authorise';
 import { investmentKeys, type Order } from '../investing/allocation';
 import { prospectOf } from '../investing/prospects';
 import { reserve } from '../investing/reservations';
+import { dropRepaidBorrowers } from '../portfolio/summary';
 
 export interface AutoOutcome {
   loanWasOpen: boolean;
@@ -20,11 +31,29 @@ export const isSoundStrategy = (strategy: Strategy): boolean =>
     strategy.maxMacroShare,
     strategy.maxTermMonths,
     strategy.reserve,
+    strategy.maxPerBorrower ?? 0,
   ].every(Number.isFinite);
 
-/** It reads the settings afresh, so switching off or changing them takes effect within a run. */
-export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome> => ({
-  reads: [['autoInvestSettings', investorId], ['users', investorId], ...investmentKeys(loanId, investorId)],
+/** A borrower without such a loan owes no investor anything, so no summary need be read. */
+const hasUnpaidLoan = (marks: BusinessMarks | null): boolean =>
+  Object.values(marks?.loans ?? {}).some(({ status }) => status !== 'repaid');
+
+/**
+ * It reads the settings and the borrower's marks afresh, so a change of either takes effect within a run.
+ * `lastMarks` only tells what to read ahead.
+ */
+export const autoOrder = (
+  { id: loanId, businessId }: PublishedLoan,
+  lastMarks: BusinessMarks | null,
+  investorId: string,
+): Order<AutoOutcome> => ({
+  reads: [
+    ['autoInvestSettings', investorId],
+    ['users', investorId],
+    ['businessMarks', businessId],
+    ...(hasUnpaidLoan(lastMarks) ? [['summaries', investorId] as const] : []),
+    ...investmentKeys(loanId, investorId),
+  ],
   async place(work) {
     const loan = await work.need('loans', loanId);
     if (!isPublished(loan) || !isRaising(loan, work.now)) return { loanWasOpen: false };
@@ -34,12 +63,19 @@ export const autoOrder = (loanId: string, investorId: string): Order<AutoOutcome
     assert(isSoundStrategy(settings), 'The auto-invest settings lack their ratings or a figure');
 
     const buyer = { investorType: user.investorType, wallet: await work.need('wallets', investorId) };
-    const prospect = await prospectOf(work, loan, user);
+    const marks = await work.get('businessMarks', businessId);
+    const summary = hasUnpaidLoan(marks) ? await work.get('summaries', investorId) : null;
+    const prospect = {
+      ...(await prospectOf(work, loan, user)),
+      inArrears: isInArrears(marks, work.today),
+      owed: principalOwedBy(summary, businessId),
+    };
     const { amount, skip } = decideAutoPurchase(settings, buyer, prospect, work.now);
     if (!skip) {
       // Writing what was read makes the commit fail if the investor has switched off since.
       work.update('autoInvestSettings', investorId, { enabled: true });
       await reserve(work, prospect, { investorId, amount, source: 'auto' });
+      if (summary) dropRepaidBorrowers(work, summary);
     }
     return { loanWasOpen: true, wallet: await work.need('wallets', investorId) };
   },

@@ -1,10 +1,12 @@
 import {
   checkFilters,
+  isInArrears,
   isPublished,
   isRaising,
   JOB_STALLS_AFTER,
   type AutoInvestSettings,
   type AutoInvestTask,
+  type BusinessMarks,
   type PublishedLoan,
 } from '@lepta/domain';
 import { allocate } from '../investing/allocation';
@@ -50,11 +52,12 @@ async function offer(
   context: Context,
   job: JobOf<AutoInvestTask>,
   loan: PublishedLoan,
+  marks: BusinessMarks | null,
   group: { id: string }[],
 ): Promise<AutoOutcome[]> {
   const endings = await allocate(
     context.services,
-    group.map(({ id }) => autoOrder(loan.id, id)),
+    group.map(({ id }) => autoOrder(loan, marks, id)),
   );
   const outcomes = endings.flatMap((ending) => (ending.status === 'fulfilled' ? ending.value : []));
   for (const [index, { id: investorId }] of group.entries()) {
@@ -85,10 +88,11 @@ const run: JobHandler<AutoInvestTask> = async (context, job) => {
       .map(({ id }) => ({ id, turn: turnOf(loan, id) }))
       .filter(({ turn }) => turn > progress.cursor)
       .sort((a, b) => (a.turn < b.turn ? -1 : 1));
-    for (const group of inChunks(line, services.tuning.chunkSize)) {
+    const marks = line.length > 0 ? await context.store.get('businessMarks', loan.businessId) : null;
+    for (const group of inChunks(isInArrears(marks, context.today) ? [] : line, services.tuning.chunkSize)) {
       if (groups === GROUPS_A_STEP) return progress;
       groups++;
-      const outcomes = await offer(context, job, loan, group);
+      const outcomes = await offer(context, job, loan, marks, group);
       for (const { wallet } of outcomes) if (wallet) shortlist.remember(wallet);
       progress.cursor = group.at(-1)?.turn ?? progress.cursor;
       progress.processed += group.length;

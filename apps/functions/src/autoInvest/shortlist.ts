@@ -57,7 +57,7 @@ export class Shortlist {
     if (!user || !wallet || !isSoundStrategy(settings)) return true;
     try {
       const buyer = { investorType: user.investorType, wallet };
-      const prospect = { loan, own: false, reservation };
+      const prospect = { loan, reservation, own: false, inArrears: false, owed: 0 };
       return (
         !needRefusal('legal-texts', user) &&
         !decideAutoPurchase(settings, buyer, prospect, this.context.now).skip

@@ -6,6 +6,9 @@ const HOLDING_MONEY: readonly LoanStatus[] = ['fundraising', 'funded'];
 const amountOf = (reservations: Reservation[]): Kopecks => sum(reservations.map(({ amount }) => amount));
 const isHeld = ({ status }: Reservation): boolean => status === 'held';
 
+export const sumsByBusiness = (reservations: Reservation[]): Record<string, Kopecks> =>
+  sumsByKey(reservations.map(({ businessId, amount }) => [businessId, amount]));
+
 /** Rebuilds what loans have raised, and the wallets' figures for limits, from reservations and trades. */
 export const auditInvesting: AuditChecks = {
   async investor(records, compare, id) {
@@ -18,6 +21,7 @@ export const auditInvesting: AuditChecks = {
     const byMacro = sumsByKey(held.map(({ macroRating, amount }) => [macroRating, amount]));
     compare('reserved', `wallets/${id}.reserved`, wallet?.reserved, amountOf(held));
     compare('reserved', `wallets/${id}.reservedByMacro`, wallet?.reservedByMacro, byMacro);
+    compare('reserved', `wallets/${id}.reservedByBusiness`, wallet?.reservedByBusiness, sumsByBusiness(held));
 
     const charged = reservations.filter(({ status }) => status === 'held' || status === 'issued');
     const byYear = sumsByKey([

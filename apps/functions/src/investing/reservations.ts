@@ -6,6 +6,7 @@ import {
   reservationId,
   reservedOf,
   sum,
+  withReservedFor,
   yearOf,
   type Kopecks,
   type Prospect,
@@ -62,6 +63,8 @@ export async function reserve(
     reservedByMacro: { [macroRating]: amount },
     investedByYear: { [year]: amount },
   });
+  const reservedByBusiness = withReservedFor(await work.need('wallets', investorId), businessId, amount);
+  work.update('wallets', investorId, { reservedByBusiness });
   work.add('loans', loanId, { raised: amount, investorsCount: held ? 0 : 1 });
 
   const funded = amount === leftToRaise(loan);
@@ -73,11 +76,25 @@ export async function reserve(
 export const isSound = ({ id, loanId, investorId, amount, chargedByYear }: Reservation): boolean =>
   id === reservationId(loanId, investorId) && amount === sum(Object.values(chargedByYear ?? {}));
 
+/** Drafts the end of a held reservation, and takes it out of its wallet's totals. The caller moves the money. */
+export function endReservation(
+  work: Work,
+  { id, investorId, businessId, macroRating, amount }: Reservation,
+  status: Exclude<Reservation['status'], 'held'>,
+): void {
+  assert(businessId, 'The reservation names no borrower');
+  work.update('reservations', id, { status });
+  work.add('wallets', investorId, {
+    reservedByMacro: { [macroRating]: -amount },
+    reservedByBusiness: { [businessId]: -amount },
+  });
+}
+
 /** Gives a held reservation's money back, and restores the limit of each year that it was charged to. */
 export function release(work: Work, reservation: Reservation, status: 'cancelled' | 'refunded'): void {
-  const { id, investorId, loanId, companyName, macroRating, amount, chargedByYear } = reservation;
+  const { investorId, loanId, companyName, amount, chargedByYear } = reservation;
   assert(isSound(reservation), 'The reservation contradicts itself');
-  work.update('reservations', id, { status });
+  endReservation(work, reservation, status);
   post(work, {
     type: 'refund',
     amount,
@@ -86,7 +103,6 @@ export function release(work: Work, reservation: Reservation, status: 'cancelled
     loanId,
     companyName,
   });
-  work.add('wallets', investorId, { reservedByMacro: { [macroRating]: -amount } });
   for (const [year, charged] of Object.entries(chargedByYear))
     work.add('wallets', investorId, { investedByYear: { [year]: -charged } });
 }

@@ -1,6 +1,14 @@
 import assert from 'node:assert';
-import { accumulate, contributionOf, type Position, type Totals } from '@lepta/domain';
+import {
+  accumulate,
+  contributionOf,
+  withoutZeros,
+  type Position,
+  type Summary,
+  type Totals,
+} from '@lepta/domain';
 import type { Reader } from '../core/store/store';
+import type { Work } from '../core/store/work';
 import { scheduleKey } from './schedules';
 
 export class UnreadablePosition extends Error {}
@@ -24,4 +32,12 @@ export async function summaryOf(reader: Pick<Reader, 'get'>, positions: Position
     }
   }
   return totals;
+}
+
+const ZEROS_WORTH_A_WRITE = 50;
+
+/** A payment reads no summary, so a borrower who has repaid stays in it as a zero until someone who has read it calls this. */
+export function dropRepaidBorrowers(work: Work, { id, principalByBusiness = {} }: Summary): void {
+  if (Object.values(principalByBusiness).filter((owed) => owed === 0).length >= ZEROS_WORTH_A_WRITE)
+    work.update('summaries', id, { principalByBusiness: withoutZeros(principalByBusiness) });
 }

@@ -22,7 +22,7 @@ import { derivedId } from '../core/store/ids';
 import type { Store } from '../core/store/store';
 import type { Work } from '../core/store/work';
 import { describeReservation } from '../investing/heldReservations';
-import { isSound } from '../investing/reservations';
+import { endReservation, isSound } from '../investing/reservations';
 import { addPosition } from '../portfolio/positions';
 import { readCalendar, scheduleOf } from '../portfolio/schedules';
 import { catchUp } from './distribution';
@@ -53,9 +53,8 @@ export async function issueLoan(work: Work, payout: Payout, bankDate: Day): Prom
 }
 
 function lend(work: Work, reservation: Reservation, rowId: string): void {
-  const { id, investorId, loanId, companyName, macroRating, amount } = reservation;
-  work.update('reservations', id, { status: 'issued' });
-  work.add('wallets', investorId, { reservedByMacro: { [macroRating]: -amount } });
+  const { id, investorId, loanId, companyName, amount } = reservation;
+  endReservation(work, reservation, 'issued');
   const accounts = { from: reservedOf(investorId), to: loanAccountOf(loanId) };
   post(work, { id: rowId, type: 'issue', amount, ...accounts, loanId, positionId: id, companyName });
 }

@@ -4,6 +4,7 @@ import { CrashBoundary } from '@/components/CrashBoundary';
 import { ApplicationScreen } from '@/screens/app/ApplicationScreen';
 import { AutoInvestScreen } from '@/screens/app/AutoInvestScreen';
 import { BankAccountScreen } from '@/screens/app/BankAccountScreen';
+import { BlockedBorrowersScreen } from '@/screens/app/BlockedBorrowersScreen';
 import { BorrowerScreen } from '@/screens/app/BorrowerScreen';
 import { CloseAccountScreen } from '@/screens/app/CloseAccountScreen';
 import { DepositScreen } from '@/screens/app/DepositScreen';
@@ -78,6 +79,7 @@ export function ScreenStack({ audience }: { audience: Audience }): ReactNode {
           <RootStack.Screen name="BankAccount" component={BankAccountScreen} />
           <RootStack.Screen name="History" component={HistoryScreen} />
           <RootStack.Screen name="AutoInvest" component={AutoInvestScreen} />
+          <RootStack.Screen name="BlockedBorrowers" component={BlockedBorrowersScreen} />
           <RootStack.Screen name="YearlyLimit" component={YearlyLimitScreen} />
           <RootStack.Screen name="Sell" component={SellScreen} />
           <RootStack.Screen name="MyOffers" component={MyOffersScreen} />

@@ -37,6 +37,7 @@ const screens: Required<PathConfigMap<Routes>> = {
   BankAccount: 'bank-account',
   History: 'history',
   AutoInvest: 'auto-invest',
+  BlockedBorrowers: 'blocked-borrowers',
   YearlyLimit: 'yearly-limit',
   Sell: `sell/:positionId${ID}?`,
   MyOffers: 'my-offers',

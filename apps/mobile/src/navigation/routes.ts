@@ -37,6 +37,7 @@ export type Routes = {
   BankAccount: undefined;
   History: undefined;
   AutoInvest: undefined;
+  BlockedBorrowers: undefined;
   YearlyLimit: undefined;
   Sell: { positionId?: string } | undefined;
   MyOffers: { status?: MarketOffer['status'] } | undefined;

@@ -1,38 +1,45 @@
 import * as z from 'zod';
 import type { Instant } from '../calendar';
-import { answers, confirmed, direct, noInput } from '../commands/define';
-import type { Prospect } from '../investing/investment';
+import { answers, confirmed, direct, documentId, noInput } from '../commands/define';
 import { RATINGS } from '../loans/model';
 import { kopecksOrZero, percent } from '../money';
-import type { Strategy } from './model';
-import { STRATEGY_BOUNDS } from './strategy';
+import type { AutoProspect, Strategy } from './model';
+import { hasRoomForTicket, STRATEGY_BOUNDS } from './strategy';
 
 /** The preview covers this many open loans, those that close first. */
 export const MAX_PROSPECTS = 100;
 
-export type AutoInvestRefusal = { reason: 'too-many-auto-invest-changes'; retryAt: Instant };
+export type AutoInvestRefusal =
+  | { reason: 'too-many-auto-invest-changes'; retryAt: Instant }
+  | { reason: 'too-many-blocked-borrowers'; maximum: number };
 
 const { amountPerLoan, minRate, maxMacroShare, maxTermMonths } = STRATEGY_BOUNDS;
 
 export const autoInvestCommands = {
   placeAutoInvest: confirmed(
     'investor',
-    z.object({
-      enabled: z.boolean().default(true),
-      amountPerLoan: z.int().min(amountPerLoan.min).max(amountPerLoan.max),
-      minRate: percent(minRate.min, minRate.max),
-      ratings: z
-        .array(z.enum(RATINGS))
-        .min(1)
-        .max(RATINGS.length)
-        .transform((chosen) => RATINGS.filter((rating) => chosen.includes(rating))),
-      maxMacroShare: percent(maxMacroShare.min, maxMacroShare.max),
-      maxTermMonths: z.int().min(maxTermMonths.min).max(maxTermMonths.max),
-      reserve: kopecksOrZero,
-    }),
+    z
+      .object({
+        enabled: z.boolean().default(true),
+        amountPerLoan: z.int().min(amountPerLoan.min).max(amountPerLoan.max),
+        minRate: percent(minRate.min, minRate.max),
+        ratings: z
+          .array(z.enum(RATINGS))
+          .min(1)
+          .max(RATINGS.length)
+          .transform((chosen) => RATINGS.filter((rating) => chosen.includes(rating))),
+        maxMacroShare: percent(maxMacroShare.min, maxMacroShare.max),
+        maxTermMonths: z.int().min(maxTermMonths.min).max(maxTermMonths.max),
+        reserve: kopecksOrZero,
+        // A default would change the parameters and the quote of a request that was stored without it.
+        maxPerBorrower: z.int().max(amountPerLoan.max).nullish(),
+      })
+      .refine(hasRoomForTicket, { path: ['maxPerBorrower'], error: 'too_small' }),
     answers<null, Strategy>(),
     { needs: 'legal-texts' },
   ),
   /** The open loans as they stand for the caller, in the order in which auto-invest takes them. */
-  listProspects: direct('investor', noInput, answers<Prospect[]>()),
+  listProspects: direct('investor', noInput, answers<AutoProspect[]>()),
+  blockBorrower: direct('investor', z.object({ businessId: documentId }), answers()),
+  unblockBorrower: direct('investor', z.object({ businessId: documentId }), answers()),
 };

@@ -1,15 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { Prospect } from '../investing/investment';
 import type { Buyer } from '../investing/limits';
 import type { Reservation } from '../investing/model';
 import { MACRO_RATINGS, macroOf, RATINGS, type PublishedLoan, type Rating } from '../loans/model';
 import { rubles } from '../money';
 import { emptyWallet, type Wallet } from '../wallet/model';
 import { autoInvestObstacle, decideAutoPurchase } from './decide';
-import type { Strategy } from './model';
+import type { AutoProspect, Strategy } from './model';
 import { planAutoInvest } from './plan';
-import { lowestSafeCap, PRESETS } from './strategy';
+import { lowestSafeCap, PRESETS, strategyForm } from './strategy';
 
 const TODAY = '2027-03-01';
 const NOW = Date.parse(TODAY);
@@ -32,8 +31,11 @@ const buyer = (wallet: Partial<Wallet> = {}): Buyer => ({
 const holding = (A: number, C: number) =>
   buyer({ principalByMacro: { A: rubles(A), B: 0, C: rubles(C), D: 0 } });
 
-const open = (rating: Rating, left = rubles(500_000)): Prospect => ({
+let borrowers = 0;
+
+const open = (rating: Rating, left = rubles(500_000)): AutoProspect => ({
   loan: {
+    businessId: `business${borrowers++}`,
     status: 'fundraising',
     amount: left,
     raised: 0,
@@ -45,6 +47,8 @@ const open = (rating: Rating, left = rubles(500_000)): Prospect => ({
   } as PublishedLoan,
   own: false,
   reservation: null,
+  inArrears: false,
+  owed: 0,
 });
 
 function decide(changes: Partial<Strategy>, who = buyer(), prospect = open('C')) {
@@ -143,4 +147,51 @@ it('names what keeps auto-invest from buying anything', () => {
   expect(obstacle(buyer({ available: rubles(2_000) }))).toBe('insufficient-balance');
   expect(obstacle(buyer({ available: rubles(3_500) }))).toBe('reserve');
   expect(obstacle(buyer({ investedByYear: { 2027: rubles(599_000) } }))).toBe('yearly-limit');
+});
+
+describe('one borrower', () => {
+  const prospect = open('C');
+  const { businessId } = prospect.loan;
+  const owing = (owed: number) => ({ ...prospect, owed });
+
+  it('is skipped when blocked or in arrears', () => {
+    expect(decide({}, buyer({ blockedBusinessIds: [businessId] }), prospect)).toBe('blocked-by-investor');
+    expect(decide({}, buyer({ blockedBusinessIds: ['other'] }), prospect)).toBe(rubles(3_000));
+    expect(decide({}, buyer(), { ...prospect, inArrears: true })).toBe('borrower-in-arrears');
+  });
+
+  it('gets two tickets, principal and reservations together', () => {
+    const reserving = buyer({ reservedByBusiness: { [businessId]: rubles(1_000), other: rubles(9_000) } });
+    expect(decide({}, reserving, owing(rubles(2_000)))).toBe(rubles(3_000));
+    expect(decide({}, reserving, owing(rubles(2_000) + 1))).toBe('borrower-cap');
+  });
+
+  it('gets two tickets as the per-loan maximum trims them', () => {
+    expect(decide({ amountPerLoan: rubles(400_000) }, buyer(), owing(rubles(10_001)))).toBe('borrower-cap');
+  });
+
+  it('gets the investor’s own cap, above or below that', () => {
+    expect(decide({ maxPerBorrower: rubles(9_000) }, buyer(), owing(rubles(6_000)))).toBe(rubles(3_000));
+    expect(decide({ maxPerBorrower: rubles(3_000) }, buyer(), owing(1))).toBe('borrower-cap');
+  });
+
+  it('is counted across the loans of one plan', () => {
+    const { steps } = planAutoInvest(strategy(), buyer(), [prospect, prospect, prospect, open('C')], NOW);
+    expect(steps.map(({ skip }) => skip)).toEqual([null, null, 'borrower-cap', null]);
+  });
+
+  it('has a cap in the form that is empty, or no less than the ticket', () => {
+    const typed = {
+      amountPerLoan: '1 000',
+      minRate: '0',
+      ratings: ['A'],
+      maxMacroShare: '100',
+      maxTermMonths: '36',
+      reserve: '0',
+    };
+    const parse = (maxPerBorrower: string) => strategyForm.safeParse({ ...typed, maxPerBorrower });
+    expect(parse(' ').data?.maxPerBorrower).toBeNull();
+    expect(parse('1 000,00').data?.maxPerBorrower).toBe(rubles(1_000));
+    expect(parse('999').error?.issues).toMatchObject([{ path: ['maxPerBorrower'] }]);
+  });
 });

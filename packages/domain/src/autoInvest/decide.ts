@@ -8,18 +8,24 @@ import {
 import { checkPurchase, perLoanMaximum, type Buyer } from '../investing/limits';
 import { MACRO_RATINGS, type MacroRating, type PublishedLoan } from '../loans/model';
 import { basisPoints, sum, type Kopecks } from '../money';
+import { reservedFor } from '../portfolio/exposure';
 import { spendable } from '../wallet/debt';
 import type { Wallet } from '../wallet/model';
-import type { Strategy } from './model';
+import { hasBlocked } from './blocks';
+import type { AutoProspect, Strategy } from './model';
 import { allowedMacros } from './strategy';
 
 /** Holdings of fewer tickets than this are too coarse for the cap to hold exactly. */
 const STARTING_TICKETS = 10;
 
+const TICKETS_PER_BORROWER = 2;
+
 /** Why auto-invest passes a loan over. */
 type Skip =
   | 'already-reserved'
   | 'cancelled-by-investor'
+  | 'blocked-by-investor'
+  | 'borrower-in-arrears'
   | 'rating-filter'
   | 'rate-filter'
   | 'term-filter'
@@ -29,6 +35,7 @@ type Skip =
   | 'yearly-limit'
   | 'insufficient-balance'
   | 'reserve'
+  | 'borrower-cap'
   | 'macro-cap';
 
 export type Verdict = { amount: Kopecks; skip: null } | { amount: 0; skip: Skip };
@@ -45,6 +52,11 @@ export function checkFilters(strategy: Strategy, loan: PublishedLoan): Skip | nu
 
 const checkFirstTicket = ({ reservation }: Prospect): Skip | null =>
   reservation && (reservation.status === 'cancelled' ? 'cancelled-by-investor' : 'already-reserved');
+
+function checkBorrower(wallet: Wallet, { loan, inArrears }: AutoProspect): Skip | null {
+  if (hasBlocked(wallet, loan.businessId)) return 'blocked-by-investor';
+  return inArrears ? 'borrower-in-arrears' : null;
+}
 
 const checkReserve = ({ reserve }: Strategy, wallet: Wallet, amount: Kopecks): Skip | null =>
   spendable(wallet) - amount < reserve ? 'reserve' : null;
@@ -77,20 +89,35 @@ function asSkip(refusal: InvestmentRefusal | null): Skip | null {
 const ticketOf = (strategy: Strategy, wallet: Wallet): Kopecks =>
   Math.min(strategy.amountPerLoan, perLoanMaximum(wallet));
 
+export const borrowerCap = (strategy: Strategy, wallet: Wallet): Kopecks =>
+  strategy.maxPerBorrower ?? TICKETS_PER_BORROWER * ticketOf(strategy, wallet);
+
+const checkBorrowerCap = (
+  strategy: Strategy,
+  wallet: Wallet,
+  { loan, owed }: AutoProspect,
+  amount: Kopecks,
+): Skip | null =>
+  owed + reservedFor(wallet, loan.businessId) + amount > borrowerCap(strategy, wallet)
+    ? 'borrower-cap'
+    : null;
+
 /** What auto-invest does with one loan. The server buys by it, and the app explains by it. */
 export function decideAutoPurchase(
   strategy: Strategy,
   buyer: Buyer,
-  prospect: Prospect,
+  prospect: AutoProspect,
   now: Instant,
 ): Verdict {
   const { loan } = prospect;
   const amount = trimToRemainder(loan, ticketOf(strategy, buyer.wallet));
   const skip =
     checkFirstTicket(prospect) ??
+    checkBorrower(buyer.wallet, prospect) ??
     checkFilters(strategy, loan) ??
     asSkip(checkInvestment(buyer, prospect, amount, now)) ??
     checkReserve(strategy, buyer.wallet, amount) ??
+    checkBorrowerCap(strategy, buyer.wallet, prospect, amount) ??
     checkCap(strategy, buyer.wallet, loan.macroRating, amount);
   return skip ? { amount: 0, skip } : { amount, skip };
 }

@@ -1,3 +1,4 @@
+export * from './blocks';
 export * from './contract';
 export * from './decide';
 export * from './model';

@@ -1,3 +1,4 @@
+import type { Prospect } from '../investing/investment';
 import type { Rating } from '../loans/model';
 import type { Kopecks, Percent } from '../money';
 
@@ -9,6 +10,15 @@ export interface Strategy {
   maxMacroShare: Percent;
   maxTermMonths: number;
   reserve: Kopecks;
+  /** The most to hold of one borrower. Without it, two tickets. */
+  maxPerBorrower?: Kopecks | null;
+}
+
+/** A prospect, with what auto-invest needs to know of its borrower. */
+export interface AutoProspect extends Prospect {
+  inArrears: boolean;
+  /** The principal that the borrower owes this investor already. */
+  owed: Kopecks;
 }
 
 /** By uid. Its owner may write `enabled: false`, and nothing else. */

@@ -1,23 +1,29 @@
 import { moscowDay, yearOf, type Instant } from '../calendar';
-import type { Prospect } from '../investing/investment';
 import type { Buyer } from '../investing/limits';
-import type { MacroRating } from '../loans/model';
+import type { PublishedLoan } from '../loans/model';
 import type { Kopecks } from '../money';
+import { withReservedFor } from '../portfolio/exposure';
 import type { Wallet } from '../wallet/model';
 import { decideAutoPurchase, type Verdict } from './decide';
-import type { Strategy } from './model';
+import type { AutoProspect, Strategy } from './model';
 
 export interface AutoInvestPlan {
-  steps: (Prospect & Verdict)[];
+  steps: (AutoProspect & Verdict)[];
   /** The wallet after every purchase. */
   wallet: Wallet;
 }
 
-const afterReserving = (wallet: Wallet, macro: MacroRating, year: number, amount: Kopecks): Wallet => ({
+const afterReserving = (
+  wallet: Wallet,
+  { macroRating: macro, businessId }: PublishedLoan,
+  year: number,
+  amount: Kopecks,
+): Wallet => ({
   ...wallet,
   available: wallet.available - amount,
   reserved: wallet.reserved + amount,
   reservedByMacro: { ...wallet.reservedByMacro, [macro]: wallet.reservedByMacro[macro] + amount },
+  reservedByBusiness: withReservedFor(wallet, businessId, amount),
   investedByYear: { ...wallet.investedByYear, [year]: (wallet.investedByYear[year] ?? 0) + amount },
 });
 
@@ -25,13 +31,13 @@ const afterReserving = (wallet: Wallet, macro: MacroRating, year: number, amount
 export function planAutoInvest(
   strategy: Strategy,
   buyer: Buyer,
-  prospects: readonly Prospect[],
+  prospects: readonly AutoProspect[],
   now: Instant,
 ): AutoInvestPlan {
   let { wallet } = buyer;
   const steps = prospects.map((prospect) => {
     const verdict = decideAutoPurchase(strategy, { ...buyer, wallet }, prospect, now);
-    wallet = afterReserving(wallet, prospect.loan.macroRating, yearOf(moscowDay(now)), verdict.amount);
+    wallet = afterReserving(wallet, prospect.loan, yearOf(moscowDay(now)), verdict.amount);
     return { ...prospect, ...verdict };
   });
   return { steps, wallet };

@@ -1,5 +1,12 @@
 import * as z from 'zod';
-import { percentInput, problem, rublesBetweenInput, rublesOrZeroInput, wholeInput } from '../inputs';
+import {
+  blankAsNull,
+  percentInput,
+  problem,
+  rublesBetweenInput,
+  rublesOrZeroInput,
+  wholeInput,
+} from '../inputs';
 import { MIN_INVESTMENT } from '../investing/limits';
 import { LOAN_LIMITS } from '../loans/limits';
 import { macroOf, RATINGS, type MacroRating, type Rating } from '../loans/model';
@@ -15,14 +22,25 @@ export const STRATEGY_BOUNDS = {
 
 const { amountPerLoan, minRate, maxMacroShare, maxTermMonths } = STRATEGY_BOUNDS;
 
-export const strategyForm = z.object({
-  amountPerLoan: rublesBetweenInput(amountPerLoan.min, amountPerLoan.max),
-  minRate: percentInput(minRate.min, minRate.max),
-  ratings: z.array(z.enum(RATINGS)).min(1, problem('required')),
-  maxMacroShare: percentInput(maxMacroShare.min, maxMacroShare.max),
-  maxTermMonths: wholeInput(maxTermMonths.min, maxTermMonths.max),
-  reserve: rublesOrZeroInput,
-});
+/** Under a cap per borrower that is less than the ticket, nothing would be bought. */
+export const hasRoomForTicket = (sums: Pick<Strategy, 'amountPerLoan' | 'maxPerBorrower'>): boolean =>
+  (sums.maxPerBorrower ?? Infinity) >= sums.amountPerLoan;
+
+export const strategyForm = z
+  .object({
+    amountPerLoan: rublesBetweenInput(amountPerLoan.min, amountPerLoan.max),
+    minRate: percentInput(minRate.min, minRate.max),
+    ratings: z.array(z.enum(RATINGS)).min(1, problem('required')),
+    maxMacroShare: percentInput(maxMacroShare.min, maxMacroShare.max),
+    maxTermMonths: wholeInput(maxTermMonths.min, maxTermMonths.max),
+    reserve: rublesOrZeroInput,
+    maxPerBorrower: blankAsNull(rublesBetweenInput(amountPerLoan.min, amountPerLoan.max)),
+  })
+  .superRefine((strategy, context) => {
+    if (hasRoomForTicket(strategy) || strategy.amountPerLoan > amountPerLoan.max) return;
+    const message = problem('amount-out-of-range', strategy.amountPerLoan, amountPerLoan.max);
+    context.addIssue({ code: 'custom', path: ['maxPerBorrower'], message });
+  });
 
 export type TypedStrategy = z.input<typeof strategyForm>;
 
@@ -30,7 +48,7 @@ export const PRESET_NAMES = ['careful', 'balanced', 'bold'] as const;
 export type PresetName = (typeof PRESET_NAMES)[number];
 
 /** A preset chooses the risk. The sums are left to the investor. */
-export const PRESETS: Record<PresetName, Omit<Strategy, 'amountPerLoan' | 'reserve'>> = {
+export const PRESETS: Record<PresetName, Omit<Strategy, 'amountPerLoan' | 'reserve' | 'maxPerBorrower'>> = {
   careful: { ratings: RATINGS.slice(0, 4), minRate: 14, maxMacroShare: 70, maxTermMonths: 18 },
   balanced: { ratings: RATINGS.slice(0, 7), minRate: 18, maxMacroShare: 50, maxTermMonths: 24 },
   bold: { ratings: RATINGS.slice(3), minRate: 24, maxMacroShare: 45, maxTermMonths: 36 },

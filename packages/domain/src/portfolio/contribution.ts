@@ -32,6 +32,7 @@ export function contributionOf(position: Position, schedule: Schedule): Totals {
       },
     },
     groups: { [position.group]: { count: 1, principal: principalOutstanding } },
+    principalByBusiness: { [position.businessId]: principalOutstanding },
     endedSameDay: Number(hasEndedSameDay(position)),
   };
 }

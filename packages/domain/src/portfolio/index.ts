@@ -1,4 +1,5 @@
 export * from './contribution';
+export * from './exposure';
 export * from './figures';
 export * from './model';
 export * from './position';

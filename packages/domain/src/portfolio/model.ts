@@ -80,6 +80,8 @@ export interface Totals {
   /** By year of issue: principal bought and not sold on, and principal outstanding that is overdue or in default. */
   cohorts?: Record<string, { lent?: Kopecks; overdue?: Kopecks; defaulted?: Kopecks }>;
   groups?: Partial<Record<PositionGroup, { count?: number; principal?: Kopecks }>>;
+  /** Outstanding principal by borrower, defaults included. */
+  principalByBusiness?: Record<string, Kopecks>;
   /** How many positions were sold or repaid on the day of their purchase. */
   endedSameDay?: number;
 }

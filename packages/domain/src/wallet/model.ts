@@ -19,6 +19,10 @@ export interface Wallet {
   principalByMacro: Record<MacroRating, Kopecks>;
   /** Held reservations. It sums to `reserved`. */
   reservedByMacro: Record<MacroRating, Kopecks>;
+  /** The same by borrower. Outstanding principal by borrower can be a long list, so it is in the summary. */
+  reservedByBusiness?: Record<string, Kopecks>;
+  /** The borrowers that auto-invest must skip, in the order in which they were blocked. */
+  blockedBusinessIds?: string[];
   /** Year → cash paid for reservations and market purchases, less refunds. */
   investedByYear: Record<string, Kopecks>;
   /** Year → the same, in an account that the investor has since closed. */

@@ -25,7 +25,7 @@ import { investingStrings } from './investingStrings';
 
 function LimitRows({ buyer }: { buyer: Buyer }): ReactNode {
   const t = useStrings(investingStrings);
-  const { money } = useFormat();
+  const { money, number } = useFormat();
   const today = useToday();
   const { here, elsewhere } = investedThisYear(buyer.wallet, today);
   const remaining = remainingYearlyLimit(buyer, today);
@@ -36,6 +36,7 @@ function LimitRows({ buyer }: { buyer: Buyer }): ReactNode {
       {remaining !== null && <LabelValueRow label={t('elsewhere')} value={money(elsewhere)} />}
       {remaining !== null && <LabelValueRow strong label={t('remaining')} value={money(remaining)} />}
       <LabelValueRow label={t('perLoan')} value={money(perLoanMaximum(buyer.wallet))} />
+      <LabelValueRow label={t('blocked')} value={number(buyer.wallet.blockedBusinessIds?.length ?? 0)} />
     </DividedList>
   );
 }
@@ -63,6 +64,10 @@ function StrategyRows({ strategy }: { strategy: Strategy }): ReactNode {
       <LabelValueRow label={t('minRate')} value={percent(strategy.minRate)} />
       <LabelValueRow label={t('maxTermMonths')} value={common('months', { count: strategy.maxTermMonths })} />
       <LabelValueRow label={t('maxMacroShare')} value={percent(strategy.maxMacroShare)} />
+      <LabelValueRow
+        label={t('maxPerBorrower')}
+        value={strategy.maxPerBorrower ? money(strategy.maxPerBorrower) : t('twoTickets')}
+      />
       <LabelValueRow label={t('reserve')} value={money(strategy.reserve)} />
     </DividedList>
   );

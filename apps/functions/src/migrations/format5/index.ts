@@ -2,6 +2,7 @@ import type { Migration } from '../../core/formats/migration';
 import { applicationPasses } from './applications';
 import { businessPasses } from './businesses';
 import { openCollectionCases } from './collectionCases';
+import { exposurePasses } from './exposures';
 import { portfolioPass } from './portfolio';
 import { sumReadReceipts } from './readMarks';
 import { quoteReturnedPayments } from './returns';
@@ -15,6 +16,7 @@ export const format5: Migration = {
   passes: [
     ...businessPasses,
     portfolioPass,
+    ...exposurePasses,
     findTopUps,
     sumReadReceipts,
     ...treasuryPasses,

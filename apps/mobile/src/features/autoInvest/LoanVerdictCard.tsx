@@ -1,7 +1,10 @@
-import { autoInvestSettingsOf, useDocument } from '@lepta/client';
+import { autoInvestSettingsOf, marksOfBusiness, summaryOf, useDocument } from '@lepta/client';
 import {
   decideAutoPurchase,
+  isInArrears,
+  moscowDay,
   planAutoInvest,
+  principalOwedBy,
   type Buyer,
   type Instant,
   type Prospect,
@@ -47,12 +50,20 @@ function NextRun({ strategy, buyer, loanId, now }: NextRunProps): ReactNode {
 /** What auto-invest makes of an open loan in which the investor has no money, while it is on. */
 export function LoanVerdictCard({ prospect, now }: { prospect: Prospect; now: Instant }): ReactNode {
   const t = useStrings(autoInvestStrings);
-  const settings = useDocument(autoInvestSettingsOf(useMe().id)).data;
+  const { id } = useMe();
+  const { businessId } = prospect.loan;
+  const settings = useDocument(autoInvestSettingsOf(id)).data;
+  const marks = useDocument(marksOfBusiness(businessId)).data;
+  const summary = useDocument(summaryOf(id)).data;
   const buyer = useBuyer().data;
   const accountObstacle = useAccountObstacle();
   if (!settings?.enabled || !buyer || prospect.reservation?.status === 'held') return null;
 
-  const { skip } = decideAutoPurchase(settings, buyer, prospect, now);
+  const borrower = {
+    inArrears: isInArrears(marks, moscowDay(now)),
+    owed: principalOwedBy(summary ?? null, businessId),
+  };
+  const { skip } = decideAutoPurchase(settings, buyer, { ...prospect, ...borrower }, now);
   const reason = accountObstacle ?? (skip && t(`skip.${skip}`));
   if (reason) return <SettingsLink title={t('loan.skips')} caption={reason} />;
   return <NextRun strategy={settings} buyer={buyer} loanId={prospect.loan.id} now={now} />;

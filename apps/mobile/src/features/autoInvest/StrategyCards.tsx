@@ -1,7 +1,8 @@
-import { lowestSafeCap, perLoanMaximum, type Wallet } from '@lepta/domain';
+import { borrowerCap, lowestSafeCap, perLoanMaximum, type Wallet } from '@lepta/domain';
 import { Banner, Card, FormMoney, FormPercent, FormText, Grid, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { RatingsField } from '@/features/loans/RatingsField';
+import { BlockedBorrowersRow } from '@/features/portfolio/BlockedBorrowersRow';
 import { PresetPicker } from './PresetPicker';
 import { autoInvestStrings } from './strings';
 import type { StrategyForm } from './useStrategyForm';
@@ -26,12 +27,14 @@ export function StrategyCards({
 }: StrategyForm & { wallet: Wallet }): ReactNode {
   const t = useStrings(autoInvestStrings);
   const { money } = useFormat();
+  const usualCap =
+    strategy && !strategy.maxPerBorrower ? [t('form.usualCap', { cap: borrowerCap(strategy, wallet) })] : [];
   return (
     <>
       <Card gap={4} title={t('presets.title')} subtitle={t('presets.custom')}>
         <PresetPicker preset={preset} applyPreset={applyPreset} />
       </Card>
-      <Card title={t('form.loans')}>
+      <Card title={t('form.loans')} subtitle={t('form.loansHint')}>
         <RatingsField control={control} name="ratings" label={t('form.ratings')} />
         <Grid gap={12}>
           <FormPercent control={control} name="minRate" label={t('form.minRate')} />
@@ -50,6 +53,7 @@ export function StrategyCards({
           hint={t('form.maxMacroShareHint')}
         />
         <StallWarning strategy={strategy} />
+        <BlockedBorrowersRow />
       </Card>
       <Card title={t('form.sums')}>
         <FormMoney
@@ -57,6 +61,13 @@ export function StrategyCards({
           name="amountPerLoan"
           label={t('form.amountPerLoan')}
           hint={t('form.amountPerLoanHint', { maximum: money(perLoanMaximum(wallet)) })}
+        />
+        <FormMoney
+          control={control}
+          name="maxPerBorrower"
+          label={t('form.maxPerBorrower')}
+          placeholder={t('form.twoTickets')}
+          hint={[t('form.maxPerBorrowerHint'), ...usualCap].join(' ')}
         />
         <FormMoney control={control} name="reserve" label={t('form.reserve')} hint={t('form.reserveHint')} />
       </Card>

@@ -21,6 +21,10 @@ export function StrategySheet({ action }: { action: MoneyAction<'placeAutoInvest
             value={`${strategy.maxTermMonths} ${t('form.months')}`}
           />
           <LabelValueRow label={t('form.maxMacroShare')} value={percent(strategy.maxMacroShare)} />
+          <LabelValueRow
+            label={t('form.maxPerBorrower')}
+            value={strategy.maxPerBorrower ? money(strategy.maxPerBorrower) : t('form.twoTickets')}
+          />
           <LabelValueRow label={t('form.reserve')} value={money(strategy.reserve)} />
           <LabelValueRow strong label={t('form.amountPerLoan')} value={money(strategy.amountPerLoan)} />
         </DividedList>

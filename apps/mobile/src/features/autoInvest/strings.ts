@@ -22,6 +22,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
     },
     form: {
       loans: 'Какие займы покупать',
+      loansHint: 'Заёмщиков с просрочкой автоинвест пропускает всегда',
       sums: 'Сколько вкладывать',
       ratings: 'Рейтинги',
       minRate: 'Ставка от',
@@ -32,6 +33,10 @@ export const autoInvestStrings = defineStrings('autoInvest', {
         'Макрорейтинг — первая буква рейтинга. В начале, пока портфель меньше десяти покупок, доля может выйти за предел, но не больше чем на одну покупку.',
       amountPerLoan: 'В один заём',
       amountPerLoanHint: 'Сейчас ваш максимум на заём — {{maximum}}.',
+      maxPerBorrower: 'Максимум на заёмщика',
+      maxPerBorrowerHint: 'Учитываются его долг перед вами и ваши резервы, включая вложенное вручную.',
+      twoTickets: 'Две покупки',
+      usualCap: 'Если не заполнять, максимум составит {{cap, money}}.',
       reserve: 'Оставлять в кошельке',
       reserveHint: 'Эту сумму автоинвест не тронет.',
       stall:
@@ -52,6 +57,8 @@ export const autoInvestStrings = defineStrings('autoInvest', {
     skip: {
       'already-reserved': 'Вы уже вложили в этот заём',
       'cancelled-by-investor': 'Вы отменили свой резерв',
+      'blocked-by-investor': 'Заёмщик в вашем стоп-листе',
+      'borrower-in-arrears': 'У заёмщика просрочка по другому займу',
       'rating-filter': 'Рейтинг не выбран в настройках',
       'rate-filter': 'Ставка ниже заданной',
       'term-filter': 'Срок больше заданного',
@@ -61,6 +68,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       'yearly-limit': 'Не хватает годового лимита',
       'insufficient-balance': 'Не хватает свободных денег',
       reserve: 'В кошельке осталось бы меньше заданного',
+      'borrower-cap': 'Вложения превысили бы максимум на заёмщика',
       'macro-cap': 'Доля макрорейтинга превысила бы предел',
     },
     loan: {
@@ -104,6 +112,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
     },
     form: {
       loans: 'Which loans',
+      loansHint: 'Borrowers in arrears are always skipped',
       sums: 'How much',
       ratings: 'Allowed ratings',
       minRate: 'Minimum rate',
@@ -114,6 +123,10 @@ export const autoInvestStrings = defineStrings('autoInvest', {
         'A macro rating is a rating’s first letter. Until you hold ten purchases’ worth, a share can pass the cap, by less than one purchase.',
       amountPerLoan: 'Amount per loan',
       amountPerLoanHint: 'Your maximum for one loan is now {{maximum}}.',
+      maxPerBorrower: 'Maximum per borrower',
+      maxPerBorrowerHint: 'It counts what the borrower owes you and your reservations, however you invested.',
+      twoTickets: 'Two purchases',
+      usualCap: 'Left empty, it is {{cap, money}}.',
       reserve: 'Reserve to keep',
       reserveHint: 'Auto-invest leaves this much in your wallet.',
       stall:
@@ -133,6 +146,8 @@ export const autoInvestStrings = defineStrings('autoInvest', {
     skip: {
       'already-reserved': 'You have already invested in it',
       'cancelled-by-investor': 'You cancelled your reservation',
+      'blocked-by-investor': 'You have blocked its borrower',
+      'borrower-in-arrears': 'Its borrower is in arrears on another loan',
       'rating-filter': 'Its rating is not allowed',
       'rate-filter': 'Its rate is under your minimum',
       'term-filter': 'Its term is over your maximum',
@@ -142,6 +157,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       'yearly-limit': 'Too little of the yearly limit is left',
       'insufficient-balance': 'Too little money is available',
       reserve: 'It would dip into your reserve',
+      'borrower-cap': 'It would pass your maximum per borrower',
       'macro-cap': 'Its macro rating would pass your cap',
     },
     loan: {

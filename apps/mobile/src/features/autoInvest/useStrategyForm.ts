@@ -37,6 +37,7 @@ export function useStrategyForm(saved: Strategy | null): StrategyForm {
     ...typedRisk(format, initial),
     amountPerLoan: format.typedMoney(initial.amountPerLoan),
     reserve: format.typedMoney(initial.reserve),
+    maxPerBorrower: initial.maxPerBorrower ? format.typedMoney(initial.maxPerBorrower) : '',
   });
   const typed = useWatch({ control: form.control });
   const withPreset = (name: PresetName): TypedStrategy => ({

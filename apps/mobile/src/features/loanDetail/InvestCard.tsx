@@ -21,6 +21,7 @@ import {
 } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { BlockReminder } from '@/features/portfolio/BlockReminder';
 import { ExpectedReceipts } from './ExpectedReceipts';
 import { loanDetailStrings } from './strings';
 import type { InvestForm } from './useInvestForm';
@@ -78,6 +79,7 @@ export function InvestCard({ prospect, buyer, form, now }: InvestCardProps): Rea
   const remaining = remainingYearlyLimit(buyer, today);
   return (
     <Card gap={8} title={t(prospect.reservation?.status === 'held' ? 'invest.topUp' : 'invest.title')}>
+      <BlockReminder businessId={prospect.loan.businessId} />
       {form.obstacle ? (
         <Banner message={failureText(form.obstacle)} />
       ) : (

@@ -27,6 +27,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { businessStrings } from '@/features/business/strings';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
+import { BlockReminder } from '@/features/portfolio/BlockReminder';
 import { BuyersMeans } from './BuyersMeans';
 import { OfferLine } from './OfferCard';
 import { marketStrings } from './strings';
@@ -39,6 +40,7 @@ function PurchaseDetails({ offer, quote }: { offer: MarketOffer; quote: Purchase
   return (
     <>
       <OfferLine offer={offer} />
+      <BlockReminder businessId={offer.businessId} />
       <DividedList>
         <LabelValueRow label={t('priceAt', { share: quote.pricePercent })} value={money(quote.price)} />
         <LabelValueRow label={t('interest')} value={money(quote.interest)} />

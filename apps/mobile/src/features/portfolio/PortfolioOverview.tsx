@@ -6,6 +6,7 @@ import { DefaultsCard } from './DefaultsCard';
 import { FiguresExplanation } from './FiguresExplanation';
 import { type HoldingGroupName, holdingGroupsOf } from './holdingGroups';
 import { HoldingGroupsCard } from './HoldingGroupsCard';
+import { LargestExposuresCard } from './LargestExposuresCard';
 import { MonthlyReceiptsCard } from './MonthlyReceiptsCard';
 import { RatingSharesCard } from './RatingSharesCard';
 import { ResultCard } from './ResultCard';
@@ -53,6 +54,7 @@ export function PortfolioOverview({
           <Stack gap={16}>
             <RatingSharesCard {...portfolio} />
             <HoldingGroupsCard holdingGroups={holdingGroups} onOpen={onOpen} />
+            <LargestExposuresCard {...portfolio} />
             <MonthlyReceiptsCard {...portfolio} />
             {totals.earned && <ResultCard totals={totals} />}
             <DefaultsCard {...portfolio} />

@@ -3,6 +3,7 @@ import { spendable } from '@lepta/domain';
 import { Amount, Card, DividedList, ListRow, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { BlockedBorrowersRow } from '@/features/portfolio/BlockedBorrowersRow';
 import { WalletButtons } from '@/features/wallet/WalletButtons';
 import { useMe, useWallet } from '@/hooks';
 import { profileStrings } from './strings';
@@ -39,6 +40,7 @@ export function InvestingCard(): ReactNode {
           caption={autoInvest !== undefined && t(autoInvest?.enabled ? 'autoInvest.on' : 'autoInvest.off')}
           onPress={() => navigate('AutoInvest')}
         />
+        <BlockedBorrowersRow />
         {me.investorType === 'unqualified' && (
           <ListRow icon="gauge" title={t('yearlyLimit')} onPress={() => navigate('YearlyLimit')} />
         )}

@@ -9,6 +9,7 @@ import { RecordHero } from '@/features/business/RecordHero';
 import { businessStrings } from '@/features/business/strings';
 import { TurnoverCard } from '@/features/business/TurnoverCard';
 import { IdentityNotice } from '@/features/identity/IdentityNotice';
+import { ExposureCard } from '@/features/portfolio/ExposureCard';
 import { useMe, useOpenTab, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -18,6 +19,7 @@ function Cards({ business }: { business: Business }): ReactNode {
   return (
     <>
       <RecordHero loans={loans} today={today} />
+      <ExposureCard businessId={business.id} />
       <BusinessCard business={business} />
       <TurnoverCard turnover={business.turnover} />
       <RecordedLoansCard loans={loans} today={today} />

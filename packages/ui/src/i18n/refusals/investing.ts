@@ -40,5 +40,9 @@ export const investingRefusals: RefusalWording<InvestingRefusal | AutoInvestRefu
     ru: 'Сегодня настройки менялись слишком часто. Выключить автоинвест можно в любой момент.',
     en: 'The settings were changed too often today. You can still switch auto-invest off.',
   }),
+  'too-many-blocked-borrowers': ({ maximum }) => ({
+    ru: `В стоп-листе может быть не больше ${maximum} заёмщиков. Сначала уберите из него кого-нибудь.`,
+    en: `You can block at most ${maximum} borrowers. Unblock one first.`,
+  }),
   'no-reservation': { ru: 'У вас нет резерва в этом займе.', en: 'You have no reservation in this loan.' },
 };

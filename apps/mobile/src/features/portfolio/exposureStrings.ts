@@ -1,0 +1,57 @@
+import { defineStrings } from '@lepta/ui';
+
+export const exposureStrings = defineStrings('exposure', {
+  ru: {
+    title: 'Ваши вложения',
+    none: 'Сейчас у этого заёмщика нет ваших денег',
+    share: '{{share, percent}} всех вложений',
+    principal: 'Остаток долга',
+    reserved: 'В резерве',
+    total: 'Всего',
+    borrower: 'Заёмщик',
+    largest: { title: 'Крупнейшие заёмщики', subtitle: 'Остаток долга, включая дефолты, и резервы' },
+    block: {
+      label: 'В стоп-листе',
+      off: 'Включите, чтобы автоинвест пропускал займы этого заёмщика',
+      on: 'Автоинвест пропускает его займы. Ваши позиции и резервы остаются',
+      reminder: 'Этот заёмщик в вашем стоп-листе. Вложить вручную всё равно можно.',
+    },
+    blocked: {
+      title: 'Стоп-лист',
+      nobody: 'Пока пуст',
+      count_one: '{{count}} заёмщик',
+      count_few: '{{count}} заёмщика',
+      count_many: '{{count}} заёмщиков',
+      hint: 'Автоинвест пропускает займы этих заёмщиков. Их может быть не больше {{maximum}}.',
+      remove: 'Убрать из стоп-листа: {{name}}',
+      emptyTitle: 'Стоп-лист пуст',
+      emptyHint: 'Добавить заёмщика можно на его странице. Автоинвест будет пропускать его займы.',
+    },
+  },
+  en: {
+    title: 'Your exposure',
+    none: 'This borrower has none of your money now',
+    share: '{{share, percent}} of all holdings',
+    principal: 'Principal owed to you',
+    reserved: 'Reserved',
+    total: 'Total',
+    borrower: 'Borrower',
+    largest: { title: 'Largest exposures', subtitle: 'Principal owed, defaults included, and reservations' },
+    block: {
+      label: 'Block this borrower',
+      off: 'Switch on to make auto-invest skip its loans',
+      on: 'Auto-invest skips its loans. Your positions and reservations stay',
+      reminder: 'You have blocked this borrower. You can still invest by hand.',
+    },
+    blocked: {
+      title: 'Blocked borrowers',
+      nobody: 'None',
+      count_one: '{{count}} borrower',
+      count_other: '{{count}} borrowers',
+      hint: 'Auto-invest skips the loans of these borrowers. You can block up to {{maximum}}.',
+      remove: 'Unblock {{name}}',
+      emptyTitle: 'No blocked borrowers',
+      emptyHint: 'You can block a borrower on its page. Auto-invest will then skip its loans.',
+    },
+  },
+});
