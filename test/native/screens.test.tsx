@@ -33,6 +33,7 @@ const VISITS: [string, string, RegExp][] = [
   ['investor', 'bank-account', /БИК/],
   ['investor', 'history', /\+20\s000/],
   ['investor', 'auto-invest', /AAA/],
+  ['investor', 'blocked-borrowers', /Стоп-лист пуст/],
   ['investor', 'yearly-limit', /594\s000/],
   ['investor', `sell/${ids.position}`, /Пример/],
   ['investor', 'my-offers', /98%/],
