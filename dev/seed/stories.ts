@@ -2,7 +2,7 @@ import { rubles } from '@lepta/domain';
 import { repay } from '../driver/money';
 import { payOff } from '../driver/servicing';
 import { callUnanswered, takePromise } from './calls';
-import { loanIdOf, memberOf, type Episode } from './cast';
+import { borrowerOf, loanIdOf, memberOf, type Cast, type Episode } from './cast';
 import { askForNewTerm, offerNewTerm, prepayPart, proposeWaiver, restructure } from './changedLoans';
 import { someWithdraw } from './crowd';
 import { offer, offerAndWithdraw, trade } from './market';
@@ -16,6 +16,9 @@ interface Story {
 
 /** A story is played that many days before today, or on the working day before that, and never out of turn. */
 const daysAgo = (days: number, play: Episode['play']): Story => ({ days, play });
+
+const block = (cast: Cast, name: string): Promise<unknown> =>
+  cast.platform.call(cast.investor, 'blockBorrower', { businessId: borrowerOf(cast, name).id });
 
 /** What happens beside the loans of businesses.ts, oldest first. To show a feature in the demo, add a story here. */
 export const STORIES: Story[] = [
@@ -40,6 +43,7 @@ export const STORIES: Story[] = [
     await trade(cast, cast.investor, memberOf(cast, 62), 100.5);
     await withdrawFreeMoney(cast, cast.investor);
   }),
+  daysAgo(47, (cast) => block(cast, 'Модный чердак')),
   daysAgo(41, (cast) => someWithdraw(cast, 2)),
   daysAgo(34, (cast) => restructure(cast, 'Быстрая коробка', { months: 15, holidayMonths: 2 })),
   daysAgo(33, (cast) => trade(cast, memberOf(cast, 11), cast.trader, 97)),
@@ -74,6 +78,7 @@ export const STORIES: Story[] = [
   daysAgo(2, (cast) => offer(cast, memberOf(cast, 20), cast.trader, [98, 102.5])),
   daysAgo(2, (cast) => askForNewTerm(cast, 'Город самокатов', { months: 14, holidayMonths: 3 })),
   daysAgo(1, (cast) => callUnanswered(cast, 'Попутный груз')),
+  daysAgo(1, (cast) => block(cast, 'Горячий вок')),
   daysAgo(1, (cast) => offerNewTerm(cast, 'Тёплый хлеб', { months: 20, holidayMonths: 1 })),
   daysAgo(1, (cast) => proposeWaiver(cast, 'Пар и веник')),
   // Enough for whoever tries the demo to invest, buy and withdraw at once.
