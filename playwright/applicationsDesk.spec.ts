@@ -54,7 +54,7 @@ test('cover follows the typed terms, and the questions and memo outlast the deci
   await expect(statements).toContainText(/Three largest customers100%.*Меридиан/);
   await expect(desk.getByTestId('declared')).toContainText(/under 80%.*20M.*12M.*60%/);
   // 100,000 over 94,559.60 and 47,279.80.
-  await expect(cover).toContainText(/0\.70?Under 1\.25.*100\s000.*94\s559\.60.*47\s279\.80/);
+  await expect(cover).toContainText(/0\.7\D+Under 1\.25.*100\s000.*94\s559\.60.*47\s279\.80/);
   await fill(desk, { 'Loan amount': '500 000', 'Term, months': '24' });
   await expect(cover).toContainText(/1\.35Net inflow/);
 

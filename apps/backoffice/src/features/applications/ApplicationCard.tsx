@@ -1,4 +1,4 @@
-import { blankAsNull, dateInput, isRated, LOAN_LIMITS, type Loan, type LoanFile } from '@lepta/domain';
+import { blankAsNull, dateInput, isRated, LOAN_LIMITS, NBSP, type Loan, type LoanFile } from '@lepta/domain';
 import {
   Card,
   commonStrings,
@@ -68,7 +68,7 @@ export function ApplicationCard({ loan, file: { asked } }: { loan: Loan; file: L
   const common = useStrings(commonStrings);
   const format = useFormat();
   const sizeOf = ({ amount, termMonths }: LoanFile['asked']): string =>
-    `${format.money(amount)} · ${common('months', { count: termMonths })}`;
+    `${format.money(amount)} · ${common('months', { count: termMonths }).replace(' ', NBSP)}`;
   return (
     <Card
       title={sizeOf(asked)}

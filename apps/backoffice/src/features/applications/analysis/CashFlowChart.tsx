@@ -7,7 +7,7 @@ import { analysisStrings } from './strings';
 
 const SERIES = [
   ['inflow', 'series1'],
-  ['outflow', 'series3'],
+  ['outflow', 'series2'],
 ] as const;
 
 /** A pair of bars a month. They lie on their side, so that a whole year fits a narrow column on one scale. */

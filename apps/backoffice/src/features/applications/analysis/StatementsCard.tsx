@@ -1,16 +1,5 @@
 import { missingMonths, shortCompanyName, sum, type StatementAnalysis } from '@lepta/domain';
-import {
-  Banner,
-  Card,
-  DividedList,
-  LabelValueRow,
-  ListRow,
-  Stack,
-  StateCard,
-  Text,
-  useFormat,
-  useStrings,
-} from '@lepta/ui';
+import { Banner, Card, DividedList, ListRow, Stack, StateCard, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { CashFlowChart } from './CashFlowChart';
 import { FineRow } from './FineRow';
@@ -35,8 +24,8 @@ export function StatementsCard({ analysis }: { analysis: StatementAnalysis | nul
         {t('operating')}
       </Text>
       <DividedList>
-        <LabelValueRow label={t('taxes')} value={total('taxes')} />
-        <LabelValueRow label={t('loanPayments')} value={total('loanPayments')} />
+        <ListRow caption={t('wholePeriod')} title={t('taxes')} value={total('taxes')} />
+        <ListRow caption={t('wholePeriod')} title={t('loanPayments')} value={total('loanPayments')} />
         <ListRow
           title={t('lowDays')}
           value={lowBalance.of > 0 ? t('daysOf', lowBalance) : '—'}

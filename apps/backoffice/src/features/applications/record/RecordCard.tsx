@@ -8,6 +8,11 @@ import { RecordedLoans } from './RecordedLoans';
 import { RecordFigures } from './RecordFigures';
 import { recordStrings } from './strings';
 
+const haveSameLoans = ({ company, representative }: BorrowerRecords): boolean =>
+  company.length > 0 &&
+  company.length === representative.length &&
+  company.every(({ id }, index) => id === representative[index]?.id);
+
 function Party({ role, children }: { role: string; children: ReactNode }): ReactNode {
   return (
     <Stack gap={0}>
@@ -46,7 +51,11 @@ export function RecordCard({ loan, file }: { loan: Loan; file: LoanFile }): Reac
         </Party>
         <Party role={t('representative', { inn: file.representativeInn })}>
           <Text variant="label">{person?.fullName ?? '…'}</Text>
-          {figures('representative')}
+          {records.data && haveSameLoans(records.data) ? (
+            <Text color="secondary">{t('sameLoans')}</Text>
+          ) : (
+            figures('representative')
+          )}
         </Party>
       </Grid>
       {records.isPending && !records.isPaused ? (
