@@ -1,4 +1,5 @@
 import { checkInvestment, isPublished, isRaising, refuse, reservationId, yearOf } from '@lepta/domain';
+import { borrowerName } from '../core/borrowerName';
 import type { Handler } from '../core/commands/handlers';
 import { codeFor } from '../core/messaging/codeMessages';
 import { investmentKeys } from './allocation';
@@ -15,7 +16,8 @@ export const invest: Handler<'invest'>['decide'] = async (work, { loanId, amount
   const refusal = checkInvestment({ investorType, wallet }, prospect, amount, work.now);
   if (refusal) refuse(refusal);
 
-  const { companyName, rate, termMonths } = loan;
+  const { rate, termMonths } = loan;
+  const companyName = await borrowerName(work, loan);
   return {
     quote: { amount, companyName, rate, termMonths },
     purpose: codeFor.investment({ amount, companyName }),

@@ -13,6 +13,7 @@ import {
   type Reservation,
   type ResultOf,
 } from '@lepta/domain';
+import { borrowerName } from '../core/borrowerName';
 import { post } from '../core/ledger/post';
 import type { Work } from '../core/store/work';
 import { markFunded } from './funding';
@@ -29,7 +30,8 @@ export async function reserve(
   { loan, reservation }: Prospect,
   { investorId, amount, source }: Investment,
 ): Promise<ResultOf<'invest'>> {
-  const { id: loanId, businessId, companyName, rating, macroRating, rate, termMonths } = loan;
+  const { id: loanId, businessId, rating, macroRating, rate, termMonths } = loan;
+  const companyName = await borrowerName(work, loan);
   const held = reservation?.status === 'held' ? reservation : null;
   const year = yearOf(work.today);
   const reserved = (held?.amount ?? 0) + amount;

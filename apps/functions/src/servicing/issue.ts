@@ -14,6 +14,7 @@ import {
   type Reservation,
   type Slice,
 } from '@lepta/domain';
+import { borrowerName } from '../core/borrowerName';
 import { enqueue, type JobHandler } from '../core/jobs/handler';
 import { walkJob } from '../core/jobs/walkJob';
 import { post, postUnlessZero } from '../core/ledger/post';
@@ -72,7 +73,8 @@ async function reservedByLedger(store: Store, loanId: string, reservationId: str
 
 /** Turns reservations into positions, whose slices lie end to end in id order. One set aside keeps its slice. */
 export const issue: JobHandler<{ loanId: string }> = async (context, job) => {
-  const loan = await context.store.need('loans', job.task.loanId);
+  const stored = await context.store.need('loans', job.task.loanId);
+  const loan = { ...stored, companyName: await borrowerName(context.store, stored) };
   assert(isIssued(loan));
   const schedule = await scheduleOf(context.store, { loanId: loan.id, scheduleVersion: 1 });
   // The cursor also holds where its page's first slice starts.

@@ -7,8 +7,8 @@ export const investingRefusals: RefusalWording<InvestingRefusal | AutoInvestRefu
     en: 'This loan is no longer raising money.',
   },
   'own-loan': {
-    ru: 'Нельзя инвестировать в заём своей компании.',
-    en: 'You cannot invest in your own company’s loan.',
+    ru: 'Нельзя инвестировать в заём своего бизнеса.',
+    en: 'You cannot invest in your own business’s loan.',
   },
   'below-minimum': withLargest(({ minimum }, { unmaskedMoney: money }) => ({
     ru: `Минимальная сумма — ${money(minimum)}.`,
