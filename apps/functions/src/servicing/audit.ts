@@ -1,8 +1,6 @@
 import assert from 'node:assert';
 import {
   conductOf,
-  caseOf,
-  collectionStage,
   eventsOfKind,
   isIssued,
   isPublished,
@@ -10,7 +8,6 @@ import {
   receivedBefore,
   reviseLoan,
   rowsOf,
-  stateOn,
   sum,
   totalOf,
   type IssuedLoan,
@@ -18,6 +15,7 @@ import {
   type StoredSchedule,
 } from '@lepta/domain';
 import { auditRecord } from '../businesses/audit';
+import { auditCase } from '../collections/audit';
 import { sumsByKey, type AuditChecks, type Records } from '../core/ledger/differences';
 import { readCalendar, scheduleKey } from '../portfolio/schedules';
 
@@ -62,10 +60,7 @@ export const auditLoans: AuditChecks = {
     );
     compare('installments', `repayments of ${id}`, stored, rebuilt);
 
-    if (collectionStage(again.state) === 'closed') return;
-    const onDesk = await records.get('collectionCases', id);
-    const { owed } = caseOf(again.records, onDesk ? stateOn(again.records, onDesk.asOf) : again.state, null);
-    compare('loanState', `collectionCases/${id}.owed`, onDesk?.owed, owed);
+    await auditCase(records, compare, again.records, again.state);
     await auditRecord(records, compare, again.records.loan, conductOf(again.state, calendar));
   },
 };
