@@ -157,7 +157,9 @@ test('Welcome shows the statistics, by cohort and explained', async ({ platform,
   await expect(app.getByTestId('stats-default-rate')).toHaveText('25%');
   await app.getByRole('radio', { name: '2028' }).click();
   await expect(app.getByTestId('stats-default-rate')).toHaveText('0%');
-  await expect(app.getByRole('img', { name: '2027: In default 25%, Overdue 0%. 2028: In default 0%' })).toBeVisible();
+  await expect(
+    app.getByRole('img', { name: '2027: In default 25%, Overdue 0%. 2028: In default 0%' }),
+  ).toBeVisible();
   await press(app, 'How we count');
   await expect(app.getByText('3% means 3 ₽ of every 100 ₽')).toBeVisible();
 });
