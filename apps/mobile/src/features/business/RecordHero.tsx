@@ -14,7 +14,7 @@ export function RecordHero({ loans, today }: { loans: RecordedLoan[]; today: Day
   );
   const inDefault = loans.some(({ status }) => status === 'default');
   const punctuality = {
-    label: t('record.onTime'),
+    label: t(installments > 0 ? 'record.onTime' : 'record.title'),
     value: onTimeShare === null ? t('record.none') : percent(onTimeShare),
     caption: installments > 0 ? t('record.installments', { onTime, installments }) : t('record.noneHint'),
   };

@@ -19,6 +19,7 @@ export const businessStrings = defineStrings('business', {
     record: {
       onTime: 'Платежи в срок',
       installments: '{{onTime}} из {{installments}} по всем займам в Лепте',
+      title: 'История платежей',
       none: 'Пока нет',
       noneHint: 'Платежей по графику в Лепте ещё не было',
       arrears: 'Сейчас в просрочке',
@@ -77,7 +78,8 @@ export const businessStrings = defineStrings('business', {
     record: {
       onTime: 'Paid on time',
       installments: '{{onTime}} of {{installments}}, across all Lepta loans',
-      none: 'No record yet',
+      title: 'Track record',
+      none: 'None yet',
       noneHint: 'There has been no installment on Lepta so far',
       arrears: 'In arrears now',
       default: 'A loan is in default',
