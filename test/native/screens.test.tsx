@@ -14,6 +14,7 @@ const VISITS: [string, string, RegExp][] = [
   ['newcomer', 'role', /Выберите роль/],
   ['unchecked', 'identity', /ОГРН/],
   ['investor', 'legal/risks', /Уведомление о рисках/],
+  ['investor', 'statistics', /Итоги по рейтингам/],
   ['investor', 'home', /19\s4\d\d/],
   // Without plural rules this would read «5 месяца».
   ['investor', `loans/${ids.open}`, /5 месяцев/],
@@ -67,13 +68,15 @@ const PUBLIC_SUMS = {
   qualification: ['600 000 ₽'],
 };
 
+const STATISTICS = ['stats-card', 'cohort-shares'];
+
 /** All that is written or spoken, but for the platform's statistics. */
 const textsOf = (node): string[] =>
   typeof node === 'string'
     ? [node]
     : [
         ...Object.values(node.props).filter((each) => typeof each === 'string'),
-        ...(node.children ?? []).filter((each) => each.props?.testID !== 'stats-card').flatMap(textsOf),
+        ...(node.children ?? []).filter((each) => !STATISTICS.includes(each.props?.testID)).flatMap(textsOf),
       ];
 
 test.each(VISITS.filter(([user]) => user === 'investor'))(

@@ -11,6 +11,12 @@ test('format 1: an investor keeps the balance, positions, language, unsettled re
   expect(screen.getByTestId('offline-banner')).toHaveTextContent(/You are offline/);
   expect(screen.getByTestId('lost-answer')).toHaveTextContent(/Checking what happened/);
 
+  await openLink('statistics');
+  expect(await screen.findByText('The details are being calculated')).toBeOnTheScreen();
+  expect(screen.getByTestId('stats-default-rate')).toHaveTextContent('36.4%');
+  expect(screen.getByTestId('stats-overdue')).toHaveTextContent('overdue —');
+  expect(screen.getByTestId('risk-note')).toHaveTextContent(/The default rate may grow/);
+
   await openLink('portfolio');
   await userEvent.press(await screen.findByRole('radio', { name: 'Positions' }));
   expect(await screen.findAllByTestId('holding-row')).toHaveLength(3);

@@ -26,6 +26,7 @@ import { RepaymentsScreen } from '@/screens/app/RepaymentsScreen';
 import { RestructuringScreen } from '@/screens/app/RestructuringScreen';
 import { SecurityScreen } from '@/screens/app/SecurityScreen';
 import { SellScreen } from '@/screens/app/SellScreen';
+import { StatisticsScreen } from '@/screens/app/StatisticsScreen';
 import { TermsScreen } from '@/screens/app/TermsScreen';
 import { WithdrawScreen } from '@/screens/app/WithdrawScreen';
 import { YearlyLimitScreen } from '@/screens/app/YearlyLimitScreen';
@@ -99,6 +100,7 @@ export function ScreenStack({ audience }: { audience: Audience }): ReactNode {
         </>
       )}
       <RootStack.Screen name="LegalText" component={LegalTextScreen} navigationKey={audience} />
+      <RootStack.Screen name="Statistics" component={StatisticsScreen} navigationKey={audience} />
     </RootStack.Navigator>
   );
 }

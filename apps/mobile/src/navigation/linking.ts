@@ -20,6 +20,7 @@ const screens: Required<PathConfigMap<Routes>> = {
   Code: 'sign-in/code',
   Role: 'role',
   LegalText: 'legal/:text(rules|risks|personalData)',
+  Statistics: 'statistics',
 
   Tabs: { screens: tabs },
   Identity: 'identity',

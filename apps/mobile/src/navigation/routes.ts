@@ -20,6 +20,7 @@ export type Routes = {
   Code: undefined;
   Role: undefined;
   LegalText: { text: LegalText };
+  Statistics: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Identity: undefined;

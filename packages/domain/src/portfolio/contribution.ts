@@ -28,6 +28,7 @@ export function contributionOf(position: Position, schedule: Schedule): Totals {
     cohorts: {
       [yearOf(position.terms.issuedAt)]: {
         lent: position.principalBought - (sale?.principal ?? 0),
+        overdue: position.group === 'overdue' ? principalOutstanding : 0,
         defaulted: status === 'default' ? principalOutstanding : 0,
       },
     },

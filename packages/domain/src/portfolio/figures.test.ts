@@ -65,6 +65,13 @@ test('a late installment stays on its due date, and a payment is dated when it i
   ).toEqual(['received', 'late', 'scheduled']);
 });
 
+test('an own default rate has its overdue share, which a summary from an earlier release leaves unknown', () => {
+  const totals = contributionOf(following(position, later(loan, '2027-03-20')), schedule);
+  expect(ownDefaultRates(totals)).toEqual({ 2027: { defaulted: 0, overdue: 100 } });
+  const saved = { ...totals, cohorts: { 2027: { lent: rubles(10_000) } } };
+  expect(ownDefaultRates(saved)).toEqual({ 2027: { defaulted: 0, overdue: null } });
+});
+
 test('a default is a loss in its month, and a recovery undoes part of it in its own', () => {
   const change = later(loan, '2027-05-30');
   const lost = following(position, change);

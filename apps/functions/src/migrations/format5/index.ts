@@ -3,6 +3,7 @@ import { applicationPasses } from './applications';
 import { businessPasses } from './businesses';
 import { openCollectionCases } from './collectionCases';
 import { exposurePasses } from './exposures';
+import { sumOverdueByYear } from './overdueByYear';
 import { portfolioPass } from './portfolio';
 import { sumReadReceipts } from './readMarks';
 import { quoteReturnedPayments } from './returns';
@@ -16,6 +17,7 @@ export const format5: Migration = {
   passes: [
     ...businessPasses,
     portfolioPass,
+    sumOverdueByYear,
     ...exposurePasses,
     findTopUps,
     sumReadReceipts,

@@ -1,6 +1,7 @@
 import { currentStats, useDocument } from '@lepta/client';
 import { macroOf, RATINGS, type MacroRating } from '@lepta/domain';
-import { Card, useStrings } from '@lepta/ui';
+import { Button, Card, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { RatingRecordRows } from './RatingRecordRows';
 import { recordStrings } from './recordStrings';
@@ -10,6 +11,7 @@ import { statsStrings } from './strings';
 export function RatingRecordCard({ rating }: { rating: MacroRating }): ReactNode {
   const t = useStrings(recordStrings);
   const card = useStrings(statsStrings);
+  const { navigate } = useNavigation();
   const history = useDocument(currentStats()).data?.history;
   if (!history) return null;
   const grades = RATINGS.filter((grade) => macroOf(grade) === rating).join(', ');
@@ -20,6 +22,7 @@ export function RatingRecordCard({ rating }: { rating: MacroRating }): ReactNode
       subtitle={t('similar.subtitle', { grades })}
     >
       <RatingRecordRows record={history.byRating[rating]} />
+      <Button variant="outline" title={card('more')} onPress={() => navigate('Statistics')} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { MATURE_PERCENT, type PlatformStats } from '@lepta/domain';
 import {
   Banner,
+  Button,
   Card,
   Divider,
   FigureTile,
@@ -12,6 +13,7 @@ import {
   useUnmaskedFormat,
   useStrings,
 } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useNow } from '@/hooks';
 import { CohortDefaults } from './CohortDefaults';
@@ -24,6 +26,7 @@ function PlatformFigures({ stats }: { stats: PlatformStats }): ReactNode {
   const t = useStrings(statsStrings);
   const format = useUnmaskedFormat();
   const now = useNow();
+  const { navigate } = useNavigation();
   const { weightedRate30d: rate, loansIssuedTotal: issued } = stats;
   return (
     <Card
@@ -63,6 +66,7 @@ function PlatformFigures({ stats }: { stats: PlatformStats }): ReactNode {
       </Grid>
       <Divider />
       <CohortDefaults stats={stats} />
+      <Button variant="outline" title={t('more')} onPress={() => navigate('Statistics')} />
     </Card>
   );
 }
