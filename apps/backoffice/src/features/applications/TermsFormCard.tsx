@@ -27,7 +27,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { ConflictNotice, Form } from '../../components';
-import { useCommandForm, useStaff, useToday } from '../../hooks';
+import { useCommandForm, useStaff } from '../../hooks';
 import { loanFieldStrings } from '../loans/strings';
 import { applicationsStrings } from './strings';
 import { TermsPreview } from './TermsPreview';
