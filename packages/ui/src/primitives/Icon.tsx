@@ -1,10 +1,16 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import font from '@mdi/font/fonts/materialdesignicons-webfont.ttf';
 import type { ReactNode } from 'react';
 import { radius, tones, type ColorName, type Tone } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { GLYPHS } from './glyphs';
 import { Stack } from './layout';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof GLYPHS;
+
+const Glyph = createIconSet(GLYPHS, 'material-community', font);
+
+export const iconFont = Glyph.font;
 
 interface IconProps {
   name: IconName;
@@ -13,7 +19,7 @@ interface IconProps {
 
 /** Decoration: whatever holds it carries the label. */
 export function Icon({ name, size = 20, color = 'secondary' }: IconProps & { color?: ColorName }): ReactNode {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
+  return <Glyph aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
 }
 
 export function IconDisc({ name, size = 40, tone = 'primary' }: IconProps & { tone?: Tone }): ReactNode {
