@@ -10,7 +10,7 @@ import { yearlyStatement } from './yearlyStatement';
 function compose(desk: Desk, request: PaperRequest): Promise<Paper> {
   switch (request.kind) {
     case 'legal':
-      return legalPaper(desk, request.text);
+      return legalPaper(desk, request.text, request.version);
     case 'position':
       return positionContract(desk, request.positionId);
     case 'loan':

@@ -21,7 +21,7 @@ export type PapersRefusal =
   | { reason: 'too-many-papers'; limit: number };
 
 const paper = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('legal'), text: z.enum(LEGAL_TEXTS) }),
+  z.object({ kind: z.literal('legal'), text: z.enum(LEGAL_TEXTS), version: z.int().optional() }),
   z.object({ kind: z.literal('position'), positionId: documentId }),
   z.object({ kind: z.literal('loan'), loanId: documentId }),
   z.object({ kind: z.literal('statement'), from: day, to: day }),

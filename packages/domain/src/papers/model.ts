@@ -33,5 +33,5 @@ export interface Consent {
   acceptedAt: Instant;
 }
 
-export const consentId = (userId: string, text: LegalText): string =>
-  `${userId}_${text}_${LEGAL_VERSIONS[text]}`;
+export const consentId = (userId: string, text: LegalText, version: number = LEGAL_VERSIONS[text]): string =>
+  `${userId}_${text}_${version}`;

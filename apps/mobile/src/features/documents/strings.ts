@@ -10,6 +10,9 @@ export const documentStrings = defineStrings('documents', {
       accepted: 'Редакция {{version}} · принята {{date}}',
       changed: 'Новая редакция: прочитайте и примите',
       accept: 'Принять новую редакцию',
+      earlier: 'Вы принимали раньше',
+      binds: 'Пока вы не примете новую, для вас действует редакция {{version}}',
+      saveVersion: 'Редакция {{version}} в PDF',
     },
     statements: {
       title: 'Выписки и справки',
@@ -36,6 +39,9 @@ export const documentStrings = defineStrings('documents', {
       accepted: 'Version {{version}} · accepted {{date}}',
       changed: 'New version: read and accept it',
       accept: 'Accept the new version',
+      earlier: 'What you accepted before',
+      binds: 'Version {{version}} applies to you until you accept the new one',
+      saveVersion: 'Version {{version}} as PDF',
     },
     statements: {
       title: 'Statements',

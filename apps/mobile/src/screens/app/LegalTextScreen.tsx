@@ -3,6 +3,7 @@ import { Card, Stack, Text, useLanguage, useStrings } from '@lepta/ui';
 import { use, type ReactNode } from 'react';
 import { Screen } from '@/components';
 import { AcceptLegalTextButton } from '@/features/documents/AcceptLegalTextButton';
+import { EarlierVersionsCard } from '@/features/documents/EarlierVersionsCard';
 import { SavePdfButton } from '@/features/documents/SavePdfButton';
 import { documentStrings } from '@/features/documents/strings';
 import { MeContext } from '@/hooks/useMe';
@@ -18,6 +19,7 @@ export function LegalTextScreen({ route }: ScreenProps<'LegalText'>): ReactNode 
 
   return (
     <Screen title={t('title')} footer={outdated && <AcceptLegalTextButton text={text} />}>
+      {me && <EarlierVersionsCard text={text} />}
       <Card title={title} subtitle={t('legal.version', { version: LEGAL_VERSIONS[text] })}>
         {clauses.map(([heading, body], index) => (
           <Stack key={heading} gap={4}>
