@@ -8,10 +8,10 @@ const test = base.extend({
   sent: async ({ platform, loan }, provide) => {
     const { id, identifier } = loan.people.borrower;
     await platform.store.guarded((work) => work.set('preferences', { id, language: 'en' }));
-    await provide(async () => {
+    await provide(async (about = 'overdue') => {
       await platform.sweep('deliverNotices');
       const mine = platform.inbox.splice(0).filter(({ to }) => to === identifier);
-      return mine.map(({ text }) => text).filter((text) => text.includes('overdue'));
+      return mine.map(({ text }) => text).filter((text) => text.includes(about));
     });
   },
 });
@@ -37,6 +37,16 @@ test('the borrower is messaged on days 1, 3, 7, 30, 60 and 83, and on no others'
   expect(messages[0][1]).toContain(`by 1 day, with ${formatRubles(FIRST + 4_39, 'en')} to pay today`);
   expect(messages[5][1]).toContain('in default on 30.06.2027');
   expect(platform.today).toBe('2027-06-30');
+});
+
+test('the next installment’s reminder does not read as more time for the late one', async ({
+  platform,
+  sent,
+}) => {
+  await passTo(platform, '2027-03-30');
+  expect(await sent('must reach us')).toEqual(saying('by 01.04.2027. Payment details'));
+  await passTo(platform, '2027-04-29');
+  expect(await sent('must reach us')).toEqual(saying('on top of the arrears, which are due now'));
 });
 
 test('missed days make one message, with that day’s figures', async ({ platform, sent }) => {

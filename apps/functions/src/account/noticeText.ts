@@ -65,14 +65,14 @@ export function noticeText(notice: SentNotice): Localised {
       };
     case 'installment-due':
       return {
-        ru: `платёж по займу ${formatRubles(notice.amount, 'ru')} должен поступить не позднее ${dottedDate(notice.dueDate)}. Реквизиты — в приложении.`,
-        en: `a loan installment of ${formatRubles(notice.amount, 'en')} must reach us by ${dottedDate(notice.dueDate)}. Payment details are in the app.`,
+        ru: `платёж по займу ${formatRubles(notice.amount, 'ru')} должен поступить не позднее ${dottedDate(notice.dueDate)}. ${notice.besideArrears ? 'Это помимо просрочки: её нужно погасить сейчас. ' : ''}Реквизиты — в приложении.`,
+        en: `a loan installment of ${formatRubles(notice.amount, 'en')} must reach us by ${dottedDate(notice.dueDate)}. ${notice.besideArrears ? 'It comes on top of the arrears, which are due now. ' : ''}Payment details are in the app.`,
       };
     case 'arrears-reminder': {
       const { days, amount, defaultOn } = notice;
       const deadline = defaultOn && dottedDate(defaultOn);
       return {
-        ru: `платёж по займу просрочен на ${days} дн. На сегодня к оплате ${formatRubles(amount, 'ru')}. ${deadline ? `Без оплаты ${deadline} наступит дефолт, и вернуть нужно будет весь долг. ` : ''}Реквизиты — в приложении.`,
+        ru: `платёж по займу просрочен на ${days} дн. На сегодня к оплате ${formatRubles(amount, 'ru')}. ${deadline ? `Если не погасить просрочку, ${deadline} наступит дефолт, и вернуть нужно будет весь долг. ` : ''}Реквизиты — в приложении.`,
         en: `your loan is overdue by ${days} ${days === 1 ? 'day' : 'days'}, with ${formatRubles(amount, 'en')} to pay today. ${deadline ? `Unless you pay, it will be in default on ${deadline}, and the whole debt will be due. ` : ''}Payment details are in the app.`,
       };
     }

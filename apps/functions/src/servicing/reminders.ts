@@ -22,7 +22,8 @@ async function remind(work: Work, { loanId, dueDate }: StoredInstallment): Promi
   const rows = rowsOf(stateOn(records, work.today), records.calendar);
   const row = rows.find((each) => each.status === 'scheduled' && each.dueDate === dueDate);
   if (!row?.toPay || (await work.get('notifications', noticeId))) return;
-  const due = { dueDate: row.payBy, amount: row.toPay };
+  const besideArrears = rows.some(({ status }) => status === 'late');
+  const due = { dueDate: row.payBy, amount: row.toPay, besideArrears };
   notifyAndSend(work, borrowerId, { kind: 'installment-due', loanId, companyName, ...due }, noticeId);
 }
 

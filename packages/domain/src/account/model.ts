@@ -58,7 +58,7 @@ export type Notice =
       defaultOn: Day | null;
     })
   /** Its `dueDate` is the pay-by day. */
-  | (AboutLoan & { kind: 'installment-due'; dueDate: Day; amount: Kopecks });
+  | (AboutLoan & { kind: 'installment-due'; dueDate: Day; amount: Kopecks; besideArrears?: boolean });
 
 export interface UserNotification {
   id: string;
