@@ -4,7 +4,7 @@ import type { Connection } from '@lepta/functions';
 import { bankDetails } from '../../dev/driver/fictional';
 import { switchOnAutoInvest } from '../../dev/driver/investing';
 import { saveAccount } from '../../dev/driver/money';
-import { addBorrower, addInvestor, addStaff, setUpOperator } from '../../dev/driver/people';
+import { addBorrower, addInvestor, addStaff, asProprietor, setUpOperator } from '../../dev/driver/people';
 import { Bank } from './bank';
 import type { Coverage } from './coverage';
 import { Insider } from './insider';
@@ -49,7 +49,7 @@ async function open(world: World) {
 
   for (let index = 0; index < FIRST_INVESTORS; index++) {
     // Each borrower's representative also invests.
-    const borrower = index < 6 && (await addBorrower(platform, admin));
+    const borrower = index < 6 && (await addBorrower(platform, admin, index % 3 ? {} : asProprietor()));
     const investor = await addInvestor(
       platform,
       admin,

@@ -79,21 +79,29 @@ async function review(world: World) {
     });
   }
   if (dice.chance(0.8))
-    await world.act(borrowerOf(world, loan), 'acceptTerms', { loanId, account: bankDetails('company') });
+    await world.act(borrowerOf(world, loan), 'acceptTerms', {
+      loanId,
+      account: bankDetails(borrowerOf(world, loan).kind),
+    });
   return world.call(staff.credit, 'publishLoan', {
     loanId,
     lastDay: dice.chance(0.2) ? addDays(world.today, dice.between(-1, 30)) : null,
   });
 }
 
-/** Adds a statement, which may overlap others or be too old, or removes one. */
-async function showStatements(world: World) {
+function removeStatement(world: World) {
+  const { dice, mirror } = world;
+  const { id, files = [] } = world.some('borrowerStatements', (each) => each.files.length) ?? {};
+  const file = dice.pick(files);
+  return file && world.call(mirror.get('users', id), 'removeBorrowerStatement', { fileId: file.id });
+}
+
+/** Adds a statement, which may overlap others or be too old. */
+async function addStatement(world: World) {
   const { dice, mirror, today } = world;
-  const company = world.some('companies', () => true);
+  const borrower = world.client('borrower');
+  const company = borrower && mirror.get('companies', borrower.id);
   if (!company) return;
-  const borrower = mirror.get('users', company.id);
-  const file = dice.pick(mirror.get('borrowerStatements', company.id)?.files ?? []);
-  if (file && dice.chance(0.5)) return world.call(borrower, 'removeBorrowerStatement', { fileId: file.id });
   const to = addDays(today, -dice.between(0, 420));
   const bytes = businessStatement(
     { ...company, salesAMonth: 3 },
@@ -122,7 +130,7 @@ async function payOut(world: World) {
   if (world.mirror.get('loanFiles', loanId)?.payoutFailure)
     await world.act(borrowerOf(world, loan), 'changePayoutAccount', {
       loanId,
-      account: bankDetails('company'),
+      account: bankDetails(borrowerOf(world, loan).kind),
     });
   if (loan.status === 'repaid') return world.call(staff.treasury, 'returnExcess', { loanId });
   return world.call(staff.credit, dice.chance(0.1) ? 'cancelFundedLoan' : 'orderLoanPayout', {
@@ -162,7 +170,8 @@ export const lendingMoves: Moves = {
   review: [10, review],
   chase: [2, chase],
   applyAgain: [0.2, apply],
-  showStatements: [0.6, showStatements],
+  addStatement: [1, addStatement],
+  removeStatement: [0.5, removeStatement],
   stopRaising: [0.25, stopRaising],
   payOut: [8, payOut],
   collect: [1.5, collect],

@@ -1,6 +1,6 @@
 import { addDays, awaitsApproval, LEGAL_VERSIONS, STAFF_ROLES, yearOf } from '@lepta/domain';
 import { bankDetails, fictionalPhone } from '../../../dev/driver/fictional';
-import { kycAnswers } from '../../../dev/driver/people';
+import { asProprietor, kycAnswers } from '../../../dev/driver/people';
 import type { Moves, World } from '../world';
 
 const cause = 'По итогам проверки';
@@ -22,7 +22,7 @@ async function onboard(world: World) {
       userId: user.id,
       cause,
     });
-  const options = dice.pick([{}, {}, { company: {} }, { inn: world.some('profiles').inn }]);
+  const options = dice.pick([{}, {}, { company: {} }, asProprietor(), { inn: world.some('profiles').inn }]);
   return world.call(user, 'submitKyc', kycAnswers(user.role, options));
 }
 
