@@ -52,7 +52,12 @@ test('a call and its promise are one step, and a broken promise comes back to th
   await expect(rows).toHaveCount(1);
   await desk.getByRole('radio', { name: 'All', exact: true }).click();
   await expect(rows).toHaveCount(2);
+  await press(rows.last(), 'Log a call');
+  await fill(dialog, { 'Pay by': '9.4.2027', 'Private note': 'Says it was sent today' });
   await payDue(platform, admin, otherId);
+  await expect(dialog).toContainText('Meanwhile the arrears were cleared');
+  await expect(dialog.getByLabel('Private note')).toHaveValue('Says it was sent today');
+  await press(dialog, 'Log it');
   await expect(rows).toHaveCount(1);
 
   await rows.getByRole('link', { name: 'Зимина' }).click();

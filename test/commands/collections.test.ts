@@ -28,6 +28,8 @@ const broken = (paid) => ({
 test('a loan comes onto the desk on its first day late', async ({ platform, loan }) => {
   await passTo(platform, '2027-04-01');
   expect(await platform.store.get('collectionCases', loan.id)).toBeNull();
+  const call = platform.call(loan.people.colleague, 'logCall', { loanId: loan.id, outcome: 'reached' });
+  expect(await refusalOf(call)).toEqual({ reason: 'loan-not-in-collection' });
   await platform.passDays(1);
   expect(await platform.store.get('collectionCases', loan.id)).toMatchObject({
     stage: 'late',
@@ -96,7 +98,6 @@ test('a cured loan leaves, and comes back with its history', async ({ platform, 
   await passTo(platform, '2027-04-08');
   const paymentId = await loan.pay(FIRST);
   expect(await late.case()).toMatchObject({ stage: 'closed' });
-  expect(await refusalOf(late.call())).toEqual({ reason: 'loan-not-in-collection' });
   await loan.reverse(paymentId);
   expect(await late.case()).toMatchObject({ stage: 'late', ...broken(0) });
 
@@ -109,6 +110,13 @@ test('a cured loan leaves, and comes back with its history', async ({ platform, 
     promise: { status: 'broken', current: false },
   });
   expect(await late.all('caseEntries')).toHaveLength(1);
+});
+
+test('a call is kept though its loan was repaid while it was being typed', async ({ late, loan }) => {
+  await loan.pay((await loan.state()).payoff);
+  await late.call({ privateNote: 'Платят сегодня', promisedAmount: FIRST, promisedDate: '2027-04-06' });
+  expect(await late.case()).toMatchObject({ stage: 'closed', promise: { status: 'kept' } });
+  expect(await late.all('caseEntries')).toMatchObject([{ privateNote: 'Платят сегодня' }]);
 });
 
 test('a defaulted loan stays until collection ends, and its sum and promise age', async ({

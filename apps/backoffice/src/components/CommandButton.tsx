@@ -43,6 +43,7 @@ interface CommandButtonProps<Name extends StaffCommand, Typed extends FieldValue
   preview?: (typed: NoInfer<DeepPartialSkipArrayKey<Typed>>) => ReactNode;
   confirmTitle?: string;
   onOpen?: () => void;
+  onClose?: () => void;
   children?: (form: NoInfer<UseFormReturn<Typed, unknown, Parsed>>) => ReactNode;
 }
 
@@ -59,6 +60,7 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
   preview,
   confirmTitle = title,
   onOpen,
+  onClose,
   ready = () => true,
   children,
   ...options
@@ -75,7 +77,7 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
     ...options,
     ready: (state) => !outdated && previewState === 'current' && ready(state),
     onDone: (result) => {
-      setOpen(false);
+      hide();
       reset();
       options.onDone?.(result);
     },
@@ -90,6 +92,11 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
     setGroundsSeen(grounds);
     onOpen?.();
     setOpen(true);
+  }
+
+  function hide(): void {
+    setOpen(false);
+    onClose?.();
   }
 
   const previewed = open && preview?.(typed);
@@ -114,7 +121,9 @@ export function CommandButton<Name extends StaffCommand, Typed extends FieldValu
         loading={busy}
         large={Boolean(children && previewed)}
         onConfirm={submit}
-        onClose={() => setOpen(busy)}
+        onClose={() => {
+          if (!busy) hide();
+        }}
       >
         {(outdated || previewState === 'outdated') && !busy && (
           <div ref={reveal}>

@@ -28,7 +28,12 @@ interface PagedTableProps<Name extends CollectionName> extends Omit<TableProps<D
   /** Further columns, which the screen has no room for. */
   csvOnly?: Column<Documents[Name]>[];
   empty?: StateCardProps;
+  /** It keeps a row even if it leaves the list, so that a dialog which the row has opened is not lost. */
+  kept?: Documents[Name] | null;
 }
+
+const including = <Item extends { id: string }>(items: Item[], kept?: Item | null): Item[] =>
+  kept && !items.some(({ id }) => id === kept.id) ? [...items, kept] : items;
 
 /** A live table of a query, a page at a time. */
 export function PagedTable<Name extends CollectionName>({
@@ -38,6 +43,7 @@ export function PagedTable<Name extends CollectionName>({
   csvName,
   csvOnly = [],
   empty,
+  kept,
   ...table
 }: PagedTableProps<Name>): ReactNode {
   const t = useStrings(partStrings);
@@ -56,12 +62,12 @@ export function PagedTable<Name extends CollectionName>({
       {notes}
       <QueryContent query={pages}>
         {(items) =>
-          items.length === 0 ? (
+          items.length === 0 && !kept ? (
             <StateCard
               {...(empty ?? { icon: 'magnify', title: t('nothingFound'), hint: t('nothingFoundHint') })}
             />
           ) : (
-            <Table {...table} items={items} />
+            <Table {...table} items={including(items, kept)} />
           )
         }
       </QueryContent>

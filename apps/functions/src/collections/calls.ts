@@ -33,27 +33,23 @@ function requireNearDates({ today }: Work, call: ParsedOf<'logCall'>): void {
   }
 }
 
-function promiseIn(work: Work, call: ParsedOf<'logCall'>, records: LoanRecords): PromiseToPay | null {
-  const { promisedAmount: amount, promisedDate: by } = call;
-  if (!amount || !by) return null;
+function requireWithinDebt({ amount, by }: PromiseToPay, records: LoanRecords): void {
   const debt = stateOn(records, by).payoff;
   if (amount > debt) refuse({ reason: 'promise-exceeds-debt', debt });
-  return { amount, by, madeAt: work.now };
 }
 
+/** A loan may leave the desk while its call is being typed. The call is still kept. */
 export const logCall: Handler<'logCall'> = async (work, call, caller) => {
-  const { loanId, outcome, privateNote, nextCallDate } = call;
+  const { loanId, outcome, privateNote, nextCallDate, promisedAmount: amount, promisedDate: by } = call;
   requireNearDates(work, call);
   const records = await readLoanRecords(work, loanId);
   const state = presentState(work, records);
-  const {
-    stage,
-    assignee,
-    promise: earlier,
-  } = caseOf(records, state, await work.get('collectionCases', loanId));
-  if (stage === 'closed') refuse({ reason: 'loan-not-in-collection' });
+  const stored = await work.get('collectionCases', loanId);
+  const { stage, assignee, promise: earlier } = caseOf(records, state, stored);
+  if (stage === 'closed' && !stored) refuse({ reason: 'loan-not-in-collection' });
 
-  const promise = promiseIn(work, call, records);
+  const promise = amount && by ? { amount, by, madeAt: work.now } : null;
+  if (promise && stage !== 'closed') requireWithinDebt(promise, records);
   const awaited = promise ?? (earlier?.status === 'open' ? earlier : null);
   const usual = awaited ? addDays(awaited.by, 1) : usualNextCall(outcome, work.today, records.calendar);
   const done = {

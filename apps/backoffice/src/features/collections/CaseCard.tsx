@@ -1,7 +1,7 @@
 import { caseOfLoan, useDocument } from '@lepta/client';
-import { daysOverdue, type IssuedLoan } from '@lepta/domain';
+import { daysOverdue, type CollectionCase, type IssuedLoan } from '@lepta/domain';
 import { Badge, Card, DividedList, LabelValueRow, Row, useFormat, useStrings } from '@lepta/ui';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { listed } from '../../components';
 import { useStaff, useToday } from '../../hooks';
 import { AssignButton, FileButton, PrivateNoteButton } from './caseButtons';
@@ -16,6 +16,7 @@ export function CaseCard({ loan }: { loan: IssuedLoan }): ReactNode {
   const { day, money } = useFormat();
   const isLate = daysOverdue(loan, useToday()) > 0;
   const item = useDocument(useStaff().holds('credit') ? caseOfLoan(loan.id) : null).data;
+  const [calling, setCalling] = useState<CollectionCase | null>(null);
   if (!item) return null;
   const isOpen = item.stage !== 'closed';
   return (
@@ -33,7 +34,7 @@ export function CaseCard({ loan }: { loan: IssuedLoan }): ReactNode {
         </DividedList>
       )}
       <Row wrap>
-        {isOpen && <LogCallButton item={item} />}
+        {(isOpen || calling) && <LogCallButton item={item} onCalling={setCalling} />}
         <PrivateNoteButton item={item} />
         {isOpen && <AssignButton item={item} />}
         {isLate && <FileButton item={item} file="demand" />}

@@ -1,7 +1,7 @@
-import { openCases, readDocuments, useClient } from '@lepta/client';
+import { caseOfLoan, openCases, readDocuments, useClient, useDocument } from '@lepta/client';
 import type { CollectionCase } from '@lepta/domain';
 import { ChoiceChips, Stack, useFormat, useStrings } from '@lepta/ui';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { listed, Page, PagedTable, type Column } from '../../components';
 import { useStaff, useToday, useUrlChoice } from '../../hooks';
 import { contactOf } from './borrowerContact';
@@ -20,7 +20,7 @@ import { collectionsStrings } from './strings';
 
 const VIEWS = ['all', 'mine'] as const;
 
-function useColumns(): Column<CollectionCase>[] {
+function useColumns(onCalling: (item: CollectionCase | null) => void): Column<CollectionCase>[] {
   const t = useStrings(collectionsStrings);
   const { numericDay } = useFormat();
   const { firestore } = useClient();
@@ -66,7 +66,7 @@ function useColumns(): Column<CollectionCase>[] {
       cell: (item) => (
         <Stack gap={8} padding={4}>
           <PhoneLink item={item} />
-          <LogCallButton item={item} />
+          <LogCallButton item={item} onCalling={onCalling} />
         </Stack>
       ),
     },
@@ -78,6 +78,8 @@ export function CollectionsScreen(): ReactNode {
   const today = useToday();
   const { id: staffId } = useStaff();
   const [chosen, setView] = useUrlChoice('view', VIEWS);
+  const [calling, setCalling] = useState<CollectionCase | null>(null);
+  const kept = useDocument(calling && caseOfLoan(calling.id)).data ?? calling;
   const view = chosen ?? 'all';
   const options = VIEWS.map((value) => ({ value, label: t(`view.${value}`) }));
   return (
@@ -86,7 +88,8 @@ export function CollectionsScreen(): ReactNode {
         label={t('cases')}
         list={openCases(view === 'mine' ? staffId : null)}
         filters={<ChoiceChips label={t('whose')} options={options} value={view} onChange={setView} />}
-        columns={useColumns()}
+        columns={useColumns(setCalling)}
+        kept={kept}
         linkTo={({ id }) => ['Loan', { loanId: id }]}
         csvName="collections"
         csvOnly={[{ title: t('daysLate'), value: (item) => daysLate(item, today) }]}

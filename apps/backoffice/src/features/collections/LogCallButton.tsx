@@ -1,5 +1,6 @@
-import { CALL_OUTCOMES } from '@lepta/domain';
+import { CALL_OUTCOMES, type CollectionCase } from '@lepta/domain';
 import {
+  Banner,
   DividedList,
   FormChoice,
   FormMoney,
@@ -50,21 +51,31 @@ function CallFields({ control }: { control: Control<TypedCall, unknown, unknown>
 function CallBrief({ item }: CaseProps): ReactNode {
   const t = useStrings(collectionsStrings);
   const { money } = useFormat();
+  const today = useToday();
   return (
     <>
-      <DividedList>
-        <LabelValueRow label={t('phone')} value={<PhoneLink item={item} />} />
-        <LabelValueRow label={t('call.owedToday')} value={money(item.owed)} />
-        <LabelValueRow label={t('daysLate')} value={daysLate(item, useToday())} />
-        <LabelValueRow label={t('assignee')} value={item.assignee?.name ?? t('nobody')} />
-      </DividedList>
+      {item.stage === 'closed' ? (
+        <Banner tone="info" message={t('call.leftDesk')} />
+      ) : (
+        <DividedList>
+          <LabelValueRow label={t('phone')} value={<PhoneLink item={item} />} />
+          <LabelValueRow label={t('call.owedToday')} value={money(item.owed)} />
+          <LabelValueRow label={t('daysLate')} value={daysLate(item, today)} />
+          <LabelValueRow label={t('assignee')} value={item.assignee?.name ?? t('nobody')} />
+        </DividedList>
+      )}
       <CaseHistory loanId={item.id} />
     </>
   );
 }
 
+interface LogCallButtonProps extends CaseProps {
+  /** Hears of the case while its dialog is open, and of null after that. The button must stay until then. */
+  onCalling: (item: CollectionCase | null) => void;
+}
+
 /** The call, its promise and its note in one dialog, beside all that the caller needs to know. */
-export function LogCallButton({ item }: CaseProps): ReactNode {
+export function LogCallButton({ item, onCalling }: LogCallButtonProps): ReactNode {
   const t = useStrings(collectionsStrings);
   const { typedMoney } = useFormat();
   return (
@@ -86,6 +97,8 @@ export function LogCallButton({ item }: CaseProps): ReactNode {
       input={(call) => ({ loanId: item.id, ...call })}
       preview={() => <CallBrief item={item} />}
       done={t('call.done')}
+      onOpen={() => onCalling(item)}
+      onClose={() => onCalling(null)}
     >
       {({ control }) => <CallFields control={control} />}
     </CommandButton>

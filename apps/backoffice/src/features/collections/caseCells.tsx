@@ -10,7 +10,8 @@ export interface CaseProps {
   item: CollectionCase;
 }
 
-export const daysLate = ({ payBy }: CollectionCase, today: Day): number => daysBetween(payBy ?? today, today);
+export const daysLate = ({ payBy }: CollectionCase, today: Day): number =>
+  Math.max(0, daysBetween(payBy ?? today, today));
 
 export const promiseOutcome = (
   t: Translate<typeof collectionsStrings>,
@@ -42,10 +43,12 @@ export function OwedCell({ item }: CaseProps): ReactNode {
   );
 }
 
-export function NextActionCell({ item: { nextAction, nextActionOn: date, urgent } }: CaseProps): ReactNode {
+export function NextActionCell({ item }: CaseProps): ReactNode {
+  const { stage, nextAction, nextActionOn: date, urgent } = item;
   const t = useStrings(collectionsStrings);
   const { day } = useFormat();
   const today = useToday();
+  if (stage === 'closed') return '—';
   const when = date === today ? t('today') : date < today ? t('since', { date }) : day(date);
   return (
     <CaptionedCell caption={when}>

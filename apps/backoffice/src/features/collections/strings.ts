@@ -52,6 +52,8 @@ export const collectionsStrings = defineStrings('desk.collections', {
       nextHint: 'Если не указать, дата будет назначена автоматически',
       datePattern: 'ДД.ММ.ГГГГ',
       owedToday: 'К оплате сегодня',
+      leftDesk:
+        'Пока вы записывали, просрочку закрыли или взыскание прекратили. Звонок сохранится в истории займа.',
     },
     note: {
       label: 'Служебная заметка',
@@ -136,6 +138,8 @@ export const collectionsStrings = defineStrings('desk.collections', {
       nextHint: 'Leave it blank, and a day is set for you',
       datePattern: 'DD.MM.YYYY',
       owedToday: 'To pay today',
+      leftDesk:
+        'Meanwhile the arrears were cleared, or collection ended. The call will still go into the loan’s history.',
     },
     note: {
       label: 'Private note',

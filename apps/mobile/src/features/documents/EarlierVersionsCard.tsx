@@ -17,10 +17,7 @@ export function EarlierVersionsCard({ text }: { text: LegalText }): ReactNode {
   if (!latest) return null;
   const binds = outdatedTexts(acceptedVersions).includes(text);
   return (
-    <Card
-      title={t('legal.earlier')}
-      subtitle={binds ? t('legal.binds', { version: latest }) : undefined}
-    >
+    <Card title={t('legal.earlier')} subtitle={binds ? t('legal.binds', { version: latest }) : undefined}>
       {versions.map((version) => (
         <SavePdfButton
           key={version}
