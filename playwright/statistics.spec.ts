@@ -55,7 +55,7 @@ test('no default rate stands without its overdue share and warning, on any scree
     'Defaulted20%1 of 3 loans',
     'Overdue20%1 of 3 loans',
     'Recovered after default0%across 1 loan',
-    'Left after losses−100%across 1 loan',
+    'Left after losses−100%across 1 loan at 24%',
   ]);
   await expect(record).toContainText('These loans are still young');
 

@@ -48,6 +48,7 @@ function factsOf({ records: { loan }, state }: Revision) {
     part: { active: onSchedule, default: 'defaulted' }[status] ?? status,
     left,
     kopeckYears,
+    promised: (kopeckYears * loan.rate) / 100,
     atDefault: defaulted ? loan.amount - paid('principal', ({ date }) => date < defaulted.date) : 0,
     net: paid('interest') - left * (status === 'default' ? 1 : daysLate > 30 ? 0.5 : 0),
     reached: (months: number) => by(today, months) <= 0,
@@ -92,6 +93,7 @@ function expectFiguresOf(loans: Revision[], { cohorts, history }: PlatformStats)
       young: (total(rated, 'left') - total(lost, 'left')) / issued > 0.2,
       recovered: near(1 - total(lost, 'left') / total(rated, 'atDefault')),
       afterLosses: near(total(seasoned, 'net') / total(seasoned, 'kopeckYears')),
+      beforeLosses: near(total(seasoned, 'promised') / total(seasoned, 'kopeckYears')),
     });
     expect(history.byRating[macro]).toMatchObject({
       loansCount: rated.length,

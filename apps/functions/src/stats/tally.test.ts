@@ -45,6 +45,15 @@ test('a loan paid on time leaves exactly its rate, but not before it is a year o
   expect(figuresOn('2027-07-15', paidOff).afterLosses).toBeCloseTo(24, 5);
 });
 
+test('what was left stands beside the rate of its own loans, since rates may have fallen', () => {
+  const cheap = issuedLoan({ issuedAt: '2028-01-10', amount: rubles(1_000_000), rate: 16 });
+  expect(figuresOn('2028-01-15', paidThrough(bullet('2027-01-15', 24), '2028-01-15'), cheap)).toMatchObject({
+    rate: 20,
+    beforeLosses: expect.closeTo(24, 5),
+    afterLosses: expect.closeTo(24, 5),
+  });
+});
+
 test('half of a loan is lost once it is over 30 days late, and a total loss is −100%', () => {
   const stopped = paidThrough(bullet('2027-01-15', 24), '2028-01-15');
   const lossesOn = (day: string) => historyOn(day, stopped).byRating.B!.seasoned.losses;

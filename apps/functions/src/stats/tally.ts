@@ -70,6 +70,7 @@ const partIf = (counts: boolean, principal: Kopecks): LoansPart =>
 export function historyOf(loan: IssuedLoan, outcome: Outcome, today: Day): LendingHistory {
   const { amount: issued, issuedAt, status, principalOutstanding } = loan;
   const { interest, kopeckYears, recovered } = outcome;
+  const promised = percentOf(kopeckYears, loan.rate);
   const defaultedBy = (day: Day): LoansPart => {
     const { defaultedAt } = loan.servicing;
     return partIf(defaultedAt !== null && defaultedAt <= day, principalOutstanding + recovered);
@@ -90,8 +91,8 @@ export function historyOf(loan: IssuedLoan, outcome: Outcome, today: Day): Lendi
         defaulted: defaultedBy(today),
         recovered,
         seasoned: isSeasoned(loan, today)
-          ? { loansCount: 1, interest, losses: lossOn(loan, today), kopeckYears }
-          : { loansCount: 0, interest: 0, losses: 0, kopeckYears: 0 },
+          ? { loansCount: 1, interest, promised, losses: lossOn(loan, today), kopeckYears }
+          : { loansCount: 0, interest: 0, promised: 0, losses: 0, kopeckYears: 0 },
       },
     },
   };

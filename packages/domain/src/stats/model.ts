@@ -55,6 +55,8 @@ export interface RatingRecord {
   seasoned: {
     loansCount: number;
     interest: Kopecks;
+    /** The interest that their rates give on `kopeckYears`. */
+    promised: Kopecks;
     losses: Kopecks;
     /** Principal × the years for which it was lent. */
     kopeckYears: number;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sum } from '../money';
 import { COHORT_PARTS, type Cohort } from './model';
-import { cohortFigures, cohortShares, openingAge, openingYear } from './risk';
+import { agesReached, cohortFigures, cohortShares, openingAge, openingYear } from './risk';
 
 /** Repaid, current, restructured, overdue, defaulted. */
 const cohort = (...sums: number[]) =>
@@ -27,13 +27,15 @@ test('opens on the latest cohort that is not young, or else the oldest', () => {
   expect(openingYear({ cohorts: {} })).toBeUndefined();
 });
 
-test('cohorts are first compared at an age that half of the latest has reached', () => {
+test('cohorts are charted, and first compared, at ages that half of their loans have reached', () => {
   const reached = (...counts: number[]) =>
     Object.fromEntries(counts.map((loansCount, at) => [3 * (at + 1), { loansCount }]));
   const cohorts = { 2025: mature, 2026: young, 2027: young };
   expect(
     openingAge(cohorts, { 2025: reached(5, 5, 5, 5), 2026: reached(5, 4, 3, 1), 2027: reached(5) }),
   ).toBe(9);
+  expect(agesReached(young, reached(5, 4, 3, 1))).toEqual([3, 6, 9]);
+  expect(agesReached(young, reached(2, 1))).toEqual([]);
 });
 
 test('a cohort saved by an earlier release claims neither maturity nor an overdue share', () => {

@@ -35,21 +35,23 @@ export function openingYear({ cohorts }: Pick<PlatformStats, 'cohorts'>): string
   return (years.findLast(([, cohort]) => cohortFigures(cohort).young === false) ?? years[0])?.[0];
 }
 
+/** The ages that half of a cohort's loans have reached. Past them, a few early loans would speak for all. */
+export const agesReached = (
+  { loansCount }: Pick<Cohort, 'loansCount'>,
+  points: LendingHistory['byAge'][string] = {},
+): number[] => COMPARED_AGES.filter((age) => 2 * (points[age]?.loansCount ?? 0) >= loansCount);
+
 /** Hardly a loan can default sooner. */
 const FIRST_TELLING_AGE = 6;
 
-/** The greatest telling age that most of the latest cohort has reached: a few early loans could flatter it. */
+/** The greatest telling age that most of the latest cohort has reached. */
 export const openingAge = (
   cohorts: PlatformStats['cohorts'],
   byAge: LendingHistory['byAge'],
 ): number | undefined =>
   Object.entries(cohorts)
-    .flatMap(([year, { loansCount }]) =>
-      COMPARED_AGES.filter(
-        (age) => age >= FIRST_TELLING_AGE && 2 * (byAge[year]?.[age]?.loansCount ?? 0) >= loansCount,
-      ),
-    )
-    .at(-1);
+    .flatMap(([year, cohort]) => agesReached(cohort, byAge[year]))
+    .findLast((age) => age >= FIRST_TELLING_AGE);
 
 /** Percentages to one decimal that add up to 100. Overdue and defaulted, which also stand alone, give way last. */
 export function cohortShares(parts: NonNullable<Cohort['parts']>): Record<CohortPart, number> {
@@ -72,11 +74,13 @@ export interface RatingFigures extends DefaultFigures {
   recovered: number | null;
   /** A year, and not compounded, so loans that were paid on time leave exactly their rate. */
   afterLosses: number | null;
+  /** The rate of the loans behind `afterLosses`. They are the older ones, so it differs from `rate`. */
+  beforeLosses: number | null;
 }
 
 export function ratingFigures(record: RatingRecord): RatingFigures {
   const { issued, defaulted, overdue } = record;
-  const { interest, losses, kopeckYears } = record.seasoned;
+  const { interest, promised, losses, kopeckYears } = record.seasoned;
   return {
     rate: (100 * record.yearlyInterest) / issued,
     defaulted: (100 * defaulted.principal) / issued,
@@ -84,5 +88,6 @@ export function ratingFigures(record: RatingRecord): RatingFigures {
     young: isYoung(record.open, issued),
     recovered: defaulted.principal > 0 ? (100 * record.recovered) / defaulted.principal : null,
     afterLosses: kopeckYears > 0 ? Math.max(-100, (100 * (interest - losses)) / kopeckYears) : null,
+    beforeLosses: kopeckYears > 0 ? (100 * promised) / kopeckYears : null,
   };
 }

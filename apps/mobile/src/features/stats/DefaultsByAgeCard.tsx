@@ -1,4 +1,5 @@
 import {
+  agesReached,
   cohortFigures,
   COMPARED_AGES,
   openingAge,
@@ -39,8 +40,9 @@ export function DefaultsByAgeCard({
     year,
     ...cohortFigures(cohort),
     points: byAge[year] ?? {},
+    reach: agesReached(cohort, byAge[year]).length,
   }));
-  const started = years.filter(({ points }) => Object.keys(points).length > 0);
+  const charted = years.filter(({ reach }) => reach > 0).slice(-COLORS.length);
   const ages = COMPARED_AGES.filter((age) => years.some(({ points }) => points[age]));
   const age = picked ?? openingAge(cohorts, byAge) ?? ages[0];
   if (!age)
@@ -50,17 +52,19 @@ export function DefaultsByAgeCard({
 
   return (
     <Card testID="defaults-by-age" title={t('byAge.title')} subtitle={t('byAge.subtitle')}>
-      <LineChart
-        label={t('byAge.chart')}
-        steps={ages}
-        unit={t('byAge.unit')}
-        lines={started.slice(-COLORS.length).map(({ year, points }, index) => ({
-          label: year,
-          color: COLORS[index] ?? 'faint',
-          values: Object.values(points).map(rateOf),
-        }))}
-        formatValue={shareText}
-      />
+      {charted.length > 0 && (
+        <LineChart
+          label={t('byAge.chart')}
+          steps={ages.slice(0, Math.max(...charted.map(({ reach }) => reach)))}
+          unit={t('byAge.unit')}
+          lines={charted.map(({ year, points, reach }, index) => ({
+            label: year,
+            color: COLORS[index] ?? 'faint',
+            values: Object.values(points).slice(0, reach).map(rateOf),
+          }))}
+          formatValue={shareText}
+        />
+      )}
       <Text variant="label">{t('byAge.after', { count: age })}</Text>
       <ChoiceChips
         label={t('byAge.unit')}

@@ -12,13 +12,19 @@ export function RatingRecordRows({ record }: { record: RatingRecord | undefined 
   const t = useStrings(recordStrings);
   const shareText = useShareText();
   const figures = record && ratingFigures(record);
-  const over = (count: number, none: string): string => (count > 0 ? t('over', { count }) : none);
   const captions = record && {
     rate: t('over', { count: record.loansCount }),
     defaulted: t('outOf', { part: record.defaulted.loansCount, count: record.loansCount }),
     overdue: t('outOf', { part: record.overdue.loansCount, count: record.loansCount }),
-    recovered: over(record.defaulted.loansCount, t('rating.noDefaults')),
-    afterLosses: over(record.seasoned.loansCount, t('rating.tooEarly')),
+    recovered: record.defaulted.loansCount
+      ? t('over', { count: record.defaulted.loansCount })
+      : t('rating.noDefaults'),
+    afterLosses: figures?.beforeLosses
+      ? t('rating.lentAt', {
+          loans: t('over', { count: record.seasoned.loansCount }),
+          rate: shareText(figures.beforeLosses),
+        })
+      : t('rating.tooEarly'),
   };
   return (
     <>

@@ -10,7 +10,7 @@ export function RatingsCard({ byRating }: Pick<LendingHistory, 'byRating'>): Rea
   const [picked, pick] = useState<MacroRating>();
   const loansOf = (each: MacroRating): number => byRating[each]?.loansCount ?? 0;
   const rating =
-    picked ?? MACRO_RATINGS.reduce((most, each) => (loansOf(each) > loansOf(most) ? each : most));
+    picked ?? MACRO_RATINGS.reduce((most, each) => (loansOf(each) >= loansOf(most) ? each : most));
   return (
     <Card testID="ratings-record" title={t('rating.title')} subtitle={t('rating.subtitle')}>
       <SegmentedControl

@@ -16,7 +16,7 @@ export const recordStrings = defineStrings('statsRecord', {
       title: 'Подробности ещё считаются',
       hint: 'Дефолты по возрасту займов и итоги по рейтингам появятся после обновления.',
     },
-    readAt: 'Дефолты по возрасту и итоги по рейтингам — по данным на {{at, dateTime}} МСК.',
+    readAt: 'Дефолты по возрасту и итоги по рейтингам — по данным на {{at, dateTime}} мск.',
     shares: {
       title: 'Что стало с займами',
       subtitle: 'Доли от суммы, выданной за год',
@@ -42,12 +42,13 @@ export const recordStrings = defineStrings('statsRecord', {
       picker: 'Макрорейтинг',
       noDefaults: 'дефолтов не было',
       tooEarly: 'судить ещё рано',
+      lentAt: '{{loans}} под\u00a0{{rate}}',
       none: 'Займов с таким рейтингом ещё не выдавали.',
       afterLosses:
         'После потерь — это проценты минус потери, в годовых до налога. Считаем только займы старше года или с истёкшим сроком.',
       young: 'Эти займы ещё молодые: доля дефолтов может вырасти.',
     },
-    similar: { title: 'Итоги рейтинга {{rating}}', subtitle: 'Все займы {{grades}} на Лепте' },
+    similar: { title: 'Итоги рейтинга {{rating}}', subtitle: 'Все займы {{grades}} в Лепте' },
     figure: {
       rate: 'Средняя ставка',
       defaulted: 'Ушло в дефолт',
@@ -59,7 +60,7 @@ export const recordStrings = defineStrings('statsRecord', {
       restructured:
         'Остаток долга по реструктурированным займам, которые сейчас платят в срок. Если такой заём просрочен или в дефолте, он учтён там.',
       byAge:
-        'Так годы можно сравнить на равных. Для каждого возраста берём только займы, которые его достигли, поэтому линия может и снижаться. Дефолт учтён, даже если долг потом вернули.',
+        'Так годы можно сравнить на равных. Для каждого возраста берём только займы, которые его достигли, поэтому линия может и снижаться. Она идёт до возраста, которого достигла половина займов года. Дефолт учтён, даже если долг потом вернули.',
       defaulted:
         'Остаток основного долга на день дефолта, как доля всего выданного. Взыскание её не уменьшает.',
       recovered: 'Какую часть основного долга, ушедшего в дефолт, уже удалось вернуть.',
@@ -103,6 +104,7 @@ export const recordStrings = defineStrings('statsRecord', {
       picker: 'Macro rating',
       noDefaults: 'no defaults so far',
       tooEarly: 'too early to tell',
+      lentAt: '{{loans}} at\u00a0{{rate}}',
       none: 'No loan with this rating has been issued yet.',
       afterLosses:
         'Left after losses is interest less losses, a year, before tax. Only loans that are a year old or past their term count.',
@@ -120,7 +122,7 @@ export const recordStrings = defineStrings('statsRecord', {
       restructured:
         'The principal left on restructured loans that now pay on time. One that is overdue or in default counts there instead.',
       byAge:
-        'This compares years on equal terms. Each age takes only the loans that have reached it, so a line can also fall. A default counts even if the debt was later recovered.',
+        'This compares years on equal terms. Each age takes only the loans that have reached it, so a line can also fall. It runs to the age that half of the year’s loans have reached. A default counts even if the debt was later recovered.',
       defaulted:
         'The principal left on the day of default, as a share of all that was lent. A recovery does not lower it.',
       recovered: 'The part of the defaulted principal that has come back so far.',
