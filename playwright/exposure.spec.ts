@@ -5,6 +5,7 @@ import { addBorrower } from '../dev/driver/people';
 import { arrangeInvesting } from '../test/support/investing';
 import { arrangeLoan } from '../test/support/loans';
 import { arrangeIssuedLoan, positionIdOf } from '../test/support/servicing';
+import { LISTENS } from './support/devices';
 import { expect, test } from './support/test';
 
 test('an investor sees an exposure, caps it, and blocks and unblocks its borrower', async ({
@@ -42,6 +43,16 @@ test('an investor sees an exposure, caps it, and blocks and unblocks its borrowe
   await page.goto('/portfolio');
   const largest = page.getByTestId('largest-exposures').getByRole('button');
   await expect(largest).toHaveText([/Северная мельница.*75%.*3\s000/, /25%.*1\s000/]);
+  await test.step('they keep their names after a restart with no connection', async () => {
+    await page.waitForFunction(() =>
+      /"positions".*"businessId","=="/.test(Object.values(localStorage).join()),
+    );
+    await page.route(LISTENS, () => {});
+    await page.reload();
+    await expect(largest.first()).toContainText('Северная мельница');
+    await page.unroute(LISTENS);
+    await page.reload();
+  });
   await largest.first().click();
   await expect(page.getByTestId('exposure')).toContainText(/2\s500\s₽Reserved500\s₽Total3\s000\s₽/);
   await page.getByRole('switch', { name: 'Block this borrower' }).click();

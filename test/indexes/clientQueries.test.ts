@@ -34,6 +34,7 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   autoPurchasesOf: ['owner', ['owner']],
   allPositionsOf: ['owner', ['owner']],
   positionsIn: ['owner', ['owner'], ['active']],
+  holdingWith: ['owner', ['positions', 'reservations'], ['owner'], ['one']],
   positionsInLoan: ['owner', ['owner'], ['one']],
   positionsMatching: ['owner', ['owner'], ['хлеб', 'тёплый хлеб 24']],
   unlistedPositionsOf: ['owner', ['owner']],

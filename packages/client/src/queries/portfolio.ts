@@ -36,6 +36,20 @@ export const positionsInLoan = (userId: string, loanId: string): ListSpec<'posit
   ],
 });
 
+/** Any one of an investor's positions or reservations with a borrower. */
+export const holdingWith = (
+  collection: 'positions' | 'reservations',
+  userId: string,
+  businessId: string,
+): ListSpec<typeof collection> => ({
+  collection,
+  where: [
+    ['investorId', '==', userId],
+    ['businessId', '==', businessId],
+  ],
+  limit: 1,
+});
+
 export const heldReservationsOf = (userId: string): ListSpec<'reservations'> => ({
   collection: 'reservations',
   where: [

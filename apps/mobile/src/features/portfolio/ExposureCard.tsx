@@ -11,6 +11,7 @@ import {
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
+import { useShareText } from '@/features/stats/useShareText';
 import { exposureStrings } from './exposureStrings';
 import { usePortfolio } from './usePortfolio';
 
@@ -34,8 +35,9 @@ function BlockSwitch({ businessId, blocked }: { businessId: string; blocked: boo
 function Figures({ exposure, blocked }: { exposure: Exposure; blocked: boolean }): ReactNode {
   const t = useStrings(exposureStrings);
   const { money } = useFormat();
+  const shareText = useShareText();
   const { businessId, principal, reserved, total, share } = exposure;
-  const subtitle = total > 0 ? t('share', { share }) : t('none');
+  const subtitle = total > 0 ? t('share', { share: shareText(share) }) : t('none');
   return (
     <Card testID="exposure" gap={4} title={t('title')} subtitle={subtitle}>
       <DividedList>

@@ -4,14 +4,14 @@ export const exposureStrings = defineStrings('exposure', {
   ru: {
     title: 'Ваши вложения',
     none: 'Сейчас у этого заёмщика нет ваших денег',
-    share: '{{share, percent}} всех вложений',
+    share: '{{share}} всех вложений',
     principal: 'Остаток долга',
     reserved: 'В резерве',
     total: 'Всего',
     borrower: 'Заёмщик',
     largest: { title: 'Крупнейшие заёмщики', subtitle: 'Остаток долга, включая дефолты, и резервы' },
     block: {
-      label: 'В стоп-листе',
+      label: 'Добавить в стоп-лист',
       off: 'Включите, чтобы автоинвест пропускал займы этого заёмщика',
       on: 'Автоинвест пропускает его займы. Ваши позиции и резервы остаются',
       reminder: 'Этот заёмщик в вашем стоп-листе. Вложить вручную всё равно можно.',
@@ -31,7 +31,7 @@ export const exposureStrings = defineStrings('exposure', {
   en: {
     title: 'Your exposure',
     none: 'This borrower has none of your money now',
-    share: '{{share, percent}} of all holdings',
+    share: '{{share}} of all holdings',
     principal: 'Principal owed to you',
     reserved: 'Reserved',
     total: 'Total',

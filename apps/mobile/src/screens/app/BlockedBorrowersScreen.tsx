@@ -1,11 +1,10 @@
-import { useCommand } from '@lepta/client';
-import { MAX_BLOCKED_BORROWERS } from '@lepta/domain';
+import { businessById, useCommand, useDocument } from '@lepta/client';
+import { MAX_BLOCKED_BORROWERS, shortCompanyName } from '@lepta/domain';
 import { FailureBanner, IconButton, ListRow, Row, Stack, Text, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ListScreen } from '@/components';
 import { exposureStrings } from '@/features/portfolio/exposureStrings';
-import { useBusinessName } from '@/features/portfolio/useBusinessName';
 import { useBuyer } from '@/hooks';
 
 const ONE_PAGE = { hasNextPage: false, isFetchingNextPage: false, fetchNextPage: (): null => null };
@@ -13,7 +12,8 @@ const ONE_PAGE = { hasNextPage: false, isFetchingNextPage: false, fetchNextPage:
 function BlockedRow({ businessId, onUnblock }: { businessId: string; onUnblock: () => void }): ReactNode {
   const t = useStrings(exposureStrings);
   const { navigate } = useNavigation();
-  const name = useBusinessName(businessId);
+  const business = useDocument(businessById(businessId)).data;
+  const name = business ? shortCompanyName(business.name) : t('borrower');
   return (
     <Row>
       <Stack flex>
