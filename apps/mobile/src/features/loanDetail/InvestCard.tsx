@@ -79,7 +79,7 @@ export function InvestCard({ prospect, buyer, form, now }: InvestCardProps): Rea
   const remaining = remainingYearlyLimit(buyer, today);
   return (
     <Card gap={8} title={t(prospect.reservation?.status === 'held' ? 'invest.topUp' : 'invest.title')}>
-      <BlockReminder businessId={prospect.loan.businessId} />
+      {!form.obstacle && <BlockReminder businessId={prospect.loan.businessId} />}
       {form.obstacle ? (
         <Banner message={failureText(form.obstacle)} />
       ) : (
