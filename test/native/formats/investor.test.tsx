@@ -25,6 +25,11 @@ test('format 1: an investor keeps the balance, positions, language, unsettled re
   await openLink(`positions/${people.investor.id}_${loans.recovering}`);
   expect(await screen.findByText('Иск к поручителю принят судом.')).toBeOnTheScreen();
 
+  await openLink('loans');
+  expect(await screen.findByTestId('loan-card')).toBeOnTheScreen();
+  await openLink('market');
+  expect((await screen.findAllByTestId('offer-card'))[0]).toBeOnTheScreen();
+
   await openLink('history');
   expect(await screen.findByText(/1\s500/)).toBeOnTheScreen();
 

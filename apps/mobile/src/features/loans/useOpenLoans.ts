@@ -17,14 +17,15 @@ interface Wanted {
 }
 
 /**
- * The loans that are raising money, a page at a time. A search reads them all and matches here, since a loan holds
- * no word of a sole proprietor's name.
+ * The loans that are raising money, a page at a time. A search reads them all, unless the pages have, and matches
+ * here, since a loan holds no word of a sole proprietor's name.
  */
 export function useOpenLoans({ filter, sort, keywords }: Wanted, now: Instant): ListSource<PublishedLoan> {
   const searching = keywords.length > 0;
-  const pages = usePagedList(searching ? null : openLoans(filter, sort));
-  const all = useList(searching ? openLoans(filter, sort) : null);
-  const read = searching ? all : pages;
+  const pages = usePagedList(openLoans(filter, sort));
+  const needsAll = searching && pages.hasNextPage;
+  const all = useList(needsAll ? openLoans(filter, sort) : null);
+  const read = needsAll ? { ...all, hasNextPage: false } : pages;
   const data = read.data
     ?.filter(isPublished)
     .filter((loan) => isRaising(loan, now))
