@@ -1,7 +1,7 @@
 import { monthsAskedFor, rubles } from '@lepta/domain';
 import { accountOf, addStatement } from '../dev/driver/businessStatement';
 import { companyInn, personInn } from '../dev/driver/fictional';
-import { applyForLoan } from '../dev/driver/loans';
+import { acceptTerms, applyForLoan } from '../dev/driver/loans';
 import { addBorrower, addStaff, type Client } from '../dev/driver/people';
 import { writeStatement } from '../dev/driver/statements';
 import { arrangeIssuedLoan, passTo } from '../test/support/servicing';
@@ -56,7 +56,11 @@ test('cover follows the typed terms, and the questions and memo outlast the deci
   // 100,000 over 94,559.60 and 47,279.80.
   await expect(cover).toContainText(/0\.7\D+Under 1\.25.*100\s000.*94\s559\.60.*47\s279\.80/);
   await fill(desk, { 'Loan amount': '500 000', 'Term, months': '24' });
-  await expect(cover).toContainText(/1\.35Net inflow/);
+  await expect(cover).toContainText(/1\.35Net inflow.*11 of 12/);
+  const understated = desk.getByText(/owes 500\s000\s₽ on Lepta alone/);
+  await expect(understated).toBeVisible();
+  await fill(desk, { 'Current debt': '500 000' });
+  await expect(understated).toBeHidden();
 
   await carryOut(desk, 'Ask a question', { Question: 'Where is March?' }, 'Send');
   await expect(queued).toContainText('Awaiting an answer');
@@ -81,6 +85,12 @@ test('cover follows the typed terms, and the questions and memo outlast the deci
     termMonths: 24,
     financials: { annualRevenue: rubles(20_000_000), annualProfit: rubles(-150_000), yearsInBusiness: 4 },
   });
+
+  await acceptTerms(platform, borrower, loanId);
+  await platform.call(colleague, 'askBorrower', { loanId, question: 'Who owns the customer?' });
+  await press(desk, 'Publish');
+  await expect(desk.getByRole('dialog')).toContainText('A question still awaits its answer');
+  await press(desk.getByRole('dialog'), 'Cancel');
 
   await carryOut(desk, 'Reject', { Reason: 'One customer' });
   await desk.goto(`/loans/${loanId}`);

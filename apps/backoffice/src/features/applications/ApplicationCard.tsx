@@ -1,5 +1,15 @@
-import { blankAsNull, dateInput, isRated, LOAN_LIMITS, NBSP, type Loan, type LoanFile } from '@lepta/domain';
 import {
+  blankAsNull,
+  dateInput,
+  isRated,
+  LOAN_LIMITS,
+  NBSP,
+  openQuestions,
+  type Loan,
+  type LoanFile,
+} from '@lepta/domain';
+import {
+  Banner,
   Card,
   commonStrings,
   DividedList,
@@ -18,7 +28,12 @@ import { termsSeen } from './termsSeen';
 
 const deadlineForm = z.object({ lastDay: blankAsNull(dateInput) });
 
-function DecisionButtons({ loan }: { loan: Loan }): ReactNode {
+interface ApplicationProps {
+  loan: Loan;
+  file: LoanFile;
+}
+
+function DecisionButtons({ loan, file }: ApplicationProps): ReactNode {
   const t = useStrings(applicationsStrings);
   const { id: loanId, companyName } = loan;
   return (
@@ -37,13 +52,16 @@ function DecisionButtons({ loan }: { loan: Loan }): ReactNode {
           done={t('published')}
         >
           {({ control }) => (
-            <FormText
-              control={control}
-              name="lastDay"
-              label={t('lastDay')}
-              hint={t('lastDayHint', LOAN_LIMITS.fundraisingDays)}
-              autoFocus
-            />
+            <>
+              {openQuestions(loan, file).length > 0 && <Banner tone="warning" message={t('stillAsked')} />}
+              <FormText
+                control={control}
+                name="lastDay"
+                label={t('lastDay')}
+                hint={t('lastDayHint', LOAN_LIMITS.fundraisingDays)}
+                autoFocus
+              />
+            </>
           )}
         </CommandButton>
       )}
@@ -62,7 +80,8 @@ function DecisionButtons({ loan }: { loan: Loan }): ReactNode {
 }
 
 /** What was asked for, and the decision on it. */
-export function ApplicationCard({ loan, file: { asked } }: { loan: Loan; file: LoanFile }): ReactNode {
+export function ApplicationCard({ loan, file }: ApplicationProps): ReactNode {
+  const { asked } = file;
   const t = useStrings(applicationsStrings);
   const field = useStrings(loanFieldStrings);
   const common = useStrings(commonStrings);
@@ -73,7 +92,7 @@ export function ApplicationCard({ loan, file: { asked } }: { loan: Loan; file: L
     <Card
       title={sizeOf(asked)}
       subtitle={`${field('appliedAt')} ${format.dateTime(loan.createdAt)}`}
-      action={<DecisionButtons loan={loan} />}
+      action={<DecisionButtons loan={loan} file={file} />}
     >
       <DividedList>
         <LabelValueRow label={field('purpose')} value={loan.purpose} />

@@ -32,6 +32,7 @@ import { loanFieldStrings } from '../loans/strings';
 import { applicationsStrings } from './strings';
 import { TermsPreview } from './TermsPreview';
 import { termsSeen } from './termsSeen';
+import { UnderstatedDebt } from './UnderstatedDebt';
 
 interface TermsFormCardProps {
   loan: Loan;
@@ -96,6 +97,7 @@ export function TermsFormCard({ loan, file, analysis }: TermsFormCardProps): Rea
   });
   const { control } = form;
   const { isDirty } = form.formState;
+  const typed = useWatch({ control });
 
   return (
     <Card title={t('terms')} subtitle={t('termsHint')}>
@@ -111,13 +113,7 @@ export function TermsFormCard({ loan, file, analysis }: TermsFormCardProps): Rea
           label={field('scheduleType')}
           options={SCHEDULE_TYPES.map((value) => ({ value, label: common(`scheduleType.${value}`) }))}
         />
-        <TermsPreview
-          loan={loan}
-          file={file}
-          analysis={analysis}
-          typed={useWatch({ control })}
-          changed={isDirty}
-        />
+        <TermsPreview loan={loan} file={file} analysis={analysis} typed={typed} changed={isDirty} />
         <FormChoice
           control={control}
           name="rating"
@@ -150,6 +146,7 @@ export function TermsFormCard({ loan, file, analysis }: TermsFormCardProps): Rea
             label={declared('field.yearsInBusiness')}
           />
         </Grid>
+        <UnderstatedDebt borrowerId={loan.borrowerId} typed={typed.financials?.debt} />
         {isDirty && loan.termsAcceptedAt !== null && <Banner tone="warning" message={t('acceptAgain')} />}
         <ConflictNotice conflict={conflict} />
         <FailureBanner error={error} />

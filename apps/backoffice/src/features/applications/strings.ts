@@ -58,6 +58,7 @@ export const applicationsStrings = defineStrings('desk.applications', {
     rate: 'Ставка, годовых',
     collateralHint: 'Оставьте пустым, если заём без обеспечения',
     profitHint: 'Убыток — со знаком минус',
+    understatedDebt: 'Текущий долг занижен: только в Лепте заёмщик должен {{owed, money}}.',
     firstPayment: 'Первый платёж',
     lastPayment: 'Последний платёж',
     acceptAgain: 'Заёмщик принял прежние условия. Новые ему придётся принять заново.',
@@ -70,6 +71,7 @@ export const applicationsStrings = defineStrings('desk.applications', {
     publish: 'Опубликовать',
     publishMessage:
       'Начнётся сбор {{amount, money}} под {{rate, percent}} с рейтингом {{rating}}, и сразу сработает автоинвест. Изменить условия будет нельзя.',
+    stillAsked: 'Заёмщик ответил не на все вопросы. После публикации он уже не сможет ответить.',
     lastDay: 'Последний день сбора',
     lastDayHint: 'ДД.ММ.ГГГГ. Если не указать, сбор продлится {{usual}} дней.',
     published: 'Заём опубликован',
@@ -131,6 +133,7 @@ export const applicationsStrings = defineStrings('desk.applications', {
     rate: 'Yearly rate',
     collateralHint: 'Leave it empty for an unsecured loan',
     profitHint: 'A loss takes a minus',
+    understatedDebt: 'The debt is understated: the borrower owes {{owed, money}} on Lepta alone.',
     firstPayment: 'First payment',
     lastPayment: 'Last payment',
     acceptAgain: 'The borrower accepted the earlier terms, and will have to accept the new ones.',
@@ -145,6 +148,7 @@ export const applicationsStrings = defineStrings('desk.applications', {
       'Fundraising for {{amount, money}} at {{rate, percent}}, rated {{rating}}, begins, and auto-invest runs at once. The terms can no longer be changed.',
     lastDay: 'Last day of fundraising',
     lastDayHint: 'DD.MM.YYYY. Left empty, fundraising lasts {{usual}} days.',
+    stillAsked: 'A question still awaits its answer. The borrower cannot give one after publication.',
     published: 'Loan published',
   },
 });

@@ -32,7 +32,7 @@ export const applicationStrings = defineStrings('application', {
       loss: 'Убыток',
       annualLoss: 'Убыток за год',
       profitHint: 'После налогов',
-      debtHint: 'Кредиты, займы и лизинг. Если их нет — 0.',
+      debtHint: 'Кредиты, лизинг и займы, в том числе в Лепте. Если их нет, укажите 0.',
     },
     fixErrors: 'Проверьте отмеченные поля',
     statementsHelp: 'Заявку можно отправить и без выписок, но с ними мы оценим бизнес быстрее и точнее.',
@@ -119,7 +119,7 @@ export const applicationStrings = defineStrings('application', {
       loss: 'Loss',
       annualLoss: 'Annual loss',
       profitHint: 'After tax',
-      debtHint: 'Loans and leases. Enter 0 if there are none.',
+      debtHint: 'Loans and leases, those on Lepta too. Enter 0 if there are none.',
     },
     fixErrors: 'Check the marked fields',
     statementsHelp:

@@ -7,7 +7,7 @@ export const statementStrings = defineStrings('bankStatements', {
     howTo:
       'В интернет-банке выгрузите выписку с {{from}} по сегодня в формате 1С. Это файл .txt размером до {{megabytes}} МБ.',
     privacy:
-      'Файлы мы не храним, только итоги. Инвесторы увидят поступления по месяцам без имён ваших клиентов.',
+      'Файлы мы не храним, только итоги. Инвесторы увидят поступления и расходы по месяцам без имён ваших клиентов.',
     covered: 'Полных месяцев: {{whole}} из {{all}}',
     partHint: 'Месяц считается полным, когда он целиком есть в выписках по каждому счёту.',
     coverage: { whole: 'полный', part: 'неполный', missing: 'нет выписки' },
@@ -32,7 +32,7 @@ export const statementStrings = defineStrings('bankStatements', {
     howTo:
       'In your online bank, export a statement in the 1C format from {{from}} to today: a .txt file of up to {{megabytes}} MB.',
     privacy:
-      'We keep the totals, not the files. Investors will see your monthly inflow, with no customer named.',
+      'We keep the totals, not the files. Investors will see your monthly inflow and outflow, with no customer named.',
     covered: 'Whole months: {{whole}} of {{all}}',
     partHint: 'A month is whole when the statements have all of it for every account.',
     coverage: { whole: 'whole', part: 'in part', missing: 'no statement' },

@@ -1,4 +1,5 @@
 import {
+  ANALYSED_MONTHS,
   debtCover,
   LEAST_COVER,
   monthlyService,
@@ -42,6 +43,11 @@ function Working({ cover }: { cover: Cover }): ReactNode {
       {PARTS.map((part) => (
         <FineRow key={part} label={t(`cover.${part}`)} value={money(cover[part])} />
       ))}
+      {cover.months < ANALYSED_MONTHS && (
+        <Text variant="caption" color="secondary">
+          {t('cover.months', { months: cover.months, all: ANALYSED_MONTHS })}
+        </Text>
+      )}
     </>
   );
 }

@@ -37,6 +37,7 @@ export const analysisStrings = defineStrings('desk.analysis', {
       newLoan: 'Платёж по этому займу',
       leptaLoans: 'По другим займам в Лепте',
       otherLenders: 'Другим кредиторам',
+      months: 'Полных месяцев в расчёте: {{months}} из {{all}}',
     },
   },
   en: {
@@ -74,6 +75,7 @@ export const analysisStrings = defineStrings('desk.analysis', {
       newLoan: 'Payment on this loan',
       leptaLoans: 'On other Lepta loans',
       otherLenders: 'To other lenders',
+      months: 'Whole months counted: {{months}} of {{all}}',
     },
   },
 });
