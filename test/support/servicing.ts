@@ -26,7 +26,30 @@ export type Stake = Kopecks | readonly [Actor, Kopecks];
 
 type Options = LoanOptions & { borrower?: Actor };
 
-/** A funded loan of any size, with any number of investors. The operator gives them the money. */
+/** Reserves these sums in a loan, past every limit. The operator gives the lenders the money. */
+export async function fundLoan(
+  platform: Platform,
+  id: string,
+  lenders: { investorId: string; amount: Kopecks; isNew?: boolean }[],
+) {
+  for (const chunk of inChunks(lenders, 250)) {
+    await platform.store.guarded(async (work) => {
+      for (const { investorId, amount, isNew } of chunk) {
+        if (isNew) work.create('wallets', emptyWallet(investorId));
+        else await work.need('wallets', investorId);
+        post(work, { type: 'deposit', amount, from: 'operator', to: availableOf(investorId) });
+        const loan = (await work.need('loans', id)) as PublishedLoan;
+        await reserve(
+          work,
+          { loan, own: false, reservation: null },
+          { investorId, amount, source: 'primary' },
+        );
+      }
+    });
+  }
+}
+
+/** A funded loan of any size, with any number of investors. */
 export async function arrangeFundedLoan(
   platform: Platform,
   staff: Actor,
@@ -43,21 +66,7 @@ export async function arrangeFundedLoan(
     ...terms,
     amount: sum(lenders.map(({ amount }) => amount)),
   });
-  for (const chunk of inChunks(lenders, 250)) {
-    await platform.store.guarded(async (work) => {
-      for (const { investorId, amount, isNew } of chunk) {
-        if (isNew) work.create('wallets', emptyWallet(investorId));
-        else await work.need('wallets', investorId);
-        post(work, { type: 'deposit', amount, from: 'operator', to: availableOf(investorId) });
-        const loan = (await work.need('loans', id)) as PublishedLoan;
-        await reserve(
-          work,
-          { loan, own: false, reservation: null },
-          { investorId, amount, source: 'primary' },
-        );
-      }
-    });
-  }
+  await fundLoan(platform, id, lenders);
   return platform.store.need('loans', id);
 }
 
