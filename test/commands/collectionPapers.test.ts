@@ -35,9 +35,10 @@ test('a demand names a proprietor, and asks for the loan’s own figures', async
   await passTo(platform, '2027-07-12');
   await repay(platform, staff, loanId, rubles(90_000));
   await platform.passDays(9);
-  expect(await print()).toContain(`Итого к оплате ${money((await readLoanState(platform, loanId)).payoff)}`);
+  const { payoff } = await readLoanState(platform, loanId);
+  expect(await print()).toContain(`Итого к оплате ${money(payoff)}`);
   expect(await trailOf(platform, 'printDemand')).toContainEqual(
-    expect.objectContaining({ staffId: staff.id }),
+    expect.objectContaining({ staffId: staff.id, amount: payoff }),
   );
 });
 

@@ -58,6 +58,9 @@ test('a call, its promise and its note are one step, and none of it goes to hold
   });
   expect(await late.all('caseEntries')).toMatchObject([{ privateNote: 'Директор в отъезде' }]);
   expect(await late.all('collectionNotes')).toEqual([]);
+  expect(await late.all('auditTrail')).toContainEqual(
+    expect.objectContaining({ command: 'logCall', amount: FIRST }),
+  );
 });
 
 test('a promise follows the bank’s dates through a part payment, a late statement and a reversal', async ({

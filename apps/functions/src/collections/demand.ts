@@ -6,7 +6,6 @@ import {
   refuse,
   transferTo,
   type Clause,
-  type Day,
   type LoanRecords,
   type Transfer,
 } from '@lepta/domain';
@@ -14,7 +13,7 @@ import type { Reader } from '../core/store/store';
 import { contractNumber } from '../papers/contracts';
 import type { Fact, Paper, Wording } from '../papers/paper';
 import { nameParty } from '../papers/parties';
-import { calculateDebt, type Calculation } from './calculation';
+import type { Calculation } from './calculation';
 import { calculationBlocks } from './demandTables';
 
 const PAY_WITHIN_DAYS = 10;
@@ -80,7 +79,7 @@ export async function demand(
   reader: Reader,
   words: Wording,
   records: LoanRecords,
-  today: Day,
+  debt: Calculation,
 ): Promise<Paper> {
   const { say, date, money } = words;
   const { loan } = records;
@@ -91,7 +90,7 @@ export async function demand(
   ]);
   const transfer = operator && transferTo(operator, 'loan', file.reference);
   if (!transfer) refuse({ reason: 'operator-has-no-account' });
-  const debt = calculateDebt(records, today);
+  const { today } = debt.state;
   const number = contractNumber(loan.id);
   return {
     name: `demand-${number}-${today}`,

@@ -6,6 +6,7 @@ import { contractNumber } from '../papers/contracts';
 import { wordingIn } from '../papers/paper';
 import { printPaper, takePaperTurn } from '../papers/printing';
 import { readLoanRecords } from '../portfolio/schedules';
+import { calculateDebt } from './calculation';
 import { demand } from './demand';
 import { lendersRegister } from './register';
 
@@ -20,11 +21,11 @@ async function readLateLoan(context: Context, loanId: string, caller: Caller): P
 export const printDemand: Handler<'printDemand'> = async (context, { loanId, language }, caller) => {
   const { store, today } = context;
   const words = wordingIn(language);
-  const paper = await demand(store, words, await readLateLoan(context, loanId, caller), today);
-  const file = await printPaper(context, words, paper);
-  await store.guarded((work) =>
-    recordAction(work, caller, { command: 'printDemand', input: { loanId }, result: null }),
-  );
+  const records = await readLateLoan(context, loanId, caller);
+  const debt = calculateDebt(records, today);
+  const file = await printPaper(context, words, await demand(store, words, records, debt));
+  const input = { loanId, amount: debt.bill.toPay };
+  await store.guarded((work) => recordAction(work, caller, { command: 'printDemand', input, result: null }));
   return file;
 };
 

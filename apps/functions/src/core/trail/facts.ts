@@ -85,7 +85,7 @@ function mainRecord(records: Seen[]): AuditEntry['record'] {
 function amountOf(input: unknown, records: Seen[]): Kopecks | null {
   const amountsIn = (name: StoredName): Kopecks[] => latestIn(records, name).map(({ amount }) => amount);
   const candidates: Kopecks[][] = [
-    [(input as DocumentData | null)?.amount],
+    ...['amount', 'promisedAmount'].map((field) => [(input as DocumentData | null)?.[field]]),
     latestIn(records, 'payoutBatches').map(({ total }) => total),
     // A correction of a payment may stop payouts, and a payout may write a payment. The first named leads.
     ...records
