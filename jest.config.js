@@ -1,8 +1,9 @@
-/** Packages that ship ES modules or untranspiled React Native code. */
+/** Packages that ship fonts, ES modules or untranspiled React Native code. */
 const TRANSFORMED = [
   '@?(jest-)?react-native',
   '@?expo',
   '@?firebase',
+  '@mdi/font',
   '@react-navigation',
   '@shopify/flash-list',
   'gifted-charts-core',
