@@ -7,8 +7,8 @@ import { fromRoot } from './paths';
 /** CommonJS, since Node takes half as long again to load Firebase's libraries from an ES module. */
 const BUNDLE = 'server.cjs';
 
-/** Zod's hundred modules load far faster from one file, and p-map and any-ascii are ES modules. */
-const INLINED = /^(@lepta\/.*|zod|p-map|any-ascii)$/;
+/** Zod's hundred modules load far faster from one file, and p-map is an ES module. */
+const INLINED = /^(@lepta\/.*|zod|p-map)$/;
 
 const dependencies = Object.fromEntries(
   Object.entries(manifest.dependencies).filter(([name]) => !INLINED.test(name)),

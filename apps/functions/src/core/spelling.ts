@@ -1,8 +1,11 @@
+import { createRequire } from 'node:module';
 import { inBankSpelling, UNPRINTABLE, UNWRITABLE } from '@lepta/domain';
-import anyAscii from 'any-ascii';
+import type * as AnyAscii from 'any-ascii';
 
 // Forms refuse such characters, but statements and the names that earlier releases stored may hold any.
-// The tables are large, so this module is loaded on demand.
+// The tables are large, so this module is loaded on demand, and they stay out of the bundle that every start parses.
+
+const { default: anyAscii } = createRequire(import.meta.filename)('any-ascii') as typeof AnyAscii;
 
 const inLatin = (character: string): string => anyAscii(character).replaceAll('?', '');
 
