@@ -32,9 +32,13 @@ const SERVER = [
   'investing',
   'autoInvest',
   'market',
+  'autoBuy',
+  'baskets',
   'servicing',
   'loans',
   'wallet',
+  'standingWithdrawal',
+  'cashOut',
   'account',
   'identity',
   'staff',
@@ -61,7 +65,9 @@ const phoneFeatures = [
   ['business', 'history', 'money', 'update'],
   ['documents', 'loans', 'wallet', 'yearlyLimit'],
   ['application', 'autoInvest', 'loanDetail', 'market', 'positionDetail', 'profile', 'schedule'],
-  ['home', 'rescheduling'],
+  ['basket', 'rescheduling', 'standingWithdrawal'],
+  ['cashOut'],
+  ['home'],
 ];
 
 const phoneLayer = (folder, group) => layer(`apps/mobile/${folder}`, [...tooling, ...apps, '..', ...group]);

@@ -1,5 +1,5 @@
 /** The number of the stored format that this code reads and writes. */
-export const FORMAT = 5;
+export const FORMAT = 6;
 
 /** The oldest version of the apps that this server serves. */
 export const OLDEST_APP = '0.2.0';
