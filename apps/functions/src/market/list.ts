@@ -5,6 +5,7 @@ import {
   quoteSale,
   refuse,
   tariffOf,
+  type Asking,
   type ScheduledPosition,
 } from '@lepta/domain';
 import { requireNoHold } from '../core/commands/authorise';
@@ -32,6 +33,25 @@ async function sellablePositions(work: Work, ids: string[], sellerId: string): P
   );
 }
 
+/** Puts positions on the market, and returns their offers' ids. The caller has checked that each may be sold. */
+export function draftListing(
+  work: Work,
+  positions: readonly ScheduledPosition[],
+  asking: Asking,
+  cashOutId?: string,
+): string[] {
+  const offerIds = positions.map((listed) => {
+    const id = newId();
+    work.create('marketOffers', {
+      ...newOffer(id, listed, asking, work.now),
+      ...(cashOutId && { cashOutId }),
+    });
+    work.update('positions', listed.position.id, { offer: { id, pricePercent: asking.pricePercent } });
+    return id;
+  });
+  return offerIds;
+}
+
 export const listOffer: Handler<'listOffer'> = {
   async decide(work, { positionIds, pricePercent }, seller) {
     requireNoHold(seller, work.now);
@@ -44,14 +64,7 @@ export const listOffer: Handler<'listOffer'> = {
     return {
       quote,
       purpose: codeFor.sale({ amount: quote.price }),
-      apply: () => ({
-        offerIds: positions.map((listed) => {
-          const id = newId();
-          work.create('marketOffers', newOffer(id, listed, asking, work.now));
-          work.update('positions', listed.position.id, { offer: { id, pricePercent } });
-          return id;
-        }),
-      }),
+      apply: () => ({ offerIds: draftListing(work, positions, asking) }),
     };
   },
 };

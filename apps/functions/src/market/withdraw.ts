@@ -5,7 +5,8 @@ import { walkJob } from '../core/jobs/walkJob';
 import type { Work } from '../core/store/work';
 import { describeOffer, markWithdrawn, type Withdrawal } from './offers';
 
-function withdraw(work: Work, offer: MarketOffer, because: Withdrawal): void {
+/** Takes an offer off the market. One that has closed already is left as it is. */
+export function draftWithdrawal(work: Work, offer: MarketOffer, because: Withdrawal): void {
   if (offer.status !== 'open') return;
   markWithdrawn(work, offer.id, because);
   work.update('positions', offer.positionId, { offer: null });
@@ -16,7 +17,8 @@ export const withdrawOffer: Handler<'withdrawOffer'> = ({ store }, { offerId }, 
     const offer = await work.need('marketOffers', offerId);
     if (offer.sellerId !== caller.id) refuse({ reason: 'not-found' });
     if (offer.status === 'sold') refuse({ reason: 'offer-sold' });
-    withdraw(work, offer, 'seller');
+    if (offer.status === 'open' && offer.cashOutId) work.update('marketOffers', offerId, { cashOutId: null });
+    draftWithdrawal(work, offer, 'seller');
     return null;
   });
 
@@ -32,6 +34,6 @@ export const withdrawOffers: JobHandler<{ sellerId: string; because?: Withdrawal
     describe: describeOffer,
     apply(work, offers) {
       for (const offer of offers)
-        if (offer.createdAt <= job.createdAt) withdraw(work, offer, job.task.because ?? 'frozen');
+        if (offer.createdAt <= job.createdAt) draftWithdrawal(work, offer, job.task.because ?? 'frozen');
     },
   });

@@ -30,6 +30,8 @@ export interface MarketOffer extends Claim {
   yieldToMaturity: Percent;
   status: 'open' | 'sold' | 'withdrawn';
   withdrawnBecause: 'seller' | 'overdue' | 'rescheduled' | 'repaid' | 'frozen' | 'new-sign-in' | null;
+  /** The cash-out that steps its price down, until the seller reprices or withdraws it by hand. */
+  cashOutId?: string | null;
   /** What the seller received. */
   proceeds: Kopecks | null;
   createdAt: Instant;
