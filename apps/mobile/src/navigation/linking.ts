@@ -43,6 +43,11 @@ const screens: Required<PathConfigMap<Routes>> = {
   Sell: `sell/:positionId${ID}?`,
   MyOffers: 'my-offers',
   Qualification: 'qualification',
+  Basket: 'invest',
+  BasketReceipt: `baskets/:basketId${ID}`,
+  CashOut: 'cash-out',
+  CashOutProgress: `cash-outs/:cashOutId${ID}`,
+  StandingWithdrawal: 'standing-withdrawal',
 
   Application: 'application',
   Terms: 'terms/:loanId',

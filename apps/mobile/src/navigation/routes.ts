@@ -43,6 +43,11 @@ export type Routes = {
   Sell: { positionId?: string } | undefined;
   MyOffers: { status?: MarketOffer['status'] } | undefined;
   Qualification: undefined;
+  Basket: undefined;
+  BasketReceipt: { basketId: string };
+  CashOut: undefined;
+  CashOutProgress: { cashOutId: string };
+  StandingWithdrawal: undefined;
 
   Application: undefined;
   Terms: { loanId: string };
