@@ -4,3 +4,4 @@ export * from './decide';
 export * from './model';
 export * from './plan';
 export * from './strategy';
+export * from './ticket';
