@@ -1,4 +1,5 @@
 import { availableOf, emptyWallet, newUser, rubles, type Kopecks, type Strategy } from '@lepta/domain';
+import { settingsOf } from '../../apps/functions/src/autoInvest/settings';
 import { inChunks } from '../../apps/functions/src/core/jobs/chunks';
 import { post } from '../../apps/functions/src/core/ledger/post';
 import { newId } from '../../apps/functions/src/core/store/ids';
@@ -26,13 +27,7 @@ export async function arrangeInvestors(
         work.create('wallets', emptyWallet(id));
         post(work, { type: 'deposit', amount: balance, from: 'operator', to: availableOf(id) });
         if (autoInvest)
-          work.create('autoInvestSettings', {
-            id,
-            userId: id,
-            enabled: true,
-            ...BUY_ANYTHING,
-            ...autoInvest,
-          });
+          work.create('autoInvestSettings', settingsOf(id, { ...BUY_ANYTHING, ...autoInvest }, true));
       }
     });
   }

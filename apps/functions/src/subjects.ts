@@ -1,6 +1,7 @@
 import { account } from './account';
 import { audit } from './audit';
 import { auth } from './auth';
+import { autoBuy } from './autoBuy';
 import { autoInvest } from './autoInvest';
 import { bank } from './bank';
 import { businesses } from './businesses';
@@ -32,6 +33,7 @@ export const subjects = [
   servicing,
   collections,
   market,
+  autoBuy,
   wallet,
   bank,
   directory,

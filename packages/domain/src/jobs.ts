@@ -1,5 +1,5 @@
 import type { AuditTask } from './audit/model';
-import type { AutoInvestTask } from './autoInvest/model';
+import type { AutoBuyTask, AutoInvestTask } from './autoInvest/model';
 import type { BankTask } from './bank/model';
 import { MINUTE, type Instant } from './calendar';
 import type { InvestingTask } from './investing/model';
@@ -17,6 +17,7 @@ export interface RetryTask {
 export type Task =
   | InvestingTask
   | AutoInvestTask
+  | AutoBuyTask
   | ServicingTask
   | MarketTask
   | BankTask

@@ -4,6 +4,7 @@ import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
 import { codeFor } from '../core/messaging/codeMessages';
 import { ownLoanIds } from '../investing/prospects';
 import { openLoans } from './openLoans';
+import { settingsOf } from './settings';
 import { autoInvestFor } from './triggers';
 
 /** Each starts a job in the queue that all investors share. */
@@ -18,7 +19,7 @@ export const placeAutoInvest: Handler<'placeAutoInvest'> = {
       purpose: codeFor.autoInvest({ amount: strategy.amountPerLoan }),
       async apply() {
         await takeTurn(work, ceilings);
-        work.set('autoInvestSettings', { id, userId: id, enabled, ...strategy });
+        work.set('autoInvestSettings', settingsOf(id, strategy, enabled));
         await autoInvestFor(work, [id]);
         return null;
       },

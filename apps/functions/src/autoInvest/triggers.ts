@@ -1,4 +1,4 @@
-import type { AutoInvestSettings, AutoInvestTask } from '@lepta/domain';
+import type { AutoBuyTask, AutoInvestSettings, AutoInvestTask } from '@lepta/domain';
 import { enqueue } from '../core/jobs/handler';
 import type { Work } from '../core/store/work';
 import type { Sweep } from '../core/sweeps';
@@ -8,6 +8,11 @@ const QUEUE = 'auto-invest';
 
 function queueRun(work: Work, scope: Partial<AutoInvestTask>): void {
   enqueue(work, QUEUE, { kind: 'auto-invest', loanId: null, investorIds: null, ...scope });
+}
+
+/** Buying on the market has a queue of its own, so that a large sale never holds up a new loan. */
+export function queueMatch(work: Work, scope: Partial<AutoBuyTask>): void {
+  enqueue(work, 'auto-buy', { kind: 'auto-buy', offerIds: null, investorIds: null, ...scope });
 }
 
 export async function enabledAmong(

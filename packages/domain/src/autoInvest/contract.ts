@@ -13,7 +13,7 @@ export type AutoInvestRefusal =
   | { reason: 'too-many-auto-invest-changes'; retryAt: Instant }
   | { reason: 'too-many-blocked-borrowers'; maximum: number };
 
-const { amountPerLoan, minRate, maxMacroShare, maxTermMonths } = STRATEGY_BOUNDS;
+const { amountPerLoan, minRate, maxMacroShare, maxTermMonths, maxPrice, minYield } = STRATEGY_BOUNDS;
 
 export const autoInvestCommands = {
   placeAutoInvest: confirmed(
@@ -33,6 +33,12 @@ export const autoInvestCommands = {
         reserve: kopecksOrZero,
         // A default would change the parameters and the quote of a request that was stored without it.
         maxPerBorrower: z.int().max(amountPerLoan.max).nullish(),
+        market: z
+          .object({
+            maxPrice: percent(maxPrice.min, maxPrice.max).default(100),
+            minYield: percent(minYield.min, minYield.max),
+          })
+          .nullish(),
       })
       .refine(hasRoomForTicket, { path: ['maxPerBorrower'], error: 'too_small' }),
     answers<null, Strategy>(),

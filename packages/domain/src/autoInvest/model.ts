@@ -2,6 +2,13 @@ import type { Prospect } from '../investing/investment';
 import type { Rating } from '../loans/model';
 import type { Kopecks, Percent } from '../money';
 
+/** Which offers auto-invest buys on the secondary market. */
+export interface MarketTerms {
+  /** As a percentage of the outstanding principal. */
+  maxPrice: Percent;
+  minYield: Percent;
+}
+
 /** What auto-invest buys, and within which bounds. */
 export interface Strategy {
   amountPerLoan: Kopecks;
@@ -12,6 +19,8 @@ export interface Strategy {
   reserve: Kopecks;
   /** The most to hold of one borrower. Without it, two tickets. */
   maxPerBorrower?: Kopecks | null;
+  /** Without it, nothing is bought on the market. */
+  market?: MarketTerms | null;
 }
 
 /** A prospect, with what auto-invest needs to know of its borrower. */
@@ -26,11 +35,20 @@ export interface AutoInvestSettings extends Strategy {
   id: string;
   userId: string;
   enabled: boolean;
+  /** Its place in the ring of automatic buyers, which each match enters at another point. It comes with `market`. */
+  marketLot?: string;
 }
 
 /** Offers loans to investors. Null stands for every open loan, or for everyone who has auto-invest on. */
 export interface AutoInvestTask {
   kind: 'auto-invest';
   loanId: string | null;
+  investorIds: string[] | null;
+}
+
+/** Shows offers to automatic buyers. Null stands for every open offer, or for every such buyer. */
+export interface AutoBuyTask {
+  kind: 'auto-buy';
+  offerIds: string[] | null;
   investorIds: string[] | null;
 }

@@ -10,17 +10,35 @@ import {
 import { MIN_INVESTMENT } from '../investing/limits';
 import { LOAN_LIMITS } from '../loans/limits';
 import { macroOf, RATINGS, type MacroRating, type Rating } from '../loans/model';
+import { OFFER_PRICE } from '../market/model';
 import { rubles, type Percent } from '../money';
-import type { Strategy } from './model';
+import type { MarketTerms, Strategy } from './model';
 
 export const STRATEGY_BOUNDS = {
   amountPerLoan: { min: MIN_INVESTMENT, max: LOAN_LIMITS.amount.max },
   minRate: { min: 0, max: LOAN_LIMITS.rate.max },
   maxMacroShare: { min: 1, max: 100 },
   maxTermMonths: LOAN_LIMITS.termMonths,
+  /** No code confirms an automatic purchase, so none is so far above par that it could pass money to the seller. */
+  maxPrice: { min: OFFER_PRICE.min, max: 110 },
+  minYield: { min: 0, max: LOAN_LIMITS.rate.max },
 };
 
-const { amountPerLoan, minRate, maxMacroShare, maxTermMonths } = STRATEGY_BOUNDS;
+const { amountPerLoan, minRate, maxMacroShare, maxTermMonths, maxPrice, minYield } = STRATEGY_BOUNDS;
+
+/** While the switch is off, its fields may hold anything. */
+const marketInput = z
+  .discriminatedUnion('on', [
+    z.object({ on: z.literal(false), maxPrice: z.string(), minYield: z.string() }),
+    z.object({
+      on: z.literal(true),
+      maxPrice: percentInput(maxPrice.min, maxPrice.max),
+      minYield: percentInput(minYield.min, minYield.max),
+    }),
+  ])
+  .transform((typed): MarketTerms | null =>
+    typed.on ? { maxPrice: typed.maxPrice, minYield: typed.minYield } : null,
+  );
 
 /** Under a cap per borrower that is less than the ticket, nothing would be bought. */
 export const hasRoomForTicket = (sums: Pick<Strategy, 'amountPerLoan' | 'maxPerBorrower'>): boolean =>
@@ -35,6 +53,7 @@ export const strategyForm = z
     maxTermMonths: wholeInput(maxTermMonths.min, maxTermMonths.max),
     reserve: rublesOrZeroInput,
     maxPerBorrower: blankAsNull(rublesBetweenInput(amountPerLoan.min, amountPerLoan.max)),
+    market: marketInput.optional(),
   })
   .superRefine((strategy, context) => {
     if (hasRoomForTicket(strategy) || strategy.amountPerLoan > amountPerLoan.max) return;
@@ -48,7 +67,10 @@ export const PRESET_NAMES = ['careful', 'balanced', 'bold'] as const;
 export type PresetName = (typeof PRESET_NAMES)[number];
 
 /** A preset chooses the risk. The sums are left to the investor. */
-export const PRESETS: Record<PresetName, Omit<Strategy, 'amountPerLoan' | 'reserve' | 'maxPerBorrower'>> = {
+export const PRESETS: Record<
+  PresetName,
+  Pick<Strategy, 'ratings' | 'minRate' | 'maxMacroShare' | 'maxTermMonths'>
+> = {
   careful: { ratings: RATINGS.slice(0, 4), minRate: 14, maxMacroShare: 70, maxTermMonths: 18 },
   balanced: { ratings: RATINGS.slice(0, 7), minRate: 18, maxMacroShare: 50, maxTermMonths: 24 },
   bold: { ratings: RATINGS.slice(3), minRate: 24, maxMacroShare: 45, maxTermMonths: 36 },
@@ -56,6 +78,12 @@ export const PRESETS: Record<PresetName, Omit<Strategy, 'amountPerLoan' | 'reser
 
 /** What the form holds before anything has been saved. */
 export const SUGGESTED_STRATEGY: Strategy = { ...PRESETS.balanced, amountPerLoan: rubles(1_000), reserve: 0 };
+
+/** What the form proposes when buying on the market is switched on: par, and the yield asked of new loans. */
+export const suggestedMarketTerms = (strategy: Pick<Strategy, 'minRate'>): MarketTerms => ({
+  maxPrice: 100,
+  minYield: strategy.minRate,
+});
 
 export const allowedMacros = (ratings: readonly Rating[]): MacroRating[] => [
   ...new Set(ratings.map(macroOf)),
