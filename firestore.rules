@@ -93,6 +93,9 @@ service cloud.firestore {
     match /wallets/{uid} {
       allow read: if isOwner(uid) || isStaff();
     }
+    match /standingWithdrawals/{uid} {
+      allow read: if isOwner(uid) || isStaff();
+    }
     match /summaries/{uid} {
       allow read: if isOwner(uid) || isStaff();
     }

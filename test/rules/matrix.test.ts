@@ -52,6 +52,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   preferences: own({}, []),
   notifications: own({ userId: 'owner' }, []),
   wallets: own(),
+  standingWithdrawals: own(),
   summaries: own(),
   transactions: own({ userId: 'owner' }),
   positions: own({ investorId: 'owner' }),

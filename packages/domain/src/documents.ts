@@ -33,6 +33,7 @@ import type {
 import type { Restructuring } from './servicing/restructuring';
 import type { AuditEntry } from './staff/auditEntry';
 import type { Operator, StaffMember } from './staff/model';
+import type { StandingWithdrawal } from './standingWithdrawal/model';
 import type { PlatformStats } from './stats/model';
 import type { BorrowerStatements, StatementAnalysis } from './underwriting/model';
 import type { Wallet } from './wallet/model';
@@ -51,6 +52,7 @@ export interface Documents {
   notifications: UserNotification;
 
   wallets: Wallet;
+  standingWithdrawals: StandingWithdrawal;
   transactions: Transaction;
   houseAccounts: AccountBalance;
   loanAccounts: AccountBalance;

@@ -29,6 +29,7 @@ export * from './portfolio';
 export * from './release';
 export * from './servicing';
 export * from './staff';
+export * from './standingWithdrawal';
 export * from './stats';
 export * from './underwriting';
 export * from './wallet';

@@ -33,6 +33,11 @@ export function noticeText(notice: SentNotice): Localised {
         ru: `для выплат сохранён счёт *${notice.accountTail}. Если это сделали не вы, срочно напишите в поддержку.`,
         en: `your payouts now go to account *${notice.accountTail}. If this was not you, contact support at once.`,
       };
+    case 'standing-withdrawal-stopped':
+      return {
+        ru: 'регулярный вывод остановлен, выплаты остаются в кошельке. Причина — в приложении.',
+        en: 'your regular withdrawal has stopped, and repayments stay in your wallet. See why in the app.',
+      };
     case 'question-asked':
       return {
         ru: 'у нас вопрос по вашей заявке. Ответьте на него в приложении.',

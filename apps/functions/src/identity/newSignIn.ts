@@ -6,6 +6,7 @@ import { codeFor } from '../core/messaging/codeMessages';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import { withdrawOffersOf } from '../market/withdraw';
+import { stopWithdrawing } from '../transfers/stopWithdrawing';
 import { accountInTheWay, assignIdentifier } from './identifiers';
 import { renewSearchKeys } from './searchKeys';
 
@@ -29,7 +30,10 @@ async function moveSignIn(work: Work, user: User, identifier: string): Promise<I
     nextIdentifier: null,
   });
   await renewSearchKeys(work, user.id);
-  if (user.role === 'investor') withdrawOffersOf(work, user.id, 'new-sign-in');
+  if (user.role === 'investor') {
+    withdrawOffersOf(work, user.id, 'new-sign-in');
+    await stopWithdrawing(work, user.id, 'new-sign-in');
+  }
 
   const until = work.now + SIGN_IN_HOLD;
   notifyAndSend(work, user.id, { kind: 'identifier-changed', to: user.identifier, until });

@@ -17,7 +17,7 @@ import type { Work } from '../core/store/work';
 import { assignReference } from './references';
 
 type Order = Pick<Payout, 'amount' | 'payee'> & { accountChangedAt?: Instant | null } & (
-    | { kind: 'withdrawal'; userId: string }
+    | ({ kind: 'withdrawal'; userId: string } & Pick<Payout, 'origin'>)
     | { kind: 'loan' | 'excess'; userId: string; loanId: string }
     | ({ kind: 'return'; returnedPaymentId: string } & Required<Pick<Payout, 'returnedPayment'>>)
   );
@@ -67,6 +67,7 @@ export async function queuePayout(work: Work, order: Order): Promise<string> {
     loanId,
     returnedPaymentId,
     ...(order.kind === 'return' && { returnedPayment: order.returnedPayment }),
+    ...(order.kind === 'withdrawal' && order.origin && { origin: order.origin }),
     ...(await flagsFor(work, order)),
     reference: await assignReference(work, 'payout', id),
     rowId: from && post(work, { type, amount, from, to: 'payouts', loanId, status: 'pending' }),

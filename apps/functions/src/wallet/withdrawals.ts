@@ -1,20 +1,11 @@
-import {
-  accountTail,
-  checkWithdrawal,
-  faultOf,
-  refuse,
-  savedAccount,
-  SMALL_WITHDRAWALS,
-} from '@lepta/domain';
-import { refuseClosedBank } from '../directory/lookUp';
+import { accountTail, isSavedAccount, refuse } from '@lepta/domain';
 import { clientAccount } from '../transfers/ownAccount';
-import { ownerOf } from '../transfers/owners';
-import { queuePayout } from '../transfers/queuePayout';
+import { stopWithdrawing } from '../transfers/stopWithdrawing';
 import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
-import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
 import { codeFor } from '../core/messaging/codeMessages';
 import { notifyAndSend } from '../core/messaging/notify';
+import { prepareWithdrawal } from './prepareWithdrawal';
 
 export const saveBankAccount: Handler<'saveBankAccount'> = {
   async decide(work, named, user) {
@@ -23,7 +14,9 @@ export const saveBankAccount: Handler<'saveBankAccount'> = {
     return {
       quote: details,
       purpose: codeFor.bankAccount(details),
-      apply() {
+      async apply() {
+        if (!isSavedAccount(await work.need('profiles', user.id), details))
+          await stopWithdrawing(work, user.id, 'new-bank-account');
         work.update('profiles', user.id, {
           bankBik: details.bik,
           bankAccount: details.account,
@@ -44,34 +37,13 @@ export const saveBankAccount: Handler<'saveBankAccount'> = {
 
 export const withdraw: Handler<'withdraw'> = {
   async decide(work, { amount }, user) {
-    requireNoHold(user, work.now);
-    const userId = user.id;
-    const { name, inn } = await ownerOf(work, userId);
-    const profile = await work.need('profiles', userId);
-    const wallet = await work.need('wallets', userId);
-    const refusal = checkWithdrawal(wallet, amount);
-    if (refusal) refuse(refusal);
-    const isSmall = amount < SMALL_WITHDRAWALS.below && amount < wallet.available;
-    const ceilings = isSmall ? [perDay(work, 'small-withdrawals', userId, SMALL_WITHDRAWALS.aDay)] : [];
-    await requireRoom(work, ceilings, 'too-many-small-withdrawals');
-    const account = savedAccount(profile) ?? refuse({ reason: 'no-bank-account' });
-    if (profile.bankAccountRefused) refuse({ reason: 'bank-account-refused' });
-    if (faultOf(user.kind, account)) refuse({ reason: 'saved-account-unfit' });
-    await refuseClosedBank(work, account.bik);
+    const withdrawal = await prepareWithdrawal(work, user, amount);
+    if (withdrawal.refusal) refuse(withdrawal.refusal);
+    const { account, queue } = withdrawal;
     return {
       quote: { ...account, amount },
       purpose: codeFor.withdrawal({ amount, account: account.account }),
-      async apply() {
-        await takeTurn(work, ceilings);
-        const payoutId = await queuePayout(work, {
-          kind: 'withdrawal',
-          amount,
-          payee: { ...account, name, inn },
-          userId,
-          accountChangedAt: profile.bankAccountChangedAt,
-        });
-        return { payoutId };
-      },
+      apply: async () => ({ payoutId: await queue() }),
     };
   },
 };

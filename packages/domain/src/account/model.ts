@@ -1,6 +1,8 @@
 import type { Day, Instant } from '../calendar';
 import type { Language } from '../commands/define';
 import type { Kopecks } from '../money';
+import type { StandingWait } from '../standingWithdrawal/model';
+import type { StopCause } from '../wallet/automatic';
 import type { WithdrawalFailure } from '../wallet/withdrawalDetails';
 
 /** By uid, and written by its owner. */
@@ -32,6 +34,9 @@ export type Notice =
   /** One from before format 5 has no `failure`. */
   | { kind: 'withdrawal-failed'; amount: Kopecks; failure?: WithdrawalFailure }
   | { kind: 'debt-arose'; amount: Kopecks }
+  | { kind: 'standing-withdrawal-sent'; amount: Kopecks }
+  | { kind: 'standing-withdrawal-waits'; because: StandingWait; nextOn: Day }
+  | { kind: 'standing-withdrawal-stopped'; because: StopCause }
   | (AboutLoan & { kind: 'question-asked' })
   | (AboutLoan & { kind: 'terms-offered' | 'application-rejected' | 'loan-published' | 'loan-payout-failed' })
   | (AboutLoan & {

@@ -1,6 +1,7 @@
 import type { Day, Instant } from '../calendar';
 import type { BookLine } from '../ledger';
 import type { Kopecks } from '../money';
+import type { WithdrawalOrigin } from '../wallet/automatic';
 import type { Approval } from '../staff/model';
 
 export interface BankDetails {
@@ -42,6 +43,8 @@ export interface Payout {
   returnedPayment?: Pick<BankLine, 'number' | 'date'>;
   /** The pending row that moved the money into flight. A loan's payout has none. */
   rowId: string | null;
+  /** Only for a withdrawal that was not asked for by hand. */
+  origin?: WithdrawalOrigin;
   /** The client changed the account shortly before asking. */
   accountIsNew: boolean;
   /** The client's sign-in changed shortly before. */

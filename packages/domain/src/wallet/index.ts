@@ -1,3 +1,4 @@
+export * from './automatic';
 export * from './contract';
 export * from './debt';
 export * from './model';

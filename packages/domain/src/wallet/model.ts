@@ -1,6 +1,7 @@
 import type { Instant } from '../calendar';
 import type { MacroRating } from '../loans/model';
 import type { Kopecks } from '../money';
+import type { Gathered, StandingTerms } from '../standingWithdrawal/model';
 
 /**
  * By uid. The figures that limits are tested against stand beside the balances, so one read serves a
@@ -29,6 +30,10 @@ export interface Wallet {
   carriedByYear?: Record<string, Kopecks>;
   /** Year → what the investor declared as invested on other platforms. */
   declaredByYear: Record<string, Kopecks>;
+  /** What the owner's standing withdrawal sends, while it runs. */
+  standing?: StandingTerms['sends'] | null;
+  /** Since that withdrawal began or last paid. Receipts add to it without a read, so without one it means nothing. */
+  gathered?: Gathered;
   /** When the investor last bought or sold far from par. */
   tradedOffParAt?: Instant;
   /** Its account is closed, and its owner has no other. */

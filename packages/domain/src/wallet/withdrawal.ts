@@ -1,6 +1,7 @@
 import type { BankDetails, Payout } from '../bank/model';
 import type { PersonProfile } from '../identity/model';
 import { rubles, type Kopecks } from '../money';
+import type { ConfirmedAccount } from './automatic';
 import type { WalletRefusal } from './contract';
 import { spendable } from './debt';
 import type { Wallet } from './model';
@@ -14,6 +15,11 @@ export const SMALL_WITHDRAWALS = { below: rubles(100), aDay: 3 };
 
 export const accountTail = (account: string): string => account.slice(-4);
 
+export const confirmedAccount = ({ bankName, account }: BankDetails): ConfirmedAccount => ({
+  bankName,
+  accountTail: accountTail(account),
+});
+
 export function savedAccount(profile: PersonProfile): BankDetails | null {
   const { bankBik: bik, bankAccount: account, bankName, bankCorrAccount: corrAccount } = profile;
   return bik && account && bankName && corrAccount ? { bik, account, bankName, corrAccount } : null;
@@ -26,8 +32,7 @@ export const withdrawalDetails = (
   { payee, reference, settledOn }: Pick<Payout, 'payee' | 'reference' | 'settledOn'>,
   failure: WithdrawalFailure | null = null,
 ): WithdrawalDetails => ({
-  bankName: payee.bankName,
-  accountTail: accountTail(payee.account),
+  ...confirmedAccount(payee),
   reference,
   settledOn,
   failure,

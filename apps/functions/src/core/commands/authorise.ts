@@ -56,8 +56,13 @@ export function requireNeed(need: Need, user: User): void {
   if (refusal) refuse(refusal);
 }
 
+export function holdRefusal(user: User, now: Instant): Refusal | null {
+  const until = heldUntil(user, now);
+  return until ? { reason: 'money-held', until } : null;
+}
+
 /** For whatever takes money out, trades it, or names an account to pay it to. */
 export function requireNoHold(user: User, now: Instant): void {
-  const until = heldUntil(user, now);
-  if (until) refuse({ reason: 'money-held', until });
+  const refusal = holdRefusal(user, now);
+  if (refusal) refuse(refusal);
 }

@@ -43,13 +43,24 @@ export function perHour({ now }: Work, name: string, subject: string, max: numbe
   return { ...rateLimit(name, subject, hour, max), endsAt: (hour + 1) * HOUR };
 }
 
-/** Refuses, saying when to try again, unless each ceiling has room for one more use. It drafts nothing. */
+type LimitReason = Extract<Refusal, { retryAt: Instant }>['reason'];
+
+/** Says when to try again, unless each ceiling has room for one more use. It drafts nothing. */
+export async function roomRefusal(
+  work: Work,
+  ceilings: readonly Ceiling[],
+  reason: LimitReason,
+): Promise<Refusal | null> {
+  await work.load(ceilings.map(({ id }) => ['rateCounters', id]));
+  const reached = ceilings.filter(({ id, max }) => (work.peek('rateCounters', id)?.count ?? 0) >= max);
+  return reached.length > 0 ? { reason, retryAt: Math.max(...reached.map(({ endsAt }) => endsAt)) } : null;
+}
+
 export async function requireRoom(
   work: Work,
   ceilings: readonly Ceiling[],
-  reason: Extract<Refusal, { retryAt: Instant }>['reason'],
+  reason: LimitReason,
 ): Promise<void> {
-  await work.load(ceilings.map(({ id }) => ['rateCounters', id]));
-  const reached = ceilings.filter(({ id, max }) => (work.peek('rateCounters', id)?.count ?? 0) >= max);
-  if (reached.length > 0) refuse({ reason, retryAt: Math.max(...reached.map(({ endsAt }) => endsAt)) });
+  const refusal = await roomRefusal(work, ceilings, reason);
+  if (refusal) refuse(refusal);
 }

@@ -10,6 +10,7 @@ export type SentNotice = Notice & {
     | 'identifier-changed'
     | 'money-held'
     | 'bank-account-changed'
+    | 'standing-withdrawal-stopped'
     | 'question-asked'
     | 'terms-offered'
     | 'application-rejected'

@@ -22,6 +22,10 @@ export function consequencesOf(
   switch (notice.kind) {
     case 'withdrawal-failed':
       return [common(`withdrawalFailure.${notice.failure ?? 'other'}`)];
+    case 'standing-withdrawal-waits':
+      return [t(`standingWait.${notice.because}`), t('detail.nextOn', { date: notice.nextOn })];
+    case 'standing-withdrawal-stopped':
+      return [t(`stopCause.${notice.because}`)];
     case 'repayment-received':
       return REPAYMENT_PARTS.filter((part) => notice[part] > 0).map((part) =>
         t(`repayment.${part}`, { amount: money(notice[part]) }),
