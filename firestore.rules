@@ -96,6 +96,9 @@ service cloud.firestore {
     match /standingWithdrawals/{uid} {
       allow read: if isOwner(uid) || isStaff();
     }
+    match /cashOuts/{id} {
+      allow read: if isOwner(resource.data.userId) || isStaff();
+    }
     match /summaries/{uid} {
       allow read: if isOwner(uid) || isStaff();
     }

@@ -53,6 +53,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   notifications: own({ userId: 'owner' }, []),
   wallets: own(),
   standingWithdrawals: own(),
+  cashOuts: own({ userId: 'owner' }),
   summaries: own(),
   transactions: own({ userId: 'owner' }),
   positions: own({ investorId: 'owner' }),

@@ -11,6 +11,7 @@ import type {
   StatementImport,
   StatementPart,
 } from './bank/model';
+import type { CashOut } from './cashOut/model';
 import type { CaseEntry, CollectionCase } from './collections/model';
 import type { Business, BusinessMarks } from './businesses/model';
 import type { BikDirectory, ListedBank } from './directory/model';
@@ -53,6 +54,7 @@ export interface Documents {
 
   wallets: Wallet;
   standingWithdrawals: StandingWithdrawal;
+  cashOuts: CashOut;
   transactions: Transaction;
   houseAccounts: AccountBalance;
   loanAccounts: AccountBalance;

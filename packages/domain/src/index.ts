@@ -6,6 +6,7 @@ export * from './autoInvest';
 export * from './bank';
 export * from './businesses';
 export * from './calendar';
+export * from './cashOut';
 export * from './collections';
 export * from './commands/callables';
 export * from './commands/define';

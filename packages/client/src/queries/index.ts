@@ -4,6 +4,7 @@ export * from './audit';
 export * from './bank';
 export * from './borrower';
 export * from './businesses';
+export * from './cashOut';
 export * from './collections';
 export * from './directory';
 export * from './history';

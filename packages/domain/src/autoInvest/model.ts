@@ -35,6 +35,8 @@ export interface AutoInvestSettings extends Strategy {
   id: string;
   userId: string;
   enabled: boolean;
+  /** A cash-out has switched it off, and switches it on again. Saving the settings drops this. */
+  paused?: boolean;
   /** Its place in the ring of automatic buyers, which each match enters at another point. It comes with `market`. */
   marketLot?: string;
 }

@@ -1,6 +1,7 @@
 import type { BankDetails } from '../bank/model';
 import type { Day, Instant } from '../calendar';
 import type { Kopecks, Percent } from '../money';
+import type { ConfirmedAccount } from '../wallet/automatic';
 
 /** So many reservations or positions, and their amount or outstanding principal. */
 export interface CashOutTally {
@@ -91,9 +92,10 @@ export interface CashOutTransfer {
 }
 
 /** While it runs, its owner's wallet names it in `cashOutId`. */
-export interface CashOut extends CashOutQuote {
+export interface CashOut extends Omit<CashOutQuote, 'account'> {
   id: string;
   userId: string;
+  account: ConfirmedAccount;
   status: 'running' | 'ended';
   endedBecause: CashOutEnd | null;
   /** What its offers ask now. */

@@ -34,6 +34,8 @@ export interface Wallet {
   standing?: StandingTerms['sends'] | null;
   /** Since that withdrawal began or last paid. Receipts add to it without a read, so without one it means nothing. */
   gathered?: Gathered;
+  /** The owner's cash-out, while it runs. */
+  cashOutId?: string | null;
   /** When the investor last bought or sold far from par. */
   tradedOffParAt?: Instant;
   /** Its account is closed, and its owner has no other. */
