@@ -1,4 +1,4 @@
-import { activePrincipal, holderId, partsGiven, sum } from '@lepta/domain';
+import { activePrincipal, holderId, partsGiven, salesOf, sum } from '@lepta/domain';
 import { sumsByKey, type AuditChecks } from '../core/ledger/differences';
 import { summaryOf } from './summary';
 
@@ -24,8 +24,10 @@ export const auditPositions: AuditChecks = {
     const byMacro = sumsByKey(positions.map((position) => [position.macroRating, activePrincipal(position)]));
     compare('portfolioValue', `wallets/${id}.principalByMacro`, wallet?.principalByMacro, byMacro);
 
-    for (const { id: positionId, principalBought, principalOutstanding, received, sale } of positions) {
-      const left = principalBought - sum(received.map(({ principal }) => principal)) - (sale?.principal ?? 0);
+    for (const position of positions) {
+      const { id: positionId, principalBought, principalOutstanding, received } = position;
+      const left =
+        principalBought - sum([...received, ...salesOf(position)].map(({ principal }) => principal));
       compare('principal', `positions/${positionId}.principalOutstanding`, principalOutstanding, left);
     }
   },

@@ -126,6 +126,7 @@ const OWN_FIELDS = [
   'received',
   'defaultedAt',
   'offer',
+  'partSales',
   'sale',
 ] as const;
 

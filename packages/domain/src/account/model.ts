@@ -53,7 +53,8 @@ export type Notice =
   | (AboutLoan & { kind: 'repayment-reversed' | 'late-charge-waived'; amount: Kopecks })
   | (AboutLoan & { kind: 'restructuring-offered'; lastDay: Day })
   | (AboutLoan & { kind: 'restructuring-declined' })
-  | (AboutLoan & { kind: 'offer-sold'; positionId: string; amount: Kopecks })
+  /** `amount` is all that the offer has brought, and `left` the principal that stayed on offer. */
+  | (AboutLoan & { kind: 'offer-sold'; positionId: string; amount: Kopecks; left?: Kopecks })
   /** `amount` is what is late on `date`, with the charge. The later ones name the day of default. */
   | (AboutLoan & {
       kind: 'arrears-reminder';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { answers, confirmed, direct, documentId } from '../commands/define';
-import { percent } from '../money';
+import { kopecks, percent } from '../money';
 import { MAX_POSITIONS_LISTED, OFFER_PRICE } from './model';
 import type { PurchaseQuote, SaleQuote } from './pricing';
 
@@ -30,7 +30,7 @@ export const marketCommands = {
   ),
   buyOffer: confirmed(
     'investor',
-    z.object({ offerId: documentId }),
+    z.object({ offerId: documentId, principal: kopecks.optional() }),
     answers<{ positionId: string }, PurchaseQuote>(),
     { needs: 'legal-texts' },
   ),

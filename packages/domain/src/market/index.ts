@@ -1,4 +1,5 @@
 export * from './contract';
 export * from './model';
 export * from './offers';
+export * from './parts';
 export * from './pricing';

@@ -13,7 +13,7 @@ export const isFarFromPar = (pricePercent: Percent): boolean => Math.abs(pricePe
 export const TERM_BANDS = [6, 12, 36] as const;
 export type TermBand = (typeof TERM_BANDS)[number];
 
-/** A whole position for sale. It repeats the position's claim, which buyers cannot read. */
+/** A position for sale, whole or in parts. It repeats the position's claim, which buyers cannot read. */
 export interface MarketOffer extends Claim {
   id: string;
   positionId: string;
@@ -32,8 +32,10 @@ export interface MarketOffer extends Claim {
   withdrawnBecause: 'seller' | 'overdue' | 'rescheduled' | 'repaid' | 'frozen' | 'new-sign-in' | null;
   /** The cash-out that steps its price down, until the seller reprices or withdraws it by hand. */
   cashOutId?: string | null;
-  /** What the seller received. */
+  /** What the seller has received so far. */
   proceeds: Kopecks | null;
+  /** Principal that buyers have taken in parts. `principalOutstanding` is the rest, also once that is sold. */
+  soldInParts?: Kopecks;
   createdAt: Instant;
   closedAt: Instant | null;
 }

@@ -1,14 +1,21 @@
 import { addDays, earlierDay, type Day } from '../calendar';
-import { percentOf, sum, type Kopecks, type Percent } from '../money';
+import { percentOf, proportion, sum, type Kopecks, type Percent } from '../money';
 import { positionResult } from '../portfolio/figures';
 import type { Claim, Position, Sale } from '../portfolio/model';
-import { installmentsOf, principalRepaid, proceedsOf, sellPosition } from '../portfolio/position';
+import {
+  installmentsOf,
+  principalRepaid,
+  proceedsOf,
+  sellPosition,
+  totalOfSales,
+} from '../portfolio/position';
 import { effectiveRate } from '../portfolio/rate';
 import { interestBetween } from '../servicing/interest';
 import { totalOf } from '../servicing/schedule';
 import { shareOf } from '../servicing/slices';
 import type { Schedule } from '../servicing/versions';
 import type { MarketOffer } from './model';
+import { lastThat, loanOutstanding, partRange, typicalPart } from './parts';
 
 export type Asking = Pick<MarketOffer, 'pricePercent' | 'feePercent'>;
 
@@ -18,12 +25,17 @@ export interface ScheduledPosition {
   schedule: Schedule;
 }
 
-/** A claim's share of the interest that is earned by a day and not yet given to holders. */
-function accruedInterest(claim: Claim, schedule: Schedule, date: Day): Kopecks {
+/**
+ * A claim's share of the interest that is earned by a day and not yet given to holders. A part's share follows
+ * its principal alone, so it is the same wherever in the slice the part is cut.
+ */
+function accruedInterest(claim: Claim, schedule: Schedule, date: Day, part?: Kopecks): Kopecks {
   const { terms, paidInstallments, ahead, lo, hi } = claim;
   const { plan, installments } = schedule;
-  const share = (total: Kopecks): Kopecks => shareOf(total, claim, terms.amount);
-  const lent = hi - lo - share(principalRepaid(claim, schedule));
+  const share = (total: Kopecks): Kopecks =>
+    part ? proportion(total, part, loanOutstanding(claim, schedule)) : shareOf(total, claim, terms.amount);
+  const repaid = principalRepaid(claim, schedule);
+  const lent = part ? share(terms.amount - repaid) : hi - lo - share(repaid);
   const earned = interestBetween(
     lent,
     terms.rate,
@@ -34,16 +46,17 @@ function accruedInterest(claim: Claim, schedule: Schedule, date: Day): Kopecks {
   return Math.max(0, earned + carried - share(ahead.interest));
 }
 
-/** The fee is on the price alone. */
+/** The sale of a claim, or of `part` of its principal. The fee is on the price alone. */
 export function saleOf(
   claim: Claim,
   schedule: Schedule,
   { pricePercent, feePercent }: Asking,
   date: Day,
+  part?: Kopecks,
 ): Sale {
-  const principal = claim.principalOutstanding;
+  const principal = part ?? claim.principalOutstanding;
   const price = percentOf(principal, pricePercent);
-  const interest = accruedInterest(claim, schedule, date);
+  const interest = accruedInterest(claim, schedule, date, part);
   return { date, principal, price, interest, fee: percentOf(price, feePercent) };
 }
 
@@ -56,22 +69,51 @@ export interface PurchaseQuote {
   yieldToMaturity: Percent;
 }
 
+/** Nothing trades while an installment is due, so the figures stand as on the last day that it could. */
+const pricingDay = ({ nextDueDate }: Claim, today: Day): Day =>
+  nextDueDate ? earlierDay(today, addDays(nextDueDate, -1)) : today;
+
+/** The quote for a claim, or for `part` of its principal. A part's quote does not change when others are sold. */
 export function quotePurchase(
   claim: Claim,
   schedule: Schedule,
   pricePercent: Percent,
   today: Day,
+  part?: Kopecks,
 ): PurchaseQuote {
-  // Nothing trades while an installment is due, so the figures stand as on the last day that it could.
-  const date = claim.nextDueDate ? earlierDay(today, addDays(claim.nextDueDate, -1)) : today;
-  const { principal, price, interest } = saleOf(claim, schedule, { pricePercent, feePercent: 0 }, date);
+  const date = pricingDay(claim, today);
+  const { principal, price, interest } = saleOf(claim, schedule, { pricePercent, feePercent: 0 }, date, part);
   const total = price + interest;
-  const payments = installmentsOf(claim, schedule).map((each) => ({
+  const bought = part ? typicalPart(claim, schedule, part) : claim;
+  const payments = installmentsOf(bought, schedule).map((each) => ({
     date: each.dueDate,
     amount: totalOf(each),
   }));
   const yieldToMaturity = effectiveRate([{ date, amount: -total }, ...payments]) ?? 0;
   return { principal, pricePercent, price, interest, total, yieldToMaturity };
+}
+
+type Priced = Claim & Pick<MarketOffer, 'pricePercent'>;
+
+/** The total of a part's quote, without the work of finding its yield. */
+export function costOfPart(offer: Priced, schedule: Schedule, part: Kopecks, today: Day): Kopecks {
+  return (
+    percentOf(part, offer.pricePercent) + accruedInterest(offer, schedule, pricingDay(offer, today), part)
+  );
+}
+
+/** The most principal of an offer that can be bought within both ceilings: all of it, a part, or 0. */
+export function largestPart(
+  offer: Priced,
+  schedule: Schedule,
+  ceilings: { cost: Kopecks; principal: Kopecks },
+  today: Day,
+): Kopecks {
+  const fits = (part: Kopecks): boolean =>
+    part <= ceilings.principal && costOfPart(offer, schedule, part, today) <= ceilings.cost;
+  if (fits(offer.principalOutstanding)) return offer.principalOutstanding;
+  const range = partRange(offer, schedule);
+  return range && fits(range.min) ? lastThat(fits, range.min, Math.min(range.max, ceilings.principal)) : 0;
 }
 
 /** The most that an early repayment can cost a buyer. It returns the principal and the interest bought. */
@@ -97,19 +139,13 @@ export function quoteSale(positions: readonly ScheduledPosition[], asking: Askin
     const sale = saleOf(position, schedule, asking, today);
     return { ...sale, gain: tradingResult(sellPosition(position, sale)) - tradingResult(position) };
   });
-  const total = (part: Exclude<keyof Sale, 'date'> | 'gain'): Kopecks => sum(sales.map((sale) => sale[part]));
-  const whole = {
-    principal: total('principal'),
-    price: total('price'),
-    interest: total('interest'),
-    fee: total('fee'),
-  };
+  const whole = totalOfSales(sales);
   const { pricePercent } = asking;
   return {
     count: positions.length,
     pricePercent,
     ...whole,
     proceeds: proceedsOf(whole),
-    gain: total('gain'),
+    gain: sum(sales.map(({ gain }) => gain)),
   };
 }

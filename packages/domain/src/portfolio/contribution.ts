@@ -1,10 +1,10 @@
 import { yearOf, type Day } from '../calendar';
-import type { Kopecks } from '../money';
+import { sum, type Kopecks } from '../money';
 import { totalOf } from '../servicing/schedule';
 import type { Schedule } from '../servicing/versions';
 import { earningsOf } from './earnings';
 import type { Position, Totals } from './model';
-import { hasEndedSameDay, installmentsOf, proceedsOf } from './position';
+import { hasEndedSameDay, installmentsOf, proceedsOf, salesOf } from './position';
 
 function byDay(flows: (readonly [Day, Kopecks])[]): Record<Day, Kopecks> {
   const days: Record<Day, Kopecks> = {};
@@ -17,17 +17,18 @@ function byDay(flows: (readonly [Day, Kopecks])[]): Record<Day, Kopecks> {
  * before, and each figure of a portfolio can be read from it for the position alone.
  */
 export function contributionOf(position: Position, schedule: Schedule): Totals {
-  const { status, sale, principalOutstanding } = position;
+  const { status, principalOutstanding } = position;
   const expected = status === 'active' ? installmentsOf(position, schedule) : [];
-  const sales = sale ? [[sale.date, proceedsOf(sale)] as const] : [];
+  const sales = salesOf(position);
+  const proceeds = sales.map((sale) => [sale.date, proceedsOf(sale)] as const);
   return {
-    traded: byDay([[position.purchasedAt, -position.purchasePrice], ...sales]),
+    traded: byDay([[position.purchasedAt, -position.purchasePrice], ...proceeds]),
     received: byDay(position.received.map((receipt) => [receipt.date, totalOf(receipt)])),
     expected: byDay(expected.map((installment) => [installment.dueDate, totalOf(installment)])),
     earned: earningsOf(position),
     cohorts: {
       [yearOf(position.terms.issuedAt)]: {
-        lent: position.principalBought - (sale?.principal ?? 0),
+        lent: position.principalBought - sum(sales.map(({ principal }) => principal)),
         overdue: position.group === 'overdue' ? principalOutstanding : 0,
         defaulted: status === 'default' ? principalOutstanding : 0,
       },

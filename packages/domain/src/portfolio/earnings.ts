@@ -1,19 +1,29 @@
 import { monthOf, type Day, type Month } from '../calendar';
 import { proportion } from '../money';
-import type { Earnings, Position } from './model';
+import type { Earnings, Position, Receipt } from './model';
+import { salesOf } from './position';
 
 const NO_EARNINGS: Earnings = { interest: 0, lateCharges: 0, trading: 0, fees: 0, losses: 0 };
+
+/** Receipts and sales, in the order in which they happened. */
+function paymentsOf({ received, partSales = [], sale }: Position): Receipt[] {
+  const payments = sale ? [...received, sale] : [...received];
+  for (const [earlier, part] of partSales.entries()) payments.splice(part.receipts + earlier, 0, part);
+  return payments;
+}
 
 /**
  * Each payment first returns the part of the position's cost that it stands for, and the rest is earned:
  * accrued interest that was bought offsets the next interest, and a premium or discount is realised as
- * principal returns. The cost still unreturned at a default is lost, until it is recovered.
+ * principal returns. A part that is sold takes its share of both. The cost still unreturned at a default is
+ * lost, until it is recovered.
  */
 export function earningsOf(position: Position): Record<Month, Earnings> {
-  const { purchasePrice, principalBought, interestBought, received, sale, status, defaultedAt } = position;
+  const { purchasePrice, principalBought, interestBought, received, status, defaultedAt } = position;
   const months: Record<Month, Earnings> = {};
   const at = (date: Day): Earnings => (months[monthOf(date)] ??= { ...NO_EARNINGS });
-  const payments = sale ? [...received, sale] : received;
+  const payments = paymentsOf(position);
+  const sales = salesOf(position);
   const closing = status === 'sold' || status === 'repaid' ? payments.at(-1) : null;
   const left = {
     principal: principalBought,
@@ -23,7 +33,11 @@ export function earningsOf(position: Position): Record<Month, Earnings> {
 
   for (const payment of payments) {
     const { date, principal } = payment;
-    const interest = payment === closing ? left.interest : Math.min(left.interest, payment.interest);
+    const offset =
+      'price' in payment
+        ? left.interest && proportion(left.interest, principal, left.principal)
+        : Math.min(left.interest, payment.interest);
+    const interest = payment === closing ? left.interest : offset;
     const premium = left.premium && proportion(left.premium, principal, left.principal);
     left.principal -= principal;
     left.interest -= interest;
@@ -36,7 +50,7 @@ export function earningsOf(position: Position): Record<Month, Earnings> {
     }
   }
   for (const { date, charge = 0 } of received) at(date).lateCharges += charge;
-  if (sale) {
+  for (const sale of sales) {
     at(sale.date).trading += sale.price - sale.principal;
     at(sale.date).fees += sale.fee;
   }

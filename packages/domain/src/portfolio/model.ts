@@ -31,6 +31,14 @@ export interface Sale extends Omit<Receipt, 'charge'> {
   fee: Kopecks;
 }
 
+/** What a position sold in parts on one day, added up, so that its list grows by days and not by buyers. */
+export interface PartSale extends Sale {
+  /** How it stood before: the end of its slice, its number of receipts, and the version of its schedule. */
+  hi: Kopecks;
+  receipts: number;
+  scheduleVersion: number;
+}
+
 export interface Position extends Claim {
   id: string;
   investorId: string;
@@ -55,6 +63,9 @@ export interface Position extends Claim {
   defaultedAt: Day | null;
   /** Its open offer on the market. */
   offer: { id: string; pricePercent: Percent } | null;
+  /** Oldest first. It is left out when there are none. */
+  partSales?: PartSale[];
+  /** The sale of all that was left of it. */
   sale: Sale | null;
   createdAt: Instant;
 }

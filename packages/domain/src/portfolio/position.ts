@@ -11,10 +11,10 @@ import {
 } from '../servicing/holders';
 import type { LoanStep } from '../servicing/model';
 import { totalOf, type Installment } from '../servicing/schedule';
-import { shareOf } from '../servicing/slices';
+import { shareOf, type Slice } from '../servicing/slices';
 import type { Schedule } from '../servicing/versions';
 import { lateThrough, type WorkingCalendar } from '../workingDays';
-import type { Claim, Position, Receipt, Sale } from './model';
+import type { Claim, PartSale, Position, Receipt, Sale } from './model';
 import { positionKeywords } from './search';
 
 type LoanPart = Pick<
@@ -163,6 +163,20 @@ export function positionPayments(
 
 export const proceedsOf = ({ price, interest, fee }: Omit<Sale, 'date'>): Kopecks => price + interest - fee;
 
+/** Every sale of a position, oldest first. */
+export const salesOf = ({ partSales = [], sale }: Position): Sale[] =>
+  sale ? [...partSales, sale] : partSales;
+
+export function totalOfSales(sales: readonly Omit<Sale, 'date'>[]): Omit<Sale, 'date'> {
+  const total = (part: Exclude<keyof Sale, 'date'>): Kopecks => sum(sales.map((sale) => sale[part]));
+  return {
+    principal: total('principal'),
+    price: total('price'),
+    interest: total('interest'),
+    fee: total('fee'),
+  };
+}
+
 /** Whether it was sold or repaid on the day of its purchase, so that its money never stayed overnight. */
 export const hasEndedSameDay = ({ status, sale, received, purchasedAt }: Position): boolean =>
   (status === 'repaid' ? received.findLast(({ principal }) => principal > 0) : sale)?.date === purchasedAt;
@@ -176,19 +190,49 @@ export const sellPosition = (position: Position, sale: Sale): Position => ({
   sale,
 });
 
-/** The buyer's side of a sale: the same slice, with a history of its own. */
-export const buyPosition = (
+/** The seller's side of the sale of a part: the slice now ends at `cut`. */
+export function sellPart(position: Position, sale: Sale, cut: Kopecks): Position {
+  const { partSales = [], received, hi, scheduleVersion } = position;
+  const next: PartSale = { ...sale, hi, receipts: received.length, scheduleVersion };
+  const last = partSales.at(-1);
+  const joins =
+    last?.date === next.date && last.receipts === next.receipts && last.scheduleVersion === scheduleVersion;
+  return {
+    ...position,
+    hi: cut,
+    principalOutstanding: position.principalOutstanding - sale.principal,
+    partSales: joins
+      ? [...partSales.slice(0, -1), { ...last, ...totalOfSales([last, sale]) }]
+      : [...partSales, next],
+  };
+}
+
+/** The slice that a position held when a version of the schedule reached it. Version 0 gives the slice as bought. */
+export const sliceAtVersion = ({ lo, hi, partSales = [] }: Position, version: number): Slice => ({
+  lo,
+  hi: partSales.find(({ scheduleVersion }) => scheduleVersion >= version)?.hi ?? hi,
+});
+
+/** The buyer's side of a sale: the slice from `cut` on, with a history of its own. */
+export function buyPosition(
   position: Position,
   sale: Sale,
   buyer: Pick<Position, 'id' | 'investorId' | 'createdAt'>,
-): Position => ({
-  ...position,
-  ...buyer,
-  source: 'secondary',
-  purchasedAt: sale.date,
-  purchasePrice: sale.price + sale.interest,
-  principalBought: sale.principal,
-  interestBought: sale.interest,
-  received: [],
-  offer: null,
-});
+  cut: Kopecks = position.lo,
+): Position {
+  const bought: Position = {
+    ...position,
+    ...buyer,
+    lo: cut,
+    principalOutstanding: sale.principal,
+    source: 'secondary',
+    purchasedAt: sale.date,
+    purchasePrice: sale.price + sale.interest,
+    principalBought: sale.principal,
+    interestBought: sale.interest,
+    received: [],
+    offer: null,
+  };
+  delete bought.partSales;
+  return bought;
+}

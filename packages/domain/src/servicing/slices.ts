@@ -12,8 +12,12 @@ export function shareOf(total: Kopecks, { lo, hi }: Slice, loanAmount: Kopecks):
   return Number(upTo(hi) - upTo(lo));
 }
 
+/** No slice is narrower than 100 ₽. */
+export const NARROWEST_SLICE: Kopecks = 10_000;
+
 /**
- * Principal is shared out cumulatively. A step this large is worth a kopeck to the narrowest slice, 100 ₽,
+ * Principal is shared out cumulatively. A step this large is worth a kopeck to the narrowest slice,
  * so no rounding can make a share negative.
  */
-export const smallestPrincipalStep = (loanAmount: Kopecks): Kopecks => Math.ceil(loanAmount / 10_000);
+export const smallestPrincipalStep = (loanAmount: Kopecks): Kopecks =>
+  Math.ceil(loanAmount / NARROWEST_SLICE);

@@ -30,12 +30,15 @@ export type SentNotice = Notice & {
 };
 
 const notifying =
-  <Told extends Notice>(delivery: UserNotification['delivery']) =>
+  <Told extends Notice>(delivery: UserNotification['delivery'], write: 'create' | 'set' = 'create') =>
   (work: Work, userId: string, notice: Told, id: string = newId()): void =>
-    work.create('notifications', { id, userId, notice, read: false, delivery, createdAt: work.now });
+    work[write]('notifications', { id, userId, notice, read: false, delivery, createdAt: work.now });
 
 /** Drafts a notification for the app. A job passes a derived `id`. */
 export const notify = notifying<Notice>('none');
 
-/** The same, and it also goes by e-mail or SMS. That is after the commit, so a failed send never undoes money. */
+/** It takes the place of the notification with this `id`, if there is one, and is unread again. */
+export const notifyAfresh = notifying<Notice>('none', 'set');
+
+/** As `notify`, and it also goes by e-mail or SMS. That is after the commit, so a failed send never undoes money. */
 export const notifyAndSend = notifying<SentNotice>('waiting');

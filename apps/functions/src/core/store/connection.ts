@@ -26,7 +26,7 @@ export type Write = { path: string } & (
   | { kind: 'create' | 'set'; data: DocumentData }
   | { kind: 'update'; data: DocumentData; increments: Increments; lastUpdateTime?: Timestamp }
   | { kind: 'merge'; data: DocumentData; increments: Increments }
-  | { kind: 'delete'; lastUpdateTime?: Timestamp }
+  | { kind: 'delete'; lastUpdateTime?: Timestamp; mustBeAbsent?: true }
 );
 
 /** Every read and write passes through here, so one wrapper can count them or make them fail. */
@@ -82,6 +82,7 @@ function stage(firestore: Firestore, target: WriteBatch | Transaction, write: Wr
       return batch.update(ref, dotted(increments, Object.assign({}, data)), precondition);
     }
     case 'delete':
+      if (write.mustBeAbsent) return batch.delete(ref, { exists: false });
       return batch.delete(ref, write.lastUpdateTime && { lastUpdateTime: write.lastUpdateTime });
   }
 }

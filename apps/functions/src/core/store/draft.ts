@@ -43,6 +43,7 @@ export class Draft {
   private fields: DocumentData = {};
   private increments: Increments = {};
   private latest: DocumentData | null = null;
+  private guarded = false;
 
   constructor(
     readonly path: string,
@@ -90,11 +91,16 @@ export class Draft {
     this.increments = added(this.increments, increments);
   }
 
+  guard(): void {
+    assert(this.stored, `${this.path} was not read`);
+    this.guarded = true;
+  }
+
   /** A document that was read is written on condition that it has not changed since. */
   toWrite(): Write | null {
     const { path, stored, whole, fields, increments } = this;
     const changed = this.changedFields();
-    if (!whole && changed.length === 0) return null;
+    if (!whole && changed.length === 0) return this.guarded ? this.emptyWrite() : null;
 
     if (!this.known) {
       assert(countOf(increments) <= MAX_TRANSFORMS, `${path} has too many increments`);
@@ -116,6 +122,14 @@ export class Draft {
       else write.data[field] = value[field];
     }
     return write;
+  }
+
+  /** It changes nothing, and is sent for its precondition. */
+  private emptyWrite(): Write {
+    const { path, id, stored } = this;
+    return stored?.data
+      ? { path, kind: 'update', data: { id }, increments: {}, lastUpdateTime: stored.lastUpdateTime }
+      : { path, kind: 'delete', mustBeAbsent: true };
   }
 
   private changedFields(): string[] {

@@ -108,6 +108,11 @@ export class Work {
     this.draft(name, id).replace({ kind: 'delete', data: null });
   }
 
+  /** The commit fails if this document, which was only read, has changed. A transaction sees to that itself. */
+  guard(name: StoredName, id: string): void {
+    if (!this.transaction) this.draft(name, id).guard();
+  }
+
   seen(): Seen[] {
     return [...this.drafts.values()]
       .filter((draft) => draft.known && (draft.original ?? draft.value))

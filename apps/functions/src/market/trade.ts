@@ -1,0 +1,91 @@
+import assert from 'node:assert';
+import {
+  availableOf,
+  isFarFromPar,
+  isIssued,
+  loanQueue,
+  offerFigures,
+  proceedsOf,
+  standingOf,
+  tradePosition,
+  yearOf,
+  type Position,
+} from '@lepta/domain';
+import { post } from '../core/ledger/post';
+import { notifyAfresh } from '../core/messaging/notify';
+import { derivedId, newId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
+import { ASSIGNMENT_CLAUSES } from '../papers/contractClauses';
+import { signContract } from '../papers/contractSigning';
+import { addPosition, changePosition } from '../portfolio/positions';
+import type { PreparedPurchase } from './purchase';
+
+async function signAssignment(work: Work, bought: Position): Promise<void> {
+  const loan = await work.need('loans', bought.loanId);
+  assert(isIssued(loan));
+  const purchase = { standing: standingOf(bought), schedules: loan.servicing.schedules };
+  await signContract(work, {
+    id: bought.id,
+    signerId: bought.investorId,
+    clauses: ASSIGNMENT_CLAUSES,
+    purchase,
+  });
+}
+
+async function pay(work: Work, purchase: PreparedPurchase, boughtId: string): Promise<void> {
+  const { offer, position, buyerId, from, sale } = purchase;
+  const { sellerId } = offer;
+  const amount = purchase.quote.total;
+  const about = { loanId: offer.loanId, companyName: position.companyName, positionId: position.id };
+  post(work, { ...about, positionId: boughtId, type: 'buy', amount, from, to: 'market' });
+  post(work, { ...about, type: 'sell', amount, from: 'market', to: availableOf(sellerId) });
+  if (sale.fee > 0) {
+    // Only a debit needs the wallet read, so without a fee one seller's offers never wait for each other.
+    await work.need('wallets', sellerId);
+    post(work, { ...about, type: 'fee', amount: sale.fee, from: availableOf(sellerId), to: 'operator' });
+  }
+  work.add('wallets', buyerId, { investedByYear: { [yearOf(work.today)]: amount } });
+  if (isFarFromPar(offer.pricePercent))
+    for (const id of [buyerId, sellerId]) work.update('wallets', id, { tradedOffParAt: work.now });
+}
+
+/** The offer closes or shrinks. However many buy of it, its seller has one notice, with the proceeds so far. */
+function recordSale(work: Work, { offer, schedule, sale }: PreparedPurchase, kept: Position): void {
+  const { id: positionId, loanId, companyName, hi, principalOutstanding: left } = kept;
+  const proceeds = (offer.proceeds ?? 0) + proceedsOf(sale);
+  work.update(
+    'marketOffers',
+    offer.id,
+    kept.sale
+      ? { proceeds, status: 'sold', closedAt: work.now }
+      : {
+          proceeds,
+          soldInParts: (offer.soldInParts ?? 0) + sale.principal,
+          hi,
+          ...offerFigures(kept, schedule, offer.pricePercent, work.today),
+        },
+  );
+  notifyAfresh(
+    work,
+    offer.sellerId,
+    { kind: 'offer-sold', loanId, companyName, positionId, amount: proceeds, ...(left > 0 && { left }) },
+    derivedId('offer-sold', offer.id),
+  );
+}
+
+/** Drafts both sides of a trade, and returns the id of the buyer's position. */
+export async function draftTrade(work: Work, purchase: PreparedPurchase): Promise<string> {
+  const { offer, position, schedule, buyerId, sale } = purchase;
+  assert(work.peek('positions', position.id) === position, 'The position has changed since it was quoted');
+  // A payout that began after the checks would miss the buyer's position.
+  work.guard('jobQueues', loanQueue(offer.loanId));
+
+  const buyer = { id: newId(), investorId: buyerId, createdAt: work.now };
+  const { kept, bought } = tradePosition(position, schedule, sale, buyer);
+  addPosition(work, { position: bought, schedule });
+  changePosition(work, { position, schedule }, { position: kept, schedule });
+  recordSale(work, purchase, kept);
+  await pay(work, purchase, bought.id);
+  await signAssignment(work, bought);
+  return bought.id;
+}
