@@ -111,6 +111,9 @@ service cloud.firestore {
     match /positions/{id} {
       allow read: if isOwner(resource.data.investorId) || isStaff();
     }
+    match /baskets/{id} {
+      allow read: if isOwner(resource.data.investorId) || isStaff();
+    }
     match /reservations/{id} {
       // By id too, so that an investor can watch one that does not exist yet.
       allow get: if isOwner(id.split('_')[0]);

@@ -58,6 +58,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   transactions: own({ userId: 'owner' }),
   positions: own({ investorId: 'owner' }),
   reservations: own({ investorId: 'owner' }),
+  baskets: own({ investorId: 'owner' }),
   autoInvestSettings: own({ enabled: true }),
 
   loans: own({ borrowerId: 'owner', status: 'review', publishedAt: null }),

@@ -11,6 +11,7 @@ import type {
   StatementImport,
   StatementPart,
 } from './bank/model';
+import type { Basket } from './baskets/model';
 import type { CashOut } from './cashOut/model';
 import type { CaseEntry, CollectionCase } from './collections/model';
 import type { Business, BusinessMarks } from './businesses/model';
@@ -69,6 +70,7 @@ export interface Documents {
   borrowerStatements: BorrowerStatements;
   statementAnalyses: StatementAnalysis;
   reservations: Reservation;
+  baskets: Basket;
   autoInvestSettings: AutoInvestSettings;
   loanJournals: LoanJournal;
   schedules: StoredSchedule;

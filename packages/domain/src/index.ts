@@ -4,6 +4,7 @@ export * from './audit';
 export * from './auth';
 export * from './autoInvest';
 export * from './bank';
+export * from './baskets';
 export * from './businesses';
 export * from './calendar';
 export * from './cashOut';

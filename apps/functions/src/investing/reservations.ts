@@ -8,6 +8,7 @@ import {
   sum,
   withReservedFor,
   yearOf,
+  type Account,
   type Kopecks,
   type Prospect,
   type Reservation,
@@ -22,13 +23,15 @@ interface Investment {
   investorId: string;
   amount: Kopecks;
   source: Reservation['source'];
+  /** The account that pays. It is the wallet's available part, unless given. */
+  from?: Account;
 }
 
 /** Drafts an investment that has passed the rules: a new reservation, or a top-up of the one held. */
 export async function reserve(
   work: Work,
   { loan, reservation }: Prospect,
-  { investorId, amount, source }: Investment,
+  { investorId, amount, source, from = availableOf(investorId) }: Investment,
 ): Promise<ResultOf<'invest'>> {
   const { id: loanId, businessId, rating, macroRating, rate, termMonths } = loan;
   const companyName = await borrowerName(work, loan);
@@ -56,7 +59,7 @@ export async function reserve(
   post(work, {
     type: 'invest',
     amount,
-    from: availableOf(investorId),
+    from,
     to: reservedOf(investorId),
     loanId,
     companyName,

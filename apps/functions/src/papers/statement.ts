@@ -16,6 +16,8 @@ const OPERATIONS: Record<Transaction['type'], [ru: string, en: string]> = {
   refund: ['Возврат', 'Refund'],
   reversal: ['Отмена зачисления', 'Reversal'],
   debt: ['Погашение долга', 'Debt repayment'],
+  hold: ['Вложение суммы в несколько займов', 'Investing a sum in several loans'],
+  release: ['Возврат невложенного', 'Unspent part returned'],
   issue: ['Передано заёмщику', 'Lent'],
   settlement: ['Выдача займа', 'Loan paid out'],
   origination: ['Комиссия за выдачу', 'Origination fee'],

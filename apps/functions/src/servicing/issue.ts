@@ -63,9 +63,12 @@ function lend(work: Work, reservation: Reservation, rowId: string): void {
 /** What the ledger shows to have been reserved, for a reservation whose own word cannot be taken. */
 async function reservedByLedger(store: Store, loanId: string, reservationId: string): Promise<Kopecks> {
   const investorId = reservationId.replace(`_${loanId}`, '');
-  const rows = await store.list(
-    store.collection('transactions').where('userId', '==', investorId).where('loanId', '==', loanId),
-  );
+  const ofLoan = store.collection('transactions').where('loanId', '==', loanId);
+  const [own, ofBaskets] = await Promise.all([
+    store.list(ofLoan.where('userId', '==', investorId)),
+    store.list(ofLoan.where('userId', '==', null).where('type', '==', 'invest')),
+  ]);
+  const rows = [...own, ...ofBaskets.filter(({ to }) => to === reservedOf(investorId))];
   const total = (wanted: string): Kopecks =>
     sum(rows.filter(({ type }) => type === wanted).map(({ amount }) => amount));
   return total('invest') - total('refund');

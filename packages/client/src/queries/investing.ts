@@ -35,6 +35,8 @@ export const reservationIn = (loanId: string, investorId: string): DocumentSpec<
   id: reservationId(loanId, investorId),
 });
 
+export const basketById = (id: string): DocumentSpec<'baskets'> => ({ collection: 'baskets', id });
+
 export const autoPurchasesOf = (investorId: string): ListSpec<'reservations'> => ({
   collection: 'reservations',
   where: [

@@ -13,7 +13,7 @@ export type ClosingBlock =
 /** What a client still has on the platform. */
 interface Dealings {
   user: Pick<User, 'frozen'>;
-  wallet: Pick<Wallet, 'available' | 'reserved' | 'debt'> | null;
+  wallet: Pick<Wallet, 'available' | 'reserved' | 'held' | 'debt'> | null;
   /** On its way to the bank. It comes back if the payment fails. */
   inFlight: Kopecks;
   activePositions: number;
@@ -38,7 +38,7 @@ export function closingBlocks({
   const figures = [
     { kind: 'balance', amount: wallet ? spendable(wallet) : 0 },
     { kind: 'debt', amount: wallet ? stillOwed(wallet) : 0 },
-    { kind: 'reserved', amount: wallet?.reserved ?? 0 },
+    { kind: 'reserved', amount: (wallet?.reserved ?? 0) + (wallet?.held ?? 0) },
     { kind: 'payouts', amount: inFlight },
     { kind: 'positions', count: activePositions },
     { kind: 'collections', count: collections },

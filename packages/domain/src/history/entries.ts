@@ -10,11 +10,11 @@ export const HISTORY_KINDS = {
   all: WALLET_ROW_TYPES,
   deposits: ['deposit', 'reversal', 'debt'],
   withdrawals: ['withdrawal'],
-  investments: ['invest'],
+  investments: ['invest', 'hold', 'release'],
   receipts: ['principal', 'interest', 'lateCharge'],
   trades: ['buy', 'sell'],
   fees: ['fee'],
-  refunds: ['refund'],
+  refunds: ['refund', 'release'],
 } satisfies Record<string, readonly WalletRowType[]>;
 
 export type HistoryKind = keyof typeof HISTORY_KINDS;

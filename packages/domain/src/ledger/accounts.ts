@@ -9,6 +9,8 @@ const HOUSE = { collection: 'houseAccounts', field: 'balance' } as const;
 export const ACCOUNT_KINDS = {
   available: { collection: 'wallets', field: 'available', line: 'wallets', mayBeNegative: false },
   reserved: { collection: 'wallets', field: 'reserved', line: 'reservations', mayBeNegative: false },
+  /** What a basket may still spend. */
+  held: { collection: 'wallets', field: 'held', line: 'reservations', mayBeNegative: false },
   /** What a client owes the operator, whose funds cover it meanwhile. It is no money, so it is in no line. */
   debt: { collection: 'wallets', field: 'debt', line: null, mayBeNegative: false },
   /** The other side of every debt: its balance is minus what all clients owe. */
@@ -37,6 +39,7 @@ export type Account = HouseAccount | `${Exclude<AccountKind, HouseAccount>}:${st
 
 export const availableOf = (userId: string): Account => `available:${userId}`;
 export const reservedOf = (userId: string): Account => `reserved:${userId}`;
+export const heldOf = (userId: string): Account => `held:${userId}`;
 export const debtOf = (userId: string): Account => `debt:${userId}`;
 export const loanAccountOf = (loanId: string): Account => `loan:${loanId}`;
 
@@ -49,7 +52,9 @@ export function placeOf(account: Account): { kind: AccountKind; id: string } {
 export type BookLine = NonNullable<Kinds[AccountKind]['line']>;
 
 /** Whose the money in the bank is. */
-export const BOOK_LINES: BookLine[] = Object.values(ACCOUNT_KINDS).flatMap(({ line }) => line ?? []);
+export const BOOK_LINES: BookLine[] = [
+  ...new Set(Object.values(ACCOUNT_KINDS).flatMap(({ line }) => line ?? [])),
+];
 
 /** The balance of a house account, by its name, or of a loan's account, by loan id. */
 export interface AccountBalance {

@@ -3,7 +3,7 @@ import type { Kopecks } from '../money';
 import type { WithdrawalDetails } from '../wallet/withdrawalDetails';
 import type { Account } from './accounts';
 
-/** Rows that touch a wallet's available part. They make up its history. */
+/** Rows that touch a wallet's available part. They make up its history. A basket's legs are paid from `held`. */
 export const WALLET_ROW_TYPES = [
   'deposit',
   'withdrawal',
@@ -17,6 +17,8 @@ export const WALLET_ROW_TYPES = [
   'refund',
   'reversal',
   'debt',
+  'hold',
+  'release',
 ] as const;
 export type WalletRowType = (typeof WALLET_ROW_TYPES)[number];
 

@@ -12,6 +12,10 @@ export interface Wallet {
   userId: string;
   available: Kopecks;
   reserved: Kopecks;
+  /** What the basket that is being filled may still spend. */
+  held?: Kopecks;
+  /** That basket. An investor has one at a time. */
+  basketId?: string | null;
   /** What a correction could not take back. It has the first call on `available`. */
   debt?: Kopecks;
   /** Whether `debt` is above zero, for the sweep's query. */

@@ -53,6 +53,8 @@ export const commonStrings = defineStrings('common', {
       refund: 'Возврат',
       reversal: 'Отмена зачисления',
       debt: 'Погашение долга',
+      hold: 'Вложение суммы',
+      release: 'Возврат невложенного',
     },
     withdrawalFailure: {
       'account-closed': 'Счёт получателя закрыт или заблокирован',
@@ -119,6 +121,8 @@ export const commonStrings = defineStrings('common', {
       refund: 'Refund',
       reversal: 'Deposit reversed',
       debt: 'Debt repayment',
+      hold: 'Investing a sum',
+      release: 'Unspent part returned',
     },
     withdrawalFailure: {
       'account-closed': 'The receiving account is closed or blocked',

@@ -3,10 +3,12 @@ import {
   ACCOUNT_KINDS,
   addDays,
   bankMovement,
+  BOOK_LINES,
   earlierDay,
   refuse,
   sum,
   type AccountKind,
+  type BookLine,
   type Day,
   type Kopecks,
   type Reconciliation,
@@ -47,10 +49,15 @@ async function unconfirmedCredits(store: Store, date: Day): Promise<Kopecks> {
   return Math.max(credited, settled);
 }
 
+async function totalOfLine(store: Store, line: BookLine): Promise<Kopecks> {
+  const kinds = (Object.keys(ACCOUNT_KINDS) as AccountKind[]).filter(
+    (kind) => ACCOUNT_KINDS[kind].line === line,
+  );
+  return sum(await Promise.all(kinds.map((kind) => totalOfKind(store, kind))));
+}
+
 async function readBooks(store: Store, { date, bankBalance }: BankBalance): Promise<Reading> {
-  const lines = Object.entries(ACCOUNT_KINDS)
-    .filter(([, { line }]) => line !== null)
-    .map(async ([kind, { line }]) => [line, await totalOfKind(store, kind as AccountKind)]);
+  const lines = BOOK_LINES.map(async (line) => [line, await totalOfLine(store, line)]);
   const books: Reading['claims'] = Object.fromEntries(await Promise.all(lines));
   let movedSince = 0;
   for await (const payment of store.scan(store.collection('bankPayments').where('date', '>', date)))

@@ -21,6 +21,8 @@ const ICONS: Partial<Record<HistoryEntry['type'], IconName>> = {
   refund: 'arrow-u-left-top',
   reversal: 'cancel',
   debt: 'undo-variant',
+  hold: 'briefcase-outline',
+  release: 'arrow-u-left-top',
 };
 
 interface HistoryRowProps {
@@ -52,10 +54,12 @@ export function HistoryRow({ entry, onUnfold, onOpenWithdrawal }: HistoryRowProp
     );
 
   const { positionId, loanId, status } = entry;
+  const basketId = entry.type === 'hold' ? entry.id : entry.type === 'release' && entry.linkedId;
 
   function open(): void {
     if (positionId) navigate('PositionDetail', { positionId });
     else if (loanId) navigate('LoanDetail', { loanId });
+    else if (basketId) navigate('BasketReceipt', { basketId });
     else onOpenWithdrawal(entry.id);
   }
 
@@ -69,7 +73,7 @@ export function HistoryRow({ entry, onUnfold, onOpenWithdrawal }: HistoryRowProp
           <Badge label={t(`status.${status}`)} tone={status === 'failed' ? 'error' : 'warning'} />
         )
       }
-      onPress={loanId || entry.type === 'withdrawal' ? open : undefined}
+      onPress={loanId || basketId || entry.type === 'withdrawal' ? open : undefined}
     />
   );
 }
