@@ -93,6 +93,26 @@ async function trade(world: World) {
     : world.act(buyer(world), 'buyOffer', input);
 }
 
+/** A seller reprices or withdraws several offers, closed ones too, while one of them is being bought. */
+async function changeOffers(world: World) {
+  const { dice } = world;
+  const first = openOffer(world);
+  if (!first) return;
+  const seller = userOf(world, first.sellerId);
+  const more = world.mirror
+    .all('marketOffers')
+    .filter(({ sellerId }) => sellerId === first.sellerId && dice.chance(0.3));
+  const offerIds = [first, ...more].map(({ id }) => id);
+  const change = dice.chance(0.4)
+    ? () => world.call(seller, 'withdrawOffers', { offerIds })
+    : await world.quote(seller, 'repriceOffers', {
+        offerIds,
+        pricePercent: dice.between(8000, 11_000) / 100,
+      });
+  if (dice.chance(0.85)) return change?.();
+  await world.atOnce([change, await world.quote(buyer(world), 'buyOffer', { offerId: first.id })]);
+}
+
 /** One investor invests, with the code sent twice, while withdrawing and while others invest. */
 async function raceForLoan(world: World) {
   const loan = loanIn(world, 'fundraising');
@@ -142,6 +162,7 @@ export const tradingMoves: Moves = {
   withdraw: [3, (world) => world.act(...withdrawal(world))],
   list: [6, list],
   trade: [9, trade],
+  changeOffers: [2, changeOffers],
   sendOldCode: [8, async (world) => world.quoted.shift()?.()],
   raceForLoan: [1, raceForLoan],
   buyDuringDistribution: [1, buyDuringDistribution],

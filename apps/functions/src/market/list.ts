@@ -14,6 +14,7 @@ import { codeFor } from '../core/messaging/codeMessages';
 import { newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import { scheduleKey, scheduleOf } from '../portfolio/schedules';
+import { matchOffers } from './matching';
 import { requireSettledLoan } from './offers';
 
 async function sellablePositions(work: Work, ids: string[], sellerId: string): Promise<ScheduledPosition[]> {
@@ -49,6 +50,7 @@ export function draftListing(
     work.update('positions', listed.position.id, { offer: { id, pricePercent: asking.pricePercent } });
     return id;
   });
+  matchOffers(work, offerIds);
   return offerIds;
 }
 

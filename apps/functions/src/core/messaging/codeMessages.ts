@@ -6,6 +6,7 @@ import {
   shortCompanyName,
   type Kopecks,
   type Language,
+  type Percent,
 } from '@lepta/domain';
 import type { Localised, Message } from './senders';
 
@@ -18,6 +19,8 @@ interface Facts {
   companyName: string;
   identifier: string;
   months: number;
+  count: number;
+  pricePercent: Percent;
 }
 
 const ru = (amount: Kopecks): string => formatRubles(amount, 'ru');
@@ -61,6 +64,10 @@ export const codeFor = {
   sale: ({ amount }: Pick<Facts, 'amount'>): Localised => ({
     ru: `продажа на рынке за ${ru(amount)}`,
     en: `market sale for ${en(amount)}`,
+  }),
+  repricing: ({ count, pricePercent }: Pick<Facts, 'count' | 'pricePercent'>): Localised => ({
+    ru: `новая цена ${pricePercent.toLocaleString('ru')}%, предложений: ${count}`,
+    en: `new price ${pricePercent}%, offers: ${count}`,
   }),
   loanTerms: ({ amount }: Pick<Facts, 'amount'>): Localised => ({
     ru: `согласие на заём ${ru(amount)}`,

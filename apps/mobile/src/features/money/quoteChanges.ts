@@ -55,6 +55,7 @@ const PARTS: { [Name in Confirmed]: { [Field in keyof QuoteOf<Name>]?: QuotePart
     fee: 'fee',
     rest: 'toReceive',
   },
+  repriceOffers: { rest: 'price' },
   buyOffer: {
     principal: 'principal',
     interest: 'interest',

@@ -1,10 +1,14 @@
 import type { MarketRefusal } from '@lepta/domain';
-import type { RefusalWording } from './wording';
+import { withRetryTime, type RefusalWording } from './wording';
 
 export const marketRefusals: RefusalWording<MarketRefusal> = {
   'offer-unavailable': { ru: 'Предложение больше недоступно', en: 'Offer no longer available' },
   'own-offer': { ru: 'Нельзя купить своё предложение', en: 'You cannot buy your own offer' },
   'offer-sold': { ru: 'Это предложение уже купили', en: 'This offer has already been bought' },
+  'too-many-repricings': withRetryTime({
+    ru: 'Сегодня цены менялись слишком часто. Снять предложения с продажи можно в любой момент.',
+    en: 'Prices were changed too often today. You can still withdraw your offers.',
+  }),
   'position-not-active': ({ companyName }) => ({
     ru: `${companyName}: продать можно только действующую позицию без просрочки`,
     en: `${companyName}: only an active position that is not overdue can be sold`,
