@@ -45,7 +45,8 @@ export type Routes = {
   Qualification: undefined;
   Basket: undefined;
   BasketReceipt: { basketId: string };
-  CashOut: undefined;
+  /** `amount` is in rubles, as it would be typed. */
+  CashOut: { amount?: string } | undefined;
   CashOutProgress: { cashOutId: string };
   StandingWithdrawal: undefined;
 
