@@ -40,6 +40,9 @@ const ALLOWED: Record<string, CommandName[]> = {
     'withdrawOffers',
     'saveBankAccount',
     'withdraw',
+    'placeStandingWithdrawal',
+    'stopStandingWithdrawal',
+    'listExpectedReceipts',
   ],
   borrower: [
     'applyForLoan',

@@ -14,6 +14,7 @@ import { market } from './market';
 import { papers } from './papers';
 import { servicing } from './servicing';
 import { staff } from './staff';
+import { standingWithdrawal } from './standingWithdrawal';
 import { stats } from './stats';
 import { underwriting } from './underwriting';
 import { wallet } from './wallet';
@@ -35,6 +36,7 @@ export const subjects = [
   market,
   autoBuy,
   wallet,
+  standingWithdrawal,
   bank,
   directory,
   stats,

@@ -3,6 +3,7 @@ import { identifierKey } from '../auth/signIn';
 import { keepFiles } from '../cashFlow/records';
 import type { Handler } from '../core/commands/handlers';
 import type { Work } from '../core/store/work';
+import { stopStanding } from '../transfers/stopWithdrawing';
 import { endSessions } from './sessions';
 
 /** A defaulted position can bring money until collection has ended and its last step has reached it. */
@@ -68,7 +69,9 @@ export const closeAccount: Handler<'closeAccount'> = async ({ store, services },
     endSessions(work, user);
     work.update('users', id, { closedAt: work.now });
     work.delete('identifiers', identifierKey(user.identifier));
-    if (await work.get('wallets', id)) work.update('wallets', id, { closed: true });
+    const wallet = await work.get('wallets', id);
+    if (wallet) work.update('wallets', id, { closed: true });
+    if (wallet?.standing) await stopStanding(work, id, 'owner');
     work.delete('preferences', id);
     work.delete('autoInvestSettings', id);
     if (user.role === 'borrower' && user.kycStatus === 'approved') await keepFiles(work, id, []);

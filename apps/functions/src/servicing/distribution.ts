@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import {
   availableOf,
+  gatheredFrom,
   isIssued,
   loanAccountOf,
   loanPartOf,
@@ -75,6 +76,7 @@ function follow(work: Work, job: JobOf<StepTask>, position: Position, versions: 
         companyName,
       });
   }
+  work.add('wallets', investorId, { gathered: gatheredFrom(receipt) });
 
   const kind = arrearsNotice(position.group, step.status) ?? step.news;
   if (kind) notify(work, investorId, { kind, loanId, companyName }, derivedId(job.id, lo));

@@ -5,6 +5,11 @@ export const userById = (id: string): DocumentSpec<'users'> => ({ collection: 'u
 
 export const walletOf = (userId: string): DocumentSpec<'wallets'> => ({ collection: 'wallets', id: userId });
 
+export const standingWithdrawalOf = (userId: string): DocumentSpec<'standingWithdrawals'> => ({
+  collection: 'standingWithdrawals',
+  id: userId,
+});
+
 export const operatorSettings = (): DocumentSpec<'settings'> => ({ collection: 'settings', id: 'operator' });
 
 export const preferencesOf = (userId: string): DocumentSpec<'preferences'> => ({

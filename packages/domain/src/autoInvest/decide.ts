@@ -9,6 +9,7 @@ import { checkPurchase, perLoanMaximum, type Buyer } from '../investing/limits';
 import { MACRO_RATINGS, type MacroRating, type PublishedLoan } from '../loans/model';
 import { basisPoints, sum, type Kopecks } from '../money';
 import { reservedFor } from '../portfolio/exposure';
+import { unearmarked } from '../standingWithdrawal/gathered';
 import { spendable } from '../wallet/debt';
 import type { Wallet } from '../wallet/model';
 import { hasBlocked } from './blocks';
@@ -35,6 +36,7 @@ type Skip =
   | 'yearly-limit'
   | 'insufficient-balance'
   | 'reserve'
+  | 'standing-withdrawal'
   | 'borrower-cap'
   | 'macro-cap';
 
@@ -58,8 +60,10 @@ function checkBorrower(wallet: Wallet, { loan, inArrears }: AutoProspect): Skip 
   return inArrears ? 'borrower-in-arrears' : null;
 }
 
-const checkReserve = ({ reserve }: Strategy, wallet: Wallet, amount: Kopecks): Skip | null =>
-  spendable(wallet) - amount < reserve ? 'reserve' : null;
+function checkReserve({ reserve }: Strategy, wallet: Wallet, amount: Kopecks): Skip | null {
+  if (spendable(wallet) - amount < reserve) return 'reserve';
+  return unearmarked(wallet) - amount < reserve ? 'standing-withdrawal' : null;
+}
 
 function checkCap(
   { maxMacroShare: cap }: Strategy,

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar';
 import { MIN_INVESTMENT, perLoanMaximum, remainingYearlyLimit, type Buyer } from '../investing/limits';
 import { rubles, type Kopecks } from '../money';
-import { spendable } from '../wallet/debt';
+import { unearmarked } from '../standingWithdrawal/gathered';
 import type { Strategy } from './model';
 
 /** With so many, one default costs 2% of the money. */
@@ -11,7 +11,7 @@ const FAR_SMALLER = 3;
 
 /** What auto-invest could spend now: the wallet above the reserve, within the yearly limit. */
 export const moneyToPlace = (buyer: Buyer, reserve: Kopecks, today: Day): Kopecks =>
-  Math.max(0, Math.min(spendable(buyer.wallet) - reserve, remainingYearlyLimit(buyer, today) ?? Infinity));
+  Math.max(0, Math.min(unearmarked(buyer.wallet) - reserve, remainingYearlyLimit(buyer, today) ?? Infinity));
 
 /** A fiftieth of the money to be placed, in round hundreds, between the least and the most for one loan. */
 export function suggestedTicket(buyer: Buyer, reserve: Kopecks, today: Day): Kopecks {

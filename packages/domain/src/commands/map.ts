@@ -15,6 +15,7 @@ import { marketCommands } from '../market/contract';
 import { papersCommands } from '../papers/contract';
 import { servicingCommands } from '../servicing/contract';
 import { staffCommands } from '../staff/contract';
+import { standingWithdrawalCommands } from '../standingWithdrawal/contract';
 import { underwritingCommands } from '../underwriting/contract';
 import { walletCommands } from '../wallet/contract';
 import type { Done, envelope, Quoted } from './define';
@@ -37,6 +38,7 @@ export const commands = {
   ...collectionsCommands,
   ...marketCommands,
   ...walletCommands,
+  ...standingWithdrawalCommands,
   ...bankCommands,
   ...directoryCommands,
 };

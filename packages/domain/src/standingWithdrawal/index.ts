@@ -1,1 +1,4 @@
+export * from './contract';
+export * from './gathered';
 export * from './model';
+export * from './turns';

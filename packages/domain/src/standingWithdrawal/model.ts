@@ -16,6 +16,11 @@ export interface Gathered {
   income?: Kopecks;
 }
 
+/** The installments that must be paid by one day. */
+export interface ExpectedReceipt extends Required<Gathered> {
+  payBy: Day;
+}
+
 /** Why nothing was sent on a day. */
 export type StandingWait = 'too-small' | 'cash-out';
 
@@ -24,6 +29,8 @@ export interface StandingTurn {
   amount: Kopecks;
   outcome: 'sent' | 'returned' | StandingWait;
   payoutId: string | null;
+  /** It came back, and was added to what has gathered. */
+  goesAgain?: boolean;
 }
 
 /** By uid. An order to send what loans pay to the bank, each week or month. */

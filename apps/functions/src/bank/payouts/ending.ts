@@ -9,6 +9,8 @@ import {
 } from '@lepta/domain';
 import { notify } from '../../core/messaging/notify';
 import type { Work } from '../../core/store/work';
+import { followStandingPayout } from '../../standingWithdrawal/followPayout';
+import { stopWithdrawing } from '../../transfers/stopWithdrawing';
 
 /** Records how a payout has ended, counts it off in its batch, and returns it as it now stands. */
 export function endPayout(
@@ -36,6 +38,7 @@ export async function reportWithdrawal(
     userId,
     failure ? { kind: 'withdrawal-failed', amount, failure } : { kind: 'withdrawal-settled', amount },
   );
+  await followStandingPayout(work, ended, failure);
   if (failure && blamesAccount(failure)) await markAccount(work, userId, payee, failure);
 }
 
@@ -46,8 +49,9 @@ export async function markAccount(
   account: Payout['payee'],
   bankAccountRefused: WithdrawalFailure | null,
 ): Promise<void> {
-  if (isSavedAccount(await work.need('profiles', userId), account))
-    work.update('profiles', userId, { bankAccountRefused });
+  if (!isSavedAccount(await work.need('profiles', userId), account)) return;
+  work.update('profiles', userId, { bankAccountRefused });
+  if (bankAccountRefused) await stopWithdrawing(work, userId, 'account-refused');
 }
 
 /** The investor's settled withdrawal that an incoming payment brings back, if it is one. */

@@ -80,12 +80,12 @@ export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopeck
   let amount = 0;
   if (kind === 'withdrawal' && userId) {
     await stopLaterWithdrawal(work, userId, payout);
+    await reportWithdrawal(work, payout, null);
     amount = Math.min(payout.amount, (await work.need('wallets', userId)).available);
     if (amount > 0) {
       const rowId = post(work, { ...row, type: 'withdrawal', amount, from: availableOf(userId) });
       work.update('transactions', rowId, { withdrawal: withdrawalDetails(payout) });
     }
-    await reportWithdrawal(work, payout, null);
     await markAccount(work, userId, payout.payee, null);
     await addDebt(work, userId, payout.amount - amount, linkedId);
   } else if (kind === 'excess' && loanId) {

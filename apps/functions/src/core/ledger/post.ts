@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { ACCOUNT_KINDS, placeOf, type Account, type Kopecks, type Transaction } from '@lepta/domain';
+import { ACCOUNT_KINDS, gatheredWithin, placeOf, type Account, type Kopecks, type Transaction } from '@lepta/domain';
 import { newId } from '../store/ids';
 import type { Work } from '../store/work';
 
@@ -18,6 +18,9 @@ function adjust(work: Work, account: Account, change: Kopecks): void {
     wallet ? (wallet[field] ?? 0) >= 0 : kind === 'reserved',
     `${account} would be overdrawn, or was not read`,
   );
+  // What has been spent no longer waits for a standing withdrawal, or a later deposit would go in its place.
+  if (wallet?.standing && kind === 'available')
+    work.update('wallets', id, { gathered: gatheredWithin(wallet.available, wallet.gathered) });
 }
 
 /** Drafts a row together with both balances, and returns its id. Nothing else changes a balance. */

@@ -9,6 +9,8 @@ const longest = {
   companyName: `Общество с ограниченной ответственностью «${'Я'.repeat(100)}»`,
   identifier: `${'a'.repeat(64)}@lepta.test`,
   months: 120,
+  sends: 'repayments',
+  every: 'week',
   count: 200,
   pricePercent: 149.99,
 };

@@ -6,6 +6,7 @@ import {
   shortCompanyName,
   type Kopecks,
   type Language,
+  type StandingTerms,
   type Percent,
 } from '@lepta/domain';
 import type { Localised, Message } from './senders';
@@ -13,7 +14,7 @@ import type { Localised, Message } from './senders';
 /** What one SMS holds once it has a Cyrillic letter or the ruble sign. A longer text is billed as two. */
 const SMS_LENGTH = 70;
 
-interface Facts {
+interface Facts extends StandingTerms {
   amount: Kopecks;
   account: string;
   companyName: string;
@@ -44,6 +45,10 @@ export const codeFor = {
   withdrawal: ({ amount, account }: Pick<Facts, 'amount' | 'account'>): Localised => ({
     ru: `вывод ${ru(amount)} на счёт *${accountTail(account)}`,
     en: `withdrawal of ${en(amount)} to *${accountTail(account)}`,
+  }),
+  standingWithdrawal: ({ sends, every, account }: Pick<Facts, 'sends' | 'every' | 'account'>): Localised => ({
+    ru: `вывод ${sends === 'income' ? 'дохода' : 'выплат'} раз в ${every === 'week' ? 'неделю' : 'месяц'} на счёт *${accountTail(account)}`,
+    en: `sending ${sends} ${every}ly to *${accountTail(account)}`,
   }),
   investment: ({ amount, companyName }: Pick<Facts, 'amount' | 'companyName'>): Localised => ({
     ru: `инвестиция ${ru(amount)} в ${companyName}`,

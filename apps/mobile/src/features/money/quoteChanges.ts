@@ -32,6 +32,7 @@ const PARTS: { [Name in Confirmed]: { [Field in keyof QuoteOf<Name>]?: QuotePart
   saveBankAccount: { rest: 'account' },
   changePayoutAccount: { rest: 'account' },
   withdraw: { amount: 'amount', rest: 'account' },
+  placeStandingWithdrawal: { account: 'account', nextOn: 'schedule', rest: 'settings' },
   placeAutoInvest: { rest: 'settings' },
   invest: { companyName: 'borrower', rate: 'rate', termMonths: 'term', rest: 'amount' },
   cancelReservation: { companyName: 'borrower', rest: 'amount' },

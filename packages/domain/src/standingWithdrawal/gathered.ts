@@ -1,0 +1,32 @@
+import type { Kopecks } from '../money';
+import type { Receipt } from '../portfolio/model';
+import { spendable } from '../wallet/debt';
+import type { Wallet } from '../wallet/model';
+import type { Gathered, StandingTerms } from './model';
+
+/** The one place that says how much of a payment, made or expected, is income. */
+export const gatheredFrom = ({
+  principal,
+  interest,
+  charge = 0,
+}: Omit<Receipt, 'date'>): Required<Gathered> => ({ principal, income: interest + charge });
+
+export const partSent = (sends: StandingTerms['sends'], { principal = 0, income = 0 }: Gathered = {}): Kopecks =>
+  sends === 'income' ? income : income + principal;
+
+/** What is left of it when only so much remains. Principal is spent before income. */
+export function gatheredWithin(most: Kopecks, { principal = 0, income = 0 }: Gathered = {}): Gathered {
+  const kept = Math.min(income, most);
+  return { principal: Math.min(principal, most - kept), income: kept };
+}
+
+/** What a standing withdrawal would send now. Its owner can still spend it by hand. */
+export const earmarked = (wallet: Wallet): Kopecks =>
+  wallet.standing ? Math.min(partSent(wallet.standing, wallet.gathered), spendable(wallet)) : 0;
+
+/** What auto-invest may use, before its own reserve. */
+export const unearmarked = (wallet: Wallet): Kopecks => spendable(wallet) - earmarked(wallet);
+
+/** A new order starts from nothing, and a changed one keeps what both it and the old one send. */
+export const gatheredUnder = (sends: StandingTerms['sends'], wallet: Wallet): Gathered =>
+  gatheredWithin(Math.min(earmarked(wallet), partSent(sends, wallet.gathered)), wallet.gathered);
