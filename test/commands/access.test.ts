@@ -27,6 +27,8 @@ const ALLOWED: Record<string, CommandName[]> = {
     'applyForQualification',
     'invest',
     'cancelReservation',
+    'planBasket',
+    'buyBasket',
     'declareOtherInvestments',
     'placeAutoInvest',
     'listProspects',

@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { autoBuy } from './autoBuy';
 import { autoInvest } from './autoInvest';
 import { bank } from './bank';
+import { baskets } from './baskets';
 import { businesses } from './businesses';
 import { collections } from './collections';
 import { directory } from './directory';
@@ -34,6 +35,7 @@ export const subjects = [
   servicing,
   collections,
   market,
+  baskets,
   autoBuy,
   wallet,
   standingWithdrawal,

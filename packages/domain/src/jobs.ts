@@ -1,6 +1,7 @@
 import type { AuditTask } from './audit/model';
 import type { AutoBuyTask, AutoInvestTask } from './autoInvest/model';
 import type { BankTask } from './bank/model';
+import type { BasketTask } from './baskets/model';
 import { MINUTE, type Instant } from './calendar';
 import type { InvestingTask } from './investing/model';
 import type { MarketTask } from './market/model';
@@ -20,6 +21,7 @@ export type Task =
   | AutoBuyTask
   | ServicingTask
   | MarketTask
+  | BasketTask
   | BankTask
   | CalendarTask
   | AuditTask

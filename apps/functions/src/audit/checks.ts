@@ -1,6 +1,7 @@
 import { inspect } from 'node:util';
 import { loanQueue, type Audited, type Difference } from '@lepta/domain';
 import { auditBank } from '../bank/audit';
+import { auditBaskets } from '../baskets/audit';
 import { describeError } from '../core/describeError';
 import { auditLedger } from '../core/ledger/audit';
 import { differences, type AuditChecks, type Compare, type Records } from '../core/ledger/differences';
@@ -9,7 +10,15 @@ import { auditOffers } from '../market/audit';
 import { auditPositions } from '../portfolio/audit';
 import { auditLoans } from '../servicing/audit';
 
-const CHECKS = [auditLedger, auditInvesting, auditPositions, auditLoans, auditOffers, auditBank];
+const CHECKS = [
+  auditLedger,
+  auditInvesting,
+  auditPositions,
+  auditLoans,
+  auditOffers,
+  auditBaskets,
+  auditBank,
+];
 
 /** The database did not answer, which says nothing of the books. */
 export class ReadFailed extends Error {}

@@ -15,6 +15,7 @@ const OWNERS: { [Name in StoredName]?: Partial<Record<'investor' | 'loan', keyof
   marketOffers: { investor: 'sellerId' },
   positions: { investor: 'investorId', loan: 'loanId' },
   reservations: { investor: 'investorId', loan: 'loanId' },
+  baskets: { investor: 'investorId' },
   loans: { loan: 'id' },
   loanJournals: { loan: 'id' },
   loanAccounts: { loan: 'id' },

@@ -1,4 +1,4 @@
-import { sum, yearOf, type Kopecks, type LoanStatus, type Reservation } from '@lepta/domain';
+import { boughtLegs, sum, yearOf, type Kopecks, type LoanStatus, type Reservation } from '@lepta/domain';
 import { sumsByKey, type AuditChecks } from '../core/ledger/differences';
 
 const HOLDING_MONEY: readonly LoanStatus[] = ['fundraising', 'funded'];
@@ -12,10 +12,11 @@ export const sumsByBusiness = (reservations: Reservation[]): Record<string, Kope
 /** Rebuilds what loans have raised, and the wallets' figures for limits, from reservations and trades. */
 export const auditInvesting: AuditChecks = {
   async investor(records, compare, id) {
-    const [wallet, reservations, purchases] = await Promise.all([
+    const [wallet, reservations, purchases, baskets] = await Promise.all([
       records.get('wallets', id),
       records.list('reservations', { investorId: id }),
       records.list('transactions', { userId: id, type: 'buy' }),
+      records.list('baskets', { investorId: id }),
     ]);
     const held = reservations.filter(isHeld);
     const byMacro = sumsByKey(held.map(({ macroRating, amount }) => [macroRating, amount]));
@@ -27,6 +28,10 @@ export const auditInvesting: AuditChecks = {
     const byYear = sumsByKey([
       ...charged.flatMap(({ chargedByYear }) => Object.entries(chargedByYear)),
       ...purchases.map(({ day, amount }) => [String(yearOf(day)), amount] as const),
+      ...baskets
+        .flatMap(boughtLegs)
+        .filter(({ positionId }) => positionId)
+        .map(({ day, cost }) => [String(yearOf(day)), cost] as const),
     ]);
     compare('investedInYear', `wallets/${id}.investedByYear`, wallet?.investedByYear, byYear);
   },

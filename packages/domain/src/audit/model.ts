@@ -21,6 +21,7 @@ export type AuditedFigure =
   | 'clearing'
   | 'bankRecords'
   | 'reserved'
+  | 'held'
   | 'investedInYear'
   | 'portfolioValue'
   | 'summary'

@@ -122,6 +122,9 @@ export interface Basket {
   finishedAt: Instant | null;
 }
 
+export const boughtLegs = ({ legs }: Basket): Extract<LegOutcome, { status: 'bought' }>[] =>
+  legs.flatMap(({ outcome }) => (outcome?.status === 'bought' ? outcome : []));
+
 export interface BasketTask {
   kind: 'fill-basket';
   basketId: string;

@@ -5,6 +5,7 @@ import { auditCommands } from '../audit/contract';
 import { authCommands } from '../auth/contract';
 import { autoInvestCommands } from '../autoInvest/contract';
 import { bankCommands } from '../bank/contract';
+import { basketCommands } from '../baskets/contract';
 import { businessesCommands } from '../businesses/contract';
 import { collectionsCommands } from '../collections/contract';
 import { directoryCommands } from '../directory/contract';
@@ -37,6 +38,7 @@ export const commands = {
   ...servicingCommands,
   ...collectionsCommands,
   ...marketCommands,
+  ...basketCommands,
   ...walletCommands,
   ...standingWithdrawalCommands,
   ...bankCommands,

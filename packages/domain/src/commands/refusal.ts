@@ -3,6 +3,7 @@ import type { AuditRefusal } from '../audit/contract';
 import type { AuthRefusal } from '../auth/contract';
 import type { AutoInvestRefusal } from '../autoInvest/contract';
 import type { BankRefusal } from '../bank/contract';
+import type { BasketRefusal } from '../baskets/contract';
 import type { CollectionsRefusal } from '../collections/contract';
 import type { DirectoryRefusal } from '../directory/contract';
 import type { IdentityRefusal } from '../identity/contract';
@@ -44,6 +45,7 @@ export type Refusal =
   | ServicingRefusal
   | CollectionsRefusal
   | MarketRefusal
+  | BasketRefusal
   | WalletRefusal
   | DirectoryRefusal
   | BankRefusal;

@@ -37,7 +37,7 @@ export const percentRaised = (loan: Loan): number => Math.floor((100 * loan.rais
 export const daysToRaise = (loan: PublishedLoan, now: Instant): number =>
   daysBetween(moscowDay(now), moscowDay(loan.fundraisingEndsAt - 1));
 
-const reservedAmount = (reservation: Reservation | null): Kopecks =>
+export const reservedAmount = (reservation: Reservation | null): Kopecks =>
   reservation?.status === 'held' ? reservation.amount : 0;
 
 /** The most, up to `amount`, that fills the loan or leaves a remainder that somebody could invest. */

@@ -54,6 +54,10 @@ export const codeFor = {
     ru: `инвестиция ${ru(amount)} в ${companyName}`,
     en: `investing ${en(amount)} in ${companyName}`,
   }),
+  basket: ({ amount }: Pick<Facts, 'amount'>): Localised => ({
+    ru: `вложение в займы до ${ru(amount)}`,
+    en: `investing up to ${en(amount)}`,
+  }),
   cancellation: ({ amount, companyName }: Pick<Facts, 'amount' | 'companyName'>): Localised => ({
     ru: `отмена инвестиции ${ru(amount)} в ${companyName}`,
     en: `cancelling ${en(amount)} invested in ${companyName}`,

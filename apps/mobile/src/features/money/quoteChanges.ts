@@ -35,6 +35,7 @@ const PARTS: { [Name in Confirmed]: { [Field in keyof QuoteOf<Name>]?: QuotePart
   placeStandingWithdrawal: { account: 'account', nextOn: 'schedule', rest: 'settings' },
   placeAutoInvest: { rest: 'settings' },
   invest: { companyName: 'borrower', rate: 'rate', termMonths: 'term', rest: 'amount' },
+  buyBasket: { rest: 'amount' },
   cancelReservation: { companyName: 'borrower', rest: 'amount' },
   acceptTerms: {
     amount: 'amount',

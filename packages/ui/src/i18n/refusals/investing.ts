@@ -1,7 +1,12 @@
-import { MIN_INVESTMENT, type AutoInvestRefusal, type InvestingRefusal } from '@lepta/domain';
+import {
+  MIN_INVESTMENT,
+  type AutoInvestRefusal,
+  type BasketRefusal,
+  type InvestingRefusal,
+} from '@lepta/domain';
 import { withLargest, withRetryTime, type RefusalWording } from './wording';
 
-export const investingRefusals: RefusalWording<InvestingRefusal | AutoInvestRefusal> = {
+export const investingRefusals: RefusalWording<InvestingRefusal | AutoInvestRefusal | BasketRefusal> = {
   'loan-not-open': {
     ru: 'Сбор средств по этому займу завершён.',
     en: 'This loan is no longer raising money.',
@@ -43,6 +48,14 @@ export const investingRefusals: RefusalWording<InvestingRefusal | AutoInvestRefu
   'too-many-blocked-borrowers': ({ maximum }) => ({
     ru: `В стоп-листе может быть не больше ${maximum} заёмщиков. Сначала уберите из него кого-нибудь.`,
     en: `You can block at most ${maximum} borrowers. Unblock one first.`,
+  }),
+  'basket-filling': {
+    ru: 'Предыдущая сумма ещё вкладывается. Дождитесь итога и повторите.',
+    en: 'Your last sum is still being invested. Wait for its receipt and try again.',
+  },
+  'too-many-plans': withRetryTime({
+    ru: 'Слишком много расчётов за этот час.',
+    en: 'You have asked for too many plans this hour.',
   }),
   'no-reservation': { ru: 'У вас нет резерва в этом займе.', en: 'You have no reservation in this loan.' },
 };
