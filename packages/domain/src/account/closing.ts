@@ -1,7 +1,7 @@
 import type { User } from '../identity/model';
 import type { Loan, LoanStatus } from '../loans/model';
 import type { Kopecks } from '../money';
-import { spendable, stillOwed } from '../wallet/debt';
+import { reservedOrHeld, spendable, stillOwed } from '../wallet/debt';
 import type { Wallet } from '../wallet/model';
 
 /** Something that must end before an account can be closed. */
@@ -38,7 +38,7 @@ export function closingBlocks({
   const figures = [
     { kind: 'balance', amount: wallet ? spendable(wallet) : 0 },
     { kind: 'debt', amount: wallet ? stillOwed(wallet) : 0 },
-    { kind: 'reserved', amount: (wallet?.reserved ?? 0) + (wallet?.held ?? 0) },
+    { kind: 'reserved', amount: wallet ? reservedOrHeld(wallet) : 0 },
     { kind: 'payouts', amount: inFlight },
     { kind: 'positions', count: activePositions },
     { kind: 'collections', count: collections },

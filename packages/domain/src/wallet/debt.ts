@@ -8,3 +8,7 @@ export const spendable = ({ available, debt = 0 }: Balances): Kopecks => Math.ma
 
 /** What is left of a debt once the wallet's money has gone to it. */
 export const stillOwed = ({ available, debt = 0 }: Balances): Kopecks => Math.max(0, debt - available);
+
+/** The investor's money that is neither free nor lent yet: reservations, and what a basket may still spend. */
+export const reservedOrHeld = ({ reserved, held = 0 }: Pick<Wallet, 'reserved' | 'held'>): Kopecks =>
+  reserved + held;

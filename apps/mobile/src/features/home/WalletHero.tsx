@@ -1,4 +1,4 @@
-import { spendable } from '@lepta/domain';
+import { reservedOrHeld, spendable } from '@lepta/domain';
 import { FigureTile, Hero, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { ReturnTiles } from '@/features/portfolio/ReturnTiles';
@@ -28,7 +28,7 @@ export function WalletHero({ wallet, value, rate, overdue, incomeThisMonth }: Po
         gain={{ label: t('income'), amount: incomeThisMonth, testID: 'income-this-month' }}
       >
         <FigureTile testID="portfolio-value" label={portfolio('value')} value={money(value)} />
-        <FigureTile testID="wallet-reserved" label={t('reserved')} value={money(wallet.reserved)} />
+        <FigureTile testID="wallet-reserved" label={t('reserved')} value={money(reservedOrHeld(wallet))} />
       </ReturnTiles>
       <WalletButtons quiet={!approved} />
     </Hero>

@@ -12,7 +12,7 @@ import {
   useAnnounced,
   useStrings,
 } from '@lepta/ui';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useLocked } from '@/features/lock/useLocked';
 import { useSaved } from '@/runtime';
@@ -26,7 +26,8 @@ interface MoneySheetProps<Name extends MoneyCommand> {
   title: string;
   /** What the user agrees to: usually `LabelValueRow`s in a `DividedList`. */
   quote: (quote: QuoteOf<Name>) => ReactNode;
-  done: (quote: QuoteOf<Name>, result: ResultOf<Name>) => { title: string; hint: string };
+  /** Without it the sheet closes at once on success, for a screen that shows the result. */
+  done?: (quote: QuoteOf<Name>, result: ResultOf<Name>) => { title: string; hint: string };
   /** Called when the sheet is closed after success. */
   onDone?: (result: ResultOf<Name>) => void;
   /** A `Sheet` that leads to this one. They share a modal, as iOS cannot present one while another closes. */
@@ -43,6 +44,12 @@ function GiveUp({ onPress }: { onPress: () => void }): ReactNode {
       <Button variant="outline" title={t('giveUp.title')} onPress={onPress} />
     </>
   );
+}
+
+function CloseAtOnce({ onClose }: { onClose: () => void }): ReactNode {
+  const close = useEffectEvent(onClose);
+  useEffect(() => close(), []);
+  return null;
 }
 
 /** The one sheet of every money action: its quote and code, then its result. */
@@ -74,6 +81,7 @@ export function MoneySheet<Name extends MoneyCommand>({
     if (end?.status === 'done') onDone?.(end.result);
   }
 
+  if (end?.status === 'done' && !done) return <CloseAtOnce onClose={close} />;
   const awaitsCode = !end && !lost && !unsettled;
   const dismiss = awaitsCode ? (): void => setDismissedId(requestId) : close;
   const footer = end ? (
@@ -83,7 +91,7 @@ export function MoneySheet<Name extends MoneyCommand>({
   );
   return (
     <Sheet visible title={title} onClose={close} onDismiss={dismiss} footer={footer}>
-      {end?.status === 'done' && (
+      {end?.status === 'done' && done && (
         <Stack role="status" testID="money-done">
           <StateMessage state="success" {...done(sent.quote, end.result)} />
         </Stack>

@@ -12,6 +12,7 @@ const KEEP_FOR = 30 * DAY;
 /** AsyncStorage is not encrypted. These hold no passport, INN or account number. */
 const SAVED_COLLECTIONS: readonly CollectionName[] = [
   'autoInvestSettings',
+  'baskets',
   'businessMarks',
   'calendar',
   'collectionNotes',

@@ -1,4 +1,4 @@
-import { MIN_INVESTMENT, resultOf } from '@lepta/domain';
+import { MIN_INVESTMENT, reservedOrHeld, resultOf } from '@lepta/domain';
 import { FadeInView, Hero, Stack, StateCard, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useOpenTab } from '@/hooks';
@@ -25,6 +25,7 @@ export function PortfolioOverview({
   const { money } = useFormat();
   const openTab = useOpenTab();
   const { value, wallet, totals } = portfolio;
+  const reserved = reservedOrHeld(wallet);
   const holdingGroups = holdingGroupsOf(portfolio);
   return (
     <>
@@ -33,7 +34,7 @@ export function PortfolioOverview({
           testID="portfolio-value"
           label={t('value')}
           value={money(value)}
-          caption={wallet.reserved > 0 ? t('reserved', { amount: money(wallet.reserved) }) : undefined}
+          caption={reserved > 0 ? t('reserved', { amount: money(reserved) }) : undefined}
           action={<FiguresExplanation />}
         >
           <ReturnTiles
