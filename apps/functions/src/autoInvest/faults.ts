@@ -21,6 +21,21 @@ export async function requireSoundLoan(reader: Reader, loanId: string): Promise<
   );
 }
 
+export async function setInvestorAside(
+  context: Context,
+  job: JobOf<unknown>,
+  investorId: string,
+  fault: unknown,
+): Promise<void> {
+  const name = (await context.store.get('users', investorId))?.displayName ?? undefined;
+  await setAside(
+    context,
+    job,
+    { collection: 'autoInvestSettings', recordId: investorId, userId: investorId, name },
+    fault,
+  );
+}
+
 /** Sets aside whichever is at fault for a failed order, so that one damaged loan is not blamed on every investor. */
 export async function setOrderAside(
   context: Context,
@@ -43,12 +58,6 @@ export async function setOrderAside(
     await setAside(context, { ...job, retrying: undefined }, facts, error);
     return 'loan';
   }
-  const name = (await context.store.get('users', investorId))?.displayName ?? undefined;
-  await setAside(
-    context,
-    job,
-    { collection: 'autoInvestSettings', recordId: investorId, userId: investorId, name },
-    fault,
-  );
+  await setInvestorAside(context, job, investorId, fault);
   return 'investor';
 }

@@ -18,7 +18,7 @@ import { requireSoundLoan, setOrderAside } from './faults';
 import { openLoans } from './openLoans';
 import { autoOrder, isSoundStrategy, type AutoOutcome } from './order';
 import { Shortlist } from './shortlist';
-import { autoInvestInLoan, enabledAmong } from './triggers';
+import { autoInvestInLoan, enabledAmong, goOnToMarket } from './triggers';
 
 /** Each step has to read every candidate's settings to put them in order, so steps are long. */
 const GROUPS_A_STEP = 200;
@@ -101,6 +101,7 @@ const run: JobHandler<AutoInvestTask> = async (context, job) => {
     progress.cursor = afterLastTurn;
     if ((await services.clock()) > context.now + LONGEST_STEP) return progress;
   }
+  await context.store.guarded((work) => goOnToMarket(work, job.task));
   return { ...progress, cursor: null };
 };
 

@@ -1,11 +1,6 @@
 import type { Day, Instant } from '../calendar';
-import {
-  checkInvestment,
-  trimToRemainder,
-  type InvestmentRefusal,
-  type Prospect,
-} from '../investing/investment';
-import { checkPurchase, perLoanMaximum, type Buyer } from '../investing/limits';
+import { checkInvestment, trimToRemainder, type InvestmentRefusal } from '../investing/investment';
+import { checkPurchase, perLoanMaximum, type Buyer, type Purchase } from '../investing/limits';
 import { MACRO_RATINGS, type MacroRating, type PublishedLoan } from '../loans/model';
 import { basisPoints, sum, type Kopecks } from '../money';
 import { reservedFor } from '../portfolio/exposure';
@@ -46,16 +41,24 @@ export type Verdict = { amount: Kopecks; skip: null } | { amount: 0; skip: Skip 
 export const holdingsIn = (wallet: Wallet, macros: readonly MacroRating[]): Kopecks =>
   sum(macros.map((macro) => wallet.principalByMacro[macro] + wallet.reservedByMacro[macro]));
 
-export function checkFilters(strategy: Strategy, loan: PublishedLoan): Skip | null {
+/** What a strategy looks at, in a new loan or in one on the market. */
+export interface StrategyProspect extends Pick<AutoProspect, 'reservation' | 'inArrears' | 'owed'> {
+  loan: Pick<PublishedLoan, 'businessId' | 'rating' | 'macroRating' | 'rate' | 'termMonths'>;
+}
+
+export function checkFilters(
+  strategy: Strategy,
+  loan: Pick<PublishedLoan, 'rating' | 'rate' | 'termMonths'>,
+): Skip | null {
   if (!strategy.ratings.includes(loan.rating)) return 'rating-filter';
   if (loan.rate < strategy.minRate) return 'rate-filter';
   return loan.termMonths > strategy.maxTermMonths ? 'term-filter' : null;
 }
 
-const checkFirstTicket = ({ reservation }: Prospect): Skip | null =>
+const checkFirstTicket = ({ reservation }: StrategyProspect): Skip | null =>
   reservation && (reservation.status === 'cancelled' ? 'cancelled-by-investor' : 'already-reserved');
 
-function checkBorrower(wallet: Wallet, { loan, inArrears }: AutoProspect): Skip | null {
+function checkBorrower(wallet: Wallet, { loan, inArrears }: StrategyProspect): Skip | null {
   if (hasBlocked(wallet, loan.businessId)) return 'blocked-by-investor';
   return inArrears ? 'borrower-in-arrears' : null;
 }
@@ -90,7 +93,7 @@ function asSkip(refusal: InvestmentRefusal | null): Skip | null {
   }
 }
 
-const ticketOf = (strategy: Strategy, wallet: Wallet): Kopecks =>
+export const ticketOf = (strategy: Strategy, wallet: Wallet): Kopecks =>
   Math.min(strategy.amountPerLoan, perLoanMaximum(wallet));
 
 export const borrowerCap = (strategy: Strategy, wallet: Wallet): Kopecks =>
@@ -99,12 +102,27 @@ export const borrowerCap = (strategy: Strategy, wallet: Wallet): Kopecks =>
 const checkBorrowerCap = (
   strategy: Strategy,
   wallet: Wallet,
-  { loan, owed }: AutoProspect,
+  { loan, owed }: StrategyProspect,
   amount: Kopecks,
 ): Skip | null =>
   owed + reservedFor(wallet, loan.businessId) + amount > borrowerCap(strategy, wallet)
     ? 'borrower-cap'
     : null;
+
+/** Why a strategy wants none of a loan, whatever the amount. */
+export const checkChoice = (strategy: Strategy, wallet: Wallet, prospect: StrategyProspect): Skip | null =>
+  checkFirstTicket(prospect) ?? checkBorrower(wallet, prospect) ?? checkFilters(strategy, prospect.loan);
+
+/** Which of a strategy's own bounds a purchase would pass. */
+export const checkBounds = (
+  strategy: Strategy,
+  wallet: Wallet,
+  prospect: StrategyProspect,
+  { cost, principal }: Omit<Purchase, 'held'>,
+): Skip | null =>
+  checkReserve(strategy, wallet, cost) ??
+  checkBorrowerCap(strategy, wallet, prospect, principal) ??
+  checkCap(strategy, wallet, prospect.loan.macroRating, principal);
 
 /** What auto-invest does with one loan. The server buys by it, and the app explains by it. */
 export function decideAutoPurchase(
@@ -116,13 +134,9 @@ export function decideAutoPurchase(
   const { loan } = prospect;
   const amount = trimToRemainder(loan, ticketOf(strategy, buyer.wallet));
   const skip =
-    checkFirstTicket(prospect) ??
-    checkBorrower(buyer.wallet, prospect) ??
-    checkFilters(strategy, loan) ??
+    checkChoice(strategy, buyer.wallet, prospect) ??
     asSkip(checkInvestment(buyer, prospect, amount, now)) ??
-    checkReserve(strategy, buyer.wallet, amount) ??
-    checkBorrowerCap(strategy, buyer.wallet, prospect, amount) ??
-    checkCap(strategy, buyer.wallet, loan.macroRating, amount);
+    checkBounds(strategy, buyer.wallet, prospect, { cost: amount, principal: amount });
   return skip ? { amount: 0, skip } : { amount, skip };
 }
 

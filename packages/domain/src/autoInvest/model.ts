@@ -53,4 +53,6 @@ export interface AutoBuyTask {
   kind: 'auto-buy';
   offerIds: string[] | null;
   investorIds: string[] | null;
+  /** The offer to start at, if it carries on for a job that gave way. */
+  from?: { id: string; yieldToMaturity: Percent };
 }

@@ -32,6 +32,8 @@ export interface MarketOffer extends Claim {
   withdrawnBecause: 'seller' | 'overdue' | 'rescheduled' | 'repaid' | 'frozen' | 'new-sign-in' | null;
   /** The cash-out that steps its price down, until the seller reprices or withdraws it by hand. */
   cashOutId?: string | null;
+  /** An automatic buyer came while it could not be traded, and it is to be matched again. */
+  awaitsMatch?: boolean;
   /** What the seller has received so far. */
   proceeds: Kopecks | null;
   /** Principal that buyers have taken in parts. `principalOutstanding` is the rest, also once that is sold. */

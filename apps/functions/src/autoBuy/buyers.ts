@@ -1,0 +1,138 @@
+import {
+  holderId,
+  MIN_INVESTMENT,
+  principalOwedBy,
+  spendable,
+  type AutoInvestSettings,
+  type Kopecks,
+  type Percent,
+  type Totals,
+  type User,
+  type Wallet,
+} from '@lepta/domain';
+import { inChunks } from '../core/jobs/chunks';
+import { isRecordFault } from '../core/jobs/faults';
+import type { Context } from '../core/services';
+import { derivedId } from '../core/store/ids';
+import type { Work } from '../core/store/work';
+import { bidFor, isWilling, type CleanOffer } from './decide';
+
+/** Few, since the first of them often take the whole offer. */
+const READ_AT_ONCE = 25;
+
+export interface Bid {
+  buyerId: string;
+  principal: Kopecks;
+}
+
+interface Means {
+  user: User;
+  wallet: Wallet;
+  totals: Totals;
+}
+
+export const meansKeys = (id: string): Parameters<Work['load']>[0] => [
+  ['users', id],
+  ['wallets', id],
+  ['summaries', id],
+];
+
+/** An investor whose documents are broken goes on to an order, which reports it. */
+function unlessBroken<Answer>(ask: () => Answer, otherwise: Answer): Answer {
+  try {
+    return ask();
+  } catch (error) {
+    if (isRecordFault(error)) return otherwise;
+    throw error;
+  }
+}
+
+/**
+ * Tells who is worth an order; the order decides. Over any number of offers it reads an investor once, and only
+ * when those before them have left something unsold.
+ */
+export class Buyers {
+  private readonly pages: AutoInvestSettings[][] = [];
+  private readonly means = new Map<string, Means>();
+  private readonly dropped = new Set<string>();
+  private isComplete = false;
+
+  constructor(
+    private readonly context: Context,
+    private readonly unread: AsyncIterator<AutoInvestSettings[]> | Iterator<AutoInvestSettings[]>,
+  ) {}
+
+  /** Each page is in the order of a hash of position and investor, so nobody is always first. */
+  async *bids(clean: CleanOffer): AsyncGenerator<Bid> {
+    const { offer } = clean;
+    for (let index = 0; index < this.pages.length || (await this.turnPage()); index++) {
+      const line = (this.pages[index] ?? [])
+        .filter((settings) => !this.dropped.has(settings.id))
+        .filter((settings) =>
+          this.means.has(settings.id)
+            ? this.bidOf(clean, settings, false) > 0
+            : unlessBroken(() => isWilling(settings, offer), true),
+        )
+        .map((settings) => ({ settings, turn: derivedId(offer.positionId, settings.id) }))
+        .sort((a, b) => (a.turn < b.turn ? -1 : 1))
+        .map(({ settings }) => settings);
+      for (const few of inChunks(line, READ_AT_ONCE)) yield* await this.ask(clean, few);
+    }
+  }
+
+  /** Whether all are known, and none of them has money to spare for so low a yield. */
+  areSpent(yieldToMaturity: Percent): boolean {
+    const mightBuy = ({ id, market, reserve }: AutoInvestSettings): boolean => {
+      const wallet = this.means.get(id)?.wallet;
+      const isShort = wallet && spendable(wallet) - reserve < MIN_INVESTMENT;
+      return !this.dropped.has(id) && !isShort && !(yieldToMaturity < (market?.minYield ?? 0));
+    };
+    return this.isComplete && !this.pages.some((page) => page.some(mightBuy));
+  }
+
+  /** Notes how these investors stand in a unit of work that has read their `meansKeys`. */
+  remember(work: Work, ids: readonly string[]): void {
+    for (const id of ids) {
+      const totals = { principalByBusiness: work.peek('summaries', id)?.principalByBusiness ?? {} };
+      this.means.set(id, { user: work.peek('users', id), wallet: work.peek('wallets', id), totals } as Means);
+    }
+  }
+
+  drop(id: string): void {
+    this.dropped.add(id);
+  }
+
+  private async turnPage(): Promise<boolean> {
+    const next = await this.unread.next();
+    if (next.done) this.isComplete = true;
+    else this.pages.push(next.value);
+    return !this.isComplete;
+  }
+
+  private async ask(clean: CleanOffer, few: AutoInvestSettings[]): Promise<Bid[]> {
+    const work = this.context.store.scratch();
+    const unknown = few.map(({ id }) => id).filter((id) => !this.means.has(id));
+    await work.load(unknown.flatMap(meansKeys));
+    this.remember(work, unknown);
+
+    const holder = (id: string): ['holders', string] => ['holders', holderId(clean.offer.loanId, id)];
+    const able = few.filter((settings) => this.bidOf(clean, settings, false) > 0);
+    await work.load(able.filter(({ id }) => this.owedTo(id, clean) > 0).map(({ id }) => holder(id)));
+    return able.flatMap((settings) => {
+      const principal = this.bidOf(clean, settings, Boolean(work.peek(...holder(settings.id))));
+      return principal > 0 ? { buyerId: settings.id, principal } : [];
+    });
+  }
+
+  private owedTo(id: string, { offer }: CleanOffer): Kopecks {
+    return principalOwedBy(this.means.get(id)?.totals ?? null, offer.businessId);
+  }
+
+  private bidOf(clean: CleanOffer, settings: AutoInvestSettings, isHolder: boolean): Kopecks {
+    const { user, wallet } = this.means.get(settings.id) as Means;
+    const owed = this.owedTo(settings.id, clean);
+    const hasHeld = isHolder || (clean.isOnlyLoan && owed > 0);
+    const bidder = { settings, user, wallet, owed, hasHeld, reservation: null };
+    return unlessBroken(() => bidFor(clean, bidder, this.context.today), MIN_INVESTMENT);
+  }
+}
