@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import type { Percent } from '@lepta/domain';
+import type { Kopecks, Percent } from '@lepta/domain';
 import type { Actor, Platform } from './platform';
 
 /** Gives the offer's id. */
@@ -17,6 +17,11 @@ export async function listPosition(
   return offerIds[0];
 }
 
-/** Gives the id of the buyer's position. */
-export const buyOffer = async (platform: Platform, buyer: Actor, offerId: string): Promise<string> =>
-  (await platform.confirm(buyer, 'buyOffer', { offerId })).positionId;
+/** Buys an offer, or this much of its principal. Gives the id of the buyer's position. */
+export const buyOffer = async (
+  platform: Platform,
+  buyer: Actor,
+  offerId: string,
+  principal?: Kopecks,
+): Promise<string> =>
+  (await platform.confirm(buyer, 'buyOffer', { offerId, ...(principal && { principal }) })).positionId;

@@ -6,7 +6,7 @@ import { execa } from 'execa';
 const MUTANTS = [
   {
     name: 'a removed sale guard',
-    file: 'apps/functions/src/market/buy.ts',
+    file: 'apps/functions/src/market/purchase.ts',
     from: 'await requireSettledLoan(work, position);',
     to: '',
   },

@@ -1,5 +1,12 @@
-import { standingOf } from '@lepta/domain';
+import { standingOf, type Claim } from '@lepta/domain';
 import type { AuditChecks } from '../core/ledger/differences';
+
+const forSale = (claim: Claim): object => ({
+  lo: claim.lo,
+  hi: claim.hi,
+  principalOutstanding: claim.principalOutstanding,
+  ...standingOf(claim),
+});
 
 /** A seller's open offers and listed positions name each other, and agree on what is for sale. */
 export const auditOffers: AuditChecks = {
@@ -11,17 +18,17 @@ export const auditOffers: AuditChecks = {
 
     const stored: Record<string, unknown> = {};
     for (const offer of offers) {
-      const { positionId, pricePercent, principalOutstanding } = offer;
+      const { positionId, pricePercent } = offer;
       const group = 'active';
-      stored[offer.id] = { positionId, pricePercent, principalOutstanding, ...standingOf(offer), group };
+      stored[offer.id] = { positionId, pricePercent, ...forSale(offer), group };
     }
 
     const rebuilt: Record<string, unknown> = {};
     for (const position of positions) {
-      const { id: positionId, offer, principalOutstanding, group } = position;
+      const { id: positionId, offer, group } = position;
       if (!offer) continue;
       const { pricePercent } = offer;
-      rebuilt[offer.id] = { positionId, pricePercent, principalOutstanding, ...standingOf(position), group };
+      rebuilt[offer.id] = { positionId, pricePercent, ...forSale(position), group };
     }
     compare('offer', 'marketOffers', stored, rebuilt);
   },

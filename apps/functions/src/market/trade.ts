@@ -20,15 +20,12 @@ import { signContract } from '../papers/contractSigning';
 import { addPosition, changePosition } from '../portfolio/positions';
 import type { PreparedPurchase } from './purchase';
 
-async function signAssignment(work: Work, bought: Position): Promise<void> {
-  const loan = await work.need('loans', bought.loanId);
-  assert(isIssued(loan));
-  const purchase = { standing: standingOf(bought), schedules: loan.servicing.schedules };
+async function signAssignment(work: Work, bought: Position, schedules: number): Promise<void> {
   await signContract(work, {
     id: bought.id,
     signerId: bought.investorId,
     clauses: ASSIGNMENT_CLAUSES,
-    purchase,
+    purchase: { standing: standingOf(bought), schedules },
   });
 }
 
@@ -76,16 +73,19 @@ function recordSale(work: Work, { offer, schedule, sale }: PreparedPurchase, kep
 /** Drafts both sides of a trade, and returns the id of the buyer's position. */
 export async function draftTrade(work: Work, purchase: PreparedPurchase): Promise<string> {
   const { offer, position, schedule, buyerId, sale } = purchase;
+  const loan = await work.need('loans', offer.loanId);
+  assert(isIssued(loan));
+  const { schedules } = loan.servicing;
   assert(work.peek('positions', position.id) === position, 'The position has changed since it was quoted');
   // A payout that began after the checks would miss the buyer's position.
   work.guard('jobQueues', loanQueue(offer.loanId));
 
   const buyer = { id: newId(), investorId: buyerId, createdAt: work.now };
-  const { kept, bought } = tradePosition(position, schedule, sale, buyer);
+  const { kept, bought } = tradePosition(position, { schedule, schedules }, sale, buyer);
   addPosition(work, { position: bought, schedule });
   changePosition(work, { position, schedule }, { position: kept, schedule });
   recordSale(work, purchase, kept);
   await pay(work, purchase, bought.id);
-  await signAssignment(work, bought);
+  await signAssignment(work, bought, schedules);
   return bought.id;
 }

@@ -92,7 +92,7 @@ export const ASSIGNMENT_CLAUSES: Record<Language, Clause[]> = {
   ru: [
     [
       'Предмет',
-      'Покупатель получает все права продавца на остаток долга и ещё не выплаченные проценты, включая весь ближайший платёж.',
+      'Покупатель получает права продавца на указанный выше остаток долга и ещё не выплаченные проценты на него, включая весь приходящийся на него ближайший платёж.',
     ],
     [
       'Условия займа',
@@ -115,7 +115,7 @@ export const ASSIGNMENT_CLAUSES: Record<Language, Clause[]> = {
   en: [
     [
       'Subject',
-      'The buyer takes all of the seller’s rights to the outstanding principal and unpaid interest, including the whole of the next installment.',
+      'The buyer takes the seller’s rights to the outstanding principal named above and the unpaid interest on it, including the whole of its next installment.',
     ],
     [
       'The loan’s terms',

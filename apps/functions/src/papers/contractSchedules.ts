@@ -41,27 +41,27 @@ interface Versions {
 
 /**
  * An annex for each rescheduling since the signing, numbered alike for every party. If a correction has since put
- * an earlier schedule back in force, that follows them.
+ * an earlier schedule back in force, that follows them. `shareOf` is told which of the two it is asked for.
  */
 export async function annexBlocks(
   desk: Desk,
   { loanId, signed, atSigning, atEnd, inForce }: Versions,
-  shareOf: (schedule: StoredSchedule) => Installment[],
+  shareOf: (schedule: StoredSchedule, isAnnex: boolean) => Installment[],
 ): Promise<Block[]> {
   const { store, say, date } = desk;
-  async function describe(heading: string, scheduleVersion: number): Promise<Block[]> {
+  async function describe(heading: string, scheduleVersion: number, isAnnex: boolean): Promise<Block[]> {
     const schedule = await scheduleOf(store, { loanId, scheduleVersion });
     const facts: Fact[] = [
       [say('Основание', 'Cause'), say(...CAUSES[schedule.plan.cause])],
       [say('Дата', 'Date'), date(schedule.plan.from)],
     ];
-    return [{ heading, facts }, scheduleBlock(desk, shareOf(schedule))];
+    return [{ heading, facts }, scheduleBlock(desk, shareOf(schedule, isAnnex))];
   }
 
   const blocks: Block[] = [];
   let last = signed;
   for (let version = atSigning + 1; version <= atEnd; version++) {
-    blocks.push(...(await describe(`${say('Приложение №', 'Annex')} ${version - 1}`, version)));
+    blocks.push(...(await describe(`${say('Приложение №', 'Annex')} ${version - 1}`, version, true)));
     last = version;
   }
   if (inForce !== last) {
@@ -69,7 +69,7 @@ export async function annexBlocks(
       'После исправления платежей действует прежний график',
       'After a correction of payments, an earlier schedule is in force',
     );
-    blocks.push(...(await describe(heading, inForce)));
+    blocks.push(...(await describe(heading, inForce, false)));
   }
   return blocks;
 }

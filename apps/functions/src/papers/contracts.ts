@@ -2,10 +2,11 @@ import {
   installmentsOf,
   isIssued,
   refuse,
+  sliceAtVersion,
   type Day,
   type Installment,
   type IssuedLoan,
-  type Schedule,
+  type StoredSchedule,
 } from '@lepta/domain';
 import type { SignedContract } from '../core/store/collections';
 import { derivedId } from '../core/store/ids';
@@ -108,13 +109,12 @@ export async function positionContract(desk: Desk, positionId: string): Promise<
     [say('Часть займа', 'Part of loan'), `№ ${contractNumber(loan.id)}, ${money(loan.amount)}`],
     ...loanFacts(desk, loan),
   ];
-  const wholeShare = (schedule: Schedule): Installment[] =>
-    installmentsOf({ ...position, paidInstallments: 0, ahead: { principal: 0, interest: 0 } }, schedule);
+  const unpaid = { ...position, paidInstallments: 0, ahead: { principal: 0, interest: 0 } };
+  const shareThen = (schedule: StoredSchedule, isAnnex: boolean): Installment[] =>
+    installmentsOf({ ...unpaid, ...(isAnnex && sliceAtVersion(position, schedule.version)) }, schedule);
   const signed = purchase?.standing.scheduleVersion ?? 1;
   const schedule = await scheduleOf(store, { loanId: loan.id, scheduleVersion: signed });
-  const installments = purchase
-    ? installmentsOf({ ...position, ...purchase.standing }, schedule)
-    : wholeShare(schedule);
+  const asSigned = { ...unpaid, ...purchase?.standing, ...sliceAtVersion(position, signed) };
   const versions = {
     loanId: loan.id,
     signed,
@@ -132,8 +132,8 @@ export async function positionContract(desk: Desk, positionId: string): Promise<
     blocks: [
       { facts },
       await clausesBlock(desk, contract),
-      scheduleBlock(desk, installments),
-      ...(await annexBlocks(desk, versions, wholeShare)),
+      scheduleBlock(desk, installmentsOf(asSigned, schedule)),
+      ...(await annexBlocks(desk, versions, shareThen)),
     ],
   };
 }

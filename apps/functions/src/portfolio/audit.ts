@@ -42,8 +42,11 @@ export const auditPositions: AuditChecks = {
     const owners = positions.map(({ investorId }) => holderId(id, investorId));
     compare('holders', 'holders', present(holders.map((holder) => holder.id)), present(owners));
 
-    const slices = sum(positions.map(({ sale, lo, hi }) => (sale ? 0 : hi - lo)));
+    const held = positions.filter(({ sale }) => !sale).sort((a, b) => a.lo - b.lo);
+    const slices = sum(held.map(({ lo, hi }) => hi - lo));
     compare('slices', `loans/${id}.amount`, loan?.servicing ? loan.amount : 0, slices);
+    for (const [index, { id: positionId, hi }] of held.entries())
+      compare('slices', `positions/${positionId}.hi`, hi, Math.min(hi, held[index + 1]?.lo ?? hi));
 
     const receipts = positions.flatMap(({ received }) => received);
     const received = sumsByKey(

@@ -3,3 +3,4 @@ export * from './model';
 export * from './offers';
 export * from './parts';
 export * from './pricing';
+export * from './proposal';

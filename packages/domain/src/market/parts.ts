@@ -1,8 +1,9 @@
 import { MIN_INVESTMENT } from '../investing/limits';
-import type { Kopecks } from '../money';
+import { sum, type Kopecks } from '../money';
 import type { Claim, Position, Sale } from '../portfolio/model';
 import { buyPosition, principalRepaid, sellPart, sellPosition } from '../portfolio/position';
-import { NARROWEST_SLICE, shareOf, type Slice } from '../servicing/slices';
+import { principalShare } from '../servicing/holders';
+import { NARROWEST_SLICE, type Slice } from '../servicing/slices';
 import type { Schedule } from '../servicing/versions';
 
 /** The last whole number up to `to` that passes a test, which `from` passes. */
@@ -21,11 +22,12 @@ export function lastThat(passes: (value: number) => boolean, from: number, to: n
 export const loanOutstanding = (claim: Claim, schedule: Schedule): Kopecks =>
   claim.terms.amount - principalRepaid(claim, schedule) - claim.ahead.principal;
 
-/** A kopeck more of slice holds a kopeck more of principal or none, so a cut exists for any sum. */
+/** A kopeck more of slice holds at most a kopeck more of principal, so a cut exists for any sum. */
 function outstandingIn(claim: Claim, schedule: Schedule): (slice: Slice) => Kopecks {
   const { amount } = claim.terms;
-  const given = amount - loanOutstanding(claim, schedule);
-  return (slice) => slice.hi - slice.lo - shareOf(given, slice, amount);
+  const { remnants = [] } = claim.ahead;
+  const principalPaid = amount - loanOutstanding(claim, schedule) - sum(remnants);
+  return (slice) => slice.hi - slice.lo - principalShare({ principalPaid, remnants }, slice, amount);
 }
 
 /**
@@ -52,10 +54,13 @@ export function typicalPart(claim: Claim, schedule: Schedule, principal: Kopecks
   return { ...claim, lo: 0, hi, principalOutstanding: principal };
 }
 
-/** Both sides after a sale that `canBuyPart` allows. A part is cut from the end of the seller's slice. */
+/**
+ * Both sides after a sale that `canBuyPart` allows. A part is cut from the end of the seller's slice.
+ * `schedules` is how many the loan has had.
+ */
 export function tradePosition(
   position: Position,
-  schedule: Schedule,
+  { schedule, schedules }: { schedule: Schedule; schedules: number },
   sale: Sale,
   buyer: Pick<Position, 'id' | 'investorId' | 'createdAt'>,
 ): { kept: Position; bought: Position } {
@@ -64,5 +69,5 @@ export function tradePosition(
   const outstanding = outstandingIn(position, schedule);
   const { lo, hi } = position;
   const cut = lastThat((edge) => outstanding({ lo: edge, hi }) >= sale.principal, lo, hi);
-  return { kept: sellPart(position, sale, cut), bought: buyPosition(position, sale, buyer, cut) };
+  return { kept: sellPart(position, sale, cut, schedules), bought: buyPosition(position, sale, buyer, cut) };
 }

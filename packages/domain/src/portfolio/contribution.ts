@@ -1,10 +1,10 @@
 import { yearOf, type Day } from '../calendar';
-import { sum, type Kopecks } from '../money';
+import type { Kopecks } from '../money';
 import { totalOf } from '../servicing/schedule';
 import type { Schedule } from '../servicing/versions';
 import { earningsOf } from './earnings';
 import type { Position, Totals } from './model';
-import { hasEndedSameDay, installmentsOf, proceedsOf, salesOf } from './position';
+import { hasEndedSameDay, installmentsOf, principalSold, proceedsOf, salesOf } from './position';
 
 function byDay(flows: (readonly [Day, Kopecks])[]): Record<Day, Kopecks> {
   const days: Record<Day, Kopecks> = {};
@@ -19,8 +19,7 @@ function byDay(flows: (readonly [Day, Kopecks])[]): Record<Day, Kopecks> {
 export function contributionOf(position: Position, schedule: Schedule): Totals {
   const { status, principalOutstanding } = position;
   const expected = status === 'active' ? installmentsOf(position, schedule) : [];
-  const sales = salesOf(position);
-  const proceeds = sales.map((sale) => [sale.date, proceedsOf(sale)] as const);
+  const proceeds = salesOf(position).map((sale) => [sale.date, proceedsOf(sale)] as const);
   return {
     traded: byDay([[position.purchasedAt, -position.purchasePrice], ...proceeds]),
     received: byDay(position.received.map((receipt) => [receipt.date, totalOf(receipt)])),
@@ -28,7 +27,7 @@ export function contributionOf(position: Position, schedule: Schedule): Totals {
     earned: earningsOf(position),
     cohorts: {
       [yearOf(position.terms.issuedAt)]: {
-        lent: position.principalBought - sum(sales.map(({ principal }) => principal)),
+        lent: position.principalBought - principalSold(position),
         overdue: position.group === 'overdue' ? principalOutstanding : 0,
         defaulted: status === 'default' ? principalOutstanding : 0,
       },

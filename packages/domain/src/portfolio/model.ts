@@ -33,10 +33,10 @@ export interface Sale extends Omit<Receipt, 'charge'> {
 
 /** What a position sold in parts on one day, added up, so that its list grows by days and not by buyers. */
 export interface PartSale extends Sale {
-  /** How it stood before: the end of its slice, its number of receipts, and the version of its schedule. */
+  /** How it stood before: the end of its slice, its receipts, and the schedules that its loan had had. */
   hi: Kopecks;
   receipts: number;
-  scheduleVersion: number;
+  schedules: number;
 }
 
 export interface Position extends Claim {

@@ -177,6 +177,9 @@ export function totalOfSales(sales: readonly Omit<Sale, 'date'>[]): Omit<Sale, '
   };
 }
 
+export const principalSold = (position: Position): Kopecks =>
+  sum(salesOf(position).map(({ principal }) => principal));
+
 /** Whether it was sold or repaid on the day of its purchase, so that its money never stayed overnight. */
 export const hasEndedSameDay = ({ status, sale, received, purchasedAt }: Position): boolean =>
   (status === 'repaid' ? received.findLast(({ principal }) => principal > 0) : sale)?.date === purchasedAt;
@@ -191,12 +194,11 @@ export const sellPosition = (position: Position, sale: Sale): Position => ({
 });
 
 /** The seller's side of the sale of a part: the slice now ends at `cut`. */
-export function sellPart(position: Position, sale: Sale, cut: Kopecks): Position {
-  const { partSales = [], received, hi, scheduleVersion } = position;
-  const next: PartSale = { ...sale, hi, receipts: received.length, scheduleVersion };
+export function sellPart(position: Position, sale: Sale, cut: Kopecks, schedules: number): Position {
+  const { partSales = [], received, hi } = position;
+  const next: PartSale = { ...sale, hi, receipts: received.length, schedules };
   const last = partSales.at(-1);
-  const joins =
-    last?.date === next.date && last.receipts === next.receipts && last.scheduleVersion === scheduleVersion;
+  const joins = last?.date === next.date && last.receipts === next.receipts && last.schedules === schedules;
   return {
     ...position,
     hi: cut,
@@ -207,10 +209,10 @@ export function sellPart(position: Position, sale: Sale, cut: Kopecks): Position
   };
 }
 
-/** The slice that a position held when a version of the schedule reached it. Version 0 gives the slice as bought. */
+/** The slice that a position held when a version of its loan's schedule was made, or else when it was bought. */
 export const sliceAtVersion = ({ lo, hi, partSales = [] }: Position, version: number): Slice => ({
   lo,
-  hi: partSales.find(({ scheduleVersion }) => scheduleVersion >= version)?.hi ?? hi,
+  hi: partSales.find(({ schedules }) => schedules >= version)?.hi ?? hi,
 });
 
 /** The buyer's side of a sale: the slice from `cut` on, with a history of its own. */

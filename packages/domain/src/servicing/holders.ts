@@ -27,7 +27,12 @@ export interface Standing {
   monthsLeft: number;
   nextDueDate: Day | null;
   /** What holders have had beyond what the borrower has paid. Principal that is held back is negative. */
-  ahead: { principal: Kopecks; interest: Kopecks };
+  ahead: {
+    principal: Kopecks;
+    interest: Kopecks;
+    /** Only where a correction has brought back a loan that has some: a slice cannot be split without them. */
+    remnants?: Kopecks[];
+  };
   restructured: boolean;
 }
 

@@ -2,15 +2,24 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays } from '../calendar';
 import { listingRefusal } from '../market/offers';
+import { partRange, tradePosition } from '../market/parts';
 import { saleOf } from '../market/pricing';
 import { rubles, sum } from '../money';
 import { accumulate, changeOfTotals, contributionOf } from '../portfolio/contribution';
 import { resultOf } from '../portfolio/figures';
 import type { Position, Totals } from '../portfolio/model';
-import { buyPosition, installmentsOf, proceedsOf, receiptOf, sellPosition } from '../portfolio/position';
+import {
+  installmentsOf,
+  isPaidAhead,
+  principalSold,
+  proceedsOf,
+  receiptOf,
+  salesOf,
+} from '../portfolio/position';
 import { duesOf } from './debt';
 import { eventsOfKind } from './events';
 import { following, issuedLoan, later, positionIn } from './fixtures';
+import { principalShare } from './holders';
 import { anyTerms } from './randomLives';
 import { stateOn } from './records';
 import { repaymentUses } from './repayments';
@@ -33,7 +42,9 @@ const event = fc.record({
     'crumb',
     'wait',
     'sale',
-    'sale',
+    'split',
+    'split',
+    'split',
     'staff',
     'prepay',
     'near',
@@ -58,6 +69,8 @@ class Book {
   /** The loan's account. */
   cash = 0;
   today: string;
+  /** The kinds of position that were split. */
+  splits: string[] = [];
 
   constructor(
     public loan: Revision,
@@ -123,19 +136,41 @@ class Book {
       );
   }
 
-  sell(index: number, pricePercent: number) {
+  /** `share` runs from 0, the smallest part, to 1, the largest. */
+  sell(index: number, pricePercent: number, share?: number) {
     const position = this.positions[index];
     if (!position || listingRefusal(position, this.today)) return;
-    const sale = saleOf(position, this.scheduleOf(position), { pricePercent, feePercent: 0.5 }, this.today);
-    this.put(index, sellPosition(position, sale));
-    this.put(
-      this.positions.length,
-      buyPosition(position, sale, { id: 'bought', investorId: 'buyer', createdAt: 0 }),
+    const schedule = this.scheduleOf(position);
+    const range = share === undefined ? null : partRange(position, schedule);
+    const part = range ? Math.round(range.min + share * (range.max - range.min)) : undefined;
+    const sale = saleOf(position, schedule, { pricePercent, feePercent: 0.5 }, this.today, part);
+    const { kept, bought } = tradePosition(
+      position,
+      { schedule, schedules: this.loan.records.schedules.length },
+      sale,
+      { id: 'bought', investorId: 'buyer', createdAt: 0 },
     );
+    this.put(index, kept);
+    this.put(this.positions.length, bought);
+    if (!part) return;
+    this.splits.push(isPaidAhead(position) ? 'split-ahead' : `split-${schedule.plan.cause}`);
+    expect([kept.lo, kept.hi, bought.hi]).toEqual([position.lo, bought.lo, position.hi]);
+    for (const side of [kept, bought]) {
+      const width = side.hi - side.lo;
+      expect(width).toBeGreaterThanOrEqual(rubles(100));
+      expect(side.principalOutstanding).toBe(
+        width - principalShare(this.loan.records.journal.given, side, side.terms.amount),
+      );
+    }
   }
 
   live({ kind, days, lateBy, size }: Event) {
     if (kind === 'sale') return this.sell(size % this.positions.length, 50 + size / 10);
+    if (kind === 'split') {
+      const index = size % this.positions.length;
+      for (const share of [days / 90, lateBy / 5]) this.sell(index, 50 + size / 10, share);
+      return;
+    }
     this.today = addDays(this.today, days);
     const state = stateOn(this.loan.records, this.today);
     const { arrears, next } = duesOf(state, this.loan.records.calendar);
@@ -160,7 +195,7 @@ test('through any life, no share is negative, every kopeck reaches a holder and 
     fc.property(
       anyTerms,
       stakes,
-      fc.array(event, { maxLength: 30, size: 'max' }),
+      fc.array(event, { maxLength: 36, size: 'max' }),
       (each, amounts, events) => {
         const book = new Book(issuedLoan({ ...each, amount: sum(amounts) }), amounts);
         for (const next of events) {
@@ -188,11 +223,12 @@ test('through any life, no share is negative, every kopeck reaches a holder and 
         }
         for (const use of repaymentUses(book.loan.records.journal.events, book.loan.state))
           expect(totalOf(use) + use.waiting + use.returned).toBe(use.amount);
+        for (const kind of book.splits) reached.add(kind);
         for (const position of book.positions) {
-          const { sale, status, principalBought, purchasePrice } = position;
-          const cash = sum(position.received.map(totalOf)) + (sale ? proceedsOf(sale) : 0);
+          const { status, principalBought, purchasePrice } = position;
+          const cash = sum(position.received.map(totalOf)) + sum(salesOf(position).map(proceedsOf));
           const principal =
-            sum(position.received.map((receipt) => receipt.principal)) + (sale?.principal ?? 0);
+            sum(position.received.map((receipt) => receipt.principal)) + principalSold(position);
           reached.add(status);
           expect(resultOf(book.totalsOf(position)).net).toBe(cash - purchasePrice);
           if (status !== 'default') expect(principal).toBe(principalBought);
@@ -202,6 +238,23 @@ test('through any life, no share is negative, every kopeck reaches a holder and 
     { seed: 2027, numRuns: 300 },
   );
   expect([...reached].sort().join(' ')).toBe(
-    'active covered default issue overdue prepayment remnant repaid restructuring short-payoff sold',
+    'active covered default issue overdue prepayment remnant repaid restructuring short-payoff sold split-ahead split-issue split-prepayment split-restructuring split-short-payoff',
   );
 }, 120_000);
+
+test('a loan that a correction brings back after its collection ended is split to the kopeck', () => {
+  const amounts = [rubles(333_333.33), rubles(666_666.67)];
+  const book = new Book(issuedLoan({ amount: sum(amounts) }), amounts);
+  book.today = '2027-07-01';
+  book.pay(rubles(123_456.78));
+  book.add({ kind: 'collection-end' });
+  book.today = '2027-07-02';
+  book.pay(9_999);
+  book.today = '2027-07-03';
+  book.add({ kind: 'restructuring', months: 12, holidayMonths: 3 });
+  expect(book.loan.records.journal.given.remnants).toEqual([9_999]);
+
+  for (let part = 1; part <= 20; part++) book.sell(1, 100, part / 301);
+  expect(book.splits).toHaveLength(20);
+  book.live({ kind: 'due', days: 31, lateBy: 0, size: 1 });
+});

@@ -52,13 +52,14 @@ function servicingOf(
   const left = state.repaidAt ? [] : [...state.unpaid, ...state.writtenOff];
   const nextDueDate = left[0]?.dueDate ?? null;
   const { principal, interest } = partsLess(partsGiven(journal.given), paidByBorrower(state));
+  const remnants = state.status === 'active' ? journal.given.remnants : [];
   return {
     standing: {
       scheduleVersion: 1 + schedules.findIndex(({ plan }) => isSamePlan(plan, schedule.plan)),
       paidInstallments: schedule.installments.length - left.length,
       monthsLeft: left.length,
       nextDueDate,
-      ahead: { principal, interest },
+      ahead: { principal, interest, ...(remnants.length > 0 && { remnants }) },
       restructured: state.restructuredAt !== null,
     },
     payBy: state.payBy,

@@ -1,5 +1,5 @@
 import { allPositionsOf } from '@lepta/client';
-import { shortCompanyName, type Position, type User } from '@lepta/domain';
+import { principalSold, shortCompanyName, type Position, type User } from '@lepta/domain';
 import { useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { type Column, PagedTable, SectionTabs } from '../../components';
@@ -25,6 +25,7 @@ function InvestorPositions({ userId }: { userId: string }): ReactNode {
     { title: t('bought'), kind: 'code', value: ({ purchasedAt }) => format.numericDay(purchasedAt) },
     { title: field('rate'), kind: 'number', value: ({ rate }) => format.percent(rate) },
     { title: loan('price'), kind: 'money', value: ({ purchasePrice }) => purchasePrice },
+    { title: loan('principalSold'), kind: 'money', value: principalSold },
     { title: field('outstanding'), kind: 'money', value: ({ principalOutstanding }) => principalOutstanding },
   ];
   return (

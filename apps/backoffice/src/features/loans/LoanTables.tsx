@@ -1,5 +1,5 @@
 import { backersOfLoan, holdersOfLoan, paymentsTo, readDocuments, useClient } from '@lepta/client';
-import { nameOfClient, type Loan, type LoanRecords, type Position } from '@lepta/domain';
+import { nameOfClient, principalSold, type Loan, type LoanRecords, type Position } from '@lepta/domain';
 import { ChoiceChips, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { PagedTable, type Column } from '../../components';
@@ -58,6 +58,7 @@ export function HoldersTable({ loan, ...table }: LoanTableProps): ReactNode {
           value: ({ lo, hi }) => format.percent((100 * (hi - lo)) / loan.amount, 4),
         },
         { title: t('price'), kind: 'money', value: ({ purchasePrice }) => purchasePrice },
+        { title: t('principalSold'), kind: 'money', value: principalSold },
         {
           title: field('outstanding'),
           kind: 'money',

@@ -1,76 +1,14 @@
-import {
-  earlyRepaymentLoss,
-  installmentsToReceive,
-  isInstallmentDue,
-  Refused,
-  sum,
-  totalOf,
-  type Day,
-  type MarketOffer,
-  type PurchaseQuote,
-  type Schedule,
-} from '@lepta/domain';
-import {
-  Banner,
-  Button,
-  DividedList,
-  LabelValueRow,
-  QueryContent,
-  Sheet,
-  StateMessage,
-  Text,
-  useFailureText,
-  useUnmaskedFormat,
-  useStrings,
-} from '@lepta/ui';
+import { isInstallmentDue, Refused, type Day, type MarketOffer } from '@lepta/domain';
+import { Button, QueryContent, Sheet, StateMessage, Text, useFailureText, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { businessStrings } from '@/features/business/strings';
-import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
-import { BlockReminder } from '@/features/portfolio/BlockReminder';
+import { MoneyButton, MoneySheet } from '@/features/money';
 import { BuyersMeans } from './BuyersMeans';
-import { OfferLine } from './OfferCard';
+import { PartField } from './PartField';
+import { PurchaseDetails, ReceiptsToCome } from './PurchaseDetails';
 import { marketStrings } from './strings';
 import { usePurchase } from './usePurchase';
-
-function PurchaseDetails({ offer, quote }: { offer: MarketOffer; quote: PurchaseQuote }): ReactNode {
-  const t = useStrings(marketStrings);
-  const { money, rate } = useUnmaskedFormat();
-  const loss = earlyRepaymentLoss(quote);
-  return (
-    <>
-      <OfferLine offer={offer} />
-      <BlockReminder businessId={offer.businessId} />
-      <DividedList>
-        <LabelValueRow label={t('priceAt', { share: quote.pricePercent })} value={money(quote.price)} />
-        <LabelValueRow label={t('interest')} value={money(quote.interest)} />
-        <LabelValueRow label={t('total')} value={money(quote.total)} strong testID="purchase-total" />
-        <LabelValueRow label={t('principal')} value={money(quote.principal)} />
-        <LabelValueRow
-          label={t('yieldToMaturity')}
-          value={rate(quote.yieldToMaturity)}
-          color={quote.yieldToMaturity < 0 ? 'error' : 'primary'}
-        />
-      </DividedList>
-      {loss > 0 && <Banner tone="warning" message={t('earlyLoss', { amount: loss })} />}
-    </>
-  );
-}
-
-function ReceiptsToCome({ offer, schedule }: { offer: MarketOffer; schedule: Schedule }): ReactNode {
-  const t = useStrings(marketStrings);
-  const { money } = useUnmaskedFormat();
-  const payments = installmentsToReceive(offer, schedule);
-  const [next] = payments;
-  return (
-    <DividedList>
-      {next && (
-        <LabelValueRow label={t('nextPayment', { date: next.dueDate })} value={money(totalOf(next))} />
-      )}
-      <LabelValueRow label={t('allPayments')} value={money(sum(payments.map(totalOf)))} />
-    </DividedList>
-  );
-}
 
 interface BuySheetProps {
   offer: MarketOffer;
@@ -84,27 +22,26 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
   const business = useStrings(businessStrings);
   const failureText = useFailureText();
   const { navigate } = useNavigation();
-  const action = useMoneyAction('buyOffer');
-  const { offer, gone, priced, refusal } = usePurchase(listed, today);
-  const { id: offerId, loanId, businessId, companyName } = offer;
-  const obstacle = isInstallmentDue(offer, today)
-    ? ({ reason: 'installment-unpaid', companyName } as const)
-    : refusal;
+  const purchase = usePurchase(listed, today);
+  const { offer, gone, choice, quote, refusal, action } = purchase;
+  const { loanId, businessId, companyName } = offer;
+  const paused = isInstallmentDue(offer, today);
+  const obstacle = paused ? ({ reason: 'installment-unpaid', companyName } as const) : !choice && refusal;
   const leaveFor = (open: () => void) => (): void => {
     onClose();
     open();
   };
 
   const standing = { ...action, error: obstacle ? new Refused(obstacle) : action.error };
-  const deposit = obstacle?.reason === 'insufficient-balance' && (
+  const deposit = !paused && refusal?.reason === 'insufficient-balance' && (
     <MoneyButton action={standing} title={t('deposit')} onPress={leaveFor(() => navigate('Deposit'))} />
   );
-  const buy = priced.data && (
+  const buy = purchase.schedule.data && (
     <MoneyButton
       action={standing}
-      title={t('buyFor', { amount: priced.data.quote.total })}
+      title={quote ? t('buyFor', { amount: quote.total }) : t('buy')}
       disabled={!!obstacle}
-      onPress={() => action.start({ offerId })}
+      onPress={purchase.submit}
     />
   );
   return (
@@ -130,12 +67,14 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
         </Sheet>
       ) : (
         <Sheet visible title={t('offer')} onClose={onClose} footer={deposit || buy}>
-          <QueryContent query={priced}>
-            {({ quote, schedule }) => (
+          <QueryContent query={purchase.schedule}>
+            {(schedule) => (
               <>
-                <PurchaseDetails offer={offer} quote={quote} />
+                <PurchaseDetails offer={offer} quote={quote}>
+                  {choice && <PartField {...purchase} choice={choice} />}
+                </PurchaseDetails>
                 <BuyersMeans today={today} />
-                <ReceiptsToCome offer={offer} schedule={schedule} />
+                {quote && <ReceiptsToCome offer={offer} schedule={schedule} principal={quote.principal} />}
               </>
             )}
           </QueryContent>

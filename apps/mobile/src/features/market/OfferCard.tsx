@@ -1,5 +1,5 @@
 import { isInstallmentDue, type Day, type MarketOffer } from '@lepta/domain';
-import { Badge, Card, useFormat, useStrings } from '@lepta/ui';
+import { Badge, Card, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { BorrowerBadge } from '@/features/business/marks';
 import { BorrowerLine, KeyFiguresRow } from '@/features/loans/cardParts';
@@ -33,7 +33,8 @@ interface OfferCardProps {
 export function OfferCard({ offer, today, own, onPress, children }: OfferCardProps): ReactNode {
   const t = useStrings(marketStrings);
   const { money, unmaskedMoney, percent, rate } = useFormat();
-  const principal = (offer.sellerId === useMe().id ? money : unmaskedMoney)(offer.principalOutstanding);
+  const mine = offer.sellerId === useMe().id;
+  const principal = mine ? money : unmaskedMoney;
   return (
     <Card onPress={onPress} testID="offer-card">
       <OfferLine offer={offer} />
@@ -41,9 +42,17 @@ export function OfferCard({ offer, today, own, onPress, children }: OfferCardPro
         figures={[
           [rate(offer.yieldToMaturity), t('card.yield')],
           [percent(offer.pricePercent), t('card.price')],
-          [principal, t('card.principal')],
+          [principal(offer.principalOutstanding), t('card.principal')],
         ]}
       />
+      {!!offer.soldInParts && (
+        <Text variant="caption" color="secondary">
+          {t(mine ? 'partlySoldOwn' : 'partlySold', {
+            principal: principal(offer.soldInParts),
+            proceeds: money(offer.proceeds ?? 0),
+          })}
+        </Text>
+      )}
       {own && <Badge label={t('own')} tone="primary" />}
       {isInstallmentDue(offer, today) && <Badge label={t('paused')} tone="warning" />}
       {children}

@@ -20,6 +20,9 @@ export const marketStrings = defineStrings('market', {
     noMatch: 'Нет предложений по этим фильтрам',
     offer: 'Предложение',
     own: 'Ваше предложение',
+    partlySold: 'Часть уже продана: {{principal}} долга',
+    partlySoldOwn: 'Уже продано {{principal}} долга, получено {{proceeds}}',
+    soldBefore: 'До этого продано {{amount, money}} долга',
     paused: 'Ждём платёж заёмщика',
     card: { yield: 'доходность', price: 'цена', principal: 'остаток долга' },
     yieldToMaturity: 'Доходность к погашению',
@@ -40,6 +43,23 @@ export const marketStrings = defineStrings('market', {
     goneHint: 'Его купили или сняли с продажи.',
     otherOffers: 'К другим предложениям',
     aboutLoan: 'О займе',
+    part: {
+      label: 'Сколько долга купить',
+      boundBy: {
+        nothing: 'Можно купить всё, {{whole, unmaskedMoney}}, или часть от {{min, unmaskedMoney}}.',
+        'insufficient-balance':
+          'Продаётся {{whole, unmaskedMoney}}. Денег в кошельке хватает на {{largest, money}}.',
+        'yearly-limit':
+          'Продаётся {{whole, unmaskedMoney}}. Годовой лимит позволяет купить {{largest, money}}.',
+        'per-loan-maximum':
+          'Продаётся {{whole, unmaskedMoney}}. Лимит на один заём позволяет купить {{largest, money}}.',
+      },
+      misfit:
+        'Можно купить от {{min, unmaskedMoney}} до {{max, unmaskedMoney}} или всё сразу: {{whole, unmaskedMoney}}.',
+      largest: 'Максимум',
+      all: 'Всё предложение',
+    },
+    buy: 'Купить',
     buyFor: 'Купить за {{amount, unmaskedMoney}}',
     confirm: 'Подтвердите покупку',
     bought: 'Позиция ваша',
@@ -64,6 +84,9 @@ export const marketStrings = defineStrings('market', {
     noMatch: 'No offers match filters',
     offer: 'Offer',
     own: 'Your offer',
+    partlySold: 'Partly sold: {{principal}} of principal',
+    partlySoldOwn: '{{principal}} of principal sold so far, for {{proceeds}}',
+    soldBefore: '{{amount, money}} of principal was sold before that',
     paused: 'Waiting for the borrower’s payment',
     card: { yield: 'yield', price: 'price', principal: 'principal' },
     yieldToMaturity: 'Yield to maturity',
@@ -84,6 +107,22 @@ export const marketStrings = defineStrings('market', {
     goneHint: 'It has been bought or withdrawn.',
     otherOffers: 'See other offers',
     aboutLoan: 'About the loan',
+    part: {
+      label: 'Principal to buy',
+      boundBy: {
+        nothing: 'You can buy all {{whole, unmaskedMoney}}, or a part from {{min, unmaskedMoney}}.',
+        'insufficient-balance':
+          '{{whole, unmaskedMoney}} is on offer. Your balance covers {{largest, money}}.',
+        'yearly-limit': '{{whole, unmaskedMoney}} is on offer. Your yearly limit allows {{largest, money}}.',
+        'per-loan-maximum':
+          '{{whole, unmaskedMoney}} is on offer. The limit for one loan allows {{largest, money}}.',
+      },
+      misfit:
+        'You can buy from {{min, unmaskedMoney}} to {{max, unmaskedMoney}}, or all {{whole, unmaskedMoney}}.',
+      largest: 'Maximum',
+      all: 'The whole offer',
+    },
+    buy: 'Buy',
     buyFor: 'Buy for {{amount, unmaskedMoney}}',
     confirm: 'Confirm the purchase',
     bought: 'The position is yours',

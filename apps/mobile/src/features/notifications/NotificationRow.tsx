@@ -53,6 +53,7 @@ const LOOKS: Record<Headline, [IconName, Tone]> = {
   'late-charge-waived': ['cash-remove', 'success'],
   'restructuring-offered': ['file-sign', 'primary'],
   'restructuring-declined': ['file-cancel-outline', 'error'],
+  'offer-partly-sold': ['swap-horizontal', 'success'],
   'offer-sold': ['swap-horizontal', 'success'],
   'installment-due': ['calendar-clock-outline', 'warning'],
   receipts: ['cash-multiple', 'success'],

@@ -5,10 +5,12 @@ import type { notificationStrings } from './strings';
 type AnyNotice = FeedEntry['notice'];
 type Say = Translate<typeof notificationStrings>;
 
-export type Headline = AnyNotice['kind'] | 'repayment-short';
+export type Headline = AnyNotice['kind'] | 'repayment-short' | 'offer-partly-sold';
 
-export const headlineOf = (notice: AnyNotice): Headline =>
-  notice.kind === 'repayment-received' && notice.short > 0 ? 'repayment-short' : notice.kind;
+export function headlineOf(notice: AnyNotice): Headline {
+  if (notice.kind === 'offer-sold' && notice.left) return 'offer-partly-sold';
+  return notice.kind === 'repayment-received' && notice.short > 0 ? 'repayment-short' : notice.kind;
+}
 
 const REPAYMENT_PARTS = ['paid', 'waiting', 'returned', 'short'] as const;
 
@@ -37,6 +39,8 @@ export function consequencesOf(
       ];
     case 'loan-repaid':
       return notice.lateCharge ? [t('detail.chargeLeft', { amount: money(notice.lateCharge) })] : [];
+    case 'offer-sold':
+      return notice.left ? [t('detail.leftOnOffer', { amount: money(notice.left) })] : [];
     case 'restructuring-offered':
       return [t('detail.acceptBy', { date: notice.lastDay })];
     case 'repayment-reversed':

@@ -6,13 +6,18 @@ import { positionStrings } from './strings';
 /** Whatever is unusual about a position that has not ended. */
 export function PositionBanners({ position }: { position: Position }): ReactNode {
   const t = useStrings(positionStrings);
-  const { group, offer } = position;
+  const { group, offer, partSales } = position;
   if (group === 'repaid' || group === 'sold') return null;
   return (
     <>
       {group === 'overdue' && <Banner tone="warning" message={t('overdue')} />}
       {isPaidAhead(position) && <Banner testID="paid-ahead" message={t('paidAhead')} />}
-      {offer && <Banner icon="tag-outline" message={t('listed', { price: offer.pricePercent })} />}
+      {offer && (
+        <Banner
+          icon="tag-outline"
+          message={t(partSales ? 'restListed' : 'listed', { price: offer.pricePercent })}
+        />
+      )}
     </>
   );
 }

@@ -6,13 +6,12 @@ import {
   type PositionPayment,
   type WorkingCalendar,
 } from '@lepta/domain';
-import { Amount, Badge, Button, Card, DividedList, ListRow, Text, useFormat, useStrings } from '@lepta/ui';
-import { useState, type ReactNode } from 'react';
+import { Amount, Badge, Card, ListRow, Text, useFormat, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
 import { portfolioStrings } from '@/features/portfolio/strings';
 import type { PositionView } from './positionView';
+import { ShortList } from './ShortList';
 import { positionStrings } from './strings';
-
-const SHOWN_AT_FIRST = 4;
 
 function ReceiptRow({
   receipt,
@@ -53,7 +52,6 @@ interface ReceiptsCardProps {
 function ReceiptsCard({ title, note, receipts, calendar }: ReceiptsCardProps): ReactNode {
   const t = useStrings(positionStrings);
   const { money } = useFormat();
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   if (receipts.length === 0) return null;
   return (
     <Card title={title} subtitle={t('receipts.total', { amount: money(sum(receipts.map(totalOf))) })} gap={4}>
@@ -62,19 +60,9 @@ function ReceiptsCard({ title, note, receipts, calendar }: ReceiptsCardProps): R
           {note}
         </Text>
       )}
-      <DividedList>
-        {receipts.slice(0, shown).map((receipt, index) => (
-          <ReceiptRow key={index} receipt={receipt} calendar={calendar} />
-        ))}
-      </DividedList>
-      {receipts.length > shown && (
-        <Button
-          variant="ghost"
-          size="sm"
-          title={t('receipts.showAll', { total: receipts.length })}
-          onPress={() => setShown(Infinity)}
-        />
-      )}
+      <ShortList items={receipts}>
+        {(receipt, index) => <ReceiptRow key={index} receipt={receipt} calendar={calendar} />}
+      </ShortList>
     </Card>
   );
 }

@@ -1,29 +1,11 @@
 import { reservationIn, useDocument } from '@lepta/client';
-import { proceedsOf, type Position, type Sale } from '@lepta/domain';
+import type { Position } from '@lepta/domain';
 import { Button, Card, commonStrings, DividedList, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { SavePdfButton } from '@/features/documents/SavePdfButton';
 import { portfolioStrings } from '@/features/portfolio/strings';
 import { positionStrings } from './strings';
-
-export function SaleCard({ sale }: { sale: Sale }): ReactNode {
-  const t = useStrings(positionStrings);
-  const portfolio = useStrings(portfolioStrings);
-  const { money, day } = useFormat();
-  return (
-    <Card title={t('sale.title')} gap={4}>
-      <DividedList>
-        <LabelValueRow label={t('purchase.date')} value={day(sale.date)} />
-        <LabelValueRow label={portfolio('outstanding')} value={money(sale.principal)} />
-        <LabelValueRow label={t('sale.price')} value={money(sale.price)} />
-        <LabelValueRow label={t('sale.interest')} value={money(sale.interest)} />
-        {sale.fee > 0 && <LabelValueRow label={t('sale.fee')} value={money(-sale.fee)} />}
-        <LabelValueRow strong label={t('sale.proceeds')} value={money(proceedsOf(sale))} />
-      </DividedList>
-    </Card>
-  );
-}
 
 export function PurchaseCard({ position }: { position: Position }): ReactNode {
   const t = useStrings(positionStrings);

@@ -14,6 +14,8 @@ export const positionStrings = defineStrings('position', {
     paidAhead:
       'Платёж заёмщика исправили уже после выплаты инвесторам. Возвращать ничего не нужно: выплаченное вперёд вычтено из остатка долга и будущих выплат. Проценты идут по графику заёмщика, поэтому эффективная ставка может быть выше обычной.',
     listed: 'Позиция выставлена на рынок за {{price, percent}} от остатка долга.',
+    restListed:
+      'Часть позиции продана. Остальное выставлено на рынок за {{price, percent}} от остатка долга.',
     sell: 'Продать',
     myOffers: 'Мои продажи',
     recovery: {
@@ -47,6 +49,9 @@ export const positionStrings = defineStrings('position', {
     },
     sale: {
       title: 'Продажа',
+      inParts: 'Продажа по частям',
+      principal: 'Продано долга',
+      part: 'Долг {{principal}} · цена\u00a0{{price}}',
       price: 'Цена',
       interest: 'Накопленные проценты',
       fee: 'Комиссия',
@@ -86,6 +91,8 @@ export const positionStrings = defineStrings('position', {
     paidAhead:
       'A payment of the borrower’s was corrected after it had been paid out. Nothing is taken back: what was paid ahead is left out of the principal and the repayments to come. Interest follows the borrower’s schedule, so the effective rate can be higher than usual.',
     listed: 'This position is on the market at {{price, percent}} of its outstanding principal.',
+    restListed:
+      'Part of this position is sold. The rest is on the market at {{price, percent}} of its outstanding principal.',
     sell: 'Sell',
     myOffers: 'My offers',
     recovery: {
@@ -116,7 +123,16 @@ export const positionStrings = defineStrings('position', {
       mixed: 'By auto-invest and by hand',
       secondary: 'On the market',
     },
-    sale: { title: 'Sale', price: 'Price', interest: 'Accrued interest', fee: 'Fee', proceeds: 'Credited' },
+    sale: {
+      title: 'Sale',
+      inParts: 'Sold in parts',
+      principal: 'Principal sold',
+      part: 'Principal {{principal}} · price\u00a0{{price}}',
+      price: 'Price',
+      interest: 'Accrued interest',
+      fee: 'Fee',
+      proceeds: 'Credited',
+    },
     loan: {
       title: 'Loan',
       rate: 'Rate',

@@ -16,11 +16,12 @@ import { MoneyButton } from '@/features/money';
 import { ResultCard } from '@/features/portfolio/ResultCard';
 import { CollectionNotesCard } from '@/features/positionDetail/CollectionNotesCard';
 import { DefaultCards } from '@/features/positionDetail/DefaultCards';
-import { LoanTermsCard, PurchaseCard, SaleCard } from '@/features/positionDetail/detailCards';
+import { LoanTermsCard, PurchaseCard } from '@/features/positionDetail/detailCards';
 import { MissingPositionCard } from '@/features/positionDetail/MissingPositionCard';
 import { PositionBanners } from '@/features/positionDetail/PositionBanners';
 import { PositionHero } from '@/features/positionDetail/PositionHero';
 import { ReceiptCards } from '@/features/positionDetail/ReceiptCards';
+import { SalesCard } from '@/features/positionDetail/SalesCard';
 import { positionStrings } from '@/features/positionDetail/strings';
 import { useLinkedDocument, useToday } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
@@ -28,7 +29,7 @@ import type { ScreenProps } from '@/navigation/routes';
 function Cards({ position, schedule }: ScheduledPosition): ReactNode {
   const today = useToday();
   const calendar = useCalendar();
-  const { loanId, businessId, group, sale } = position;
+  const { loanId, businessId, group } = position;
   const view = { position, schedule, totals: contributionOf(position, schedule), today, calendar };
   const recovery = recoveryOf(position, schedule);
   return (
@@ -41,7 +42,7 @@ function Cards({ position, schedule }: ScheduledPosition): ReactNode {
       ) : (
         <CollectionNotesCard loanId={loanId} expected={group === 'overdue'} />
       )}
-      {sale && <SaleCard sale={sale} />}
+      <SalesCard position={position} />
       <ReceiptCards {...view} />
       {resultOf(view.totals).income !== 0 && <ResultCard brief totals={view.totals} />}
       <BorrowerLinkCard loanId={loanId} businessId={businessId} />
