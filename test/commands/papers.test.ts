@@ -155,7 +155,7 @@ test('a changed legal text stops new contracts until it is accepted, but never a
   expect(await refusalOf(platform.call(investor, 'acceptLegalText', { text: 'rules', version: 0 }))).toEqual({
     reason: 'app-outdated',
   });
-  await platform.call(investor, 'acceptLegalText', { text: 'rules', version: 3 });
+  await platform.call(investor, 'acceptLegalText', { text: 'rules', version: 4 });
   expect(await refusalOf(invest(platform, investor, loan.id, rubles(100)))).toBeNull();
 });
 

@@ -2,7 +2,7 @@ import type { Instant } from '../calendar';
 import type { Language } from '../commands/define';
 
 /** The current version of each legal text. */
-export const LEGAL_VERSIONS = { rules: 3, risks: 1, personalData: 2 } as const;
+export const LEGAL_VERSIONS = { rules: 4, risks: 1, personalData: 2 } as const;
 export type LegalText = keyof typeof LEGAL_VERSIONS;
 
 /** The oldest version of each under which a client may still make contracts. */

@@ -14,7 +14,7 @@ export const rules: LegalWording = {
       ],
       [
         'Подпись',
-        'Одноразовый код — ваша простая электронная подпись. Он относится к одному действию на указанных в сообщении условиях. Сотрудники оператора никогда его не спрашивают.',
+        'Одноразовый код — ваша простая электронная подпись. Он относится к одному действию или поручению на показанных перед подтверждением условиях. Код поручения подписывает каждую сделку и каждый перевод, совершённые по нему. Сотрудники оператора никогда его не спрашивают.',
       ],
       [
         'Ваши деньги',
@@ -50,7 +50,19 @@ export const rules: LegalWording = {
       ],
       [
         'Вторичный рынок',
-        'Право требования по займу без просрочки можно уступить другому инвестору целиком, по цене от 50 до 150% остатка долга. Покупатель также оплачивает накопленные проценты.',
+        'Право требования по займу без просрочки можно уступить другому инвестору целиком или частями, по цене от 50 до 150% остатка долга. Покупатель также оплачивает накопленные проценты. Выставляя предложение, продавец соглашается продать его по частям разным покупателям; непроданная часть остаётся у него.',
+      ],
+      [
+        'Вложение суммы',
+        'Одним кодом можно поручить оператору до 200 вложений в займы и покупок на рынке. На время исполнения их стоимость удерживается в кошельке. Ни одна сделка не обойдётся дороже показанного; ставшая недоступной пропускается, а неизрасходованные деньги возвращаются. Лимиты действуют для каждой сделки.',
+      ],
+      [
+        'Автоинвест',
+        'Включая автоинвест, вы поручаете оператору без новых кодов вкладывать свободные деньги по вашим настройкам, а если вы это разрешили — и покупать на рынке не дороже вашей цены и не ниже вашей доходности. Очерёдность инвесторов меняется, и покупка не гарантируется. Автоинвест можно выключить в любое время; заключённые сделки сохраняют силу.',
+      ],
+      [
+        'Поручения на вывод',
+        'Вывод вложений — поручение отменить заявки, приостановить автоинвест, продавать права требования, снижая цену до выбранного вами предела, и переводить деньги на ваш счёт. Продажа не гарантируется и может принести убыток. Регулярный вывод — поручение раз в неделю или месяц переводить поступившие выплаты или только доход. Оба поручения можно остановить без кода. Они прекращаются при блокировке аккаунта, смене входа или банковского счёта, а также если счёт не принимает переводы.',
       ],
       [
         'Комиссии и налоги',
@@ -75,7 +87,7 @@ export const rules: LegalWording = {
       ],
       [
         'Your signature',
-        'A one-time code is your simple electronic signature. It covers one action, on the terms named in its message. The operator’s staff never ask for it.',
+        'A one-time code is your simple electronic signature. It covers one action or order, on the terms shown before you confirm. An order’s code signs every trade and transfer made under it. The operator’s staff never ask for it.',
       ],
       [
         'Your money',
@@ -111,7 +123,19 @@ export const rules: LegalWording = {
       ],
       [
         'Secondary market',
-        'A claim on a loan that is not overdue may be assigned, whole, to another investor at 50 to 150% of its outstanding principal. The buyer also pays accrued interest.',
+        'A claim on a loan that is not overdue may be assigned, whole or in parts, to another investor at 50 to 150% of its outstanding principal. The buyer also pays accrued interest. By listing an offer, the seller agrees to sell it in parts to different buyers, and keeps what is not sold.',
+      ],
+      [
+        'Investing a sum',
+        'With one code you may order up to 200 investments in loans and purchases on the market. Their cost is held in your wallet while they are made. None costs more than was shown, one that is no longer available is skipped, and what is not spent comes back. Every limit applies to each.',
+      ],
+      [
+        'Auto-invest',
+        'By turning on auto-invest you order the operator, with no further codes, to invest your available money by your settings and, if you allow it, to buy on the market at or under your price and at or over your yield. The order of investors varies, and no purchase is guaranteed. You may turn it off at any time, and the trades already made stand.',
+      ],
+      [
+        'Orders to withdraw',
+        'A cash-out is an order to cancel your reservations, pause auto-invest, sell your claims at a price that falls to the floor you choose, and send the money to your account. A sale is not guaranteed, and may make a loss. A regular withdrawal is an order to send the repayments you receive, or only the income, each week or month. You may stop either without a code. Both end if your account is frozen, your sign-in or bank account changes, or that account refuses transfers.',
       ],
       [
         'Fees and tax',
