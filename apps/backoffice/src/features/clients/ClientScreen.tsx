@@ -25,6 +25,7 @@ import { AutoInvestCard, LimitCard } from './investingCards';
 import { HoldBanner } from './HoldBanner';
 import { InvestorMoneyCard } from './InvestorMoney';
 import { clientsStrings } from './strings';
+import { WithdrawingCards } from './withdrawingCards';
 
 function AccountCard({ user }: { user: User }): ReactNode {
   const t = useStrings(clientsStrings);
@@ -58,6 +59,7 @@ function ClientFile({ user }: { user: User }): ReactNode {
         <AccountCard user={user} />
       </Grid>
       {hasWallet && <InvestorMoneyCard userId={user.id} />}
+      {hasWallet && <WithdrawingCards userId={user.id} />}
       {hasWallet && (
         <Grid minWidth={380} gap={20}>
           <LimitCard user={user} />

@@ -27,18 +27,21 @@ import { clientsStrings } from './strings';
 export function InvestorMoneyCard({ userId }: { userId: string }): ReactNode {
   const t = useStrings(clientsStrings);
   const format = useFormat();
-  const wallet = useDocument(walletOf(userId));
+  const query = useDocument(walletOf(userId));
   const profile = useDocument(profileOf(userId)).data;
   return (
-    <QueryContent query={wallet}>
-      {(held) =>
-        held && (
+    <QueryContent query={query}>
+      {(wallet) =>
+        wallet && (
           <Card title={t('money')}>
             <Grid gap={12}>
-              <FigureTile label={t('available')} value={format.money(spendable(held))} />
-              {stillOwed(held) > 0 && <FigureTile label={t('debt')} value={format.money(stillOwed(held))} />}
-              <FigureTile label={t('reserved')} value={format.money(held.reserved)} />
-              <FigureTile label={t('portfolio')} value={format.money(portfolioValue(held))} />
+              <FigureTile label={t('available')} value={format.money(spendable(wallet))} />
+              {stillOwed(wallet) > 0 && (
+                <FigureTile label={t('debt')} value={format.money(stillOwed(wallet))} />
+              )}
+              <FigureTile label={t('reserved')} value={format.money(wallet.reserved)} />
+              {!!wallet.held && <FigureTile label={t('inBasket')} value={format.money(wallet.held)} />}
+              <FigureTile label={t('portfolio')} value={format.money(portfolioValue(wallet))} />
             </Grid>
             {!!profile?.bankAccountChangedAt && (
               <DividedList>

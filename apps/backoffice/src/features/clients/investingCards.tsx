@@ -69,6 +69,17 @@ function StrategyRows({ strategy }: { strategy: Strategy }): ReactNode {
         value={strategy.maxPerBorrower ? money(strategy.maxPerBorrower) : t('twoTickets')}
       />
       <LabelValueRow label={t('reserve')} value={money(strategy.reserve)} />
+      <LabelValueRow
+        label={t('market')}
+        value={
+          strategy.market
+            ? t('marketTerms', {
+                price: percent(strategy.market.maxPrice),
+                rate: percent(strategy.market.minYield),
+              })
+            : t('noMarket')
+        }
+      />
     </DividedList>
   );
 }

@@ -39,7 +39,7 @@ export function CreateBatchButton(): ReactNode {
             <Stack key={payout.id} gap={0}>
               <Checkbox
                 label={listed(payout.payee.name, money(payout.amount))}
-                hint={t(`kind.${payout.kind}`)}
+                hint={t(`kind.${payout.origin ?? payout.kind}`)}
                 value={chosen.includes(payout)}
                 disabled={blockOf(payout) !== null}
                 onChange={(included) => setLeftOut({ ...leftOut, [payout.id]: !included })}

@@ -28,7 +28,7 @@ function PayoutQueue(): ReactNode {
         caption: (
           <>
             <Text variant="caption" color="secondary">
-              {t(`kind.${payout.kind}`)}
+              {t(`kind.${payout.origin ?? payout.kind}`)}
             </Text>
             <Row wrap gap={4}>
               {proposed.has(payout.id) && <Badge label={t('proposed.badge')} tone="info" />}
@@ -47,7 +47,7 @@ function PayoutQueue(): ReactNode {
       })}
     >
       {(payout) => (
-        <Card title={t(`kind.${payout.kind}`)} gap={16}>
+        <Card title={t(`kind.${payout.origin ?? payout.kind}`)} gap={16}>
           <PayoutDetails payout={payout} />
         </Card>
       )}

@@ -27,7 +27,7 @@ export function PayoutsTable(table: PayoutsTableProps): ReactNode {
         onOpen={({ id }) => open(id)}
         columns={[
           { title: t('payee'), value: ({ payee }) => payee.name },
-          { title: t('type'), value: ({ kind }) => t(`kind.${kind}`) },
+          { title: t('type'), value: ({ kind, origin }) => t(`kind.${origin ?? kind}`) },
           { title: t('created'), kind: 'code', value: ({ createdAt }) => numericDay(createdAt) },
           { title: t('amount'), kind: 'money', value: ({ amount }) => amount },
           {
@@ -49,7 +49,7 @@ export function PayoutsTable(table: PayoutsTableProps): ReactNode {
       {opened && (
         <Sheet
           visible
-          title={t(`kind.${opened.kind}`)}
+          title={t(`kind.${opened.origin ?? opened.kind}`)}
           subtitle={t(`status.${opened.status}`)}
           onClose={() => open(null)}
         >

@@ -33,8 +33,8 @@ export function ProposedPayouts({ proposal }: { proposal: Proposal }): ReactNode
           columns={[
             {
               title: t('payee'),
-              cell: ({ payee, kind }) => (
-                <CaptionedCell caption={t(`kind.${kind}`)}>
+              cell: ({ payee, kind, origin }) => (
+                <CaptionedCell caption={t(`kind.${origin ?? kind}`)}>
                   <Text weight="semibold">{payee.name}</Text>
                 </CaptionedCell>
               ),

@@ -6,6 +6,8 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     view: { queue: 'Очередь', batches: 'Реестры', closed: 'Закрытые кошельки', all: 'Все выплаты' },
     kind: {
       withdrawal: 'Вывод средств',
+      'cash-out': 'Вывод вложений',
+      standing: 'Регулярный вывод',
       loan: 'Выдача займа',
       excess: 'Возврат переплаты',
       return: 'Возврат платежа',
@@ -117,6 +119,8 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     view: { queue: 'Queue', batches: 'Batches', closed: 'Closed wallets', all: 'All payouts' },
     kind: {
       withdrawal: 'Withdrawal',
+      'cash-out': 'Cash-out',
+      standing: 'Regular withdrawal',
       loan: 'Loan payout',
       excess: 'Returned excess',
       return: 'Returned payment',
