@@ -11,6 +11,8 @@ export const scenes: Scene[] = [
   { name: 'deposit-locked', app: 'phone', as: 'pending', path: '/deposit' },
   { ...investor, name: 'withdraw', path: '/withdraw' },
   { name: 'withdraw-no-account', app: 'phone', as: 'empty', path: '/withdraw' },
+  { ...investor, name: 'standing-withdrawal', path: '/standing-withdrawal' },
+  { name: 'standing-withdrawal-running', app: 'phone', as: 'trader', path: '/standing-withdrawal' },
   { ...investor, name: 'bank-account', path: '/bank-account' },
   {
     name: 'bank-account-errors',

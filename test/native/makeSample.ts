@@ -31,6 +31,7 @@ const funded = await arrangeFundedLoan(platform, staff, [rubles(1000)], { borrow
 const open = await publishLoan(platform, staff, borrower, { termMonths: 5 });
 await deposit(platform, staff, investor, rubles(20_000));
 await saveAccount(platform, investor);
+await platform.confirm(investor, 'placeStandingWithdrawal', { sends: 'income', every: 'month' });
 await invest(platform, investor, open.id, rubles(1000));
 await switchOnAutoInvest(platform, investor);
 const offered = await applyForLoan(platform, borrower);

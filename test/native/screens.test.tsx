@@ -31,6 +31,7 @@ const VISITS: [string, string, RegExp][] = [
   ['investor', 'close-account', /После закрытия/],
   ['investor', 'deposit', /БИК/],
   ['investor', 'withdraw', /19\s4\d\d/],
+  ['investor', 'standing-withdrawal', /Накоплено к выводу/],
   ['investor', 'bank-account', /БИК/],
   ['investor', 'history', /\+20\s000/],
   ['investor', 'auto-invest', /AAA/],

@@ -8,10 +8,23 @@ import {
   type ExpectedReceipt,
 } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
+import { perHour, requireRoom, takeTurn } from '../core/commands/rateLimit';
 import { readCalendar, scheduleKey, scheduleOf } from '../portfolio/schedules';
 
+const CALLS_AN_HOUR = 60;
+
 /** A summary does not tell interest from principal, so this reads the positions. */
-export const listExpectedReceipts: Handler<'listExpectedReceipts'> = async ({ store, today }, _input, { id }) => {
+export const listExpectedReceipts: Handler<'listExpectedReceipts'> = async (
+  { store, today },
+  _input,
+  { id },
+) => {
+  await store.guarded(async (counting) => {
+    const ceilings = [perHour(counting, 'expected-receipts', id, CALLS_AN_HOUR)];
+    await requireRoom(counting, ceilings, 'too-many-plans');
+    await takeTurn(counting, ceilings);
+  });
+
   const work = store.scratch();
   const calendar = await readCalendar(work);
   const lastDay = addMonths(today, FORECAST_TURNS + 1);

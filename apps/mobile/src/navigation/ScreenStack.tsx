@@ -26,6 +26,7 @@ import { RepaymentsScreen } from '@/screens/app/RepaymentsScreen';
 import { RestructuringScreen } from '@/screens/app/RestructuringScreen';
 import { SecurityScreen } from '@/screens/app/SecurityScreen';
 import { SellScreen } from '@/screens/app/SellScreen';
+import { StandingWithdrawalScreen } from '@/screens/app/StandingWithdrawalScreen';
 import { StatisticsScreen } from '@/screens/app/StatisticsScreen';
 import { TermsScreen } from '@/screens/app/TermsScreen';
 import { WithdrawScreen } from '@/screens/app/WithdrawScreen';
@@ -77,6 +78,7 @@ export function ScreenStack({ audience }: { audience: Audience }): ReactNode {
           <RootStack.Screen name="PositionDetail" component={PositionDetailScreen} />
           <RootStack.Screen name="Deposit" component={DepositScreen} />
           <RootStack.Screen name="Withdraw" component={WithdrawScreen} />
+          <RootStack.Screen name="StandingWithdrawal" component={StandingWithdrawalScreen} />
           <RootStack.Screen name="BankAccount" component={BankAccountScreen} />
           <RootStack.Screen name="History" component={HistoryScreen} />
           <RootStack.Screen name="AutoInvest" component={AutoInvestScreen} />

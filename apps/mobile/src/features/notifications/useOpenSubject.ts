@@ -21,6 +21,10 @@ export function useOpenSubject(): (notice: FeedEntry['notice']) => void {
         return navigate('Qualification');
       case 'bank-account-changed':
         return isInvestor ? navigate('BankAccount') : openTab('MyLoan');
+      case 'standing-withdrawal-sent':
+      case 'standing-withdrawal-waits':
+      case 'standing-withdrawal-stopped':
+        return navigate('StandingWithdrawal');
       case 'offer-sold':
         return navigate('PositionDetail', { positionId: notice.positionId });
       case 'restructuring-offered':
