@@ -34,7 +34,7 @@ test('Home leads a newcomer to a first reservation, which Portfolio links to its
   await expect(page.getByTestId('next-step')).toContainText('Fund your wallet');
 
   await deposit(platform, staff, investor, rubles(5_000));
-  await expect(page.getByTestId('next-step')).toContainText('Pick your first loan');
+  await expect(page.getByTestId('next-step')).toContainText('Make your first investment');
 
   await invest(platform, investor, loan.id, 1_024_10);
   await expect(page.getByTestId('wallet-available')).toContainText('3 975.90 ₽');

@@ -2,7 +2,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { rubles } from '@lepta/domain';
 import { openDatabase } from '../../dev/driver/emulator';
-import { invest, switchOnAutoInvest } from '../../dev/driver/investing';
+import { switchOnAutoInvest } from '../../dev/driver/investing';
 import { applyForLoan, offerTerms, publishLoan } from '../../dev/driver/loans';
 import { listPosition } from '../../dev/driver/market';
 import { deposit, saveAccount } from '../../dev/driver/money';
@@ -32,7 +32,9 @@ const open = await publishLoan(platform, staff, borrower, { termMonths: 5 });
 await deposit(platform, staff, investor, rubles(20_000));
 await saveAccount(platform, investor);
 await platform.confirm(investor, 'placeStandingWithdrawal', { sends: 'income', every: 'month' });
-await invest(platform, investor, open.id, rubles(1000));
+const leg = { loanId: open.id, offer: null, principal: rubles(1000), cost: rubles(1000) };
+const { basketId } = await platform.confirm(investor, 'buyBasket', { legs: [leg] });
+await platform.backend.finishJobs();
 await switchOnAutoInvest(platform, investor);
 const offered = await applyForLoan(platform, borrower);
 await offerTerms(platform, staff, offered);
@@ -49,6 +51,7 @@ const ids = {
   funded: funded.id,
   open: open.id,
   offered,
+  basket: basketId,
   position: positionIdOf(issued, investor),
 };
 const documents: Record<string, unknown[]> = {};

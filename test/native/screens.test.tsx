@@ -18,6 +18,8 @@ const VISITS: [string, string, RegExp][] = [
   ['investor', 'home', /19\s4\d\d/],
   // Without plural rules this would read «5 месяца».
   ['investor', `loans/${ids.open}`, /5 месяцев/],
+  ['investor', 'invest', /Свободно 19\s4\d\d/],
+  ['investor', `baskets/${ids.basket}`, /Вернулось в кошелёк/],
   ['investor', 'loans', /Пример/],
   ['investor', 'market', /98%/],
   ['investor', 'portfolio', /26,\d%/],

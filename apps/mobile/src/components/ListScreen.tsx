@@ -20,6 +20,9 @@ import { useScrollProps } from './useScrollProps';
 /** A paged list, or rows derived from one. */
 export type ListSource<Item> = Loadable<Item[]> & Pageable;
 
+/** Makes a `ListSource` of a list that is read whole. */
+export const ONE_PAGE = { hasNextPage: false, isFetchingNextPage: false, fetchNextPage: (): null => null };
+
 interface ListScreenProps<Item> extends FrameProps {
   list: ListSource<Item>;
   /** Views are recycled, so a row must keep no state of its own. */

@@ -4,6 +4,8 @@ import { CrashBoundary } from '@/components/CrashBoundary';
 import { ApplicationScreen } from '@/screens/app/ApplicationScreen';
 import { AutoInvestScreen } from '@/screens/app/AutoInvestScreen';
 import { BankAccountScreen } from '@/screens/app/BankAccountScreen';
+import { BasketReceiptScreen } from '@/screens/app/BasketReceiptScreen';
+import { BasketScreen } from '@/screens/app/BasketScreen';
 import { BlockedBorrowersScreen } from '@/screens/app/BlockedBorrowersScreen';
 import { BorrowerScreen } from '@/screens/app/BorrowerScreen';
 import { CloseAccountScreen } from '@/screens/app/CloseAccountScreen';
@@ -76,6 +78,8 @@ export function ScreenStack({ audience }: { audience: Audience }): ReactNode {
           <RootStack.Screen name="LoanDetail" component={LoanDetailScreen} />
           <RootStack.Screen name="Borrower" component={BorrowerScreen} />
           <RootStack.Screen name="PositionDetail" component={PositionDetailScreen} />
+          <RootStack.Screen name="Basket" component={BasketScreen} />
+          <RootStack.Screen name="BasketReceipt" component={BasketReceiptScreen} />
           <RootStack.Screen name="Deposit" component={DepositScreen} />
           <RootStack.Screen name="Withdraw" component={WithdrawScreen} />
           <RootStack.Screen name="StandingWithdrawal" component={StandingWithdrawalScreen} />

@@ -1,36 +1,26 @@
-import { MIN_INVESTMENT, type KycStatus } from '@lepta/domain';
 import { Button, Card, IconDisc, type IconName, ProgressBar, Text, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { holdingGroupsOf } from '@/features/portfolio/holdingGroups';
-import type { Portfolio } from '@/features/portfolio/usePortfolio';
 import { useMe, useOpenTab } from '@/hooks';
+import type { Step } from './advice';
 import { homeStrings } from './strings';
 
-type Step = Exclude<KycStatus, 'approved'> | 'deposit' | 'invest';
+type Destination = 'Identity' | 'Deposit' | 'Loans' | 'Basket';
 
-const STEPS: Record<Step, { number: number; icon: IconName; leadsTo: 'Identity' | 'Deposit' | 'Loans' }> = {
+const STEPS: Record<Step, { number: number; icon: IconName; leadsTo: Destination }> = {
   none: { number: 1, icon: 'card-account-details-outline', leadsTo: 'Identity' },
   pending: { number: 1, icon: 'timer-sand', leadsTo: 'Loans' },
   rejected: { number: 1, icon: 'alert-circle-outline', leadsTo: 'Identity' },
   deposit: { number: 2, icon: 'bank-outline', leadsTo: 'Deposit' },
-  invest: { number: 3, icon: 'briefcase-outline', leadsTo: 'Loans' },
+  invest: { number: 3, icon: 'briefcase-outline', leadsTo: 'Basket' },
 };
 
-function nextStep(kycStatus: KycStatus, portfolio: Portfolio): Step | null {
-  if (kycStatus !== 'approved') return kycStatus;
-  if (holdingGroupsOf(portfolio).length > 0 || portfolio.wallet.debt) return null;
-  return portfolio.wallet.available < MIN_INVESTMENT ? 'deposit' : 'invest';
-}
-
-/** Leads a newcomer to a first investment, and is gone once there is one. */
-export function NextStepCard(portfolio: Portfolio): ReactNode {
+/** Leads a newcomer to a first investment. */
+export function NextStepCard({ step }: { step: Step }): ReactNode {
   const t = useStrings(homeStrings);
   const { navigate } = useNavigation();
   const openTab = useOpenTab();
-  const { kycStatus, kycRejectReason } = useMe();
-  const step = nextStep(kycStatus, portfolio);
-  if (!step) return null;
+  const { kycRejectReason } = useMe();
   const { number, icon, leadsTo } = STEPS[step];
   const progress = t('progress', { step: number, steps: STEPS.invest.number });
   return (

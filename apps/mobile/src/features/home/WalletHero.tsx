@@ -9,7 +9,19 @@ import { WalletButtons } from '@/features/wallet/WalletButtons';
 import { useMe } from '@/hooks';
 import { homeStrings } from './strings';
 
-export function WalletHero({ wallet, value, rate, overdue, incomeThisMonth }: Portfolio): ReactNode {
+interface WalletHeroProps extends Portfolio {
+  /** The next step above it has Home's filled button. */
+  secondary: boolean;
+}
+
+export function WalletHero({
+  wallet,
+  value,
+  rate,
+  overdue,
+  incomeThisMonth,
+  secondary,
+}: WalletHeroProps): ReactNode {
   const t = useStrings(homeStrings);
   const portfolio = useStrings(portfolioStrings);
   const { money } = useFormat();
@@ -30,7 +42,7 @@ export function WalletHero({ wallet, value, rate, overdue, incomeThisMonth }: Po
         <FigureTile testID="portfolio-value" label={portfolio('value')} value={money(value)} />
         <FigureTile testID="wallet-reserved" label={t('reserved')} value={money(reservedOrHeld(wallet))} />
       </ReturnTiles>
-      <WalletButtons quiet={!approved} />
+      <WalletButtons quiet={!approved} secondary={secondary} />
     </Hero>
   );
 }

@@ -3,11 +3,9 @@ import { MAX_BLOCKED_BORROWERS, shortCompanyName } from '@lepta/domain';
 import { FailureBanner, IconButton, ListRow, Row, Stack, Text, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ListScreen } from '@/components';
+import { ListScreen, ONE_PAGE } from '@/components';
 import { exposureStrings } from '@/features/portfolio/exposureStrings';
 import { useBuyer } from '@/hooks';
-
-const ONE_PAGE = { hasNextPage: false, isFetchingNextPage: false, fetchNextPage: (): null => null };
 
 function BlockedRow({ businessId, onUnblock }: { businessId: string; onUnblock: () => void }): ReactNode {
   const t = useStrings(exposureStrings);

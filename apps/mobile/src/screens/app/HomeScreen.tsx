@@ -4,9 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { AutoInvestNotice } from '@/features/autoInvest/AutoInvestNotice';
+import { FillingCard } from '@/features/basket/FillingCard';
+import { IdleCashCard } from '@/features/home/IdleCashCard';
 import { NextStepCard } from '@/features/home/NextStepCard';
 import { homeStrings } from '@/features/home/strings';
 import { UpcomingCard } from '@/features/home/UpcomingCard';
+import { useAdvice } from '@/features/home/useAdvice';
 import { WalletHero } from '@/features/home/WalletHero';
 import { HoldBanner } from '@/features/money';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
@@ -18,28 +21,41 @@ import { useMe } from '@/hooks';
 export function HomeScreen(): ReactNode {
   const t = useStrings(homeStrings);
   const { navigate } = useNavigation();
+  const query = usePortfolio();
+  const advice = useAdvice(query.data);
+  const step = advice?.kind === 'step' ? advice.step : null;
+  const idle = advice?.kind === 'idle' ? advice : null;
   return (
     <Screen
       title={t('title')}
       subtitle={shortCompanyName(useMe().displayName ?? '')}
       actions={<NotificationBell />}
     >
-      <QueryContent query={usePortfolio()}>
+      <QueryContent query={query}>
         {(portfolio) => (
           <>
             <DebtBanner />
-            <NextStepCard {...portfolio} />
+            {step && <NextStepCard step={step} />}
             <FadeInView>
-              <WalletHero {...portfolio} />
+              <WalletHero {...portfolio} secondary={step !== null} />
             </FadeInView>
             <HoldBanner />
+            <FillingCard wallet={portfolio.wallet} />
             <AutoInvestNotice />
+            {idle && <IdleCashCard {...idle} />}
             <UpcomingCard {...portfolio} />
           </>
         )}
       </QueryContent>
       <Card rows>
         <DividedList>
+          {!idle && step !== 'invest' && (
+            <ListRow
+              icon="briefcase-plus-outline"
+              title={t('link.Basket')}
+              onPress={() => navigate('Basket')}
+            />
+          )}
           <ListRow icon="history" title={t('link.History')} onPress={() => navigate('History')} />
           <ListRow icon="autorenew" title={t('link.AutoInvest')} onPress={() => navigate('AutoInvest')} />
         </DividedList>

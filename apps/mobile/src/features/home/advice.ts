@@ -1,0 +1,65 @@
+import {
+  autoInvestObstacle,
+  largerTicket,
+  MIN_INVESTMENT,
+  moneyToPlace,
+  portfolioValue,
+  rubles,
+  spendable,
+  type AutoInvestSettings,
+  type Buyer,
+  type Day,
+  type Kopecks,
+  type KycStatus,
+} from '@lepta/domain';
+
+/** Less than either is small change, such as a day's repayments. */
+const IDLE_FROM = { amount: rubles(1_000), shareOfHoldings: 0.05 };
+
+export type Step = Exclude<KycStatus, 'approved'> | 'deposit' | 'invest';
+
+export interface IdleCash {
+  amount: Kopecks;
+  /** What auto-invest could do to place it. */
+  switchOn: boolean;
+  ticket: Kopecks | null;
+  market: boolean;
+}
+
+/** Home gives one piece of advice at most. */
+export type Advice = { kind: 'step'; step: Step } | ({ kind: 'idle' } & IdleCash) | null;
+
+export interface Situation extends Buyer {
+  kycStatus: KycStatus;
+  frozen: boolean;
+  hasInvested: boolean;
+  /** Undefined until they are read. */
+  settings: AutoInvestSettings | null | undefined;
+  today: Day;
+}
+
+function idleCash(amount: Kopecks, { settings, today, ...buyer }: Situation): Advice {
+  const holdings = portfolioValue(buyer.wallet) + buyer.wallet.reserved;
+  if (amount < Math.max(IDLE_FROM.amount, IDLE_FROM.shareOfHoldings * holdings)) return null;
+  // Auto-invest that cannot buy has a notice of its own.
+  const buying = settings?.enabled && !autoInvestObstacle(settings, buyer, today) ? settings : null;
+  return {
+    kind: 'idle',
+    amount,
+    switchOn: !settings?.enabled,
+    ticket: buying && largerTicket(buying, buyer, today),
+    market: buying !== null && !buying.market,
+  };
+}
+
+export function adviceFor(situation: Situation): Advice {
+  const { kycStatus, frozen, hasInvested, wallet, settings, today } = situation;
+  if (kycStatus !== 'approved') return { kind: 'step', step: kycStatus };
+  if (frozen || wallet.debt || wallet.basketId || wallet.cashOutId || wallet.standing) return null;
+  if (!hasInvested && spendable(wallet) < MIN_INVESTMENT) return { kind: 'step', step: 'deposit' };
+  if (settings === undefined) return null;
+
+  const amount = moneyToPlace(situation, settings?.reserve ?? 0, today);
+  if (hasInvested) return idleCash(amount, situation);
+  return amount < MIN_INVESTMENT ? null : { kind: 'step', step: 'invest' };
+}
