@@ -1,5 +1,6 @@
 import { sum, type Transaction } from '@lepta/domain';
 import type { Write } from '@lepta/functions';
+import { ownerOf } from './heldMoney';
 import { debtDifferences } from './loans';
 import type { Mirror } from './mirror';
 
@@ -25,7 +26,8 @@ export class CommitRules {
       const [name, id] = write.path.split('/');
       if (write.kind === 'delete') continue;
       if (name === 'wallets') {
-        if (write.data.available < 0 || write.data.reserved < 0) yield `${write.path} is overdrawn`;
+        if (write.data.available < 0 || write.data.reserved < 0 || write.data.held < 0)
+          yield `${write.path} is overdrawn`;
         const value = sum(Object.values(this.mirror.get(name, id).principalByMacro));
         this.peaks.set(id, Math.max(this.peaks.get(id) ?? 0, value));
       }
@@ -35,10 +37,11 @@ export class CommitRules {
     }
     for (const row of created<Transaction>(writes, 'transactions')) {
       if (alone && ['invest', 'buy', 'withdrawal'].includes(row.type) && row.to !== 'operator') {
-        const { available, debt = 0 } = this.mirror.get('wallets', row.userId);
-        if (available < debt) yield `${row.userId} spent money that they owe`;
+        const { available, held = 0, debt = 0 } = this.mirror.get('wallets', ownerOf(row));
+        if (available + (row.userId ? 0 : held) < debt) yield `${ownerOf(row)} spent money that they owe`;
       }
-      if (row.type === 'invest' || row.type === 'buy') yield* this.purchaseBreaches(row, alone);
+      if (row.type === 'invest' || row.type === 'buy')
+        yield* this.purchaseBreaches({ ...row, userId: ownerOf(row) }, alone);
     }
   }
 

@@ -9,6 +9,7 @@ export const STATUSES = {
   qualifications: ['pending', 'approved', 'rejected'],
   loans: LOAN_STATUSES,
   reservations: ['held', 'cancelled', 'refunded', 'issued'],
+  baskets: ['filling', 'done'],
   positions: ['active', 'repaid', 'default', 'sold'],
   repayments: ['scheduled', 'paid', 'late', 'written_off'],
   schedules: ['issue', 'prepayment', 'short-payoff', 'restructuring'],

@@ -1,5 +1,6 @@
 import { addDays, sum, type Day } from '@lepta/domain';
 import { differences, Tally } from '../../apps/functions/src/core/ledger/differences';
+import { heldMoney, ownerOf } from './heldMoney';
 import { debtDifferences, expectedByHolders, moneyDifferences } from './loans';
 import type { Mirror } from './mirror';
 
@@ -28,11 +29,12 @@ function summaries(mirror: Mirror) {
     rebuilt.add(`${id} result`, sum([...Object.values(traded), ...Object.values(received)]));
   }
 
-  for (const { userId, type, day, amount } of mirror.all('transactions')) {
+  for (const row of mirror.all('transactions')) {
+    const { userId, type, day, amount } = row;
     if (['principal', 'interest', 'lateCharge'].includes(type))
       rebuilt.add(`${userId} received ${day}`, amount);
     if (['buy', 'sell', 'fee'].includes(type))
-      rebuilt.add(`${userId} traded ${day}`, type === 'sell' ? amount : -amount);
+      rebuilt.add(`${ownerOf(row)} traded ${day}`, type === 'sell' ? amount : -amount);
   }
   for (const { investorId, loanId, amount, status } of mirror.all('reservations')) {
     if (status === 'issued')
@@ -99,7 +101,9 @@ function money(mirror: Mirror, inBank: number) {
     ...mirror.all('loanAccounts'),
   ];
   const books = sum([
-    ...mirror.all('wallets').flatMap(({ available, reserved, debt = 0 }) => [available, reserved, debt]),
+    ...mirror
+      .all('wallets')
+      .flatMap(({ available, reserved, held = 0, debt = 0 }) => [available, reserved, held, debt]),
     ...accounts.map(({ balance }) => balance),
   ]);
   return differences('money against the bank', books, inBank);
@@ -110,6 +114,7 @@ export const rebuild = (mirror: Mirror, today: Day, inBank: number) => [
   ...mirror
     .all('loanJournals')
     .flatMap((journal) => [...debtDifferences(mirror, journal.id), ...moneyDifferences(mirror, journal)]),
+  ...heldMoney(mirror),
   ...principals(mirror),
   ...summaries(mirror),
   ...statistics(mirror, today),

@@ -8,6 +8,7 @@ import { addBorrower, addInvestor, addStaff, asProprietor, setUpOperator } from 
 import { Bank } from './bank';
 import type { Coverage } from './coverage';
 import { Insider } from './insider';
+import { basketMoves } from './moves/baskets';
 import { lendingMoves } from './moves/lending';
 import { peopleMoves } from './moves/people';
 import { schemeMoves } from './moves/schemes';
@@ -29,6 +30,7 @@ const MOVES = Object.entries({
   ...lendingMoves,
   ...servicingMoves,
   ...tradingMoves,
+  ...basketMoves,
   ...transferMoves,
   ...treasuryMoves,
   ...schemeMoves,
@@ -92,6 +94,7 @@ async function checkBooks(world: World) {
     'loans',
     'loanJournals',
     'reservations',
+    'baskets',
     'positions',
     'summaries',
     'repayments',

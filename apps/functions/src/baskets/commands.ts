@@ -5,6 +5,7 @@ import {
   heldOf,
   heldUntil,
   isPublished,
+  MIN_INVESTMENT,
   percentOf,
   refuse,
   sum,
@@ -28,6 +29,7 @@ export const PLANS_AN_HOUR = 200;
 
 export const planBasket: Handler<'planBasket'> = async ({ store, now, today }, wish, { id, user }) => {
   if (!user) refuse({ reason: 'forbidden' });
+  if (wish.amount < MIN_INVESTMENT) refuse({ reason: 'below-minimum', minimum: MIN_INVESTMENT });
   const wallet = await store.guarded(async (work) => {
     const ceilings = [perHour(work, 'basket-plans', id, PLANS_AN_HOUR)];
     await requireRoom(work, ceilings, 'too-many-plans');

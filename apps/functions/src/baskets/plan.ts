@@ -104,6 +104,7 @@ function figuresOf(legs: PlannedLeg[]): Omit<BasketPlan, 'unplaced'> {
 export function planOf(wish: Wish, investor: Investor, supply: readonly Candidate[], today: Day): BasketPlan {
   const { amount } = wish;
   const { wallet } = investor;
+  const { available, debt = 0 } = wallet;
   const remaining = remainingYearlyLimit(investor, today) ?? Infinity;
   const affordable = Math.min(amount, spendable(wallet));
   const budget = Math.min(affordable, remaining);
@@ -126,12 +127,15 @@ export function planOf(wish: Wish, investor: Investor, supply: readonly Candidat
   ];
 
   const figures = figuresOf(spread(...lifting(0)));
+  const capacityLifting = (count: number): Kopecks =>
+    figures.total < budget ? capacityOf(...lifting(count)) : budget;
   const unplaced = chargeObstacles(figures.total, [
-    ...restrictions.map(({ obstacle }, index) => [obstacle, capacityOf(...lifting(index + 1))] as const),
-    [{ cause: 'no-supply' }, budget],
-    [{ cause: 'yearly-limit', remaining }, affordable],
-    [{ cause: 'debt', debt: wallet.debt ?? 0 }, Math.min(amount, wallet.available)],
-    [{ cause: 'insufficient-balance', available: wallet.available }, amount],
+    ...restrictions.map(({ obstacle }, index) => [obstacle, capacityLifting(index + 1)] as const),
+    // Less than the minimum is put down to whatever left so little.
+    [{ cause: 'no-supply' }, budget < MIN_INVESTMENT ? 0 : budget],
+    [{ cause: 'yearly-limit', remaining }, remaining < affordable ? affordable : 0],
+    [{ cause: 'debt', debt }, debt > 0 ? Math.min(amount, available) : 0],
+    [{ cause: 'insufficient-balance', available }, amount],
   ]);
   return { ...figures, unplaced };
 }

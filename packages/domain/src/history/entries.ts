@@ -14,7 +14,7 @@ export const HISTORY_KINDS = {
   receipts: ['principal', 'interest', 'lateCharge'],
   trades: ['buy', 'sell'],
   fees: ['fee'],
-  refunds: ['refund', 'release'],
+  refunds: ['refund'],
 } satisfies Record<string, readonly WalletRowType[]>;
 
 export type HistoryKind = keyof typeof HISTORY_KINDS;
