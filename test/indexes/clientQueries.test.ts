@@ -31,6 +31,8 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
     [...LOAN_SORTS],
   ],
   heldReservationsOf: ['owner', ['owner']],
+  cashOutById: ['owner', ['owner']],
+  latestCashOutOf: ['owner', ['owner']],
   autoPurchasesOf: ['owner', ['owner']],
   allPositionsOf: ['owner', ['owner']],
   positionsIn: ['owner', ['owner'], ['active']],

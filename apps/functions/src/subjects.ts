@@ -6,6 +6,7 @@ import { autoInvest } from './autoInvest';
 import { bank } from './bank';
 import { baskets } from './baskets';
 import { businesses } from './businesses';
+import { cashOut } from './cashOut';
 import { collections } from './collections';
 import { directory } from './directory';
 import { identity } from './identity';
@@ -39,6 +40,7 @@ export const subjects = [
   autoBuy,
   wallet,
   standingWithdrawal,
+  cashOut,
   bank,
   directory,
   stats,

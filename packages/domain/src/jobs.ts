@@ -3,6 +3,7 @@ import type { AutoBuyTask, AutoInvestTask } from './autoInvest/model';
 import type { BankTask } from './bank/model';
 import type { BasketTask } from './baskets/model';
 import { MINUTE, type Instant } from './calendar';
+import type { CashOutTask } from './cashOut/model';
 import type { InvestingTask } from './investing/model';
 import type { MarketTask } from './market/model';
 import type { Kopecks } from './money';
@@ -22,6 +23,7 @@ export type Task =
   | ServicingTask
   | MarketTask
   | BasketTask
+  | CashOutTask
   | BankTask
   | CalendarTask
   | AuditTask

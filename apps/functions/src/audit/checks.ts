@@ -2,6 +2,7 @@ import { inspect } from 'node:util';
 import { loanQueue, type Audited, type Difference } from '@lepta/domain';
 import { auditBank } from '../bank/audit';
 import { auditBaskets } from '../baskets/audit';
+import { auditCashOuts } from '../cashOut/audit';
 import { describeError } from '../core/describeError';
 import { auditLedger } from '../core/ledger/audit';
 import { differences, type AuditChecks, type Compare, type Records } from '../core/ledger/differences';
@@ -16,6 +17,7 @@ const CHECKS = [
   auditPositions,
   auditLoans,
   auditOffers,
+  auditCashOuts,
   auditBaskets,
   auditBank,
 ];

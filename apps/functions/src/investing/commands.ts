@@ -4,7 +4,7 @@ import type { Handler } from '../core/commands/handlers';
 import { codeFor } from '../core/messaging/codeMessages';
 import { investmentKeys } from './allocation';
 import { prospectOf } from './prospects';
-import { release, reserve } from './reservations';
+import { cancelHeld, reserve } from './reservations';
 
 export const invest: Handler<'invest'>['decide'] = async (work, { loanId, amount }, user) => {
   const { id: investorId, investorType } = user;
@@ -36,8 +36,7 @@ export const cancelReservation: Handler<'cancelReservation'>['decide'] = async (
     quote: { amount, companyName },
     purpose: codeFor.cancellation({ amount, companyName }),
     apply() {
-      release(work, reservation, 'cancelled');
-      work.add('loans', loanId, { raised: -amount, investorsCount: -1 });
+      cancelHeld(work, reservation);
       return { refunded: amount };
     },
   };

@@ -111,3 +111,9 @@ export function release(work: Work, reservation: Reservation, status: 'cancelled
   for (const [year, charged] of Object.entries(chargedByYear))
     work.add('wallets', investorId, { investedByYear: { [year]: -charged } });
 }
+
+/** For an investor who changes their mind. The caller has read the loan, and found that it is still raising. */
+export function cancelHeld(work: Work, reservation: Reservation): void {
+  release(work, reservation, 'cancelled');
+  work.add('loans', reservation.loanId, { raised: -reservation.amount, investorsCount: -1 });
+}

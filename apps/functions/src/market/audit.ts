@@ -1,5 +1,6 @@
-import { standingOf, type Claim } from '@lepta/domain';
+import { offeredClaim, standingOf, type Claim } from '@lepta/domain';
 import type { AuditChecks } from '../core/ledger/differences';
+import { scheduleKey } from '../portfolio/schedules';
 
 const forSale = (claim: Claim): object => ({
   lo: claim.lo,
@@ -28,7 +29,9 @@ export const auditOffers: AuditChecks = {
       const { id: positionId, offer, group } = position;
       if (!offer) continue;
       const { pricePercent } = offer;
-      rebuilt[offer.id] = { positionId, pricePercent, ...forSale(position), group };
+      const schedule = offer.lo === undefined ? null : await records.get(...scheduleKey(position));
+      const claim = schedule ? offeredClaim(position, schedule) : position;
+      rebuilt[offer.id] = { positionId, pricePercent, ...forSale(claim), group };
     }
     compare('offer', 'marketOffers', stored, rebuilt);
   },

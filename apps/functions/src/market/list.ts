@@ -1,11 +1,14 @@
 import {
+  cutFor,
   listingRefusal,
   loanQueue,
   newOffer,
+  offeredClaim,
   quoteSale,
   refuse,
   tariffOf,
   type Asking,
+  type Kopecks,
   type ScheduledPosition,
 } from '@lepta/domain';
 import { requireNoHold } from '../core/commands/authorise';
@@ -34,20 +37,31 @@ async function sellablePositions(work: Work, ids: string[], sellerId: string): P
   );
 }
 
+export interface Listing extends ScheduledPosition {
+  /** How much of it, if not all. It must be within `partRange`. */
+  principal?: Kopecks;
+}
+
 /** Puts positions on the market, and returns their offers' ids. The caller has checked that each may be sold. */
 export function draftListing(
   work: Work,
-  positions: readonly ScheduledPosition[],
+  positions: readonly Listing[],
   asking: Asking,
   cashOutId?: string,
 ): string[] {
-  const offerIds = positions.map((listed) => {
+  const offerIds = positions.map(({ position, schedule, principal = position.principalOutstanding }) => {
     const id = newId();
+    const offer = {
+      id,
+      pricePercent: asking.pricePercent,
+      ...(principal < position.principalOutstanding && { lo: cutFor(position, schedule, principal) }),
+    };
+    const listed = { position: offeredClaim({ ...position, offer }, schedule), schedule };
     work.create('marketOffers', {
       ...newOffer(id, listed, asking, work.now),
       ...(cashOutId && { cashOutId }),
     });
-    work.update('positions', listed.position.id, { offer: { id, pricePercent: asking.pricePercent } });
+    work.update('positions', position.id, { offer });
     return id;
   });
   matchOffers(work, offerIds);

@@ -1,5 +1,6 @@
 import {
   loanQueue,
+  offeredClaim,
   offerFigures,
   refuse,
   type MarketOffer,
@@ -30,7 +31,11 @@ export function keepOfferInStep(
 ): void {
   if (!offer) return;
   if (position.offer)
-    work.update('marketOffers', offer.id, offerFigures(position, schedule, offer.pricePercent, work.today));
+    work.update(
+      'marketOffers',
+      offer.id,
+      offerFigures(offeredClaim(position, schedule), schedule, offer.pricePercent, work.today),
+    );
   else if (position.group === 'active') markWithdrawn(work, offer.id, 'rescheduled');
   else markWithdrawn(work, offer.id, position.group === 'repaid' ? 'repaid' : 'overdue');
 }

@@ -7,6 +7,7 @@ import {
   isInstallmentDue,
   loanQueue,
   MIN_INVESTMENT,
+  offeredClaim,
   quotePurchase,
   refuse,
   Refused,
@@ -122,14 +123,15 @@ async function checkOrder(work: Work, order: PurchaseOrder): Promise<PreparedPur
   await work.load([...offerKeys(offer), ...buyerKeys(offer, buyer.id)]);
   const position = await positionOnOffer(work, offer, buyer);
   const schedule = await scheduleOf(work, position);
-  if (principal !== undefined && !canBuyPart(position, schedule, principal))
+  const claim = offeredClaim(position, schedule);
+  if (principal !== undefined && !canBuyPart(claim, schedule, principal))
     refuse(
-      principal < Math.min(MIN_INVESTMENT, position.principalOutstanding)
+      principal < Math.min(MIN_INVESTMENT, claim.principalOutstanding)
         ? { reason: 'below-minimum', minimum: MIN_INVESTMENT }
         : { reason: 'offer-unavailable' },
     );
 
-  const quote = quotePurchase(position, schedule, offer.pricePercent, work.today, principal);
+  const quote = quotePurchase(claim, schedule, offer.pricePercent, work.today, principal);
   const wallet = await work.need('wallets', buyer.id);
   const refusal = checkPurchase(
     { investorType: buyer.investorType, wallet: paying ? { ...wallet, available: paying.balance } : wallet },
@@ -141,7 +143,7 @@ async function checkOrder(work: Work, order: PurchaseOrder): Promise<PreparedPur
     work.today,
   );
   if (refusal) refuse(refusal);
-  const sale = saleOf(position, schedule, offer, work.today, principal);
+  const sale = saleOf(claim, schedule, offer, work.today, principal);
   const from = paying?.account ?? availableOf(buyer.id);
   return { offer, position, schedule, buyerId: buyer.id, from, quote, sale };
 }

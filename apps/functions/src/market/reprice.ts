@@ -22,12 +22,13 @@ export async function draftRepricing(
   cashOutId: string | null = null,
 ): Promise<string[]> {
   const open = offers.filter(({ status }) => status === 'open');
-  await work.load(open.map(scheduleKey));
+  await work.load(open.flatMap((offer) => [scheduleKey(offer), ['positions', offer.positionId] as const]));
   for (const offer of open) {
     const { id, positionId } = offer;
     const { yieldToMaturity } = offerFigures(offer, await scheduleOf(work, offer), pricePercent, work.today);
     work.update('marketOffers', id, { pricePercent, yieldToMaturity, cashOutId });
-    work.update('positions', positionId, { offer: { id, pricePercent } });
+    const listed = (await work.need('positions', positionId)).offer;
+    work.update('positions', positionId, { offer: { ...listed, id, pricePercent } });
   }
   const offerIds = open.map(({ id }) => id);
   matchOffers(work, offerIds);

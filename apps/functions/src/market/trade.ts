@@ -4,8 +4,10 @@ import {
   isFarFromPar,
   isIssued,
   loanQueue,
+  offeredClaim,
   offerFigures,
   proceedsOf,
+  saleLoss,
   standingOf,
   tradePosition,
   yearOf,
@@ -48,20 +50,22 @@ async function pay(work: Work, purchase: PreparedPurchase, boughtId: string): Pr
 
 /** The offer closes or shrinks. However many buy of it, its seller has one notice, with the proceeds so far. */
 function recordSale(work: Work, { offer, schedule, sale }: PreparedPurchase, kept: Position): void {
-  const { id: positionId, loanId, companyName, hi, principalOutstanding: left } = kept;
+  const { id: positionId, loanId, companyName, hi } = kept;
+  const left = offer.principalOutstanding - sale.principal;
   const proceeds = (offer.proceeds ?? 0) + proceedsOf(sale);
   work.update(
     'marketOffers',
     offer.id,
-    kept.sale
+    left === 0
       ? { proceeds, status: 'sold', closedAt: work.now }
       : {
           proceeds,
           soldInParts: (offer.soldInParts ?? 0) + sale.principal,
           hi,
-          ...offerFigures(kept, schedule, offer.pricePercent, work.today),
+          ...offerFigures(offeredClaim(kept, schedule), schedule, offer.pricePercent, work.today),
         },
   );
+  if (left === 0) work.update('positions', positionId, { offer: null });
   notifyAfresh(
     work,
     offer.sellerId,
@@ -85,6 +89,14 @@ export async function draftTrade(work: Work, purchase: PreparedPurchase): Promis
   addPosition(work, { position: bought, schedule });
   changePosition(work, { position, schedule }, { position: kept, schedule });
   recordSale(work, purchase, kept);
+  if (offer.cashOutId) {
+    const sold = {
+      principal: sale.principal,
+      proceeds: proceedsOf(sale),
+      loss: Math.max(0, saleLoss(position, sale)),
+    };
+    work.add('cashOuts', offer.cashOutId, { sold });
+  }
   await pay(work, purchase, bought.id);
   await signAssignment(work, bought, schedules);
   return bought.id;

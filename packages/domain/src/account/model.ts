@@ -1,4 +1,5 @@
 import type { Day, Instant } from '../calendar';
+import type { CashOutNotice } from '../cashOut/model';
 import type { Language } from '../commands/define';
 import type { Kopecks } from '../money';
 import type { StandingWait } from '../standingWithdrawal/model';
@@ -37,6 +38,7 @@ export type Notice =
   | { kind: 'standing-withdrawal-sent'; amount: Kopecks }
   | { kind: 'standing-withdrawal-waits'; because: StandingWait; nextOn: Day }
   | { kind: 'standing-withdrawal-stopped'; because: StopCause }
+  | CashOutNotice
   | (AboutLoan & { kind: 'question-asked' })
   | (AboutLoan & { kind: 'terms-offered' | 'application-rejected' | 'loan-published' | 'loan-payout-failed' })
   | (AboutLoan & {

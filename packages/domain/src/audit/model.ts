@@ -27,6 +27,7 @@ export type AuditedFigure =
   | 'summary'
   | 'principal'
   | 'offer'
+  | 'cashOut'
   | 'raised'
   | 'investorsCount'
   | 'holders'

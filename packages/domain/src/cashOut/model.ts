@@ -98,6 +98,8 @@ export interface CashOut extends Omit<CashOutQuote, 'account'> {
   account: ConfirmedAccount;
   status: 'running' | 'ended';
   endedBecause: CashOutEnd | null;
+  /** The most that its sales may raise: the sum, and any debt that stood when it began. */
+  mostToRaise: Kopecks | null;
   /** What its offers ask now. */
   pricePercent: Percent;
   /** Its open offers. */
@@ -108,8 +110,11 @@ export interface CashOut extends Omit<CashOutQuote, 'account'> {
   transfers: CashOutTransfer[];
   /** What the investor has withdrawn in other ways meanwhile. It counts towards the sum. */
   withdrawnOtherwise: Kopecks;
-  /** Its offers were last gone through on this day, with this much in the wallet. It is null before the first time. */
-  review: { day: Day; available: Kopecks; notBefore: Instant } | null;
+  /**
+   * When its offers were last gone through, which is null before the first time. `gathered` is what counted towards
+   * the sum then, or null if something was left to do.
+   */
+  review: { round: number; day: Day; gathered: Kopecks | null; notBefore: Instant } | null;
   createdAt: Instant;
   endedAt: Instant | null;
 }

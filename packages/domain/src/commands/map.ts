@@ -7,6 +7,7 @@ import { autoInvestCommands } from '../autoInvest/contract';
 import { bankCommands } from '../bank/contract';
 import { basketCommands } from '../baskets/contract';
 import { businessesCommands } from '../businesses/contract';
+import { cashOutCommands } from '../cashOut/contract';
 import { collectionsCommands } from '../collections/contract';
 import { directoryCommands } from '../directory/contract';
 import { identityCommands } from '../identity/contract';
@@ -41,6 +42,7 @@ export const commands = {
   ...basketCommands,
   ...walletCommands,
   ...standingWithdrawalCommands,
+  ...cashOutCommands,
   ...bankCommands,
   ...directoryCommands,
 };

@@ -4,6 +4,7 @@ import type { AuthRefusal } from '../auth/contract';
 import type { AutoInvestRefusal } from '../autoInvest/contract';
 import type { BankRefusal } from '../bank/contract';
 import type { BasketRefusal } from '../baskets/contract';
+import type { CashOutRefusal } from '../cashOut/contract';
 import type { CollectionsRefusal } from '../collections/contract';
 import type { DirectoryRefusal } from '../directory/contract';
 import type { IdentityRefusal } from '../identity/contract';
@@ -47,6 +48,7 @@ export type Refusal =
   | MarketRefusal
   | BasketRefusal
   | WalletRefusal
+  | CashOutRefusal
   | DirectoryRefusal
   | BankRefusal;
 

@@ -29,7 +29,8 @@ export interface MarketOffer extends Claim {
   /** For sorting. It is refreshed daily and after each distribution. */
   yieldToMaturity: Percent;
   status: 'open' | 'sold' | 'withdrawn';
-  withdrawnBecause: 'seller' | 'overdue' | 'rescheduled' | 'repaid' | 'frozen' | 'new-sign-in' | null;
+  withdrawnBecause:
+    'seller' | 'overdue' | 'rescheduled' | 'repaid' | 'frozen' | 'new-sign-in' | 'cash-out' | null;
   /** The cash-out that steps its price down, until the seller reprices or withdraws it by hand. */
   cashOutId?: string | null;
   /** An automatic buyer came while it could not be traded, and it is to be matched again. */

@@ -54,6 +54,24 @@ export function typicalPart(claim: Claim, schedule: Schedule, principal: Kopecks
   return { ...claim, lo: 0, hi, principalOutstanding: principal };
 }
 
+/** Where a part with this much principal starts, if it runs to the end of the slice. */
+export function cutFor(claim: Claim, schedule: Schedule, principal: Kopecks): Kopecks {
+  const outstanding = outstandingIn(claim, schedule);
+  const { lo, hi } = claim;
+  return lastThat((edge) => outstanding({ lo: edge, hi }) >= principal, lo, hi);
+}
+
+/** What a position's offer covers: all of it, or the part that a cash-out needs. */
+export function offeredClaim(position: Position, schedule: Schedule): Position {
+  const lo = position.offer?.lo;
+  if (lo === undefined) return position;
+  return {
+    ...position,
+    lo,
+    principalOutstanding: outstandingIn(position, schedule)({ lo, hi: position.hi }),
+  };
+}
+
 /**
  * Both sides after a sale that `canBuyPart` allows. A part is cut from the end of the seller's slice.
  * `schedules` is how many the loan has had.
@@ -66,8 +84,6 @@ export function tradePosition(
 ): { kept: Position; bought: Position } {
   if (sale.principal === position.principalOutstanding)
     return { kept: sellPosition(position, sale), bought: buyPosition(position, sale, buyer) };
-  const outstanding = outstandingIn(position, schedule);
-  const { lo, hi } = position;
-  const cut = lastThat((edge) => outstanding({ lo: edge, hi }) >= sale.principal, lo, hi);
+  const cut = cutFor(position, schedule, sale.principal);
   return { kept: sellPart(position, sale, cut, schedules), bought: buyPosition(position, sale, buyer, cut) };
 }

@@ -6,6 +6,7 @@ import {
   installmentsOf,
   principalRepaid,
   proceedsOf,
+  sellPart,
   sellPosition,
   totalOfSales,
 } from '../portfolio/position';
@@ -134,10 +135,19 @@ function tradingResult(position: Position): Kopecks {
   return trading - fees;
 }
 
+/** What a sale loses against the price that the seller paid, with its fee. A gain is negative. */
+export function saleLoss(position: Position, sale: Sale): Kopecks {
+  const isWhole = sale.principal === position.principalOutstanding;
+  const kept = isWhole
+    ? sellPosition(position, sale)
+    : sellPart(position, sale, position.hi, position.scheduleVersion);
+  return tradingResult(position) - tradingResult(kept);
+}
+
 export function quoteSale(positions: readonly ScheduledPosition[], asking: Asking, today: Day): SaleQuote {
   const sales = positions.map(({ position, schedule }) => {
     const sale = saleOf(position, schedule, asking, today);
-    return { ...sale, gain: tradingResult(sellPosition(position, sale)) - tradingResult(position) };
+    return { ...sale, gain: -saleLoss(position, sale) };
   });
   const whole = totalOfSales(sales);
   const { pricePercent } = asking;

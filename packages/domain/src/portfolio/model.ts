@@ -61,8 +61,8 @@ export interface Position extends Claim {
   step: number;
   received: Receipt[];
   defaultedAt: Day | null;
-  /** Its open offer on the market. */
-  offer: { id: string; pricePercent: Percent } | null;
+  /** Its open offer on the market. One with a `lo` covers only the slice from there on. */
+  offer: { id: string; pricePercent: Percent; lo?: Kopecks } | null;
   /** Oldest first. It is left out when there are none. */
   partSales?: PartSale[];
   /** The sale of all that was left of it. */

@@ -10,6 +10,7 @@ import {
 import { notify } from '../../core/messaging/notify';
 import type { Work } from '../../core/store/work';
 import { followStandingPayout } from '../../standingWithdrawal/followPayout';
+import { noteCashOutTransfer } from '../../transfers/cashOuts';
 import { stopWithdrawing } from '../../transfers/stopWithdrawing';
 
 /** Records how a payout has ended, counts it off in its batch, and returns it as it now stands. */
@@ -39,6 +40,7 @@ export async function reportWithdrawal(
     failure ? { kind: 'withdrawal-failed', amount, failure } : { kind: 'withdrawal-settled', amount },
   );
   await followStandingPayout(work, ended, failure);
+  await noteCashOutTransfer(work, ended, failure !== null);
   if (failure && blamesAccount(failure)) await markAccount(work, userId, payee, failure);
 }
 

@@ -13,7 +13,12 @@ const PLATFORM_CODES_AN_HOUR = 5000;
 /** The platform's ceiling is split among so many counters, so that none is written too often. */
 const PLATFORM_COUNTERS = 20;
 
-const WITHDRAWING: readonly CommandName[] = ['withdraw', 'saveBankAccount', 'placeStandingWithdrawal'];
+const WITHDRAWING: readonly CommandName[] = [
+  'withdraw',
+  'startCashOut',
+  'saveBankAccount',
+  'placeStandingWithdrawal',
+];
 const CHANGING_SIGN_IN: readonly CommandName[] = ['allowNewIdentifier', 'confirmNewIdentifier'];
 
 const unused = (ceiling: Ceiling): CodeLimit => ({ ...ceiling, unusedOnly: true });

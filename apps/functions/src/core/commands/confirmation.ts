@@ -57,6 +57,7 @@ export class MoneyAction<Input, Quote, Result> {
   /** Validates the action, and only then sends a code. */
   async quote(language: Language, address: string): Promise<Quoted<Quote> | Done<Result>> {
     const { context, request, user, slot } = this;
+    await this.handler.beforeQuote?.(context, user);
     const step = await context.store.guarded(async (work) => {
       const done = await this.earlierResult(work);
       if (done) return done;

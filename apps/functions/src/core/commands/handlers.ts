@@ -55,6 +55,8 @@ export type DirectHandler<Input, Result> = (
 export type OnceHandler<Input, Result> = (work: Work, input: Input, caller: Caller) => Promise<Result>;
 
 export interface ConfirmedHandler<Input, Quote, Result> {
+  /** Runs once for each request for a code, where deciding costs enough to need a limit of its own. */
+  beforeQuote?(context: Context, user: User): Promise<void>;
   decide(work: Work, input: Input, user: User): Promise<Decision<Quote, Result>>;
   /** Replaces the usual transaction. It must call `confirmation.redeem` in the unit of work that it commits. */
   commit?(

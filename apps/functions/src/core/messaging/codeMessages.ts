@@ -50,6 +50,10 @@ export const codeFor = {
     ru: `вывод ${sends === 'income' ? 'дохода' : 'выплат'} раз в ${every === 'week' ? 'неделю' : 'месяц'} на счёт *${accountTail(account)}`,
     en: `sending ${sends} ${every}ly to *${accountTail(account)}`,
   }),
+  cashOut: ({ amount }: { amount: Kopecks | null }): Localised => ({
+    ru: `вывод с продажей ${amount === null ? 'всего портфеля' : `на ${ru(amount)}`}`,
+    en: `cashing out ${amount === null ? 'everything' : en(amount)}`,
+  }),
   investment: ({ amount, companyName }: Pick<Facts, 'amount' | 'companyName'>): Localised => ({
     ru: `инвестиция ${ru(amount)} в ${companyName}`,
     en: `investing ${en(amount)} in ${companyName}`,

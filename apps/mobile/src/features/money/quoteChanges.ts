@@ -33,6 +33,7 @@ const PARTS: { [Name in Confirmed]: { [Field in keyof QuoteOf<Name>]?: QuotePart
   changePayoutAccount: { rest: 'account' },
   withdraw: { amount: 'amount', rest: 'account' },
   placeStandingWithdrawal: { account: 'account', nextOn: 'schedule', rest: 'settings' },
+  startCashOut: { account: 'account', feePercent: 'fee', worstCase: 'toReceive', rest: 'amount' },
   placeAutoInvest: { rest: 'settings' },
   invest: { companyName: 'borrower', rate: 'rate', termMonths: 'term', rest: 'amount' },
   buyBasket: { rest: 'amount' },

@@ -40,6 +40,7 @@ export function useOpenSubject(): (notice: FeedEntry['notice']) => void {
       case 'late-charge-waived':
         return openTab('Schedule', { loanId: notice.loanId });
     }
+    if ('cashOutId' in notice) return navigate('CashOutProgress', { cashOutId: notice.cashOutId });
     if (!('loanId' in notice)) return navigate('History');
     const params = { loanId: notice.loanId };
     return isInvestor ? navigate('LoanDetail', params) : openTab('MyLoan', params);

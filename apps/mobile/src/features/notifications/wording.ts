@@ -28,6 +28,10 @@ export function consequencesOf(
       return [t(`standingWait.${notice.because}`), t('detail.nextOn', { date: notice.nextOn })];
     case 'standing-withdrawal-stopped':
       return [t(`stopCause.${notice.because}`)];
+    case 'cash-out-at-floor':
+      return [t('cashOut.atFloor', { date: notice.lastDay })];
+    case 'cash-out-ended':
+      return [t(`stopCause.${notice.because}`)];
     case 'repayment-received':
       return REPAYMENT_PARTS.filter((part) => notice[part] > 0).map((part) =>
         t(`repayment.${part}`, { amount: money(notice[part]) }),
@@ -58,6 +62,8 @@ export function detailOf(notice: AnyNotice, t: Say, format: Format): string {
   if ('cause' in notice) return notice.cause;
   if (notice.kind === 'identifier-changed') return t('signIn.notYou');
   if (notice.kind === 'money-held') return t('signIn.until', { until: format.dateTime(notice.until) });
+  if (notice.kind === 'cash-out-at-floor') return format.percent(notice.pricePercent);
+  if (notice.kind === 'cash-out-ended') return t('cashOut.sent', { amount: format.money(notice.amount) });
   if ('accountTail' in notice) return t('detail.account', { tail: notice.accountTail });
   if ('dueDate' in notice) return t('detail.due', { amount: notice.amount, dueDate: notice.dueDate });
   const subject = [

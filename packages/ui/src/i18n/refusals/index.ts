@@ -4,6 +4,7 @@ import { accountRefusals } from './account';
 import { auditRefusals } from './audit';
 import { authRefusals } from './auth';
 import { bankRefusals } from './bank';
+import { cashOutRefusals } from './cashOut';
 import { collectionsRefusals } from './collections';
 import { commonRefusals } from './common';
 import { directoryRefusals } from './directory';
@@ -28,6 +29,7 @@ const wordings: RefusalWording<Failure> = {
   ...accountRefusals,
   ...auditRefusals,
   ...bankRefusals,
+  ...cashOutRefusals,
   ...collectionsRefusals,
   ...directoryRefusals,
   ...identityRefusals,

@@ -1,0 +1,60 @@
+import { cashedOut, type CashOut, type CashOutEnd, type Payout, type StopCause } from '@lepta/domain';
+import { enqueue } from '../core/jobs/handler';
+import { notify } from '../core/messaging/notify';
+import type { Work } from '../core/store/work';
+
+export const cashOutQueue = (userId: string): string => `cash-out-${userId}`;
+
+/** Drafts the job that brings a cash-out's offers in line with it. */
+export const queueCashOut = (work: Work, { id, userId }: CashOut): void =>
+  enqueue(work, cashOutQueue(userId), { kind: 'cash-out', cashOutId: id });
+
+const RAN_ITS_COURSE: readonly CashOutEnd[] = ['reached', 'nothing-left', 'loss-limit', 'expired'];
+
+/** Auto-invest comes back on, but not for an investor who has taken out all that they could. */
+export async function endCashOut(work: Work, cashOut: CashOut, because: CashOutEnd): Promise<void> {
+  const { id, userId, amount } = cashOut;
+  const none = { count: 0, amount: 0 };
+  work.update('cashOuts', id, {
+    status: 'ended',
+    endedBecause: because,
+    endedAt: work.now,
+    listed: none,
+    waiting: none,
+  });
+  work.update('wallets', userId, { cashOutId: null });
+  if ((await work.get('autoInvestSettings', userId))?.paused) {
+    const hasLeft = amount === null && RAN_ITS_COURSE.includes(because);
+    work.update('autoInvestSettings', userId, { enabled: !hasLeft, paused: false });
+  }
+  queueCashOut(work, cashOut);
+  if (because !== 'stopped')
+    notify(work, userId, { kind: 'cash-out-ended', cashOutId: id, because, amount: cashedOut(cashOut) });
+}
+
+export async function endCashOutOf(work: Work, userId: string, cause: StopCause | 'stopped'): Promise<void> {
+  const id = (await work.get('wallets', userId))?.cashOutId;
+  const because = cause === 'account-refused' ? 'payout-failed' : cause;
+  if (id) await endCashOut(work, await work.need('cashOuts', id), because);
+}
+
+/** Keeps a cash-out true when one of its transfers comes back, or turns out to have been paid after all. */
+export async function noteCashOutTransfer(work: Work, payout: Payout, returned: boolean): Promise<void> {
+  if (payout.origin !== 'cash-out') return;
+  const all = await work.list(work.collection('cashOuts').where('userId', '==', payout.userId));
+  const cashOut = all.find(({ transfers }) =>
+    transfers.some((each) => each.payoutId === payout.id && each.returned !== returned),
+  );
+  if (!cashOut) return;
+  const { id, amount, status, endedBecause } = cashOut;
+  const transfers = cashOut.transfers.map((each) =>
+    each.payoutId === payout.id ? { ...each, returned } : each,
+  );
+  const changed = { ...cashOut, transfers };
+  work.update('cashOuts', id, { transfers });
+  if (returned && status === 'running') await endCashOut(work, changed, 'payout-failed');
+  else if (returned && endedBecause === 'reached')
+    work.update('cashOuts', id, { endedBecause: 'payout-failed' });
+  else if (endedBecause === 'payout-failed' && amount !== null && cashedOut(changed) >= amount)
+    work.update('cashOuts', id, { endedBecause: 'reached' });
+}

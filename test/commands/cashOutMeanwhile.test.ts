@@ -1,0 +1,186 @@
+import { cashedOut, rubles } from '@lepta/domain';
+import { expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
+import { bankDetails } from '../../dev/driver/fictional';
+import { saveAccount } from '../../dev/driver/money';
+import { addBorrower } from '../../dev/driver/people';
+import { payDue, prepay } from '../../dev/driver/servicing';
+import { arrangeSeller } from '../support/cashOut';
+import { arrangeLoan } from '../support/loans';
+import { refusalOf, test } from '../support/platform';
+import { fundLoan, passTo } from '../support/servicing';
+
+const cause = 'По заявлению клиента';
+
+const STOPS = {
+  frozen: (platform, { staff, seller }) => platform.call(staff, 'freezeClient', { userId: seller.id, cause }),
+  'new-sign-in': (platform, { staff, seller }) =>
+    callSeconded(platform, staff, 'changeIdentifier', {
+      userId: seller.id,
+      identifier: 'new@lepta.test',
+      cause,
+    }),
+  'new-bank-account': (platform, { seller }) => saveAccount(platform, seller, bankDetails('person', 5)),
+};
+
+test.for(Object.keys(STOPS))('%s stops it, and nothing more is sent', async (because, { platform }) => {
+  const it = await arrangeSeller(platform);
+  await it.lend(10_000);
+  await it.start(null);
+  await it.sell(5000);
+  await STOPS[because](platform, it);
+  await it.tick();
+  expect(await it.state()).toMatchObject({ status: 'ended', endedBecause: because, transfers: [] });
+  expect(await it.market()).toEqual([]);
+  expect(await it.notices()).toMatchObject([{ kind: 'cash-out-ended', because, amount: 0 }]);
+});
+
+test('a transfer that fails ends it, also after it had reached the sum', async ({ platform }) => {
+  const it = await arrangeSeller(platform);
+  await it.lend(10_000);
+  await it.deposit(2000);
+  for (const [sum, failure] of [
+    [2000, 'other'],
+    [5000, 'account-closed'],
+  ] as const) {
+    await it.start(sum);
+    const [{ payoutId }] = (await it.state()).transfers;
+    await platform.call(it.staff, 'failPayout', { payoutId, cause, failure });
+    await it.tick();
+    expect(await it.state()).toMatchObject({
+      endedBecause: 'payout-failed',
+      transfers: [{ returned: true }],
+    });
+    expect((await it.wallet()).available).toBe(2000_00);
+    expect(await it.market()).toEqual([]);
+  }
+});
+
+test('a deposit and a withdrawal by hand count towards the sum', async ({ platform }) => {
+  const it = await arrangeSeller(platform);
+  await it.lend(10_000);
+  await it.start(5000);
+  await it.deposit(900);
+  await platform.confirm(it.seller, 'withdraw', { amount: 600_00 });
+  await it.tick();
+  expect(await it.market()).toEqual([[4100, 100]]);
+  await it.deposit(7000);
+  await it.tick();
+  expect(await it.state()).toMatchObject({ endedBecause: 'reached', transfers: [{ amount: 4400_00 }] });
+  expect(await it.market()).toEqual([]);
+});
+
+test('proceeds that are invested again are not raised a second time', async ({ platform }) => {
+  const it = await arrangeSeller(platform);
+  await it.lend(10_000);
+  const loan = await arrangeLoan(platform, it.staff, await addBorrower(platform, it.staff));
+  await it.start(3000);
+  await it.sell();
+  await platform.confirm(it.seller, 'invest', { loanId: loan.id, amount: 2500_00 });
+  await it.tick();
+  expect(await it.state()).toMatchObject({ endedBecause: 'loss-limit', transfers: [{ amount: 500_00 }] });
+  expect(await it.wallet()).toMatchObject({ reserved: 2500_00 });
+});
+
+test('a debt is covered first', async ({ platform }) => {
+  const it = await arrangeSeller(platform);
+  await it.lend(10_000);
+  const paymentId = await it.deposit(1000);
+  const { payoutId } = await platform.confirm(it.seller, 'withdraw', { amount: 1000_00 });
+  await callSeconded(platform, it.staff, 'settlePayout', { payoutId, date: platform.today });
+  await callSeconded(platform, it.staff, 'reversePayment', { paymentId, cause });
+  expect(await it.plan(2800)).toMatchObject({
+    debt: 1000_00,
+    worstCase: { principal: 4000_00 },
+    total: 2800_00,
+  });
+  await it.start(2800);
+  await it.sell();
+  await it.tick();
+  await platform.sweep('collectDebts');
+  expect(cashedOut(await it.state())).toBe(2800_00);
+  expect(await it.wallet()).toMatchObject({ available: 0, debt: 0 });
+});
+
+test('a reservation that is funded before the code comes changes the quote', async ({ platform }) => {
+  const it = await arrangeSeller(platform);
+  await it.lend(10_000);
+  const loanId = await it.reserve(1900);
+  const pending = await platform.begin(it.seller, 'startCashOut', it.order(1900));
+  await fundLoan(platform, loanId, [{ investorId: 'other', amount: rubles(48_100), isNew: true }]);
+  expect(await refusalOf(pending.confirm())).toMatchObject({
+    reason: 'quote-changed',
+    quote: { reservations: { count: 0 }, worstCase: { loss: 100_00 } },
+  });
+});
+
+test('it lets go of an offer that its owner withdraws or reprices', async ({ platform }) => {
+  const it = await arrangeSeller(platform);
+  for (const sum of [3000, 2000, 1000]) await it.lend(sum);
+  await it.start(null);
+  const [first, second] = await it.offers();
+  await platform.call(it.seller, 'withdrawOffer', { offerId: first.id });
+  await platform.confirm(it.seller, 'repriceOffers', { offerIds: [second.id], pricePercent: 105 });
+  await it.tick();
+  expect((await it.state()).listed).toEqual({ count: 1, amount: 1000_00 });
+  await platform.passDays(1);
+  expect(await it.market()).toEqual([
+    [2000, 105],
+    [1000, 99],
+  ]);
+  await it.stop();
+  expect(await it.market()).toEqual([[2000, 105]]);
+});
+
+test('a position waits while an installment is due or late, and is listed again on a new schedule', async ({
+  platform,
+}) => {
+  const it = await arrangeSeller(platform);
+  const { loanId, borrower } = await it.lend(10_000);
+  await passTo(platform, '2027-04-01');
+  await it.lend(2000);
+  expect((await it.plan(null)).waiting).toEqual({ count: 1, amount: 10_000_00 });
+  await it.start(null);
+  expect(await it.state()).toMatchObject({ listed: { count: 1 }, waiting: { count: 1 } });
+
+  await passTo(platform, '2027-04-06');
+  expect(await it.state()).toMatchObject({ listed: { count: 1 }, waiting: { count: 0 } });
+  await payDue(platform, it.staff, loanId);
+  await it.tick();
+  expect(await it.market()).toEqual([
+    [9000, 95],
+    [2000, 95],
+  ]);
+
+  await prepay(platform, { staff: it.staff, borrower }, { loanId, amount: 10_000_00, reduce: 'payment' });
+  await it.tick();
+  expect(await it.offers()).toMatchObject([{ loanId, scheduleVersion: 2, pricePercent: 95 }, {}]);
+});
+
+test('an offer of a part follows an installment, and one that goes overdue is replaced', async ({
+  platform,
+}) => {
+  const it = await arrangeSeller(platform);
+  const [paying, late] = [await it.lend(10_000), await it.lend(2000, { rate: 40 })];
+  await passTo(platform, '2027-03-31');
+  await it.start(11_000);
+  await passTo(platform, '2027-04-01');
+  await payDue(platform, it.staff, paying.loanId);
+  expect(await platform.backend.audit()).toEqual([]);
+  await passTo(platform, '2027-04-06');
+  await it.tick();
+  expect(await it.offers()).toMatchObject([{ loanId: paying.loanId, principalOutstanding: 9000_00 }]);
+  expect(await platform.store.need('positions', late.positionId)).toMatchObject({ group: 'overdue' });
+});
+
+test('it ends after its last day, and sends what little has gathered', async ({ platform }) => {
+  const it = await arrangeSeller(platform);
+  await it.lend(10_000);
+  await it.deposit(40);
+  await it.start(null, 50);
+  await passTo(platform, '2027-03-31');
+  expect(await it.state()).toMatchObject({ status: 'running', pricePercent: 50, transfers: [] });
+  await platform.passDays(1);
+  expect((await it.notices()).at(-1)).toMatchObject({ because: 'expired', amount: 40_00 });
+  expect(await it.market()).toEqual([]);
+});
