@@ -3,6 +3,7 @@ import { invest, switchOnAutoInvest } from '../dev/driver/investing';
 import { arrangeInvesting } from '../test/support/investing';
 import { arrangeIssuedLoan } from '../test/support/servicing';
 import { press } from './support/actions';
+import { arrangeSelling } from './support/selling';
 import { expect, test } from './support/test';
 
 test('acceptance 8: with a 40% cap and C at 39%, a C loan is skipped and an A loan is bought', async ({
@@ -38,7 +39,7 @@ test('the preview follows the open loans, presets and typing, and warns of a cap
 }) => {
   const { openLoan, investorWith } = await arrangeInvesting(platform);
   for (const rating of ['AA', 'B', 'D'] as const) await openLoan({ rating });
-  const page = await phone(await investorWith(5_000), { path: '/auto-invest' });
+  const page = await phone(await investorWith(50_000), { path: '/auto-invest' });
   const preview = page.getByTestId('auto-preview');
   await expect(preview).toContainText('2 purchases for 2 000 ₽');
 
@@ -101,4 +102,31 @@ test('Home says when auto-invest cannot buy, and it is switched off without a co
 
   await expect(page.getByTestId('auto-invest-notice')).toHaveCount(0);
   expect(await platform.store.get('autoInvestSettings', anna.id)).toMatchObject({ enabled: false });
+});
+
+test('a ticket that is far too small is raised, and auto-invest then buys on the market', async ({
+  platform,
+  phone,
+  enterCode,
+}) => {
+  const anna = await (await arrangeSelling(platform)).investorWith(600_000);
+  await switchOnAutoInvest(platform, anna);
+  const page = await phone(anna, { path: '/auto-invest' });
+  await press(page, 'Use 10 000 ₽ a loan');
+  await expect(page.getByLabel('Amount per loan')).toHaveValue(/^10\s?000$/);
+  await page.reload();
+  await page.getByRole('radio', { name: 'Balanced' }).click();
+  await expect(page.getByTestId('ticket-offer')).toContainText('raised to 10 000 ₽');
+
+  await page.getByRole('switch', { name: 'Buy on the market' }).click();
+  await expect(page.getByLabel('Highest price')).toHaveValue('100');
+  await page.getByLabel('Lowest yield').fill('20,5');
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText('YesHighest price100%Lowest yield20.5%');
+  await enterCode(page);
+  await press(page, 'Done');
+  await platform.backend.finishJobs();
+  await page.getByRole('button', { name: /Auto-invest/ }).click();
+  await expect(page.getByLabel('Lowest yield')).toHaveValue('20.5');
+  await expect(page.getByTestId('ticket-offer')).toBeHidden();
 });

@@ -33,6 +33,7 @@ test('an investor sees an exposure, caps it, and blocks and unblocks its borrowe
   const page = await phone(anna, { path: '/auto-invest' });
   const [preview, cap] = [page.getByTestId('auto-preview'), page.getByLabel('Maximum per borrower')];
   await page.getByLabel('Maximum share per macro rating').fill('100');
+  await page.getByLabel('Amount per loan').fill('1 000');
   await cap.fill('4 000');
   await expect(preview).toContainText('1 purchase for 1 000 ₽');
   await cap.clear();

@@ -75,6 +75,15 @@ export const scenes: Scene[] = [
   { ...investor, name: 'auto-invest', path: '/auto-invest', states: ['loading', 'error', 'offline'] },
   {
     ...investor,
+    name: 'auto-invest-market',
+    path: '/auto-invest',
+    async act(page, say) {
+      await page.getByRole('switch', { name: say('Покупать на рынке', 'Buy on the market') }).check();
+      await page.getByLabel(say('Цена до', 'Highest price')).fill('102');
+    },
+  },
+  {
+    ...investor,
     name: 'auto-invest-stalling',
     path: '/auto-invest',
     act: (page, say) => page.getByLabel(say('Доля макрорейтинга', 'Maximum share')).fill('25'),

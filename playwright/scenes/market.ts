@@ -35,6 +35,12 @@ export const scenes: Scene[] = [
   { ...investor, name: 'my-offers', path: '/my-offers', states: ['empty', 'loading', 'error', 'offline'] },
   {
     ...investor,
+    name: 'my-offers-price',
+    path: '/my-offers',
+    act: (page, say) => press(page.getByTestId('offer-card').first(), say('Изменить цену', 'Change price')),
+  },
+  {
+    ...investor,
     name: 'my-offers-sold',
     path: '/my-offers',
     act: (page, say) => page.getByRole('radio', { name: say('Проданы', 'Sold') }).click(),

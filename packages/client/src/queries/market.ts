@@ -23,6 +23,7 @@ export function openOffers({ sort, macroRatings, termBands }: OfferSearch): List
 /** Once it is closed, only its seller may read it. */
 export const offerById = (id: string): DocumentSpec<'marketOffers'> => ({ collection: 'marketOffers', id });
 
+/** The pages are large, since a search reads them all. */
 export const offersOf = (sellerId: string, status: MarketOffer['status']): ListSpec<'marketOffers'> => ({
   collection: 'marketOffers',
   where: [
@@ -30,6 +31,7 @@ export const offersOf = (sellerId: string, status: MarketOffer['status']): ListS
     ['status', '==', status],
   ],
   orderBy: status === 'open' ? NEWEST_FIRST : [['closedAt', 'desc']],
+  limit: MAX_POSITIONS_LISTED,
 });
 
 /** A page is as many as one code can list, so that they can all be chosen at once. */

@@ -11,7 +11,7 @@ import { MIN_INVESTMENT } from '../investing/limits';
 import { LOAN_LIMITS } from '../loans/limits';
 import { macroOf, RATINGS, type MacroRating, type Rating } from '../loans/model';
 import { OFFER_PRICE } from '../market/model';
-import { rubles, type Percent } from '../money';
+import type { Percent } from '../money';
 import type { MarketTerms, Strategy } from './model';
 
 export const STRATEGY_BOUNDS = {
@@ -66,7 +66,7 @@ export type TypedStrategy = z.input<typeof strategyForm>;
 export const PRESET_NAMES = ['careful', 'balanced', 'bold'] as const;
 export type PresetName = (typeof PRESET_NAMES)[number];
 
-/** A preset chooses the risk. The sums are left to the investor. */
+/** A preset chooses the risk. The ticket that goes with it follows the investor's money. */
 export const PRESETS: Record<
   PresetName,
   Pick<Strategy, 'ratings' | 'minRate' | 'maxMacroShare' | 'maxTermMonths'>
@@ -75,9 +75,6 @@ export const PRESETS: Record<
   balanced: { ratings: RATINGS.slice(0, 7), minRate: 18, maxMacroShare: 50, maxTermMonths: 24 },
   bold: { ratings: RATINGS.slice(3), minRate: 24, maxMacroShare: 45, maxTermMonths: 36 },
 };
-
-/** What the form holds before anything has been saved. */
-export const SUGGESTED_STRATEGY: Strategy = { ...PRESETS.balanced, amountPerLoan: rubles(1_000), reserve: 0 };
 
 /** What the form proposes when buying on the market is switched on: par, and the yield asked of new loans. */
 export const suggestedMarketTerms = (strategy: Pick<Strategy, 'minRate'>): MarketTerms => ({

@@ -26,6 +26,13 @@ export function StrategySheet({ action }: { action: MoneyAction<'placeAutoInvest
             value={strategy.maxPerBorrower ? money(strategy.maxPerBorrower) : t('form.twoTickets')}
           />
           <LabelValueRow label={t('form.reserve')} value={money(strategy.reserve)} />
+          <LabelValueRow label={t('market.label')} value={t(strategy.market ? 'market.yes' : 'market.no')} />
+          {strategy.market && (
+            <LabelValueRow label={t('market.maxPrice')} value={percent(strategy.market.maxPrice)} />
+          )}
+          {strategy.market && (
+            <LabelValueRow label={t('market.minYield')} value={percent(strategy.market.minYield)} />
+          )}
           <LabelValueRow strong label={t('form.amountPerLoan')} value={money(strategy.amountPerLoan)} />
         </DividedList>
       )}

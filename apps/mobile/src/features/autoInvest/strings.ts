@@ -42,6 +42,23 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       stall:
         'С такой долей покупки могут остановиться: все выбранные макрорейтинги упрутся в предел. Укажите не меньше {{cap, percent}}.',
     },
+    ticket: {
+      small: 'Деньги будут долго лежать без дела',
+      why: 'Можно вложить {{free, money}}, а в один заём идёт только {{ticket, money}}.',
+      take: 'Вкладывать по {{ticket, money}}',
+      raised: 'Сумма на один заём увеличена до {{ticket, money}}. Осталось сохранить настройки.',
+    },
+    market: {
+      label: 'Покупать на рынке',
+      hint: 'Позиции других инвесторов. Только займы, по которым не было просрочек и реструктуризаций',
+      yes: 'Да',
+      no: 'Нет',
+      maxPrice: 'Цена до',
+      maxPriceHint: 'От {{min}} до {{max}}% остатка долга. 100% — без переплаты.',
+      abovePar: 'Если заёмщик погасит заём досрочно, переплата сверх 100% не вернётся.',
+      minYield: 'Доходность от',
+      minYieldHint: 'К погашению, с учётом цены. Ваши рейтинги, срок и лимиты действуют и на рынке.',
+    },
     preview: {
       title: 'С этими настройками',
       invalid: 'Исправьте настройки, чтобы увидеть расчёт.',
@@ -132,6 +149,24 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       reserveHint: 'Auto-invest leaves this much in your wallet.',
       stall:
         'With this share, buying can stall: every allowed macro rating can reach the cap at once. Set {{cap, percent}} or more.',
+    },
+    ticket: {
+      small: 'Your money will stand idle for long',
+      why: 'There is {{free, money}} to invest, and each loan gets only {{ticket, money}}.',
+      take: 'Use {{ticket, money}} a loan',
+      raised: 'The amount for one loan is raised to {{ticket, money}}. Save the settings to apply it.',
+    },
+    market: {
+      label: 'Buy on the market',
+      hint: 'Other investors’ positions. Only loans that were never late or restructured',
+      yes: 'Yes',
+      no: 'No',
+      maxPrice: 'Highest price',
+      maxPriceHint: 'From {{min}} to {{max}}% of the principal. 100% is par.',
+      abovePar: 'If the borrower repays early, what you paid above par does not come back.',
+      minYield: 'Lowest yield',
+      minYieldHint:
+        'To maturity, allowing for the price. Your ratings, term and caps apply on the market too.',
     },
     preview: {
       title: 'With these settings',

@@ -1,42 +1,26 @@
 import { useScheduledPositions } from '@lepta/client';
-import {
-  listingRefusal,
-  OFFER_PRICE,
-  percentInput,
-  shortCompanyName,
-  sum,
-  tariffOf,
-  type Day,
-  type Position,
-} from '@lepta/domain';
+import { listingRefusal, shortCompanyName, sum, tariffOf, type Day, type Position } from '@lepta/domain';
 import {
   BalancesHiddenContext,
   Card,
-  ChoiceChips,
   FailureBanner,
-  FormPercent,
   loadedTogether,
   QueryContent,
   Text,
   useFormat,
   useStrings,
-  useZodForm,
 } from '@lepta/ui';
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { Screen } from '@/components';
 import { MoneyButton, MoneySheet, useMoneyAction } from '@/features/money';
 import { useOperator } from '@/hooks';
+import { Coverage } from './Coverage';
+import { PriceField, usePricing } from './PriceField';
 import { SaleDetails } from './SaleDetails';
 import { SalePreview } from './SalePreview';
 import { sellStrings } from './sellStrings';
 import { marketStrings } from './strings';
-
-const priceInput = percentInput(OFFER_PRICE.min, OFFER_PRICE.max);
-const priceForm = z.object({ pricePercent: priceInput });
-const USUAL_PRICES = ['95', '98', '100'].map((value) => ({ value, label: `${value}%` }));
 
 interface PriceFormProps {
   positions: Position[];
@@ -56,15 +40,14 @@ export function PriceForm({ positions, today, initialPrice = '100', onBack }: Pr
     feePercent: tariffOf(settings).sellerFeePercent,
   }));
   const action = useMoneyAction('listOffer');
-  const { control, handleSubmit, setValue } = useZodForm(priceForm, { pricePercent: initialPrice });
-  const typed = useWatch({ control, name: 'pricePercent' });
+  const pricing = usePricing(initialPrice);
   // A hundred yields take long enough to be felt between two keys.
-  const previewed = useDeferredValue(priceInput.safeParse(typed).data);
-  const submit = handleSubmit(({ pricePercent }) =>
+  const previewed = useDeferredValue(pricing.price);
+  const submit = pricing.form.handleSubmit(({ pricePercent }) =>
     action.start({ positionIds: positions.map(({ id }) => id), pricePercent }),
   );
   const refusal = action.attempt ? null : positions.map((each) => listingRefusal(each, today)).find(Boolean);
-  usePreventRemove(!!onBack && !action.isDone, () => onBack?.(typed));
+  usePreventRemove(!!onBack && !action.isDone, () => onBack?.(pricing.typed));
   const only = positions.length === 1 ? positions[0] : undefined;
 
   return (
@@ -77,19 +60,7 @@ export function PriceForm({ positions, today, initialPrice = '100', onBack }: Pr
         title={only ? shortCompanyName(only.companyName) : t('positions', { count: positions.length })}
         subtitle={`${market('principal')}: ${money(sum(positions.map((each) => each.principalOutstanding)))}`}
       >
-        <FormPercent
-          control={control}
-          name="pricePercent"
-          label={t('price')}
-          hint={t('priceHint', OFFER_PRICE)}
-          selectTextOnFocus
-        />
-        <ChoiceChips
-          label={t('usualPrices')}
-          options={USUAL_PRICES}
-          value={typed}
-          onChange={(price) => setValue('pricePercent', price, { shouldValidate: true })}
-        />
+        <PriceField {...pricing} />
       </Card>
       {!refusal && previewed !== undefined && (
         <QueryContent query={selling}>
@@ -104,6 +75,7 @@ export function PriceForm({ positions, today, initialPrice = '100', onBack }: Pr
         title={t('confirm')}
         quote={(quote) => (
           <BalancesHiddenContext value={false}>
+            <Coverage title={t('positions', { count: quote.count })} items={positions} />
             <SaleDetails quote={quote} />
           </BalancesHiddenContext>
         )}

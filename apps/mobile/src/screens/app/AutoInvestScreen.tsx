@@ -5,11 +5,13 @@ import { useState, type ReactNode } from 'react';
 import { Screen, UnsavedGuard } from '@/components';
 import { AutoInvestNotice } from '@/features/autoInvest/AutoInvestNotice';
 import { AutoInvestSwitchCard } from '@/features/autoInvest/AutoInvestSwitchCard';
+import { MarketCard } from '@/features/autoInvest/MarketCard';
 import { PreviewCards } from '@/features/autoInvest/PreviewCards';
 import { PurchasesCard } from '@/features/autoInvest/PurchasesCard';
 import { StrategyCards } from '@/features/autoInvest/StrategyCards';
 import { StrategySheet } from '@/features/autoInvest/StrategySheet';
 import { autoInvestStrings } from '@/features/autoInvest/strings';
+import { TicketOffer } from '@/features/autoInvest/TicketOffer';
 import { useStrategyForm } from '@/features/autoInvest/useStrategyForm';
 import { MoneyButton, useMoneyAction } from '@/features/money';
 import { useBuyer, useMe } from '@/hooks';
@@ -17,7 +19,7 @@ import { useBuyer, useMe } from '@/hooks';
 function StrategyEditor({ saved, buyer }: { saved: AutoInvestSettings | null; buyer: Buyer }): ReactNode {
   const t = useStrings(autoInvestStrings);
   const common = useStrings(commonStrings);
-  const editing = useStrategyForm(saved);
+  const editing = useStrategyForm(saved, buyer);
   const action = useMoneyAction('placeAutoInvest');
   const [armed, setArmed] = useState(false);
   const { formState, handleSubmit } = editing.form;
@@ -32,7 +34,9 @@ function StrategyEditor({ saved, buyer }: { saved: AutoInvestSettings | null; bu
     >
       <AutoInvestSwitchCard enabled={enabled} armed={armed} onArm={setArmed} />
       <AutoInvestNotice withLink={false} />
+      <TicketOffer {...editing} buyer={buyer} />
       <StrategyCards {...editing} wallet={buyer.wallet} />
+      <MarketCard {...editing} />
       <PreviewCards strategy={editing.strategy} buyer={buyer} />
       <PurchasesCard />
       <StrategySheet action={action} />
