@@ -38,10 +38,20 @@ await platform.backend.finishJobs();
 await switchOnAutoInvest(platform, investor);
 const offered = await applyForLoan(platform, borrower);
 await offerTerms(platform, staff, offered);
+const leaver = await addInvestor(platform, staff);
+await arrangeIssuedLoan(platform, staff, [[leaver, rubles(5000)]]);
+await deposit(platform, staff, leaver, rubles(2000));
+await saveAccount(platform, leaver);
 await platform.sweep();
+const { cashOutId } = await platform.confirm(leaver, 'startCashOut', {
+  amount: rubles(8000),
+  floorPercent: 95,
+});
+await platform.backend.finishJobs();
 
 const users = {
   investor: investor.id,
+  leaver: leaver.id,
   borrower: borrower.id,
   unchecked: (await register(platform, 'borrower')).id,
   newcomer: (await platform.signIn('newcomer@lepta.test')).id,
@@ -52,6 +62,7 @@ const ids = {
   open: open.id,
   offered,
   basket: basketId,
+  cashOut: cashOutId,
   position: positionIdOf(issued, investor),
 };
 const documents: Record<string, unknown[]> = {};

@@ -8,6 +8,8 @@ import { BasketReceiptScreen } from '@/screens/app/BasketReceiptScreen';
 import { BasketScreen } from '@/screens/app/BasketScreen';
 import { BlockedBorrowersScreen } from '@/screens/app/BlockedBorrowersScreen';
 import { BorrowerScreen } from '@/screens/app/BorrowerScreen';
+import { CashOutProgressScreen } from '@/screens/app/CashOutProgressScreen';
+import { CashOutScreen } from '@/screens/app/CashOutScreen';
 import { CloseAccountScreen } from '@/screens/app/CloseAccountScreen';
 import { DepositScreen } from '@/screens/app/DepositScreen';
 import { DocumentsScreen } from '@/screens/app/DocumentsScreen';
@@ -82,6 +84,8 @@ export function ScreenStack({ audience }: { audience: Audience }): ReactNode {
           <RootStack.Screen name="BasketReceipt" component={BasketReceiptScreen} />
           <RootStack.Screen name="Deposit" component={DepositScreen} />
           <RootStack.Screen name="Withdraw" component={WithdrawScreen} />
+          <RootStack.Screen name="CashOut" component={CashOutScreen} />
+          <RootStack.Screen name="CashOutProgress" component={CashOutProgressScreen} />
           <RootStack.Screen name="StandingWithdrawal" component={StandingWithdrawalScreen} />
           <RootStack.Screen name="BankAccount" component={BankAccountScreen} />
           <RootStack.Screen name="History" component={HistoryScreen} />

@@ -1,5 +1,5 @@
 import { DAY, startOfMoscowDay, WALLET_ROW_TYPES, type Period, type WalletRowType } from '@lepta/domain';
-import type { Filter, ListSpec } from '../specs';
+import type { DocumentSpec, Filter, ListSpec } from '../specs';
 import { NEWEST_FIRST } from './clauses';
 
 const within = ({ from, to }: Period): Filter<'transactions'>[] => [
@@ -10,6 +10,11 @@ const within = ({ from, to }: Period): Filter<'transactions'>[] => [
 /** Firestore runs a query for each type that is named, so all of them are better left unnamed. */
 const ofTypes = (types: readonly WalletRowType[]): Filter<'transactions'>[] =>
   types.length < WALLET_ROW_TYPES.length ? [['type', 'in', types]] : [];
+
+export const transactionById = (id: string): DocumentSpec<'transactions'> => ({
+  collection: 'transactions',
+  id,
+});
 
 export const historyOf = (
   userId: string,

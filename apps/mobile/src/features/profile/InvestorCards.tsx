@@ -1,4 +1,3 @@
-import { autoInvestSettingsOf, useDocument } from '@lepta/client';
 import { spendable } from '@lepta/domain';
 import { Amount, Card, DividedList, ListRow, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
@@ -6,9 +5,11 @@ import type { ReactNode } from 'react';
 import { BlockedBorrowersRow } from '@/features/portfolio/BlockedBorrowersRow';
 import { WalletButtons } from '@/features/wallet/WalletButtons';
 import { useMe, useWallet } from '@/hooks';
+import { useAutoInvestState } from '@/hooks/useAutoInvestState';
 import { profileStrings } from './strings';
 
-export function WalletCard(): ReactNode {
+/** `children` are further rows. */
+export function WalletCard({ children }: { children: ReactNode }): ReactNode {
   const t = useStrings(profileStrings);
   const { navigate } = useNavigation();
   const wallet = useWallet().data;
@@ -21,6 +22,7 @@ export function WalletCard(): ReactNode {
       <DividedList>
         <ListRow icon="history" title={t('history')} onPress={() => navigate('History')} />
         <ListRow icon="bank-outline" title={t('bankAccount')} onPress={() => navigate('BankAccount')} />
+        {children}
       </DividedList>
     </Card>
   );
@@ -30,14 +32,14 @@ export function InvestingCard(): ReactNode {
   const t = useStrings(profileStrings);
   const { navigate } = useNavigation();
   const me = useMe();
-  const autoInvest = useDocument(autoInvestSettingsOf(me.id)).data;
+  const autoInvest = useAutoInvestState();
   return (
     <Card title={t('section.investing')} gap={4}>
       <DividedList>
         <ListRow
           icon="autorenew"
           title={t('autoInvest.title')}
-          caption={autoInvest !== undefined && t(autoInvest?.enabled ? 'autoInvest.on' : 'autoInvest.off')}
+          caption={autoInvest !== undefined && t(`autoInvest.${autoInvest ?? 'off'}`)}
           onPress={() => navigate('AutoInvest')}
         />
         <BlockedBorrowersRow />

@@ -6,7 +6,12 @@ export const profileStrings = defineStrings('profile', {
     section: { wallet: 'Кошелёк', investing: 'Инвестиции', account: 'Аккаунт' },
     history: 'История операций',
     bankAccount: 'Счёт для вывода',
-    autoInvest: { title: 'Автоинвест', on: 'Включён', off: 'Выключен' },
+    autoInvest: {
+      title: 'Автоинвест',
+      on: 'Включён',
+      off: 'Выключен',
+      paused: 'На паузе: идёт вывод с продажей',
+    },
     yearlyLimit: 'Годовой лимит',
     status: { title: 'Статус инвестора', qualified: 'Квалифицированный', unqualified: 'Неквалифицированный' },
     identity: {
@@ -37,7 +42,7 @@ export const profileStrings = defineStrings('profile', {
     section: { wallet: 'Wallet', investing: 'Investing', account: 'Account' },
     history: 'Transaction history',
     bankAccount: 'Bank account',
-    autoInvest: { title: 'Auto-invest', on: 'On', off: 'Off' },
+    autoInvest: { title: 'Auto-invest', on: 'On', off: 'Off', paused: 'Paused for your cash-out' },
     yearlyLimit: 'Yearly limit',
     status: { title: 'Investor status', qualified: 'Qualified', unqualified: 'Unqualified' },
     identity: {

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { AutoInvestNotice } from '@/features/autoInvest/AutoInvestNotice';
 import { FillingCard } from '@/features/basket/FillingCard';
+import { RunningCashOutCard } from '@/features/cashOut/RunningCashOutCard';
 import { IdleCashCard } from '@/features/home/IdleCashCard';
 import { NextStepCard } from '@/features/home/NextStepCard';
 import { homeStrings } from '@/features/home/strings';
@@ -41,6 +42,7 @@ export function HomeScreen(): ReactNode {
             </FadeInView>
             <HoldBanner />
             <FillingCard wallet={portfolio.wallet} />
+            <RunningCashOutCard />
             <AutoInvestNotice />
             {idle && <IdleCashCard {...idle} />}
             <UpcomingCard {...portfolio} />

@@ -12,6 +12,7 @@ import {
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
+import { CashOutRow, SlowWayRow } from '@/features/cashOut/WaysOut';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { AccountCard } from '@/features/profile/AccountCard';
 import { CompanyCard } from '@/features/profile/CompanyCard';
@@ -37,7 +38,12 @@ export function ProfileScreen(): ReactNode {
         </Row>
       </Hero>
       {frozen && <FailureBanner error={{ reason: 'account-frozen' }} />}
-      {role === 'investor' && <WalletCard />}
+      {role === 'investor' && (
+        <WalletCard>
+          <CashOutRow />
+          <SlowWayRow />
+        </WalletCard>
+      )}
       {role === 'investor' && <InvestingCard />}
       {kind !== 'person' && <CompanyCard />}
       <AccountCard />

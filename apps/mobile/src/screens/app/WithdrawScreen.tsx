@@ -1,8 +1,10 @@
 import { rublesInput, spendable } from '@lepta/domain';
 import { Card, Chip, FormMoney, Hero, Row, useFormat, useStrings, useZodForm } from '@lepta/ui';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Screen } from '@/components';
+import { WaysOutCard } from '@/features/cashOut/WaysOut';
 import { HoldBanner, MoneyButton, useMoneyAction } from '@/features/money';
 import { ConfirmWithdrawalSheet } from '@/features/wallet/ConfirmWithdrawalSheet';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
@@ -23,6 +25,9 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
   const needsAccount = useNeedsAccount();
   const action = useMoneyAction('withdraw');
   const form = useZodForm(withdrawalForm, { amount: '' });
+  const typed = useWatch({ control: form.control, name: 'amount' });
+  // Behind its own receipt, a withdrawal has already left the wallet.
+  const wantsMore = !!wallet && !action.attempt && (rublesInput.safeParse(typed).data ?? 0) > available;
 
   function fill(amount: number): void {
     action.reset();
@@ -66,7 +71,9 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
                 </Row>
               )}
             </Card>
+            {wantsMore && <WaysOutCard wanted={typed} />}
             <DestinationCard account={saved} />
+            {!wantsMore && <WaysOutCard />}
           </>
         )}
       </DestinationGate>
