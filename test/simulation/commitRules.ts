@@ -1,5 +1,6 @@
-import { sum, type Transaction } from '@lepta/domain';
+import { sum, type Position, type Transaction } from '@lepta/domain';
 import type { Write } from '@lepta/functions';
+import { automaticPurchaseBreaches } from './automaticBuyers';
 import { ownerOf } from './heldMoney';
 import { debtDifferences } from './loans';
 import type { Mirror } from './mirror';
@@ -35,6 +36,8 @@ export class CommitRules {
         yield `${write.path} is oversubscribed`;
       if (name === 'loanJournals' && alone) yield* debtDifferences(this.mirror, id);
     }
+    for (const position of created<Position>(writes, 'positions'))
+      if (position.automatic && alone) yield* automaticPurchaseBreaches(this.mirror, position, writes);
     for (const row of created<Transaction>(writes, 'transactions')) {
       if (alone && ['invest', 'buy', 'withdrawal'].includes(row.type) && row.to !== 'operator') {
         const { available, held = 0, debt = 0 } = this.mirror.get('wallets', ownerOf(row));

@@ -66,6 +66,7 @@ async function open(world: World) {
     if (index < AUTO_INVESTORS)
       await switchOnAutoInvest(platform, investor, {
         amountPerLoan: rubles(10_000) - world.dice.between(0, 999),
+        market: index % 2 ? { maxPrice: 100, minYield: 0 } : null,
       });
     if (index % 2) await saveAccount(platform, investor);
   }

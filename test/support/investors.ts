@@ -3,8 +3,16 @@ import { settingsOf } from '../../apps/functions/src/autoInvest/settings';
 import { inChunks } from '../../apps/functions/src/core/jobs/chunks';
 import { post } from '../../apps/functions/src/core/ledger/post';
 import { newId } from '../../apps/functions/src/core/store/ids';
+import { personInn } from '../../dev/driver/fictional';
 import { BUY_ANYTHING } from '../../dev/driver/investing';
 import type { Platform } from '../../dev/driver/platform';
+
+/** An assignment names its buyer. */
+const profileOf = (id: string) => ({
+  ...{ id, userId: id, fullName: 'Орлова Анна Сергеевна', birthDate: '1985-04-12', inn: personInn() },
+  ...{ bankBik: null, bankAccount: null, bankName: null, bankCorrAccount: null, bankAccountChangedAt: null },
+  searchKeys: [],
+});
 
 /** A crowd of approved investors with money, written straight to the store. With `autoInvest`, it is on. */
 export async function arrangeInvestors(
@@ -26,6 +34,7 @@ export async function arrangeInvestors(
         });
         work.create('wallets', emptyWallet(id));
         post(work, { type: 'deposit', amount: balance, from: 'operator', to: availableOf(id) });
+        if (autoInvest?.market) work.create('profiles', profileOf(id));
         if (autoInvest)
           work.create('autoInvestSettings', settingsOf(id, { ...BUY_ANYTHING, ...autoInvest }, true));
       }

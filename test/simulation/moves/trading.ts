@@ -1,4 +1,5 @@
 import { RATINGS, rubles, type Loan } from '@lepta/domain';
+import { BUY_ANYTHING } from '../../../dev/driver/investing';
 import type { Moves, World } from '../world';
 import { loanIn } from './lending';
 import { runQueue } from './time';
@@ -61,6 +62,9 @@ function setAutoInvest(world: World) {
     maxTermMonths: dice.pick([12, 36]),
     reserve: dice.pick([0, rubles(5_000)]),
     maxPerBorrower: dice.pick([null, rubles(15_000), rubles(100_000)]),
+    market: dice.chance(0.7)
+      ? { maxPrice: dice.pick([95, 100, 110]), minYield: dice.pick([0, 0, 20]) }
+      : null,
   });
 }
 
@@ -147,6 +151,27 @@ async function raceForOffer(world: World) {
   await world.atOnce([await buy(), world.dice.chance(0.5) ? withdraw : await buy()]);
 }
 
+/** Someone turns to the market, and their auto-invest races with a buyer by hand or with the borrower's payoff. */
+async function raceAutomaticBuyer(world: World) {
+  const { dice } = world;
+  const offer = world.some(
+    'marketOffers',
+    ({ status, pricePercent }) => status === 'open' && pricePercent <= 110,
+  );
+  if (!offer) return;
+  await world.act(buyer(world), 'placeAutoInvest', {
+    ...BUY_ANYTHING,
+    amountPerLoan: dice.between(rubles(100), rubles(5_000)),
+    minRate: 99,
+    market: { maxPrice: 110, minYield: 0 },
+  });
+  await runQueue(world, 'auto-invest');
+  const rival = dice.chance(0.8)
+    ? await world.quote(buyer(world), 'buyOffer', { offerId: offer.id })
+    : () => payOff(world, world.mirror.get('loans', offer.loanId), true);
+  await world.atOnce([() => runQueue(world, 'auto-buy'), rival]);
+}
+
 const declare = (world: World) =>
   world.call(world.client('investor'), 'declareOtherInvestments', {
     amount: world.dice.pick([0, 0, rubles(520_000)]),
@@ -166,5 +191,6 @@ export const tradingMoves: Moves = {
   sendOldCode: [8, async (world) => world.quoted.shift()?.()],
   raceForLoan: [1, raceForLoan],
   buyDuringDistribution: [1, buyDuringDistribution],
+  raceAutomaticBuyer: [0.5, raceAutomaticBuyer],
   raceForOffer: [0.15, raceForOffer],
 };

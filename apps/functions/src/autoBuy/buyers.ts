@@ -52,6 +52,9 @@ function unlessBroken<Answer>(ask: () => Answer, otherwise: Answer): Answer {
  * when those before them have left something unsold.
  */
 export class Buyers {
+  /** How often it has had to ask whether an investor holds a loan. */
+  lookups = 0;
+  private readonly holders = new Set<string>();
   private readonly pages: AutoInvestSettings[][] = [];
   private readonly means = new Map<string, Means>();
   private readonly dropped = new Set<string>();
@@ -70,7 +73,7 @@ export class Buyers {
         .filter((settings) => !this.dropped.has(settings.id))
         .filter((settings) =>
           this.means.has(settings.id)
-            ? this.bidOf(clean, settings, false) > 0
+            ? this.bidOf(clean, settings) > 0
             : unlessBroken(() => isWilling(settings, offer), true),
         )
         .map((settings) => ({ settings, turn: derivedId(offer.positionId, settings.id) }))
@@ -115,11 +118,15 @@ export class Buyers {
     await work.load(unknown.flatMap(meansKeys));
     this.remember(work, unknown);
 
-    const holder = (id: string): ['holders', string] => ['holders', holderId(clean.offer.loanId, id)];
-    const able = few.filter((settings) => this.bidOf(clean, settings, false) > 0);
-    await work.load(able.filter(({ id }) => this.owedTo(id, clean) > 0).map(({ id }) => holder(id)));
+    const able = few.filter((settings) => this.bidOf(clean, settings) > 0);
+    const inDoubt = able
+      .filter(({ id }) => this.owedTo(id, clean) > 0)
+      .map(({ id }) => holderId(clean.offer.loanId, id));
+    await work.load(inDoubt.map((id) => ['holders', id]));
+    this.lookups += inDoubt.length;
+    for (const id of inDoubt) if (work.peek('holders', id)) this.holders.add(id);
     return able.flatMap((settings) => {
-      const principal = this.bidOf(clean, settings, Boolean(work.peek(...holder(settings.id))));
+      const principal = this.bidOf(clean, settings);
       return principal > 0 ? { buyerId: settings.id, principal } : [];
     });
   }
@@ -128,10 +135,11 @@ export class Buyers {
     return principalOwedBy(this.means.get(id)?.totals ?? null, offer.businessId);
   }
 
-  private bidOf(clean: CleanOffer, settings: AutoInvestSettings, isHolder: boolean): Kopecks {
+  private bidOf(clean: CleanOffer, settings: AutoInvestSettings): Kopecks {
     const { user, wallet } = this.means.get(settings.id) as Means;
     const owed = this.owedTo(settings.id, clean);
-    const hasHeld = isHolder || (clean.isOnlyLoan && owed > 0);
+    const hasHeld =
+      owed > 0 && (clean.isOnlyLoan || this.holders.has(holderId(clean.offer.loanId, settings.id)));
     const bidder = { settings, user, wallet, owed, hasHeld, reservation: null };
     return unlessBroken(() => bidFor(clean, bidder, this.context.today), MIN_INVESTMENT);
   }

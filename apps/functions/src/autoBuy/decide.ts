@@ -80,16 +80,10 @@ export async function cleanOffer(work: Work, offer: MarketOffer): Promise<CleanO
   return { offer, isOnlyLoan: unpaid.length === 1, partFor };
 }
 
-/** The term is what is left of it. */
-const loanOf = ({
-  businessId,
-  rating,
-  macroRating,
-  terms,
-  monthsLeft,
-}: MarketOffer): StrategyProspect['loan'] => ({
+/** The term is what is left of it. The lowest rate does not apply, since the lowest yield takes its place. */
+const loanOf = ({ businessId, rating, macroRating, monthsLeft }: MarketOffer): StrategyProspect['loan'] => ({
   ...{ businessId, rating, macroRating },
-  rate: terms.rate,
+  rate: Infinity,
   termMonths: monthsLeft,
 });
 

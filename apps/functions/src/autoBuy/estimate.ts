@@ -7,11 +7,10 @@ import {
   type Kopecks,
   type MarketOffer,
   type Percent,
-  type ScheduledPosition,
 } from '@lepta/domain';
 import { isolatingFaults } from '../core/jobs/faults';
 import type { Context } from '../core/services';
-import { draftListing } from '../market/list';
+import { draftListing, type Listing } from '../market/list';
 import { loadPurchases } from '../market/purchase';
 import { draftRepricing } from '../market/reprice';
 import { Buyers } from './buyers';
@@ -20,7 +19,7 @@ import { placeOrders, sellInGroups } from './orders';
 import { willingBuyers } from './ring';
 
 /** What bounds its reads. Past any of these, it comes out low. */
-export const ESTIMATE_BOUNDS = { positions: 200, buyers: 300, orders: 1000 };
+const ESTIMATE_BOUNDS = { positions: 200, buyers: 300, orders: 1000, lookups: 3000 };
 
 const ROUNDED_TO = rubles(100);
 
@@ -41,7 +40,7 @@ async function sampleFor(context: Context, offers: MarketOffer[]): Promise<AutoI
  */
 export async function estimateAutoBuying(
   context: Context,
-  positions: readonly ScheduledPosition[],
+  positions: readonly Listing[],
   { floorPercent, feePercent }: Record<'floorPercent' | 'feePercent', Percent>,
 ): Promise<Record<'atStart' | 'atFloor', Kopecks>> {
   const largest = positions
@@ -78,7 +77,8 @@ export async function estimateAutoBuying(
   }
   async function sellAll(): Promise<Kopecks> {
     for (const offer of offers()) {
-      const clean = ordersLeft > 0 && (await cleanOffer(work, offer));
+      if (ordersLeft === 0 || buyers.lookups > ESTIMATE_BOUNDS.lookups) break;
+      const clean = await cleanOffer(work, offer);
       if (clean) await sellInGroups(clean, buyers, sample.length, (group) => place(offer, group));
     }
     return ROUNDED_TO * Math.floor(sum(offers().map(({ proceeds }) => proceeds ?? 0)) / ROUNDED_TO);

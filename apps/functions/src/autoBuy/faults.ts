@@ -1,4 +1,4 @@
-import { quotePurchase, saleOf, type AutoBuyTask, type MarketOffer } from '@lepta/domain';
+import { loanQueue, quotePurchase, saleOf, type AutoBuyTask, type MarketOffer } from '@lepta/domain';
 import { setInvestorAside } from '../autoInvest/faults';
 import { isRecordFault } from '../core/jobs/faults';
 import type { JobOf } from '../core/jobs/handler';
@@ -18,6 +18,7 @@ export async function requireSoundOffer({ store, today }: Context, offerId: stri
     work.need('loanFiles', offer.loanId),
     work.need('users', offer.sellerId),
     work.need('wallets', offer.sellerId),
+    work.get('jobQueues', loanQueue(offer.loanId)),
     work.get('summaries', offer.sellerId),
   ]);
   const schedule = await scheduleOf(work, position);

@@ -41,7 +41,7 @@ async function placeOrder(work: Work, offerId: string, buyerId: string): Promise
   if (purchase.quote.yieldToMaturity < settings.market.minYield) return true;
 
   work.guard('autoInvestSettings', buyerId);
-  await draftTrade(work, purchase);
+  work.update('positions', await draftTrade(work, purchase), { automatic: true });
   return true;
 }
 

@@ -55,6 +55,8 @@ export interface Position extends Claim {
   interestBought: Kopecks;
   purchasedAt: Day;
   source: 'primary' | 'auto' | 'secondary';
+  /** Auto-invest bought it on the market. */
+  automatic?: true;
   status: 'active' | 'repaid' | 'default' | 'sold';
   group: PositionGroup;
   /** The number of the last loan step that it has taken. */

@@ -1,0 +1,497 @@
+import { rubles, startOfMoscowDay, sum, type Strategy } from '@lepta/domain';
+import { describe, expect } from 'vitest';
+import { estimateAutoBuying } from '../../apps/functions/src/autoBuy/estimate';
+import { openContext } from '../../apps/functions/src/core/context';
+import { scheduleOf } from '../../apps/functions/src/portfolio/schedules';
+import { damage, itemsSetAside, retryAll } from '../../dev/driver/damage';
+import { switchOnAutoInvest } from '../../dev/driver/investing';
+import { buyOffer, listPosition } from '../../dev/driver/market';
+import { deposit, repay } from '../../dev/driver/money';
+import { addStaff } from '../../dev/driver/people';
+import type { Actor, Platform } from '../../dev/driver/platform';
+import { offerRestructuring, payDue, readLoanState } from '../../dev/driver/servicing';
+import { arrangeInvestors } from '../support/investors';
+import { arrangeLoan } from '../support/loans';
+import { FUNDS, listed } from '../support/market';
+import { refusalOf, test, times } from '../support/platform';
+import { arrangeIssuedLoan, availableTo, passTo, positionIdOf } from '../support/servicing';
+
+const market = { maxPrice: 100, minYield: 0 };
+
+/** They have 10,000 ₽ and a ticket of 1,000 ₽. */
+const addBuyers = (platform: Platform, count: number, changes: Partial<Strategy> = {}, balance?: number) =>
+  arrangeInvestors(platform, count, { balance, autoInvest: { market, ...changes } });
+
+const positionsOf = ({ store }: Platform, { id }: Actor) =>
+  store.list(store.collection('positions').where('investorId', '==', id));
+
+/** The principal that each has bought on the market, in rubles. */
+const boughtBy = (platform: Platform, buyers: Actor[]) =>
+  Promise.all(
+    buyers.map(async (buyer) => {
+      const bought = (await positionsOf(platform, buyer)).filter(({ source }) => source === 'secondary');
+      return sum(bought.map(({ principalBought }) => principalBought)) / 100;
+    }),
+  );
+
+const runQueue = async ({ store, backend }: Platform, queue: string, instance = backend) =>
+  instance.runJob((await store.need('jobQueues', queue)).pending[0]);
+
+/** An instance that calls `interfere` between deciding its first trade and committing it. */
+function beforeFirstTrade(platform: Platform, interfere: () => Promise<unknown>) {
+  const { connection } = platform.services;
+  let interfered;
+  return platform.instance({
+    connection: {
+      ...connection,
+      async commit(writes) {
+        if (writes.some(({ path }) => path.startsWith('contracts/'))) await (interfered ??= interfere());
+        return connection.commit(writes);
+      },
+    },
+  });
+}
+
+/** The seller's positions of so many rubles each, in loans of different borrowers. */
+async function holding(platform: Platform, { staff, seller }, amounts: number[]) {
+  const ids = [];
+  for (const amount of amounts)
+    ids.push(
+      positionIdOf(await arrangeIssuedLoan(platform, staff, [[seller, rubles(amount)], FUNDS]), seller),
+    );
+  return ids;
+}
+
+describe('when it buys', () => {
+  test('a new offer goes at once, a ticket to a buyer, however often the job runs', async ({ platform }) => {
+    const { seller, offer } = await listed(platform);
+    const buyers = await addBuyers(platform, 5, { amountPerLoan: rubles(3_000) });
+    await Promise.all([platform.backend.finishJobs(), platform.instance().finishJobs()]);
+
+    expect((await boughtBy(platform, buyers)).sort()).toEqual([0, 1_000, 3_000, 3_000, 3_000]);
+    expect(await offer()).toMatchObject({ status: 'sold', proceeds: rubles(9_500) });
+    expect(await availableTo(platform, seller)).toBe(rubles(9_500));
+    const positions = (await Promise.all(buyers.map((each) => positionsOf(platform, each)))).flat();
+    expect(positions).toMatchObject(times(4, () => ({ source: 'secondary', automatic: true })));
+  });
+
+  test('a repriced offer meets those whose price it reaches, and nobody twice', async ({ platform }) => {
+    const { seller, offerId } = await listed(platform, 101);
+    const buyers = [
+      ...(await addBuyers(platform, 1)),
+      ...(await addBuyers(platform, 1, { market: { ...market, maxPrice: 97 } })),
+    ];
+    async function boughtAt(pricePercent: number) {
+      await platform.confirm(seller, 'repriceOffers', { offerIds: [offerId], pricePercent });
+      await platform.backend.finishJobs();
+      return boughtBy(platform, buyers);
+    }
+    expect(await boughtAt(100.01)).toEqual([0, 0]);
+    expect(await boughtAt(100)).toEqual([1_000, 0]);
+    expect(await boughtAt(97)).toEqual([1_000, 1_000]);
+  });
+
+  test('standing offers are met on switching on, after a deposit and daily, after new loans', async ({
+    platform,
+  }) => {
+    const { staff, borrower, addBuyer } = await listed(platform);
+    await arrangeLoan(platform, staff, borrower);
+    const [rich, short] = [await addBuyer(), await addBuyer(rubles(1_500))];
+    await platform.backend.finishJobs();
+    for (const buyer of [rich, short]) await switchOnAutoInvest(platform, buyer, { market });
+    await platform.backend.finishJobs();
+    expect(await boughtBy(platform, [rich, short])).toEqual([1_000, 0]);
+
+    const [later] = await addBuyers(platform, 1);
+    await deposit(platform, staff, short, rubles(450));
+    await platform.backend.finishJobs();
+    expect(await boughtBy(platform, [rich, short, later])).toEqual([1_000, 1_000, 0]);
+
+    await platform.sweep('reinvestDaily');
+    expect(await boughtBy(platform, [rich, short, later])).toEqual([1_000, 1_000, 1_000]);
+  });
+
+  test.for(['due', 'being paid out'])(
+    'an offer whose installment is %s has its turn later',
+    async (state, { platform }) => {
+      const { staff, loanId, offer } = await listed(platform);
+      const buyers = await addBuyers(platform, 1);
+      platform.now = startOfMoscowDay('2027-04-01');
+      if (state === 'due') await platform.sweep('matchWaitingOffers');
+      await repay(platform, staff, loanId, 6_019_18);
+      if (state !== 'due') await runQueue(platform, 'auto-buy');
+      await platform.backend.finishJobs();
+      expect(await boughtBy(platform, buyers)).toEqual([0]);
+
+      await platform.sweep('matchWaitingOffers');
+      expect(await boughtBy(platform, buyers)).toEqual([1_000]);
+      expect(await offer()).toMatchObject({ awaitsMatch: false, principalOutstanding: rubles(8_000) });
+    },
+  );
+
+  test('it gives way to auto-invest on a new loan, unless that is stuck', async ({ platform }) => {
+    const { staff, seller, borrower, offerId } = await listed(platform);
+    const early = await addBuyers(platform, 1);
+    await arrangeLoan(platform, staff, borrower);
+    await runQueue(platform, 'auto-buy');
+    expect(await boughtBy(platform, early)).toEqual([0]);
+    await platform.backend.finishJobs();
+    expect(await boughtBy(platform, early)).toEqual([1_000]);
+
+    const late = await addBuyers(platform, 1);
+    await platform.backend.sweeps.reinvestDaily.run();
+    platform.now += 10 * 60_000;
+    await platform.confirm(seller, 'repriceOffers', { offerIds: [offerId], pricePercent: 94 });
+    await runQueue(platform, 'auto-buy');
+    expect(await boughtBy(platform, late)).toEqual([1_000]);
+  });
+
+  test('a long job hands the rest on, and no offer is missed', async ({ platform }) => {
+    const scene = await listed(platform);
+    const positionIds = await holding(platform, scene, [3_000, 3_000, 3_000]);
+    const slow = platform.instance({ clock: () => (platform.now += 61_000) });
+    const first = await addBuyers(platform, 1);
+    await platform.confirm(scene.seller, 'listOffer', { positionIds, pricePercent: 100 });
+    await slow.finishJobs();
+    expect(await boughtBy(platform, first)).toEqual([3_000]);
+
+    const second = await addBuyers(platform, 1);
+    await platform.backend.sweeps.reinvestDaily.run();
+    await slow.finishJobs();
+    expect(await boughtBy(platform, second)).toEqual([4_000]);
+  });
+});
+
+describe('what it buys', () => {
+  test('only within each filter, cap and limit, bounds included', async ({ platform }) => {
+    const { seller, borrower, offer, addBuyer } = await listed(platform);
+    const { yieldToMaturity, businessId, macroRating, loanId } = await offer();
+    async function buyer(strategy = {}, change?: (work, id: string) => void) {
+      const [added] = await addBuyers(platform, 1, strategy);
+      if (change) await platform.store.guarded((work) => change(work, added.id));
+      return added;
+    }
+    const having = (name, fields) => (work, id) => work.update(name, id, fields);
+    const ownLoan = await addBuyer(FUNDS, { company: { inn: borrower.inn } });
+    await switchOnAutoInvest(platform, ownLoan, { market });
+    await switchOnAutoInvest(platform, seller, { market });
+    const takers = {
+      atPrice: await buyer({ market: { maxPrice: 95, minYield: Math.floor(yieldToMaturity) } }),
+      atTerm: await buyer({ maxTermMonths: 10 }),
+      byYieldAlone: await buyer({ minRate: 30, market: { ...market, minYield: 30 } }),
+      atReserve: await buyer({ reserve: rubles(9_050) }),
+      atYearlyLimit: await buyer({}, having('wallets', { declaredByYear: { 2027: rubles(599_050) } })),
+    };
+    const others = {
+      ownLoan,
+      seller,
+      marketOff: await buyer({ market: null }),
+      switchedOff: await buyer({}, having('autoInvestSettings', { enabled: false })),
+      price: await buyer({ market: { ...market, maxPrice: 94.99 } }),
+      yield: await buyer({ market: { ...market, minYield: yieldToMaturity + 0.01 } }),
+      rating: await buyer({ ratings: ['AAA'] }),
+      term: await buyer({ maxTermMonths: 9 }),
+      reserve: await buyer({ reserve: rubles(9_050) + 1 }),
+      yearlyLimit: await buyer({}, having('wallets', { declaredByYear: { 2027: rubles(599_051) } })),
+      blocked: await buyer({}, having('wallets', { blockedBusinessIds: [businessId] })),
+      frozen: await buyer({}, having('users', { frozen: true })),
+      onHold: await buyer({}, having('users', { identifierChangedAt: platform.now })),
+      oldTexts: await buyer({}, having('users', { acceptedVersions: { rules: 0 } })),
+      poor: (await addBuyers(platform, 1, {}, rubles(949)))[0],
+    };
+    const capped = await buyer({ maxMacroShare: 50 });
+    const mend = await damage(
+      platform,
+      `wallets/${capped.id}`,
+      `reservedByMacro.${macroRating}`,
+      rubles(500),
+    );
+    const cancelled = await buyer();
+    const reservation = platform.services.connection.firestore.doc(`reservations/${cancelled.id}_${loanId}`);
+    await reservation.set({ status: 'cancelled' });
+    await platform.backend.finishJobs();
+    await Promise.all([mend(), reservation.delete()]);
+
+    const all = { ...takers, ...others, capped, cancelled };
+    const bought = await boughtBy(platform, Object.values(all));
+    expect(Object.keys(all).filter((_, index) => bought[index] > 0)).toEqual(Object.keys(takers));
+    expect(await itemsSetAside(platform)).toEqual([]);
+  });
+
+  test('no more of one borrower than the cap, nor of one loan than the maximum', async ({ platform }) => {
+    const { seller, lend, offerId } = await listed(platform);
+    await platform.call(seller, 'withdrawOffer', { offerId });
+    const positionIds = [];
+    for (let count = 0; count < 3; count++)
+      positionIds.push(positionIdOf(await lend(rubles(20_000)), seller));
+    const buyers = [
+      ...(await addBuyers(platform, 1)),
+      ...(await addBuyers(platform, 1, { amountPerLoan: rubles(15_000), maxPerBorrower: FUNDS }, 2 * FUNDS)),
+    ];
+    await platform.confirm(seller, 'listOffer', { positionIds, pricePercent: 100 });
+    await platform.backend.finishJobs();
+    expect(await boughtBy(platform, buyers)).toEqual([2_000, 30_000]);
+    expect(await positionsOf(platform, buyers[1])).toHaveLength(3);
+  });
+
+  test('above par the ticket bounds the cost, and no price far above it can be set', async ({ platform }) => {
+    const { addBuyer } = await listed(platform, 110);
+    const buyer = await addBuyer();
+    const upTo = (maxPrice) =>
+      switchOnAutoInvest(platform, buyer, { amountPerLoan: rubles(1_100), market: { ...market, maxPrice } });
+    expect(await refusalOf(upTo(110.01))).toMatchObject({ reason: 'invalid-input' });
+    await upTo(110);
+    await platform.backend.finishJobs();
+    expect(await positionsOf(platform, buyer)).toMatchObject([
+      { principalBought: rubles(1_000), purchasePrice: rubles(1_100) },
+    ]);
+  });
+
+  test('far under par it flags both sides, as a purchase by hand does', async ({ platform }) => {
+    const { seller } = await listed(platform, 50);
+    const [buyer] = await addBuyers(platform, 1);
+    await platform.backend.finishJobs();
+    for (const { id } of [seller, buyer])
+      expect(await platform.store.need('wallets', id)).toHaveProperty('tradedOffParAt');
+  });
+
+  test('not what the investor has sold', async ({ platform }) => {
+    const { staff, seller, offerId, addBuyer } = await listed(platform);
+    const next = await addBuyer();
+    const positionId = await buyOffer(platform, next, offerId);
+    await deposit(platform, staff, seller, FUNDS);
+    await switchOnAutoInvest(platform, seller, { market });
+    await listPosition(platform, next, positionId, 100);
+    await platform.backend.finishJobs();
+    expect(await boughtBy(platform, [seller])).toEqual([0]);
+  });
+
+  test('nothing of a borrower in arrears, and never a loan that was once late', async ({ platform }) => {
+    const { staff, seller, loanId, positionId, lend } = await listed(platform);
+    await passTo(platform, '2027-03-20');
+    const punctual = await lend(rubles(10_000));
+    await passTo(platform, '2027-04-10');
+    const [buyer] = await addBuyers(platform, 1);
+    await listPosition(platform, seller, positionIdOf(punctual, seller), 95);
+    await platform.backend.finishJobs();
+    expect(await positionsOf(platform, buyer)).toEqual([]);
+
+    await payDue(platform, staff, loanId);
+    await listPosition(platform, seller, positionId, 95);
+    await platform.passDays(1);
+    expect(await positionsOf(platform, buyer)).toMatchObject([{ loanId: punctual.id }]);
+  });
+
+  test('never a restructured loan', async ({ platform }) => {
+    const { staff, seller, borrower, loanId, positionId } = await listed(platform);
+    await offerRestructuring(
+      platform,
+      { staff, colleague: await addStaff(platform) },
+      { loanId, months: 14, holidayMonths: 0 },
+    );
+    await platform.confirm(borrower, 'acceptRestructuring', { loanId });
+    await platform.backend.finishJobs();
+    const buyers = await addBuyers(platform, 1);
+    await listPosition(platform, seller, positionId, 95);
+    await platform.backend.finishJobs();
+    expect(await boughtBy(platform, buyers)).toEqual([0]);
+  });
+});
+
+describe('while a purchase is being decided', () => {
+  test('switching off stops it', async ({ platform }) => {
+    await listed(platform);
+    const [leaving, staying] = await addBuyers(platform, 2);
+    await beforeFirstTrade(platform, () =>
+      platform.store.guarded((work) => work.update('autoInvestSettings', leaving.id, { enabled: false })),
+    ).finishJobs();
+    expect(await boughtBy(platform, [leaving, staying])).toEqual([0, 1_000]);
+  });
+
+  test('a buyer by hand who comes first wins', async ({ platform }) => {
+    const { offerId, addBuyer } = await listed(platform);
+    const [byHand, automatic] = [await addBuyer(), ...(await addBuyers(platform, 1))];
+    await beforeFirstTrade(platform, () => buyOffer(platform, byHand, offerId)).finishJobs();
+    expect(await boughtBy(platform, [byHand, automatic])).toEqual([10_000, 0]);
+  });
+
+  test('a payout that begins puts it off', async ({ platform }) => {
+    const { staff, loanId } = await listed(platform);
+    const buyers = await addBuyers(platform, 1);
+    const { payoff } = await readLoanState(platform, loanId);
+    await runQueue(
+      platform,
+      'auto-buy',
+      beforeFirstTrade(platform, () => repay(platform, staff, loanId, payoff)),
+    );
+    expect(await boughtBy(platform, buyers)).toEqual([0]);
+  });
+});
+
+describe('a damaged record', () => {
+  test('of a buyer is set aside while the others buy, and a retry serves them', async ({ platform }) => {
+    const { staff } = await listed(platform);
+    const buyers = await addBuyers(platform, 4);
+    const mends = [
+      await damage(platform, `autoInvestSettings/${buyers[0].id}`, 'reserve'),
+      await damage(platform, `wallets/${buyers[1].id}`, 'principalByMacro'),
+    ];
+    await platform.backend.finishJobs();
+    expect(await boughtBy(platform, buyers)).toEqual([0, 0, 1_000, 1_000]);
+    expect(await retryAll(platform, staff)).toMatchObject(
+      times(2, () => ({ collection: 'autoInvestSettings' })),
+    );
+
+    for (const mend of mends) await mend();
+    expect(await retryAll(platform, staff)).toEqual([]);
+    expect(await boughtBy(platform, buyers)).toEqual(times(4, () => 1_000));
+  });
+
+  test.for([
+    ['marketOffers', 'terms'],
+    ['marketOffers', 'pricePercent'],
+    ['positions', 'received'],
+  ])('in %s (%s) sets the offer aside, and blames no buyer', async ([collection, field], { platform }) => {
+    const scene = await listed(platform);
+    const positionIds = await holding(platform, scene, [2_000, 2_000]);
+    const buyers = await addBuyers(platform, 2);
+    const { offerIds } = await platform.confirm(scene.seller, 'listOffer', {
+      positionIds,
+      pricePercent: 100,
+    });
+    const id = collection === 'positions' ? positionIds[0] : offerIds[0];
+    const mend = await damage(platform, `${collection}/${id}`, field);
+    await platform.backend.finishJobs();
+    expect(await boughtBy(platform, buyers)).toEqual([1_000, 1_000]);
+    expect(await retryAll(platform, scene.staff)).toMatchObject([{ recordId: offerIds[0] }]);
+
+    await mend();
+    expect(await retryAll(platform, scene.staff)).toEqual([]);
+    expect(await boughtBy(platform, buyers)).toEqual([2_000, 2_000]);
+  });
+});
+
+describe('among many investors', () => {
+  test('nobody is always first, within a page or among pages', async ({ platform }) => {
+    const scene = await listed(platform);
+    const positionIds = await holding(
+      platform,
+      scene,
+      times(20, () => 100),
+    );
+    const buyers = await addBuyers(platform, 12);
+    const winners = (after, before = []) => after.filter((sum, index) => sum > (before[index] ?? 0)).length;
+    await platform.confirm(scene.seller, 'listOffer', {
+      positionIds: positionIds.slice(10),
+      pricePercent: 100,
+    });
+    await platform.backend.finishJobs();
+    const together = await boughtBy(platform, buyers);
+    expect(winners(together)).toBeGreaterThan(1);
+
+    const inThrees = platform.instance({ tuning: { ...platform.services.tuning, chunkSize: 3 } });
+    for (const id of positionIds.slice(0, 10)) await listPosition(platform, scene.seller, id, 100);
+    await inThrees.finishJobs();
+    expect(winners(await boughtBy(platform, buyers), together)).toBeGreaterThan(1);
+  });
+
+  test('reads follow the buyers who could take the offers', async ({ platform, metered }) => {
+    const scene = await listed(platform);
+    const positionIds = await holding(
+      platform,
+      scene,
+      times(4, () => 2_000),
+    );
+    const { offerIds } = await platform.confirm(scene.seller, 'listOffer', {
+      positionIds,
+      pricePercent: 100,
+    });
+    await platform.backend.finishJobs();
+    let pricePercent = 100;
+    async function readsOfMatch() {
+      await platform.confirm(scene.seller, 'repriceOffers', { offerIds, pricePercent: --pricePercent });
+      return (await metered.measure(platform.backend.finishJobs)).reads;
+    }
+    const alone = await readsOfMatch();
+
+    for (const unwilling of [
+      { market: null },
+      { market: { ...market, maxPrice: 90 } },
+      { market: { ...market, minYield: 90 } },
+      { ratings: ['AAA' as const] },
+    ])
+      await addBuyers(platform, 25, unwilling);
+    expect((await readsOfMatch()) - alone).toBeLessThan(5);
+
+    await addBuyers(platform, 50, {}, rubles(1));
+    expect((await readsOfMatch()) - alone).toBeLessThan(4 * 50 + 5);
+
+    await addBuyers(platform, 400);
+    expect(await readsOfMatch()).toBeLessThan(2 * 400);
+    expect(await availableTo(platform, scene.seller)).toBe(rubles(4 * 1_920));
+  });
+});
+
+test('those who hold a loan already are read once, however many of its offers there are', async ({
+  platform,
+  metered,
+}) => {
+  const { staff, borrower } = await listed(platform, 150);
+  const holders = await addBuyers(platform, 30);
+  const loan = await arrangeIssuedLoan(
+    platform,
+    staff,
+    holders.map((each) => [each, rubles(500)] as const),
+    { borrower },
+  );
+  for (const seller of holders.slice(0, 10))
+    await listPosition(platform, seller, positionIdOf(loan, seller), 100);
+  await platform.backend.finishJobs();
+  const { reads } = await metered.measure(() => platform.sweep('reinvestDaily'));
+  expect(reads).toBeLessThan(5 * 30 + 50);
+  expect(sum(await boughtBy(platform, holders))).toBe(0);
+});
+
+describe('the estimate for a seller', () => {
+  async function estimate(platform: Platform, ids: string[], floorPercent: number, feePercent = 0) {
+    const positions = await Promise.all(
+      ids.map(async (id) => {
+        const position = await platform.store.need('positions', id);
+        return { position, schedule: await scheduleOf(platform.store, position) };
+      }),
+    );
+    return estimateAutoBuying(await openContext(platform.services), positions, { floorPercent, feePercent });
+  }
+
+  test('counts no cash twice, writes nothing, and is what a sale then brings', async ({
+    platform,
+    metered,
+  }) => {
+    const scene = await listed(platform, 150, 1);
+    const positionIds = await holding(platform, scene, [5_000, 5_000, 5_000]);
+    expect(await estimate(platform, positionIds, 90)).toEqual({ atStart: 0, atFloor: 0 });
+
+    await addBuyers(platform, 1, {}, rubles(2_345));
+    await addBuyers(platform, 2, { market: { ...market, maxPrice: 92 } });
+    await addBuyers(platform, 1, { market: { ...market, maxPrice: 89 } });
+    const [broken] = await addBuyers(platform, 1);
+    await damage(platform, `autoInvestSettings/${broken.id}`, 'reserve');
+    const { writes } = await metered.measure(async () =>
+      expect(await estimate(platform, positionIds, 90, 1)).toEqual({
+        atStart: rubles(1_900),
+        atFloor: rubles(7_300),
+      }),
+    );
+    expect(writes).toBe(0);
+
+    const { offerIds } = await platform.confirm(scene.seller, 'listOffer', {
+      positionIds,
+      pricePercent: 100,
+    });
+    await platform.backend.finishJobs();
+    expect(await availableTo(platform, scene.seller)).toBe(rubles(1_980));
+    await platform.confirm(scene.seller, 'repriceOffers', { offerIds, pricePercent: 90 });
+    await platform.backend.finishJobs();
+    expect(await availableTo(platform, scene.seller)).toBe(rubles(7_326));
+  });
+});
