@@ -13,6 +13,7 @@ import { StrategySheet } from '@/features/autoInvest/StrategySheet';
 import { autoInvestStrings } from '@/features/autoInvest/strings';
 import { TicketOffer } from '@/features/autoInvest/TicketOffer';
 import { useStrategyForm } from '@/features/autoInvest/useStrategyForm';
+import { AutoInvestPausedBanner } from '@/features/cashOut/AutoInvestPausedBanner';
 import { MoneyButton, useMoneyAction } from '@/features/money';
 import { useBuyer, useMe } from '@/hooks';
 
@@ -32,6 +33,7 @@ function StrategyEditor({ saved, buyer }: { saved: AutoInvestSettings | null; bu
         <MoneyButton action={action} title={enabled ? common('save') : t('saveAndStart')} onPress={save} />
       }
     >
+      <AutoInvestPausedBanner />
       <AutoInvestSwitchCard enabled={enabled} armed={armed} onArm={setArmed} />
       <AutoInvestNotice withLink={false} />
       <TicketOffer {...editing} buyer={buyer} />
