@@ -12,11 +12,12 @@ export function PurchaseCard({ position }: { position: Position }): ReactNode {
   const { money, day } = useFormat();
   const { source, interestBought, loanId, investorId } = position;
   const byHand = useDocument(source === 'auto' ? reservationIn(loanId, investorId) : null).data?.addedByHand;
+  const how = position.automatic ? 'automatic' : source;
   return (
     <Card title={t('purchase.title')} gap={4}>
       <DividedList>
         <LabelValueRow label={t('purchase.date')} value={day(position.purchasedAt)} />
-        <LabelValueRow label={t('purchase.source')} value={t(`source.${byHand ? 'mixed' : source}`)} />
+        <LabelValueRow label={t('purchase.source')} value={t(`source.${byHand ? 'mixed' : how}`)} />
         {source === 'secondary' && (
           <LabelValueRow label={t('purchase.principal')} value={money(position.principalBought)} />
         )}

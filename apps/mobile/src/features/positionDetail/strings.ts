@@ -46,6 +46,7 @@ export const positionStrings = defineStrings('position', {
       auto: 'Автоинвест',
       mixed: 'Автоинвест и вручную',
       secondary: 'На рынке',
+      automatic: 'Автоинвест на рынке',
     },
     sale: {
       title: 'Продажа',
@@ -122,6 +123,7 @@ export const positionStrings = defineStrings('position', {
       auto: 'By auto-invest',
       mixed: 'By auto-invest and by hand',
       secondary: 'On the market',
+      automatic: 'By auto-invest, on the market',
     },
     sale: {
       title: 'Sale',
