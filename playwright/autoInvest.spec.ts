@@ -122,11 +122,12 @@ test('a ticket that is far too small is raised, and auto-invest then buys on the
   await expect(page.getByLabel('Highest price')).toHaveValue('100');
   await page.getByLabel('Lowest yield').fill('20,5');
   await press(page, 'Save');
-  await expect(page.getByRole('dialog')).toContainText('YesHighest price100%Lowest yield20.5%');
+  await expect(page.getByRole('dialog')).toContainText('Price up to 100%, yield from 20.5%');
   await enterCode(page);
   await press(page, 'Done');
   await platform.backend.finishJobs();
   await page.getByRole('button', { name: /Auto-invest/ }).click();
   await expect(page.getByLabel('Lowest yield')).toHaveValue('20.5');
   await expect(page.getByTestId('ticket-offer')).toBeHidden();
+  await expect(page.getByTestId('auto-purchases')).toContainText('on the market9 500 ₽');
 });

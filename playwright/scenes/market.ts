@@ -41,6 +41,15 @@ export const scenes: Scene[] = [
   },
   {
     ...investor,
+    name: 'my-offers-selection',
+    path: '/my-offers',
+    async act(page, say) {
+      await press(page, say('Выбрать несколько', 'Select several'));
+      await press(page, say('Выбрать все', 'Select all'));
+    },
+  },
+  {
+    ...investor,
     name: 'my-offers-sold',
     path: '/my-offers',
     act: (page, say) => page.getByRole('radio', { name: say('Проданы', 'Sold') }).click(),

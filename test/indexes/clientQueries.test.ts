@@ -34,6 +34,7 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   cashOutById: ['owner', ['owner']],
   latestCashOutOf: ['owner', ['owner']],
   autoPurchasesOf: ['owner', ['owner']],
+  autoMarketPurchasesOf: ['owner', ['owner']],
   allPositionsOf: ['owner', ['owner']],
   positionsIn: ['owner', ['owner'], ['active']],
   holdingWith: ['owner', ['positions', 'reservations'], ['owner'], ['one']],

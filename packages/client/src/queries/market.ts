@@ -45,3 +45,13 @@ export const unlistedPositionsOf = (investorId: string): ListSpec<'positions'> =
   orderBy: NEWEST_FIRST,
   limit: MAX_POSITIONS_LISTED,
 });
+
+export const autoMarketPurchasesOf = (investorId: string): ListSpec<'positions'> => ({
+  collection: 'positions',
+  where: [
+    ['investorId', '==', investorId],
+    ['automatic', '==', true],
+  ],
+  orderBy: NEWEST_FIRST,
+  limit: 5,
+});

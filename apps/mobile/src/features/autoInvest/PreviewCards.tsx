@@ -15,6 +15,7 @@ import {
   DonutChart,
   MACRO_COLORS,
   QueryContent,
+  Text,
   useFormat,
   useStrings,
 } from '@lepta/ui';
@@ -26,17 +27,28 @@ import { VerdictRow } from './VerdictRow';
 
 const FIRST_ROWS = 6;
 
-function VerdictsCard({ steps }: AutoInvestPlan): ReactNode {
+function VerdictsCard({ steps, market }: AutoInvestPlan & Pick<Strategy, 'market'>): ReactNode {
   const t = useStrings(autoInvestStrings);
   const common = useStrings(commonStrings);
   const [shown, setShown] = useState(FIRST_ROWS);
-  if (steps.length === 0) return <Card title={t('preview.title')} subtitle={t('preview.noLoans')} />;
+  const note = market && (
+    <Text variant="caption" color="faint">
+      {t('preview.withoutMarket')}
+    </Text>
+  );
+  if (steps.length === 0)
+    return (
+      <Card gap={4} title={t('preview.title')} subtitle={t('preview.noLoans')}>
+        {note}
+      </Card>
+    );
 
   const buys = steps.filter(({ skip }) => !skip);
   const total = sum(buys.map(({ amount }) => amount));
   const summary = total > 0 ? t('preview.buys', { count: buys.length, total }) : t('preview.nothing');
   return (
     <Card gap={4} testID="auto-preview" title={t('preview.title')} subtitle={summary}>
+      {note}
       <DividedList>
         {[...buys, ...steps.filter(({ skip }) => skip)].slice(0, shown).map((step) => (
           <VerdictRow key={step.loan.id} {...step} />
@@ -83,7 +95,7 @@ export function PreviewCards({
         const plan = planAutoInvest(strategy, buyer, prospects, now);
         return (
           <>
-            <VerdictsCard {...plan} />
+            <VerdictsCard {...plan} market={strategy.market} />
             <ResultingSharesCard {...plan} />
           </>
         );

@@ -1,5 +1,4 @@
-import { autoPurchasesOf, usePagedList } from '@lepta/client';
-import { automaticPart, shortCompanyName, type Reservation } from '@lepta/domain';
+import { automaticPart, shortCompanyName, type Position, type Reservation } from '@lepta/domain';
 import {
   Amount,
   Card,
@@ -13,8 +12,8 @@ import {
 } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useMe } from '@/hooks';
 import { autoInvestStrings } from './strings';
+import { usePurchases } from './usePurchases';
 
 function PurchaseRow({ reservation }: { reservation: Reservation }): ReactNode {
   const t = useStrings(autoInvestStrings);
@@ -40,16 +39,36 @@ function PurchaseRow({ reservation }: { reservation: Reservation }): ReactNode {
   );
 }
 
+function MarketPurchaseRow({ position }: { position: Position }): ReactNode {
+  const t = useStrings(autoInvestStrings);
+  const { day } = useFormat();
+  const { navigate } = useNavigation();
+  return (
+    <ListRow
+      leading={<RatingBadge rating={position.rating} />}
+      title={shortCompanyName(position.companyName)}
+      caption={`${day(position.createdAt)} · ${t('purchases.onMarket')}`}
+      valueCaption={<Amount value={position.purchasePrice} />}
+      trailing={false}
+      onPress={() => navigate('PositionDetail', { positionId: position.id })}
+    />
+  );
+}
+
 export function PurchasesCard(): ReactNode {
   const t = useStrings(autoInvestStrings);
-  const list = usePagedList(autoPurchasesOf(useMe().id));
-  if (!list.data?.length) return null;
+  const list = usePurchases();
+  if (list.purchases.length === 0) return null;
   return (
     <Card gap={4} testID="auto-purchases" title={t('purchases.title')}>
       <DividedList>
-        {list.data.map((reservation) => (
-          <PurchaseRow key={reservation.id} reservation={reservation} />
-        ))}
+        {list.purchases.map((each) =>
+          'purchasePrice' in each ? (
+            <MarketPurchaseRow key={each.id} position={each} />
+          ) : (
+            <PurchaseRow key={each.id} reservation={each} />
+          ),
+        )}
       </DividedList>
       <ShowMoreButton list={list} />
     </Card>

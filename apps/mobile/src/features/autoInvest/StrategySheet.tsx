@@ -26,13 +26,10 @@ export function StrategySheet({ action }: { action: MoneyAction<'placeAutoInvest
             value={strategy.maxPerBorrower ? money(strategy.maxPerBorrower) : t('form.twoTickets')}
           />
           <LabelValueRow label={t('form.reserve')} value={money(strategy.reserve)} />
-          <LabelValueRow label={t('market.label')} value={t(strategy.market ? 'market.yes' : 'market.no')} />
-          {strategy.market && (
-            <LabelValueRow label={t('market.maxPrice')} value={percent(strategy.market.maxPrice)} />
-          )}
-          {strategy.market && (
-            <LabelValueRow label={t('market.minYield')} value={percent(strategy.market.minYield)} />
-          )}
+          <LabelValueRow
+            label={t('market.label')}
+            value={strategy.market ? t('market.terms', { ...strategy.market }) : t('market.no')}
+          />
           <LabelValueRow strong label={t('form.amountPerLoan')} value={money(strategy.amountPerLoan)} />
         </DividedList>
       )}

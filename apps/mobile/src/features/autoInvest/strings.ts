@@ -51,7 +51,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
     market: {
       label: 'Покупать на рынке',
       hint: 'Позиции других инвесторов. Только займы, по которым не было просрочек и реструктуризаций',
-      yes: 'Да',
+      terms: 'Цена до {{maxPrice, percent}}, доходность от {{minYield, percent}}',
       no: 'Нет',
       maxPrice: 'Цена до',
       maxPriceHint: 'От {{min}} до {{max}}% остатка долга. 100% — без переплаты.',
@@ -63,6 +63,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       title: 'С этими настройками',
       invalid: 'Исправьте настройки, чтобы увидеть расчёт.',
       noLoans: 'Открытых займов сейчас нет. Настройки сработают, когда появятся новые.',
+      withoutMarket: 'Покупки на рынке здесь не учтены.',
       nothing: 'Сейчас покупок не будет',
       buys_one: '{{count}} покупка на {{total, money}}',
       buys_few: '{{count}} покупки на {{total, money}}',
@@ -98,6 +99,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
     purchases: {
       title: 'Уже куплено',
       byHand: 'Ещё {{amount, money}} вы добавили вручную',
+      onMarket: 'на рынке',
       held: 'в резерве',
       issued: 'выдан',
       cancelled: 'отменено',
@@ -151,7 +153,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
         'With this share, buying can stall: every allowed macro rating can reach the cap at once. Set {{cap, percent}} or more.',
     },
     ticket: {
-      small: 'Your money will stand idle for long',
+      small: 'Most of your money will stand idle',
       why: 'There is {{free, money}} to invest, and each loan gets only {{ticket, money}}.',
       take: 'Use {{ticket, money}} a loan',
       raised: 'The amount for one loan is raised to {{ticket, money}}. Save the settings to apply it.',
@@ -159,7 +161,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
     market: {
       label: 'Buy on the market',
       hint: 'Other investors’ positions. Only loans that were never late or restructured',
-      yes: 'Yes',
+      terms: 'Price up to {{maxPrice, percent}}, yield from {{minYield, percent}}',
       no: 'No',
       maxPrice: 'Highest price',
       maxPriceHint: 'From {{min}} to {{max}}% of the principal. 100% is par.',
@@ -172,6 +174,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       title: 'With these settings',
       invalid: 'Correct the settings to see what they would buy.',
       noLoans: 'No loan is open now. The settings will apply to new ones.',
+      withoutMarket: 'Purchases on the market are not counted here.',
       nothing: 'Nothing would be bought now',
       buys_one: '{{count}} purchase for {{total, money}}',
       buys_other: '{{count}} purchases for {{total, money}}',
@@ -206,6 +209,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
     purchases: {
       title: 'Bought so far',
       byHand: 'You added {{amount, money}} more by hand',
+      onMarket: 'on the market',
       held: 'reserved',
       issued: 'issued',
       cancelled: 'cancelled',

@@ -24,7 +24,7 @@ export function Coverage({ title, items }: CoverageProps): ReactNode {
     <Stack gap={4} testID="coverage">
       <Text weight="medium">{`${title} · ${market('card.principal')} ${principal}`}</Text>
       <Text variant="caption" color="secondary">
-        {names.slice(0, shown).map(shortCompanyName).join(', ')}
+        {names.slice(0, shown).map(shortCompanyName).join('\n')}
       </Text>
       {names.length > shown && (
         <Button

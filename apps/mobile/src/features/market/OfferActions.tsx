@@ -1,51 +1,64 @@
 import { useConnection } from '@lepta/client';
 import { sum, type MarketOffer } from '@lepta/domain';
-import { Badge, Button, Grid, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
+import { Badge, Button, LabelValueRow, Row, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MoneyBlockNote, MoneyButton } from '@/features/money';
 import { myOffersStrings } from './myOffersStrings';
-import { sellStrings } from './sellStrings';
 
 export type OfferChange = 'reprice' | 'withdraw';
 
-interface Actions {
+interface ActionsProps {
+  offers: MarketOffer[];
   onChange: (kind: OfferChange, offers: MarketOffer[]) => void;
 }
 
-/** Stands in the card of a seller's open offer. */
-export function OfferActions({ offer, onChange }: Actions & { offer: MarketOffer }): ReactNode {
+function Buttons({ offers, onChange, inCard }: ActionsProps & { inCard?: boolean }): ReactNode {
   const t = useStrings(myOffersStrings);
-  const sell = useStrings(sellStrings);
   const online = useConnection() === 'online';
   return (
-    <>
-      {!!offer.cashOutId && <Badge label={t('inCashOut')} tone="primary" />}
-      <Grid minWidth={150}>
+    <Row wrap gap={8}>
+      <View style={styles.button}>
         <MoneyButton
           quiet
-          variant="tinted"
+          variant={inCard ? 'tinted' : 'filled'}
           size="sm"
           title={t('reprice')}
-          onPress={() => onChange('reprice', [offer])}
+          disabled={offers.length === 0}
+          onPress={() => onChange('reprice', offers)}
         />
+      </View>
+      <View style={styles.button}>
         <Button
           variant="outline"
           size="sm"
-          title={sell('withdraw')}
-          disabled={!online}
-          onPress={() => onChange('withdraw', [offer])}
+          title={t(inCard ? 'withdrawOne' : 'withdrawChosen')}
+          disabled={offers.length === 0 || !online}
+          onPress={() => onChange('withdraw', offers)}
         />
-      </Grid>
+      </View>
+    </Row>
+  );
+}
+
+/** Stands in the card of a seller's open offer. */
+export function OfferActions({
+  offer,
+  onChange,
+}: Pick<ActionsProps, 'onChange'> & { offer: MarketOffer }): ReactNode {
+  const t = useStrings(myOffersStrings);
+  return (
+    <>
+      {!!offer.cashOutId && <Badge label={t('inCashOut')} tone="primary" />}
+      <Buttons inCard offers={[offer]} onChange={onChange} />
     </>
   );
 }
 
 /** Stands under the list while offers are being chosen. */
-export function ChosenOffersActions({ offers, onChange }: Actions & { offers: MarketOffer[] }): ReactNode {
+export function ChosenOffersActions({ offers, onChange }: ActionsProps): ReactNode {
   const t = useStrings(myOffersStrings);
   const { money } = useFormat();
-  const online = useConnection() === 'online';
-  const none = offers.length === 0;
   return (
     <>
       <LabelValueRow
@@ -53,23 +66,10 @@ export function ChosenOffersActions({ offers, onChange }: Actions & { offers: Ma
         label={t('offers', { count: offers.length })}
         value={money(sum(offers.map((each) => each.principalOutstanding)))}
       />
-      <Grid minWidth={130}>
-        <MoneyButton
-          quiet
-          size="sm"
-          title={t('reprice')}
-          disabled={none}
-          onPress={() => onChange('reprice', offers)}
-        />
-        <Button
-          variant="outline"
-          size="sm"
-          title={t('withdraw')}
-          disabled={none || !online}
-          onPress={() => onChange('withdraw', offers)}
-        />
-      </Grid>
+      <Buttons offers={offers} onChange={onChange} />
       <MoneyBlockNote />
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

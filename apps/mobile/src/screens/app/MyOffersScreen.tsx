@@ -67,6 +67,7 @@ export function MyOffersScreen({ navigation, route }: ScreenProps<'MyOffers'>): 
 
   function sell(): void {
     setSearch('');
+    stopSelecting();
     navigation.navigate('Sell');
   }
 
