@@ -27,6 +27,7 @@ const SAVED_COLLECTIONS: readonly CollectionName[] = [
   'reservations',
   'restructurings',
   'schedules',
+  'standingWithdrawals',
   'summaries',
   'transactions',
   'users',
