@@ -28,10 +28,10 @@ test('an investor sends income to the bank each week, and staff see it', async (
   await page.getByRole('radio', { name: 'Income only' }).click();
   await expect(page.getByTestId('forecast')).toContainText('148.80 ₽');
   await confirmByCode(page, 'Turn on');
-  await expect(page.getByTestId('gathered')).toContainText('1 April 2027');
+  await expect(page.getByTestId('gathered')).toContainText('1 Apr 2027');
   await page.getByRole('radio', { name: 'Weekly' }).click();
   await confirmByCode(page, 'Save changes');
-  await expect(page.getByTestId('gathered')).toContainText('8 March 2027');
+  await expect(page.getByTestId('gathered')).toContainText('8 Mar 2027');
 
   await passTo(platform, '2027-04-01');
   await payDue(platform, staff, loan.id);

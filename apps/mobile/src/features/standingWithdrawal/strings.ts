@@ -4,7 +4,7 @@ export const standingStrings = defineStrings('standingWithdrawal', {
   ru: {
     title: 'Регулярный вывод',
     gathered: 'Накоплено к выводу',
-    next: 'Следующая дата\u00a0— {{date, longDay}}',
+    next: 'Следующая дата\u00a0— {{date, day}}',
     expected: 'Ожидается к\u00a0{{date, day}}',
     pitch: 'Выплаты заёмщиков сами уходят на ваш счёт, без продажи займов и комиссий.',
     stopped: 'Регулярный вывод остановлен',
@@ -50,7 +50,7 @@ export const standingStrings = defineStrings('standingWithdrawal', {
   en: {
     title: 'Regular withdrawal',
     gathered: 'Gathered so far',
-    next: 'The next date is {{date, longDay}}',
+    next: 'The next date is {{date, day}}',
     expected: 'Expected by {{date, day}}',
     pitch: 'What borrowers pay goes to your bank by itself, with no sales and no fees.',
     stopped: 'Your regular withdrawal has stopped',
