@@ -36,7 +36,7 @@ const VISITS: [string, string, RegExp][] = [
   ['investor', 'standing-withdrawal', /Накоплено к выводу/],
   ['investor', 'cash-out', /В кошельке 19\s4\d\d/],
   ['leaver', `cash-outs/${ids.cashOut}`, /до 99%/],
-  ['investor', 'bank-account', /БИК/],
+  ['investor', 'bank-account', /остановит регулярный вывод/],
   ['investor', 'history', /\+20\s000/],
   ['investor', 'auto-invest', /AAA/],
   ['investor', 'blocked-borrowers', /Стоп-лист пуст/],

@@ -2,7 +2,7 @@ import { defineStrings } from '@lepta/ui';
 
 export const withdrawingStrings = defineStrings('desk.clientWithdrawing', {
   ru: {
-    cashOut: 'Вывод вложений',
+    cashOut: 'Вывод с продажей',
     runs: 'Идёт',
     asked: 'Клиент выводит',
     everything: 'Всё',

@@ -6,7 +6,7 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     view: { queue: 'Очередь', batches: 'Реестры', closed: 'Закрытые кошельки', all: 'Все выплаты' },
     kind: {
       withdrawal: 'Вывод средств',
-      'cash-out': 'Вывод вложений',
+      'cash-out': 'Вывод с продажей',
       standing: 'Регулярный вывод',
       loan: 'Выдача займа',
       excess: 'Возврат переплаты',
