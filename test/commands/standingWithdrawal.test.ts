@@ -270,6 +270,19 @@ test('a transfer that the investor’s bank sends back stops it', async ({ platf
   });
 });
 
+test('it waits while a cash-out runs, and carries on afterwards', async ({ platform, desk, order }) => {
+  await order.place();
+  await passTo(platform, '2027-03-30');
+  const cashOut = await platform.confirm(desk.investor, 'startCashOut', { amount: null, floorPercent: 95 });
+  await order.gather();
+  expect(await order.sentBy('2027-04-05')).toEqual([]);
+  expect(await order.told()).toEqual([
+    { kind: 'standing-withdrawal-waits', because: 'cash-out', nextOn: '2027-04-12' },
+  ]);
+  await platform.call(desk.investor, 'stopCashOut', cashOut);
+  expect(await order.sentBy('2027-04-12')).toEqual([RECEIPT]);
+});
+
 test('a stop that races with the sweep leaves a true record', async ({ platform, desk, order }) => {
   await order.gather();
   platform.now += 4 * DAY;

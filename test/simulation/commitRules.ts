@@ -1,9 +1,10 @@
-import { sum, type Position, type Transaction } from '@lepta/domain';
+import { sum, type Payout, type Position, type Transaction } from '@lepta/domain';
 import type { Write } from '@lepta/functions';
 import { automaticPurchaseBreaches } from './automaticBuyers';
 import { ownerOf } from './heldMoney';
 import { debtDifferences } from './loans';
 import type { Mirror } from './mirror';
+import { standingBreaches } from './standingRules';
 
 // The figures here are written apart from the product's own, so that a fault in those shows.
 const YEARLY_LIMIT = 60_000_000;
@@ -38,6 +39,8 @@ export class CommitRules {
     }
     for (const position of created<Position>(writes, 'positions'))
       if (position.automatic && alone) yield* automaticPurchaseBreaches(this.mirror, position, writes);
+    for (const payout of created<Payout>(writes, 'payouts'))
+      if (payout.origin === 'standing') yield* standingBreaches(this.mirror, payout, alone);
     for (const row of created<Transaction>(writes, 'transactions')) {
       if (alone && ['invest', 'buy', 'withdrawal'].includes(row.type) && row.to !== 'operator') {
         const { available, held = 0, debt = 0 } = this.mirror.get('wallets', ownerOf(row));

@@ -13,6 +13,7 @@ import { lendingMoves } from './moves/lending';
 import { peopleMoves } from './moves/people';
 import { schemeMoves } from './moves/schemes';
 import { servicingMoves } from './moves/servicing';
+import { sentByStandingOrders, standingMoves } from './moves/standing';
 import { timeMoves } from './moves/time';
 import { tradingMoves } from './moves/trading';
 import { transferMoves } from './moves/transfers';
@@ -32,6 +33,7 @@ const MOVES = Object.entries({
   ...tradingMoves,
   ...basketMoves,
   ...transferMoves,
+  ...standingMoves,
   ...treasuryMoves,
   ...schemeMoves,
   ...timeMoves,
@@ -121,7 +123,7 @@ async function checkBooks(world: World) {
     .filter(({ type, to }) => type === 'withdrawal' && to === 'payouts');
   assert.equal(
     sum(withdrawals.map(({ amount }) => amount)),
-    world.withdrawn,
+    world.withdrawn + sentByStandingOrders(world),
     'investors were told otherwise of their withdrawals',
   );
 }

@@ -1,4 +1,4 @@
-import { STANDING_PERIODS, STANDING_SENDS } from '@lepta/domain';
+import { STANDING_PERIODS, STANDING_SENDS, sum } from '@lepta/domain';
 import type { Moves, World } from '../world';
 
 /** Mostly by someone whose loans pay, and who has an account to be paid to. */
@@ -20,6 +20,14 @@ async function stopStandingWithdrawal(world: World) {
   const order = world.some('standingWithdrawals', ({ status }) => status === 'running');
   return order && world.call(world.mirror.get('users', order.id), 'stopStandingWithdrawal', {});
 }
+
+/** What investors have been told of. */
+export const sentByStandingOrders = ({ mirror }: World) =>
+  sum(
+    mirror
+      .all('notifications')
+      .map(({ notice }) => (notice.kind === 'standing-withdrawal-sent' ? notice.amount : 0)),
+  );
 
 export const standingMoves: Moves = {
   placeStandingWithdrawal: [2, placeStandingWithdrawal],
