@@ -72,7 +72,14 @@ export function PlanStep({ request, wallet, dropped, onDropped, onBack }: PlanSt
       </Screen>
     );
 
-  const unplaced = <UnplacedCard parts={plan.unplaced} onChange={onBack} onRestore={() => drop([])} />;
+  const unplaced = (
+    <UnplacedCard
+      parts={plan.unplaced}
+      startsOpen={rows.length === 0}
+      onChange={onBack}
+      onRestore={() => drop([])}
+    />
+  );
   if (rows.length === 0)
     return (
       <Screen {...frame}>
@@ -94,8 +101,8 @@ export function PlanStep({ request, wallet, dropped, onDropped, onBack }: PlanSt
         header={
           <>
             <PlanHero plan={plan} amount={amount} />
-            <SpreadCard {...plan} />
             {unplaced}
+            <SpreadCard {...plan} />
             <Heading title={t('legs.title')} subtitle={t('legs.hint')} />
           </>
         }

@@ -1,4 +1,4 @@
-import type { Obstacle, Unplaced } from '@lepta/domain';
+import { sum, type Obstacle, type Unplaced } from '@lepta/domain';
 import {
   Card,
   DividedList,
@@ -6,12 +6,13 @@ import {
   ListRow,
   Row,
   Text,
+  Touchable,
   type Translate,
   useStrings,
   useUnmaskedFormat,
 } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { unplacedStrings } from './unplacedStrings';
 
 type Remedy = 'Deposit' | 'YearlyLimit' | 'BlockedBorrowers' | 'AutoInvest' | 'change' | 'restore';
@@ -37,50 +38,73 @@ function explain(t: Translate<typeof unplacedStrings>, obstacle: Obstacle): stri
   return t(`cause.${obstacle.cause}.hint`, obstacle as never);
 }
 
-interface UnplacedCardProps {
-  parts: readonly Unplaced[];
+interface Remedies {
   onChange: () => void;
   onRestore: () => void;
 }
 
-/** What stays in the wallet, why, and what to do about it. */
-export function UnplacedCard({ parts, onChange, onRestore }: UnplacedCardProps): ReactNode {
+function UnplacedRow({ part, onChange, onRestore }: Remedies & { part: Unplaced }): ReactNode {
   const t = useStrings(unplacedStrings);
   const { money } = useUnmaskedFormat();
   const { navigate } = useNavigation();
-  if (parts.length === 0) return null;
-
-  function apply(remedy: Remedy): void {
-    if (remedy === 'change') onChange();
-    else if (remedy === 'restore') onRestore();
-    else navigate(remedy);
-  }
-
+  const remedy = REMEDIES[part.cause];
+  const row = { title: t(`cause.${part.cause}.title`), value: money(part.amount), caption: explain(t, part) };
+  if (!remedy) return <ListRow {...row} />;
   return (
-    <Card gap={4} testID="plan-unplaced" title={t('title')} subtitle={t('subtitle')}>
+    <ListRow
+      {...row}
+      footer={
+        <Row gap={2}>
+          <Text variant="label" color="primary">
+            {t(`remedy.${remedy}`)}
+          </Text>
+          <Icon name="chevron-right" size={18} color="primary" />
+        </Row>
+      }
+      onPress={() => {
+        if (remedy === 'change') onChange();
+        else if (remedy === 'restore') onRestore();
+        else navigate(remedy);
+      }}
+    />
+  );
+}
+
+interface UnplacedCardProps extends Remedies {
+  parts: readonly Unplaced[];
+  startsOpen: boolean;
+}
+
+/** What stays in the wallet, why, and what to do. Folded it is always one row, so a new plan does not shift the legs. */
+export function UnplacedCard({ parts, startsOpen, ...remedies }: UnplacedCardProps): ReactNode {
+  const t = useStrings(unplacedStrings);
+  const [open, setOpen] = useState(startsOpen);
+  const [largest, ...others] = [...parts].sort((a, b) => b.amount - a.amount);
+  if (!largest)
+    return (
+      <Card rows>
+        <ListRow
+          title={t('none.title')}
+          caption={t('none.hint')}
+          trailing={<Icon name="check" color="success" />}
+        />
+      </Card>
+    );
+
+  const first = t(`cause.${largest.cause}.title`);
+  const causes = others.length > 0 ? t('causes', { first, others: others.length }) : first;
+  return (
+    <Card rows testID="plan-unplaced">
       <DividedList>
-        {parts.map((part) => {
-          const remedy = REMEDIES[part.cause];
-          return (
-            <ListRow
-              key={part.cause}
-              title={t(`cause.${part.cause}.title`)}
-              value={money(part.amount)}
-              caption={explain(t, part)}
-              footer={
-                remedy && (
-                  <Row gap={2}>
-                    <Text variant="label" color="primary">
-                      {t(`remedy.${remedy}`)}
-                    </Text>
-                    <Icon name="chevron-right" size={18} color="primary" />
-                  </Row>
-                )
-              }
-              onPress={remedy ? () => apply(remedy) : undefined}
-            />
-          );
-        })}
+        <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
+          <ListRow
+            title={t('title', { amount: sum(parts.map(({ amount }) => amount)) })}
+            caption={open ? t('notTaken') : causes}
+            trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} color="primary" />}
+          />
+        </Touchable>
+        {open &&
+          [largest, ...others].map((part) => <UnplacedRow key={part.cause} part={part} {...remedies} />)}
       </DividedList>
     </Card>
   );

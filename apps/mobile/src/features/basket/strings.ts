@@ -18,7 +18,7 @@ export const basketStrings = defineStrings('basket', {
       filters: 'Свои фильтры',
       filtersHint: 'Рейтинг, ставка и срок',
     },
-    price: { title: 'Цена на рынке — до', hint: 'В процентах от остатка долга' },
+    price: { title: 'Предел цены на рынке', hint: 'В процентах от остатка долга' },
     showPlan: 'Показать план',
     cannot: {
       identity: {
@@ -74,7 +74,7 @@ export const basketStrings = defineStrings('basket', {
       total: 'Спишем не больше',
       hint: 'Что успеют раскупить или что подорожает, пропустим. Остаток вернётся в кошелёк.',
       premium:
-        'Сверх остатка долга вы платите {{premium, unmaskedMoney}}. При досрочном погашении наценка не вернётся.',
+        'Сверх остатка долга вы платите {{premium, unmaskedMoney}}. При досрочном погашении наценка может не окупиться.',
     },
   },
   en: {
@@ -94,7 +94,7 @@ export const basketStrings = defineStrings('basket', {
       filters: 'Your own filters',
       filtersHint: 'Rating, rate and term',
     },
-    price: { title: 'Market price up to', hint: 'As a share of the outstanding principal' },
+    price: { title: 'Top price on the market', hint: 'As a share of the outstanding principal' },
     showPlan: 'Show the plan',
     cannot: {
       identity: {
@@ -150,7 +150,7 @@ export const basketStrings = defineStrings('basket', {
       total: 'You pay at most',
       hint: 'Whatever has gone or risen in price is skipped. The rest of the money returns to your wallet.',
       premium:
-        'You pay {{premium, unmaskedMoney}} above the principal. An early repayment does not return that premium.',
+        'You pay {{premium, unmaskedMoney}} above the principal. If a loan is repaid early, its interest may not cover that.',
     },
   },
 });

@@ -2,8 +2,10 @@ import { defineStrings } from '@lepta/ui';
 
 export const unplacedStrings = defineStrings('basketUnplaced', {
   ru: {
-    title: 'Что не получится вложить',
-    subtitle: 'Эти деньги мы не спишем',
+    title: 'Не вложим {{amount, unmaskedMoney}}',
+    causes: '{{first}} и\u00a0ещё\u00a0{{others}}',
+    notTaken: 'Эти деньги мы не спишем',
+    none: { title: 'Распределили всё', hint: 'В пределах ваших лимитов' },
     cause: {
       'insufficient-balance': { title: 'Не хватает денег', hint: 'В кошельке только {{available, money}}.' },
       debt: {
@@ -52,8 +54,10 @@ export const unplacedStrings = defineStrings('basketUnplaced', {
     },
   },
   en: {
-    title: 'What cannot be placed',
-    subtitle: 'This money is not taken',
+    title: '{{amount, unmaskedMoney}} is left over',
+    causes: '{{first}}, and\u00a0{{others}}\u00a0more',
+    notTaken: 'This money is not taken',
+    none: { title: 'Nothing is left over', hint: 'All is within your limits' },
     cause: {
       'insufficient-balance': {
         title: 'Not enough money',

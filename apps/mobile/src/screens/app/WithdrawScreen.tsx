@@ -1,4 +1,4 @@
-import { rublesInput, spendable } from '@lepta/domain';
+import { reservedOrHeld, rublesInput, spendable } from '@lepta/domain';
 import { Card, Chip, FormMoney, Hero, Row, useFormat, useStrings, useZodForm } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -21,6 +21,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
   const { money, typedMoney } = useFormat();
   const wallet = useWallet().data;
   const available = wallet ? spendable(wallet) : 0;
+  const reserved = wallet ? reservedOrHeld(wallet) : 0;
   const account = useSavedAccount().data;
   const needsAccount = useNeedsAccount();
   const action = useMoneyAction('withdraw');
@@ -48,9 +49,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
         <Hero
           label={t('withdraw.available')}
           value={money(available)}
-          caption={
-            wallet.reserved > 0 ? t('withdraw.reserved', { amount: money(wallet.reserved) }) : undefined
-          }
+          caption={reserved > 0 ? t('withdraw.reserved', { amount: money(reserved) }) : undefined}
         />
       )}
       {!action.error && <HoldBanner />}
