@@ -185,7 +185,7 @@ test('a buyer is proposed what their balance covers and takes a part, and the se
   const [sheet, amount] = [page.getByRole('dialog'), page.getByLabel('Principal to buy')];
   await page.getByTestId('offer-card').click();
   await expect(amount).toHaveValue('600');
-  await expect(sheet).toContainText('1 000 ₽ is on offer. Your balance covers 600 ₽.');
+  await expect(sheet).toContainText('1 000 ₽ is on offer. Your balance covers 600 ₽ of it.');
 
   await amount.fill('950');
   await expect(sheet).toContainText('You can buy from 100 ₽ to 900 ₽, or all 1 000 ₽.');

@@ -1,4 +1,4 @@
-import { RATINGS, rubles, type Loan } from '@lepta/domain';
+import { RATINGS, rubles, type Loan, type MarketOffer } from '@lepta/domain';
 import { BUY_ANYTHING } from '../../../dev/driver/investing';
 import type { Moves, World } from '../world';
 import { loanIn } from './lending';
@@ -88,13 +88,25 @@ async function list(world: World) {
   });
 }
 
+/** The whole offer, or a part that mostly fits. */
+function purchase({ dice }: World, { id: offerId, principalOutstanding: whole }: MarketOffer) {
+  const principal = dice.pick([
+    rubles(100),
+    whole - rubles(100),
+    whole - 1,
+    Math.ceil(whole / 2),
+    dice.between(1, whole),
+    dice.between(1, whole),
+  ]);
+  return dice.chance(0.45) ? { offerId } : { offerId, principal: Math.max(1, principal) };
+}
+
 async function trade(world: World) {
   const offer = openOffer(world);
   if (!offer) return;
-  const input = { offerId: offer.id };
   return world.dice.chance(0.15)
-    ? world.call(userOf(world, offer.sellerId), 'withdrawOffer', input)
-    : world.act(buyer(world), 'buyOffer', input);
+    ? world.call(userOf(world, offer.sellerId), 'withdrawOffer', { offerId: offer.id })
+    : world.act(buyer(world), 'buyOffer', purchase(world, offer));
 }
 
 /** A seller reprices or withdraws several offers, closed ones too, while one of them is being bought. */
@@ -114,7 +126,7 @@ async function changeOffers(world: World) {
         pricePercent: dice.between(8000, 11_000) / 100,
       });
   if (dice.chance(0.85)) return change?.();
-  await world.atOnce([change, await world.quote(buyer(world), 'buyOffer', { offerId: first.id })]);
+  await world.atOnce([change, await world.quote(buyer(world), 'buyOffer', purchase(world, first))]);
 }
 
 /** One investor invests, with the code sent twice, while withdrawing and while others invest. */
@@ -137,7 +149,7 @@ async function raceForLoan(world: World) {
 async function buyDuringDistribution(world: World) {
   const offer = openOffer(world);
   if (!offer) return;
-  const buy = await world.quote(buyer(world), 'buyOffer', { offerId: offer.id });
+  const buy = await world.quote(buyer(world), 'buyOffer', purchase(world, offer));
   if (!buy) return;
   await payOff(world, world.mirror.get('loans', offer.loanId), true);
   await (world.dice.chance(0.5) ? buy() : world.atOnce([buy, () => runQueue(world, `loan-${offer.loanId}`)]));
@@ -146,7 +158,7 @@ async function buyDuringDistribution(world: World) {
 async function raceForOffer(world: World) {
   const offer = openOffer(world);
   if (!offer) return;
-  const buy = () => world.quote(buyer(world), 'buyOffer', { offerId: offer.id });
+  const buy = () => world.quote(buyer(world), 'buyOffer', purchase(world, offer));
   const withdraw = () => world.call(userOf(world, offer.sellerId), 'withdrawOffer', { offerId: offer.id });
   await world.atOnce([await buy(), world.dice.chance(0.5) ? withdraw : await buy()]);
 }
@@ -167,7 +179,7 @@ async function raceAutomaticBuyer(world: World) {
   });
   await runQueue(world, 'auto-invest');
   const rival = dice.chance(0.8)
-    ? await world.quote(buyer(world), 'buyOffer', { offerId: offer.id })
+    ? await world.quote(buyer(world), 'buyOffer', purchase(world, offer))
     : () => payOff(world, world.mirror.get('loans', offer.loanId), true);
   await world.atOnce([() => runQueue(world, 'auto-buy'), rival]);
 }

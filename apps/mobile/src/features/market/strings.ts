@@ -48,7 +48,7 @@ export const marketStrings = defineStrings('market', {
       boundBy: {
         nothing: 'Можно купить всё, {{whole, unmaskedMoney}}, или часть от {{min, unmaskedMoney}}.',
         'insufficient-balance':
-          'Продаётся {{whole, unmaskedMoney}}. Денег в кошельке хватает на {{largest, money}}.',
+          'Продаётся {{whole, unmaskedMoney}}. Денег в кошельке хватает на {{largest, money}} долга.',
         'yearly-limit':
           'Продаётся {{whole, unmaskedMoney}}. Годовой лимит позволяет купить {{largest, money}}.',
         'per-loan-maximum':
@@ -112,7 +112,7 @@ export const marketStrings = defineStrings('market', {
       boundBy: {
         nothing: 'You can buy all {{whole, unmaskedMoney}}, or a part from {{min, unmaskedMoney}}.',
         'insufficient-balance':
-          '{{whole, unmaskedMoney}} is on offer. Your balance covers {{largest, money}}.',
+          '{{whole, unmaskedMoney}} is on offer. Your balance covers {{largest, money}} of it.',
         'yearly-limit': '{{whole, unmaskedMoney}} is on offer. Your yearly limit allows {{largest, money}}.',
         'per-loan-maximum':
           '{{whole, unmaskedMoney}} is on offer. The limit for one loan allows {{largest, money}}.',
