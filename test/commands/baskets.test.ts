@@ -121,6 +121,18 @@ test('the whole sum and each leg meet the limits', async ({ platform }) => {
   });
 });
 
+test('an offer whose installment has fallen due is skipped, and is in no new plan', async ({ platform }) => {
+  const { investor, openOffer, plan } = await arrangeBaskets(platform);
+  const offerId = await openOffer(5000);
+  platform.now = startOfMoscowDay('2027-04-01') - MINUTE;
+  const pending = await platform.begin(investor, 'buyBasket', await plan(1000));
+  platform.now += 2 * MINUTE;
+
+  const receipt = await receiptOf(platform, await pending.confirm());
+  expect(endingsOf(receipt)).toEqual({ [offerId]: 'installment-unpaid' });
+  expect((await plan(1000)).legs).toEqual([]);
+});
+
 test('a freeze skips every leg and returns the money', async ({ platform }) => {
   const { staff, investor, openLoan, openOffer, plan, walletOf } = await arrangeBaskets(platform);
   await openLoan();

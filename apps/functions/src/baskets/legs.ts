@@ -33,6 +33,7 @@ function refused({ reason }: Refusal): LegOutcome {
   // The money is held, so only a debt can leave too little of it.
   if (reason === 'insufficient-balance') return skipped('debt');
   if (reason === 'below-minimum') return skipped('does-not-fit');
+  if (reason === 'position-set-aside') return skipped('failed');
   const because = LEG_SKIPS.find((each) => each === reason);
   assert(because, `A leg was refused as ${reason}`);
   return skipped(because);

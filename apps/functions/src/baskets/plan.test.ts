@@ -114,6 +114,11 @@ test('every ruble that is not placed has one cause', () => {
   });
 });
 
+test('an odd remainder is not put down to a limit that would not stop it', () => {
+  const choice = { ...ANY_LOAN, ratings: ['A'] };
+  expect(causes(plan(10_050, many(3, 'loan'), { choice }))).toEqual({ filters: 10_050 });
+});
+
 test('money that is too little for any leg is put down to what left so little', () => {
   const supply = many(3, 'loan');
   expect(causes(plan(1000, supply, { wallet: { available: rubles(40) } }))).toEqual({

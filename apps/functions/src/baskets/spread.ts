@@ -74,10 +74,6 @@ function shortlist(candidates: readonly Candidate[], bounds: Bounds): readonly C
   return costOf(pour(chosen, bounds, budget)) > costOf(best) ? chosen : candidates;
 }
 
-/** How much of the budget these candidates can take. */
-export const capacityOf = (candidates: readonly Candidate[], bounds: Bounds): Kopecks =>
-  costOf(pour(shortlist(candidates, bounds), bounds, bounds.budget));
-
 /**
  * Finds the lowest round sum for each borrower at which all that can be placed is placed. Candidates come best
  * first, so the last ones go short.
@@ -98,4 +94,12 @@ export function spread(all: readonly Candidate[], bounds: Bounds): PlannedLeg[] 
     const size = sizes.get(candidate);
     return size ? { ...candidate.about, ...size } : [];
   });
+}
+
+/** How much of the budget these candidates can take. */
+export function capacityOf(candidates: readonly Candidate[], bounds: Bounds): Kopecks {
+  const poured = costOf(pour(shortlist(candidates, bounds), bounds, bounds.budget));
+  const left = bounds.budget - poured;
+  // Full legs can leave too little for another, which smaller ones would take up.
+  return left > 0 && left < 2 * MIN_INVESTMENT ? costOfLegs(spread(candidates, bounds)) : poured;
 }
