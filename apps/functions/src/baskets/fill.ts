@@ -3,6 +3,7 @@ import { describeError } from '../core/describeError';
 import { isolatingFaults } from '../core/jobs/faults';
 import type { JobHandler } from '../core/jobs/handler';
 import { postUnlessZero } from '../core/ledger/post';
+import { notify } from '../core/messaging/notify';
 import { derivedId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import { buyLeg, loadLegs, skipped } from './legs';
@@ -30,6 +31,7 @@ async function settle(work: Work, basketId: string, index: number, outcome: LegO
     to: availableOf(investorId),
     linkedId: basketId,
   });
+  notify(work, investorId, { kind: 'basket-done', basketId, amount: spent, returned });
 }
 
 const waitingIn = (legs: BasketLeg[]): [index: number, leg: BasketLeg][] =>

@@ -39,6 +39,7 @@ export type Notice =
   | { kind: 'standing-withdrawal-waits'; because: StandingWait; nextOn: Day }
   | { kind: 'standing-withdrawal-stopped'; because: StopCause }
   | CashOutNotice
+  | { kind: 'basket-done'; basketId: string; amount: Kopecks; returned: Kopecks }
   | (AboutLoan & { kind: 'question-asked' })
   | (AboutLoan & { kind: 'terms-offered' | 'application-rejected' | 'loan-published' | 'loan-payout-failed' })
   | (AboutLoan & {

@@ -27,6 +27,8 @@ const LOOKS: Record<Headline, [IconName, Tone]> = {
   'deposit-reversed': ['undo-variant', 'warning'],
   'withdrawal-settled': ['arrow-top-right', 'primary'],
   'withdrawal-failed': ['undo-variant', 'error'],
+  'basket-done': ['briefcase-plus-outline', 'success'],
+  'basket-empty': ['arrow-u-left-top', 'warning'],
   'standing-withdrawal-sent': ['calendar-sync-outline', 'primary'],
   'standing-withdrawal-waits': ['calendar-clock-outline', 'neutral'],
   'standing-withdrawal-stopped': ['bank-off-outline', 'warning'],

@@ -21,6 +21,8 @@ export function useOpenSubject(): (notice: FeedEntry['notice']) => void {
         return navigate('Qualification');
       case 'bank-account-changed':
         return isInvestor ? navigate('BankAccount') : openTab('MyLoan');
+      case 'basket-done':
+        return navigate('BasketReceipt', { basketId: notice.basketId });
       case 'standing-withdrawal-sent':
       case 'standing-withdrawal-waits':
       case 'standing-withdrawal-stopped':

@@ -5,10 +5,11 @@ import type { notificationStrings } from './strings';
 type AnyNotice = FeedEntry['notice'];
 type Say = Translate<typeof notificationStrings>;
 
-export type Headline = AnyNotice['kind'] | 'repayment-short' | 'offer-partly-sold';
+export type Headline = AnyNotice['kind'] | 'repayment-short' | 'offer-partly-sold' | 'basket-empty';
 
 export function headlineOf(notice: AnyNotice): Headline {
   if (notice.kind === 'offer-sold' && notice.left) return 'offer-partly-sold';
+  if (notice.kind === 'basket-done' && notice.amount === 0) return 'basket-empty';
   return notice.kind === 'repayment-received' && notice.short > 0 ? 'repayment-short' : notice.kind;
 }
 
@@ -24,6 +25,8 @@ export function consequencesOf(
   switch (notice.kind) {
     case 'withdrawal-failed':
       return [common(`withdrawalFailure.${notice.failure ?? 'other'}`)];
+    case 'basket-done':
+      return notice.returned > 0 ? [t('detail.returned', { amount: money(notice.returned) })] : [];
     case 'standing-withdrawal-waits':
       return [t(`standingWait.${notice.because}`), t('detail.nextOn', { date: notice.nextOn })];
     case 'standing-withdrawal-stopped':
