@@ -69,6 +69,7 @@ const PUBLIC_SUMS = {
   [`loans/${ids.open}`]: ['70 000 ₽', '500 000 ₽', '430 000 ₽', '100 ₽', '48 млн ₽', '5,2 млн ₽', '3 млн ₽'],
   [`borrowers/${sample.users.borrower}`]: ['9,3 тыс. ₽', '500 000 ₽', '1 000 ₽', '10 000 ₽'],
   market: ['4 629,12 ₽', '5 000 ₽'],
+  [`cash-outs/${ids.cashOut}`]: ['10 000 ₽', '1 000 ₽'],
   'yearly-limit': ['600 000 ₽'],
   qualification: ['600 000 ₽'],
 };

@@ -92,7 +92,7 @@ export function WorstCaseCard({ plan }: PlanProps): ReactNode {
         <LabelValueRow label={t('worst.principal')} value={money(principal)} />
         {discount > 0 && <LabelValueRow label={t('worst.discount')} value={money(-discount)} />}
         {interest > 0 && <LabelValueRow label={t('worst.interest')} value={money(interest)} />}
-        {fee > 0 && <LabelValueRow label={t('worst.fee', { share: plan.feePercent })} value={money(-fee)} />}
+        <LabelValueRow label={t('worst.fee', { share: plan.feePercent })} value={money(-fee)} />
         <LabelValueRow label={t('worst.proceeds')} value={money(proceeds)} strong />
         <LabelValueRow label={t('worst.loss')} value={money(loss)} color={loss > 0 ? 'error' : undefined} />
       </DividedList>

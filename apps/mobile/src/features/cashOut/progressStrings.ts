@@ -23,7 +23,7 @@ export const progressStrings = defineStrings('cashOutProgress', {
       next: 'Снизится {{date, day}}',
       to: 'до {{share, percent}}',
       lastDay: 'Последний день',
-      sold: 'Продано долга',
+      sold: 'Продано позиций на',
       proceeds: 'Получено от продаж',
       loss: 'Убыток от продаж',
       offers: 'Мои предложения',
@@ -42,7 +42,7 @@ export const progressStrings = defineStrings('cashOutProgress', {
       resumes: 'Автоинвест включится снова.',
       offline: 'Вывод продолжается. Чтобы остановить его, нужна связь.',
       confirm: 'Остановить',
-      cancel: 'Пусть идёт',
+      cancel: 'Не останавливать',
     },
     end: {
       reached: { title: 'Вывод завершён', hint: 'Деньги отправлены на ваш счёт.' },
@@ -51,8 +51,8 @@ export const progressStrings = defineStrings('cashOutProgress', {
         hint: 'Вывод завершён, но выведено не всё, что вы просили.',
       },
       'loss-limit': {
-        title: 'Достигнут предел убытка',
-        hint: 'Вывод завершён: дальше вы потеряли бы больше, чем подтвердили.',
+        title: 'Вывод дошёл до предела',
+        hint: 'Дальше пришлось бы продать или потерять больше, чем вы подтвердили.',
       },
       expired: {
         title: 'Срок вывода истёк',
@@ -80,8 +80,8 @@ export const progressStrings = defineStrings('cashOutProgress', {
       open: 'К выводу',
     },
     after: {
-      offers: 'Предложения вывода закрыты',
-      offersHint: 'Всё непроданное осталось в портфеле',
+      offers: 'Продажа закончена',
+      offersHint: 'Непроданное снято с рынка и осталось у вас',
       autoInvest: 'Автоинвест',
       on: 'Сейчас включён',
       off: 'Сейчас выключен',
@@ -139,8 +139,8 @@ export const progressStrings = defineStrings('cashOutProgress', {
         hint: 'The cash-out ended short of what you asked for.',
       },
       'loss-limit': {
-        title: 'The loss reached its limit',
-        hint: 'The cash-out ended, since selling more would lose more than you confirmed.',
+        title: 'The cash-out reached its limit',
+        hint: 'Going on would sell or lose more than you confirmed.',
       },
       expired: {
         title: 'The cash-out ran out of time',
@@ -168,8 +168,8 @@ export const progressStrings = defineStrings('cashOutProgress', {
       open: 'Open the cash-out',
     },
     after: {
-      offers: 'Its offers are closed',
-      offersHint: 'Whatever was unsold stayed in your portfolio',
+      offers: 'The sale is over',
+      offersHint: 'Whatever was unsold left the market and stayed yours',
       autoInvest: 'Auto-invest',
       on: 'It is on now',
       off: 'It is off now',

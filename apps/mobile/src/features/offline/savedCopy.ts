@@ -15,6 +15,7 @@ const SAVED_COLLECTIONS: readonly CollectionName[] = [
   'baskets',
   'businessMarks',
   'calendar',
+  'cashOuts',
   'collectionNotes',
   'consents',
   'loanJournals',

@@ -41,6 +41,8 @@ export const walletStrings = defineStrings('wallet', {
       ownAccountHint: 'Перевод от другого лица сам не зачислится, и мы можем его вернуть.',
       timing: 'Деньги придут после подтверждения',
       timingHint: 'Оператор сверит перевод с выпиской банка, и вы получите уведомление.',
+      cashingOut:
+        'Пока идёт вывод с продажей, пополнение уйдёт обратно в банк. Чтобы вложить его, остановите вывод.',
       locked: 'Сначала подтвердите личность',
       lockedHint: 'Реквизиты и код платежа появятся, когда проверка будет пройдена.',
       openCheck: 'К проверке личности',
@@ -53,7 +55,7 @@ export const walletStrings = defineStrings('wallet', {
       to: 'На счёт',
       account: 'Счёт ••••\u00a0{{tail}}',
       submit: 'Вывести',
-      hint: 'Без комиссии. Если банк отклонит перевод, деньги вернутся в кошелёк.',
+      hint: 'Перевод без комиссии. Если банк его отклонит, деньги вернутся в кошелёк.',
       done: 'Заявка на вывод принята',
       doneHint:
         'Отправим {{amount, money}} на счёт ••••\u00a0{{tail}} и сообщим, когда банк исполнит перевод.',
@@ -102,6 +104,8 @@ export const walletStrings = defineStrings('wallet', {
       timing: 'The money arrives once confirmed',
       timingHint:
         'The operator checks the transfer against the bank’s statement, and you get a notification.',
+      cashingOut:
+        'While your cash-out runs, a deposit goes back to the bank. To invest it, stop the cash-out.',
       locked: 'Pass the identity check first',
       lockedHint: 'Your transfer details and reference appear once the check is approved.',
       openCheck: 'Open the identity check',
@@ -114,7 +118,7 @@ export const walletStrings = defineStrings('wallet', {
       to: 'To account',
       account: 'Account ••••\u00a0{{tail}}',
       submit: 'Withdraw',
-      hint: 'There is no fee. If the bank rejects the transfer, the money returns to your wallet.',
+      hint: 'A transfer has no fee. If the bank rejects it, the money returns to your wallet.',
       done: 'Withdrawal requested',
       doneHint:
         'We will send {{amount, money}} to account ••••\u00a0{{tail}}, and tell you when the bank has paid it.',
