@@ -133,8 +133,10 @@ describe('when it buys', () => {
     const { staff, seller, borrower, offerId } = await listed(platform);
     const early = await addBuyers(platform, 1);
     await arrangeLoan(platform, staff, borrower);
-    await runQueue(platform, 'auto-buy');
+    const [jobId] = (await platform.store.need('jobQueues', 'auto-buy')).pending;
+    await Promise.all(times(2, () => platform.backend.runJob(jobId)));
     expect(await boughtBy(platform, early)).toEqual([0]);
+    expect((await platform.store.need('jobQueues', 'auto-invest')).pending).toHaveLength(2);
     await platform.backend.finishJobs();
     expect(await boughtBy(platform, early)).toEqual([1_000]);
 

@@ -1,15 +1,17 @@
 import {
+  autoInvestObstacle,
   holderId,
   MIN_INVESTMENT,
   principalOwedBy,
-  spendable,
   type AutoInvestSettings,
   type Kopecks,
+  type MarketOffer,
   type Percent,
   type Totals,
   type User,
   type Wallet,
 } from '@lepta/domain';
+import { needRefusal } from '../core/commands/authorise';
 import { inChunks } from '../core/jobs/chunks';
 import { isRecordFault } from '../core/jobs/faults';
 import type { Context } from '../core/services';
@@ -17,8 +19,8 @@ import { derivedId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import { bidFor, isWilling, type CleanOffer } from './decide';
 
-/** Few, since the first of them often take the whole offer. */
-const READ_AT_ONCE = 25;
+/** The first page is read a few at a time, since those often take the whole offer. */
+const READ_AT_FIRST = 25;
 
 export interface Bid {
   buyerId: string;
@@ -79,18 +81,25 @@ export class Buyers {
         .map((settings) => ({ settings, turn: derivedId(offer.positionId, settings.id) }))
         .sort((a, b) => (a.turn < b.turn ? -1 : 1))
         .map(({ settings }) => settings);
-      for (const few of inChunks(line, READ_AT_ONCE)) yield* await this.ask(clean, few);
+      for (const few of index === 0 ? inChunks(line, READ_AT_FIRST) : [line])
+        yield* await this.ask(clean, few);
     }
   }
 
-  /** Whether all are known, and none of them has money to spare for so low a yield. */
-  areSpent(yieldToMaturity: Percent): boolean {
-    const mightBuy = ({ id, market, reserve }: AutoInvestSettings): boolean => {
-      const wallet = this.means.get(id)?.wallet;
-      const isShort = wallet && spendable(wallet) - reserve < MIN_INVESTMENT;
-      return !this.dropped.has(id) && !isShort && !(yieldToMaturity < (market?.minYield ?? 0));
-    };
-    return this.isComplete && !this.pages.some((page) => page.some(mightBuy));
+  /** Whether somebody's settings might allow the offer. */
+  mightWant(offer: MarketOffer): boolean {
+    return this.mightInclude((settings) => isWilling(settings, offer));
+  }
+
+  /** Whether somebody might still pay for a whole ticket, at so low a yield. */
+  mightGoOn(yieldToMaturity: Percent): boolean {
+    return this.mightInclude((settings) => {
+      if (!settings.market || yieldToMaturity < settings.market.minYield) return false;
+      const { user, wallet } = this.means.get(settings.id) ?? {};
+      if (!user || !wallet) return true;
+      const buyer = { investorType: user.investorType, wallet };
+      return !needRefusal('legal-texts', user) && !autoInvestObstacle(settings, buyer, this.context.today);
+    });
   }
 
   /** Notes how these investors stand in a unit of work that has read their `meansKeys`. */
@@ -103,6 +112,12 @@ export class Buyers {
 
   drop(id: string): void {
     this.dropped.add(id);
+  }
+
+  private mightInclude(isSuch: (settings: AutoInvestSettings) => boolean): boolean {
+    const counts = (settings: AutoInvestSettings): boolean =>
+      !this.dropped.has(settings.id) && unlessBroken(() => isSuch(settings), true);
+    return !this.isComplete || this.pages.some((page) => page.some(counts));
   }
 
   private async turnPage(): Promise<boolean> {

@@ -47,7 +47,7 @@ async function sell(match: Match, offer: MarketOffer): Promise<boolean> {
   const { context, job, buyers, records } = match;
   let givesWay = false;
   try {
-    const clean = await cleanOffer(records, offer);
+    const clean = buyers.mightWant(offer) && (await cleanOffer(records, offer));
     if (!clean) return true;
     await sellInGroups(clean, buyers, context.services.tuning.chunkSize, async (group) => {
       givesWay = !job.retrying && (await isInvestingForAll(context.store.scratch()));
@@ -59,6 +59,19 @@ async function sell(match: Match, offer: MarketOffer): Promise<boolean> {
   return !givesWay;
 }
 
+/** Drafts the job that carries on for this one: once, however many workers run it. */
+const handOn = (
+  { store }: Context,
+  { id, task }: JobOf<AutoBuyTask>,
+  draft: (work: Work) => void,
+): Promise<void> =>
+  store.guarded(async (work) => {
+    const stored = await work.need('jobs', id);
+    if (stored.status === 'done' || 'handedOn' in stored.task) return;
+    work.update('jobs', id, { task: { ...task, handedOn: true } });
+    draft(work);
+  });
+
 /** It keeps no cursor: the rest of a long job goes to the end of the queue, so a new offer never waits long. */
 async function run(context: Context, job: JobOf<AutoBuyTask>): Promise<number> {
   const { store, services } = context;
@@ -67,12 +80,12 @@ async function run(context: Context, job: JobOf<AutoBuyTask>): Promise<number> {
   let processed = 0;
   for await (const offer of offers) {
     const rest = { ...job.task, from: { id: offer.id, yieldToMaturity: Number(offer.yieldToMaturity) } };
-    if (processed > 0 && (await services.clock()) > context.now + LONGEST_TURN) {
-      await store.guarded((work) => queueMatch(work, rest));
+    if (processed > 0 && !job.retrying && (await services.clock()) > context.now + LONGEST_TURN) {
+      await handOn(context, job, (work) => queueMatch(work, rest));
       break;
     }
     if (!(await sell(match, offer))) {
-      await store.guarded((work) => enqueue(work, AUTO_INVEST_QUEUE, rest));
+      await handOn(context, job, (work) => enqueue(work, AUTO_INVEST_QUEUE, rest));
       break;
     }
     processed++;
@@ -85,7 +98,7 @@ export const runAutoBuy: JobHandler<AutoBuyTask> = async (context, job) => {
   let { task } = job;
   if (job.queue === AUTO_INVEST_QUEUE) {
     // It has only waited there for the run that it gave way to.
-    await context.store.guarded((work) => queueMatch(work, task));
+    await handOn(context, job, (work) => queueMatch(work, task));
     return { cursor: null, processed: 0 };
   }
   if (job.retrying?.collection === 'marketOffers') {

@@ -36,11 +36,10 @@ async function* standingOffers(
     .orderBy('yieldToMaturity', 'desc')
     .orderBy(FieldPath.documentId(), 'desc');
   const rest = from ? open.startAt(from.yieldToMaturity, from.id) : open;
-  for await (const page of store.pages(rest, services.tuning.chunkSize))
-    for (const offer of page) {
-      if (buyers.areSpent(offer.yieldToMaturity)) return;
-      if (offer.pricePercent <= STRATEGY_BOUNDS.maxPrice.max) yield offer;
-    }
+  for await (const page of store.pages(rest, services.tuning.chunkSize)) {
+    yield* page;
+    if (!buyers.mightGoOn(page.at(-1)?.yieldToMaturity ?? 0)) return;
+  }
 }
 
 /** The offers and the buyers that a job brings together. */

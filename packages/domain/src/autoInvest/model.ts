@@ -55,4 +55,6 @@ export interface AutoBuyTask {
   investorIds: string[] | null;
   /** The offer to start at, if it carries on for a job that gave way. */
   from?: { id: string; yieldToMaturity: Percent };
+  /** Another job carries on for this one. */
+  handedOn?: true;
 }
