@@ -163,7 +163,7 @@ async function raceForOffer(world: World) {
   await world.atOnce([await buy(), world.dice.chance(0.5) ? withdraw : await buy()]);
 }
 
-/** Someone turns to the market, and their auto-invest races with a buyer by hand or with the borrower's payoff. */
+/** Someone turns to the market, and their auto-invest may race with a buyer by hand or with the borrower's payoff. */
 async function raceAutomaticBuyer(world: World) {
   const { dice } = world;
   const offer = world.some(
@@ -178,6 +178,7 @@ async function raceAutomaticBuyer(world: World) {
     market: { maxPrice: 110, minYield: 0 },
   });
   await runQueue(world, 'auto-invest');
+  if (dice.chance(0.5)) return runQueue(world, 'auto-buy');
   const rival = dice.chance(0.8)
     ? await world.quote(buyer(world), 'buyOffer', purchase(world, offer))
     : () => payOff(world, world.mirror.get('loans', offer.loanId), true);
@@ -203,6 +204,6 @@ export const tradingMoves: Moves = {
   sendOldCode: [8, async (world) => world.quoted.shift()?.()],
   raceForLoan: [1, raceForLoan],
   buyDuringDistribution: [1, buyDuringDistribution],
-  raceAutomaticBuyer: [0.5, raceAutomaticBuyer],
+  raceAutomaticBuyer: [2, raceAutomaticBuyer],
   raceForOffer: [0.15, raceForOffer],
 };

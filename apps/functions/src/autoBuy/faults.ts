@@ -39,16 +39,12 @@ export async function requireSoundOffer({ store, today }: Context, offerId: stri
 const asFor = (job: JobOf<AutoBuyTask>, recordId: string): JobOf<AutoBuyTask> =>
   job.retrying?.recordId === recordId ? job : { ...job, retrying: undefined };
 
-/** A damaged offer is not blamed on each of its buyers: its own fault is thrown instead. */
-export async function setBuyerAside(
+export const setBuyerAside = (
   context: Context,
   job: JobOf<AutoBuyTask>,
-  { offerId, buyerId }: Record<'offerId' | 'buyerId', string>,
+  buyerId: string,
   fault: unknown,
-): Promise<void> {
-  await requireSoundOffer(context, offerId);
-  await setInvestorAside(context, asFor(job, buyerId), buyerId, fault);
-}
+): Promise<void> => setInvestorAside(context, asFor(job, buyerId), buyerId, fault);
 
 export async function setOfferAside(
   context: Context,

@@ -22,9 +22,10 @@ interface Match {
 
 /** Commits one group's orders, and returns the principal that others could still buy. */
 async function commitGroup(
-  { context, job, buyers }: Match,
+  { context, buyers }: Match,
   offer: MarketOffer,
   group: string[],
+  buyersAtFault: Map<string, unknown>,
 ): Promise<Kopecks> {
   let left = offer.principalOutstanding;
   async function commit(buyerIds: readonly string[]): Promise<void> {
@@ -36,7 +37,9 @@ async function commitGroup(
     ({ left } = done);
   }
   await isolatingFaults(group, commit, async (buyerId, fault) => {
-    await setBuyerAside(context, job, { offerId: offer.id, buyerId }, fault);
+    // A damaged offer is not blamed on each of its buyers.
+    await requireSoundOffer(context, offer.id);
+    buyersAtFault.set(buyerId, fault);
     buyers.drop(buyerId);
   });
   return left;
@@ -45,17 +48,19 @@ async function commitGroup(
 /** It returns false if it broke off for auto-invest, whose large commits would keep losing to its small ones. */
 async function sell(match: Match, offer: MarketOffer): Promise<boolean> {
   const { context, job, buyers, records } = match;
+  const buyersAtFault = new Map<string, unknown>();
   let givesWay = false;
   try {
     const clean = buyers.mightWant(offer) && (await cleanOffer(records, offer));
     if (!clean) return true;
     await sellInGroups(clean, buyers, context.services.tuning.chunkSize, async (group) => {
       givesWay = !job.retrying && (await isInvestingForAll(context.store.scratch()));
-      return givesWay ? 0 : commitGroup(match, offer, group);
+      return givesWay ? 0 : commitGroup(match, offer, group, buyersAtFault);
     });
   } catch (fault) {
     await setOfferAside(context, job, offer, fault);
   }
+  for (const [buyerId, fault] of buyersAtFault) await setBuyerAside(context, job, buyerId, fault);
   return !givesWay;
 }
 
