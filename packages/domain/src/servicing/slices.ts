@@ -1,6 +1,6 @@
 import type { Kopecks } from '../money';
 
-/** A position's fixed part `[lo, hi)` of the loan amount. */
+/** A position's part `[lo, hi)` of the loan amount. */
 export interface Slice {
   lo: Kopecks;
   hi: Kopecks;

@@ -1,5 +1,14 @@
 import { isInstallmentDue, Refused, type Day, type MarketOffer } from '@lepta/domain';
-import { Button, QueryContent, Sheet, StateMessage, Text, useFailureText, useStrings } from '@lepta/ui';
+import {
+  Button,
+  QueryContent,
+  Sheet,
+  StateMessage,
+  Text,
+  useFailureText,
+  useFormat,
+  useStrings,
+} from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { businessStrings } from '@/features/business/strings';
@@ -21,9 +30,10 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
   const t = useStrings(marketStrings);
   const business = useStrings(businessStrings);
   const failureText = useFailureText();
+  const { unmaskedMoney } = useFormat();
   const { navigate } = useNavigation();
   const purchase = usePurchase(listed, today);
-  const { offer, gone, choice, quote, refusal, action } = purchase;
+  const { offer, gone, choice, quote, refusal, money, action } = purchase;
   const { loanId, businessId, companyName } = offer;
   const paused = isInstallmentDue(offer, today);
   const obstacle = paused ? ({ reason: 'installment-unpaid', companyName } as const) : !choice && refusal;
@@ -39,7 +49,7 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
   const buy = purchase.schedule.data && (
     <MoneyButton
       action={standing}
-      title={quote ? t('buyFor', { amount: quote.total }) : t('buy')}
+      title={quote ? t('buyFor', { amount: money(quote.total) }) : t('buy')}
       disabled={!!obstacle}
       onPress={purchase.submit}
     />
@@ -48,7 +58,7 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
     <MoneySheet
       action={{ ...action, close: onClose }}
       title={t('confirm')}
-      quote={(confirmed) => <PurchaseDetails offer={offer} quote={confirmed} />}
+      quote={(confirmed) => <PurchaseDetails offer={offer} quote={confirmed} money={unmaskedMoney} />}
       done={({ total }) => ({ title: t('bought'), hint: t('boughtHint', { amount: total }) })}
       onDone={(bought) => navigate('PositionDetail', bought)}
     >
@@ -70,11 +80,18 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
           <QueryContent query={purchase.schedule}>
             {(schedule) => (
               <>
-                <PurchaseDetails offer={offer} quote={quote}>
+                <PurchaseDetails offer={offer} quote={quote} money={money}>
                   {choice && <PartField {...purchase} choice={choice} />}
                 </PurchaseDetails>
                 <BuyersMeans today={today} />
-                {quote && <ReceiptsToCome offer={offer} schedule={schedule} principal={quote.principal} />}
+                {quote && (
+                  <ReceiptsToCome
+                    offer={offer}
+                    schedule={schedule}
+                    principal={quote.principal}
+                    money={money}
+                  />
+                )}
               </>
             )}
           </QueryContent>

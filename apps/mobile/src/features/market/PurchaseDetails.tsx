@@ -9,7 +9,7 @@ import {
   type PurchaseQuote,
   type Schedule,
 } from '@lepta/domain';
-import { Banner, DividedList, LabelValueRow, useStrings, useUnmaskedFormat } from '@lepta/ui';
+import { Banner, DividedList, LabelValueRow, useStrings, useFormat, type Format } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { BlockReminder } from '@/features/portfolio/BlockReminder';
 import { OfferLine } from './OfferCard';
@@ -19,13 +19,14 @@ interface PurchaseDetailsProps {
   offer: MarketOffer;
   /** Null while no amount is chosen. The rows stay, so that the sheet does not jump under the keyboard. */
   quote: PurchaseQuote | null;
+  money: Format['money'];
   /** Stands between the borrower and the figures. */
   children?: ReactNode;
 }
 
-export function PurchaseDetails({ offer, quote, children }: PurchaseDetailsProps): ReactNode {
+export function PurchaseDetails({ offer, quote, money, children }: PurchaseDetailsProps): ReactNode {
   const t = useStrings(marketStrings);
-  const { money, rate } = useUnmaskedFormat();
+  const { rate } = useFormat();
   const figure = (name: 'price' | 'interest' | 'total' | 'principal'): string =>
     quote ? money(quote[name]) : '—';
   const loss = quote ? earlyRepaymentLoss(quote) : 0;
@@ -48,7 +49,7 @@ export function PurchaseDetails({ offer, quote, children }: PurchaseDetailsProps
           color={quote && quote.yieldToMaturity < 0 ? 'error' : 'primary'}
         />
       </DividedList>
-      {loss > 0 && <Banner tone="warning" message={t('earlyLoss', { amount: loss })} />}
+      {loss > 0 && <Banner tone="warning" message={t('earlyLoss', { amount: money(loss) })} />}
     </>
   );
 }
@@ -57,11 +58,11 @@ interface ReceiptsToComeProps {
   offer: MarketOffer;
   schedule: Schedule;
   principal: Kopecks;
+  money: Format['money'];
 }
 
-export function ReceiptsToCome({ offer, schedule, principal }: ReceiptsToComeProps): ReactNode {
+export function ReceiptsToCome({ offer, schedule, principal, money }: ReceiptsToComeProps): ReactNode {
   const t = useStrings(marketStrings);
-  const { money } = useUnmaskedFormat();
   const bought = principal === offer.principalOutstanding ? offer : typicalPart(offer, schedule, principal);
   const payments = installmentsToReceive(bought, schedule);
   const [next] = payments;

@@ -26,7 +26,8 @@ export const sellStrings = defineStrings('sell', {
     list: 'Выставить на продажу',
     confirm: 'Подтвердите продажу',
     listed: 'Выставлено на продажу',
-    listedHint: 'Деньги придут в кошелёк сразу после покупки.',
+    listedHint:
+      'Позицию могут купить целиком или по частям. Деньги придут в кошелёк сразу после каждой покупки.',
     status: { label: 'Статус предложений', open: 'В продаже', sold: 'Проданы', withdrawn: 'Сняты' },
     none: { open: 'Вы ничего не продаёте', sold: 'Продаж пока не было', withdrawn: 'Снятых предложений нет' },
     noneHint: 'Продайте позицию, чтобы вернуть деньги раньше срока займа.',
@@ -68,7 +69,8 @@ export const sellStrings = defineStrings('sell', {
     list: 'Put on sale',
     confirm: 'Confirm the sale',
     listed: 'On sale',
-    listedHint: 'The money reaches your wallet as soon as someone buys.',
+    listedHint:
+      'A position can be bought whole or in parts. The money reaches your wallet as soon as someone buys.',
     status: { label: 'Offer status', open: 'On sale', sold: 'Sold', withdrawn: 'Withdrawn' },
     none: { open: 'You have nothing on sale', sold: 'Nothing sold yet', withdrawn: 'No withdrawn offers' },
     noneHint: 'Sell a position to get your money back before the loan ends.',

@@ -35,8 +35,7 @@ export const marketStrings = defineStrings('market', {
     allPayments: 'Все будущие платежи',
     yieldNote:
       'Доходность учитывает цену и сложный процент при платежах по графику. Она не гарантирована: заёмщик может не вернуть долг.',
-    earlyLoss:
-      'Цена выше остатка долга. Если заёмщик погасит заём досрочно, вы потеряете до {{amount, unmaskedMoney}}.',
+    earlyLoss: 'Цена выше остатка долга. Если заёмщик погасит заём досрочно, вы потеряете до {{amount}}.',
     available: 'Доступно',
     limitLeft: 'Остаток лимита',
     deposit: 'Пополнить кошелёк',
@@ -60,7 +59,7 @@ export const marketStrings = defineStrings('market', {
       all: 'Всё предложение',
     },
     buy: 'Купить',
-    buyFor: 'Купить за {{amount, unmaskedMoney}}',
+    buyFor: 'Купить за {{amount}}',
     confirm: 'Подтвердите покупку',
     bought: 'Позиция ваша',
     boughtHint: 'Списано {{amount, money}}. Следующий платёж по ней целиком придёт вам.',
@@ -99,8 +98,7 @@ export const marketStrings = defineStrings('market', {
     allPayments: 'All payments to come',
     yieldNote:
       'The yield allows for the price and for compounding, if payments keep to the schedule. It is not guaranteed: the borrower may not repay.',
-    earlyLoss:
-      'The price is above par. If the borrower repays early, you lose up to {{amount, unmaskedMoney}}.',
+    earlyLoss: 'The price is above par. If the borrower repays early, you lose up to {{amount}}.',
     available: 'Available',
     limitLeft: 'Yearly limit left',
     deposit: 'Add money',
@@ -123,7 +121,7 @@ export const marketStrings = defineStrings('market', {
       all: 'The whole offer',
     },
     buy: 'Buy',
-    buyFor: 'Buy for {{amount, unmaskedMoney}}',
+    buyFor: 'Buy for {{amount}}',
     confirm: 'Confirm the purchase',
     bought: 'The position is yours',
     boughtHint: 'You paid {{amount, money}}. Its whole next payment comes to you.',

@@ -15,8 +15,8 @@ import {
   type PurchaseQuote,
   type Schedule,
 } from '@lepta/domain';
-import { BalancesHiddenContext, useFormat, useZodForm, type Loadable } from '@lepta/ui';
-import { use, useEffect } from 'react';
+import { useFormat, useZodForm, type Format, type Loadable } from '@lepta/ui';
+import { useEffect } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useMoneyAction, type MoneyAction } from '@/features/money';
 import { useBuyer, useLinkedDocument, useMe } from '@/hooks';
@@ -41,6 +41,8 @@ export interface Purchase {
   quote: PurchaseQuote | null;
   /** The limit that this purchase would break. */
   refusal: LimitRefusal | null;
+  /** Writes the quote's sums. Those of a proposed part follow the wallet, so they are hidden with it. */
+  money: Format['money'];
   action: MoneyAction<'buyOffer'>;
   submit(): Promise<void>;
 }
@@ -63,9 +65,8 @@ export function usePurchase(listed: MarketOffer, today: Day): Purchase {
   const canChoose = range && largest && largest.principal > 0;
 
   const action = useMoneyAction('buyOffer');
-  const { typedMoney } = useFormat();
-  // A smaller proposal would give away a hidden balance.
-  const proposed = !use(BalancesHiddenContext) && canChoose ? largest.principal : whole;
+  const { money, unmaskedMoney, typedMoney } = useFormat();
+  const proposed = canChoose ? largest.principal : whole;
   const { control, formState, reset, ...form } = useZodForm(investmentForm, { amount: typedMoney(proposed) });
   const { isDirty, isSubmitted, touchedFields } = formState;
   const edited = isDirty && !!canChoose;
@@ -103,6 +104,7 @@ export function usePurchase(listed: MarketOffer, today: Day): Purchase {
       : null,
     quote,
     refusal,
+    money: part && !edited ? money : unmaskedMoney,
     action,
     submit: form.handleSubmit(() =>
       quote && !refusal
