@@ -1,5 +1,5 @@
 import type { BasketPlan, LegOrder } from '@lepta/domain';
-import { Banner, useStrings } from '@lepta/ui';
+import { Text, useAnnounced, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { type MoneyAction, MoneyButton } from '@/features/money';
 import { basketStrings } from './strings';
@@ -16,6 +16,15 @@ const asOrder = ({ loanId, offer, principal, cost }: LegOrder): LegOrder => ({
   principal,
   cost,
 });
+
+/** The footer does not scroll, so with large text a banner would crowd out the plan. */
+function StaleNote({ text }: { text: string }): ReactNode {
+  return (
+    <Text {...useAnnounced([text])} testID="plan-stale" variant="caption" color="warning" align="center">
+      {text}
+    </Text>
+  );
+}
 
 /** Confirms a plan that is current, and otherwise renews it. */
 export function PlanFooter({
@@ -39,7 +48,7 @@ export function PlanFooter({
     const isPending = isBehind && !isPaused && !error;
     return (
       <>
-        {stale && !error && <Banner testID="plan-stale" message={t(`stale.${stale}`)} />}
+        {stale && !error && <StaleNote text={t(`stale.${stale}`)} />}
         <MoneyButton
           action={{ isPending, error }}
           title={t(isPending ? 'plan.renewing' : 'plan.renew')}

@@ -1,5 +1,5 @@
 import { legId, type PlannedLeg, type Wallet } from '@lepta/domain';
-import { commonStrings, Heading, StateCard, useFailureText, useStrings } from '@lepta/ui';
+import { commonStrings, FailureBanner, Heading, StateCard, useFailureText, useStrings } from '@lepta/ui';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { ListScreen, ONE_PAGE, Screen } from '@/components';
@@ -89,6 +89,7 @@ export function PlanStep({ request, wallet, dropped, onDropped, onBack }: PlanSt
           hint={t('plan.nothingHint')}
           action={{ title: t('plan.lookAgain'), loading: planning.isBehind, onPress: refresh }}
         />
+        <FailureBanner error={error} />
         {unplaced}
       </Screen>
     );

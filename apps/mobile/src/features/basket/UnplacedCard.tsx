@@ -103,8 +103,7 @@ export function UnplacedCard({ parts, startsOpen, ...remedies }: UnplacedCardPro
             trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} color="primary" />}
           />
         </Touchable>
-        {open &&
-          [largest, ...others].map((part) => <UnplacedRow key={part.cause} part={part} {...remedies} />)}
+        {open && parts.map((part) => <UnplacedRow key={part.cause} part={part} {...remedies} />)}
       </DividedList>
     </Card>
   );

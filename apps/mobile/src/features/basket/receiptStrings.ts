@@ -11,7 +11,7 @@ export const receiptStrings = defineStrings('basketReceipt', {
     held: 'В резерве под покупки',
     returned: 'Вернулось в кошелёк',
     note: {
-      filling: 'Покупаем. Приложение можно закрыть: мы сообщим, когда закончим.',
+      filling: 'Покупаем. Приложение можно закрыть: итог появится в уведомлениях.',
       reserved:
         'Готово. Деньги для нового займа ждут в резерве до его выдачи и вернутся, если сбор не состоится.',
       bought: 'Готово. Купленное добавлено в ваш портфель.',
@@ -61,7 +61,7 @@ export const receiptStrings = defineStrings('basketReceipt', {
     held: 'Reserved for purchases',
     returned: 'Returned to your wallet',
     note: {
-      filling: 'We are buying. You can close the app: we will tell you when it is done.',
+      filling: 'We are buying. You can close the app: the result will be in your notifications.',
       reserved:
         'Done. Money for a new loan is reserved until the loan is issued, and comes back if it is not raised.',
       bought: 'Done. What was bought went into your portfolio.',
