@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { listingRefusal, quotePurchase, sum, type Percent, type Position } from '@lepta/domain';
+import { listingRefusal, quotePurchase, rubles, sum, type Percent, type Position } from '@lepta/domain';
 import { scheduleOf } from '../../apps/functions/src/portfolio/schedules';
 import { buyOffer, listPosition } from '../driver/market';
 import type { Actor } from '../driver/platform';
@@ -48,6 +48,17 @@ export async function trade(cast: Cast, seller: Actor, buyer: Actor, price: Perc
     pause(cast, 15);
     await buyOffer(platform, buyer, offerId);
   }
+}
+
+/** Sells a part of a position. The rest stays on the market. */
+export async function sellPart(cast: Cast, seller: Actor, buyer: Actor, price: Percent): Promise<void> {
+  const part = rubles(1_000);
+  const position = (await sellable(cast, seller, buyer)).find((each) => each.principalOutstanding > 2 * part);
+  assert(position, `${seller.identifier} has no position to sell a part of`);
+  const offerId = await listPosition(cast.platform, seller, position.id, price);
+  await afford(cast, buyer, 2 * part);
+  pause(cast, 15);
+  await buyOffer(cast.platform, buyer, offerId, part);
 }
 
 /** Lists a position, and thinks better of it. */

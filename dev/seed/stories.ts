@@ -5,8 +5,9 @@ import { callUnanswered, takePromise } from './calls';
 import { borrowerOf, loanIdOf, memberOf, type Cast, type Episode } from './cast';
 import { askForNewTerm, offerNewTerm, prepayPart, proposeWaiver, restructure } from './changedLoans';
 import { someWithdraw } from './crowd';
-import { offer, offerAndWithdraw, trade } from './market';
+import { offer, offerAndWithdraw, sellPart, trade } from './market';
 import { readNotifications } from './notifications';
+import { investSum, sendGathered, someBuyOnMarket } from './orders';
 import { topUpTo, withdrawFreeMoney } from './wallets';
 
 interface Story {
@@ -51,8 +52,16 @@ export const STORIES: Story[] = [
     await trade(cast, cast.trader, memberOf(cast, 64), 102);
     await withdrawFreeMoney(cast, cast.trader);
   }),
+  daysAgo(24, ({ platform, trader }) =>
+    platform.confirm(trader, 'placeStandingWithdrawal', { sends: 'income', every: 'week' }),
+  ),
   daysAgo(22, (cast) => callUnanswered(cast, 'Пар и веник')),
+  daysAgo(20, async (cast) => {
+    await offer(cast, memberOf(cast, 8), cast.investor, [99, 100, 98.5, 99.5, 100, 99]);
+    await investSum(cast, cast.investor, rubles(8_000));
+  }),
   daysAgo(18, (cast) => offerAndWithdraw(cast, cast.investor, 105)),
+  daysAgo(17, (cast) => sendGathered(cast, cast.trader)),
   daysAgo(13, (cast) => trade(cast, cast.investor, cast.trader, 101)),
   // The first promise is broken, and the second kept.
   daysAgo(10, (cast) =>
@@ -69,14 +78,18 @@ export const STORIES: Story[] = [
       note: 'Распродают остатки коллекции, готовы платить частями.',
     }),
   ),
+  daysAgo(10, (cast) => sendGathered(cast, cast.trader)),
   daysAgo(9, readNotifications),
   daysAgo(7, (cast) => repay(cast.platform, cast.treasurer, loanIdOf(cast, 'Модный чердак'), rubles(15_000))),
   daysAgo(6, (cast) => trade(cast, cast.trader, cast.investor, 98.5)),
   daysAgo(5, (cast) => offer(cast, memberOf(cast, 1), cast.investor, [96, 100.5])),
   daysAgo(4, (cast) => offer(cast, cast.trader, cast.investor, [97.5, 101, 99, 103.5, 98.2, 100])),
   daysAgo(3, (cast) => offer(cast, cast.investor, cast.trader, [99.5, 102])),
+  daysAgo(3, (cast) => sendGathered(cast, cast.trader)),
+  daysAgo(2, (cast) => sellPart(cast, cast.investor, memberOf(cast, 66), 100.5)),
   daysAgo(2, (cast) => offer(cast, memberOf(cast, 20), cast.trader, [98, 102.5])),
   daysAgo(2, (cast) => askForNewTerm(cast, 'Город самокатов', { months: 14, holidayMonths: 3 })),
+  daysAgo(1, someBuyOnMarket),
   daysAgo(1, (cast) => callUnanswered(cast, 'Попутный груз')),
   daysAgo(1, (cast) => block(cast, 'Горячий вок')),
   daysAgo(1, (cast) => offerNewTerm(cast, 'Тёплый хлеб', { months: 20, holidayMonths: 1 })),
