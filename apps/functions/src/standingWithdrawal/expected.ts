@@ -27,7 +27,7 @@ export const listExpectedReceipts: Handler<'listExpectedReceipts'> = async (
 
   const work = store.scratch();
   const calendar = await readCalendar(work);
-  const lastDay = addMonths(today, FORECAST_TURNS + 1);
+  const lastDay = addMonths(today, FORECAST_TURNS.month + 1);
   const current = store.collection('positions').where('investorId', '==', id).where('group', '==', 'active');
 
   const days = new Map<Day, ExpectedReceipt>();

@@ -21,6 +21,6 @@ test('a forecast carries a small sum over, and counts a payment only after its l
   ];
   const amounts = (sends: 'income' | 'repayments') =>
     forecastTurns({ ...order, sends }, 10_00, receipts).map(({ amount }) => amount);
-  expect(amounts('repayments')).toEqual([570_00, 0, 730_00, 0]);
-  expect(amounts('income')).toEqual([0, 0, 100_00, 0]);
+  expect(amounts('repayments')).toEqual([570_00, 0, 730_00, 0, 1300_00, 0]);
+  expect(amounts('income')).toEqual([0, 0, 100_00, 0, 400_00, 0]);
 });

@@ -7,8 +7,8 @@ import type { ExpectedReceipt, StandingTerms, StandingWithdrawal } from './model
 /** Less than this waits for the next date. */
 export const STANDING_MINIMUM = SMALL_WITHDRAWALS.below;
 
-/** So many dates are forecast. */
-export const FORECAST_TURNS = 4;
+/** So many dates are forecast. Six weeks take in an installment of every loan, even after holidays. */
+export const FORECAST_TURNS = { week: 6, month: 4 };
 
 type Timetable = Pick<StandingWithdrawal, 'every' | 'startedOn'>;
 
@@ -38,7 +38,7 @@ export function forecastTurns(
   receipts: readonly ExpectedReceipt[],
 ): { date: Day; amount: Kopecks }[] {
   const turns: { date: Day; amount: Kopecks }[] = [];
-  for (let date = order.nextOn; turns.length < FORECAST_TURNS; date = turnAfter(order, date)) {
+  for (let date = order.nextOn; turns.length < FORECAST_TURNS[order.every]; date = turnAfter(order, date)) {
     const arrived = receipts.filter(({ payBy }) => payBy < date).map((each) => partSent(order.sends, each));
     const waiting = gathered + sum(arrived) - sum(turns.map(({ amount }) => amount));
     turns.push({ date, amount: waiting < STANDING_MINIMUM ? 0 : waiting });

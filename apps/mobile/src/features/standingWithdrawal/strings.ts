@@ -24,7 +24,7 @@ export const standingStrings = defineStrings('standingWithdrawal', {
       title: 'Ожидается по графику',
       none: 'Без перевода',
       note: 'Это расчёт, а не обещание: заёмщик может заплатить раньше, позже или не заплатить. Просроченные займы не учтены. Сумма меньше {{minimum}} ждёт следующей даты.',
-      empty: 'По вашим займам пока не ожидается выплат, которых хватило бы на перевод.',
+      empty: 'К ближайшим датам не ожидается выплат, которых хватило бы на перевод.',
     },
     history: 'Последние переводы',
     outcome: {
@@ -70,7 +70,7 @@ export const standingStrings = defineStrings('standingWithdrawal', {
       title: 'Expected on schedule',
       none: 'No transfer',
       note: 'This is an estimate, not a promise: a borrower may pay early, late or never. Overdue loans are left out. Less than {{minimum}} waits for the next date.',
-      empty: 'Your loans are not yet expected to pay enough for a transfer.',
+      empty: 'Your loans are not expected to pay enough for a transfer by the next few dates.',
     },
     history: 'Latest transfers',
     outcome: {
