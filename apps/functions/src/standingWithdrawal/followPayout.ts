@@ -25,11 +25,15 @@ export async function followStandingPayout(
   const { standing, gathered } = await work.need('wallets', userId);
   const goesAgain = !!standing && !!failure && failure !== 'client-asked' && order.confirmedAt < createdAt;
   if (goesAgain) {
-    work.add('wallets', userId, { gathered: standing === 'income' ? { income: amount } : { principal: amount } });
+    work.add('wallets', userId, {
+      gathered: standing === 'income' ? { income: amount } : { principal: amount },
+    });
   } else if (standing && turn.goesAgain) {
     const left = Math.max(0, partSent(standing, gathered) - amount);
     work.update('wallets', userId, { gathered: gatheredWithin(left, gathered) });
   }
   const followed: StandingTurn = { ...turn, outcome, goesAgain };
-  work.update('standingWithdrawals', userId, { turns: order.turns.map((each) => (each === turn ? followed : each)) });
+  work.update('standingWithdrawals', userId, {
+    turns: order.turns.map((each) => (each === turn ? followed : each)),
+  });
 }

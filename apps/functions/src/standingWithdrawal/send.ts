@@ -32,7 +32,11 @@ function wait(work: Work, order: StandingWithdrawal, amount: Kopecks, because: S
   const isNews = last?.outcome !== because || last.amount !== amount;
   endTurn(work, order, { amount, outcome: because, payoutId: null });
   if (isNews && (amount > 0 || because === 'cash-out'))
-    notify(work, order.id, { kind: 'standing-withdrawal-waits', because, nextOn: turnAfter(order, work.today) });
+    notify(work, order.id, {
+      kind: 'standing-withdrawal-waits',
+      because,
+      nextOn: turnAfter(order, work.today),
+    });
 }
 
 const stopFor = (work: Work, userId: string, refusal: Refusal): Promise<void> =>
@@ -56,7 +60,10 @@ async function takeTurn(work: Work, userId: string): Promise<void> {
   if (wallet.cashOutId) return wait(work, order, amount, 'cash-out');
   if (amount < STANDING_MINIMUM) return wait(work, order, amount, 'too-small');
 
-  const withdrawal = await prepareWithdrawal(work, user, amount, { origin: 'standing', account: order.account });
+  const withdrawal = await prepareWithdrawal(work, user, amount, {
+    origin: 'standing',
+    account: order.account,
+  });
   if (withdrawal.refusal) return stopFor(work, userId, withdrawal.refusal);
   endTurn(work, order, { amount, outcome: 'sent', payoutId: await withdrawal.queue() });
   work.update('wallets', userId, { gathered: { principal: 0, income: 0 } });

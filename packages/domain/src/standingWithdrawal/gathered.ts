@@ -11,8 +11,10 @@ export const gatheredFrom = ({
   charge = 0,
 }: Omit<Receipt, 'date'>): Required<Gathered> => ({ principal, income: interest + charge });
 
-export const partSent = (sends: StandingTerms['sends'], { principal = 0, income = 0 }: Gathered = {}): Kopecks =>
-  sends === 'income' ? income : income + principal;
+export const partSent = (
+  sends: StandingTerms['sends'],
+  { principal = 0, income = 0 }: Gathered = {},
+): Kopecks => (sends === 'income' ? income : income + principal);
 
 /** What is left of it when only so much remains. Principal is spent before income. */
 export function gatheredWithin(most: Kopecks, { principal = 0, income = 0 }: Gathered = {}): Gathered {

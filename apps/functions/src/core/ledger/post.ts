@@ -1,5 +1,12 @@
 import assert from 'node:assert';
-import { ACCOUNT_KINDS, gatheredWithin, placeOf, type Account, type Kopecks, type Transaction } from '@lepta/domain';
+import {
+  ACCOUNT_KINDS,
+  gatheredWithin,
+  placeOf,
+  type Account,
+  type Kopecks,
+  type Transaction,
+} from '@lepta/domain';
 import { newId } from '../store/ids';
 import type { Work } from '../store/work';
 
