@@ -203,15 +203,17 @@ test('more positions than one commit holds are listed, repriced and withdrawn', 
 }) => {
   const it = await arrangeSeller(platform);
   const other = await it.addBuyer();
-  const loan = await arrangeIssuedLoan(platform, it.staff, [[other, 50_000_00]]);
-  const offerId = await listPosition(platform, other, positionIdOf(loan, other), 100);
-  await it.deposit(12_000);
-  await platform.store.guarded(async (work) => {
-    const buyer = { ...(await work.need('users', it.seller.id)), investorType: 'qualified' as const };
-    await work.load([other, buyer].map(({ id }) => ['summaries', id]));
-    for (let count = 0; count < 120; count++)
-      await draftTrade(work, (await preparePurchase(work, { offerId, buyer, principal: 100_00 })) as never);
-  });
+  for (let loans = 0; loans < 2; loans++) {
+    const loan = await arrangeIssuedLoan(platform, it.staff, [[other, 50_000_00]]);
+    const offerId = await listPosition(platform, other, positionIdOf(loan, other), 100);
+    await it.deposit(6000);
+    await platform.store.guarded(async (work) => {
+      const buyer = await work.need('users', it.seller.id);
+      await work.load([other, buyer].map(({ id }) => ['summaries', id]));
+      for (let count = 0; count < 60; count++)
+        await draftTrade(work, (await preparePurchase(work, { offerId, buyer, principal: 100_00 })) as never);
+    });
+  }
 
   await it.start(null);
   await platform.passDays(1);

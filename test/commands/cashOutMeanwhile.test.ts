@@ -144,6 +144,7 @@ test('a position waits while an installment is due or late, and is listed again 
   expect(await it.state()).toMatchObject({ listed: { count: 1 }, waiting: { count: 1 } });
 
   await passTo(platform, '2027-04-06');
+  await it.tick();
   expect(await it.state()).toMatchObject({ listed: { count: 1 }, waiting: { count: 0 } });
   await payDue(platform, it.staff, loanId);
   await it.tick();

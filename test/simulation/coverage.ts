@@ -15,6 +15,7 @@ export const STATUSES = {
   schedules: ['issue', 'prepayment', 'short-payoff', 'restructuring'],
   restructurings: ['asked', 'offered', 'accepted', 'declined', 'withdrawn'],
   marketOffers: ['open', 'sold', 'withdrawn'],
+  cashOuts: ['running', 'ended'],
   transactions: ['pending', 'done', 'failed'],
   payouts: PAYOUT_STATUSES,
   bankPayments: PAYMENT_STATUSES,

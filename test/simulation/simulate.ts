@@ -9,6 +9,7 @@ import { Bank } from './bank';
 import type { Coverage } from './coverage';
 import { Insider } from './insider';
 import { basketMoves } from './moves/baskets';
+import { cashOutMoves, checkCashOuts, sentByCashOuts } from './moves/cashingOut';
 import { lendingMoves } from './moves/lending';
 import { peopleMoves } from './moves/people';
 import { schemeMoves } from './moves/schemes';
@@ -32,6 +33,7 @@ const MOVES = Object.entries({
   ...servicingMoves,
   ...tradingMoves,
   ...basketMoves,
+  ...cashOutMoves,
   ...transferMoves,
   ...standingMoves,
   ...treasuryMoves,
@@ -100,6 +102,8 @@ async function checkBooks(world: World) {
     'baskets',
     'positions',
     'summaries',
+    'marketOffers',
+    'cashOuts',
     'repayments',
     'jobs',
   ]);
@@ -113,6 +117,7 @@ async function checkBooks(world: World) {
     [...rebuild(mirror, today, bank.balance()), ...(await platform.backend.audit())].slice(0, 10),
     [],
   );
+  checkCashOuts(world);
   assert.equal(
     (await platform.call(staff.treasury, 'reconcile', {})).difference,
     0,
@@ -123,7 +128,7 @@ async function checkBooks(world: World) {
     .filter(({ type, to }) => type === 'withdrawal' && to === 'payouts');
   assert.equal(
     sum(withdrawals.map(({ amount }) => amount)),
-    world.withdrawn + sentByStandingOrders(world),
+    world.withdrawn + sentByStandingOrders(world) + sentByCashOuts(world),
     'investors were told otherwise of their withdrawals',
   );
 }

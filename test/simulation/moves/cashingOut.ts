@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { MINUTE, rubles } from '@lepta/domain';
+import { MINUTE, rubles, sum } from '@lepta/domain';
 import type { Moves, World } from '../world';
 import { runQueue } from './time';
 
@@ -47,6 +47,9 @@ export function checkCashOuts({ mirror }: World) {
     assert(status === 'running' || open.length === 0, 'a cash-out that has ended left an offer');
   }
 }
+
+export const sentByCashOuts = ({ mirror }: World) =>
+  sum(mirror.all('cashOuts').flatMap(({ transfers }) => transfers.map(({ amount }) => amount)));
 
 export const cashOutMoves: Moves = {
   startCashOut: [1, startCashOut],

@@ -1,18 +1,6 @@
-import {
-  cashedOut,
-  cashOutLastDay,
-  cashOutPrice,
-  MINUTE,
-  SECOND,
-  sum,
-  type Asking,
-  type CashOut,
-  type CashOutEnd,
-  type CashOutTask,
-  type Kopecks,
-  type Wallet,
-} from '@lepta/domain';
+import { CASH_OUT, cashOutLastDay, MINUTE, SECOND, type CashOut, type CashOutTask } from '@lepta/domain';
 import { autoInvestFor } from '../autoInvest/triggers';
+import { inChunks } from '../core/jobs/chunks';
 import { commitEach } from '../core/jobs/commitEach';
 import { isQueueBusy, type JobHandler } from '../core/jobs/handler';
 import { notify } from '../core/messaging/notify';
@@ -20,78 +8,15 @@ import type { Store } from '../core/store/store';
 import type { Work } from '../core/store/work';
 import type { Sweep } from '../core/sweeps';
 import { cashOutQueue, queueCashOut } from '../transfers/cashOuts';
-import { activePositions, asCandidates, tallyLots } from './holdings';
-import { chooseLots, inSellingOrder, type Lot } from './lots';
+import { tallyLots } from './holdings';
+import type { Lot } from './lots';
 import { draftChanges, OFFERS_A_COMMIT, openOffers, withdrawSomeOffers, type Change } from './offers';
 import { finish, sendWhatIsDue } from './sending';
+import { gatheredBy, survey, type Survey } from './survey';
 
 /** A review reads every position, so a large portfolio gets fewer of them. */
 const REST_A_POSITION = SECOND;
 const LONGEST_REST = 30 * MINUTE;
-
-/** What counts towards the sum so far. */
-const gatheredBy = (cashOut: CashOut, { available, debt = 0 }: Wallet): Kopecks =>
-  cashedOut(cashOut) + available - debt;
-
-/** What should be on the market today. */
-interface Survey {
-  round: number;
-  gathered: Kopecks;
-  asking: Asking;
-  positionsRead: number;
-  lots: Lot[];
-  changes: Change[];
-  end: CashOutEnd | null;
-}
-
-async function holdsNothing(work: Work, { id, reserved }: Wallet): Promise<boolean> {
-  const { active, overdue, default: lost } = (await work.get('summaries', id))?.groups ?? {};
-  return reserved + sum([active, overdue, lost].map((group) => group?.principal ?? 0)) === 0;
-}
-
-async function survey(work: Work, id: string): Promise<Survey> {
-  const cashOut = await work.need('cashOuts', id);
-  const { userId, amount, floorPercent, feePercent, worstCase, sold, createdAt } = cashOut;
-  const [wallet, positions, offers] = await Promise.all([
-    work.need('wallets', userId),
-    activePositions(work, userId),
-    work.list(openOffers(work, id)),
-  ]);
-  const mine = work.collection('marketOffers').where('sellerId', '==', userId);
-  const withdrawn = await work.list(
-    mine.where('status', '==', 'withdrawn').where('closedAt', '>=', createdAt).orderBy('closedAt', 'desc'),
-  );
-  const managed = new Set(offers.map(({ positionId }) => positionId));
-  const keptByOwner = new Set(withdrawn.flatMap((offer) => (offer.cashOutId ? [] : offer.positionId)));
-  const free = positions.filter((each) =>
-    each.offer ? managed.has(each.id) : each.createdAt <= createdAt && !keptByOwner.has(each.id),
-  );
-  const floor = { pricePercent: floorPercent, feePercent };
-  const candidates = inSellingOrder(await asCandidates(work, userId, free), floor, work.today);
-
-  const gathered = gatheredBy(cashOut, wallet);
-  const asking = { pricePercent: cashOutPrice(cashOut, work.today), feePercent };
-  // Proceeds that the investor spends again are not raised twice over.
-  const leftToRaise = (cashOut.mostToRaise ?? Infinity) - sold.proceeds;
-  const lots = chooseLots(candidates, asking, work.today, {
-    need: Math.min((amount ?? Infinity) - gathered, leftToRaise),
-    maxLoss: Math.max(0, worstCase.loss - sold.loss),
-  });
-  const wanted = new Map(lots.map(({ position, sale }) => [position.id, sale.principal]));
-  const changes = candidates
-    .map((candidate) => ({ ...candidate, principal: wanted.get(candidate.position.id) ?? 0 }))
-    .filter(({ position: { offer }, listed, principal, waits }) =>
-      offer ? listed !== principal || offer.pricePercent !== asking.pricePercent : principal > 0 && !waits,
-    );
-
-  let end: CashOutEnd | null = null;
-  if (lots.length === 0 && !wallet.held) {
-    if (candidates.length > 0) end = 'loss-limit';
-    else end = amount === null && (await holdsNothing(work, wallet)) ? 'reached' : 'nothing-left';
-  }
-  const round = cashOut.review?.round ?? 0;
-  return { round, gathered, asking, positionsRead: positions.length, lots, changes, end };
-}
 
 function record(work: Work, cashOut: CashOut, seen: Survey, putOff: readonly Change[]): void {
   const { id, userId, floorPercent } = cashOut;
@@ -106,6 +31,7 @@ function record(work: Work, cashOut: CashOut, seen: Survey, putOff: readonly Cha
     review: {
       round: seen.round + 1,
       day: work.today,
+      positions: seen.positionsRead,
       gathered: putOff.length > 0 ? null : seen.gathered,
       notBefore: work.now + Math.min(LONGEST_REST, seen.positionsRead * REST_A_POSITION),
     },
@@ -130,8 +56,7 @@ async function review(store: Store, id: string): Promise<void> {
     });
 
   const putOff: Change[] = [];
-  for (let from = 0; from < seen.changes.length; from += OFFERS_A_COMMIT) {
-    const chunk = seen.changes.slice(from, from + OFFERS_A_COMMIT);
+  for (const chunk of inChunks(seen.changes, OFFERS_A_COMMIT)) {
     const rest = await whileCurrent((work) => draftChanges(work, id, chunk, seen.asking));
     if (!rest) return;
     putOff.push(...rest);
@@ -157,7 +82,9 @@ async function needsReview(store: Store, work: Work, cashOut: CashOut): Promise<
   if (await isQueueBusy(work, cashOutQueue(userId))) return false;
   if (last?.day !== work.today) return true;
   if (work.now < last.notBefore) return false;
+  const active = (await work.get('summaries', userId))?.groups?.active?.count ?? 0;
   return (
+    last.positions !== Math.min(active, CASH_OUT.maxPositions) ||
     last.gathered !== gatheredBy(cashOut, await work.need('wallets', userId)) ||
     listed.count !== (await store.count(openOffers(store, id)))
   );

@@ -8,6 +8,7 @@ export function PositionBanners({ position }: { position: Position }): ReactNode
   const t = useStrings(positionStrings);
   const { group, offer, partSales } = position;
   if (group === 'repaid' || group === 'sold') return null;
+  const whole = partSales ? 'restListed' : 'listed';
   return (
     <>
       {group === 'overdue' && <Banner tone="warning" message={t('overdue')} />}
@@ -15,7 +16,7 @@ export function PositionBanners({ position }: { position: Position }): ReactNode
       {offer && (
         <Banner
           icon="tag-outline"
-          message={t(partSales ? 'restListed' : 'listed', { price: offer.pricePercent })}
+          message={t(offer.lo === undefined ? whole : 'partListed', { price: offer.pricePercent })}
         />
       )}
     </>

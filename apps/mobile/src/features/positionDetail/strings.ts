@@ -16,6 +16,7 @@ export const positionStrings = defineStrings('position', {
     listed: 'Позиция выставлена на рынок за {{price, percent}} от остатка долга.',
     restListed:
       'Часть позиции продана. Остальное выставлено на рынок за {{price, percent}} от остатка долга.',
+    partListed: 'Часть позиции выставлена на рынок за {{price, percent}} от остатка долга.',
     sell: 'Продать',
     myOffers: 'Мои продажи',
     recovery: {
@@ -94,6 +95,7 @@ export const positionStrings = defineStrings('position', {
     listed: 'This position is on the market at {{price, percent}} of its outstanding principal.',
     restListed:
       'Part of this position is sold. The rest is on the market at {{price, percent}} of its outstanding principal.',
+    partListed: 'Part of this position is on the market at {{price, percent}} of its outstanding principal.',
     sell: 'Sell',
     myOffers: 'My offers',
     recovery: {
