@@ -18,6 +18,7 @@ export const STATUSES = {
   cashOuts: ['running', 'ended'],
   transactions: ['pending', 'done', 'failed'],
   payouts: PAYOUT_STATUSES,
+  standingWithdrawals: ['running', 'stopped'],
   bankPayments: PAYMENT_STATUSES,
   statementImports: ['reading', 'preview', 'importing', 'done'],
   payoutBatches: ['approved'],
