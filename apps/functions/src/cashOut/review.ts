@@ -32,6 +32,7 @@ function record(work: Work, cashOut: CashOut, seen: Survey, putOff: readonly Cha
       round: seen.round + 1,
       day: work.today,
       positions: seen.positionsRead,
+      sold: seen.sold,
       gathered: putOff.length > 0 ? null : seen.gathered,
       notBefore: work.now + Math.min(LONGEST_REST, seen.positionsRead * REST_A_POSITION),
     },

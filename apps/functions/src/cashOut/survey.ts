@@ -21,6 +21,7 @@ export const gatheredBy = (cashOut: CashOut, { available, debt = 0 }: Wallet): K
 export interface Survey {
   round: number;
   gathered: Kopecks;
+  sold: Kopecks;
   asking: Asking;
   positionsRead: number;
   lots: Lot[];
@@ -78,5 +79,14 @@ export async function survey(work: Work, id: string): Promise<Survey> {
     else end = amount === null && (await holdsNothing(work, wallet)) ? 'reached' : 'nothing-left';
   }
   const round = cashOut.review?.round ?? 0;
-  return { round, gathered, asking, positionsRead: positions.length, lots, changes, end };
+  return {
+    round,
+    gathered,
+    sold: sold.principal,
+    asking,
+    positionsRead: positions.length,
+    lots,
+    changes,
+    end,
+  };
 }

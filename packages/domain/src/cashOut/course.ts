@@ -37,3 +37,7 @@ export const cashOutLastDay = ({ createdAt }: Pick<CashOut, 'createdAt'>): Day =
 /** All that has left for the bank since it began, and has not come back. */
 export const cashedOut = ({ transfers, withdrawnOtherwise }: CashOut): Kopecks =>
   withdrawnOtherwise + sum(transfers.map(({ amount, returned }) => (returned ? 0 : amount)));
+
+/** `listed` is counted at a review, so this takes off what has been sold since. */
+export const principalOnSale = ({ listed, sold, review }: CashOut): Kopecks =>
+  Math.max(0, listed.amount - (sold.principal - (review?.sold ?? 0)));

@@ -114,7 +114,15 @@ export interface CashOut extends Omit<CashOutQuote, 'account'> {
    * When its offers were last gone through, which is null before the first time. `gathered` is what counted towards
    * the sum then, or null if something was left to do.
    */
-  review: { round: number; day: Day; positions: number; gathered: Kopecks | null; notBefore: Instant } | null;
+  review: {
+    round: number;
+    day: Day;
+    positions: number;
+    /** The principal that had been sold by then. */
+    sold: Kopecks;
+    gathered: Kopecks | null;
+    notBefore: Instant;
+  } | null;
   createdAt: Instant;
   endedAt: Instant | null;
 }

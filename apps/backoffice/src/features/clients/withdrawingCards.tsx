@@ -1,5 +1,5 @@
 import { cashOutById, standingWithdrawalOf, useDocument, walletOf } from '@lepta/client';
-import { cashedOut, cashOutLastDay, earmarked, type Wallet } from '@lepta/domain';
+import { cashedOut, principalOnSale, cashOutLastDay, earmarked, type Wallet } from '@lepta/domain';
 import {
   Badge,
   Card,
@@ -34,7 +34,7 @@ function CashOutCard({ id }: { id: string }): ReactNode {
                 value={cashOut.amount === null ? t('everything') : money(cashOut.amount)}
               />
               <LabelValueRow label={t('withdrawn')} value={money(cashedOut(cashOut))} />
-              <LabelValueRow label={t('listed')} value={money(cashOut.listed.amount)} />
+              <LabelValueRow label={t('listed')} value={money(principalOnSale(cashOut))} />
               <LabelValueRow label={t('price')} value={percent(cashOut.pricePercent)} />
               <LabelValueRow label={t('floor')} value={percent(cashOut.floorPercent)} />
               <LabelValueRow label={t('lastDay')} value={numericDay(cashOutLastDay(cashOut))} />

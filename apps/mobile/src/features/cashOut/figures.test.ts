@@ -27,6 +27,8 @@ const running = {
   createdAt: Date.parse('2027-03-01T12:00:00+03:00'),
   listed: { amount: 2000 },
   waiting: { amount: 1000 },
+  sold: { principal: 300 },
+  review: { sold: 300 },
   withdrawnOtherwise: 100,
   transfers: [{ amount: 900 }, { amount: 700, returned: true }],
 };
@@ -35,6 +37,10 @@ test('what is left follows the sum, or for everything what is still unsold', () 
   expect(leftToSend(running, 50)).toBe(4000);
   expect(leftToSend({ ...running, amount: 800 }, 50)).toBe(0);
   expect(leftToSend({ ...running, amount: null }, 50)).toBe(3020);
+});
+
+test('a sale since the last review is not counted both in the wallet and on the market', () => {
+  expect(leftToSend({ ...running, amount: null, sold: { principal: 1300 } }, 50 + 990)).toBe(3020);
 });
 
 test.for([

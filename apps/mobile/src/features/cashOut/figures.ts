@@ -2,6 +2,7 @@ import {
   addDays,
   cashedOut,
   cashOutPrice,
+  principalOnSale,
   type CashOut,
   type CashOutOrder,
   type CashOutQuote,
@@ -32,9 +33,9 @@ export const differs = (plan: CashOutFigures, quote: CashOutFigures): boolean =>
 
 /** For a cash-out of everything it is an estimate, with what is unsold at its present price. */
 export function leftToSend(cashOut: CashOut, inWallet: Kopecks): Kopecks {
-  const { amount, listed, waiting, pricePercent } = cashOut;
+  const { amount, waiting, pricePercent } = cashOut;
   if (amount !== null) return Math.max(0, amount - cashedOut(cashOut));
-  return inWallet + Math.round(((listed.amount + waiting.amount) * pricePercent) / 100);
+  return inWallet + Math.round(((principalOnSale(cashOut) + waiting.amount) * pricePercent) / 100);
 }
 
 /** Today's, if the server has yet to make it. There is none at the floor. */

@@ -1,4 +1,11 @@
-import { cashedOut, cashOutLastDay, spendable, type CashOut, type Kopecks } from '@lepta/domain';
+import {
+  cashedOut,
+  cashOutLastDay,
+  principalOnSale,
+  spendable,
+  type CashOut,
+  type Kopecks,
+} from '@lepta/domain';
 import {
   Button,
   Card,
@@ -78,7 +85,10 @@ export function OnSaleCard({ cashOut }: CashOutProps): ReactNode {
   return (
     <Card title={t('sale.title')} gap={8} testID="cash-out-sale">
       <DividedList>
-        <LabelValueRow label={t('sale.listed', { count: listed.count })} value={money(listed.amount)} />
+        <LabelValueRow
+          label={t('sale.listed', { count: listed.count })}
+          value={money(principalOnSale(cashOut))}
+        />
         {waiting.count > 0 && (
           <LabelValueRow label={t('sale.waiting', { count: waiting.count })} value={money(waiting.amount)} />
         )}
