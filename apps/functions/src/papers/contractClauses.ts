@@ -110,7 +110,10 @@ export const ASSIGNMENT_CLAUSES: Record<Language, Clause[]> = {
       'Ответственность',
       'Продавец отвечает за действительность требования, но не за то, исполнит ли его заёмщик. Сведения о продавце хранит оператор.',
     ],
-    ['Заключение', 'Договор заключён по правилам платформы и подписан одноразовыми кодами сторон.'],
+    [
+      'Заключение',
+      'Договор заключён по правилам платформы. Каждая сторона подписала одноразовым кодом саму сделку либо предложение или поручение, по которому оператор её совершил.',
+    ],
   ],
   en: [
     [
@@ -135,7 +138,7 @@ export const ASSIGNMENT_CLAUSES: Record<Language, Clause[]> = {
     ],
     [
       'Formation',
-      'This contract is made under the platform’s rules and signed with each party’s one-time code.',
+      'This contract is made under the platform’s rules. Each party signed with a one-time code either the trade itself, or the offer or order under which the operator made it.',
     ],
   ],
 };
