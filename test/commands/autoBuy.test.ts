@@ -249,12 +249,46 @@ describe('what it buys', () => {
     ]);
   });
 
-  test('far under par it flags both sides, as a purchase by hand does', async ({ platform }) => {
-    const { seller } = await listed(platform, 50);
-    const [buyer] = await addBuyers(platform, 1);
+  test('far under par it flags the seller, and a buyer who gains much or chose it', async ({ platform }) => {
+    const { seller, offerId, addBuyer } = await listed(platform, 50);
+    const [small] = await addBuyers(platform, 1, { amountPerLoan: rubles(1_900) });
+    const [large] = await addBuyers(platform, 1, { amountPerLoan: rubles(2_000) });
     await platform.backend.finishJobs();
-    for (const { id } of [seller, buyer])
-      expect(await platform.store.need('wallets', id)).toHaveProperty('tradedOffParAt');
+    const isFlagged = async ({ id }) => 'tradedOffParAt' in (await platform.store.need('wallets', id));
+    expect(await boughtBy(platform, [small, large])).toEqual([1_900, 2_000]);
+    expect(await Promise.all([seller, small, large].map(isFlagged))).toEqual([true, false, true]);
+
+    const byHand = await addBuyer();
+    await buyOffer(platform, byHand, offerId, rubles(100));
+    expect(await isFlagged(byHand)).toBe(true);
+  });
+
+  test('a remnant does not use up the one ticket of its loan', async ({ platform }) => {
+    const { staff, seller, loanId, offerId, addBuyer } = await listed(platform, 101);
+    const small = await addBuyer();
+    const remnantId = await buyOffer(platform, small, offerId, rubles(100));
+    await passTo(platform, '2027-04-01');
+    await payDue(platform, staff, loanId);
+    const buyers = await addBuyers(platform, 1, { maxPerBorrower: FUNDS });
+    await listPosition(platform, small, remnantId, 100);
+    await platform.backend.finishJobs();
+    expect(await boughtBy(platform, buyers)).toEqual([90]);
+
+    for (const pricePercent of [100, 99]) {
+      await platform.confirm(seller, 'repriceOffers', { offerIds: [offerId], pricePercent });
+      await platform.backend.finishJobs();
+      expect(await boughtBy(platform, buyers)).toEqual([1_090]);
+    }
+  });
+
+  test('what it bought is not marked as automatic for the next buyer', async ({ platform }) => {
+    const { addBuyer } = await listed(platform);
+    const [first, next] = [await addBuyer(), await addBuyer()];
+    await switchOnAutoInvest(platform, first, { market });
+    await platform.backend.finishJobs();
+    const [{ id }] = await positionsOf(platform, first);
+    await buyOffer(platform, next, await listPosition(platform, first, id, 100));
+    expect((await positionsOf(platform, next)).map(({ automatic }) => !!automatic)).toEqual([false]);
   });
 
   test('not what the investor has sold', async ({ platform }) => {

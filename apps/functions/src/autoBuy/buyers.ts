@@ -135,7 +135,7 @@ export class Buyers {
 
     const able = few.filter((settings) => this.bidOf(clean, settings) > 0);
     const inDoubt = able
-      .filter(({ id }) => this.owedTo(id, clean) > 0)
+      .filter(({ id }) => this.owedTo(id, clean) >= MIN_INVESTMENT)
       .map(({ id }) => holderId(clean.offer.loanId, id));
     await work.load(inDoubt.map((id) => ['holders', id]));
     this.lookups += inDoubt.length;
@@ -154,7 +154,8 @@ export class Buyers {
     const { user, wallet } = this.means.get(settings.id) as Means;
     const owed = this.owedTo(settings.id, clean);
     const hasHeld =
-      owed > 0 && (clean.isOnlyLoan || this.holders.has(holderId(clean.offer.loanId, settings.id)));
+      owed >= MIN_INVESTMENT &&
+      (clean.isOnlyLoan || this.holders.has(holderId(clean.offer.loanId, settings.id)));
     const bidder = { settings, user, wallet, owed, hasHeld, reservation: null };
     return unlessBroken(() => bidFor(clean, bidder, this.context.today), MIN_INVESTMENT);
   }

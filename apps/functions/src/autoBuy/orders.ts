@@ -1,8 +1,11 @@
 import {
   holderId,
+  MIN_INVESTMENT,
   principalOwedBy,
   refuse,
   reservationId,
+  salesOf,
+  sum,
   type Kopecks,
   type MarketOffer,
 } from '@lepta/domain';
@@ -12,6 +15,18 @@ import { draftTrade } from '../market/trade';
 import { meansKeys, type Buyers } from './buyers';
 import { bidFor, cleanOffer, recordKeys, type CleanOffer } from './decide';
 
+/** Remnants that auto-invest bought do not use up the ticket, while they and the borrower's debt are under the minimum. */
+async function hasHeld(work: Work, loanId: string, buyerId: string, owed: Kopecks): Promise<boolean> {
+  if (!(await work.get('holders', holderId(loanId, buyerId)))) return false;
+  if (owed === 0 || owed >= MIN_INVESTMENT) return true;
+  const held = await work.list(
+    work.collection('positions').where('loanId', '==', loanId).where('investorId', '==', buyerId),
+  );
+  const bought = sum(held.map(({ principalBought }) => principalBought));
+  const isUntouched = held.every((each) => each.automatic && !each.offer && salesOf(each).length === 0);
+  return bought === 0 || bought >= MIN_INVESTMENT || !isUntouched;
+}
+
 /** Drafts one investor's purchase, if there is to be one. It returns false if nobody can buy the offer now. */
 async function placeOrder(work: Work, offerId: string, buyerId: string): Promise<boolean> {
   const clean = await cleanOffer(work, await work.need('marketOffers', offerId));
@@ -19,13 +34,14 @@ async function placeOrder(work: Work, offerId: string, buyerId: string): Promise
   const { loanId, businessId } = clean.offer;
   const settings = await work.get('autoInvestSettings', buyerId);
   if (!settings?.market) return true;
+  const owed = principalOwedBy(await work.get('summaries', buyerId), businessId);
   const bidder = {
     settings,
     user: await work.need('users', buyerId),
     wallet: await work.need('wallets', buyerId),
     reservation: await work.get('reservations', reservationId(loanId, buyerId)),
-    owed: principalOwedBy(await work.get('summaries', buyerId), businessId),
-    hasHeld: (await work.get('holders', holderId(loanId, buyerId))) !== null,
+    owed,
+    hasHeld: await hasHeld(work, loanId, buyerId, owed),
   };
   const principal = bidFor(clean, bidder, work.today);
   if (principal === 0) return true;
@@ -41,7 +57,7 @@ async function placeOrder(work: Work, offerId: string, buyerId: string): Promise
   if (purchase.quote.yieldToMaturity < settings.market.minYield) return true;
 
   work.guard('autoInvestSettings', buyerId);
-  work.update('positions', await draftTrade(work, purchase), { automatic: true });
+  await draftTrade(work, purchase, { automatic: true });
   return true;
 }
 

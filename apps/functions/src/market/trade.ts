@@ -7,6 +7,7 @@ import {
   offeredClaim,
   offerFigures,
   proceedsOf,
+  rubles,
   saleLoss,
   standingOf,
   tradePosition,
@@ -21,6 +22,9 @@ import { ASSIGNMENT_CLAUSES } from '../papers/contractClauses';
 import { signContract } from '../papers/contractSigning';
 import { addPosition, changePosition } from '../portfolio/positions';
 import type { PreparedPurchase } from './purchase';
+
+/** An automatic buyer did not choose the seller, and takes one ticket of a loan. A smaller gain says nothing. */
+const SUSPECT_AUTOMATIC_GAIN = rubles(1_000);
 
 async function signAssignment(work: Work, bought: Position, schedules: number): Promise<void> {
   await signContract(work, {
@@ -44,8 +48,13 @@ async function pay(work: Work, purchase: PreparedPurchase, boughtId: string): Pr
     post(work, { ...about, type: 'fee', amount: sale.fee, from: availableOf(sellerId), to: 'operator' });
   }
   work.add('wallets', buyerId, { investedByYear: { [yearOf(work.today)]: amount } });
-  if (isFarFromPar(offer.pricePercent))
-    for (const id of [buyerId, sellerId]) work.update('wallets', id, { tradedOffParAt: work.now });
+}
+
+function flagOffPar(work: Work, { offer, buyerId, quote }: PreparedPurchase, automatic: boolean): void {
+  if (!isFarFromPar(offer.pricePercent)) return;
+  work.update('wallets', offer.sellerId, { tradedOffParAt: work.now });
+  if (!automatic || quote.principal - quote.price >= SUSPECT_AUTOMATIC_GAIN)
+    work.update('wallets', buyerId, { tradedOffParAt: work.now });
 }
 
 /** The offer closes or shrinks. However many buy of it, its seller has one notice, with the proceeds so far. */
@@ -75,7 +84,11 @@ function recordSale(work: Work, { offer, schedule, sale }: PreparedPurchase, kep
 }
 
 /** Drafts both sides of a trade, and returns the id of the buyer's position. */
-export async function draftTrade(work: Work, purchase: PreparedPurchase): Promise<string> {
+export async function draftTrade(
+  work: Work,
+  purchase: PreparedPurchase,
+  marks: Pick<Position, 'automatic'> = {},
+): Promise<string> {
   const { offer, position, schedule, buyerId, sale } = purchase;
   const loan = await work.need('loans', offer.loanId);
   assert(isIssued(loan));
@@ -86,7 +99,7 @@ export async function draftTrade(work: Work, purchase: PreparedPurchase): Promis
 
   const buyer = { id: newId(), investorId: buyerId, createdAt: work.now };
   const { kept, bought } = tradePosition(position, { schedule, schedules }, sale, buyer);
-  addPosition(work, { position: bought, schedule });
+  addPosition(work, { position: { ...bought, ...marks }, schedule });
   changePosition(work, { position, schedule }, { position: kept, schedule });
   recordSale(work, purchase, kept);
   if (offer.cashOutId) {
@@ -98,6 +111,7 @@ export async function draftTrade(work: Work, purchase: PreparedPurchase): Promis
     work.add('cashOuts', offer.cashOutId, { sold });
   }
   await pay(work, purchase, bought.id);
+  flagOffPar(work, purchase, !!marks.automatic);
   await signAssignment(work, bought, schedules);
   return bought.id;
 }

@@ -236,5 +236,6 @@ export function buyPosition(
     offer: null,
   };
   delete bought.partSales;
+  delete bought.automatic;
   return bought;
 }
