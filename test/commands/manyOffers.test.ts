@@ -1,5 +1,7 @@
 import { MAX_OFFERS_CHANGED, rubles, startOfMoscowDay } from '@lepta/domain';
 import { describe, expect } from 'vitest';
+import { loadPurchases, preparePurchase } from '../../apps/functions/src/market/purchase';
+import { draftTrade } from '../../apps/functions/src/market/trade';
 import { buyOffer, listPosition } from '../../dev/driver/market';
 import type { Platform } from '../../dev/driver/platform';
 import { FUNDS, listed } from '../support/market';
@@ -92,6 +94,32 @@ describe('withdrawing together', () => {
     expect(outcome[refusal ? 'changed' : 'alreadySold']).toEqual([offerId]);
     expect((await offer()).status).toBe(refusal ? 'withdrawn' : 'sold');
   });
+});
+
+test('the most offers allowed are repriced, and then withdrawn, at once', async ({ platform }) => {
+  const { store } = platform;
+  const { seller, lend, addBuyer } = await listed(platform);
+  const trader = await addBuyer();
+  const offerIds = [];
+  while (offerIds.length < MAX_OFFERS_CHANGED) {
+    const positionId = positionIdOf(await lend(rubles(10_000)), seller);
+    const offer = await store.need('marketOffers', await listPosition(platform, seller, positionId, 100));
+    const order = { offerId: offer.id, buyer: await store.need('users', trader.id), principal: rubles(100) };
+    const positionIds = await store.guarded(async (work) => {
+      await loadPurchases(work, Array(100).fill({ offer, buyerId: trader.id }));
+      const ids = [];
+      while (ids.length < 100) ids.push(await draftTrade(work, await preparePurchase(work, order)));
+      return ids;
+    });
+    const listing = await platform.confirm(trader, 'listOffer', { positionIds, pricePercent: 100 });
+    offerIds.push(...listing.offerIds);
+  }
+
+  await platform.confirm(trader, 'repriceOffers', { offerIds, pricePercent: 97 });
+  await platform.call(trader, 'withdrawOffers', { offerIds });
+  expect(await store.list(store.collection('marketOffers').where('sellerId', '==', trader.id))).toMatchObject(
+    times(MAX_OFFERS_CHANGED, () => ({ pricePercent: 97, status: 'withdrawn' })),
+  );
 });
 
 test('neither takes another seller’s offers, or too many', async ({ platform }) => {

@@ -3,15 +3,16 @@ import { describe, expect } from 'vitest';
 import type { Work } from '../../apps/functions/src/core/store/work';
 import { preparePurchase } from '../../apps/functions/src/market/purchase';
 import { draftTrade } from '../../apps/functions/src/market/trade';
+import { damage } from '../../dev/driver/damage';
 import { buyOffer, listPosition } from '../../dev/driver/market';
 import { repay } from '../../dev/driver/money';
 import type { Actor } from '../../dev/driver/platform';
 import { payDue, payOff } from '../../dev/driver/servicing';
 import { FUNDS, listed } from '../support/market';
-import { readPaper } from '../support/papers';
+import { readPaper, textOfPdf } from '../support/papers';
 import { outcomesOf, refusalOf, test, times } from '../support/platform';
 import { prepayPart } from '../support/rescheduling';
-import { availableTo, noticesTo, passTo, positionIdOf } from '../support/servicing';
+import { arrangeIssuedLoan, availableTo, noticesTo, passTo, positionIdOf } from '../support/servicing';
 
 test('the rest stays on offer, each holder is paid their share, and the seller has one notice', async ({
   platform,
@@ -119,6 +120,53 @@ test('a contract and its annexes stay as they were made, and a later annex has w
   await passTo(platform, '2027-03-02');
   await prepayPart(platform, staff, borrower, loanId, rubles(5_000) + 16_44);
   expect(totalsIn(await contractOf(buyer, boughtId))).toEqual(['4000', '2000', '1200']);
+});
+
+test('a split shows in both statements and the register, and changes no debt or statistic', async ({
+  platform,
+}) => {
+  const { staff, seller, addBuyer } = await listed(platform, 95, 1);
+  const [buyer, other] = [await addBuyer(), await addBuyer()];
+  const { id: loanId } = await arrangeIssuedLoan(platform, staff, [
+    [seller, rubles(10_000)],
+    [other, rubles(40_000)],
+  ]);
+  const offerId = await listPosition(platform, seller, positionIdOf({ id: loanId }, seller), 95);
+  async function statistics() {
+    await platform.sweep('recomputeStats');
+    const stats = await platform.store.need('platform', 'stats');
+    return { ...stats, updatedAt: 0, history: { ...stats.history, readAt: 0 } };
+  }
+  const before = await statistics();
+  await buyOffer(platform, buyer, offerId, rubles(4_000));
+  expect(await statistics()).toEqual(before);
+
+  const march = { kind: 'statement', from: '2027-03-01', to: '2027-03-01' } as const;
+  expect(await readPaper(platform, seller, march)).toContain('Остаток на конец 3 762 ₽');
+  expect(await readPaper(platform, buyer, march)).toContain('−3 800 ₽ 26 200 ₽');
+  expect(await readPaper(platform, seller, { kind: 'year', year: 2027 })).toContain('Доход −238 ₽');
+
+  await passTo(platform, '2027-04-05');
+  const { base64 } = await platform.call(staff, 'exportLenders', { loanId });
+  const [, ...rows] = Buffer.from(base64, 'base64').toString().trim().split(/\r?\n/);
+  expect(rows.map((row) => row.split(';').slice(-2).join(' ')).sort()).toEqual([
+    ' 50000,00',
+    '12 6000,00',
+    '8 4000,00',
+    '80 40000,00',
+  ]);
+  expect(await textOfPdf(await platform.call(staff, 'printDemand', { loanId }))).toContain('1 019,18 ₽');
+});
+
+test('the audit finds slices that overlap, though their widths add up', async ({ platform }) => {
+  const { positionId, offerId, addBuyer } = await listed(platform);
+  const boughtId = await buyOffer(platform, await addBuyer(), offerId, rubles(4_000));
+  const { lo, hi } = await platform.store.need('positions', boughtId);
+  const mendLo = await damage(platform, `positions/${boughtId}`, 'lo', lo - rubles(100));
+  const mendHi = await damage(platform, `positions/${boughtId}`, 'hi', hi - rubles(100));
+  expect(JSON.stringify(await platform.backend.audit())).toContain(`positions/${positionId}.hi`);
+  await mendHi();
+  await mendLo();
 });
 
 describe('outside a transaction', () => {
