@@ -7,7 +7,7 @@ import { setUpOperator } from '../dev/driver/people';
 import type { Platform } from '../dev/driver/platform';
 import { arrangeInvesting } from '../test/support/investing';
 import { arrangeIssuedLoan, positionIdOf } from '../test/support/servicing';
-import { fill, press } from './support/actions';
+import { fill, press, savedBy } from './support/actions';
 import { ports } from './support/devices';
 import { expect, test } from './support/test';
 
@@ -85,6 +85,10 @@ test('from Home a sum is invested in five taps and one code, and the receipt can
     await press(page, 'Back');
     await press(page, 'Back');
   }
+
+  await page.getByRole('button', { name: /Transaction history/ }).click();
+  const { bytes } = await savedBy(page, () => press(page, 'Export as CSV'));
+  expect(bytes.toString()).toContain(';;Investment;ООО «Риск»;;Done;4500,00');
 });
 
 test('a plan follows dropped legs and filters, waits offline, and goes stale with the wallet', async ({

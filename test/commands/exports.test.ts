@@ -2,10 +2,13 @@ import { EXPORT_PAGES_AN_HOUR, HOUR, rubles, sum } from '@lepta/domain';
 import { extractText } from 'unpdf';
 import { expect } from 'vitest';
 import { rateLimit, takeTurn } from '../../apps/functions/src/core/commands/rateLimit';
+import { receiptOf } from '../../dev/driver/baskets';
 import { deposit } from '../../dev/driver/money';
 import { addInvestor, addStaff } from '../../dev/driver/people';
 import { credentialsOf } from '../../dev/driver/platform';
 import { payDue } from '../../dev/driver/servicing';
+import { arrangeBaskets } from '../support/baskets';
+import { readPaper } from '../support/papers';
 import { refusalOf, test } from '../support/platform';
 import { arrangeIssuedLoan, availableTo, passTo } from '../support/servicing';
 
@@ -33,6 +36,26 @@ test("the history's pages hold each of the caller's rows once, wherever a page e
   expect(sum(rows.map(({ amount }) => amount))).toBe(await availableTo(platform, investor));
   expect(await typesIn({ kind: 'receipts' })).toEqual(['interest', 'principal']);
   expect(await typesIn({ period: { from: '2027-03-01', to: '2027-03-01' } })).toEqual(['deposit', 'invest']);
+});
+
+test('the history and the statement list what a basket bought', async ({ platform }) => {
+  const { staff, investor, openLoan, openOffer, plan } = await arrangeBaskets(platform);
+  await openLoan({ name: 'ООО «Опора»', rate: 30 });
+  await openOffer(1000, { rate: 20 });
+  const stopped = await openLoan({ name: 'ООО «Отказ»' });
+  const pending = await platform.begin(investor, 'buyBasket', await plan(9000));
+  await platform.call(staff, 'stopFundraising', { loanId: stopped.id, reason: 'Отзыв заявки' });
+  await receiptOf(platform, await pending.confirm());
+
+  const { rows } = await platform.call(investor, 'readHistory', EVERYTHING);
+  expect(rows.find(({ type }) => type === 'hold').purchases).toMatchObject([
+    { day: platform.today, type: 'invest', companyName: 'ООО «Опора»', cost: rubles(4000) },
+    { day: platform.today, type: 'buy', cost: rubles(1000) },
+  ]);
+  const text = await readPaper(platform, investor, paper);
+  expect(text).toMatch(/Остаток на конец\s95 000/);
+  expect(text).toMatch(/Что куплено.*Инвестиция: ООО «Опора» 4 000.*Покупка на рынке: .* 1 000/s);
+  expect(text).not.toContain('Отказ');
 });
 
 test('pages have an hourly ceiling', async ({ platform }) => {

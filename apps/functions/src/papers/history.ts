@@ -7,6 +7,7 @@ import {
   signedAmount,
   startOfMoscowDay,
   type ExportedRow,
+  type HeldPurchase,
   type HistoryCursor,
   type HistoryFilter,
   type Transaction,
@@ -17,7 +18,7 @@ import type { Handler } from '../core/commands/handlers';
 import { rateLimit, takeTurn } from '../core/commands/rateLimit';
 import type { Store } from '../core/store/store';
 
-const FIELDS = ['createdAt', 'day', 'type', 'companyName', 'from', 'amount', 'status'] as const;
+const FIELDS = ['id', 'createdAt', 'day', 'type', 'companyName', 'from', 'amount', 'status'] as const;
 
 /** The rows of an investor's history, newest first, with only the fields that a file needs. */
 export function historyRows(
@@ -35,6 +36,16 @@ export function historyRows(
     .orderBy('createdAt', 'desc')
     .orderBy(FieldPath.documentId(), 'desc')
     .select(...FIELDS) as typeof rows;
+}
+
+/** What has been bought with the money of a `hold` row. */
+export async function purchasesUnder(store: Store, rowId: string): Promise<HeldPurchase[]> {
+  const { legs } = await store.need('baskets', rowId);
+  return legs.flatMap(({ offer, companyName, outcome }) =>
+    outcome?.status === 'bought'
+      ? { day: outcome.day, type: offer ? 'buy' : 'invest', companyName, cost: outcome.cost }
+      : [],
+  );
 }
 
 /** A page for the CSV. A phone could read the rows itself, but only as whole documents, many times the size. */
@@ -60,6 +71,7 @@ export const readHistory: Handler<'readHistory'> = async (
       companyName,
       status,
       amount: signedAmount(moved),
+      ...(type === 'hold' && { purchases: await purchasesUnder(store, found.id) }),
     });
     next = { createdAt, id: found.id };
   }

@@ -45,6 +45,21 @@ function operationsTable({ say, money, date }: Desk, { opening, lines }: Movemen
   };
 }
 
+function purchasesTable({ say, money, date }: Desk, { purchases = [] }: Movements): Table {
+  return {
+    columns: [
+      { title: say('Дата', 'Date'), width: 66 },
+      { title: say('Операция', 'Operation'), width: '*' },
+      { title: say('Сумма', 'Amount'), width: 98, align: 'right' },
+    ],
+    rows: purchases.map(({ day, type, companyName, cost }) => [
+      date(day),
+      `${say(...OPERATIONS[type])}: ${companyName}`,
+      money(cost),
+    ]),
+  };
+}
+
 export async function statement(desk: Desk, from: Day, until: Day): Promise<Paper> {
   const { user, today, say, money, date } = desk;
   const to = until < today ? until : today;
@@ -73,6 +88,13 @@ export async function statement(desk: Desk, from: Day, until: Day): Promise<Pape
     name: `statement-${from}-${to}`,
     title: say('Выписка по счёту', 'Account statement'),
     subtitle: `${date(from)} — ${date(to)}, ${say('по московскому времени', 'Moscow time')}`,
-    blocks: [{ facts }, { heading: say('Операции', 'Operations'), table: operationsTable(desk, movements) }],
+    blocks: [
+      { facts },
+      { heading: say('Операции', 'Operations'), table: operationsTable(desk, movements) },
+      {
+        heading: say('Что куплено на вложенные суммы', 'What the invested sums bought'),
+        table: purchasesTable(desk, movements),
+      },
+    ],
   };
 }

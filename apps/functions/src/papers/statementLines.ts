@@ -9,11 +9,12 @@ import {
   startOfMoscowDay,
   sum,
   type Day,
+  type HeldPurchase,
   type Kopecks,
   type Loan,
   type Transaction,
 } from '@lepta/domain';
-import { historyRows } from './history';
+import { historyRows, purchasesUnder } from './history';
 import type { Desk } from './paper';
 
 interface Line extends Pick<Transaction, 'day' | 'type' | 'companyName'> {
@@ -24,6 +25,7 @@ interface Line extends Pick<Transaction, 'day' | 'type' | 'companyName'> {
 export interface Movements {
   opening: Kopecks;
   lines: Line[];
+  purchases?: HeldPurchase[];
 }
 
 /** Rows of a loan's account that pass between the borrower and the platform. */
@@ -53,8 +55,10 @@ export async function walletMovements({ store, user }: Desk, from: Day, to: Day)
   if (count > MAX_EXPORTED_ROWS) refuse({ reason: 'statement-too-long' });
 
   const lines = new Map<string | number, Line>();
+  const purchases: HeldPurchase[] = [];
   for await (const row of store.readThrough(within)) {
     const { day, type, companyName } = row;
+    if (type === 'hold') purchases.unshift(...(await purchasesUnder(store, row.id)));
     const key = isReceipt(type) ? `${day} ${type}` : lines.size;
     const earlier = lines.get(key) ?? { companyName, amount: 0 };
     const sameBorrower = earlier.companyName === companyName;
@@ -65,8 +69,8 @@ export async function walletMovements({ store, user }: Desk, from: Day, to: Day)
       amount: earlier.amount + signedAmount(row),
     });
   }
-  if (lines.size > MAX_STATEMENT_LINES) refuse({ reason: 'statement-too-long' });
-  return { opening: credited - debited, lines: [...lines.values()].reverse() };
+  if (lines.size + purchases.length > MAX_STATEMENT_LINES) refuse({ reason: 'statement-too-long' });
+  return { opening: credited - debited, lines: [...lines.values()].reverse(), purchases };
 }
 
 export const loansOf = ({ store, user }: Desk): Promise<Loan[]> =>

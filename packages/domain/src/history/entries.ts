@@ -28,10 +28,20 @@ export interface HistoryFilter {
 /** In one CSV or statement. 5,000 positions make about 120,000 a year. */
 export const MAX_EXPORTED_ROWS = 250_000;
 
+/** What a basket bought. Held money paid for it, so it is no row of the history. */
+export interface HeldPurchase {
+  day: Day;
+  type: 'invest' | 'buy';
+  companyName: string;
+  cost: Kopecks;
+}
+
 export interface ExportedRow extends Pick<Transaction, 'createdAt' | 'day' | 'companyName' | 'status'> {
   type: WalletRowType;
   /** Signed. */
   amount: Kopecks;
+  /** Of a `hold` row. */
+  purchases?: HeldPurchase[];
 }
 
 /** All the principal, interest and late charges credited on one day. */

@@ -51,6 +51,7 @@ export const historyStrings = defineStrings('history', {
       borrower: 'Заёмщик',
       amount: 'Сумма, ₽',
       status: 'Статус',
+      cost: 'Из вложенной суммы, ₽',
     },
   },
   en: {
@@ -103,6 +104,7 @@ export const historyStrings = defineStrings('history', {
       borrower: 'Borrower',
       amount: 'Amount, ₽',
       status: 'Status',
+      cost: 'Out of the invested sum, ₽',
     },
   },
 });

@@ -18,7 +18,7 @@ import { useShareFile } from '@/features/lock/useShareFile';
 import { useMe } from '@/hooks';
 import { historyStrings } from './strings';
 
-const COLUMNS = ['date', 'time', 'type', 'borrower', 'amount', 'status'] as const;
+const COLUMNS = ['date', 'time', 'type', 'borrower', 'amount', 'status', 'cost'] as const;
 
 interface Progress {
   done: number;
@@ -37,25 +37,38 @@ export function useHistoryExport(): UseMutationResult<'shared' | 'too-many', Err
   const share = useShareFile();
   const [progress, setProgress] = useState<Progress | null>(null);
 
-  const cellsOf = (row: ExportedRow): (string | null)[] => [
-    dottedDate(row.day),
-    format.time(row.createdAt),
-    common(`rowType.${row.type}`),
-    row.companyName,
-    csvRubles(row.amount),
-    t(`status.${row.status}`),
+  /** A basket's purchases have a column of their own, so that the amounts still sum to the balance. */
+  const linesOf = ({ purchases = [], ...row }: ExportedRow): (string | null)[][] => [
+    [
+      dottedDate(row.day),
+      format.time(row.createdAt),
+      common(`rowType.${row.type}`),
+      row.companyName,
+      csvRubles(row.amount),
+      t(`status.${row.status}`),
+      null,
+    ],
+    ...purchases.map(({ day, type, companyName, cost }) => [
+      dottedDate(day),
+      null,
+      common(`rowType.${type}`),
+      companyName,
+      null,
+      t('status.done'),
+      csvRubles(cost),
+    ]),
   ];
 
   async function readRows(filter: HistoryFilter, total: number): Promise<(string | null)[][]> {
-    const rows: (string | null)[][] = [];
+    const rows: ReturnType<typeof linesOf>[] = [];
     let after: HistoryCursor | null = null;
     do {
       const page: ResultOf<'readHistory'> = await call('readHistory', { ...filter, after });
-      rows.push(...page.rows.map(cellsOf));
+      rows.push(...page.rows.map(linesOf));
       setProgress(rows.length < total ? { done: rows.length, total } : null);
       after = page.next;
     } while (after);
-    return rows;
+    return rows.flat();
   }
 
   const exporting = useSend(async ({ kind, period }: HistoryFilter): Promise<'shared' | 'too-many'> => {
