@@ -31,6 +31,11 @@ test('idle cash is what stands above the reserve, within the yearly limit', () =
   expect(advise({ investedByYear: { 2027: rubles(550_000) } })).toMatchObject({ amount: rubles(50_000) });
 });
 
+test('repaid principal stands idle while only income goes to the bank', () => {
+  const gathered = { principal: rubles(250_000), income: rubles(50_000) };
+  expect(advise({ standing: 'income', gathered })).toMatchObject({ kind: 'idle', amount: rubles(250_000) });
+});
+
 test('auto-invest is advised only what it does not do already', () => {
   expect(advise({}, { settings: autoInvest() })).toMatchObject({ ticket: rubles(6_000), market: true });
   const settings = autoInvest({ amountPerLoan: rubles(5_000), market: { maxPrice: 100, minYield: 18 } });
@@ -48,7 +53,7 @@ test.each<[string, Partial<Wallet>, Partial<Situation>?]>([
   ['whose reserve is not known yet', {}, { settings: undefined }],
   ['with no yearly limit left', { declaredByYear: { 2027: rubles(600_000) } }],
   ['who is cashing out', { cashOutId: 'running' }],
-  ['with a standing withdrawal', { standing: 'income' }],
+  ['who sends all repayments to the bank', { standing: 'repayments' }],
   ['whose basket holds all their money', { available: 0, held: rubles(300_000), basketId: 'filling' }],
   ['who is frozen', {}, { frozen: true }],
 ])('an investor %s is left in peace, new or not', (_, wallet, changes = {}) => {

@@ -55,7 +55,8 @@ function idleCash(amount: Kopecks, { settings, today, ...buyer }: Situation): Ad
 export function adviceFor(situation: Situation): Advice {
   const { kycStatus, frozen, hasInvested, wallet, settings, today } = situation;
   if (kycStatus !== 'approved') return { kind: 'step', step: kycStatus };
-  if (frozen || wallet.debt || wallet.basketId || wallet.cashOutId || wallet.standing) return null;
+  const isLeaving = wallet.cashOutId || wallet.standing === 'repayments';
+  if (frozen || wallet.debt || wallet.basketId || isLeaving) return null;
   if (!hasInvested && spendable(wallet) < MIN_INVESTMENT) return { kind: 'step', step: 'deposit' };
   if (settings === undefined) return null;
 
