@@ -4,11 +4,13 @@ import { PLANS_AN_HOUR } from '../../apps/functions/src/baskets/commands';
 import { perHour, takeTurn } from '../../apps/functions/src/core/commands/rateLimit';
 import { buyBasket } from '../../dev/driver/baskets';
 import { invest } from '../../dev/driver/investing';
+import { listPosition } from '../../dev/driver/market';
 import { addBorrower, addProprietor } from '../../dev/driver/people';
+import { payDue } from '../../dev/driver/servicing';
 import { arrangeBaskets, endingsOf } from '../support/baskets';
 import { arrangeLoan } from '../support/loans';
 import { refusalOf, test, times } from '../support/platform';
-import { passTo } from '../support/servicing';
+import { arrangeIssuedLoan, passTo, positionIdOf } from '../support/servicing';
 
 const costsOf = ({ legs }) => Object.fromEntries(legs.map((leg) => [legId(leg), leg.cost]));
 
@@ -60,6 +62,27 @@ test('own loans and offers, and borrowers in arrears, are in no plan and no bask
     [ofLate.id]: 'borrower-in-arrears',
     [own.id]: 'own-loan',
     [ownOffer.id]: 'own-offer',
+  });
+});
+
+test('an offer of a loan that was paid late is marked, and a strategy leaves it out', async ({
+  platform,
+}) => {
+  const { staff, seller, openOffer, plan } = await arrangeBaskets(platform);
+  const terms = { rating: 'BBB', rate: 24 };
+  const loan = await arrangeIssuedLoan(platform, staff, [[seller, rubles(5000)]], terms);
+  await passTo(platform, '2027-04-05');
+  await payDue(platform, staff, loan.id);
+  const late = await listPosition(platform, seller, positionIdOf(loan, seller), 95);
+  const clean = await openOffer(1000, terms);
+
+  expect((await plan(3000)).legs).toMatchObject([
+    { offer: { id: late }, blemish: 'late' },
+    { offer: { id: clean }, blemish: null },
+  ]);
+  expect(await plan(3000, { choice: 'balanced' })).toMatchObject({
+    legs: [{ offer: { id: clean } }],
+    unplaced: [{ cause: 'blemished', amount: rubles(2000) }],
   });
 });
 

@@ -3,9 +3,10 @@ import { expect } from 'vitest';
 import { callSeconded } from '../../dev/driver/approvals';
 import { buyBasket, planBasket, receiptOf } from '../../dev/driver/baskets';
 import { damage } from '../../dev/driver/damage';
+import { bankDetails } from '../../dev/driver/fictional';
 import { invest } from '../../dev/driver/investing';
 import { buyOffer } from '../../dev/driver/market';
-import { deposit } from '../../dev/driver/money';
+import { deposit, saveAccount } from '../../dev/driver/money';
 import { addInvestor, changeOwnSignIn } from '../../dev/driver/people';
 import { arrangeBaskets, endingsOf } from '../support/baskets';
 import { refusalOf, test, times } from '../support/platform';
@@ -73,6 +74,16 @@ test('legs that go or change while the code is typed are skipped or shrink', asy
     { type: 'hold', amount: rubles(25_000), id: receipt.id },
     { type: 'release', amount: rubles(18_500), linkedId: receipt.id },
   ]);
+});
+
+test('a cash-out that starts while the code is typed refuses the basket', async ({ platform }) => {
+  const { investor, openLoan, openOffer, plan } = await arrangeBaskets(platform);
+  await buyOffer(platform, investor, await openOffer(5000));
+  await openLoan();
+  await saveAccount(platform, investor, bankDetails('person', 77));
+  const pending = await platform.begin(investor, 'buyBasket', await plan(1000));
+  await platform.confirm(investor, 'startCashOut', { amount: null, floorPercent: 95 });
+  expect(await refusalOf(pending.confirm())).toEqual({ reason: 'cashing-out' });
 });
 
 test('past midnight, grown interest buys less and never costs more', async ({ platform }) => {

@@ -1,6 +1,7 @@
 import { DAY, earmarked, rubles } from '@lepta/domain';
 import { expect } from 'vitest';
 import { callSeconded } from '../../dev/driver/approvals';
+import { receiptOf } from '../../dev/driver/baskets';
 import { directoryFile, loadDirectory } from '../../dev/driver/directory';
 import { bankDetails, FICTIONAL_BANKS } from '../../dev/driver/fictional';
 import { invest, switchOnAutoInvest } from '../../dev/driver/investing';
@@ -10,6 +11,7 @@ import { deposit, saveAccount, settlePayout } from '../../dev/driver/money';
 import { addBorrower, addInvestor, changeOwnSignIn } from '../../dev/driver/people';
 import { payOff } from '../../dev/driver/servicing';
 import { paidIn, paidOut } from '../../dev/driver/statements';
+import { arrangeInvesting } from '../support/investing';
 import { FIRST, SECOND, test as base } from '../support/liveLoan';
 import { refusalOf, times } from '../support/platform';
 import { arrangeIssuedLoan, noticesTo, passTo, positionIdOf } from '../support/servicing';
@@ -88,6 +90,24 @@ test('only income goes, as forecast, and dates that were missed make one transfe
   expect(await order.sentBy('2027-05-05')).toEqual([INTEREST + NEXT_INTEREST]);
   expect(await order.stored()).toMatchObject({ nextOn: '2027-05-10' });
   expect(await desk.available()).toBe(2 * PRINCIPAL);
+});
+
+test('what a basket holds and does not spend still goes to the bank', async ({ platform, desk, order }) => {
+  await order.gather();
+  const { staff, investor } = desk;
+  const { openLoan } = await arrangeInvesting(platform);
+  const [open, stopped] = [await openLoan(), await openLoan()];
+  const legOf = ({ id }, cost) => ({ loanId: id, offer: null, principal: cost, cost });
+  const legs = [legOf(open, rubles(300)), legOf(stopped, rubles(500))];
+  await platform.call(staff, 'stopFundraising', { loanId: stopped.id, reason: 'Отзыв заявки' });
+
+  const started = await platform.confirm(investor, 'buyBasket', { legs });
+  expect(await order.gathered()).toBe(RECEIPT - rubles(800));
+  await receiptOf(platform, started);
+  expect((await platform.store.need('wallets', investor.id)).gathered).toEqual({
+    principal: PRINCIPAL - rubles(300),
+    income: INTEREST,
+  });
 });
 
 test('what came before the start, or while it was stopped, stays', async ({

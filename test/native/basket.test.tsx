@@ -29,6 +29,7 @@ const legs = Array.from({ length: MAX_LEGS }, (_, index) => ({
   rating: 'B',
   rate: 24,
   termMonths: 12,
+  blemish: index === 0 ? 'late' : null,
   isPart: false,
 }));
 
@@ -36,6 +37,7 @@ test.each([
   ['wallets', { available: rubles(99) }, 'Пока нечего вложить'],
   ['wallets', { declaredByYear: { 2027: rubles(600_000) } }, 'Годовой лимит исчерпан'],
   ['wallets', { basketId: 'filling', held: rubles(100) }, 'Дождитесь конца покупок'],
+  ['wallets', { cashOutId: 'running' }, 'Идёт вывод с продажей'],
   ['users', { kycStatus: 'pending' }, 'Доступно после проверки личности'],
 ] as const)('with %s at %j no plan is offered: «%s»', async (collection, changes, reason) => {
   change(collection, changes);
@@ -63,6 +65,7 @@ test('a plan lists its 200 legs, keeps hidden balances hidden, and goes stale', 
 
   await screen.findByRole('button', { name: 'Вложить 20 000 ₽' });
   expect(await screen.findAllByTestId('plan-leg')).toHaveLength(MAX_LEGS);
+  expect(screen.getAllByText('Была просрочка')).toHaveLength(1);
   await press(/Не вложим 5\s000/);
   expect(screen.getByText(/В один заём можно вложить до ••••/)).toBeOnTheScreen();
 

@@ -6,6 +6,7 @@ import {
   checkPurchase,
   costOfPart,
   isInArrears,
+  isSpotless,
   largestPart,
   ticketOf,
   type AutoInvestSettings,
@@ -13,7 +14,6 @@ import {
   type Kopecks,
   type MarketOffer,
   type Purchase,
-  type RecordedLoan,
   type StrategyProspect,
   type User,
   type Wallet,
@@ -41,10 +41,6 @@ export interface Bidder extends Pick<StrategyProspect, 'reservation' | 'owed'> {
   /** What an investor has sold is not bought back for them. */
   hasHeld: boolean;
 }
-
-/** A loan that its borrower's record lacks is not known to be spotless. */
-const isSpotless = (loan: RecordedLoan | undefined): boolean =>
-  loan?.status === 'active' && loan.late === 0 && !loan.restructured && !loan.defaulted;
 
 export const recordKeys = (offer: MarketOffer): Parameters<Work['load']>[0] => [
   ['businesses', offer.businessId],

@@ -2,6 +2,7 @@ import {
   availableOf,
   checkPurchase,
   costOfLegs,
+  gatheredWithin,
   heldOf,
   heldUntil,
   isPublished,
@@ -11,7 +12,10 @@ import {
   sum,
   type BasketLeg,
   type BasketQuote,
+  type Gathered,
+  type Kopecks,
   type LegOrder,
+  type Wallet,
 } from '@lepta/domain';
 import { borrowerName } from '../core/borrowerName';
 import { requireNoHold } from '../core/commands/authorise';
@@ -54,8 +58,14 @@ async function describeLeg(work: Work, order: LegOrder): Promise<BasketLeg> {
   return { ...order, companyName: await borrowerName(work, loan), rating: loan.rating, outcome: null };
 }
 
-function openBasket(work: Work, investorId: string, legs: BasketLeg[]): string {
-  const [id, total] = [newId(), costOfLegs(legs)];
+function gatheredIn(total: Kopecks, { available, gathered }: Wallet): Gathered {
+  const { principal = 0, income = 0 } = gathered ?? {};
+  const left = gatheredWithin(available - total, gathered);
+  return { principal: principal - (left.principal ?? 0), income: income - (left.income ?? 0) };
+}
+
+function openBasket(work: Work, wallet: Wallet, legs: BasketLeg[]): string {
+  const [id, investorId, total] = [newId(), wallet.id, costOfLegs(legs)];
   work.create('baskets', {
     id,
     investorId,
@@ -64,6 +74,7 @@ function openBasket(work: Work, investorId: string, legs: BasketLeg[]): string {
     total,
     spent: 0,
     returned: 0,
+    ...(wallet.standing && { gathered: gatheredIn(total, wallet) }),
     createdAt: work.now,
     finishedAt: null,
   });
@@ -79,6 +90,8 @@ export const buyBasket: Handler<'buyBasket'> = {
     const quote = quoteOf(orders);
     const wallet = await work.need('wallets', id);
     if (wallet.basketId) refuse({ reason: 'basket-filling' });
+    // It would sell what the basket buys, at a loss.
+    if (wallet.cashOutId) refuse({ reason: 'cashing-out' });
     if (quote.offers > 0) requireNoHold(user, work.now);
     const whole = { cost: quote.total, principal: 0, held: 0 };
     const refusal = checkPurchase({ investorType, wallet }, whole, work.today);
@@ -89,7 +102,7 @@ export const buyBasket: Handler<'buyBasket'> = {
     return {
       quote,
       purpose: codeFor.basket({ amount: quote.total }),
-      apply: () => ({ basketId: openBasket(work, id, legs) }),
+      apply: () => ({ basketId: openBasket(work, wallet, legs) }),
     };
   },
   // A transaction would lock every loan only to read its name.

@@ -1,4 +1,11 @@
-import { availableOf, heldOf, type BasketLeg, type BasketTask, type LegOutcome } from '@lepta/domain';
+import {
+  availableOf,
+  gatheredWithin,
+  heldOf,
+  type BasketLeg,
+  type BasketTask,
+  type LegOutcome,
+} from '@lepta/domain';
 import { describeError } from '../core/describeError';
 import { isolatingFaults } from '../core/jobs/faults';
 import type { JobHandler } from '../core/jobs/handler';
@@ -21,8 +28,9 @@ async function settle(work: Work, basketId: string, index: number, outcome: LegO
 
   const returned = total - spent;
   work.update('baskets', basketId, { status: 'done', returned, finishedAt: work.now });
-  await work.need('wallets', investorId);
+  const { standing } = await work.need('wallets', investorId);
   work.update('wallets', investorId, { basketId: null });
+  if (standing) work.add('wallets', investorId, { gathered: gatheredWithin(returned, basket.gathered) });
   postUnlessZero(work, {
     id: derivedId('release', basketId),
     type: 'release',

@@ -8,7 +8,7 @@ function candidate(id, { room = 500_000, held = 0, price = 0, ...about } = {}) {
   const offer = price ? { id, pricePercent: price } : null;
   const usual = { loanId: id, businessId: id, companyName: id, rating: 'BBB', rate: 24, termMonths: 12 };
   return {
-    about: { ...usual, offer, ...about },
+    about: { ...usual, offer, blemish: null, ...about },
     held: rubles(held),
     largest({ cost, principal }) {
       const amount = Math.min(cost, principal, rubles(room));
@@ -81,7 +81,19 @@ test('tiny offers with the best yields do not use up the legs', () => {
 test('a strategy caps each macro rating’s share of the sum', () => {
   const made = plan(40_000, [...many(5, 'b'), candidate('a', { rating: 'A' })], { choice: 'balanced' });
   expect(made.costByMacro).toMatchObject({ A: rubles(10_000), B: rubles(20_000) });
-  expect(made.unplaced).toEqual([{ cause: 'macro-cap', share: 50, amount: rubles(10_000) }]);
+  expect(made.unplaced).toEqual([{ cause: 'macro-cap', maximum: rubles(20_000), amount: rubles(10_000) }]);
+});
+
+test('a strategy leaves out loans that were late or restructured, and filters let them in', () => {
+  const supply = [
+    candidate('clean', { rating: 'A' }),
+    ...['late', 'restructured'].map((blemish) => candidate(blemish, { price: 90, rate: 40, blemish })),
+  ];
+  const made = plan(6000, supply, { choice: 'balanced' });
+  expect(costs(made)).toEqual([['clean', 3000]]);
+  expect(causes(made)).toEqual({ 'macro-cap': 3000 });
+  expect(causes(plan(6000, supply.slice(1), { choice: 'balanced' }))).toEqual({ blemished: 6000 });
+  expect(plan(6000, supply).legs.map(({ blemish }) => blemish)).toEqual(['late', 'restructured', null]);
 });
 
 test('every ruble that is not placed has one cause', () => {

@@ -52,9 +52,10 @@ const passes = (
   rate <= (maxRate ?? Infinity) &&
   termMonths <= (maxTermMonths ?? Infinity);
 
-function restrictionsOf(wish: Wish, { wallet, heldUntil }: Investor): Restriction[] {
+function restrictionsOf(wish: Wish, { wallet, heldUntil }: Investor, bounds: Bounds): Restriction[] {
   const { maxPrice } = wish;
   const terms = termsOf(wish);
+  const isPreset = typeof wish.choice === 'string';
   const dropped = new Set(wish.dropped);
   const hold: Restriction[] = heldUntil
     ? [{ obstacle: { cause: 'money-held', until: heldUntil }, bars: ({ offer }) => offer !== null }]
@@ -63,14 +64,12 @@ function restrictionsOf(wish: Wish, { wallet, heldUntil }: Investor): Restrictio
     { obstacle: { cause: 'leg-limit', maximum: MAX_LEGS }, without: { legs: Infinity } },
     { obstacle: { cause: 'dropped' }, bars: (about) => dropped.has(legId(about)) },
     ...hold,
-    { obstacle: { cause: 'macro-cap', share: terms.maxMacroShare }, without: { perMacro: Infinity } },
+    { obstacle: { cause: 'macro-cap', maximum: bounds.perMacro }, without: { perMacro: Infinity } },
     { obstacle: { cause: 'price', maxPrice }, bars: ({ offer }) => (offer?.pricePercent ?? 0) > maxPrice },
     { obstacle: { cause: 'filters' }, bars: (about) => !passes(terms, about) },
+    { obstacle: { cause: 'blemished' }, bars: ({ blemish }) => isPreset && blemish !== null },
     { obstacle: { cause: 'blocked-borrowers' }, bars: ({ businessId }) => hasBlocked(wallet, businessId) },
-    {
-      obstacle: { cause: 'per-loan-maximum', maximum: perLoanMaximum(wallet) },
-      without: { perLoan: Infinity },
-    },
+    { obstacle: { cause: 'per-loan-maximum', maximum: bounds.perLoan }, without: { perLoan: Infinity } },
   ];
 }
 
@@ -120,7 +119,7 @@ export function planOf(wish: Wish, investor: Investor, supply: readonly Candidat
   };
 
   const ranked = supply.toSorted((a, b) => b.about.rate - a.about.rate);
-  const restrictions = restrictionsOf(wish, investor);
+  const restrictions = restrictionsOf(wish, investor, bounds);
   const lifting = (count: number): [Candidate[], Bounds] => [
     ranked.filter(({ about }) => !restrictions.slice(count).some(({ bars }) => bars?.(about))),
     Object.assign({}, bounds, ...restrictions.slice(0, count).map(({ without }) => without)),

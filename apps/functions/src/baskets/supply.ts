@@ -7,6 +7,7 @@ import {
   isNameWithheld,
   isPublished,
   isRaising,
+  isSpotless,
   largestPart,
   LOAN_LIMITS,
   MIN_INVESTMENT,
@@ -69,7 +70,7 @@ function borrowerOf(
 function loanCandidate(work: Work, loan: PublishedLoan, investorId: string): Candidate {
   const { id: loanId, rate, termMonths } = loan;
   return {
-    about: { loanId, offer: null, ...borrowerOf(work, loan), rate, termMonths },
+    about: { loanId, offer: null, ...borrowerOf(work, loan), rate, termMonths, blemish: null },
     held: reservedAmount(work.peek('reservations', reservationId(loanId, investorId)) ?? null),
     largest({ cost, principal }) {
       const amount = trimToRemainder(loan, Math.min(cost, principal));
@@ -78,11 +79,17 @@ function loanCandidate(work: Work, loan: PublishedLoan, investorId: string): Can
   };
 }
 
+function blemishOf(work: Work, offer: MarketOffer): Candidate['about']['blemish'] {
+  if (offer.restructured) return 'restructured';
+  return isSpotless(work.peek('businesses', offer.businessId)?.loans[offer.loanId]) ? null : 'late';
+}
+
 function offerCandidate(work: Work, offer: MarketOffer, held: Candidate['held']): Candidate {
   const { id, loanId, pricePercent, yieldToMaturity: rate, monthsLeft: termMonths } = offer;
   const schedule = work.peek(...scheduleKey(offer));
+  const blemish = blemishOf(work, offer);
   return {
-    about: { loanId, offer: { id, pricePercent }, ...borrowerOf(work, offer), rate, termMonths },
+    about: { loanId, offer: { id, pricePercent }, ...borrowerOf(work, offer), rate, termMonths, blemish },
     held,
     largest(ceilings) {
       const principal = schedule && largestPart(offer, schedule, ceilings, work.today);
@@ -104,7 +111,9 @@ export async function readSupply(work: Work, investorId: string, filter: LoanFil
   const all = [...loans, ...offers];
   await work.load([
     ...all.map(({ businessId }) => ['businessMarks', businessId] as const),
-    ...all.filter(isNameWithheld).map(({ businessId }) => ['businesses', businessId] as const),
+    ...[...loans.filter(isNameWithheld), ...offers].map(
+      ({ businessId }) => ['businesses', businessId] as const,
+    ),
     ...loans.map(({ id }) => ['reservations', reservationId(id, investorId)] as const),
     ...offers.map(({ loanId }) => ['holders', holderId(loanId, investorId)] as const),
     ...offers.map(scheduleKey),

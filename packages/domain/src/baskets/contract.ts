@@ -7,7 +7,8 @@ import { OFFER_PRICE } from '../market/model';
 import { kopecks, percent, type Kopecks } from '../money';
 import { legId, MAX_DROPPED_LEGS, MAX_LEGS, type BasketPlan } from './model';
 
-export type BasketRefusal = { reason: 'basket-filling' } | { reason: 'too-many-plans'; retryAt: Instant };
+export type BasketRefusal =
+  { reason: 'basket-filling' } | { reason: 'cashing-out' } | { reason: 'too-many-plans'; retryAt: Instant };
 
 /** It follows from the legs alone, so one that goes while the code is typed does not change it. */
 export interface BasketQuote {

@@ -1,6 +1,7 @@
 import type { Day, Instant } from '../calendar';
 import type { MacroRating, Rating } from '../loans/model';
 import { sum, type Kopecks, type Percent } from '../money';
+import type { Gathered } from '../standingWithdrawal/model';
 
 export const MAX_LEGS = 200;
 export const MAX_DROPPED_LEGS = 500;
@@ -29,6 +30,8 @@ export interface PlannedLeg extends LegOrder {
   rate: Percent;
   /** A loan's term, or the months that an offer has left. */
   termMonths: number;
+  /** What has gone wrong with an offer's loan. */
+  blemish: 'restructured' | 'late' | null;
   /** It takes only a part of its offer. */
   isPart: boolean;
 }
@@ -39,13 +42,15 @@ export type Obstacle =
   | { cause: 'debt'; debt: Kopecks }
   | { cause: 'yearly-limit'; remaining: Kopecks }
   | { cause: 'leg-limit'; maximum: number }
-  /** A strategy gives one macro rating at most this share of the sum. */
-  | { cause: 'macro-cap'; share: Percent }
+  /** A strategy gives one macro rating at most its share of the sum, however much of the rest is placed. */
+  | { cause: 'macro-cap'; maximum: Kopecks }
   | { cause: 'dropped' }
   /** The market is closed to the investor after a change of sign-in. */
   | { cause: 'money-held'; until: Instant }
   | { cause: 'price'; maxPrice: Percent }
   | { cause: 'filters' }
+  /** A strategy takes no loan that was ever late or restructured. */
+  | { cause: 'blemished' }
   | { cause: 'blocked-borrowers' }
   | { cause: 'per-loan-maximum'; maximum: Kopecks }
   /** Nothing else is on offer. */
@@ -118,6 +123,8 @@ export interface Basket {
   total: Kopecks;
   spent: Kopecks;
   returned: Kopecks;
+  /** The part of `total` that was waiting for a standing withdrawal. */
+  gathered?: Gathered;
   createdAt: Instant;
   finishedAt: Instant | null;
 }

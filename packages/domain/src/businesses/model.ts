@@ -29,6 +29,10 @@ export interface RecordedLoan extends Pick<PublishedLoan, LoanFacts | 'principal
   defaulted: boolean;
 }
 
+/** A loan that its borrower's record lacks is not known to be spotless. */
+export const isSpotless = (loan: RecordedLoan | undefined): boolean =>
+  loan?.status === 'active' && loan.late === 0 && !loan.restructured && !loan.defaulted;
+
 /** Operating inflow and outflow by the borrower's own bank statements. No customer is named. */
 export interface Turnover {
   suppliedOn: Day;

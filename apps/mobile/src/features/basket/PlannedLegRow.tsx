@@ -1,5 +1,6 @@
 import { shortCompanyName } from '@lepta/domain';
 import {
+  Badge,
   checkable,
   commonStrings,
   Icon,
@@ -15,6 +16,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { RestructuredBadge } from '@/features/portfolio/RestructuredBadge';
 import type { PlanRow } from './plan';
 import { basketStrings } from './strings';
 
@@ -30,6 +32,10 @@ export function PlannedLegRow({ leg, kept, onToggle }: PlanRow & { onToggle: () 
   const source = offer
     ? t(leg.isPart ? 'legs.part' : 'legs.offer', { price: offer.pricePercent })
     : t('legs.loan');
+  const badges = {
+    restructured: <RestructuredBadge />,
+    late: <Badge tone="warning" label={t('legs.late')} />,
+  };
   return (
     <Row gap={0} align="stretch" testID="plan-leg">
       <Touchable
@@ -52,6 +58,7 @@ export function PlannedLegRow({ leg, kept, onToggle }: PlanRow & { onToggle: () 
               {money(leg.cost)}
             </Text>
           }
+          footer={leg.blemish && badges[leg.blemish]}
           onPress={() => navigate('LoanDetail', { loanId })}
         />
       </Stack>

@@ -1,5 +1,12 @@
 import { autoInvestSettingsOf, useDocument } from '@lepta/client';
-import { MIN_INVESTMENT, moneyToPlace, remainingYearlyLimit, spendable, type Buyer } from '@lepta/domain';
+import {
+  earmarked,
+  MIN_INVESTMENT,
+  moneyToPlace,
+  remainingYearlyLimit,
+  spendable,
+  type Buyer,
+} from '@lepta/domain';
 import { Card, Chip, FormMoney, Row, StateCard, type StateCardProps, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -25,13 +32,15 @@ function AmountCard({ form, buyer }: SumStepProps): ReactNode {
   const available = spendable(buyer.wallet);
   const most = moneyToPlace(buyer, 0, today);
   const spare = moneyToPlace(buyer, reserve, today);
+  const waiting = earmarked(buyer.wallet);
+  const unlimited = waiting > 0 ? 'amount.earmarked' : 'amount.available';
   return (
     <Card gap={4}>
       <FormMoney
         control={form.control}
         name="amount"
         label={t('amount.label')}
-        hint={t(most < available ? 'amount.limited' : 'amount.available', { available, most })}
+        hint={t(most < available - waiting ? 'amount.limited' : unlimited, { available, most, waiting })}
       />
       <Row wrap gap={4}>
         <Chip label={t('amount.most')} onPress={() => form.fill(most)} />
@@ -50,7 +59,10 @@ function useDeadEnd(buyer: Buyer): StateCardProps | null {
   const openTab = useOpenTab();
   const { kycStatus } = useMe();
   const limit = remainingYearlyLimit(buyer, useToday()) ?? Infinity;
-  const words = (cause: 'identity' | 'limit' | 'balance', onPress: () => void): StateCardProps => ({
+  const words = (
+    cause: 'identity' | 'cashOut' | 'limit' | 'balance',
+    onPress: () => void,
+  ): StateCardProps => ({
     title: t(`cannot.${cause}.title`),
     hint: t(`cannot.${cause}.hint`, { minimum: MIN_INVESTMENT }),
     action: { title: t(`cannot.${cause}.action`), onPress },
@@ -58,6 +70,9 @@ function useDeadEnd(buyer: Buyer): StateCardProps | null {
 
   if (kycStatus !== 'approved')
     return { icon: 'briefcase-plus-outline', ...words('identity', () => openTab('Loans')) };
+  const { cashOutId } = buyer.wallet;
+  if (cashOutId)
+    return { icon: 'tag-outline', ...words('cashOut', () => navigate('CashOutProgress', { cashOutId })) };
   if (limit < MIN_INVESTMENT) return { icon: 'gauge', ...words('limit', () => navigate('YearlyLimit')) };
   if (spendable(buyer.wallet) >= MIN_INVESTMENT) return null;
   return { icon: 'wallet-outline', ...words('balance', () => navigate('Deposit')) };

@@ -28,6 +28,7 @@ const REMEDIES: Record<Obstacle['cause'], Remedy | null> = {
   'money-held': null,
   price: 'change',
   filters: 'change',
+  blemished: 'change',
   'blocked-borrowers': 'BlockedBorrowers',
   'per-loan-maximum': 'AutoInvest',
   'no-supply': 'AutoInvest',

@@ -19,7 +19,7 @@ export const unplacedStrings = defineStrings('basketUnplaced', {
       },
       'macro-cap': {
         title: 'Предел стратегии',
-        hint: 'На один макрорейтинг она отводит до {{share, percent}} суммы. Со своими фильтрами предела нет.',
+        hint: 'Из этой суммы она отводит на один макрорейтинг до {{maximum, money}}. Со своими фильтрами предела нет.',
       },
       dropped: { title: 'Исключено вами', hint: 'В остальные покупки больше не помещается.' },
       'money-held': {
@@ -33,6 +33,10 @@ export const unplacedStrings = defineStrings('basketUnplaced', {
       filters: {
         title: 'Не подходит по условиям',
         hint: 'Есть займы с другим рейтингом, ставкой или сроком.',
+      },
+      blemished: {
+        title: 'Были трудности с платежами',
+        hint: 'Стратегия не берёт займы с просрочкой в прошлом или реструктуризацией. Со своими фильтрами они войдут в план.',
       },
       'blocked-borrowers': { title: 'Стоп-лист', hint: 'Заёмщиков из вашего стоп-листа мы пропустили.' },
       'per-loan-maximum': {
@@ -71,7 +75,7 @@ export const unplacedStrings = defineStrings('basketUnplaced', {
       },
       'macro-cap': {
         title: 'The strategy’s cap',
-        hint: 'It gives one macro rating up to {{share, percent}} of the sum. Your own filters have no cap.',
+        hint: 'Of this sum, it gives one macro rating up to {{maximum, money}}. Your own filters have no cap.',
       },
       dropped: { title: 'Dropped by you', hint: 'The other purchases can take no more.' },
       'money-held': {
@@ -83,6 +87,10 @@ export const unplacedStrings = defineStrings('basketUnplaced', {
         hint: 'These offers cost more than {{maxPrice, percent}} of their principal.',
       },
       filters: { title: 'Outside your terms', hint: 'There are loans of another rating, rate or term.' },
+      blemished: {
+        title: 'Past trouble with payments',
+        hint: 'A strategy takes no loan that was late or restructured. Your own filters let them in.',
+      },
       'blocked-borrowers': {
         title: 'Blocked borrowers',
         hint: 'We left out the borrowers that you blocked.',

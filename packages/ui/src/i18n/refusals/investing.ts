@@ -53,6 +53,10 @@ export const investingRefusals: RefusalWording<InvestingRefusal | AutoInvestRefu
     ru: 'Предыдущая сумма ещё вкладывается. Дождитесь итога и повторите.',
     en: 'Your last sum is still being invested. Wait for its receipt and try again.',
   },
+  'cashing-out': {
+    ru: 'Идёт вывод с продажей. Чтобы вложить сумму, сначала остановите его.',
+    en: 'A cash-out is running. Stop it before you invest a sum.',
+  },
   'too-many-plans': withRetryTime({
     ru: 'Слишком много расчётов за этот час.',
     en: 'You have asked for too many plans this hour.',
