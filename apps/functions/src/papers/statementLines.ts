@@ -17,7 +17,7 @@ import {
 import { historyRows, purchasesUnder } from './history';
 import type { Desk } from './paper';
 
-interface Line extends Pick<Transaction, 'day' | 'type' | 'companyName'> {
+interface Line extends Pick<Transaction, 'createdAt' | 'day' | 'type' | 'companyName'> {
   /** Signed. */
   amount: Kopecks;
 }
@@ -27,6 +27,9 @@ export interface Movements {
   lines: Line[];
   purchases?: HeldPurchase[];
 }
+
+/** Within one instant money comes in before it goes out, so the running balance never dips. */
+const inOrder = (a: Line, b: Line): number => a.createdAt - b.createdAt || b.amount - a.amount;
 
 /** Rows of a loan's account that pass between the borrower and the platform. */
 const BORROWER_ROWS: Transaction['type'][] = [
@@ -57,12 +60,13 @@ export async function walletMovements({ store, user }: Desk, from: Day, to: Day)
   const lines = new Map<string | number, Line>();
   const purchases: HeldPurchase[] = [];
   for await (const row of store.readThrough(within)) {
-    const { day, type, companyName } = row;
+    const { createdAt, day, type, companyName } = row;
     if (type === 'hold') purchases.unshift(...(await purchasesUnder(store, row.id)));
     const key = isReceipt(type) ? `${day} ${type}` : lines.size;
     const earlier = lines.get(key) ?? { companyName, amount: 0 };
     const sameBorrower = earlier.companyName === companyName;
     lines.set(key, {
+      createdAt,
       day,
       type,
       companyName: sameBorrower ? companyName : null,
@@ -70,7 +74,7 @@ export async function walletMovements({ store, user }: Desk, from: Day, to: Day)
     });
   }
   if (lines.size + purchases.length > MAX_STATEMENT_LINES) refuse({ reason: 'statement-too-long' });
-  return { opening: credited - debited, lines: [...lines.values()].reverse(), purchases };
+  return { opening: credited - debited, lines: [...lines.values()].sort(inOrder), purchases };
 }
 
 export const loansOf = ({ store, user }: Desk): Promise<Loan[]> =>
@@ -94,9 +98,7 @@ export async function borrowerMovements(desk: Desk, from: Day, to: Day): Promise
       return row.to === loanAccountOf(id) ? { ...row, amount: -row.amount } : [];
     });
   };
-  const rows = (await Promise.all((await loansOf(desk)).map(rowsOf)))
-    .flat()
-    .sort((a, b) => a.createdAt - b.createdAt || b.amount - a.amount);
+  const rows = (await Promise.all((await loansOf(desk)).map(rowsOf))).flat().sort(inOrder);
   return {
     opening: sum(rows.filter(({ day }) => day < from).map(({ amount }) => amount)),
     lines: rows.filter(({ day }) => day >= from && day <= to).map((row) => ({ ...row, companyName: null })),
