@@ -52,6 +52,34 @@ test('the plan gives what is there, the worst case, and what cannot be taken out
   expect((await it.notices()).at(-1)).toMatchObject({ because: 'nothing-left', amount: 11_400_00 });
 });
 
+test('the plan counts a position that is set aside, and reservations past the 500 largest', async ({
+  platform,
+}) => {
+  const { store } = platform;
+  const it = await arrangeSeller(platform);
+  const { positionId } = await it.lend(3000);
+  await it.reserve(100);
+  const [held] = await store.list(store.collection('reservations').where('status', '==', 'held'));
+  const copies = Array.from({ length: 500 }, (_, n) => ({ ...held, id: `copy-${n}`, amount: 200_00 }));
+  await store.guarded((work) => {
+    work.create('setAside', { id: 'damaged', userId: it.seller.id, recordId: positionId });
+    for (const copy of copies) work.create('reservations', copy);
+  });
+  expect(await it.plan(null)).toMatchObject({
+    reservations: { count: 500, amount: 100_000_00 },
+    worstCase: { count: 0 },
+    blocked: [
+      { because: 'set-aside', count: 1, amount: 3000_00 },
+      { because: 'too-many', count: 1, amount: 100_00 },
+    ],
+  });
+  await store.guarded(async (work) => {
+    await work.load(copies.map(({ id }) => ['reservations', id]));
+    work.delete('setAside', 'damaged');
+    for (const { id } of copies) work.delete('reservations', id);
+  });
+});
+
 test('one code cancels, lists what the sum needs, steps down to the floor and pays', async ({ platform }) => {
   const it = await arrangeSeller(platform, 1);
   const { positionId } = await it.lend(10_000);

@@ -30,6 +30,11 @@ export const activePositions = (work: Work, investorId: string): Promise<Positio
       .limit(CASH_OUT.maxPositions),
   );
 
+export async function setAsideIds(work: Work, investorId: string): Promise<Set<string>> {
+  const items = await work.list(work.collection('setAside').where('userId', '==', investorId));
+  return new Set(items.map(({ recordId }) => recordId));
+}
+
 /** Any offer that these positions have must be the cash-out's own. */
 export async function asCandidates(
   work: Work,
@@ -37,11 +42,7 @@ export async function asCandidates(
   positions: readonly Position[],
 ): Promise<Candidate[]> {
   const owed = positions.filter(({ principalOutstanding }) => principalOutstanding > 0);
-  const [setAside] = await Promise.all([
-    work.list(work.collection('setAside').where('userId', '==', investorId)),
-    work.load(owed.map(scheduleKey)),
-  ]);
-  const damaged = new Set(setAside.map(({ recordId }) => recordId));
+  const [damaged] = await Promise.all([setAsideIds(work, investorId), work.load(owed.map(scheduleKey))]);
   return Promise.all(
     owed
       .filter(({ id }) => !damaged.has(id))

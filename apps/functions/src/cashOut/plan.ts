@@ -19,7 +19,7 @@ import {
   type Reservation,
 } from '@lepta/domain';
 import type { Work } from '../core/store/work';
-import { activePositions, asCandidates, tally } from './holdings';
+import { activePositions, asCandidates, setAsideIds, tally } from './holdings';
 import { chooseLots, inSellingOrder, type Lot } from './lots';
 
 /** They are cancelled in one commit. */
@@ -28,6 +28,8 @@ const MAX_RESERVATIONS = 500;
 export interface Planned {
   figures: Omit<CashOutQuote, 'account'>;
   cancelled: Reservation[];
+  /** Those that the sum needs, but that one cash-out cannot cancel. */
+  uncancelled: Reservation[];
   funded: Reservation[];
   positions: Position[];
   lots: Lot[];
@@ -41,9 +43,7 @@ async function heldReservations(
   investorId: string,
 ): Promise<Record<'open' | 'funded', Reservation[]>> {
   const mine = work.collection('reservations').where('investorId', '==', investorId);
-  const held = await work.list(
-    mine.where('status', '==', 'held').orderBy('createdAt', 'desc').limit(MAX_RESERVATIONS),
-  );
+  const held = await work.list(mine.where('status', '==', 'held').orderBy('createdAt', 'desc'));
   await work.load(held.map(({ loanId }) => ['loans', loanId]));
   const found: Record<'open' | 'funded', Reservation[]> = { open: [], funded: [] };
   for (const each of held)
@@ -86,7 +86,8 @@ export async function planOf(work: Work, userId: string, order: CashOutOrder): P
   const { amount, floorPercent } = order;
   const wanted = amount ?? Infinity;
   const balance = spendable(wallet) - stillOwed(wallet);
-  const cancelled = chooseReservations(open, wanted - balance);
+  const needed = chooseReservations(open, wanted - balance);
+  const cancelled = needed.slice(0, MAX_RESERVATIONS);
   const reservations = tally(amountsOf(cancelled));
   const need = wanted - balance - reservations.amount;
 
@@ -102,13 +103,13 @@ export async function planOf(work: Work, userId: string, order: CashOutOrder): P
     fromWallet: Math.min(wanted, spendable(wallet)),
     total: Math.max(0, Math.min(wanted, balance + reservations.amount + worstCase.proceeds)),
   };
-  return { figures, cancelled, funded, positions, lots };
+  return { figures, cancelled, uncancelled: needed.slice(MAX_RESERVATIONS), funded, positions, lots };
 }
 
 export async function obstaclesOf(
   work: Work,
   userId: string,
-  { funded, positions }: Planned,
+  { uncancelled, funded, positions }: Planned,
 ): Promise<CashOutPlan['blocked']> {
   const groups = (await work.get('summaries', userId))?.groups;
   const group = (name: PositionGroup): CashOutTally => ({
@@ -117,12 +118,17 @@ export async function obstaclesOf(
   });
   const held = (some: Position[]): CashOutTally => tally(some.map((each) => each.principalOutstanding));
   const [active, read] = [group('active'), held(positions)];
+  const damaged = await setAsideIds(work, userId);
   const found: Record<CashOutObstacle, CashOutTally> = {
     overdue: group('overdue'),
     default: group('default'),
     funded: tally(amountsOf(funded)),
     listed: held(positions.filter(({ offer }) => offer)),
-    'too-many': { count: active.count - read.count, amount: active.amount - read.amount },
+    'set-aside': held(positions.filter(({ id, offer }) => !offer && damaged.has(id))),
+    'too-many': {
+      count: active.count - read.count + uncancelled.length,
+      amount: active.amount - read.amount + sum(amountsOf(uncancelled)),
+    },
   };
   return CASH_OUT_OBSTACLES.map((because) => ({ because, ...found[because] })).filter(
     ({ count, amount }) => count > 0 && amount > 0,

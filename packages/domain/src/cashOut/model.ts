@@ -33,9 +33,17 @@ export interface CashOutWorstCase {
  * Why money cannot be taken out.
  * - `funded`: reserved for a loan that has stopped raising.
  * - `listed`: on the market at the investor's own price, which a cash-out leaves alone.
- * - `too-many`: past the most positions that one cash-out covers.
+ * - `set-aside`: a damaged position that waits for staff.
+ * - `too-many`: past the most positions or reservations that one cash-out covers.
  */
-export const CASH_OUT_OBSTACLES = ['overdue', 'default', 'funded', 'listed', 'too-many'] as const;
+export const CASH_OUT_OBSTACLES = [
+  'overdue',
+  'default',
+  'funded',
+  'listed',
+  'set-aside',
+  'too-many',
+] as const;
 export type CashOutObstacle = (typeof CASH_OUT_OBSTACLES)[number];
 
 /** What the code confirms. */

@@ -77,7 +77,8 @@ export const cashOutStrings = defineStrings('cashOut', {
         title: 'Уже в продаже: {{count}}',
         hint: 'По вашей цене. Снимите их, чтобы включить в вывод',
       },
-      'too-many': { title: 'Не поместились: {{count}}', hint: 'Их можно продать следующим выводом' },
+      'set-aside': { title: 'На проверке: {{count}}', hint: 'Продать можно будет после сверки расчётов' },
+      'too-many': { title: 'Не поместились: {{count}}', hint: 'Их можно включить в следующий вывод' },
     },
     course: {
       title: 'Как это пройдёт',
@@ -188,7 +189,11 @@ export const cashOutStrings = defineStrings('cashOut', {
         title: 'Already on sale: {{count}}',
         hint: 'At your own price. Withdraw the offers to include them',
       },
-      'too-many': { title: 'Beyond one cash-out: {{count}}', hint: 'The next one can sell them' },
+      'set-aside': {
+        title: 'Being checked: {{count}}',
+        hint: 'Can be sold once we have checked the figures',
+      },
+      'too-many': { title: 'Beyond one cash-out: {{count}}', hint: 'The next one can take them' },
     },
     course: {
       title: 'How it goes',
@@ -198,7 +203,7 @@ export const cashOutStrings = defineStrings('cashOut', {
       sends: 'Proceeds, repayments and deposits all go to the bank until the cash-out ends.',
       pauses: {
         sum: 'Auto-invest is paused meanwhile.',
-        everything: 'Auto-invest switches off, and comes back on only if the cash-out is stopped.',
+        everything: 'Auto-invest switches off, and comes back on only if you stop the cash-out.',
       },
       ends: 'What is unsold after {{days}} days stays yours. You can stop at any time, with no code.',
     },
