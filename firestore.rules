@@ -140,7 +140,8 @@ service cloud.firestore {
     }
     match /autoInvestSettings/{uid} {
       allow read: if isOwner(uid) || isStaff();
-      allow update: if isOwner(uid) && changesOnly(['enabled']) && request.resource.data.enabled == false;
+      allow update: if isOwner(uid) && changesOnly(['enabled', 'paused'])
+        && request.resource.data.enabled == false && request.resource.data.get('paused', false) == false;
     }
 
     // Loans and the market

@@ -137,6 +137,13 @@ test('a cash-out gets through a missing account, a covered sum, a stale plan, a 
   await expect(shown(page, 'cash-out-sent')).toContainText('2 500 ₽');
   await expect(shown(page, 'cash-out-left')).toContainText('≈ 10 000 ₽');
 
+  await page.goto('/auto-invest');
+  await press(page, 'Keep it off');
+  await expect(page.getByText('Paused for your cash-out')).toBeHidden();
+  expect(await platform.store.need('autoInvestSettings', seller.id)).toMatchObject({ paused: false });
+  await page.goto('/cash-out');
+  await expect(shown(page, 'cash-out-sent')).toBeVisible();
+
   await platform.call(staff, 'freezeClient', { userId: seller.id, cause: 'A stolen phone' });
   await expect(shown(page, 'cash-out-end')).toContainText('were suspended');
   await press(page, 'New cash-out');

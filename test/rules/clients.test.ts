@@ -19,6 +19,8 @@ const updates = (reader: Reader, path: string, data: object) =>
 
 test.each<[Reader, string, object, boolean]>([
   ['owner', 'autoInvestSettings/owner', { enabled: false }, true],
+  ['owner', 'autoInvestSettings/owner', { enabled: false, paused: false }, true],
+  ['investor', 'autoInvestSettings/investor', { paused: true }, false],
   ['owner', 'autoInvestSettings/owner', { enabled: false, reserve: 0 }, false],
   ['investor', 'autoInvestSettings/investor', { enabled: true }, false],
   ['investor', 'autoInvestSettings/owner', { enabled: false }, false],

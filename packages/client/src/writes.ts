@@ -40,9 +40,10 @@ export const markAllNotificationsRead: Write<string> = async (firestore, userId)
   if (unread.length === MARKS_A_COMMIT) await markAllNotificationsRead(firestore, userId);
 };
 
+/** It stays off, even if a cash-out had only paused it. */
 export const switchAutoInvestOff: Write<string> = (firestore, userId) =>
   writeNow(firestore, (write) =>
-    write.update(doc(firestore, 'autoInvestSettings', userId), { enabled: false }),
+    write.update(doc(firestore, 'autoInvestSettings', userId), { enabled: false, paused: false }),
   );
 
 export function useWrite<Input>(write: Write<Input>): UseMutationResult<void, Error, Input> {

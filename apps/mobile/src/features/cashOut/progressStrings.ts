@@ -70,14 +70,15 @@ export const progressStrings = defineStrings('cashOutProgress', {
       },
       'payout-failed': {
         title: 'Вывод остановлен',
-        hint: 'Перевести деньги на счёт не удалось. Они остались в кошельке.',
+        hint: 'При переводе на счёт возникла ошибка. Всё, что не дошло до банка, осталось в кошельке.',
       },
     },
     paused: {
       title: 'На паузе: идёт вывод с продажей',
-      sum: 'Автоинвест включится сам, когда вывод закончится.',
-      everything: 'Автоинвест включится сам, только если остановить вывод.',
+      sum: 'Автоинвест включится сам, когда вывод завершится или вы его остановите.',
+      everything: 'Автоинвест включится сам, только если вы остановите вывод.',
       open: 'К выводу',
+      keepOff: 'Не включать',
     },
     after: {
       offers: 'Продажа закончена',
@@ -158,14 +159,15 @@ export const progressStrings = defineStrings('cashOutProgress', {
       },
       'payout-failed': {
         title: 'The cash-out was stopped',
-        hint: 'Money could not be sent to your account, and stayed in the wallet.',
+        hint: 'A transfer to your account met a problem. Whatever did not reach the bank is in your wallet.',
       },
     },
     paused: {
       title: 'Paused for your cash-out',
-      sum: 'Auto-invest comes back on when the cash-out ends.',
-      everything: 'Auto-invest comes back on only if the cash-out is stopped.',
+      sum: 'Auto-invest comes back on when the cash-out finishes or you stop it.',
+      everything: 'Auto-invest comes back on only if you stop the cash-out.',
       open: 'Open the cash-out',
+      keepOff: 'Keep it off',
     },
     after: {
       offers: 'The sale is over',
