@@ -1,10 +1,15 @@
-import { cashedOut, rubles } from '@lepta/domain';
+import { cashedOut, DAY, rubles } from '@lepta/domain';
 import { expect } from 'vitest';
+import { preparePurchase } from '../../apps/functions/src/market/purchase';
+import { draftTrade } from '../../apps/functions/src/market/trade';
+import { endCashOutOf } from '../../apps/functions/src/transfers/cashOuts';
 import { callSeconded } from '../../dev/driver/approvals';
 import { bankDetails } from '../../dev/driver/fictional';
+import { switchOnAutoInvest } from '../../dev/driver/investing';
 import { saveAccount } from '../../dev/driver/money';
 import { addBorrower } from '../../dev/driver/people';
 import { payDue, prepay } from '../../dev/driver/servicing';
+import { importStatement, paidIn, paidOut, statementFile } from '../../dev/driver/statements';
 import { arrangeSeller } from '../support/cashOut';
 import { arrangeLoan } from '../support/loans';
 import { refusalOf, test } from '../support/platform';
@@ -26,6 +31,7 @@ const STOPS = {
 test.for(Object.keys(STOPS))('%s stops it, and nothing more is sent', async (because, { platform }) => {
   const it = await arrangeSeller(platform);
   await it.lend(10_000);
+  await switchOnAutoInvest(platform, it.seller);
   await it.start(null);
   await it.sell(5000);
   await STOPS[because](platform, it);
@@ -33,6 +39,89 @@ test.for(Object.keys(STOPS))('%s stops it, and nothing more is sent', async (bec
   expect(await it.state()).toMatchObject({ status: 'ended', endedBecause: because, transfers: [] });
   expect(await it.market()).toEqual([]);
   expect(await it.notices()).toMatchObject([{ kind: 'cash-out-ended', because, amount: 0 }]);
+  const settings = await platform.store.need('autoInvestSettings', it.seller.id);
+  expect(settings).toMatchObject({ enabled: false, paused: false });
+});
+
+async function arrangePurchase(platform) {
+  const it = await arrangeSeller(platform);
+  await it.lend(10_000);
+  await it.start(null);
+  const buyer = await platform.store.need('users', (await it.addBuyer()).id);
+  return { it, order: { offerId: (await it.offers())[0].id, buyer } };
+}
+
+const UNAVAILABLE = { refusal: { reason: 'offer-unavailable' } };
+
+test('an ending refuses a purchase that is under way, though the offer is still open', async ({
+  platform,
+}) => {
+  const { store } = platform;
+  const { it, order } = await arrangePurchase(platform);
+  const outcome = await store.guarded(async (work) => {
+    const purchase = await preparePurchase(work, order);
+    if ('refusal' in purchase) return purchase;
+    await store.guarded((other) => endCashOutOf(other, it.seller.id, 'new-bank-account'));
+    return draftTrade(work, purchase);
+  });
+  expect(outcome).toEqual(UNAVAILABLE);
+  expect(await it.market()).toEqual([[10_000, 100]]);
+  await platform.backend.finishJobs();
+});
+
+test('nothing sells after its last day, though no sweep has ended it yet', async ({ platform }) => {
+  const { it, order } = await arrangePurchase(platform);
+  platform.now += 31 * DAY;
+  expect(await preparePurchase(platform.store.scratch(), order)).toEqual(UNAVAILABLE);
+  expect((await it.state()).status).toBe('running');
+  platform.now -= 31 * DAY;
+});
+
+async function arrangeReached(platform) {
+  const it = await arrangeSeller(platform);
+  await it.deposit(2000);
+  await it.start(2000);
+  return {
+    it,
+    payout: await platform.store.need('payouts', (await it.state()).transfers[0].payoutId),
+    bankShows: async (lines) => importStatement(platform, it.staff, await statementFile(platform, lines)),
+    async told() {
+      await platform.sweep('deliverNotices');
+      return platform.inbox.findLast(({ text }) => text.includes('На ваш счёт отправлено')).text;
+    },
+  };
+}
+
+test('a paid transfer that the bank sends back reopens nothing, and the investor is told', async ({
+  platform,
+}) => {
+  const { store } = platform;
+  const { it, payout, bankShows, told } = await arrangeReached(platform);
+  expect(await told()).toMatch(/завершён.*2\s000/);
+  await bankShows([paidOut(payout), paidIn(it.seller, 2000_00, `Возврат ${payout.reference}`)]);
+  const [{ id: paymentId }] = await store.list(
+    store.collection('bankPayments').where('status', '==', 'unmatched'),
+  );
+  await callSeconded(platform, it.staff, 'assignPayment', {
+    paymentId,
+    to: 'investor',
+    targetId: it.seller.id,
+  });
+  await it.tick();
+  expect(await it.state()).toMatchObject({ endedBecause: 'payout-failed', transfers: [{ returned: true }] });
+  expect((await it.wallet()).available).toBe(2000_00);
+  expect(await told()).toMatch(/остановлен.*отправлено 0/);
+});
+
+test('a failed transfer that the bank pays after all counts again', async ({ platform }) => {
+  const { it, payout, bankShows, told } = await arrangeReached(platform);
+  await told();
+  await platform.call(it.staff, 'failPayout', { payoutId: payout.id, cause });
+  expect(await told()).toMatch(/остановлен/);
+  await bankShows([paidOut(payout)]);
+  expect(await it.state()).toMatchObject({ endedBecause: 'reached', transfers: [{ returned: false }] });
+  expect((await it.wallet()).available).toBe(0);
+  expect(await told()).toMatch(/завершён.*2\s000/);
 });
 
 test('a transfer that fails ends it, also after it had reached the sum', async ({ platform }) => {

@@ -38,6 +38,16 @@ export function noticeText(notice: SentNotice): Localised {
         ru: 'регулярный вывод остановлен, выплаты остаются в кошельке. Причина — в приложении.',
         en: 'your regular withdrawal has stopped, and repayments stay in your wallet. See why in the app.',
       };
+    case 'cash-out-ended':
+      if (notice.because === 'reached')
+        return {
+          ru: `вывод с продажей завершён. На ваш счёт отправлено ${formatRubles(notice.amount, 'ru')}.`,
+          en: `your cash-out is complete, with ${formatRubles(notice.amount, 'en')} sent to your account.`,
+        };
+      return {
+        ru: `вывод с продажей остановлен. На ваш счёт отправлено ${formatRubles(notice.amount, 'ru')}. Причина — в приложении.`,
+        en: `your cash-out has stopped, with ${formatRubles(notice.amount, 'en')} sent to your account. See why in the app.`,
+      };
     case 'question-asked':
       return {
         ru: 'у нас вопрос по вашей заявке. Ответьте на него в приложении.',

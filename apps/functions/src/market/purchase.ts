@@ -1,6 +1,7 @@
 import {
   availableOf,
   canBuyPart,
+  cashOutLastDay,
   checkPurchase,
   heldUntil,
   holderId,
@@ -56,6 +57,7 @@ const offerKeys = (offer: MarketOffer): Key[] => [
   ['jobQueues', loanQueue(offer.loanId)],
   ['loanFiles', offer.loanId],
   scheduleKey(offer),
+  ...(offer.cashOutId ? [['cashOuts', offer.cashOutId] as const] : []),
 ];
 
 const buyerKeys = ({ loanId }: MarketOffer, buyerId: string): Key[] => [
@@ -87,10 +89,18 @@ export async function loadPurchases(
   ]);
 }
 
+/** Its offers stay open until a job takes them off. A trade writes the cash-out, so it cannot pass an ending. */
+async function isCashOutOver(work: Work, { cashOutId }: MarketOffer): Promise<boolean> {
+  if (!cashOutId) return false;
+  const cashOut = await work.need('cashOuts', cashOutId);
+  return cashOut.status !== 'running' || work.today > cashOutLastDay(cashOut);
+}
+
 async function positionOnOffer(work: Work, offer: MarketOffer, buyer: User): Promise<Position> {
   const { positionId, sellerId, loanId } = offer;
   const seller = await work.need('users', sellerId);
-  if (standingRefusal(seller) || heldUntil(seller, work.now)) refuse({ reason: 'offer-unavailable' });
+  if (standingRefusal(seller) || heldUntil(seller, work.now) || (await isCashOutOver(work, offer)))
+    refuse({ reason: 'offer-unavailable' });
   const position = await work.need('positions', positionId);
   await requireSettledLoan(work, position);
   // Outside a transaction, the offer may have been read before it closed.

@@ -1,6 +1,6 @@
 import { cashedOut, type CashOut, type CashOutEnd, type Payout, type StopCause } from '@lepta/domain';
 import { enqueue } from '../core/jobs/handler';
-import { notify } from '../core/messaging/notify';
+import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 
 export const cashOutQueue = (userId: string): string => `cash-out-${userId}`;
@@ -11,9 +11,17 @@ export const queueCashOut = (work: Work, { id, userId }: CashOut): void =>
 
 const RAN_ITS_COURSE: readonly CashOutEnd[] = ['reached', 'nothing-left', 'loss-limit', 'expired'];
 
-/** Auto-invest comes back on, but not for an investor who has taken out all that they could. */
+/** Not for an investor who has left, nor after an interruption: it would spend what was raised for the bank. */
+const resumesAutoInvest = ({ amount }: CashOut, because: CashOutEnd): boolean =>
+  because === 'stopped' || (amount !== null && RAN_ITS_COURSE.includes(because));
+
+function announceEnd(work: Work, cashOut: CashOut, because: Exclude<CashOutEnd, 'stopped'>): void {
+  const { id: cashOutId, userId } = cashOut;
+  notifyAndSend(work, userId, { kind: 'cash-out-ended', cashOutId, because, amount: cashedOut(cashOut) });
+}
+
 export async function endCashOut(work: Work, cashOut: CashOut, because: CashOutEnd): Promise<void> {
-  const { id, userId, amount } = cashOut;
+  const { id, userId } = cashOut;
   const none = { count: 0, amount: 0 };
   work.update('cashOuts', id, {
     status: 'ended',
@@ -24,12 +32,11 @@ export async function endCashOut(work: Work, cashOut: CashOut, because: CashOutE
   });
   work.update('wallets', userId, { cashOutId: null });
   if ((await work.get('autoInvestSettings', userId))?.paused) {
-    const hasLeft = amount === null && RAN_ITS_COURSE.includes(because);
-    work.update('autoInvestSettings', userId, { enabled: !hasLeft, paused: false });
+    const enabled = resumesAutoInvest(cashOut, because);
+    work.update('autoInvestSettings', userId, { enabled, paused: false });
   }
   queueCashOut(work, cashOut);
-  if (because !== 'stopped')
-    notify(work, userId, { kind: 'cash-out-ended', cashOutId: id, because, amount: cashedOut(cashOut) });
+  if (because !== 'stopped') announceEnd(work, cashOut, because);
 }
 
 export async function endCashOutOf(work: Work, userId: string, cause: StopCause | 'stopped'): Promise<void> {
@@ -52,9 +59,12 @@ export async function noteCashOutTransfer(work: Work, payout: Payout, returned: 
   );
   const changed = { ...cashOut, transfers };
   work.update('cashOuts', id, { transfers });
+  function endsAs(because: 'reached' | 'payout-failed'): void {
+    work.update('cashOuts', id, { endedBecause: because });
+    announceEnd(work, changed, because);
+  }
   if (returned && status === 'running') await endCashOut(work, changed, 'payout-failed');
-  else if (returned && endedBecause === 'reached')
-    work.update('cashOuts', id, { endedBecause: 'payout-failed' });
+  else if (returned && endedBecause === 'reached') endsAs('payout-failed');
   else if (endedBecause === 'payout-failed' && amount !== null && cashedOut(changed) >= amount)
-    work.update('cashOuts', id, { endedBecause: 'reached' });
+    endsAs('reached');
 }

@@ -11,6 +11,7 @@ export type SentNotice = Notice & {
     | 'money-held'
     | 'bank-account-changed'
     | 'standing-withdrawal-stopped'
+    | 'cash-out-ended'
     | 'question-asked'
     | 'terms-offered'
     | 'application-rejected'
