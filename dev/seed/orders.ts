@@ -4,7 +4,7 @@ import { settlePayout } from '../driver/money';
 import type { Actor } from '../driver/platform';
 import { importStatement, paidIn, statementFile } from '../driver/statements';
 import { pause, type Cast } from './cast';
-import { afford } from './wallets';
+import { afford, freeHundreds } from './wallets';
 
 /** Those who pay par want a high yield, so most offers near par stay on the market. */
 const MARKET_TERMS: Strategy['market'][] = [
@@ -42,6 +42,16 @@ export async function investSum(cast: Cast, investor: Actor, amount: Kopecks): P
     return leg.offer ? leg : { ...leg, principal: round, cost: round };
   });
   await cast.platform.confirm(investor, 'buyBasket', { legs });
+}
+
+/** The wallet covers it, so no loan loses a reservation. The bank pays on the same day. */
+export async function cashOutFreeMoney(cast: Cast, investor: Actor): Promise<void> {
+  const { platform, treasurer } = cast;
+  const order = { amount: await freeHundreds(cast, investor), floorPercent: 95 };
+  const { cashOutId } = await platform.confirm(investor, 'startCashOut', order);
+  pause(cast, 25);
+  for (const { payoutId } of (await platform.store.need('cashOuts', cashOutId)).transfers)
+    await settlePayout(platform, treasurer, payoutId);
 }
 
 /** A standing withdrawal's date comes, and the bank pays on the same day. */

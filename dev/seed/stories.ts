@@ -7,7 +7,7 @@ import { askForNewTerm, offerNewTerm, prepayPart, proposeWaiver, restructure } f
 import { someWithdraw } from './crowd';
 import { offer, offerAndWithdraw, sellPart, trade } from './market';
 import { readNotifications } from './notifications';
-import { investSum, sendGathered, someBuyOnMarket } from './orders';
+import { cashOutFreeMoney, investSum, sendGathered, someBuyOnMarket } from './orders';
 import { topUpTo, withdrawFreeMoney } from './wallets';
 
 interface Story {
@@ -50,7 +50,7 @@ export const STORIES: Story[] = [
   daysAgo(33, (cast) => trade(cast, memberOf(cast, 11), cast.trader, 97)),
   daysAgo(26, async (cast) => {
     await trade(cast, cast.trader, memberOf(cast, 64), 102);
-    await withdrawFreeMoney(cast, cast.trader);
+    await cashOutFreeMoney(cast, cast.trader);
   }),
   daysAgo(24, ({ platform, trader }) =>
     platform.confirm(trader, 'placeStandingWithdrawal', { sends: 'income', every: 'week' }),

@@ -32,10 +32,14 @@ export async function lend(cast: Cast, investor: Actor, loanId: string, amount: 
   await invest(cast.platform, investor, loanId, amount);
 }
 
+export async function freeHundreds(cast: Cast, investor: Actor): Promise<Kopecks> {
+  const free = await freeMoney(cast, investor);
+  return free - (free % rubles(100));
+}
+
 /** Asks for an investor's free money, in whole hundreds, and gives the payout's id. */
 export async function askForFreeMoney(cast: Cast, investor: Actor): Promise<string> {
-  const free = await freeMoney(cast, investor);
-  const amount = free - (free % rubles(100));
+  const amount = await freeHundreds(cast, investor);
   return (await cast.platform.confirm(investor, 'withdraw', { amount })).payoutId;
 }
 

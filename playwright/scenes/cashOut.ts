@@ -15,4 +15,13 @@ export const scenes: Scene[] = [
       await page.getByTestId('plan-total').waitFor();
     },
   },
+  {
+    app: 'phone',
+    as: 'trader',
+    name: 'cash-out-progress',
+    async path({ store, userId }) {
+      const [cashOut] = await store.list(store.collection('cashOuts').where('userId', '==', userId));
+      return `/cash-outs/${cashOut!.id}`;
+    },
+  },
 ];
