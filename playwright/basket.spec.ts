@@ -42,13 +42,13 @@ test('from Home a sum is invested in five taps and one code, and the receipt can
 }) => {
   const { investorWith, offerId } = await arrangeSupply(platform);
   const anna = await investorWith(20_000);
-  const page = await phone(anna);
+  const page = await phone(anna, { unasked: true });
   const codes = async () => (await inbox.read(anna.identifier)).filter(({ code }) => code).length;
   const codesBefore = await codes();
   const taps = await countTaps(page);
 
   await press(page, 'Invest a sum');
-  await page.getByRole('textbox', { name: 'Amount' }).click();
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
   await page.keyboard.type('10 000');
   await page.getByRole('radio', { name: 'Bold' }).click();
   await press(page, 'Show the plan');
@@ -59,6 +59,7 @@ test('from Home a sum is invested in five taps and one code, and the receipt can
   await expect(page.getByTestId('plan-unplaced')).toContainText('1 000 ₽ is left overThe strategy’s cap');
   await press(page, 'Invest 9 000 ₽');
   await expect(page.getByRole('dialog')).toContainText('New loans2Market purchases1');
+  await press(page, 'No, only here');
 
   await buyOffer(platform, await investorWith(2_000), offerId);
   await enterCode(page);

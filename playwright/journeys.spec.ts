@@ -100,7 +100,8 @@ test('a new investor lends to a new borrower', async ({ platform, phone, backoff
     await openTab(investor, 'Loans');
     await investor.getByTestId('loan-card').click();
     await fill(investor, { Amount: '10 000' });
-    await confirmByCode(investor, 'Invest');
+    await press(investor, 'Invest');
+    await confirmByCode(investor, 'No, only here');
     await expect(investor.getByTestId('funding-progress').last()).toContainText('2%');
     await expect(borrower.getByTestId('funding')).toContainText('490 000 ₽');
 

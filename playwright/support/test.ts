@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { yearOf } from '@lepta/domain';
 import { migrate } from '@lepta/functions';
 import { expect, type Page } from '@playwright/test';
 import { itemsSetAside } from '../../dev/driver/damage';
@@ -18,11 +19,19 @@ const serverErrors = async () =>
     .split('\n')
     .filter((line) => line.includes('"severity":"ERROR"') && !line.includes('Item set aside'));
 
+const declareNothing = ({ store }: Platform, id: string) =>
+  store.guarded(async (work) => {
+    const wallet = await work.get('wallets', id);
+    if (wallet)
+      work.update('wallets', id, { declaredByYear: { [yearOf(work.today)]: 0, ...wallet.declaredByYear } });
+  });
+
 type Open = (who: Who, options?: DeviceOptions) => Promise<Page>;
 
 interface Fixtures extends Pick<Devices, 'signIn' | 'enterCode'> {
   platform: Platform;
-  phone: Open;
+  /** An investor has answered the year's question about other platforms, unless `unasked`. */
+  phone(who: Who, options?: DeviceOptions & { unasked?: boolean }): Promise<Page>;
   backoffice: Open;
   /** Presses a money action's button, types its code and closes the receipt. */
   confirmByCode(page: Page, button: string): Promise<void>;
@@ -46,7 +55,11 @@ export const test = stackTest.extend<Fixtures>({
     },
     { auto: true },
   ],
-  phone: ({ devices }, provide) => provide((who, options) => devices.open('app', who, options)),
+  phone: ({ devices, platform }, provide) =>
+    provide(async (who, { unasked, ...options } = {}) => {
+      if (!unasked && who && typeof who === 'object' && 'id' in who) await declareNothing(platform, `${who.id}`);
+      return devices.open('app', who, options);
+    }),
   backoffice: ({ devices }, provide) => provide((who, options) => devices.open('backoffice', who, options)),
   signIn: ({ devices }, provide) => provide((page, who) => devices.signIn(page, who)),
   enterCode: ({ devices }, provide) => provide((page) => devices.enterCode(page)),

@@ -29,6 +29,7 @@ export type Notice =
   | { kind: 'identifier-changed' | 'money-held'; to: string; until: Instant }
   | { kind: 'qualification-approved' }
   | { kind: 'qualification-rejected'; cause: string }
+  | { kind: 'other-platforms-asked'; year: number }
   | { kind: 'money-left-behind'; amount: Kopecks }
   | { kind: 'bank-account-changed'; accountTail: string }
   | { kind: 'deposit' | 'deposit-reversed' | 'withdrawal-settled'; amount: Kopecks }

@@ -33,16 +33,20 @@ export type LimitRefusal = Extract<
 export const perLoanMaximum = (wallet: Wallet): Kopecks =>
   Math.max(LOWEST_PER_LOAN_MAXIMUM, Math.floor(portfolioValue(wallet) / 100));
 
-/** What counts toward this year's limit. */
-export const investedThisYear = (wallet: Wallet, today: Day): { here: Kopecks; elsewhere: Kopecks } => ({
+/** What counts toward this year's limit. `elsewhere` is null until the investor has answered, if only with 0. */
+export const investedThisYear = (wallet: Wallet, today: Day): { here: Kopecks; elsewhere: Kopecks | null } => ({
   here: (wallet.investedByYear[yearOf(today)] ?? 0) + (wallet.carriedByYear?.[yearOf(today)] ?? 0),
-  elsewhere: wallet.declaredByYear[yearOf(today)] ?? 0,
+  elsewhere: wallet.declaredByYear[yearOf(today)] ?? null,
 });
+
+/** Whether the investor has a limit, and has yet to say what they invested on other platforms this year. */
+export const mustDeclare = ({ investorType, wallet }: Buyer, today: Day): boolean =>
+  investorType !== 'qualified' && investedThisYear(wallet, today).elsewhere === null;
 
 /** Null for a qualified investor, who has no limit. */
 export function remainingYearlyLimit({ investorType, wallet }: Buyer, today: Day): Kopecks | null {
   const { here, elsewhere } = investedThisYear(wallet, today);
-  return investorType === 'qualified' ? null : Math.max(0, YEARLY_LIMIT - here - elsewhere);
+  return investorType === 'qualified' ? null : Math.max(0, YEARLY_LIMIT - here - (elsewhere ?? 0));
 }
 
 /** The limits on any purchase: manual, automatic or on the market. */

@@ -1,6 +1,7 @@
 import { DividedList, LabelValueRow, useUnmaskedFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { type MoneyAction, MoneySheet } from '@/features/money';
+import type { MoneyAction } from '@/features/money';
+import { PurchaseSheet } from '@/features/yearlyLimit/PurchaseSheet';
 import { useOpenTab } from '@/hooks';
 import { autoInvestStrings } from './strings';
 
@@ -9,7 +10,7 @@ export function StrategySheet({ action }: { action: MoneyAction<'placeAutoInvest
   const { money, percent } = useUnmaskedFormat();
   const openTab = useOpenTab();
   return (
-    <MoneySheet
+    <PurchaseSheet
       action={action}
       title={t('confirm')}
       quote={(strategy) => (

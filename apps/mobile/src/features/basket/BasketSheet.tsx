@@ -1,7 +1,8 @@
 import { Banner, DividedList, LabelValueRow, Text, useStrings, useUnmaskedFormat } from '@lepta/ui';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { type MoneyAction, MoneySheet } from '@/features/money';
+import type { MoneyAction } from '@/features/money';
+import { PurchaseSheet } from '@/features/yearlyLimit/PurchaseSheet';
 import { basketStrings } from './strings';
 
 export function BasketSheet({ action }: { action: MoneyAction<'buyBasket'> }): ReactNode {
@@ -9,9 +10,10 @@ export function BasketSheet({ action }: { action: MoneyAction<'buyBasket'> }): R
   const { money } = useUnmaskedFormat();
   const navigation = useNavigation();
   return (
-    <MoneySheet
+    <PurchaseSheet
       action={action}
       title={t('title')}
+      cost={({ total }) => total}
       quote={({ total, loans, offers, premium }) => (
         <>
           <DividedList>

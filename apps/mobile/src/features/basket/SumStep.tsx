@@ -37,6 +37,7 @@ function AmountCard({ form, buyer }: SumStepProps): ReactNode {
   return (
     <Card gap={4}>
       <FormMoney
+        autoFocus={form.isBlank()}
         control={form.control}
         name="amount"
         label={t('amount.label')}

@@ -14,6 +14,11 @@ test('a plan goes stale with age, or when the wallet no longer covers it', () =>
   expect(staleness(plan, rubles(5_000) - 1, 0)).toBe('balance');
 });
 
+test('a plan goes stale when the yearly limit no longer covers it', () => {
+  expect(staleness(plan, rubles(5_000), 0, rubles(5_000))).toBeNull();
+  expect(staleness(plan, rubles(5_000), 0, rubles(5_000) - 1)).toBe('limit');
+});
+
 test('new money outdates only a plan that lacked it, and only if it could buy something', () => {
   expect(staleness(plan, rubles(9_000), 0)).toBeNull();
   expect(staleness(short, rubles(5_099), 0)).toBeNull();

@@ -14,14 +14,15 @@ export interface DatedPlan extends BasketPlan {
   madeAt: Instant;
 }
 
-export type Staleness = 'balance' | 'age';
+export type Staleness = 'balance' | 'limit' | 'age';
 
 /** Why a plan must be made again before it is confirmed, if it must. */
-export function staleness(plan: DatedPlan, available: Kopecks, now: Instant): Staleness | null {
+export function staleness(plan: DatedPlan, available: Kopecks, now: Instant, limitLeft: Kopecks | null = null): Staleness | null {
   const toppedUp = plan.unplaced.some(
     (part) => part.cause === 'insufficient-balance' && available >= part.available + MIN_INVESTMENT,
   );
   if (plan.total > available || toppedUp) return 'balance';
+  if (limitLeft !== null && plan.total > limitLeft) return 'limit';
   return now - plan.madeAt > FRESH_FOR ? 'age' : null;
 }
 

@@ -64,6 +64,7 @@ export const basketStrings = defineStrings('basket', {
     stale: {
       age: 'План устарел: займы и цены могли измениться.',
       balance: 'План устарел: изменился остаток в кошельке.',
+      limit: 'План устарел: он больше остатка годового лимита.',
     },
     spread: { title: 'Доли макрорейтингов', largest: 'Крупнейший заёмщик' },
     legs: {
@@ -147,6 +148,7 @@ export const basketStrings = defineStrings('basket', {
     stale: {
       age: 'This plan is out of date: loans and prices may have changed.',
       balance: 'This plan is out of date: your balance has changed.',
+      limit: 'This plan is out of date: it is over what is left of your yearly limit.',
     },
     spread: { title: 'Shares by macro rating', largest: 'Largest borrower' },
     legs: {

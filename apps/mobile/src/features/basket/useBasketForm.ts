@@ -26,6 +26,7 @@ export interface PlanRequest {
 
 export interface BasketForm extends Choices {
   control: Control<{ amount: string }, unknown, { amount: Kopecks }>;
+  isBlank(): boolean;
   fill(amount: Kopecks): void;
   choose(changes: Partial<Choices>): void;
   submit(): Promise<void>;
@@ -34,12 +35,13 @@ export interface BasketForm extends Choices {
 export function useBasketForm(onSubmit: (request: PlanRequest) => void): BasketForm {
   const { typedMoney } = useFormat();
   const failureText = useFailureText();
-  const { control, handleSubmit, setError, setValue } = useZodForm(investmentForm, { amount: '' });
+  const { control, getValues, handleSubmit, setError, setValue } = useZodForm(investmentForm, { amount: '' });
   const [choices, setChoices] = useState<Choices>({ strategy: 'balanced', filter: ANY_LOAN, maxPrice: 100 });
   const { strategy, filter, maxPrice } = choices;
   return {
     ...choices,
     control,
+    isBlank: () => getValues('amount') === '',
     fill: (amount) => setValue('amount', typedMoney(amount), { shouldValidate: true }),
     choose: (changes) => setChoices({ ...choices, ...changes }),
     submit: handleSubmit(({ amount }) => {

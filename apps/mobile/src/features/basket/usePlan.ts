@@ -1,8 +1,8 @@
 import { useClient } from '@lepta/client';
-import { legId, spendable, type PlannedLeg, type Wallet } from '@lepta/domain';
+import { legId, moscowDay, remainingYearlyLimit, spendable, type PlannedLeg, type Wallet } from '@lepta/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useNow, useServices } from '@/hooks';
+import { useMe, useNow, useServices } from '@/hooks';
 import { staleness, type DatedPlan, type Staleness } from './plan';
 import type { PlanRequest } from './useBasketForm';
 
@@ -25,6 +25,7 @@ export function usePlan(request: PlanRequest, dropped: readonly PlannedLeg[], wa
   const { call } = useClient();
   const { clock } = useServices();
   const now = useNow();
+  const limitLeft = remainingYearlyLimit({ investorType: useMe().investorType, wallet }, moscowDay(now));
   const [asked, setAsked] = useState(dropped);
   useEffect(() => {
     const timer = setTimeout(() => setAsked(dropped), REPLAN_AFTER);
@@ -44,7 +45,7 @@ export function usePlan(request: PlanRequest, dropped: readonly PlannedLeg[], wa
   return {
     plan,
     isBehind: !data || isFetching || asked !== dropped,
-    stale: plan ? staleness(plan, spendable(wallet), now) : null,
+    stale: plan ? staleness(plan, spendable(wallet), now, limitLeft) : null,
     isPaused,
     error: isFetching ? null : error,
     refresh: () => refetch(),

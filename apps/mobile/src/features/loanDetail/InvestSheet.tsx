@@ -1,6 +1,6 @@
 import { commonStrings, DividedList, LabelValueRow, useUnmaskedFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { MoneySheet } from '@/features/money';
+import { PurchaseSheet } from '@/features/yearlyLimit/PurchaseSheet';
 import { loanDetailStrings } from './strings';
 import type { InvestForm } from './useInvestForm';
 
@@ -9,9 +9,10 @@ export function InvestSheet({ form }: { form: InvestForm }): ReactNode {
   const common = useStrings(commonStrings);
   const { money, percent } = useUnmaskedFormat();
   return (
-    <MoneySheet
+    <PurchaseSheet
       action={form.action}
       title={t('invest.title')}
+      cost={({ amount }) => amount}
       quote={({ companyName, rate, termMonths, amount }) => (
         <DividedList>
           <LabelValueRow label={t('borrower')} value={companyName} />

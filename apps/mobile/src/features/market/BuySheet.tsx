@@ -12,7 +12,8 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { businessStrings } from '@/features/business/strings';
-import { MoneyButton, MoneySheet } from '@/features/money';
+import { MoneyButton } from '@/features/money';
+import { PurchaseSheet } from '@/features/yearlyLimit/PurchaseSheet';
 import { BuyersMeans } from './BuyersMeans';
 import { PartField } from './PartField';
 import { PurchaseDetails, ReceiptsToCome } from './PurchaseDetails';
@@ -55,9 +56,10 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
     />
   );
   return (
-    <MoneySheet
+    <PurchaseSheet
       action={{ ...action, close: onClose }}
       title={t('confirm')}
+      cost={({ total }) => total}
       quote={(confirmed) => <PurchaseDetails offer={offer} quote={confirmed} money={unmaskedMoney} />}
       done={({ total }) => ({ title: t('bought'), hint: t('boughtHint', { amount: total }) })}
       onDone={(bought) => navigate('PositionDetail', bought)}
@@ -110,6 +112,6 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
           />
         </Sheet>
       )}
-    </MoneySheet>
+    </PurchaseSheet>
   );
 }

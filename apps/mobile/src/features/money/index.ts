@@ -1,4 +1,4 @@
 export { HoldBanner } from './HoldBanner';
 export { MoneyBlockNote, MoneyButton } from './MoneyButton';
-export { MoneySheet } from './MoneySheet';
+export { MoneySheet, type MoneySheetProps } from './MoneySheet';
 export { useMoneyAction, type MoneyAction } from './useMoneyAction';

@@ -31,6 +31,7 @@ const LOOKS: Record<Headline, [IconName, Tone]> = {
   'basket-empty': ['arrow-u-left-top', 'warning'],
   'standing-withdrawal-sent': ['calendar-sync-outline', 'primary'],
   'standing-withdrawal-waits': ['calendar-clock-outline', 'neutral'],
+  'other-platforms-asked': ['gauge', 'warning'],
   'standing-withdrawal-stopped': ['bank-off-outline', 'warning'],
   'cash-out-sent': ['arrow-top-right', 'primary'],
   'cash-out-at-floor': ['tag-outline', 'info'],

@@ -19,6 +19,8 @@ export function useOpenSubject(): (notice: FeedEntry['notice']) => void {
       case 'qualification-approved':
       case 'qualification-rejected':
         return navigate('Qualification');
+      case 'other-platforms-asked':
+        return navigate('YearlyLimit');
       case 'bank-account-changed':
         return isInvestor ? navigate('BankAccount') : openTab('MyLoan');
       case 'basket-done':

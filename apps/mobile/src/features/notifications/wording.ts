@@ -65,6 +65,7 @@ export function detailOf(notice: AnyNotice, t: Say, format: Format): string {
   if ('cause' in notice) return notice.cause;
   if (notice.kind === 'identifier-changed') return t('signIn.notYou');
   if (notice.kind === 'money-held') return t('signIn.until', { until: format.dateTime(notice.until) });
+  if (notice.kind === 'other-platforms-asked') return t('detail.otherPlatforms', { year: notice.year });
   if (notice.kind === 'cash-out-at-floor') return format.percent(notice.pricePercent);
   if (notice.kind === 'cash-out-ended') return t('cashOut.sent', { amount: format.money(notice.amount) });
   if ('accountTail' in notice) return t('detail.account', { tail: notice.accountTail });

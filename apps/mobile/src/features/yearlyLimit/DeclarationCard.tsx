@@ -6,22 +6,25 @@ import { UnsavedGuard } from '@/components';
 import { MoneyButton } from '@/features/money';
 import { yearlyLimitStrings } from './strings';
 
-export function DeclarationCard({ year, declared }: { year: number; declared: Kopecks }): ReactNode {
+export function DeclarationCard({ year, declared }: { year: number; declared: Kopecks | null }): ReactNode {
   const t = useStrings(yearlyLimitStrings);
   const common = useStrings(commonStrings);
   const { typedMoney } = useFormat();
-  const form = useZodForm(declarationForm, { amount: typedMoney(declared) });
+  const form = useZodForm(declarationForm, { amount: declared === null ? '' : typedMoney(declared) });
   const { isDirty } = form.formState;
   const declare = useCommand('declareOtherInvestments');
-  const save = form.handleSubmit((input) =>
-    declare.mutate(input, { onSuccess: () => form.reset(form.getValues()) }),
-  );
+  const save = ({ amount }: { amount: Kopecks }): void =>
+    declare.mutate({ amount }, { onSuccess: () => form.reset({ amount: typedMoney(amount) }) });
   return (
-    <Card title={t('declare')}>
+    <Card title={declared === null ? t('question.title', { year }) : t('declare')}>
       <Text color="secondary">{t('declareHint')}</Text>
       <FormMoney selectTextOnFocus control={form.control} name="amount" label={t('amount', { year })} />
       {declare.isSuccess && !isDirty && <Banner tone="success" message={t('saved')} />}
-      <MoneyButton action={declare} title={common('save')} onPress={save} />
+      {declared === null && !isDirty ? (
+        <MoneyButton action={declare} title={t('question.no')} onPress={() => save({ amount: 0 })} />
+      ) : (
+        <MoneyButton action={declare} title={common('save')} onPress={form.handleSubmit(save)} />
+      )}
       <UnsavedGuard when={isDirty} />
     </Card>
   );

@@ -8,6 +8,14 @@ export const yearlyLimitStrings = defineStrings('yearlyLimit', {
     used: 'Использованная часть лимита',
     here: 'В Лепте',
     elsewhere: 'На других платформах',
+    unanswered: 'Не указано',
+    question: {
+      title: 'Инвестировали на других платформах в {{year}} году?',
+      hint: 'Лимит {{limit, unmaskedMoney}} общий для всех инвестиционных платформ. Вклады и брокерские счета не в счёт. Спрашиваем раз в год.',
+      no: 'Нет, только здесь',
+      yes: 'Да, указать сумму',
+      save: 'Сохранить и продолжить',
+    },
     declare: 'Другие платформы',
     declareHint:
       'Лимит общий для всех инвестиционных платформ. Если вы вкладывали где-то ещё, укажите сумму — мы её учтём.',
@@ -28,6 +36,14 @@ export const yearlyLimitStrings = defineStrings('yearlyLimit', {
     used: 'The part of the limit that is used',
     here: 'On Lepta',
     elsewhere: 'On other platforms',
+    unanswered: 'Not answered',
+    question: {
+      title: 'Have you invested on other platforms in {{year}}?',
+      hint: 'The limit of {{limit, unmaskedMoney}} covers all investment platforms together. Bank deposits and brokerage accounts do not count. We ask once a year.',
+      no: 'No, only here',
+      yes: 'Yes, enter the sum',
+      save: 'Save and continue',
+    },
     declare: 'Other platforms',
     declareHint:
       'The limit covers all investment platforms together. If you have invested elsewhere, enter the total and we will count it.',

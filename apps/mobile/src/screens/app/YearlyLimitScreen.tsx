@@ -39,10 +39,10 @@ function YearlyLimit({ buyer }: { buyer: Buyer }): ReactNode {
         value={money(remaining)}
         caption={t('of', { limit: YEARLY_LIMIT })}
       >
-        {!hidden && <ProgressBar label={t('used')} value={here + elsewhere} max={YEARLY_LIMIT} />}
+        {!hidden && <ProgressBar label={t('used')} value={YEARLY_LIMIT - remaining} max={YEARLY_LIMIT} />}
         <DividedList>
           <LabelValueRow label={t('here')} value={money(here)} />
-          <LabelValueRow label={t('elsewhere')} value={money(elsewhere)} />
+          <LabelValueRow label={t('elsewhere')} value={elsewhere === null ? t('unanswered') : money(elsewhere)} />
         </DividedList>
       </Hero>
       <DeclarationCard key={year} year={year} declared={elsewhere} />
