@@ -17,6 +17,7 @@ import { PaymentsScreen } from '../features/payments/PaymentsScreen';
 import { PayoutsScreen } from '../features/payouts/PayoutsScreen';
 import { QualificationsScreen } from '../features/qualifications/QualificationsScreen';
 import { ReconciliationScreen } from '../features/reconciliation/ReconciliationScreen';
+import { ReportsScreen } from '../features/reports/ReportsScreen';
 import { RestructuringsScreen } from '../features/restructurings/RestructuringsScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StaffScreen } from '../features/staff/StaffScreen';
@@ -44,6 +45,7 @@ export const DESKS: { [Name in RouteName]: Desk<Name> } = {
   Payouts: { screen: PayoutsScreen, roles: ['treasury'], icon: 'tray-arrow-up' },
   Reconciliation: { screen: ReconciliationScreen, roles: ['treasury'], icon: 'scale-balance' },
   Books: { screen: BooksScreen, roles: ['treasury'], icon: 'book-check-outline' },
+  Reports: { screen: ReportsScreen, roles: ['treasury'], icon: 'file-chart-outline' },
   Clients: { screen: ClientsScreen, roles: STAFF_ROLES, icon: 'account-multiple-outline' },
   Client: { screen: ClientScreen, roles: STAFF_ROLES, under: 'Clients' },
   Staff: { screen: StaffScreen, roles: ['admin'], icon: 'shield-account-outline' },

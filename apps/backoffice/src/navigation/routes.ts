@@ -23,6 +23,7 @@ const PATHS = {
   Payouts: 'payouts',
   Reconciliation: 'reconciliation',
   Books: 'books',
+  Reports: 'reports',
   Staff: 'staff',
   AuditTrail: 'audit-trail',
   Settings: 'settings',
