@@ -24,6 +24,7 @@ const SERVER = [
   'directory',
   'cashFlow',
   'transfers',
+  'tax',
   'portfolio',
   'papers',
   'collections',

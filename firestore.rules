@@ -120,6 +120,18 @@ service cloud.firestore {
       allow read: if isOwner(resource.data.investorId) || isStaff();
     }
 
+    // Income tax
+
+    match /taxSettings/{id} {
+      allow get: if isInvestor() || isStaff();
+    }
+    match /taxPeriods/{id} {
+      allow read: if holds(['treasury']);
+    }
+    match /taxRecords/{id} {
+      allow read: if isOwner(resource.data.userId) || holds(['treasury']);
+    }
+
     // The three that a client writes
 
     match /preferences/{uid} {

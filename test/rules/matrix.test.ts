@@ -61,6 +61,10 @@ const COLLECTIONS: Record<StoredName, Row> = {
   baskets: own({ investorId: 'owner' }),
   autoInvestSettings: own({ enabled: true }),
 
+  taxSettings: { id: 'current', clients: ['owner', 'investor', ...staff] },
+  taxPeriods: { staff: treasury },
+  taxRecords: own({ userId: 'owner' }, treasury),
+
   loans: own({ borrowerId: 'owner', status: 'review', publishedAt: null }),
   businesses: own({ ownerId: 'owner' }),
   businessMarks: { ...forInvestors({}), listed: true },

@@ -37,6 +37,7 @@ import type { AuditEntry } from './staff/auditEntry';
 import type { Operator, StaffMember } from './staff/model';
 import type { StandingWithdrawal } from './standingWithdrawal/model';
 import type { PlatformStats } from './stats/model';
+import type { TaxPeriod, TaxRecord, TaxSettings } from './tax/model';
 import type { BorrowerStatements, StatementAnalysis } from './underwriting/model';
 import type { Wallet } from './wallet/model';
 import type { WorkingCalendar } from './workingDays';
@@ -61,6 +62,10 @@ export interface Documents {
   loanAccounts: AccountBalance;
   auditRuns: AuditRun;
   auditFindings: AuditFinding;
+
+  taxSettings: TaxSettings;
+  taxPeriods: TaxPeriod;
+  taxRecords: TaxRecord;
 
   businesses: Business;
   businessMarks: BusinessMarks;

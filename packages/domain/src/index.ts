@@ -33,6 +33,7 @@ export * from './servicing';
 export * from './staff';
 export * from './standingWithdrawal';
 export * from './stats';
+export * from './tax';
 export * from './underwriting';
 export * from './wallet';
 export * from './workingDays';

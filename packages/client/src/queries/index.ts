@@ -17,4 +17,5 @@ export * from './portfolio';
 export * from './servicing';
 export * from './sharedDetails';
 export * from './staff';
+export * from './tax';
 export * from './underwriting';

@@ -6,6 +6,8 @@ import type { Kopecks, Percent } from '../money';
 export interface Reservation {
   id: string;
   investorId: string;
+  /** No tax is withheld from a company. */
+  heldByCompany?: true;
   loanId: string;
   businessId: string;
   companyName: string;

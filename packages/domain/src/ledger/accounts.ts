@@ -17,6 +17,10 @@ export const ACCOUNT_KINDS = {
   debtors: { ...HOUSE, line: null, mayBeNegative: true },
   /** A borrower's money that has not yet gone to holders. */
   loan: { collection: 'loanAccounts', field: 'balance', line: 'loanAccounts', mayBeNegative: false },
+  /** Income tax withheld from a person, until its period closes. */
+  tax: { collection: 'wallets', field: 'tax', line: 'tax', mayBeNegative: false },
+  /** The tax of closed periods, until it is paid to the Treasury. */
+  taxDue: { ...HOUSE, line: 'tax', mayBeNegative: false },
   payouts: { ...HOUSE, line: 'payouts', mayBeNegative: false },
   unmatched: { ...HOUSE, line: 'unmatched', mayBeNegative: false },
   /** Fees in; bank charges and staff errors out. */
@@ -41,6 +45,7 @@ export const availableOf = (userId: string): Account => `available:${userId}`;
 export const reservedOf = (userId: string): Account => `reserved:${userId}`;
 export const heldOf = (userId: string): Account => `held:${userId}`;
 export const debtOf = (userId: string): Account => `debt:${userId}`;
+export const taxOf = (userId: string): Account => `tax:${userId}`;
 export const loanAccountOf = (loanId: string): Account => `loan:${loanId}`;
 
 /** An account's kind, with the id of the document that holds its balance. */

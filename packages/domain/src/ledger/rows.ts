@@ -19,12 +19,22 @@ export const WALLET_ROW_TYPES = [
   'debt',
   'hold',
   'release',
+  'tax',
+  'taxRefund',
 ] as const;
 export type WalletRowType = (typeof WALLET_ROW_TYPES)[number];
 
 /** Rows that do not. */
 type InternalRowType =
-  'issue' | 'origination' | 'repayment' | 'receipt' | 'payout' | 'settlement' | 'charge' | 'correction';
+  | 'issue'
+  | 'origination'
+  | 'repayment'
+  | 'receipt'
+  | 'payout'
+  | 'settlement'
+  | 'charge'
+  | 'correction'
+  | 'taxTransfer';
 
 /** Moves a positive amount from one account to another. Only `status` ever changes. */
 export interface Transaction {
@@ -44,6 +54,8 @@ export interface Transaction {
   status: 'pending' | 'done' | 'failed';
   /** Only where money leaves a wallet for its owner's bank account. */
   withdrawal?: WithdrawalDetails;
+  /** Only on taxable interest and late charges: what was withheld from this sum, which may be zero. */
+  tax?: Kopecks;
   day: Day;
   createdAt: Instant;
 }

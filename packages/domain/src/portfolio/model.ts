@@ -23,10 +23,12 @@ export interface Receipt {
   interest: Kopecks;
   /** A late charge. It is left out when there is none. */
   charge?: Kopecks;
+  /** Withheld from the interest and the charge, which are gross. It is left out when they are not taxable. */
+  tax?: Kopecks;
 }
 
 /** The buyer paid `price` for the principal, and the accrued `interest` on top. */
-export interface Sale extends Omit<Receipt, 'charge'> {
+export interface Sale extends Omit<Receipt, 'charge' | 'tax'> {
   price: Kopecks;
   fee: Kopecks;
 }
@@ -42,6 +44,8 @@ export interface PartSale extends Sale {
 export interface Position extends Claim {
   id: string;
   investorId: string;
+  /** No tax is withheld from a company. */
+  heldByCompany?: true;
   businessId: string;
   companyName: string;
   /** What a search by the borrower's name matches. A query can ask for many keys of a map, but one item of a list. */

@@ -49,13 +49,15 @@ const standingAtIssue = ({ issuedAt, termMonths }: IssuedLoan): Standing => ({
 /** The position that a reservation becomes at issue, under the same id. Its slice starts at `lo`. */
 export function openPosition(
   loan: IssuedLoan,
-  { id, investorId, amount, source }: Pick<Reservation, 'id' | 'investorId' | 'amount' | 'source'>,
+  reservation: Pick<Reservation, 'id' | 'investorId' | 'heldByCompany' | 'amount' | 'source'>,
   lo: Kopecks,
   now: Instant,
 ): Position {
+  const { id, investorId, heldByCompany, amount, source } = reservation;
   return {
     id,
     investorId,
+    ...(heldByCompany && { heldByCompany }),
     ...loanPartOf(loan),
     lo,
     hi: lo + amount,
@@ -237,5 +239,6 @@ export function buyPosition(
   };
   delete bought.partSales;
   delete bought.automatic;
+  delete bought.heldByCompany;
   return bought;
 }

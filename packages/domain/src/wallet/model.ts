@@ -2,12 +2,13 @@ import type { Instant } from '../calendar';
 import type { MacroRating } from '../loans/model';
 import type { Kopecks } from '../money';
 import type { Gathered, StandingTerms } from '../standingWithdrawal/model';
+import type { WalletTax } from '../tax/model';
 
 /**
  * By uid. The figures that limits are tested against stand beside the balances, so one read serves a
  * purchase and one precondition guards it.
  */
-export interface Wallet {
+export interface Wallet extends WalletTax {
   id: string;
   userId: string;
   available: Kopecks;

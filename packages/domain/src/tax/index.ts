@@ -1,0 +1,4 @@
+export * from './model';
+export * from './owed';
+export * from './periods';
+export * from './scale';
