@@ -66,7 +66,7 @@ const phoneFeatures = [
   ['business', 'history', 'money', 'update'],
   ['documents', 'loans', 'wallet', 'yearlyLimit'],
   ['application', 'autoInvest', 'loanDetail', 'market', 'positionDetail', 'profile', 'schedule'],
-  ['basket', 'rescheduling', 'standingWithdrawal'],
+  ['basket', 'rescheduling', 'standingWithdrawal', 'tax'],
   ['cashOut'],
   ['home'],
 ];

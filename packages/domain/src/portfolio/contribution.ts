@@ -23,6 +23,7 @@ export function contributionOf(position: Position, schedule: Schedule): Totals {
   return {
     traded: byDay([[position.purchasedAt, -position.purchasePrice], ...proceeds]),
     received: byDay(position.received.map((receipt) => [receipt.date, totalOf(receipt)])),
+    withheld: byDay(position.received.flatMap(({ date, tax }) => (tax ? [[date, tax] as const] : []))),
     expected: byDay(expected.map((installment) => [installment.dueDate, totalOf(installment)])),
     earned: earningsOf(position),
     cohorts: {

@@ -90,7 +90,10 @@ export interface Earnings {
 export interface Totals {
   /** Net proceeds of sales, less purchases. */
   traded?: Record<Day, Kopecks>;
+  /** Before tax. */
   received?: Record<Day, Kopecks>;
+  /** The tax that was withheld from those receipts. */
+  withheld?: Record<Day, Kopecks>;
   /** Unpaid installments of active positions, on their due dates. */
   expected?: Record<Day, Kopecks>;
   earned?: Record<Month, Partial<Earnings>>;

@@ -1,4 +1,5 @@
 export * from './model';
 export * from './owed';
 export * from './periods';
+export * from './residency';
 export * from './scale';

@@ -22,6 +22,8 @@ export interface WalletTax {
   taxYears?: Record<string, TaxYear>;
   /** Year → whether its owner is a tax resident from that year on. Before the first entry they are. */
   residentFrom?: Record<string, boolean>;
+  /** The year for which compliance has found that they are not. */
+  foundNonResidentIn?: number | null;
   /** The last day whose credits are in the register. */
   taxClosedThrough?: Day;
   /** The owner's closed accounts, whose credits count in this wallet's years. */
