@@ -20,6 +20,8 @@ type Order = Pick<Payout, 'amount' | 'payee'> & { accountChangedAt?: Instant | n
     | ({ kind: 'withdrawal'; userId: string } & Pick<Payout, 'origin'>)
     | { kind: 'loan' | 'excess'; userId: string; loanId: string }
     | ({ kind: 'return'; returnedPaymentId: string } & Required<Pick<Payout, 'returnedPayment'>>)
+    | { kind: 'tax'; taxPeriodId: string }
+    | { kind: 'fees' }
   );
 
 /** A loan's money stays reserved in its investors' wallets until the payout settles. */
@@ -31,6 +33,10 @@ function sourceOf(order: Order): Account | null {
       return loanAccountOf(order.loanId);
     case 'return':
       return 'unmatched';
+    case 'tax':
+      return 'taxDue';
+    case 'fees':
+      return 'operator';
     case 'loan':
       return null;
   }
@@ -38,7 +44,7 @@ function sourceOf(order: Order): Account | null {
 
 async function flagsFor(work: Work, order: Order): Promise<Record<PayoutFlag, boolean>> {
   const isWithin = (days: number, at?: Instant | null): boolean => work.now - (at ?? 0) < days * DAY;
-  const user = order.kind === 'return' ? null : await work.get('users', order.userId);
+  const user = 'userId' in order ? await work.get('users', order.userId) : null;
   const wallet = order.kind === 'withdrawal' ? await work.need('wallets', order.userId) : null;
   return {
     accountIsNew: isWithin(NEW_ACCOUNT_DAYS, order.accountChangedAt),
@@ -67,6 +73,7 @@ export async function queuePayout(work: Work, order: Order): Promise<string> {
     loanId,
     returnedPaymentId,
     ...(order.kind === 'return' && { returnedPayment: order.returnedPayment }),
+    ...(order.kind === 'tax' && { taxPeriodId: order.taxPeriodId }),
     ...(order.kind === 'withdrawal' && order.origin && { origin: order.origin }),
     ...(await flagsFor(work, order)),
     reference: await assignReference(work, 'payout', id),

@@ -47,7 +47,9 @@ export type BankRefusal =
   | { reason: 'payout-not-queued'; payee: string }
   | { reason: 'payee-frozen'; payee: string }
   | { reason: 'batch-not-approved' }
-  | { reason: 'batch-finished' };
+  | { reason: 'batch-finished' }
+  | { reason: 'not-a-tax-return' }
+  | { reason: 'tax-paid-again' };
 
 /** A payment's number as banks and people write it: `№ 000017` is `17`. */
 export const plainNumber = (typed: string): string => typed.replace(/^[№#\s]*0*(?=.)/, '').toUpperCase();
@@ -61,7 +63,7 @@ export const paymentEntryInput = z.object({
 });
 export type PaymentEntry = z.output<typeof paymentEntryInput>;
 
-/** `targetId` is an investor's uid or a loan's id. The operator needs none. */
+/** `targetId` is an investor's uid, a loan's id or a tax payout's id. The operator needs none. */
 const target = { to: z.enum(PAYMENT_TARGETS), targetId: documentId.default('operator') };
 const payment = z.object({ paymentId: documentId });
 const payout = z.object({ payoutId: documentId });

@@ -6,4 +6,5 @@ export * from './payments';
 export * from './reference';
 export * from './repayment';
 export * from './search';
+export * from './taxPayment';
 export * from './transfer';

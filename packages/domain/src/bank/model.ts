@@ -16,6 +16,7 @@ export const NO_BANK_DETAILS: BankDetails = { bik: '', account: '', bankName: ''
 export interface Payee extends BankDetails {
   name: string;
   inn: string;
+  kpp?: string;
 }
 
 /** What a payment reference points to. By the reference. */
@@ -30,7 +31,7 @@ export const PAYOUT_STATUSES = ['queued', 'batched', 'settled', 'failed'] as con
 /** Money on its way out to someone's bank account. */
 export interface Payout {
   id: string;
-  kind: 'withdrawal' | 'loan' | 'excess' | 'return';
+  kind: 'withdrawal' | 'loan' | 'excess' | 'return' | 'tax' | 'fees';
   amount: Kopecks;
   payee: Payee;
   /** Stands in the payment order's purpose, so that the statement's line finds its payout. */
@@ -41,6 +42,10 @@ export interface Payout {
   returnedPaymentId: string | null;
   /** What the purpose quotes of that payment. A return exported before format 5 has none. */
   returnedPayment?: Pick<BankLine, 'number' | 'date'>;
+  /** The period whose tax it pays. */
+  taxPeriodId?: string;
+  /** The Treasury sent this tax back after it had settled. */
+  sentBack?: boolean;
   /** The pending row that moved the money into flight. A loan's payout has none. */
   rowId: string | null;
   /** Only for a withdrawal that was not asked for by hand. */
@@ -89,9 +94,9 @@ export interface PayoutBatch extends Approval {
   paidFrom?: BankDetails;
 }
 
-export const PAYMENT_TARGETS = ['investor', 'loan', 'operator'] as const;
+export const PAYMENT_TARGETS = ['investor', 'loan', 'operator', 'tax'] as const;
 
-/** Whose money an incoming payment is: a wallet's by uid, a loan's by id, or the operator's own. */
+/** Whose money an incoming payment is: a wallet's by uid, a loan's by id, the operator's, or tax by its payout. */
 export interface PaymentTarget {
   kind: (typeof PAYMENT_TARGETS)[number];
   id: string;

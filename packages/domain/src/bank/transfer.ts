@@ -19,6 +19,8 @@ const PAYOUT_PURPOSES: Record<Payout['kind'], string> = {
   loan: 'Выдача займа',
   excess: 'Возврат переплаты по займу',
   return: 'Возврат невыясненного платежа',
+  tax: 'НДФЛ, удержанный налоговым агентом',
+  fees: 'Перечисление вознаграждения оператора платформы',
 };
 
 /** The reference comes first, since banks cut a long purpose short. */
@@ -29,6 +31,8 @@ const LONGEST_PAYER = 80;
 
 /** A return may land on an account that many share, whose holder finds the payer by what the purpose quotes. */
 export function payoutPurpose({ reference, kind, payee, returnedPayment }: Payout): string {
+  // The single tax payment names itself first.
+  if (kind === 'tax') return `ЕНП. ${reference} ${PAYOUT_PURPOSES.tax}`;
   if (!returnedPayment) return paymentPurpose(reference, PAYOUT_PURPOSES[kind]);
   const { number, date } = returnedPayment;
   const payer = bankText(payerName(payee), LONGEST_PAYER);

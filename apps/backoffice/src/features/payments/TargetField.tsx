@@ -1,5 +1,5 @@
-import { loanById, loansOfBorrower, useDocument, useList } from '@lepta/client';
-import { PAYMENT_TARGETS, problem } from '@lepta/domain';
+import { loanById, loansOfBorrower, taxPeriods, useDocument, useList } from '@lepta/client';
+import { PAYMENT_TARGETS, problem, taxPeriodName } from '@lepta/domain';
 import { ChoiceChips, commonStrings, Field, useField, useFormat, useStrings, type Bound } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -21,13 +21,12 @@ export const loanIdOf = (target?: Partial<Target>): string | undefined =>
 /** A repaid loan still takes its late charge, and money that reached the bank before it was repaid. */
 const ISSUED = ['active', 'overdue', 'default', 'repaid'] as const;
 
-interface LoanPickerProps {
-  loanId: string;
-  onChange: (loanId: string) => void;
+interface PickerProps {
+  onChange: (id: string) => void;
   error?: string;
 }
 
-function LoanPicker({ loanId, onChange, error }: LoanPickerProps): ReactNode {
+function LoanPicker({ loanId, onChange, error }: PickerProps & { loanId: string }): ReactNode {
   const t = useStrings(paymentsStrings);
   const common = useStrings(commonStrings);
   const { numericDay } = useFormat();
@@ -67,6 +66,28 @@ function LoanPicker({ loanId, onChange, error }: LoanPickerProps): ReactNode {
   );
 }
 
+/** The Treasury sends an order back within days. */
+const RECENT_TAX_PERIODS = 8;
+
+function TaxPayoutPicker({ payoutId, onChange, error }: PickerProps & { payoutId: string }): ReactNode {
+  const t = useStrings(paymentsStrings);
+  const { money } = useFormat();
+  const periods = useList({ ...taxPeriods(), limit: RECENT_TAX_PERIODS }).data;
+  const options = (periods ?? []).flatMap((period) =>
+    period.paidOn && period.payoutId
+      ? { value: period.payoutId, label: listed(taxPeriodName(period), money(period.paid)) }
+      : [],
+  );
+  return (
+    <Field
+      label={t('target.taxPayout')}
+      error={periods && options.length === 0 ? t('target.noTaxPayouts') : error}
+    >
+      <ChoiceChips label={t('target.taxPayout')} options={options} value={payoutId} onChange={onChange} />
+    </Field>
+  );
+}
+
 /** Chooses whose money a payment is. The field holds a `Target`. */
 export function TargetField<Values extends FieldValues>(bound: Bound<Values>): ReactNode {
   const t = useStrings(paymentsStrings);
@@ -93,6 +114,7 @@ export function TargetField<Values extends FieldValues>(bound: Bound<Values>): R
         />
       )}
       {to === 'loan' && <LoanPicker loanId={targetId} error={error} onChange={choose} />}
+      {to === 'tax' && <TaxPayoutPicker payoutId={targetId} error={error} onChange={choose} />}
     </>
   );
 }

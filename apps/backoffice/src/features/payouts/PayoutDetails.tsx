@@ -1,5 +1,5 @@
 import { batchById, useDocument, userById } from '@lepta/client';
-import { flagsOf, isInFlight, payoutPurpose, type Payout } from '@lepta/domain';
+import { flagsOf, isInFlight, payoutPurpose, taxPeriodName, taxPeriodOf, type Payout } from '@lepta/domain';
 import {
   Badge,
   Banner,
@@ -50,7 +50,7 @@ export function PayoutBadges({ payout, block }: PayoutFlagsProps): ReactNode {
 export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
   const t = useStrings(payoutsStrings);
   const { money, dateTime, numericDay } = useFormat();
-  const { payee, userId, loanId, batchId, orderNumber, settledOn } = payout;
+  const { payee, userId, loanId, batchId, orderNumber, settledOn, taxPeriodId } = payout;
   const batch = useDocument(batchId ? batchById(batchId) : null).data;
   const client = useDocument(userId ? userById(userId) : null).data;
   const proposal = useProposedPayouts().get(payout.id);
@@ -81,6 +81,7 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
           />
         ))}
       {!!payout.failure && <Banner tone="neutral" title={t('status.failed')} message={payout.failure} />}
+      {payout.sentBack && <Banner tone="warning" message={t('sentBack')} />}
       <DividedList>
         <LabelValueRow
           label={t('payee')}
@@ -96,6 +97,9 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
           <LabelValueRow key={field} label={t(field)} value={payee[field] || '—'} />
         ))}
         <LabelValueRow label={t('purpose')} value={payoutPurpose(payout)} />
+        {!!taxPeriodId && (
+          <LabelValueRow label={t('taxPeriod')} value={taxPeriodName(taxPeriodOf(taxPeriodId))} />
+        )}
         <LabelValueRow label={t('created')} value={dateTime(payout.createdAt)} />
         {batch && (
           <LabelValueRow

@@ -2,7 +2,7 @@ import { defineStrings } from '@lepta/ui';
 
 export const payoutsStrings = defineStrings('desk.payouts', {
   ru: {
-    subtitle: 'Выводы инвесторов, выдачи займов и возвраты',
+    subtitle: 'Выводы инвесторов, выдачи займов, возвраты, налог и вознаграждение оператора',
     view: { queue: 'Очередь', batches: 'Реестры', closed: 'Закрытые кошельки', all: 'Все выплаты' },
     kind: {
       withdrawal: 'Вывод средств',
@@ -11,6 +11,8 @@ export const payoutsStrings = defineStrings('desk.payouts', {
       loan: 'Выдача займа',
       excess: 'Возврат переплаты',
       return: 'Возврат платежа',
+      tax: 'НДФЛ в бюджет',
+      fees: 'Вознаграждение оператора',
     },
     status: { queued: 'В очереди', batched: 'В реестре', settled: 'Исполнена', failed: 'Отклонена' },
     created: 'Создана',
@@ -27,6 +29,8 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     order: '№\u00a0поручения',
     settledOn: 'Дата списания',
     reference: 'Код платежа',
+    taxPeriod: 'Период',
+    sentBack: 'Казначейство вернуло этот платёж, и в уплату налога он не засчитан.',
     block: {
       frozen: 'Клиент заморожен',
       held: 'Выплаты на паузе',
@@ -115,7 +119,7 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     },
   },
   en: {
-    subtitle: 'Investors’ withdrawals, loans to pay out, and returns',
+    subtitle: 'Investors’ withdrawals, loans to pay out, returns, tax and the operator’s fees',
     view: { queue: 'Queue', batches: 'Batches', closed: 'Closed wallets', all: 'All payouts' },
     kind: {
       withdrawal: 'Withdrawal',
@@ -124,6 +128,8 @@ export const payoutsStrings = defineStrings('desk.payouts', {
       loan: 'Loan payout',
       excess: 'Returned excess',
       return: 'Returned payment',
+      tax: 'Income tax',
+      fees: 'Operator’s fees',
     },
     status: { queued: 'Queued', batched: 'In a batch', settled: 'Settled', failed: 'Failed' },
     created: 'Created',
@@ -140,6 +146,8 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     order: 'Order no.',
     settledOn: 'Settled on',
     reference: 'Reference',
+    taxPeriod: 'Period',
+    sentBack: 'The Treasury sent this payment back, so it does not count as tax paid.',
     block: {
       frozen: 'Client frozen',
       held: 'Money on hold',

@@ -2,6 +2,8 @@ import {
   availableOf,
   refuse,
   repaymentRefusal,
+  taxPeriodName,
+  taxPeriodOf,
   type BankPayment,
   type Day,
   type PaymentTarget,
@@ -13,6 +15,7 @@ import { notify } from '../../core/messaging/notify';
 import { receiveRepayment } from '../../servicing/payments';
 import type { Work } from '../../core/store/work';
 import { reportWithdrawal, withdrawalSentBack } from '../payouts/ending';
+import { isPaidTax, markSentBack } from '../payouts/taxPayouts';
 import { amendRecord } from '../records';
 
 type Wanted = Pick<PaymentTarget, 'kind' | 'id'>;
@@ -32,6 +35,11 @@ export async function examineTarget(
       refusal: isOpen ? null : { reason: 'wallet-takes-no-deposits' },
     };
   }
+  if (kind === 'tax') {
+    const payout = await work.need('payouts', id);
+    const name = payout.taxPeriodId ? `НДФЛ ${taxPeriodName(taxPeriodOf(payout.taxPeriodId))}` : '';
+    return { target: { kind, id, name }, refusal: isPaidTax(payout) ? null : { reason: 'not-a-tax-return' } };
+  }
   const loan = await work.need('loans', id);
   const name = await borrowerName(work, loan);
   return { target: { kind, id, name }, refusal: repaymentRefusal(loan, date, work.today) };
@@ -49,6 +57,10 @@ export async function credit(work: Work, payment: BankPayment, target: PaymentTa
   const book = {
     loan: () => receiveRepayment(work, target.id, { amount, date, from }),
     operator: () => post(work, { type: 'receipt', amount, from, to: 'operator', linkedId }),
+    tax: async () => {
+      await markSentBack(work, target.id, true);
+      return post(work, { type: 'receipt', amount, from, to: 'taxDue', linkedId });
+    },
     investor: async () => {
       const withdrawal = await withdrawalSentBack(work, payment, target.id);
       if (withdrawal) await reportWithdrawal(work, withdrawal, 'sent-back');

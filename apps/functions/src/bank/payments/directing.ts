@@ -1,6 +1,7 @@
 import {
   doubtAboutPayer,
   paymentTitle,
+  refuse,
   walletChange,
   type BankPayment,
   type Payee,
@@ -35,6 +36,10 @@ async function changeOf(
 ): Promise<PaymentChange> {
   if (kind === 'investor') return walletChange(await work.need('wallets', id), amount);
   if (kind === 'operator') return operatorChange(work, amount);
+  if (kind === 'tax') {
+    if ((await work.need('payouts', id)).amount !== amount) refuse({ reason: 'not-a-tax-return' });
+    return { before: {}, after: {} };
+  }
   return loanChange(work, id, (events) => [...events, { kind: 'payment', amount, date }]);
 }
 

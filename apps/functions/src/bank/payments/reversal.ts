@@ -17,6 +17,7 @@ import { refuseExcessInFlight, reverseRepayment, type Reversal } from '../../ser
 import type { Work } from '../../core/store/work';
 import { soleAllowance } from '../../transfers/allowance';
 import { fail } from '../payouts/settlement';
+import { markSentBack, refusePaidAgain } from '../payouts/taxPayouts';
 import { amendRecord } from '../records';
 import { loanChange, operatorChange } from './figures';
 import { undoDeposit, type Undoing } from './walletReversal';
@@ -29,6 +30,17 @@ async function undoCredit(work: Work, { kind, id }: PaymentTarget, reversal: Rev
       ...(await operatorChange(work, -amount)),
       draft() {
         post(work, { ...reversal, type: 'correction', from: 'operator' });
+      },
+    };
+  }
+  if (kind === 'tax') {
+    await refusePaidAgain(work, id);
+    return {
+      before: {},
+      after: {},
+      async draft() {
+        await markSentBack(work, id, false);
+        post(work, { ...reversal, type: 'correction', from: 'taxDue' });
       },
     };
   }
@@ -46,6 +58,7 @@ async function undoCredit(work: Work, { kind, id }: PaymentTarget, reversal: Rev
 /** A payout that was marked as paid and never was. */
 async function undoSettlement(work: Work, { id, amount, rowId }: BankPayment): Promise<Undoing> {
   const payout = await work.need('payouts', id);
+  if (payout.sentBack) refuse({ reason: 'payment-not-reversible' });
   const wallet = payout.userId ? await work.get('wallets', payout.userId) : null;
   return {
     ...(wallet ? walletChange(wallet, amount) : { before: {}, after: {} }),

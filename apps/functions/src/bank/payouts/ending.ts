@@ -12,16 +12,18 @@ import type { Work } from '../../core/store/work';
 import { followStandingPayout } from '../../standingWithdrawal/followPayout';
 import { noteCashOutTransfer } from '../../transfers/cashOuts';
 import { stopWithdrawing } from '../../transfers/stopWithdrawing';
+import { recountTaxPayouts } from './taxPayouts';
 
-/** Records how a payout has ended, counts it off in its batch, and returns it as it now stands. */
-export function endPayout(
+/** Records how a payout has ended, counts it off in its batch and tax period, and returns it as it now stands. */
+export async function endPayout(
   work: Work,
   payout: Payout,
   end: Pick<Payout, 'settledOn' | 'failure'> & { status: 'settled' | 'failed' },
-): Payout {
+): Promise<Payout> {
   if (payout.batchId && payout.status === 'batched')
     work.add('payoutBatches', payout.batchId, { unpaid: -1 });
   work.update('payouts', payout.id, end);
+  if (payout.taxPeriodId) await recountTaxPayouts(work, payout.taxPeriodId);
   return { ...payout, ...end };
 }
 

@@ -60,16 +60,41 @@ async function stopLaterExcess(work: Work, loanId: string, paid: Payout): Promis
 }
 
 /** Makes a failed payout its loan's own again, if the loan still waits for one, and stops any later order. */
-export async function reinstateLoanPayout(work: Work, payout: Payout): Promise<boolean> {
+async function reinstateLoanPayout(work: Work, payout: Payout): Promise<boolean> {
   const loan = payout.loanId ? await work.need('loans', payout.loanId) : null;
   if (loan?.status !== 'funded') return false;
   if (loan.payoutId) {
     const failure = `Заём выдан по поручению ${payout.reference}`;
     const later = await work.need('payouts', loan.payoutId);
-    await askToRecall(work, endPayout(work, later, { status: 'failed', settledOn: null, failure }));
+    await askToRecall(work, await endPayout(work, later, { status: 'failed', settledOn: null, failure }));
   }
   work.update('loans', loan.id, { payoutId: payout.id });
   work.update('loanFiles', loan.id, { payoutFailure: null });
+  return true;
+}
+
+/** Stops the later orders that pay the same tax. True if its period then has so much left to pay. */
+async function stopLaterTax(work: Work, periodId: string, paid: Payout): Promise<boolean> {
+  const period = await work.need('taxPeriods', periodId);
+  if (period.paid + paid.amount > period.payable) return false;
+  let surplus = period.sent + paid.amount - period.payable;
+  const orders = await work.list(work.collection('payouts').where('taxPeriodId', '==', periodId));
+  for (const later of orders.filter(isInFlight)) {
+    if (surplus <= 0) break;
+    await putBack(work, later, `Налог уплачен по поручению ${paid.reference}`);
+    await askToRecall(work, later);
+    surplus -= later.amount;
+  }
+  return true;
+}
+
+/** Readies a failed payout to be settled, if what it was to pay is still unpaid and no client has its money. */
+export async function reinstate(work: Work, payout: Payout): Promise<boolean> {
+  const { kind, amount, taxPeriodId, rowId: linkedId } = payout;
+  if (!linkedId) return reinstateLoanPayout(work, payout);
+  if (!(taxPeriodId ? await stopLaterTax(work, taxPeriodId, payout) : kind === 'fees')) return false;
+  const { from } = await work.need('transactions', linkedId);
+  post(work, { type: 'payout', amount, from, to: 'payouts', linkedId });
   return true;
 }
 

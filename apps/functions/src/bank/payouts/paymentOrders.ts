@@ -17,9 +17,10 @@ export interface PaymentOrder {
   number: string;
   date: Day;
   amount: Kopecks;
-  payer: Payee & { kpp?: string };
+  payer: Payee;
   payee: Payee;
   purpose: string;
+  isTax?: boolean;
   /** Where each bank is, by BIK. */
   cities?: Partial<Record<string, string>>;
 }
@@ -28,18 +29,17 @@ export interface PaymentOrder {
 const orderText = (text: string, longest: number): string =>
   bankText(writable(bankText(text, longest)), longest);
 
-/** An order to the Treasury must have these. Status 08 is for a payment that is no tax, and 0 stands for none. */
-const BUDGET_LINES = [
-  'СтатусСоставителя=08',
-  ...[
-    'ПоказательКБК',
-    'ОКАТО',
-    'ПоказательОснования',
-    'ПоказательПериода',
-    'ПоказательНомера',
-    'ПоказательДаты',
-    'Код',
-  ].map((key) => `${key}=0`),
+/** The payer's status and the budget's code. */
+const SINGLE_TAX_PAYMENT = { status: '01', kbk: '18201061201010000510' };
+const NO_TAX = { status: '08', kbk: '0' };
+
+/** An order to the Treasury must have these, where 0 stands for none. `ОКАТО` holds the OKTMO, and `Код` the UIN. */
+const budgetLines = ({ status, kbk }: typeof NO_TAX): string[] => [
+  `СтатусСоставителя=${status}`,
+  `ПоказательКБК=${kbk}`,
+  ...['ОКАТО', 'ПоказательОснования', 'ПоказательПериода', 'ПоказательНомера', 'ПоказательДаты', 'Код'].map(
+    (key) => `${key}=0`,
+  ),
 ];
 
 function partyLines(side: string, party: PaymentOrder['payer'], cities: PaymentOrder['cities']): string[] {
@@ -63,10 +63,11 @@ export const orderLines = (order: PaymentOrder): string[] => [
   `Номер=${order.number}`,
   `Дата=${dottedDate(order.date)}`,
   `Сумма=${plainRubles(order.amount)}`,
-  ...partyLines('Плательщик', order.payer, order.cities),
+  // The single tax payment finds its payer by the INN alone.
+  ...partyLines('Плательщик', order.isTax ? { ...order.payer, kpp: '0' } : order.payer, order.cities),
   ...partyLines('Получатель', order.payee, order.cities),
   'ВидОплаты=01',
-  ...(isTreasuryAccount(order.payee.account) ? BUDGET_LINES : []),
+  ...(isTreasuryAccount(order.payee.account) ? budgetLines(order.isTax ? SINGLE_TAX_PAYMENT : NO_TAX) : []),
   'Очередность=5',
   `НазначениеПлатежа=${orderText(order.purpose, 210)}`,
   'КонецДокумента',
@@ -102,6 +103,7 @@ export function writePaymentOrders(
       payer,
       cities,
       purpose: payoutPurpose(payout),
+      isTax: payout.kind === 'tax',
     }),
   );
   return writeExchangeFile(payer.account, date, date, orders);

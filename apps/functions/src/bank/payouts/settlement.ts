@@ -27,7 +27,7 @@ export async function settle(work: Work, payout: Payout, date: Day): Promise<voi
       ? await issueLoan(work, payout, date)
       : post(work, { type: 'settlement', amount, from: 'payouts', to: 'bank', loanId, linkedId });
 
-  const ended = endPayout(work, payout, { status: 'settled', settledOn: date, failure: null });
+  const ended = await endPayout(work, payout, { status: 'settled', settledOn: date, failure: null });
   await reportWithdrawal(work, ended, null);
   const order = {
     number: String(payout.orderNumber ?? ''),
@@ -45,7 +45,7 @@ export async function settle(work: Work, payout: Payout, date: Day): Promise<voi
 /** Puts a payout's money back where it came from, and returns the payout as it then stands. */
 export async function putBack(work: Work, payout: Payout, cause: string): Promise<Payout> {
   const { kind, amount, loanId, returnedPaymentId, rowId: linkedId } = payout;
-  const ended = endPayout(work, payout, { status: 'failed', settledOn: null, failure: cause });
+  const ended = await endPayout(work, payout, { status: 'failed', settledOn: null, failure: cause });
   if (linkedId) {
     const { from: to } = await work.need('transactions', linkedId);
     conclude(work, linkedId, 'failed');

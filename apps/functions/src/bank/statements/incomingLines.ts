@@ -28,9 +28,13 @@ const payerRecordAs = (role: 'investor' | 'borrower', { counterparty: { inn } }:
 export const payerRecordOf = (line: StatementLine): string[] => payerRecordAs('investor', line);
 
 async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
-  const suggest = async (cause: UnmatchedCause, id?: string): Promise<Match> => ({
+  const suggest = async (
+    cause: UnmatchedCause,
+    id?: string,
+    kind: PaymentTarget['kind'] = 'investor',
+  ): Promise<Match> => ({
     cause,
-    target: id ? (await examineTarget(work, { kind: 'investor', id }, line.date)).target : null,
+    target: id ? (await examineTarget(work, { kind, id }, line.date)).target : null,
   });
   const [reference, another] = referencesOf(work, line);
   if (!reference || another) {
@@ -41,6 +45,8 @@ async function matchIncoming(work: Work, line: StatementLine): Promise<Match> {
   const { kind, targetId: id } = reference;
   if (kind === 'payout') {
     const payout = await work.need('payouts', id);
+    if (payout.kind === 'fees') return suggest('returned-payout', 'operator', 'operator');
+    if (payout.kind === 'tax') return suggest('returned-payout', id, 'tax');
     if (payout.kind !== 'withdrawal') return suggest('returned-payout');
     // By the INN, since the investor may have closed that account and opened another.
     const record = await work.get('innClaims', innRecordId('investor', payout.payee.inn));

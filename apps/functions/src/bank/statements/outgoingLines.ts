@@ -2,7 +2,7 @@ import { isInFlight, moscowDay, type LineOutcome, type Payout, type StatementLin
 import { post } from '../../core/ledger/post';
 import type { Work } from '../../core/store/work';
 import { endPayout } from '../payouts/ending';
-import { takeRefundBack, reinstateLoanPayout } from '../payouts/paidAfterAll';
+import { reinstate, takeRefundBack } from '../payouts/paidAfterAll';
 import { confirmRecord, recordLine } from '../records';
 import { referencesOf } from '../../transfers/references';
 import { settle } from '../payouts/settlement';
@@ -30,7 +30,8 @@ async function payoutsLike(work: Work, line: StatementLine): Promise<Payout[]> {
 async function importCharge(work: Work, line: StatementLine, failed?: Payout): Promise<LineOutcome> {
   const { id, amount, date } = line;
   const rowId = post(work, { type: 'charge', amount, from: 'operator', to: 'bank' });
-  const paid = failed && endPayout(work, failed, { status: 'settled', settledOn: date, failure: null });
+  const paid =
+    failed && (await endPayout(work, failed, { status: 'settled', settledOn: date, failure: null }));
   const isCovered = paid && (await takeRefundBack(work, paid)) === amount;
   const status = isCovered ? 'settled' : 'charged';
   recordLine(work, line, { id, status, lineId: id, rowId, payoutId: failed?.id ?? null });
@@ -56,7 +57,7 @@ export async function importOutgoing(work: Work, line: StatementLine): Promise<L
   const failed = payouts.find(
     ({ status, reference }) => status === 'failed' && line.references.includes(reference),
   );
-  const payout = inFlight ?? (failed && (await reinstateLoanPayout(work, failed)) ? failed : null);
+  const payout = inFlight ?? (failed && (await reinstate(work, failed)) ? failed : null);
   if (!payout) return importCharge(work, line, failed);
   const orderedOn = moscowDay(payout.createdAt);
   await settle(work, payout, date < orderedOn ? orderedOn : date);

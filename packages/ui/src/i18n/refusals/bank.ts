@@ -14,6 +14,14 @@ export const bankRefusals: RefusalWording<BankRefusal> = {
     ru: 'Эту операцию сторнировать нельзя: она уже сторнирована, подтверждена банком или выдала заём.',
     en: 'This cannot be reversed: it is reversed already, the bank has confirmed it, or it issued a loan.',
   },
+  'not-a-tax-return': {
+    ru: 'Возвратом налога можно зачислить только всю сумму исполненного поручения, и только один раз. Другую сумму зачислите в средства оператора.',
+    en: 'Only the whole sum of a settled order can come back as tax, and only once. Assign any other sum to the operator’s funds.',
+  },
+  'tax-paid-again': {
+    ru: 'Эти деньги уже снова отправлены в бюджет. Сначала отклоните новую выплату налога.',
+    en: 'This money has been sent to the Treasury again. Mark the new tax payout as failed first.',
+  },
   'wrong-corr-account': {
     ru: 'Корреспондентский счёт не сходится с БИК {{bik}}. Проверьте его.',
     en: 'The correspondent account does not match BIK {{bik}}. Check it.',

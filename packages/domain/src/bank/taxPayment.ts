@@ -1,0 +1,24 @@
+import { laterDay } from '../calendar';
+import { dottedDate } from '../format';
+import { sum } from '../money';
+import type { TaxPeriod, TaxSpan } from '../tax/model';
+import type { Payout } from './model';
+
+/** `01–22.03.2027`. */
+export const taxPeriodName = ({ from, to }: TaxSpan): string => `${from.slice(8)}–${dottedDate(to)}`;
+
+/** What all the payouts of one period come to. */
+export function taxPaymentOf(
+  payouts: readonly Payout[],
+): Pick<TaxPeriod, 'sent' | 'paid' | 'paidOn' | 'payoutId'> {
+  const standing = payouts
+    .filter(({ status, sentBack }) => status !== 'failed' && !sentBack)
+    .sort((a, b) => a.createdAt - b.createdAt);
+  const days = standing.flatMap(({ settledOn }) => settledOn ?? []);
+  return {
+    sent: sum(standing.map(({ amount }) => amount)),
+    paid: sum(standing.map(({ amount, settledOn }) => (settledOn ? amount : 0))),
+    paidOn: days.length > 0 ? days.reduce(laterDay) : null,
+    payoutId: standing.at(-1)?.id ?? null,
+  };
+}
