@@ -32,6 +32,7 @@ export async function seedDemo(
     await play(cast);
   }
   platform.now = now;
+  await platform.call(cast.investor, 'declareOtherInvestments', { amount: 0 });
   await platform.sweep();
 
   report('the audit');

@@ -57,7 +57,8 @@ export const test = stackTest.extend<Fixtures>({
   ],
   phone: ({ devices, platform }, provide) =>
     provide(async (who, { unasked, ...options } = {}) => {
-      if (!unasked && who && typeof who === 'object' && 'id' in who) await declareNothing(platform, `${who.id}`);
+      if (!unasked && who && typeof who === 'object' && 'id' in who)
+        await declareNothing(platform, `${who.id}`);
       return devices.open('app', who, options);
     }),
   backoffice: ({ devices }, provide) => provide((who, options) => devices.open('backoffice', who, options)),

@@ -34,7 +34,10 @@ export const perLoanMaximum = (wallet: Wallet): Kopecks =>
   Math.max(LOWEST_PER_LOAN_MAXIMUM, Math.floor(portfolioValue(wallet) / 100));
 
 /** What counts toward this year's limit. `elsewhere` is null until the investor has answered, if only with 0. */
-export const investedThisYear = (wallet: Wallet, today: Day): { here: Kopecks; elsewhere: Kopecks | null } => ({
+export const investedThisYear = (
+  wallet: Wallet,
+  today: Day,
+): { here: Kopecks; elsewhere: Kopecks | null } => ({
   here: (wallet.investedByYear[yearOf(today)] ?? 0) + (wallet.carriedByYear?.[yearOf(today)] ?? 0),
   elsewhere: wallet.declaredByYear[yearOf(today)] ?? null,
 });

@@ -33,7 +33,12 @@ function LimitRows({ buyer }: { buyer: Buyer }): ReactNode {
     <DividedList>
       <LabelValueRow label={t('yearly')} value={remaining === null ? t('noLimit') : money(YEARLY_LIMIT)} />
       <LabelValueRow label={t('here')} value={money(here)} />
-      {remaining !== null && <LabelValueRow label={t('elsewhere')} value={elsewhere === null ? t('unanswered') : money(elsewhere)} />}
+      {remaining !== null && (
+        <LabelValueRow
+          label={t('elsewhere')}
+          value={elsewhere === null ? t('unanswered') : money(elsewhere)}
+        />
+      )}
       {remaining !== null && <LabelValueRow strong label={t('remaining')} value={money(remaining)} />}
       <LabelValueRow label={t('perLoan')} value={money(perLoanMaximum(buyer.wallet))} />
       <LabelValueRow label={t('blocked')} value={number(buyer.wallet.blockedBusinessIds?.length ?? 0)} />

@@ -17,7 +17,12 @@ export interface DatedPlan extends BasketPlan {
 export type Staleness = 'balance' | 'limit' | 'age';
 
 /** Why a plan must be made again before it is confirmed, if it must. */
-export function staleness(plan: DatedPlan, available: Kopecks, now: Instant, limitLeft: Kopecks | null = null): Staleness | null {
+export function staleness(
+  plan: DatedPlan,
+  available: Kopecks,
+  now: Instant,
+  limitLeft: Kopecks | null = null,
+): Staleness | null {
   const toppedUp = plan.unplaced.some(
     (part) => part.cause === 'insufficient-balance' && available >= part.available + MIN_INVESTMENT,
   );

@@ -1,5 +1,12 @@
 import { useClient } from '@lepta/client';
-import { legId, moscowDay, remainingYearlyLimit, spendable, type PlannedLeg, type Wallet } from '@lepta/domain';
+import {
+  legId,
+  moscowDay,
+  remainingYearlyLimit,
+  spendable,
+  type PlannedLeg,
+  type Wallet,
+} from '@lepta/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useMe, useNow, useServices } from '@/hooks';

@@ -60,6 +60,15 @@ test.each<[string, Partial<Wallet>, Partial<Situation>?]>([
   for (const hasInvested of [true, false]) expect(advise(wallet, { ...changes, hasInvested })).toBeNull();
 });
 
+test('the yearly limit is mentioned a month before it runs out, if money would then stand idle', () => {
+  const kindOf = (usedUpOn, idle, available = 0) =>
+    advise({ available }, { forecast: { usedUpOn, idle, left: 0, isUsedUp: false, isTaxed: true } })?.kind;
+  expect(kindOf('2027-03-31', rubles(1_000))).toBe('limit');
+  expect(kindOf('2027-04-01', rubles(90_000))).toBeUndefined();
+  expect(kindOf('2027-03-31', rubles(999))).toBeUndefined();
+  expect(kindOf('2027-03-01', rubles(90_000), rubles(690_000))).toBe('idle');
+});
+
 test('small change is not idle cash', () => {
   expect(advise({ available: rubles(999) })).toBeNull();
   const principalByMacro = { A: rubles(1_000_000), B: 0, C: 0, D: 0 };

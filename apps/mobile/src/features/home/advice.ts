@@ -1,5 +1,6 @@
 import {
   autoInvestObstacle,
+  daysBetween,
   largerTicket,
   MIN_INVESTMENT,
   moneyToPlace,
@@ -11,10 +12,12 @@ import {
   type Day,
   type Kopecks,
   type KycStatus,
+  type LimitForecast,
 } from '@lepta/domain';
 
 /** Less than either is small change, such as a day's repayments. */
 const IDLE_FROM = { amount: rubles(1_000), shareOfHoldings: 0.05 };
+const LIMIT_NEAR_DAYS = 30;
 
 export type Step = Exclude<KycStatus, 'approved'> | 'deposit' | 'invest';
 
@@ -27,7 +30,8 @@ export interface IdleCash {
 }
 
 /** Home gives one piece of advice at most. */
-export type Advice = { kind: 'step'; step: Step } | ({ kind: 'idle' } & IdleCash) | null;
+export type Advice =
+  { kind: 'step'; step: Step } | ({ kind: 'idle' } & IdleCash) | ({ kind: 'limit' } & LimitForecast) | null;
 
 export interface Situation extends Buyer {
   kycStatus: KycStatus;
@@ -35,6 +39,7 @@ export interface Situation extends Buyer {
   hasInvested: boolean;
   /** Undefined until they are read. */
   settings: AutoInvestSettings | null | undefined;
+  forecast?: LimitForecast | null;
   today: Day;
 }
 
@@ -52,6 +57,11 @@ function idleCash(amount: Kopecks, { settings, today, ...buyer }: Situation): Ad
   };
 }
 
+function nearLimit({ forecast, today }: Situation): Advice {
+  if (!forecast?.usedUpOn || daysBetween(today, forecast.usedUpOn) > LIMIT_NEAR_DAYS) return null;
+  return forecast.idle < IDLE_FROM.amount ? null : { kind: 'limit', ...forecast };
+}
+
 export function adviceFor(situation: Situation): Advice {
   const { kycStatus, frozen, hasInvested, wallet, settings, today } = situation;
   if (kycStatus !== 'approved') return { kind: 'step', step: kycStatus };
@@ -61,6 +71,6 @@ export function adviceFor(situation: Situation): Advice {
   if (settings === undefined) return null;
 
   const amount = moneyToPlace(situation, settings?.reserve ?? 0, today);
-  if (hasInvested) return idleCash(amount, situation);
+  if (hasInvested) return idleCash(amount, situation) ?? nearLimit(situation);
   return amount < MIN_INVESTMENT ? null : { kind: 'step', step: 'invest' };
 }

@@ -47,7 +47,15 @@ function Question({ year, onSaved }: { year: number; onSaved: (amount: Kopecks) 
   );
 }
 
-function AskFirst({ buyer, cost, children }: { buyer: Buyer; cost: Kopecks; children: ReactNode }): ReactNode {
+function AskFirst({
+  buyer,
+  cost,
+  children,
+}: {
+  buyer: Buyer;
+  cost: Kopecks;
+  children: ReactNode;
+}): ReactNode {
   const today = useToday();
   // The purchase itself uses the limit up, so the wallet is taken as it was when the sheet opened.
   const [{ wallet, investorType }] = useState(buyer);

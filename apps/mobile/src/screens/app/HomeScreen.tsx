@@ -17,13 +17,14 @@ import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { usePortfolio } from '@/features/portfolio/usePortfolio';
 import { StatsCard } from '@/features/stats/StatsCard';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
+import { LimitNearCard } from '@/features/yearlyLimit/forecastCards';
 import { useMe } from '@/hooks';
 
 export function HomeScreen(): ReactNode {
   const t = useStrings(homeStrings);
   const { navigate } = useNavigation();
   const query = usePortfolio();
-  const advice = useAdvice(query.data);
+  const advice = useAdvice(query);
   const step = advice?.kind === 'step' ? advice.step : null;
   const idle = advice?.kind === 'idle' ? advice : null;
   return (
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactNode {
             <RunningCashOutCard />
             <AutoInvestNotice />
             {idle && <IdleCashCard {...idle} />}
+            {advice?.kind === 'limit' && <LimitNearCard {...advice} />}
             <UpcomingCard {...portfolio} />
           </>
         )}

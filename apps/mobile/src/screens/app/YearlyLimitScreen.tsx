@@ -1,11 +1,17 @@
-import { investedThisYear, remainingYearlyLimit, YEARLY_LIMIT, yearOf, type Buyer } from '@lepta/domain';
+import {
+  investedThisYear,
+  mustDeclare,
+  remainingYearlyLimit,
+  YEARLY_LIMIT,
+  yearOf,
+  type Buyer,
+} from '@lepta/domain';
 import {
   BalancesHiddenContext,
   Card,
   DividedList,
   Hero,
   LabelValueRow,
-  ListRow,
   ProgressBar,
   QueryContent,
   StateCard,
@@ -13,24 +19,30 @@ import {
   useFormat,
   useStrings,
 } from '@lepta/ui';
-import { useNavigation } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { Screen } from '@/components';
+import { usePortfolio } from '@/features/portfolio/usePortfolio';
 import { DeclarationCard } from '@/features/yearlyLimit/DeclarationCard';
+import { ForecastCard, WaysOutCard } from '@/features/yearlyLimit/forecastCards';
 import { yearlyLimitStrings } from '@/features/yearlyLimit/strings';
+import { useLimitForecast } from '@/features/yearlyLimit/useLimitForecast';
 import { useBuyer, useToday } from '@/hooks';
 
 function YearlyLimit({ buyer }: { buyer: Buyer }): ReactNode {
   const t = useStrings(yearlyLimitStrings);
   const { money } = useFormat();
   const hidden = use(BalancesHiddenContext);
-  const { navigate } = useNavigation();
+  const forecast = useLimitForecast(usePortfolio());
   const today = useToday();
+  // The question keeps its place once it is answered, so that nothing moves under the finger.
+  const [asksFirst] = useState(() => mustDeclare(buyer, today));
   const remaining = remainingYearlyLimit(buyer, today);
   if (remaining === null) return <StateCard state="success" title={t('none')} hint={t('noneHint')} />;
 
   const year = yearOf(today);
   const { here, elsewhere } = investedThisYear(buyer.wallet, today);
+  const { standing } = buyer.wallet;
+  const declaration = <DeclarationCard key={year} year={year} declared={elsewhere} />;
   return (
     <>
       <Hero
@@ -42,15 +54,20 @@ function YearlyLimit({ buyer }: { buyer: Buyer }): ReactNode {
         {!hidden && <ProgressBar label={t('used')} value={YEARLY_LIMIT - remaining} max={YEARLY_LIMIT} />}
         <DividedList>
           <LabelValueRow label={t('here')} value={money(here)} />
-          <LabelValueRow label={t('elsewhere')} value={elsewhere === null ? t('unanswered') : money(elsewhere)} />
+          <LabelValueRow
+            label={t('elsewhere')}
+            value={elsewhere === null ? t('unanswered') : money(elsewhere)}
+          />
         </DividedList>
       </Hero>
-      <DeclarationCard key={year} year={year} declared={elsewhere} />
+      {asksFirst && declaration}
+      <QueryContent query={forecast}>
+        {(figures) => figures && <ForecastCard {...figures} standing={standing} />}
+      </QueryContent>
+      <WaysOutCard idle={forecast.data?.idle ?? 0} standing={standing} />
+      {!asksFirst && declaration}
       <Card title={t('how')}>
         <Text color="secondary">{t('rules')}</Text>
-      </Card>
-      <Card rows>
-        <ListRow title={t('qualify')} caption={t('qualifyHint')} onPress={() => navigate('Qualification')} />
       </Card>
     </>
   );
