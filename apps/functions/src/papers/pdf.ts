@@ -41,7 +41,7 @@ function drawFacts(pdf: PDFKit.PDFDocument, facts: Fact[]): void {
 }
 
 /** PDFKit's own tables cannot repeat their headings on each page. */
-function drawTable(pdf: PDFKit.PDFDocument, { columns, rows }: Table): void {
+function drawTable(pdf: PDFKit.PDFDocument, { columns, rows, endsInTotal }: Table): void {
   const whole = pdf.page.width - 2 * MARGIN;
   const rest = whole - sum(columns.map(({ width }) => (width === '*' ? 0 : width)));
   const widths = columns.map(({ width }) => (width === '*' ? rest : width));
@@ -66,14 +66,17 @@ function drawTable(pdf: PDFKit.PDFDocument, { columns, rows }: Table): void {
   const titles = columns.map(({ title }) => title);
   const titlesHeight = heightOf(titles);
   rows.forEach((cells, index) => {
+    const font = endsInTotal && index === rows.length - 1 ? 'bold' : 'regular';
+    pdf.font(font);
     const height = heightOf(cells);
     const overflows = pdf.y + (index === 0 ? titlesHeight : 0) + height > pdf.page.maxY();
     if (overflows) pdf.addPage();
     if (overflows || index === 0) {
       pdf.rect(MARGIN, pdf.y, whole, titlesHeight).fill(COLOURS.tint);
-      pdf.fillColor(COLOURS.text).strokeColor(COLOURS.rule);
+      pdf.font('regular').fillColor(COLOURS.text).strokeColor(COLOURS.rule);
       drawRow(titles, titlesHeight);
     }
+    pdf.font(font);
     drawRow(cells, height);
   });
   pdf.x = MARGIN;
@@ -85,9 +88,16 @@ function writeHeading(pdf: PDFKit.PDFDocument, text: string, size: number): void
   write(pdf, text, 'bold', size);
 }
 
+/** A generous guess, with the heading and a table's titles. */
+function roomFor(block: Block): number {
+  if ('table' in block) return 70 + 22 * block.table.rows.length;
+  return 30 + 36 * ('facts' in block ? block.facts : block.clauses).length;
+}
+
 function drawBlock(pdf: PDFKit.PDFDocument, block: Block): void {
   if ('table' in block && block.table.rows.length === 0) return;
   pdf.moveDown();
+  if (block.unbroken && pdf.y + roomFor(block) > pdf.page.maxY()) pdf.addPage();
   if (block.heading) writeHeading(pdf, block.heading, 12);
   if ('facts' in block) return drawFacts(pdf, block.facts);
   if ('table' in block) return drawTable(pdf, block.table);

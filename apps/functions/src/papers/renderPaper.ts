@@ -1,13 +1,17 @@
 import { refuse, type PaperRequest } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
+import { reconciliationAct } from './borrower/act';
+import { loanMonths } from './borrower/months';
+import { yearlyCosts } from './borrower/yearlyCosts';
 import { loanContract, positionContract } from './contracts';
 import { legalPaper } from './legalPaper';
-import { wordingIn, type Desk, type Paper } from './paper';
+import { periodUntilToday, wordingIn, type Desk, type Paper } from './paper';
 import { printPaper, takePaperTurn } from './printing';
 import { statement } from './statement';
 import { yearlyStatement } from './yearlyStatement';
 
-function compose(desk: Desk, request: PaperRequest): Promise<Paper> {
+function compose(desk: Desk, request: Exclude<PaperRequest, { kind: 'months' }>): Promise<Paper> {
+  const isBorrower = desk.user.role === 'borrower';
   switch (request.kind) {
     case 'legal':
       return legalPaper(desk, request.text, request.version);
@@ -16,9 +20,9 @@ function compose(desk: Desk, request: PaperRequest): Promise<Paper> {
     case 'loan':
       return loanContract(desk, request.loanId);
     case 'statement':
-      return statement(desk, request.from, request.to);
+      return (isBorrower ? reconciliationAct : statement)(desk, periodUntilToday(desk, request));
     case 'year':
-      return yearlyStatement(desk, request.year);
+      return (isBorrower ? yearlyCosts : yearlyStatement)(desk, request.year);
   }
 }
 
@@ -32,5 +36,6 @@ export const renderPaper: Handler<'renderPaper'> = async (
     refuse({ reason: 'identity-not-approved' });
   await takePaperTurn(context, user.id);
   const desk = { ...wordingIn(language), store: context.store, user, today: context.today };
+  if (request.kind === 'months') return loanMonths(desk, periodUntilToday(desk, request));
   return printPaper(context, desk, await compose(desk, request));
 };

@@ -1,7 +1,7 @@
-import { refuse, sum, type Day, type Transaction } from '@lepta/domain';
+import { sum, type Period, type Transaction } from '@lepta/domain';
 import type { Desk, Fact, Paper, Table } from './paper';
 import { describeParty } from './parties';
-import { borrowerMovements, walletMovements, type Movements } from './statementLines';
+import { walletMovements, type Movements } from './statementLines';
 
 const OPERATIONS: Record<Transaction['type'], [ru: string, en: string]> = {
   deposit: ['Пополнение', 'Deposit'],
@@ -48,7 +48,7 @@ function operationsTable({ say, money, date }: Desk, { opening, lines }: Movemen
   };
 }
 
-function purchasesTable({ say, money, date }: Desk, { purchases = [] }: Movements): Table {
+function purchasesTable({ say, money, date }: Desk, { purchases }: Movements): Table {
   return {
     columns: [
       { title: say('Дата', 'Date'), width: 66 },
@@ -63,25 +63,17 @@ function purchasesTable({ say, money, date }: Desk, { purchases = [] }: Movement
   };
 }
 
-export async function statement(desk: Desk, from: Day, until: Day): Promise<Paper> {
-  const { user, today, say, money, date } = desk;
-  const to = until < today ? until : today;
-  if (from > to) refuse({ reason: 'period-reversed' });
-  const investor = user.role === 'investor';
+export async function statement(desk: Desk, { from, to }: Period): Promise<Paper> {
+  const { user, say, money, date } = desk;
   const [client, movements] = await Promise.all([
     describeParty(desk, user.id),
-    (investor ? walletMovements : borrowerMovements)(desk, from, to),
+    walletMovements(desk, from, to),
   ]);
 
   const amounts = movements.lines.map(({ amount }) => amount);
   const facts: Fact[] = [
     [say('Клиент', 'Client'), client],
-    [
-      say('Что показывает остаток', 'What the balance shows'),
-      investor
-        ? say('Свободные деньги', 'Available money')
-        : say('Получено по займам за вычетом платежей', 'Loans received, less payments made'),
-    ],
+    [say('Что показывает остаток', 'What the balance shows'), say('Свободные деньги', 'Available money')],
     [say('Остаток на начало', 'Opening balance'), money(movements.opening)],
     [say('Поступления', 'Money in'), money(sum(amounts.filter((amount) => amount > 0)))],
     [say('Списания', 'Money out'), money(-sum(amounts.filter((amount) => amount < 0)))],

@@ -1,17 +1,14 @@
 import {
   availableOf,
   isReceipt,
-  loanAccountOf,
   MAX_EXPORTED_ROWS,
   MAX_STATEMENT_LINES,
   refuse,
   signedAmount,
   startOfMoscowDay,
-  sum,
   type Day,
   type HeldPurchase,
   type Kopecks,
-  type Loan,
   type Transaction,
 } from '@lepta/domain';
 import { historyRows, purchasesUnder } from './history';
@@ -25,24 +22,11 @@ interface Line extends Pick<Transaction, 'createdAt' | 'day' | 'type' | 'company
 export interface Movements {
   opening: Kopecks;
   lines: Line[];
-  purchases?: HeldPurchase[];
+  purchases: HeldPurchase[];
 }
 
 /** Within one instant money comes in before it goes out, so the running balance never dips. */
 const inOrder = (a: Line, b: Line): number => a.createdAt - b.createdAt || b.amount - a.amount;
-
-/** Rows of a loan's account that pass between the borrower and the platform. */
-const BORROWER_ROWS: Transaction['type'][] = [
-  'settlement',
-  'origination',
-  'repayment',
-  'payout',
-  'correction',
-];
-
-/** What the operator puts in for holders who are ahead, or gets back, is no payment of the borrower's. */
-const isOperatorsCover = ({ type, from, to }: Transaction): boolean =>
-  type === 'correction' && (from === 'operator' || to === 'operator');
 
 /** An investor's available balance. A day's principal, interest and late charges make one line each. */
 export async function walletMovements({ store, user }: Desk, from: Day, to: Day): Promise<Movements> {
@@ -75,32 +59,4 @@ export async function walletMovements({ store, user }: Desk, from: Day, to: Day)
   }
   if (lines.size + purchases.length > MAX_STATEMENT_LINES) refuse({ reason: 'statement-too-long' });
   return { opening: credited - debited, lines: [...lines.values()].sort(inOrder), purchases };
-}
-
-export const loansOf = ({ store, user }: Desk): Promise<Loan[]> =>
-  store.list(
-    store
-      .collection('loans')
-      .where('borrowerId', '==', user.id)
-      .where('status', 'in', ['active', 'overdue', 'default', 'repaid']),
-  );
-
-/** What a borrower has been lent, less what they have paid. */
-export async function borrowerMovements(desk: Desk, from: Day, to: Day): Promise<Movements> {
-  const { store } = desk;
-  const rowsOf = async ({ id }: Loan): Promise<Transaction[]> => {
-    const rows = await store.list(
-      store.collection('transactions').where('loanId', '==', id).where('type', 'in', BORROWER_ROWS),
-    );
-    return rows.flatMap((row) => {
-      if (isOperatorsCover(row)) return [];
-      if (row.from === loanAccountOf(id)) return row;
-      return row.to === loanAccountOf(id) ? { ...row, amount: -row.amount } : [];
-    });
-  };
-  const rows = (await Promise.all((await loansOf(desk)).map(rowsOf))).flat().sort(inOrder);
-  return {
-    opening: sum(rows.filter(({ day }) => day < from).map(({ amount }) => amount)),
-    lines: rows.filter(({ day }) => day >= from && day <= to).map((row) => ({ ...row, companyName: null })),
-  };
 }

@@ -1,9 +1,6 @@
-import { paidByBorrower, refuse, resultOf, stateOn, yearOf, type Loan, type Result } from '@lepta/domain';
-import { readLoanRecords } from '../portfolio/schedules';
-import { contractNumber } from './contracts';
+import { refuse, resultOf, yearOf, type Result } from '@lepta/domain';
 import type { Block, Desk, Fact, Paper, Table } from './paper';
 import { describeParty } from './parties';
-import { loansOf } from './statementLines';
 
 const amountColumns = (first: string, titles: string[], width: number): Table['columns'] => [
   { title: first, width: '*' },
@@ -43,43 +40,17 @@ async function incomeBlocks({ store, user, say, money, date }: Desk, year: strin
   ];
 }
 
-async function expenseBlocks(desk: Desk, year: string): Promise<Block[]> {
-  const { store, today, say, money } = desk;
-  const rowOf = async (loan: Loan): Promise<string[]> => {
-    // From the loan's events: the holders' rows also hold what the operator covered after a reversal.
-    const { applied } = stateOn(await readLoanRecords(store.scratch(), loan.id), today);
-    const paid = paidByBorrower({ applied: applied.filter(({ date }) => date.startsWith(year)) });
-    const fee = loan.cohortYear === Number(year) ? loan.fee : 0;
-    return [`№ ${contractNumber(loan.id)}`, money(paid.interest), money(paid.charge), money(fee)];
-  };
-  const titles = [
-    say('Проценты инвесторам', 'Interest to investors'),
-    say('Пени', 'Late charges'),
-    say('Комиссия за выдачу', 'Origination fee'),
-  ];
-  const rows = await Promise.all((await loansOf(desk)).map(rowOf));
-  return [
-    {
-      heading: say('По займам', 'By loan'),
-      table: { columns: amountColumns(say('Договор', 'Contract'), titles, 130), rows },
-    },
-  ];
-}
-
-/** For tax: what an investor earned in a year, or what loans cost a borrower. */
+/** For tax: what an investor earned in a year. */
 export async function yearlyStatement(desk: Desk, year: number): Promise<Paper> {
   const { user, today, say, date } = desk;
   if (year > yearOf(today)) refuse({ reason: 'period-reversed' });
-  const investor = user.role === 'investor';
   const [client, blocks] = await Promise.all([
     describeParty(desk, user.id),
-    (investor ? incomeBlocks : expenseBlocks)(desk, String(year)),
+    incomeBlocks(desk, String(year)),
   ]);
   return {
     name: `year-${year}`,
-    title: investor
-      ? say(`Справка о доходах за ${year} год`, `Income statement for ${year}`)
-      : say(`Справка о расходах по займам за ${year} год`, `Loan costs for ${year}`),
+    title: say(`Справка о доходах за ${year} год`, `Income statement for ${year}`),
     subtitle: `${date(`${year}-01-01`)} — ${date(year === yearOf(today) ? today : `${year}-12-31`)}`,
     blocks: [{ facts: [[say('Клиент', 'Client'), client]] }, ...blocks],
   };

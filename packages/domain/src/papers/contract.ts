@@ -25,6 +25,7 @@ const paper = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('position'), positionId: documentId }),
   z.object({ kind: z.literal('loan'), loanId: documentId }),
   z.object({ kind: z.literal('statement'), from: day, to: day }),
+  z.object({ kind: z.literal('months'), from: day, to: day }),
   z.object({ kind: z.literal('year'), year: z.int().min(2000).max(2200) }),
 ]);
 

@@ -1,31 +1,21 @@
 import { moscowDay, yearOf } from '@lepta/domain';
-import {
-  Card,
-  ChoiceChips,
-  DividedList,
-  FailureBanner,
-  ListRow,
-  Sheet,
-  Spinner,
-  useStrings,
-} from '@lepta/ui';
+import { Card, ChoiceChips, DividedList, ListRow, Sheet, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { PeriodSheet } from '@/features/history/PeriodSheet';
 import { useMe, useToday } from '@/hooks';
+import { PeriodPaperRow } from './PeriodPaperRow';
 import { SavePdfButton } from './SavePdfButton';
 import { documentStrings } from './strings';
-import { usePaper } from './usePaper';
+
+const PERIOD_PAPERS = { investor: ['account'], borrower: ['act', 'months'] } as const;
 
 export function StatementsCard(): ReactNode {
   const t = useStrings(documentStrings);
   const { role, kycStatus, createdAt } = useMe();
   const thisYear = yearOf(useToday());
   const [year, setYear] = useState(thisYear);
-  const [open, setOpen] = useState<'statement' | 'year' | null>(null);
-  const statement = usePaper();
+  const [open, setOpen] = useState(false);
   if (!role || kycStatus !== 'approved') return null;
 
-  const close = (): void => setOpen(null);
   const years = Array.from(
     { length: thisYear - yearOf(moscowDay(createdAt)) + 1 },
     (_, back) => thisYear - back,
@@ -35,34 +25,19 @@ export function StatementsCard(): ReactNode {
   return (
     <Card title={t('statements.title')} gap={4}>
       <DividedList>
-        <ListRow
-          icon="format-list-bulleted"
-          title={t('statements.account')}
-          caption={t('statements.accountHint')}
-          trailing={statement.isPending ? <Spinner /> : undefined}
-          onPress={() => setOpen('statement')}
-        />
+        {PERIOD_PAPERS[role].map((name) => (
+          <PeriodPaperRow key={name} name={name} />
+        ))}
         <ListRow
           icon="percent-outline"
           title={yearly.title}
           caption={yearly.hint}
-          onPress={() => setOpen('year')}
+          onPress={() => setOpen(true)}
         />
       </DividedList>
-      <FailureBanner error={statement.error} />
-      {open === 'statement' && (
-        <PeriodSheet
-          title={t('statements.account')}
-          onClose={close}
-          onPick={(period) => {
-            close();
-            statement.mutate({ kind: 'statement', ...period });
-          }}
-        />
-      )}
       <Sheet
-        visible={open === 'year'}
-        onClose={close}
+        visible={open}
+        onClose={() => setOpen(false)}
         title={yearly.title}
         subtitle={yearly.hint}
         footer={<SavePdfButton variant="filled" paper={{ kind: 'year', year }} />}

@@ -16,11 +16,15 @@ export const documentStrings = defineStrings('documents', {
     },
     statements: {
       title: 'Выписки и справки',
-      account: 'Выписка по счёту',
-      accountHint: 'Операции и остаток за любой период',
+      account: { title: 'Выписка по счёту', hint: 'Операции и остаток за любой период' },
+      act: { title: 'Акт сверки', hint: 'Долг, проценты и пени за любой период' },
+      months: { title: 'Обороты по месяцам', hint: 'Таблица CSV для бухгалтера' },
       year: 'Год',
       yearly: { investor: 'Справка о доходах', borrower: 'Справка о расходах по займам' },
-      yearlyHint: { investor: 'За год, для налоговой декларации', borrower: 'Проценты и комиссии за год' },
+      yearlyHint: {
+        investor: 'За год, для налоговой декларации',
+        borrower: 'Проценты, пени и комиссии за год',
+      },
     },
     contracts: {
       title: 'Договоры',
@@ -45,11 +49,12 @@ export const documentStrings = defineStrings('documents', {
     },
     statements: {
       title: 'Statements',
-      account: 'Account statement',
-      accountHint: 'Transactions and balance for any period',
+      account: { title: 'Account statement', hint: 'Transactions and balance for any period' },
+      act: { title: 'Reconciliation act', hint: 'Principal, interest and charges for any period' },
+      months: { title: 'Loans by month', hint: 'A CSV table for your accountant' },
       year: 'Year',
       yearly: { investor: 'Income statement', borrower: 'Statement of loan costs' },
-      yearlyHint: { investor: 'For a year’s tax return', borrower: 'A year’s interest and fees' },
+      yearlyHint: { investor: 'For a year’s tax return', borrower: 'A year’s interest, charges and fees' },
     },
     contracts: {
       title: 'Contracts',
