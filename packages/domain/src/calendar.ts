@@ -44,3 +44,10 @@ export function addMonths(date: Day, months: number): Day {
   const month = start.getUTCMonth() + months;
   return utcDay(Math.min(Date.UTC(year, month, start.getUTCDate()), Date.UTC(year, month + 1, 0)));
 }
+
+export function shiftMonth(month: Month, months: number): Month {
+  const count = 12 * yearOf(month) + Number(month.slice(5)) - 1 + months;
+  return `${Math.floor(count / 12)}-${String((count % 12) + 1).padStart(2, '0')}`;
+}
+
+export const lastDayOfMonth = (month: Month): Day => addDays(`${shiftMonth(month, 1)}-01`, -1);

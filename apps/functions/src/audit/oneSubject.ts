@@ -1,7 +1,6 @@
 import { documentId, type Audited } from '@lepta/domain';
-import type { Query } from 'firebase-admin/firestore';
-import type { Match, Records } from '../core/ledger/differences';
-import type { Stored, StoredName } from '../core/store/collections';
+import type { Records } from '../core/ledger/differences';
+import { listMatching, matching } from '../core/ledger/matching';
 import type { Store } from '../core/store/store';
 import type { Work } from '../core/store/work';
 import { ReadFailed, runChecks, type Outcome } from './checks';
@@ -13,22 +12,16 @@ function recordsIn(work: Work, schedules: Work): Records {
       throw new ReadFailed('A read failed', { cause });
     })) as Promise<Answer>;
 
-  const matching = <Name extends StoredName>(name: Name, match: Match<Name>): Query<Stored[Name]> =>
-    Object.entries(match).reduce(
-      (query, [field, value]) => query.where(field, '==', value),
-      work.collection(name),
-    );
-
   return {
     async get(name, id) {
       // A damaged record may name a document that cannot exist.
       if (!documentId.safeParse(id).success) return null;
       return once([name, id], () => (name === 'schedules' ? schedules : work).get(name, id));
     },
-    list: (name, match) => once([name, match], () => work.list(matching(name, match))),
-    total: (name, match) => once(['total', name, match], () => work.sum(matching(name, match), 'amount')),
+    list: (name, match) => once([name, match], () => listMatching(work, name, match)),
+    total: (name, match) => once(['total', name, match], () => work.sum(matching(work, name, match), 'amount')),
     async smallestRow(match) {
-      const first = matching('transactions', match).orderBy('amount').limit(1);
+      const first = matching(work, 'transactions', match).orderBy('amount').limit(1);
       return (await once(['smallest', match], () => work.list(first)))[0];
     },
   };

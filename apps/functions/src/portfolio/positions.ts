@@ -1,10 +1,15 @@
 import {
   activePrincipal,
+  BUILT_IN_CALENDAR,
   changeOfTotals,
   contributionOf,
   holderId,
+  monthEndsOf,
+  valuationOn,
+  type Day,
   type Position,
   type ScheduledPosition,
+  type Valuation,
 } from '@lepta/domain';
 import type { Work } from '../core/store/work';
 
@@ -28,11 +33,14 @@ export function addPosition(work: Work, added: ScheduledPosition): void {
   account(work, null, added);
 }
 
-/** Drafts the fields that changed, together with the owner's totals. */
+/** Drafts the fields that changed and the month ends that have passed, together with the owner's totals. */
 export function changePosition(work: Work, before: ScheduledPosition, after: ScheduledPosition): void {
-  const changed = Object.entries(after.position).filter(
+  const calendar = work.peek('calendar', 'workingDays') ?? BUILT_IN_CALENDAR;
+  const valueOn = (date: Day): Valuation => valuationOn(before.position, before.schedule, date, calendar);
+  const position = { ...after.position, ...monthEndsOf(before.position, work.today, valueOn) };
+  const changed = Object.entries(position).filter(
     ([field, value]) => value !== before.position[field as keyof Position],
   );
   work.update('positions', before.position.id, Object.fromEntries(changed));
-  account(work, before, after);
+  account(work, before, { ...after, position });
 }

@@ -2,11 +2,16 @@ import assert from 'node:assert';
 import {
   accumulate,
   contributionOf,
+  debtOf,
   withoutZeros,
+  type LedgerTotals,
   type Position,
   type Summary,
   type Totals,
+  type Transaction,
 } from '@lepta/domain';
+import type { Match } from '../core/ledger/differences';
+import { ledgerTotalsOf } from '../core/ledger/summedRows';
 import type { Reader } from '../core/store/store';
 import type { Work } from '../core/store/work';
 import { scheduleKey } from './schedules';
@@ -31,6 +36,17 @@ export async function summaryOf(reader: Pick<Reader, 'get'>, positions: Position
       throw new UnreadablePosition(`positions/${position.id}: ${(cause as Error).message}`, { cause });
     }
   }
+  return totals;
+}
+
+type RowsMatching = (match: Match<'transactions'>) => Promise<Transaction[]>;
+
+/** What an investor's ledger rows add to the summary. Those of a debt belong to no history, so they have no owner. */
+export async function ledgerTotalsFor(userId: string, rowsMatching: RowsMatching): Promise<LedgerTotals> {
+  const matches = [{ userId, loanId: null }, { from: debtOf(userId) }, { to: debtOf(userId) }];
+  const totals: LedgerTotals = {};
+  for (const row of (await Promise.all(matches.map(rowsMatching))).flat())
+    accumulate(totals, ledgerTotalsOf(row).get(userId) ?? {});
   return totals;
 }
 

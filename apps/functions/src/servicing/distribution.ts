@@ -126,6 +126,8 @@ const OWN_FIELDS = [
   'restructured',
   'principalOutstanding',
   'received',
+  'accruedByMonth',
+  'writtenDownByMonth',
   'defaultedAt',
   'offer',
   'partSales',

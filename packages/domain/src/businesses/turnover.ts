@@ -1,4 +1,4 @@
-import { addMonths, monthOf, moscowDay, type Month } from '../calendar';
+import { moscowDay, shiftMonth, type Month } from '../calendar';
 import type { Kopecks } from '../money';
 import { wholeMonths } from '../underwriting/figures';
 import type { StatementAnalysis } from '../underwriting/model';
@@ -17,14 +17,12 @@ interface ChartedMonth {
   outflow: Kopecks | null;
 }
 
-const monthAfter = (month: Month): Month => monthOf(addMonths(`${month}-01`, 1));
-
 /** With the months that are missing in between, so that leaving out a bad one shows. */
 export const everyMonthOf = ({ months }: Turnover): ChartedMonth[] =>
   months.flatMap((known, index) => {
     const run: ChartedMonth[] = [known];
     const next = (months[index + 1] ?? known).month;
-    for (let month = monthAfter(known.month); month < next; month = monthAfter(month))
+    for (let month = shiftMonth(known.month, 1); month < next; month = shiftMonth(month, 1))
       run.push({ month, inflow: null, outflow: null });
     return run;
   });

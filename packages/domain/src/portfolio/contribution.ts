@@ -3,8 +3,9 @@ import type { Kopecks } from '../money';
 import { totalOf } from '../servicing/schedule';
 import type { Schedule } from '../servicing/versions';
 import { earningsOf } from './earnings';
-import type { Position, Totals } from './model';
+import type { LedgerTotals, Position, Totals } from './model';
 import { hasEndedSameDay, installmentsOf, principalSold, proceedsOf, salesOf } from './position';
+import { valueChangesOf } from './valuation';
 
 function byDay(flows: (readonly [Day, Kopecks])[]): Record<Day, Kopecks> {
   const days: Record<Day, Kopecks> = {};
@@ -26,6 +27,7 @@ export function contributionOf(position: Position, schedule: Schedule): Totals {
     withheld: byDay(position.received.flatMap(({ date, tax }) => (tax ? [[date, tax] as const] : []))),
     expected: byDay(expected.map((installment) => [installment.dueDate, totalOf(installment)])),
     earned: earningsOf(position),
+    valued: valueChangesOf(position, schedule),
     cohorts: {
       [yearOf(position.terms.issuedAt)]: {
         lent: position.principalBought - principalSold(position),
@@ -61,7 +63,8 @@ function addInto(target: Tree, source: Tree): Tree {
 }
 
 /** Adds `totals` to `target` in place, and leaves no zeros behind. */
-export const accumulate = (target: Totals, totals: Totals): Totals => addInto(target as Tree, totals as Tree);
+export const accumulate = (target: Totals & LedgerTotals, totals: Totals & LedgerTotals): Totals =>
+  addInto(target as Tree, totals as Tree);
 
 function minus(after: Tree[string], before: Tree[string]): Tree[string] {
   if (typeof after !== 'object' && typeof before !== 'object') return (after ?? 0) - (before ?? 0);

@@ -13,7 +13,7 @@ import type { Flow } from './xirr';
 
 type Holdings = Pick<Wallet, 'principalByMacro'>;
 
-const flowsIn = (days: Record<Day, Kopecks> = {}): Flow[] =>
+export const flowsIn = (days: Record<Day, Kopecks> = {}): Flow[] =>
   Object.keys(days)
     .map((date) => ({ date, amount: days[date] ?? 0 }))
     .filter(({ amount }) => amount !== 0);

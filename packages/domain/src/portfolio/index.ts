@@ -6,4 +6,5 @@ export * from './position';
 export * from './rate';
 export * from './recovery';
 export * from './search';
+export * from './valuation';
 export * from './xirr';

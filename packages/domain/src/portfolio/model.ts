@@ -41,7 +41,15 @@ export interface PartSale extends Sale {
   schedules: number;
 }
 
-export interface Position extends Claim {
+/** How a position stood at the end of each month before its latest change. */
+export interface MonthEnds {
+  /** Accrued interest, from the month of its purchase on. */
+  accruedByMonth?: Kopecks[];
+  /** Only the months in which some principal did not count. */
+  writtenDownByMonth?: Record<Month, Kopecks>;
+}
+
+export interface Position extends Claim, MonthEnds {
   id: string;
   investorId: string;
   /** No tax is withheld from a company. */
@@ -86,6 +94,18 @@ export interface Earnings {
   losses: Kopecks;
 }
 
+/** What positions added to their owner's value in a month. */
+export interface ValueChange {
+  /** Received and accrued, in thousandths of a kopeck. */
+  milliInterest: number;
+  trading: Kopecks;
+  losses: Kopecks;
+  /** Of positions that last changed in this month: the interest a year that runs on from its start. */
+  yearly?: Kopecks;
+  /** And their overdue principal, by the oldest unpaid due date. */
+  overdue?: Record<Day, Kopecks>;
+}
+
 /** Sums over positions. A key that is missing stands for zero. */
 export interface Totals {
   /** Net proceeds of sales, less purchases. */
@@ -97,6 +117,7 @@ export interface Totals {
   /** Unpaid installments of active positions, on their due dates. */
   expected?: Record<Day, Kopecks>;
   earned?: Record<Month, Partial<Earnings>>;
+  valued?: Record<Month, Partial<ValueChange>>;
   /** By year of issue: principal bought and not sold on, and principal outstanding that is overdue or in default. */
   cohorts?: Record<string, { lent?: Kopecks; overdue?: Kopecks; defaulted?: Kopecks }>;
   groups?: Partial<Record<PositionGroup, { count?: number; principal?: Kopecks }>>;
@@ -106,7 +127,15 @@ export interface Totals {
   endedSameDay?: number;
 }
 
-/** An investor's running totals over all positions. By uid. */
-export interface Summary extends Totals {
+/** Sums over the ledger rows that belong to no loan. */
+export interface LedgerTotals {
+  /** Deposits less withdrawals, net of those that were undone. */
+  putIn?: Record<Day, Kopecks>;
+  /** Tax taken beside what receipts withheld, less tax returned. */
+  taxSettled?: Record<Month, Kopecks>;
+}
+
+/** An investor's running totals. By uid. With the wallet and the calendar it gives every figure of Home. */
+export interface Summary extends Totals, LedgerTotals {
   id: string;
 }

@@ -1,0 +1,4 @@
+export * from './account';
+export { valueByMonth } from './history';
+export * from './model';
+export * from './position';
