@@ -42,6 +42,7 @@ const VISITS: [string, string, RegExp][] = [
   ['investor', 'blocked-borrowers', /Стоп-лист пуст/],
   ['investor', 'yearly-limit', /594\s000/],
   ['investor', `sell/${ids.position}`, /Пример/],
+  ['investor', 'tax', /Резидент РФ · ставка 13%/],
   ['investor', 'my-offers', /98%/],
   ['investor', 'qualification', /валифицированн/],
   ['borrower', 'my-loan', /Этапы/],
@@ -71,6 +72,7 @@ const PUBLIC_SUMS = {
   market: ['4 629,12 ₽', '5 000 ₽'],
   [`cash-outs/${ids.cashOut}`]: ['10 000 ₽', '1 000 ₽'],
   'yearly-limit': ['600 000 ₽'],
+  tax: ['2,4 млн ₽', '5 млн ₽', '20 млн ₽', '50 млн ₽'],
   qualification: ['600 000 ₽'],
 };
 

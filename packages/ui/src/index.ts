@@ -35,6 +35,7 @@ export * from './i18n/problems';
 export * from './i18n/refusals';
 export * from './i18n/strings';
 export * from './identity/IdentityCards';
+export * from './identity/ResidencyChange';
 export * from './identity/strings';
 export * from './overlays/ConfirmDialog';
 export * from './overlays/GlossaryButton';

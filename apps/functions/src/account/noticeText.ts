@@ -28,6 +28,11 @@ export function noticeText(notice: SentNotice): Localised {
         ru: `вход изменён, коды будут приходить сюда. Вывод и сделки закрыты до ${moscowTime(notice.until)} мск.`,
         en: `your sign-in has changed, and codes will come here. Withdrawals and trades are on hold until ${moscowTime(notice.until)} Moscow time.`,
       };
+    case 'tax-residency-changed':
+      return {
+        ru: `ваш налоговый статус изменён: ${notice.resident ? 'резидент РФ' : 'нерезидент'}. Налог за ${notice.year} год пересчитан, подробности — в приложении.`,
+        en: `your tax status is now ${notice.resident ? 'Russian resident' : 'non-resident'}. Your tax for ${notice.year} is recalculated: see the app.`,
+      };
     case 'bank-account-changed':
       return {
         ru: `для выплат сохранён счёт *${notice.accountTail}. Если это сделали не вы, срочно напишите в поддержку.`,

@@ -5,6 +5,7 @@ import type { Handler } from '../core/commands/handlers';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import { openWallet } from '../wallet/opening';
+import { takeAnsweredResidency } from './residency';
 
 async function applicant(work: Work, userId: string): Promise<User & { role: Role }> {
   const { role, ...user } = await work.need('users', userId);
@@ -32,6 +33,7 @@ export const approveKyc: Handler<'approveKyc'> = async (work, { userId }) => {
   work.update('users', userId, { kycStatus: 'approved' });
   if (user.role === 'investor') {
     await openWallet(work, userId, closedUserId);
+    await takeAnsweredResidency(work, userId, closedUserId);
     work.update('users', userId, {
       reference: await assignReference(work, 'investor', userId),
       investorType: user.kind === 'company' ? 'qualified' : 'unqualified',

@@ -4,6 +4,7 @@ import { freezeClient, unfreezeClient } from './clients';
 import { approveKyc, rejectKyc } from './decideKyc';
 import { allowNewIdentifier, changeIdentifier, confirmNewIdentifier } from './newSignIn';
 import { applyForQualification, approveQualification, rejectQualification } from './qualification';
+import { declareTaxResidency, setTaxResidency } from './residency';
 import { chooseRole } from './role';
 import { submitKyc } from './submitKyc';
 
@@ -16,6 +17,8 @@ export const identity = (): Subject<typeof identityCommands> => ({
     applyForQualification,
     approveQualification,
     rejectQualification,
+    declareTaxResidency,
+    setTaxResidency,
     freezeClient,
     unfreezeClient,
     changeIdentifier,

@@ -22,7 +22,7 @@ const invalid = (field: string, problem: Problem): never =>
 
 export const submitKyc: Handler<'submitKyc'> = async (work, input, { id, address }) => {
   const { role, kycStatus, identifier } = await work.need('users', id);
-  const { fullName, birthDate, inn } = input;
+  const { fullName, birthDate, inn, taxResident } = input;
   if (!role) refuse({ reason: 'forbidden' });
   if (kycStatus === 'pending' || kycStatus === 'approved') refuse({ reason: 'identity-already-sent' });
   if (!isAdult(birthDate, work.today)) invalid('birthDate', 'under-age');
@@ -67,6 +67,7 @@ export const submitKyc: Handler<'submitKyc'> = async (work, input, { id, address
     fullName,
     birthDate,
     inn,
+    ...(kind === 'person' && typeof taxResident === 'boolean' && { taxResident }),
     bankBik: null,
     bankAccount: null,
     bankName: null,

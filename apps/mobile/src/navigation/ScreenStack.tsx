@@ -32,6 +32,7 @@ import { SecurityScreen } from '@/screens/app/SecurityScreen';
 import { SellScreen } from '@/screens/app/SellScreen';
 import { StandingWithdrawalScreen } from '@/screens/app/StandingWithdrawalScreen';
 import { StatisticsScreen } from '@/screens/app/StatisticsScreen';
+import { TaxScreen } from '@/screens/app/TaxScreen';
 import { TermsScreen } from '@/screens/app/TermsScreen';
 import { WithdrawScreen } from '@/screens/app/WithdrawScreen';
 import { YearlyLimitScreen } from '@/screens/app/YearlyLimitScreen';
@@ -92,6 +93,7 @@ export function ScreenStack({ audience }: { audience: Audience }): ReactNode {
           <RootStack.Screen name="AutoInvest" component={AutoInvestScreen} />
           <RootStack.Screen name="BlockedBorrowers" component={BlockedBorrowersScreen} />
           <RootStack.Screen name="YearlyLimit" component={YearlyLimitScreen} />
+          <RootStack.Screen name="Tax" component={TaxScreen} />
           <RootStack.Screen name="Sell" component={SellScreen} />
           <RootStack.Screen name="MyOffers" component={MyOffersScreen} />
           <RootStack.Screen name="Qualification" component={QualificationScreen} />

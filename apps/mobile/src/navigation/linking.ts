@@ -40,6 +40,7 @@ const screens: Required<PathConfigMap<Routes>> = {
   AutoInvest: 'auto-invest',
   BlockedBorrowers: 'blocked-borrowers',
   YearlyLimit: 'yearly-limit',
+  Tax: 'tax',
   Sell: `sell/:positionId${ID}?`,
   MyOffers: 'my-offers',
   Qualification: 'qualification',

@@ -40,6 +40,7 @@ export type Routes = {
   AutoInvest: undefined;
   BlockedBorrowers: undefined;
   YearlyLimit: undefined;
+  Tax: undefined;
   Sell: { positionId?: string } | undefined;
   MyOffers: { status?: MarketOffer['status'] } | undefined;
   Qualification: undefined;

@@ -30,6 +30,7 @@ export type Notice =
   | { kind: 'qualification-approved' }
   | { kind: 'qualification-rejected'; cause: string }
   | { kind: 'other-platforms-asked'; year: number }
+  | { kind: 'tax-residency-changed'; year: number; resident: boolean }
   | { kind: 'money-left-behind'; amount: Kopecks }
   | { kind: 'bank-account-changed'; accountTail: string }
   | { kind: 'deposit' | 'deposit-reversed' | 'withdrawal-settled'; amount: Kopecks }

@@ -14,6 +14,7 @@ export type IdentityRefusal =
   | { reason: 'names-proprietor' }
   | { reason: 'already-qualified' }
   | { reason: 'qualification-pending' }
+  | { reason: 'residency-fixed' }
   | { reason: 'identifier-taken' }
   | { reason: 'identifier-not-allowed' }
   | { reason: 'money-held'; until: Instant }
@@ -22,6 +23,7 @@ export type IdentityRefusal =
 
 const client = z.object({ userId: documentId });
 const clientAndCause = client.extend({ cause: causeInput });
+const residency = z.object({ taxResident: z.boolean() });
 const newIdentifier = z.object({ identifier: identifierInput });
 
 export const identityCommands = {
@@ -38,6 +40,10 @@ export const identityCommands = {
   ),
   approveQualification: once(['compliance'], client),
   rejectQualification: once(['compliance'], clientAndCause),
+
+  /** Both are about the whole of this calendar year. */
+  declareTaxResidency: once('investor', residency, answers(), { needs: 'good-standing' }),
+  setTaxResidency: once(['compliance'], clientAndCause.extend(residency.shape)),
 
   freezeClient: once(['compliance'], clientAndCause),
   unfreezeClient: once(['compliance'], clientAndCause),

@@ -59,6 +59,8 @@ const applicantInput = z.object({
   inn: personInnInput,
   phone: phoneInput,
   email: blankAsNull(emailInput),
+  /** Asked of a person who invests. One who is not asked is a resident. */
+  taxResident: z.boolean().nullish(),
   /** The law wants this consent given apart from any other document. */
   consentsToPersonalData: consent,
   acceptsRulesAndRisks: consent,

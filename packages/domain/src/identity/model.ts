@@ -45,6 +45,8 @@ export interface PersonProfile {
   fullName: string;
   birthDate: Day;
   inn: string;
+  /** What a person who invests answered. Once they are approved, their wallet says what holds. */
+  taxResident?: boolean;
   bankBik: string | null;
   bankAccount: string | null;
   bankName: string | null;

@@ -62,6 +62,9 @@ export function IdentityCards({ user, profile, company, passport }: IdentityCard
           <LabelValueRow label={t('birthDate')} value={format.numericDay(profile.birthDate)} />
           {!!passport && <LabelValueRow label={t('passport')} value={formatPassport(passport)} />}
           <LabelValueRow label={t('inn')} value={profile.inn} />
+          {profile.taxResident !== undefined && user.kycStatus !== 'approved' && (
+            <LabelValueRow label={t('taxStatus')} value={t(`resident.${profile.taxResident}`)} />
+          )}
           {!!user.phone && <LabelValueRow label={t('phone')} value={formatIdentifier(user.phone)} />}
           {!!user.email && <LabelValueRow label={t('email')} value={formatIdentifier(user.email)} />}
           {user.formerContacts?.map((contact) => (

@@ -20,6 +20,11 @@ export const clientStrings = defineStrings('client', {
     ogrnip: 'ОГРНИП',
     nameConsent: 'Согласие на показ имени',
     kind: { person: 'Частное лицо', proprietor: 'ИП', company: 'Компания' },
+    taxStatus: 'Налоговый статус',
+    resident: { true: 'Резидент РФ', false: 'Нерезидент' },
+    yearsTax: 'Налог за {{year}} год',
+    spendable: 'Доступно в кошельке',
+    taxShort: 'Удержим из будущих поступлений',
     role: { investor: 'Инвестор', borrower: 'Заёмщик', none: 'Роль не выбрана' },
     qualificationGround: 'Основание',
     ground: {
@@ -48,6 +53,11 @@ export const clientStrings = defineStrings('client', {
     ogrnip: 'OGRNIP',
     nameConsent: 'Consent to show the name',
     kind: { person: 'Individual', proprietor: 'Sole proprietor', company: 'Company' },
+    taxStatus: 'Tax status',
+    resident: { true: 'Russian resident', false: 'Non-resident' },
+    yearsTax: 'Tax for {{year}}',
+    spendable: 'Available in the wallet',
+    taxShort: 'To be taken from later credits',
     role: { investor: 'Investor', borrower: 'Borrower', none: 'No role yet' },
     qualificationGround: 'Ground',
     ground: {

@@ -55,6 +55,7 @@ export const FIELDS: Record<string, Wording> = {
   email: { ru: 'Почта', en: 'E-mail' },
   kycStatus: { ru: 'Анкета', en: 'Identity check' },
   investorType: { ru: 'Тип инвестора', en: 'Investor type' },
+  taxResident: { ru: 'Налоговый резидент РФ', en: 'Russian tax resident' },
   frozen: { ru: 'Заморожен', en: 'Frozen' },
   closedAt: { ru: 'Аккаунт закрыт', en: 'Account closed' },
   available: { ru: 'Доступно в кошельке', en: 'Available in the wallet' },

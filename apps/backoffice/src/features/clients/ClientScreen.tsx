@@ -25,13 +25,14 @@ import { AutoInvestCard, LimitCard } from './investingCards';
 import { HoldBanner } from './HoldBanner';
 import { InvestorMoneyCard } from './InvestorMoney';
 import { clientsStrings } from './strings';
+import { TaxCard } from './TaxCard';
 import { WithdrawingCards } from './withdrawingCards';
 
 function AccountCard({ user }: { user: User }): ReactNode {
   const t = useStrings(clientsStrings);
   const format = useFormat();
   return (
-    <Card flex title={t('account')} action={<ClientStatusBadge user={user} />} gap={4}>
+    <Card title={t('account')} action={<ClientStatusBadge user={user} />} gap={4}>
       <DividedList>
         <LabelValueRow label={t('signsInWith')} value={formatIdentifier(user.identifier)} />
         <LabelValueRow label={t('registered')} value={format.dateTime(user.createdAt)} />
@@ -56,7 +57,10 @@ function ClientFile({ user }: { user: User }): ReactNode {
           <SharedDetailsWarning user={user} />
           <ClientIdentityCards user={user} />
         </Stack>
-        <AccountCard user={user} />
+        <Stack gap={20}>
+          <AccountCard user={user} />
+          {hasWallet && user.kind === 'person' && <TaxCard key={user.id} user={user} />}
+        </Stack>
       </Grid>
       {hasWallet && <InvestorMoneyCard userId={user.id} />}
       {hasWallet && <WithdrawingCards userId={user.id} />}

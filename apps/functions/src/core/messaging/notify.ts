@@ -9,6 +9,7 @@ export type SentNotice = Notice & {
     | 'identity-rejected'
     | 'identifier-changed'
     | 'money-held'
+    | 'tax-residency-changed'
     | 'bank-account-changed'
     | 'standing-withdrawal-stopped'
     | 'cash-out-ended'

@@ -14,7 +14,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useMe } from '@/hooks';
 import { ConsentsCard } from './ConsentsCard';
-import { CompanyFields, ContactFields, PersonFields, ProprietorFields } from './fields';
+import { CompanyFields, ContactFields, PersonFields, ProprietorFields, ResidencyFields } from './fields';
 import { identityStrings } from './strings';
 import { useIdentityForm } from './useIdentityForm';
 import type { SentIdentity } from './useSentIdentity';
@@ -38,6 +38,7 @@ const startingAnswers = (me: User, sent: SentIdentity | undefined, format: Forma
   inn: sent?.profile.inn ?? '',
   phone: formatIdentifier(me.phone ?? ''),
   email: formatIdentifier(me.email ?? ''),
+  taxResident: sent?.profile.taxResident ?? true,
   consentsToPersonalData: false,
   consentsToShowName: false,
   acceptsRulesAndRisks: false,
@@ -64,6 +65,7 @@ export function IdentityForm({ sent }: { sent?: SentIdentity }): ReactNode {
       {kind === 'company' && <CompanyFields control={control} />}
       {kind === 'proprietor' && <ProprietorFields control={control} />}
       <PersonFields control={control} title={label(kind === 'company' ? 'representative' : 'person')} />
+      {kind === 'person' && <ResidencyFields control={control} />}
       <ContactFields control={control} />
       <ConsentsCard control={control} />
       {invalid ? <Banner tone="error" message={t('fixErrors')} /> : <FailureBanner error={error} />}

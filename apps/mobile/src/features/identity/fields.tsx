@@ -1,5 +1,5 @@
-import { addMonths, isEmail, LOAN_LIMITS } from '@lepta/domain';
-import { Card, clientStrings, FormMoney, FormText, useStrings } from '@lepta/ui';
+import { addMonths, isEmail, LOAN_LIMITS, taxScaleOf, yearOf } from '@lepta/domain';
+import { Card, clientStrings, FormChoice, FormMoney, FormText, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { FormDate } from '@/components';
 import { useMe, useToday } from '@/hooks';
@@ -108,6 +108,23 @@ export function PersonFields({ control, title }: FieldsProps & { title: string }
         label={label('inn')}
         placeholder={t('digits', { length: 12 })}
         {...DIGITS}
+      />
+    </Card>
+  );
+}
+
+export function ResidencyFields({ control }: FieldsProps): ReactNode {
+  const t = useStrings(identityStrings);
+  const label = useStrings(clientStrings);
+  const { resident, nonResident } = taxScaleOf(yearOf(useToday()));
+  return (
+    <Card title={label('taxStatus')} gap={16}>
+      <FormChoice
+        control={control}
+        name="taxResident"
+        label={t('residency.question')}
+        hint={t('residency.hint', { resident: resident[0].rate, nonResident })}
+        options={[true, false].map((value) => ({ value, label: t(`residency.${value}`) }))}
       />
     </Card>
   );

@@ -21,6 +21,7 @@ const LOOKS: Record<Headline, [IconName, Tone]> = {
   'money-held': ['lock-clock', 'warning'],
   'qualification-approved': ['certificate-outline', 'success'],
   'qualification-rejected': ['certificate-outline', 'error'],
+  'tax-residency-changed': ['scale-balance', 'info'],
   'bank-account-changed': ['bank-outline', 'info'],
   deposit: ['arrow-bottom-left', 'success'],
   'debt-arose': ['undo-variant', 'warning'],

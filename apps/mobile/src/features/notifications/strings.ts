@@ -10,6 +10,8 @@ export const notificationStrings = defineStrings('notifications', {
     emptyHint: 'Здесь появятся новости о ваших деньгах и займах.',
     detail: {
       account: 'Счёт ••••\u00a0{{tail}}. Если это сделали не вы, напишите в поддержку.',
+      resident: 'Вы резидент РФ. Налог пересчитан за весь {{year}} год.',
+      nonResident: 'Вы нерезидент. Налог пересчитан за весь {{year}} год.',
       due: '{{amount, money}} до {{dueDate, day}}',
       arrears: 'Сумма на {{date, day}}, дней просрочки: {{days}}',
       defaultOn: 'Без оплаты дефолт наступит {{date, day}}',
@@ -58,6 +60,7 @@ export const notificationStrings = defineStrings('notifications', {
       'money-held': 'Вывод и сделки приостановлены',
       'qualification-approved': 'Вы квалифицированный инвестор',
       'qualification-rejected': 'В статусе отказано',
+      'tax-residency-changed': 'Налоговый статус изменён',
       'bank-account-changed': 'Сохранён банковский счёт',
       deposit: 'Кошелёк пополнен',
       'debt-arose': 'Возник долг перед платформой',
@@ -110,6 +113,8 @@ export const notificationStrings = defineStrings('notifications', {
     empty: 'No notifications yet',
     emptyHint: 'News of your money and loans will appear here.',
     detail: {
+      resident: 'You are a Russian resident. Tax is recalculated for all of {{year}}.',
+      nonResident: 'You are a non-resident. Tax is recalculated for all of {{year}}.',
       account: 'Account ••••\u00a0{{tail}}. If this was not you, contact support.',
       due: '{{amount, money}} by {{dueDate, day}}',
       arrears: 'The sum on {{date, day}}. Days late: {{days}}',
@@ -157,6 +162,7 @@ export const notificationStrings = defineStrings('notifications', {
       'identity-rejected': 'Your details need correcting',
       'identifier-changed': 'Sign-in changed',
       'money-held': 'Withdrawals and trades on hold',
+      'tax-residency-changed': 'Your tax status has changed',
       'qualification-approved': 'You are a qualified investor',
       'qualification-rejected': 'Qualified status declined',
       'bank-account-changed': 'Bank account saved',

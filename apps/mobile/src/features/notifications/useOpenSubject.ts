@@ -21,6 +21,8 @@ export function useOpenSubject(): (notice: FeedEntry['notice']) => void {
         return navigate('Qualification');
       case 'other-platforms-asked':
         return navigate('YearlyLimit');
+      case 'tax-residency-changed':
+        return navigate('Tax');
       case 'bank-account-changed':
         return isInvestor ? navigate('BankAccount') : openTab('MyLoan');
       case 'basket-done':

@@ -25,6 +25,8 @@ export function consequencesOf(
   switch (notice.kind) {
     case 'withdrawal-failed':
       return [common(`withdrawalFailure.${notice.failure ?? 'other'}`)];
+    case 'tax-residency-changed':
+      return [t(notice.resident ? 'detail.resident' : 'detail.nonResident', { year: notice.year })];
     case 'basket-done':
       return notice.returned > 0 ? [t('detail.returned', { amount: money(notice.returned) })] : [];
     case 'standing-withdrawal-waits':

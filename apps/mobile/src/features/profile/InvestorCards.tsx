@@ -46,6 +46,9 @@ export function InvestingCard(): ReactNode {
         {me.investorType === 'unqualified' && (
           <ListRow icon="gauge" title={t('yearlyLimit')} onPress={() => navigate('YearlyLimit')} />
         )}
+        {me.kind === 'person' && me.kycStatus === 'approved' && (
+          <ListRow icon="scale-balance" title={t('tax.title')} caption={t('tax.hint')} onPress={() => navigate('Tax')} />
+        )}
         <ListRow
           icon="certificate-outline"
           title={t('status.title')}

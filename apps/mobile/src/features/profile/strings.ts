@@ -13,6 +13,7 @@ export const profileStrings = defineStrings('profile', {
       paused: 'На паузе: идёт вывод с продажей',
     },
     yearlyLimit: 'Годовой лимит',
+    tax: { title: 'Налог', hint: 'НДФЛ и справка за год' },
     status: { title: 'Статус инвестора', qualified: 'Квалифицированный', unqualified: 'Неквалифицированный' },
     identity: {
       title: 'Проверка личности',
@@ -44,6 +45,7 @@ export const profileStrings = defineStrings('profile', {
     bankAccount: 'Bank account',
     autoInvest: { title: 'Auto-invest', on: 'On', off: 'Off', paused: 'Paused for your cash-out' },
     yearlyLimit: 'Yearly limit',
+    tax: { title: 'Tax', hint: 'Withheld, and the yearly certificate' },
     status: { title: 'Investor status', qualified: 'Qualified', unqualified: 'Unqualified' },
     identity: {
       title: 'Identity check',

@@ -31,6 +31,10 @@ export const identityRefusals: RefusalWording<IdentityRefusal> = {
     ru: 'Заявление уже на рассмотрении.',
     en: 'Your application is already under review.',
   },
+  'residency-fixed': {
+    ru: 'Статус нерезидента на этот год установила платформа. Чтобы его изменить, напишите в поддержку.',
+    en: 'The platform has recorded you as a non-resident for this year. To change that, write to support.',
+  },
   'identifier-taken': {
     ru: 'Этот телефон или адрес почты уже используется для входа.',
     en: 'This phone or e-mail already signs in to an account.',
