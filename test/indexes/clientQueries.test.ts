@@ -134,6 +134,9 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   closedWalletsWithMoney: ['treasury'],
   statementImports: ['treasury'],
   reconciliations: ['treasury'],
+  taxPeriods: ['treasury'],
+  taxRecordsIn: ['treasury', [day]],
+  taxRecordsOf: ['owner', ['owner'], [2027]],
 };
 
 /** The fields that the overview adds up. */

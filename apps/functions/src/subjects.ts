@@ -18,6 +18,7 @@ import { servicing } from './servicing';
 import { staff } from './staff';
 import { standingWithdrawal } from './standingWithdrawal';
 import { stats } from './stats';
+import { taxClosing } from './tax/closing';
 import { underwriting } from './underwriting';
 import { wallet } from './wallet';
 
@@ -41,6 +42,7 @@ export const subjects = [
   wallet,
   standingWithdrawal,
   cashOut,
+  taxClosing,
   bank,
   directory,
   stats,

@@ -9,6 +9,7 @@ import type { MarketTask } from './market/model';
 import type { Kopecks } from './money';
 import type { ServicingTask } from './servicing/model';
 import type { CalendarTask } from './staff/calendar';
+import type { TaxTask } from './tax/model';
 
 export interface RetryTask {
   kind: 'retry';
@@ -26,6 +27,7 @@ export type Task =
   | CashOutTask
   | BankTask
   | CalendarTask
+  | TaxTask
   | AuditTask
   | RetryTask;
 
@@ -56,7 +58,14 @@ export interface JobQueue {
 export interface SetAsideItem {
   id: string;
   queue: string;
-  collection: 'positions' | 'reservations' | 'marketOffers' | 'loans' | 'autoInvestSettings' | 'bankPayments';
+  collection:
+    | 'positions'
+    | 'reservations'
+    | 'marketOffers'
+    | 'loans'
+    | 'autoInvestSettings'
+    | 'bankPayments'
+    | 'wallets';
   recordId: string;
   userId: string | null;
   loanId: string | null;

@@ -3,6 +3,7 @@ import { identifierKey } from '../auth/signIn';
 import { keepFiles } from '../cashFlow/records';
 import type { Handler } from '../core/commands/handlers';
 import type { Work } from '../core/store/work';
+import { settleTax } from '../tax/settle';
 import { endCashOutOf } from '../transfers/cashOuts';
 import { stopStanding } from '../transfers/stopWithdrawing';
 import { endSessions } from './sessions';
@@ -71,7 +72,10 @@ export const closeAccount: Handler<'closeAccount'> = async ({ store, services },
     work.update('users', id, { closedAt: work.now });
     work.delete('identifiers', identifierKey(user.identifier));
     const wallet = await work.get('wallets', id);
-    if (wallet) work.update('wallets', id, { closed: true });
+    if (wallet) {
+      await settleTax(work, id);
+      work.update('wallets', id, { closed: true });
+    }
     await endCashOutOf(work, id, 'stopped');
     if (wallet?.standing) await stopStanding(work, id, 'owner');
     work.delete('preferences', id);

@@ -10,6 +10,7 @@ import { auditInvesting } from '../investing/audit';
 import { auditOffers } from '../market/audit';
 import { auditPositions } from '../portfolio/audit';
 import { auditLoans } from '../servicing/audit';
+import { auditTax } from '../tax/audit';
 
 const CHECKS = [
   auditLedger,
@@ -20,6 +21,7 @@ const CHECKS = [
   auditCashOuts,
   auditBaskets,
   auditBank,
+  auditTax,
 ];
 
 /** The database did not answer, which says nothing of the books. */

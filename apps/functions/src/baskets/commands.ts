@@ -26,6 +26,7 @@ import { post } from '../core/ledger/post';
 import { codeFor } from '../core/messaging/codeMessages';
 import { newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
+import { freeExcessTax } from '../tax/settle';
 import { planOf, termsOf } from './plan';
 import { readSupply } from './supply';
 
@@ -64,8 +65,10 @@ function gatheredIn(total: Kopecks, { available, gathered }: Wallet): Gathered {
   return { principal: principal - (left.principal ?? 0), income: income - (left.income ?? 0) };
 }
 
-function openBasket(work: Work, wallet: Wallet, legs: BasketLeg[]): string {
-  const [id, investorId, total] = [newId(), wallet.id, costOfLegs(legs)];
+async function openBasket(work: Work, investorId: string, legs: BasketLeg[]): Promise<string> {
+  const [id, total] = [newId(), costOfLegs(legs)];
+  await freeExcessTax(work, investorId, total);
+  const wallet = await work.need('wallets', investorId);
   work.create('baskets', {
     id,
     investorId,
@@ -102,7 +105,7 @@ export const buyBasket: Handler<'buyBasket'> = {
     return {
       quote,
       purpose: codeFor.basket({ amount: quote.total }),
-      apply: () => ({ basketId: openBasket(work, wallet, legs) }),
+      apply: async () => ({ basketId: await openBasket(work, wallet.id, legs) }),
     };
   },
   // A transaction would lock every loan only to read its name.

@@ -17,6 +17,7 @@ import {
 import { borrowerName } from '../core/borrowerName';
 import { post } from '../core/ledger/post';
 import type { Work } from '../core/store/work';
+import { freeExcessTax } from '../tax/settle';
 import { markFunded } from './funding';
 
 interface Investment {
@@ -38,9 +39,12 @@ export async function reserve(
   const held = reservation?.status === 'held' ? reservation : null;
   const year = yearOf(work.today);
   const reserved = (held?.amount ?? 0) + amount;
+  const { heldByCompany } = await work.need('wallets', investorId);
+  if (from === availableOf(investorId)) await freeExcessTax(work, investorId, amount);
   work.set('reservations', {
     id: reservationId(loanId, investorId),
     investorId,
+    ...(heldByCompany && { heldByCompany }),
     loanId,
     businessId,
     companyName,

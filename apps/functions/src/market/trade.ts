@@ -21,6 +21,7 @@ import type { Work } from '../core/store/work';
 import { ASSIGNMENT_CLAUSES } from '../papers/contractClauses';
 import { signContract } from '../papers/contractSigning';
 import { addPosition, changePosition } from '../portfolio/positions';
+import { freeExcessTax } from '../tax/settle';
 import type { PreparedPurchase } from './purchase';
 
 /** An automatic buyer did not choose the seller, and takes one ticket of a loan. A smaller gain says nothing. */
@@ -40,6 +41,7 @@ async function pay(work: Work, purchase: PreparedPurchase, boughtId: string): Pr
   const { sellerId } = offer;
   const amount = purchase.quote.total;
   const about = { loanId: offer.loanId, companyName: position.companyName, positionId: position.id };
+  if (from === availableOf(buyerId)) await freeExcessTax(work, buyerId, amount);
   post(work, { ...about, positionId: boughtId, type: 'buy', amount, from, to: 'market' });
   post(work, { ...about, type: 'sell', amount, from: 'market', to: availableOf(sellerId) });
   if (sale.fee > 0) {
@@ -99,7 +101,8 @@ export async function draftTrade(
 
   const buyer = { id: newId(), investorId: buyerId, createdAt: work.now };
   const { kept, bought } = tradePosition(position, { schedule, schedules }, sale, buyer);
-  addPosition(work, { position: { ...bought, ...marks }, schedule });
+  const { heldByCompany } = await work.need('wallets', buyerId);
+  addPosition(work, { position: { ...bought, ...marks, ...(heldByCompany && { heldByCompany }) }, schedule });
   changePosition(work, { position, schedule }, { position: kept, schedule });
   recordSale(work, purchase, kept);
   if (offer.cashOutId) {

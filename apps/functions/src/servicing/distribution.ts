@@ -8,10 +8,12 @@ import {
   loanQueue,
   receiptOf,
   takeStep,
+  taxAtCredit,
   type Day,
   type Kopecks,
   type LoanStep,
   type Position,
+  type Receipt,
   type Schedule,
   type StepTask,
 } from '@lepta/domain';
@@ -27,6 +29,7 @@ import type { Work } from '../core/store/work';
 import { arrearsNotice } from './notices';
 import { changePosition } from '../portfolio/positions';
 import { scheduleOf } from '../portfolio/schedules';
+import { withhold, withholdsOn } from '../tax/credit';
 
 /** The versions of the schedule that positions stand on before a step, and after it. */
 type Versions = Record<'before' | 'after', Schedule>;
@@ -50,12 +53,26 @@ function changedPart({ before, after }: Versions, position: Position, next: Posi
 
 const ROW_TYPES = { principal: 'principal', interest: 'interest', charge: 'lateCharge' } as const;
 
-function follow(work: Work, job: JobOf<StepTask>, position: Position, versions: Versions): void {
+function taxed(receipt: Receipt): Receipt {
+  const { date, interest, charge = 0 } = receipt;
+  if (interest + charge === 0) return receipt;
+  return { ...receipt, tax: taxAtCredit(interest, date) + taxAtCredit(charge, date) };
+}
+
+function follow(
+  work: Work,
+  job: JobOf<StepTask>,
+  position: Position,
+  versions: Versions,
+  withholding: boolean,
+): void {
   const { id: positionId, investorId, loanId, companyName, lo } = position;
   const { step } = job.task;
   assert(position.step === step.number - 1, 'The position has not taken the step before');
   assert(typeof investorId === 'string' && investorId, 'The position has no owner');
-  const receipt = receiptOf(position, step, work.today);
+  const gross = receiptOf(position, step, work.today);
+  const receipt = withholding && !position.heldByCompany ? taxed(gross) : gross;
+  const { interest, charge = 0, tax } = receipt;
   const next = takeStep(position, step, receipt);
   const { before, after } = changedPart(versions, position, next);
   changePosition(work, { position, schedule: before }, { position: next, schedule: after });
@@ -74,8 +91,11 @@ function follow(work: Work, job: JobOf<StepTask>, position: Position, versions: 
         loanId,
         positionId,
         companyName,
+        tax: tax === undefined || part === 'principal' ? undefined : taxAtCredit(amount, work.today),
       });
   }
+  if (tax !== undefined)
+    withhold(work, position, { rowId: derivedId(job.id, lo, 'tax'), base: interest + charge, tax });
   work.add('wallets', investorId, { gathered: gatheredFrom(receipt) });
 
   const kind = arrearsNotice(position.group, step.status) ?? step.news;
@@ -90,10 +110,11 @@ export async function catchUp(work: Work, loanId: string, positionId: string): P
   const distributions = finished
     .flatMap(({ task, ...job }) => ('step' in task ? { ...job, task } : []))
     .sort((a, b) => a.task.step.number - b.task.step.number);
+  const withholding = await withholdsOn(work, work.today);
   for (const job of distributions) {
     const position = await work.need('positions', positionId);
     if (position.status === 'sold' || position.step >= job.task.step.number) continue;
-    follow(work, job, position, await versionsOf(work, job.task));
+    follow(work, job, position, await versionsOf(work, job.task), withholding);
   }
 }
 
@@ -107,6 +128,7 @@ function heldFor(position: Position, step: LoanStep, today: Day): Record<string,
 const OWN_FIELDS = [
   'id',
   'investorId',
+  'heldByCompany',
   'lo',
   'hi',
   'source',
@@ -142,6 +164,7 @@ export const distribute: JobHandler<StepTask> = async (context, job) => {
   assert(isIssued(loan));
   const shared = loanPartOf({ ...loan, companyName: await borrowerName(records, loan) });
   const versions = await versionsOf(records, job.task);
+  const withholding = await withholdsOn(records, context.today);
   return walkJob(context, job, {
     collection: 'positions',
     where: (all) => all.where('loanId', '==', loanId).where('sale', '==', null),
@@ -156,7 +179,7 @@ export const distribute: JobHandler<StepTask> = async (context, job) => {
       if (job.retrying) return catchUp(work, loanId, job.retrying.recordId);
       for (const own of positions) {
         if (own.step >= step.number) continue;
-        follow(work, job, Object.assign({}, shared, own), versions);
+        follow(work, job, Object.assign({}, shared, own), versions, withholding);
       }
     },
   });

@@ -1,6 +1,7 @@
 import { confirmedAccount, gatheredUnder, refuse, timetableFor } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { codeFor } from '../core/messaging/codeMessages';
+import { settleTax } from '../tax/settle';
 import { stopStanding } from '../transfers/stopWithdrawing';
 import { withdrawalAccount } from '../wallet/prepareWithdrawal';
 
@@ -16,6 +17,7 @@ export const placeStandingWithdrawal: Handler<'placeStandingWithdrawal'> = {
       quote: { sends, every, account, nextOn: timetable.nextOn },
       purpose: codeFor.standingWithdrawal({ sends, every, account: account.account }),
       async apply() {
+        await settleTax(work, id);
         const gathered = gatheredUnder(sends, await work.need('wallets', id));
         work.update('wallets', id, { standing: sends, gathered });
         work.set('standingWithdrawals', {

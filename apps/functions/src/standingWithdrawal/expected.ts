@@ -3,15 +3,34 @@ import {
   FORECAST_TURNS,
   gatheredFrom,
   installmentsOf,
+  isWithholdingOn,
   payByDay,
+  TAX_SETTINGS_ID,
+  taxOnBase,
+  yearOf,
   type Day,
   type ExpectedReceipt,
+  type TaxSettings,
+  type Wallet,
 } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { perHour, requireRoom, takeTurn } from '../core/commands/rateLimit';
 import { readCalendar, scheduleKey, scheduleOf } from '../portfolio/schedules';
 
 const CALLS_AN_HOUR = 60;
+
+/** Takes from each day's income, in order, what it adds to its year's tax. */
+function netOfTax(days: ExpectedReceipt[], wallet: Wallet, settings: TaxSettings | null): ExpectedReceipt[] {
+  const bases: Record<number, number> = {};
+  return days.map((day) => {
+    if (wallet.heldByCompany || !isWithholdingOn(settings, day.payBy)) return day;
+    const year = yearOf(day.payBy);
+    const before = bases[year] ?? wallet.taxYears?.[year]?.base ?? 0;
+    bases[year] = before + day.income;
+    const tax = taxOnBase(wallet, year, bases[year]) - taxOnBase(wallet, year, before);
+    return { ...day, income: Math.max(0, day.income - tax) };
+  });
+}
 
 /** A summary does not tell interest from principal, so this reads the positions. */
 export const listExpectedReceipts: Handler<'listExpectedReceipts'> = async (
@@ -43,5 +62,7 @@ export const listExpectedReceipts: Handler<'listExpectedReceipts'> = async (
       }
     }
   }
-  return [...days.values()].sort((a, b) => (a.payBy < b.payBy ? -1 : 1));
+  const gross = [...days.values()].sort((a, b) => (a.payBy < b.payBy ? -1 : 1));
+  const wallet = await work.get('wallets', id);
+  return wallet ? netOfTax(gross, wallet, await work.get('taxSettings', TAX_SETTINGS_ID)) : gross;
 };

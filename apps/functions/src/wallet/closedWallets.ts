@@ -3,6 +3,7 @@ import type { Handler } from '../core/commands/handlers';
 import { commitEach } from '../core/jobs/commitEach';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Sweep } from '../core/sweeps';
+import { settleTax } from '../tax/settle';
 import { isPayable } from '../transfers/ownAccount';
 import { ownerOf } from '../transfers/owners';
 import { queuePayout } from '../transfers/queuePayout';
@@ -18,6 +19,7 @@ export const payClosedWallet: Handler<'payClosedWallet'> = async (work, { userId
   const account = savedAccount(profile);
   if (!account || !(await isPayable(work, userId, account))) refuse({ reason: 'owner-left-no-account' });
 
+  await settleTax(work, userId);
   work.update('wallets', userId, { ownerToldOf: 0 });
   const payoutId = await queuePayout(work, {
     kind: 'withdrawal',
@@ -43,6 +45,7 @@ export const tellOfMoneyLeftBehind: Sweep = {
         .orderBy('available'),
       async (work, { id }) => {
         const wallet = await work.need('wallets', id);
+        if (wallet.closed) await settleTax(work, id);
         const amount = leftBehindIn(wallet);
         if (amount === 0 || amount === wallet.ownerToldOf) return;
         work.update('wallets', id, { ownerToldOf: amount });

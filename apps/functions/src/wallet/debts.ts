@@ -1,25 +1,21 @@
-import { availableOf, debtOf, innRecordId, type Kopecks } from '@lepta/domain';
+import { availableOf, debtOf, type Kopecks } from '@lepta/domain';
 import { commitEach } from '../core/jobs/commitEach';
 import { post } from '../core/ledger/post';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
 import type { Sweep } from '../core/sweeps';
-import { ownerOf } from '../transfers/owners';
+import { settleTax } from '../tax/settle';
+import { latestAccountOf } from '../transfers/latestAccount';
 
-/** Gives the operator back as much of a client's debt as their wallet holds. */
+/** Gives the operator back as much of a client's debt as their wallet holds after tax. */
 export async function collectDebt(work: Work, userId: string): Promise<void> {
+  await settleTax(work, userId);
   const { available, debt = 0 } = await work.need('wallets', userId);
   const amount = Math.min(available, debt);
   if (amount === 0) return;
   const linkedId = post(work, { type: 'debt', amount, from: availableOf(userId), to: 'operator' });
   post(work, { type: 'correction', amount, from: debtOf(userId), to: 'debtors', linkedId });
   work.update('wallets', userId, { inDebt: amount < debt });
-}
-
-async function latestAccountOf(work: Work, userId: string): Promise<string> {
-  if (!(await work.need('wallets', userId)).replaced) return userId;
-  const { inn } = await ownerOf(work, userId);
-  return (await work.need('innClaims', innRecordId('investor', inn))).userId;
 }
 
 /** Records that a wallet's owner owes what the operator's funds have just covered for it, and tells them. */

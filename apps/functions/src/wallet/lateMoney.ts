@@ -1,6 +1,7 @@
-import { availableOf, innRecordId, type Wallet } from '@lepta/domain';
+import { availableOf, type Wallet } from '@lepta/domain';
 import { autoInvestFor } from '../autoInvest/triggers';
-import { ownerOf } from '../transfers/owners';
+import { carryTax } from '../tax/carry';
+import { latestAccountOf } from '../transfers/latestAccount';
 import { commitEach } from '../core/jobs/commitEach';
 import { post } from '../core/ledger/post';
 import { notify } from '../core/messaging/notify';
@@ -8,7 +9,8 @@ import type { Work } from '../core/store/work';
 import type { Sweep } from '../core/sweeps';
 
 /** Moves what has reached a closed wallet to its owner's new one. It takes two rows, one for each history. */
-export function handOver(work: Work, { id, available: amount }: Wallet, userId: string): void {
+export async function handOver(work: Work, { id, available: amount }: Wallet, userId: string): Promise<void> {
+  await carryTax(work, id, userId);
   if (amount === 0) return;
   post(work, { type: 'withdrawal', amount, from: availableOf(id), to: 'operator' });
   post(work, { type: 'deposit', amount, from: 'operator', to: availableOf(userId) });
@@ -27,9 +29,8 @@ export const forwardLateMoney: Sweep = {
         .where('available', '>', 0)
         .orderBy('available'),
       async (work, { id }) => {
-        const { inn } = await ownerOf(work, id);
-        const { userId } = await work.need('innClaims', innRecordId('investor', inn));
-        handOver(work, await work.need('wallets', id), userId);
+        const userId = await latestAccountOf(work, id);
+        await handOver(work, await work.need('wallets', id), userId);
         await autoInvestFor(work, [userId]);
       },
     ),

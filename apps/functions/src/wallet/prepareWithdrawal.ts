@@ -4,6 +4,7 @@ import {
   faultOf,
   savedAccount,
   SMALL_WITHDRAWALS,
+  spendable,
   type BankDetails,
   type ConfirmedAccount,
   type Kopecks,
@@ -16,6 +17,7 @@ import { holdRefusal, standingRefusal } from '../core/commands/authorise';
 import { perDay, roomRefusal, takeTurn } from '../core/commands/rateLimit';
 import type { Work } from '../core/store/work';
 import { isBankClosed } from '../directory/lookUp';
+import { settleTax } from '../tax/settle';
 import { ownerOf } from '../transfers/owners';
 import { queuePayout } from '../transfers/queuePayout';
 
@@ -51,7 +53,7 @@ export async function prepareWithdrawal(
 ): Promise<Checked<{ account: BankDetails; queue(): Promise<string> }>> {
   const userId = user.id;
   const wallet = await work.need('wallets', userId);
-  const isSmall = amount < SMALL_WITHDRAWALS.below && amount < wallet.available;
+  const isSmall = amount < SMALL_WITHDRAWALS.below && amount < spendable(wallet);
   const ceilings = isSmall ? [perDay(work, 'small-withdrawals', userId, SMALL_WITHDRAWALS.aDay)] : [];
   const refusal =
     holdRefusal(user, work.now) ??
@@ -66,6 +68,7 @@ export async function prepareWithdrawal(
     async queue() {
       const { name, inn } = await ownerOf(work, userId);
       await takeTurn(work, ceilings);
+      await settleTax(work, userId);
       return queuePayout(work, {
         kind: 'withdrawal',
         amount,

@@ -13,7 +13,7 @@ export type ClosingBlock =
 /** What a client still has on the platform. */
 interface Dealings {
   user: Pick<User, 'frozen'>;
-  wallet: Pick<Wallet, 'available' | 'reserved' | 'held' | 'debt'> | null;
+  wallet: Pick<Wallet, 'available' | 'reserved' | 'held' | 'debt' | 'taxYears' | 'residentFrom'> | null;
   /** On its way to the bank. It comes back if the payment fails. */
   inFlight: Kopecks;
   activePositions: number;

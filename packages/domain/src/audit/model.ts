@@ -28,6 +28,7 @@ export type AuditedFigure =
   | 'principal'
   | 'offer'
   | 'cashOut'
+  | 'tax'
   | 'raised'
   | 'investorsCount'
   | 'holders'

@@ -1,5 +1,6 @@
 import type { Kopecks } from '../money';
 import type { Receipt } from '../portfolio/model';
+import { taxOwed } from '../tax/owed';
 import { spendable } from '../wallet/debt';
 import type { Wallet } from '../wallet/model';
 import type { Gathered, StandingTerms } from './model';
@@ -9,7 +10,14 @@ export const gatheredFrom = ({
   principal,
   interest,
   charge = 0,
-}: Omit<Receipt, 'date'>): Required<Gathered> => ({ principal, income: interest + charge });
+  tax = 0,
+}: Omit<Receipt, 'date'>): Required<Gathered> => ({ principal, income: interest + charge - tax });
+
+/** Tax that is settled later comes out of income too, and a refund adds to it. */
+export const gatheredLess = (tax: Kopecks, { principal = 0, income = 0 }: Gathered = {}): Gathered => ({
+  principal,
+  income: Math.max(0, income - tax),
+});
 
 export const partSent = (
   sends: StandingTerms['sends'],
@@ -23,8 +31,11 @@ export function gatheredWithin(most: Kopecks, { principal = 0, income = 0 }: Gat
 }
 
 /** What a standing withdrawal would send now. Its owner can still spend it by hand. */
-export const earmarked = (wallet: Wallet): Kopecks =>
-  wallet.standing ? Math.min(partSent(wallet.standing, wallet.gathered), spendable(wallet)) : 0;
+export function earmarked(wallet: Wallet): Kopecks {
+  if (!wallet.standing) return 0;
+  const net = gatheredLess(taxOwed(wallet), wallet.gathered);
+  return Math.min(partSent(wallet.standing, net), spendable(wallet));
+}
 
 /** What auto-invest may use, before its own reserve. */
 export const unearmarked = (wallet: Wallet): Kopecks => spendable(wallet) - earmarked(wallet);

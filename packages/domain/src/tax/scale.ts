@@ -1,4 +1,5 @@
-import { basisPoints, divideHalfUp, rubles, type Kopecks, type Percent } from '../money';
+import { yearOf, type Day } from '../calendar';
+import { basisPoints, divideHalfUp, percentOf, rubles, type Kopecks, type Percent } from '../money';
 
 /** A rate on the part of the year's base that lies above a sum, up to the next bracket. */
 interface Bracket {
@@ -45,3 +46,7 @@ export function incomeTax(
   }, 0n);
   return rubles(divideHalfUp(exact, 1_000_000n));
 }
+
+/** What is set aside from a credit. Settling later makes it exact. */
+export const taxAtCredit = (amount: Kopecks, date: Day): Kopecks =>
+  percentOf(amount, baseTaxRate(yearOf(date)));

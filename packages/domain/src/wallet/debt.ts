@@ -5,7 +5,8 @@ import type { Wallet } from './model';
 type Balances = Pick<Wallet, 'available' | 'debt' | 'taxYears' | 'residentFrom'>;
 
 /** Credits are added without a read, so neither a debt nor the exact tax may have taken its part yet. */
-const onceSettled = (wallet: Balances): Kopecks => Math.max(0, wallet.available - taxOwed(wallet));
+const onceSettled = (wallet: Balances): Kopecks =>
+  wallet.available - Math.min(taxOwed(wallet), Math.max(0, wallet.available));
 
 /** What can be withdrawn or invested. */
 export const spendable = (wallet: Balances): Kopecks => Math.max(0, onceSettled(wallet) - (wallet.debt ?? 0));

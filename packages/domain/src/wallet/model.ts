@@ -11,6 +11,8 @@ import type { WalletTax } from '../tax/model';
 export interface Wallet extends WalletTax {
   id: string;
   userId: string;
+  /** Its reservations and positions repeat this, so that a payment to them reads no wallet. */
+  heldByCompany?: true;
   available: Kopecks;
   reserved: Kopecks;
   /** What the basket that is being filled may still spend. */

@@ -1,5 +1,5 @@
 import { closedWalletsWithMoney, profileOf, useDocument, useList, userById } from '@lepta/client';
-import { nameOfClient, savedAccount, type Wallet } from '@lepta/domain';
+import { nameOfClient, savedAccount, spendable, type Wallet } from '@lepta/domain';
 import { Badge, QueryContent, Row, StateCard, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { CommandButton, Link, listed, Table } from '../../components';
@@ -29,9 +29,9 @@ function PayButton({ wallet }: { wallet: Wallet }): ReactNode {
         title={t('closed.pay')}
         variant="tinted"
         size="sm"
-        subject={listed(name, money(wallet.available))}
+        subject={listed(name, money(spendable(wallet)))}
         message={t('closed.message', account)}
-        restsOn={wallet.available}
+        restsOn={spendable(wallet)}
         input={() => ({ userId: wallet.id })}
         done={t('closed.done')}
       />
@@ -54,11 +54,11 @@ export function ClosedWallets(): ReactNode {
             items={wallets}
             columns={[
               { title: t('closed.owner'), cell: (wallet) => <OwnerLink wallet={wallet} /> },
-              { title: t('amount'), kind: 'money', value: ({ available }) => available },
+              { title: t('amount'), kind: 'money', value: spendable },
               {
                 title: t('closed.notice'),
-                value: ({ available, ownerToldOf }) =>
-                  t(ownerToldOf === available ? 'closed.told' : 'closed.untold'),
+                value: (wallet) =>
+                  t(wallet.ownerToldOf === spendable(wallet) ? 'closed.told' : 'closed.untold'),
               },
               { title: t('closed.payout'), cell: (wallet) => <PayButton key={wallet.id} wallet={wallet} /> },
             ]}

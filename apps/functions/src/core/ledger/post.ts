@@ -11,13 +11,18 @@ import { newId } from '../store/ids';
 import type { Work } from '../store/work';
 
 export type Entry = Pick<Transaction, 'type' | 'amount' | 'from' | 'to'> &
-  Partial<Pick<Transaction, 'id' | 'loanId' | 'positionId' | 'companyName' | 'linkedId' | 'status'>>;
+  Partial<
+    Pick<Transaction, 'id' | 'loanId' | 'positionId' | 'companyName' | 'linkedId' | 'status' | 'tax'>
+  > & {
+    /** It takes part of what this commit credits to the same wallet, which therefore need not be read. */
+    fromCredit?: true;
+  };
 
-function adjust(work: Work, account: Account, change: Kopecks): void {
+function adjust(work: Work, account: Account, change: Kopecks, fromCredit?: true): void {
   const { kind, id } = placeOf(account);
   const { collection, field } = ACCOUNT_KINDS[kind];
   work.add(collection, id, { [field]: change });
-  if (change > 0 || collection !== 'wallets') return;
+  if (change > 0 || fromCredit || collection !== 'wallets') return;
 
   const wallet = work.peek(collection, id);
   // A held reservation vouches for reserved money. Nothing vouches for available money but the wallet.
@@ -49,10 +54,11 @@ export function post(work: Work, entry: Entry): string {
     linkedId: entry.linkedId ?? null,
     status: entry.status ?? 'done',
     userId: wallets[0]?.id ?? null,
+    ...(entry.tax !== undefined && { tax: entry.tax }),
     day: work.today,
     createdAt: work.now,
   });
-  adjust(work, from, -amount);
+  adjust(work, from, -amount, entry.fromCredit);
   adjust(work, to, amount);
   return id;
 }
