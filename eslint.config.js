@@ -63,7 +63,7 @@ const oneWay = (parent, folders, shared = []) =>
 const phoneFeatures = [
   ['stats'],
   ['auth', 'identity', 'lock', 'myLoan', 'notifications', 'offline', 'portfolio', 'statements'],
-  ['business', 'history', 'money', 'update'],
+  ['business', 'history', 'money', 'returns', 'update'],
   ['documents', 'loans', 'wallet', 'yearlyLimit'],
   ['application', 'autoInvest', 'loanDetail', 'market', 'positionDetail', 'profile', 'schedule'],
   ['basket', 'rescheduling', 'standingWithdrawal', 'tax'],

@@ -49,7 +49,7 @@ test('an installment is expected through its pay-by day, then overdue, and its l
   await page.getByTestId('history-row').filter({ hasText: 'Repayments' }).click();
   await page.getByRole('button', { name: /^Late charge.*9\.46/ }).click();
   await expect(page.getByTestId('receipt-received')).toContainText('Late charge 9.46 ₽');
-  await expect(page.getByTestId('result-card')).toContainText('Late charges+9.46 ₽Total+213.30 ₽');
+  await expect(page.getByTestId('result-card')).toContainText('Late charges+9.46 ₽Before tax+213.30 ₽');
 });
 
 test('a default shows its reason, what was recovered and what is left, and the end of collection', async ({

@@ -18,7 +18,7 @@ test('acceptance 1: an approved investor with 0 ₽ sees the empty portfolio and
   await openTab(page, 'Portfolio');
 
   await expect(page.getByText('No investments yet — browse loans')).toBeVisible();
-  await expect(page.getByTestId('effective-rate').last()).toHaveText('Effective rate—');
+  await expect(page.getByTestId('effective-rate').last()).toHaveText('Effective rate—forecast before tax');
   await page.getByRole('button', { name: 'Browse loans' }).click();
   await expect(page).toHaveURL(/\/loans$/);
 });
@@ -77,7 +77,7 @@ test('Portfolio follows one loan that pays and one that defaults', async ({ plat
     text: 'Подан иск',
   });
   await platform.sweep('recomputeStats');
-  await expect(page.getByTestId('result-card')).toContainText('Default losses−10 000 ₽Total−9 388.49 ₽');
+  await expect(page.getByTestId('result-card')).toContainText('Default losses−10 000 ₽Before tax−9 388.49 ₽');
 
   for (const whose of ['My portfolio', 'Platform'])
     await expect(page.getByRole('img', { name: `${whose}. 2027: In default 25%` })).toBeVisible();

@@ -26,6 +26,8 @@ export const scenes: Scene[] = [
     path: '/home',
   })),
   { ...investor, name: 'portfolio', path: '/portfolio', states: ['loading', 'error', 'offline'] },
+  { ...investor, name: 'returns', path: '/returns', states: ['loading', 'error', 'offline'] },
+  { app: 'phone', as: 'empty', name: 'returns-empty', path: '/returns' },
   { ...investor, name: 'blocked-borrowers', path: '/blocked-borrowers' },
   { app: 'phone', as: 'empty', name: 'portfolio-empty', path: '/portfolio' },
   {

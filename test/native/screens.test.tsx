@@ -23,6 +23,7 @@ const VISITS: [string, string, RegExp][] = [
   ['investor', 'loans', /Пример/],
   ['investor', 'market', /98%/],
   ['investor', 'portfolio', /26,\d%/],
+  ['investor', 'returns', /Из чего сложился результат/],
   ['investor', `positions/${ids.position}`, /Пример/],
   ['investor', `borrowers/${sample.users.borrower}`, /1 из 1 по всем займам/],
   ['investor', 'profile', /Включён/],

@@ -11,6 +11,10 @@ test('format 1: an investor keeps the balance, positions, language, unsettled re
   expect(screen.getByTestId('offline-banner')).toHaveTextContent(/You are offline/);
   expect(screen.getByTestId('lost-answer')).toHaveTextContent(/Checking what happened/);
 
+  expect(screen.getByTestId('actual-return')).toHaveTextContent(/Actual return—/);
+  await openLink('returns');
+  expect(await screen.findByText('Your return has not been loaded yet')).toBeOnTheScreen();
+
   await openLink('statistics');
   expect(await screen.findByText('The details are being calculated')).toBeOnTheScreen();
   expect(screen.getByTestId('stats-default-rate')).toHaveTextContent('36.4%');

@@ -28,6 +28,7 @@ import { PositionDetailScreen } from '@/screens/app/PositionDetailScreen';
 import { QualificationScreen } from '@/screens/app/QualificationScreen';
 import { RepaymentsScreen } from '@/screens/app/RepaymentsScreen';
 import { RestructuringScreen } from '@/screens/app/RestructuringScreen';
+import { ReturnsScreen } from '@/screens/app/ReturnsScreen';
 import { SecurityScreen } from '@/screens/app/SecurityScreen';
 import { SellScreen } from '@/screens/app/SellScreen';
 import { StandingWithdrawalScreen } from '@/screens/app/StandingWithdrawalScreen';
@@ -94,6 +95,7 @@ export function ScreenStack({ audience }: { audience: Audience }): ReactNode {
           <RootStack.Screen name="BlockedBorrowers" component={BlockedBorrowersScreen} />
           <RootStack.Screen name="YearlyLimit" component={YearlyLimitScreen} />
           <RootStack.Screen name="Tax" component={TaxScreen} />
+          <RootStack.Screen name="Returns" component={ReturnsScreen} />
           <RootStack.Screen name="Sell" component={SellScreen} />
           <RootStack.Screen name="MyOffers" component={MyOffersScreen} />
           <RootStack.Screen name="Qualification" component={QualificationScreen} />

@@ -41,6 +41,7 @@ const screens: Required<PathConfigMap<Routes>> = {
   BlockedBorrowers: 'blocked-borrowers',
   YearlyLimit: 'yearly-limit',
   Tax: 'tax',
+  Returns: 'returns',
   Sell: `sell/:positionId${ID}?`,
   MyOffers: 'my-offers',
   Qualification: 'qualification',

@@ -41,6 +41,7 @@ export type Routes = {
   BlockedBorrowers: undefined;
   YearlyLimit: undefined;
   Tax: undefined;
+  Returns: undefined;
   Sell: { positionId?: string } | undefined;
   MyOffers: { status?: MarketOffer['status'] } | undefined;
   Qualification: undefined;

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import { Stack } from '../primitives/layout';
-import { Text, type TextProps } from '../primitives/Text';
 import type { ColorName } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { AxisText } from './AxisText';
 import { Legend } from './Legend';
 
 interface LineChartProps {
@@ -28,10 +28,6 @@ const STEP_WIDTH = 22;
 function roundTop(value: number): number {
   const unit = 2 * 10 ** Math.floor(Math.log10(value / 2));
   return Math.ceil(value / unit) * unit;
-}
-
-function AxisText(props: TextProps): ReactNode {
-  return <Text variant="caption" color="faint" allowFontScaling={false} {...props} />;
 }
 
 /** Lines over one axis. The chart library's own keep their first spacing when the width changes. */

@@ -1,6 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Icon } from '../primitives/Icon';
 import { Row, Stack } from '../primitives/layout';
+import { Touchable } from '../primitives/motion';
 import { FitText, Text } from '../primitives/Text';
 import { type ColorName, onHero, radius } from '../theme/tokens';
 import { SurfacePaletteContext, useTheme } from '../theme/useTheme';
@@ -55,11 +57,12 @@ export function FigureTile({
   caption,
   color,
   testID,
-}: FigureProps & { color?: ColorName }): ReactNode {
+  onPress,
+}: FigureProps & { color?: ColorName; onPress?: () => unknown }): ReactNode {
   const { colors } = useTheme();
-  return (
+  const tile = (
     <Stack
-      accessible
+      accessible={!onPress}
       gap={2}
       padding={12}
       justify="space-between"
@@ -70,9 +73,14 @@ export function FigureTile({
         {label}
       </Text>
       <Stack gap={0}>
-        <FitText variant="heading" weight="bold" color={color}>
-          {value}
-        </FitText>
+        <Row gap={0}>
+          <Stack flex>
+            <FitText variant="heading" weight="bold" color={color}>
+              {value}
+            </FitText>
+          </Stack>
+          {onPress && <Icon name="chevron-right" size={18} color="faint" />}
+        </Row>
         {!!caption && (
           <Text variant="caption" color="faint">
             {caption}
@@ -80,6 +88,12 @@ export function FigureTile({
         )}
       </Stack>
     </Stack>
+  );
+  if (!onPress) return tile;
+  return (
+    <Touchable onPress={() => onPress()} style={styles.tile}>
+      {tile}
+    </Touchable>
   );
 }
 

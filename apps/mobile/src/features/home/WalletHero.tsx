@@ -1,7 +1,8 @@
 import { reservedOrHeld, spendable } from '@lepta/domain';
-import { FigureTile, Hero, useFormat, useStrings } from '@lepta/ui';
+import { FigureTile, Grid, Hero, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import { ReturnTiles } from '@/features/portfolio/ReturnTiles';
+import { StyleSheet } from 'react-native';
+import { AccountReturnTiles } from '@/features/portfolio/AccountReturnTiles';
 import { portfolioStrings } from '@/features/portfolio/strings';
 import type { Portfolio } from '@/features/portfolio/usePortfolio';
 import { HideBalancesButton } from '@/features/profile/HideBalancesButton';
@@ -14,19 +15,15 @@ interface WalletHeroProps extends Portfolio {
   secondary: boolean;
 }
 
-export function WalletHero({
-  wallet,
-  value,
-  rate,
-  overdue,
-  incomeThisMonth,
-  secondary,
-}: WalletHeroProps): ReactNode {
+export function WalletHero({ secondary, ...portfolio }: WalletHeroProps): ReactNode {
   const t = useStrings(homeStrings);
-  const portfolio = useStrings(portfolioStrings);
-  const { money } = useFormat();
+  const shared = useStrings(portfolioStrings);
+  const { money, signedMoney } = useFormat();
   // Until approval, the next step above already says why the buttons are off.
   const approved = useMe().kycStatus === 'approved';
+  const { wallet, value, incomeThisMonth: income } = portfolio;
+  const reserved = reservedOrHeld(wallet);
+  const color = income < 0 ? 'error' : 'success';
   return (
     <Hero
       testID="wallet-available"
@@ -34,15 +31,26 @@ export function WalletHero({
       value={money(spendable(wallet))}
       action={<HideBalancesButton />}
     >
-      <ReturnTiles
-        rate={rate}
-        overdue={overdue}
-        gain={{ label: t('income'), amount: incomeThisMonth, testID: 'income-this-month' }}
-      >
-        <FigureTile testID="portfolio-value" label={portfolio('value')} value={money(value)} />
-        <FigureTile testID="wallet-reserved" label={t('reserved')} value={money(reservedOrHeld(wallet))} />
-      </ReturnTiles>
+      {reserved > 0 && (
+        <Text testID="wallet-reserved" color="secondary" style={styles.underBalance}>
+          {shared('reserved', { amount: money(reserved) })}
+        </Text>
+      )}
+      <Stack gap={8}>
+        <Grid>
+          <FigureTile testID="portfolio-value" label={shared('value')} value={money(value)} />
+          <FigureTile
+            testID="income-this-month"
+            label={t('income')}
+            value={signedMoney(income)}
+            color={income === 0 ? 'text' : color}
+          />
+        </Grid>
+        <AccountReturnTiles portfolio={portfolio} />
+      </Stack>
       <WalletButtons quiet={!approved} secondary={secondary} />
     </Hero>
   );
 }
+
+const styles = StyleSheet.create({ underBalance: { marginTop: -14 } });

@@ -4,8 +4,7 @@ export const homeStrings = defineStrings('home', {
   ru: {
     title: 'Главная',
     available: 'Свободные деньги',
-    reserved: 'В резерве',
-    income: 'Доход за этот месяц',
+    income: 'Доход за этот месяц до налога',
     progress: 'Шаг {{step}} из {{steps}}',
     step: {
       none: {
@@ -52,8 +51,7 @@ export const homeStrings = defineStrings('home', {
   en: {
     title: 'Home',
     available: 'Available balance',
-    reserved: 'Reserved',
-    income: 'Income this month',
+    income: 'Income this month, before tax',
     progress: 'Step {{step}} of {{steps}}',
     step: {
       none: {

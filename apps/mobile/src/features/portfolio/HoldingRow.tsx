@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 import { PositionBadge } from './PositionBadge';
 import { RestructuredBadge } from './RestructuredBadge';
 import { portfolioStrings } from './strings';
+import { useIsLate } from './useIsLate';
 
 /** Its figure is what is still lent or, once a position has ended, what it earned. */
 export function HoldingRow({ holding }: { holding: Position | Reservation }): ReactNode {
   const t = useStrings(portfolioStrings);
   const { navigate } = useNavigation();
+  const isLate = useIsLate();
   const row = {
     testID: 'holding-row',
     title: shortCompanyName(holding.companyName),
@@ -32,7 +34,7 @@ export function HoldingRow({ holding }: { holding: Position | Reservation }): Re
     <ListRow
       {...row}
       caption={
-        holding.group === 'active' && !holding.offer ? (
+        holding.group === 'active' && !holding.offer && !isLate(holding) ? (
           t('perYear', { rate: holding.rate })
         ) : (
           <PositionBadge {...holding} />

@@ -1,7 +1,8 @@
-import { MIN_INVESTMENT, reservedOrHeld, resultOf } from '@lepta/domain';
+import { MIN_INVESTMENT, reservedOrHeld, taxOwed } from '@lepta/domain';
 import { FadeInView, Hero, Stack, StateCard, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useOpenTab } from '@/hooks';
+import { AccountReturnTiles } from './AccountReturnTiles';
 import { DefaultsCard } from './DefaultsCard';
 import { FiguresExplanation } from './FiguresExplanation';
 import { type HoldingGroupName, holdingGroupsOf } from './holdingGroups';
@@ -10,7 +11,6 @@ import { LargestExposuresCard } from './LargestExposuresCard';
 import { MonthlyReceiptsCard } from './MonthlyReceiptsCard';
 import { RatingSharesCard } from './RatingSharesCard';
 import { ResultCard } from './ResultCard';
-import { ReturnTiles } from './ReturnTiles';
 import { portfolioStrings } from './strings';
 import type { Portfolio } from './usePortfolio';
 
@@ -37,10 +37,7 @@ export function PortfolioOverview({
           caption={reserved > 0 ? t('reserved', { amount: money(reserved) }) : undefined}
           action={<FiguresExplanation />}
         >
-          <ReturnTiles
-            {...portfolio}
-            gain={{ label: t('result.title'), amount: resultOf(totals).net, testID: 'result' }}
-          />
+          <AccountReturnTiles portfolio={portfolio} />
         </Hero>
       </FadeInView>
       <FadeInView order={1}>
@@ -57,7 +54,7 @@ export function PortfolioOverview({
             <HoldingGroupsCard holdingGroups={holdingGroups} onOpen={onOpen} />
             <LargestExposuresCard {...portfolio} />
             <MonthlyReceiptsCard {...portfolio} />
-            {totals.earned && <ResultCard totals={totals} />}
+            {totals.earned && <ResultCard totals={totals} taxOwed={taxOwed(wallet)} />}
             <DefaultsCard {...portfolio} />
           </Stack>
         )}

@@ -1,13 +1,22 @@
-import { resultOf, yearOf, type Totals } from '@lepta/domain';
+import { resultOf, taxOnResult, yearOf, type Kopecks } from '@lepta/domain';
 import { Amount, Card, ChoiceChips, DividedList, LabelValueRow, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
+import { useToday } from '@/hooks';
 import { portfolioStrings } from './strings';
+import type { Portfolio } from './usePortfolio';
 
-/** A `brief` one leaves out the lines that are zero. */
-export function ResultCard({ totals, brief }: { totals: Totals; brief?: boolean }): ReactNode {
+interface ResultCardProps extends Pick<Portfolio, 'totals'> {
+  /** Beyond what has been withheld. */
+  taxOwed?: Kopecks;
+  /** Leaves out the lines that are zero. */
+  brief?: boolean;
+}
+
+export function ResultCard({ totals, taxOwed = 0, brief }: ResultCardProps): ReactNode {
   const t = useStrings(portfolioStrings);
   const [period, setPeriod] = useState('');
   const { interest, lateCharges, trading, fees, losses, net } = resultOf(totals, period);
+  const tax = taxOnResult(totals, period, taxOwed, useToday());
   const lines = [
     ['interest', interest],
     ['lateCharges', lateCharges],
@@ -33,10 +42,14 @@ export function ResultCard({ totals, brief }: { totals: Totals; brief?: boolean 
           .map(([line, amount]) => (
             <LabelValueRow key={line} label={t(`result.${line}`)} value={<Amount signed value={amount} />} />
           ))}
+        {tax !== 0 && (
+          <LabelValueRow strong label={t('result.gross')} value={<Amount signed value={net} />} />
+        )}
+        {tax !== 0 && <LabelValueRow label={t('result.tax')} value={<Amount signed value={-tax} />} />}
         <LabelValueRow
           strong
-          label={t('result.net')}
-          value={<Amount signed variant="subheading" value={net} />}
+          label={t(tax === 0 ? 'result.net' : 'result.afterTax')}
+          value={<Amount signed variant="subheading" value={net - tax} />}
         />
       </DividedList>
     </Card>

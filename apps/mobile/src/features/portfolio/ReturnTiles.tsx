@@ -2,32 +2,48 @@ import type { Kopecks, Percent } from '@lepta/domain';
 import { FigureTile, Grid, Icon, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { portfolioStrings } from './strings';
+import { useActualFigure, type Actual } from './useActualFigure';
+
+export type RateMeaning = 'forecast' | 'ifRepaid' | 'past';
 
 interface ReturnTilesProps {
   rate: Percent | null;
+  rateIs: RateMeaning;
   /** The rate counts late installments as if they were paid, so their sum always stands beside it. */
   overdue: Kopecks;
-  gain: { label: string; amount: Kopecks; testID: string };
-  /** Tiles that come first. */
-  children?: ReactNode;
+  actual: Actual | null;
+  actualCaption: string;
+  onOpenActual?: () => void;
 }
 
-/** What money earns, as a rate and in rubles. */
+/** What money should earn, beside what it has earned. */
 export function ReturnTiles({
   rate,
+  rateIs,
   overdue,
-  gain: { amount, ...gain },
-  children,
+  actual,
+  actualCaption,
+  onOpenActual,
 }: ReturnTilesProps): ReactNode {
   const t = useStrings(portfolioStrings);
   const format = useFormat();
-  const color = amount < 0 ? 'error' : 'success';
+  const figure = useActualFigure(actual);
   return (
     <Stack gap={8}>
       <Grid>
-        {children}
-        <FigureTile testID="effective-rate" label={t('rate')} value={format.rate(rate)} />
-        <FigureTile {...gain} value={format.signedMoney(amount)} color={amount === 0 ? 'text' : color} />
+        <FigureTile
+          testID="effective-rate"
+          label={t('rate')}
+          value={format.rate(rate)}
+          caption={t(`rateIs.${rateIs}`)}
+        />
+        <FigureTile
+          {...figure}
+          testID="actual-return"
+          caption={actualCaption}
+          color={actual && actual.gain < 0 ? 'error' : 'text'}
+          onPress={onOpenActual}
+        />
       </Grid>
       {overdue > 0 && (
         <Row gap={4} testID="overdue">

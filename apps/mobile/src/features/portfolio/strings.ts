@@ -7,6 +7,14 @@ export const portfolioStrings = defineStrings('portfolio', {
     value: 'Стоимость портфеля',
     reserved: 'Ещё {{amount}} в резерве',
     rate: 'Эффективная ставка',
+    rateIs: { forecast: 'прогноз до налога', ifRepaid: 'только если долг вернут', past: 'до налога' },
+    actual: {
+      rate: 'Фактическая доходность',
+      gain: 'Фактический результат',
+      allTime: 'за всё время',
+    },
+    writtenDown: 'Просрочка больше {{days}} дней: половину долга, {{amount, money}}, пока считаем потерей',
+    late: 'Платёж задержан',
     overdue: 'Просрочено выплат: {{amount}}',
     dayOff: 'Выходной, ждём до {{payBy, day}}',
     empty: {
@@ -50,7 +58,10 @@ export const portfolioStrings = defineStrings('portfolio', {
       fees: 'Комиссии',
       losses: 'Потери от дефолтов',
       net: 'Итого',
-      subtitle: 'До налогов',
+      gross: 'До налога',
+      tax: 'Налог',
+      afterTax: 'После налога',
+      subtitle: 'Без процентов, которые ещё не выплачены',
     },
     payments: {
       title: 'Выплаты по месяцам',
@@ -73,12 +84,14 @@ export const portfolioStrings = defineStrings('portfolio', {
       title: 'Как мы считаем',
       value:
         'Остаток основного долга по действующим позициям, включая просроченные. Займы в дефолте, резерв и свободные деньги в него не входят.',
-      rate: 'Годовая доходность по всем платежам: сколько вы заплатили, сколько получили и сколько ещё ждёте по графику. Покупка дешевле номинала её повышает, дороже — снижает. Просроченный платёж учитывается по графику, а после дефолта в расчёте остаётся только полученное.',
+      rate: 'Прогноз годовой доходности до налога по всем платежам: сколько вы заплатили, сколько получили и сколько ещё ждёте по графику. Покупка дешевле номинала её повышает, дороже — снижает. Просроченный платёж учитывается по графику, а после дефолта в расчёте остаётся только полученное.',
+      actual:
+        'Сколько деньги принесли на сегодня с учётом начисленных процентов, налога, комиссий и потерь. Долг с просрочкой больше {{days}} дней считаем за половину, в дефолте — за ноль. Первые {{least}} дней показываем рубли, потом — проценты годовых.',
       compounding: 'Почему она выше ставки займа',
       compoundingText:
         'Выплаты приходят каждый месяц, и расчёт предполагает, что вы вкладываете их снова. Поэтому заём под 24% даёт около 26,8%.',
       result:
-        'Полученные проценты, пени за просрочку и итог сделок на рынке за вычетом комиссий и потерь от дефолтов. Скидка или наценка при покупке учитывается по мере возврата долга. Налог не вычтен.',
+        'Полученные проценты, пени за просрочку и итог сделок на рынке за вычетом комиссий, потерь от дефолтов и налога. Скидка или наценка при покупке учитывается по мере возврата долга.',
     },
   },
   en: {
@@ -87,6 +100,14 @@ export const portfolioStrings = defineStrings('portfolio', {
     value: 'Portfolio value',
     reserved: '{{amount}} more is reserved',
     rate: 'Effective rate',
+    rateIs: { forecast: 'forecast before tax', ifRepaid: 'only if the debt is repaid', past: 'before tax' },
+    actual: {
+      rate: 'Actual return',
+      gain: 'Actual result',
+      allTime: 'all time',
+    },
+    writtenDown: 'Over {{days}} days late: half of the principal, {{amount, money}}, counts as lost for now',
+    late: 'Payment is late',
     overdue: 'Overdue repayments: {{amount}}',
     dayOff: 'A day off: expected by {{payBy, day}}',
     empty: {
@@ -129,7 +150,10 @@ export const portfolioStrings = defineStrings('portfolio', {
       fees: 'Fees',
       losses: 'Default losses',
       net: 'Total',
-      subtitle: 'Before tax',
+      gross: 'Before tax',
+      tax: 'Tax',
+      afterTax: 'After tax',
+      subtitle: 'Without interest that is not paid yet',
     },
     payments: {
       title: 'Payments by month',
@@ -152,12 +176,14 @@ export const portfolioStrings = defineStrings('portfolio', {
       title: 'How we count',
       value:
         'The principal still owed on your active positions, overdue ones included. Loans in default, reserved money and your balance are left out.',
-      rate: 'Your yearly return over every payment: what you paid, what you received and what is still scheduled. Buying below par raises it, and above par lowers it. A late payment counts as scheduled; after a default, only what you received counts.',
+      rate: 'A forecast of your yearly return before tax, over every payment: what you paid, what you received and what is still scheduled. Buying below par raises it, and above par lowers it. A late payment counts as scheduled; after a default, only what you received counts.',
+      actual:
+        'What the money has made by today, counting accrued interest, tax, fees and losses. Principal over {{days}} days late counts at half, and in default at nothing. The first {{least}} days show rubles, and after that a yearly rate.',
       compounding: 'Why it is above the loan’s rate',
       compoundingText:
         'Payments come monthly, and the figure assumes that you invest them again. So a loan at 24% yields about 26.8%.',
       result:
-        'Interest and late charges received and the outcome of market trades, less fees and default losses. A discount or premium on a purchase counts as the principal comes back. Tax is not deducted.',
+        'Interest and late charges received and the outcome of market trades, less fees, default losses and tax. A discount or premium on a purchase counts as the principal comes back.',
     },
   },
 });

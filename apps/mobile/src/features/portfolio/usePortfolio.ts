@@ -4,16 +4,17 @@ import {
   portfolioFigures,
   type Day,
   type PortfolioFigures,
-  type Totals,
+  type Summary,
   type Wallet,
   type WorkingCalendar,
 } from '@lepta/domain';
 import { type Loadable, loadedTogether } from '@lepta/ui';
+import { useMemo } from 'react';
 import { useMe, useToday, useWallet } from '@/hooks';
 
 export interface Portfolio extends PortfolioFigures {
   wallet: Wallet;
-  totals: Totals;
+  totals: Omit<Summary, 'id'>;
   today: Day;
   calendar: WorkingCalendar;
 }
@@ -23,9 +24,13 @@ export function usePortfolio(): Loadable<Portfolio> {
   const { id } = useMe();
   const today = useToday();
   const calendar = useCalendar();
-  return loadedTogether(useWallet(), useDocument(summaryOf(id)), (stored, summary) => {
+  const documents = loadedTogether(useWallet(), useDocument(summaryOf(id)), (...both) => both);
+  const [stored, summary] = documents.data ?? [];
+  const data = useMemo(() => {
+    if (stored === undefined) return undefined;
     const wallet = stored ?? emptyWallet(id);
     const totals = summary ?? {};
     return { wallet, totals, today, calendar, ...portfolioFigures(wallet, totals, today, calendar) };
-  });
+  }, [id, stored, summary, today, calendar]);
+  return { ...documents, data };
 }

@@ -1,21 +1,44 @@
-import { overdueAmount, positionRate, resultOf } from '@lepta/domain';
-import { Hero, RatingBadge, Row, useFormat, useStrings } from '@lepta/ui';
-import type { ReactNode } from 'react';
+import {
+  DAYS_AT_FULL_VALUE,
+  overdueAmount,
+  positionRate,
+  positionReturn,
+  type PositionGroup,
+} from '@lepta/domain';
+import { Hero, RatingBadge, Row, Text, useFormat, useStrings, type HeroTone } from '@lepta/ui';
+import { useMemo, type ReactNode } from 'react';
 import { RestructuredBadge } from '@/features/portfolio/RestructuredBadge';
 import { FiguresExplanation } from '@/features/portfolio/FiguresExplanation';
 import { mainFigureOf } from '@/features/portfolio/mainFigure';
 import { PositionBadge } from '@/features/portfolio/PositionBadge';
-import { ReturnTiles } from '@/features/portfolio/ReturnTiles';
+import { ReturnTiles, type RateMeaning } from '@/features/portfolio/ReturnTiles';
 import { portfolioStrings } from '@/features/portfolio/strings';
+import { useIsLate } from '@/features/portfolio/useIsLate';
 import type { PositionView } from './positionView';
+
+const LOOKS: Record<PositionGroup, { tone?: HeroTone; rateIs: RateMeaning }> = {
+  active: { rateIs: 'forecast' },
+  overdue: { tone: 'warning', rateIs: 'ifRepaid' },
+  default: { tone: 'error', rateIs: 'past' },
+  repaid: { tone: 'neutral', rateIs: 'past' },
+  sold: { tone: 'neutral', rateIs: 'past' },
+};
 
 export function PositionHero({ position, schedule, totals, today, calendar }: PositionView): ReactNode {
   const portfolio = useStrings(portfolioStrings);
-  const { money } = useFormat();
+  const { money, signedMoney } = useFormat();
+  const late = useIsLate()(position);
+  const rate = useMemo(() => positionRate(position, schedule), [position, schedule]);
+  const actual = useMemo(
+    () => positionReturn(position, schedule, today, calendar),
+    [position, schedule, today, calendar],
+  );
   const { name, amount } = mainFigureOf(position);
+  const { tone, rateIs } = LOOKS[late ? 'overdue' : position.group];
   return (
     <Hero
       testID="position-value"
+      tone={tone}
       label={portfolio(name)}
       value={money(amount)}
       action={<FiguresExplanation />}
@@ -26,10 +49,17 @@ export function PositionHero({ position, schedule, totals, today, calendar }: Po
         {position.restructured && <RestructuredBadge />}
       </Row>
       <ReturnTiles
-        rate={positionRate(position, schedule)}
+        rate={rate}
+        rateIs={rateIs}
         overdue={overdueAmount(totals, today, calendar)}
-        gain={{ label: portfolio('result.title'), amount: resultOf(totals).net, testID: 'result' }}
+        actual={actual}
+        actualCaption={actual.rate === null ? portfolio('actual.allTime') : signedMoney(actual.gain)}
       />
+      {late && actual.writtenDown > 0 && (
+        <Text testID="written-down" variant="caption" color="secondary">
+          {portfolio('writtenDown', { days: DAYS_AT_FULL_VALUE, amount: actual.writtenDown })}
+        </Text>
+      )}
     </Hero>
   );
 }
