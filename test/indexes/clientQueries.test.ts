@@ -135,7 +135,7 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   statementImports: ['treasury'],
   reconciliations: ['treasury'],
   taxPeriods: ['treasury'],
-  taxRecordsIn: ['treasury', [day]],
+  allWallets: ['treasury'],
   taxRecordsOf: ['owner', ['owner'], [2027]],
 };
 

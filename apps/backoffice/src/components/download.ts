@@ -7,7 +7,9 @@ export function download(name: string, content: BlobPart, type: string): void {
   URL.revokeObjectURL(href);
 }
 
+export const bytesOf = (base64: string): Uint8Array<ArrayBuffer> =>
+  Uint8Array.from(atob(base64), (sign) => sign.charCodeAt(0));
+
 export function downloadBase64({ fileName, base64 }: PaperFile, type: string): void {
-  const bytes = Uint8Array.from(atob(base64), (sign) => sign.charCodeAt(0));
-  download(fileName, bytes, type);
+  download(fileName, bytesOf(base64), type);
 }

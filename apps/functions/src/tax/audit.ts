@@ -84,9 +84,10 @@ export const auditTax: AuditChecks = {
     const periods = [
       ...(await records.list('taxPeriods', { status: 'closed' })),
       ...(await records.list('taxPeriods', { status: 'closing' })),
+      ...(await records.list('taxPeriods', { status: 'running' })),
     ].sort((a, b) => (a.id < b.id ? -1 : 1));
-    for (const { id, payable, tax, refunded, offset } of periods)
-      compare('tax', `taxPeriods/${id}.payable`, payable, tax + refunded - offset);
+    for (const { id, payable, tax, refunded, advance = 0, offset } of periods)
+      compare('tax', `taxPeriods/${id}.payable`, payable, tax + refunded + advance - offset);
     const unsent = sum(periods.map(({ payable, sent }) => payable - sent));
     compare('tax', 'houseAccounts/taxDue', (await records.get('houseAccounts', 'taxDue'))?.balance, unsent);
     // Older records are met when their owners' turns come.

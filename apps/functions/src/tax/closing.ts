@@ -5,6 +5,7 @@ import {
   sum,
   taxDeadline,
   taxPeriodOf,
+  type TaxPeriod,
   type TaxSpan,
   type TaxTask,
 } from '@lepta/domain';
@@ -27,8 +28,23 @@ export const TAX_BEGAN = 'taxBegan';
 /** No function runs for so long. */
 const LONGEST_STEP = 15 * MINUTE;
 
+/** A period's document, which is drafted if there is none yet. */
+export async function openTaxPeriod(work: Work, span: TaxSpan): Promise<TaxPeriod> {
+  if (!(await work.get('taxPeriods', span.id)))
+    work.create('taxPeriods', {
+      ...span,
+      status: 'running',
+      deadline: taxDeadline(span, await readCalendar(work)),
+      ...{ investors: 0, base: 0, tax: 0, shortfall: 0, refunded: 0, offset: 0 },
+      ...{ payable: 0, sent: 0, paid: 0, paidOn: null, payoutId: null },
+      createdAt: work.now,
+    });
+  return work.need('taxPeriods', span.id);
+}
+
 async function firstNotBegun(work: Work): Promise<TaxSpan> {
-  const [latest] = await work.list(work.collection('taxPeriods').orderBy('from', 'desc').limit(1));
+  const newest = await work.list(work.collection('taxPeriods').orderBy('from', 'desc').limit(2));
+  const latest = newest.find(({ status }) => status !== 'running');
   if (latest) return nextTaxPeriod(latest);
   const upgrade = await work.get('sweepMarks', TAX_BEGAN);
   if (upgrade) return taxPeriodOf(upgrade.round);
@@ -51,26 +67,21 @@ const beginTaxClosing: Sweep = {
     if (await mayStillCredit(context)) return;
     await context.store.guarded(async (work) => {
       for (let span = await firstNotBegun(work); span.to < work.today; span = nextTaxPeriod(span)) {
-        work.create('taxPeriods', {
-          ...span,
-          status: 'closing',
-          deadline: taxDeadline(span, await readCalendar(work)),
-          ...{ investors: 0, base: 0, tax: 0, shortfall: 0, refunded: 0, offset: 0 },
-          ...{ payable: 0, sent: 0, paid: 0, paidOn: null, payoutId: null },
-          createdAt: work.now,
-        });
+        if ((await openTaxPeriod(work, span)).status !== 'running') continue;
+        work.update('taxPeriods', span.id, { status: 'closing' });
         enqueue(work, 'tax', { kind: 'close-tax-period', periodId: span.id });
       }
     });
   },
 };
 
-/** The operator takes back, from this period's tax, what it has refunded for the Treasury. */
+/** The operator takes back, from this period's tax, what it has refunded or advanced for the Treasury. */
 async function finish(work: Work, periodId: string): Promise<void> {
   const { status, payable, sent } = await work.need('taxPeriods', periodId);
   if (status === 'closed') return;
   const periods = await work.list(work.collection('taxPeriods'));
-  const offset = Math.min(payable - sent, sum(periods.map((each) => each.refunded - each.offset)));
+  const owed = sum(periods.map(({ refunded, advance = 0, offset }) => refunded + advance - offset));
+  const offset = Math.min(payable - sent, owed);
   postUnlessZero(work, { type: 'taxTransfer', amount: offset, from: 'taxDue', to: 'operator' });
   work.update('taxPeriods', periodId, { status: 'closed', offset, payable: payable - offset });
 }

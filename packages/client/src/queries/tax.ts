@@ -6,18 +6,13 @@ export const taxSettings = (): DocumentSpec<'taxSettings'> => ({
   id: TAX_SETTINGS_ID,
 });
 
-export const taxPeriodById = (id: string): DocumentSpec<'taxPeriods'> => ({ collection: 'taxPeriods', id });
-
 export const taxPeriods = (): ListSpec<'taxPeriods'> => ({
   collection: 'taxPeriods',
   orderBy: [['from', 'desc']],
 });
 
-export const taxRecordsIn = (periodId: string): ListSpec<'taxRecords'> => ({
-  collection: 'taxRecords',
-  where: [['periodId', '==', periodId]],
-  orderBy: [['name', 'asc']],
-});
+/** For Firestore to add up, never to list. */
+export const allWallets = (): ListSpec<'wallets'> => ({ collection: 'wallets' });
 
 export const taxRecordsOf = (userId: string, year: number): ListSpec<'taxRecords'> => ({
   collection: 'taxRecords',

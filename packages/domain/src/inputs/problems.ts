@@ -17,6 +17,7 @@ const PROBLEMS = [
   'amount-out-of-range',
   'date',
   'future-date',
+  'before-start',
   'under-age',
   'full-name',
   'mixed-alphabets',
@@ -41,6 +42,7 @@ const PROBLEMS = [
   'person-account',
   'company-account',
   'proprietor-account',
+  'treasury-account',
   'consent',
 ] as const;
 

@@ -51,7 +51,8 @@ export interface TaxSpan {
 
 /** A period that has ended. Its sums grow while it is closing, and later if a wallet that was set aside joins it. */
 export interface TaxPeriod extends TaxSpan {
-  status: 'closing' | 'closed';
+  /** It is stored while it is still `running` only if an advance is paid. */
+  status: 'running' | 'closing' | 'closed';
   deadline: Day;
   /** How many records it has, and their sums. */
   investors: number;
@@ -60,9 +61,11 @@ export interface TaxPeriod extends TaxSpan {
   shortfall: Kopecks;
   /** Tax of earlier periods that the operator's funds returned: the records whose tax is below zero. */
   refunded: Kopecks;
-  /** What the operator took back from this period's tax, for such refunds in it or before it. */
+  /** What the operator's funds paid ahead, for a period that is due before it ends. */
+  advance?: Kopecks;
+  /** What the operator took back from this period's tax, for refunds and advances in it or before it. */
   offset: Kopecks;
-  /** What the Treasury is due from the `taxDue` account: `tax` + `refunded` − `offset`. */
+  /** What the Treasury is due from the `taxDue` account: `tax` + `refunded` + `advance` − `offset`. */
   payable: Kopecks;
   /** The part of it that is in payouts which have not failed, and the part that the bank has paid. */
   sent: Kopecks;

@@ -23,7 +23,7 @@ export function MoneyHero(): ReactNode {
             <Grid minWidth={180}>
               {/* The ledger sums to zero, so what the house accounts leave is on wallets and loans. */}
               <FigureTile label={t('clients')} value={money(-sum(all.map(({ balance }) => balance)))} />
-              {(['payouts', 'unmatched', 'operator'] as const).map((name) => (
+              {(['payouts', 'unmatched', 'taxDue', 'operator'] as const).map((name) => (
                 <FigureTile key={name} label={t(name)} value={money(held(name))} />
               ))}
             </Grid>
