@@ -33,10 +33,16 @@ test.each<[Reader, string, object, boolean]>([
   ['owner', 'users/owner', { role: 'borrower' }, false],
   ['owner', 'users/owner', { kycStatus: 'approved' }, false],
   ['owner', 'users/owner', { investorType: 'qualified' }, false],
+  ['owner', 'profiles/owner', { taxResident: true }, false],
+  ['owner', 'wallets/owner', { residentFrom: { 2027: true } }, false],
+  ['owner', 'wallets/owner', { foundNonResidentIn: null }, false],
+  ['compliance', 'wallets/owner', { residentFrom: { 2027: true } }, false],
   ['credit', 'staff/credit', { roles: ['admin'] }, false],
   ['admin', 'settings/operator', { tariff: { sellerFeePercent: 1 } }, false],
 ])('%s changes %s with %j: %s', async (reader, path, data, allowed) => {
   await rules.store({
+    'profiles/owner': { userId: 'owner', taxResident: false },
+    'wallets/owner': { userId: 'owner', residentFrom: { 2027: false }, foundNonResidentIn: 2027 },
     'autoInvestSettings/owner': { enabled: true, reserve: 100 },
     'autoInvestSettings/investor': { enabled: false },
     'notifications/one': { userId: 'owner', read: false, delivery: 'none' },

@@ -11,6 +11,7 @@ const OPERATIONS: Record<Transaction['type'], [ru: string, en: string]> = {
   interest: ['Проценты', 'Interest'],
   lateCharge: ['Пени', 'Late charge'],
   tax: ['НДФЛ', 'Income tax'],
+  taxTopUp: ['Доплата НДФЛ', 'Income tax top-up'],
   taxRefund: ['Возврат НДФЛ', 'Income tax returned'],
   taxTransfer: ['Перечисление НДФЛ', 'Income tax transfer'],
   buy: ['Покупка на рынке', 'Market purchase'],

@@ -28,7 +28,7 @@ export interface Movements {
 /** Within one instant money comes in before it goes out, so the running balance never dips. */
 const inOrder = (a: Line, b: Line): number => a.createdAt - b.createdAt || b.amount - a.amount;
 
-/** An investor's available balance. A day's principal, interest and late charges make one line each. */
+/** An investor's available balance. A day's principal, interest, late charges and their tax make one line each. */
 export async function walletMovements({ store, user }: Desk, from: Day, to: Day): Promise<Movements> {
   const rows = store.collection('transactions').where('userId', '==', user.id);
   const before = (side: 'from' | 'to'): Promise<Kopecks> =>

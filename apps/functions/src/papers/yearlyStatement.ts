@@ -23,8 +23,15 @@ async function incomeBlocks({ store, user, say, money, date }: Desk, year: strin
       say('Потери от дефолтов, в доходе не учтены', 'Default losses, not counted in income'),
       money(total.losses),
     ],
-    [say('Налог', 'Tax'), say('Оператор налог не удерживал', 'The operator withheld no tax')],
   ];
+  if (user.kind === 'person')
+    facts.push([
+      say('Налог', 'Tax'),
+      say(
+        'Не вычтен. Он указан в справке об удержанном НДФЛ',
+        'Not deducted here. The tax certificate shows it',
+      ),
+    ]);
   const rows = Object.keys(summary.earned ?? {})
     .filter((month) => month.startsWith(year))
     .sort()
@@ -40,7 +47,7 @@ async function incomeBlocks({ store, user, say, money, date }: Desk, year: strin
   ];
 }
 
-/** For tax: what an investor earned in a year. */
+/** What an investor earned in a year, before tax. */
 export async function yearlyStatement(desk: Desk, year: number): Promise<Paper> {
   const { user, today, say, date } = desk;
   if (year > yearOf(today)) refuse({ reason: 'period-reversed' });

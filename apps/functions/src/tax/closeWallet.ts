@@ -19,7 +19,7 @@ import { postUnlessZero } from '../core/ledger/post';
 import type { Work } from '../core/store/work';
 import { ownerOf } from '../transfers/owners';
 import { carryTax } from './carry';
-import { baseOf, byPayer, sharesOfTax, type IncomeReader } from './income';
+import { baseOf, byPayer, registeredPayers, sharesOfTax, type IncomeReader } from './income';
 import { balanceWithOperator, settleTax } from './settle';
 
 /** What has been withheld and is not in the register yet. It is below zero after a refund of registered tax. */
@@ -31,11 +31,6 @@ const openYearsOf = (wallet: Wallet): number[] =>
     const { base = 0, withheld = 0, closedBase = 0, closedTax = 0 } = wallet.taxYears?.[year] ?? {};
     return base !== closedBase || withheld !== closedTax || taxOwedFor(wallet, year) !== 0;
   });
-
-async function earlierPayers(work: Work, inn: string, year: number): Promise<TaxPayerLine[]> {
-  const records = work.collection('taxRecords').where('inn', '==', inn).where('year', '==', year);
-  return byPayer((await work.list(records)).flatMap(({ payers }) => payers));
-}
 
 /** Drafts a settled wallet's record of a period, if there is anything to say. Returns what the Treasury gains. */
 async function register(
@@ -61,7 +56,7 @@ async function register(
   // A shortfall made up, or a change of residency, belongs to those who paid earlier in the year.
   const onEarlier = Math.min(taxOnBase(wallet, year, closedBase), yearTax) - closedTax;
   const payers = byPayer([
-    ...(onEarlier === 0 ? [] : sharesOfTax(onEarlier, await earlierPayers(work, inn, year))),
+    ...(onEarlier === 0 ? [] : sharesOfTax(onEarlier, await registeredPayers(work, inn, year))),
     ...sharesOfTax(tax - onEarlier, income),
     ...income,
   ]);

@@ -8,7 +8,7 @@ import {
   type Kopecks,
   type TaxPayerLine,
 } from '@lepta/domain';
-import type { Store } from '../core/store/store';
+import type { Reader, Store } from '../core/store/store';
 import { ownerOf } from '../transfers/owners';
 
 type Payer = Pick<TaxPayerLine, 'borrowerId' | 'name' | 'inn'>;
@@ -29,6 +29,12 @@ export function byPayer(lines: readonly TaxPayerLine[]): TaxPayerLine[] {
     });
   }
   return [...payers.values()].sort((a, b) => a.name.localeCompare(b.name, 'ru'));
+}
+
+/** A person's year so far in the register. */
+export async function registeredPayers(reader: Reader, inn: string, year: number): Promise<TaxPayerLine[]> {
+  const records = reader.collection('taxRecords').where('inn', '==', inn).where('year', '==', year);
+  return byPayer((await reader.list(records)).flatMap(({ payers }) => payers));
 }
 
 /** Lines of tax alone, which share a sum among payers by what each paid and add up to it exactly. */

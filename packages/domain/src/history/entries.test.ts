@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { WALLET_ROW_TYPES } from '../ledger';
-import { HISTORY_KINDS, historyEntries } from './entries';
+import { HISTORY_KINDS, historyEntries, unfoldedTypes } from './entries';
 
 const totals = { received: { '2027-02-01': 100, '2027-03-05': 300, '2027-03-01': 200, '2027-03-03': 0 } };
 const rows = [
@@ -28,6 +28,14 @@ test('a period takes in both its days', () => {
     '2027-03-01',
     '2027-02-01',
   ]);
+});
+
+test("a day's receipts are one entry after tax, and a settling row stands alone", () => {
+  const taxed = { received: { '2027-03-05': 300 }, withheld: { '2027-03-05': 13 } };
+  expect(historyEntries({ rows: [], hasMore: false }, taxed, { kind: 'all', period: null })).toEqual([
+    { id: '2027-03-05', type: 'receipts', day: '2027-03-05', amount: 287, tax: 13 },
+  ]);
+  expect(unfoldedTypes('receipts')).toEqual(['taxTopUp', 'taxRefund']);
 });
 
 test('another kind leaves receipts out', () => {

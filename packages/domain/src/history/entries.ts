@@ -5,13 +5,16 @@ import { receiptsByDay } from '../portfolio/figures';
 import type { Totals } from '../portfolio/model';
 import type { Period } from './period';
 
+/** What a repayment credits. Interest and a late charge carry their tax, which one `tax` row then takes. */
+export const CREDIT_ROW_TYPES = ['principal', 'interest', 'lateCharge'] as const;
+
 /** What the history can be narrowed to, and the rows that each choice takes in. */
 export const HISTORY_KINDS = {
   all: WALLET_ROW_TYPES,
   deposits: ['deposit', 'reversal', 'debt'],
   withdrawals: ['withdrawal'],
   investments: ['invest', 'hold', 'release'],
-  receipts: ['principal', 'interest', 'lateCharge'],
+  receipts: [...CREDIT_ROW_TYPES, 'tax', 'taxTopUp', 'taxRefund'],
   trades: ['buy', 'sell'],
   fees: ['fee'],
   refunds: ['refund'],
@@ -25,7 +28,7 @@ export interface HistoryFilter {
   period: Period | null;
 }
 
-/** In one CSV or statement. 5,000 positions make about 120,000 a year. */
+/** In one CSV or statement. 5,000 positions make about 180,000 a year. */
 export const MAX_EXPORTED_ROWS = 250_000;
 
 /** What a basket bought. Held money paid for it, so it is no row of the history. */
@@ -36,7 +39,10 @@ export interface HeldPurchase {
   cost: Kopecks;
 }
 
-export interface ExportedRow extends Pick<Transaction, 'createdAt' | 'day' | 'companyName' | 'status'> {
+export interface ExportedRow extends Pick<
+  Transaction,
+  'createdAt' | 'day' | 'companyName' | 'status' | 'tax'
+> {
   type: WalletRowType;
   /** Signed. */
   amount: Kopecks;
@@ -49,13 +55,15 @@ export interface ReceiptDay {
   id: string;
   type: 'receipts';
   day: Day;
+  /** After tax. */
   amount: Kopecks;
+  tax: Kopecks;
 }
 
 export type HistoryEntry = Transaction | ReceiptDay;
 
 export const isReceipt = (type: Transaction['type']): boolean =>
-  HISTORY_KINDS.receipts.some((each) => each === type);
+  type === 'tax' || CREDIT_ROW_TYPES.some((each) => each === type);
 
 /** The rows that are listed one by one. Receipts are not: a large portfolio has hundreds a day. */
 export const unfoldedTypes = (kind: HistoryKind): WalletRowType[] =>
@@ -73,6 +81,6 @@ export function historyEntries(
   const earliest = loaded.hasMore ? loaded.rows.at(-1)?.day : period?.from;
   const days = (HISTORY_KINDS[kind].some(isReceipt) ? receiptsByDay(totals) : [])
     .filter(({ date }) => date >= (earliest ?? date) && date <= (period?.to ?? date))
-    .map(({ date, amount }): ReceiptDay => ({ id: date, type: 'receipts', day: date, amount }));
+    .map(({ date, ...sums }): ReceiptDay => ({ id: date, type: 'receipts', day: date, ...sums }));
   return [...days, ...loaded.rows].sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day));
 }

@@ -19,7 +19,9 @@ export const WALLET_ROW_TYPES = [
   'debt',
   'hold',
   'release',
+  // Withheld from a credit; then taken or returned when the year's tax is settled.
   'tax',
+  'taxTopUp',
   'taxRefund',
 ] as const;
 export type WalletRowType = (typeof WALLET_ROW_TYPES)[number];

@@ -54,7 +54,7 @@ test('a late installment stays on its due date, and a payment is dated when it i
     later(loan, '2027-03-02', { kind: 'payment', amount: 9_205_48, date: '2027-02-28' }),
   );
   const totals = contributionOf(paid, schedule);
-  expect(receiptsByDay(totals)).toEqual([{ date: '2027-03-02', amount: 184_10 }]);
+  expect(receiptsByDay(totals)).toEqual([{ date: '2027-03-02', amount: 184_10, tax: 0 }]);
   expect(resultOf(totals, '2027-03').income).toBe(184_10);
   expect(paymentsByMonth(totals, '2027-03-02', BUILT_IN_CALENDAR)).toEqual([
     { month: '2027-03', received: 184_10, overdue: 0, expected: 203_83 },

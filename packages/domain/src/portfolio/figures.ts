@@ -137,9 +137,11 @@ export function paymentsByMonth(totals: Totals, today: Day, calendar: WorkingCal
   return Object.values(months).sort((a, b) => (a.month < b.month ? -1 : 1));
 }
 
-/** Receipts credited on each day, newest first. */
-export const receiptsByDay = ({ received }: Totals): Flow[] =>
-  flowsIn(received).sort((a, b) => (a.date > b.date ? -1 : 1));
+/** Receipts credited on each day, less their tax, newest first. */
+export const receiptsByDay = ({ received, withheld = {} }: Totals): (Flow & { tax: Kopecks })[] =>
+  flowsIn(received)
+    .map(({ date, amount }) => ({ date, amount: amount - (withheld[date] ?? 0), tax: withheld[date] ?? 0 }))
+    .sort((a, b) => (a.date > b.date ? -1 : 1));
 
 /** Year of issue → defaulted and overdue principal over principal lent, in percent like the platform's. */
 export function ownDefaultRates({

@@ -1,4 +1,5 @@
 export * from './contribution';
+export { salesWithCost } from './earnings';
 export * from './exposure';
 export * from './figures';
 export * from './model';

@@ -50,7 +50,9 @@ function TaxRows({ user, wallet }: { user: User; wallet: Wallet }): ReactNode {
         />
         <LabelValueRow label={t('base', { year })} value={money(base)} />
         <LabelValueRow label={t('withheld')} value={money(withheld)} />
-        {owed !== 0 && <LabelValueRow label={t(owed > 0 ? 'owed' : 'excess')} value={money(Math.abs(owed))} />}
+        {owed !== 0 && (
+          <LabelValueRow label={t(owed > 0 ? 'owed' : 'excess')} value={money(Math.abs(owed))} />
+        )}
       </DividedList>
       {!user.closedAt && (
         <Row>
@@ -77,7 +79,14 @@ function TaxRows({ user, wallet }: { user: User; wallet: Wallet }): ReactNode {
                   label={label('taxStatus')}
                   options={[true, false].map((value) => ({ value, label: label(`resident.${value}`) }))}
                 />
-                <FormText control={control} name="cause" label={parts('cause')} hint={clients('causeHint')} multiline autoFocus />
+                <FormText
+                  control={control}
+                  name="cause"
+                  label={parts('cause')}
+                  hint={clients('causeHint')}
+                  multiline
+                  autoFocus
+                />
               </>
             )}
           </CommandButton>
@@ -92,7 +101,9 @@ export function TaxCard({ user }: { user: User }): ReactNode {
   const query = useDocument(walletOf(user.id));
   return (
     <Card testID="client-tax" title={t('title')} gap={4}>
-      <QueryContent query={query}>{(wallet) => wallet && <TaxRows user={user} wallet={wallet} />}</QueryContent>
+      <QueryContent query={query}>
+        {(wallet) => wallet && <TaxRows user={user} wallet={wallet} />}
+      </QueryContent>
     </Card>
   );
 }

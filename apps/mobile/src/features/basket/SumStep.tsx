@@ -14,6 +14,7 @@ import { Screen } from '@/components';
 import { IdentityNotice } from '@/features/identity/IdentityNotice';
 import { MoneyButton } from '@/features/money';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
+import { TaxOwedBanner } from '@/features/wallet/TaxOwedBanner';
 import { useMe, useOpenTab, useToday } from '@/hooks';
 import { ChoiceCards } from './ChoiceCards';
 import { FillingCard } from './FillingCard';
@@ -97,6 +98,7 @@ export function SumStep({ form, buyer }: SumStepProps): ReactNode {
       <Screen {...frame}>
         <IdentityNotice />
         <DebtBanner />
+        <TaxOwedBanner />
         <StateCard {...deadEnd} />
       </Screen>
     );

@@ -7,6 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { Screen } from '@/components';
 import { HoldBanner, MoneyButton, type MoneyAction } from '@/features/money';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
+import { TaxOwedBanner } from '@/features/wallet/TaxOwedBanner';
 import { DestinationGate, useNeedsAccount } from '@/features/wallet/destination';
 import { useSavedAccount } from '@/features/wallet/useSavedAccount';
 import { useMe, useWallet } from '@/hooks';
@@ -60,6 +61,7 @@ export function OrderStep({ form, withdrawal, onFloor, onOrder }: OrderStepProps
     <Screen title={t('title')} footer={!needsAccount && <MoneyButton {...next} disabled={!account} />}>
       {!(covered && withdrawal.error) && <HoldBanner />}
       <DebtBanner />
+      <TaxOwedBanner />
       <DestinationGate>
         {() => (
           <>

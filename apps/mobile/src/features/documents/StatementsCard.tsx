@@ -1,5 +1,6 @@
 import { moscowDay, yearOf } from '@lepta/domain';
 import { Card, ChoiceChips, DividedList, ListRow, Sheet, useStrings } from '@lepta/ui';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useMe, useToday } from '@/hooks';
 import { PeriodPaperRow } from './PeriodPaperRow';
@@ -10,7 +11,8 @@ const PERIOD_PAPERS = { investor: ['account'], borrower: ['act', 'months'] } as 
 
 export function StatementsCard(): ReactNode {
   const t = useStrings(documentStrings);
-  const { role, kycStatus, createdAt } = useMe();
+  const { navigate } = useNavigation();
+  const { role, kind, kycStatus, createdAt } = useMe();
   const thisYear = yearOf(useToday());
   const [year, setYear] = useState(thisYear);
   const [open, setOpen] = useState(false);
@@ -34,6 +36,14 @@ export function StatementsCard(): ReactNode {
           caption={yearly.hint}
           onPress={() => setOpen(true)}
         />
+        {kind === 'person' && (
+          <ListRow
+            icon="scale-balance"
+            title={t('statements.tax.title')}
+            caption={t('statements.tax.hint')}
+            onPress={() => navigate('Tax')}
+          />
+        )}
       </DividedList>
       <Sheet
         visible={open}

@@ -1,5 +1,5 @@
-import { historyOf, summaryOf, useDocument, usePagedList } from '@lepta/client';
-import { HISTORY_KINDS, shortCompanyName, type ReceiptDay, type WalletRowType } from '@lepta/domain';
+import { historyOf, usePagedList } from '@lepta/client';
+import { CREDIT_ROW_TYPES, shortCompanyName, type ReceiptDay, type WalletRowType } from '@lepta/domain';
 import {
   Amount,
   commonStrings,
@@ -9,6 +9,7 @@ import {
   QueryContent,
   Sheet,
   ShowMoreButton,
+  Stack,
   useFormat,
   useStrings,
 } from '@lepta/ui';
@@ -18,14 +19,18 @@ import { useMe } from '@/hooks';
 import { historyStrings } from './strings';
 
 /** The rows behind one day's folded receipts. */
-export function DayReceiptsSheet({ day, amount, onClose }: ReceiptDay & { onClose: () => void }): ReactNode {
+export function DayReceiptsSheet({
+  day,
+  amount,
+  tax,
+  onClose,
+}: ReceiptDay & { onClose: () => void }): ReactNode {
   const t = useStrings(historyStrings);
   const common = useStrings(commonStrings);
-  const { longDay } = useFormat();
+  const { longDay, money } = useFormat();
   const { navigate } = useNavigation();
   const me = useMe();
-  const total = useDocument(summaryOf(me.id)).data?.received?.[day] ?? amount;
-  const list = usePagedList(historyOf(me.id, HISTORY_KINDS.receipts, { from: day, to: day }));
+  const list = usePagedList(historyOf(me.id, CREDIT_ROW_TYPES, { from: day, to: day }));
 
   function open(positionId: string): void {
     onClose();
@@ -39,11 +44,15 @@ export function DayReceiptsSheet({ day, amount, onClose }: ReceiptDay & { onClos
       subtitle={longDay(day)}
       onClose={onClose}
       footer={
-        <LabelValueRow
-          strong
-          label={t('dayTotal')}
-          value={<Amount signed variant="subheading" value={total} />}
-        />
+        <Stack gap={0}>
+          {tax > 0 && <LabelValueRow label={t('gross')} value={money(amount + tax)} />}
+          {tax > 0 && <LabelValueRow label={common('rowType.tax')} value={money(-tax)} />}
+          <LabelValueRow
+            strong
+            label={t('dayTotal')}
+            value={<Amount signed variant="subheading" value={amount} />}
+          />
+        </Stack>
       }
     >
       <QueryContent query={list}>
@@ -55,6 +64,7 @@ export function DayReceiptsSheet({ day, amount, onClose }: ReceiptDay & { onClos
                 title={common(`rowType.${type as WalletRowType}`)}
                 caption={companyName && shortCompanyName(companyName)}
                 value={<Amount value={row.amount} />}
+                valueCaption={!!row.tax && t('taxOfRow', { tax: money(-row.tax) })}
                 onPress={positionId ? () => open(positionId) : undefined}
               />
             ))}

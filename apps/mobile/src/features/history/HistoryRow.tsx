@@ -1,10 +1,4 @@
-import {
-  shortCompanyName,
-  signedAmount,
-  type HistoryEntry,
-  type ReceiptDay,
-  type WalletRowType,
-} from '@lepta/domain';
+import { rubles, shortCompanyName, signedAmount, type HistoryEntry, type WalletRowType } from '@lepta/domain';
 import { Amount, Badge, commonStrings, type IconName, ListRow, useFormat, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -18,6 +12,8 @@ const ICONS: Partial<Record<HistoryEntry['type'], IconName>> = {
   buy: 'cart-outline',
   sell: 'tag-outline',
   fee: 'percent-outline',
+  taxTopUp: 'scale-balance',
+  taxRefund: 'scale-balance',
   refund: 'arrow-u-left-top',
   reversal: 'cancel',
   debt: 'undo-variant',
@@ -27,14 +23,14 @@ const ICONS: Partial<Record<HistoryEntry['type'], IconName>> = {
 
 interface HistoryRowProps {
   entry: HistoryEntry;
-  onUnfold: (day: ReceiptDay) => void;
-  onOpenWithdrawal: (rowId: string) => void;
+  /** For the entries that have a sheet: a day's receipts, and a withdrawal. */
+  onOpen: (entryId: string) => void;
 }
 
-export function HistoryRow({ entry, onUnfold, onOpenWithdrawal }: HistoryRowProps): ReactNode {
+export function HistoryRow({ entry, onOpen }: HistoryRowProps): ReactNode {
   const t = useStrings(historyStrings);
   const common = useStrings(commonStrings);
-  const { time } = useFormat();
+  const { money, time } = useFormat();
   const { navigate } = useNavigation();
   const amount = entry.type === 'receipts' ? entry.amount : signedAmount(entry);
   const row = {
@@ -48,8 +44,17 @@ export function HistoryRow({ entry, onUnfold, onOpenWithdrawal }: HistoryRowProp
       <ListRow
         {...row}
         title={t('kind.receipts')}
-        caption={t('receiptsHint')}
-        onPress={() => onUnfold(entry)}
+        caption={entry.tax > 0 ? t('afterTax', { tax: money(entry.tax) }) : t('receiptsHint')}
+        onPress={() => onOpen(entry.id)}
+      />
+    );
+  if (entry.type === 'taxTopUp' || entry.type === 'taxRefund')
+    return (
+      <ListRow
+        {...row}
+        title={common(`rowType.${entry.type}`)}
+        caption={t(`settled.${entry.amount < rubles(1) ? 'rounding' : entry.type}`)}
+        onPress={() => navigate('Tax')}
       />
     );
 
@@ -60,7 +65,7 @@ export function HistoryRow({ entry, onUnfold, onOpenWithdrawal }: HistoryRowProp
     if (positionId) navigate('PositionDetail', { positionId });
     else if (loanId) navigate('LoanDetail', { loanId });
     else if (basketId) navigate('BasketReceipt', { basketId });
-    else onOpenWithdrawal(entry.id);
+    else onOpen(entry.id);
   }
 
   return (

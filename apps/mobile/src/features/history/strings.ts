@@ -16,6 +16,14 @@ export const historyStrings = defineStrings('history', {
     },
     status: { pending: 'В пути', done: 'Выполнено', failed: 'Не выполнено' },
     receiptsHint: 'Долг и доход за день',
+    afterTax: 'Удержан НДФЛ {{tax}}',
+    taxOfRow: 'НДФЛ\u00a0{{tax}}',
+    gross: 'До налога',
+    settled: {
+      rounding: 'Округление налога за год до рубля',
+      taxTopUp: 'До полного налога с начала года',
+      taxRefund: 'Переплата с начала года',
+    },
     dayTotal: 'Всего за день',
     period: {
       title: 'Период',
@@ -52,6 +60,8 @@ export const historyStrings = defineStrings('history', {
       amount: 'Сумма, ₽',
       status: 'Статус',
       cost: 'Из вложенной суммы, ₽',
+      tax: 'НДФЛ с этой суммы, ₽',
+      net: 'После налога, ₽',
     },
   },
   en: {
@@ -69,6 +79,14 @@ export const historyStrings = defineStrings('history', {
     },
     status: { pending: 'Pending', done: 'Done', failed: 'Failed' },
     receiptsHint: 'Principal and income',
+    afterTax: 'After {{tax}} of tax',
+    taxOfRow: 'Tax\u00a0{{tax}}',
+    gross: 'Before tax',
+    settled: {
+      rounding: 'The year’s tax, rounded to a ruble',
+      taxTopUp: 'Up to the full tax for the year so far',
+      taxRefund: 'Overpaid for the year so far',
+    },
     dayTotal: 'Total for the day',
     period: {
       title: 'Period',
@@ -105,6 +123,8 @@ export const historyStrings = defineStrings('history', {
       amount: 'Amount, ₽',
       status: 'Status',
       cost: 'Out of the invested sum, ₽',
+      tax: 'Tax on this amount, ₽',
+      net: 'After tax, ₽',
     },
   },
 });

@@ -19,6 +19,7 @@ import { useMe } from '@/hooks';
 import { historyStrings } from './strings';
 
 const COLUMNS = ['date', 'time', 'type', 'borrower', 'amount', 'status', 'cost'] as const;
+const TAX_COLUMNS = ['tax', 'net'] as const;
 
 interface Progress {
   done: number;
@@ -32,13 +33,13 @@ export function useHistoryExport(): UseMutationResult<'shared' | 'too-many', Err
   const t = useStrings(historyStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
-  const { id } = useMe();
+  const me = useMe();
   const { call, firestore } = useClient();
   const share = useShareFile();
   const [progress, setProgress] = useState<Progress | null>(null);
 
-  /** A basket's purchases have a column of their own, so that the amounts still sum to the balance. */
-  const linesOf = ({ purchases = [], ...row }: ExportedRow): (string | null)[][] => [
+  /** A basket's purchases and a credit's tax have columns of their own, so that the amounts still sum to the balance. */
+  const linesOf = ({ purchases = [], tax, ...row }: ExportedRow): (string | null)[][] => [
     [
       dottedDate(row.day),
       format.time(row.createdAt),
@@ -47,6 +48,7 @@ export function useHistoryExport(): UseMutationResult<'shared' | 'too-many', Err
       csvRubles(row.amount),
       t(`status.${row.status}`),
       null,
+      ...(tax === undefined ? [] : [csvRubles(tax), csvRubles(row.amount - tax)]),
     ],
     ...purchases.map(({ day, type, companyName, cost }) => [
       dottedDate(day),
@@ -72,14 +74,18 @@ export function useHistoryExport(): UseMutationResult<'shared' | 'too-many', Err
   }
 
   const exporting = useSend(async ({ kind, period }: HistoryFilter): Promise<'shared' | 'too-many'> => {
-    const total = await readCount(firestore, historyOf(id, HISTORY_KINDS[kind], period));
+    const total = await readCount(firestore, historyOf(me.id, HISTORY_KINDS[kind], period));
     if (total > MAX_EXPORTED_ROWS) return 'too-many';
     const rows = await readRows({ kind, period }, total).finally(() => setProgress(null));
+    const columns = me.kind === 'person' ? [...COLUMNS, ...TAX_COLUMNS] : COLUMNS;
     await share({
       name: period ? `lepta-history-${period.from}-${period.to}.csv` : 'lepta-history.csv',
       mimeType: CSV_TYPE,
       encoding: 'utf8',
-      content: toCsv([COLUMNS.map((column) => t(`column.${column}`)), ...rows]),
+      content: toCsv([
+        columns.map((column) => t(`column.${column}`)),
+        ...rows.map((cells) => columns.map((_, index) => cells[index] ?? null)),
+      ]),
     });
     return 'shared';
   });

@@ -23,12 +23,13 @@ function ReceiptRow({
   const t = useStrings(positionStrings);
   const portfolio = useStrings(portfolioStrings);
   const { money, day } = useFormat();
-  const { date, status, principal, interest, charge } = receipt;
+  const { date, status, principal, interest, charge, tax = 0 } = receipt;
   const payBy = payByDay(date, calendar);
   const lines = [
     principal + interest > 0 &&
       t('receipts.parts', { principal: money(principal), interest: money(interest) }),
     charge && t('receipts.charge', { amount: money(charge) }),
+    tax && t('receipts.tax', { amount: money(tax) }),
     status === 'scheduled' && payBy !== date && portfolio('dayOff', { payBy }),
   ];
   return (
@@ -36,7 +37,7 @@ function ReceiptRow({
       testID={`receipt-${status}`}
       title={day(date)}
       caption={lines.filter(Boolean).join('\n')}
-      value={<Amount signed={status === 'received'} value={totalOf(receipt)} />}
+      value={<Amount signed={status === 'received'} value={totalOf(receipt) - tax} />}
       valueCaption={status === 'late' && <Badge tone="warning" label={t('receipts.late')} />}
     />
   );
@@ -53,8 +54,10 @@ function ReceiptsCard({ title, note, receipts, calendar }: ReceiptsCardProps): R
   const t = useStrings(positionStrings);
   const { money } = useFormat();
   if (receipts.length === 0) return null;
+  const tax = sum(receipts.map((receipt) => receipt.tax ?? 0));
+  const total = { amount: money(sum(receipts.map(totalOf)) - tax), tax: money(tax) };
   return (
-    <Card title={title} subtitle={t('receipts.total', { amount: money(sum(receipts.map(totalOf))) })} gap={4}>
+    <Card title={title} subtitle={t(tax > 0 ? 'receipts.totalNet' : 'receipts.total', total)} gap={4}>
       {!!note && (
         <Text variant="caption" color="secondary">
           {note}

@@ -47,7 +47,12 @@ export function InvestingCard(): ReactNode {
           <ListRow icon="gauge" title={t('yearlyLimit')} onPress={() => navigate('YearlyLimit')} />
         )}
         {me.kind === 'person' && me.kycStatus === 'approved' && (
-          <ListRow icon="scale-balance" title={t('tax.title')} caption={t('tax.hint')} onPress={() => navigate('Tax')} />
+          <ListRow
+            icon="scale-balance"
+            title={t('tax.title')}
+            caption={t('tax.hint')}
+            onPress={() => navigate('Tax')}
+          />
         )}
         <ListRow
           icon="certificate-outline"

@@ -3,6 +3,7 @@ import { Banner, QueryContent, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { notificationStrings } from '@/features/notifications/strings';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
+import { TaxOwedBanner } from '@/features/wallet/TaxOwedBanner';
 import { DestinationCard, DestinationGate } from '@/features/wallet/destination';
 import { ExpectedHero, ForecastCard, GatheredHero, TermsCard, TurnsCard } from './cards';
 import { StopButton } from './StopButton';
@@ -31,6 +32,7 @@ export function Order({ order, wallet, terms, onChange }: OrderProps): ReactNode
       {nextOn ? <GatheredHero wallet={wallet} nextOn={nextOn} /> : <ExpectedHero turns={forecast.data} />}
       {!!nextOn && !!wallet.cashOutId && <Banner message={t('cashOut')} />}
       <DebtBanner />
+      <TaxOwedBanner onlyIfShort />
       <DestinationGate>
         {(account) => (
           <>

@@ -41,7 +41,8 @@ export const taxStrings = defineStrings('tax', {
       ask: { true: 'Вы резидент РФ?', false: 'Вы нерезидент?' },
       means: {
         true: 'Резидент проводит в России не меньше 183 дней в году. Налог пересчитаем за весь {{year}} год, лишнее вернём.',
-        false: 'Нерезидент проводит в России меньше 183 дней в году. Налог пересчитаем за весь {{year}} год, разницу удержим из кошелька.',
+        false:
+          'Нерезидент проводит в России меньше 183 дней в году. Налог пересчитаем за весь {{year}} год, разницу удержим из кошелька.',
       },
       confirm: { true: 'Да, я резидент', false: 'Да, я нерезидент' },
     },
@@ -90,7 +91,8 @@ export const taxStrings = defineStrings('tax', {
     status: {
       is: {
         true: 'You are a Russian tax resident. If you spend under 183 days of {{year}} in Russia, change your status.',
-        false: 'You are a non-resident. If you spend 183 days or more of {{year}} in Russia, change your status.',
+        false:
+          'You are a non-resident. If you spend 183 days or more of {{year}} in Russia, change your status.',
       },
       fixed:
         'The platform has recorded you as a non-resident for {{year}}. If that is wrong, write to support with proof of your days in Russia.',
@@ -98,7 +100,8 @@ export const taxStrings = defineStrings('tax', {
       ask: { true: 'Are you a Russian resident?', false: 'Are you a non-resident?' },
       means: {
         true: 'A resident spends at least 183 days a year in Russia. Tax is recalculated for all of {{year}}, and any excess is returned.',
-        false: 'A non-resident spends under 183 days a year in Russia. Tax is recalculated for all of {{year}}, and the difference comes out of your wallet.',
+        false:
+          'A non-resident spends under 183 days a year in Russia. Tax is recalculated for all of {{year}}, and the difference comes out of your wallet.',
       },
       confirm: { true: 'Yes, I am a resident', false: 'Yes, I am a non-resident' },
     },

@@ -2,6 +2,10 @@ import { defineStrings } from '@lepta/ui';
 
 export const walletStrings = defineStrings('wallet', {
   ru: {
+    tax: {
+      held: 'Ещё {{amount, money}} в кошельке отложено на НДФЛ. Вывести или вложить их нельзя.',
+      short: 'На НДФЛ не хватает {{amount, money}}. Удержим эту сумму из ближайших выплат или пополнений.',
+    },
     debt: {
       title: 'Долг перед платформой: {{amount}}',
       hint: 'Мы отменили ошибочное зачисление, когда деньги уже ушли из кошелька. Долг погасят пополнения и другие поступления, без процентов.',
@@ -65,6 +69,11 @@ export const walletStrings = defineStrings('wallet', {
     },
   },
   en: {
+    tax: {
+      held: 'Another {{amount, money}} in your wallet is kept for income tax, and cannot be withdrawn or invested.',
+      short:
+        'Your wallet is {{amount, money}} short of your income tax. It will be taken from your next repayments or deposits.',
+    },
     debt: {
       title: 'You owe the platform {{amount}}',
       hint: 'We took back a credit made in error after the money had left your wallet. Deposits and other credits repay it, with no interest.',

@@ -2,6 +2,7 @@ import { Banner, FailureBanner, StateCard, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
+import { TaxOwedBanner } from '@/features/wallet/TaxOwedBanner';
 import { DepositDetails } from '@/features/wallet/DepositDetails';
 import { walletStrings } from '@/features/wallet/strings';
 import { useMe, useWallet } from '@/hooks';
@@ -15,6 +16,7 @@ export function DepositScreen({ navigation }: ScreenProps<'Deposit'>): ReactNode
     <Screen title={t('deposit.title')} subtitle={t('deposit.subtitle')}>
       {frozen && <FailureBanner error={{ reason: 'account-frozen' }} />}
       <DebtBanner />
+      <TaxOwedBanner onlyIfShort />
       {cashingOut && <Banner tone="warning" message={t('deposit.cashingOut')} />}
       {reference ? (
         <DepositDetails reference={reference} />

@@ -1,5 +1,5 @@
 import { useConnection } from '@lepta/client';
-import { MAX_EXPORTED_ROWS, type HistoryFilter, type ReceiptDay } from '@lepta/domain';
+import { MAX_EXPORTED_ROWS, type HistoryFilter } from '@lepta/domain';
 import {
   Banner,
   FailureBanner,
@@ -29,7 +29,6 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   const { longDay } = useFormat();
   const online = useConnection() === 'online';
   const [filter, setFilter] = useState(EVERYTHING);
-  const [unfolded, setUnfolded] = useState<ReceiptDay | null>(null);
   const [openedId, open] = useState<string | null>(null);
   const history = useHistory(filter);
   const opened = history.data?.find(({ id }) => id === openedId);
@@ -91,7 +90,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
                 {longDay(entry.day)}
               </Text>
             )}
-            <HistoryRow entry={entry} onUnfold={setUnfolded} onOpenWithdrawal={open} />
+            <HistoryRow entry={entry} onOpen={open} />
           </>
         )}
         empty={{
@@ -104,7 +103,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
           },
         }}
       />
-      {unfolded && <DayReceiptsSheet {...unfolded} onClose={() => setUnfolded(null)} />}
+      {opened?.type === 'receipts' && <DayReceiptsSheet {...opened} onClose={() => open(null)} />}
       {opened?.type === 'withdrawal' && <WithdrawalSheet row={opened} onClose={() => open(null)} />}
     </>
   );

@@ -17,6 +17,7 @@ import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { usePortfolio } from '@/features/portfolio/usePortfolio';
 import { StatsCard } from '@/features/stats/StatsCard';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
+import { TaxOwedBanner } from '@/features/wallet/TaxOwedBanner';
 import { LimitNearCard } from '@/features/yearlyLimit/forecastCards';
 import { useMe } from '@/hooks';
 
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactNode {
         {(portfolio) => (
           <>
             <DebtBanner />
+            <TaxOwedBanner onlyIfShort />
             {step && <NextStepCard step={step} />}
             <FadeInView>
               <WalletHero {...portfolio} secondary={step !== null} />

@@ -8,6 +8,7 @@ import { WaysOutCard } from '@/features/cashOut/WaysOut';
 import { HoldBanner, MoneyButton, useMoneyAction } from '@/features/money';
 import { ConfirmWithdrawalSheet } from '@/features/wallet/ConfirmWithdrawalSheet';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
+import { TaxOwedBanner } from '@/features/wallet/TaxOwedBanner';
 import { DestinationCard, DestinationGate, useNeedsAccount } from '@/features/wallet/destination';
 import { walletStrings } from '@/features/wallet/strings';
 import { useSavedAccount } from '@/features/wallet/useSavedAccount';
@@ -54,6 +55,7 @@ export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>): ReactNo
       )}
       {!action.error && <HoldBanner />}
       <DebtBanner />
+      <TaxOwedBanner />
       <DestinationGate>
         {(saved) => (
           <>

@@ -66,7 +66,7 @@ export const rules: LegalWording = {
       ],
       [
         'Комиссии и налоги',
-        'Комиссия показывается до подтверждения и после него не меняется. Оператор не удерживает налог с вашего дохода.',
+        'Комиссия показывается до подтверждения и после него не меняется. С процентов и пеней, которые получает физическое лицо, оператор удерживает НДФЛ и перечисляет его в бюджет, в том числе по поручению заёмщика. Причитающийся налог нельзя вывести или вложить; недостающее удерживается из следующих поступлений, излишек возвращается. Вы сообщаете о своём налоговом резидентстве и его изменении, а оператор вправе установить его по документам. Доход от продажи прав требования и доход, с которого налог не удержан, вы декларируете сами. Компании платят налоги самостоятельно.',
       ],
       [
         'Изменение правил',
@@ -139,7 +139,7 @@ export const rules: LegalWording = {
       ],
       [
         'Fees and tax',
-        'A fee is shown before you confirm and does not change afterwards. The operator does not withhold tax on your income.',
+        'A fee is shown before you confirm and does not change afterwards. The operator withholds income tax from the interest and late charges that an individual receives, and pays it to the budget, also on the borrower’s behalf. Tax that is owed cannot be withdrawn or invested; a shortfall is taken from later credits, and an excess is returned. You state your tax residency and any change in it, and the operator may establish it from documents. You yourself declare income from selling claims, and income from which no tax was withheld. Companies pay their own taxes.',
       ],
       [
         'Changes to these rules',

@@ -1,0 +1,69 @@
+import {
+  addDays,
+  refuse,
+  salesWithCost,
+  sum,
+  yearOf,
+  type Kopecks,
+  type Period,
+  type Sale,
+  type TaxPayerLine,
+  type TaxYear,
+  type Wallet,
+} from '@lepta/domain';
+import type { Store } from '../core/store/store';
+import { baseOf, byPayer, incomeReader, registeredPayers, sharesOfTax } from '../tax/income';
+import { readParty } from './parties';
+
+const accountsOf = ({ id, formerIds = [] }: Wallet): string[] => [id, ...formerIds];
+
+/** The register's lines, and the credits that it has yet to take in. Until it has, tax is shared by income. */
+export async function taxedIncome(
+  store: Store,
+  wallet: Wallet,
+  inn: string,
+  { from, to }: Period,
+): Promise<TaxPayerLine[]> {
+  const year = yearOf(from);
+  const { taxClosedThrough = '' } = wallet;
+  const openFrom = taxClosedThrough < from ? from : addDays(taxClosedThrough, 1);
+  const [registered, open, wallets] = await Promise.all([
+    registeredPayers(store, inn, year),
+    openFrom <= to ? incomeReader(store)(accountsOf(wallet), openFrom, to) : [],
+    Promise.all(accountsOf(wallet).map((id) => store.need('wallets', id))),
+  ]);
+  const total = (figure: keyof TaxYear): Kopecks =>
+    sum(wallets.map(({ taxYears }) => taxYears?.[year]?.[figure] ?? 0));
+  const income = byPayer([...registered, ...[...open.values()].flat()]).map((line) => ({ ...line, tax: 0 }));
+  // A credit, or the period's closing, came between the reads.
+  if (baseOf(income) !== total('base')) refuse({ reason: 'busy' });
+  const isRegistered =
+    baseOf(registered) === total('base') && sum(registered.map(({ tax }) => tax)) === total('withheld');
+  return isRegistered ? registered : byPayer([...income, ...sharesOfTax(total('withheld'), income)]);
+}
+
+export interface OwnReturn {
+  /** Credited while withholding was off. */
+  untaxed: TaxPayerLine[];
+  /** Oldest first. */
+  sales: (Sale & { cost: Kopecks; companyName: string })[];
+}
+
+/** A year's income from which nothing was withheld. */
+export async function incomeToDeclare(store: Store, wallet: Wallet, year: number): Promise<OwnReturn> {
+  const parties = store.scratch();
+  const untaxed: OwnReturn['untaxed'] = [];
+  const sales: OwnReturn['sales'] = [];
+  for (const id of accountsOf(wallet))
+    for await (const position of store.scan(store.collection('positions').where('investorId', '==', id))) {
+      const { businessId, companyName, received } = position;
+      for (const sale of salesWithCost(position))
+        if (yearOf(sale.date) === year) sales.push({ ...sale, companyName });
+      for (const { date, interest, charge: lateCharges = 0, tax } of received) {
+        if (yearOf(date) !== year || tax !== undefined || interest + lateCharges === 0) continue;
+        const { name, inn } = await readParty(parties, businessId);
+        untaxed.push({ borrowerId: businessId, name, inn, interest, lateCharges, tax: 0 });
+      }
+    }
+  return { untaxed: byPayer(untaxed), sales: sales.sort((a, b) => a.date.localeCompare(b.date)) };
+}

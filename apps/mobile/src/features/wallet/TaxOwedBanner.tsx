@@ -1,0 +1,22 @@
+import { rubles, taxCover } from '@lepta/domain';
+import { Banner, useStrings } from '@lepta/ui';
+import type { ReactNode } from 'react';
+import { useWallet } from '@/hooks';
+import { walletStrings } from './strings';
+
+/** Says why less can be used than History adds up to. Kopecks of rounding are not worth it. */
+export function TaxOwedBanner({ onlyIfShort }: { onlyIfShort?: boolean }): ReactNode {
+  const t = useStrings(walletStrings);
+  const wallet = useWallet().data;
+  if (!wallet) return null;
+  const { held, short } = taxCover(wallet);
+  const isShort = short >= rubles(1);
+  if (!isShort && (onlyIfShort || held < rubles(1))) return null;
+  return (
+    <Banner
+      testID="tax-owed"
+      tone={isShort ? 'warning' : 'neutral'}
+      message={isShort ? t('tax.short', { amount: short }) : t('tax.held', { amount: held })}
+    />
+  );
+}
