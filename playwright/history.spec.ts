@@ -31,15 +31,22 @@ test("History pages, filters, folds a day's repayments, and exports rows that su
   const amounts = data.map((row) => Number(row['Amount, ₽']?.replace(',', '')));
   expect(sum(amounts)).toBe(await availableTo(platform, investor));
   expect(data).toContainEqual(
+    expect.objectContaining({
+      'Amount, ₽': '203,84',
+      'Tax on this amount, ₽': '26,50',
+      'After tax, ₽': '177,34',
+    }),
+  );
+  expect(data).toContainEqual(
     expect.objectContaining({ Transaction: 'Interest', Borrower: `'=Луч; "Юг"`, 'Amount, ₽': '203,84' }),
   );
 
-  // The two annuities are 945.60 ₽ and 1,891.19 ₽, and they lie beyond the first page.
+  // The two annuities are 945.60 ₽ and 1,891.19 ₽, less 79.50 ₽ of tax, and they lie beyond the first page.
   const folded = rows.filter({ hasText: 'Repayments' });
   await expect(async () => {
     await page.mouse.move(200, 400);
     await page.mouse.wheel(0, 800);
-    await expect(folded).toContainText('+2 836.79 ₽', { timeout: 300 });
+    await expect(folded).toContainText('+2 757.29 ₽', { timeout: 300 });
   }).toPass();
   await folded.click();
   await expect(page.getByRole('dialog').getByRole('button', { name: /Луч/ })).toHaveCount(4);
@@ -55,5 +62,5 @@ test("History pages, filters, folds a day's repayments, and exports rows that su
   await page.getByRole('button', { name: 'Last month' }).click();
   await expect(page.getByText('No such transactions')).toBeVisible();
   await page.getByRole('radio', { name: 'Repayments' }).click();
-  await expect(rows).toHaveText([/Repayments/]);
+  await expect(rows).toHaveText([/Income tax returned.*rounded to a ruble/, /Repayments/]);
 });
