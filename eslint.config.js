@@ -48,7 +48,7 @@ const SERVER = [
   'stats',
   'audit',
 ];
-const BANK = ['payouts', 'payments', 'statements'];
+const BANK = ['payouts', 'payments', 'statements', 'tax'];
 
 /** Within `parent`, each folder imports only those listed before it, and the shared files. */
 const oneWay = (parent, folders, shared = []) =>
