@@ -25,4 +25,5 @@ export const scenes: Scene[] = [
   { ...treasurer, name: 'payouts-all', path: '/payouts?view=all' },
   { ...desk, name: 'reconciliation', path: '/reconciliation' },
   { ...treasurer, name: 'books', path: '/books' },
+  { ...treasurer, name: 'reports', path: '/reports?period=lastMonth' },
 ];

@@ -14,6 +14,7 @@ import { investing } from './investing';
 import { loans } from './loans';
 import { market } from './market';
 import { papers } from './papers';
+import { reports } from './reports';
 import { servicing } from './servicing';
 import { staff } from './staff';
 import { standingWithdrawal } from './standingWithdrawal';
@@ -46,5 +47,6 @@ export const subjects = [
   bank,
   directory,
   stats,
+  reports,
   audit,
 ];

@@ -25,6 +25,7 @@ import type { MarketOffer } from './market/model';
 import type { Consent } from './papers/model';
 import type { Position, Summary } from './portfolio/model';
 import type { Release } from './release';
+import type { ClientCount, ClosedDay, LoanBookChange } from './reports/model';
 import type {
   CollectionNote,
   Holder,
@@ -62,6 +63,9 @@ export interface Documents {
   loanAccounts: AccountBalance;
   auditRuns: AuditRun;
   auditFindings: AuditFinding;
+  closedDays: ClosedDay;
+  loanChanges: LoanBookChange;
+  clientCounts: ClientCount;
 
   taxSettings: TaxSettings;
   taxPeriods: TaxPeriod;

@@ -29,6 +29,7 @@ export * from './money';
 export * from './papers';
 export * from './portfolio';
 export * from './release';
+export * from './reports';
 export * from './returns';
 export * from './servicing';
 export * from './staff';

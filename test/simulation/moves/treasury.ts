@@ -108,6 +108,17 @@ async function payClosedWallet(world: World) {
   if (paid) world.withdrawn += world.mirror.get('payouts', paid.payoutId).amount;
 }
 
+async function payOutFees(world: World) {
+  const { dice, staff } = world;
+  if (dice.chance(0.5)) await withSecond(world, 'proposeFeeAccount', bankDetails('company'));
+  await world.call(staff.treasury, 'payOutFees', { amount: dice.between(1, rubles(500)) });
+}
+
+function readReport(world: World) {
+  const from = addDays(world.today, -world.dice.between(0, 60));
+  return world.call(world.staff.treasury, 'periodReport', { from, to: addDays(from, 30) });
+}
+
 export const treasuryMoves: Moves = {
   tendBooks: [0.6, tendBooks],
   importStatement: [2, importStatement],
@@ -115,5 +126,7 @@ export const treasuryMoves: Moves = {
   payByHand: [5, payByHand],
   payInBatch: [2, payInBatch],
   payClosedWallet: [0.3, payClosedWallet],
+  payOutFees: [0.5, payOutFees],
+  readReport: [0.2, readReport],
   reconcile: [0.3, (world) => world.call(world.staff.treasury, 'reconcile', {})],
 };

@@ -3,6 +3,7 @@ import { HOUSE_BOOKS, placeOf, sum, type Audited, type Difference } from '@lepta
 import type { DocumentData } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { scopeOf } from '../core/ledger/audit';
+import { totalAmong } from '../core/ledger/dayTotals';
 import type { Match, Records } from '../core/ledger/differences';
 import type { Stored, StoredName } from '../core/store/collections';
 import type { Store } from '../core/store/store';
@@ -19,6 +20,7 @@ const OWNERS: { [Name in StoredName]?: Partial<Record<'investor' | 'loan', keyof
   loans: { loan: 'id' },
   loanJournals: { loan: 'id' },
   loanAccounts: { loan: 'id' },
+  loanChanges: { loan: 'loanId' },
   repayments: { loan: 'loanId' },
   holders: { loan: 'loanId' },
 };
@@ -47,7 +49,8 @@ class AllRecords implements Records {
   }
 
   async list<Name extends StoredName>(name: Name, match: Match<Name>): Promise<Stored[Name][]> {
-    const [[field, value] = ['id', undefined], ...others] = Object.entries(match);
+    const [[field, value] = [], ...others] = Object.entries(match);
+    if (!field) return (await this.all(name)) as Stored[Name][];
     const index = await (this.indexes[`${name}.${field}`] ??= this.all(name).then((documents) =>
       indexBy(field, documents),
     ));
@@ -62,6 +65,9 @@ class AllRecords implements Records {
   total: Records['total'] = async (name, match) =>
     sum((await this.list(name, match)).map(({ amount }) => amount));
 
+  totalOn: Records['totalOn'] = async (day, filter) =>
+    totalAmong(await this.list('transactions', { day }), filter);
+
   smallestRow: Records['smallestRow'] = async (match) =>
     (await this.list('transactions', match)).sort((a, b) => a.amount - b.amount)[0];
 }
@@ -74,6 +80,7 @@ const OTHERS: StoredName[] = [
   'calendar',
   'jobQueues',
   'houseAccounts',
+  'closedDays',
   'bankPayments',
   'payouts',
 ];

@@ -1,4 +1,5 @@
 import { documentId, type Audited } from '@lepta/domain';
+import { totalOn } from '../core/ledger/dayTotals';
 import type { Records } from '../core/ledger/differences';
 import { listMatching, matching } from '../core/ledger/matching';
 import type { Store } from '../core/store/store';
@@ -19,7 +20,9 @@ function recordsIn(work: Work, schedules: Work): Records {
       return once([name, id], () => (name === 'schedules' ? schedules : work).get(name, id));
     },
     list: (name, match) => once([name, match], () => listMatching(work, name, match)),
-    total: (name, match) => once(['total', name, match], () => work.sum(matching(work, name, match), 'amount')),
+    total: (name, match) =>
+      once(['total', name, match], () => work.sum(matching(work, name, match), 'amount')),
+    totalOn: (day, filter) => once(['totalOn', day, filter], () => totalOn(work, day, filter)),
     async smallestRow(match) {
       const first = matching(work, 'transactions', match).orderBy('amount').limit(1);
       return (await once(['smallest', match], () => work.list(first)))[0];

@@ -22,6 +22,7 @@ import {
 import { recordLoan } from '../businesses/record';
 import { draftCase } from '../collections/cases';
 import { enqueue } from '../core/jobs/handler';
+import { bookFiguresOf, bookLoanChange } from '../core/ledger/loanBook';
 import { post } from '../core/ledger/post';
 import { notifyAndSend } from '../core/messaging/notify';
 import { newId } from '../core/store/ids';
@@ -70,6 +71,7 @@ export async function draftRevision(
 
   work.set('loans', loan);
   work.set('loanJournals', journal);
+  bookLoanChange(work, bookFiguresOf(before.loan), loan);
   for (const schedule of schedules.slice(before.schedules.length)) work.create('schedules', schedule);
   await Promise.all([
     writeRows(work, before.journal.rows, revision),

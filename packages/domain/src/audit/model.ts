@@ -20,6 +20,7 @@ export type AuditedFigure =
   | 'row'
   | 'clearing'
   | 'bankRecords'
+  | 'closedDay'
   | 'reserved'
   | 'held'
   | 'investedInYear'

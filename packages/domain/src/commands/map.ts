@@ -15,6 +15,7 @@ import { investingCommands } from '../investing/contract';
 import { loansCommands } from '../loans/contract';
 import { marketCommands } from '../market/contract';
 import { papersCommands } from '../papers/contract';
+import { reportsCommands } from '../reports/contract';
 import { servicingCommands } from '../servicing/contract';
 import { staffCommands } from '../staff/contract';
 import { standingWithdrawalCommands } from '../standingWithdrawal/contract';
@@ -45,6 +46,7 @@ export const commands = {
   ...cashOutCommands,
   ...bankCommands,
   ...directoryCommands,
+  ...reportsCommands,
 };
 
 type Commands = typeof commands;

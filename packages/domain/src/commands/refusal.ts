@@ -12,6 +12,7 @@ import type { InvestingRefusal } from '../investing/contract';
 import type { LoansRefusal } from '../loans/contract';
 import type { MarketRefusal } from '../market/contract';
 import type { PapersRefusal } from '../papers/contract';
+import type { ReportsRefusal } from '../reports/contract';
 import type { ServicingRefusal } from '../servicing/contract';
 import type { StaffRefusal } from '../staff/contract';
 import type { UnderwritingRefusal } from '../underwriting/contract';
@@ -50,6 +51,7 @@ export type Refusal =
   | WalletRefusal
   | CashOutRefusal
   | DirectoryRefusal
+  | ReportsRefusal
   | BankRefusal;
 
 export type RefusalReason = Refusal['reason'];

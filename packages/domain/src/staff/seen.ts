@@ -23,6 +23,7 @@ export const SEEN_RECORDS = {
   saveOperator: () => ['settings', 'operator'],
   saveTariff: () => ['settings', 'operator'],
   proposeBankDetails: () => ['settings', 'operator'],
+  proposeFeeAccount: () => ['settings', 'operator'],
   saveCalendarYear: () => ['calendar', 'workingDays'],
 } as const satisfies { [Name in CommandName]?: RecordOf<Name> };
 

@@ -1,6 +1,7 @@
 import {
   commands,
   formatIdentifier,
+  type BankDetails,
   type Day,
   type Kopecks,
   type Language,
@@ -67,6 +68,13 @@ const paymentFigures: Facts<PaymentFigures> = {
   payoff: money('Полное погашение', 'Payoff'),
   operatorFunds: money('Средства оператора', 'Operator’s funds'),
   operatorLoss: money('Покрывает оператор', 'Covered by the operator'),
+};
+
+const accountFigures: Facts<BankDetails> = {
+  bankName: textOrNone('Банк', 'Bank'),
+  bik: textOrNone('БИК', 'BIK'),
+  corrAccount: textOrNone('Корр. счёт', 'Corr. account'),
+  account: textOrNone('Номер счёта', 'Account number'),
 };
 
 /** How the Approvals desk shows each command that needs two people. */
@@ -186,12 +194,17 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
     },
     page: () => ['Settings'],
     input: {},
-    figures: {
-      bankName: textOrNone('Банк', 'Bank'),
-      bik: textOrNone('БИК', 'BIK'),
-      corrAccount: textOrNone('Корр. счёт', 'Corr. account'),
-      account: textOrNone('Номер счёта', 'Account number'),
+    figures: accountFigures,
+  },
+  proposeFeeAccount: {
+    title: { ru: 'Собственный счёт оператора', en: 'The operator’s own account' },
+    effect: {
+      ru: 'На этот счёт будут выводиться комиссии. Сверьте его с банковским договором оператора.',
+      en: 'Fees will be paid out to this account. Check it against the operator’s contract with the bank.',
     },
+    page: () => ['Settings'],
+    input: {},
+    figures: accountFigures,
   },
   recordPayment: {
     title: { ru: 'Ручное зачисление', en: 'Hand entry' },

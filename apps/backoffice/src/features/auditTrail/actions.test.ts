@@ -4,7 +4,7 @@ import { ACTIONS, RETIRED } from './actions';
 
 test('every command that the audit trail records has a name', () => {
   // These only read, and leave no entry.
-  const reading = ['previewPayment', 'checkProposal', 'checkPayouts', 'borrowerRecords'];
+  const reading = ['previewPayment', 'checkProposal', 'checkPayouts', 'periodReport', 'borrowerRecords'];
   const recorded = commandNames.filter(
     (name) => isForStaff(commands[name].access) && !reading.includes(name),
   );

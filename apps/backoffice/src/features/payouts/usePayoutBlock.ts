@@ -2,12 +2,15 @@ import { clientsBy, clientsHeldOn, payoutsForNextBatch, useCommandQuery, useList
 import { heldUntil, type Payout, type RefusalReason, type ResultOf } from '@lepta/domain';
 import { useNow, useStaff, useToday } from '../../hooks';
 
-export type PayoutBlock = 'frozen' | 'held' | 'unfit' | 'inDebt';
+export type PayoutBlock = 'frozen' | 'held' | 'unfit' | 'inDebt' | 'uncovered';
 
 /** The blocks that only the server can tell. A freeze and a hold are followed live. */
 export const CHECKED_BLOCKS: Partial<Record<RefusalReason, PayoutBlock>> = {
   'payee-account-unfit': 'unfit',
   'borrower-in-debt': 'inDebt',
+  'fee-account-changed': 'unfit',
+  'fee-account-is-pooled': 'unfit',
+  'operator-funds-short': 'uncovered',
 };
 
 /** Why queued payouts cannot go into a batch, by id. It is asked again whenever the queue changes. */

@@ -1,4 +1,4 @@
-import { operatorSettings, pendingProposals, useDocument, useList, workingDays } from '@lepta/client';
+import { operatorSettings, useDocument, workingDays } from '@lepta/client';
 import { Grid, QueryContent, Stack, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
@@ -15,7 +15,6 @@ export function SettingsScreen(): ReactNode {
   const t = useStrings(settingsStrings);
   const settings = useDocument(operatorSettings());
   const calendar = useDocument(workingDays());
-  const change = useList(pendingProposals(['proposeBankDetails'])).data?.[0];
   return (
     <Page subtitle={t('subtitle')}>
       <ProposalWatch>
@@ -29,8 +28,9 @@ export function SettingsScreen(): ReactNode {
               <DirectoryCard />
             </Stack>
             <Stack gap={20}>
-              {operator && <BankCard bank={operator.bank} changing={!!change} />}
+              {operator && <BankCard operator={operator} name="bank" />}
               {operator && <TariffCard tariff={operator.tariff} />}
+              {operator && <BankCard operator={operator} name="feeAccount" />}
             </Stack>
           </Grid>
         )}

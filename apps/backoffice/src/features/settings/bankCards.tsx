@@ -1,5 +1,5 @@
-import { useListedBank } from '@lepta/client';
-import { NO_BANK_DETAILS, ownAccountInput, type BankDetails } from '@lepta/domain';
+import { pendingProposals, useList, useListedBank } from '@lepta/client';
+import { NO_BANK_DETAILS, ownAccountInput, type BankDetails, type Operator } from '@lepta/domain';
 import {
   BankFields,
   Card,
@@ -40,19 +40,32 @@ function AccountFields({ control }: Pick<Bound<BankDetails>, 'control'>): ReactN
   );
 }
 
-export function BankCard({ bank, changing }: { bank: BankDetails | null; changing: boolean }): ReactNode {
+/** The account for clients' money, and the operator's own. */
+const ACCOUNT_COMMANDS = { bank: 'proposeBankDetails', feeAccount: 'proposeFeeAccount' } as const;
+
+export function BankCard({
+  operator,
+  name,
+}: {
+  operator: Operator;
+  name: keyof typeof ACCOUNT_COMMANDS;
+}): ReactNode {
   const t = useStrings(settingsStrings);
+  const command = ACCOUNT_COMMANDS[name];
+  const bank = operator[name] ?? null;
+  const changing = !!useList(pendingProposals([command])).data?.length;
   const edit = (
     <CommandButton
-      command="proposeBankDetails"
+      command={command}
       variant="tinted"
       size="sm"
       disabled={changing}
-      title={t('bank.edit')}
-      message={t('bank.message')}
-      seen={{ bank }}
+      title={t(`${name}.edit`)}
+      message={t(`${name}.message`)}
+      seen={{ [name]: bank }}
       editing={{
-        describe: (details) => Object.fromEntries(FIELDS.map((name) => [t(`bank.${name}`), details[name]])),
+        describe: (details) =>
+          Object.fromEntries(FIELDS.map((field) => [t(`bank.${field}`), details[field]])),
       }}
       confirmTitle={t('bank.send')}
       schema={ownAccountInput('company')}
@@ -63,7 +76,7 @@ export function BankCard({ bank, changing }: { bank: BankDetails | null; changin
     </CommandButton>
   );
   return (
-    <Card title={t('bank.title')} action={edit} gap={4}>
+    <Card title={t(`${name}.title`)} action={edit} gap={4}>
       {bank ? <BankAccountRows bank={bank} /> : <Text color="faint">{t('unset')}</Text>}
     </Card>
   );

@@ -26,6 +26,11 @@ export const settingsStrings = defineStrings('desk.settings', {
       lateChargeHint: 'Для каждого займа — не ниже его ставки за день. 0 — без пеней.',
       done: 'Тариф сохранён',
     },
+    feeAccount: {
+      title: 'Собственный счёт оператора',
+      edit: 'Указать счёт',
+      message: 'На этот счёт выводятся комиссии. Он начнёт действовать, когда его утвердит второй сотрудник.',
+    },
     bank: {
       title: 'Счёт для денег клиентов',
       edit: 'Изменить реквизиты',
@@ -61,6 +66,11 @@ export const settingsStrings = defineStrings('desk.settings', {
       lateChargeRate: 'Late charge, a day',
       lateChargeHint: 'For each loan it is raised to a day’s interest, if that is more. 0 is no charge.',
       done: 'Tariff saved',
+    },
+    feeAccount: {
+      title: 'The operator’s own account',
+      edit: 'Set the account',
+      message: 'Fees are paid out to this account. It takes effect once a second member approves it.',
     },
     bank: {
       title: 'Account for clients’ money',

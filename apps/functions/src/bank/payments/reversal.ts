@@ -29,7 +29,7 @@ async function undoCredit(work: Work, { kind, id }: PaymentTarget, reversal: Rev
     return {
       ...(await operatorChange(work, -amount)),
       draft() {
-        post(work, { ...reversal, type: 'correction', from: 'operator' });
+        post(work, { ...reversal, type: 'reversal', from: 'operator' });
       },
     };
   }

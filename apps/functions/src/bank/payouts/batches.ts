@@ -17,6 +17,7 @@ import { requireEligibleBorrower } from '../../servicing/eligibility';
 import { loadPayees, refuseUnfitAccounts } from '../../transfers/ownAccount';
 import { accountHolder } from '../../transfers/owners';
 import { describeBatch } from '../../transfers/proposed';
+import { refuseUncoveredFees } from './fees';
 
 /** A payment order's number has six digits at most. */
 const LAST_ORDER_NUMBER = 999_999;
@@ -37,6 +38,12 @@ async function requirePayable(work: Work, payouts: readonly Payout[]): Promise<v
   await refuseBlockedPayees(work, payouts);
   for (const { kind, loanId } of payouts)
     if (kind === 'loan' && loanId) await requireEligibleBorrower(work, await work.need('loans', loanId));
+}
+
+/** Checked until the first export. An order that may be with the bank already must not be failed for these. */
+async function requireSendable(work: Work, payouts: readonly Payout[]): Promise<void> {
+  await refuseUnfitAccounts(work, payouts);
+  await refuseUncoveredFees(work, payouts);
 }
 
 /** Those of a batch's payouts that have neither settled nor failed. */
@@ -74,7 +81,7 @@ export const createBatch: Handler<'createBatch'> = async (work, { payoutIds }, a
   const taken = payouts.find(({ status }) => status !== 'queued');
   if (taken) refuse({ reason: 'payout-not-queued', payee: taken.payee.name });
   await requirePayable(work, payouts);
-  await refuseUnfitAccounts(work, payouts);
+  await requireSendable(work, payouts);
 
   const proposed = describeBatch(payouts);
   return {
@@ -103,7 +110,7 @@ export const checkPayouts: Handler<'checkPayouts'> = async ({ store }) => {
   for (const payout of payouts) {
     try {
       await requirePayable(work, [payout]);
-      await refuseUnfitAccounts(work, [payout]);
+      await requireSendable(work, [payout]);
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
       refusals[payout.id] = error.refusal;
@@ -119,8 +126,7 @@ export const exportBatch: Handler<'exportBatch'> = async (work, { batchId }) => 
   const payouts = await unpaidIn(work, batchId);
   if (payouts.length === 0) refuse({ reason: 'batch-finished' });
   await requirePayable(work, payouts);
-  // An order that may be with the bank already must not be failed for this.
-  if (!batch.exportedAt) await refuseUnfitAccounts(work, payouts);
+  if (!batch.exportedAt) await requireSendable(work, payouts);
 
   const exportedAt = batch.exportedAt ?? work.now;
   const { name, inn, kpp, ...bank } = await accountHolder(work);

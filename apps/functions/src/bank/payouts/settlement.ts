@@ -17,6 +17,7 @@ import { soleAllowance, sumWithBank } from '../../transfers/allowance';
 import { recordLine } from '../records';
 import { refuseBlockedPayees } from './batches';
 import { endPayout, reportWithdrawal } from './ending';
+import { refuseUncoveredFees } from './fees';
 
 /** Books a payout that the bank has paid. Its record in `bankPayments` has the payout's own id. */
 export async function settle(work: Work, payout: Payout, date: Day): Promise<void> {
@@ -88,6 +89,7 @@ export const settlePayout: Handler<'settlePayout'> = async (work, { payoutId, da
   const batch = payout.batchId ? await work.need('payoutBatches', payout.batchId) : null;
   // Once its order has gone to the bank, a freeze cannot stop it.
   if (payout.kind === 'withdrawal' && !batch?.exportedAt) await refuseBlockedPayees(work, [payout]);
+  if (!batch?.exportedAt) await refuseUncoveredFees(work, [payout]);
   return {
     subject: { id: payoutId, name: payout.payee.name },
     basis: payout.status,

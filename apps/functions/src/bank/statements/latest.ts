@@ -59,9 +59,10 @@ export async function latestStatement(
 /** What the banks last said of all the operator's accounts together, as of the latest statement. */
 export async function statedBalance(
   store: Store,
+  before?: Day,
 ): Promise<Pick<Reconciliation, 'date' | 'bankBalance'> | undefined> {
   const banks = banksOf(await store.get('settings', 'operator'));
-  const latest = await Promise.all(banks.map(({ account }) => latestStatement(store, account)));
+  const latest = await Promise.all(banks.map(({ account }) => latestStatement(store, account, before)));
   const statements = latest.filter((statement) => statement !== undefined);
   if (statements.length === 0) return undefined;
   return {

@@ -1,5 +1,6 @@
-import type { AuditedFigure, AuditScope } from '@lepta/domain';
+import type { AuditedFigure, AuditScope, Day } from '@lepta/domain';
 import type { Stored, StoredName } from '../store/collections';
+import type { RowFilter } from './dayTotals';
 
 /** The values that a document's fields must have. Put the most selective first. */
 export type Match<Name extends StoredName> = Partial<Stored[Name]>;
@@ -10,6 +11,8 @@ export interface Records {
   list<Name extends StoredName>(name: Name, match: Match<Name>): Promise<Stored[Name][]>;
   /** The sum of the matches' amounts. */
   total<Name extends 'transactions' | 'bankPayments'>(name: Name, match: Match<Name>): Promise<number>;
+  /** The sum of one day's matching rows. */
+  totalOn(day: Day, filter: RowFilter): Promise<number>;
   smallestRow(match: Match<'transactions'>): Promise<Stored['transactions'] | undefined>;
 }
 

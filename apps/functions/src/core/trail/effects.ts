@@ -26,7 +26,17 @@ const TRACKED: Partial<Record<StoredName, string[]>> = {
   bankPayments: ['status'],
   payouts: ['status'],
   staff: ['roles'],
-  settings: ['legalName', 'inn', 'kpp', 'ogrn', 'registerEntry', 'supportEmail', 'bank', 'tariff'],
+  settings: [
+    'legalName',
+    'inn',
+    'kpp',
+    'ogrn',
+    'registerEntry',
+    'supportEmail',
+    'bank',
+    'feeAccount',
+    'tariff',
+  ],
   calendar: ['years'],
 };
 

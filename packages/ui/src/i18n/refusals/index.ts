@@ -13,6 +13,7 @@ import { investingRefusals } from './investing';
 import { loansRefusals } from './loans';
 import { marketRefusals } from './market';
 import { papersRefusals } from './papers';
+import { reportsRefusals } from './reports';
 import { servicingRefusals } from './servicing';
 import { staffRefusals } from './staff';
 import { underwritingRefusals } from './underwriting';
@@ -29,6 +30,7 @@ const wordings: RefusalWording<Failure> = {
   ...accountRefusals,
   ...auditRefusals,
   ...bankRefusals,
+  ...reportsRefusals,
   ...cashOutRefusals,
   ...collectionsRefusals,
   ...directoryRefusals,

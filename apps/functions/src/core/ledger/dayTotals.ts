@@ -1,0 +1,61 @@
+import {
+  ACCOUNT_KINDS,
+  placeOf,
+  sum,
+  type AccountKind,
+  type Day,
+  type Kopecks,
+  type Transaction,
+} from '@lepta/domain';
+import type { Query } from 'firebase-admin/firestore';
+import type { Store } from '../store/store';
+import type { Work } from '../store/work';
+
+/** Rows by their type and kinds of account. The indexes serve a kind with many accounts only on its own. */
+export interface RowFilter {
+  from?: AccountKind;
+  to?: AccountKind;
+  type?: Transaction['type'];
+}
+
+/** What the matching rows of one day come to. */
+export type DayTotal = (filter: RowFilter) => Promise<Kopecks>;
+
+const SIDES = ['from', 'to'] as const;
+
+/** Fetching so few rows costs about as much as asking for each of a day's sums. */
+const QUIET_DAY_ROWS = 100;
+
+const rowsOn = (work: Work, day: Day): Query<Transaction> =>
+  work.collection('transactions').where('day', '==', day);
+
+export function totalAmong(rows: readonly Transaction[], filter: RowFilter): Kopecks {
+  const matches = (row: Transaction): boolean =>
+    (!filter.type || row.type === filter.type) &&
+    SIDES.every((side) => !filter[side] || placeOf(row[side]).kind === filter[side]);
+  return sum(rows.filter(matches).map(({ amount }) => amount));
+}
+
+/** Firestore adds it up from an index, so no row is fetched. */
+export function totalOn(work: Work, day: Day, filter: RowFilter): Promise<Kopecks> {
+  let rows = filter.type ? rowsOn(work, day).where('type', '==', filter.type) : rowsOn(work, day);
+  for (const side of SIDES) {
+    const kind = filter[side];
+    if (!kind) continue;
+    // A semicolon sorts just after the colon.
+    rows =
+      ACCOUNT_KINDS[kind].collection === 'houseAccounts'
+        ? rows.where(side, '==', kind)
+        : rows.where(side, '>', `${kind}:`).where(side, '<', `${kind};`);
+  }
+  return work.sum(rows, 'amount');
+}
+
+export async function readDay(store: Store, day: Day): Promise<DayTotal> {
+  const work = store.scratch();
+  const all = rowsOn(work, day).orderBy('userId');
+  if ((await store.count(all.limit(QUIET_DAY_ROWS + 1))) > QUIET_DAY_ROWS)
+    return (filter) => totalOn(work, day, filter);
+  const rows = await store.list(all);
+  return async (filter) => totalAmong(rows, filter);
+}

@@ -1,0 +1,29 @@
+import { NO_BANK_DETAILS, refuse } from '@lepta/domain';
+import { feeAccountOf, operatorFunds, refusePooledAccount } from '../bank/payouts/fees';
+import type { Handler } from '../core/commands/handlers';
+import { ownAccount } from '../transfers/ownAccount';
+import { accountHolder } from '../transfers/owners';
+import { describeBankChange } from '../transfers/proposed';
+import { queuePayout } from '../transfers/queuePayout';
+
+export const proposeFeeAccount: Handler<'proposeFeeAccount'> = async (work, named) => {
+  const operator = (await work.get('settings', 'operator')) ?? refuse({ reason: 'operator-details-first' });
+  refusePooledAccount(operator, named);
+  const feeAccount = await ownAccount(work, 'company', named);
+  return {
+    ...describeBankChange({ ...operator, bank: operator.feeAccount ?? NO_BANK_DETAILS }, feeAccount),
+    apply() {
+      work.update('settings', 'operator', { feeAccount });
+      return null;
+    },
+  };
+};
+
+/** The sum leaves the operator's funds in the transaction that read them, so two requests cannot share it. */
+export const payOutFees: Handler<'payOutFees'> = async (work, { amount }) => {
+  const { name, inn } = await accountHolder(work);
+  const account = await feeAccountOf(work);
+  const funds = await operatorFunds(work);
+  if (amount > funds) refuse({ reason: 'above-operator-funds', funds: Math.max(0, funds) });
+  return { payoutId: await queuePayout(work, { kind: 'fees', amount, payee: { ...account, name, inn } }) };
+};
