@@ -46,6 +46,7 @@ const SERVER = [
   'bank',
   'underwriting',
   'stats',
+  'reports',
   'audit',
 ];
 const BANK = ['payouts', 'payments', 'statements', 'tax'];
