@@ -18,5 +18,12 @@ export const scenes: Scene[] = [
     act: (page, say) =>
       page.getByRole('button', { name: say('Справка о доходах', 'Income statement') }).click(),
   },
+  {
+    ...documents,
+    name: 'documents-act',
+    as: 'borrower',
+    act: (page, say) => page.getByRole('button', { name: say('Акт сверки', 'Reconciliation act') }).click(),
+  },
+  { app: 'backoffice', as: 'treasurer', name: 'contracts', path: '/reports?period=thisYear&contracts=loan' },
   { ...documents, name: 'legal-text', path: '/legal/risks' },
 ];

@@ -95,6 +95,7 @@ const ALLOWED: Record<string, CommandName[]> = {
     'waiveLateCharge',
   ],
   'admin compliance credit treasury': ['approveProposal', 'checkProposal', 'declineProposal'],
+  'admin compliance treasury': ['readContracts'],
   'admin credit treasury': ['retrySetAside', 'orderLoanPayout', 'cancelFundedLoan'],
   'admin treasury': [
     'proposeBankDetails',

@@ -81,7 +81,7 @@ test('late charges have a line of their own in both statements', async ({ platfo
   expect(april.match(/Пени.*?₽/gs)).toEqual([expect.stringContaining('+18,92 ₽')]);
   const year = { kind: 'year', year: 2027 } as const;
   expect(await read(platform, investor, year)).toMatch(/Проценты 407,68 ₽\nПени 18,92 ₽.*Доход 426,60 ₽/s);
-  expect(await read(platform, borrower, year)).toContain('203,84 9,46 9,46 0,00 0,00');
+  expect(await read(platform, borrower, year)).toContain('Итого 18,92 18,92 0,00');
 });
 
 test('a loan, a position and a purchase each have a contract, for its party alone', async ({ platform }) => {

@@ -95,9 +95,20 @@ function askForPaper(world: World) {
     [position?.investorId, { kind: 'position', positionId: position?.id }],
     [loan.borrowerId, { kind: 'loan', loanId: loan.id }],
     [world.some('users').id, { kind: 'statement', from: addDays(today, -40), to: today }],
+    [loan.borrowerId, { kind: 'months', from: addDays(today, -400), to: today }],
     [world.some('users').id, { kind: 'year', year: yearOf(today) }],
   ]);
   return world.call(world.mirror.get('users', userId), 'renderPaper', { paper });
+}
+
+function readContracts(world: World) {
+  const { dice, staff, today } = world;
+  const contractKind = dice.pick(['loan', 'assignment', 'service']);
+  return world.call(staff.treasury, 'readContracts', {
+    contractKind,
+    fromDay: addDays(today, -40),
+    toDay: today,
+  });
 }
 
 async function administer(world: World) {
@@ -127,6 +138,7 @@ export const peopleMoves: Moves = {
   changeOwnSignIn: [0.3, changeOwnSignIn],
   hire: [0.5, hire],
   askForPaper: [0.3, askForPaper],
+  readContracts: [0.3, readContracts],
   administer: [1.5, administer],
   saveAccount: [2, saveAccount],
 };

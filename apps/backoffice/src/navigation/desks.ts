@@ -45,7 +45,7 @@ export const DESKS: { [Name in RouteName]: Desk<Name> } = {
   Payouts: { screen: PayoutsScreen, roles: ['treasury'], icon: 'tray-arrow-up' },
   Reconciliation: { screen: ReconciliationScreen, roles: ['treasury'], icon: 'scale-balance' },
   Books: { screen: BooksScreen, roles: ['treasury'], icon: 'book-check-outline' },
-  Reports: { screen: ReportsScreen, roles: ['treasury'], icon: 'file-chart-outline' },
+  Reports: { screen: ReportsScreen, roles: ['treasury', 'compliance'], icon: 'file-chart-outline' },
   Clients: { screen: ClientsScreen, roles: STAFF_ROLES, icon: 'account-multiple-outline' },
   Client: { screen: ClientScreen, roles: STAFF_ROLES, under: 'Clients' },
   Staff: { screen: StaffScreen, roles: ['admin'], icon: 'shield-account-outline' },

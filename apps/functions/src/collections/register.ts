@@ -1,11 +1,19 @@
-import { csvRubles, loanQueue, refuse, sum, toCsv, type IssuedLoan, type Position } from '@lepta/domain';
+import {
+  csvRubles,
+  loanQueue,
+  refuse,
+  sum,
+  toCsv,
+  type IssuedLoan,
+  type Party,
+  type Position,
+} from '@lepta/domain';
 import pMap from 'p-map';
 import { inChunks } from '../core/jobs/chunks';
-import type { Party } from '../core/store/collections';
 import type { Store } from '../core/store/store';
 import { contractNumber } from '../papers/contracts';
 import type { Wording } from '../papers/paper';
-import { readParty } from '../papers/parties';
+import { loadParties, readParty } from '../papers/parties';
 
 const FIELDS = [
   'id',
@@ -35,11 +43,9 @@ async function readHoldings(store: Store, loan: IssuedLoan): Promise<Holding[]> 
 
 async function withLenders(store: Store, holdings: Holding[]): Promise<(Holding & Party)[]> {
   const work = store.scratch();
-  await work.load(
-    holdings.flatMap(({ investorId }) => [
-      ['companies', investorId] as const,
-      ['profiles', investorId] as const,
-    ]),
+  await loadParties(
+    work,
+    holdings.map(({ investorId }) => investorId),
   );
   return Promise.all(
     holdings.map(async (each) => ({ ...each, ...(await readParty(work, each.investorId)) })),

@@ -1,9 +1,6 @@
 import {
   addDays,
-  EXPORT_PAGES_AN_HOUR,
   HISTORY_KINDS,
-  HOUR,
-  refuse,
   signedAmount,
   startOfMoscowDay,
   type ExportedRow,
@@ -15,8 +12,8 @@ import {
 } from '@lepta/domain';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import type { Handler } from '../core/commands/handlers';
-import { rateLimit, takeTurn } from '../core/commands/rateLimit';
 import type { Store } from '../core/store/store';
+import { takePageTurn } from './printing';
 
 const FIELDS = ['id', 'createdAt', 'day', 'type', 'companyName', 'from', 'amount', 'status'] as const;
 
@@ -49,13 +46,9 @@ export async function purchasesUnder(store: Store, rowId: string): Promise<HeldP
 }
 
 /** A page for the CSV. A phone could read the rows itself, but only as whole documents, many times the size. */
-export const readHistory: Handler<'readHistory'> = async (
-  { store, now },
-  { after, limit, ...filter },
-  { id },
-) => {
-  const ceiling = rateLimit('history-pages', id, Math.floor(now / HOUR), EXPORT_PAGES_AN_HOUR);
-  if (!(await store.guarded((work) => takeTurn(work, [ceiling])))) refuse({ reason: 'too-many-exports' });
+export const readHistory: Handler<'readHistory'> = async (context, { after, limit, ...filter }, { id }) => {
+  const { store } = context;
+  await takePageTurn(context, id);
 
   const all = historyRows(store, id, filter);
   const rows: ExportedRow[] = [];

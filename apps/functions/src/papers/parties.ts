@@ -1,7 +1,11 @@
-import { isProprietor } from '@lepta/domain';
-import type { Party } from '../core/store/collections';
+import { isProprietor, type Party } from '@lepta/domain';
 import type { Reader } from '../core/store/store';
+import type { Work } from '../core/store/work';
 import type { Desk, Wording } from './paper';
+
+/** Fetches in one round trip what `readParty` needs for each. */
+export const loadParties = (work: Work, userIds: readonly string[]): Promise<void> =>
+  work.load(userIds.flatMap((id) => [['companies', id] as const, ['profiles', id] as const]));
 
 /** A business by its official numbers, or else the person by name and INN. */
 export async function readParty(reader: Reader, userId: string): Promise<Party> {

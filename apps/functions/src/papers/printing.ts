@@ -1,4 +1,4 @@
-import { HOUR, PAPERS_AN_HOUR, refuse, type PaperFile } from '@lepta/domain';
+import { EXPORT_PAGES_AN_HOUR, HOUR, PAPERS_AN_HOUR, refuse, type PaperFile } from '@lepta/domain';
 import { rateLimit, takeTurn } from '../core/commands/rateLimit';
 import type { Context } from '../core/services';
 import type { Paper, Wording } from './paper';
@@ -8,6 +8,11 @@ export async function takePaperTurn({ store, now }: Context, callerId: string): 
   const limit = rateLimit('papers', callerId, Math.floor(now / HOUR), PAPERS_AN_HOUR);
   if (!(await store.guarded((work) => takeTurn(work, [limit]))))
     refuse({ reason: 'too-many-papers', limit: PAPERS_AN_HOUR });
+}
+
+export async function takePageTurn({ store, now }: Context, callerId: string): Promise<void> {
+  const limit = rateLimit('history-pages', callerId, Math.floor(now / HOUR), EXPORT_PAGES_AN_HOUR);
+  if (!(await store.guarded((work) => takeTurn(work, [limit])))) refuse({ reason: 'too-many-exports' });
 }
 
 export async function printPaper(

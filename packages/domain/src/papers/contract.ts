@@ -3,6 +3,7 @@ import { day } from '../calendar';
 import { answers, direct, documentId, messageLanguage } from '../commands/define';
 import { HISTORY_KINDS, type ExportedRow, type HistoryKind } from '../history/entries';
 import { LEGAL_TEXTS } from './model';
+import { CONTRACT_KINDS, MAX_CONTRACTS_A_PAGE, type RegisteredContract } from './register';
 
 export const PAPERS_AN_HOUR = 60;
 /** How long the server may take over one paper. */
@@ -40,6 +41,19 @@ const historyCursor = z.object({ createdAt: z.int(), id: documentId });
 
 export type HistoryCursor = z.output<typeof historyCursor>;
 
+const contractsCursor = z.object({
+  at: z.union([day, z.int()]),
+  loanId: documentId.nullish(),
+  id: documentId,
+});
+
+export interface ContractsPage {
+  contracts: RegisteredContract[];
+  next: z.output<typeof contractsCursor> | null;
+  /** How many the period has. Only the first page says. */
+  total: number | null;
+}
+
 export const papersCommands = {
   /** Names the version that the client was shown, which an old app may have wrong. */
   acceptLegalText: direct('client', z.object({ text: z.enum(LEGAL_TEXTS), version: z.int() })),
@@ -54,5 +68,17 @@ export const papersCommands = {
       limit: z.int().min(1).max(EXPORT_PAGE_ROWS).default(EXPORT_PAGE_ROWS),
     }),
     answers<{ rows: ExportedRow[]; next: HistoryCursor | null }>(),
+  ),
+  /** The register of contracts, oldest first. It is paged as `readHistory` is. */
+  readContracts: direct(
+    ['compliance', 'treasury'],
+    z.object({
+      contractKind: z.enum(CONTRACT_KINDS),
+      fromDay: day,
+      toDay: day,
+      after: contractsCursor.nullish(),
+      limit: z.int().min(1).max(MAX_CONTRACTS_A_PAGE).default(50),
+    }),
+    answers<ContractsPage>(),
   ),
 };

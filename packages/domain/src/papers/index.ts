@@ -1,3 +1,4 @@
 export * from './contract';
 export * from './model';
+export * from './register';
 export * from './texts';

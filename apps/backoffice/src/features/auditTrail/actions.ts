@@ -38,6 +38,7 @@ export const ACTIONS: Record<string, Wording> = {
   releaseCase: { ru: 'Ответственный за взыскание снят', en: 'Collection case released' },
   printDemand: { ru: 'Сформировано требование', en: 'Demand printed' },
   exportLenders: { ru: 'Выгружен реестр займодавцев', en: 'Register of lenders exported' },
+  readContracts: { ru: 'Просмотрен реестр договоров', en: 'Register of contracts read' },
   endCollection: { ru: 'Взыскание прекращено', en: 'Collection ended' },
   returnExcess: { ru: 'Заказан возврат переплаты', en: 'Excess returned' },
   proposeRestructuring: { ru: 'Предложена реструктуризация', en: 'Restructuring proposed' },

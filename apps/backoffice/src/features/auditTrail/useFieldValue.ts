@@ -2,6 +2,7 @@ import {
   formatIdentifier,
   type BankPayment,
   type CallOutcome,
+  type ContractKind,
   type Day,
   type InvestorType,
   type KycStatus,
@@ -14,6 +15,7 @@ import {
 import { commonStrings, useFormat, useStrings } from '@lepta/ui';
 import { clientsStrings } from '../clients/strings';
 import { collectionsStrings } from '../collections/strings';
+import { contractStrings } from '../contracts/strings';
 import { paymentsStrings } from '../payments/strings';
 import { payoutsStrings } from '../payouts/strings';
 import { useRoleNames } from '../staff/useRoleNames';
@@ -28,6 +30,7 @@ export function useFieldValue(): (key: string, value: unknown, collection?: stri
   const common = useStrings(commonStrings);
   const clients = useStrings(clientsStrings);
   const collections = useStrings(collectionsStrings);
+  const contracts = useStrings(contractStrings);
   const payments = useStrings(paymentsStrings);
   const payouts = useStrings(payoutsStrings);
   const roleNames = useRoleNames();
@@ -53,6 +56,7 @@ export function useFieldValue(): (key: string, value: unknown, collection?: stri
     if (key === 'scheduleType') return common(`scheduleType.${value as ScheduleType}`);
     if (key === 'failure') return common(`withdrawalFailure.${value as WithdrawalFailure}`);
     if (key === 'outcome') return collections(`entry.${value as CallOutcome}`);
+    if (key === 'contractKind') return contracts(`kind.${value as ContractKind}`);
     if (key === 'roles') return roleNames(...(value as StaffRole[])) || '—';
     return Array.isArray(value) ? value.join(', ') || '—' : String(value);
   };

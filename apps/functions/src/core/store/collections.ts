@@ -7,6 +7,7 @@ import type {
   Language,
   LendingHistory,
   Month,
+  Party,
   Standing,
 } from '@lepta/domain';
 
@@ -46,12 +47,6 @@ export interface MigrationProgress {
 }
 
 /** A client as a paper names them. A person has no `ogrn`. */
-export interface Party {
-  name: string;
-  inn: string;
-  ogrn: string | null;
-}
-
 /** What was signed: by loan id for a loan, which its lenders share, and by position id for a market purchase. */
 export interface SignedContract {
   id: string;

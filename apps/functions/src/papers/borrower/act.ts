@@ -1,12 +1,13 @@
 import { MAX_STATEMENT_LINES, refuse, type Period } from '@lepta/domain';
 import type { Block, Desk, Fact, Paper, Wording } from '../paper';
 import { describeParty, nameParty } from '../parties';
-import { debtTable, moneyTable, nameContract, operationsTable } from './actTables';
+import { debtTable, issueTable, moneyTable, nameContract, operationsTable } from './actTables';
 import { readBooks } from './readBooks';
 import { closingPrice, totalTurnover, type Turnover } from './turnover';
 
 const figureBlocks = (words: Wording, heading: string, turnover: Turnover): Block[] => [
   { heading, table: debtTable(words, turnover), unbroken: true },
+  { table: issueTable(words, turnover), unbroken: true },
   { table: moneyTable(words, turnover), unbroken: true },
 ];
 

@@ -4,6 +4,8 @@ import type { Table, Wording } from '../paper';
 import type { Operation } from './loanBook';
 import { closingPrice, moneyHeld, type Balance, type Turnover } from './turnover';
 
+type Line = [name: string, amount: Kopecks];
+
 export const PARTS = ['principal', 'interest', 'charge'] as const;
 
 export const PART_NAMES: Record<keyof DebtParts, [ru: string, en: string]> = {
@@ -53,11 +55,11 @@ export function debtTable(
   return {
     columns: [
       { title: say('Задолженность, ₽', 'Debt, ₽'), width: '*' },
-      sumColumn(say('Сальдо на начало', 'Opening'), 80),
-      sumColumn(say('Выдано, начислено', 'Lent, accrued'), 80),
-      sumColumn(say('Погашено', 'Paid'), 80),
+      sumColumn(say('Сальдо на начало', 'Opening'), 84),
+      sumColumn(say('Выдано, начислено', 'Lent, accrued'), 84),
+      sumColumn(say('Погашено', 'Paid'), 84),
       ...ifWaived(say('Списано', 'Waived')).map((title) => sumColumn(title, 66)),
-      sumColumn(say('Сальдо на конец', 'Closing'), 80),
+      sumColumn(say('Сальдо на конец', 'Closing'), 84),
     ],
     rows: [
       ...PARTS.map((part) => moved(say(...PART_NAMES[part]), (parts) => parts[part])),
@@ -69,60 +71,52 @@ export function debtTable(
   };
 }
 
-/** Where all that the borrower sent has gone, and how what was lent reached them. */
-export function moneyTable(
-  { say, figure }: Wording,
-  { opening, accrued, paid, flows, closing }: Turnover,
-): Table {
-  const row = (name: string, amount: Kopecks): string[] => [name, figure(amount)];
-  const ifAny = (name: string, amount: Kopecks): string[][] => (amount === 0 ? [] : [row(name, amount)]);
-  return {
-    columns: [
-      { title: say('Движение денег', 'Money'), width: '*' },
-      sumColumn(say('Сумма, ₽', 'Amount, ₽'), 80),
-    ],
-    rows: [
-      ...ifAny(
-        say('Перечислено заёмщику при выдаче', 'Paid out to the borrower at issue'),
-        accrued.principal - flows.fee,
-      ),
-      ...ifAny(
-        say('Комиссия оператора, удержанная из суммы займа', 'The operator’s fee, withheld from the loan'),
-        flows.fee,
-      ),
-      row(
-        say('Деньги заёмщика у оператора на начало', 'The borrower’s money held at the start'),
-        moneyHeld(opening),
-      ),
-      row(say(...OPERATION_NAMES.transferred), flows.transferred),
-      ...ifAny(say(...OPERATION_NAMES.credited), flows.credited),
-      row(say(...OPERATION_NAMES.applied), -totalOf(paid)),
-      ...ifAny(say(...OPERATION_NAMES.returned), -flows.returned),
-      row(
-        say('Деньги заёмщика у оператора на конец', 'The borrower’s money held at the end'),
-        moneyHeld(closing),
-      ),
-      ...ifAny(
-        closing.excess > 0
-          ? say('в том числе переплата к возврату', 'of which an excess to be returned')
-          : say(
-              'в том числе возврат по платежу, который затем отменён',
-              'of which returned on a payment since reversed',
-            ),
-        closing.excess,
-      ),
-    ],
-  };
+const sumsTable = ({ say, figure }: Wording, title: string, rows: (Line | false)[]): Table => ({
+  columns: [{ title, width: '*' }, sumColumn(say('Сумма, ₽', 'Amount, ₽'), 90)],
+  rows: rows.filter((row) => row !== false).map(([name, amount]) => [name, figure(amount)]),
+  endsInTotal: true,
+});
+
+export const issueTable = (words: Wording, { accrued, flows }: Turnover): Table =>
+  sumsTable(
+    words,
+    words.say('Выдача', 'Issue'),
+    accrued.principal === 0
+      ? []
+      : [
+          [words.say(...OPERATION_NAMES.paidOut), accrued.principal - flows.fee],
+          [words.say(...OPERATION_NAMES.fee), flows.fee],
+          [words.say('Выдано', 'Lent'), accrued.principal],
+        ],
+  );
+
+/** Where all that the borrower sent has gone. */
+export function moneyTable(words: Wording, { opening, paid, flows, closing }: Turnover): Table {
+  const { say } = words;
+  const why = [
+    closing.waiting > 0 && say('ждёт зачёта', 'money waiting'),
+    closing.excess > 0 && say('переплата к возврату', 'an excess to be returned'),
+    closing.excess < 0 &&
+      say('за вычетом возврата по отменённому платежу', 'less what was returned on a payment since reversed'),
+  ];
+  return sumsTable(words, say('Деньги заёмщика у оператора', 'The borrower’s money held'), [
+    [say('Остаток на начало', 'At the start'), moneyHeld(opening)],
+    [say(...OPERATION_NAMES.transferred), flows.transferred],
+    flows.credited !== 0 && [say(...OPERATION_NAMES.credited), flows.credited],
+    [say(...OPERATION_NAMES.applied), -totalOf(paid)],
+    flows.returned > 0 && [say(...OPERATION_NAMES.returned), -flows.returned],
+    [[say('Остаток на конец', 'At the end'), ...why].filter(Boolean).join(', '), moneyHeld(closing)],
+  ]);
 }
 
 export const operationsTable = ({ say, figure, date }: Wording, operations: Operation[]): Table => ({
   columns: [
     { title: say('Дата', 'Date'), width: 64 },
     { title: say('Операция', 'Operation'), width: '*' },
-    sumColumn(say('Сумма, ₽', 'Amount, ₽'), 78),
+    sumColumn(say('Сумма, ₽', 'Amount, ₽'), 84),
     sumColumn(say(...PART_NAMES.principal), 84),
     sumColumn(say(...PART_NAMES.interest), 72),
-    sumColumn(say(...PART_NAMES.charge), 68),
+    sumColumn(say(...PART_NAMES.charge), 64),
   ],
   rows: operations.map(({ kind, date: day, amount, parts }) => [
     date(day),
