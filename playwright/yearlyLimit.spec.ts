@@ -17,7 +17,7 @@ test('the first purchase asks about other platforms, and the answer shapes the p
   const page = await phone(anna, { unasked: true, path: `/loans/${(await openLoan()).id}` });
 
   await page.getByTestId('yearly-limit').click();
-  await expect(page.getByTestId('remaining-limit')).toContainText('On other platformsNot answered');
+  await expect(page.getByText('On other platformsNot answered')).toBeVisible();
   await expect(page.getByTestId('limit-forecast')).toContainText(/An estimate.*to the year’s end/);
   await press(page, 'Back');
 
