@@ -161,15 +161,16 @@ test('a loan is issued, misses a payment and is repaid, and the investor withdra
   await expect(borrower.getByTestId('dues')).toContainText(/Next payment.*9\s863.01\s₽/);
   await expect(investor.getByTestId('group-active')).toContainText('10 000 ₽');
   await openTab(investor, 'Home');
-  await expect(available).toContainText('203.83 ₽');
+  // Interest adds up to 203.83 ₽, 401.09 ₽ and 604.92 ₽, and its tax to 26 ₽, 52 ₽ and 79 ₽.
+  await expect(available).toContainText('177.83 ₽');
 
   await platform.passDays(26);
   await post(desk, 'Post a repayment', '01.05.2027', '9 863,01');
-  await expect(available).toContainText('401.09 ₽');
+  await expect(available).toContainText('349.09 ₽');
   await platform.passDays(31);
   await post(desk, 'Post a repayment', '01.06.2027', '510 191,78');
   await expect(borrower.getByTestId('dues')).toContainText('Loan repaid');
-  await expect(available).toContainText('10 604.92 ₽');
+  await expect(available).toContainText('10 525.92 ₽');
 
   await press(investor, 'Withdraw');
   await press(investor, 'Add a bank account');
@@ -178,7 +179,7 @@ test('a loan is issued, misses a payment and is repaid, and the investor withdra
   await press(investor, 'Withdraw all');
   await press(investor, 'Withdraw');
   await enterCode(investor);
-  await expect(investor.getByTestId('money-done')).toContainText('10 604.92 ₽');
+  await expect(investor.getByTestId('money-done')).toContainText('10 525.92 ₽');
   await press(investor, 'Done');
   await openDesk(desk, 'Payouts');
   await settleByHand(desk, platform);

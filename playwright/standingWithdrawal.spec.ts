@@ -20,13 +20,14 @@ test('an investor sends income to the bank each week, and staff see it', async (
     scheduleType: 'equalPrincipal',
   });
   const page = await phone(investor, { path: '/standing-withdrawal' });
-  await expect(page.getByTestId('expected')).toContainText('2 587.44 ₽');
+  // Three installments of 2,587.44 ₽ bear 52 ₽ of tax, and the first one's 148.80 ₽ of interest 19 ₽.
+  await expect(page.getByTestId('expected')).toContainText('2 535.44 ₽');
   await expect(page.getByRole('button', { name: 'Turn on' })).toBeHidden();
 
   await saveAccount(platform, investor);
-  await expect(page.getByTestId('forecast')).toContainText('878.80 ₽');
+  await expect(page.getByTestId('forecast')).toContainText('859.80 ₽');
   await page.getByRole('radio', { name: 'Income only' }).click();
-  await expect(page.getByTestId('forecast')).toContainText('148.80 ₽');
+  await expect(page.getByTestId('forecast')).toContainText('129.80 ₽');
   await confirmByCode(page, 'Turn on');
   await expect(page.getByTestId('gathered')).toContainText('1 Apr 2027');
   await page.getByRole('radio', { name: 'Weekly' }).click();
@@ -35,9 +36,9 @@ test('an investor sends income to the bank each week, and staff see it', async (
 
   await passTo(platform, '2027-04-01');
   await payDue(platform, staff, loan.id);
-  await expect(page.getByTestId('gathered')).toContainText('148.80 ₽');
+  await expect(page.getByTestId('gathered')).toContainText('129.80 ₽');
   await passTo(platform, '2027-04-05');
-  await expect(page.getByTestId('turns')).toContainText('148.80 ₽');
+  await expect(page.getByTestId('turns')).toContainText('129.80 ₽');
 
   const desk = await backoffice(staff, { path: `/clients/${investor.id}` });
   await expect(desk.getByTestId('standing-withdrawal')).toContainText('Income only, weekly');

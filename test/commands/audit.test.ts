@@ -6,7 +6,7 @@ import { auditor } from '../../apps/functions/src/audit/oneSubject';
 import { listPosition } from '../../dev/driver/market';
 import { deposit, repay } from '../../dev/driver/money';
 import type { Platform } from '../../dev/driver/platform';
-import { FIRST, test } from '../support/liveLoan';
+import { FIRST, FIRST_NET, test } from '../support/liveLoan';
 import { refusalOf, times } from '../support/platform';
 import { passTo, storedRows } from '../support/servicing';
 
@@ -215,7 +215,7 @@ test('a distribution raises no alarm, and survives a rebuild', async ({ platform
   };
   const audit = auditor(new Store(overtaken, platform.now));
   expect(await audit({ scope: 'investor', subjectId: userId })).toEqual([]);
-  expect(await desk.available()).toBe(FIRST / 5);
+  expect(await desk.available()).toBe(FIRST_NET.credited);
   await night(platform);
   expect(await findings(platform)).toEqual([]);
 

@@ -34,7 +34,7 @@ test("the history's pages hold each of the caller's rows once, wherever a page e
   expect(rows[0].createdAt).toBe(rows[1].createdAt);
   expect(await read({ limit: 1 })).toEqual(rows);
   expect(sum(rows.map(({ amount }) => amount))).toBe(await availableTo(platform, investor));
-  expect(await typesIn({ kind: 'receipts' })).toEqual(['interest', 'principal']);
+  expect(await typesIn({ kind: 'receipts' })).toEqual(['interest', 'principal', 'tax']);
   expect(await typesIn({ period: { from: '2027-03-01', to: '2027-03-01' } })).toEqual(['deposit', 'invest']);
 });
 

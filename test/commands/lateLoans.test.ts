@@ -1,7 +1,7 @@
 import { HOUR, rubles } from '@lepta/domain';
 import { expect } from 'vitest';
 import { listPosition } from '../../dev/driver/market';
-import { FIRST, SECOND, test } from '../support/liveLoan';
+import { FIRST, FIRST_NET, SECOND, test } from '../support/liveLoan';
 import { refusalOf } from '../support/platform';
 import { passTo, storedRows } from '../support/servicing';
 
@@ -67,7 +67,7 @@ test('a late charge goes to holders, as income on its own line', async ({ platfo
   expect((await loan.state()).lateCharge).toBe(87_88);
   await loan.pay(FIRST + 87_88);
   expect(await loan.result()).toMatchObject({ interest: 148_80, lateCharges: 17_57, income: 166_37 });
-  expect(await desk.available()).toBe(FIRST / 5 + 17_57);
+  expect(await desk.available()).toBe(FIRST_NET.credited + 17_57 - 2_28);
 });
 
 test('a charge left after the loan is repaid can still be paid, and keeps the account open', async ({

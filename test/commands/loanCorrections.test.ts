@@ -5,7 +5,7 @@ import { enterPayment } from '../../dev/driver/money';
 import { payOff } from '../../dev/driver/servicing';
 import { paidIn } from '../../dev/driver/statements';
 import { stranger } from '../support/bank';
-import { FIRST, test } from '../support/liveLoan';
+import { FIRST, FIRST_NET, test } from '../support/liveLoan';
 import { outcomesOf, times } from '../support/platform';
 import { passTo, storedRows } from '../support/servicing';
 
@@ -30,7 +30,7 @@ test('a mistyped payoff is reversed: the debt is back, and later payments repay 
 
   await loan.pay(FIRST);
   expect(await loan.operatorLoss()).toBe(state.payoff - FIRST);
-  expect(await desk.available()).toBe(state.payoff / 5);
+  expect(await desk.available()).toBe(state.payoff / 5 - 19_34);
 
   await platform.passDays(10);
   await payOff(platform, desk.staff, loan.id);
@@ -56,7 +56,7 @@ test('a transfer that is reversed and assigned to the same loan counts once', as
   await callSeconded(platform, desk.staff, 'assignPayment', { paymentId, to: 'loan', targetId: loan.id });
   await platform.backend.finishJobs();
   expect(await loan.state()).toEqual(before);
-  expect([await desk.available(), await loan.operatorLoss()]).toEqual([FIRST / 5, 0]);
+  expect([await desk.available(), await loan.operatorLoss()]).toEqual([FIRST_NET.credited, 0]);
 });
 
 test('the statement’s date replaces the one that staff typed', async ({ platform, desk, loan }) => {

@@ -12,9 +12,9 @@ import { outcomesOf, refusalOf, test, times } from '../support/platform';
 import { seasonedPosition } from '../support/portfolio';
 import { arrangeIssuedLoan, availableTo, noticesTo, passTo, positionIdOf } from '../support/servicing';
 
-/** The first installment, on 1 April, and the seller's fifth of it. */
+/** The first installment, on 1 April, and the seller's fifth of it, less 26.50 ₽ of tax. */
 const INSTALLMENT = 6_019_18;
-const SHARE = expect.toBeOneOf([1_203_83, 1_203_84]);
+const SHARE = expect.toBeOneOf([1_177_33, 1_177_34]);
 
 const resultFor = async ({ store }: Platform, { id }: Actor) => resultOf(await store.need('summaries', id));
 

@@ -7,7 +7,7 @@ import { deposit, repay, saveAccount } from '../../dev/driver/money';
 import { addBorrower, addInvestor } from '../../dev/driver/people';
 import { paidIn, paidOut } from '../../dev/driver/statements';
 import { byHand, stranger } from '../support/bank';
-import { FIRST, test } from '../support/liveLoan';
+import { FIRST, FIRST_NET, test } from '../support/liveLoan';
 import { outcomesOf, refusalOf, times } from '../support/platform';
 import { noticesTo, passTo } from '../support/servicing';
 
@@ -111,19 +111,19 @@ describe('a hand entry made by mistake, which the client has asked to withdraw',
     const raising = await publishLoan(platform, staff, await addBorrower(platform, staff));
     await loan.pay(FIRST);
 
-    expect(await wallet()).toMatchObject({ available: FIRST / 5, debt: SUM });
+    expect(await wallet()).toMatchObject({ available: FIRST_NET.credited, debt: SUM });
     expect(await refusalOf(platform.confirm(investor, 'withdraw', { amount: rubles(100) }))).toEqual(
       nothingToSpend,
     );
     expect(await refusalOf(invest(platform, investor, raising.id, rubles(100)))).toEqual(nothingToSpend);
     expect(await platform.call(investor, 'reviewClosing', {})).toContainEqual({
       kind: 'debt',
-      amount: SUM - FIRST / 5,
+      amount: SUM - FIRST_NET.settled,
     });
 
     await Promise.all(times(2, () => platform.backend.sweeps.collectDebts.run()));
-    expect(await wallet()).toMatchObject({ available: 0, debt: SUM - FIRST / 5 });
-    expect(await loan.operatorLoss()).toBe(SUM - FIRST / 5);
+    expect(await wallet()).toMatchObject({ available: 0, debt: SUM - FIRST_NET.settled });
+    expect(await loan.operatorLoss()).toBe(SUM - FIRST_NET.settled);
   });
 });
 

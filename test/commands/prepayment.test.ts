@@ -25,7 +25,7 @@ test('a prepayment gives the quoted schedule, reaches holders and withdraws thei
     unpaid: { length: 5 },
     prepayment: null,
   });
-  expect(await desk.available()).toBe(rubles(18_490) / 5);
+  expect(await desk.available()).toBe(rubles(18_490) / 5 - 6_24);
   expect(await loan.told('loan-rescheduled', desk.investor)).toHaveLength(1);
   expect(await platform.store.need('marketOffers', offerId)).toMatchObject({
     withdrawnBecause: 'rescheduled',

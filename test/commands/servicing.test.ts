@@ -17,6 +17,8 @@ import {
 
 /** Of 36,500 ₽ at 24%, a day's interest is 24 ₽. The first installment is 744 ₽, due on 1 April. */
 const FIRST = rubles(744);
+/** The investor's fifth of it, less 13%. */
+const FIRST_NET = 148_80 - 19_34;
 
 async function funded(platform: Platform, originationFeePercent = 0) {
   const staff = await addStaff(platform);
@@ -123,7 +125,8 @@ describe('payments', () => {
       await payDue(platform, staff, loanId);
     }
     expect([(await book.loan()).status, (await book.position()).status]).toEqual(['repaid', 'repaid']);
-    expect(await availableTo(platform, investor)).toBe(7_741_60);
+    // The tax of April and May is settled in rubles, and that of June is still in kopecks.
+    expect(await availableTo(platform, investor)).toBe(7_741_60 - 38_00 - 19_34);
     expect(resultOf(await book.summary()).net).toBe(441_60);
   });
 
@@ -136,7 +139,7 @@ describe('payments', () => {
     expect(await availableTo(platform, investor)).toBe(0);
     expect(await book.told()).not.toContain('installment-due');
     await Promise.all([platform.passDays(1), platform.sweep()]);
-    expect(await availableTo(platform, investor)).toBe(FIRST / 5);
+    expect(await availableTo(platform, investor)).toBe(FIRST_NET);
   });
 
   test('the borrower is reminded once, of what is still to pay', async ({ platform }) => {
@@ -174,7 +177,7 @@ describe('payments', () => {
     const { staff, investor, loanId, ...book } = await issued(platform);
     await platform.passDays(10);
     await book.pay(rubles(37_000));
-    expect(await availableTo(platform, investor)).toBe(rubles(7_348));
+    expect(await availableTo(platform, investor)).toBe(rubles(7_348) - 6_24);
     expect(await book.installments()).toEqual(['paid']);
     expect(await refusalOf(platform.call(staff, 'returnExcess', { loanId }))).toEqual({
       reason: 'no-excess',
@@ -202,7 +205,7 @@ describe('payments', () => {
     await callSeconded(platform, staff, 'reversePayment', { paymentId, cause: 'Ошибка ввода' });
     expect((await readIssuedLoan(platform, loanId)).servicing.waiting).toBe(0);
     expect(before - (await operatorFunds(platform))).toBe(FIRST);
-    expect(await availableTo(platform, investor)).toBe(FIRST / 5);
+    expect(await availableTo(platform, investor)).toBe(FIRST_NET);
   });
 
   test('a mistyped sum cannot be reversed while its excess is on its way to the borrower', async ({

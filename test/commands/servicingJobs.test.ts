@@ -79,13 +79,13 @@ test('a distribution whose stream breaks stays pending, and is exact once resume
   expect(await credited(platform)).toBe(amount);
 });
 
-test('a distribution takes one read and five writes a holder', async ({ platform, metered }) => {
+test('a distribution takes one read and six writes a holder', async ({ platform, metered }) => {
   const holders = 200;
   await installmentPosted(platform, holders);
   const { reads, writes } = await metered.measure(() => platform.backend.finishJobs());
   expect(reads - holders).toBeLessThanOrEqual(10);
   // Beside them: the loan's account in each of two chunks, the job and its queue.
-  expect(writes).toBe(5 * holders + 4);
+  expect(writes).toBe(6 * holders + 4);
 });
 
 test('an issue over several pages, killed and resumed, lays its slices end to end', async ({

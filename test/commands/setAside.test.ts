@@ -53,8 +53,10 @@ test('a damaged position misses its steps, cannot be traded, and takes each once
   const itemIds = (await itemsSetAside(platform)).map(({ id }) => id);
   await Promise.all(times(2, () => platform.call(staff, 'retrySetAside', { itemIds })));
   await Promise.all(times(2, () => platform.instance().finishJobs()));
-  expect([await desk.available(), await itemsSetAside(platform)]).toEqual([owed, []]);
-  expect((await platform.store.need('positions', positionId)).received).toHaveLength(2);
+  const { received } = await platform.store.need('positions', positionId);
+  const tax = sum(received.map(({ interest }) => Math.round(0.13 * interest)));
+  expect([await desk.available(), await itemsSetAside(platform)]).toEqual([owed - tax, []]);
+  expect(received).toHaveLength(2);
   expect(await platform.store.count(platform.store.collection('jobQueues'))).toBe(0);
 });
 

@@ -12,12 +12,12 @@ import { addBorrower, addInvestor, changeOwnSignIn } from '../../dev/driver/peop
 import { payOff } from '../../dev/driver/servicing';
 import { paidIn, paidOut } from '../../dev/driver/statements';
 import { arrangeInvesting } from '../support/investing';
-import { FIRST, SECOND, test as base } from '../support/liveLoan';
+import { FIRST, FIRST_NET, SECOND, test as base } from '../support/liveLoan';
 import { refusalOf, times } from '../support/platform';
 import { arrangeIssuedLoan, noticesTo, passTo, positionIdOf } from '../support/servicing';
 
-/** The investor's fifth of the first two installments. */
-const [PRINCIPAL, INTEREST, NEXT_INTEREST] = [730_00, 148_80, 129_60];
+/** The investor's fifth of the first two installments. Interest is net of the year's tax: 19 ₽, then 36 ₽ in all. */
+const [PRINCIPAL, INTEREST, NEXT_INTEREST] = [730_00, 148_80 - 19_00, 129_60 - 17_00];
 const RECEIPT = PRINCIPAL + INTEREST;
 const account = bankDetails('person', 77);
 
@@ -104,10 +104,9 @@ test('what a basket holds and does not spend still goes to the bank', async ({ p
   const started = await platform.confirm(investor, 'buyBasket', { legs });
   expect(await order.gathered()).toBe(RECEIPT - rubles(800));
   await receiptOf(platform, started);
-  expect((await platform.store.need('wallets', investor.id)).gathered).toEqual({
-    principal: PRINCIPAL - rubles(300),
-    income: INTEREST,
-  });
+  expect(await order.gathered()).toBe(RECEIPT - rubles(300));
+  await order.place('income');
+  expect(await order.gathered()).toBe(INTEREST);
 });
 
 test('what came before the start, or while it was stopped, stays', async ({
@@ -162,7 +161,7 @@ test('money spent by hand is not made up from a deposit, and too little waits', 
     { kind: 'standing-withdrawal-waits', because: 'too-small', nextOn: '2027-04-12' },
   ]);
   await loan.pay(SECOND);
-  expect(await order.sentBy('2027-05-03')).toEqual([78_80 + PRINCIPAL + NEXT_INTEREST]);
+  expect(await order.sentBy('2027-05-03')).toEqual([RECEIPT - rubles(800) + PRINCIPAL + NEXT_INTEREST]);
 });
 
 test('auto-invest leaves what has gathered, on loans and on the market, until the order stops', async ({
@@ -181,7 +180,7 @@ test('auto-invest leaves what has gathered, on loans and on the market, until th
   await listPosition(platform, seller, positionIdOf(traded, seller), 100);
   await publishLoan(platform, staff, await addBorrower(platform, staff));
   await passTo(platform, '2027-04-02');
-  expect(await desk.available()).toBe(RECEIPT);
+  expect(await desk.available()).toBe(FIRST_NET.credited);
 
   await platform.call(investor, 'stopStandingWithdrawal', {});
   await passTo(platform, '2027-04-03');

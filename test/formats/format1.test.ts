@@ -1,4 +1,4 @@
-import { rubles, transferKey } from '@lepta/domain';
+import { rubles, transferKey, spendable } from '@lepta/domain';
 import { expect } from 'vitest';
 import { callSeconded } from '../../dev/driver/approvals';
 import { bankDetails } from '../../dev/driver/fictional';
@@ -11,7 +11,7 @@ import { credentialsOf, type Platform } from '../../dev/driver/platform';
 import { issueLoan, payDue, payOff } from '../../dev/driver/servicing';
 import { arrangeLoan } from '../support/loans';
 import { refusalOf, test } from '../support/platform';
-import { availableTo, positionIdOf } from '../support/servicing';
+import { positionIdOf } from '../support/servicing';
 import { expectNothingLost, openFrozen, readFrozen } from './frozen';
 import { dyingAfterFirstChange, migrateInSmallPages } from './migrating';
 import { gainOf, payOnTimeUntil, receivedFrom, statusOf } from './playing';
@@ -244,7 +244,7 @@ async function playAYear(platform: Platform) {
 }
 
 async function withdrawEverything(platform: Platform) {
-  const amount = await availableTo(platform, investor);
+  const amount = spendable(await platform.store.need('wallets', investor.id));
   const { payoutId } = await platform.confirm(investor, 'withdraw', { amount });
   await settlePayout(platform, treasurer, payoutId);
 

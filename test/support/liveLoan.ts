@@ -9,6 +9,9 @@ import { arrangeIssuedLoan, noticesTo, positionIdOf } from './servicing';
 /** Due on the 1st from April: a Thursday, then a Saturday whose pay-by day is Tuesday 4 May. */
 export const [FIRST, SECOND] = [4_394_00, 4_298_00];
 
+/** The investor's fifth of the first, less 13% of its 148.80 ₽ of interest: in kopecks at the credit, then in rubles. */
+export const FIRST_NET = { credited: FIRST / 5 - 19_34, settled: FIRST / 5 - 19_00 };
+
 /** 36,500 ₽ at 24%, which is 24 ₽ a day, in ten equal parts of principal. The desk's investor holds a fifth. */
 async function openLoan(platform, desk) {
   const { staff, investor } = desk;
