@@ -73,7 +73,8 @@ export function LimitNearCard({ isUsedUp, usedUpOn, idle }: LimitForecast): Reac
   const t = useStrings(forecastStrings);
   const { longDay } = useFormat();
   const { navigate } = useNavigation();
-  const when = !isUsedUp && usedUpOn ? `${t('near.when', { date: longDay(usedUpOn) })} ` : '';
+  const today = useToday();
+  const when = usedUpOn && usedUpOn > today ? `${t('near.when', { date: longDay(usedUpOn) })} ` : '';
   return (
     <Card
       testID="limit-near"

@@ -11,7 +11,7 @@ export const forecastStrings = defineStrings('limitForecast', {
     atOnce: 'сразу',
     limit: 'Лимит',
     usedUp: 'исчерпан',
-    idle: 'Будет лежать без дела к 1\u00a0января',
+    idle: 'Будет лежать без дела к\u00a01\u00a0января',
     basis:
       'Считаем, что новые займы выдаются на {{termMonths}}\u00a0месяцев под {{rate, percent}} и гасятся в срок. Просроченные выплаты не учтены.',
     afterTax: 'Налог вычтен.',
@@ -27,7 +27,7 @@ export const forecastStrings = defineStrings('limitForecast', {
       soon: 'Годовой лимит на исходе',
       usedUp: 'Годовой лимит исчерпан',
       when: 'По нашей оценке, он закончится {{date}}.',
-      idle: 'К 1\u00a0января без дела может остаться около {{idle, money}}.',
+      idle: 'К\u00a01\u00a0января без дела может остаться около {{idle, money}}.',
       open: 'Что можно сделать',
     },
   },
