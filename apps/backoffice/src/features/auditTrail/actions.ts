@@ -73,4 +73,6 @@ export const ACTIONS: Record<string, Wording> = {
   retrySetAside: { ru: 'Повтор отложенных записей', en: 'Items set aside retried' },
   saveCalendarYear: { ru: 'Календарь изменён', en: 'Calendar changed' },
   proposeBankDetails: { ru: 'Реквизиты предложены', en: 'Bank details proposed' },
+  proposeFeeAccount: { ru: 'Собственный счёт оператора предложен', en: 'Operator’s own account proposed' },
+  payOutFees: { ru: 'Вывод комиссий заказан', en: 'Payout of fees ordered' },
 } satisfies Partial<Record<CommandName, Wording>>;
