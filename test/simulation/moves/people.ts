@@ -44,6 +44,14 @@ function qualify(world: World) {
       });
 }
 
+function changeResidency(world: World) {
+  const investor = world.client('investor');
+  const taxResident = world.dice.pick([true, false]);
+  return world.dice.pick([true, false])
+    ? world.call(investor, 'declareTaxResidency', { taxResident })
+    : world.call(world.staff.compliance, 'setTaxResidency', { userId: investor.id, taxResident, cause });
+}
+
 function freeze(world: World) {
   const frozen = world.some('users', (user) => user.frozen);
   return world.call(world.staff.compliance, frozen ? 'unfreezeClient' : 'freezeClient', {
@@ -133,6 +141,7 @@ async function administer(world: World) {
 export const peopleMoves: Moves = {
   onboard: [4, onboard],
   qualify: [1, qualify],
+  changeResidency: [1, changeResidency],
   freeze: [1, freeze],
   keepAccount: [2, keepAccount],
   changeOwnSignIn: [0.3, changeOwnSignIn],

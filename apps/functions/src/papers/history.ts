@@ -15,7 +15,7 @@ import type { Handler } from '../core/commands/handlers';
 import type { Store } from '../core/store/store';
 import { takePageTurn } from './printing';
 
-const FIELDS = ['id', 'createdAt', 'day', 'type', 'companyName', 'from', 'amount', 'status'] as const;
+const FIELDS = ['id', 'createdAt', 'day', 'type', 'companyName', 'from', 'amount', 'tax', 'status'] as const;
 
 /** The rows of an investor's history, newest first, with only the fields that a file needs. */
 export function historyRows(
@@ -56,7 +56,7 @@ export const readHistory: Handler<'readHistory'> = async (context, { after, limi
   for await (const found of store.stream(
     (after ? all.startAfter(after.createdAt, after.id) : all).limit(limit),
   )) {
-    const { createdAt, day, type, companyName, status, ...moved } = found.data();
+    const { createdAt, day, type, companyName, status, tax, ...moved } = found.data();
     rows.push({
       createdAt,
       day,
@@ -64,6 +64,7 @@ export const readHistory: Handler<'readHistory'> = async (context, { after, limi
       companyName,
       status,
       amount: signedAmount(moved),
+      ...(tax !== undefined && { tax }),
       ...(type === 'hold' && { purchases: await purchasesUnder(store, found.id) }),
     });
     next = { createdAt, id: found.id };

@@ -8,6 +8,7 @@ import { legalPaper } from './legalPaper';
 import { periodUntilToday, wordingIn, type Desk, type Paper } from './paper';
 import { printPaper, takePaperTurn } from './printing';
 import { statement } from './statement';
+import { taxCertificate } from './taxCertificate';
 import { yearlyStatement } from './yearlyStatement';
 
 function compose(desk: Desk, request: Exclude<PaperRequest, { kind: 'months' }>): Promise<Paper> {
@@ -23,6 +24,8 @@ function compose(desk: Desk, request: Exclude<PaperRequest, { kind: 'months' }>)
       return (isBorrower ? reconciliationAct : statement)(desk, periodUntilToday(desk, request));
     case 'year':
       return (isBorrower ? yearlyCosts : yearlyStatement)(desk, request.year);
+    case 'tax':
+      return taxCertificate(desk, request.year);
   }
 }
 

@@ -27,7 +27,7 @@ const paper = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('loan'), loanId: documentId }),
   z.object({ kind: z.literal('statement'), from: day, to: day }),
   z.object({ kind: z.literal('months'), from: day, to: day }),
-  z.object({ kind: z.literal('year'), year: z.int().min(2000).max(2200) }),
+  z.object({ kind: z.enum(['year', 'tax']), year: z.int().min(2000).max(2200) }),
 ]);
 
 export type PaperRequest = z.output<typeof paper>;

@@ -86,7 +86,7 @@ export function CertificateCard({ year }: { year: number }): ReactNode {
   return (
     <Card title={t('certificate.title', { year })}>
       <Text color="secondary">{lines.filter(Boolean).join(' ')}</Text>
-      <SavePdfButton variant="filled" paper={{ kind: 'year', year }} />
+      <SavePdfButton variant="filled" paper={{ kind: 'tax', year }} />
     </Card>
   );
 }
