@@ -25,6 +25,7 @@ const ALLOWED: Record<string, CommandName[]> = {
   ],
   investor: [
     'applyForQualification',
+    'declareTaxResidency',
     'invest',
     'cancelReservation',
     'planBasket',
@@ -69,6 +70,7 @@ const ALLOWED: Record<string, CommandName[]> = {
     'rejectKyc',
     'approveQualification',
     'rejectQualification',
+    'setTaxResidency',
     'freezeClient',
     'unfreezeClient',
     'changeIdentifier',

@@ -18,6 +18,7 @@ export const ACTIONS: Record<string, Wording> = {
   rejectKyc: { ru: 'Анкета отклонена', en: 'Identity check rejected' },
   approveQualification: { ru: 'Квалификация присвоена', en: 'Qualified status granted' },
   rejectQualification: { ru: 'В квалификации отказано', en: 'Qualified status refused' },
+  setTaxResidency: { ru: 'Установлен налоговый статус', en: 'Tax status set' },
   freezeClient: { ru: 'Аккаунт заморожен', en: 'Account frozen' },
   unfreezeClient: { ru: 'Аккаунт разморожен', en: 'Account unfrozen' },
   changeIdentifier: { ru: 'Вход клиента изменён', en: 'Sign-in changed' },
