@@ -5,6 +5,7 @@ import { loadDirectory } from '../driver/directory';
 import { saveAccount } from '../driver/money';
 import { addInvestor, addStaff, setUpOperator, type Client, type Investor } from '../driver/people';
 import type { Actor, Platform } from '../driver/platform';
+import { setUpTreasury } from '../driver/taxDesk';
 
 const CROWD = 90;
 
@@ -98,6 +99,7 @@ export async function assembleCast(platform: Platform): Promise<Cast> {
     registerEntry: '000 (демо)',
     tariff: { originationFeePercent: 2.5, sellerFeePercent: 0.5 },
   });
+  await setUpTreasury(platform, treasurer);
 
   const join = (identifier: string, fullName: string): Promise<Investor> =>
     addInvestor(platform, compliance, { identifier, fullName });

@@ -7,6 +7,7 @@ import { fillDesks } from './desks';
 import { untilIssued, whileOpen } from './fundraising';
 import { installments } from './installments';
 import { STORIES } from './stories';
+import { taxPayments } from './taxPayments';
 import { officeTime, workingDayBy } from './workingDays';
 
 function stories(today: Day): Episode[] {
@@ -23,11 +24,14 @@ function stories(today: Day): Episode[] {
 /** Everything that happens in a demo that ends at `now`, in order. */
 export function timeline(now: Instant): Episode[] {
   const today = moscowDay(now);
-  return [
+  const history = [
     ...arrivals(today),
     ...ISSUED.flatMap((business) => [...untilIssued(business, today), ...installments(business, today)]),
     ...OPEN.flatMap((business) => whileOpen(business, today)),
     ...stories(today),
-    { at: now - HOUR, play: fillDesks },
-  ].sort((one, other) => one.at - other.at);
+  ];
+  const opening = moscowDay(Math.min(...history.map(({ at }) => at)));
+  return [...history, ...taxPayments(opening, today), { at: now - HOUR, play: fillDesks }].sort(
+    (one, other) => one.at - other.at,
+  );
 }

@@ -22,6 +22,7 @@ import { RestructuringsScreen } from '../features/restructurings/RestructuringsS
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StaffScreen } from '../features/staff/StaffScreen';
 import { StatementsScreen } from '../features/statements/StatementsScreen';
+import { TaxScreen } from '../features/tax/TaxScreen';
 import type { RouteName, ScreenProps } from './routes';
 
 /** A desk has an icon in the sidebar. A page about one record stands under its desk. */
@@ -43,6 +44,7 @@ export const DESKS: { [Name in RouteName]: Desk<Name> } = {
   Payments: { screen: PaymentsScreen, roles: ['treasury'], icon: 'tray-arrow-down' },
   Statements: { screen: StatementsScreen, roles: ['treasury'], icon: 'bank-outline' },
   Payouts: { screen: PayoutsScreen, roles: ['treasury'], icon: 'tray-arrow-up' },
+  Tax: { screen: TaxScreen, roles: ['treasury'], icon: 'percent-outline' },
   Reconciliation: { screen: ReconciliationScreen, roles: ['treasury'], icon: 'scale-balance' },
   Books: { screen: BooksScreen, roles: ['treasury'], icon: 'book-check-outline' },
   Reports: { screen: ReportsScreen, roles: ['treasury', 'compliance'], icon: 'file-chart-outline' },

@@ -21,6 +21,7 @@ const PATHS = {
   Payments: 'payments',
   Statements: 'statements',
   Payouts: 'payouts',
+  Tax: 'tax',
   Reconciliation: 'reconciliation',
   Books: 'books',
   Reports: 'reports',

@@ -1,7 +1,7 @@
-import { signedSum, sum } from '@lepta/domain';
+import { signedSum, sum, taxPaymentOf } from '@lepta/domain';
 import type { AuditChecks } from '../core/ledger/differences';
 
-/** Three of the house accounts must come to the payments and payouts that stand behind them. */
+/** Three house accounts, and the tax paid, must come to the payments and payouts that stand behind them. */
 export const auditBank: AuditChecks = {
   async house(records, compare) {
     const [paidIn, paidOut, reversed, unmatched, ...inFlight] = await Promise.all([
@@ -20,6 +20,11 @@ export const auditBank: AuditChecks = {
     for (const [account, balance] of Object.entries(rebuilt)) {
       const stored = await records.get('houseAccounts', account);
       compare('bankRecords', `houseAccounts/${account}.balance`, stored?.balance, balance);
+    }
+    const taxPayouts = await records.list('payouts', { kind: 'tax' });
+    for (const { id, sent, paid } of await records.list('taxPeriods', { status: 'closed' })) {
+      const own = taxPaymentOf(taxPayouts.filter(({ taxPeriodId }) => taxPeriodId === id));
+      compare('tax', `taxPeriods/${id}`, { sent, paid }, { sent: own.sent, paid: own.paid });
     }
   },
 };

@@ -16,6 +16,10 @@ import { reversePayment } from './payments/reversal';
 import { watchOperatorFunds } from './operatorFunds';
 import { failPayout, settlePayout } from './payouts/settlement';
 import { assignPayment, returnPayment } from './payments/unmatched';
+import { payTax } from './tax/payment';
+import { exportTaxRegister } from './tax/register';
+import { watchTaxDeadlines } from './tax/reminders';
+import { proposeTaxDates, proposeTreasury } from './tax/settings';
 
 export const bank = (): Subject<typeof bankCommands, BankTask> => ({
   handlers: {
@@ -33,7 +37,11 @@ export const bank = (): Subject<typeof bankCommands, BankTask> => ({
     confirmStatement,
     discardStatement,
     reconcile,
+    proposeTaxDates,
+    proposeTreasury,
+    payTax,
+    exportTaxRegister,
   },
   jobs: { 'import-statement': importPart, 'discard-statement': deleteParts },
-  sweeps: { reconcileDaily, discardStalePreviews, watchOperatorFunds },
+  sweeps: { reconcileDaily, discardStalePreviews, watchOperatorFunds, watchTaxDeadlines },
 });

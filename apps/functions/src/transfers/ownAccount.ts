@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   banksOf,
   blamesAccount,
@@ -5,6 +6,7 @@ import {
   isAccountOf,
   isSavedAccount,
   refuse,
+  TAX_SETTINGS_ID,
   type BankDetails,
   type HolderKind,
   type NamedAccount,
@@ -75,4 +77,10 @@ export async function refuseUnfitAccounts(work: Work, payouts: readonly Payout[]
   for (const { userId, payee } of payouts)
     if (userId && (!(await isPayable(work, userId, payee)) || (await hasFailedTransfer(work, userId, payee))))
       refuse({ reason: 'payee-account-unfit', payee: payee.name });
+  for (const { kind, payee } of payouts)
+    if (
+      kind === 'tax' &&
+      !isDeepStrictEqual(payee, (await work.need('taxSettings', TAX_SETTINGS_ID)).treasury)
+    )
+      refuse({ reason: 'treasury-changed' });
 }

@@ -7,6 +7,7 @@ import { kopecks, kopecksOrZero, rubles, type Kopecks } from '../money';
 import { STATED_FAILURES } from '../wallet/withdrawalDetails';
 import type { PaymentChange, PaymentFigures } from './figures';
 import { PAYMENT_TARGETS } from './model';
+import { taxDeskCommands, type TaxDeskRefusal } from './taxContract';
 
 /** One member of staff directs at most this in a day, by hand entry or assignment, unless a second approves. */
 export const SOLE_ENTRY_LIMIT = rubles(1_000_000);
@@ -48,8 +49,7 @@ export type BankRefusal =
   | { reason: 'payee-frozen'; payee: string }
   | { reason: 'batch-not-approved' }
   | { reason: 'batch-finished' }
-  | { reason: 'not-a-tax-return' }
-  | { reason: 'tax-paid-again' };
+  | TaxDeskRefusal;
 
 /** A payment's number as banks and people write it: `№ 000017` is `17`. */
 export const plainNumber = (typed: string): string => typed.replace(/^[№#\s]*0*(?=.)/, '').toUpperCase();
@@ -72,6 +72,7 @@ const statement = z.object({ importId: documentId });
 const treasury = ['treasury'] as const;
 
 export const bankCommands = {
+  ...taxDeskCommands,
   recordPayment: seconded(
     treasury,
     paymentEntryInput.extend(target),

@@ -6,5 +6,6 @@ export * from './payments';
 export * from './reference';
 export * from './repayment';
 export * from './search';
+export * from './taxContract';
 export * from './taxPayment';
 export * from './transfer';

@@ -46,6 +46,8 @@ export interface Payout {
   taxPeriodId?: string;
   /** The Treasury sent this tax back after it had settled. */
   sentBack?: boolean;
+  /** The bank paid it although its period was paid already, so it fell on the operator. */
+  paidTwice?: boolean;
   /** The pending row that moved the money into flight. A loan's payout has none. */
   rowId: string | null;
   /** Only for a withdrawal that was not asked for by hand. */

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { CommandName, ParsedOf } from '../commands/map';
 import type { CollectionName, Documents } from '../documents';
+import { TAX_SETTINGS_ID } from '../tax/model';
 
 type RecordOf<Name extends CommandName> = (input: ParsedOf<Name>) => readonly [CollectionName, string];
 
@@ -24,6 +25,8 @@ export const SEEN_RECORDS = {
   saveTariff: () => ['settings', 'operator'],
   proposeBankDetails: () => ['settings', 'operator'],
   proposeFeeAccount: () => ['settings', 'operator'],
+  proposeTaxDates: () => ['taxSettings', TAX_SETTINGS_ID],
+  proposeTreasury: () => ['taxSettings', TAX_SETTINGS_ID],
   saveCalendarYear: () => ['calendar', 'workingDays'],
 } as const satisfies { [Name in CommandName]?: RecordOf<Name> };
 

@@ -206,6 +206,37 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
     input: {},
     figures: accountFigures,
   },
+  proposeTaxDates: {
+    title: { ru: 'Даты удержания налога', en: 'Dates of withholding tax' },
+    effect: {
+      ru: 'Налог будет удерживаться только с первого по последний день включительно. Убедитесь, что даты согласованы с юристом.',
+      en: 'Tax is then withheld only from the first day to the last, both included. Make sure that counsel has agreed.',
+    },
+    page: () => ['Settings'],
+    input: {},
+    figures: {
+      startsOn: day('Первый день удержания', 'First day of withholding'),
+      endsOn: day('Последний день удержания', 'Last day of withholding'),
+    },
+  },
+  proposeTreasury: {
+    title: { ru: 'Реквизиты Казначейства', en: 'The Treasury’s details' },
+    effect: {
+      ru: 'На этот счёт будет уходить весь удержанный налог. Сверьте реквизиты с сайтом ФНС.',
+      en: 'All withheld tax will go to this account. Check the details against the tax service’s site.',
+    },
+    page: () => ['Settings'],
+    input: {},
+    figures: {
+      name: textOrNone('Получатель', 'Payee'),
+      inn: textOrNone('ИНН', 'INN'),
+      kpp: textOrNone('КПП', 'KPP'),
+      bankName: textOrNone('Банк', 'Bank'),
+      bik: textOrNone('БИК', 'BIK'),
+      corrAccount: textOrNone('Единый казначейский счёт', 'Single treasury account'),
+      account: textOrNone('Казначейский счёт', 'Treasury account'),
+    },
+  },
   recordPayment: {
     title: { ru: 'Ручное зачисление', en: 'Hand entry' },
     effect: {

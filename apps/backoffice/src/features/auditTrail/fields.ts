@@ -5,6 +5,8 @@ const REASON = { ru: 'Причина', en: 'Reason' };
 /** A field means the same in every command and record that has it. They are shown in this order. */
 export const FIELDS: Record<string, Wording> = {
   date: { ru: 'Дата', en: 'Date' },
+  firstDate: { ru: 'Начало периода', en: 'From' },
+  lastDate: { ru: 'Конец периода', en: 'To' },
   number: { ru: 'Номер платежа', en: 'Payment number' },
   payerAccount: { ru: 'Счёт плательщика', en: 'Payer’s account' },
   fileName: { ru: 'Файл', en: 'File' },
@@ -83,6 +85,7 @@ export const ACCOUNTS: Record<string, Wording> = {
   available: { ru: 'Кошелёк', en: 'Wallet' },
   reserved: { ru: 'Резерв', en: 'Reserve' },
   loan: { ru: 'Счёт займа', en: 'Loan account' },
+  taxDue: { ru: 'Налог к уплате', en: 'Tax to pay' },
   payouts: { ru: 'Выплаты в пути', en: 'Payouts in flight' },
   unmatched: { ru: 'Невыясненные', en: 'Unmatched money' },
   operator: { ru: 'Средства оператора', en: 'Operator’s funds' },

@@ -6,6 +6,7 @@ import { useToday } from '../../hooks';
 import { BooksLine } from '../books/BooksLine';
 import { JobsCard } from '../jobs/JobsCard';
 import { SetAsideCard } from '../jobs/SetAsideCard';
+import { TaxReminder } from '../tax/TaxReminder';
 import { CalendarBanner } from './CalendarBanner';
 import { ArrearsCard, LiveLoansCard } from './loanCards';
 import { MoneyHero } from './MoneyHero';
@@ -18,6 +19,7 @@ export function OverviewScreen(): ReactNode {
     <Page subtitle={useFormat().longDay(useToday())}>
       <CalendarBanner />
       <ShortfallBanner />
+      <TaxReminder />
       <MoneyHero />
       <SetAsideCard />
       <Grid minWidth={380} gap={20}>

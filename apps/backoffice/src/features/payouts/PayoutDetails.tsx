@@ -82,6 +82,7 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
         ))}
       {!!payout.failure && <Banner tone="neutral" title={t('status.failed')} message={payout.failure} />}
       {payout.sentBack && <Banner tone="warning" message={t('sentBack')} />}
+      {payout.paidTwice && <Banner tone="warning" message={t('paidTwice')} />}
       <DividedList>
         <LabelValueRow
           label={t('payee')}

@@ -30,6 +30,7 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     settledOn: 'Дата списания',
     reference: 'Код платежа',
     taxPeriod: 'Период',
+    paidTwice: 'Налог за этот период уже был уплачен, поэтому сумма списана из средств оператора.',
     sentBack: 'Казначейство вернуло этот платёж, и в уплату налога он не засчитан.',
     block: {
       frozen: 'Клиент заморожен',
@@ -148,6 +149,7 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     settledOn: 'Settled on',
     reference: 'Reference',
     taxPeriod: 'Period',
+    paidTwice: 'This period’s tax had been paid already, so the sum came out of the operator’s funds.',
     sentBack: 'The Treasury sent this payment back, so it does not count as tax paid.',
     block: {
       frozen: 'Client frozen',

@@ -7,6 +7,7 @@ export type PayoutBlock = 'frozen' | 'held' | 'unfit' | 'inDebt' | 'uncovered';
 /** The blocks that only the server can tell. A freeze and a hold are followed live. */
 export const CHECKED_BLOCKS: Partial<Record<RefusalReason, PayoutBlock>> = {
   'payee-account-unfit': 'unfit',
+  'treasury-changed': 'unfit',
   'borrower-in-debt': 'inDebt',
   'fee-account-changed': 'unfit',
   'fee-account-is-pooled': 'unfit',

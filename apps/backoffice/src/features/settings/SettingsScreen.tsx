@@ -1,9 +1,11 @@
 import { operatorSettings, useDocument, workingDays } from '@lepta/client';
+import { TAX_SETTINGS_ID } from '@lepta/domain';
 import { Grid, QueryContent, Stack, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Page } from '../../components';
 import { ProposalWatch } from '../approvals/ProposalWatch';
 import { RecordProposals } from '../approvals/RecordProposals';
+import { TaxSettingsCards } from '../tax/TaxSettingsCards';
 import { BankCard } from './bankCards';
 import { CalendarCard } from './CalendarCard';
 import { DirectoryCard } from './DirectoryCard';
@@ -19,6 +21,7 @@ export function SettingsScreen(): ReactNode {
     <Page subtitle={t('subtitle')}>
       <ProposalWatch>
         <RecordProposals subjectId="operator" />
+        <RecordProposals subjectId={TAX_SETTINGS_ID} />
       </ProposalWatch>
       <QueryContent query={settings}>
         {(operator) => (
@@ -31,6 +34,7 @@ export function SettingsScreen(): ReactNode {
               {operator && <BankCard operator={operator} name="bank" />}
               {operator && <TariffCard tariff={operator.tariff} />}
               {operator && <BankCard operator={operator} name="feeAccount" />}
+              {operator && <TaxSettingsCards />}
             </Stack>
           </Grid>
         )}

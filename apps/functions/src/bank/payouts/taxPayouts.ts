@@ -9,9 +9,9 @@ export async function recountTaxPayouts(work: Work, periodId: string): Promise<v
   work.update('taxPeriods', periodId, taxPaymentOf(all));
 }
 
-/** A tax payout that the bank has paid, and the Treasury has kept. */
-export const isPaidTax = ({ kind, status, sentBack }: Payout): boolean =>
-  kind === 'tax' && status === 'settled' && !sentBack;
+/** A payout that counts as its period's tax paid. */
+export const isPaidTax = ({ kind, status, sentBack, paidTwice }: Payout): boolean =>
+  kind === 'tax' && status === 'settled' && !sentBack && !paidTwice;
 
 async function needTaxPayout(work: Work, payoutId: string): Promise<Payout & { taxPeriodId: string }> {
   const { taxPeriodId, ...payout } = await work.need('payouts', payoutId);

@@ -30,6 +30,7 @@ async function payoutsLike(work: Work, line: StatementLine): Promise<Payout[]> {
 async function importCharge(work: Work, line: StatementLine, failed?: Payout): Promise<LineOutcome> {
   const { id, amount, date } = line;
   const rowId = post(work, { type: 'charge', amount, from: 'operator', to: 'bank' });
+  if (failed?.kind === 'tax') work.update('payouts', failed.id, { paidTwice: true });
   const paid =
     failed && (await endPayout(work, failed, { status: 'settled', settledOn: date, failure: null }));
   const isCovered = paid && (await takeRefundBack(work, paid)) === amount;

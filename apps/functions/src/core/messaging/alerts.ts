@@ -16,7 +16,7 @@ const GIVE_UP_AFTER = 3 * DAY;
 export async function alertAdmins(
   work: Work,
   key: string,
-  { subject, text }: Record<'subject' | 'text', Localised>,
+  { subject, text, alsoTo }: Record<'subject' | 'text', Localised> & Pick<Alert, 'alsoTo'>,
 ): Promise<void> {
   const id = derivedId('alert', key);
   if (await work.get('alerts', id)) return;
@@ -24,6 +24,7 @@ export async function alertAdmins(
     id,
     subject: `Лепта: ${subject.ru} / ${subject.en}`,
     text: `${text.ru}\n\n${text.en}`,
+    ...(alsoTo && { alsoTo }),
     delivery: 'waiting',
     sentTo: [],
     triedAt: 0,
@@ -40,14 +41,17 @@ async function takeTurn(work: Work, id: string): Promise<Alert | null> {
 }
 
 async function send({ store, services, now }: Context, alert: Alert): Promise<void> {
-  const { id, subject, text, createdAt } = alert;
+  const { id, subject, text, alsoTo, createdAt } = alert;
+  const roles = alsoTo ? ['admin', alsoTo] : ['admin'];
   const sentTo = [...alert.sentTo];
   let delivery: Alert['delivery'] = 'sent';
-  for (const admin of await store.list(store.collection('staff').where('roles', 'array-contains', 'admin'))) {
-    if (sentTo.includes(admin.id)) continue;
+  for (const member of await store.list(
+    store.collection('staff').where('roles', 'array-contains-any', roles),
+  )) {
+    if (sentTo.includes(member.id)) continue;
     try {
-      await deliver(services, { to: admin.identifier, subject, text });
-      sentTo.push(admin.id);
+      await deliver(services, { to: member.identifier, subject, text });
+      sentTo.push(member.id);
     } catch (error) {
       // A mail server's own words may quote the address.
       const { name, code } = error as NodeJS.ErrnoException;

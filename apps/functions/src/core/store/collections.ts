@@ -64,7 +64,9 @@ export interface Alert {
   subject: string;
   text: string;
   delivery: 'waiting' | 'sent' | 'failed';
-  /** The admins whom it has reached. */
+  /** Whom it goes to besides the admins. */
+  alsoTo?: 'treasury';
+  /** The members whom it has reached. */
   sentTo: string[];
   triedAt: Instant;
   createdAt: Instant;

@@ -1,5 +1,5 @@
 import { BANK_FILE_LIMITS, type BankRefusal } from '@lepta/domain';
-import type { RefusalWording } from './wording';
+import { withRetryTime, type RefusalWording } from './wording';
 
 export const bankRefusals: RefusalWording<BankRefusal> = {
   'payment-already-recorded': {
@@ -14,6 +14,38 @@ export const bankRefusals: RefusalWording<BankRefusal> = {
     ru: 'Эту операцию сторнировать нельзя: она уже сторнирована, подтверждена банком или выдала заём.',
     en: 'This cannot be reversed: it is reversed already, the bank has confirmed it, or it issued a loan.',
   },
+  'tax-days-past': {
+    ru: 'Сегодняшний и прошедшие дни изменить нельзя. Последним днём удержания может быть сегодня или позже. Новый первый день можно назначить на завтра или позже, пока налог не удерживается.',
+    en: 'Today and past days cannot change. Withholding can end today or later. While it is off, it can be set to start tomorrow or later.',
+  },
+  'no-treasury-details': {
+    ru: 'Сначала укажите реквизиты Казначейства в настройках.',
+    en: 'Enter the Treasury’s details in Settings first.',
+  },
+  'treasury-changed': {
+    ru: 'Реквизиты Казначейства изменились после создания выплаты. Отклоните её и уплатите налог заново.',
+    en: 'The Treasury’s details have changed since the tax was queued. Mark its payout as failed, and pay it again.',
+  },
+  'tax-period-not-closed': {
+    ru: 'Период ещё не закрыт, и сумма налога не окончательна.',
+    en: 'The period has not closed, so its tax is not final.',
+  },
+  'no-tax-to-pay': {
+    ru: 'Платить нечего: налог за этот период уже отправлен или не возник.',
+    en: 'There is nothing to pay: this period’s tax has been sent already, or there was none.',
+  },
+  'advance-not-needed': {
+    ru: 'Аванс вносят только с 23 по 31 декабря. За другие периоды налог платят после их закрытия.',
+    en: 'An advance is paid only from 23 to 31 December. Any other period is paid once it has closed.',
+  },
+  'advance-over-funds': ({ funds }, { money }) => ({
+    ru: `Аванс вносят из средств оператора, а их ${money(funds)}. Уменьшите сумму или пополните их.`,
+    en: `An advance comes from the operator’s funds, which are ${money(funds)}. Lower the sum, or pay more in.`,
+  }),
+  'too-many-register-parts': withRetryTime({
+    ru: 'Слишком много выгрузок регистра за час.',
+    en: 'Too many exports of the register this hour.',
+  }),
   'not-a-tax-return': {
     ru: 'Возвратом налога можно зачислить только всю сумму исполненного поручения, и только один раз. Другую сумму зачислите в средства оператора.',
     en: 'Only the whole sum of a settled order can come back as tax, and only once. Assign any other sum to the operator’s funds.',

@@ -1,0 +1,39 @@
+import { allWallets, useCalendar, useSum } from '@lepta/client';
+import {
+  endsTaxYear,
+  nextTaxPeriod,
+  sum,
+  taxDeadline,
+  taxPeriodOf,
+  type Day,
+  type Kopecks,
+  type TaxPeriod,
+  type TaxSpan,
+} from '@lepta/domain';
+import { useToday } from '../../hooks';
+
+export interface RunningTax extends TaxSpan {
+  deadline: Day;
+  /** Since the day `since`, which is earlier than `from` until the last period has closed. */
+  withheld: Kopecks | undefined;
+  since: Day;
+  /** It is due before it ends, and what has been paid ahead does not cover it. */
+  needsAdvance: boolean;
+}
+
+/** `periods` come newest first. */
+export function useRunningTax(periods: readonly TaxPeriod[]): RunningTax {
+  const span = taxPeriodOf(useToday());
+  const deadline = taxDeadline(span, useCalendar());
+  const inWallets = useSum(allWallets(), 'tax').data;
+  const closing = periods.filter(({ status }) => status === 'closing');
+  const closed = periods.find(({ status }) => status === 'closed');
+  const advance = periods.find(({ id }) => id === span.id)?.advance ?? 0;
+  return {
+    ...span,
+    deadline,
+    withheld: inWallets === undefined ? undefined : inWallets + sum(closing.map(({ tax }) => tax)),
+    since: (closed ? nextTaxPeriod(closed) : (closing.at(-1) ?? span)).from,
+    needsAdvance: endsTaxYear(span) && (inWallets ?? 0) > advance,
+  };
+}

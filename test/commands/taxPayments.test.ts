@@ -1,0 +1,208 @@
+import { rubles } from '@lepta/domain';
+import { expect } from 'vitest';
+import { queuePayout } from '../../apps/functions/src/transfers/queuePayout';
+import { callSeconded } from '../../dev/driver/approvals';
+import { directoryFile, loadDirectory } from '../../dev/driver/directory';
+import { bankDetails, FICTIONAL_BANKS } from '../../dev/driver/fictional';
+import { enterPayment, settlePayout } from '../../dev/driver/money';
+import { paidOut } from '../../dev/driver/statements';
+import { FICTIONAL_TREASURY as treasury, setUpTreasury } from '../../dev/driver/taxDesk';
+import { test as base } from '../support/bank';
+import { readOrderFile } from '../support/orderFile';
+import { refusalOf } from '../support/platform';
+import { passTo } from '../support/servicing';
+import { closePeriod, earnInterest } from '../support/taxDesk';
+
+const cause = 'Банк отклонил поручение';
+const reasonOf = async (call) => (await refusalOf(call))?.reason;
+
+function actionsOn(platform, { staff }, periodId) {
+  return {
+    period: () => platform.store.need('taxPeriods', periodId),
+    pay: async (input = {}, member = staff) =>
+      platform.store.need(
+        'payouts',
+        (await platform.call(member, 'payTax', { periodId, ...input })).payoutId,
+      ),
+    fail: ({ id }) => callSeconded(platform, staff, 'failPayout', { payoutId: id, cause }),
+  };
+}
+
+/** The period of 1–22 April has closed with tax to pay by the 28th. */
+const test = base.extend({
+  tax: async ({ platform, desk }, provide) => {
+    await setUpTreasury(platform, desk.staff);
+    await earnInterest(platform, desk.staff, desk.investor);
+    const { id, payable } = await closePeriod(platform);
+    expect(payable).toBeGreaterThan(0);
+    await provide({ ...actionsOn(platform, desk, id), amount: payable });
+  },
+});
+
+test('a period is paid once, by a budget order that a statement settles', async ({ platform, desk, tax }) => {
+  const { staff, colleague } = desk;
+  const raced = await Promise.allSettled(
+    [staff, colleague].map((each) => tax.pay({ requestId: 'one' }, each)),
+  );
+  const winner = raced.findIndex(({ status }) => status === 'fulfilled');
+  const payout = raced[winner].value;
+  expect(raced[1 - winner].reason.refusal).toEqual({ reason: 'no-tax-to-pay' });
+  expect(await tax.pay({ requestId: 'one' }, [staff, colleague][winner])).toEqual(payout);
+
+  const banks = [...Object.values(FICTIONAL_BANKS), { ...treasury, id: treasury.bik, city: 'г. Примерный' }];
+  await loadDirectory(platform, staff, directoryFile(platform.today, banks));
+  const payoutIds = [payout.id, (await desk.withdrawal()).id];
+  const batch = await callSeconded(platform, staff, 'createBatch', { payoutIds });
+  const [order, other] = readOrderFile((await platform.call(staff, 'exportBatch', batch)).base64).orders;
+  expect(order).toMatchObject({
+    Сумма: `${tax.amount / 100}.00`,
+    ПлательщикИНН: desk.operator.inn,
+    ПлательщикКПП: '0',
+    ПолучательИНН: treasury.inn,
+    ПолучательКПП: treasury.kpp,
+    ПолучательСчет: treasury.account,
+    ПолучательКорсчет: treasury.corrAccount,
+    СтатусСоставителя: '01',
+    ПоказательКБК: '18201061201010000510',
+    ОКАТО: '0',
+    ПоказательОснования: '0',
+    ПоказательПериода: '0',
+    ПоказательНомера: '0',
+    ПоказательДаты: '0',
+    Код: '0',
+    Очередность: '5',
+    НазначениеПлатежа: `ЕНП. ${payout.reference} НДФЛ, удержанный налоговым агентом`,
+  });
+  expect([other.ПлательщикКПП, other.СтатусСоставителя]).toEqual([desk.operator.kpp, undefined]);
+
+  // A bank's own form for this payment may replace the purpose.
+  await desk.import([{ ...paidOut(payout), purpose: 'Единый налоговый платеж' }]);
+  expect(await tax.period()).toMatchObject({ sent: tax.amount, paid: tax.amount, paidOn: '2027-04-23' });
+  expect(await platform.call(staff, 'reconcile', {})).toMatchObject({ difference: 0 });
+  expect(await reasonOf(tax.pay())).toBe('no-tax-to-pay');
+});
+
+test('a failed or reversed payout leaves the period to be paid again', async ({ platform, desk, tax }) => {
+  await tax.fail(await tax.pay());
+  const { id } = await tax.pay();
+  await settlePayout(platform, desk.staff, id);
+  expect(await tax.period()).toMatchObject({ paid: tax.amount, payoutId: id });
+  await callSeconded(platform, desk.staff, 'reversePayment', { paymentId: id, cause });
+  expect(await tax.period()).toMatchObject({ sent: 0, paid: 0, paidOn: null, payoutId: null });
+  expect(await desk.house('taxDue')).toBe(tax.amount);
+
+  const stale = await tax.pay();
+  await callSeconded(platform, desk.staff, 'proposeTreasury', { ...treasury, kpp: '770701001' });
+  const batching = platform.call(desk.staff, 'createBatch', { payoutIds: [stale.id] });
+  expect(await reasonOf(batching)).toBe('treasury-changed');
+});
+
+test('a failed order that is paid after all stops its repeat', async ({ platform, desk, tax }) => {
+  const funds = await desk.house('operator');
+  const first = await tax.pay();
+  await tax.fail(first);
+  const repeat = await tax.pay();
+  await desk.import([paidOut(first)]);
+  expect(await tax.period()).toMatchObject({ sent: tax.amount, paid: tax.amount, payoutId: first.id });
+  expect((await platform.store.need('payouts', repeat.id)).status).toBe('failed');
+  expect(await desk.house('operator')).toBe(funds);
+
+  await desk.import([paidOut(repeat)]);
+  expect(await tax.period()).toMatchObject({ sent: tax.amount, paid: tax.amount, payoutId: first.id });
+  expect(await desk.house('operator')).toBe(funds - tax.amount);
+});
+
+test('tax that the Treasury sends back is owed again', async ({ platform, desk, tax }) => {
+  const payout = await tax.pay();
+  const back = { payer: treasury, number: '7', purpose: `Возврат ${payout.reference}` };
+  await desk.import([paidOut(payout), { ...back, amount: tax.amount }, { ...back, amount: 1 }]);
+  const [part, whole] = (await desk.unmatched()).sort((a, b) => a.amount - b.amount);
+  expect(whole).toMatchObject({ cause: 'returned-payout', target: { kind: 'tax', id: payout.id } });
+  const assign = ({ id }) =>
+    callSeconded(platform, desk.staff, 'assignPayment', { paymentId: id, to: 'tax', targetId: payout.id });
+  const reverse = () => callSeconded(platform, desk.staff, 'reversePayment', { paymentId: whole.id, cause });
+
+  expect(await reasonOf(assign(part))).toBe('not-a-tax-return');
+  await assign(whole);
+  expect(await tax.period()).toMatchObject({ sent: 0, paid: 0, paidOn: null });
+  const twice = enterPayment(platform, desk.staff, { to: 'tax', targetId: payout.id, amount: tax.amount });
+  expect(await reasonOf(twice)).toBe('not-a-tax-return');
+
+  const again = await tax.pay();
+  expect(await reasonOf(reverse())).toBe('tax-paid-again');
+  await tax.fail(again);
+  await reverse();
+  expect(await tax.period()).toMatchObject({ paid: tax.amount, payoutId: payout.id });
+});
+
+test('treasury is told once as a deadline nears, and once when it has passed', async ({
+  platform,
+  desk,
+  tax,
+}) => {
+  async function toldBy(day) {
+    await passTo(platform, day);
+    await platform.sweep('deliverAlerts');
+    return platform.inbox.filter(({ to, text }) => to === desk.colleague.identifier && text.includes('НДФЛ'));
+  }
+  expect(await toldBy('2027-04-25')).toEqual([]);
+  expect(await toldBy('2027-04-26')).toMatchObject([
+    { text: expect.stringContaining('28.04.2027. Уплатите') },
+  ]);
+  expect(await toldBy('2027-04-28')).toHaveLength(1);
+  await tax.pay();
+  expect((await toldBy('2027-04-29'))[1].text).toContain('ещё не исполнена');
+  expect(await toldBy('2027-05-20')).toHaveLength(2);
+});
+
+test('only a closed period with tax and a payee can be paid', async ({ platform, desk }) => {
+  const pay = (periodId, input) => reasonOf(actionsOn(platform, desk, periodId).pay(input));
+  await earnInterest(platform, desk.staff, desk.investor);
+  expect(await pay('2027-04-01')).toBe('tax-period-not-closed');
+  expect(await pay('2027-04-01', { advance: { amount: 100 } })).toBe('advance-not-needed');
+  expect(await pay('2027-03-23')).toBe('no-tax-to-pay');
+  expect(await pay((await closePeriod(platform)).id)).toBe('no-treasury-details');
+});
+
+test.for([rubles(100), rubles(1000)])(
+  'the end of December takes an advance of %i kopecks, which its tax repays',
+  async (amount, { platform, desk }) => {
+    const tax = actionsOn(platform, desk, '2027-12-23');
+    await setUpTreasury(platform, desk.staff);
+    platform.now = Date.parse('2027-11-24T12:00:00+03:00');
+    await earnInterest(platform, desk.staff, desk.investor);
+    await passTo(platform, '2027-12-28');
+    await platform.sweep('deliverAlerts');
+    expect(platform.inbox.map(({ text }) => text).join()).toContain('не позднее 30.12.2027');
+    expect(await refusalOf(tax.pay({ advance: { amount } }))).toEqual({
+      reason: 'advance-over-funds',
+      funds: 0,
+    });
+    await enterPayment(platform, desk.staff, {
+      to: 'operator',
+      amount: amount - (await desk.house('operator')),
+    });
+    await desk.import([paidOut(await tax.pay({ advance: { amount } }))]);
+
+    const closed = await closePeriod(platform);
+    const repaid = Math.min(amount, closed.tax);
+    expect(closed).toMatchObject({ status: 'closed', offset: repaid, paid: amount, paidOn: '2027-12-28' });
+    expect(closed.tax).toBeGreaterThan(rubles(100));
+    expect([await desk.house('operator'), await desk.house('taxDue')]).toEqual([repaid, closed.tax - repaid]);
+  },
+);
+
+test('a payout of fees fails, is paid after all and comes back', async ({ platform, desk }) => {
+  const amount = rubles(500);
+  const payee = { ...bankDetails('company'), name: desk.operator.legalName, inn: desk.operator.inn };
+  await enterPayment(platform, desk.staff, { to: 'operator', amount });
+  const payoutId = await platform.store.guarded((work) => queuePayout(work, { kind: 'fees', amount, payee }));
+  const payout = await platform.store.need('payouts', payoutId);
+  await callSeconded(platform, desk.staff, 'failPayout', { payoutId, cause });
+  expect(await desk.house('operator')).toBe(amount);
+
+  await desk.import([paidOut(payout), { payer: payee, amount, number: '7', purpose: payout.reference }]);
+  expect(await desk.house('operator')).toBe(0);
+  expect((await platform.store.need('bankPayments', payoutId)).status).toBe('settled');
+  expect(await desk.unmatched()).toMatchObject([{ cause: 'returned-payout', target: { kind: 'operator' } }]);
+});
