@@ -1,9 +1,10 @@
 import { HOUSE_BOOKS, refuse, type Audited } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { enqueue, type JobHandler } from '../core/jobs/handler';
+import { listMatching } from '../core/ledger/matching';
 import type { Work } from '../core/store/work';
 import { scheduleKey } from '../portfolio/schedules';
-import { summaryOf, UnreadablePosition } from '../portfolio/summary';
+import { ledgerTotalsFor, summaryOf, UnreadablePosition } from '../portfolio/summary';
 import { draftFindings } from './findings';
 
 const askForAudit = (work: Work, audited: Audited): void =>
@@ -31,9 +32,10 @@ export const rebuildSummary: Handler<'rebuildSummary'> = async (work, { userId }
     if (error instanceof UnreadablePosition) refuse({ reason: 'position-unreadable' });
     throw error;
   });
+  const fromLedger = await ledgerTotalsFor(userId, (match) => listMatching(work, 'transactions', match));
   // Unread, so that it is replaced whole.
   work.set('summaries', { id: userId });
-  work.add('summaries', userId, totals);
+  work.add('summaries', userId, { ...totals, ...fromLedger });
   askForAudit(work, { scope: 'investor', subjectId: userId });
   return null;
 };

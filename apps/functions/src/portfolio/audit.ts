@@ -1,24 +1,25 @@
 import { activePrincipal, holderId, partsGiven, salesOf, sum } from '@lepta/domain';
 import { sumsByKey, type AuditChecks } from '../core/ledger/differences';
-import { summaryOf } from './summary';
+import { ledgerTotalsFor, summaryOf } from './summary';
 
 const PARTS = ['principal', 'interest', 'charge'] as const;
 
 const present = (ids: string[]): Record<string, number> => Object.fromEntries(ids.map((id) => [id, 1]));
 
-/** Rebuilds from the positions: summaries, portfolio values, holders, and what each loan has given them. */
+/** Rebuilds from the positions and the ledger: summaries, portfolio values, holders, and what each loan has given them. */
 export const auditPositions: AuditChecks = {
   async investor(records, compare, id) {
-    const [wallet, summary, positions] = await Promise.all([
+    const [wallet, summary, positions, fromLedger] = await Promise.all([
       records.get('wallets', id),
       records.get('summaries', id),
       records.list('positions', { investorId: id }),
+      ledgerTotalsFor(id, (match) => records.list('transactions', match)),
     ]);
     compare(
       'summary',
       `summaries/${id}`,
       { id, ...summary },
-      { id, ...(await summaryOf(records, positions)) },
+      { id, ...(await summaryOf(records, positions)), ...fromLedger },
     );
 
     const byMacro = sumsByKey(positions.map((position) => [position.macroRating, activePrincipal(position)]));

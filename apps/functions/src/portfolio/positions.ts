@@ -10,6 +10,7 @@ import {
   type Position,
   type ScheduledPosition,
   type Valuation,
+  type WorkingCalendar,
 } from '@lepta/domain';
 import type { Work } from '../core/store/work';
 
@@ -33,9 +34,16 @@ export function addPosition(work: Work, added: ScheduledPosition): void {
   account(work, null, added);
 }
 
-/** Drafts the fields that changed and the month ends that have passed, together with the owner's totals. */
-export function changePosition(work: Work, before: ScheduledPosition, after: ScheduledPosition): void {
-  const calendar = work.peek('calendar', 'workingDays') ?? BUILT_IN_CALENDAR;
+/**
+ * Drafts the fields that changed and the month ends that have passed, together with the owner's totals. The
+ * calendar matters only to a position that was overdue.
+ */
+export function changePosition(
+  work: Work,
+  before: ScheduledPosition,
+  after: ScheduledPosition,
+  calendar: WorkingCalendar = BUILT_IN_CALENDAR,
+): void {
   const valueOn = (date: Day): Valuation => valuationOn(before.position, before.schedule, date, calendar);
   const position = { ...after.position, ...monthEndsOf(before.position, work.today, valueOn) };
   const changed = Object.entries(position).filter(

@@ -16,6 +16,7 @@ import {
   type Receipt,
   type Schedule,
   type StepTask,
+  type WorkingCalendar,
 } from '@lepta/domain';
 import { borrowerName } from '../core/borrowerName';
 import type { JobHandler, JobOf } from '../core/jobs/handler';
@@ -28,7 +29,7 @@ import type { Reader } from '../core/store/store';
 import type { Work } from '../core/store/work';
 import { arrearsNotice } from './notices';
 import { changePosition } from '../portfolio/positions';
-import { scheduleOf } from '../portfolio/schedules';
+import { readCalendar, scheduleOf } from '../portfolio/schedules';
 import { withhold, withholdsOn } from '../tax/credit';
 
 /** The versions of the schedule that positions stand on before a step, and after it. */
@@ -64,7 +65,7 @@ function follow(
   job: JobOf<StepTask>,
   position: Position,
   versions: Versions,
-  withholding: boolean,
+  { withholding, calendar }: { withholding: boolean; calendar: WorkingCalendar | undefined },
 ): void {
   const { id: positionId, investorId, loanId, companyName, lo } = position;
   const { step } = job.task;
@@ -75,7 +76,7 @@ function follow(
   const { interest, charge = 0, tax } = receipt;
   const next = takeStep(position, step, receipt);
   const { before, after } = changedPart(versions, position, next);
-  changePosition(work, { position, schedule: before }, { position: next, schedule: after });
+  changePosition(work, { position, schedule: before }, { position: next, schedule: after }, calendar);
   keepOfferInStep(work, position, { position: next, schedule: versions.after });
 
   const [from, to] = [loanAccountOf(loanId), availableOf(investorId)];
@@ -111,10 +112,11 @@ export async function catchUp(work: Work, loanId: string, positionId: string): P
     .flatMap(({ task, ...job }) => ('step' in task ? { ...job, task } : []))
     .sort((a, b) => a.task.step.number - b.task.step.number);
   const withholding = await withholdsOn(work, work.today);
+  const calendar = await readCalendar(work);
   for (const job of distributions) {
     const position = await work.need('positions', positionId);
     if (position.status === 'sold' || position.step >= job.task.step.number) continue;
-    follow(work, job, position, await versionsOf(work, job.task), withholding);
+    follow(work, job, position, await versionsOf(work, job.task), { withholding, calendar });
   }
 }
 
@@ -175,11 +177,14 @@ export const distribute: JobHandler<StepTask> = async (context, job) => {
       name: shared.companyName,
       held: () => heldFor({ ...own, ...shared }, step, context.today),
     }),
-    apply(work, positions) {
+    async apply(work, positions) {
       if (job.retrying) return catchUp(work, loanId, job.retrying.recordId);
+      const calendar = positions.some(({ group }) => group === 'overdue')
+        ? await readCalendar(records)
+        : undefined;
       for (const own of positions) {
         if (own.step >= step.number) continue;
-        follow(work, job, Object.assign({}, shared, own), versions, withholding);
+        follow(work, job, Object.assign({}, shared, own), versions, { withholding, calendar });
       }
     },
   });

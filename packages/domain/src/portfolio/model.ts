@@ -132,7 +132,7 @@ export interface LedgerTotals {
   /** Deposits less withdrawals, net of those that were undone. */
   putIn?: Record<Day, Kopecks>;
   /** Tax taken beside what receipts withheld, less tax returned. */
-  taxSettled?: Record<Month, Kopecks>;
+  taxSettled?: Kopecks;
 }
 
 /** An investor's running totals. By uid. With the wallet and the calendar it gives every figure of Home. */

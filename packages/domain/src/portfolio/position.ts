@@ -239,6 +239,8 @@ export function buyPosition(
   };
   delete bought.partSales;
   delete bought.automatic;
+  delete bought.accruedByMonth;
+  delete bought.writtenDownByMonth;
   delete bought.heldByCompany;
   return bought;
 }

@@ -5,7 +5,7 @@ import { effectiveRate } from '../portfolio/rate';
 import type { Flow } from '../portfolio/xirr';
 import type { Wallet } from '../wallet/model';
 import { BUILT_IN_CALENDAR, type WorkingCalendar } from '../workingDays';
-import { historyOf, type AccountHistory, type AccountTotals } from './history';
+import { historyOf, opposite, type AccountHistory, type AccountTotals } from './history';
 import {
   DAYS_FOR_A_RATE,
   GAIN_PARTS,
@@ -52,7 +52,9 @@ function differenceOf(
   gains: Gains,
   capital: number,
 ): ReturnDifference {
-  const hundredths = byPart((part) => (part === 'interest' ? 0 : Math.round((10_000 * gains[part]) / capital)));
+  const hundredths = byPart((part) =>
+    part === 'interest' ? 0 : Math.round((10_000 * gains[part]) / capital),
+  );
   const idleCash = -Math.round(forecast * idleShare);
   hundredths.interest = basisPoints(rate) - basisPoints(forecast) - idleCash - sum(Object.values(hundredths));
   const points = { ...byPart((part) => hundredths[part] / 100 || 0), idleCash: idleCash / 100 || 0 };
@@ -91,8 +93,8 @@ export function actualReturn(
   // An account that was emptied has no history after that.
   const end = value === 0 && last && last.amount < 0 ? last.date : today;
   const days = daysBetween(since, end);
-  const paid = flows.map(({ date, amount }) => ({ date, amount: -amount }));
-  const rate = days < DAYS_FOR_A_RATE ? null : effectiveRate([...paid, { date: end, amount: value }]);
+  const rate =
+    days < DAYS_FOR_A_RATE ? null : effectiveRate([...opposite(flows), { date: end, amount: value }]);
 
   const capital = kopeckYears(flows, end, rate ?? 0);
   const unlent = cash.map(({ date, amount }) => ({ date: laterDay(date, since), amount }));

@@ -9,6 +9,7 @@ import {
 } from '@lepta/domain';
 import { newId } from '../store/ids';
 import type { Work } from '../store/work';
+import { ledgerTotalsOf } from './summedRows';
 
 export type Entry = Pick<Transaction, 'type' | 'amount' | 'from' | 'to'> &
   Partial<
@@ -42,7 +43,7 @@ export function post(work: Work, entry: Entry): string {
   const wallets = [from, to].map(placeOf).filter(({ kind }) => kind === 'available');
   assert(from !== to && wallets.length < 2, 'A row joins two accounts, and belongs to one history at most');
 
-  work.create('transactions', {
+  const row: Transaction = {
     id,
     type,
     amount,
@@ -57,9 +58,11 @@ export function post(work: Work, entry: Entry): string {
     ...(entry.tax !== undefined && { tax: entry.tax }),
     day: work.today,
     createdAt: work.now,
-  });
+  };
+  work.create('transactions', row);
   adjust(work, from, -amount, entry.fromCredit);
   adjust(work, to, amount);
+  for (const [userId, totals] of ledgerTotalsOf(row)) work.add('summaries', userId, totals);
   return id;
 }
 

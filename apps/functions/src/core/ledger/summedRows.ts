@@ -1,5 +1,4 @@
 import {
-  monthOf,
   placeOf,
   type Account,
   type AccountKind,
@@ -28,7 +27,7 @@ export function ledgerTotalsOf({ type, amount, from, to, loanId, day }: Row): Ma
   for (const { id } of [from, to].map(placeOf)) {
     const change = gainOf(id, to) - gainOf(id, from);
     if (change === 0) continue;
-    totals.set(id, TAXES.includes(type) ? { taxSettled: { [monthOf(day)]: -change } } : { putIn: { [day]: change } });
+    totals.set(id, TAXES.includes(type) ? { taxSettled: -change } : { putIn: { [day]: change } });
   }
   return totals;
 }
