@@ -5,10 +5,11 @@ import { effectiveRate } from '../portfolio/rate';
 import type { Flow } from '../portfolio/xirr';
 import type { Wallet } from '../wallet/model';
 import { BUILT_IN_CALENDAR, type WorkingCalendar } from '../workingDays';
-import { historyOf, opposite, type AccountHistory, type AccountTotals } from './history';
+import { historyOf, opposite, type AccountHistory } from './history';
 import {
   DAYS_FOR_A_RATE,
   GAIN_PARTS,
+  type AccountTotals,
   type ActualReturn,
   type GainPart,
   type Gains,

@@ -1,39 +1,19 @@
-import { earlierDay, lastDayOfMonth, laterDay, monthOf, shiftMonth, yearOf, type Day } from '../calendar';
-import { proportion, sum, type Kopecks } from '../money';
+import { earlierDay, lastDayOfMonth, laterDay, monthOf, shiftMonth, type Day } from '../calendar';
+import { sum, type Kopecks } from '../money';
 import { flowsIn } from '../portfolio/figures';
-import type { Earnings, Summary } from '../portfolio/model';
+import type { Earnings } from '../portfolio/model';
 import { valueChangeBy } from '../portfolio/valuation';
 import type { Flow } from '../portfolio/xirr';
-import { taxOnBase, taxOwed, taxYearsOf } from '../tax/owed';
-import { taxAtCredit } from '../tax/scale';
 import type { Wallet } from '../wallet/model';
 import { BUILT_IN_CALENDAR, type WorkingCalendar } from '../workingDays';
-import type { Gains, MonthValue } from './model';
-
-export type AccountTotals = Omit<Summary, 'id'>;
+import type { AccountTotals, Gains, MonthValue } from './model';
+import { taxBy } from './tax';
 
 const totalBy = (flows: readonly Flow[], day: Day): Kopecks =>
   sum(flows.map(({ date, amount }) => (date <= day ? amount : 0)));
 
 export const opposite = (flows: readonly Flow[]): Flow[] =>
   flows.map(({ date, amount }) => ({ date, amount: -amount }));
-
-/** The tax on what was credited after a day, whenever it was settled. What those credits withheld tells their base. */
-function taxAfter(date: Day, wallet: Wallet, withheld: readonly Flow[]): Kopecks {
-  const years = taxYearsOf(wallet).map((year) => {
-    const end = `${year}-12-31`;
-    if (end <= date) return 0;
-    const { base = 0, unwithheld = 0 } = wallet.taxYears?.[year] ?? {};
-    const since = proportion(
-      totalBy(withheld, end) - totalBy(withheld, date),
-      10_000,
-      taxAtCredit(10_000, end),
-    );
-    const baseThen = year > yearOf(date) ? 0 : Math.max(0, base - since);
-    return taxOnBase(wallet, year, base) - unwithheld - taxOnBase(wallet, year, baseThen);
-  });
-  return sum(years);
-}
 
 /** An account's past, as far as its wallet and summary tell it. */
 export interface AccountHistory {
@@ -58,7 +38,6 @@ export function historyOf(
   const withheld = flowsIn(totals.withheld);
   const fromPositions = [...flowsIn(totals.traded), ...flowsIn(totals.received), ...opposite(withheld)];
   const today = [...putIn, ...fromPositions].map(({ date }) => date).reduce(laterDay, asOf);
-  const tax = totalBy(withheld, today) + (totals.taxSettled ?? 0) + taxOwed(wallet);
 
   function gainsBy(date: Day): Gains {
     const { interest, trading, losses } = valueChangeBy(totals.valued ?? {}, date, calendar);
@@ -70,7 +49,7 @@ export function historyOf(
       lateCharges: total('lateCharges'),
       losses: 0 - losses,
       fees: 0 - total('fees'),
-      tax: 0 - (date < today ? Math.max(0, tax - taxAfter(date, wallet, withheld)) : tax),
+      tax: 0 - taxBy(wallet, totals, date),
     };
   }
 

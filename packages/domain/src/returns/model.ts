@@ -1,5 +1,8 @@
 import type { Day, Month } from '../calendar';
 import type { Kopecks, Percent } from '../money';
+import type { Summary } from '../portfolio/model';
+
+export type AccountTotals = Omit<Summary, 'id'>;
 
 /** The last 12 months are this one and the eleven before it, so every period opens at a month's end. */
 export const RETURN_PERIODS = ['thisYear', 'last12Months', 'allTime'] as const;

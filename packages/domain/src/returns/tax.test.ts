@@ -1,12 +1,19 @@
 import { expect, test } from 'vitest';
 import { taxOnResult } from './tax';
 
-const totals = { withheld: { '2026-12-31': 26_50, '2027-01-31': 13_00 }, taxSettled: { '2027-01': -50 } };
+/** A non-resident's 200 ₽ and 100 ₽. December's tax was settled in January, and January's is still owed. */
+const totals = { withheld: { '2026-12-31': 26_00, '2027-01-31': 13_00 }, taxSettled: 34_00 };
+const wallet = {
+  residentFrom: { 2026: false },
+  taxYears: { 2026: { base: 200_00, withheld: 60_00 }, 2027: { base: 100_00, withheld: 13_00 } },
+};
 
 test.each([
-  ['', 56_00],
-  ['2026', 26_50],
-  ['2027', 29_50],
-])('the tax of the period "%s" is what was withheld, settled and is still owed in it', (period, tax) => {
-  expect(taxOnResult(totals, period, 17_00, '2027-02-01')).toBe(tax);
+  ['', 90_00, 39_00],
+  ['2025', 0, 0],
+  ['2026', 60_00, 26_00],
+  ['2027', 30_00, 13_00],
+])('the period "%s" has the tax on its own income', (year, ofAccount, ofPosition) => {
+  expect(taxOnResult(totals, year, wallet)).toBe(ofAccount);
+  expect(taxOnResult(totals, year)).toBe(ofPosition);
 });

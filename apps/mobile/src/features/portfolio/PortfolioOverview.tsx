@@ -1,4 +1,4 @@
-import { MIN_INVESTMENT, reservedOrHeld, taxOwed } from '@lepta/domain';
+import { MIN_INVESTMENT, reservedOrHeld } from '@lepta/domain';
 import { FadeInView, Hero, Stack, StateCard, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useOpenTab } from '@/hooks';
@@ -54,7 +54,7 @@ export function PortfolioOverview({
             <HoldingGroupsCard holdingGroups={holdingGroups} onOpen={onOpen} />
             <LargestExposuresCard {...portfolio} />
             <MonthlyReceiptsCard {...portfolio} />
-            {totals.earned && <ResultCard totals={totals} taxOwed={taxOwed(wallet)} />}
+            {totals.earned && <ResultCard totals={totals} wallet={wallet} />}
             <DefaultsCard {...portfolio} />
           </Stack>
         )}

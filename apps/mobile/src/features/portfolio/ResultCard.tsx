@@ -1,22 +1,21 @@
-import { resultOf, taxOnResult, yearOf, type Kopecks } from '@lepta/domain';
+import { resultOf, taxOnResult, yearOf, type Wallet } from '@lepta/domain';
 import { Amount, Card, ChoiceChips, DividedList, LabelValueRow, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { useToday } from '@/hooks';
 import { portfolioStrings } from './strings';
 import type { Portfolio } from './usePortfolio';
 
 interface ResultCardProps extends Pick<Portfolio, 'totals'> {
-  /** Beyond what has been withheld. */
-  taxOwed?: Kopecks;
+  /** For a whole account, whose tax is settled there. */
+  wallet?: Wallet;
   /** Leaves out the lines that are zero. */
   brief?: boolean;
 }
 
-export function ResultCard({ totals, taxOwed = 0, brief }: ResultCardProps): ReactNode {
+export function ResultCard({ totals, wallet, brief }: ResultCardProps): ReactNode {
   const t = useStrings(portfolioStrings);
   const [period, setPeriod] = useState('');
   const { interest, lateCharges, trading, fees, losses, net } = resultOf(totals, period);
-  const tax = taxOnResult(totals, period, taxOwed, useToday());
+  const tax = taxOnResult(totals, period, wallet);
   const lines = [
     ['interest', interest],
     ['lateCharges', lateCharges],
