@@ -1,20 +1,23 @@
 import { rubles } from '@lepta/domain';
 import { bankDetails } from '../dev/driver/fictional';
 import { enterPayment } from '../dev/driver/money';
-import { openTreasury } from '../test/support/bank';
+import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
+import { importStatement, statementFile } from '../dev/driver/statements';
 import { bankCharge } from '../test/support/reports';
 import { arrangeIssuedLoan, passTo } from '../test/support/servicing';
 import { accountFields, carryOut, cellsOf, fill, openDesk, press, savedBy } from './support/actions';
 import { expect, test } from './support/test';
 
 test('a treasurer closes last month, saves it, and pays the fees out', async ({ platform, backoffice }) => {
-  const treasury = await openTreasury(platform);
-  const { staff, colleague, investor } = treasury;
+  const staff = await addStaff(platform);
+  const colleague = await addStaff(platform, ['treasury']);
+  await setUpOperator(platform, staff, { approver: colleague });
+  const investor = await addInvestor(platform, staff);
   await platform.call(staff, 'saveTariff', { originationFeePercent: 2, sellerFeePercent: 0 });
   await enterPayment(platform, staff, { to: 'operator', amount: rubles(500_000) });
   await arrangeIssuedLoan(platform, staff, [[investor, rubles(500_000)]]);
   await passTo(platform, '2027-03-31');
-  await treasury.import([bankCharge(rubles(990))]);
+  await importStatement(platform, staff, await statementFile(platform, [bankCharge(rubles(990))]));
   await passTo(platform, '2027-04-01');
 
   const desk = await backoffice(colleague, { path: '/reports' });

@@ -9,6 +9,7 @@ import { differences, type AuditChecks, type Compare, type Records } from '../co
 import { auditInvesting } from '../investing/audit';
 import { auditOffers } from '../market/audit';
 import { auditPositions } from '../portfolio/audit';
+import { auditReports } from '../reports/audit';
 import { auditLoans } from '../servicing/audit';
 import { auditTax } from '../tax/audit';
 
@@ -21,6 +22,7 @@ const CHECKS = [
   auditCashOuts,
   auditBaskets,
   auditBank,
+  auditReports,
   auditTax,
 ];
 

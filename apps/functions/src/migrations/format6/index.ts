@@ -1,8 +1,9 @@
 import type { Migration } from '../../core/formats/migration';
 import { actualReturnPasses } from './actualReturn';
 import { withholdingPasses } from './withholding';
+import { openLoanBook } from './reports';
 
 export const format6: Migration = {
   format: 6,
-  passes: [...withholdingPasses, ...actualReturnPasses],
+  passes: [...openLoanBook, ...withholdingPasses, ...actualReturnPasses],
 };
