@@ -119,7 +119,8 @@ export class Draft {
     const write: Write = { path, kind: 'update', data: {}, increments: {}, lastUpdateTime };
     for (const field of changed) {
       if (gainsNewItem(stored.data[field], value[field])) write.increments[field] = value[field].slice(-1);
-      else write.data[field] = value[field];
+      // Additions that cancel out leave a missing field out of `value`.
+      else write.data[field] = field in value ? value[field] : increments[field];
     }
     return write;
   }
