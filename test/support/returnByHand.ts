@@ -66,7 +66,7 @@ export function byHand(rows, userId, loans, taxPercent) {
   const cash = (day) =>
     total(['available', 'reserved', 'held'].map((kind) => balance(kind, day))) -
     balance('debt', day) -
-    (taxBy(day) - own('tax', day) + own('taxRefund', day));
+    (taxBy(day) - own('tax', day) - own('taxTopUp', day) + own('taxRefund', day));
   const value = (day) => cash(day) + held('principal', day) + held('accrued', day) - held('lost', day);
 
   const gains = (day) => ({

@@ -17,7 +17,7 @@ async function settleYear(work: Work, userId: string, year: number): Promise<voi
   work.add('wallets', userId, { taxYears: { [year]: { withheld: taken } } });
   if (wallet.standing) work.update('wallets', userId, { gathered: gatheredLess(taken, wallet.gathered) });
   if (taken > 0) {
-    post(work, { type: 'tax', amount: taken, from: availableOf(userId), to: taxOf(userId) });
+    post(work, { type: 'taxTopUp', amount: taken, from: availableOf(userId), to: taxOf(userId) });
     return;
   }
   // What a closed period has taken is the Treasury's, and other people's tax is not this person's to have.

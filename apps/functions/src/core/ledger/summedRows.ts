@@ -11,7 +11,7 @@ type Row = Pick<Transaction, 'type' | 'amount' | 'from' | 'to' | 'loanId' | 'day
 
 /** Rows that bring an investor's own money in or take it out, or undo that. None is a gain or a loss. */
 const MOVES: readonly Row['type'][] = ['deposit', 'withdrawal', 'refund', 'reversal', 'debt', 'correction'];
-const TAXES: readonly Row['type'][] = ['tax', 'taxRefund'];
+const TAXES: readonly Row['type'][] = ['tax', 'taxTopUp', 'taxRefund'];
 
 /** How a balance counts in its owner's value. */
 const SIGNS: Partial<Record<AccountKind, number>> = { available: 1, reserved: 1, held: 1, debt: -1 };
