@@ -11,6 +11,7 @@ export const OPERATOR_LINES = [
   'marketFees',
   'bankCharges',
   'covered',
+  'taxCovered',
   'recovered',
   'paidIn',
   'paidOut',

@@ -14,6 +14,7 @@ const strings = defineStrings('desk.payOutFees', {
       'Выплата на счёт оператора {{account}} ({{bankName}}) встанет в очередь и уйдёт в банк с реестром, который утвердит второй сотрудник.',
     amount: 'Сумма',
     funds: 'Можно вывести до {{funds, money}}',
+    noFunds: 'Сейчас у оператора нет свободных средств',
     confirm: 'Поставить в очередь',
     done: 'Вывод комиссий поставлен в очередь выплат',
   },
@@ -24,6 +25,7 @@ const strings = defineStrings('desk.payOutFees', {
       'A payout to the operator’s account {{account}} ({{bankName}}) joins the queue, and goes to the bank in a batch that a second member approves.',
     amount: 'Amount',
     funds: 'Up to {{funds, money}} can be paid out',
+    noFunds: 'The operator has no funds to pay out now',
     confirm: 'Queue the payout',
     done: 'The fees have joined the queue of payouts',
   },
@@ -58,7 +60,7 @@ export function PayOutFeesButton(): ReactNode {
           control={control}
           name="amount"
           label={t('amount')}
-          hint={t('funds', { funds })}
+          hint={funds > 0 ? t('funds', { funds }) : t('noFunds')}
           autoFocus
         />
       )}

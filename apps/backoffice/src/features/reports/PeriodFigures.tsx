@@ -48,7 +48,7 @@ function Report({ report }: { report: PeriodReport }): ReactNode {
   const days = `${numericDay(from)} – ${numericDay(to)}`;
   const standing = t(final ? 'final' : 'open');
   const fees = operator.originationFees + operator.marketFees;
-  const costs = operator.bankCharges + operator.covered + operator.recovered;
+  const costs = operator.bankCharges + operator.covered + operator.taxCovered + operator.recovered;
 
   function exportCsv(): void {
     const tables = Object.values(sections).flatMap(({ title, note, heads, kind, rows }) => [

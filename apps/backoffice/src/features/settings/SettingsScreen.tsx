@@ -28,12 +28,12 @@ export function SettingsScreen(): ReactNode {
           <Grid minWidth={420} gap={20}>
             <Stack gap={20}>
               <OperatorCard operator={operator} />
+              {operator && <BankCard operator={operator} name="feeAccount" />}
               <DirectoryCard />
             </Stack>
             <Stack gap={20}>
               {operator && <BankCard operator={operator} name="bank" />}
               {operator && <TariffCard tariff={operator.tariff} />}
-              {operator && <BankCard operator={operator} name="feeAccount" />}
               {operator && <TaxSettingsCards />}
             </Stack>
           </Grid>
