@@ -47,7 +47,7 @@ test('an investor sees their tax, and what a change of residency does to it', as
 
   await passTo(platform, '2027-05-01');
   await press(app, 'Back');
-  await press(app, 'History');
+  await press(app, 'Transaction history');
   const rows = app.getByTestId('history-row');
   await expect(rows).toContainText([
     /Income tax returned\+35\s₽Overpaid/,

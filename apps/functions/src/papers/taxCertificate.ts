@@ -66,7 +66,7 @@ function tables(desk: Desk, taxed: TaxPayerLine[], { untaxed, sales }: OwnReturn
         desk,
         sales,
         [
-          [say('Дата', 'Date'), 62, (sale) => date(sale.date)],
+          [say('Дата', 'Date'), 66, (sale) => date(sale.date)],
           [say('Заёмщик', 'Borrower'), '*', ({ companyName }) => companyName],
         ],
         [

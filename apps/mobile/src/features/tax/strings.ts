@@ -6,7 +6,7 @@ export const taxStrings = defineStrings('tax', {
     year: 'Год',
     withheldIn: 'Удержано НДФЛ за {{year}} год',
     atRate: '{{status}} · ставка {{rate}}',
-    gross: 'Проценты и пени',
+    gross: 'Облагаемый доход',
     net: 'После удержания',
     due: 'Налог за год',
     owed: {
@@ -64,7 +64,7 @@ export const taxStrings = defineStrings('tax', {
     year: 'Year',
     withheldIn: 'Income tax withheld in {{year}}',
     atRate: '{{status}} · rate {{rate}}',
-    gross: 'Interest and late charges',
+    gross: 'Taxable income',
     net: 'After withholding',
     due: 'The year’s tax',
     owed: {

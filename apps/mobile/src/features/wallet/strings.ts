@@ -3,7 +3,7 @@ import { defineStrings } from '@lepta/ui';
 export const walletStrings = defineStrings('wallet', {
   ru: {
     tax: {
-      held: 'Ещё {{amount, money}} в кошельке отложено на НДФЛ. Вывести или вложить их нельзя.',
+      held: 'Ещё {{amount, money}} в кошельке отложено на НДФЛ. Эту сумму нельзя вывести или вложить.',
       short: 'На НДФЛ не хватает {{amount, money}}. Удержим эту сумму из ближайших выплат или пополнений.',
     },
     debt: {
