@@ -74,7 +74,11 @@ test('the act follows a loan from its issue to its returned excess, and the othe
       'Interest: accrued': rubles(20_000),
       'Late charges waived': rubles(110),
     },
-    { 'To repay in full: closing': 0, 'The borrower’s money held: closing': rubles(500) },
+    {
+      'Applied to the debt': rubles(1_885_000),
+      'To repay in full: closing': 0,
+      'The borrower’s money held: closing': rubles(500),
+    },
     { 'Excess returned': rubles(500), 'The borrower’s money held: closing': 0 },
     { To: '11.06.2027', 'Principal: lent': rubles(1_825_000), 'Fee withheld': rubles(36_500) },
   ]);

@@ -1,9 +1,9 @@
-import { sum, type Period, type Transaction } from '@lepta/domain';
+import { sum, type Period, type WalletRowType } from '@lepta/domain';
 import type { Desk, Fact, Paper, Table } from './paper';
 import { describeParty } from './parties';
 import { walletMovements, type Movements } from './statementLines';
 
-const OPERATIONS: Record<Transaction['type'], [ru: string, en: string]> = {
+const OPERATIONS: Record<WalletRowType, [ru: string, en: string]> = {
   deposit: ['Пополнение', 'Deposit'],
   withdrawal: ['Вывод', 'Withdrawal'],
   invest: ['Инвестиция', 'Investment'],
@@ -13,7 +13,6 @@ const OPERATIONS: Record<Transaction['type'], [ru: string, en: string]> = {
   tax: ['НДФЛ', 'Income tax'],
   taxTopUp: ['Доплата НДФЛ', 'Income tax top-up'],
   taxRefund: ['Возврат НДФЛ', 'Income tax returned'],
-  taxTransfer: ['Перечисление НДФЛ', 'Income tax transfer'],
   buy: ['Покупка на рынке', 'Market purchase'],
   sell: ['Продажа на рынке', 'Market sale'],
   fee: ['Комиссия', 'Fee'],
@@ -22,14 +21,6 @@ const OPERATIONS: Record<Transaction['type'], [ru: string, en: string]> = {
   debt: ['Погашение долга', 'Debt repayment'],
   hold: ['Вложение суммы в несколько займов', 'Investing a sum in several loans'],
   release: ['Возврат невложенного', 'Unspent part returned'],
-  issue: ['Передано заёмщику', 'Lent'],
-  settlement: ['Выдача займа', 'Loan paid out'],
-  origination: ['Комиссия за выдачу', 'Origination fee'],
-  repayment: ['Платёж по займу', 'Repayment'],
-  receipt: ['Поступление', 'Receipt'],
-  payout: ['Возврат переплаты', 'Excess returned'],
-  charge: ['Списание банка', 'Bank charge'],
-  correction: ['Исправление', 'Correction'],
 };
 
 function operationsTable({ say, money, date }: Desk, { opening, lines }: Movements): Table {

@@ -10,11 +10,13 @@ import {
   type HeldPurchase,
   type Kopecks,
   type Transaction,
+  type WalletRowType,
 } from '@lepta/domain';
 import { historyRows, purchasesUnder } from './history';
 import type { Desk } from './paper';
 
-interface Line extends Pick<Transaction, 'createdAt' | 'day' | 'type' | 'companyName'> {
+interface Line extends Pick<Transaction, 'createdAt' | 'day' | 'companyName'> {
+  type: WalletRowType;
   /** Signed. */
   amount: Kopecks;
 }
@@ -52,7 +54,7 @@ export async function walletMovements({ store, user }: Desk, from: Day, to: Day)
     lines.set(key, {
       createdAt,
       day,
-      type,
+      type: type as WalletRowType,
       companyName: sameBorrower ? companyName : null,
       amount: earlier.amount + signedAmount(row),
     });

@@ -44,7 +44,7 @@ function Register({ period, kind, onKind }: RegisterProps): ReactNode {
   return (
     <>
       <TableBar
-        csvName={`contracts-${kind}`}
+        csvName={`contracts-${kind}-${period.from}-${period.to}-as-of`}
         columns={columns}
         rows={total > 0 && !isTooMany ? readAll : null}
       >
@@ -91,10 +91,7 @@ export function ContractsCard({ period }: { period: Period }): ReactNode {
   const [kind, setKind] = useUrlChoice('contracts', CONTRACT_KINDS);
   return (
     <Stack>
-      <Stack gap={4}>
-        <Heading title={t('title')} />
-        <Text color="faint">{t('hint')}</Text>
-      </Stack>
+      <Heading title={t('title')} subtitle={t('hint')} />
       {kind ? (
         <Register period={period} kind={kind} onKind={setKind} />
       ) : (

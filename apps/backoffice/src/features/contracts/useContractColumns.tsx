@@ -1,4 +1,4 @@
-import { dottedDate, type ContractKind, type Party, type RegisteredContract } from '@lepta/domain';
+import { dottedDate, NBSP, type ContractKind, type Party, type RegisteredContract } from '@lepta/domain';
 import { commonStrings, useFormat, useStrings } from '@lepta/ui';
 import { CaptionedCell, type Column } from '../../components';
 import { contractStrings } from './strings';
@@ -33,7 +33,7 @@ export function useContractColumns(kind: ContractKind): ContractColumn[] {
     {
       ...column(title, (contract) => read(contract)?.name),
       cell: (contract) => (
-        <CaptionedCell caption={labelled(t('inn'), read(contract)?.inn)}>
+        <CaptionedCell caption={labelled(t('inn'), read(contract)?.inn)?.replace(' ', NBSP)}>
           {read(contract)?.name ?? '—'}
         </CaptionedCell>
       ),
