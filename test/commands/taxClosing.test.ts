@@ -67,7 +67,7 @@ test('a resident leaves, and the shortfall is taken from later credits', async (
 
 test.for(['a withdrawal', 'the closing'])(
   'the operator refunds a new resident at %s, and takes it back from later tax',
-  async (moment, { platform, desk, tax }) => {
+  async (moment, { desk, tax }) => {
     const loan = await tax.lend();
     await tax.setResident(false);
     await tax.payOn('2027-04-01', loan);
@@ -93,7 +93,7 @@ test.for(['a withdrawal', 'the closing'])(
 test('admins are told when a refund leaves clients’ money short', async ({ platform, desk, tax }) => {
   const loan = await tax.lend();
   const amount = -(await desk.house('operator'));
-  await enterPayment(platform, desk.staff, { to: 'operator', targetId: null, amount });
+  await enterPayment(platform, desk.staff, { to: 'operator', targetId: 'operator', amount });
   await tax.setResident(false);
   await tax.payOn('2027-04-01', loan);
   await tax.closeOn('2027-04-23');
