@@ -18,7 +18,7 @@ test('acceptance 1: an approved investor with 0 ₽ sees the empty portfolio and
   await openTab(page, 'Portfolio');
 
   await expect(page.getByText('No investments yet — browse loans')).toBeVisible();
-  await expect(page.getByTestId('effective-rate').last()).toHaveText('Effective rate—forecast before tax');
+  await expect(page.getByTestId('effective-rate').last()).toHaveText('Effective rate before tax—forecast');
   await page.getByRole('button', { name: 'Browse loans' }).click();
   await expect(page).toHaveURL(/\/loans$/);
 });

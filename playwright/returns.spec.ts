@@ -20,7 +20,7 @@ test('the actual return starts in rubles, then explains its distance from the fo
   await deposit(platform, staff, investor, rubles(18_000));
 
   const page = await phone(investor);
-  await expect(page.getByTestId('effective-rate')).toHaveText('Effective rate26.8%forecast before tax');
+  await expect(page.getByTestId('effective-rate')).toHaveText('Effective rate before tax26.8%forecast');
   await page.getByRole('button', { name: /^Actual result 0\s₽/ }).click();
   await expect(page.getByTestId('difference')).toContainText('There is no income and no loss');
   await expect(page.getByTestId('account-value')).toContainText('Value today50 000 ₽');
@@ -54,7 +54,14 @@ test('the actual return starts in rubles, then explains its distance from the fo
     'Before tax+1 814.80 ₽Tax−236 ₽After tax+1 578.80 ₽',
   );
   await page.goto(`/positions/${positionIdOf(late, investor)}`);
-  await expect(page.getByTestId('effective-rate')).toContainText('only if the debt is repaid');
-  await expect(page.getByTestId('actual-return')).toContainText('−959.23 ₽');
+  await expect(page.getByTestId('effective-rate').last()).toContainText('only if repaid');
+  await expect(page.getByTestId('actual-return').last()).toContainText('−959.23 ₽');
   await expect(page.getByTestId('written-down')).toContainText('1 000 ₽');
+
+  await page.goto('/home');
+  await page.getByRole('button', { name: /^Hide/ }).click();
+  await page.getByTestId('actual-return').click();
+  await expect(page.getByRole('img', { name: /June 2027: value ••••\s₽, put in ••••/ })).toBeVisible();
+  await expect(page.getByTestId('account-value')).not.toContainText(/5|thousand/);
+  await expect(page.getByText(/\d\s₽/).filter({ visible: true })).toHaveCount(0);
 });

@@ -16,7 +16,7 @@ export function AccountReturnTiles({ portfolio }: { portfolio: Portfolio }): Rea
       rateIs={rate !== null && value === 0 ? 'past' : 'forecast'}
       overdue={overdue}
       actual={useActualReturn(portfolio, 'allTime')}
-      actualCaption={t('actual.allTime')}
+      rateCaption={t('actual.perYear')}
       onOpenActual={() => navigate('Returns')}
     />
   );

@@ -12,7 +12,8 @@ interface ReturnTilesProps {
   /** The rate counts late installments as if they were paid, so their sum always stands beside it. */
   overdue: Kopecks;
   actual: Actual | null;
-  actualCaption: string;
+  /** Stands under the actual figure when that is a rate. */
+  rateCaption: string;
   onOpenActual?: () => void;
 }
 
@@ -22,7 +23,7 @@ export function ReturnTiles({
   rateIs,
   overdue,
   actual,
-  actualCaption,
+  rateCaption,
   onOpenActual,
 }: ReturnTilesProps): ReactNode {
   const t = useStrings(portfolioStrings);
@@ -33,14 +34,14 @@ export function ReturnTiles({
       <Grid>
         <FigureTile
           testID="effective-rate"
-          label={t('rate')}
+          label={t('grossRate')}
           value={format.rate(rate)}
           caption={t(`rateIs.${rateIs}`)}
         />
         <FigureTile
           {...figure}
           testID="actual-return"
-          caption={actualCaption}
+          caption={actual?.rate === null ? t('actual.allTime') : rateCaption}
           color={actual && actual.gain < 0 ? 'error' : 'text'}
           onPress={onOpenActual}
         />

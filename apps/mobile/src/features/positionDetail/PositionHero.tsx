@@ -53,7 +53,7 @@ export function PositionHero({ position, schedule, totals, today, calendar }: Po
         rateIs={rateIs}
         overdue={overdueAmount(totals, today, calendar)}
         actual={actual}
-        actualCaption={actual.rate === null ? portfolio('actual.allTime') : signedMoney(actual.gain)}
+        rateCaption={signedMoney(actual.gain)}
       />
       {late && actual.writtenDown > 0 && (
         <Text testID="written-down" variant="caption" color="secondary">

@@ -7,26 +7,29 @@ import { returnsStrings } from './strings';
 const stepColor = (value: number): ColorName => (value < 0 ? 'series3' : 'success');
 const totalColor = (value: number): ColorName => (value < 0 ? 'error' : 'series1');
 
+type Wording = Exclude<ReturnPart, 'interest'> | 'lessInterest' | 'moreInterest' | 'recovered';
+
+function wordingOf(part: ReturnPart, change: number): Wording {
+  if (part === 'interest') return change < 0 ? 'lessInterest' : 'moreInterest';
+  return part === 'losses' && change > 0 ? 'recovered' : part;
+}
+
 function InPercent({ actual, shown }: { actual: ActualReturn; shown: ShownDifference }): ReactNode {
   const t = useStrings(returnsStrings);
   const format = useFormat();
   const { forecast, rate } = shown;
-
-  function hintOf(part: ReturnPart, points: number): string {
-    if (part === 'idleCash') return t('hint.idleCash', { share: format.percent(actual.idleShare, 1) });
-    const amount = format.signedMoney(actual.gains[part]);
-    if (part === 'interest') return t(points < 0 ? 'hint.lessInterest' : 'hint.moreInterest', { amount });
-    return t(`hint.${part === 'losses' && actual.gains.losses > 0 ? 'recovered' : part}`, { amount });
-  }
-
+  const share = format.percent(actual.idleShare, 1);
   const steps: ChartStep[] = [
     { total: true, label: t('forecast'), value: forecast, figure: format.rate(forecast), color: 'faint' },
     ...shown.steps.map(({ part, points }) => ({
-      label: t(`part.${part}`),
+      label: t(`part.${wordingOf(part, points)}`),
       value: points,
       figure: (points > 0 ? '+' : '') + format.percent(points, 1),
       color: stepColor(points),
-      hint: hintOf(part, points),
+      hint: t(`hint.${wordingOf(part, points)}`, {
+        share,
+        amount: part === 'idleCash' ? '' : format.signedMoney(actual.gains[part]),
+      }),
     })),
     { total: true, label: t('actual'), value: rate, figure: format.rate(rate), color: totalColor(rate) },
   ];
@@ -43,7 +46,7 @@ function InRubles({ gain, gains, idleShare, days }: ActualReturn): ReactNode {
   const parts = GAIN_PARTS.filter((part) => gains[part] !== 0);
   const steps: ChartStep[] = [
     ...parts.map((part) => ({
-      label: t(`part.${part}`),
+      label: t(`part.${part === 'interest' ? part : wordingOf(part, gains[part])}`),
       value: gains[part],
       figure: signedMoney(gains[part]),
       color: stepColor(gains[part]),
