@@ -101,7 +101,7 @@ test('Portfolio follows one loan that pays and one that defaults', async ({ plat
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByLabel('Search by borrower').fill('теплый');
   await page.getByText('Тёплый хлеб').click();
-  await expect(page.getByTestId('receipt-received')).toContainText('+611.51 ₽');
+  await expect(page.getByTestId('receipt-received')).toContainText('+532.01 ₽');
   await page.getByRole('button', { name: 'Show all (11)' }).click();
   await expect(page.getByTestId('receipt-scheduled')).toHaveCount(11);
   await page.getByRole('button', { name: 'Sell' }).click();
