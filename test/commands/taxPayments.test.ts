@@ -164,6 +164,20 @@ test('only a closed period with tax and a payee can be paid', async ({ platform,
   expect(await pay((await closePeriod(platform)).id)).toBe('no-treasury-details');
 });
 
+test('a period that refunds more than it withholds has nothing to pay', async ({ platform, desk }) => {
+  const setResident = (taxResident) =>
+    platform.call(desk.staff, 'setTaxResidency', { userId: desk.investor.id, taxResident, cause });
+  await setUpTreasury(platform, desk.staff);
+  await setResident(false);
+  await earnInterest(platform, desk.staff, desk.investor);
+  const first = await closePeriod(platform);
+  await setResident(true);
+  const second = await closePeriod(platform);
+  expect(second.tax).toBeLessThan(0);
+  expect(await reasonOf(actionsOn(platform, desk, second.id).pay())).toBe('no-tax-to-pay');
+  expect((await actionsOn(platform, desk, first.id).pay()).amount).toBe(first.tax);
+});
+
 test.for([rubles(100), rubles(1000)])(
   'the end of December takes an advance of %i kopecks, which its tax repays',
   async (amount, { platform, desk }) => {

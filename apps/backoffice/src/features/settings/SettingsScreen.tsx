@@ -30,11 +30,11 @@ export function SettingsScreen(): ReactNode {
               <OperatorCard operator={operator} />
               {operator && <BankCard operator={operator} name="feeAccount" />}
               <DirectoryCard />
+              {operator && <TaxSettingsCards />}
             </Stack>
             <Stack gap={20}>
               {operator && <BankCard operator={operator} name="bank" />}
               {operator && <TariffCard tariff={operator.tariff} />}
-              {operator && <TaxSettingsCards />}
             </Stack>
           </Grid>
         )}

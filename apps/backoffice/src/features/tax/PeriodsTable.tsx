@@ -60,6 +60,18 @@ function PayoutLink({ payoutId }: Pick<TaxPeriod, 'payoutId'>): ReactNode {
   );
 }
 
+function actionsOn(period: TaxPeriod): ReactNode {
+  const isPayable = period.status !== 'closing' && period.payable > period.sent;
+  const hasRegister = period.status === 'closed' && period.investors > 0;
+  if (!isPayable && !hasRegister) return '—';
+  return (
+    <Row wrap padding={4}>
+      {isPayable && <PayTaxButton period={period} />}
+      {hasRegister && <ExportRegisterButton periodId={period.id} />}
+    </Row>
+  );
+}
+
 export function PeriodsTable({ periods }: { periods: TaxPeriod[] }): ReactNode {
   const t = useStrings(taxStrings);
   const { numericDay } = useFormat();
@@ -76,17 +88,7 @@ export function PeriodsTable({ periods }: { periods: TaxPeriod[] }): ReactNode {
         { title: t('payable'), kind: 'money', value: onceClosed('payable') },
         { title: t('deadline'), kind: 'code', value: ({ deadline }) => numericDay(deadline) },
         { title: t('state'), cell: (period) => <Standing period={period} /> },
-        {
-          title: t('actions'),
-          cell: (period) => (
-            <Row wrap padding={4}>
-              <PayTaxButton period={period} />
-              {period.status === 'closed' && period.investors > 0 && (
-                <ExportRegisterButton periodId={period.id} />
-              )}
-            </Row>
-          ),
-        },
+        { title: t('actions'), cell: actionsOn },
       ]}
     />
   );

@@ -37,12 +37,15 @@ function TaxHero({ periods }: { periods: TaxPeriod[] }): ReactNode {
   const running = useRunningTax(periods);
   const date = periods.findLast((period) => unpaidOf(period) > 0)?.deadline;
   const isLate = !!date && date < today;
+  const unpaid = sum(periods.map(unpaidOf));
+  const amount = sum(periods.filter(({ deadline }) => deadline === date).map(unpaidOf));
+  const share = amount < unpaid ? 'part' : 'whole';
   return (
     <>
       <Hero
         label={t('unpaid')}
-        value={money(sum(periods.map(unpaidOf)))}
-        caption={date ? t(isLate ? 'wasDue' : 'dueBy', { date }) : t('nothingUnpaid')}
+        value={money(unpaid)}
+        caption={date ? t(`${share}.${isLate ? 'wasDue' : 'dueBy'}`, { date, amount }) : t('nothingUnpaid')}
         tone={isLate ? 'error' : undefined}
         testID="unpaid-tax"
       >
@@ -50,7 +53,7 @@ function TaxHero({ periods }: { periods: TaxPeriod[] }): ReactNode {
           <FigureTile
             label={t('running')}
             value={taxPeriodName(running)}
-            caption={t('dueBy', { date: running.deadline })}
+            caption={t('whole.dueBy', { date: running.deadline })}
           />
           <FigureTile
             label={t('withheldSince', { date: numericDay(running.since) })}
@@ -65,7 +68,7 @@ function TaxHero({ periods }: { periods: TaxPeriod[] }): ReactNode {
           />
         </Grid>
       </Hero>
-      {endsTaxYear(running) && <AdvanceBanner running={running} />}
+      {endsTaxYear(running) && !!running.withheld && <AdvanceBanner running={running} />}
     </>
   );
 }

@@ -14,7 +14,6 @@ export function PayTaxButton({ period }: { period: TaxPeriod }): ReactNode {
   const { money } = useFormat();
   const treasury = useDocument(taxSettings()).data?.treasury;
   const amount = period.payable - period.sent;
-  if (period.status === 'closing' || amount <= 0) return null;
   return (
     <CommandButton
       command="payTax"
@@ -38,7 +37,7 @@ export function AdvanceBanner({ running }: { running: RunningTax }): ReactNode {
       tone={running.needsAdvance ? 'warning' : 'neutral'}
       icon="calendar-alert"
       title={t('advance.heading', { date: running.deadline })}
-      message={t('advance.why')}
+      message={t(running.needsAdvance ? 'advance.why' : 'advance.covered')}
     >
       <Row>
         <CommandButton

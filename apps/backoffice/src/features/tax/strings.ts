@@ -9,8 +9,11 @@ export const taxStrings = defineStrings('desk.tax', {
     notStarted: 'Налог пока не удерживается. Первый день удержания — {{date, day}}.',
     ended: 'Налог больше не удерживается. Последний день удержания — {{date, day}}.',
     unpaid: 'Осталось уплатить',
-    dueBy: 'Срок уплаты — {{date, day}}',
-    wasDue: 'Срок уплаты истёк {{date, day}}',
+    whole: { dueBy: 'Срок уплаты — {{date, day}}', wasDue: 'Срок уплаты истёк {{date, day}}' },
+    part: {
+      dueBy: 'Из них {{amount, money}} — не позднее {{date, day}}',
+      wasDue: 'Из них {{amount, money}} нужно было уплатить не позднее {{date, day}}',
+    },
     nothingUnpaid: 'За закрытые периоды долга нет',
     running: 'Текущий период',
     withheldSince: 'Удержано с {{date}}',
@@ -60,6 +63,7 @@ export const taxStrings = defineStrings('desk.tax', {
     advance: {
       heading: 'Налог за конец декабря платят заранее: срок — {{date, day}}',
       why: 'Период закроется только 1 января, поэтому внесите аванс из средств оператора. Удержанный налог затем его возместит.',
+      covered: 'Аванс покрывает налог, удержанный на сегодня. Если удержаний станет больше, внесите ещё.',
       title: 'Внести аванс',
       amount: 'Сумма аванса',
       hint: 'Берите с запасом: излишек возместит налог следующих периодов',
@@ -84,8 +88,11 @@ export const taxStrings = defineStrings('desk.tax', {
     notStarted: 'No tax is withheld yet. Its first day is {{date, day}}.',
     ended: 'Tax is no longer withheld. Its last day was {{date, day}}.',
     unpaid: 'Left to pay',
-    dueBy: 'Due by {{date, day}}',
-    wasDue: 'Was due by {{date, day}}',
+    whole: { dueBy: 'Due by {{date, day}}', wasDue: 'Was due by {{date, day}}' },
+    part: {
+      dueBy: '{{amount, money}} of it is due by {{date, day}}',
+      wasDue: '{{amount, money}} of it was due by {{date, day}}',
+    },
     nothingUnpaid: 'Nothing is owed for closed periods',
     running: 'Running period',
     withheldSince: 'Withheld since {{date}}',
@@ -135,6 +142,7 @@ export const taxStrings = defineStrings('desk.tax', {
     advance: {
       heading: 'Tax for the end of December is paid ahead, by {{date, day}}',
       why: 'The period closes only on 1 January, so pay an advance from the operator’s funds. The withheld tax then repays it.',
+      covered: 'The advance covers the tax withheld so far. If that grows past it, pay another.',
       title: 'Pay an advance',
       amount: 'Amount of the advance',
       hint: 'Allow a margin: the tax of later periods repays any excess',

@@ -4,11 +4,12 @@ import { post } from '../../core/ledger/post';
 import type { Work } from '../../core/store/work';
 import { openTaxPeriod } from '../../tax/closing';
 import { queuePayout } from '../../transfers/queuePayout';
+import { operatorFunds } from '../payouts/fees';
 
 async function addAdvance(work: Work, periodId: string, amount: Kopecks): Promise<void> {
   const running = taxPeriodOf(work.today);
   if (running.id !== periodId || !endsTaxYear(running)) refuse({ reason: 'advance-not-needed' });
-  const funds = Math.max(0, (await work.get('houseAccounts', 'operator'))?.balance ?? 0);
+  const funds = Math.max(0, await operatorFunds(work));
   if (amount > funds) refuse({ reason: 'advance-over-funds', funds });
 
   const { advance = 0, payable } = await openTaxPeriod(work, running);
