@@ -1,5 +1,15 @@
-import { addDays, daysBetween, laterDay, monthOf, shiftMonth, yearOf, type Day } from '../calendar';
-import { basisPoints, sum, type Percent } from '../money';
+import {
+  addDays,
+  daysBetween,
+  earlierDay,
+  lastDayOfMonth,
+  laterDay,
+  monthOf,
+  shiftMonth,
+  yearOf,
+  type Day,
+} from '../calendar';
+import { basisPoints, sum, type Kopecks, type Percent } from '../money';
 import { portfolioRate } from '../portfolio/figures';
 import { effectiveRate } from '../portfolio/rate';
 import type { Flow } from '../portfolio/xirr';
@@ -47,6 +57,25 @@ function kopeckYears(flows: readonly Flow[], end: Day, rate: Percent): number {
   return sum(flows.map(({ date, amount }) => amount * weight(daysBetween(date, end) / 365)));
 }
 
+/** The average cash over the average value, in which each month's gain counts from that month's middle. */
+function idleShareOf(history: AccountHistory, flows: readonly Flow[], since: Day, end: Day): Percent {
+  const gainBy = (date: Day): Kopecks => sum(Object.values(history.gainsBy(date)));
+  const value = [...flows];
+  for (let from = since; from < end;) {
+    const month = monthOf(addDays(from, 1));
+    const through = earlierDay(lastDayOfMonth(month), history.today);
+    const amount = gainBy(through) - gainBy(lastDayOfMonth(shiftMonth(month, -1)));
+    value.push({ date: addDays(from, daysBetween(from, earlierDay(through, end)) / 2), amount });
+    from = through;
+  }
+  const cash = [...history.putIn, ...history.fromPositions].map(({ date, amount }) => ({
+    date: laterDay(date, since),
+    amount,
+  }));
+  const [unlent, all] = [kopeckYears(cash, end, 0), kopeckYears(value, end, 0)];
+  return all > 0 ? Math.round(10_000 * Math.min(1, Math.max(0, unlent / all))) / 100 : 0;
+}
+
 /** Idle cash costs what it would have earned at the forecast. Interest takes what the other parts leave. */
 function differenceOf(
   { forecast, rate, idleShare }: Record<'forecast' | 'rate' | 'idleShare', Percent>,
@@ -89,7 +118,6 @@ export function actualReturn(
   if (flows.length === 0 && gain === 0) return null;
 
   const since = flows[0]?.date ?? today;
-  const cash = [...history.putIn, ...history.fromPositions];
   const last = flows.at(-1);
   // An account that was emptied has no history after that.
   const end = value === 0 && last && last.amount < 0 ? last.date : today;
@@ -98,12 +126,7 @@ export function actualReturn(
     days < DAYS_FOR_A_RATE ? null : effectiveRate([...opposite(flows), { date: end, amount: value }]);
 
   const capital = kopeckYears(flows, end, rate ?? 0);
-  const unlent = cash.map(({ date, amount }) => ({ date: laterDay(date, since), amount }));
-  // A balance that compounds stands above its simple share of the gain.
-  const balance = rate && rate > -100 ? (capital * rate) / 100 / Math.log1p(rate / 100) : capital;
-  const idle = balance > 0 ? kopeckYears(unlent, end, 0) / balance : 0;
-  const idleShare = Math.round(10_000 * Math.min(1, Math.max(0, idle))) / 100;
-
+  const idleShare = idleShareOf(history, flows, since, end);
   const forecast = rate === null || capital <= 0 ? null : portfolioRate(totals);
   const difference =
     rate === null || forecast === null ? null : differenceOf({ forecast, rate, idleShare }, gains, capital);
