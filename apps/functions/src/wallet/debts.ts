@@ -9,6 +9,7 @@ import { latestAccountOf } from '../transfers/latestAccount';
 
 /** Gives the operator back as much of a client's debt as their wallet holds after tax. */
 export async function collectDebt(work: Work, userId: string): Promise<void> {
+  if (!(await work.need('wallets', userId)).debt) return;
   await settleTax(work, userId);
   const { available, debt = 0 } = await work.need('wallets', userId);
   const amount = Math.min(available, debt);
