@@ -1,10 +1,11 @@
-import { sum, type Payout, type Position, type Transaction } from '@lepta/domain';
+import { sum, type Payout, type Position, type TaxRecord, type Transaction } from '@lepta/domain';
 import type { Write } from '@lepta/functions';
 import { automaticPurchaseBreaches } from './automaticBuyers';
 import { ownerOf } from './heldMoney';
 import { debtDifferences } from './loans';
 import type { Mirror } from './mirror';
 import { standingBreaches } from './standingRules';
+import { taxBreaches } from './taxRules';
 
 // The figures here are written apart from the product's own, so that a fault in those shows.
 const YEARLY_LIMIT = 60_000_000;
@@ -41,6 +42,8 @@ export class CommitRules {
       if (position.automatic && alone) yield* automaticPurchaseBreaches(this.mirror, position, writes);
     for (const payout of created<Payout>(writes, 'payouts'))
       if (payout.origin === 'standing') yield* standingBreaches(this.mirror, payout, alone);
+    for (const record of created<TaxRecord>(writes, 'taxRecords'))
+      yield* taxBreaches(this.mirror, record, alone);
     for (const row of created<Transaction>(writes, 'transactions')) {
       if (alone && ['invest', 'buy', 'withdrawal'].includes(row.type) && row.to !== 'operator') {
         const { available, held = 0, debt = 0 } = this.mirror.get('wallets', ownerOf(row));

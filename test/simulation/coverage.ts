@@ -19,6 +19,7 @@ export const STATUSES = {
   transactions: ['pending', 'done', 'failed'],
   payouts: PAYOUT_STATUSES,
   standingWithdrawals: ['running', 'stopped'],
+  taxPeriods: ['running', 'closing', 'closed'],
   bankPayments: PAYMENT_STATUSES,
   statementImports: ['reading', 'preview', 'importing', 'done'],
   payoutBatches: ['approved'],

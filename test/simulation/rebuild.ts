@@ -3,6 +3,7 @@ import { differences, Tally } from '../../apps/functions/src/core/ledger/differe
 import { heldMoney, ownerOf } from './heldMoney';
 import { debtDifferences, expectedByHolders, moneyDifferences } from './loans';
 import type { Mirror } from './mirror';
+import { taxRegister } from './taxRules';
 
 // Unlike the product's audit, these rebuilds call none of its rules: they start from ledger rows and loans' events.
 
@@ -103,7 +104,13 @@ function money(mirror: Mirror, inBank: number) {
   const books = sum([
     ...mirror
       .all('wallets')
-      .flatMap(({ available, reserved, held = 0, debt = 0 }) => [available, reserved, held, debt]),
+      .flatMap(({ available, reserved, held = 0, debt = 0, tax = 0 }) => [
+        available,
+        reserved,
+        held,
+        debt,
+        tax,
+      ]),
     ...accounts.map(({ balance }) => balance),
   ]);
   return differences('money against the bank', books, inBank);
@@ -117,5 +124,6 @@ export const rebuild = (mirror: Mirror, today: Day, inBank: number) => [
   ...heldMoney(mirror),
   ...principals(mirror),
   ...summaries(mirror),
+  ...taxRegister(mirror, today),
   ...statistics(mirror, today),
 ];

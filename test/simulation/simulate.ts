@@ -15,6 +15,7 @@ import { peopleMoves } from './moves/people';
 import { schemeMoves } from './moves/schemes';
 import { servicingMoves } from './moves/servicing';
 import { sentByStandingOrders, standingMoves } from './moves/standing';
+import { taxMoves } from './moves/tax';
 import { timeMoves } from './moves/time';
 import { tradingMoves } from './moves/trading';
 import { transferMoves } from './moves/transfers';
@@ -37,6 +38,7 @@ const MOVES = Object.entries({
   ...transferMoves,
   ...standingMoves,
   ...treasuryMoves,
+  ...taxMoves,
   ...schemeMoves,
   ...timeMoves,
 }).flatMap(([name, [weight, move]]) =>
@@ -91,7 +93,7 @@ async function checkBooks(world: World) {
   const { store } = platform;
   assert.deepEqual(await store.list(store.collection('auditFindings').where('status', '==', 'differs')), []);
   await world.insider.expose();
-  await platform.sweep('recomputeStats');
+  await platform.sweep('recomputeStats', 'beginTaxClosing');
   await mirror.reload(platform.store, [
     'wallets',
     'houseAccounts',
@@ -105,6 +107,7 @@ async function checkBooks(world: World) {
     'marketOffers',
     'cashOuts',
     'repayments',
+    'taxPeriods',
     'jobs',
   ]);
 
