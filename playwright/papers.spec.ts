@@ -55,7 +55,7 @@ test('a borrower saves an act and its months, and compliance reads and exports t
     for (const { investorId: id } of await work.list(
       work.collection('positions').where('loanId', '==', loan.id),
     ))
-      if (id !== seller.id) work.create('profiles', { ...profile, id, userId: id });
+      if (id !== seller.id) work.set('profiles', { ...profile, id, userId: id });
     work.update('loans', loan.id, { purpose: '=1+1; печь' });
   });
   await deposit(platform, staff, buyer, rubles(5_000));

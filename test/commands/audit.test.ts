@@ -121,7 +121,11 @@ test('a difference is e-mailed, and stands until the summary is rebuilt', async 
   expect(await night(platform)).toMatchObject({ differing: 2, checked: { investor: 2 } });
   expect(await platform.store.need('auditFindings', finding.id)).toMatchObject({
     createdAt: finding.createdAt,
-    differences: [{ figure: 'unreadable', what: expect.stringContaining(`positions/${loan.positionId}`) }],
+    // The checks of the summary and of tax both need it.
+    differences: [
+      { figure: 'unreadable', what: expect.stringContaining(`positions/${loan.positionId}`) },
+      { figure: 'unreadable' },
+    ],
   });
   const rebuild = () => platform.call(desk.colleague, 'rebuildSummary', { userId });
   expect(await refusalOf(rebuild())).toEqual({ reason: 'position-unreadable' });

@@ -1,6 +1,5 @@
 import { formatRubles, PAPERS_AN_HOUR, rubles, sum } from '@lepta/domain';
 import { expect } from 'vitest';
-import { callSeconded } from '../../dev/driver/approvals';
 import { invest } from '../../dev/driver/investing';
 import { publishLoan } from '../../dev/driver/loans';
 import { buyOffer, listPosition } from '../../dev/driver/market';
@@ -53,7 +52,7 @@ test("a statement's opening balance and rows give its closing balance, which is 
   const may = figuresIn(text);
 
   expect(text).toContain('Ёлкина Юлия Эдуардовна');
-  expect([april.opening, april.rows.length, may.opening, may.rows.length]).toEqual([0, 4, april.closing, 43]);
+  expect([april.opening, april.rows.length, may.opening, may.rows.length]).toEqual([0, 5, april.closing, 46]);
   expect(may.opening + sum(may.rows)).toBe(may.closing);
   expect(may.closing).toBe(await availableTo(platform, investor));
 });

@@ -34,7 +34,10 @@ test('the rest stays on offer, each holder is paid their share, and the seller h
 
   await passTo(platform, '2027-04-01');
   await payDue(platform, staff, loanId);
-  expect((await availableTo(platform, first)) - (FUNDS - 3_839_45)).toBeOneOf([481_53 - 10_60, 481_54 - 10_60]);
+  expect((await availableTo(platform, first)) - (FUNDS - 3_839_45)).toBeOneOf([
+    481_53 - 10_60,
+    481_54 - 10_60,
+  ]);
   await buyOffer(platform, second, offerId);
   const proceeds = 3_801_45 + 5_078_70;
   expect(await offer()).toMatchObject({ status: 'sold', proceeds });

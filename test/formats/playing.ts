@@ -1,16 +1,17 @@
-import { sum, type Day } from '@lepta/domain';
+import { spendable, sum, type Day } from '@lepta/domain';
 import type { Actor, Platform } from '../../dev/driver/platform';
 import { payDue } from '../../dev/driver/servicing';
-import { availableTo, passTo } from '../support/servicing';
+import { passTo } from '../support/servicing';
 
 export const statusOf = async ({ store }: Platform, loanId: string) =>
   (await store.need('loans', loanId)).status;
 
-/** By how much an action changes an investor's available balance. */
+/** By how much an action changes what an investor can spend. */
 export async function gainOf(platform: Platform, investor: Actor, action: () => Promise<unknown>) {
-  const before = await availableTo(platform, investor);
+  const balance = async () => spendable(await platform.store.need('wallets', investor.id));
+  const before = await balance();
   await action();
-  return (await availableTo(platform, investor)) - before;
+  return (await balance()) - before;
 }
 
 /** All that a loan has ever paid into these investors' wallets. */

@@ -7,8 +7,8 @@ import { personInn } from '../../dev/driver/fictional';
 import { BUY_ANYTHING } from '../../dev/driver/investing';
 import type { Platform } from '../../dev/driver/platform';
 
-/** An assignment names its buyer. */
-const profileOf = (id: string) => ({
+/** An assignment names its buyer, and the tax register everyone who is paid interest. */
+export const profileOf = (id: string) => ({
   ...{ id, userId: id, fullName: 'Орлова Анна Сергеевна', birthDate: '1985-04-12', inn: personInn() },
   ...{ bankBik: null, bankAccount: null, bankName: null, bankCorrAccount: null, bankAccountChangedAt: null },
   searchKeys: [],
@@ -34,7 +34,7 @@ export async function arrangeInvestors(
         });
         work.create('wallets', emptyWallet(id));
         post(work, { type: 'deposit', amount: balance, from: 'operator', to: availableOf(id) });
-        if (autoInvest?.market) work.create('profiles', profileOf(id));
+        work.create('profiles', profileOf(id));
         if (autoInvest)
           work.create('autoInvestSettings', settingsOf(id, { ...BUY_ANYTHING, ...autoInvest }, true));
       }

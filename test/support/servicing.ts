@@ -16,11 +16,12 @@ import type { LoanOptions } from '../../dev/driver/loans';
 import { addBorrower } from '../../dev/driver/people';
 import type { Actor, Platform } from '../../dev/driver/platform';
 import { issueLoan } from '../../dev/driver/servicing';
+import { profileOf } from './investors';
 import { arrangeLoan } from './loans';
 
 /**
- * An investor and what they lend. A bare amount is lent by someone who has nothing but a wallet, and whose id
- * sorts last, so that a lone named investor always gets the first slice and the same rounding.
+ * An investor and what they lend. A bare amount is lent by someone who has only a wallet and a profile, and
+ * whose id sorts last, so that a lone named investor always gets the first slice and the same rounding.
  */
 export type Stake = Kopecks | readonly [Actor, Kopecks];
 
@@ -35,8 +36,10 @@ export async function fundLoan(
   for (const chunk of inChunks(lenders, 250)) {
     await platform.store.guarded(async (work) => {
       for (const { investorId, amount, isNew } of chunk) {
-        if (isNew) work.create('wallets', emptyWallet(investorId));
-        else await work.need('wallets', investorId);
+        if (isNew) {
+          work.create('wallets', emptyWallet(investorId));
+          work.create('profiles', profileOf(investorId));
+        } else await work.need('wallets', investorId);
         post(work, { type: 'deposit', amount, from: 'operator', to: availableOf(investorId) });
         const loan = (await work.need('loans', id)) as PublishedLoan;
         await reserve(
