@@ -38,8 +38,8 @@ test('the first purchase asks about other platforms, and the answer shapes the p
   await page.goto('/');
   await expect(page.getByTestId('limit-near')).toContainText('Your yearly limit is used up');
   await press(page, 'See what you can do');
-  // 37,000 ₽, and nine payments of 1,229 ₽ on the 13,000 ₽.
-  await expect(page.getByTestId('limit-forecast')).toContainText('≈ 48 100 ₽');
+  // 37,000 ₽, and nine payments of 1,229 ₽ on the 13,000 ₽, less about 200 ₽ of tax.
+  await expect(page.getByTestId('limit-forecast')).toContainText('≈ 47 900 ₽');
   await page.getByText('Send repayments to the bank').click();
   await expect(page.getByRole('heading', { name: 'Regular withdrawal' })).toBeVisible();
 });
