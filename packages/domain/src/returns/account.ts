@@ -68,7 +68,8 @@ function idleShareOf(history: AccountHistory, flows: readonly Flow[], since: Day
     value.push({ date: addDays(from, daysBetween(from, earlierDay(through, end)) / 2), amount });
     from = through;
   }
-  const cash = [...history.putIn, ...history.fromPositions].map(({ date, amount }) => ({
+  const tax = { date: since, amount: -(history.furtherTaxBy(since) + history.furtherTaxBy(end)) / 2 };
+  const cash = [tax, ...history.putIn, ...history.fromPositions].map(({ date, amount }) => ({
     date: laterDay(date, since),
     amount,
   }));

@@ -26,6 +26,8 @@ export interface AccountHistory {
   /** Since the account was opened, through today or the last day of a month. */
   gainsBy(date: Day): Gains;
   valueOn(date: Day): Kopecks;
+  /** The tax that was due by a day beyond what receipts had withheld. */
+  furtherTaxBy(date: Day): Kopecks;
 }
 
 export function historyOf(
@@ -58,6 +60,7 @@ export function historyOf(
     putIn,
     fromPositions,
     gainsBy,
+    furtherTaxBy: (date) => taxBy(wallet, totals, date) - totalBy(withheld, date),
     valueOn: (date) => totalBy(putIn, date) + sum(Object.values(gainsBy(date))),
   };
 }
