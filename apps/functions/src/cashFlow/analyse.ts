@@ -16,7 +16,7 @@ import {
 } from '@lepta/domain';
 import { Tally } from '../core/ledger/differences';
 import type { Digest, Flow, FlowKind } from './digest';
-import { groupBy } from './groupBy';
+import { groupBy } from '../core/groupBy';
 import { mergeDigests, type BusinessDay } from './merge';
 
 const LARGEST_CUSTOMERS = 3;

@@ -1,6 +1,6 @@
 import { sum, type Day, type Kopecks } from '@lepta/domain';
 import type { AccountDigest, Digest, Flow } from './digest';
-import { groupBy } from './groupBy';
+import { groupBy } from '../core/groupBy';
 
 /** An account's day, or as much of it as one file has. */
 interface AccountDay {

@@ -12,7 +12,8 @@ import {
   type Wallet,
 } from '@lepta/domain';
 import type { Store } from '../core/store/store';
-import { baseOf, byPayer, incomeReader, registeredPayers, sharesOfTax } from '../tax/income';
+import { baseOf, byPayer, registeredPayers, sharesOfTax } from '../tax/income';
+import { IncomeReader } from '../tax/incomeReader';
 import { readParty } from './parties';
 
 const accountsOf = ({ id, formerIds = [] }: Wallet): string[] => [id, ...formerIds];
@@ -29,7 +30,7 @@ export async function taxedIncome(
   const openFrom = taxClosedThrough < from ? from : addDays(taxClosedThrough, 1);
   const [registered, open, wallets] = await Promise.all([
     registeredPayers(store, inn, year),
-    openFrom <= to ? incomeReader(store)(accountsOf(wallet), openFrom, to) : [],
+    openFrom <= to ? new IncomeReader(store).ofAccounts(accountsOf(wallet), openFrom, to) : [],
     Promise.all(accountsOf(wallet).map((id) => store.need('wallets', id))),
   ]);
   const total = (figure: keyof TaxYear): Kopecks =>

@@ -1,5 +1,6 @@
 import { HOUR, moscowDay, type ClosedDay, type Day, type Instant } from '@lepta/domain';
-import { readDay } from '../core/ledger/dayTotals';
+import { groupBy } from '../core/groupBy';
+import { daysWithRows, type DayTotal } from '../core/ledger/dayTotals';
 import type { Context } from '../core/services';
 import type { Store } from '../core/store/store';
 import { addDay, BEFORE_THE_FIRST_DAY } from './totals';
@@ -7,14 +8,24 @@ import { addDay, BEFORE_THE_FIRST_DAY } from './totals';
 /** A row bears the day on which its function began, and no function runs for anything like an hour. */
 export const firstOpenDay = (now: Instant): Day => moscowDay(now - HOUR);
 
-async function nextDayThatMoved(store: Store, after: Day): Promise<Day | undefined> {
-  const found = await Promise.all([
-    store.list(
-      store.collection('transactions').where('day', '>', after).orderBy('day').orderBy('userId').limit(1),
-    ),
-    store.list(store.collection('loanChanges').where('day', '>', after).orderBy('day').limit(1)),
-  ]);
-  return found.flatMap(([first]) => first?.day ?? []).sort()[0];
+const NO_ROWS: DayTotal = async () => 0;
+
+/** The days that have rows, with those on which only a loan changed among them. */
+async function* daysThatMoved(
+  store: Store,
+  after: Day,
+  end: Day,
+  loanDays: Day[],
+): AsyncGenerator<[Day, DayTotal]> {
+  const between = (one: Day, other: Day): [Day, DayTotal][] =>
+    loanDays.filter((day) => one < day && day < other).map((day) => [day, NO_ROWS]);
+  let done = after;
+  for await (const [day, total] of daysWithRows(store, after, end)) {
+    yield* between(done, day);
+    yield [day, total];
+    done = day;
+  }
+  yield* between(done, end);
 }
 
 /**
@@ -24,16 +35,13 @@ async function nextDayThatMoved(store: Store, after: Day): Promise<Day | undefin
 export async function totalsBefore({ store, now }: Context, end: Day): Promise<ClosedDay> {
   const stored = store.collection('closedDays').where('id', '<', end).orderBy('id', 'desc');
   let [totals = BEFORE_THE_FIRST_DAY] = await store.list(stored.limit(1));
-  for (;;) {
-    const day = await nextDayThatMoved(store, totals.id);
-    if (!day || day >= end) return totals;
-    const [total, changes] = await Promise.all([
-      readDay(store, day),
-      store.list(store.collection('loanChanges').where('day', '==', day)),
-    ]);
-    totals = await addDay(totals, day, total, changes);
+  const later = store.collection('loanChanges').where('day', '>', totals.id).where('day', '<', end);
+  const changes = groupBy(await store.list(later.orderBy('day')), ({ day }) => day);
+  for await (const [day, total] of daysThatMoved(store, totals.id, end, [...changes.keys()])) {
+    totals = await addDay(totals, day, total, changes.get(day) ?? []);
     if (day < firstOpenDay(now)) await store.guarded((work) => work.set('closedDays', totals));
   }
+  return totals;
 }
 
 export async function closeDays(context: Context): Promise<void> {

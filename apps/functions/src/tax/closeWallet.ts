@@ -19,12 +19,16 @@ import { postUnlessZero } from '../core/ledger/post';
 import type { Work } from '../core/store/work';
 import { ownerOf } from '../transfers/owners';
 import { carryTax } from './carry';
-import { baseOf, byPayer, registeredPayers, sharesOfTax, type IncomeReader } from './income';
+import { baseOf, byPayer, registeredPayers, sharesOfTax } from './income';
+import type { IncomeReader } from './incomeReader';
 import { balanceWithOperator, settleTax } from './settle';
 
 /** What has been withheld and is not in the register yet. It is below zero after a refund of registered tax. */
 export const unregisteredTax = ({ taxYears = {} }: Wallet): Kopecks =>
   sum(Object.values(taxYears).map(({ withheld = 0, closedTax = 0 }) => withheld - closedTax));
+
+const unregisteredBase = ({ taxYears = {} }: Wallet): Kopecks =>
+  sum(Object.values(taxYears).map(({ base = 0, closedBase = 0 }) => base - closedBase));
 
 const openYearsOf = (wallet: Wallet): number[] =>
   taxYearsOf(wallet).filter((year) => {
@@ -74,12 +78,16 @@ async function register(
   return payable;
 }
 
-/** Settles a wallet, registers its periods up to this one, and moves their tax to the house. */
+/**
+ * Settles a wallet, registers its periods up to this one, and moves their tax to the house. `inPeriod` is its
+ * income in this one, if that has been read.
+ */
 export async function closeWallet(
   work: Work,
   userId: string,
   period: TaxSpan,
-  readIncome: IncomeReader,
+  reader: IncomeReader,
+  inPeriod: TaxPayerLine[] | null,
 ): Promise<void> {
   const { formerIds = [], taxClosedThrough } = await work.need('wallets', userId);
   if (taxClosedThrough && taxClosedThrough >= period.to) return;
@@ -89,7 +97,11 @@ export async function closeWallet(
   await settleTax(work, userId);
 
   const from = taxClosedThrough ? addDays(taxClosedThrough, 1) : `${years[0]}-01-01`;
-  const income = await readIncome([userId, ...formerIds], from, period.to);
+  const open = unregisteredBase(await work.need('wallets', userId));
+  const income =
+    inPeriod && formerIds.length === 0 && (from === period.from || baseOf(inPeriod) === open)
+      ? new Map([[period.id, inPeriod]])
+      : await reader.ofAccounts([userId, ...formerIds], from, period.to);
   // Only a wallet that was set aside has earlier periods to make up.
   const yearEnds = years.filter((year) => year < period.year).map((year) => taxPeriodOf(`${year}-12-31`).id);
   let amount = 0;

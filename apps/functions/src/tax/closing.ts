@@ -20,7 +20,7 @@ import type { Sweep } from '../core/sweeps';
 import { readCalendar } from '../portfolio/schedules';
 import { latestAccountOf } from '../transfers/latestAccount';
 import { closeWallet } from './closeWallet';
-import { incomeReader } from './income';
+import { IncomeReader } from './incomeReader';
 
 /** The mark that holds the day on which a platform that was already running began to withhold. */
 export const TAX_BEGAN = 'taxBegan';
@@ -95,17 +95,19 @@ const closeTaxPeriod: JobHandler<TaxTask> = async (context, job) => {
     ? await store.list(store.collection('taxPeriods').orderBy('from', 'desc'))
     : [];
   const through = periods.find(({ status }) => status === 'closed') ?? period;
-  const readIncome = incomeReader(store);
+  const reader = new IncomeReader(store);
 
   const progress = await walkJob(context, job, {
     collection: 'wallets',
     where: (all) => all,
     describe: (_wallet, userId) => ({ userId }),
     async apply(work, wallets) {
-      const userIds = await Promise.all(wallets.map(({ id }) => latestAccountOf(work, id)));
-      await pMap(new Set(userIds), (userId) => closeWallet(work, userId, through, readIncome), {
-        concurrency: services.tuning.concurrency,
-      });
+      const ids = wallets.map(({ id }) => id);
+      const userIds = await Promise.all(ids.map((id) => latestAccountOf(work, id)));
+      const incomes = await reader.inPeriod(through.id, ids);
+      const close = (id: string): Promise<void> =>
+        closeWallet(work, id, through, reader, ids.includes(id) ? (incomes.get(id) ?? []) : null);
+      await pMap(new Set(userIds), close, { concurrency: services.tuning.concurrency });
     },
   });
   if (progress.cursor === null) await store.guarded((work) => finish(work, period.id));

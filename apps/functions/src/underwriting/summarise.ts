@@ -14,7 +14,7 @@ import {
 } from '@lepta/domain';
 import { readStatements, type Statement, type StatementPayment } from '../bank/statement';
 import type { AccountDigest, Digest, Flow, FlowKind } from '../cashFlow/digest';
-import { groupBy } from '../cashFlow/groupBy';
+import { groupBy } from '../core/groupBy';
 import { Tally } from '../core/ledger/differences';
 import { derivedId } from '../core/store/ids';
 import { classify, type Insiders } from './classify';

@@ -58,6 +58,7 @@ export interface Transaction {
   withdrawal?: WithdrawalDetails;
   /** Only on taxable interest and late charges: what was withheld from this sum, which may be zero. */
   tax?: Kopecks;
+  taxPeriodId?: string;
   day: Day;
   createdAt: Instant;
 }

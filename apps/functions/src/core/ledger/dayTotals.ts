@@ -8,6 +8,7 @@ import {
   type Transaction,
 } from '@lepta/domain';
 import type { Query } from 'firebase-admin/firestore';
+import { groupBy } from '../groupBy';
 import type { Store } from '../store/store';
 import type { Work } from '../store/work';
 
@@ -51,11 +52,30 @@ export function totalOn(work: Work, day: Day, filter: RowFilter): Promise<Kopeck
   return work.sum(rows, 'amount');
 }
 
-export async function readDay(store: Store, day: Day): Promise<DayTotal> {
+async function readDay(store: Store, day: Day): Promise<DayTotal> {
   const work = store.scratch();
   const all = rowsOn(work, day).orderBy('userId');
   if ((await store.count(all.limit(QUIET_DAY_ROWS + 1))) > QUIET_DAY_ROWS)
     return (filter) => totalOn(work, day, filter);
   const rows = await store.list(all);
   return async (filter) => totalAmong(rows, filter);
+}
+
+/** Past so many days there is a backlog, as after an upgrade, and one query then fetches several quiet days. */
+const BACKLOG = { days: 3, rows: 1000 };
+
+/** Each day between two others that has any row, oldest first. */
+export async function* daysWithRows(store: Store, after: Day, end: Day): AsyncGenerator<[Day, DayTotal]> {
+  const rows = store.collection('transactions').where('day', '<', end).orderBy('day').orderBy('userId');
+  for (let done = after, count = 0; ; count++) {
+    const ahead = await store.list(
+      rows.where('day', '>', done).limit(count < BACKLOG.days ? 1 : BACKLOG.rows),
+    );
+    const days = [...groupBy(ahead, ({ day }) => day)];
+    const [cutShort] = days.pop() ?? [];
+    if (!cutShort) return;
+    for (const [day, whole] of days) yield [day, async (filter) => totalAmong(whole, filter)];
+    if (days.length === 0) yield [cutShort, await readDay(store, cutShort)];
+    done = days.at(-1)?.[0] ?? cutShort;
+  }
 }

@@ -3,6 +3,7 @@ import {
   ACCOUNT_KINDS,
   gatheredWithin,
   placeOf,
+  taxPeriodOf,
   type Account,
   type Kopecks,
   type Transaction,
@@ -55,7 +56,7 @@ export function post(work: Work, entry: Entry): string {
     linkedId: entry.linkedId ?? null,
     status: entry.status ?? 'done',
     userId: wallets[0]?.id ?? null,
-    ...(entry.tax !== undefined && { tax: entry.tax }),
+    ...(entry.tax !== undefined && { tax: entry.tax, taxPeriodId: taxPeriodOf(work.today).id }),
     day: work.today,
     createdAt: work.now,
   };
