@@ -7,7 +7,7 @@ import type { LedgerTotals, Position, Totals } from './model';
 import { hasEndedSameDay, installmentsOf, principalSold, proceedsOf, salesOf } from './position';
 import { valueChangesOf } from './valuation';
 
-function byDay(flows: (readonly [Day, Kopecks])[]): Record<Day, Kopecks> {
+export function byDay(flows: (readonly [Day, Kopecks])[]): Record<Day, Kopecks> {
   const days: Record<Day, Kopecks> = {};
   for (const [date, amount] of flows) days[date] = (days[date] ?? 0) + amount;
   return days;

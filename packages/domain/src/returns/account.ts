@@ -61,11 +61,12 @@ function kopeckYears(flows: readonly Flow[], end: Day, rate: Percent): number {
 function idleShareOf(history: AccountHistory, flows: readonly Flow[], since: Day, end: Day): Percent {
   const gainBy = (date: Day): Kopecks => sum(Object.values(history.gainsBy(date)));
   const value = [...flows];
+  let counted = gainBy(lastDayOfMonth(shiftMonth(monthOf(addDays(since, 1)), -1)));
   for (let from = since; from < end;) {
-    const month = monthOf(addDays(from, 1));
-    const through = earlierDay(lastDayOfMonth(month), history.today);
-    const amount = gainBy(through) - gainBy(lastDayOfMonth(shiftMonth(month, -1)));
+    const through = earlierDay(lastDayOfMonth(monthOf(addDays(from, 1))), history.today);
+    const amount = gainBy(through) - counted;
     value.push({ date: addDays(from, daysBetween(from, earlierDay(through, end)) / 2), amount });
+    counted += amount;
     from = through;
   }
   const tax = { date: since, amount: -(history.furtherTaxBy(since) + history.furtherTaxBy(end)) / 2 };

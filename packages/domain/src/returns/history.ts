@@ -1,5 +1,6 @@
 import { earlierDay, lastDayOfMonth, laterDay, monthOf, shiftMonth, type Day } from '../calendar';
 import { sum, type Kopecks } from '../money';
+import { byDay } from '../portfolio/contribution';
 import { flowsIn } from '../portfolio/figures';
 import type { Earnings } from '../portfolio/model';
 import { valueChangeBy } from '../portfolio/valuation';
@@ -40,6 +41,11 @@ export function historyOf(
   const withheld = flowsIn(totals.withheld);
   const fromPositions = [...flowsIn(totals.traded), ...flowsIn(totals.received), ...opposite(withheld)];
   const today = [...putIn, ...fromPositions].map(({ date }) => date).reduce(laterDay, asOf);
+  // Gains are asked for at every month's end, and years of daily receipts would be added up anew each time.
+  const monthly = {
+    ...totals,
+    withheld: byDay(withheld.map(({ date, amount }) => [`${monthOf(date)}-01`, amount])),
+  };
 
   function gainsBy(date: Day): Gains {
     const { interest, trading, losses } = valueChangeBy(totals.valued ?? {}, date, calendar);
@@ -51,7 +57,7 @@ export function historyOf(
       lateCharges: total('lateCharges'),
       losses: 0 - losses,
       fees: 0 - total('fees'),
-      tax: 0 - taxBy(wallet, totals, date),
+      tax: 0 - taxBy(wallet, monthly, date),
     };
   }
 

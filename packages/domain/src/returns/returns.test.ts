@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { rubles } from '../money';
 import { contributionOf } from '../portfolio/contribution';
 import { positionRate } from '../portfolio/figures';
@@ -58,6 +58,16 @@ describe('an account', () => {
   test('counts a deposit that the phone’s clock has not reached', () => {
     const months = valueByMonth(wallet, { putIn: { '2027-03-01': 500 } }, '2027-02-28');
     expect(months).toEqual([{ month: '2027-03', value: 500, putIn: 500 }]);
+  });
+
+  test('reads each day’s tax no more often after ten years than after one', () => {
+    function readsBy(day) {
+      const read = vi.fn(() => rubles(97));
+      const withheld = Object.defineProperty({}, '2027-04-01', { enumerable: true, get: read });
+      actualReturn(wallet, { ...lending(36_500), withheld }, 'allTime', day);
+      return read.mock.calls.length;
+    }
+    expect(readsBy('2037-03-01')).toBe(readsBy('2028-03-01'));
   });
 
   test('has no figures from a summary that an earlier release saved', () => {
