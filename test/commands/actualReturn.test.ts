@@ -170,6 +170,8 @@ test('an untidy year agrees with the ledger, as it was lived and as a migration 
       expectNear(ours.rate, rate, period, 0.011);
       // Ours knows the month of a loss, and not its day.
       expectNear(ours.idleShare, idleShare, `idle share of ${period}`, 2);
+      for (const part of ['trading', 'lateCharges', 'losses', 'fees', 'tax'])
+        expectNear(ours.difference.points[part], (rate * sums[part]) / sums.gain, `${part} points`, 0.011);
       expect(ours.difference.forecast + sum(Object.values(ours.difference.points))).toBeCloseTo(ours.rate, 8);
     }
     expect(Object.values(actualReturn(...records, 'allTime', TODAY).gains)).not.toContain(0);
