@@ -20,7 +20,7 @@ const advise = (wallet: Partial<Wallet> = {}, changes: Partial<Situation> = {}) 
     hasInvested: true,
     settings: null,
     today: '2027-03-01',
-    wallet: { ...emptyWallet('anna'), available: rubles(300_000), ...wallet },
+    wallet: { ...emptyWallet('anna'), available: rubles(300_000), declaredByYear: { 2027: 0 }, ...wallet },
     ...changes,
   });
 
@@ -67,6 +67,14 @@ test('the yearly limit is mentioned a month before it runs out, if money would t
   expect(kindOf('2027-04-01', rubles(90_000))).toBeUndefined();
   expect(kindOf('2027-03-31', rubles(999))).toBeUndefined();
   expect(kindOf('2027-03-01', rubles(90_000), rubles(690_000))).toBe('idle');
+});
+
+test('auto-invest that runs into a new year asks about other platforms until it has an answer', () => {
+  const running = { settings: autoInvest(), today: '2028-01-01' };
+  expect(advise({ available: 0 }, running)).toEqual({ kind: 'otherPlatforms' });
+  expect(advise({ available: 0, declaredByYear: { 2028: 0 } }, running)).toBeNull();
+  expect(advise({ available: 0 }, { ...running, investorType: 'qualified' })).toBeNull();
+  expect(advise({ available: 0 }, { ...running, settings: autoInvest({ enabled: false }) })).toBeNull();
 });
 
 test('small change is not idle cash', () => {

@@ -4,6 +4,7 @@ import {
   largerTicket,
   MIN_INVESTMENT,
   moneyToPlace,
+  mustDeclare,
   portfolioValue,
   rubles,
   spendable,
@@ -31,7 +32,11 @@ export interface IdleCash {
 
 /** Home gives one piece of advice at most. */
 export type Advice =
-  { kind: 'step'; step: Step } | ({ kind: 'idle' } & IdleCash) | ({ kind: 'limit' } & LimitForecast) | null;
+  | { kind: 'step'; step: Step }
+  | ({ kind: 'idle' } & IdleCash)
+  | ({ kind: 'limit' } & LimitForecast)
+  | { kind: 'otherPlatforms' }
+  | null;
 
 export interface Situation extends Buyer {
   kycStatus: KycStatus;
@@ -62,6 +67,10 @@ function nearLimit({ forecast, today }: Situation): Advice {
   return forecast.idle < IDLE_FROM.amount ? null : { kind: 'limit', ...forecast };
 }
 
+/** Auto-invest buys with no sheet to ask in. */
+const otherPlatforms = (situation: Situation): Advice =>
+  situation.settings?.enabled && mustDeclare(situation, situation.today) ? { kind: 'otherPlatforms' } : null;
+
 export function adviceFor(situation: Situation): Advice {
   const { kycStatus, frozen, hasInvested, wallet, settings, today } = situation;
   if (kycStatus !== 'approved') return { kind: 'step', step: kycStatus };
@@ -71,6 +80,6 @@ export function adviceFor(situation: Situation): Advice {
   if (settings === undefined) return null;
 
   const amount = moneyToPlace(situation, settings?.reserve ?? 0, today);
-  if (hasInvested) return idleCash(amount, situation) ?? nearLimit(situation);
+  if (hasInvested) return idleCash(amount, situation) ?? nearLimit(situation) ?? otherPlatforms(situation);
   return amount < MIN_INVESTMENT ? null : { kind: 'step', step: 'invest' };
 }

@@ -43,7 +43,7 @@ export const forecastStrings = defineStrings('limitForecast', {
     usedUp: 'is used up',
     idle: 'Standing idle by 1\u00a0January',
     basis:
-      'It takes new loans to run for {{termMonths}}\u00a0months at {{rate, percent}} and to be repaid on time. Overdue payments are left out.',
+      'We assume that new loans run for {{termMonths}}\u00a0months at {{rate, percent}} and are repaid on time. Overdue payments are left out.',
     afterTax: 'Tax is taken off.',
     standing: {
       income: 'Your regular withdrawal sends income to the bank.',

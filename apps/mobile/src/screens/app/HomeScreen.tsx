@@ -19,6 +19,7 @@ import { StatsCard } from '@/features/stats/StatsCard';
 import { DebtBanner } from '@/features/wallet/DebtBanner';
 import { TaxOwedBanner } from '@/features/wallet/TaxOwedBanner';
 import { LimitNearCard } from '@/features/yearlyLimit/forecastCards';
+import { OtherPlatformsCard } from '@/features/yearlyLimit/OtherPlatformsCard';
 import { useMe } from '@/hooks';
 
 export function HomeScreen(): ReactNode {
@@ -49,6 +50,7 @@ export function HomeScreen(): ReactNode {
             <AutoInvestNotice />
             {idle && <IdleCashCard {...idle} />}
             {advice?.kind === 'limit' && <LimitNearCard {...advice} />}
+            {advice?.kind === 'otherPlatforms' && <OtherPlatformsCard />}
             <UpcomingCard {...portfolio} />
           </>
         )}
