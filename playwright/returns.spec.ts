@@ -55,7 +55,8 @@ test('the actual return starts in rubles, then explains its distance from the fo
   );
   await page.goto(`/positions/${positionIdOf(late, investor)}`);
   await expect(page.getByTestId('effective-rate').last()).toContainText('only if repaid');
-  await expect(page.getByTestId('actual-return').last()).toContainText('−959.23 ₽');
+  await expect(page.getByTestId('actual-return').last()).toContainText(/−[\d.]+%a year/);
+  await expect(page.getByTestId('actual-gain')).toHaveText('Actual result: −959.23 ₽');
   await expect(page.getByTestId('written-down')).toContainText('1 000 ₽');
 
   await page.goto('/home');

@@ -12,20 +12,11 @@ interface ReturnTilesProps {
   /** The rate counts late installments as if they were paid, so their sum always stands beside it. */
   overdue: Kopecks;
   actual: Actual | null;
-  /** Stands under the actual figure when that is a rate. */
-  rateCaption: string;
   onOpenActual?: () => void;
 }
 
 /** What money should earn, beside what it has earned. */
-export function ReturnTiles({
-  rate,
-  rateIs,
-  overdue,
-  actual,
-  rateCaption,
-  onOpenActual,
-}: ReturnTilesProps): ReactNode {
+export function ReturnTiles({ rate, rateIs, overdue, actual, onOpenActual }: ReturnTilesProps): ReactNode {
   const t = useStrings(portfolioStrings);
   const format = useFormat();
   const figure = useActualFigure(actual);
@@ -41,7 +32,7 @@ export function ReturnTiles({
         <FigureTile
           {...figure}
           testID="actual-return"
-          caption={actual?.rate === null ? t('actual.allTime') : rateCaption}
+          caption={t(actual?.rate === null ? 'actual.allTime' : 'actual.perYear')}
           color={actual && actual.gain < 0 ? 'error' : 'text'}
           onPress={onOpenActual}
         />

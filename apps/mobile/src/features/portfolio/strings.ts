@@ -63,7 +63,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       gross: 'До налога',
       tax: 'Налог',
       afterTax: 'После налога',
-      subtitle: 'Без процентов, которые ещё не выплачены',
+      subtitle: 'Без учёта просрочек и невыплаченных процентов',
     },
     payments: {
       title: 'Выплаты по месяцам',
@@ -157,7 +157,7 @@ export const portfolioStrings = defineStrings('portfolio', {
       gross: 'Before tax',
       tax: 'Tax',
       afterTax: 'After tax',
-      subtitle: 'Without interest that is not paid yet',
+      subtitle: 'Leaves out arrears and unpaid interest',
     },
     payments: {
       title: 'Payments by month',

@@ -53,8 +53,12 @@ export function PositionHero({ position, schedule, totals, today, calendar }: Po
         rateIs={rateIs}
         overdue={overdueAmount(totals, today, calendar)}
         actual={actual}
-        rateCaption={signedMoney(actual.gain)}
       />
+      {actual.rate !== null && (
+        <Text testID="actual-gain" weight="medium">
+          {portfolio('actual.gain')}: {signedMoney(actual.gain)}
+        </Text>
+      )}
       {late && actual.writtenDown > 0 && (
         <Text testID="written-down" variant="caption" color="secondary">
           {portfolio('writtenDown', { days: DAYS_AT_FULL_VALUE, amount: actual.writtenDown })}

@@ -15,7 +15,8 @@ export const yearlyLimitStrings = defineStrings('yearlyLimit', {
       no: 'Нет, только здесь',
       yes: 'Да, указать сумму',
       save: 'Сохранить и продолжить',
-      meanwhile: 'Годовой лимит общий для всех платформ. Пока вы не ответили, автоинвест учитывает только вложения в Лепте.',
+      meanwhile:
+        'Годовой лимит общий для всех платформ. Пока вы не ответили, автоинвест учитывает только вложения в Лепте.',
       answer: 'Ответить',
     },
     declare: 'Другие платформы',
@@ -45,7 +46,8 @@ export const yearlyLimitStrings = defineStrings('yearlyLimit', {
       no: 'No, only here',
       yes: 'Yes, enter the sum',
       save: 'Save and continue',
-      meanwhile: 'The yearly limit covers all platforms together. Until you answer, auto-invest counts only what you invest on Lepta.',
+      meanwhile:
+        'The yearly limit covers all platforms together. Until you answer, auto-invest counts only what you invest on Lepta.',
       answer: 'Answer',
     },
     declare: 'Other platforms',
