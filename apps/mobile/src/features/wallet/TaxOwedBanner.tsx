@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useWallet } from '@/hooks';
 import { walletStrings } from './strings';
 
-/** Says why less can be used than History adds up to. Kopecks of rounding are not worth it. */
+/** Says that tax holds some of the wallet's money, or waits for more. Kopecks of rounding are left to History. */
 export function TaxOwedBanner({ onlyIfShort }: { onlyIfShort?: boolean }): ReactNode {
   const t = useStrings(walletStrings);
   const wallet = useWallet().data;

@@ -3,6 +3,8 @@ import { defineStrings } from '@lepta/ui';
 export const walletStrings = defineStrings('wallet', {
   ru: {
     tax: {
+      more: 'Доступно на {{amount, money}} больше, чем выходит по операциям: это переплата НДФЛ с начала года. Возврат появится здесь при выводе или после {{date, day}}.',
+      less: 'Доступно на {{amount, money}} меньше, чем выходит по операциям: это доплата НДФЛ с начала года. Она появится здесь при выводе или после {{date, day}}.',
       held: 'Ещё {{amount, money}} в кошельке отложено на НДФЛ. Эту сумму нельзя вывести или вложить.',
       short: 'На НДФЛ не хватает {{amount, money}}. Удержим эту сумму из ближайших выплат или пополнений.',
     },
@@ -70,6 +72,8 @@ export const walletStrings = defineStrings('wallet', {
   },
   en: {
     tax: {
+      more: '{{amount, money}} more is available than these add up to: it is tax overpaid this year. Its return appears here when you withdraw or after {{date, day}}.',
+      less: '{{amount, money}} less is available than these add up to: it tops up this year’s tax. It appears here when you withdraw or after {{date, day}}.',
       held: 'Another {{amount, money}} in your wallet is kept for income tax, and cannot be withdrawn or invested.',
       short:
         'Your wallet is {{amount, money}} short of your income tax. It will be taken from your next repayments or deposits.',

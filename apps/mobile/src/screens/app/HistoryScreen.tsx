@@ -19,6 +19,7 @@ import { HistoryRow } from '@/features/history/HistoryRow';
 import { historyStrings } from '@/features/history/strings';
 import { useHistory } from '@/features/history/useHistory';
 import { useHistoryExport } from '@/features/history/useHistoryExport';
+import { UnsettledTaxNote } from '@/features/wallet/UnsettledTaxNote';
 import { WithdrawalSheet } from '@/features/wallet/WithdrawalSheet';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -33,7 +34,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
   const history = useHistory(filter);
   const opened = history.data?.find(({ id }) => id === openedId);
   const exporting = useHistoryExport();
-  const nothing = filter.kind === 'all' && !filter.period ? 'empty' : 'noMatch';
+  const isWhole = filter.kind === 'all' && !filter.period;
+  const nothing = isWhole ? 'empty' : 'noMatch';
 
   function changeFilter(changed: HistoryFilter): void {
     if (!exporting.isPending) exporting.reset();
@@ -60,6 +62,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode
         header={
           <>
             <HistoryFilters filter={filter} onChange={changeFilter} />
+            {isWhole && <UnsettledTaxNote />}
             {exporting.progress && (
               <Banner icon="export-variant" message={t('export.preparing')}>
                 <ProgressBar
