@@ -1,14 +1,15 @@
 import { rubles, spendable, TAX_SETTINGS_ID } from '@lepta/domain';
 import { describe, expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { damage, retryAll } from '../../dev/driver/damage';
-import { invest } from '../../dev/driver/investing';
+import { invest, switchOnAutoInvest } from '../../dev/driver/investing';
 import { publishLoan } from '../../dev/driver/loans';
 import { buyOffer, listPosition } from '../../dev/driver/market';
 import { deposit, settlePayout } from '../../dev/driver/money';
 import { addBorrower, addInvestor } from '../../dev/driver/people';
 import { payDue, payLateCharge, payOff } from '../../dev/driver/servicing';
 import { refusalOf, times } from '../support/platform';
-import { arrangeIssuedLoan, passTo, positionIdOf } from '../support/servicing';
+import { arrangeIssuedLoan, noticesTo, passTo, positionIdOf } from '../support/servicing';
 import { test } from '../support/withholding';
 
 async function rowsOf({ store }, { id }, ...types) {
@@ -148,6 +149,17 @@ describe.each([
     await invest(platform, desk.investor, id, net);
   });
 
+  repaid('auto-invests all that is theirs, and no more', async ({ platform, desk, tax }) => {
+    await openLoan(platform, desk.staff);
+    const reserved = [];
+    for (const amountPerLoan of [net + 1_00, net]) {
+      await switchOnAutoInvest(platform, desk.investor, { amountPerLoan });
+      await platform.backend.finishJobs();
+      reserved.push((await tax.wallet()).reserved);
+    }
+    expect(reserved).toEqual([0, net]);
+  });
+
   repaid('buys on the market with all of it', async ({ platform, desk, tax }) => {
     const seller = await addInvestor(platform, desk.staff);
     const loan = await tax.lend(net / 100, { lender: seller });
@@ -168,6 +180,37 @@ describe.each([
     await platform.confirm(desk.investor, 'buyBasket', basketOf(net));
     await platform.backend.finishJobs();
     expect((await tax.wallet()).reserved).toBe(net);
+  });
+});
+
+describe('a reversed deposit', () => {
+  /** The deposit has been withdrawn. A loan is about to bring 3,670.88 ₽, with 3.12 ₽ more set aside. */
+  async function arrange({ platform, desk: { staff, investor }, tax }, amount) {
+    const paymentId = await deposit(platform, staff, investor, amount);
+    await settlePayout(platform, staff, (await tax.withdrawAll()).payoutId);
+    const loan = await tax.lend(3_650);
+    tax.goTo('2027-03-11');
+    return {
+      earn: () => payOff(platform, staff, loan.id),
+      reverse: () => callSeconded(platform, staff, 'reversePayment', { paymentId, cause: 'Ошибка' }),
+    };
+  }
+
+  test('takes an excess of tax before it makes a debt', async ({ platform, desk, tax }) => {
+    const { earn, reverse } = await arrange({ platform, desk, tax }, 3_671_00);
+    await earn();
+    await reverse();
+    expect(await tax.wallet()).toMatchObject({ available: 0, tax: 3_00 });
+    expect((await noticesTo(platform, desk.investor.id)).map(({ kind }) => kind)).not.toContain('debt-arose');
+  });
+
+  test('leaves a debt that waits for the exact tax', async ({ platform, desk, tax }) => {
+    await tax.setResident(false);
+    const { earn, reverse } = await arrange({ platform, desk, tax }, 5_000_00);
+    await reverse();
+    await earn();
+    await platform.sweep('collectDebts');
+    expect(await tax.wallet()).toMatchObject({ available: 0, tax: 7_00, debt: 5_000_00 - 3_667_00 });
   });
 });
 

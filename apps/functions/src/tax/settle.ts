@@ -1,4 +1,12 @@
-import { availableOf, gatheredLess, taxOf, taxOwedFor, taxYearsOf, type Kopecks } from '@lepta/domain';
+import {
+  availableOf,
+  gatheredLess,
+  taxOf,
+  taxOwed,
+  taxOwedFor,
+  taxYearsOf,
+  type Kopecks,
+} from '@lepta/domain';
 import { post, postUnlessZero } from '../core/ledger/post';
 import type { Work } from '../core/store/work';
 
@@ -36,5 +44,6 @@ export async function settleTax(work: Work, userId: string): Promise<void> {
 
 /** An excess can be spent before it has been returned, so a payment that needs it returns it first. */
 export async function freeExcessTax(work: Work, userId: string, needed: Kopecks): Promise<void> {
-  if ((await work.need('wallets', userId)).available < needed) await settleTax(work, userId);
+  const wallet = await work.need('wallets', userId);
+  if (wallet.available < needed && taxOwed(wallet) < 0) await settleTax(work, userId);
 }

@@ -3,6 +3,7 @@ import { postUnlessZero } from '../../core/ledger/post';
 import { notify } from '../../core/messaging/notify';
 import type { Work } from '../../core/store/work';
 import type { Reversal } from '../../servicing/payments';
+import { freeExcessTax } from '../../tax/settle';
 import { addDebt } from '../../wallet/debts';
 import { fail } from '../payouts/settlement';
 import { chooseToStop, totalOf } from '../payouts/stopping';
@@ -29,6 +30,7 @@ export async function undoDeposit(work: Work, userId: string, reversal: Reversal
 
   async function draft(): Promise<void> {
     for (const payout of stopped) await fail(work, payout, STOPPED, 'deposit-reversed');
+    await freeExcessTax(work, userId, amount);
     const taken = Math.min(amount, (await work.need('wallets', userId)).available);
     postUnlessZero(work, { ...reversal, type: 'reversal', amount: taken, from: availableOf(userId) });
     postUnlessZero(work, { ...reversal, type: 'correction', amount: amount - taken, from: 'operator' });
