@@ -2,7 +2,7 @@ import { defineStrings } from '@lepta/ui';
 
 export const settingsStrings = defineStrings('desk.settings', {
   ru: {
-    subtitle: 'Эти данные клиенты видят в приложении и документах',
+    subtitle: 'Оператор и его счета, тариф, налог и календарь',
     unset: 'Ещё не заполнено',
     operator: {
       title: 'Оператор платформы',
@@ -43,7 +43,7 @@ export const settingsStrings = defineStrings('desk.settings', {
     },
   },
   en: {
-    subtitle: 'Clients see these in the app and in their documents',
+    subtitle: 'The operator and its accounts, the tariff, tax and the calendar',
     unset: 'Not filled in yet',
     operator: {
       title: 'Platform operator',
