@@ -67,7 +67,9 @@ test('a resident leaves, and the shortfall is taken from later credits', async (
 
 test.for(['a withdrawal', 'the closing'])(
   'the operator refunds a new resident at %s, and takes it back from later tax',
-  async (moment, { desk, tax }) => {
+  async (moment, { platform, desk, tax }) => {
+    const reported = async (from, to) =>
+      (await platform.call(desk.staff, 'periodReport', { from, to })).operator;
     const loan = await tax.lend();
     await tax.setResident(false);
     await tax.payOn('2027-04-01', loan);
@@ -81,12 +83,14 @@ test.for(['a withdrawal', 'the closing'])(
     await tax.closeOn('2027-05-01');
     expect([await advanced(), await desk.house('taxDue')]).toEqual([126_00, 223_00]);
     expect(await tax.period('2027-04-23')).toMatchObject({ tax: -126_00, refunded: 126_00, payable: 0 });
+    expect(await reported('2027-04-23', '2027-05-01')).toMatchObject({ taxCovered: -126_00, recovered: 0 });
 
     for (const day of ['2027-05-01', '2027-06-01']) await tax.payOn(day, loan);
     await tax.closeOn('2027-06-23');
     expect(await tax.period('2027-05-01')).toMatchObject({ tax: 84_00, offset: 84_00, payable: 0 });
     expect(await tax.period('2027-06-01')).toMatchObject({ tax: 77_00, offset: 42_00, payable: 35_00 });
     expect([await advanced(), await desk.house('taxDue')]).toEqual([0, 258_00]);
+    expect(await reported('2027-05-02', '2027-06-23')).toMatchObject({ taxCovered: 126_00, recovered: 0 });
   },
 );
 

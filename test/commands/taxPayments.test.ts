@@ -203,6 +203,11 @@ test.for([rubles(100), rubles(1000)])(
     expect(closed).toMatchObject({ status: 'closed', offset: repaid, paid: amount, paidOn: '2027-12-28' });
     expect(closed.tax).toBeGreaterThan(rubles(100));
     expect([await desk.house('operator'), await desk.house('taxDue')]).toEqual([repaid, closed.tax - repaid]);
+    const december = await platform.call(desk.staff, 'periodReport', {
+      from: '2027-12-01',
+      to: '2027-12-31',
+    });
+    expect(december.operator).toMatchObject({ taxCovered: -amount, recovered: 0 });
   },
 );
 

@@ -30,7 +30,7 @@ const OPERATOR_ROWS: Record<OperatorLine, { in?: RowFilter; out?: RowFilter }> =
   marketFees: { in: { type: 'fee' } },
   bankCharges: { in: { type: 'correction', from: 'bank' }, out: { type: 'charge' } },
   covered: { out: { type: 'correction' } },
-  taxCovered: { in: { from: 'taxDue' }, out: { to: 'taxDue' } },
+  taxCovered: { in: { type: 'taxTransfer' }, out: { type: 'taxTransfer' } },
   recovered: {},
   paidIn: { in: { type: 'receipt' }, out: { type: 'reversal' } },
   paidOut: { in: { from: 'payouts' }, out: { to: 'payouts' } },

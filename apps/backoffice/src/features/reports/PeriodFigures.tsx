@@ -48,7 +48,8 @@ function Report({ report }: { report: PeriodReport }): ReactNode {
   const days = `${numericDay(from)} – ${numericDay(to)}`;
   const standing = t(final ? 'final' : 'open');
   const fees = operator.originationFees + operator.marketFees;
-  const costs = operator.bankCharges + operator.covered + operator.taxCovered + operator.recovered;
+  // Tax that the operator advances comes back to it, so it is no cost.
+  const costs = operator.bankCharges + operator.covered + operator.recovered;
 
   function exportCsv(): void {
     const tables = Object.values(sections).flatMap(({ title, note, heads, kind, rows }) => [
