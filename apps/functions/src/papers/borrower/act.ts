@@ -47,7 +47,7 @@ const signatures = ({ say }: Wording): Block => ({
 });
 
 export async function reconciliationAct(desk: Desk, period: Period): Promise<Paper> {
-  const { store, user, say, date } = desk;
+  const { store, user, today, say, date } = desk;
   const [borrower, operator, books] = await Promise.all([
     describeParty(desk, user.id),
     store.get('settings', 'operator'),
@@ -73,8 +73,8 @@ export async function reconciliationAct(desk: Desk, period: Period): Promise<Pap
     [
       say('Как составлен акт', 'Basis'),
       say(
-        'По данным оператора. Платежи — по датам банка, проценты и пени — по последний день периода. Отменённые платежи не учтены.',
-        'The operator’s records. Payments are by the bank’s dates, and interest and charges run through the last day. Reversed payments are left out.',
+        `По данным оператора на ${date(today)}. Платежи — по датам банка, проценты и пени — по последний день периода. Отменённые платежи не учтены. Если платёж за этот или более ранний период позже отменят или проведут задним числом, суммы изменятся и акт нужно будет составить заново.`,
+        `The operator’s records as of ${date(today)}. Payments are by the bank’s dates, and interest and charges run through the last day. Reversed payments are left out. If a payment of this or an earlier period is later reversed or back-dated, the sums change and a new act is needed.`,
       ),
     ],
     ...outcome(desk, period, total),
