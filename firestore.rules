@@ -238,7 +238,7 @@ service cloud.firestore {
       allow read: if collection in ['jobs', 'jobQueues', 'houseAccounts', 'references', 'reconciliations'] && isStaff();
       allow read: if collection in ['payouts', 'bankPayments', 'setAside'] && holds(['treasury', 'credit']);
       allow read: if collection in ['collectionCases', 'caseEntries'] && holds(['credit']);
-      allow read: if collection in ['payoutBatches', 'statementImports'] && holds(['treasury']);
+      allow read: if collection in ['payoutBatches', 'statementImports', 'feeSettings'] && holds(['treasury']);
     }
   }
 }

@@ -1,7 +1,9 @@
 import assert from 'node:assert';
 import { MINUTE, type Instant, type StaffRole, type Strategy } from '@lepta/domain';
 import { emailOf, type DemoLogin } from '../demoLogins';
+import { callSeconded } from '../driver/approvals';
 import { loadDirectory } from '../driver/directory';
+import { bankDetails } from '../driver/fictional';
 import { saveAccount } from '../driver/money';
 import { addInvestor, addStaff, setUpOperator, type Client, type Investor } from '../driver/people';
 import type { Actor, Platform } from '../driver/platform';
@@ -100,6 +102,7 @@ export async function assembleCast(platform: Platform): Promise<Cast> {
     tariff: { originationFeePercent: 2.5, sellerFeePercent: 0.5 },
   });
   await setUpTreasury(platform, treasurer);
+  await callSeconded(platform, treasurer, 'proposeFeeAccount', bankDetails('company', 77));
 
   const join = (identifier: string, fullName: string): Promise<Investor> =>
     addInvestor(platform, compliance, { identifier, fullName });

@@ -53,6 +53,8 @@ test('fees go out once, through a batch and a statement', async ({ platform, des
     status: 'settled',
     payee: { account: fees.account.account, inn: desk.operator.inn },
   });
+  const published = await platform.store.need('settings', 'operator');
+  expect(JSON.stringify(published)).not.toContain(fees.account.account);
   expect(await fees.report()).toMatchObject({
     operator: { paidOut: -rubles(400), bankCharges: 0 },
     accounts: { operator: { closing: rubles(600) }, payouts: { closing: 0 } },

@@ -95,6 +95,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   reconciliations: { staff },
   payouts: own({ kind: 'excess', userId: 'owner' }, ['admin', 'credit', 'treasury']),
   bankPayments: { staff: ['admin', 'credit', 'treasury'] },
+  feeSettings: { staff: treasury },
   payoutBatches: { staff: treasury },
   statementImports: { staff: treasury },
   directory: { staff: treasury },

@@ -25,7 +25,7 @@ import type { MarketOffer } from './market/model';
 import type { Consent } from './papers/model';
 import type { Position, Summary } from './portfolio/model';
 import type { Release } from './release';
-import type { ClientCount, ClosedDay, LoanBookChange } from './reports/model';
+import type { ClientCount, ClosedDay, FeeSettings, LoanBookChange } from './reports/model';
 import type {
   CollectionNote,
   Holder,
@@ -63,6 +63,7 @@ export interface Documents {
   loanAccounts: AccountBalance;
   auditRuns: AuditRun;
   auditFindings: AuditFinding;
+  feeSettings: FeeSettings;
   closedDays: ClosedDay;
   loanChanges: LoanBookChange;
   clientCounts: ClientCount;

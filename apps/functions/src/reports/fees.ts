@@ -1,4 +1,4 @@
-import { NO_BANK_DETAILS, refuse } from '@lepta/domain';
+import { refuse } from '@lepta/domain';
 import { feeAccountOf, operatorFunds, refusePooledAccount } from '../bank/payouts/fees';
 import type { Handler } from '../core/commands/handlers';
 import { ownAccount } from '../transfers/ownAccount';
@@ -9,11 +9,12 @@ import { queuePayout } from '../transfers/queuePayout';
 export const proposeFeeAccount: Handler<'proposeFeeAccount'> = async (work, named) => {
   const operator = (await work.get('settings', 'operator')) ?? refuse({ reason: 'operator-details-first' });
   refusePooledAccount(operator, named);
-  const feeAccount = await ownAccount(work, 'company', named);
+  const bank = await ownAccount(work, 'company', named);
+  const before = await work.get('feeSettings', 'operator');
   return {
-    ...describeBankChange({ ...operator, bank: operator.feeAccount ?? NO_BANK_DETAILS }, feeAccount),
+    ...describeBankChange({ ...operator, bank: before?.bank ?? null }, bank),
     apply() {
-      work.update('settings', 'operator', { feeAccount });
+      work.set('feeSettings', { id: 'operator', bank });
       return null;
     },
   };

@@ -12,6 +12,8 @@ export const standingWithdrawalOf = (userId: string): DocumentSpec<'standingWith
 
 export const operatorSettings = (): DocumentSpec<'settings'> => ({ collection: 'settings', id: 'operator' });
 
+export const feeSettings = (): DocumentSpec<'feeSettings'> => ({ collection: 'feeSettings', id: 'operator' });
+
 export const preferencesOf = (userId: string): DocumentSpec<'preferences'> => ({
   collection: 'preferences',
   id: userId,

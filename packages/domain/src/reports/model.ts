@@ -1,5 +1,6 @@
 import type { Day } from '../calendar';
 import type { Period } from '../history/period';
+import type { BankDetails } from '../bank/model';
 import type { AccountKind } from '../ledger';
 import type { Kopecks } from '../money';
 
@@ -66,6 +67,13 @@ export interface PeriodReport extends Period {
   operator: Record<OperatorLine, Kopecks>;
   loans: AtBothEnds<LoanBookFigures>;
   clients: AtBothEnds<ClientFigures>;
+}
+
+/** `feeSettings/operator`, which only treasury reads. */
+export interface FeeSettings {
+  id: string;
+  /** The operator's own account, to which its fees are paid out. */
+  bank: BankDetails;
 }
 
 /** Totals from the platform's first day through this one. A day on which nothing moved has none. */

@@ -49,8 +49,6 @@ export interface Operator {
   bank: BankDetails | null;
   /** Those that held it before. Their statements still import. */
   formerBanks?: BankDetails[];
-  /** The operator's own account, to which its fees are paid out. */
-  feeAccount?: BankDetails;
   tariff: Tariff;
 }
 

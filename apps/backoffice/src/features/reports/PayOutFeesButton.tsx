@@ -1,4 +1,4 @@
-import { houseAccounts, operatorSettings, useDocument, useList } from '@lepta/client';
+import { feeSettings, houseAccounts, useDocument, useList } from '@lepta/client';
 import { rublesInput } from '@lepta/domain';
 import { Button, defineStrings, FormMoney, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
@@ -36,11 +36,10 @@ const amountForm = z.object({ amount: rublesInput });
 export function PayOutFeesButton(): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
-  const operator = useDocument(operatorSettings()).data;
+  const settings = useDocument(feeSettings()).data;
   const accounts = useList(houseAccounts()).data;
-  if (!operator || !accounts) return null;
-  if (!operator.feeAccount)
-    return <Button variant="outline" title={t('addAccount')} onPress={() => go(['Settings'])} />;
+  if (settings === undefined || !accounts) return null;
+  if (!settings) return <Button variant="outline" title={t('addAccount')} onPress={() => go(['Settings'])} />;
 
   const funds = Math.max(0, accounts.find(({ id }) => id === 'operator')?.balance ?? 0);
   return (
@@ -48,7 +47,7 @@ export function PayOutFeesButton(): ReactNode {
       command="payOutFees"
       title={t('title')}
       icon="tray-arrow-up"
-      message={t('message', operator.feeAccount)}
+      message={t('message', settings.bank)}
       confirmTitle={t('confirm')}
       done={t('done')}
       schema={amountForm}

@@ -1,4 +1,4 @@
-import { operatorSettings, useDocument, workingDays } from '@lepta/client';
+import { feeSettings, operatorSettings, useDocument, workingDays } from '@lepta/client';
 import { TAX_SETTINGS_ID } from '@lepta/domain';
 import { Grid, QueryContent, Stack, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
@@ -16,6 +16,7 @@ import { TariffCard } from './TariffCard';
 export function SettingsScreen(): ReactNode {
   const t = useStrings(settingsStrings);
   const settings = useDocument(operatorSettings());
+  const fees = useDocument(feeSettings());
   const calendar = useDocument(workingDays());
   return (
     <Page subtitle={t('subtitle')}>
@@ -28,12 +29,16 @@ export function SettingsScreen(): ReactNode {
           <Grid minWidth={420} gap={20}>
             <Stack gap={20}>
               <OperatorCard operator={operator} />
-              {operator && <BankCard operator={operator} name="feeAccount" />}
+              {operator && (
+                <QueryContent query={fees}>
+                  {(saved) => <BankCard bank={saved?.bank ?? null} name="feeAccount" />}
+                </QueryContent>
+              )}
               <DirectoryCard />
               {operator && <TaxSettingsCards />}
             </Stack>
             <Stack gap={20}>
-              {operator && <BankCard operator={operator} name="bank" />}
+              {operator && <BankCard bank={operator.bank} name="bank" />}
               {operator && <TariffCard tariff={operator.tariff} />}
             </Stack>
           </Grid>

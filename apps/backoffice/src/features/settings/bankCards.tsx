@@ -1,5 +1,5 @@
 import { pendingProposals, useList, useListedBank } from '@lepta/client';
-import { NO_BANK_DETAILS, ownAccountInput, type BankDetails, type Operator } from '@lepta/domain';
+import { NO_BANK_DETAILS, ownAccountInput, type BankDetails } from '@lepta/domain';
 import {
   BankFields,
   Card,
@@ -44,15 +44,14 @@ function AccountFields({ control }: Pick<Bound<BankDetails>, 'control'>): ReactN
 const ACCOUNT_COMMANDS = { bank: 'proposeBankDetails', feeAccount: 'proposeFeeAccount' } as const;
 
 export function BankCard({
-  operator,
+  bank,
   name,
 }: {
-  operator: Operator;
+  bank: BankDetails | null;
   name: keyof typeof ACCOUNT_COMMANDS;
 }): ReactNode {
   const t = useStrings(settingsStrings);
   const command = ACCOUNT_COMMANDS[name];
-  const bank = operator[name] ?? null;
   const changing = !!useList(pendingProposals([command])).data?.length;
   const edit = (
     <CommandButton
@@ -62,7 +61,7 @@ export function BankCard({
       disabled={changing}
       title={t(`${name}.edit`)}
       message={t(`${name}.message`)}
-      seen={{ [name]: bank }}
+      seen={{ bank }}
       editing={{
         describe: (details) =>
           Object.fromEntries(FIELDS.map((field) => [t(`bank.${field}`), details[field]])),

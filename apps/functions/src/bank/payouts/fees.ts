@@ -17,7 +17,7 @@ export function refusePooledAccount(operator: Operator, account: Numbered): void
 
 export async function feeAccountOf(work: Work): Promise<BankDetails> {
   const operator = await work.need('settings', 'operator');
-  const account = operator.feeAccount ?? refuse({ reason: 'no-fee-account' });
+  const account = (await work.get('feeSettings', 'operator'))?.bank ?? refuse({ reason: 'no-fee-account' });
   refusePooledAccount(operator, account);
   return account;
 }

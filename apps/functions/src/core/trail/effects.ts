@@ -26,17 +26,8 @@ const TRACKED: Partial<Record<StoredName, string[]>> = {
   bankPayments: ['status'],
   payouts: ['status'],
   staff: ['roles'],
-  settings: [
-    'legalName',
-    'inn',
-    'kpp',
-    'ogrn',
-    'registerEntry',
-    'supportEmail',
-    'bank',
-    'feeAccount',
-    'tariff',
-  ],
+  settings: ['legalName', 'inn', 'kpp', 'ogrn', 'registerEntry', 'supportEmail', 'bank', 'tariff'],
+  feeSettings: ['bank'],
   calendar: ['years'],
 };
 
