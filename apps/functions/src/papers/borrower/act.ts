@@ -73,8 +73,8 @@ export async function reconciliationAct(desk: Desk, period: Period): Promise<Pap
     [
       say('Как составлен акт', 'Basis'),
       say(
-        `По данным оператора на ${date(today)}. Платежи — по датам банка, проценты и пени — по последний день периода. Отменённые платежи не учтены. Если платёж за этот или более ранний период позже отменят или проведут задним числом, суммы изменятся и акт нужно будет составить заново.`,
-        `The operator’s records as of ${date(today)}. Payments are by the bank’s dates, and interest and charges run through the last day. Reversed payments are left out. If a payment of this or an earlier period is later reversed or back-dated, the sums change and a new act is needed.`,
+        'Платежи — по датам банка, проценты и пени — по конец периода. После отмены платежа или проводки задним числом нужен новый акт.',
+        'Payments are by the bank’s dates, and interest and charges run through the last day. A later reversal or back-dated payment calls for a new act.',
       ),
     ],
     ...outcome(desk, period, total),
@@ -82,7 +82,7 @@ export async function reconciliationAct(desk: Desk, period: Period): Promise<Pap
   return {
     name: `act-${period.from}-${period.to}`,
     title: say('Акт сверки взаимных расчётов', 'Reconciliation act'),
-    subtitle: `${date(period.from)} — ${date(period.to)}`,
+    subtitle: `${date(period.from)} — ${date(period.to)} · ${say('по данным оператора на', 'by the operator’s records as of')} ${date(today)}`,
     blocks: [
       { facts },
       ...(loans.length === 1 ? [] : figureBlocks(desk, say('Всего по займам', 'All loans'), total)),
