@@ -13,8 +13,9 @@ import { Dice } from '../driver/dice';
 import { BUY_ANYTHING, switchOnAutoInvest } from '../driver/investing';
 import { saveAccount } from '../driver/money';
 import { addInvestor } from '../driver/people';
-import { importStatement, paidIn, statementFile, type Movement } from '../driver/statements';
+import { paidIn, type Movement } from '../driver/statements';
 import { CROWD_EMAILS, fullNameOf, type Cast, type Episode, type Member } from './cast';
+import { catchUpWithBank } from './statements';
 import { withdrawFreeMoney } from './wallets';
 import { officeTime, workingDayBy } from './workingDays';
 
@@ -73,8 +74,7 @@ export const handPickers = async (cast: Cast, loanId: string): Promise<Member[]>
 
 /** Those whose auto-invest had no money for a loan send some, until it is full or all of them are in it. */
 export async function topUpFor(cast: Cast, loanId: string): Promise<void> {
-  const { platform, treasurer } = cast;
-  const loan = await platform.store.need('loans', loanId);
+  const loan = await cast.platform.store.need('loans', loanId);
   assert(isPublished(loan));
   const dice = new Dice(loan.purpose);
   const outside = await notYetIn(cast, loanId);
@@ -90,8 +90,7 @@ export async function topUpFor(cast: Cast, loanId: string): Promise<void> {
     transfers.push(paidIn(member, amount, `${member.reference} Пополнение счёта инвестора`));
     left -= member.strategy.amountPerLoan;
   }
-  if (transfers.length > 0)
-    await importStatement(platform, treasurer, await statementFile(platform, transfers));
+  if (transfers.length > 0) await catchUpWithBank(cast, transfers);
 }
 
 /** The members with the most free money. */

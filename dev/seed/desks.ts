@@ -4,10 +4,11 @@ import { emailOf } from '../demoLogins';
 import { bankDetails, companyInn } from '../driver/fictional';
 import { saveAccount } from '../driver/money';
 import { addApplicant, addInvestor, register } from '../driver/people';
-import { importStatement, paidIn, statementFile } from '../driver/statements';
+import { paidIn } from '../driver/statements';
 import { applications } from './applications';
 import { fullNameOf, pause, type Cast } from './cast';
 import { richest } from './crowd';
+import { catchUpWithBank } from './statements';
 import { askForFreeMoney } from './wallets';
 
 async function identityChecks({ platform, compliance, crowd }: Cast): Promise<void> {
@@ -63,15 +64,15 @@ async function payouts(cast: Cast): Promise<void> {
   await platform.call(admin, 'createBatch', { payoutIds: payoutIds.slice(0, 2) });
 }
 
-async function payments({ platform, admin, treasurer, crowd }: Cast): Promise<void> {
+async function payments(cast: Cast): Promise<void> {
+  const { platform, admin, treasurer, crowd } = cast;
   const [wealthy, careful, forgetful] = crowd;
   assert(wealthy && careful && forgetful);
-  const statement = await statementFile(platform, [
+  await catchUpWithBank(cast, [
     paidIn(careful, rubles(25_000), `${careful.reference} Пополнение счёта инвестора`),
     paidIn(forgetful, rubles(40_000), 'Перевод собственных средств'),
     paidIn({ name: 'ООО «Соседний офис»', inn: companyInn() }, rubles(18_400), 'Оплата по счёту № 52'),
   ]);
-  await importStatement(platform, treasurer, statement);
   await platform.call(treasurer, 'reconcile', {});
   await platform.call(admin, 'recordPayment', {
     to: 'investor',

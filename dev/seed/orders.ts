@@ -2,8 +2,9 @@ import { rubles, type Kopecks, type Strategy } from '@lepta/domain';
 import { switchOnAutoInvest } from '../driver/investing';
 import { settlePayout } from '../driver/money';
 import type { Actor } from '../driver/platform';
-import { importStatement, paidIn, statementFile } from '../driver/statements';
+import { paidIn } from '../driver/statements';
 import { pause, type Cast } from './cast';
+import { catchUpWithBank } from './statements';
 import { afford, freeHundreds } from './wallets';
 
 /** Those who pay par want a high yield, so most offers near par stay on the market. */
@@ -18,7 +19,8 @@ const MARKET_TERMS: Strategy['market'][] = [
 const MARKET_ONLY: Partial<Strategy> = { minRate: 40, amountPerLoan: rubles(5_000) };
 
 /** Those who pick loans by hand leave the market to auto-invest. The others already hold nearly every loan. */
-export async function someBuyOnMarket({ platform, treasurer, crowd }: Cast): Promise<void> {
+export async function someBuyOnMarket(cast: Cast): Promise<void> {
+  const { platform, crowd } = cast;
   const buyers = crowd.filter(({ strategy }) => !strategy);
   for (const [index, buyer] of buyers.entries()) {
     const market = MARKET_TERMS[index % MARKET_TERMS.length];
@@ -27,7 +29,7 @@ export async function someBuyOnMarket({ platform, treasurer, crowd }: Cast): Pro
   const transfers = buyers.map((buyer) =>
     paidIn(buyer, rubles(50_000), `${buyer.reference} Пополнение счёта инвестора`),
   );
-  await importStatement(platform, treasurer, await statementFile(platform, transfers));
+  await catchUpWithBank(cast, transfers);
 }
 
 /** Loans get round sums, so that the crowd can still fill them to the ruble. */

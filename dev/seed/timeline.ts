@@ -6,6 +6,7 @@ import { arrivals } from './crowd';
 import { fillDesks } from './desks';
 import { untilIssued, whileOpen } from './fundraising';
 import { installments } from './installments';
+import { monthEnds } from './statements';
 import { STORIES } from './stories';
 import { taxPayments } from './taxPayments';
 import { officeTime, workingDayBy } from './workingDays';
@@ -31,7 +32,8 @@ export function timeline(now: Instant): Episode[] {
     ...stories(today),
   ];
   const opening = moscowDay(Math.min(...history.map(({ at }) => at)));
-  return [...history, ...taxPayments(opening, today), { at: now - HOUR, play: fillDesks }].sort(
+  const treasury = [...taxPayments(opening, today), ...monthEnds(opening, today)];
+  return [...history, ...treasury, { at: now - HOUR, play: fillDesks }].sort(
     (one, other) => one.at - other.at,
   );
 }

@@ -49,7 +49,7 @@ export interface BankTie {
   movedSince: Kopecks;
   /** In the statement's balance, and booked after the period. */
   bookedLater: Kopecks;
-  /** Entered by hand under days that statements cover, and shown by none. */
+  /** Entered by hand under days from the first statement to this one, and shown by none. */
   unconfirmed: Kopecks;
   unexplained: Kopecks;
 }
