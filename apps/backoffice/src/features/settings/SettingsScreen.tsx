@@ -29,17 +29,17 @@ export function SettingsScreen(): ReactNode {
           <Grid minWidth={420} gap={20}>
             <Stack gap={20}>
               <OperatorCard operator={operator} />
+              {operator && <TaxSettingsCards />}
+            </Stack>
+            <Stack gap={20}>
+              {operator && <BankCard bank={operator.bank} name="bank" />}
+              {operator && <TariffCard tariff={operator.tariff} />}
               {operator && (
                 <QueryContent query={fees}>
                   {(saved) => <BankCard bank={saved?.bank ?? null} name="feeAccount" />}
                 </QueryContent>
               )}
               <DirectoryCard />
-              {operator && <TaxSettingsCards />}
-            </Stack>
-            <Stack gap={20}>
-              {operator && <BankCard bank={operator.bank} name="bank" />}
-              {operator && <TariffCard tariff={operator.tariff} />}
             </Stack>
           </Grid>
         )}
