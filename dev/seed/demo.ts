@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import { HOUR, monthOf, moscowDay, type Instant } from '@lepta/domain';
+import { DEFAULT_TUNING } from '@lepta/functions';
 import type { EmulatedDatabase } from '../driver/emulator';
 import { Platform } from '../driver/platform';
 import { DevClock } from '../stack/clock';
@@ -36,7 +37,10 @@ export async function seedDemo(
   await platform.sweep();
 
   report('the audit');
-  await platform.sweep('auditNightly');
+  // The emulator scans the ledger for each sum, so on a busy machine many audits at once outlast their transactions.
+  const unhurried = platform.instance({ tuning: { ...DEFAULT_TUNING, concurrency: 2 } });
+  await unhurried.sweeps.auditNightly?.run();
+  await unhurried.finishJobs();
   assert.deepStrictEqual(await platform.backend.audit(), []);
   await new DevClock(connection.firestore).set(platform.now);
   await connection.firestore.doc(MARK).set({ now });

@@ -1,12 +1,15 @@
 import { documentId, type Audited } from '@lepta/domain';
-import { totalOn } from '../core/ledger/dayTotals';
+import { readDay } from '../core/ledger/dayTotals';
 import type { Records } from '../core/ledger/differences';
 import { listMatching, matching } from '../core/ledger/matching';
 import type { Store } from '../core/store/store';
 import type { Work } from '../core/store/work';
 import { ReadFailed, runChecks, type Outcome } from './checks';
 
-function recordsIn(work: Work, schedules: Work): Records {
+/** A closed day up to this size is fetched whole. Its rows never change, so it is read outside the transaction. */
+const DAY_ROWS_FETCHED = 2000;
+
+function recordsIn(work: Work, store: Store, schedules: Work): Records {
   const answers: Record<string, Promise<unknown>> = {};
   const once = <Answer>(question: unknown[], read: () => Promise<Answer>): Promise<Answer> =>
     (answers[JSON.stringify(question)] ??= read().catch((cause) => {
@@ -22,7 +25,10 @@ function recordsIn(work: Work, schedules: Work): Records {
     list: (name, match) => once([name, match], () => listMatching(work, name, match)),
     total: (name, match) =>
       once(['total', name, match], () => work.sum(matching(work, name, match), 'amount')),
-    totalOn: (day, filter) => once(['totalOn', day, filter], () => totalOn(work, day, filter)),
+    async totalOn(day, filter) {
+      const total = await once(['day', day], () => readDay(store, day, DAY_ROWS_FETCHED));
+      return once(['totalOn', day, filter], () => total(filter));
+    },
     async smallestRow(match) {
       const first = matching(work, 'transactions', match).orderBy('amount').limit(1);
       return (await once(['smallest', match], () => work.list(first)))[0];
@@ -36,5 +42,5 @@ function recordsIn(work: Work, schedules: Work): Records {
  */
 export function auditor(store: Store): (audited: Audited) => Promise<Outcome> {
   const schedules = store.scratch();
-  return (audited) => store.atOneInstant((work) => runChecks(recordsIn(work, schedules), audited));
+  return (audited) => store.atOneInstant((work) => runChecks(recordsIn(work, store, schedules), audited));
 }

@@ -38,7 +38,7 @@ export function totalAmong(rows: readonly Transaction[], filter: RowFilter): Kop
 }
 
 /** Firestore adds it up from an index, so no row is fetched. */
-export function totalOn(work: Work, day: Day, filter: RowFilter): Promise<Kopecks> {
+function totalOn(work: Work, day: Day, filter: RowFilter): Promise<Kopecks> {
   let rows = filter.type ? rowsOn(work, day).where('type', '==', filter.type) : rowsOn(work, day);
   for (const side of SIDES) {
     const kind = filter[side];
@@ -52,11 +52,10 @@ export function totalOn(work: Work, day: Day, filter: RowFilter): Promise<Kopeck
   return work.sum(rows, 'amount');
 }
 
-async function readDay(store: Store, day: Day): Promise<DayTotal> {
+export async function readDay(store: Store, day: Day, mostRows: number = QUIET_DAY_ROWS): Promise<DayTotal> {
   const work = store.scratch();
   const all = rowsOn(work, day).orderBy('userId');
-  if ((await store.count(all.limit(QUIET_DAY_ROWS + 1))) > QUIET_DAY_ROWS)
-    return (filter) => totalOn(work, day, filter);
+  if ((await store.count(all.limit(mostRows + 1))) > mostRows) return (filter) => totalOn(work, day, filter);
   const rows = await store.list(all);
   return async (filter) => totalAmong(rows, filter);
 }
