@@ -220,7 +220,7 @@ service cloud.firestore {
     match /approvals/{id} {
       // A proposal repeats its record, so it is read by those who read that.
       function isAboutPeople() {
-        return resource.data.command in ['addStaff', 'setStaffRoles', 'changeIdentifier'];
+        return resource.data.command in ['addStaff', 'setStaffRoles', 'changeIdentifier', 'setTaxResidency'];
       }
       allow get: if resource == null && isStaff();
       allow read: if isAboutPeople() ? holds(['compliance']) : holds(['treasury', 'credit']);

@@ -35,17 +35,24 @@ test('an investor sees their tax, and what a change of residency does to it', as
   await press(app, 'Back');
   await press(app, 'Withdraw');
   await expect(app.getByTestId('tax-owed')).toContainText('34.50 ₽');
+  await press(app, 'Back');
+  await press(app, 'Transaction history');
+  await expect(app.getByTestId('unsettled-tax')).toContainText(/^34\.50\s₽ less is available/);
 
   await passTo(platform, '2027-04-23');
-  await expect(app.getByTestId('tax-owed')).toBeHidden();
+  await expect(app.getByTestId('unsettled-tax')).toBeHidden();
   const desk = await backoffice(await addStaff(platform, ['compliance']), {
     path: `/clients/${investor.id}`,
   });
   await expect(desk.getByTestId('client-tax')).toContainText('Non-resident');
   await carryOut(desk, 'Set tax status', { Reason: 'Border stamps show 200 days' });
+  const colleague = await backoffice(await addStaff(platform, ['compliance']), { path: '/approvals' });
+  await carryOut(colleague, 'Approve');
   await expect(desk.getByTestId('client-tax')).toContainText(/Russian resident.*To be returned35/);
+  await expect(app.getByTestId('unsettled-tax')).toContainText(/^35\s₽ more is available/);
 
   await passTo(platform, '2027-05-01');
+  await expect(app.getByText('Income tax returned')).toBeVisible();
   await press(app, 'Back');
   await press(app, 'Transaction history');
   const rows = app.getByTestId('history-row');

@@ -1,8 +1,11 @@
 import { isTaxResident } from '@lepta/domain';
 import { expect } from 'vitest';
+import { settlePayout } from '../../dev/driver/money';
 import { addInvestor, addStaff, kycAnswers, register } from '../../dev/driver/people';
-import { refusalOf, test } from '../support/platform';
+import { payOff } from '../../dev/driver/servicing';
+import { refusalOf } from '../support/platform';
 import { noticesTo, passTo } from '../support/servicing';
+import { test } from '../support/withholding';
 
 const cause = 'Отметки о выезде';
 const isResident = async (platform, { id }, year = 2027) =>
@@ -58,6 +61,38 @@ test('compliance has the last word for the year, also in a new account', async (
     false,
     true,
   ]);
+});
+
+test('tax of a closed period comes back only by two members’ word, also in a new account', async ({
+  platform,
+  desk,
+  tax,
+}) => {
+  const { staff, investor } = desk;
+  await tax.setResident(false);
+  const loan = await tax.lend();
+  tax.goTo('2027-03-11');
+  await payOff(platform, staff, loan.id);
+  await tax.closeOn('2027-03-23');
+  expect(await refusalOf(tax.setResident(true))).toEqual({ reason: 'residency-fixed' });
+
+  await settlePayout(platform, staff, (await tax.withdrawAll()).payoutId);
+  await platform.call(investor, 'closeAccount', {});
+  const again = await approved(platform, staff, { inn: investor.inn, taxResident: true });
+  const { approvalId } = await platform.call(staff, 'setTaxResidency', {
+    userId: again.id,
+    taxResident: true,
+    cause,
+  });
+  expect(await isResident(platform, again)).toBe(false);
+  expect(await platform.store.need('approvals', approvalId)).toMatchObject({
+    before: { yearsTax: 72_00 },
+    after: { yearsTax: 31_00, refund: 41_00 },
+  });
+
+  await platform.call(await addStaff(platform, ['compliance']), 'approveProposal', { approvalId });
+  await tax.closeOn('2027-04-01');
+  expect(await desk.available(again.id)).toBe(41_00);
 });
 
 test('a client may undo their own answer, and compliance its finding', async ({ platform }) => {

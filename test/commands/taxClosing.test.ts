@@ -77,7 +77,7 @@ test.for(['a withdrawal', 'the closing'])(
     const funds = await desk.house('operator');
     const advanced = async () => funds - (await desk.house('operator'));
 
-    await tax.setResident(true);
+    await tax.proveResident();
     expect(spendable(await tax.wallet())).toBe(4_394_00 - 97_00);
     if (moment === 'a withdrawal') await tax.withdrawAll();
     await tax.closeOn('2027-05-01');
@@ -101,7 +101,7 @@ test('admins are told when a refund leaves clients’ money short', async ({ pla
   await tax.setResident(false);
   await tax.payOn('2027-04-01', loan);
   await tax.closeOn('2027-04-23');
-  await tax.setResident(true);
+  await tax.proveResident();
   await tax.withdrawAll();
   await platform.sweep('watchOperatorFunds');
   expect(await platform.store.list(platform.store.collection('alerts'))).toMatchObject([

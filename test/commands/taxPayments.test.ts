@@ -166,7 +166,7 @@ test('only a closed period with tax and a payee can be paid', async ({ platform,
 
 test('a period that refunds more than it withholds has nothing to pay', async ({ platform, desk }) => {
   const setResident = (taxResident) =>
-    platform.call(desk.staff, 'setTaxResidency', { userId: desk.investor.id, taxResident, cause });
+    callSeconded(platform, desk.staff, 'setTaxResidency', { userId: desk.investor.id, taxResident, cause });
   await setUpTreasury(platform, desk.staff);
   await setResident(false);
   await earnInterest(platform, desk.staff, desk.investor);

@@ -1,4 +1,5 @@
 import { rubles, spendable, startOfMoscowDay, HOUR } from '@lepta/domain';
+import { callSeconded } from '../../dev/driver/approvals';
 import { saveAccount } from '../../dev/driver/money';
 import { payDue } from '../../dev/driver/servicing';
 import { test as base } from './bank';
@@ -28,6 +29,12 @@ async function openTaxpayer(platform, { staff, investor }) {
       await platform.sweep('beginTaxClosing');
     },
     setResident: (taxResident) => platform.call(investor, 'declareTaxResidency', { taxResident }),
+    proveResident: () =>
+      callSeconded(platform, staff, 'setTaxResidency', {
+        userId: investor.id,
+        taxResident: true,
+        cause: 'Табель',
+      }),
     withdrawAll: async () => platform.confirm(investor, 'withdraw', { amount: spendable(await wallet()) }),
     period: (id) => platform.store.need('taxPeriods', id),
     async records() {

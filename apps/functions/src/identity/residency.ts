@@ -1,4 +1,14 @@
-import { isResidencyFixed, isTaxResident, refuse, withResidency, yearOf, type Wallet } from '@lepta/domain';
+import {
+  isResidencyFixed,
+  isTaxResident,
+  nameOfClient,
+  refundOfClosedTax,
+  refuse,
+  taxOnBase,
+  withResidency,
+  yearOf,
+  type Wallet,
+} from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
@@ -15,17 +25,18 @@ function draftResidency(work: Work, wallet: Wallet, resident: boolean): void {
   work.update('wallets', wallet.id, { residentFrom });
 }
 
-/** A new wallet takes the identity check's answer. Opening another account undoes no finding of compliance's. */
+/** A new wallet takes the identity check's answer. Opening another account undoes no fixed status. */
 export async function takeAnsweredResidency(
   work: Work,
   userId: string,
   closedUserId: string | null,
 ): Promise<void> {
   const year = yearOf(work.today);
-  const fixed = closedUserId && isResidencyFixed(await work.need('wallets', closedUserId), year);
-  const resident = fixed ? false : (await work.need('profiles', userId)).taxResident;
-  if (fixed) work.update('wallets', userId, { foundNonResidentIn: year });
-  if (resident !== undefined) draftResidency(work, await work.need('wallets', userId), resident);
+  if (closedUserId && (await work.need('wallets', closedUserId)).foundNonResidentIn === year)
+    work.update('wallets', userId, { foundNonResidentIn: year });
+  const wallet = await work.need('wallets', userId);
+  const resident = isResidencyFixed(wallet, year) ? false : (await work.need('profiles', userId)).taxResident;
+  if (resident !== undefined) draftResidency(work, wallet, resident);
 }
 
 export const declareTaxResidency: Handler<'declareTaxResidency'> = async (work, { taxResident }, { id }) => {
@@ -40,8 +51,20 @@ export const setTaxResidency: Handler<'setTaxResidency'> = async (work, { userId
   const year = yearOf(work.today);
   const wallet = await personsWallet(work, userId);
   const changes = isTaxResident(wallet, year) !== taxResident;
-  draftResidency(work, wallet, taxResident);
-  work.update('wallets', userId, { foundNonResidentIn: taxResident ? null : year });
-  if (changes) notifyAndSend(work, userId, { kind: 'tax-residency-changed', year, resident: taxResident });
-  return null;
+  const base = wallet.taxYears?.[year]?.base ?? 0;
+  const refund = taxResident ? refundOfClosedTax(wallet, year) : 0;
+  return {
+    subject: { id: userId, name: nameOfClient(await work.need('users', userId)) },
+    basis: [year, refund, wallet.foundNonResidentIn],
+    before: { yearsTax: taxOnBase(wallet, year, base), refund: 0 },
+    after: { yearsTax: taxOnBase(withResidency(wallet, year, taxResident), year, base), refund },
+    alone: refund === 0,
+    apply() {
+      draftResidency(work, wallet, taxResident);
+      work.update('wallets', userId, { foundNonResidentIn: taxResident ? null : year });
+      if (changes)
+        notifyAndSend(work, userId, { kind: 'tax-residency-changed', year, resident: taxResident });
+      return null;
+    },
+  };
 };

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Instant } from '../calendar';
 import { answers, confirmed, direct, documentId, once, seconded } from '../commands/define';
 import { causeInput, identifierInput, problem, textInput } from '../inputs';
+import type { Kopecks } from '../money';
 import { kycInput } from './kyc';
 import { QUALIFICATION_GROUNDS, ROLES } from './model';
 
@@ -43,7 +44,12 @@ export const identityCommands = {
 
   /** Both are about the whole of this calendar year. */
   declareTaxResidency: once('investor', residency, answers(), { needs: 'good-standing' }),
-  setTaxResidency: once(['compliance'], clientAndCause.extend(residency.shape)),
+  /** It needs a second member only if it returns tax of closed periods. */
+  setTaxResidency: seconded(
+    ['compliance'],
+    clientAndCause.extend(residency.shape),
+    answers<null, { yearsTax: Kopecks; refund: Kopecks }>(),
+  ),
 
   freezeClient: once(['compliance'], clientAndCause),
   unfreezeClient: once(['compliance'], clientAndCause),

@@ -2,7 +2,7 @@ import type { Kopecks, Percent } from '../money';
 import type { Wallet } from '../wallet/model';
 import type { WalletTax } from './model';
 import { isTaxResident, taxOwed } from './owed';
-import { taxScaleOf } from './scale';
+import { incomeTax, taxScaleOf } from './scale';
 
 /** Residency is a fact of the whole calendar year, and holds for later years until it is changed. */
 export const withResidency = (wallet: Wallet, year: number, resident: boolean): Wallet => ({
@@ -10,9 +10,16 @@ export const withResidency = (wallet: Wallet, year: number, resident: boolean): 
   residentFrom: { ...wallet.residentFrom, [year]: resident },
 });
 
-/** Compliance has the last word: a client cannot undo its finding in the year for which it was made. */
-export const isResidencyFixed = ({ foundNonResidentIn }: WalletTax, year: number): boolean =>
-  foundNonResidentIn === year;
+/** What becoming a resident would bring back of closed periods' tax. That is the Treasury's, so the operator pays. */
+export function refundOfClosedTax(wallet: WalletTax, year: number): Kopecks {
+  if (isTaxResident(wallet, year)) return 0;
+  const { closedBase = 0, closedTax = 0 } = wallet.taxYears?.[year] ?? {};
+  return Math.max(0, closedTax - incomeTax(closedBase, { resident: true, scale: taxScaleOf(year) }));
+}
+
+/** A client's word alone neither undoes compliance's finding nor takes the operator's money. */
+export const isResidencyFixed = (wallet: WalletTax, year: number): boolean =>
+  wallet.foundNonResidentIn === year || refundOfClosedTax(wallet, year) > 0;
 
 /** The rates that the year's income has met, lowest first. */
 export function taxRatesMet(wallet: WalletTax, year: number): Percent[] {

@@ -106,6 +106,19 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
     input: { cause: reason },
     figures: { identifier: contact('Вход', 'Sign-in') },
   },
+  setTaxResidency: {
+    title: { ru: 'Статус резидента с возвратом налога', en: 'Resident status, with a tax refund' },
+    effect: {
+      ru: 'Клиент сразу сможет вывести переплату. Оператор вернёт её из своих средств и зачтёт из будущего налога. Проверьте документы о днях в России.',
+      en: 'The client can withdraw the excess at once. The operator pays it, and takes it back from later tax. Check the proof of their days in Russia.',
+    },
+    page: (userId) => ['Client', { userId }],
+    input: { cause: reason },
+    figures: {
+      yearsTax: money('Налог за год', 'The year’s tax'),
+      refund: money('Возврат за закрытые периоды', 'Refund for closed periods'),
+    },
+  },
   proposeRestructuring: {
     title: { ru: 'Реструктуризация', en: 'Restructuring' },
     effect: {

@@ -1,9 +1,9 @@
 import { useDocument, walletOf } from '@lepta/client';
 import {
   commands,
-  isResidencyFixed,
   isTaxResident,
   nameOfClient,
+  refundOfClosedTax,
   taxOwed,
   yearOf,
   type User,
@@ -46,7 +46,7 @@ function TaxRows({ user, wallet }: { user: User; wallet: Wallet }): ReactNode {
       <DividedList>
         <LabelValueRow
           label={label('taxStatus')}
-          value={isResidencyFixed(wallet, year) ? t('fixed') : label(`resident.${resident}`)}
+          value={wallet.foundNonResidentIn === year ? t('fixed') : label(`resident.${resident}`)}
         />
         <LabelValueRow label={t('base', { year })} value={money(base)} />
         <LabelValueRow label={t('withheld')} value={money(withheld)} />
@@ -61,7 +61,7 @@ function TaxRows({ user, wallet }: { user: User; wallet: Wallet }): ReactNode {
             variant="outline"
             title={t('set')}
             subject={nameOfClient(user)}
-            message={t('message', { year })}
+            message={t(refundOfClosedTax(wallet, year) > 0 ? 'refunds' : 'message', { year })}
             restsOn={resident}
             schema={finding}
             defaults={{ taxResident: !resident, cause: '' }}

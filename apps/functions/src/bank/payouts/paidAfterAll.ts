@@ -11,6 +11,7 @@ import { post, postUnlessZero } from '../../core/ledger/post';
 import { alertAdmins } from '../../core/messaging/alerts';
 import type { Work } from '../../core/store/work';
 import { countAsReturned } from '../../servicing/borrowerPayouts';
+import { freeExcessTax } from '../../tax/settle';
 import { addDebt } from '../../wallet/debts';
 import { endPayout, markAccount, reportWithdrawal } from './ending';
 import { fail, putBack } from './settlement';
@@ -106,6 +107,7 @@ export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopeck
   if (kind === 'withdrawal' && userId) {
     await stopLaterWithdrawal(work, userId, payout);
     await reportWithdrawal(work, payout, null);
+    await freeExcessTax(work, userId, payout.amount);
     amount = Math.min(payout.amount, (await work.need('wallets', userId)).available);
     if (amount > 0) {
       const rowId = post(work, { ...row, type: 'withdrawal', amount, from: availableOf(userId) });

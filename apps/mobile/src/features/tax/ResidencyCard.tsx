@@ -3,6 +3,7 @@ import { isResidencyFixed, isTaxResident } from '@lepta/domain';
 import { Button, Card, clientStrings, ResidencyChange, Text, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { CommandDialog } from '@/components';
+import { useSupport } from '@/features/auth/useSupport';
 import type { TaxYearProps } from './cards';
 import { taxStrings } from './strings';
 
@@ -10,6 +11,7 @@ export function ResidencyCard({ wallet, year }: TaxYearProps): ReactNode {
   const t = useStrings(taxStrings);
   const label = useStrings(clientStrings);
   const online = useConnection() === 'online';
+  const support = useSupport();
   const resident = isTaxResident(wallet, year);
   const fixed = isResidencyFixed(wallet, year);
   // Live data must not turn an open question into its opposite.
@@ -17,6 +19,7 @@ export function ResidencyCard({ wallet, year }: TaxYearProps): ReactNode {
   return (
     <Card testID="residency" title={label('taxStatus')}>
       <Text color="secondary">{t(fixed ? 'status.fixed' : `status.is.${resident}`, { year })}</Text>
+      {fixed && support && <Button variant="outline" title={support.title} onPress={support.onPress} />}
       {!fixed && (
         <Button
           variant="outline"

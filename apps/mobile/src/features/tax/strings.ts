@@ -42,7 +42,7 @@ export const taxStrings = defineStrings('tax', {
       means: {
         true: 'Резидент проводит в России не меньше 183 дней в году. Налог пересчитаем за весь {{year}} год, лишнее вернём.',
         false:
-          'Нерезидент проводит в России меньше 183 дней в году. Налог пересчитаем за весь {{year}} год, разницу удержим из кошелька.',
+          'Нерезидент проводит в России меньше 183 дней в году. Налог пересчитаем за весь {{year}} год, разницу удержим из кошелька. Чтобы вернуть статус резидента, могут понадобиться документы.',
       },
       confirm: { true: 'Да, я резидент', false: 'Да, я нерезидент' },
     },
@@ -101,7 +101,7 @@ export const taxStrings = defineStrings('tax', {
       means: {
         true: 'A resident spends at least 183 days a year in Russia. Tax is recalculated for all of {{year}}, and any excess is returned.',
         false:
-          'A non-resident spends under 183 days a year in Russia. Tax is recalculated for all of {{year}}, and the difference comes out of your wallet.',
+          'A non-resident spends under 183 days a year in Russia. Tax is recalculated for all of {{year}}, and the difference comes out of your wallet. Changing back may take proof.',
       },
       confirm: { true: 'Yes, I am a resident', false: 'Yes, I am a non-resident' },
     },

@@ -32,8 +32,8 @@ export const identityRefusals: RefusalWording<IdentityRefusal> = {
     en: 'Your application is already under review.',
   },
   'residency-fixed': {
-    ru: 'Статус нерезидента на этот год установила платформа. Чтобы его изменить, напишите в поддержку.',
-    en: 'The platform has recorded you as a non-resident for this year. To change that, write to support.',
+    ru: 'В этом году вернуть статус резидента можно только по документам. Напишите в поддержку.',
+    en: 'This year, becoming a resident again takes proof. Write to support.',
   },
   'identifier-taken': {
     ru: 'Этот телефон или адрес почты уже используется для входа.',
