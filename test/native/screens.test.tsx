@@ -107,10 +107,14 @@ test.each(VISITS.filter(([user]) => ['investor', 'leaver'].includes(user)))(
 );
 
 test('with balances hidden, a saved sum shows only once its field is entered', async () => {
-  sample.documents = { ...documents, preferences: [{ id: sample.users.investor, hideBalances: true }] };
+  sample.documents = {
+    ...documents,
+    preferences: [{ id: sample.users.investor, hideBalances: true }],
+    wallets: documents.wallets.map((wallet) => ({ ...wallet, declaredByYear: { 2027: 500_00 } })),
+  };
   await launch('investor', 'yearly-limit');
   fireEvent(await screen.findByDisplayValue('••••'), 'focus');
-  expect(screen.getByDisplayValue('0')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('500')).toBeOnTheScreen();
 });
 
 test('every screen is visited here, or by the test of the entry', () => {
