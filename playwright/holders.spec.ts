@@ -178,7 +178,8 @@ test('a position that a reversed payoff paid ahead says so, and has nothing to s
   const page = await phone(investor, { path: `/positions/${positionId}` });
   await expect(page.getByTestId('paid-ahead')).toBeVisible();
   await expect(page.getByTestId('position-value')).toContainText(/\D0\s₽/);
-  await expect(page.getByTestId('receipt-received')).toContainText('+10 203.84 ₽');
+  await expect(page.getByTestId('receipt-received')).toContainText('+10 177.34 ₽');
+  await expect(page.getByTestId('receipt-received')).toContainText('Tax withheld 26.50 ₽');
   await expect(page.getByTestId('receipt-scheduled').first()).toContainText(/1\sMay.*Principal 0\s₽/);
   await expect(page.getByRole('button', { name: 'Sell' })).toBeHidden();
 });
