@@ -55,7 +55,7 @@ test('a day’s second repayment is unread, though its first was read', async ({
   await payDue(platform, staff, first.id);
   const page = await phone(anna, { path: '/notifications' });
   const unread = page.getByRole('img', { name: 'Unread' });
-  await expect(page.getByRole('button').filter({ has: unread }).first()).toContainText('945.60 ₽');
+  await expect(page.getByRole('button').filter({ has: unread }).first()).toContainText('919.10 ₽');
   await press(page, 'Mark all as read');
   await expect(unread).toHaveCount(0);
   await expect
@@ -64,7 +64,7 @@ test('a day’s second repayment is unread, though its first was read', async ({
 
   await payDue(platform, staff, second.id);
 
-  await expect(page.getByRole('button').filter({ has: unread })).toContainText('1 891.20 ₽');
+  await expect(page.getByRole('button').filter({ has: unread })).toContainText('1 838.20 ₽');
 });
 
 const doubleText = (page: Page) =>
