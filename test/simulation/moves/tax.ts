@@ -26,7 +26,10 @@ async function payTax(world: World) {
   if (!mirror.get('taxSettings', 'current')?.treasury)
     await withSecond(world, 'proposeTreasury', FICTIONAL_TREASURY);
   if (world.today.slice(5) >= '12-23')
-    await world.call(staff.treasury, 'advanceTax', { amount: dice.between(1, rubles(3_000)) });
+    await world.call(staff.treasury, 'payTax', {
+      periodId: `${world.today.slice(0, 4)}-12-23`,
+      advance: { amount: rubles(dice.between(1, 3_000)) },
+    });
   const period = world.some('taxPeriods', ({ payable, sent }) => payable > sent);
   if (!period) return;
   const input = { periodId: period.id };
