@@ -75,7 +75,7 @@ for (const [how, cut] of [
     ] as const) {
       await page.route(FIREBASE, cut);
       if (restarts) {
-        await page.waitForFunction(() => JSON.stringify(localStorage).includes(':600000'));
+        await page.waitForFunction(() => /available\W+600000/.test(JSON.stringify(localStorage)));
         await page.reload();
       }
       await expect(banner).toContainText('not responding');
@@ -89,6 +89,24 @@ for (const [how, cut] of [
       await expect(withdrawButton(page)).toBeEnabled();
     }
   });
+
+test('a stream that hung for good is replaced once the server answers', async ({ platform, phone }) => {
+  const investor = await investorWith5000(platform);
+  const page = await phone(investor);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('principalByMacro'));
+  // The app saves its language first, and a commit that hangs holds up all else in the SDK.
+  await expect.poll(() => platform.store.get('preferences', investor.id)).toMatchObject({ language: 'en' });
+  await page.waitForFunction(() => /unsentChoices\W+null/.test(JSON.stringify(localStorage)));
+  let hangs = true;
+  await page.route(new RegExp(`:${ports.firestore}/`), (route) => (hangs ? undefined : route.continue()));
+  await page.reload();
+  await expect(page.getByTestId('offline-banner')).toContainText('not responding');
+
+  await deposit(platform, await addStaff(platform), investor, rubles(1000));
+  hangs = false;
+  await expect(page.getByTestId('wallet-available')).toContainText('6 000 ₽');
+  await expect(page.getByTestId('offline-banner')).toBeHidden();
+});
 
 test('offline, auto-invest says why it stays on, and hidden balances wait to be saved', async ({
   platform,

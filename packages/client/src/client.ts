@@ -94,16 +94,17 @@ export function createClient(firebase: FirebaseConnection, newRequestId: () => s
   const probe = (): Promise<number> => readCount(firestore, { collection: 'release' });
 
   async function onPulse(pulse: Pulse): Promise<void> {
-    const wasLost = connectivity.getState().pulse === 'lost';
+    const before = connectivity.getState().pulse;
     // Left alone, the SDK keeps a dead stream for minutes, and then waits up to one more before each new try.
     if (pulse === 'lost') {
       connectivity.setState({ pulse, databaseAnswers: false });
       await disableNetwork(firestore);
     } else if (pulse === 'answering') {
       connectivity.setState({ pulse });
-      if (wasLost) await enableNetwork(firestore);
+      if (before === 'silent') await disableNetwork(firestore);
+      if (before !== 'answering') await enableNetwork(firestore);
       await retryUnanswered();
-    } else if (!wasLost) connectivity.setState({ pulse });
+    } else if (before !== 'lost') connectivity.setState({ pulse });
   }
 
   function reconnect(): Promise<void> {
