@@ -16,6 +16,10 @@ body {
   font: 14px/22px var(--font-semibold);
   text-decoration: none;
 }
+/* The primary colour is too faint on an error's tint. */
+[role='alert'] .link {
+  color: var(--error);
+}
 .link:hover {
   text-decoration: underline;
 }
