@@ -60,7 +60,7 @@ test('a day’s second repayment is unread, though its first was read', async ({
   await expect(unread).toHaveCount(0);
   await expect
     .poll(() => platform.store.get('preferences', anna.id))
-    .toMatchObject({ repaymentsReadSum: 945_60 });
+    .toMatchObject({ repaymentsReadSum: 919_10 });
 
   await payDue(platform, staff, second.id);
 

@@ -164,7 +164,7 @@ test('a statement issues a loan and repays it on the bank’s dates, whoever pay
   const on = (date, amount) => ({ ...paidIn(stranger, amount, reference), date });
   platform.now += 5 * DAY;
 
-  // One day's interest on 10,000 ₽ at 24% is 6.58 ₽.
+  // One day's interest on 10,000 ₽ at 24% is 6.58 ₽, of which 0.86 ₽ is withheld.
   await desk.import([
     on('2027-03-04', 7),
     on('2027-03-03', rubles(10_006.58)),
@@ -174,7 +174,7 @@ test('a statement issues a loan and repays it on the bank’s dates, whoever pay
     issuedAt: '2027-03-02',
     status: 'repaid',
   });
-  expect(await desk.available()).toBe(rubles(10_006.58));
+  expect(await desk.available()).toBe(rubles(10_005.72));
   expect(await desk.unmatched()).toMatchObject([{ amount: 7, cause: 'loan-not-payable' }]);
 });
 
