@@ -1,6 +1,7 @@
 import { formatRubles } from '@lepta/domain';
 import { alertAdmins } from '../core/messaging/alerts';
 import type { Sweep } from '../core/sweeps';
+import { operatorFunds } from './payouts/fees';
 
 const MARK = 'operatorFunds';
 
@@ -9,7 +10,7 @@ export const watchOperatorFunds: Sweep = {
   schedule: 'everyQuarterHour',
   run: ({ store }) =>
     store.guarded(async (work) => {
-      const short = -((await work.get('houseAccounts', 'operator'))?.balance ?? 0);
+      const short = -(await operatorFunds(work));
       const wasShort = (await work.get('sweepMarks', MARK)) !== null;
       if (short <= 0 && wasShort) work.delete('sweepMarks', MARK);
       if (short <= 0 || wasShort) return;

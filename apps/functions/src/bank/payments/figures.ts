@@ -1,6 +1,7 @@
 import { reviseLoan, stateOn, type Kopecks, type LoanJournal, type PaymentChange } from '@lepta/domain';
 import type { Work } from '../../core/store/work';
 import { readLoanRecords } from '../../portfolio/schedules';
+import { operatorFunds } from '../payouts/fees';
 
 type Events = LoanJournal['events'];
 
@@ -20,7 +21,7 @@ export async function loanChange(
 }
 
 export async function operatorChange(work: Work, amount: Kopecks): Promise<PaymentChange> {
-  const funds = (await work.get('houseAccounts', 'operator'))?.balance ?? 0;
+  const funds = await operatorFunds(work);
   return { before: { operatorFunds: funds }, after: { operatorFunds: funds + amount } };
 }
 
