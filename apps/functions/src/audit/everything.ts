@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { HOUSE_BOOKS, placeOf, sum, type Audited, type Difference } from '@lepta/domain';
 import type { DocumentData } from 'firebase-admin/firestore';
 import pMap from 'p-map';
+import { groupBy } from '../core/groupBy';
 import { scopeOf } from '../core/ledger/audit';
 import { totalAmong } from '../core/ledger/dayTotals';
 import type { Match, Records } from '../core/ledger/differences';
@@ -25,16 +26,6 @@ const OWNERS: { [Name in StoredName]?: Partial<Record<'investor' | 'loan', keyof
   holders: { loan: 'loanId' },
 };
 
-function indexBy(field: string, documents: DocumentData[]): Map<unknown, DocumentData[]> {
-  const index = new Map<unknown, DocumentData[]>();
-  for (const document of documents) {
-    const alike = index.get(document[field]) ?? [];
-    alike.push(document);
-    index.set(document[field], alike);
-  }
-  return index;
-}
-
 /** Reads each collection once, whole, and answers from memory. */
 class AllRecords implements Records {
   private readonly collections: Record<string, Promise<DocumentData[]>> = {};
@@ -52,7 +43,7 @@ class AllRecords implements Records {
     const [[field, value] = [], ...others] = Object.entries(match);
     if (!field) return (await this.all(name)) as Stored[Name][];
     const index = await (this.indexes[`${name}.${field}`] ??= this.all(name).then((documents) =>
-      indexBy(field, documents),
+      groupBy(documents, (document) => document[field]),
     ));
     const found = index.get(value) ?? [];
     return found.filter((each) => others.every(([key, wanted]) => each[key] === wanted)) as Stored[Name][];
