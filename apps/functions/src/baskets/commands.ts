@@ -20,7 +20,7 @@ import {
 import { borrowerName } from '../core/borrowerName';
 import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
-import { perHour, requireRoom, takeTurn } from '../core/commands/rateLimit';
+import { perHour, requireTurn } from '../core/commands/rateLimit';
 import { enqueue } from '../core/jobs/handler';
 import { post } from '../core/ledger/post';
 import { codeFor } from '../core/messaging/codeMessages';
@@ -37,8 +37,7 @@ export const planBasket: Handler<'planBasket'> = async ({ store, now, today }, w
   if (wish.amount < MIN_INVESTMENT) refuse({ reason: 'below-minimum', minimum: MIN_INVESTMENT });
   const wallet = await store.guarded(async (work) => {
     const ceilings = [perHour(work, 'basket-plans', id, PLANS_AN_HOUR)];
-    await requireRoom(work, ceilings, 'too-many-plans');
-    await takeTurn(work, ceilings);
+    await requireTurn(work, ceilings, 'too-many-plans');
     return work.need('wallets', id);
   });
   const investor = { investorType: user.investorType, wallet, heldUntil: heldUntil(user, now) };

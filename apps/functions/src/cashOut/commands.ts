@@ -2,7 +2,7 @@ import { CASH_OUT, confirmedAccount, refuse } from '@lepta/domain';
 import { estimateAutoBuying } from '../autoBuy/estimate';
 import { requireNeed } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
-import { perHour, requireRoom, takeTurn } from '../core/commands/rateLimit';
+import { perHour, requireTurn } from '../core/commands/rateLimit';
 import { codeFor } from '../core/messaging/codeMessages';
 import type { Context } from '../core/services';
 import { newId } from '../core/store/ids';
@@ -19,8 +19,7 @@ import { sendWhatIsDue } from './sending';
 async function countPlan({ store }: Context, name: string, userId: string): Promise<void> {
   await store.guarded(async (work) => {
     const ceilings = [perHour(work, name, userId, CASH_OUT.plansAnHour)];
-    await requireRoom(work, ceilings, 'too-many-cash-out-plans');
-    await takeTurn(work, ceilings);
+    await requireTurn(work, ceilings, 'too-many-cash-out-plans');
   });
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
 import { networkOf } from '../core/commands/network';
-import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
+import { perDay, requireTurn } from '../core/commands/rateLimit';
 import { openDraft } from '../loans/draft';
 import { recordConsent } from '../papers/consents';
 
@@ -33,8 +33,7 @@ export const submitKyc: Handler<'submitKyc'> = async (work, input, { id, address
     perDay(work, 'identity-checks', id, CHECKS_A_DAY.byClient),
     perDay(work, 'identity-checks-address', networkOf(address), CHECKS_A_DAY.byAddress),
   ];
-  await requireRoom(work, ceilings, 'too-many-identity-checks');
-  await takeTurn(work, ceilings);
+  await requireTurn(work, ceilings, 'too-many-identity-checks');
 
   const company: Company | null = input.company
     ? {

@@ -14,7 +14,7 @@ import {
   type Wallet,
 } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
-import { perHour, requireRoom, takeTurn } from '../core/commands/rateLimit';
+import { perHour, requireTurn } from '../core/commands/rateLimit';
 import { readCalendar, scheduleKey, scheduleOf } from '../portfolio/schedules';
 
 const CALLS_AN_HOUR = 60;
@@ -40,8 +40,7 @@ export const listExpectedReceipts: Handler<'listExpectedReceipts'> = async (
 ) => {
   await store.guarded(async (counting) => {
     const ceilings = [perHour(counting, 'expected-receipts', id, CALLS_AN_HOUR)];
-    await requireRoom(counting, ceilings, 'too-many-plans');
-    await takeTurn(counting, ceilings);
+    await requireTurn(counting, ceilings, 'too-many-plans');
   });
 
   const work = store.scratch();

@@ -1,7 +1,7 @@
 import { refuse, toCsv, type TaxRecord } from '@lepta/domain';
 import { recordAction } from '../../core/commands/auditTrail';
 import type { Handler } from '../../core/commands/handlers';
-import { perHour, requireRoom, takeTurn } from '../../core/commands/rateLimit';
+import { perHour, requireTurn, takeTurn } from '../../core/commands/rateLimit';
 import { wordingIn } from '../../papers/paper';
 import { registerHead, registerRows } from './registerCsv';
 
@@ -50,8 +50,7 @@ export const exportTaxRegister: Handler<'exportTaxRegister'> = async (
 
   await store.guarded(async (work) => {
     const parts = [perHour(work, 'register-parts', caller.id, PARTS_AN_HOUR)];
-    await requireRoom(work, parts, 'too-many-register-parts');
-    await takeTurn(work, parts);
+    await requireTurn(work, parts, 'too-many-register-parts');
     // A long export is one entry an hour, whichever part it is begun with.
     const isNew = await takeTurn(work, [perHour(work, fileName, caller.id, 1)]);
     const input = { firstDate: from, lastDate: period.to };

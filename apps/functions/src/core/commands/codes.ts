@@ -16,7 +16,7 @@ import type { Context } from '../services';
 import type { SentCode } from '../store/collections';
 import type { Work } from '../store/work';
 import type { CodeLimit } from './codeLimits';
-import { requireRoom, takeTurn } from './rateLimit';
+import { requireTurn } from './rateLimit';
 
 const LIFETIME = 5 * MINUTE;
 const RESEND_AFTER = 30 * SECOND;
@@ -45,8 +45,7 @@ export class CodeSlot {
     await work.load([[this.collection, this.id], ...limits.map(({ id }) => ['rateCounters', id] as const)]);
     const wait = ((await this.read(work))?.sentAt ?? 0) + RESEND_AFTER - this.context.now;
     if (wait > 0) refuse({ reason: 'resend-too-soon', retryInSeconds: Math.ceil(wait / SECOND) });
-    await requireRoom(work, limits, 'too-many-codes');
-    await takeTurn(work, limits);
+    await requireTurn(work, limits, 'too-many-codes');
     this.lasting = limits.filter(({ unusedOnly }) => !unusedOnly);
 
     const counters = limits.filter(({ unusedOnly }) => unusedOnly).map(({ id }) => id);

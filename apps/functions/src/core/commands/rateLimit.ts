@@ -64,3 +64,13 @@ export async function requireRoom(
   const refusal = await roomRefusal(work, ceilings, reason);
   if (refusal) refuse(refusal);
 }
+
+/** Drafts one use against each ceiling, or refuses. */
+export async function requireTurn(
+  work: Work,
+  ceilings: readonly Ceiling[],
+  reason: LimitReason,
+): Promise<void> {
+  await requireRoom(work, ceilings, reason);
+  await takeTurn(work, ceilings);
+}
