@@ -82,7 +82,10 @@ test('an offer of a loan that was paid late is marked, and a strategy leaves it 
   ]);
   expect(await plan(3000, { choice: 'balanced' })).toMatchObject({
     legs: [{ offer: { id: clean } }],
-    unplaced: [{ cause: 'blemished', amount: rubles(2000) }],
+    unplaced: [
+      { cause: 'macro-cap', amount: rubles(700) },
+      { cause: 'blemished', amount: rubles(2000) },
+    ],
   });
 });
 

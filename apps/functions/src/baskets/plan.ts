@@ -24,6 +24,7 @@ import {
   type Unplaced,
 } from '@lepta/domain';
 import { sumsByKey } from '../core/ledger/differences';
+import { withinMacroCap } from './macroCap';
 import { capacityOf, spread, type Bounds, type Candidate } from './spread';
 
 export type Wish = ParsedOf<'planBasket'>;
@@ -64,7 +65,7 @@ function restrictionsOf(wish: Wish, { wallet, heldUntil }: Investor, bounds: Bou
     { obstacle: { cause: 'leg-limit', maximum: MAX_LEGS }, without: { legs: Infinity } },
     { obstacle: { cause: 'dropped' }, bars: (about) => dropped.has(legId(about)) },
     ...hold,
-    { obstacle: { cause: 'macro-cap', maximum: bounds.perMacro }, without: { perMacro: Infinity } },
+    { obstacle: { cause: 'macro-cap', share: terms.maxMacroShare }, without: { perMacro: Infinity } },
     { obstacle: { cause: 'price', maxPrice }, bars: ({ offer }) => (offer?.pricePercent ?? 0) > maxPrice },
     { obstacle: { cause: 'filters' }, bars: (about) => !passes(terms, about) },
     { obstacle: { cause: 'blemished' }, bars: ({ blemish }) => isPreset && blemish !== null },
@@ -107,23 +108,25 @@ export function planOf(wish: Wish, investor: Investor, supply: readonly Candidat
   const remaining = remainingYearlyLimit(investor, today) ?? Infinity;
   const affordable = Math.min(amount, spendable(wallet));
   const budget = Math.min(affordable, remaining);
+  const { maxMacroShare } = termsOf(wish);
   const bounds: Bounds = {
     budget,
     perLoan: perLoanMaximum(wallet),
     // A sum that makes a single leg cannot be shared among ratings.
     perMacro:
-      budget < 2 * MIN_INVESTMENT
-        ? budget
-        : Math.max(MIN_INVESTMENT, percentOf(budget, termsOf(wish).maxMacroShare)),
+      budget < 2 * MIN_INVESTMENT ? budget : Math.max(MIN_INVESTMENT, percentOf(budget, maxMacroShare)),
     legs: MAX_LEGS,
   };
 
   const ranked = supply.toSorted((a, b) => b.about.rate - a.about.rate);
   const restrictions = restrictionsOf(wish, investor, bounds);
-  const lifting = (count: number): [Candidate[], Bounds] => [
-    ranked.filter(({ about }) => !restrictions.slice(count).some(({ bars }) => bars?.(about))),
-    Object.assign({}, bounds, ...restrictions.slice(0, count).map(({ without }) => without)),
-  ];
+  function lifting(count: number): [Candidate[], Bounds] {
+    const allowed = ranked.filter(
+      ({ about }) => !restrictions.slice(count).some(({ bars }) => bars?.(about)),
+    );
+    const eased = Object.assign({}, bounds, ...restrictions.slice(0, count).map(({ without }) => without));
+    return [allowed, withinMacroCap(allowed, eased, maxMacroShare)];
+  }
 
   const figures = figuresOf(spread(...lifting(0)));
   const capacityLifting = (count: number): Kopecks =>

@@ -42,8 +42,8 @@ export type Obstacle =
   | { cause: 'debt'; debt: Kopecks }
   | { cause: 'yearly-limit'; remaining: Kopecks }
   | { cause: 'leg-limit'; maximum: number }
-  /** A strategy gives one macro rating at most its share of the sum, however much of the rest is placed. */
-  | { cause: 'macro-cap'; maximum: Kopecks }
+  /** A strategy gives one macro rating at most this share of what is placed. */
+  | { cause: 'macro-cap'; share: Percent }
   | { cause: 'dropped' }
   /** The market is closed to the investor after a change of sign-in. */
   | { cause: 'money-held'; until: Instant }
