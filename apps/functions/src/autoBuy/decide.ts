@@ -3,6 +3,7 @@ import {
   checkBounds,
   checkChoice,
   checkFilters,
+  checkOtherPlatforms,
   checkPurchase,
   costOfPart,
   isInArrears,
@@ -104,9 +105,11 @@ export function bidFor({ offer, partFor }: CleanOffer, bidder: Bidder, today: Da
   if (hasHeld || !isWilling(settings, offer) || needRefusal('legal-texts', user)) return 0;
   const prospect = { loan: loanOf(offer), reservation, owed, inArrears: false };
   const part = partFor(ticketOf(settings, wallet));
+  const buyer = { investorType: user.investorType, wallet };
   const obstacle =
     checkChoice(settings, wallet, prospect) ??
-    checkPurchase({ investorType: user.investorType, wallet }, { ...part, held: 0 }, today) ??
+    checkPurchase(buyer, { ...part, held: 0 }, today) ??
+    checkOtherPlatforms(buyer, part.cost, today) ??
     checkBounds(settings, wallet, prospect, part);
   return obstacle ? 0 : part.principal;
 }

@@ -72,6 +72,16 @@ describe('decideAutoPurchase', () => {
     expect(decide({}, buyer({ declaredByYear: { 2027: rubles(598_000) } }))).toBe('yearly-limit');
   });
 
+  it('goes by the last answer about other platforms until there is one for this year', () => {
+    const having = (declaredByYear) => decide({}, buyer({ declaredByYear }));
+    expect(having({ 2026: rubles(597_000) })).toBe(rubles(3_000));
+    expect(having({ 2025: rubles(597_001) })).toBe('other-platforms');
+    expect(having({ 2025: rubles(600_000), 2026: 0 })).toBe(rubles(3_000));
+    expect(having({ 2026: rubles(600_000), 2027: 0 })).toBe(rubles(3_000));
+    const { wallet } = buyer({ declaredByYear: { 2026: rubles(600_000) } });
+    expect(decide({}, { investorType: 'qualified', wallet })).toBe(rubles(3_000));
+  });
+
   it('may spend down to the reserve, and no further', () => {
     expect(decide({ reserve: rubles(497_000) })).toBe(rubles(3_000));
     expect(decide({ reserve: rubles(497_000.01) })).toBe('reserve');

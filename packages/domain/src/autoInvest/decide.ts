@@ -1,6 +1,13 @@
-import type { Day, Instant } from '../calendar';
+import { moscowDay, type Day, type Instant } from '../calendar';
 import { checkInvestment, trimToRemainder, type InvestmentRefusal } from '../investing/investment';
-import { checkPurchase, perLoanMaximum, type Buyer, type Purchase } from '../investing/limits';
+import {
+  checkPurchase,
+  mustDeclare,
+  perLoanMaximum,
+  remainingYearlyLimit,
+  type Buyer,
+  type Purchase,
+} from '../investing/limits';
 import { MACRO_RATINGS, type MacroRating, type PublishedLoan } from '../loans/model';
 import { basisPoints, sum, type Kopecks } from '../money';
 import { reservedFor } from '../portfolio/exposure';
@@ -12,7 +19,7 @@ import type { AutoProspect, Strategy } from './model';
 import { allowedMacros } from './strategy';
 
 /** Holdings of fewer tickets than this are too coarse for the cap to hold exactly. */
-const STARTING_TICKETS = 10;
+export const STARTING_TICKETS = 10;
 
 const TICKETS_PER_BORROWER = 2;
 
@@ -29,6 +36,7 @@ type Skip =
   | 'own-loan'
   | 'does-not-fit'
   | 'yearly-limit'
+  | 'other-platforms'
   | 'insufficient-balance'
   | 'reserve'
   | 'standing-withdrawal'
@@ -66,6 +74,14 @@ function checkBorrower(wallet: Wallet, { loan, inArrears }: StrategyProspect): S
 function checkReserve({ reserve }: Strategy, wallet: Wallet, amount: Kopecks): Skip | null {
   if (spendable(wallet) - amount < reserve) return 'reserve';
   return unearmarked(wallet) - amount < reserve ? 'standing-withdrawal' : null;
+}
+
+/** Nobody is there to ask at an automatic purchase, so the last answer about other platforms stands for this year's. */
+export function checkOtherPlatforms(buyer: Buyer, cost: Kopecks, today: Day): Skip | null {
+  if (!mustDeclare(buyer, today)) return null;
+  const { declaredByYear } = buyer.wallet;
+  const lastDeclared = declaredByYear[Math.max(...Object.keys(declaredByYear).map(Number))] ?? 0;
+  return cost + lastDeclared > (remainingYearlyLimit(buyer, today) ?? Infinity) ? 'other-platforms' : null;
 }
 
 function checkCap(
@@ -136,6 +152,7 @@ export function decideAutoPurchase(
   const skip =
     checkChoice(strategy, buyer.wallet, prospect) ??
     asSkip(checkInvestment(buyer, prospect, amount, now)) ??
+    checkOtherPlatforms(buyer, amount, moscowDay(now)) ??
     checkBounds(strategy, buyer.wallet, prospect, { cost: amount, principal: amount });
   return skip ? { amount: 0, skip } : { amount, skip };
 }
@@ -148,6 +165,7 @@ export function autoInvestObstacle(strategy: Strategy, buyer: Buyer, today: Day)
   );
   return (
     asSkip(checkPurchase(buyer, { cost: ticket, principal: ticket, held: 0 }, today)) ??
+    checkOtherPlatforms(buyer, ticket, today) ??
     checkReserve(strategy, buyer.wallet, ticket) ??
     (caps.includes(null) ? null : 'macro-cap')
   );

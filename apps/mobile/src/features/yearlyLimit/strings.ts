@@ -16,7 +16,7 @@ export const yearlyLimitStrings = defineStrings('yearlyLimit', {
       yes: 'Да, указать сумму',
       save: 'Сохранить и продолжить',
       meanwhile:
-        'Годовой лимит общий для всех платформ. Пока вы не ответили, автоинвест учитывает только вложения в Лепте.',
+        'Годовой лимит общий для всех платформ. Пока вы не ответили, автоинвест исходит из вашего прошлого ответа, если он был.',
       answer: 'Ответить',
     },
     declare: 'Другие платформы',
@@ -47,7 +47,7 @@ export const yearlyLimitStrings = defineStrings('yearlyLimit', {
       yes: 'Yes, enter the sum',
       save: 'Save and continue',
       meanwhile:
-        'The yearly limit covers all platforms together. Until you answer, auto-invest counts only what you invest on Lepta.',
+        'The yearly limit covers all platforms together. Until you answer, auto-invest goes by your last answer, if you gave one.',
       answer: 'Answer',
     },
     declare: 'Other platforms',
