@@ -86,6 +86,21 @@ test('a cash-out that starts while the code is typed refuses the basket', async 
   expect(await refusalOf(pending.confirm())).toEqual({ reason: 'cashing-out' });
 });
 
+test('a cash-out waits for a basket to fill, and then takes what it bought', async ({ platform }) => {
+  const { investor, openLoan, plan } = await arrangeBaskets(platform);
+  await openLoan();
+  await saveAccount(platform, investor, bankDetails('person', 77));
+  const everything = { amount: null, floorPercent: 95 };
+  const pending = await platform.begin(investor, 'startCashOut', everything);
+  await platform.confirm(investor, 'buyBasket', await plan(1000));
+  const planned = () => platform.call(investor, 'planCashOut', everything);
+  for (const step of [pending.confirm, planned])
+    expect(await refusalOf(step())).toEqual({ reason: 'basket-filling' });
+
+  await platform.backend.finishJobs();
+  expect(await planned()).toMatchObject({ total: rubles(100_000), reservations: { amount: rubles(1000) } });
+});
+
 test('past midnight, grown interest buys less and never costs more', async ({ platform }) => {
   const { investor, openOffer, plan } = await arrangeBaskets(platform);
   const [part, whole, indivisible] = [await openOffer(50_000), await openOffer(1000), await openOffer(150)];

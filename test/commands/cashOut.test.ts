@@ -31,7 +31,7 @@ test('the plan gives what is there, the worst case, and what cannot be taken out
       loss: 1090_00,
     },
     total: 10_410_00,
-    buyers: { atStart: 0, atFloor: 0 },
+    buyers: { atStart: 0, atFloor: 0, isPartial: false },
     blocked: [
       { because: 'overdue', count: 1, amount: 3000_00 },
       { because: 'funded', count: 1, amount: 700_00 },
@@ -157,7 +157,7 @@ test('automatic buyers pay what was estimated', async ({ platform }) => {
       amountPerLoan: 2000_00,
       market: { maxPrice, minYield: 0 },
     });
-  expect((await it.plan(2850)).buyers).toEqual({ atStart: 2000_00, atFloor: 2900_00 });
+  expect((await it.plan(2850)).buyers).toEqual({ atStart: 2000_00, atFloor: 2900_00, isPartial: false });
   await it.start(2850);
   await it.tick();
   expect(cashedOut(await it.state())).toBe(2000_00);

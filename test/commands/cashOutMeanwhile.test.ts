@@ -145,6 +145,28 @@ test('a transfer that fails ends it, also after it had reached the sum', async (
   }
 });
 
+test.for([2000, 2500])(
+  'a transfer that comes back after a cash-out of %i ₽ has ended is not lent by auto-invest',
+  async (asked, { platform }) => {
+    const it = await arrangeSeller(platform);
+    await switchOnAutoInvest(platform, it.seller);
+    await it.deposit(2000);
+    await it.start(asked);
+    const settings = () => platform.store.need('autoInvestSettings', it.seller.id);
+    expect((await settings()).enabled).toBe(true);
+
+    const [{ payoutId }] = (await it.state()).transfers;
+    await platform.call(it.staff, 'failPayout', { payoutId, cause });
+    await arrangeLoan(platform, it.staff, await addBorrower(platform, it.staff));
+    await platform.sweep('reinvestDaily');
+    expect(await it.wallet()).toMatchObject({ available: 2000_00, reserved: 0 });
+    expect((await settings()).enabled).toBe(false);
+    expect(await it.notices()).toContainEqual(
+      expect.objectContaining({ because: 'payout-failed', amount: 0, autoInvestOff: true }),
+    );
+  },
+);
+
 test('a deposit and a withdrawal by hand count towards the sum', async ({ platform }) => {
   const it = await arrangeSeller(platform);
   await it.lend(10_000);

@@ -4,6 +4,7 @@ import {
   rubles,
   sum,
   type AutoInvestSettings,
+  type BuyersEstimate,
   type Kopecks,
   type MarketOffer,
   type Percent,
@@ -18,7 +19,7 @@ import { cleanOffer, recordKeys } from './decide';
 import { placeOrders, sellInGroups } from './orders';
 import { willingBuyers } from './ring';
 
-/** What bounds its reads. Past any of these, it comes out low. */
+/** What bounds its reads. Past any of these, it says that it is partial. */
 const ESTIMATE_BOUNDS = { positions: 200, buyers: 300, orders: 1000, lookups: 3000 };
 
 const ROUNDED_TO = rubles(100);
@@ -42,7 +43,7 @@ export async function estimateAutoBuying(
   context: Context,
   positions: readonly Listing[],
   { floorPercent, feePercent }: Record<'floorPercent' | 'feePercent', Percent>,
-): Promise<Record<'atStart' | 'atFloor', Kopecks>> {
+): Promise<BuyersEstimate> {
   const largest = positions
     .toSorted((a, b) => b.position.principalOutstanding - a.position.principalOutstanding)
     .slice(0, ESTIMATE_BOUNDS.positions);
@@ -50,7 +51,8 @@ export async function estimateAutoBuying(
     newOffer('', each, { pricePercent: floorPercent, feePercent }, context.now),
   );
   const sample = await sampleFor(context, cheapest);
-  if (sample.length === 0) return { atStart: 0, atFloor: 0 };
+  const isSampled = largest.length < positions.length || sample.length >= ESTIMATE_BOUNDS.buyers;
+  if (sample.length === 0) return { atStart: 0, atFloor: 0, isPartial: isSampled };
 
   const work = context.store.scratch();
   const offerIds = draftListing(work, largest, { pricePercent: CASH_OUT.startPercent, feePercent });
@@ -63,6 +65,7 @@ export async function estimateAutoBuying(
 
   const buyers = new Buyers(context, [sample].values());
   let ordersLeft = ESTIMATE_BOUNDS.orders;
+  const isSpent = (): boolean => ordersLeft === 0 || buyers.lookups > ESTIMATE_BOUNDS.lookups;
   async function place(offer: MarketOffer, group: string[]): Promise<Kopecks> {
     let left = offer.principalOutstanding;
     const allowed = group.slice(0, ordersLeft);
@@ -77,7 +80,7 @@ export async function estimateAutoBuying(
   }
   async function sellAll(): Promise<Kopecks> {
     for (const offer of offers()) {
-      if (ordersLeft === 0 || buyers.lookups > ESTIMATE_BOUNDS.lookups) break;
+      if (isSpent()) break;
       const clean = await cleanOffer(work, offer);
       if (clean) await sellInGroups(clean, buyers, sample.length, (group) => place(offer, group));
     }
@@ -86,5 +89,6 @@ export async function estimateAutoBuying(
 
   const atStart = await sellAll();
   await draftRepricing(work, offers(), floorPercent);
-  return { atStart, atFloor: await sellAll() };
+  const atFloor = await sellAll();
+  return { atStart, atFloor, isPartial: isSampled || isSpent() };
 }

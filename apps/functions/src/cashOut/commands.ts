@@ -23,14 +23,17 @@ async function countPlan({ store }: Context, name: string, userId: string): Prom
   });
 }
 
-async function requireNoCashOut(work: Work, userId: string): Promise<void> {
-  if ((await work.need('wallets', userId)).cashOutId) refuse({ reason: 'cash-out-running' });
+async function requireIdleWallet(work: Work, userId: string): Promise<void> {
+  const { cashOutId, basketId } = await work.need('wallets', userId);
+  if (cashOutId) refuse({ reason: 'cash-out-running' });
+  // A plan would miss the held money and what it is about to buy.
+  if (basketId) refuse({ reason: 'basket-filling' });
 }
 
 export const planCashOut: Handler<'planCashOut'> = async (context, order, { id }) => {
   await countPlan(context, 'cash-out-plans', id);
   const { lots, ...plan } = await context.store.atOneInstant(async (work) => {
-    await requireNoCashOut(work, id);
+    await requireIdleWallet(work, id);
     const planned = await planOf(work, id, order);
     return {
       ...planned.figures,
@@ -51,7 +54,7 @@ export const startCashOut: Handler<'startCashOut'> = {
   commit: ({ store }, _order, { redeem }) => store.guarded(redeem),
   async decide(work, order, user) {
     const userId = user.id;
-    await requireNoCashOut(work, userId);
+    await requireIdleWallet(work, userId);
     const payable = await withdrawalAccount(work, user);
     if (payable.refusal) refuse(payable.refusal);
     const { account } = payable;

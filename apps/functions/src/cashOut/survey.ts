@@ -74,7 +74,7 @@ export async function survey(work: Work, id: string): Promise<Survey> {
     );
 
   let end: CashOutEnd | null = null;
-  if (lots.length === 0 && short > 0 && !wallet.held) {
+  if (lots.length === 0 && short > 0) {
     if (candidates.length > 0) end = 'loss-limit';
     else end = amount === null && (await holdsNothing(work, wallet)) ? 'reached' : 'nothing-left';
   }

@@ -15,9 +15,20 @@ const RAN_ITS_COURSE: readonly CashOutEnd[] = ['reached', 'nothing-left', 'loss-
 const resumesAutoInvest = ({ amount }: CashOut, because: CashOutEnd): boolean =>
   because === 'stopped' || (amount !== null && RAN_ITS_COURSE.includes(because));
 
-function announceEnd(work: Work, cashOut: CashOut, because: Exclude<CashOutEnd, 'stopped'>): void {
+function announceEnd(
+  work: Work,
+  cashOut: CashOut,
+  because: Exclude<CashOutEnd, 'stopped'>,
+  autoInvestOff = false,
+): void {
   const { id: cashOutId, userId } = cashOut;
-  notifyAndSend(work, userId, { kind: 'cash-out-ended', cashOutId, because, amount: cashedOut(cashOut) });
+  notifyAndSend(work, userId, {
+    kind: 'cash-out-ended',
+    cashOutId,
+    because,
+    amount: cashedOut(cashOut),
+    ...(autoInvestOff && { autoInvestOff }),
+  });
 }
 
 export async function endCashOut(work: Work, cashOut: CashOut, because: CashOutEnd): Promise<void> {
@@ -45,6 +56,14 @@ export async function endCashOutOf(work: Work, userId: string, cause: StopCause 
   if (id) await endCashOut(work, await work.need('cashOuts', id), because);
 }
 
+/** It would lend the money that was meant for the bank. Says whether it was on, or only paused. */
+async function switchOffAutoInvest(work: Work, userId: string): Promise<boolean> {
+  const settings = await work.get('autoInvestSettings', userId);
+  if (!settings?.enabled && !settings?.paused) return false;
+  work.update('autoInvestSettings', userId, { enabled: false, paused: false });
+  return true;
+}
+
 /** Keeps a cash-out true when one of its transfers comes back, or turns out to have been paid after all. */
 export async function noteCashOutTransfer(work: Work, payout: Payout, returned: boolean): Promise<void> {
   if (payout.origin !== 'cash-out') return;
@@ -53,18 +72,19 @@ export async function noteCashOutTransfer(work: Work, payout: Payout, returned: 
     transfers.some((each) => each.payoutId === payout.id && each.returned !== returned),
   );
   if (!cashOut) return;
-  const { id, amount, status, endedBecause } = cashOut;
+  const { id, userId, amount, status, endedBecause } = cashOut;
   const transfers = cashOut.transfers.map((each) =>
     each.payoutId === payout.id ? { ...each, returned } : each,
   );
   const changed = { ...cashOut, transfers };
   work.update('cashOuts', id, { transfers });
-  function endsAs(because: 'reached' | 'payout-failed'): void {
-    work.update('cashOuts', id, { endedBecause: because });
-    announceEnd(work, changed, because);
+  if (returned && status === 'running') {
+    await endCashOut(work, changed, 'payout-failed');
+  } else if (returned) {
+    if (endedBecause === 'reached') work.update('cashOuts', id, { endedBecause: 'payout-failed' });
+    announceEnd(work, changed, 'payout-failed', await switchOffAutoInvest(work, userId));
+  } else if (endedBecause === 'payout-failed' && amount !== null && cashedOut(changed) >= amount) {
+    work.update('cashOuts', id, { endedBecause: 'reached' });
+    announceEnd(work, changed, 'reached');
   }
-  if (returned && status === 'running') await endCashOut(work, changed, 'payout-failed');
-  else if (returned && endedBecause === 'reached') endsAs('payout-failed');
-  else if (endedBecause === 'payout-failed' && amount !== null && cashedOut(changed) >= amount)
-    endsAs('reached');
 }

@@ -59,9 +59,16 @@ export interface CashOutQuote extends CashOutOrder {
   total: Kopecks;
 }
 
+export interface BuyersEstimate {
+  atStart: Kopecks;
+  atFloor: Kopecks;
+  /** There were too many positions or buyers to count them all, so buyers would pay at least this. */
+  isPartial: boolean;
+}
+
 export interface CashOutPlan extends Omit<CashOutQuote, 'account'> {
   /** What automatic buyers would pay today for those positions, after fees. It is an estimate. */
-  buyers: { atStart: Kopecks; atFloor: Kopecks };
+  buyers: BuyersEstimate;
   /** Those of the worst case that have an installment due, and are listed once it is paid. */
   waiting: CashOutTally;
   /** Only the obstacles that apply. */
@@ -144,4 +151,11 @@ export interface CashOutTask {
 export type CashOutNotice =
   | { kind: 'cash-out-sent'; cashOutId: string; amount: Kopecks }
   | { kind: 'cash-out-at-floor'; cashOutId: string; pricePercent: Percent; lastDay: Day }
-  | { kind: 'cash-out-ended'; cashOutId: string; because: Exclude<CashOutEnd, 'stopped'>; amount: Kopecks };
+  | {
+      kind: 'cash-out-ended';
+      cashOutId: string;
+      because: Exclude<CashOutEnd, 'stopped'>;
+      amount: Kopecks;
+      /** A transfer came back after the end, which switched auto-invest off. */
+      autoInvestOff?: true;
+    };

@@ -55,8 +55,12 @@ export function ThereNowCard({ plan }: PlanProps): ReactNode {
   const { money } = useFormat();
   const { fromWallet, reservations, debt, buyers, floorPercent, worstCase } = plan;
   const hasBuyers = buyers.atStart + buyers.atFloor > 0;
+  const note = hasBuyers ? 'estimate' : buyers.isPartial ? 'noneCounted' : 'noBuyers';
   const estimate = (share: Percent, amount: Kopecks): ReactNode => (
-    <LabelValueRow label={t('now.buyers', { share })} value={`≈\u00a0${money(amount)}`} />
+    <LabelValueRow
+      label={t('now.buyers', { share })}
+      value={buyers.isPartial ? t('now.atLeast', { amount: money(amount) }) : `≈\u00a0${money(amount)}`}
+    />
   );
   return (
     <Card title={t('now.title')} gap={4} testID="plan-now">
@@ -72,7 +76,7 @@ export function ThereNowCard({ plan }: PlanProps): ReactNode {
         {hasBuyers && estimate(CASH_OUT.startPercent, buyers.atStart)}
         {hasBuyers && floorPercent < CASH_OUT.startPercent && estimate(floorPercent, buyers.atFloor)}
       </DividedList>
-      {worstCase.count > 0 && <Footnote>{t(hasBuyers ? 'now.estimate' : 'now.noBuyers')}</Footnote>}
+      {worstCase.count > 0 && <Footnote>{t(`now.${note}`)}</Footnote>}
     </Card>
   );
 }

@@ -52,6 +52,9 @@ export const cashOutStrings = defineStrings('cashOut', {
       debt: 'Сначала погасится долг',
       buyers: 'Автопокупатели при цене\u00a0{{share, percent}}',
       estimate: 'Столько автопокупатели могли бы заплатить сегодня, за вычетом комиссии. Это только оценка.',
+      atLeast: 'от\u00a0{{amount}}',
+      noneCounted:
+        'Мы проверили только часть позиций или автопокупателей и спроса не нашли. Он всё же может быть.',
       noBuyers: 'Сегодня автопокупателей на эти позиции нет. Их могут купить вручную на рынке.',
     },
     worst: {
@@ -162,6 +165,9 @@ export const cashOutStrings = defineStrings('cashOut', {
       debt: 'Your debt takes first',
       buyers: 'Automatic buyers at {{share, percent}}',
       estimate: 'Automatic buyers could pay this much today, after the fee. It is only an estimate.',
+      atLeast: 'at least {{amount}}',
+      noneCounted:
+        'We checked only some of the positions or automatic buyers, and found no match. There may still be one.',
       noBuyers: 'No automatic buyer would take these positions today. Others can buy them on the market.',
     },
     worst: {

@@ -40,6 +40,7 @@ export const notificationStrings = defineStrings('notifications', {
     cashOut: {
       atFloor: 'Продано ещё не всё. Предложения действуют по {{date, day}}',
       sent: 'Отправлено в банк: {{amount}}',
+      autoInvestOff: 'Мы выключили автоинвест, чтобы он не вложил вернувшиеся деньги.',
     },
     stopCause: {
       reached: 'Это всё, что вы просили вывести.',
@@ -144,6 +145,7 @@ export const notificationStrings = defineStrings('notifications', {
     cashOut: {
       atFloor: 'Not everything has sold. The offers stand through {{date, day}}',
       sent: 'Sent to the bank: {{amount}}',
+      autoInvestOff: 'We switched auto-invest off, so that it does not lend the money that came back.',
     },
     stopCause: {
       reached: 'That is all that you asked for.',

@@ -36,7 +36,10 @@ export function consequencesOf(
     case 'cash-out-at-floor':
       return [t('cashOut.atFloor', { date: notice.lastDay })];
     case 'cash-out-ended':
-      return [t(`stopCause.${notice.because}`)];
+      return [
+        t(`stopCause.${notice.because}`),
+        ...(notice.autoInvestOff ? [t('cashOut.autoInvestOff')] : []),
+      ];
     case 'repayment-received':
       return REPAYMENT_PARTS.filter((part) => notice[part] > 0).map((part) =>
         t(`repayment.${part}`, { amount: money(notice[part]) }),
