@@ -1,49 +1,27 @@
 import {
   commands,
-  formatIdentifier,
   type BankDetails,
-  type Day,
-  type Kopecks,
-  type Language,
   type ParsedOf,
   type PaymentFigures,
   type Proposal,
   type QuoteOf,
-  type ScheduleType,
   type SecondedCommand,
-  type StaffRole,
-  type WithdrawalFailure,
 } from '@lepta/domain';
-import type { commonStrings, Format, Translate } from '@lepta/ui';
 import type { Place } from '../../navigation/routes';
 import type { Wording } from '../auditTrail/actions';
-import { roleNames } from '../staff/useRoleNames';
-
-interface Fact<Value> {
-  label: Wording;
-  show: (value: Value, format: Format, language: Language, common: Translate<typeof commonStrings>) => string;
-}
-
-/** How each field of a record is named and written, in the order shown. */
-export type Facts<Fields> = { [Key in keyof Fields]: Fact<Exclude<Fields[Key], undefined>> };
-
-const shownAs =
-  <Value>(show: Fact<Value>['show']) =>
-  (ru: string, en: string): Fact<Value> => ({ label: { ru, en }, show });
-
-const text = shownAs<string>((value) => value);
-const textOrNone = shownAs<string | null>((value) => value || '—');
-const scheduleType = shownAs<ScheduleType>((value, _format, _language, common) =>
-  common(`scheduleType.${value}`),
-);
-const failure = shownAs<WithdrawalFailure>((value, _format, _language, common) =>
-  common(`withdrawalFailure.${value}`),
-);
-const count = shownAs<number>((value, format) => format.number(value));
-const money = shownAs<Kopecks>((value, format) => format.money(value));
-const day = shownAs<Day | null>((value, format) => (value ? format.numericDay(value) : '—'));
-const contact = shownAs<string>((value) => formatIdentifier(value));
-const roles = shownAs<StaffRole[]>((value, _format, language) => roleNames(value, language) || '—');
+import {
+  contact,
+  count,
+  day,
+  failure,
+  money,
+  roles,
+  scheduleType,
+  shownAs,
+  text,
+  textOrNone,
+  type Facts,
+} from './facts';
 
 interface ProposalKind<Name extends SecondedCommand> {
   title: Wording;
@@ -195,7 +173,7 @@ export const PROPOSALS: { [Name in SecondedCommand]: ProposalKind<Name> } = {
       ru: 'Деньги вернутся туда, откуда были взяты. Убедитесь в интернет-банке, что поручение не исполнено и не будет исполнено.',
       en: 'The money goes back where it came from. See at the bank for yourself that the order is not paid, and will not be.',
     },
-    page: () => ['Payouts', { view: 'all' }],
+    page: allPayouts,
     input: { cause: reason, failure: failure('Инвестор прочитает', 'The investor will read') },
     figures: { inFlight: money('В пути', 'In flight'), givenBack: money('Возвращено', 'Given back') },
   },

@@ -1,7 +1,8 @@
 import type { Proposal, ProposalOf, QuoteOf, SecondedCommand } from '@lepta/domain';
 import { commonStrings, useFormat, useLanguage, useStrings } from '@lepta/ui';
 import type { Change } from '../../components';
-import { PROPOSALS, type Facts } from './proposals';
+import type { Facts } from './facts';
+import { PROPOSALS } from './proposals';
 
 interface Written {
   label: string;
