@@ -20,7 +20,7 @@ import {
 import { borrowerName } from '../core/borrowerName';
 import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
-import { perHour, requireTurn } from '../core/commands/rateLimit';
+import { countHourly } from '../core/commands/rateLimit';
 import { enqueue } from '../core/jobs/handler';
 import { post } from '../core/ledger/post';
 import { codeFor } from '../core/messaging/codeMessages';
@@ -35,11 +35,8 @@ export const PLANS_AN_HOUR = 200;
 export const planBasket: Handler<'planBasket'> = async ({ store, now, today }, wish, { id, user }) => {
   if (!user) refuse({ reason: 'forbidden' });
   if (wish.amount < MIN_INVESTMENT) refuse({ reason: 'below-minimum', minimum: MIN_INVESTMENT });
-  const wallet = await store.guarded(async (work) => {
-    const ceilings = [perHour(work, 'basket-plans', id, PLANS_AN_HOUR)];
-    await requireTurn(work, ceilings, 'too-many-plans');
-    return work.need('wallets', id);
-  });
+  await countHourly(store, 'basket-plans', id, PLANS_AN_HOUR, 'too-many-plans');
+  const wallet = await store.need('wallets', id);
   const investor = { investorType: user.investorType, wallet, heldUntil: heldUntil(user, now) };
   return planOf(wish, investor, await readSupply(store.scratch(), id, termsOf(wish)), today);
 };

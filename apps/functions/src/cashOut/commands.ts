@@ -2,7 +2,7 @@ import { CASH_OUT, confirmedAccount, refuse } from '@lepta/domain';
 import { estimateAutoBuying } from '../autoBuy/estimate';
 import { requireNeed } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
-import { perHour, requireTurn } from '../core/commands/rateLimit';
+import { countHourly } from '../core/commands/rateLimit';
 import { codeFor } from '../core/messaging/codeMessages';
 import type { Context } from '../core/services';
 import { newId } from '../core/store/ids';
@@ -16,12 +16,8 @@ import { obstaclesOf, planOf } from './plan';
 import { sendWhatIsDue } from './sending';
 
 /** A plan reads the whole portfolio. Asking for a code has a count of its own, so trying figures never blocks it. */
-async function countPlan({ store }: Context, name: string, userId: string): Promise<void> {
-  await store.guarded(async (work) => {
-    const ceilings = [perHour(work, name, userId, CASH_OUT.plansAnHour)];
-    await requireTurn(work, ceilings, 'too-many-cash-out-plans');
-  });
-}
+const countPlan = ({ store }: Context, name: string, userId: string): Promise<void> =>
+  countHourly(store, name, userId, CASH_OUT.plansAnHour, 'too-many-cash-out-plans');
 
 async function requireIdleWallet(work: Work, userId: string): Promise<void> {
   const { cashOutId, basketId } = await work.need('wallets', userId);

@@ -14,7 +14,7 @@ import {
   type Wallet,
 } from '@lepta/domain';
 import type { Handler } from '../core/commands/handlers';
-import { perHour, requireTurn } from '../core/commands/rateLimit';
+import { countHourly } from '../core/commands/rateLimit';
 import { readCalendar, scheduleKey, scheduleOf } from '../portfolio/schedules';
 
 const CALLS_AN_HOUR = 60;
@@ -38,10 +38,7 @@ export const listExpectedReceipts: Handler<'listExpectedReceipts'> = async (
   _input,
   { id },
 ) => {
-  await store.guarded(async (counting) => {
-    const ceilings = [perHour(counting, 'expected-receipts', id, CALLS_AN_HOUR)];
-    await requireTurn(counting, ceilings, 'too-many-plans');
-  });
+  await countHourly(store, 'expected-receipts', id, CALLS_AN_HOUR, 'too-many-plans');
 
   const work = store.scratch();
   const calendar = await readCalendar(work);

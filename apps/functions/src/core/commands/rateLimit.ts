@@ -1,5 +1,6 @@
 import { DAY, HOUR, refuse, startOfMoscowDay, type Instant, type Refusal } from '@lepta/domain';
 import { derivedId } from '../store/ids';
+import type { Store } from '../store/store';
 import type { Work } from '../store/work';
 
 export interface RateLimit {
@@ -74,3 +75,12 @@ export async function requireTurn(
   await requireRoom(work, ceilings, reason);
   await takeTurn(work, ceilings);
 }
+
+/** Counts a call that reads much and commits nothing else, or refuses it. */
+export const countHourly = (
+  store: Store,
+  name: string,
+  subject: string,
+  max: number,
+  reason: LimitReason,
+): Promise<void> => store.guarded((work) => requireTurn(work, [perHour(work, name, subject, max)], reason));
