@@ -1,13 +1,10 @@
-import { isProprietor, refuse, type Company } from '@lepta/domain';
+import { foldCase, isProprietor, refuse, type Company } from '@lepta/domain';
 
 /** The endings that a Russian surname takes in any case. */
 const ENDING = '(?:ого|его|ому|ему|[оеиы][йм]|ая|ую|[аяуюеыиьй])?';
 
-const lettersOf = (text: string): string[] =>
-  text
-    .toLowerCase()
-    .replaceAll('ё', 'е')
-    .match(/\p{L}+/gu) ?? [];
+/** Unlike `wordsOf`, it reads a text of any length, and finds a surname that a digit touches. */
+const lettersOf = (text: string): string[] => foldCase(text).match(/\p{L}+/gu) ?? [];
 
 export function namesProprietor(
   text: string,

@@ -1,3 +1,4 @@
+import { foldCase } from '@lepta/domain';
 import type { StatementPayment } from '../bank/statement';
 import type { FlowKind } from '../cashFlow/digest';
 
@@ -58,7 +59,7 @@ export function classify(
 ): FlowKind {
   const isIn = direction === 'in';
   const { account, inn, name } = isIn ? payer : payee;
-  const text = purpose.toLowerCase().replaceAll('ё', 'е');
+  const text = foldCase(purpose);
   if (inn === insiders.operatorInn) return isIn ? 'loan' : 'lepta';
   // An overdraft is drawn and repaid many times a month, so only its interest is debt service.
   if (OVERDRAFT_ACCOUNT.test(account) || (text.includes('овердрафт') && !INTEREST.test(text))) return 'loan';

@@ -11,6 +11,7 @@ export {
   blankAsNull,
   causeInput,
   cutText,
+  foldCase,
   foldText,
   linesInput,
   textInput,

@@ -33,12 +33,12 @@ export const cutText = (text: string, length: number): string =>
 export const beginningsOf = (word: string): string[] =>
   [...word].map((_, last, letters) => letters.slice(0, last + 1).join(''));
 
-/** A name's words as they are compared: in lower case, with `ё` as `е`. */
+/** Text as it is compared: in lower case, with `ё` as `е`. */
+export const foldCase = (text: string): string => text.toLowerCase().replaceAll('ё', 'е');
+
+/** A name's words as they are compared. */
 export const wordsOf = (text: string): string[] =>
-  normalised(text, LONGEST_NAME)
-    .toLowerCase()
-    .replaceAll('ё', 'е')
-    .match(/[\p{L}\d]+/gu) ?? [];
+  foldCase(normalised(text, LONGEST_NAME)).match(/[\p{L}\d]+/gu) ?? [];
 
 const foldedInput = (max: number, fold: (text: string) => string): z.ZodString =>
   z
