@@ -6,7 +6,7 @@ const HOLDING_MONEY: readonly LoanStatus[] = ['fundraising', 'funded'];
 const amountOf = (reservations: Reservation[]): Kopecks => sum(reservations.map(({ amount }) => amount));
 const isHeld = ({ status }: Reservation): boolean => status === 'held';
 
-export const sumsByBusiness = (reservations: Reservation[]): Record<string, Kopecks> =>
+const sumsByBusiness = (reservations: Reservation[]): Record<string, Kopecks> =>
   sumsByKey(reservations.map(({ businessId, amount }) => [businessId, amount]));
 
 /** Rebuilds what loans have raised, and the wallets' figures for limits, from reservations and trades. */

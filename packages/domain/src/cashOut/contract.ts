@@ -11,7 +11,7 @@ export type CashOutRefusal =
   | { reason: 'nothing-to-cash-out' }
   | { reason: 'too-many-cash-out-plans'; retryAt: Instant };
 
-export const cashOutOrder = z.object({
+const cashOutOrder = z.object({
   /** Null stands for everything. */
   amount: kopecks.nullable(),
   floorPercent: percent(OFFER_PRICE.min, CASH_OUT.startPercent),

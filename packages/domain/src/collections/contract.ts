@@ -7,8 +7,8 @@ import type { PaperFile } from '../papers/contract';
 import { CALL_OUTCOMES } from './model';
 
 /** A promise or the next call is at most so many days ahead, so that no loan drops out of sight. */
-export const FOLLOW_UP_WITHIN_DAYS = 30;
-export const LONGEST_PRIVATE_NOTE = 1000;
+const FOLLOW_UP_WITHIN_DAYS = 30;
+const LONGEST_PRIVATE_NOTE = 1000;
 
 export type CollectionsRefusal =
   | { reason: 'follow-up-out-of-range'; field: 'promisedDate' | 'nextCallDate'; latest: Day }

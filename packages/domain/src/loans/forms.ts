@@ -56,7 +56,7 @@ export const answersForm = z.record(z.string(), loansCommands.answerQuestion.inp
 export const memoForm = loansCommands.saveMemo.input.pick({ memo: true });
 
 /** From what staff type to the input of `offerTerms`. */
-export const termsForm = z.object({
+const termsForm = z.object({
   rating: z.enum(RATINGS, problem('required')),
   rate: percentInput(rate.min, rate.max),
   scheduleType: z.enum(SCHEDULE_TYPES, problem('required')),

@@ -70,7 +70,7 @@ export const inDateOrder = <Event extends LoanEvent>(events: readonly Event[]): 
       sizeOf(a) - sizeOf(b),
   );
 
-export const PREPAYMENT_DAYS = 14;
+const PREPAYMENT_DAYS = 14;
 
 /** The last day on which a request can be applied. */
 export const lastDayOf = ({ date, withdrawnOn }: Pick<PrepaymentEvent, 'date' | 'withdrawnOn'>): Day =>

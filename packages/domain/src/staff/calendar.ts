@@ -4,7 +4,7 @@ import { problem } from '../inputs';
 import { isWeekend, isWorkingDay, payByDay, type CalendarYear, type WorkingCalendar } from '../workingDays';
 
 /** Above any official year. `exceptions` bounds the weekdays off, and the weekend days worked. */
-export const CALENDAR_LIMITS = { exceptions: 40, daysOffInARow: 14 };
+const CALENDAR_LIMITS = { exceptions: 40, daysOffInARow: 14 };
 
 export type CalendarRefusal =
   | { reason: 'calendar-year-out-of-range'; earliest: number; latest: number }

@@ -18,7 +18,7 @@ export interface StaffMember {
 }
 
 /** firestore.rules has the same figure. */
-export const STAFF_SESSION = 12 * HOUR;
+const STAFF_SESSION = 12 * HOUR;
 
 export const isSessionOver = (member: StaffMember, session: { epoch: number; sessionAge: number }): boolean =>
   session.epoch < (member.sessionEpoch ?? 0) || session.sessionAge >= STAFF_SESSION;
