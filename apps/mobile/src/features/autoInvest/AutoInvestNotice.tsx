@@ -7,7 +7,7 @@ import { useBuyer, useMe, useToday } from '@/hooks';
 import { autoInvestStrings } from './strings';
 import { useAccountObstacle } from './useAccountObstacle';
 
-function useObstacleText(): string | null {
+function useObstacle(): { message: string; asksForAnswer?: boolean } | null {
   const t = useStrings(autoInvestStrings);
   const accountObstacle = useAccountObstacle();
   const settings = useDocument(autoInvestSettingsOf(useMe().id)).data;
@@ -15,18 +15,19 @@ function useObstacleText(): string | null {
   const today = useToday();
 
   if (!settings?.enabled || !buyer) return null;
-  if (accountObstacle) return accountObstacle;
+  if (accountObstacle) return { message: accountObstacle };
   const obstacle = autoInvestObstacle(settings, buyer, today);
-  if (obstacle === 'macro-cap') return t('notice.stalled');
-  return obstacle && `${t(`skip.${obstacle}`)}.`;
+  if (obstacle === 'macro-cap') return { message: t('notice.stalled') };
+  return obstacle && { message: `${t(`skip.${obstacle}`)}.`, asksForAnswer: obstacle === 'other-platforms' };
 }
 
 /** Says so when auto-invest is on but unable to buy, and otherwise draws nothing. */
 export function AutoInvestNotice({ withLink = true }: { withLink?: boolean }): ReactNode {
   const t = useStrings(autoInvestStrings);
   const { navigate } = useNavigation();
-  const message = useObstacleText();
-  if (!message) return null;
+  const obstacle = useObstacle();
+  if (!obstacle) return null;
+  const { message, asksForAnswer } = obstacle;
   return (
     <Banner
       testID="auto-invest-notice"
@@ -35,12 +36,12 @@ export function AutoInvestNotice({ withLink = true }: { withLink?: boolean }): R
       title={t('notice.title')}
       message={message}
     >
-      {withLink && (
+      {(withLink || asksForAnswer) && (
         <Button
           variant="outline"
           size="sm"
-          title={t('notice.settings')}
-          onPress={() => navigate('AutoInvest')}
+          title={t(asksForAnswer ? 'notice.answer' : 'notice.settings')}
+          onPress={() => navigate(asksForAnswer ? 'YearlyLimit' : 'AutoInvest')}
         />
       )}
     </Banner>

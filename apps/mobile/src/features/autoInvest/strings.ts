@@ -84,7 +84,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       'own-loan': 'Заём вашего бизнеса',
       'does-not-fit': 'Остаток можно взять только целиком',
       'yearly-limit': 'Не хватает годового лимита',
-      'other-platforms': 'Укажите в годовом лимите вложения на других платформах за этот год',
+      'other-platforms': 'Не указано, сколько вы вложили на других платформах в этом году',
       'insufficient-balance': 'Не хватает свободных денег',
       reserve: 'В кошельке осталось бы меньше заданного',
       'standing-withdrawal': 'Деньги отложены для регулярного вывода',
@@ -110,6 +110,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       title: 'Автоинвест на паузе',
       stalled: 'Все выбранные макрорейтинги достигли предельной доли.',
       settings: 'Открыть настройки',
+      answer: 'Указать сумму',
     },
   },
   en: {
@@ -195,7 +196,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       'own-loan': 'Your own business’s loan',
       'does-not-fit': 'Its remainder can only be taken whole',
       'yearly-limit': 'Too little of the yearly limit is left',
-      'other-platforms': 'Enter this year’s sum on other platforms under Yearly limit',
+      'other-platforms': 'You have yet to say what you invested on other platforms this year',
       'insufficient-balance': 'Too little money is available',
       reserve: 'It would dip into your reserve',
       'standing-withdrawal': 'The money is set aside for your regular withdrawal',
@@ -221,6 +222,7 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       title: 'Auto-invest is on, but cannot buy',
       stalled: 'Every allowed macro rating has reached your cap.',
       settings: 'Open the settings',
+      answer: 'Enter the sum',
     },
   },
 });
