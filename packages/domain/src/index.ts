@@ -35,6 +35,7 @@ export * from './servicing';
 export * from './staff';
 export * from './standingWithdrawal';
 export * from './stats';
+export * from './sums';
 export * from './tax';
 export * from './underwriting';
 export * from './wallet';

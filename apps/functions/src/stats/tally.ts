@@ -1,4 +1,5 @@
 import {
+  addInto,
   addMonths,
   COMPARED_AGES,
   daysOverdue,
@@ -16,6 +17,7 @@ import {
   type LoanJournal,
   type LoanRecords,
   type LoansPart,
+  type Sums,
 } from '@lepta/domain';
 
 const SEASONED_AFTER_MONTHS = 12;
@@ -98,19 +100,9 @@ export function historyOf(loan: IssuedLoan, outcome: Outcome, today: Day): Lendi
   };
 }
 
-interface Sums {
-  [key: string]: number | Sums;
-}
-
-function addInto(total: Sums, more: object): Sums {
-  for (const [key, value] of Object.entries(more as Sums))
-    total[key] =
-      typeof value === 'number'
-        ? ((total[key] as number | undefined) ?? 0) + value
-        : addInto((total[key] as Sums | undefined) ?? {}, value);
-  return total;
-}
-
 /** Every figure of a history is a sum over loans. */
 export const joinHistories = (histories: readonly LendingHistory[]): LendingHistory =>
-  histories.reduce<Sums>(addInto, { byAge: {}, byRating: {} }) as unknown as LendingHistory;
+  histories.reduce<Sums>((total, each) => addInto(total, each as unknown as Sums, 'keep'), {
+    byAge: {},
+    byRating: {},
+  }) as unknown as LendingHistory;

@@ -2,6 +2,7 @@ import { yearOf, type Day } from '../calendar';
 import type { Kopecks } from '../money';
 import { totalOf } from '../servicing/schedule';
 import type { Schedule } from '../servicing/versions';
+import { addInto, type Sums } from '../sums';
 import { earningsOf } from './earnings';
 import type { LedgerTotals, Position, Totals } from './model';
 import { hasEndedSameDay, installmentsOf, principalSold, proceedsOf, salesOf } from './position';
@@ -45,31 +46,14 @@ export function contributionOf(position: Position, schedule: Schedule): Totals {
 export const activePrincipal = (position: Position | null): Kopecks =>
   position?.status === 'active' ? position.principalOutstanding : 0;
 
-interface Tree {
-  [key: string]: number | Tree | undefined;
-}
-
-function addInto(target: Tree, source: Tree): Tree {
-  for (const key in source) {
-    const value = source[key] ?? 0;
-    const total =
-      typeof value === 'number'
-        ? ((target[key] as number | undefined) ?? 0) + value
-        : addInto((target[key] as Tree | undefined) ?? {}, value);
-    if (total === 0) delete target[key];
-    else target[key] = total;
-  }
-  return target;
-}
-
 /** Adds `totals` to `target` in place, and leaves no zeros behind. */
 export const accumulate = (target: Totals & LedgerTotals, totals: Totals & LedgerTotals): Totals =>
-  addInto(target as Tree, totals as Tree);
+  addInto(target as Sums, totals as Sums, 'drop');
 
-function minus(after: Tree[string], before: Tree[string]): Tree[string] {
+function minus(after: Sums[string], before: Sums[string]): Sums[string] {
   if (typeof after !== 'object' && typeof before !== 'object') return (after ?? 0) - (before ?? 0);
-  const [now = {}, then = {}] = [after, before] as (Tree | undefined)[];
-  let changes: Tree | undefined;
+  const [now = {}, then = {}] = [after, before] as (Sums | undefined)[];
+  let changes: Sums | undefined;
   const compare = (key: string): void => {
     const change = minus(now[key], then[key]);
     if (change !== undefined && change !== 0) (changes ??= {})[key] = change;
@@ -81,4 +65,4 @@ function minus(after: Tree[string], before: Tree[string]): Tree[string] {
 
 /** Only the figures that differ, and by how much. */
 export const changeOfTotals = (after: Totals, before: Totals): Totals =>
-  (minus(after as Tree, before as Tree) ?? {}) as Totals;
+  (minus(after as Sums, before as Sums) ?? {}) as Totals;
