@@ -37,16 +37,17 @@ async function payAhead(cast: Cast, periodId: string): Promise<void> {
   if (withheld > 0 && amount <= funds) await send(cast, { periodId, advance: { amount } });
 }
 
-/** Treasury pays each period on the evening of the next working day. The latest is left to pay. */
+/** Treasury pays each period on the evening of the next working day. One whose deadline has not passed is left to pay. */
 export function taxPayments(opening: Day, today: Day): Episode[] {
   const episodes: Episode[] = [];
   const on = (day: Day, play: Episode['play']): void => {
     if (day < today) episodes.push({ at: startOfMoscowDay(day) + 18 * HOUR, play });
   };
-  for (let span = taxPeriodOf(opening); nextTaxPeriod(span).to < today; span = nextTaxPeriod(span)) {
+  for (let span = taxPeriodOf(opening); ; span = nextTaxPeriod(span)) {
     const { id, to } = span;
-    if (endsTaxYear(span)) on(taxDeadline(span, BUILT_IN_CALENDAR), (cast) => payAhead(cast, id));
+    const deadline = taxDeadline(span, BUILT_IN_CALENDAR);
+    if (deadline >= today) return episodes;
+    if (endsTaxYear(span)) on(deadline, (cast) => payAhead(cast, id));
     on(workingDayFrom(addDays(to, 1)), (cast) => closeAndPay(cast, id));
   }
-  return episodes;
 }

@@ -15,6 +15,7 @@ import { NEWCOMERS } from './crowd';
 import { issueDay, untilIssued } from './fundraising';
 import { installments } from './installments';
 import { STORIES } from './stories';
+import { taxPayments } from './taxPayments';
 import { timeline } from './timeline';
 import { LARGEST_TICKET } from './wallets';
 import { workingDaysBefore } from './workingDays';
@@ -22,6 +23,17 @@ import { workingDaysBefore } from './workingDays';
 test('working days skip weekends and holidays', () => {
   expect(workingDaysBefore('2027-01-11', 1)).toBe('2026-12-30');
   expect(workingDaysBefore('2027-03-10', 2)).toBe('2027-03-05');
+});
+
+test.each([
+  ['2027-10-05', '2027-09-23'],
+  ['2027-10-06', '2027-10-01'],
+  ['2027-10-28', '2027-10-01'],
+  ['2027-10-29', '2027-10-25'],
+  ['2027-01-05', '2026-12-30'],
+  ['2027-01-12', '2027-01-11'],
+])('a demo made on %s has missed no tax deadline, having last paid on %s', (today, lastPaid) => {
+  expect(moscowDay(taxPayments('2026-11-01', today).at(-1).at)).toBe(lastPaid);
 });
 
 describe('around New Year and at the ends of months', { timeout: 30_000 }, () => {
