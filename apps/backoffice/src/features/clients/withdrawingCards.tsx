@@ -1,5 +1,12 @@
-import { cashOutById, standingWithdrawalOf, useDocument, walletOf } from '@lepta/client';
-import { cashedOut, principalOnSale, cashOutLastDay, earmarked, type Wallet } from '@lepta/domain';
+import { latestCashOutOf, standingWithdrawalOf, useDocument, useList, walletOf } from '@lepta/client';
+import {
+  cashedOut,
+  principalOnSale,
+  cashOutLastDay,
+  earmarked,
+  type CashOut,
+  type Wallet,
+} from '@lepta/domain';
 import {
   Badge,
   Card,
@@ -7,41 +14,38 @@ import {
   Grid,
   LabelValueRow,
   QueryContent,
+  Text,
   useFormat,
   useStrings,
 } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { withdrawingStrings } from './withdrawingStrings';
 
-function CashOutCard({ id }: { id: string }): ReactNode {
+function CashOutCard({ cashOut }: { cashOut: CashOut }): ReactNode {
   const t = useStrings(withdrawingStrings);
-  const { money, percent, numericDay } = useFormat();
-  const query = useDocument(cashOutById(id));
+  const { money, percent, numericDay, dateTime } = useFormat();
+  const { amount, endedBecause, endedAt } = cashOut;
   return (
     <Card
       flex
       title={t('cashOut')}
-      action={<Badge tone="info" label={t('runs')} />}
+      action={<Badge tone={endedBecause ? 'neutral' : 'info'} label={t(endedBecause ? 'ended' : 'runs')} />}
       gap={4}
       testID="cash-out"
     >
-      <QueryContent query={query}>
-        {(cashOut) =>
-          cashOut && (
-            <DividedList>
-              <LabelValueRow
-                label={t('asked')}
-                value={cashOut.amount === null ? t('everything') : money(cashOut.amount)}
-              />
-              <LabelValueRow label={t('withdrawn')} value={money(cashedOut(cashOut))} />
-              <LabelValueRow label={t('listed')} value={money(principalOnSale(cashOut))} />
-              <LabelValueRow label={t('price')} value={percent(cashOut.pricePercent)} />
-              <LabelValueRow label={t('floor')} value={percent(cashOut.floorPercent)} />
-              <LabelValueRow label={t('lastDay')} value={numericDay(cashOutLastDay(cashOut))} />
-            </DividedList>
-          )
-        }
-      </QueryContent>
+      {!!endedBecause && <Text color="secondary">{t(`end.${endedBecause}`)}</Text>}
+      <DividedList>
+        <LabelValueRow label={t('asked')} value={amount === null ? t('everything') : money(amount)} />
+        <LabelValueRow label={t('withdrawn')} value={money(cashedOut(cashOut))} />
+        {!endedAt && <LabelValueRow label={t('listed')} value={money(principalOnSale(cashOut))} />}
+        {!endedAt && <LabelValueRow label={t('price')} value={percent(cashOut.pricePercent)} />}
+        <LabelValueRow label={t('floor')} value={percent(cashOut.floorPercent)} />
+        {endedAt ? (
+          <LabelValueRow label={t('endedAt')} value={dateTime(endedAt)} />
+        ) : (
+          <LabelValueRow label={t('lastDay')} value={numericDay(cashOutLastDay(cashOut))} />
+        )}
+      </DividedList>
     </Card>
   );
 }
@@ -77,14 +81,15 @@ function StandingWithdrawalCard({ wallet }: { wallet: Wallet }): ReactNode {
   );
 }
 
-/** What sends the investor's money to the bank without a new code. It draws nothing unless something does. */
+/** What sends the investor's money to the bank without a new code: their latest cash-out and a regular withdrawal. */
 export function WithdrawingCards({ userId }: { userId: string }): ReactNode {
   const wallet = useDocument(walletOf(userId)).data;
-  if (!wallet?.cashOutId && !wallet?.standing) return null;
+  const cashOut = useList(latestCashOutOf(userId)).data?.[0];
+  if (!cashOut && !wallet?.standing) return null;
   return (
     <Grid minWidth={380} gap={20}>
-      {!!wallet.cashOutId && <CashOutCard id={wallet.cashOutId} />}
-      {!!wallet.standing && <StandingWithdrawalCard wallet={wallet} />}
+      {cashOut && <CashOutCard cashOut={cashOut} />}
+      {!!wallet?.standing && <StandingWithdrawalCard wallet={wallet} />}
     </Grid>
   );
 }
