@@ -20,7 +20,7 @@ export function MoneyHero(): ReactNode {
             value={money(-held('bank'))}
             caption={checked?.difference === 0 ? t('reconciled', checked) : undefined}
           >
-            <Grid minWidth={180}>
+            <Grid minWidth={150}>
               {/* The ledger sums to zero, so what the house accounts leave is on wallets and loans. */}
               <FigureTile label={t('clients')} value={money(-sum(all.map(({ balance }) => balance)))} />
               {(['payouts', 'unmatched', 'taxDue', 'operator'] as const).map((name) => (

@@ -12,11 +12,13 @@ import { ArrearsCard, LiveLoansCard } from './loanCards';
 import { MoneyHero } from './MoneyHero';
 import { QueuesCard } from './QueuesCard';
 import { RatingsCard } from './RatingsCard';
+import { SetupBanner } from './SetupBanner';
 import { ShortfallBanner } from './ShortfallBanner';
 
 export function OverviewScreen(): ReactNode {
   return (
     <Page subtitle={useFormat().longDay(useToday())}>
+      <SetupBanner />
       <CalendarBanner />
       <ShortfallBanner />
       <TaxReminder />

@@ -2,6 +2,12 @@ import { defineStrings } from '@lepta/ui';
 
 export const overviewStrings = defineStrings('desk.overview', {
   ru: {
+    setup: {
+      title: 'Клиентам пока некуда переводить деньги',
+      details: 'Сначала администратор указывает данные оператора, затем — счёт для денег клиентов.',
+      account: 'Нужен счёт для денег клиентов. Один сотрудник казначейства его указывает, другой утверждает.',
+      enter: 'Заполнить',
+    },
     calendar: {
       title: 'Нужен производственный календарь на {{year}} год',
       message: 'Пока администратор его не внёс, сроки оплаты не учитывают переносы выходных.',
@@ -45,6 +51,13 @@ export const overviewStrings = defineStrings('desk.overview', {
     loans_many: '{{count, number}} займов',
   },
   en: {
+    setup: {
+      title: 'Clients have nowhere to send money yet',
+      details: 'An admin first enters the operator’s details, and then the account for clients’ money.',
+      account:
+        'An account for clients’ money is needed. One member of treasury enters it, and another approves.',
+      enter: 'Fill this in',
+    },
     calendar: {
       title: 'The working-day calendar for {{year}} is needed',
       message: 'Until an admin enters it, pay-by days take no account of days off that were moved.',
