@@ -31,8 +31,9 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
   const toPayer = isTreasuryAccount(payer.account) ? 'returnToTreasury' : 'returnMessage';
   const lookup = useListedBank(payer.bik);
   const subject = `${payerName(payer) || payer.name} · ${money(amount)}`;
-  // A wallet that a stranger's transfer names is no suggestion.
-  const suggested = cause === 'not-the-owner' ? null : target;
+  // A stranger's transfer usually goes back, so the wallet that it names is no suggestion.
+  const fromStranger = cause === 'not-the-owner';
+  const suggested = fromStranger ? null : target;
   const facts = {
     date: numericDay(payment.date),
     number: payment.number,
@@ -64,6 +65,7 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
         <CommandButton
           command="assignPayment"
           title={t('unmatched.assign')}
+          variant={fromStranger ? 'outline' : 'filled'}
           subject={subject}
           schema={assignForm}
           defaults={{ target: { to: suggested?.kind ?? 'investor', targetId: suggested?.id ?? '' } }}
@@ -85,7 +87,7 @@ function UnmatchedPayment({ payment }: { payment: BankPayment }): ReactNode {
         <CommandButton
           command="returnPayment"
           title={t('unmatched.return')}
-          variant="outline"
+          variant={fromStranger ? 'filled' : 'outline'}
           subject={subject}
           message={t(`unmatched.${viaBank ? 'returnToBank' : toPayer}`, {
             account: payer.account,
