@@ -28,10 +28,11 @@ export const staffStrings = defineStrings('desk.staff', {
     changed: 'Роли изменены',
     rights: 'Что может каждая роль',
     may: {
-      admin: 'Всё, что и остальные роли, а также сотрудники, данные оператора и тариф',
-      compliance: 'Анкеты и паспорта, квалификация, заморозка, смена входа, журнал действий',
-      credit: 'Заявки, условия и публикация займов, дефолты и взыскание',
-      treasury: 'Платежи, выписки, выплаты, сверка и реквизиты оператора',
+      admin: 'Всё, что и остальные роли, а также сотрудники, данные оператора, тариф и календарь',
+      compliance:
+        'Анкеты и паспорта, квалификация, заморозка, смена входа, налоговый статус, реестр договоров, журнал действий',
+      credit: 'Заявки, условия и публикация займов, реструктуризация, списание пеней, дефолты и взыскание',
+      treasury: 'Платежи, выписки, выплаты, налог, сверка, проверка учёта, отчёты и реквизиты оператора',
     },
   },
   en: {
@@ -61,11 +62,12 @@ export const staffStrings = defineStrings('desk.staff', {
     changed: 'Roles changed',
     rights: 'What each role may do',
     may: {
-      admin: 'All that the other roles do, and staff, the operator’s details and the tariff',
+      admin: 'All that the other roles do, and staff, the operator’s details, the tariff and the calendar',
       compliance:
-        'Identity checks and passports, qualifications, freezing, changing a sign-in, the audit trail',
-      credit: 'Applications, terms and publishing, defaults and collection',
-      treasury: 'Payments, statements, payouts, reconciliation and the operator’s bank details',
+        'Identity checks and passports, qualifications, freezing, changing a sign-in, tax residency, the register of contracts, the audit trail',
+      credit: 'Applications, terms and publishing, restructurings, waivers, defaults and collection',
+      treasury:
+        'Payments, statements, payouts, tax, reconciliation, the audit of the books, reports and the operator’s bank details',
     },
   },
 });
