@@ -19,7 +19,7 @@ export const unplacedStrings = defineStrings('basketUnplaced', {
       },
       'macro-cap': {
         title: 'Предел стратегии',
-        hint: 'Она отводит одному макрорейтингу до {{share, percent}} вложенного, а других сейчас мало. Со своими фильтрами предела нет.',
+        hint: 'Доля одного макрорейтинга уже достигла {{share, percent}}, а других сейчас мало. Со своими фильтрами предела нет.',
       },
       dropped: { title: 'Исключено вами', hint: 'В остальные покупки больше не помещается.' },
       'money-held': {
@@ -75,7 +75,7 @@ export const unplacedStrings = defineStrings('basketUnplaced', {
       },
       'macro-cap': {
         title: 'The strategy’s cap',
-        hint: 'It gives one macro rating up to {{share, percent}} of what is invested, and the others are scarce now. Your own filters have no cap.',
+        hint: 'One macro rating has already reached {{share, percent}} of the plan, and the others are scarce now. Your own filters have no cap.',
       },
       dropped: { title: 'Dropped by you', hint: 'The other purchases can take no more.' },
       'money-held': {
