@@ -1,6 +1,7 @@
 import {
   DAY,
   dueNow,
+  isIssued,
   isShortOfPayoff,
   MINUTE,
   openQuestions,
@@ -17,7 +18,7 @@ import { deliver, type Localised, type Message } from '../core/messaging/senders
 import type { Context } from '../core/services';
 import type { Work } from '../core/store/work';
 import { readLoanRecords } from '../portfolio/schedules';
-import { noticeText } from './noticeText';
+import { loanText, noticeText } from './noticeText';
 
 const TRY_AGAIN_AFTER = 10 * MINUTE;
 const GIVE_UP_AFTER = DAY;
@@ -69,12 +70,14 @@ async function takeTurnToSend(work: Work, id: string): Promise<Message | null> {
   }
   work.update('notifications', id, { notice, triedAt: work.now });
 
-  const [user, preferences] = await Promise.all([
+  const [user, preferences, loan] = await Promise.all([
     work.need('users', userId),
     work.get('preferences', userId),
+    'loanId' in notice ? work.get('loans', notice.loanId) : null,
   ]);
   const language = preferences?.language ?? 'ru';
-  const text = `${SENDER[language]}: ${noticeText(notice as SentNotice)[language]}`;
+  const sentences = [noticeText(notice as SentNotice), ...(loan && isIssued(loan) ? [loanText(loan)] : [])];
+  const text = `${SENDER[language]}: ${sentences.map((each) => each[language]).join(' ')}`;
   return { to: 'to' in notice ? notice.to : user.identifier, subject: SUBJECT[language], text };
 }
 

@@ -1,9 +1,22 @@
-import { dottedDate, formatRubles, MOSCOW_OFFSET, moscowDay, type Instant } from '@lepta/domain';
+import {
+  dottedDate,
+  formatRubles,
+  MOSCOW_OFFSET,
+  moscowDay,
+  type Instant,
+  type IssuedLoan,
+} from '@lepta/domain';
 import type { SentNotice } from '../core/messaging/notify';
 import type { Localised } from '../core/messaging/senders';
 
 const moscowTime = (instant: Instant): string =>
   `${dottedDate(moscowDay(instant))} ${new Date(instant + MOSCOW_OFFSET).toISOString().slice(11, 16)}`;
+
+/** A borrower may have several loans. */
+export const loanText = ({ amount, issuedAt }: IssuedLoan): Localised => ({
+  ru: `Заём: ${formatRubles(amount, 'ru')} от ${dottedDate(issuedAt)}.`,
+  en: `Loan: ${formatRubles(amount, 'en')} of ${dottedDate(issuedAt)}.`,
+});
 
 /** What an e-mail or SMS says. What staff typed stays in the app, behind the sign-in. */
 export function noticeText(notice: SentNotice): Localised {
@@ -88,12 +101,13 @@ export function noticeText(notice: SentNotice): Localised {
         ru: `платёж по займу ${formatRubles(notice.amount, 'ru')} должен поступить не позднее ${dottedDate(notice.dueDate)}. ${notice.besideArrears ? 'Это помимо просрочки: её нужно погасить сейчас. ' : ''}Реквизиты — в приложении.`,
         en: `a loan installment of ${formatRubles(notice.amount, 'en')} must reach us by ${dottedDate(notice.dueDate)}. ${notice.besideArrears ? 'It comes on top of the arrears, which are due now. ' : ''}Payment details are in the app.`,
       };
+    // A payment made on time is unknown until the bank's statement is imported.
     case 'arrears-reminder': {
       const { days, amount, defaultOn } = notice;
       const deadline = defaultOn && dottedDate(defaultOn);
       return {
-        ru: `платёж по займу просрочен на ${days} дн. На сегодня к оплате ${formatRubles(amount, 'ru')}. ${deadline ? `Если не погасить просрочку, ${deadline} наступит дефолт, и вернуть нужно будет весь долг. ` : ''}Реквизиты — в приложении.`,
-        en: `your loan is overdue by ${days} ${days === 1 ? 'day' : 'days'}, with ${formatRubles(amount, 'en')} to pay today. ${deadline ? `Unless you pay, it will be in default on ${deadline}, and the whole debt will be due. ` : ''}Payment details are in the app.`,
+        ru: `платёж пока не зачислен, срок прошёл ${days} дн. назад. Если вы уже заплатили, мы учтём его днём поступления. Если нет, сегодня к оплате ${formatRubles(amount, 'ru')}. ${deadline ? `Если не погасить просрочку, ${deadline} наступит дефолт, и вернуть нужно будет весь долг. ` : ''}Реквизиты — в приложении.`,
+        en: `a payment due ${days} ${days === 1 ? 'day' : 'days'} ago has not been credited. If you have paid, it counts from the day it arrived. If not, there is ${formatRubles(amount, 'en')} to pay today. ${deadline ? `Unless you pay, it will be in default on ${deadline}, and the whole debt will be due. ` : ''}Payment details are in the app.`,
       };
     }
     // Only one that fell short is sent.

@@ -15,7 +15,12 @@ export function DuesBanner({ live: { state, calendar } }: LiveLoanProps): ReactN
   if (status === 'repaid') return <Banner tone="success" message={t('dues.repaid')} />;
   if (status === 'default') return <Banner tone="error" message={t('dues.default', { payoff })} />;
   if (arrears > 0)
-    return <Banner tone="warning" message={t('dues.arrears', billFor(state, 'arrears', calendar))} />;
+    return (
+      <Banner
+        tone="warning"
+        message={`${t('dues.arrears', billFor(state, 'arrears', calendar))} ${t('alreadyPaid')}`}
+      />
+    );
   if (isShortOfPayoff(state)) return null;
   return next && <Banner icon="calendar-clock-outline" message={t('dues.next', next)} />;
 }
@@ -26,6 +31,7 @@ export function ArrearsBanner({ live: { loan, state, calendar } }: LiveLoanProps
   if (!payBy || duesOf(state, calendar).arrears === 0) return null;
   if (defaulted) return <Banner tone="error" message={t('defaulted', { date: defaulted.date })} />;
   const sentences = [
+    t('alreadyPaid'),
     loan.lateChargeRate > 0 && t('chargeRuns', { rate: loan.lateChargeRate }),
     t('defaultWarning', { date: addDays(payBy, DEFAULT_AFTER_DAYS) }),
   ];

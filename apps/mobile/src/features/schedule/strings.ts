@@ -19,6 +19,7 @@ export const scheduleStrings = defineStrings('schedule', {
     paidCount: 'Внесено платежей',
     outOf: '{{paid}} из {{all}}',
     pay: 'Оплатить',
+    alreadyPaid: 'Уже заплатили? Мы увидим платёж в выписке банка и учтём его днём поступления.',
     defaultWarning:
       'Если не погасить просрочку, {{date, day}} наступит дефолт, и весь долг придётся вернуть сразу.',
     defaulted:
@@ -41,7 +42,7 @@ export const scheduleStrings = defineStrings('schedule', {
     payCharge: 'Оплатить пени',
     dues: {
       next: 'Ближайший платёж — {{toPay, money}} до {{payBy, day}}.',
-      arrears: 'Платёж просрочен. На сегодня к оплате {{toPay, money}}.',
+      arrears: 'Срок прошёл, а платёж пока не зачислен. На сегодня к оплате {{toPay, money}}.',
       default: 'По займу объявлен дефолт. Весь долг нужно вернуть сразу: на сегодня это {{payoff, money}}.',
       charge: 'Заём погашен. Осталось оплатить пени: {{payoff, money}}.',
       repaid: 'Заём погашен полностью. Спасибо!',
@@ -144,6 +145,8 @@ export const scheduleStrings = defineStrings('schedule', {
     paidCount: 'Payments made',
     outOf: '{{paid}} of {{all}}',
     pay: 'Pay',
+    alreadyPaid:
+      'Already paid? We will see it in the bank’s statement, and count it from the day it arrived.',
     defaultWarning:
       'Unless the arrears are paid, the loan defaults on {{date, day}}, and the whole debt falls due.',
     defaulted:
@@ -165,7 +168,8 @@ export const scheduleStrings = defineStrings('schedule', {
     payCharge: 'Pay the charge',
     dues: {
       next: 'The next payment is {{toPay, money}}, by {{payBy, day}}.',
-      arrears: 'A payment is overdue. There is {{toPay, money}} to pay today.',
+      arrears:
+        'A payment is past its date and has not been credited. There is {{toPay, money}} to pay today.',
       default: 'The loan is in default. The whole debt is due at once: {{payoff, money}} today.',
       charge: 'The loan is repaid. A late charge of {{payoff, money}} is left to pay.',
       repaid: 'The loan is repaid in full. Thank you!',
