@@ -4,6 +4,7 @@ import { addInvestor, addStaff } from '../dev/driver/people';
 import { payDue } from '../dev/driver/servicing';
 import { textOfPdf } from '../test/support/papers';
 import { arrangeIssuedLoan, passTo } from '../test/support/servicing';
+import { fundOperator } from '../test/support/taxDesk';
 import { carryOut, press, savedBy } from './support/actions';
 import { expect, test } from './support/test';
 
@@ -41,6 +42,7 @@ test('an investor sees their tax, and what a change of residency does to it', as
 
   await passTo(platform, '2027-04-23');
   await expect(app.getByTestId('unsettled-tax')).toBeHidden();
+  await fundOperator(platform, staff, rubles(35));
   const desk = await backoffice(await addStaff(platform, ['compliance']), {
     path: `/clients/${investor.id}`,
   });

@@ -1,4 +1,5 @@
 import { callSeconded } from '../dev/driver/approvals';
+import { damage, retryAll } from '../dev/driver/damage';
 import { FICTIONAL_TREASURY as treasury } from '../dev/driver/taxDesk';
 import { addInvestor, addStaff, setUpOperator } from '../dev/driver/people';
 import { importStatement, paidOut, statementFile } from '../dev/driver/statements';
@@ -61,4 +62,32 @@ test('treasury is reminded of overdue tax, names its payee, pays it and exports 
   const file = await savedBy(page, () => press(page, 'Register, CSV'));
   expect(file.name).toBe('lepta-tax-2027-01-01-2027-04-22.csv');
   expect(file.bytes.toString()).toContain(`${investor.name};INN ${investor.inn};Resident;`);
+});
+
+test('the desk counts a non-resident’s rate in December, and owns up to a wallet left out', async ({
+  platform,
+  backoffice,
+}) => {
+  platform.now = Date.parse('2027-11-24T12:00:00+03:00');
+  const admin = await addStaff(platform);
+  await setUpOperator(platform, admin);
+  const investor = await addInvestor(platform, admin);
+  await platform.call(investor, 'declareTaxResidency', { taxResident: false });
+  await earnInterest(platform, admin, investor);
+  await passTo(platform, '2027-12-27');
+
+  const page = await backoffice(await addStaff(platform, ['treasury']), { path: '/tax' });
+  await expect(page.getByText(/So far it is about 592\s₽/)).toBeVisible();
+
+  const mend = await damage(platform, `wallets/${investor.id}`, 'available', 'much');
+  await passTo(platform, '2028-01-01');
+  await page.reload();
+  const december = page.getByRole('row', { name: '23–31.12.2027' });
+  await expect(december).toContainText('Tax left out');
+  await expect(page.getByText('Wallets set aside: 1')).toBeVisible();
+
+  await mend();
+  await retryAll(platform, await addStaff(platform, ['treasury']));
+  await expect(december).toContainText('Overdue');
+  await expect(page.getByText('Wallets set aside')).toBeHidden();
 });

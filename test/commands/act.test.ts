@@ -72,6 +72,7 @@ test('the act follows a loan from its issue to its returned excess, and the othe
     {
       From: '11.04.2027',
       To: '30.04.2027',
+      'As of': platform.today.split('-').reverse().join('.'),
       'Interest: accrued': rubles(20_000),
       'Late charges waived': rubles(110),
     },

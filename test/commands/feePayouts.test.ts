@@ -61,6 +61,23 @@ test('fees go out once, through a batch and a statement', async ({ platform, des
   });
 });
 
+test('fees that the bank sends back come off what was paid out', async ({ platform, desk, fees }) => {
+  const payout = await platform.store.need('payouts', await fees.order(rubles(400)));
+  const back = { payer: payout.payee, amount: payout.amount, number: '7', purpose: payout.reference };
+  await desk.import([paidOut(payout), back]);
+  const [{ id: paymentId }] = await desk.unmatched();
+  const before = (await fees.report()).operator;
+
+  await callSeconded(platform, desk.staff, 'assignPayment', {
+    paymentId,
+    to: 'operator',
+    targetId: 'operator',
+  });
+  expect((await fees.report()).operator).toEqual({ ...before, paidIn: FUNDS, paidOut: 0 });
+  await callSeconded(platform, desk.staff, 'reversePayment', { paymentId, cause: 'Ошибка' });
+  expect((await fees.report()).operator).toEqual({ ...before, paidOut: -rubles(400) });
+});
+
 test('requests made at once share the funds', async ({ desk, fees }) => {
   expect(await refusalOf(fees.order(FUNDS + 1))).toEqual({ reason: 'above-operator-funds', funds: FUNDS });
   expect(await outcomesOf(times(3, () => fees.order(rubles(600))))).toEqual({

@@ -5,6 +5,7 @@ import { addInvestor, addStaff, kycAnswers, register } from '../../dev/driver/pe
 import { payOff } from '../../dev/driver/servicing';
 import { refusalOf } from '../support/platform';
 import { noticesTo, passTo } from '../support/servicing';
+import { fundOperator } from '../support/taxDesk';
 import { test } from '../support/withholding';
 
 const cause = 'Отметки о выезде';
@@ -79,6 +80,7 @@ test('tax of a closed period comes back only by two members’ word, also in a n
   await settlePayout(platform, staff, (await tax.withdrawAll()).payoutId);
   await platform.call(investor, 'closeAccount', {});
   const again = await approved(platform, staff, { inn: investor.inn, taxResident: true });
+  await fundOperator(platform, staff, 41_00);
   const { approvalId } = await platform.call(staff, 'setTaxResidency', {
     userId: again.id,
     taxResident: true,

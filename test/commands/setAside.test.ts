@@ -1,6 +1,7 @@
 import { DAY, rubles, sum } from '@lepta/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { expect } from 'vitest';
+import { callSeconded } from '../../dev/driver/approvals';
 import { damage, itemsSetAside, retryAll } from '../../dev/driver/damage';
 import { switchOnAutoInvest } from '../../dev/driver/investing';
 import { buyOffer, listPosition } from '../../dev/driver/market';
@@ -128,6 +129,34 @@ test('auto-invest passes over a damaged setting, wallet or loan, and admins are 
   for (const mend of mends) await mend();
   expect(await retryAll(platform, staff)).toEqual([]);
   expect(await store.count(store.collection('reservations'))).toBe(6);
+});
+
+test('a payout whose line is set aside is not refunded, settled or sent again', async ({
+  platform,
+  desk,
+}) => {
+  const { staff, investor } = desk;
+  const payout = await desk.withdrawal();
+  const batch = await callSeconded(platform, staff, 'createBatch', { payoutIds: [payout.id] });
+  await platform.call(staff, 'exportBatch', batch);
+  const mend = await damage(platform, `payouts/${payout.id}`, 'payee');
+  await desk.import([paidOut(payout)]);
+  await mend();
+
+  for (const [command, input] of [
+    ['failPayout', { payoutId: payout.id, cause: 'Банк не исполнил' }],
+    ['settlePayout', { payoutId: payout.id, date: platform.today }],
+    ['exportBatch', batch],
+  ])
+    expect(await refusalOf(platform.call(staff, command, input))).toMatchObject({
+      reason: 'payout-line-set-aside',
+    });
+  expect(await retryAll(platform, staff)).toEqual([]);
+  expect([
+    await desk.available(investor.id),
+    await desk.house('operator'),
+    await desk.house('payouts'),
+  ]).toEqual([0, 0, 0]);
 });
 
 test('lines behind a damaged profile, loan or payout are booked, and stop no other', async ({

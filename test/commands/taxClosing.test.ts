@@ -1,11 +1,12 @@
 import { addMonths, HOUR, MINUTE, rubles, spendable, startOfMoscowDay, sum } from '@lepta/domain';
 import { expect } from 'vitest';
 import { damage, itemsSetAside, retryAll } from '../../dev/driver/damage';
-import { deposit, enterPayment, repay, settlePayout } from '../../dev/driver/money';
-import { addInvestor } from '../../dev/driver/people';
+import { deposit, repay, settlePayout } from '../../dev/driver/money';
+import { addInvestor, addStaff } from '../../dev/driver/people';
 import { payDue, payOff } from '../../dev/driver/servicing';
-import { times } from '../support/platform';
+import { refusalOf, times } from '../support/platform';
 import { passTo } from '../support/servicing';
+import { fundOperator } from '../support/taxDesk';
 import { test } from '../support/withholding';
 
 test('a year of 2 ₽ payments is rounded on the year, never on a payment', async ({ desk, tax }) => {
@@ -74,6 +75,7 @@ test.for(['a withdrawal', 'the closing'])(
     await tax.setResident(false);
     await tax.payOn('2027-04-01', loan);
     await tax.closeOn('2027-04-23');
+    await fundOperator(platform, desk.staff, 126_00);
     const funds = await desk.house('operator');
     const advanced = async () => funds - (await desk.house('operator'));
 
@@ -94,19 +96,69 @@ test.for(['a withdrawal', 'the closing'])(
   },
 );
 
-test('admins are told when a refund leaves clients’ money short', async ({ platform, desk, tax }) => {
+test('a refund never takes clients’ money, and one that is undone goes back', async ({
+  platform,
+  desk,
+  tax,
+}) => {
+  const { staff, investor } = desk;
   const loan = await tax.lend();
-  const amount = -(await desk.house('operator'));
-  await enterPayment(platform, desk.staff, { to: 'operator', targetId: 'operator', amount });
   await tax.setResident(false);
   await tax.payOn('2027-04-01', loan);
   await tax.closeOn('2027-04-23');
+  await fundOperator(platform, staff, 125_99);
+  expect(await refusalOf(tax.proveResident())).toEqual({ reason: 'above-operator-funds', funds: 125_99 });
+
+  await fundOperator(platform, staff, 126_00);
+  const undo = () =>
+    platform.call(staff, 'setTaxResidency', { userId: investor.id, taxResident: false, cause: 'Ошибка' });
+  for (let round = 0; round < 2; round++) {
+    await tax.proveResident();
+    expect(await desk.house('operator')).toBe(0);
+    await undo();
+  }
+  await tax.closeOn('2027-05-01');
+  expect(await desk.house('operator')).toBe(126_00);
+
   await tax.proveResident();
   await tax.withdrawAll();
-  await platform.sweep('watchOperatorFunds');
-  expect(await platform.store.list(platform.store.collection('alerts'))).toMatchObject([
-    { text: expect.stringMatching(/money is \D*126\b.* short/) },
-  ]);
+  await tax.closeOn('2027-05-23');
+  expect(await desk.house('operator')).toBe(0);
+});
+
+test('two refunds approved at once do not share the operator’s funds', async ({ platform, desk, tax }) => {
+  const { staff } = desk;
+  const [people, approver] = [[desk.investor, await addInvestor(platform, staff)], await addStaff(platform)];
+  const loans = [];
+  for (const lender of people) {
+    await platform.call(lender, 'declareTaxResidency', { taxResident: false });
+    loans.push(await tax.lend(36_500, { lender }));
+  }
+  for (const loan of loans) await tax.payOn('2027-04-01', loan);
+  await tax.closeOn('2027-04-23');
+  await fundOperator(platform, staff, 200_00);
+  const proposals = await Promise.all(
+    people.map(({ id }) =>
+      platform.call(staff, 'setTaxResidency', { userId: id, taxResident: true, cause: 'Табель' }),
+    ),
+  );
+  const decided = await Promise.all(
+    proposals.map((each) => platform.call(approver, 'approveProposal', each)),
+  );
+  expect(decided.map(({ status }) => status).sort()).toEqual(['approved', 'lapsed']);
+  expect(await desk.house('operator')).toBe(74_00);
+});
+
+test('the end of December counts what higher rates will add', async ({ platform, tax }) => {
+  tax.goTo('2027-11-24');
+  const loan = await tax.lend();
+  await tax.setResident(false);
+  await tax.closeOn('2027-12-23');
+  await tax.payOn('2027-12-24', loan);
+  await platform.sweep('watchTaxDeadlines');
+  const expected = (await tax.wallet()).tax + (await tax.period('2027-12-23')).toTopUp;
+  await tax.closeOn('2028-01-01');
+  expect([expected, (await tax.period('2027-12-23')).tax]).toEqual([216_00, 216_00]);
 });
 
 test('the audit finds a tax figure that has been changed', async ({ platform, desk, tax }) => {
@@ -174,7 +226,9 @@ test('a damaged wallet holds nobody up, and joins each period when retried', asy
   for (const day of ['2027-04-01', '2027-05-01']) for (const loan of loans) await tax.payOn(day, loan);
   const mend = await damage(platform, `wallets/${desk.investor.id}`, 'available', 'much');
   await tax.closeOn('2027-05-23');
-  expect(await itemsSetAside(platform)).toMatchObject([{ collection: 'wallets', userId: desk.investor.id }]);
+  expect(await itemsSetAside(platform)).toMatchObject([
+    { collection: 'wallets', userId: desk.investor.id, missed: [{ cursor: '2027-03-01' }] },
+  ]);
   expect(await tax.period('2027-04-01')).toMatchObject({ status: 'closed', investors: 1, payable: 97_00 });
 
   await mend();

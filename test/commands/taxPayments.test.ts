@@ -11,7 +11,7 @@ import { test as base } from '../support/bank';
 import { readOrderFile } from '../support/orderFile';
 import { refusalOf } from '../support/platform';
 import { passTo } from '../support/servicing';
-import { closePeriod, earnInterest } from '../support/taxDesk';
+import { closePeriod, earnInterest, fundOperator, payNext } from '../support/taxDesk';
 
 const cause = 'Банк отклонил поручение';
 const reasonOf = async (call) => (await refusalOf(call))?.reason;
@@ -32,10 +32,10 @@ function actionsOn(platform, { staff }, periodId) {
 const test = base.extend({
   tax: async ({ platform, desk }, provide) => {
     await setUpTreasury(platform, desk.staff);
-    await earnInterest(platform, desk.staff, desk.investor);
+    const loan = await earnInterest(platform, desk.staff, desk.investor);
     const { id, payable } = await closePeriod(platform);
     expect(payable).toBeGreaterThan(0);
-    await provide({ ...actionsOn(platform, desk, id), amount: payable });
+    await provide({ ...actionsOn(platform, desk, id), amount: payable, loanId: loan.id });
   },
 });
 
@@ -106,11 +106,34 @@ test('a failed order that is paid after all stops its repeat', async ({ platform
   expect(await tax.period()).toMatchObject({ sent: tax.amount, paid: tax.amount, payoutId: first.id });
   expect((await platform.store.need('payouts', repeat.id)).status).toBe('failed');
   expect(await desk.house('operator')).toBe(funds);
-
-  await desk.import([paidOut(repeat)]);
-  expect(await tax.period()).toMatchObject({ sent: tax.amount, paid: tax.amount, payoutId: first.id });
-  expect(await desk.house('operator')).toBe(funds - tax.amount);
 });
+
+test.for([{}, { purpose: 'Единый налоговый платеж' }])(
+  'tax that the bank pays twice is an advance, which later tax repays: %o',
+  async (worded, { platform, desk, tax }) => {
+    const funds = await desk.house('operator');
+    const first = await tax.pay();
+    await tax.fail(first);
+    await desk.import([paidOut(await tax.pay())]);
+    await passTo(platform, '2027-04-30');
+    const second = [{ ...paidOut(first), ...worded }];
+    await desk.import(second);
+    await desk.import(second, tax.amount - (await desk.house('bank')));
+    expect(await tax.period()).toMatchObject({
+      advance: tax.amount,
+      payable: 2 * tax.amount,
+      paid: 2 * tax.amount,
+      paidOn: '2027-04-23',
+    });
+    expect(await desk.house('operator')).toBe(funds - tax.amount);
+
+    await payNext(platform, desk.staff, tax.loanId);
+    const next = await closePeriod(platform);
+    expect(next.tax).toBeGreaterThan(0);
+    expect(next).toMatchObject({ offset: next.tax, payable: 0 });
+    expect(await desk.house('operator')).toBe(funds - tax.amount + next.tax);
+  },
+);
 
 test('tax that the Treasury sends back is owed again', async ({ platform, desk, tax }) => {
   const payout = await tax.pay();
@@ -171,6 +194,7 @@ test('a period that refunds more than it withholds has nothing to pay', async ({
   await setResident(false);
   await earnInterest(platform, desk.staff, desk.investor);
   const first = await closePeriod(platform);
+  await fundOperator(platform, desk.staff, first.tax);
   await setResident(true);
   const second = await closePeriod(platform);
   expect(second.tax).toBeLessThan(0);
@@ -189,13 +213,10 @@ test.for([rubles(100), rubles(1000)])(
     await platform.sweep('deliverAlerts');
     expect(platform.inbox.map(({ text }) => text).join()).toContain('не позднее 30.12.2027');
     expect(await refusalOf(tax.pay({ advance: { amount } }))).toEqual({
-      reason: 'advance-over-funds',
+      reason: 'above-operator-funds',
       funds: 0,
     });
-    await enterPayment(platform, desk.staff, {
-      to: 'operator',
-      amount: amount - (await desk.house('operator')),
-    });
+    await fundOperator(platform, desk.staff, amount);
     await desk.import([paidOut(await tax.pay({ advance: { amount } }))]);
 
     const closed = await closePeriod(platform);

@@ -136,6 +136,7 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   reconciliations: ['treasury'],
   taxPeriods: ['treasury'],
   allWallets: ['treasury'],
+  walletsLeftOut: ['treasury'],
   taxRecordsOf: ['owner', ['owner'], [2027]],
 };
 

@@ -1,4 +1,5 @@
 import { rubles, taxPeriodOf, addDays } from '@lepta/domain';
+import { enterPayment } from '../../dev/driver/money';
 import type { Actor, Platform } from '../../dev/driver/platform';
 import { payDue } from '../../dev/driver/servicing';
 import { arrangeIssuedLoan, passTo } from './servicing';
@@ -18,6 +19,12 @@ export async function payNext(platform: Platform, staff: Actor, loanId: string) 
   await passTo(platform, (await platform.store.need('loans', loanId)).nextDueDate);
   await payDue(platform, staff, loanId);
   await platform.backend.finishJobs();
+}
+
+/** Arranged loans leave the operator's funds below zero. This brings them up to a sum. */
+export async function fundOperator(platform: Platform, staff: Actor, funds: number) {
+  const amount = funds - ((await platform.store.get('houseAccounts', 'operator'))?.balance ?? 0);
+  if (amount > 0) await enterPayment(platform, staff, { to: 'operator', amount });
 }
 
 /** Goes to the day after the running period, and gives that period as it closed. */

@@ -1,7 +1,7 @@
 import { formatRubles } from '@lepta/domain';
+import { operatorFunds } from '../core/ledger/balances';
 import { alertAdmins } from '../core/messaging/alerts';
 import type { Sweep } from '../core/sweeps';
-import { operatorFunds } from './payouts/fees';
 
 const MARK = 'operatorFunds';
 

@@ -12,6 +12,7 @@ import {
 import type { Handler } from '../core/commands/handlers';
 import { notifyAndSend } from '../core/messaging/notify';
 import type { Work } from '../core/store/work';
+import { prepareRefund } from '../tax/refund';
 
 async function personsWallet(work: Work, userId: string): Promise<Wallet> {
   const { kind, closedAt } = await work.need('users', userId);
@@ -53,6 +54,7 @@ export const setTaxResidency: Handler<'setTaxResidency'> = async (work, { userId
   const changes = isTaxResident(wallet, year) !== taxResident;
   const base = wallet.taxYears?.[year]?.base ?? 0;
   const refund = taxResident ? refundOfClosedTax(wallet, year) : 0;
+  const setRefundAside = refund > 0 ? await prepareRefund(work, wallet, refund) : null;
   return {
     subject: { id: userId, name: nameOfClient(await work.need('users', userId)) },
     basis: [year, refund, wallet.foundNonResidentIn],
@@ -60,6 +62,7 @@ export const setTaxResidency: Handler<'setTaxResidency'> = async (work, { userId
     after: { yearsTax: taxOnBase(withResidency(wallet, year, taxResident), year, base), refund },
     alone: refund === 0,
     apply() {
+      setRefundAside?.();
       draftResidency(work, wallet, taxResident);
       work.update('wallets', userId, { foundNonResidentIn: taxResident ? null : year });
       if (changes)

@@ -12,13 +12,13 @@ import {
   type Wallet,
 } from '@lepta/domain';
 import type { Store } from '../core/store/store';
-import { baseOf, byPayer, registeredPayers, sharesOfTax } from '../tax/income';
+import { baseOf, byPayer, registeredPayers, shareYearsTax } from '../tax/income';
 import { IncomeReader } from '../tax/incomeReader';
 import { readParty } from './parties';
 
 const accountsOf = ({ id, formerIds = [] }: Wallet): string[] => [id, ...formerIds];
 
-/** The register's lines, and the credits that it has yet to take in. Until it has, tax is shared by income. */
+/** The register's lines, and the credits that it has yet to take in. */
 export async function taxedIncome(
   store: Store,
   wallet: Wallet,
@@ -35,12 +35,12 @@ export async function taxedIncome(
   ]);
   const total = (figure: keyof TaxYear): Kopecks =>
     sum(wallets.map(({ taxYears }) => taxYears?.[year]?.[figure] ?? 0));
-  const income = byPayer([...registered, ...[...open.values()].flat()]).map((line) => ({ ...line, tax: 0 }));
+  const income = byPayer([...open.values()].flat());
+  const [closedBase, closedTax] = [baseOf(registered), sum(registered.map(({ tax }) => tax))];
   // A credit, or the period's closing, came between the reads.
-  if (baseOf(income) !== total('base')) refuse({ reason: 'busy' });
-  const isRegistered =
-    baseOf(registered) === total('base') && sum(registered.map(({ tax }) => tax)) === total('withheld');
-  return isRegistered ? registered : byPayer([...income, ...sharesOfTax(total('withheld'), income)]);
+  if (closedBase + baseOf(income) !== total('base')) refuse({ reason: 'busy' });
+  const figures = { year, yearTax: total('withheld'), closedBase, closedTax };
+  return byPayer([...registered, ...(await shareYearsTax(wallet, figures, income, () => registered))]);
 }
 
 export interface OwnReturn {

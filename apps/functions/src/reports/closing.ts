@@ -1,4 +1,4 @@
-import { HOUR, moscowDay, type ClosedDay, type Day, type Instant } from '@lepta/domain';
+import { HOUR, moscowDay, refuse, type ClosedDay, type Day, type Instant } from '@lepta/domain';
 import { groupBy } from '../core/groupBy';
 import { daysWithRows, type DayTotal } from '../core/ledger/dayTotals';
 import type { Context } from '../core/services';
@@ -30,14 +30,20 @@ async function* daysThatMoved(
 
 /**
  * The totals as `end` begins. Days that are not stored yet are added up, and stored if they are over. Two runs
- * at once store the same figures.
+ * at once store the same figures. It refuses rather than add up more than `mostDays`.
  */
-export async function totalsBefore({ store, now }: Context, end: Day): Promise<ClosedDay> {
+export async function totalsBefore(
+  { store, now }: Context,
+  end: Day,
+  mostDays: number = Infinity,
+): Promise<ClosedDay> {
   const stored = store.collection('closedDays').where('id', '<', end).orderBy('id', 'desc');
   let [totals = BEFORE_THE_FIRST_DAY] = await store.list(stored.limit(1));
   const later = store.collection('loanChanges').where('day', '>', totals.id).where('day', '<', end);
   const changes = groupBy(await store.list(later.orderBy('day')), ({ day }) => day);
+  let added = 0;
   for await (const [day, total] of daysThatMoved(store, totals.id, end, [...changes.keys()])) {
+    if (added++ === mostDays) refuse({ reason: 'days-not-closed', closedThrough: totals.id });
     totals = await addDay(totals, day, total, changes.get(day) ?? []);
     if (day < firstOpenDay(now)) await store.guarded((work) => work.set('closedDays', totals));
   }

@@ -1,6 +1,7 @@
 import { refuse } from '@lepta/domain';
-import { feeAccountOf, operatorFunds, refusePooledAccount } from '../bank/payouts/fees';
+import { feeAccountOf, refusePooledAccount } from '../bank/payouts/fees';
 import type { Handler } from '../core/commands/handlers';
+import { requireOperatorFunds } from '../core/ledger/balances';
 import { ownAccount } from '../transfers/ownAccount';
 import { accountHolder } from '../transfers/owners';
 import { describeBankChange } from '../transfers/proposed';
@@ -24,7 +25,6 @@ export const proposeFeeAccount: Handler<'proposeFeeAccount'> = async (work, name
 export const payOutFees: Handler<'payOutFees'> = async (work, { amount }) => {
   const { name, inn } = await accountHolder(work);
   const account = await feeAccountOf(work);
-  const funds = await operatorFunds(work);
-  if (amount > funds) refuse({ reason: 'above-operator-funds', funds: Math.max(0, funds) });
+  await requireOperatorFunds(work, amount);
   return { payoutId: await queuePayout(work, { kind: 'fees', amount, payee: { ...account, name, inn } }) };
 };

@@ -16,6 +16,9 @@ import { clientsBefore } from './clients';
 import { firstOpenDay, totalsBefore } from './closing';
 import { balanceIn, BEFORE_THE_FIRST_DAY, KINDS } from './totals';
 
+/** A longer backlog, as after an upgrade, is the sweep's work: a report would time out on it. */
+const MOST_DAYS_ADDED = 14;
+
 interface Books {
   totals: ClosedDay;
   loans: LoanBookFigures | null;
@@ -23,7 +26,7 @@ interface Books {
 }
 
 async function booksBefore(context: Context, end: Day, keptFrom: Day): Promise<Books> {
-  const totals = await totalsBefore(context, end);
+  const totals = await totalsBefore(context, end, MOST_DAYS_ADDED);
   if (end > keptFrom) return { totals, loans: totals.loans, clients: await clientsBefore(context, end) };
   return { totals, loans: totals === BEFORE_THE_FIRST_DAY ? totals.loans : null, clients: null };
 }

@@ -19,7 +19,7 @@ import { postUnlessZero } from '../core/ledger/post';
 import type { Work } from '../core/store/work';
 import { ownerOf } from '../transfers/owners';
 import { carryTax } from './carry';
-import { baseOf, byPayer, registeredPayers, sharesOfTax } from './income';
+import { baseOf, registeredPayers, shareYearsTax } from './income';
 import type { IncomeReader } from './incomeReader';
 import { balanceWithOperator, settleTax } from './settle';
 
@@ -35,6 +35,12 @@ const openYearsOf = (wallet: Wallet): number[] =>
     const { base = 0, withheld = 0, closedBase = 0, closedTax = 0 } = wallet.taxYears?.[year] ?? {};
     return base !== closedBase || withheld !== closedTax || taxOwedFor(wallet, year) !== 0;
   });
+
+/** Leaves a tax account with `closing` and later periods' tax. What a refund did not need goes back to the operator. */
+async function keepWithheld(work: Work, userId: string, closing: Kopecks): Promise<void> {
+  const stays = Math.max(0, unregisteredTax(await work.need('wallets', userId)));
+  await balanceWithOperator(work, userId, closing + stays);
+}
 
 /** Drafts a settled wallet's record of a period, if there is anything to say. Returns what the Treasury gains. */
 async function register(
@@ -57,13 +63,9 @@ async function register(
   if (base === 0 && tax === 0 && shortfall === 0) return 0;
 
   const { name, inn } = await ownerOf(work, userId);
-  // A shortfall made up, or a change of residency, belongs to those who paid earlier in the year.
-  const onEarlier = Math.min(taxOnBase(wallet, year, closedBase), yearTax) - closedTax;
-  const payers = byPayer([
-    ...(onEarlier === 0 ? [] : sharesOfTax(onEarlier, await registeredPayers(work, inn, year))),
-    ...sharesOfTax(tax - onEarlier, income),
-    ...income,
-  ]);
+  const payers = await shareYearsTax(wallet, { year, yearTax, closedBase, closedTax }, income, () =>
+    registeredPayers(work, inn, year),
+  );
   work.create('taxRecords', {
     id: taxRecordId(periodId, userId),
     ...{ periodId, year, userId, name, inn },
@@ -93,7 +95,7 @@ export async function closeWallet(
   if (taxClosedThrough && taxClosedThrough >= period.to) return;
   for (const formerId of formerIds) await carryTax(work, formerId, userId);
   const years = openYearsOf(await work.need('wallets', userId)).filter((year) => year <= period.year);
-  if (years.length === 0) return;
+  if (years.length === 0) return keepWithheld(work, userId, 0);
   await settleTax(work, userId);
 
   const from = taxClosedThrough ? addDays(taxClosedThrough, 1) : `${years[0]}-01-01`;
@@ -108,8 +110,7 @@ export async function closeWallet(
   for (const id of [...new Set([...income.keys(), ...yearEnds, period.id])].sort())
     amount += await register(work, userId, taxPeriodOf(id), income.get(id) ?? []);
 
-  const stays = Math.max(0, unregisteredTax(await work.need('wallets', userId)));
-  await balanceWithOperator(work, userId, amount + stays);
+  await keepWithheld(work, userId, amount);
   postUnlessZero(work, { type: 'taxTransfer', amount, from: taxOf(userId), to: 'taxDue' });
   work.update('wallets', userId, { taxClosedThrough: period.to });
 }

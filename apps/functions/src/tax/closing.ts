@@ -3,6 +3,7 @@ import {
   nextTaxPeriod,
   startOfMoscowDay,
   sum,
+  TAX_QUEUE,
   taxDeadline,
   taxPeriodOf,
   type TaxPeriod,
@@ -69,7 +70,7 @@ const beginTaxClosing: Sweep = {
       for (let span = await firstNotBegun(work); span.to < work.today; span = nextTaxPeriod(span)) {
         if ((await openTaxPeriod(work, span)).status !== 'running') continue;
         work.update('taxPeriods', span.id, { status: 'closing' });
-        enqueue(work, 'tax', { kind: 'close-tax-period', periodId: span.id });
+        enqueue(work, TAX_QUEUE, { kind: 'close-tax-period', periodId: span.id });
       }
     });
   },
@@ -100,7 +101,7 @@ const closeTaxPeriod: JobHandler<TaxTask> = async (context, job) => {
   const progress = await walkJob(context, job, {
     collection: 'wallets',
     where: (all) => all,
-    describe: (_wallet, userId) => ({ userId }),
+    describe: (_wallet, userId) => ({ userId, cursor: period.from }),
     async apply(work, wallets) {
       const ids = wallets.map(({ id }) => id);
       const userIds = await Promise.all(ids.map((id) => latestAccountOf(work, id)));

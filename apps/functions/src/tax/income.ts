@@ -1,4 +1,4 @@
-import { shareOf, sum, type Kopecks, type TaxPayerLine } from '@lepta/domain';
+import { shareOf, sum, taxOnBase, type Kopecks, type TaxPayerLine, type WalletTax } from '@lepta/domain';
 import type { Reader } from '../core/store/store';
 
 export const baseOf = (lines: readonly TaxPayerLine[]): Kopecks =>
@@ -26,7 +26,7 @@ export async function registeredPayers(reader: Reader, inn: string, year: number
 }
 
 /** Lines of tax alone, which share a sum among payers by what each paid and add up to it exactly. */
-export function sharesOfTax(tax: Kopecks, payers: readonly TaxPayerLine[]): TaxPayerLine[] {
+function sharesOfTax(tax: Kopecks, payers: readonly TaxPayerLine[]): TaxPayerLine[] {
   const whole = baseOf(payers);
   let hi = 0;
   return payers.flatMap((payer) => {
@@ -35,4 +35,22 @@ export function sharesOfTax(tax: Kopecks, payers: readonly TaxPayerLine[]): TaxP
     const share = shareOf(tax, { lo, hi }, whole);
     return share === 0 ? [] : { ...payer, interest: 0, lateCharges: 0, tax: share };
   });
+}
+
+/**
+ * The lines that bring the register up to `yearTax`, with the income that it has yet to take in. A shortfall made
+ * up, or a change of residency, belongs to those who paid earlier in the year.
+ */
+export async function shareYearsTax(
+  wallet: WalletTax,
+  { year, yearTax, closedBase, closedTax }: Record<'year' | 'yearTax' | 'closedBase' | 'closedTax', number>,
+  income: readonly TaxPayerLine[],
+  readEarlier: () => TaxPayerLine[] | Promise<TaxPayerLine[]>,
+): Promise<TaxPayerLine[]> {
+  const onEarlier = income.length > 0 ? Math.min(taxOnBase(wallet, year, closedBase), yearTax) : yearTax;
+  return byPayer([
+    ...(onEarlier === closedTax ? [] : sharesOfTax(onEarlier - closedTax, await readEarlier())),
+    ...sharesOfTax(yearTax - onEarlier, income),
+    ...income,
+  ]);
 }

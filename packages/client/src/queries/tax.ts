@@ -1,4 +1,4 @@
-import { TAX_SETTINGS_ID } from '@lepta/domain';
+import { TAX_QUEUE, TAX_SETTINGS_ID } from '@lepta/domain';
 import type { DocumentSpec, ListSpec } from '../specs';
 
 export const taxSettings = (): DocumentSpec<'taxSettings'> => ({
@@ -13,6 +13,11 @@ export const taxPeriods = (): ListSpec<'taxPeriods'> => ({
 
 /** For Firestore to add up, never to list. */
 export const allWallets = (): ListSpec<'wallets'> => ({ collection: 'wallets' });
+
+export const walletsLeftOut = (): ListSpec<'setAside'> => ({
+  collection: 'setAside',
+  where: [['queue', '==', TAX_QUEUE]],
+});
 
 export const taxRecordsOf = (userId: string, year: number): ListSpec<'taxRecords'> => ({
   collection: 'taxRecords',

@@ -31,6 +31,8 @@ export type BankRefusal =
   | { reason: 'wrong-corr-account'; bik: string }
   | { reason: 'wallet-takes-no-deposits' }
   | { reason: 'payout-not-in-flight' }
+  | { reason: 'payout-line-set-aside'; payee: string }
+  | { reason: 'above-operator-funds'; funds: Kopecks }
   | { reason: 'bank-date-in-future' }
   | { reason: 'bank-date-too-early'; earliest: Day }
   | { reason: 'operator-has-no-account' }

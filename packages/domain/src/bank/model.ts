@@ -46,7 +46,7 @@ export interface Payout {
   taxPeriodId?: string;
   /** The Treasury sent this tax back after it had settled. */
   sentBack?: boolean;
-  /** The bank paid it although its period was paid already, so it fell on the operator. */
+  /** The bank paid it although its period was paid already, so it is the operator's advance. */
   paidTwice?: boolean;
   /** The pending row that moved the money into flight. A loan's payout has none. */
   rowId: string | null;

@@ -10,7 +10,7 @@ import {
   kppInput,
   problem,
 } from '../inputs';
-import { kopecks, type Kopecks } from '../money';
+import { kopecks } from '../money';
 import type { PaperFile } from '../papers';
 import type { TaxSettings } from '../tax/model';
 import { NO_BANK_DETAILS, type Payee } from './model';
@@ -27,7 +27,6 @@ export type TaxDeskRefusal =
   | { reason: 'tax-period-not-closed' }
   | { reason: 'no-tax-to-pay' }
   | { reason: 'advance-not-needed' }
-  | { reason: 'advance-over-funds'; funds: Kopecks }
   | { reason: 'not-a-tax-return' }
   | { reason: 'tax-paid-again' }
   | { reason: 'too-many-register-parts'; retryAt: Instant };

@@ -13,9 +13,9 @@ export function taxPaymentOf(
   payouts: readonly Payout[],
 ): Pick<TaxPeriod, 'sent' | 'paid' | 'paidOn' | 'payoutId'> {
   const standing = payouts
-    .filter(({ status, sentBack, paidTwice }) => status !== 'failed' && !sentBack && !paidTwice)
+    .filter(({ status, sentBack }) => status !== 'failed' && !sentBack)
     .sort((a, b) => a.createdAt - b.createdAt);
-  const days = standing.flatMap(({ settledOn }) => settledOn ?? []);
+  const days = standing.flatMap(({ settledOn, paidTwice }) => (settledOn && !paidTwice ? settledOn : []));
   return {
     sent: sum(standing.map(({ amount }) => amount)),
     paid: sum(standing.map(({ amount, settledOn }) => (settledOn ? amount : 0))),

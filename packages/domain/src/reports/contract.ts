@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { BankDetails } from '../bank/model';
-import { day } from '../calendar';
+import { day, type Day } from '../calendar';
 import { answers, direct, once, seconded } from '../commands/define';
 import { namedAccountInput, problem } from '../inputs';
 import { kopecks, type Kopecks } from '../money';
@@ -10,7 +10,7 @@ export type ReportsRefusal =
   | { reason: 'no-fee-account' }
   | { reason: 'fee-account-is-pooled' }
   | { reason: 'fee-account-changed' }
-  | { reason: 'above-operator-funds'; funds: Kopecks }
+  | { reason: 'days-not-closed'; closedThrough: Day }
   | { reason: 'operator-funds-short'; short: Kopecks };
 
 const treasury = ['treasury'] as const;

@@ -51,7 +51,7 @@ export interface TaxSpan {
 
 /** A period that has ended. Its sums grow while it is closing, and later if a wallet that was set aside joins it. */
 export interface TaxPeriod extends TaxSpan {
-  /** It is stored while it is still `running` only if an advance is paid. */
+  /** It is stored while it is still `running` only if it is the year's last. */
   status: 'running' | 'closing' | 'closed';
   deadline: Day;
   /** How many records it has, and their sums. */
@@ -61,8 +61,10 @@ export interface TaxPeriod extends TaxSpan {
   shortfall: Kopecks;
   /** Tax of earlier periods that the operator's funds returned: the records whose tax is below zero. */
   refunded: Kopecks;
-  /** What the operator's funds paid ahead, for a period that is due before it ends. */
+  /** What the operator's funds paid ahead: for a period that is due before it ends, or by an order paid twice. */
   advance?: Kopecks;
+  /** While it runs: what wallets owed that morning beyond the base rate, which its closing will take. */
+  toTopUp?: Kopecks;
   /** What the operator took back from this period's tax, for refunds and advances in it or before it. */
   offset: Kopecks;
   /** What the Treasury is due from the `taxDue` account: `tax` + `refunded` + `advance` − `offset`. */
@@ -108,6 +110,9 @@ export interface TaxRecord {
 }
 
 export const taxRecordId = (periodId: string, userId: string): string => `${userId}_${periodId}`;
+
+/** A wallet that its jobs set aside has, as its cursor, the first day of the first period that it missed. */
+export const TAX_QUEUE = 'tax';
 
 export interface TaxTask {
   kind: 'close-tax-period';

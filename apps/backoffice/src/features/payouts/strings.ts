@@ -30,7 +30,8 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     settledOn: 'Дата списания',
     reference: 'Код платежа',
     taxPeriod: 'Период',
-    paidTwice: 'Налог за этот период уже был уплачен, поэтому сумма списана из средств оператора.',
+    paidTwice:
+      'Налог за этот период уже был уплачен, поэтому сумма стала авансом оператора. Её возместит налог следующих периодов.',
     sentBack: 'Казначейство вернуло этот платёж, и в уплату налога он не засчитан.',
     block: {
       frozen: 'Клиент заморожен',
@@ -149,7 +150,8 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     settledOn: 'Settled on',
     reference: 'Reference',
     taxPeriod: 'Period',
-    paidTwice: 'This period’s tax had been paid already, so the sum came out of the operator’s funds.',
+    paidTwice:
+      'This period’s tax had been paid already, so the sum is the operator’s advance. Later periods’ tax repays it.',
     sentBack: 'The Treasury sent this payment back, so it does not count as tax paid.',
     block: {
       frozen: 'Client frozen',

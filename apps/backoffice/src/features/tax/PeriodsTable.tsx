@@ -8,10 +8,12 @@ import { ExportRegisterButton } from './ExportRegisterButton';
 import { PayTaxButton } from './paying';
 import { standingOf, type TaxStanding } from './standing';
 import { taxStrings } from './strings';
+import { useLeftOut } from './useLeftOut';
 
 const TONES: Record<TaxStanding, Tone> = {
   running: 'neutral',
   closing: 'neutral',
+  incomplete: 'error',
   nothing: 'neutral',
   due: 'warning',
   sent: 'info',
@@ -25,7 +27,7 @@ function Standing({ period }: { period: TaxPeriod }): ReactNode {
   const t = useStrings(taxStrings);
   const { numericDay } = useFormat();
   const { refunded, advance = 0, offset, payable, sent, paid, paidOn } = period;
-  const standing = standingOf(period, useToday());
+  const standing = standingOf(period, useToday(), useLeftOut().from);
   const notes = { refunded, advance, offset, partPaid: paid < payable ? paid : 0 };
   return (
     <Stack gap={2} padding={4}>

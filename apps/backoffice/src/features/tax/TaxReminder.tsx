@@ -10,14 +10,14 @@ import { useRunningTax } from './useRunningTax';
 
 function AdvanceReminder({ periods }: { periods: TaxPeriod[] }): ReactNode {
   const t = useStrings(taxStrings);
-  const { needsAdvance, deadline: date } = useRunningTax(periods);
+  const { needsAdvance, expected: amount, deadline: date } = useRunningTax(periods);
   if (!needsAdvance) return null;
   return (
     <Banner
       tone="warning"
       icon="calendar-alert"
       title={t('advance.heading', { date })}
-      message={t('advance.why')}
+      message={t('advance.why', { amount })}
     >
       <Link to={['Tax']}>{t('reminder.open')}</Link>
     </Banner>

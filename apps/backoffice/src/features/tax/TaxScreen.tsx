@@ -8,6 +8,7 @@ import { AdvanceBanner } from './paying';
 import { PeriodsTable } from './PeriodsTable';
 import { unpaidOf } from './standing';
 import { taxStrings } from './strings';
+import { useLeftOut } from './useLeftOut';
 import { useRunningTax } from './useRunningTax';
 import { YearsTable } from './YearsTable';
 
@@ -35,6 +36,8 @@ function TaxHero({ periods }: { periods: TaxPeriod[] }): ReactNode {
   const { money, numericDay } = useFormat();
   const today = useToday();
   const running = useRunningTax(periods);
+  const leftOut = useLeftOut();
+  const settled = leftOut.from ? 'notAllCounted' : 'nothingUnpaid';
   const date = periods.findLast((period) => unpaidOf(period) > 0)?.deadline;
   const isLate = !!date && date < today;
   const unpaid = sum(periods.map(unpaidOf));
@@ -45,7 +48,7 @@ function TaxHero({ periods }: { periods: TaxPeriod[] }): ReactNode {
       <Hero
         label={t('unpaid')}
         value={money(unpaid)}
-        caption={date ? t(`${share}.${isLate ? 'wasDue' : 'dueBy'}`, { date, amount }) : t('nothingUnpaid')}
+        caption={date ? t(`${share}.${isLate ? 'wasDue' : 'dueBy'}`, { date, amount }) : t(settled)}
         tone={isLate ? 'error' : undefined}
         testID="unpaid-tax"
       >
@@ -68,7 +71,16 @@ function TaxHero({ periods }: { periods: TaxPeriod[] }): ReactNode {
           />
         </Grid>
       </Hero>
-      {endsTaxYear(running) && !!running.withheld && <AdvanceBanner running={running} />}
+      {!!leftOut.from && (
+        <Banner
+          tone="error"
+          title={t('leftOut', { wallets: leftOut.wallets })}
+          message={t('leftOutHint', { date: leftOut.from })}
+        >
+          <Link to={['Overview']}>{t('toOverview')}</Link>
+        </Banner>
+      )}
+      {endsTaxYear(running) && running.expected > 0 && <AdvanceBanner running={running} />}
     </>
   );
 }

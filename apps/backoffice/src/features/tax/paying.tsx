@@ -37,7 +37,7 @@ export function AdvanceBanner({ running }: { running: RunningTax }): ReactNode {
       tone={running.needsAdvance ? 'warning' : 'neutral'}
       icon="calendar-alert"
       title={t('advance.heading', { date: running.deadline })}
-      message={t(running.needsAdvance ? 'advance.why' : 'advance.covered')}
+      message={t(running.needsAdvance ? 'advance.why' : 'advance.covered', { amount: running.expected })}
     >
       <Row>
         <CommandButton

@@ -17,3 +17,9 @@ test.each([
 ])('a period is %s with %o on %s', (standing, figures, today) => {
   expect(standingOf({ ...period, ...figures }, today)).toBe(standing);
 });
+
+test('a period that lacks a wallet’s tax does not stand as paid', () => {
+  const paid = { ...period, to: '2027-03-22', sent: 500, paid: 500, paidOn: '2027-03-24' };
+  expect(standingOf(paid, '2027-04-30', '2027-03-01')).toBe('incomplete');
+  expect(standingOf(paid, '2027-04-30', '2027-03-23')).toBe('paid');
+});

@@ -8,6 +8,11 @@ export const taxStrings = defineStrings('desk.tax', {
     toSettings: 'Открыть настройки',
     notStarted: 'Налог пока не удерживается. Первый день удержания — {{date, day}}.',
     ended: 'Налог больше не удерживается. Последний день удержания — {{date, day}}.',
+    leftOut: 'Отложено кошельков: {{wallets}}',
+    leftOutHint:
+      'Их налога с {{date, day}} нет ни в суммах к уплате, ни в регистре. Повторите их обработку и доплатите.',
+    toOverview: 'Открыть обзор',
+    notAllCounted: 'Без налога отложенных кошельков',
     unpaid: 'Осталось уплатить',
     whole: { dueBy: 'Срок уплаты — {{date, day}}', wasDue: 'Срок уплаты истёк {{date, day}}' },
     part: {
@@ -38,6 +43,7 @@ export const taxStrings = defineStrings('desk.tax', {
     standing: {
       running: 'Период идёт',
       closing: 'Закрывается',
+      incomplete: 'Учтён не весь налог',
       nothing: 'Платить не нужно',
       due: 'К уплате',
       sent: 'В пути',
@@ -62,8 +68,9 @@ export const taxStrings = defineStrings('desk.tax', {
     },
     advance: {
       heading: 'Налог за конец декабря платят заранее: срок — {{date, day}}',
-      why: 'Период закроется только 1 января, поэтому внесите аванс из средств оператора. Удержанный налог затем его возместит.',
-      covered: 'Аванс покрывает налог, удержанный на сегодня. Если удержаний станет больше, внесите ещё.',
+      why: 'Период закроется только 1 января, поэтому внесите аванс из средств оператора. Удержанный налог затем его возместит. Пока налога около {{amount, money}}, с повышенными ставками на 10:00.',
+      covered:
+        'Аванс покрывает налог на сегодня: около {{amount, money}}, с повышенными ставками на 10:00. Если налог вырастет, внесите ещё.',
       title: 'Внести аванс',
       amount: 'Сумма аванса',
       hint: 'Берите с запасом: излишек возместит налог следующих периодов',
@@ -87,6 +94,11 @@ export const taxStrings = defineStrings('desk.tax', {
     toSettings: 'Open Settings',
     notStarted: 'No tax is withheld yet. Its first day is {{date, day}}.',
     ended: 'Tax is no longer withheld. Its last day was {{date, day}}.',
+    leftOut: 'Wallets set aside: {{wallets}}',
+    leftOutHint:
+      'Their tax since {{date, day}} is in neither the sums to pay nor the register. Retry them, and pay the rest.',
+    toOverview: 'Open the Overview',
+    notAllCounted: 'Without the tax of wallets set aside',
     unpaid: 'Left to pay',
     whole: { dueBy: 'Due by {{date, day}}', wasDue: 'Was due by {{date, day}}' },
     part: {
@@ -117,6 +129,7 @@ export const taxStrings = defineStrings('desk.tax', {
     standing: {
       running: 'Running',
       closing: 'Closing',
+      incomplete: 'Tax left out',
       nothing: 'Nothing to pay',
       due: 'To pay',
       sent: 'In flight',
@@ -141,8 +154,9 @@ export const taxStrings = defineStrings('desk.tax', {
     },
     advance: {
       heading: 'Tax for the end of December is paid ahead, by {{date, day}}',
-      why: 'The period closes only on 1 January, so pay an advance from the operator’s funds. The withheld tax then repays it.',
-      covered: 'The advance covers the tax withheld so far. If that grows past it, pay another.',
+      why: 'The period closes only on 1 January, so pay an advance from the operator’s funds. The withheld tax then repays it. So far it is about {{amount, money}}, with higher rates as of 10:00.',
+      covered:
+        'The advance covers the tax so far: about {{amount, money}}, with higher rates as of 10:00. If that grows past it, pay another.',
       title: 'Pay an advance',
       amount: 'Amount of the advance',
       hint: 'Allow a margin: the tax of later periods repays any excess',

@@ -17,6 +17,8 @@ export interface RunningTax extends TaxSpan {
   /** Since the day `since`, which is earlier than `from` until the last period has closed. */
   withheld: Kopecks | undefined;
   since: Day;
+  /** The tax so far at each person's own rate. Only the year's last period has it counted. */
+  expected: Kopecks;
   /** It is due before it ends, and what has been paid ahead does not cover it. */
   needsAdvance: boolean;
 }
@@ -28,12 +30,14 @@ export function useRunningTax(periods: readonly TaxPeriod[]): RunningTax {
   const inWallets = useSum(allWallets(), 'tax').data;
   const closing = periods.filter(({ status }) => status === 'closing');
   const closed = periods.find(({ status }) => status === 'closed');
-  const advance = periods.find(({ id }) => id === span.id)?.advance ?? 0;
+  const { advance = 0, toTopUp = 0 } = periods.find(({ id }) => id === span.id) ?? {};
+  const expected = (inWallets ?? 0) + toTopUp;
   return {
     ...span,
     deadline,
     withheld: inWallets === undefined ? undefined : inWallets + sum(closing.map(({ tax }) => tax)),
     since: (closed ? nextTaxPeriod(closed) : (closing.at(-1) ?? span)).from,
-    needsAdvance: endsTaxYear(span) && (inWallets ?? 0) > advance,
+    expected,
+    needsAdvance: endsTaxYear(span) && expected > advance,
   };
 }

@@ -14,7 +14,7 @@ import { post } from '../../core/ledger/post';
 import { notify } from '../../core/messaging/notify';
 import { receiveRepayment } from '../../servicing/payments';
 import type { Work } from '../../core/store/work';
-import { reportWithdrawal, withdrawalSentBack } from '../payouts/ending';
+import { payoutQuotedBy, reportWithdrawal, withdrawalSentBack } from '../payouts/ending';
 import { isPaidTax, markSentBack } from '../payouts/taxPayouts';
 import { amendRecord } from '../records';
 
@@ -56,7 +56,20 @@ export async function credit(work: Work, payment: BankPayment, target: PaymentTa
   const from = linkedId ? 'unmatched' : 'bank';
   const book = {
     loan: () => receiveRepayment(work, target.id, { amount, date, from }),
-    operator: () => post(work, { type: 'receipt', amount, from, to: 'operator', linkedId }),
+    operator: async () => {
+      const isFees = (await payoutQuotedBy(work, payment))?.kind === 'fees';
+      const rowId = post(work, {
+        type: 'receipt',
+        amount,
+        from,
+        to: isFees ? 'payouts' : 'operator',
+        linkedId,
+      });
+      // Fees come back the way that they left, so a report takes them off what was paid out.
+      if (isFees)
+        post(work, { type: 'correction', amount, from: 'payouts', to: 'operator', linkedId: rowId });
+      return rowId;
+    },
     tax: async () => {
       await markSentBack(work, target.id, true);
       return post(work, { type: 'receipt', amount, from, to: 'taxDue', linkedId });

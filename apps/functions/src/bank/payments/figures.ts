@@ -1,7 +1,7 @@
 import { reviseLoan, stateOn, type Kopecks, type LoanJournal, type PaymentChange } from '@lepta/domain';
+import { operatorFunds } from '../../core/ledger/balances';
 import type { Work } from '../../core/store/work';
 import { readLoanRecords } from '../../portfolio/schedules';
-import { operatorFunds } from '../payouts/fees';
 
 type Events = LoanJournal['events'];
 

@@ -28,8 +28,10 @@ async function undoCredit(work: Work, { kind, id }: PaymentTarget, reversal: Rev
   if (kind === 'operator') {
     return {
       ...(await operatorChange(work, -amount)),
-      draft() {
-        post(work, { ...reversal, type: 'reversal', from: 'operator' });
+      async draft() {
+        const { to: from } = await work.need('transactions', linkedId);
+        if (from === 'payouts') post(work, { type: 'payout', amount, from: 'operator', to: from, linkedId });
+        post(work, { ...reversal, type: 'reversal', from });
       },
     };
   }

@@ -18,6 +18,7 @@ import { loadPayees, refuseUnfitAccounts } from '../../transfers/ownAccount';
 import { accountHolder } from '../../transfers/owners';
 import { describeBatch } from '../../transfers/proposed';
 import { refuseUncoveredFees } from './fees';
+import { refuseHeldPayouts } from './heldLine';
 
 /** A payment order's number has six digits at most. */
 const LAST_ORDER_NUMBER = 999_999;
@@ -125,6 +126,7 @@ export const exportBatch: Handler<'exportBatch'> = async (work, { batchId }) => 
   if (batch.status !== 'approved') refuse({ reason: 'batch-not-approved' });
   const payouts = await unpaidIn(work, batchId);
   if (payouts.length === 0) refuse({ reason: 'batch-finished' });
+  await refuseHeldPayouts(work, payouts);
   await requirePayable(work, payouts);
   if (!batch.exportedAt) await requireSendable(work, payouts);
 

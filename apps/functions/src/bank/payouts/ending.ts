@@ -58,14 +58,20 @@ export async function markAccount(
   if (bankAccountRefused) await stopWithdrawing(work, userId, 'account-refused');
 }
 
+/** The settled payout whose reference an incoming payment quotes. */
+export async function payoutQuotedBy(work: Work, { purpose }: BankPayment): Promise<Payout | null> {
+  const [quoted] = findReferences(purpose);
+  const reference = quoted ? await work.get('references', quoted) : null;
+  const payout = reference && (await work.get('payouts', reference.targetId));
+  return payout?.status === 'settled' ? payout : null;
+}
+
 /** The investor's settled withdrawal that an incoming payment brings back, if it is one. */
 export async function withdrawalSentBack(
   work: Work,
-  { cause, purpose, amount }: BankPayment,
+  payment: BankPayment,
   userId: string,
 ): Promise<Payout | null> {
-  const [quoted] = cause === 'returned-payout' ? findReferences(purpose) : [];
-  const reference = quoted ? await work.get('references', quoted) : null;
-  const payout = reference && (await work.get('payouts', reference.targetId));
-  return payout?.userId === userId && payout.status === 'settled' && payout.amount === amount ? payout : null;
+  const payout = payment.cause === 'returned-payout' ? await payoutQuotedBy(work, payment) : null;
+  return payout?.userId === userId && payout.amount === payment.amount ? payout : null;
 }

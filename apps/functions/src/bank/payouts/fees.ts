@@ -1,13 +1,11 @@
-import { banksOf, refuse, type BankDetails, type Kopecks, type Operator, type Payout } from '@lepta/domain';
+import { banksOf, refuse, type BankDetails, type Operator, type Payout } from '@lepta/domain';
+import { operatorFunds } from '../../core/ledger/balances';
 import type { Work } from '../../core/store/work';
 
 type Numbered = Pick<BankDetails, 'bik' | 'account'>;
 
 const isSame = (one: Numbered, other: Numbered): boolean =>
   one.bik === other.bik && one.account === other.account;
-
-export const operatorFunds = async (work: Work): Promise<Kopecks> =>
-  (await work.get('houseAccounts', 'operator'))?.balance ?? 0;
 
 /** A statement takes a transfer between the accounts that hold clients' money for no payout. */
 export function refusePooledAccount(operator: Operator, account: Numbered): void {

@@ -16,6 +16,7 @@ import { addDebt } from '../../wallet/debts';
 import { endPayout, markAccount, reportWithdrawal } from './ending';
 import { fail, putBack } from './settlement';
 import { chooseToStop } from './stopping';
+import { addAdvance } from './taxPayouts';
 
 /** Stopping an order here does not reach the bank, if it has been sent there. */
 async function askToRecall(
@@ -74,11 +75,13 @@ async function reinstateLoanPayout(work: Work, payout: Payout): Promise<boolean>
   return true;
 }
 
-/** Stops the later orders that pay the same tax. True if its period then has so much left to pay. */
-async function stopLaterTax(work: Work, periodId: string, paid: Payout): Promise<boolean> {
+/** Stops the later orders that pay the same tax. What it pays beyond that lies on the tax account as an advance. */
+async function stopLaterTax(work: Work, periodId: string, paid: Payout): Promise<void> {
   const period = await work.need('taxPeriods', periodId);
-  if (period.paid + paid.amount > period.payable) return false;
-  let surplus = period.sent + paid.amount - period.payable;
+  const beyond = Math.max(0, period.paid + paid.amount - period.payable);
+  if (beyond > 0) addAdvance(work, period, beyond);
+  if (beyond === paid.amount) work.update('payouts', paid.id, { paidTwice: true });
+  let surplus = period.sent + paid.amount - beyond - period.payable;
   const orders = await work.list(work.collection('payouts').where('taxPeriodId', '==', periodId));
   for (const later of orders.filter(isInFlight)) {
     if (surplus <= 0) break;
@@ -86,14 +89,14 @@ async function stopLaterTax(work: Work, periodId: string, paid: Payout): Promise
     await askToRecall(work, later);
     surplus -= later.amount;
   }
-  return true;
 }
 
-/** Readies a failed payout to be settled, if what it was to pay is still unpaid and no client has its money. */
+/** Readies a failed payout to be settled, unless a client has its money or its loan no longer waits. */
 export async function reinstate(work: Work, payout: Payout): Promise<boolean> {
   const { kind, amount, taxPeriodId, rowId: linkedId } = payout;
   if (!linkedId) return reinstateLoanPayout(work, payout);
-  if (!(taxPeriodId ? await stopLaterTax(work, taxPeriodId, payout) : kind === 'fees')) return false;
+  if (taxPeriodId) await stopLaterTax(work, taxPeriodId, payout);
+  else if (kind !== 'fees') return false;
   const { from } = await work.need('transactions', linkedId);
   post(work, { type: 'payout', amount, from, to: 'payouts', linkedId });
   return true;

@@ -18,6 +18,7 @@ import { recordLine } from '../records';
 import { refuseBlockedPayees } from './batches';
 import { endPayout, reportWithdrawal } from './ending';
 import { refuseUncoveredFees } from './fees';
+import { refuseHeldPayouts } from './heldLine';
 
 /** Books a payout that the bank has paid. Its record in `bankPayments` has the payout's own id. */
 export async function settle(work: Work, payout: Payout, date: Day): Promise<void> {
@@ -78,7 +79,9 @@ export async function fail(
 
 async function needInFlight(work: Work, payoutId: string): Promise<Payout> {
   const payout = await work.need('payouts', payoutId);
-  return isInFlight(payout) ? payout : refuse({ reason: 'payout-not-in-flight' });
+  if (!isInFlight(payout)) refuse({ reason: 'payout-not-in-flight' });
+  await refuseHeldPayouts(work, [payout]);
+  return payout;
 }
 
 export const settlePayout: Handler<'settlePayout'> = async (work, { payoutId, date }) => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert';
-import { refuse, taxPaymentOf, type Payout } from '@lepta/domain';
+import { refuse, taxPaymentOf, type Kopecks, type Payout, type TaxPeriod } from '@lepta/domain';
+import { post } from '../../core/ledger/post';
 import type { Work } from '../../core/store/work';
 
 /** Sets a period's payment from its payouts, as this unit of work leaves them. */
@@ -9,9 +10,15 @@ export async function recountTaxPayouts(work: Work, periodId: string): Promise<v
   work.update('taxPeriods', periodId, taxPaymentOf(all));
 }
 
+/** The operator's funds add to what a period sends to the Treasury. The tax of the next to close repays them. */
+export function addAdvance(work: Work, { id, advance = 0, payable }: TaxPeriod, amount: Kopecks): void {
+  post(work, { type: 'taxTransfer', amount, from: 'operator', to: 'taxDue' });
+  work.update('taxPeriods', id, { advance: advance + amount, payable: payable + amount });
+}
+
 /** A payout that counts as its period's tax paid. */
-export const isPaidTax = ({ kind, status, sentBack, paidTwice }: Payout): boolean =>
-  kind === 'tax' && status === 'settled' && !sentBack && !paidTwice;
+export const isPaidTax = ({ kind, status, sentBack }: Payout): boolean =>
+  kind === 'tax' && status === 'settled' && !sentBack;
 
 async function needTaxPayout(work: Work, payoutId: string): Promise<Payout & { taxPeriodId: string }> {
   const { taxPeriodId, ...payout } = await work.need('payouts', payoutId);

@@ -30,7 +30,6 @@ async function payoutsLike(work: Work, line: StatementLine): Promise<Payout[]> {
 async function importCharge(work: Work, line: StatementLine, failed?: Payout): Promise<LineOutcome> {
   const { id, amount, date } = line;
   const rowId = post(work, { type: 'charge', amount, from: 'operator', to: 'bank' });
-  if (failed?.kind === 'tax') work.update('payouts', failed.id, { paidTwice: true });
   const paid =
     failed && (await endPayout(work, failed, { status: 'settled', settledOn: date, failure: null }));
   const isCovered = paid && (await takeRefundBack(work, paid)) === amount;
@@ -54,9 +53,10 @@ export async function importOutgoing(work: Work, line: StatementLine): Promise<L
     return 'known';
   }
 
-  // Only a reference is proof enough to take money back from a client.
+  // Only a reference is proof enough to take money back from a client. A bank's form for tax may drop it.
   const failed = payouts.find(
-    ({ status, reference }) => status === 'failed' && line.references.includes(reference),
+    ({ kind, status, reference }) =>
+      status === 'failed' && (kind === 'tax' || line.references.includes(reference)),
   );
   const payout = inFlight ?? (failed && (await reinstate(work, failed)) ? failed : null);
   if (!payout) return importCharge(work, line, failed);

@@ -1,24 +1,20 @@
 import { endsTaxYear, refuse, TAX_SETTINGS_ID, taxPeriodOf, type Kopecks } from '@lepta/domain';
 import type { Handler } from '../../core/commands/handlers';
-import { post } from '../../core/ledger/post';
+import { requireOperatorFunds } from '../../core/ledger/balances';
 import type { Work } from '../../core/store/work';
 import { openTaxPeriod } from '../../tax/closing';
 import { queuePayout } from '../../transfers/queuePayout';
-import { operatorFunds } from '../payouts/fees';
+import { addAdvance } from '../payouts/taxPayouts';
 
-async function addAdvance(work: Work, periodId: string, amount: Kopecks): Promise<void> {
+async function payAhead(work: Work, periodId: string, amount: Kopecks): Promise<void> {
   const running = taxPeriodOf(work.today);
   if (running.id !== periodId || !endsTaxYear(running)) refuse({ reason: 'advance-not-needed' });
-  const funds = Math.max(0, await operatorFunds(work));
-  if (amount > funds) refuse({ reason: 'advance-over-funds', funds });
-
-  const { advance = 0, payable } = await openTaxPeriod(work, running);
-  post(work, { type: 'taxTransfer', amount, from: 'operator', to: 'taxDue' });
-  work.update('taxPeriods', periodId, { advance: advance + amount, payable: payable + amount });
+  await requireOperatorFunds(work, amount);
+  addAdvance(work, await openTaxPeriod(work, running), amount);
 }
 
 export const payTax: Handler<'payTax'> = async (work, { periodId, advance }) => {
-  if (advance) await addAdvance(work, periodId, advance.amount);
+  if (advance) await payAhead(work, periodId, advance.amount);
   const period = await work.get('taxPeriods', periodId);
   if (!period || period.status === 'closing') refuse({ reason: 'tax-period-not-closed' });
   const amount = period.payable - period.sent;

@@ -2,6 +2,7 @@ import {
   dottedDate,
   endsTaxYear,
   formatRubles,
+  taxCover,
   taxDeadline,
   taxPeriodName,
   taxPeriodOf,
@@ -12,9 +13,11 @@ import {
 } from '@lepta/domain';
 import { totalOfKind } from '../../core/ledger/balances';
 import { alertAdmins } from '../../core/messaging/alerts';
+import type { Store } from '../../core/store/store';
 import type { Work } from '../../core/store/work';
 import type { Sweep } from '../../core/sweeps';
 import { readCalendar } from '../../portfolio/schedules';
+import { openTaxPeriod } from '../../tax/closing';
 
 const SUBJECTS = {
   near: { ru: 'подходит срок уплаты НДФЛ', en: 'Income tax is due soon' },
@@ -53,6 +56,18 @@ function askForAdvance(work: Work, span: TaxSpan, deadline: Day): Promise<void> 
   });
 }
 
+/** Credits set aside only the base rate, so an advance must also cover what higher rates will add. */
+async function countTopUps(store: Store, span: TaxSpan): Promise<void> {
+  let toTopUp = 0;
+  // A damaged balance is no number.
+  for await (const wallet of store.scan(store.collection('wallets'))) toTopUp += taxCover(wallet).held || 0;
+  await store.guarded(async (work) => {
+    if (toTopUp === 0 && !(await work.get('taxPeriods', span.id))) return;
+    await openTaxPeriod(work, span);
+    work.update('taxPeriods', span.id, { toTopUp });
+  });
+}
+
 /** Tells treasury and the admins once as a deadline nears, and once when it has passed. */
 export const watchTaxDeadlines: Sweep = {
   schedule: 'everyHour',
@@ -68,9 +83,15 @@ export const watchTaxDeadlines: Sweep = {
     }
 
     const running = taxPeriodOf(today);
-    if (!endsTaxYear(running) || periods.some(({ id }) => id === running.id)) return;
+    if (!endsTaxYear(running)) return;
+    const hasAdvance = periods.some(({ id, advance }) => id === running.id && advance);
     const deadline = taxDeadline(running, calendar);
-    if (taxUrgency(deadline, today, calendar) === 'near' && (await totalOfKind(store, 'tax')) > 0)
+    if (
+      !hasAdvance &&
+      taxUrgency(deadline, today, calendar) === 'near' &&
+      (await totalOfKind(store, 'tax')) > 0
+    )
       await store.guarded((work) => askForAdvance(work, running, deadline));
+    await countTopUps(store, running);
   },
 };

@@ -55,7 +55,7 @@ function columnsIn({ say }: Wording): Column[] {
 
 /** The act as a CSV, with a row for each loan and month. It has no row of totals, so that a column can be summed. */
 export async function loanMonths(desk: Desk, { from, to }: Period): Promise<PaperFile> {
-  const { user, say, date } = desk;
+  const { user, today, say, date } = desk;
   if (user.role !== 'borrower') refuse({ reason: 'not-found' });
   const columns = columnsIn(desk);
   const rows = (await readBooks(desk, { from, to }))
@@ -74,12 +74,14 @@ export async function loanMonths(desk: Desk, { from, to }: Period): Promise<Pape
       say('По', 'To'),
       say('Договор', 'Contract'),
       ...columns.map(([title]) => `${title}, ₽`),
+      say('По данным на', 'As of'),
     ],
     ...rows.map(({ loan, month, figures }) => [
       date(month.from),
       date(month.to),
       nameContract(desk, loan),
       ...columns.map(([, amount]) => csvRubles(amount(figures))),
+      date(today),
     ]),
   ]);
   return { fileName: `lepta-loans-${from}-${to}.csv`, base64: Buffer.from(csv).toString('base64') };

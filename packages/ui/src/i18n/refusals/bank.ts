@@ -38,9 +38,13 @@ export const bankRefusals: RefusalWording<BankRefusal> = {
     ru: 'Аванс вносят только с 23 по 31 декабря. За другие периоды налог платят после их закрытия.',
     en: 'An advance is paid only from 23 to 31 December. Any other period is paid once it has closed.',
   },
-  'advance-over-funds': ({ funds }, { money }) => ({
-    ru: `Аванс вносят из средств оператора, а их ${money(funds)}. Уменьшите сумму или пополните их.`,
-    en: `An advance comes from the operator’s funds, which are ${money(funds)}. Lower the sum, or pay more in.`,
+  'above-operator-funds': ({ funds }, { money }) => ({
+    ru: `Эту сумму платят из средств оператора, а их только ${money(funds)}. Сначала их нужно пополнить.`,
+    en: `This comes from the operator’s funds, which are only ${money(funds)}. More has to be paid in first.`,
+  }),
+  'payout-line-set-aside': ({ payee }) => ({
+    ru: `Похоже, банк уже исполнил эту выплату (${payee}), но строка выписки отложена. Сначала повторите её в разделе «Обзор».`,
+    en: `The bank seems to have paid ${payee} already, but the statement’s line is set aside. Retry it on the Overview first.`,
   }),
   'too-many-register-parts': withRetryTime({
     ru: 'Слишком много выгрузок регистра за час.',

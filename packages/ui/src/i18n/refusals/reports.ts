@@ -14,9 +14,9 @@ export const reportsRefusals: RefusalWording<ReportsRefusal> = {
     ru: 'Собственный счёт оператора изменился. Отклоните вывод комиссий и создайте его заново.',
     en: 'The operator’s own account has changed. Fail the payout of fees, and order it again.',
   },
-  'above-operator-funds': ({ funds }, { money }) => ({
-    ru: `Вывести можно не больше средств оператора: ${money(funds)}.`,
-    en: `No more than the operator’s funds can be paid out: ${money(funds)}.`,
+  'days-not-closed': ({ closedThrough }, { numericDay }) => ({
+    ru: `Итоги прошлых дней пока подсчитаны по ${numericDay(closedThrough)}. Выберите период до этой даты или повторите через час.`,
+    en: `Past days are added up only through ${numericDay(closedThrough)} so far. Choose a period up to then, or try again in an hour.`,
   }),
   'operator-funds-short': ({ short }, { money }) => ({
     ru: `На вывод комиссий не хватает ${money(short)} средств оператора. Отклоните эту выплату или внесите недостающее.`,
