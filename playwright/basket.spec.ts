@@ -56,10 +56,12 @@ test('from Home a sum is invested in five taps and one code, and the receipt can
   await expect(page.getByTestId('plan-count')).toContainText('3');
   await expect(page.getByTestId('plan-rate')).toContainText(/28(\.\d)?%/);
   await expect(page.getByTestId('plan-spread')).toContainText(/B50%C50%.*Риск.*50%/);
-  await expect(page.getByTestId('plan-unplaced')).toContainText('1 000 ₽ is left overThe strategy’s cap');
+  await expect(page.getByTestId('plan-unplaced')).toContainText(
+    '1 000 ₽ is left overOver the strategy’s cap',
+  );
   await press(page, 'Invest 9 000 ₽');
-  await expect(page.getByRole('dialog')).toContainText('New loans2Market purchases1');
   await press(page, 'No, only here');
+  await expect(page.getByRole('dialog')).toContainText('New loans2Market purchases1');
 
   await buyOffer(platform, await investorWith(2_000), offerId);
   await enterCode(page);

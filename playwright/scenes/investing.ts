@@ -1,5 +1,5 @@
 import { isPublished, leftToRaise, type LoanStatus } from '@lepta/domain';
-import type { Demo, Scene } from '../support/scene';
+import { pressing, type Demo, type Scene } from '../support/scene';
 
 const investor = { app: 'phone', as: 'investor' } as const;
 
@@ -72,6 +72,13 @@ export const scenes: Scene[] = [
     path: loanThatIs(status),
   })),
   { ...investor, name: 'yearly-limit', path: '/yearly-limit', states: ['offline'] },
+  {
+    app: 'phone',
+    as: 'empty',
+    name: 'other-platforms',
+    path: '/auto-invest',
+    act: pressing('Сохранить и включить', 'Save and switch on'),
+  },
   { ...investor, name: 'auto-invest', path: '/auto-invest', states: ['loading', 'error', 'offline'] },
   {
     ...investor,

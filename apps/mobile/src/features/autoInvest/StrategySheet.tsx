@@ -1,11 +1,11 @@
 import { DividedList, LabelValueRow, useUnmaskedFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
-import type { MoneyAction } from '@/features/money';
 import { PurchaseSheet } from '@/features/yearlyLimit/PurchaseSheet';
+import type { PurchaseAction } from '@/features/yearlyLimit/usePurchaseAction';
 import { useOpenTab } from '@/hooks';
 import { autoInvestStrings } from './strings';
 
-export function StrategySheet({ action }: { action: MoneyAction<'placeAutoInvest'> }): ReactNode {
+export function StrategySheet({ action }: { action: PurchaseAction<'placeAutoInvest'> }): ReactNode {
   const t = useStrings(autoInvestStrings);
   const { money, percent } = useUnmaskedFormat();
   const openTab = useOpenTab();

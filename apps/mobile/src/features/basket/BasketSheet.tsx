@@ -1,11 +1,11 @@
 import { Banner, DividedList, LabelValueRow, Text, useStrings, useUnmaskedFormat } from '@lepta/ui';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { MoneyAction } from '@/features/money';
 import { PurchaseSheet } from '@/features/yearlyLimit/PurchaseSheet';
+import type { PurchaseAction } from '@/features/yearlyLimit/usePurchaseAction';
 import { basketStrings } from './strings';
 
-export function BasketSheet({ action }: { action: MoneyAction<'buyBasket'> }): ReactNode {
+export function BasketSheet({ action }: { action: PurchaseAction<'buyBasket'> }): ReactNode {
   const t = useStrings(basketStrings);
   const { money } = useUnmaskedFormat();
   const navigation = useNavigation();
@@ -13,7 +13,6 @@ export function BasketSheet({ action }: { action: MoneyAction<'buyBasket'> }): R
     <PurchaseSheet
       action={action}
       title={t('title')}
-      cost={({ total }) => total}
       quote={({ total, loans, offers, premium }) => (
         <>
           <DividedList>

@@ -4,7 +4,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { ListScreen, ONE_PAGE, Screen } from '@/components';
 import { autoInvestStrings } from '@/features/autoInvest/strings';
-import { useMoneyAction } from '@/features/money';
+import { usePurchaseAction } from '@/features/yearlyLimit/usePurchaseAction';
 import { BasketSheet } from './BasketSheet';
 import { planRows, type PlanRow } from './plan';
 import { PlanHero, SpreadCard } from './PlanCards';
@@ -30,7 +30,7 @@ export function PlanStep({ request, wallet, dropped, onDropped, onBack }: PlanSt
   const common = useStrings(commonStrings);
   const failureText = useFailureText();
   const navigation = useNavigation();
-  const action = useMoneyAction('buyBasket');
+  const action = usePurchaseAction('buyBasket');
   const planning = usePlan(request, dropped, wallet);
   const { plan, error, isPaused, refresh } = planning;
   const rows = useMemo(() => planRows(plan?.legs ?? [], dropped), [plan, dropped]);

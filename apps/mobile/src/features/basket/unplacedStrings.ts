@@ -12,13 +12,16 @@ export const unplacedStrings = defineStrings('basketUnplaced', {
         title: 'Долг перед платформой',
         hint: 'Сначала из кошелька будет погашен долг {{debt, money}}.',
       },
-      'yearly-limit': { title: 'Годовой лимит', hint: 'В этом году можно вложить ещё {{remaining, money}}.' },
+      'yearly-limit': {
+        title: 'Сверх годового лимита',
+        hint: 'В этом году можно вложить ещё {{remaining, money}}.',
+      },
       'leg-limit': {
         title: 'Слишком много покупок',
         hint: 'Один код подтверждает до {{maximum}} покупок. Остальное можно вложить следом.',
       },
       'macro-cap': {
-        title: 'Предел стратегии',
+        title: 'Сверх предела стратегии',
         hint: 'Доля одного макрорейтинга уже достигла {{share, percent}}, а других сейчас мало. Со своими фильтрами предела нет.',
       },
       dropped: { title: 'Исключено вами', hint: 'В остальные покупки больше не помещается.' },
@@ -40,7 +43,7 @@ export const unplacedStrings = defineStrings('basketUnplaced', {
       },
       'blocked-borrowers': { title: 'Стоп-лист', hint: 'Заёмщиков из вашего стоп-листа мы пропустили.' },
       'per-loan-maximum': {
-        title: 'Максимум на заём',
+        title: 'Сверх максимума на заём',
         hint: 'В один заём можно вложить до {{maximum, money}}. Остаток автоинвест может вкладывать в новые займы.',
       },
       'no-supply': {
@@ -68,13 +71,16 @@ export const unplacedStrings = defineStrings('basketUnplaced', {
         hint: 'Your wallet has only {{available, money}}.',
       },
       debt: { title: 'Debt to the platform', hint: 'Your wallet first repays a debt of {{debt, money}}.' },
-      'yearly-limit': { title: 'Yearly limit', hint: 'You can invest {{remaining, money}} more this year.' },
+      'yearly-limit': {
+        title: 'Over the yearly limit',
+        hint: 'You can invest {{remaining, money}} more this year.',
+      },
       'leg-limit': {
         title: 'Too many purchases',
         hint: 'One code confirms up to {{maximum}} purchases. You can invest the rest straight after.',
       },
       'macro-cap': {
-        title: 'The strategy’s cap',
+        title: 'Over the strategy’s cap',
         hint: 'One macro rating has already reached {{share, percent}} of the plan, and the others are scarce now. Your own filters have no cap.',
       },
       dropped: { title: 'Dropped by you', hint: 'The other purchases can take no more.' },
@@ -96,7 +102,7 @@ export const unplacedStrings = defineStrings('basketUnplaced', {
         hint: 'We left out the borrowers that you blocked.',
       },
       'per-loan-maximum': {
-        title: 'Maximum per loan',
+        title: 'Over the maximum per loan',
         hint: 'One loan can take up to {{maximum, money}}. Auto-invest can put the rest in new loans.',
       },
       'no-supply': {

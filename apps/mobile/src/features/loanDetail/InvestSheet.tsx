@@ -12,7 +12,6 @@ export function InvestSheet({ form }: { form: InvestForm }): ReactNode {
     <PurchaseSheet
       action={form.action}
       title={t('invest.title')}
-      cost={({ amount }) => amount}
       quote={({ companyName, rate, termMonths, amount }) => (
         <DividedList>
           <LabelValueRow label={t('borrower')} value={companyName} />

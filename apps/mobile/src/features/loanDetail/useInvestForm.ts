@@ -12,12 +12,12 @@ import {
 } from '@lepta/domain';
 import { type Loadable, useFormat, useZodForm } from '@lepta/ui';
 import { useWatch, type Control } from 'react-hook-form';
-import { type MoneyAction, useMoneyAction } from '@/features/money';
+import { usePurchaseAction, type PurchaseAction } from '@/features/yearlyLimit/usePurchaseAction';
 import { useBuyer } from '@/hooks';
 
 export interface InvestForm {
   control: Control<{ amount: string }, unknown, { amount: Kopecks }>;
-  action: MoneyAction<'invest'>;
+  action: PurchaseAction<'invest'>;
   buyer: Loadable<Buyer>;
   /** What is typed, if it passes every rule. */
   amount: Kopecks | null;
@@ -36,7 +36,7 @@ export interface InvestForm {
 export function useInvestForm(prospect: Prospect | null | undefined, now: Instant): InvestForm {
   const { typedMoney } = useFormat();
   const buyer = useBuyer();
-  const action = useMoneyAction('invest');
+  const action = usePurchaseAction('invest');
   const { control, formState, ...form } = useZodForm(investmentForm, { amount: '' });
   const typed = investmentForm.safeParse(useWatch({ control })).data?.amount ?? null;
   const { touchedFields, isSubmitted } = formState;

@@ -1,6 +1,8 @@
 import { isInstallmentDue, Refused, type Day, type MarketOffer } from '@lepta/domain';
 import {
   Button,
+  DividedList,
+  ListRow,
   QueryContent,
   Sheet,
   StateMessage,
@@ -59,7 +61,6 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
     <PurchaseSheet
       action={{ ...action, close: onClose }}
       title={t('confirm')}
-      cost={({ total }) => total}
       quote={(confirmed) => <PurchaseDetails offer={offer} quote={confirmed} money={unmaskedMoney} />}
       done={({ total }) => ({ title: t('bought'), hint: t('boughtHint', { amount: total }) })}
       onDone={(bought) => navigate('PositionDetail', bought)}
@@ -100,16 +101,13 @@ export function BuySheet({ offer: listed, today, onClose }: BuySheetProps): Reac
           <Text variant="caption" color="faint">
             {t('yieldNote')}
           </Text>
-          <Button
-            variant="outline"
-            title={t('aboutLoan')}
-            onPress={leaveFor(() => navigate('LoanDetail', { loanId }))}
-          />
-          <Button
-            variant="outline"
-            title={business('open')}
-            onPress={leaveFor(() => navigate('Borrower', { businessId }))}
-          />
+          <DividedList>
+            <ListRow title={t('aboutLoan')} onPress={leaveFor(() => navigate('LoanDetail', { loanId }))} />
+            <ListRow
+              title={business('open')}
+              onPress={leaveFor(() => navigate('Borrower', { businessId }))}
+            />
+          </DividedList>
         </Sheet>
       )}
     </PurchaseSheet>

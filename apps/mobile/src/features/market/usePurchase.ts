@@ -18,7 +18,7 @@ import {
 import { useFormat, useZodForm, type Format, type Loadable } from '@lepta/ui';
 import { useEffect } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { useMoneyAction, type MoneyAction } from '@/features/money';
+import { usePurchaseAction, type PurchaseAction } from '@/features/yearlyLimit/usePurchaseAction';
 import { useBuyer, useLinkedDocument, useMe } from '@/hooks';
 
 /** The choice of how much to buy. */
@@ -43,7 +43,7 @@ export interface Purchase {
   refusal: LimitRefusal | null;
   /** Writes the quote's sums. Those of a proposed part follow the wallet, so they are hidden with it. */
   money: Format['money'];
-  action: MoneyAction<'buyOffer'>;
+  action: PurchaseAction<'buyOffer'>;
   submit(): Promise<void>;
 }
 
@@ -64,7 +64,7 @@ export function usePurchase(listed: MarketOffer, today: Day): Purchase {
   const largest = buyer && schedule && proposePurchase({ ...buyer, held }, offer, schedule, today);
   const canChoose = range && largest && largest.principal > 0;
 
-  const action = useMoneyAction('buyOffer');
+  const action = usePurchaseAction('buyOffer');
   const { money, unmaskedMoney, typedMoney } = useFormat();
   const proposed = canChoose ? largest.principal : whole;
   const { control, formState, reset, ...form } = useZodForm(investmentForm, { amount: typedMoney(proposed) });

@@ -26,8 +26,6 @@ export interface MoneySheetProps<Name extends MoneyCommand> {
   title: string;
   /** What the user agrees to: usually `LabelValueRow`s in a `DividedList`. */
   quote: (quote: QuoteOf<Name>) => ReactNode;
-  /** Holds the code field back while something must be answered first. */
-  gate?: (quote: QuoteOf<Name>, codeEntry: ReactNode) => ReactNode;
   /** Without it the sheet closes at once on success, for a screen that shows the result. */
   done?: (quote: QuoteOf<Name>, result: ResultOf<Name>) => { title: string; hint: string };
   /** Called when the sheet is closed after success. */
@@ -59,7 +57,6 @@ export function MoneySheet<Name extends MoneyCommand>({
   action,
   title,
   quote,
-  gate = (_, codeEntry) => codeEntry,
   done,
   onDone,
   children,
@@ -117,11 +114,9 @@ export function MoneySheet<Name extends MoneyCommand>({
               message={t(`lost.${lost}.hint`)}
             />
           )}
-          {lost !== 'unknown' &&
-            gate(
-              sent.quote,
-              <CodeEntry key={requestId} {...code} onSubmit={action.confirm} onResend={action.resend} />,
-            )}
+          {lost !== 'unknown' && (
+            <CodeEntry key={requestId} {...code} onSubmit={action.confirm} onResend={action.resend} />
+          )}
         </>
       )}
     </Sheet>

@@ -1,29 +1,22 @@
 import { useCommand } from '@lepta/client';
-import {
-  declarationForm,
-  mustDeclare,
-  remainingYearlyLimit,
-  YEARLY_LIMIT,
-  yearOf,
-  type Buyer,
-  type Kopecks,
-  type QuoteOf,
-} from '@lepta/domain';
-import { Button, FailureBanner, FormMoney, Stack, Text, useStrings, useZodForm } from '@lepta/ui';
+import { declarationForm, YEARLY_LIMIT, yearOf, type Kopecks } from '@lepta/domain';
+import { Button, FormMoney, Sheet, Stack, Text, useStrings, useZodForm } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
 import { MoneyButton, MoneySheet, type MoneySheetProps } from '@/features/money';
-import { useBuyer, useToday } from '@/hooks';
+import { useToday } from '@/hooks';
 import { yearlyLimitStrings } from './strings';
+import type { PurchaseAction, PurchaseCommand } from './usePurchaseAction';
 
-type PurchaseCommand = 'invest' | 'buyOffer' | 'buyBasket' | 'placeAutoInvest';
-
-function Question({ year, onSaved }: { year: number; onSaved: (amount: Kopecks) => void }): ReactNode {
+function Question({ onAnswered }: { onAnswered: () => void }): ReactNode {
   const t = useStrings(yearlyLimitStrings);
+  const year = yearOf(useToday());
   const [isTyping, setTyping] = useState(false);
   const { control, handleSubmit } = useZodForm(declarationForm, { amount: '' });
   const declare = useCommand('declareOtherInvestments');
   const answer = ({ amount }: { amount: Kopecks }): void =>
-    declare.mutate({ amount }, { onSuccess: () => onSaved(amount) });
+    declare.mutate({ amount }, { onSuccess: () => onAnswered() });
+  // Once it is saved, the question stays until the code is sent.
+  const saving = { isPending: declare.isPending || declare.isSuccess, error: declare.error };
   return (
     <Stack testID="other-platforms">
       <Stack gap={4}>
@@ -35,62 +28,43 @@ function Question({ year, onSaved }: { year: number; onSaved: (amount: Kopecks) 
       {isTyping ? (
         <>
           <FormMoney autoFocus control={control} name="amount" label={t('amount', { year })} />
-          <MoneyButton action={declare} title={t('question.save')} onPress={handleSubmit(answer)} />
+          <MoneyButton action={saving} title={t('question.save')} onPress={handleSubmit(answer)} />
         </>
       ) : (
         <Stack gap={8}>
-          <MoneyButton action={declare} title={t('question.no')} onPress={() => answer({ amount: 0 })} />
-          <Button variant="outline" title={t('question.yes')} onPress={() => setTyping(true)} />
+          <MoneyButton action={saving} title={t('question.no')} onPress={() => answer({ amount: 0 })} />
+          <Button
+            variant="outline"
+            title={t('question.yes')}
+            disabled={saving.isPending}
+            onPress={() => setTyping(true)}
+          />
         </Stack>
       )}
     </Stack>
   );
 }
 
-function AskFirst({
-  buyer,
-  cost,
-  children,
-}: {
-  buyer: Buyer;
-  cost: Kopecks;
-  children: ReactNode;
-}): ReactNode {
-  const today = useToday();
-  // The purchase itself uses the limit up, so the wallet is taken as it was when the sheet opened.
-  const [{ wallet, investorType }] = useState(buyer);
-  const [declared, setDeclared] = useState<Kopecks | null>(null);
-  if (!mustDeclare({ wallet, investorType }, today)) return children;
-
-  const year = yearOf(today);
-  if (declared === null) return <Question year={year} onSaved={setDeclared} />;
-  const answered = { investorType, wallet: { ...wallet, declaredByYear: { [year]: declared } } };
-  const remaining = remainingYearlyLimit(answered, today) ?? Infinity;
-  return cost > remaining ? <FailureBanner error={{ reason: 'yearly-limit', remaining }} /> : children;
+interface PurchaseSheetProps<Name extends PurchaseCommand> extends MoneySheetProps<Name> {
+  action: PurchaseAction<Name>;
 }
 
-interface PurchaseSheetProps<Name extends PurchaseCommand> extends Omit<MoneySheetProps<Name>, 'gate'> {
-  /** What it takes from the yearly limit at once. */
-  cost?: (quote: QuoteOf<Name>) => Kopecks;
-}
-
-/** The sheet of whatever uses the yearly limit. Once a year it asks about other platforms before it takes the code. */
+/** The sheet of whatever uses the yearly limit, which the year's question about other platforms leads to. */
 export function PurchaseSheet<Name extends PurchaseCommand>({
-  cost,
+  children,
   ...sheet
 }: PurchaseSheetProps<Name>): ReactNode {
-  const buyer = useBuyer().data;
+  const t = useStrings(yearlyLimitStrings);
+  const { question } = sheet.action;
   return (
-    <MoneySheet<Name>
-      {...sheet}
-      gate={
-        buyer &&
-        ((quote, codeEntry) => (
-          <AskFirst buyer={buyer} cost={cost?.(quote) ?? 0}>
-            {codeEntry}
-          </AskFirst>
-        ))
-      }
-    />
+    <MoneySheet<Name> {...sheet}>
+      {question ? (
+        <Sheet visible title={t('title')} onClose={question.onClose}>
+          <Question onAnswered={question.onAnswered} />
+        </Sheet>
+      ) : (
+        children
+      )}
+    </MoneySheet>
   );
 }

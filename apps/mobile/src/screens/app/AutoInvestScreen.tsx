@@ -14,14 +14,15 @@ import { autoInvestStrings } from '@/features/autoInvest/strings';
 import { TicketOffer } from '@/features/autoInvest/TicketOffer';
 import { useStrategyForm } from '@/features/autoInvest/useStrategyForm';
 import { AutoInvestPausedBanner } from '@/features/cashOut/AutoInvestPausedBanner';
-import { MoneyButton, useMoneyAction } from '@/features/money';
+import { MoneyButton } from '@/features/money';
+import { usePurchaseAction } from '@/features/yearlyLimit/usePurchaseAction';
 import { useBuyer, useMe } from '@/hooks';
 
 function StrategyEditor({ saved, buyer }: { saved: AutoInvestSettings | null; buyer: Buyer }): ReactNode {
   const t = useStrings(autoInvestStrings);
   const common = useStrings(commonStrings);
   const editing = useStrategyForm(saved, buyer);
-  const action = useMoneyAction('placeAutoInvest');
+  const action = usePurchaseAction('placeAutoInvest');
   const [armed, setArmed] = useState(false);
   const { formState, handleSubmit } = editing.form;
   const enabled = saved?.enabled ?? false;
