@@ -1,14 +1,15 @@
 import { ThemeChoiceContext, useTheme } from '@lepta/ui';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
+import { StatusBar } from 'react-native';
 import { useSaved, useServices } from '@/runtime';
 
 /** The status bar, and the window that shows behind a screen in transition. */
 function WindowColors(): ReactNode {
   const { colors, dark } = useTheme();
   useEffect(() => void setBackgroundColorAsync(colors.page), [colors.page]);
-  return <StatusBar style={dark ? 'light' : 'dark'} />;
+  // Expo's status bar calls `useColorScheme`, which can make `useSystemIsDark` miss a change.
+  return <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />;
 }
 
 /** Gives the user's theme to the app, and to what the system draws for it. */
