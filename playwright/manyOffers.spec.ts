@@ -27,7 +27,7 @@ test('a seller lists, reprices and withdraws offers together, while some are bou
   await sheet.getByLabel('Price, % of par').fill('92,5');
   await expect(page.getByTestId('new-price')).toContainText('14 800 ₽');
   await press(sheet, 'Change price');
-  await expect(sheet).toContainText(/Confirm the price.*4 offers · principal 16\s000\s₽/);
+  await expect(sheet).toContainText(/4 offers · principal 16\s000\s₽.*We sent a code/s);
   await buyOffer(platform, buyer, first);
   await expect(coverage).toContainText('3 offers · principal 6 000 ₽');
   await enterCode(page);

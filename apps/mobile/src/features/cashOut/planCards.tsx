@@ -145,7 +145,7 @@ export function CourseCard({ plan }: PlanProps): ReactNode {
   const count = daysToFloor(floorPercent);
   return (
     <Card title={t('course.title')}>
-      <Point icon="tag-outline">{t('course.lists', { start: CASH_OUT.startPercent })}</Point>
+      <Point icon="tag-outline">{t(`course.lists.${scopeOf(plan)}`, { start: CASH_OUT.startPercent })}</Point>
       {count > 0 && <Point icon="arrow-down">{t('course.steps', { count, floor: floorPercent })}</Point>}
       <Point icon="bank-outline">{t('course.sends')}</Point>
       {pausesAutoInvest && <Point icon="pause-circle-outline">{t(`course.pauses.${scopeOf(plan)}`)}</Point>}

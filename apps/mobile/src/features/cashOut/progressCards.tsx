@@ -107,15 +107,18 @@ export function OnSaleCard({ cashOut }: CashOutProps): ReactNode {
 
 export function SoldCard({ cashOut: { sold } }: CashOutProps): ReactNode {
   const t = useStrings(progressStrings);
+  const plan = useStrings(cashOutStrings);
   const { money } = useFormat();
   return (
     sold.principal > 0 && (
-      <Card rows testID="cash-out-sold">
+      <Card title={t('sale.soldTitle')} gap={4} testID="cash-out-sold">
         <DividedList>
           <LabelValueRow label={t('sale.sold')} value={money(sold.principal)} />
           <LabelValueRow label={t('sale.proceeds')} value={money(sold.proceeds)} />
           {sold.loss > 0 && <LabelValueRow label={t('sale.loss')} value={money(sold.loss)} color="error" />}
         </DividedList>
+        <Footnote>{t('sale.proceedsHint')}</Footnote>
+        {sold.loss > 0 && <Footnote>{plan('worst.lossHint')}</Footnote>}
       </Card>
     )
   );

@@ -85,7 +85,10 @@ export const cashOutStrings = defineStrings('cashOut', {
     },
     course: {
       title: 'Как это пройдёт',
-      lists: 'Выставим позиции, на которых вы теряете меньше всего. Начальная цена — {{start, percent}}.',
+      lists: {
+        sum: 'Выставим позиции, на которых вы теряете меньше всего. Начальная цена — {{start, percent}}.',
+        everything: 'Выставим все позиции, которые можно продать. Начальная цена — {{start, percent}}.',
+      },
       steps_one: 'Цена будет снижаться раз в день и через {{count}} день дойдёт до {{floor, percent}}.',
       steps_few: 'Цена будет снижаться раз в день и через {{count}} дня дойдёт до {{floor, percent}}.',
       steps_many: 'Цена будет снижаться раз в день и через {{count}} дней дойдёт до {{floor, percent}}.',
@@ -97,7 +100,7 @@ export const cashOutStrings = defineStrings('cashOut', {
       ends: 'Непроданное за {{days}} дней останется у вас. Остановить можно в любой момент, без кода.',
     },
     sheet: {
-      title: 'Подтвердите вывод',
+      title: 'Вывод с продажей',
       stale: 'План успел измениться',
       staleHint: 'Здесь свежие цифры. Код подтверждает именно их.',
       sum: 'Вывести',
@@ -203,7 +206,10 @@ export const cashOutStrings = defineStrings('cashOut', {
     },
     course: {
       title: 'How it goes',
-      lists: 'The positions that lose least go on sale at {{start, percent}}.',
+      lists: {
+        sum: 'The positions that lose least go on sale at {{start, percent}}.',
+        everything: 'Every position that can be sold goes on sale at {{start, percent}}.',
+      },
       steps_one: 'The price steps down daily, and reaches {{floor, percent}} in {{count}} day.',
       steps_other: 'The price steps down daily, and reaches {{floor, percent}} in {{count}} days.',
       sends: 'Proceeds, repayments and deposits all go to the bank until the cash-out ends.',
@@ -214,7 +220,7 @@ export const cashOutStrings = defineStrings('cashOut', {
       ends: 'What is unsold after {{days}} days stays yours. You can stop at any time, with no code.',
     },
     sheet: {
-      title: 'Confirm the cash-out',
+      title: 'Cash-out',
       stale: 'The plan has changed meanwhile',
       staleHint: 'These are the fresh figures, and the code confirms them.',
       sum: 'Withdraw',

@@ -14,7 +14,7 @@ export function IdleCashCard(idle: IdleCash): ReactNode {
       gap={4}
       testID="idle-cash"
       title={t('idle.title', { amount: idle.amount })}
-      subtitle={t('idle.hint')}
+      subtitle={t(idle.isPart ? 'idle.partHint' : 'idle.hint')}
     >
       <DividedList>
         {TIPS.filter((tip) => idle[tip]).map((tip) => (

@@ -25,7 +25,7 @@ const advise = (wallet: Partial<Wallet> = {}, changes: Partial<Situation> = {}) 
   });
 
 test('idle cash is what stands above the reserve, within the yearly limit', () => {
-  expect(advise()).toMatchObject({ kind: 'idle', amount: rubles(300_000), switchOn: true });
+  expect(advise()).toMatchObject({ kind: 'idle', amount: rubles(300_000), isPart: false, switchOn: true });
   const settings = autoInvest({ reserve: rubles(100_000) });
   expect(advise({}, { settings })).toMatchObject({ amount: rubles(200_000), switchOn: false });
   expect(advise({ investedByYear: { 2027: rubles(550_000) } })).toMatchObject({ amount: rubles(50_000) });
@@ -33,7 +33,11 @@ test('idle cash is what stands above the reserve, within the yearly limit', () =
 
 test('repaid principal stands idle while only income goes to the bank', () => {
   const gathered = { principal: rubles(250_000), income: rubles(50_000) };
-  expect(advise({ standing: 'income', gathered })).toMatchObject({ kind: 'idle', amount: rubles(250_000) });
+  expect(advise({ standing: 'income', gathered })).toMatchObject({
+    kind: 'idle',
+    amount: rubles(250_000),
+    isPart: true,
+  });
 });
 
 test('auto-invest is advised only what it does not do already', () => {

@@ -24,6 +24,8 @@ export type Step = Exclude<KycStatus, 'approved'> | 'deposit' | 'invest';
 
 export interface IdleCash {
   amount: Kopecks;
+  /** The wallet holds more, which the yearly limit or the investor's own settings keep there. */
+  isPart: boolean;
   /** What auto-invest could do to place it. */
   switchOn: boolean;
   ticket: Kopecks | null;
@@ -56,6 +58,7 @@ function idleCash(amount: Kopecks, { settings, today, ...buyer }: Situation): Ad
   return {
     kind: 'idle',
     amount,
+    isPart: amount < spendable(buyer.wallet),
     switchOn: !settings?.enabled,
     ticket: buying && largerTicket(buying, buyer, today),
     market: buying !== null && !buying.market,

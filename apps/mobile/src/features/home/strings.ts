@@ -36,6 +36,7 @@ export const homeStrings = defineStrings('home', {
     idle: {
       title: '{{amount, money}} без дела',
       hint: 'Деньги в кошельке не приносят дохода',
+      partHint: 'Столько можно вложить с учётом годового лимита и ваших настроек',
       switchOn: { title: 'Включить автоинвест', hint: 'Он будет вкладывать их за вас' },
       ticket: { title: 'Ускорить автоинвест', hint: 'Поднять сумму на заём до {{ticket, money}}' },
       market: { title: 'Покупать и на рынке', hint: 'Автоинвест найдёт больше займов' },
@@ -83,6 +84,7 @@ export const homeStrings = defineStrings('home', {
     idle: {
       title: '{{amount, money}} stands idle',
       hint: 'Money in the wallet earns nothing',
+      partHint: 'This much can be invested within your yearly limit and settings',
       switchOn: { title: 'Switch on auto-invest', hint: 'It will invest for you' },
       ticket: { title: 'Speed up auto-invest', hint: 'Raise its amount per loan to {{ticket, money}}' },
       market: { title: 'Buy on the market too', hint: 'Auto-invest will find more loans' },

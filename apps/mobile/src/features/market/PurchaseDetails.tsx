@@ -63,15 +63,18 @@ interface ReceiptsToComeProps {
 
 export function ReceiptsToCome({ offer, schedule, principal, money }: ReceiptsToComeProps): ReactNode {
   const t = useStrings(marketStrings);
-  const bought = principal === offer.principalOutstanding ? offer : typicalPart(offer, schedule, principal);
+  const isWhole = principal === offer.principalOutstanding;
+  const bought = isWhole ? offer : typicalPart(offer, schedule, principal);
+  // A part's kopecks depend on where it is cut, which is known only at the purchase.
+  const shown = (amount: Kopecks): string => (isWhole ? money(amount) : `≈\u00a0${money(amount)}`);
   const payments = installmentsToReceive(bought, schedule);
   const [next] = payments;
   return (
     <DividedList>
       {next && (
-        <LabelValueRow label={t('nextPayment', { date: next.dueDate })} value={money(totalOf(next))} />
+        <LabelValueRow label={t('nextPayment', { date: next.dueDate })} value={shown(totalOf(next))} />
       )}
-      <LabelValueRow label={t('allPayments')} value={money(sum(payments.map(totalOf)))} />
+      <LabelValueRow label={t('allPayments')} value={shown(sum(payments.map(totalOf)))} />
     </DividedList>
   );
 }

@@ -60,7 +60,7 @@ export function RepriceSheet({ offerIds, open, onClose }: OffersChangeProps): Re
   return (
     <MoneySheet
       action={action}
-      title={t('confirmPrice')}
+      title={t('repricing')}
       quote={({ count, pricePercent }) => (
         <BalancesHiddenContext value={false}>
           <OffersCoverage asked={count} open={open} />

@@ -24,12 +24,16 @@ export const sellStrings = defineStrings('sell', {
     buyersYield: 'Доходность покупателя',
     note: 'Пока позицию не купили, платежи по ней получаете вы. Предложение можно снять в любой момент.',
     list: 'Выставить на продажу',
-    confirm: 'Подтвердите продажу',
+    confirm: 'Продажа',
     listed: 'Выставлено на продажу',
     listedHint:
       'Позицию могут купить целиком или по частям. Деньги придут в кошелёк сразу после каждой покупки.',
     status: { label: 'Статус предложений', open: 'В продаже', sold: 'Проданы', withdrawn: 'Сняты' },
-    none: { open: 'Вы ничего не продаёте', sold: 'Продаж пока не было', withdrawn: 'Снятых предложений нет' },
+    none: {
+      open: 'Вы ничего не продаёте',
+      sold: 'Нет предложений, проданных целиком',
+      withdrawn: 'Снятых предложений нет',
+    },
     noneHint: 'Продайте позицию, чтобы вернуть деньги раньше срока займа.',
     soldOn: '{{date, day}} · за {{share, percent}}',
     because: {
@@ -67,12 +71,16 @@ export const sellStrings = defineStrings('sell', {
     buyersYield: 'Buyer’s yield',
     note: 'Payments keep coming to you until someone buys. You can withdraw an offer at any time.',
     list: 'Put on sale',
-    confirm: 'Confirm the sale',
+    confirm: 'Sale',
     listed: 'On sale',
     listedHint:
       'A position can be bought whole or in parts. The money reaches your wallet as soon as someone buys.',
     status: { label: 'Offer status', open: 'On sale', sold: 'Sold', withdrawn: 'Withdrawn' },
-    none: { open: 'You have nothing on sale', sold: 'Nothing sold yet', withdrawn: 'No withdrawn offers' },
+    none: {
+      open: 'You have nothing on sale',
+      sold: 'No offer has sold in full',
+      withdrawn: 'No withdrawn offers',
+    },
     noneHint: 'Sell a position to get your money back before the loan ends.',
     soldOn: '{{date, day}} · at {{share, percent}}',
     because: {

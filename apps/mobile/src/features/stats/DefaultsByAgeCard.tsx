@@ -66,12 +66,14 @@ export function DefaultsByAgeCard({
         />
       )}
       <Text variant="label">{t('byAge.after', { count: age })}</Text>
-      <ChoiceChips
-        label={t('byAge.unit')}
-        options={ages.map((value) => ({ value, label: String(value) }))}
-        value={age}
-        onChange={pick}
-      />
+      {ages.length > 1 && (
+        <ChoiceChips
+          label={t('byAge.unit')}
+          options={ages.map((value) => ({ value, label: String(value) }))}
+          value={age}
+          onChange={pick}
+        />
+      )}
       <DividedList>
         {years.map(({ year, overdue, points: { [age]: point } }) => (
           <ListRow

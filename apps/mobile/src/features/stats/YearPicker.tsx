@@ -13,6 +13,7 @@ interface YearPickerProps {
 
 export function YearPicker({ years, ...choice }: YearPickerProps): ReactNode {
   const t = useStrings(statsStrings);
+  if (years.length < 2) return null;
   const Picker = years.length > SEGMENTS ? ChoiceChips : SegmentedControl;
   return (
     <Picker

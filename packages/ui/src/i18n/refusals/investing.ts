@@ -35,10 +35,17 @@ export const investingRefusals: RefusalWording<InvestingRefusal | AutoInvestRefu
     en: `That passes your yearly limit. The remaining limit is ${money(remaining)}.`,
   })),
   'per-loan-maximum': withLargest(({ maximum, remaining, largest }, { money }) => {
-    const topsUp = remaining < maximum && largest === undefined;
+    const ru = `В один заём можно вложить не больше ${money(maximum)}`;
+    const en = `You can put at most ${money(maximum)} in one loan`;
+    if (remaining >= maximum || largest !== undefined) return { ru: `${ru}.`, en: `${en}.` };
+    if (remaining === 0)
+      return {
+        ru: `${ru}. В этом вы уже достигли предела.`,
+        en: `${en}, and have reached that in this one.`,
+      };
     return {
-      ru: `В один заём можно вложить не больше ${money(maximum)}${topsUp ? `. В этот — ещё ${money(remaining)}` : ''}.`,
-      en: `You can put at most ${money(maximum)} in one loan${topsUp ? `, and ${money(remaining)} more in this one` : ''}.`,
+      ru: `${ru}. В этот — ещё ${money(remaining)}.`,
+      en: `${en}, and ${money(remaining)} more in this one.`,
     };
   }),
   'too-many-auto-invest-changes': withRetryTime({
