@@ -55,7 +55,12 @@ function BatchDetail({ batch }: { batch: PayoutBatch }): ReactNode {
         )}
       </Card>
       {status !== 'declined' && (
-        <PayoutsTable label={t('batch.payouts')} list={payoutsOfBatch(batchId)} csvName={`batch-${number}`} />
+        <PayoutsTable
+          narrow
+          label={t('batch.payouts')}
+          list={payoutsOfBatch(batchId)}
+          csvName={`batch-${number}`}
+        />
       )}
     </>
   );

@@ -1,7 +1,8 @@
 import { payoutById, useDocument, type ListSpec } from '@lepta/client';
-import { Sheet, useFormat, useStrings } from '@lepta/ui';
+import type { Payout } from '@lepta/domain';
+import { Sheet, Text, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { PagedTable } from '../../components';
+import { CaptionedCell, listed, PagedTable, type Column } from '../../components';
 import { PayoutBadges, PayoutDetails } from './PayoutDetails';
 import { payoutsStrings } from './strings';
 import { usePayoutBlock } from './usePayoutBlock';
@@ -11,24 +12,35 @@ interface PayoutsTableProps {
   list: ListSpec<'payouts'>;
   filters?: ReactNode;
   csvName: string;
+  /** Beside a queue, the kind and the date stand under the payee. */
+  narrow?: boolean;
 }
 
 /** A row opens its payout's details and controls. */
-export function PayoutsTable(table: PayoutsTableProps): ReactNode {
+export function PayoutsTable({ narrow, ...table }: PayoutsTableProps): ReactNode {
   const t = useStrings(payoutsStrings);
   const { numericDay } = useFormat();
   const blockOf = usePayoutBlock();
   const [openId, open] = useState<string | null>(null);
   const opened = useDocument(openId ? payoutById(openId) : null).data;
+  const kindOf = ({ kind, origin }: Payout): string => t(`kind.${origin ?? kind}`);
+  const details: Column<Payout>[] = [
+    { title: t('type'), value: kindOf },
+    { title: t('created'), kind: 'code', value: ({ createdAt }) => numericDay(createdAt) },
+  ];
+  const captioned = (payout: Payout): ReactNode => (
+    <CaptionedCell caption={listed(kindOf(payout), numericDay(payout.createdAt))}>
+      <Text weight="semibold">{payout.payee.name}</Text>
+    </CaptionedCell>
+  );
   return (
     <>
       <PagedTable
         {...table}
         onOpen={({ id }) => open(id)}
         columns={[
-          { title: t('payee'), value: ({ payee }) => payee.name },
-          { title: t('type'), value: ({ kind, origin }) => t(`kind.${origin ?? kind}`) },
-          { title: t('created'), kind: 'code', value: ({ createdAt }) => numericDay(createdAt) },
+          { title: t('payee'), value: ({ payee }) => payee.name, cell: narrow ? captioned : undefined },
+          ...(narrow ? [] : details),
           { title: t('amount'), kind: 'money', value: ({ amount }) => amount },
           {
             title: t('state'),
@@ -38,6 +50,7 @@ export function PayoutsTable(table: PayoutsTableProps): ReactNode {
           { title: t('order'), kind: 'code', value: ({ orderNumber }) => orderNumber?.toString() ?? null },
         ]}
         csvOnly={[
+          ...(narrow ? details : []),
           {
             title: t('settledOn'),
             kind: 'code',
@@ -49,7 +62,7 @@ export function PayoutsTable(table: PayoutsTableProps): ReactNode {
       {opened && (
         <Sheet
           visible
-          title={t(`kind.${opened.origin ?? opened.kind}`)}
+          title={kindOf(opened)}
           subtitle={t(`status.${opened.status}`)}
           onClose={() => open(null)}
         >

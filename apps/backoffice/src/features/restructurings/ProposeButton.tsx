@@ -25,7 +25,7 @@ function Fields({ form: { control, trigger } }: { form: UseFormReturn<Typed, unk
   useEffect(() => void trigger('holidayMonths'), [months, trigger]);
   return (
     <>
-      <Grid minWidth={160} gap={16}>
+      <Grid minWidth={190} gap={16}>
         <FormText
           control={control}
           name="months"

@@ -28,7 +28,9 @@ export function ExportRegisterButton(scope: { periodId: string; yearToDate?: boo
           variant="outline"
           size="sm"
           icon="download-outline"
-          title={t('export')}
+          // A period's row also holds the button that pays it.
+          title={scope.yearToDate ? t('export') : 'CSV'}
+          aria-label={t('export')}
           loading={exporting.isPending}
           onPress={() => exporting.mutate(scope)}
         />

@@ -67,7 +67,7 @@ function actionsOn(period: TaxPeriod): ReactNode {
   const hasRegister = period.status === 'closed' && period.investors > 0;
   if (!isPayable && !hasRegister) return '—';
   return (
-    <Row wrap padding={4}>
+    <Row padding={4}>
       {isPayable && <PayTaxButton period={period} />}
       {hasRegister && <ExportRegisterButton periodId={period.id} />}
     </Row>
