@@ -8,6 +8,14 @@ const plain = (text) => text.replaceAll('\u00a0', ' ');
 afterEach(() => vi.unstubAllEnvs());
 
 test.each([
+  [47_516_20, '47 516,20', '47 516.20'],
+  [1_000_00, '1 000', '1 000'],
+  [5, '0,05', '0.05'],
+])('%i kopecks fill a field as %s', (amount, inRussian, inEnglish) => {
+  expect([ru, en].map(({ typedMoney }) => plain(typedMoney(amount)))).toEqual([inRussian, inEnglish]);
+});
+
+test.each([
   [0, '0 ₽', '0 ₽'],
   [950, '950 ₽', '950 ₽'],
   [12_340, '12,3 тыс. ₽', '12.3K ₽'],
