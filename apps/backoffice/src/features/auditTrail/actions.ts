@@ -24,7 +24,7 @@ export const ACTIONS: Record<string, Wording> = {
   changeIdentifier: { ru: 'Вход клиента изменён', en: 'Sign-in changed' },
 
   askBorrower: { ru: 'Задан вопрос заёмщику', en: 'Borrower asked a question' },
-  saveMemo: { ru: 'Сохранена служебная записка', en: 'Credit memo saved' },
+  saveMemo: { ru: 'Сохранено заключение по заявке', en: 'Credit memo saved' },
   offerTerms: { ru: 'Условия предложены', en: 'Terms offered' },
   rejectApplication: { ru: 'Заявка отклонена', en: 'Application rejected' },
   publishLoan: { ru: 'Заём опубликован', en: 'Loan published' },

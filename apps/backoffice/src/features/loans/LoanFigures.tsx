@@ -1,4 +1,4 @@
-import { daysOverdue, duesOf, stateOn, type Loan, type LoanRecords } from '@lepta/domain';
+import { daysOverdue, duesOf, lastDayOf, stateOn, type Loan, type LoanRecords } from '@lepta/domain';
 import { commonStrings, FigureTile, Grid, Hero, ProgressBar, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { useToday } from '../../hooks';
@@ -16,13 +16,17 @@ export function DebtFigures({ records }: { records: LoanRecords }): ReactNode {
   const { covered } = records.journal;
   const lateness =
     state.payBy && days > 0 && t('lateSince', { date: state.payBy, days: common('days', { count: days }) });
+  const { prepayment } = state;
+  const request =
+    prepayment && t('prepaymentOpen', { amount: prepayment.amount, lastDay: lastDayOf(prepayment) });
   return (
     <Hero
       label={field('outstanding')}
       value={money(state.principalOutstanding)}
-      caption={lateness || undefined}
+      caption={lateness || request || undefined}
+      tone={state.status === 'default' ? 'error' : arrears > 0 ? 'warning' : undefined}
     >
-      <Grid minWidth={160}>
+      <Grid minWidth={150}>
         <FigureTile label={field('arrears')} value={money(arrears)} testID="arrears" />
         <FigureTile label={field('lateCharge')} value={money(state.lateCharge)} testID="late-charge" />
         {next && (

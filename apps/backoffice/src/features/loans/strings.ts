@@ -88,6 +88,7 @@ export const loanStrings = defineStrings('desk.loan', {
     noApplications: 'Заявок пока нет',
     terms: 'Условия',
     lateSince: 'Просрочка {{days}}: оплатить нужно было не позже {{date, day}}',
+    prepaymentOpen: 'Заявка на досрочный платёж {{amount, money}} действует по {{lastDay, day}}',
     nextBy: 'Платёж до {{date, day}}',
     covered: 'Покрыто оператором',
     stop: {
@@ -114,7 +115,7 @@ export const loanStrings = defineStrings('desk.loan', {
       staff: 'Заём отменён сотрудником. Деньги возвращены инвесторам.',
       repaid: 'Погашен {{date, day}}',
       default: 'Дефолт с {{date, day}}',
-      byStaff: 'Объявлен сотрудником. Причина указана в ходе взыскания.',
+      byStaff: 'Объявлен сотрудником. Причина — в сообщениях инвесторам.',
       byCalendar: 'Просрочка достигла 90 дней.',
       collection: 'Взыскание прекращено {{date, day}}',
     },
@@ -140,7 +141,7 @@ export const loanStrings = defineStrings('desk.loan', {
     collection: {
       default: 'Объявить дефолт',
       defaultMessage:
-        'Неоплаченные платежи будут списаны, а инвесторы увидят убыток. Это действие необратимо.',
+        'Заёмщик должен будет вернуть весь долг сразу, а инвесторы увидят убыток. Это действие необратимо.',
       seenByHolders: 'Это прочитают инвесторы займа. Не указывайте личные данные.',
       defaulted: 'Дефолт объявлен',
       end: 'Прекратить взыскание',
@@ -177,6 +178,7 @@ export const loanStrings = defineStrings('desk.loan', {
     noApplications: 'No applications yet',
     terms: 'Terms',
     lateSince: '{{days}} past the pay-by day, {{date, day}}',
+    prepaymentOpen: 'A request to prepay {{amount, money}} is open through {{lastDay, day}}',
     nextBy: 'Pay by {{date, day}}',
     covered: 'Operator has covered',
     stop: {
@@ -202,7 +204,7 @@ export const loanStrings = defineStrings('desk.loan', {
       staff: 'Staff cancelled the loan. Investors were refunded.',
       repaid: 'Repaid on {{date, day}}',
       default: 'In default since {{date, day}}',
-      byStaff: 'Staff posted it. The reason is in the collection notes.',
+      byStaff: 'Staff posted it. The reason is in the updates to holders.',
       byCalendar: 'It reached 90 days overdue.',
       collection: 'Collection ended on {{date, day}}',
     },
@@ -227,7 +229,7 @@ export const loanStrings = defineStrings('desk.loan', {
     },
     collection: {
       default: 'Post a default',
-      defaultMessage: 'Unpaid installments are written off, and investors see a loss. This cannot be undone.',
+      defaultMessage: 'The whole debt falls due at once, and investors see a loss. This cannot be undone.',
       seenByHolders: 'The loan’s holders will read this. Leave out personal details.',
       defaulted: 'Default posted',
       end: 'End collection',

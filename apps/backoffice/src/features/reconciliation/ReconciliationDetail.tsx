@@ -39,6 +39,7 @@ export function ReconciliationDetail({
         label={t('difference')}
         value={signedMoney(difference)}
         caption={`${difference === 0 ? agreement : t(way)} · ${dateTime(createdAt)}`}
+        tone={difference === 0 ? undefined : 'error'}
         testID="difference"
       />
       {unconfirmed > 0 && (

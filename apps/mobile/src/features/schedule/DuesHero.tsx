@@ -10,7 +10,15 @@ import {
   type Kopecks,
   type Payable,
 } from '@lepta/domain';
-import { commonStrings, DividedList, Hero, LabelValueRow, useFormat, useStrings } from '@lepta/ui';
+import {
+  commonStrings,
+  DividedList,
+  Hero,
+  LabelValueRow,
+  useFormat,
+  useStrings,
+  type HeroTone,
+} from '@lepta/ui';
 import type { ReactNode } from 'react';
 import type { LiveLoan, LiveLoanProps } from '@/features/myLoan/useLiveLoan';
 import { PartsList } from './PartsList';
@@ -22,6 +30,7 @@ interface Headline {
   amount: Kopecks;
   caption: string;
   payable?: Payable;
+  tone?: HeroTone;
 }
 
 function useHeadline({ state, calendar }: LiveLoan): Headline {
@@ -50,6 +59,7 @@ function useHeadline({ state, calendar }: LiveLoan): Headline {
       amount: billFor(state, 'arrears', calendar).toPay,
       caption: t('lateFor', { days: common('days', { count: daysBetween(payBy ?? today, today) }) }),
       payable: 'arrears',
+      tone: state.status === 'default' ? 'error' : 'warning',
     };
   }
   if (isShortOfPayoff(state))
