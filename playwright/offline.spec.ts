@@ -90,21 +90,38 @@ for (const [how, cut] of [
     }
   });
 
-test('a stream that hung for good is replaced once the server answers', async ({ platform, phone }) => {
+test('a stream and a write that hung for good are replaced once the server answers', async ({
+  platform,
+  phone,
+}) => {
   const investor = await investorWith5000(platform);
-  // Or the app would save its language, and a commit that hangs holds up all else in the SDK.
-  await platform.store.guarded((work) => work.set('preferences', { id: investor.id, language: 'en' }));
   const page = await phone(investor);
+  const banner = page.getByTestId('offline-banner');
+  const database = new RegExp(`:${ports.firestore}/`);
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('principalByMacro'));
   let hangs = true;
-  await page.route(new RegExp(`:${ports.firestore}/`), (route) => (hangs ? undefined : route.continue()));
+  await page.route(database, (route) => (hangs ? undefined : route.continue()));
   await page.reload();
-  await expect(page.getByTestId('offline-banner')).toContainText('not responding');
+  await expect(banner).toContainText('not responding');
 
   await deposit(platform, await addStaff(platform), investor, rubles(1000));
   hangs = false;
   await expect(page.getByTestId('wallet-available')).toContainText('6 000 ₽');
-  await expect(page.getByTestId('offline-banner')).toBeHidden();
+  await expect(banner).toBeHidden();
+
+  await test.step('a write that hangs is given up and sent again, and listeners go on', async () => {
+    await expect.poll(() => platform.store.get('preferences', investor.id)).toMatchObject({ language: 'en' });
+    await page.route(/:commit/, () => {}, { times: 1 });
+    await Promise.all([page.waitForRequest(/:commit/), press(page, 'Hide balances')]);
+    await expect
+      .poll(() => platform.store.get('preferences', investor.id), { timeout: 60_000 })
+      .toMatchObject({ language: 'en', hideBalances: true });
+
+    await deposit(platform, await addStaff(platform), investor, rubles(1000));
+    await press(page, 'Show balances');
+    await expect(page.getByTestId('wallet-available')).toContainText('7 000 ₽');
+    await expect(banner).toBeHidden();
+  });
 });
 
 test('offline, auto-invest says why it stays on, and hidden balances wait to be saved', async ({

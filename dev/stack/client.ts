@@ -1,8 +1,9 @@
+import type { FirebaseConnection } from '@lepta/client';
 import { SECOND, type Instant } from '@lepta/domain';
 import type { FirebaseOptions } from 'firebase/app';
-import { connectAuthEmulator, type Auth } from 'firebase/auth';
-import { connectFirestoreEmulator, type Firestore } from 'firebase/firestore';
-import { connectFunctionsEmulator, type Functions } from 'firebase/functions';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
 import { DEMO_PROJECT, portsBeside, urlOf, type WebApp } from './addresses';
 
 const CLOCK_POLL = 2 * SECOND;
@@ -11,7 +12,7 @@ const CLOCK_POLL = 2 * SECOND;
 interface LocalStack {
   firebaseOptions: FirebaseOptions;
   consoleUrl: string;
-  connectEmulators(firebase: { auth: Auth; firestore: Firestore; functions: Functions }): void;
+  connectEmulators(firebase: FirebaseConnection): void;
   /** The time on the dev clock, which the console can move. */
   clock(): Instant;
 }
@@ -36,9 +37,11 @@ export function joinLocalStack(app: WebApp): LocalStack {
   return {
     firebaseOptions: { projectId: DEMO_PROJECT, apiKey: 'demo' },
     consoleUrl,
-    connectEmulators({ auth, firestore, functions }) {
+    connectEmulators(firebase) {
+      const { auth, firestore, functions } = firebase;
       connectAuthEmulator(auth, urlOf(ports.auth, hostname), { disableWarnings: true });
       connectFirestoreEmulator(firestore, hostname, ports.firestore);
+      firebase.firestoreUrl = urlOf(ports.firestore, hostname);
       connectFunctionsEmulator(functions, hostname, ports.functions);
     },
     clock: () => Date.now() + ahead,

@@ -4,6 +4,7 @@ import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/aut
 import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 import { createStore, type StoreApi } from 'zustand';
 import { callCommand } from './callables';
+import { commit, type Change } from './commit';
 import { createConnectivity, type Connectivity } from './connectivity';
 import { refusalOf, Unanswered } from './failure';
 import type { FirebaseConnection } from './firebase';
@@ -28,6 +29,7 @@ export interface Client {
   connectivity: StoreApi<Connectivity>;
   newRequestId(): string;
   call<Name extends CommandName>(name: Name, request: RequestOf<Name>): Promise<ReplyOf<Name>>;
+  commit(changes: Change[]): Promise<void>;
   /** Takes the token that `verifyCode` returns. */
   signIn(token: string): Promise<void>;
   signOut(end?: SessionEnd): Promise<void>;
@@ -122,6 +124,7 @@ export function createClient(firebase: FirebaseConnection, newRequestId: () => s
     connectivity,
     newRequestId,
     call,
+    commit: (changes) => commit(firebase, changes),
     reconnect,
     watch: () => watchPulse(probe, onPulse),
     async signIn(token) {

@@ -7,6 +7,8 @@ import { getFunctions, type Functions } from 'firebase/functions';
 export interface FirebaseConnection {
   auth: Auth;
   firestore: Firestore;
+  /** The origin of Firestore's REST API. */
+  firestoreUrl: string;
   functions: Functions;
 }
 
@@ -16,6 +18,7 @@ export function connectFirebase(options: FirebaseOptions, persistence: Persisten
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
+    firestoreUrl: 'https://firestore.googleapis.com',
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

@@ -1,57 +1,47 @@
 import type { Preferences } from '@lepta/domain';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { doc, runTransaction, type Firestore, type Transaction } from 'firebase/firestore';
+import type { Client } from './client';
 import { useClient } from './ClientProvider';
-import { explain, Unanswered } from './failure';
+import { Unanswered } from './failure';
 import { unreadNotificationsOf } from './queries/account';
 import { readList } from './readers';
 import { useSend } from './useSend';
 
 const MARKS_A_COMMIT = 200;
 
-type Write<Input> = (firestore: Firestore, input: Input) => Promise<void>;
-
-/** Unlike a plain write, a transaction fails when offline instead of waiting in the SDK's queue. */
-const writeNow = (firestore: Firestore, write: (transaction: Transaction) => void): Promise<void> =>
-  runTransaction(firestore, async (transaction) => void write(transaction), { maxAttempts: 1 }).catch(
-    explain,
-  );
+type Write<Input> = (client: Client, input: Input) => Promise<void>;
 
 // The rules let a client write its preferences, read marks and auto-invest's off switch, and nothing else.
 
-export const savePreferences: Write<Preferences> = (firestore, changes) =>
-  writeNow(firestore, (write) =>
-    write.set(doc(firestore, 'preferences', changes.id), changes, { merge: true }),
-  );
+export const savePreferences: Write<Preferences> = (client, changes) =>
+  client.commit([{ collection: 'preferences', id: changes.id, fields: { ...changes }, mayCreate: true }]);
 
-const markRead: Write<string[]> = (firestore, ids) =>
-  writeNow(firestore, (write) => {
-    for (const id of ids) write.update(doc(firestore, 'notifications', id), { read: true });
-  });
+const markRead: Write<string[]> = (client, ids) =>
+  client.commit(ids.map((id) => ({ collection: 'notifications', id, fields: { read: true } })));
 
-export const markNotificationRead: Write<string> = (firestore, id) => markRead(firestore, [id]);
+export const markNotificationRead: Write<string> = (client, id) => markRead(client, [id]);
 
-export const markAllNotificationsRead: Write<string> = async (firestore, userId) => {
-  const unread = await readList(firestore, unreadNotificationsOf(userId, MARKS_A_COMMIT));
+export const markAllNotificationsRead: Write<string> = async (client, userId) => {
+  const unread = await readList(client.firestore, unreadNotificationsOf(userId, MARKS_A_COMMIT));
+  if (unread.length === 0) return;
   await markRead(
-    firestore,
+    client,
     unread.map(({ id }) => id),
   );
-  if (unread.length === MARKS_A_COMMIT) await markAllNotificationsRead(firestore, userId);
+  if (unread.length === MARKS_A_COMMIT) await markAllNotificationsRead(client, userId);
 };
 
 /** It stays off, even if a cash-out had only paused it. */
-export const switchAutoInvestOff: Write<string> = (firestore, userId) =>
-  writeNow(firestore, (write) =>
-    write.update(doc(firestore, 'autoInvestSettings', userId), { enabled: false, paused: false }),
-  );
+export const switchAutoInvestOff: Write<string> = (client, id) =>
+  client.commit([{ collection: 'autoInvestSettings', id, fields: { enabled: false, paused: false } }]);
 
 export function useWrite<Input>(write: Write<Input>): UseMutationResult<void, Error, Input> {
-  const { firestore, connectivity } = useClient();
+  const client = useClient();
+  const { connectivity } = client;
   return useSend(async (input) => {
     if (!connectivity.getState().hasNetwork) throw new Unanswered('offline');
     try {
-      await write(firestore, input);
+      await write(client, input);
     } catch (error) {
       if (error instanceof Unanswered) connectivity.setState({ databaseAnswers: false });
       throw error;
