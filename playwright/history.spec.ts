@@ -1,4 +1,4 @@
-import { rubles, sum } from '@lepta/domain';
+import { MINUTE, rubles, sum } from '@lepta/domain';
 import Papa from 'papaparse';
 import { deposit } from '../dev/driver/money';
 import { addBorrower, addInvestor, addStaff } from '../dev/driver/people';
@@ -25,6 +25,12 @@ test("History pages, filters, folds a day's repayments, and exports rows that su
   const page = await phone(investor, { path: '/history' });
   const rows = page.getByTestId('history-row');
   await expect(rows.first()).toContainText('Deposit');
+
+  await test.step('a new row comes first for a screen reader too', async () => {
+    platform.now += MINUTE;
+    await deposit(platform, staff, investor, rubles(777));
+    await expect(rows.first()).toContainText('+777');
+  });
 
   const { bytes } = await savedBy(page, () => page.getByRole('button', { name: 'Export as CSV' }).click());
   const { data } = Papa.parse<Record<string, string>>(bytes.toString(), { header: true });

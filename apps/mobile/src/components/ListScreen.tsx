@@ -11,9 +11,8 @@ import {
   useTheme,
 } from '@lepta/ui';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { type FrameProps, ScreenFrame } from './ScreenFrame';
 import { useScrollProps } from './useScrollProps';
 
@@ -25,7 +24,7 @@ export const ONE_PAGE = { hasNextPage: false, isFetchingNextPage: false, fetchNe
 
 interface ListScreenProps<Item> extends FrameProps {
   list: ListSource<Item>;
-  /** Views are recycled, so a row must keep no state of its own. */
+  /** A row far from the screen is unmounted, so it must keep no state of its own. */
   renderItem: (item: Item, index: number) => ReactNode;
   /** Scrolls with the list, above it. */
   header?: ReactNode;
@@ -53,7 +52,10 @@ function CardSlice({
   );
 }
 
-/** A screen with a virtualised list, which loads its next page as the end nears. */
+/**
+ * A screen with a virtualised list, which loads its next page as the end nears. It recycles no views, since a screen
+ * reader would meet recycled rows out of order.
+ */
 export function ListScreen<Item extends { id: string }>({
   list,
   renderItem,
@@ -63,18 +65,19 @@ export function ListScreen<Item extends { id: string }>({
   ...frame
 }: ListScreenProps<Item>): ReactNode {
   const items = list.data ?? [];
-  const scroll = useRef<FlashListRef<Item>>(null);
+  const scroll = useRef<FlatList<Item>>(null);
   useScrollToTop(scroll);
   const loadMore = (): unknown => list.hasNextPage && !list.isFetchingNextPage && list.fetchNextPage();
 
   return (
     <ScreenFrame {...frame}>
-      <FlashList
+      <FlatList
         ref={scroll}
         {...useScrollProps()}
         data={items}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={3}
+        onEndReachedThreshold={0.5}
         onEndReached={loadMore}
         renderItem={({ item, index }) =>
           divided ? (
