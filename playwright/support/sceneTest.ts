@@ -43,9 +43,14 @@ async function loaded(page: Page) {
   } while ((await busy.count()) > 0);
 }
 
+/** Gives a blank page that is signed in for a scene, and the scene's path. */
+export type Approach = (scene: Scene, language: Language) => Promise<{ page: Page; path: string }>;
 type Stage = (scene: Scene, state: SceneState, language: Language) => Promise<Page>;
 
-export const test = stackTest.extend<{ stage: Stage }, { demo: void; scenePages: ScenePages }>({
+export const test = stackTest.extend<
+  { approach: Approach; stage: Stage },
+  { demo: void; scenePages: ScenePages }
+>({
   demo: [
     ({ database }, provide) => loadDemo(database).then(provide),
     { scope: 'worker', auto: true, timeout: 900_000 },
@@ -55,8 +60,8 @@ export const test = stackTest.extend<{ stage: Stage }, { demo: void; scenePages:
       provide(new ScenePages(new Devices(browser, new Inbox(database.connection.firestore)))),
     { scope: 'worker' },
   ],
-  stage: async ({ scenePages, database: { connection } }, provide) => {
-    await provide(async (scene, state, language) => {
+  approach: async ({ scenePages, database: { connection } }, provide) => {
+    await provide(async (scene, language) => {
       // Past the wait between two codes, in case the last scene asked for one.
       const clock = new DevClock(connection.firestore);
       await clock.set((await clock.now()) + MINUTE / 2);
@@ -67,7 +72,13 @@ export const test = stackTest.extend<{ stage: Stage }, { demo: void; scenePages:
       const userId = email ? (await store.get('identifiers', identifierKey(email)))!.userId : '';
       const path = typeof scene.path === 'string' ? scene.path : await scene.path({ store, userId });
 
-      const page = await scenePages.open(app, language, email);
+      return { page: await scenePages.open(app, language, email), path };
+    });
+    await scenePages.leave();
+  },
+  stage: ({ approach }, provide) =>
+    provide(async (scene, state, language) => {
+      const { page, path } = await approach(scene, language);
       if (state !== 'ready' && state !== 'offline') await TAMPER[state](page);
       await page.goto(path);
       await expect(page.locator('#root')).toHaveText(/\S/);
@@ -79,7 +90,5 @@ export const test = stackTest.extend<{ stage: Stage }, { demo: void; scenePages:
       }
       if (state === 'loading' || state === 'offline') await settle(page);
       return page;
-    });
-    await scenePages.leave();
-  },
+    }),
 });
