@@ -2,6 +2,7 @@ import { SECOND, type CollectionName, type Documents } from '@lepta/domain';
 import {
   skipToken,
   useInfiniteQuery,
+  useQueries,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -23,6 +24,35 @@ export function useDocument<Name extends CollectionName>(
 ): UseQueryResult<Documents[Name] | null> {
   const { firestore } = useClient();
   return useNamed(useQuery(documentQuery(firestore, spec)));
+}
+
+/** What has been read so far, and how the rest stands. */
+interface Gathered<Item> {
+  found: Item[];
+  isError: boolean;
+  isPaused: boolean;
+  refetch(): unknown;
+}
+
+function gather<Item>(reads: UseQueryResult<Item | null>[]): Gathered<Item> {
+  const missing = reads.filter(({ data }) => !data);
+  return {
+    found: reads.flatMap(({ data }) => data ?? []),
+    isError: missing.some(({ isPending }) => !isPending),
+    isPaused: missing.some(({ isPaused }) => isPaused),
+    refetch: () => Promise.all(missing.map((read) => read.refetch())),
+  };
+}
+
+/** Distinct documents that should all exist. */
+export function useDocuments<Name extends CollectionName>(
+  specs: readonly DocumentSpec<Name>[],
+): Gathered<Documents[Name]> {
+  const { firestore } = useClient();
+  return useQueries({
+    queries: specs.map((spec) => documentQuery(firestore, spec)),
+    combine: gather<Documents[Name]>,
+  });
 }
 
 /** A live list that is short by nature or by its limit. */
