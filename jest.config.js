@@ -5,7 +5,6 @@ const TRANSFORMED = [
   '@?firebase',
   '@mdi/font',
   '@react-navigation',
-  '@shopify/flash-list',
   'gifted-charts-core',
   'react-error-boundary',
   'standard-navigation',
