@@ -12,15 +12,15 @@ export function BorrowerLine({
   name: string;
   caption: string;
 }): ReactNode {
-  const nameLines = Math.ceil(2 * useFontScale());
+  const fontScale = useFontScale();
   return (
     <Row gap={12}>
       <RatingBadge rating={rating} />
       <Stack gap={0} flex>
-        <Text variant="label" numberOfLines={nameLines}>
+        <Text variant="label" numberOfLines={Math.ceil(2 * fontScale)}>
           {shortCompanyName(name)}
         </Text>
-        <Text variant="caption" color="faint" numberOfLines={1}>
+        <Text variant="caption" color="faint" numberOfLines={Math.ceil(fontScale)}>
           {caption}
         </Text>
       </Stack>
