@@ -50,8 +50,11 @@ export const loanAccountOf = (loanId: string): Account => `loan:${loanId}`;
 
 /** An account's kind, with the id of the document that holds its balance. */
 export function placeOf(account: Account): { kind: AccountKind; id: string } {
-  const [kind, id = account] = account.split(':');
-  return { kind: kind as AccountKind, id };
+  const colon = account.indexOf(':');
+  return {
+    kind: (colon < 0 ? account : account.slice(0, colon)) as AccountKind,
+    id: account.slice(colon + 1),
+  };
 }
 
 export type BookLine = NonNullable<Kinds[AccountKind]['line']>;

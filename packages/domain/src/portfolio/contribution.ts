@@ -50,16 +50,17 @@ export const activePrincipal = (position: Position | null): Kopecks =>
 export const accumulate = (target: Totals & LedgerTotals, totals: Totals & LedgerTotals): Totals =>
   addInto(target as Sums, totals as Sums, 'drop');
 
+function withChange(changes: Sums | undefined, key: string, change: Sums[string]): Sums | undefined {
+  if (change !== undefined && change !== 0) (changes ??= {})[key] = change;
+  return changes;
+}
+
 function minus(after: Sums[string], before: Sums[string]): Sums[string] {
   if (typeof after !== 'object' && typeof before !== 'object') return (after ?? 0) - (before ?? 0);
   const [now = {}, then = {}] = [after, before] as (Sums | undefined)[];
   let changes: Sums | undefined;
-  const compare = (key: string): void => {
-    const change = minus(now[key], then[key]);
-    if (change !== undefined && change !== 0) (changes ??= {})[key] = change;
-  };
-  for (const key in now) compare(key);
-  for (const key in then) if (!(key in now)) compare(key);
+  for (const key in now) changes = withChange(changes, key, minus(now[key], then[key]));
+  for (const key in then) if (!(key in now)) changes = withChange(changes, key, minus(undefined, then[key]));
   return changes;
 }
 

@@ -8,8 +8,9 @@ export interface Slice {
 
 /** A slice's share of a sum. Over the slices of one loan, the shares add up to the sum exactly. */
 export function shareOf(total: Kopecks, { lo, hi }: Slice, loanAmount: Kopecks): Kopecks {
-  const upTo = (edge: Kopecks): bigint => (BigInt(total) * BigInt(edge)) / BigInt(loanAmount);
-  return Number(upTo(hi) - upTo(lo));
+  const whole = BigInt(total);
+  const amount = BigInt(loanAmount);
+  return Number((whole * BigInt(hi)) / amount - (whole * BigInt(lo)) / amount);
 }
 
 /** No slice is narrower than 100 ₽. */
