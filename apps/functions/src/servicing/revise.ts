@@ -3,6 +3,7 @@ import {
   conductOf,
   daysOverdue,
   installmentId,
+  isIssued,
   loanAccountOf,
   loanQueue,
   MAX_LOAN_EVENTS,
@@ -25,17 +26,33 @@ import { enqueue } from '../core/jobs/handler';
 import { bookFiguresOf, bookLoanChange } from '../core/ledger/loanBook';
 import { post } from '../core/ledger/post';
 import { notifyAndSend } from '../core/messaging/notify';
+import type { StoredName } from '../core/store/collections';
 import { newId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
-import { readLoanRecords } from '../portfolio/schedules';
+import { readLoanRecords, scheduleKey } from '../portfolio/schedules';
 import { borrowerNotice } from './notices';
 import { payBorrower } from './payBorrower';
+
+const rowIdsOf = (loanId: string, rows: number): string[] =>
+  Array.from({ length: rows }, (_, index) => installmentId(loanId, index + 1));
+
+/** What a revision reads beside the loan and its journal, which `work` must have loaded. It is for reading ahead. */
+export function revisionKeys(work: Work, loanId: string): (readonly [StoredName, string])[] {
+  const [loan, journal] = [work.peek('loans', loanId), work.peek('loanJournals', loanId)];
+  if (!loan || !isIssued(loan) || !journal) return [];
+  return [
+    scheduleKey({ loanId, scheduleVersion: 1 }),
+    ['businesses', loan.businessId],
+    ['businessMarks', loan.businessId],
+    ...rowIdsOf(loanId, journal.rows).map((id) => ['repayments', id] as const),
+  ];
+}
 
 /** Brings the loan's documents in `repayments` into line with its schedule as it now stands. */
 async function writeRows(work: Work, storedRows: number, { records, state }: Revision): Promise<void> {
   const { id: loanId, borrowerId } = records.loan;
   const rows = rowsOf(state, records.calendar);
-  const storedIds = Array.from({ length: storedRows }, (_, index) => installmentId(loanId, index + 1));
+  const storedIds = rowIdsOf(loanId, storedRows);
   await work.load(storedIds.map((id) => ['repayments', id]));
   for (const { number, dueDate, principal, interest, paidAt, status } of rows) {
     const id = installmentId(loanId, number);

@@ -1,6 +1,7 @@
 import type { PreviewLine, StatementLine } from '@lepta/domain';
 import { autoInvestFor } from '../../autoInvest/triggers';
 import type { Work } from '../../core/store/work';
+import { revisionKeys } from '../../servicing/revise';
 import { handEntryId } from '../payments/handEntry';
 import { payerRecordOf, importIncoming, type Imported } from './incomingLines';
 import { importOutgoing } from './outgoingLines';
@@ -19,7 +20,7 @@ const BEHIND_A_REFERENCE = {
   payout: ['payouts', 'bankPayments'],
 } as const;
 
-/** Fetches in two round trips what the lines would otherwise ask for one at a time. */
+/** Fetches in three round trips what the lines would otherwise ask for one at a time. */
 async function readAhead(work: Work, lines: readonly StatementLine[]): Promise<void> {
   await work.load(
     lines.flatMap((line) => [
@@ -37,6 +38,9 @@ async function readAhead(work: Work, lines: readonly StatementLine[]): Promise<v
       BEHIND_A_REFERENCE[kind].map((name) => [name, targetId] as const),
     ),
   ]);
+  await work.load(
+    named.flatMap(({ kind, targetId }) => (kind === 'loan' ? revisionKeys(work, targetId) : [])),
+  );
 }
 
 /** Drafts whatever these lines bring that is new. A preview is the same work, left uncommitted. */
