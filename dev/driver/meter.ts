@@ -28,7 +28,7 @@ export function meter(inner: Connection): Meter {
   return {
     connection: {
       firestore: inner.firestore,
-      read: async (paths, transaction) => read(await inner.read(paths, transaction)),
+      read: async (...request) => read(await inner.read(...request)),
       query: async (query, transaction) => read(await inner.query(query, transaction)),
       async *stream(query) {
         let rows = 0;

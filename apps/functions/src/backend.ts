@@ -6,7 +6,7 @@ import { deciding } from './core/commands/proposals';
 import { openContext } from './core/context';
 import { fenced } from './core/formats/fence';
 import { retryJob } from './core/jobs/retry';
-import { resumeQueues, runJob, type JobHandlers } from './core/jobs/runner';
+import { finishQueues, resumeQueues, runJob, type JobHandlers } from './core/jobs/runner';
 import type { Services } from './core/services';
 import { runSchedule, type Schedule, type Sweep } from './core/sweeps';
 import { subjects } from './subjects';
@@ -33,24 +33,14 @@ export function createBackend(given: Services): Backend {
   const handlers: Record<string, unknown> = { ...ofSubjects, ...deciding(ofSubjects) };
   const jobsOfSubjects = Object.assign({}, ...parts.map((part) => part.jobs));
   const jobs: JobHandlers = { ...jobsOfSubjects, retry: retryJob(jobsOfSubjects) };
-  const resumeJobs: Sweep = {
-    schedule: 'everyTwoMinutes',
-    async run(context) {
-      await resumeQueues(context, jobs);
-    },
-  };
+  const resumeJobs: Sweep = { schedule: 'everyTwoMinutes', run: (context) => resumeQueues(context, jobs) };
   const sweeps: Record<string, Sweep> = Object.assign({ resumeJobs }, ...parts.map((part) => part.sweeps));
 
   return {
     call: <Name extends CommandName>(name: Name, credentials: Credentials, data: unknown) =>
       execute(services, { name, handler: handlers[name], credentials, data }) as Promise<ReplyOf<Name>>,
     runJob: (jobId) => runJob(services, jobs, jobId),
-    async finishJobs() {
-      let resumed: number;
-      do {
-        resumed = await resumeQueues(await openContext(services), jobs, -Infinity);
-      } while (resumed > 0);
-    },
+    finishJobs: () => finishQueues(services, jobs),
     runSchedule: (schedule, at) => runSchedule(services, sweeps, { schedule, at }),
     sweeps: Object.fromEntries(
       Object.entries(sweeps).map(([name, sweep]) => [

@@ -5,6 +5,7 @@ import { preparePurchase } from './purchase';
 import { draftTrade } from './trade';
 
 export const buyOffer: Handler<'buyOffer'> = {
+  changesSummary: true,
   async decide(work, order, buyer) {
     const purchase = await preparePurchase(work, { ...order, buyer });
     if ('refusal' in purchase) refuse(purchase.refusal);

@@ -36,6 +36,7 @@ export const saveBankAccount: Handler<'saveBankAccount'> = {
 };
 
 export const withdraw: Handler<'withdraw'> = {
+  changesSummary: true,
   async decide(work, { amount }, user) {
     const withdrawal = await prepareWithdrawal(work, user, amount);
     if (withdrawal.refusal) refuse(withdrawal.refusal);

@@ -81,7 +81,7 @@ export class MoneyAction<Input, Quote, Result> {
       ? await handler.commit(context, input, { user, requestKey: request.id, redeem })
       : // Repeats and wrong codes are answered first without locks, so a burst of guesses blocks nothing.
         ((await context.store.guarded((work) => this.admit(work, code))) ??
-        (await context.store.transact(redeem)));
+        (await context.store.transact(redeem, handler.changesSummary && ['summaries', user.id])));
     return outcome.status === 'done' ? outcome : refuse(outcome.refusal);
   }
 

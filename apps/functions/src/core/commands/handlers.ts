@@ -58,6 +58,11 @@ export interface ConfirmedHandler<Input, Quote, Result> {
   /** Runs once for each request for a code, where deciding costs enough to need a limit of its own. */
   beforeQuote?(context: Context, user: User): Promise<void>;
   decide(work: Work, input: Input, user: User): Promise<Decision<Quote, Result>>;
+  /**
+   * It reads the client's wallet and changes their summary. A payout locks the summary first, so the transaction
+   * does too, or each would wait for the other.
+   */
+  changesSummary?: true;
   /** Replaces the usual transaction. It must call `confirmation.redeem` in the unit of work that it commits. */
   commit?(
     context: Context,

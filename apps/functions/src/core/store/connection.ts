@@ -32,7 +32,8 @@ export type Write = { path: string } & (
 /** Every read and write passes through here, so one wrapper can count them or make them fail. */
 export interface Connection {
   firestore: Firestore;
-  read(paths: string[], transaction?: Transaction): Promise<DocumentSnapshot[]>;
+  /** With `fields`, it fetches only those. */
+  read(paths: string[], transaction?: Transaction, fields?: string[]): Promise<DocumentSnapshot[]>;
   query(query: Query, transaction?: Transaction): Promise<QueryDocumentSnapshot[]>;
   /** The matches as they arrive, no faster than they are taken. */
   stream(query: Query): AsyncIterable<QueryDocumentSnapshot>;
@@ -99,9 +100,10 @@ function reader(firestore: Firestore): Connection['read'] {
     return { refs, found };
   }
 
-  return async (paths, transaction) => {
+  return async (paths, transaction, fieldMask) => {
     const refs = paths.map((path) => firestore.doc(path));
-    if (transaction || refs.length > 1) return (transaction ?? firestore).getAll(...refs);
+    if (transaction || fieldMask || refs.length > 1)
+      return (transaction ?? firestore).getAll(...refs, { fieldMask });
     shared ??= share();
     const end = shared.refs.push(...refs);
     return (await shared.found).slice(end - 1, end);

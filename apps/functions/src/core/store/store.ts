@@ -110,20 +110,25 @@ export class Store implements Reader {
     );
   }
 
-  /** A Firestore transaction: nothing that `decide` read can change before the commit. */
+  /**
+   * A Firestore transaction: nothing that `decide` read can change before the commit. It begins by taking the lock of
+   * `lockFirst`, which it leaves unread.
+   */
   async transact<Result>(
     decide: (work: Work) => Result | Promise<Result>,
+    lockFirst?: readonly [StoredName, string],
     restarts: number = TRANSACTION_RESTARTS,
   ): Promise<Result> {
     let result: Result | undefined;
     try {
       await this.connection.transact(async (transaction) => {
+        if (lockFirst) await this.connection.read([lockFirst.join('/')], transaction, ['id']);
         const work = new Work(this.connection, this.now, transaction);
         result = await decide(work);
         return work.writes();
       });
     } catch (error) {
-      if (wasClosed(error) && restarts > 0) return this.transact(decide, restarts - 1);
+      if (wasClosed(error) && restarts > 0) return this.transact(decide, lockFirst, restarts - 1);
       throw wasClosed(error) || statusOf(error) === GrpcStatus.ABORTED
         ? new Contention('Transaction aborted', { cause: error })
         : error;
