@@ -52,8 +52,8 @@ export interface JobQueue {
   pending?: string[];
   /** How many items its jobs have set aside. */
   setAside?: number;
-  /** Only on `loans`, which has no jobs: when the worker that runs every loan's queue was last heard of. */
-  turnKeptAt?: Instant;
+  /** Only on `loans`, which has no jobs: the worker that runs every loan's queue, and when it was last heard of. */
+  turn?: { workerId: string; keptAt: Instant };
 }
 
 /** What a job passed over because of a damaged record. It is deleted when a retry succeeds. */

@@ -1,6 +1,7 @@
-import { JOB_STALLS_AFTER } from '@lepta/domain';
+import { JOB_STALLS_AFTER, type Instant } from '@lepta/domain';
 import { openContext } from '../context';
 import type { Services } from '../services';
+import { newId } from '../store/ids';
 import type { Work } from '../store/work';
 
 /**
@@ -9,12 +10,8 @@ import type { Work } from '../store/work';
  */
 const TURN = ['jobQueues', 'loans'] as const;
 
-const commit = async <Result>(
-  services: Services,
-  decide: (work: Work) => Result | Promise<Result>,
-): Promise<Result> => (await openContext(services)).store.guarded(decide);
-
-const hold = (work: Work): void => work.set(TURN[0], { id: TURN[1], pending: [], turnKeptAt: work.now });
+/** A turn that is left behind holds up every payout until it lapses. */
+const ATTEMPTS_TO_GIVE_UP = 4;
 
 /**
  * Runs `action`, unless another worker has the turn, and tells whether it did. A turn that `action` does not `keep`
@@ -24,24 +21,36 @@ export async function inTurn(
   services: Services,
   action: (keep: () => Promise<void>) => Promise<void>,
 ): Promise<boolean> {
-  let keptAt = await commit(services, async (work) => {
-    const turn = await work.get(...TURN);
-    if (turn?.turnKeptAt && work.now - turn.turnKeptAt < JOB_STALLS_AFTER) return null;
-    hold(work);
-    return work.now;
-  });
-  if (keptAt === null) return false;
+  const workerId = newId();
+  let keptAt: Instant = 0;
+  const commit = async <Result>(decide: (work: Work) => Result | Promise<Result>): Promise<Result> =>
+    (await openContext(services)).store.guarded(decide);
 
-  const keep = (): Promise<void> =>
-    commit(services, (work) => {
-      if (work.now - Number(keptAt) < JOB_STALLS_AFTER / 4) return;
-      keptAt = work.now;
-      hold(work);
-    });
-  try {
-    await action(keep);
-  } finally {
-    await commit(services, (work) => work.delete(...TURN));
+  function hold(work: Work): void {
+    keptAt = work.now;
+    work.set(TURN[0], { id: TURN[1], pending: [], turn: { workerId, keptAt } });
   }
-  return true;
+  async function take(work: Work): Promise<boolean> {
+    const turn = (await work.get(...TURN))?.turn;
+    if (turn && turn.workerId !== workerId && work.now - turn.keptAt < JOB_STALLS_AFTER) return false;
+    hold(work);
+    return true;
+  }
+  const keep = (): Promise<void> =>
+    commit((work) => {
+      if (work.now - keptAt >= JOB_STALLS_AFTER / 4) hold(work);
+    });
+  const giveUp = (attempts: number): Promise<void> =>
+    commit(async (work) => {
+      if ((await work.get(...TURN))?.turn?.workerId === workerId) work.delete(...TURN);
+    }).catch((error) => (attempts > 1 ? giveUp(attempts - 1) : Promise.reject(error)));
+
+  try {
+    const isTaken = await commit(take);
+    if (isTaken) await action(keep);
+    return isTaken;
+  } finally {
+    // Also after a failure to take it, which may have been only a lost answer.
+    if (keptAt) await giveUp(ATTEMPTS_TO_GIVE_UP);
+  }
 }
