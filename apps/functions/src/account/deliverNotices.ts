@@ -45,14 +45,13 @@ async function isMadeUp(work: Work, notice: Notice): Promise<boolean> {
 }
 
 /** A question may be answered, or its application closed, before word of it goes out. */
-async function needsNoAnswer(work: Work, notice: Notice): Promise<boolean> {
-  if (notice.kind !== 'question-asked') return false;
-  const { loanId } = notice;
+async function needsNoAnswer(work: Work, loanId: string): Promise<boolean> {
   return openQuestions(await work.need('loans', loanId), await work.need('loanFiles', loanId)).length === 0;
 }
 
 /** The notice with the figures of the moment when it goes out. Null if it is no longer true. */
 async function asItStands(work: Work, { id, notice }: UserNotification): Promise<Notice | null> {
+  if (notice.kind === 'question-asked') return (await needsNoAnswer(work, notice.loanId)) ? null : notice;
   if (notice.kind !== 'arrears-reminder') return (await isMadeUp(work, notice)) ? null : notice;
   const message = arrearsMessage(await readLoanRecords(work, notice.loanId), work.today);
   return message?.id === id ? message.notice : null;
@@ -64,7 +63,7 @@ async function takeTurnToSend(work: Work, id: string): Promise<Message | null> {
   if (!isDue(notification, work.now)) return null;
   const { userId } = notification;
   const notice = await asItStands(work, notification);
-  if (!notice || (await needsNoAnswer(work, notice))) {
+  if (!notice) {
     work.update('notifications', id, { delivery: 'none' });
     return null;
   }
