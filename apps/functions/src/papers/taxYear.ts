@@ -12,11 +12,10 @@ import {
   type Wallet,
 } from '@lepta/domain';
 import type { Store } from '../core/store/store';
+import { accountsOf } from '../tax/carry';
 import { baseOf, byPayer, registeredPayers, shareYearsTax } from '../tax/income';
 import { IncomeReader } from '../tax/incomeReader';
 import { readParty } from './parties';
-
-const accountsOf = ({ id, formerIds = [] }: Wallet): string[] => [id, ...formerIds];
 
 /** The register's lines, and the credits that it has yet to take in. */
 export async function taxedIncome(

@@ -1,5 +1,6 @@
 import { availableOf, sum, taxOf, yearOf, type TaxPeriod, type TaxYear, type Wallet } from '@lepta/domain';
 import { sumsByKey, type AuditChecks, type Compare, type Records } from '../core/ledger/differences';
+import { accountsOf } from './carry';
 import { unregisteredTax } from './closeWallet';
 import { baseOf } from './income';
 
@@ -13,7 +14,7 @@ const byYear = (wallets: Wallet[], figure: keyof TaxYear): Record<string, number
 /** A person's years span their accounts, so they are checked with the latest. */
 async function auditYears(records: Records, compare: Compare, wallet: Wallet): Promise<void> {
   const ofAccounts = async <Item>(read: (userId: string) => Promise<Item[]>): Promise<Item[]> =>
-    (await Promise.all([wallet.id, ...(wallet.formerIds ?? [])].map(read))).flat();
+    (await Promise.all(accountsOf(wallet).map(read))).flat();
   const wallets = await ofAccounts(async (id) => [await records.get('wallets', id)].filter((each) => !!each));
   const positions = await ofAccounts((investorId) => records.list('positions', { investorId }));
   const credits = positions.flatMap(({ received }) => received).filter(({ tax }) => tax !== undefined);

@@ -2,6 +2,9 @@ import { taxOf, taxYearsOf, type Wallet } from '@lepta/domain';
 import { postUnlessZero } from '../core/ledger/post';
 import type { Work } from '../core/store/work';
 
+/** The accounts whose credits count in a wallet's years: its own, and its owner's closed ones. */
+export const accountsOf = ({ id, formerIds = [] }: Wallet): string[] => [id, ...formerIds];
+
 /** Moves a closed wallet's tax figures, with the tax that it has set aside, to its owner's new one. */
 export async function carryTax(work: Work, closedUserId: string, userId: string): Promise<void> {
   const closed = await work.need('wallets', closedUserId);

@@ -18,7 +18,7 @@ import {
 import { postUnlessZero } from '../core/ledger/post';
 import type { Work } from '../core/store/work';
 import { ownerOf } from '../transfers/owners';
-import { carryTax } from './carry';
+import { accountsOf, carryTax } from './carry';
 import { baseOf, registeredPayers, shareYearsTax } from './income';
 import type { IncomeReader } from './incomeReader';
 import { balanceWithOperator, settleTax } from './settle';
@@ -99,11 +99,12 @@ export async function closeWallet(
   await settleTax(work, userId);
 
   const from = taxClosedThrough ? addDays(taxClosedThrough, 1) : `${years[0]}-01-01`;
-  const open = unregisteredBase(await work.need('wallets', userId));
+  const settled = await work.need('wallets', userId);
+  const open = unregisteredBase(settled);
   const income =
     inPeriod && formerIds.length === 0 && (from === period.from || baseOf(inPeriod) === open)
       ? new Map([[period.id, inPeriod]])
-      : await reader.ofAccounts([userId, ...formerIds], from, period.to);
+      : await reader.ofAccounts(accountsOf(settled), from, period.to);
   // Only a wallet that was set aside has earlier periods to make up.
   const yearEnds = years.filter((year) => year < period.year).map((year) => taxPeriodOf(`${year}-12-31`).id);
   let amount = 0;
