@@ -18,11 +18,3 @@ export const walletsLeftOut = (): ListSpec<'setAside'> => ({
   collection: 'setAside',
   where: [['queue', '==', TAX_QUEUE]],
 });
-
-export const taxRecordsOf = (userId: string, year: number): ListSpec<'taxRecords'> => ({
-  collection: 'taxRecords',
-  where: [
-    ['userId', '==', userId],
-    ['year', '==', year],
-  ],
-});
