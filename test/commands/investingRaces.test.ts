@@ -1,9 +1,9 @@
 import { rubles } from '@lepta/domain';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { invest } from '../../dev/driver/investing';
 import { saveAccount } from '../../dev/driver/money';
 import { credentialsOf, type Actor, type Platform } from '../../dev/driver/platform';
-import { arrangeInvesting } from '../support/investing';
+import { arrangeInvesting, beforePurchases } from '../support/investing';
 import { arrangeInvestors } from '../support/investors';
 import { otherThan, outcomesOf, refusalOf, test, times } from '../support/platform';
 
@@ -153,6 +153,55 @@ test('three instances never oversubscribe a loan, and commit in groups', async (
 
   expect(await latest(loan)).toMatchObject({ status: 'funded', raised: rubles(60_000), investorsCount: 60 });
   expect(commits).toBeLessThan(30);
+});
+
+describe('a group that is decided while the one ahead commits', () => {
+  async function arrange(platform: Platform, amount: number) {
+    const { openLoan, latest } = await arrangeInvesting(platform);
+    const loan = await openLoan({ amount: rubles(amount) });
+    const investors = await arrangeInvestors(platform, 30);
+    return { loan, latest, investors, orders: await beginAll(platform, investors, loan.id) };
+  }
+
+  test('reads each order once, and commits once', async ({ platform, metered }) => {
+    const { loan, latest, orders } = await arrange(platform, 30_000);
+    const backend = beforePurchases(platform, () => {});
+    const usage = await metered.measure(() => Promise.all(orders.map((each) => each.confirm({ backend }))));
+
+    expect(await latest(loan)).toMatchObject({ status: 'funded', raised: loan.amount, investorsCount: 30 });
+    expect(usage.commits).toBe(3);
+    expect(usage.reads).toBeLessThan(30 * 4 + 20);
+  });
+
+  test('is decided afresh if that commit fails', async ({ platform }) => {
+    const { loan, latest, orders } = await arrange(platform, 30_000);
+    let commits = 0;
+    const backend = beforePurchases(platform, () => commits++ === 0 && Promise.reject(new Error('Lost')));
+    await Promise.allSettled(orders.map((each) => each.confirm({ backend })));
+
+    expect(await latest(loan)).toMatchObject({ raised: rubles(20_000), investorsCount: 20 });
+  });
+
+  test('never oversubscribes a loan that another instance adds to', async ({ platform }) => {
+    const { loan, latest, orders } = await arrange(platform, 29_000);
+    const [other, ...rest] = orders;
+    const backend = beforePurchases(platform, () => other.confirm());
+
+    expect(await outcomesOf(rest.map((each) => each.confirm({ backend })))).toEqual({
+      done: 28,
+      'loan-not-open': 1,
+    });
+    expect(await latest(loan)).toMatchObject({ status: 'funded', raised: loan.amount, investorsCount: 29 });
+  });
+
+  test('does not repeat an order of the group ahead', async ({ platform }) => {
+    const { loan, latest, orders } = await arrange(platform, 30_000);
+    const backend = beforePurchases(platform, () => {});
+    const twice = [...orders.slice(0, 10), ...orders.slice(0, 10)];
+
+    expect(await outcomesOf(twice.map((each) => each.confirm({ backend })))).toEqual({ done: 20 });
+    expect(await latest(loan)).toMatchObject({ raised: rubles(10_000), investorsCount: 10 });
+  });
 });
 
 test('an order that breaks fails alone', async ({ platform }) => {

@@ -44,6 +44,7 @@ export class Draft {
   private increments: Increments = {};
   private latest: DocumentData | null = null;
   private guarded = false;
+  private presumed = false;
 
   constructor(
     readonly path: string,
@@ -73,6 +74,19 @@ export class Draft {
     this.stored ??= { data: snapshot.data() ?? null, lastUpdateTime: snapshot.updateTime };
   }
 
+  presume(data: DocumentData): void {
+    this.stored = { data };
+    this.presumed = true;
+  }
+
+  /** Whether what was presumed is what is stored. If so, it now counts as read. */
+  confirm(snapshot: DocumentSnapshot): boolean {
+    if (!this.stored || !isDeepStrictEqual(snapshot.data(), this.stored.data)) return false;
+    this.stored.lastUpdateTime = snapshot.updateTime;
+    this.presumed = false;
+    return true;
+  }
+
   replace(whole: NonNullable<Draft['whole']>): void {
     this.latest = null;
     this.whole = whole;
@@ -99,6 +113,7 @@ export class Draft {
   /** A document that was read is written on condition that it has not changed since. */
   toWrite(): Write | null {
     const { path, stored, whole, fields, increments } = this;
+    if (this.presumed) assert.fail(`${path} was presumed, and never read`);
     const changed = this.changedFields();
     if (!whole && changed.length === 0) return this.guarded ? this.emptyWrite() : null;
 

@@ -85,6 +85,16 @@ export class Work {
     });
   }
 
+  /**
+   * Takes a document as read, as another commit is about to leave it. Nothing can be committed until the function
+   * that is returned has read it, and found it so.
+   */
+  presume<Name extends StoredName>(name: Name, data: Stored[Name]): () => Promise<boolean> {
+    const draft = this.draft(name, data.id);
+    draft.presume(data);
+    return async () => (await this.connection.read([draft.path])).every((found) => draft.confirm(found));
+  }
+
   /** The commit fails if the document exists. */
   create<Name extends StoredName>(name: Name, data: Stored[Name]): void {
     this.draft(name, data.id).replace({ kind: 'create', data });
