@@ -102,6 +102,9 @@ service cloud.firestore {
     match /summaries/{uid} {
       allow read: if isOwner(uid) || isStaff();
     }
+    match /summaryArchives/{uid} {
+      allow read: if isOwner(uid) || isStaff();
+    }
     match /consents/{id} {
       allow read: if isOwner(resource.data.userId) || holds(['compliance']);
     }

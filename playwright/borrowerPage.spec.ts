@@ -62,7 +62,7 @@ test('a borrower who is late on one loan is marked on the others, and its page s
   await expect(turnover.getByRole('img', { name: /Jun: Money out 3\. Jul: Money out —/ })).toBeVisible();
   await expect(page.getByTestId('recorded-loan')).toHaveText([/500\s000/, /Active/, /5\sdays late/]);
   // No query, and no read for each loan: the cost does not grow with the record.
-  const sharedByScreens = ['summaries', 'wallets', 'calendar', 'platform'];
+  const sharedByScreens = ['summaries', 'summaryArchives', 'wallets', 'calendar', 'platform'];
   expect(reads.filter((name) => !sharedByScreens.includes(name))).toEqual(['businesses']);
 
   await page.goBack();

@@ -1,3 +1,4 @@
+import { readWholeSummary } from '../../apps/functions/src/portfolio/archive';
 import { emailOf } from '../demoLogins';
 import type { Cast } from './cast';
 
@@ -8,7 +9,7 @@ export async function readNotifications({ platform, investor, trader, borrowers 
     await platform.store.guarded(async (work) => {
       for (const notification of await work.list(work.collection('notifications').where('userId', '==', id)))
         work.update('notifications', notification.id, { read: true });
-      const repaymentsReadSum = (await work.get('summaries', id))?.received?.[work.today] ?? 0;
+      const repaymentsReadSum = (await readWholeSummary(work, id))?.received?.[work.today] ?? 0;
       work.set('preferences', { id, repaymentsReadAt: work.now, repaymentsReadSum });
     });
 }

@@ -1,5 +1,5 @@
 import { afterEach, expect, test } from '@jest/globals';
-import { addDays, startOfMoscowDay } from '@lepta/domain';
+import { addDays, archived, startOfMoscowDay } from '@lepta/domain';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { launch } from './launch';
 import { sample } from './sample';
@@ -42,6 +42,24 @@ test('in January this year is in rubles, from its opening value, while all time 
     nativeEvent: { layout: { width: 300 } },
   });
   expect(await screen.findByText(/^янв\.\s2028/)).toBeOnTheScreen();
+});
+
+test('the return adds what is archived to what has happened since', async () => {
+  const lent = { putIn: { '2026-02-02': 5000_00 }, traded: { '2026-02-03': -5000_00 } };
+  const { summary, archive } = archived({ id: users.investor, ...lent }, 1);
+  const since = {
+    received: { '2027-02-02': 5500_00 },
+    putIn: { '2027-02-02': -5500_00 },
+    valued: { '2027-02': { milliInterest: 500_00_000 } },
+  };
+  sample.documents = {
+    ...documents,
+    wallets: [],
+    summaries: [{ ...summary, ...since }],
+    summaryArchives: [archive],
+  };
+  await launch('investor', 'returns');
+  expect(await screen.findByTestId('return-figure')).toHaveTextContent(/\D10%/);
 });
 
 test('an account that was emptied last year has no return this year, and leads to all time', async () => {

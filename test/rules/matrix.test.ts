@@ -55,6 +55,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
   standingWithdrawals: own(),
   cashOuts: own({ userId: 'owner' }),
   summaries: own(),
+  summaryArchives: own(),
   transactions: own({ userId: 'owner' }),
   positions: own({ investorId: 'owner' }),
   reservations: own({ investorId: 'owner' }),

@@ -23,7 +23,7 @@ import type { AccountBalance, Transaction } from './ledger';
 import type { CreditMemo, Loan, LoanFile } from './loans/model';
 import type { MarketOffer } from './market/model';
 import type { Consent } from './papers/model';
-import type { Position, Summary } from './portfolio/model';
+import type { Position, Summary, SummaryArchive } from './portfolio/model';
 import type { Release } from './release';
 import type { ClientCount, ClosedDay, FeeSettings, LoanBookChange } from './reports/model';
 import type {
@@ -92,6 +92,7 @@ export interface Documents {
   holders: Holder;
   positions: Position;
   summaries: Summary;
+  summaryArchives: SummaryArchive;
   marketOffers: MarketOffer;
 
   references: PaymentReference;

@@ -66,6 +66,7 @@ class AllRecords implements Records {
 /** The rest of what the checks read. It is fetched beside the owners, to save round trips. */
 const OTHERS: StoredName[] = [
   'schedules',
+  'summaryArchives',
   'businesses',
   'businessMarks',
   'calendar',

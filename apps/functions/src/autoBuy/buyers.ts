@@ -17,6 +17,7 @@ import { isRecordFault } from '../core/jobs/faults';
 import type { Context } from '../core/services';
 import { derivedId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
+import { archiveKeys, peekWholeSummary } from '../portfolio/archive';
 import { bidFor, isWilling, type CleanOffer } from './decide';
 
 /** The first page is read a few at a time, since those often take the whole offer. */
@@ -102,10 +103,11 @@ export class Buyers {
     });
   }
 
-  /** Notes how these investors stand in a unit of work that has read their `meansKeys`. */
+  /** Notes how these investors stand in a unit of work that has read their `meansKeys` and archives. */
   remember(work: Work, ids: readonly string[]): void {
     for (const id of ids) {
-      const totals = { principalByBusiness: work.peek('summaries', id)?.principalByBusiness ?? {} };
+      const summary = unlessBroken(() => peekWholeSummary(work, id), null);
+      const totals = { principalByBusiness: summary?.principalByBusiness ?? {} };
       this.means.set(id, { user: work.peek('users', id), wallet: work.peek('wallets', id), totals } as Means);
     }
   }
@@ -131,6 +133,7 @@ export class Buyers {
     const work = this.context.store.scratch();
     const unknown = few.map(({ id }) => id).filter((id) => !this.means.has(id));
     await work.load(unknown.flatMap(meansKeys));
+    await work.load(archiveKeys(work, unknown));
     this.remember(work, unknown);
 
     const able = few.filter((settings) => this.bidOf(clean, settings) > 0);

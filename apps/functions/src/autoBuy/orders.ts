@@ -12,6 +12,7 @@ import {
 import type { Work } from '../core/store/work';
 import { loadPurchases, preparePurchase } from '../market/purchase';
 import { draftTrade } from '../market/trade';
+import { archiveKeys, readWholeSummary } from '../portfolio/archive';
 import { meansKeys, type Buyers } from './buyers';
 import { bidFor, cleanOffer, recordKeys, type CleanOffer } from './decide';
 
@@ -34,7 +35,7 @@ async function placeOrder(work: Work, offerId: string, buyerId: string): Promise
   const { loanId, businessId } = clean.offer;
   const settings = await work.get('autoInvestSettings', buyerId);
   if (!settings?.market) return true;
-  const owed = principalOwedBy(await work.get('summaries', buyerId), businessId);
+  const owed = principalOwedBy(await readWholeSummary(work, buyerId), businessId);
   const bidder = {
     settings,
     user: await work.need('users', buyerId),
@@ -78,6 +79,7 @@ export async function placeOrders(
     buyerIds.map((buyerId) => ({ offer, buyerId })),
   );
   await work.load([...recordKeys(offer), ...ownKeys]);
+  await work.load(archiveKeys(work, buyerIds));
   for (const buyerId of buyerIds) if (!(await placeOrder(work, offer.id, buyerId))) return 0;
   const { status, principalOutstanding } = await work.need('marketOffers', offer.id);
   return status === 'open' ? principalOutstanding : 0;

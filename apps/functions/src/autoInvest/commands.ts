@@ -3,6 +3,7 @@ import type { Handler } from '../core/commands/handlers';
 import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
 import { codeFor } from '../core/messaging/codeMessages';
 import { ownLoanIds } from '../investing/prospects';
+import { readWholeSummary } from '../portfolio/archive';
 import { openLoans } from './openLoans';
 import { settingsOf } from './settings';
 import { autoInvestFor } from './triggers';
@@ -32,7 +33,7 @@ export const listProspects: Handler<'listProspects'> = async (context, _input, {
   const [loans, own, summary] = await Promise.all([
     work.list(openLoans(context).limit(MAX_PROSPECTS)),
     user?.kycStatus === 'approved' ? ownLoanIds(work, id) : null,
-    work.get('summaries', id),
+    readWholeSummary(work, id),
   ]);
   await Promise.all([
     work.load(loans.map((loan) => ['reservations', reservationId(loan.id, id)])),

@@ -14,7 +14,7 @@ import { needRefusal } from '../core/commands/authorise';
 import { investmentKeys, type Order } from '../investing/allocation';
 import { prospectOf } from '../investing/prospects';
 import { reserve } from '../investing/reservations';
-import { dropRepaidBorrowers } from '../portfolio/summary';
+import { archiveKeys, readWholeSummary } from '../portfolio/archive';
 
 export interface AutoOutcome {
   loanWasOpen: boolean;
@@ -54,6 +54,7 @@ export const autoOrder = (
     ...(hasUnpaidLoan(lastMarks) ? [['summaries', investorId] as const] : []),
     ...investmentKeys(loanId, investorId),
   ],
+  furtherReads: (work) => archiveKeys(work, [investorId]),
   async place(work) {
     const loan = await work.need('loans', loanId);
     if (!isPublished(loan) || !isRaising(loan, work.now)) return { loanWasOpen: false };
@@ -64,7 +65,7 @@ export const autoOrder = (
 
     const buyer = { investorType: user.investorType, wallet: await work.need('wallets', investorId) };
     const marks = await work.get('businessMarks', businessId);
-    const summary = hasUnpaidLoan(marks) ? await work.get('summaries', investorId) : null;
+    const summary = hasUnpaidLoan(marks) ? await readWholeSummary(work, investorId) : null;
     const prospect = {
       ...(await prospectOf(work, loan, user)),
       inArrears: isInArrears(marks, work.today),
@@ -75,7 +76,6 @@ export const autoOrder = (
       // Writing what was read makes the commit fail if the investor has switched off since.
       work.update('autoInvestSettings', investorId, { enabled: true });
       await reserve(work, prospect, { investorId, amount, source: 'auto' });
-      if (summary) dropRepaidBorrowers(work, summary);
     }
     return { loanWasOpen: true, wallet: await work.need('wallets', investorId) };
   },

@@ -1,4 +1,4 @@
-import { activePrincipal, holderId, partsGiven, salesOf, sum } from '@lepta/domain';
+import { activePrincipal, holderId, partsGiven, salesOf, sum, wholeSummary } from '@lepta/domain';
 import { sumsByKey, type AuditChecks } from '../core/ledger/differences';
 import { ledgerTotalsFor, summaryOf } from './summary';
 
@@ -15,10 +15,11 @@ export const auditPositions: AuditChecks = {
       records.list('positions', { investorId: id }),
       ledgerTotalsFor(id, (match) => records.list('transactions', match)),
     ]);
+    const archive = summary?.archivedAt ? await records.get('summaryArchives', id) : null;
     compare(
       'summary',
       `summaries/${id}`,
-      { id, ...summary },
+      { id, ...(summary && (wholeSummary(summary, archive) ?? summary)) },
       { id, ...(await summaryOf(records, positions)), ...fromLedger },
     );
 

@@ -3,17 +3,14 @@ import {
   accumulate,
   contributionOf,
   debtOf,
-  withoutZeros,
   type LedgerTotals,
   type Position,
-  type Summary,
   type Totals,
   type Transaction,
 } from '@lepta/domain';
 import type { Match } from '../core/ledger/differences';
 import { ledgerTotalsOf } from '../core/ledger/summedRows';
 import type { Reader } from '../core/store/store';
-import type { Work } from '../core/store/work';
 import { scheduleKey } from './schedules';
 
 export class UnreadablePosition extends Error {}
@@ -48,12 +45,4 @@ export async function ledgerTotalsFor(userId: string, rowsMatching: RowsMatching
   for (const row of (await Promise.all(matches.map(rowsMatching))).flat())
     accumulate(totals, ledgerTotalsOf(row).get(userId) ?? {});
   return totals;
-}
-
-const ZEROS_WORTH_A_WRITE = 50;
-
-/** A payment reads no summary, so a borrower who has repaid stays in it as a zero until someone who has read it calls this. */
-export function dropRepaidBorrowers(work: Work, { id, principalByBusiness = {} }: Summary): void {
-  if (Object.values(principalByBusiness).filter((owed) => owed === 0).length >= ZEROS_WORTH_A_WRITE)
-    work.update('summaries', id, { principalByBusiness: withoutZeros(principalByBusiness) });
 }

@@ -1,3 +1,4 @@
+export { shared } from './shared';
 export { useAccountFault, type AccountFault } from './useAccountFault';
 export { useAccountRefusal } from './useAccountRefusal';
 export { useServices } from '@/runtime';
@@ -9,4 +10,5 @@ export { useNow, useToday } from './useNow';
 export { useOpenTab } from './useOpenTab';
 export { useOperator } from './useOperator';
 export { usePreferences } from './usePreferences';
+export { useSummary } from './useSummary';
 export { useWallet } from './useWallet';

@@ -7,6 +7,11 @@ export const summaryOf = (userId: string): DocumentSpec<'summaries'> => ({
   id: userId,
 });
 
+export const summaryArchiveOf = (userId: string): DocumentSpec<'summaryArchives'> => ({
+  collection: 'summaryArchives',
+  id: userId,
+});
+
 export const positionById = (id: string): DocumentSpec<'positions'> => ({ collection: 'positions', id });
 
 export const positionsIn = (userId: string, group: PositionGroup): ListSpec<'positions'> => ({

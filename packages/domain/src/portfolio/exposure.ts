@@ -26,7 +26,7 @@ export const withReservedFor = (
 ): Record<string, Kopecks> =>
   withoutZeros({ ...wallet.reservedByBusiness, [businessId]: reservedFor(wallet, businessId) + amount });
 
-export const withoutZeros = (sums: Record<string, Kopecks>): Record<string, Kopecks> =>
+const withoutZeros = (sums: Record<string, Kopecks>): Record<string, Kopecks> =>
   Object.fromEntries(Object.entries(sums).filter(([, amount]) => amount !== 0));
 
 export function exposureTo(wallet: Wallet, totals: Totals, businessId: string): Exposure {

@@ -13,10 +13,14 @@ import type { Flow } from './xirr';
 
 type Holdings = Pick<Wallet, 'principalByMacro'>;
 
-export const flowsIn = (days: Record<Day, Kopecks> = {}): Flow[] =>
-  Object.keys(days)
-    .map((date) => ({ date, amount: days[date] ?? 0 }))
-    .filter(({ amount }) => amount !== 0);
+export function flowsIn(days: Record<Day, Kopecks> = {}): Flow[] {
+  const flows: Flow[] = [];
+  for (const date in days) {
+    const amount = days[date];
+    if (amount) flows.push({ date, amount });
+  }
+  return flows;
+}
 
 /** The outstanding principal of active positions. */
 export const portfolioValue = (wallet: Holdings): Kopecks => sum(Object.values(wallet.principalByMacro));

@@ -1,3 +1,4 @@
+export * from './archive';
 export * from './contribution';
 export { salesWithCost } from './earnings';
 export * from './exposure';

@@ -138,4 +138,14 @@ export interface LedgerTotals {
 /** An investor's running totals. By uid. With the wallet and the calendar it gives every figure of Home. */
 export interface Summary extends Totals, LedgerTotals {
   id: string;
+  /** If set, its maps by day and by borrower hold only the changes since then: see `wholeSummary`. */
+  archivedAt?: Instant;
+}
+
+/** A summary's maps by day and by borrower, as of `archivedAt`. By uid. No payment writes it. */
+export interface SummaryArchive {
+  id: string;
+  archivedAt: Instant;
+  /** JSON, which is several times smaller and quicker to read than Firestore's maps. */
+  packed: string;
 }

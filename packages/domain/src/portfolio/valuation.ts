@@ -113,9 +113,11 @@ export function valueChangeBy(
   calendar: WorkingCalendar,
 ): Record<'interest' | 'trading' | 'losses', Kopecks> {
   let [milli, trading, losses] = [0, 0, 0];
+  const lastMonth = monthOf(date);
   for (const [month, change] of Object.entries(months)) {
-    if (month > monthOf(date)) continue;
-    milli += (change.milliInterest ?? 0) + (change.yearly ? milliBetween(change.yearly, eveOf(month), date) : 0);
+    if (month > lastMonth) continue;
+    milli +=
+      (change.milliInterest ?? 0) + (change.yearly ? milliBetween(change.yearly, eveOf(month), date) : 0);
     trading += change.trading ?? 0;
     losses += change.losses ?? 0;
     for (const [dueDate, principal] of Object.entries(change.overdue ?? {}))

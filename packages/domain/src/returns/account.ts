@@ -95,7 +95,7 @@ function differenceOf(
 
 /**
  * What the whole account made in a period: the XIRR of its opening value, deposits, withdrawals and today's
- * value. Null if it had no money then.
+ * value. Null if it had no money then. A caller that has solved `portfolioRate` passes it as `knownForecast`.
  */
 export function actualReturn(
   wallet: Wallet,
@@ -103,6 +103,7 @@ export function actualReturn(
   period: ReturnPeriod,
   asOf: Day,
   calendar: WorkingCalendar = BUILT_IN_CALENDAR,
+  knownForecast?: Percent | null,
 ): ActualReturn | null {
   const history = historyOf(wallet, totals, asOf, calendar);
   const { today } = history;
@@ -129,7 +130,7 @@ export function actualReturn(
 
   const capital = kopeckYears(flows, end, rate ?? 0);
   const idleShare = idleShareOf(history, flows, since, end);
-  const forecast = rate === null || capital <= 0 ? null : portfolioRate(totals);
+  const forecast = rate === null || capital <= 0 ? null : (knownForecast ?? portfolioRate(totals));
   const difference =
     rate === null || forecast === null ? null : differenceOf({ forecast, rate, idleShare }, gains, capital);
   const from = laterDay(start, flows[0]?.date ?? start);

@@ -1,4 +1,4 @@
-import { autoInvestSettingsOf, marksOfBusiness, summaryOf, useDocument } from '@lepta/client';
+import { autoInvestSettingsOf, marksOfBusiness, useDocument } from '@lepta/client';
 import {
   decideAutoPurchase,
   isInArrears,
@@ -13,7 +13,7 @@ import {
 import { Card, ListRow, useStrings } from '@lepta/ui';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useBuyer, useMe } from '@/hooks';
+import { useBuyer, useMe, useSummary } from '@/hooks';
 import { autoInvestStrings } from './strings';
 import { useAccountObstacle } from './useAccountObstacle';
 import { useProspects } from './useProspects';
@@ -54,7 +54,7 @@ export function LoanVerdictCard({ prospect, now }: { prospect: Prospect; now: In
   const { businessId } = prospect.loan;
   const settings = useDocument(autoInvestSettingsOf(id)).data;
   const marks = useDocument(marksOfBusiness(businessId)).data;
-  const summary = useDocument(summaryOf(id)).data;
+  const summary = useSummary().data;
   const buyer = useBuyer().data;
   const accountObstacle = useAccountObstacle();
   if (!settings?.enabled || !buyer || prospect.reservation?.status === 'held') return null;

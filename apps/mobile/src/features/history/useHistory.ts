@@ -1,13 +1,13 @@
-import { historyOf, summaryOf, useDocument, usePagedList } from '@lepta/client';
+import { historyOf, usePagedList } from '@lepta/client';
 import { historyEntries, unfoldedTypes, type HistoryEntry, type HistoryFilter } from '@lepta/domain';
 import { loadedTogether } from '@lepta/ui';
 import { type ListSource } from '@/components';
-import { useMe } from '@/hooks';
+import { useMe, useSummary } from '@/hooks';
 
 export function useHistory(filter: HistoryFilter): ListSource<HistoryEntry> {
   const { id } = useMe();
   const types = unfoldedTypes(filter.kind);
-  const summary = useDocument(summaryOf(id));
+  const summary = useSummary();
   const pages = usePagedList(types.length > 0 ? historyOf(id, types, filter.period) : null);
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = pages;
   const entries = loadedTogether(

@@ -1,15 +1,13 @@
 import {
   markAllNotificationsRead,
   markNotificationRead,
-  summaryOf,
   unreadNotificationsOf,
-  useDocument,
   useList,
   useWrite,
 } from '@lepta/client';
 import { receiptEntries, receiptsByDay, type FeedEntry } from '@lepta/domain';
 import { useMemo } from 'react';
-import { useMe, usePreferences } from '@/hooks';
+import { useMe, usePreferences, useSummary } from '@/hooks';
 
 /** The badge says "9+" from here on. */
 const ENOUGH_FOR_BADGE = 10;
@@ -25,7 +23,7 @@ interface Unread {
 export function useUnread(): Unread {
   const me = useMe();
   const [preferences, change] = usePreferences();
-  const summary = useDocument(me.role === 'investor' ? summaryOf(me.id) : null).data;
+  const summary = useSummary().data;
   const stored = useList(unreadNotificationsOf(me.id, ENOUGH_FOR_BADGE)).data ?? [];
   const markOne = useWrite(markNotificationRead);
   const markAll = useWrite(markAllNotificationsRead);

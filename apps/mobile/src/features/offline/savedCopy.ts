@@ -30,6 +30,7 @@ const SAVED_COLLECTIONS: readonly CollectionName[] = [
   'schedules',
   'standingWithdrawals',
   'summaries',
+  'summaryArchives',
   'transactions',
   'users',
   'wallets',

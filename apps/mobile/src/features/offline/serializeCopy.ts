@@ -31,7 +31,13 @@ const lastRead = ({ state, ...query }: SavedQuery): SavedQuery => ({
 });
 
 /** Read at the start and seldom changed, so they are soon the oldest. Home needs them, to show or hide its sums. */
-const ACCOUNT: readonly CollectionName[] = ['users', 'preferences', 'wallets', 'summaries'];
+const ACCOUNT: readonly CollectionName[] = [
+  'users',
+  'preferences',
+  'wallets',
+  'summaries',
+  'summaryArchives',
+];
 
 const isOfAccount = ({ queryKey: [, spec] }: SavedQuery): boolean =>
   ACCOUNT.some((name) => name === (spec as { collection?: string } | undefined)?.collection);

@@ -1,13 +1,17 @@
 import { actualReturn, type ActualReturn, type ReturnPeriod } from '@lepta/domain';
-import { useMemo } from 'react';
+import { shared } from '@/hooks';
 import type { Portfolio } from './usePortfolio';
 
-export function useActualReturn(
-  { wallet, totals, today, calendar }: Portfolio,
-  period: ReturnPeriod,
-): ActualReturn | null {
-  return useMemo(
-    () => actualReturn(wallet, totals, period, today, calendar),
-    [wallet, totals, period, today, calendar],
+const returnOver = (period: ReturnPeriod): ((portfolio: Portfolio) => ActualReturn | null) =>
+  shared(({ wallet, totals, today, calendar, rate }: Portfolio) =>
+    actualReturn(wallet, totals, period, today, calendar, rate),
   );
-}
+
+const RETURNS = {
+  thisYear: returnOver('thisYear'),
+  last12Months: returnOver('last12Months'),
+  allTime: returnOver('allTime'),
+};
+
+export const useActualReturn = (portfolio: Portfolio, period: ReturnPeriod): ActualReturn | null =>
+  RETURNS[period](portfolio);

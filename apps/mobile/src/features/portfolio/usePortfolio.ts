@@ -1,16 +1,16 @@
-import { summaryOf, useCalendar, useDocument } from '@lepta/client';
+import { useCalendar } from '@lepta/client';
 import {
   emptyWallet,
   portfolioFigures,
   type Day,
   type PortfolioFigures,
   type Summary,
+  type User,
   type Wallet,
   type WorkingCalendar,
 } from '@lepta/domain';
 import { type Loadable, loadedTogether } from '@lepta/ui';
-import { useMemo } from 'react';
-import { useMe, useToday, useWallet } from '@/hooks';
+import { shared, useMe, useSummary, useToday, useWallet } from '@/hooks';
 
 export interface Portfolio extends PortfolioFigures {
   wallet: Wallet;
@@ -19,18 +19,26 @@ export interface Portfolio extends PortfolioFigures {
   calendar: WorkingCalendar;
 }
 
-/** Every figure of Home and of Portfolio's overview, from three documents however many positions there are. */
-export function usePortfolio(): Loadable<Portfolio> {
-  const { id } = useMe();
-  const today = useToday();
-  const calendar = useCalendar();
-  const documents = loadedTogether(useWallet(), useDocument(summaryOf(id)), (...both) => both);
-  const [stored, summary] = documents.data ?? [];
-  const data = useMemo(() => {
-    if (stored === undefined) return undefined;
-    const wallet = stored ?? emptyWallet(id);
+const portfolioOf = shared(
+  (
+    me: User,
+    stored: Wallet | null,
+    summary: Summary | null,
+    today: Day,
+    calendar: WorkingCalendar,
+  ): Portfolio => {
+    const wallet = stored ?? emptyWallet(me.id);
     const totals = summary ?? {};
     return { wallet, totals, today, calendar, ...portfolioFigures(wallet, totals, today, calendar) };
-  }, [id, stored, summary, today, calendar]);
-  return { ...documents, data };
+  },
+);
+
+/** Every figure of Home and of Portfolio's overview, from four documents however many positions there are. */
+export function usePortfolio(): Loadable<Portfolio> {
+  const me = useMe();
+  const today = useToday();
+  const calendar = useCalendar();
+  return loadedTogether(useWallet(), useSummary(), (wallet, summary) =>
+    portfolioOf(me, wallet, summary, today, calendar),
+  );
 }
