@@ -1,5 +1,14 @@
 import { expect, test } from 'vitest';
-import { addDays, addMonths, daysBetween, moscowDay, startOfMoscowDay } from './calendar';
+import {
+  addDays,
+  addMonths,
+  DAY,
+  dayNumber,
+  daysBetween,
+  lastDayOfMonth,
+  moscowDay,
+  startOfMoscowDay,
+} from './calendar';
 
 test('the year turns at midnight in Moscow', () => {
   const midnight = startOfMoscowDay('2028-01-01');
@@ -18,4 +27,16 @@ test('months are clamped to their end', () => {
 test('days are counted across 29 February', () => {
   expect(daysBetween('2028-02-28', '2028-03-01')).toBe(2);
   expect(addDays('2028-02-28', 2)).toBe('2028-03-01');
+});
+
+test.each(['1970-01-01', '2027-02-28', '2028-02-29', '2027-04-30', '2099-12-31'])(
+  '%s has its number',
+  (date) => {
+    expect(dayNumber(date)).toBe(Date.parse(date) / DAY);
+  },
+);
+
+test('a month ends on its own last day', () => {
+  const days = ['2027-02-28', '2028-02-29', '2027-04-30', '2027-12-31'];
+  expect(days.map((date) => lastDayOfMonth(date.slice(0, 7)))).toEqual(days);
 });

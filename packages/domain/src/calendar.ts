@@ -35,6 +35,13 @@ export const earlierDay = (one: Day, other: Day): Day => (one < other ? one : ot
 
 export const laterDay = (one: Day, other: Day): Day => (one > other ? one : other);
 
+const twoDigits = (date: Day, at: number): number =>
+  10 * (date.charCodeAt(at) - 48) + date.charCodeAt(at + 1) - 48;
+
+/** Days since the Unix epoch, for loops over thousands of flows: it skips the checks that make `Date.parse` slow. */
+export const dayNumber = (date: Day): number =>
+  Date.UTC(100 * twoDigits(date, 0) + twoDigits(date, 2), twoDigits(date, 5) - 1, twoDigits(date, 8)) / DAY;
+
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY;
 
 /** The same day of a later month, clamped to that month's end. */
@@ -50,4 +57,5 @@ export function shiftMonth(month: Month, months: number): Month {
   return `${Math.floor(count / 12)}-${String((count % 12) + 1).padStart(2, '0')}`;
 }
 
-export const lastDayOfMonth = (month: Month): Day => addDays(`${shiftMonth(month, 1)}-01`, -1);
+export const lastDayOfMonth = (month: Month): Day =>
+  `${month}-${dayNumber(`${shiftMonth(month, 1)}-01`) - dayNumber(`${month}-01`)}`;

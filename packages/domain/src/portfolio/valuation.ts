@@ -1,4 +1,4 @@
-import { addDays, daysBetween, lastDayOfMonth, monthOf, shiftMonth, type Day, type Month } from '../calendar';
+import { daysBetween, lastDayOfMonth, monthOf, shiftMonth, type Day, type Month } from '../calendar';
 import { percentOf, type Kopecks } from '../money';
 import { interestBetween } from '../servicing/interest';
 import { shareOf } from '../servicing/slices';
@@ -23,7 +23,7 @@ export interface Valuation {
 export const writeDown = (principal: Kopecks, dueDate: Day, date: Day, calendar: WorkingCalendar): Kopecks =>
   daysBetween(payByDay(dueDate, calendar), date) > DAYS_AT_FULL_VALUE ? percentOf(principal, 50) : 0;
 
-const eveOf = (month: Month): Day => addDays(`${month}-01`, -1);
+const eveOf = (month: Month): Day => lastDayOfMonth(shiftMonth(month, -1));
 
 /** It is negative backwards. */
 const milliBetween = (yearly: Kopecks, from: Day, to: Day): number =>

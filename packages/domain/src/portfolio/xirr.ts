@@ -1,4 +1,4 @@
-import { DAY, type Day } from '../calendar';
+import { dayNumber, type Day } from '../calendar';
 
 export interface Flow {
   date: Day;
@@ -27,7 +27,7 @@ function netByDay(flows: readonly Flow[]): DayFlow[] {
   for (const { date, amount } of flows) {
     const net = days.get(date);
     if (net) net.amount += amount;
-    else days.set(date, { day: Date.parse(date) / DAY, amount });
+    else days.set(date, { day: dayNumber(date), amount });
   }
   return [...days.values()].filter(({ amount }) => amount !== 0).sort((a, b) => a.day - b.day);
 }

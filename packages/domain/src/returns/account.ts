@@ -1,5 +1,6 @@
 import {
   addDays,
+  dayNumber,
   daysBetween,
   earlierDay,
   lastDayOfMonth,
@@ -54,7 +55,8 @@ function firstDayOf(period: ReturnPeriod, first: Day, today: Day): Day {
 function kopeckYears(flows: readonly Flow[], end: Day, rate: Percent): number {
   const growth = rate / 100;
   const weight = (years: number): number => (growth === 0 ? years : ((1 + growth) ** years - 1) / growth);
-  return sum(flows.map(({ date, amount }) => amount * weight(daysBetween(date, end) / 365)));
+  const last = dayNumber(end);
+  return sum(flows.map(({ date, amount }) => amount * weight((last - dayNumber(date)) / 365)));
 }
 
 /** The average cash over the average value, in which each month's gain counts from that month's middle. */

@@ -1,4 +1,4 @@
-import { daysBetween, yearOf, type Day } from '../calendar';
+import { dayNumber, yearOf, type Day } from '../calendar';
 import { basisPoints, divideHalfUp, type Kopecks, type Percent } from '../money';
 
 /** A day is a whole number of these parts in a year of either length. */
@@ -9,8 +9,8 @@ function partsBetween(from: Day, to: Day): number {
   for (let year = yearOf(from); year <= yearOf(to); year++) {
     const eve = `${year - 1}-12-31`;
     const end = `${year}-12-31`;
-    const days = daysBetween(from > eve ? from : eve, to < end ? to : end);
-    parts += (Math.max(0, days) * YEAR_PARTS) / daysBetween(eve, end);
+    const days = dayNumber(to < end ? to : end) - dayNumber(from > eve ? from : eve);
+    parts += (Math.max(0, days) * YEAR_PARTS) / (dayNumber(end) - dayNumber(eve));
   }
   return parts;
 }
