@@ -22,6 +22,8 @@ export interface Tuning {
   chunkSize: number;
   /** Commits that one job keeps in flight. */
   concurrency: number;
+  /** A day with more ledger rows than this is added up by Firestore, and not fetched, as it closes. */
+  quietDayRows: number;
   /** For how many milliseconds a server trusts its last look at the database's format. */
   formatLease: number;
 }
@@ -30,6 +32,8 @@ export const DEFAULT_TUNING: Tuning = {
   pageSize: 6000,
   chunkSize: 100,
   concurrency: 8,
+  // Fetching so few rows costs about as much as asking for each of a day's sums.
+  quietDayRows: 100,
   formatLease: 5 * SECOND,
 };
 

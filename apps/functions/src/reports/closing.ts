@@ -2,7 +2,6 @@ import { HOUR, moscowDay, refuse, type ClosedDay, type Day, type Instant } from 
 import { groupBy } from '../core/groupBy';
 import { daysWithRows, type DayTotal } from '../core/ledger/dayTotals';
 import type { Context } from '../core/services';
-import type { Store } from '../core/store/store';
 import { addDay, BEFORE_THE_FIRST_DAY } from './totals';
 
 /** A row bears the day on which its function began, and no function runs for anything like an hour. */
@@ -12,7 +11,7 @@ const NO_ROWS: DayTotal = async () => 0;
 
 /** The days that have rows, with those on which only a loan changed among them. */
 async function* daysThatMoved(
-  store: Store,
+  context: Context,
   after: Day,
   end: Day,
   loanDays: Day[],
@@ -20,7 +19,7 @@ async function* daysThatMoved(
   const between = (one: Day, other: Day): [Day, DayTotal][] =>
     loanDays.filter((day) => one < day && day < other).map((day) => [day, NO_ROWS]);
   let done = after;
-  for await (const [day, total] of daysWithRows(store, after, end)) {
+  for await (const [day, total] of daysWithRows(context, after, end)) {
     yield* between(done, day);
     yield [day, total];
     done = day;
@@ -33,16 +32,17 @@ async function* daysThatMoved(
  * at once store the same figures. It refuses rather than add up more than `mostDays`.
  */
 export async function totalsBefore(
-  { store, now }: Context,
+  context: Context,
   end: Day,
   mostDays: number = Infinity,
 ): Promise<ClosedDay> {
+  const { store, now } = context;
   const stored = store.collection('closedDays').where('id', '<', end).orderBy('id', 'desc');
   let [totals = BEFORE_THE_FIRST_DAY] = await store.list(stored.limit(1));
   const later = store.collection('loanChanges').where('day', '>', totals.id).where('day', '<', end);
   const changes = groupBy(await store.list(later.orderBy('day')), ({ day }) => day);
   let added = 0;
-  for await (const [day, total] of daysThatMoved(store, totals.id, end, [...changes.keys()])) {
+  for await (const [day, total] of daysThatMoved(context, totals.id, end, [...changes.keys()])) {
     if (added++ === mostDays) refuse({ reason: 'days-not-closed', closedThrough: totals.id });
     totals = await addDay(totals, day, total, changes.get(day) ?? []);
     if (day < firstOpenDay(now)) await store.guarded((work) => work.set('closedDays', totals));

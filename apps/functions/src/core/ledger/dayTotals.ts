@@ -9,6 +9,7 @@ import {
 } from '@lepta/domain';
 import type { Query } from 'firebase-admin/firestore';
 import { groupBy } from '../groupBy';
+import type { Context } from '../services';
 import type { Store } from '../store/store';
 import type { Work } from '../store/work';
 
@@ -23,9 +24,6 @@ export interface RowFilter {
 export type DayTotal = (filter: RowFilter) => Promise<Kopecks>;
 
 const SIDES = ['from', 'to'] as const;
-
-/** Fetching so few rows costs about as much as asking for each of a day's sums. */
-const QUIET_DAY_ROWS = 100;
 
 const rowsOn = (work: Work, day: Day): Query<Transaction> =>
   work.collection('transactions').where('day', '==', day);
@@ -52,7 +50,7 @@ function totalOn(work: Work, day: Day, filter: RowFilter): Promise<Kopecks> {
   return work.sum(rows, 'amount');
 }
 
-export async function readDay(store: Store, day: Day, mostRows: number = QUIET_DAY_ROWS): Promise<DayTotal> {
+export async function readDay(store: Store, day: Day, mostRows: number): Promise<DayTotal> {
   const work = store.scratch();
   const all = rowsOn(work, day).orderBy('userId');
   if ((await store.count(all.limit(mostRows + 1))) > mostRows) return (filter) => totalOn(work, day, filter);
@@ -64,7 +62,11 @@ export async function readDay(store: Store, day: Day, mostRows: number = QUIET_D
 const BACKLOG = { days: 3, rows: 1000 };
 
 /** Each day between two others that has any row, oldest first. */
-export async function* daysWithRows(store: Store, after: Day, end: Day): AsyncGenerator<[Day, DayTotal]> {
+export async function* daysWithRows(
+  { store, services }: Context,
+  after: Day,
+  end: Day,
+): AsyncGenerator<[Day, DayTotal]> {
   const rows = store.collection('transactions').where('day', '<', end).orderBy('day').orderBy('userId');
   for (let done = after, count = 0; ; count++) {
     const ahead = await store.list(
@@ -74,7 +76,7 @@ export async function* daysWithRows(store: Store, after: Day, end: Day): AsyncGe
     const [cutShort] = days.pop() ?? [];
     if (!cutShort) return;
     for (const [day, whole] of days) yield [day, async (filter) => totalAmong(whole, filter)];
-    if (days.length === 0) yield [cutShort, await readDay(store, cutShort)];
+    if (days.length === 0) yield [cutShort, await readDay(store, cutShort, services.tuning.quietDayRows)];
     done = days.at(-1)?.[0] ?? cutShort;
   }
 }
