@@ -1,7 +1,9 @@
-import { readFileSync } from 'node:fs';
-import type { Connection, Write } from '@lepta/functions';
+import type { Connection } from '@lepta/functions';
 import { expect } from 'vitest';
 import { Platform } from '../../dev/driver/platform';
+import { restore } from './stored';
+
+export { readFrozen } from './stored';
 
 /** What no migration may change, by collection. */
 const FIGURES = {
@@ -14,17 +16,9 @@ const FIGURES = {
   positions: ['investorId', 'status', 'principalOutstanding'],
 };
 
-/** The database that a format's own release left in `FORMAT/firestore.json`. That file is never edited. */
-export const readFrozen = (format: number) =>
-  JSON.parse(readFileSync(new URL(`${format}/firestore.json`, import.meta.url), 'utf8'), (_key, value) =>
-    value?.$timestamp ? new Date(value.$timestamp) : value,
-  );
-
 /** Today's server on a frozen database, at the instant when it was frozen. */
 export async function openFrozen({ documents, codeSecret, now }, connection: Connection) {
-  await connection.commit(
-    Object.entries(documents).map(([path, data]) => ({ kind: 'create', path, data }) as Write),
-  );
+  await restore({ documents }, connection);
   return new Platform({ connection, codeSecret }, now);
 }
 

@@ -1,16 +1,16 @@
 import type { Position } from '@lepta/domain';
 import type { Write } from '@lepta/functions';
 import type { Mirror } from './mirror';
+import { offerSoldIn } from './tradeRules';
 
 /** What a position that auto-invest has just bought on the market breaks of its owner's settings. */
 export function* automaticPurchaseBreaches(mirror: Mirror, bought: Position, writes: Write[]) {
   const { investorId, loanId } = bought;
   const settings = mirror.get('autoInvestSettings', investorId);
   const wallet = mirror.get('wallets', investorId);
-  const [, offerId] = writes.find(({ path }) => path.startsWith('marketOffers/')).path.split('/');
   const broken = {
     'while switched off': !settings.enabled || !settings.market,
-    'over their price': mirror.get('marketOffers', offerId).pricePercent > settings.market?.maxPrice,
+    'over their price': offerSoldIn(mirror, bought, writes).pricePercent > settings.market?.maxPrice,
     'over their ticket': Math.max(bought.purchasePrice, bought.principalBought) > settings.amountPerLoan,
     'outside their filters':
       !settings.ratings.includes(bought.rating) || bought.monthsLeft > settings.maxTermMonths,

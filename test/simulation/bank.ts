@@ -10,15 +10,20 @@ export class Bank {
   /** How many of the lines an imported statement has shown. */
   shown = 0;
 
-  constructor(readonly operator: Payee) {}
+  constructor(
+    readonly operator: Payee,
+    private readonly opening = 0,
+    /** No new payment is dated before it. */
+    readonly firstDay: Day = '',
+  ) {}
 
   private book(line: Omit<PaymentOrder, 'number'>) {
-    const order = { ...line, number: String((this.lines.length % 999) + 1) };
+    const order = { number: String((this.lines.length % 999) + 1), ...line };
     this.lines.push(order);
     return order;
   }
 
-  receive(line: Pick<PaymentOrder, 'payer' | 'amount' | 'purpose' | 'date'>) {
+  receive(line: Pick<PaymentOrder, 'payer' | 'amount' | 'purpose' | 'date'> & { number?: string }) {
     return this.book({ ...line, payee: this.operator });
   }
 
@@ -36,7 +41,7 @@ export class Bank {
   }
 
   balance(lines = this.lines) {
-    return sum(lines.map(({ payee, amount }) => (payee === this.operator ? amount : -amount)));
+    return this.opening + sum(lines.map(({ payee, amount }) => (payee === this.operator ? amount : -amount)));
   }
 
   /** From `earliest`, or from the oldest line not yet shown, through today. */

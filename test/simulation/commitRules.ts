@@ -6,12 +6,13 @@ import { debtDifferences } from './loans';
 import type { Mirror } from './mirror';
 import { standingBreaches } from './standingRules';
 import { taxBreaches } from './taxRules';
+import { tradeBreaches } from './tradeRules';
 
 // The figures here are written apart from the product's own, so that a fault in those shows.
 const YEARLY_LIMIT = 60_000_000;
 const LOWEST_PER_LOAN_MAXIMUM = 1_000_000;
 
-const created = <Document>(writes: Write[], name: string) =>
+export const created = <Document>(writes: Write[], name: string) =>
   writes.flatMap((write) =>
     write.kind === 'create' && write.path.startsWith(`${name}/`) ? (write.data as Document) : [],
   );
@@ -38,8 +39,10 @@ export class CommitRules {
         yield `${write.path} is oversubscribed`;
       if (name === 'loanJournals' && alone) yield* debtDifferences(this.mirror, id);
     }
-    for (const position of created<Position>(writes, 'positions'))
+    for (const position of created<Position>(writes, 'positions')) {
+      if (position.source === 'secondary' && alone) yield* tradeBreaches(this.mirror, position, writes);
       if (position.automatic && alone) yield* automaticPurchaseBreaches(this.mirror, position, writes);
+    }
     for (const payout of created<Payout>(writes, 'payouts'))
       if (payout.origin === 'standing') yield* standingBreaches(this.mirror, payout, alone);
     for (const record of created<TaxRecord>(writes, 'taxRecords'))

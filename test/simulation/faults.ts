@@ -13,16 +13,26 @@ interface Weather {
   onFault(name: string): void;
 }
 
-/** Tells `onCommit` of each commit that took effect. */
-export const observed = (inner: Connection, onCommit: (writes: Write[]) => void): Connection => ({
-  ...inner,
-  commit: (writes) => inner.commit(writes).then(() => onCommit(writes)),
-  async transact(decide) {
-    let writes: Write[];
-    await inner.transact(async (transaction) => (writes = await decide(transaction)));
-    onCommit(writes);
-  },
-});
+/**
+ * Tells `onCommit` of each commit that took effect. Batches go one at a time, since their answers could overtake
+ * each other. Their reads still interleave. A transaction takes no turn, as a batch may be waiting for its locks.
+ */
+export function observed(inner: Connection, onCommit: (writes: Write[]) => void): Connection {
+  let turn: Promise<unknown> = Promise.resolve();
+  return {
+    ...inner,
+    commit(writes) {
+      const done = turn.then(() => inner.commit(writes)).then(() => onCommit(writes));
+      turn = done.catch(() => {});
+      return done;
+    },
+    async transact(decide) {
+      let writes: Write[];
+      await inner.transact(async (transaction) => (writes = await decide(transaction)));
+      onCommit(writes);
+    },
+  };
+}
 
 /** One commit in thirty fails, loses its answer, or is sent twice, as the SDK does after a lost answer. */
 export function unreliable(inner: Connection, { dice, onFault }: Weather): Connection {

@@ -1,24 +1,67 @@
-import { sum, type Day, type IssuedLoan, type LoanJournal, type Transaction } from '@lepta/domain';
+import {
+  paidByBorrower,
+  replayLoan,
+  sum,
+  type Day,
+  type IssuedLoan,
+  type LoanJournal,
+  type OpeningEvent,
+  type Transaction,
+} from '@lepta/domain';
 import { differences } from '../../apps/functions/src/core/ledger/differences';
 import { dayByDay } from './dayByDay/loan';
 import { leastShared } from './dayByDay/schedule';
 import type { Mirror } from './mirror';
 
-/** An issued loan by the day-by-day calculation. By default, as of its last revision. */
-export function calculated(mirror: Mirror, loanId: string, day?: Day) {
+const openingOf = (mirror: Mirror, loanId: string) =>
+  mirror.get('loanJournals', loanId).events.find((event) => event.kind === 'opening');
+
+export const isMigrated = (mirror: Mirror, loanId: string) => openingOf(mirror, loanId) !== undefined;
+
+/** What a migrated loan had been paid by the upgrade. A later reversal takes away the last of it. */
+function earlierPayments({ applied, unapplied, lastPaidAt, date, reversed }: OpeningEvent) {
+  const sums = [
+    ...applied.map((each) => ({ date: each.date, amount: each.principal + each.interest })),
+    { date: lastPaidAt ?? date, amount: unapplied },
+  ];
+  let left = sum(sums.map(({ amount }) => amount)) - reversed;
+  return sums.map((each) => {
+    const amount = Math.min(each.amount, left);
+    left -= amount;
+    return { kind: 'payment' as const, date: each.date, amount };
+  });
+}
+
+/**
+ * An issued loan by the day-by-day calculation. By default, as of its last revision. A loan that had left its
+ * schedule before the upgrade did so under earlier rules, so there the product's own replay stands in.
+ */
+export function calculated(mirror: Mirror, loanId: string, day?: Day): ReturnType<typeof dayByDay> {
   const { events, revisedOn } = mirror.get('loanJournals', loanId);
-  return dayByDay(
-    mirror.get('loans', loanId),
-    events,
-    day ?? revisedOn,
-    mirror.get('calendar', 'workingDays'),
-  );
+  const opening = openingOf(mirror, loanId);
+  const loan = mirror.get('loans', loanId) as IssuedLoan;
+  const [today, calendar] = [day ?? revisedOn ?? opening.date, mirror.get('calendar', 'workingDays')];
+  const repaidBefore = sum(opening?.applied.map(({ principal }) => principal) ?? []) === loan.amount;
+  if (!opening?.defaulted && !repaidBefore)
+    return dayByDay(loan, [...(opening ? earlierPayments(opening) : []), ...events], today, calendar);
+
+  const state = replayLoan(loan, events, today, calendar);
+  return {
+    status: state.status,
+    principal: state.principalOutstanding,
+    interest: state.interest,
+    charge: state.lateCharge,
+    waiting: state.waiting + state.excess,
+    paid: paidByBorrower(state),
+    unpaid: state.unpaid.map(({ dueDate, principal, interest }) => ({ dueDate, principal, interest })),
+  };
 }
 
 /** What a revision has written of the borrower's debt, against the calculation. */
 export function debtDifferences(mirror: Mirror, loanId: string) {
   const { status, principalOutstanding, servicing } = mirror.get('loans', loanId) as IssuedLoan;
-  const { returned } = mirror.get('loanJournals', loanId);
+  const { returned, revisedOn } = mirror.get('loanJournals', loanId);
+  if (!revisedOn) return [];
   const unpaid = mirror
     .all('repayments')
     .filter((row) => row.loanId === loanId && ['scheduled', 'late'].includes(row.status))
@@ -79,9 +122,11 @@ const listed = (payments: { date: Day; amount: number }[]) =>
 export function moneyDifferences(mirror: Mirror, { id, events, returned, covered }: LoanJournal) {
   const { status, paid, waiting } = calculated(mirror, id);
   const given = givenToHolders(mirror, id);
+  const upgradedOn = openingOf(mirror, id)?.date ?? '';
   const credited = mirror
     .all('bankPayments')
-    .filter((each) => each.status === 'credited' && each.target.id === id);
+    .filter((each) => each.status === 'credited' && each.target.id === id)
+    .filter(({ rowId }) => mirror.get('transactions', rowId).day >= upgradedOn);
   const sentBack = sum(
     mirror
       .all('payouts')

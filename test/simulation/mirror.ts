@@ -10,8 +10,8 @@ function addTo(target: object | undefined, increments: object) {
 }
 
 /**
- * A copy of the database that follows the commits, so that choosing a move costs no read. Commits that race
- * can be followed out of order, so exact checks call `reload` first.
+ * A copy of the database that follows the commits, so that choosing a move costs no read. Transactions that
+ * race can be followed out of order, so what they wrote is read again with `refresh`.
  */
 export class Mirror {
   private readonly collections: Record<string, Map<string, object>> = {};
@@ -36,6 +36,17 @@ export class Mirror {
     else if ('increments' in write)
       documents.set(id, addTo({ ...documents.get(id), ...write.data }, write.increments));
     else documents.set(id, write.data);
+  }
+
+  async refresh(store: Store, paths: string[]) {
+    const keys = paths.map((path) => path.split('/') as [StoredName, string]);
+    const work = store.scratch();
+    await work.load(keys);
+    for (const [name, id] of keys) {
+      const stored = work.peek(name, id);
+      if (stored) this.of(name).set(id, stored);
+      else this.of(name).delete(id);
+    }
   }
 
   async reload(store: Store, names: StoredName[]) {

@@ -4,6 +4,7 @@ import { heldMoney, ownerOf } from './heldMoney';
 import { debtDifferences, expectedByHolders, moneyDifferences } from './loans';
 import type { Mirror } from './mirror';
 import { taxRegister } from './taxRules';
+import { sliceBreaches } from './tradeRules';
 
 // Unlike the product's audit, these rebuilds call none of its rules: they start from ledger rows and loans' events.
 
@@ -96,7 +97,7 @@ function statistics(mirror: Mirror, today: Day) {
   );
 }
 
-function money(mirror: Mirror, inBank: number) {
+export function money(mirror: Mirror, inBank: number) {
   const accounts = [
     ...mirror.all('houseAccounts').filter(({ id }) => id !== 'bank'),
     ...mirror.all('loanAccounts'),
@@ -120,7 +121,11 @@ export const rebuild = (mirror: Mirror, today: Day, inBank: number) => [
   ...money(mirror, inBank),
   ...mirror
     .all('loanJournals')
-    .flatMap((journal) => [...debtDifferences(mirror, journal.id), ...moneyDifferences(mirror, journal)]),
+    .flatMap((journal) => [
+      ...debtDifferences(mirror, journal.id),
+      ...moneyDifferences(mirror, journal),
+      ...sliceBreaches(mirror, journal.id),
+    ]),
   ...heldMoney(mirror),
   ...principals(mirror),
   ...summaries(mirror),

@@ -7,9 +7,13 @@ import { saveAccount } from '../../dev/driver/money';
 import { addBorrower, addInvestor, addStaff, asProprietor, setUpOperator } from '../../dev/driver/people';
 import { Bank } from './bank';
 import type { Coverage } from './coverage';
+import { inherit, upgrade } from './inheritance';
 import { Insider } from './insider';
 import { basketMoves } from './moves/baskets';
 import { cashOutMoves, checkCashOuts, sentByCashOuts } from './moves/cashingOut';
+import { collectingMoves } from './moves/collecting';
+import { damageMoves } from './moves/damage';
+import { leavingMoves } from './moves/leaving';
 import { lendingMoves } from './moves/lending';
 import { peopleMoves } from './moves/people';
 import { schemeMoves } from './moves/schemes';
@@ -20,18 +24,34 @@ import { timeMoves } from './moves/time';
 import { tradingMoves } from './moves/trading';
 import { transferMoves } from './moves/transfers';
 import { treasuryMoves } from './moves/treasury';
-import { rebuild } from './rebuild';
+import { money, rebuild } from './rebuild';
 import { World } from './world';
 
 const CHECK_EVERY = 1000;
 const FIRST_INVESTORS = 75;
 /** Nearly enough to fill the smallest loan, so that others race for the rest. */
 const AUTO_INVESTORS = 50;
+/** The next few invest by themselves only on the market. */
+const MARKET_BUYERS = 4;
+
+export interface Run {
+  seed: number;
+  steps: number;
+  /** It starts from the database of format 1, and not from an empty one. */
+  migrated?: boolean;
+  /** The nightly audit runs again at the first check. For each investor, the emulator scans the ledger 25 times. */
+  auditsNightly?: boolean;
+  /** It goes on past its steps until the coverage has all these, but for no more than three times as many. */
+  reaching?: string[];
+}
 
 const MOVES = Object.entries({
   ...peopleMoves,
   ...lendingMoves,
   ...servicingMoves,
+  ...collectingMoves,
+  ...damageMoves,
+  ...leavingMoves,
   ...tradingMoves,
   ...basketMoves,
   ...cashOutMoves,
@@ -45,14 +65,19 @@ const MOVES = Object.entries({
   Array.from({ length: Math.round(weight * 20) }, () => ({ name, move })),
 );
 
-async function open(world: World) {
+async function openAccount({ platform, staff }: World) {
+  const { bank, legalName, inn } = await setUpOperator(platform, staff.admin, { approver: staff.treasury });
+  return new Bank({ ...bank, name: legalName, inn });
+}
+
+async function open(world: World, migrated: boolean) {
   const { platform, mirror } = world;
   world.secondAdmin = await addStaff(platform);
   world.staff = {} as World['staff'];
   for (const role of STAFF_ROLES) world.staff[role] = await addStaff(platform, [role]);
-  const { admin, treasury } = world.staff;
-  const { bank, legalName, inn } = await setUpOperator(platform, admin, { approver: treasury });
-  world.bank = new Bank({ ...bank, name: legalName, inn });
+  const { admin } = world.staff;
+  if (migrated) await inherit(world);
+  else world.bank = await openAccount(world);
   world.insider = await Insider.join(world);
 
   for (let index = 0; index < FIRST_INVESTORS; index++) {
@@ -74,12 +99,14 @@ async function open(world: World) {
         amountPerLoan: rubles(10_000) - world.dice.between(0, 999),
         market: index % 2 ? { maxPrice: 100, minYield: 0 } : null,
       });
+    else if (index < AUTO_INVESTORS + MARKET_BUYERS)
+      await switchOnAutoInvest(platform, investor, { minRate: 99, market: { maxPrice: 98, minYield: 0 } });
     if (index % 2) await saveAccount(platform, investor);
   }
 }
 
 /** Lets everything in flight end, with no faults, and then checks the books in full. */
-async function checkBooks(world: World) {
+async function checkBooks(world: World, withNightlyAudit: boolean) {
   const { platform, bank, staff, mirror, today } = world;
   const { upload, shows } = bank.statement(today, today);
   await platform.call(
@@ -88,12 +115,13 @@ async function checkBooks(world: World) {
     await platform.call(staff.treasury, 'uploadStatement', upload),
   );
   bank.shown = shows;
-  // The nightly audit runs beside the jobs that are still pending.
-  await platform.sweep('auditNightly');
+  // Everyone is audited while jobs are still pending, and again once they have ended.
+  const inFlight = await platform.backend.audit();
+  await (withNightlyAudit ? platform.sweep('auditNightly') : platform.backend.finishJobs());
   const { store } = platform;
   assert.deepEqual(await store.list(store.collection('auditFindings').where('status', '==', 'differs')), []);
   await world.insider.expose();
-  await platform.sweep('recomputeStats', 'beginTaxClosing');
+  await platform.sweep('recomputeStats', 'closeDays', 'beginTaxClosing');
   await mirror.reload(platform.store, [
     'wallets',
     'houseAccounts',
@@ -117,7 +145,10 @@ async function checkBooks(world: World) {
     'a job never ended',
   );
   assert.deepEqual(
-    [...rebuild(mirror, today, bank.balance()), ...(await platform.backend.audit())].slice(0, 10),
+    [...rebuild(mirror, today, bank.balance()), ...inFlight, ...(await platform.backend.audit())].slice(
+      0,
+      10,
+    ),
     [],
   );
   checkCashOuts(world);
@@ -137,22 +168,28 @@ async function checkBooks(world: World) {
 }
 
 /** Plays one seed, and rejects at the first breach. A step is a call, a job's delivery or a move of the clock. */
-export async function simulate(connection: Connection, seed: number, steps: number, coverage: Coverage) {
+export async function simulate(connection: Connection, run: Run, coverage: Coverage) {
+  const { seed, steps, migrated = false, auditsNightly = false, reaching = [] } = run;
   const world = new World(connection, seed, coverage);
+  const isOver = () => world.steps >= (reaching.every((name) => coverage.has(name)) ? steps : 3 * steps);
   let lastMove = 'opening';
   try {
-    await open(world);
-    await checkBooks(world);
-    while (world.steps < steps) {
-      const until = Math.min(steps, world.steps + CHECK_EVERY);
-      while (world.steps < until) {
+    if (migrated) await upgrade(world, connection);
+    await open(world, migrated);
+    await checkBooks(world, true);
+    for (let round = 0; !isOver(); round++) {
+      const until = world.steps + CHECK_EVERY;
+      while (world.steps < until && !isOver()) {
         const { name, move } = world.dice.pick(MOVES);
         lastMove = name;
         await move(world);
+        if (/(12-31|01-01|02-29)$/.test(world.today)) coverage.dates.add(world.today, 1);
         world.insider.checkLimit();
-        assert.deepEqual(world.breaches, []);
+        const bookedInBank = -world.mirror.get('houseAccounts', 'bank').balance;
+        assert.deepEqual([...world.breaches, ...money(world.mirror, bookedInBank)], []);
       }
-      await checkBooks(world);
+      lastMove = 'the check of the books';
+      await checkBooks(world, auditsNightly && round === 0);
     }
     assert.deepEqual(world.breaches, []);
   } catch (cause) {

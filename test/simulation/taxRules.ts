@@ -14,7 +14,10 @@ function taxOn(base: number, resident: boolean) {
 }
 
 const periodOf = (day: Day) => day.slice(0, 8) + (day.slice(8) < '23' ? '01' : '23');
-const isIncome = ({ type }: Transaction) => type === 'interest' || type === 'lateCharge';
+/** What was credited before an upgrade is in nobody's base. */
+const isIncome = (mirror: Mirror, { type, day }: Transaction) =>
+  (type === 'interest' || type === 'lateCharge') &&
+  day >= (mirror.get('sweepMarks', 'taxBegan')?.round ?? '');
 const total = (rows: { amount: number }[]) => sum(rows.map(({ amount }) => amount));
 
 /** A person is their INN, whichever account they use. A company is nobody. */
@@ -24,8 +27,10 @@ const personOf = (mirror: Mirror, userId: string) =>
 /** What must hold of a person as their period closes. */
 export function* taxBreaches(mirror: Mirror, record: TaxRecord, alone: boolean) {
   const { id, userId, inn, year, periodId, resident, yearBase, yearTax, shortfall } = record;
-  const rows = mirror.all('transactions').filter((row) => row.userId && personOf(mirror, row.userId) === inn);
-  const incomeIn = (each: number) => rows.filter((row) => isIncome(row) && row.day.startsWith(`${each}`));
+  const accounts = mirror.all('users').flatMap((user) => (personOf(mirror, user.id) === inn ? user.id : []));
+  const rows = mirror.all('transactions').filter((row) => accounts.includes(row.userId));
+  const incomeIn = (each: number) =>
+    rows.filter((row) => isIncome(mirror, row) && row.day.startsWith(`${each}`));
   const base = total(incomeIn(year).filter(({ day }) => periodOf(day) <= periodId));
   yield* differences(
     `tax record ${id}`,
@@ -59,7 +64,7 @@ export function taxRegister(mirror: Mirror, today: Day) {
   for (const { inn, periodId, base } of records) registered.add(`${inn} ${periodId}`, base);
   for (const row of mirror.all('transactions')) {
     const inn = row.userId && personOf(mirror, row.userId);
-    if (inn && isIncome(row) && periodOf(row.day) < periodOf(today))
+    if (inn && isIncome(mirror, row) && periodOf(row.day) < periodOf(today))
       earned.add(`${inn} ${periodOf(row.day)}`, row.amount);
     if (!inn && row.type === 'tax') registered.add(`company ${row.userId}`, row.amount);
   }

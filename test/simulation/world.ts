@@ -3,6 +3,7 @@ import {
   Refused,
   type CommandName,
   type InputOf,
+  type Position,
   type ReplyOf,
   type ResultOf,
   type Role,
@@ -10,14 +11,17 @@ import {
 } from '@lepta/domain';
 import type { Backend, Connection, Write } from '@lepta/functions';
 import type { Stored, StoredName } from '../../apps/functions/src/core/store/collections';
+import { Tally } from '../../apps/functions/src/core/ledger/differences';
 import { credentialsOf, Platform, type Actor } from '../../dev/driver/platform';
 import type { Bank } from './bank';
-import { CommitRules } from './commitRules';
-import { STATUSES, type Coverage } from './coverage';
+import { CommitRules, created } from './commitRules';
+import { ALL_STATUSES, statusesIn, type Coverage } from './coverage';
 import { Dice } from '../../dev/driver/dice';
 import { isFault, observed, unreliable, unreliableSender } from './faults';
 import type { Insider } from './insider';
+import { isMigrated } from './loans';
 import { Mirror } from './mirror';
+import { kindsOfTrade } from './tradeRules';
 
 const START = Date.parse('2027-11-20T10:00:00+03:00');
 
@@ -39,7 +43,10 @@ export class World {
   steps = 0;
   /** What investors were told they had withdrawn. */
   withdrawn = 0;
-  private racing = false;
+  /** The path of the record that a move has damaged. No other may be set aside. */
+  damaged: string | null = null;
+  /** During a race, how often each document has been written. */
+  private raced: Tally | null = null;
   private readonly instances: Backend[];
 
   constructor(
@@ -51,18 +58,23 @@ export class World {
     const rules = new CommitRules(this.mirror);
     const watched = observed(connection, (writes) => {
       for (const write of writes) this.follow(write);
-      this.breaches.push(...rules.breaches(writes, !this.racing));
+      this.countTrades(writes);
+      this.breaches.push(...rules.breaches(writes, !this.raced));
     });
     const log = {
       info() {},
-      error: (message: string) => void (message.includes('set aside') && this.breaches.push(message)),
+      error: (message: string, fields: { record?: string }) => {
+        if (message.includes('set aside') && fields.record !== this.damaged)
+          this.breaches.push(`${message}: ${JSON.stringify(fields)}`);
+      },
     };
-    // Small pages and chunks, so that a job of a few dozen holders can die part-way.
+    // Small pages and chunks, so that a job of a few dozen holders can die part-way. The emulator scans the whole
+    // ledger for each of a day's sums, so only the busiest days are added up in that way.
     this.platform = new Platform(
       {
         connection: watched,
         log,
-        tuning: { pageSize: 40, chunkSize: 20, concurrency: 3, formatLease: Infinity },
+        tuning: { pageSize: 40, chunkSize: 20, concurrency: 3, quietDayRows: 600, formatLease: Infinity },
       },
       START,
     );
@@ -152,9 +164,11 @@ export class World {
 
   async atOnce(actions: (Confirm | undefined)[]) {
     this.coverage.faults.add('calls at once', 1);
-    this.racing = true;
+    const raced = (this.raced = new Tally());
     const endings = await Promise.allSettled(actions.map((action) => action?.()));
-    this.racing = false;
+    this.raced = null;
+    const contested = [...raced].flatMap(([path, writes]) => (writes > 1 ? path : []));
+    await this.mirror.refresh(this.platform.store, contested);
     for (const ending of endings) if (ending.status === 'rejected') throw ending.reason;
   }
 
@@ -173,10 +187,20 @@ export class World {
 
   private follow(write: Write) {
     this.mirror.follow(write);
-    const [name] = write.path.split('/');
-    const status =
-      write.kind !== 'delete' && (write.data.status ?? write.data.kycStatus ?? write.data.plan?.cause);
-    if (status && name in STATUSES) this.coverage.statuses.add(`${name}.${status}`, 1);
+    this.raced?.add(write.path, 1);
+    if (write.kind === 'delete') return;
+    for (const status of statusesIn(write.path.split('/')[0], write.data)) {
+      this.coverage.statuses.add(status, 1);
+      if (!ALL_STATUSES.includes(status)) this.breaches.push(`the coverage report does not list ${status}`);
+    }
+  }
+
+  private countTrades(writes: Write[]) {
+    for (const bought of created<Position>(writes, 'positions')) {
+      if (bought.source !== 'secondary') continue;
+      for (const kind of kindsOfTrade(this.mirror, bought, writes)) this.coverage.trades.add(kind, 1);
+      if (isMigrated(this.mirror, bought.loanId)) this.coverage.trades.add('of a migrated loan', 1);
+    }
   }
 }
 

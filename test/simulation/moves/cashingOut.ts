@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import { MINUTE, rubles, sum } from '@lepta/domain';
 import type { Moves, World } from '../world';
 import { runQueue } from './time';
+import { isTradable } from './trading';
 
 const userOf = (world: World, id: string) => world.mirror.get('users', id);
 const running = (world: World) => world.some('cashOuts', ({ status }) => status === 'running');
@@ -9,8 +10,14 @@ const sweep = (world: World) =>
   world.onServer((backend) => backend.sweeps.advanceCashOuts.run(), 'sweep killed');
 
 async function startCashOut(world: World) {
-  const { dice } = world;
-  const held = world.some('positions', ({ group }) => group === 'active');
+  const { dice, mirror } = world;
+  const held = world.some(
+    'positions',
+    (each) =>
+      each.group === 'active' &&
+      isTradable(world, each) &&
+      mirror.get('profiles', each.investorId).bankAccount,
+  );
   const investor = held ? userOf(world, held.investorId) : world.client('investor');
   const available = world.mirror.get('wallets', investor.id)?.available ?? 0;
   const order = {
@@ -19,6 +26,7 @@ async function startCashOut(world: World) {
   };
   await world.call(investor, 'planCashOut', order);
   await world.act(investor, 'startCashOut', order);
+  if (dice.chance(0.7)) await runQueue(world, `cash-out-${investor.id}`);
 }
 
 /** Two sweeps and the job run together, and now and then the owner stops it in the middle. */

@@ -1,7 +1,7 @@
 import { addDays, awaitsApproval, rubles, type BankPayment, type CommandName } from '@lepta/domain';
 import { bankDetails, fictionalPhone } from '../../../dev/driver/fictional';
-import type { Actor } from '../../../dev/driver/platform';
 import type { Moves, World } from '../world';
+import { askToWithdraw } from './trading';
 import { payerOf, withSecond } from './transfers';
 import { importStatement, payInBatch } from './treasury';
 
@@ -75,16 +75,6 @@ async function redirectHandEntry(world: World) {
     await enter(world, { ...entry, payerAccount: entry.counterparty.account });
 }
 
-async function askToWithdraw(world: World, client: Actor, amount: number) {
-  let payoutId: string | undefined;
-  const confirm = await world.quote(client, 'withdraw', { amount }, (result) => {
-    world.withdrawn += amount;
-    payoutId = result.payoutId;
-  });
-  await confirm?.();
-  return payoutId;
-}
-
 /** They cannot pay themselves, but unsuspecting colleagues do. Then they say that the bank did not. */
 async function withdrawAndTakeBack(world: World) {
   const { insider, mirror, dice, today } = world;
@@ -142,4 +132,4 @@ async function scheme(world: World) {
   }
 }
 
-export const schemeMoves: Moves = { scheme: [2, scheme] };
+export const schemeMoves: Moves = { scheme: [1.5, scheme] };

@@ -1,7 +1,8 @@
-import { isUnderTalks, rubles } from '@lepta/domain';
+import assert from 'node:assert';
+import { isUnderTalks, rubles, type Loan } from '@lepta/domain';
 import type { Moves, World } from '../world';
 import { borrowerOf, loanIn } from './lending';
-import { sendRepayment } from './transfers';
+import { payOff, sendRepayment } from './transfers';
 
 const reason = 'Задержка оплаты от заказчика';
 
@@ -18,6 +19,18 @@ async function prepay(world: World) {
   await world.act(borrower, 'requestPrepayment', { loanId, amount, reduce: dice.pick(['payment', 'term']) });
   if (course === 'paid') await send();
   if (course === 'withdrawn') await world.call(borrower, 'withdrawPrepayment', { loanId });
+}
+
+/** Starts a distribution while nothing is due: mostly of a part of the loan, so that it lives on. */
+export async function payEarly(world: World, loan: Loan) {
+  if (world.dice.chance(0.15)) return payOff(world, loan, true);
+  const amount = Math.ceil(loan.principalOutstanding / 5);
+  await world.act(borrowerOf(world, loan), 'requestPrepayment', {
+    loanId: loan.id,
+    amount,
+    reduce: 'payment',
+  });
+  await sendRepayment(world, loan, amount, true);
 }
 
 /** Opens talks about a restructuring, takes them one step further, or ends them. */
@@ -54,9 +67,12 @@ async function decide(world: World) {
   const proposal = world.some('approvals', ({ status }) => status === 'pending');
   if (!proposal) return;
   const member = dice.chance(0.85) ? staff.admin : dice.pick([staff.credit, staff.treasury]);
-  return world.call(member, dice.chance(0.85) ? 'approveProposal' : 'declineProposal', {
-    approvalId: proposal.id,
-  });
+  const input = { approvalId: proposal.id };
+  if (dice.chance(0.15)) return world.call(member, 'declineProposal', input);
+  const foreseen = await world.call(member, 'checkProposal', input);
+  const decided = await world.call(member, 'approveProposal', input);
+  if (foreseen && decided)
+    assert.equal(decided.status === 'lapsed', foreseen.overtaken, `${proposal.command} was not foreseen`);
 }
 
 export const servicingMoves: Moves = {

@@ -13,12 +13,17 @@ import { loanIn } from './lending';
 
 /** Delivers the trigger of a queue's first job, sometimes twice at once. */
 export async function runQueue(world: World, queue: string) {
-  const jobId = world.mirror.get('jobQueues', queue)?.pending[0] ?? world.some('jobs')?.id;
+  const jobId = world.mirror.get('jobQueues', queue)?.pending?.[0] ?? world.some('jobs')?.id;
   const deliver = () => world.onServer((backend) => backend.runJob(jobId), 'job killed');
   world.steps++;
   if (!world.dice.chance(0.1)) return deliver();
   world.coverage.faults.add('job delivered twice', 1);
   await Promise.all([deliver(), deliver()]);
+}
+
+/** Delivers triggers until a queue is empty, however many of its workers die. */
+export async function finishQueue(world: World, queue: string) {
+  while (world.mirror.get('jobQueues', queue)?.pending?.length) await runQueue(world, queue);
 }
 
 async function runJobs(world: World) {
@@ -37,13 +42,15 @@ function nextStop({ platform, today }: World) {
     .find((stop) => stop > platform.now);
 }
 
+/** These only add up what has happened, with many queries, and each run makes up for those that were missed. */
+const REPORTING_SWEEPS = ['closeDays', 'countClients', 'recomputeStats', 'reconcileDaily'];
+
 async function passTime(world: World) {
   const { dice, platform, coverage } = world;
   platform.now = Math.min(nextStop(world), platform.now + dice.between(1, 170) * HOUR);
-  if (/(12-31|01-01|02-29)$/.test(world.today)) coverage.dates.add(world.today, 1);
   world.steps++;
   for (const name of platform.routineSweeps) {
-    if (dice.chance(0.25)) coverage.faults.add('sweep missed', 1);
+    if (dice.chance(REPORTING_SWEEPS.includes(name) ? 0.85 : 0.25)) coverage.faults.add('sweep missed', 1);
     else await world.onServer((backend) => backend.sweeps[name].run(), 'sweep killed');
   }
 }

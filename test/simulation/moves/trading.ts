@@ -1,14 +1,39 @@
-import { RATINGS, rubles, type Loan, type MarketOffer } from '@lepta/domain';
+import { RATINGS, rubles, sum, type Loan, type MarketOffer, type Position } from '@lepta/domain';
 import { BUY_ANYTHING } from '../../../dev/driver/investing';
+import type { Actor } from '../../../dev/driver/platform';
 import type { Moves, World } from '../world';
 import { loanIn } from './lending';
+import { payEarly } from './servicing';
 import { runQueue } from './time';
-import { payOff } from './transfers';
 
 type Action = Parameters<World['quote']>;
 
 const userOf = (world: World, id: string) => world.mirror.get('users', id);
-const openOffer = (world: World) => world.some('marketOffers', ({ status }) => status === 'open');
+
+export const isTradable = ({ mirror, today }: World, { loanId }: Pick<Position, 'loanId'>) => {
+  const { status, nextDueDate } = mirror.get('loans', loanId);
+  return status === 'active' && nextDueDate > today && !mirror.get('jobQueues', `loan-${loanId}`);
+};
+
+/** Mostly of a loan that can be traded now. */
+function openOffer(world: World) {
+  const any = world.dice.chance(0.15);
+  return world.some('marketOffers', (offer) => offer.status === 'open' && (any || isTradable(world, offer)));
+}
+
+/** Mostly one with money, and with room for half the offer under the per-loan maximum. */
+function buyerOf(world: World, { loanId, principalOutstanding: whole }: MarketOffer) {
+  const { mirror } = world;
+  const ofLoan = mirror.all('positions').filter((each) => each.loanId === loanId);
+  const held = (id: string) =>
+    sum(ofLoan.map((each) => (each.investorId === id ? each.principalOutstanding : 0)));
+  const suits = ({ id }) =>
+    mirror.get('wallets', id)?.available > whole && held(id) + whole / 2 < rubles(10_000);
+  return (world.dice.chance(0.85) && world.some('users', suits)) || buyer(world);
+}
+
+const quoteOffer = (world: World, offer: MarketOffer) =>
+  world.quote(buyerOf(world, offer), 'buyOffer', purchase(world, offer));
 
 /** Mostly one who buys by hand, since auto-invest leaves no room under the per-loan maximum. */
 const buyer = (world: World) =>
@@ -18,10 +43,19 @@ const buyer = (world: World) =>
       reference && (!world.mirror.get('autoInvestSettings', id)?.enabled || world.dice.chance(0.15)),
   );
 
-function investment(world: World, loan: Loan, investor = buyer(world)): Action {
+/** Mostly one with money who has put none into this loan. */
+function lenderTo(world: World, loan: Loan) {
+  const { mirror, dice } = world;
+  const suits = ({ id }) =>
+    mirror.get('wallets', id)?.available > rubles(10_000) && !mirror.get('reservations', `${id}_${loan.id}`);
+  return (dice.chance(0.75) && world.some('users', suits)) || buyer(world);
+}
+
+function investment(world: World, loan: Loan, investor = lenderTo(world, loan)): Action {
   const { dice } = world;
   const left = loan.amount - loan.raised;
   const amount = dice.pick([
+    Math.min(left, rubles(10_000)),
     Math.min(left, rubles(10_000)),
     Math.min(left, rubles(10_000)),
     dice.between(1, rubles(11_000)),
@@ -39,6 +73,17 @@ function withdrawal(world: World, investor = world.client('investor')): Action {
     ...[1, 2, 3, 4].map(() => world.dice.between(1, rubles(20_000))),
   ]);
   return [investor, 'withdraw', { amount }, () => (world.withdrawn += amount)];
+}
+
+/** Gives the payout's id. */
+export async function askToWithdraw(world: World, client: Actor, amount: number) {
+  let payoutId: string | undefined;
+  const confirm = await world.quote(client, 'withdraw', { amount }, (result) => {
+    world.withdrawn += amount;
+    payoutId = result.payoutId;
+  });
+  await confirm?.();
+  return payoutId;
 }
 
 async function invest(world: World) {
@@ -76,15 +121,19 @@ async function block(world: World) {
 
 async function list(world: World) {
   const { dice } = world;
-  const first = world.some('positions', ({ status }) => status === 'active');
+  const first = world.some(
+    'positions',
+    (each) => each.status === 'active' && !each.offer && isTradable(world, each),
+  );
   if (!first) return;
   const more = world.mirror
     .all('positions')
-    .filter((each) => each.investorId === first.investorId && each.group === 'active' && dice.chance(0.2));
+    .filter((each) => each.investorId === first.investorId && each.group === 'active')
+    .filter((each) => dice.chance(!each.offer && isTradable(world, each) ? 0.4 : 0.03));
   const positionIds = [first, ...more].map(({ id }) => id);
   return world.act(userOf(world, first.investorId), 'listOffer', {
     positionIds,
-    pricePercent: dice.between(4900, 15_100) / 100,
+    pricePercent: dice.pick([dice.between(4900, 15_100), dice.between(9000, 10_500)]) / 100,
   });
 }
 
@@ -106,7 +155,7 @@ async function trade(world: World) {
   if (!offer) return;
   return world.dice.chance(0.15)
     ? world.call(userOf(world, offer.sellerId), 'withdrawOffer', { offerId: offer.id })
-    : world.act(buyer(world), 'buyOffer', purchase(world, offer));
+    : world.act(buyerOf(world, offer), 'buyOffer', purchase(world, offer));
 }
 
 /** A seller reprices or withdraws several offers, closed ones too, while one of them is being bought. */
@@ -126,14 +175,14 @@ async function changeOffers(world: World) {
         pricePercent: dice.between(8000, 11_000) / 100,
       });
   if (dice.chance(0.85)) return change?.();
-  await world.atOnce([change, await world.quote(buyer(world), 'buyOffer', purchase(world, first))]);
+  await world.atOnce([change, await quoteOffer(world, first)]);
 }
 
 /** One investor invests, with the code sent twice, while withdrawing and while others invest. */
 async function raceForLoan(world: World) {
   const loan = loanIn(world, 'fundraising');
   if (!loan) return;
-  const investor = buyer(world);
+  const investor = lenderTo(world, loan);
   const own = await world.quote(...investment(world, loan, investor));
   const out = await world.quote(...withdrawal(world, investor));
   await world.atOnce([
@@ -145,25 +194,25 @@ async function raceForLoan(world: World) {
   ]);
 }
 
-/** A purchase is quoted, the borrower pays off, and the code arrives before the distribution or in the middle of it. */
+/** A purchase is quoted, the borrower pays early, and the code arrives before the distribution or in the middle of it. */
 async function buyDuringDistribution(world: World) {
   const offer = openOffer(world);
   if (!offer) return;
-  const buy = await world.quote(buyer(world), 'buyOffer', purchase(world, offer));
+  const buy = (await quoteOffer(world, offer)) ?? (await quoteOffer(world, offer));
   if (!buy) return;
-  await payOff(world, world.mirror.get('loans', offer.loanId), true);
-  await (world.dice.chance(0.5) ? buy() : world.atOnce([buy, () => runQueue(world, `loan-${offer.loanId}`)]));
+  await payEarly(world, world.mirror.get('loans', offer.loanId));
+  await (world.dice.chance(0.6) ? buy() : world.atOnce([buy, () => runQueue(world, `loan-${offer.loanId}`)]));
 }
 
 async function raceForOffer(world: World) {
   const offer = openOffer(world);
   if (!offer) return;
-  const buy = () => world.quote(buyer(world), 'buyOffer', purchase(world, offer));
+  const buy = () => quoteOffer(world, offer);
   const withdraw = () => world.call(userOf(world, offer.sellerId), 'withdrawOffer', { offerId: offer.id });
   await world.atOnce([await buy(), world.dice.chance(0.5) ? withdraw : await buy()]);
 }
 
-/** Someone turns to the market, and their auto-invest may race with a buyer by hand or with the borrower's payoff. */
+/** Someone turns to the market, and their auto-invest may race with a buyer by hand or with the borrower's early payment. */
 async function raceAutomaticBuyer(world: World) {
   const { dice } = world;
   const offer = world.some(
@@ -180,8 +229,8 @@ async function raceAutomaticBuyer(world: World) {
   await runQueue(world, 'auto-invest');
   if (dice.chance(0.5)) return runQueue(world, 'auto-buy');
   const rival = dice.chance(0.8)
-    ? await world.quote(buyer(world), 'buyOffer', purchase(world, offer))
-    : () => payOff(world, world.mirror.get('loans', offer.loanId), true);
+    ? await quoteOffer(world, offer)
+    : () => payEarly(world, world.mirror.get('loans', offer.loanId));
   await world.atOnce([() => runQueue(world, 'auto-buy'), rival]);
 }
 
@@ -198,12 +247,12 @@ export const tradingMoves: Moves = {
   block: [0.5, block],
   preview: [0.5, (world) => world.call(buyer(world), 'listProspects', {})],
   withdraw: [3, (world) => world.act(...withdrawal(world))],
-  list: [6, list],
-  trade: [9, trade],
-  changeOffers: [2, changeOffers],
+  list: [14, list],
+  trade: [22, trade],
+  changeOffers: [4, changeOffers],
   sendOldCode: [8, async (world) => world.quoted.shift()?.()],
   raceForLoan: [1, raceForLoan],
-  buyDuringDistribution: [1, buyDuringDistribution],
+  buyDuringDistribution: [1.5, buyDuringDistribution],
   raceAutomaticBuyer: [2, raceAutomaticBuyer],
-  raceForOffer: [0.15, raceForOffer],
+  raceForOffer: [0.3, raceForOffer],
 };

@@ -3,6 +3,7 @@ import {
   awaitsApproval,
   isInFlight,
   isIssued,
+  laterDay,
   rubles,
   sum,
   totalOf,
@@ -29,7 +30,7 @@ export function payerOf({ mirror }: World, userId: string) {
   return { ...bankDetails(), name, inn };
 }
 
-const enter = (world: World, line: ReturnType<World['bank']['receive']>, target: Target) =>
+export const enter = (world: World, line: ReturnType<World['bank']['receive']>, target: Target) =>
   world.call(world.staff.treasury, 'recordPayment', { ...line, ...target, payerAccount: line.payer.account });
 
 /** Money reaches the bank. Staff may type it in if it is the client's own, and a statement shows it in any case. */
@@ -82,7 +83,7 @@ export async function sendRepayment(
     payer: payerOf(world, loan.borrowerId),
     amount: Math.max(1, amount),
     purpose: `${world.mirror.get('loanFiles', loan.id).reference} по договору`,
-    date: addDays(today, dice.pick([0, 0, 0, 0, -1, -4, -9])),
+    date: laterDay(world.bank.firstDay, addDays(today, dice.pick([0, 0, 0, 0, -1, -4, -9]))),
   });
   const date = dice.chance(0.2) ? today : line.date;
   if (byHand) await enter(world, { ...line, date }, { to: 'loan', targetId: loan.id });
@@ -90,6 +91,9 @@ export async function sendRepayment(
 
 export const payOff = async (world: World, loan: Loan | undefined, byHand?: boolean) =>
   loan && isIssued(loan) && sendRepayment(world, loan, payoffOf(world, loan), byHand);
+
+export const payWhatIsDue = (world: World, loan: Loan, byHand?: boolean) =>
+  sendRepayment(world, loan, billOf(world, loan as IssuedLoan), byHand);
 
 /** By macro rating. The riskiest borrowers hardly ever pay. */
 const READINESS_TO_PAY = { A: 1, B: 0.25, C: 0.05, D: 0.02 };
@@ -100,7 +104,7 @@ async function repay(world: World) {
     ({ nextDueDate }) => nextDueDate && nextDueDate <= addDays(world.today, 4),
   );
   if (!loan || !isIssued(loan) || !world.dice.chance(READINESS_TO_PAY[loan.macroRating])) return;
-  return sendRepayment(world, loan, billOf(world, loan));
+  return payWhatIsDue(world, loan);
 }
 
 async function payCharge(world: World) {
@@ -169,7 +173,7 @@ async function undoRepayment(world: World) {
 export const transferMoves: Moves = {
   deposit: [8, deposit],
   repay: [12, repay],
-  payOff: [0.5, (world) => payOff(world, loanIn(world, 'active', 'overdue', 'default'))],
+  payOff: [0.35, (world) => payOff(world, loanIn(world, 'active', 'overdue', 'default'))],
   payCharge: [1, payCharge],
   mistypeDeposit: [0.4, mistypeDeposit],
   mistypeRepayment: [0.5, mistypeRepayment],

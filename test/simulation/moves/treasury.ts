@@ -102,12 +102,6 @@ function tendBooks(world: World) {
   return world.call(world.staff.treasury, name, { userId: id, scope: 'investor', subjectId: id });
 }
 
-async function payClosedWallet(world: World) {
-  const wallet = world.some('wallets', ({ closed, available }) => closed && available > 0);
-  const paid = wallet && (await world.call(world.staff.treasury, 'payClosedWallet', { userId: wallet.id }));
-  if (paid) world.withdrawn += world.mirror.get('payouts', paid.payoutId).amount;
-}
-
 async function payOutFees(world: World) {
   const { dice, staff } = world;
   if (dice.chance(0.5)) await withSecond(world, 'proposeFeeAccount', bankDetails('company'));
@@ -120,12 +114,11 @@ function readReport(world: World) {
 }
 
 export const treasuryMoves: Moves = {
-  tendBooks: [0.6, tendBooks],
+  tendBooks: [0.3, tendBooks],
   importStatement: [2, importStatement],
   resolvePayment: [4, resolvePayment],
   payByHand: [5, payByHand],
   payInBatch: [2, payInBatch],
-  payClosedWallet: [0.3, payClosedWallet],
   payOutFees: [0.5, payOutFees],
   readReport: [0.2, readReport],
   reconcile: [0.3, (world) => world.call(world.staff.treasury, 'reconcile', {})],
