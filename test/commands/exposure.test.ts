@@ -6,6 +6,7 @@ import { buyOffer, listPosition } from '../../dev/driver/market';
 import { addBorrower } from '../../dev/driver/people';
 import type { Actor, Platform } from '../../dev/driver/platform';
 import { issueLoan, payDue, payOff } from '../../dev/driver/servicing';
+import { archiveTonight } from '../support/archive';
 import { arrangeInvesting, beforePurchases } from '../support/investing';
 import { arrangeInvestors } from '../support/investors';
 import { arrangeLoan } from '../support/loans';
@@ -182,6 +183,21 @@ describe('auto-invest’s cap per borrower', () => {
     expect(first.reads).toBeLessThan(40 * 5 + 25);
     expect(repeat.reads).toBe(first.reads + 40);
     expect(repeat.writes).toBe(first.writes);
+  });
+
+  test('counts principal that has gone into the archive', async ({ platform }) => {
+    const { anna, lend, publish, exposureOf } = await arrange(platform);
+    await lend([anna, rubles(2_000)]);
+    await archiveTonight(platform, anna);
+    await switchOnAutoInvest(platform, anna, { amountPerLoan: rubles(1_000), maxPerBorrower: rubles(3_000) });
+    await publish();
+    await publish();
+    await platform.backend.finishJobs();
+
+    expect(await exposureOf(anna)).toEqual([2_000, 1_000]);
+    expect(await platform.call(anna, 'listProspects', {})).toMatchObject(
+      times(2, () => ({ owed: rubles(2_000) })),
+    );
   });
 });
 

@@ -1,4 +1,4 @@
-import { addDays, sum, type Day } from '@lepta/domain';
+import { addDays, sum, wholeSummary, type Day } from '@lepta/domain';
 import { differences, Tally } from '../../apps/functions/src/core/ledger/differences';
 import { heldMoney, ownerOf } from './heldMoney';
 import { debtDifferences, expectedByHolders, moneyDifferences } from './loans';
@@ -9,10 +9,11 @@ import { sliceBreaches } from './tradeRules';
 // Unlike the product's audit, these rebuilds call none of its rules: they start from ledger rows and loans' events.
 
 function summaries(mirror: Mirror) {
+  const whole = mirror
+    .all('summaries')
+    .map((each) => wholeSummary(each, mirror.get('summaryArchives', each.id))!);
   const [stored, rebuilt] = [new Tally(), new Tally()];
-  for (const { id, traded = {}, received = {}, expected = {}, earned = {}, groups = {} } of mirror.all(
-    'summaries',
-  )) {
+  for (const { id, traded = {}, received = {}, expected = {}, earned = {}, groups = {} } of whole) {
     for (const [day, amount] of Object.entries(traded)) stored.add(`${id} traded ${day}`, amount);
     for (const [day, amount] of Object.entries(received)) stored.add(`${id} received ${day}`, amount);
     for (const [day, amount] of Object.entries(expected)) stored.add(`everyone expects ${day}`, amount);

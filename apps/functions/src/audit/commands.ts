@@ -3,6 +3,7 @@ import type { Handler } from '../core/commands/handlers';
 import { enqueue, type JobHandler } from '../core/jobs/handler';
 import { listMatching } from '../core/ledger/matching';
 import type { Work } from '../core/store/work';
+import { archiveIfLong } from '../portfolio/archive';
 import { scheduleKey } from '../portfolio/schedules';
 import { ledgerTotalsFor, summaryOf, UnreadablePosition } from '../portfolio/summary';
 import { draftFindings } from './findings';
@@ -36,6 +37,8 @@ export const rebuildSummary: Handler<'rebuildSummary'> = async (work, { userId }
   // Unread, so that it is replaced whole.
   work.set('summaries', { id: userId });
   work.add('summaries', userId, { ...totals, ...fromLedger });
+  work.delete('summaryArchives', userId);
+  await archiveIfLong(work, userId);
   askForAudit(work, { scope: 'investor', subjectId: userId });
   return null;
 };

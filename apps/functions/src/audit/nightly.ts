@@ -6,6 +6,7 @@ import type { Context } from '../core/services';
 import type { Store } from '../core/store/store';
 import type { Work } from '../core/store/work';
 import type { Sweep } from '../core/sweeps';
+import { archiveSummaries } from '../portfolio/archive';
 import { draftFindings } from './findings';
 import { PASSES, ROTATED } from './passes';
 
@@ -80,6 +81,8 @@ export const continueAudit: JobHandler<{ day: Day }> = (context, { task: { day }
 
     const page = await pass(context.store, run, context.services.tuning.chunkSize);
     const audited = await draftFindings(context, work, page.subjects);
+    const investors = audited.filter(({ scope }) => scope === 'investor').map(({ subjectId }) => subjectId);
+    await archiveSummaries(context, investors);
     const checked = { ...run.checked };
     for (const { scope } of audited) checked[scope]++;
     const place = page.cursor ? { pass: run.pass, cursor: page.cursor } : { pass: run.pass + 1, cursor: '' };
