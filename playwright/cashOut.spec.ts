@@ -99,6 +99,7 @@ test('a sum that the wallet lacks is planned, started with one code, followed an
 test('a cash-out gets through a missing account, a covered sum, a stale plan, a lost answer and a freeze', async ({
   platform,
   phone,
+  backoffice,
   enterCode,
   confirmByCode,
 }) => {
@@ -146,6 +147,8 @@ test('a cash-out gets through a missing account, a covered sum, a stale plan, a 
 
   await platform.call(staff, 'freezeClient', { userId: seller.id, cause: 'A stolen phone' });
   await expect(shown(page, 'cash-out-end')).toContainText('were suspended');
+  const desk = await backoffice(staff, { path: `/clients/${seller.id}` });
+  await expect(desk.getByTestId('cash-out')).toContainText(/Ended.*the account was frozen/);
   await press(page, 'New cash-out');
   await expect(page.getByRole('button', { name: 'Show the plan' })).toBeDisabled();
 });

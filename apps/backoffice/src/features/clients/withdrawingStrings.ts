@@ -17,7 +17,7 @@ export const withdrawingStrings = defineStrings('desk.clientWithdrawing', {
       'new-bank-account': 'Остановлен, потому что клиент сменил счёт для вывода.',
       'payout-failed': 'Остановлен, потому что перевод на счёт клиента не прошёл или невозможен.',
     },
-    asked: 'Клиент выводит',
+    asked: 'Клиент запросил',
     everything: 'Всё',
     withdrawn: 'Передано на вывод',
     listed: 'Основной долг в продаже',
