@@ -17,6 +17,8 @@ export interface Column<Item> {
   /** `money` takes kopecks. Figures stand at the right, and neither they nor `code` wrap. */
   kind?: 'money' | 'number' | 'code';
   sortBy?: string;
+  /** It keeps its place in the CSV, but is not drawn. */
+  hidden?: boolean;
 }
 
 export interface TableProps<Item> {
@@ -72,7 +74,7 @@ function ColumnHeader<Item>({ column, sort }: { column: Column<Item>; sort?: Sor
 
 export function Table<Item extends object>({
   label,
-  columns,
+  columns: all,
   items,
   linkTo,
   onOpen,
@@ -81,6 +83,7 @@ export function Table<Item extends object>({
   cards = !dense,
 }: TableProps<Item>): ReactNode {
   const format = useFormat();
+  const columns = all.filter(({ hidden }) => !hidden);
 
   function opener(item: Item, children: ReactNode): ReactNode {
     const control = { className: 'control', 'data-row': true, children };

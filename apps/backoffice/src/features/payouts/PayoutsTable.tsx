@@ -2,7 +2,7 @@ import { payoutById, useDocument, type ListSpec } from '@lepta/client';
 import type { Payout } from '@lepta/domain';
 import { Sheet, Text, useFormat, useStrings } from '@lepta/ui';
 import { useState, type ReactNode } from 'react';
-import { CaptionedCell, listed, PagedTable, type Column } from '../../components';
+import { CaptionedCell, listed, PagedTable } from '../../components';
 import { PayoutBadges, PayoutDetails } from './PayoutDetails';
 import { payoutsStrings } from './strings';
 import { usePayoutBlock } from './usePayoutBlock';
@@ -24,10 +24,6 @@ export function PayoutsTable({ narrow, ...table }: PayoutsTableProps): ReactNode
   const [openId, open] = useState<string | null>(null);
   const opened = useDocument(openId ? payoutById(openId) : null).data;
   const kindOf = ({ kind, origin }: Payout): string => t(`kind.${origin ?? kind}`);
-  const details: Column<Payout>[] = [
-    { title: t('type'), value: kindOf },
-    { title: t('created'), kind: 'code', value: ({ createdAt }) => numericDay(createdAt) },
-  ];
   const captioned = (payout: Payout): ReactNode => (
     <CaptionedCell caption={listed(kindOf(payout), numericDay(payout.createdAt))}>
       <Text weight="semibold">{payout.payee.name}</Text>
@@ -40,7 +36,13 @@ export function PayoutsTable({ narrow, ...table }: PayoutsTableProps): ReactNode
         onOpen={({ id }) => open(id)}
         columns={[
           { title: t('payee'), value: ({ payee }) => payee.name, cell: narrow ? captioned : undefined },
-          ...(narrow ? [] : details),
+          { title: t('type'), value: kindOf, hidden: narrow },
+          {
+            title: t('created'),
+            kind: 'code',
+            value: ({ createdAt }) => numericDay(createdAt),
+            hidden: narrow,
+          },
           { title: t('amount'), kind: 'money', value: ({ amount }) => amount },
           {
             title: t('state'),
@@ -50,7 +52,6 @@ export function PayoutsTable({ narrow, ...table }: PayoutsTableProps): ReactNode
           { title: t('order'), kind: 'code', value: ({ orderNumber }) => orderNumber?.toString() ?? null },
         ]}
         csvOnly={[
-          ...(narrow ? details : []),
           {
             title: t('settledOn'),
             kind: 'code',
