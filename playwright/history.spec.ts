@@ -1,8 +1,10 @@
 import { MINUTE, rubles, sum } from '@lepta/domain';
 import Papa from 'papaparse';
+import { buyBasket } from '../dev/driver/baskets';
 import { deposit } from '../dev/driver/money';
 import { addBorrower, addInvestor, addStaff } from '../dev/driver/people';
 import { payDue } from '../dev/driver/servicing';
+import { arrangeBaskets } from '../test/support/baskets';
 import { arrangeIssuedLoan, availableTo, passTo } from '../test/support/servicing';
 import { savedBy } from './support/actions';
 import { expect, test } from './support/test';
@@ -69,4 +71,18 @@ test("History pages, filters, folds a day's repayments, and exports rows that su
   await expect(page.getByText('No such transactions')).toBeVisible();
   await page.getByRole('radio', { name: 'Repayments' }).click();
   await expect(rows).toHaveText([/Repayments/]);
+});
+
+test("the Market filter lists a basket's trades, and not its new loans", async ({ platform, phone }) => {
+  const { investor, openLoan, openOffer, plan } = await arrangeBaskets(platform);
+  await openLoan({ rate: 30 });
+  await openOffer(1000, { rate: 20 });
+  await buyBasket(platform, investor, (await plan(5000)).legs);
+
+  const page = await phone(investor, { path: '/history' });
+  const rows = page.getByTestId('history-row');
+  await page.getByRole('radio', { name: 'Market' }).click();
+  await expect(rows).toHaveText([/−1\s000\s₽/]);
+  await rows.click();
+  await expect(page).toHaveURL(/position/);
 });

@@ -52,6 +52,8 @@ test('the history and the statement list what a basket bought', async ({ platfor
     { day: platform.today, type: 'invest', companyName: 'ООО «Опора»', cost: rubles(4000) },
     { day: platform.today, type: 'buy', cost: rubles(1000) },
   ]);
+  const trades = await platform.call(investor, 'readHistory', { ...EVERYTHING, kind: 'trades' });
+  expect(trades.rows).toMatchObject([{ day: platform.today, type: 'buy', amount: -rubles(1000) }]);
   const text = await readPaper(platform, investor, paper);
   expect(text).toMatch(/Остаток на конец\s95 000/);
   expect(text).toMatch(/Что куплено.*Инвестиция: ООО «Опора» 4 000.*Покупка на рынке: .* 1 000/s);

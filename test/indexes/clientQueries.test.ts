@@ -1,4 +1,11 @@
-import { LOAN_SORTS, LOAN_STATUSES, MACRO_RATINGS, RATINGS, WALLET_ROW_TYPES } from '@lepta/domain';
+import {
+  LOAN_SORTS,
+  LOAN_STATUSES,
+  MACRO_RATINGS,
+  RATINGS,
+  unfoldedTypes,
+  WALLET_ROW_TYPES,
+} from '@lepta/domain';
 import { expect, test } from 'vitest';
 import * as queries from '../../packages/client/src/queries';
 import { readList } from '../../packages/client/src/readers';
@@ -24,7 +31,12 @@ const LISTS: Partial<Record<keyof typeof queries, [Reader, ...unknown[][]]>> = {
   notificationsOf: ['owner', ['owner']],
   unreadNotificationsOf: ['owner', ['owner'], [10]],
   consentsOf: ['owner', ['owner']],
-  historyOf: ['owner', ['owner'], [WALLET_ROW_TYPES], [null, { from: day, to: day }]],
+  historyOf: [
+    'owner',
+    ['owner'],
+    [WALLET_ROW_TYPES, unfoldedTypes('all'), unfoldedTypes('deposits')],
+    [null, { from: day, to: day }],
+  ],
   openLoans: [
     'owner',
     [anyLoan, { ...anyLoan, minRate: 20 }, { ...anyLoan, ratings: RATINGS }],

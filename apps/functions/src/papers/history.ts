@@ -1,8 +1,9 @@
 import {
   addDays,
-  HISTORY_KINDS,
   signedAmount,
   startOfMoscowDay,
+  tradesUnder,
+  typesToRead,
   type ExportedRow,
   type HeldPurchase,
   type HistoryCursor,
@@ -24,7 +25,7 @@ export function historyRows(
   { kind, period }: HistoryFilter,
 ): Query<Pick<Transaction, (typeof FIELDS)[number]>> {
   let rows = store.collection('transactions').where('userId', '==', userId);
-  if (kind !== 'all') rows = rows.where('type', 'in', HISTORY_KINDS[kind]);
+  if (kind !== 'all') rows = rows.where('type', 'in', typesToRead(kind));
   if (period)
     rows = rows
       .where('createdAt', '>=', startOfMoscowDay(period.from))
@@ -56,18 +57,21 @@ export const readHistory: Handler<'readHistory'> = async (context, { after, limi
   for await (const found of store.stream(
     (after ? all.startAfter(after.createdAt, after.id) : all).limit(limit),
   )) {
-    const { createdAt, day, type, companyName, status, tax, ...moved } = found.data();
-    rows.push({
-      createdAt,
-      day,
-      type: type as WalletRowType,
-      companyName,
-      status,
-      amount: signedAmount(moved),
-      ...(tax !== undefined && { tax }),
-      ...(type === 'hold' && { purchases: await purchasesUnder(store, found.id) }),
-    });
-    next = { createdAt, id: found.id };
+    const row = found.data();
+    const isTraded = filter.kind === 'trades' && row.type === 'hold';
+    const listed = isTraded ? tradesUnder(row, await store.need('baskets', row.id)) : [row];
+    for (const { createdAt, day, type, companyName, status, tax, ...moved } of listed)
+      rows.push({
+        createdAt,
+        day,
+        type: type as WalletRowType,
+        companyName,
+        status,
+        amount: signedAmount(moved),
+        ...(tax !== undefined && { tax }),
+        ...(type === 'hold' && { purchases: await purchasesUnder(store, row.id) }),
+      });
+    next = { createdAt: row.createdAt, id: row.id };
   }
   return { rows, next };
 };

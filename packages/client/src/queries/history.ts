@@ -1,4 +1,11 @@
-import { DAY, startOfMoscowDay, WALLET_ROW_TYPES, type Period, type WalletRowType } from '@lepta/domain';
+import {
+  DAY,
+  startOfMoscowDay,
+  unfoldedTypes,
+  WALLET_ROW_TYPES,
+  type Period,
+  type WalletRowType,
+} from '@lepta/domain';
 import type { DocumentSpec, Filter, ListSpec } from '../specs';
 import { NEWEST_FIRST } from './clauses';
 
@@ -7,9 +14,12 @@ const within = ({ from, to }: Period): Filter<'transactions'>[] => [
   ['createdAt', '<', startOfMoscowDay(to) + DAY],
 ];
 
-/** Firestore runs a query for each type that is named, so all of them are better left unnamed. */
-const ofTypes = (types: readonly WalletRowType[]): Filter<'transactions'>[] =>
-  types.length < WALLET_ROW_TYPES.length ? [['type', 'in', types]] : [];
+/** Firestore runs a query for each type that is named, so the two long lists are left unnamed. */
+function ofTypes(types: readonly WalletRowType[]): Filter<'transactions'>[] {
+  const are = (wanted: readonly WalletRowType[]): boolean => String(types) === String(wanted);
+  if (are(WALLET_ROW_TYPES)) return [];
+  return [are(unfoldedTypes('all')) ? ['unfolded', '==', true] : ['type', 'in', types]];
+}
 
 export const transactionById = (id: string): DocumentSpec<'transactions'> => ({
   collection: 'transactions',

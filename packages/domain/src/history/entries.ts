@@ -1,3 +1,4 @@
+import type { Basket } from '../baskets/model';
 import type { Day } from '../calendar';
 import { WALLET_ROW_TYPES, type Transaction, type WalletRowType } from '../ledger';
 import type { Kopecks } from '../money';
@@ -65,9 +66,33 @@ export type HistoryEntry = Transaction | ReceiptDay;
 export const isReceipt = (type: Transaction['type']): boolean =>
   type === 'tax' || CREDIT_ROW_TYPES.some((each) => each === type);
 
+/** The rows to read. A basket's trades are no rows of the wallet, so they are found through its `hold` row. */
+export const typesToRead = (kind: HistoryKind): readonly WalletRowType[] =>
+  kind === 'trades' ? [...HISTORY_KINDS.trades, 'hold'] : HISTORY_KINDS[kind];
+
+/** What a basket bought on the market, as the rows that stand for its `hold` row among trades. */
+export const tradesUnder = <Row extends Pick<Transaction, 'id'>>(hold: Row, { legs }: Basket): Row[] =>
+  legs.flatMap(({ offer, loanId, companyName, outcome }) =>
+    offer && outcome?.status === 'bought'
+      ? {
+          ...hold,
+          id: `${hold.id}_${offer.id}`,
+          type: 'buy',
+          status: 'done',
+          amount: outcome.cost,
+          loanId,
+          positionId: outcome.positionId,
+          companyName,
+        }
+      : [],
+  );
+
+export const isUnfolded = ({ userId, type }: Pick<Transaction, 'userId' | 'type'>): boolean =>
+  userId !== null && !isReceipt(type);
+
 /** The rows that are listed one by one. Receipts are not: a large portfolio has hundreds a day. */
 export const unfoldedTypes = (kind: HistoryKind): WalletRowType[] =>
-  HISTORY_KINDS[kind].filter((type) => !isReceipt(type));
+  typesToRead(kind).filter((type) => !isReceipt(type));
 
 /**
  * The rows loaded so far, newest first, with each day's receipts at the head of that day. A day's total

@@ -51,6 +51,8 @@ export interface Transaction {
   positionId: string | null;
   /** The borrower's name, for the history. */
   companyName: string | null;
+  /** Only on the rows that a history lists one by one, so that one scan of an index finds them all. */
+  unfolded?: true;
   /** The row that this one corrects or completes. */
   linkedId: string | null;
   status: 'pending' | 'done' | 'failed';

@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import {
   ACCOUNT_KINDS,
   gatheredWithin,
+  isUnfolded,
   placeOf,
   taxPeriodOf,
   type Account,
@@ -60,6 +61,7 @@ export function post(work: Work, entry: Entry): string {
     day: work.today,
     createdAt: work.now,
   };
+  if (isUnfolded(row)) row.unfolded = true;
   work.create('transactions', row);
   adjust(work, from, -amount, entry.fromCredit);
   adjust(work, to, amount);

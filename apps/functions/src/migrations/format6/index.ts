@@ -1,9 +1,10 @@
 import type { Migration } from '../../core/formats/migration';
 import { actualReturnPasses } from './actualReturn';
+import { markUnfoldedRows } from './unfoldedRows';
 import { withholdingPasses } from './withholding';
 import { openLoanBook } from './reports';
 
 export const format6: Migration = {
   format: 6,
-  passes: [...openLoanBook, ...withholdingPasses, ...actualReturnPasses],
+  passes: [markUnfoldedRows, ...openLoanBook, ...withholdingPasses, ...actualReturnPasses],
 };

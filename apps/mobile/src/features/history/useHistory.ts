@@ -3,6 +3,7 @@ import { historyEntries, unfoldedTypes, type HistoryEntry, type HistoryFilter } 
 import { loadedTogether } from '@lepta/ui';
 import { type ListSource } from '@/components';
 import { useMe, useSummary } from '@/hooks';
+import { useTrades } from './useTrades';
 
 export function useHistory(filter: HistoryFilter): ListSource<HistoryEntry> {
   const { id } = useMe();
@@ -10,8 +11,10 @@ export function useHistory(filter: HistoryFilter): ListSource<HistoryEntry> {
   const summary = useSummary();
   const pages = usePagedList(types.length > 0 ? historyOf(id, types, filter.period) : null);
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = pages;
+  const trades = useTrades(filter.kind === 'trades' ? (pages.data ?? []) : []);
+  const listed = filter.kind === 'trades' ? loadedTogether(pages, trades, (_, rows) => rows) : pages;
   const entries = loadedTogether(
-    types.length > 0 ? pages : { ...summary, data: [] },
+    types.length > 0 ? listed : { ...summary, data: [] },
     summary,
     (rows, totals) => historyEntries({ rows, hasMore: hasNextPage }, totals ?? {}, filter),
   );

@@ -3,9 +3,9 @@ import {
   CSV_TYPE,
   csvRubles,
   dottedDate,
-  HISTORY_KINDS,
   MAX_EXPORTED_ROWS,
   toCsv,
+  typesToRead,
   type ExportedRow,
   type HistoryCursor,
   type HistoryFilter,
@@ -74,7 +74,7 @@ export function useHistoryExport(): UseMutationResult<'shared' | 'too-many', Err
   }
 
   const exporting = useSend(async ({ kind, period }: HistoryFilter): Promise<'shared' | 'too-many'> => {
-    const total = await readCount(firestore, historyOf(me.id, HISTORY_KINDS[kind], period));
+    const total = await readCount(firestore, historyOf(me.id, typesToRead(kind), period));
     if (total > MAX_EXPORTED_ROWS) return 'too-many';
     const rows = await readRows({ kind, period }, total).finally(() => setProgress(null));
     const columns = me.kind === 'person' ? [...COLUMNS, ...TAX_COLUMNS] : COLUMNS;

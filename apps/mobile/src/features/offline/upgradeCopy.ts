@@ -75,12 +75,14 @@ function namingBusinesses(query: SavedQuery): SavedQuery {
   return mapDocuments<OfBusiness>(query, (old) => ({ businessId: old.companyId ?? old.loanId, ...old }));
 }
 
-/** A saved history is found by the types of row that it lists, and today's go with `debt` beside `reversal`. */
+/** A saved history is found by its filter. Today's asks for all unfolded rows, or for `debt` beside `reversal`. */
 function withTodaysTypes(query: SavedQuery): SavedQuery {
   const [kind, spec] = query.queryKey as [string, AnyListSpec];
   const where = spec.where?.map(([field, operator, value]) => {
     if (!Array.isArray(value) || !value.includes('reversal')) return [field, operator, value];
-    return [field, operator, unfoldedTypes(value.includes('withdrawal') ? 'all' : 'deposits')];
+    return value.includes('withdrawal')
+      ? ['unfolded', '==', true]
+      : [field, operator, unfoldedTypes('deposits')];
   });
   const queryKey = [kind, { ...spec, where }];
   return { ...query, queryKey, queryHash: hashKey(queryKey) };
