@@ -41,7 +41,7 @@ export interface Run {
   migrated?: boolean;
   /** The nightly audit runs again at the first check. For each investor, the emulator scans the ledger 25 times. */
   auditsNightly?: boolean;
-  /** It goes on past its steps until the coverage has all these, but for no more than three times as many. */
+  /** It goes on past its steps until the coverage has all these, but for no more than five times as many. */
   reaching?: string[];
 }
 
@@ -171,7 +171,7 @@ async function checkBooks(world: World, withNightlyAudit: boolean) {
 export async function simulate(connection: Connection, run: Run, coverage: Coverage) {
   const { seed, steps, migrated = false, auditsNightly = false, reaching = [] } = run;
   const world = new World(connection, seed, coverage);
-  const isOver = () => world.steps >= (reaching.every((name) => coverage.has(name)) ? steps : 3 * steps);
+  const isOver = () => world.steps >= (reaching.every((name) => coverage.has(name)) ? steps : 5 * steps);
   let lastMove = 'opening';
   try {
     if (migrated) await upgrade(world, connection);

@@ -23,7 +23,7 @@ import { isMigrated } from './loans';
 import { Mirror } from './mirror';
 import { kindsOfTrade } from './tradeRules';
 
-const START = Date.parse('2027-11-20T10:00:00+03:00');
+const START = Date.parse('2027-12-05T10:00:00+03:00');
 
 /** Sends a money action's code, perhaps long after it was quoted. */
 export type Confirm = () => Promise<unknown>;

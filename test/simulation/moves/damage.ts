@@ -26,7 +26,7 @@ async function damagePosition(world: World) {
   if (!nextDueDate) return;
   const queue = `loan-${loanId}`;
   await finishQueue(world, queue);
-  const { step, principalOutstanding, status } = mirror.get('positions', id);
+  const { step, hi, status } = mirror.get('positions', id);
   if (status !== 'active') return;
   const loan = () => mirror.get('loans', loanId);
   const hasMissedStep = () => loan().servicing.steps > step;
@@ -34,7 +34,7 @@ async function damagePosition(world: World) {
   world.damaged = `positions/${id}`;
   const mends = [
     await damage(world.platform, world.damaged, 'step', -1),
-    await damage(world.platform, world.damaged, 'principalOutstanding', principalOutstanding + 1),
+    await damage(world.platform, world.damaged, 'hi', hi - 1),
   ];
   if (dice.chance(0.8))
     await (nextDueDate <= today ? payWhatIsDue(world, loan(), true) : payEarly(world, loan()));

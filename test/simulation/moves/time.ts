@@ -45,8 +45,10 @@ function nextStop({ platform, today }: World) {
 /** These only add up what has happened, with many queries, and each run makes up for those that were missed. */
 const REPORTING_SWEEPS = ['closeDays', 'countClients', 'recomputeStats', 'reconcileDaily'];
 
+/** The clock waits for the first loan, so that every run has something to trade. */
 async function passTime(world: World) {
-  const { dice, platform, coverage } = world;
+  const { dice, platform, mirror, coverage } = world;
+  if (mirror.all('loanJournals').length === 0) return;
   platform.now = Math.min(nextStop(world), platform.now + dice.between(1, 170) * HOUR);
   world.steps++;
   for (const name of platform.routineSweeps) {
