@@ -195,7 +195,7 @@ test('her name is in every private record, and in nothing that an unapproved inv
     'users/owner': { role: 'investor', kycStatus: 'approved', closedAt: null },
   });
   async function readBy(reader) {
-    const reads = naming.map(({ ref }) => isAllowed(getDocFromServer(doc(rules.as(reader), ref.path))));
+    const reads = naming.map(({ ref }) => isAllowed(() => getDocFromServer(doc(rules.as(reader), ref.path))));
     return (await Promise.all(reads)).flatMap((allowed, index) => (allowed ? naming[index].ref.path : []));
   }
   for (const reader of ['signedOut', 'investor', 'borrower']) expect(await readBy(reader)).toEqual([]);

@@ -16,6 +16,7 @@ import {
   type ListSpec,
   type OfferSearch,
 } from '@lepta/client';
+import { onceConnected } from '../support/connected';
 import { arrangePortfolio, seasonedPosition } from '../support/portfolio';
 import { START } from '../../dev/driver/platform';
 
@@ -35,9 +36,9 @@ async function phoneOf(id: string) {
   await database.connection.firestore.doc(`users/${id}`).set({ role: 'investor' });
   const firestore = rules.authenticatedContext(id).firestore() as unknown as Firestore;
   return {
-    summary: () => readDocument(firestore, summaryOf(id)),
+    summary: () => onceConnected(() => readDocument(firestore, summaryOf(id))),
     firstPage: <Name extends 'positions' | 'marketOffers'>(list: ListSpec<Name>) =>
-      readList(firestore, { limit: PAGE_SIZE, ...list }),
+      onceConnected(() => readList(firestore, { limit: PAGE_SIZE, ...list })),
   };
 }
 

@@ -13,6 +13,6 @@ test.each([
 ] as const)('may the %s whose check is %s read a borrower’s page: %s', async (role, kycStatus, allowed) => {
   await rules.store({ 'businesses/first': { ownerId: 'someone' }, [`users/${role}`]: { role, kycStatus } });
   const page = doc(rules.as(role), 'businesses/first');
-  expect(await isAllowed(getDocFromServer(page))).toBe(allowed);
-  expect(await isAllowed(updateDoc(page, { loans: {} }))).toBe(false);
+  expect(await isAllowed(() => getDocFromServer(page))).toBe(allowed);
+  expect(await isAllowed(() => updateDoc(page, { loans: {} }))).toBe(false);
 });

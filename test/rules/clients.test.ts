@@ -13,9 +13,9 @@ import { isAllowed, rulesEnvironment, type Reader } from './environment';
 
 const rules = rulesEnvironment();
 const reads = (reader: Reader, path: string, epoch = 0, hoursOld = 0) =>
-  isAllowed(getDocFromServer(doc(rules.as(reader, epoch, hoursOld), path)));
+  isAllowed(() => getDocFromServer(doc(rules.as(reader, epoch, hoursOld), path)));
 const updates = (reader: Reader, path: string, data: object) =>
-  isAllowed(updateDoc(doc(rules.as(reader), path), data));
+  isAllowed(() => updateDoc(doc(rules.as(reader), path), data));
 
 test.each<[Reader, string, object, boolean]>([
   ['owner', 'autoInvestSettings/owner', { enabled: false }, true],
@@ -60,9 +60,9 @@ test.each<[Reader, object, boolean]>([
   ['investor', { language: 'en' }, false],
   ['admin', { language: 'en' }, false],
 ])("%s saves the owner's preferences as %j: %s", async (reader, data, allowed) => {
-  expect(await isAllowed(setDoc(doc(rules.as(reader), 'preferences/owner'), { id: 'owner', ...data }))).toBe(
-    allowed,
-  );
+  expect(
+    await isAllowed(() => setDoc(doc(rules.as(reader), 'preferences/owner'), { id: 'owner', ...data })),
+  ).toBe(allowed);
 });
 
 test('an investor reads a loan only once it has been published', async () => {
@@ -99,7 +99,7 @@ test('of all payouts, a borrower reads only their own excess', async () => {
 
   const lists = (fields: object) => {
     const filters = Object.entries(fields).map(([field, value]) => where(field, '==', value));
-    return isAllowed(getDocsFromServer(query(collection(rules.as('borrower'), 'payouts'), ...filters)));
+    return isAllowed(() => getDocsFromServer(query(collection(rules.as('borrower'), 'payouts'), ...filters)));
   };
   expect(await lists({ kind: 'excess', userId: 'borrower' })).toBe(true);
   expect(await lists({ kind: 'excess', userId: 'someone' })).toBe(false);

@@ -4,6 +4,7 @@ import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/
 import { STAFF_ROLES } from '@lepta/domain';
 import { doc, setDoc, setLogLevel, type Firestore } from 'firebase/firestore';
 import { afterAll, beforeAll } from 'vitest';
+import { onceConnected } from '../support/connected';
 
 /** Each is also its own uid. `owner` and `investor` are investors; `revoked` once was staff. */
 export const READERS = ['signedOut', 'owner', 'investor', 'borrower', 'revoked', ...STAFF_ROLES] as const;
@@ -53,8 +54,8 @@ export function rulesEnvironment() {
   return { store, as };
 }
 
-export const isAllowed = (operation: Promise<unknown>) =>
-  operation.then(
+export const isAllowed = (operation: () => Promise<unknown>) =>
+  onceConnected(operation).then(
     () => true,
     (error) => {
       if (error.code === 'permission-denied') return false;

@@ -123,7 +123,7 @@ const COLLECTIONS: Record<StoredName, Row> = {
 };
 
 async function whoMay(operation: (firestore: Firestore) => Promise<unknown>) {
-  const allowed = await Promise.all(READERS.map((reader) => isAllowed(operation(rules.as(reader)))));
+  const allowed = await Promise.all(READERS.map((reader) => isAllowed(() => operation(rules.as(reader)))));
   return READERS.filter((_, index) => allowed[index]);
 }
 

@@ -1,9 +1,29 @@
 import { Refused, type Refusal } from '@lepta/domain';
+import { createBackend, type Backend, type Services } from '@lepta/functions';
 import { test as base, expect } from 'vitest';
 import { openDatabase } from '../../dev/driver/emulator';
 import { meter, type Meter } from '../../dev/driver/meter';
 import { Platform, START } from '../../dev/driver/platform';
 import { watchIndexes } from '../indexes/serverQueries';
+
+/** On a loaded machine a race can end in `busy`. A client then repeats the same request, and so do these tests. */
+function repeatingWhenBusy(backend: Backend, repeats = 5): Backend {
+  if (repeats === 0) return backend;
+  const call: Backend['call'] = (...request) =>
+    backend.call(...request).catch((error) => {
+      if (!(error instanceof Refused && error.refusal.reason === 'busy')) throw error;
+      return repeatingWhenBusy(backend, repeats - 1).call(...request);
+    });
+  return { ...backend, call };
+}
+
+class PatientPlatform extends Platform {
+  override readonly backend = repeatingWhenBusy(createBackend(this.services));
+
+  override instance(changes?: Partial<Services>) {
+    return repeatingWhenBusy(super.instance(changes));
+  }
+}
 
 /** Gives each test an empty database and a platform on it, and ends it with the audit and the index check. */
 export const test = base.extend<{ metered: Meter; platform: Platform }>({
@@ -17,7 +37,7 @@ export const test = base.extend<{ metered: Meter; platform: Platform }>({
     expect([...missing], 'indexes that firestore.indexes.json lacks').toEqual([]);
   },
   platform: async ({ metered }, provide) => {
-    const platform = new Platform({ connection: metered.connection }, START);
+    const platform = new PatientPlatform({ connection: metered.connection }, START);
     await provide(platform);
     await platform.backend.finishJobs();
     expect(await platform.backend.audit()).toEqual([]);
