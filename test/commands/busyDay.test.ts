@@ -1,10 +1,13 @@
-import { JOB_STALLS_AFTER, loanQueue, sum } from '@lepta/domain';
+import { HOUSE_BOOKS, JOB_STALLS_AFTER, loanQueue, rubles, standingOfJob, sum, TURN_ID } from '@lepta/domain';
 import { expect, vi } from 'vitest';
+import { enqueue } from '../../apps/functions/src/core/jobs/handler';
 import { LOANS_AT_ONCE } from '../../apps/functions/src/core/jobs/runner';
+import { addStaff } from '../../dev/driver/people';
 import type { Platform } from '../../dev/driver/platform';
 import { withTriggers } from '../../dev/driver/triggers';
 import { arrangeBusyDay, trade } from '../support/busyDay';
 import { test } from '../support/platform';
+import { arrangeFundedLoan } from '../support/servicing';
 
 const arrange = (platform: Platform, loans: number) =>
   arrangeBusyDay(platform, { loans, holders: 12, holdersOfALoan: 10 });
@@ -116,4 +119,36 @@ test('the sweep takes the turn of a worker that has died', async ({ platform }) 
   platform.now += JOB_STALLS_AFTER;
   await platform.backend.sweeps.resumeJobs.run();
   expect(await queuesOf(platform)).toEqual([]);
+});
+
+test('a cancelled loan is refunded while payouts wait for the turn', async ({ platform }) => {
+  const { store, backend } = platform;
+  const staff = await addStaff(platform);
+  const loan = await arrangeFundedLoan(platform, staff, [rubles(500_000)]);
+  await backend.finishJobs();
+  await platform.call(staff, 'cancelFundedLoan', { loanId: loan.id, reason: 'Forged accounts' });
+  const queue = loanQueue(loan.id);
+  const other = { kind: 'payout', loanId: 'other', step: 1 };
+  await store.guarded((work) => {
+    work.set('jobQueues', { id: TURN_ID, pending: [], turn: { workerId: 'busy', keptAt: work.now } });
+    enqueue(work, loanQueue('other'), other);
+  });
+
+  for (const id of [loanQueue('other'), queue])
+    await backend.runJob((await store.need('jobQueues', id)).pending[0]);
+  expect((await queuesOf(platform)).map(({ id }) => id)).toEqual([loanQueue('other'), TURN_ID]);
+  await store.guarded((work) => work.delete('jobQueues', loanQueue('other')));
+});
+
+test('a job that waited long in line does not pass for stalled as it begins', async ({ platform }) => {
+  const { store } = platform;
+  const task = { kind: 'audit-again', ...HOUSE_BOOKS };
+  await store.guarded((work) => [task, task].forEach((each) => enqueue(work, 'line', each)));
+  const [first, second] = (await store.need('jobQueues', 'line')).pending;
+  platform.now += JOB_STALLS_AFTER;
+  const hasMoved = async () => (await store.need('jobs', first)).status === 'done';
+  const dying = interfering(platform, async () => (await hasMoved()) && Promise.reject(new Error('Killed')));
+  await expect(dying.runJob(first)).rejects.toThrow('Killed');
+  const job = await store.need('jobs', second);
+  expect(standingOfJob(job, job, undefined, platform.now)).toBe('running');
 });

@@ -52,7 +52,7 @@ export interface JobQueue {
   pending?: string[];
   /** How many items its jobs have set aside. */
   setAside?: number;
-  /** Only on `loans`, which has no jobs: the worker that runs every loan's queue, and when it was last heard of. */
+  /** Only on `loans`, which has no jobs: the worker that runs every loan's steps, and when it was last heard of. */
   turn?: { workerId: string; keptAt: Instant };
 }
 
@@ -90,3 +90,26 @@ export const loanQueue = (loanId: string): string => `loan-${loanId}`;
 
 /** A job that has made no progress for this long is resumed by the sweep. */
 export const JOB_STALLS_AFTER = 2 * MINUTE;
+
+export const hasStalled = ({ touchedAt }: Job, now: Instant): boolean => now - touchedAt >= JOB_STALLS_AFTER;
+
+/** The id, among the queues, of the record of whose turn it is. */
+export const TURN_ID = 'loans';
+
+/** A statement or a new day moves many loans a step at once. A loan's other jobs come singly, and wait for no turn. */
+export const waitsForTurn = ({ task }: Job): boolean => 'step' in task;
+
+export const isTurnKept = (turn: JobQueue['turn'], now: Instant): boolean =>
+  turn !== undefined && now - turn.keptAt < JOB_STALLS_AFTER;
+
+/** A job is as stuck as `head`, the first of its queue, which may be the job itself. */
+export function standingOfJob(
+  job: Job,
+  head: Job,
+  turn: JobQueue['turn'],
+  now: Instant,
+): 'running' | 'waiting' | 'stuck' {
+  if (head.lastError !== null) return 'stuck';
+  if (hasStalled(head, now)) return waitsForTurn(head) && isTurnKept(turn, now) ? 'waiting' : 'stuck';
+  return head.id === job.id ? 'running' : 'waiting';
+}

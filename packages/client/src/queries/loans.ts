@@ -94,6 +94,10 @@ export const pendingJobsOfLoan = (loanId: string): ListSpec<'jobs'> => ({
   ],
 });
 
+export const jobById = (id: string): DocumentSpec<'jobs'> => ({ collection: 'jobs', id });
+
+export const jobQueueById = (id: string): DocumentSpec<'jobQueues'> => ({ collection: 'jobQueues', id });
+
 /** Those that have stood still the longest come first. */
 export const pendingJobs = (): ListSpec<'jobs'> => ({
   collection: 'jobs',

@@ -1,9 +1,22 @@
-import { JOB_STALLS_AFTER, type Job } from '@lepta/domain';
+import { jobById, jobQueueById, useDocument } from '@lepta/client';
+import { standingOfJob, TURN_ID, type Job } from '@lepta/domain';
 import { Badge, Card, ProgressBar, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Link } from '../../components';
 import { useNow } from '../../hooks';
 import { jobStrings } from './strings';
+
+function StandingBadge({ job }: { job: Job }): ReactNode {
+  const t = useStrings(jobStrings);
+  const now = useNow();
+  const turn = useDocument(jobQueueById(TURN_ID));
+  const queue = useDocument(jobQueueById(job.queue));
+  const head = useDocument(jobById(queue.data?.pending?.[0] ?? job.id));
+  if (turn.isPending || queue.isPending || head.isPending) return null;
+  const standing = standingOfJob(job, head.data ?? job, turn.data?.turn, now);
+  if (standing === 'running') return null;
+  return <Badge tone={standing === 'stuck' ? 'error' : 'neutral'} label={t(standing)} />;
+}
 
 function JobProgress({ job, linked }: { job: Job; linked: boolean }): ReactNode {
   const t = useStrings(jobStrings);
@@ -15,9 +28,7 @@ function JobProgress({ job, linked }: { job: Job; linked: boolean }): ReactNode 
     <Stack gap={4}>
       <Row wrap gap={12}>
         <Text variant="label">{name}</Text>
-        {(now - touchedAt > JOB_STALLS_AFTER || lastError !== null) && (
-          <Badge tone="error" label={t('stuck')} />
-        )}
+        <StandingBadge job={job} />
         <Text flex color="faint">
           {t('touched', { age: format.age(touchedAt, now) })}
         </Text>

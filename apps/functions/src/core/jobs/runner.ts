@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { JOB_STALLS_AFTER, loanQueue, type Job } from '@lepta/domain';
+import { hasStalled, JOB_STALLS_AFTER, loanQueue, waitsForTurn, type Job } from '@lepta/domain';
 import pMap from 'p-map';
 import { openContext } from '../context';
 import { describeError } from '../describeError';
@@ -41,7 +41,11 @@ async function advance(work: Work, job: Job, { cursor, processed }: Progress): P
   const pending = queue?.pending?.filter((id) => id !== job.id) ?? [];
   if (pending.length > 0 || queue?.setAside) work.update('jobQueues', job.queue, { pending });
   else work.delete('jobQueues', job.queue);
-  return headOf(work, job.queue);
+  const next = await headOf(work, job.queue);
+  // After a long wait in line it would pass for stalled during its first step.
+  if (next && hasStalled(next, work.now + JOB_STALLS_AFTER / 2))
+    work.update('jobs', next.id, { touchedAt: work.now });
+  return next;
 }
 
 /** Runs a queue from its head until it is empty. */
@@ -71,7 +75,7 @@ async function drain(
 }
 
 /**
- * Runs every loan's queue, or leaves them to the worker that has the turn. That one looks again after giving it up,
+ * Runs the queues that wait for the turn, or leaves them to the worker that has the turn. That one looks again after giving it up,
  * so it misses no job whose trigger it turned away. A queue that fails holds up no other.
  */
 async function drainLoans(services: Services, handlers: JobHandlers): Promise<void> {
@@ -88,7 +92,7 @@ async function drainLoans(services: Services, handlers: JobHandlers): Promise<vo
     async function run(jobId: string): Promise<void> {
       tried.add(jobId);
       const job = await store.get('jobs', jobId);
-      if (job?.status === 'pending') await drain(services, handlers, job, keep);
+      if (job?.status === 'pending' && waitsForTurn(job)) await drain(services, handlers, job, keep);
     }
     await pMap(await waiting(), (jobId) => run(jobId).catch((error) => failures.push(error)), {
       concurrency: LOANS_AT_ONCE,
@@ -99,7 +103,7 @@ async function drainLoans(services: Services, handlers: JobHandlers): Promise<vo
 }
 
 const start = (services: Services, handlers: JobHandlers, head: Job): Promise<void> =>
-  isLoanQueue(head.queue) ? drainLoans(services, handlers) : drain(services, handlers, head);
+  waitsForTurn(head) ? drainLoans(services, handlers) : drain(services, handlers, head);
 
 /** Answers a job's trigger. A job that is not first in its queue is run by the worker ahead of it. */
 export async function runJob(services: Services, handlers: JobHandlers, jobId: string): Promise<void> {
@@ -127,7 +131,7 @@ async function eachHead(store: Store, run: (head: Job) => Promise<void>): Promis
 /** Resumes each queue whose first job has stalled. */
 export async function resumeQueues({ store, services, now }: Context, handlers: JobHandlers): Promise<void> {
   await eachHead(store, async (head) => {
-    if (now - head.touchedAt >= JOB_STALLS_AFTER) await start(services, handlers, head);
+    if (hasStalled(head, now)) await start(services, handlers, head);
   });
 }
 

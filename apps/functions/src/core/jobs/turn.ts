@@ -1,4 +1,4 @@
-import { JOB_STALLS_AFTER, type Instant } from '@lepta/domain';
+import { isTurnKept, JOB_STALLS_AFTER, TURN_ID, type Instant } from '@lepta/domain';
 import { openContext } from '../context';
 import type { Services } from '../services';
 import { newId } from '../store/ids';
@@ -8,7 +8,7 @@ import type { Work } from '../store/work';
  * Loans share their holders. Paid out all at once, they would keep every wallet locked until the last was done, so
  * one worker runs them all. The turn only spares clients that wait: no job is any less exact without it.
  */
-const TURN = ['jobQueues', 'loans'] as const;
+const TURN = ['jobQueues', TURN_ID] as const;
 
 /** A turn that is left behind holds up every payout until it lapses. */
 const ATTEMPTS_TO_GIVE_UP = 4;
@@ -32,7 +32,7 @@ export async function inTurn(
   }
   async function take(work: Work): Promise<boolean> {
     const turn = (await work.get(...TURN))?.turn;
-    if (turn && turn.workerId !== workerId && work.now - turn.keptAt < JOB_STALLS_AFTER) return false;
+    if (turn?.workerId !== workerId && isTurnKept(turn, work.now)) return false;
     hold(work);
     return true;
   }
