@@ -55,6 +55,8 @@ export const fillBasket: JobHandler<BasketTask> = async ({ store, services }, { 
   const stillWaiting = async (work: Work, indexes: readonly number[]): Promise<Map<number, BasketLeg>> =>
     new Map(waitingIn((await work.need('baskets', basketId)).legs).filter(([at]) => indexes.includes(at)));
 
+  // A payout locks it before the wallet, so a leg does too.
+  const summary = ['summaries', investorId] as const;
   await isolatingFaults(
     next,
     (indexes) =>
@@ -63,7 +65,7 @@ export const fillBasket: JobHandler<BasketTask> = async ({ store, services }, { 
         await loadLegs(work, [...due.values()], investorId);
         for (const [index, leg] of due)
           await settle(work, basketId, index, await buyLeg(work, leg, investorId));
-      }),
+      }, summary),
     (index, fault) => {
       services.log.error('A leg of a basket failed', { basketId, index, cause: describeError(fault) });
       return store.transact(async (work) => {
