@@ -71,7 +71,8 @@ export function taxRegister(mirror: Mirror, today: Day) {
 
   const sent = mirror
     .all('payouts')
-    .filter((each) => each.kind === 'tax' && each.status !== 'failed' && !each.sentBack);
+    .filter((each) => each.kind === 'tax' && each.status !== 'failed')
+    .map(({ amount, paidAgain = 0, sentBack = 0 }) => amount + paidAgain - sentBack);
   const lentByOperator = mirror
     .all('taxPeriods')
     .map(({ refunded, advance = 0, offset }) => refunded + advance - offset);
@@ -79,7 +80,7 @@ export function taxRegister(mirror: Mirror, today: Day) {
     ...differences('tax register', Object.fromEntries(registered), Object.fromEntries(earned)),
     ...differences(
       'the Treasury’s money',
-      (mirror.get('houseAccounts', 'taxDue')?.balance ?? 0) + total(sent),
+      (mirror.get('houseAccounts', 'taxDue')?.balance ?? 0) + sum(sent),
       sum([...records.map(({ tax }) => tax), ...lentByOperator]),
     ),
   ];

@@ -6,6 +6,7 @@ import {
   TAX_QUEUE,
   taxDeadline,
   taxPeriodOf,
+  type Kopecks,
   type TaxPeriod,
   type TaxSpan,
   type TaxTask,
@@ -76,13 +77,17 @@ const beginTaxClosing: Sweep = {
   },
 };
 
+/** The refunds and advances that tax has yet to repay. */
+export async function owedToOperator(work: Work): Promise<Kopecks> {
+  const periods = await work.list(work.collection('taxPeriods'));
+  return sum(periods.map(({ refunded, advance = 0, offset }) => refunded + advance - offset));
+}
+
 /** The operator takes back, from this period's tax, what it has refunded or advanced for the Treasury. */
 async function finish(work: Work, periodId: string): Promise<void> {
   const { status, payable, sent } = await work.need('taxPeriods', periodId);
   if (status === 'closed') return;
-  const periods = await work.list(work.collection('taxPeriods'));
-  const owed = sum(periods.map(({ refunded, advance = 0, offset }) => refunded + advance - offset));
-  const offset = Math.min(payable - sent, owed);
+  const offset = Math.min(payable - sent, await owedToOperator(work));
   postUnlessZero(work, { type: 'taxTransfer', amount: offset, from: 'taxDue', to: 'operator' });
   work.update('taxPeriods', periodId, { status: 'closed', offset, payable: payable - offset });
 }

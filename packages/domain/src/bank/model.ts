@@ -44,8 +44,10 @@ export interface Payout {
   returnedPayment?: Pick<BankLine, 'number' | 'date'>;
   /** The period whose tax it pays. */
   taxPeriodId?: string;
-  /** The Treasury sent this tax back after it had settled. */
-  sentBack?: boolean;
+  /** How much of this tax the Treasury sent back after it had settled. */
+  sentBack?: Kopecks;
+  /** How much more the bank paid by this same order of tax. */
+  paidAgain?: Kopecks;
   /** The bank paid it although its period was paid already, so it is the operator's advance. */
   paidTwice?: boolean;
   /** The pending row that moved the money into flight. A loan's payout has none. */

@@ -61,7 +61,7 @@ export interface TaxPeriod extends TaxSpan {
   shortfall: Kopecks;
   /** Tax of earlier periods that the operator's funds returned: the records whose tax is below zero. */
   refunded: Kopecks;
-  /** What the operator's funds paid ahead: for a period that is due before it ends, or by an order paid twice. */
+  /** What the operator's funds paid ahead: for a period that is due before it ends, or by tax paid twice. A return lowers it. */
   advance?: Kopecks;
   /** While it runs: what wallets owed that morning beyond the base rate, which its closing will take. */
   toTopUp?: Kopecks;

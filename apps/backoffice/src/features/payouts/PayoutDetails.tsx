@@ -81,7 +81,8 @@ export function PayoutDetails({ payout }: { payout: Payout }): ReactNode {
           />
         ))}
       {!!payout.failure && <Banner tone="neutral" title={t('status.failed')} message={payout.failure} />}
-      {payout.sentBack && <Banner tone="warning" message={t('sentBack')} />}
+      {!!payout.paidAgain && <Banner tone="warning" message={t('paidAgain', { amount: payout.paidAgain })} />}
+      {!!payout.sentBack && <Banner tone="warning" message={t('sentBack', { amount: payout.sentBack })} />}
       {payout.paidTwice && <Banner tone="warning" message={t('paidTwice')} />}
       <DividedList>
         <LabelValueRow

@@ -32,7 +32,9 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     taxPeriod: 'Период',
     paidTwice:
       'Налог за этот период уже был уплачен, поэтому сумма стала авансом оператора. Её возместит налог следующих периодов.',
-    sentBack: 'Казначейство вернуло этот платёж, и в уплату налога он не засчитан.',
+    paidAgain:
+      'Банк повторно списал по этому поручению {{amount, money}}. Всё сверх налога стало авансом оператора.',
+    sentBack: 'Казначейство вернуло {{amount, money}}, и в уплату налога эта сумма не засчитана.',
     block: {
       frozen: 'Клиент заморожен',
       held: 'Выплаты на паузе',
@@ -152,7 +154,9 @@ export const payoutsStrings = defineStrings('desk.payouts', {
     taxPeriod: 'Period',
     paidTwice:
       'This period’s tax had been paid already, so the sum is the operator’s advance. Later periods’ tax repays it.',
-    sentBack: 'The Treasury sent this payment back, so it does not count as tax paid.',
+    paidAgain:
+      'The bank paid another {{amount, money}} by this order. Anything beyond the tax became the operator’s advance.',
+    sentBack: 'The Treasury sent back {{amount, money}}, which does not count as tax paid.',
     block: {
       frozen: 'Client frozen',
       held: 'Money on hold',

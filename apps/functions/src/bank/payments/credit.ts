@@ -15,7 +15,7 @@ import { notify } from '../../core/messaging/notify';
 import { receiveRepayment } from '../../servicing/payments';
 import type { Work } from '../../core/store/work';
 import { payoutQuotedBy, reportWithdrawal, withdrawalSentBack } from '../payouts/ending';
-import { isPaidTax, markSentBack } from '../payouts/taxPayouts';
+import { isPaidTax, takeTaxBack } from '../payouts/taxPayouts';
 import { amendRecord } from '../records';
 
 type Wanted = Pick<PaymentTarget, 'kind' | 'id'>;
@@ -71,8 +71,9 @@ export async function credit(work: Work, payment: BankPayment, target: PaymentTa
       return rowId;
     },
     tax: async () => {
-      await markSentBack(work, target.id, true);
-      return post(work, { type: 'receipt', amount, from, to: 'taxDue', linkedId });
+      const rowId = post(work, { type: 'receipt', amount, from, to: 'taxDue', linkedId });
+      await takeTaxBack(work, target.id, amount);
+      return rowId;
     },
     investor: async () => {
       const withdrawal = await withdrawalSentBack(work, payment, target.id);

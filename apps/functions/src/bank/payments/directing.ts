@@ -2,6 +2,7 @@ import {
   doubtAboutPayer,
   paymentTitle,
   refuse,
+  taxLeftBy,
   walletChange,
   type BankPayment,
   type Payee,
@@ -37,7 +38,7 @@ async function changeOf(
   if (kind === 'investor') return walletChange(await work.need('wallets', id), amount);
   if (kind === 'operator') return operatorChange(work, amount);
   if (kind === 'tax') {
-    if ((await work.need('payouts', id)).amount !== amount) refuse({ reason: 'not-a-tax-return' });
+    if (amount > taxLeftBy(await work.need('payouts', id))) refuse({ reason: 'not-a-tax-return' });
     return { before: {}, after: {} };
   }
   return loanChange(work, id, (events) => [...events, { kind: 'payment', amount, date }]);

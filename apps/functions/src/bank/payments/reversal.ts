@@ -17,9 +17,9 @@ import { refuseExcessInFlight, reverseRepayment, type Reversal } from '../../ser
 import type { Work } from '../../core/store/work';
 import { soleAllowance } from '../../transfers/allowance';
 import { fail } from '../payouts/settlement';
-import { markSentBack, refusePaidAgain } from '../payouts/taxPayouts';
+import { prepareUndoingReturn } from '../payouts/taxPayouts';
 import { amendRecord } from '../records';
-import { loanChange, operatorChange } from './figures';
+import { loanChange, operatorChange, withLoss } from './figures';
 import { undoDeposit, type Undoing } from './walletReversal';
 
 async function undoCredit(work: Work, { kind, id }: PaymentTarget, reversal: Reversal): Promise<Undoing> {
@@ -36,12 +36,11 @@ async function undoCredit(work: Work, { kind, id }: PaymentTarget, reversal: Rev
     };
   }
   if (kind === 'tax') {
-    await refusePaidAgain(work, id);
+    const undoing = await prepareUndoingReturn(work, id, amount);
     return {
-      before: {},
-      after: {},
+      ...withLoss({ before: {}, after: {} }, undoing.advance),
       async draft() {
-        await markSentBack(work, id, false);
+        await undoing.draft();
         post(work, { ...reversal, type: 'correction', from: 'taxDue' });
       },
     };

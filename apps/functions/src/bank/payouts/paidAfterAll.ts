@@ -16,7 +16,7 @@ import { addDebt } from '../../wallet/debts';
 import { endPayout, markAccount, reportWithdrawal } from './ending';
 import { fail, putBack } from './settlement';
 import { chooseToStop } from './stopping';
-import { addAdvance } from './taxPayouts';
+import { addAdvance, recountTaxPayouts } from './taxPayouts';
 
 /** Stopping an order here does not reach the bank, if it has been sent there. */
 async function askToRecall(
@@ -75,12 +75,11 @@ async function reinstateLoanPayout(work: Work, payout: Payout): Promise<boolean>
   return true;
 }
 
-/** Stops the later orders that pay the same tax. What it pays beyond that lies on the tax account as an advance. */
-async function stopLaterTax(work: Work, periodId: string, paid: Payout): Promise<void> {
+/** Stops the later orders that pay the same tax. Returns what it pays beyond that, which is an advance. */
+async function stopLaterTax(work: Work, periodId: string, paid: Payout): Promise<Kopecks> {
   const period = await work.need('taxPeriods', periodId);
   const beyond = Math.max(0, period.paid + paid.amount - period.payable);
-  if (beyond > 0) addAdvance(work, period, beyond);
-  if (beyond === paid.amount) work.update('payouts', paid.id, { paidTwice: true });
+  addAdvance(work, period, beyond);
   let surplus = period.sent + paid.amount - beyond - period.payable;
   const orders = await work.list(work.collection('payouts').where('taxPeriodId', '==', periodId));
   for (const later of orders.filter(isInFlight)) {
@@ -89,14 +88,26 @@ async function stopLaterTax(work: Work, periodId: string, paid: Payout): Promise
     await askToRecall(work, later);
     surplus -= later.amount;
   }
+  return beyond;
+}
+
+/** Books a settled order of tax that the bank has paid once more, and returns the row of its leaving the bank. */
+export async function payTaxAgain(work: Work, periodId: string, payout: Payout): Promise<string> {
+  const { id, amount, paidAgain = 0, rowId: linkedId } = payout;
+  await stopLaterTax(work, periodId, payout);
+  work.update('payouts', id, { paidAgain: paidAgain + amount });
+  await recountTaxPayouts(work, periodId);
+  post(work, { type: 'payout', amount, from: 'taxDue', to: 'payouts', linkedId });
+  return post(work, { type: 'settlement', amount, from: 'payouts', to: 'bank', linkedId });
 }
 
 /** Readies a failed payout to be settled, unless a client has its money or its loan no longer waits. */
 export async function reinstate(work: Work, payout: Payout): Promise<boolean> {
   const { kind, amount, taxPeriodId, rowId: linkedId } = payout;
   if (!linkedId) return reinstateLoanPayout(work, payout);
-  if (taxPeriodId) await stopLaterTax(work, taxPeriodId, payout);
-  else if (kind !== 'fees') return false;
+  if (!taxPeriodId && kind !== 'fees') return false;
+  if (taxPeriodId && (await stopLaterTax(work, taxPeriodId, payout)) === amount)
+    work.update('payouts', payout.id, { paidTwice: true });
   const { from } = await work.need('transactions', linkedId);
   post(work, { type: 'payout', amount, from, to: 'payouts', linkedId });
   return true;

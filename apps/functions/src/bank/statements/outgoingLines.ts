@@ -2,7 +2,7 @@ import { isInFlight, moscowDay, type LineOutcome, type Payout, type StatementLin
 import { post } from '../../core/ledger/post';
 import type { Work } from '../../core/store/work';
 import { endPayout } from '../payouts/ending';
-import { reinstate, takeRefundBack } from '../payouts/paidAfterAll';
+import { payTaxAgain, reinstate, takeRefundBack } from '../payouts/paidAfterAll';
 import { confirmRecord, recordLine } from '../records';
 import { referencesOf } from '../../transfers/references';
 import { settle } from '../payouts/settlement';
@@ -59,6 +59,12 @@ export async function importOutgoing(work: Work, line: StatementLine): Promise<L
       status === 'failed' && (kind === 'tax' || line.references.includes(reference)),
   );
   const payout = inFlight ?? (failed && (await reinstate(work, failed)) ? failed : null);
+  const repeated = payout ? null : payouts.at(-1);
+  if (repeated?.taxPeriodId) {
+    const rowId = await payTaxAgain(work, repeated.taxPeriodId, repeated);
+    recordLine(work, line, { id, status: 'settled', lineId: id, rowId, payoutId: repeated.id });
+    return 'payout';
+  }
   if (!payout) return importCharge(work, line, failed);
   const orderedOn = moscowDay(payout.createdAt);
   await settle(work, payout, date < orderedOn ? orderedOn : date);

@@ -39,8 +39,8 @@ export const bankRefusals: RefusalWording<BankRefusal> = {
     en: 'An advance is paid only from 23 to 31 December. Any other period is paid once it has closed.',
   },
   'above-operator-funds': ({ funds }, { money }) => ({
-    ru: `Эту сумму платят из средств оператора, а их только ${money(funds)}. Сначала их нужно пополнить.`,
-    en: `This comes from the operator’s funds, which are only ${money(funds)}. More has to be paid in first.`,
+    ru: `Эту сумму платят из средств оператора, а их только ${money(funds)}. Пополните их или, если можно, уменьшите сумму.`,
+    en: `This comes from the operator’s funds, which are only ${money(funds)}. Pay more in, or lower the sum if you can.`,
   }),
   'payout-line-set-aside': ({ payee }) => ({
     ru: `Похоже, банк уже исполнил эту выплату (${payee}), но строка выписки отложена. Сначала повторите её в разделе «Обзор».`,
@@ -51,8 +51,8 @@ export const bankRefusals: RefusalWording<BankRefusal> = {
     en: 'Too many exports of the register this hour.',
   }),
   'not-a-tax-return': {
-    ru: 'Возвратом налога можно зачислить только всю сумму исполненного поручения, и только один раз. Другую сумму зачислите в средства оператора.',
-    en: 'Only the whole sum of a settled order can come back as tax, and only once. Assign any other sum to the operator’s funds.',
+    ru: 'Возвратом налога можно зачислить не больше, чем уплачено по этому поручению и ещё не вернулось. Проверьте поручение и сумму.',
+    en: 'No more can come back as tax than this order paid, less earlier returns. Check the order and the sum.',
   },
   'tax-paid-again': {
     ru: 'Эти деньги уже снова отправлены в бюджет. Сначала отклоните новую выплату налога.',
