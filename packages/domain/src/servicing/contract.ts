@@ -20,6 +20,7 @@ export type ServicingRefusal =
   | { reason: 'too-little-to-prepay' }
   | { reason: 'prepayment-out-of-range'; minimum: Kopecks; maximum: Kopecks }
   | { reason: 'prepayment-equals-installment' }
+  | { reason: 'term-set-today' }
   | { reason: 'no-prepayment' }
   | { reason: 'restructuring-open' }
   | { reason: 'no-restructuring' }

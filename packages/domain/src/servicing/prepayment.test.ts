@@ -20,6 +20,24 @@ test.each([60, 99])(
 test('on the day that arrears are restructured, the sum to send covers them too', () => {
   const date = '2027-03-15';
   const { records } = later(issuedLoan(), date, { kind: 'restructuring', date, months: 6, holidayMonths: 0 });
-  const plan = planPrepayment(records, { amount: rubles(200_000), reduce: 'term' }, startOfMoscowDay(date));
+  const plan = planPrepayment(
+    records,
+    { amount: rubles(200_000), reduce: 'payment' },
+    startOfMoscowDay(date),
+  );
   expect(plan).toMatchObject({ quote: { toSend: rubles(200_000) + 173_377_34 }, after: { waiting: 0 } });
+});
+
+test('a restructured term can be shortened from the next day', () => {
+  const date = '2027-03-15';
+  const { records } = later(issuedLoan(), date, {
+    kind: 'restructuring',
+    date,
+    months: 12,
+    holidayMonths: 0,
+  });
+  const planOn = (day) =>
+    planPrepayment(records, { amount: rubles(200_000), reduce: 'term' }, startOfMoscowDay(day));
+  expect(planOn(date)).toEqual({ reason: 'term-set-today' });
+  expect(planOn('2027-03-16').after.unpaid.length).toBeLessThan(12);
 });

@@ -77,6 +77,8 @@ export function planPrepayment(
   const state = stateOn(records, date);
   if (!isOnSchedule(state)) return { reason: 'loan-not-on-schedule' };
   if (state.prepayment) return { reason: 'prepayment-open' };
+  // A day's money is spent before its restructuring, which would set the term again.
+  if (reduce === 'term' && state.restructuredAt === date) return { reason: 'term-set-today' };
   const range = prepaymentRange(records, state);
   if (range.minimum > range.maximum) return { reason: 'too-little-to-prepay' };
   if (amount < range.minimum || amount > range.maximum)

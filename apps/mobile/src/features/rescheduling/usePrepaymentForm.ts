@@ -7,9 +7,9 @@ import type { LiveLoan } from '@/features/myLoan/useLiveLoan';
 
 type Plan = Exclude<ReturnType<typeof planPrepayment>, { reason: string }>;
 
-/** A shorter term saves the most, but a bullet loan keeps its term. */
-const usualChoice = ({ loan }: LiveLoan): PrepaymentEvent['reduce'] =>
-  loan.scheduleType === 'bullet' ? 'payment' : 'term';
+/** A shorter term saves the most, but a bullet loan keeps its term, as does one restructured today. */
+const usualChoice = ({ loan, state }: LiveLoan): PrepaymentEvent['reduce'] =>
+  loan.scheduleType === 'bullet' || state.restructuredAt === state.today ? 'payment' : 'term';
 
 function planFor(live: LiveLoan, amount: Kopecks, reduce = usualChoice(live)): Plan | null {
   const plan = planPrepayment(live, { amount, reduce }, live.dayEnd);

@@ -42,6 +42,10 @@ export const servicingRefusals: RefusalWording<ServicingRefusal> = {
     ru: 'Сумма равна очередному платежу и будет зачтена как он. Укажите другую.',
     en: 'This sum equals the next installment, and would be kept for it. Enter another.',
   },
+  'term-set-today': {
+    ru: 'Срок сегодня задан реструктуризацией, и сократить его можно с завтрашнего дня. Сейчас можно уменьшить платёж.',
+    en: 'Today’s restructuring has set the term, so you can shorten it from tomorrow. You can lower the payments now.',
+  },
   'no-prepayment': {
     ru: 'Заявка уже исполнена, отозвана или истекла.',
     en: 'The request has been applied or withdrawn, or has run out.',
