@@ -91,7 +91,7 @@ test.for([
   ['in the morning', 0, 1],
   ['not at all if a payment comes to light by then', FIRST, 0],
 ])('word of arrears goes out %s', async ([, paid, sent], { platform, loan }) => {
-  const told = () => platform.inbox.filter(({ text }) => text.includes('просрочен'));
+  const told = () => platform.inbox.filter(({ text }) => text.includes('не зачислен'));
   platform.now = Date.parse('2027-04-03T00:01:00+03:00');
   await platform.sweep('serviceLoans', 'chaseArrears', 'deliverNotices');
   expect(told()).toEqual([]);

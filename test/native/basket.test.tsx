@@ -1,6 +1,7 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { MAX_LEGS, MINUTE, rubles } from '@lepta/domain';
 import { act, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { callCommand } from '../../packages/client/src/callables';
 import { press, type } from './actions';
 import { launch } from './launch';
@@ -64,7 +65,9 @@ test('a plan lists its 200 legs, keeps hidden balances hidden, and goes stale', 
   await press('Показать план');
 
   await screen.findByRole('button', { name: 'Вложить 20 000 ₽' });
-  expect(await screen.findAllByTestId('plan-leg')).toHaveLength(MAX_LEGS);
+  // Only the rows near the screen are drawn.
+  expect((await screen.findAllByTestId('plan-leg'))[0]).toHaveTextContent(/Номер 0/);
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(MAX_LEGS);
   expect(screen.getAllByText('Была просрочка')).toHaveLength(1);
   await press(/Не вложим 5\s000/);
   expect(screen.getByText(/В один заём можно вложить до ••••/)).toBeOnTheScreen();

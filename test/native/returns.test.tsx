@@ -1,6 +1,6 @@
 import { afterEach, expect, test } from '@jest/globals';
 import { addDays, archived, startOfMoscowDay } from '@lepta/domain';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { launch } from './launch';
 import { sample } from './sample';
 
@@ -59,7 +59,7 @@ test('the return adds what is archived to what has happened since', async () => 
     summaryArchives: [archive],
   };
   await launch('investor', 'returns');
-  expect(await screen.findByTestId('return-figure')).toHaveTextContent(/\D10%/);
+  await waitFor(() => expect(screen.getByTestId('return-figure')).toHaveTextContent(/\D10%/));
 });
 
 test('an account that was emptied last year has no return this year, and leads to all time', async () => {
