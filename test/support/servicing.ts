@@ -35,11 +35,12 @@ export async function fundLoan(
 ) {
   for (const chunk of inChunks(lenders, 250)) {
     await platform.store.guarded(async (work) => {
+      await work.load(chunk.filter(({ isNew }) => !isNew).map(({ investorId }) => ['wallets', investorId]));
       for (const { investorId, amount, isNew } of chunk) {
         if (isNew) {
           work.create('wallets', emptyWallet(investorId));
           work.create('profiles', profileOf(investorId));
-        } else await work.need('wallets', investorId);
+        }
         post(work, { type: 'deposit', amount, from: 'operator', to: availableOf(investorId) });
         const loan = (await work.need('loans', id)) as PublishedLoan;
         await reserve(
