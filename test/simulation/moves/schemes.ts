@@ -69,7 +69,8 @@ async function reverseAndAssign(world: World) {
 async function redirectHandEntry(world: World) {
   const entry = world.mirror
     .all('bankPayments')
-    .filter((each) => !world.insider.owns(each))
+    // No statement will come for the days before a migration.
+    .filter((each) => !world.insider.owns(each) && each.date >= world.bank.firstDay)
     .findLast(({ status, target, lineId }) => status === 'credited' && target.kind === 'investor' && !lineId);
   if (entry && (await attempt(world, 'reversePayment', { paymentId: entry.id, cause })))
     await enter(world, { ...entry, payerAccount: entry.counterparty.account });
