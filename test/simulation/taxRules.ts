@@ -37,6 +37,12 @@ export function* taxBreaches(mirror: Mirror, record: TaxRecord, alone: boolean) 
     { yearBase, due: yearTax + shortfall },
     { yearBase: base, due: taxOn(base, resident) },
   );
+  // The run may not repeat, so the breach carries its evidence.
+  if (yearBase !== base)
+    yield JSON.stringify({
+      credits: incomeIn(year).map((row) => [row.userId, row.day, row.type, row.amount, row.tax]),
+      records: mirror.all('taxRecords').flatMap((each) => (each.inn === inn ? [[each.id, each.base]] : [])),
+    });
   if (!alone) return;
 
   const { available, residentFrom = {} } = mirror.get('wallets', userId);
