@@ -2,6 +2,7 @@ import { documentId } from '@lepta/domain';
 import { overEach, type Pass } from '../../core/formats/migration';
 import type { Work } from '../../core/store/work';
 import { TAX_BEGAN } from '../../tax/closing';
+import { latestAccountOf } from '../../transfers/latestAccount';
 
 /** A record that was set aside may name nobody. */
 const isCompany = async (work: Work, userId: string): Promise<boolean> =>
@@ -11,6 +12,12 @@ const isCompany = async (work: Work, userId: string): Promise<boolean> =>
 export const withholdingPasses: Pass[] = [
   overEach('wallets', async (work, { id, heldByCompany }) => {
     if (!heldByCompany && (await isCompany(work, id))) work.update('wallets', id, { heldByCompany: true });
+  }),
+  // A replaced account can still receive recoveries, which count in its owner's tax year.
+  overEach('wallets', async (work, { id, replaced }) => {
+    if (!replaced) return;
+    const { id: latestId, formerIds = [] } = await work.need('wallets', await latestAccountOf(work, id));
+    if (!formerIds.includes(id)) work.update('wallets', latestId, { formerIds: [...formerIds, id] });
   }),
   ...(['reservations', 'positions'] as const).map((collection) =>
     overEach(collection, async (work, { id, investorId, heldByCompany }) => {
