@@ -14,6 +14,7 @@ test('a change of days ahead moves stored pay-by days, and lateness with them', 
   const { id } = await arrangeIssuedLoan(platform, admin, [rubles(100_000)]);
   async function payByAfter(entered) {
     await platform.call(admin, 'saveCalendarYear', entered);
+    expect(await platform.backend.audit(), 'before the job').toEqual([]);
     await Promise.all([platform.backend.finishJobs(), platform.instance().finishJobs()]);
     expect(await platform.backend.audit()).toEqual([]);
     return (await readIssuedLoan(platform, id)).servicing.payBy;

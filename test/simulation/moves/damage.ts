@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import { CALENDAR_QUEUE } from '@lepta/domain';
 import { damage } from '../../../dev/driver/damage';
 import { sliceBreaches } from '../tradeRules';
 import type { Moves, World } from '../world';
@@ -25,6 +26,8 @@ async function damagePosition(world: World) {
   const { id, loanId, nextDueDate } = world.some('positions', ({ status }) => status === 'active') ?? {};
   if (!nextDueDate) return;
   const queue = `loan-${loanId}`;
+  // The audit waits for both.
+  await finishQueue(world, CALENDAR_QUEUE);
   await finishQueue(world, queue);
   const { step, hi, status } = mirror.get('positions', id);
   if (status !== 'active') return;

@@ -1,5 +1,5 @@
 import { inspect } from 'node:util';
-import { loanQueue, type Audited, type Difference } from '@lepta/domain';
+import { CALENDAR_QUEUE, loanQueue, type Audited, type Difference } from '@lepta/domain';
 import { auditBank } from '../bank/audit';
 import { auditBaskets } from '../baskets/audit';
 import { auditCashOuts } from '../cashOut/audit';
@@ -29,12 +29,17 @@ const CHECKS = [
 /** The database did not answer, which says nothing of the books. */
 export class ReadFailed extends Error {}
 
-/** A loan whose holders are behind it cannot be judged yet. */
+/** A loan cannot be judged while its holders are behind it, or it is behind the calendar. */
 export type Outcome = Difference[] | 'behind';
 
 /** A loan's queue is stored only while it has a job, or an item set aside. */
-const isBehind = async (records: Records, loanId: string): Promise<boolean> =>
-  (await records.get('jobQueues', loanQueue(loanId))) !== null;
+async function isBehind(records: Records, loanId: string): Promise<boolean> {
+  const [own, calendar] = await Promise.all([
+    records.get('jobQueues', loanQueue(loanId)),
+    records.get('jobQueues', CALENDAR_QUEUE),
+  ]);
+  return own !== null || Boolean(calendar?.pending?.length);
+}
 
 /** A damaged field may hold anything, and its finding must still be stored. */
 const storable = (value: unknown): number | string =>

@@ -1,4 +1,5 @@
 import {
+  CALENDAR_QUEUE,
   checkCalendarYear,
   payByDay,
   refuse,
@@ -18,7 +19,7 @@ export const saveCalendarYear: Handler<'saveCalendarYear'> = async (work, entere
   const refusal = checkCalendarYear(calendar, entered, work.today);
   if (refusal) refuse(refusal);
   work.set('calendar', { id: 'workingDays', ...withYear(calendar, entered) });
-  enqueue(work, 'calendar', { kind: 'move-pay-by-days' });
+  enqueue(work, CALENDAR_QUEUE, { kind: 'move-pay-by-days' });
   return null;
 };
 

@@ -74,3 +74,6 @@ export function checkCalendarYear(
   );
   return from ? { reason: 'calendar-break-too-long', from, most: daysOffInARow } : null;
 }
+
+/** Its jobs move stored pay-by days after a change of the calendar. */
+export const CALENDAR_QUEUE = 'calendar';
