@@ -1,5 +1,4 @@
 import {
-  paidByBorrower,
   replayLoan,
   sum,
   type Day,
@@ -10,6 +9,7 @@ import {
 } from '@lepta/domain';
 import { differences } from '../../apps/functions/src/core/ledger/differences';
 import { dayByDay } from './dayByDay/loan';
+import { replayed } from './dayByDay/replayed';
 import { leastShared } from './dayByDay/schedule';
 import type { Mirror } from './mirror';
 
@@ -44,17 +44,7 @@ export function calculated(mirror: Mirror, loanId: string, day?: Day): ReturnTyp
   const repaidBefore = sum(opening?.applied.map(({ principal }) => principal) ?? []) === loan.amount;
   if (!opening?.defaulted && !repaidBefore)
     return dayByDay(loan, [...(opening ? earlierPayments(opening) : []), ...events], today, calendar);
-
-  const state = replayLoan(loan, events, today, calendar);
-  return {
-    status: state.status,
-    principal: state.principalOutstanding,
-    interest: state.interest,
-    charge: state.lateCharge,
-    waiting: state.waiting + state.excess,
-    paid: paidByBorrower(state),
-    unpaid: state.unpaid.map(({ dueDate, principal, interest }) => ({ dueDate, principal, interest })),
-  };
+  return replayed(replayLoan(loan, events, today, calendar));
 }
 
 /** What a revision has written of the borrower's debt, against the calculation. */
