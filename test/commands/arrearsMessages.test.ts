@@ -1,5 +1,6 @@
 import { daysBetween, formatRubles, HOUR, rubles } from '@lepta/domain';
 import { expect } from 'vitest';
+import { paidIn } from '../../dev/driver/statements';
 import { FIRST, test as base } from '../support/liveLoan';
 import { passTo } from '../support/servicing';
 
@@ -23,7 +24,7 @@ async function nextDay(platform, days = 1) {
 
 const saying = (text) => [expect.stringContaining(text)];
 const owing = (days, amount) => [
-  expect.stringMatching(`due ${days} days ago.*${formatRubles(amount, 'en')}`),
+  expect.stringMatching(`due ${days} days? ago.*${formatRubles(amount, 'en')}`),
 ];
 
 test('the borrower is messaged on days 1, 3, 7, 30, 60 and 83, and on no others', async ({
@@ -93,4 +94,26 @@ test('paying the oldest installment moves the count to the next, with no burst o
   await loan.reverse(paymentId);
   await nextDay(platform);
   expect(await sent()).toEqual([]);
+});
+
+test.for([
+  ['until the statement shows the payment', FIRST, 13, []],
+  ['until the statement shows none', 0, 13, owing(1, FIRST + 4_39)],
+  ['only until the evening', null, 19, owing(1, FIRST + 4_39)],
+])('a message waits %s', async ([, paid, hour, messages], { platform, desk, loan, sent }) => {
+  const chaseAt = (time) => {
+    platform.now = Date.parse(`2027-04-02T${time}:01:00+03:00`);
+    return platform.sweep('serviceLoans', 'chaseArrears');
+  };
+  const deposit = (amount) => paidIn(desk.investor, amount, desk.investor.reference);
+  await passTo(platform, '2027-04-01');
+  // Taken on the pay-by day, it cannot show what arrived later that day.
+  await desk.import([deposit(rubles(100))]);
+  await chaseAt(10);
+  expect(await sent()).toEqual([]);
+
+  if (paid) await loan.pay(paid, '2027-04-01');
+  if (paid !== null) await desk.import([deposit(rubles(200))]);
+  await chaseAt(hour);
+  expect(await sent()).toEqual(messages);
 });

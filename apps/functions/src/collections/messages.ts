@@ -5,6 +5,8 @@ import {
   daysBetween,
   DEFAULT_AFTER_DAYS,
   eventsOfKind,
+  lateThrough,
+  moscowDay,
   moscowHour,
   startOfMoscowDay,
   stateOn,
@@ -13,19 +15,22 @@ import {
   type LoanRecords,
   type Notice,
 } from '@lepta/domain';
+import { importedNewestFirst } from '../bank/statements/latest';
 import { commitEach } from '../core/jobs/commitEach';
 import { notifyAndSend } from '../core/messaging/notify';
+import type { Context } from '../core/services';
 import { derivedId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import type { Sweep } from '../core/sweeps';
-import { readLoanRecords } from '../portfolio/schedules';
+import { readCalendar, readLoanRecords } from '../portfolio/schedules';
 
 const LAST_WARNING_DAY = DEFAULT_AFTER_DAYS - 7;
 const MESSAGE_DAYS = [1, 3, 7, 30, 60, LAST_WARNING_DAY];
 const DEFAULT_NAMED_FROM_DAY = 30;
+const LAST_HOUR = 19;
 
 /** Word of arrears goes out from 09:00 to 20:00 in Moscow. */
-export const isDaytime = (now: Instant): boolean => moscowHour(now) >= 9 && moscowHour(now) < 20;
+export const isDaytime = (now: Instant): boolean => moscowHour(now) >= 9 && moscowHour(now) <= LAST_HOUR;
 
 interface ArrearsMessage {
   /** The same for one installment until its next day of messages. */
@@ -68,12 +73,24 @@ async function chase(work: Work, { id: loanId }: { id: string }): Promise<void> 
     notifyAndSend(work, records.loan.borrowerId, message.notice, message.id);
 }
 
-/** If it is made up only at night, it leaves its messages to the next day's run. */
+/** Whether staff import statements, and have yet to import one that shows all of the last working day. */
+async function awaitsStatement({ store, today }: Context): Promise<boolean> {
+  const bank = (await store.get('settings', 'operator'))?.bank;
+  const [latest] = bank ? await store.list(importedNewestFirst(store, bank.account).limit(1)) : [];
+  const day = lateThrough(today, await readCalendar(store.scratch()));
+  return latest !== undefined && (latest.to < day || moscowDay(latest.createdAt) <= day);
+}
+
+/**
+ * It waits for the statement until its last hour, so that a borrower who has paid is not chased. If it is made up
+ * only at night, it leaves its messages to the next day's run.
+ */
 export const chaseArrears: Sweep = {
   schedule: 'everyHour',
-  hours: [10],
+  hours: [10, 13, 16, LAST_HOUR],
   async run(context) {
-    const late = context.store.collection('collectionCases').where('stage', '==', 'late');
-    if (isDaytime(context.now)) await commitEach(context, late, chase);
+    const { store, now } = context;
+    if (!isDaytime(now) || (moscowHour(now) < LAST_HOUR && (await awaitsStatement(context)))) return;
+    await commitEach(context, store.collection('collectionCases').where('stage', '==', 'late'), chase);
   },
 };
