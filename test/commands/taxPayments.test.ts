@@ -166,6 +166,19 @@ test('tax that the Treasury sends back, in part or whole, is owed again', async 
   expect(await tax.period()).toMatchObject({ paid: tax.amount - 100, payoutId: payout.id });
 });
 
+test('undoing a return that races with paying it again sends the tax once', async ({
+  platform,
+  desk,
+  tax,
+}) => {
+  const payout = await tax.pay();
+  await desk.import([paidOut(payout)]);
+  const { reverse } = await returning(platform, desk, payout, tax.amount);
+  const raced = await Promise.allSettled([reverse(), tax.pay()]);
+  expect(raced.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  expect(await tax.period()).toMatchObject({ payable: tax.amount, sent: tax.amount });
+});
+
 test.for([{}, { purpose: 'Единый налоговый платеж' }])(
   'one order paid twice is an advance, which a return lowers: %o',
   async (worded, { platform, desk, tax }) => {
