@@ -4,6 +4,7 @@ import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
 import { codeFor } from '../core/messaging/codeMessages';
 import { ownLoanIds } from '../investing/prospects';
 import { readWholeSummary } from '../portfolio/archive';
+import { releaseRefunds } from '../wallet/cameBack';
 import { openLoans } from './openLoans';
 import { settingsOf } from './settings';
 import { autoInvestFor } from './triggers';
@@ -21,6 +22,7 @@ export const placeAutoInvest: Handler<'placeAutoInvest'> = {
       async apply() {
         await takeTurn(work, ceilings);
         work.set('autoInvestSettings', settingsOf(id, strategy, enabled));
+        await releaseRefunds(work, id);
         await autoInvestFor(work, [id]);
         return null;
       },

@@ -5,6 +5,7 @@ import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { codeFor } from '../core/messaging/codeMessages';
 import { notifyAndSend } from '../core/messaging/notify';
+import { releaseRefunds } from './cameBack';
 import { prepareWithdrawal } from './prepareWithdrawal';
 
 export const saveBankAccount: Handler<'saveBankAccount'> = {
@@ -44,7 +45,10 @@ export const withdraw: Handler<'withdraw'> = {
     return {
       quote: { ...account, amount },
       purpose: codeFor.withdrawal({ amount, account: account.account }),
-      apply: async () => ({ payoutId: await queue() }),
+      async apply() {
+        await releaseRefunds(work, user.id, amount);
+        return { payoutId: await queue() };
+      },
     };
   },
 };

@@ -40,6 +40,7 @@ type Skip =
   | 'insufficient-balance'
   | 'reserve'
   | 'standing-withdrawal'
+  | 'failed-withdrawal'
   | 'borrower-cap'
   | 'macro-cap';
 
@@ -73,7 +74,8 @@ function checkBorrower(wallet: Wallet, { loan, inArrears }: StrategyProspect): S
 
 function checkReserve({ reserve }: Strategy, wallet: Wallet, amount: Kopecks): Skip | null {
   if (spendable(wallet) - amount < reserve) return 'reserve';
-  return unearmarked(wallet) - amount < reserve ? 'standing-withdrawal' : null;
+  if (unearmarked(wallet) - amount >= reserve) return null;
+  return wallet.cameBack ? 'failed-withdrawal' : 'standing-withdrawal';
 }
 
 /** Nobody is there to ask at an automatic purchase, so the last answer about other platforms stands for this year's. */

@@ -38,7 +38,8 @@ export function earmarked(wallet: Wallet): Kopecks {
 }
 
 /** What auto-invest may use, before its own reserve. */
-export const unearmarked = (wallet: Wallet): Kopecks => spendable(wallet) - earmarked(wallet);
+export const unearmarked = (wallet: Wallet): Kopecks =>
+  Math.max(0, spendable(wallet) - earmarked(wallet) - (wallet.cameBack ?? 0));
 
 /** A new order starts from nothing, and a changed one keeps what both it and the old one send. */
 export const gatheredUnder = (sends: StandingTerms['sends'], wallet: Wallet): Gathered =>

@@ -12,6 +12,7 @@ import type { Work } from '../../core/store/work';
 import { followStandingPayout } from '../../standingWithdrawal/followPayout';
 import { noteCashOutTransfer } from '../../transfers/cashOuts';
 import { stopWithdrawing } from '../../transfers/stopWithdrawing';
+import { keepRefund } from '../../wallet/cameBack';
 import { recountTaxPayouts } from './taxPayouts';
 
 /** Records how a payout has ended, counts it off in its batch and tax period, and returns it as it now stands. */
@@ -43,7 +44,9 @@ export async function reportWithdrawal(
   );
   await followStandingPayout(work, ended, failure);
   await noteCashOutTransfer(work, ended, failure !== null);
-  if (failure && blamesAccount(failure)) await markAccount(work, userId, payee, failure);
+  if (!failure) return;
+  keepRefund(work, userId, ended, failure);
+  if (blamesAccount(failure)) await markAccount(work, userId, payee, failure);
 }
 
 /** Notes why a bank refuses this account, or that it does not, if it is still the client's saved one. */

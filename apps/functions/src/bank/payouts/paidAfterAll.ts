@@ -12,6 +12,7 @@ import { alertAdmins } from '../../core/messaging/alerts';
 import type { Work } from '../../core/store/work';
 import { countAsReturned } from '../../servicing/borrowerPayouts';
 import { freeExcessTax } from '../../tax/settle';
+import { releaseRefunds } from '../../wallet/cameBack';
 import { addDebt } from '../../wallet/debts';
 import { endPayout, markAccount, reportWithdrawal } from './ending';
 import { fail, putBack } from './settlement';
@@ -121,6 +122,7 @@ export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopeck
   if (kind === 'withdrawal' && userId) {
     await stopLaterWithdrawal(work, userId, payout);
     await reportWithdrawal(work, payout, null);
+    if (!payout.origin) await releaseRefunds(work, userId, payout.amount);
     await freeExcessTax(work, userId, payout.amount);
     amount = Math.min(payout.amount, (await work.need('wallets', userId)).available);
     if (amount > 0) {

@@ -33,9 +33,11 @@ function adjust(work: Work, account: Account, change: Kopecks, fromCredit?: true
     wallet ? (wallet[field] ?? 0) >= 0 : kind === 'reserved',
     `${account} would be overdrawn, or was not read`,
   );
-  // What has been spent no longer waits for a standing withdrawal, or a later deposit would go in its place.
-  if (wallet?.standing && kind === 'available')
-    work.update('wallets', id, { gathered: gatheredWithin(wallet.available, wallet.gathered) });
+  if (!wallet || kind !== 'available') return;
+  // What has been spent no longer waits for a withdrawal, or a later deposit would take its place.
+  const { available, standing, gathered, cameBack = 0 } = wallet;
+  if (standing) work.update('wallets', id, { gathered: gatheredWithin(available, gathered) });
+  if (cameBack > available) work.update('wallets', id, { cameBack: available });
 }
 
 /** Drafts a row together with both balances, and returns its id. Nothing else changes a balance. */

@@ -88,6 +88,8 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       'insufficient-balance': 'Не хватает свободных денег',
       reserve: 'В кошельке осталось бы меньше заданного',
       'standing-withdrawal': 'Деньги отложены для регулярного вывода',
+      'failed-withdrawal':
+        'Деньги отложены после неудачного вывода: повторите его или включите автоинвест заново',
       'borrower-cap': 'Вложения превысили бы максимум на заёмщика',
       'macro-cap': 'Доля макрорейтинга превысила бы предел',
     },
@@ -200,6 +202,8 @@ export const autoInvestStrings = defineStrings('autoInvest', {
       'insufficient-balance': 'Too little money is available',
       reserve: 'It would dip into your reserve',
       'standing-withdrawal': 'The money is set aside for your regular withdrawal',
+      'failed-withdrawal':
+        'The money is set aside after a failed withdrawal: repeat it, or switch auto-invest on anew',
       'borrower-cap': 'It would pass your maximum per borrower',
       'macro-cap': 'Its macro rating would pass your cap',
     },
