@@ -82,7 +82,7 @@ export async function sendRepayment(
   const line = world.bank.receive({
     payer: payerOf(world, loan.borrowerId),
     amount: Math.max(1, amount),
-    purpose: `${world.mirror.get('loanFiles', loan.id).reference} по договору`,
+    purpose: `${world.mirror.get('loanFiles', loan.id)?.reference ?? 'Возврат'} по договору`,
     date: laterDay(world.bank.firstDay, addDays(today, dice.pick([0, 0, 0, 0, -1, -4, -9]))),
   });
   const date = dice.chance(0.2) ? today : line.date;
