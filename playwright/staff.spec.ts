@@ -1,5 +1,6 @@
 import { bankDetails } from '../dev/driver/fictional';
 import { addApplicant, addInvestor, addStaff, register, setUpOperator } from '../dev/driver/people';
+import { importStatement, paidIn, statementFile } from '../dev/driver/statements';
 import { carryOut, exportCsv, press } from './support/actions';
 import { expect, test } from './support/test';
 
@@ -53,6 +54,22 @@ test('roles open desks and passports, and revoking them closes both at once', as
   await approve();
   await expect(desk.getByText('Your session has ended')).toBeVisible();
   await expect(desk.getByTestId('identifier')).toBeVisible();
+});
+
+test('the audit trail leads to a statement only those who may open it', async ({ platform, backoffice }) => {
+  const admin = await addStaff(platform);
+  await setUpOperator(platform, admin);
+  const transfer = paidIn(await addInvestor(platform, admin), 100_000, 'No reference');
+  await importStatement(platform, admin, await statementFile(platform, [transfer]));
+
+  for (const [staff, links] of [
+    [admin, 2],
+    [await addStaff(platform, ['compliance']), 0],
+  ] as const) {
+    const desk = await backoffice(staff, { path: '/audit-trail' });
+    await expect(desk.getByRole('row', { name: 'kl_to_1c.txt' })).toHaveCount(2);
+    await expect(desk.getByRole('link', { name: 'kl_to_1c.txt' })).toHaveCount(links);
+  }
 });
 
 test('clients are paged, exported, found, opened by keyboard and frozen', async ({

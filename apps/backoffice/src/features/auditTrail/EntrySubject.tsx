@@ -1,21 +1,27 @@
 import type { AuditEntry } from '@lepta/domain';
 import { Fragment, type ReactNode } from 'react';
 import { Link } from '../../components';
+import { useStaff } from '../../hooks';
 import type { Place } from '../../navigation/routes';
 import { useEntryWords } from './useEntryWords';
 
-const PAGES: Partial<Record<string, (id: string) => Place>> = {
-  loans: (loanId) => ['Loan', { loanId }],
+const TREASURY_PAGES: Partial<Record<string, (id: string) => Place>> = {
   payoutBatches: (item) => ['Payouts', { view: 'batches', item }],
   statementImports: (item) => ['Statements', { item }],
 };
 
-/** Names an entry's clients and its record, and leads to their pages. */
+function usePageOf({ record }: AuditEntry): Place | undefined {
+  const { holds } = useStaff();
+  if (record?.collection === 'loans') return ['Loan', { loanId: record.id }];
+  return record && holds('treasury') ? TREASURY_PAGES[record.collection]?.(record.id) : undefined;
+}
+
+/** Names an entry's clients and its record, and leads to the pages that this member may open. */
 export function EntrySubject({ entry }: { entry: AuditEntry }): ReactNode {
   const { recordOf, othersOf } = useEntryWords();
-  const { clients, record } = entry;
+  const { clients } = entry;
   const name = recordOf(entry);
-  const page = record && PAGES[record.collection]?.(record.id);
+  const page = usePageOf(entry);
   if (clients.length === 0 && !name) return '—';
   return (
     <>
