@@ -37,6 +37,11 @@ test('the loan book is sorted and searched, a funded loan is cancelled, and a st
   await expect(desk.getByTestId('jobs')).toContainText(/Stuck.*1 of 4/);
   await openDesk(desk, 'Overview');
   await expect(desk.getByTestId('jobs')).toContainText(/Stuck.*Open the loan.*1 of 4/);
+  await desk.setViewportSize({ width: 390, height: 844 });
+  const age = desk.getByText(/^last step/);
+  const linesOfAge = () =>
+    age.evaluate((text) => Math.round(text.clientHeight / parseFloat(getComputedStyle(text).lineHeight)));
+  await expect.poll(linesOfAge).toBe(1);
   await jobs.doc(job!.id).set(job!);
 });
 

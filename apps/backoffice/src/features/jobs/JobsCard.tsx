@@ -2,6 +2,7 @@ import { jobById, jobQueueById, useDocument } from '@lepta/client';
 import { standingOfJob, TURN_ID, type Job } from '@lepta/domain';
 import { Badge, Card, ProgressBar, Row, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Link } from '../../components';
 import { useNow } from '../../hooks';
 import { jobStrings } from './strings';
@@ -29,7 +30,10 @@ function JobProgress({ job, linked }: { job: Job; linked: boolean }): ReactNode 
       <Row wrap gap={12}>
         <Text variant="label">{name}</Text>
         <StandingBadge job={job} />
-        <Text flex color="faint">
+      </Row>
+      {total !== null && <ProgressBar label={name} value={processed} max={total} />}
+      <Row wrap gap={12}>
+        <Text color="faint" style={styles.age}>
           {t('touched', { age: format.age(touchedAt, now) })}
         </Text>
         {linked && 'loanId' in task && task.loanId !== null && (
@@ -37,7 +41,6 @@ function JobProgress({ job, linked }: { job: Job; linked: boolean }): ReactNode 
         )}
         {total !== null && <Text>{t('progress', { processed, total })}</Text>}
       </Row>
-      {total !== null && <ProgressBar label={name} value={processed} max={total} />}
       {lastError !== null && (
         <Text variant="caption" color="error" numberOfLines={3}>
           {lastError}
@@ -59,3 +62,5 @@ export function JobsCard({ jobs, linked = false }: { jobs: Job[]; linked?: boole
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ age: { flexGrow: 1 } });
