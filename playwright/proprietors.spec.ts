@@ -54,6 +54,8 @@ test('a sole proprietor goes from the identity check to the payout, named only t
   await confirmByCode(app, 'Accept the terms');
   await desk.goto('/applications');
   await expect(desk.getByRole('link', { name: NAME })).toBeVisible();
+  await expect(desk.getByTestId('record')).toContainText('No loans issued');
+  await expect(desk.getByTestId('record')).not.toContainText('Representative');
   await carryOut(desk, 'Publish');
 
   const newcomer = await addApplicant(platform, 'investor');
@@ -74,6 +76,9 @@ test('a sole proprietor goes from the identity check to the payout, named only t
   await desk.goto('/loans');
   await expect(desk.getByRole('row', { name: NAME })).toBeVisible();
   expect((await exportCsv(desk))[1]).toContain(NAME);
+  await desk.goto('/reports?contracts=loan');
+  await expect(desk.getByRole('row', { name: NAME }).first()).toBeVisible();
+  expect((await exportCsv(desk))[1]).toContain(`${NAME};INN 770000041226;OGRNIP 321770000004127`);
 
   await app.goto('/notifications');
   await expect(app.getByText(NAME).last()).toBeVisible();

@@ -1,4 +1,11 @@
-import { dottedDate, NBSP, type ContractKind, type Party, type RegisteredContract } from '@lepta/domain';
+import {
+  dottedDate,
+  isProprietor,
+  NBSP,
+  type ContractKind,
+  type Party,
+  type RegisteredContract,
+} from '@lepta/domain';
 import { commonStrings, useFormat, useStrings } from '@lepta/ui';
 import { CaptionedCell, type Column } from '../../components';
 import { contractStrings } from './strings';
@@ -29,6 +36,8 @@ export function useContractColumns(kind: ContractKind): ContractColumn[] {
   const common = useStrings(commonStrings);
   const format = useFormat();
 
+  const registration = (party?: Party | null): string | undefined =>
+    party ? labelled(t(isProprietor(party) ? 'ogrnip' : 'ogrn'), party.ogrn) : undefined;
   const party = (title: string, read: Read<Party>): ContractColumn[] => [
     {
       ...column(title, (contract) => read(contract)?.name),
@@ -38,8 +47,9 @@ export function useContractColumns(kind: ContractKind): ContractColumn[] {
         </CaptionedCell>
       ),
     },
-    ...(['inn', 'ogrn'] as const).flatMap((code) =>
-      inCsv(column(`${title}: ${t(code)}`, (contract) => labelled(t(code), read(contract)?.[code]))),
+    ...inCsv(
+      column(`${title}: ${t('inn')}`, (contract) => labelled(t('inn'), read(contract)?.inn)),
+      column(`${title}: ${t('ogrn')}`, (contract) => registration(read(contract))),
     ),
   ];
   const opening = [

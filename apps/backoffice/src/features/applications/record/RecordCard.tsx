@@ -1,5 +1,5 @@
 import { companyOf, marksOfBusiness, profileOf, useCommandQuery, useDocument } from '@lepta/client';
-import { trackRecord, type BorrowerRecords, type Loan, type LoanFile } from '@lepta/domain';
+import { isProprietor, trackRecord, type BorrowerRecords, type Loan, type LoanFile } from '@lepta/domain';
 import { Banner, Card, Grid, QueryContent, Spinner, Stack, Text, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { Link } from '../../../components';
@@ -41,6 +41,10 @@ export function RecordCard({ loan, file }: { loan: Loan; file: LoanFile }): Reac
   const debtor = (['company', 'representative'] as const).find(
     (party) => trackRecord(records.data?.[party] ?? [], today).inArrears,
   );
+  // A sole proprietor represents nobody, unless they have also borrowed for a company.
+  const showsRepresentative =
+    !isProprietor({ inn: file.companyInn }) ||
+    !!records.data?.representative.some(({ businessId }) => businessId !== loan.businessId);
   return (
     <Card title={t('title')} testID="record">
       {debtor && <Banner tone="error" message={t(`inArrears.${debtor}`)} />}
@@ -49,14 +53,16 @@ export function RecordCard({ loan, file }: { loan: Loan; file: LoanFile }): Reac
           <Link to={['Client', { userId: loan.borrowerId }]}>{company?.name ?? '…'}</Link>
           {figures('company')}
         </Party>
-        <Party role={t('representative', { inn: file.representativeInn })}>
-          <Text variant="label">{person?.fullName ?? '…'}</Text>
-          {records.data && haveSameLoans(records.data) ? (
-            <Text color="secondary">{t('sameLoans')}</Text>
-          ) : (
-            figures('representative')
-          )}
-        </Party>
+        {showsRepresentative && (
+          <Party role={t('representative', { inn: file.representativeInn })}>
+            <Text variant="label">{person?.fullName ?? '…'}</Text>
+            {records.data && haveSameLoans(records.data) ? (
+              <Text color="secondary">{t('sameLoans')}</Text>
+            ) : (
+              figures('representative')
+            )}
+          </Party>
+        )}
       </Grid>
       {records.isPending && !records.isPaused ? (
         <Spinner />
