@@ -34,6 +34,21 @@ async function countTaps(page: Page) {
   return () => taps;
 }
 
+test('a strategy can be chosen before the sum, which is asked for only with the plan', async ({
+  platform,
+  phone,
+}) => {
+  const { investorWith } = await arrangeInvesting(platform);
+  const page = await phone(await investorWith(20_000), { path: '/invest' });
+  const amount = page.getByRole('textbox', { name: 'Amount' });
+  await expect(amount).toBeFocused();
+  await page.getByRole('radio', { name: 'Your own filters' }).click();
+  await expect(page.getByRole('button', { name: 'Rating' })).toBeVisible();
+  await expect(page.getByText('Fill in this field')).toBeHidden();
+  await press(page, 'Show the plan');
+  await expect(page.getByText('Fill in this field')).toBeVisible();
+});
+
 test('from Home a sum is invested in five taps and one code, and the receipt can be found again', async ({
   platform,
   phone,

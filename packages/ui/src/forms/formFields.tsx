@@ -48,7 +48,8 @@ export function FormText<Values extends FieldValues>({
       ref={ref}
       value={masked && value ? MASK : (value ?? '')}
       onChangeText={onChange}
-      onBlur={onBlur}
+      // Leaving a field that took the focus by itself is no mistake.
+      onBlur={props.autoFocus && !value ? undefined : onBlur}
       error={error ?? props.error}
     />
   );
