@@ -5,7 +5,7 @@ const CALLS = new RegExp(`:${ports.functions}/`);
 const COUNTS = /:runAggregationQuery/;
 
 /** Firestore's SDK posts each new read as JSON in a form field. The user's own record is spared, or no screen would open. */
-const rewriteReads = (page: Page, pattern: string | RegExp, replacement: string) =>
+export const rewriteReads = (page: Page, pattern: string | RegExp, replacement: string) =>
   page.route(LISTENS, (route) => {
     const body = route.request().postData();
     if (!body) return route.fallback();

@@ -14,6 +14,7 @@ export * from './readHooks';
 export * from './scheduleHooks';
 export * from './specs';
 export * from './useAppBlock';
+export * from './useFailedReads';
 export * from './useSend';
 export * from './useListedBank';
 export * from './writes';

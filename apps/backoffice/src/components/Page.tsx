@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useRoomFor } from '../hooks/useRoomFor';
 import type { Routes } from '../navigation/routes';
 import { shellStrings } from '../navigation/strings';
+import { FailedReadsBanner } from './FailedReadsBanner';
 import { partStrings } from './strings';
 
 interface PageProps {
@@ -35,6 +36,7 @@ export function Page({ title, subtitle, actions, children }: PageProps): ReactNo
         )}
       </Row>
       {!online && <Banner tone="warning" icon="wifi-off" message={t('offline')} />}
+      <FailedReadsBanner />
       {children}
     </ScrollView>
   );

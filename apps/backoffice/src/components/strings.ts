@@ -3,6 +3,10 @@ import { defineStrings } from '@lepta/ui';
 export const partStrings = defineStrings('desk.parts', {
   ru: {
     offline: 'Нет связи с сервером. Данные могут быть устаревшими, действия недоступны.',
+    failedReads: {
+      message: 'Часть данных не загрузилась: на странице может не хватать сведений и предупреждений.',
+      reload: 'Загрузить снова',
+    },
     crashed: 'Страница не открылась',
     crashedHint: 'Данные в порядке. Попробуйте открыть её ещё раз.',
     proposed: 'Предложение ждёт второго сотрудника',
@@ -36,6 +40,10 @@ export const partStrings = defineStrings('desk.parts', {
   },
   en: {
     offline: 'The server cannot be reached. Data may be out of date, and actions are off.',
+    failedReads: {
+      message: 'Some data did not load, so the page may lack details and warnings.',
+      reload: 'Load again',
+    },
     crashed: 'This page failed to open',
     crashedHint: 'The data is safe. Try opening it again.',
     proposed: 'The proposal awaits a second member of staff',

@@ -6,6 +6,11 @@ export const shellStrings = defineStrings('shell', {
     offline: 'Нет связи',
     unreachable: 'Сервер не отвечает',
     dataAge: 'Данные обновлены {{age}}',
+    failedReads: { title: 'Часть данных не загрузилась', reload: 'Загрузить снова' },
+    damagedSummary: {
+      title: 'Сводка по счёту повреждена',
+      hint: 'Деньги и займы на месте, но доход, портфель и историю пока не показать. Напишите в поддержку, и мы восстановим сводку. Адрес есть в профиле.',
+    },
     date: { pattern: 'ДД.ММ.ГГГГ', pick: 'Выбрать в календаре' },
     staff: {
       title: 'Это аккаунт сотрудника',
@@ -36,6 +41,11 @@ export const shellStrings = defineStrings('shell', {
     offline: 'You are offline',
     unreachable: 'The server is not responding',
     dataAge: 'Data updated {{age}}',
+    failedReads: { title: 'Some data did not load', reload: 'Load again' },
+    damagedSummary: {
+      title: 'Your account’s summary is damaged',
+      hint: 'Your money and loans are intact, but income, portfolio and history cannot be shown. Write to support, at the address in Profile, and we will rebuild it.',
+    },
     date: { pattern: 'DD.MM.YYYY', pick: 'Pick from the calendar' },
     staff: {
       title: 'This is a staff account',

@@ -1,14 +1,30 @@
 import { summaryArchiveOf, summaryOf, useDocument } from '@lepta/client';
-import { wholeSummary, type Summary } from '@lepta/domain';
-import { loadedTogether, type Loadable } from '@lepta/ui';
-import { useState } from 'react';
+import { SECOND, wholeSummary, type Summary } from '@lepta/domain';
+import { loadedTogether, useStrings, type Loadable } from '@lepta/ui';
+import { useEffect, useState } from 'react';
+import { shellStrings } from '@/components/strings';
 import { shared } from './shared';
 import { useMe } from './useMe';
 
 const wholeOf = shared(wholeSummary);
 
+/** One commit writes both documents, so the second is never this far behind the first. */
+const LONGEST_GAP = 3 * SECOND;
+
+function useHasLasted(condition: boolean, time: number): boolean {
+  const [lasted, setLasted] = useState(false);
+  if (lasted && !condition) setLasted(false);
+  useEffect(() => {
+    if (!condition) return undefined;
+    const timer = setTimeout(() => setLasted(true), time);
+    return () => clearTimeout(timer);
+  }, [condition, time]);
+  return condition && lasted;
+}
+
 /** The investor's summary with its archive added in. It stays pending for a borrower. */
 export function useSummary(): Loadable<Summary | null> {
+  const t = useStrings(shellStrings);
   const { id, role } = useMe();
   const summary = useDocument(role === 'investor' ? summaryOf(id) : null);
   const archive = useDocument(role === 'investor' ? summaryArchiveOf(id) : null);
@@ -16,8 +32,10 @@ export function useSummary(): Loadable<Summary | null> {
   // After a night's archiving the two arrive one by one, and the last pair that matched stands in between.
   const [last, setLast] = useState(whole);
   if (whole !== undefined && whole !== last) setLast(whole);
-  return {
-    ...loadedTogether(summary, summary.data?.archivedAt ? archive : summary, () => null),
-    data: whole === undefined ? last : whole,
-  };
+  const areApart =
+    whole === undefined && [summary, archive].every((read) => read.isSuccess && read.fetchStatus === 'idle');
+  const read = loadedTogether(summary, summary.data?.archivedAt ? archive : summary, () => null);
+  if (!useHasLasted(areApart, LONGEST_GAP)) return { ...read, data: whole === undefined ? last : whole };
+  const damage = { title: t('damagedSummary.title'), hint: t('damagedSummary.hint') };
+  return { ...read, data: undefined, isError: true, damage };
 }

@@ -23,6 +23,7 @@ import { HeaderBannersContext } from '@/components/ScreenFrame';
 import { shellStrings } from '@/components/strings';
 import { useBorrowerNames } from '@/features/identity/useBorrowerNames';
 import { LostAnswerBanner } from '@/features/money/LostAnswerBanner';
+import { FailedReadsBanner } from '@/features/offline/FailedReadsBanner';
 import { OfflineBanner } from '@/features/offline/OfflineBanner';
 import { SignOutButton } from '@/features/profile/SignOutButton';
 import { useMessageLanguage } from '@/features/profile/useMessageLanguage';
@@ -35,6 +36,7 @@ import { type Audience, ScreenStack } from './ScreenStack';
 const HEADER_BANNERS = (
   <>
     <OfflineBanner />
+    <FailedReadsBanner />
     <LostAnswerBanner />
   </>
 );

@@ -9,6 +9,8 @@ export interface Loadable<Data> {
   isError: boolean;
   isPaused: boolean;
   refetch: () => unknown;
+  /** The words for an error that another try would not mend. */
+  damage?: { title: string; hint: string };
 }
 
 /** Draws a query's data whenever there is any, fresh or cached, and otherwise its state. */
@@ -21,6 +23,7 @@ export function QueryContent<Data>({
 }): ReactNode {
   const t = useStrings(commonStrings);
   if (query.data !== undefined) return children(query.data);
+  if (query.damage) return <StateCard state="error" {...query.damage} />;
   if (query.isError)
     return <StateCard state="error" action={{ title: t('retry'), onPress: query.refetch }} />;
   return <StateCard state={query.isPaused ? 'offline' : 'loading'} />;
@@ -34,6 +37,7 @@ export const loadedTogether = <First, Second, Data>(
 ): Loadable<Data> => ({
   data: first.data === undefined || second.data === undefined ? undefined : combine(first.data, second.data),
   isError: first.isError || second.isError,
+  damage: first.damage ?? second.damage,
   isPaused: first.isPaused || second.isPaused,
   refetch: () => Promise.all([first.refetch(), second.refetch()]),
 });

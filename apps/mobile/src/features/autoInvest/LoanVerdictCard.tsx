@@ -57,11 +57,12 @@ export function LoanVerdictCard({ prospect, now }: { prospect: Prospect; now: In
   const summary = useSummary().data;
   const buyer = useBuyer().data;
   const accountObstacle = useAccountObstacle();
-  if (!settings?.enabled || !buyer || prospect.reservation?.status === 'held') return null;
+  if (!settings?.enabled || !buyer || summary === undefined || prospect.reservation?.status === 'held')
+    return null;
 
   const borrower = {
     inArrears: isInArrears(marks, moscowDay(now)),
-    owed: principalOwedBy(summary ?? null, businessId),
+    owed: principalOwedBy(summary, businessId),
   };
   const { skip } = decideAutoPurchase(settings, buyer, { ...prospect, ...borrower }, now);
   const reason = accountObstacle ?? (skip && t(`skip.${skip}`));

@@ -1,4 +1,4 @@
-import { reservedOrHeld, spendable } from '@lepta/domain';
+import { portfolioValue, reservedOrHeld, spendable, type Wallet } from '@lepta/domain';
 import { FigureTile, Grid, Hero, Stack, Text, useFormat, useStrings } from '@lepta/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,18 +10,21 @@ import { WalletButtons } from '@/features/wallet/WalletButtons';
 import { useMe } from '@/hooks';
 import { homeStrings } from './strings';
 
-interface WalletHeroProps extends Portfolio {
+interface WalletHeroProps {
+  wallet: Wallet;
+  /** Missing if the summary cannot be read. */
+  portfolio?: Portfolio;
   /** The next step above it has Home's filled button. */
   secondary: boolean;
 }
 
-export function WalletHero({ secondary, ...portfolio }: WalletHeroProps): ReactNode {
+export function WalletHero({ wallet, portfolio, secondary }: WalletHeroProps): ReactNode {
   const t = useStrings(homeStrings);
   const shared = useStrings(portfolioStrings);
   const { money, signedMoney } = useFormat();
   // Until approval, the next step above already says why the buttons are off.
   const approved = useMe().kycStatus === 'approved';
-  const { wallet, value, incomeThisMonth: income } = portfolio;
+  const income = portfolio?.incomeThisMonth ?? 0;
   const reserved = reservedOrHeld(wallet);
   const color = income < 0 ? 'error' : 'success';
   return (
@@ -38,15 +41,21 @@ export function WalletHero({ secondary, ...portfolio }: WalletHeroProps): ReactN
       )}
       <Stack gap={8}>
         <Grid>
-          <FigureTile testID="portfolio-value" label={shared('value')} value={money(value)} />
           <FigureTile
-            testID="income-this-month"
-            label={t('income')}
-            value={signedMoney(income)}
-            color={income === 0 ? 'text' : color}
+            testID="portfolio-value"
+            label={shared('value')}
+            value={money(portfolioValue(wallet))}
           />
+          {portfolio && (
+            <FigureTile
+              testID="income-this-month"
+              label={t('income')}
+              value={signedMoney(income)}
+              color={income === 0 ? 'text' : color}
+            />
+          )}
         </Grid>
-        <AccountReturnTiles portfolio={portfolio} />
+        {portfolio && <AccountReturnTiles portfolio={portfolio} />}
       </Stack>
       <WalletButtons quiet={!approved} secondary={secondary} />
     </Hero>

@@ -20,12 +20,15 @@ import { DebtBanner } from '@/features/wallet/DebtBanner';
 import { TaxOwedBanner } from '@/features/wallet/TaxOwedBanner';
 import { LimitNearCard } from '@/features/yearlyLimit/forecastCards';
 import { OtherPlatformsCard } from '@/features/yearlyLimit/OtherPlatformsCard';
-import { useMe } from '@/hooks';
+import { useMe, useWallet } from '@/hooks';
 
 export function HomeScreen(): ReactNode {
   const t = useStrings(homeStrings);
   const { navigate } = useNavigation();
   const query = usePortfolio();
+  const stored = useWallet().data;
+  // The balance and its buttons do not depend on the summary.
+  const wallet = query.data?.wallet ?? (query.isError ? stored : null);
   const advice = useAdvice(query);
   const step = advice?.kind === 'step' ? advice.step : null;
   const idle = advice?.kind === 'idle' ? advice : null;
@@ -35,26 +38,24 @@ export function HomeScreen(): ReactNode {
       subtitle={shortCompanyName(useMe().displayName ?? '')}
       actions={<NotificationBell />}
     >
-      <QueryContent query={query}>
-        {(portfolio) => (
-          <>
-            <DebtBanner />
-            <TaxOwedBanner onlyIfShort />
-            {step && <NextStepCard step={step} />}
-            <FadeInView>
-              <WalletHero {...portfolio} secondary={step !== null} />
-            </FadeInView>
-            <HoldBanner />
-            <FillingCard wallet={portfolio.wallet} />
-            <RunningCashOutCard />
-            <AutoInvestNotice />
-            {idle && <IdleCashCard {...idle} />}
-            {advice?.kind === 'limit' && <LimitNearCard {...advice} />}
-            {advice?.kind === 'otherPlatforms' && <OtherPlatformsCard />}
-            <UpcomingCard {...portfolio} />
-          </>
-        )}
-      </QueryContent>
+      {wallet && (
+        <>
+          <DebtBanner />
+          <TaxOwedBanner onlyIfShort />
+          {step && <NextStepCard step={step} />}
+          <FadeInView>
+            <WalletHero wallet={wallet} portfolio={query.data} secondary={step !== null} />
+          </FadeInView>
+          <HoldBanner />
+          <FillingCard wallet={wallet} />
+          <RunningCashOutCard />
+          <AutoInvestNotice />
+          {idle && <IdleCashCard {...idle} />}
+          {advice?.kind === 'limit' && <LimitNearCard {...advice} />}
+          {advice?.kind === 'otherPlatforms' && <OtherPlatformsCard />}
+        </>
+      )}
+      <QueryContent query={query}>{(portfolio) => <UpcomingCard {...portfolio} />}</QueryContent>
       <Card rows>
         <DividedList>
           {!idle && step !== 'invest' && (
