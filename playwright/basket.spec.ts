@@ -49,6 +49,30 @@ test('a strategy can be chosen before the sum, which is asked for only with the 
   await expect(page.getByText('Fill in this field')).toBeVisible();
 });
 
+test('a sum is shown in groups once it is typed, unless it is ambiguous', async ({ platform, phone }) => {
+  const { investorWith } = await arrangeInvesting(platform);
+  const page = await phone(await investorWith(20_000), { path: '/invest' });
+  const amount = page.getByRole('textbox', { name: 'Amount' });
+  for (const [typed, shownAs] of [
+    ['1200000,5', '1\u00a0200\u00a0000,5'],
+    ['1500,000', '1500,000'],
+  ]) {
+    await amount.clear();
+    await amount.pressSequentially(typed);
+    await expect(amount).toHaveValue(typed);
+    await amount.blur();
+    await expect(amount).toHaveValue(shownAs);
+  }
+
+  await amount.fill('1200');
+  await amount.blur();
+  await amount.press('End');
+  await amount.press('0');
+  await expect(amount).toHaveValue('1\u00a02000');
+  await amount.blur();
+  await expect(amount).toHaveValue('12\u00a0000');
+});
+
 test('from Home a sum is invested in five taps and one code, and the receipt can be found again', async ({
   platform,
   phone,

@@ -30,6 +30,8 @@ test('roles open desks and passports, and revoking them closes both at once', as
 
   await press(adminDesk, 'Add a member');
   await dialog.getByLabel('Name').fill('Vera');
+  await press(dialog, 'Add');
+  await expect(dialog.getByText('Choose an option')).toBeVisible();
   await dialog.getByRole('checkbox', { name: 'Treasury' }).click();
   await dialog.getByLabel('E-mail or phone').fill('Vera@lepta.test');
   await adminDesk.keyboard.press('Enter');

@@ -1,5 +1,6 @@
 import { MINUTE, rubles } from '@lepta/domain';
 import { afterEach, expect, test, vi } from 'vitest';
+import { IN_GROUPS } from '../forms/notation';
 import { formats } from './formats';
 
 const { ru, en } = formats;
@@ -12,7 +13,10 @@ test.each([
   [1_000_00, '1 000', '1 000'],
   [5, '0,05', '0.05'],
 ])('%i kopecks fill a field as %s', (amount, inRussian, inEnglish) => {
-  expect([ru, en].map(({ typedMoney }) => plain(typedMoney(amount)))).toEqual([inRussian, inEnglish]);
+  expect([ru, en].map(({ typedMoney }) => plain(IN_GROUPS.show(typedMoney(amount))))).toEqual([
+    inRussian,
+    inEnglish,
+  ]);
 });
 
 test.each([

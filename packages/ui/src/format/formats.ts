@@ -26,7 +26,7 @@ export interface Format {
   unmaskedMoney: (amount: Kopecks) => string;
   /** `+1 024,10 ₽` */
   signedMoney: (amount: Kopecks) => string;
-  /** `1 024,10`, to fill a field with. */
+  /** `1024,10`, to fill a field with. The field groups the digits. */
   typedMoney: (amount: Kopecks) => string;
   /** `1,2 млн ₽` */
   compactMoney: (amount: Kopecks) => string;
@@ -83,7 +83,7 @@ function formatFor(language: Language): Format {
     money: (amount) => formatRubles(amount, language),
     unmaskedMoney: (amount) => formatRubles(amount, language),
     signedMoney: (amount) => (amount > 0 ? '+' : '') + formatRubles(amount, language),
-    typedMoney: (amount) => formatRubles(amount, language).replace(`${NBSP}₽`, ''),
+    typedMoney: (amount) => formatRubles(amount, language).replace(/[\s₽]/g, ''),
     compactMoney: (amount) => {
       const scaled = (power: number): number => amount / 100 / 1000 ** power;
       const power = SCALES[language].findIndex((_, each) => Math.abs(scaled(each)) < 999.95);

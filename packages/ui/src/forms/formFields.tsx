@@ -11,8 +11,11 @@ import {
 import { ChoiceChips, MultiChoiceChips, type Option } from '../controls/choices';
 import { Checkbox, type ToggleProps } from '../controls/toggles';
 import { MASK } from '../format/formats';
+import { commonStrings } from '../i18n/commonStrings';
 import { BalancesHiddenContext } from '../i18n/i18n';
 import { useProblemText } from '../i18n/problems';
+import { useStrings } from '../i18n/strings';
+import { AS_TYPED, IN_GROUPS, type Notation } from './notation';
 import { Field, TextField, type TextFieldProps } from './TextField';
 
 export interface Bound<Values extends FieldValues> {
@@ -39,17 +42,28 @@ export function FormText<Values extends FieldValues>({
   control,
   name,
   masked,
+  notation = AS_TYPED,
   ...props
-}: FormTextProps<Values> & { masked?: boolean }): ReactNode {
+}: FormTextProps<Values> & { masked?: boolean; notation?: Notation }): ReactNode {
   const { ref, value, onChange, onBlur, error } = useField({ control, name });
+  const text: string = value ?? '';
+  // Rewriting the text during typing would move the caret.
+  const [typed, setTyped] = useState('');
+  const shown = notation.read(typed) === text ? typed : notation.show(text);
   return (
     <TextField
       {...props}
       ref={ref}
-      value={masked && value ? MASK : (value ?? '')}
-      onChangeText={onChange}
-      // Leaving a field that took the focus by itself is no mistake.
-      onBlur={props.autoFocus && !value ? undefined : onBlur}
+      value={masked && text ? MASK : shown}
+      onChangeText={(next) => {
+        setTyped(next);
+        onChange(notation.read(next));
+      }}
+      onBlur={() => {
+        setTyped('');
+        // Leaving a field that took the focus by itself is no mistake.
+        if (text || !props.autoFocus) onBlur();
+      }}
       error={error ?? props.error}
     />
   );
@@ -67,6 +81,7 @@ export function FormMoney<Values extends FieldValues>(props: FormTextProps<Value
       autoComplete="off"
       suffix="₽"
       {...props}
+      notation={IN_GROUPS}
       masked={hidden && !entered && !changed}
       onFocus={(event) => {
         setEntered(true);
@@ -95,10 +110,12 @@ export function FormChoice<Values extends FieldValues>({
   multiple,
   ...bound
 }: FormChoiceProps<Values>): ReactNode {
+  const t = useStrings(commonStrings);
   const { value, onChange, error } = useField(bound);
+  const isEmpty = [value].flat().every((each) => each === null || each === undefined || each === '');
   const Chips = multiple ? MultiChoiceChips<unknown> : ChoiceChips<unknown>;
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error && isEmpty ? t('choose') : error}>
       <Chips label={label} options={options} value={value} onChange={onChange} />
     </Field>
   );
