@@ -11,15 +11,16 @@ const wholeOf = shared(wholeSummary);
 /** One commit writes both documents, so the second is never this far behind the first. */
 const LONGEST_GAP = 3 * SECOND;
 
-function useHasLasted(condition: boolean, time: number): boolean {
-  const [lasted, setLasted] = useState(false);
-  if (lasted && !condition) setLasted(false);
+/** It stays so through another reading, until the two match. */
+function useIsDamaged(areApart: boolean, match: boolean): boolean {
+  const [damaged, setDamaged] = useState(false);
+  if (damaged && match) setDamaged(false);
   useEffect(() => {
-    if (!condition) return undefined;
-    const timer = setTimeout(() => setLasted(true), time);
+    if (!areApart) return undefined;
+    const timer = setTimeout(() => setDamaged(true), LONGEST_GAP);
     return () => clearTimeout(timer);
-  }, [condition, time]);
-  return condition && lasted;
+  }, [areApart]);
+  return damaged && !match;
 }
 
 /** The investor's summary with its archive added in. It stays pending for a borrower. */
@@ -35,7 +36,8 @@ export function useSummary(): Loadable<Summary | null> {
   const areApart =
     whole === undefined && [summary, archive].every((read) => read.isSuccess && read.fetchStatus === 'idle');
   const read = loadedTogether(summary, summary.data?.archivedAt ? archive : summary, () => null);
-  if (!useHasLasted(areApart, LONGEST_GAP)) return { ...read, data: whole === undefined ? last : whole };
+  if (!useIsDamaged(areApart, whole !== undefined))
+    return { ...read, data: whole === undefined ? last : whole };
   const damage = { title: t('damagedSummary.title'), hint: t('damagedSummary.hint') };
   return { ...read, data: undefined, isError: true, damage };
 }
