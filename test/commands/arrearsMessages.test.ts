@@ -113,7 +113,24 @@ test.for([
   expect(await sent()).toEqual([]);
 
   if (paid) await loan.pay(paid, '2027-04-01');
-  if (paid !== null) await desk.import([deposit(rubles(200))]);
+  if (paid !== null) await desk.import([{ ...deposit(rubles(200)), date: '2027-04-01' }]);
   await chaseAt(hour);
   expect(await sent()).toEqual(messages);
+});
+
+test('nothing goes out over a weekend, whose statement comes on Monday', async ({ platform, desk, sent }) => {
+  const sentAt = async (time) => {
+    platform.now = Date.parse(`2027-04-${time}:01:00+03:00`);
+    await platform.sweep('serviceLoans', 'chaseArrears');
+    return sent();
+  };
+  const importToday = (amount) => desk.import([paidIn(desk.investor, amount, desk.investor.reference)]);
+  await passTo(platform, '2027-04-01');
+  await importToday(rubles(100));
+  expect(await sentAt('03T19')).toEqual([]);
+  expect(await sentAt('05T10')).toEqual([]);
+  // A file of Monday alone shows nothing of Friday.
+  await importToday(rubles(200));
+  expect(await sentAt('05T13')).toEqual([]);
+  expect(await sentAt('05T19')).toEqual(saying('due 4 days ago'));
 });

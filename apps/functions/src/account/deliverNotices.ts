@@ -12,7 +12,8 @@ import {
   type UserNotification,
 } from '@lepta/domain';
 import pMap from 'p-map';
-import { arrearsMessage, isDaytime } from '../collections/messages';
+import { arrearsMessage } from '../collections/messages';
+import { isTimeToChase } from '../collections/timing';
 import type { SentNotice } from '../core/messaging/notify';
 import { deliver, type Localised, type Message } from '../core/messaging/senders';
 import type { Context } from '../core/services';
@@ -31,10 +32,11 @@ const ARREARS: Partial<Record<Notice['kind'], LoanStatus>> = {
   'loan-defaulted': 'default',
 };
 
-function isDue({ delivery, notice, triedAt = 0 }: UserNotification, now: Instant): boolean {
-  if ((ARREARS[notice.kind] || notice.kind === 'arrears-reminder') && !isDaytime(now)) return false;
-  return delivery === 'waiting' && now >= triedAt + TRY_AGAIN_AFTER;
-}
+const isOfArrears = ({ notice }: UserNotification): boolean =>
+  notice.kind in ARREARS || notice.kind === 'arrears-reminder';
+
+const isDue = ({ delivery, triedAt = 0 }: UserNotification, now: Instant): boolean =>
+  delivery === 'waiting' && now >= triedAt + TRY_AGAIN_AFTER;
 
 /** A shortfall or arrears may be made up before word of them goes out, as by a statement's next line. */
 async function isMadeUp(work: Work, notice: Notice): Promise<boolean> {
@@ -81,15 +83,17 @@ async function takeTurnToSend(work: Work, id: string): Promise<Message | null> {
 }
 
 /** Sends the notifications that also go by e-mail or SMS. One that fails is tried again for a day. */
-export async function deliverNotices({ store, services, now }: Context): Promise<void> {
+export async function deliverNotices(context: Context): Promise<void> {
+  const { store, services, now } = context;
   const { chunkSize, concurrency } = services.tuning;
   const mark = (id: string, delivery: 'sent' | 'failed'): Promise<void> =>
     store.guarded((work) => work.update('notifications', id, { delivery }));
 
   const waiting = store.collection('notifications').where('delivery', '==', 'waiting');
   for await (const page of store.pages(waiting, chunkSize)) {
+    const holdsArrears = page.some(isOfArrears) && !(await isTimeToChase(context));
     await pMap(
-      page.filter((notification) => isDue(notification, now)),
+      page.filter((each) => isDue(each, now) && !(holdsArrears && isOfArrears(each))),
       async ({ id, createdAt, triedAt }) => {
         try {
           const message = await store.guarded((work) => takeTurnToSend(work, id));

@@ -5,32 +5,23 @@ import {
   daysBetween,
   DEFAULT_AFTER_DAYS,
   eventsOfKind,
-  lateThrough,
-  moscowDay,
-  moscowHour,
   startOfMoscowDay,
   stateOn,
   type Day,
-  type Instant,
   type LoanRecords,
   type Notice,
 } from '@lepta/domain';
-import { importedNewestFirst } from '../bank/statements/latest';
 import { commitEach } from '../core/jobs/commitEach';
 import { notifyAndSend } from '../core/messaging/notify';
-import type { Context } from '../core/services';
 import { derivedId } from '../core/store/ids';
 import type { Work } from '../core/store/work';
 import type { Sweep } from '../core/sweeps';
-import { readCalendar, readLoanRecords } from '../portfolio/schedules';
+import { readLoanRecords } from '../portfolio/schedules';
+import { isTimeToChase, LAST_HOUR } from './timing';
 
 const LAST_WARNING_DAY = DEFAULT_AFTER_DAYS - 7;
 const MESSAGE_DAYS = [1, 3, 7, 30, 60, LAST_WARNING_DAY];
 const DEFAULT_NAMED_FROM_DAY = 30;
-const LAST_HOUR = 19;
-
-/** Word of arrears goes out from 09:00 to 20:00 in Moscow. */
-export const isDaytime = (now: Instant): boolean => moscowHour(now) >= 9 && moscowHour(now) <= LAST_HOUR;
 
 interface ArrearsMessage {
   /** The same for one installment until its next day of messages. */
@@ -73,24 +64,12 @@ async function chase(work: Work, { id: loanId }: { id: string }): Promise<void> 
     notifyAndSend(work, records.loan.borrowerId, message.notice, message.id);
 }
 
-/** Whether staff import statements, and have yet to import one that shows all of the last working day. */
-async function awaitsStatement({ store, today }: Context): Promise<boolean> {
-  const bank = (await store.get('settings', 'operator'))?.bank;
-  const [latest] = bank ? await store.list(importedNewestFirst(store, bank.account).limit(1)) : [];
-  const day = lateThrough(today, await readCalendar(store.scratch()));
-  return latest !== undefined && (latest.to < day || moscowDay(latest.createdAt) <= day);
-}
-
-/**
- * It waits for the statement until its last hour, so that a borrower who has paid is not chased. If it is made up
- * only at night, it leaves its messages to the next day's run.
- */
+/** It runs several times, so that messages follow soon after the statement that they wait for. */
 export const chaseArrears: Sweep = {
   schedule: 'everyHour',
   hours: [10, 13, 16, LAST_HOUR],
   async run(context) {
-    const { store, now } = context;
-    if (!isDaytime(now) || (moscowHour(now) < LAST_HOUR && (await awaitsStatement(context)))) return;
-    await commitEach(context, store.collection('collectionCases').where('stage', '==', 'late'), chase);
+    const late = context.store.collection('collectionCases').where('stage', '==', 'late');
+    if (await isTimeToChase(context)) await commitEach(context, late, chase);
   },
 };
