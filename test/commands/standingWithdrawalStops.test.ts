@@ -1,4 +1,4 @@
-import { DAY, rubles } from '@lepta/domain';
+import { DAY, rubles, unearmarked } from '@lepta/domain';
 import { expect } from 'vitest';
 import { callSeconded } from '../../dev/driver/approvals';
 import { directoryFile, loadDirectory } from '../../dev/driver/directory';
@@ -100,3 +100,17 @@ test('closing the account ends it', async ({ platform, desk, loan, order }) => {
   await platform.call(desk.investor, 'closeAccount', {});
   expect(await order.stored()).toMatchObject({ status: 'stopped', stoppedBecause: 'owner' });
 });
+
+test.for([
+  ['account-closed', RECEIPT],
+  ['bank-declined', undefined],
+])(
+  'a refund is kept from auto-invest unless it goes again: %s',
+  async ([failure, kept], { platform, desk, order }) => {
+    await order.gather();
+    await order.sentBy('2027-04-05');
+    await order.fail(failure);
+    const wallet = await platform.store.need('wallets', desk.investor.id);
+    expect([wallet.cameBack, unearmarked(wallet)]).toEqual([kept, 0]);
+  },
+);

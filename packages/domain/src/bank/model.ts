@@ -50,6 +50,8 @@ export interface Payout {
   paidAgain?: Kopecks;
   /** The bank paid it although its period was paid already, so it is the operator's advance. */
   paidTwice?: boolean;
+  /** A withdrawal's refund was added to its wallet's `cameBack`. */
+  refundKept?: boolean;
   /** The pending row that moved the money into flight. A loan's payout has none. */
   rowId: string | null;
   /** Only for a withdrawal that was not asked for by hand. */

@@ -41,7 +41,7 @@ export interface Wallet extends WalletTax {
   standing?: StandingTerms['sends'] | null;
   /** Since that withdrawal began or last paid. Receipts add to it without a read, so without one it means nothing. */
   gathered?: Gathered;
-  /** Of withdrawals by hand that failed. Auto-invest leaves it until it is withdrawn or spent, or its settings are saved. */
+  /** Of withdrawals that failed. Auto-invest leaves it until it is withdrawn or spent, or its settings are saved. */
   cameBack?: Kopecks;
   /** The owner's cash-out, while it runs. */
   cashOutId?: string | null;

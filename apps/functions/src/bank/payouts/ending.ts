@@ -42,10 +42,11 @@ export async function reportWithdrawal(
     userId,
     failure ? { kind: 'withdrawal-failed', amount, failure } : { kind: 'withdrawal-settled', amount },
   );
-  await followStandingPayout(work, ended, failure);
+  const goesAgain = await followStandingPayout(work, ended, failure);
   await noteCashOutTransfer(work, ended, failure !== null);
   if (!failure) return;
-  keepRefund(work, userId, ended, failure);
+  // A refused account stops the standing withdrawal that would have sent it again.
+  if (!goesAgain || blamesAccount(failure)) keepRefund(work, userId, ended, failure);
   if (blamesAccount(failure)) await markAccount(work, userId, payee, failure);
 }
 

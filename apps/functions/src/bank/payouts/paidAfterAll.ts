@@ -122,7 +122,7 @@ export async function takeRefundBack(work: Work, payout: Payout): Promise<Kopeck
   if (kind === 'withdrawal' && userId) {
     await stopLaterWithdrawal(work, userId, payout);
     await reportWithdrawal(work, payout, null);
-    if (!payout.origin) await releaseRefunds(work, userId, payout.amount);
+    if (payout.refundKept) await releaseRefunds(work, userId, payout.amount);
     await freeExcessTax(work, userId, payout.amount);
     amount = Math.min(payout.amount, (await work.need('wallets', userId)).available);
     if (amount > 0) {

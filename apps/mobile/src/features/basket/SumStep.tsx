@@ -1,10 +1,10 @@
 import { autoInvestSettingsOf, useDocument } from '@lepta/client';
 import {
-  earmarked,
   MIN_INVESTMENT,
   moneyToPlace,
   remainingYearlyLimit,
   spendable,
+  unearmarked,
   type Buyer,
 } from '@lepta/domain';
 import { Card, Chip, FormMoney, Row, StateCard, type StateCardProps, useStrings } from '@lepta/ui';
@@ -33,7 +33,7 @@ function AmountCard({ form, buyer }: SumStepProps): ReactNode {
   const available = spendable(buyer.wallet);
   const most = moneyToPlace(buyer, 0, today);
   const spare = moneyToPlace(buyer, reserve, today);
-  const waiting = earmarked(buyer.wallet);
+  const waiting = available - unearmarked(buyer.wallet);
   const unlimited = waiting > 0 ? 'amount.earmarked' : 'amount.available';
   return (
     <Card gap={4}>

@@ -8,7 +8,7 @@ export const basketStrings = defineStrings('basket', {
       label: 'Сумма',
       available: 'Свободно {{available, money}}',
       limited: 'Свободно {{available, money}}, годовой лимит позволяет вложить {{most, money}}',
-      earmarked: 'Свободно {{available, money}}, из них {{waiting, money}} накоплено к выводу',
+      earmarked: 'Свободно {{available, money}}, из них {{waiting, money}} отложено к выводу',
       most: 'Максимум',
       keep: 'Оставить {{reserve, money}}',
     },
