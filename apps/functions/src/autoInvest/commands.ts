@@ -4,7 +4,7 @@ import { perDay, requireRoom, takeTurn } from '../core/commands/rateLimit';
 import { codeFor } from '../core/messaging/codeMessages';
 import { ownLoanIds } from '../investing/prospects';
 import { readWholeSummary } from '../portfolio/archive';
-import { releaseRefunds } from '../wallet/cameBack';
+import { releaseRefunds } from '../transfers/cameBack';
 import { openLoans } from './openLoans';
 import { settingsOf } from './settings';
 import { autoInvestFor } from './triggers';

@@ -1,7 +1,7 @@
 import { isWorkingDay, lateThrough, moscowDay, moscowHour } from '@lepta/domain';
-import { importedNewestFirst } from '../bank/statements/latest';
 import type { Context } from '../core/services';
 import { readCalendar } from '../portfolio/schedules';
+import { importedNewestFirst } from '../transfers/importedStatements';
 
 const FIRST_HOUR = 9;
 export const LAST_HOUR = 19;

@@ -5,7 +5,7 @@ import { requireNoHold } from '../core/commands/authorise';
 import type { Handler } from '../core/commands/handlers';
 import { codeFor } from '../core/messaging/codeMessages';
 import { notifyAndSend } from '../core/messaging/notify';
-import { releaseRefunds } from './cameBack';
+import { releaseRefunds } from '../transfers/cameBack';
 import { prepareWithdrawal } from './prepareWithdrawal';
 
 export const saveBankAccount: Handler<'saveBankAccount'> = {

@@ -12,7 +12,7 @@ import type { Work } from '../../core/store/work';
 import { followStandingPayout } from '../../standingWithdrawal/followPayout';
 import { noteCashOutTransfer } from '../../transfers/cashOuts';
 import { stopWithdrawing } from '../../transfers/stopWithdrawing';
-import { keepRefund } from '../../wallet/cameBack';
+import { keepRefund } from '../../transfers/cameBack';
 import { recountTaxPayouts } from './taxPayouts';
 
 /** Records how a payout has ended, counts it off in its batch and tax period, and returns it as it now stands. */

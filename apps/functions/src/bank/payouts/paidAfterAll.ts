@@ -12,7 +12,7 @@ import { alertAdmins } from '../../core/messaging/alerts';
 import type { Work } from '../../core/store/work';
 import { countAsReturned } from '../../servicing/borrowerPayouts';
 import { freeExcessTax } from '../../tax/settle';
-import { releaseRefunds } from '../../wallet/cameBack';
+import { releaseRefunds } from '../../transfers/cameBack';
 import { addDebt } from '../../wallet/debts';
 import { endPayout, markAccount, reportWithdrawal } from './ending';
 import { fail, putBack } from './settlement';

@@ -8,16 +8,8 @@ import {
   type Reconciliation,
   type StatementImport,
 } from '@lepta/domain';
-import type { Query } from 'firebase-admin/firestore';
 import type { Store } from '../../core/store/store';
-
-export const importedNewestFirst = (store: Store, account: string): Query<StatementImport> =>
-  store
-    .collection('statementImports')
-    .where('account', '==', account)
-    .where('status', '==', 'done')
-    .orderBy('to', 'desc')
-    .orderBy('createdAt', 'desc');
+import { importedNewestFirst } from '../../transfers/importedStatements';
 
 /** Money in, less money out, that an account's files of one day have shown between them. */
 async function shownOn(store: Store, account: string, day: Day, files: StatementImport[]): Promise<Kopecks> {
