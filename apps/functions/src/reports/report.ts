@@ -10,7 +10,6 @@ import {
 import type { Handler } from '../core/commands/handlers';
 import { FIGURES_KEPT_FROM } from '../core/ledger/loanBook';
 import { recordOf } from '../core/recordOf';
-import type { Context } from '../core/services';
 import { tieToBank } from './bankTie';
 import { clientsBefore } from './clients';
 import { firstOpenDay, totalsBefore } from './closing';
@@ -19,25 +18,24 @@ import { balanceIn, BEFORE_THE_FIRST_DAY, KINDS } from './totals';
 /** A longer backlog, as after an upgrade, is the sweep's work: a report would time out on it. */
 const MOST_DAYS_ADDED = 14;
 
-interface Books {
-  totals: ClosedDay;
-  loans: LoanBookFigures | null;
-  clients: ClientFigures | null;
-}
-
-async function booksBefore(context: Context, end: Day, keptFrom: Day): Promise<Books> {
-  const totals = await totalsBefore(context, end, MOST_DAYS_ADDED);
-  if (end > keptFrom) return { totals, loans: totals.loans, clients: await clientsBefore(context, end) };
-  return { totals, loans: totals === BEFORE_THE_FIRST_DAY ? totals.loans : null, clients: null };
-}
-
 export const periodReport: Handler<'periodReport'> = async (context, { from, to }) => {
   const { store, today, now } = context;
   const end = addDays(earlierDay(to, today), 1);
+  const start = earlierDay(from, end);
   const keptFrom = (await store.get('sweepMarks', FIGURES_KEPT_FROM))?.round ?? '';
-  const opening = await booksBefore(context, earlierDay(from, end), keptFrom);
-  const closing = from < end ? await booksBefore(context, end, keptFrom) : opening;
-  const [before, after] = [opening.totals, closing.totals];
+  const loansAt = (day: Day, totals: ClosedDay): LoanBookFigures | null =>
+    day > keptFrom || totals === BEFORE_THE_FIRST_DAY ? totals.loans : null;
+  const clientsAt = async (day: Day): Promise<ClientFigures | null> =>
+    day > keptFrom ? clientsBefore(context, day) : null;
+
+  // The second goes on from the days that the first has stored.
+  const before = await totalsBefore(context, start, MOST_DAYS_ADDED);
+  const after = start < end ? await totalsBefore(context, end, MOST_DAYS_ADDED) : before;
+  const [bank, opening, closing] = await Promise.all([
+    tieToBank(store, end, 0 - balanceIn(after, 'bank')),
+    clientsAt(start),
+    clientsAt(end),
+  ]);
   return {
     from,
     to,
@@ -48,9 +46,9 @@ export const periodReport: Handler<'periodReport'> = async (context, { from, to 
       out: (after.out[kind] ?? 0) - (before.out[kind] ?? 0),
       closing: balanceIn(after, kind),
     })),
-    bank: await tieToBank(store, end, 0 - balanceIn(after, 'bank')),
+    bank,
     operator: recordOf(OPERATOR_LINES, (line) => after.operator[line] - before.operator[line]),
-    loans: { opening: opening.loans, closing: closing.loans },
-    clients: { opening: opening.clients, closing: closing.clients },
+    loans: { opening: loansAt(start, before), closing: loansAt(end, after) },
+    clients: { opening, closing },
   };
 };

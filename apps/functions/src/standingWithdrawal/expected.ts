@@ -18,6 +18,8 @@ import { countHourly } from '../core/commands/rateLimit';
 import { readCalendar, scheduleKey, scheduleOf } from '../portfolio/schedules';
 
 const CALLS_AN_HOUR = 60;
+/** What `installmentsOf` needs. Most of a position is its receipts. */
+const CLAIM_FIELDS = ['loanId', 'scheduleVersion', 'terms', 'lo', 'hi', 'paidInstallments', 'ahead'] as const;
 
 /** Takes from each day's income, in order, what it adds to its year's tax. */
 function netOfTax(days: ExpectedReceipt[], wallet: Wallet, settings: TaxSettings | null): ExpectedReceipt[] {
@@ -46,7 +48,7 @@ export const listExpectedReceipts: Handler<'listExpectedReceipts'> = async (
   const current = store.collection('positions').where('investorId', '==', id).where('group', '==', 'active');
 
   const days = new Map<Day, ExpectedReceipt>();
-  for await (const positions of store.pages(current)) {
+  for await (const positions of store.pages(current.select(...CLAIM_FIELDS) as typeof current)) {
     await work.load(positions.map(scheduleKey));
     for (const position of positions) {
       for (const installment of installmentsOf(position, await scheduleOf(work, position))) {
