@@ -72,6 +72,11 @@ test('a form starts from what was last sent, not from an earlier copy or draft',
   await correctAfter('First');
   await expect(passport).toHaveValue(/^4500\s000001$/);
 
+  const savedCopy = () =>
+    app.evaluate(() => Object.entries(localStorage).filter(([key]) => key.includes('lepta.data.')));
+  await expect.poll(async () => String(await savedCopy())).toContain('First');
+  const olderCopy = await savedCopy();
+
   await passport.fill('4500 000002');
   const held = new Promise<Route>((hold) => void app.route('**/submitKyc', hold));
   await consentAndSend(app);
@@ -83,6 +88,11 @@ test('a form starts from what was last sent, not from an earlier copy or draft',
   await expect(passport).toHaveValue(/^4500\s000002$/);
 
   await passport.fill('4500 000003');
+  // Saving is throttled, so the copy that the app starts from can be older than the draft.
+  await app.addInitScript(
+    (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
+    olderCopy,
+  );
   await app.reload();
   await expect(passport).toHaveValue('4500 000003');
   await press(app, 'Back');
